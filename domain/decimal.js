@@ -1,0 +1,62 @@
+import Big from 'big.js';
+
+// Decimals travel as numbers with at most 15 significant digits, which doubles represent without
+// loss. All arithmetic on them goes through this module.
+
+export const QUANTITY_SCALE = 4;
+export const MONEY_SCALE = 2;
+
+export function addDecimals(left, right) {
+  return Number.isInteger(left) && Number.isInteger(right)
+    ? left + right
+    : Big(left).plus(right).toNumber();
+}
+
+export function subtractDecimals(left, right) {
+  return addDecimals(left, -right);
+}
+
+/** Returns `left - right`, or 0 when that is negative. */
+export function getRemainder(left, right) {
+  return Math.max(0, subtractDecimals(left, right));
+}
+
+export function sumDecimals(records, getValue = record => record.qty) {
+  return records.reduce((sum, record) => addDecimals(sum, getValue(record)), 0);
+}
+
+/** Returns `left * right`, rounded half up to `scale` fraction digits. */
+export function multiplyDecimals(left, right, scale = QUANTITY_SCALE) {
+  return prorateDecimal(left, right, 1, scale);
+}
+
+/** Returns `value * numerator / denominator`, rounded once, half up, to `scale` fraction digits. */
+export function prorateDecimal(
+  value,
+  numerator,
+  denominator,
+  scale = QUANTITY_SCALE,
+) {
+  return Big(value)
+    .times(numerator)
+    .div(denominator)
+    .round(scale, Big.roundHalfUp)
+    .toNumber();
+}
+
+export function hasScale(value, scale) {
+  return Number.isInteger(value) || Big(value).round(scale).eq(value);
+}
+
+/** Returns the sum of `qty * unitPrice` less `discountPct`, rounded once, half up, to 2 digits. */
+export function calculateTotal(lines, discountPct = 0) {
+  return lines
+    .reduce(
+      (sum, line) => sum.plus(Big(line.qty).times(line.unitPrice)),
+      Big(0),
+    )
+    .times(Big(100).minus(discountPct))
+    .div(100)
+    .round(MONEY_SCALE, Big.roundHalfUp)
+    .toNumber();
+}

@@ -1,0 +1,16 @@
+import {defineErrors} from '../errors.js';
+
+export const createFulfilmentError = defineErrors({
+  NOT_ON_ORDER: [422, '{{sku}} is not on {{number}}.'],
+  SHORT_REASON_REQUIRED: [422, 'Give a reason for picking {{sku}} short.'],
+  OVER_PICK: [
+    409,
+    'Only {{remainingQty}} of {{sku}} left to pick for {{number}}.',
+  ],
+  NOT_STAGED: [
+    409,
+    'Only {{availableQty}} of {{stockName}} picked for {{number}} and not yet packed.',
+  ],
+  PACK_INCOMPLETE: [409, '{{qty}} of {{stockName}} still to pack.'],
+  UNKNOWN_CARTON: [409, 'That carton is not part of {{number}}.'],
+});

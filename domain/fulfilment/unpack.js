@@ -1,0 +1,27 @@
+import {idField} from '../fields.js';
+import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
+import {
+  createReferenceShape,
+  createTransactionSchema,
+} from '../stock/schemas.js';
+import {createFulfilmentError} from './errors.js';
+
+export default {
+  schema: createTransactionSchema('unpack', {
+    ...createReferenceShape('salesOrder'),
+    cartonId: idField,
+  }),
+  permission: 'fulfil',
+
+  apply(posting, transaction) {
+    const order = posting.getOrder(transaction, SALES_ORDER_ACTIONS.unpack);
+    const cartons = order.cartons.filter(
+      carton => carton.id !== transaction.cartonId,
+    );
+    if (cartons.length === order.cartons.length) {
+      throw createFulfilmentError('UNKNOWN_CARTON', {number: order.number});
+    }
+    const status = order.status === 'cancelled' ? 'cancelled' : 'packing';
+    posting.state.put('salesOrders', {...order, cartons, status});
+  },
+};

@@ -1,0 +1,19 @@
+/** The code of the bin that every warehouse has for each kind other than `storage`. */
+export const SYSTEM_BIN_CODES = {
+  receiving: 'RECEIVING',
+  staging: 'STAGING',
+  quarantine: 'QUARANTINE',
+  atCustomer: 'AT-CUSTOMER',
+};
+
+export const BIN_KINDS = ['storage', ...Object.keys(SYSTEM_BIN_CODES)];
+
+/** Kinds whose stock can be picked, issued or checked out. */
+export const PICKABLE_BIN_KINDS = ['storage', 'receiving'];
+
+/** Kinds that users can count, adjust and move stock into or out of. */
+export const MANUAL_BIN_KINDS = [...PICKABLE_BIN_KINDS, 'quarantine'];
+
+export function getSystemBin(state, warehouseId, kind) {
+  return state.find('bins', 'systemKind', `${warehouseId}|${kind}`)[0];
+}

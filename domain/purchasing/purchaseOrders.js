@@ -1,0 +1,61 @@
+import {z} from 'zod';
+import {
+  createLinesField,
+  dateField,
+  decimalField,
+  documentNumberField,
+  idField,
+  makeOptional,
+  noteField,
+  quantityField,
+} from '../fields.js';
+
+export const PURCHASE_ORDER_STATUSES = [
+  'draft',
+  'open',
+  'partial',
+  'received',
+  'closed',
+];
+export const OPEN_PURCHASE_ORDER_STATUSES = ['open', 'partial'];
+export const RECEIVABLE_STATUSES = [
+  ...OPEN_PURCHASE_ORDER_STATUSES,
+  'received',
+];
+
+/** The statuses that allow each action. */
+export const PURCHASE_ORDER_ACTIONS = {
+  edit: ['draft', 'open'],
+  delete: ['draft'],
+  open: ['draft'],
+  close: RECEIVABLE_STATUSES,
+};
+
+export const purchaseOrderLineSchema = z.object({
+  itemId: idField,
+  qtyOrdered: quantityField,
+  dueDate: makeOptional(dateField),
+  unitCost: makeOptional(decimalField),
+});
+
+export const purchaseOrderInputSchema = z.object({
+  number: makeOptional(documentNumberField),
+  supplierId: idField,
+  warehouseId: idField.optional(),
+  note: makeOptional(noteField),
+  lines: createLinesField(purchaseOrderLineSchema),
+});
+
+/** Returns `order` with the status that its received quantities imply. A closed order stays closed. */
+export function updateReceiptStatus(order) {
+  if (order.status === 'closed') {
+    return order;
+  }
+  if (order.lines.every(line => line.qtyReceived >= line.qtyOrdered)) {
+    return {...order, status: 'received'};
+  }
+  return {
+    ...order,
+    status: order.lines.some(line => line.qtyReceived > 0) ? 'partial' : 'open',
+  };
+}

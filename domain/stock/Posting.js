@@ -1,0 +1,201 @@
+import {getBalanceId} from '../codes.js';
+import {getDateInZone} from '../dates.js';
+import {addDecimals} from '../decimal.js';
+import {assertStatus, createError} from '../errors.js';
+import {MAX_DECIMAL_SUM} from '../limits.js';
+import {
+  getSystemBin,
+  MANUAL_BIN_KINDS,
+  PICKABLE_BIN_KINDS,
+} from '../masterData/bins.js';
+import {resolveWarehouseId} from '../roles.js';
+import {
+  assertStockUnrestricted,
+  getBalanceQty,
+  isFleetUnit,
+} from './availability.js';
+import {createStockError, describeStock} from './errors.js';
+import {ORDER_COLLECTIONS} from './schemas.js';
+import {
+  assertSerialNotInStock,
+  assertTracking,
+  registerLot,
+} from './tracking.js';
+import {getAverageCost, getValuation, valueMovement} from './valuation.js';
+
+/**
+ * The effects of one transaction while its handler runs. `state` is an overlay, so a handler sees
+ * its own writes, and a thrown DomainError leaves the caller's state untouched.
+ */
+export default class Posting {
+  entries = [];
+
+  /** Set by a handler whose transaction must wait for a manager instead of posting. */
+  needsApproval = false;
+
+  constructor(state, {user, warehouseId, now}) {
+    this.state = state.createOverlay();
+    this.user = user;
+    this.now = now;
+    this.warehouse = this.getRecord('warehouses', warehouseId, 'warehouse');
+  }
+
+  get today() {
+    return getDateInZone(this.now, this.warehouse.timeZone);
+  }
+
+  getRecord(collection, id, label) {
+    const record = this.state.get(collection, id);
+    if (!record) {
+      throw createError('UNKNOWN_REFERENCE', {label, id});
+    }
+    return record;
+  }
+
+  getWarehouseRecord(collection, id, label) {
+    const record = this.getRecord(collection, id, label);
+    if (
+      resolveWarehouseId(this.user, record.warehouseId) !== this.warehouse.id
+    ) {
+      throw createError('UNKNOWN_REFERENCE', {
+        label: `${label} in ${this.warehouse.name}`,
+        id,
+      });
+    }
+    return record;
+  }
+
+  getItem(itemId) {
+    return this.getRecord('items', itemId, 'item');
+  }
+
+  /** Returns the order that the transaction refers to, which must have one of `statuses`. */
+  getOrder({refType, refId}, statuses) {
+    const order = this.getWarehouseRecord(
+      ORDER_COLLECTIONS[refType],
+      refId,
+      'order',
+    );
+    assertStatus(order, statuses);
+    return order;
+  }
+
+  getBin(binId) {
+    return this.getWarehouseRecord('bins', binId, 'bin');
+  }
+
+  getSystemBin(kind) {
+    return getSystemBin(this.state, this.warehouse.id, kind);
+  }
+
+  assertManualBin(binId) {
+    const bin = this.getBin(binId);
+    if (!MANUAL_BIN_KINDS.includes(bin.kind)) {
+      throw createStockError('BIN_NOT_MANUAL', {binCode: bin.code});
+    }
+  }
+
+  /** Checks that a line takes unrestricted stock from a bin that can be picked from. */
+  assertPickable(line) {
+    const bin = this.getBin(line.fromBinId);
+    if (!PICKABLE_BIN_KINDS.includes(bin.kind)) {
+      throw createStockError('BIN_NOT_PICKABLE', {binCode: bin.code});
+    }
+    this.assertUnrestricted(line);
+  }
+
+  assertUnrestricted(stock) {
+    if (stock.lotOrSerial) {
+      assertStockUnrestricted(this.state, stock, this.today);
+    }
+  }
+
+  /**
+   * Moves stock and returns the ledger entry. Without `fromBinId` the stock enters the company;
+   * without `toBinId` it leaves. Optional: `expiryDate`, `refLineId`, `unitCost` or `totalCost`.
+   */
+  moveStock(movement) {
+    const {
+      itemId,
+      qty,
+      fromBinId = null,
+      toBinId = null,
+      lotOrSerial = null,
+      refLineId = null,
+    } = movement;
+    const item = this.getItem(itemId);
+    assertTracking(item, movement);
+    if (fromBinId) {
+      this.changeBalance(item, fromBinId, lotOrSerial, -qty);
+    } else if (item.tracking === 'serial') {
+      assertSerialNotInStock(this.state, item, lotOrSerial);
+    }
+    if (toBinId) {
+      this.changeBalance(item, toBinId, lotOrSerial, qty);
+    } else if (isFleetUnit(this.state, movement)) {
+      throw createStockError('FLEET_UNIT', describeStock(item, lotOrSerial));
+    }
+    if (lotOrSerial) {
+      registerLot(this.state, movement);
+    }
+    const entry = {
+      itemId,
+      lotOrSerial,
+      fromBinId,
+      toBinId,
+      qty,
+      refLineId,
+      ...this.applyCost(item, movement),
+    };
+    this.entries.push(entry);
+    return entry;
+  }
+
+  changeBalance(item, binId, lotOrSerial, qtyChange) {
+    const bin = this.getBin(binId);
+    if (bin.deleted) {
+      throw createError('DELETED_REFERENCE', {name: bin.code});
+    }
+    const key = {itemId: item.id, binId, lotOrSerial};
+    const availableQty = getBalanceQty(this.state, key);
+    const qty = addDecimals(availableQty, qtyChange);
+    if (qty < 0) {
+      throw createStockError(
+        availableQty > 0 ? 'INSUFFICIENT_STOCK' : 'NOT_IN_BIN',
+        {
+          ...describeStock(item, lotOrSerial),
+          binCode: bin.code,
+          availableQty,
+        },
+      );
+    }
+    const id = getBalanceId(key);
+    if (qty === 0) {
+      this.state.delete('balances', id);
+    } else {
+      this.state.put('balances', {id, ...key, qty});
+    }
+  }
+
+  applyCost(item, movement) {
+    const current = getValuation(this.state, item.id);
+    if (movement.fromBinId && movement.toBinId) {
+      return {unitCost: getAverageCost(current, item), valueChange: 0};
+    }
+    const {valuation, unitCost, valueChange} = valueMovement(
+      current,
+      item,
+      movement,
+    );
+    if (
+      Math.max(valuation.qty, valuation.stockValue, unitCost) > MAX_DECIMAL_SUM
+    ) {
+      throw createStockError('STOCK_LIMIT', {
+        sku: item.sku,
+        limit: MAX_DECIMAL_SUM,
+      });
+    }
+    this.state.put('valuations', valuation);
+    return {unitCost, valueChange};
+  }
+}

@@ -1,0 +1,39 @@
+import {
+  createLinesField,
+  decimalField,
+  idField,
+  makeOptional,
+  noteField,
+} from '../fields.js';
+import {assertPermission} from '../roles.js';
+import {createTransactionSchema, inboundLineSchema} from './schemas.js';
+
+const lineSchema = inboundLineSchema
+  .extend({fromBinId: makeOptional(idField), unitCost: decimalField.optional()})
+  .refine(
+    line => !line.fromBinId !== !line.toBinId,
+    'Give either toBinId to add stock or fromBinId to remove it.',
+  )
+  .refine(
+    line => line.toBinId || line.unitCost === undefined,
+    'Only added stock can have a unitCost.',
+  );
+
+export default {
+  schema: createTransactionSchema('adjust', {
+    reason: noteField,
+    lines: createLinesField(lineSchema),
+  }),
+  permission: 'moveStock',
+  isReversible: true,
+
+  apply(posting, {lines}) {
+    for (const line of lines) {
+      if (line.unitCost !== undefined) {
+        assertPermission(posting.user, 'viewCosts');
+      }
+      posting.assertManualBin(line.fromBinId ?? line.toBinId);
+      posting.moveStock(line);
+    }
+  },
+};

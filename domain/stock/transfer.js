@@ -1,0 +1,24 @@
+import {createLinesField, idField} from '../fields.js';
+import {createStockError} from './errors.js';
+import {createTransactionSchema, outboundLineSchema} from './schemas.js';
+
+export default {
+  schema: createTransactionSchema('transfer', {
+    lines: createLinesField(outboundLineSchema.extend({toBinId: idField})),
+  }),
+  permission: 'moveStock',
+  isReversible: true,
+
+  apply(posting, {lines}) {
+    for (const line of lines) {
+      posting.assertManualBin(line.fromBinId);
+      posting.assertManualBin(line.toBinId);
+      if (line.fromBinId === line.toBinId) {
+        throw createStockError('SAME_BIN', {
+          binCode: posting.getBin(line.toBinId).code,
+        });
+      }
+      posting.moveStock(line);
+    }
+  },
+};
