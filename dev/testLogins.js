@@ -1,0 +1,7 @@
+export const TEST_LOGINS = {
+  manager: {email: 'manager@aisleworks.test', name: 'Maren Holt'},
+  operator: {email: 'operator@aisleworks.test', name: 'Oscar Reyes'},
+  production: {email: 'production@aisleworks.test', name: 'Priya Nair'},
+  sales: {email: 'sales@aisleworks.test', name: 'Sam Okafor'},
+  rental: {email: 'rental@aisleworks.test', name: 'Rosa Lindqvist'},
+};

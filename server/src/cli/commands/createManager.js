@@ -1,0 +1,34 @@
+import {parseInput} from '@aisleworks/domain/errors.js';
+import {emailField} from '@aisleworks/domain/fields.js';
+import {warehouseInputSchema} from '@aisleworks/domain/masterData/schemas.js';
+import {z} from 'zod';
+import {runInTransaction} from '../../database/connection.js';
+import {createManager} from '../../modules/users/service.js';
+
+const optionsSchema = z.object({
+  email: emailField,
+  warehouse: warehouseInputSchema.shape.name,
+  'time-zone': warehouseInputSchema.shape.timeZone,
+});
+
+export default {
+  name: 'create-manager',
+  usage: '--email E --warehouse NAME --time-zone TZ',
+  options: {
+    email: {type: 'string'},
+    warehouse: {type: 'string'},
+    'time-zone': {type: 'string'},
+  },
+
+  async run({db, values}) {
+    const {
+      email,
+      warehouse: warehouseName,
+      'time-zone': timeZone,
+    } = parseInput(optionsSchema, values);
+    await runInTransaction(db, trx =>
+      createManager(trx, {email, warehouseName, timeZone}),
+    );
+    console.log(`${email} can now sign in as a manager of ${warehouseName}.`);
+  },
+};

@@ -1,0 +1,17 @@
+import {createMailer} from '../../mailer.js';
+
+export default {
+  name: 'send-test-mail',
+  usage: '[--email E]',
+  options: {email: {type: 'string'}},
+
+  async run({config, values, positionals}) {
+    const recipient = values.email ?? positionals[0] ?? config.MAIL_FROM;
+    await createMailer(config).sendMail({
+      to: recipient,
+      subject: 'Aisleworks test mail',
+      text: 'Aisleworks can send mail through this server.\n',
+    });
+    console.log(`The SMTP server accepted a message for ${recipient}.`);
+  },
+};

@@ -1,0 +1,73 @@
+import {readFileSync} from 'node:fs';
+import {MAX_JSON_BYTES} from '@aisleworks/domain/limits.js';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import Fastify from 'fastify';
+import {loadModuleExports} from './loadModules.js';
+import {createMailer} from './mailer.js';
+import {registerAccessControl} from './plugins/accessControl.js';
+import {registerBackgroundTasks} from './plugins/backgroundTasks.js';
+import {registerErrorHandler, sendError} from './plugins/errorHandler.js';
+import {registerOpenApi} from './plugins/openapi.js';
+import {registerValidation} from './plugins/validation.js';
+
+const CONTENT_SECURITY_DIRECTIVES = {
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  fontSrc: ["'self'"],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  upgradeInsecureRequests: null,
+};
+
+/**
+ * Creates the Fastify instance. The caller migrates and closes `db`.
+ * `webRoot` is the directory of the browser build, served at `/`.
+ */
+export async function createServer({config, db, webRoot, logStream}) {
+  const app = Fastify({
+    logger: {level: config.LOG_LEVEL, stream: logStream},
+    // `true` trusts only the adjacent proxy; trusting every hop would let clients choose their IP.
+    trustProxy:
+      config.TRUST_PROXY === true
+        ? (address, hopIndex) => hopIndex === 0
+        : config.TRUST_PROXY,
+    https: config.TLS_CERT_FILE && {
+      cert: readFileSync(config.TLS_CERT_FILE),
+      key: readFileSync(config.TLS_KEY_FILE),
+    },
+    bodyLimit: MAX_JSON_BYTES,
+    routerOptions: {maxParamLength: 1600},
+    frameworkErrors: sendError,
+  });
+  app.decorate('config', config);
+  app.decorate('db', {getter: () => db});
+  app.decorate('mailer', createMailer(config));
+
+  registerValidation(app);
+  registerErrorHandler(app);
+  await registerBackgroundTasks(app);
+  await app.register(helmet, {
+    contentSecurityPolicy: {directives: CONTENT_SECURITY_DIRECTIVES},
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    globalDecompression: false,
+  });
+  await registerOpenApi(app);
+
+  await app.register(
+    async api => {
+      registerAccessControl(api);
+      for (const registerRoutes of await loadModuleExports('routes.js')) {
+        api.register(async scope => registerRoutes(scope));
+      }
+    },
+    {prefix: '/api'},
+  );
+  if (webRoot) {
+    await app.register(fastifyStatic, {root: webRoot});
+  }
+  return app;
+}

@@ -1,0 +1,78 @@
+import {setTimeout as delay} from 'node:timers/promises';
+import knex from 'knex';
+
+const MAX_TRANSACTION_ATTEMPTS = 4;
+
+// sql_mode is set explicitly because the driver's escaping assumes NO_BACKSLASH_ESCAPES is off.
+const SESSION_STATEMENTS = [
+  "SET SESSION time_zone = '+00:00', sql_mode = 'TRADITIONAL', innodb_lock_wait_timeout = 10",
+  'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
+];
+
+async function configureSession(connection) {
+  for (const statement of SESSION_STATEMENTS) {
+    await connection.promise().query(statement);
+  }
+}
+
+export function connectDatabase(databaseUrl) {
+  return knex({
+    client: 'mysql2',
+    connection: {
+      uri: databaseUrl,
+      charset: 'utf8mb4',
+      timezone: 'Z',
+      dateStrings: ['DATE'],
+      // Stored decimals have at most 15 significant digits, so the conversion is exact.
+      decimalNumbers: true,
+    },
+    pool: {
+      min: 0,
+      max: 20,
+      afterCreate: (connection, done) =>
+        configureSession(connection).then(() => done(null, connection), done),
+    },
+    acquireConnectionTimeout: 10_000,
+    // Keeps bound values out of error messages, and therefore out of the logs.
+    compileSqlOnError: false,
+    // knex also throws every connection failure that it warns about.
+    log: {warn() {}},
+  });
+}
+
+/** Runs `work(trx)` at READ COMMITTED. It is retried after a deadlock, so it must do no other I/O. */
+export async function runInTransaction(db, work) {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await db.transaction(async trx => work(trx));
+    } catch (error) {
+      if (
+        error.code !== 'ER_LOCK_DEADLOCK' ||
+        attempt === MAX_TRANSACTION_ATTEMPTS
+      ) {
+        throw error;
+      }
+      await delay(Math.random() * 20 * attempt);
+    }
+  }
+}
+
+/** Runs `work(trx)` with all reads taken from one consistent snapshot. */
+export function runInSnapshot(db, work) {
+  return db.transaction(async trx => work(trx), {
+    isolationLevel: 'repeatable read',
+  });
+}
+
+export function isDatabaseUnavailable(error) {
+  return (
+    error.fatal === true ||
+    error.name === 'KnexTimeoutError' ||
+    [
+      'ER_LOCK_WAIT_TIMEOUT',
+      'ER_LOCK_DEADLOCK',
+      'ER_SERVER_SHUTDOWN',
+      'ER_CON_COUNT_ERROR',
+    ].includes(error.code)
+  );
+}

@@ -1,0 +1,76 @@
+import {createHash, randomBytes} from 'node:crypto';
+
+const TOKEN_IDLE_TIMEOUT_MS = 30 * 24 * 3_600_000;
+const LAST_USE_RESOLUTION_MS = 60_000;
+
+export function hashSecret(secret) {
+  return createHash('sha256').update(secret).digest('hex');
+}
+
+export async function issueToken(trx, userId) {
+  const token = randomBytes(32).toString('base64url');
+  const now = new Date();
+  await trx('auth_tokens').insert({
+    tokenHash: hashSecret(token),
+    userId,
+    createdAt: now,
+    lastUsedAt: now,
+  });
+  return token;
+}
+
+/** Returns the active user that `token` belongs to, or null. API keys have no idle timeout. */
+export async function authenticateToken(db, token) {
+  const tokenHash = hashSecret(token);
+  const [[row]] = await db.raw(
+    `SELECT users.id, kind, email, name, role, warehouseId, lastUsedAt
+     FROM auth_tokens JOIN users ON users.id = userId WHERE tokenHash = ? AND active`,
+    [tokenHash],
+  );
+  if (!row) {
+    return null;
+  }
+  const {lastUsedAt, ...user} = row;
+  const idleMs = Date.now() - lastUsedAt;
+  if (user.kind === 'person' && idleMs > TOKEN_IDLE_TIMEOUT_MS) {
+    return null;
+  }
+  if (idleMs > LAST_USE_RESOLUTION_MS) {
+    await db('auth_tokens').where({tokenHash}).update({lastUsedAt: new Date()});
+  }
+  return user;
+}
+
+export async function revokeToken(db, token) {
+  await db('auth_tokens')
+    .where({tokenHash: hashSecret(token)})
+    .delete();
+}
+
+export async function revokeUserTokens(trx, userId) {
+  await trx('auth_tokens').where({userId}).delete();
+}
+
+/** Records a device's completed sync; at most once a minute while `unsentCount` is unchanged. */
+export async function recordDeviceSync(db, token, {deviceName, unsentCount}) {
+  await db('auth_tokens')
+    .where({tokenHash: hashSecret(token)})
+    .where(isOutdated =>
+      isOutdated
+        .whereNull('lastSyncAt')
+        .orWhere(
+          'lastSyncAt',
+          '<',
+          new Date(Date.now() - LAST_USE_RESOLUTION_MS),
+        )
+        .orWhereNot({unsentCount}),
+    )
+    .update({deviceName, unsentCount, lastSyncAt: new Date()});
+}
+
+export async function deleteIdleTokens(db) {
+  await db('auth_tokens')
+    .where('lastUsedAt', '<', new Date(Date.now() - TOKEN_IDLE_TIMEOUT_MS))
+    .whereIn('userId', db('users').where({kind: 'person'}).select('id'))
+    .delete();
+}

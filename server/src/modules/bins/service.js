@@ -1,0 +1,62 @@
+import {foldCase} from '@aisleworks/domain/codes.js';
+import {defineErrors} from '@aisleworks/domain/errors.js';
+import {assertUnique} from '../../records/references.js';
+import {
+  createRecord,
+  deleteRecord,
+  updateRecord,
+} from '../../records/saveRecords.js';
+import {assertBarcodesAvailable} from '../items/barcodes.js';
+import {binRepository} from './repository.js';
+
+const createBinError = defineErrors({
+  SYSTEM_BIN: [
+    409,
+    '{{code}} is a system bin and cannot be renamed or deleted.',
+  ],
+  BIN_NOT_EMPTY: [409, '{{code}} still holds stock. Move it first.'],
+});
+
+/** Returns `input` with the defaults of a new bin. */
+export function buildBin(input) {
+  return {
+    kind: 'storage',
+    deleted: false,
+    ...input,
+    barcode: input.barcode ?? input.code,
+  };
+}
+
+async function assertCodesAvailable(trx, bin) {
+  await assertUnique(trx, binRepository, bin, {
+    field: 'code',
+    label: 'Bin code',
+    where: {warehouseId: bin.warehouseId, codeKey: foldCase(bin.code)},
+  });
+  await assertBarcodesAvailable(trx, [bin]);
+}
+
+export async function createBin(trx, user, input) {
+  const bin = buildBin(input);
+  await assertCodesAvailable(trx, bin);
+  return createRecord(trx, user, binRepository, bin);
+}
+
+export async function updateBin(trx, user, bin, changes) {
+  const changed = buildBin({...bin, ...changes});
+  if (bin.kind !== 'storage' && changed.code !== bin.code) {
+    throw createBinError('SYSTEM_BIN', {field: 'code', code: bin.code});
+  }
+  await assertCodesAvailable(trx, changed);
+  return updateRecord(trx, user, binRepository, bin, changed);
+}
+
+export async function deleteBin(trx, user, bin) {
+  if (bin.kind !== 'storage') {
+    throw createBinError('SYSTEM_BIN', {code: bin.code});
+  }
+  if (await trx('stock_balances').where({binId: bin.id}).first('qty')) {
+    throw createBinError('BIN_NOT_EMPTY', {code: bin.code});
+  }
+  await deleteRecord(trx, user, binRepository, bin);
+}

@@ -1,0 +1,17 @@
+import Repository from '../../records/Repository.js';
+
+export const companyRepository = new Repository({
+  collection: 'companies',
+  table: 'companies',
+  label: 'company',
+  columns: ['name', 'currency', 'email', 'phone', 'address'],
+  columnTypes: {address: 'json'},
+});
+
+/** Returns the installation's one company, which is created with the first manager. */
+export async function getCompany(db) {
+  const [company] = await companyRepository.findWhere(db, query =>
+    query.limit(1),
+  );
+  return company;
+}

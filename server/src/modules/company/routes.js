@@ -1,0 +1,16 @@
+import {companyInputSchema} from '@aisleworks/domain/masterData/schemas.js';
+import {registerRecordRoutes} from '../../records/recordRoutes.js';
+import {updateRecord} from '../../records/saveRecords.js';
+import {companyRepository} from './repository.js';
+
+export default function registerCompanyRoutes(app) {
+  registerRecordRoutes(app, {
+    path: '/companies',
+    repository: companyRepository,
+    readPermission: 'lookup',
+    writePermission: 'manage',
+    inputSchema: companyInputSchema,
+    update: (trx, user, company, changes) =>
+      updateRecord(trx, user, companyRepository, company, changes),
+  });
+}

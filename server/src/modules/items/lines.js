@@ -1,0 +1,32 @@
+import {v7 as createUuid} from 'uuid';
+import {loadReferences} from '../../records/references.js';
+import {itemRepository} from './repository.js';
+
+/**
+ * Returns document lines with a new `id`, the item's `sku`, `itemName` and `uom`, and the fields of
+ * `getDefaults(line, item)`. A deleted item is refused unless `previousLines` already has it.
+ */
+export async function buildItemLines(
+  db,
+  {lines, previousLines = [], getDefaults},
+) {
+  const getItem = await loadReferences(
+    db,
+    itemRepository,
+    lines.map(line => line.itemId),
+  );
+  const previousItemIds = new Set(previousLines.map(line => line.itemId));
+  return lines.map((line, index) => {
+    const item = getItem(line.itemId, `lines.${index}.itemId`, {
+      allowDeleted: previousItemIds.has(line.itemId),
+    });
+    return {
+      ...line,
+      id: createUuid(),
+      sku: item.sku,
+      itemName: item.name,
+      uom: item.uom,
+      ...getDefaults(line, item),
+    };
+  });
+}

@@ -1,0 +1,137 @@
+import {getLotId} from '@aisleworks/domain/codes.js';
+import {SYSTEM_BIN_CODES} from '@aisleworks/domain/masterData/bins.js';
+import RecordStore from '@aisleworks/domain/state/RecordStore.js';
+import {ORDER_COLLECTIONS} from '@aisleworks/domain/stock/schemas.js';
+import {TRANSACTION_TYPES} from '@aisleworks/domain/stock/transactionTypes.js';
+import {uniq, uniqBy} from 'es-toolkit';
+import {queryInChunks} from '../../database/bulk.js';
+import {
+  findBalances,
+  findLots,
+  findValuations,
+  getLotKey,
+  LOT_KEY_COLUMNS,
+} from './balances.js';
+import {POSTING_PARTICIPANTS} from './participants.js';
+import {findTransactions, findTransactionsWithEntries} from './transactions.js';
+
+const BIN_COLUMNS = ['id', 'warehouseId', 'code', 'barcode', 'kind', 'deleted'];
+
+function listRefIds(transactions, refType) {
+  return uniq(
+    transactions
+      .filter(transaction => transaction.refType === refType)
+      .map(({refId}) => refId),
+  );
+}
+
+async function lockOrders(trx, state, transactions) {
+  for (const [refType, collection] of Object.entries(ORDER_COLLECTIONS)) {
+    const ids = listRefIds(transactions, refType);
+    if (ids.length > 0) {
+      const {repository} = POSTING_PARTICIPANTS.find(
+        participant => participant.repository?.collection === collection,
+      );
+      state.putAll({
+        [collection]: await repository.findByIds(trx, ids, {lock: true}),
+      });
+    }
+  }
+}
+
+/** Locks items in id order. Every writer of an item's stock, lots or rental units holds this lock. */
+export async function lockItems(trx, itemIds) {
+  const rows = await queryInChunks(uniq(itemIds).sort(), ids =>
+    trx('items')
+      .select('id', 'sku', 'name', 'uom', 'tracking', 'unitCost')
+      .whereIn('id', ids)
+      .orderBy('id')
+      .forUpdate(),
+  );
+  return rows.map(row => ({...row, barcodes: []}));
+}
+
+async function loadBins(trx, lines, serialBalances) {
+  const binIds = [...lines, ...serialBalances].flatMap(line => [
+    line.fromBinId,
+    line.toBinId,
+    line.binId,
+  ]);
+  // The shared lock keeps a bin from being deleted while stock moves into it.
+  const namedBins = await queryInChunks(new Set(binIds.filter(Boolean)), ids =>
+    trx('bins').select(BIN_COLUMNS).whereIn('id', ids).forShare(),
+  );
+  return [
+    ...namedBins,
+    ...(await trx('bins')
+      .select(BIN_COLUMNS)
+      .whereIn('kind', Object.keys(SYSTEM_BIN_CODES))),
+  ];
+}
+
+/**
+ * Locks and loads everything that `transactions` read. Order headers are locked first and items
+ * second, each sorted by id, so that concurrent postings cannot deadlock.
+ */
+export async function loadPostingState(trx, transactions) {
+  const reversedIds = listRefIds(transactions, 'stockTxn');
+  const originals = await findTransactionsWithEntries(trx, reversedIds);
+  const state = RecordStore.from({stockTxns: originals});
+  await lockOrders(trx, state, [...transactions, ...originals]);
+
+  const lines = transactions.flatMap(transaction => [
+    ...(transaction.lines ?? []),
+    ...(TRANSACTION_TYPES[transaction.type].listImpliedLines?.(
+      state,
+      transaction,
+    ) ?? []),
+  ]);
+  const items = await lockItems(
+    trx,
+    lines.map(line => line.itemId),
+  );
+  state.putAll({items});
+
+  const lotKeys = uniqBy(lines, getLotId).map(getLotKey);
+  const loadByLotKey = (find, keys) =>
+    queryInChunks(keys, part =>
+      find(trx, query => query.whereIn(LOT_KEY_COLUMNS, part)),
+    );
+  const balances = await loadByLotKey(findBalances, lotKeys);
+  state.putAll({
+    balances,
+    lots: await loadByLotKey(
+      findLots,
+      lotKeys.filter(([, lotOrSerial]) => lotOrSerial),
+    ),
+    valuations: await findValuations(
+      trx,
+      items.map(item => item.id),
+    ),
+    bins: await loadBins(
+      trx,
+      lines,
+      balances.filter(
+        ({itemId}) => state.get('items', itemId).tracking === 'serial',
+      ),
+    ),
+    warehouses: await trx('warehouses').select('id', 'name', 'timeZone'),
+    // The originals are read again because another reversal may have committed before the locks.
+    stockTxns: [
+      ...(await findTransactions(
+        trx,
+        transactions.map(({id}) => id),
+      )),
+      ...(await findTransactionsWithEntries(
+        trx,
+        originals.filter(({status}) => status === 'posted').map(({id}) => id),
+      )),
+    ],
+  });
+  for (const {loadRecords} of POSTING_PARTICIPANTS) {
+    state.putAll(
+      (await loadRecords?.(trx, {state, transactions, lines})) ?? {},
+    );
+  }
+  return state;
+}

@@ -1,0 +1,82 @@
+import {createError} from '@aisleworks/domain/errors.js';
+import {
+  isDatabaseUnavailable,
+  runInTransaction,
+} from '../../database/connection.js';
+import {createFailure, postStockTransactions} from './postStockTransactions.js';
+
+const MAX_BATCHES_PER_COMMIT = 64;
+
+/** A commit that takes longer is assumed to wait for a lock, and no longer delays the next one. */
+const STALL_TIMEOUT_MS = 50;
+
+/**
+ * Returns `postBatch({user, requests})`. Batches that arrive while a commit is in progress are
+ * posted together in the next database transaction (group commit).
+ */
+export function createPostingQueue(db) {
+  const waitingJobs = [];
+  let isCommitting = false;
+
+  const commit = batches =>
+    runInTransaction(db, trx => postStockTransactions(trx, batches));
+
+  /** Posts one request per commit, so that a unique key violation fails only the request that causes it. */
+  async function postSeparately({user, requests}) {
+    const settled = [];
+    for (const request of requests) {
+      const result = await commit([
+        {user, requests: [...settled, request]},
+      ]).then(
+        ([results]) => results.at(-1),
+        error =>
+          error.code === 'ER_DUP_ENTRY'
+            ? createFailure(createError('DUPLICATE_RECORD'))
+            : Promise.reject(error),
+      );
+      settled.push({...request, result});
+    }
+    return settled.map(request => request.result);
+  }
+
+  async function runJobs(jobs) {
+    try {
+      const results = await commit(jobs.map(job => job.batch));
+      jobs.forEach((job, index) => job.resolve(results[index]));
+    } catch (error) {
+      const isConnectionLost =
+        isDatabaseUnavailable(error) && error.code !== 'ER_LOCK_WAIT_TIMEOUT';
+      for (const job of jobs) {
+        if (jobs.length > 1 && !isConnectionLost) {
+          runJobs([job]);
+        } else if (error.code === 'ER_DUP_ENTRY') {
+          job.resolve(postSeparately(job.batch));
+        } else {
+          job.reject(error);
+        }
+      }
+    }
+  }
+
+  async function drainQueue() {
+    isCommitting = true;
+    while (waitingJobs.length > 0) {
+      await new Promise(resolve => {
+        const timer = setTimeout(resolve, STALL_TIMEOUT_MS);
+        runJobs(waitingJobs.splice(0, MAX_BATCHES_PER_COMMIT)).then(() => {
+          clearTimeout(timer);
+          resolve();
+        });
+      });
+    }
+    isCommitting = false;
+  }
+
+  return batch =>
+    new Promise((resolve, reject) => {
+      waitingJobs.push({batch, resolve, reject});
+      if (!isCommitting) {
+        drainQueue();
+      }
+    });
+}

@@ -1,0 +1,33 @@
+import {parseBalanceId, parseLotId} from '@aisleworks/domain/codes.js';
+import {
+  BALANCE_KEY_COLUMNS,
+  findBalances,
+  findLots,
+  getBalanceKey,
+  getLotKey,
+  LOT_KEY_COLUMNS,
+} from './balances.js';
+
+const HAS_STOCK_SQL = `EXISTS (SELECT 1 FROM stock_balances AS balance
+  WHERE balance.itemId = lots.itemId AND balance.lotOrSerial = lots.lotOrSerial AND warehouseId = ?)`;
+
+export default [
+  {
+    collection: 'balances',
+    permission: 'lookup',
+    keyColumns: BALANCE_KEY_COLUMNS,
+    getKey: id => getBalanceKey(parseBalanceId(id)),
+    findRecords: (db, warehouseId, modifyQuery) =>
+      findBalances(db, query => query.where({warehouseId}).modify(modifyQuery)),
+  },
+  {
+    collection: 'lots',
+    permission: 'lookup',
+    keyColumns: LOT_KEY_COLUMNS,
+    getKey: id => getLotKey(parseLotId(id)),
+    findRecords: (db, warehouseId, modifyQuery) =>
+      findLots(db, query =>
+        query.whereRaw(HAS_STOCK_SQL, [warehouseId]).modify(modifyQuery),
+      ),
+  },
+];

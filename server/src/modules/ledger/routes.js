@@ -1,0 +1,89 @@
+import {createError} from '@aisleworks/domain/errors.js';
+import {codeField, idField} from '@aisleworks/domain/fields.js';
+import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {pick} from 'es-toolkit';
+import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
+import {idParamsSchema} from '../../records/recordRoutes.js';
+import {balanceSchema, listBalances} from './balances.js';
+import {listItemHistory} from './itemHistory.js';
+import {registerPostingRoutes} from './postingRoutes.js';
+import {ledgerEntrySchema, storedTransactionSchema} from './schemas.js';
+import {
+  findTransactionsWithEntries,
+  listTransactions,
+  presentTransaction,
+} from './transactions.js';
+
+const warehousePageQuerySchema = pageQuerySchema.extend({
+  warehouseId: idField.optional(),
+});
+
+function getFilters({user, query}) {
+  return {...query, warehouseId: resolveWarehouseId(user, query.warehouseId)};
+}
+
+export default function registerLedgerRoutes(app) {
+  const {db} = app;
+  registerPostingRoutes(app);
+
+  app.get('/stock-balances', {
+    config: {permission: 'lookup'},
+    schema: {
+      summary: 'List balances',
+      querystring: warehousePageQuerySchema.extend({
+        itemId: idField.optional(),
+        binId: idField.optional(),
+      }),
+      response: {200: createPageSchema(balanceSchema)},
+    },
+    handler: async request => listBalances(db, getFilters(request)),
+  });
+
+  app.get('/ledger-entries', {
+    config: {permission: 'lookup'},
+    schema: {
+      summary: "List an item's movements with the running balance",
+      querystring: warehousePageQuerySchema.extend({
+        itemId: idField,
+        lotOrSerial: codeField.optional(),
+      }),
+      response: {200: createPageSchema(ledgerEntrySchema)},
+    },
+    handler: async request => listItemHistory(db, getFilters(request)),
+  });
+
+  app.get('/stock-txns', {
+    config: {permission: 'manage'},
+    schema: {
+      summary: 'List stock transactions; status=held lists the approvals',
+      querystring: warehousePageQuerySchema.extend({
+        status: storedTransactionSchema.shape.status.default('posted'),
+        type: storedTransactionSchema.shape.type.optional(),
+        refId: idField.optional(),
+      }),
+      response: {200: createPageSchema(storedTransactionSchema)},
+    },
+    handler: async request =>
+      listTransactions(
+        db,
+        pick(getFilters(request), ['warehouseId', 'status', 'type', 'refId']),
+        request.query,
+      ),
+  });
+
+  app.get('/stock-txns/:id', {
+    config: {permission: 'manage'},
+    schema: {
+      summary: 'Read one stock transaction with its ledger entries',
+      params: idParamsSchema,
+      response: {200: storedTransactionSchema},
+    },
+    async handler({params}) {
+      const [stored] = await findTransactionsWithEntries(db, [params.id]);
+      if (!stored) {
+        throw createError('NOT_FOUND', {label: 'stock action'});
+      }
+      return {...presentTransaction(stored), entries: stored.entries};
+    },
+  });
+}

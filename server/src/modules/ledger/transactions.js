@@ -1,0 +1,140 @@
+import {groupBy} from 'es-toolkit';
+import {insertRows, queryInChunks} from '../../database/bulk.js';
+import {fetchPage} from '../../records/paging.js';
+import {
+  buildRow,
+  createUserNameLookup,
+  readRow,
+  selectColumns,
+} from '../../records/rows.js';
+
+// A stored transaction has the status `posted`, `held` (awaiting approval) or `declined`.
+// `createdAt` is the device's time and `postedAt` the server's.
+const TRANSACTION_TABLE = {
+  table: 'stock_txns',
+  columns: [
+    'id',
+    'type',
+    'status',
+    'warehouseId',
+    'userId',
+    'refType',
+    'refId',
+    'payload',
+    'createdAt',
+    'postedAt',
+    'decidedById',
+    'declineReason',
+    'reversedById',
+  ],
+  columnTypes: {payload: 'json', createdAt: 'timestamp', postedAt: 'timestamp'},
+  lookups: {
+    userName: createUserNameLookup('userId'),
+    decidedByName: createUserNameLookup('decidedById'),
+  },
+};
+
+export const ENTRY_TABLE = {
+  table: 'ledger_entries',
+  columns: [
+    'txnId',
+    'type',
+    'warehouseId',
+    'itemId',
+    'lotOrSerial',
+    'fromBinId',
+    'toBinId',
+    'qty',
+    'unitCost',
+    'valueChange',
+    'refType',
+    'refId',
+    'refLineId',
+    'userId',
+    'createdAt',
+    'postedAt',
+  ],
+  columnTypes: {
+    lotOrSerial: 'lot',
+    createdAt: 'timestamp',
+    postedAt: 'timestamp',
+  },
+};
+
+/** Returns a stored transaction as the API shows it: the submitted fields plus the server's. */
+export function presentTransaction({payload, entries, ...stored}) {
+  return {...payload, ...stored};
+}
+
+export async function findTransactions(db, ids, {lock = false} = {}) {
+  const rows = await queryInChunks(ids, part =>
+    selectColumns(db, TRANSACTION_TABLE)
+      .whereIn('id', part)
+      .modify(query => lock && query.forUpdate()),
+  );
+  return rows.map(row => readRow(row, TRANSACTION_TABLE.columnTypes));
+}
+
+export async function findTransactionsWithEntries(db, ids) {
+  const transactions = await findTransactions(db, ids);
+  const rows = await queryInChunks(ids, part =>
+    selectColumns(db, ENTRY_TABLE).whereIn('txnId', part).orderBy('id'),
+  );
+  const entriesByTxnId = groupBy(
+    rows.map(row => readRow(row, ENTRY_TABLE.columnTypes)),
+    entry => entry.txnId,
+  );
+  return transactions.map(stored => ({
+    ...stored,
+    entries: entriesByTxnId[stored.id] ?? [],
+  }));
+}
+
+export async function listTransactions(db, conditions, pageQuery) {
+  const query = selectColumns(db, TRANSACTION_TABLE).where(conditions);
+  const page = await fetchPage(
+    query,
+    {columns: ['postedAt', 'id'], direction: 'desc'},
+    pageQuery,
+  );
+  return {
+    ...page,
+    data: page.data.map(row =>
+      presentTransaction(readRow(row, TRANSACTION_TABLE.columnTypes)),
+    ),
+  };
+}
+
+export async function insertTransactions(trx, transactions) {
+  await insertRows(
+    trx,
+    TRANSACTION_TABLE.table,
+    transactions.map(stored => buildRow(stored, TRANSACTION_TABLE)),
+  );
+  const entryRows = transactions.flatMap(
+    ({
+      id,
+      type,
+      warehouseId,
+      refType,
+      refId,
+      userId,
+      createdAt,
+      postedAt,
+      entries,
+    }) => {
+      const header = {
+        txnId: id,
+        type,
+        warehouseId,
+        refType,
+        refId,
+        userId,
+        createdAt,
+        postedAt,
+      };
+      return entries.map(entry => buildRow({...header, ...entry}, ENTRY_TABLE));
+    },
+  );
+  await insertRows(trx, ENTRY_TABLE.table, entryRows);
+}

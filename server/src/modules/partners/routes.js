@@ -1,0 +1,41 @@
+import {partnerInputSchema} from '@aisleworks/domain/masterData/schemas.js';
+import {registerRecordRoutes} from '../../records/recordRoutes.js';
+import {assertUnique} from '../../records/references.js';
+import {
+  createRecord,
+  deleteRecord,
+  updateRecord,
+} from '../../records/saveRecords.js';
+import {customerRepository, supplierRepository} from './repository.js';
+
+const UNIQUE_EXTERNAL_ID = {field: 'externalId', label: 'The external ID'};
+
+function registerPartnerCollection(app, repository, permission) {
+  registerRecordRoutes(app, {
+    path: `/${repository.table}`,
+    repository,
+    readPermission: permission,
+    writePermission: permission,
+    inputSchema: partnerInputSchema,
+    async create(trx, user, input) {
+      await assertUnique(trx, repository, input, UNIQUE_EXTERNAL_ID);
+      return createRecord(trx, user, repository, input);
+    },
+    async update(trx, user, partner, changes) {
+      await assertUnique(
+        trx,
+        repository,
+        {...partner, ...changes},
+        UNIQUE_EXTERNAL_ID,
+      );
+      return updateRecord(trx, user, repository, partner, changes);
+    },
+    remove: (trx, user, partner) =>
+      deleteRecord(trx, user, repository, partner),
+  });
+}
+
+export default function registerPartnerRoutes(app) {
+  registerPartnerCollection(app, customerRepository, 'editCustomers');
+  registerPartnerCollection(app, supplierRepository, 'manage');
+}

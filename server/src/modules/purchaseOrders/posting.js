@@ -1,0 +1,3 @@
+import {purchaseOrderRepository} from './repository.js';
+
+export default {repository: purchaseOrderRepository};

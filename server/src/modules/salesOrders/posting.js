@@ -1,0 +1,3 @@
+import {salesOrderRepository} from './repository.js';
+
+export default {repository: salesOrderRepository};

@@ -1,0 +1,14 @@
+import {UNSHIPPED_STATUSES} from '@aisleworks/domain/sales/salesOrders.js';
+import {createReplicaSource} from '../sync/replicaSource.js';
+import {salesOrderRepository} from './repository.js';
+
+export default createReplicaSource({
+  repository: salesOrderRepository,
+  permission: 'fulfil',
+  applyFilter: query =>
+    query
+      .whereIn('status', UNSHIPPED_STATUSES)
+      .orWhereRaw(
+        "status = 'cancelled' AND EXISTS (SELECT 1 FROM sales_order_allocations WHERE orderId = sales_orders.id)",
+      ),
+});

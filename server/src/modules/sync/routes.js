@@ -1,0 +1,74 @@
+import {idField, nameField} from '@aisleworks/domain/fields.js';
+import {MAX_QUEUE_LENGTH} from '@aisleworks/domain/limits.js';
+import {resolveWarehouseId, ROLES} from '@aisleworks/domain/roles.js';
+import {z} from 'zod';
+import {pageQuerySchema} from '../../records/paging.js';
+import {recordDeviceSync} from '../auth/tokens.js';
+import {resultSchema} from '../ledger/schemas.js';
+import {readSyncPage} from './service.js';
+
+const syncQuerySchema = pageQuerySchema
+  .pick({cursor: true})
+  .extend({warehouseId: idField.optional()});
+
+const syncPageSchema = z.object({
+  reset: z.boolean(),
+  changes: z.record(
+    z.string(),
+    z.object({
+      records: z.array(z.looseObject({id: z.string()})),
+      deletedIds: z.array(z.string()),
+    }),
+  ),
+  results: z.array(resultSchema),
+  hasMore: z.boolean(),
+  nextCursor: z.string(),
+  user: z.looseObject({id: idField, role: z.enum(ROLES), warehouseId: idField}),
+});
+
+export default function registerSyncRoutes(app) {
+  const {db} = app;
+  const readPage = (user, input) =>
+    readSyncPage(
+      db,
+      {...user, warehouseId: resolveWarehouseId(user, input.warehouseId)},
+      input,
+    );
+
+  app.get('/sync', {
+    config: {permission: 'lookup'},
+    schema: {
+      summary: 'Read replica pages, then deltas',
+      querystring: syncQuerySchema,
+      response: {200: syncPageSchema},
+    },
+    handler: async ({user, query}) => readPage(user, query),
+  });
+
+  app.post('/sync', {
+    config: {permission: 'lookup'},
+    logLevel: 'warn',
+    schema: {
+      summary:
+        'Read a replica page and the outcome of queued transactions from one snapshot',
+      body: syncQuerySchema.extend({
+        transactionIds: z.array(idField).max(MAX_QUEUE_LENGTH).default([]),
+        deviceName: nameField.optional(),
+      }),
+      response: {200: syncPageSchema},
+    },
+    async handler({user, token, body}) {
+      const page = await readPage(user, body);
+      if (body.deviceName && !page.hasMore) {
+        const unsentCount =
+          body.transactionIds.length -
+          page.results.filter(({status}) => status === 200).length;
+        await recordDeviceSync(db, token, {
+          deviceName: body.deviceName,
+          unsentCount,
+        });
+      }
+      return page;
+    },
+  });
+}

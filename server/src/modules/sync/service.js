@@ -1,0 +1,188 @@
+import {hasPermission} from '@aisleworks/domain/roles.js';
+import {z} from 'zod';
+import {queryInChunks} from '../../database/bulk.js';
+import {runInSnapshot} from '../../database/connection.js';
+import {loadModuleExports} from '../../loadModules.js';
+import {sequenceChanges} from '../../records/changeFeed.js';
+import {applyKeyset, decodeCursor, encodeCursor} from '../../records/paging.js';
+import {getStoredResult} from '../ledger/postStockTransactions.js';
+import {getRecentCutoff} from './replicaSource.js';
+
+const RECORDS_PER_PAGE = 5000;
+const FEED_ROWS_PER_PAGE = 2000;
+
+const SOURCES = await loadModuleExports('replica.js');
+
+const positionSchema = z.object({
+  scope: z.string(),
+  loadedAt: z.number(),
+  // The last feed row read. Its timestamp distinguishes it from a row that reuses the sequence
+  // number after the database was restored from a backup.
+  feed: z.object({sequenceNumber: z.int(), createdAt: z.number()}),
+  // Present until the full load has read every collection.
+  load: z
+    .object({sourceIndex: z.int().min(0), afterId: z.string().optional()})
+    .optional(),
+});
+
+function toFeedPosition({sequenceNumber, createdAt}) {
+  return {sequenceNumber, createdAt: createdAt.getTime()};
+}
+
+async function isPositionValid(trx, position, scope) {
+  // Finished records age out without a feed row, so an old replica is reloaded to drop them.
+  if (position?.scope !== scope || position.loadedAt < getRecentCutoff()) {
+    return false;
+  }
+  const row = await trx('change_feed')
+    .where({sequenceNumber: position.feed.sequenceNumber})
+    .first('createdAt');
+  return row?.createdAt.getTime() === position.feed.createdAt;
+}
+
+async function createStartPosition(trx, scope) {
+  const lastRow = await trx('change_feed')
+    .orderBy('sequenceNumber', 'desc')
+    .first('sequenceNumber', 'createdAt');
+  return {
+    scope,
+    loadedAt: Date.now(),
+    feed: toFeedPosition(lastRow),
+    load: {sourceIndex: 0},
+  };
+}
+
+async function readLoadPage(trx, {sources, warehouseId, position}) {
+  const changes = {};
+  let {sourceIndex, afterId} = position.load;
+  let capacity = RECORDS_PER_PAGE;
+  while (capacity > 0 && sourceIndex < sources.length) {
+    const {collection, keyColumns, getKey, findRecords} = sources[sourceIndex];
+    const records = await findRecords(trx, warehouseId, query =>
+      applyKeyset(
+        query.limit(capacity),
+        {columns: keyColumns},
+        afterId && getKey(afterId),
+      ),
+    );
+    changes[collection] = {records, deletedIds: []};
+    capacity -= records.length;
+    [sourceIndex, afterId] =
+      capacity > 0
+        ? [sourceIndex + 1, undefined]
+        : [sourceIndex, records.at(-1).id];
+  }
+  const load =
+    sourceIndex < sources.length ? {sourceIndex, afterId} : undefined;
+  return {changes, position: {...position, load}, hasMore: true};
+}
+
+/** Returns the next feed rows. The last page includes rows that are committed but not yet numbered. */
+async function readFeedRows(trx, afterNumber) {
+  const selectRows = () =>
+    trx('change_feed')
+      .select('id', 'sequenceNumber', 'warehouseId', 'recordCount', 'createdAt')
+      .limit(FEED_ROWS_PER_PAGE);
+  const candidates = [
+    ...(await selectRows()
+      .where('sequenceNumber', '>', afterNumber)
+      .orderBy('sequenceNumber')),
+    ...(await selectRows().whereNull('sequenceNumber')),
+  ];
+  const rows = [];
+  let recordCount = 0;
+  while (
+    rows.length < Math.min(candidates.length, FEED_ROWS_PER_PAGE - 1) &&
+    recordCount < RECORDS_PER_PAGE
+  ) {
+    recordCount += candidates[rows.length].recordCount;
+    rows.push(candidates[rows.length]);
+  }
+  return {rows, hasMore: rows.length < candidates.length};
+}
+
+async function readDeltaPage(trx, {sources, warehouseId, position}) {
+  const {rows, hasMore} = await readFeedRows(trx, position.feed.sequenceNumber);
+  const rowIds = rows
+    .filter(row => (row.warehouseId ?? warehouseId) === warehouseId)
+    .map(row => row.id);
+  const texts = await queryInChunks(rowIds, ids =>
+    trx('change_feed').whereIn('id', ids).pluck('changedIds'),
+  );
+  const changedIdLists = texts.map(text => JSON.parse(text));
+  const changes = {};
+  for (const {collection, keyColumns, getKey, findRecords} of sources) {
+    const ids = new Set(
+      changedIdLists.flatMap(changedIds => changedIds[collection] ?? []),
+    );
+    if (ids.size > 0) {
+      const records = await queryInChunks(ids, part =>
+        findRecords(trx, warehouseId, query =>
+          query.whereIn(keyColumns, part.map(getKey)),
+        ),
+      );
+      records.forEach(record => ids.delete(record.id));
+      changes[collection] = {records, deletedIds: [...ids]};
+    }
+  }
+  const lastRow = rows.findLast(row => row.sequenceNumber !== null);
+  return {
+    changes,
+    position: lastRow ? {...position, feed: toFeedPosition(lastRow)} : position,
+    hasMore,
+  };
+}
+
+async function readTransactionResults(trx, transactionIds) {
+  const rows = await queryInChunks(transactionIds, ids =>
+    trx('stock_txns')
+      .select('id', 'status', 'declineReason')
+      .whereIn('id', ids),
+  );
+  return rows.map(stored => {
+    const {status, error} = getStoredResult(stored);
+    return {id: stored.id, status, ...error?.toJSON()};
+  });
+}
+
+/**
+ * Returns the next page of the user's replica. Applied in order, the pages up to `hasMore: false`
+ * equal the database at the last page's snapshot, and `results` says which of `transactionIds`
+ * that snapshot contains. `reset` tells the device to start from an empty replica.
+ */
+export async function readSyncPage(db, user, {cursor, transactionIds = []}) {
+  const sources = SOURCES.filter(source =>
+    hasPermission(user, source.permission),
+  );
+  const scope = [
+    user.warehouseId,
+    ...sources.map(source => source.collection),
+  ].join();
+  const previousPosition = cursor
+    ? decodeCursor(cursor, positionSchema.nullable().catch(null))
+    : null;
+  await sequenceChanges(db);
+  return runInSnapshot(db, async trx => {
+    const reset = !(await isPositionValid(trx, previousPosition, scope));
+    const start = reset
+      ? await createStartPosition(trx, scope)
+      : previousPosition;
+    const readPage = start.load ? readLoadPage : readDeltaPage;
+    const {changes, position, hasMore} = await readPage(trx, {
+      sources,
+      warehouseId: user.warehouseId,
+      position: start,
+    });
+    const results = hasMore
+      ? []
+      : await readTransactionResults(trx, transactionIds);
+    return {
+      reset,
+      changes,
+      results,
+      hasMore,
+      nextCursor: encodeCursor(position),
+      user,
+    };
+  });
+}

@@ -1,0 +1,33 @@
+import {SYSTEM_BIN_CODES} from '@aisleworks/domain/masterData/bins.js';
+import {assertUnique} from '../../records/references.js';
+import {
+  createRecord,
+  saveRecords,
+  updateRecord,
+} from '../../records/saveRecords.js';
+import {binRepository} from '../bins/repository.js';
+import {warehouseRepository} from './repository.js';
+
+const UNIQUE_NAME = {field: 'name', label: 'The name'};
+
+export async function createWarehouse(trx, user, input) {
+  await assertUnique(trx, warehouseRepository, input, UNIQUE_NAME);
+  const warehouse = await createRecord(trx, user, warehouseRepository, input);
+  const revisions = Object.entries(SYSTEM_BIN_CODES).map(([kind, code]) => ({
+    before: null,
+    after: {warehouseId: warehouse.id, kind, code, barcode: code},
+    user,
+  }));
+  await saveRecords(trx, binRepository, revisions);
+  return warehouse;
+}
+
+export async function updateWarehouse(trx, user, warehouse, changes) {
+  await assertUnique(
+    trx,
+    warehouseRepository,
+    {...warehouse, ...changes},
+    UNIQUE_NAME,
+  );
+  return updateRecord(trx, user, warehouseRepository, warehouse, changes);
+}

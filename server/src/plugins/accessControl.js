@@ -1,0 +1,69 @@
+import {createError, parseInput} from '@aisleworks/domain/errors.js';
+import {idField} from '@aisleworks/domain/fields.js';
+import {
+  assertPermission,
+  getHiddenFields,
+  hasPermission,
+} from '@aisleworks/domain/roles.js';
+import {isPlainObject} from 'es-toolkit';
+import {authenticateToken} from '../modules/auth/tokens.js';
+
+function omitFieldsDeep(value, hiddenFields) {
+  if (Array.isArray(value)) {
+    return value.map(element => omitFieldsDeep(element, hiddenFields));
+  }
+  if (!isPlainObject(value)) {
+    return value;
+  }
+  const visible = {};
+  for (const field in value) {
+    if (!hiddenFields.has(field)) {
+      visible[field] = omitFieldsDeep(value[field], hiddenFields);
+    }
+  }
+  return visible;
+}
+
+/**
+ * Requires every route to declare `config.permission` (`public`, or a permission of roles.js),
+ * enforces it before the body is read, and removes costs and prices that the role may not see.
+ */
+export function registerAccessControl(app) {
+  app.decorateRequest('user', null);
+  app.decorateRequest('token', null);
+
+  app.addHook('onRoute', ({method, url, config}) => {
+    if (!config?.permission) {
+      throw new Error(`Route ${method} ${url} must declare config.permission`);
+    }
+  });
+
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    const {permission} = request.routeOptions.config;
+    if (permission === 'public') {
+      return;
+    }
+    request.token = /^Bearer (\S+)$/i.exec(
+      request.headers.authorization ?? '',
+    )?.[1];
+    const user =
+      request.token && (await authenticateToken(app.db, request.token));
+    if (!user) {
+      throw createError('UNAUTHENTICATED');
+    }
+    assertPermission(user, permission);
+    const selectedWarehouseId =
+      hasPermission(user, 'manage') && request.headers['x-warehouse-id'];
+    request.user = selectedWarehouseId
+      ? {...user, warehouseId: parseInput(idField, selectedWarehouseId)}
+      : user;
+  });
+
+  app.addHook('preSerialization', async ({user}, reply, payload) => {
+    const hiddenFields = user ? getHiddenFields(user) : [];
+    return hiddenFields.length > 0
+      ? omitFieldsDeep(payload, new Set(hiddenFields))
+      : payload;
+  });
+}

@@ -1,0 +1,47 @@
+import {createError, DomainError} from '@aisleworks/domain/errors.js';
+import {isDatabaseUnavailable} from '../database/connection.js';
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+function convertError(error, request) {
+  if (error instanceof DomainError) {
+    return error;
+  }
+  if (isDatabaseUnavailable(error)) {
+    return createError('DATABASE_UNAVAILABLE');
+  }
+  if (error.code === 'ER_DUP_ENTRY') {
+    return createError('DUPLICATE_RECORD');
+  }
+  if (error.code?.startsWith?.('ER_NO_REFERENCED_ROW')) {
+    return createError('UNKNOWN_REFERENCE', {label: 'record'});
+  }
+  if (error.statusCode === 413) {
+    return createError('TOO_LARGE', {
+      limit: `${request.routeOptions.bodyLimit / BYTES_PER_MEGABYTE} MB`,
+    });
+  }
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return createError('MALFORMED_REQUEST', {reason: error.message});
+  }
+  return createError('INTERNAL_ERROR');
+}
+
+export function sendError(error, request, reply) {
+  const domainError = convertError(error, request);
+  if (domainError.status >= 500) {
+    // Driver errors carry the SQL text with its values, so only these properties are logged.
+    request.log.error({code: error.code, stack: error.stack}, 'request failed');
+  }
+  return reply
+    .code(domainError.status)
+    .type('application/json')
+    .send(domainError.toJSON());
+}
+
+export function registerErrorHandler(app) {
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw createError('NOT_FOUND', {label: 'address'});
+  });
+}

@@ -1,0 +1,169 @@
+import {createError} from '@aisleworks/domain/errors.js';
+import {isEqual, uniq} from 'es-toolkit';
+import {deleteRowsByKey, insertRows, queryInChunks} from '../database/bulk.js';
+import {applySearch, fetchPage} from './paging.js';
+import {buildRow, getLookupSql, readRow, selectColumns} from './rows.js';
+
+/**
+ * Reads and writes versioned records and their child rows. Services write through `saveRecords`.
+ *
+ * Definition:
+ * - `collection`, `table`, and `label`, the record's name in error messages.
+ * - `columns`, besides id, version, createdAt and updatedAt; `columnTypes` and `lookups` (rows.js).
+ * - `derivedColumns`: `{column: record => value}`, written but not read.
+ * - `children`: `{field: {table, parentColumn, columns, columnTypes, lookups, historyLabel}}`. A
+ *   child table's primary key is (parentColumn, position). With `historyLabel`, the name of the
+ *   field that identifies a child to users, its changes appear in the record's history.
+ * - `searchColumns`; `sortColumn`, by default newest first.
+ * - `isWarehouseScoped`: users other than managers see only their warehouse's records.
+ */
+export default class Repository {
+  constructor(definition) {
+    Object.assign(
+      this,
+      {children: {}, lookups: {}, searchColumns: []},
+      definition,
+    );
+    this.columns = [
+      'id',
+      ...definition.columns,
+      'version',
+      'createdAt',
+      'updatedAt',
+    ];
+    this.columnTypes = {
+      ...definition.columnTypes,
+      createdAt: 'timestamp',
+      updatedAt: 'timestamp',
+    };
+  }
+
+  /** Returns the records selected by `modifyQuery(knexQueryBuilder)`. */
+  async findWhere(db, modifyQuery) {
+    return this.readRecords(
+      db,
+      await selectColumns(db, this).modify(modifyQuery),
+    );
+  }
+
+  /** Returns the records whose `column` has one of `values`. */
+  findByColumn(db, column, values, {lock = false} = {}) {
+    return queryInChunks(uniq([...values]).sort(), part =>
+      this.findWhere(db, query => {
+        query.whereIn(column, part);
+        if (lock) {
+          query.orderBy(column).forUpdate();
+        }
+      }),
+    );
+  }
+
+  findByIds(db, ids, options) {
+    return this.findByColumn(db, 'id', ids, options);
+  }
+
+  /** Returns the record, or throws a 404. */
+  async getById(db, id, options) {
+    const [record] = await this.findByIds(db, [id], options);
+    if (!record) {
+      throw createError('NOT_FOUND', {label: this.label});
+    }
+    return record;
+  }
+
+  async listPage(db, pageQuery, modifyQuery) {
+    const query = selectColumns(db, this).modify(modifyQuery);
+    const searchExpressions = this.searchColumns.map(column =>
+      this.lookups[column]
+        ? getLookupSql(this.table, this.lookups[column])
+        : `${this.table}.${column}`,
+    );
+    applySearch(query, searchExpressions, pageQuery.search);
+    const columns = [this.sortColumn ?? 'createdAt', 'id'].map(
+      column => `${this.table}.${column}`,
+    );
+    const page = await fetchPage(
+      query,
+      {columns, direction: this.sortColumn ? 'asc' : 'desc'},
+      pageQuery,
+    );
+    return {...page, data: await this.readRecords(db, page.data)};
+  }
+
+  async readRecords(db, rows) {
+    const recordsById = new Map(
+      rows.map(row => [row.id, readRow(row, this.columnTypes)]),
+    );
+    for (const [field, child] of Object.entries(this.children)) {
+      for (const record of rows) {
+        record[field] = [];
+      }
+      const childRows = await queryInChunks(recordsById.keys(), ids =>
+        selectColumns(db, child)
+          .select({parentId: child.parentColumn})
+          .whereIn(child.parentColumn, ids)
+          .orderBy([child.parentColumn, 'position']),
+      );
+      for (const {parentId, ...row} of childRows) {
+        recordsById.get(parentId)[field].push(readRow(row, child.columnTypes));
+      }
+    }
+    return rows;
+  }
+
+  /** Writes `[{before, after}]`, at most one per record. `before` is null for a new record. */
+  async write(trx, revisions) {
+    const newRows = revisions
+      .filter(({before}) => !before)
+      .map(({after}) => buildRow(after, this));
+    const changedRows = revisions
+      .filter(({before}) => before)
+      .map(({after}) => buildRow(after, this));
+    await insertRows(
+      trx,
+      this.table,
+      changedRows,
+      Object.keys(changedRows[0] ?? {}).slice(1),
+    );
+    await insertRows(trx, this.table, newRows);
+    for (const [field, child] of Object.entries(this.children)) {
+      await this.writeChildren(trx, field, child, revisions);
+    }
+  }
+
+  async writeChildren(trx, field, child, revisions) {
+    const obsoleteKeys = [];
+    const insertedRows = [];
+    for (const {before, after} of revisions) {
+      const oldRows =
+        before?.[field].map(record => buildRow(record, child)) ?? [];
+      const newRows = after[field].map(record => buildRow(record, child));
+      for (
+        let position = 0;
+        position < Math.max(oldRows.length, newRows.length);
+        position += 1
+      ) {
+        if (isEqual(oldRows[position], newRows[position])) {
+          continue;
+        }
+        if (oldRows[position]) {
+          obsoleteKeys.push([after.id, position]);
+        }
+        if (newRows[position]) {
+          insertedRows.push({
+            ...newRows[position],
+            [child.parentColumn]: after.id,
+            position,
+          });
+        }
+      }
+    }
+    await deleteRowsByKey(
+      trx,
+      child.table,
+      [child.parentColumn, 'position'],
+      obsoleteKeys,
+    );
+    await insertRows(trx, child.table, insertedRows);
+  }
+}

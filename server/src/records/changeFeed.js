@@ -1,0 +1,84 @@
+import {chunk, groupBy, mapValues} from 'es-toolkit';
+import {insertRows} from '../database/bulk.js';
+import {runInTransaction} from '../database/connection.js';
+import {lockCounter, setCounter} from '../database/counters.js';
+
+const CHANGES_PER_ROW = 1000;
+const SEQUENCER_BATCH_SIZE = 5000;
+const SEQUENCE_COUNTER = 'changeFeed';
+
+/**
+ * Appends `[{warehouseId, collection, id, event}]` to the feed. `collection` and `id` name a record
+ * that devices must read again; `event` is `{type, data}` for webhooks. Either may be absent.
+ * Without `warehouseId` a change reaches every warehouse.
+ */
+export async function publishChanges(trx, changes) {
+  const createdAt = new Date();
+  const rows = Object.values(
+    groupBy(changes, change => change.warehouseId ?? ''),
+  )
+    .flatMap(group => chunk(group, CHANGES_PER_ROW))
+    .map(part => {
+      const recordChanges = part.filter(change => change.collection);
+      const changesByCollection = groupBy(
+        recordChanges,
+        change => change.collection,
+      );
+      const events = part.flatMap(change => change.event ?? []);
+      return {
+        warehouseId: part[0].warehouseId,
+        recordCount: recordChanges.length,
+        changedIds: JSON.stringify(
+          mapValues(changesByCollection, group =>
+            group.map(change => change.id),
+          ),
+        ),
+        events: events.length > 0 ? JSON.stringify(events) : null,
+        createdAt,
+      };
+    });
+  await insertRows(trx, 'change_feed', rows);
+}
+
+function selectUnsequencedRows(db) {
+  return db('change_feed').whereNull('sequenceNumber');
+}
+
+async function sequenceBatch(trx) {
+  const lastNumber = await lockCounter(trx, SEQUENCE_COUNTER);
+  const ids = await selectUnsequencedRows(trx)
+    .orderBy('id')
+    .limit(SEQUENCER_BATCH_SIZE)
+    .pluck('id');
+  if (ids.length > 0) {
+    const offset = lastNumber + 1 - ids[0];
+    await trx('change_feed')
+      .whereIn('id', ids)
+      .update({sequenceNumber: trx.raw('id + ?', [offset])});
+    await setCounter(trx, SEQUENCE_COUNTER, ids.at(-1) + offset);
+  }
+  return ids.length;
+}
+
+/**
+ * Numbers the committed feed rows; readers call it first. Auto-increment ids are assigned before
+ * commit, so a reader that followed them would skip rows that commit late. Numbers may have gaps.
+ */
+export async function sequenceChanges(db) {
+  let hasUnsequencedRows = Boolean(await selectUnsequencedRows(db).first('id'));
+  while (hasUnsequencedRows) {
+    hasUnsequencedRows =
+      (await runInTransaction(db, sequenceBatch)) === SEQUENCER_BATCH_SIZE;
+  }
+}
+
+/** Deletes rows older than `cutoff`, except the newest of them, which cursors may still point at. */
+export async function pruneChanges(db, cutoff) {
+  const boundary = await db('change_feed')
+    .where('createdAt', '<', cutoff)
+    .orderBy('sequenceNumber', 'desc')
+    .first('sequenceNumber');
+  await db('change_feed')
+    .where('sequenceNumber', '<', boundary?.sequenceNumber ?? 0)
+    .delete();
+}

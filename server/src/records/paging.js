@@ -1,0 +1,95 @@
+import {createValidationError} from '@aisleworks/domain/errors.js';
+import {MAX_PAGE_SIZE} from '@aisleworks/domain/limits.js';
+import {z} from 'zod';
+
+export const pageQuerySchema = z.object({
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(100),
+  cursor: z.string().max(4000).optional(),
+  search: z.string().trim().max(255).optional(),
+});
+
+export function createPageSchema(recordSchema) {
+  return z.looseObject({
+    data: z.array(recordSchema),
+    nextCursor: z.string().nullable(),
+  });
+}
+
+/** A query parameter that takes one or more of `values`, separated by commas. */
+export function createEnumListParameter(values) {
+  return z
+    .string()
+    .transform(list => list.split(','))
+    .pipe(z.array(z.enum(values)))
+    .optional();
+}
+
+export function encodeCursor(position) {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
+export function decodeCursor(cursor, positionSchema) {
+  try {
+    return positionSchema.parse(JSON.parse(Buffer.from(cursor, 'base64url')));
+  } catch {
+    throw createValidationError([
+      {path: ['cursor'], message: 'Use the nextCursor of the previous page.'},
+    ]);
+  }
+}
+
+/** Restricts `query` to rows in which every word of `search` occurs in one of the SQL `expressions`. */
+export function applySearch(query, expressions, search) {
+  for (const word of search?.split(/\s+/).filter(Boolean) ?? []) {
+    const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+    query.where(group =>
+      expressions.forEach(expression =>
+        group.orWhereRaw(`${expression} LIKE ?`, [pattern]),
+      ),
+    );
+  }
+}
+
+/** Orders `query` by `columns`, and restricts it to rows after the optional key `values`. */
+export function applyKeyset(query, {columns, direction = 'asc'}, values) {
+  columns.forEach(column => query.orderBy(column, direction));
+  query.where(anyPrefix =>
+    values?.forEach((value, index) =>
+      anyPrefix.orWhere(prefix => {
+        columns
+          .slice(0, index)
+          .forEach((column, prefixIndex) =>
+            prefix.where(column, values[prefixIndex]),
+          );
+        prefix.where(columns[index], direction === 'asc' ? '>' : '<', value);
+      }),
+    ),
+  );
+}
+
+/** Runs `query` for one page and returns `{data, nextCursor}`. `order.columns` must be unique together. */
+export async function fetchPage(query, order, {limit, cursor}) {
+  const keySchema = z
+    .array(z.union([z.string(), z.number()]))
+    .length(order.columns.length);
+  applyKeyset(
+    query,
+    order,
+    cursor ? decodeCursor(cursor, keySchema) : undefined,
+  );
+  const aliases = order.columns.map((column, index) => `pageKey${index}`);
+  const rows = await query
+    .select(
+      Object.fromEntries(
+        aliases.map((alias, index) => [alias, order.columns[index]]),
+      ),
+    )
+    .limit(limit + 1);
+  const data = rows.slice(0, limit);
+  const lastKey = aliases.map(alias => {
+    const value = data.at(-1)?.[alias];
+    return value instanceof Date ? value.toISOString().slice(0, -1) : value;
+  });
+  data.forEach(row => aliases.forEach(alias => delete row[alias]));
+  return {data, nextCursor: rows.length > limit ? encodeCursor(lastKey) : null};
+}

@@ -1,0 +1,137 @@
+import {createRecordSchema, idField} from '@aisleworks/domain/fields.js';
+import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {z} from 'zod';
+import {historyEntrySchema, listHistory} from './history.js';
+import {createPageSchema, pageQuerySchema} from './paging.js';
+import {registerWriteRoutes} from './writeRoutes.js';
+
+export const idParamsSchema = z.object({id: idField});
+
+/**
+ * Registers list, read and history routes for a Repository, and a route for each write function.
+ *
+ * - `path`, `repository`, `readPermission`, `writePermission`, `inputSchema`, `recordSchema`.
+ * - `filterShape` and `applyFilters(query, filters, user)` extend the list; `findRecords(db, user,
+ *   filters)` may return the complete result instead.
+ * - `assertAccess(user, record)` adds a check to every route that names a record.
+ * - `present(db, user, records, filters)` adds computed fields to responses.
+ * - `create(trx, user, input)`. A repeated `input.id` returns the existing record with status 200.
+ * - `update(trx, user, record, changes)` and `remove(trx, user, record)` receive the locked record.
+ *   A table with `externalId` also gets PUT /external/:externalId, which creates or updates.
+ * - `actions`: `{name: {run(trx, user, record, body), bodySchema, permission}}`, as POST /:id/name.
+ */
+export function registerRecordRoutes(app, options) {
+  const {db} = app;
+  const {path, repository, readPermission, inputSchema} = options;
+  const {recordSchema = createRecordSchema(inputSchema)} = options;
+  const {label, isWarehouseScoped} = repository;
+  const hasSoftDelete = repository.columns.includes('deleted');
+  const scopeShape = {warehouseId: idField.optional()};
+
+  function addRoute(method, suffix, permission, schema, handler) {
+    const params = suffix ? {params: idParamsSchema} : {};
+    app.route({
+      method,
+      url: path + suffix,
+      config: {permission},
+      schema: {...params, ...schema},
+      handler,
+    });
+  }
+
+  function checkAccess(user, record) {
+    if (isWarehouseScoped) {
+      resolveWarehouseId(user, record.warehouseId);
+    }
+    options.assertAccess?.(user, record);
+    return record;
+  }
+
+  async function presentRecords({user, query}, records) {
+    return options.present
+      ? options.present(db, user, records, query)
+      : records;
+  }
+
+  async function readRecord(request, id) {
+    const record = checkAccess(request.user, await repository.getById(db, id));
+    const [presented] = await presentRecords(request, [record]);
+    return presented;
+  }
+
+  function listPage({user, query: filters}) {
+    return repository.listPage(db, filters, query => {
+      if (isWarehouseScoped) {
+        query.where(
+          `${repository.table}.warehouseId`,
+          resolveWarehouseId(user, filters.warehouseId),
+        );
+      }
+      if (hasSoftDelete) {
+        query.where({deleted: filters.deleted});
+      }
+      options.applyFilters?.(query, filters, user);
+    });
+  }
+
+  addRoute(
+    'GET',
+    '',
+    readPermission,
+    {
+      summary: `List ${label} records`,
+      querystring: pageQuerySchema.extend({
+        ...scopeShape,
+        ...(hasSoftDelete && {deleted: z.stringbool().default(false)}),
+        ...options.filterShape,
+      }),
+      response: {200: createPageSchema(recordSchema)},
+    },
+    async request => {
+      const records = await options.findRecords?.(
+        db,
+        request.user,
+        request.query,
+      );
+      const {data, nextCursor} = records
+        ? {data: records, nextCursor: null}
+        : await listPage(request);
+      return {data: await presentRecords(request, data), nextCursor};
+    },
+  );
+
+  addRoute(
+    'GET',
+    '/:id',
+    readPermission,
+    {
+      summary: `Read one ${label}`,
+      querystring: z.object(scopeShape),
+      response: {200: recordSchema},
+    },
+    request => readRecord(request, request.params.id),
+  );
+
+  addRoute(
+    'GET',
+    '/:id/history',
+    readPermission,
+    {
+      summary: `List the changes of one ${label}`,
+      querystring: pageQuerySchema,
+      response: {200: createPageSchema(historyEntrySchema)},
+    },
+    async ({user, params, query}) => {
+      checkAccess(user, await repository.getById(db, params.id));
+      return listHistory(db, user, repository, params.id, query);
+    },
+  );
+
+  registerWriteRoutes(options, {
+    db,
+    recordSchema,
+    addRoute,
+    checkAccess,
+    readRecord,
+  });
+}

@@ -1,0 +1,73 @@
+import {createError} from '@aisleworks/domain/errors.js';
+import {lockCounter, setCounter} from '../database/counters.js';
+
+/**
+ * Loads the records that `ids` name and returns `getReference(id, field, {allowDeleted})`, which
+ * returns one of them or throws a 422 for the input `field`.
+ */
+export async function loadReferences(db, repository, ids) {
+  const records = await repository.findByIds(db, ids.filter(Boolean));
+  const recordsById = new Map(records.map(record => [record.id, record]));
+  return (id, field, {allowDeleted = false} = {}) => {
+    const record = recordsById.get(id);
+    if (!record) {
+      throw createError('UNKNOWN_REFERENCE', {
+        field,
+        label: repository.label,
+        id,
+      });
+    }
+    if (record.deleted && !allowDeleted) {
+      throw createError('DELETED_REFERENCE', {
+        field,
+        name: record.sku ?? record.code ?? record.name,
+      });
+    }
+    return record;
+  };
+}
+
+export async function loadReference(db, repository, id, field, options) {
+  const getReference = await loadReferences(db, repository, [id]);
+  return getReference(id, field, options);
+}
+
+/** Throws a 409 for `field` when a record other than `record` matches `where`. */
+export async function assertUnique(
+  db,
+  repository,
+  record,
+  {field, label, where = {[field]: record[field]}},
+) {
+  if (
+    record[field] &&
+    (await db(repository.table)
+      .where(where)
+      .whereNot({id: record.id ?? ''})
+      .first('id'))
+  ) {
+    throw createError('DUPLICATE', {field, label, value: record[field]});
+  }
+}
+
+/** Returns the next free number, such as PO-00042, skipping numbers that users or imports took. */
+export async function allocateDocumentNumber(trx, repository, prefix) {
+  const formatNumber = value => `${prefix}-${String(value).padStart(5, '0')}`;
+  let value = (await lockCounter(trx, repository.table)) + 1;
+  if (
+    await trx(repository.table)
+      .where({number: formatNumber(value)})
+      .first('id')
+  ) {
+    const {highestValue} = await trx(repository.table)
+      .whereRaw('number REGEXP ?', [`^${prefix}-[0-9]{5,12}$`])
+      .first(
+        trx.raw('MAX(CAST(SUBSTRING(number, ?) AS UNSIGNED)) AS highestValue', [
+          prefix.length + 2,
+        ]),
+      );
+    value = highestValue + 1;
+  }
+  await setCounter(trx, repository.table, value);
+  return formatNumber(value);
+}

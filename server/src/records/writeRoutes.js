@@ -1,0 +1,193 @@
+import {createError} from '@aisleworks/domain/errors.js';
+import {
+  codeField,
+  createPatchSchema,
+  idField,
+} from '@aisleworks/domain/fields.js';
+import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {omit, upperFirst} from 'es-toolkit';
+import {z} from 'zod';
+import {runInTransaction} from '../database/connection.js';
+import {lockCounter} from '../database/counters.js';
+import {updateRecord} from './saveRecords.js';
+
+/** Returns true when every value in `input`, at any depth, equals its counterpart in `stored`. */
+function containsValues(stored, input) {
+  if (input === null || typeof input !== 'object') {
+    return (stored ?? null) === input;
+  }
+  return (
+    stored?.length === input.length &&
+    Object.entries(input).every(([key, value]) =>
+      containsValues(stored?.[key], value),
+    )
+  );
+}
+
+/** The write half of `registerRecordRoutes`, which documents `options`. */
+export function registerWriteRoutes(
+  options,
+  {db, recordSchema, addRoute, checkAccess, readRecord},
+) {
+  const {repository, writePermission, inputSchema, create, update, remove} =
+    options;
+  const {label, isWarehouseScoped} = repository;
+  const restore = {
+    run: (trx, user, record) =>
+      updateRecord(trx, user, repository, record, {deleted: false}),
+  };
+  const actions = {
+    ...(repository.columns.includes('deleted') && {restore}),
+    ...options.actions,
+  };
+
+  function addWarehouseId(user, input) {
+    return isWarehouseScoped
+      ? {...input, warehouseId: resolveWarehouseId(user, input.warehouseId)}
+      : input;
+  }
+
+  function changeRecord({user, params}, change) {
+    return runInTransaction(db, async trx =>
+      change(
+        trx,
+        user,
+        checkAccess(
+          user,
+          await repository.getById(trx, params.id, {lock: true}),
+        ),
+      ),
+    );
+  }
+
+  if (create) {
+    addRoute(
+      'POST',
+      '',
+      writePermission,
+      {
+        summary: `Create one ${label}`,
+        body: inputSchema.extend({id: idField.optional()}),
+        response: {200: recordSchema, 201: recordSchema},
+      },
+      async (request, reply) => {
+        const {user, body} = request;
+        if (
+          body.id &&
+          (await db(repository.table).where({id: body.id}).first('id'))
+        ) {
+          return readRecord(request, body.id);
+        }
+        const {id} = await runInTransaction(db, trx =>
+          create(trx, user, addWarehouseId(user, body)),
+        );
+        reply.code(201);
+        return readRecord(request, id);
+      },
+    );
+  }
+
+  if (update) {
+    const immutableFields =
+      isWarehouseScoped && inputSchema.shape.warehouseId
+        ? {warehouseId: true}
+        : {};
+    addRoute(
+      'PATCH',
+      '/:id',
+      writePermission,
+      {
+        summary: `Edit one ${label}`,
+        body: createPatchSchema(inputSchema.omit(immutableFields)),
+        response: {200: recordSchema},
+      },
+      async request => {
+        const {version, ...changes} = request.body;
+        await changeRecord(request, (trx, user, record) => {
+          if (record.version !== version) {
+            throw createError('STALE_VERSION', {
+              label,
+              currentVersion: record.version,
+            });
+          }
+          return update(trx, user, record, changes);
+        });
+        return readRecord(request, request.params.id);
+      },
+    );
+  }
+
+  if (create && update && repository.columns.includes('externalId')) {
+    addRoute(
+      'PUT',
+      '/external/:externalId',
+      writePermission,
+      {
+        summary: `Create or update one ${label} by externalId`,
+        params: z.object({externalId: codeField}),
+        body: inputSchema.omit({externalId: true}),
+        response: {200: recordSchema, 201: recordSchema},
+      },
+      async (request, reply) => {
+        const {user, params, body} = request;
+        const {id} = await runInTransaction(db, async trx => {
+          await lockCounter(trx, `${repository.table}.externalId`);
+          const [record] = await repository.findByColumn(
+            trx,
+            'externalId',
+            [params.externalId],
+            {lock: true},
+          );
+          reply.code(record ? 200 : 201);
+          if (!record) {
+            return create(
+              trx,
+              user,
+              addWarehouseId(user, {...body, ...params}),
+            );
+          }
+          const changes = omit(body, ['warehouseId']);
+          return containsValues(checkAccess(user, record), changes)
+            ? record
+            : update(trx, user, record, changes);
+        });
+        return readRecord(request, id);
+      },
+    );
+  }
+
+  if (remove) {
+    addRoute(
+      'DELETE',
+      '/:id',
+      writePermission,
+      {summary: `Delete one ${label}`, response: {204: z.null()}},
+      async (request, reply) => {
+        await changeRecord(request, remove);
+        return reply.code(204).send();
+      },
+    );
+  }
+
+  for (const [
+    name,
+    {run, bodySchema, permission = writePermission},
+  ] of Object.entries(actions)) {
+    addRoute(
+      'POST',
+      `/:id/${name}`,
+      permission,
+      {
+        summary: `${upperFirst(name)} one ${label}`,
+        ...(bodySchema && {body: bodySchema}),
+        response: {200: recordSchema},
+      },
+      async request => {
+        await changeRecord(request, (trx, user, record) =>
+          run(trx, user, record, request.body),
+        );
+        return readRecord(request, request.params.id);
+      },
+    );
+  }
+}
