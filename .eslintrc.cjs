@@ -33,6 +33,8 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
+  globals: {TextEncoder: 'readonly'},
+  parserOptions: {ecmaVersion: 'latest'},
   ignorePatterns: ['dist', 'build', 'android', 'ios', '!.*.cjs'],
   rules: {
     curly: 'error',

@@ -37,6 +37,9 @@ export function prorateDecimal(
   denominator,
   scale = QUANTITY_SCALE,
 ) {
+  if (value === 0) {
+    return 0;
+  }
   return Big(value)
     .times(numerator)
     .div(denominator)

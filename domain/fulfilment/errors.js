@@ -1,7 +1,6 @@
 import {defineErrors} from '../errors.js';
 
 export const createFulfilmentError = defineErrors({
-  NOT_ON_ORDER: [422, '{{sku}} is not on {{number}}.'],
   SHORT_REASON_REQUIRED: [422, 'Give a reason for picking {{sku}} short.'],
   OVER_PICK: [
     409,

@@ -4,6 +4,7 @@ import {addDecimals, getRemainder, subtractDecimals} from '../decimal.js';
 import {createLinesField, idField, nameField} from '../fields.js';
 import {getUserName} from '../masterData/users.js';
 import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
+import {createStockError} from '../stock/errors.js';
 import {copyOrder, distributeQty, mergeLines} from '../stock/lines.js';
 import {
   createReferenceShape,
@@ -18,7 +19,7 @@ export function getQtyToPick(orderLine) {
 
 function fillOrderLines(orderLines, qty, errorDetails) {
   if (!orderLines) {
-    throw createFulfilmentError('NOT_ON_ORDER', errorDetails);
+    throw createStockError('NOT_ON_ORDER', errorDetails);
   }
   const {portions, excessQty} = distributeQty(qty, orderLines, getQtyToPick);
   if (excessQty > 0) {
@@ -36,19 +37,20 @@ function fillOrderLines(orderLines, qty, errorDetails) {
 }
 
 function completePick(posting, order, shortReasons) {
+  const hasPickedStock = order.allocations.length > 0;
   const reasonsByItemId = new Map(
     shortReasons.map(({itemId, reason}) => [itemId, reason]),
   );
   for (const line of order.lines) {
     line.shortReason =
       getQtyToPick(line) > 0 ? reasonsByItemId.get(line.itemId) : null;
-    if (line.shortReason === undefined) {
+    if (line.shortReason === undefined && hasPickedStock) {
       throw createFulfilmentError('SHORT_REASON_REQUIRED', {
         sku: posting.getItem(line.itemId).sku,
       });
     }
   }
-  return order.allocations.length > 0
+  return hasPickedStock
     ? {...order, status: 'packing'}
     : {...order, status: 'open', pickerName: null};
 }

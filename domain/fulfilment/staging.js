@@ -20,9 +20,12 @@ export function summarizeStock(lines) {
   );
 }
 
-/** Returns the picked stock of `order` that is in no carton. */
+/** Returns the picked stock of `order` that is in no carton. A cancelled order's cartons count as open. */
 export function listUnpackedStock(order) {
-  const packedLines = order.cartons.flatMap(carton => carton.lines);
+  const packedLines =
+    order.status === 'cancelled'
+      ? []
+      : order.cartons.flatMap(carton => carton.lines);
   return summarizeStock([
     ...order.allocations,
     ...packedLines.map(line => ({...line, qty: -line.qty})),

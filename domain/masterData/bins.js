@@ -1,3 +1,5 @@
+import {createStockError} from '../stock/errors.js';
+
 /** The code of the bin that every warehouse has for each kind other than `storage`. */
 export const SYSTEM_BIN_CODES = {
   receiving: 'RECEIVING',
@@ -16,4 +18,10 @@ export const MANUAL_BIN_KINDS = [...PICKABLE_BIN_KINDS, 'quarantine'];
 
 export function getSystemBin(state, warehouseId, kind) {
   return state.find('bins', 'systemKind', `${warehouseId}|${kind}`)[0];
+}
+
+export function assertManualBin(bin) {
+  if (!MANUAL_BIN_KINDS.includes(bin.kind)) {
+    throw createStockError('BIN_NOT_MANUAL', {binCode: bin.code});
+  }
 }

@@ -10,6 +10,7 @@ import {defineErrors} from '../errors.js';
 import {createLinesField} from '../fields.js';
 import {assertPermission} from '../roles.js';
 import {MAX_DATE} from '../stock/availability.js';
+import {createStockError} from '../stock/errors.js';
 import {copyOrder, distributeQty, mergeLines} from '../stock/lines.js';
 import {
   createReferenceShape,
@@ -25,7 +26,6 @@ import {
 const MAX_RECEIPT_RATIO = 1.1;
 
 const createReceiptError = defineErrors({
-  NOT_ON_ORDER: [422, '{{sku}} is not on {{number}}.'],
   OVER_RECEIPT: [
     409,
     '{{qtyReceived}} of {{sku}} is more than 110% of the {{qtyOrdered}} ordered. A manager must confirm it.',
@@ -115,7 +115,7 @@ export default {
     for (const line of transaction.lines) {
       const {sku} = posting.getItem(line.itemId);
       if (!linesByItemId[line.itemId]) {
-        throw createReceiptError('NOT_ON_ORDER', {sku, number: order.number});
+        throw createStockError('NOT_ON_ORDER', {sku, number: order.number});
       }
       const toBinId = line.toBinId ?? posting.getSystemBin('receiving').id;
       posting.assertManualBin(toBinId);

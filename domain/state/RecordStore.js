@@ -46,6 +46,15 @@ export default class RecordStore {
     return this.mergeRecords(name, this.parent?.list(name), ownRecords);
   }
 
+  hasRecords(name, viewer = this) {
+    for (const id of this.getCollection(name).records.keys()) {
+      if (viewer.get(name, id)) {
+        return true;
+      }
+    }
+    return this.parent?.hasRecords(name, viewer) ?? false;
+  }
+
   put(name, record) {
     this.getCollection(name).set(record.id, record);
   }

@@ -4,8 +4,8 @@ import {addDecimals} from '../decimal.js';
 import {assertStatus, createError} from '../errors.js';
 import {MAX_DECIMAL_SUM} from '../limits.js';
 import {
+  assertManualBin,
   getSystemBin,
-  MANUAL_BIN_KINDS,
   PICKABLE_BIN_KINDS,
 } from '../masterData/bins.js';
 import {resolveWarehouseId} from '../roles.js';
@@ -89,10 +89,7 @@ export default class Posting {
   }
 
   assertManualBin(binId) {
-    const bin = this.getBin(binId);
-    if (!MANUAL_BIN_KINDS.includes(bin.kind)) {
-      throw createStockError('BIN_NOT_MANUAL', {binCode: bin.code});
-    }
+    assertManualBin(this.getBin(binId));
   }
 
   /** Checks that a line takes unrestricted stock from a bin that can be picked from. */

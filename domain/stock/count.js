@@ -7,13 +7,11 @@ import {createStockError, describeStock} from './errors.js';
 import {createTransactionSchema, inboundLineSchema} from './schemas.js';
 import {assertTracking} from './tracking.js';
 
-const lineSchema = inboundLineSchema
-  .omit({qty: true, toBinId: true})
-  .extend({
-    binId: idField,
-    expectedQty: decimalField,
-    countedQty: decimalField,
-  });
+const lineSchema = inboundLineSchema.omit({qty: true, toBinId: true}).extend({
+  binId: idField,
+  expectedQty: decimalField,
+  countedQty: decimalField,
+});
 
 function assertCountsCurrent(posting, lines) {
   const balanceIds = new Set();

@@ -30,6 +30,7 @@ export const createStockError = defineErrors({
     424,
     'An earlier action on the same order or stock has not posted.',
   ],
+  NOT_ON_ORDER: [422, '{{sku}} is not on {{number}}.'],
   LOT_REQUIRED: [422, '{{sku}} needs a lot number.'],
   SERIAL_REQUIRED: [422, '{{sku}} needs a serial number.'],
   NOT_TRACKED: [422, '{{sku}} is not tracked by lot or serial number.'],

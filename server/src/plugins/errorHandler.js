@@ -41,7 +41,15 @@ export function sendError(error, request, reply) {
 
 export function registerErrorHandler(app) {
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler(() => {
+  app.setNotFoundHandler(async (request, reply) => {
+    // The browser app's screens have addresses such as /Receive, all served by its index page.
+    if (
+      reply.sendFile &&
+      request.method === 'GET' &&
+      /^\/[A-Z]\w*(\?|$)/.test(request.url)
+    ) {
+      return reply.sendFile('index.html');
+    }
     throw createError('NOT_FOUND', {label: 'address'});
   });
 }

@@ -2,6 +2,7 @@ import {createError} from '@aisleworks/domain/errors.js';
 import {
   idField,
   makeOptional,
+  nameField,
   timestampField,
 } from '@aisleworks/domain/fields.js';
 import {hasPermission, resolveWarehouseId} from '@aisleworks/domain/roles.js';
@@ -55,6 +56,7 @@ export default function registerDiscardRoutes(app) {
       body: z.looseObject({
         id: idField,
         error: makeOptional(z.string().max(4000)),
+        authorName: makeOptional(nameField),
       }),
       response: {200: idParamsSchema, 201: idParamsSchema},
     },
@@ -72,7 +74,10 @@ export default function registerDiscardRoutes(app) {
           id: body.id,
           warehouseId,
           userId: user.id,
-          payload: JSON.stringify(transaction),
+          payload: JSON.stringify({
+            ...transaction,
+            authorName: body.authorName,
+          }),
           error: body.error,
           discardedAt: new Date(),
         })

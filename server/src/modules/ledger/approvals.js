@@ -30,11 +30,9 @@ export async function approveTransaction(trx, manager, id) {
 
 export async function declineTransaction(trx, manager, id, {reason = null}) {
   await lockHeldTransaction(trx, id);
-  await trx('stock_txns')
-    .where({id})
-    .update({
-      status: 'declined',
-      decidedById: manager.id,
-      declineReason: reason,
-    });
+  await trx('stock_txns').where({id}).update({
+    status: 'declined',
+    decidedById: manager.id,
+    declineReason: reason,
+  });
 }

@@ -1,0 +1,33 @@
+import {readdirSync} from 'node:fs';
+import {addDays, getDateInZone} from '@aisleworks/domain/dates.js';
+import {createFixtures} from '../fixtures.js';
+import {TEST_LOGINS} from '../testLogins.js';
+
+const STEPS_URL = new URL('./steps/', import.meta.url);
+
+/**
+ * Loads a fictional pump manufacturer through the API. The files in steps/ run in name order and
+ * share one context: an API client per role, and the created records by SKU, code or name.
+ */
+export async function loadDemoCompany(backend) {
+  const {timeZone} = await backend.manager.get(
+    `/warehouses/${backend.warehouseId}`,
+  );
+  const today = getDateInZone(Date.now(), timeZone);
+  const demo = {
+    fixtures: createFixtures(backend.manager),
+    getDate: dayOffset => addDays(today, dayOffset),
+    clients: {},
+    items: {},
+    bins: {},
+    customers: {},
+    suppliers: {},
+  };
+  for (const role of Object.keys(TEST_LOGINS)) {
+    demo.clients[role] = await backend.signIn(role);
+  }
+  for (const fileName of readdirSync(STEPS_URL).sort()) {
+    await (await import(new URL(fileName, STEPS_URL))).default(demo);
+  }
+  return demo;
+}

@@ -1,0 +1,87 @@
+import {kebabCase, range} from 'es-toolkit';
+import {DEMO_ITEMS, DEMO_PARTNERS} from '../catalog.js';
+
+const EXTRA_BARCODES = {'BLT-M8-40': [{barcode: 'BLT-M8-40-C12', packQty: 12}]};
+
+/** Serials are `<sku>-1001` onward. Lots are `L<index>1`, which expires first, and `L<index>2`. */
+function listOpeningStock(
+  {getDate},
+  {fields: {sku, tracking}, openingQty, supplierName},
+  index,
+) {
+  if (tracking === 'serial') {
+    return range(openingQty).map(offset => ({
+      lotOrSerial: `${sku}-${1001 + offset}`,
+      qty: 1,
+    }));
+  }
+  if (tracking === 'lot') {
+    return [20, 420].map((dayOffset, lotIndex) => ({
+      lotOrSerial: `L${220 + index}${lotIndex + 1}`,
+      expiryDate:
+        supplierName === 'Prairie Chemical' ? getDate(dayOffset) : null,
+      qty: openingQty / 2,
+    }));
+  }
+  return [{qty: openingQty}];
+}
+
+export default async function loadMasterData(demo) {
+  const {manager} = demo.clients;
+  const [company] = (await manager.get('/companies')).data;
+  await manager.patch(`/companies/${company.id}`, {
+    version: company.version,
+    name: 'Tamarack Pump Works',
+    email: 'orders@tamarack-pumps.example',
+    phone: '(651) 555-0142',
+    address: {
+      line1: '480 Millrace Avenue',
+      city: 'Red Wing',
+      region: 'MN',
+      postalCode: '55066',
+      country: 'US',
+    },
+  });
+  for (const [collection, rows] of Object.entries(DEMO_PARTNERS)) {
+    for (const [name, line1, city, region, postalCode] of rows) {
+      demo[collection][name] = await manager.post(`/${collection}`, {
+        name,
+        email: `office@${kebabCase(name)}.example`,
+        address: {line1, city, region, postalCode, country: 'US'},
+      });
+    }
+  }
+  for (const code of [
+    ...DEMO_ITEMS.map(item => item.binCode),
+    'A-01-1',
+    'A-01-2',
+    'B-05-1',
+    'C-05-1',
+  ]) {
+    demo.bins[code] = await manager.post('/bins', {code});
+  }
+  const lines = [];
+  for (const [index, entry] of DEMO_ITEMS.entries()) {
+    const {fields, supplierName, binCode} = entry;
+    const item = await manager.post('/items', {
+      ...fields,
+      barcodes: EXTRA_BARCODES[fields.sku],
+      supplierId: demo.suppliers[supplierName]?.id,
+      leadTimeDays: supplierName ? 10 : 3,
+    });
+    const binId = demo.bins[binCode].id;
+    demo.items[item.sku] = {...item, binId};
+    lines.push(
+      ...listOpeningStock(demo, entry, index).map(stock => ({
+        ...stock,
+        itemId: item.id,
+        toBinId: binId,
+      })),
+    );
+  }
+  await manager.postTransaction({
+    type: 'adjust',
+    reason: 'Opening stock',
+    lines,
+  });
+}

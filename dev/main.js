@@ -1,0 +1,62 @@
+import {parseArgs} from 'node:util';
+import {createServer as createViteServer} from 'vite';
+import {createBackend} from './backend.js';
+import {dropDatabase, getDatabaseUrl} from './database.js';
+import {loadDemoCompany} from './demo/loadDemoCompany.js';
+import {TEST_LOGINS} from './testLogins.js';
+import {createDevViteConfig} from './web/viteConfig.js';
+
+const HOST = '127.0.0.1';
+
+async function startDevelopment() {
+  const {
+    values: {empty, reset},
+  } = parseArgs({
+    options: {empty: {type: 'boolean'}, reset: {type: 'boolean'}},
+  });
+  const databaseUrl = getDatabaseUrl(empty ? 'dev_empty' : 'dev');
+  if (reset) {
+    await dropDatabase(databaseUrl);
+  }
+  const backend = await createBackend({databaseUrl});
+  const apiUrl = await backend.app.listen({
+    host: HOST,
+    port: Number(process.env.PORT ?? 3000),
+  });
+  if (!empty && !(await backend.db('items').first('id'))) {
+    console.log('Loading the demo company…');
+    await loadDemoCompany(backend);
+  }
+  backend.mailbox.events.on('message', ({to, subject, code}) =>
+    console.log(`Mail to ${to}: ${subject}${code ? ` is ${code}` : ''}`),
+  );
+
+  const vite = await createViteServer({
+    ...createDevViteConfig({isDevelopment: true}),
+    configFile: false,
+    clearScreen: false,
+    server: {host: HOST, proxy: {'/api': apiUrl}},
+  });
+  await vite.listen();
+
+  const logins = Object.entries(TEST_LOGINS).filter(
+    ([role]) => !empty || role === 'manager',
+  );
+  console.log(
+    [
+      '',
+      `App       ${vite.resolvedUrls.local[0]}`,
+      `API       ${apiUrl}/api`,
+      `API docs  ${apiUrl}/api/docs`,
+      '',
+      'Test logins (the sign-in code is printed here):',
+      ...logins.map(([role, {email}]) => `  ${role.padEnd(11)} ${email}`),
+      '',
+    ].join('\n'),
+  );
+}
+
+startDevelopment().catch(error => {
+  console.error(error.message);
+  process.exit(1);
+});

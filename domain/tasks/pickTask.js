@@ -1,0 +1,81 @@
+import {getQtyToPick} from '../fulfilment/pick.js';
+import {mergeLines} from '../stock/lines.js';
+import {createTaskError} from './errors.js';
+import {planPickSteps} from './pickPlan.js';
+import {findOnlyLot} from './scanTask.js';
+
+// Besides the common fields, a pick draft has `shortReasons` and `preferredBinIds`, both by item
+// id, and `selectedStepKey`.
+
+const plansByDraft = new WeakMap();
+
+/** Returns the remaining steps of the order; the first one is current. */
+export function listPickSteps(context) {
+  const {state, draft, refId} = context;
+  if (plansByDraft.get(draft)?.state !== state) {
+    const demands = state
+      .get('salesOrders', refId)
+      .lines.filter(line => !draft.shortReasons?.[line.itemId])
+      .map(line => ({itemId: line.itemId, qty: getQtyToPick(line)}));
+    plansByDraft.set(draft, {
+      state,
+      steps: planPickSteps(
+        context,
+        mergeLines(demands, line => line.itemId),
+      ),
+    });
+  }
+  return plansByDraft.get(draft).steps;
+}
+
+function getCurrentStep(context) {
+  const [step] = listPickSteps(context);
+  if (!step?.bin) {
+    throw createTaskError('NOTHING_TO_PICK');
+  }
+  return step;
+}
+
+export const pickTask = {
+  buildTransaction: ({draft, refId}) => ({
+    type: 'pick',
+    refId,
+    lines: draft.lines,
+    shortReasons: Object.entries(draft.shortReasons ?? {}).map(
+      ([itemId, reason]) => ({itemId, reason}),
+    ),
+  }),
+
+  getLineFields(context, {itemId}) {
+    const {state, draft} = context;
+    const {bin, itemId: expectedItemId} = getCurrentStep(context);
+    if (
+      !listPickSteps(context).some(
+        step => step.itemId === itemId && step.bin?.id === bin.id,
+      )
+    ) {
+      throw createTaskError('WRONG_ITEM', {
+        scannedSku: state.get('items', itemId).sku,
+        sku: state.get('items', expectedItemId).sku,
+      });
+    }
+    if (draft.binId !== bin.id) {
+      throw createTaskError('PICK_BIN_REQUIRED', {binCode: bin.code});
+    }
+    return {fromBinId: bin.id};
+  },
+
+  scanBin(context, scannedBin) {
+    const {bin} = getCurrentStep(context);
+    if (scannedBin.id !== bin.id) {
+      throw createTaskError('WRONG_BIN', {
+        scannedCode: scannedBin.code,
+        binCode: bin.code,
+      });
+    }
+    return {binId: bin.id};
+  },
+
+  inferLot: ({state, draft}, item) =>
+    findOnlyLot(state.find('balances', 'binId', draft.binId), item),
+};

@@ -1,0 +1,63 @@
+import {groupBy} from 'es-toolkit';
+import {addDecimals, getRemainder, sumDecimals} from '../decimal.js';
+import {createStockError} from '../stock/errors.js';
+import {assertManualBin} from '../masterData/bins.js';
+
+function summarizeItem(orderLines, draftLines = []) {
+  const qtyOrdered = sumDecimals(orderLines, line => line.qtyOrdered);
+  const qtyReceived = sumDecimals(orderLines, line => line.qtyReceived);
+  const draftQty = sumDecimals(draftLines);
+  return {
+    qtyOrdered,
+    qtyReceived,
+    draftQty,
+    draftLines,
+    remainingQty: getRemainder(qtyOrdered, addDecimals(qtyReceived, draftQty)),
+  };
+}
+
+/** Returns one row per item of the order, with the draft's quantities. */
+export function listReceiveRows(order, draft) {
+  const draftLinesByItemId = groupBy(draft.lines, line => line.itemId);
+  return Object.entries(groupBy(order.lines, line => line.itemId)).map(
+    ([itemId, orderLines]) => ({
+      itemId,
+      ...summarizeItem(orderLines, draftLinesByItemId[itemId]),
+    }),
+  );
+}
+
+export const receiveTask = {
+  // Scans above the receipt limit are accepted; the screen asks what to do on confirmation.
+  buildTransaction: ({draft, refId}) => ({
+    type: 'receipt',
+    refId,
+    lines: draft.lines,
+    requestApproval: true,
+  }),
+
+  getLineFields({state, draft, refId}, {itemId}) {
+    const order = state.get('purchaseOrders', refId);
+    if (!order.lines.some(line => line.itemId === itemId)) {
+      throw createStockError('NOT_ON_ORDER', {
+        sku: state.get('items', itemId).sku,
+        number: order.number,
+      });
+    }
+    return {toBinId: draft.binId};
+  },
+
+  scanBin(context, bin) {
+    assertManualBin(bin);
+    return {binId: bin.id};
+  },
+
+  expectsMore({state, draft, refId}, item) {
+    const isOfItem = line => line.itemId === item.id;
+    const {lines} = state.get('purchaseOrders', refId);
+    return (
+      summarizeItem(lines.filter(isOfItem), draft.lines.filter(isOfItem))
+        .remainingQty > 0
+    );
+  },
+};

@@ -1,0 +1,73 @@
+import {getLotId} from '../codes.js';
+import {listUnpackedStock, summarizeStock} from '../fulfilment/staging.js';
+import {createStockError} from '../stock/errors.js';
+import {assertManualBin} from '../masterData/bins.js';
+import {findOnlyLot} from './scanTask.js';
+
+/** Returns the order's unpacked stock that the draft has not taken yet. */
+export function listRemainingStagedStock({state, draft, refId}) {
+  return summarizeStock([
+    ...listUnpackedStock(state.get('salesOrders', refId)),
+    ...draft.lines.map(line => ({...line, qty: -line.qty})),
+  ]).filter(stock => stock.qty > 0);
+}
+
+/** Returns the allocation of the stock's lot, or else any allocation of its item. */
+function findAllocation({state, refId}, stock) {
+  const {allocations, number} = state.get('salesOrders', refId);
+  const candidates = allocations.filter(
+    allocation => allocation.itemId === stock.itemId,
+  );
+  if (candidates.length === 0) {
+    throw createStockError('NOT_ON_ORDER', {
+      sku: state.get('items', stock.itemId).sku,
+      number,
+    });
+  }
+  return (
+    candidates.find(allocation => getLotId(allocation) === getLotId(stock)) ??
+    candidates[0]
+  );
+}
+
+function inferLot({state, refId}, item) {
+  return findOnlyLot(listUnpackedStock(state.get('salesOrders', refId)), item);
+}
+
+export const packTask = {
+  // The draft is one carton. It is weighed last, so scans are validated with a nominal weight.
+  buildTransaction: ({draft, refId}) => ({
+    type: 'pack',
+    refId,
+    lines: draft.lines,
+    carton: {id: draft.id, weightKg: 1},
+  }),
+
+  getLineFields(context, stock) {
+    findAllocation(context, stock);
+    return {};
+  },
+
+  inferLot,
+};
+
+export const unpickTask = {
+  buildTransaction: ({draft, refId}) => ({
+    type: 'unpick',
+    refId,
+    lines: draft.lines,
+  }),
+
+  /** Stock returns to the bin that it was picked from, unless another bin was scanned. */
+  getLineFields(context, stock) {
+    const {fromBinId} = findAllocation(context, stock);
+    return {toBinId: context.draft.binId ?? fromBinId};
+  },
+
+  scanBin(context, bin) {
+    assertManualBin(bin);
+    return {binId: bin.id};
+  },
+
+  inferLot,
+};

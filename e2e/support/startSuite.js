@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import {after, afterEach} from 'node:test';
+import {createTestBackend} from '../../dev/testBackend.js';
+import AppDriver, {VIEWPORTS} from './AppDriver.js';
+import {launchBrowser} from './launchBrowser.js';
+import {WEB_ROOTS} from './webRoots.js';
+
+const ACTION_TIMEOUT_MS = 30_000;
+
+/**
+ * Starts the real server on a temporary database, and Chromium, for one test file. Returns the test
+ * backend plus `url` and `openApp`. Pages close after each test, which fails if one logged an error.
+ * `build` selects the production app or the dev page; `prepareBackend` runs before it listens.
+ */
+export async function startSuite({
+  build = 'production',
+  browserArgs,
+  prepareBackend,
+  ...backendOptions
+} = {}) {
+  const [backend, browser] = await Promise.all([
+    createTestBackend({webRoot: WEB_ROOTS[build], ...backendOptions}),
+    launchBrowser(browserArgs),
+  ]);
+  await prepareBackend?.(backend);
+  const url = await backend.app.listen({host: '127.0.0.1', port: 0});
+  const pageErrors = [];
+
+  afterEach(async () => {
+    await Promise.all(browser.contexts().map(context => context.close()));
+    assert.deepEqual(pageErrors.splice(0), []);
+  });
+
+  after(async () => {
+    await browser.close();
+    await backend.close();
+  });
+
+  /** Opens the app on a new device, signed in as the test login of `role` when one is given. */
+  async function openApp(role, contextOptions) {
+    const context = await browser.newContext({
+      viewport: VIEWPORTS.phone,
+      ...contextOptions,
+    });
+    context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    context.on('weberror', webError => pageErrors.push(webError.error().stack));
+    context.on('console', message => {
+      if (
+        message.type() === 'error' &&
+        !message.text().startsWith('Failed to load resource')
+      ) {
+        pageErrors.push(message.text());
+      }
+    });
+    const app = new AppDriver(await context.newPage(), backend);
+    await app.page.goto(url);
+    if (role) {
+      await app.signIn(role);
+    }
+    return app;
+  }
+
+  return {...backend, url, openApp};
+}

@@ -1,0 +1,83 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {PaperProvider} from 'react-native-paper';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import EmptyState from './components/EmptyState.jsx';
+import ErrorBoundary from './components/ErrorBoundary.jsx';
+import Icon from './components/Icon.jsx';
+import QueryStatus from './components/QueryStatus.jsx';
+import ToastHost from './components/ToastHost.jsx';
+import {ServicesContext} from './hooks/useServices.js';
+import './locales/i18n.js';
+import {createAppServices} from './redux/store.js';
+import RootNavigator from './routes/RootNavigator.jsx';
+import {colors, paperTheme} from './utils/theme.js';
+
+const PAPER_SETTINGS = {icon: props => <Icon {...props} />};
+
+function ServicesLoader({platform}) {
+  const {t} = useTranslation();
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [{services, error}, setResult] = useState({});
+
+  useEffect(() => {
+    setResult({});
+    createAppServices(platform).then(
+      created => setResult({services: created}),
+      failure => setResult({error: failure}),
+    );
+  }, [platform, attemptCount]);
+
+  useEffect(() => {
+    services?.syncEngine.start();
+    return services?.syncEngine.stop;
+  }, [services]);
+
+  if (error) {
+    const action = {
+      label: t('retry'),
+      onPress: () => setAttemptCount(attemptCount + 1),
+    };
+    return (
+      <EmptyState
+        icon="database-alert-outline"
+        title={t('storageUnreadable.title')}
+        message={t('storageUnreadable.message')}
+        action={action}
+      />
+    );
+  }
+  return services ? (
+    <ServicesContext value={services}>
+      <Provider store={services.store}>
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
+      </Provider>
+    </ServicesContext>
+  ) : (
+    <QueryStatus query={{}} />
+  );
+}
+
+/** `platform` holds the adapters of src/platform/native or src/platform/web. */
+export default function App({platform}) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StatusBar barStyle="light-content" />
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          <ServicesLoader platform={platform} />
+        </PaperProvider>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: {flex: 1, overflow: 'hidden', backgroundColor: colors.background},
+});

@@ -1,0 +1,70 @@
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {metrics} from '../utils/theme.js';
+import EmptyState from './EmptyState.jsx';
+import QueryStatus from './QueryStatus.jsx';
+
+const TWO_COLUMN_MIN_WIDTH = 840;
+
+/**
+ * A virtualized list of `records`, or of the pages of a `usePagedList` `query`. `empty` holds the
+ * props of its EmptyState. `hasColumns` uses two columns in a wide window.
+ */
+export default function CardList({
+  records,
+  query,
+  renderRecord,
+  getKey = record => record.id,
+  header,
+  footer,
+  empty,
+  hasColumns,
+}) {
+  const {width} = useWindowDimensions();
+  const columnCount = hasColumns && width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+  const data = records ?? query.data;
+  const isIncomplete = query && (!data || query.error || query.hasNextPage);
+  return (
+    <FlatList
+      key={columnCount}
+      tabIndex={0}
+      data={data}
+      numColumns={columnCount}
+      keyExtractor={(record, index) => String(getKey(record, index))}
+      renderItem={({item, index}) => (
+        <View style={[styles.cell, columnCount > 1 && styles.halfCell]}>
+          {renderRecord(item, index)}
+        </View>
+      )}
+      ListHeaderComponent={
+        header ? <View style={styles.cell}>{header}</View> : null
+      }
+      ListEmptyComponent={
+        empty && !isIncomplete ? <EmptyState {...empty} /> : null
+      }
+      ListFooterComponent={
+        isIncomplete ? (
+          <QueryStatus query={query} />
+        ) : (
+          <View style={styles.cell}>{footer}</View>
+        )
+      }
+      ListFooterComponentStyle={!data?.length && isIncomplete && styles.fill}
+      onEndReached={query?.loadMore}
+      initialNumToRender={8}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: metrics.gutter - metrics.gap / 2,
+    paddingVertical: metrics.gap / 2,
+  },
+  cell: {padding: metrics.gap / 2, gap: metrics.gap},
+  halfCell: {width: '50%'},
+  fill: {flexGrow: 1},
+});

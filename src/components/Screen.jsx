@@ -1,0 +1,86 @@
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, metrics} from '../utils/theme.js';
+import ButtonRow from './ButtonRow.jsx';
+import OfflineBanner from './OfflineBanner.jsx';
+import ScreenHeader from './ScreenHeader.jsx';
+
+/**
+ * The frame of every screen. `toolbar` is pinned above the content and the buttons in `footer` below
+ * it. Children scroll, unless `hasList` says that the child is a CardList, which scrolls itself.
+ * `worksOffline` selects the offline banner's text. `header` replaces the standard header.
+ */
+export default function Screen({
+  title,
+  subtitle,
+  header,
+  toolbar,
+  footer,
+  hasList,
+  isWide,
+  worksOffline,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const column = [styles.column, isWide && styles.wideColumn];
+  const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {header ?? <ScreenHeader title={title} subtitle={subtitle} />}
+      <OfflineBanner worksOffline={worksOffline} />
+      <View
+        role="main"
+        style={[
+          styles.main,
+          sideInsets,
+          !footer && {paddingBottom: insets.bottom},
+        ]}>
+        {toolbar ? (
+          <View style={[column, styles.toolbar]}>{toolbar}</View>
+        ) : null}
+        {hasList ? (
+          <View style={[column, styles.main]}>{children}</View>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              column,
+              styles.content,
+              toolbar && styles.belowToolbar,
+            ]}>
+            {children}
+          </ScrollView>
+        )}
+      </View>
+      {footer ? (
+        <View
+          style={[styles.footer, sideInsets, {paddingBottom: insets.bottom}]}>
+          <ButtonRow style={[styles.column, styles.footerRow]}>
+            {footer}
+          </ButtonRow>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colors.background},
+  main: {flex: 1},
+  column: {width: '100%', maxWidth: metrics.contentWidth, alignSelf: 'center'},
+  wideColumn: {maxWidth: metrics.wideContentWidth},
+  toolbar: {
+    paddingHorizontal: metrics.gutter,
+    paddingTop: metrics.gutter,
+    gap: metrics.gap,
+  },
+  content: {flexGrow: 1, padding: metrics.gutter, gap: metrics.gap},
+  belowToolbar: {paddingTop: metrics.gap},
+  footer: {
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  footerRow: {paddingHorizontal: metrics.gutter, paddingVertical: 12},
+});

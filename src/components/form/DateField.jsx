@@ -1,0 +1,60 @@
+import {dateField} from '@aisleworks/domain/fields.js';
+import dayjs from 'dayjs';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  DatePickerModal,
+  en,
+  registerTranslation,
+} from 'react-native-paper-dates';
+import useFormField from '../../hooks/useFormField.js';
+import {formatDate, parseTypedDate} from '../../utils/format.js';
+import IconButton from '../IconButton.jsx';
+import ParsedTextField from './ParsedTextField.jsx';
+
+registerTranslation('en', en);
+
+/** A calendar date, typed or chosen. The form holds it as YYYY-MM-DD. */
+export default function DateField({name, label, ...props}) {
+  const {t} = useTranslation();
+  const {value, setValue} = useFormField(name);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isValid = dateField.safeParse(value).success;
+
+  function handleChoice({date}) {
+    setIsPickerOpen(false);
+    setValue(date ? dayjs(date).format('YYYY-MM-DD') : null);
+  }
+
+  return (
+    <>
+      <ParsedTextField
+        name={name}
+        label={label}
+        placeholder={t('form.datePlaceholder')}
+        parse={parseTypedDate}
+        format={isValid ? formatDate : String}
+        trailing={
+          <IconButton
+            icon="calendar-outline"
+            label={t('form.openCalendar')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        }
+        {...props}
+      />
+      {isPickerOpen && (
+        <DatePickerModal
+          visible
+          locale="en"
+          mode="single"
+          label={label}
+          date={isValid ? dayjs(value).toDate() : undefined}
+          onDismiss={() => setIsPickerOpen(false)}
+          onChange={handleChoice}
+          onConfirm={handleChoice}
+        />
+      )}
+    </>
+  );
+}

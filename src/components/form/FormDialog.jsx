@@ -1,0 +1,51 @@
+import {FormikProvider} from 'formik';
+import useZodForm from '../../hooks/useZodForm.js';
+import AppButton from '../AppButton.jsx';
+import AppDialog from '../AppDialog.jsx';
+import Notice from '../Notice.jsx';
+
+/** A short form in a dialog, which closes after `onSubmit` succeeds. `children` may be a function of the form. */
+export default function FormDialog({
+  title,
+  schema,
+  initialValues,
+  submitLabel,
+  actions,
+  onSubmit,
+  onClose,
+  children,
+}) {
+  const form = useZodForm({
+    schema,
+    initialValues,
+    async onSubmit(values) {
+      await onSubmit(values);
+      onClose();
+    },
+  });
+  const isStatusBesideField = Object.values(form.errors).includes(form.status);
+  return (
+    <AppDialog
+      title={title}
+      isDismissable={!form.dirty}
+      onClose={onClose}
+      actions={
+        <>
+          {actions}
+          <AppButton
+            isCompact
+            label={submitLabel}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }>
+      <FormikProvider value={form}>
+        {typeof children === 'function' ? children(form) : children}
+      </FormikProvider>
+      {form.status && !isStatusBesideField ? (
+        <Notice tone="danger" message={form.status} />
+      ) : null}
+    </AppDialog>
+  );
+}

@@ -1,0 +1,43 @@
+import {FormikProvider} from 'formik';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../AppButton.jsx';
+import Notice from '../Notice.jsx';
+import Screen from '../Screen.jsx';
+
+/** A screen around a `useZodForm` form, with its submit button in the footer. */
+export default function FormScreen({
+  form,
+  submitLabel,
+  isSubmitDisabled,
+  footer,
+  children,
+  ...screenProps
+}) {
+  const {t} = useTranslation();
+  const hasFailed =
+    Boolean(form.status) || (form.submitCount > 0 && !form.isValid);
+  return (
+    <FormikProvider value={form}>
+      <Screen
+        toolbar={
+          hasFailed && (
+            <Notice tone="danger" message={form.status ?? t('form.invalid')} />
+          )
+        }
+        footer={
+          <>
+            {footer}
+            <AppButton
+              label={submitLabel ?? t('save')}
+              disabled={isSubmitDisabled}
+              isLoading={form.isSubmitting}
+              onPress={form.submit}
+            />
+          </>
+        }
+        {...screenProps}>
+        {children}
+      </Screen>
+    </FormikProvider>
+  );
+}

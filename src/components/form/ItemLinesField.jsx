@@ -1,0 +1,136 @@
+import {addDecimals} from '@aisleworks/domain/decimal.js';
+import {useFormikContext} from 'formik';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import useFormField from '../../hooks/useFormField.js';
+import useScanHandler, {rejectResolution} from '../../hooks/useScanHandler.js';
+import useServices from '../../hooks/useServices.js';
+import useWarehouse from '../../hooks/useWarehouse.js';
+import {sendRequest} from '../../redux/requests.js';
+import {formatQty, joinDetails} from '../../utils/format.js';
+import {showErrorToast} from '../../utils/toasts.js';
+import AppButton from '../AppButton.jsx';
+import Card from '../Card.jsx';
+import ChoiceDialog from '../ChoiceDialog.jsx';
+import IconButton from '../IconButton.jsx';
+import Notice from '../Notice.jsx';
+import ScanFeedback from '../scan/ScanFeedback.jsx';
+import SectionTitle from '../SectionTitle.jsx';
+
+/**
+ * The `lines` of a document form. An item is added by search or by scan; scanning an item that is
+ * already listed raises its `qtyField`. `createLine(item)` returns a new line's other fields, and
+ * `renderFields(path, line, item)` its inputs.
+ */
+export default function ItemLinesField({
+  title,
+  itemField = 'itemId',
+  qtyField,
+  createLine,
+  renderFields,
+}) {
+  const {t} = useTranslation();
+  const {store} = useServices();
+  const {state} = useWarehouse();
+  const {setValues} = useFormikContext();
+  const {value: lines, setValue: setLines, error} = useFormField('lines');
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  function addLine(item, qty, isScanned) {
+    setValues(values => {
+      const existing =
+        isScanned &&
+        values.lines.find(
+          line =>
+            line[itemField] === item.id && typeof line[qtyField] === 'number',
+        );
+      const newLine = {
+        [itemField]: item.id,
+        [qtyField]: qty,
+        sku: item.sku,
+        itemName: item.name,
+        ...createLine?.(item),
+      };
+      return {
+        ...values,
+        lines: existing
+          ? values.lines.map(line =>
+              line === existing
+                ? {...line, [qtyField]: addDecimals(line[qtyField], qty)}
+                : line,
+            )
+          : [...values.lines, newLine],
+      };
+    });
+  }
+
+  const scan = useScanHandler(resolution => {
+    if (resolution.kind !== 'item') {
+      return rejectResolution(resolution);
+    }
+    // Prices and costs are not in the replica.
+    store
+      .dispatch(sendRequest({url: `/items/${resolution.item.id}`}))
+      .then(item => addLine(item, resolution.qty, true), showErrorToast);
+    return {kind: 'stock', item: resolution.item, stock: {qty: resolution.qty}};
+  });
+
+  return (
+    <>
+      <SectionTitle>{title ?? t('lines.title')}</SectionTitle>
+      {lines.map((line, index) => {
+        const item = state.get('items', line[itemField]) ?? {
+          id: line[itemField],
+          sku: line.sku,
+          name: line.itemName,
+        };
+        return (
+          <Card
+            key={`${index}:${item.id}`}
+            title={item.name}
+            subtitle={joinDetails(item.sku, item.uom)}
+            trailing={
+              <IconButton
+                icon="delete-outline"
+                label={t('lines.remove', {sku: item.sku})}
+                onPress={() => setLines(lines.filter(other => other !== line))}
+              />
+            }>
+            <LineError name={`lines.${index}.${itemField}`} />
+            {renderFields(`lines.${index}`, line, item)}
+          </Card>
+        );
+      })}
+      {error ? <Notice tone="danger" message={error} /> : null}
+      <ScanFeedback scan={scan} />
+      <AppButton
+        isCompact
+        variant="outline"
+        icon="plus"
+        label={t('lines.add')}
+        onPress={() => setIsChoosing(true)}
+      />
+      {isChoosing && (
+        <ChoiceDialog
+          title={t('lines.add')}
+          url="/items"
+          emptyMessage={t('lines.noItems')}
+          toOption={item => ({
+            label: item.name,
+            description: joinDetails(
+              item.sku,
+              t('lines.onHand', {qty: formatQty(item.onHand)}),
+            ),
+          })}
+          onChoose={({record}) => addLine(record, 1, false)}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function LineError({name}) {
+  const {error} = useFormField(name);
+  return error ? <Notice tone="danger" message={error} /> : null;
+}

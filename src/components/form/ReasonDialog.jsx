@@ -1,0 +1,54 @@
+import {nameField} from '@aisleworks/domain/fields.js';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import AppButton from '../AppButton.jsx';
+import AppText from '../AppText.jsx';
+import ButtonRow from '../ButtonRow.jsx';
+import FormDialog from './FormDialog.jsx';
+import TextField from './TextField.jsx';
+
+const reasonSchema = z.object({reason: nameField});
+
+/** Asks for a reason, typed or chosen from `presets`, and calls `onSubmit(reason)`. */
+export default function ReasonDialog({
+  message,
+  presets = [],
+  onSubmit,
+  ...dialogProps
+}) {
+  const {t} = useTranslation();
+  return (
+    <FormDialog
+      schema={reasonSchema}
+      initialValues={{reason: ''}}
+      onSubmit={({reason}) => onSubmit(reason)}
+      {...dialogProps}>
+      {form => (
+        <>
+          {message ? <AppText>{message}</AppText> : null}
+          {presets.length > 0 && (
+            <ButtonRow>
+              {presets.map(preset => (
+                <AppButton
+                  key={preset}
+                  isCompact
+                  variant={
+                    form.values.reason === preset ? 'primary' : 'outline'
+                  }
+                  label={preset}
+                  onPress={() => form.setFieldValue('reason', preset)}
+                />
+              ))}
+            </ButtonRow>
+          )}
+          <TextField
+            name="reason"
+            label={t('fields.reason')}
+            autoFocus={presets.length === 0}
+            onSubmitEditing={form.submit}
+          />
+        </>
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import useFormField from '../../hooks/useFormField.js';
+import {colors} from '../../utils/theme.js';
+import AppButton from '../AppButton.jsx';
+import AppText from '../AppText.jsx';
+import ChoiceDialog from '../ChoiceDialog.jsx';
+import Icon from '../Icon.jsx';
+import {fieldStyles} from '../InputBox.jsx';
+import Touchable from '../Touchable.jsx';
+import FieldFrame from './FieldFrame.jsx';
+
+/**
+ * A searchable dropdown over `options`, or over the list route `url` (see ChoiceDialog). With `url`,
+ * `initialLabel` names the initial value.
+ */
+export default function SelectField({
+  name,
+  label,
+  hint,
+  initialLabel,
+  isClearable,
+  disabled,
+  onChoose,
+  style,
+  ...choices
+}) {
+  const {t} = useTranslation();
+  const {value, setValue, error} = useFormField(name);
+  const [isOpen, setIsOpen] = useState(false);
+  const [chosen, setChosen] = useState({value, label: initialLabel});
+  const text = [...(choices.options ?? []), chosen].find(
+    option => option.value === value,
+  )?.label;
+
+  function handleChoice(option) {
+    setIsOpen(false);
+    setChosen(option);
+    setValue(option.value);
+    onChoose?.(option);
+  }
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error} style={style}>
+      <Touchable
+        aria-label={text ? `${label}: ${text}` : label}
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+        style={[fieldStyles.frame, styles.box, error && fieldStyles.invalid]}>
+        <AppText
+          color={text ? colors.text : colors.muted}
+          numberOfLines={1}
+          style={styles.text}>
+          {text ?? t('form.choose')}
+        </AppText>
+        <Icon name="chevron-down" color={colors.muted} />
+      </Touchable>
+      {isOpen && (
+        <ChoiceDialog
+          title={label}
+          value={value}
+          toOption={record => ({label: record.name})}
+          actions={
+            isClearable && (
+              <AppButton
+                isCompact
+                variant="outline"
+                label={t('form.none')}
+                onPress={() => handleChoice({value: null})}
+              />
+            )
+          }
+          onChoose={handleChoice}
+          onClose={() => setIsOpen(false)}
+          {...choices}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {paddingRight: 12},
+  text: {flex: 1, fontSize: 16},
+});

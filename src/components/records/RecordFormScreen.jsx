@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import useRecordForm from '../../hooks/useRecordForm.js';
+import FormScreen from '../form/FormScreen.jsx';
+import RecordLoader from './RecordLoader.jsx';
+
+function RecordForm({
+  title,
+  url,
+  record,
+  schema,
+  defaultValues,
+  onSaved,
+  children,
+}) {
+  const navigation = useNavigation();
+  const form = useRecordForm({
+    url,
+    record,
+    schema,
+    initialValues: record ?? defaultValues,
+    onSaved: onSaved ?? (() => navigation.goBack()),
+  });
+  return (
+    <FormScreen form={form} title={title}>
+      {children({form, record})}
+    </FormScreen>
+  );
+}
+
+/**
+ * Creates a record under `url` from `defaultValues`, or edits the record `id`. `children({form,
+ * record})` renders the fields. After saving it calls `onSaved(record)`, by default going back.
+ */
+export default function RecordFormScreen({id, ...props}) {
+  return id ? (
+    <RecordLoader title={props.title} url={`${props.url}/${id}`}>
+      {record => <RecordForm record={record} {...props} />}
+    </RecordLoader>
+  ) : (
+    <RecordForm {...props} />
+  );
+}

@@ -1,0 +1,82 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import usePagedList from '../../hooks/usePagedList.js';
+import useSession from '../../hooks/useSession.js';
+import AppButton from '../AppButton.jsx';
+import CardList from '../CardList.jsx';
+import FilterChips from '../FilterChips.jsx';
+import Screen from '../Screen.jsx';
+import SearchField from '../SearchField.jsx';
+
+/**
+ * The searchable, paged list of a list route. `filters` is `[{value, label, params}]`, starting at
+ * `initialFilter` or the first. `createAction` is `{label, onPress}`; `footer` adds other buttons.
+ */
+export default function RecordListScreen({
+  title,
+  subtitle,
+  url,
+  params,
+  keepOffline,
+  searchLabel,
+  filters,
+  initialFilter,
+  createAction,
+  footer,
+  empty,
+  ...listProps
+}) {
+  const {t} = useTranslation();
+  const {isOnline} = useSession();
+  const [search, setSearch] = useState('');
+  const [filterValue, setFilterValue] = useState(
+    initialFilter ?? filters?.[0].value,
+  );
+  const filter = filters?.find(({value}) => value === filterValue);
+  const query = usePagedList(url, {
+    params: {...params, ...filter?.params},
+    search,
+    keepOffline,
+  });
+  const isNarrowed = search !== '' || filter !== filters?.[0];
+  return (
+    <Screen
+      hasList
+      isWide
+      title={title}
+      subtitle={subtitle}
+      toolbar={
+        <>
+          <SearchField
+            label={searchLabel ?? t('search')}
+            value={search}
+            onChange={setSearch}
+          />
+          {filters && (
+            <FilterChips
+              options={filters}
+              value={filterValue}
+              onChange={setFilterValue}
+            />
+          )}
+        </>
+      }
+      footer={
+        (createAction || footer) && (
+          <>
+            {footer}
+            {createAction && (
+              <AppButton icon="plus" disabled={!isOnline} {...createAction} />
+            )}
+          </>
+        )
+      }>
+      <CardList
+        hasColumns
+        query={query}
+        empty={isNarrowed ? {icon: 'magnify', title: t('noMatches')} : empty}
+        {...listProps}
+      />
+    </Screen>
+  );
+}

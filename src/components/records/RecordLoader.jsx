@@ -1,0 +1,21 @@
+import useResource from '../../hooks/useResource.js';
+import QueryStatus from '../QueryStatus.jsx';
+import Screen from '../Screen.jsx';
+
+/** Renders `children(record)` once `url` has loaded, and a screen with its loading or error state before. */
+export default function RecordLoader({
+  title,
+  url,
+  params,
+  keepOffline,
+  children,
+}) {
+  const query = useResource(url, {params, keepOffline});
+  return query.data ? (
+    children(query.data)
+  ) : (
+    <Screen title={title}>
+      <QueryStatus query={query} />
+    </Screen>
+  );
+}

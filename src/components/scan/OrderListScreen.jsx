@@ -1,0 +1,92 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import useScanHandler, {rejectResolution} from '../../hooks/useScanHandler.js';
+import {filterBySearch} from '../../utils/search.js';
+import CardList from '../CardList.jsx';
+import Screen from '../Screen.jsx';
+import SearchField from '../SearchField.jsx';
+import useWarehouse from '../../hooks/useWarehouse.js';
+import ScanPanel from './ScanPanel.jsx';
+
+/**
+ * The work list of a floor task, read from the replica. Scanning an order of `collection`, or one of
+ * its cartons, calls `onOpen(order)`; scanning an item narrows the list to the orders that have it.
+ * A search also covers `searchableOrders`.
+ */
+export default function OrderListScreen({
+  title,
+  prompt,
+  collection,
+  orders,
+  searchableOrders = orders,
+  renderOrder,
+  onOpen,
+  empty,
+  footer,
+}) {
+  const {t} = useTranslation();
+  const {state} = useWarehouse();
+  const [search, setSearch] = useState('');
+
+  const scan = useScanHandler(resolution => {
+    if (
+      resolution.collection === collection ||
+      (resolution.kind === 'carton' && collection === 'salesOrders')
+    ) {
+      onOpen(resolution.record ?? resolution.order);
+    } else if (resolution.kind === 'item') {
+      setSearch(resolution.item.sku);
+    } else {
+      return rejectResolution(resolution);
+    }
+  });
+
+  const visibleOrders = useMemo(() => {
+    const getTexts = order => [
+      order.number,
+      order.supplierName ?? order.customerName,
+      order.customerReference,
+      ...(order.lines ?? [order]).flatMap(({itemId}) => [
+        state.get('items', itemId)?.sku,
+        state.get('items', itemId)?.name,
+      ]),
+    ];
+    return search ? filterBySearch(searchableOrders, search, getTexts) : orders;
+  }, [orders, searchableOrders, search, state]);
+
+  function openOnlyMatch() {
+    if (visibleOrders.length === 1) {
+      setSearch('');
+      onOpen(visibleOrders[0]);
+    }
+  }
+
+  return (
+    <Screen
+      hasList
+      isWide
+      worksOffline
+      title={title}
+      footer={footer}
+      toolbar={
+        <>
+          <ScanPanel scan={scan} prompt={prompt} />
+          {(searchableOrders.length > 0 || search !== '') && (
+            <SearchField
+              label={t('searchOrders')}
+              value={search}
+              onChange={setSearch}
+              onSubmitEditing={openOnlyMatch}
+            />
+          )}
+        </>
+      }>
+      <CardList
+        hasColumns
+        records={visibleOrders}
+        renderRecord={renderOrder}
+        empty={search ? {icon: 'magnify', title: t('noMatches')} : empty}
+      />
+    </Screen>
+  );
+}

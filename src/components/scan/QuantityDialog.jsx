@@ -1,0 +1,106 @@
+import {
+  codeField,
+  dateField,
+  decimalField,
+  makeOptional,
+  quantityField,
+} from '@aisleworks/domain/fields.js';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {describeLot} from '../../utils/describeStock.js';
+import {joinDetails} from '../../utils/format.js';
+import AppButton from '../AppButton.jsx';
+import AppText from '../AppText.jsx';
+import DateField from '../form/DateField.jsx';
+import FormDialog from '../form/FormDialog.jsx';
+import NumberField from '../form/NumberField.jsx';
+import TextField from '../form/TextField.jsx';
+
+/**
+ * Asks for the quantity of `stock` (`{qty, lotOrSerial, expiryDate}`) of `item`, and calls `onSubmit`
+ * with `{itemId, qty, lotOrSerial, expiryDate}`. `asksLot` and `asksExpiry` add those fields for a
+ * tracked item.
+ */
+export default function QuantityDialog({
+  item,
+  stock,
+  asksLot,
+  asksExpiry,
+  allowsZero,
+  onSubmit,
+  onRemove,
+  onClose,
+}) {
+  const {t} = useTranslation('scan');
+  const isTracked = item.tracking !== 'none';
+  const hasLotField = isTracked && asksLot;
+  const hasQtyField = item.tracking !== 'serial' || allowsZero;
+  const isLotFocused = hasLotField && !stock.lotOrSerial;
+  const schema = z.object({
+    qty: allowsZero ? decimalField : quantityField,
+    lotOrSerial: isTracked ? codeField : makeOptional(codeField),
+    expiryDate: makeOptional(dateField),
+  });
+
+  function removeLine() {
+    onRemove();
+    onClose();
+  }
+
+  return (
+    <FormDialog
+      title={item.name}
+      schema={schema}
+      initialValues={{
+        qty: hasQtyField ? stock.qty : 1,
+        lotOrSerial: stock.lotOrSerial,
+        expiryDate: stock.expiryDate,
+      }}
+      submitLabel={t('common:save')}
+      actions={
+        onRemove && (
+          <AppButton
+            isCompact
+            variant="danger"
+            label={t('common:remove')}
+            onPress={removeLine}
+          />
+        )
+      }
+      onSubmit={values => onSubmit({itemId: item.id, ...values})}
+      onClose={onClose}>
+      {form => (
+        <>
+          <AppText variant="caption">
+            {joinDetails(item.sku, !hasLotField && describeLot(item, stock))}
+          </AppText>
+          {hasLotField ? (
+            <TextField
+              isCode
+              name="lotOrSerial"
+              label={t(`lotField.${item.tracking}`)}
+              autoFocus={isLotFocused}
+              onSubmitEditing={hasQtyField ? undefined : form.submit}
+            />
+          ) : null}
+          {hasQtyField ? (
+            <NumberField
+              name="qty"
+              label={t('quantity')}
+              hint={item.uom}
+              autoFocus={!isLotFocused}
+              onSubmitEditing={form.submit}
+            />
+          ) : null}
+          {isTracked && asksExpiry ? (
+            <DateField
+              name="expiryDate"
+              label={t('expiryDate')}
+              onSubmitEditing={form.submit}
+            />
+          ) : null}
+        </>
+      )}
+    </FormDialog>
+  );
+}

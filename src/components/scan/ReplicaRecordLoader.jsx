@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import useWarehouse from '../../hooks/useWarehouse.js';
+import EmptyState from '../EmptyState.jsx';
+import Screen from '../Screen.jsx';
+
+/** Renders `children(record)` while the replica holds the record, which a sync can remove at any time. */
+export default function ReplicaRecordLoader({title, collection, id, children}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const record = useWarehouse().state.get(collection, id);
+  return record ? (
+    children(record)
+  ) : (
+    <Screen worksOffline title={title}>
+      <EmptyState
+        icon="file-hidden"
+        title={t('notOnDevice.title')}
+        message={t('notOnDevice.message')}
+        action={{label: t('goBack'), onPress: navigation.goBack}}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {describeLot} from '../../utils/describeStock.js';
+import {getErrorMessage} from '../../utils/errorMessages.js';
+import {formatQty, joinDetails} from '../../utils/format.js';
+import ChoiceDialog from '../ChoiceDialog.jsx';
+import Notice from '../Notice.jsx';
+
+const OUTCOME_NOTICES = {
+  stock: (t, {item, stock}, detail) => ({
+    tone: 'success',
+    title: `+${formatQty(stock.qty)} ${item.name}`,
+    message: joinDetails(item.sku, describeLot(item, stock), detail),
+  }),
+  bin: (t, {bin}) => ({
+    tone: 'success',
+    title: t('binScanned', {code: bin.code}),
+  }),
+  prompt: (t, {item}) => ({
+    tone: 'info',
+    title: item.name,
+    message: t(`needs.${item.tracking}`),
+  }),
+  edited: t => ({tone: 'success', title: t('edited')}),
+  undone: t => ({tone: 'neutral', title: t('undone')}),
+  error: (t, {error}) => ({
+    tone: 'danger',
+    title: t([`errorTitles.${error.code}`, 'errorTitles.default']),
+    message: error.details?.errors?.[0].error ?? getErrorMessage(error),
+  }),
+};
+
+/** Shows the outcome of the last scan of a `useScanHandler` or `useScanTask` result. */
+export default function ScanFeedback({scan, detail}) {
+  const {t} = useTranslation('scan');
+  const navigation = useNavigation();
+  const {outcome} = scan;
+  if (!outcome) {
+    return null;
+  }
+  if (outcome.kind === 'ambiguous') {
+    return (
+      <ChoiceDialog
+        title={t('ambiguous', {value: outcome.value})}
+        options={outcome.matches.map(({item, record, collection}, index) => ({
+          value: index,
+          label: item?.name ?? record.number,
+          description: item?.sku ?? t(`documents.${collection}`),
+        }))}
+        onChoose={({value}) =>
+          scan.applyResolution({...outcome.matches[value], isLotMatch: false})
+        }
+        onClose={() => scan.setOutcome(null)}
+      />
+    );
+  }
+  const searchAction = outcome.error?.code === 'UNKNOWN_CODE' && {
+    label: t('common:search'),
+    onPress: () =>
+      navigation.navigate('ItemSearch', {search: outcome.error.details.value}),
+  };
+  const undoAction = scan.canUndo &&
+    !outcome.error && {label: t('undo'), onPress: scan.undoChange};
+  return (
+    <Notice
+      {...OUTCOME_NOTICES[outcome.kind](t, outcome, detail)}
+      action={searchAction || undoAction}
+    />
+  );
+}

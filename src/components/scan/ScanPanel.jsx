@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import {getErrorMessage} from '../../utils/errorMessages.js';
+import Notice from '../Notice.jsx';
+import ScanBar from './ScanBar.jsx';
+import ScanFeedback from './ScanFeedback.jsx';
+
+/**
+ * The scan bar and the feedback below it, for a screen's toolbar. `scan` is a `useScanHandler` or
+ * `useScanTask` result. `detail` is appended to the feedback for scanned stock.
+ */
+export default function ScanPanel({scan, prompt, detail, onPress}) {
+  const {t} = useTranslation('scan');
+  const promptItem =
+    scan.draft?.prompt &&
+    scan.context.state.get('items', scan.draft.prompt.itemId);
+  const draftError = scan.evaluation?.error;
+  return (
+    <>
+      <ScanBar
+        prompt={
+          promptItem
+            ? t(`prompt.${promptItem.tracking}`, {sku: promptItem.sku})
+            : prompt
+        }
+        onPress={onPress}
+      />
+      {draftError && !scan.outcome?.error ? (
+        <Notice
+          tone="danger"
+          title={t('draftOutdated')}
+          message={getErrorMessage(draftError)}
+        />
+      ) : (
+        <ScanFeedback scan={scan} detail={detail} />
+      )}
+    </>
+  );
+}

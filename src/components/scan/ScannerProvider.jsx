@@ -1,0 +1,20 @@
+import {useCallback} from 'react';
+import useServices from '../../hooks/useServices.js';
+
+/** Mounts the one hidden input that receives keyboard-wedge scans for the whole app. */
+export default function ScannerProvider({children}) {
+  const {
+    scanner,
+    platform: {WedgeInput},
+  } = useServices();
+  const handleScan = useCallback(
+    value => scanner.emitScan({source: 'sled', value}),
+    [scanner],
+  );
+  return (
+    <>
+      {children}
+      <WedgeInput onScan={handleScan} />
+    </>
+  );
+}

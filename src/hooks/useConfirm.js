@@ -1,0 +1,11 @@
+import {createContext, useContext} from 'react';
+
+export const ConfirmContext = createContext(null);
+
+/**
+ * Returns `confirm({title, message, confirmLabel, cancelLabel, isDestructive})`, which resolves with
+ * the user's answer as a boolean.
+ */
+export default function useConfirm() {
+  return useContext(ConfirmContext);
+}

@@ -1,0 +1,53 @@
+import {DomainError} from '@aisleworks/domain/errors.js';
+import {resolveScan} from '@aisleworks/domain/scanning/resolveScan.js';
+import {createTaskError} from '@aisleworks/domain/tasks/errors.js';
+import {useState} from 'react';
+import useScanListener from './useScanListener.js';
+import useServices from './useServices.js';
+
+/** The default for a resolution that a screen has no use for. */
+export function rejectResolution(resolution) {
+  if (resolution.kind === 'ambiguous') {
+    return resolution;
+  }
+  throw createTaskError(
+    resolution.kind === 'unknown' ? 'UNKNOWN_CODE' : 'UNEXPECTED_CODE',
+    {value: resolution.value},
+  );
+}
+
+/**
+ * Resolves each scan on the device and passes it to `handleResolution(resolution, state)`, which
+ * returns an outcome for ScanPanel to show, or throws a DomainError.
+ */
+export default function useScanHandler(handleResolution) {
+  const {store, platform, getWarehouseState} = useServices();
+  const [outcome, setOutcome] = useState(null);
+  const readState = () => getWarehouseState(store.getState());
+
+  function reportError(error) {
+    if (!(error instanceof DomainError)) {
+      throw error;
+    }
+    platform.haptics.signalError();
+    setOutcome({kind: 'error', error});
+  }
+
+  function applyResolution(resolution) {
+    try {
+      const nextOutcome = handleResolution(resolution, readState()) ?? null;
+      if (nextOutcome?.kind !== 'ignored') {
+        platform.haptics.signalSuccess();
+        setOutcome(nextOutcome);
+      }
+    } catch (error) {
+      reportError(error);
+    }
+  }
+
+  useScanListener(scanEvent =>
+    applyResolution(resolveScan(readState(), scanEvent)),
+  );
+
+  return {outcome, setOutcome, reportError, applyResolution};
+}

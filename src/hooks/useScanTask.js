@@ -1,0 +1,145 @@
+import {getDateInZone} from '@aisleworks/domain/dates.js';
+import {
+  applyScan,
+  createDraft,
+  evaluateDraft,
+} from '@aisleworks/domain/tasks/scanTask.js';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {v7 as createUuid} from 'uuid';
+import {confirmTransaction} from '../redux/queueActions.js';
+import {saveDraft} from '../redux/queueSlice.js';
+import {showErrorToast, showSuccessToast} from '../utils/toasts.js';
+import useScanHandler from './useScanHandler.js';
+import useServices from './useServices.js';
+import useSession from './useSession.js';
+import useWarehouse from './useWarehouse.js';
+
+const MAX_UNDO_DEPTH = 50;
+
+export function getDraftKey(user, name, refId = '') {
+  return [user.id, user.warehouseId, name, refId].join('|');
+}
+
+/**
+ * Runs a scan task (domain/tasks/scanTask.js) on a screen. The draft is stored on the device under
+ * the user, warehouse, `name` and `refId`, so it survives leaving the screen and a restart.
+ */
+export default function useScanTask(task, {name, refId}) {
+  const {t} = useTranslation();
+  const {store, getWarehouseState} = useServices();
+  const {user} = useSession();
+  const {warehouse} = useWarehouse();
+  const draftKey = getDraftKey(user, name, refId);
+  const hasDraft = Boolean(useSelector(state => state.queue.drafts[draftKey]));
+  const emptyDraftRef = useRef(null);
+  const undoStackRef = useRef([]);
+  const isConfirmingRef = useRef(false);
+
+  /** Reads from the store, because several scans can arrive between two renders. */
+  function getContext() {
+    const reduxState = store.getState();
+    const now = new Date().toISOString();
+    emptyDraftRef.current ??= createDraft(createUuid());
+    return {
+      state: getWarehouseState(reduxState),
+      draft: reduxState.queue.drafts[draftKey] ?? emptyDraftRef.current,
+      warehouseId: warehouse.id,
+      today: getDateInZone(now, warehouse.timeZone),
+      user,
+      now,
+      refId,
+    };
+  }
+
+  function replaceDraft(previous, draft) {
+    if (draft !== previous) {
+      undoStackRef.current = [
+        ...undoStackRef.current.slice(-MAX_UNDO_DEPTH),
+        previous,
+      ];
+      store.dispatch(saveDraft({draftKey, draft}));
+    }
+  }
+
+  const scan = useScanHandler(resolution => {
+    const context = getContext();
+    const {draft, outcome} = applyScan(task, context, resolution);
+    replaceDraft(context.draft, draft);
+    return outcome;
+  });
+
+  function resetLocalState() {
+    emptyDraftRef.current = null;
+    undoStackRef.current = [];
+    scan.setOutcome(null);
+  }
+
+  const context = getContext();
+  return {
+    ...scan,
+    task,
+    context,
+    draft: context.draft,
+    hasDraft,
+    evaluation: evaluateDraft(task, context),
+    canUndo: undoStackRef.current.length > 0,
+
+    /** Stores `change(context)` as the draft. A DomainError from `change` reaches the caller. */
+    changeDraft(change, outcome = {kind: 'edited'}) {
+      const current = getContext();
+      replaceDraft(current.draft, change(current));
+      scan.setOutcome(outcome);
+    },
+
+    undoChange() {
+      const draft = undoStackRef.current.pop();
+      store.dispatch(
+        saveDraft({
+          draftKey,
+          draft: draft === emptyDraftRef.current ? null : draft,
+        }),
+      );
+      scan.setOutcome({kind: 'undone'});
+    },
+
+    clearDraft() {
+      resetLocalState();
+      store.dispatch(saveDraft({draftKey, draft: null}));
+    },
+
+    /** Queues the draft's transaction with `overrides`. Resolves with true once it is stored. */
+    async confirmDraft(overrides, successMessage) {
+      if (isConfirmingRef.current) {
+        return false;
+      }
+      isConfirmingRef.current = true;
+      try {
+        const current = getContext();
+        resetLocalState();
+        const input = {
+          ...task.buildTransaction(current),
+          id: current.draft.id,
+          ...overrides,
+        };
+        const entry = await store.dispatch(
+          confirmTransaction(input, {draftKey}),
+        );
+        showSuccessToast(
+          entry.isConfirmedWhileBlocked ? t('savedButWaiting') : successMessage,
+        );
+        return true;
+      } catch (error) {
+        scan.reportError(error);
+        // The screen may have been replaced while the queued entry changed the order's stage.
+        if (error.code === 'STORAGE_WRITE_FAILED') {
+          showErrorToast(error);
+        }
+        return false;
+      } finally {
+        isConfirmingRef.current = false;
+      }
+    },
+  };
+}

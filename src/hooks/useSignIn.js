@@ -1,0 +1,71 @@
+import {emailField} from '@aisleworks/domain/fields.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {z} from 'zod';
+import {startSession} from '../redux/authSlice.js';
+import {sendRequest} from '../redux/requests.js';
+import {normalizeServerUrl} from '../utils/serverUrl.js';
+import {showErrorToast} from '../utils/toasts.js';
+import useServices from './useServices.js';
+import useZodForm from './useZodForm.js';
+
+/** The two-step sign-in form: request a code, then verify it. */
+export default function useSignIn() {
+  const {t} = useTranslation('auth');
+  const dispatch = useDispatch();
+  const {platform} = useServices();
+  const storedServerUrl = useSelector(state => state.auth.serverUrl);
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  const schema = z.object({
+    serverUrl: z
+      .string()
+      .transform(normalizeServerUrl)
+      .pipe(z.string(t('invalidServer'))),
+    email: emailField,
+    code: isCodeSent
+      ? z
+          .string()
+          .transform(code => code.replace(/\s/g, ''))
+          .pipe(z.string().min(1))
+      : z.string(),
+  });
+
+  async function submitStep({serverUrl, email, code}, {resetForm}) {
+    const sendPost = (url, data) =>
+      dispatch(sendRequest({method: 'POST', url, data}, {serverUrl}));
+    if (isCodeSent) {
+      dispatch(
+        startSession({
+          serverUrl,
+          ...(await sendPost('/auth/verify', {email, code})),
+        }),
+      );
+    } else {
+      await sendPost('/auth/request', {email});
+      resetForm({values: {serverUrl, email, code: ''}});
+      setIsCodeSent(true);
+    }
+  }
+
+  const form = useZodForm({
+    schema,
+    initialValues: {
+      serverUrl: platform.serverUrl ?? storedServerUrl ?? '',
+      email: '',
+      code: '',
+    },
+    onSubmit: (values, helpers) =>
+      submitStep(values, helpers).catch(error =>
+        showErrorToast(error, helpers.submitForm),
+      ),
+  });
+
+  return {
+    form,
+    isCodeSent,
+    asksServerUrl: !platform.serverUrl,
+    restartSignIn: () => setIsCodeSent(false),
+  };
+}

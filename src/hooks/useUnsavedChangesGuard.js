@@ -1,0 +1,29 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import useConfirm from './useConfirm.js';
+
+/** Asks before the screen is left while `isDirty`. Call the returned function once the input is saved. */
+export default function useUnsavedChangesGuard(isDirty) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({data}) => {
+    const question = {
+      title: t('form.discardTitle'),
+      message: t('form.discardMessage'),
+      confirmLabel: t('discard'),
+      cancelLabel: t('form.keepEditing'),
+      isDestructive: true,
+    };
+    if (isSavedRef.current || (await confirm(question))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return () => {
+    isSavedRef.current = true;
+  };
+}

@@ -1,0 +1,47 @@
+import {getDateInZone} from '@aisleworks/domain/dates.js';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
+import useServices from './useServices.js';
+
+export const WarehouseContext = createContext(null);
+
+/** Subscribes to the replica and the queue. Returns null until the replica is loaded. */
+export function useWarehouseSubscription() {
+  const {store, replica, getWarehouseState} = useServices();
+  const subscribe = useCallback(
+    listener => {
+      const subscriptions = [
+        store.subscribe(listener),
+        replica.subscribe(listener),
+      ];
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+    [store, replica],
+  );
+  const state = useSyncExternalStore(subscribe, () =>
+    getWarehouseState(store.getState()),
+  );
+  return useMemo(
+    () =>
+      state && {
+        state,
+        warehouse: state.list('warehouses')[0],
+        company: state.list('companies')[0],
+      },
+    [state],
+  );
+}
+
+/**
+ * Returns `{state, warehouse, company, today}`. `state` is a RecordStore of the replica plus the
+ * queued transactions, and `today` is the date in the warehouse's time zone.
+ */
+export default function useWarehouse() {
+  const value = useContext(WarehouseContext);
+  return {...value, today: getDateInZone(Date.now(), value.warehouse.timeZone)};
+}

@@ -1,0 +1,18 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useRef} from 'react';
+import useResource from './useResource.js';
+
+const POLL_INTERVAL_MS = 30_000;
+const NO_COUNTS = {};
+
+/** Returns the server's counts of open work by name; the last known ones while offline. */
+export default function useWorkCounts() {
+  const isFocused = useIsFocused();
+  const lastCountsRef = useRef(NO_COUNTS);
+  const {data} = useResource(isFocused && '/work-counts', {
+    keepOffline: true,
+    pollingInterval: POLL_INTERVAL_MS,
+  });
+  lastCountsRef.current = data ?? lastCountsRef.current;
+  return lastCountsRef.current;
+}

@@ -1,0 +1,65 @@
+import {createInstance} from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import auth from './en/auth.json';
+import common from './en/common.json';
+import countMove from './en/countMove.json';
+import dataExchange from './en/dataExchange.json';
+import documents from './en/documents.json';
+import errors from './en/errors.json';
+import fulfilment from './en/fulfilment.json';
+import home from './en/home.json';
+import integrations from './en/integrations.json';
+import items from './en/items.json';
+import labels from './en/labels.json';
+import lots from './en/lots.json';
+import manage from './en/manage.json';
+import overview from './en/overview.json';
+import planning from './en/planning.json';
+import production from './en/production.json';
+import purchasing from './en/purchasing.json';
+import receive from './en/receive.json';
+import rentals from './en/rentals.json';
+import returns from './en/returns.json';
+import sales from './en/sales.json';
+import scan from './en/scan.json';
+
+const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  // React escapes rendered text.
+  interpolation: {escapeValue: false},
+  saveMissing: true,
+  missingKeyHandler: (languages, namespace, key) =>
+    console.error(`Missing translation ${namespace}:${key}`),
+  resources: {
+    en: {
+      auth,
+      common,
+      countMove,
+      dataExchange,
+      documents,
+      errors,
+      fulfilment,
+      home,
+      integrations,
+      items,
+      labels,
+      lots,
+      manage,
+      overview,
+      planning,
+      production,
+      purchasing,
+      receive,
+      rentals,
+      returns,
+      sales,
+      scan,
+    },
+  },
+});
+
+export default i18n;

@@ -1,0 +1,42 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import {AppState, Platform} from 'react-native';
+import {trigger} from 'react-native-haptic-feedback';
+import files from './files.js';
+import printing from './printing.js';
+import scanning from './scanning.js';
+
+// The API's own responses decide whether the app is online; the default probe calls an outside host.
+NetInfo.configure({reachabilityShouldRun: () => false});
+
+const HAPTIC_OPTIONS = {
+  enableVibrateFallback: true,
+  ignoreAndroidSystemSettings: true,
+};
+
+export default {
+  storage: createAsyncStorage('aisleworks'),
+  deviceName:
+    Platform.OS === 'android'
+      ? Platform.constants.Model
+      : `${Platform.constants.systemName} ${Platform.Version}`,
+
+  haptics: {
+    signalError: () => trigger('notificationError', HAPTIC_OPTIONS),
+    signalSuccess: () => trigger('impactLight'),
+  },
+
+  /** Calls `listener` when the connection may have changed. */
+  subscribeToNetwork(listener) {
+    const unsubscribe = NetInfo.addEventListener(listener);
+    const subscription = AppState.addEventListener('change', listener);
+    return () => {
+      unsubscribe();
+      subscription.remove();
+    };
+  },
+
+  files,
+  ...scanning,
+  ...printing,
+};

@@ -1,0 +1,3 @@
+import WedgeInput from './WedgeInput.jsx';
+
+export default {WedgeInput};

@@ -1,0 +1,33 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import files from './files.js';
+import printing from './printing.js';
+import scanning from './scanning.js';
+
+const NETWORK_EVENTS = ['online', 'offline', 'focus'];
+
+export default {
+  storage: createAsyncStorage('aisleworks'),
+  serverUrl: window.location.origin,
+  deviceName: [
+    'Browser',
+    navigator.userAgentData?.platform ?? navigator.platform,
+  ].join(' · '),
+
+  haptics: {
+    signalError: () => navigator.vibrate?.([80, 60, 80]),
+    signalSuccess: () => navigator.vibrate?.(15),
+  },
+
+  /** Calls `listener` when the connection may have changed. */
+  subscribeToNetwork(listener) {
+    NETWORK_EVENTS.forEach(name => window.addEventListener(name, listener));
+    return () =>
+      NETWORK_EVENTS.forEach(name =>
+        window.removeEventListener(name, listener),
+      );
+  },
+
+  files,
+  ...scanning,
+  ...printing,
+};

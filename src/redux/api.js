@@ -1,0 +1,68 @@
+import {createApi} from '@reduxjs/toolkit/query/react';
+import {selectReplicaScope} from './authSlice.js';
+import {sendRequest} from './requests.js';
+import {cacheResponse} from './responseCacheSlice.js';
+
+const PAGE_SIZE = 50;
+const ALL_TAGS = ['Api'];
+
+async function runQuery({url, params, keepOffline}, {dispatch, getState}) {
+  const {token} = getState().auth;
+  const key = JSON.stringify([selectReplicaScope(getState()), url, params]);
+  try {
+    const data = await dispatch(sendRequest({url, params}));
+    if (keepOffline && getState().auth.token === token) {
+      dispatch(cacheResponse({key, data}));
+    }
+    return {data};
+  } catch ({status, code, message, details}) {
+    const cached =
+      status === 0 &&
+      getState().responseCache.responses.find(response => response.key === key);
+    return cached
+      ? {data: cached.data}
+      : {error: {status, code, message, details}};
+  }
+}
+
+/** Server data for online screens. Every write invalidates all of it. */
+export const api = createApi({
+  baseQuery: runQuery,
+  tagTypes: ALL_TAGS,
+  refetchOnMountOrArgChange: true,
+  endpoints: build => ({
+    getResource: build.query({
+      query: request => request,
+      providesTags: ALL_TAGS,
+    }),
+    getPages: build.infiniteQuery({
+      infiniteQueryOptions: {
+        initialPageParam: '',
+        getNextPageParam: page => page.nextCursor,
+      },
+      query: ({queryArg, pageParam}) => ({
+        ...queryArg,
+        params: {
+          limit: PAGE_SIZE,
+          ...queryArg.params,
+          cursor: pageParam || undefined,
+        },
+      }),
+      providesTags: ALL_TAGS,
+    }),
+  }),
+});
+
+export const invalidateQueries = () => api.util.invalidateTags(ALL_TAGS);
+
+/** Sends a write request, then refreshes the replica and the mounted queries. */
+export function sendWrite(config) {
+  return async (dispatch, getState, {syncEngine}) => {
+    try {
+      return await dispatch(sendRequest({method: 'POST', ...config}));
+    } finally {
+      dispatch(invalidateQueries());
+      syncEngine.requestSync();
+    }
+  };
+}

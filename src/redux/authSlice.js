@@ -1,0 +1,64 @@
+import {createSelector, createSlice} from '@reduxjs/toolkit';
+
+const authSlice = createSlice({
+  name: 'auth',
+  initialState: {
+    serverUrl: null,
+    token: null,
+    user: null,
+    // The warehouse that a manager has switched to on this device.
+    selectedWarehouseId: null,
+    // Signed-out sessions, kept only to upload their user's queued work and then to be revoked.
+    retiredSessions: [],
+  },
+  reducers: {
+    startSession(state, {payload: {serverUrl, token, user}}) {
+      Object.assign(state, {serverUrl, token, user, selectedWarehouseId: null});
+    },
+    retireSession(state) {
+      const {serverUrl, token, user} = state;
+      state.retiredSessions.push({serverUrl, token, user});
+      state.token = null;
+    },
+    removeSession(state, {payload: token}) {
+      state.retiredSessions = state.retiredSessions.filter(
+        session => session.token !== token,
+      );
+      if (state.token === token) {
+        state.token = null;
+      }
+    },
+    updateUser(state, {payload: user}) {
+      state.user = user;
+      if (user.role !== 'manager') {
+        state.selectedWarehouseId = null;
+      }
+    },
+    selectWarehouse(state, {payload: warehouseId}) {
+      state.selectedWarehouseId = warehouseId;
+    },
+  },
+});
+
+export const {
+  startSession,
+  retireSession,
+  removeSession,
+  updateUser,
+  selectWarehouse,
+} = authSlice.actions;
+
+/** Returns the current or last user, with the warehouse that they are working in. */
+export const selectUser = createSelector(
+  [state => state.auth.user, state => state.auth.selectedWarehouseId],
+  (user, selectedWarehouseId) =>
+    user && {...user, warehouseId: selectedWarehouseId ?? user.warehouseId},
+);
+
+/** Identifies the replica that the session needs. */
+export function selectReplicaScope(state) {
+  const user = selectUser(state);
+  return [state.auth.serverUrl, user?.warehouseId, user?.role].join('|');
+}
+
+export default authSlice.reducer;

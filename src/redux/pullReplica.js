@@ -1,0 +1,114 @@
+import {isEqual, pick} from 'es-toolkit';
+import {selectReplicaScope, updateUser} from './authSlice.js';
+import {getEntryChanges} from './pushQueue.js';
+import {removeEntries, updateEntries} from './queueSlice.js';
+import {sendRequest} from './requests.js';
+import {updateSyncStatus} from './syncSlice.js';
+
+const USER_FIELDS = ['id', 'email', 'name', 'role', 'warehouseId'];
+
+/** Reads pages until the server has no more. Only all of them together are a consistent state. */
+async function downloadPages(dispatch, session, request) {
+  const download = {reset: false, segments: [], cursor: request.cursor};
+  let loadedRecordCount = 0;
+  for (;;) {
+    const page = await dispatch(
+      sendRequest(
+        {
+          method: 'POST',
+          url: '/sync',
+          data: {...request, cursor: download.cursor},
+        },
+        session,
+      ),
+    );
+    if (page.reset) {
+      Object.assign(download, {reset: true, segments: []});
+    }
+    const changes = Object.values(page.changes);
+    if (changes.length > 0) {
+      download.segments.push(page.changes);
+    }
+    download.cursor = page.nextCursor;
+    if (!page.hasMore) {
+      return {
+        ...download,
+        results: page.results,
+        user: pick(page.user, USER_FIELDS),
+      };
+    }
+    loadedRecordCount += changes.reduce(
+      (count, {records}) => count + records.length,
+      0,
+    );
+    dispatch(updateSyncStatus({loadedRecordCount}));
+  }
+}
+
+/**
+ * Brings the replica up to date and removes the queue entries whose effects it now holds. It must
+ * not overlap with `pushQueue`: a transaction posted meanwhile would be missing from `results`.
+ */
+export function pullReplica() {
+  return async (dispatch, getState, {replica, platform}) => {
+    const {auth: session, queue} = getState();
+    const isSameServer = replica
+      .getSnapshot()
+      .scope?.startsWith(`${session.serverUrl}|`);
+    const {results, user, ...download} = await downloadPages(
+      dispatch,
+      session,
+      {
+        cursor: isSameServer ? replica.getCursor() : undefined,
+        deviceName: platform.deviceName,
+        transactionIds: queue.entries
+          .filter(entry => entry.serverUrl === session.serverUrl)
+          .map(entry => entry.transaction.id),
+      },
+    );
+    const {auth} = getState();
+    if (
+      auth.token !== session.token ||
+      auth.selectedWarehouseId !== session.selectedWarehouseId
+    ) {
+      return;
+    }
+    if (!isEqual(user, auth.user)) {
+      dispatch(updateUser(user));
+    }
+    const postedIds = results
+      .filter(result => result.status === 200)
+      .map(result => result.id);
+    await replica.commit({
+      ...download,
+      scope: selectReplicaScope(getState()),
+      postedIds,
+    });
+    if (postedIds.length > 0) {
+      dispatch(removeEntries(postedIds));
+    }
+    const heldIds = new Set(
+      getState()
+        .queue.entries.filter(entry => entry.syncState === 'held')
+        .map(entry => entry.transaction.id),
+    );
+    const declined = results.filter(
+      result => result.status > 202 && heldIds.has(result.id),
+    );
+    if (declined.length > 0) {
+      dispatch(
+        updateEntries(
+          Object.fromEntries(
+            declined.map(result => [result.id, getEntryChanges(result)]),
+          ),
+        ),
+      );
+    }
+    dispatch(
+      updateSyncStatus({
+        lastSyncedAt: new Date().toISOString(),
+        loadedRecordCount: 0,
+      }),
+    );
+  };
+}

@@ -1,0 +1,32 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const syncSlice = createSlice({
+  name: 'sync',
+  initialState: {
+    isOnline: true,
+    lastSyncedAt: null,
+    // The number of records received so far by a full load.
+    loadedRecordCount: 0,
+    // `{status, code, message}` of the last sync attempt, or null when it succeeded.
+    error: null,
+    // Queued transactions whose storage write has not finished. They are not sent yet.
+    unsavedIds: [],
+  },
+  reducers: {
+    updateSyncStatus(state, {payload}) {
+      Object.assign(state, payload);
+    },
+    markUnsaved(state, {payload: id}) {
+      state.unsavedIds.push(id);
+    },
+    markSaved(state, {payload: id}) {
+      state.unsavedIds = state.unsavedIds.filter(other => other !== id);
+    },
+  },
+});
+
+export const {updateSyncStatus, markUnsaved, markSaved} = syncSlice.actions;
+
+export const selectIsOnline = state => state.sync.isOnline;
+
+export default syncSlice.reducer;

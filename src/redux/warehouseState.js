@@ -1,0 +1,62 @@
+import {evaluateStockTransaction} from '@aisleworks/domain/stock/evaluateStockTransaction.js';
+import {selectReplicaScope, selectUser} from './authSlice.js';
+import {findBlockedIds} from './queueDependencies.js';
+
+function listOverlaidEntries(reduxState, {store, postedIds}) {
+  const {warehouseId} = selectUser(reduxState);
+  const entries = reduxState.queue.entries.filter(
+    ({serverUrl, transaction}) =>
+      serverUrl === reduxState.auth.serverUrl &&
+      transaction.warehouseId === warehouseId &&
+      !postedIds.has(transaction.id),
+  );
+  // An entry that was confirmed before its blocker failed was validated against the blocker's
+  // effects. Without them it could take other stock, so it is left out.
+  const blockedIds = findBlockedIds(store, entries);
+  return entries.filter(
+    ({syncState, transaction, isConfirmedWhileBlocked}) =>
+      ['pending', 'synced'].includes(syncState) &&
+      (isConfirmedWhileBlocked || !blockedIds.has(transaction.id)),
+  );
+}
+
+/**
+ * Returns `getWarehouseState(reduxState)`: the replica plus every queued transaction whose effects it
+ * does not hold, as a RecordStore whose identity changes with its content. It is null until the
+ * replica of the session's warehouse and role is loaded.
+ */
+export function createWarehouseStateSelector(replica) {
+  let cache = {};
+
+  return reduxState => {
+    const snapshot = replica.getSnapshot();
+    if (snapshot.scope !== selectReplicaScope(reduxState)) {
+      return null;
+    }
+    const {entries} = reduxState.queue;
+    if (cache.snapshot === snapshot && cache.entries === entries) {
+      return cache.state;
+    }
+    const overlaid = listOverlaidEntries(reduxState, snapshot);
+    const isExtension =
+      cache.snapshot === snapshot &&
+      cache.overlaid.every(
+        (entry, index) => entry.transaction === overlaid[index]?.transaction,
+      );
+    const overlay = isExtension
+      ? cache.overlay
+      : snapshot.store.createOverlay();
+    const added = overlaid.slice(isExtension ? cache.overlaid.length : 0);
+    for (const {transaction, user} of added) {
+      const {changes = []} = evaluateStockTransaction(overlay, transaction, {
+        user,
+        now: transaction.createdAt,
+      });
+      overlay.applyChanges(changes);
+    }
+    const state =
+      isExtension && added.length === 0 ? cache.state : overlay.createOverlay();
+    cache = {snapshot, entries, overlaid, overlay, state};
+    return state;
+  };
+}

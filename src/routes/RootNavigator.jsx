@@ -1,0 +1,96 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useState} from 'react';
+import {Portal} from 'react-native-paper';
+import {useSelector} from 'react-redux';
+import ConfirmProvider from '../components/ConfirmProvider.jsx';
+import ErrorBoundary from '../components/ErrorBoundary.jsx';
+import ScannerProvider from '../components/scan/ScannerProvider.jsx';
+import useModuleEntries, {ModulesContext} from '../hooks/useModuleEntries.js';
+import {
+  useWarehouseSubscription,
+  WarehouseContext,
+} from '../hooks/useWarehouse.js';
+import i18n from '../locales/i18n.js';
+import FirstSyncScreen from '../screens/auth/FirstSyncScreen.jsx';
+import SignInScreen from '../screens/auth/SignInScreen.jsx';
+import {colors} from '../utils/theme.js';
+import modules from './modules.js';
+
+const Stack = createNativeStackNavigator();
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: {...DefaultTheme.colors, background: colors.background},
+};
+const DOCUMENT_TITLE = {formatter: () => i18n.t('appName')};
+const HOME_STATE = {routes: [{name: 'Home'}]};
+
+const screenPaths = modules
+  .flatMap(module => module.screens ?? [])
+  .map(({name}) => [name, name]);
+const LINKING = {
+  prefixes: [],
+  config: {
+    initialRouteName: 'Home',
+    screens: {...Object.fromEntries(screenPaths), Home: ''},
+  },
+};
+
+function renderScreenLayout({navigation, children}) {
+  return (
+    <ErrorBoundary
+      onRecover={() => navigation.canGoBack() && navigation.goBack()}>
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+function MainStack({startsAtHome}) {
+  return (
+    <NavigationContainer
+      theme={NAVIGATION_THEME}
+      linking={LINKING}
+      documentTitle={DOCUMENT_TITLE}
+      initialState={startsAtHome ? HOME_STATE : undefined}>
+      <ScannerProvider>
+        <Stack.Navigator
+          initialRouteName="Home"
+          screenOptions={{headerShown: false}}
+          screenLayout={renderScreenLayout}>
+          {useModuleEntries('screens').map(({name, component}) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </ScannerProvider>
+    </NavigationContainer>
+  );
+}
+
+/** The token selects the signed-out or the signed-in screens, which need the warehouse's replica. */
+export default function RootNavigator() {
+  const isSignedIn = useSelector(state => Boolean(state.auth.token));
+  const warehouseContext = useWarehouseSubscription();
+  const isReady = isSignedIn && Boolean(warehouseContext?.warehouse);
+  // The browser's URL is restored after a reload, but not after a change of user or warehouse.
+  const [startsAtHome, setStartsAtHome] = useState(false);
+  if (!isReady && !startsAtHome) {
+    setStartsAtHome(true);
+  }
+  const EntryScreen = isSignedIn ? FirstSyncScreen : SignInScreen;
+  return (
+    <ModulesContext value={modules}>
+      <WarehouseContext value={warehouseContext}>
+        <Portal.Host key={isReady}>
+          <ConfirmProvider>
+            {isReady ? (
+              <MainStack startsAtHome={startsAtHome} />
+            ) : (
+              <EntryScreen />
+            )}
+          </ConfirmProvider>
+        </Portal.Host>
+      </WarehouseContext>
+    </ModulesContext>
+  );
+}

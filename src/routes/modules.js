@@ -1,0 +1,58 @@
+import countMove from '../screens/main/CountMove/index.js';
+import dataExchange from '../screens/main/DataExchange/index.js';
+import documents from '../screens/main/Documents/index.js';
+import fulfilment from '../screens/main/Fulfilment/index.js';
+import home from '../screens/main/Home/index.js';
+import integrations from '../screens/main/Integrations/index.js';
+import items from '../screens/main/Items/index.js';
+import labels from '../screens/main/Labels/index.js';
+import lots from '../screens/main/Lots/index.js';
+import manage from '../screens/main/Manage/index.js';
+import overview from '../screens/main/Overview/index.js';
+import planning from '../screens/main/Planning/index.js';
+import production from '../screens/main/Production/index.js';
+import purchasing from '../screens/main/Purchasing/index.js';
+import receive from '../screens/main/Receive/index.js';
+import rentals from '../screens/main/Rentals/index.js';
+import returns from '../screens/main/Returns/index.js';
+import sales from '../screens/main/Sales/index.js';
+import scanner from '../screens/main/Scanner/index.js';
+
+/**
+ * The feature modules, in the order of their tiles. A module is an object of lists, and each list
+ * entry has a `permission`. Labels are i18next keys.
+ *
+ * - `screens`: `{name, component}`. Route params are strings, because they appear in the browser's URL.
+ * - `tiles`: `{label, icon, screen, getCount({state, today, workCounts}), isCountUrgent}`.
+ * - `manageEntries`: `{section, label, description, icon, screen, params, countName}`; `section` is
+ *   `work`, `records`, `settings` or `data`, and `countName` a key of `GET /work-counts`.
+ * - `scanTargets`: `{getRoute(resolution, state), priority}`; `getRoute` returns `[screen, params]` for
+ *   a scan on Home, or a falsy value. The lowest `priority` (default 0) is asked first.
+ * - Slots, `{component}`, rendered by ModuleSlot with these props:
+ *   `homeStatus` (none), `receiveActions` (none), `scannerSettingsSections` (none),
+ *   `itemActions` (`item`), `lotActions` (`item`, `lotOrSerial`), `binActions` (`bins`),
+ *   `cartonActions` (`order`, `carton`), `newStockActions` (`lines`),
+ *   `pickActions`, `shipActions`, `salesOrderActions` and `purchaseOrderActions` (`order`),
+ *   `quoteActions` (`quote`, `revision`).
+ */
+export default [
+  home,
+  scanner,
+  labels,
+  receive,
+  fulfilment,
+  countMove,
+  production,
+  purchasing,
+  sales,
+  returns,
+  documents,
+  rentals,
+  planning,
+  items,
+  lots,
+  overview,
+  manage,
+  dataExchange,
+  integrations,
+];

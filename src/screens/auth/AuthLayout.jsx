@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText.jsx';
+import Card from '../../components/Card.jsx';
+import HeaderBackground from '../../components/HeaderBackground.jsx';
+import Logo from '../../components/Logo.jsx';
+import {colors, metrics} from '../../utils/theme.js';
+
+export default function AuthLayout({title, children}) {
+  const {t} = useTranslation('auth');
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+        <HeaderBackground>
+          <View style={styles.brand}>
+            <Logo size={72} />
+            <AppText role="heading" variant="title" color={colors.onPrimary}>
+              {t('common:appName')}
+            </AppText>
+            <AppText color={colors.onPrimaryMuted}>{t('tagline')}</AppText>
+          </View>
+        </HeaderBackground>
+        <View role="main" style={styles.column}>
+          <Card style={styles.card}>
+            <AppText role="heading" aria-level={2} variant="section">
+              {title}
+            </AppText>
+            {children}
+          </Card>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  brand: {alignItems: 'center', gap: 8, paddingTop: 48, paddingBottom: 72},
+  column: {
+    width: '100%',
+    maxWidth: 460,
+    alignSelf: 'center',
+    marginTop: -56,
+    padding: metrics.gutter,
+  },
+  card: {padding: 8},
+});

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import AppButton from '../../components/AppButton.jsx';
+import AppText from '../../components/AppText.jsx';
+import QueryStatus from '../../components/QueryStatus.jsx';
+import useServices from '../../hooks/useServices.js';
+import {retireSession} from '../../redux/authSlice.js';
+import {formatQty} from '../../utils/format.js';
+import {colors} from '../../utils/theme.js';
+import AuthLayout from './AuthLayout.jsx';
+
+export default function FirstSyncScreen() {
+  const {t} = useTranslation('auth');
+  const dispatch = useDispatch();
+  const {syncEngine} = useServices();
+  const {loadedRecordCount, error} = useSelector(state => state.sync);
+  return (
+    <AuthLayout title={t('firstSync.title')}>
+      <AppText color={colors.muted}>{t('firstSync.message')}</AppText>
+      <QueryStatus query={{error, refetch: syncEngine.requestSync}} />
+      {loadedRecordCount > 0 && (
+        <AppText role="status">
+          {t('firstSync.progress', {qty: formatQty(loadedRecordCount)})}
+        </AppText>
+      )}
+      <AppButton
+        isCompact
+        variant="text"
+        label={t('signOut')}
+        onPress={() => dispatch(retireSession())}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,81 @@
+import {FormikProvider} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import AppButton from '../../components/AppButton.jsx';
+import AppText from '../../components/AppText.jsx';
+import TextField from '../../components/form/TextField.jsx';
+import Notice from '../../components/Notice.jsx';
+import useSignIn from '../../hooks/useSignIn.js';
+import {selectOpenEntries} from '../../redux/queueSlice.js';
+import {colors} from '../../utils/theme.js';
+import AuthLayout from './AuthLayout.jsx';
+
+export default function SignInScreen() {
+  const {t} = useTranslation('auth');
+  const {form, isCodeSent, asksServerUrl, restartSignIn} = useSignIn();
+  const unsentCount = useSelector(selectOpenEntries).length;
+  return (
+    <FormikProvider value={form}>
+      {isCodeSent ? (
+        <AuthLayout title={t('codeTitle')}>
+          <AppText color={colors.muted}>
+            {t('codeMessage', {email: form.values.email})}
+          </AppText>
+          <TextField
+            key="code"
+            isCode
+            autoFocus
+            name="code"
+            label={t('code')}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            onSubmitEditing={form.submit}
+          />
+          <AppButton
+            label={t('signIn')}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+          <AppButton
+            isCompact
+            variant="text"
+            label={t('requestAgain')}
+            onPress={restartSignIn}
+          />
+        </AuthLayout>
+      ) : (
+        <AuthLayout title={t('signIn')}>
+          <AppText color={colors.muted}>{t('emailMessage')}</AppText>
+          {asksServerUrl && (
+            <TextField
+              isCode
+              name="serverUrl"
+              label={t('server')}
+              placeholder={t('serverPlaceholder')}
+              inputMode="url"
+            />
+          )}
+          <TextField
+            isCode
+            name="email"
+            label={t('email')}
+            inputMode="email"
+            autoComplete="email"
+            onSubmitEditing={form.submit}
+          />
+          <AppButton
+            label={t('sendCode')}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+          {unsentCount > 0 && (
+            <Notice
+              tone="warning"
+              message={t('unsent', {count: unsentCount})}
+            />
+          )}
+        </AuthLayout>
+      )}
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import MenuList from '../../../components/MenuList.jsx';
+import Screen from '../../../components/Screen.jsx';
+import {BIN_TASK_ICONS} from './BinTaskScreen.jsx';
+
+export default function CountMoveScreen({navigation}) {
+  const {t} = useTranslation('countMove');
+  const entries = Object.entries(BIN_TASK_ICONS).map(([screen, icon]) => ({
+    icon,
+    label: t(`${screen}.title`),
+    description: t(`${screen}.description`),
+    onPress: () => navigation.navigate(screen),
+  }));
+  return (
+    <Screen worksOffline title={t('title')}>
+      <MenuList entries={entries} />
+    </Screen>
+  );
+}

@@ -1,0 +1,148 @@
+import {
+  getRemainder,
+  subtractDecimals,
+  sumDecimals,
+} from '@aisleworks/domain/decimal.js';
+import {countTask, listBinRows} from '@aisleworks/domain/tasks/binTasks.js';
+import {setStock} from '@aisleworks/domain/tasks/scanTask.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import AppDialog from '../../../components/AppDialog.jsx';
+import AppText from '../../../components/AppText.jsx';
+import Card from '../../../components/Card.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import useScanTask from '../../../hooks/useScanTask.js';
+import {
+  formatQty,
+  formatQtyChange,
+  joinDetails,
+} from '../../../utils/format.js';
+import BinTaskScreen from './BinTaskScreen.jsx';
+
+const MAX_LISTED_ROW_COUNT = 8;
+
+function CountSummary({rows}) {
+  const {t} = useTranslation('countMove');
+  const sumRows = getQty =>
+    sumDecimals(rows, row => getQty(row.binQty, row.line?.qty ?? 0));
+  return (
+    <Card>
+      <QuantityStrip
+        values={[
+          [t('Count.found'), sumRows(Math.min)],
+          [t('Count.missing'), sumRows(getRemainder)],
+          [
+            t('Count.unexpected'),
+            sumRows((expectedQty, countedQty) =>
+              getRemainder(countedQty, expectedQty),
+            ),
+          ],
+        ]}
+      />
+    </Card>
+  );
+}
+
+export default function CountScreen({route}) {
+  const {t} = useTranslation('countMove');
+  const scan = useScanTask(countTask, {name: 'count'});
+  // Kept from when the question was asked, so that stock which arrives meanwhile is never zeroed.
+  const [questionedRows, setQuestionedRows] = useState(null);
+  const {context, draft} = scan;
+  const rows = listBinRows(context);
+  const uncountedRows = rows.filter(row => !row.line);
+
+  function confirmCount(zeroedRows) {
+    setQuestionedRows(null);
+    const zeroedLines = zeroedRows.map(({itemId, lotOrSerial, binQty}) => ({
+      itemId,
+      lotOrSerial,
+      binId: draft.binId,
+      expectedQty: binQty,
+      countedQty: 0,
+    }));
+    scan.confirmDraft(
+      {lines: [...countTask.buildTransaction(context).lines, ...zeroedLines]},
+      t('Count.confirmed'),
+    );
+  }
+
+  const getValues = ({binQty, line}) => [
+    [t('Count.expected'), binQty],
+    [t('Count.counted'), line?.qty ?? '–'],
+    [
+      t('Count.difference'),
+      line ? formatQtyChange(subtractDecimals(line.qty, binQty)) : '–',
+    ],
+  ];
+
+  return (
+    <>
+      <BinTaskScreen
+        acceptsOtherItems
+        screenName="Count"
+        scan={scan}
+        initialBinId={route.params?.binId}
+        getValues={getValues}
+        // A typed quantity is a new count of the line, so it also renews the expected quantity.
+        dialogProps={{
+          allowsZero: true,
+          onSubmit: stock =>
+            scan.changeDraft(current => setStock(countTask, current, stock)),
+        }}
+        header={draft.lines.length > 0 && <CountSummary rows={rows} />}
+        footer={
+          <AppButton
+            label={t('Count.confirm')}
+            disabled={rows.length === 0}
+            onPress={() =>
+              uncountedRows.length > 0
+                ? setQuestionedRows(uncountedRows)
+                : confirmCount([])
+            }
+          />
+        }
+      />
+      {questionedRows && (
+        <AppDialog
+          title={t('Count.uncountedTitle', {count: questionedRows.length})}
+          closeLabel={t('Count.keepCounting')}
+          onClose={() => setQuestionedRows(null)}
+          actions={
+            <>
+              <AppButton
+                isCompact
+                variant="danger"
+                label={t('Count.setToZero')}
+                onPress={() => confirmCount(questionedRows)}
+              />
+              {draft.lines.length > 0 && (
+                <AppButton
+                  isCompact
+                  label={t('Count.leaveUnchanged')}
+                  onPress={() => confirmCount([])}
+                />
+              )}
+            </>
+          }>
+          {questionedRows.slice(0, MAX_LISTED_ROW_COUNT).map(row => (
+            <KeyValueRow
+              key={row.key}
+              label={joinDetails(row.item.name, row.lotOrSerial)}
+              value={formatQty(row.binQty)}
+            />
+          ))}
+          {questionedRows.length > MAX_LISTED_ROW_COUNT && (
+            <AppText variant="caption">
+              {t('Count.moreRows', {
+                count: questionedRows.length - MAX_LISTED_ROW_COUNT,
+              })}
+            </AppText>
+          )}
+        </AppDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import {mergeLines} from '@aisleworks/domain/stock/lines.js';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import AppButton from '../../../components/AppButton.jsx';
+import Card from '../../../components/Card.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import useConfirm from '../../../hooks/useConfirm.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {confirmTransaction} from '../../../redux/queueActions.js';
+import {formatQty} from '../../../utils/format.js';
+import {showErrorToast} from '../../../utils/toasts.js';
+
+export default function CartonCard({order, carton}) {
+  const {t} = useTranslation('fulfilment');
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const {state} = useWarehouse();
+
+  async function unpackCarton() {
+    if (
+      await confirm({
+        title: t('pack.unpackTitle', {number: carton.number}),
+        message: t('pack.unpackMessage'),
+        confirmLabel: t('pack.unpack'),
+      })
+    ) {
+      dispatch(
+        confirmTransaction({
+          type: 'unpack',
+          refId: order.id,
+          cartonId: carton.id,
+        }),
+      ).catch(showErrorToast);
+    }
+  }
+
+  return (
+    <Card
+      title={carton.number}
+      subtitle={t('pack.cartonIndex', {
+        index: order.cartons.indexOf(carton) + 1,
+        count: order.cartons.length,
+      })}
+      trailing={t('pack.kilograms', {weight: formatQty(carton.weightKg)})}
+      actions={
+        <>
+          <AppButton
+            isCompact
+            variant="outline"
+            label={t('pack.unpack')}
+            onPress={unpackCarton}
+          />
+          <ModuleSlot name="cartonActions" order={order} carton={carton} />
+        </>
+      }>
+      {mergeLines(carton.lines, line => line.itemId).map(({itemId, qty}) => (
+        <KeyValueRow
+          key={itemId}
+          label={state.get('items', itemId).name}
+          value={formatQty(qty)}
+        />
+      ))}
+    </Card>
+  );
+}

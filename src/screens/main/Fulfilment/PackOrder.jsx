@@ -1,0 +1,140 @@
+import {cartonSchema} from '@aisleworks/domain/fulfilment/pack.js';
+import {
+  listRemainingStagedStock,
+  packTask,
+} from '@aisleworks/domain/tasks/stagingTasks.js';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import ButtonRow from '../../../components/ButtonRow.jsx';
+import FormDialog from '../../../components/form/FormDialog.jsx';
+import NumberField from '../../../components/form/NumberField.jsx';
+import Notice from '../../../components/Notice.jsx';
+import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
+import ScanPanel from '../../../components/scan/ScanPanel.jsx';
+import Screen from '../../../components/Screen.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import useScanTask from '../../../hooks/useScanTask.js';
+import {describeUnitCount} from '../../../utils/describeStock.js';
+import {joinDetails} from '../../../utils/format.js';
+import CartonCard from './CartonCard.jsx';
+import StagedStockList from './StagedStockList.jsx';
+
+const weightSchema = cartonSchema.pick({weightKg: true});
+
+export default function PackOrder({order}) {
+  const {t} = useTranslation('fulfilment');
+  const navigation = useNavigation();
+  const scan = useScanTask(packTask, {name: 'pack', refId: order.id});
+  const [isWeighing, setIsWeighing] = useState(false);
+  const {draft} = scan;
+  const isPacked = order.status === 'packed';
+  const completesStage = listRemainingStagedStock(scan.context).length === 0;
+  const isCartonEmpty = draft.lines.length === 0;
+
+  function confirmPack(carton) {
+    return scan.confirmDraft(
+      {carton, completesStage},
+      completesStage
+        ? t('pack.completed', {number: order.number})
+        : t('pack.cartonClosed'),
+    );
+  }
+
+  function renderFooter() {
+    if (isPacked) {
+      return (
+        <>
+          <AppButton
+            variant="outline"
+            label={t('common:done')}
+            onPress={navigation.goBack}
+          />
+          <AppButton
+            label={t('continueTo.ShipOrder')}
+            onPress={() => navigation.replace('ShipOrder', {id: order.id})}
+          />
+        </>
+      );
+    }
+    return isCartonEmpty && completesStage ? (
+      <AppButton label={t('pack.complete')} onPress={confirmPack} />
+    ) : (
+      <AppButton
+        label={joinDetails(
+          t('pack.closeCarton'),
+          !isCartonEmpty && describeUnitCount(draft.lines),
+        )}
+        disabled={isCartonEmpty}
+        onPress={() => setIsWeighing(true)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      hasList
+      worksOffline
+      title={order.number}
+      subtitle={order.customerName}
+      toolbar={
+        isPacked ? (
+          <Notice tone="success" title={t('otherStage.packed')} />
+        ) : (
+          <ScanPanel
+            scan={scan}
+            prompt={t('pack.prompt', {index: order.cartons.length + 1})}
+          />
+        )
+      }
+      footer={renderFooter()}>
+      <StagedStockList
+        scan={scan}
+        labels={t('pack.list', {returnObjects: true})}
+        footer={
+          <>
+            {order.cartons.length > 0 && (
+              <SectionTitle>{t('cartons')}</SectionTitle>
+            )}
+            {order.cartons.map(carton => (
+              <CartonCard key={carton.id} order={order} carton={carton} />
+            ))}
+            <ButtonRow>
+              {!completesStage && (
+                <AppButton
+                  isCompact
+                  variant="text"
+                  icon="undo"
+                  label={t('unpick.title')}
+                  onPress={() =>
+                    navigation.navigate('UnpickOrder', {id: order.id})
+                  }
+                />
+              )}
+              <ClearDraftButton scan={scan} />
+            </ButtonRow>
+          </>
+        }
+      />
+      {isWeighing && (
+        <FormDialog
+          title={t('pack.weighTitle')}
+          schema={weightSchema}
+          initialValues={{weightKg: null}}
+          submitLabel={t('pack.closeCarton')}
+          onSubmit={({weightKg}) => confirmPack({id: draft.id, weightKg})}
+          onClose={() => setIsWeighing(false)}>
+          {form => (
+            <NumberField
+              autoFocus
+              name="weightKg"
+              label={t('pack.weight')}
+              onSubmitEditing={form.submit}
+            />
+          )}
+        </FormDialog>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import {getDraftLineKey} from '@aisleworks/domain/tasks/scanTask.js';
+import {isEqual} from 'es-toolkit';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import Card from '../../../components/Card.jsx';
+import Icon from '../../../components/Icon.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {describeLot} from '../../../utils/describeStock.js';
+import {formatQty, joinDetails} from '../../../utils/format.js';
+
+/** Returns the rows below the current step: later steps, items picked short, then picked lines. */
+export function listPickRows(steps, draft) {
+  return [
+    ...steps.slice(1).map(step => ({
+      section: 'upNext',
+      key: step.key,
+      itemId: step.itemId,
+      step,
+    })),
+    ...Object.entries(draft.shortReasons ?? {}).map(([itemId, reason]) => ({
+      section: 'short',
+      key: `short|${itemId}`,
+      itemId,
+      reason,
+    })),
+    ...draft.lines
+      .map(line => ({
+        section: 'picked',
+        key: getDraftLineKey(line),
+        itemId: line.itemId,
+        line,
+      }))
+      .reverse(),
+  ];
+}
+
+function PickRow({row, hasTitle, onPress}) {
+  const {t} = useTranslation('fulfilment');
+  const {state} = useWarehouse();
+  const {section, step, line, reason} = row;
+  const item = state.get('items', row.itemId);
+  const bin = line ? state.get('bins', line.fromBinId) : step?.bin;
+  return (
+    <>
+      {hasTitle && <SectionTitle>{t(`pick.sections.${section}`)}</SectionTitle>}
+      <Card
+        title={joinDetails(bin?.code, item.name)}
+        subtitle={joinDetails(
+          item.sku,
+          line && describeLot(item, line),
+          reason,
+          step && !bin && t('pick.outOfStock'),
+        )}
+        trailing={
+          reason ? (
+            <Icon name="undo" />
+          ) : (
+            formatQty(line?.qty ?? step.remainingQty)
+          )
+        }
+        onPress={() => onPress(row)}
+      />
+    </>
+  );
+}
+
+export default memo(PickRow, isEqual);

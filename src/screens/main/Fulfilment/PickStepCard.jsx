@@ -1,0 +1,100 @@
+import {sumDecimals} from '@aisleworks/domain/decimal.js';
+import {listPickSources} from '@aisleworks/domain/tasks/pickPlan.js';
+import {groupBy} from 'es-toolkit';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import AppButton from '../../../components/AppButton.jsx';
+import AppText from '../../../components/AppText.jsx';
+import Card from '../../../components/Card.jsx';
+import ChoiceDialog from '../../../components/ChoiceDialog.jsx';
+import Notice from '../../../components/Notice.jsx';
+import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import {describeLot} from '../../../utils/describeStock.js';
+import {formatQty, joinDetails} from '../../../utils/format.js';
+
+function listBinOptions(t, context, itemId) {
+  const sources = listPickSources(context, itemId, context.draft.lines);
+  return Object.values(groupBy(sources, source => source.binId)).map(
+    binSources => ({
+      value: binSources[0].binId,
+      label: binSources[0].bin.code,
+      description: t('pick.available', {
+        qty: formatQty(sumDecimals(binSources)),
+      }),
+    }),
+  );
+}
+
+/** The current step of a pick: where to go and what to take. */
+export default function PickStepCard({scan, step}) {
+  const {t} = useTranslation('fulfilment');
+  const [isChoosingBin, setIsChoosingBin] = useState(false);
+  const item = scan.context.state.get('items', step.itemId);
+
+  if (!step.bin) {
+    return (
+      <Card isHighlighted title={item.name} subtitle={item.sku}>
+        <Notice
+          tone="warning"
+          message={t('pick.noStock', {qty: formatQty(step.remainingQty)})}
+        />
+      </Card>
+    );
+  }
+
+  function preferBin({value: binId}) {
+    scan.changeDraft(
+      ({draft}) => ({
+        ...draft,
+        prompt: null,
+        selectedStepKey: `${item.id}|${binId}`,
+        preferredBinIds: {...draft.preferredBinIds, [item.id]: binId},
+      }),
+      null,
+    );
+  }
+
+  const binOptions = listBinOptions(t, scan.context, item.id);
+  return (
+    <Card
+      isHighlighted
+      actions={
+        binOptions.length > 1 && (
+          <AppButton
+            isCompact
+            variant="outline"
+            label={t('pick.useAnotherBin')}
+            onPress={() => setIsChoosingBin(true)}
+          />
+        )
+      }>
+      <View>
+        <AppText variant="caption">
+          {t(scan.draft.binId === step.bin.id ? 'pick.atBin' : 'pick.goToBin')}
+        </AppText>
+        <AppText variant="display">{step.bin.code}</AppText>
+        <AppText variant="strong">{item.name}</AppText>
+        <AppText variant="caption">
+          {joinDetails(item.sku, describeLot(item, step))}
+        </AppText>
+      </View>
+      <QuantityStrip
+        values={[
+          [t('pick.toPick'), step.remainingQty],
+          [t('picked'), step.pickedQty],
+          [t('pick.inBin'), step.binQty],
+        ]}
+      />
+      {isChoosingBin && (
+        <ChoiceDialog
+          title={t('pick.useAnotherBin')}
+          options={binOptions}
+          value={step.bin.id}
+          onChoose={preferBin}
+          onClose={() => setIsChoosingBin(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,121 @@
+import {getAddressLines} from '@aisleworks/domain/address.js';
+import {sumDecimals} from '@aisleworks/domain/decimal.js';
+import {getQtyToPick} from '@aisleworks/domain/fulfilment/pick.js';
+import {shipmentDetailsSchema} from '@aisleworks/domain/fulfilment/shipment.js';
+import {useNavigation} from '@react-navigation/native';
+import {uniq} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import AppText from '../../../components/AppText.jsx';
+import Card from '../../../components/Card.jsx';
+import CheckboxField from '../../../components/form/CheckboxField.jsx';
+import FieldRow from '../../../components/form/FieldRow.jsx';
+import FormScreen from '../../../components/form/FormScreen.jsx';
+import TextField from '../../../components/form/TextField.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import ScanPanel from '../../../components/scan/ScanPanel.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import useScanHandler, {
+  rejectResolution,
+} from '../../../hooks/useScanHandler.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import useZodForm from '../../../hooks/useZodForm.js';
+import {confirmTransaction} from '../../../redux/queueActions.js';
+import {updateSettings} from '../../../redux/settingsSlice.js';
+import {formatQty} from '../../../utils/format.js';
+import {showSuccessToast} from '../../../utils/toasts.js';
+import CartonCard from './CartonCard.jsx';
+
+export default function ShipOrder({order}) {
+  const {t} = useTranslation('fulfilment');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const {state} = useWarehouse();
+  const lastCarrier = useSelector(
+    reduxState => reduxState.settings.lastCarrier,
+  );
+  const shortLines = order.lines.filter(line => getQtyToPick(line) > 0);
+
+  const form = useZodForm({
+    schema: shipmentDetailsSchema,
+    initialValues: {
+      carrier: order.carrier ?? lastCarrier ?? '',
+      trackingNo: order.trackingNo ?? '',
+      createBackorder: true,
+    },
+    async onSubmit(details) {
+      await dispatch(
+        confirmTransaction({type: 'shipment', refId: order.id, ...details}),
+      );
+      dispatch(updateSettings({lastCarrier: details.carrier}));
+      showSuccessToast(t('ship.confirmed', {number: order.number}));
+      navigation.goBack();
+    },
+  });
+
+  const scan = useScanHandler(resolution => {
+    if (resolution.kind !== 'unknown') {
+      return rejectResolution(resolution);
+    }
+    form.setFieldValue('trackingNo', resolution.value);
+  });
+
+  return (
+    <FormScreen
+      worksOffline
+      form={form}
+      title={order.number}
+      subtitle={order.customerName}
+      submitLabel={t('ship.confirm')}>
+      <ScanPanel scan={scan} prompt={t('ship.prompt')} />
+      <FieldRow minWidth={220}>
+        <TextField name="carrier" label={t('common:fields.carrier')} />
+        <TextField
+          isCode
+          name="trackingNo"
+          label={t('common:fields.trackingNo')}
+        />
+      </FieldRow>
+      {shortLines.length > 0 && (
+        <Card tone="warning" title={t('ship.shortTitle')}>
+          {shortLines.map(line => (
+            <KeyValueRow
+              key={line.id}
+              label={state.get('items', line.itemId).name}
+              value={t('ship.shortBy', {qty: formatQty(getQtyToPick(line))})}
+            />
+          ))}
+          <CheckboxField
+            name="createBackorder"
+            label={t('ship.createBackorder')}
+            hint={t('ship.createBackorderHint')}
+          />
+        </Card>
+      )}
+      <Card
+        title={t('common:fields.shipTo')}
+        trailing={t('pack.kilograms', {
+          weight: formatQty(
+            sumDecimals(order.cartons, carton => carton.weightKg),
+          ),
+        })}>
+        <AppText>
+          {uniq([order.customerName, ...getAddressLines(order.shipTo)]).join(
+            '\n',
+          )}
+        </AppText>
+        <KeyValueRow
+          label={t('common:fields.customerReference')}
+          value={order.customerReference}
+        />
+        <KeyValueRow label={t('common:fields.note')} value={order.note} />
+        <ModuleSlot name="shipActions" order={order} />
+      </Card>
+      <SectionTitle>{t('cartons')}</SectionTitle>
+      {order.cartons.map(carton => (
+        <CartonCard key={carton.id} order={order} carton={carton} />
+      ))}
+    </FormScreen>
+  );
+}

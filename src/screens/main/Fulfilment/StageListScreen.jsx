@@ -1,0 +1,123 @@
+import {sumDecimals} from '@aisleworks/domain/decimal.js';
+import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/sales/salesOrders.js';
+import {MAX_DATE} from '@aisleworks/domain/stock/availability.js';
+import {listPickSteps} from '@aisleworks/domain/tasks/pickTask.js';
+import {createDraft} from '@aisleworks/domain/tasks/scanTask.js';
+import {sortBy} from 'es-toolkit';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../../components/AppText.jsx';
+import Badge from '../../../components/Badge.jsx';
+import Card from '../../../components/Card.jsx';
+import DueDateText from '../../../components/DueDateText.jsx';
+import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
+import OrderStatusBadge from '../../../components/scan/OrderStatusBadge.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {metrics} from '../../../utils/theme.js';
+import {getStageRoutes, LIST_ICONS, listStageOrders} from './stages.js';
+
+function StockCoverageBadge({order}) {
+  const {t} = useTranslation('fulfilment');
+  const {state, today} = useWarehouse();
+  const shortCount = useMemo(
+    () =>
+      listPickSteps({
+        state,
+        today,
+        refId: order.id,
+        draft: createDraft(order.id),
+      }).filter(step => !step.bin).length,
+    [state, today, order.id],
+  );
+  return shortCount > 0 ? (
+    <Badge
+      tone="danger"
+      icon="arrow-down"
+      label={t('itemsShort', {count: shortCount})}
+    />
+  ) : (
+    <Badge tone="success" icon="check" label={t('inStock')} />
+  );
+}
+
+function StageOrderCard({order, listName, onPress}) {
+  const {t} = useTranslation('fulfilment');
+  const isPickable = SALES_ORDER_ACTIONS.pick.includes(order.status);
+  return (
+    <Card
+      title={order.number}
+      subtitle={order.customerName}
+      trailing={
+        <OrderStatusBadge order={order} taskName={listName.toLowerCase()} />
+      }
+      onPress={onPress}>
+      <QuantityStrip
+        values={[
+          [t('common:lines.title'), order.lines.length],
+          [t('ordered'), sumDecimals(order.lines, line => line.qtyOrdered)],
+          [t('picked'), sumDecimals(order.allocations)],
+          ...(listName === 'Pick'
+            ? []
+            : [[t('cartons'), order.cartons.length]]),
+        ]}
+      />
+      <View style={styles.footer}>
+        <View style={styles.notes}>
+          {order.status === 'cancelled' ? (
+            <AppText variant="caption">{t('putAwayNeeded')}</AppText>
+          ) : (
+            <DueDateText date={order.dueDate} />
+          )}
+          {order.status === 'picking' && (
+            <AppText variant="caption">
+              {t('pickedBy', {name: order.pickerName})}
+            </AppText>
+          )}
+        </View>
+        {isPickable && <StockCoverageBadge order={order} />}
+      </View>
+    </Card>
+  );
+}
+
+/** The Pick, Pack and Ship lists; the route's name selects the stage. */
+export default function StageListScreen({navigation, route: {name}}) {
+  const {t} = useTranslation('fulfilment');
+  const {state} = useWarehouse();
+  const orders = useMemo(
+    () =>
+      sortBy(listStageOrders(state, name), [
+        order => order.dueDate ?? MAX_DATE,
+        'number',
+      ]),
+    [state, name],
+  );
+  const openOrder = order =>
+    navigation.navigate(getStageRoutes(order)?.screen ?? 'ShipOrder', {
+      id: order.id,
+    });
+  return (
+    <OrderListScreen
+      title={t(`lists.${name}.title`)}
+      prompt={t(`lists.${name}.prompt`)}
+      collection="salesOrders"
+      orders={orders}
+      renderOrder={order => (
+        <StageOrderCard
+          order={order}
+          listName={name}
+          onPress={() => openOrder(order)}
+        />
+      )}
+      onOpen={openOrder}
+      empty={{icon: LIST_ICONS[name], title: t(`lists.${name}.empty`)}}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {flexDirection: 'row', alignItems: 'center', gap: metrics.gap},
+  notes: {flex: 1},
+});

@@ -1,0 +1,107 @@
+import {mergeLines} from '@aisleworks/domain/stock/lines.js';
+import {getDraftLineKey} from '@aisleworks/domain/tasks/scanTask.js';
+import {listRemainingStagedStock} from '@aisleworks/domain/tasks/stagingTasks.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AppButton from '../../../components/AppButton.jsx';
+import Card from '../../../components/Card.jsx';
+import CardList from '../../../components/CardList.jsx';
+import DraftQuantityDialog from '../../../components/scan/DraftQuantityDialog.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import {describeLot} from '../../../utils/describeStock.js';
+import {formatQty, joinDetails} from '../../../utils/format.js';
+
+/**
+ * The staged stock that a pack or unpick has yet to scan, then the scanned lines. `labels` has the
+ * section titles `remaining` and `scanned` and the button text `addAll`.
+ */
+export default function StagedStockList({scan, labels, header, footer}) {
+  const {t} = useTranslation('fulfilment');
+  const [edited, setEdited] = useState(null);
+  const {task, context, draft} = scan;
+  const {state} = context;
+  const remainingStock = listRemainingStagedStock(context);
+  const rows = [
+    ...remainingStock.map(stock => ({section: 'remaining', stock})),
+    ...draft.lines.map(line => ({section: 'scanned', stock: line, line})),
+  ];
+
+  function addAllStock() {
+    const addedLines = remainingStock.map(stock => ({
+      ...stock,
+      ...task.getLineFields(context, stock),
+    }));
+    scan.changeDraft(() => ({
+      ...draft,
+      prompt: null,
+      lines: mergeLines([...draft.lines, ...addedLines], getDraftLineKey),
+    }));
+  }
+
+  function renderRow(row, index) {
+    const {section, stock, line} = row;
+    const item = state.get('items', stock.itemId);
+    const toBin = state.get(
+      'bins',
+      (line ?? task.getLineFields(context, stock)).toBinId,
+    );
+    return (
+      <>
+        {section !== rows[index - 1]?.section && (
+          <View style={styles.sectionRow}>
+            <SectionTitle>{labels[section]}</SectionTitle>
+            {section === 'remaining' && (
+              <AppButton
+                isCompact
+                variant="text"
+                icon="check-all"
+                label={labels.addAll}
+                onPress={addAllStock}
+              />
+            )}
+          </View>
+        )}
+        <Card
+          title={item.name}
+          subtitle={joinDetails(
+            item.sku,
+            describeLot(item, stock),
+            toBin && t('receive:into', {code: toBin.code}),
+          )}
+          trailing={formatQty(stock.qty)}
+          tone={line && 'success'}
+          onPress={() => setEdited({item, stock, line})}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <CardList
+        records={rows}
+        getKey={row => row.section + getDraftLineKey(row.stock)}
+        renderRecord={renderRow}
+        header={header}
+        footer={footer}
+      />
+      {edited && (
+        <DraftQuantityDialog
+          scan={scan}
+          {...edited}
+          onClose={() => setEdited(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

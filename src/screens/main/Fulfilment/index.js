@@ -1,0 +1,57 @@
+import createStageScreen from './createStageScreen.jsx';
+import PackOrder from './PackOrder.jsx';
+import PickOrder from './PickOrder.jsx';
+import ShipOrder from './ShipOrder.jsx';
+import StageListScreen from './StageListScreen.jsx';
+import {getStageRoutes, LIST_ICONS, listStageOrders} from './stages.js';
+import UnpickOrder from './UnpickOrder.jsx';
+
+const permission = 'fulfil';
+
+function getScanRoute({
+  collection,
+  record,
+  order = collection === 'salesOrders' && record,
+}) {
+  const screen = order && getStageRoutes(order)?.screen;
+  return screen && [screen, {id: order.id}];
+}
+
+export default {
+  screens: [
+    ...Object.keys(LIST_ICONS).map(name => ({
+      name,
+      component: StageListScreen,
+      permission,
+    })),
+    {
+      name: 'PickOrder',
+      component: createStageScreen('pick', PickOrder),
+      permission,
+    },
+    {
+      name: 'UnpickOrder',
+      component: createStageScreen('unpick', UnpickOrder),
+      permission,
+    },
+    // A packed order stays open here, for its carton labels and for unpacking.
+    {
+      name: 'PackOrder',
+      component: createStageScreen('pack', PackOrder, ['packing', 'packed']),
+      permission,
+    },
+    {
+      name: 'ShipOrder',
+      component: createStageScreen('shipment', ShipOrder),
+      permission,
+    },
+  ],
+  tiles: Object.entries(LIST_ICONS).map(([screen, icon]) => ({
+    label: `fulfilment:lists.${screen}.title`,
+    icon,
+    screen,
+    permission,
+    getCount: ({state}) => listStageOrders(state, screen).length,
+  })),
+  scanTargets: [{permission, getRoute: getScanRoute}],
+};

@@ -1,0 +1,26 @@
+/** The work list that shows each order status, and the screen that continues the order. */
+const ROUTES_BY_STATUS = {
+  open: {list: 'Pick', screen: 'PickOrder'},
+  picking: {list: 'Pick', screen: 'PickOrder'},
+  cancelled: {list: 'Pick', screen: 'UnpickOrder'},
+  packing: {list: 'Pack', screen: 'PackOrder'},
+  packed: {list: 'Ship', screen: 'ShipOrder'},
+};
+
+export const LIST_ICONS = {
+  Pick: 'cart-outline',
+  Pack: 'package-variant',
+  Ship: 'truck-fast-outline',
+};
+
+export function getStageRoutes(order) {
+  const isFinished =
+    order.status === 'cancelled' && order.allocations.length === 0;
+  return isFinished ? undefined : ROUTES_BY_STATUS[order.status];
+}
+
+export function listStageOrders(state, listName) {
+  return state
+    .list('salesOrders')
+    .filter(order => getStageRoutes(order)?.list === listName);
+}

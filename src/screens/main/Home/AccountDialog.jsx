@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import AppButton from '../../../components/AppButton.jsx';
+import AppDialog from '../../../components/AppDialog.jsx';
+import ChoiceDialog from '../../../components/ChoiceDialog.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import Notice from '../../../components/Notice.jsx';
+import useSession from '../../../hooks/useSession.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {retireSession, selectWarehouse} from '../../../redux/authSlice.js';
+import {selectOpenEntries} from '../../../redux/queueSlice.js';
+
+export default function AccountDialog({onClose}) {
+  const {t} = useTranslation('home');
+  const dispatch = useDispatch();
+  const {user, isOnline, isPermitted} = useSession();
+  const {warehouse} = useWarehouse();
+  const [isChoosingWarehouse, setIsChoosingWarehouse] = useState(false);
+  const unsentCount = useSelector(selectOpenEntries).filter(
+    entry => entry.user.id === user.id,
+  ).length;
+
+  if (isChoosingWarehouse) {
+    return (
+      <ChoiceDialog
+        title={t('account.switchWarehouse')}
+        url="/warehouses"
+        value={warehouse.id}
+        toOption={record => ({label: record.name})}
+        onChoose={option => dispatch(selectWarehouse(option.value))}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <AppDialog
+      title={t('account.title')}
+      closeLabel={t('common:close')}
+      onClose={onClose}
+      actions={
+        <AppButton
+          isCompact
+          icon="logout"
+          label={t('auth:signOut')}
+          onPress={() => dispatch(retireSession())}
+        />
+      }>
+      <KeyValueRow label={t('common:fields.email')} value={user.email} />
+      <KeyValueRow
+        label={t('common:fields.role')}
+        value={t(`common:roles.${user.role}`)}
+      />
+      <KeyValueRow
+        label={t('common:fields.warehouseName')}
+        value={warehouse.name}
+      />
+      {isPermitted('manage') && (
+        <AppButton
+          isCompact
+          variant="outline"
+          icon="warehouse"
+          label={t('account.switchWarehouse')}
+          disabled={!isOnline}
+          onPress={() => setIsChoosingWarehouse(true)}
+        />
+      )}
+      {unsentCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('account.unsent', {count: unsentCount})}
+        />
+      )}
+      {!isOnline && <Notice tone="warning" message={t('account.offline')} />}
+    </AppDialog>
+  );
+}

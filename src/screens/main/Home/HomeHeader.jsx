@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import AppText from '../../../components/AppText.jsx';
+import HeaderBackground from '../../../components/HeaderBackground.jsx';
+import IconButton from '../../../components/IconButton.jsx';
+import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import StatusChip from '../../../components/StatusChip.jsx';
+import useSession from '../../../hooks/useSession.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {selectOpenEntries} from '../../../redux/queueSlice.js';
+import {joinDetails} from '../../../utils/format.js';
+import {colors, metrics} from '../../../utils/theme.js';
+import AccountDialog from './AccountDialog.jsx';
+
+export default function HomeHeader() {
+  const {t} = useTranslation('home');
+  const navigation = useNavigation();
+  const {user} = useSession();
+  const {warehouse} = useWarehouse();
+  const openEntries = useSelector(selectOpenEntries);
+  const [isAccountOpen, setIsAccountOpen] = useState(false);
+  const rejectedCount = openEntries.filter(
+    entry => entry.syncState === 'rejected',
+  ).length;
+  const [icon, tone] =
+    (rejectedCount > 0 && ['cloud-alert-outline', 'danger']) ||
+    (openEntries.length > 0
+      ? ['cloud-upload-outline', 'warning']
+      : ['cloud-check-outline']);
+  return (
+    <HeaderBackground>
+      <View style={styles.column}>
+        <View style={styles.topRow}>
+          <AppText variant="section" color={colors.onPrimary}>
+            {t('common:appName')}
+          </AppText>
+          <IconButton
+            icon="account-circle-outline"
+            label={t('account.title')}
+            color={colors.onPrimary}
+            onPress={() => setIsAccountOpen(true)}
+          />
+        </View>
+        <AppText
+          role="heading"
+          variant="title"
+          color={colors.onPrimary}
+          numberOfLines={1}>
+          {warehouse.name}
+        </AppText>
+        <AppText
+          variant="caption"
+          color={colors.onPrimaryMuted}
+          numberOfLines={1}>
+          {joinDetails(user.name, t(`common:roles.${user.role}`))}
+        </AppText>
+        <View style={styles.chips}>
+          <StatusChip
+            icon={icon}
+            tone={tone}
+            label={joinDetails(
+              t('toSend', {count: openEntries.length}),
+              rejectedCount > 0 && t('rejected', {count: rejectedCount}),
+            )}
+            onPress={() => navigation.navigate('Queue')}
+          />
+          <ModuleSlot name="homeStatus" />
+        </View>
+      </View>
+      {isAccountOpen && (
+        <AccountDialog onClose={() => setIsAccountOpen(false)} />
+      )}
+    </HeaderBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: metrics.wideContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: metrics.gutter,
+    paddingVertical: 8,
+  },
+  topRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -10,
+  },
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginTop: 6},
+});

@@ -1,0 +1,87 @@
+import {MANUAL_BIN_KINDS} from '@aisleworks/domain/masterData/bins.js';
+import {useNavigation} from '@react-navigation/native';
+import {sortBy} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import ButtonRow from '../../../components/ButtonRow.jsx';
+import CardList from '../../../components/CardList.jsx';
+import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
+import ScanPanel from '../../../components/scan/ScanPanel.jsx';
+import Screen from '../../../components/Screen.jsx';
+import useScanNavigation from '../../../hooks/useScanNavigation.js';
+import useSession from '../../../hooks/useSession.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import BalanceCard from './BalanceCard.jsx';
+
+function BinDetail({bin}) {
+  const {t} = useTranslation('items');
+  const navigation = useNavigation();
+  const {isPermitted} = useSession();
+  const {state} = useWarehouse();
+  const scan = useScanNavigation();
+  const balances = sortBy(state.find('balances', 'binId', bin.id), [
+    balance => state.get('items', balance.itemId).sku,
+    'id',
+  ]);
+  const taskScreens =
+    isPermitted('moveStock') && MANUAL_BIN_KINDS.includes(bin.kind)
+      ? ['Count', 'Move']
+      : [];
+
+  function renderBalance(balance) {
+    const {id, sku, name} = state.get('items', balance.itemId);
+    const {lotOrSerial} = balance;
+    return (
+      <BalanceCard
+        balance={balance}
+        title={name}
+        detail={sku}
+        onPress={() =>
+          navigation.push('Item', {id, ...(lotOrSerial && {lotOrSerial})})
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      hasList
+      worksOffline
+      title={bin.code}
+      subtitle={t(`common:binKinds.${bin.kind}`)}
+      toolbar={<ScanPanel scan={scan} prompt={t('scanPrompt')} />}>
+      <CardList
+        records={balances}
+        renderRecord={renderBalance}
+        header={
+          <ButtonRow>
+            {taskScreens.map(screen => (
+              <AppButton
+                key={screen}
+                isCompact
+                variant="outline"
+                label={t(`countMove:${screen}.title`)}
+                onPress={() => navigation.navigate(screen, {binId: bin.id})}
+              />
+            ))}
+            <ModuleSlot name="binActions" bins={[bin]} />
+          </ButtonRow>
+        }
+        empty={{icon: 'tray', title: t('countMove:emptyBin', {code: bin.code})}}
+      />
+    </Screen>
+  );
+}
+
+export default function BinScreen({route}) {
+  const {t} = useTranslation('items');
+  return (
+    <ReplicaRecordLoader
+      title={t('lookup')}
+      collection="bins"
+      id={route.params?.id}>
+      {bin => <BinDetail bin={bin} />}
+    </ReplicaRecordLoader>
+  );
+}

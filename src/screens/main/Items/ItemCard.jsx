@@ -1,0 +1,21 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import Card from '../../../components/Card.jsx';
+import {formatQty, joinDetails} from '../../../utils/format.js';
+
+export default function ItemCard({item, onHand}) {
+  const {t} = useTranslation('items');
+  const navigation = useNavigation();
+  return (
+    <Card
+      title={item.name}
+      subtitle={joinDetails(
+        item.sku,
+        item.tracking !== 'none' && t(`common:tracking.${item.tracking}`),
+        item.deleted && t('common:status.deleted'),
+      )}
+      trailing={`${formatQty(onHand)} ${item.uom}`}
+      onPress={() => navigation.navigate('Item', {id: item.id})}
+    />
+  );
+}

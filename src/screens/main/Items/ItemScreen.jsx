@@ -1,0 +1,106 @@
+import {getNaturalSortKey} from '@aisleworks/domain/codes.js';
+import {useNavigation} from '@react-navigation/native';
+import {sortBy} from 'es-toolkit';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import CardList from '../../../components/CardList.jsx';
+import FilterChips from '../../../components/FilterChips.jsx';
+import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
+import ScanPanel from '../../../components/scan/ScanPanel.jsx';
+import Screen from '../../../components/Screen.jsx';
+import usePagedList from '../../../hooks/usePagedList.js';
+import useScanNavigation from '../../../hooks/useScanNavigation.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import BalanceCard from './BalanceCard.jsx';
+import ItemSummary from './ItemSummary.jsx';
+import LedgerEntryCard from './LedgerEntryCard.jsx';
+
+function ItemDetail({item, lotOrSerial}) {
+  const {t} = useTranslation('items');
+  const navigation = useNavigation();
+  const {state} = useWarehouse();
+  const scan = useScanNavigation();
+  const [tab, setTab] = useState('stock');
+  const historyQuery = usePagedList(tab === 'history' && '/ledger-entries', {
+    params: {itemId: item.id, lotOrSerial},
+  });
+  const getBinCode = balance => state.get('bins', balance.binId).code;
+  const balances = sortBy(
+    state
+      .find('balances', 'itemId', item.id)
+      .filter(balance => !lotOrSerial || balance.lotOrSerial === lotOrSerial),
+    [balance => getNaturalSortKey(getBinCode(balance)), 'id'],
+  );
+
+  function openBalance(balance) {
+    if (balance.lotOrSerial && !lotOrSerial) {
+      navigation.push('Item', {id: item.id, lotOrSerial: balance.lotOrSerial});
+    } else {
+      navigation.push('Bin', {id: balance.binId});
+    }
+  }
+
+  const listPropsByTab = {
+    stock: {
+      records: balances,
+      renderRecord: balance => (
+        <BalanceCard
+          balance={balance}
+          title={getBinCode(balance)}
+          onPress={() => openBalance(balance)}
+        />
+      ),
+      empty: {icon: 'tray', title: t('noStock')},
+    },
+    history: {
+      query: historyQuery,
+      renderRecord: entry => <LedgerEntryCard item={item} entry={entry} />,
+      empty: {icon: 'history', title: t('history.empty')},
+    },
+  };
+
+  return (
+    <Screen
+      hasList
+      worksOffline
+      title={t('lookup')}
+      subtitle={item.sku}
+      toolbar={<ScanPanel scan={scan} prompt={t('scanPrompt')} />}>
+      <CardList
+        header={
+          <>
+            <ItemSummary
+              item={item}
+              lotOrSerial={lotOrSerial}
+              balances={balances}
+            />
+            <FilterChips
+              options={Object.keys(listPropsByTab).map(value => ({
+                value,
+                label: t(`tabs.${value}`),
+              }))}
+              value={tab}
+              onChange={setTab}
+            />
+          </>
+        }
+        {...listPropsByTab[tab]}
+      />
+    </Screen>
+  );
+}
+
+export default function ItemScreen({route: {params}}) {
+  const {t} = useTranslation('items');
+  return (
+    <ReplicaRecordLoader title={t('lookup')} collection="items" id={params?.id}>
+      {item => (
+        <ItemDetail
+          key={item.id + params.lotOrSerial}
+          item={item}
+          lotOrSerial={params.lotOrSerial}
+        />
+      )}
+    </ReplicaRecordLoader>
+  );
+}

@@ -1,0 +1,80 @@
+import {sumDecimals} from '@aisleworks/domain/decimal.js';
+import {resolveScan} from '@aisleworks/domain/scanning/resolveScan.js';
+import {useDeferredValue, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import CardList from '../../../components/CardList.jsx';
+import ScanPanel from '../../../components/scan/ScanPanel.jsx';
+import Screen from '../../../components/Screen.jsx';
+import SearchField from '../../../components/SearchField.jsx';
+import useScanNavigation from '../../../hooks/useScanNavigation.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {filterBySearch} from '../../../utils/search.js';
+import ItemCard from './ItemCard.jsx';
+
+export default function ItemSearchScreen({navigation, route}) {
+  const {t} = useTranslation('items');
+  const {state} = useWarehouse();
+  const scan = useScanNavigation();
+  const [search, setSearch] = useState(route.params?.search ?? '');
+  const deferredSearch = useDeferredValue(search);
+  const items = useMemo(
+    () =>
+      filterBySearch(state.list('items'), deferredSearch, item => [
+        item.sku,
+        item.name,
+        item.barcode,
+      ]),
+    [state, deferredSearch],
+  );
+
+  // A sled types into the focused search field, so Enter treats its text as a scan.
+  function submitSearch() {
+    const resolution = resolveScan(state, {source: 'manual', value: search});
+    if (resolution.kind !== 'unknown') {
+      setSearch('');
+      scan.applyResolution(resolution);
+    } else if (items.length === 1) {
+      navigation.navigate('Item', {id: items[0].id});
+    }
+  }
+
+  return (
+    <Screen
+      hasList
+      isWide
+      worksOffline
+      title={t('lookup')}
+      toolbar={
+        <>
+          <ScanPanel scan={scan} prompt={t('scanPrompt')} />
+          <SearchField
+            autoFocus
+            label={t('search')}
+            value={search}
+            onChange={setSearch}
+            onSubmitEditing={submitSearch}
+          />
+        </>
+      }>
+      <CardList
+        hasColumns
+        records={items}
+        renderRecord={item => (
+          <ItemCard
+            item={item}
+            onHand={sumDecimals(state.find('balances', 'itemId', item.id))}
+          />
+        )}
+        empty={
+          search
+            ? {
+                icon: 'magnify',
+                title: t('common:noMatches'),
+                message: t('searchHint'),
+              }
+            : {icon: 'cube-outline', title: t('noItems')}
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import {getLotId} from '@aisleworks/domain/codes.js';
+import {sumDecimals} from '@aisleworks/domain/decimal.js';
+import {listAvailableStock} from '@aisleworks/domain/stock/availability.js';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import Card from '../../../components/Card.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import StatusBadge from '../../../components/StatusBadge.jsx';
+import useResource from '../../../hooks/useResource.js';
+import useSession from '../../../hooks/useSession.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {describeLot} from '../../../utils/describeStock.js';
+import {formatMoney, joinDetails} from '../../../utils/format.js';
+
+export default function ItemSummary({item, lotOrSerial, balances}) {
+  const {t} = useTranslation('items');
+  const navigation = useNavigation();
+  const {isPermitted} = useSession();
+  const {state, company, today} = useWarehouse();
+  const {data: details} = useResource(
+    isPermitted('viewPrices') && `/items/${item.id}`,
+  );
+  const formatAmount = amount =>
+    amount > 0 && formatMoney(amount, company.currency);
+  const availableStock = listAvailableStock(state, item.id, today).filter(
+    stock => !lotOrSerial || stock.lotOrSerial === lotOrSerial,
+  );
+  const status = item.deleted ? 'deleted' : item.tracking;
+  return (
+    <Card
+      title={item.name}
+      subtitle={joinDetails(
+        item.sku,
+        describeLot(
+          item,
+          state.get('lots', getLotId({itemId: item.id, lotOrSerial})) ?? {
+            lotOrSerial,
+          },
+        ),
+      )}
+      trailing={status !== 'none' && <StatusBadge status={status} />}
+      actions={
+        lotOrSerial ? (
+          <>
+            <AppButton
+              isCompact
+              variant="outline"
+              icon="cube-outline"
+              label={t('allStock')}
+              onPress={() => navigation.push('Item', {id: item.id})}
+            />
+            <ModuleSlot
+              name="lotActions"
+              item={item}
+              lotOrSerial={lotOrSerial}
+            />
+          </>
+        ) : (
+          <>
+            {isPermitted('manage') && (
+              <AppButton
+                isCompact
+                variant="outline"
+                icon="pencil-outline"
+                label={t('common:edit')}
+                onPress={() => navigation.navigate('ItemForm', {id: item.id})}
+              />
+            )}
+            <ModuleSlot name="itemActions" item={item} />
+          </>
+        )
+      }>
+      <QuantityStrip
+        values={[
+          [t('onHand'), sumDecimals(balances)],
+          [t('available'), sumDecimals(availableStock)],
+          [t('common:fields.reorderPoint'), item.reorderPoint],
+        ]}
+      />
+      <KeyValueRow label={t('common:fields.barcode')} value={item.barcode} />
+      <KeyValueRow
+        label={t('common:fields.currentRevision')}
+        value={item.currentRevision || t('noRevision')}
+      />
+      <KeyValueRow
+        label={t('common:fields.unitPrice')}
+        value={formatAmount(details?.unitPrice)}
+      />
+      <KeyValueRow
+        label={t('averageCost')}
+        value={formatAmount(details?.averageCost)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,112 @@
+import {subtractDecimals} from '@aisleworks/domain/decimal.js';
+import {TRANSACTION_TYPES} from '@aisleworks/domain/stock/transactionTypes.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {v7 as createUuid} from 'uuid';
+import AppButton from '../../../components/AppButton.jsx';
+import AppText from '../../../components/AppText.jsx';
+import Badge from '../../../components/Badge.jsx';
+import Card from '../../../components/Card.jsx';
+import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
+import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import useResource from '../../../hooks/useResource.js';
+import useSession from '../../../hooks/useSession.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {sendWrite} from '../../../redux/api.js';
+import {
+  describeLot,
+  describeTransaction,
+} from '../../../utils/describeStock.js';
+import {
+  formatQtyChange,
+  formatTimestamp,
+  joinDetails,
+} from '../../../utils/format.js';
+import {showSuccessToast} from '../../../utils/toasts.js';
+
+function ReversalDialog({entry, onClose}) {
+  const {t} = useTranslation('items');
+  const dispatch = useDispatch();
+  const {state} = useWarehouse();
+  const {data: original} = useResource(`/stock-txns/${entry.txnId}`);
+  const [id] = useState(createUuid);
+
+  async function reverseTransaction(reason) {
+    await dispatch(
+      sendWrite({
+        url: '/stock-txns',
+        data: {id, type: 'reversal', refId: entry.txnId, reason},
+      }),
+    );
+    showSuccessToast(t('history.reversed'));
+  }
+
+  const message = t('history.reverseMessage', {
+    action: describeTransaction(state, original ?? {type: entry.type}).title,
+  });
+  return (
+    <ReasonDialog
+      title={t('history.reverseTitle')}
+      message={message}
+      submitLabel={t('history.reverse')}
+      onSubmit={reverseTransaction}
+      onClose={onClose}
+    />
+  );
+}
+
+export default function LedgerEntryCard({item, entry}) {
+  const {t} = useTranslation('items');
+  const {isPermitted} = useSession();
+  const [isReversing, setIsReversing] = useState(false);
+  const canReverse =
+    isPermitted('manage') &&
+    TRANSACTION_TYPES[entry.type].isReversible &&
+    !entry.reversedById;
+  return (
+    <Card
+      title={joinDetails(
+        t(`common:transactionTypes.${entry.type}`),
+        entry.refNumber,
+      )}
+      subtitle={joinDetails(formatTimestamp(entry.createdAt), entry.userName)}
+      trailing={
+        entry.reversedById ? (
+          <Badge icon="undo" label={t('history.reversed')} />
+        ) : (
+          canReverse && (
+            <AppButton
+              isCompact
+              variant="outline"
+              label={t('history.reverse')}
+              onPress={() => setIsReversing(true)}
+            />
+          )
+        )
+      }>
+      <QuantityStrip
+        values={[
+          [
+            t('history.before'),
+            subtractDecimals(entry.balanceAfter, entry.qtyChange),
+          ],
+          entry.qtyChange === 0
+            ? [t('history.moved'), entry.qty]
+            : [t('history.change'), formatQtyChange(entry.qtyChange)],
+          [t('history.balance'), entry.balanceAfter],
+        ]}
+      />
+      <AppText variant="caption">
+        {joinDetails(
+          [entry.fromBinCode, entry.toBinCode].filter(Boolean).join(' → '),
+          describeLot(item, entry),
+          entry.reason,
+        )}
+      </AppText>
+      {isReversing && (
+        <ReversalDialog entry={entry} onClose={() => setIsReversing(false)} />
+      )}
+    </Card>
+  );
+}

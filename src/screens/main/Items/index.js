@@ -1,0 +1,36 @@
+import BinScreen from './BinScreen.jsx';
+import ItemFormScreen from './ItemFormScreen.jsx';
+import ItemListScreen from './ItemListScreen.jsx';
+import ItemScreen from './ItemScreen.jsx';
+import ItemSearchScreen from './ItemSearchScreen.jsx';
+
+function getScanRoute({kind, item, bin, lotOrSerial}) {
+  if (kind === 'bin') {
+    return ['Bin', {id: bin.id}];
+  }
+  return (
+    kind === 'item' && [
+      'Item',
+      {id: item.id, ...(lotOrSerial && {lotOrSerial})},
+    ]
+  );
+}
+
+export default {
+  screens: [
+    {name: 'ItemSearch', component: ItemSearchScreen, permission: 'lookup'},
+    {name: 'Item', component: ItemScreen, permission: 'lookup'},
+    {name: 'Bin', component: BinScreen, permission: 'lookup'},
+    {name: 'Items', component: ItemListScreen, permission: 'manage'},
+    {name: 'ItemForm', component: ItemFormScreen, permission: 'manage'},
+  ],
+  tiles: [
+    {
+      label: 'items:title',
+      icon: 'cube-outline',
+      screen: 'Items',
+      permission: 'manage',
+    },
+  ],
+  scanTargets: [{permission: 'lookup', priority: 10, getRoute: getScanRoute}],
+};

@@ -1,0 +1,84 @@
+import {sumDecimals} from '@aisleworks/domain/decimal.js';
+import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/purchasing/purchaseOrders.js';
+import {MAX_DATE} from '@aisleworks/domain/stock/availability.js';
+import {sortBy} from 'es-toolkit';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import Card from '../../../components/Card.jsx';
+import DueDateText from '../../../components/DueDateText.jsx';
+import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
+import OrderStatusBadge from '../../../components/scan/OrderStatusBadge.jsx';
+import useSession from '../../../hooks/useSession.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+
+export function listOpenPurchaseOrders(state) {
+  return state
+    .list('purchaseOrders')
+    .filter(order => OPEN_PURCHASE_ORDER_STATUSES.includes(order.status));
+}
+
+function getNextDueDate(order) {
+  return order.lines
+    .flatMap(line => (line.qtyReceived < line.qtyOrdered && line.dueDate) || [])
+    .sort()[0];
+}
+
+export default function ReceiveListScreen({navigation}) {
+  const {t} = useTranslation('receive');
+  const {isPermitted} = useSession();
+  const {state} = useWarehouse();
+  const orders = useMemo(
+    () =>
+      sortBy(listOpenPurchaseOrders(state), [
+        order => getNextDueDate(order) ?? MAX_DATE,
+        'number',
+      ]),
+    [state],
+  );
+  const openOrder = order =>
+    navigation.navigate('ReceiveOrder', {id: order.id});
+
+  function renderOrder(order) {
+    const qtyOrdered = sumDecimals(order.lines, line => line.qtyOrdered);
+    const qtyReceived = sumDecimals(order.lines, line => line.qtyReceived);
+    return (
+      <Card
+        title={order.number}
+        subtitle={order.supplierName}
+        trailing={<OrderStatusBadge order={order} taskName="receive" />}
+        onPress={() => openOrder(order)}>
+        <QuantityStrip
+          values={[
+            [t('common:lines.title'), order.lines.length],
+            [t('ordered'), qtyOrdered],
+            [t('received'), qtyReceived],
+          ]}
+        />
+        <DueDateText date={getNextDueDate(order)} />
+      </Card>
+    );
+  }
+
+  return (
+    <OrderListScreen
+      title={t('title')}
+      prompt={t('scanOrder')}
+      collection="purchaseOrders"
+      orders={orders}
+      searchableOrders={state.list('purchaseOrders')}
+      renderOrder={renderOrder}
+      onOpen={openOrder}
+      footer={<ModuleSlot name="receiveActions" />}
+      empty={{
+        icon: 'truck-delivery-outline',
+        title: t('empty'),
+        action: isPermitted('manage') && {
+          label: t('openPlanning'),
+          onPress: () => navigation.navigate('Planning'),
+        },
+      }}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+// Android cannot read back a value above about 2 MB. A UTF-16 code unit takes at most 3 UTF-8 bytes.
+const MAX_CHUNK_LENGTH = 300_000;
+const MANIFEST_PREFIX = 'chunks:';
+
+function splitText(text) {
+  const chunks = [];
+  for (let start = 0; start < text.length;) {
+    let end = start + MAX_CHUNK_LENGTH;
+    // Native storage would replace each half of a split surrogate pair.
+    if (text.codePointAt(end - 1) > 0xffff) {
+      end -= 1;
+    }
+    chunks.push(text.slice(start, end));
+    start = end;
+  }
+  return chunks;
+}
+
+function parseManifest(stored) {
+  return stored?.startsWith(MANIFEST_PREFIX)
+    ? JSON.parse(stored.slice(MANIFEST_PREFIX.length))
+    : null;
+}
+
+/**
+ * Stores JSON texts of any size in `storage`. A large text is written as chunks under new keys, and
+ * the write of its manifest commits it, so an interrupted write leaves the previous text intact.
+ * Writes to one key must not overlap.
+ */
+export function createChunkedStorage(storage) {
+  const removeChunks = manifest =>
+    Promise.allSettled(
+      (manifest?.keys ?? []).map(key => storage.removeItem(key)),
+    );
+
+  return {
+    getAllKeys: () => storage.getAllKeys(),
+
+    async getItem(key) {
+      const stored = await storage.getItem(key);
+      const manifest = parseManifest(stored);
+      if (!manifest) {
+        return stored;
+      }
+      const chunks = await Promise.all(
+        manifest.keys.map(chunkKey => storage.getItem(chunkKey)),
+      );
+      if (chunks.includes(null)) {
+        throw new Error(
+          `Chunk ${chunks.indexOf(null)} of storage key ${key} is missing`,
+        );
+      }
+      return chunks.join('');
+    },
+
+    async setItem(key, text) {
+      const previous = parseManifest(await storage.getItem(key));
+      if (text.length <= MAX_CHUNK_LENGTH) {
+        await storage.setItem(key, text);
+      } else {
+        const generation = (previous?.generation ?? 0) + 1;
+        const chunks = splitText(text);
+        const keys = chunks.map(
+          (chunk, index) => `${key}#${generation}.${index}`,
+        );
+        for (const [index, chunk] of chunks.entries()) {
+          await storage.setItem(keys[index], chunk);
+        }
+        await storage.setItem(
+          key,
+          MANIFEST_PREFIX + JSON.stringify({generation, keys}),
+        );
+      }
+      await removeChunks(previous);
+    },
+
+    async removeItem(key) {
+      const previous = parseManifest(await storage.getItem(key));
+      await storage.removeItem(key);
+      await removeChunks(previous);
+    },
+  };
+}

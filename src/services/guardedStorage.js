@@ -1,0 +1,43 @@
+/**
+ * The storage that redux-persist writes to. It refuses writes until `enableWrites`, so that a failed
+ * rehydration cannot overwrite stored state; runs the writes of each key in order; and reports their
+ * outcome through `waitForWrite`, which redux-persist's `flush` does not.
+ */
+export function createGuardedStorage(storage) {
+  const lastWritesByKey = new Map();
+  const unwrittenTextsByKey = new Map();
+  let isWritable = false;
+
+  /** Writes the newest text, so that texts superseded during a slow write are skipped. */
+  function writeNewestText(key) {
+    const text = unwrittenTextsByKey.get(key);
+    unwrittenTextsByKey.delete(key);
+    return storage.setItem(key, text);
+  }
+
+  return {
+    getItem: key => storage.getItem(key),
+
+    setItem(key, text) {
+      if (!isWritable) {
+        return Promise.resolve();
+      }
+      if (!unwrittenTextsByKey.has(key)) {
+        const previousWrite = Promise.allSettled([lastWritesByKey.get(key)]);
+        lastWritesByKey.set(
+          key,
+          previousWrite.then(() => writeNewestText(key)),
+        );
+      }
+      unwrittenTextsByKey.set(key, text);
+      return lastWritesByKey.get(key);
+    },
+
+    enableWrites() {
+      isWritable = true;
+    },
+
+    /** Rejects when the last write of `key` failed. */
+    waitForWrite: key => lastWritesByKey.get(key),
+  };
+}

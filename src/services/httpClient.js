@@ -1,0 +1,63 @@
+import axios from 'axios';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+/** A failed API call. `status` is 0 when no usable response arrived. */
+export class ApiError extends Error {
+  constructor({status, code, error, details}) {
+    super(error ?? code);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.details = details ?? {};
+  }
+}
+
+/** Returns true when the same request may succeed later. */
+export function isTransientError({status}) {
+  return status === 0 || status === 429 || status >= 500;
+}
+
+function convertError({code, response}) {
+  if (!response) {
+    return new ApiError({
+      status: 0,
+      code: code === 'ETIMEDOUT' ? 'TIMEOUT' : 'NETWORK_ERROR',
+    });
+  }
+  return new ApiError({
+    code: 'UNEXPECTED_RESPONSE',
+    ...(response.data?.code && response.data),
+    status: response.status,
+  });
+}
+
+/**
+ * Sends an axios request `config` to the API of `session` (`{serverUrl, token, selectedWarehouseId}`)
+ * and returns the response body, or throws an ApiError.
+ */
+export async function sendHttpRequest(
+  {serverUrl, token, selectedWarehouseId},
+  config,
+) {
+  const response = await axios
+    .request({
+      baseURL: `${serverUrl}/api`,
+      timeout: REQUEST_TIMEOUT_MS,
+      transitional: {clarifyTimeoutError: true},
+      // Without a body axios would declare a form content type, which the API refuses.
+      data: config.method === 'POST' ? {} : undefined,
+      ...config,
+      headers: {
+        Authorization: token && `Bearer ${token}`,
+        'X-Warehouse-Id': selectedWarehouseId,
+        ...config.headers,
+      },
+    })
+    .catch(error => Promise.reject(convertError(error)));
+  // A captive portal or a wrong server address answers with a web page.
+  if (response.headers['content-type']?.startsWith('text/html')) {
+    throw new ApiError({status: 0, code: 'NETWORK_ERROR'});
+  }
+  return response.data;
+}

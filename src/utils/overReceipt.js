@@ -1,0 +1,8 @@
+import {hasPermission} from '@aisleworks/domain/roles.js';
+
+/** Returns `[labelKey, transactionFields]` for how `user` proceeds with a receipt above the limit. */
+export function getOverReceiptAction(user) {
+  return hasPermission(user, 'manage')
+    ? ['receive:overReceipt.confirm', {overReceiptConfirmed: true}]
+    : ['receive:overReceipt.askApproval', {requestApproval: true}];
+}

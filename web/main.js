@@ -1,0 +1,4 @@
+import platform from '../src/platform/web/index.js';
+import {mountApp} from './mountApp.jsx';
+
+mountApp(platform);
