@@ -79,6 +79,14 @@ export function up(db) {
       qty ${DECIMAL} NOT NULL CHECK (qty > 0),
       PRIMARY KEY (orderId, position),
       FOREIGN KEY (orderId) REFERENCES sales_orders (id) ON DELETE CASCADE`,
+    sales_order_returns: `
+      orderId ${ID} NOT NULL,
+      position INT NOT NULL,
+      itemId ${ID} NOT NULL,
+      lotOrSerial ${EXACT_CODE} NOT NULL,
+      qty ${DECIMAL} NOT NULL CHECK (qty > 0),
+      PRIMARY KEY (orderId, position),
+      FOREIGN KEY (orderId) REFERENCES sales_orders (id) ON DELETE CASCADE`,
     cartons: `
       orderId ${ID} NOT NULL,
       position INT NOT NULL,

@@ -47,6 +47,12 @@ export const salesOrderRepository = new Repository({
       columns: ['itemId', 'lotOrSerial', 'fromBinId', 'qty'],
       columnTypes: {lotOrSerial: 'lot'},
     },
+    returns: {
+      table: 'sales_order_returns',
+      parentColumn: 'orderId',
+      columns: ['itemId', 'lotOrSerial', 'qty'],
+      columnTypes: {lotOrSerial: 'lot'},
+    },
     cartons: {
       table: 'cartons',
       parentColumn: 'orderId',

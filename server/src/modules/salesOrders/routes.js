@@ -39,6 +39,7 @@ const salesOrderSchema = createRecordSchema(salesOrderInputSchema, {
       .loose(),
   ),
   allocations: z.array(outboundLineSchema),
+  returns: z.array(stockLineSchema),
   cartons: z.array(cartonSchema.extend({lines: z.array(stockLineSchema)})),
 });
 

@@ -16,6 +16,7 @@ export const SALES_ORDER_DEFAULTS = {
   discountPct: 0,
   allocations: [],
   cartons: [],
+  returns: [],
 };
 
 export function getSalesLineDefaults(line, item) {
