@@ -1,6 +1,8 @@
+/* global Response */
 import axios from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+export const FILE_TRANSFER_TIMEOUT_MS = 15 * 60_000;
 
 /** A failed API call. `status` is 0 when no usable response arrived. */
 export class ApiError extends Error {
@@ -18,16 +20,24 @@ export function isTransientError({status}) {
   return status === 0 || status === 429 || status >= 500;
 }
 
-function convertError({code, response}) {
+/** A download's error body arrives as a Blob. */
+async function readErrorBody({config, data}) {
+  return config.responseType === 'blob'
+    ? new Response(data).json().catch(() => null)
+    : data;
+}
+
+async function convertError({code, response}) {
   if (!response) {
     return new ApiError({
       status: 0,
       code: code === 'ETIMEDOUT' ? 'TIMEOUT' : 'NETWORK_ERROR',
     });
   }
+  const body = await readErrorBody(response);
   return new ApiError({
     code: 'UNEXPECTED_RESPONSE',
-    ...(response.data?.code && response.data),
+    ...(body?.code && body),
     status: response.status,
   });
 }
@@ -54,7 +64,7 @@ export async function sendHttpRequest(
         ...config.headers,
       },
     })
-    .catch(error => Promise.reject(convertError(error)));
+    .catch(async error => Promise.reject(await convertError(error)));
   // A captive portal or a wrong server address answers with a web page.
   if (response.headers['content-type']?.startsWith('text/html')) {
     throw new ApiError({status: 0, code: 'NETWORK_ERROR'});

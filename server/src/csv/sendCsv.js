@@ -1,0 +1,47 @@
+import {Readable} from 'node:stream';
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+import Papa from 'papaparse';
+import {z} from 'zod';
+import {FORMULA_PATTERN} from './formulaEscaping.js';
+
+const ROWS_PER_CHUNK = 1000;
+
+/** The `schema.response` of a route that calls `sendCsv`. */
+export const CSV_RESPONSE = {
+  200: {
+    description: 'CSV in UTF-8',
+    content: {'text/csv': {schema: z.string()}},
+  },
+};
+
+function formatLines(lines) {
+  return `${Papa.unparse(lines, {escapeFormulae: FORMULA_PATTERN})}\r\n`;
+}
+
+async function* generateChunks(columns, rows) {
+  // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
+  let header = Papa.BYTE_ORDER_MARK + formatLines([columns]);
+  let lines = [];
+  for await (const row of rows) {
+    lines.push(columns.map(column => row[column]));
+    if (lines.length === ROWS_PER_CHUNK) {
+      yield header + formatLines(lines);
+      header = '';
+      lines = [];
+      await yieldToEventLoop();
+    }
+  }
+  yield lines.length > 0 ? header + formatLines(lines) : header;
+}
+
+/**
+ * Streams `rows`, a sync or async iterable of objects keyed by the names in `columns`, as the
+ * attachment `fileName` (ASCII, not user input). Pass numbers as numbers: a string that starts with
+ * a minus sign is escaped as text.
+ */
+export function sendCsv(reply, {fileName, columns, rows}) {
+  return reply
+    .type('text/csv; charset=utf-8')
+    .header('Content-Disposition', `attachment; filename="${fileName}"`)
+    .send(Readable.from(generateChunks(columns, rows), {objectMode: false}));
+}
