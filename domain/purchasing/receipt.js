@@ -8,6 +8,7 @@ import {
 } from '../decimal.js';
 import {defineErrors} from '../errors.js';
 import {createLinesField} from '../fields.js';
+import {updateReceivedStock} from '../returns/receivedStock.js';
 import {assertPermission} from '../roles.js';
 import {MAX_DATE} from '../stock/availability.js';
 import {createStockError} from '../stock/errors.js';
@@ -134,7 +135,10 @@ export default {
       }
     }
     checkReceiptLimit(posting, transaction, [...changedLines]);
-    posting.state.put('purchaseOrders', updateReceiptStatus(order));
+    posting.state.put(
+      'purchaseOrders',
+      updateReceivedStock(updateReceiptStatus(order), posting.entries),
+    );
   },
 
   reverse(posting, original) {
@@ -148,6 +152,9 @@ export default {
       }
       line.qtyReceived = subtractDecimals(line.qtyReceived, entry.qty);
     }
-    posting.state.put('purchaseOrders', updateReceiptStatus(order));
+    posting.state.put(
+      'purchaseOrders',
+      updateReceivedStock(updateReceiptStatus(order), posting.entries),
+    );
   },
 };

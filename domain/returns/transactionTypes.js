@@ -1,1 +1,31 @@
-export default {};
+import {z} from 'zod';
+import customerReturn from './customerReturn.js';
+import supplierReturn from './supplierReturn.js';
+
+const HANDLERS_BY_REF_TYPE = {
+  salesOrder: customerReturn,
+  purchaseOrder: supplierReturn,
+};
+
+const getHandler = ({refType}) => HANDLERS_BY_REF_TYPE[refType];
+
+// `refType` selects the handler, so it has no default here.
+const schema = z.discriminatedUnion(
+  'refType',
+  Object.entries(HANDLERS_BY_REF_TYPE).map(([refType, handler]) =>
+    handler.schema.safeExtend({refType: z.literal(refType)}),
+  ),
+  `Use one of: ${Object.keys(HANDLERS_BY_REF_TYPE).join(', ')}.`,
+);
+
+export default {
+  return: {
+    schema,
+    permission: transaction => getHandler(transaction)?.permission,
+    defaultBinKind: transaction => getHandler(transaction)?.defaultBinKind,
+    listImpliedLines: (state, transaction) =>
+      getHandler(transaction).listImpliedLines?.(state, transaction),
+    apply: (posting, transaction) =>
+      getHandler(transaction).apply(posting, transaction),
+  },
+};

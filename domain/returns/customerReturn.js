@@ -1,0 +1,112 @@
+import {groupBy} from 'es-toolkit';
+import {getLotId} from '../codes.js';
+import {
+  addDecimals,
+  prorateDecimal,
+  subtractDecimals,
+  sumDecimals,
+} from '../decimal.js';
+import {summarizeStock} from '../fulfilment/staging.js';
+import {describeStock} from '../stock/errors.js';
+import {sumQtyBy} from '../stock/lines.js';
+import {inboundLineSchema} from '../stock/schemas.js';
+import {assertTracking} from '../stock/tracking.js';
+import {createReturnError} from './errors.js';
+import {createReturnSchema} from './schemas.js';
+
+/** Returns `{itemId, lotOrSerial, qtyShipped, qtyReturned}` per item and lot of a shipped order. */
+export function listShippedStock(order) {
+  const returnedQtyByLotId = sumQtyBy(order.returns, getLotId);
+  return summarizeStock(order.allocations).map(({qty, ...stock}) => ({
+    ...stock,
+    qtyShipped: qty,
+    qtyReturned: returnedQtyByLotId.get(getLotId(stock)) ?? 0,
+  }));
+}
+
+export function allowsCustomerReturn(order) {
+  return (
+    order.status === 'shipped' &&
+    sumDecimals(order.returns) < sumDecimals(order.allocations)
+  );
+}
+
+function assertReturnable(shipped, qty, errorDetails) {
+  if (!shipped) {
+    throw createReturnError('NOT_SHIPPED', errorDetails);
+  }
+  const returnableQty = subtractDecimals(
+    shipped.qtyShipped,
+    shipped.qtyReturned,
+  );
+  if (qty > returnableQty) {
+    throw createReturnError(
+      returnableQty > 0 ? 'RETURN_LIMIT' : 'ALREADY_RETURNED',
+      {...errorDetails, returnableQty},
+    );
+  }
+}
+
+/** Only the server's state holds the shipment; a device computes no costs. */
+function listShipmentEntries(state, order) {
+  const shipment = state
+    .list('stockTxns')
+    .find(({type, refId}) => type === 'shipment' && refId === order.id);
+  return shipment?.entries ?? [];
+}
+
+/** Prorates cumulative quantities, so that partial returns add up to exactly the shipped value. */
+function getReturnCost({qtyShipped, qtyReturned}, qty, shipmentEntries = []) {
+  const shippedValue = sumDecimals(
+    shipmentEntries,
+    entry => -entry.valueChange,
+  );
+  return subtractDecimals(
+    prorateDecimal(shippedValue, addDecimals(qtyReturned, qty), qtyShipped),
+    prorateDecimal(shippedValue, qtyReturned, qtyShipped),
+  );
+}
+
+export default {
+  schema: createReturnSchema('salesOrder', inboundLineSchema),
+  permission: 'receive',
+  defaultBinKind: 'quarantine',
+
+  apply(posting, transaction) {
+    const order = posting.getOrder(transaction, ['shipped']);
+    const quarantine = posting.getSystemBin('quarantine');
+    const shippedByLotId = new Map(
+      listShippedStock(order).map(stock => [getLotId(stock), stock]),
+    );
+    const entriesByLotId = groupBy(
+      listShipmentEntries(posting.state, order),
+      getLotId,
+    );
+    for (const line of transaction.lines) {
+      const item = posting.getItem(line.itemId);
+      const shipped = shippedByLotId.get(getLotId(line));
+      const shipmentEntries = entriesByLotId[getLotId(line)];
+      assertTracking(item, line);
+      assertReturnable(shipped, line.qty, {
+        ...describeStock(item, line.lotOrSerial),
+        number: order.number,
+      });
+      if (line.toBinId && line.toBinId !== quarantine.id) {
+        throw createReturnError('QUARANTINE_REQUIRED', {
+          binCode: quarantine.code,
+        });
+      }
+      posting.moveStock({
+        ...line,
+        toBinId: quarantine.id,
+        totalCost: getReturnCost(shipped, line.qty, shipmentEntries),
+        refLineId: shipmentEntries?.[0].refLineId,
+      });
+      shipped.qtyReturned = addDecimals(shipped.qtyReturned, line.qty);
+    }
+    posting.state.put('salesOrders', {
+      ...order,
+      returns: summarizeStock([...order.returns, ...transaction.lines]),
+    });
+  },
+};

@@ -1,0 +1,25 @@
+import {getLotId} from '../codes.js';
+import {mergeLines} from '../stock/lines.js';
+
+// A purchase order's `receivedStock` is the net of its ledger entries:
+// `[{refLineId, itemId, lotOrSerial, qty}]`. It is not stored. The server derives it for replicas
+// and for supplier returns, and the handlers keep it current for the transactions that follow.
+
+/** Returns `order` with the ledger `entries` of a receipt, reversal or return in its `receivedStock`. */
+export function updateReceivedStock(order, entries) {
+  const changes = entries.map(
+    ({refLineId, itemId, lotOrSerial, toBinId, qty}) => ({
+      refLineId,
+      itemId,
+      lotOrSerial,
+      qty: toBinId ? qty : -qty,
+    }),
+  );
+  return {
+    ...order,
+    receivedStock: mergeLines(
+      [...(order.receivedStock ?? []), ...changes],
+      stock => stock.refLineId + getLotId(stock),
+    ),
+  };
+}

@@ -1,0 +1,78 @@
+import {groupBy, keyBy} from 'es-toolkit';
+import {getLotId} from '../codes.js';
+import {subtractDecimals} from '../decimal.js';
+import {
+  PURCHASE_ORDER_STATUSES,
+  updateReceiptStatus,
+} from '../purchasing/purchaseOrders.js';
+import {describeStock} from '../stock/errors.js';
+import {copyOrder, distributeQty} from '../stock/lines.js';
+import {outboundLineSchema} from '../stock/schemas.js';
+import {assertTracking} from '../stock/tracking.js';
+import {createReturnError} from './errors.js';
+import {updateReceivedStock} from './receivedStock.js';
+import {createReturnSchema} from './schemas.js';
+
+export function allowsSupplierReturn(order) {
+  return order.lines.some(line => line.qtyReceived > 0);
+}
+
+/** Returns `{orderLine, qty}` lists by lot id. The order line that was filled last comes first. */
+function groupReceipts(order) {
+  const orderLinesById = keyBy(order.lines, line => line.id);
+  const receipts = (order.receivedStock ?? []).map(stock => ({
+    ...stock,
+    orderLine: orderLinesById[stock.refLineId],
+  }));
+  return groupBy(
+    receipts.filter(receipt => receipt.orderLine).reverse(),
+    getLotId,
+  );
+}
+
+export default {
+  schema: createReturnSchema('purchaseOrder', outboundLineSchema),
+  permission: 'receive',
+
+  apply(posting, transaction) {
+    const order = copyOrder(
+      posting.getOrder(transaction, PURCHASE_ORDER_STATUSES),
+    );
+    const receiptsByLotId = groupReceipts(order);
+    for (const line of transaction.lines) {
+      const item = posting.getItem(line.itemId);
+      assertTracking(item, line);
+      posting.assertManualBin(line.fromBinId);
+      const {portions, excessQty} = distributeQty(
+        line.qty,
+        receiptsByLotId[getLotId(line)] ?? [],
+        receipt => Math.min(receipt.qty, receipt.orderLine.qtyReceived),
+      );
+      if (excessQty > 0) {
+        throw createReturnError(
+          portions.length > 0 ? 'RETURN_LIMIT' : 'NOT_RECEIVED',
+          {
+            ...describeStock(item, line.lotOrSerial),
+            number: order.number,
+            returnableQty: subtractDecimals(line.qty, excessQty),
+          },
+        );
+      }
+      for (const {target: receipt, qty} of portions) {
+        const {orderLine} = receipt;
+        posting.moveStock({
+          ...line,
+          qty,
+          unitCost: orderLine.unitCost,
+          refLineId: orderLine.id,
+        });
+        receipt.qty = subtractDecimals(receipt.qty, qty);
+        orderLine.qtyReceived = subtractDecimals(orderLine.qtyReceived, qty);
+      }
+    }
+    posting.state.put(
+      'purchaseOrders',
+      updateReceivedStock(updateReceiptStatus(order), posting.entries),
+    );
+  },
+};
