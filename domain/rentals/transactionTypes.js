@@ -1,1 +1,4 @@
-export default {};
+import rentalIn from './rentalIn.js';
+import rentalOut from './rentalOut.js';
+
+export default {rentalOut, rentalIn};

@@ -12,8 +12,20 @@ export function getBalanceQty(state, {itemId, binId, lotOrSerial}) {
   );
 }
 
+export function findFleetUnit(state, stock) {
+  return state.find('rentalUnits', 'lotId', getLotId(stock))[0];
+}
+
 export function isFleetUnit(state, stock) {
-  return state.find('rentalUnits', 'lotId', getLotId(stock)).length > 0;
+  return Boolean(findFleetUnit(state, stock));
+}
+
+/** Returns the error code of a held or expired `lot`, or null. A lot is usable on its expiry date. */
+export function getLotRestriction(lot, today) {
+  if (lot?.holdReason) {
+    return 'LOT_HELD';
+  }
+  return lot?.expiryDate && lot.expiryDate < today ? 'LOT_EXPIRED' : null;
 }
 
 /** Returns the error code that blocks picking, issuing or shipping a lot or serial, or null. */
@@ -21,26 +33,34 @@ export function getStockRestriction(state, stock, today) {
   if (!stock.lotOrSerial) {
     return null;
   }
-  const lot = state.get('lots', getLotId(stock));
-  if (lot?.holdReason) {
-    return 'LOT_HELD';
+  return (
+    getLotRestriction(state.get('lots', getLotId(stock)), today) ??
+    (isFleetUnit(state, stock) ? 'FLEET_UNIT' : null)
+  );
+}
+
+/** Returns the DomainError for the restriction `code` of `stock`. */
+export function createRestrictionError(state, stock, code) {
+  const {holdReason, expiryDate} = state.get('lots', getLotId(stock)) ?? {};
+  return createStockError(code, {
+    ...describeStock(state.get('items', stock.itemId), stock.lotOrSerial),
+    holdReason,
+    expiryDate,
+  });
+}
+
+/** Throws when the lot or serial of `stock` is held or expired. */
+export function assertLotUsable(state, stock, today) {
+  const code = getLotRestriction(state.get('lots', getLotId(stock)), today);
+  if (code) {
+    throw createRestrictionError(state, stock, code);
   }
-  if (lot?.expiryDate && lot.expiryDate < today) {
-    return 'LOT_EXPIRED';
-  }
-  return isFleetUnit(state, stock) ? 'FLEET_UNIT' : null;
 }
 
 export function assertStockUnrestricted(state, stock, today) {
   const code = getStockRestriction(state, stock, today);
   if (code) {
-    const {holdReason, expiryDate} = state.get('lots', getLotId(stock)) ?? {};
-    const item = state.get('items', stock.itemId);
-    throw createStockError(code, {
-      ...describeStock(item, stock.lotOrSerial),
-      holdReason,
-      expiryDate,
-    });
+    throw createRestrictionError(state, stock, code);
   }
 }
 

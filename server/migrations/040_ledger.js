@@ -68,9 +68,12 @@ export function up(db) {
       lotOrSerial ${EXACT_CODE} NOT NULL,
       expiryDate DATE,
       holdReason VARCHAR(1000),
+      heldById ${ID},
+      heldAt ${TIMESTAMP},
       PRIMARY KEY (itemId, lotOrSerial),
       INDEX (lotOrSerial),
-      INDEX (expiryDate)`,
+      INDEX (expiryDate),
+      INDEX (heldAt)`,
     item_valuations: `
       id ${ID} NOT NULL PRIMARY KEY,
       qty ${DECIMAL} NOT NULL CHECK (qty >= 0),

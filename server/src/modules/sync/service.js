@@ -1,4 +1,5 @@
 import {hasPermission} from '@aisleworks/domain/roles.js';
+import {uniqBy} from 'es-toolkit';
 import {z} from 'zod';
 import {queryInChunks} from '../../database/bulk.js';
 import {runInSnapshot} from '../../database/connection.js';
@@ -151,12 +152,14 @@ async function readTransactionResults(trx, transactionIds) {
  * that snapshot contains. `reset` tells the device to start from an empty replica.
  */
 export async function readSyncPage(db, user, {cursor, transactionIds = []}) {
-  const sources = SOURCES.filter(source =>
-    hasPermission(user, source.permission),
+  // Of several sources for one collection, the user gets the first that their role permits.
+  const sources = uniqBy(
+    SOURCES.filter(source => hasPermission(user, source.permission)),
+    source => source.collection,
   );
   const scope = [
     user.warehouseId,
-    ...sources.map(source => source.collection),
+    ...sources.map(source => `${source.collection}:${source.permission}`),
   ].join();
   const previousPosition = cursor
     ? decodeCursor(cursor, positionSchema.nullable().catch(null))

@@ -1,0 +1,56 @@
+import {z} from 'zod';
+import {createLinesField, idField, makeOptional, noteField} from '../fields.js';
+import {createTransactionSchema} from '../stock/schemas.js';
+import {getPostingUnit, unitLineSchema} from './rentalOut.js';
+import {assertUnitOut, EMPTY_CHECKOUT_FIELDS} from './units.js';
+
+export const conditionSchema = z.object({
+  conditionNote: noteField,
+  needsRepair: z.boolean(),
+});
+
+/** Fields of a line. At the top level of the transaction they are the default for its lines. */
+const RETURN_SHAPE = {
+  conditionNote: makeOptional(noteField),
+  needsRepair: makeOptional(z.boolean()),
+  toBinId: makeOptional(idField),
+};
+
+/** Returns the bin that the unit left, or the receiving bin when that one has been deleted. */
+function getDefaultBinId(posting, unit) {
+  const bin = posting.getBin(unit.returnBinId);
+  return bin.deleted ? posting.getSystemBin('receiving').id : bin.id;
+}
+
+export default {
+  schema: createTransactionSchema('rentalIn', {
+    ...RETURN_SHAPE,
+    lines: createLinesField(unitLineSchema.extend(RETURN_SHAPE)),
+  }).refine(
+    ({conditionNote, lines}) =>
+      conditionNote || lines.every(line => line.conditionNote),
+    {path: ['conditionNote'], error: 'This is required.'},
+  ),
+  permission: 'rent',
+
+  apply(posting, transaction) {
+    for (const line of transaction.lines) {
+      const getValue = field => line[field] ?? transaction[field];
+      const unit = getPostingUnit(posting, line);
+      assertUnitOut(unit);
+      const toBinId = getValue('toBinId') ?? getDefaultBinId(posting, unit);
+      posting.assertManualBin(toBinId);
+      posting.moveStock({
+        ...line,
+        fromBinId: posting.getSystemBin('atCustomer').id,
+        toBinId,
+      });
+      posting.state.put('rentalUnits', {
+        ...unit,
+        ...EMPTY_CHECKOUT_FIELDS,
+        state: getValue('needsRepair') ? 'repair' : 'available',
+        conditionNote: getValue('conditionNote'),
+      });
+    }
+  },
+};

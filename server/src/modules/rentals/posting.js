@@ -1,0 +1,42 @@
+import {compact, uniq} from 'es-toolkit';
+import {queryInChunks} from '../../database/bulk.js';
+import {binRepository} from '../bins/repository.js';
+import {customerRepository} from '../partners/repository.js';
+import {rentalCheckoutRepository, rentalUnitRepository} from './repository.js';
+
+/** The shared lock keeps a record from being deleted before the posting commits. */
+function findWithSharedLock(trx, repository, ids) {
+  return queryInChunks(uniq(compact(ids)), part =>
+    repository.findWhere(trx, query => query.whereIn('id', part).forShare()),
+  );
+}
+
+/** Units are loaded for the serials of every transaction type, since none may sell a fleet unit. */
+async function loadRecords(trx, {state, transactions, lines}) {
+  const serials = lines
+    .filter(line => state.get('items', line.itemId)?.tracking === 'serial')
+    .map(line => line.lotOrSerial);
+  const rentalUnits = await rentalUnitRepository.findByColumn(
+    trx,
+    'serial',
+    compact(serials),
+  );
+  return {
+    rentalUnits,
+    bins: await findWithSharedLock(
+      trx,
+      binRepository,
+      rentalUnits.map(unit => unit.returnBinId),
+    ),
+    customers: await findWithSharedLock(
+      trx,
+      customerRepository,
+      transactions.map(transaction => transaction.customerId),
+    ),
+  };
+}
+
+export default [
+  {repository: rentalCheckoutRepository},
+  {repository: rentalUnitRepository, loadRecords},
+];

@@ -1,0 +1,128 @@
+import {createError} from '@aisleworks/domain/errors.js';
+import {getEnrolmentError} from '@aisleworks/domain/rentals/enrolment.js';
+import {
+  assertUnitNotOut,
+  COVERAGE_FIELDS,
+  UNIT_ACTIONS,
+} from '@aisleworks/domain/rentals/units.js';
+import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import RecordStore from '@aisleworks/domain/state/RecordStore.js';
+import {pick} from 'es-toolkit';
+import {queryInChunks} from '../../database/bulk.js';
+import {deleteRecord, saveRecords} from '../../records/saveRecords.js';
+import {binRepository} from '../bins/repository.js';
+import {findBalances, LOT_KEY_COLUMNS} from '../ledger/balances.js';
+import {lockItems} from '../ledger/loadPostingState.js';
+import {recordLotEvents} from '../lots/events.js';
+import {rentalUnitRepository} from './repository.js';
+
+function buildEvent({itemId, serial}, type, details) {
+  return {itemId, lotOrSerial: serial, type, details};
+}
+
+async function loadEnrolmentState(trx, inputs) {
+  const items = await lockItems(
+    trx,
+    inputs.map(input => input.itemId),
+  );
+  const balances = await queryInChunks(
+    inputs.map(input => [input.itemId, input.serial]),
+    keys => findBalances(trx, query => query.whereIn(LOT_KEY_COLUMNS, keys)),
+  );
+  return RecordStore.from({
+    items,
+    balances,
+    bins: await binRepository.findByIds(
+      trx,
+      balances.map(balance => balance.binId),
+    ),
+    rentalUnits: await rentalUnitRepository.findByColumn(
+      trx,
+      'serial',
+      inputs.map(input => input.serial),
+    ),
+  });
+}
+
+/**
+ * Locks the items of `inputs` (`rentalUnitInputSchema`) and returns, per input, `{unit, error,
+ * existing}`: the unit to create, the DomainError that prevents it, and the stored unit that
+ * already has the serial.
+ */
+export async function planEnrolment(trx, user, inputs) {
+  const storedState = await loadEnrolmentState(trx, inputs);
+  const state = storedState.createOverlay();
+  return inputs.map((input, index) => {
+    const warehouseId = resolveWarehouseId(user, input.warehouseId);
+    const unit = {...input, warehouseId, state: 'available'};
+    const error = getEnrolmentError(state, unit);
+    if (!error) {
+      state.put('rentalUnits', {...unit, id: index});
+    }
+    const [existing] = storedState.find('rentalUnits', 'serial', unit.serial);
+    return {unit, error, existing};
+  });
+}
+
+/** Enrols all of `inputs` and returns the units, or throws the first refusal. */
+export async function enrolUnits(trx, user, inputs) {
+  const plans = await planEnrolment(trx, user, inputs);
+  const failure = plans.find(plan => plan.error);
+  if (failure) {
+    throw failure.error;
+  }
+  await recordLotEvents(
+    trx,
+    user,
+    inputs.map(input =>
+      buildEvent(input, 'enrol', pick(input, COVERAGE_FIELDS)),
+    ),
+  );
+  return saveRecords(
+    trx,
+    rentalUnitRepository,
+    plans.map(({unit}) => ({before: null, after: unit, user})),
+  );
+}
+
+/** Returns the unit, or throws a 404, or a 403 when it belongs to another warehouse. */
+export async function getUnitBySerial(db, user, serial) {
+  const [unit] = await rentalUnitRepository.findByColumn(db, 'serial', [
+    serial,
+  ]);
+  if (!unit) {
+    throw createError('NOT_FOUND', {label: rentalUnitRepository.label});
+  }
+  resolveWarehouseId(user, unit.warehouseId);
+  return unit;
+}
+
+/** Takes the lock of the unit's item and returns the unit as it is under that lock. */
+export async function lockUnit(trx, user, serial) {
+  const {id, itemId} = await getUnitBySerial(trx, user, serial);
+  await lockItems(trx, [itemId]);
+  return rentalUnitRepository.getById(trx, id);
+}
+
+/** Applies the UNIT_ACTIONS entry `actionName` to `[{unit, values}]`, whose items are locked. */
+export async function applyUnitAction(trx, user, actionName, changes) {
+  const {assertAllowed, state} = UNIT_ACTIONS[actionName];
+  const revisions = changes.map(({unit, values}) => {
+    assertAllowed?.(unit);
+    const after = {...unit, ...values, state: state ?? unit.state};
+    return {before: unit, after, user};
+  });
+  await recordLotEvents(
+    trx,
+    user,
+    changes.map(({unit, values}) => buildEvent(unit, actionName, values)),
+  );
+  return saveRecords(trx, rentalUnitRepository, revisions);
+}
+
+/** Makes the locked `unit` ordinary stock again. The history of its serial remains. */
+export async function removeUnit(trx, user, unit) {
+  assertUnitNotOut(unit);
+  await recordLotEvents(trx, user, [buildEvent(unit, 'remove')]);
+  await deleteRecord(trx, user, rentalUnitRepository, unit);
+}
