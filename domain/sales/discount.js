@@ -1,12 +1,8 @@
-import {defineErrors} from '../errors.js';
+import {decimalField} from '../fields.js';
 import {hasPermission} from '../roles.js';
+import {createSalesError} from './errors.js';
 
-const createDiscountError = defineErrors({
-  DISCOUNT_LIMIT: [
-    403,
-    'Only a manager can give more than {{maxDiscountPct}}% discount.',
-  ],
-});
+export const discountField = decimalField.max(100);
 
 export function getMaxDiscountPct(user) {
   return hasPermission(user, 'manage') ? 100 : 50;
@@ -15,7 +11,7 @@ export function getMaxDiscountPct(user) {
 export function assertDiscountAllowed(user, discountPct) {
   const maxDiscountPct = getMaxDiscountPct(user);
   if (discountPct > maxDiscountPct) {
-    throw createDiscountError('DISCOUNT_LIMIT', {
+    throw createSalesError('DISCOUNT_LIMIT', {
       field: 'discountPct',
       maxDiscountPct,
     });

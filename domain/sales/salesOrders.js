@@ -11,6 +11,7 @@ import {
   noteField,
   quantityField,
 } from '../fields.js';
+import {discountField} from './discount.js';
 
 export const UNSHIPPED_STATUSES = ['open', 'picking', 'packing', 'packed'];
 export const SALES_ORDER_STATUSES = [
@@ -36,15 +37,19 @@ export const salesOrderLineSchema = z.object({
   unitPrice: makeOptional(decimalField),
 });
 
-export const salesOrderInputSchema = z.object({
-  number: makeOptional(documentNumberField),
+/** The fields that a quote and a sales order share, and that conversion carries over. */
+export const salesTermsSchema = z.object({
   customerId: idField,
   warehouseId: idField.optional(),
-  externalId: makeOptional(codeField),
   customerReference: makeOptional(codeField),
-  dueDate: makeOptional(dateField),
   shipTo: makeOptional(addressField),
-  discountPct: decimalField.max(100).optional(),
+  discountPct: discountField.optional(),
   note: makeOptional(noteField),
+});
+
+export const salesOrderInputSchema = salesTermsSchema.extend({
+  number: makeOptional(documentNumberField),
+  externalId: makeOptional(codeField),
+  dueDate: makeOptional(dateField),
   lines: createLinesField(salesOrderLineSchema),
 });

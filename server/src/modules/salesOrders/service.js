@@ -1,14 +1,15 @@
 import {assertStatus} from '@aisleworks/domain/errors.js';
 import {assertDiscountAllowed} from '@aisleworks/domain/sales/discount.js';
-import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/sales/salesOrders.js';
+import {
+  SALES_ORDER_ACTIONS,
+  UNSHIPPED_STATUSES,
+} from '@aisleworks/domain/sales/salesOrders.js';
 import {
   allocateDocumentNumber,
   assertUnique,
-  loadReference,
 } from '../../records/references.js';
 import {createRecord, updateRecord} from '../../records/saveRecords.js';
-import {buildItemLines} from '../items/lines.js';
-import {customerRepository} from '../partners/repository.js';
+import {mergeSalesChanges} from './mergeSalesChanges.js';
 import {salesOrderRepository} from './repository.js';
 
 export const SALES_ORDER_DEFAULTS = {
@@ -24,25 +25,13 @@ export function getSalesLineDefaults(line, item) {
 }
 
 async function completeOrder(trx, user, before, changes) {
-  const order = {...SALES_ORDER_DEFAULTS, ...before, ...changes};
+  const order = {
+    ...SALES_ORDER_DEFAULTS,
+    ...(await mergeSalesChanges(trx, before, changes, getSalesLineDefaults)),
+  };
   // A quote's discount was checked when the quote was saved, possibly by a manager.
   if (order.discountPct !== before?.discountPct && !changes.quoteId) {
     assertDiscountAllowed(user, order.discountPct);
-  }
-  const isSameCustomer = order.customerId === before?.customerId;
-  const customer = await loadReference(
-    trx,
-    customerRepository,
-    order.customerId,
-    'customerId',
-    {allowDeleted: isSameCustomer},
-  );
-  if (changes.lines) {
-    order.lines = await buildItemLines(trx, {
-      lines: changes.lines,
-      previousLines: before?.lines,
-      getDefaults: getSalesLineDefaults,
-    });
   }
   await assertUnique(trx, salesOrderRepository, order, {
     field: 'number',
@@ -55,9 +44,7 @@ async function completeOrder(trx, user, before, changes) {
   order.number ??=
     before?.number ??
     (await allocateDocumentNumber(trx, salesOrderRepository, 'SO'));
-  const shipTo =
-    (isSameCustomer ? order.shipTo : changes.shipTo) ?? customer.address;
-  return {...order, shipTo, customerName: customer.name};
+  return order;
 }
 
 export async function createSalesOrder(trx, user, input) {
@@ -85,4 +72,19 @@ export function cancelSalesOrder(trx, user, order) {
   return updateRecord(trx, user, salesOrderRepository, order, {
     status: 'cancelled',
   });
+}
+
+export async function getUnpickedQtyByItemId(
+  db,
+  warehouseId,
+  excludedOrderId = '',
+) {
+  const rows = await db('sales_orders')
+    .join('sales_order_lines', 'orderId', 'sales_orders.id')
+    .where({warehouseId})
+    .whereIn('status', UNSHIPPED_STATUSES)
+    .whereNot({orderId: excludedOrderId})
+    .groupBy('itemId')
+    .select('itemId', db.raw('SUM(qtyOrdered - qtyPicked) AS qty'));
+  return Object.fromEntries(rows.map(({itemId, qty}) => [itemId, qty]));
 }

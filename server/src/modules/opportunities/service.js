@@ -1,0 +1,62 @@
+import {
+  assertOpportunityAccess,
+  getOpportunityAmount,
+  getOpportunityStatus,
+  OPPORTUNITY_DEFAULTS,
+  WON_STAGE,
+} from '@aisleworks/domain/sales/opportunities.js';
+import {getUserName} from '@aisleworks/domain/masterData/users.js';
+import {assertUnique, loadReference} from '../../records/references.js';
+import {createRecord, updateRecord} from '../../records/saveRecords.js';
+import {mergeSalesChanges} from '../salesOrders/mergeSalesChanges.js';
+import {userRepository} from '../users/repository.js';
+import {opportunityRepository} from './repository.js';
+
+async function completeOpportunity(trx, user, before, changes) {
+  const opportunity = await mergeSalesChanges(
+    trx,
+    before,
+    changes,
+    (line, item) => ({
+      price: line.price ?? item.unitPrice,
+    }),
+  );
+  assertOpportunityAccess(user, opportunity);
+  await assertUnique(trx, opportunityRepository, opportunity, {
+    field: 'externalId',
+    label: 'The external ID',
+  });
+  const owner =
+    opportunity.ownerId &&
+    (await loadReference(trx, userRepository, opportunity.ownerId, 'ownerId'));
+  return {
+    ...opportunity,
+    ownerName: owner && getUserName(owner),
+    amount: getOpportunityAmount(opportunity),
+  };
+}
+
+export async function createOpportunity(trx, user, input) {
+  const opportunity = await completeOpportunity(trx, user, null, {
+    ...OPPORTUNITY_DEFAULTS,
+    ...input,
+    ownerId: input.ownerId ?? user.id,
+  });
+  return createRecord(trx, user, opportunityRepository, opportunity);
+}
+
+export async function updateOpportunity(trx, user, before, changes) {
+  const opportunity = await completeOpportunity(trx, user, before, changes);
+  return updateRecord(trx, user, opportunityRepository, before, opportunity);
+}
+
+export async function markOpportunityWon(trx, user, id) {
+  const opportunity = await opportunityRepository.getById(trx, id, {
+    lock: true,
+  });
+  if (getOpportunityStatus(opportunity) !== 'won') {
+    await updateRecord(trx, user, opportunityRepository, opportunity, {
+      stage: WON_STAGE,
+    });
+  }
+}

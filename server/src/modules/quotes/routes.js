@@ -1,0 +1,149 @@
+import {idField, versionField} from '@aisleworks/domain/fields.js';
+import {createSalesError} from '@aisleworks/domain/sales/errors.js';
+import {
+  conversionSchema,
+  QUOTE_STATUSES,
+  quoteInputSchema,
+} from '@aisleworks/domain/sales/quotes.js';
+import {z} from 'zod';
+import {runInTransaction} from '../../database/connection.js';
+import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
+import {
+  idParamsSchema,
+  registerRecordRoutes,
+} from '../../records/recordRoutes.js';
+import {
+  applySalesFilters,
+  createSalesFilterShape,
+} from '../salesOrders/filters.js';
+import {
+  presentSalesOrders,
+  salesOrderSchema,
+} from '../salesOrders/presentation.js';
+import {salesOrderRepository} from '../salesOrders/repository.js';
+import {
+  getQuoteRevision,
+  listQuoteRevisions,
+  quoteRepository,
+} from './repository.js';
+import {quoteRevisionSchema, quoteSchema} from './schemas.js';
+import {
+  acceptQuote,
+  convertQuote,
+  createQuote,
+  getQuote,
+  rejectQuote,
+  reviseQuote,
+  sendQuote,
+} from './service.js';
+
+function applyFilters(query, filters) {
+  applySalesFilters(query, quoteRepository, filters);
+  if (filters.opportunityId) {
+    query.where({opportunityId: filters.opportunityId});
+  }
+}
+
+export default function registerQuoteRoutes(app) {
+  const {db} = app;
+  const config = {permission: 'sell'};
+
+  registerRecordRoutes(app, {
+    path: '/quotes',
+    repository: quoteRepository,
+    readPermission: 'sell',
+    writePermission: 'sell',
+    inputSchema: quoteInputSchema,
+    recordSchema: quoteSchema,
+    filterShape: {
+      ...createSalesFilterShape(QUOTE_STATUSES),
+      opportunityId: idField.optional(),
+    },
+    applyFilters,
+    create: createQuote,
+    update: reviseQuote,
+    actions: {
+      send: {run: sendQuote},
+      accept: {run: acceptQuote},
+      reject: {run: rejectQuote},
+    },
+  });
+
+  app.put('/quotes/:id', {
+    config,
+    schema: {
+      summary: 'Save the next revision of a quote',
+      params: idParamsSchema,
+      body: quoteInputSchema
+        .omit({warehouseId: true})
+        .extend({revision: versionField}),
+      response: {200: quoteSchema},
+    },
+    handler: ({user, params, body: {revision, ...changes}}) =>
+      runInTransaction(db, async trx => {
+        const quote = await getQuote(trx, user, params.id, {lock: true});
+        if (quote.revision !== revision) {
+          throw createSalesError('STALE_REVISION', {
+            number: quote.number,
+            currentRevision: quote.revision,
+          });
+        }
+        await reviseQuote(trx, user, quote, changes);
+        return quoteRepository.getById(trx, quote.id);
+      }),
+  });
+
+  app.post('/quotes/:id/convert', {
+    config,
+    schema: {
+      summary: 'Convert an accepted quote to a sales order',
+      description:
+        'A second call returns 409 with the order’s id in `details.salesOrderId`.',
+      params: idParamsSchema,
+      body: conversionSchema,
+      response: {201: salesOrderSchema},
+    },
+    async handler({user, params, body}, reply) {
+      const {id} = await runInTransaction(db, async trx => {
+        const quote = await getQuote(trx, user, params.id, {lock: true});
+        return convertQuote(trx, user, quote, body);
+      });
+      const [order] = await presentSalesOrders(
+        db,
+        await salesOrderRepository.findByIds(db, [id]),
+      );
+      return reply.code(201).send(order);
+    },
+  });
+
+  app.get('/quotes/:id/revisions', {
+    config,
+    schema: {
+      summary: 'List the revisions of a quote, newest first',
+      params: idParamsSchema,
+      querystring: pageQuerySchema,
+      response: {200: createPageSchema(quoteRevisionSchema)},
+    },
+    async handler({user, params, query}) {
+      await getQuote(db, user, params.id);
+      return listQuoteRevisions(db, params.id, query);
+    },
+  });
+
+  app.get('/quotes/:id/revisions/:revision', {
+    config,
+    schema: {
+      summary: 'Read a quote as it was at one revision',
+      params: idParamsSchema.extend({
+        revision: z.coerce.number().int().positive(),
+      }),
+      response: {200: quoteRevisionSchema},
+    },
+    handler: async ({user, params}) =>
+      getQuoteRevision(
+        db,
+        await getQuote(db, user, params.id),
+        params.revision,
+      ),
+  });
+}

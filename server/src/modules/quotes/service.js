@@ -1,0 +1,110 @@
+import {assertStatus} from '@aisleworks/domain/errors.js';
+import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {assertDiscountAllowed} from '@aisleworks/domain/sales/discount.js';
+import {createSalesError} from '@aisleworks/domain/sales/errors.js';
+import {QUOTE_ACTIONS} from '@aisleworks/domain/sales/quotes.js';
+import {salesTermsSchema} from '@aisleworks/domain/sales/salesOrders.js';
+import {calculateTotals} from '@aisleworks/domain/sales/totals.js';
+import {pick} from 'es-toolkit';
+import {allocateDocumentNumber} from '../../records/references.js';
+import {saveRecords, updateRecord} from '../../records/saveRecords.js';
+import {markOpportunityWon} from '../opportunities/service.js';
+import {mergeSalesChanges} from '../salesOrders/mergeSalesChanges.js';
+import {createSalesOrder} from '../salesOrders/service.js';
+import {insertQuoteRevision, quoteRepository} from './repository.js';
+
+/** Returns the quote, or throws a 404, or a 403 when `user` may not use its warehouse. */
+export async function getQuote(db, user, id, options) {
+  const quote = await quoteRepository.getById(db, id, options);
+  resolveWarehouseId(user, quote.warehouseId);
+  return quote;
+}
+
+async function saveRevision(trx, user, before, changes) {
+  const quote = await mergeSalesChanges(trx, before, changes, (line, item) => ({
+    unitPrice: line.unitPrice ?? item.unitPrice,
+  }));
+  if (quote.discountPct !== before?.discountPct) {
+    assertDiscountAllowed(user, quote.discountPct);
+  }
+  const after = {
+    ...quote,
+    number:
+      before?.number ??
+      (await allocateDocumentNumber(trx, quoteRepository, 'Q')),
+    revision: (before?.revision ?? 0) + 1,
+    status: 'draft',
+    total: calculateTotals(quote).total,
+  };
+  const [saved] = await saveRecords(trx, quoteRepository, [
+    {before, after, user},
+  ]);
+  await insertQuoteRevision(trx, user, before, saved);
+  return saved;
+}
+
+export function createQuote(trx, user, input) {
+  return saveRevision(trx, user, null, {discountPct: 0, ...input});
+}
+
+export function createQuoteFromOpportunity(trx, user, opportunity, quoteId) {
+  if (opportunity.lines.length === 0) {
+    throw createSalesError('OPPORTUNITY_EMPTY', {field: 'lines'});
+  }
+  return createQuote(trx, user, {
+    id: quoteId,
+    warehouseId: user.warehouseId,
+    opportunityId: opportunity.id,
+    customerId: opportunity.customerId,
+    lines: opportunity.lines.map(({itemId, qty, price}) => ({
+      itemId,
+      qty,
+      unitPrice: price,
+    })),
+  });
+}
+
+export function reviseQuote(trx, user, quote, changes) {
+  assertStatus(quote, QUOTE_ACTIONS.edit);
+  return saveRevision(trx, user, quote, changes);
+}
+
+function createStatusAction(action, status) {
+  return (trx, user, quote) => {
+    assertStatus(quote, QUOTE_ACTIONS[action]);
+    return updateRecord(trx, user, quoteRepository, quote, {status});
+  };
+}
+
+export const sendQuote = createStatusAction('send', 'sent');
+export const acceptQuote = createStatusAction('accept', 'accepted');
+export const rejectQuote = createStatusAction('reject', 'rejected');
+
+/** Returns the new sales order. `quote` must be locked, which makes the conversion happen once. */
+export async function convertQuote(trx, user, quote, orderFields) {
+  if (quote.salesOrderId) {
+    throw createSalesError(
+      'QUOTE_ALREADY_CONVERTED',
+      pick(quote, ['number', 'salesOrderId', 'salesOrderNumber']),
+    );
+  }
+  assertStatus(quote, QUOTE_ACTIONS.convert);
+  const order = await createSalesOrder(trx, user, {
+    ...pick(quote, Object.keys(salesTermsSchema.shape)),
+    ...orderFields,
+    quoteId: quote.id,
+    lines: quote.lines.map(({itemId, qty, unitPrice}) => ({
+      itemId,
+      qtyOrdered: qty,
+      unitPrice,
+    })),
+  });
+  await updateRecord(trx, user, quoteRepository, quote, {
+    status: 'converted',
+    salesOrderId: order.id,
+  });
+  if (quote.opportunityId) {
+    await markOpportunityWon(trx, user, quote.opportunityId);
+  }
+  return order;
+}
