@@ -8,7 +8,7 @@ export default function ScannerProvider({children}) {
     platform: {WedgeInput},
   } = useServices();
   const handleScan = useCallback(
-    value => scanner.emitScan({source: 'sled', value}),
+    scanEvent => scanner.emitScan({source: 'sled', ...scanEvent}),
     [scanner],
   );
   return (

@@ -32,7 +32,7 @@ export default function WedgeInput({onScan}) {
     const value = text.slice(consumedTextRef.current.length);
     consumedTextRef.current = text;
     inputRef.current.clear();
-    onScan(value);
+    onScan({value});
   }
 
   return (

@@ -42,7 +42,7 @@ export default function WedgeInput({onScan}) {
         event.stopPropagation();
         const {value} = input;
         input.value = '';
-        onScan(value);
+        onScan({value});
       } else if (/^\S$/u.test(event.key) && !event.ctrlKey && !event.metaKey) {
         input.focus({preventScroll: true});
       }
