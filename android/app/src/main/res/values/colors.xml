@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#1A1C22</color>
+</resources>
