@@ -35,7 +35,7 @@ module.exports = {
   env: {es2022: true},
   globals: {TextEncoder: 'readonly'},
   parserOptions: {ecmaVersion: 'latest'},
-  ignorePatterns: ['dist', 'build', 'android', 'ios', '!.*.cjs'],
+  ignorePatterns: ['dist', 'build', 'android', 'ios', '!.*.cjs', '!.ci'],
   rules: {
     curly: 'error',
     'no-unused-vars': ['error', {ignoreRestSiblings: true}],
@@ -43,6 +43,7 @@ module.exports = {
   overrides: [
     {
       files: [
+        '.ci/**',
         'server/**',
         'dev/**',
         'e2e/**',
