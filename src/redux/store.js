@@ -38,7 +38,15 @@ function createPersistedReducers(storage) {
     }
     // With a timeout, redux-persist would treat a slow read as empty storage.
     return persistReducer(
-      {...config, key, storage, migrate, timeout: 0},
+      {
+        ...config,
+        key,
+        storage,
+        migrate,
+        timeout: 0,
+        writeFailHandler: error =>
+          console.warn(`Slice ${key} was not stored: ${error.message}`),
+      },
       reducer,
     );
   });

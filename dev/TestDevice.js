@@ -1,0 +1,97 @@
+import {getBalanceQty} from '@aisleworks/domain/stock/availability.js';
+import {retireSession, startSession} from '../src/redux/authSlice.js';
+import {confirmTransaction} from '../src/redux/queueActions.js';
+import {selectOpenEntries} from '../src/redux/queueSlice.js';
+import {createAppServices} from '../src/redux/store.js';
+import {ApiError, sendHttpRequest} from '../src/services/httpClient.js';
+import {createMemoryStorage} from './fakes/memoryStorage.js';
+
+export function createNetworkError() {
+  return new ApiError({status: 0, code: 'NETWORK_ERROR'});
+}
+
+/**
+ * The app's real store, queue and replica without screens. It syncs only when `synchronize` is
+ * called. `interceptRequest(send, config)` can be set to inject network faults.
+ */
+export default class TestDevice {
+  constructor(serverUrl, storage = createMemoryStorage()) {
+    this.serverUrl = serverUrl;
+    this.storage = storage;
+  }
+
+  /** Starts the app on what is in storage. Writes that the previous run has not finished are lost. */
+  async restart() {
+    const run = {};
+    this.currentRun = run;
+    const guardWrite =
+      method =>
+      (...args) =>
+        this.currentRun === run
+          ? this.storage[method](...args)
+          : new Promise(() => {});
+    const storage = {
+      ...this.storage,
+      setItem: guardWrite('setItem'),
+      removeItem: guardWrite('removeItem'),
+    };
+    this.services = await createAppServices(
+      {storage, deviceName: 'Test device'},
+      {
+        sendHttpRequest: (session, config) => {
+          const send = () => sendHttpRequest(session, config);
+          return this.interceptRequest
+            ? this.interceptRequest(send, config)
+            : send();
+        },
+      },
+    );
+    return this;
+  }
+
+  async signIn({token, user}) {
+    this.dispatch(startSession({serverUrl: this.serverUrl, token, user}));
+    await this.synchronize();
+    await this.services.flushSlice('auth');
+    return this;
+  }
+
+  signOut() {
+    this.dispatch(retireSession());
+  }
+
+  setOffline(isOffline) {
+    this.interceptRequest = isOffline
+      ? () => Promise.reject(createNetworkError())
+      : null;
+  }
+
+  dispatch(action) {
+    return this.services.store.dispatch(action);
+  }
+
+  confirm(transaction) {
+    return this.dispatch(confirmTransaction(transaction));
+  }
+
+  synchronize() {
+    return this.services.syncEngine.synchronize();
+  }
+
+  /** What the screens show: the replica plus the queue. */
+  get state() {
+    return this.services.getWarehouseState(this.services.store.getState());
+  }
+
+  get openEntries() {
+    return selectOpenEntries(this.services.store.getState());
+  }
+
+  getQty(item, bin, lotOrSerial) {
+    return getBalanceQty(this.state, {
+      itemId: item.id,
+      binId: bin.id,
+      lotOrSerial,
+    });
+  }
+}

@@ -1,0 +1,32 @@
+const MAX_VALUE_BYTES = 2 * 1024 * 1024;
+
+/**
+ * An AsyncStorage in memory that, like Android's, cannot hold a value over 2 MB. A test can set
+ * `beforeRead` or `beforeWrite` to a function of the key that delays or throws.
+ */
+export function createMemoryStorage(entries = []) {
+  const values = new Map(entries);
+  const storage = {
+    values,
+    async getItem(key) {
+      await storage.beforeRead?.(key);
+      return values.get(key) ?? null;
+    },
+    async setItem(key, value) {
+      await storage.beforeWrite?.(key);
+      const bytes = new TextEncoder().encode(value);
+      if (bytes.length > MAX_VALUE_BYTES) {
+        throw new RangeError(
+          `The value of ${key} has ${bytes.length} bytes, more than ${MAX_VALUE_BYTES}`,
+        );
+      }
+      values.set(key, new TextDecoder().decode(bytes));
+    },
+    async removeItem(key) {
+      await storage.beforeWrite?.(key);
+      values.delete(key);
+    },
+    getAllKeys: async () => [...values.keys()],
+  };
+  return storage;
+}

@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {after, test} from 'node:test';
+import {setTimeout as delay} from 'node:timers/promises';
+import {createTestBackend} from '../../../../dev/testBackend.js';
+import {postAllOrThrow} from './postStockTransactions.js';
+
+const backend = await createTestBackend();
+const {db, manager, fixtures} = backend;
+after(backend.close);
+
+async function waitForLockingRead() {
+  const findStatement = () =>
+    db('information_schema.processlist')
+      .whereRaw(
+        "db = DATABASE() AND info LIKE '% for update' AND id <> CONNECTION_ID()",
+      )
+      .first('id');
+  while (!(await findStatement())) {
+    await delay(5);
+  }
+}
+
+/** Posts `first`, keeps it uncommitted until `second` waits for its locks, and returns the response to `second`. */
+async function postOverlapping(first, second) {
+  const trx = await db.transaction();
+  await postAllOrThrow(trx, manager.user, [{id: randomUUID(), ...first}]);
+  const response = manager.tryTransaction(second);
+  await waitForLockingRead();
+  await trx.commit();
+  return response;
+}
+
+test('two lines of one order completed concurrently leave it received', async () => {
+  const items = [await fixtures.createItem(), await fixtures.createItem()];
+  const order = await fixtures.createPurchaseOrder(
+    items.map(item => ({itemId: item.id, qtyOrdered: 3})),
+  );
+  await postOverlapping(
+    ...items.map(item => ({
+      type: 'receipt',
+      refId: order.id,
+      itemId: item.id,
+      qty: 3,
+    })),
+  );
+  assert.equal(
+    (await manager.get(`/purchase-orders/${order.id}`)).status,
+    'received',
+  );
+});
+
+test('one serial received into two bins concurrently is stocked once', async () => {
+  const item = await fixtures.createItem({tracking: 'serial'});
+  async function buildReceipt() {
+    const order = await fixtures.createPurchaseOrder([
+      {itemId: item.id, qtyOrdered: 1},
+    ]);
+    return {
+      type: 'receipt',
+      refId: order.id,
+      itemId: item.id,
+      lotOrSerial: 'S1',
+      qty: 1,
+      toBinId: (await fixtures.createBin()).id,
+    };
+  }
+  const {body} = await postOverlapping(
+    await buildReceipt(),
+    await buildReceipt(),
+  );
+  assert.deepEqual(
+    [body.code, await fixtures.getOnHand(item)],
+    ['SERIAL_IN_STOCK', 1],
+  );
+});
+
+test('one transaction posted by two database connections is applied once', async () => {
+  const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
+  const adjustment = {
+    id: randomUUID(),
+    type: 'adjust',
+    reason: 'Found',
+    itemId: item.id,
+    toBinId: bin.id,
+    qty: 5,
+  };
+  const {status} = await postOverlapping(adjustment, adjustment);
+  assert.deepEqual([status, await fixtures.getOnHand(item)], [200, 5]);
+});
+
+test('two concurrent reversals of one transaction reverse it once', async () => {
+  const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
+  await fixtures.addStock(item, bin, 10);
+  const reversal = {
+    type: 'reversal',
+    refId: (await fixtures.addStock(item, bin, 2)).id,
+    reason: 'Mistake',
+  };
+  const {body} = await postOverlapping(reversal, reversal);
+  assert.deepEqual(
+    [body.code, await fixtures.getOnHand(item)],
+    ['ALREADY_REVERSED', 10],
+  );
+});
+
+test('a change that commits after a later one still reaches a device', async () => {
+  const [slowItem, fastItem, bin] = [
+    await fixtures.createItem(),
+    await fixtures.createItem(),
+    await fixtures.createBin(),
+  ];
+  const readPage = cursor => manager.get(`/sync?cursor=${cursor}`);
+  const trx = await db.transaction();
+  await postAllOrThrow(trx, manager.user, [
+    {
+      id: randomUUID(),
+      type: 'adjust',
+      reason: 'Found',
+      itemId: slowItem.id,
+      toBinId: bin.id,
+      qty: 1,
+    },
+  ]);
+  await fixtures.addStock(fastItem, bin, 1);
+  const {nextCursor} = await readPage((await readPage('')).nextCursor);
+  await trx.commit();
+
+  const {changes} = await readPage(nextCursor);
+
+  assert.deepEqual(
+    changes.balances.records.map(balance => balance.itemId),
+    [slowItem.id],
+  );
+});

@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {range} from 'es-toolkit';
+import {createMemoryStorage} from '../../dev/fakes/memoryStorage.js';
+import {createTestBackend} from '../../dev/testBackend.js';
+import TestDevice from '../../dev/TestDevice.js';
+import {itemRepository} from '../../server/src/modules/items/repository.js';
+import {buildItem} from '../../server/src/modules/items/service.js';
+import {saveRecords} from '../../server/src/records/saveRecords.js';
+import {createChunkedStorage} from '../services/chunkedStorage.js';
+import {confirmTransaction} from './queueActions.js';
+import {saveDraft} from './queueSlice.js';
+
+const backend = await createTestBackend();
+const {fixtures} = backend;
+const serverUrl = await backend.app.listen({host: '127.0.0.1', port: 0});
+const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
+const ADJUSTMENT = {
+  type: 'adjust',
+  reason: 'Found',
+  itemId: item.id,
+  toBinId: bin.id,
+  qty: 1,
+};
+after(backend.close);
+
+async function startDevice() {
+  return (await new TestDevice(serverUrl).restart()).signIn(
+    await backend.signIn('operator'),
+  );
+}
+
+function failForQueue(key) {
+  if (key.startsWith('persist:queue')) {
+    throw new Error(`Injected storage failure for ${key}`);
+  }
+}
+
+test('a read of the queue that takes an hour still loads it', async context => {
+  const device = await startDevice();
+  await device.confirm(ADJUSTMENT);
+  context.mock.timers.enable({apis: ['setTimeout']});
+  device.storage.beforeRead = () => context.mock.timers.tick(3_600_000);
+  await device.restart();
+  device.storage.beforeRead = null;
+  assert.equal(device.openEntries.length, 1);
+});
+
+test('a failed read or an unknown version stops the start and leaves the stored queue intact', async () => {
+  const device = await startDevice();
+  await device.confirm(ADJUSTMENT);
+  const storedQueue = device.storage.values.get('persist:queue');
+
+  device.storage.beforeRead = failForQueue;
+  await assert.rejects(device.restart(), /Injected storage failure/);
+  device.storage.beforeRead = null;
+  assert.equal((await device.restart()).openEntries.length, 1);
+
+  const newerQueue = storedQueue.replace('\\"version\\":1', '\\"version\\":99');
+  device.storage.values.set('persist:queue', newerQueue);
+  await assert.rejects(device.restart(), /has version 99/);
+  assert.equal(device.storage.values.get('persist:queue'), newerQueue);
+});
+
+test('a failed write on confirm reports no success, sends nothing and keeps the draft', async () => {
+  const device = await startDevice();
+  await device.confirm(ADJUSTMENT);
+  device.dispatch(saveDraft({draftKey: 'task', draft: {lines: ['scanned']}}));
+  const onHandBefore = await fixtures.getOnHand(item);
+  device.storage.beforeWrite = failForQueue;
+
+  const confirmation = device.dispatch(
+    confirmTransaction({...ADJUSTMENT, qty: 7}, {draftKey: 'task'}),
+  );
+  await Promise.all([
+    assert.rejects(confirmation, {code: 'STORAGE_WRITE_FAILED'}),
+    device.synchronize(),
+  ]);
+
+  assert.equal(await fixtures.getOnHand(item), onHandBefore + 1);
+  assert.deepEqual(device.services.store.getState().queue.drafts, {
+    task: {lines: ['scanned']},
+  });
+  assert.deepEqual(
+    (await device.restart()).openEntries.map(
+      entry => entry.transaction.lines[0].qty,
+    ),
+    [1],
+  );
+});
+
+test('an interrupted write of a chunked value leaves the previous value readable', async () => {
+  const memory = createMemoryStorage();
+  const storage = createChunkedStorage(memory);
+  const previousText = JSON.stringify('📦'.repeat(600_000));
+  await storage.setItem('key', previousText);
+  memory.beforeWrite = key => assert.notEqual(key, 'key');
+  await assert.rejects(
+    storage.setItem('key', JSON.stringify('x'.repeat(900_000))),
+  );
+  assert.equal(await storage.getItem('key'), previousText);
+});
+
+test('20,000 items and 500 queued actions survive a restart on storage limited to 2 MB values', async () => {
+  const revisions = range(20_000).map(index => ({
+    before: null,
+    after: buildItem({sku: `BULK-${index}`, name: `Bulk item ${index}`}),
+  }));
+  await backend.db.transaction(trx =>
+    saveRecords(trx, itemRepository, revisions),
+  );
+  const device = await startDevice();
+  const qtyBefore = device.getQty(item, bin);
+  const lines = range(30).map(() => ADJUSTMENT);
+  await Promise.all(
+    range(500).map(() =>
+      device.confirm({type: 'adjust', reason: '€'.repeat(1000), lines}),
+    ),
+  );
+
+  await device.restart();
+
+  assert.equal(device.openEntries.length, 500);
+  assert.equal(device.state.list('items').length, 20_001);
+  assert.equal(device.getQty(item, bin), qtyBefore + 15_000);
+});

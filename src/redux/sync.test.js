@@ -1,0 +1,245 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {createTestBackend} from '../../dev/testBackend.js';
+import TestDevice, {createNetworkError} from '../../dev/TestDevice.js';
+import {discardEntry, retryEntry} from './queueActions.js';
+
+const backend = await createTestBackend();
+const {manager, fixtures} = backend;
+const serverUrl = await backend.app.listen({host: '127.0.0.1', port: 0});
+const receiving = await fixtures.getBin('RECEIVING');
+after(backend.close);
+
+async function setUpReceipt(qtyOrdered = 10) {
+  const [item, bin, operator] = [
+    await fixtures.createItem(),
+    await fixtures.createBin(),
+    await backend.signIn('operator'),
+  ];
+  const order = await fixtures.createPurchaseOrder([
+    {itemId: item.id, qtyOrdered},
+  ]);
+  const device = await (
+    await new TestDevice(serverUrl).restart()
+  ).signIn(operator);
+  return {
+    item,
+    bin,
+    order,
+    device,
+    operator,
+    buildReceipt: qty => ({
+      type: 'receipt',
+      refId: order.id,
+      itemId: item.id,
+      qty,
+    }),
+    buildPutAway: qty => ({
+      type: 'transfer',
+      itemId: item.id,
+      fromBinId: receiving.id,
+      toBinId: bin.id,
+      qty,
+    }),
+  };
+}
+
+const listSyncStates = device =>
+  device.openEntries.map(entry => entry.syncState);
+
+test('a receipt whose response is lost counts once, on the server and on screen', async () => {
+  const {item, device, buildReceipt} = await setUpReceipt();
+  const shownQuantities = new Set();
+  await device.confirm(buildReceipt(5));
+  for (const source of [device.services.store, device.services.replica]) {
+    source.subscribe(() => shownQuantities.add(device.getQty(item, receiving)));
+  }
+
+  device.interceptRequest = send =>
+    send().then(() => Promise.reject(createNetworkError()));
+  await device.synchronize();
+  assert.deepEqual(listSyncStates(device), ['pending']);
+  device.setOffline(false);
+  await device.synchronize();
+
+  assert.deepEqual([...shownQuantities], [5]);
+  assert.deepEqual(
+    [await fixtures.getOnHand(item), device.openEntries],
+    [5, []],
+  );
+});
+
+test('a crash between storing the replica and the queue does not double a receipt', async () => {
+  const {item, device, buildReceipt} = await setUpReceipt();
+  await device.confirm(buildReceipt(5));
+  device.storage.beforeWrite = key => assert.notEqual(key, 'persist:queue');
+  await device.synchronize();
+
+  await device.restart();
+
+  assert.deepEqual(
+    [device.getQty(item, receiving), listSyncStates(device)],
+    [5, ['pending']],
+  );
+});
+
+test('an impossible pick is rejected and an unrelated move behind it posts', async () => {
+  const {item, bin, device, buildPutAway} = await setUpReceipt();
+  const pickedItem = await fixtures.createItem();
+  await fixtures.addStock(item, receiving, 3);
+  await fixtures.addStock(pickedItem, bin, 2);
+  const order = await fixtures.createSalesOrder([
+    {itemId: pickedItem.id, qtyOrdered: 2},
+  ]);
+  await device.synchronize();
+  await device.confirm({
+    type: 'pick',
+    refId: order.id,
+    itemId: pickedItem.id,
+    fromBinId: bin.id,
+    qty: 2,
+  });
+  await device.confirm(buildPutAway(3));
+  await manager.postTransaction({
+    type: 'adjust',
+    reason: 'Damaged',
+    itemId: pickedItem.id,
+    fromBinId: bin.id,
+    qty: 1,
+  });
+
+  await device.synchronize();
+
+  assert.deepEqual(
+    device.openEntries.map(entry => [
+      entry.transaction.type,
+      entry.rejection.code,
+    ]),
+    [['pick', 'INSUFFICIENT_STOCK']],
+  );
+  assert.deepEqual(await fixtures.getBalances(item), {[bin.code]: 3});
+});
+
+test("the put-away of a rejected receipt moves no other receipt's stock, also after a discard", async () => {
+  const {item, bin, order, device, operator, buildReceipt, buildPutAway} =
+    await setUpReceipt();
+  const {transaction} = await device.confirm(buildReceipt(5));
+  await device.confirm(buildPutAway(5));
+  await manager.postTransaction(buildReceipt(10));
+
+  await device.synchronize();
+  assert.deepEqual(
+    [listSyncStates(device), device.getQty(item, bin)],
+    [['rejected', 'pending'], 0],
+  );
+  device.dispatch(discardEntry(device.openEntries[0], operator.user.id));
+  await device.synchronize();
+
+  assert.deepEqual(listSyncStates(device), ['rejected']);
+  assert.deepEqual(await fixtures.getBalances(item), {RECEIVING: 10});
+  const discard = (await manager.get('/discarded-stock-txns')).data.find(
+    ({id}) => id === transaction.id,
+  );
+  assert.equal(discard.refId, order.id);
+});
+
+test('an over-receipt waits for approval, and the put-away behind it then posts', async () => {
+  const {item, bin, device, buildReceipt, buildPutAway} = await setUpReceipt();
+  const {transaction} = await device.confirm(buildReceipt(10));
+  await device.confirm(buildPutAway(10));
+  await manager.postTransaction(buildReceipt(10));
+  await device.synchronize();
+  device.dispatch(retryEntry(device.openEntries[0], {requestApproval: true}));
+  await device.synchronize();
+  assert.deepEqual(listSyncStates(device), ['held', 'pending']);
+
+  await manager.post(`/stock-txns/${transaction.id}/approve`);
+  await device.synchronize();
+  await device.synchronize();
+
+  assert.deepEqual(device.openEntries, []);
+  assert.deepEqual(await fixtures.getBalances(item), {
+    RECEIVING: 10,
+    [bin.code]: 10,
+  });
+});
+
+test('an unsent receipt is shown to the next user and posts once under its author', async () => {
+  const {item, device, operator, buildReceipt} = await setUpReceipt();
+  const {transaction} = await device.confirm(buildReceipt(5));
+  device.setOffline(true);
+  device.signOut();
+  await device.signIn(
+    await backend.signIn('operator', {email: 'second@aisleworks.test'}),
+  );
+  assert.equal(device.getQty(item, receiving), 5);
+
+  device.setOffline(false);
+  await device.synchronize();
+
+  assert.equal(await fixtures.getOnHand(item), 5);
+  assert.equal(
+    (await manager.get(`/stock-txns/${transaction.id}`)).userId,
+    operator.user.id,
+  );
+  assert.equal((await operator.request('GET', '/items')).status, 401);
+});
+
+test("after a 401 the queue waits for its author and is never sent with another user's token", async () => {
+  const {item, device, operator, buildReceipt} = await setUpReceipt();
+  await device.confirm(buildReceipt(5));
+  await operator.post('/auth/logout');
+  await device.synchronize();
+  assert.equal(device.services.store.getState().auth.token, null);
+
+  await device.signIn(await backend.signIn('manager'));
+  assert.deepEqual(
+    [await fixtures.getOnHand(item), device.getQty(item, receiving)],
+    [0, 5],
+  );
+
+  device.signOut();
+  await device.signIn(await backend.signIn('operator'));
+  assert.equal(await fixtures.getOnHand(item), 5);
+});
+
+test('signing out removes customers from the device', async () => {
+  await fixtures.createCustomer({name: 'Confidential Customer'});
+  const device = await (
+    await new TestDevice(serverUrl).restart()
+  ).signIn(await backend.signIn('rental'));
+  const isCustomerStored = () =>
+    [...device.storage.values.values()].some(text =>
+      text.includes('Confidential Customer'),
+    );
+  assert.equal(isCustomerStored(), true);
+  device.setOffline(true);
+  device.signOut();
+  await device.synchronize();
+  assert.equal(isCustomerStored(), false);
+});
+
+test('deletions arrive as deltas, and an expired cursor reloads the replica', async () => {
+  const {device} = await setUpReceipt();
+  const [first, second] = [
+    await fixtures.createItem(),
+    await fixtures.createItem(),
+  ];
+  await device.synchronize();
+  await manager.delete(`/items/${first.id}`);
+  await device.synchronize();
+  assert.deepEqual(
+    [
+      device.state.get('items', first.id),
+      device.state.get('items', second.id).sku,
+    ],
+    [null, second.sku],
+  );
+
+  await manager.delete(`/items/${second.id}`);
+  await backend.db('change_feed').delete();
+  await fixtures.createBin();
+  await device.synchronize();
+
+  assert.equal(device.state.get('items', second.id), null);
+});
