@@ -1,1 +1,4 @@
-export default {};
+import issue from './issue.js';
+import output from './output.js';
+
+export default {issue, output};

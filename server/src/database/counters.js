@@ -4,7 +4,8 @@ export async function lockCounter(trx, name) {
     .insert({name, value: 0})
     .onConflict('name')
     .merge(['name']);
-  return (await trx('counters').where({name}).first('value')).value;
+  // A locking read returns the current value in a snapshot transaction too.
+  return (await trx('counters').where({name}).forUpdate().first('value')).value;
 }
 
 export async function setCounter(trx, name, value) {

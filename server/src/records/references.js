@@ -1,4 +1,6 @@
 import {createError} from '@aisleworks/domain/errors.js';
+import {range} from 'es-toolkit';
+import {queryInChunks} from '../database/bulk.js';
 import {lockCounter, setCounter} from '../database/counters.js';
 
 /**
@@ -50,15 +52,17 @@ export async function assertUnique(
   }
 }
 
-/** Returns the next free number, such as PO-00042, skipping numbers that users or imports took. */
-export async function allocateDocumentNumber(trx, repository, prefix) {
-  const formatNumber = value => `${prefix}-${String(value).padStart(5, '0')}`;
-  let value = (await lockCounter(trx, repository.table)) + 1;
-  if (
-    await trx(repository.table)
-      .where({number: formatNumber(value)})
-      .first('id')
-  ) {
+/** Returns the next `count` free numbers, such as PO-00042, skipping numbers that users or imports took. */
+export async function allocateDocumentNumbers(trx, repository, prefix, count) {
+  const formatNumbers = offset =>
+    range(offset + 1, offset + 1 + count).map(
+      value => `${prefix}-${String(value).padStart(5, '0')}`,
+    );
+  let lastValue = await lockCounter(trx, repository.table);
+  const takenIds = await queryInChunks(formatNumbers(lastValue), numbers =>
+    trx(repository.table).whereIn('number', numbers).pluck('id'),
+  );
+  if (takenIds.length > 0) {
     const {highestValue} = await trx(repository.table)
       .whereRaw('number REGEXP ?', [`^${prefix}-[0-9]{5,12}$`])
       .first(
@@ -66,8 +70,13 @@ export async function allocateDocumentNumber(trx, repository, prefix) {
           prefix.length + 2,
         ]),
       );
-    value = highestValue + 1;
+    lastValue = highestValue;
   }
-  await setCounter(trx, repository.table, value);
-  return formatNumber(value);
+  await setCounter(trx, repository.table, lastValue + count);
+  return formatNumbers(lastValue);
+}
+
+export async function allocateDocumentNumber(trx, repository, prefix) {
+  const [number] = await allocateDocumentNumbers(trx, repository, prefix, 1);
+  return number;
 }

@@ -1,0 +1,3 @@
+import {workOrderRepository} from './repository.js';
+
+export default {repository: workOrderRepository};

@@ -1,0 +1,83 @@
+import {
+  createRecordSchema,
+  dateField,
+  idField,
+} from '@aisleworks/domain/fields.js';
+import {
+  OPEN_WORK_ORDER_STATUSES,
+  WORK_ORDER_STATUSES,
+  workOrderInputSchema,
+} from '@aisleworks/domain/production/workOrders.js';
+import {z} from 'zod';
+import {createEnumListParameter} from '../../records/paging.js';
+import {registerRecordRoutes} from '../../records/recordRoutes.js';
+import {workOrderRepository} from './repository.js';
+import {
+  createWorkOrder,
+  deleteWorkOrder,
+  presentWorkOrders,
+  releaseWorkOrder,
+  unreleaseWorkOrder,
+  updateWorkOrder,
+} from './service.js';
+
+const componentSchema = z.looseObject({
+  itemId: idField,
+  sku: z.string(),
+  qtyPer: z.number(),
+  qtyRequired: z.number(),
+  qtyIssued: z.number(),
+  qtyRemaining: z.number(),
+});
+
+function applyFilters(query, {status, itemId, dueBefore}) {
+  if (status) {
+    query.whereIn(
+      'status',
+      status.flatMap(name =>
+        name === 'open' ? OPEN_WORK_ORDER_STATUSES : name,
+      ),
+    );
+  }
+  if (itemId) {
+    query.where({itemId});
+  }
+  if (dueBefore) {
+    query.where('dueDate', '<', dueBefore);
+  }
+}
+
+export default function registerWorkOrderRoutes(app) {
+  registerRecordRoutes(app, {
+    path: '/work-orders',
+    repository: workOrderRepository,
+    readPermission: 'produce',
+    writePermission: 'manage',
+    inputSchema: workOrderInputSchema,
+    recordSchema: createRecordSchema(workOrderInputSchema, {
+      status: z.enum(WORK_ORDER_STATUSES),
+      sku: z.string(),
+      itemName: z.string(),
+      bomRevisionId: idField.nullable(),
+      revision: z.int().nullable(),
+      qtyCompleted: z.number(),
+      issuedCost: z.number().optional(),
+      outputCost: z.number().optional(),
+      components: z.array(componentSchema),
+    }),
+    filterShape: {
+      status: createEnumListParameter([...WORK_ORDER_STATUSES, 'open']),
+      itemId: idField.optional(),
+      dueBefore: dateField.optional(),
+    },
+    applyFilters,
+    present: presentWorkOrders,
+    create: createWorkOrder,
+    update: updateWorkOrder,
+    remove: deleteWorkOrder,
+    actions: {
+      release: {run: releaseWorkOrder},
+      unrelease: {run: unreleaseWorkOrder},
+    },
+  });
+}

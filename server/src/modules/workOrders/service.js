@@ -1,0 +1,156 @@
+import {assertStatus} from '@aisleworks/domain/errors.js';
+import {createProductionError} from '@aisleworks/domain/production/errors.js';
+import {
+  assertRequirementLimit,
+  buildComponents,
+  getQtyToIssue,
+  scaleComponents,
+  WORK_ORDER_ACTIONS,
+} from '@aisleworks/domain/production/workOrders.js';
+import {
+  allocateDocumentNumber,
+  assertUnique,
+  loadReference,
+} from '../../records/references.js';
+import {
+  createRecord,
+  deleteRecord,
+  updateRecord,
+} from '../../records/saveRecords.js';
+import {findReleasedBoms} from '../boms/repository.js';
+import {itemRepository} from '../items/repository.js';
+import {workOrderRepository} from './repository.js';
+
+export const WORK_ORDER_PREFIX = 'WO';
+
+export const DRAFT_WORK_ORDER_FIELDS = {
+  status: 'draft',
+  bomRevisionId: null,
+  revision: null,
+  qtyCompleted: 0,
+  issuedCost: 0,
+  outputCost: 0,
+  components: [],
+  issues: [],
+};
+
+async function buildOrder(trx, before, changes) {
+  const order = {...DRAFT_WORK_ORDER_FIELDS, ...before, ...changes};
+  const {sku, name, uom, tracking} = await loadReference(
+    trx,
+    itemRepository,
+    order.itemId,
+    'itemId',
+    {
+      allowDeleted: order.itemId === before?.itemId,
+    },
+  );
+  if (tracking === 'serial' && !Number.isInteger(order.qtyPlanned)) {
+    throw createProductionError('FRACTIONAL_SERIAL_QUANTITY', {
+      field: 'qtyPlanned',
+      sku,
+    });
+  }
+  Object.assign(order, {
+    sku,
+    itemName: name,
+    uom,
+    components: scaleComponents(order.components, order.qtyPlanned),
+  });
+  assertRequirementLimit(order);
+  await assertUnique(trx, workOrderRepository, order, {
+    field: 'number',
+    label: 'Order number',
+  });
+  order.number ??=
+    before?.number ??
+    (await allocateDocumentNumber(trx, workOrderRepository, WORK_ORDER_PREFIX));
+  return order;
+}
+
+export async function createWorkOrder(trx, user, input) {
+  return createRecord(
+    trx,
+    user,
+    workOrderRepository,
+    await buildOrder(trx, null, input),
+  );
+}
+
+export async function updateWorkOrder(trx, user, order, changes) {
+  const changesItem = changes.itemId && changes.itemId !== order.itemId;
+  assertStatus(order, WORK_ORDER_ACTIONS[changesItem ? 'changeItem' : 'edit']);
+  return updateRecord(
+    trx,
+    user,
+    workOrderRepository,
+    order,
+    await buildOrder(trx, order, changes),
+  );
+}
+
+/** Fixes the BOM revision and the required quantities. */
+export async function releaseWorkOrder(trx, user, order) {
+  assertStatus(order, WORK_ORDER_ACTIONS.release);
+  const {id, sku} = await loadReference(
+    trx,
+    itemRepository,
+    order.itemId,
+    'itemId',
+  );
+  const bom = (await findReleasedBoms(trx, [id])).get(id);
+  if (!bom) {
+    throw createProductionError('NO_RELEASED_BOM', {sku});
+  }
+  const components = buildComponents(bom.lines, order.qtyPlanned);
+  assertRequirementLimit({sku, components});
+  return updateRecord(trx, user, workOrderRepository, order, {
+    status: 'released',
+    bomRevisionId: bom.id,
+    revision: bom.revision,
+    components,
+  });
+}
+
+/** Returns an order without issued stock or output to draft. */
+export function unreleaseWorkOrder(trx, user, order) {
+  assertStatus(order, WORK_ORDER_ACTIONS.unrelease);
+  return updateRecord(
+    trx,
+    user,
+    workOrderRepository,
+    order,
+    DRAFT_WORK_ORDER_FIELDS,
+  );
+}
+
+export async function deleteWorkOrder(trx, user, order) {
+  assertStatus(order, WORK_ORDER_ACTIONS.delete);
+  if (await trx('stock_txns').where({refId: order.id}).first('id')) {
+    throw createProductionError('WORK_ORDER_HAS_HISTORY', {
+      number: order.number,
+    });
+  }
+  return deleteRecord(trx, user, workOrderRepository, order);
+}
+
+/** Adds `qtyRemaining`, and gives each draft the components that a release would fix now. */
+export async function presentWorkOrders(db, user, orders) {
+  const isDraft = order => order.status === 'draft';
+  const boms = await findReleasedBoms(
+    db,
+    orders.filter(isDraft).map(order => order.itemId),
+  );
+  return orders.map(order => {
+    const components = isDraft(order)
+      ? buildComponents(boms.get(order.itemId)?.lines ?? [], order.qtyPlanned)
+      : order.components;
+    return {
+      ...order,
+      components: components.map(component => ({
+        ...component,
+        qtyRemaining: getQtyToIssue(component),
+      })),
+    };
+  });
+}
