@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {calculateTotal, getRemainder, sumDecimals} from '../decimal.js';
 import {
   createLinesField,
   dateField,
@@ -58,4 +59,28 @@ export function updateReceiptStatus(order) {
     ...order,
     status: order.lines.some(line => line.qtyReceived > 0) ? 'partial' : 'open',
   };
+}
+
+export function calculateTotalCost(lines) {
+  return calculateTotal(
+    lines.map(line => ({qty: line.qtyOrdered, unitPrice: line.unitCost})),
+  );
+}
+
+/** Sums the quantities of `lines`. An over-received line does not offset another line's remainder. */
+export function sumPurchaseQuantities(lines) {
+  return {
+    qtyOrdered: sumDecimals(lines, line => line.qtyOrdered),
+    qtyReceived: sumDecimals(lines, line => line.qtyReceived),
+    qtyRemaining: sumDecimals(lines, line =>
+      getRemainder(line.qtyOrdered, line.qtyReceived),
+    ),
+  };
+}
+
+/** Returns the earliest due date of the `lines` that are not received in full. */
+export function getNextDueDate({lines}) {
+  return lines
+    .flatMap(line => (line.qtyReceived < line.qtyOrdered && line.dueDate) || [])
+    .sort()[0];
 }

@@ -75,9 +75,15 @@ export async function updateRecord(trx, user, repository, before, changes) {
 
 /**
  * Deletes a locked record that no foreign key refers to. A referenced record is marked `deleted`
- * when its table has that column, and refused otherwise.
+ * when its table has that column, and refused with `inUseError` otherwise.
  */
-export async function deleteRecord(trx, user, repository, record) {
+export async function deleteRecord(
+  trx,
+  user,
+  repository,
+  record,
+  {inUseError} = {},
+) {
   try {
     await trx(repository.table).where({id: record.id}).delete();
   } catch (error) {
@@ -85,7 +91,7 @@ export async function deleteRecord(trx, user, repository, record) {
       throw error;
     }
     if (!repository.columns.includes('deleted')) {
-      throw createError('RECORD_IN_USE');
+      throw inUseError ?? createError('RECORD_IN_USE');
     }
     await updateRecord(trx, user, repository, record, {deleted: true});
     return;

@@ -10,7 +10,8 @@ import SearchField from '../SearchField.jsx';
 
 /**
  * The searchable, paged list of a list route. `filters` is `[{value, label, params}]`, starting at
- * `initialFilter` or the first. `createAction` is `{label, onPress}`; `footer` adds other buttons.
+ * `initialFilter` or the first; `hasDeletedFilter` offers Active and Deleted instead. `createAction`
+ * is `{label, onPress}`; `footer` adds other buttons.
  */
 export default function RecordListScreen({
   title,
@@ -18,8 +19,10 @@ export default function RecordListScreen({
   url,
   params,
   keepOffline,
+  isSearchable = true,
   searchLabel,
-  filters,
+  filters: customFilters,
+  hasDeletedFilter,
   initialFilter,
   createAction,
   footer,
@@ -29,10 +32,15 @@ export default function RecordListScreen({
   const {t} = useTranslation();
   const {isOnline} = useSession();
   const [search, setSearch] = useState('');
-  const [filterValue, setFilterValue] = useState(
-    initialFilter ?? filters?.[0].value,
-  );
-  const filter = filters?.find(({value}) => value === filterValue);
+  const [filterValue, setFilterValue] = useState(initialFilter);
+  const filters = hasDeletedFilter
+    ? [
+        {value: 'active', label: t('record.active')},
+        {value: 'deleted', label: t('status.deleted'), params: {deleted: true}},
+      ]
+    : customFilters;
+  const filter =
+    filters?.find(({value}) => value === filterValue) ?? filters?.[0];
   const query = usePagedList(url, {
     params: {...params, ...filter?.params},
     search,
@@ -47,15 +55,17 @@ export default function RecordListScreen({
       subtitle={subtitle}
       toolbar={
         <>
-          <SearchField
-            label={searchLabel ?? t('search')}
-            value={search}
-            onChange={setSearch}
-          />
+          {isSearchable && (
+            <SearchField
+              label={searchLabel ?? t('search')}
+              value={search}
+              onChange={setSearch}
+            />
+          )}
           {filters && (
             <FilterChips
               options={filters}
-              value={filterValue}
+              value={filter.value}
               onChange={setFilterValue}
             />
           )}

@@ -1,11 +1,14 @@
 import {foldCase} from '@aisleworks/domain/codes.js';
 import {codeField, createRecordSchema} from '@aisleworks/domain/fields.js';
+import {binRangeSchema} from '@aisleworks/domain/masterData/binRange.js';
 import {BIN_KINDS} from '@aisleworks/domain/masterData/bins.js';
 import {binInputSchema} from '@aisleworks/domain/masterData/schemas.js';
+import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
 import {z} from 'zod';
+import {runInTransaction} from '../../database/connection.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {binRepository} from './repository.js';
-import {createBin, deleteBin, updateBin} from './service.js';
+import {createBin, createBinRange, deleteBin, updateBin} from './service.js';
 
 export default function registerBinRoutes(app) {
   registerRecordRoutes(app, {
@@ -24,5 +27,23 @@ export default function registerBinRoutes(app) {
     create: createBin,
     update: updateBin,
     remove: deleteBin,
+  });
+
+  app.post('/bins/range', {
+    config: {permission: 'manage'},
+    schema: {
+      summary: 'Create the missing bins of a range, such as A-01-1 to A-20-4',
+      body: binRangeSchema,
+      response: {
+        200: z.object({createdCount: z.int(), unchangedCount: z.int()}),
+      },
+    },
+    handler: ({user, body}) =>
+      runInTransaction(app.db, trx =>
+        createBinRange(trx, user, {
+          ...body,
+          warehouseId: resolveWarehouseId(user, body.warehouseId),
+        }),
+      ),
   });
 }

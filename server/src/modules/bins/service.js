@@ -1,9 +1,12 @@
 import {foldCase} from '@aisleworks/domain/codes.js';
 import {defineErrors} from '@aisleworks/domain/errors.js';
+import {expandBinRange} from '@aisleworks/domain/masterData/binRange.js';
+import {lockCounter} from '../../database/counters.js';
 import {assertUnique} from '../../records/references.js';
 import {
   createRecord,
   deleteRecord,
+  saveRecords,
   updateRecord,
 } from '../../records/saveRecords.js';
 import {assertBarcodesAvailable} from '../items/barcodes.js';
@@ -40,6 +43,36 @@ export async function createBin(trx, user, input) {
   const bin = buildBin(input);
   await assertCodesAvailable(trx, bin);
   return createRecord(trx, user, binRepository, bin);
+}
+
+/** Creates the range's missing bins and restores its deleted ones. Repeating it changes nothing. */
+export async function createBinRange(trx, user, {warehouseId, ...binRange}) {
+  const {codes, error} = expandBinRange(binRange);
+  if (error) {
+    throw error;
+  }
+  await lockCounter(trx, 'binRanges');
+  const storedBins = await binRepository.findWhere(trx, query =>
+    query
+      .where({warehouseId})
+      .whereIn('codeKey', codes.map(foldCase))
+      .forUpdate(),
+  );
+  const binsByKey = new Map(storedBins.map(bin => [foldCase(bin.code), bin]));
+  const revisions = codes.flatMap(code => {
+    const before = binsByKey.get(foldCase(code)) ?? null;
+    const after = buildBin({warehouseId, code, ...before, deleted: false});
+    return !before || before.deleted ? {before, after, user} : [];
+  });
+  await assertBarcodesAvailable(
+    trx,
+    revisions.map(({after}) => after),
+  );
+  await saveRecords(trx, binRepository, revisions);
+  return {
+    createdCount: revisions.length,
+    unchangedCount: codes.length - revisions.length,
+  };
 }
 
 export async function updateBin(trx, user, bin, changes) {

@@ -1,48 +1,62 @@
-import {createError} from '@aisleworks/domain/errors.js';
 import {
+  codeField,
   idField,
   makeOptional,
   nameField,
+  noteField,
   timestampField,
 } from '@aisleworks/domain/fields.js';
-import {hasPermission, resolveWarehouseId} from '@aisleworks/domain/roles.js';
-import {parseStockTransaction} from '@aisleworks/domain/stock/transactionTypes.js';
+import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {
+  normalizeLines,
+  TRANSACTION_TYPES,
+} from '@aisleworks/domain/stock/transactionTypes.js';
+import {mapValues} from 'es-toolkit';
 import {z} from 'zod';
-import {
-  createPageSchema,
-  fetchPage,
-  pageQuerySchema,
-} from '../../records/paging.js';
+import {runInTransaction} from '../../database/connection.js';
+import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';
-import {
-  createUserNameLookup,
-  readRow,
-  selectColumns,
-} from '../../records/rows.js';
+import {listDiscards, recordDiscard, reviewDiscard} from './service.js';
 
-const DISCARD_TABLE = {
-  table: 'discarded_stock_txns',
-  columns: ['id', 'warehouseId', 'userId', 'payload', 'error', 'discardedAt'],
-  columnTypes: {payload: 'json', discardedAt: 'timestamp'},
-  lookups: {
-    userName: createUserNameLookup('userId'),
-    reviewedByName: createUserNameLookup('reviewedById'),
-  },
-};
+/** Returns an object schema that drops each invalid field of `shape` instead of failing. */
+function createLenientSchema(shape) {
+  return z.object(mapValues(shape, field => field.optional().catch(undefined)));
+}
 
-const discardSchema = z.looseObject({
+// A transaction may have been rejected for being invalid, and its report must still be accepted.
+const reportSchema = createLenientSchema({
+  warehouseId: idField,
+  createdAt: timestampField,
+  refType: codeField,
+  refId: idField,
+  reason: noteField,
+  authorName: nameField,
+  lines: z.array(
+    createLenientSchema({
+      itemId: idField,
+      binId: idField,
+      fromBinId: idField,
+      toBinId: idField,
+      lotOrSerial: codeField,
+      qty: z.number(),
+      expectedQty: z.number(),
+      countedQty: z.number(),
+    }).refine(line => (line.qty ?? line.countedQty) !== undefined),
+  ),
+}).extend({
   id: idField,
-  type: z.string(),
-  error: z.string().nullable(),
-  userName: z.string(),
-  discardedAt: timestampField,
-  reviewedByName: z.string().nullable(),
+  type: z.enum(Object.keys(TRANSACTION_TYPES)),
+  error: makeOptional(z.string().max(4000)),
 });
 
-function presentDiscard(row) {
-  const {payload, ...discard} = readRow(row, DISCARD_TABLE.columnTypes);
-  return {...payload, ...discard};
-}
+const discardSchema = reportSchema.extend({
+  refNumber: z.string().nullable(),
+  userId: idField,
+  userName: z.string(),
+  discardedAt: timestampField,
+  reviewedById: idField.nullable(),
+  reviewedByName: z.string().nullable(),
+});
 
 export default function registerDiscardRoutes(app) {
   const {db} = app;
@@ -53,37 +67,14 @@ export default function registerDiscardRoutes(app) {
       summary: 'Record a discarded stock transaction, idempotently on its id',
       description:
         'The body is the stock transaction, plus the `error` that it was rejected with.',
-      body: z.looseObject({
-        id: idField,
-        error: makeOptional(z.string().max(4000)),
-        authorName: makeOptional(nameField),
-      }),
+      body: z.preprocess(normalizeLines, reportSchema),
       response: {200: idParamsSchema, 201: idParamsSchema},
     },
     async handler({user, body}, reply) {
-      const transaction = parseStockTransaction(body);
-      // A user who was moved to another warehouse must still be able to report earlier work.
-      const warehouseId =
-        (hasPermission(user, 'manage') && transaction.warehouseId) ||
-        user.warehouseId;
-      const isRecorded = await db(DISCARD_TABLE.table)
-        .where({id: body.id})
-        .first('id');
-      await db(DISCARD_TABLE.table)
-        .insert({
-          id: body.id,
-          warehouseId,
-          userId: user.id,
-          payload: JSON.stringify({
-            ...transaction,
-            authorName: body.authorName,
-          }),
-          error: body.error,
-          discardedAt: new Date(),
-        })
-        .onConflict('id')
-        .merge(['id']);
-      reply.code(isRecorded ? 200 : 201);
+      const isNew = await runInTransaction(db, trx =>
+        recordDiscard(trx, user, body),
+      );
+      reply.code(isNew ? 201 : 200);
       return {id: body.id};
     },
   });
@@ -98,20 +89,11 @@ export default function registerDiscardRoutes(app) {
       }),
       response: {200: createPageSchema(discardSchema)},
     },
-    async handler({user, query: {warehouseId, reviewed, ...pageQuery}}) {
-      const query = selectColumns(db, DISCARD_TABLE).where({
-        warehouseId: resolveWarehouseId(user, warehouseId),
-      });
-      if (reviewed !== undefined) {
-        query[reviewed ? 'whereNotNull' : 'whereNull']('reviewedById');
-      }
-      const page = await fetchPage(
-        query,
-        {columns: ['discardedAt', 'id'], direction: 'desc'},
-        pageQuery,
-      );
-      return {...page, data: page.data.map(presentDiscard)};
-    },
+    handler: async ({user, query}) =>
+      listDiscards(db, {
+        ...query,
+        warehouseId: resolveWarehouseId(user, query.warehouseId),
+      }),
   });
 
   app.post('/discarded-stock-txns/:id/review', {
@@ -121,15 +103,7 @@ export default function registerDiscardRoutes(app) {
       params: idParamsSchema,
       response: {200: discardSchema},
     },
-    async handler({user, params: {id}}) {
-      await db(DISCARD_TABLE.table)
-        .where({id, reviewedById: null})
-        .update({reviewedById: user.id});
-      const row = await selectColumns(db, DISCARD_TABLE).where({id}).first();
-      if (!row) {
-        throw createError('NOT_FOUND', {label: 'discarded action'});
-      }
-      return presentDiscard(row);
-    },
+    handler: ({user, params}) =>
+      runInTransaction(db, trx => reviewDiscard(trx, user, params.id)),
   });
 }

@@ -1,10 +1,10 @@
-import {calculateTotal} from '@aisleworks/domain/decimal.js';
 import {
   createRecordSchema,
   dateField,
   idField,
 } from '@aisleworks/domain/fields.js';
 import {
+  calculateTotalCost,
   OPEN_PURCHASE_ORDER_STATUSES,
   PURCHASE_ORDER_STATUSES,
   purchaseOrderInputSchema,
@@ -50,10 +50,7 @@ function applyFilters(query, {status, supplierId, itemId, dueBefore}) {
 }
 
 function addTotalCost(order) {
-  const totalCost = calculateTotal(
-    order.lines.map(line => ({qty: line.qtyOrdered, unitPrice: line.unitCost})),
-  );
-  return {...order, totalCost};
+  return {...order, totalCost: calculateTotalCost(order.lines)};
 }
 
 export default function registerPurchaseOrderRoutes(app) {

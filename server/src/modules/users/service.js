@@ -1,4 +1,5 @@
 import {defineErrors} from '@aisleworks/domain/errors.js';
+import {getUserName} from '@aisleworks/domain/masterData/users.js';
 import {lockCounter} from '../../database/counters.js';
 import {assertUnique, loadReference} from '../../records/references.js';
 import {
@@ -18,6 +19,10 @@ const createUserError = defineErrors({
   LAST_MANAGER: [
     409,
     'This is the last manager. Make someone else a manager first.',
+  ],
+  USER_HAS_HISTORY: [
+    409,
+    '{{name}} has recorded work and cannot be deleted. Deactivate the account instead.',
   ],
 });
 
@@ -74,7 +79,11 @@ export async function updateUser(trx, user, account, changes) {
 
 export async function deleteUser(trx, user, account) {
   await assertAnotherManager(trx, account);
-  await deleteRecord(trx, user, userRepository, account);
+  await deleteRecord(trx, user, userRepository, account, {
+    inUseError: createUserError('USER_HAS_HISTORY', {
+      name: getUserName(account),
+    }),
+  });
 }
 
 /** Creates a manager, and the named warehouse and the company when they do not exist. */

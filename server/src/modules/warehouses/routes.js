@@ -1,8 +1,10 @@
 import {warehouseInputSchema} from '@aisleworks/domain/masterData/schemas.js';
+import {z} from 'zod';
+import {createPageSchema} from '../../records/paging.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
-import {deleteRecord} from '../../records/saveRecords.js';
 import {warehouseRepository} from './repository.js';
-import {createWarehouse, updateWarehouse} from './service.js';
+import {createWarehouse, deleteWarehouse, updateWarehouse} from './service.js';
+import {listTimeZones} from './timeZones.js';
 
 export default function registerWarehouseRoutes(app) {
   registerRecordRoutes(app, {
@@ -13,7 +15,17 @@ export default function registerWarehouseRoutes(app) {
     inputSchema: warehouseInputSchema,
     create: createWarehouse,
     update: updateWarehouse,
-    remove: (trx, user, warehouse) =>
-      deleteRecord(trx, user, warehouseRepository, warehouse),
+    remove: deleteWarehouse,
+  });
+
+  app.get('/time-zones', {
+    config: {permission: 'manage'},
+    schema: {
+      summary: 'List the IANA time zones, in one page',
+      response: {
+        200: createPageSchema(z.object({id: z.string(), name: z.string()})),
+      },
+    },
+    handler: async () => ({data: listTimeZones(), nextCursor: null}),
   });
 }

@@ -1,7 +1,9 @@
+import {defineErrors} from '@aisleworks/domain/errors.js';
 import {SYSTEM_BIN_CODES} from '@aisleworks/domain/masterData/bins.js';
 import {assertUnique} from '../../records/references.js';
 import {
   createRecord,
+  deleteRecord,
   saveRecords,
   updateRecord,
 } from '../../records/saveRecords.js';
@@ -9,6 +11,13 @@ import {binRepository} from '../bins/repository.js';
 import {warehouseRepository} from './repository.js';
 
 const UNIQUE_NAME = {field: 'name', label: 'The name'};
+
+const createWarehouseError = defineErrors({
+  WAREHOUSE_IN_USE: [
+    409,
+    '{{name}} has users, orders or stock history, so it cannot be deleted.',
+  ],
+});
 
 export async function createWarehouse(trx, user, input) {
   await assertUnique(trx, warehouseRepository, input, UNIQUE_NAME);
@@ -30,4 +39,12 @@ export async function updateWarehouse(trx, user, warehouse, changes) {
     UNIQUE_NAME,
   );
   return updateRecord(trx, user, warehouseRepository, warehouse, changes);
+}
+
+export function deleteWarehouse(trx, user, warehouse) {
+  return deleteRecord(trx, user, warehouseRepository, warehouse, {
+    inUseError: createWarehouseError('WAREHOUSE_IN_USE', {
+      name: warehouse.name,
+    }),
+  });
 }

@@ -10,14 +10,7 @@ export default function ItemListScreen({navigation}) {
       title={t('title')}
       url="/items"
       searchLabel={t('search')}
-      filters={[
-        {value: 'active', label: t('common:record.active')},
-        {
-          value: 'deleted',
-          label: t('common:status.deleted'),
-          params: {deleted: true},
-        },
-      ]}
+      hasDeletedFilter
       renderRecord={item => <ItemCard item={item} onHand={item.onHand} />}
       createAction={{
         label: t('new'),

@@ -1,1 +1,25 @@
-export default {};
+import NewPurchaseOrderButton from './NewPurchaseOrderButton.jsx';
+import PurchaseOrderFormScreen from './PurchaseOrderFormScreen.jsx';
+import PurchaseOrderListScreen from './PurchaseOrderListScreen.jsx';
+import PurchaseOrderScreen from './PurchaseOrderScreen.jsx';
+
+const permission = 'manage';
+
+export default {
+  screens: [
+    {name: 'PurchaseOrders', component: PurchaseOrderListScreen, permission},
+    {name: 'PurchaseOrder', component: PurchaseOrderScreen, permission},
+    {name: 'PurchaseOrderForm', component: PurchaseOrderFormScreen, permission},
+  ],
+  manageEntries: [
+    {
+      section: 'work',
+      label: 'purchasing:title',
+      description: 'purchasing:description',
+      icon: 'clipboard-text-outline',
+      screen: 'PurchaseOrders',
+      permission,
+    },
+  ],
+  receiveActions: [{component: NewPurchaseOrderButton, permission}],
+};

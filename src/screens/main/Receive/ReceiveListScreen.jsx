@@ -1,5 +1,8 @@
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
-import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/purchasing/purchaseOrders.js';
+import {
+  getNextDueDate,
+  OPEN_PURCHASE_ORDER_STATUSES,
+  sumPurchaseQuantities,
+} from '@aisleworks/domain/purchasing/purchaseOrders.js';
 import {MAX_DATE} from '@aisleworks/domain/stock/availability.js';
 import {sortBy} from 'es-toolkit';
 import {useMemo} from 'react';
@@ -19,12 +22,6 @@ export function listOpenPurchaseOrders(state) {
     .filter(order => OPEN_PURCHASE_ORDER_STATUSES.includes(order.status));
 }
 
-function getNextDueDate(order) {
-  return order.lines
-    .flatMap(line => (line.qtyReceived < line.qtyOrdered && line.dueDate) || [])
-    .sort()[0];
-}
-
 export default function ReceiveListScreen({navigation}) {
   const {t} = useTranslation('receive');
   const {isPermitted} = useSession();
@@ -41,8 +38,7 @@ export default function ReceiveListScreen({navigation}) {
     navigation.navigate('ReceiveOrder', {id: order.id});
 
   function renderOrder(order) {
-    const qtyOrdered = sumDecimals(order.lines, line => line.qtyOrdered);
-    const qtyReceived = sumDecimals(order.lines, line => line.qtyReceived);
+    const {qtyOrdered, qtyReceived} = sumPurchaseQuantities(order.lines);
     return (
       <Card
         title={order.number}

@@ -1,0 +1,107 @@
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import Card from '../../../components/Card.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import Notice from '../../../components/Notice.jsx';
+import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWrite from '../../../hooks/useWrite.js';
+import {
+  describeLot,
+  describeTransaction,
+} from '../../../utils/describeStock.js';
+import {
+  formatQty,
+  formatTimestamp,
+  joinDetails,
+} from '../../../utils/format.js';
+import CollapsedLines from './CollapsedLines.jsx';
+import {MENU_ICONS} from './menuIcons.js';
+
+function DiscardCard({discard}) {
+  const {t} = useTranslation('manage', {keyPrefix: 'discards'});
+  const {state} = useWarehouse();
+  const {runWrite, isWriting} = useWrite();
+  const {id, userName, authorName, createdAt, discardedAt, reviewedById} =
+    discard;
+  const lines = (discard.lines ?? []).map(line => ({
+    qty: line.countedQty,
+    ...line,
+  }));
+  const {title, detail} = describeTransaction(state, {...discard, lines});
+
+  function renderLine(line) {
+    const item = state.get('items', line.itemId);
+    const binCodes = [line.binId, line.fromBinId, line.toBinId].flatMap(
+      binId => state.get('bins', binId)?.code ?? [],
+    );
+    return (
+      <KeyValueRow
+        label={joinDetails(
+          item?.sku ?? t('deletedItem'),
+          describeLot(item, line),
+          binCodes.join(' → '),
+        )}
+        value={`${formatQty(line.qty)} ${item?.uom ?? ''}`}
+      />
+    );
+  }
+
+  return (
+    <Card
+      title={title}
+      subtitle={joinDetails(discard.refNumber, detail)}
+      actions={
+        !reviewedById && (
+          <AppButton
+            isCompact
+            icon="check"
+            label={t('markReviewed')}
+            isLoading={isWriting}
+            onPress={() =>
+              runWrite({url: `/discarded-stock-txns/${id}/review`})
+            }
+          />
+        )
+      }>
+      <Notice
+        tone={reviewedById ? 'neutral' : 'warning'}
+        message={discard.error ?? t('neverSent')}
+      />
+      <CollapsedLines lines={lines} renderLine={renderLine} />
+      <KeyValueRow
+        label={t('author')}
+        value={joinDetails(
+          authorName ?? userName,
+          createdAt && formatTimestamp(createdAt),
+        )}
+      />
+      <KeyValueRow
+        label={t('discardedBy')}
+        value={joinDetails(userName, formatTimestamp(discardedAt))}
+      />
+      <KeyValueRow label={t('reviewedBy')} value={discard.reviewedByName} />
+    </Card>
+  );
+}
+
+export default function DiscardListScreen() {
+  const {t} = useTranslation('manage', {keyPrefix: 'discards'});
+  return (
+    <RecordListScreen
+      isSearchable={false}
+      title={t('title')}
+      url="/discarded-stock-txns"
+      filters={[
+        {value: 'open', label: t('toReview'), params: {reviewed: false}},
+        {value: 'reviewed', label: t('reviewed'), params: {reviewed: true}},
+      ]}
+      renderRecord={discard => <DiscardCard discard={discard} />}
+      empty={{
+        icon: MENU_ICONS.discards,
+        title: t('empty'),
+        message: t('emptyHint'),
+      }}
+    />
+  );
+}

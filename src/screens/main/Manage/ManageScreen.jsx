@@ -1,0 +1,47 @@
+import {Fragment} from 'react';
+import {useTranslation} from 'react-i18next';
+import MenuList from '../../../components/MenuList.jsx';
+import Screen from '../../../components/Screen.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import useModuleEntries from '../../../hooks/useModuleEntries.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWorkCounts from '../../../hooks/useWorkCounts.js';
+
+const SECTIONS = ['work', 'records', 'settings', 'data'];
+
+export default function ManageScreen({navigation}) {
+  const {t} = useTranslation('manage');
+  const {warehouse} = useWarehouse();
+  const entries = useModuleEntries('manageEntries');
+  const workCounts = useWorkCounts();
+
+  const buildMenuRow = ({
+    icon,
+    label,
+    description,
+    countName,
+    screen,
+    params,
+  }) => ({
+    icon,
+    label: t(label),
+    description: description && t(description),
+    count: workCounts[countName],
+    onPress: () => navigation.navigate(screen, params),
+  });
+
+  return (
+    <Screen title={t('title')} subtitle={warehouse.name}>
+      {SECTIONS.map(section => (
+        <Fragment key={section}>
+          <SectionTitle>{t(`sections.${section}`)}</SectionTitle>
+          <MenuList
+            entries={entries
+              .filter(entry => entry.section === section)
+              .map(buildMenuRow)}
+          />
+        </Fragment>
+      ))}
+    </Screen>
+  );
+}

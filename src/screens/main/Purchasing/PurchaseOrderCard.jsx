@@ -1,0 +1,41 @@
+import {
+  PURCHASE_ORDER_STATUSES,
+  sumPurchaseQuantities,
+} from '@aisleworks/domain/purchasing/purchaseOrders.js';
+import {useTranslation} from 'react-i18next';
+import Card from '../../../components/Card.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import StageTrack from '../../../components/StageTrack.jsx';
+import StatusBadge from '../../../components/StatusBadge.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {formatMoney} from '../../../utils/format.js';
+import PurchaseProgress from './PurchaseProgress.jsx';
+
+/** An order that was closed short omits the stages that it never reached. */
+function listStages({status, lines}) {
+  const {qtyReceived, qtyRemaining} = sumPurchaseQuantities(lines);
+  const isSkipped = {partial: qtyReceived === 0, received: qtyRemaining > 0};
+  return PURCHASE_ORDER_STATUSES.filter(
+    stage => status !== 'closed' || !isSkipped[stage],
+  );
+}
+
+export default function PurchaseOrderCard({order, children, ...cardProps}) {
+  const {t} = useTranslation('purchasing');
+  const {company} = useWarehouse();
+  return (
+    <Card
+      title={order.number}
+      subtitle={order.supplierName}
+      trailing={<StatusBadge status={order.status} />}
+      {...cardProps}>
+      <StageTrack stages={listStages(order)} current={order.status} />
+      <PurchaseProgress lines={order.lines} status={order.status} />
+      <KeyValueRow
+        label={t('lineTotal', {count: order.lines.length})}
+        value={formatMoney(order.totalCost, company.currency)}
+      />
+      {children}
+    </Card>
+  );
+}

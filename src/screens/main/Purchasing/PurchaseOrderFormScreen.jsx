@@ -1,0 +1,105 @@
+import {addDays} from '@aisleworks/domain/dates.js';
+import {
+  calculateTotalCost,
+  purchaseOrderInputSchema,
+} from '@aisleworks/domain/purchasing/purchaseOrders.js';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import Card from '../../../components/Card.jsx';
+import DateField from '../../../components/form/DateField.jsx';
+import FieldRow from '../../../components/form/FieldRow.jsx';
+import ItemLinesField from '../../../components/form/ItemLinesField.jsx';
+import NumberField from '../../../components/form/NumberField.jsx';
+import SelectField from '../../../components/form/SelectField.jsx';
+import TextField from '../../../components/form/TextField.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {formatMoney} from '../../../utils/format.js';
+
+function isPriced({qtyOrdered, unitCost}) {
+  return [qtyOrdered, unitCost].every(Number.isFinite);
+}
+
+export default function PurchaseOrderFormScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {company, today} = useWarehouse();
+  const id = route.params?.id;
+
+  const renderLineFields = path => (
+    <FieldRow minWidth={240}>
+      <FieldRow minWidth={100}>
+        <NumberField name={`${path}.qtyOrdered`} label={t('fields.qty')} />
+        <NumberField
+          name={`${path}.unitCost`}
+          label={t('fields.unitCost')}
+          emptyValue={0}
+        />
+      </FieldRow>
+      <DateField name={`${path}.dueDate`} label={t('fields.dueDate')} />
+    </FieldRow>
+  );
+
+  return (
+    <RecordFormScreen
+      title={t(id ? 'purchasing:edit' : 'purchasing:new')}
+      url="/purchase-orders"
+      id={id}
+      schema={purchaseOrderInputSchema}
+      defaultValues={{lines: []}}
+      onSaved={
+        id
+          ? undefined
+          : order => navigation.replace('PurchaseOrder', {id: order.id})
+      }>
+      {({form: {values}, record}) => (
+        <>
+          <SelectField
+            name="supplierId"
+            label={t('fields.supplierName')}
+            url="/suppliers"
+            initialLabel={record?.supplierName}
+            emptyMessage={t('manage:suppliers.empty')}
+          />
+          {!values.supplierId && (
+            <AppButton
+              isCompact
+              variant="text"
+              icon="plus"
+              label={t('manage:suppliers.new')}
+              onPress={() => navigation.navigate('SupplierForm')}
+            />
+          )}
+          <ItemLinesField
+            qtyField="qtyOrdered"
+            createLine={({unitCost, leadTimeDays}) => ({
+              unitCost,
+              dueDate:
+                leadTimeDays > 0
+                  ? addDays(today, leadTimeDays)
+                  : values.lines.at(-1)?.dueDate,
+            })}
+            renderFields={renderLineFields}
+          />
+          <Card>
+            <KeyValueRow
+              isEmphasized
+              label={t('fields.total')}
+              value={formatMoney(
+                calculateTotalCost(values.lines.filter(isPriced)),
+                company.currency,
+              )}
+            />
+          </Card>
+          <TextField
+            isCode
+            name="number"
+            label={t('fields.number')}
+            hint={!id && t('purchasing:numberHint')}
+          />
+          <TextField multiline name="note" label={t('fields.note')} />
+        </>
+      )}
+    </RecordFormScreen>
+  );
+}

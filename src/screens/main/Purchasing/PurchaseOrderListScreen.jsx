@@ -1,0 +1,52 @@
+import {PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/purchasing/purchaseOrders.js';
+import {useTranslation} from 'react-i18next';
+import PdfButton from '../../../components/PdfButton.jsx';
+import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import NewPurchaseOrderButton from './NewPurchaseOrderButton.jsx';
+import PurchaseOrderCard from './PurchaseOrderCard.jsx';
+
+export default function PurchaseOrderListScreen({navigation, route}) {
+  const {t} = useTranslation('purchasing');
+  const {state, today} = useWarehouse();
+  const {filter, itemId} = route.params ?? {};
+  const filters = [
+    {value: 'all', label: t('common:all')},
+    {
+      value: 'late',
+      label: t('late'),
+      params: {status: 'open', dueBefore: today},
+    },
+    ...PURCHASE_ORDER_STATUSES.map(status => ({
+      value: status,
+      label: t(`common:status.${status}`),
+      params: {status},
+    })),
+  ];
+  return (
+    <RecordListScreen
+      keepOffline
+      title={t('title')}
+      subtitle={state.get('items', itemId)?.name}
+      url="/purchase-orders"
+      params={{itemId}}
+      searchLabel={t('search')}
+      filters={filters}
+      initialFilter={filter}
+      renderRecord={order => (
+        <PurchaseOrderCard
+          order={order}
+          actions={
+            <PdfButton
+              url={`/purchase-orders/${order.id}/pdf`}
+              name={order.number}
+            />
+          }
+          onPress={() => navigation.navigate('PurchaseOrder', {id: order.id})}
+        />
+      )}
+      footer={<NewPurchaseOrderButton />}
+      empty={{icon: 'clipboard-text-outline', title: t('empty')}}
+    />
+  );
+}
