@@ -46,15 +46,27 @@ function fillCarton(order, carton, lines) {
     : [...order.cartons, filled];
 }
 
+/** Accepts any order status and an unpacked carton, so that a late print never blocks the order's queue. */
+function markLabelPrinted(posting, {refId, printedCartonId}) {
+  const order = posting.getWarehouseRecord('salesOrders', refId, 'order');
+  posting.state.put('salesOrders', {
+    ...order,
+    cartons: order.cartons.map(carton =>
+      carton.id === printedCartonId ? {...carton, labelPrinted: true} : carton,
+    ),
+  });
+}
+
 export default {
   schema: createTransactionSchema('pack', {
     ...createReferenceShape('salesOrder'),
     carton: cartonSchema.optional(),
     lines: createLinesField(stockLineSchema, 0).default([]),
     completesStage: z.boolean().default(false),
+    printedCartonId: idField.optional(),
   }).refine(
-    ({carton, lines, completesStage}) =>
-      carton || (completesStage && lines.length === 0),
+    ({carton, lines, completesStage, printedCartonId}) =>
+      carton || ((completesStage || printedCartonId) && lines.length === 0),
     {
       path: ['carton'],
       error: 'This is required.',
@@ -66,6 +78,12 @@ export default {
     (completesStage && state.get('salesOrders', refId)?.allocations) || [],
 
   apply(posting, transaction) {
+    if (transaction.printedCartonId) {
+      markLabelPrinted(posting, transaction);
+    }
+    if (!transaction.carton && !transaction.completesStage) {
+      return;
+    }
     const order = {...posting.getOrder(transaction, SALES_ORDER_ACTIONS.pack)};
     if (transaction.carton) {
       assertStaged(posting, order, transaction.lines);

@@ -1,1 +1,3 @@
-export default {};
+import TcpSocket from 'react-native-tcp-socket';
+
+export default {printing: {createSocket: TcpSocket.createConnection}};

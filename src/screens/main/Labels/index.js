@@ -1,1 +1,27 @@
-export default {};
+import BinLabelsButton from './BinLabelsButton.jsx';
+import CartonLabelButton from './CartonLabelButton.jsx';
+import LineLabelsButton from './LineLabelsButton.jsx';
+import NewStockLink from './NewStockLink.jsx';
+import NewStockScreen from './NewStockScreen.jsx';
+import PrinterChip from './PrinterChip.jsx';
+import PrinterSection from './PrinterSection.jsx';
+import PrintJobsScreen from './PrintJobsScreen.jsx';
+import StockLabelButton from './StockLabelButton.jsx';
+
+const permission = 'lookup';
+
+export default {
+  screens: [
+    {name: 'PrintJobs', component: PrintJobsScreen, permission},
+    {name: 'NewStockLabels', component: NewStockScreen, permission},
+  ],
+  homeStatus: [{component: PrinterChip, permission}],
+  scannerSettingsSections: [{component: PrinterSection, permission}],
+  itemActions: [{component: StockLabelButton, permission}],
+  lotActions: [{component: StockLabelButton, permission}],
+  binActions: [{component: BinLabelsButton, permission}],
+  cartonActions: [{component: CartonLabelButton, permission}],
+  newStockActions: [{component: LineLabelsButton, permission}],
+  receiveActions: [{component: NewStockLink, permission}],
+  purchaseOrderActions: [{component: NewStockLink, permission: 'manage'}],
+};

@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import Card from '../../../components/Card.jsx';
+import CardList from '../../../components/CardList.jsx';
+import Screen from '../../../components/Screen.jsx';
+import usePagedList from '../../../hooks/usePagedList.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {describeTransaction} from '../../../utils/describeStock.js';
+import {formatTimestamp, joinDetails} from '../../../utils/format.js';
+import LineLabelsButton from './LineLabelsButton.jsx';
+
+export default function NewStockScreen({route}) {
+  const {t} = useTranslation('labels');
+  const {state, warehouse} = useWarehouse();
+  const orderId = route.params?.orderId;
+  const orderReceipts = usePagedList(orderId && '/stock-txns', {
+    params: {type: 'receipt', refId: orderId},
+  });
+  const deviceTransactions = useSelector(
+    reduxState => reduxState.printJobs.newStock,
+  ).filter(
+    ({warehouseId, lines}) => warehouseId === warehouse.id && lines.length > 0,
+  );
+
+  function renderTransaction(transaction) {
+    const {refNumber, createdAt, userName, lines} = transaction;
+    return (
+      <Card
+        title={describeTransaction(state, transaction).title}
+        subtitle={joinDetails(refNumber, formatTimestamp(createdAt), userName)}
+        actions={<LineLabelsButton lines={lines} />}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      hasList
+      worksOffline={!orderId}
+      title={t(orderId ? 'newStock.receiptLabels' : 'newStock.title')}>
+      <CardList
+        {...(orderId ? {query: orderReceipts} : {records: deviceTransactions})}
+        renderRecord={renderTransaction}
+        empty={{
+          icon: 'label-multiple-outline',
+          title: t(orderId ? 'newStock.emptyOrder' : 'newStock.empty'),
+          message: !orderId && t('newStock.emptyMessage'),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import {
+  copyCountField,
+  countLabels,
+} from '@aisleworks/domain/labels/printJobs.js';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import AppText from '../../../components/AppText.jsx';
+import FormDialog from '../../../components/form/FormDialog.jsx';
+import NumberField from '../../../components/form/NumberField.jsx';
+import {
+  createPrintJob,
+  updatePrinterSettings,
+} from '../../../redux/printActions.js';
+import {joinDetails} from '../../../utils/format.js';
+import PrinterFields, {getPrinterFieldsSchema} from './PrinterFields.jsx';
+import usePrinter, {useLabelBuilders} from './usePrinter.js';
+
+/**
+ * Asks for the copy count and size, and prints `buildLabels(builders, values)`. `children` are more
+ * fields, whose values start as `initialValues`. It closes without waiting for the printer.
+ */
+export default function PrintDialog({
+  title,
+  buildLabels,
+  initialValues,
+  carton,
+  onJobCreated,
+  onClose,
+  children,
+}) {
+  const {t} = useTranslation('labels');
+  const dispatch = useDispatch();
+  const builders = useLabelBuilders();
+  const {settings, needsSetup, sendJobs} = usePrinter();
+  const settingsSchema = getPrinterFieldsSchema(needsSetup);
+
+  function buildJob(values) {
+    const labels = buildLabels(builders, values);
+    const firstTitle = labels[0].title;
+    return {
+      title:
+        labels.length > 1
+          ? t('titleAndMore', {title: firstTitle, count: labels.length - 1})
+          : firstTitle,
+      labels,
+      copyCount: values.copyCount,
+      carton,
+    };
+  }
+
+  function describeJob(job) {
+    return joinDetails(
+      job.title,
+      copyCountField.safeParse(job.copyCount).success &&
+        t('labelCount', {count: countLabels(job)}),
+    );
+  }
+
+  function submitJob(values) {
+    dispatch(updatePrinterSettings(settingsSchema.parse(values)));
+    const job = dispatch(createPrintJob(buildJob(values)));
+    onJobCreated(job);
+    sendJobs([job]);
+  }
+
+  return (
+    <FormDialog
+      title={title}
+      schema={settingsSchema.extend({copyCount: copyCountField}).loose()}
+      initialValues={{...settings, copyCount: 1, ...initialValues}}
+      submitLabel={t('print')}
+      onSubmit={submitJob}
+      onClose={onClose}>
+      {form => (
+        <>
+          <AppText aria-live="polite">
+            {describeJob(buildJob(form.values))}
+          </AppText>
+          {children}
+          <NumberField
+            name="copyCount"
+            label={t('copies')}
+            inputMode="numeric"
+            onSubmitEditing={form.submit}
+          />
+          <PrinterFields hasConnectionFields={needsSetup} />
+        </>
+      )}
+    </FormDialog>
+  );
+}

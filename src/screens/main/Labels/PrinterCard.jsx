@@ -1,0 +1,92 @@
+import {LABEL_SIZES} from '@aisleworks/domain/labels/printerSettings.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import AppButton from '../../../components/AppButton.jsx';
+import Card from '../../../components/Card.jsx';
+import FormDialog from '../../../components/form/FormDialog.jsx';
+import Icon from '../../../components/Icon.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import {
+  createPrintJob,
+  updatePrinterSettings,
+} from '../../../redux/printActions.js';
+import {showErrorToast} from '../../../utils/toasts.js';
+import PrinterFields, {getPrinterFieldsSchema} from './PrinterFields.jsx';
+import usePrinter, {useLabelBuilders} from './usePrinter.js';
+
+/** A test print replaces a kept one, so that failed attempts do not accumulate. */
+const TEST_JOB_ID = 'test';
+
+export default function PrinterCard() {
+  const {t} = useTranslation('labels');
+  const dispatch = useDispatch();
+  const {buildTestLabel} = useLabelBuilders();
+  const {settings, displayName, usesSocket, needsSetup, isSending, sendJobs} =
+    usePrinter();
+  const [isEditing, setIsEditing] = useState(false);
+  const sizeText = t('sizeOption', LABEL_SIZES[settings.labelSize]);
+  const resolutionText =
+    usesSocket && t('resolutionOption', {dpi: settings.dpi});
+  const editLabel = t(needsSetup ? 'printer.setUp' : 'printer.edit');
+
+  function printTestLabel() {
+    const label = buildTestLabel([sizeText, resolutionText]);
+    const job = {
+      id: TEST_JOB_ID,
+      title: label.title,
+      labels: [label],
+      copyCount: 1,
+    };
+    try {
+      sendJobs([dispatch(createPrintJob(job))]);
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  return (
+    <Card
+      title={displayName}
+      subtitle={
+        usesSocket
+          ? needsSetup && t('printer.noneHint')
+          : t('printer.browserHint')
+      }
+      trailing={<Icon name="printer-outline" />}
+      actions={
+        <>
+          <AppButton
+            isCompact
+            variant="outline"
+            label={editLabel}
+            onPress={() => setIsEditing(true)}
+          />
+          {!needsSetup && (
+            <AppButton
+              isCompact
+              variant="outline"
+              label={t('printer.test')}
+              isLoading={isSending(TEST_JOB_ID)}
+              onPress={printTestLabel}
+            />
+          )}
+        </>
+      }>
+      <KeyValueRow label={t('printer.address')} value={settings.address} />
+      <KeyValueRow label={t('printer.labelSize')} value={sizeText} />
+      <KeyValueRow label={t('printer.resolution')} value={resolutionText} />
+      {isEditing && (
+        <FormDialog
+          title={editLabel}
+          schema={getPrinterFieldsSchema(usesSocket)}
+          initialValues={settings}
+          submitLabel={t('common:save')}
+          onSubmit={values => dispatch(updatePrinterSettings(values))}
+          onClose={() => setIsEditing(false)}>
+          <PrinterFields hasConnectionFields={usesSocket} />
+        </FormDialog>
+      )}
+    </Card>
+  );
+}

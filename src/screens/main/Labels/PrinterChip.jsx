@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import StatusChip from '../../../components/StatusChip.jsx';
+import usePrinter from './usePrinter.js';
+
+export default function PrinterChip() {
+  const {t} = useTranslation('labels');
+  const navigation = useNavigation();
+  const {displayName, needsSetup, jobs} = usePrinter();
+  return jobs.length > 0 ? (
+    <StatusChip
+      icon="printer-alert"
+      tone="warning"
+      label={t('jobs.count', {count: jobs.length})}
+      onPress={() => navigation.navigate('PrintJobs')}
+    />
+  ) : (
+    <StatusChip
+      icon={needsSetup ? 'printer-off-outline' : 'printer-outline'}
+      label={displayName}
+      onPress={() => navigation.navigate('ScannerSettings')}
+    />
+  );
+}
