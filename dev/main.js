@@ -3,6 +3,9 @@ import {createServer as createViteServer} from 'vite';
 import {createBackend} from './backend.js';
 import {dropDatabase, getDatabaseUrl} from './database.js';
 import {loadDemoCompany} from './demo/loadDemoCompany.js';
+import {DEV_API_PREFIX} from './devApi.js';
+import {registerDevRoutes} from './devRoutes.js';
+import {startFakePrinter} from './fakes/fakePrinter.js';
 import {TEST_LOGINS} from './testLogins.js';
 import {createDevViteConfig} from './web/viteConfig.js';
 
@@ -19,6 +22,10 @@ async function startDevelopment() {
     await dropDatabase(databaseUrl);
   }
   const backend = await createBackend({databaseUrl});
+  const printer = await startFakePrinter({
+    port: Number(process.env.FAKE_PRINTER_PORT ?? 0),
+  });
+  registerDevRoutes(backend, printer);
   const apiUrl = await backend.app.listen({
     host: HOST,
     port: Number(process.env.PORT ?? 3000),
@@ -35,7 +42,7 @@ async function startDevelopment() {
     ...createDevViteConfig({isDevelopment: true}),
     configFile: false,
     clearScreen: false,
-    server: {host: HOST, proxy: {'/api': apiUrl}},
+    server: {host: HOST, proxy: {'/api': apiUrl, [DEV_API_PREFIX]: apiUrl}},
   });
   await vite.listen();
 
@@ -48,8 +55,9 @@ async function startDevelopment() {
       `App       ${vite.resolvedUrls.local[0]}`,
       `API       ${apiUrl}/api`,
       `API docs  ${apiUrl}/api/docs`,
+      `Printer   ${printer.address} (fake; the dev page already uses it)`,
       '',
-      'Test logins (the sign-in code is printed here):',
+      'Test logins (the sign-in code appears here and in the dev panel):',
       ...logins.map(([role, {email}]) => `  ${role.padEnd(11)} ${email}`),
       '',
     ].join('\n'),

@@ -12,6 +12,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <aside id="dev-panel" aria-label="Dev panel"></aside>
     <script type="module" src="./main.jsx"></script>
   </body>
 </html>
