@@ -1,27 +1,25 @@
 import {createApi} from '@reduxjs/toolkit/query/react';
 import {selectReplicaScope} from './authSlice.js';
 import {sendRequest} from './requests.js';
-import {cacheResponse} from './responseCacheSlice.js';
+import {cacheResponse, selectCachedData} from './responseCacheSlice.js';
 
 const PAGE_SIZE = 50;
 const ALL_TAGS = ['Api'];
 
 async function runQuery({url, params, keepOffline}, {dispatch, getState}) {
   const {token} = getState().auth;
-  const key = JSON.stringify([selectReplicaScope(getState()), url, params]);
+  const path = selectReplicaScope(getState()) + url;
+  const key = JSON.stringify([path, params]);
   try {
     const data = await dispatch(sendRequest({url, params}));
     if (keepOffline && getState().auth.token === token) {
-      dispatch(cacheResponse({key, data}));
+      dispatch(cacheResponse({key, path, data}));
     }
     return {data};
   } catch ({status, code, message, details}) {
-    const cached =
-      status === 0 &&
-      getState().responseCache.responses.find(response => response.key === key);
-    return cached
-      ? {data: cached.data}
-      : {error: {status, code, message, details}};
+    const data =
+      keepOffline && status === 0 && selectCachedData(getState(), {key, path});
+    return data ? {data} : {error: {status, code, message, details}};
   }
 }
 

@@ -21,4 +21,23 @@ const responseCacheSlice = createSlice({
 
 export const {cacheResponse, clearResponseCache} = responseCacheSlice.actions;
 
+/**
+ * Returns the newest cached data for `key`. A record at `/collection/:id` is also found in the cached
+ * pages of `/collection`, so that every record of a cached list opens offline.
+ */
+export function selectCachedData(state, {key, path}) {
+  for (const response of state.responseCache.responses) {
+    const data =
+      response.key === key
+        ? response.data
+        : response.data.data?.find(
+            record => `${response.path}/${record.id}` === path,
+          );
+    if (data) {
+      return data;
+    }
+  }
+  return undefined;
+}
+
 export default responseCacheSlice.reducer;
