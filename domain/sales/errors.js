@@ -11,12 +11,13 @@ export const createSalesError = defineErrors({
   ],
   STALE_REVISION: [
     409,
-    '{{number}} is now at revision {{currentRevision}}. Load it and edit that revision.',
+    '{{number}} has been changed and is now at revision {{currentRevision}}. Check that revision first.',
   ],
   QUOTE_ALREADY_CONVERTED: [
     409,
     '{{number}} has already been converted to {{salesOrderNumber}}.',
   ],
+  INVALID_OWNER: [422, 'Choose an active sales user or manager.'],
   OPPORTUNITY_EMPTY: [422, 'Add at least one product before creating a quote.'],
   TOTAL_TOO_LARGE: [
     422,

@@ -10,6 +10,7 @@ function RecordForm({
   schema,
   defaultValues,
   onSaved,
+  footer,
   children,
 }) {
   const navigation = useNavigation();
@@ -21,7 +22,7 @@ function RecordForm({
     onSaved: onSaved ?? (() => navigation.goBack()),
   });
   return (
-    <FormScreen form={form} title={title}>
+    <FormScreen form={form} title={title} footer={footer}>
       {children({form, record})}
     </FormScreen>
   );
@@ -30,6 +31,7 @@ function RecordForm({
 /**
  * Creates a record under `url` from `defaultValues`, or edits the record `id`. `children({form,
  * record})` renders the fields. After saving it calls `onSaved(record)`, by default going back.
+ * `footer` is pinned beside the Save button.
  */
 export default function RecordFormScreen({id, ...props}) {
   return id ? (

@@ -25,7 +25,10 @@ export const opportunityRepository = new Repository({
       table: 'opportunity_lines',
       parentColumn: 'opportunityId',
       columns: ['itemId', 'qty', 'price'],
-      lookups: LINE_ITEM_LOOKUPS,
+      lookups: {
+        ...LINE_ITEM_LOOKUPS,
+        listPrice: ['itemId', 'items', 'referenced.unitPrice'],
+      },
       historyLabel: 'sku',
     },
   },

@@ -1,3 +1,6 @@
+import {getUserName} from '@aisleworks/domain/masterData/users.js';
+import {hasPermission} from '@aisleworks/domain/roles.js';
+import {createSalesError} from '@aisleworks/domain/sales/errors.js';
 import {
   assertOpportunityAccess,
   getOpportunityAmount,
@@ -5,12 +8,19 @@ import {
   OPPORTUNITY_DEFAULTS,
   WON_STAGE,
 } from '@aisleworks/domain/sales/opportunities.js';
-import {getUserName} from '@aisleworks/domain/masterData/users.js';
 import {assertUnique, loadReference} from '../../records/references.js';
 import {createRecord, updateRecord} from '../../records/saveRecords.js';
 import {mergeSalesChanges} from '../salesOrders/mergeSalesChanges.js';
 import {userRepository} from '../users/repository.js';
 import {opportunityRepository} from './repository.js';
+
+async function loadOwnerName(trx, ownerId) {
+  const owner = await loadReference(trx, userRepository, ownerId, 'ownerId');
+  if (!owner.active || !hasPermission(owner, 'sell')) {
+    throw createSalesError('INVALID_OWNER', {field: 'ownerId'});
+  }
+  return getUserName(owner);
+}
 
 async function completeOpportunity(trx, user, before, changes) {
   const opportunity = await mergeSalesChanges(
@@ -26,14 +36,11 @@ async function completeOpportunity(trx, user, before, changes) {
     field: 'externalId',
     label: 'The external ID',
   });
-  const owner =
-    opportunity.ownerId &&
-    (await loadReference(trx, userRepository, opportunity.ownerId, 'ownerId'));
-  return {
-    ...opportunity,
-    ownerName: owner && getUserName(owner),
-    amount: getOpportunityAmount(opportunity),
-  };
+  if (opportunity.ownerId !== before?.ownerId) {
+    opportunity.ownerName =
+      opportunity.ownerId && (await loadOwnerName(trx, opportunity.ownerId));
+  }
+  return {...opportunity, amount: getOpportunityAmount(opportunity)};
 }
 
 export async function createOpportunity(trx, user, input) {

@@ -38,7 +38,10 @@ export const quoteRepository = new Repository({
       table: 'quote_lines',
       parentColumn: 'quoteId',
       columns: ['id', 'itemId', 'qty', 'unitPrice'],
-      lookups: LINE_ITEM_LOOKUPS,
+      lookups: {
+        ...LINE_ITEM_LOOKUPS,
+        listPrice: ['itemId', 'items', 'referenced.unitPrice'],
+      },
       historyLabel: 'sku',
     },
   },

@@ -1,5 +1,4 @@
 import {idField, versionField} from '@aisleworks/domain/fields.js';
-import {createSalesError} from '@aisleworks/domain/sales/errors.js';
 import {
   conversionSchema,
   QUOTE_STATUSES,
@@ -29,6 +28,7 @@ import {
 import {quoteRevisionSchema, quoteSchema} from './schemas.js';
 import {
   acceptQuote,
+  assertCurrentRevision,
   convertQuote,
   createQuote,
   getQuote,
@@ -36,6 +36,9 @@ import {
   reviseQuote,
   sendQuote,
 } from './service.js';
+
+// With `revision`, an action applies only to the revision that the user has seen.
+const actionSchema = z.object({revision: versionField.optional()});
 
 function applyFilters(query, filters) {
   applySalesFilters(query, quoteRepository, filters);
@@ -63,9 +66,9 @@ export default function registerQuoteRoutes(app) {
     create: createQuote,
     update: reviseQuote,
     actions: {
-      send: {run: sendQuote},
-      accept: {run: acceptQuote},
-      reject: {run: rejectQuote},
+      send: {run: sendQuote, bodySchema: actionSchema},
+      accept: {run: acceptQuote, bodySchema: actionSchema},
+      reject: {run: rejectQuote, bodySchema: actionSchema},
     },
   });
 
@@ -82,12 +85,7 @@ export default function registerQuoteRoutes(app) {
     handler: ({user, params, body: {revision, ...changes}}) =>
       runInTransaction(db, async trx => {
         const quote = await getQuote(trx, user, params.id, {lock: true});
-        if (quote.revision !== revision) {
-          throw createSalesError('STALE_REVISION', {
-            number: quote.number,
-            currentRevision: quote.revision,
-          });
-        }
+        assertCurrentRevision(quote, revision);
         await reviseQuote(trx, user, quote, changes);
         return quoteRepository.getById(trx, quote.id);
       }),
@@ -100,7 +98,7 @@ export default function registerQuoteRoutes(app) {
       description:
         'A second call returns 409 with the order’s id in `details.salesOrderId`.',
       params: idParamsSchema,
-      body: conversionSchema,
+      body: conversionSchema.extend(actionSchema.shape),
       response: {201: salesOrderSchema},
     },
     async handler({user, params, body}, reply) {

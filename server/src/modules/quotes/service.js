@@ -20,6 +20,16 @@ export async function getQuote(db, user, id, options) {
   return quote;
 }
 
+/** Throws a 409 when the caller names a `revision` other than the current one. */
+export function assertCurrentRevision(quote, revision = quote.revision) {
+  if (revision !== quote.revision) {
+    throw createSalesError('STALE_REVISION', {
+      number: quote.number,
+      currentRevision: quote.revision,
+    });
+  }
+}
+
 async function saveRevision(trx, user, before, changes) {
   const quote = await mergeSalesChanges(trx, before, changes, (line, item) => ({
     unitPrice: line.unitPrice ?? item.unitPrice,
@@ -64,13 +74,17 @@ export function createQuoteFromOpportunity(trx, user, opportunity, quoteId) {
   });
 }
 
+/** Saves the next revision as a draft. Empty `changes` keep the revision and the status. */
 export function reviseQuote(trx, user, quote, changes) {
   assertStatus(quote, QUOTE_ACTIONS.edit);
-  return saveRevision(trx, user, quote, changes);
+  return Object.keys(changes).length > 0
+    ? saveRevision(trx, user, quote, changes)
+    : quote;
 }
 
 function createStatusAction(action, status) {
-  return (trx, user, quote) => {
+  return (trx, user, quote, {revision} = {}) => {
+    assertCurrentRevision(quote, revision);
     assertStatus(quote, QUOTE_ACTIONS[action]);
     return updateRecord(trx, user, quoteRepository, quote, {status});
   };
@@ -81,13 +95,19 @@ export const acceptQuote = createStatusAction('accept', 'accepted');
 export const rejectQuote = createStatusAction('reject', 'rejected');
 
 /** Returns the new sales order. `quote` must be locked, which makes the conversion happen once. */
-export async function convertQuote(trx, user, quote, orderFields) {
+export async function convertQuote(
+  trx,
+  user,
+  quote,
+  {revision, ...orderFields},
+) {
   if (quote.salesOrderId) {
     throw createSalesError(
       'QUOTE_ALREADY_CONVERTED',
       pick(quote, ['number', 'salesOrderId', 'salesOrderNumber']),
     );
   }
+  assertCurrentRevision(quote, revision);
   assertStatus(quote, QUOTE_ACTIONS.convert);
   const order = await createSalesOrder(trx, user, {
     ...pick(quote, Object.keys(salesTermsSchema.shape)),

@@ -1,46 +1,11 @@
-import {getAddressLines} from '@aisleworks/domain/address.js';
 import {useTranslation} from 'react-i18next';
 import Badge from '../../../components/Badge.jsx';
 import Card from '../../../components/Card.jsx';
 import CardList from '../../../components/CardList.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import ChangeRows from '../../../components/records/ChangeRows.jsx';
 import Screen from '../../../components/Screen.jsx';
 import usePagedList from '../../../hooks/usePagedList.js';
-import {
-  formatDate,
-  formatQty,
-  formatTimestamp,
-  joinDetails,
-} from '../../../utils/format.js';
-
-const ENUM_KEY_PREFIXES = {
-  status: 'status',
-  state: 'status',
-  role: 'roles',
-  tracking: 'tracking',
-};
-
-function formatHistoryValue(t, field, value) {
-  if (value === null) {
-    return t('home:history.noValue');
-  }
-  if (ENUM_KEY_PREFIXES[field]) {
-    return t(`${ENUM_KEY_PREFIXES[field]}.${value}`);
-  }
-  switch (typeof value) {
-    case 'number':
-      return formatQty(value);
-    case 'boolean':
-      return t(value ? 'yes' : 'no');
-    case 'object':
-      return (Array.isArray(value) ? value : getAddressLines(value)).join(', ');
-    default:
-      return (
-        (/At$/.test(field) && formatTimestamp(value)) ||
-        (/(Date|End|Until)$/.test(field) ? formatDate(value) : value)
-      );
-  }
-}
+import {formatTimestamp, joinDetails} from '../../../utils/format.js';
 
 function HistoryCard({entry}) {
   const {t} = useTranslation();
@@ -54,15 +19,7 @@ function HistoryCard({entry}) {
       trailing={
         <Badge label={t('home:history.version', {version: entry.version})} />
       }>
-      {entry.changes.map(({field, line, oldValue, newValue}, index) => (
-        <KeyValueRow
-          key={index}
-          label={joinDetails(line, t(`fields.${field}`))}
-          value={[oldValue, newValue]
-            .map(value => formatHistoryValue(t, field, value))
-            .join(' → ')}
-        />
-      ))}
+      <ChangeRows changes={entry.changes} />
     </Card>
   );
 }

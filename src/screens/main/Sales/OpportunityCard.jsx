@@ -1,0 +1,35 @@
+import {OPPORTUNITY_STAGES} from '@aisleworks/domain/sales/opportunities.js';
+import {useTranslation} from 'react-i18next';
+import Badge from '../../../components/Badge.jsx';
+import Card from '../../../components/Card.jsx';
+import useSession from '../../../hooks/useSession.js';
+import {joinDetails} from '../../../utils/format.js';
+import useMoneyFormatter from './useMoneyFormatter.js';
+
+const BADGE_PROPS_BY_STATUS = {
+  open: {tone: 'info', icon: 'bullseye-arrow'},
+  won: {tone: 'success', icon: 'trophy-outline'},
+  lost: {tone: 'danger', icon: 'close'},
+};
+
+export default function OpportunityCard({opportunity, onPress, children}) {
+  const {t} = useTranslation('sales');
+  const {isPermitted} = useSession();
+  const formatAmount = useMoneyFormatter();
+  const {name, customerName, ownerName, stage, status, amount} = opportunity;
+  return (
+    <Card
+      title={name}
+      subtitle={joinDetails(customerName, isPermitted('manage') && ownerName)}
+      trailing={formatAmount(amount)}
+      onPress={onPress}>
+      <Badge
+        label={
+          OPPORTUNITY_STAGES.includes(stage) ? t(`stages.${stage}`) : stage
+        }
+        {...BADGE_PROPS_BY_STATUS[status]}
+      />
+      {children}
+    </Card>
+  );
+}

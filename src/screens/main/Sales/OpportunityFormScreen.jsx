@@ -1,0 +1,85 @@
+import {getUserName} from '@aisleworks/domain/masterData/users.js';
+import {
+  OPPORTUNITY_DEFAULTS,
+  OPPORTUNITY_STAGES,
+  opportunityInputSchema,
+} from '@aisleworks/domain/sales/opportunities.js';
+import {useTranslation} from 'react-i18next';
+import FieldRow from '../../../components/form/FieldRow.jsx';
+import NumberField from '../../../components/form/NumberField.jsx';
+import SelectField from '../../../components/form/SelectField.jsx';
+import TextField from '../../../components/form/TextField.jsx';
+import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import useSession from '../../../hooks/useSession.js';
+import CustomerField from './CustomerField.jsx';
+import PricedLinesField from './PricedLinesField.jsx';
+import {requirePrices} from './requirePrices.js';
+
+const schema = requirePrices(opportunityInputSchema, 'price');
+
+export default function OpportunityFormScreen({navigation, route}) {
+  const {t} = useTranslation('sales');
+  const {user, isPermitted} = useSession();
+  const id = route.params?.id;
+  return (
+    <RecordFormScreen
+      id={id}
+      title={t(id ? 'opportunity.edit' : 'opportunity.new')}
+      url="/opportunities"
+      schema={schema}
+      defaultValues={{
+        ...OPPORTUNITY_DEFAULTS,
+        name: '',
+        customerId: null,
+        ownerId: user.id,
+        ownerName: getUserName(user),
+      }}
+      onSaved={
+        id
+          ? undefined
+          : saved => navigation.replace('Opportunity', {id: saved.id})
+      }>
+      {({form: {values}}) => (
+        <>
+          <TextField name="name" label={t('common:fields.name')} />
+          <CustomerField />
+          <FieldRow minWidth={200}>
+            <SelectField
+              name="stage"
+              label={t('common:fields.stage')}
+              initialLabel={values.stage}
+              options={OPPORTUNITY_STAGES.map(stage => ({
+                value: stage,
+                label: t(`stages.${stage}`),
+              }))}
+            />
+            {isPermitted('manage') && (
+              <SelectField
+                name="ownerId"
+                label={t('common:fields.ownerName')}
+                initialLabel={values.ownerName}
+                url="/users"
+                toOption={owner => ({
+                  label: getUserName(owner),
+                  description: t(`common:roles.${owner.role}`),
+                })}
+              />
+            )}
+          </FieldRow>
+          <PricedLinesField
+            title={t('opportunity.products')}
+            priceField="price"
+          />
+          {values.lines.length === 0 && (
+            <NumberField
+              name="amount"
+              label={t('opportunity.estimate')}
+              hint={t('opportunity.estimateHint')}
+            />
+          )}
+          <TextField multiline name="note" label={t('common:fields.note')} />
+        </>
+      )}
+    </RecordFormScreen>
+  );
+}

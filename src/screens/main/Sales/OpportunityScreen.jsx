@@ -1,0 +1,120 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v7 as createUuid} from 'uuid';
+import AppButton from '../../../components/AppButton.jsx';
+import CardList from '../../../components/CardList.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import Notice from '../../../components/Notice.jsx';
+import RecordActions from '../../../components/records/RecordActions.jsx';
+import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import Screen from '../../../components/Screen.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import useResource from '../../../hooks/useResource.js';
+import useSession from '../../../hooks/useSession.js';
+import useWrite from '../../../hooks/useWrite.js';
+import {joinDetails} from '../../../utils/format.js';
+import EditButton from './EditButton.jsx';
+import LineCard from './LineCard.jsx';
+import LinkRow from './LinkRow.jsx';
+import OpportunityCard from './OpportunityCard.jsx';
+
+function OpportunityDetail({opportunity}) {
+  const {t} = useTranslation('sales');
+  const navigation = useNavigation();
+  const {isOnline} = useSession();
+  const {runWrite, isWriting} = useWrite();
+  const {id, name, lines} = opportunity;
+  const quotes = useResource('/quotes', {params: {opportunityId: id}}).data
+    ?.data;
+  // The id makes a retry after a lost response open the quote instead of creating a second one.
+  const [quoteId, setQuoteId] = useState(createUuid);
+
+  function createQuote() {
+    runWrite(
+      {url: `/opportunities/${id}/quote`, data: {id: quoteId}},
+      {
+        successMessage: t('opportunity.quoteCreated'),
+        onSuccess(quote) {
+          setQuoteId(createUuid());
+          navigation.push('Quote', {id: quote.id});
+        },
+      },
+    );
+  }
+
+  return (
+    <Screen
+      hasList
+      title={t('opportunity.title')}
+      footer={
+        <>
+          <EditButton screen="OpportunityForm" id={id} />
+          <AppButton
+            label={t('opportunity.createQuote')}
+            disabled={!isOnline || lines.length === 0}
+            isLoading={isWriting}
+            onPress={createQuote}
+          />
+        </>
+      }>
+      <CardList
+        records={lines}
+        getKey={(line, index) => index}
+        renderRecord={line => <LineCard line={line} />}
+        header={
+          <>
+            <OpportunityCard opportunity={opportunity}>
+              <KeyValueRow
+                label={t('common:fields.externalId')}
+                value={opportunity.externalId}
+              />
+              <KeyValueRow
+                label={t('common:fields.note')}
+                value={opportunity.note}
+              />
+              {quotes?.map(quote => (
+                <LinkRow
+                  key={quote.id}
+                  screen="Quote"
+                  id={quote.id}
+                  label={t('quote.title')}
+                  value={joinDetails(
+                    quote.number,
+                    t(`common:status.${quote.status}`),
+                  )}
+                />
+              ))}
+            </OpportunityCard>
+            <RecordActions
+              url="/opportunities"
+              record={opportunity}
+              name={name}
+              deleteMessage={
+                isOnline &&
+                quotes?.length === 0 &&
+                t('opportunity.deleteMessage')
+              }
+            />
+            <SectionTitle>{t('opportunity.products')}</SectionTitle>
+            {lines.length === 0 && (
+              <Notice message={t('opportunity.noProducts')} />
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+export default function OpportunityScreen({route}) {
+  const {t} = useTranslation('sales');
+  return (
+    <RecordLoader
+      keepOffline
+      title={t('opportunity.title')}
+      url={`/opportunities/${route.params.id}`}>
+      {opportunity => <OpportunityDetail opportunity={opportunity} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,145 @@
+import {getRemainder, sumDecimals} from '@aisleworks/domain/decimal.js';
+import {decimalField} from '@aisleworks/domain/fields.js';
+import {discountField} from '@aisleworks/domain/sales/discount.js';
+import {
+  calculateTotals,
+  getLinePricing,
+} from '@aisleworks/domain/sales/totals.js';
+import {listAvailableStock} from '@aisleworks/domain/stock/availability.js';
+import {useFormikContext} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../../components/AppText.jsx';
+import Badge from '../../../components/Badge.jsx';
+import FieldRow from '../../../components/form/FieldRow.jsx';
+import ItemLinesField from '../../../components/form/ItemLinesField.jsx';
+import NumberField from '../../../components/form/NumberField.jsx';
+import ScanBar from '../../../components/scan/ScanBar.jsx';
+import useResource from '../../../hooks/useResource.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {formatQty} from '../../../utils/format.js';
+import useMoneyFormatter from './useMoneyFormatter.js';
+
+function isPriced(line) {
+  return Object.values(getLinePricing(line)).every(
+    value => decimalField.safeParse(value).success,
+  );
+}
+
+function LineSummary({line, promisedQty = 0}) {
+  const {t} = useTranslation('sales');
+  const {state, today} = useWarehouse();
+  const formatAmount = useMoneyFormatter();
+  const availableQty = getRemainder(
+    sumDecimals(listAvailableStock(state, line.itemId, today)),
+    promisedQty,
+  );
+  const isShort = availableQty === 0 || getLinePricing(line).qty > availableQty;
+  return (
+    <View style={styles.summary}>
+      <Badge
+        tone={isShort ? 'warning' : 'success'}
+        icon={isShort ? 'alert-outline' : 'check'}
+        label={t('lines.available', {qty: formatQty(availableQty)})}
+      />
+      {promisedQty > 0 && (
+        <AppText variant="caption">
+          {t('lines.promised', {qty: formatQty(promisedQty)})}
+        </AppText>
+      )}
+      {isPriced(line) && (
+        <AppText variant="strong" style={styles.amount}>
+          {formatAmount(calculateTotals({lines: [line]}).total)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** The form's total as it is typed. It shows a dash while a quantity, price or discount is invalid. */
+export function LiveTotal() {
+  const {t} = useTranslation();
+  const formatAmount = useMoneyFormatter();
+  const {lines, discountPct = 0} = useFormikContext().values;
+  const isComplete =
+    lines.every(isPriced) && discountField.safeParse(discountPct).success;
+  const text = isComplete
+    ? formatAmount(calculateTotals({lines, discountPct}).total)
+    : '–';
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${t('fields.total')} ${text}`}
+      style={styles.total}>
+      <AppText variant="label">{t('fields.total')}</AppText>
+      <AppText variant="title">{text}</AppText>
+    </View>
+  );
+}
+
+/**
+ * The lines of a sales form, with list prices and the stock that no order has claimed. `orderId`
+ * names the edited sales order, whose own lines claim nothing.
+ */
+export default function PricedLinesField({
+  title,
+  qtyField = 'qty',
+  priceField = 'unitPrice',
+  orderId,
+}) {
+  const {t} = useTranslation('sales');
+  const formatAmount = useMoneyFormatter();
+  const {data: demand} = useResource('/sales-demand', {
+    params: {excludedOrderId: orderId},
+  });
+
+  function renderFields(path, line) {
+    return (
+      <>
+        <FieldRow minWidth={110}>
+          <NumberField
+            name={`${path}.${qtyField}`}
+            label={t('common:fields.qty')}
+          />
+          <NumberField
+            name={`${path}.${priceField}`}
+            label={t('common:fields.unitPrice')}
+            hint={
+              line.listPrice
+                ? t('lines.listPrice', {price: formatAmount(line.listPrice)})
+                : undefined
+            }
+          />
+        </FieldRow>
+        <LineSummary line={line} promisedQty={demand?.[line.itemId]} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ItemLinesField
+        title={title}
+        qtyField={qtyField}
+        createLine={item => ({
+          [priceField]: item.unitPrice,
+          listPrice: item.unitPrice,
+        })}
+        renderFields={renderFields}
+      />
+      <ScanBar prompt={t('lines.scan')} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
+  amount: {flexGrow: 1, textAlign: 'right'},
+  total: {flexGrow: 1, flexShrink: 1, justifyContent: 'center'},
+});

@@ -1,0 +1,35 @@
+import {quoteInputSchema} from '@aisleworks/domain/sales/quotes.js';
+import {useTranslation} from 'react-i18next';
+import Notice from '../../../components/Notice.jsx';
+import {requirePrices} from './requirePrices.js';
+import SalesDocumentForm from './SalesDocumentForm.jsx';
+
+const schema = requirePrices(quoteInputSchema);
+
+export default function QuoteFormScreen({route}) {
+  const {t} = useTranslation('sales');
+  const id = route.params?.id;
+  return (
+    <SalesDocumentForm
+      id={id}
+      title={t(id ? 'quote.edit' : 'quote.new')}
+      url="/quotes"
+      schema={schema}
+      detailScreen="Quote"
+      dateField="validUntil"
+      renderNotice={({number, revision, status}) => (
+        <Notice
+          message={t(
+            status === 'draft'
+              ? 'quote.nextRevision'
+              : 'quote.nextRevisionAsDraft',
+            {
+              number,
+              revision: revision + 1,
+            },
+          )}
+        />
+      )}
+    />
+  );
+}

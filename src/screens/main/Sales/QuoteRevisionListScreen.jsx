@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import AppText from '../../../components/AppText.jsx';
+import Card from '../../../components/Card.jsx';
+import CardList from '../../../components/CardList.jsx';
+import ChangeRows from '../../../components/records/ChangeRows.jsx';
+import Screen from '../../../components/Screen.jsx';
+import usePagedList from '../../../hooks/usePagedList.js';
+import useResource from '../../../hooks/useResource.js';
+import {formatTimestamp, joinDetails} from '../../../utils/format.js';
+import useMoneyFormatter from './useMoneyFormatter.js';
+
+const MAX_LISTED_CHANGE_COUNT = 8;
+
+export default function QuoteRevisionListScreen({navigation, route}) {
+  const {t} = useTranslation('sales');
+  const formatAmount = useMoneyFormatter();
+  const {id} = route.params;
+  const {data: quote} = useResource(`/quotes/${id}`, {keepOffline: true});
+  const query = usePagedList(`/quotes/${id}/revisions`, {keepOffline: true});
+
+  function renderRevision({revision, userName, createdAt, total, changes}) {
+    const unlistedCount = changes.length - MAX_LISTED_CHANGE_COUNT;
+    return (
+      <Card
+        title={t('quote.revision', {revision})}
+        subtitle={joinDetails(userName, formatTimestamp(createdAt))}
+        trailing={formatAmount(total)}
+        onPress={() =>
+          navigation.navigate('QuoteRevision', {id, revision: String(revision)})
+        }>
+        <ChangeRows changes={changes.slice(0, MAX_LISTED_CHANGE_COUNT)} />
+        {unlistedCount > 0 && (
+          <AppText variant="caption">
+            {t('quote.moreChanges', {count: unlistedCount})}
+          </AppText>
+        )}
+      </Card>
+    );
+  }
+
+  return (
+    <Screen hasList title={t('quote.revisions')} subtitle={quote?.number}>
+      <CardList
+        query={query}
+        getKey={({revision}) => revision}
+        renderRecord={renderRevision}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,156 @@
+import {
+  isQuoteExpired,
+  QUOTE_ACTIONS,
+} from '@aisleworks/domain/sales/quotes.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import Card from '../../../components/Card.jsx';
+import CardList from '../../../components/CardList.jsx';
+import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import Notice from '../../../components/Notice.jsx';
+import RecordActions from '../../../components/records/RecordActions.jsx';
+import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import Screen from '../../../components/Screen.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import StageTrack from '../../../components/StageTrack.jsx';
+import StatusBadge from '../../../components/StatusBadge.jsx';
+import useSession from '../../../hooks/useSession.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWrite from '../../../hooks/useWrite.js';
+import {formatDate} from '../../../utils/format.js';
+import ConvertQuoteDialog from './ConvertQuoteDialog.jsx';
+import EditButton from './EditButton.jsx';
+import LineCard from './LineCard.jsx';
+import LinkRow from './LinkRow.jsx';
+import {QUOTE_STAGES} from './stages.js';
+import TermsRows from './TermsRows.jsx';
+
+const STATUS_ACTIONS = ['send', 'accept', 'convert', 'reject'];
+
+function QuoteSummary({quote}) {
+  const {t} = useTranslation('sales');
+  const {today} = useWarehouse();
+  return (
+    <Card
+      title={quote.customerName}
+      subtitle={t('quote.revision', {revision: quote.revision})}
+      trailing={<StatusBadge status={quote.status} />}>
+      <StageTrack stages={QUOTE_STAGES} current={quote.status} />
+      {isQuoteExpired(quote, today) && (
+        <Notice
+          tone="warning"
+          message={t('quote.expired', {date: formatDate(quote.validUntil)})}
+        />
+      )}
+      <TermsRows record={quote} />
+      <LinkRow
+        screen="SalesOrder"
+        id={quote.salesOrderId}
+        label={t('order.title')}
+        value={quote.salesOrderNumber}
+      />
+      <LinkRow
+        screen="Opportunity"
+        id={quote.opportunityId}
+        label={t('opportunity.title')}
+        value={quote.opportunityName}
+      />
+      <LinkRow
+        screen="QuoteRevisions"
+        id={quote.id}
+        label={t('quote.revisions')}
+        value={quote.revision}
+      />
+    </Card>
+  );
+}
+
+function QuoteDetail({quote}) {
+  const {t} = useTranslation('sales');
+  const {isOnline} = useSession();
+  const {runWrite, isWriting} = useWrite();
+  const [isConverting, setIsConverting] = useState(false);
+  const isAllowed = action => QUOTE_ACTIONS[action].includes(quote.status);
+  const [mainAction, ...otherActions] = STATUS_ACTIONS.filter(isAllowed);
+
+  function runAction(action) {
+    if (action === 'convert') {
+      setIsConverting(true);
+    } else {
+      runWrite({
+        url: `/quotes/${quote.id}/${action}`,
+        data: {revision: quote.revision},
+      });
+    }
+  }
+
+  function renderActionButton(action, props) {
+    return (
+      <AppButton
+        key={action}
+        label={t(`quote.actions.${action}`)}
+        disabled={!isOnline || isWriting}
+        onPress={() => runAction(action)}
+        {...props}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      hasList
+      title={quote.number}
+      subtitle={t('quote.title')}
+      footer={
+        isAllowed('edit') && (
+          <>
+            <EditButton screen="QuoteForm" id={quote.id} />
+            {mainAction && renderActionButton(mainAction)}
+          </>
+        )
+      }>
+      <CardList
+        records={quote.lines}
+        renderRecord={line => <LineCard line={line} />}
+        header={
+          <>
+            <QuoteSummary quote={quote} />
+            <RecordActions url="/quotes" record={quote} name={quote.number}>
+              {otherActions.map(action =>
+                renderActionButton(action, {
+                  isCompact: true,
+                  variant: 'outline',
+                }),
+              )}
+              <ModuleSlot
+                name="quoteActions"
+                quote={quote}
+                revision={quote.revision}
+              />
+            </RecordActions>
+            <SectionTitle>{t('common:lines.title')}</SectionTitle>
+          </>
+        }
+      />
+      {isConverting && (
+        <ConvertQuoteDialog
+          quote={quote}
+          onClose={() => setIsConverting(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function QuoteScreen({route}) {
+  const {t} = useTranslation('sales');
+  return (
+    <RecordLoader
+      keepOffline
+      title={t('quote.title')}
+      url={`/quotes/${route.params.id}`}>
+      {quote => <QuoteDetail quote={quote} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,72 @@
+import {getMaxDiscountPct} from '@aisleworks/domain/sales/discount.js';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import AddressFields from '../../../components/form/AddressFields.jsx';
+import DateField from '../../../components/form/DateField.jsx';
+import FieldRow from '../../../components/form/FieldRow.jsx';
+import NumberField from '../../../components/form/NumberField.jsx';
+import TextField from '../../../components/form/TextField.jsx';
+import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import useSession from '../../../hooks/useSession.js';
+import CustomerField from './CustomerField.jsx';
+import PricedLinesField, {LiveTotal} from './PricedLinesField.jsx';
+
+const DEFAULT_VALUES = {customerId: null, discountPct: 0, lines: []};
+
+/** The editor of a quote or a sales order. A new record opens in `detailScreen` once it is saved. */
+export default function SalesDocumentForm({
+  id,
+  detailScreen,
+  dateField,
+  linesProps,
+  renderNotice,
+  ...formProps
+}) {
+  const {t} = useTranslation('sales');
+  const navigation = useNavigation();
+  const {user} = useSession();
+  return (
+    <RecordFormScreen
+      id={id}
+      defaultValues={DEFAULT_VALUES}
+      footer={<LiveTotal />}
+      onSaved={
+        id
+          ? undefined
+          : saved => navigation.replace(detailScreen, {id: saved.id})
+      }
+      {...formProps}>
+      {({record}) => (
+        <>
+          {record && renderNotice?.(record)}
+          <CustomerField />
+          <PricedLinesField {...linesProps} />
+          <SectionTitle>{t('terms')}</SectionTitle>
+          <FieldRow minWidth={170}>
+            <NumberField
+              name="discountPct"
+              emptyValue={0}
+              label={t('common:fields.discountPct')}
+              hint={t('discountHint', {
+                maxDiscountPct: getMaxDiscountPct(user),
+              })}
+            />
+            <DateField
+              name={dateField}
+              label={t(`common:fields.${dateField}`)}
+            />
+          </FieldRow>
+          <TextField
+            isCode
+            name="customerReference"
+            label={t('common:fields.customerReference')}
+          />
+          <TextField multiline name="note" label={t('common:fields.note')} />
+          <SectionTitle>{t('common:fields.shipTo')}</SectionTitle>
+          <AddressFields name="shipTo" />
+        </>
+      )}
+    </RecordFormScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Card from '../../../components/Card.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import PdfButton from '../../../components/PdfButton.jsx';
+import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import StageTrack from '../../../components/StageTrack.jsx';
+import StatusBadge from '../../../components/StatusBadge.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {joinDetails} from '../../../utils/format.js';
+import useMoneyFormatter from './useMoneyFormatter.js';
+
+/**
+ * The list of quotes or sales orders, narrowed by the route's `filter` and `itemId`. `extraFilters`
+ * precede one filter per status, and `renderDetails(record)` adds rows to each card.
+ */
+export default function SalesDocumentList({
+  url,
+  detailScreen,
+  stages,
+  statuses,
+  extraFilters,
+  renderDetails,
+  ...listProps
+}) {
+  const {t} = useTranslation('sales');
+  const navigation = useNavigation();
+  const {filter, itemId} = useRoute().params ?? {};
+  const {state} = useWarehouse();
+  const formatAmount = useMoneyFormatter();
+
+  function renderCard(record) {
+    return (
+      <Card
+        title={record.number}
+        subtitle={joinDetails(record.customerName, record.customerReference)}
+        trailing={<StatusBadge status={record.status} />}
+        actions={
+          <PdfButton url={`${url}/${record.id}/pdf`} name={record.number} />
+        }
+        style={styles.card}
+        onPress={() => navigation.navigate(detailScreen, {id: record.id})}>
+        <StageTrack stages={stages} current={record.status} />
+        <KeyValueRow
+          isEmphasized
+          label={t('lines.count', {count: record.lines.length})}
+          value={formatAmount(record.total)}
+        />
+        {renderDetails(record)}
+      </Card>
+    );
+  }
+
+  return (
+    <RecordListScreen
+      keepOffline
+      url={url}
+      params={{itemId}}
+      subtitle={state.get('items', itemId)?.name}
+      initialFilter={filter}
+      filters={[
+        {value: 'all', label: t('common:all')},
+        ...extraFilters,
+        ...statuses.map(status => ({
+          value: status,
+          label: t(`common:status.${status}`),
+          params: {status},
+        })),
+      ]}
+      renderRecord={renderCard}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({card: {flexGrow: 1}});

@@ -1,0 +1,235 @@
+import {getQtyToPick} from '@aisleworks/domain/fulfilment/pick.js';
+import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/sales/salesOrders.js';
+import {groupBy, keyBy} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import Card from '../../../components/Card.jsx';
+import CardList from '../../../components/CardList.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import Notice from '../../../components/Notice.jsx';
+import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import RecordActions from '../../../components/records/RecordActions.jsx';
+import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import Screen from '../../../components/Screen.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import StageTrack from '../../../components/StageTrack.jsx';
+import StatusBadge from '../../../components/StatusBadge.jsx';
+import useConfirm from '../../../hooks/useConfirm.js';
+import useSession from '../../../hooks/useSession.js';
+import useWrite from '../../../hooks/useWrite.js';
+import {formatQty, formatTimestamp} from '../../../utils/format.js';
+import EditButton from './EditButton.jsx';
+import LineCard from './LineCard.jsx';
+import LinkRow from './LinkRow.jsx';
+import OrderStockCard, {TrackingText} from './OrderStockCard.jsx';
+import {ORDER_STAGES} from './stages.js';
+import TermsRows from './TermsRows.jsx';
+
+function OrderSummary({order}) {
+  const {t} = useTranslation('sales');
+  const isRemainderCancelled =
+    order.status === 'shipped' &&
+    !order.backorderId &&
+    order.lines.some(line => getQtyToPick(line) > 0);
+  return (
+    <Card
+      title={order.customerName}
+      trailing={<StatusBadge status={order.status} />}>
+      <StageTrack stages={ORDER_STAGES} current={order.status} />
+      {isRemainderCancelled && (
+        <Notice tone="warning" message={t('order.remainderCancelled')} />
+      )}
+      <KeyValueRow
+        label={t('common:fields.pickerName')}
+        value={order.pickerName}
+      />
+      <KeyValueRow
+        label={t('common:fields.shippedAt')}
+        value={order.shippedAt && formatTimestamp(order.shippedAt)}
+      />
+      <KeyValueRow label={t('common:fields.carrier')} value={order.carrier} />
+      <KeyValueRow
+        label={t('common:fields.trackingNo')}
+        value={order.trackingNo}
+      />
+      <TermsRows record={order} />
+      <LinkRow
+        screen="Quote"
+        id={order.quoteId}
+        label={t('quote.title')}
+        value={order.quoteNumber}
+      />
+      <LinkRow
+        screen="SalesOrder"
+        id={order.backorderOfId}
+        label={t('order.original')}
+        value={order.backorderOfNumber}
+      />
+      <LinkRow
+        screen="SalesOrder"
+        id={order.backorderId}
+        label={t('order.backorder')}
+        value={order.backorderNumber}
+      />
+    </Card>
+  );
+}
+
+function OrderLineCard({line, status, allocations = []}) {
+  const {t} = useTranslation('sales');
+  const isShipped = status === 'shipped';
+  return (
+    <LineCard line={line}>
+      {!['open', 'cancelled'].includes(status) && (
+        <QuantityStrip
+          values={[
+            [t('common:fields.qtyOrdered'), line.qtyOrdered],
+            [
+              t(
+                isShipped ? 'common:status.shipped' : 'common:fields.qtyPicked',
+              ),
+              line.qtyPicked,
+            ],
+            [
+              t(status === 'picking' ? 'order.toPick' : 'order.short'),
+              getQtyToPick(line),
+            ],
+          ]}
+        />
+      )}
+      <TrackingText stock={allocations} />
+      <KeyValueRow
+        label={t('common:fields.shortReason')}
+        value={line.shortReason}
+      />
+    </LineCard>
+  );
+}
+
+function CancelOrderButton({order: {id, number, allocations}}) {
+  const {t} = useTranslation('sales');
+  const confirm = useConfirm();
+  const {isOnline} = useSession();
+  const {runWrite, isWriting} = useWrite();
+
+  async function cancelOrder() {
+    const question = {
+      title: t('order.cancelTitle', {number}),
+      message: t(
+        allocations.length > 0
+          ? 'order.cancelPickedMessage'
+          : 'order.cancelMessage',
+      ),
+      confirmLabel: t('order.cancel'),
+      cancelLabel: t('order.keep'),
+      isDestructive: true,
+    };
+    if (await confirm(question)) {
+      runWrite(
+        {url: `/sales-orders/${id}/cancel`},
+        {successMessage: t('order.cancelled', {number})},
+      );
+    }
+  }
+
+  return (
+    <AppButton
+      variant="danger"
+      label={t('order.cancel')}
+      disabled={!isOnline}
+      isLoading={isWriting}
+      onPress={cancelOrder}
+    />
+  );
+}
+
+function OrderDetail({order}) {
+  const {t} = useTranslation('sales');
+  const {id, number, status, lines, cartons, returns} = order;
+  const linesByItemId = keyBy(lines, line => line.itemId);
+  const allocationsByItemId = groupBy(order.allocations, stock => stock.itemId);
+
+  function renderCarton(carton) {
+    return (
+      <>
+        {carton === cartons[0] && (
+          <SectionTitle>{t('fulfilment:cartons')}</SectionTitle>
+        )}
+        <OrderStockCard
+          title={carton.number}
+          trailing={t('fulfilment:pack.kilograms', {
+            weight: formatQty(carton.weightKg),
+          })}
+          stock={carton.lines}
+          linesByItemId={linesByItemId}
+        />
+      </>
+    );
+  }
+
+  // Allocations are per item, so an item on several lines shows them once.
+  function renderLine(line) {
+    const isLastOfItem = linesByItemId[line.itemId] === line;
+    return (
+      <OrderLineCard
+        line={line}
+        status={status}
+        allocations={isLastOfItem ? allocationsByItemId[line.itemId] : []}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      hasList
+      title={number}
+      subtitle={t('order.title')}
+      footer={
+        SALES_ORDER_ACTIONS.cancel.includes(status) && (
+          <>
+            <CancelOrderButton order={order} />
+            {SALES_ORDER_ACTIONS.edit.includes(status) && (
+              <EditButton variant="primary" screen="SalesOrderForm" id={id} />
+            )}
+          </>
+        )
+      }>
+      <CardList
+        records={[...lines, ...cartons]}
+        renderRecord={(record, index) =>
+          index < lines.length ? renderLine(record) : renderCarton(record)
+        }
+        header={
+          <>
+            <OrderSummary order={order} />
+            <RecordActions url="/sales-orders" record={order} name={number}>
+              <ModuleSlot name="salesOrderActions" order={order} />
+            </RecordActions>
+            <SectionTitle>{t('common:lines.title')}</SectionTitle>
+          </>
+        }
+        footer={
+          returns.length > 0 && (
+            <>
+              <SectionTitle>{t('order.returns')}</SectionTitle>
+              <OrderStockCard stock={returns} linesByItemId={linesByItemId} />
+            </>
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+export default function SalesOrderScreen({route}) {
+  const {t} = useTranslation('sales');
+  return (
+    <RecordLoader
+      keepOffline
+      title={t('order.title')}
+      url={`/sales-orders/${route.params.id}`}>
+      {order => <OrderDetail order={order} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,48 @@
+import {getAddressLines} from '@aisleworks/domain/address.js';
+import {calculateTotals} from '@aisleworks/domain/sales/totals.js';
+import {useTranslation} from 'react-i18next';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import {formatDate, formatQty} from '../../../utils/format.js';
+import useMoneyFormatter from './useMoneyFormatter.js';
+
+/** The rows that a quote and a sales order share, ending with the total. */
+export default function TermsRows({record}) {
+  const {t} = useTranslation('sales');
+  const formatAmount = useMoneyFormatter();
+  const {subtotal, discount, total} = calculateTotals(record);
+  return (
+    <>
+      <KeyValueRow
+        label={t('common:fields.customerReference')}
+        value={record.customerReference}
+      />
+      <KeyValueRow
+        label={t('common:fields.validUntil')}
+        value={formatDate(record.validUntil)}
+      />
+      <KeyValueRow
+        label={t('common:fields.dueDate')}
+        value={formatDate(record.dueDate)}
+      />
+      <KeyValueRow
+        label={t('common:fields.shipTo')}
+        value={getAddressLines(record.shipTo).join('\n')}
+      />
+      <KeyValueRow label={t('common:fields.note')} value={record.note} />
+      {record.discountPct > 0 && (
+        <>
+          <KeyValueRow label={t('subtotal')} value={formatAmount(subtotal)} />
+          <KeyValueRow
+            label={t('discount', {discountPct: formatQty(record.discountPct)})}
+            value={`−${formatAmount(discount)}`}
+          />
+        </>
+      )}
+      <KeyValueRow
+        isEmphasized
+        label={t('totalBeforeTax')}
+        value={formatAmount(total)}
+      />
+    </>
+  );
+}
