@@ -1,18 +1,28 @@
+import {assertStatus} from '@aisleworks/domain/errors.js';
 import {useNavigation} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
+import useDocumentScanHandler from './useDocumentScanHandler.js';
 import useModuleEntries from './useModuleEntries.js';
-import useScanHandler, {rejectResolution} from './useScanHandler.js';
+import {rejectResolution} from './useScanHandler.js';
 
-/** A scan handler that opens whatever is scanned, through the modules' `scanTargets`. */
+/**
+ * A scan handler that opens whatever is scanned, through the modules' `scanTargets`. A document that
+ * the replica does not hold is offered only to targets with `acceptsRemote`.
+ */
 export default function useScanNavigation() {
   const navigation = useNavigation();
   const targets = sortBy(useModuleEntries('scanTargets'), [
     target => target.priority ?? 0,
   ]);
-  return useScanHandler((resolution, state) => {
+  return useDocumentScanHandler((resolution, state) => {
     const route = targets
+      .filter(target => target.acceptsRemote || !resolution.isRemote)
       .map(target => target.getRoute(resolution, state))
       .find(Boolean);
+    if (!route && resolution.kind === 'document') {
+      // The role has no screen for a document in this status, such as a cancelled order.
+      assertStatus(resolution.record, []);
+    }
     return route ? navigation.navigate(...route) : rejectResolution(resolution);
   });
 }

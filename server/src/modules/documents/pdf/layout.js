@@ -10,6 +10,7 @@ const PAGE_MARGIN = 44;
 const COLUMN_GAP = 18;
 const CELL_PADDING = 6;
 const TITLE_WIDTH = 210;
+const SHORT_TEXT_PATTERN = /^.{0,255}$/;
 const COLORS = {
   primary: '#1A1C22',
   text: '#1E293B',
@@ -140,13 +141,17 @@ function buildTable({title, columns, rows}, width) {
       alignment,
     })),
   ];
+  // pdfmake cannot place an unbreakable row that is taller than a page.
+  const hasShortRows = rows
+    .flat(2)
+    .every(text => SHORT_TEXT_PATTERN.test(text));
   return {
     marginTop: 16,
     layout: TABLE_LAYOUT,
     table: {
       headerRows: headerRows.length,
-      keepWithHeaderRows: Math.min(rows.length, 1),
-      dontBreakRows: true,
+      keepWithHeaderRows: hasShortRows ? Math.min(rows.length, 1) : 0,
+      dontBreakRows: hasShortRows,
       widths: columns.map(column => column.width ?? flexibleWidth),
       body: [
         ...headerRows,
@@ -223,7 +228,6 @@ export function buildDefinition(document) {
       },
       note && {
         marginTop: 18,
-        unbreakable: true,
         stack: [{text: 'Note', style: 'label'}, {text: note}],
       },
       signatures && buildSignatures(signatures, width),

@@ -1,0 +1,65 @@
+import {getAddressLines} from '@aisleworks/domain/address.js';
+import {getDateInZone} from '@aisleworks/domain/dates.js';
+import {calculateTotal} from '@aisleworks/domain/decimal.js';
+import {formatDate, formatMoney, formatQty} from '@aisleworks/domain/format.js';
+import {calculateTotals} from '@aisleworks/domain/sales/totals.js';
+
+// Parts that several documents share. A document builder receives `{db, company, warehouse}` and its
+// record, and returns the data that pdf/renderDocument.js describes.
+
+export const POSITION_COLUMN = {label: '#', width: 24};
+export const ITEM_COLUMN = {label: 'Item'};
+
+export function createNumberColumn(label, width = 70) {
+  return {label, width, alignment: 'right'};
+}
+
+export function buildItemCell({itemName, sku}) {
+  return [itemName, sku];
+}
+
+export function formatLineQty(qty, {uom}) {
+  return `${formatQty(qty)} ${uom}`;
+}
+
+export function formatWarehouseDate({warehouse}, timestamp) {
+  return timestamp && formatDate(getDateInZone(timestamp, warehouse.timeZone));
+}
+
+export function buildAddress(label, name, address) {
+  return {
+    label,
+    lines: [name, ...getAddressLines(address).filter(line => line !== name)],
+  };
+}
+
+/** Returns the `tables` and `totals` of `lines`, each with `qty` and `unitPrice`. */
+export function buildPricedLines({company}, lines, discountPct = 0) {
+  const formatAmount = amount => formatMoney(amount, company.currency);
+  const {subtotal, discount, total} = calculateTotals({lines, discountPct});
+  const columns = [
+    POSITION_COLUMN,
+    ITEM_COLUMN,
+    createNumberColumn('Quantity'),
+    createNumberColumn('Unit price'),
+    createNumberColumn('Amount', 84),
+  ];
+  const rows = lines.map((line, index) => [
+    String(index + 1),
+    [...buildItemCell(line), line.dueDate && `Due ${formatDate(line.dueDate)}`],
+    formatLineQty(line.qty, line),
+    formatAmount(line.unitPrice),
+    formatAmount(calculateTotal([line])),
+  ]);
+  const discountRows = [
+    ['Subtotal', formatAmount(subtotal)],
+    [`Discount ${formatQty(discountPct)}%`, formatAmount(-discount)],
+  ];
+  return {
+    tables: [{columns, rows}],
+    totals: [
+      ...(discountPct > 0 ? discountRows : []),
+      ['Total excl. tax', formatAmount(total)],
+    ],
+  };
+}

@@ -1,0 +1,69 @@
+import {z} from 'zod';
+import {
+  customerRepository,
+  supplierRepository,
+} from '../partners/repository.js';
+import {purchaseOrderRepository} from '../purchaseOrders/repository.js';
+import {openPurchaseOrder} from '../purchaseOrders/service.js';
+import {quoteRepository} from '../quotes/repository.js';
+import {sendQuote} from '../quotes/service.js';
+import {salesOrderRepository} from '../salesOrders/repository.js';
+import {buildPackingSlip} from './packingSlip.js';
+import {buildPickList} from './pickList.js';
+import {
+  buildOrderConfirmation,
+  buildPurchaseOrderDocument,
+  buildQuoteDocument,
+} from './pricedDocuments.js';
+
+// A PDF is not redacted, so each `permission` must cover the prices or costs that it prints.
+export const DOCUMENT_TYPES = {
+  quote: {
+    label: 'quote',
+    path: '/quotes/:id/pdf',
+    permission: 'sell',
+    repository: quoteRepository,
+    queryShape: {revision: z.coerce.number().int().positive().optional()},
+    buildContent: buildQuoteDocument,
+    email: {
+      path: '/quotes/:id/email',
+      partnerRepository: customerRepository,
+      partnerField: 'customerId',
+      issueDraft: sendQuote,
+    },
+  },
+  purchaseOrder: {
+    label: 'purchase order',
+    path: '/purchase-orders/:id/pdf',
+    permission: 'manage',
+    repository: purchaseOrderRepository,
+    buildContent: buildPurchaseOrderDocument,
+    email: {
+      path: '/purchase-orders/:id/email',
+      partnerRepository: supplierRepository,
+      partnerField: 'supplierId',
+      issueDraft: openPurchaseOrder,
+    },
+  },
+  orderConfirmation: {
+    label: 'order confirmation',
+    path: '/sales-orders/:id/pdf',
+    permission: 'sell',
+    repository: salesOrderRepository,
+    buildContent: buildOrderConfirmation,
+  },
+  pickList: {
+    label: 'pick list',
+    path: '/sales-orders/:id/pick-list',
+    permission: 'viewSalesOrders',
+    repository: salesOrderRepository,
+    buildContent: buildPickList,
+  },
+  packingSlip: {
+    label: 'packing slip',
+    path: '/sales-orders/:id/packing-slip',
+    permission: 'viewSalesOrders',
+    repository: salesOrderRepository,
+    buildContent: buildPackingSlip,
+  },
+};

@@ -1,0 +1,87 @@
+import {formatDate} from '@aisleworks/domain/format.js';
+import {isEqual} from 'es-toolkit';
+import {
+  customerRepository,
+  supplierRepository,
+} from '../partners/repository.js';
+import {getQuoteRevision} from '../quotes/repository.js';
+import {
+  buildAddress,
+  buildPricedLines,
+  formatWarehouseDate,
+} from './content.js';
+
+/** Statuses that the reader must know of, because the document is not a live order. */
+const PRINTED_STATUSES = {cancelled: 'Cancelled', closed: 'Closed'};
+
+async function buildCustomerAddresses(db, {customerId, customerName, shipTo}) {
+  // The customer of an earlier quote revision may have been deleted.
+  const [customer] = await customerRepository.findByIds(db, [customerId]);
+  const billing = buildAddress('Customer', customerName, customer?.address);
+  const shipping = buildAddress('Ship to', customerName, shipTo);
+  return shipTo && !isEqual(billing.lines, shipping.lines)
+    ? [billing, shipping]
+    : [billing];
+}
+
+export async function buildQuoteDocument(
+  context,
+  currentQuote,
+  {revision} = {},
+) {
+  const quote = await getQuoteRevision(context.db, currentQuote, revision);
+  const isSuperseded = quote.revision < quote.currentRevision;
+  return {
+    title: 'Quotation',
+    addresses: await buildCustomerAddresses(context.db, quote),
+    details: [
+      ['Date', formatWarehouseDate(context, quote.createdAt)],
+      ['Revision', String(quote.revision)],
+      ['Replaced by', isSuperseded && `Revision ${quote.currentRevision}`],
+      ['Valid until', formatDate(quote.validUntil)],
+      ['Your reference', quote.customerReference],
+      ['Prepared by', quote.userName],
+    ],
+    ...buildPricedLines(context, quote.lines, quote.discountPct),
+    note: quote.note,
+  };
+}
+
+export async function buildOrderConfirmation(context, order) {
+  const lines = order.lines.map(line => ({...line, qty: line.qtyOrdered}));
+  return {
+    title: 'Order confirmation',
+    addresses: await buildCustomerAddresses(context.db, order),
+    details: [
+      ['Status', PRINTED_STATUSES[order.status]],
+      ['Order date', formatWarehouseDate(context, order.createdAt)],
+      ['Due date', formatDate(order.dueDate)],
+      ['Your reference', order.customerReference],
+    ],
+    ...buildPricedLines(context, lines, order.discountPct),
+    note: order.note,
+  };
+}
+
+export async function buildPurchaseOrderDocument(context, order) {
+  const {name, address} = await supplierRepository.getById(
+    context.db,
+    order.supplierId,
+  );
+  const lines = order.lines.map(line => ({
+    ...line,
+    qty: line.qtyOrdered,
+    unitPrice: line.unitCost,
+  }));
+  return {
+    title: 'Purchase order',
+    addresses: [buildAddress('Supplier', name, address)],
+    details: [
+      ['Status', PRINTED_STATUSES[order.status]],
+      ['Order date', formatWarehouseDate(context, order.createdAt)],
+      ['Deliver to', context.warehouse.name],
+    ],
+    ...buildPricedLines(context, lines),
+    note: order.note,
+  };
+}

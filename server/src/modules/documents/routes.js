@@ -1,0 +1,87 @@
+import {documentEmailSchema} from '@aisleworks/domain/documents.js';
+import {
+  codeField,
+  emailField,
+  idField,
+  makeOptional,
+  versionField,
+} from '@aisleworks/domain/fields.js';
+import {z} from 'zod';
+import {createPageSchema} from '../../records/paging.js';
+import {idParamsSchema} from '../../records/recordRoutes.js';
+import {DOCUMENT_TYPES} from './documentTypes.js';
+import {findDocumentsByNumber, NUMBERED_COLLECTIONS} from './lookup.js';
+import {PDF_RESPONSE, sendPdf} from './sendPdf.js';
+import {emailDocument, loadDocument} from './service.js';
+
+function registerPdfRoute(app, type) {
+  app.get(type.path, {
+    config: {permission: type.permission},
+    schema: {
+      summary: `Render one ${type.label} as PDF`,
+      params: idParamsSchema,
+      querystring: z.object({...type.queryShape}),
+      response: PDF_RESPONSE,
+    },
+    async handler({user, params, query}, reply) {
+      const {document} = await loadDocument(
+        app.db,
+        user,
+        type,
+        params.id,
+        query,
+      );
+      return sendPdf(reply, document);
+    },
+  });
+}
+
+function registerEmailRoute(app, type) {
+  app.post(type.email.path, {
+    config: {permission: type.permission},
+    schema: {
+      summary: `E-mail one ${type.label} as PDF`,
+      description:
+        '`to` defaults to the partner’s address. A draft is issued only after the mail server has accepted the message.',
+      params: idParamsSchema,
+      body: documentEmailSchema.extend({
+        to: makeOptional(emailField),
+        version: versionField.optional(),
+      }),
+      response: {200: z.object({to: z.email(), status: z.string()})},
+    },
+    handler: ({user, params, body}) =>
+      emailDocument(app, user, type, params.id, body),
+  });
+}
+
+export default function registerDocumentRoutes(app) {
+  for (const type of Object.values(DOCUMENT_TYPES)) {
+    registerPdfRoute(app, type);
+    if (type.email) {
+      registerEmailRoute(app, type);
+    }
+  }
+
+  app.get('/documents', {
+    config: {permission: 'lookup'},
+    schema: {
+      summary: 'Find quotes and orders by their number or a carton’s number',
+      querystring: z.object({number: codeField}),
+      response: {
+        200: createPageSchema(
+          z.object({
+            collection: z.enum(NUMBERED_COLLECTIONS),
+            id: idField,
+            number: z.string(),
+            status: z.string(),
+          }),
+        ),
+      },
+    },
+    handler: async ({user, query}) => ({
+      data: await findDocumentsByNumber(app.db, user, query.number),
+      nextCursor: null,
+    }),
+  });
+}
