@@ -1,4 +1,4 @@
-import {groupBy, sortBy} from 'es-toolkit';
+import {groupBy, keyBy, sortBy} from 'es-toolkit';
 import {z} from 'zod';
 import {
   addDecimals,
@@ -142,19 +142,18 @@ export default {
   },
 
   reverse(posting, original) {
-    const order = copyOrder(
-      posting.getOrder(original, PURCHASE_ORDER_STATUSES),
+    const order = updateReceivedStock(
+      copyOrder(posting.getOrder(original, PURCHASE_ORDER_STATUSES)),
+      posting.entries,
     );
-    for (const entry of original.entries) {
-      const line = order.lines.find(({id}) => id === entry.refLineId);
-      if (!line || line.qtyReceived < entry.qty) {
-        throw createReceiptError('RECEIPT_RETURNED');
-      }
-      line.qtyReceived = subtractDecimals(line.qtyReceived, entry.qty);
+    if (order.receivedStock.some(stock => stock.qty < 0)) {
+      throw createReceiptError('RECEIPT_RETURNED');
     }
-    posting.state.put(
-      'purchaseOrders',
-      updateReceivedStock(updateReceiptStatus(order), posting.entries),
-    );
+    const linesById = keyBy(order.lines, line => line.id);
+    for (const {refLineId, qty} of original.entries) {
+      const line = linesById[refLineId];
+      line.qtyReceived = subtractDecimals(line.qtyReceived, qty);
+    }
+    posting.state.put('purchaseOrders', updateReceiptStatus(order));
   },
 };

@@ -14,10 +14,11 @@ import {assertTracking} from '../stock/tracking.js';
 import {createReturnError} from './errors.js';
 import {createReturnSchema} from './schemas.js';
 
-/** Returns `{itemId, lotOrSerial, qtyShipped, qtyReturned}` per item and lot of a shipped order. */
+/** Returns `{itemId, lotOrSerial, qtyShipped, qtyReturned}` per item and lot that `order` shipped. */
 export function listShippedStock(order) {
   const returnedQtyByLotId = sumQtyBy(order.returns, getLotId);
-  return summarizeStock(order.allocations).map(({qty, ...stock}) => ({
+  const allocations = order.status === 'shipped' ? order.allocations : [];
+  return summarizeStock(allocations).map(({qty, ...stock}) => ({
     ...stock,
     qtyShipped: qty,
     qtyReturned: returnedQtyByLotId.get(getLotId(stock)) ?? 0,

@@ -2,8 +2,8 @@ import {getLotId} from '../codes.js';
 import {mergeLines} from '../stock/lines.js';
 
 // A purchase order's `receivedStock` is the net of its ledger entries:
-// `[{refLineId, itemId, lotOrSerial, qty}]`. It is not stored. The server derives it for replicas
-// and for supplier returns, and the handlers keep it current for the transactions that follow.
+// `[{refLineId, itemId, lotOrSerial, qty}]`. It is not stored. The server derives it for replicas,
+// supplier returns and reversals, and the handlers keep it current for the transactions that follow.
 
 /** Returns `order` with the ledger `entries` of a receipt, reversal or return in its `receivedStock`. */
 export function updateReceivedStock(order, entries) {

@@ -24,10 +24,7 @@ function groupReceipts(order) {
     ...stock,
     orderLine: orderLinesById[stock.refLineId],
   }));
-  return groupBy(
-    receipts.filter(receipt => receipt.orderLine).reverse(),
-    getLotId,
-  );
+  return groupBy(receipts.reverse(), getLotId);
 }
 
 export default {
@@ -46,7 +43,7 @@ export default {
       const {portions, excessQty} = distributeQty(
         line.qty,
         receiptsByLotId[getLotId(line)] ?? [],
-        receipt => Math.min(receipt.qty, receipt.orderLine.qtyReceived),
+        receipt => receipt.qty,
       );
       if (excessQty > 0) {
         throw createReturnError(

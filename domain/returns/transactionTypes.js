@@ -1,10 +1,12 @@
 import {z} from 'zod';
+import componentReturn from '../production/componentReturn.js';
 import customerReturn from './customerReturn.js';
 import supplierReturn from './supplierReturn.js';
 
 const HANDLERS_BY_REF_TYPE = {
   salesOrder: customerReturn,
   purchaseOrder: supplierReturn,
+  workOrder: componentReturn,
 };
 
 const getHandler = ({refType}) => HANDLERS_BY_REF_TYPE[refType];

@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import useScanHandler, {rejectResolution} from '../../hooks/useScanHandler.js';
+import useDocumentScanHandler from '../../hooks/useDocumentScanHandler.js';
+import {rejectResolution} from '../../hooks/useScanHandler.js';
 import {filterBySearch} from '../../utils/search.js';
 import CardList from '../CardList.jsx';
 import Screen from '../Screen.jsx';
@@ -8,10 +9,14 @@ import SearchField from '../SearchField.jsx';
 import useWarehouse from '../../hooks/useWarehouse.js';
 import ScanPanel from './ScanPanel.jsx';
 
+function listShipmentCodes({trackingNo, allocations = []}) {
+  return [trackingNo, ...allocations.map(stock => stock.lotOrSerial)];
+}
+
 /**
  * The work list of a floor task, read from the replica. Scanning an order of `collection`, or one of
- * its cartons, calls `onOpen(order)`; scanning an item narrows the list to the orders that have it.
- * A search also covers `searchableOrders`.
+ * its cartons, calls `onOpen(order)`; scanning an item, a tracking number or a shipped serial narrows
+ * the list to the orders that have it. A search also covers `searchableOrders`.
  */
 export default function OrderListScreen({
   title,
@@ -28,7 +33,7 @@ export default function OrderListScreen({
   const {state} = useWarehouse();
   const [search, setSearch] = useState('');
 
-  const scan = useScanHandler(resolution => {
+  const scan = useDocumentScanHandler(resolution => {
     if (
       resolution.collection === collection ||
       (resolution.kind === 'carton' && collection === 'salesOrders')
@@ -36,6 +41,12 @@ export default function OrderListScreen({
       onOpen(resolution.record ?? resolution.order);
     } else if (resolution.kind === 'item') {
       setSearch(resolution.item.sku);
+    } else if (
+      searchableOrders.some(order =>
+        listShipmentCodes(order).includes(resolution.value),
+      )
+    ) {
+      setSearch(resolution.value);
     } else {
       return rejectResolution(resolution);
     }
@@ -46,6 +57,7 @@ export default function OrderListScreen({
       order.number,
       order.supplierName ?? order.customerName,
       order.customerReference,
+      ...listShipmentCodes(order),
       ...(order.lines ?? [order]).flatMap(({itemId}) => [
         state.get('items', itemId)?.sku,
         state.get('items', itemId)?.name,

@@ -1,4 +1,4 @@
-import {uniq} from 'es-toolkit';
+import {union, uniq} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
 import {findTransactionsWithEntries} from '../ledger/transactions.js';
 import {addReceivedStock} from './receivedStock.js';
@@ -14,6 +14,12 @@ function listReturnRefIds(transactions, refType) {
   );
 }
 
+function listReversedRefIds(state, transactions) {
+  return transactions
+    .filter(transaction => transaction.type === 'reversal')
+    .map(transaction => state.get('stockTxns', transaction.refId)?.refId);
+}
+
 export default {
   /** Loads the shipments that customer returns are valued by, and what purchase orders received. */
   async loadRecords(trx, {state, transactions}) {
@@ -25,9 +31,9 @@ export default {
           .whereIn('refId', ids)
           .pluck('id'),
     );
-    const purchaseOrders = listReturnRefIds(
-      transactions,
-      'purchaseOrder',
+    const purchaseOrders = union(
+      listReturnRefIds(transactions, 'purchaseOrder'),
+      listReversedRefIds(state, transactions),
     ).flatMap(id => state.get('purchaseOrders', id) ?? []);
     return {
       stockTxns: await findTransactionsWithEntries(trx, shipmentIds),

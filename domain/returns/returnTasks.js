@@ -1,0 +1,218 @@
+import {maxBy, memoize, sortBy} from 'es-toolkit';
+import {getLotId} from '../codes.js';
+import {subtractDecimals} from '../decimal.js';
+import {summarizeStock} from '../fulfilment/staging.js';
+import {
+  assertManualBin,
+  getSystemBin,
+  MANUAL_BIN_KINDS,
+} from '../masterData/bins.js';
+import {describeStock} from '../stock/errors.js';
+import {findOnlyLot, getDraftLineKey} from '../tasks/scanTask.js';
+import {listShippedStock} from './customerReturn.js';
+import {createReturnError} from './errors.js';
+
+// These scan tasks also have `listRows(context)`: `[{stock, maxQty, ...quantities}]`, where `stock`
+// is a draft line without its quantity.
+
+/** Returns the task's rows, each with its `item` and draft `line`. The last scanned item comes first. */
+export function listReturnRows(task, context) {
+  const {state, draft} = context;
+  const linesByKey = new Map(
+    draft.lines.map(line => [getDraftLineKey(line), line]),
+  );
+  const rows = task.listRows(context).map(row => {
+    const key = getDraftLineKey(row.stock);
+    return {
+      ...row,
+      key,
+      item: state.get('items', row.stock.itemId),
+      line: linesByKey.get(key),
+    };
+  });
+  return sortBy(rows, [
+    row => row.item.id !== draft.lastItemId,
+    row => !row.line,
+  ]);
+}
+
+function getSourceStock({itemId, lotOrSerial, binId}) {
+  return {itemId, lotOrSerial, fromBinId: binId};
+}
+
+function listOrderShippedStock({state, refId}) {
+  return listShippedStock(state.get('salesOrders', refId));
+}
+
+export const customerReturnTask = {
+  buildTransaction: ({draft, refId}) => ({
+    type: 'return',
+    refType: 'salesOrder',
+    refId,
+    lines: draft.lines,
+  }),
+
+  listRows: context =>
+    listOrderShippedStock(context).map(
+      ({qtyShipped, qtyReturned, ...stock}) => ({
+        stock,
+        qtyShipped,
+        qtyReturned,
+        maxQty: subtractDecimals(qtyShipped, qtyReturned),
+      }),
+    ),
+
+  getLineFields({state, refId}, {itemId}) {
+    const {allocations, number} = state.get('salesOrders', refId);
+    if (!allocations.some(allocation => allocation.itemId === itemId)) {
+      throw createReturnError('NOT_SHIPPED', {
+        ...describeStock(state.get('items', itemId)),
+        number,
+      });
+    }
+    return {};
+  },
+
+  /** A replica drops a lot or serial that has left the warehouse, but the order still lists it. */
+  refineResolution(context, resolution) {
+    const {kind, value} = resolution;
+    const matches = ['unknown', 'ambiguous'].includes(kind)
+      ? listOrderShippedStock(context).filter(
+          stock => stock.lotOrSerial === value,
+        )
+      : [];
+    return matches.length === 1
+      ? {
+          kind: 'item',
+          value,
+          item: context.state.get('items', matches[0].itemId),
+          qty: 1,
+          lotOrSerial: value,
+          isLotMatch: true,
+        }
+      : resolution;
+  },
+
+  inferLot: (context, item) =>
+    findOnlyLot(listOrderShippedStock(context), item),
+};
+
+function listReceivedStock({state, refId}) {
+  return summarizeStock(
+    state.get('purchaseOrders', refId).receivedStock,
+  ).filter(stock => stock.qty > 0);
+}
+
+function listSourceBalances(state, stock) {
+  const indexName = stock.lotOrSerial ? 'lotOrSerial' : 'itemId';
+  return state
+    .find('balances', indexName, stock[indexName])
+    .filter(
+      balance =>
+        getLotId(balance) === getLotId(stock) &&
+        MANUAL_BIN_KINDS.includes(state.get('bins', balance.binId).kind),
+    );
+}
+
+export const supplierReturnTask = {
+  buildTransaction: ({draft, refId}) => ({
+    type: 'return',
+    refType: 'purchaseOrder',
+    refId,
+    lines: draft.lines,
+  }),
+
+  listRows: context =>
+    listReceivedStock(context).flatMap(received =>
+      listSourceBalances(context.state, received).map(balance => ({
+        stock: getSourceStock(balance),
+        qtyReceived: received.qty,
+        binQty: balance.qty,
+        maxQty: Math.min(received.qty, balance.qty),
+      })),
+    ),
+
+  /** Without a scanned bin, stock leaves the only bin that holds it. */
+  getLineFields(context, stock) {
+    const {state, draft, refId} = context;
+    const item = state.get('items', stock.itemId);
+    const errorDetails = {
+      ...describeStock(item, stock.lotOrSerial),
+      number: state.get('purchaseOrders', refId).number,
+    };
+    if (!listReceivedStock(context).some(({itemId}) => itemId === item.id)) {
+      throw createReturnError('NOT_RECEIVED', errorDetails);
+    }
+    const isLotPending = item.tracking !== 'none' && !stock.lotOrSerial;
+    if (draft.binId || isLotPending) {
+      return {fromBinId: draft.binId};
+    }
+    const balances = listSourceBalances(state, stock);
+    if (balances.length !== 1) {
+      throw createReturnError(
+        balances.length > 1 ? 'SOURCE_BIN_REQUIRED' : 'NOT_IN_STOCK',
+        errorDetails,
+      );
+    }
+    return {fromBinId: balances[0].binId};
+  },
+
+  scanBin(context, bin) {
+    assertManualBin(bin);
+    return {binId: bin.id};
+  },
+
+  inferLot: (context, item) => findOnlyLot(listReceivedStock(context), item),
+};
+
+export function listQuarantineBalances({state, warehouseId}) {
+  return state.find(
+    'balances',
+    'binId',
+    getSystemBin(state, warehouseId, 'quarantine').id,
+  );
+}
+
+/** Returns the scanned bin, or else the storage bin that holds most of the item, or else receiving. */
+export function getRestockBin({state, draft, warehouseId}, itemId) {
+  const balances = state
+    .find('balances', 'itemId', itemId)
+    .filter(balance => state.get('bins', balance.binId).kind === 'storage');
+  const binId = draft.binId ?? maxBy(balances, balance => balance.qty)?.binId;
+  return (
+    state.get('bins', binId) ?? getSystemBin(state, warehouseId, 'receiving')
+  );
+}
+
+/** Restocks quarantined goods. The same draft lines are scrapped as an adjustment. */
+export const quarantineTask = {
+  buildTransaction(context) {
+    const getBin = memoize(itemId => getRestockBin(context, itemId));
+    return {
+      type: 'transfer',
+      lines: context.draft.lines.map(line => ({
+        ...line,
+        toBinId: getBin(line.itemId).id,
+      })),
+    };
+  },
+
+  listRows: context =>
+    listQuarantineBalances(context).map(balance => ({
+      stock: getSourceStock(balance),
+      maxQty: balance.qty,
+    })),
+
+  getLineFields: ({state, warehouseId}) => ({
+    fromBinId: getSystemBin(state, warehouseId, 'quarantine').id,
+  }),
+
+  /** Scanning the quarantine bin itself restores the suggested destinations. */
+  scanBin(context, bin) {
+    assertManualBin(bin);
+    return {binId: bin.kind === 'quarantine' ? null : bin.id};
+  },
+
+  inferLot: (context, item) =>
+    findOnlyLot(listQuarantineBalances(context), item),
+};

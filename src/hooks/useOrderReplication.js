@@ -1,0 +1,41 @@
+import {useEffect, useState} from 'react';
+import {sendRequest} from '../redux/requests.js';
+import useServices from './useServices.js';
+import useStableCallback from './useStableCallback.js';
+import useWarehouse from './useWarehouse.js';
+
+/**
+ * Asks the server to replicate the order `id` when it is too old to be on the device. Returns
+ * `{isComplete, error, refetch}`, which suits QueryStatus.
+ */
+export default function useOrderReplication({collection, url}, id) {
+  const {store, syncEngine} = useServices();
+  const isReplicated = Boolean(useWarehouse().state.get(collection, id));
+  const [result, setResult] = useState({});
+
+  const replicateOrder = useStableCallback(async () => {
+    setResult({});
+    try {
+      await store.dispatch(
+        sendRequest({method: 'POST', url: `${url}/${id}/prepare-return`}),
+      );
+      await syncEngine.synchronize();
+      const {error} = store.getState().sync;
+      setResult({error, isComplete: !error});
+    } catch (error) {
+      setResult({error});
+    }
+  });
+
+  useEffect(() => {
+    if (!isReplicated) {
+      replicateOrder();
+    }
+  }, [id, isReplicated, replicateOrder]);
+
+  return {
+    isComplete: isReplicated || result.isComplete,
+    error: result.error,
+    refetch: replicateOrder,
+  };
+}

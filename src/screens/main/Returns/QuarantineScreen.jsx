@@ -1,0 +1,98 @@
+import {PICKABLE_BIN_KINDS} from '@aisleworks/domain/masterData/bins.js';
+import {
+  getRestockBin,
+  quarantineTask,
+} from '@aisleworks/domain/returns/returnTasks.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
+import BinChoiceDialog from '../../../components/scan/BinChoiceDialog.jsx';
+import useScanTask from '../../../hooks/useScanTask.js';
+import {describeUnitCount} from '../../../utils/describeStock.js';
+import ReturnTaskScreen from './ReturnTaskScreen.jsx';
+
+export const QUARANTINE_ICON = 'shield-search';
+
+export default function QuarantineScreen() {
+  const {t} = useTranslation('returns');
+  const scan = useScanTask(quarantineTask, {name: 'quarantine'});
+  const [openDialog, setOpenDialog] = useState(null);
+  const closeDialog = () => setOpenDialog(null);
+  const {lines} = scan.draft;
+  const hasLines = lines.length > 0;
+  const units = describeUnitCount(lines);
+
+  return (
+    <>
+      <ReturnTaskScreen
+        name="Quarantine"
+        icon={QUARANTINE_ICON}
+        scan={scan}
+        getQuantities={row => ({
+          inQuarantine: row.maxQty,
+          selected: row.line?.qty ?? 0,
+        })}
+        describeBin={({item}) =>
+          t('Quarantine.toBin', {
+            code: getRestockBin(scan.context, item.id).code,
+          })
+        }
+        header={
+          hasLines && (
+            <AppButton
+              isCompact
+              variant="outline"
+              icon="map-marker-outline"
+              label={t('Quarantine.chooseBin')}
+              onPress={() => setOpenDialog('bin')}
+            />
+          )
+        }
+        footer={
+          <>
+            <AppButton
+              variant="danger"
+              label={t('Quarantine.scrap')}
+              disabled={!hasLines}
+              onPress={() => setOpenDialog('scrap')}
+            />
+            <AppButton
+              label={t('Quarantine.restock')}
+              disabled={!hasLines}
+              onPress={() =>
+                scan.confirmDraft({}, t('Quarantine.restocked', {units}))
+              }
+            />
+          </>
+        }
+      />
+      {openDialog === 'bin' && (
+        <BinChoiceDialog
+          kinds={PICKABLE_BIN_KINDS}
+          onChoose={bin => scan.applyResolution({kind: 'bin', bin})}
+          onClose={closeDialog}
+        />
+      )}
+      {openDialog === 'scrap' && (
+        <ReasonDialog
+          title={t('Quarantine.scrapTitle', {units})}
+          message={t('Quarantine.scrapEffect')}
+          presets={t('Quarantine.reasons', {returnObjects: true})}
+          submitLabel={t('Quarantine.scrap')}
+          onSubmit={reason =>
+            scan.confirmDraft(
+              {
+                type: 'adjust',
+                lines,
+                reason: t('Quarantine.scrapReason', {reason}),
+              },
+              t('Quarantine.scrapped', {units}),
+            )
+          }
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import {listReturnRows} from '@aisleworks/domain/returns/returnTasks.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Card from '../../../components/Card.jsx';
+import CardList from '../../../components/CardList.jsx';
+import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
+import DraftQuantityDialog from '../../../components/scan/DraftQuantityDialog.jsx';
+import ScanPanel from '../../../components/scan/ScanPanel.jsx';
+import Screen from '../../../components/Screen.jsx';
+import {describeLot} from '../../../utils/describeStock.js';
+import {joinDetails} from '../../../utils/format.js';
+import ReturnQuantities from './ReturnQuantities.jsx';
+
+/**
+ * The frame of the tasks in domain/returns/returnTasks.js. `name` selects its texts.
+ * `getQuantities(row)` and `describeBin(row)` fill each card.
+ */
+export default function ReturnTaskScreen({
+  name,
+  icon,
+  scan,
+  getQuantities,
+  describeBin,
+  header,
+  ...screenProps
+}) {
+  const {t} = useTranslation('returns');
+  const [editedRow, setEditedRow] = useState(null);
+  const bin = scan.context.state.get('bins', scan.draft.binId);
+
+  function renderRow(row) {
+    const {item, stock, line, maxQty} = row;
+    return (
+      <Card
+        title={item.name}
+        subtitle={joinDetails(
+          item.sku,
+          describeLot(item, stock),
+          describeBin(row),
+        )}
+        isHighlighted={Boolean(line)}
+        onPress={line || maxQty > 0 ? () => setEditedRow(row) : undefined}>
+        <ReturnQuantities quantities={getQuantities(row)} />
+      </Card>
+    );
+  }
+
+  return (
+    <Screen
+      hasList
+      worksOffline
+      title={t(`${name}.title`)}
+      toolbar={
+        <ScanPanel
+          scan={scan}
+          prompt={t(`${name}.${bin ? 'scanItemWithBin' : 'scanItem'}`, {
+            code: bin?.code,
+          })}
+        />
+      }
+      {...screenProps}>
+      <CardList
+        records={listReturnRows(scan.task, scan.context)}
+        getKey={row => row.key}
+        renderRecord={renderRow}
+        header={header}
+        empty={{
+          icon,
+          title: t(`${name}.empty`),
+          message: t(`${name}.emptyHint`),
+        }}
+        footer={<ClearDraftButton scan={scan} />}
+      />
+      {editedRow && (
+        <DraftQuantityDialog
+          scan={scan}
+          item={editedRow.item}
+          line={editedRow.line ?? {...editedRow.stock, qty: editedRow.maxQty}}
+          {...(!editedRow.line && {onRemove: undefined})}
+          onClose={() => setEditedRow(null)}
+        />
+      )}
+    </Screen>
+  );
+}

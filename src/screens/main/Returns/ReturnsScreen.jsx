@@ -1,0 +1,31 @@
+import {listQuarantineBalances} from '@aisleworks/domain/returns/returnTasks.js';
+import {useTranslation} from 'react-i18next';
+import MenuList from '../../../components/MenuList.jsx';
+import Screen from '../../../components/Screen.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {QUARANTINE_ICON} from './QuarantineScreen.jsx';
+import {RETURN_KINDS} from './returnKinds.js';
+
+export default function ReturnsScreen({navigation}) {
+  const {t} = useTranslation('returns');
+  const {state, warehouse} = useWarehouse();
+  const quarantine = {
+    name: 'Quarantine',
+    icon: QUARANTINE_ICON,
+    count: listQuarantineBalances({state, warehouseId: warehouse.id}).length,
+  };
+  const entries = [...RETURN_KINDS, quarantine].map(
+    ({name, listScreen, icon, count}) => ({
+      icon,
+      count,
+      label: t(`${name}.title`),
+      description: t(`${name}.description`),
+      onPress: () => navigation.navigate(listScreen ?? name),
+    }),
+  );
+  return (
+    <Screen worksOffline title={t('title')}>
+      <MenuList entries={entries} />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import {sumDecimals} from '@aisleworks/domain/decimal.js';
+import {allowsCustomerReturn} from '@aisleworks/domain/returns/customerReturn.js';
+import {
+  customerReturnTask,
+  supplierReturnTask,
+} from '@aisleworks/domain/returns/returnTasks.js';
+import {allowsSupplierReturn} from '@aisleworks/domain/returns/supplierReturn.js';
+
+// What differs between the two returns. `name` is the task's screen, its draft name and its section
+// of the locale file. Quantities are keyed by their labels under `quantities` there.
+
+export const CUSTOMER_RETURN = {
+  name: 'CustomerReturn',
+  listScreen: 'CustomerReturns',
+  searchScreen: 'CustomerReturnSearch',
+  icon: 'package-down',
+  collection: 'salesOrders',
+  url: '/sales-orders',
+  statuses: ['shipped'],
+  task: customerReturnTask,
+  allowsReturn: allowsCustomerReturn,
+  getTimestamp: order => order.shippedAt,
+  getOrderQuantities: order => ({
+    shipped: sumDecimals(order.allocations),
+    returned: sumDecimals(order.returns),
+  }),
+  getRowQuantities: row => ({
+    shipped: row.qtyShipped,
+    returned: row.qtyReturned,
+  }),
+};
+
+export const SUPPLIER_RETURN = {
+  name: 'SupplierReturn',
+  listScreen: 'SupplierReturns',
+  searchScreen: 'SupplierReturnSearch',
+  icon: 'package-up',
+  collection: 'purchaseOrders',
+  url: '/purchase-orders',
+  statuses: ['partial', 'received', 'closed'],
+  task: supplierReturnTask,
+  allowsReturn: allowsSupplierReturn,
+  getTimestamp: order => order.createdAt,
+  getOrderQuantities: order => ({
+    ordered: sumDecimals(order.lines, line => line.qtyOrdered),
+    received: sumDecimals(order.lines, line => line.qtyReceived),
+  }),
+  getRowQuantities: row => ({received: row.qtyReceived, inBin: row.binQty}),
+};
+
+export const RETURN_KINDS = [CUSTOMER_RETURN, SUPPLIER_RETURN];
