@@ -1,6 +1,13 @@
+import {z} from 'zod';
 import {createError} from '../errors.js';
+import {createLinesField} from '../fields.js';
 import {findSerialBalance} from '../stock/tracking.js';
 import {createRentalError} from './errors.js';
+import {rentalUnitInputSchema} from './units.js';
+
+export const enrolmentBatchSchema = z.object({
+  units: createLinesField(rentalUnitInputSchema),
+});
 
 /** Returns the DomainError that keeps a serial out of the fleet of `warehouseId`, or null. */
 export function getEnrolmentError(state, {itemId, serial, warehouseId}) {
@@ -26,4 +33,20 @@ export function getEnrolmentError(state, {itemId, serial, warehouseId}) {
   return bin.kind === 'staging'
     ? createRentalError('SERIAL_STAGED', details)
     : null;
+}
+
+/** Returns the balances of the serials that can be enrolled, of one item when `itemId` is given. */
+export function listEnrollableBalances(state, {warehouseId, itemId}) {
+  const balances = itemId
+    ? state.find('balances', 'itemId', itemId)
+    : state.list('balances');
+  return balances.filter(
+    balance =>
+      state.get('items', balance.itemId)?.tracking === 'serial' &&
+      !getEnrolmentError(state, {
+        itemId: balance.itemId,
+        serial: balance.lotOrSerial,
+        warehouseId,
+      }),
+  );
 }

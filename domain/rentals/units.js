@@ -136,3 +136,8 @@ export const UNIT_ACTIONS = {
     state: 'available',
   },
 };
+
+/** Derives the number of a hand-over note from the random end of its check-out's id. */
+export function getHandoverNumber(checkoutId) {
+  return `HO-${checkoutId.slice(-8).toUpperCase()}`;
+}

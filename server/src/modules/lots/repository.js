@@ -1,0 +1,78 @@
+import {addDays} from '@aisleworks/domain/dates.js';
+import {createError} from '@aisleworks/domain/errors.js';
+import {EXPIRY_WARNING_DAY_COUNT} from '@aisleworks/domain/lots/lots.js';
+import {queryInChunks} from '../../database/bulk.js';
+import {applySearch, fetchPage} from '../../records/paging.js';
+import {
+  createUserNameLookup,
+  getLookupSql,
+  LINE_ITEM_LOOKUPS,
+  selectColumns,
+} from '../../records/rows.js';
+import {getLotKey, LOT_KEY_COLUMNS} from '../ledger/balances.js';
+
+const LOT_VIEW = {
+  table: 'lots',
+  columns: [...LOT_KEY_COLUMNS, 'expiryDate', 'holdReason', 'heldAt'],
+  lookups: {
+    ...LINE_ITEM_LOOKUPS,
+    tracking: ['itemId', 'items', 'tracking'],
+    heldByName: createUserNameLookup('heldById'),
+  },
+};
+
+const SEARCH_EXPRESSIONS = [
+  'lots.lotOrSerial COLLATE utf8mb4_unicode_ci',
+  getLookupSql('lots', LINE_ITEM_LOOKUPS.sku),
+  getLookupSql('lots', LINE_ITEM_LOOKUPS.itemName),
+];
+
+const ON_HAND_SQL = `(SELECT COALESCE(SUM(qty), 0) FROM stock_balances AS balance
+  WHERE balance.itemId = lots.itemId AND balance.lotOrSerial = lots.lotOrSerial AND warehouseId = ?)`;
+
+const KEY_ORDER = ['lots.lotOrSerial', 'lots.itemId'];
+
+/** Each filter restricts a query on `lots`, given `{warehouseId, today}`, and has its own order. */
+export const LOT_FILTERS = {
+  all: {apply() {}, order: {columns: KEY_ORDER}},
+  expiring: {
+    apply: (query, {warehouseId, today}) =>
+      query
+        .where('expiryDate', '<=', addDays(today, EXPIRY_WARNING_DAY_COUNT))
+        .whereRaw(`${ON_HAND_SQL} > 0`, [warehouseId]),
+    order: {columns: ['lots.expiryDate', ...KEY_ORDER]},
+  },
+  held: {
+    apply: query => query.whereNotNull('heldAt'),
+    order: {columns: ['lots.heldAt', ...KEY_ORDER], direction: 'desc'},
+  },
+};
+
+/** Returns the lots of `[{itemId, lotOrSerial}]`, with their item's names and their hold. */
+export function findDescribedLots(db, stocks) {
+  return queryInChunks(stocks.map(getLotKey), keys =>
+    selectColumns(db, LOT_VIEW).whereIn(LOT_KEY_COLUMNS, keys),
+  );
+}
+
+/** Returns the described lot, or throws a 404. */
+export async function getDescribedLot(db, stock) {
+  const [lot] = await findDescribedLots(db, [stock]);
+  if (!lot) {
+    throw createError('NOT_FOUND', {label: 'lot or serial number'});
+  }
+  return lot;
+}
+
+export function listLots(
+  db,
+  {filter, itemId, warehouseId, today, ...pageQuery},
+) {
+  const {apply, order} = LOT_FILTERS[filter];
+  const query = selectColumns(db, LOT_VIEW)
+    .select(db.raw(`${ON_HAND_SQL} AS qtyOnHand`, [warehouseId]))
+    .where(itemId ? {itemId} : {})
+    .modify(apply, {warehouseId, today});
+  applySearch(query, SEARCH_EXPRESSIONS, pageQuery.search);
+  return fetchPage(query, order, pageQuery);
+}

@@ -1,0 +1,70 @@
+import {idField} from '@aisleworks/domain/fields.js';
+import {holdInputSchema, lotKeySchema} from '@aisleworks/domain/lots/lots.js';
+import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {z} from 'zod';
+import {runInTransaction} from '../../database/connection.js';
+import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
+import {getWarehouseToday} from '../warehouses/today.js';
+import {listLotHistory, lotHistoryEntrySchema} from './history.js';
+import {getDescribedLot, listLots, LOT_FILTERS} from './repository.js';
+import {lotSchema} from './schemas.js';
+import {setHolds} from './service.js';
+
+const config = {permission: 'manage'};
+
+const HOLD_ROUTES = [
+  {url: '/lots/hold', isHeld: true, summary: 'Put a lot or serial on hold'},
+  {
+    url: '/lots/release',
+    isHeld: false,
+    summary: 'Lift the hold on a lot or serial',
+  },
+];
+
+export default function registerLotRoutes(app) {
+  const {db} = app;
+
+  app.get('/lots', {
+    config,
+    schema: {
+      summary: 'List lots and serials',
+      querystring: pageQuerySchema.extend({
+        filter: z.enum(Object.keys(LOT_FILTERS)).default('all'),
+        itemId: idField.optional(),
+        warehouseId: idField.optional(),
+      }),
+      response: {
+        200: createPageSchema(lotSchema.extend({qtyOnHand: z.number()})),
+      },
+    },
+    async handler({user, query}) {
+      const warehouseId = resolveWarehouseId(user, query.warehouseId);
+      const today = await getWarehouseToday(db, warehouseId);
+      return listLots(db, {...query, warehouseId, today});
+    },
+  });
+
+  app.get('/lots/history', {
+    config,
+    schema: {
+      summary: 'List the movements, holds and rentals of a lot or serial',
+      querystring: pageQuerySchema.extend(lotKeySchema.shape),
+      response: {200: createPageSchema(lotHistoryEntrySchema)},
+    },
+    handler: ({query: {itemId, lotOrSerial, ...pageQuery}}) =>
+      listLotHistory(db, {itemId, lotOrSerial}, pageQuery),
+  });
+
+  for (const {url, isHeld, summary} of HOLD_ROUTES) {
+    app.post(url, {
+      config,
+      schema: {summary, body: holdInputSchema, response: {200: lotSchema}},
+      async handler({user, body: {reason, ...stock}}) {
+        await runInTransaction(db, trx =>
+          setHolds(trx, user, [stock], {isHeld, reason}),
+        );
+        return getDescribedLot(db, stock);
+      },
+    });
+  }
+}
