@@ -11,6 +11,7 @@ export const createRentalError = defineErrors({
     'Serial {{serial}} of {{sku}} is not in stock in this warehouse.',
   ],
   SERIAL_STAGED: [409, 'Serial {{serial}} is picked for a sales order.'],
+  NO_CUSTOMERS: [409, 'Add a customer before you check out a unit.'],
   NOT_IN_FLEET: [422, '{{code}} is not in the rental fleet.'],
   NOT_SERIAL_TRACKED: [422, '{{sku}} is not tracked by serial number.'],
 });

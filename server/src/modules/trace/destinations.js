@@ -103,6 +103,7 @@ export async function listRentals(db, lots) {
       'warehouseId',
       'customerId',
       'customerName',
+      'state',
       'rentalType',
       'dueDate',
     ]),

@@ -19,6 +19,7 @@ import useScanTask from '../../../hooks/useScanTask.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
 import CartonCard from './CartonCard.jsx';
+import RestrictedStockNotice from './RestrictedStockNotice.jsx';
 import StagedStockList from './StagedStockList.jsx';
 
 const weightSchema = cartonSchema.pick({weightKg: true});
@@ -92,6 +93,7 @@ export default function PackOrder({order}) {
       <StagedStockList
         scan={scan}
         labels={t('pack.list', {returnObjects: true})}
+        header={<RestrictedStockNotice order={order} />}
         footer={
           <>
             {order.cartons.length > 0 && (

@@ -26,6 +26,7 @@ import {updateSettings} from '../../../redux/settingsSlice.js';
 import {formatQty} from '../../../utils/format.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 import CartonCard from './CartonCard.jsx';
+import RestrictedStockNotice from './RestrictedStockNotice.jsx';
 
 export default function ShipOrder({order}) {
   const {t} = useTranslation('fulfilment');
@@ -68,6 +69,7 @@ export default function ShipOrder({order}) {
       title={order.number}
       subtitle={order.customerName}
       submitLabel={t('ship.confirm')}>
+      <RestrictedStockNotice order={order} />
       <ScanPanel scan={scan} prompt={t('ship.prompt')} />
       <FieldRow minWidth={220}>
         <TextField name="carrier" label={t('common:fields.carrier')} />

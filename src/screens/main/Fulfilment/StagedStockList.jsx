@@ -1,3 +1,4 @@
+import {getStockRestriction} from '@aisleworks/domain/stock/availability.js';
 import {mergeLines} from '@aisleworks/domain/stock/lines.js';
 import {getDraftLineKey} from '@aisleworks/domain/tasks/scanTask.js';
 import {listRemainingStagedStock} from '@aisleworks/domain/tasks/stagingTasks.js';
@@ -7,6 +8,7 @@ import {StyleSheet, View} from 'react-native';
 import AppButton from '../../../components/AppButton.jsx';
 import Card from '../../../components/Card.jsx';
 import CardList from '../../../components/CardList.jsx';
+import RestrictionBadge from '../../../components/RestrictionBadge.jsx';
 import DraftQuantityDialog from '../../../components/scan/DraftQuantityDialog.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
 import {describeLot} from '../../../utils/describeStock.js';
@@ -20,7 +22,7 @@ export default function StagedStockList({scan, labels, header, footer}) {
   const {t} = useTranslation('fulfilment');
   const [edited, setEdited] = useState(null);
   const {task, context, draft} = scan;
-  const {state} = context;
+  const {state, today} = context;
   const remainingStock = listRemainingStagedStock(context);
   const rows = [
     ...remainingStock.map(stock => ({section: 'remaining', stock})),
@@ -71,8 +73,9 @@ export default function StagedStockList({scan, labels, header, footer}) {
           )}
           trailing={formatQty(stock.qty)}
           tone={line && 'success'}
-          onPress={() => setEdited({item, stock, line})}
-        />
+          onPress={() => setEdited({item, stock, line})}>
+          <RestrictionBadge code={getStockRestriction(state, stock, today)} />
+        </Card>
       </>
     );
   }

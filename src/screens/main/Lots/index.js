@@ -1,1 +1,31 @@
-export default {};
+import LotActions from './LotActions.jsx';
+import LotListScreen from './LotListScreen.jsx';
+import TraceScreen from './TraceScreen.jsx';
+
+const permission = 'manage';
+
+function createListEntry(filter, icon, countName) {
+  return {
+    section: 'work',
+    label: `lots:lists.${filter}.title`,
+    description: `lots:lists.${filter}.description`,
+    icon,
+    screen: 'Lots',
+    params: {filter},
+    countName,
+    permission,
+  };
+}
+
+export default {
+  screens: [
+    {name: 'Lots', component: LotListScreen, permission},
+    {name: 'Trace', component: TraceScreen, permission},
+  ],
+  manageEntries: [
+    createListEntry('expiring', 'calendar-alert-outline'),
+    createListEntry('held', 'lock-outline', 'heldLots'),
+    createListEntry('all', 'source-branch'),
+  ],
+  lotActions: [{permission, component: LotActions}],
+};

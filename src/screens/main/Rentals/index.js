@@ -1,1 +1,42 @@
-export default {};
+import {isUnitOverdue} from '@aisleworks/domain/rentals/units.js';
+import {findFleetUnit} from '@aisleworks/domain/stock/availability.js';
+import CheckInScreen from './CheckInScreen.jsx';
+import CheckOutScreen from './CheckOutScreen.jsx';
+import EnrolItemButton from './EnrolItemButton.jsx';
+import EnrolScreen from './EnrolScreen.jsx';
+import FleetSerialButton from './FleetSerialButton.jsx';
+import RentalsScreen from './RentalsScreen.jsx';
+import RentalUnitScreen from './RentalUnitScreen.jsx';
+
+const permission = 'rent';
+
+function getScanRoute({kind, item, lotOrSerial}, state) {
+  const unit =
+    kind === 'item' && findFleetUnit(state, {itemId: item.id, lotOrSerial});
+  return unit && ['RentalUnit', {id: unit.id}];
+}
+
+export default {
+  screens: [
+    {name: 'Rentals', component: RentalsScreen, permission},
+    {name: 'RentalUnit', component: RentalUnitScreen, permission},
+    {name: 'CheckOut', component: CheckOutScreen, permission},
+    {name: 'CheckIn', component: CheckInScreen, permission},
+    {name: 'EnrolUnits', component: EnrolScreen, permission},
+  ],
+  tiles: [
+    {
+      label: 'rentals:title',
+      icon: 'calendar-clock-outline',
+      screen: 'Rentals',
+      permission,
+      isCountUrgent: true,
+      getCount: ({state, today}) =>
+        state.list('rentalUnits').filter(unit => isUnitOverdue(unit, today))
+          .length,
+    },
+  ],
+  scanTargets: [{permission, getRoute: getScanRoute}],
+  itemActions: [{permission, component: EnrolItemButton}],
+  lotActions: [{permission, component: FleetSerialButton}],
+};

@@ -1,0 +1,48 @@
+import {assertManualBin} from '../masterData/bins.js';
+import {createRentalError} from './errors.js';
+
+/** Refuses an item without serials before a lot is asked for. The handlers check the serial. */
+function getLineFields({state}, {itemId}) {
+  const {sku, tracking} = state.get('items', itemId);
+  if (tracking !== 'serial') {
+    throw createRentalError('NOT_IN_FLEET', {code: sku});
+  }
+  return {};
+}
+
+export function listActiveCustomers(state) {
+  return state.list('customers').filter(customer => !customer.deleted);
+}
+
+export const checkOutTask = {
+  // The terms are asked for on confirmation, so scans are validated with any customer.
+  buildTransaction({state, draft, today}) {
+    const [customer] = listActiveCustomers(state);
+    if (!customer) {
+      throw createRentalError('NO_CUSTOMERS');
+    }
+    return {
+      type: 'rentalOut',
+      customerId: customer.id,
+      dueDate: today,
+      lines: draft.lines,
+    };
+  },
+  getLineFields,
+};
+
+export const checkInTask = {
+  // The condition of lines without their own is asked for on confirmation and replaces this value.
+  buildTransaction: ({draft}) => ({
+    type: 'rentalIn',
+    conditionNote: '-',
+    toBinId: draft.binId,
+    lines: draft.lines,
+  }),
+  getLineFields,
+
+  scanBin(context, bin) {
+    assertManualBin(bin);
+    return {binId: bin.id};
+  },
+};

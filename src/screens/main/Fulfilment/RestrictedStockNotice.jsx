@@ -1,0 +1,63 @@
+import {
+  createRestrictionError,
+  getStockRestriction,
+} from '@aisleworks/domain/stock/availability.js';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import Notice from '../../../components/Notice.jsx';
+import useConfirm from '../../../hooks/useConfirm.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {confirmTransaction} from '../../../redux/queueActions.js';
+import {getErrorMessage} from '../../../utils/errorMessages.js';
+import {showErrorToast} from '../../../utils/toasts.js';
+
+/** Warns that `order` holds stock that cannot ship, and leads to unpacking and unpicking it. */
+export default function RestrictedStockNotice({order}) {
+  const {t} = useTranslation('lots');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const {state, today} = useWarehouse();
+  const getRestriction = line => getStockRestriction(state, line, today);
+  const stock = order.allocations.find(getRestriction);
+  if (!stock) {
+    return null;
+  }
+
+  async function startReplacement() {
+    const cartons = order.cartons.filter(carton =>
+      carton.lines.some(getRestriction),
+    );
+    const question = {
+      title: t('replace.unpackTitle', {count: cartons.length}),
+      message: t('replace.unpackMessage', {
+        numbers: cartons.map(carton => carton.number).join(', '),
+      }),
+      confirmLabel: t('fulfilment:pack.unpack'),
+    };
+    if (cartons.length > 0 && !(await confirm(question))) {
+      return;
+    }
+    for (const {id} of cartons) {
+      await dispatch(
+        confirmTransaction({type: 'unpack', refId: order.id, cartonId: id}),
+      );
+    }
+    navigation.navigate('UnpickOrder', {id: order.id});
+  }
+
+  return (
+    <Notice
+      tone="danger"
+      title={t('replace.title')}
+      message={getErrorMessage(
+        createRestrictionError(state, stock, getRestriction(stock)),
+      )}
+      action={{
+        label: t('replace.button'),
+        onPress: () => startReplacement().catch(showErrorToast),
+      }}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import {getLotId} from '@aisleworks/domain/codes.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import CardList from '../../../components/CardList.jsx';
+import FilterChips from '../../../components/FilterChips.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import ScanPanel from '../../../components/scan/ScanPanel.jsx';
+import Screen from '../../../components/Screen.jsx';
+import SearchField from '../../../components/SearchField.jsx';
+import usePagedList from '../../../hooks/usePagedList.js';
+import useScanHandler, {
+  rejectResolution,
+} from '../../../hooks/useScanHandler.js';
+import {formatQty} from '../../../utils/format.js';
+import HoldButton from './HoldButton.jsx';
+import LotCard from './LotCard.jsx';
+
+const FILTERS = ['expiring', 'held', 'all'];
+
+export default function LotListScreen({navigation, route: {params}}) {
+  const {t} = useTranslation('lots');
+  const [search, setSearch] = useState('');
+  const filter = FILTERS.includes(params?.filter) ? params.filter : 'all';
+  const query = usePagedList('/lots', {
+    params: {filter, itemId: params?.itemId},
+    search,
+  });
+  const selectFilter = value => navigation.setParams({filter: value});
+  const openTrace = ({itemId, lotOrSerial}) =>
+    navigation.push('Trace', {itemId, lotOrSerial});
+
+  // The replica knows only lots in stock, so any other code is searched for on the server.
+  const scan = useScanHandler(resolution => {
+    const {kind, item, lotOrSerial, value} = resolution;
+    if (kind === 'item' && lotOrSerial) {
+      openTrace({itemId: item.id, lotOrSerial});
+    } else if (kind === 'item' || kind === 'unknown') {
+      setSearch(item?.sku ?? value);
+      selectFilter('all');
+    } else {
+      return rejectResolution(resolution);
+    }
+  });
+
+  return (
+    <Screen
+      hasList
+      isWide
+      title={t(`lists.${filter}.title`)}
+      toolbar={
+        <>
+          <ScanPanel scan={scan} prompt={t('scanPrompt')} />
+          <SearchField
+            label={t('search')}
+            value={search}
+            onChange={setSearch}
+          />
+          <FilterChips
+            options={FILTERS.map(value => ({
+              value,
+              label: t(`lists.${value}.filter`),
+            }))}
+            value={filter}
+            onChange={selectFilter}
+          />
+        </>
+      }>
+      <CardList
+        hasColumns
+        query={query}
+        getKey={getLotId}
+        renderRecord={lot => (
+          <LotCard
+            lot={lot}
+            actions={
+              filter === 'held' && (
+                <HoldButton lot={lot} isHeld={Boolean(lot.holdReason)} />
+              )
+            }
+            onPress={() => openTrace(lot)}>
+            <KeyValueRow
+              label={t('inWarehouse')}
+              value={`${formatQty(lot.qtyOnHand)} ${lot.uom}`}
+            />
+          </LotCard>
+        )}
+        empty={
+          search
+            ? {icon: 'magnify', title: t('common:noMatches')}
+            : {icon: 'tag-outline', title: t(`lists.${filter}.empty`)}
+        }
+      />
+    </Screen>
+  );
+}

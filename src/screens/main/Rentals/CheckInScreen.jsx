@@ -1,0 +1,114 @@
+import {checkInTask} from '@aisleworks/domain/rentals/tasks.js';
+import {isUnitOut} from '@aisleworks/domain/rentals/units.js';
+import {updateLine} from '@aisleworks/domain/tasks/scanTask.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import Notice from '../../../components/Notice.jsx';
+import BinChoiceDialog from '../../../components/scan/BinChoiceDialog.jsx';
+import useScanTask from '../../../hooks/useScanTask.js';
+import {joinDetails} from '../../../utils/format.js';
+import ConditionDialog from './ConditionDialog.jsx';
+import UnitTaskScreen from './UnitTaskScreen.jsx';
+
+export default function CheckInScreen() {
+  const {t} = useTranslation('rentals');
+  const scan = useScanTask(checkInTask, {name: 'checkIn'});
+  const [dialog, setDialog] = useState(null);
+  const closeDialog = () => setDialog(null);
+  const {state, draft} = scan.context;
+  const bin = state.get('bins', draft.binId);
+  const linesWithoutNote = draft.lines.filter(line => !line.conditionNote);
+
+  function confirmCheckIn(defaultCondition) {
+    return scan.confirmDraft(
+      defaultCondition,
+      t('checkIn.confirmed', {count: draft.lines.length}),
+    );
+  }
+
+  function getCardProps(line) {
+    return {
+      children: (
+        <KeyValueRow
+          label={t('common:fields.conditionNote')}
+          value={joinDetails(
+            line.conditionNote,
+            line.needsRepair && t('checkIn.needsRepair'),
+          )}
+        />
+      ),
+      actions: (
+        <AppButton
+          isCompact
+          variant="outline"
+          label={t('checkIn.noteCondition')}
+          onPress={() => setDialog({name: 'line', line})}
+        />
+      ),
+    };
+  }
+
+  return (
+    <UnitTaskScreen
+      name="checkIn"
+      scan={scan}
+      isEligible={isUnitOut}
+      getCardProps={getCardProps}
+      header={
+        <Notice
+          tone="neutral"
+          message={
+            bin
+              ? t('checkIn.intoBin', {code: bin.code})
+              : t('checkIn.intoOwnBins')
+          }
+          action={{
+            label: t('checkIn.changeBin'),
+            onPress: () => setDialog({name: 'bin'}),
+          }}
+        />
+      }
+      onConfirm={() =>
+        linesWithoutNote.length > 0
+          ? setDialog({name: 'confirm'})
+          : confirmCheckIn({conditionNote: null})
+      }>
+      {dialog?.name === 'bin' && (
+        <BinChoiceDialog
+          onChoose={chosenBin =>
+            scan.applyResolution({kind: 'bin', bin: chosenBin})
+          }
+          onClose={closeDialog}
+        />
+      )}
+      {dialog?.name === 'line' && (
+        <ConditionDialog
+          line={dialog.line}
+          title={t('checkIn.conditionOf', {
+            count: 1,
+            serial: dialog.line.lotOrSerial,
+          })}
+          submitLabel={t('common:save')}
+          onSubmit={condition =>
+            scan.changeDraft(context =>
+              updateLine(checkInTask, context, dialog.line, condition),
+            )
+          }
+          onClose={closeDialog}
+        />
+      )}
+      {dialog?.name === 'confirm' && (
+        <ConditionDialog
+          title={t('checkIn.conditionOf', {
+            count: linesWithoutNote.length,
+            serial: linesWithoutNote[0]?.lotOrSerial,
+          })}
+          onSubmit={confirmCheckIn}
+          onClose={closeDialog}
+        />
+      )}
+    </UnitTaskScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import {coverageSchema} from '@aisleworks/domain/rentals/units.js';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import AppText from '../../../components/AppText.jsx';
+import FormDialog from '../../../components/form/FormDialog.jsx';
+import {sendWrite} from '../../../redux/api.js';
+import {showSuccessToast} from '../../../utils/toasts.js';
+import CoverageFields from './CoverageFields.jsx';
+
+/** Enrols `stocks` (`[{itemId, lotOrSerial}]`) with the same warranty and subscription dates. */
+export default function EnrolDialog({stocks, onEnrolled, onClose}) {
+  const {t} = useTranslation('rentals');
+  const dispatch = useDispatch();
+  const count = stocks.length;
+
+  async function enrolStocks(coverage) {
+    const units = stocks.map(({itemId, lotOrSerial}) => ({
+      itemId,
+      serial: lotOrSerial,
+      ...coverage,
+    }));
+    await dispatch(sendWrite({url: '/rental-units/batch', data: {units}}));
+    showSuccessToast(t('enrol.confirmed', {count}));
+    onEnrolled?.();
+  }
+
+  return (
+    <FormDialog
+      title={t('enrol.title')}
+      schema={coverageSchema}
+      initialValues={{warrantyEnd: null, subscriptionEnd: null}}
+      submitLabel={t('enrol.title')}
+      onSubmit={enrolStocks}
+      onClose={onClose}>
+      <AppText>{t('enrol.message', {count})}</AppText>
+      <CoverageFields />
+    </FormDialog>
+  );
+}

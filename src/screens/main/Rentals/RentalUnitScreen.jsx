@@ -1,0 +1,156 @@
+import {COVERAGE_FIELDS, isUnitOut} from '@aisleworks/domain/rentals/units.js';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import CardList from '../../../components/CardList.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
+import ScanPanel from '../../../components/scan/ScanPanel.jsx';
+import Screen from '../../../components/Screen.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import useConfirm from '../../../hooks/useConfirm.js';
+import usePagedList from '../../../hooks/usePagedList.js';
+import useScanNavigation from '../../../hooks/useScanNavigation.js';
+import useSession from '../../../hooks/useSession.js';
+import useWrite from '../../../hooks/useWrite.js';
+import {formatDate} from '../../../utils/format.js';
+import LotHistoryCard from '../Lots/LotHistoryCard.jsx';
+import HandoverButton from './HandoverButton.jsx';
+import UnitActionDialog from './UnitActionDialog.jsx';
+import UnitCard from './UnitCard.jsx';
+import {getUnitUrl} from './unitUrl.js';
+
+/** The footer's actions in each state. The last one is the unit's next step. */
+const ACTIONS_BY_STATE = {
+  available: ['startRepair', 'checkOut'],
+  rented: ['extend', 'checkIn'],
+  loaned: ['extend', 'checkIn'],
+  repair: ['finishRepair'],
+};
+
+const OFFLINE_ACTIONS = ['checkOut', 'checkIn'];
+
+function RentalUnit({unit}) {
+  const {t} = useTranslation('rentals');
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const {isOnline} = useSession();
+  const {runWrite, isWriting} = useWrite();
+  const scan = useScanNavigation();
+  const historyQuery = usePagedList(`${getUnitUrl(unit)}/history`);
+  const [openAction, setOpenAction] = useState(null);
+  const footerActions = ACTIONS_BY_STATE[unit.state];
+
+  async function confirmRemoval() {
+    const question = {
+      title: t('remove.title', {serial: unit.serial}),
+      message: t('remove.message'),
+      confirmLabel: t('common:remove'),
+      isDestructive: true,
+    };
+    if (await confirm(question)) {
+      runWrite(
+        {method: 'DELETE', url: getUnitUrl(unit)},
+        {
+          successMessage: t('remove.confirmed', {serial: unit.serial}),
+          onSuccess: () => navigation.goBack(),
+        },
+      );
+    }
+  }
+
+  const cardActions = (
+    <>
+      <AppButton
+        isCompact
+        variant="outline"
+        label={t('actions.renew')}
+        disabled={!isOnline}
+        onPress={() => setOpenAction('renew')}
+      />
+      {isUnitOut(unit) ? (
+        <HandoverButton checkoutId={unit.checkoutId} />
+      ) : (
+        <AppButton
+          isCompact
+          variant="outline"
+          label={t('remove.button')}
+          disabled={!isOnline}
+          isLoading={isWriting}
+          onPress={confirmRemoval}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      hasList
+      worksOffline
+      title={t('unit.title')}
+      subtitle={unit.serial}
+      toolbar={<ScanPanel scan={scan} prompt={t('scanPrompt')} />}
+      footer={footerActions.map(action => (
+        <AppButton
+          key={action}
+          variant={action === footerActions.at(-1) ? 'primary' : 'outline'}
+          label={t(`actions.${action}`)}
+          disabled={!isOnline && !OFFLINE_ACTIONS.includes(action)}
+          onPress={() => setOpenAction(action)}
+        />
+      ))}>
+      <CardList
+        query={historyQuery}
+        header={
+          <>
+            <UnitCard unit={unit} actions={cardActions}>
+              <KeyValueRow
+                label={t('common:fields.conditionNote')}
+                value={unit.conditionNote}
+              />
+              {COVERAGE_FIELDS.map(field => (
+                <KeyValueRow
+                  key={field}
+                  label={t(`common:fields.${field}`)}
+                  value={formatDate(unit[field]) ?? t('common:form.none')}
+                />
+              ))}
+            </UnitCard>
+            <SectionTitle>{t('unit.history')}</SectionTitle>
+          </>
+        }
+        renderRecord={entry => (
+          <LotHistoryCard
+            entry={entry}
+            actions={
+              entry.type === 'rentalOut' &&
+              entry.txnId !== unit.checkoutId && (
+                <HandoverButton checkoutId={entry.txnId} />
+              )
+            }
+          />
+        )}
+      />
+      {openAction && (
+        <UnitActionDialog
+          unit={unit}
+          action={openAction}
+          onClose={() => setOpenAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function RentalUnitScreen({route}) {
+  const {t} = useTranslation('rentals');
+  return (
+    <ReplicaRecordLoader
+      title={t('unit.title')}
+      collection="rentalUnits"
+      id={route.params?.id}>
+      {unit => <RentalUnit key={unit.id} unit={unit} />}
+    </ReplicaRecordLoader>
+  );
+}

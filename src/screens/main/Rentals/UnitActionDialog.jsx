@@ -1,0 +1,98 @@
+import {
+  COVERAGE_FIELDS,
+  UNIT_ACTIONS,
+} from '@aisleworks/domain/rentals/units.js';
+import {kebabCase, pick} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import FormDialog from '../../../components/form/FormDialog.jsx';
+import TextField from '../../../components/form/TextField.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {sendWrite} from '../../../redux/api.js';
+import {confirmTransaction} from '../../../redux/queueActions.js';
+import {showSuccessToast} from '../../../utils/toasts.js';
+import CheckOutDialog from './CheckOutDialog.jsx';
+import ConditionDialog from './ConditionDialog.jsx';
+import CoverageFields from './CoverageFields.jsx';
+import DueDateField from './DueDateField.jsx';
+import {getUnitUrl} from './unitUrl.js';
+
+/** The dialog of one unit's `action`: `checkOut` or `checkIn`, which are queued, or a UNIT_ACTIONS key. */
+export default function UnitActionDialog({unit, action, onClose}) {
+  const {t} = useTranslation('rentals');
+  const dispatch = useDispatch();
+  const {state, today} = useWarehouse();
+
+  async function queueTransaction(fields, successMessage) {
+    const lines = [{itemId: unit.itemId, lotOrSerial: unit.serial}];
+    const entry = await dispatch(confirmTransaction({...fields, lines}));
+    showSuccessToast(
+      entry.isConfirmedWhileBlocked
+        ? t('common:savedButWaiting')
+        : successMessage,
+    );
+  }
+
+  function checkOutUnit(terms) {
+    const {name} = state.get('customers', terms.customerId);
+    return queueTransaction(
+      {type: 'rentalOut', ...terms},
+      t('checkOut.confirmed', {name}),
+    );
+  }
+
+  function checkInUnit(condition) {
+    return queueTransaction(
+      {type: 'rentalIn', ...condition},
+      t('checkIn.confirmed', {count: 1}),
+    );
+  }
+
+  async function sendAction(data) {
+    await dispatch(
+      sendWrite({url: `${getUnitUrl(unit)}/${kebabCase(action)}`, data}),
+    );
+    showSuccessToast(t('common:form.saved'));
+  }
+
+  if (action === 'checkOut') {
+    return <CheckOutDialog onSubmit={checkOutUnit} onClose={onClose} />;
+  }
+  if (action === 'checkIn') {
+    return <ConditionDialog onSubmit={checkInUnit} onClose={onClose} />;
+  }
+  const repairForm = {
+    initialValues: {conditionNote: ''},
+    children: (
+      <TextField
+        autoFocus
+        name="conditionNote"
+        label={t('common:fields.conditionNote')}
+      />
+    ),
+  };
+  const formsByAction = {
+    startRepair: repairForm,
+    finishRepair: repairForm,
+    extend: {
+      initialValues: pick(unit, ['dueDate']),
+      children: (
+        <DueDateField startDate={unit.dueDate > today ? unit.dueDate : today} />
+      ),
+    },
+    renew: {
+      initialValues: pick(unit, COVERAGE_FIELDS),
+      children: <CoverageFields />,
+    },
+  };
+  return (
+    <FormDialog
+      title={t(`actions.${action}`)}
+      schema={UNIT_ACTIONS[action].schema}
+      submitLabel={t('common:save')}
+      onSubmit={sendAction}
+      onClose={onClose}
+      {...formsByAction[action]}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import {getLotId} from '@aisleworks/domain/codes.js';
+import {
+  isUnitOut,
+  isUnitOverdue,
+  listCoverageWarnings,
+} from '@aisleworks/domain/rentals/units.js';
+import {getLotRestriction} from '@aisleworks/domain/stock/availability.js';
+import {findSerialBalance} from '@aisleworks/domain/stock/tracking.js';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import AppText from '../../../components/AppText.jsx';
+import Badge from '../../../components/Badge.jsx';
+import Card from '../../../components/Card.jsx';
+import DueDateText from '../../../components/DueDateText.jsx';
+import RestrictionBadge from '../../../components/RestrictionBadge.jsx';
+import StatusBadge from '../../../components/StatusBadge.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {describeLot} from '../../../utils/describeStock.js';
+import {formatDate, joinDetails} from '../../../utils/format.js';
+
+/** A unit with its state, its customer or bin, and its warnings. Other props go to the Card. */
+export default function UnitCard({unit, children, ...cardProps}) {
+  const {t} = useTranslation('rentals');
+  const {state, today} = useWarehouse();
+  const item = state.get('items', unit.itemId);
+  const stock = {itemId: unit.itemId, lotOrSerial: unit.serial};
+  const bin = state.get('bins', findSerialBalance(state, stock)?.binId);
+  const isOverdue = isUnitOverdue(unit, today);
+  return (
+    <Card
+      title={item.name}
+      subtitle={joinDetails(item.sku, describeLot(item, stock))}
+      trailing={<StatusBadge status={isOverdue ? 'overdue' : unit.state} />}
+      tone={isOverdue ? 'danger' : undefined}
+      {...cardProps}>
+      <View>
+        <AppText>
+          {isUnitOut(unit)
+            ? joinDetails(unit.customerName, t(`types.${unit.rentalType}`))
+            : t('inBin', {code: bin?.code})}
+        </AppText>
+        <DueDateText date={unit.dueDate} />
+      </View>
+      <RestrictionBadge
+        code={getLotRestriction(state.get('lots', getLotId(stock)), today)}
+      />
+      {listCoverageWarnings(unit, today).map(({field, date, hasEnded}) => (
+        <Badge
+          key={field}
+          tone={hasEnded ? 'danger' : 'warning'}
+          icon="shield-alert-outline"
+          label={t(`coverage.${field}.${hasEnded ? 'ended' : 'ending'}`, {
+            date: formatDate(date),
+          })}
+        />
+      ))}
+      {children}
+    </Card>
+  );
+}

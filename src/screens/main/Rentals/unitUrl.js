@@ -1,0 +1,3 @@
+export function getUnitUrl({serial}) {
+  return `/rental-units/${encodeURIComponent(serial)}`;
+}
