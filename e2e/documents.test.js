@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import {readFile} from 'node:fs/promises';
+import {test} from 'node:test';
+import {startSuite} from './support/startSuite.js';
+
+const {openApp, manager, fixtures, mailbox, app: server} = await startSuite();
+const item = await fixtures.createItem({unitPrice: 50, unitCost: 20});
+
+/** Presses the button `label` and resolves with the name of the PDF file that it saves. */
+async function downloadPdf(app, label) {
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.pressButton(label),
+  ]);
+  assert.match(await readFile(await download.path(), 'latin1'), /^%PDF-/);
+  return download.suggestedFilename();
+}
+
+test('a scanned quote opens, downloads as PDF and is e-mailed to its customer', async () => {
+  const customer = await fixtures.createCustomer({email: 'buyer@example.test'});
+  const quote = await manager.post('/quotes', {
+    customerId: customer.id,
+    lines: [{itemId: item.id, qty: 2}],
+  });
+  const app = await openApp('sales');
+  await app.scanCodes(quote.number);
+  assert.equal(await downloadPdf(app, 'PDF'), `${quote.number} revision 1.pdf`);
+  await app.captureScreenshots('document-quote');
+  await app.pressButton('E-mail');
+  await app.fillField('Message (optional)', 'As discussed today.');
+  await app.pressButton('Send e-mail');
+  await app.waitForText(`${quote.number} was sent to ${customer.email}`);
+
+  assert.match(mailbox.messages.at(-1).text, /^As discussed today\./);
+  assert.equal((await manager.get(`/quotes/${quote.id}`)).status, 'sent');
+});
+
+test('a purchase order stays a draft while the mail server fails, and opens once it is sent', async context => {
+  const order = await manager.post('/purchase-orders', {
+    supplierId: (await fixtures.createSupplier()).id,
+    lines: [{itemId: item.id, qtyOrdered: 3}],
+  });
+  const readStatus = async () =>
+    (await manager.get(`/purchase-orders/${order.id}`)).status;
+  const app = await openApp('manager');
+  context.mock.method(
+    server.mailer,
+    'sendMail',
+    () => Promise.reject(new Error('Connection closed')),
+    {times: 1},
+  );
+  await app.scanCodes(order.number);
+  await app.pressButton('E-mail');
+  await app.fillField('To', 'desk@example.test');
+  await app.pressButton('Send e-mail');
+  await app.page.getByText(`${order.number} was not sent`).waitFor();
+  await app.captureScreenshots('document-email-failed');
+  assert.equal(await readStatus(), 'draft');
+
+  await app.pressButton('Send e-mail');
+  await app.waitForText('was sent to desk@example.test');
+  assert.equal(await readStatus(), 'open');
+});
+
+test('one order barcode opens the floor task for an operator and the record for a sales user', async () => {
+  const operatorApp = await openApp('operator');
+  const bin = await fixtures.createBin();
+  await fixtures.addStock(item, bin, 1);
+  const order = await fixtures.createSalesOrder([
+    {itemId: item.id, qtyOrdered: 1},
+  ]);
+  await fixtures.pickAndPack(order, [
+    {itemId: item.id, fromBinId: bin.id, qty: 1},
+  ]);
+  await operatorApp.scanCodes(order.number);
+  assert.equal(
+    await downloadPdf(operatorApp, 'Packing slip'),
+    `Packing slip ${order.number}.pdf`,
+  );
+  await operatorApp.captureScreenshots('document-ship');
+
+  const salesApp = await openApp('sales');
+  await salesApp.scanCodes(order.number);
+  await downloadPdf(salesApp, 'Order confirmation');
+  await salesApp.captureScreenshots('document-order');
+});
