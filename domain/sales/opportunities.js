@@ -41,8 +41,12 @@ export function getOpportunityAmount({lines, amount}) {
   return lines.length > 0 ? calculateTotals({lines}).total : (amount ?? 0);
 }
 
+export function hasOpportunityAccess(user, ownerId) {
+  return ownerId === user.id || hasPermission(user, 'manage');
+}
+
 export function assertOpportunityAccess(user, {ownerId}) {
-  if (ownerId !== user.id && !hasPermission(user, 'manage')) {
+  if (!hasOpportunityAccess(user, ownerId)) {
     throw createSalesError('OTHER_OWNER');
   }
 }

@@ -1,7 +1,9 @@
 import {getAddressLines} from '@aisleworks/domain/address.js';
 import {useTranslation} from 'react-i18next';
+import useWarehouse from '../../hooks/useWarehouse.js';
 import {
   formatDate,
+  formatMoney,
   formatQty,
   formatTimestamp,
   joinDetails,
@@ -15,7 +17,9 @@ const ENUM_KEY_PREFIXES = {
   tracking: 'tracking',
 };
 
-function formatHistoryValue(t, field, value) {
+const MONEY_FIELD_PATTERN = /^(total|amount|price)$|(Price|Cost)$/;
+
+function formatHistoryValue(t, currency, field, value) {
   if (value === null) {
     return t('home:history.noValue');
   }
@@ -24,7 +28,9 @@ function formatHistoryValue(t, field, value) {
   }
   switch (typeof value) {
     case 'number':
-      return formatQty(value);
+      return MONEY_FIELD_PATTERN.test(field)
+        ? formatMoney(value, currency)
+        : formatQty(value);
     case 'boolean':
       return t(value ? 'yes' : 'no');
     case 'object':
@@ -40,12 +46,13 @@ function formatHistoryValue(t, field, value) {
 /** Shows `[{field, line, oldValue, newValue}]`, as the history and revision routes return it. */
 export default function ChangeRows({changes}) {
   const {t} = useTranslation();
+  const {currency} = useWarehouse().company;
   return changes.map(({field, line, oldValue, newValue}, index) => (
     <KeyValueRow
       key={index}
       label={joinDetails(line, t(`fields.${field}`))}
       value={[oldValue, newValue]
-        .map(value => formatHistoryValue(t, field, value))
+        .map(value => formatHistoryValue(t, currency, field, value))
         .join(' → ')}
     />
   ));

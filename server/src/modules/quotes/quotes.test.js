@@ -68,6 +68,17 @@ test('one of several concurrent edits of a revision is saved', async () => {
   assert.equal((await sales.get(`/quotes/${quote.id}`)).revision, 2);
 });
 
+test('a status action that names a superseded revision is refused', async () => {
+  const quote = await sales.post('/quotes', quoteInput);
+  await putQuote(quote, {discountPct: 20});
+  const {status, body} = await sales.request(
+    'POST',
+    `/quotes/${quote.id}/accept`,
+    {revision: 1},
+  );
+  assert.deepEqual([status, body.details.currentRevision], [409, 2]);
+});
+
 test('a sales user cannot exceed 50%, but keeps a manager’s discount through edit and conversion', async () => {
   const refusal = await sales.request('POST', '/quotes', {
     ...quoteInput,

@@ -31,6 +31,7 @@ export const quoteRepository = new Repository({
     customerName: ['customerId', 'customers', 'name'],
     opportunityName: ['opportunityId', 'opportunities', 'name'],
     opportunityExternalId: ['opportunityId', 'opportunities', 'externalId'],
+    opportunityOwnerId: ['opportunityId', 'opportunities', 'ownerId'],
     salesOrderNumber: ['salesOrderId', 'sales_orders', 'number'],
   },
   children: {

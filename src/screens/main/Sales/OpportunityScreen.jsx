@@ -113,7 +113,7 @@ export default function OpportunityScreen({route}) {
     <RecordLoader
       keepOffline
       title={t('opportunity.title')}
-      url={`/opportunities/${route.params.id}`}>
+      url={`/opportunities/${route.params?.id}`}>
       {opportunity => <OpportunityDetail opportunity={opportunity} />}
     </RecordLoader>
   );

@@ -14,7 +14,7 @@ const MAX_LISTED_CHANGE_COUNT = 8;
 export default function QuoteRevisionListScreen({navigation, route}) {
   const {t} = useTranslation('sales');
   const formatAmount = useMoneyFormatter();
-  const {id} = route.params;
+  const {id} = route.params ?? {};
   const {data: quote} = useResource(`/quotes/${id}`, {keepOffline: true});
   const query = usePagedList(`/quotes/${id}/revisions`, {keepOffline: true});
 

@@ -66,7 +66,7 @@ function RevisionDetail({quote}) {
 
 export default function QuoteRevisionScreen({route}) {
   const {t} = useTranslation('sales');
-  const {id, revision} = route.params;
+  const {id, revision} = route.params ?? {};
   return (
     <RecordLoader
       keepOffline

@@ -1,3 +1,4 @@
+import {hasOpportunityAccess} from '@aisleworks/domain/sales/opportunities.js';
 import {
   isQuoteExpired,
   QUOTE_ACTIONS,
@@ -30,6 +31,7 @@ const STATUS_ACTIONS = ['send', 'accept', 'convert', 'reject'];
 
 function QuoteSummary({quote}) {
   const {t} = useTranslation('sales');
+  const {user} = useSession();
   const {today} = useWarehouse();
   return (
     <Card
@@ -52,7 +54,10 @@ function QuoteSummary({quote}) {
       />
       <LinkRow
         screen="Opportunity"
-        id={quote.opportunityId}
+        id={
+          hasOpportunityAccess(user, quote.opportunityOwnerId) &&
+          quote.opportunityId
+        }
         label={t('opportunity.title')}
         value={quote.opportunityName}
       />
@@ -149,7 +154,7 @@ export default function QuoteScreen({route}) {
     <RecordLoader
       keepOffline
       title={t('quote.title')}
-      url={`/quotes/${route.params.id}`}>
+      url={`/quotes/${route.params?.id}`}>
       {quote => <QuoteDetail quote={quote} />}
     </RecordLoader>
   );

@@ -43,7 +43,7 @@ export default function SalesDocumentForm({
           <CustomerField />
           <PricedLinesField {...linesProps} />
           <SectionTitle>{t('terms')}</SectionTitle>
-          <FieldRow minWidth={170}>
+          <FieldRow minWidth={200}>
             <NumberField
               name="discountPct"
               emptyValue={0}

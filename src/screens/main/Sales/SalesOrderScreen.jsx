@@ -228,7 +228,7 @@ export default function SalesOrderScreen({route}) {
     <RecordLoader
       keepOffline
       title={t('order.title')}
-      url={`/sales-orders/${route.params.id}`}>
+      url={`/sales-orders/${route.params?.id}`}>
       {order => <OrderDetail order={order} />}
     </RecordLoader>
   );
