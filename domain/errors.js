@@ -42,6 +42,10 @@ export const createError = defineErrors({
     'Someone else changed this {{label}} while you were editing it.',
   ],
   DUPLICATE: [409, '{{label}} {{value}} is already in use.'],
+  DUPLICATE_OF_DELETED: [
+    409,
+    '{{label}} {{value}} belongs to a deleted record. Restore it from the Deleted list.',
+  ],
   DUPLICATE_RECORD: [
     409,
     'A record with the same code or number already exists.',

@@ -61,10 +61,12 @@ export function updateReceiptStatus(order) {
   };
 }
 
+export function getLineCosting(line) {
+  return {qty: line.qtyOrdered, unitPrice: line.unitCost};
+}
+
 export function calculateTotalCost(lines) {
-  return calculateTotal(
-    lines.map(line => ({qty: line.qtyOrdered, unitPrice: line.unitCost})),
-  );
+  return calculateTotal(lines.map(getLineCosting));
 }
 
 /** Sums the quantities of `lines`. An over-received line does not offset another line's remainder. */

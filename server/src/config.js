@@ -2,13 +2,13 @@ import {existsSync} from 'node:fs';
 import {z} from 'zod';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', '::1', 'localhost'];
+const DATABASE_URL_HINT = 'Set it to mysql://user:password@host:port/database.';
 
 const configSchema = z
   .object({
-    DATABASE_URL: z.url({
-      protocol: /^mysql$/,
-      error: 'Set it to mysql://user:password@host:port/database.',
-    }),
+    DATABASE_URL: z
+      .url({protocol: /^mysql$/, error: DATABASE_URL_HINT, abort: true})
+      .regex(/\/\/[^/]+\/[^?]/, DATABASE_URL_HINT),
     SMTP_URL: z.url({
       protocol: /^smtps?$/,
       error: 'Set it to smtp://user:password@host:port or smtps://….',

@@ -24,6 +24,8 @@ async function startServer() {
         {signal, stack: error?.stack},
         'shutting down',
       );
+      // close() ends only idle connections. Those with a running request must end after it.
+      app.server.keepAliveTimeout = 1;
       await app.close();
       await db.destroy();
     },

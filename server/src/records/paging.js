@@ -1,3 +1,4 @@
+import {crc32} from 'node:zlib';
 import {createValidationError} from '@aisleworks/domain/errors.js';
 import {MAX_PAGE_SIZE} from '@aisleworks/domain/limits.js';
 import {z} from 'zod';
@@ -69,13 +70,20 @@ export function applyKeyset(query, {columns, direction = 'asc'}, values) {
 
 /** Runs `query` for one page and returns `{data, nextCursor}`. `order.columns` must be unique together. */
 export async function fetchPage(query, order, {limit, cursor}) {
-  const keySchema = z
-    .array(z.union([z.string(), z.number()]))
-    .length(order.columns.length);
+  // The checksum refuses a damaged cursor or another list's, whose values the columns may not accept.
+  const getChecksum = key => crc32(JSON.stringify([order.columns, key]));
+  const positionSchema = z
+    .object({
+      key: z
+        .array(z.union([z.string(), z.number()]))
+        .length(order.columns.length),
+      checksum: z.int(),
+    })
+    .refine(({key, checksum}) => checksum === getChecksum(key));
   applyKeyset(
     query,
     order,
-    cursor ? decodeCursor(cursor, keySchema) : undefined,
+    cursor ? decodeCursor(cursor, positionSchema).key : undefined,
   );
   const aliases = order.columns.map((column, index) => `pageKey${index}`);
   const rows = await query
@@ -91,5 +99,9 @@ export async function fetchPage(query, order, {limit, cursor}) {
     return value instanceof Date ? value.toISOString().slice(0, -1) : value;
   });
   data.forEach(row => aliases.forEach(alias => delete row[alias]));
-  return {data, nextCursor: rows.length > limit ? encodeCursor(lastKey) : null};
+  const position = {key: lastKey, checksum: getChecksum(lastKey)};
+  return {
+    data,
+    nextCursor: rows.length > limit ? encodeCursor(position) : null,
+  };
 }

@@ -41,14 +41,17 @@ export async function assertUnique(
   record,
   {field, label, where = {[field]: record[field]}},
 ) {
-  if (
+  const duplicate =
     record[field] &&
     (await db(repository.table)
       .where(where)
       .whereNot({id: record.id ?? ''})
-      .first('id'))
-  ) {
-    throw createError('DUPLICATE', {field, label, value: record[field]});
+      .first());
+  if (duplicate) {
+    throw createError(
+      duplicate.deleted ? 'DUPLICATE_OF_DELETED' : 'DUPLICATE',
+      {field, label, value: record[field]},
+    );
   }
 }
 

@@ -1,5 +1,9 @@
 import {assertStatus} from '@aisleworks/domain/errors.js';
-import {PURCHASE_ORDER_ACTIONS} from '@aisleworks/domain/purchasing/purchaseOrders.js';
+import {
+  getLineCosting,
+  PURCHASE_ORDER_ACTIONS,
+} from '@aisleworks/domain/purchasing/purchaseOrders.js';
+import {assertTotalInRange} from '@aisleworks/domain/sales/totals.js';
 import {
   allocateDocumentNumber,
   assertUnique,
@@ -35,6 +39,7 @@ async function completeOrder(trx, before, changes) {
       previousLines: before?.lines,
       getDefaults: getPurchaseLineDefaults,
     });
+    assertTotalInRange(order.lines.map(getLineCosting));
   }
   await assertUnique(trx, purchaseOrderRepository, order, {
     field: 'number',
