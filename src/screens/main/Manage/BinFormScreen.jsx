@@ -18,7 +18,7 @@ export default function BinFormScreen({navigation, route}) {
           isCode
           name="code"
           label={t('common:fields.code')}
-          readOnly={isSystemBin}
+          editable={!isSystemBin}
           hint={t(isSystemBin ? 'bins.systemHint' : 'bins.codeHint')}
         />
         <TextField

@@ -4,13 +4,12 @@ import {
   purchaseOrderInputSchema,
 } from '@aisleworks/domain/purchasing/purchaseOrders.js';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
 import Card from '../../../components/Card.jsx';
 import DateField from '../../../components/form/DateField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import ItemLinesField from '../../../components/form/ItemLinesField.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
-import SelectField from '../../../components/form/SelectField.jsx';
+import PartnerField from '../../../components/form/PartnerField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
@@ -52,24 +51,9 @@ export default function PurchaseOrderFormScreen({navigation, route}) {
           ? undefined
           : order => navigation.replace('PurchaseOrder', {id: order.id})
       }>
-      {({form: {values}, record}) => (
+      {({form: {values}}) => (
         <>
-          <SelectField
-            name="supplierId"
-            label={t('fields.supplierName')}
-            url="/suppliers"
-            initialLabel={record?.supplierName}
-            emptyMessage={t('manage:suppliers.empty')}
-          />
-          {!values.supplierId && (
-            <AppButton
-              isCompact
-              variant="text"
-              icon="plus"
-              label={t('manage:suppliers.new')}
-              onPress={() => navigation.navigate('SupplierForm')}
-            />
-          )}
+          <PartnerField kind="supplier" />
           <ItemLinesField
             qtyField="qtyOrdered"
             createLine={({unitCost, leadTimeDays}) => ({

@@ -46,7 +46,7 @@ export default function PurchaseOrderListScreen({navigation, route}) {
         />
       )}
       footer={<NewPurchaseOrderButton />}
-      empty={{icon: 'clipboard-text-outline', title: t('empty')}}
+      empty={{icon: 'clipboard-arrow-down-outline', title: t('empty')}}
     />
   );
 }

@@ -16,7 +16,7 @@ export default {
       section: 'work',
       label: 'purchasing:title',
       description: 'purchasing:description',
-      icon: 'clipboard-text-outline',
+      icon: 'clipboard-arrow-down-outline',
       screen: 'PurchaseOrders',
       permission,
     },
