@@ -27,7 +27,8 @@ import scanner from '../screens/main/Scanner/index.js';
  * - `manageEntries`: `{section, label, description, icon, screen, params, countName}`; `section` is
  *   `work`, `records`, `settings` or `data`, and `countName` a key of `GET /work-counts`.
  * - `scanTargets`: `{getRoute(resolution, state), priority}`; `getRoute` returns `[screen, params]` for
- *   a scan on Home, or a falsy value. The lowest `priority` (default 0) is asked first.
+ *   a scan on Home, or a falsy value. The lowest `priority` (default 0) is asked first. With
+ *   `acceptsRemote`, a target is also asked for documents that only the server holds.
  * - Slots, `{component}`, rendered by ModuleSlot with these props:
  *   `homeStatus` (none), `receiveActions` (none), `scannerSettingsSections` (none),
  *   `itemActions` (`item`), `lotActions` (`item`, `lotOrSerial`), `binActions` (`bins`),

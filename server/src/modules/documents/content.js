@@ -59,7 +59,7 @@ export function buildPricedLines({company}, lines, discountPct = 0) {
     tables: [{columns, rows}],
     totals: [
       ...(discountPct > 0 ? discountRows : []),
-      ['Total excl. tax', formatAmount(total)],
+      ['Total before tax', formatAmount(total)],
     ],
   };
 }

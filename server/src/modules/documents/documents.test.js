@@ -37,12 +37,12 @@ test('a long quote renders on several pages, also after a failed render', async 
 test('each quote revision prints its own total, and an earlier one says that it is replaced', async () => {
   const quote = await reviseQuote(await createQuote());
   const first = await readDocument('quote', quote, {revision: 1});
-  assert.deepEqual(first.totals, [['Total excl. tax', '$100.00']]);
+  assert.deepEqual(first.totals, [['Total before tax', '$100.00']]);
   assert.equal(new Map(first.details).get('Replaced by'), 'Revision 2');
   assert.deepEqual((await readDocument('quote', quote)).totals, [
     ['Subtotal', '$100.00'],
     ['Discount 10%', '-$10.00'],
-    ['Total excl. tax', '$90.00'],
+    ['Total before tax', '$90.00'],
   ]);
   const {status} = await sales.request(
     'GET',

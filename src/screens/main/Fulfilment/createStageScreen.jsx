@@ -2,6 +2,7 @@ import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/sales/salesOrders.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../../components/EmptyState.jsx';
+import ModuleSlot from '../../../components/ModuleSlot.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
 import Screen from '../../../components/Screen.jsx';
 import {getStageRoutes} from './stages.js';
@@ -17,7 +18,15 @@ function OtherStageScreen({order}) {
       }
     : {label: t('common:goBack'), onPress: navigation.goBack};
   return (
-    <Screen worksOffline title={order.number} subtitle={order.customerName}>
+    <Screen
+      worksOffline
+      title={order.number}
+      subtitle={order.customerName}
+      footer={
+        order.status === 'shipped' && (
+          <ModuleSlot name="shipActions" order={order} />
+        )
+      }>
       <EmptyState
         icon="clipboard-check-outline"
         title={t(`otherStage.${order.status}`)}

@@ -85,7 +85,7 @@ function buildKeyValueTable(pairs, isLastEmphasized) {
   return {
     width: TITLE_WIDTH,
     layout: 'noBorders',
-    table: {widths: [86, TITLE_WIDTH - 94], body},
+    table: {widths: [90, TITLE_WIDTH - 98], body},
   };
 }
 
