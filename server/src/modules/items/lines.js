@@ -2,6 +2,17 @@ import {v7 as createUuid} from 'uuid';
 import {loadReferences} from '../../records/references.js';
 import {itemRepository} from './repository.js';
 
+export function buildItemLine(line, item) {
+  return {
+    ...line,
+    id: createUuid(),
+    itemId: item.id,
+    sku: item.sku,
+    itemName: item.name,
+    uom: item.uom,
+  };
+}
+
 /**
  * Returns document lines with a new `id`, the item's `sku`, `itemName` and `uom`, and the fields of
  * `getDefaults(line, item)`. A deleted item is refused unless `previousLines` already has it.
@@ -20,13 +31,6 @@ export async function buildItemLines(
     const item = getItem(line.itemId, `lines.${index}.itemId`, {
       allowDeleted: previousItemIds.has(line.itemId),
     });
-    return {
-      ...line,
-      id: createUuid(),
-      sku: item.sku,
-      itemName: item.name,
-      uom: item.uom,
-      ...getDefaults(line, item),
-    };
+    return buildItemLine({...line, ...getDefaults(line, item)}, item);
   });
 }

@@ -1,0 +1,110 @@
+import {DATE_TYPE} from './dates.js';
+import {MESSAGES} from './messages.js';
+import {NUMBER_TYPE} from './numbers.js';
+
+const LOCALIZED_TYPES = {number: NUMBER_TYPE, date: DATE_TYPE};
+const SPREADSHEET_PRECISION = 15;
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+E\+?|E\+)\d\d$/i;
+const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
+// eslint-disable-next-line no-control-regex
+const CONTROL_CHARACTER = /[\x00\x1b]/;
+
+export function normalizeText(text) {
+  return text.normalize().replace(/\r\n?/g, '\n');
+}
+
+function findTextError(text, type) {
+  if (SPREADSHEET_ERROR.test(text)) {
+    return MESSAGES.spreadsheetError(text);
+  }
+  if (type === 'code' && SCIENTIFIC_NOTATION.test(text)) {
+    return MESSAGES.damagedCode(text);
+  }
+  return CONTROL_CHARACTER.test(text) ? MESSAGES.controlCharacter : null;
+}
+
+/**
+ * Converts the cells of one file to the values of rows. A cell such as 1,234 or 01/02/2028 takes
+ * the convention in `options`, or else the one that the file's other cells prove, or else the one in
+ * the defaults of `resolveAmbiguousCells`. Errors go to `onError(row, column, message)`.
+ */
+export default class CellParser {
+  ambiguousCells = [];
+  provenConventions = new Set();
+
+  constructor(options, onError) {
+    this.options = options;
+    this.onError = onError;
+  }
+
+  /** Sets `row[column]` from `cell`: a non-empty trimmed string, or a workbook's number or Date. */
+  parseCell(row, column, type, cell) {
+    if (typeof cell === 'number') {
+      this.parseNumericCell(row, column, type, cell);
+    } else if (cell instanceof Date) {
+      this.parseDateCell(row, column, type, cell);
+    } else if (LOCALIZED_TYPES[type]) {
+      this.parseLocalizedCell(row, column, LOCALIZED_TYPES[type], cell);
+    } else {
+      const error = findTextError(cell, type);
+      if (error) {
+        this.onError(row, column, error);
+      } else {
+        row[column] = type === 'text' ? normalizeText(cell) : cell;
+      }
+    }
+  }
+
+  parseNumericCell(row, column, type, cell) {
+    // A formula's result carries binary noise that the spreadsheet does not display.
+    const value = Number(cell.toPrecision(SPREADSHEET_PRECISION));
+    if (type === 'number') {
+      row[column] = value;
+    } else if (value >= 10 ** SPREADSHEET_PRECISION) {
+      this.onError(row, column, MESSAGES.damagedCode(value.toExponential()));
+    } else {
+      this.parseCell(row, column, type, String(value));
+    }
+  }
+
+  parseDateCell(row, column, type, cell) {
+    if (type === 'date') {
+      this.parseCell(row, column, type, String(cell.toJSON()));
+    } else {
+      this.onError(row, column, MESSAGES.unexpectedDate);
+    }
+  }
+
+  parseLocalizedCell(row, column, type, text) {
+    const readings = type.listReadings(text);
+    const [first, second] = readings;
+    if (first === undefined && second === undefined) {
+      this.onError(row, column, type.describeInvalid(text));
+    } else if (first === second) {
+      row[column] = first;
+    } else if (first === undefined || second === undefined) {
+      row[column] = first ?? second;
+      this.provenConventions.add(type.conventions[first === undefined ? 1 : 0]);
+    } else {
+      this.ambiguousCells.push({row, column, type, text});
+    }
+  }
+
+  /** Call it after the file's last cell. */
+  resolveAmbiguousCells(defaults) {
+    for (const {row, column, type, text} of this.ambiguousCells.splice(0)) {
+      const proven = type.conventions.filter(name =>
+        this.provenConventions.has(name),
+      );
+      const convention =
+        this.options[type.option] ??
+        (proven.length < 2 && (proven[0] ?? defaults[type.option]));
+      if (convention) {
+        row[column] =
+          type.listReadings(text)[type.conventions.indexOf(convention)];
+      } else {
+        this.onError(row, column, type.describeAmbiguous(text));
+      }
+    }
+  }
+}

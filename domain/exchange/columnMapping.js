@@ -1,0 +1,112 @@
+import {mapValues, memoize, pickBy} from 'es-toolkit';
+import {ENTITY_COLUMNS} from './entities.js';
+import {IMPORT_FORMATS} from './importFormats.js';
+import {MESSAGES} from './messages.js';
+
+/** The header is looked for in this many rows at the top of a file. */
+export const HEADER_SEARCH_ROW_COUNT = 30;
+
+function getHeaderKey(header) {
+  return header
+    .toLowerCase()
+    .replace('%', 'pct')
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+function listFormats(entity) {
+  return Object.entries(IMPORT_FORMATS).filter(
+    ([, format]) => format.entity === entity,
+  );
+}
+
+function getEntityHeaders(entity) {
+  return mapValues(ENTITY_COLUMNS[entity], ({aliases}, name) => [
+    name,
+    ...aliases,
+  ]);
+}
+
+const getKnownHeaderKeys = memoize(
+  entity =>
+    new Set(
+      [
+        getEntityHeaders(entity),
+        ...listFormats(entity).map(([, format]) => format.headers),
+      ]
+        .flatMap(headers => Object.values(headers).flat())
+        .map(getHeaderKey),
+    ),
+);
+
+/**
+ * Rates how much the strings `cells` resemble the header of `entity`: by known names, and then by
+ * having more cells than a title. One known name among unknown ones may be data, so it is ignored.
+ */
+export function scoreHeader(entity, cells) {
+  const keys = cells.map(getHeaderKey).filter(Boolean);
+  const knownCount = new Set(
+    keys.filter(key => getKnownHeaderKeys(entity).has(key)),
+  ).size;
+  const hasKnownNames = knownCount > 1 || knownCount === keys.length;
+  return (hasKnownNames ? knownCount * 10 : 0) + Math.min(keys.length, 3);
+}
+
+/** Returns a distinct name for each of the strings `cells`, or '' where the cell is empty. */
+function listHeaderNames(cells) {
+  return cells.map((cell, index) =>
+    cell && cells.indexOf(cell) < index ? `${cell} (${index + 1})` : cell,
+  );
+}
+
+/**
+ * Matches the header `cells` to the columns of `entity`. `overrides` is `{column: header or null}`.
+ *
+ * @returns `{formatName, headers, mapping, errors}`; `mapping` is `{column: header}` and `errors` is
+ *   `[{column, error}]`.
+ */
+export function mapColumns(entity, cells, overrides = {}) {
+  const headers = listHeaderNames(cells);
+  const keys = cells.map(getHeaderKey);
+  const findHeader = candidates =>
+    candidates
+      .map(name => headers[keys.indexOf(getHeaderKey(name))])
+      .find(Boolean);
+  const [formatName = null, format] =
+    listFormats(entity).find(([, candidate]) =>
+      candidate.signature.every(column =>
+        findHeader(candidate.headers[column]),
+      ),
+    ) ?? [];
+  const mapping = pickBy(
+    {
+      ...mapValues(format?.headers ?? getEntityHeaders(entity), findHeader),
+      ...overrides,
+    },
+    Boolean,
+  );
+
+  function findError(column) {
+    const header = mapping[column];
+    if (!ENTITY_COLUMNS[entity][column]?.type) {
+      return MESSAGES.invalidChoice(Object.keys(ENTITY_COLUMNS[entity]));
+    }
+    if (!header) {
+      return (
+        ENTITY_COLUMNS[entity][column].isRequired &&
+        MESSAGES.missingColumn(column)
+      );
+    }
+    if (overrides[column]) {
+      return !headers.includes(header) && MESSAGES.missingColumn(header);
+    }
+    return (
+      keys.lastIndexOf(getHeaderKey(header)) > headers.indexOf(header) &&
+      MESSAGES.repeatedHeader(header)
+    );
+  }
+
+  const errors = Object.keys({...ENTITY_COLUMNS[entity], ...overrides})
+    .map(column => ({column, error: findError(column)}))
+    .filter(({error}) => error);
+  return {formatName, headers, mapping, errors};
+}

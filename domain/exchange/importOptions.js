@@ -1,0 +1,18 @@
+import {z} from 'zod';
+import {DATE_ORDERS} from './dates.js';
+import {DECIMAL_SEPARATORS} from './numbers.js';
+
+export const CSV_MEDIA_TYPE = 'text/csv';
+export const XLSX_MEDIA_TYPE =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+export function getMediaType(fileName) {
+  return /\.xlsx$/i.test(fileName) ? XLSX_MEDIA_TYPE : CSV_MEDIA_TYPE;
+}
+
+/** How to read a file, where its headers and values do not say. */
+export const importOptionsSchema = z.object({
+  mapping: z.record(z.string(), z.string().nullable()).optional(),
+  decimalSeparator: z.enum(DECIMAL_SEPARATORS).nullish(),
+  dateOrder: z.enum(DATE_ORDERS).nullish(),
+});

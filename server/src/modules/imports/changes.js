@@ -1,0 +1,47 @@
+import {normalizeText} from '@aisleworks/domain/exchange/CellParser.js';
+import {ADDRESS_COLUMN_NAMES} from '@aisleworks/domain/exchange/entities.js';
+import {mapValues} from 'es-toolkit';
+
+const isObject = value => typeof value === 'object' && value !== null;
+
+/** Compares deeply, ignoring what a file cannot express: null against absent, and text encodings. */
+export function isSameValue(left, right) {
+  if ((left ?? null) === (right ?? null)) {
+    return true;
+  }
+  if (typeof left === 'string' && typeof right === 'string') {
+    return normalizeText(left) === normalizeText(right);
+  }
+  return (
+    (isObject(left) || isObject(right)) &&
+    Object.keys({...left, ...right}).every(key =>
+      isSameValue(left?.[key], right?.[key]),
+    )
+  );
+}
+
+/** Returns the defined `values` that differ from those of `record`, which may be undefined. */
+export function pickChanges(record, values) {
+  const changes = {};
+  for (const field in values) {
+    if (
+      values[field] !== undefined &&
+      !(record && isSameValue(record[field], values[field]))
+    ) {
+      changes[field] = values[field];
+    }
+  }
+  return changes;
+}
+
+export function hasChanges(record, values) {
+  return Object.keys(pickChanges(record, values)).length > 0;
+}
+
+/** Returns `storedAddress` with the address columns that `row` has, or null when that is empty. */
+export function mergeAddress(storedAddress, row) {
+  const address = mapValues(ADDRESS_COLUMN_NAMES, (column, field) =>
+    row[column] === undefined ? storedAddress?.[field] : row[column],
+  );
+  return Object.values(address).some(Boolean) ? address : null;
+}

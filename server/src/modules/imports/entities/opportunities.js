@@ -1,0 +1,117 @@
+import {MESSAGES} from '@aisleworks/domain/exchange/messages.js';
+import {
+  getOpportunityAmount,
+  OPPORTUNITY_DEFAULTS,
+  opportunityInputSchema,
+  opportunityLineSchema,
+} from '@aisleworks/domain/sales/opportunities.js';
+import {assertTotalInRange} from '@aisleworks/domain/sales/totals.js';
+import {opportunityRepository} from '../../opportunities/repository.js';
+import {customerRepository} from '../../partners/repository.js';
+import {groupRows} from '../batches.js';
+import {hasChanges, pickChanges} from '../changes.js';
+import {
+  buildLines,
+  mergeDocumentRow,
+  planWithNewCustomers,
+  removeSkippedRows,
+} from '../documents.js';
+import {createNameMatcher} from '../namedRecords.js';
+import {getNameKey, loadPartnerResolver} from '../partnerReferences.js';
+import {planRecords} from '../planRecords.js';
+import {loadItemResolver} from '../references.js';
+
+const LINE_COLUMNS = ['sku', 'qty', 'price'];
+const headerSchema = opportunityInputSchema.omit({
+  customerId: true,
+  lines: true,
+});
+const LINE_DEFINITION = {
+  lineSchema: opportunityLineSchema.omit({itemId: true}),
+  getDefaults: (row, item) => ({price: row.price ?? item.unitPrice}),
+  assertLines: assertTotalInRange,
+};
+
+const getCustomerKey = source =>
+  getNameKey(source.customerName ?? source.customer ?? '');
+
+function getGroupKey(row) {
+  return (
+    row.externalId ??
+    [row.groupKey, getNameKey(row.name ?? ''), getCustomerKey(row)].join('\n')
+  );
+}
+
+function planOpportunity(
+  group,
+  {user, report},
+  {findOpportunity, resolveCustomer, resolveItem},
+) {
+  const row = mergeDocumentRow(report, group, LINE_COLUMNS);
+  const before = findOpportunity(row);
+  const customer = resolveCustomer(row, before);
+  const header = report.parseInput(row, headerSchema, {
+    ...row,
+    stage: row.stage ?? undefined,
+  });
+  for (const line of group.filter(({sku, qty}) => qty && !sku)) {
+    report.addError(line, 'sku', MESSAGES.required);
+  }
+  const lines = group.some(line => line.sku !== undefined)
+    ? buildLines(
+        report,
+        group.filter(line => line.sku),
+        {...LINE_DEFINITION, resolveItem, storedLines: before?.lines},
+      )
+    : (before?.lines ?? []);
+  if (!group.every(line => report.isAccepted(line))) {
+    return null;
+  }
+  const values = {
+    ...(!before && {...OPPORTUNITY_DEFAULTS, ownerId: user.id}),
+    ...pickChanges(undefined, header),
+    customerId: customer.id,
+    customerName: customer.name,
+    amount: getOpportunityAmount({
+      lines,
+      amount: header.amount ?? before?.amount,
+    }),
+    lines,
+  };
+  return {row, before, values};
+}
+
+export function planOpportunities(rows, context) {
+  const loadMatcher = createNameMatcher(rows, context, {
+    repository: opportunityRepository,
+    getScope: getCustomerKey,
+    isExactMatch: (opportunity, {stage, amount, note}) =>
+      !hasChanges(opportunity, {stage, amount, note}),
+  });
+  return planWithNewCustomers(context, newCustomersByKey =>
+    planRecords(groupRows(rows, getGroupKey), context, {
+      repository: opportunityRepository,
+      async prepareBatch(groups) {
+        const batch = groups.flat();
+        const resolvers = {
+          findOpportunity: await loadMatcher(batch),
+          resolveItem: await loadItemResolver(context, batch),
+          resolveCustomer: await loadPartnerResolver(
+            context,
+            customerRepository,
+            batch,
+            newCustomersByKey,
+          ),
+        };
+        return allRows => {
+          const group = removeSkippedRows(
+            context.report,
+            allRows,
+            resolvers.resolveItem,
+          );
+          return group.length > 0 && planOpportunity(group, context, resolvers);
+        };
+      },
+    }),
+  );
+}

@@ -1,0 +1,195 @@
+import {foldCase} from '@aisleworks/domain/codes.js';
+import {MESSAGES} from '@aisleworks/domain/exchange/messages.js';
+import {decimalField} from '@aisleworks/domain/fields.js';
+import {
+  PURCHASE_ORDER_ACTIONS,
+  purchaseOrderInputSchema,
+  purchaseOrderLineSchema,
+  updateReceiptStatus,
+} from '@aisleworks/domain/purchasing/purchaseOrders.js';
+import {
+  SALES_ORDER_ACTIONS,
+  salesOrderInputSchema,
+  salesOrderLineSchema,
+} from '@aisleworks/domain/sales/salesOrders.js';
+import {assertTotalInRange} from '@aisleworks/domain/sales/totals.js';
+import {
+  customerRepository,
+  supplierRepository,
+} from '../../partners/repository.js';
+import {purchaseOrderRepository} from '../../purchaseOrders/repository.js';
+import {getPurchaseLineDefaults} from '../../purchaseOrders/service.js';
+import {salesOrderRepository} from '../../salesOrders/repository.js';
+import {
+  getSalesLineDefaults,
+  SALES_ORDER_DEFAULTS,
+} from '../../salesOrders/service.js';
+import {groupRows, indexRecords, listValues} from '../batches.js';
+import {hasChanges, mergeAddress, pickChanges} from '../changes.js';
+import {
+  buildLines,
+  mergeDocumentRow,
+  planWithNewCustomers,
+  removeSkippedRows,
+} from '../documents.js';
+import {loadPartnerResolver} from '../partnerReferences.js';
+import {planRecords} from '../planRecords.js';
+import {loadItemResolver} from '../references.js';
+
+const FINISHED_STATUS =
+  /^(received|closed|shipped|fulfilled|completed?|cancell?ed)$/i;
+
+const PURCHASE_ORDERS = {
+  repository: purchaseOrderRepository,
+  partnerRepository: supplierRepository,
+  editableStatuses: PURCHASE_ORDER_ACTIONS.edit,
+  headerSchema: purchaseOrderInputSchema.omit({supplierId: true, lines: true}),
+  lineColumns: ['sku', 'qtyOrdered', 'qtyReceived', 'dueDate', 'unitCost'],
+  // qtyReceived only starts a new order; afterwards receipts alone change it.
+  lineSchema: purchaseOrderLineSchema
+    .omit({itemId: true})
+    .extend({qtyReceived: decimalField.nullish()})
+    .transform(({qtyReceived, ...line}) => line),
+  getLineDefaults: (row, item, before) => ({
+    ...getPurchaseLineDefaults(row, item),
+    ...(!before && row.qtyReceived && {qtyReceived: row.qtyReceived}),
+  }),
+  buildInput: row => row,
+
+  buildOrder(values, row) {
+    const order = updateReceiptStatus(values);
+    const isDraft =
+      order.status === 'open' && row.status?.toLowerCase() === 'draft';
+    return isDraft ? {...order, status: 'draft'} : order;
+  },
+};
+
+const SALES_ORDERS = {
+  repository: salesOrderRepository,
+  partnerRepository: customerRepository,
+  uniqueField: 'externalId',
+  editableStatuses: SALES_ORDER_ACTIONS.edit,
+  headerSchema: salesOrderInputSchema.omit({customerId: true, lines: true}),
+  lineColumns: ['sku', 'qtyOrdered', 'unitPrice', 'lineStatus'],
+  lineSchema: salesOrderLineSchema.omit({itemId: true}),
+  getLineDefaults: getSalesLineDefaults,
+  assertLines: assertTotalInRange,
+  buildInput: (row, before) => ({
+    ...row,
+    externalId: row.externalId ?? undefined,
+    discountPct: row.discountPct ?? undefined,
+    shipTo: mergeAddress(before?.shipTo, row),
+  }),
+  getPartnerValues: (row, customer) => ({
+    shipTo: mergeAddress(null, row) ?? customer.address ?? null,
+  }),
+  buildOrder: values => ({...SALES_ORDER_DEFAULTS, ...values}),
+};
+
+const getNumberKey = ({number}) => foldCase(number);
+
+function planOrder(orderRows, before, {user, report}, definition) {
+  const {partnerRepository, resolvePartner} = definition;
+  const group = removeSkippedRows(report, orderRows, definition.resolveItem);
+  if (group.length === 0) {
+    return null;
+  }
+  const row = mergeDocumentRow(report, group, definition.lineColumns);
+  if (!before && FINISHED_STATUS.test(row.status)) {
+    group.forEach(line =>
+      report.skipRow(line, MESSAGES.finishedOrder(row.status)),
+    );
+    return null;
+  }
+  if (before && before.warehouseId !== user.warehouseId) {
+    report.addError(row, 'number', MESSAGES.otherWarehouse(before.number));
+  }
+  const partner = resolvePartner(row, before);
+  const header = report.parseInput(
+    row,
+    definition.headerSchema,
+    definition.buildInput(row, before),
+  );
+  const lines = buildLines(report, group, {
+    ...definition,
+    storedLines: before?.lines,
+    getDefaults: (line, item) => definition.getLineDefaults(line, item, before),
+  });
+  if (!group.every(line => report.isAccepted(line))) {
+    return null;
+  }
+  const partnerField = `${partnerRepository.label}Id`;
+  const values = {
+    ...header,
+    ...(partner.id !== before?.[partnerField] &&
+      definition.getPartnerValues?.(row, partner)),
+    number: before?.number ?? header.number,
+    warehouseId: user.warehouseId,
+    [partnerField]: partner.id,
+    [`${partnerRepository.label}Name`]: partner.name,
+    lines,
+  };
+  if (!before) {
+    return {
+      row,
+      values: definition.buildOrder(pickChanges(undefined, values), row),
+    };
+  }
+  if (
+    !definition.editableStatuses.includes(before.status) &&
+    hasChanges(before, values)
+  ) {
+    const message = MESSAGES.notEditable(before.number, before.status);
+    group.forEach(line => report.addConflict(line, 'number', message));
+  }
+  return {row, before, values};
+}
+
+function createOrderPlanner(definition) {
+  const {repository, partnerRepository, uniqueField} = definition;
+  return (rows, context) =>
+    planWithNewCustomers(context, newCustomersByKey =>
+      planRecords(
+        groupRows(
+          rows.filter(row => row.number),
+          getNumberKey,
+        ),
+        context,
+        {
+          repository,
+          uniqueField,
+          async prepareBatch(groups) {
+            const batch = groups.flat();
+            const ordersByKey = indexRecords(
+              await repository.findByColumn(
+                context.db,
+                'number',
+                listValues(batch, 'number'),
+              ),
+              getNumberKey,
+            );
+            const batchDefinition = {
+              ...definition,
+              resolveItem: await loadItemResolver(context, batch),
+              resolvePartner: await loadPartnerResolver(
+                context,
+                partnerRepository,
+                batch,
+                newCustomersByKey,
+              ),
+            };
+            return group =>
+              planOrder(
+                group,
+                ordersByKey.get(getNumberKey(group[0]))?.[0],
+                context,
+                batchDefinition,
+              );
+          },
+        },
+      ),
+    );
+}
+
+export const planPurchaseOrders = createOrderPlanner(PURCHASE_ORDERS);
+export const planSalesOrders = createOrderPlanner(SALES_ORDERS);

@@ -1,0 +1,226 @@
+import {foldCase, getBalanceId, getLotId} from '@aisleworks/domain/codes.js';
+import {subtractDecimals} from '@aisleworks/domain/decimal.js';
+import {
+  createImportError,
+  MESSAGES,
+} from '@aisleworks/domain/exchange/messages.js';
+import {decimalField} from '@aisleworks/domain/fields.js';
+import {getBalanceQty} from '@aisleworks/domain/stock/availability.js';
+import {evaluateStockTransaction} from '@aisleworks/domain/stock/evaluateStockTransaction.js';
+import {inboundLineSchema} from '@aisleworks/domain/stock/schemas.js';
+import {chunk, sortBy, uniqBy} from 'es-toolkit';
+import {v7 as createUuid} from 'uuid';
+import {queryInChunks} from '../../../database/bulk.js';
+import {
+  BALANCE_KEY_COLUMNS,
+  findBalances,
+  getBalanceKey,
+  getLotKey,
+  LOT_KEY_COLUMNS,
+} from '../../ledger/balances.js';
+import {loadPostingState} from '../../ledger/loadPostingState.js';
+import {postAllOrThrow} from '../../ledger/postStockTransactions.js';
+import {generateBatches, groupRows, listValues} from '../batches.js';
+import {loadBinResolver, loadItemResolver} from '../references.js';
+
+/** Marks the adjustments of imports, which do not count as movements. Stored data depends on it. */
+const IMPORT_REASON = 'Imported opening stock';
+const LINES_PER_TRANSACTION = 100;
+const ERROR_COLUMNS = {
+  BIN_NOT_MANUAL: 'bin',
+  EXPIRY_CONFLICT: 'expiryDate',
+  SERIAL_QUANTITY: 'qty',
+  STOCK_LIMIT: 'qty',
+};
+
+const rowSchema = inboundLineSchema
+  .pick({lotOrSerial: true, expiryDate: true})
+  .extend({qty: decimalField, unitCost: decimalField.nullish()});
+
+function buildAdjustment(lines) {
+  return {id: createUuid(), type: 'adjust', reason: IMPORT_REASON, lines};
+}
+
+/** Returns the line that takes a balance from `storedQty` to `qty`. */
+function buildLine({
+  itemId,
+  binId,
+  lotOrSerial,
+  expiryDate,
+  unitCost,
+  qty,
+  storedQty,
+}) {
+  const change = subtractDecimals(qty, storedQty);
+  return change > 0
+    ? {
+        itemId,
+        lotOrSerial,
+        expiryDate,
+        qty: change,
+        toBinId: binId,
+        unitCost: unitCost ?? undefined,
+      }
+    : {itemId, lotOrSerial, expiryDate, qty: -change, fromBinId: binId};
+}
+
+/** Returns the ids of the balances of `targets`' lots that anything but an import has changed. */
+async function findMovedBalanceIds(db, targets) {
+  const entries = await queryInChunks(
+    uniqBy(targets, getLotId).map(getLotKey),
+    keys =>
+      db('ledger_entries')
+        .distinct(
+          ...LOT_KEY_COLUMNS,
+          'fromBinId',
+          'toBinId',
+          db.raw("IF(type = 'adjust', txnId, NULL) AS adjustmentId"),
+        )
+        .whereIn(LOT_KEY_COLUMNS, keys),
+  );
+  const importIds = new Set(
+    await queryInChunks(listValues(entries, 'adjustmentId'), ids =>
+      db('stock_txns')
+        .whereIn('id', ids)
+        .whereRaw("JSON_VALUE(payload, '$.reason') = ?", [IMPORT_REASON])
+        .pluck('id'),
+    ),
+  );
+  return new Set(
+    entries
+      .filter(entry => !importIds.has(entry.adjustmentId))
+      .flatMap(entry =>
+        [entry.fromBinId, entry.toBinId].map(binId =>
+          getBalanceId({...entry, binId}),
+        ),
+      ),
+  );
+}
+
+/** Returns the balance that each valid row asks for. */
+async function readTargets(rows, context) {
+  const {report} = context;
+  const resolveItem = await loadItemResolver(context, rows);
+  const resolveBin = await loadBinResolver(context, rows);
+  const claimBalance = report.createDuplicateCheck('stock');
+  return rows.flatMap(row => {
+    const item = resolveItem(row, 'sku');
+    const bin = resolveBin(row, 'bin');
+    const input = report.parseInput(row, rowSchema, row);
+    if (!report.isAccepted(row)) {
+      return [];
+    }
+    const target = {
+      row,
+      itemId: item.id,
+      binId: bin.id,
+      isItemDeleted: item.deleted,
+      ...input,
+    };
+    return claimBalance(
+      row,
+      'sku',
+      `${row.sku} in ${row.bin}`,
+      getBalanceId(target),
+    )
+      ? [target]
+      : [];
+  });
+}
+
+/** Returns the `targets` that differ from their balance, after applying the stock rules to each. */
+async function checkTargets(targets, {db, pool, user, report}) {
+  // Outside the import's transaction, the item locks end with the statement that takes them.
+  const state = await loadPostingState(pool, [buildAdjustment(targets)]);
+  for (const target of targets) {
+    target.storedQty = getBalanceQty(state, target);
+  }
+  const changedTargets = targets.filter(
+    ({qty, storedQty}) => qty !== storedQty,
+  );
+  const movedIds = await findMovedBalanceIds(db, changedTargets);
+  const now = new Date().toISOString();
+  for (const target of changedTargets) {
+    if (movedIds.has(getBalanceId(target))) {
+      report.addError(target.row, 'qty', MESSAGES.stockMoved(target.storedQty));
+      continue;
+    }
+    if (target.isItemDeleted) {
+      report.addError(target.row, 'sku', MESSAGES.deleted(target.row.sku));
+    }
+    const {error, changes} = evaluateStockTransaction(
+      state,
+      {type: 'adjust', lines: [buildLine(target)]},
+      {user, now},
+    );
+    if (error) {
+      report.addError(
+        target.row,
+        ERROR_COLUMNS[error.code] ?? 'lotOrSerial',
+        error.message,
+      );
+    } else {
+      state.applyChanges(changes);
+    }
+  }
+  for (const target of targets.filter(
+    ({row, qty, expiryDate}) => qty && expiryDate && report.isAccepted(row),
+  )) {
+    if (state.get('lots', getLotId(target))?.expiryDate !== target.expiryDate) {
+      report.addError(target.row, 'expiryDate', MESSAGES.expiryDiffers);
+    }
+  }
+  return changedTargets;
+}
+
+async function writeTargets(trx, user, targets) {
+  await postAllOrThrow(
+    trx,
+    user,
+    chunk(targets.map(buildLine), LINES_PER_TRANSACTION).map(buildAdjustment),
+  );
+  // A scan may have changed a balance between the check and the lock.
+  const balances = await findBalances(trx, query =>
+    query.whereIn(BALANCE_KEY_COLUMNS, targets.map(getBalanceKey)),
+  );
+  const qtyById = new Map(balances.map(({id, qty}) => [id, qty]));
+  if (
+    targets.some(
+      target => (qtyById.get(getBalanceId(target)) ?? 0) !== target.qty,
+    )
+  ) {
+    throw createImportError('IMPORT_CONFLICT');
+  }
+}
+
+export async function planStock(rows, context) {
+  // The rows of one lot or serial stay in one batch, where the stock rules see them together.
+  const groups = groupRows(
+    rows,
+    row =>
+      `${foldCase(row.sku ?? '')}\n${row.lotOrSerial ?? foldCase(row.bin ?? '')}`,
+  );
+  const targetBatches = [];
+  for await (const batch of generateBatches(groups, context.onProgress)) {
+    targetBatches.push(
+      await checkTargets(await readTargets(batch.flat(), context), context),
+    );
+  }
+  const targets = targetBatches.flat();
+  const updatedCount = targets.filter(target => target.storedQty > 0).length;
+  return {
+    counts: {
+      createdCount: targets.length - updatedCount,
+      updatedCount,
+      unchangedCount: rows.length - targets.length,
+    },
+    async write(trx, onProgress) {
+      for await (const batch of generateBatches(
+        sortBy(targets, ['itemId']),
+        onProgress,
+      )) {
+        await writeTargets(trx, context.user, batch);
+      }
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import {Readable} from 'node:stream';
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  scoreHeader,
+} from '@aisleworks/domain/exchange/columnMapping.js';
+import {
+  createFileError,
+  MESSAGES,
+} from '@aisleworks/domain/exchange/messages.js';
+import {maxBy} from 'es-toolkit';
+import Papa from 'papaparse';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const CHUNK_LENGTH = 128 * 1024;
+const MAX_ROW_LENGTH = 1024 * 1024;
+
+function decodeText(content) {
+  try {
+    return new TextDecoder('utf-8', {fatal: true}).decode(content);
+  } catch {
+    throw createFileError(MESSAGES.notUtf8);
+  }
+}
+
+/** Returns the text between the names in the header, which decimal commas and titles cannot mislead. */
+function findHeaderDelimiter(entity, text) {
+  const candidates = text.split('\n', HEADER_SEARCH_ROW_COUNT).map(line => {
+    const delimiter = maxBy(DELIMITERS, value => line.split(value).length);
+    const isPadded =
+      line.split(`${delimiter} `).length === line.split(delimiter).length &&
+      text.includes(`${delimiter} "`);
+    return {
+      delimiter: isPadded ? `${delimiter} ` : delimiter,
+      score: scoreHeader(entity, line.split(delimiter)),
+    };
+  });
+  return maxBy(candidates, candidate => candidate.score).delimiter;
+}
+
+async function* generateChunks(text) {
+  for (let start = 0, end; start < text.length; start = end) {
+    end = start + CHUNK_LENGTH + (text[start + CHUNK_LENGTH] === '\n' ? 1 : 0);
+    yield text.slice(start, end).replace(/\r\n?/g, '\n');
+    await yieldToEventLoop();
+  }
+}
+
+/**
+ * Passes all rows of the Buffer `content`, empty ones included, to `onRows` in batches. Resolves to
+ * the conventions that the file's form implies.
+ */
+export function readCsv(content, {entity, onRows}) {
+  const source = Readable.from(generateChunks(decodeText(content)));
+  let rowCount = 0;
+  let pendingLength = 0;
+  let delimiter = '';
+  return new Promise((resolve, reject) => {
+    Papa.parse(source, {
+      newline: '\n',
+      delimiter: text => (delimiter = findHeaderDelimiter(entity, text)),
+      chunk({data, errors}) {
+        // An error in the unfinished last row may only be an effect of the chunk boundary.
+        const error = errors.find(({row}) => row < data.length);
+        if (error) {
+          throw createFileError(
+            MESSAGES.unbalancedQuote,
+            rowCount + error.row + 1,
+          );
+        }
+        pendingLength = data.length > 0 ? 0 : pendingLength + CHUNK_LENGTH;
+        if (pendingLength > MAX_ROW_LENGTH) {
+          throw createFileError(MESSAGES.rowTooLong, rowCount + 1);
+        }
+        rowCount += data.length;
+        onRows(data);
+      },
+      complete: () =>
+        resolve(delimiter.startsWith(',') ? {decimalSeparator: 'point'} : {}),
+      error: reject,
+    });
+  }).finally(() => source.destroy());
+}
