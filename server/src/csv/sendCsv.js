@@ -18,9 +18,10 @@ function formatLines(lines) {
   return `${Papa.unparse(lines, {escapeFormulae: FORMULA_PATTERN})}\r\n`;
 }
 
-async function* generateChunks(columns, rows) {
+async function* generateChunks({columns, rows, hasByteOrderMark = true}) {
   // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
-  let header = Papa.BYTE_ORDER_MARK + formatLines([columns]);
+  let header =
+    (hasByteOrderMark ? Papa.BYTE_ORDER_MARK : '') + formatLines([columns]);
   let lines = [];
   for await (const row of rows) {
     lines.push(columns.map(column => row[column]));
@@ -39,9 +40,9 @@ async function* generateChunks(columns, rows) {
  * attachment `fileName` (ASCII, not user input). Pass numbers as numbers: a string that starts with
  * a minus sign is escaped as text.
  */
-export function sendCsv(reply, {fileName, columns, rows}) {
+export function sendCsv(reply, {fileName, ...table}) {
   return reply
     .type('text/csv; charset=utf-8')
     .header('Content-Disposition', `attachment; filename="${fileName}"`)
-    .send(Readable.from(generateChunks(columns, rows), {objectMode: false}));
+    .send(Readable.from(generateChunks(table), {objectMode: false}));
 }

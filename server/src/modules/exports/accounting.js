@@ -1,0 +1,147 @@
+import {getDateInZone} from '@aisleworks/domain/dates.js';
+import {chunk, groupBy, keyBy} from 'es-toolkit';
+import {
+  customerRepository,
+  supplierRepository,
+} from '../partners/repository.js';
+import {applyDateRange} from './pages.js';
+
+const DOCUMENTS_PER_QUERY = 50;
+
+function listShipments(db, warehouse, dateRange) {
+  const selectOrders = (...columns) =>
+    db('sales_orders')
+      .select(...columns)
+      .where({warehouseId: warehouse.id, status: 'shipped'})
+      .modify(applyDateRange, 'shippedAt', dateRange, warehouse.timeZone);
+  // Pairs each order with itself and with every order of which it is a backorder.
+  const chain = db.raw(
+    `? UNION ALL SELECT invoiceId, parent.id, parent.backorderOfId
+     FROM order_chain JOIN sales_orders AS parent ON parent.id = order_chain.parentId`,
+    [
+      selectOrders({
+        invoiceId: 'id',
+        memberId: 'id',
+        parentId: 'backorderOfId',
+      }),
+    ],
+  );
+  const sums = `(
+    SELECT invoiceId, SUM(memberId = invoiceId) AS lineCount,
+      CAST(SUM(IF(memberId = invoiceId, qtyPicked * unitPrice, 0)) AS CHAR) AS value,
+      CAST(SUM(IF(memberId = invoiceId, 0, qtyPicked * unitPrice)) AS CHAR) AS priorValue
+    FROM order_chain JOIN sales_order_lines ON orderId = memberId
+    WHERE qtyPicked > 0 GROUP BY invoiceId) AS sums`;
+  return db
+    .withRecursive('order_chain', chain)
+    .select('id', 'number', 'discountPct', 'lineCount', 'value', 'priorValue', {
+      reference: 'customerReference',
+      partnerId: 'customerId',
+      postedAt: 'shippedAt',
+    })
+    .fromRaw(sums)
+    .join('sales_orders', 'id', 'invoiceId')
+    .orderBy(['shippedAt', 'id']);
+}
+
+function listReceipts(db, warehouse, dateRange) {
+  const restrictDates = query =>
+    applyDateRange(query, 'postedAt', dateRange, warehouse.timeZone);
+  const orderIds = db('stock_txns')
+    .select('refId')
+    .where({warehouseId: warehouse.id, status: 'posted', type: 'receipt'})
+    .modify(restrictDates);
+  // A reversed receipt keeps its ordinal, so that the numbers of later bills never change.
+  const receipts = db.raw(
+    `(SELECT id, refId, postedAt, reversedById, lineCount, value,
+        ROW_NUMBER() OVER earlier AS ordinal,
+        SUM(IF(reversedById IS NULL, value, 0)) OVER earlier - value AS priorValue
+      FROM (
+        SELECT txnId, MIN(id) AS firstEntryId, COUNT(DISTINCT refLineId) AS lineCount, SUM(qty * unitCost) AS value
+        FROM ledger_entries WHERE type = 'receipt' AND refId IN ? GROUP BY txnId
+      ) AS sums JOIN stock_txns ON id = txnId
+      WINDOW earlier AS (PARTITION BY refId ORDER BY firstEntryId)) AS receipt`,
+    [orderIds],
+  );
+  return db
+    .select(
+      db.raw(
+        `receipt.id, CONCAT(number, '-R', ordinal) AS number, number AS reference, supplierId AS partnerId,
+         postedAt, 0 AS discountPct, lineCount, CAST(value AS CHAR) AS value, CAST(priorValue AS CHAR) AS priorValue`,
+      ),
+    )
+    .from(receipts)
+    .join('purchase_orders', 'purchase_orders.id', 'refId')
+    .whereNull('reversedById')
+    .modify(restrictDates)
+    .orderBy(['postedAt', 'refId', 'ordinal']);
+}
+
+const SOURCES = {
+  shipments: {
+    listHeaders: listShipments,
+    partnerRepository: customerRepository,
+    selectLines: (db, ids) =>
+      db('sales_order_lines')
+        .select('itemId', 'unitPrice', 'position', {
+          documentId: 'orderId',
+          qty: 'qtyPicked',
+        })
+        .whereIn('orderId', ids)
+        .where('qtyPicked', '>', 0),
+  },
+  receipts: {
+    listHeaders: listReceipts,
+    partnerRepository: supplierRepository,
+    selectLines: (db, ids) =>
+      db('ledger_entries')
+        .select('itemId', {documentId: 'txnId', unitPrice: 'unitCost'})
+        .sum({qty: 'qty'})
+        .min({position: 'id'})
+        .whereIn('txnId', ids)
+        .groupBy('txnId', 'refLineId', 'itemId', 'unitCost'),
+  },
+};
+
+/** Returns the invoices or bills of `source` in the date range, oldest first, without their lines. */
+export async function listDocuments(db, {source}, warehouse, dateRange) {
+  const headers = await SOURCES[source].listHeaders(db, warehouse, dateRange);
+  return headers.map(header => ({
+    ...header,
+    date: getDateInZone(header.postedAt, warehouse.timeZone),
+  }));
+}
+
+export async function* generateAccountingRows(db, format, documents, options) {
+  const {partnerRepository, selectLines} = SOURCES[format.source];
+  for (const part of chunk(documents, DOCUMENTS_PER_QUERY)) {
+    const lines = await db
+      .select('line.*', 'sku', 'name')
+      .from(
+        selectLines(
+          db,
+          part.map(({id}) => id),
+        ).as('line'),
+      )
+      .join('items', 'items.id', 'itemId')
+      .orderBy('position');
+    const linesByDocumentId = groupBy(lines, line => line.documentId);
+    const partnersById = keyBy(
+      await partnerRepository.findByIds(
+        db,
+        part.map(({partnerId}) => partnerId),
+      ),
+      partner => partner.id,
+    );
+    for (const document of part) {
+      yield* format.buildRows(
+        {
+          ...document,
+          partner: partnersById[document.partnerId],
+          lines: linesByDocumentId[document.id],
+        },
+        options,
+      );
+    }
+  }
+}

@@ -1,0 +1,76 @@
+import {uniq} from 'es-toolkit';
+import {
+  createUserNameLookup,
+  LINE_ITEM_LOOKUPS,
+  selectColumns,
+} from '../../records/rows.js';
+import {applyDateRange, generatePages} from './pages.js';
+
+export const LEDGER_COLUMNS = [
+  'id',
+  'postedAt',
+  'createdAt',
+  'type',
+  'sku',
+  'itemName',
+  'lotOrSerial',
+  'fromBin',
+  'toBin',
+  'qty',
+  'qtyChange',
+  'uom',
+  'unitCost',
+  'valueChange',
+  'order',
+  'reason',
+  'user',
+  'txnId',
+];
+
+const ENTRY_SELECTION = {
+  table: 'ledger_entries',
+  columns: [
+    'id',
+    'postedAt',
+    'createdAt',
+    'type',
+    'lotOrSerial',
+    'qty',
+    'unitCost',
+    'valueChange',
+    'txnId',
+  ],
+  lookups: {
+    ...LINE_ITEM_LOOKUPS,
+    fromBin: ['fromBinId', 'bins', 'code'],
+    toBin: ['toBinId', 'bins', 'code'],
+    purchaseOrder: ['refId', 'purchase_orders', 'number'],
+    salesOrder: ['refId', 'sales_orders', 'number'],
+    workOrder: ['refId', 'work_orders', 'number'],
+    user: createUserNameLookup('userId'),
+  },
+};
+
+async function loadReasons(db, entries) {
+  const rows = await db('stock_txns')
+    .select('id', 'payload')
+    .whereIn('id', uniq(entries.map(entry => entry.txnId)));
+  return new Map(rows.map(({id, payload}) => [id, JSON.parse(payload).reason]));
+}
+
+export async function* generateLedgerRows(db, warehouse, dateRange) {
+  const query = selectColumns(db, ENTRY_SELECTION)
+    .where({warehouseId: warehouse.id})
+    .modify(applyDateRange, 'postedAt', dateRange, warehouse.timeZone);
+  for await (const entries of generatePages(query, ['ledger_entries.id'])) {
+    const reasonsByTxnId = await loadReasons(db, entries);
+    for (const entry of entries) {
+      yield Object.assign(entry, {
+        qtyChange:
+          (entry.toBin ? entry.qty : 0) - (entry.fromBin ? entry.qty : 0),
+        order: entry.purchaseOrder ?? entry.salesOrder ?? entry.workOrder,
+        reason: reasonsByTxnId.get(entry.txnId),
+      });
+    }
+  }
+}

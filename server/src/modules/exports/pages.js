@@ -1,0 +1,65 @@
+import {addDays, getDateInZone} from '@aisleworks/domain/dates.js';
+import {fetchPage} from '../../records/paging.js';
+import {selectColumns} from '../../records/rows.js';
+
+const ROWS_PER_PAGE = 2000;
+const DOCUMENTS_PER_PAGE = 200;
+const MILLISECONDS_PER_QUARTER_HOUR = 15 * 60_000;
+
+/** Yields the rows of the knex `query` in pages, ordered by the unique key `columns`. */
+export async function* generatePages(query, columns, limit = ROWS_PER_PAGE) {
+  let cursor;
+  do {
+    const page = await fetchPage(query.clone(), {columns}, {limit, cursor});
+    yield page.data;
+    cursor = page.nextCursor;
+  } while (cursor);
+}
+
+export async function* generateQueryRows(query, columns) {
+  for await (const rows of generatePages(query, columns)) {
+    yield* rows;
+  }
+}
+
+/**
+ * Yields `buildRows(record)` for each record that matches `where`, oldest first. `lookups` adds to
+ * those of the repository.
+ */
+export async function* generateRecordRows(
+  db,
+  repository,
+  {where = {}, lookups, buildRows},
+) {
+  const query = selectColumns(db, {
+    ...repository,
+    lookups: {...repository.lookups, ...lookups},
+  }).where(where);
+  const limit = repository.children.lines ? DOCUMENTS_PER_PAGE : ROWS_PER_PAGE;
+  for await (const rows of generatePages(
+    query,
+    [`${repository.table}.id`],
+    limit,
+  )) {
+    yield* (await repository.readRecords(db, rows)).flatMap(buildRows);
+  }
+}
+
+/** Returns the first instant of the calendar `date` in `timeZone`. Zone offsets are quarter hours. */
+function getStartOfDay(date, timeZone) {
+  let time = Date.parse(addDays(date, -1));
+  while (getDateInZone(time, timeZone) < date) {
+    time += MILLISECONDS_PER_QUARTER_HOUR;
+  }
+  return new Date(time);
+}
+
+/** Restricts `query` to rows whose timestamp `column` is on the days `from` to `to`, both optional. */
+export function applyDateRange(query, column, {from, to}, timeZone) {
+  if (from) {
+    query.where(column, '>=', getStartOfDay(from, timeZone));
+  }
+  if (to) {
+    query.where(column, '<', getStartOfDay(addDays(to, 1), timeZone));
+  }
+}

@@ -1,0 +1,189 @@
+import {sumDecimals} from '@aisleworks/domain/decimal.js';
+import {createValidationError} from '@aisleworks/domain/errors.js';
+import {
+  ACCOUNTING_FORMATS,
+  dateRangeSchema,
+  splitIntoFiles,
+} from '@aisleworks/domain/exchange/accounting.js';
+import {getDocumentTotal} from '@aisleworks/domain/exchange/accountingAmounts.js';
+import {
+  ENTITIES,
+  ENTITY_COLUMNS,
+} from '@aisleworks/domain/exchange/entities.js';
+import {SHIPSTATION_COLUMNS} from '@aisleworks/domain/exchange/shipStation.js';
+import {dateField, idField} from '@aisleworks/domain/fields.js';
+import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {z} from 'zod';
+import {CSV_RESPONSE, sendCsv} from '../../csv/sendCsv.js';
+import {getCompany} from '../company/repository.js';
+import {warehouseRepository} from '../warehouses/repository.js';
+import {generateAccountingRows, listDocuments} from './accounting.js';
+import {ENTITY_EXPORTERS} from './entities.js';
+import {generateLedgerRows, LEDGER_COLUMNS} from './ledger.js';
+import {generateShipStationRows} from './shipStation.js';
+
+const config = {permission: 'manage'};
+const warehouseShape = {warehouseId: idField.optional()};
+
+const fileListSchema = z.object({
+  files: z.array(
+    z.object({
+      part: z.int(),
+      from: dateField,
+      to: dateField,
+      documentCount: z.int(),
+      total: z.number(),
+    }),
+  ),
+});
+
+function getWarehouse(db, {user, query}) {
+  return warehouseRepository.getById(
+    db,
+    resolveWarehouseId(user, query.warehouseId),
+  );
+}
+
+/** `buildFile(warehouse, request)` returns the options of `sendCsv`. */
+function registerCsvRoute(
+  app,
+  path,
+  {querystring = z.object({}), ...schema},
+  buildFile,
+) {
+  app.get(
+    `/exports/${path}`,
+    {
+      config,
+      schema: {
+        ...schema,
+        querystring: querystring.safeExtend(warehouseShape),
+        response: CSV_RESPONSE,
+      },
+    },
+    async (request, reply) =>
+      sendCsv(
+        reply,
+        await buildFile(await getWarehouse(app.db, request), request),
+      ),
+  );
+}
+
+/** Refuses to choose among several files, because the caller would miss the others. */
+function selectFile(files, part) {
+  const fileCount = Math.max(files.length, 1);
+  if (part ? part > fileCount : fileCount > 1) {
+    throw createValidationError([
+      {
+        path: ['part'],
+        message: `Choose a part from 1 to ${fileCount}. Each part is one file.`,
+      },
+    ]);
+  }
+  return files[(part ?? 1) - 1] ?? [];
+}
+
+function registerAccountingRoutes(app, name, format) {
+  const listFiles = async (warehouse, dateRange) =>
+    splitIntoFiles(
+      await listDocuments(app.db, format, warehouse, dateRange),
+      format,
+    );
+
+  app.get(
+    `/exports/${name}/files`,
+    {
+      config,
+      schema: {
+        summary: `List the files of ${name} for a date range`,
+        querystring: dateRangeSchema.safeExtend(warehouseShape),
+        response: {200: fileListSchema},
+      },
+    },
+    async request => {
+      const files = await listFiles(
+        await getWarehouse(app.db, request),
+        request.query,
+      );
+      return {
+        files: files.map((documents, index) => ({
+          part: index + 1,
+          from: documents[0].date,
+          to: documents.at(-1).date,
+          documentCount: documents.length,
+          total: sumDecimals(documents, getDocumentTotal),
+        })),
+      };
+    },
+  );
+
+  registerCsvRoute(
+    app,
+    name,
+    {
+      summary: `Export the ${format.source} of a date range as ${name}`,
+      querystring: format.optionsSchema.safeExtend({
+        part: z.coerce.number().int().min(1).optional(),
+      }),
+    },
+    async (warehouse, {query}) => {
+      const documents = selectFile(
+        await listFiles(warehouse, query),
+        query.part,
+      );
+      const {currency} = await getCompany(app.db);
+      return {
+        fileName: `${name}.csv`,
+        columns: format.columns,
+        hasByteOrderMark: false,
+        rows: generateAccountingRows(app.db, format, documents, {
+          ...query,
+          currency,
+        }),
+      };
+    },
+  );
+}
+
+export default function registerExportRoutes(app) {
+  registerCsvRoute(
+    app,
+    ':entity',
+    {
+      summary: 'Export records as CSV that their import accepts',
+      params: z.object({entity: z.enum(ENTITIES)}),
+    },
+    (warehouse, {params: {entity}}) => ({
+      fileName: `${entity}.csv`,
+      columns: Object.keys(ENTITY_COLUMNS[entity]),
+      rows: ENTITY_EXPORTERS[entity](app.db, warehouse.id),
+    }),
+  );
+  registerCsvRoute(
+    app,
+    'ledger',
+    {
+      summary: 'Export the stock ledger',
+      querystring: z.object(dateRangeSchema.shape).partial(),
+    },
+    (warehouse, {query}) => ({
+      fileName: 'ledger.csv',
+      columns: LEDGER_COLUMNS,
+      rows: generateLedgerRows(app.db, warehouse, query),
+    }),
+  );
+  registerCsvRoute(
+    app,
+    'shipstation-orders',
+    {summary: 'Export packed orders for ShipStation'},
+    warehouse => ({
+      fileName: 'shipstation-orders.csv',
+      columns: SHIPSTATION_COLUMNS,
+      hasByteOrderMark: false,
+      rows: generateShipStationRows(app.db, warehouse),
+    }),
+  );
+  for (const [name, format] of Object.entries(ACCOUNTING_FORMATS)) {
+    registerAccountingRoutes(app, name, format);
+  }
+}
