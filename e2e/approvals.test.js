@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {startSuite} from './support/startSuite.js';
+
+const {openApp, manager, fixtures} = await startSuite();
+
+async function createOrderOfTen() {
+  const item = await fixtures.createItem();
+  const order = await fixtures.createPurchaseOrder([
+    {itemId: item.id, qtyOrdered: 10},
+  ]);
+  return {...order, item};
+}
+
+async function confirmReceipt(app, {number, item}, qty) {
+  await app.openTile('Receive');
+  await app.pressCard(number);
+  await app.waitForText('Scan an item');
+  await app.scanCodes(...Array(qty).fill(item.barcode));
+  await app.pressButton(`Confirm receipt · ${qty} units`);
+}
+
+test("a manager approves one of an operator's over-receipts and declines another", async () => {
+  const [declined, approved] = [
+    await createOrderOfTen(),
+    await createOrderOfTen(),
+  ];
+  const operatorApp = await openApp('operator');
+  for (const [order, qty] of [
+    [declined, 15],
+    [approved, 12],
+  ]) {
+    await confirmReceipt(operatorApp, order, qty);
+    await operatorApp.pressButton('Ask for approval');
+    await operatorApp.waitForText('Scan a purchase order');
+    await operatorApp.syncDevice();
+  }
+  assert.equal(await fixtures.getOnHand(approved.item), 0);
+
+  const managerApp = await openApp('manager');
+  await managerApp.openTile('Manage, 2');
+  await managerApp.captureScreenshots('manage');
+  await managerApp.pressCard('Approvals');
+  await managerApp.waitForQuantity('This receipt', 12);
+  await managerApp.waitForQuantity('Over', 5);
+  await managerApp.captureScreenshots('approvals');
+  await managerApp.pressButton('Approve');
+  await managerApp.waitForText(approved.supplierName, {state: 'hidden'});
+  await managerApp.pressButton('Decline');
+  await managerApp.pressButton('Send the extra back');
+  await managerApp.pressButton('Decline');
+  await managerApp.waitForText('Nothing is waiting for approval');
+
+  await operatorApp.pressButton('1 to send · 1 rejected');
+  await operatorApp.waitForText(
+    'A manager declined this receipt. Send the extra back',
+  );
+  assert.deepEqual(
+    [
+      await fixtures.getOnHand(approved.item),
+      await fixtures.getOnHand(declined.item),
+    ],
+    [12, 0],
+  );
+  const [entry] = (
+    await manager.get(`/ledger-entries?itemId=${approved.item.id}`)
+  ).data;
+  assert.equal(entry.userName, 'Oscar Reyes');
+});
+
+test('when two offline devices each receive 10 of 10, the second needs a manager, who sees its discard', async () => {
+  const order = await createOrderOfTen();
+  const [firstApp, secondApp] = [
+    await openApp('operator'),
+    await openApp('operator'),
+  ];
+  for (const app of [firstApp, secondApp]) {
+    await app.setOffline(true);
+    await confirmReceipt(app, order, 10);
+    await app.waitForText('Scan a purchase order');
+    await app.waitForUnsentCount(1);
+  }
+
+  await firstApp.setOffline(false);
+  await firstApp.waitForUnsentCount(0);
+  await secondApp.setOffline(false);
+  await secondApp.pressButton('1 to send · 1 rejected');
+  await secondApp.findButton('Ask for approval').waitFor();
+  await secondApp.pressButton('Discard');
+  await secondApp.waitForText('Discard this action?');
+  await secondApp.pressButton('Discard');
+  await secondApp.syncDevice();
+
+  const managerApp = await openApp('manager');
+  await managerApp.openTile('Manage, 1');
+  await managerApp.pressCard('Discarded actions');
+  for (const text of [
+    `Receive 10 × ${order.item.name}`,
+    order.number,
+    'Oscar Reyes',
+    'more than 110% of the 10 ordered',
+  ]) {
+    await managerApp.waitForText(text);
+  }
+  await managerApp.captureScreenshots('discards');
+  await managerApp.pressButton('Mark reviewed');
+  await managerApp.waitForText('No discarded actions to review');
+  assert.equal(await fixtures.getOnHand(order.item), 10);
+});
