@@ -40,11 +40,11 @@ export function connectDatabase(databaseUrl) {
   });
 }
 
-/** Runs `work(trx)` at READ COMMITTED. It is retried after a deadlock, so it must do no other I/O. */
-export async function runInTransaction(db, work) {
+/** Runs `work(trx)`, by default at READ COMMITTED. It is retried after a deadlock, so it must do no other I/O. */
+export async function runInTransaction(db, work, options) {
   for (let attempt = 1; ; attempt += 1) {
     try {
-      return await db.transaction(async trx => work(trx));
+      return await db.transaction(async trx => work(trx), options);
     } catch (error) {
       if (
         error.code !== 'ER_LOCK_DEADLOCK' ||
@@ -59,7 +59,7 @@ export async function runInTransaction(db, work) {
 
 /** Runs `work(trx)` with all reads taken from one consistent snapshot. */
 export function runInSnapshot(db, work) {
-  return db.transaction(async trx => work(trx), {
+  return runInTransaction(db, work, {
     isolationLevel: 'repeatable read',
   });
 }

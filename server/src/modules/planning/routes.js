@@ -1,0 +1,97 @@
+import {idField} from '@aisleworks/domain/fields.js';
+import {draftRequestSchema} from '@aisleworks/domain/planning/shortfall.js';
+import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {runInSnapshot} from '../../database/connection.js';
+import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
+import {idParamsSchema} from '../../records/recordRoutes.js';
+import {getWarehouseToday} from '../warehouses/today.js';
+import {draftSuggestions} from './drafts.js';
+import {
+  countsSchema,
+  demandSchema,
+  draftResultSchema,
+  requirementRowSchema,
+  shortfallRowSchema,
+} from './schemas.js';
+import {
+  buildDemandPage,
+  buildRowPage,
+  listRequirements,
+  listShortfalls,
+} from './service.js';
+
+const config = {permission: 'manage'};
+const scopeShape = {warehouseId: idField.optional()};
+
+export default function registerPlanningRoutes(app) {
+  const {db} = app;
+
+  async function runInScope(user, input, work) {
+    const warehouseId = resolveWarehouseId(user, input.warehouseId);
+    const today = await getWarehouseToday(db, warehouseId);
+    return runInSnapshot(db, trx => work(trx, {warehouseId, today}));
+  }
+
+  function addListRoute(url, summary, rowSchema, listRows) {
+    app.get(url, {
+      config,
+      schema: {
+        summary,
+        querystring: pageQuerySchema.extend({
+          ...scopeShape,
+          supplyType: draftRequestSchema.shape.supplyType,
+        }),
+        response: {
+          200: createPageSchema(rowSchema).extend({counts: countsSchema}),
+        },
+      },
+      handler: ({user, query}) =>
+        runInScope(user, query, async (trx, scope) =>
+          buildRowPage(trx, await listRows(trx, scope), query),
+        ),
+    });
+  }
+
+  addListRoute(
+    '/planning',
+    'List the items whose projected stock is below the reorder point',
+    shortfallRowSchema,
+    listShortfalls,
+  );
+  addListRoute(
+    '/planning/requirements',
+    'List the components that are short, through all BOM levels',
+    requirementRowSchema,
+    listRequirements,
+  );
+
+  app.get('/planning/requirements/:id/demands', {
+    config,
+    schema: {
+      summary:
+        'List the work orders and suggestions that need one short component',
+      params: idParamsSchema,
+      querystring: pageQuerySchema.omit({search: true}).extend(scopeShape),
+      response: {200: createPageSchema(demandSchema)},
+    },
+    async handler({user, params, query}) {
+      const rows = await runInScope(user, query, listRequirements);
+      const row = rows.find(({position}) => position.itemId === params.id);
+      return buildDemandPage(row?.demands ?? [], query);
+    },
+  });
+
+  app.post('/planning/drafts', {
+    config,
+    schema: {
+      summary:
+        'Draft the suggested purchase and work orders; a repeat adds nothing',
+      body: draftRequestSchema.extend(scopeShape),
+      response: {200: draftResultSchema},
+    },
+    handler: ({user, body}) =>
+      runInScope(user, body, (trx, scope) =>
+        draftSuggestions(trx, user, scope, body),
+      ),
+  });
+}
