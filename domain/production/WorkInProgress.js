@@ -61,9 +61,9 @@ export default class WorkInProgress {
   getIssue(stock) {
     const issue = this.issuesByLotId.get(getLotId(stock));
     if (!issue || issue.qty < stock.qty) {
-      throw createProductionError('NOT_ISSUED', {
+      throw createProductionError(issue ? 'EXCEEDS_ISSUED' : 'NOT_ISSUED', {
         ...describeStock(this.posting.getItem(stock.itemId), stock.lotOrSerial),
-        availableQty: issue?.qty ?? 0,
+        availableQty: issue?.qty,
         number: this.order.number,
       });
     }

@@ -23,7 +23,8 @@ export const createProductionError = defineErrors({
     409,
     '{{qtyCompleted}} is more than the {{qtyPlanned}} planned for {{number}}.',
   ],
-  NOT_ISSUED: [
+  NOT_ISSUED: [409, 'No {{stockName}} is issued to {{number}}.'],
+  EXCEEDS_ISSUED: [
     409,
     'Only {{availableQty}} of {{stockName}} issued to {{number}}.',
   ],

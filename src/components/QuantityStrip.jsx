@@ -1,26 +1,31 @@
 import {StyleSheet, View} from 'react-native';
 import {formatQty} from '../utils/format.js';
-import {colors} from '../utils/theme.js';
+import {colors, metrics} from '../utils/theme.js';
 import AppText from './AppText.jsx';
+import Touchable from './Touchable.jsx';
 
-/** `values` is `[[label, value]]`. A numeric value is formatted as a quantity. */
+/** `values` is `[[label, value, onPress]]`, with `onPress` optional. A numeric value is formatted as a quantity. */
 export default function QuantityStrip({values}) {
   return (
     <View style={styles.strip}>
-      {values.map(([label, value]) => {
+      {values.map(([label, value, onPress]) => {
         const text = typeof value === 'number' ? formatQty(value) : value;
+        const Cell = onPress ? Touchable : View;
         return (
-          <View
+          <Cell
             key={label}
             accessible
-            role="group"
+            role={onPress ? 'button' : 'group'}
+            {...(onPress && {onPress: () => onPress()})}
             aria-label={`${label} ${text}`}
-            style={styles.cell}>
+            style={[styles.cell, onPress && styles.pressableCell]}>
             <AppText variant="caption" style={styles.label}>
               {label}
             </AppText>
-            <AppText variant="section">{text}</AppText>
-          </View>
+            <AppText variant="section" style={onPress && styles.link}>
+              {text}
+            </AppText>
+          </Cell>
         );
       })}
     </View>
@@ -37,5 +42,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inset,
   },
   cell: {flexGrow: 1, alignItems: 'center'},
+  pressableCell: {
+    minWidth: metrics.touchTarget,
+    minHeight: metrics.touchTarget,
+    justifyContent: 'center',
+    marginVertical: -4,
+  },
   label: {fontSize: 12},
+  link: {textDecorationLine: 'underline', textDecorationStyle: 'dotted'},
 });

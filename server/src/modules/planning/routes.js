@@ -71,7 +71,7 @@ export default function registerPlanningRoutes(app) {
       summary:
         'List the work orders and suggestions that need one short component',
       params: idParamsSchema,
-      querystring: pageQuerySchema.omit({search: true}).extend(scopeShape),
+      querystring: pageQuerySchema.extend(scopeShape),
       response: {200: createPageSchema(demandSchema)},
     },
     async handler({user, params, query}) {

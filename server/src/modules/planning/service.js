@@ -113,7 +113,10 @@ export async function buildRowPage(
   };
 }
 
-export function buildDemandPage(demands, {cursor, limit}) {
+export function buildDemandPage(allDemands, {search = '', cursor, limit}) {
+  const demands = allDemands.filter(({parent, order}) =>
+    foldCase(`${order?.number ?? ''} ${parent.sku}`).includes(foldCase(search)),
+  );
   const start = cursor ? decodeCursor(cursor, z.int().min(0)) : 0;
   const end = start + limit;
   return {

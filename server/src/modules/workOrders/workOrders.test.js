@@ -221,9 +221,9 @@ test('a return puts back only issued lots, at the cost that they were issued at'
   const issue = await postIssue(20, stock);
   await fixtures.addStock(part, bin, 10, {lotOrSerial: 'L2', unitCost: 50});
   assert.equal((await postReturn(1, {lotOrSerial: 'L2'})).code, 'NOT_ISSUED');
-  assert.equal((await postReturn(21, stock)).code, 'NOT_ISSUED');
+  assert.equal((await postReturn(21, stock)).code, 'EXCEEDS_ISSUED');
   await postReturn(5, stock);
   const {issuedCost, components} = await readOrder();
   assert.deepEqual([issuedCost, components[0].qtyRemaining], [45, 5]);
-  assert.equal((await reverseTransaction(issue)).body.code, 'NOT_ISSUED');
+  assert.equal((await reverseTransaction(issue)).body.code, 'EXCEEDS_ISSUED');
 });

@@ -1,1 +1,72 @@
-export default {};
+import BomButton from './BomButton.jsx';
+import BomFormScreen from './BomFormScreen.jsx';
+import BomListScreen from './BomListScreen.jsx';
+import BomScreen from './BomScreen.jsx';
+import createTaskScreen from './createTaskScreen.jsx';
+import IssueComponents from './IssueComponents.jsx';
+import ReportOutput from './ReportOutput.jsx';
+import ReturnComponents from './ReturnComponents.jsx';
+import WorkOrderFormScreen from './WorkOrderFormScreen.jsx';
+import WorkOrderListScreen, {
+  listOpenWorkOrders,
+} from './WorkOrderListScreen.jsx';
+import WorkOrderScreen from './WorkOrderScreen.jsx';
+
+const permission = 'produce';
+
+export default {
+  screens: [
+    {name: 'WorkOrders', component: WorkOrderListScreen, permission},
+    {name: 'WorkOrder', component: WorkOrderScreen, permission},
+    {
+      name: 'IssueComponents',
+      component: createTaskScreen(IssueComponents),
+      permission,
+    },
+    {
+      name: 'ReturnComponents',
+      component: createTaskScreen(ReturnComponents),
+      permission,
+    },
+    {
+      name: 'ReportOutput',
+      component: createTaskScreen(ReportOutput),
+      permission,
+    },
+    {name: 'Boms', component: BomListScreen, permission},
+    {name: 'Bom', component: BomScreen, permission},
+    {
+      name: 'WorkOrderForm',
+      component: WorkOrderFormScreen,
+      permission: 'manage',
+    },
+    {name: 'BomForm', component: BomFormScreen, permission: 'manage'},
+  ],
+  tiles: [
+    {
+      label: 'production:title',
+      icon: 'cog-outline',
+      screen: 'WorkOrders',
+      permission,
+      getCount: ({state}) => listOpenWorkOrders(state).length,
+    },
+  ],
+  manageEntries: [
+    {
+      section: 'records',
+      label: 'production:bom.listTitle',
+      description: 'production:bom.description',
+      icon: 'file-tree-outline',
+      screen: 'Boms',
+      permission,
+    },
+  ],
+  scanTargets: [
+    {
+      permission,
+      getRoute: ({collection, record}) =>
+        collection === 'workOrders' && ['WorkOrder', {id: record.id}],
+    },
+  ],
+  itemActions: [{component: BomButton, permission}],
+};

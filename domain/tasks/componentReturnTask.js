@@ -1,0 +1,62 @@
+import {groupBy} from 'es-toolkit';
+import {getLotId} from '../codes.js';
+import {getRemainder, sumDecimals} from '../decimal.js';
+import {createProductionError} from '../production/errors.js';
+import {describeStock} from '../stock/errors.js';
+import {receiveTask} from './receiveTask.js';
+import {findOnlyLot} from './scanTask.js';
+
+/** Returns the order's issued stock by item and lot, with the draft's quantities. */
+export function listIssuedRows({state, draft, refId}) {
+  const linesByLotId = groupBy(draft.lines, getLotId);
+  return state.get('workOrders', refId).issues.map(issue => {
+    const draftLines = linesByLotId[getLotId(issue)] ?? [];
+    const draftQty = sumDecimals(draftLines);
+    return {
+      ...issue,
+      draftLines,
+      draftQty,
+      remainingQty: getRemainder(issue.qty, draftQty),
+    };
+  });
+}
+
+export const componentReturnTask = {
+  buildTransaction: ({draft, refId}) => ({
+    type: 'return',
+    refType: 'workOrder',
+    refId,
+    lines: draft.lines,
+  }),
+
+  /** Stock returns to the bin that it was issued from, unless another bin was scanned. */
+  getLineFields({state, draft, refId}, {itemId, lotOrSerial}) {
+    const {issues, number} = state.get('workOrders', refId);
+    const issue = issues.find(
+      other =>
+        other.itemId === itemId &&
+        (!lotOrSerial || other.lotOrSerial === lotOrSerial),
+    );
+    if (!issue) {
+      throw createProductionError('NOT_ISSUED', {
+        ...describeStock(state.get('items', itemId), lotOrSerial),
+        number,
+      });
+    }
+    const bin = state.get('bins', draft.binId ?? issue.fromBinId);
+    return {toBinId: bin && !bin.deleted ? bin.id : null};
+  },
+
+  scanBin: receiveTask.scanBin,
+
+  inferLot: ({state, refId}, item) =>
+    findOnlyLot(state.get('workOrders', refId).issues, item),
+
+  /** A fully issued lot or serial is no longer in the replica, so its code resolves as unknown. */
+  getImpliedPrompt({state, refId}, value) {
+    const issue = state
+      .get('workOrders', refId)
+      .issues.find(({lotOrSerial}) => lotOrSerial === value);
+    return issue && {itemId: issue.itemId, qty: 1};
+  },
+};

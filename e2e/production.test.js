@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {createProductionFixtures} from '../dev/productionFixtures.js';
+import {startSuite} from './support/startSuite.js';
+
+const {openApp, manager, fixtures} = await startSuite();
+const {releaseBom, releaseWorkOrder} = createProductionFixtures(manager);
+
+test('components are issued and returned, and serials reported, while offline', async () => {
+  const casing = await fixtures.createItem({
+    name: 'Pump casing',
+    tracking: 'lot',
+    unitCost: 40,
+  });
+  const bolt = await fixtures.createItem({name: 'Hex bolt', unitCost: 1});
+  const pump = await fixtures.createItem({
+    name: 'Transfer pump',
+    tracking: 'serial',
+  });
+  const [firstBin, secondBin] = [
+    await fixtures.createBin(),
+    await fixtures.createBin(),
+  ];
+  await fixtures.addStock(casing, firstBin, 5, {
+    lotOrSerial: 'LATE',
+    expiryDate: '2901-01-01',
+  });
+  await fixtures.addStock(casing, secondBin, 3, {
+    lotOrSerial: 'EARLY',
+    expiryDate: '2900-01-01',
+  });
+  await fixtures.addStock(bolt, firstBin, 6);
+  await releaseBom(pump, [
+    [casing, 1],
+    [bolt, 4],
+  ]);
+  const order = await releaseWorkOrder(pump, 2);
+
+  const app = await openApp('production');
+  await app.setOffline(true);
+  await app.openTile('Work Orders');
+  await app.waitForText('1 component short');
+  await app.scanCodes(order.number);
+  await app.pressButton('Issue components');
+  await app.waitForText('Scan a bin or component');
+  await app.scanCodes(pump.barcode);
+  await app.waitForText('Wrong item');
+  await app.scanCodes(casing.barcode);
+  await app.waitForText(`Scan bin ${secondBin.code} before the item.`);
+  await app.scanCodes(secondBin.code, casing.barcode, casing.barcode, 'EARLY');
+  await app.captureScreenshots('issue');
+  await app.pressButton('Add all without lots or serials');
+  await app.pressButton('Confirm issue');
+  await app.pressButton('Issue anyway');
+
+  await app.pressButton('Return components');
+  await app.waitForQuantity('Returning', 0);
+  await app.scanCodes(casing.barcode);
+  await app.captureScreenshots('component-return');
+  await app.pressButton('Confirm return');
+
+  await app.pressButton('Report output');
+  await app.waitForText('Scan a new serial or a bin');
+  await app.scanCodes(pump.barcode, 'SN-1');
+  await app.pressButton('Assign serial numbers');
+  await app.pressButton('Assign');
+  await app.waitForQuantity('This output', 2);
+  await app.captureScreenshots('output');
+  await app.pressButton('Complete order');
+  await app.waitForText('2 not issued');
+  await app.captureScreenshots('output-variance');
+  await app.pressButton('Complete order');
+  await app.waitForText(`${order.number} completed`);
+  await app.waitForUnsentCount(3);
+  await app.setOffline(false);
+  await app.waitForUnsentCount(0);
+
+  const {status, outputCost} = await manager.get(`/work-orders/${order.id}`);
+  assert.deepEqual([status, outputCost], ['completed', 86]);
+  assert.deepEqual(await fixtures.getBalances(casing), {
+    [`${firstBin.code}/LATE`]: 5,
+    [`${secondBin.code}/EARLY`]: 1,
+  });
+  assert.deepEqual(await fixtures.getBalances(pump), {
+    'RECEIVING/SN-1': 1,
+    [`RECEIVING/${order.number}-001`]: 1,
+  });
+});
+
+test('a manager drafts, compares and releases revisions, then releases a work order', async () => {
+  const part = await fixtures.createItem({name: 'Shaft seal', unitCost: 6.35});
+  const kit = await fixtures.createItem({name: 'Service kit'});
+  const app = await openApp('manager');
+
+  async function releaseRevision(revision) {
+    await app.pressButton('Release');
+    await app.waitForText(`Release revision ${revision}?`);
+    await app.pressButton('Release');
+    await app.waitForText(`Revision ${revision} released`);
+  }
+
+  await app.scanCodes(kit.barcode);
+  await app.pressButton('Bill of materials');
+  await app.waitForText('No bill of materials');
+  await app.captureScreenshots('bom-empty');
+  await app.pressButton('New bill of materials');
+  await app.pressButton('Add item');
+  await app.pressCard(part.name);
+  await app.fillField('Quantity per unit', 2);
+  await app.captureScreenshots('bom-form');
+  await app.pressButton('Save');
+  await app.waitForText('$12.70');
+  await releaseRevision(1);
+
+  await app.pressButton('New revision');
+  await app.fillField('Quantity per unit', 3);
+  await app.pressButton('Save');
+  await app.pressButton('Compare', 'radio');
+  await app.waitForQuantity('Revision 1', 2);
+  await app.waitForQuantity('Revision 2', 3);
+  await releaseRevision(2);
+
+  await app.pressButton('New work order');
+  await app.fillField('Quantity', 5);
+  await app.captureScreenshots('work-order-form');
+  await app.pressButton('Save');
+  await app.pressButton('Release work order');
+  await app.findButton('Issue components').waitFor();
+  await app.waitForQuantity('Required', 15);
+});

@@ -1,0 +1,44 @@
+import {getDraftLineKey} from '@aisleworks/domain/tasks/scanTask.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import useWarehouse from '../../hooks/useWarehouse.js';
+import {describeLineBin} from '../../utils/describeLineBin.js';
+import {describeLot} from '../../utils/describeStock.js';
+import {joinDetails} from '../../utils/format.js';
+import AppButton from '../AppButton.jsx';
+import DraftLineRow from './DraftLineRow.jsx';
+
+const COLLAPSED_LINE_COUNT = 3;
+
+/** The scanned `lines` of one item, newest first, for a card's actions. */
+export default function DraftLineList({item, lines, onEdit}) {
+  const {t} = useTranslation();
+  const {state} = useWarehouse();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleLines = lines
+    .slice(isExpanded ? 0 : -COLLAPSED_LINE_COUNT)
+    .reverse();
+  return (
+    <>
+      {visibleLines.map(line => (
+        <DraftLineRow
+          key={getDraftLineKey(line)}
+          label={joinDetails(
+            describeLot(item, line),
+            describeLineBin(state, line),
+          )}
+          qty={line.qty}
+          onPress={() => onEdit(line)}
+        />
+      ))}
+      {visibleLines.length < lines.length && (
+        <AppButton
+          isCompact
+          variant="text"
+          label={t('showAll', {count: lines.length})}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}

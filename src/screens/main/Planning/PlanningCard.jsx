@@ -1,0 +1,112 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppText from '../../../components/AppText.jsx';
+import Badge from '../../../components/Badge.jsx';
+import Card from '../../../components/Card.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import Notice from '../../../components/Notice.jsx';
+import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {formatDate, formatQty, joinDetails} from '../../../utils/format.js';
+import {tones} from '../../../utils/theme.js';
+import DemandList from './DemandList.jsx';
+import LinkRow from './LinkRow.jsx';
+import SuggestionActions from './SuggestionActions.jsx';
+
+function Requirement({row}) {
+  const {t} = useTranslation('planning');
+  const isLate = row.orderByDate < useWarehouse().today;
+  return (
+    <>
+      <AppText variant="caption" color={isLate ? tones.danger.text : undefined}>
+        {joinDetails(
+          t('needBy', {date: formatDate(row.needByDate)}),
+          t(`orderBy.${row.supplyType}`, {date: formatDate(row.orderByDate)}),
+          isLate && t('late'),
+        )}
+      </AppText>
+      <KeyValueRow
+        label={t('componentDemand')}
+        value={formatQty(row.componentDemandQty)}
+      />
+      <DemandList row={row} />
+    </>
+  );
+}
+
+/** One item that is short. Each quantity opens the stock or the orders behind it. */
+function PlanningCard({row, ...actionProps}) {
+  const {t} = useTranslation('planning');
+  const navigation = useNavigation();
+  const {itemId} = row;
+  const createListOpener = (screen, filter) => () =>
+    navigation.navigate(screen, {itemId, filter});
+  return (
+    <Card
+      title={row.name}
+      subtitle={joinDetails(
+        row.sku,
+        t('reorderPoint', {qty: formatQty(row.reorderPoint)}),
+        t('projected', {qty: formatQty(row.projectedQty)}),
+        row.supplyType === 'buy' && row.supplierName,
+      )}
+      trailing={
+        <Badge
+          tone="danger"
+          icon="arrow-down"
+          label={t('short', {qty: formatQty(row.shortfall)})}
+        />
+      }
+      isHighlighted={actionProps.isSelected}
+      actions={
+        row.suggestedQty > 0 && <SuggestionActions row={row} {...actionProps} />
+      }>
+      <QuantityStrip
+        values={[
+          [
+            t('onHand'),
+            row.onHand,
+            () => navigation.navigate('Item', {id: itemId}),
+          ],
+          [
+            t('onOrder'),
+            row.openPoQty,
+            createListOpener('PurchaseOrders', 'open'),
+          ],
+          [
+            t('beingMade'),
+            row.openWoQty,
+            createListOpener('WorkOrders', 'open'),
+          ],
+          [
+            t('sold'),
+            row.openSoQty,
+            createListOpener('SalesOrders', 'unshipped'),
+          ],
+        ]}
+      />
+      {row.demands && <Requirement row={row} />}
+      {row.draftPoQty > 0 && (
+        <LinkRow
+          label={t('onDraftPurchaseOrders')}
+          qty={row.draftPoQty}
+          onPress={createListOpener('PurchaseOrders', 'draft')}
+        />
+      )}
+      {row.draftWoQty > 0 && (
+        <LinkRow
+          label={t('onDraftWorkOrders')}
+          qty={row.draftWoQty}
+          onPress={createListOpener('WorkOrders', 'draft')}
+        />
+      )}
+      {row.deleted && <Notice tone="warning" message={t('deletedComponent')} />}
+      {row.needsSupplier && row.suggestedQty > 0 && (
+        <Notice tone="warning" message={t('noSource')} />
+      )}
+    </Card>
+  );
+}
+
+export default memo(PlanningCard);

@@ -1,0 +1,99 @@
+import {SUPPLY_TYPES} from '@aisleworks/domain/planning/shortfall.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import CardList from '../../../components/CardList.jsx';
+import FilterChips from '../../../components/FilterChips.jsx';
+import Screen from '../../../components/Screen.jsx';
+import SearchField from '../../../components/SearchField.jsx';
+import {formatQty} from '../../../utils/format.js';
+import DraftResultDialog from './DraftResultDialog.jsx';
+import PlanningCard from './PlanningCard.jsx';
+import PlanningFooter from './PlanningFooter.jsx';
+import usePlanningList, {LIST_URLS} from './usePlanningList.js';
+
+function listSupplyOptions(t, counts) {
+  return [undefined, ...SUPPLY_TYPES].map(value => {
+    const name = t(value ? `supply.${value}` : 'common:all');
+    return {
+      value,
+      label: counts
+        ? `${name} ${formatQty(counts[value] ?? counts.buy + counts.make)}`
+        : name,
+    };
+  });
+}
+
+function PlanningList({list, onListChange}) {
+  const {t} = useTranslation('planning');
+  const [search, setSearch] = useState('');
+  const [supplyType, setSupplyType] = useState(undefined);
+  const filters = {search, supplyType};
+  const planning = usePlanningList(list, filters);
+  const {counts, result} = planning;
+  const isNarrowed = Boolean(search || supplyType);
+  return (
+    <Screen
+      hasList
+      isWide
+      title={t('title')}
+      toolbar={
+        <>
+          <FilterChips
+            options={Object.keys(LIST_URLS).map(value => ({
+              value,
+              label: t(`lists.${value}.title`),
+            }))}
+            value={list}
+            onChange={onListChange}
+          />
+          <SearchField
+            label={t('search')}
+            value={search}
+            onChange={setSearch}
+          />
+        </>
+      }
+      footer={<PlanningFooter planning={planning} filters={filters} />}>
+      <CardList
+        hasColumns
+        query={planning.query}
+        getKey={row => row.itemId}
+        header={
+          (isNarrowed || planning.query.data?.length > 0) && (
+            <FilterChips
+              options={listSupplyOptions(t, counts)}
+              value={supplyType}
+              onChange={setSupplyType}
+            />
+          )
+        }
+        renderRecord={row => (
+          <PlanningCard
+            row={row}
+            isSelected={planning.selectedIds.includes(row.itemId)}
+            isDrafting={planning.isDrafting}
+            onToggle={planning.toggleSelection}
+            onDraft={planning.draftSuggestions}
+          />
+        )}
+        empty={
+          isNarrowed
+            ? {icon: 'magnify', title: t('common:noMatches')}
+            : {
+                icon: 'chart-timeline-variant',
+                title: t(`lists.${list}.empty`),
+                message: t(`lists.${list}.emptyMessage`),
+              }
+        }
+      />
+      {result && (
+        <DraftResultDialog result={result} onClose={planning.clearResult} />
+      )}
+    </Screen>
+  );
+}
+
+export default function PlanningScreen() {
+  const [list, setList] = useState('shortfalls');
+  return <PlanningList key={list} list={list} onListChange={setList} />;
+}

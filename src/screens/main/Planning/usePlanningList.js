@@ -1,0 +1,56 @@
+import {MAX_LINE_COUNT} from '@aisleworks/domain/limits.js';
+import {xor} from 'es-toolkit';
+import {useState} from 'react';
+import usePagedList from '../../../hooks/usePagedList.js';
+import useStableCallback from '../../../hooks/useStableCallback.js';
+import useWrite from '../../../hooks/useWrite.js';
+
+export const LIST_URLS = {
+  shortfalls: '/planning',
+  requirements: '/planning/requirements',
+};
+
+// The server plans again for every page, so pages are larger than those of other lists.
+const PAGE_SIZE = 200;
+
+/** Reads one planning list, and drafts its suggestions. The selection outlasts searches. */
+export default function usePlanningList(list, {search, supplyType}) {
+  const {runWrite, isWriting} = useWrite();
+  const [selectedIds, setSelectedIds] = useState([]);
+  const [result, setResult] = useState(null);
+  const query = usePagedList(LIST_URLS[list], {
+    params: {supplyType, limit: PAGE_SIZE},
+    search,
+    keepOffline: search === '',
+  });
+
+  const draftSuggestions = useStableCallback(selection =>
+    runWrite(
+      {url: '/planning/drafts', data: {list, ...selection}},
+      {
+        onSuccess(body) {
+          setSelectedIds(ids =>
+            ids.filter(id => !selection.itemIds?.includes(id)),
+          );
+          setResult(body);
+        },
+      },
+    ),
+  );
+
+  const toggleSelection = useStableCallback(itemId =>
+    setSelectedIds(ids => xor(ids, [itemId]).slice(0, MAX_LINE_COUNT)),
+  );
+
+  return {
+    query,
+    counts: query.firstPage?.counts,
+    selectedIds,
+    toggleSelection,
+    clearSelection: () => setSelectedIds([]),
+    draftSuggestions,
+    isDrafting: isWriting,
+    result,
+    clearResult: () => setResult(null),
+  };
+}

@@ -1,0 +1,69 @@
+import {compareBomLines} from '@aisleworks/domain/production/boms.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Badge from '../../../components/Badge.jsx';
+import Card from '../../../components/Card.jsx';
+import CardList from '../../../components/CardList.jsx';
+import FilterChips from '../../../components/FilterChips.jsx';
+import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import {joinDetails} from '../../../utils/format.js';
+
+const CHANGE_BADGES = {
+  added: {tone: 'success', icon: 'plus'},
+  removed: {tone: 'danger', icon: 'minus'},
+  changed: {tone: 'warning', icon: 'swap-horizontal'},
+};
+
+/** The differences between `bom` and another of `revisions` (newest first), by default the previous one. */
+export default function BomComparison({bom, revisions, header}) {
+  const {t} = useTranslation('production');
+  const [baseId, setBaseId] = useState(null);
+  const others = revisions.filter(({id}) => id !== bom.id);
+  const base =
+    others.find(({id}) => id === baseId) ??
+    others.find(({revision}) => revision < bom.revision) ??
+    others.at(-1);
+
+  function renderLine({itemName, sku, uom, change, oldQty, newQty}) {
+    return (
+      <Card
+        title={itemName}
+        subtitle={joinDetails(sku, uom)}
+        trailing={
+          <Badge
+            label={t(`bom.changes.${change}`)}
+            {...CHANGE_BADGES[change]}
+          />
+        }>
+        <QuantityStrip
+          values={[
+            [t('bom.revision', {revision: base.revision}), oldQty],
+            [t('bom.revision', {revision: bom.revision}), newQty],
+          ]}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <CardList
+      records={compareBomLines(base.lines, bom.lines)}
+      getKey={line => line.componentItemId}
+      renderRecord={renderLine}
+      header={
+        <>
+          {header}
+          <FilterChips
+            options={others.map(({id, revision}) => ({
+              value: id,
+              label: t('bom.against', {revision}),
+            }))}
+            value={base.id}
+            onChange={setBaseId}
+          />
+        </>
+      }
+      empty={{icon: 'equal', title: t('bom.noChanges')}}
+    />
+  );
+}

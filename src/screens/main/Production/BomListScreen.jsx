@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Card from '../../../components/Card.jsx';
+import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import ItemChoiceDialog from '../../../components/scan/ItemChoiceDialog.jsx';
+import StatusBadge from '../../../components/StatusBadge.jsx';
+import useSession from '../../../hooks/useSession.js';
+import {joinDetails} from '../../../utils/format.js';
+
+export default function BomListScreen({navigation}) {
+  const {t} = useTranslation('production');
+  const {isPermitted} = useSession();
+  const [isChoosingItem, setIsChoosingItem] = useState(false);
+
+  function renderBom({id, itemId, itemName, sku, revision, status, lines}) {
+    return (
+      <Card
+        title={itemName}
+        subtitle={joinDetails(
+          sku,
+          t('bom.revision', {revision}),
+          t('bom.componentCount', {count: lines.length}),
+        )}
+        trailing={<StatusBadge status={status} />}
+        onPress={() => navigation.navigate('Bom', {itemId, revisionId: id})}
+      />
+    );
+  }
+
+  return (
+    <>
+      <RecordListScreen
+        title={t('bom.listTitle')}
+        url="/bom-revisions"
+        searchLabel={t('bom.search')}
+        filters={[
+          {
+            value: 'active',
+            label: t('common:record.active'),
+            params: {status: 'draft,released'},
+          },
+          ...['draft', 'obsolete'].map(status => ({
+            value: status,
+            label: t(`common:status.${status}`),
+            params: {status},
+          })),
+        ]}
+        renderRecord={renderBom}
+        createAction={
+          isPermitted('manage') && {
+            label: t('bom.new'),
+            onPress: () => setIsChoosingItem(true),
+          }
+        }
+        empty={{
+          icon: 'file-tree-outline',
+          title: t('bom.emptyList'),
+          message: t('bom.emptyMessage'),
+        }}
+      />
+      {isChoosingItem && (
+        <ItemChoiceDialog
+          onChoose={item => navigation.navigate('BomForm', {itemId: item.id})}
+          onClose={() => setIsChoosingItem(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import {listTreeRows} from '@aisleworks/domain/production/bomTree.js';
+import {useNavigation} from '@react-navigation/native';
+import {xor} from 'es-toolkit';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../../components/AppText.jsx';
+import Card from '../../../components/Card.jsx';
+import CardList from '../../../components/CardList.jsx';
+import IconButton from '../../../components/IconButton.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import Touchable from '../../../components/Touchable.jsx';
+import useResource from '../../../hooks/useResource.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {formatMoney, formatQty, joinDetails} from '../../../utils/format.js';
+import {colors, metrics} from '../../../utils/theme.js';
+
+const INDENT_WIDTH = 14;
+const MAX_INDENT_DEPTH = 5;
+
+function TreeRow({row, isExpanded, onToggle}) {
+  const {t} = useTranslation('production');
+  const navigation = useNavigation();
+  const {currency} = useWarehouse().company;
+  const {itemId, sku, itemName, uom, lines} = row.node;
+  const marginLeft = Math.min(row.depth - 1, MAX_INDENT_DEPTH) * INDENT_WIDTH;
+  return (
+    <View style={[styles.row, {marginLeft}]}>
+      {lines.length > 0 && (
+        <IconButton
+          icon={isExpanded ? 'chevron-down' : 'chevron-right'}
+          label={t(isExpanded ? 'bom.collapse' : 'bom.expand', {sku})}
+          onPress={onToggle}
+        />
+      )}
+      <Touchable
+        style={[styles.body, lines.length === 0 && styles.leaf]}
+        onPress={() => navigation.push('Item', {id: itemId})}>
+        <View style={styles.names}>
+          <AppText variant="strong">{itemName}</AppText>
+          <AppText variant="caption">
+            {joinDetails(
+              sku,
+              row.depth > 1 &&
+                t('bom.perParent', {
+                  qty: formatQty(row.qtyPer),
+                  sku: row.parentSku,
+                }),
+            )}
+          </AppText>
+        </View>
+        <View style={styles.figures}>
+          <AppText variant="strong">{`${formatQty(row.qty)} ${uom}`}</AppText>
+          {row.totalCost !== undefined && (
+            <AppText variant="caption">
+              {formatMoney(row.totalCost, currency)}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+/** The components of `bom` for one unit. A sub-assembly expands into its released revision. */
+export default function BomTree({bom, header}) {
+  const {t} = useTranslation('production');
+  const {currency} = useWarehouse().company;
+  const [expandedKeys, setExpandedKeys] = useState([]);
+  const query = useResource(`/bom-revisions/${bom.id}/tree`);
+  const [root, ...rows] = useMemo(
+    () => (query.data ? listTreeRows(query.data, expandedKeys) : []),
+    [query.data, expandedKeys],
+  );
+  return (
+    <CardList
+      query={{...query, data: root && rows}}
+      getKey={row => row.key}
+      renderRecord={row => (
+        <TreeRow
+          row={row}
+          isExpanded={expandedKeys.includes(row.key)}
+          onToggle={() => setExpandedKeys(keys => xor(keys, [row.key]))}
+        />
+      )}
+      header={
+        <>
+          {header}
+          {root?.totalCost !== undefined && (
+            <Card>
+              <KeyValueRow
+                isEmphasized
+                label={t('bom.rolledUpCost')}
+                value={formatMoney(root.totalCost, currency)}
+              />
+            </Card>
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: 12,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: metrics.gap,
+    paddingVertical: metrics.gap,
+    paddingRight: metrics.gutter,
+  },
+  leaf: {paddingLeft: metrics.gutter},
+  names: {flex: 1},
+  figures: {maxWidth: '50%', alignItems: 'flex-end'},
+});

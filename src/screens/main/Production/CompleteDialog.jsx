@@ -1,0 +1,80 @@
+import {getRemainder} from '@aisleworks/domain/decimal.js';
+import {listVariances} from '@aisleworks/domain/production/workOrders.js';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import AppButton from '../../../components/AppButton.jsx';
+import AppDialog from '../../../components/AppDialog.jsx';
+import AppText from '../../../components/AppText.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import Notice from '../../../components/Notice.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {formatQty} from '../../../utils/format.js';
+import {metrics} from '../../../utils/theme.js';
+
+/** Shows how the order differs from its plan before it is completed with `qtyCompleted`. */
+export default function CompleteDialog({
+  order,
+  qtyCompleted,
+  onConfirm,
+  onClose,
+}) {
+  const {t} = useTranslation('production');
+  const {state} = useWarehouse();
+  const variances = listVariances(order, qtyCompleted);
+  const unmadeQty = getRemainder(order.qtyPlanned, qtyCompleted);
+
+  function renderVariance({item: {itemId, varianceQty}}) {
+    return (
+      <KeyValueRow
+        label={state.get('items', itemId).name}
+        value={t(varianceQty < 0 ? 'complete.unissued' : 'complete.extra', {
+          qty: formatQty(Math.abs(varianceQty)),
+        })}
+      />
+    );
+  }
+
+  function confirmCompletion() {
+    onClose();
+    onConfirm();
+  }
+
+  return (
+    <AppDialog
+      hasList
+      title={t('complete.title', {number: order.number})}
+      actions={
+        <AppButton
+          isCompact
+          label={t('complete.button')}
+          onPress={confirmCompletion}
+        />
+      }
+      onClose={onClose}>
+      <AppText>
+        {t(unmadeQty > 0 ? 'complete.short' : 'complete.message', {
+          qtyCompleted: formatQty(qtyCompleted),
+          qtyPlanned: formatQty(order.qtyPlanned),
+        })}
+      </AppText>
+      {variances.length > 0 && (
+        <>
+          <Notice tone="warning" message={t('complete.variance')} />
+          <FlatList
+            tabIndex={0}
+            data={variances}
+            keyExtractor={variance => variance.itemId}
+            renderItem={renderVariance}
+            style={styles.list}
+            contentContainerStyle={styles.content}
+          />
+        </>
+      )}
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {flexGrow: 0, maxHeight: 260},
+  content: {gap: metrics.gap},
+});

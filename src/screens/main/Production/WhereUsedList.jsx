@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import Card from '../../../components/Card.jsx';
+import CardList from '../../../components/CardList.jsx';
+import usePagedList from '../../../hooks/usePagedList.js';
+import {formatQty, joinDetails} from '../../../utils/format.js';
+
+/** The items that are made from `itemId`. Pressing one goes up a level. */
+export default function WhereUsedList({itemId, header}) {
+  const {t} = useTranslation('production');
+  const navigation = useNavigation();
+  const query = usePagedList(`/items/${itemId}/where-used`);
+  return (
+    <CardList
+      query={query}
+      header={header}
+      getKey={parent => parent.itemId}
+      renderRecord={parent => (
+        <Card
+          title={parent.itemName}
+          subtitle={joinDetails(
+            parent.sku,
+            t('bom.revision', {revision: parent.revision}),
+          )}
+          trailing={t('bom.perUnit', {qty: formatQty(parent.qtyPer)})}
+          onPress={() => navigation.push('Bom', {itemId: parent.itemId})}
+        />
+      )}
+      empty={{icon: 'file-tree-outline', title: t('bom.notUsed')}}
+    />
+  );
+}

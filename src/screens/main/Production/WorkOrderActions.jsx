@@ -1,0 +1,53 @@
+import {WORK_ORDER_ACTIONS} from '@aisleworks/domain/production/workOrders.js';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import RecordActions from '../../../components/records/RecordActions.jsx';
+import useSession from '../../../hooks/useSession.js';
+import useWrite from '../../../hooks/useWrite.js';
+import BomButton from './BomButton.jsx';
+
+export default function WorkOrderActions({order}) {
+  const {t} = useTranslation('production');
+  const navigation = useNavigation();
+  const {isPermitted, isOnline} = useSession();
+  const {runWrite, isWriting} = useWrite();
+  const {id, number} = order;
+  const isAllowed = action =>
+    isPermitted('manage') && WORK_ORDER_ACTIONS[action].includes(order.status);
+  return (
+    <RecordActions
+      url="/work-orders"
+      record={order}
+      name={number}
+      deleteMessage={isAllowed('delete') && t('deleteMessage')}>
+      {isAllowed('edit') && (
+        <AppButton
+          isCompact
+          variant="outline"
+          icon="pencil-outline"
+          label={t('common:edit')}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate('WorkOrderForm', {id})}
+        />
+      )}
+      <BomButton item={{id: order.itemId}} revisionId={order.bomRevisionId} />
+      {isAllowed('unrelease') && (
+        <AppButton
+          isCompact
+          variant="outline"
+          icon="undo"
+          label={t('unrelease')}
+          disabled={!isOnline}
+          isLoading={isWriting}
+          onPress={() =>
+            runWrite(
+              {url: `/work-orders/${id}/unrelease`},
+              {successMessage: t('unreleased', {number})},
+            )
+          }
+        />
+      )}
+    </RecordActions>
+  );
+}

@@ -1,0 +1,129 @@
+import {getQtyToMake} from '@aisleworks/domain/production/workOrders.js';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import CardList from '../../../components/CardList.jsx';
+import Notice from '../../../components/Notice.jsx';
+import QueryStatus from '../../../components/QueryStatus.jsx';
+import Screen from '../../../components/Screen.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import useResource from '../../../hooks/useResource.js';
+import useSession from '../../../hooks/useSession.js';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWrite from '../../../hooks/useWrite.js';
+import ComponentCard from './ComponentCard.jsx';
+import {getLineItem} from './getLineItem.js';
+import useComponentRows from './useComponentRows.js';
+import WorkOrderActions from './WorkOrderActions.jsx';
+import WorkOrderSummary from './WorkOrderSummary.jsx';
+
+function ReleaseButton({order: {id, number, components}}) {
+  const {t} = useTranslation('production');
+  const {isOnline} = useSession();
+  const {runWrite, isWriting} = useWrite();
+  return (
+    <AppButton
+      label={t('release')}
+      disabled={!isOnline || components.length === 0}
+      isLoading={isWriting}
+      onPress={() =>
+        runWrite(
+          {url: `/work-orders/${id}/release`},
+          {successMessage: t('released', {number})},
+        )
+      }
+    />
+  );
+}
+
+function TaskButtons({order, isIssued}) {
+  const {t} = useTranslation('production');
+  const navigation = useNavigation();
+  return (
+    <>
+      <AppButton
+        variant={isIssued ? 'outline' : 'primary'}
+        label={t('issue.title')}
+        onPress={() => navigation.navigate('IssueComponents', {id: order.id})}
+      />
+      <AppButton
+        variant={isIssued ? 'primary' : 'outline'}
+        label={t(getQtyToMake(order) > 0 ? 'output.title' : 'complete.button')}
+        onPress={() => navigation.navigate('ReportOutput', {id: order.id})}
+      />
+    </>
+  );
+}
+
+function WorkOrder({order, serverOrder}) {
+  const {t} = useTranslation('production');
+  const navigation = useNavigation();
+  const {isPermitted} = useSession();
+  const {state} = useWarehouse();
+  const rows = useComponentRows(order);
+  const isDraft = order.status === 'draft';
+  const isClosed = order.status === 'completed';
+  return (
+    <Screen
+      hasList
+      worksOffline={!isDraft}
+      title={order.number}
+      subtitle={getLineItem(state, order).name}
+      footer={
+        isDraft
+          ? isPermitted('manage') && <ReleaseButton order={order} />
+          : !isClosed && (
+              <TaskButtons
+                order={order}
+                isIssued={rows.every(row => row.remainingQty === 0)}
+              />
+            )
+      }>
+      <CardList
+        records={rows}
+        getKey={row => row.itemId}
+        renderRecord={row => <ComponentCard row={row} isClosed={isClosed} />}
+        header={
+          <>
+            <WorkOrderSummary order={order} serverOrder={serverOrder} />
+            <WorkOrderActions order={order} />
+            <SectionTitle>{t('components')}</SectionTitle>
+            {rows.length === 0 && (
+              <Notice tone="warning" message={t('needsBom')} />
+            )}
+            {!isClosed && order.issues.length > 0 && (
+              <AppButton
+                isCompact
+                variant="outline"
+                icon="keyboard-return"
+                label={t('return.title')}
+                onPress={() =>
+                  navigation.navigate('ReturnComponents', {id: order.id})
+                }
+              />
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+/** Prefers the replica's order, which includes queued work. Drafts and old orders come from the server. */
+export default function WorkOrderScreen({route}) {
+  const {t} = useTranslation('production');
+  const {isPermitted} = useSession();
+  const id = route.params?.id;
+  const replicaOrder = useWarehouse().state.get('workOrders', id);
+  const query = useResource(
+    (!replicaOrder || isPermitted('viewCosts')) && `/work-orders/${id}`,
+  );
+  const order = replicaOrder ?? query.data;
+  return order ? (
+    <WorkOrder order={order} serverOrder={query.data} />
+  ) : (
+    <Screen title={t('title')}>
+      <QueryStatus query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import {subtractDecimals} from '@aisleworks/domain/decimal.js';
+import {WORK_ORDER_STATUSES} from '@aisleworks/domain/production/workOrders.js';
+import {useTranslation} from 'react-i18next';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import StageTrack from '../../../components/StageTrack.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {formatMoney} from '../../../utils/format.js';
+import WorkOrderCard from './WorkOrderCard.jsx';
+
+function CostRows({order: {issuedCost, outputCost, status}}) {
+  const {t} = useTranslation('production');
+  const {currency} = useWarehouse().company;
+  return [
+    ['common:fields.issuedCost', issuedCost],
+    ['common:fields.outputCost', outputCost],
+    [
+      status === 'completed' ? 'costVariance' : 'costInProgress',
+      subtractDecimals(issuedCost, outputCost),
+    ],
+  ].map(([labelKey, cost]) => (
+    <KeyValueRow
+      key={labelKey}
+      label={t(labelKey)}
+      value={cost !== 0 && formatMoney(cost, currency)}
+    />
+  ));
+}
+
+/** `serverOrder` supplies the costs, which only managers receive and replicas omit. */
+export default function WorkOrderSummary({order, serverOrder}) {
+  const {t} = useTranslation('production');
+  return (
+    <WorkOrderCard order={order}>
+      <StageTrack stages={WORK_ORDER_STATUSES} current={order.status} />
+      <KeyValueRow label={t('bomRevision')} value={order.revision} />
+      <KeyValueRow label={t('common:fields.note')} value={order.note} />
+      {serverOrder?.issuedCost !== undefined && (
+        <CostRows order={serverOrder} />
+      )}
+    </WorkOrderCard>
+  );
+}

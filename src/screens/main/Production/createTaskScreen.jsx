@@ -1,0 +1,32 @@
+import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/production/workOrders.js';
+import {useTranslation} from 'react-i18next';
+import EmptyState from '../../../components/EmptyState.jsx';
+import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
+import Screen from '../../../components/Screen.jsx';
+
+/** Returns a screen that renders `Task` while the work order `id` is open. */
+export default function createTaskScreen(Task) {
+  return function TaskScreen({navigation, route}) {
+    const {t} = useTranslation('production');
+    return (
+      <ReplicaRecordLoader
+        title={t('title')}
+        collection="workOrders"
+        id={route.params?.id}>
+        {order =>
+          OPEN_WORK_ORDER_STATUSES.includes(order.status) ? (
+            <Task order={order} />
+          ) : (
+            <Screen worksOffline title={order.number}>
+              <EmptyState
+                icon="clipboard-check-outline"
+                title={t('complete.isCompleted')}
+                action={{label: t('common:goBack'), onPress: navigation.goBack}}
+              />
+            </Screen>
+          )
+        }
+      </ReplicaRecordLoader>
+    );
+  };
+}
