@@ -1,14 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import useConfirm from '../../../hooks/useConfirm.js';
 import useSession from '../../../hooks/useSession.js';
 import {formatQty} from '../../../utils/format.js';
+import NewPurchaseOrderButton from '../Purchasing/NewPurchaseOrderButton.jsx';
 
 /** Drafts the selected rows of `planning` (`usePlanningList`), or else all that match `filters`. */
 export default function PlanningFooter({planning, filters}) {
   const {t} = useTranslation('planning');
-  const navigation = useNavigation();
   const confirm = useConfirm();
   const {isOnline} = useSession();
   const {selectedIds, draftSuggestions, isDrafting} = planning;
@@ -52,11 +51,6 @@ export default function PlanningFooter({planning, filters}) {
       onPress={draftAllSuggestions}
     />
   ) : (
-    <AppButton
-      icon="plus"
-      label={t('newPurchaseOrder')}
-      disabled={!isOnline}
-      onPress={() => navigation.navigate('PurchaseOrderForm')}
-    />
+    <NewPurchaseOrderButton />
   );
 }

@@ -1,14 +1,17 @@
-import {useNavigation} from '@react-navigation/native';
+import {purchaseOrderInputSchema} from '@aisleworks/domain/purchasing/purchaseOrders.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppButton from '../../../components/AppButton.jsx';
-import ChoiceDialog from '../../../components/ChoiceDialog.jsx';
+import FormDialog from '../../../components/form/FormDialog.jsx';
+import PartnerField from '../../../components/form/PartnerField.jsx';
 import Icon from '../../../components/Icon.jsx';
 import Touchable from '../../../components/Touchable.jsx';
 import useSession from '../../../hooks/useSession.js';
 import {formatQty} from '../../../utils/format.js';
 import {metrics} from '../../../utils/theme.js';
+
+const supplierSchema = purchaseOrderInputSchema.pick({supplierId: true});
 
 /** Selects or drafts the suggestion of `row`. An item without a supplier asks for one. */
 export default function SuggestionActions({
@@ -19,15 +22,9 @@ export default function SuggestionActions({
   onDraft,
 }) {
   const {t} = useTranslation('planning');
-  const navigation = useNavigation();
   const disabled = !useSession().isOnline || isDrafting;
   const [isChoosingSupplier, setIsChoosingSupplier] = useState(false);
   const draftOrder = supplierId => onDraft({itemIds: [row.itemId], supplierId});
-
-  function addSupplier() {
-    setIsChoosingSupplier(false);
-    navigation.navigate('SupplierForm');
-  }
 
   return (
     <>
@@ -55,22 +52,15 @@ export default function SuggestionActions({
         }
       />
       {isChoosingSupplier && (
-        <ChoiceDialog
-          title={t('chooseSupplier')}
-          url="/suppliers"
-          toOption={supplier => ({label: supplier.name})}
-          emptyMessage={t('noSuppliers')}
-          actions={
-            <AppButton
-              isCompact
-              icon="plus"
-              label={t('newSupplier')}
-              onPress={addSupplier}
-            />
-          }
-          onChoose={({value}) => draftOrder(value)}
-          onClose={() => setIsChoosingSupplier(false)}
-        />
+        <FormDialog
+          title={t('chooseSupplier', {name: row.name})}
+          schema={supplierSchema}
+          initialValues={{supplierId: ''}}
+          submitLabel={t('draft.create')}
+          onSubmit={({supplierId}) => draftOrder(supplierId)}
+          onClose={() => setIsChoosingSupplier(false)}>
+          <PartnerField kind="supplier" />
+        </FormDialog>
       )}
     </>
   );
