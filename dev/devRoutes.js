@@ -36,12 +36,18 @@ export function registerDevRoutes({app, db, mailbox, warehouseId}, printer) {
   });
 
   /** Connects only to the fake printer. Any other `address` is reported as unreachable. */
-  async function forwardToPrinter({address, data}) {
+  async function forwardToPrinter({address, data}, response) {
     if (![FAKE_PRINTER_ALIAS, printer.address].includes(address)) {
       return {isSent: false};
     }
+    function createSocket(options, onConnect) {
+      const socket = createConnection(options, onConnect);
+      // A page that closes abandons its connection attempt, as an app that exits does.
+      response.on('close', () => socket.connecting && socket.destroy());
+      return socket;
+    }
     const [error] = await attemptAsync(() =>
-      sendToPrinter(createConnection, printer.address, [data]),
+      sendToPrinter(createSocket, printer.address, [data]),
     );
     return {isSent: !error};
   }
@@ -72,7 +78,7 @@ export function registerDevRoutes({app, db, mailbox, warehouseId}, printer) {
 
     scope.post('/printer/data', {
       schema: {body: z.object({address: z.string(), data: z.string()})},
-      handler: async ({body}) => forwardToPrinter(body),
+      handler: async ({body}, reply) => forwardToPrinter(body, reply.raw),
     });
 
     scope.get('/labels/:id/image', async ({params}, reply) => {

@@ -99,7 +99,7 @@ export function createLabelBuilders({state, translate, formatDate, formatQty}) {
       ...getAddressLines(order.shipTo).map(text => ({
         style: 'caption',
         text,
-        minHeight: 2,
+        minHeight: 6,
       })),
       {style: 'value', text: position, startsGroup: true},
       ...listCartonContents(carton).map(text => ({

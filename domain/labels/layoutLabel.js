@@ -60,25 +60,36 @@ function fitQrCode(value, {width, height, margin, minModuleSize}) {
     : null;
 }
 
-/**
- * Positions a label's content, in dots. Returns `{width, height, textLines, barcode}`, or throws
- * CODE_EXCEEDS_LABEL. The barcode is below the text, or beside it for a QR code on a wide label.
- */
-export function layoutLabel({title, code, fields}, {labelSize, dpi}) {
-  const size = LABEL_SIZES[labelSize];
-  const metrics = mapValues(
+function getMetrics({labelSize, dpi}) {
+  return mapValues(
     {
-      ...size,
+      ...LABEL_SIZES[labelSize],
       minFontSize: MIN_FONT_SIZE_INCHES,
       minModuleSize: MIN_MODULE_SIZE_INCHES,
     },
     inches => Math.round(inches * dpi),
   );
+}
+
+/** Returns the symbology and dimensions of a label's barcode, or throws CODE_EXCEEDS_LABEL. */
+export function fitBarcode({title, code}, format) {
+  const metrics = getMetrics(format);
   const symbol = fitCode128(code, metrics) ?? fitQrCode(code, metrics);
   if (!symbol) {
     throw createPrintError('CODE_EXCEEDS_LABEL', {title});
   }
+  return symbol;
+}
 
+/**
+ * Positions a label's content, in dots, as `{width, height, textLines, barcode}`. The barcode is
+ * below the text, or beside it for a QR code on a wide label. `format` is `{labelSize, dpi}`.
+ */
+export function layoutLabel(label, format) {
+  const {code, fields} = label;
+  const size = LABEL_SIZES[format.labelSize];
+  const symbol = fitBarcode(label, format);
+  const metrics = getMetrics(format);
   const {width, height, margin} = metrics;
   const isBesideText = symbol.symbology === 'qrcode' && width > height;
   const textBox = {

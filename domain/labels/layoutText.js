@@ -4,6 +4,7 @@ const LINE_HEIGHT = 1.15;
 const ASCENT = 0.9;
 const GROUP_GAP = 0.5;
 const SHRINK_FACTOR = 0.92;
+const MIN_ONE_LINE_SCALE = 0.8;
 const ELLIPSIS = '...';
 
 /** `scale` is relative to body text. Text that `prefersOneLine` shrinks before it wraps. */
@@ -17,7 +18,8 @@ const TEXT_STYLES = {
 
 /** Upper bounds of glyph widths in em, for ZPL font 0 and for condensed Arial Bold. */
 const GLYPH_WIDTHS = [
-  [/[ fijltI.,:;'!()/]/, 0.3],
+  [/[ fijltI:;'/]/, 0.3],
+  [/[.,!()]/, 0.34],
   [/[mwMW]/, 0.85],
   [/[a-z\d"]/, 0.51],
   [/[A-Z]/, 0.64],
@@ -34,7 +36,7 @@ function measureText(text) {
   return sumBy([...text], character => getGlyphWidth(character));
 }
 
-/** Breaks `text` into lines of at most `maxWidth` em, at a space where the line has one. */
+/** Breaks `text` into lines of at most `maxWidth` em, at a space or else a hyphen where possible. */
 function wrapText(text, maxWidth) {
   const lines = [];
   let line = '';
@@ -42,7 +44,8 @@ function wrapText(text, maxWidth) {
   for (const character of text) {
     const glyphWidth = getGlyphWidth(character);
     if (character !== ' ' && line && lineWidth + glyphWidth > maxWidth) {
-      const breakIndex = line.lastIndexOf(' ') + 1 || line.length;
+      const breakIndex =
+        line.lastIndexOf(' ') + 1 || line.lastIndexOf('-') + 1 || line.length;
       lines.push(line.slice(0, breakIndex).trimEnd());
       line = line.slice(breakIndex);
       lineWidth = measureText(line);
@@ -54,10 +57,10 @@ function wrapText(text, maxWidth) {
 }
 
 function wrapField(field, {width, bodyFontSize, minFontSize}) {
-  const text = field.text.normalize().replace(/[\s\p{Cc}]+/gu, ' ');
+  const {text, textWidth} = field;
   const {scale, prefersOneLine} = TEXT_STYLES[field.style];
   const maxFontSize = prefersOneLine
-    ? Math.max(width / measureText(text), bodyFontSize * 0.6)
+    ? Math.max(width / textWidth, bodyFontSize * MIN_ONE_LINE_SCALE)
     : Infinity;
   const fontSize = Math.max(
     minFontSize,
@@ -89,8 +92,12 @@ function truncateLongestBlock(blocks) {
  * Text shrinks from `fontSize` to `minFontSize` before any of it is truncated. Lengths are in dots.
  */
 export function layoutText(fields, box, {fontSize, minFontSize}) {
+  const measuredFields = fields.map(field => {
+    const text = field.text.normalize().replace(/[\s\p{Cc}]+/gu, ' ');
+    return {...field, text, textWidth: measureText(text)};
+  });
   const wrapFields = bodyFontSize =>
-    fields.map(field =>
+    measuredFields.map(field =>
       wrapField(field, {width: box.width, bodyFontSize, minFontSize}),
     );
   let bodyFontSize = fontSize;

@@ -16,7 +16,7 @@ export const RESOLUTIONS = [203, 300];
 export const DEFAULT_LABEL_FORMAT = {labelSize: '4x2', dpi: 203};
 
 /** Returns `{host, port}` for `host`, `host:port` or `[ipv6]:port`, and null for any other `address`. */
-export function parsePrinterAddress(address) {
+export function parsePrinterAddress(address = '') {
   const [, ipv6, name, portText] =
     /^(?:\[(.+)\]|([^:]+))(?::(\d+))?$/.exec(address) ?? [];
   const host = ipv6 ?? name;

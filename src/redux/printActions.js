@@ -1,4 +1,4 @@
-import {layoutLabel} from '@aisleworks/domain/labels/layoutLabel.js';
+import {fitBarcode} from '@aisleworks/domain/labels/layoutLabel.js';
 import {DEFAULT_LABEL_FORMAT} from '@aisleworks/domain/labels/printerSettings.js';
 import {
   assertLabelCount,
@@ -45,7 +45,7 @@ export function createPrintJob(input) {
       throw createPrintError('PRINT_QUEUE_FULL', {limit: MAX_PRINT_JOB_COUNT});
     }
     const settings = selectPrinterSettings(getState(), platform.printing);
-    input.labels.forEach(label => layoutLabel(label, settings));
+    input.labels.forEach(label => fitBarcode(label, settings));
     const createdAt = new Date().toISOString();
     return dispatch(addPrintJob({id: createUuid(), ...input, createdAt}))
       .payload;
