@@ -2,6 +2,7 @@ import {getAddressLines} from '@aisleworks/domain/address.js';
 import {sumDecimals} from '@aisleworks/domain/decimal.js';
 import {getQtyToPick} from '@aisleworks/domain/fulfilment/pick.js';
 import {shipmentDetailsSchema} from '@aisleworks/domain/fulfilment/shipment.js';
+import {getStockRestriction} from '@aisleworks/domain/stock/availability.js';
 import {useNavigation} from '@react-navigation/native';
 import {uniq} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
@@ -32,7 +33,7 @@ export default function ShipOrder({order}) {
   const {t} = useTranslation('fulfilment');
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const {state} = useWarehouse();
+  const {state, today} = useWarehouse();
   const lastCarrier = useSelector(
     reduxState => reduxState.settings.lastCarrier,
   );
@@ -68,6 +69,9 @@ export default function ShipOrder({order}) {
       form={form}
       title={order.number}
       subtitle={order.customerName}
+      isSubmitDisabled={order.allocations.some(stock =>
+        getStockRestriction(state, stock, today),
+      )}
       submitLabel={t('ship.confirm')}>
       <RestrictedStockNotice order={order} />
       <ScanPanel scan={scan} prompt={t('ship.prompt')} />

@@ -1,0 +1,151 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {createRentalFixtures} from '../dev/rentalFixtures.js';
+import {startSuite} from './support/startSuite.js';
+
+const suite = await startSuite({timeZone: 'America/Chicago'});
+const {openApp, manager, fixtures} = suite;
+const {createUnit, getUnit, buildCheckOut, buildCheckIn} =
+  createRentalFixtures(suite);
+const customer = await fixtures.createCustomer({name: 'Oakes Civil'});
+
+test("a serial is enrolled, checked out with yesterday's due date and shown as overdue", async () => {
+  const item = await fixtures.createItem({
+    name: 'Site generator 3 kW',
+    tracking: 'serial',
+  });
+  await fixtures.addStock(item, await fixtures.createBin(), 1, {
+    lotOrSerial: 'GEN-1',
+  });
+  const app = await openApp('rental');
+  await app.page.clock.setFixedTime('2028-03-31T18:00:00Z');
+  await app.openTile('Rentals');
+  await app.waitForText('No rental units yet');
+  await app.captureScreenshots('rentals-empty');
+  await app.pressButton('Add to fleet');
+  await app.waitForText('Scan the serials to add');
+  await app.scanCodes('GEN-1');
+  await app.captureScreenshots('rentals-enrol');
+  await app.pressButton('Add to fleet');
+  await app.fillField('Warranty ends', '2028-04-20');
+  await app.pressButton('Add to fleet');
+  await app.waitForText('Warranty ends 20 Apr 2028');
+
+  await app.goHome();
+  await app.scanCodes('GEN-1');
+  await app.pressButton('Check out');
+  await app.chooseOption('Customer', customer.name);
+  await app.fillField('Due date', '30 Mar 2028');
+  await app.waitForText('This date has passed');
+  await app.captureScreenshots('rentals-terms');
+  await app.pressButton('Check out');
+  await app.waitForText(/^Overdue$/);
+  const download = app.page.waitForEvent('download');
+  await app.pressButton('Hand-over note');
+  assert.match((await download).suggestedFilename(), /^HO-\w{8}\.pdf$/);
+  await app.openTile('Rentals, 1');
+  await app.pressButton('Overdue 1', 'radio');
+  await app.pressCard(item.name);
+
+  await app.pressButton('Extend');
+  await app.pressButton('+7 days', 'radio');
+  await app.pressButton('Save');
+  await app.waitForText('Due 7 Apr 2028');
+  await app.waitForText(/^Rented$/);
+});
+
+test('several units are checked out and in offline, each with its own condition, across a restart', async () => {
+  const units = [await createUnit('PMP-1'), await createUnit('PMP-2')];
+  const app = await openApp('rental');
+  await app.restartApp();
+  await app.setOffline(true);
+  await app.openTile('Rentals');
+  await app.pressButton('Check out');
+  await app.waitForText('Scan each unit going out');
+  await app.scanCodes('PMP-1', 'PMP-2', 'PMP-1');
+  await app.waitForText('Duplicate serial');
+  await app.captureScreenshots('rentals-check-out');
+  await app.pressButton('Check out · 2 units');
+  await app.chooseOption('Customer', customer.name);
+  await app.chooseOption('Type', 'Loan');
+  await app.pressButton('+7 days', 'radio');
+  await app.pressButton('Check out');
+  await app.waitForText('The hand-over note is ready once');
+  await app.captureScreenshots('rentals-checked-out');
+
+  await app.restartApp();
+  await app.openTile('Rentals');
+  await app.pressButton('Check in');
+  await app.waitForText('Scan each unit coming back');
+  await app.scanCodes('PMP-1');
+  await app.pressButton('Note condition');
+  await app.fillField('Condition', 'Seal leaks');
+  await app.pressButton('Needs repair', 'checkbox');
+  await app.captureScreenshots('rentals-condition');
+  await app.pressButton('Save');
+  await app.waitForText('Seal leaks · Needs repair');
+  await app.scanCodes('PMP-2');
+  await app.captureScreenshots('rentals-check-in');
+  await app.pressButton('Check in · 2 units');
+  await app.pressButton('Good', 'radio');
+  await app.pressButton('Check in');
+  await app.waitForText('2 units checked in');
+  await app.waitForUnsentCount(2);
+  await app.setOffline(false);
+  await app.waitForUnsentCount(0);
+  assert.deepEqual(
+    (await Promise.all(units.map(getUnit))).map(unit => [
+      unit.state,
+      unit.conditionNote,
+    ]),
+    [
+      ['repair', 'Seal leaks'],
+      ['available', 'Good'],
+    ],
+  );
+
+  await app.scanCodes('PMP-1');
+  await app.waitForText('Check out · Loan');
+  await app.pressButton('Return from repair');
+  await app.fillField('Condition', 'New seal');
+  await app.pressButton('Save');
+  await app.waitForText('Returned from repair');
+  await app.pressButton('Remove from fleet');
+  await app.pressButton('Remove');
+  await app.waitForText('PMP-1 removed from the fleet');
+  assert.equal(
+    (await manager.request('GET', '/rental-units/PMP-1')).status,
+    404,
+  );
+});
+
+for (const timezoneId of ['Asia/Qatar', 'Pacific/Honolulu']) {
+  test(`on a device in ${timezoneId}, 30 March stays 30 March and ends at the warehouse's midnight`, async () => {
+    const code = timezoneId.split('/')[1];
+    const unit = await createUnit(`UNIT-${code}`);
+    await manager.postTransaction(
+      buildCheckOut(unit, customer, {dueDate: '2028-03-30'}),
+    );
+    await fixtures.addStock(
+      await fixtures.createItem({tracking: 'lot'}),
+      unit.bin,
+      1,
+      {lotOrSerial: `LOT-${code}`, expiryDate: '2028-03-30'},
+    );
+    const app = await openApp('rental', {timezoneId});
+    for (const [timestamp, status, dueText, availableQty] of [
+      ['2028-03-31T04:59:59Z', /^Rented$/, /^Due 30 Mar 2028$/, 1],
+      ['2028-03-31T05:00:00Z', /^Overdue$/, 'was due 30 Mar 2028', 0],
+    ]) {
+      await app.page.clock.setFixedTime(timestamp);
+      await app.scanCodes(unit.serial);
+      await app.waitForText(status);
+      await app.waitForText(dueText);
+      await app.scanCodes(`LOT-${code}`);
+      await app.waitForText('expires 30 Mar 2028');
+      await app.waitForQuantity('Available', availableQty);
+      await app.goHome();
+    }
+    await manager.postTransaction(buildCheckIn(unit));
+  });
+}
