@@ -1,3 +1,4 @@
+import {createTextField} from '../fields.js';
 import {hasEpcFormat, parseEpc} from './epc.js';
 import {GROUP_SEPARATOR, parseGs1} from './gs1.js';
 import {listGtins} from './gtin.js';
@@ -5,6 +6,11 @@ import {parseStockCode} from './stockCode.js';
 
 /** GS1 data cannot contain this character, so it is safe as the default substitute. */
 export const DEFAULT_GS1_SEPARATOR = '~';
+
+export const gs1SeparatorField = createTextField(8).regex(
+  /[~|^@${}[\]]|^<GS>$/,
+  'Use <GS>, or include one of ~ | ^ @ $ { } [ ].',
+);
 
 /** Longer values are not parsed as structured data. */
 const MAX_PARSED_LENGTH = 2000;
@@ -85,4 +91,16 @@ export function parseScan(
     }
   }
   return createResult('epc', parseEpc(value) ?? {}, {epc: value.toUpperCase()});
+}
+
+/**
+ * Returns the item field, `{barcode}` or `{rfidEpc}`, that makes the scanned `value` resolve. For
+ * GS1 data and SGTINs it is the GTIN, which covers the item's other lots and tags too.
+ */
+export function getAttachableCode(value, options) {
+  const {format, fields, epc} = parseScan({value}, options);
+  if (fields.gtin && format !== 'gtin') {
+    return {barcode: fields.gtin};
+  }
+  return epc ? {rfidEpc: epc} : {barcode: value};
 }

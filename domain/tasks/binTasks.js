@@ -75,6 +75,8 @@ function getDestinationId({state, draft, warehouseId}) {
 }
 
 export const moveTask = {
+  hasIndependentLots: true,
+
   buildTransaction(context) {
     const toBinId = getDestinationId(context);
     return {
@@ -101,6 +103,8 @@ export const moveTask = {
 };
 
 export const countTask = {
+  hasIndependentLots: true,
+
   buildTransaction: ({draft}) => ({
     type: 'count',
     lines: draft.lines.map(({qty, ...line}) => ({...line, countedQty: qty})),
@@ -113,11 +117,15 @@ export const countTask = {
   },
 
   scanBin: selectBin,
+
+  /** A count verifies lots, but an RFID tag carries none. */
+  inferLot: (context, item, {epc}) => epc && inferLot(context, item),
 };
 
 /** `binField` is `toBinId` to add stock and `fromBinId` to remove it. */
 function createAdjustTask(binField) {
   return {
+    hasIndependentLots: true,
     // The reason is asked for on confirmation and replaces this value.
     buildTransaction: ({draft}) => ({
       type: 'adjust',

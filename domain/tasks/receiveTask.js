@@ -28,6 +28,8 @@ export function listReceiveRows(order, draft) {
 }
 
 export const receiveTask = {
+  hasIndependentLots: true,
+
   // Scans above the receipt limit are accepted; the screen asks what to do on confirmation.
   buildTransaction: ({draft, refId}) => ({
     type: 'receipt',

@@ -1,9 +1,12 @@
 import {addDecimals} from '../decimal.js';
 import {DomainError} from '../errors.js';
+import {MAX_LINE_COUNT} from '../limits.js';
+import {getTrackingFields} from '../scanning/resolveScan.js';
 import {createStockError} from '../stock/errors.js';
 import {evaluateStockTransaction} from '../stock/evaluateStockTransaction.js';
 import {parseStockTransaction} from '../stock/transactionTypes.js';
 import {createTaskError} from './errors.js';
+import {applyTagRead, markTagsCounted, removeLineTags} from './tagReads.js';
 
 /*
  * A scan task turns scans into a draft, and the draft into one transaction. Its functions receive a
@@ -12,8 +15,11 @@ import {createTaskError} from './errors.js';
  * - `getLineFields(context, stock)`: a line's bins and other fields. It throws for a wrong item, and
  *   is also called before a lot or serial is asked for.
  * - `scanBin(context, bin)`, optional: the changes to the draft.
- * - `inferLot(context, item)`, optional: the lot to use without asking.
+ * - `inferLot(context, item, resolution)`, optional: the lot to use without asking.
  * - `expectsMore(context, item)`, optional: true keeps the serial prompt open after a serial.
+ * - `refineResolution(context, resolution)`, optional: another resolution for a code that only the
+ *   task knows.
+ * `hasIndependentLots` says that no rule spans lots, so a scan is validated without the other lines.
  */
 
 /** `id` becomes the transaction's id. `prompt` is the stock that still needs its lot or serial. */
@@ -24,8 +30,7 @@ export function createDraft(id) {
     binId: null,
     prompt: null,
     lastItemId: null,
-    epcs: [],
-    unknownEpcs: [],
+    tagReads: [],
   };
 }
 
@@ -91,18 +96,39 @@ function buildLine(
   return {...stock, ...task.getLineFields(context, stock)};
 }
 
+function isSameLot(left, right) {
+  return (
+    (left.lotOrSerial || '') === (right.lotOrSerial || '') &&
+    left.itemId === right.itemId
+  );
+}
+
 function findLine(draft, line) {
   const key = getDraftLineKey(line);
   return draft.lines.find(
-    other => other.itemId === line.itemId && getDraftLineKey(other) === key,
+    other => isSameLot(other, line) && getDraftLineKey(other) === key,
   );
+}
+
+function assertLineValid(task, context, line) {
+  const {draft} = context;
+  const validatedDraft =
+    task.hasIndependentLots && draft.lines.length <= MAX_LINE_COUNT
+      ? {...draft, lines: draft.lines.filter(other => isSameLot(other, line))}
+      : draft;
+  const {error} = evaluateDraft(task, {...context, draft: validatedDraft});
+  if (error) {
+    throw error;
+  }
 }
 
 function putLine(task, context, line) {
   const {lines} = context.draft;
   const existing = findLine(context.draft, line);
   const draft = {
-    ...context.draft,
+    ...(line.qty === 0
+      ? removeLineTags(context.draft, getDraftLineKey(line))
+      : context.draft),
     lines: existing
       ? lines.map(other => (other === existing ? line : other))
       : [...lines, line],
@@ -112,14 +138,12 @@ function putLine(task, context, line) {
   const item = context.state.get('items', line.itemId);
   if (
     item.tracking === 'serial' &&
+    !context.draft.prompt?.epcs &&
     task.expectsMore?.({...context, draft}, item)
   ) {
     draft.prompt = {itemId: item.id, qty: 1};
   }
-  const {error} = evaluateDraft(task, {...context, draft});
-  if (error) {
-    throw error;
-  }
+  assertLineValid(task, {...context, draft}, line);
   return draft;
 }
 
@@ -140,11 +164,16 @@ export function addStock(task, context, stock) {
   ) {
     throw createStockError('EXPIRY_CONFLICT', existing);
   }
-  return putLine(task, context, {
+  const draft = putLine(task, context, {
     ...line,
     ...existing,
+    ...(line.expiryDate && {expiryDate: line.expiryDate}),
     qty: addDecimals(existing?.qty ?? 0, line.qty),
   });
+  const {prompt} = context.draft;
+  return prompt?.epcs && prompt.itemId === line.itemId
+    ? markTagsCounted(draft, prompt.epcs, getDraftLineKey(line))
+    : draft;
 }
 
 /** Returns the draft with the line of `stock` set to `stock.qty`. */
@@ -158,49 +187,66 @@ export function updateLine(task, context, line, changes) {
 
 export function removeLine(draft, line) {
   const existing = findLine(draft, line);
-  return {...draft, lines: draft.lines.filter(other => other !== existing)};
+  return {
+    ...removeLineTags(draft, getDraftLineKey(line)),
+    lines: draft.lines.filter(other => other !== existing),
+  };
 }
 
-/** At a prompt, any code other than a bin's or an item's own is the lot or serial. */
+/**
+ * At a prompt, any code other than a bin's, an item's own or a certain RFID tag is the lot or
+ * serial. A GS1 code, such as the second barcode of a supplier's label, supplies its fields.
+ */
 function interpretResolution({state, draft}, resolution) {
-  const {kind, value, isLotMatch} = resolution;
+  const {kind, value, isLotMatch, epc, isEpcAssumed, fields = {}} = resolution;
   if (kind === 'bin' || (kind === 'item' && !isLotMatch)) {
     return resolution;
   }
   const draftLine = draft.lines.findLast(line => line.lotOrSerial === value);
   const stock =
     draft.prompt ?? (draftLine && {itemId: draftLine.itemId, qty: 1});
-  return stock && !resolution.epc
-    ? {
-        ...stock,
-        kind: 'item',
-        value,
-        item: state.get('items', stock.itemId),
-        lotOrSerial: value,
-      }
-    : resolution;
+  // While tags wait at the prompt, a bulk read is in progress and an assumed tag is a real one.
+  if (!stock || (epc && (!isEpcAssumed || stock.epcs))) {
+    return resolution;
+  }
+  const item = state.get('items', stock.itemId);
+  return {
+    ...stock,
+    kind: 'item',
+    value,
+    item,
+    lotOrSerial: value,
+    ...getTrackingFields(item, fields),
+  };
 }
 
-function scanItem(task, context, {item, qty, lotOrSerial, expiryDate, epc}) {
-  const stock = {itemId: item.id, qty: item.tracking === 'serial' ? 1 : qty};
+function scanItem(task, context, resolution) {
+  const {draft} = context;
+  const {item, qty, packQty, lotOrSerial, expiryDate} = resolution;
+  const isSerial = item.tracking === 'serial';
+  const stock = {itemId: item.id, ...(isSerial ? {qty: 1} : {qty, packQty})};
   if (item.tracking !== 'none') {
     task.getLineFields(context, stock);
-    Object.assign(stock, {
-      expiryDate,
-      lotOrSerial: lotOrSerial ?? task.inferLot?.(context, item),
-    });
+    stock.expiryDate = expiryDate;
+    stock.lotOrSerial =
+      lotOrSerial ?? task.inferLot?.(context, item, resolution);
+    if (!stock.lotOrSerial) {
+      return {
+        draft: {...draft, prompt: stock, lastItemId: item.id},
+        outcome: {kind: 'prompt', item},
+      };
+    }
   }
-  const draft = epc
-    ? {...context.draft, epcs: [...context.draft.epcs, epc]}
-    : context.draft;
-  if (item.tracking !== 'none' && !stock.lotOrSerial) {
-    return {
-      draft: {...draft, prompt: stock, lastItemId: item.id},
-      outcome: {kind: 'prompt', item},
-    };
+  const {prompt} = draft;
+  // A lot label that also names the item answers the prompt, and keeps the quantity waiting there.
+  if (item.tracking === 'lot' && prompt?.itemId === item.id) {
+    stock.expiryDate ??= prompt.expiryDate;
+    if (prompt.epcs || (lotOrSerial && qty === 1)) {
+      Object.assign(stock, {qty: prompt.qty, packQty: prompt.packQty});
+    }
   }
   return {
-    draft: addStock(task, {...context, draft}, stock),
+    draft: addStock(task, context, stock),
     outcome: {kind: 'stock', item, stock},
   };
 }
@@ -208,10 +254,15 @@ function scanItem(task, context, {item, qty, lotOrSerial, expiryDate, epc}) {
 /** Applies a result of `resolveScan` and returns `{draft, outcome}`, or throws a DomainError. */
 export function applyScan(task, context, scanResolution) {
   const {draft} = context;
-  const resolution = interpretResolution(context, scanResolution);
+  const resolution = interpretResolution(
+    context,
+    task.refineResolution?.(context, scanResolution) ?? scanResolution,
+  );
   const {kind, value, epc} = resolution;
-  if (epc && (draft.epcs.includes(epc) || draft.unknownEpcs.includes(epc))) {
-    return {draft, outcome: {kind: 'ignored'}};
+  if (epc && kind !== 'bin') {
+    return applyTagRead(draft, resolution, tagDraft =>
+      scanItem(task, {...context, draft: tagDraft}, resolution),
+    );
   }
   if (kind === 'item') {
     return scanItem(task, context, resolution);
@@ -224,12 +275,6 @@ export function applyScan(task, context, scanResolution) {
   }
   if (kind === 'ambiguous') {
     return {draft, outcome: resolution};
-  }
-  if (epc) {
-    return {
-      draft: {...draft, unknownEpcs: [...draft.unknownEpcs, epc]},
-      outcome: {kind: 'ignored'},
-    };
   }
   throw createTaskError(
     kind === 'unknown' ? 'UNKNOWN_CODE' : 'UNEXPECTED_CODE',

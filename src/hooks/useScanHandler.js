@@ -2,6 +2,7 @@ import {DomainError} from '@aisleworks/domain/errors.js';
 import {resolveScan} from '@aisleworks/domain/scanning/resolveScan.js';
 import {createTaskError} from '@aisleworks/domain/tasks/errors.js';
 import {useState} from 'react';
+import {selectScannerSettings} from '../redux/scannerSettings.js';
 import useScanListener from './useScanListener.js';
 import useServices from './useServices.js';
 
@@ -18,9 +19,13 @@ export function rejectResolution(resolution) {
 
 /**
  * Resolves each scan on the device and passes it to `handleResolution(resolution, state)`, which
- * returns an outcome for ScanPanel to show, or throws a DomainError.
+ * returns an outcome for ScanPanel to show, or throws a DomainError. A reader reports a tag many times
+ * in a row; a handler that de-duplicates tags itself sets `receivesRepeatedTags`.
  */
-export default function useScanHandler(handleResolution) {
+export default function useScanHandler(
+  handleResolution,
+  {receivesRepeatedTags} = {},
+) {
   const {store, platform, getWarehouseState} = useServices();
   const [outcome, setOutcome] = useState(null);
   const readState = () => getWarehouseState(store.getState());
@@ -45,9 +50,12 @@ export default function useScanHandler(handleResolution) {
     }
   }
 
-  useScanListener(scanEvent =>
-    applyResolution(resolveScan(readState(), scanEvent)),
-  );
+  useScanListener(scanEvent => {
+    if (receivesRepeatedTags || !scanEvent.isRepeat) {
+      const settings = selectScannerSettings(store.getState());
+      applyResolution(resolveScan(readState(), scanEvent, settings));
+    }
+  });
 
   return {outcome, setOutcome, reportError, applyResolution};
 }

@@ -63,12 +63,19 @@ export default function useScanTask(task, {name, refId}) {
     }
   }
 
-  const scan = useScanHandler(resolution => {
+  function handleResolution(resolution) {
     const context = getContext();
     const {draft, outcome} = applyScan(task, context, resolution);
-    replaceDraft(context.draft, draft);
+    if (outcome.kind !== 'ignored') {
+      replaceDraft(context.draft, draft);
+    } else if (draft !== context.draft) {
+      // A skipped tag is stored for the summary, but is not a step to undo.
+      store.dispatch(saveDraft({draftKey, draft}));
+    }
     return outcome;
-  });
+  }
+
+  const scan = useScanHandler(handleResolution, {receivesRepeatedTags: true});
 
   function resetLocalState() {
     emptyDraftRef.current = null;

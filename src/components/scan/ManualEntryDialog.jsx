@@ -1,21 +1,13 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import useServices from '../../hooks/useServices.js';
+import useManualEntry from '../../hooks/useManualEntry.js';
 import AppButton from '../AppButton.jsx';
 import AppDialog from '../AppDialog.jsx';
 import FieldFrame from '../form/FieldFrame.jsx';
-import InputBox from '../InputBox.jsx';
+import ManualEntryField from './ManualEntryField.jsx';
 
 export default function ManualEntryDialog({prompt, onClose}) {
   const {t} = useTranslation('scan');
-  const {scanner} = useServices();
-  const [value, setValue] = useState('');
-
-  function submitCode() {
-    onClose();
-    scanner.emitScan({source: 'manual', value});
-  }
-
+  const entry = useManualEntry(onClose);
   return (
     <AppDialog
       title={t('typeCode')}
@@ -24,21 +16,12 @@ export default function ManualEntryDialog({prompt, onClose}) {
         <AppButton
           isCompact
           label={t('useCode')}
-          disabled={!value.trim()}
-          onPress={submitCode}
+          disabled={entry.isEmpty}
+          onPress={entry.submitCode}
         />
       }>
       <FieldFrame label={t('code')} hint={prompt}>
-        <InputBox
-          autoFocus
-          aria-label={t('code')}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="go"
-          value={value}
-          onChangeText={setValue}
-          onSubmitEditing={submitCode}
-        />
+        <ManualEntryField autoFocus entry={entry} />
       </FieldFrame>
     </AppDialog>
   );

@@ -1,36 +1,93 @@
-import {memo, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {memo, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import useManualEntry from '../../hooks/useManualEntry.js';
+import useScannerStatus from '../../hooks/useScannerStatus.js';
 import {colors, metrics} from '../../utils/theme.js';
 import AppText from '../AppText.jsx';
 import Icon from '../Icon.jsx';
 import IconButton from '../IconButton.jsx';
 import Touchable from '../Touchable.jsx';
+import CameraViewfinder from './CameraViewfinder.jsx';
 import ManualEntryDialog from './ManualEntryDialog.jsx';
+import ManualEntryField from './ManualEntryField.jsx';
+import ScanSourceHint from './ScanSourceHint.jsx';
 
-/** Says what to scan next and offers the other scan sources. `onPress` makes the prompt a button. */
+function InlineManualEntry() {
+  const {t} = useTranslation('scan');
+  const entry = useManualEntry();
+  return (
+    <ManualEntryField
+      entry={entry}
+      placeholder={t('typeCode')}
+      trailing={
+        <IconButton
+          icon="keyboard-return"
+          label={t('useCode')}
+          disabled={entry.isEmpty}
+          onPress={entry.submitCode}
+        />
+      }
+    />
+  );
+}
+
+/**
+ * Says what to scan next and offers the other scan sources. `onPress` makes the prompt a button, as
+ * on Home. The camera stays open from screen to screen, and closes on returning to such a bar.
+ */
 function ScanBar({prompt, onPress}) {
   const {t} = useTranslation('scan');
+  const isFocused = useIsFocused();
+  const {scanSource, canUseCamera, isCameraOpen, openCamera, closeCamera} =
+    useScannerStatus();
   const [isTyping, setIsTyping] = useState(false);
+  const isTask = !onPress;
+  const isManual = scanSource === 'manual';
+
+  useEffect(() => {
+    if (isFocused && !isTask) {
+      closeCamera();
+    } else if (isFocused && scanSource === 'camera') {
+      openCamera();
+    }
+  }, [isFocused, isTask, scanSource, openCamera, closeCamera]);
+
   const Prompt = onPress ? Touchable : View;
   return (
     <View style={styles.bar}>
-      <Prompt style={styles.prompt} {...(onPress && {onPress})}>
-        <Icon name="barcode-scan" color={colors.onPrimary} />
-        <AppText
-          variant="strong"
-          color={colors.onPrimary}
-          numberOfLines={2}
-          style={styles.text}>
-          {prompt}
-        </AppText>
-      </Prompt>
-      <IconButton
-        isFilled
-        icon="keyboard-outline"
-        label={t('typeCode')}
-        onPress={() => setIsTyping(true)}
-      />
+      <View style={styles.row}>
+        <Prompt style={styles.prompt} {...(onPress && {onPress})}>
+          <Icon name="barcode-scan" color={colors.onPrimary} />
+          <AppText
+            variant="strong"
+            color={colors.onPrimary}
+            numberOfLines={3}
+            style={styles.text}>
+            {prompt}
+          </AppText>
+        </Prompt>
+        {canUseCamera && (
+          <IconButton
+            isFilled
+            icon={isCameraOpen ? 'camera-off-outline' : 'camera-outline'}
+            label={t(isCameraOpen ? 'camera.close' : 'camera.open')}
+            onPress={isCameraOpen ? closeCamera : openCamera}
+          />
+        )}
+        {!isManual && (
+          <IconButton
+            isFilled
+            icon="keyboard-outline"
+            label={t('typeCode')}
+            onPress={() => setIsTyping(true)}
+          />
+        )}
+      </View>
+      {isFocused && isManual && <InlineManualEntry />}
+      {isFocused && isCameraOpen && <CameraViewfinder />}
+      {!isCameraOpen && (isTask || !canUseCamera) && <ScanSourceHint />}
       {isTyping && (
         <ManualEntryDialog prompt={prompt} onClose={() => setIsTyping(false)} />
       )}
@@ -41,15 +98,8 @@ function ScanBar({prompt, onPress}) {
 export default memo(ScanBar);
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    padding: 6,
-    paddingLeft: 14,
-    borderRadius: 12,
-    backgroundColor: colors.primary,
-  },
+  bar: {gap: 6, padding: 6, borderRadius: 12, backgroundColor: colors.primary},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: 8},
   prompt: {
     flex: 1,
     minHeight: metrics.touchTarget,

@@ -1,16 +1,21 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {describeLot} from '../../utils/describeStock.js';
 import {getErrorMessage} from '../../utils/errorMessages.js';
 import {formatQty, joinDetails} from '../../utils/format.js';
 import ChoiceDialog from '../ChoiceDialog.jsx';
 import Notice from '../Notice.jsx';
+import UnknownCodeNotice from './UnknownCodeNotice.jsx';
 
 const OUTCOME_NOTICES = {
   stock: (t, {item, stock}, detail) => ({
     tone: 'success',
     title: `+${formatQty(stock.qty)} ${item.name}`,
-    message: joinDetails(item.sku, describeLot(item, stock), detail),
+    message: joinDetails(
+      item.sku,
+      stock.packQty && t('pack', {qty: formatQty(stock.packQty)}),
+      describeLot(item, stock),
+      detail,
+    ),
   }),
   bin: (t, {bin}) => ({
     tone: 'success',
@@ -20,6 +25,11 @@ const OUTCOME_NOTICES = {
     tone: 'info',
     title: item.name,
     message: t(`needs.${item.tracking}`),
+  }),
+  attached: (t, {item}) => ({
+    tone: 'success',
+    title: t('attach.done', {sku: item.sku}),
+    message: t('attach.scanAgain'),
   }),
   edited: t => ({tone: 'success', title: t('edited')}),
   undone: t => ({tone: 'neutral', title: t('undone')}),
@@ -33,7 +43,6 @@ const OUTCOME_NOTICES = {
 /** Shows the outcome of the last scan of a `useScanHandler` or `useScanTask` result. */
 export default function ScanFeedback({scan, detail}) {
   const {t} = useTranslation('scan');
-  const navigation = useNavigation();
   const {outcome} = scan;
   if (!outcome) {
     return null;
@@ -54,17 +63,25 @@ export default function ScanFeedback({scan, detail}) {
       />
     );
   }
-  const searchAction = outcome.error?.code === 'UNKNOWN_CODE' && {
-    label: t('common:search'),
-    onPress: () =>
-      navigation.navigate('ItemSearch', {search: outcome.error.details.value}),
-  };
+  if (outcome.error?.code === 'UNKNOWN_CODE') {
+    const {value} = outcome.error.details;
+    return (
+      <UnknownCodeNotice
+        key={value}
+        value={value}
+        onAttached={item => scan.setOutcome({kind: 'attached', item})}
+      />
+    );
+  }
   const undoAction = scan.canUndo &&
-    !outcome.error && {label: t('undo'), onPress: scan.undoChange};
+    !['error', 'attached'].includes(outcome.kind) && {
+      label: t('undo'),
+      onPress: scan.undoChange,
+    };
   return (
     <Notice
       {...OUTCOME_NOTICES[outcome.kind](t, outcome, detail)}
-      action={searchAction || undoAction}
+      action={undoAction}
     />
   );
 }

@@ -3,6 +3,7 @@ import {getErrorMessage} from '../../utils/errorMessages.js';
 import Notice from '../Notice.jsx';
 import ScanBar from './ScanBar.jsx';
 import ScanFeedback from './ScanFeedback.jsx';
+import TagSummary from './TagSummary.jsx';
 
 /**
  * The scan bar and the feedback below it, for a screen's toolbar. `scan` is a `useScanHandler` or
@@ -33,6 +34,7 @@ export default function ScanPanel({scan, prompt, detail, onPress}) {
       ) : (
         <ScanFeedback scan={scan} detail={detail} />
       )}
+      {scan.draft ? <TagSummary draft={scan.draft} /> : null}
     </>
   );
 }

@@ -1,12 +1,17 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
+import {createWedgeBuffer} from './wedgeBuffer.js';
 
 const FOCUS_CHECK_INTERVAL_MS = 100;
+
+/** Text older than this when the input loses focus is stray key presses, not a scan. */
+const TAB_SUFFIX_TIMEOUT_MS = 500;
 
 /** The hidden input that a keyboard-wedge sled types into. It holds focus whenever no field does. */
 export default function WedgeInput({onScan}) {
   const inputRef = useRef(null);
-  const consumedTextRef = useRef('');
+  const lastChangeTimeRef = useRef(0);
+  const [buffer] = useState(createWedgeBuffer);
 
   useEffect(() => {
     const timer = setInterval(() => {
@@ -17,22 +22,30 @@ export default function WedgeInput({onScan}) {
     return () => clearInterval(timer);
   }, []);
 
-  // clear() is ignored when newer keystrokes have arrived, so the text may still start with the
-  // previous scans. It has taken effect once the text no longer extends them.
-  function handleChangeText(text) {
-    if (
-      text.length <= consumedTextRef.current.length ||
-      !text.startsWith(consumedTextRef.current)
-    ) {
-      consumedTextRef.current = '';
+  function emitScans(values) {
+    if (values.length > 0) {
+      inputRef.current.clear();
+      values.forEach(value => onScan({value}));
     }
   }
 
-  function handleSubmit({nativeEvent: {text}}) {
-    const value = text.slice(consumedTextRef.current.length);
-    consumedTextRef.current = text;
-    inputRef.current.clear();
-    onScan({value});
+  function handleChangeText(text) {
+    lastChangeTimeRef.current = Date.now();
+    emitScans(buffer.readChange(text));
+  }
+
+  // Android moves the focus on Tab and reports no key, so the end of editing is the suffix.
+  function handleEndEditing({nativeEvent: {text}}) {
+    const values = buffer.readRemainder(text);
+    if (
+      Date.now() - lastChangeTimeRef.current < TAB_SUFFIX_TIMEOUT_MS &&
+      values.length > 0
+    ) {
+      emitScans(values);
+      inputRef.current.focus();
+    } else {
+      inputRef.current?.clear();
+    }
   }
 
   return (
@@ -47,7 +60,10 @@ export default function WedgeInput({onScan}) {
       showSoftInputOnFocus={false}
       submitBehavior="submit"
       onChangeText={handleChangeText}
-      onSubmitEditing={handleSubmit}
+      onSubmitEditing={event =>
+        emitScans(buffer.readRemainder(event.nativeEvent.text))
+      }
+      onEndEditing={handleEndEditing}
       style={styles.input}
     />
   );

@@ -1,3 +1,4 @@
+import {GROUP_SEPARATOR} from '@aisleworks/domain/scanning/gs1.js';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -27,6 +28,16 @@ export default function WedgeInput({onScan}) {
     let lastKeyTime = 0;
 
     function handleKeyDown(event) {
+      // AltGr is reported as Ctrl+Alt on Windows and types ordinary characters.
+      const isControlKey = event.ctrlKey && !event.altKey;
+      if (
+        isControlKey &&
+        (event.key === ']' || event.code === 'BracketRight')
+      ) {
+        // A sled sends the GS1 separator as Ctrl+], which types nothing.
+        event.preventDefault();
+        document.execCommand('insertText', false, GROUP_SEPARATOR);
+      }
       if (
         event.target !== input &&
         event.target.matches?.('input, textarea, select')
@@ -43,7 +54,7 @@ export default function WedgeInput({onScan}) {
         const {value} = input;
         input.value = '';
         onScan({value});
-      } else if (/^\S$/u.test(event.key) && !event.ctrlKey && !event.metaKey) {
+      } else if (/^\S$/u.test(event.key) && !isControlKey && !event.metaKey) {
         input.focus({preventScroll: true});
       }
     }

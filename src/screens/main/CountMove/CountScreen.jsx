@@ -1,10 +1,12 @@
 import {
+  addDecimals,
   getRemainder,
   subtractDecimals,
   sumDecimals,
 } from '@aisleworks/domain/decimal.js';
 import {countTask, listBinRows} from '@aisleworks/domain/tasks/binTasks.js';
 import {setStock} from '@aisleworks/domain/tasks/scanTask.js';
+import {summarizeTagReads} from '@aisleworks/domain/tasks/tagReads.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
@@ -23,7 +25,8 @@ import BinTaskScreen from './BinTaskScreen.jsx';
 
 const MAX_LISTED_ROW_COUNT = 8;
 
-function CountSummary({rows}) {
+/** Unexpected units are those above the bin's balance, and tagged units that the count refused. */
+function CountSummary({rows, draft}) {
   const {t} = useTranslation('countMove');
   const sumRows = getQty =>
     sumDecimals(rows, row => getQty(row.binQty, row.line?.qty ?? 0));
@@ -35,8 +38,11 @@ function CountSummary({rows}) {
           [t('Count.missing'), sumRows(getRemainder)],
           [
             t('Count.unexpected'),
-            sumRows((expectedQty, countedQty) =>
-              getRemainder(countedQty, expectedQty),
+            addDecimals(
+              sumRows((expectedQty, countedQty) =>
+                getRemainder(countedQty, expectedQty),
+              ),
+              summarizeTagReads(draft).unexpected.length,
             ),
           ],
         ]}
@@ -92,7 +98,9 @@ export default function CountScreen({route}) {
           onSubmit: stock =>
             scan.changeDraft(current => setStock(countTask, current, stock)),
         }}
-        header={draft.lines.length > 0 && <CountSummary rows={rows} />}
+        header={
+          draft.lines.length > 0 && <CountSummary rows={rows} draft={draft} />
+        }
         footer={
           <AppButton
             label={t('Count.confirm')}

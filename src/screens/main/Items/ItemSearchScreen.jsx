@@ -2,18 +2,21 @@ import {sumDecimals} from '@aisleworks/domain/decimal.js';
 import {resolveScan} from '@aisleworks/domain/scanning/resolveScan.js';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import CardList from '../../../components/CardList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SearchField from '../../../components/SearchField.jsx';
 import useScanNavigation from '../../../hooks/useScanNavigation.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
+import {selectScannerSettings} from '../../../redux/scannerSettings.js';
 import {filterBySearch} from '../../../utils/search.js';
 import ItemCard from './ItemCard.jsx';
 
 export default function ItemSearchScreen({navigation, route}) {
   const {t} = useTranslation('items');
   const {state} = useWarehouse();
+  const settings = useSelector(selectScannerSettings);
   const scan = useScanNavigation();
   const [search, setSearch] = useState(route.params?.search ?? '');
   const deferredSearch = useDeferredValue(search);
@@ -29,7 +32,11 @@ export default function ItemSearchScreen({navigation, route}) {
 
   // A sled types into the focused search field, so Enter treats its text as a scan.
   function submitSearch() {
-    const resolution = resolveScan(state, {source: 'manual', value: search});
+    const resolution = resolveScan(
+      state,
+      {source: 'manual', value: search},
+      settings,
+    );
     if (resolution.kind !== 'unknown') {
       setSearch('');
       scan.applyResolution(resolution);
@@ -48,7 +55,7 @@ export default function ItemSearchScreen({navigation, route}) {
         <>
           <ScanPanel scan={scan} prompt={t('scanPrompt')} />
           <SearchField
-            autoFocus
+            autoFocus={!route.params?.search}
             label={t('search')}
             value={search}
             onChange={setSearch}

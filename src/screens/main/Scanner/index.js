@@ -1,1 +1,11 @@
-export default {};
+import ScannerSettingsScreen from './ScannerSettingsScreen.jsx';
+import ScannerStatusChip from './ScannerStatusChip.jsx';
+
+const permission = 'lookup';
+
+export default {
+  screens: [
+    {name: 'ScannerSettings', component: ScannerSettingsScreen, permission},
+  ],
+  homeStatus: [{component: ScannerStatusChip, permission}],
+};

@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import InputBox from '../InputBox.jsx';
+
+/** The input for a typed code. `entry` is a `useManualEntry` result. */
+export default function ManualEntryField({entry, ...props}) {
+  const {t} = useTranslation('scan');
+  return (
+    <InputBox
+      aria-label={t('code')}
+      autoCapitalize="none"
+      autoCorrect={false}
+      blurOnSubmit={false}
+      enterKeyHint="go"
+      value={entry.value}
+      onChangeText={entry.setValue}
+      onSubmitEditing={entry.submitCode}
+      {...props}
+    />
+  );
+}

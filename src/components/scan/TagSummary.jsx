@@ -1,0 +1,67 @@
+import {summarizeTagReads} from '@aisleworks/domain/tasks/tagReads.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import useWarehouse from '../../hooks/useWarehouse.js';
+import {describeLot} from '../../utils/describeStock.js';
+import {getErrorMessage} from '../../utils/errorMessages.js';
+import {joinDetails} from '../../utils/format.js';
+import AppDialog from '../AppDialog.jsx';
+import AppText from '../AppText.jsx';
+import Card from '../Card.jsx';
+import CardList from '../CardList.jsx';
+import Notice from '../Notice.jsx';
+
+function SkippedTagCard({read}) {
+  const {t} = useTranslation('scan');
+  const item = useWarehouse().state.get('items', read.itemId);
+  return item ? (
+    <Card
+      tone="warning"
+      title={item.name}
+      subtitle={joinDetails(item.sku, describeLot(item, read) || read.epc)}>
+      <AppText>{getErrorMessage(read.refusal)}</AppText>
+    </Card>
+  ) : (
+    <Card title={t('tags.unknownTag')} subtitle={read.epc} />
+  );
+}
+
+/** Summarizes the RFID tags that a scan task's `draft` did not count, and lists them on request. */
+export default function TagSummary({draft}) {
+  const {t} = useTranslation('scan');
+  const [isOpen, setIsOpen] = useState(false);
+  const {acceptedCount, unexpected, unknown} = summarizeTagReads(draft);
+  const skippedReads = [...unexpected, ...unknown];
+  if (skippedReads.length === 0) {
+    return null;
+  }
+  const title = t('tags.notCounted', {count: skippedReads.length});
+  const counts = Object.entries({
+    accepted: acceptedCount,
+    unexpected: unexpected.length,
+    unknown: unknown.length,
+  }).map(([name, count]) => count > 0 && t(`tags.${name}`, {count}));
+  return (
+    <>
+      <Notice
+        tone="warning"
+        title={title}
+        message={joinDetails(...counts)}
+        action={{label: t('tags.review'), onPress: () => setIsOpen(true)}}
+      />
+      {isOpen && (
+        <AppDialog
+          hasList
+          title={title}
+          closeLabel={t('common:close')}
+          onClose={() => setIsOpen(false)}>
+          <CardList
+            records={skippedReads}
+            getKey={read => read.epc}
+            renderRecord={read => <SkippedTagCard read={read} />}
+          />
+        </AppDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import {gs1SeparatorField} from '@aisleworks/domain/scanning/parseScan.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {z} from 'zod';
+import AppButton from '../../../components/AppButton.jsx';
+import AppText from '../../../components/AppText.jsx';
+import Card from '../../../components/Card.jsx';
+import FilterChips from '../../../components/FilterChips.jsx';
+import FormDialog from '../../../components/form/FormDialog.jsx';
+import TextField from '../../../components/form/TextField.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import Screen from '../../../components/Screen.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import useScannerStatus from '../../../hooks/useScannerStatus.js';
+import useServices from '../../../hooks/useServices.js';
+import {SCAN_SOURCES} from '../../../redux/scannerSettings.js';
+import {updateSettings} from '../../../redux/settingsSlice.js';
+import ScanTest from './ScanTest.jsx';
+
+const separatorSchema = z.object({gs1Separator: gs1SeparatorField});
+
+export default function ScannerSettingsScreen() {
+  const {t} = useTranslation('scan');
+  const dispatch = useDispatch();
+  const {openSettings} = useServices().platform.camera;
+  const {
+    scanSource,
+    gs1Separator,
+    isSledConnected,
+    cameraPermission,
+    closeCamera,
+  } = useScannerStatus();
+  const [isEditingSeparator, setIsEditingSeparator] = useState(false);
+
+  function chooseSource(source) {
+    dispatch(updateSettings({scanSource: source}));
+    if (source !== 'camera') {
+      closeCamera();
+    }
+  }
+
+  return (
+    <Screen worksOffline title={t('settings.title')}>
+      <SectionTitle>{t('settings.source')}</SectionTitle>
+      <FilterChips
+        options={SCAN_SOURCES.map(value => ({
+          value,
+          label: t(`settings.sources.${value}`),
+        }))}
+        value={scanSource}
+        onChange={chooseSource}
+      />
+      <AppText variant="caption">
+        {t(`settings.sourceHints.${scanSource}`)}
+      </AppText>
+      <Card
+        actions={
+          <>
+            <AppButton
+              isCompact
+              variant="outline"
+              label={t('settings.changeSeparator')}
+              onPress={() => setIsEditingSeparator(true)}
+            />
+            {cameraPermission === 'denied' && openSettings ? (
+              <AppButton
+                isCompact
+                variant="outline"
+                label={t('camera.allow')}
+                onPress={openSettings}
+              />
+            ) : null}
+          </>
+        }>
+        <KeyValueRow
+          label={t('settings.sources.sled')}
+          value={t(
+            isSledConnected
+              ? 'settings.sledConnected'
+              : 'settings.sledDisconnected',
+          )}
+        />
+        <KeyValueRow
+          label={t('settings.sources.camera')}
+          value={t(`settings.permissions.${cameraPermission}`)}
+        />
+        <KeyValueRow label={t('settings.separator')} value={gs1Separator} />
+      </Card>
+
+      <SectionTitle>{t('test.title')}</SectionTitle>
+      <ScanTest />
+
+      <ModuleSlot name="scannerSettingsSections" />
+
+      {isEditingSeparator && (
+        <FormDialog
+          title={t('settings.changeSeparator')}
+          schema={separatorSchema}
+          initialValues={{gs1Separator}}
+          submitLabel={t('common:save')}
+          onSubmit={values => dispatch(updateSettings(values))}
+          onClose={() => setIsEditingSeparator(false)}>
+          <TextField
+            isCode
+            autoFocus
+            name="gs1Separator"
+            label={t('settings.separator')}
+            hint={t('settings.separatorHint')}
+          />
+        </FormDialog>
+      )}
+    </Screen>
+  );
+}
