@@ -1,6 +1,8 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+const FRAME_INTERVAL_MS = 100;
+
 /**
  * A camera without hardware; `camera` replaces `platform.camera`. `permission` is `undetermined`,
  * `granted` or `denied`. A request while it is undetermined is granted.
@@ -18,7 +20,12 @@ export function createFakeCamera({permission = 'undetermined'} = {}) {
     useEffect(() => {
       onReady({hasTorch: true});
       frameListeners.add(onCodes);
-      return () => frameListeners.delete(onCodes);
+      // Empty frames tell the scanner that a code has left the view.
+      const timer = setInterval(() => onCodes([]), FRAME_INTERVAL_MS);
+      return () => {
+        clearInterval(timer);
+        frameListeners.delete(onCodes);
+      };
     }, [onReady, onCodes]);
     return <View style={[StyleSheet.absoluteFill, isTorchOn && styles.lit]} />;
   }

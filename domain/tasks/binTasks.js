@@ -58,7 +58,9 @@ function selectBin({state, draft}, bin) {
       binCode: state.get('bins', draft.binId)?.code,
     });
   }
-  return {binId: bin.id};
+  return bin.id === draft.binId
+    ? {}
+    : {binId: bin.id, prompt: null, tagReads: []};
 }
 
 function inferLot({state, draft}, item) {

@@ -1,10 +1,12 @@
 import {summarizeTagReads} from '@aisleworks/domain/tasks/tagReads.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import useWarehouse from '../../hooks/useWarehouse.js';
 import {describeLot} from '../../utils/describeStock.js';
 import {getErrorMessage} from '../../utils/errorMessages.js';
 import {joinDetails} from '../../utils/format.js';
+import {metrics} from '../../utils/theme.js';
 import AppDialog from '../AppDialog.jsx';
 import AppText from '../AppText.jsx';
 import Card from '../Card.jsx';
@@ -55,13 +57,19 @@ export default function TagSummary({draft}) {
           title={title}
           closeLabel={t('common:close')}
           onClose={() => setIsOpen(false)}>
-          <CardList
-            records={skippedReads}
-            getKey={read => read.epc}
-            renderRecord={read => <SkippedTagCard read={read} />}
-          />
+          <View style={styles.list}>
+            <CardList
+              records={skippedReads}
+              getKey={read => read.epc}
+              renderRecord={read => <SkippedTagCard read={read} />}
+            />
+          </View>
         </AppDialog>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  list: {flexShrink: 1, marginHorizontal: -metrics.gutter},
+});

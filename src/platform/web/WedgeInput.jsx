@@ -32,7 +32,7 @@ export default function WedgeInput({onScan}) {
       const isControlKey = event.ctrlKey && !event.altKey;
       if (
         isControlKey &&
-        (event.key === ']' || event.code === 'BracketRight')
+        (event.key === ']' || (input.value && event.code === 'BracketRight'))
       ) {
         // A sled sends the GS1 separator as Ctrl+], which types nothing.
         event.preventDefault();
