@@ -124,6 +124,28 @@ test('invalid input is reported beside its field and stores no quote', async () 
   );
 });
 
+test('a refused save shows the invalid line when it is on another page of a long quote', async () => {
+  const {id, number, version} = await createQuote('Cedar Valley Irrigation');
+  await manager.patch(`/quotes/${id}`, {
+    version,
+    lines: Array(25).fill({itemId: item.id, qty: 1}),
+  });
+  const app = await openQuoteList();
+  await app.pressCard(number);
+  await app.pressButton('Edit');
+  await app.chooseOption('Add item', item.name);
+  await app.waitForText('21–26 of 26');
+  await app.fillField('Unit price', -1);
+  await app.pressButton('Previous lines');
+  await app.waitForText('1–20 of 26');
+  await app.pressButton('Save');
+  await app.waitForText('Enter 0 or more.');
+  await app.fillField('Unit price', 1);
+  await app.pressButton('Save');
+  await app.findButton('Revisions: 3').waitFor();
+  assert.equal((await manager.get(`/quotes/${id}`)).lines[25].unitPrice, 1);
+});
+
 test('a stale edit is refused and keeps what the user typed', async () => {
   const quote = await createQuote('Brandt Well & Septic');
   const readQuote = () => manager.get(`/quotes/${quote.id}`);

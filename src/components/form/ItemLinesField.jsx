@@ -3,6 +3,7 @@ import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useFormField from '../../hooks/useFormField.js';
+import useLinePage from '../../hooks/useLinePage.js';
 import useScanHandler, {rejectResolution} from '../../hooks/useScanHandler.js';
 import useServices from '../../hooks/useServices.js';
 import useWarehouse from '../../hooks/useWarehouse.js';
@@ -14,8 +15,10 @@ import Card from '../Card.jsx';
 import ChoiceDialog from '../ChoiceDialog.jsx';
 import IconButton from '../IconButton.jsx';
 import Notice from '../Notice.jsx';
+import ScanBar from '../scan/ScanBar.jsx';
 import ScanFeedback from '../scan/ScanFeedback.jsx';
 import SectionTitle from '../SectionTitle.jsx';
+import LinePager from './LinePager.jsx';
 
 /**
  * The `lines` of a document form. An item is added by search or by scan; scanning an item that is
@@ -35,8 +38,11 @@ export default function ItemLinesField({
   const {setValues} = useFormikContext();
   const {value: lines, setValue: setLines, error} = useFormField('lines');
   const [isChoosing, setIsChoosing] = useState(false);
+  const page = useLinePage(itemField);
+  const pager = <LinePager page={page} lineCount={lines.length} />;
 
   function addLine(item, qty, isScanned) {
+    page.showLine(isScanned ? {itemId: item.id} : {index: lines.length});
     setValues(values => {
       const existing =
         isScanned &&
@@ -78,7 +84,9 @@ export default function ItemLinesField({
   return (
     <>
       <SectionTitle>{title ?? t('lines.title')}</SectionTitle>
-      {lines.map((line, index) => {
+      {pager}
+      {lines.slice(page.startIndex, page.endIndex).map((line, offset) => {
+        const index = page.startIndex + offset;
         const item = state.get('items', line[itemField]) ?? {
           id: line[itemField],
           sku: line.sku,
@@ -101,7 +109,9 @@ export default function ItemLinesField({
           </Card>
         );
       })}
+      {pager}
       {error ? <Notice tone="danger" message={error} /> : null}
+      <ScanBar prompt={t('lines.scan')} />
       <ScanFeedback scan={scan} />
       <AppButton
         isCompact

@@ -14,7 +14,6 @@ import Badge from '../../../components/Badge.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import ItemLinesField from '../../../components/form/ItemLinesField.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
-import ScanBar from '../../../components/scan/ScanBar.jsx';
 import useResource from '../../../hooks/useResource.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {formatQty} from '../../../utils/format.js';
@@ -118,18 +117,15 @@ export default function PricedLinesField({
   }
 
   return (
-    <>
-      <ItemLinesField
-        title={title}
-        qtyField={qtyField}
-        createLine={item => ({
-          [priceField]: item.unitPrice,
-          listPrice: item.unitPrice,
-        })}
-        renderFields={renderFields}
-      />
-      <ScanBar prompt={t('lines.scan')} />
-    </>
+    <ItemLinesField
+      title={title}
+      qtyField={qtyField}
+      createLine={item => ({
+        [priceField]: item.unitPrice,
+        listPrice: item.unitPrice,
+      })}
+      renderFields={renderFields}
+    />
   );
 }
 
