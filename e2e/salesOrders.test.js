@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {startSuite} from './support/startSuite.js';
+
+const {openApp, manager, fixtures} = await startSuite();
+
+test('a directly entered order is editable until picking starts, then shows its serial and can be cancelled', async () => {
+  const item = await fixtures.createItem({tracking: 'serial', unitPrice: 640});
+  const bin = await fixtures.createBin();
+  const customer = await fixtures.createCustomer({
+    address: {line1: 'Head office'},
+  });
+  await fixtures.addStock(item, bin, 1, {lotOrSerial: 'P-1001'});
+  const readOrder = async () => (await manager.get('/sales-orders')).data[0];
+  const app = await openApp('sales');
+  await app.openTile('Quotes');
+  await app.pressCard('Sales orders');
+  await app.waitForText('No sales orders yet');
+  await app.captureScreenshots('sales-orders-empty');
+  await app.pressButton('New sales order');
+  await app.chooseOption('Customer', customer.name);
+  await app.chooseOption('Add item', item.name);
+  await app.fillField('Due date', '30 Mar 2031');
+  await app.pressButton('Save');
+  await app.pressButton('Edit');
+  await app.fillField('Street', 'Gate 4');
+  await app.pressButton('Save');
+  await app.waitForText('Gate 4');
+  const {id, number, dueDate, total} = await readOrder();
+  assert.deepEqual([dueDate, total], ['2031-03-30', 640]);
+  assert.deepEqual(await manager.get('/sales-demand'), {[item.id]: 1});
+  assert.deepEqual(
+    await manager.get(`/sales-demand?excludedOrderId=${id}`),
+    {},
+  );
+
+  await manager.postTransaction({
+    type: 'pick',
+    refId: id,
+    itemId: item.id,
+    fromBinId: bin.id,
+    lotOrSerial: 'P-1001',
+    qty: 1,
+  });
+  await app.goHome();
+  await app.scanCodes(number);
+  await app.waitForText('Serial P-1001');
+  assert.equal(await app.findButton('Edit').isVisible(), false);
+  await app.pressButton('Cancel order');
+  await app.waitForText('put the picked stock back');
+  await app.captureScreenshots('sales-order-cancel');
+  await app.pressButton('Cancel order');
+  await app.waitForText(`${number} cancelled`);
+  assert.equal((await readOrder()).status, 'cancelled');
+});
