@@ -10,6 +10,7 @@ function getHeaderKey(header) {
   return header
     .toLowerCase()
     .replace('%', 'pct')
+    .replace('quantity', 'qty')
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 

@@ -48,7 +48,7 @@ const SKU = defineCode(
 const UNIT_COST = defineNumber('cost');
 const UNIT_PRICE = defineNumber('price', 'sales price', 'unit price');
 const SUPPLIER = defineText('supplier name', 'vendor');
-const QTY_ORDERED = makeRequired(defineNumber('qty', 'quantity'));
+const QTY_ORDERED = makeRequired(defineNumber('qty'));
 const BIN = defineCode('bin', 'bin code', 'location');
 const CUSTOMER_COLUMNS = {
   customer: makeRequired(defineText('customer name', 'account name')),
@@ -76,7 +76,7 @@ export const ENTITY_COLUMNS = {
   stock: {
     sku: makeRequired(SKU),
     bin: makeRequired(BIN),
-    qty: makeRequired(defineNumber('quantity', 'on hand')),
+    qty: makeRequired(defineNumber('on hand', 'qty on hand')),
     lotOrSerial: defineCode(
       'lot',
       'lot number',
@@ -90,7 +90,7 @@ export const ENTITY_COLUMNS = {
   boms: {
     parentSku: makeRequired(defineCode('parent', 'assembly')),
     componentSku: makeRequired(defineCode('component')),
-    qtyPer: makeRequired(defineNumber('qty', 'quantity')),
+    qtyPer: makeRequired(defineNumber('qty')),
   },
   'purchase-orders': {
     number: makeRequired(defineCode('order number', 'po number', 'po')),
@@ -126,7 +126,7 @@ export const ENTITY_COLUMNS = {
     stage: defineText(),
     amount: defineNumber(),
     sku: SKU,
-    qty: defineNumber('quantity'),
+    qty: defineNumber(),
     price: UNIT_PRICE,
     note: defineText('notes'),
     groupKey: defineCode(),

@@ -1,5 +1,7 @@
+import {mapValues} from 'es-toolkit';
 import {z} from 'zod';
 import {DATE_ORDERS} from './dates.js';
+import {ENTITY_COLUMNS} from './entities.js';
 import {DECIMAL_SEPARATORS} from './numbers.js';
 
 export const CSV_MEDIA_TYPE = 'text/csv';
@@ -16,3 +18,11 @@ export const importOptionsSchema = z.object({
   decimalSeparator: z.enum(DECIMAL_SEPARATORS).nullish(),
   dateOrder: z.enum(DATE_ORDERS).nullish(),
 });
+
+/** Returns the schema of options that map every required column of `entity`. */
+export function createCompleteOptionsSchema(entity) {
+  const shape = mapValues(ENTITY_COLUMNS[entity], ({isRequired}) =>
+    isRequired ? z.string() : z.string().nullable(),
+  );
+  return importOptionsSchema.extend({mapping: z.object(shape)});
+}

@@ -1,0 +1,97 @@
+import {
+  CSV_MEDIA_TYPE,
+  XLSX_MEDIA_TYPE,
+} from '@aisleworks/domain/exchange/importOptions.js';
+import {escape} from 'es-toolkit';
+import {strToU8, zipSync} from 'fflate';
+import Papa from 'papaparse';
+
+const RELATIONSHIPS =
+  'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+const UNIX_EPOCH_SERIAL_NUMBER = 25_569;
+
+function buildCell(value, reference) {
+  if (value instanceof Date) {
+    return `<c r="${reference}" s="1"><v>${value / 86_400_000 + UNIX_EPOCH_SERIAL_NUMBER}</v></c>`;
+  }
+  return typeof value === 'number'
+    ? `<c r="${reference}"><v>${value}</v></c>`
+    : `<c r="${reference}" t="inlineStr"><is><t>${escape(value)}</t></is></c>`;
+}
+
+/** Returns an XLSX file of `rows`, whose at most 26 cells are strings, numbers or Dates. */
+export function buildWorkbook(rows) {
+  const rowElements = rows.map((values, rowIndex) => {
+    const cells = values.map((value, index) =>
+      buildCell(value, String.fromCharCode(65 + index) + (rowIndex + 1)),
+    );
+    return `<row r="${rowIndex + 1}">${cells.join('')}</row>`;
+  });
+  return Buffer.from(
+    zipSync({
+      'xl/workbook.xml': strToU8(
+        `<workbook xmlns:r="${RELATIONSHIPS}"><sheets><sheet name="Sheet1" sheetId="1" r:id="rId1"/></sheets></workbook>`,
+      ),
+      'xl/_rels/workbook.xml.rels': strToU8(
+        `<Relationships><Relationship Id="rId1" Type="${RELATIONSHIPS}/worksheet" Target="sheet1.xml"/></Relationships>`,
+      ),
+      'xl/styles.xml': strToU8(
+        '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
+      ),
+      'xl/sheet1.xml': strToU8(
+        `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`,
+      ),
+    }),
+  );
+}
+
+/** Returns functions that import and export through the API `client`. An import returns `{status, ...body}`. */
+export function createExchangeClient(client) {
+  async function sendFile(mediaType, entity, content, query) {
+    const {status, body} = await client.request(
+      'POST',
+      `/imports/${entity}?${new URLSearchParams(query)}`,
+      content,
+      {
+        'content-type': mediaType,
+      },
+    );
+    return {status, ...body};
+  }
+  const exportFile = (name, query) =>
+    client.get(`/exports/${name}?${new URLSearchParams(query)}`);
+  return {
+    /** `content` is an array of lines, or a Buffer. */
+    importCsv: (entity, content, query) =>
+      sendFile(
+        CSV_MEDIA_TYPE,
+        entity,
+        Array.isArray(content) ? content.join('\n') : content,
+        query,
+      ),
+    importWorkbook: (entity, content) =>
+      sendFile(XLSX_MEDIA_TYPE, entity, content),
+    exportFile,
+    exportRows: async (name, query) =>
+      Papa.parse(String(await exportFile(name, query)), {
+        header: true,
+        skipEmptyLines: true,
+      }).data,
+  };
+}
+
+/** Returns `[created, updated, unchanged]`, or the message of a refusal. */
+export function getCounts(result) {
+  return (
+    result.error ?? [
+      result.createdCount,
+      result.updatedCount,
+      result.unchangedCount,
+    ]
+  );
+}
+
+/** Returns the cell of each error as `row:column`. */
+export function listErrorCells(result) {
+  return result.details?.errors.map(({row, column}) => `${row}:${column}`);
+}

@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import Card from '../../../components/Card.jsx';
+import {joinDetails} from '../../../utils/format.js';
+
+export default function FileCard({file, layout, children}) {
+  const {t} = useTranslation('dataExchange');
+  return (
+    <Card
+      title={file.name}
+      subtitle={joinDetails(
+        layout.format && t(`formats.${layout.format}`),
+        t('file.headerRow', {row: layout.headerRow}),
+      )}>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import {ENTITIES} from '@aisleworks/domain/exchange/entities.js';
+import {useTranslation} from 'react-i18next';
+import AppText from '../../../components/AppText.jsx';
+import Card from '../../../components/Card.jsx';
+import ProgressBar from '../../../components/ProgressBar.jsx';
+import Screen from '../../../components/Screen.jsx';
+import useImport from '../../../hooks/useImport.js';
+import ColumnsStep from './ColumnsStep.jsx';
+import FileStep from './FileStep.jsx';
+import ImportScreen from './ImportScreen.jsx';
+import OutcomeStep from './OutcomeStep.jsx';
+
+const STEP_COMPONENTS = {
+  file: FileStep,
+  columns: ColumnsStep,
+  preview: OutcomeStep,
+  done: OutcomeStep,
+};
+
+export default function ImportFileScreen({navigation, route}) {
+  const {t} = useTranslation('dataExchange');
+  const entity = route.params?.entity;
+  const importer = useImport(entity);
+  const {step, progress} = importer;
+  const title = t(`entities.${entity}.title`);
+
+  if (!ENTITIES.includes(entity)) {
+    return <ImportScreen navigation={navigation} />;
+  }
+  if (progress) {
+    return (
+      <Screen title={title} subtitle={t('import.title')}>
+        <Card
+          title={t(`progress.${progress.phase}`)}
+          trailing={t('progress.percent', progress)}>
+          <ProgressBar tone="info" value={progress.percent} max={100} />
+          <AppText variant="caption">{t('progress.message')}</AppText>
+        </Card>
+      </Screen>
+    );
+  }
+  const Step = STEP_COMPONENTS[step];
+  return (
+    <Step
+      entity={entity}
+      importer={importer}
+      title={title}
+      subtitle={t(`steps.${step}`)}
+    />
+  );
+}
