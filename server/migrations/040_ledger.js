@@ -28,7 +28,8 @@ export function up(db) {
       reversedById ${ID},
       INDEX (warehouseId, status, postedAt),
       INDEX (refId),
-      FOREIGN KEY (userId) REFERENCES users (id)`,
+      FOREIGN KEY (userId) REFERENCES users (id),
+      FOREIGN KEY (decidedById) REFERENCES users (id)`,
     ledger_entries: `
       id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
       txnId ${ID} NOT NULL,
@@ -87,6 +88,7 @@ export function up(db) {
       discardedAt ${TIMESTAMP} NOT NULL,
       reviewedById ${ID},
       INDEX (warehouseId, discardedAt),
-      FOREIGN KEY (userId) REFERENCES users (id)`,
+      FOREIGN KEY (userId) REFERENCES users (id),
+      FOREIGN KEY (reviewedById) REFERENCES users (id)`,
   });
 }
