@@ -42,7 +42,12 @@ test("a serial is enrolled, checked out with yesterday's due date and shown as o
   await app.waitForText(/^Overdue$/);
   const download = app.page.waitForEvent('download');
   await app.pressButton('Hand-over note');
-  assert.match((await download).suggestedFilename(), /^HO-\w{8}\.pdf$/);
+  const handoverNumber = (await download)
+    .suggestedFilename()
+    .replace('.pdf', '');
+  await app.goHome();
+  await app.scanCodes(handoverNumber);
+  await app.waitForText('Serial GEN-1');
   await app.openTile('Rentals, 1');
   await app.pressButton('Overdue 1', 'radio');
   await app.pressCard(item.name);

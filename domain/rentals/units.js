@@ -139,5 +139,5 @@ export const UNIT_ACTIONS = {
 
 /** Derives the number of a hand-over note from the random end of its check-out's id. */
 export function getHandoverNumber(checkoutId) {
-  return `HO-${checkoutId.slice(-8).toUpperCase()}`;
+  return checkoutId && `HO-${checkoutId.slice(-8).toUpperCase()}`;
 }

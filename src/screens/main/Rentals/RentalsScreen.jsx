@@ -1,11 +1,12 @@
 import {getNaturalSortKey} from '@aisleworks/domain/codes.js';
 import {
   createUnitFilters,
+  getHandoverNumber,
   isUnitOut,
 } from '@aisleworks/domain/rentals/units.js';
 import {MAX_DATE} from '@aisleworks/domain/stock/availability.js';
 import {groupBy, sortBy} from 'es-toolkit';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import ButtonRow from '../../../components/ButtonRow.jsx';
@@ -65,9 +66,23 @@ export default function RentalsScreen({navigation, route: {params}}) {
     search,
     unit => {
       const {sku, name} = state.get('items', unit.itemId);
-      return [unit.serial, unit.customerName, sku, name];
+      return [
+        unit.serial,
+        unit.customerName,
+        sku,
+        name,
+        getHandoverNumber(unit.checkoutId),
+      ];
     },
   );
+
+  // The param is consumed, so that scanning the same hand-over note again searches again.
+  useEffect(() => {
+    if (params?.search) {
+      setSearch(params.search);
+      navigation.setParams({search: undefined});
+    }
+  }, [navigation, params?.search]);
 
   function getFilterLabel(name) {
     if (name === 'customer') {

@@ -29,7 +29,7 @@ export default function UnitCard({unit, children, ...cardProps}) {
   return (
     <Card
       title={item.name}
-      subtitle={joinDetails(item.sku, describeLot(item, stock))}
+      subtitle={describeLot(item, stock)}
       trailing={<StatusBadge status={isOverdue ? 'overdue' : unit.state} />}
       tone={isOverdue ? 'danger' : undefined}
       {...cardProps}>

@@ -1,4 +1,7 @@
-import {isUnitOverdue} from '@aisleworks/domain/rentals/units.js';
+import {
+  getHandoverNumber,
+  isUnitOverdue,
+} from '@aisleworks/domain/rentals/units.js';
 import {findFleetUnit} from '@aisleworks/domain/stock/availability.js';
 import CheckInScreen from './CheckInScreen.jsx';
 import CheckOutScreen from './CheckOutScreen.jsx';
@@ -10,10 +13,19 @@ import RentalUnitScreen from './RentalUnitScreen.jsx';
 
 const permission = 'rent';
 
-function getScanRoute({kind, item, lotOrSerial}, state) {
+function getUnitRoute({kind, item, lotOrSerial}, state) {
   const unit =
     kind === 'item' && findFleetUnit(state, {itemId: item.id, lotOrSerial});
   return unit && ['RentalUnit', {id: unit.id}];
+}
+
+function getHandoverRoute({kind, value}, state) {
+  const isHandoverNumber =
+    kind === 'unknown' &&
+    state
+      .list('rentalUnits')
+      .some(unit => getHandoverNumber(unit.checkoutId) === value);
+  return isHandoverNumber && ['Rentals', {search: value}];
 }
 
 export default {
@@ -36,7 +48,10 @@ export default {
           .length,
     },
   ],
-  scanTargets: [{permission, getRoute: getScanRoute}],
+  scanTargets: [
+    {permission, getRoute: getUnitRoute},
+    {permission, getRoute: getHandoverRoute},
+  ],
   itemActions: [{permission, component: EnrolItemButton}],
   lotActions: [{permission, component: FleetSerialButton}],
 };
