@@ -67,6 +67,18 @@ test('after switching to a new warehouse, a manager sees its work and adds users
   await app.waitForQuantity('On hand', 7);
 });
 
+test("a device whose warehouse is deleted returns to its manager's own", async () => {
+  const {id, name} = await fixtures.createWarehouse();
+  const app = await openApp('manager');
+  await app.pressButton('Account');
+  await app.chooseOption('Switch warehouse', name);
+  await app.waitForText(name);
+
+  await manager.delete(`/warehouses/${id}`);
+
+  await app.waitForText('North warehouse');
+});
+
 test('a bin is deleted only when empty, and is restored from the Deleted list', async () => {
   const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
   const adjustment = await fixtures.addStock(item, bin, 1);

@@ -1,5 +1,5 @@
 import {isEqual, pick} from 'es-toolkit';
-import {selectReplicaScope, updateUser} from './authSlice.js';
+import {selectReplicaScope, selectWarehouse, updateUser} from './authSlice.js';
 import {getEntryChanges} from './pushQueue.js';
 import {removeEntries, updateEntries} from './queueSlice.js';
 import {sendRequest} from './requests.js';
@@ -84,6 +84,13 @@ export function pullReplica() {
       scope: selectReplicaScope(getState()),
       postedIds,
     });
+    // Another manager may have deleted the warehouse that this device was switched to.
+    if (
+      auth.selectedWarehouseId &&
+      !replica.getSnapshot().store.hasRecords('warehouses')
+    ) {
+      dispatch(selectWarehouse(null));
+    }
     if (postedIds.length > 0) {
       dispatch(removeEntries(postedIds));
     }

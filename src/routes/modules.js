@@ -25,7 +25,7 @@ import scanner from '../screens/main/Scanner/index.js';
  * - `screens`: `{name, component}`. Route params are strings, because they appear in the browser's URL.
  * - `tiles`: `{label, icon, screen, getCount({state, today, workCounts}), isCountUrgent}`.
  * - `manageEntries`: `{section, label, description, icon, screen, params, countName}`; `section` is
- *   `work`, `records`, `settings` or `data`, and `countName` a key of `GET /work-counts`.
+ *   `decisions`, `work`, `records`, `settings` or `data`, and `countName` a key of `GET /work-counts`.
  * - `scanTargets`: `{getRoute(resolution, state), priority}`; `getRoute` returns `[screen, params]` for
  *   a scan on Home, or a falsy value. The lowest `priority` (default 0) is asked first. With
  *   `acceptsRemote`, a target is also asked for documents that only the server holds.

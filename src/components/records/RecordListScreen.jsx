@@ -9,7 +9,7 @@ import Screen from '../Screen.jsx';
 import SearchField from '../SearchField.jsx';
 
 /**
- * The searchable, paged list of a list route. `filters` is `[{value, label, params}]`, starting at
+ * The searchable, paged list of a list route. `filters` is `[{value, label, params, empty}]`, starting at
  * `initialFilter` or the first; `hasDeletedFilter` offers Active and Deleted instead. `createAction`
  * is `{label, onPress}`; `footer` adds other buttons.
  */
@@ -46,7 +46,7 @@ export default function RecordListScreen({
     search,
     keepOffline,
   });
-  const isNarrowed = search !== '' || filter !== filters?.[0];
+  const filterEmpty = filter === filters?.[0] ? empty : filter.empty;
   return (
     <Screen
       hasList
@@ -84,7 +84,9 @@ export default function RecordListScreen({
       <CardList
         hasColumns
         query={query}
-        empty={isNarrowed ? {icon: 'magnify', title: t('noMatches')} : empty}
+        empty={
+          (!search && filterEmpty) || {icon: 'magnify', title: t('noMatches')}
+        }
         {...listProps}
       />
     </Screen>

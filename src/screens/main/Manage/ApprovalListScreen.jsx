@@ -1,26 +1,67 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import {sendWrite} from '../../../redux/api.js';
+import {showSuccessToast} from '../../../utils/toasts.js';
 import ApprovalCard from './ApprovalCard.jsx';
 import {MENU_ICONS} from './menuIcons.js';
 
+function DeclineDialog({receipt, order, onClose}) {
+  const {t} = useTranslation('manage', {keyPrefix: 'approvals'});
+  const dispatch = useDispatch();
+
+  async function declineReceipt(reason) {
+    await dispatch(
+      sendWrite({url: `/stock-txns/${receipt.id}/decline`, data: {reason}}),
+    );
+    showSuccessToast(t('declinedToast', {number: order.number}));
+  }
+
+  return (
+    <ReasonDialog
+      title={t('declineTitle')}
+      message={t('declineMessage', {name: receipt.userName})}
+      presets={t('declinePresets', {returnObjects: true})}
+      submitLabel={t('decline')}
+      onSubmit={declineReceipt}
+      onClose={onClose}
+    />
+  );
+}
+
 export default function ApprovalListScreen() {
   const {t} = useTranslation('manage', {keyPrefix: 'approvals'});
+  // The dialog is outside the list, whose cards remount when a tablet is rotated.
+  const [declineTarget, setDeclineTarget] = useState(null);
+  const icon = MENU_ICONS.approvals;
   return (
-    <RecordListScreen
-      isSearchable={false}
-      title={t('title')}
-      url="/stock-txns"
-      filters={['held', 'declined'].map(status => ({
-        value: status,
-        label: t(status),
-        params: {status},
-      }))}
-      renderRecord={receipt => <ApprovalCard receipt={receipt} />}
-      empty={{
-        icon: MENU_ICONS.approvals,
-        title: t('empty'),
-        message: t('emptyHint'),
-      }}
-    />
+    <>
+      <RecordListScreen
+        isSearchable={false}
+        title={t('title')}
+        url="/stock-txns"
+        filters={[
+          {value: 'held', label: t('held'), params: {status: 'held'}},
+          {
+            value: 'declined',
+            label: t('declined'),
+            params: {status: 'declined'},
+            empty: {icon, title: t('noneDeclined')},
+          },
+        ]}
+        renderRecord={receipt => (
+          <ApprovalCard receipt={receipt} onDecline={setDeclineTarget} />
+        )}
+        empty={{icon, title: t('empty'), message: t('emptyHint')}}
+      />
+      {declineTarget && (
+        <DeclineDialog
+          {...declineTarget}
+          onClose={() => setDeclineTarget(null)}
+        />
+      )}
+    </>
   );
 }

@@ -6,8 +6,10 @@ import {
 } from '@aisleworks/domain/masterData/binRange.js';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import AppText from '../../../components/AppText.jsx';
+import Badge from '../../../components/Badge.jsx';
 import Card from '../../../components/Card.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import FormScreen from '../../../components/form/FormScreen.jsx';
@@ -35,15 +37,13 @@ function previewRange(state, values) {
 }
 
 function abbreviateCodes(codes) {
-  const visibleCodes =
-    codes.length > 2 * PREVIEW_EDGE_COUNT
-      ? [
-          ...codes.slice(0, PREVIEW_EDGE_COUNT),
-          '…',
-          ...codes.slice(-PREVIEW_EDGE_COUNT),
-        ]
-      : codes;
-  return visibleCodes.join(', ');
+  return codes.length > 2 * PREVIEW_EDGE_COUNT
+    ? [
+        ...codes.slice(0, PREVIEW_EDGE_COUNT),
+        '…',
+        ...codes.slice(-PREVIEW_EDGE_COUNT),
+      ]
+    : codes;
 }
 
 /** Adds the missing bins of a range, and offers the bin actions for those that exist. */
@@ -105,9 +105,17 @@ export default function BinRangeScreen() {
               [t('missing'), missingCount],
             ]}
           />
-          <AppText>{abbreviateCodes(codes)}</AppText>
+          <View style={styles.codes}>
+            {abbreviateCodes(codes).map(code => (
+              <Badge key={code} label={code} />
+            ))}
+          </View>
         </Card>
       )}
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  codes: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, overflow: 'hidden'},
+});

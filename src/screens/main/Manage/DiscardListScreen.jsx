@@ -40,7 +40,7 @@ function DiscardCard({discard}) {
         label={joinDetails(
           item?.sku ?? t('deletedItem'),
           describeLot(item, line),
-          binCodes.join(' → '),
+          lines.length > 1 && binCodes.join(' → '),
         )}
         value={`${formatQty(line.qty)} ${item?.uom ?? ''}`}
       />
@@ -94,7 +94,12 @@ export default function DiscardListScreen() {
       url="/discarded-stock-txns"
       filters={[
         {value: 'open', label: t('toReview'), params: {reviewed: false}},
-        {value: 'reviewed', label: t('reviewed'), params: {reviewed: true}},
+        {
+          value: 'reviewed',
+          label: t('reviewed'),
+          params: {reviewed: true},
+          empty: {icon: MENU_ICONS.discards, title: t('noneReviewed')},
+        },
       ]}
       renderRecord={discard => <DiscardCard discard={discard} />}
       empty={{

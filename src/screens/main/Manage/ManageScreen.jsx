@@ -7,7 +7,7 @@ import useModuleEntries from '../../../hooks/useModuleEntries.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import useWorkCounts from '../../../hooks/useWorkCounts.js';
 
-const SECTIONS = ['work', 'records', 'settings', 'data'];
+const SECTIONS = ['decisions', 'work', 'records', 'settings', 'data'];
 
 export default function ManageScreen({navigation}) {
   const {t} = useTranslation('manage');

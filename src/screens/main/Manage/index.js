@@ -64,10 +64,13 @@ export default {
   ],
   manageEntries: [
     {
-      ...createMenuEntry('work', 'approvals', 'Approvals'),
+      ...createMenuEntry('decisions', 'approvals', 'Approvals'),
       countName: 'approvals',
     },
-    {...createMenuEntry('work', 'discards', 'Discards'), countName: 'discards'},
+    {
+      ...createMenuEntry('decisions', 'discards', 'Discards'),
+      countName: 'discards',
+    },
     createMenuEntry('records', 'bins', 'Bins'),
     createMenuEntry('records', 'customers', 'Customers'),
     createMenuEntry('records', 'suppliers', 'Suppliers'),

@@ -91,6 +91,7 @@ function StatusButtons({order}) {
 function PurchaseOrderDetail({order}) {
   const {t} = useTranslation('purchasing');
   const navigation = useNavigation();
+  const {isOnline} = useSession();
   const {currency} = useWarehouse().company;
 
   const renderLine = line => (
@@ -136,6 +137,7 @@ function PurchaseOrderDetail({order}) {
                   variant="outline"
                   icon="pencil-outline"
                   label={t('common:edit')}
+                  disabled={!isOnline}
                   onPress={() =>
                     navigation.navigate('PurchaseOrderForm', {id: order.id})
                   }
