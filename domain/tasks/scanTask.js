@@ -19,6 +19,8 @@ import {applyTagRead, markTagsCounted, removeLineTags} from './tagReads.js';
  * - `expectsMore(context, item)`, optional: true keeps the serial prompt open after a serial.
  * - `refineResolution(context, resolution)`, optional: another resolution for a code that only the
  *   task knows.
+ * - `getImpliedPrompt(context, value)`, optional: the stock that an unknown code is the lot or
+ *   serial of.
  * `hasIndependentLots` says that no rule spans lots, so a scan is validated without the other lines.
  */
 
@@ -197,14 +199,17 @@ export function removeLine(draft, line) {
  * At a prompt, any code other than a bin's, an item's own or a certain RFID tag is the lot or
  * serial. A GS1 code, such as the second barcode of a supplier's label, supplies its fields.
  */
-function interpretResolution({state, draft}, resolution) {
+function interpretResolution(task, context, resolution) {
+  const {state, draft} = context;
   const {kind, value, isLotMatch, epc, isEpcAssumed, fields = {}} = resolution;
   if (kind === 'bin' || (kind === 'item' && !isLotMatch)) {
     return resolution;
   }
   const draftLine = draft.lines.findLast(line => line.lotOrSerial === value);
   const stock =
-    draft.prompt ?? (draftLine && {itemId: draftLine.itemId, qty: 1});
+    draft.prompt ??
+    (draftLine && {itemId: draftLine.itemId, qty: 1}) ??
+    (kind === 'unknown' && task.getImpliedPrompt?.(context, value));
   // While tags wait at the prompt, a bulk read is in progress and an assumed tag is a real one.
   if (!stock || (epc && (!isEpcAssumed || stock.epcs))) {
     return resolution;
@@ -226,7 +231,7 @@ function scanItem(task, context, resolution) {
   const isSerial = item.tracking === 'serial';
   const stock = {itemId: item.id, ...(isSerial ? {qty: 1} : {qty, packQty})};
   if (item.tracking !== 'none') {
-    task.getLineFields(context, stock);
+    task.getLineFields(context, {...stock, lotOrSerial});
     stock.expiryDate = expiryDate;
     stock.lotOrSerial =
       lotOrSerial ?? task.inferLot?.(context, item, resolution);
@@ -255,6 +260,7 @@ function scanItem(task, context, resolution) {
 export function applyScan(task, context, scanResolution) {
   const {draft} = context;
   const resolution = interpretResolution(
+    task,
     context,
     task.refineResolution?.(context, scanResolution) ?? scanResolution,
   );
