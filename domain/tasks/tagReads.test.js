@@ -5,8 +5,9 @@ import {encodeSgtin} from '../../dev/encodeSgtin.js';
 import {resolveScan} from '../scanning/resolveScan.js';
 import {encodeStockCode} from '../scanning/stockCode.js';
 import RecordStore from '../state/RecordStore.js';
+import {applyScan} from './applyScan.js';
 import {countTask} from './binTasks.js';
-import {applyScan, createDraft, removeLine} from './scanTask.js';
+import {createDraft, removeLine} from './scanTask.js';
 import {summarizeTagReads} from './tagReads.js';
 
 const ITEM_TAG = 'E28011700000020F00000001';

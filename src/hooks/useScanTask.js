@@ -1,9 +1,6 @@
 import {getDateInZone} from '@aisleworks/domain/dates.js';
-import {
-  applyScan,
-  createDraft,
-  evaluateDraft,
-} from '@aisleworks/domain/tasks/scanTask.js';
+import {applyScan} from '@aisleworks/domain/tasks/applyScan.js';
+import {createDraft, evaluateDraft} from '@aisleworks/domain/tasks/scanTask.js';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
