@@ -12,11 +12,8 @@ const permission = 'receive';
 
 /** Returns a module entry whose component receives `kind` (returnKinds.js) as a prop. */
 function createEntry(kind, component, name) {
-  return {
-    name,
-    permission,
-    component: props => createElement(component, {...props, kind}),
-  };
+  const BoundComponent = props => createElement(component, {...props, kind});
+  return {name, permission, component: BoundComponent};
 }
 
 export default {
