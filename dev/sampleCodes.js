@@ -1,5 +1,6 @@
 import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/purchasing/purchaseOrders.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/sales/salesOrders.js';
+import {DEMO_GTINS, SCAN_SAMPLES} from './demo/scanSamples.js';
 
 const MAX_CODES_PER_GROUP = 40;
 
@@ -14,6 +15,9 @@ export async function listSampleCodes(db, warehouseId) {
     selectCodes(table, 'number', 'status')
       .where({warehouseId})
       .whereIn('status', statuses);
+  const demoBarcode = await db('item_barcodes')
+    .whereIn('barcode', Object.values(DEMO_GTINS))
+    .first();
   return {
     Orders: [
       ...(await selectOrders('purchase_orders', OPEN_PURCHASE_ORDER_STATUSES)),
@@ -27,9 +31,14 @@ export async function listSampleCodes(db, warehouseId) {
       warehouseId,
       deleted: false,
     }),
-    Lots: await selectCodes('stock_balances', 'lotOrSerial', 'items.name')
+    'Lots and serials': await selectCodes(
+      'stock_balances',
+      'lotOrSerial',
+      'items.name',
+    )
       .distinct()
       .join('items', 'items.id', 'itemId')
       .whereNot({lotOrSerial: ''}),
+    'GS1 and RFID': demoBarcode ? SCAN_SAMPLES : [],
   };
 }

@@ -29,6 +29,7 @@ test('the production build prints true-size pages that scan back, also offline',
     [bin, 4, 2],
     [item, 4, 6],
   ]) {
+    await app.page.bringToFront();
     await app.page.evaluate(() => delete window.printedHtml);
     await app.scanCodes(record.sku ?? record.code);
     await app.waitForText(record.name ?? record.code);
@@ -38,6 +39,7 @@ test('the production build prints true-size pages that scan back, also offline',
     await app.pressButton('Print');
 
     const html = await app.page.waitForFunction(() => window.printedHtml);
+    await printPage.bringToFront();
     await printPage.setContent(await html.jsonValue());
     const pdf = await printPage.pdf({preferCSSPageSize: true});
     const mediaBox = `/MediaBox [0 0 ${width * POINTS_PER_INCH} ${height * POINTS_PER_INCH}]`;

@@ -2,6 +2,7 @@ import {
   copyCountField,
   countLabels,
 } from '@aisleworks/domain/labels/printJobs.js';
+import {memoize} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import AppText from '../../../components/AppText.jsx';
@@ -33,9 +34,12 @@ export default function PrintDialog({
   const builders = useLabelBuilders();
   const {settings, needsSetup, sendJobs} = usePrinter();
   const settingsSchema = getPrinterFieldsSchema(needsSetup);
+  const getLabels = memoize(values => buildLabels(builders, values), {
+    getCacheKey: ({copyCount, ...options}) => JSON.stringify(options),
+  });
 
   function buildJob(values) {
-    const labels = buildLabels(builders, values);
+    const labels = getLabels(values);
     const firstTitle = labels[0].title;
     return {
       title:
