@@ -1,3 +1,5 @@
+import {formatDate} from './format.js';
+
 /** A refusal whose `message` can be shown to the user. `status` is its HTTP status. */
 export class DomainError extends Error {
   constructor({status, code, message, details}) {
@@ -16,14 +18,14 @@ export class DomainError extends Error {
 /**
  * Returns a factory `(code, details) => DomainError` for a catalog of `{CODE: [status, template]}`.
  * Templates use the i18next placeholder syntax, so a locale can override them by code.
+ * A placeholder whose name ends in `Date` is formatted as a calendar date.
  * `details.field` names the form field that the error belongs to.
  */
 export function defineErrors(catalog) {
   return (code, details = {}) => {
     const [status, template] = catalog[code];
-    const message = template.replace(
-      /{{(\w+)}}/g,
-      (match, name) => details[name],
+    const message = template.replace(/{{(\w+)}}/g, (match, name) =>
+      name.endsWith('Date') ? formatDate(details[name]) : details[name],
     );
     return new DomainError({status, code, message, details});
   };
