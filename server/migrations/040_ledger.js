@@ -51,7 +51,7 @@ export function up(db) {
       INDEX (txnId),
       INDEX ledger_entries_item (itemId, warehouseId),
       INDEX ledger_entries_lot (itemId, lotOrSerial),
-      INDEX ledger_entries_ref (refId),
+      INDEX ledger_entries_ref (refId, type),
       INDEX (postedAt),
       FOREIGN KEY (itemId) REFERENCES items (id),
       FOREIGN KEY (fromBinId) REFERENCES bins (id),

@@ -1,7 +1,10 @@
 import {LOT_FILTERS} from './repository.js';
 
-export default {
-  name: 'heldLots',
+export default ['expiring', 'held'].map(filter => ({
+  name: `${filter}Lots`,
   permission: 'manage',
-  selectRows: db => db('lots').select('itemId').modify(LOT_FILTERS.held.apply),
-};
+  selectRows: (db, {warehouseId}, today) =>
+    db('lots')
+      .select('itemId')
+      .modify(LOT_FILTERS[filter].apply, {warehouseId, today}),
+}));

@@ -5,7 +5,6 @@ import {queryInChunks} from '../../database/bulk.js';
 import {applySearch, fetchPage} from '../../records/paging.js';
 import {
   createUserNameLookup,
-  getLookupSql,
   LINE_ITEM_LOOKUPS,
   selectColumns,
 } from '../../records/rows.js';
@@ -21,12 +20,6 @@ const LOT_VIEW = {
   },
 };
 
-const SEARCH_EXPRESSIONS = [
-  'lots.lotOrSerial COLLATE utf8mb4_unicode_ci',
-  getLookupSql('lots', LINE_ITEM_LOOKUPS.sku),
-  getLookupSql('lots', LINE_ITEM_LOOKUPS.itemName),
-];
-
 const ON_HAND_SQL = `(SELECT COALESCE(SUM(qty), 0) FROM stock_balances AS balance
   WHERE balance.itemId = lots.itemId AND balance.lotOrSerial = lots.lotOrSerial AND warehouseId = ?)`;
 
@@ -39,7 +32,13 @@ export const LOT_FILTERS = {
     apply: (query, {warehouseId, today}) =>
       query
         .where('expiryDate', '<=', addDays(today, EXPIRY_WARNING_DAY_COUNT))
-        .whereRaw(`${ON_HAND_SQL} > 0`, [warehouseId]),
+        // A semijoin can start from the balances, and so skip the used-up lots of past years.
+        .whereIn(LOT_KEY_COLUMNS, balances =>
+          balances
+            .select(LOT_KEY_COLUMNS)
+            .from('stock_balances')
+            .where({warehouseId}),
+        ),
     order: {columns: ['lots.expiryDate', ...KEY_ORDER]},
   },
   held: {
@@ -64,7 +63,26 @@ export async function getDescribedLot(db, stock) {
   return lot;
 }
 
-export function listLots(
+/** Returns the condition that `search` matches a lot's code, or its item's SKU or name. */
+async function buildSearchCondition(db, search) {
+  // Items are matched first, because a subquery per lot would keep the condition off the index.
+  const itemIds = await db('items')
+    .whereNot({tracking: 'none'})
+    .modify(applySearch, ['sku', 'name'], search)
+    .pluck('id');
+  return query =>
+    query
+      .whereIn('itemId', itemIds)
+      .orWhere(codeMatch =>
+        applySearch(
+          codeMatch,
+          ['lots.lotOrSerial COLLATE utf8mb4_unicode_ci'],
+          search,
+        ),
+      );
+}
+
+export async function listLots(
   db,
   {filter, itemId, warehouseId, today, ...pageQuery},
 ) {
@@ -73,6 +91,8 @@ export function listLots(
     .select(db.raw(`${ON_HAND_SQL} AS qtyOnHand`, [warehouseId]))
     .where(itemId ? {itemId} : {})
     .modify(apply, {warehouseId, today});
-  applySearch(query, SEARCH_EXPRESSIONS, pageQuery.search);
+  if (pageQuery.search) {
+    query.where(await buildSearchCondition(db, pageQuery.search));
+  }
   return fetchPage(query, order, pageQuery);
 }

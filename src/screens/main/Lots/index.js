@@ -23,7 +23,7 @@ export default {
     {name: 'Trace', component: TraceScreen, permission},
   ],
   manageEntries: [
-    createListEntry('expiring', 'calendar-alert-outline'),
+    createListEntry('expiring', 'calendar-alert-outline', 'expiringLots'),
     createListEntry('held', 'lock-outline', 'heldLots'),
     createListEntry('all', 'source-branch'),
   ],
