@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import {memoize} from 'es-toolkit';
 
+const MILLISECONDS_PER_QUARTER_HOUR = 15 * 60_000;
+
 const getDateFormat = memoize(
   timeZone =>
     new Intl.DateTimeFormat('en-US', {
@@ -21,6 +23,15 @@ export function getDateInZone(timestamp, timeZone) {
 
 export function addDays(date, dayCount) {
   return dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD');
+}
+
+/** Returns the first instant of the calendar `date` in `timeZone`. Zone offsets are quarter hours. */
+export function getStartOfDay(date, timeZone) {
+  let time = Date.parse(addDays(date, -1));
+  while (getDateInZone(time, timeZone) < date) {
+    time += MILLISECONDS_PER_QUARTER_HOUR;
+  }
+  return new Date(time);
 }
 
 export function isTimeZone(timeZone) {

@@ -1,0 +1,104 @@
+import {getDateInZone} from '@aisleworks/domain/dates.js';
+import {dateRangeSchema} from '@aisleworks/domain/exchange/accounting.js';
+import {dateField, idField} from '@aisleworks/domain/fields.js';
+import {
+  ACTIVITY_DAY_COUNT,
+  ACTIVITY_TYPES,
+} from '@aisleworks/domain/overview/figures.js';
+import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {z} from 'zod';
+import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
+import {warehouseRepository} from '../warehouses/repository.js';
+import {countDailyActivity, listDayActivity} from './activity.js';
+import {listDevices} from './devices.js';
+import {
+  countLateRecords,
+  countOrderStages,
+  countShortages,
+  sumQuotePipeline,
+} from './figures.js';
+import * as schemas from './schemas.js';
+import {listValuation, sumStockValue, sumValuation} from './valuation.js';
+
+/** Each figure has its own route, so that a slow one delays no other. */
+const REPORTS = {
+  '/overview/orders': {
+    summary: 'Count unfinished sales, purchase and work orders by stage',
+    resultSchema: schemas.orderStagesSchema,
+    read: countOrderStages,
+  },
+  '/overview/late': {
+    summary: 'Count late orders and overdue rental units',
+    resultSchema: schemas.lateCountsSchema,
+    read: countLateRecords,
+  },
+  '/overview/shortages': {
+    summary: 'Count the items of the planning list',
+    resultSchema: schemas.shortagesSchema,
+    read: countShortages,
+  },
+  '/overview/quotes': {
+    summary: 'Count and total open quotes by status',
+    resultSchema: schemas.quotePipelineSchema,
+    read: sumQuotePipeline,
+  },
+  '/overview/stock-value': {
+    summary: 'Read the current stock value of all warehouses',
+    resultSchema: schemas.stockValueSchema,
+    read: sumStockValue,
+  },
+  '/overview/activity': {
+    summary: `Count receipts and shipments on the ${ACTIVITY_DAY_COUNT} days up to a date, by default today`,
+    querystring: z.object({to: dateField.optional()}),
+    resultSchema: schemas.dailyActivitySchema,
+    read: countDailyActivity,
+  },
+  '/overview/transactions': {
+    summary: 'List the receipts or shipments of one day',
+    querystring: pageQuerySchema
+      .omit({search: true})
+      .extend({type: z.enum(ACTIVITY_TYPES), date: dateField}),
+    resultSchema: createPageSchema(schemas.activityRowSchema),
+    read: listDayActivity,
+  },
+  '/overview/devices': {
+    summary: 'List signed-in devices, least recently synced first',
+    querystring: pageQuerySchema,
+    resultSchema: schemas.devicePageSchema,
+    read: listDevices,
+  },
+  '/valuation': {
+    summary:
+      'List opening stock, movements and closing stock per item, for all warehouses',
+    querystring: dateRangeSchema.safeExtend(pageQuerySchema.shape),
+    resultSchema: createPageSchema(schemas.valuationRowSchema),
+    read: listValuation,
+  },
+  '/valuation/totals': {
+    summary: 'Total the stock valuation of a period',
+    querystring: dateRangeSchema,
+    resultSchema: schemas.valuationTotalsSchema,
+    read: sumValuation,
+  },
+};
+
+export default function registerOverviewRoutes(app) {
+  const {db} = app;
+  for (const [url, report] of Object.entries(REPORTS)) {
+    const {summary, querystring = z.object({}), resultSchema, read} = report;
+    app.get(url, {
+      config: {permission: 'manage'},
+      schema: {
+        summary,
+        querystring: querystring.safeExtend({warehouseId: idField.optional()}),
+        response: {200: resultSchema},
+      },
+      async handler({user, query}) {
+        const warehouseId = resolveWarehouseId(user, query.warehouseId);
+        const {timeZone} = await warehouseRepository.getById(db, warehouseId);
+        const today = getDateInZone(Date.now(), timeZone);
+        return read(db, {warehouseId, timeZone, today}, query);
+      },
+    });
+  }
+}

@@ -1,0 +1,77 @@
+import {dateField, idField, timestampField} from '@aisleworks/domain/fields.js';
+import {ORDER_STAGES} from '@aisleworks/domain/overview/figures.js';
+import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/sales/quotes.js';
+import {mapValues} from 'es-toolkit';
+import {z} from 'zod';
+import {createPageSchema} from '../../records/paging.js';
+
+export const orderStagesSchema = z.object(
+  mapValues(ORDER_STAGES, stages => z.object(mapValues(stages, () => z.int()))),
+);
+
+export const lateCountsSchema = z.object({
+  ...mapValues(ORDER_STAGES, () => z.int()),
+  rentalUnits: z.int(),
+});
+
+export const shortagesSchema = z.object({itemCount: z.int()});
+
+export const stockValueSchema = z.object({
+  stockValue: z.number(),
+  itemCount: z.int(),
+});
+
+export const quotePipelineSchema = z.object({
+  stages: z.array(
+    z.object({
+      status: z.enum(OPEN_QUOTE_STATUSES),
+      quoteCount: z.int(),
+      total: z.number(),
+    }),
+  ),
+});
+
+export const dailyActivitySchema = z.object({
+  days: z.array(
+    z.object({date: dateField, receiptCount: z.int(), shipmentCount: z.int()}),
+  ),
+});
+
+export const activityRowSchema = z.object({
+  id: idField,
+  refId: idField,
+  orderNumber: z.string(),
+  partnerName: z.string(),
+  userName: z.string(),
+  itemCount: z.int(),
+  postedAt: timestampField,
+});
+
+export const devicePageSchema = createPageSchema(
+  z.object({
+    id: z.string(),
+    deviceName: z.string(),
+    userName: z.string(),
+    lastSyncAt: timestampField,
+    unsentCount: z.int(),
+  }),
+).extend({deviceCount: z.int()});
+
+export const valuationTotalsSchema = z.object({
+  openingValue: z.number(),
+  inValue: z.number(),
+  outValue: z.number(),
+  closingValue: z.number(),
+});
+
+export const valuationRowSchema = z.object({
+  itemId: idField,
+  sku: z.string(),
+  itemName: z.string(),
+  uom: z.string(),
+  openingQty: z.number(),
+  inQty: z.number(),
+  outQty: z.number(),
+  closingQty: z.number(),
+  ...valuationTotalsSchema.shape,
+});

@@ -1,0 +1,110 @@
+import {addDays, getStartOfDay} from '@aisleworks/domain/dates.js';
+import {keyBy} from 'es-toolkit';
+import {applySearch, fetchPage} from '../../records/paging.js';
+import {valuationRowSchema} from './schemas.js';
+
+// The average cost is shared by all warehouses, so the valuation covers the whole company.
+
+const EXPORT_PAGE_SIZE = 2000;
+
+// A move between bins, such as a rental check-out, changes neither quantity nor value.
+const QTY_CHANGE_SQL = 'qty * ((fromBinId IS NULL) - (toBinId IS NULL))';
+
+export const VALUATION_COLUMNS = Object.keys(
+  valuationRowSchema.omit({itemId: true}).shape,
+);
+
+function getPeriod(timeZone, {from, to}) {
+  return {
+    start: getStartOfDay(from, timeZone),
+    end: getStartOfDay(addDays(to, 1), timeZone),
+  };
+}
+
+export function sumStockValue(db) {
+  return db('item_valuations')
+    .where('qty', '>', 0)
+    .first(
+      db.raw(
+        'COALESCE(SUM(stockValue), 0) AS stockValue, COUNT(*) AS itemCount',
+      ),
+    );
+}
+
+/** Works back from the current value, in one statement, so that a recent period reads few entries. */
+export async function sumValuation(db, {timeZone}, dateRange) {
+  const [[totals]] = await db.raw(
+    `SELECT stockValue - laterChange - inValue + outValue AS openingValue, inValue, outValue,
+       stockValue - laterChange AS closingValue
+     FROM (SELECT COALESCE(SUM(stockValue), 0) AS stockValue FROM item_valuations) AS stock,
+       (SELECT COALESCE(SUM(valueChange), 0) AS laterChange
+        FROM ledger_entries WHERE postedAt >= :end) AS later,
+       (SELECT COALESCE(SUM(GREATEST(valueChange, 0)), 0) AS inValue,
+          COALESCE(SUM(GREATEST(-valueChange, 0)), 0) AS outValue
+        FROM ledger_entries WHERE postedAt >= :start AND postedAt < :end) AS movements`,
+    getPeriod(timeZone, dateRange),
+  );
+  return totals;
+}
+
+function buildSumsSql(suffix, changeSql) {
+  return `SUM(IF(postedAt < :start, ${changeSql}, 0)) AS opening${suffix},
+    SUM(IF(postedAt >= :start AND fromBinId IS NULL, ${changeSql}, 0)) AS in${suffix},
+    SUM(IF(postedAt >= :start AND toBinId IS NULL, -${changeSql}, 0)) AS out${suffix},
+    SUM(${changeSql}) AS closing${suffix}`;
+}
+
+/** Returns a page of the items that had stock at the start of the period or moved during it. */
+export async function listValuation(db, {timeZone}, filters) {
+  const {start, end} = getPeriod(timeZone, filters);
+  const selectEntries = () => db('ledger_entries').where('postedAt', '<', end);
+  if (!(await selectEntries().first('id'))) {
+    return {data: [], nextCursor: null};
+  }
+  const openingAndMovedQty = selectEntries()
+    .whereRaw('itemId = items.id')
+    .select(
+      db.raw(
+        `SUM(IF(postedAt < ?, ${QTY_CHANGE_SQL}, ABS(${QTY_CHANGE_SQL})))`,
+        [start],
+      ),
+    );
+  const page = await fetchPage(
+    db('items')
+      .select({itemId: 'id', sku: 'sku', itemName: 'name', uom: 'uom'})
+      .modify(applySearch, ['sku', 'name'], filters.search)
+      .whereRaw('? > 0', [openingAndMovedQty]),
+    {columns: ['skuKey']},
+    filters,
+  );
+  const sums = await selectEntries()
+    .whereIn(
+      'itemId',
+      page.data.map(item => item.itemId),
+    )
+    .groupBy('itemId')
+    .select(
+      'itemId',
+      db.raw(buildSumsSql('Qty', QTY_CHANGE_SQL), {start}),
+      db.raw(buildSumsSql('Value', 'valueChange'), {start}),
+    );
+  const sumsByItemId = keyBy(sums, row => row.itemId);
+  return {
+    ...page,
+    data: page.data.map(item => ({...item, ...sumsByItemId[item.itemId]})),
+  };
+}
+
+export async function* generateValuationRows(db, warehouse, {from, to}) {
+  let cursor;
+  do {
+    const page = await listValuation(db, warehouse, {
+      from,
+      to,
+      cursor,
+      limit: EXPORT_PAGE_SIZE,
+    });
+    yield* page.data;
+    cursor = page.nextCursor;
+  } while (cursor);
+}
