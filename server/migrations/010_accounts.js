@@ -50,7 +50,7 @@ export function up(db) {
       tokenHash ${HASH} NOT NULL PRIMARY KEY,
       userId ${ID} NOT NULL,
       createdAt ${TIMESTAMP} NOT NULL,
-      lastUsedAt ${TIMESTAMP} NOT NULL,
+      lastUsedAt ${TIMESTAMP},
       deviceName VARCHAR(255),
       lastSyncAt ${TIMESTAMP},
       unsentCount INT NOT NULL DEFAULT 0,

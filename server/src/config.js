@@ -27,6 +27,14 @@ const configSchema = z
     WEBHOOK_ALLOWED_ADDRESSES: z
       .string()
       .transform(list => list.split(',').map(address => address.trim()))
+      .pipe(
+        z.array(
+          z.union(
+            [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+            'Set it to IP addresses or CIDR ranges, separated by commas.',
+          ),
+        ),
+      )
       .default([]),
   })
   .refine(config => !config.TLS_CERT_FILE === !config.TLS_KEY_FILE, {

@@ -26,6 +26,8 @@ const STATUS_STYLES = {
   repair: ['warning', 'wrench-outline'],
   overdue: ['danger', 'alert-outline'],
   pending: ['warning', 'progress-clock'],
+  delivered: ['success', 'check'],
+  failed: ['danger', 'alert-circle-outline'],
   waiting: ['neutral', 'timer-sand'],
   held: ['info', 'account-clock-outline'],
   deleted: ['danger', 'delete-outline'],

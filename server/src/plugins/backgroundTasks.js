@@ -1,29 +1,5 @@
+import {runWithLease} from '../database/leases.js';
 import {loadModuleExports} from '../loadModules.js';
-
-const LEASE_DURATION_MS = 2 * 60_000;
-
-async function runJobWithLease(app, {name, run}) {
-  const {db} = app;
-  await db('job_leases')
-    .insert({name, expiresAt: new Date(0)})
-    .onConflict('name')
-    .ignore();
-  const expiresAt = new Date(Date.now() + LEASE_DURATION_MS);
-  if (
-    await db('job_leases')
-      .where({name})
-      .where('expiresAt', '<=', new Date())
-      .update({expiresAt})
-  ) {
-    try {
-      await run(app);
-    } finally {
-      await db('job_leases')
-        .where({name, expiresAt})
-        .update({expiresAt: new Date()});
-    }
-  }
-}
 
 /**
  * Adds `app.runInBackground(name, task)`, which shutdown waits for, and schedules each module's
@@ -49,7 +25,10 @@ export async function registerBackgroundTasks(app) {
   app.addHook('onListen', async () => {
     timers = jobs.map(job =>
       setInterval(
-        () => app.runInBackground(job.name, () => runJobWithLease(app, job)),
+        () =>
+          app.runInBackground(job.name, () =>
+            runWithLease(app.db, job.name, () => job.run(app)),
+          ),
         job.intervalMs,
       ),
     );

@@ -1,6 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import {AppState, Platform} from 'react-native';
+import {AppState, Clipboard, Platform} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import files from './files.js';
 import printing from './printing.js';
@@ -36,6 +36,7 @@ export default {
     };
   },
 
+  copyText: async text => Clipboard.setString(text),
   files,
   ...scanning,
   ...printing,

@@ -27,6 +27,7 @@ export default {
       );
   },
 
+  copyText: text => navigator.clipboard.writeText(text),
   files,
   ...scanning,
   ...printing,

@@ -7,14 +7,13 @@ export function hashSecret(secret) {
   return createHash('sha256').update(secret).digest('hex');
 }
 
-export async function issueToken(trx, userId) {
+export async function issueToken(trx, userId, {lastUsedAt = new Date()} = {}) {
   const token = randomBytes(32).toString('base64url');
-  const now = new Date();
   await trx('auth_tokens').insert({
     tokenHash: hashSecret(token),
     userId,
-    createdAt: now,
-    lastUsedAt: now,
+    createdAt: new Date(),
+    lastUsedAt,
   });
   return token;
 }
@@ -31,7 +30,7 @@ export async function authenticateToken(db, token) {
     return null;
   }
   const {lastUsedAt, ...user} = row;
-  const idleMs = Date.now() - lastUsedAt;
+  const idleMs = Date.now() - (lastUsedAt ?? 0);
   if (user.kind === 'person' && idleMs > TOKEN_IDLE_TIMEOUT_MS) {
     return null;
   }
