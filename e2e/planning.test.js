@@ -17,7 +17,7 @@ async function makeSuggestion(app, listName, componentCodes) {
   await app.pressButton(/^Draft work order/);
   await app.pressButton(/^Review WO/);
   await app.pressButton('Release work order');
-  await app.pressButton('Issue components');
+  await app.pressButton('Issue');
   await app.waitForText('Scan a bin or component');
   await app.scanCodes(...componentCodes);
   await app.pressButton('Confirm issue');

@@ -41,7 +41,7 @@ test('components are issued and returned, and serials reported, while offline', 
   await app.openTile('Work Orders');
   await app.waitForText('1 component short');
   await app.scanCodes(order.number);
-  await app.pressButton('Issue components');
+  await app.pressButton('Issue');
   await app.waitForText('Scan a bin or component');
   await app.scanCodes(pump.barcode);
   await app.waitForText('Wrong item');
@@ -61,7 +61,7 @@ test('components are issued and returned, and serials reported, while offline', 
 
   await app.pressButton('Report output');
   await app.waitForText('Scan a new serial or a bin');
-  await app.scanCodes(pump.barcode, 'SN-1');
+  await app.scanCodes('SN-1');
   await app.pressButton('Assign serial numbers');
   await app.pressButton('Assign');
   await app.waitForQuantity('This output', 2);
@@ -125,6 +125,6 @@ test('a manager drafts, compares and releases revisions, then releases a work or
   await app.captureScreenshots('work-order-form');
   await app.pressButton('Save');
   await app.pressButton('Release work order');
-  await app.findButton('Issue components').waitFor();
+  await app.findButton('Issue').waitFor();
   await app.waitForQuantity('Required', 15);
 });

@@ -22,6 +22,8 @@ export function listIssuedRows({state, draft, refId}) {
 }
 
 export const componentReturnTask = {
+  hasIndependentLots: true,
+
   buildTransaction: ({draft, refId}) => ({
     type: 'return',
     refType: 'workOrder',

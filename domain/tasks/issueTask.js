@@ -4,10 +4,9 @@ import {PICKABLE_BIN_KINDS} from '../masterData/bins.js';
 import {createProductionError} from '../production/errors.js';
 import {getQtyToIssue} from '../production/workOrders.js';
 import {createStockError, describeStock} from '../stock/errors.js';
-import {mergeLines} from '../stock/lines.js';
 import {createTaskError} from './errors.js';
 import {listPickSources, planPickSteps} from './pickPlan.js';
-import {findOnlyLot, getDraftLineKey} from './scanTask.js';
+import {findOnlyLot} from './scanTask.js';
 
 /**
  * Returns the components of `order` in walking order, with the draft's quantities, the `steps`
@@ -67,14 +66,6 @@ export function listUntrackedLines(rows) {
     }));
 }
 
-export function addDraftLines(draft, lines) {
-  return {
-    ...draft,
-    prompt: null,
-    lines: mergeLines([...draft.lines, ...lines], getDraftLineKey),
-  };
-}
-
 export function createNoStockError(item, lotOrSerial) {
   return createProductionError(
     'NO_COMPONENT_STOCK',
@@ -107,6 +98,8 @@ function getSourceBinId(context, {itemId, lotOrSerial}) {
 }
 
 export const issueTask = {
+  hasIndependentLots: true,
+
   // Scans above the requirement are accepted; the screen asks about them on confirmation.
   buildTransaction: ({draft, refId}) => ({
     type: 'issue',

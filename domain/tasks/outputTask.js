@@ -27,6 +27,8 @@ export function generateSerialLines({state, draft, refId}, count) {
 }
 
 export const outputTask = {
+  hasIndependentLots: true,
+
   // Output above the plan is accepted; the screen asks about it on confirmation.
   buildTransaction: ({draft, refId}) => ({
     type: 'output',

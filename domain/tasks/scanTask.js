@@ -3,6 +3,7 @@ import {DomainError} from '../errors.js';
 import {MAX_LINE_COUNT} from '../limits.js';
 import {createStockError} from '../stock/errors.js';
 import {evaluateStockTransaction} from '../stock/evaluateStockTransaction.js';
+import {mergeLines} from '../stock/lines.js';
 import {parseStockTransaction} from '../stock/transactionTypes.js';
 import {createTaskError} from './errors.js';
 import {markTagsCounted, removeLineTags} from './tagReads.js';
@@ -184,6 +185,15 @@ export function setStock(task, context, stock) {
 
 export function updateLine(task, context, line, changes) {
   return putLine(task, context, {...line, ...changes});
+}
+
+/** Returns the draft with complete `lines` merged into it. */
+export function addDraftLines(draft, lines) {
+  return {
+    ...draft,
+    prompt: null,
+    lines: mergeLines([...draft.lines, ...lines], getDraftLineKey),
+  };
 }
 
 export function removeLine(draft, line) {

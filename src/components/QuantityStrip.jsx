@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {formatQty} from '../utils/format.js';
-import {colors, metrics} from '../utils/theme.js';
+import {colors, metrics, tones} from '../utils/theme.js';
 import AppText from './AppText.jsx';
 import Touchable from './Touchable.jsx';
 
@@ -19,10 +19,12 @@ export default function QuantityStrip({values}) {
             {...(onPress && {onPress: () => onPress()})}
             aria-label={`${label} ${text}`}
             style={[styles.cell, onPress && styles.pressableCell]}>
-            <AppText variant="caption" style={styles.label}>
+            <AppText
+              variant="caption"
+              style={[styles.label, onPress && styles.link]}>
               {label}
             </AppText>
-            <AppText variant="section" style={onPress && styles.link}>
+            <AppText variant="section" color={onPress && tones.info.text}>
               {text}
             </AppText>
           </Cell>
@@ -49,5 +51,5 @@ const styles = StyleSheet.create({
     marginVertical: -4,
   },
   label: {fontSize: 12},
-  link: {textDecorationLine: 'underline', textDecorationStyle: 'dotted'},
+  link: {textDecorationLine: 'underline'},
 });

@@ -72,8 +72,9 @@ function selectPositions(db, {warehouseId, today}) {
 
 /** Selects the positions of active items for which `calculateShortfall` is positive. */
 export function selectShortPositions(db, scope) {
+  // Unlike `NOT deleted`, this keeps the scan of items on the primary key instead of the search index.
   return selectPositions(db, scope).whereRaw(
-    'NOT deleted AND reorderPoint > onHand + openPoQty + openWoQty - openSoQty',
+    'deleted IS NOT TRUE AND reorderPoint > onHand + openPoQty + openWoQty - openSoQty',
   );
 }
 

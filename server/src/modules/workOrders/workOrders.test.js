@@ -227,3 +227,16 @@ test('a return puts back only issued lots, at the cost that they were issued at'
   assert.deepEqual([issuedCost, components[0].qtyRemaining], [45, 5]);
   assert.equal((await reverseTransaction(issue)).body.code, 'EXCEEDS_ISSUED');
 });
+
+test('a completion without lines can be reversed on its own', async () => {
+  const {postOutput, readOrder} = await createScenario();
+  await postOutput(4);
+  const completion = await postOutput(undefined, {
+    lines: [],
+    completesStage: true,
+  });
+  assert.equal((await readOrder()).status, 'completed');
+  await reverseTransaction(completion);
+  const {status, qtyCompleted} = await readOrder();
+  assert.deepEqual([status, qtyCompleted], ['in_progress', 4]);
+});

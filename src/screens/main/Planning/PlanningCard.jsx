@@ -48,8 +48,6 @@ function PlanningCard({row, ...actionProps}) {
       subtitle={joinDetails(
         row.sku,
         t('reorderPoint', {qty: formatQty(row.reorderPoint)}),
-        t('projected', {qty: formatQty(row.projectedQty)}),
-        row.supplyType === 'buy' && row.supplierName,
       )}
       trailing={
         <Badge
@@ -86,6 +84,12 @@ function PlanningCard({row, ...actionProps}) {
           ],
         ]}
       />
+      <AppText variant="caption">
+        {joinDetails(
+          t('projected', {qty: formatQty(row.projectedQty), uom: row.uom}),
+          row.supplyType === 'buy' && row.supplierName,
+        )}
+      </AppText>
       {row.demands && <Requirement row={row} />}
       {row.draftPoQty > 0 && (
         <LinkRow

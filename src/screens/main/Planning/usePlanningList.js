@@ -13,6 +13,9 @@ export const LIST_URLS = {
 // The server plans again for every page, so pages are larger than those of other lists.
 const PAGE_SIZE = 200;
 
+// A bulk draft can write tens of thousands of order lines.
+const DRAFT_TIMEOUT_MS = 120_000;
+
 /** Reads one planning list, and drafts its suggestions. The selection outlasts searches. */
 export default function usePlanningList(list, {search, supplyType}) {
   const {runWrite, isWriting} = useWrite();
@@ -26,7 +29,11 @@ export default function usePlanningList(list, {search, supplyType}) {
 
   const draftSuggestions = useStableCallback(selection =>
     runWrite(
-      {url: '/planning/drafts', data: {list, ...selection}},
+      {
+        url: '/planning/drafts',
+        data: {list, ...selection},
+        timeout: DRAFT_TIMEOUT_MS,
+      },
       {
         onSuccess(body) {
           setSelectedIds(ids =>

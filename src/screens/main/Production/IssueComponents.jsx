@@ -1,11 +1,11 @@
 import {
-  addDraftLines,
   createNoStockError,
   issueTask,
   listComponentRows,
   listUntrackedLines,
   suggestIssueStock,
 } from '@aisleworks/domain/tasks/issueTask.js';
+import {addDraftLines} from '@aisleworks/domain/tasks/scanTask.js';
 import {sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';

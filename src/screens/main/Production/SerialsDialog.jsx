@@ -1,9 +1,9 @@
 import {MAX_LINE_COUNT} from '@aisleworks/domain/limits.js';
-import {addDraftLines} from '@aisleworks/domain/tasks/issueTask.js';
 import {
   generateSerialLines,
   getUnreportedQty,
 } from '@aisleworks/domain/tasks/outputTask.js';
+import {addDraftLines} from '@aisleworks/domain/tasks/scanTask.js';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import FormDialog from '../../../components/form/FormDialog.jsx';

@@ -21,6 +21,15 @@ export default function WorkOrderActions({order}) {
       record={order}
       name={number}
       deleteMessage={isAllowed('delete') && t('deleteMessage')}>
+      {order.status === 'in_progress' && order.issues.length > 0 && (
+        <AppButton
+          isCompact
+          variant="outline"
+          icon="keyboard-return"
+          label={t('return.title')}
+          onPress={() => navigation.navigate('ReturnComponents', {id})}
+        />
+      )}
       {isAllowed('edit') && (
         <AppButton
           isCompact

@@ -58,7 +58,7 @@ export default function WorkOrderListScreen({navigation, route}) {
     onPress: () => navigation.navigate('Boms'),
   };
   const createAction = isPermitted('manage') && {
-    label: t('new'),
+    label: t('newOrder'),
     onPress: () => navigation.navigate('WorkOrderForm', itemId && {itemId}),
   };
 

@@ -43,7 +43,7 @@ function TaskButtons({order, isIssued}) {
     <>
       <AppButton
         variant={isIssued ? 'outline' : 'primary'}
-        label={t('issue.title')}
+        label={t('issue.button')}
         onPress={() => navigation.navigate('IssueComponents', {id: order.id})}
       />
       <AppButton
@@ -57,7 +57,6 @@ function TaskButtons({order, isIssued}) {
 
 function WorkOrder({order, serverOrder}) {
   const {t} = useTranslation('production');
-  const navigation = useNavigation();
   const {isPermitted} = useSession();
   const {state} = useWarehouse();
   const rows = useComponentRows(order);
@@ -83,24 +82,13 @@ function WorkOrder({order, serverOrder}) {
         records={rows}
         getKey={row => row.itemId}
         renderRecord={row => <ComponentCard row={row} isClosed={isClosed} />}
+        footer={<WorkOrderActions order={order} />}
         header={
           <>
             <WorkOrderSummary order={order} serverOrder={serverOrder} />
-            <WorkOrderActions order={order} />
             <SectionTitle>{t('components')}</SectionTitle>
             {rows.length === 0 && (
               <Notice tone="warning" message={t('needsBom')} />
-            )}
-            {!isClosed && order.issues.length > 0 && (
-              <AppButton
-                isCompact
-                variant="outline"
-                icon="keyboard-return"
-                label={t('return.title')}
-                onPress={() =>
-                  navigation.navigate('ReturnComponents', {id: order.id})
-                }
-              />
             )}
           </>
         }
