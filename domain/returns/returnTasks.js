@@ -74,23 +74,11 @@ export const customerReturnTask = {
   },
 
   /** A replica drops a lot or serial that has left the warehouse, but the order still lists it. */
-  refineResolution(context, resolution) {
-    const {kind, value} = resolution;
-    const matches = ['unknown', 'ambiguous'].includes(kind)
-      ? listOrderShippedStock(context).filter(
-          stock => stock.lotOrSerial === value,
-        )
-      : [];
-    return matches.length === 1
-      ? {
-          kind: 'item',
-          value,
-          item: context.state.get('items', matches[0].itemId),
-          qty: 1,
-          lotOrSerial: value,
-          isLotMatch: true,
-        }
-      : resolution;
+  getImpliedPrompt(context, value) {
+    const matches = listOrderShippedStock(context).filter(
+      stock => stock.lotOrSerial === value,
+    );
+    return matches.length === 1 && {itemId: matches[0].itemId, qty: 1};
   },
 
   inferLot: (context, item) =>

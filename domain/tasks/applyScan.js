@@ -17,7 +17,8 @@ function interpretResolution(task, context, resolution) {
   const stock =
     draft.prompt ??
     (draftLine && {itemId: draftLine.itemId, qty: 1}) ??
-    (kind === 'unknown' && task.getImpliedPrompt?.(context, value));
+    (['unknown', 'ambiguous'].includes(kind) &&
+      task.getImpliedPrompt?.(context, value));
   // While tags wait at the prompt, a bulk read is in progress and an assumed tag is a real one.
   if (!stock || (epc && (!isEpcAssumed || stock.epcs))) {
     return resolution;
@@ -67,11 +68,7 @@ function scanItem(task, context, resolution) {
 /** Applies a result of `resolveScan` and returns `{draft, outcome}`, or throws a DomainError. */
 export function applyScan(task, context, scanResolution) {
   const {draft} = context;
-  const resolution = interpretResolution(
-    task,
-    context,
-    task.refineResolution?.(context, scanResolution) ?? scanResolution,
-  );
+  const resolution = interpretResolution(task, context, scanResolution);
   const {kind, value, epc} = resolution;
   if (epc && kind !== 'bin') {
     return applyTagRead(draft, resolution, tagDraft =>

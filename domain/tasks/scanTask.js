@@ -17,10 +17,8 @@ import {markTagsCounted, removeLineTags} from './tagReads.js';
  * - `scanBin(context, bin)`, optional: the changes to the draft.
  * - `inferLot(context, item, resolution)`, optional: the lot to use without asking.
  * - `expectsMore(context, item)`, optional: true keeps the serial prompt open after a serial.
- * - `refineResolution(context, resolution)`, optional: another resolution for a code that only the
- *   task knows.
- * - `getImpliedPrompt(context, value)`, optional: the stock that an unknown code is the lot or
- *   serial of.
+ * - `getImpliedPrompt(context, value)`, optional: the stock that an unknown or ambiguous code is
+ *   the lot or serial of.
  * `hasIndependentLots` says that no rule spans lots, so a scan is validated without the other lines.
  */
 
