@@ -83,3 +83,21 @@ export async function allocateDocumentNumber(trx, repository, prefix) {
   const [number] = await allocateDocumentNumbers(trx, repository, prefix, 1);
   return number;
 }
+
+/** Returns the number entered for `order` when it is free, or else its previous or a new number. */
+export async function resolveOrderNumber(
+  trx,
+  repository,
+  prefix,
+  {before, order},
+) {
+  await assertUnique(trx, repository, order, {
+    field: 'number',
+    label: 'Order number',
+  });
+  return (
+    order.number ??
+    before?.number ??
+    allocateDocumentNumber(trx, repository, prefix)
+  );
+}

@@ -4,11 +4,7 @@ import {
   PURCHASE_ORDER_ACTIONS,
 } from '@aisleworks/domain/purchasing/purchaseOrders.js';
 import {assertTotalInRange} from '@aisleworks/domain/sales/totals.js';
-import {
-  allocateDocumentNumber,
-  assertUnique,
-  loadReference,
-} from '../../records/references.js';
+import {loadReference, resolveOrderNumber} from '../../records/references.js';
 import {
   createRecord,
   deleteRecord,
@@ -41,13 +37,10 @@ async function completeOrder(trx, before, changes) {
     });
     assertTotalInRange(order.lines.map(getLineCosting));
   }
-  await assertUnique(trx, purchaseOrderRepository, order, {
-    field: 'number',
-    label: 'Order number',
+  order.number = await resolveOrderNumber(trx, purchaseOrderRepository, 'PO', {
+    before,
+    order,
   });
-  order.number ??=
-    before?.number ??
-    (await allocateDocumentNumber(trx, purchaseOrderRepository, 'PO'));
   return {...order, supplierName: supplier.name};
 }
 

@@ -4,10 +4,7 @@ import {
   SALES_ORDER_ACTIONS,
   UNSHIPPED_STATUSES,
 } from '@aisleworks/domain/sales/salesOrders.js';
-import {
-  allocateDocumentNumber,
-  assertUnique,
-} from '../../records/references.js';
+import {assertUnique, resolveOrderNumber} from '../../records/references.js';
 import {createRecord, updateRecord} from '../../records/saveRecords.js';
 import {mergeSalesChanges} from './mergeSalesChanges.js';
 import {salesOrderRepository} from './repository.js';
@@ -34,16 +31,13 @@ async function completeOrder(trx, user, before, changes) {
     assertDiscountAllowed(user, order.discountPct);
   }
   await assertUnique(trx, salesOrderRepository, order, {
-    field: 'number',
-    label: 'Order number',
-  });
-  await assertUnique(trx, salesOrderRepository, order, {
     field: 'externalId',
     label: 'The external ID',
   });
-  order.number ??=
-    before?.number ??
-    (await allocateDocumentNumber(trx, salesOrderRepository, 'SO'));
+  order.number = await resolveOrderNumber(trx, salesOrderRepository, 'SO', {
+    before,
+    order,
+  });
   return order;
 }
 

@@ -7,11 +7,7 @@ import {
   scaleComponents,
   WORK_ORDER_ACTIONS,
 } from '@aisleworks/domain/production/workOrders.js';
-import {
-  allocateDocumentNumber,
-  assertUnique,
-  loadReference,
-} from '../../records/references.js';
+import {loadReference, resolveOrderNumber} from '../../records/references.js';
 import {
   createRecord,
   deleteRecord,
@@ -58,13 +54,12 @@ async function buildOrder(trx, before, changes) {
     components: scaleComponents(order.components, order.qtyPlanned),
   });
   assertRequirementLimit(order);
-  await assertUnique(trx, workOrderRepository, order, {
-    field: 'number',
-    label: 'Order number',
-  });
-  order.number ??=
-    before?.number ??
-    (await allocateDocumentNumber(trx, workOrderRepository, WORK_ORDER_PREFIX));
+  order.number = await resolveOrderNumber(
+    trx,
+    workOrderRepository,
+    WORK_ORDER_PREFIX,
+    {before, order},
+  );
   return order;
 }
 
