@@ -13,6 +13,12 @@ export function normalizeText(text) {
   return text.normalize().replace(/\r\n?/g, '\n');
 }
 
+/** Returns true when `text`, after any apostrophes, would be refused as damaged by a spreadsheet. */
+export function resemblesDamage(text) {
+  const value = text.replace(/^'+/, '');
+  return SPREADSHEET_ERROR.test(value) || SCIENTIFIC_NOTATION.test(value);
+}
+
 function findTextError(text, type) {
   if (SPREADSHEET_ERROR.test(text)) {
     return MESSAGES.spreadsheetError(text);
@@ -25,11 +31,10 @@ function findTextError(text, type) {
 
 /**
  * Converts the cells of one file to the values of rows. A cell such as 1,234 or 01/02/2028 takes
- * the convention in `options`, or else the one that the file's other cells prove, or else the one in
- * the defaults of `resolveAmbiguousCells`. Errors go to `onError(row, column, message)`.
+ * the convention in `options`, or else the one that the file's other cells prove, or else the one that
+ * its delimiter implies. Errors go to `onError(row, column, message)`.
  */
 export default class CellParser {
-  ambiguousCells = [];
   provenConventions = new Set();
 
   constructor(options, onError) {
@@ -44,7 +49,10 @@ export default class CellParser {
     } else if (cell instanceof Date) {
       this.parseDateCell(row, column, type, cell);
     } else if (LOCALIZED_TYPES[type]) {
-      this.parseLocalizedCell(row, column, LOCALIZED_TYPES[type], cell);
+      this.parseLocalizedCell(row, column, type, cell);
+    } else if (cell[0] === "'" && resemblesDamage(cell)) {
+      // An apostrophe says that the value is meant as it is.
+      row[column] = cell.slice(1);
     } else {
       const error = findTextError(cell, type);
       if (error) {
@@ -75,7 +83,8 @@ export default class CellParser {
     }
   }
 
-  parseLocalizedCell(row, column, type, text) {
+  parseLocalizedCell(row, column, typeName, text) {
+    const type = LOCALIZED_TYPES[typeName];
     const readings = type.listReadings(text);
     const [first, second] = readings;
     if (first === undefined && second === undefined) {
@@ -86,19 +95,23 @@ export default class CellParser {
       row[column] = first ?? second;
       this.provenConventions.add(type.conventions[first === undefined ? 1 : 0]);
     } else {
-      this.ambiguousCells.push({row, column, type, text});
+      (row.ambiguousCells ??= []).push({column, typeName, text});
     }
   }
 
-  /** Call it after the file's last cell. */
-  resolveAmbiguousCells(defaults) {
-    for (const {row, column, type, text} of this.ambiguousCells.splice(0)) {
+  /** Call it for each row after the file's last cell. */
+  resolveAmbiguousCells(row, delimiter) {
+    const {ambiguousCells = []} = row;
+    delete row.ambiguousCells;
+    for (const {column, typeName, text} of ambiguousCells) {
+      const type = LOCALIZED_TYPES[typeName];
       const proven = type.conventions.filter(name =>
         this.provenConventions.has(name),
       );
       const convention =
         this.options[type.option] ??
-        (proven.length < 2 && (proven[0] ?? defaults[type.option]));
+        (proven.length < 2 &&
+          (proven[0] ?? type.getImpliedConvention?.(text, delimiter)));
       if (convention) {
         row[column] =
           type.listReadings(text)[type.conventions.indexOf(convention)];

@@ -1,6 +1,7 @@
 import {MESSAGES} from './messages.js';
 
-const PLAIN_INTEGER = /^\d+$/;
+const PLAIN_INTEGER = /^\d{1,15}$/;
+const MAX_NUMBER_LENGTH = 40;
 const CURRENCY_SYMBOL = /^[$€£¥]\s*|\s*[$€£¥]$/;
 
 const NOTATIONS = {
@@ -19,7 +20,7 @@ const NOTATIONS = {
 export const DECIMAL_SEPARATORS = Object.keys(NOTATIONS);
 
 function parseNotation(text, {pattern, groupSeparator}) {
-  return pattern.test(text)
+  return text.length <= MAX_NUMBER_LENGTH && pattern.test(text)
     ? Number(text.replace(groupSeparator, '').replace(',', '.'))
     : undefined;
 }
@@ -29,6 +30,10 @@ export const NUMBER_TYPE = {
   conventions: DECIMAL_SEPARATORS,
   describeInvalid: MESSAGES.invalidNumber,
   describeAmbiguous: MESSAGES.ambiguousNumber,
+
+  /** Programs that separate fields with commas write plain decimal points. */
+  getImpliedConvention: (text, delimiter) =>
+    delimiter?.startsWith(',') && !text.includes(',') && 'point',
 
   /** Returns the value of `text` under each convention, undefined where it is invalid. */
   listReadings(text) {

@@ -1,5 +1,9 @@
 import {formatBarcodeList} from '@aisleworks/domain/exchange/barcodeList.js';
-import {ADDRESS_COLUMN_NAMES} from '@aisleworks/domain/exchange/entities.js';
+import {resemblesDamage} from '@aisleworks/domain/exchange/CellParser.js';
+import {
+  ADDRESS_COLUMN_NAMES,
+  ENTITY_COLUMNS,
+} from '@aisleworks/domain/exchange/entities.js';
 import {mapKeys} from 'es-toolkit';
 import {bomRepository} from '../boms/repository.js';
 import {binRepository} from '../bins/repository.js';
@@ -70,7 +74,7 @@ function generateStockRows(db, warehouseId) {
 }
 
 /** `(db, warehouseId) => rows` for each entity, keyed by the columns of its import. */
-export const ENTITY_EXPORTERS = {
+const ENTITY_EXPORTERS = {
   suppliers: createExporter(supplierRepository),
   customers: createExporter(customerRepository),
   items: createExporter(itemRepository, {
@@ -110,3 +114,14 @@ export const ENTITY_EXPORTERS = {
     buildRows: order => (order.trackingNo ? order : []),
   }),
 };
+
+export async function* generateEntityRows(db, entity, warehouseId) {
+  for await (const row of ENTITY_EXPORTERS[entity](db, warehouseId)) {
+    for (const column in ENTITY_COLUMNS[entity]) {
+      if (typeof row[column] === 'string' && resemblesDamage(row[column])) {
+        row[column] = `'${row[column]}`;
+      }
+    }
+    yield row;
+  }
+}

@@ -18,7 +18,7 @@ import {CSV_RESPONSE, sendCsv} from '../../csv/sendCsv.js';
 import {getCompany} from '../company/repository.js';
 import {warehouseRepository} from '../warehouses/repository.js';
 import {generateAccountingRows, listDocuments} from './accounting.js';
-import {ENTITY_EXPORTERS} from './entities.js';
+import {generateEntityRows} from './entities.js';
 import {generateLedgerRows, LEDGER_COLUMNS} from './ledger.js';
 import {generateShipStationRows} from './shipStation.js';
 
@@ -156,7 +156,7 @@ export default function registerExportRoutes(app) {
     (warehouse, {params: {entity}}) => ({
       fileName: `${entity}.csv`,
       columns: Object.keys(ENTITY_COLUMNS[entity]),
-      rows: ENTITY_EXPORTERS[entity](app.db, warehouse.id),
+      rows: generateEntityRows(app.db, entity, warehouse.id),
     }),
   );
   registerCsvRoute(

@@ -1,4 +1,5 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+import {sumBy} from 'es-toolkit';
+import {countRows} from './PackedList.js';
 
 export const ROWS_PER_BATCH = 2000;
 
@@ -16,8 +17,31 @@ export function indexRecords(records, getKey) {
   return groups;
 }
 
-export function groupRows(rows, getKey) {
-  return [...indexRecords(rows, getKey).values()];
+/** Returns the groups of `rows` with equal keys, as a list that holds only unfinished groups in memory. */
+export async function groupRows(rows, getKey) {
+  const sizesByKey = new Map();
+  for await (const row of rows) {
+    const key = getKey(row);
+    sizesByKey.set(key, (sizesByKey.get(key) ?? 0) + 1);
+  }
+  const length = sizesByKey.size;
+  sizesByKey.forEach((size, key) => size === 1 && sizesByKey.delete(key));
+  return {
+    length,
+    async *[Symbol.asyncIterator]() {
+      const openGroups = new Map();
+      for await (const row of rows) {
+        const key = getKey(row);
+        const group = openGroups.get(key) ?? [];
+        if (group.push(row) < sizesByKey.get(key)) {
+          openGroups.set(key, group);
+        } else {
+          openGroups.delete(key);
+          yield group;
+        }
+      }
+    },
+  };
 }
 
 /** Returns the distinct non-empty values of `column`. */
@@ -25,21 +49,22 @@ export function listValues(rows, column) {
   return [...new Set(rows.map(row => row[column]).filter(Boolean))];
 }
 
-/**
- * Yields `entries` in batches of about ROWS_PER_BATCH rows, lets other requests run in between, and
- * calls `onProgress(fraction)`. An entry is a row, an array of rows, or a record with `lines`.
- */
-export async function* generateBatches(entries, onProgress) {
-  let start = 0;
+/** Yields the entries of `lists` in batches of about ROWS_PER_BATCH rows, and calls `onProgress(fraction)`. */
+export async function* generateBatches(lists, onProgress) {
+  const entryCount = sumBy(lists, list => list.length);
+  const batch = [];
+  let readCount = 0;
   let rowCount = 0;
-  for (const [index, entry] of entries.entries()) {
-    rowCount += (entry.lines ?? entry).length || 1;
-    if (rowCount >= ROWS_PER_BATCH || index === entries.length - 1) {
-      yield entries.slice(start, index + 1);
-      start = index + 1;
-      rowCount = 0;
-      await onProgress(start / entries.length);
-      await yieldToEventLoop();
+  for (const list of lists) {
+    for await (const entry of list) {
+      batch.push(entry);
+      readCount += 1;
+      rowCount += countRows(entry);
+      if (rowCount >= ROWS_PER_BATCH || readCount === entryCount) {
+        yield batch.splice(0);
+        rowCount = 0;
+        await onProgress(readCount / entryCount);
+      }
     }
   }
 }

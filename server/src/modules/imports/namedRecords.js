@@ -7,12 +7,15 @@ import {getNameKey, loadRecordIndex} from './partnerReferences.js';
  * which resolves to `findRecord(row)`: the stored record of that row, if any. Records that share a
  * name are told apart by `isExactMatch(record, row)`. `getScope(recordOrRow)` is a second part of the name.
  */
-export function createNameMatcher(
+export async function createNameMatcher(
   rows,
   {db, report},
   {repository, isExactMatch, getScope = () => ''},
 ) {
-  const fileExternalIds = new Set(listValues(rows, 'externalId'));
+  const fileExternalIds = new Set();
+  for await (const row of rows) {
+    fileExternalIds.add(row.externalId);
+  }
   const matchedIds = new Set();
   const claimExternalId = report.createDuplicateCheck('external ID');
   const firstRowsByName = new Map();

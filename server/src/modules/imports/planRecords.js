@@ -7,6 +7,7 @@ import {queryInChunks} from '../../database/bulk.js';
 import {saveRecords} from '../../records/saveRecords.js';
 import {generateBatches} from './batches.js';
 import {pickChanges} from './changes.js';
+import PackedList from './PackedList.js';
 
 function createUniquenessCheck({db, report}, {repository, uniqueField}) {
   const claimValue = report.createDuplicateCheck('value');
@@ -56,11 +57,11 @@ async function writeBatch(trx, user, repository, writes) {
 export async function planRecords(entries, context, definition) {
   const {user, report} = context;
   const checkUniqueness = createUniquenessCheck(context, definition);
-  const creations = [];
-  const updates = [];
+  const creations = new PackedList();
+  const updates = new PackedList();
   let unchangedCount = 0;
 
-  for await (const batch of generateBatches(entries, context.onProgress)) {
+  for await (const batch of generateBatches([entries], context.onProgress)) {
     const planEntry = await definition.prepareBatch(batch);
     const revisions = [];
     for (const entry of batch) {
@@ -95,10 +96,9 @@ export async function planRecords(entries, context, definition) {
       unchangedCount,
     },
     async write(trx, onProgress) {
-      // Scans wait for the locks on stored records, so those are taken last, in the postings' order.
-      updates.sort((left, right) => (left.id < right.id ? -1 : 1));
+      // Scans wait for the locks on stored records, so those are taken last.
       for await (const writes of generateBatches(
-        creations.concat(updates),
+        [creations, updates],
         onProgress,
       )) {
         await writeBatch(trx, user, definition.repository, writes);

@@ -94,6 +94,7 @@ export default function registerImportRoutes(app) {
       };
       const runImport = onProgress =>
         importFile(app.db, user, {
+          content: Buffer.alloc(0),
           ...request.params,
           ...request.body,
           options,

@@ -6,8 +6,6 @@ import {ENTITY_PLANNERS} from './entities/index.js';
 import {readRows} from './files/readRows.js';
 import ImportReport from './ImportReport.js';
 
-const SAMPLE_ROW_COUNT = 3;
-
 // One import at a time bounds a process's memory and connections.
 const importMutex = new Mutex();
 
@@ -15,7 +13,10 @@ async function runImport(db, user, {onProgress = () => {}, ...request}) {
   const {dryRun, includeLayout} = request.options;
   const report = new ImportReport({includeLayout});
   await warehouseRepository.getById(db, user.warehouseId);
-  const {layout, format, rows, imageRowCount} = await readRows(request, report);
+  const {layout, format, rows, sampleRows, imageRowCount} = await readRows(
+    request,
+    report,
+  );
   report.skipsConflicts = Boolean(format);
 
   async function planImport(trx) {
@@ -51,7 +52,10 @@ async function runImport(db, user, {onProgress = () => {}, ...request}) {
       .filter(name => !mappedHeaders.includes(name)),
     format: layout.format,
     ...(imageRowCount > 0 && {imageRowCount}),
-    ...(includeLayout && {layout, sampleRows: rows.slice(0, SAMPLE_ROW_COUNT)}),
+    ...(includeLayout && {
+      layout,
+      sampleRows: sampleRows.filter(row => !report.isSkipped(row)),
+    }),
   };
 }
 

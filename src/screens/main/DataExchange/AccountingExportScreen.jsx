@@ -46,10 +46,14 @@ function FileList({format, result: {files, options}}) {
       renderRecord={({part, from, to, documentCount, total}) => (
         <DownloadCard
           title={t('accounting.file', {part, count: files.length})}
-          subtitle={t('accounting.dateRange', {
-            from: formatDate(from),
-            to: formatDate(to),
-          })}
+          subtitle={
+            from === to
+              ? formatDate(from)
+              : t('accounting.dateRange', {
+                  from: formatDate(from),
+                  to: formatDate(to),
+                })
+          }
           exportName={format}
           fileName={`${format}-${options.from}-to-${options.to}-${part}.csv`}
           params={{...options, part}}>

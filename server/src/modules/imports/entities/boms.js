@@ -54,11 +54,15 @@ async function sortBoms({db, report}, boms) {
     const index = itemIds
       .slice(0, -1)
       .findLastIndex(id => bomsByItemId.has(id));
-    const {group, lines} = bomsByItemId.get(itemIds[index]);
+    const {rowNumbers, lines} = bomsByItemId.get(itemIds[index]);
     const lineIndex = lines.findIndex(
       line => line.componentItemId === itemIds[index + 1],
     );
-    report.addError(group[lineIndex], 'componentSku', error.message);
+    report.addError(
+      {rowNumber: rowNumbers[lineIndex]},
+      'componentSku',
+      error.message,
+    );
     return [];
   }
 }
@@ -67,8 +71,8 @@ export async function planBoms(rows, context) {
   const {db, user, report} = context;
   const counts = {createdCount: 0, updatedCount: 0, unchangedCount: 0};
   const changedBoms = [];
-  const groups = groupRows(rows, row => foldCase(row.parentSku ?? ''));
-  for await (const batch of generateBatches(groups, context.onProgress)) {
+  const groups = await groupRows(rows, row => foldCase(row.parentSku ?? ''));
+  for await (const batch of generateBatches([groups], context.onProgress)) {
     const resolveItem = await loadItemResolver(
       context,
       batch.flat(),
@@ -86,7 +90,11 @@ export async function planBoms(rows, context) {
       } else {
         counts[released ? 'updatedCount' : 'createdCount'] += 1;
         reportDeletedItems(report, bom.group, resolveItem);
-        changedBoms.push(bom);
+        changedBoms.push({
+          itemId: bom.itemId,
+          lines: bom.lines,
+          rowNumbers: bom.group.map(row => row.rowNumber),
+        });
       }
     }
   }
@@ -94,7 +102,7 @@ export async function planBoms(rows, context) {
   return {
     counts,
     async write(trx, onProgress) {
-      for await (const batch of generateBatches(sortedBoms, onProgress)) {
+      for await (const batch of generateBatches([sortedBoms], onProgress)) {
         await createReleasedBoms(
           trx,
           user,

@@ -81,15 +81,15 @@ function planOpportunity(
   return {row, before, values};
 }
 
-export function planOpportunities(rows, context) {
-  const loadMatcher = createNameMatcher(rows, context, {
+export async function planOpportunities(rows, context) {
+  const loadMatcher = await createNameMatcher(rows, context, {
     repository: opportunityRepository,
     getScope: getCustomerKey,
     isExactMatch: (opportunity, {stage, amount, note}) =>
       !hasChanges(opportunity, {stage, amount, note}),
   });
-  return planWithNewCustomers(context, newCustomersByKey =>
-    planRecords(groupRows(rows, getGroupKey), context, {
+  return planWithNewCustomers(context, async newCustomersByKey =>
+    planRecords(await groupRows(rows, getGroupKey), context, {
       repository: opportunityRepository,
       async prepareBatch(groups) {
         const batch = groups.flat();

@@ -86,7 +86,7 @@ const SALES_ORDERS = {
   buildOrder: values => ({...SALES_ORDER_DEFAULTS, ...values}),
 };
 
-const getNumberKey = ({number}) => foldCase(number);
+const getNumberKey = ({number}) => foldCase(number ?? '');
 
 function planOrder(orderRows, before, {user, report}, definition) {
   const {partnerRepository, resolvePartner} = definition;
@@ -148,46 +148,39 @@ function planOrder(orderRows, before, {user, report}, definition) {
 function createOrderPlanner(definition) {
   const {repository, partnerRepository, uniqueField} = definition;
   return (rows, context) =>
-    planWithNewCustomers(context, newCustomersByKey =>
-      planRecords(
-        groupRows(
-          rows.filter(row => row.number),
-          getNumberKey,
-        ),
-        context,
-        {
-          repository,
-          uniqueField,
-          async prepareBatch(groups) {
-            const batch = groups.flat();
-            const ordersByKey = indexRecords(
-              await repository.findByColumn(
-                context.db,
-                'number',
-                listValues(batch, 'number'),
-              ),
-              getNumberKey,
+    planWithNewCustomers(context, async newCustomersByKey =>
+      planRecords(await groupRows(rows, getNumberKey), context, {
+        repository,
+        uniqueField,
+        async prepareBatch(groups) {
+          const batch = groups.flat();
+          const ordersByKey = indexRecords(
+            await repository.findByColumn(
+              context.db,
+              'number',
+              listValues(batch, 'number'),
+            ),
+            getNumberKey,
+          );
+          const batchDefinition = {
+            ...definition,
+            resolveItem: await loadItemResolver(context, batch),
+            resolvePartner: await loadPartnerResolver(
+              context,
+              partnerRepository,
+              batch,
+              newCustomersByKey,
+            ),
+          };
+          return group =>
+            planOrder(
+              group,
+              ordersByKey.get(getNumberKey(group[0]))?.[0],
+              context,
+              batchDefinition,
             );
-            const batchDefinition = {
-              ...definition,
-              resolveItem: await loadItemResolver(context, batch),
-              resolvePartner: await loadPartnerResolver(
-                context,
-                partnerRepository,
-                batch,
-                newCustomersByKey,
-              ),
-            };
-            return group =>
-              planOrder(
-                group,
-                ordersByKey.get(getNumberKey(group[0]))?.[0],
-                context,
-                batchDefinition,
-              );
-          },
         },
-      ),
+      }),
     );
 }
 

@@ -20,6 +20,7 @@ import {
 } from '../../rentals/service.js';
 import {generateBatches} from '../batches.js';
 import {hasChanges, pickChanges} from '../changes.js';
+import PackedList from '../PackedList.js';
 import {loadPartnerResolver} from '../partnerReferences.js';
 import {loadItemResolver} from '../references.js';
 
@@ -101,8 +102,9 @@ async function writeEntries(trx, user, entries) {
 export async function planRentalUnits(rows, context) {
   const {pool, user, report} = context;
   const claimSerial = report.createDuplicateCheck('serial number');
-  const changedEntries = [];
-  for await (const batch of generateBatches(rows, context.onProgress)) {
+  const changedEntries = new PackedList();
+  let updatedCount = 0;
+  for await (const batch of generateBatches([rows], context.onProgress)) {
     const entries = await readEntries(batch, context, claimSerial);
     const resolveCustomer = await loadPartnerResolver(
       context,
@@ -130,11 +132,13 @@ export async function planRentalUnits(rows, context) {
       }
     });
     await checkCheckouts(context, entries);
-    changedEntries.push(
-      ...entries.filter(entry => entry.unit || entry.renewal),
-    );
+    for (const {unit, input, renewal, checkout} of entries) {
+      if (unit || renewal) {
+        changedEntries.push({input, renewal, checkout});
+        updatedCount += renewal ? 1 : 0;
+      }
+    }
   }
-  const updatedCount = changedEntries.filter(entry => entry.renewal).length;
   return {
     counts: {
       createdCount: changedEntries.length - updatedCount,
@@ -142,7 +146,7 @@ export async function planRentalUnits(rows, context) {
       unchangedCount: rows.length - changedEntries.length,
     },
     async write(trx, onProgress) {
-      for await (const batch of generateBatches(changedEntries, onProgress)) {
+      for await (const batch of generateBatches([changedEntries], onProgress)) {
         await writeEntries(trx, user, batch);
       }
     },

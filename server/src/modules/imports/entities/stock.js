@@ -8,7 +8,7 @@ import {decimalField} from '@aisleworks/domain/fields.js';
 import {getBalanceQty} from '@aisleworks/domain/stock/availability.js';
 import {evaluateStockTransaction} from '@aisleworks/domain/stock/evaluateStockTransaction.js';
 import {inboundLineSchema} from '@aisleworks/domain/stock/schemas.js';
-import {chunk, sortBy, uniqBy} from 'es-toolkit';
+import {chunk, uniqBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {queryInChunks} from '../../../database/bulk.js';
 import {
@@ -21,6 +21,7 @@ import {
 import {loadPostingState} from '../../ledger/loadPostingState.js';
 import {postAllOrThrow} from '../../ledger/postStockTransactions.js';
 import {generateBatches, groupRows, listValues} from '../batches.js';
+import PackedList from '../PackedList.js';
 import {loadBinResolver, loadItemResolver} from '../references.js';
 
 /** Marks the adjustments of imports, which do not count as movements. Stored data depends on it. */
@@ -195,19 +196,20 @@ async function writeTargets(trx, user, targets) {
 
 export async function planStock(rows, context) {
   // The rows of one lot or serial stay in one batch, where the stock rules see them together.
-  const groups = groupRows(
+  const groups = await groupRows(
     rows,
     row =>
       `${foldCase(row.sku ?? '')}\n${row.lotOrSerial ?? foldCase(row.bin ?? '')}`,
   );
-  const targetBatches = [];
-  for await (const batch of generateBatches(groups, context.onProgress)) {
-    targetBatches.push(
-      await checkTargets(await readTargets(batch.flat(), context), context),
-    );
+  const targets = new PackedList();
+  let updatedCount = 0;
+  for await (const batch of generateBatches([groups], context.onProgress)) {
+    const batchTargets = await readTargets(batch.flat(), context);
+    for (const {row, ...target} of await checkTargets(batchTargets, context)) {
+      targets.push(target);
+      updatedCount += target.storedQty > 0 ? 1 : 0;
+    }
   }
-  const targets = targetBatches.flat();
-  const updatedCount = targets.filter(target => target.storedQty > 0).length;
   return {
     counts: {
       createdCount: targets.length - updatedCount,
@@ -215,10 +217,7 @@ export async function planStock(rows, context) {
       unchangedCount: rows.length - targets.length,
     },
     async write(trx, onProgress) {
-      for await (const batch of generateBatches(
-        sortBy(targets, ['itemId']),
-        onProgress,
-      )) {
+      for await (const batch of generateBatches([targets], onProgress)) {
         await writeTargets(trx, context.user, batch);
       }
     },

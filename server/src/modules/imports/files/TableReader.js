@@ -14,6 +14,7 @@ import {
 import {MAX_IMPORT_ROW_COUNT} from '@aisleworks/domain/limits.js';
 import {maxBy} from 'es-toolkit';
 import {unescapeFormula} from '../../../csv/formulaEscaping.js';
+import PackedList from '../PackedList.js';
 
 const MAX_COLUMN_COUNT = 500;
 const MAX_SHEET_ROW_COUNT = 1_048_576;
@@ -39,7 +40,7 @@ const isFilled = cell => cleanCell(cell) !== '';
  * outside product's export an empty cell is undefined too, so that it never erases a stored value.
  */
 export default class TableReader {
-  rows = [];
+  rows = new PackedList();
   leadingRows = [];
   rowNumber = 0;
 
@@ -60,11 +61,10 @@ export default class TableReader {
     }
   }
 
-  finishReading(defaultConventions) {
+  finishReading() {
     if (!this.layout) {
       this.readLeadingRows();
     }
-    this.cellParser.resolveAmbiguousCells(defaultConventions);
   }
 
   readLeadingRows() {
@@ -133,12 +133,11 @@ export default class TableReader {
       throw createImportError('TOO_MANY_ROWS');
     }
     const row = {rowNumber: this.rowNumber};
-    this.rows.push(row);
+
     if (
       cells.length > this.fieldCount ||
       lastFilledIndex > this.lastHeaderIndex
     ) {
-      row.isMalformed = true;
       this.report.addError(row, null, MESSAGES.extraField);
       return;
     }
@@ -150,5 +149,6 @@ export default class TableReader {
         row[name] = null;
       }
     }
+    this.rows.push(row);
   }
 }

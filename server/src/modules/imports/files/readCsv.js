@@ -1,3 +1,4 @@
+import {isUtf8} from 'node:buffer';
 import {Readable} from 'node:stream';
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {
@@ -13,15 +14,8 @@ import Papa from 'papaparse';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 128 * 1024;
+const LINE_FEED = 0x0a;
 const MAX_ROW_LENGTH = 1024 * 1024;
-
-function decodeText(content) {
-  try {
-    return new TextDecoder('utf-8', {fatal: true}).decode(content);
-  } catch {
-    throw createFileError(MESSAGES.notUtf8);
-  }
-}
 
 /** Returns the text between the names in the header, which decimal commas and titles cannot mislead. */
 function findHeaderDelimiter(entity, text) {
@@ -38,20 +32,28 @@ function findHeaderDelimiter(entity, text) {
   return maxBy(candidates, candidate => candidate.score).delimiter;
 }
 
-async function* generateChunks(text) {
-  for (let start = 0, end; start < text.length; start = end) {
-    end = start + CHUNK_LENGTH + (text[start + CHUNK_LENGTH] === '\n' ? 1 : 0);
-    yield text.slice(start, end).replace(/\r\n?/g, '\n');
+/** Yields the text with line feeds as line ends. A chunk never ends inside a CRLF. */
+async function* generateChunks(content) {
+  const decoder = new TextDecoder();
+  for (let start = 0, end; start < content.length; start = end) {
+    end = start + CHUNK_LENGTH;
+    end += content[end] === LINE_FEED ? 1 : 0;
+    yield decoder
+      .decode(content.subarray(start, end), {stream: true})
+      .replace(/\r\n?/g, '\n');
     await yieldToEventLoop();
   }
 }
 
 /**
  * Passes all rows of the Buffer `content`, empty ones included, to `onRows` in batches. Resolves to
- * the conventions that the file's form implies.
+ * the delimiter.
  */
 export function readCsv(content, {entity, onRows}) {
-  const source = Readable.from(generateChunks(decodeText(content)));
+  if (!isUtf8(content)) {
+    throw createFileError(MESSAGES.notUtf8);
+  }
+  const source = Readable.from(generateChunks(content));
   let rowCount = 0;
   let pendingLength = 0;
   let delimiter = '';
@@ -75,8 +77,7 @@ export function readCsv(content, {entity, onRows}) {
         rowCount += data.length;
         onRows(data);
       },
-      complete: () =>
-        resolve(delimiter.startsWith(',') ? {decimalSeparator: 'point'} : {}),
+      complete: () => resolve(delimiter),
       error: reject,
     });
   }).finally(() => source.destroy());

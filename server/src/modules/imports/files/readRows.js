@@ -1,11 +1,14 @@
 import {ENTITY_COLUMNS} from '@aisleworks/domain/exchange/entities.js';
 import {XLSX_MEDIA_TYPE} from '@aisleworks/domain/exchange/importOptions.js';
 import {MESSAGES} from '@aisleworks/domain/exchange/messages.js';
+import {isNil, pickBy} from 'es-toolkit';
 import {groupRows} from '../batches.js';
+import PackedList from '../PackedList.js';
 import {readCsv} from './readCsv.js';
 import {readXlsx} from './readXlsx.js';
 import TableReader from './TableReader.js';
 
+const SAMPLE_ROW_COUNT = 3;
 const TOTALS_LABEL = /^(grand )?(totals?|sum):?$/i;
 
 function isTotalsRow({rowNumber, ...columns}) {
@@ -14,47 +17,67 @@ function isTotalsRow({rowNumber, ...columns}) {
   return values.length > 1 && texts.length === 1 && TOTALS_LABEL.test(texts[0]);
 }
 
-function applyFormat(format, rows, report) {
+async function applyFormat(format, rows, report) {
+  const convertedRows = new PackedList();
   const getKey = row => row[format.groupColumn] ?? row.rowNumber;
-  for (const group of groupRows(rows, getKey)) {
+  for await (const group of await groupRows(rows, getKey)) {
     format.convertGroup?.(group);
     for (const row of group) {
       const reason = format.getSkipReason(row, group);
       if (reason) {
         report.skipRow(row, reason);
+      } else {
+        convertedRows.push(row);
       }
     }
   }
+  return convertedRows;
+}
+
+/** Resolves ambiguous cells, and leaves out image rows and a last row of totals. */
+async function completeRows(reader, delimiter, report) {
+  const rows = new PackedList();
+  let imageRowCount = 0;
+  for await (const row of reader.rows) {
+    reader.cellParser.resolveAmbiguousCells(row, delimiter);
+    const isLast = rows.length > 0 && rows.length === reader.rows.length - 1;
+    if (reader.format?.isImageRow?.(row)) {
+      imageRowCount += 1;
+    } else if (isLast && isTotalsRow(row)) {
+      report.skipRow(row, MESSAGES.totalsRow);
+    } else {
+      rows.push(row);
+    }
+  }
+  return {rows, imageRowCount};
 }
 
 /** Returns the file's `layout`, its outside `format` if any, and the `rows` to import. */
 export async function readRows({entity, content, mediaType, options}, report) {
   const reader = new TableReader(entity, options, report);
   const readFile = mediaType === XLSX_MEDIA_TYPE ? readXlsx : readCsv;
-  reader.finishReading(
-    await readFile(content, {entity, onRows: rows => reader.addRows(rows)}),
-  );
+  const delimiter = await readFile(content, {
+    entity,
+    onRows: rows => reader.addRows(rows),
+  });
+  reader.finishReading();
   const {format, layout} = reader;
-  const dataRows = reader.rows.filter(
-    row => !row.isMalformed && !format?.isImageRow?.(row),
+  const completed = await completeRows(reader, delimiter, report);
+  const rows = format
+    ? await applyFormat(format, completed.rows, report)
+    : completed.rows;
+
+  const requiredColumns = Object.keys(
+    pickBy(ENTITY_COLUMNS[entity], column => column.isRequired),
   );
-  if (format) {
-    applyFormat(format, dataRows, report);
-  } else if (dataRows.length > 1 && isTotalsRow(dataRows.at(-1))) {
-    report.skipRow(dataRows.at(-1), MESSAGES.totalsRow);
-  }
-  const rows = dataRows.filter(row => !report.isSkipped(row));
-  for (const [column, {isRequired}] of Object.entries(ENTITY_COLUMNS[entity])) {
-    for (const row of isRequired ? rows : []) {
-      if ((row[column] ?? null) === null) {
-        report.addError(row, column, MESSAGES.required);
-      }
+  const sampleRows = [];
+  for await (const row of rows) {
+    for (const column of requiredColumns.filter(name => isNil(row[name]))) {
+      report.addError(row, column, MESSAGES.required);
+    }
+    if (sampleRows.length < SAMPLE_ROW_COUNT) {
+      sampleRows.push(row);
     }
   }
-  return {
-    layout,
-    format,
-    rows,
-    imageRowCount: reader.rows.length - dataRows.length,
-  };
+  return {...completed, layout, format, rows, sampleRows};
 }

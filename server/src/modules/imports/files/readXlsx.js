@@ -27,7 +27,7 @@ export function readXlsx(content, {onRows}) {
           throw createFileError(MESSAGES.unreadableWorkbook);
         }
         if (rows.length === 0) {
-          resolve({});
+          resolve();
           return;
         }
         onRows(rows);

@@ -1,0 +1,192 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_ROW_COUNT,
+} from '@aisleworks/domain/limits.js';
+import {
+  buildWorkbook,
+  createExchangeClient,
+  getCounts,
+  listErrorCells,
+} from '../../../../dev/spreadsheets.js';
+import {createTestBackend} from '../../../../dev/testBackend.js';
+
+const backend = await createTestBackend();
+const {manager, fixtures} = backend;
+after(() => backend.close());
+const {importCsv, importWorkbook} = createExchangeClient(manager);
+
+test('a file as people save it gives the result of the clean file', async () => {
+  const saved = [
+    '\ufeffPrice list\r',
+    '\r',
+    'SKU ;Name;Unit Cost;Colour\r',
+    'F-1;Bolt, "M8";1,25;red\r',
+    ';;;\r',
+    'F-2;Nut;1.250;\r',
+  ];
+  const preview = await importCsv('items', saved, {dryRun: true});
+  assert.deepEqual(await importCsv('items', saved), preview);
+  assert.deepEqual(
+    [getCounts(preview), preview.ignoredColumns],
+    [[2, 0, 0], ['Colour']],
+  );
+  const clean = [
+    'sku,name,unitCost',
+    'F-1,"Bolt, ""M8""",1.25',
+    'F-2,Nut,1250',
+  ];
+  assert.deepEqual(getCounts(await importCsv('items', clean)), [0, 0, 2]);
+});
+
+test('all errors are reported together, by spreadsheet row and header, and nothing is saved', async () => {
+  const result = await importCsv('items', [
+    'SKU,Name,EAN,Cost',
+    'E-1,"Two\nlines",,1',
+    '',
+    'E-2,Damaged,5.0E+12,-1',
+    'E-3,Bolt, hex,,',
+    'e-1,Again,,1',
+    'E-4,,,#N/A',
+  ]);
+  assert.equal(result.status, 422);
+  assert.deepEqual(listErrorCells(result), [
+    '4:EAN',
+    '4:Cost',
+    '5:null',
+    '6:SKU',
+    '7:Cost',
+    '7:Name',
+  ]);
+  assert.deepEqual((await manager.get('/items?sku=E-1')).data, []);
+});
+
+test('in a comma-separated file 1.234 is a decimal, and 1,234 needs the option', async () => {
+  await importCsv('items', ['sku,name,unitCost', 'N-1,Washer,1.234']);
+  const lines = ['sku,name,unitCost', 'N-1,Washer,"1,234"'];
+  assert.match(
+    (await importCsv('items', lines)).error,
+    /Row 2, column unitCost: .* ambiguous/,
+  );
+  assert.deepEqual(
+    getCounts(await importCsv('items', lines, {decimalSeparator: 'comma'})),
+    [0, 0, 1],
+  );
+});
+
+test('a mapping assigns unknown headers, and must settle repeated ones', async () => {
+  const lines = ['Artikel,name,name', 'M-1,Old,New'];
+  assert.deepEqual(listErrorCells(await importCsv('items', lines)), [
+    '1:sku',
+    '1:name',
+  ]);
+  await importCsv('items', lines, {
+    mapping: JSON.stringify({sku: 'Artikel', name: 'name (3)'}),
+  });
+  assert.equal((await manager.get('/items?sku=M-1')).data[0].name, 'New');
+  for (const mapping of ['{', '{"sku":"Missing"}', '{"constructor":"name"}']) {
+    assert.equal((await importCsv('items', lines, {mapping})).status, 422);
+  }
+});
+
+test('an unreadable file gets a message that names the cause', async () => {
+  const getError = async content => (await importCsv('items', content)).error;
+  assert.match(
+    await getError(Buffer.from('sku,name\nA,Crème', 'latin1')),
+    /not UTF-8/,
+  );
+  assert.match(await getError(['']), /empty/);
+  assert.match(
+    await getError(['sku,name', 'A,Bolt', 'B,"Nut', 'C,Pin']),
+    /Row 3: A quotation mark/,
+  );
+  assert.match(
+    await getError(['sku,name', ','.repeat(3_000_000)]),
+    /Row 2: This row is too long/,
+  );
+  for (const content of [
+    Buffer.from('sku,name'),
+    buildWorkbook([['sku']]).subarray(0, 300),
+  ]) {
+    assert.match(
+      (await importWorkbook('items', content)).error,
+      /not a readable XLSX/,
+    );
+  }
+});
+
+test('quoted multi-byte text and line ends survive chunk boundaries', async () => {
+  const name = `${'€'.repeat(100)}\r\n"`;
+  const lines = Array.from(
+    {length: 2500},
+    (_, index) => `C-${index},"${name}""\r`,
+  );
+  assert.deepEqual(
+    getCounts(await importCsv('items', ['sku,name', ...lines])),
+    [2500, 0, 0],
+  );
+  const names = await backend
+    .db('items')
+    .distinct()
+    .where('sku', 'like', 'C-%')
+    .pluck('name');
+  assert.deepEqual(names, [name.replace('\r', '')]);
+});
+
+test('a workbook supplies numbers, numeric codes and dates', async () => {
+  const supplier = await fixtures.createSupplier();
+  await fixtures.createItem({sku: '5000000000017'});
+  const rows = [
+    ['Open orders'],
+    [],
+    ['Number', 'Supplier', 'SKU', 'Quantity', 'Due date'],
+    [7001, supplier.name, 5000000000017, 0.1 + 0.2, new Date('2028-03-30')],
+  ];
+  const damaged = [...rows, [7002, supplier.name, 1.23e18, 1]];
+  assert.deepEqual(
+    listErrorCells(
+      await importWorkbook('purchase-orders', buildWorkbook(damaged)),
+    ),
+    ['5:SKU'],
+  );
+  await importWorkbook('purchase-orders', buildWorkbook(rows));
+  const [{lines}] = (await manager.get('/purchase-orders?search=7001')).data;
+  assert.deepEqual(
+    [lines[0].qtyOrdered, lines[0].dueDate],
+    [0.3, '2028-03-30'],
+  );
+});
+
+test('files past the limits are refused, whatever sizes a workbook declares', async () => {
+  assert.equal(
+    (await importCsv('bins', Buffer.alloc(MAX_IMPORT_BYTES + 1))).status,
+    413,
+  );
+  assert.equal(
+    (await importCsv('bins', ['code', 'A\n'.repeat(MAX_IMPORT_ROW_COUNT + 1)]))
+      .code,
+    'TOO_MANY_ROWS',
+  );
+  const workbook = buildWorkbook([['code'], ['A'.repeat(MAX_IMPORT_BYTES)]]);
+  assert.equal(
+    (await importWorkbook('bins', workbook)).code,
+    'WORKBOOK_TOO_LARGE',
+  );
+  const declaredSizeOffset = workbook.indexOf('xl/sheet1.xml') - 8;
+  workbook.writeUInt32LE(100, declaredSizeOffset);
+  assert.equal(
+    (await importWorkbook('bins', workbook)).code,
+    'WORKBOOK_TOO_LARGE',
+  );
+});
+
+test('only managers import and export', async () => {
+  const operator = await backend.signIn('operator');
+  assert.equal(
+    (await createExchangeClient(operator).importCsv('bins', ['code', 'X']))
+      .status,
+    403,
+  );
+  assert.equal((await operator.request('GET', '/exports/items')).status, 403);
+});
