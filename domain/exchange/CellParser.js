@@ -5,25 +5,33 @@ import {NUMBER_TYPE} from './numbers.js';
 const LOCALIZED_TYPES = {number: NUMBER_TYPE, date: DATE_TYPE};
 const SPREADSHEET_PRECISION = 15;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+E\+?|E\+)\d\d$/i;
+const INTEGER_AS_DECIMAL = /^[1-9]\d{2,}\.0$/;
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTER = /[\x00\x1b]/;
 
 export function normalizeText(text) {
-  return text.normalize().replace(/\r\n?/g, '\n');
+  return text
+    .normalize()
+    .replace(/\u00a0/g, ' ')
+    .replace(/\r\n?/g, '\n');
+}
+
+function isDamagedCode(text) {
+  return SCIENTIFIC_NOTATION.test(text) || INTEGER_AS_DECIMAL.test(text);
 }
 
 /** Returns true when `text`, after any apostrophes, would be refused as damaged by a spreadsheet. */
 export function resemblesDamage(text) {
   const value = text.replace(/^'+/, '');
-  return SPREADSHEET_ERROR.test(value) || SCIENTIFIC_NOTATION.test(value);
+  return SPREADSHEET_ERROR.test(value) || isDamagedCode(value);
 }
 
 function findTextError(text, type) {
   if (SPREADSHEET_ERROR.test(text)) {
     return MESSAGES.spreadsheetError(text);
   }
-  if (type === 'code' && SCIENTIFIC_NOTATION.test(text)) {
+  if (type === 'code' && isDamagedCode(text)) {
     return MESSAGES.damagedCode(text);
   }
   return CONTROL_CHARACTER.test(text) ? MESSAGES.controlCharacter : null;

@@ -13,7 +13,7 @@ function parseCells(type, cells, options = {}) {
   rows.forEach((row, index) =>
     parser.parseCell(row, 'value', type, cells[index]),
   );
-  rows.forEach(row => parser.resolveAmbiguousCells(row, {}));
+  rows.forEach(row => parser.resolveAmbiguousCells(row, ';'));
   return rows.map(row => row.error ?? row.value);
 }
 
@@ -86,6 +86,19 @@ test('an ambiguous date follows the other cells, and is otherwise refused', () =
     '2028-01-02',
   );
   assert.match(parseCells('date', ['01/02/2028'])[0], /ambiguous/);
+});
+
+test('a damaged code is refused, unless an apostrophe confirms it', () => {
+  for (const code of ['5.0E+12', '5,01235E+12', '4006381333931.0']) {
+    const [refusal, value] = parseCells('code', [code, `'${code}`]);
+    assert.match(refusal, /Format the column as text/);
+    assert.equal(value, code);
+  }
+  assert.deepEqual(parseCells('code', ['00123', '12E34', '2.0']), [
+    '00123',
+    '12E34',
+    '2.0',
+  ]);
 });
 
 test('any list of barcodes survives formatting and parsing', () => {

@@ -71,7 +71,7 @@ export const MESSAGES = {
     `${quoteValue(value)} is a spreadsheet error, not a value.`,
   controlCharacter: 'This contains an invisible control character. Retype it.',
   damagedCode: value =>
-    `A spreadsheet turned this code into ${quoteValue(value)} (scientific notation), which loses digits. Format the column as text and enter it again.`,
+    `A spreadsheet turned this code into the number ${quoteValue(value)}${/e/i.test(value) ? ' (scientific notation)' : ''}. Format the column as text and enter it again. If the code is right, put an apostrophe before it.`,
   unexpectedDate:
     'A spreadsheet turned this value into a date. Format the column as text and enter it again.',
   invalidNumber: value => `${quoteValue(value)} is not a number.`,
@@ -95,6 +95,8 @@ export const MESSAGES = {
   notEditable: (name, status) =>
     `${name} is ${status} and differs from the file, so it cannot be changed.`,
   finishedOrder: status => `The order is already ${status}.`,
+  statusDiffers: (number, status) =>
+    `${number} is ${status} here. An import does not close or cancel an order.`,
   notShipped: number =>
     `${number} has not been shipped here yet. Ship it, then import the file again.`,
   stockMoved: qty =>

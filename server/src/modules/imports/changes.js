@@ -1,3 +1,4 @@
+import {foldCase} from '@aisleworks/domain/codes.js';
 import {normalizeText} from '@aisleworks/domain/exchange/CellParser.js';
 import {ADDRESS_COLUMN_NAMES} from '@aisleworks/domain/exchange/entities.js';
 import {mapValues} from 'es-toolkit';
@@ -36,6 +37,14 @@ export function pickChanges(record, values) {
 
 export function hasChanges(record, values) {
   return Object.keys(pickChanges(record, values)).length > 0;
+}
+
+/** Returns the one of `spellings` that equals `text` but for case, or else `text`. Null becomes undefined. */
+export function matchSpelling(text, spellings) {
+  return text
+    ? (spellings.find(spelling => foldCase(spelling) === foldCase(text)) ??
+        text)
+    : undefined;
 }
 
 /** Returns `storedAddress` with the address columns that `row` has, or null when that is empty. */

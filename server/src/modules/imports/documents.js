@@ -7,6 +7,7 @@ import {buildItemLine} from '../items/lines.js';
 import {customerRepository} from '../partners/repository.js';
 import {indexRecords, ROWS_PER_BATCH} from './batches.js';
 import {hasChanges, pickChanges} from './changes.js';
+import {getNameKey} from './recordIndexes.js';
 
 // A document is an order, an opportunity or a bill of materials: one row for each of its lines.
 
@@ -25,8 +26,9 @@ export function mergeDocumentRow(report, group, lineColumns) {
       }
       merged[column] ??= value;
       if (
-        String(value ?? merged[column]).toUpperCase() !==
-        String(merged[column]).toUpperCase()
+        value !== null &&
+        value !== merged[column] &&
+        getNameKey(String(value)) !== getNameKey(String(merged[column]))
       ) {
         report.addError(row, column, MESSAGES.inconsistent(merged.rowNumber));
       }

@@ -1,5 +1,11 @@
 import assert from 'node:assert/strict';
+import {execFile} from 'node:child_process';
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {after, test} from 'node:test';
+import {fileURLToPath} from 'node:url';
+import {promisify} from 'node:util';
 import {
   MAX_IMPORT_BYTES,
   MAX_IMPORT_ROW_COUNT,
@@ -24,7 +30,7 @@ test('a file as people save it gives the result of the clean file', async () => 
     'SKU ;Name;Unit Cost;Colour\r',
     'F-1;Bolt, "M8";1,25;red\r',
     ';;;\r',
-    'F-2;Nut;1.250;\r',
+    'F-2;Lock\u00a0nut;1.250;\r',
   ];
   const preview = await importCsv('items', saved, {dryRun: true});
   assert.deepEqual(await importCsv('items', saved), preview);
@@ -35,7 +41,7 @@ test('a file as people save it gives the result of the clean file', async () => 
   const clean = [
     'sku,name,unitCost',
     'F-1,"Bolt, ""M8""",1.25',
-    'F-2,Nut,1250',
+    'F-2,Lock nut,1250',
   ];
   assert.deepEqual(getCounts(await importCsv('items', clean)), [0, 0, 2]);
 });
@@ -123,7 +129,7 @@ test('quoted multi-byte text and line ends survive chunk boundaries', async () =
     (_, index) => `C-${index},"${name}""\r`,
   );
   assert.deepEqual(
-    getCounts(await importCsv('items', ['sku,name', ...lines])),
+    getCounts(await importCsv('items', ['sku,name', ...lines, ''])),
     [2500, 0, 0],
   );
   const names = await backend
@@ -179,6 +185,32 @@ test('files past the limits are refused, whatever sizes a workbook declares', as
     (await importWorkbook('bins', workbook)).code,
     'WORKBOOK_TOO_LARGE',
   );
+});
+
+test('the admin command imports a file, or lists its errors and fails', async context => {
+  const directory = await mkdtemp(join(tmpdir(), 'aisleworks-'));
+  context.after(() => rm(directory, {recursive: true}));
+  const path = join(directory, 'bins.csv');
+  await writeFile(path, 'Shelf\nCLI-1\nCLI-2\n');
+  const {DATABASE_URL, SMTP_URL, MAIL_FROM} = backend.config;
+  const runImport = (...options) =>
+    promisify(execFile)(
+      process.execPath,
+      [
+        fileURLToPath(new URL('../../cli/main.js', import.meta.url)),
+        'import',
+        'bins',
+        path,
+        ...options,
+      ],
+      {cwd: directory, env: {DATABASE_URL, SMTP_URL, MAIL_FROM}},
+    );
+  await assert.rejects(runImport(), {
+    code: 1,
+    stderr: /Row 1, column code: The file has no column/,
+  });
+  assert.match((await runImport('--map', 'code=Shelf')).stdout, /^2 created/);
+  assert.ok(await fixtures.getBin('CLI-2'));
 });
 
 test('only managers import and export', async () => {

@@ -1,6 +1,6 @@
 import {MESSAGES} from '@aisleworks/domain/exchange/messages.js';
 import {listValues} from './batches.js';
-import {getNameKey, loadRecordIndex} from './partnerReferences.js';
+import {getNameKey, loadNameIndex} from './recordIndexes.js';
 
 /**
  * For records that an external ID identifies, or else their name. Returns `loadMatcher(batchRows)`,
@@ -9,9 +9,10 @@ import {getNameKey, loadRecordIndex} from './partnerReferences.js';
  */
 export async function createNameMatcher(
   rows,
-  {db, report},
+  context,
   {repository, isExactMatch, getScope = () => ''},
 ) {
+  const {db, report} = context;
   const fileExternalIds = new Set();
   for await (const row of rows) {
     fileExternalIds.add(row.externalId);
@@ -66,10 +67,9 @@ export async function createNameMatcher(
     const recordsByExternalId = new Map(
       identified.map(record => [record.externalId, record]),
     );
-    const findNamesakes = await loadRecordIndex(
-      db,
+    const findNamesakes = await loadNameIndex(
+      context,
       repository,
-      'name',
       listValues(
         batchRows.filter(row => !recordsByExternalId.has(row.externalId)),
         'name',

@@ -1,34 +1,14 @@
-import {foldCase} from '@aisleworks/domain/codes.js';
 import {MESSAGES} from '@aisleworks/domain/exchange/messages.js';
 import {emailField, nameField} from '@aisleworks/domain/fields.js';
 import {v7 as createUuid} from 'uuid';
 import {z} from 'zod';
-import {indexRecords, listValues} from './batches.js';
+import {listValues} from './batches.js';
+import {getNameKey, loadNameIndex, loadValueIndex} from './recordIndexes.js';
 
 const newCustomerSchema = z.object({
   customer: nameField,
   customerEmail: emailField.optional(),
 });
-
-/** Returns the key under which names that differ only in case or kind of space are equal. */
-export function getNameKey(name) {
-  return foldCase(name.normalize('NFKC'));
-}
-
-/** Returns `findRecords(value)` over the undeleted records whose `field` is one of `values`. */
-export async function loadRecordIndex(db, repository, field, values) {
-  const getKey = field === 'externalId' ? String : getNameKey;
-  const records = await repository.findByColumn(db, field, values);
-  const index = indexRecords(
-    new Map(
-      records
-        .filter(record => !record.deleted)
-        .map(record => [record.id, record]),
-    ).values(),
-    record => getKey(record[field]),
-  );
-  return value => (value && index.get(getKey(value))) || [];
-}
 
 function planCustomer(report, row, newCustomersByKey) {
   const key = getNameKey(row.customerEmail ?? row.customer);
@@ -49,20 +29,21 @@ function planCustomer(report, row, newCustomersByKey) {
  * `newCustomersByKey`, an unknown customer is added to that Map instead of being an error.
  */
 export async function loadPartnerResolver(
-  {db, report},
+  context,
   repository,
   rows,
   newCustomersByKey,
 ) {
+  const {db, report} = context;
   const column = repository.label;
   const idColumn = `${column}ExternalId`;
   const names = listValues(rows, column);
-  const findByName = await loadRecordIndex(db, repository, 'name', names);
-  const findByExternalId = await loadRecordIndex(db, repository, 'externalId', [
+  const findByName = await loadNameIndex(context, repository, names);
+  const findByExternalId = await loadValueIndex(db, repository, 'externalId', [
     ...names,
     ...listValues(rows, idColumn),
   ]);
-  const findByEmail = await loadRecordIndex(
+  const findByEmail = await loadValueIndex(
     db,
     repository,
     'email',
@@ -74,7 +55,7 @@ export async function loadPartnerResolver(
       return findByExternalId(row[idColumn]);
     }
     const nameMatches = findByName(row[column]);
-    const emailMatches = findByEmail(row.customerEmail);
+    const emailMatches = findByEmail(row.customerEmail?.toLowerCase());
     const searches = [
       nameMatches.filter(({id}) => emailMatches.some(match => match.id === id)),
       // Two shoppers can share a name, so there a different e-mail address means another customer.

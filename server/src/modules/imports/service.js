@@ -23,6 +23,7 @@ async function runImport(db, user, {onProgress = () => {}, ...request}) {
     const plan = await ENTITY_PLANNERS[request.entity](rows, {
       db: trx,
       pool: db,
+      nameCache: new Map(),
       user,
       format,
       report,

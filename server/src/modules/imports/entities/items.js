@@ -10,7 +10,7 @@ import {
 } from '../../items/service.js';
 import {supplierRepository} from '../../partners/repository.js';
 import {createBarcodeCheck} from '../barcodeChecks.js';
-import {pickChanges} from '../changes.js';
+import {matchSpelling, pickChanges} from '../changes.js';
 import {createCodeMatcher} from '../codedRecords.js';
 import {loadPartnerResolver} from '../partnerReferences.js';
 import {planRecords} from '../planRecords.js';
@@ -40,7 +40,7 @@ function buildInput(row, before) {
         ? undefined
         : parseBarcodeList(row.extraBarcodes ?? ''),
     rfidEpc: row.rfidEpc,
-    uom: row.uom ?? undefined,
+    uom: matchSpelling(row.uom, before ? [before.uom] : []),
     tracking: row.tracking?.toLowerCase(),
     reorderPoint: row.reorderPoint ?? undefined,
     unitCost: row.unitCost ?? undefined,

@@ -2,6 +2,7 @@ import {MESSAGES} from '@aisleworks/domain/exchange/messages.js';
 import {
   getOpportunityAmount,
   OPPORTUNITY_DEFAULTS,
+  OPPORTUNITY_STAGES,
   opportunityInputSchema,
   opportunityLineSchema,
 } from '@aisleworks/domain/sales/opportunities.js';
@@ -9,7 +10,7 @@ import {assertTotalInRange} from '@aisleworks/domain/sales/totals.js';
 import {opportunityRepository} from '../../opportunities/repository.js';
 import {customerRepository} from '../../partners/repository.js';
 import {groupRows} from '../batches.js';
-import {hasChanges, pickChanges} from '../changes.js';
+import {hasChanges, matchSpelling, pickChanges} from '../changes.js';
 import {
   buildLines,
   mergeDocumentRow,
@@ -17,8 +18,9 @@ import {
   removeSkippedRows,
 } from '../documents.js';
 import {createNameMatcher} from '../namedRecords.js';
-import {getNameKey, loadPartnerResolver} from '../partnerReferences.js';
+import {loadPartnerResolver} from '../partnerReferences.js';
 import {planRecords} from '../planRecords.js';
+import {getNameKey} from '../recordIndexes.js';
 import {loadItemResolver} from '../references.js';
 
 const LINE_COLUMNS = ['sku', 'qty', 'price'];
@@ -52,7 +54,7 @@ function planOpportunity(
   const customer = resolveCustomer(row, before);
   const header = report.parseInput(row, headerSchema, {
     ...row,
-    stage: row.stage ?? undefined,
+    stage: matchSpelling(row.stage, OPPORTUNITY_STAGES),
   });
   for (const line of group.filter(({sku, qty}) => qty && !sku)) {
     report.addError(line, 'sku', MESSAGES.required);

@@ -95,10 +95,14 @@ function planOrder(orderRows, before, {user, report}, definition) {
     return null;
   }
   const row = mergeDocumentRow(report, group, definition.lineColumns);
-  if (!before && FINISHED_STATUS.test(row.status)) {
-    group.forEach(line =>
-      report.skipRow(line, MESSAGES.finishedOrder(row.status)),
-    );
+  if (
+    FINISHED_STATUS.test(row.status) &&
+    !FINISHED_STATUS.test(before?.status)
+  ) {
+    const reason = before
+      ? MESSAGES.statusDiffers(before.number, before.status)
+      : MESSAGES.finishedOrder(row.status);
+    group.forEach(line => report.skipRow(line, reason));
     return null;
   }
   if (before && before.warehouseId !== user.warehouseId) {

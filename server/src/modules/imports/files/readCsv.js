@@ -14,33 +14,32 @@ import Papa from 'papaparse';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 128 * 1024;
-const LINE_FEED = 0x0a;
+
 const MAX_ROW_LENGTH = 1024 * 1024;
 
 /** Returns the text between the names in the header, which decimal commas and titles cannot mislead. */
 function findHeaderDelimiter(entity, text) {
-  const candidates = text.split('\n', HEADER_SEARCH_ROW_COUNT).map(line => {
-    const delimiter = maxBy(DELIMITERS, value => line.split(value).length);
-    const isPadded =
-      line.split(`${delimiter} `).length === line.split(delimiter).length &&
-      text.includes(`${delimiter} "`);
-    return {
-      delimiter: isPadded ? `${delimiter} ` : delimiter,
-      score: scoreHeader(entity, line.split(delimiter)),
-    };
-  });
+  const candidates = text
+    .split(/\r\n?|\n/, HEADER_SEARCH_ROW_COUNT)
+    .map(line => {
+      const delimiter = maxBy(DELIMITERS, value => line.split(value).length);
+      const isPadded =
+        line.split(`${delimiter} `).length === line.split(delimiter).length &&
+        text.includes(`${delimiter} "`);
+      return {
+        delimiter: isPadded ? `${delimiter} ` : delimiter,
+        score: scoreHeader(entity, line.split(delimiter)),
+      };
+    });
   return maxBy(candidates, candidate => candidate.score).delimiter;
 }
 
-/** Yields the text with line feeds as line ends. A chunk never ends inside a CRLF. */
 async function* generateChunks(content) {
   const decoder = new TextDecoder();
-  for (let start = 0, end; start < content.length; start = end) {
-    end = start + CHUNK_LENGTH;
-    end += content[end] === LINE_FEED ? 1 : 0;
-    yield decoder
-      .decode(content.subarray(start, end), {stream: true})
-      .replace(/\r\n?/g, '\n');
+  for (let start = 0; start < content.length; start += CHUNK_LENGTH) {
+    yield decoder.decode(content.subarray(start, start + CHUNK_LENGTH), {
+      stream: true,
+    });
     await yieldToEventLoop();
   }
 }
@@ -59,7 +58,8 @@ export function readCsv(content, {entity, onRows}) {
   let delimiter = '';
   return new Promise((resolve, reject) => {
     Papa.parse(source, {
-      newline: '\n',
+      // The CR of a CRLF is trimmed with the last cell, so the two line ends can be mixed.
+      newline: content.includes('\n') ? '\n' : '\r',
       delimiter: text => (delimiter = findHeaderDelimiter(entity, text)),
       chunk({data, errors}) {
         // An error in the unfinished last row may only be an effect of the chunk boundary.
