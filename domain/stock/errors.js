@@ -23,6 +23,14 @@ export const createStockError = defineErrors({
   ],
   TRANSACTION_ID_REUSED: [409, 'This id belongs to a different stock action.'],
   TRANSACTION_DECLINED: [409, 'A manager declined this receipt. {{reason}}'],
+  TRANSACTION_DISCARDED: [
+    409,
+    'This action has already been discarded and reported to the managers.',
+  ],
+  POSTED_BEFORE_DISCARD: [
+    409,
+    'This action was already posted when it was discarded. Check that nobody entered it again.',
+  ],
   ALREADY_DECIDED: [409, 'This receipt has already been {{status}}.'],
   ALREADY_REVERSED: [409, 'This action has already been reversed.'],
   NOT_REVERSIBLE: [409, 'This kind of action cannot be reversed.'],

@@ -74,3 +74,46 @@ test('a transaction that was rejected as invalid can still be reported', async (
     [{qty: -1}],
   );
 });
+
+async function buildReceipt(overrides) {
+  const {id: itemId} = await fixtures.createItem();
+  const order = await fixtures.createPurchaseOrder([{itemId, qtyOrdered: 1}]);
+  return {
+    id: crypto.randomUUID(),
+    type: 'receipt',
+    refId: order.id,
+    itemId,
+    qty: 1,
+    ...overrides,
+  };
+}
+
+test('a delayed request cannot post a transaction after its discard', async () => {
+  const receipt = await buildReceipt();
+  await operator.post(PATH, receipt);
+  await assertApiError(
+    operator.tryTransaction(receipt),
+    409,
+    'TRANSACTION_DISCARDED',
+  );
+});
+
+test('a discard withdraws a held receipt from approval', async () => {
+  const receipt = await buildReceipt({qty: 5, requestApproval: true});
+  await operator.postTransaction(receipt);
+  await operator.post(PATH, receipt);
+  await assertApiError(
+    manager.request('POST', `/stock-txns/${receipt.id}/approve`),
+    409,
+    'ALREADY_DECIDED',
+  );
+});
+
+test('the discard of a posted transaction keeps it and warns the managers', async () => {
+  const receipt = await buildReceipt();
+  await operator.postTransaction(receipt);
+  await operator.post(PATH, receipt);
+  assert.equal((await operator.tryTransaction(receipt)).status, 200);
+  const {data} = await manager.get(PATH);
+  assert.match(data.find(({id}) => id === receipt.id).error, /already posted/);
+});

@@ -1,5 +1,6 @@
 import {createError} from '@aisleworks/domain/errors.js';
 import {hasPermission} from '@aisleworks/domain/roles.js';
+import {createStockError} from '@aisleworks/domain/stock/errors.js';
 import {ORDER_COLLECTIONS} from '@aisleworks/domain/stock/schemas.js';
 import {snakeCase} from 'es-toolkit';
 import {fetchPage} from '../../records/paging.js';
@@ -8,6 +9,7 @@ import {
   readRow,
   selectColumns,
 } from '../../records/rows.js';
+import {markDiscarded} from '../ledger/transactions.js';
 
 const DISCARD_TABLE = {
   table: 'discarded_stock_txns',
@@ -49,16 +51,23 @@ export async function recordDiscard(trx, user, {error, ...transaction}) {
     return false;
   }
   const refNumber = await findOrderNumber(trx, transaction);
+  const header = {
+    id,
+    // A user who was moved to another warehouse must still be able to report earlier work.
+    warehouseId:
+      (hasPermission(user, 'manage') && transaction.warehouseId) ||
+      user.warehouseId,
+    userId: user.id,
+  };
+  const status = await markDiscarded(trx, {...header, type: transaction.type});
   await trx(DISCARD_TABLE.table)
     .insert({
-      id,
-      // A user who was moved to another warehouse must still be able to report earlier work.
-      warehouseId:
-        (hasPermission(user, 'manage') && transaction.warehouseId) ||
-        user.warehouseId,
-      userId: user.id,
+      ...header,
       payload: JSON.stringify({...transaction, refNumber}),
-      error,
+      error:
+        status === 'posted'
+          ? createStockError('POSTED_BEFORE_DISCARD').message
+          : error,
       discardedAt: new Date(),
     })
     .onConflict('id')

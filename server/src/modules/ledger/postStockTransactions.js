@@ -32,13 +32,17 @@ export function getStoredResult(stored) {
       }),
     );
   }
+  if (stored.status === 'discarded') {
+    return createFailure(createStockError('TRANSACTION_DISCARDED'));
+  }
   return {status: stored.status === 'held' ? 202 : 200, stored};
 }
 
 function evaluateRequest(state, postings, transaction, context) {
   const existing = state.get('stockTxns', transaction.id);
   if (existing) {
-    return serializeContent(existing.payload) === serializeContent(transaction)
+    return existing.status === 'discarded' ||
+      serializeContent(existing.payload) === serializeContent(transaction)
       ? getStoredResult(existing)
       : createFailure(createStockError('TRANSACTION_ID_REUSED'));
   }

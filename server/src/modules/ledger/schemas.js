@@ -5,7 +5,7 @@ import {z} from 'zod';
 export const storedTransactionSchema = z.looseObject({
   id: idField,
   type: z.enum(Object.keys(TRANSACTION_TYPES)),
-  status: z.enum(['posted', 'held', 'declined']),
+  status: z.enum(['posted', 'held', 'declined', 'discarded']),
   warehouseId: idField,
   userId: idField,
   createdAt: timestampField,

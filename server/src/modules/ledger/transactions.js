@@ -8,7 +8,7 @@ import {
   selectColumns,
 } from '../../records/rows.js';
 
-// A stored transaction has the status `posted`, `held` (awaiting approval) or `declined`.
+// A stored transaction has the status `posted`, `held` (awaiting approval), `declined` or `discarded`.
 // `createdAt` is the device's time and `postedAt` the server's.
 const TRANSACTION_TABLE = {
   table: 'stock_txns',
@@ -103,6 +103,32 @@ export async function listTransactions(db, conditions, pageQuery) {
       presentTransaction(readRow(row, TRANSACTION_TABLE.columnTypes)),
     ),
   };
+}
+
+/**
+ * Stores the id of a discarded transaction, so that a delayed request cannot post it, and withdraws
+ * it from approval. Returns its resulting status, which stays `posted` when the request came first.
+ */
+export async function markDiscarded(trx, {id, type, warehouseId, userId}) {
+  const now = new Date();
+  const tombstone = {
+    id,
+    type,
+    warehouseId,
+    userId,
+    status: 'discarded',
+    payload: {},
+    createdAt: now,
+    postedAt: now,
+  };
+  await trx(TRANSACTION_TABLE.table)
+    .insert(buildRow(tombstone, TRANSACTION_TABLE))
+    .onConflict('id')
+    .merge({status: trx.raw("IF(status = 'held', 'discarded', status)")});
+  const {status} = await trx(TRANSACTION_TABLE.table)
+    .where({id})
+    .first('status');
+  return status;
 }
 
 export async function insertTransactions(trx, transactions) {
