@@ -1,5 +1,5 @@
 import {getHiddenFields} from '@aisleworks/domain/roles.js';
-import {mapValues, pick} from 'es-toolkit';
+import {camelCase, mapValues, pick} from 'es-toolkit';
 
 const RECENT_PERIOD_MS = 30 * 24 * 3_600_000;
 
@@ -52,6 +52,13 @@ export function createReplicaSource({
     permission,
     keyColumns: ['id'],
     getKey: id => [id],
+    // The collection that each foreign key refers to, where records carry a copy of its fields.
+    references: Object.fromEntries(
+      Object.values(view.lookups ?? {}).map(([foreignKey, foreignTable]) => [
+        foreignKey,
+        camelCase(foreignTable),
+      ]),
+    ),
     findRecords: (db, warehouseId, modifyQuery) =>
       view.findWhere(db, query =>
         query

@@ -102,6 +102,25 @@ async function readFeedRows(trx, afterNumber) {
   return {rows, hasMore: rows.length < candidates.length};
 }
 
+/** Reads the records that changed, and those that show a field of one, such as a customer's name. */
+async function readChangedRecords(trx, source, warehouseId, getChangedIds) {
+  const {collection, keyColumns, getKey, findRecords, references = {}} = source;
+  const findByKeys = (columns, keys) =>
+    queryInChunks(keys, part =>
+      findRecords(trx, warehouseId, query => query.whereIn(columns, part)),
+    );
+  const ids = getChangedIds(collection);
+  const recordLists = [await findByKeys(keyColumns, [...ids].map(getKey))];
+  for (const [foreignKey, referencedCollection] of Object.entries(references)) {
+    recordLists.push(
+      await findByKeys(foreignKey, getChangedIds(referencedCollection)),
+    );
+  }
+  const records = uniqBy(recordLists.flat(), record => record.id);
+  records.forEach(record => ids.delete(record.id));
+  return {records, deletedIds: [...ids]};
+}
+
 async function readDeltaPage(trx, {sources, warehouseId, position}) {
   const {rows, hasMore} = await readFeedRows(trx, position.feed.sequenceNumber);
   const rowIds = rows
@@ -111,19 +130,18 @@ async function readDeltaPage(trx, {sources, warehouseId, position}) {
     trx('change_feed').whereIn('id', ids).pluck('changedIds'),
   );
   const changedIdLists = texts.map(text => JSON.parse(text));
+  const getChangedIds = collection =>
+    new Set(changedIdLists.flatMap(changedIds => changedIds[collection] ?? []));
   const changes = {};
-  for (const {collection, keyColumns, getKey, findRecords} of sources) {
-    const ids = new Set(
-      changedIdLists.flatMap(changedIds => changedIds[collection] ?? []),
+  for (const source of sources) {
+    const change = await readChangedRecords(
+      trx,
+      source,
+      warehouseId,
+      getChangedIds,
     );
-    if (ids.size > 0) {
-      const records = await queryInChunks(ids, part =>
-        findRecords(trx, warehouseId, query =>
-          query.whereIn(keyColumns, part.map(getKey)),
-        ),
-      );
-      records.forEach(record => ids.delete(record.id));
-      changes[collection] = {records, deletedIds: [...ids]};
+    if (change.records.length + change.deletedIds.length > 0) {
+      changes[source.collection] = change;
     }
   }
   const lastRow = rows.findLast(row => row.sequenceNumber !== null);
