@@ -1,4 +1,4 @@
-import {isEqual, pick} from 'es-toolkit';
+import {isEqual, keyBy, pick} from 'es-toolkit';
 import {selectReplicaScope, selectWarehouse, updateUser} from './authSlice.js';
 import {getEntryChanges} from './pushQueue.js';
 import {removeEntries, updateEntries} from './queueSlice.js';
@@ -46,11 +46,37 @@ async function downloadPages(dispatch, session, request) {
 }
 
 /**
+ * Updates the entries that the server had accepted: a declined one becomes rejected, and one that
+ * the server no longer has, because its database was restored from a backup, is sent again.
+ */
+function reconcileAcceptedEntries(serverUrl, results) {
+  return (dispatch, getState) => {
+    const resultsById = keyBy(results, result => result.id);
+    const changesById = {};
+    for (const entry of getState().queue.entries) {
+      const {id} = entry.transaction;
+      const result = resultsById[id];
+      const wasAccepted =
+        entry.serverUrl === serverUrl &&
+        ['held', 'synced'].includes(entry.syncState);
+      if (wasAccepted && (!result || result.status > 202)) {
+        changesById[id] = result
+          ? getEntryChanges(result)
+          : {syncState: 'pending'};
+      }
+    }
+    if (Object.keys(changesById).length > 0) {
+      dispatch(updateEntries(changesById));
+    }
+  };
+}
+
+/**
  * Brings the replica up to date and removes the queue entries whose effects it now holds. It must
  * not overlap with `pushQueue`: a transaction posted meanwhile would be missing from `results`.
  */
 export function pullReplica() {
-  return async (dispatch, getState, {replica, platform}) => {
+  return async (dispatch, getState, {replica, platform, flushSlice}) => {
     const {auth: session, queue} = getState();
     const isSameServer = replica
       .getSnapshot()
@@ -66,6 +92,10 @@ export function pullReplica() {
           .map(entry => entry.transaction.id),
       },
     );
+    // The commit replaces the ids that keep entries of an outdated stored queue out of the overlay.
+    if (replica.getSnapshot().postedIds.size > 0) {
+      await flushSlice('queue');
+    }
     const {auth} = getState();
     if (
       auth.token !== session.token ||
@@ -94,23 +124,7 @@ export function pullReplica() {
     if (postedIds.length > 0) {
       dispatch(removeEntries(postedIds));
     }
-    const heldIds = new Set(
-      getState()
-        .queue.entries.filter(entry => entry.syncState === 'held')
-        .map(entry => entry.transaction.id),
-    );
-    const declined = results.filter(
-      result => result.status > 202 && heldIds.has(result.id),
-    );
-    if (declined.length > 0) {
-      dispatch(
-        updateEntries(
-          Object.fromEntries(
-            declined.map(result => [result.id, getEntryChanges(result)]),
-          ),
-        ),
-      );
-    }
+    dispatch(reconcileAcceptedEntries(session.serverUrl, results));
     dispatch(
       updateSyncStatus({
         lastSyncedAt: new Date().toISOString(),

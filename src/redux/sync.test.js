@@ -83,6 +83,23 @@ test('a crash between storing the replica and the queue does not double a receip
   );
 });
 
+test('a failed queue write is repeated before the replica forgets the posted receipt', async () => {
+  const {item, device, buildReceipt} = await setUpReceipt();
+  await device.confirm(buildReceipt(5));
+  device.storage.beforeWrite = key => assert.notEqual(key, 'persist:queue');
+  await device.synchronize();
+  await assert.rejects(device.services.flushSlice('queue'));
+  device.storage.beforeWrite = null;
+  await device.synchronize();
+
+  await device.restart();
+
+  assert.deepEqual(
+    [device.getQty(item, receiving), device.openEntries],
+    [5, []],
+  );
+});
+
 test('an impossible pick is rejected and an unrelated move behind it posts', async () => {
   const {item, bin, device, buildPutAway} = await setUpReceipt();
   const pickedItem = await fixtures.createItem();
@@ -242,4 +259,17 @@ test('deletions arrive as deltas, and an expired cursor reloads the replica', as
   await device.synchronize();
 
   assert.equal(device.state.get('items', second.id), null);
+});
+
+test('a renamed supplier reaches the orders on the device', async () => {
+  const {order, device} = await setUpReceipt();
+  await manager.patch(`/suppliers/${order.supplierId}`, {
+    version: 1,
+    name: 'New name',
+  });
+  await device.synchronize();
+  assert.equal(
+    device.state.get('purchaseOrders', order.id).supplierName,
+    'New name',
+  );
 });

@@ -6,13 +6,20 @@
 export function createGuardedStorage(storage) {
   const lastWritesByKey = new Map();
   const unwrittenTextsByKey = new Map();
+  const failedTextsByKey = new Map();
   let isWritable = false;
 
   /** Writes the newest text, so that texts superseded during a slow write are skipped. */
-  function writeNewestText(key) {
+  async function writeNewestText(key) {
     const text = unwrittenTextsByKey.get(key);
     unwrittenTextsByKey.delete(key);
-    return storage.setItem(key, text);
+    failedTextsByKey.delete(key);
+    try {
+      await storage.setItem(key, text);
+    } catch (error) {
+      failedTextsByKey.set(key, text);
+      throw error;
+    }
   }
 
   return {
@@ -37,7 +44,11 @@ export function createGuardedStorage(storage) {
       isWritable = true;
     },
 
-    /** Rejects when the last write of `key` failed. */
-    waitForWrite: key => lastWritesByKey.get(key),
+    /** Settles like the last write of `key`. One that has already failed is tried again. */
+    waitForWrite(key) {
+      return failedTextsByKey.has(key) && !unwrittenTextsByKey.has(key)
+        ? this.setItem(key, failedTextsByKey.get(key))
+        : lastWritesByKey.get(key);
+    },
   };
 }

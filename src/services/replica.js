@@ -103,7 +103,13 @@ export function createReplica(storage) {
 
   return {
     commit,
-    clear: () => commit({...EMPTY_MANIFEST, reset: true, segments: []}),
+    clear: () =>
+      commit({
+        ...EMPTY_MANIFEST,
+        postedIds: manifest.postedIds,
+        reset: true,
+        segments: [],
+      }),
     getCursor: () => manifest.cursor,
 
     /** Returns `{store, scope, postedIds}`; the object changes whenever the replica does. */
