@@ -20,30 +20,29 @@ export default class TestDevice {
     this.storage = storage;
   }
 
-  /** Starts the app on what is in storage. Writes that the previous run has not finished are lost. */
+  /** Starts the app on what is in storage. The previous run can no longer write or send. */
   async restart() {
     const run = {};
     this.currentRun = run;
-    const guardWrite =
-      method =>
+    const guardCall =
+      call =>
       (...args) =>
-        this.currentRun === run
-          ? this.storage[method](...args)
-          : new Promise(() => {});
+        this.currentRun === run ? call(...args) : new Promise(() => {});
     const storage = {
       ...this.storage,
-      setItem: guardWrite('setItem'),
-      removeItem: guardWrite('removeItem'),
+      setItem: guardCall(this.storage.setItem),
+      removeItem: guardCall(this.storage.removeItem),
     };
     this.services = await createAppServices(
       {storage, deviceName: 'Test device'},
       {
-        sendHttpRequest: (session, config) => {
-          const send = () => sendHttpRequest(session, config);
+        sendHttpRequest: guardCall((session, config) => {
+          const send = overrides =>
+            sendHttpRequest(session, {...config, ...overrides});
           return this.interceptRequest
             ? this.interceptRequest(send, config)
             : send();
-        },
+        }),
       },
     );
     return this;

@@ -1,0 +1,153 @@
+import {setTimeout as delay} from 'node:timers/promises';
+import {partition} from 'es-toolkit';
+import TestDevice, {createNetworkError} from '../TestDevice.js';
+
+export const INJECTED_FAILURE_MESSAGE = 'Injected storage failure';
+
+const NETWORK_FAULT_WEIGHTS = {
+  droppedRequest: 4,
+  droppedResponse: 4,
+  delayedRequest: 3,
+  delayedResponse: 3,
+  duplicatedRequest: 3,
+  crashDuringRequest: 1,
+};
+const STORAGE_FAULT_WEIGHTS = {failedWrite: 1.5, crashDuringWrite: 0.2};
+
+export const FAULT_NAMES = Object.keys({
+  ...NETWORK_FAULT_WEIGHTS,
+  ...STORAGE_FAULT_WEIGHTS,
+});
+
+const MAX_DELAY_STEP_COUNT = 60;
+const MAX_RESPONSE_DELAY_MS = 30;
+
+/** A TestDevice whose network and storage fail at random while `simulation.hasFaults` is true. */
+export default class FaultyDevice extends TestDevice {
+  stepCount = 0;
+  delayedRequests = [];
+  /** The queued transactions whose effects a stored replica has contained. */
+  replicatedIds = new Set();
+
+  constructor(simulation, warehouse, random) {
+    super(simulation.serverUrls[0]);
+    Object.assign(this, {simulation, warehouse, random});
+    this.storage.beforeWrite = () => this.injectStorageFault();
+    this.interceptRequest = send =>
+      this.injectNetworkFault(() => simulation.sendToAnyServer(send));
+  }
+
+  drawFault(weights) {
+    const fault =
+      this.simulation.hasFaults && this.random.drawKey({...weights, '': 100});
+    if (fault) {
+      this.simulation.countEvent(fault);
+    }
+    return fault;
+  }
+
+  injectStorageFault() {
+    const fault = this.drawFault(STORAGE_FAULT_WEIGHTS);
+    if (fault === 'failedWrite') {
+      throw new Error(INJECTED_FAILURE_MESSAGE);
+    }
+    return fault && this.crash();
+  }
+
+  async injectNetworkFault(send) {
+    const {drawInteger} = this.random;
+    switch (this.drawFault(NETWORK_FAULT_WEIGHTS)) {
+      case 'droppedRequest':
+        throw createNetworkError();
+      case 'droppedResponse':
+        await Promise.allSettled([send()]);
+        throw createNetworkError();
+      case 'delayedRequest':
+        // The app times out, and the request reaches the server after later ones.
+        this.delayedRequests.push({
+          send,
+          dueStepCount: this.stepCount + drawInteger(1, MAX_DELAY_STEP_COUNT),
+        });
+        throw createNetworkError();
+      case 'delayedResponse':
+        return send().finally(() =>
+          delay(drawInteger(1, MAX_RESPONSE_DELAY_MS)),
+        );
+      case 'duplicatedRequest':
+        return Promise.race([send(), send()]);
+      case 'crashDuringRequest':
+        send();
+        return this.crash();
+      default:
+        return send();
+    }
+  }
+
+  /** Ends the current run of the app. The returned promise never settles. */
+  crash() {
+    this.currentRun = null;
+    this.interruptWait?.();
+    return new Promise(() => {});
+  }
+
+  /** Settles like `promise`, or resolves with undefined when the app crashes first. */
+  waitUnlessCrashed(promise) {
+    return new Promise((resolve, reject) => {
+      this.interruptWait = resolve;
+      promise.then(resolve, reject);
+      if (!this.currentRun) {
+        resolve();
+      }
+    });
+  }
+
+  async restart() {
+    await super.restart();
+    const {replica} = this.services;
+    replica.subscribe(() =>
+      replica.getSnapshot().postedIds.forEach(id => this.replicatedIds.add(id)),
+    );
+    const {scope, postedIds} = replica.getSnapshot();
+    for (const entry of this.entries) {
+      const {
+        transaction: {id},
+        syncState,
+      } = entry;
+      // The app may have crashed between storing an action and reporting it as saved.
+      if (!this.simulation.confirmedActions.has(id)) {
+        this.simulation.unconfirmedActions.set(id, entry);
+      }
+      const isOverlaid =
+        ['pending', 'synced'].includes(syncState) && !postedIds.has(id);
+      if (scope && isOverlaid && this.replicatedIds.has(id)) {
+        this.simulation.violations.push(
+          `Transaction ${id} is shown twice after a restart`,
+        );
+      }
+    }
+    return this;
+  }
+
+  /** Restarts a crashed app and delivers the delayed requests that are due. */
+  async beginStep() {
+    this.stepCount += 1;
+    const [dueRequests, laterRequests] = partition(
+      this.delayedRequests,
+      request =>
+        !this.simulation.hasFaults || request.dueStepCount <= this.stepCount,
+    );
+    this.delayedRequests = laterRequests;
+    dueRequests.forEach(request => request.send());
+    while (!this.currentRun) {
+      await this.restart();
+    }
+  }
+
+  get reduxState() {
+    return this.services.store.getState();
+  }
+
+  get entries() {
+    return this.reduxState.queue.entries;
+  }
+}

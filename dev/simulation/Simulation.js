@@ -1,0 +1,84 @@
+import {setTimeout as delay} from 'node:timers/promises';
+import {isDatabaseUnavailable} from '../../server/src/database/connection.js';
+import {issueToken} from '../../server/src/modules/auth/tokens.js';
+import {
+  isTransientError,
+  sendHttpRequest,
+} from '../../src/services/httpClient.js';
+import {createRandom} from '../createRandom.js';
+
+const DATABASE_RETRY_DELAY_MS = 200;
+const OUTAGE_DELAY_MS = 100;
+
+/** What the simulated devices share: the servers, and the record of everything that happened. */
+export default class Simulation {
+  hasFaults = false;
+  /** `{transaction, user}` by id, for every action that the app reported as saved. */
+  confirmedActions = new Map();
+  /** Actions whose outcome the user did not learn. They may be posted, but at most once. */
+  unconfirmedActions = new Map();
+  eventCounts = {};
+  violations = [];
+  runningRequests = new Set();
+
+  constructor({backend, serverUrls, seed, company}) {
+    Object.assign(this, {
+      backend,
+      serverUrls,
+      company,
+      random: createRandom(seed),
+    });
+  }
+
+  countEvent(name) {
+    this.eventCounts[name] = (this.eventCounts[name] ?? 0) + 1;
+  }
+
+  /** Calls `send({baseURL})` for a random server, as a load balancer would. The result may be ignored. */
+  sendToAnyServer(send) {
+    this.countEvent('request');
+    const response = send({
+      baseURL: `${this.random.drawElement(this.serverUrls)}/api`,
+    }).catch(async error => {
+      if (error.status === 500) {
+        this.violations.push('A request was answered with status 500');
+      } else if (isTransientError(error)) {
+        this.countEvent('requestDuringOutage');
+        await delay(OUTAGE_DELAY_MS);
+      }
+      throw error;
+    });
+    const completion = Promise.allSettled([response]).then(() =>
+      this.runningRequests.delete(completion),
+    );
+    this.runningRequests.add(completion);
+    return response;
+  }
+
+  /** Sends a request without injected faults. Resolves with null after an outage, a 401 or a conflict. */
+  tryRequest(session, method, url, data = method === 'GET' ? undefined : {}) {
+    return this.sendToAnyServer(config =>
+      sendHttpRequest(session, {method, url, data, ...config}),
+    ).catch(error => {
+      if (isTransientError(error) || [401, 409].includes(error.status)) {
+        return null;
+      }
+      throw new Error(
+        `${method} ${url} returned ${error.status}: ${error.message}`,
+      );
+    });
+  }
+
+  async issueToken(user) {
+    for (;;) {
+      try {
+        return await issueToken(this.backend.db, user.id);
+      } catch (error) {
+        if (!isDatabaseUnavailable(error)) {
+          throw error;
+        }
+        await delay(DATABASE_RETRY_DELAY_MS);
+      }
+    }
+  }
+}
