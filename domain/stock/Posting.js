@@ -23,6 +23,9 @@ import {
 } from './tracking.js';
 import {getAverageCost, getValuation, valueMovement} from './valuation.js';
 
+/** An older device time is taken for a wrong clock, and no longer decides whether a lot had expired. */
+const MAX_DEVICE_TIME_AGE_MS = 7 * 24 * 3_600_000;
+
 /**
  * The effects of one transaction while its handler runs. `state` is an overlay, so a handler sees
  * its own writes, and a thrown DomainError leaves the caller's state untouched.
@@ -33,15 +36,21 @@ export default class Posting {
   /** Set by a handler whose transaction must wait for a manager instead of posting. */
   needsApproval = false;
 
-  constructor(state, {user, warehouseId, now}) {
+  constructor(state, {user, warehouseId, now, createdAt}) {
     this.state = state.createOverlay();
     this.user = user;
     this.now = now;
+    this.createdAt = createdAt ?? now;
     this.warehouse = this.getRecord('warehouses', warehouseId, 'warehouse');
   }
 
+  /** The date on which the work was done, which for offline work precedes the date of posting. */
   get today() {
-    return getDateInZone(this.now, this.warehouse.timeZone);
+    const ageMs = Date.parse(this.now) - Date.parse(this.createdAt);
+    return getDateInZone(
+      ageMs > 0 && ageMs <= MAX_DEVICE_TIME_AGE_MS ? this.createdAt : this.now,
+      this.warehouse.timeZone,
+    );
   }
 
   getRecord(collection, id, label) {

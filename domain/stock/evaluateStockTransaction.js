@@ -15,7 +15,12 @@ export function evaluateStockTransaction(state, transaction, {user, now}) {
   try {
     assertPermission(user, getTypeOption(transaction, 'permission'));
     const warehouseId = resolveWarehouseId(user, transaction.warehouseId);
-    const posting = new Posting(state, {user, warehouseId, now});
+    const posting = new Posting(state, {
+      user,
+      warehouseId,
+      now,
+      createdAt: transaction.createdAt,
+    });
     assertDistinctSerials(state, transaction.lines ?? []);
     TRANSACTION_TYPES[transaction.type].apply(posting, transaction);
     return posting.needsApproval
