@@ -1,12 +1,18 @@
 import {MAX_BATCH_SIZE} from '@aisleworks/domain/limits.js';
 import {getUserName} from '@aisleworks/domain/masterData/users.js';
-import {takeWhile} from 'es-toolkit';
+import {omit, takeWhile} from 'es-toolkit';
+import {ApiError} from '../services/httpClient.js';
 import {invalidateQueries} from './api.js';
 import {removeSession} from './authSlice.js';
-import {discardEntry, getJsonByteLength} from './queueActions.js';
+import {
+  createQueueError,
+  discardEntry,
+  getJsonByteLength,
+} from './queueActions.js';
 import {findBlockedIds, isUndecided} from './queueDependencies.js';
 import {removeEntries, updateEntries} from './queueSlice.js';
 import {sendRequest} from './requests.js';
+import {updateSyncStatus} from './syncSlice.js';
 
 // Below the 1 MB default body limit of common proxies.
 const MAX_BATCH_BYTES = 900_000;
@@ -38,10 +44,11 @@ function listServerEntries(reduxState, serverUrl) {
 }
 
 /** Returns the longest sendable run of one author's entries, in queue order. */
-function selectNextBatch(reduxState, store, serverUrl) {
+function selectNextBatch(reduxState, store, serverUrl, failuresById) {
   const entries = listServerEntries(reduxState, serverUrl);
   const isSendable = ({user, transaction}) =>
     findSession(reduxState, serverUrl, user.id) &&
+    !failuresById.has(transaction.id) &&
     !reduxState.sync.unsavedIds.includes(transaction.id);
   const blockedIds = findBlockedIds(
     store,
@@ -56,8 +63,9 @@ function selectNextBatch(reduxState, store, serverUrl) {
       isSendable(entry) &&
       !blockedIds.has(entry.transaction.id),
   );
+  const batchSize = reduxState.sync.reducedBatchSize ?? MAX_BATCH_SIZE;
   let byteLength = 0;
-  return takeWhile(ready.slice(0, MAX_BATCH_SIZE), entry => {
+  return takeWhile(ready.slice(0, batchSize), entry => {
     byteLength += getJsonByteLength(entry.transaction);
     return (
       entry === ready[0] ||
@@ -66,38 +74,62 @@ function selectNextBatch(reduxState, store, serverUrl) {
   });
 }
 
-function sendPendingEntries(serverUrl) {
-  return async (dispatch, getState, {replica}) => {
-    for (;;) {
-      const batch = selectNextBatch(
-        getState(),
-        replica.getSnapshot().store,
-        serverUrl,
-      );
-      if (batch.length === 0) {
-        return;
-      }
-      const request = {
-        method: 'POST',
-        url: '/stock-txns/batch',
-        data: {transactions: batch.map(entry => entry.transaction)},
-      };
+/**
+ * Resolves with the server's results for `batch`. A batch that exceeds a proxy's body limit, or the
+ * timeout on a slow connection, would fail forever, so the next one is half as large.
+ */
+function sendBatch(serverUrl, batch) {
+  return async (dispatch, getState) => {
+    const transactions = batch.map(entry => entry.transaction);
+    try {
       const {results} = await dispatch(
         sendRequest(
-          request,
+          {method: 'POST', url: '/stock-txns/batch', data: {transactions}},
           findSession(getState(), serverUrl, batch[0].user.id),
         ),
       );
-      const decided = results.filter(result => result.status !== 424);
-      dispatch(
-        updateEntries(
-          Object.fromEntries(
-            decided.map(result => [result.id, getEntryChanges(result)]),
-          ),
-        ),
+      return results;
+    } catch (error) {
+      if (error.status === 413 || error.code === 'TIMEOUT') {
+        const reducedBatchSize = Math.ceil(batch.length / 2);
+        dispatch(updateSyncStatus({reducedBatchSize}));
+      }
+      if (error.status !== 413) {
+        throw error;
+      }
+      const refusal = createQueueError('TRANSACTION_TOO_LARGE');
+      return batch.length > 1
+        ? []
+        : [{id: transactions[0].id, status: 413, ...refusal.toJSON()}];
+    }
+  };
+}
+
+/** Resolves with the 5xx results. Their entries stay pending for the next cycle. */
+function sendPendingEntries(serverUrl) {
+  return async (dispatch, getState, {replica}) => {
+    const failuresById = new Map();
+    const getNextBatch = () =>
+      selectNextBatch(
+        getState(),
+        replica.getSnapshot().store,
+        serverUrl,
+        failuresById,
       );
+    for (let batch = getNextBatch(); batch.length > 0; batch = getNextBatch()) {
+      const changesById = {};
+      for (const result of await dispatch(sendBatch(serverUrl, batch))) {
+        if (result.status >= 500) {
+          failuresById.set(result.id, result);
+        } else if (result.status !== 424) {
+          changesById[result.id] = getEntryChanges(result);
+        }
+      }
+      dispatch(updateEntries(changesById));
       dispatch(invalidateQueries());
     }
+    dispatch(updateSyncStatus({reducedBatchSize: null}));
+    return [...failuresById.values()];
   };
 }
 
@@ -115,6 +147,24 @@ function discardRetiredRejections(serverUrl) {
     for (let entry = findRejection(); entry; entry = findRejection()) {
       dispatch(discardEntry(entry, entry.user.id));
     }
+  };
+}
+
+/** A report that exceeds a proxy's body limit is sent without its lines. */
+function sendDiscardReport(session, report) {
+  return dispatch => {
+    const postReport = data =>
+      dispatch(
+        sendRequest(
+          {method: 'POST', url: '/discarded-stock-txns', data},
+          session,
+        ),
+      );
+    return postReport(report).catch(error =>
+      error.status === 413
+        ? postReport(omit(report, ['lines']))
+        : Promise.reject(error),
+    );
   };
 }
 
@@ -136,12 +186,7 @@ function reportDiscards(serverUrl) {
           error: rejection?.error,
           authorName: getUserName(user),
         };
-        await dispatch(
-          sendRequest(
-            {method: 'POST', url: '/discarded-stock-txns', data},
-            session,
-          ),
-        );
+        await dispatch(sendDiscardReport(session, data));
         dispatch(removeEntries([transaction.id]));
       }
     }
@@ -176,9 +221,12 @@ function revokeRetiredSessions(serverUrl) {
 /** Uploads the work queued for one server, each entry with its own author's token. */
 export function pushQueue(serverUrl) {
   return async dispatch => {
-    await dispatch(sendPendingEntries(serverUrl));
+    const [failure] = await dispatch(sendPendingEntries(serverUrl));
     dispatch(discardRetiredRejections(serverUrl));
     await dispatch(reportDiscards(serverUrl));
     await dispatch(revokeRetiredSessions(serverUrl));
+    if (failure) {
+      throw new ApiError(failure);
+    }
   };
 }

@@ -19,6 +19,10 @@ export const createQueueError = defineErrors({
     413,
     'This device already holds {{limit}} unsent actions. Connect to send them first.',
   ],
+  TRANSACTION_TOO_LARGE: [
+    413,
+    'This action has more lines than the server accepts. Discard it and confirm it in smaller parts.',
+  ],
   STORAGE_WRITE_FAILED: [
     507,
     'This device could not save the action. Free some storage and confirm again.',

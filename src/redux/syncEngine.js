@@ -1,4 +1,5 @@
 import {hasPermission} from '@aisleworks/domain/roles.js';
+import {attemptAsync} from 'es-toolkit';
 import {ApiError} from '../services/httpClient.js';
 import {api, invalidateQueries} from './api.js';
 import {selectReplicaScope} from './authSlice.js';
@@ -21,9 +22,13 @@ async function runSyncCycle({dispatch, getState}, replica) {
   ) {
     await replica.clear();
   }
-  await dispatch(pushQueue(serverUrl));
-  if (getState().auth.token) {
+  const [pushError] = await attemptAsync(() => dispatch(pushQueue(serverUrl)));
+  // An upload that the server refuses must not keep the replica out of date.
+  if (getState().auth.token && pushError?.status !== 0) {
     await dispatch(pullReplica());
+  }
+  if (pushError) {
+    throw pushError;
   }
   const otherServerUrls = new Set(
     retiredSessions

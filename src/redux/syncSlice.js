@@ -11,6 +11,8 @@ const syncSlice = createSlice({
     error: null,
     // Queued transactions whose storage write has not finished. They are not sent yet.
     unsavedIds: [],
+    // The largest batch to send after an upload failed because of its size, or null.
+    reducedBatchSize: null,
   },
   reducers: {
     updateSyncStatus(state, {payload}) {

@@ -14,26 +14,31 @@ const STALL_TIMEOUT_MS = 50;
  * Returns `postBatch({user, requests})`. Batches that arrive while a commit is in progress are
  * posted together in the next database transaction (group commit).
  */
-export function createPostingQueue(db) {
+export function createPostingQueue({db, log}) {
   const waitingJobs = [];
   let isCommitting = false;
 
   const commit = batches =>
     runInTransaction(db, trx => postStockTransactions(trx, batches));
 
-  /** Posts one request per commit, so that a unique key violation fails only the request that causes it. */
+  function convertToFailure(error) {
+    if (isDatabaseUnavailable(error)) {
+      throw error;
+    }
+    if (error.code === 'ER_DUP_ENTRY') {
+      return createFailure(createError('DUPLICATE_RECORD'));
+    }
+    log.error({code: error.code, stack: error.stack}, 'posting failed');
+    return createFailure(createError('INTERNAL_ERROR'));
+  }
+
+  /** Posts one request per commit, so that an exception fails only the request that causes it. */
   async function postSeparately({user, requests}) {
     const settled = [];
     for (const request of requests) {
       const result = await commit([
         {user, requests: [...settled, request]},
-      ]).then(
-        ([results]) => results.at(-1),
-        error =>
-          error.code === 'ER_DUP_ENTRY'
-            ? createFailure(createError('DUPLICATE_RECORD'))
-            : Promise.reject(error),
-      );
+      ]).then(([results]) => results.at(-1), convertToFailure);
       settled.push({...request, result});
     }
     return settled.map(request => request.result);
@@ -49,10 +54,10 @@ export function createPostingQueue(db) {
       for (const job of jobs) {
         if (jobs.length > 1 && !isConnectionLost) {
           runJobs([job]);
-        } else if (error.code === 'ER_DUP_ENTRY') {
-          job.resolve(postSeparately(job.batch));
-        } else {
+        } else if (isDatabaseUnavailable(error)) {
           job.reject(error);
+        } else {
+          job.resolve(postSeparately(job.batch));
         }
       }
     }

@@ -45,7 +45,7 @@ function parseRequest(input) {
 }
 
 export function registerPostingRoutes(app) {
-  const postBatch = createPostingQueue(app.db);
+  const postBatch = createPostingQueue(app);
 
   app.post('/stock-txns', {
     config: {permission: 'lookup'},
