@@ -2,7 +2,8 @@ import {getBalanceId, getLotId} from '../codes.js';
 import {getSystemBin} from '../masterData/bins.js';
 import {getTypeOption} from './transactionTypes.js';
 
-function getDependencyKeys(state, transaction) {
+/** Returns the ids of the order, balances and serials that `transaction` reads or writes. */
+export function getDependencyKeys(state, transaction) {
   const defaultBinKind = getTypeOption(transaction, 'defaultBinKind');
   const defaultBinId = getSystemBin(
     state,

@@ -10,7 +10,7 @@ import {
   getJsonByteLength,
 } from './queueActions.js';
 import {findBlockedIds, isUndecided} from './queueDependencies.js';
-import {removeEntries, updateEntries} from './queueSlice.js';
+import {applyResults, removeEntries} from './queueSlice.js';
 import {sendRequest} from './requests.js';
 import {updateSyncStatus} from './syncSlice.js';
 
@@ -44,14 +44,13 @@ function listServerEntries(reduxState, serverUrl) {
 }
 
 /** Returns the longest sendable run of one author's entries, in queue order. */
-function selectNextBatch(reduxState, store, serverUrl, failuresById) {
+function selectNextBatch(reduxState, serverUrl, failuresById) {
   const entries = listServerEntries(reduxState, serverUrl);
   const isSendable = ({user, transaction}) =>
     findSession(reduxState, serverUrl, user.id) &&
     !failuresById.has(transaction.id) &&
     !reduxState.sync.unsavedIds.includes(transaction.id);
   const blockedIds = findBlockedIds(
-    store,
     entries,
     entry =>
       isUndecided(entry) ||
@@ -107,15 +106,10 @@ function sendBatch(serverUrl, batch) {
 
 /** Resolves with the 5xx results. Their entries stay pending for the next cycle. */
 function sendPendingEntries(serverUrl) {
-  return async (dispatch, getState, {replica}) => {
+  return async (dispatch, getState) => {
     const failuresById = new Map();
     const getNextBatch = () =>
-      selectNextBatch(
-        getState(),
-        replica.getSnapshot().store,
-        serverUrl,
-        failuresById,
-      );
+      selectNextBatch(getState(), serverUrl, failuresById);
     for (let batch = getNextBatch(); batch.length > 0; batch = getNextBatch()) {
       const changesById = {};
       for (const result of await dispatch(sendBatch(serverUrl, batch))) {
@@ -125,7 +119,7 @@ function sendPendingEntries(serverUrl) {
           changesById[result.id] = getEntryChanges(result);
         }
       }
-      dispatch(updateEntries(changesById));
+      dispatch(applyResults(changesById));
       dispatch(invalidateQueries());
     }
     dispatch(updateSyncStatus({reducedBatchSize: null}));

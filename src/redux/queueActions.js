@@ -1,11 +1,12 @@
 import {createError, defineErrors} from '@aisleworks/domain/errors.js';
 import {MAX_JSON_BYTES, MAX_QUEUE_LENGTH} from '@aisleworks/domain/limits.js';
+import {getDependencyKeys} from '@aisleworks/domain/stock/dependencies.js';
 import {evaluateStockTransaction} from '@aisleworks/domain/stock/evaluateStockTransaction.js';
 import {ORDER_COLLECTIONS} from '@aisleworks/domain/stock/schemas.js';
 import {parseStockTransaction} from '@aisleworks/domain/stock/transactionTypes.js';
 import {v7 as createUuid} from 'uuid';
 import {selectUser} from './authSlice.js';
-import {findBlockedIds} from './queueDependencies.js';
+import {findBlockedIds, isUndecided} from './queueDependencies.js';
 import {
   addEntry,
   removeEntries,
@@ -53,7 +54,10 @@ function buildEntry(reduxState, state, input) {
   if (getJsonByteLength(transaction) > MAX_JSON_BYTES * 0.99) {
     throw createError('TOO_LARGE', {limit: '2 MB'});
   }
-  const {error} = evaluateStockTransaction(state, transaction, {user, now});
+  const {error, needsApproval} = evaluateStockTransaction(state, transaction, {
+    user,
+    now,
+  });
   if (error) {
     throw error;
   }
@@ -64,14 +68,17 @@ function buildEntry(reduxState, state, input) {
     serverUrl: reduxState.auth.serverUrl,
     refNumber:
       orderCollection && state.get(orderCollection, transaction.refId).number,
+    dependencyKeys: getDependencyKeys(state, transaction),
     syncState: 'pending',
+    needsApproval,
   };
-  return {
-    ...entry,
-    isConfirmedWhileBlocked: findBlockedIds(state, [...entries, entry]).has(
-      transaction.id,
-    ),
-  };
+  const blockedIds = findBlockedIds(
+    [...entries, entry],
+    other =>
+      isUndecided(other) ||
+      (other.needsApproval && other.syncState === 'pending'),
+  );
+  return {...entry, isConfirmedWhileBlocked: blockedIds.has(transaction.id)};
 }
 
 /**
@@ -112,6 +119,7 @@ export function retryEntry({transaction}, overrides) {
         [transaction.id]: {
           syncState: 'pending',
           rejection: null,
+          isRetry: true,
           transaction: {...transaction, ...overrides},
         },
       }),
@@ -125,12 +133,11 @@ export function retryEntry({transaction}, overrides) {
  * effects become rejected, so that they cannot take other stock without a decision.
  */
 export function discardEntry({transaction: {id}}, discardedById) {
-  return (dispatch, getState, {replica, syncEngine}) => {
+  return (dispatch, getState, {syncEngine}) => {
     const entries = getState().queue.entries.filter(
       entry => entry.transaction.id === id || !entry.isConfirmedWhileBlocked,
     );
     const dependentIds = findBlockedIds(
-      replica.getSnapshot().store,
       entries,
       entry => entry.transaction.id === id,
     );

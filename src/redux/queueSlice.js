@@ -1,4 +1,5 @@
-import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {createSelector, createSlice, original} from '@reduxjs/toolkit';
+import {findBlockedIds, isUndecided} from './queueDependencies.js';
 
 /*
  * An entry is `{transaction, user, serverUrl, refNumber, syncState, rejection}`. `syncState`:
@@ -7,6 +8,11 @@ import {createSelector, createSlice} from '@reduxjs/toolkit';
  * - held: awaiting a manager's approval
  * - rejected: awaiting the user's retry or discard; `rejection` is the server's error
  * - discarded: to be reported to managers with the token of the user `discardedById`
+ *
+ * These fields decide what happens to an entry when an earlier one does not post:
+ * - dependencyKeys: stored, because the entry's replica is gone after a sign-out or warehouse switch
+ * - isConfirmedWhileBlocked: it was validated without the effects of the entries that it waits for
+ * - needsApproval, isRetry: it may fail without invalidating the entries confirmed behind it
  *
  * Drafts are stored with the entries, so that confirming replaces a draft in one storage write.
  */
@@ -31,6 +37,25 @@ const queueSlice = createSlice({
         Object.assign(entry, changesById[entry.transaction.id]);
       }
     },
+    /**
+     * Like `updateEntries`, for the server's results. When an entry that was expected to post does
+     * not, its dependents have been validated against effects that no longer apply.
+     */
+    applyResults(state, {payload: changesById}) {
+      const invalidatedIds = findBlockedIds(
+        original(state).entries,
+        ({transaction, needsApproval, isRetry}) =>
+          !needsApproval &&
+          !isRetry &&
+          isUndecided(changesById[transaction.id] ?? {}),
+      );
+      for (const entry of state.entries) {
+        Object.assign(entry, changesById[entry.transaction.id]);
+        entry.isConfirmedWhileBlocked &&= !invalidatedIds.has(
+          entry.transaction.id,
+        );
+      }
+    },
     removeEntries(state, {payload: ids}) {
       const removedIds = new Set(ids);
       state.entries = state.entries.filter(
@@ -40,7 +65,7 @@ const queueSlice = createSlice({
   },
 });
 
-export const {saveDraft, addEntry, updateEntries, removeEntries} =
+export const {saveDraft, addEntry, updateEntries, applyResults, removeEntries} =
   queueSlice.actions;
 
 /** Returns the entries that the sync badge counts. */

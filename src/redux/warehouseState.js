@@ -2,7 +2,7 @@ import {evaluateStockTransaction} from '@aisleworks/domain/stock/evaluateStockTr
 import {selectReplicaScope, selectUser} from './authSlice.js';
 import {findBlockedIds} from './queueDependencies.js';
 
-function listOverlaidEntries(reduxState, {store, postedIds}) {
+function listOverlaidEntries(reduxState, {postedIds}) {
   const {warehouseId} = selectUser(reduxState);
   const entries = reduxState.queue.entries.filter(
     ({serverUrl, transaction}) =>
@@ -12,7 +12,7 @@ function listOverlaidEntries(reduxState, {store, postedIds}) {
   );
   // An entry that was confirmed before its blocker failed was validated against the blocker's
   // effects. Without them it could take other stock, so it is left out.
-  const blockedIds = findBlockedIds(store, entries);
+  const blockedIds = findBlockedIds(entries);
   return entries.filter(
     ({syncState, transaction, isConfirmedWhileBlocked}) =>
       ['pending', 'synced'].includes(syncState) &&

@@ -8,7 +8,6 @@ import Notice from '../../../components/Notice.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
 import useServices from '../../../hooks/useServices.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
 import {findBlockedIds} from '../../../redux/queueDependencies.js';
 import {selectOpenEntries} from '../../../redux/queueSlice.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
@@ -20,16 +19,12 @@ const SECTION_ORDER = ['rejected', 'held', 'pending'];
 export default function QueueScreen() {
   const {t} = useTranslation('home');
   const {syncEngine} = useServices();
-  const {state} = useWarehouse();
   const openEntries = useSelector(selectOpenEntries);
   const {lastSyncedAt, error, isOnline} = useSelector(
     reduxState => reduxState.sync,
   );
   const [isSyncing, setIsSyncing] = useState(false);
-  const blockedIds = useMemo(
-    () => findBlockedIds(state, openEntries),
-    [state, openEntries],
-  );
+  const blockedIds = useMemo(() => findBlockedIds(openEntries), [openEntries]);
   const entries = sortBy(openEntries, [
     entry => SECTION_ORDER.indexOf(entry.syncState),
   ]);
