@@ -40,7 +40,7 @@ export async function registerOpenApi(app) {
   await app.register(swaggerUi, {
     routePrefix: '/api/docs',
     theme: {title: 'Aisleworks API'},
-    uiConfig: {layout: 'BaseLayout'},
+    uiConfig: {layout: 'BaseLayout', docExpansion: 'none'},
   });
   app.get('/api/openapi.json', async () => app.swagger());
 }

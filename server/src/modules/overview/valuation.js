@@ -1,4 +1,10 @@
-import {addDays, getStartOfDay} from '@aisleworks/domain/dates.js';
+import {
+  addDays,
+  getDateInZone,
+  getStartOfDay,
+} from '@aisleworks/domain/dates.js';
+import {parseInput} from '@aisleworks/domain/errors.js';
+import {dateRangeSchema} from '@aisleworks/domain/exchange/accounting.js';
 import {keyBy} from 'es-toolkit';
 import {applySearch, fetchPage} from '../../records/paging.js';
 import {valuationRowSchema} from './schemas.js';
@@ -95,16 +101,26 @@ export async function listValuation(db, {timeZone}, filters) {
   };
 }
 
-export async function* generateValuationRows(db, warehouse, {from, to}) {
+async function* generatePeriodRows(db, warehouse, period) {
   let cursor;
   do {
     const page = await listValuation(db, warehouse, {
-      from,
-      to,
+      ...period,
       cursor,
       limit: EXPORT_PAGE_SIZE,
     });
     yield* page.data;
     cursor = page.nextCursor;
   } while (cursor);
+}
+
+/** `to` defaults to today and `from` to `to`. An invalid period throws before the first row is read. */
+export function generateValuationRows(db, warehouse, dateRange) {
+  const {to = getDateInZone(Date.now(), warehouse.timeZone), from = to} =
+    dateRange;
+  return generatePeriodRows(
+    db,
+    warehouse,
+    parseInput(dateRangeSchema, {from, to}),
+  );
 }

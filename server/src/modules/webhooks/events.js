@@ -1,7 +1,7 @@
 import {ORDER_COLLECTIONS} from '@aisleworks/domain/stock/schemas.js';
 import {groupBy, keyBy, pick, uniq, uniqBy} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
-import {LINE_ITEM_LOOKUPS, selectColumns} from '../../records/rows.js';
+import {LINE_ITEM_LOOKUPS, readRow, selectColumns} from '../../records/rows.js';
 import {findTransactions} from '../ledger/transactions.js';
 
 const POSTED_EVENT_TYPE = 'stockTxns.posted';
@@ -143,8 +143,8 @@ function buildTransactionEvents(
   context,
 ) {
   const {payload, refType} = context.transactionsById[id];
-  const lines = (context.linesByTxnId[id] ?? []).map(
-    ({txnId, ...line}) => line,
+  const lines = (context.linesByTxnId[id] ?? []).map(({txnId, ...line}) =>
+    readRow(line, {lotOrSerial: 'lot'}),
   );
   const data = {
     id,

@@ -1,1 +1,31 @@
-export default {};
+import ApiKeyFormScreen from './ApiKeyFormScreen.jsx';
+import ApiKeyListScreen from './ApiKeyListScreen.jsx';
+import DeliveryScreen from './DeliveryScreen.jsx';
+import IntegrationsScreen from './IntegrationsScreen.jsx';
+import WebhookFormScreen from './WebhookFormScreen.jsx';
+import WebhookListScreen from './WebhookListScreen.jsx';
+import WebhookScreen from './WebhookScreen.jsx';
+
+const permission = 'manage';
+
+export default {
+  screens: [
+    {name: 'Integrations', component: IntegrationsScreen, permission},
+    {name: 'ApiKeys', component: ApiKeyListScreen, permission},
+    {name: 'ApiKeyForm', component: ApiKeyFormScreen, permission},
+    {name: 'Webhooks', component: WebhookListScreen, permission},
+    {name: 'Webhook', component: WebhookScreen, permission},
+    {name: 'WebhookForm', component: WebhookFormScreen, permission},
+    {name: 'WebhookDelivery', component: DeliveryScreen, permission},
+  ],
+  manageEntries: [
+    {
+      section: 'data',
+      label: 'integrations:title',
+      description: 'integrations:description',
+      icon: 'connection',
+      screen: 'Integrations',
+      permission,
+    },
+  ],
+};

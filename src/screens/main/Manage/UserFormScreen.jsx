@@ -1,10 +1,9 @@
 import {userInputSchema} from '@aisleworks/domain/masterData/schemas.js';
 import {getUserName} from '@aisleworks/domain/masterData/users.js';
-import {ROLES} from '@aisleworks/domain/roles.js';
 import {useTranslation} from 'react-i18next';
+import AccessFields from '../../../components/form/AccessFields.jsx';
 import CheckboxField from '../../../components/form/CheckboxField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
-import SelectField from '../../../components/form/SelectField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import Notice from '../../../components/Notice.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
@@ -17,11 +16,6 @@ export default function UserFormScreen({route}) {
   const {user} = useSession();
   const {warehouse} = useWarehouse();
   const id = route.params?.id;
-  const roleOptions = ROLES.map(role => ({
-    value: role,
-    label: t(`common:roles.${role}`),
-    description: t(`users.roleDescriptions.${role}`),
-  }));
   return (
     <RecordFormScreen
       title={t(id ? 'users.edit' : 'users.new')}
@@ -46,20 +40,9 @@ export default function UserFormScreen({route}) {
             />
             <TextField name="name" label={t('common:fields.name')} />
           </FieldRow>
-          <FieldRow minWidth={220}>
-            <SelectField
-              name="role"
-              label={t('common:fields.role')}
-              hint={t(`users.roleDescriptions.${values.role}`)}
-              options={roleOptions}
-            />
-            <SelectField
-              name="warehouseId"
-              label={t('common:fields.warehouseName')}
-              url="/warehouses"
-              initialLabel={record?.warehouseName ?? warehouse.name}
-            />
-          </FieldRow>
+          <AccessFields
+            warehouseName={record?.warehouseName ?? warehouse.name}
+          />
           {record && (
             <>
               <CheckboxField

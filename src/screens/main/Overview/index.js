@@ -1,1 +1,23 @@
-export default {};
+import DayActivityScreen from './DayActivityScreen.jsx';
+import DeviceListScreen from './DeviceListScreen.jsx';
+import OverviewScreen from './OverviewScreen.jsx';
+import ValuationScreen from './ValuationScreen.jsx';
+
+const permission = 'manage';
+
+export default {
+  screens: [
+    {name: 'Overview', component: OverviewScreen, permission},
+    {name: 'DayActivity', component: DayActivityScreen, permission},
+    {name: 'Devices', component: DeviceListScreen, permission},
+    {name: 'Valuation', component: ValuationScreen, permission},
+  ],
+  tiles: [
+    {
+      label: 'overview:title',
+      icon: 'chart-donut',
+      screen: 'Overview',
+      permission,
+    },
+  ],
+};

@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import WebhookCard from './WebhookCard.jsx';
+
+export default function WebhookListScreen({navigation}) {
+  const {t} = useTranslation('integrations', {keyPrefix: 'webhooks'});
+  return (
+    <RecordListScreen
+      title={t('title')}
+      url="/webhooks"
+      searchLabel={t('search')}
+      renderRecord={webhook => (
+        <WebhookCard
+          webhook={webhook}
+          onPress={() => navigation.navigate('Webhook', {id: webhook.id})}
+        />
+      )}
+      createAction={{
+        label: t('new'),
+        onPress: () => navigation.navigate('WebhookForm'),
+      }}
+      empty={{icon: 'webhook', title: t('empty')}}
+    />
+  );
+}

@@ -1,0 +1,114 @@
+import {DELIVERY_STATUSES} from '@aisleworks/domain/integrations/webhooks.js';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/AppButton.jsx';
+import CardList from '../../../components/CardList.jsx';
+import FilterChips from '../../../components/FilterChips.jsx';
+import Notice from '../../../components/Notice.jsx';
+import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import Screen from '../../../components/Screen.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import usePagedList from '../../../hooks/usePagedList.js';
+import useSession from '../../../hooks/useSession.js';
+import useWrite from '../../../hooks/useWrite.js';
+import DeliveryCard from './DeliveryCard.jsx';
+import SecretDialog from './SecretDialog.jsx';
+import WebhookCard from './WebhookCard.jsx';
+
+function WebhookDetails({webhook, url}) {
+  const {t} = useTranslation('integrations');
+  const navigation = useNavigation();
+  const {isOnline} = useSession();
+  const {runWrite, isWriting} = useWrite();
+  const [status, setStatus] = useState();
+  const [isSecretOpen, setIsSecretOpen] = useState(false);
+  const query = usePagedList(`${url}/deliveries`, {params: {status}});
+  const statusOptions = [
+    {label: t('common:all')},
+    ...DELIVERY_STATUSES.map(value => ({
+      value,
+      label: t(`common:status.${value}`),
+    })),
+  ];
+  return (
+    <Screen
+      hasList
+      title={webhook.name}
+      footer={
+        <>
+          <AppButton
+            variant="outline"
+            label={t('common:edit')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('WebhookForm', {id: webhook.id})}
+          />
+          <AppButton
+            label={t('webhooks.test')}
+            disabled={!isOnline}
+            isLoading={isWriting}
+            onPress={() =>
+              runWrite(
+                {url: `${url}/test`},
+                {onSuccess: () => setStatus(undefined)},
+              )
+            }
+          />
+        </>
+      }>
+      <CardList
+        query={query}
+        header={
+          <>
+            {!webhook.active && (
+              <Notice tone="warning" message={t('webhooks.offNotice')} />
+            )}
+            <WebhookCard
+              webhook={webhook}
+              actions={
+                <AppButton
+                  isCompact
+                  variant="outline"
+                  icon="key-outline"
+                  label={t('webhooks.secret')}
+                  onPress={() => setIsSecretOpen(true)}
+                />
+              }
+            />
+            <SectionTitle>{t('deliveries.title')}</SectionTitle>
+            <FilterChips
+              options={statusOptions}
+              value={status}
+              onChange={setStatus}
+            />
+          </>
+        }
+        renderRecord={delivery => (
+          <DeliveryCard
+            delivery={delivery}
+            onPress={() =>
+              navigation.navigate('WebhookDelivery', {
+                webhookId: webhook.id,
+                id: delivery.id,
+              })
+            }
+          />
+        )}
+        empty={{icon: 'send-outline', title: t('deliveries.empty')}}
+      />
+      {isSecretOpen && (
+        <SecretDialog webhookUrl={url} onClose={() => setIsSecretOpen(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export default function WebhookScreen({route}) {
+  const {t} = useTranslation('integrations');
+  const url = `/webhooks/${route.params?.id}`;
+  return (
+    <RecordLoader title={t('webhooks.title')} url={url}>
+      {webhook => <WebhookDetails webhook={webhook} url={url} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import Card from '../../../components/Card.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import useWarehouse from '../../../hooks/useWarehouse.js';
+import {formatDate, formatTimestamp} from '../../../utils/format.js';
+
+const TYPE_OPTIONS = {
+  receipt: {orderScreen: 'PurchaseOrder', icon: 'truck-delivery-outline'},
+  shipment: {orderScreen: 'SalesOrder', icon: 'truck-fast-outline'},
+};
+
+export default function DayActivityScreen({navigation, route: {params}}) {
+  const {t} = useTranslation('overview');
+  const {today} = useWarehouse();
+  const type = params?.type === 'shipment' ? 'shipment' : 'receipt';
+  const date = params?.date ?? today;
+  const {orderScreen, icon} = TYPE_OPTIONS[type];
+  return (
+    <RecordListScreen
+      isSearchable={false}
+      title={t(`activity.${type}`)}
+      subtitle={formatDate(date)}
+      url="/overview/transactions"
+      params={{type, date}}
+      renderRecord={transaction => (
+        <Card
+          title={transaction.orderNumber}
+          subtitle={transaction.partnerName}
+          trailing={t('common:stock.items', {count: transaction.itemCount})}
+          onPress={() =>
+            navigation.navigate(orderScreen, {id: transaction.refId})
+          }>
+          <KeyValueRow
+            label={transaction.userName}
+            value={formatTimestamp(transaction.postedAt)}
+          />
+        </Card>
+      )}
+      empty={{icon, title: t(`activity.empty.${type}`)}}
+    />
+  );
+}

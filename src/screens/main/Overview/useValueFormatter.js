@@ -1,0 +1,8 @@
+import {MONEY_SCALE, multiplyDecimals} from '@aisleworks/domain/decimal.js';
+import useMoneyFormatter from '../Sales/useMoneyFormatter.js';
+
+/** Returns a function that formats a stock value, rounded from the ledger's 4 fraction digits to 2. */
+export default function useValueFormatter() {
+  const formatAmount = useMoneyFormatter();
+  return value => formatAmount(multiplyDecimals(value, 1, MONEY_SCALE));
+}
