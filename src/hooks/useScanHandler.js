@@ -1,8 +1,7 @@
 import {DomainError} from '@aisleworks/domain/errors.js';
-import {resolveScan} from '@aisleworks/domain/scanning/resolveScan.js';
 import {createTaskError} from '@aisleworks/domain/tasks/errors.js';
 import {useState} from 'react';
-import {selectScannerSettings} from '../redux/scannerSettings.js';
+import useCodeResolver from './useCodeResolver.js';
 import useScanListener from './useScanListener.js';
 import useServices from './useServices.js';
 
@@ -27,6 +26,7 @@ export default function useScanHandler(
   {receivesRepeatedTags} = {},
 ) {
   const {store, platform, getWarehouseState} = useServices();
+  const resolveCode = useCodeResolver();
   const [outcome, setOutcome] = useState(null);
   const readState = () => getWarehouseState(store.getState());
 
@@ -52,8 +52,7 @@ export default function useScanHandler(
 
   useScanListener(scanEvent => {
     if (receivesRepeatedTags || !scanEvent.isRepeat) {
-      const settings = selectScannerSettings(store.getState());
-      applyResolution(resolveScan(readState(), scanEvent, settings));
+      applyResolution(resolveCode(scanEvent));
     }
   });
 

@@ -2,17 +2,25 @@ import {StyleSheet, View} from 'react-native';
 import {tones} from '../../utils/theme.js';
 import AppText from '../AppText.jsx';
 
-export default function FieldFrame({label, hint, error, style, children}) {
+export default function FieldFrame({
+  label,
+  hint,
+  warning,
+  error,
+  style,
+  children,
+}) {
+  const alertText = error ?? warning;
   return (
     <View style={[styles.frame, style]}>
       <AppText variant="label">{label}</AppText>
       {children}
-      {error ? (
+      {alertText ? (
         <AppText role="alert" variant="caption" color={tones.danger.text}>
-          {error}
+          {alertText}
         </AppText>
       ) : null}
-      {hint && !error ? <AppText variant="caption">{hint}</AppText> : null}
+      {hint && !alertText ? <AppText variant="caption">{hint}</AppText> : null}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import {nameField} from '@aisleworks/domain/fields.js';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
+import useBarcodeGuard from '../../hooks/useBarcodeGuard.js';
 import AppButton from '../AppButton.jsx';
 import AppText from '../AppText.jsx';
 import ButtonRow from '../ButtonRow.jsx';
@@ -9,6 +10,19 @@ import TextField from './TextField.jsx';
 
 const reasonSchema = z.object({reason: nameField});
 
+function ReasonField({autoFocus, onSubmit}) {
+  const {t} = useTranslation();
+  const guardProps = useBarcodeGuard(onSubmit);
+  return (
+    <TextField
+      name="reason"
+      label={t('fields.reason')}
+      autoFocus={autoFocus}
+      {...guardProps}
+    />
+  );
+}
+
 /** Asks for a reason, typed or chosen from `presets`, and calls `onSubmit(reason)`. */
 export default function ReasonDialog({
   message,
@@ -16,7 +30,6 @@ export default function ReasonDialog({
   onSubmit,
   ...dialogProps
 }) {
-  const {t} = useTranslation();
   return (
     <FormDialog
       schema={reasonSchema}
@@ -41,11 +54,9 @@ export default function ReasonDialog({
               ))}
             </ButtonRow>
           )}
-          <TextField
-            name="reason"
-            label={t('fields.reason')}
+          <ReasonField
             autoFocus={presets.length === 0}
-            onSubmitEditing={form.submit}
+            onSubmit={form.submit}
           />
         </>
       )}

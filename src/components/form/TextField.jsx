@@ -9,18 +9,24 @@ export default function TextField({
   name,
   label,
   hint,
+  warning,
   isCode,
   style,
   ...props
 }) {
   const {value, setValue, error} = useFormField(name);
   return (
-    <FieldFrame label={label} hint={hint} error={error} style={style}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      warning={warning}
+      error={error}
+      style={style}>
       <InputBox
         aria-label={label}
         value={value ?? ''}
         onChangeText={setValue}
-        hasError={Boolean(error)}
+        hasError={Boolean(warning ?? error)}
         {...(isCode && CODE_PROPS)}
         {...props}
       />
