@@ -1,14 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
+import useDialogScans from '../hooks/useDialogScans.js';
 import {colors, metrics} from '../utils/theme.js';
 import AppButton from './AppButton.jsx';
 import AppText from './AppText.jsx';
 import ButtonRow from './ButtonRow.jsx';
+import Notice from './Notice.jsx';
 
 /**
  * A dialog that is open while it is mounted. `actions` are its buttons besides Cancel. Children render
  * in a portal, so they have no navigation or form context of the screen. `hasList`: as in Screen.
+ * Scans are refused, unless `onScan(scanEvent)` returns true or `forwardsScans` leaves them to the screen.
  */
 export default function AppDialog({
   title,
@@ -17,9 +20,12 @@ export default function AppDialog({
   actions,
   hasList,
   isDismissable = true,
+  forwardsScans,
+  onScan,
   children,
 }) {
   const {t} = useTranslation();
+  const hasRefusedScan = useDialogScans({isEnabled: !forwardsScans, onScan});
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -36,6 +42,13 @@ export default function AppDialog({
               <AppText role="heading" aria-level={2} variant="section">
                 {title}
               </AppText>
+              {hasRefusedScan && (
+                <Notice
+                  tone="danger"
+                  title={t('scanInDialog.title')}
+                  message={t('scanInDialog.message')}
+                />
+              )}
               {hasList ? (
                 children
               ) : (

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
+import useCodeResolver from '../hooks/useCodeResolver.js';
 import usePagedList from '../hooks/usePagedList.js';
 import {filterBySearch} from '../utils/search.js';
 import {colors, metrics} from '../utils/theme.js';
@@ -15,7 +16,8 @@ const MIN_SEARCHABLE_COUNT = 8;
 
 /**
  * Lets the user choose one of `options` (`[{value, label, description}]`), or a record of the list
- * route `url`, which `toOption` converts. `onChoose` receives the option.
+ * route `url`, which `toOption` converts. `onChoose` receives the option. Scanning a bin or item
+ * chooses the option whose value is its id, with `isScanned` set.
  */
 export default function ChoiceDialog({
   title,
@@ -31,6 +33,7 @@ export default function ChoiceDialog({
 }) {
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
+  const resolveCode = useCodeResolver();
   const query = usePagedList(url, {params, search});
   const visibleOptions = url
     ? query.data?.map(record => ({
@@ -43,14 +46,25 @@ export default function ChoiceDialog({
         option.description,
       ]);
 
+  function chooseOption(option) {
+    onClose();
+    onChoose(option);
+  }
+
+  function chooseScannedOption(scanEvent) {
+    const {bin, item} = resolveCode(scanEvent);
+    const id = (bin ?? item)?.id;
+    const option =
+      id && (options ?? visibleOptions)?.find(other => other.value === id);
+    if (option) {
+      chooseOption({...option, isScanned: true});
+    }
+    return Boolean(option);
+  }
+
   function renderOption({item: option}) {
     return (
-      <Touchable
-        style={styles.option}
-        onPress={() => {
-          onClose();
-          onChoose(option);
-        }}>
+      <Touchable style={styles.option} onPress={() => chooseOption(option)}>
         <View style={styles.texts}>
           <AppText variant="strong">{option.label}</AppText>
           {option.description ? (
@@ -63,13 +77,21 @@ export default function ChoiceDialog({
   }
 
   return (
-    <AppDialog hasList title={title} actions={actions} onClose={onClose}>
+    <AppDialog
+      hasList
+      title={title}
+      actions={actions}
+      onScan={chooseScannedOption}
+      onClose={onClose}>
       {url || options.length >= MIN_SEARCHABLE_COUNT ? (
         <SearchField
           autoFocus
           label={t('search')}
           value={search}
           onChange={setSearch}
+          onSubmitEditing={({nativeEvent: {text}}) =>
+            chooseScannedOption({source: 'manual', value: text})
+          }
         />
       ) : null}
       <FlatList

@@ -28,6 +28,7 @@ export default function FormDialog({
     <AppDialog
       title={title}
       isDismissable={!form.dirty}
+      forwardsScans={form.isSubmitting}
       onClose={onClose}
       actions={
         <>

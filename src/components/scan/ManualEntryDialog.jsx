@@ -10,6 +10,7 @@ export default function ManualEntryDialog({prompt, onClose}) {
   const entry = useManualEntry(onClose);
   return (
     <AppDialog
+      forwardsScans
       title={t('typeCode')}
       onClose={onClose}
       actions={

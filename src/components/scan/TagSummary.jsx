@@ -54,6 +54,7 @@ export default function TagSummary({draft}) {
       {isOpen && (
         <AppDialog
           hasList
+          forwardsScans
           title={title}
           closeLabel={t('common:close')}
           onClose={() => setIsOpen(false)}>

@@ -43,10 +43,11 @@ export default function PickStepCard({scan, step}) {
     );
   }
 
-  function preferBin({value: binId}) {
+  function preferBin({value: binId, isScanned}) {
     scan.changeDraft(
       ({draft}) => ({
         ...draft,
+        ...(isScanned && {binId}),
         prompt: null,
         selectedStepKey: `${item.id}|${binId}`,
         preferredBinIds: {...draft.preferredBinIds, [item.id]: binId},
@@ -79,6 +80,14 @@ export default function PickStepCard({scan, step}) {
           {joinDetails(item.sku, describeLot(item, step))}
         </AppText>
       </View>
+      {item.tracking === 'lot' && step.suggestedLotQty < step.remainingQty && (
+        <AppText>
+          {t('pick.severalLots', {
+            qty: formatQty(step.suggestedLotQty),
+            lot: step.lotOrSerial,
+          })}
+        </AppText>
+      )}
       <QuantityStrip
         values={[
           [t('pick.toPick'), step.remainingQty],
