@@ -33,6 +33,11 @@ export default function PackOrder({order}) {
   const isPacked = order.status === 'packed';
   const completesStage = listRemainingStagedStock(scan.context).length === 0;
   const isCartonEmpty = draft.lines.length === 0;
+  // Until the next carton is started, the closed one stays on top, so that its label can be printed.
+  const lastCarton = isCartonEmpty && !isPacked && order.cartons.at(-1);
+  const otherCartons = order.cartons
+    .filter(carton => carton !== lastCarton)
+    .reverse();
 
   function confirmPack(carton) {
     return scan.confirmDraft(
@@ -93,13 +98,18 @@ export default function PackOrder({order}) {
       <StagedStockList
         scan={scan}
         labels={t('pack.list', {returnObjects: true})}
-        header={<RestrictedStockNotice order={order} />}
+        header={
+          <>
+            <RestrictedStockNotice order={order} />
+            {lastCarton && <CartonCard order={order} carton={lastCarton} />}
+          </>
+        }
         footer={
           <>
-            {order.cartons.length > 0 && (
+            {otherCartons.length > 0 && (
               <SectionTitle>{t('cartons')}</SectionTitle>
             )}
-            {order.cartons.map(carton => (
+            {otherCartons.map(carton => (
               <CartonCard key={carton.id} order={order} carton={carton} />
             ))}
             <ButtonRow>
