@@ -26,6 +26,7 @@ import {confirmTransaction} from '../../../redux/queueActions.js';
 import {updateSettings} from '../../../redux/settingsSlice.js';
 import {formatQty} from '../../../utils/format.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
+import CarrierField from './CarrierField.jsx';
 import CartonCard from './CartonCard.jsx';
 import RestrictedStockNotice from './RestrictedStockNotice.jsx';
 
@@ -76,7 +77,7 @@ export default function ShipOrder({order}) {
       <RestrictedStockNotice order={order} />
       <ScanPanel scan={scan} prompt={t('ship.prompt')} />
       <FieldRow minWidth={220}>
-        <TextField name="carrier" label={t('common:fields.carrier')} />
+        <CarrierField />
         <TextField
           isCode
           name="trackingNo"

@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {setTimeout as delay} from 'node:timers/promises';
+import {startSuite} from './support/startSuite.js';
+
+const {openApp, manager, fixtures} = await startSuite();
+
+async function createStockedOrder(itemFields) {
+  const item = await fixtures.createItem(itemFields);
+  const bin = await fixtures.createBin();
+  await fixtures.addStock(item, bin, 10);
+  const order = await fixtures.createSalesOrder([
+    {itemId: item.id, qtyOrdered: 3},
+  ]);
+  const lines = [{itemId: item.id, fromBinId: bin.id, qty: 3}];
+  return {item, bin, order, lines};
+}
+
+test('a barcode scanned into a quantity or a weight is flagged and not submitted', async () => {
+  const {item, order, lines} = await createStockedOrder({barcode: '1111'});
+  await manager.postTransaction({
+    type: 'pick',
+    refId: order.id,
+    lines,
+    completesStage: true,
+  });
+  const purchaseOrder = await fixtures.createPurchaseOrder([
+    {itemId: item.id, qtyOrdered: 2000},
+  ]);
+  const app = await openApp('operator');
+
+  await app.scanCodes(purchaseOrder.number);
+  await app.pressCard(item.name);
+  await app.fillField('Quantity', '');
+  await app.scanCodes(item.barcode);
+  await app.waitForText('This looks like a barcode');
+  await app.waitForQuantity('This receipt', 0);
+  await app.captureScreenshots('barcode-in-quantity');
+  await app.pressButton('Save');
+  await app.waitForQuantity('This receipt', '1,111');
+
+  await app.openTile('Pack');
+  await app.pressCard(order.number);
+  await app.pressButton('Pack all');
+  await app.pressButton('Close carton');
+  await app.fillField('Weight (kg)', 2);
+  await app.scanCodes(item.barcode);
+  await app.waitForText('This looks like a barcode');
+  await app.fillField('Weight (kg)', 2);
+  await app.page.keyboard.press('Enter');
+  await app.waitForText('2 kg');
+});
+
+test('a scan chooses a bin in a dialog, and never changes the screen behind one', async () => {
+  const {item, order} = await createStockedOrder();
+  const otherBin = await fixtures.createBin();
+  await fixtures.addStock(item, otherBin, 5);
+  const app = await openApp('operator');
+  await app.scanCodes(order.number);
+
+  await app.pressButton('Use another bin');
+  await app.waitForText('5 available');
+  await app.scanCodes(otherBin.barcode);
+  await app.waitForText('You are at bin');
+  await app.waitForQuantity('In bin', 5);
+
+  await app.pressButton('Short pick');
+  await app.scanCodes(item.barcode);
+  await app.waitForText('Scan not used');
+  await app.captureScreenshots('scan-in-dialog');
+  await app.pressButton('Cancel');
+  await app.scanCodes(item.barcode);
+  await app.waitForQuantity('Picked', 1);
+});
+
+test('a tracking number scanned after typing the carrier goes to its own field', async () => {
+  const {order, lines} = await createStockedOrder();
+  await fixtures.pickAndPack(order, lines);
+  const app = await openApp('operator');
+  await app.scanCodes(order.number);
+
+  await app.fillField('Carrier', 'UPS');
+  await delay(500);
+  await app.page.keyboard.insertText('1Z999AA10123456784');
+  await app.page.keyboard.press('Enter');
+  await app.pressButton('Confirm shipment');
+  await app.waitForText(`${order.number} shipped`);
+  await app.findButton('0 to send').waitFor();
+
+  const {carrier, trackingNo} = await manager.get(`/sales-orders/${order.id}`);
+  assert.deepEqual([carrier, trackingNo], ['UPS', '1Z999AA10123456784']);
+});
