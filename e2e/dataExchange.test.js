@@ -32,7 +32,9 @@ async function readDownload(app, startDownload) {
 }
 
 test('a manager maps the columns of a workbook, previews it and imports it', async () => {
-  const app = await openMenu('Import');
+  const app = await openApp('manager');
+  await app.captureScreenshots('import-setup');
+  await app.pressButton('Import from spreadsheets');
   await app.captureScreenshots('import-menu');
   await app.pressCard('Items');
   assert.match(

@@ -1,10 +1,9 @@
-import {addDays, getDateInZone} from '@aisleworks/domain/dates.js';
+import {addDays, getStartOfDay} from '@aisleworks/domain/dates.js';
 import {fetchPage} from '../../records/paging.js';
 import {selectColumns} from '../../records/rows.js';
 
 const ROWS_PER_PAGE = 2000;
 const DOCUMENTS_PER_PAGE = 200;
-const MILLISECONDS_PER_QUARTER_HOUR = 15 * 60_000;
 
 /** Yields the rows of the knex `query` in pages, ordered by the unique key `columns`. */
 export async function* generatePages(query, columns, limit = ROWS_PER_PAGE) {
@@ -43,15 +42,6 @@ export async function* generateRecordRows(
   )) {
     yield* (await repository.readRecords(db, rows)).flatMap(buildRows);
   }
-}
-
-/** Returns the first instant of the calendar `date` in `timeZone`. Zone offsets are quarter hours. */
-function getStartOfDay(date, timeZone) {
-  let time = Date.parse(addDays(date, -1));
-  while (getDateInZone(time, timeZone) < date) {
-    time += MILLISECONDS_PER_QUARTER_HOUR;
-  }
-  return new Date(time);
 }
 
 /** Restricts `query` to rows whose timestamp `column` is on the days `from` to `to`, both optional. */

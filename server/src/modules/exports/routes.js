@@ -16,6 +16,10 @@ import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
 import {z} from 'zod';
 import {CSV_RESPONSE, sendCsv} from '../../csv/sendCsv.js';
 import {getCompany} from '../company/repository.js';
+import {
+  generateValuationRows,
+  VALUATION_COLUMNS,
+} from '../overview/valuation.js';
 import {warehouseRepository} from '../warehouses/repository.js';
 import {generateAccountingRows, listDocuments} from './accounting.js';
 import {generateEntityRows} from './entities.js';
@@ -23,6 +27,7 @@ import {generateLedgerRows, LEDGER_COLUMNS} from './ledger.js';
 import {generateShipStationRows} from './shipStation.js';
 
 const config = {permission: 'manage'};
+const openDateRangeSchema = z.object(dateRangeSchema.shape).partial();
 const warehouseShape = {warehouseId: idField.optional()};
 
 const fileListSchema = z.object({
@@ -164,12 +169,25 @@ export default function registerExportRoutes(app) {
     'ledger',
     {
       summary: 'Export the stock ledger',
-      querystring: z.object(dateRangeSchema.shape).partial(),
+      querystring: openDateRangeSchema,
     },
     (warehouse, {query}) => ({
       fileName: 'ledger.csv',
       columns: LEDGER_COLUMNS,
       rows: generateLedgerRows(app.db, warehouse, query),
+    }),
+  );
+  registerCsvRoute(
+    app,
+    'valuation',
+    {
+      summary: 'Export the stock valuation of all warehouses for a period',
+      querystring: openDateRangeSchema,
+    },
+    (warehouse, {query}) => ({
+      fileName: 'valuation.csv',
+      columns: VALUATION_COLUMNS,
+      rows: generateValuationRows(app.db, warehouse, query),
     }),
   );
   registerCsvRoute(

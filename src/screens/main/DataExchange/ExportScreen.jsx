@@ -66,6 +66,11 @@ export default function ExportScreen({navigation}) {
           trailing={<Icon name="calendar-range-outline" />}
           onPress={() => setIsLedgerOpen(true)}
         />
+        <Card
+          title={t('overview:valuation.title')}
+          trailing={<Icon name="chevron-right" />}
+          onPress={() => navigation.navigate('Valuation')}
+        />
       </FieldRow>
       {isLedgerOpen && (
         <FormDialog

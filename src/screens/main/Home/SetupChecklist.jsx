@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import AppButton from '../../../components/AppButton.jsx';
 import AppText from '../../../components/AppText.jsx';
 import Card from '../../../components/Card.jsx';
 import Icon from '../../../components/Icon.jsx';
@@ -40,7 +41,16 @@ export default function SetupChecklist() {
       subtitle={t('setup.progress', {
         count: steps.filter(step => step.isComplete).length,
         total: steps.length,
-      })}>
+      })}
+      actions={
+        <AppButton
+          isCompact
+          variant="outline"
+          icon="file-import-outline"
+          label={t('dataExchange:import.fromFiles')}
+          onPress={() => navigation.navigate('Import')}
+        />
+      }>
       {steps.map(({name, screen, isComplete}) => (
         <Touchable
           key={name}
