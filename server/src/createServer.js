@@ -10,6 +10,7 @@ import {registerAccessControl} from './plugins/accessControl.js';
 import {registerBackgroundTasks} from './plugins/backgroundTasks.js';
 import {registerErrorHandler, sendError} from './plugins/errorHandler.js';
 import {registerOpenApi} from './plugins/openapi.js';
+import RequestLogController from './plugins/RequestLogController.js';
 import {registerValidation} from './plugins/validation.js';
 
 const CONTENT_SECURITY_DIRECTIVES = {
@@ -27,6 +28,7 @@ const CONTENT_SECURITY_DIRECTIVES = {
 export async function createServer({config, db, webRoot, logStream}) {
   const app = Fastify({
     logger: {level: config.LOG_LEVEL, stream: logStream},
+    logController: new RequestLogController(),
     // `true` trusts only the adjacent proxy; trusting every hop would let clients choose their IP.
     trustProxy:
       config.TRUST_PROXY === true
