@@ -6,7 +6,7 @@ import {
   hasPermission,
 } from '@aisleworks/domain/roles.js';
 import {isPlainObject} from 'es-toolkit';
-import {authenticateToken} from '../modules/auth/tokens.js';
+import {createAuthenticator} from '../modules/auth/tokens.js';
 
 function omitFieldsDeep(value, hiddenFields) {
   if (Array.isArray(value)) {
@@ -29,6 +29,7 @@ function omitFieldsDeep(value, hiddenFields) {
  * enforces it before the body is read, and removes costs and prices that the role may not see.
  */
 export function registerAccessControl(app) {
+  const authenticateToken = createAuthenticator(app.db);
   app.decorateRequest('user', null);
   app.decorateRequest('token', null);
 
@@ -47,8 +48,7 @@ export function registerAccessControl(app) {
     request.token = /^Bearer (\S+)$/i.exec(
       request.headers.authorization ?? '',
     )?.[1];
-    const user =
-      request.token && (await authenticateToken(app.db, request.token));
+    const user = request.token && (await authenticateToken(request.token));
     if (!user) {
       throw createError('UNAUTHENTICATED');
     }

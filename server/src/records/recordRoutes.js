@@ -12,7 +12,7 @@ export const idParamsSchema = z.object({id: idField});
  *
  * - `path`, `repository`, `readPermission`, `writePermission`, `inputSchema`, `recordSchema`.
  * - `filterShape` and `applyFilters(query, filters, user)` extend the list; `findRecords(db, user,
- *   filters)` may return the complete result instead.
+ *   filters)` may return the complete, presented result instead.
  * - `assertAccess(user, record)` adds a check to every route that names a record.
  * - `present(db, user, records, filters)` adds computed fields to responses.
  * - `create(trx, user, input)`. A repeated `input.id` returns the existing record with status 200.
@@ -93,9 +93,10 @@ export function registerRecordRoutes(app, options) {
         request.user,
         request.query,
       );
-      const {data, nextCursor} = records
-        ? {data: records, nextCursor: null}
-        : await listPage(request);
+      if (records) {
+        return {data: records, nextCursor: null};
+      }
+      const {data, nextCursor} = await listPage(request);
       return {data: await presentRecords(request, data), nextCursor};
     },
   );

@@ -1,4 +1,5 @@
 import {createHash, randomBytes} from 'node:crypto';
+import {createBatchLoader} from '../../database/batching.js';
 
 const TOKEN_IDLE_TIMEOUT_MS = 30 * 24 * 3_600_000;
 const LAST_USE_RESOLUTION_MS = 60_000;
@@ -18,26 +19,39 @@ export async function issueToken(trx, userId, {lastUsedAt = new Date()} = {}) {
   return token;
 }
 
-/** Returns the active user that `token` belongs to, or null. API keys have no idle timeout. */
-export async function authenticateToken(db, token) {
-  const tokenHash = hashSecret(token);
-  const [[row]] = await db.raw(
-    `SELECT users.id, kind, email, name, role, warehouseId, lastUsedAt
-     FROM auth_tokens JOIN users ON users.id = userId WHERE tokenHash = ? AND active`,
-    [tokenHash],
+async function findTokenUsers(db, tokenHashes) {
+  const [rows] = await db.raw(
+    `SELECT tokenHash, lastUsedAt, users.id, kind, email, name, role, warehouseId
+     FROM auth_tokens JOIN users ON users.id = userId WHERE tokenHash IN (?) AND active`,
+    [tokenHashes],
   );
-  if (!row) {
-    return null;
-  }
-  const {lastUsedAt, ...user} = row;
-  const idleMs = Date.now() - (lastUsedAt ?? 0);
-  if (user.kind === 'person' && idleMs > TOKEN_IDLE_TIMEOUT_MS) {
-    return null;
-  }
-  if (idleMs > LAST_USE_RESOLUTION_MS) {
-    await db('auth_tokens').where({tokenHash}).update({lastUsedAt: new Date()});
-  }
-  return user;
+  const rowsByHash = new Map(rows.map(row => [row.tokenHash, row]));
+  return tokenHashes.map(tokenHash => rowsByHash.get(tokenHash));
+}
+
+/**
+ * Returns `authenticateToken(token)`, which resolves to the active user that `token` belongs to, or
+ * to null. Concurrent calls share a query and nothing is cached. API keys have no idle timeout.
+ */
+export function createAuthenticator(db) {
+  const findTokenUser = createBatchLoader(hashes => findTokenUsers(db, hashes));
+  return async token => {
+    const row = await findTokenUser(hashSecret(token));
+    if (!row) {
+      return null;
+    }
+    const {tokenHash, lastUsedAt, ...user} = row;
+    const idleMs = Date.now() - (lastUsedAt ?? 0);
+    if (user.kind === 'person' && idleMs > TOKEN_IDLE_TIMEOUT_MS) {
+      return null;
+    }
+    if (idleMs > LAST_USE_RESOLUTION_MS) {
+      await db('auth_tokens')
+        .where({tokenHash})
+        .update({lastUsedAt: new Date()});
+    }
+    return user;
+  };
 }
 
 export async function revokeToken(db, token) {

@@ -5,15 +5,19 @@ import {
   createTextField,
 } from '@aisleworks/domain/fields.js';
 import {itemInputSchema} from '@aisleworks/domain/masterData/schemas.js';
+import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
 import {z} from 'zod';
+import {createBatchLoader} from '../../database/batching.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {deleteRecord} from '../../records/saveRecords.js';
 import {balanceSchema} from '../ledger/balances.js';
 import {itemRepository} from './repository.js';
-import {findItemsByScan} from './scanLookup.js';
+import {lookUpScans} from './scanLookup.js';
 import {addItemStock, createItem, updateItem} from './service.js';
 
 export default function registerItemRoutes(app) {
+  const lookUpScan = createBatchLoader(lookups => lookUpScans(app.db, lookups));
+
   registerRecordRoutes(app, {
     path: '/items',
     repository: itemRepository,
@@ -31,11 +35,16 @@ export default function registerItemRoutes(app) {
       barcode: createTextField(2000).optional(),
       sku: codeField.optional(),
     },
-    findRecords(db, user, {barcode, sku}) {
+    async findRecords(db, user, filters) {
+      const {barcode, sku} = filters;
       if (sku) {
-        return itemRepository.findByColumn(db, 'skuKey', [foldCase(sku)]);
+        const items = await itemRepository.findByColumn(db, 'skuKey', [
+          foldCase(sku),
+        ]);
+        return addItemStock(db, user, items, filters);
       }
-      return barcode && findItemsByScan(db, barcode);
+      const warehouseId = resolveWarehouseId(user, filters.warehouseId);
+      return barcode && lookUpScan({barcode, user, warehouseId});
     },
     present: addItemStock,
     create: createItem,

@@ -4,7 +4,7 @@ import {encodeStockCode} from '@aisleworks/domain/scanning/stockCode.js';
 import {encodeSgtin} from '../../../../dev/encodeSgtin.js';
 import {createTestBackend} from '../../../../dev/testBackend.js';
 
-const {manager, fixtures, close} = await createTestBackend();
+const {manager, fixtures, signIn, close} = await createTestBackend();
 after(close);
 
 async function findSkus(value) {
@@ -44,4 +44,29 @@ test('the barcode filter finds an item by every code that a device resolves', as
   ]) {
     assert.deepEqual(await findSkus(value), [], value);
   }
+});
+
+test('concurrent lookups each receive their own item, warehouse and visible fields', async () => {
+  const [bolt, nut] = [
+    await fixtures.createItem({unitCost: 2}),
+    await fixtures.createItem(),
+  ];
+  const {id: warehouseId} = await fixtures.createWarehouse();
+  await fixtures.addStock(bolt, await fixtures.createBin(), 3);
+  await fixtures.addStock(bolt, await fixtures.createBin({warehouseId}), 5);
+  const operator = await signIn('operator', {warehouseId});
+
+  const pages = await Promise.all([
+    operator.get(`/items?barcode=${bolt.barcode}`),
+    manager.get(`/items?barcode=${bolt.barcode}`),
+    manager.get('/items?barcode=UNKNOWN'),
+    manager.get(`/items?barcode=${nut.barcode}`),
+  ]);
+
+  assert.deepEqual(
+    pages.map(({data}) =>
+      data.flatMap(item => [item.sku, item.onHand, item.averageCost]),
+    ),
+    [[bolt.sku, 5, undefined], [bolt.sku, 3, 2], [], [nut.sku, 0, 0]],
+  );
 });

@@ -3,7 +3,7 @@ import {sumDecimals} from '@aisleworks/domain/decimal.js';
 import {defineErrors} from '@aisleworks/domain/errors.js';
 import {hasPermission, resolveWarehouseId} from '@aisleworks/domain/roles.js';
 import {getAverageCost} from '@aisleworks/domain/stock/valuation.js';
-import {groupBy, keyBy} from 'es-toolkit';
+import {groupBy, keyBy, uniq} from 'es-toolkit';
 import {assertUnique, loadReference} from '../../records/references.js';
 import {createRecord, updateRecord} from '../../records/saveRecords.js';
 import {findItemBalances, findValuations} from '../ledger/balances.js';
@@ -86,19 +86,35 @@ export async function updateItem(trx, user, item, changes) {
   return updateRecord(trx, user, itemRepository, item, changed);
 }
 
-/** Adds `onHand`, `balances` in one warehouse and the company-wide `averageCost` to `items`. */
-export async function addItemStock(db, user, items, {warehouseId}) {
+/**
+ * Loads the stock of `items` for `viewers` (`[{user, warehouseId}]`). Returns `addStock(item,
+ * warehouseId)`, which adds `onHand`, `balances` and the company-wide `averageCost`.
+ */
+export async function loadItemStock(db, items, viewers) {
   const itemIds = items.map(item => item.id);
-  const [balances, valuations] = await Promise.all([
-    findItemBalances(db, resolveWarehouseId(user, warehouseId), itemIds),
-    hasPermission(user, 'viewCosts') ? findValuations(db, itemIds) : [],
+  const warehouseIds = uniq(viewers.map(viewer => viewer.warehouseId));
+  const needsCosts = viewers.some(({user}) => hasPermission(user, 'viewCosts'));
+  const [rows, valuations] = await Promise.all([
+    findItemBalances(db, warehouseIds, itemIds),
+    needsCosts ? findValuations(db, itemIds) : [],
   ]);
-  const balancesByItemId = groupBy(balances, balance => balance.itemId);
+  const rowsByItemId = groupBy(rows, row => row.itemId);
   const valuationsById = keyBy(valuations, valuation => valuation.id);
-  return items.map(item => ({
-    ...item,
-    averageCost: getAverageCost(valuationsById[item.id] ?? {qty: 0}, item),
-    onHand: sumDecimals(balancesByItemId[item.id] ?? []),
-    balances: balancesByItemId[item.id] ?? [],
-  }));
+  return (item, viewedWarehouseId) => {
+    const balances = (rowsByItemId[item.id] ?? [])
+      .filter(row => row.warehouseId === viewedWarehouseId)
+      .map(({warehouseId, ...balance}) => balance);
+    return {
+      ...item,
+      averageCost: getAverageCost(valuationsById[item.id] ?? {qty: 0}, item),
+      onHand: sumDecimals(balances),
+      balances,
+    };
+  };
+}
+
+export async function addItemStock(db, user, items, filters) {
+  const warehouseId = resolveWarehouseId(user, filters.warehouseId);
+  const addStock = await loadItemStock(db, items, [{user, warehouseId}]);
+  return items.map(item => addStock(item, warehouseId));
 }

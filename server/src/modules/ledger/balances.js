@@ -58,7 +58,7 @@ export function findValuations(db, itemIds) {
   );
 }
 
-function selectDescribedBalances(db, warehouseId) {
+function selectDescribedBalances(db, warehouseIds) {
   return db('stock_balances as balance')
     .select(
       db.raw(
@@ -68,19 +68,20 @@ function selectDescribedBalances(db, warehouseId) {
     .joinRaw(
       'LEFT JOIN lots USING (itemId, lotOrSerial) JOIN bins ON bins.id = binId',
     )
-    .where('balance.warehouseId', warehouseId);
+    .whereIn('balance.warehouseId', warehouseIds);
 }
 
-export function findItemBalances(db, warehouseId, itemIds) {
+export function findItemBalances(db, warehouseIds, itemIds) {
   return queryInChunks(itemIds, ids =>
-    selectDescribedBalances(db, warehouseId)
+    selectDescribedBalances(db, warehouseIds)
+      .select('balance.warehouseId')
       .whereIn('itemId', ids)
       .orderBy(['bins.sortKey', 'balance.lotOrSerial']),
   );
 }
 
 export function listBalances(db, {warehouseId, itemId, binId, ...pageQuery}) {
-  const query = selectDescribedBalances(db, warehouseId).where({
+  const query = selectDescribedBalances(db, [warehouseId]).where({
     ...(itemId && {itemId}),
     ...(binId && {binId}),
   });
