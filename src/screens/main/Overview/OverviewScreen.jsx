@@ -19,10 +19,10 @@ export default function OverviewScreen() {
         <View style={styles.column}>
           <AttentionCard />
           <OrderCards />
-          <QuotePipelineCard />
         </View>
         <View style={styles.column}>
           <StockValueCard />
+          <QuotePipelineCard />
           <ActivityCard />
           <DevicesCard />
         </View>
