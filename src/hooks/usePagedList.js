@@ -18,12 +18,12 @@ function useDebouncedValue(value) {
 /** Reads a list route page by page. `data` is the records so far, or undefined before the first page. */
 export default function usePagedList(
   url,
-  {params, search = '', keepOffline} = {},
+  {params, search = '', keepOffline, pollingInterval} = {},
 ) {
   const debouncedSearch = useDebouncedValue(search.trim()) || undefined;
   const query = api.useGetPagesInfiniteQuery(
     {url, params: {...params, search: debouncedSearch}, keepOffline},
-    {skip: !url},
+    {skip: !url, pollingInterval},
   );
   const {error, isFetching, hasNextPage, fetchNextPage, refetch} = query;
   // The previous result stays visible while a new search loads, but not after it has failed.

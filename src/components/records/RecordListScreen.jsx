@@ -8,10 +8,12 @@ import FilterChips from '../FilterChips.jsx';
 import Screen from '../Screen.jsx';
 import SearchField from '../SearchField.jsx';
 
+const POLL_INTERVAL_MS = 10_000;
+
 /**
  * The searchable, paged list of a list route. `filters` is `[{value, label, params, empty}]`, starting at
  * `initialFilter` or the first; `hasDeletedFilter` offers Active and Deleted instead. `createAction`
- * is `{label, onPress}`; `footer` adds other buttons.
+ * is `{label, onPress}`; `footer` adds other buttons. `isPolled` reloads the list while it is open.
  */
 export default function RecordListScreen({
   title,
@@ -19,6 +21,7 @@ export default function RecordListScreen({
   url,
   params,
   keepOffline,
+  isPolled,
   isSearchable = true,
   searchLabel,
   filters: customFilters,
@@ -45,6 +48,7 @@ export default function RecordListScreen({
     params: {...params, ...filter?.params},
     search,
     keepOffline,
+    pollingInterval: isPolled && isOnline ? POLL_INTERVAL_MS : 0,
   });
   const filterEmpty = filter === filters?.[0] ? empty : filter.empty;
   return (

@@ -39,6 +39,7 @@ export default function ApprovalListScreen() {
   return (
     <>
       <RecordListScreen
+        isPolled
         isSearchable={false}
         title={t('title')}
         url="/stock-txns"

@@ -89,6 +89,7 @@ export default function DiscardListScreen() {
   const {t} = useTranslation('manage', {keyPrefix: 'discards'});
   return (
     <RecordListScreen
+      isPolled
       isSearchable={false}
       title={t('title')}
       url="/discarded-stock-txns"
