@@ -20,6 +20,26 @@ async function confirmReceipt(app, {number, item}, qty) {
   await app.pressButton(`Confirm receipt · ${qty} units`);
 }
 
+test('a waiting over-receipt shows on its order and appears in an open Approvals list', async () => {
+  const order = await createOrderOfTen();
+  const managerApp = await openApp('manager');
+  await managerApp.openTile('Manage');
+  await managerApp.pressCard('Approvals');
+  await managerApp.waitForText('Nothing is waiting for approval');
+
+  const operatorApp = await openApp('operator');
+  await confirmReceipt(operatorApp, order, 12);
+  await operatorApp.pressButton('Ask for approval');
+  await operatorApp.waitForText('With manager');
+  await operatorApp.pressCard(order.number);
+  await operatorApp.waitForText('A receipt is waiting for a manager');
+  await operatorApp.captureScreenshots('receive-waiting');
+
+  await managerApp.pressButton('Approve');
+  await managerApp.waitForText('Nothing is waiting for approval');
+  assert.equal(await fixtures.getOnHand(order.item), 12);
+});
+
 test("a manager approves one of an operator's over-receipts and declines another", async () => {
   const [declined, approved] = [
     await createOrderOfTen(),

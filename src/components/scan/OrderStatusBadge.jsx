@@ -2,13 +2,15 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {getDraftKey} from '../../hooks/useScanTask.js';
 import useSession from '../../hooks/useSession.js';
+import useUndecidedStatus from '../../hooks/useUndecidedStatus.js';
 import Badge from '../Badge.jsx';
 import StatusBadge from '../StatusBadge.jsx';
 
-/** An order's status, or "Unconfirmed" when the user has scans for it that are not confirmed yet. */
+/** An order's status, unless it has unconfirmed scans of the user or an undecided transaction. */
 export default function OrderStatusBadge({order, taskName}) {
   const {t} = useTranslation('scan');
   const {user} = useSession();
+  const undecidedStatus = useUndecidedStatus(order.id);
   const hasScans = useSelector(
     state =>
       state.queue.drafts[getDraftKey(user, taskName, order.id)]?.lines.length >
@@ -17,6 +19,6 @@ export default function OrderStatusBadge({order, taskName}) {
   return hasScans ? (
     <Badge tone="warning" icon="barcode-scan" label={t('unconfirmed')} />
   ) : (
-    <StatusBadge status={order.status} />
+    <StatusBadge status={undecidedStatus ?? order.status} />
   );
 }

@@ -4,6 +4,7 @@ import {getErrorMessage} from '../../utils/errorMessages.js';
 import {formatQty, joinDetails} from '../../utils/format.js';
 import ChoiceDialog from '../ChoiceDialog.jsx';
 import Notice from '../Notice.jsx';
+import UndecidedWorkNotice from './UndecidedWorkNotice.jsx';
 import UnknownCodeNotice from './UnknownCodeNotice.jsx';
 
 const OUTCOME_NOTICES = {
@@ -45,7 +46,8 @@ export default function ScanFeedback({scan, detail}) {
   const {t} = useTranslation('scan');
   const {outcome} = scan;
   if (!outcome) {
-    return null;
+    const refId = scan.context?.refId;
+    return refId ? <UndecidedWorkNotice refId={refId} /> : null;
   }
   if (outcome.kind === 'ambiguous') {
     return (

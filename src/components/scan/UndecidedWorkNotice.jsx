@@ -1,0 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import useUndecidedStatus from '../../hooks/useUndecidedStatus.js';
+import Notice from '../Notice.jsx';
+
+/** Warns against scanning goods again while an earlier transaction on the order `refId` is undecided. */
+export default function UndecidedWorkNotice({refId}) {
+  const {t} = useTranslation('scan', {keyPrefix: 'undecided'});
+  const navigation = useNavigation();
+  const status = useUndecidedStatus(refId);
+  return status ? (
+    <Notice
+      tone="warning"
+      title={t(status)}
+      message={t('message')}
+      action={{label: t('view'), onPress: () => navigation.navigate('Queue')}}
+    />
+  ) : null;
+}
