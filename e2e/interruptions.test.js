@@ -90,3 +90,24 @@ test('a tracking number scanned after typing the carrier goes to its own field',
   const {carrier, trackingNo} = await manager.get(`/sales-orders/${order.id}`);
   assert.deepEqual([carrier, trackingNo], ['UPS', '1Z999AA10123456784']);
 });
+
+test('a second picker is warned, and a picker whose order is cancelled is told what to put back', async () => {
+  const {item, bin, order} = await createStockedOrder();
+  await manager.postTransaction({type: 'pick', refId: order.id});
+  const app = await openApp('operator');
+  await app.scanCodes(order.number);
+  await app.waitForText('Maren Holt started this pick');
+  await app.captureScreenshots('pick-other-picker');
+  await app.scanCodes(bin.barcode, item.barcode, item.barcode);
+  await app.waitForQuantity('Picked', 2);
+
+  await manager.post(`/sales-orders/${order.id}/cancel`);
+  await app.syncDevice();
+  await app.openTile('Pick');
+
+  await app.waitForText('Put these goods back');
+  await app.waitForText(`${bin.code} · ${item.name}`);
+  await app.captureScreenshots('pick-cancelled');
+  await app.pressButton('Done');
+  await app.waitForText('Put these goods back', {state: 'hidden'});
+});

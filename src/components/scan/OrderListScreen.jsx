@@ -1,12 +1,14 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useDocumentScanHandler from '../../hooks/useDocumentScanHandler.js';
+import useOrphanedDrafts from '../../hooks/useOrphanedDrafts.js';
 import {rejectResolution} from '../../hooks/useScanHandler.js';
 import {filterBySearch} from '../../utils/search.js';
 import CardList from '../CardList.jsx';
 import Screen from '../Screen.jsx';
 import SearchField from '../SearchField.jsx';
 import useWarehouse from '../../hooks/useWarehouse.js';
+import OrphanedDraftCard from './OrphanedDraftCard.jsx';
 import ScanPanel from './ScanPanel.jsx';
 
 function listShipmentCodes({trackingNo, allocations = []}) {
@@ -31,6 +33,7 @@ export default function OrderListScreen({
 }) {
   const {t} = useTranslation();
   const {state} = useWarehouse();
+  const [orphanedDraft] = useOrphanedDrafts(collection);
   const [search, setSearch] = useState('');
 
   const scan = useDocumentScanHandler(resolution => {
@@ -96,6 +99,7 @@ export default function OrderListScreen({
       <CardList
         hasColumns
         records={visibleOrders}
+        header={orphanedDraft && <OrphanedDraftCard draft={orphanedDraft} />}
         renderRecord={renderOrder}
         empty={search ? {icon: 'magnify', title: t('noMatches')} : empty}
       />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import useWarehouse from '../../hooks/useWarehouse.js';
 import EmptyState from '../EmptyState.jsx';
 import Screen from '../Screen.jsx';
+import OrphanedDraftNotice from './OrphanedDraftNotice.jsx';
 
 /** Renders `children(record)` while the replica holds the record, which a sync can remove at any time. */
 export default function ReplicaRecordLoader({title, collection, id, children}) {
@@ -13,6 +14,7 @@ export default function ReplicaRecordLoader({title, collection, id, children}) {
     children(record)
   ) : (
     <Screen worksOffline title={title}>
+      <OrphanedDraftNotice collection={collection} id={id} />
       <EmptyState
         icon="file-hidden"
         title={t('notOnDevice.title')}

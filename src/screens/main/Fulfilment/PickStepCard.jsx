@@ -1,4 +1,5 @@
 import {sumDecimals} from '@aisleworks/domain/decimal.js';
+import {getUserName} from '@aisleworks/domain/masterData/users.js';
 import {listPickSources} from '@aisleworks/domain/tasks/pickPlan.js';
 import {groupBy} from 'es-toolkit';
 import {useState} from 'react';
@@ -30,7 +31,11 @@ function listBinOptions(t, context, itemId) {
 export default function PickStepCard({scan, step}) {
   const {t} = useTranslation('fulfilment');
   const [isChoosingBin, setIsChoosingBin] = useState(false);
-  const item = scan.context.state.get('items', step.itemId);
+  const {state, draft, user, refId} = scan.context;
+  const item = state.get('items', step.itemId);
+  const {status, pickerName} = state.get('salesOrders', refId);
+  const hasOtherPicker =
+    status === 'picking' && pickerName !== getUserName(user);
 
   if (!step.bin) {
     return (
@@ -45,7 +50,7 @@ export default function PickStepCard({scan, step}) {
 
   function preferBin({value: binId, isScanned}) {
     scan.changeDraft(
-      ({draft}) => ({
+      () => ({
         ...draft,
         ...(isScanned && {binId}),
         prompt: null,
@@ -70,9 +75,15 @@ export default function PickStepCard({scan, step}) {
           />
         )
       }>
+      {hasOtherPicker && draft.lines.length === 0 && (
+        <Notice
+          tone="warning"
+          message={t('pick.otherPicker', {name: pickerName})}
+        />
+      )}
       <View>
         <AppText variant="caption">
-          {t(scan.draft.binId === step.bin.id ? 'pick.atBin' : 'pick.goToBin')}
+          {t(draft.binId === step.bin.id ? 'pick.atBin' : 'pick.goToBin')}
         </AppText>
         <AppText variant="display">{step.bin.code}</AppText>
         <AppText variant="strong">{item.name}</AppText>

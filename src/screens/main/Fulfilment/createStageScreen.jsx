@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../../components/EmptyState.jsx';
 import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import OrphanedDraftNotice from '../../../components/scan/OrphanedDraftNotice.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
 import Screen from '../../../components/Screen.jsx';
 import {getStageRoutes} from './stages.js';
@@ -27,6 +28,7 @@ function OtherStageScreen({order}) {
           <ModuleSlot name="shipActions" order={order} />
         )
       }>
+      <OrphanedDraftNotice collection="salesOrders" id={order.id} />
       <EmptyState
         icon="clipboard-check-outline"
         title={t(`otherStage.${order.status}`)}

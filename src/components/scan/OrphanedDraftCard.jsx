@@ -1,0 +1,46 @@
+import {mergeLines} from '@aisleworks/domain/stock/lines.js';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import useWarehouse from '../../hooks/useWarehouse.js';
+import {saveDraft} from '../../redux/queueSlice.js';
+import {formatQty, joinDetails} from '../../utils/format.js';
+import AppButton from '../AppButton.jsx';
+import AppText from '../AppText.jsx';
+import Card from '../Card.jsx';
+import KeyValueRow from '../KeyValueRow.jsx';
+
+const getRowKey = ({itemId, fromBinId}) => `${itemId}|${fromBinId}`;
+
+/** Lists the goods of a `useOrphanedDrafts` entry, which were handled but are recorded nowhere. */
+export default function OrphanedDraftCard({
+  draft: {draftKey, taskName, lines},
+}) {
+  const {t} = useTranslation('scan');
+  const dispatch = useDispatch();
+  const {state} = useWarehouse();
+  return (
+    <Card
+      tone="warning"
+      title={t(`orphaned.${taskName}.title`)}
+      actions={
+        <AppButton
+          isCompact
+          variant="outline"
+          label={t('common:done')}
+          onPress={() => dispatch(saveDraft({draftKey, draft: null}))}
+        />
+      }>
+      <AppText>{t(`orphaned.${taskName}.message`)}</AppText>
+      {mergeLines(lines, getRowKey).map(line => (
+        <KeyValueRow
+          key={getRowKey(line)}
+          label={joinDetails(
+            state.get('bins', line.fromBinId)?.code,
+            state.get('items', line.itemId)?.name,
+          )}
+          value={formatQty(line.qty)}
+        />
+      ))}
+    </Card>
+  );
+}
