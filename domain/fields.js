@@ -38,7 +38,7 @@ export const idField = z.guid().toLowerCase();
 export const versionField = z.int().positive();
 
 export const dateField = z.iso
-  .date('Enter a valid date.')
+  .date('Enter a valid date, like 2028-03-30.')
   .refine(
     date => date >= '1900' && date < '3000',
     'Enter a date between 1900 and 2999.',

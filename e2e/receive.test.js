@@ -128,6 +128,21 @@ test('both barcodes of an item count on one line, also after a dialog, an undo a
   );
 });
 
+test('an expiry date in the past is pointed out, scanned or typed', async () => {
+  const {app, item} = await openReceipt(
+    'operator',
+    {tracking: 'lot', barcode: '9521234000013'},
+    5,
+  );
+  await app.pressCard(item.name);
+  await app.fillField('Expiry date (optional)', 'Jan 1, 2020');
+  await app.waitForText('Already expired');
+  await app.pressButton('Cancel');
+  await app.scanCodes(']C101095212340000131720010110B77');
+  await app.waitForText(/^Already expired · .* Lot B77/);
+  await app.captureScreenshots('receive-expired');
+});
+
 test('fifty serials 50 ms apart are all recorded while the server does not answer', async () => {
   const {app, item} = await openReceipt('operator', {tracking: 'serial'}, 50);
   await app.page.context().route('**/api/**', () => {});

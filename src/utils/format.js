@@ -11,12 +11,18 @@ export {
 
 dayjs.extend(customParseFormat);
 
+/** Only formats in which the day cannot be taken for the month. Separators are reduced to a space. */
 const TYPED_DATE_FORMATS = [
-  'YYYY-MM-DD',
-  'YYYY-M-D',
+  'YYYY MM DD',
+  'YYYY M D',
   DATE_FORMAT,
   'DD MMM YYYY',
   'D MMMM YYYY',
+  'DD MMMM YYYY',
+  'MMM D YYYY',
+  'MMM DD YYYY',
+  'MMMM D YYYY',
+  'MMMM DD YYYY',
 ];
 
 export function formatQtyChange(qty) {
@@ -43,6 +49,7 @@ export function parseTypedNumber(text) {
 /** Returns the typed date as YYYY-MM-DD. Other text, such as "01/02/2028", is returned as is. */
 export function parseTypedDate(text) {
   const normalized = text
+    .replace(/[\s,./-]+/g, ' ')
     .trim()
     .toLowerCase()
     .replace(/[a-z]/, letter => letter.toUpperCase());

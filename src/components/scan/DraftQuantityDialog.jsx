@@ -17,10 +17,12 @@ export default function DraftQuantityDialog({
       stock={line ?? stock}
       asksLot={!line && !stock.lotOrSerial}
       onSubmit={values =>
-        scan.changeDraft(context =>
-          line
-            ? updateLine(scan.task, context, line, values)
-            : addStock(scan.task, context, values),
+        scan.changeDraft(
+          context =>
+            line
+              ? updateLine(scan.task, context, line, values)
+              : addStock(scan.task, context, values),
+          {kind: 'edited', item: dialogProps.item, qty: values.qty},
         )
       }
       onRemove={

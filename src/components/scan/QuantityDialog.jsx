@@ -7,6 +7,7 @@ import {
 } from '@aisleworks/domain/fields.js';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
+import useWarehouse from '../../hooks/useWarehouse.js';
 import {describeLot} from '../../utils/describeStock.js';
 import {joinDetails} from '../../utils/format.js';
 import AppButton from '../AppButton.jsx';
@@ -32,6 +33,8 @@ export default function QuantityDialog({
   onClose,
 }) {
   const {t} = useTranslation('scan');
+  const {today} = useWarehouse();
+  const isPastDate = date => dateField.safeParse(date).success && date < today;
   const isTracked = item.tracking !== 'none';
   const hasLotField = isTracked && asksLot;
   const hasQtyField = item.tracking !== 'serial' || allowsZero;
@@ -96,6 +99,11 @@ export default function QuantityDialog({
             <DateField
               name="expiryDate"
               label={t('expiryDate')}
+              warning={
+                isPastDate(form.values.expiryDate)
+                  ? t('alreadyExpired')
+                  : undefined
+              }
               onSubmitEditing={form.submit}
             />
           ) : null}

@@ -8,10 +8,11 @@ import UndecidedWorkNotice from './UndecidedWorkNotice.jsx';
 import UnknownCodeNotice from './UnknownCodeNotice.jsx';
 
 const OUTCOME_NOTICES = {
-  stock: (t, {item, stock}, detail) => ({
-    tone: 'success',
+  stock: (t, {item, stock}, {detail, today}) => ({
+    tone: stock.expiryDate < today ? 'warning' : 'success',
     title: `+${formatQty(stock.qty)} ${item.name}`,
     message: joinDetails(
+      stock.expiryDate < today && t('alreadyExpired'),
       item.sku,
       stock.packQty && t('pack', {qty: formatQty(stock.packQty)}),
       describeLot(item, stock),
@@ -32,7 +33,11 @@ const OUTCOME_NOTICES = {
     title: t('attach.done', {sku: item.sku}),
     message: t('attach.scanAgain'),
   }),
-  edited: t => ({tone: 'success', title: t('edited')}),
+  edited: (t, {item, qty}) => ({
+    tone: 'success',
+    title: t('edited'),
+    message: item && `${formatQty(qty)} × ${item.name}`,
+  }),
   undone: t => ({tone: 'neutral', title: t('undone')}),
   error: (t, {error}) => ({
     tone: 'danger',
@@ -82,7 +87,10 @@ export default function ScanFeedback({scan, detail}) {
     };
   return (
     <Notice
-      {...OUTCOME_NOTICES[outcome.kind](t, outcome, detail)}
+      {...OUTCOME_NOTICES[outcome.kind](t, outcome, {
+        detail,
+        today: scan.context?.today,
+      })}
       action={undoAction}
     />
   );
