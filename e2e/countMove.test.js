@@ -91,7 +91,10 @@ test('a count zeroes unscanned lines only after confirmation', async () => {
   await fixtures.addStock(counted, bin, 3);
   await fixtures.addStock(unscanned, bin, 7);
   const app = await openApp('operator');
+  await app.openTile('Count/Move');
+  await app.waitForText('Scan a bin');
   await app.scanCodes(bin.barcode);
+  await app.waitForText('Storage bin');
   await app.captureScreenshots('bin');
   await app.pressButton('Count bin');
 
