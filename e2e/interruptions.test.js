@@ -111,3 +111,19 @@ test('a second picker is warned, and a picker whose order is cancelled is told w
   await app.pressButton('Done');
   await app.waitForText('Put these goods back', {state: 'hidden'});
 });
+
+test("the browser's Back button cancels the question of the screen that it leaves", async () => {
+  const {item, bin, order} = await createStockedOrder();
+  const app = await openApp('operator');
+  await app.scanCodes(order.number);
+  await app.waitForText('Go to bin');
+  await app.scanCodes(bin.barcode, item.barcode);
+  await app.pressButton('Start over');
+  await app.waitForText('Start over?');
+
+  await app.page.goBack();
+
+  await app.waitForText('Start over?', {state: 'hidden'});
+  await app.scanCodes(order.number);
+  await app.waitForQuantity('Picked', 1);
+});

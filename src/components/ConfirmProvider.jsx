@@ -1,29 +1,36 @@
-import {useCallback, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {ConfirmContext} from '../hooks/useConfirm.js';
+import useStableCallback from '../hooks/useStableCallback.js';
 import AppButton from './AppButton.jsx';
 import AppDialog from './AppDialog.jsx';
 import AppText from './AppText.jsx';
 
 export default function ConfirmProvider({children}) {
   const [question, setQuestion] = useState(null);
-  const confirm = useCallback(
-    options => new Promise(resolve => setQuestion({...options, resolve})),
-    [],
-  );
 
   function submitAnswer(isConfirmed) {
     setQuestion(null);
-    question.resolve(isConfirmed);
+    question?.resolve(isConfirmed);
   }
 
+  const cancelQuestion = useStableCallback(() => submitAnswer(false));
+  const contextValue = useMemo(
+    () => ({
+      confirm: options =>
+        new Promise(resolve => setQuestion({...options, resolve})),
+      cancelQuestion,
+    }),
+    [cancelQuestion],
+  );
+
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={contextValue}>
       {children}
       {question && (
         <AppDialog
           title={question.title}
           closeLabel={question.cancelLabel}
-          onClose={() => submitAnswer(false)}
+          onClose={cancelQuestion}
           actions={
             <AppButton
               isCompact

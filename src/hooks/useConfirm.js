@@ -7,5 +7,10 @@ export const ConfirmContext = createContext(null);
  * the user's answer as a boolean.
  */
 export default function useConfirm() {
-  return useContext(ConfirmContext);
+  return useContext(ConfirmContext).confirm;
+}
+
+/** Returns a function that answers the open question, if any, with false. */
+export function useCancelQuestion() {
+  return useContext(ConfirmContext).cancelQuestion;
 }

@@ -6,6 +6,7 @@ import {useSelector} from 'react-redux';
 import ConfirmProvider from '../components/ConfirmProvider.jsx';
 import ErrorBoundary from '../components/ErrorBoundary.jsx';
 import ScannerProvider from '../components/scan/ScannerProvider.jsx';
+import {useCancelQuestion} from '../hooks/useConfirm.js';
 import useModuleEntries, {ModulesContext} from '../hooks/useModuleEntries.js';
 import {
   useWarehouseSubscription,
@@ -47,10 +48,13 @@ function renderScreenLayout({navigation, children}) {
 }
 
 function MainStack({startsAtHome}) {
+  // The browser's Back button can leave a screen while its question is open.
+  const cancelQuestion = useCancelQuestion();
   return (
     <NavigationContainer
       theme={NAVIGATION_THEME}
       linking={LINKING}
+      onStateChange={cancelQuestion}
       documentTitle={DOCUMENT_TITLE}
       initialState={startsAtHome ? HOME_STATE : undefined}>
       <ScannerProvider>
