@@ -1,8 +1,8 @@
 import {useEffect, useRef, useState} from 'react';
-import {StyleSheet, TextInput} from 'react-native';
+import {Keyboard, Platform, StyleSheet, TextInput} from 'react-native';
 import {createWedgeBuffer} from './wedgeBuffer.js';
 
-const FOCUS_CHECK_INTERVAL_MS = 100;
+const POLL_INTERVAL_MS = 100;
 
 /** Text older than this when the input loses focus is stray key presses, not a scan. */
 const TAB_SUFFIX_TIMEOUT_MS = 500;
@@ -18,15 +18,26 @@ export default function WedgeInput({onScan}) {
       if (!TextInput.State.currentlyFocusedInput()) {
         inputRef.current?.focus();
       }
-    }, FOCUS_CHECK_INTERVAL_MS);
+      // Within onChangeText, clear() would carry an outdated event count and be ignored.
+      if (buffer.pollClearRequest()) {
+        inputRef.current?.clear();
+      }
+    }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
+  }, [buffer]);
+
+  // Android's Back button hides the keyboard but leaves the focus, and so the scans, in the field.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      if (Platform.OS === 'android') {
+        inputRef.current?.focus();
+      }
+    });
+    return () => subscription.remove();
   }, []);
 
   function emitScans(values) {
-    if (values.length > 0) {
-      inputRef.current.clear();
-      values.forEach(value => onScan({value}));
-    }
+    values.forEach(value => onScan({value}));
   }
 
   function handleChangeText(text) {
@@ -43,8 +54,6 @@ export default function WedgeInput({onScan}) {
     ) {
       emitScans(values);
       inputRef.current.focus();
-    } else {
-      inputRef.current?.clear();
     }
   }
 

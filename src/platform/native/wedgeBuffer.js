@@ -1,13 +1,20 @@
+// Idle time is counted in polls, because a busy JavaScript thread delays key events but not the clock.
+const POLLS_UNTIL_CLEARED = 5;
+const POLLS_UNTIL_STRAY = 20;
+
 /**
  * Splits the text of the hidden input into scans. `TextInput.clear()` is ignored when newer
  * keystrokes have arrived, so the text may still start with scans that were already returned.
  */
 export function createWedgeBuffer() {
+  let inputText = '';
   let consumedText = '';
+  let idlePollCount = 0;
 
   function consumeText(text) {
     const values = text.slice(consumedText.length).split('\t').filter(Boolean);
     consumedText = text;
+    idlePollCount = 0;
     return values;
   }
 
@@ -21,6 +28,8 @@ export function createWedgeBuffer() {
       ) {
         consumedText = '';
       }
+      inputText = text;
+      idlePollCount = 0;
       const endIndex = text.lastIndexOf('\t') + 1;
       return endIndex > consumedText.length
         ? consumeText(text.slice(0, endIndex))
@@ -28,6 +37,25 @@ export function createWedgeBuffer() {
     },
 
     /** Returns the new scans in `text`, after a suffix that types no character. */
-    readRemainder: consumeText,
+    readRemainder(text) {
+      inputText = text;
+      return consumeText(text);
+    },
+
+    /**
+     * Returns true when the caller must clear the input; call it periodically. A successful clear()
+     * raises no event, so it is assumed once no keystroke follows it. Text that no suffix follows is
+     * dropped as stray key presses.
+     */
+    pollClearRequest() {
+      idlePollCount += 1;
+      if (inputText === consumedText && idlePollCount > POLLS_UNTIL_CLEARED) {
+        inputText = '';
+        consumedText = '';
+      } else if (idlePollCount > POLLS_UNTIL_STRAY) {
+        consumeText(inputText);
+      }
+      return inputText !== '' && inputText === consumedText;
+    },
   };
 }
