@@ -40,6 +40,10 @@ export async function countOrderStages(db, scope) {
 
 export function countLateRecords(db, scope) {
   const applyPastDue = query => query.where('dueDate', '<', scope.today);
+  // A scalar subquery, because a semi-join is planned as a scan of every order's lines.
+  const earliestOpenDueDate = db('purchase_order_lines')
+    .min('dueDate')
+    .whereRaw('orderId = purchase_orders.id AND qtyReceived < qtyOrdered');
   return countRows(db, {
     salesOrders: selectDocuments(
       db,
@@ -52,13 +56,7 @@ export function countLateRecords(db, scope) {
       'purchase_orders',
       scope,
       OPEN_PURCHASE_ORDER_STATUSES,
-    ).whereIn(
-      'id',
-      db('purchase_order_lines')
-        .select('orderId')
-        .whereRaw('qtyReceived < qtyOrdered')
-        .modify(applyPastDue),
-    ),
+    ).whereRaw('? < ?', [earliestOpenDueDate, scope.today]),
     workOrders: selectDocuments(
       db,
       'work_orders',

@@ -8,6 +8,7 @@ import {dateRangeSchema} from '@aisleworks/domain/exchange/accounting.js';
 import {keyBy} from 'es-toolkit';
 import {applySearch, fetchPage} from '../../records/paging.js';
 import {valuationRowSchema} from './schemas.js';
+import {sumPeriodValues} from './valueTotals.js';
 
 // The average cost is shared by all warehouses, so the valuation covers the whole company.
 
@@ -37,20 +38,8 @@ export function sumStockValue(db) {
     );
 }
 
-/** Works back from the current value, in one statement, so that a recent period reads few entries. */
-export async function sumValuation(db, {timeZone}, dateRange) {
-  const [[totals]] = await db.raw(
-    `SELECT stockValue - laterChange - inValue + outValue AS openingValue, inValue, outValue,
-       stockValue - laterChange AS closingValue
-     FROM (SELECT COALESCE(SUM(stockValue), 0) AS stockValue FROM item_valuations) AS stock,
-       (SELECT COALESCE(SUM(valueChange), 0) AS laterChange
-        FROM ledger_entries WHERE postedAt >= :end) AS later,
-       (SELECT COALESCE(SUM(GREATEST(valueChange, 0)), 0) AS inValue,
-          COALESCE(SUM(GREATEST(-valueChange, 0)), 0) AS outValue
-        FROM ledger_entries WHERE postedAt >= :start AND postedAt < :end) AS movements`,
-    getPeriod(timeZone, dateRange),
-  );
-  return totals;
+export function sumValuation(db, {timeZone}, dateRange) {
+  return sumPeriodValues(db, getPeriod(timeZone, dateRange));
 }
 
 function buildSumsSql(suffix, changeSql) {
@@ -75,8 +64,10 @@ export async function listValuation(db, {timeZone}, filters) {
         [start],
       ),
     );
+  // Without the hint, a large page runs the subquery for every item and then sorts.
   const page = await fetchPage(
-    db('items')
+    db
+      .fromRaw('items FORCE INDEX (skuKey)')
       .select({itemId: 'id', sku: 'sku', itemName: 'name', uom: 'uom'})
       .modify(applySearch, ['sku', 'name'], filters.search)
       .whereRaw('? > 0', [openingAndMovedQty]),
