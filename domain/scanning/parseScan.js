@@ -15,6 +15,9 @@ export const gs1SeparatorField = createTextField(8).regex(
 /** Longer values are not parsed as structured data. */
 const MAX_PARSED_LENGTH = 2000;
 
+/** AI 01 and its 14 digits: the shortest data that holds a GS1 key. */
+const GTIN_ELEMENT_LENGTH = 16;
+
 /** An AIM symbology identifier, or the leading FNC1 that some decoders transmit instead. */
 const PREFIX_PATTERN = new RegExp(`^(\\][A-Za-z]\\d)?${GROUP_SEPARATOR}?`);
 const GS1_PREFIX_PATTERN = new RegExp(`^\\](C1|d2|Q3|e\\d)|${GROUP_SEPARATOR}`);
@@ -32,14 +35,17 @@ const SYMBOLOGIES_BY_PREFIX = {
 };
 
 function parseGs1Scan(prefix, value, gs1Separator) {
+  // A plain lot such as 10452 is also a valid element string, so unmarked data needs a GS1 key.
+  const isMarked = GS1_PREFIX_PATTERN.test(prefix) || value.startsWith('(');
+  if (!isMarked && value.length < GTIN_ELEMENT_LENGTH) {
+    return null;
+  }
   const isUri = /^https?:/i.test(value);
   const fields = parseGs1(
     gs1Separator && !isUri
       ? value.split(gs1Separator).filter(Boolean).join(GROUP_SEPARATOR)
       : value,
   );
-  // A plain lot such as 10452 is also a valid element string, so unmarked data needs a GS1 key.
-  const isMarked = GS1_PREFIX_PATTERN.test(prefix) || value.startsWith('(');
   return isMarked || fields?.gtin || fields?.sscc ? fields : null;
 }
 
