@@ -1,23 +1,16 @@
 import {createError} from '@aisleworks/domain/errors.js';
+import {createBatchQueue} from '../../database/batching.js';
 import {
   isDatabaseUnavailable,
   runInTransaction,
 } from '../../database/connection.js';
 import {createFailure, postStockTransactions} from './postStockTransactions.js';
 
-const MAX_BATCHES_PER_COMMIT = 64;
-
-/** A commit that takes longer is assumed to wait for a lock, and no longer delays the next one. */
-const STALL_TIMEOUT_MS = 50;
-
 /**
  * Returns `postBatch({user, requests})`. Batches that arrive while a commit is in progress are
  * posted together in the next database transaction (group commit).
  */
 export function createPostingQueue({db, log}) {
-  const waitingJobs = [];
-  let isCommitting = false;
-
   const commit = batches =>
     runInTransaction(db, trx => postStockTransactions(trx, batches));
 
@@ -46,7 +39,7 @@ export function createPostingQueue({db, log}) {
 
   async function runJobs(jobs) {
     try {
-      const results = await commit(jobs.map(job => job.batch));
+      const results = await commit(jobs.map(job => job.input));
       jobs.forEach((job, index) => job.resolve(results[index]));
     } catch (error) {
       const isConnectionLost =
@@ -57,31 +50,11 @@ export function createPostingQueue({db, log}) {
         } else if (isDatabaseUnavailable(error)) {
           job.reject(error);
         } else {
-          job.resolve(postSeparately(job.batch));
+          job.resolve(postSeparately(job.input));
         }
       }
     }
   }
 
-  async function drainQueue() {
-    isCommitting = true;
-    while (waitingJobs.length > 0) {
-      await new Promise(resolve => {
-        const timer = setTimeout(resolve, STALL_TIMEOUT_MS);
-        runJobs(waitingJobs.splice(0, MAX_BATCHES_PER_COMMIT)).then(() => {
-          clearTimeout(timer);
-          resolve();
-        });
-      });
-    }
-    isCommitting = false;
-  }
-
-  return batch =>
-    new Promise((resolve, reject) => {
-      waitingJobs.push({batch, resolve, reject});
-      if (!isCommitting) {
-        drainQueue();
-      }
-    });
+  return createBatchQueue(runJobs);
 }
