@@ -143,6 +143,22 @@ test('an expiry date in the past is pointed out, scanned or typed', async () => 
   await app.captureScreenshots('receive-expired');
 });
 
+test("a GS1 label scanned into the lot field supplies lot and expiry, and an item's barcode is refused", async () => {
+  const {app, item} = await openReceipt(
+    'operator',
+    {tracking: 'lot', barcode: '9521234000020'},
+    5,
+  );
+  await app.pressCard(item.name);
+  await app.fillField('Lot number', item.barcode);
+  await app.pressButton('Save');
+  await app.waitForText('This is the code of a bin or an item.');
+  await app.fillField('Lot number', '');
+  await app.scanCodes('01095212340000201735123110B78');
+  await app.pressButton('Save');
+  await app.waitForText('Lot B78 · expires 31 Dec 2035');
+});
+
 test('fifty serials 50 ms apart are all recorded while the server does not answer', async () => {
   const {app, item} = await openReceipt('operator', {tracking: 'serial'}, 50);
   await app.page.context().route('**/api/**', () => {});

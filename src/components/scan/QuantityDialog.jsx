@@ -7,6 +7,7 @@ import {
 } from '@aisleworks/domain/fields.js';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
+import useLotDecoder from '../../hooks/useLotDecoder.js';
 import useWarehouse from '../../hooks/useWarehouse.js';
 import {describeLot} from '../../utils/describeStock.js';
 import {joinDetails} from '../../utils/format.js';
@@ -39,11 +40,22 @@ export default function QuantityDialog({
   const hasLotField = isTracked && asksLot;
   const hasQtyField = item.tracking !== 'serial' || allowsZero;
   const isLotFocused = hasLotField && !stock.lotOrSerial;
-  const schema = z.object({
+  const {decodeLabel, isBinOrItemCode} = useLotDecoder(item);
+  const stockSchema = z.object({
     qty: allowsZero ? decimalField : quantityField,
     lotOrSerial: isTracked ? codeField : makeOptional(codeField),
     expiryDate: makeOptional(dateField),
   });
+  const schema = hasLotField
+    ? z.preprocess(
+        decodeLabel,
+        stockSchema.refine(
+          ({lotOrSerial}) =>
+            lotOrSerial === stock.lotOrSerial || !isBinOrItemCode(lotOrSerial),
+          {path: ['lotOrSerial'], message: t('notLotOrSerial')},
+        ),
+      )
+    : stockSchema;
 
   function removeLine() {
     onRemove();
@@ -83,6 +95,7 @@ export default function QuantityDialog({
               name="lotOrSerial"
               label={t(`lotField.${item.tracking}`)}
               autoFocus={isLotFocused}
+              onBlur={() => form.setValues(decodeLabel)}
               onSubmitEditing={hasQtyField ? undefined : form.submit}
             />
           ) : null}
