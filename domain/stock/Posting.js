@@ -134,7 +134,7 @@ export default class Posting {
     if (fromBinId) {
       this.changeBalance(item, fromBinId, lotOrSerial, -qty);
     } else if (item.tracking === 'serial') {
-      assertSerialNotInStock(this.state, item, lotOrSerial);
+      assertSerialNotInStock(this.state, item, lotOrSerial, this.warehouse.id);
     }
     if (toBinId) {
       this.changeBalance(item, toBinId, lotOrSerial, qty);

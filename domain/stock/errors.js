@@ -6,6 +6,10 @@ export const createStockError = defineErrors({
     'Only {{availableQty}} of {{stockName}} left in {{binCode}}.',
   ],
   NOT_IN_BIN: [409, 'There is no {{stockName}} in {{binCode}}.'],
+  SERIAL_IN_OTHER_WAREHOUSE: [
+    409,
+    'Serial {{lotOrSerial}} is already in stock in another warehouse.',
+  ],
   SERIAL_IN_STOCK: [
     409,
     'Serial {{lotOrSerial}} is already in stock, in {{binCode}}.',

@@ -42,13 +42,14 @@ export function findSerialBalance(state, {itemId, lotOrSerial}) {
     .find(balance => balance.itemId === itemId);
 }
 
-export function assertSerialNotInStock(state, item, lotOrSerial) {
+export function assertSerialNotInStock(state, item, lotOrSerial, warehouseId) {
   const balance = findSerialBalance(state, {itemId: item.id, lotOrSerial});
   if (balance) {
-    throw createStockError('SERIAL_IN_STOCK', {
-      ...describeStock(item, lotOrSerial),
-      binCode: state.get('bins', balance.binId).code,
-    });
+    const bin = state.get('bins', balance.binId);
+    const details = describeStock(item, lotOrSerial);
+    throw bin.warehouseId === warehouseId
+      ? createStockError('SERIAL_IN_STOCK', {...details, binCode: bin.code})
+      : createStockError('SERIAL_IN_OTHER_WAREHOUSE', details);
   }
 }
 
