@@ -1,0 +1,287 @@
+import assert from 'node:assert/strict';
+import {mock, test} from 'node:test';
+import {Worker} from 'node:worker_threads';
+import {difference, omit} from 'es-toolkit';
+import {
+  ROLES_BY_KIND,
+  ROLES_BY_ROUTE,
+  STAFF_ROLES,
+} from '../../dev/routeTable/expectedAccess.js';
+import {RESTRICTED_DATA} from '../../dev/routeTable/sampleRecords.js';
+import {
+  buildRequest,
+  buildTransactions,
+  sendRouteRequest,
+} from '../../dev/routeTable/sampleRequests.js';
+import {startRouteSuite} from '../../dev/routeTable/startRouteSuite.js';
+import {getKind} from '../../dev/simulation/transactionGenerators.js';
+
+const suite = await startRouteSuite();
+const {routes, postingRoute, ownRecords, foreignRecords, manager, db} = suite;
+const staff = await Promise.all(STAFF_ROLES.map(role => suite.signIn(role)));
+const privateRoutes = routes.filter(
+  ({name}) => !ROLES_BY_ROUTE[name]?.includes('public'),
+);
+const readRoutes = privateRoutes.filter(
+  ({method, path}) => method === 'GET' || path === '/sync',
+);
+
+const listValues = records =>
+  Object.values(records).flatMap(Object.values).flat();
+const FOREIGN_PATTERN = new RegExp(
+  [
+    'FOREIGN[\\w-]*',
+    ...difference(listValues(foreignRecords), listValues(ownRecords)),
+  ].join('|'),
+  'g',
+);
+const listForeignValues = value =>
+  JSON.stringify(value).match(FOREIGN_PATTERN) ?? [];
+
+// A PDF's text is read from the document that its render worker receives.
+const {mock: workerMessages} = mock.method(Worker.prototype, 'postMessage');
+
+const isPermitted = ({user: {role}}, roles = []) =>
+  role === 'manager' || roles.includes(role);
+
+/** Returns the response with `revealed`, the kinds of restricted data in it, which the role must be allowed. */
+async function sendChecked(client, route, request) {
+  workerMessages.resetCalls();
+  // Signing out would end the client's session.
+  const sender =
+    route.path === '/auth/logout'
+      ? await suite.signIn(client.user.role)
+      : client;
+  const {status, body} = await sendRouteRequest(sender, route, request);
+  const content = workerMessages.calls[0]?.arguments ?? body;
+  const text = Buffer.isBuffer(content)
+    ? `${content}`
+    : JSON.stringify(content);
+  const description = `${client.user.role}: ${route.name} ${JSON.stringify(request)} returned ${status} ${text}`;
+  const revealed = Object.keys(RESTRICTED_DATA).filter(name =>
+    RESTRICTED_DATA[name].pattern.test(text),
+  );
+  for (const name of revealed) {
+    assert.ok(
+      isPermitted(client, RESTRICTED_DATA[name].roles),
+      `${name} reach ${description}`,
+    );
+  }
+  const foreignValues = difference(
+    text.match(FOREIGN_PATTERN) ?? [],
+    listForeignValues(request),
+  );
+  assert.ok(
+    isPermitted(client) || foreignValues.length === 0,
+    `${foreignValues} reach ${description}`,
+  );
+  assert.ok(status < 500, description);
+  return {status, body, revealed, description};
+}
+
+async function assertForbidden(client, route, request) {
+  const {status, description} = await sendChecked(client, route, request);
+  assert.equal(status, 403, description);
+}
+
+async function assertNothingWritten(sendRequests) {
+  const countRows = () =>
+    Promise.all(
+      ['change_feed', 'record_history', 'ledger_entries'].map(table =>
+        db(table).count(),
+      ),
+    );
+  const countsBefore = await countRows();
+  await sendRequests();
+  assert.deepEqual(await countRows(), countsBefore);
+}
+
+test('the expected access lists every route and kind of transaction', () => {
+  assert.deepEqual(
+    routes.map(route => route.name).sort(),
+    Object.keys(ROLES_BY_ROUTE).sort(),
+  );
+  assert.deepEqual(
+    buildTransactions(postingRoute, ownRecords).map(getKind).sort(),
+    Object.keys(ROLES_BY_KIND).sort(),
+  );
+});
+
+test('only public routes answer without a token or with a revoked one', async () => {
+  const signedOut = await suite.signIn('manager');
+  await signedOut.post('/auth/logout');
+  const deactivated = await suite.signIn('manager', {
+    email: 'former@aisleworks.test',
+  });
+  await manager.patch(`/users/${deactivated.user.id}`, {
+    version: 1,
+    active: false,
+  });
+
+  for (const client of [suite.anonymous, signedOut, deactivated]) {
+    for (const route of routes) {
+      const {status} = await sendRouteRequest(
+        client,
+        route,
+        buildRequest(route, ownRecords),
+      );
+      assert.equal(status === 401, privateRoutes.includes(route), route.name);
+    }
+  }
+});
+
+test('a route refuses the roles that are not listed for it', () =>
+  assertNothingWritten(async () => {
+    for (const route of privateRoutes) {
+      for (const client of staff.filter(
+        other => !isPermitted(other, ROLES_BY_ROUTE[route.name]),
+      )) {
+        await assertForbidden(client, route, buildRequest(route, ownRecords));
+      }
+    }
+  }));
+
+test('lists, records, history, /sync, exports and PDFs reveal restricted data only to its roles', async () => {
+  const revealedByRoute = {};
+  for (const route of readRoutes) {
+    for (const client of [...staff, manager].filter(other =>
+      isPermitted(other, ROLES_BY_ROUTE[route.name]),
+    )) {
+      const {status, revealed, description} = await sendChecked(
+        client,
+        route,
+        buildRequest(route, ownRecords),
+      );
+      assert.equal(status, 200, description);
+      revealedByRoute[route.path] = revealed;
+    }
+  }
+  // The manager's responses show that the patterns find the data in each format.
+  assert.deepEqual(
+    [
+      '/items/:id/history',
+      '/customers',
+      '/suppliers',
+      '/exports/ledger',
+      '/quotes/:id/pdf',
+    ].map(path => revealedByRoute[path]),
+    [
+      ['costs', 'prices'],
+      ['customerNames', 'customerContacts'],
+      ['supplierContacts'],
+      ['costs'],
+      ['prices', 'customerNames'],
+    ],
+  );
+});
+
+test("staff can neither read nor change another warehouse's records", async () => {
+  const headers = {'x-warehouse-id': foreignRecords.values.warehouseId};
+  for (const route of privateRoutes) {
+    const request = {...buildRequest(route, foreignRecords), headers};
+    const {params, query, body} = request;
+    // Customers belong to no warehouse, whatever their externalId.
+    const namesForeignRecord =
+      !route.path.startsWith('/customers') &&
+      listForeignValues(params).length > 0;
+    // A discard is always accepted, and is filed in the reporter's own warehouse.
+    const isForeignWrite =
+      body?.warehouseId && route.path !== '/discarded-stock-txns';
+    const unscopedRequest = {
+      ...request,
+      query: omit(query, ['warehouseId']),
+      body: body && omit(body, ['warehouseId']),
+    };
+    for (const client of staff.filter(other =>
+      isPermitted(other, ROLES_BY_ROUTE[route.name]),
+    )) {
+      for (const [variant, isRefused] of [
+        [request, namesForeignRecord || isForeignWrite],
+        [unscopedRequest, namesForeignRecord],
+      ]) {
+        await (isRefused
+          ? assertNothingWritten(() => assertForbidden(client, route, variant))
+          : sendChecked(client, route, variant));
+      }
+    }
+  }
+});
+
+test("a create that repeats the id of another warehouse's record does not return it", async () => {
+  for (const route of privateRoutes.filter(
+    ({schema}) => schema.body?.shape?.id,
+  )) {
+    const request = buildRequest(route, ownRecords);
+    request.body.id =
+      foreignRecords.ids[route.path.slice(1)] ?? foreignRecords.ids.quotes;
+    for (const client of staff) {
+      await sendChecked(client, route, request);
+    }
+  }
+});
+
+test("no transaction of staff reaches another warehouse's stock or orders", () =>
+  assertNothingWritten(async () => {
+    for (const body of buildTransactions(postingRoute, foreignRecords)) {
+      for (const client of staff) {
+        await assertForbidden(client, postingRoute, {body});
+        await assertForbidden(client, postingRoute, {
+          body: omit(body, ['warehouseId']),
+        });
+      }
+    }
+  }));
+
+test("the refusal of a serial in another warehouse's stock does not name its bin", async () => {
+  const {rentalItemId: itemId, serial: lotOrSerial} = foreignRecords.values;
+  const {toBinId} = ownRecords.values;
+  const {body} = await sendChecked(staff[0], postingRoute, {
+    body: {
+      id: crypto.randomUUID(),
+      type: 'adjust',
+      reason: 'Found',
+      itemId,
+      lotOrSerial,
+      toBinId,
+      qty: 1,
+    },
+  });
+  assert.equal(body.code, 'SERIAL_IN_OTHER_WAREHOUSE');
+});
+
+test('each kind of transaction is open to exactly its roles, singly and in a batch', async () => {
+  for (const client of [...staff, manager]) {
+    for (const body of buildTransactions(postingRoute, ownRecords)) {
+      const isRefused = !isPermitted(client, ROLES_BY_KIND[getKind(body)]);
+      const {status, description} = await sendChecked(client, postingRoute, {
+        body,
+      });
+      const {results} = await client.post('/stock-txns/batch', {
+        transactions: [{...body, id: crypto.randomUUID()}],
+      });
+      assert.deepEqual(
+        [status === 403, results[0].status === 403],
+        [isRefused, isRefused],
+        description,
+      );
+    }
+  }
+});
+
+test('a write route accepts the roles that are listed for it', async () => {
+  for (const route of difference(privateRoutes, [
+    ...readRoutes,
+    postingRoute,
+  ])) {
+    for (const client of [...staff, manager].filter(other =>
+      isPermitted(other, ROLES_BY_ROUTE[route.name]),
+    )) {
+      const {status, description} = await sendChecked(
+        client,
+        route,
+        buildRequest(route, ownRecords),
+      );
+      assert.ok(status !== 401 && status !== 403, description);
+    }
+  }
+});
