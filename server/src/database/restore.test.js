@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {createTestBackend} from '../../../dev/testBackend.js';
+import TestDevice, {createNetworkError} from '../../../dev/TestDevice.js';
+import {insertRows} from './bulk.js';
+import {runInSnapshot, runInTransaction} from './connection.js';
+
+const backend = await createTestBackend();
+const {db, manager, fixtures} = backend;
+const serverUrl = await backend.app.listen({host: '127.0.0.1', port: 0});
+const receiving = await fixtures.getBin('RECEIVING');
+after(backend.close);
+
+/** Copies all rows except job leases, which running jobs write, and returns a function that restores them. */
+async function backUpDatabase() {
+  const rowsByTable = new Map();
+  await runInSnapshot(db, async trx => {
+    const [tables] = await trx.raw('SHOW TABLES');
+    for (const table of tables.flatMap(Object.values)) {
+      rowsByTable.set(table, await trx(table));
+    }
+  });
+  rowsByTable.delete('job_leases');
+  return () =>
+    runInTransaction(db, async trx => {
+      await trx.raw('SET foreign_key_checks = 0');
+      for (const [table, rows] of rowsByTable) {
+        await trx(table).delete();
+        await insertRows(trx, table, rows);
+      }
+      await trx.raw('SET foreign_key_checks = 1');
+    });
+}
+
+async function startDevice() {
+  return (await new TestDevice(serverUrl).restart()).signIn(
+    await backend.signIn('operator'),
+  );
+}
+
+test('a device that is ahead of a restored database reloads, also once the feed has reused its position', async () => {
+  const item = await fixtures.createItem();
+  const [firstDevice, secondDevice] = [
+    await startDevice(),
+    await startDevice(),
+  ];
+  const restoreBackup = await backUpDatabase();
+  await fixtures.addStock(item, receiving, 5);
+  await firstDevice.synchronize();
+  await secondDevice.synchronize();
+  assert.equal(secondDevice.getQty(item, receiving), 5);
+
+  await restoreBackup();
+  await firstDevice.synchronize();
+  const bin = await fixtures.createBin();
+  await secondDevice.synchronize();
+
+  assert.deepEqual(
+    [firstDevice.getQty(item, receiving), secondDevice.getQty(item, receiving)],
+    [0, 0],
+  );
+  assert.equal(secondDevice.state.get('bins', bin.id).code, bin.code);
+});
+
+test('work that is still on a device reaches a restored database once, even if it was accepted before', async () => {
+  const item = await fixtures.createItem();
+  const order = await fixtures.createPurchaseOrder([
+    {itemId: item.id, qtyOrdered: 2},
+  ]);
+  const receipt = {
+    type: 'receipt',
+    refId: order.id,
+    itemId: item.id,
+    requestApproval: true,
+  };
+  const restoreBackup = await backUpDatabase();
+  const device = await startDevice();
+  const listSyncStates = () =>
+    device.services.store
+      .getState()
+      .queue.entries.map(entry => entry.syncState);
+  for (const qty of [1, 10, 1]) {
+    await device.confirm({...receipt, qty});
+  }
+  device.interceptRequest = (send, {url}) =>
+    url === '/sync' ? Promise.reject(createNetworkError()) : send();
+  await device.synchronize();
+  assert.deepEqual(listSyncStates(), ['synced', 'held', 'pending']);
+
+  await restoreBackup();
+  device.setOffline(false);
+  await device.synchronize();
+  assert.equal(device.services.store.getState().auth.token, null);
+  await device.signIn(await backend.signIn('operator'));
+  await device.synchronize();
+  await manager.post(
+    `/stock-txns/${device.openEntries[0].transaction.id}/approve`,
+  );
+  await device.synchronize();
+  await device.synchronize();
+
+  assert.deepEqual(
+    [
+      await fixtures.getOnHand(item),
+      device.getQty(item, receiving),
+      listSyncStates(),
+    ],
+    [12, 12, []],
+  );
+});

@@ -1,0 +1,149 @@
+// Opens the database and the device storage of every released version with the current code.
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {renderZpl} from '@aisleworks/domain/labels/renderZpl.js';
+import {receiveTask} from '@aisleworks/domain/tasks/receiveTask.js';
+import {dropDatabase, getTemporaryDatabaseUrl} from '../../../dev/database.js';
+import {
+  listFixtureVersions,
+  loadDatabaseFixture,
+  startFixtureDevice,
+} from '../../../dev/releaseFixtures/fixtureFiles.js';
+import {createTestBackend} from '../../../dev/testBackend.js';
+import {selectPrinterSettings} from '../../../src/redux/printActions.js';
+import {retryEntry} from '../../../src/redux/queueActions.js';
+
+const RECORD_PATHS = [
+  'api-keys',
+  'bins',
+  'bom-revisions',
+  'customers',
+  'items',
+  'opportunities',
+  'purchase-orders',
+  'quotes',
+  'rental-units',
+  'sales-orders',
+  'suppliers',
+  'users',
+  'warehouses',
+  'webhooks',
+  'work-orders',
+];
+
+const SCHEMA_SQL = `
+  SELECT CONCAT_WS(' ', table_name, column_name, column_type, is_nullable, collation_name) AS definition
+  FROM information_schema.columns WHERE table_schema = DATABASE() AND table_name NOT LIKE 'knex%'
+  UNION ALL
+  SELECT CONCAT_WS(' ', table_name, IF(non_unique, 'INDEX', 'UNIQUE'), GROUP_CONCAT(column_name ORDER BY seq_in_index))
+  FROM information_schema.statistics WHERE table_schema = DATABASE() GROUP BY table_name, index_name, non_unique`;
+
+async function describeSchema({db}) {
+  const [rows] = await db.raw(SCHEMA_SQL);
+  return rows.map(row => row.definition).sort();
+}
+
+async function openDatabaseFixture(context, version) {
+  const databaseUrl = getTemporaryDatabaseUrl();
+  await loadDatabaseFixture(version, databaseUrl);
+  const backend = await createTestBackend({databaseUrl});
+  context.after(() => backend.close().finally(() => dropDatabase(databaseUrl)));
+  return backend;
+}
+
+for (const version of listFixtureVersions()) {
+  test(`the database of ${version} migrates to the current schema, and its open work can be finished`, async context => {
+    const backend = await openDatabaseFixture(context, version);
+    const newBackend = await createTestBackend();
+    context.after(newBackend.close);
+    const {manager} = backend;
+
+    // A difference means that a migration was edited after this version's fixture was made.
+    assert.deepEqual(
+      await describeSchema(backend),
+      await describeSchema(newBackend),
+    );
+    for (const path of RECORD_PATHS) {
+      const [record] = (await manager.get(`/${path}`)).data;
+      assert.notDeepEqual(
+        (await manager.get(`/${path}/${record.serial ?? record.id}/history`))
+          .data,
+        [],
+      );
+    }
+    const [order] = (await manager.get('/sales-orders?status=packed')).data;
+    const [stock] = order.allocations;
+    const {itemId, serial} = await manager.get('/rental-units/A-UNIT');
+    await manager.post('/lots/release', {...stock, reason: 'Passed'});
+    await manager.postTransaction({
+      type: 'shipment',
+      refId: order.id,
+      carrier: 'UPS',
+    });
+    await manager.postTransaction({
+      type: 'rentalIn',
+      itemId,
+      lotOrSerial: serial,
+      conditionNote: 'Good',
+    });
+    assert.deepEqual(await backend.fixtures.getBalances({id: stock.itemId}), {
+      'A-1/A-LOT': 8,
+    });
+    assert.deepEqual(await backend.fixtures.getBalances({id: itemId}), {
+      'A-1/A-UNIT': 1,
+    });
+  });
+
+  test(`a device of ${version} keeps its queue, draft and print job, and posts each action once`, async context => {
+    const backend = await openDatabaseFixture(context, version);
+    const {manager, db} = backend;
+    // The stored token would otherwise expire 30 days after the fixture was made.
+    await db('auth_tokens').update({lastUsedAt: new Date()});
+    const device = await startFixtureDevice(backend, version);
+    const reduxState = device.services.store.getState();
+    const {entries, drafts} = reduxState.queue;
+    const [discarded, rejected, held] = entries;
+    const [[draftKey, draft]] = Object.entries(drafts);
+    const printer = selectPrinterSettings(reduxState, {});
+    assert.deepEqual(
+      entries.map(entry => entry.syncState),
+      ['discarded', 'rejected', 'held', 'synced', 'pending'],
+    );
+    assert.equal(printer.name, 'Dock');
+    assert.match(
+      `${renderZpl(reduxState.printJobs.jobs[0], printer)}`,
+      /Part draft/,
+    );
+
+    await device.synchronize();
+    device.dispatch(retryEntry(rejected, {requestApproval: true}));
+    await device.confirm(
+      receiveTask.buildTransaction({draft, refId: draftKey.split('|').at(-1)}),
+    );
+    await device.synchronize();
+    for (const {transaction} of [rejected, held]) {
+      await manager.post(`/stock-txns/${transaction.id}/approve`);
+    }
+    await device.synchronize();
+
+    assert.deepEqual(device.services.store.getState().queue.entries, []);
+    for (const [sku, expectedQty] of Object.entries({
+      pending: 5,
+      synced: 5,
+      held: 5,
+      rejected: 6,
+      discarded: 1,
+      draft: 5,
+    })) {
+      assert.equal(
+        (await manager.get(`/items?sku=${sku}`)).data[0].onHand,
+        expectedQty,
+        sku,
+      );
+    }
+    assert.equal(
+      (await manager.get(`/stock-txns/${discarded.transaction.id}`)).status,
+      'discarded',
+    );
+  });
+}
