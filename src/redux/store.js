@@ -6,6 +6,7 @@ import {createGuardedStorage} from '../services/guardedStorage.js';
 import {sendHttpRequest} from '../services/httpClient.js';
 import {createReplica} from '../services/replica.js';
 import {createScanner} from '../services/scanner.js';
+import {createSliceStorage} from '../services/sliceStorage.js';
 import {api} from './api.js';
 import auth from './authSlice.js';
 import printJobs from './printJobsSlice.js';
@@ -44,6 +45,8 @@ function createPersistedReducers(storage) {
         storage,
         migrate,
         timeout: 0,
+        serialize: false,
+        deserialize: false,
         writeFailHandler: error =>
           console.warn(`Slice ${key} was not stored: ${error.message}`),
       },
@@ -58,7 +61,7 @@ function createPersistedReducers(storage) {
  */
 export async function createAppServices(platform, overrides) {
   const storage = createChunkedStorage(platform.storage);
-  const guardedStorage = createGuardedStorage(storage);
+  const guardedStorage = createGuardedStorage(createSliceStorage(storage));
   const replica = createReplica(storage);
   const services = {
     platform,

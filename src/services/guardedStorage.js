@@ -5,19 +5,19 @@
  */
 export function createGuardedStorage(storage) {
   const lastWritesByKey = new Map();
-  const unwrittenTextsByKey = new Map();
-  const failedTextsByKey = new Map();
+  const unwrittenStatesByKey = new Map();
+  const failedStatesByKey = new Map();
   let isWritable = false;
 
-  /** Writes the newest text, so that texts superseded during a slow write are skipped. */
-  async function writeNewestText(key) {
-    const text = unwrittenTextsByKey.get(key);
-    unwrittenTextsByKey.delete(key);
-    failedTextsByKey.delete(key);
+  /** Writes the newest state, so that states superseded during a slow write are skipped. */
+  async function writeNewestState(key) {
+    const state = unwrittenStatesByKey.get(key);
+    unwrittenStatesByKey.delete(key);
+    failedStatesByKey.delete(key);
     try {
-      await storage.setItem(key, text);
+      await storage.setItem(key, state);
     } catch (error) {
-      failedTextsByKey.set(key, text);
+      failedStatesByKey.set(key, state);
       throw error;
     }
   }
@@ -25,18 +25,19 @@ export function createGuardedStorage(storage) {
   return {
     getItem: key => storage.getItem(key),
 
-    setItem(key, text) {
+    setItem(key, state) {
       if (!isWritable) {
         return Promise.resolve();
       }
-      if (!unwrittenTextsByKey.has(key)) {
+      if (!unwrittenStatesByKey.has(key)) {
         const previousWrite = Promise.allSettled([lastWritesByKey.get(key)]);
         lastWritesByKey.set(
           key,
-          previousWrite.then(() => writeNewestText(key)),
+          previousWrite.then(() => writeNewestState(key)),
         );
       }
-      unwrittenTextsByKey.set(key, text);
+      // redux-persist goes on to modify `state`, one field per timer tick.
+      unwrittenStatesByKey.set(key, {...state});
       return lastWritesByKey.get(key);
     },
 
@@ -46,8 +47,8 @@ export function createGuardedStorage(storage) {
 
     /** Settles like the last write of `key`. One that has already failed is tried again. */
     waitForWrite(key) {
-      return failedTextsByKey.has(key) && !unwrittenTextsByKey.has(key)
-        ? this.setItem(key, failedTextsByKey.get(key))
+      return failedStatesByKey.has(key) && !unwrittenStatesByKey.has(key)
+        ? this.setItem(key, failedStatesByKey.get(key))
         : lastWritesByKey.get(key);
     },
   };
