@@ -25,13 +25,13 @@ export default class RecordStore {
 
   /** Returns the record, or null. */
   get(name, id) {
-    const record = this.getCollection(name).records.get(id);
+    const record = this.collections.get(name)?.records.get(id);
     return record === undefined ? (this.parent?.get(name, id) ?? null) : record;
   }
 
   /** Returns the records whose index `indexName` contains `key`. */
   find(name, indexName, key) {
-    const ownRecords = this.getCollection(name).find(indexName, key);
+    const ownRecords = this.collections.get(name)?.find(indexName, key) ?? [];
     return this.mergeRecords(
       name,
       this.parent?.find(name, indexName, key),
@@ -101,11 +101,11 @@ export default class RecordStore {
     if (!parentRecords) {
       return ownRecords;
     }
-    const {records} = this.getCollection(name);
-    return records.size === 0
+    const records = this.collections.get(name)?.records;
+    return records?.size
       ? parentRecords
-      : parentRecords
           .filter(record => !records.has(record.id))
-          .concat(ownRecords);
+          .concat(ownRecords)
+      : parentRecords;
   }
 }

@@ -1,77 +1,99 @@
 import {groupBy, sortBy} from 'es-toolkit';
 import {getBalanceId, getNaturalSortKey} from '../codes.js';
 import {getRemainder, sumDecimals} from '../decimal.js';
+import {memoizeByState} from '../state/memoizeByState.js';
 import {listAvailableStock} from '../stock/availability.js';
 import {distributeQty} from '../stock/lines.js';
 
-/** Returns an item's available stock, less what the draft has taken, in the order to take it. */
-export function listPickSources({state, draft, today}, itemId, draftLines) {
+const listItemStock = memoizeByState(listAvailableStock);
+
+function listSources(state, itemId, today, draftLines, preferredBinId) {
   const takenQtyById = new Map(
     draftLines.map(line => [
       getBalanceId({...line, binId: line.fromBinId}),
       line.qty,
     ]),
   );
-  const sources = listAvailableStock(state, itemId, today)
+  const sources = listItemStock(state, itemId, today)
     .map(balance => ({
       ...balance,
       qty: getRemainder(balance.qty, takenQtyById.get(balance.id) ?? 0),
     }))
     .filter(balance => balance.qty > 0);
-  const preferredBinId = draft.preferredBinIds?.[itemId];
   return preferredBinId
     ? sortBy(sources, [source => source.binId !== preferredBinId])
     : sources;
 }
 
-function planItem(context, {itemId, qty: demandQty}, draftLines = []) {
-  const pickedQty = sumDecimals(draftLines);
-  const remainingQty = getRemainder(demandQty, pickedQty);
-  if (remainingQty === 0) {
-    return [];
-  }
-  const sources = listPickSources(context, itemId, draftLines);
-  const {portions, excessQty} = distributeQty(
-    remainingQty,
-    sources,
-    source => source.qty,
-  );
-  const steps = Object.values(
-    groupBy(portions, portion => portion.target.binId),
-  ).map(binPortions => {
-    const {bin, lotOrSerial, expiryDate} = binPortions[0].target;
-    const binPickedQty = sumDecimals(
-      draftLines.filter(line => line.fromBinId === bin.id),
-    );
-    return {
-      key: `${itemId}|${bin.id}`,
-      sortKey: getNaturalSortKey(bin.code),
-      itemId,
-      bin,
-      lotOrSerial,
-      expiryDate,
-      remainingQty: sumDecimals(binPortions),
-      suggestedLotQty: binPortions[0].qty,
-      pickedQty: binPickedQty,
-      binQty: sumDecimals(sources.filter(source => source.binId === bin.id)),
-    };
-  });
-  return excessQty > 0
-    ? [...steps, {key: itemId, itemId, bin: null, remainingQty: excessQty}]
-    : steps;
+/** Returns an item's available stock, less what the draft has taken, in the order to take it. */
+export function listPickSources({state, draft, today}, itemId, draftLines) {
+  const preferredBinId = draft.preferredBinIds?.[itemId];
+  return listSources(state, itemId, today, draftLines, preferredBinId);
 }
+
+/** Memoized, so that a scan plans only the scanned item again. */
+const planItem = memoizeByState(
+  (state, itemId, today, demandQty, draftLines, preferredBinId) => {
+    const pickedQty = sumDecimals(draftLines);
+    const remainingQty = getRemainder(demandQty, pickedQty);
+    if (remainingQty === 0) {
+      return [];
+    }
+    const sources = listSources(
+      state,
+      itemId,
+      today,
+      draftLines,
+      preferredBinId,
+    );
+    const {portions, excessQty} = distributeQty(
+      remainingQty,
+      sources,
+      source => source.qty,
+    );
+    const steps = Object.values(
+      groupBy(portions, portion => portion.target.binId),
+    ).map(binPortions => {
+      const {bin, lotOrSerial, expiryDate} = binPortions[0].target;
+      const binPickedQty = sumDecimals(
+        draftLines.filter(line => line.fromBinId === bin.id),
+      );
+      return {
+        key: `${itemId}|${bin.id}`,
+        sortKey: getNaturalSortKey(bin.code),
+        itemId,
+        bin,
+        lotOrSerial,
+        expiryDate,
+        remainingQty: sumDecimals(binPortions),
+        suggestedLotQty: binPortions[0].qty,
+        pickedQty: binPickedQty,
+        binQty: sumDecimals(sources.filter(source => source.binId === bin.id)),
+      };
+    });
+    return excessQty > 0
+      ? [...steps, {key: itemId, itemId, bin: null, remainingQty: excessQty}]
+      : steps;
+  },
+);
 
 /**
  * Returns the steps that remain to pick `demands` (`[{itemId, qty}]`, one per item), in walking
  * order. A step without `bin` is demand that no stock covers. The step whose key is
  * `draft.selectedStepKey` comes first.
  */
-export function planPickSteps(context, demands) {
-  const {draft} = context;
+export function planPickSteps({state, draft, today}, demands) {
   const draftLinesByItemId = groupBy(draft.lines, line => line.itemId);
   return sortBy(
-    demands.flatMap(demand =>
-      planItem(context, demand, draftLinesByItemId[demand.itemId]),
+    demands.flatMap(({itemId, qty}) =>
+      planItem(
+        state,
+        itemId,
+        today,
+        qty,
+        draftLinesByItemId[itemId] ?? [],
+        draft.preferredBinIds?.[itemId],
+      ),
     ),
     [
       step => step.key !== draft.selectedStepKey,

@@ -37,6 +37,8 @@ function getCurrentStep(context) {
 }
 
 export const pickTask = {
+  hasIndependentItems: true,
+
   buildTransaction: ({draft, refId}) => ({
     type: 'pick',
     refId,

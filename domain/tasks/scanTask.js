@@ -20,6 +20,7 @@ import {markTagsCounted, removeLineTags} from './tagReads.js';
  * - `getImpliedPrompt(context, value)`, optional: the stock that an unknown or ambiguous code is
  *   the lot or serial of.
  * `hasIndependentLots` says that no rule spans lots, so a scan is validated without the other lines.
+ * `hasIndependentItems` says the same of items.
  */
 
 /** `id` becomes the transaction's id. `prompt` is the stock that still needs its lot or serial. */
@@ -96,10 +97,14 @@ function buildLine(
   return {...stock, ...task.getLineFields(context, stock)};
 }
 
+function isSameItem(left, right) {
+  return left.itemId === right.itemId;
+}
+
 function isSameLot(left, right) {
   return (
     (left.lotOrSerial || '') === (right.lotOrSerial || '') &&
-    left.itemId === right.itemId
+    isSameItem(left, right)
   );
 }
 
@@ -112,9 +117,12 @@ function findLine(draft, line) {
 
 function assertLineValid(task, context, line) {
   const {draft} = context;
+  const isRelated =
+    (task.hasIndependentLots && isSameLot) ||
+    (task.hasIndependentItems && isSameItem);
   const validatedDraft =
-    task.hasIndependentLots && draft.lines.length <= MAX_LINE_COUNT
-      ? {...draft, lines: draft.lines.filter(other => isSameLot(other, line))}
+    isRelated && draft.lines.length <= MAX_LINE_COUNT
+      ? {...draft, lines: draft.lines.filter(other => isRelated(other, line))}
       : draft;
   const {error} = evaluateDraft(task, {...context, draft: validatedDraft});
   if (error) {

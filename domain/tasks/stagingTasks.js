@@ -35,6 +35,8 @@ function inferLot({state, refId}, item) {
 }
 
 export const packTask = {
+  hasIndependentLots: true,
+
   // The draft is one carton. It is weighed last, so scans are validated with a nominal weight.
   buildTransaction: ({draft, refId}) => ({
     type: 'pack',
@@ -52,6 +54,8 @@ export const packTask = {
 };
 
 export const unpickTask = {
+  hasIndependentLots: true,
+
   buildTransaction: ({draft, refId}) => ({
     type: 'unpick',
     refId,

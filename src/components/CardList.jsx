@@ -1,5 +1,6 @@
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {metrics} from '../utils/theme.js';
+import Deferred from './Deferred.jsx';
 import EmptyState from './EmptyState.jsx';
 import QueryStatus from './QueryStatus.jsx';
 
@@ -7,7 +8,9 @@ const TWO_COLUMN_MIN_WIDTH = 840;
 
 /**
  * A virtualized list of `records`, or of the pages of a `usePagedList` `query`. `empty` holds the
- * props of its EmptyState. `hasColumns` uses two columns in a wide window.
+ * props of its EmptyState. `hasColumns` uses two columns in a wide window. `isDeferred` updates the
+ * list after the rest of the screen, so that it does not delay a scan's feedback. Its press handlers
+ * can then be from an earlier render.
  */
 export default function CardList({
   records,
@@ -18,12 +21,13 @@ export default function CardList({
   footer,
   empty,
   hasColumns,
+  isDeferred,
 }) {
   const {width} = useWindowDimensions();
   const columnCount = hasColumns && width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
   const data = records ?? query.data;
   const isIncomplete = query && (!data || query.error || query.hasNextPage);
-  return (
+  const list = (
     <FlatList
       key={columnCount}
       tabIndex={0}
@@ -56,6 +60,7 @@ export default function CardList({
       contentContainerStyle={styles.content}
     />
   );
+  return isDeferred ? <Deferred>{list}</Deferred> : list;
 }
 
 const styles = StyleSheet.create({

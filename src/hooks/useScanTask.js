@@ -1,6 +1,9 @@
 import {getDateInZone} from '@aisleworks/domain/dates.js';
-import {applyScan} from '@aisleworks/domain/tasks/applyScan.js';
-import {createDraft, evaluateDraft} from '@aisleworks/domain/tasks/scanTask.js';
+import {
+  applyScanIncrementally,
+  findDraftError,
+} from '@aisleworks/domain/tasks/draftValidity.js';
+import {createDraft} from '@aisleworks/domain/tasks/scanTask.js';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -62,7 +65,7 @@ export default function useScanTask(task, {name, refId}) {
 
   function handleResolution(resolution) {
     const context = getContext();
-    const {draft, outcome} = applyScan(task, context, resolution);
+    const {draft, outcome} = applyScanIncrementally(task, context, resolution);
     if (outcome.kind !== 'ignored') {
       replaceDraft(context.draft, draft);
     } else if (draft !== context.draft) {
@@ -87,7 +90,7 @@ export default function useScanTask(task, {name, refId}) {
     context,
     draft: context.draft,
     hasDraft,
-    evaluation: evaluateDraft(task, context),
+    draftError: findDraftError(task, context),
     canUndo: undoStackRef.current.length > 0,
 
     /** Stores `change(context)` as the draft. A DomainError from `change` reaches the caller. */

@@ -14,7 +14,7 @@ export default function ScanPanel({scan, prompt, detail, onPress}) {
   const promptItem =
     scan.draft?.prompt &&
     scan.context.state.get('items', scan.draft.prompt.itemId);
-  const draftError = scan.evaluation?.error;
+  const {draftError} = scan;
   return (
     <>
       <ScanBar

@@ -9,7 +9,9 @@ const HIDDEN_STYLE = {
   position: 'fixed',
   top: 0,
   left: 0,
-  width: 1,
+  // Wide and contained, so that a typed character neither scrolls it nor lays out the page.
+  width: '100%',
+  contain: 'strict',
   height: 1,
   opacity: 0,
   pointerEvents: 'none',
@@ -71,6 +73,7 @@ export default function WedgeInput({onScan}) {
       inputMode="none"
       autoCapitalize="off"
       autoComplete="off"
+      spellCheck={false}
       style={HIDDEN_STYLE}
     />
   );

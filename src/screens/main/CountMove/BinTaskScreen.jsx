@@ -89,6 +89,7 @@ export default function BinTaskScreen({
       }
       footer={bin && footer}>
       <CardList
+        isDeferred
         records={listBinRows(scan.context)}
         getKey={row => row.key}
         header={header}

@@ -119,6 +119,7 @@ export default function PickOrder({order}) {
         )
       }>
       <CardList
+        isDeferred
         records={rows}
         getKey={row => row.key}
         header={

@@ -30,15 +30,20 @@ export default function StagedStockList({scan, labels, header, footer}) {
   ];
 
   function addAllStock() {
-    const addedLines = remainingStock.map(stock => ({
-      ...stock,
-      ...task.getLineFields(context, stock),
-    }));
-    scan.changeDraft(() => ({
-      ...draft,
-      prompt: null,
-      lines: mergeLines([...draft.lines, ...addedLines], getDraftLineKey),
-    }));
+    scan.changeDraft(current => {
+      const addedLines = listRemainingStagedStock(current).map(stock => ({
+        ...stock,
+        ...task.getLineFields(current, stock),
+      }));
+      return {
+        ...current.draft,
+        prompt: null,
+        lines: mergeLines(
+          [...current.draft.lines, ...addedLines],
+          getDraftLineKey,
+        ),
+      };
+    });
   }
 
   function renderRow(row, index) {
@@ -83,6 +88,7 @@ export default function StagedStockList({scan, labels, header, footer}) {
   return (
     <>
       <CardList
+        isDeferred
         records={rows}
         getKey={row => row.section + getDraftLineKey(row.stock)}
         renderRecord={renderRow}

@@ -3,6 +3,7 @@ import {
   listReceiveRows,
   receiveTask,
 } from '@aisleworks/domain/tasks/receiveTask.js';
+import {evaluateDraft} from '@aisleworks/domain/tasks/scanTask.js';
 import {useNavigation} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
 import {useState} from 'react';
@@ -39,7 +40,7 @@ function ReceiveOrder({order}) {
     state.get('bins', draft.binId)?.code ?? SYSTEM_BIN_CODES.receiving;
 
   async function confirmReceipt() {
-    const {needsApproval} = scan.evaluation;
+    const {needsApproval} = evaluateDraft(receiveTask, scan.context);
     const [labelKey, approvalFields] = getOverReceiptAction(user);
     if (
       needsApproval &&
@@ -95,6 +96,7 @@ function ReceiveOrder({order}) {
         />
       }>
       <CardList
+        isDeferred
         records={rows}
         getKey={row => row.itemId}
         renderRecord={row => (

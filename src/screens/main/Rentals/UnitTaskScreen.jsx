@@ -86,7 +86,7 @@ export default function UnitTaskScreen({
             t(`${name}.title`),
             hasLines && describeUnitCount(draft.lines),
           )}
-          disabled={!hasLines || Boolean(scan.evaluation.error)}
+          disabled={!hasLines || Boolean(scan.draftError)}
           onPress={onConfirm}
         />
       }>
