@@ -18,9 +18,13 @@ function findChromium() {
   return executablePath;
 }
 
-export function launchBrowser(args = []) {
-  return chromium.launch({
+export function getLaunchOptions(args = []) {
+  return {
     executablePath: findChromium(),
     args: ['--disable-gpu', '--disable-quic', ...args],
-  });
+  };
+}
+
+export function launchBrowser(args) {
+  return chromium.launch(getLaunchOptions(args));
 }
