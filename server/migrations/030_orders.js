@@ -53,7 +53,7 @@ export function up(db) {
       carrier VARCHAR(128),
       trackingNo VARCHAR(128),
       shippedAt ${TIMESTAMP},
-      INDEX (warehouseId, status),
+      INDEX (warehouseId, status, dueDate),
       INDEX (warehouseId, createdAt),
       FOREIGN KEY (warehouseId) REFERENCES warehouses (id),
       FOREIGN KEY (customerId) REFERENCES customers (id)`,
