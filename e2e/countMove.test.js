@@ -115,3 +115,28 @@ test('a count zeroes unscanned lines only after confirmation', async () => {
     await app.pressCard('Count bin');
   }
 });
+
+test('a count that finds a serial recorded in another bin moves it on request', async () => {
+  const item = await fixtures.createItem({tracking: 'serial'});
+  const [recordedBin, countedBin] = [
+    await fixtures.createBin(),
+    await fixtures.createBin(),
+  ];
+  await fixtures.addStock(item, recordedBin, 1, {lotOrSerial: 'SN-7'});
+  const app = await openApp('operator');
+  await app.scanCodes(countedBin.barcode);
+  await app.pressButton('Count bin');
+  await app.waitForText(`No stock is recorded in ${countedBin.code}`);
+
+  await app.scanCodes('SN-7');
+  await app.waitForText(`already in stock, in ${recordedBin.code}`);
+  await app.captureScreenshots('count-serial-in-other-bin');
+  await app.pressButton('Move here');
+  await app.waitForQuantity('Counted', 1);
+  await app.pressButton('Confirm count');
+  await app.waitForUnsentCount(0);
+
+  assert.deepEqual(await fixtures.getBalances(item), {
+    [`${countedBin.code}/SN-7`]: 1,
+  });
+});

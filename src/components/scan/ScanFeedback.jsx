@@ -46,7 +46,10 @@ const OUTCOME_NOTICES = {
   }),
 };
 
-/** Shows the outcome of the last scan of a `useScanHandler` or `useScanTask` result. */
+/**
+ * Shows the outcome of the last scan of a `useScanHandler` or `useScanTask` result. A screen can add
+ * `scan.errorAction`, the Notice action that resolves the current error.
+ */
 export default function ScanFeedback({scan, detail}) {
   const {t} = useTranslation('scan');
   const {outcome} = scan;
@@ -91,7 +94,7 @@ export default function ScanFeedback({scan, detail}) {
         detail,
         today: scan.context?.today,
       })}
-      action={undoAction}
+      action={scan.errorAction ?? undoAction}
     />
   );
 }

@@ -22,6 +22,7 @@ import {
   joinDetails,
 } from '../../../utils/format.js';
 import BinTaskScreen from './BinTaskScreen.jsx';
+import useMoveSerialAction from './useMoveSerialAction.js';
 
 const MAX_LISTED_ROW_COUNT = 8;
 
@@ -54,6 +55,7 @@ function CountSummary({rows, draft}) {
 export default function CountScreen({route}) {
   const {t} = useTranslation('countMove');
   const scan = useScanTask(countTask, {name: 'count'});
+  const errorAction = useMoveSerialAction(scan);
   // Kept from when the question was asked, so that stock which arrives meanwhile is never zeroed.
   const [questionedRows, setQuestionedRows] = useState(null);
   const {context, draft} = scan;
@@ -89,7 +91,7 @@ export default function CountScreen({route}) {
       <BinTaskScreen
         acceptsOtherItems
         screenName="Count"
-        scan={scan}
+        scan={{...scan, errorAction}}
         initialBinId={route.params?.binId}
         getValues={getValues}
         // A typed quantity is a new count of the line, so it also renews the expected quantity.
