@@ -127,3 +127,31 @@ test("the browser's Back button cancels the question of the screen that it leave
   await app.scanCodes(order.number);
   await app.waitForQuantity('Picked', 1);
 });
+
+test('scans of an item that was removed from the order can be removed without starting over', async () => {
+  const [keptItem, removedItem] = [
+    await fixtures.createItem(),
+    await fixtures.createItem(),
+  ];
+  const lines = [keptItem, removedItem].map(({id}) => ({
+    itemId: id,
+    qtyOrdered: 2,
+  }));
+  const {id, number, version} = await fixtures.createPurchaseOrder(lines);
+  const app = await openApp('operator');
+  await app.scanCodes(number);
+  await app.waitForText('Scan an item');
+  await app.scanCodes(keptItem.barcode, removedItem.barcode);
+  await app.findButton('Confirm receipt · 2 units').waitFor();
+
+  await manager.patch(`/purchase-orders/${id}`, {
+    version,
+    lines: lines.slice(0, 1),
+  });
+  await app.waitForText('Something changed since you scanned');
+  await app.pressCard(removedItem.name);
+  await app.pressButton('Remove');
+  await app.pressButton('Confirm receipt · 1 unit');
+
+  await app.waitForText(`Receipt for ${number} saved`);
+});

@@ -3,7 +3,7 @@ import {addDecimals, getRemainder, sumDecimals} from '../decimal.js';
 import {createStockError} from '../stock/errors.js';
 import {assertManualBin} from '../masterData/bins.js';
 
-function summarizeItem(orderLines, draftLines = []) {
+function summarizeItem(orderLines = [], draftLines = []) {
   const qtyOrdered = sumDecimals(orderLines, line => line.qtyOrdered);
   const qtyReceived = sumDecimals(orderLines, line => line.qtyReceived);
   const draftQty = sumDecimals(draftLines);
@@ -16,13 +16,14 @@ function summarizeItem(orderLines, draftLines = []) {
   };
 }
 
-/** Returns one row per item of the order, with the draft's quantities. */
+/** Returns one row per item of the order, and per scanned item that an edit has removed from it. */
 export function listReceiveRows(order, draft) {
   const draftLinesByItemId = groupBy(draft.lines, line => line.itemId);
-  return Object.entries(groupBy(order.lines, line => line.itemId)).map(
-    ([itemId, orderLines]) => ({
+  const orderLinesByItemId = groupBy(order.lines, line => line.itemId);
+  return Object.keys({...orderLinesByItemId, ...draftLinesByItemId}).map(
+    itemId => ({
       itemId,
-      ...summarizeItem(orderLines, draftLinesByItemId[itemId]),
+      ...summarizeItem(orderLinesByItemId[itemId], draftLinesByItemId[itemId]),
     }),
   );
 }
