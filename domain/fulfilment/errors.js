@@ -8,7 +8,7 @@ export const createFulfilmentError = defineErrors({
   ],
   NOT_STAGED: [
     409,
-    'Only {{availableQty}} of {{stockName}} picked for {{number}} and not yet packed.',
+    '{{number}} has {{availableQty}} of {{stockName}} picked and left to pack.',
   ],
   PACK_INCOMPLETE: [409, '{{qty}} of {{stockName}} still to pack.'],
   UNKNOWN_CARTON: [409, 'That carton is not part of {{number}}.'],
