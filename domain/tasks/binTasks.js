@@ -6,9 +6,16 @@ import {createStockError} from '../stock/errors.js';
 import {createTaskError} from './errors.js';
 import {findOnlyLot, getRequiredBinId} from './scanTask.js';
 
+export function isLastScannedStock(draft, {itemId, lotOrSerial}) {
+  return (
+    itemId === draft.lastItemId &&
+    (!lotOrSerial || lotOrSerial === draft.lastLotOrSerial)
+  );
+}
+
 /**
  * Returns one row per item and lot that is in the draft's bin or in the draft:
- * `{key, item, itemId, lotOrSerial, binQty, line}`. The last scanned item comes first.
+ * `{key, item, itemId, lotOrSerial, binQty, line}`. The last scanned lot and its item come first.
  */
 export function listBinRows({state, draft}) {
   const rowsByKey = new Map();
@@ -31,6 +38,7 @@ export function listBinRows({state, draft}) {
     [...rowsByKey.values()].filter(row => row.item),
     [
       row => row.itemId !== draft.lastItemId,
+      row => !isLastScannedStock(draft, row),
       row => row.item.sku,
       row => row.key,
     ],

@@ -31,6 +31,7 @@ export function createDraft(id) {
     binId: null,
     prompt: null,
     lastItemId: null,
+    lastLotOrSerial: null,
     tagReads: [],
   };
 }
@@ -141,6 +142,7 @@ function putLine(task, context, line) {
       ? lines.map(other => (other === existing ? line : other))
       : [...lines, line],
     lastItemId: line.itemId,
+    lastLotOrSerial: line.lotOrSerial,
     prompt: null,
   };
   const item = context.state.get('items', line.itemId);

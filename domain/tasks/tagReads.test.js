@@ -6,7 +6,7 @@ import {resolveScan} from '../scanning/resolveScan.js';
 import {encodeStockCode} from '../scanning/stockCode.js';
 import RecordStore from '../state/RecordStore.js';
 import {applyScan} from './applyScan.js';
-import {countTask} from './binTasks.js';
+import {countTask, listBinRows} from './binTasks.js';
 import {createDraft, removeLine} from './scanTask.js';
 import {summarizeTagReads} from './tagReads.js';
 
@@ -136,4 +136,20 @@ test('a lot label or a second GS1 barcode answers the prompt of a case', () => {
     assert.deepEqual(listLines(draft), [['L1', 12]]);
     assert.equal(draft.lines[0].expiryDate, expiryDate);
   }
+});
+
+test('the lot that was scanned last is the first row of its bin', () => {
+  const draft = [lotItem.barcode, 'L1', lotItem.barcode, 'L2'].reduce(
+    (current, value) =>
+      applyScan(
+        countTask,
+        {...context, draft: current},
+        resolveScan(context.state, {source: 'sled', value}),
+      ).draft,
+    emptyDraft,
+  );
+  assert.deepEqual(
+    listBinRows({...context, draft}).map(row => row.lotOrSerial),
+    ['L2', 'L1'],
+  );
 });

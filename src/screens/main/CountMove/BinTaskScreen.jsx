@@ -1,4 +1,7 @@
-import {listBinRows} from '@aisleworks/domain/tasks/binTasks.js';
+import {
+  isLastScannedStock,
+  listBinRows,
+} from '@aisleworks/domain/tasks/binTasks.js';
 import {isEqual} from 'es-toolkit';
 import {memo, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -97,7 +100,7 @@ export default function BinTaskScreen({
           <BinRowCard
             row={row}
             values={getValues(row)}
-            isHighlighted={Boolean(row.line) && row.itemId === draft.lastItemId}
+            isHighlighted={Boolean(row.line) && isLastScannedStock(draft, row)}
             onEdit={setEditedRow}
           />
         )}
