@@ -36,7 +36,9 @@ test('an order is picked in bin order, packed and shipped short, and wrong scans
     [0, 0],
   );
 
-  await app.scanCodes(hose.barcode, hose.barcode, 'A-10-1');
+  await app.scanCodes(hose.barcode, hose.barcode, hose.barcode);
+  await app.waitForText(`You already have enough ${hose.sku}.`);
+  await app.scanCodes('A-10-1');
   await app.pressButton('Enter quantity');
   await app.pressButton('Save');
   await app.pressButton('Short pick');
@@ -53,6 +55,8 @@ test('an order is picked in bin order, packed and shipped short, and wrong scans
   await app.pressButton('Close carton');
   await app.fillField('Weight (kg)', '3,5');
   await app.pressButton('Close carton');
+  await app.findButton('Unpack').waitFor();
+  await app.captureScreenshots('pack-next-carton');
   await app.pressButton('Pack all');
   await app.pressButton('Close carton');
   await app.fillField('Weight (kg)', 1);

@@ -51,15 +51,21 @@ export const pickTask = {
   getLineFields(context, {itemId}) {
     const {state, draft} = context;
     const {bin, itemId: expectedItemId} = getCurrentStep(context);
-    if (
-      !listPickSteps(context).some(
-        step => step.itemId === itemId && step.bin?.id === bin.id,
-      )
-    ) {
-      throw createTaskError('WRONG_ITEM', {
-        scannedSku: state.get('items', itemId).sku,
-        sku: state.get('items', expectedItemId).sku,
-      });
+    const itemSteps = listPickSteps(context).filter(
+      step => step.itemId === itemId,
+    );
+    if (!itemSteps.some(step => step.bin?.id === bin.id)) {
+      const isFullyPicked =
+        itemSteps.length === 0 &&
+        itemId === draft.lastItemId &&
+        !draft.shortReasons?.[itemId];
+      throw createTaskError(
+        isFullyPicked ? 'ITEM_FULLY_PICKED' : 'WRONG_ITEM',
+        {
+          scannedSku: state.get('items', itemId).sku,
+          sku: state.get('items', expectedItemId).sku,
+        },
+      );
     }
     if (draft.binId !== bin.id) {
       throw createTaskError('PICK_BIN_REQUIRED', {binCode: bin.code});
