@@ -74,6 +74,7 @@ test('twelve of ten prompts for manager confirmation, and the receipt can be rev
   await app.pressButton('Save');
   await app.pressButton('Confirm receipt');
   await app.waitForText('A manager must confirm');
+  await app.waitForText(`12 of ${item.sku} is more than 110% of the 10`);
   await app.pressButton('Confirm as manager');
   await app.waitForText('Scan a purchase order');
   await app.waitForUnsentCount(0);

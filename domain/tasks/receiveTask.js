@@ -2,6 +2,7 @@ import {groupBy} from 'es-toolkit';
 import {addDecimals, getRemainder, sumDecimals} from '../decimal.js';
 import {createStockError} from '../stock/errors.js';
 import {assertManualBin} from '../masterData/bins.js';
+import {evaluateDraft} from './scanTask.js';
 
 function summarizeItem(orderLines = [], draftLines = []) {
   const qtyOrdered = sumDecimals(orderLines, line => line.qtyOrdered);
@@ -64,3 +65,20 @@ export const receiveTask = {
     );
   },
 };
+
+const unapprovedReceiveTask = {
+  buildTransaction: context => ({
+    ...receiveTask.buildTransaction(context),
+    requestApproval: false,
+  }),
+};
+
+/** Returns the OVER_RECEIPT error for the draft's first line above the limit, or undefined. */
+export function findOverReceiptError(context) {
+  // Evaluations are cached per draft, so another task needs its own copy.
+  const {error} = evaluateDraft(unapprovedReceiveTask, {
+    ...context,
+    draft: {...context.draft},
+  });
+  return error?.code === 'OVER_RECEIPT' ? error : undefined;
+}

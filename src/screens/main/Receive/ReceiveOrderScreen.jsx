@@ -1,9 +1,9 @@
 import {SYSTEM_BIN_CODES} from '@aisleworks/domain/masterData/bins.js';
 import {
+  findOverReceiptError,
   listReceiveRows,
   receiveTask,
 } from '@aisleworks/domain/tasks/receiveTask.js';
-import {evaluateDraft} from '@aisleworks/domain/tasks/scanTask.js';
 import {useNavigation} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
 import {useState} from 'react';
@@ -21,6 +21,7 @@ import useConfirm from '../../../hooks/useConfirm.js';
 import useScanTask from '../../../hooks/useScanTask.js';
 import useSession from '../../../hooks/useSession.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
+import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {joinDetails} from '../../../utils/format.js';
 import {getOverReceiptAction} from '../../../utils/overReceipt.js';
 import ReceiveItemCard from './ReceiveItemCard.jsx';
@@ -40,13 +41,13 @@ function ReceiveOrder({order}) {
     state.get('bins', draft.binId)?.code ?? SYSTEM_BIN_CODES.receiving;
 
   async function confirmReceipt() {
-    const {needsApproval} = evaluateDraft(receiveTask, scan.context);
+    const overReceiptError = findOverReceiptError(scan.context);
     const [labelKey, approvalFields] = getOverReceiptAction(user);
     if (
-      needsApproval &&
+      overReceiptError &&
       !(await confirm({
         title: t('overReceipt.title'),
-        message: t('overReceipt.message'),
+        message: getErrorMessage(overReceiptError),
         confirmLabel: t(labelKey),
       }))
     ) {
@@ -54,7 +55,7 @@ function ReceiveOrder({order}) {
     }
     const fields = {
       requestApproval: undefined,
-      ...(needsApproval && approvalFields),
+      ...(overReceiptError && approvalFields),
     };
     if (
       await scan.confirmDraft(
