@@ -29,6 +29,7 @@ test('each figure opens as many records as it shows, and stays readable offline'
   await app.openTile('Overview');
   const figures = [
     ['Late purchase orders', /^PO-\d+$/],
+    ['Items running short', /^Short [\d,.]+$/],
     ['To ship', /^SO-\d+$/],
     ['Packed', /^SO-\d+$/],
     ['Open quotes', /^Q\w*-\d+$/],

@@ -36,6 +36,9 @@ export async function registerBackgroundTasks(app) {
 
   app.addHook('onClose', async () => {
     timers.forEach(clearInterval);
-    await Promise.all(runningTasks);
+    // A running task may start another.
+    while (runningTasks.size > 0) {
+      await Promise.all(runningTasks);
+    }
   });
 }
