@@ -4,6 +4,10 @@ export const createRentalError = defineErrors({
   UNIT_OUT: [409, '{{serial}} is already out with {{customerName}}.'],
   UNIT_IN_REPAIR: [409, '{{serial}} is in repair.'],
   UNIT_NOT_OUT: [409, '{{serial}} is not checked out.'],
+  CHECKOUT_SUPERSEDED: [
+    409,
+    '{{serial}} has already been checked in, and is now out with {{customerName}}.',
+  ],
   UNIT_NOT_IN_REPAIR: [409, '{{serial}} is not in repair.'],
   ALREADY_IN_FLEET: [409, 'Serial {{serial}} is already in the rental fleet.'],
   SERIAL_NOT_IN_STOCK: [

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {createLinesField, idField, makeOptional, noteField} from '../fields.js';
 import {createTransactionSchema} from '../stock/schemas.js';
+import {createRentalError} from './errors.js';
 import {getPostingUnit, unitLineSchema} from './rentalOut.js';
 import {assertUnitOut, EMPTY_CHECKOUT_FIELDS} from './units.js';
 
@@ -16,6 +17,18 @@ const RETURN_SHAPE = {
   toBinId: makeOptional(idField),
 };
 
+const lineSchema = unitLineSchema.extend({
+  ...RETURN_SHAPE,
+  checkoutId: makeOptional(idField),
+});
+
+/** Keeps a late offline check-in, which names its `checkoutId`, from ending the unit's next rental. */
+function assertSameCheckout({checkoutId, serial, customerName}, line) {
+  if (line.checkoutId && line.checkoutId !== checkoutId) {
+    throw createRentalError('CHECKOUT_SUPERSEDED', {serial, customerName});
+  }
+}
+
 /** Returns the bin that the unit left, or the receiving bin when that one has been deleted. */
 function getDefaultBinId(posting, unit) {
   const bin = posting.getBin(unit.returnBinId);
@@ -25,7 +38,7 @@ function getDefaultBinId(posting, unit) {
 export default {
   schema: createTransactionSchema('rentalIn', {
     ...RETURN_SHAPE,
-    lines: createLinesField(unitLineSchema.extend(RETURN_SHAPE)),
+    lines: createLinesField(lineSchema),
   }).refine(
     ({conditionNote, lines}) =>
       conditionNote || lines.every(line => line.conditionNote),
@@ -38,6 +51,7 @@ export default {
       const getValue = field => line[field] ?? transaction[field];
       const unit = getPostingUnit(posting, line);
       assertUnitOut(unit);
+      assertSameCheckout(unit, line);
       const toBinId = getValue('toBinId') ?? getDefaultBinId(posting, unit);
       posting.assertManualBin(toBinId);
       posting.moveStock({

@@ -1,4 +1,5 @@
 import {assertManualBin} from '../masterData/bins.js';
+import {findFleetUnit} from '../stock/availability.js';
 import {createRentalError} from './errors.js';
 
 /** Refuses an item without serials before a lot is asked for. The handlers check the serial. */
@@ -39,7 +40,10 @@ export const checkInTask = {
     toBinId: draft.binId,
     lines: draft.lines,
   }),
-  getLineFields,
+  getLineFields: (context, stock) => ({
+    ...getLineFields(context, stock),
+    checkoutId: findFleetUnit(context.state, stock)?.checkoutId,
+  }),
 
   scanBin(context, bin) {
     assertManualBin(bin);

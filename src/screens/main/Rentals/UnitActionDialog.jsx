@@ -24,7 +24,8 @@ export default function UnitActionDialog({unit, action, onClose}) {
   const {state, today} = useWarehouse();
 
   async function queueTransaction(fields, successMessage) {
-    const lines = [{itemId: unit.itemId, lotOrSerial: unit.serial}];
+    const {itemId, serial, checkoutId} = unit;
+    const lines = [{itemId, lotOrSerial: serial, checkoutId}];
     const entry = await dispatch(confirmTransaction({...fields, lines}));
     showSuccessToast(
       entry.isConfirmedWhileBlocked

@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {after, test} from 'node:test';
+import {checkInTask} from '@aisleworks/domain/rentals/tasks.js';
+import {addStock, createDraft} from '@aisleworks/domain/tasks/scanTask.js';
+import {createRentalFixtures} from '../../../../dev/rentalFixtures.js';
+import {createTestBackend} from '../../../../dev/testBackend.js';
+import TestDevice from '../../../../dev/TestDevice.js';
+
+const backend = await createTestBackend();
+const {manager, fixtures} = backend;
+const serverUrl = await backend.app.listen({host: '127.0.0.1', port: 0});
+after(backend.close);
+
+const {createUnit, getUnit, buildCheckOut, buildCheckIn} =
+  createRentalFixtures(backend);
+const clerk = await backend.signIn('rental');
+const customer = await fixtures.createCustomer({name: 'Oakes Civil'});
+
+test('of two offline devices that check out one unit, the second is told who has it', async () => {
+  const unit = await createUnit('RACE-1');
+  const otherCustomer = await fixtures.createCustomer();
+  const devices = [];
+  for (const [client, deviceCustomer] of [
+    [clerk, customer],
+    [manager, otherCustomer],
+  ]) {
+    const device = await (
+      await new TestDevice(serverUrl).restart()
+    ).signIn(client);
+    await device.confirm(buildCheckOut(unit, deviceCustomer));
+    devices.push(device);
+  }
+  for (const device of devices) {
+    await device.synchronize();
+  }
+  assert.deepEqual(
+    devices.map(device =>
+      device.openEntries.map(entry => entry.rejection.error),
+    ),
+    [[], ['RACE-1 is already out with Oakes Civil.']],
+  );
+  assert.equal(
+    devices[1].state.get('rentalUnits', unit.id).customerId,
+    customer.id,
+  );
+});
+
+test('a check-in that arrives after the unit went out again leaves the new rental open', async () => {
+  const unit = await createUnit('LATE-1');
+  await clerk.postTransaction(
+    buildCheckOut(unit, await fixtures.createCustomer()),
+  );
+  const device = await (
+    await new TestDevice(serverUrl).restart()
+  ).signIn(clerk);
+  const context = {
+    state: device.state,
+    draft: createDraft(randomUUID()),
+    user: clerk.user,
+    warehouseId: unit.warehouseId,
+    now: new Date().toISOString(),
+  };
+  const draft = addStock(checkInTask, context, buildCheckIn(unit));
+  await device.confirm(checkInTask.buildTransaction({draft}));
+
+  await manager.postTransaction(buildCheckIn(unit));
+  await manager.postTransaction(buildCheckOut(unit, customer));
+  await device.synchronize();
+  assert.equal((await getUnit(unit)).customerId, customer.id);
+  assert.deepEqual(
+    device.openEntries.map(entry => entry.rejection.error),
+    ['LATE-1 has already been checked in, and is now out with Oakes Civil.'],
+  );
+});
