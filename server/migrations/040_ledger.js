@@ -72,6 +72,7 @@ export function up(db) {
       holdReason VARCHAR(1000),
       heldById ${ID},
       heldAt ${TIMESTAMP},
+      holds ${JSON_TEXT},
       PRIMARY KEY (itemId, lotOrSerial),
       INDEX (lotOrSerial),
       INDEX (expiryDate),

@@ -250,3 +250,34 @@ test('an unknown lot is a 404, and only managers trace', async () => {
   const operator = await backend.signIn('operator');
   assert.equal((await operator.request('GET', path)).status, 403);
 });
+
+test('lifting one recall keeps the holds of another recall and of a single lot', async () => {
+  const [first, second] = [
+    [resin, 'R-FIRST', 2],
+    [resin, 'R-SECOND', 2],
+  ];
+  const [blended, cracked] = [
+    [housing, 'H-BLENDED'],
+    [housing, 'H-CRACKED'],
+  ];
+  await receiveResin('R-FIRST', 2);
+  await receiveResin('R-SECOND', 2);
+  await produceStock([first, second], [blended, cracked]);
+  const postHold = (path, stock, reason) =>
+    manager.post(path, {...buildKey(stock), reason});
+  const listReasons = async () =>
+    (await getTrace(first)).lots.map(lot => lot.holdReason);
+
+  await postHold('/trace/hold', first, 'First recall');
+  await postHold('/trace/hold', second, 'Second recall');
+  await postHold('/lots/hold', cracked, 'Cracked');
+  assert.deepEqual(await listReasons(), Array(3).fill('First recall'));
+  await postHold('/trace/release', first, 'Cleared');
+  assert.deepEqual(await listReasons(), [
+    null,
+    'Second recall',
+    'Second recall',
+  ]);
+  await postHold('/trace/release', second, 'Cleared');
+  assert.deepEqual(await listReasons(), [null, null, 'Cracked']);
+});
