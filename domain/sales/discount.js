@@ -8,9 +8,12 @@ export function getMaxDiscountPct(user) {
   return hasPermission(user, 'manage') ? 100 : 50;
 }
 
-export function assertDiscountAllowed(user, discountPct) {
+/** A discount that `before`, the stored quote or order, already grants to the same customer may be kept. */
+export function assertDiscountAllowed(user, before, {customerId, discountPct}) {
   const maxDiscountPct = getMaxDiscountPct(user);
-  if (discountPct > maxDiscountPct) {
+  const isKept =
+    discountPct === before?.discountPct && customerId === before.customerId;
+  if (discountPct > maxDiscountPct && !isKept) {
     throw createSalesError('DISCOUNT_LIMIT', {
       field: 'discountPct',
       maxDiscountPct,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {MAX_DECIMAL} from '@aisleworks/domain/limits.js';
 import {range} from 'es-toolkit';
+import {assertApiError} from '../../../../dev/assertApiError.js';
 import {createTestBackend} from '../../../../dev/testBackend.js';
 
 const backend = await createTestBackend();
@@ -101,6 +102,22 @@ test('a sales user cannot exceed 50%, but keeps a manager’s discount through e
     [order.total, order.shipTo, order.dueDate, order.quoteNumber],
     [30, shipTo, '2031-03-30', quote.number],
   );
+});
+
+test('a sales user cannot move a manager’s discount to another customer', async () => {
+  const {id: customerId} = await fixtures.createCustomer();
+  const quote = await manager.post('/quotes', {...quoteInput, discountPct: 90});
+  const order = await fixtures.createSalesOrder(
+    [{itemId: item.id, qtyOrdered: 1}],
+    {discountPct: 90},
+  );
+  for (const path of [`/quotes/${quote.id}`, `/sales-orders/${order.id}`]) {
+    await assertApiError(
+      sales.request('PATCH', path, {version: 1, customerId}),
+      403,
+      'DISCOUNT_LIMIT',
+    );
+  }
 });
 
 test('concurrent conversions create one order, and each refusal names it', async () => {

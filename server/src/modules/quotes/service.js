@@ -34,9 +34,7 @@ async function saveRevision(trx, user, before, changes) {
   const quote = await mergeSalesChanges(trx, before, changes, (line, item) => ({
     unitPrice: line.unitPrice ?? item.unitPrice,
   }));
-  if (quote.discountPct !== before?.discountPct) {
-    assertDiscountAllowed(user, quote.discountPct);
-  }
+  assertDiscountAllowed(user, before, quote);
   const after = {
     ...quote,
     number:

@@ -27,8 +27,8 @@ async function completeOrder(trx, user, before, changes) {
     ...(await mergeSalesChanges(trx, before, changes, getSalesLineDefaults)),
   };
   // A quote's discount was checked when the quote was saved, possibly by a manager.
-  if (order.discountPct !== before?.discountPct && !changes.quoteId) {
-    assertDiscountAllowed(user, order.discountPct);
+  if (!changes.quoteId) {
+    assertDiscountAllowed(user, before, order);
   }
   await assertUnique(trx, salesOrderRepository, order, {
     field: 'externalId',
