@@ -35,10 +35,6 @@ export const createProductionError = defineErrors({
     422,
     '{{binCode}} holds no component of {{number}}.',
   ],
-  FRACTIONAL_SERIAL_QUANTITY: [
-    422,
-    '{{sku}} is tracked by serial number, so enter a whole number.',
-  ],
   REQUIREMENT_LIMIT: [
     422,
     'Making this many {{sku}} would need more than {{limit}} of a component.',

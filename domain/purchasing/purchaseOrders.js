@@ -10,6 +10,7 @@ import {
   noteField,
   quantityField,
 } from '../fields.js';
+import {assertTotalInRange} from '../sales/totals.js';
 
 export const PURCHASE_ORDER_STATUSES = [
   'draft',
@@ -61,12 +62,16 @@ export function updateReceiptStatus(order) {
   };
 }
 
-export function getLineCosting(line) {
+function getLineCosting(line) {
   return {qty: line.qtyOrdered, unitPrice: line.unitCost};
 }
 
 export function calculateTotalCost(lines) {
   return calculateTotal(lines.map(getLineCosting));
+}
+
+export function assertTotalCostInRange(lines) {
+  assertTotalInRange(lines.map(getLineCosting));
 }
 
 /** Sums the quantities of `lines`. An over-received line does not offset another line's remainder. */

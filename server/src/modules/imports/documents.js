@@ -1,5 +1,9 @@
 import {MESSAGES} from '@aisleworks/domain/exchange/messages.js';
 import {createLinesField} from '@aisleworks/domain/fields.js';
+import {
+  assertOrderQuantity,
+  getQtyField,
+} from '@aisleworks/domain/masterData/orderQuantity.js';
 import {chunk} from 'es-toolkit';
 import {z} from 'zod';
 import {saveRecords} from '../../records/saveRecords.js';
@@ -60,6 +64,10 @@ export function buildLines(
     if (!item || !input) {
       return null;
     }
+    const qtyField = getQtyField(input);
+    report.captureError(row, qtyField, () =>
+      assertOrderQuantity(item, input[qtyField]),
+    );
     const defaults = getDefaults(row, item);
     for (const field in defaults) {
       input[field] ??= undefined;

@@ -1,3 +1,7 @@
+import {
+  assertOrderQuantity,
+  getQtyField,
+} from '@aisleworks/domain/masterData/orderQuantity.js';
 import {v7 as createUuid} from 'uuid';
 import {loadReferences} from '../../records/references.js';
 import {itemRepository} from './repository.js';
@@ -31,6 +35,8 @@ export async function buildItemLines(
     const item = getItem(line.itemId, `lines.${index}.itemId`, {
       allowDeleted: previousItemIds.has(line.itemId),
     });
+    const qtyField = getQtyField(line);
+    assertOrderQuantity(item, line[qtyField], `lines.${index}.${qtyField}`);
     return buildItemLine({...line, ...getDefaults(line, item)}, item);
   });
 }

@@ -1,9 +1,9 @@
-import {assertStatus} from '@aisleworks/domain/errors.js';
+import {assertStatus, defineErrors} from '@aisleworks/domain/errors.js';
 import {
-  getLineCosting,
+  assertTotalCostInRange,
   PURCHASE_ORDER_ACTIONS,
 } from '@aisleworks/domain/purchasing/purchaseOrders.js';
-import {assertTotalInRange} from '@aisleworks/domain/sales/totals.js';
+import {queryInChunks} from '../../database/bulk.js';
 import {loadReference, resolveOrderNumber} from '../../records/references.js';
 import {
   createRecord,
@@ -13,6 +13,24 @@ import {
 import {buildItemLines} from '../items/lines.js';
 import {supplierRepository} from '../partners/repository.js';
 import {purchaseOrderRepository} from './repository.js';
+
+export const createPurchaseError = defineErrors({
+  SUPPLIER_LOCKED: [
+    409,
+    'Goods have been received on {{number}}, so its supplier cannot change. Close it and create a new order.',
+  ],
+});
+
+/** Returns those of `orderIds` that have a receipt, whose bill and trace name the order's supplier. */
+export function findReceivedOrderIds(db, orderIds) {
+  return queryInChunks(orderIds, ids =>
+    db('stock_txns')
+      .distinct()
+      .where({type: 'receipt', status: 'posted', reversedById: null})
+      .whereIn('refId', ids)
+      .pluck('refId'),
+  );
+}
 
 export function getPurchaseLineDefaults(line, item) {
   return {qtyReceived: 0, unitCost: line.unitCost ?? item.unitCost};
@@ -35,7 +53,7 @@ async function completeOrder(trx, before, changes) {
       previousLines: before?.lines,
       getDefaults: getPurchaseLineDefaults,
     });
-    assertTotalInRange(order.lines.map(getLineCosting));
+    assertTotalCostInRange(order.lines);
   }
   order.number = await resolveOrderNumber(trx, purchaseOrderRepository, 'PO', {
     before,
@@ -55,6 +73,17 @@ export async function createPurchaseOrder(trx, user, input) {
 
 export async function updatePurchaseOrder(trx, user, order, changes) {
   assertStatus(order, PURCHASE_ORDER_ACTIONS.edit);
+  const changesSupplier =
+    changes.supplierId && changes.supplierId !== order.supplierId;
+  if (
+    changesSupplier &&
+    (await findReceivedOrderIds(trx, [order.id])).length > 0
+  ) {
+    throw createPurchaseError('SUPPLIER_LOCKED', {
+      field: 'supplierId',
+      number: order.number,
+    });
+  }
   return updateRecord(
     trx,
     user,

@@ -1,4 +1,5 @@
 import {assertStatus} from '@aisleworks/domain/errors.js';
+import {assertOrderQuantity} from '@aisleworks/domain/masterData/orderQuantity.js';
 import {createProductionError} from '@aisleworks/domain/production/errors.js';
 import {
   assertRequirementLimit,
@@ -41,12 +42,7 @@ async function buildOrder(trx, before, changes) {
       allowDeleted: order.itemId === before?.itemId,
     },
   );
-  if (tracking === 'serial' && !Number.isInteger(order.qtyPlanned)) {
-    throw createProductionError('FRACTIONAL_SERIAL_QUANTITY', {
-      field: 'qtyPlanned',
-      sku,
-    });
-  }
+  assertOrderQuantity({sku, tracking}, order.qtyPlanned, 'qtyPlanned');
   Object.assign(order, {
     sku,
     itemName: name,

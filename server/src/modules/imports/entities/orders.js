@@ -2,6 +2,7 @@ import {foldCase} from '@aisleworks/domain/codes.js';
 import {MESSAGES} from '@aisleworks/domain/exchange/messages.js';
 import {decimalField} from '@aisleworks/domain/fields.js';
 import {
+  assertTotalCostInRange,
   PURCHASE_ORDER_ACTIONS,
   purchaseOrderInputSchema,
   purchaseOrderLineSchema,
@@ -13,12 +14,17 @@ import {
   salesOrderLineSchema,
 } from '@aisleworks/domain/sales/salesOrders.js';
 import {assertTotalInRange} from '@aisleworks/domain/sales/totals.js';
+import {keyBy} from 'es-toolkit';
 import {
   customerRepository,
   supplierRepository,
 } from '../../partners/repository.js';
 import {purchaseOrderRepository} from '../../purchaseOrders/repository.js';
-import {getPurchaseLineDefaults} from '../../purchaseOrders/service.js';
+import {
+  createPurchaseError,
+  findReceivedOrderIds,
+  getPurchaseLineDefaults,
+} from '../../purchaseOrders/service.js';
 import {salesOrderRepository} from '../../salesOrders/repository.js';
 import {
   getSalesLineDefaults,
@@ -54,7 +60,23 @@ const PURCHASE_ORDERS = {
     ...getPurchaseLineDefaults(row, item),
     ...(!before && row.qtyReceived && {qtyReceived: row.qtyReceived}),
   }),
+  assertLines: assertTotalCostInRange,
   buildInput: row => row,
+
+  async checkRevisions({db, report}, revisions) {
+    const affected = revisions.filter(
+      ({before, changes}) => before && changes.supplierId,
+    );
+    const revisionsById = keyBy(affected, ({before}) => before.id);
+    for (const id of await findReceivedOrderIds(
+      db,
+      Object.keys(revisionsById),
+    )) {
+      const {row, before} = revisionsById[id];
+      const {message} = createPurchaseError('SUPPLIER_LOCKED', before);
+      report.addError(row, 'supplier', message);
+    }
+  },
 
   buildOrder(values, row) {
     const order = updateReceiptStatus(values);
@@ -156,6 +178,8 @@ function createOrderPlanner(definition) {
       planRecords(await groupRows(rows, getNumberKey), context, {
         repository,
         uniqueField,
+        checkRevisions: revisions =>
+          definition.checkRevisions?.(context, revisions),
         async prepareBatch(groups) {
           const batch = groups.flat();
           const ordersByKey = indexRecords(
