@@ -24,10 +24,10 @@ function deriveBackorderId(id) {
   return createNameBasedUuid(`backorder:${id}`, createNameBasedUuid.URL);
 }
 
-function getBackorderNumber(order) {
-  return order.backorderOfId
-    ? order.number.replace(/\d+$/, index => Number(index) + 1)
-    : `${order.number}-B1`;
+function getBackorderNumber({number, backorderOfId}) {
+  return backorderOfId && /-B\d+$/.test(number)
+    ? number.replace(/\d+$/, index => Number(index) + 1)
+    : `${number}-B1`;
 }
 
 function buildBackorder(order, shortLines) {

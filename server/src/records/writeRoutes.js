@@ -5,22 +5,29 @@ import {
   idField,
 } from '@aisleworks/domain/fields.js';
 import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
-import {omit, upperFirst} from 'es-toolkit';
+import {
+  isEqual,
+  isNil,
+  isPlainObject,
+  omit,
+  omitBy,
+  upperFirst,
+} from 'es-toolkit';
 import {z} from 'zod';
 import {runInTransaction} from '../database/connection.js';
 import {lockCounter} from '../database/counters.js';
 import {updateRecord} from './saveRecords.js';
 
-/** Returns true when every value in `input`, at any depth, equals its counterpart in `stored`. */
+const normalizeValue = value =>
+  isPlainObject(value) ? omitBy(value, isNil) : (value ?? null);
+
+/** Returns true when `stored` has every value of `input`. A line may omit fields; an address is compared whole. */
 function containsValues(stored, input) {
-  if (input === null || typeof input !== 'object') {
-    return (stored ?? null) === input;
-  }
-  return (
-    stored?.length === input.length &&
-    Object.entries(input).every(([key, value]) =>
-      containsValues(stored?.[key], value),
-    )
+  return Object.entries(input).every(([field, value]) =>
+    Array.isArray(value)
+      ? value.length === stored[field].length &&
+        value.every((line, index) => containsValues(stored[field][index], line))
+      : isEqual(normalizeValue(stored[field]), normalizeValue(value)),
   );
 }
 

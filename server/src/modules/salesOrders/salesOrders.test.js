@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {createTestBackend} from '../../../../dev/testBackend.js';
+
+const {manager, fixtures, close} = await createTestBackend();
+after(close);
+const item = await fixtures.createItem();
+
+test('a renumbered backorder can be shipped short again', async () => {
+  const bin = await fixtures.createBin();
+  await fixtures.addStock(item, bin, 3);
+  const shipOneUnit = id =>
+    fixtures.shipOrder({id, lines: order.lines}, [
+      {itemId: item.id, fromBinId: bin.id, qty: 1},
+    ]);
+  const order = await fixtures.createSalesOrder([
+    {itemId: item.id, qtyOrdered: 4},
+  ]);
+  const {backorderId} = await shipOneUnit(order.id);
+  await manager.patch(`/sales-orders/${backorderId}`, {
+    version: 1,
+    number: 'RUSH',
+  });
+
+  const second = await shipOneUnit(backorderId);
+  const third = await shipOneUnit(second.backorderId);
+  assert.deepEqual(
+    [second.backorderNumber, third.backorderNumber],
+    ['RUSH-B1', 'RUSH-B2'],
+  );
+});
+
+test('create-or-update applies an address that only drops a part, and a repeat changes nothing', async () => {
+  const {id: customerId} = await fixtures.createCustomer();
+  const putOrder = shipTo =>
+    manager.put('/sales-orders/external/WEB-1', {
+      customerId,
+      shipTo,
+      lines: [{itemId: item.id, qtyOrdered: 1}],
+    });
+  await putOrder({line1: '5 Landing Drive', line2: 'Unit 4'});
+  const updated = await putOrder({line1: '5 Landing Drive'});
+  assert.deepEqual(updated.shipTo, {line1: '5 Landing Drive'});
+  const repeated = await putOrder({line1: '5 Landing Drive', line2: null});
+  assert.equal(repeated.version, updated.version);
+});
