@@ -1,4 +1,5 @@
-import {pruneChanges, sequenceChanges} from '../../records/changeFeed.js';
+import {pruneChanges} from '../../records/changeFeed.js';
+import {fanOutEvents} from '../webhooks/fanOut.js';
 
 const FEED_RETENTION_MS = 14 * 24 * 3_600_000;
 
@@ -6,7 +7,8 @@ export default {
   name: 'pruneChangeFeed',
   intervalMs: 3_600_000,
   async run({db}) {
-    await sequenceChanges(db);
+    // Webhook events are queued first, so that a failing fan-out also stops the pruning.
+    await fanOutEvents(db);
     await pruneChanges(db, new Date(Date.now() - FEED_RETENTION_MS));
   },
 };

@@ -12,6 +12,7 @@ import {
   startWebhookReceiver,
 } from '../../../../dev/webhookReceiver.js';
 import {createServer} from '../../createServer.js';
+import pruneFeedJob from '../sync/jobs.js';
 import {pruneDeliveries, sendDueDeliveries} from './deliveries.js';
 import {fanOutEvents} from './fanOut.js';
 import {sendDelivery} from './sendDelivery.js';
@@ -274,4 +275,18 @@ test('only old deliveries are pruned', async context => {
     (await receiver.listDeliveries()).map(delivery => delivery.id),
     [id],
   );
+});
+
+test('events outlive the feed’s retention until they are queued', async context => {
+  const receiver = await subscribeReceiver(context);
+  await createOrder();
+  await createOrder();
+  context.mock.timers.enable({
+    apis: ['Date'],
+    now: Date.now() + 15 * 86_400_000,
+  });
+  await pruneFeedJob.run({db});
+  context.mock.timers.reset();
+  await fanOutEvents(db);
+  assert.equal((await receiver.listDeliveries()).length, 2);
 });
