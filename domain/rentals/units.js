@@ -31,8 +31,8 @@ export const EMPTY_CHECKOUT_FIELDS = {
   returnBinId: null,
 };
 
-export const DUE_SOON_DAY_COUNT = 7;
-export const COVERAGE_WARNING_DAY_COUNT = 30;
+const DUE_SOON_DAY_COUNT = 7;
+const COVERAGE_WARNING_DAY_COUNT = 30;
 
 export const coverageSchema = z.object({
   warrantyEnd: makeOptional(dateField),

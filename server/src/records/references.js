@@ -56,7 +56,8 @@ export async function assertUnique(
 }
 
 /** Returns the next `count` free numbers, such as PO-00042, skipping numbers that users or imports took. */
-export async function allocateDocumentNumbers(trx, repository, prefix, count) {
+export async function allocateDocumentNumbers(trx, repository, count) {
+  const prefix = repository.numberPrefix;
   const formatNumbers = offset =>
     range(offset + 1, offset + 1 + count).map(
       value => `${prefix}-${String(value).padStart(5, '0')}`,
@@ -79,25 +80,18 @@ export async function allocateDocumentNumbers(trx, repository, prefix, count) {
   return formatNumbers(lastValue);
 }
 
-export async function allocateDocumentNumber(trx, repository, prefix) {
-  const [number] = await allocateDocumentNumbers(trx, repository, prefix, 1);
+export async function allocateDocumentNumber(trx, repository) {
+  const [number] = await allocateDocumentNumbers(trx, repository, 1);
   return number;
 }
 
 /** Returns the number entered for `order` when it is free, or else its previous or a new number. */
-export async function resolveOrderNumber(
-  trx,
-  repository,
-  prefix,
-  {before, order},
-) {
+export async function resolveOrderNumber(trx, repository, {before, order}) {
   await assertUnique(trx, repository, order, {
     field: 'number',
     label: 'Order number',
   });
   return (
-    order.number ??
-    before?.number ??
-    allocateDocumentNumber(trx, repository, prefix)
+    order.number ?? before?.number ?? allocateDocumentNumber(trx, repository)
   );
 }

@@ -11,10 +11,11 @@ import {
 import {z} from 'zod';
 import {runInSnapshot, runInTransaction} from '../../database/connection.js';
 import {
-  createEnumListParameter,
-  createPageSchema,
-  pageQuerySchema,
-} from '../../records/paging.js';
+  createEnumFilter,
+  defineFilters,
+  ID_FILTER,
+} from '../../records/filters.js';
+import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {
   idParamsSchema,
   registerRecordRoutes,
@@ -54,15 +55,6 @@ const parentItemSchema = bomLineSchema.extend({
   revision: z.int(),
 });
 
-function applyFilters(query, {status, itemId}) {
-  if (status) {
-    query.whereIn('status', status);
-  }
-  if (itemId) {
-    query.where({itemId});
-  }
-}
-
 export default function registerBomRoutes(app) {
   const {db} = app;
 
@@ -73,11 +65,10 @@ export default function registerBomRoutes(app) {
     writePermission: 'manage',
     inputSchema: bomInputSchema,
     recordSchema,
-    filterShape: {
-      status: createEnumListParameter(BOM_STATUSES),
-      itemId: idField.optional(),
-    },
-    applyFilters,
+    ...defineFilters({
+      status: createEnumFilter(BOM_STATUSES),
+      itemId: ID_FILTER,
+    }),
     create: createBomDraft,
     update: updateBomDraft,
     remove: deleteBomDraft,

@@ -7,7 +7,9 @@ import {purchaseOrderRepository} from '../purchaseOrders/repository.js';
 import {openPurchaseOrder} from '../purchaseOrders/service.js';
 import {quoteRepository} from '../quotes/repository.js';
 import {sendQuote} from '../quotes/service.js';
+import {rentalCheckoutRepository} from '../rentals/repository.js';
 import {salesOrderRepository} from '../salesOrders/repository.js';
+import {buildHandoverNote} from './handoverNote.js';
 import {buildPackingSlip} from './packingSlip.js';
 import {buildPickList} from './pickList.js';
 import {
@@ -65,5 +67,12 @@ export const DOCUMENT_TYPES = {
     permission: 'viewSalesOrders',
     repository: salesOrderRepository,
     buildContent: buildPackingSlip,
+  },
+  handoverNote: {
+    label: 'hand-over note',
+    path: '/rental-checkouts/:id/pdf',
+    permission: 'rent',
+    repository: rentalCheckoutRepository,
+    buildContent: buildHandoverNote,
   },
 };

@@ -1,19 +1,19 @@
 import {getDateInZone} from '@aisleworks/domain/dates.js';
 import {chunk, groupBy, keyBy} from 'es-toolkit';
+import {applyDateRange} from '../../records/filters.js';
 import {
   customerRepository,
   supplierRepository,
 } from '../partners/repository.js';
-import {applyDateRange} from './pages.js';
 
 const DOCUMENTS_PER_QUERY = 50;
 
-function listShipments(db, warehouse, dateRange) {
+function listShipments(db, scope, dateRange) {
   const selectOrders = (...columns) =>
     db('sales_orders')
       .select(...columns)
-      .where({warehouseId: warehouse.id, status: 'shipped'})
-      .modify(applyDateRange, 'shippedAt', dateRange, warehouse.timeZone);
+      .where({warehouseId: scope.warehouseId, status: 'shipped'})
+      .modify(applyDateRange, 'shippedAt', dateRange, scope.timeZone);
   // Pairs each order with itself and with every order of which it is a backorder.
   const chain = db.raw(
     `? UNION ALL SELECT invoiceId, parent.id, parent.backorderOfId
@@ -44,12 +44,12 @@ function listShipments(db, warehouse, dateRange) {
     .orderBy(['shippedAt', 'id']);
 }
 
-function listReceipts(db, warehouse, dateRange) {
+function listReceipts(db, scope, dateRange) {
   const restrictDates = query =>
-    applyDateRange(query, 'postedAt', dateRange, warehouse.timeZone);
+    applyDateRange(query, 'postedAt', dateRange, scope.timeZone);
   const orderIds = db('stock_txns')
     .select('refId')
-    .where({warehouseId: warehouse.id, status: 'posted', type: 'receipt'})
+    .where({warehouseId: scope.warehouseId, status: 'posted', type: 'receipt'})
     .modify(restrictDates);
   // A reversed receipt keeps its ordinal, so that the numbers of later bills never change.
   const receipts = db.raw(
@@ -104,11 +104,11 @@ const SOURCES = {
 };
 
 /** Returns the invoices or bills of `source` in the date range, oldest first, without their lines. */
-export async function listDocuments(db, {source}, warehouse, dateRange) {
-  const headers = await SOURCES[source].listHeaders(db, warehouse, dateRange);
+export async function listDocuments(db, {source}, scope, dateRange) {
+  const headers = await SOURCES[source].listHeaders(db, scope, dateRange);
   return headers.map(header => ({
     ...header,
-    date: getDateInZone(header.postedAt, warehouse.timeZone),
+    date: getDateInZone(header.postedAt, scope.timeZone),
   }));
 }
 

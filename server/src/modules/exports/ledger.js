@@ -1,10 +1,11 @@
 import {uniq} from 'es-toolkit';
+import {applyDateRange} from '../../records/filters.js';
 import {
   createUserNameLookup,
   LINE_ITEM_LOOKUPS,
   selectColumns,
 } from '../../records/rows.js';
-import {applyDateRange, generatePages} from './pages.js';
+import {generatePages} from './pages.js';
 
 export const LEDGER_COLUMNS = [
   'id',
@@ -58,10 +59,10 @@ async function loadReasons(db, entries) {
   return new Map(rows.map(({id, payload}) => [id, JSON.parse(payload).reason]));
 }
 
-export async function* generateLedgerRows(db, warehouse, dateRange) {
+export async function* generateLedgerRows(db, scope, dateRange) {
   const query = selectColumns(db, ENTRY_SELECTION)
-    .where({warehouseId: warehouse.id})
-    .modify(applyDateRange, 'postedAt', dateRange, warehouse.timeZone);
+    .where({warehouseId: scope.warehouseId})
+    .modify(applyDateRange, 'postedAt', dateRange, scope.timeZone);
   for await (const entries of generatePages(query, ['ledger_entries.id'])) {
     const reasonsByTxnId = await loadReasons(db, entries);
     for (const entry of entries) {

@@ -1,4 +1,3 @@
-import {addDays, getStartOfDay} from '@aisleworks/domain/dates.js';
 import {fetchPage} from '../../records/paging.js';
 import {selectColumns} from '../../records/rows.js';
 
@@ -41,15 +40,5 @@ export async function* generateRecordRows(
     limit,
   )) {
     yield* (await repository.readRecords(db, rows)).flatMap(buildRows);
-  }
-}
-
-/** Restricts `query` to rows whose timestamp `column` is on the days `from` to `to`, both optional. */
-export function applyDateRange(query, column, {from, to}, timeZone) {
-  if (from) {
-    query.where(column, '>=', getStartOfDay(from, timeZone));
-  }
-  if (to) {
-    query.where(column, '<', getStartOfDay(addDays(to, 1), timeZone));
   }
 }

@@ -12,7 +12,6 @@ import {
 } from '@aisleworks/domain/exchange/entities.js';
 import {SHIPSTATION_COLUMNS} from '@aisleworks/domain/exchange/shipStation.js';
 import {dateField, idField} from '@aisleworks/domain/fields.js';
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
 import {z} from 'zod';
 import {CSV_RESPONSE, sendCsv} from '../../csv/sendCsv.js';
 import {getCompany} from '../company/repository.js';
@@ -20,7 +19,7 @@ import {
   generateValuationRows,
   VALUATION_COLUMNS,
 } from '../overview/valuation.js';
-import {warehouseRepository} from '../warehouses/repository.js';
+import {loadWarehouseScope} from '../warehouses/scope.js';
 import {generateAccountingRows, listDocuments} from './accounting.js';
 import {generateEntityRows} from './entities.js';
 import {generateLedgerRows, LEDGER_COLUMNS} from './ledger.js';
@@ -42,14 +41,11 @@ const fileListSchema = z.object({
   ),
 });
 
-function getWarehouse(db, {user, query}) {
-  return warehouseRepository.getById(
-    db,
-    resolveWarehouseId(user, query.warehouseId),
-  );
+function loadScope(db, {user, query}) {
+  return loadWarehouseScope(db, user, query.warehouseId);
 }
 
-/** `buildFile(warehouse, request)` returns the options of `sendCsv`. */
+/** `buildFile(scope, request)` returns the options of `sendCsv`. */
 function registerCsvRoute(
   app,
   path,
@@ -69,7 +65,7 @@ function registerCsvRoute(
     async (request, reply) =>
       sendCsv(
         reply,
-        await buildFile(await getWarehouse(app.db, request), request),
+        await buildFile(await loadScope(app.db, request), request),
       ),
   );
 }
@@ -89,9 +85,9 @@ function selectFile(files, part) {
 }
 
 function registerAccountingRoutes(app, name, format) {
-  const listFiles = async (warehouse, dateRange) =>
+  const listFiles = async (scope, dateRange) =>
     splitIntoFiles(
-      await listDocuments(app.db, format, warehouse, dateRange),
+      await listDocuments(app.db, format, scope, dateRange),
       format,
     );
 
@@ -107,7 +103,7 @@ function registerAccountingRoutes(app, name, format) {
     },
     async request => {
       const files = await listFiles(
-        await getWarehouse(app.db, request),
+        await loadScope(app.db, request),
         request.query,
       );
       return {
@@ -131,11 +127,8 @@ function registerAccountingRoutes(app, name, format) {
         part: z.coerce.number().int().min(1).optional(),
       }),
     },
-    async (warehouse, {query}) => {
-      const documents = selectFile(
-        await listFiles(warehouse, query),
-        query.part,
-      );
+    async (scope, {query}) => {
+      const documents = selectFile(await listFiles(scope, query), query.part);
       const {currency} = await getCompany(app.db);
       return {
         fileName: `${name}.csv`,
@@ -158,10 +151,10 @@ export default function registerExportRoutes(app) {
       summary: 'Export records as CSV that their import accepts',
       params: z.object({entity: z.enum(ENTITIES)}),
     },
-    (warehouse, {params: {entity}}) => ({
+    (scope, {params: {entity}}) => ({
       fileName: `${entity}.csv`,
       columns: Object.keys(ENTITY_COLUMNS[entity]),
-      rows: generateEntityRows(app.db, entity, warehouse.id),
+      rows: generateEntityRows(app.db, entity, scope.warehouseId),
     }),
   );
   registerCsvRoute(
@@ -171,10 +164,10 @@ export default function registerExportRoutes(app) {
       summary: 'Export the stock ledger',
       querystring: openDateRangeSchema,
     },
-    (warehouse, {query}) => ({
+    (scope, {query}) => ({
       fileName: 'ledger.csv',
       columns: LEDGER_COLUMNS,
-      rows: generateLedgerRows(app.db, warehouse, query),
+      rows: generateLedgerRows(app.db, scope, query),
     }),
   );
   registerCsvRoute(
@@ -184,21 +177,21 @@ export default function registerExportRoutes(app) {
       summary: 'Export the stock valuation of all warehouses for a period',
       querystring: openDateRangeSchema,
     },
-    (warehouse, {query}) => ({
+    (scope, {query}) => ({
       fileName: 'valuation.csv',
       columns: VALUATION_COLUMNS,
-      rows: generateValuationRows(app.db, warehouse, query),
+      rows: generateValuationRows(app.db, scope, query),
     }),
   );
   registerCsvRoute(
     app,
     'shipstation-orders',
     {summary: 'Export packed orders for ShipStation'},
-    warehouse => ({
+    scope => ({
       fileName: 'shipstation-orders.csv',
       columns: SHIPSTATION_COLUMNS,
       hasByteOrderMark: false,
-      rows: generateShipStationRows(app.db, warehouse),
+      rows: generateShipStationRows(app.db, scope),
     }),
   );
   for (const [name, format] of Object.entries(ACCOUNTING_FORMATS)) {

@@ -24,12 +24,12 @@ function getCountryCode(country) {
   return getCountryCodesByName().get(country?.toUpperCase()) ?? country;
 }
 
-export function generateShipStationRows(db, warehouse) {
+export function generateShipStationRows(db, scope) {
   return generateRecordRows(db, salesOrderRepository, {
-    where: {warehouseId: warehouse.id, status: 'packed'},
+    where: {warehouseId: scope.warehouseId, status: 'packed'},
     buildRows: order =>
       buildShipStationRows(order, {
-        orderDate: getDateInZone(order.createdAt, warehouse.timeZone),
+        orderDate: getDateInZone(order.createdAt, scope.timeZone),
         countryCode: getCountryCode(order.shipTo?.country),
       }),
   });

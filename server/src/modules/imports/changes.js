@@ -6,7 +6,7 @@ import {mapValues} from 'es-toolkit';
 const isObject = value => typeof value === 'object' && value !== null;
 
 /** Compares deeply, ignoring what a file cannot express: null against absent, and text encodings. */
-export function isSameValue(left, right) {
+function isSameValue(left, right) {
   if ((left ?? null) === (right ?? null)) {
     return true;
   }

@@ -1,10 +1,9 @@
 import {idField} from '@aisleworks/domain/fields.js';
 import {holdInputSchema, lotKeySchema} from '@aisleworks/domain/lots/lots.js';
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
-import {getWarehouseToday} from '../warehouses/today.js';
+import {loadWarehouseScope} from '../warehouses/scope.js';
 import {listLotHistory, lotHistoryEntrySchema} from './history.js';
 import {getDescribedLot, listLots, LOT_FILTERS} from './repository.js';
 import {lotSchema} from './schemas.js';
@@ -38,9 +37,8 @@ export default function registerLotRoutes(app) {
       },
     },
     async handler({user, query}) {
-      const warehouseId = resolveWarehouseId(user, query.warehouseId);
-      const today = await getWarehouseToday(db, warehouseId);
-      return listLots(db, {...query, warehouseId, today});
+      const scope = await loadWarehouseScope(db, user, query.warehouseId);
+      return listLots(db, {...query, ...scope});
     },
   });
 

@@ -9,7 +9,11 @@ import {
 } from '@aisleworks/domain/sales/opportunities.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
-import {createEnumListParameter} from '../../records/paging.js';
+import {
+  createEnumFilter,
+  defineFilters,
+  ID_FILTER,
+} from '../../records/filters.js';
 import {
   idParamsSchema,
   registerRecordRoutes,
@@ -29,17 +33,10 @@ const opportunitySchema = createRecordSchema(opportunityInputSchema, {
   lines: z.array(opportunityLineSchema.extend({sku: z.string()}).loose()),
 });
 
-function applyFilters(query, {status, customerId}, user) {
-  if (!hasPermission(user, 'manage')) {
-    query.where({ownerId: user.id});
-  }
-  if (status) {
-    query.whereIn('status', status);
-  }
-  if (customerId) {
-    query.where({customerId});
-  }
-}
+const {filterShape, applyFilters} = defineFilters({
+  status: createEnumFilter(OPPORTUNITY_STATUSES),
+  customerId: ID_FILTER,
+});
 
 export default function registerOpportunityRoutes(app) {
   const {db} = app;
@@ -50,11 +47,13 @@ export default function registerOpportunityRoutes(app) {
     writePermission: 'sell',
     inputSchema: opportunityInputSchema,
     recordSchema: opportunitySchema,
-    filterShape: {
-      status: createEnumListParameter(OPPORTUNITY_STATUSES),
-      customerId: idField.optional(),
+    filterShape,
+    applyFilters(query, filters, user) {
+      applyFilters(query, filters);
+      if (!hasPermission(user, 'manage')) {
+        query.where({ownerId: user.id});
+      }
     },
-    applyFilters,
     assertAccess: assertOpportunityAccess,
     present: (connection, user, records) =>
       records.map(record => ({

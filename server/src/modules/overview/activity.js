@@ -4,9 +4,9 @@ import {
   ACTIVITY_TYPES,
 } from '@aisleworks/domain/overview/figures.js';
 import {range} from 'es-toolkit';
+import {applyDateRange} from '../../records/filters.js';
 import {fetchPage} from '../../records/paging.js';
 import {createUserNameLookup, selectColumns} from '../../records/rows.js';
-import {applyDateRange} from '../exports/pages.js';
 
 function createOrderLookups(orderTable, partner) {
   return {

@@ -6,6 +6,7 @@ import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/sales/quotes.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/sales/salesOrders.js';
 import {mapValues} from 'es-toolkit';
 import {selectShortPositions} from '../planning/repository.js';
+import {whereLineDueBefore} from '../purchaseOrders/repository.js';
 
 // Each `scope` is `{warehouseId, timeZone, today}`.
 
@@ -40,10 +41,6 @@ export async function countOrderStages(db, scope) {
 
 export function countLateRecords(db, scope) {
   const applyPastDue = query => query.where('dueDate', '<', scope.today);
-  // A scalar subquery, because a semi-join is planned as a scan of every order's lines.
-  const earliestOpenDueDate = db('purchase_order_lines')
-    .min('dueDate')
-    .whereRaw('orderId = purchase_orders.id AND qtyReceived < qtyOrdered');
   return countRows(db, {
     salesOrders: selectDocuments(
       db,
@@ -56,7 +53,7 @@ export function countLateRecords(db, scope) {
       'purchase_orders',
       scope,
       OPEN_PURCHASE_ORDER_STATUSES,
-    ).whereRaw('? < ?', [earliestOpenDueDate, scope.today]),
+    ).modify(whereLineDueBefore, scope.today),
     workOrders: selectDocuments(
       db,
       'work_orders',

@@ -1,14 +1,12 @@
-import {getDateInZone} from '@aisleworks/domain/dates.js';
 import {dateRangeSchema} from '@aisleworks/domain/exchange/accounting.js';
 import {dateField, idField} from '@aisleworks/domain/fields.js';
 import {
   ACTIVITY_DAY_COUNT,
   ACTIVITY_TYPES,
 } from '@aisleworks/domain/overview/figures.js';
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
 import {z} from 'zod';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
-import {warehouseRepository} from '../warehouses/repository.js';
+import {loadWarehouseScope} from '../warehouses/scope.js';
 import {countDailyActivity, listDayActivity} from './activity.js';
 import {listDevices} from './devices.js';
 import {
@@ -94,10 +92,8 @@ export default function registerOverviewRoutes(app) {
         response: {200: resultSchema},
       },
       async handler({user, query}) {
-        const warehouseId = resolveWarehouseId(user, query.warehouseId);
-        const {timeZone} = await warehouseRepository.getById(db, warehouseId);
-        const today = getDateInZone(Date.now(), timeZone);
-        return read(db, {warehouseId, timeZone, today}, query);
+        const scope = await loadWarehouseScope(db, user, query.warehouseId);
+        return read(db, scope, query);
       },
     });
   }

@@ -1,8 +1,4 @@
-import {
-  addDays,
-  getDateInZone,
-  getStartOfDay,
-} from '@aisleworks/domain/dates.js';
+import {addDays, getStartOfDay} from '@aisleworks/domain/dates.js';
 import {parseInput} from '@aisleworks/domain/errors.js';
 import {dateRangeSchema} from '@aisleworks/domain/exchange/accounting.js';
 import {keyBy} from 'es-toolkit';
@@ -92,10 +88,10 @@ export async function listValuation(db, {timeZone}, filters) {
   };
 }
 
-async function* generatePeriodRows(db, warehouse, period) {
+async function* generatePeriodRows(db, scope, period) {
   let cursor;
   do {
-    const page = await listValuation(db, warehouse, {
+    const page = await listValuation(db, scope, {
       ...period,
       cursor,
       limit: EXPORT_PAGE_SIZE,
@@ -106,12 +102,7 @@ async function* generatePeriodRows(db, warehouse, period) {
 }
 
 /** `to` defaults to today and `from` to `to`. An invalid period throws before the first row is read. */
-export function generateValuationRows(db, warehouse, dateRange) {
-  const {to = getDateInZone(Date.now(), warehouse.timeZone), from = to} =
-    dateRange;
-  return generatePeriodRows(
-    db,
-    warehouse,
-    parseInput(dateRangeSchema, {from, to}),
-  );
+export function generateValuationRows(db, scope, dateRange) {
+  const {to = scope.today, from = to} = dateRange;
+  return generatePeriodRows(db, scope, parseInput(dateRangeSchema, {from, to}));
 }

@@ -12,10 +12,7 @@ import {supplierRepository} from '../partners/repository.js';
 import {purchaseOrderRepository} from '../purchaseOrders/repository.js';
 import {getPurchaseLineDefaults} from '../purchaseOrders/service.js';
 import {workOrderRepository} from '../workOrders/repository.js';
-import {
-  DRAFT_WORK_ORDER_FIELDS,
-  WORK_ORDER_PREFIX,
-} from '../workOrders/service.js';
+import {DRAFT_WORK_ORDER_FIELDS} from '../workOrders/service.js';
 import {
   calculatePlan,
   filterRows,
@@ -90,11 +87,10 @@ export async function draftSuggestions(trx, user, scope, request) {
   );
   const {buy = [], make = []} = groupBy(draftedRows, row => row.supplyType);
 
-  async function saveOrders(repository, prefix, orders) {
+  async function saveOrders(repository, orders) {
     const numbers = await allocateDocumentNumbers(
       trx,
       repository,
-      prefix,
       orders.length,
     );
     const saved = await saveRecords(
@@ -112,14 +108,9 @@ export async function draftSuggestions(trx, user, scope, request) {
   return {
     purchaseOrders: await saveOrders(
       purchaseOrderRepository,
-      'PO',
       await buildPurchaseOrders(trx, buy, supplierId),
     ),
-    workOrders: await saveOrders(
-      workOrderRepository,
-      WORK_ORDER_PREFIX,
-      make.map(buildWorkOrder),
-    ),
+    workOrders: await saveOrders(workOrderRepository, make.map(buildWorkOrder)),
     withoutSupplierCount: skippedRows.length,
   };
 }

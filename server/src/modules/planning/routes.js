@@ -1,10 +1,9 @@
 import {idField} from '@aisleworks/domain/fields.js';
 import {draftRequestSchema} from '@aisleworks/domain/planning/shortfall.js';
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
 import {runInSnapshot} from '../../database/connection.js';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';
-import {getWarehouseToday} from '../warehouses/today.js';
+import {loadWarehouseScope} from '../warehouses/scope.js';
 import {draftSuggestions} from './drafts.js';
 import {
   countsSchema,
@@ -27,9 +26,8 @@ export default function registerPlanningRoutes(app) {
   const {db} = app;
 
   async function runInScope(user, input, work) {
-    const warehouseId = resolveWarehouseId(user, input.warehouseId);
-    const today = await getWarehouseToday(db, warehouseId);
-    return runInSnapshot(db, trx => work(trx, {warehouseId, today}));
+    const scope = await loadWarehouseScope(db, user, input.warehouseId);
+    return runInSnapshot(db, trx => work(trx, scope));
   }
 
   function addListRoute(url, summary, rowSchema, listRows) {

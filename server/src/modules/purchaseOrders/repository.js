@@ -5,6 +5,7 @@ export const purchaseOrderRepository = new Repository({
   collection: 'purchaseOrders',
   table: 'purchase_orders',
   label: 'purchase order',
+  numberPrefix: 'PO',
   isWarehouseScoped: true,
   columns: ['number', 'warehouseId', 'supplierId', 'status', 'note'],
   lookups: {supplierName: ['supplierId', 'suppliers', 'name']},
@@ -26,3 +27,13 @@ export const purchaseOrderRepository = new Repository({
   },
   searchColumns: ['number', 'supplierName'],
 });
+
+/** Restricts `query` to the orders that have an outstanding line due before `date`. */
+export function whereLineDueBefore(query, date) {
+  // A scalar subquery, because a semi-join is planned as a scan of every order's lines.
+  query.whereRaw(
+    `(SELECT MIN(dueDate) FROM purchase_order_lines
+      WHERE orderId = purchase_orders.id AND qtyReceived < qtyOrdered) < ?`,
+    [date],
+  );
+}

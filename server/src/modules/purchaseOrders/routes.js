@@ -11,9 +11,14 @@ import {
   purchaseOrderLineSchema,
 } from '@aisleworks/domain/purchasing/purchaseOrders.js';
 import {z} from 'zod';
-import {createEnumListParameter} from '../../records/paging.js';
+import {
+  createEnumFilter,
+  createLineItemFilter,
+  defineFilters,
+  ID_FILTER,
+} from '../../records/filters.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
-import {purchaseOrderRepository} from './repository.js';
+import {purchaseOrderRepository, whereLineDueBefore} from './repository.js';
 import {
   closePurchaseOrder,
   createPurchaseOrder,
@@ -21,33 +26,6 @@ import {
   openPurchaseOrder,
   updatePurchaseOrder,
 } from './service.js';
-
-function applyFilters(query, {status, supplierId, itemId, dueBefore}) {
-  const selectOrderIds = condition => lines =>
-    lines.select('orderId').from('purchase_order_lines').where(condition);
-  if (status) {
-    query.whereIn(
-      'status',
-      status.flatMap(name =>
-        name === 'open' ? OPEN_PURCHASE_ORDER_STATUSES : name,
-      ),
-    );
-  }
-  if (supplierId) {
-    query.where({supplierId});
-  }
-  if (itemId) {
-    query.whereIn('id', selectOrderIds({itemId}));
-  }
-  if (dueBefore) {
-    query.whereIn(
-      'id',
-      selectOrderIds(line =>
-        line.whereRaw('qtyReceived < qtyOrdered AND dueDate < ?', [dueBefore]),
-      ),
-    );
-  }
-}
 
 function addTotalCost(order) {
   return {...order, totalCost: calculateTotalCost(order.lines)};
@@ -70,13 +48,14 @@ export default function registerPurchaseOrderRoutes(app) {
           .loose(),
       ),
     }),
-    filterShape: {
-      status: createEnumListParameter(PURCHASE_ORDER_STATUSES),
-      supplierId: idField.optional(),
-      itemId: idField.optional(),
-      dueBefore: dateField.optional(),
-    },
-    applyFilters,
+    ...defineFilters({
+      status: createEnumFilter(PURCHASE_ORDER_STATUSES, {
+        open: OPEN_PURCHASE_ORDER_STATUSES,
+      }),
+      supplierId: ID_FILTER,
+      itemId: createLineItemFilter(purchaseOrderRepository),
+      dueBefore: {schema: dateField, apply: whereLineDueBefore},
+    }),
     present: (db, user, orders) => orders.map(addTotalCost),
     create: createPurchaseOrder,
     update: updatePurchaseOrder,

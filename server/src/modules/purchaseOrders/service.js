@@ -55,7 +55,7 @@ async function completeOrder(trx, before, changes) {
     });
     assertTotalCostInRange(order.lines);
   }
-  order.number = await resolveOrderNumber(trx, purchaseOrderRepository, 'PO', {
+  order.number = await resolveOrderNumber(trx, purchaseOrderRepository, {
     before,
     order,
   });

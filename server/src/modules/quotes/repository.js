@@ -10,6 +10,7 @@ export const quoteRepository = new Repository({
   collection: 'quotes',
   table: 'quotes',
   label: 'quote',
+  numberPrefix: 'Q',
   isWarehouseScoped: true,
   columns: [
     'number',

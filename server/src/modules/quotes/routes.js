@@ -1,4 +1,4 @@
-import {idField, versionField} from '@aisleworks/domain/fields.js';
+import {versionField} from '@aisleworks/domain/fields.js';
 import {
   conversionSchema,
   QUOTE_STATUSES,
@@ -6,15 +6,18 @@ import {
 } from '@aisleworks/domain/sales/quotes.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
+import {
+  CODE_FILTER,
+  createEnumFilter,
+  createLineItemFilter,
+  defineFilters,
+  ID_FILTER,
+} from '../../records/filters.js';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {
   idParamsSchema,
   registerRecordRoutes,
 } from '../../records/recordRoutes.js';
-import {
-  applySalesFilters,
-  createSalesFilterShape,
-} from '../salesOrders/filters.js';
 import {
   presentSalesOrders,
   salesOrderSchema,
@@ -40,13 +43,6 @@ import {
 // With `revision`, an action applies only to the revision that the user has seen.
 const actionSchema = z.object({revision: versionField.optional()});
 
-function applyFilters(query, filters) {
-  applySalesFilters(query, quoteRepository, filters);
-  if (filters.opportunityId) {
-    query.where({opportunityId: filters.opportunityId});
-  }
-}
-
 export default function registerQuoteRoutes(app) {
   const {db} = app;
   const config = {permission: 'sell'};
@@ -58,11 +54,13 @@ export default function registerQuoteRoutes(app) {
     writePermission: 'sell',
     inputSchema: quoteInputSchema,
     recordSchema: quoteSchema,
-    filterShape: {
-      ...createSalesFilterShape(QUOTE_STATUSES),
-      opportunityId: idField.optional(),
-    },
-    applyFilters,
+    ...defineFilters({
+      status: createEnumFilter(QUOTE_STATUSES),
+      number: CODE_FILTER,
+      customerId: ID_FILTER,
+      itemId: createLineItemFilter(quoteRepository),
+      opportunityId: ID_FILTER,
+    }),
     create: createQuote,
     update: reviseQuote,
     actions: {

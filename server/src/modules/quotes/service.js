@@ -38,8 +38,7 @@ async function saveRevision(trx, user, before, changes) {
   const after = {
     ...quote,
     number:
-      before?.number ??
-      (await allocateDocumentNumber(trx, quoteRepository, 'Q')),
+      before?.number ?? (await allocateDocumentNumber(trx, quoteRepository)),
     revision: (before?.revision ?? 0) + 1,
     status: 'draft',
     total: calculateTotals(quote).total,

@@ -12,21 +12,19 @@ import {
   UNIT_ACTIONS,
   UNIT_STATES,
 } from '@aisleworks/domain/rentals/units.js';
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
-import {kebabCase, pickBy} from 'es-toolkit';
+import {kebabCase} from 'es-toolkit';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
 import {
-  createEnumListParameter,
-  createPageSchema,
-  pageQuerySchema,
-} from '../../records/paging.js';
-import {idParamsSchema} from '../../records/recordRoutes.js';
-import {PDF_RESPONSE, sendPdf} from '../documents/sendPdf.js';
+  createEnumFilter,
+  defineFilters,
+  DUE_BEFORE_FILTER,
+  ID_FILTER,
+} from '../../records/filters.js';
+import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {listLotHistory, lotHistoryEntrySchema} from '../lots/history.js';
-import {getWarehouseToday} from '../warehouses/today.js';
-import {buildHandoverNote} from './handoverNote.js';
-import {rentalCheckoutRepository, rentalUnitRepository} from './repository.js';
+import {loadWarehouseScope} from '../warehouses/scope.js';
+import {rentalUnitRepository} from './repository.js';
 import {
   applyUnitAction,
   enrolUnits,
@@ -50,12 +48,16 @@ const unitSchema = createRecordSchema(rentalUnitInputSchema, {
   overdue: z.boolean(),
 });
 
+const {filterShape, applyFilters} = defineFilters({
+  state: createEnumFilter(UNIT_STATES),
+  itemId: ID_FILTER,
+  customerId: ID_FILTER,
+  dueBefore: DUE_BEFORE_FILTER,
+});
+
 const listQuerySchema = pageQuerySchema.extend({
+  ...filterShape,
   warehouseId: idField.optional(),
-  state: createEnumListParameter(UNIT_STATES),
-  itemId: idField.optional(),
-  customerId: idField.optional(),
-  dueBefore: dateField.optional(),
   overdue: z.stringbool().optional(),
 });
 
@@ -66,20 +68,6 @@ const ACTION_SUMMARIES = {
   finishRepair: 'Make a repaired unit available',
 };
 
-function applyFilters(query, filters, today) {
-  const {warehouseId, itemId, customerId, state, dueBefore, overdue} = filters;
-  query.where(pickBy({warehouseId, itemId, customerId}, Boolean));
-  if (state) {
-    query.whereIn('state', state);
-  }
-  if (dueBefore) {
-    query.where('dueDate', '<', dueBefore);
-  }
-  if (overdue !== undefined) {
-    query.whereRaw('COALESCE(dueDate < ?, FALSE) = ?', [today, overdue]);
-  }
-}
-
 function presentUnit(unit, today) {
   return {...unit, overdue: isUnitOverdue(unit, today)};
 }
@@ -89,7 +77,8 @@ export default function registerRentalRoutes(app) {
 
   async function readUnit(user, serial) {
     const unit = await getUnitBySerial(db, user, serial);
-    return presentUnit(unit, await getWarehouseToday(db, unit.warehouseId));
+    const {today} = await loadWarehouseScope(db, user, unit.warehouseId);
+    return presentUnit(unit, today);
   }
 
   function addUnitRoute(method, suffix, schema, handler) {
@@ -114,11 +103,18 @@ export default function registerRentalRoutes(app) {
       response: {200: createPageSchema(unitSchema)},
     },
     async handler({user, query: filters}) {
-      const warehouseId = resolveWarehouseId(user, filters.warehouseId);
-      const today = await getWarehouseToday(db, warehouseId);
-      const page = await rentalUnitRepository.listPage(db, filters, query =>
-        applyFilters(query, {...filters, warehouseId}, today),
+      const {warehouseId, today} = await loadWarehouseScope(
+        db,
+        user,
+        filters.warehouseId,
       );
+      const {overdue} = filters;
+      const page = await rentalUnitRepository.listPage(db, filters, query => {
+        applyFilters(query.where({warehouseId}), filters);
+        if (overdue !== undefined) {
+          query.whereRaw('COALESCE(dueDate < ?, FALSE) = ?', [today, overdue]);
+        }
+      });
       return {...page, data: page.data.map(unit => presentUnit(unit, today))};
     },
   });
@@ -195,19 +191,4 @@ export default function registerRentalRoutes(app) {
       },
     );
   }
-
-  app.get('/rental-checkouts/:id/pdf', {
-    config,
-    schema: {
-      summary:
-        'Get the hand-over note of the rentalOut transaction with this id',
-      params: idParamsSchema,
-      response: PDF_RESPONSE,
-    },
-    async handler({user, params}, reply) {
-      const checkout = await rentalCheckoutRepository.getById(db, params.id);
-      resolveWarehouseId(user, checkout.warehouseId);
-      return sendPdf(reply, await buildHandoverNote(db, checkout));
-    },
-  });
 }

@@ -5,6 +5,7 @@ export const salesOrderRepository = new Repository({
   collection: 'salesOrders',
   table: 'sales_orders',
   label: 'sales order',
+  numberPrefix: 'SO',
   isWarehouseScoped: true,
   columns: [
     'number',

@@ -1,12 +1,19 @@
-import {dateField, idField} from '@aisleworks/domain/fields.js';
+import {idField} from '@aisleworks/domain/fields.js';
 import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
 import {
   SALES_ORDER_STATUSES,
   salesOrderInputSchema,
 } from '@aisleworks/domain/sales/salesOrders.js';
 import {z} from 'zod';
+import {
+  CODE_FILTER,
+  createEnumFilter,
+  createLineItemFilter,
+  defineFilters,
+  DUE_BEFORE_FILTER,
+  ID_FILTER,
+} from '../../records/filters.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
-import {applySalesFilters, createSalesFilterShape} from './filters.js';
 import {presentSalesOrders, salesOrderSchema} from './presentation.js';
 import {salesOrderRepository} from './repository.js';
 import {
@@ -16,13 +23,6 @@ import {
   updateSalesOrder,
 } from './service.js';
 
-function applyFilters(query, filters) {
-  applySalesFilters(query, salesOrderRepository, filters);
-  if (filters.dueBefore) {
-    query.where('dueDate', '<', filters.dueBefore);
-  }
-}
-
 export default function registerSalesOrderRoutes(app) {
   registerRecordRoutes(app, {
     path: '/sales-orders',
@@ -31,11 +31,13 @@ export default function registerSalesOrderRoutes(app) {
     writePermission: 'sell',
     inputSchema: salesOrderInputSchema,
     recordSchema: salesOrderSchema,
-    filterShape: {
-      ...createSalesFilterShape(SALES_ORDER_STATUSES),
-      dueBefore: dateField.optional(),
-    },
-    applyFilters,
+    ...defineFilters({
+      status: createEnumFilter(SALES_ORDER_STATUSES),
+      number: CODE_FILTER,
+      customerId: ID_FILTER,
+      itemId: createLineItemFilter(salesOrderRepository),
+      dueBefore: DUE_BEFORE_FILTER,
+    }),
     present: (db, user, orders) => presentSalesOrders(db, orders),
     create: createSalesOrder,
     update: updateSalesOrder,

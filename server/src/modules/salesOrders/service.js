@@ -34,7 +34,7 @@ async function completeOrder(trx, user, before, changes) {
     field: 'externalId',
     label: 'The external ID',
   });
-  order.number = await resolveOrderNumber(trx, salesOrderRepository, 'SO', {
+  order.number = await resolveOrderNumber(trx, salesOrderRepository, {
     before,
     order,
   });

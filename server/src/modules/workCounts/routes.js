@@ -1,7 +1,7 @@
 import {hasPermission} from '@aisleworks/domain/roles.js';
 import {z} from 'zod';
 import {loadModuleExports} from '../../loadModules.js';
-import {getWarehouseToday} from '../warehouses/today.js';
+import {loadWarehouseScope} from '../warehouses/scope.js';
 
 export default async function registerWorkCountRoutes(app) {
   const {db} = app;
@@ -23,7 +23,7 @@ export default async function registerWorkCountRoutes(app) {
       response: {200: z.record(z.string(), z.int())},
     },
     async handler({user}) {
-      const today = await getWarehouseToday(db, user.warehouseId);
+      const {today} = await loadWarehouseScope(db, user);
       const permitted = counters.filter(counter =>
         hasPermission(user, counter.permission),
       );

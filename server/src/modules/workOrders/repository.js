@@ -6,6 +6,7 @@ export const workOrderRepository = new Repository({
   collection: 'workOrders',
   table: 'work_orders',
   label: 'work order',
+  numberPrefix: 'WO',
   isWarehouseScoped: true,
   columns: [
     'number',

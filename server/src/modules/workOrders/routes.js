@@ -1,15 +1,16 @@
-import {
-  createRecordSchema,
-  dateField,
-  idField,
-} from '@aisleworks/domain/fields.js';
+import {createRecordSchema, idField} from '@aisleworks/domain/fields.js';
 import {
   OPEN_WORK_ORDER_STATUSES,
   WORK_ORDER_STATUSES,
   workOrderInputSchema,
 } from '@aisleworks/domain/production/workOrders.js';
 import {z} from 'zod';
-import {createEnumListParameter} from '../../records/paging.js';
+import {
+  createEnumFilter,
+  defineFilters,
+  DUE_BEFORE_FILTER,
+  ID_FILTER,
+} from '../../records/filters.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {workOrderRepository} from './repository.js';
 import {
@@ -30,23 +31,6 @@ const componentSchema = z.looseObject({
   qtyRemaining: z.number(),
 });
 
-function applyFilters(query, {status, itemId, dueBefore}) {
-  if (status) {
-    query.whereIn(
-      'status',
-      status.flatMap(name =>
-        name === 'open' ? OPEN_WORK_ORDER_STATUSES : name,
-      ),
-    );
-  }
-  if (itemId) {
-    query.where({itemId});
-  }
-  if (dueBefore) {
-    query.where('dueDate', '<', dueBefore);
-  }
-}
-
 export default function registerWorkOrderRoutes(app) {
   registerRecordRoutes(app, {
     path: '/work-orders',
@@ -65,12 +49,13 @@ export default function registerWorkOrderRoutes(app) {
       outputCost: z.number().optional(),
       components: z.array(componentSchema),
     }),
-    filterShape: {
-      status: createEnumListParameter([...WORK_ORDER_STATUSES, 'open']),
-      itemId: idField.optional(),
-      dueBefore: dateField.optional(),
-    },
-    applyFilters,
+    ...defineFilters({
+      status: createEnumFilter(WORK_ORDER_STATUSES, {
+        open: OPEN_WORK_ORDER_STATUSES,
+      }),
+      itemId: ID_FILTER,
+      dueBefore: DUE_BEFORE_FILTER,
+    }),
     present: presentWorkOrders,
     create: createWorkOrder,
     update: updateWorkOrder,

@@ -18,8 +18,6 @@ import {findReleasedBoms} from '../boms/repository.js';
 import {itemRepository} from '../items/repository.js';
 import {workOrderRepository} from './repository.js';
 
-export const WORK_ORDER_PREFIX = 'WO';
-
 export const DRAFT_WORK_ORDER_FIELDS = {
   status: 'draft',
   bomRevisionId: null,
@@ -50,12 +48,10 @@ async function buildOrder(trx, before, changes) {
     components: scaleComponents(order.components, order.qtyPlanned),
   });
   assertRequirementLimit(order);
-  order.number = await resolveOrderNumber(
-    trx,
-    workOrderRepository,
-    WORK_ORDER_PREFIX,
-    {before, order},
-  );
+  order.number = await resolveOrderNumber(trx, workOrderRepository, {
+    before,
+    order,
+  });
   return order;
 }
 

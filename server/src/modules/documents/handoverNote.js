@@ -1,13 +1,10 @@
-import {getAddressLines} from '@aisleworks/domain/address.js';
-import {getDateInZone} from '@aisleworks/domain/dates.js';
 import {formatDate} from '@aisleworks/domain/format.js';
 import {getHandoverNumber} from '@aisleworks/domain/rentals/units.js';
 import {loadReferences} from '../../records/references.js';
-import {getCompany} from '../company/repository.js';
 import {itemRepository} from '../items/repository.js';
 import {findTransactions} from '../ledger/transactions.js';
 import {customerRepository} from '../partners/repository.js';
-import {warehouseRepository} from '../warehouses/repository.js';
+import {buildAddress, formatWarehouseDate, ITEM_COLUMN} from './content.js';
 
 const RENTAL_TYPE_LABELS = {
   rental: 'Rental',
@@ -16,19 +13,18 @@ const RENTAL_TYPE_LABELS = {
 };
 
 const COLUMNS = [
-  {label: 'Item'},
+  ITEM_COLUMN,
   {label: 'Serial number', width: 100},
   {label: 'Condition'},
   {label: 'Warranty ends', width: 70},
   {label: 'Subscription ends', width: 80},
 ];
 
-/** Returns the document, for `sendPdf`, that the customer signs for a check-out. */
-export async function buildHandoverNote(db, checkout) {
-  const {id, customerId, warehouseId, rentalType, dueDate, note, units} =
-    checkout;
+/** The note that the customer signs for a rental check-out. */
+export async function buildHandoverNote(context, checkout) {
+  const {db, warehouse} = context;
+  const {id, customerId, rentalType, dueDate, note, units} = checkout;
   const customer = await customerRepository.getById(db, customerId);
-  const warehouse = await warehouseRepository.getById(db, warehouseId);
   const [{createdAt, userName}] = await findTransactions(db, [id]);
   const getItem = await loadReferences(
     db,
@@ -43,21 +39,15 @@ export async function buildHandoverNote(db, checkout) {
       unit.conditionNote,
       formatDate(unit.warrantyEnd),
       formatDate(unit.subscriptionEnd),
-    ].map(cell => cell ?? '');
+    ];
   });
   return {
-    company: await getCompany(db),
     title: 'Hand-over note',
     number: getHandoverNumber(id),
-    addresses: [
-      {
-        label: 'Customer',
-        lines: [customer.name, ...getAddressLines(customer.address)],
-      },
-    ],
+    addresses: [buildAddress('Customer', customer.name, customer.address)],
     details: [
       ['Type', RENTAL_TYPE_LABELS[rentalType]],
-      ['Handed over', formatDate(getDateInZone(createdAt, warehouse.timeZone))],
+      ['Handed over', formatWarehouseDate(context, createdAt)],
       ['Due back', formatDate(dueDate)],
       ['Return to', warehouse.name],
       ['Checked out by', userName],

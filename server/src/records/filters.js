@@ -1,0 +1,63 @@
+import {addDays, getStartOfDay} from '@aisleworks/domain/dates.js';
+import {codeField, dateField, idField} from '@aisleworks/domain/fields.js';
+import {mapValues} from 'es-toolkit';
+import {createEnumListParameter} from './paging.js';
+
+// A filter is an optional query parameter of a list route: `{schema, apply(query, value, name)}`.
+
+const whereEqual = (query, value, column) => query.where(column, value);
+
+export const ID_FILTER = {schema: idField, apply: whereEqual};
+export const CODE_FILTER = {schema: codeField, apply: whereEqual};
+export const DUE_BEFORE_FILTER = {
+  schema: dateField,
+  apply: (query, date) => query.where('dueDate', '<', date),
+};
+
+/** Matches any of several `values`. A key of `groups` stands for the values that it lists. */
+export function createEnumFilter(values, groups = {}) {
+  return {
+    schema: createEnumListParameter([...values, ...Object.keys(groups)]),
+    apply: (query, names, column) =>
+      query.whereIn(
+        column,
+        names.flatMap(name => groups[name] ?? name),
+      ),
+  };
+}
+
+/** Matches the records of `repository` that have a line of the item. */
+export function createLineItemFilter(repository) {
+  const {table, parentColumn} = repository.children.lines;
+  return {
+    schema: idField,
+    apply: (query, itemId) =>
+      query.whereIn('id', lines =>
+        lines.select(parentColumn).from(table).where({itemId}),
+      ),
+  };
+}
+
+/** Returns the `filterShape` and `applyFilters` of `registerRecordRoutes` for `{name: filter}`. */
+export function defineFilters(filters) {
+  return {
+    filterShape: mapValues(filters, ({schema}) => schema.optional()),
+    applyFilters(query, values) {
+      for (const [name, {apply}] of Object.entries(filters)) {
+        if (values[name] !== undefined) {
+          apply(query, values[name], name);
+        }
+      }
+    },
+  };
+}
+
+/** Restricts `query` to rows whose timestamp `column` is on the days `from` to `to`, both optional. */
+export function applyDateRange(query, column, {from, to}, timeZone) {
+  if (from) {
+    query.where(column, '>=', getStartOfDay(from, timeZone));
+  }
+  if (to) {
+    query.where(column, '<', getStartOfDay(addDays(to, 1), timeZone));
+  }
+}
