@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {dropNextResponse} from './support/dropNextResponse.js';
 import {startSuite} from './support/startSuite.js';
 
 const {openApp, manager, fixtures} = await startSuite();
@@ -70,14 +71,7 @@ test('a conversion retried after a lost response opens the one sales order', asy
   await app.pressButton('Mark as accepted');
   await app.pressButton('Convert to order');
   await app.captureScreenshots('quote-convert');
-  await app.page.route(
-    '**/convert',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    {times: 1},
-  );
+  await dropNextResponse(app.page, 'POST', '**/convert');
   await app.pressButton('Convert');
   await app.waitForText('Retry');
   await app.pressButton('Convert');
@@ -166,6 +160,30 @@ test('a stale edit is refused and keeps what the user typed', async () => {
   await app.pressButton('Save my changes');
   await app.findButton('Revisions: 3').waitFor();
   assert.equal((await readQuote()).total, 140);
+});
+
+test('an edit saved again after a lost response adds no identical revision and reports no conflict', async () => {
+  const quote = await createQuote('Lakeside Nursery');
+  const app = await openQuoteList();
+
+  async function saveWithoutResponse(qty) {
+    await app.pressButton('Edit');
+    await app.fillField('Quantity', qty);
+    await dropNextResponse(app.page, 'PATCH', `**/quotes/${quote.id}`);
+    await app.pressButton('Save');
+    await app.waitForText('Retry');
+  }
+
+  await app.pressCard(quote.number);
+  await saveWithoutResponse(7);
+  await app.pressButton('Save');
+  await app.findButton('Revisions: 2').waitFor();
+
+  await saveWithoutResponse(9);
+  await app.fillField('Quantity', 7);
+  await app.pressButton('Save');
+  await app.findButton('Revisions: 4').waitFor();
+  assert.equal((await manager.get(`/quotes/${quote.id}`)).lines[0].qty, 7);
 });
 
 test('a quote from the last loaded list opens read-only after an offline restart', async () => {

@@ -1,9 +1,12 @@
+import {containsValues} from '@aisleworks/domain/containsValues.js';
 import {isEqual, pickBy} from 'es-toolkit';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {v7 as createUuid} from 'uuid';
 import {sendWrite} from '../redux/api.js';
+import {sendRequest} from '../redux/requests.js';
+import {isTransientError} from '../services/httpClient.js';
 import {showSuccessToast} from '../utils/toasts.js';
 import useConfirm from './useConfirm.js';
 import useUnsavedChangesGuard from './useUnsavedChangesGuard.js';
@@ -21,12 +24,13 @@ export default function useRecordForm({
   const dispatch = useDispatch();
   const confirm = useConfirm();
   // The id makes a retry after a lost response return the record instead of creating a second one.
-  const [{id, version, values: baseValues}] = useState({
+  const [{id, ...initial}] = useState({
     id: record?.id ?? createUuid(),
     version: record?.version,
     values: initialValues,
   });
   const firstSentValuesRef = useRef(null);
+  const unconfirmedEditsRef = useRef([]);
 
   const sendPatch = data =>
     dispatch(sendWrite({method: 'PATCH', url: `${url}/${id}`, data}));
@@ -40,28 +44,58 @@ export default function useRecordForm({
         : saved;
     } catch (error) {
       // Without a response the record may exist, with these values.
-      firstSentValuesRef.current ??= error.status === 0 ? values : null;
+      firstSentValuesRef.current ??= isTransientError(error) ? values : null;
       throw error;
     }
   }
 
-  async function updateRecord(values) {
-    const parsedBase = schema.safeParse(baseValues).data ?? {};
+  /** Returns the stored record and the unconfirmed edit, if any, that produced its version. */
+  async function findStoredEdit(currentVersion) {
+    const edits = unconfirmedEditsRef.current.filter(
+      edit => edit.version === currentVersion,
+    );
+    const stored =
+      edits.length > 0 && (await dispatch(sendRequest({url: `${url}/${id}`})));
+    return {
+      stored,
+      edit: edits.find(({changes}) => containsValues(stored, changes)),
+    };
+  }
+
+  /** Saves the fields in which `values` differs from `base.values`, on top of `base.version`. */
+  async function updateRecord(values, base) {
     const changes = pickBy(
       values,
-      (value, field) => !isEqual(value, parsedBase[field]),
+      (value, field) => !isEqual(value, base.values[field]),
     );
     try {
-      return await sendPatch({...changes, version});
+      return await sendPatch({...changes, version: base.version});
     } catch (error) {
+      if (isTransientError(error)) {
+        unconfirmedEditsRef.current.unshift({
+          version: base.version + 1,
+          values,
+          changes,
+        });
+      }
+      if (error.code !== 'STALE_VERSION') {
+        throw error;
+      }
+      const {currentVersion} = error.details;
+      const {stored, edit} = await findStoredEdit(currentVersion);
+      if (edit) {
+        return isEqual(values, edit.values)
+          ? stored
+          : updateRecord(values, edit);
+      }
       const question = {
         title: t('form.staleTitle'),
         message: t('form.staleMessage'),
         confirmLabel: t('form.saveMine'),
         cancelLabel: t('form.keepEditing'),
       };
-      if (error.code === 'STALE_VERSION' && (await confirm(question))) {
-        return sendPatch({...changes, version: error.details.currentVersion});
+      if (await confirm(question)) {
+        return updateRecord(values, {...base, version: currentVersion});
       }
       throw error;
     }
@@ -69,10 +103,13 @@ export default function useRecordForm({
 
   const form = useZodForm({
     schema,
-    initialValues: baseValues,
+    initialValues: initial.values,
     async onSubmit(values) {
       const saved = await (record
-        ? updateRecord(values)
+        ? updateRecord(values, {
+            version: initial.version,
+            values: schema.safeParse(initial.values).data ?? {},
+          })
         : createRecord(values));
       allowLeaving();
       showSuccessToast(t('form.saved'));
