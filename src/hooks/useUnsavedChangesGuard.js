@@ -1,14 +1,21 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import useConfirm from './useConfirm.js';
+import useServices from './useServices.js';
 
 /** Asks before the screen is left while `isDirty`. Call the returned function once the input is saved. */
 export default function useUnsavedChangesGuard(isDirty) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const {platform} = useServices();
   const isSavedRef = useRef(false);
+
+  useEffect(
+    () => (isDirty ? platform.preventUnload?.() : undefined),
+    [isDirty, platform],
+  );
 
   usePreventRemove(isDirty, async ({data}) => {
     const question = {

@@ -27,6 +27,13 @@ export default {
       );
   },
 
+  /** Makes the browser ask before the page is reloaded or closed, until the returned function is called. */
+  preventUnload() {
+    const listener = event => event.preventDefault();
+    window.addEventListener('beforeunload', listener);
+    return () => window.removeEventListener('beforeunload', listener);
+  },
+
   copyText: text => navigator.clipboard.writeText(text),
   files,
   ...scanning,
