@@ -19,6 +19,7 @@ export default function Screen({
   hasList,
   isWide,
   worksOffline,
+  scrollRef,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -42,6 +43,7 @@ export default function Screen({
           <View style={[column, styles.main]}>{children}</View>
         ) : (
           <ScrollView
+            ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[

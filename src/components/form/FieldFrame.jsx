@@ -1,4 +1,6 @@
+import {useContext, useLayoutEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {InvalidViewsContext} from '../../hooks/useErrorScroll.js';
 import {tones} from '../../utils/theme.js';
 import AppText from '../AppText.jsx';
 
@@ -11,8 +13,21 @@ export default function FieldFrame({
   children,
 }) {
   const alertText = error ?? warning;
+  const invalidViews = useContext(InvalidViewsContext);
+  const viewRef = useRef(null);
+
+  useLayoutEffect(() => {
+    const view = viewRef.current;
+    if (error) {
+      invalidViews?.add(view);
+    }
+    return () => {
+      invalidViews?.delete(view);
+    };
+  }, [error, invalidViews]);
+
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={viewRef} style={[styles.frame, style]}>
       <AppText variant="label">{label}</AppText>
       {children}
       {alertText ? (

@@ -1,5 +1,8 @@
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
+import useErrorScroll, {
+  InvalidViewsContext,
+} from '../../hooks/useErrorScroll.js';
 import AppButton from '../AppButton.jsx';
 import Notice from '../Notice.jsx';
 import Screen from '../Screen.jsx';
@@ -14,11 +17,13 @@ export default function FormScreen({
   ...screenProps
 }) {
   const {t} = useTranslation();
+  const {scrollRef, invalidViews} = useErrorScroll(form);
   const hasFailed =
     Boolean(form.status) || (form.submitCount > 0 && !form.isValid);
   return (
     <FormikProvider value={form}>
       <Screen
+        scrollRef={scrollRef}
         toolbar={
           hasFailed && (
             <Notice tone="danger" message={form.status ?? t('form.invalid')} />
@@ -36,7 +41,9 @@ export default function FormScreen({
           </>
         }
         {...screenProps}>
-        {children}
+        <InvalidViewsContext value={invalidViews}>
+          {children}
+        </InvalidViewsContext>
       </Screen>
     </FormikProvider>
   );
