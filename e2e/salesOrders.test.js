@@ -42,6 +42,7 @@ test('a directly entered order is editable until picking starts, then shows its 
     lotOrSerial: 'P-1001',
     qty: 1,
   });
+  await app.waitForQuantity('Picked', 1);
   await app.goHome();
   await app.scanCodes(number);
   await app.waitForText('Serial P-1001');

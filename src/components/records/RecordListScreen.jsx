@@ -1,14 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import usePagedList from '../../hooks/usePagedList.js';
+import usePollingInterval from '../../hooks/usePollingInterval.js';
 import useSession from '../../hooks/useSession.js';
 import AppButton from '../AppButton.jsx';
 import CardList from '../CardList.jsx';
 import FilterChips from '../FilterChips.jsx';
 import Screen from '../Screen.jsx';
 import SearchField from '../SearchField.jsx';
-
-const POLL_INTERVAL_MS = 10_000;
 
 /**
  * The searchable, paged list of a list route. `filters` is `[{value, label, params, empty}]`, starting at
@@ -48,7 +47,7 @@ export default function RecordListScreen({
     params: {...params, ...filter?.params},
     search,
     keepOffline,
-    pollingInterval: isPolled && isOnline ? POLL_INTERVAL_MS : 0,
+    pollingInterval: usePollingInterval(isPolled),
   });
   const filterEmpty = filter === filters?.[0] ? empty : filter.empty;
   return (

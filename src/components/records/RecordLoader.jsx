@@ -1,3 +1,4 @@
+import usePollingInterval from '../../hooks/usePollingInterval.js';
 import useResource from '../../hooks/useResource.js';
 import QueryStatus from '../QueryStatus.jsx';
 import Screen from '../Screen.jsx';
@@ -8,9 +9,14 @@ export default function RecordLoader({
   url,
   params,
   keepOffline,
+  isPolled,
   children,
 }) {
-  const query = useResource(url, {params, keepOffline});
+  const query = useResource(url, {
+    params,
+    keepOffline,
+    pollingInterval: usePollingInterval(isPolled),
+  });
   return query.data ? (
     children(query.data)
   ) : (

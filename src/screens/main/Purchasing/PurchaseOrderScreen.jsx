@@ -158,6 +158,7 @@ export default function PurchaseOrderScreen({route}) {
   return (
     <RecordLoader
       keepOffline
+      isPolled
       title={t('order')}
       url={`${COLLECTION_URL}/${route.params?.id}`}>
       {order => <PurchaseOrderDetail order={order} />}

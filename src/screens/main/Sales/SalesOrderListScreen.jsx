@@ -27,6 +27,7 @@ export default function SalesOrderListScreen({navigation}) {
 
   return (
     <SalesDocumentList
+      isPolled
       title={t('menu.SalesOrders.label')}
       url="/sales-orders"
       detailScreen="SalesOrder"

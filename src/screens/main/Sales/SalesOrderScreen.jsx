@@ -227,6 +227,7 @@ export default function SalesOrderScreen({route}) {
   return (
     <RecordLoader
       keepOffline
+      isPolled
       title={t('order.title')}
       url={`/sales-orders/${route.params?.id}`}>
       {order => <OrderDetail order={order} />}
