@@ -23,7 +23,9 @@ export default function FormDialog({
       onClose();
     },
   });
-  const isStatusBesideField = Object.values(form.errors).includes(form.status);
+  const isStatusBesideField = Object.keys(form.values).some(
+    field => form.errors[field] === form.status,
+  );
   return (
     <AppDialog
       title={title}

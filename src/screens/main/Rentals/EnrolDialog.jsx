@@ -1,4 +1,5 @@
 import {coverageSchema} from '@aisleworks/domain/rentals/units.js';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import AppText from '../../../components/AppText.jsx';
@@ -8,9 +9,15 @@ import {showSuccessToast} from '../../../utils/toasts.js';
 import CoverageFields from './CoverageFields.jsx';
 
 /** Enrols `stocks` (`[{itemId, lotOrSerial}]`) with the same warranty and subscription dates. */
-export default function EnrolDialog({stocks, onEnrolled, onClose}) {
+export default function EnrolDialog({
+  stocks: initialStocks,
+  onEnrolled,
+  onClose,
+}) {
   const {t} = useTranslation('rentals');
   const dispatch = useDispatch();
+  // A sync can remove serials from the caller's list. The server then refuses them by name.
+  const [stocks] = useState(initialStocks);
   const count = stocks.length;
 
   async function enrolStocks(coverage) {
