@@ -124,6 +124,47 @@ test('several units are checked out and in offline, each with its own condition,
   );
 });
 
+test('a check-out that the server rejects says so, and lists its customer and units', async () => {
+  const takenUnit = await createUnit('MIX-1');
+  await createUnit('MIX-2');
+  const otherCustomer = await fixtures.createCustomer({name: 'Brandt Well'});
+  const app = await openApp('rental');
+  await app.setOffline(true);
+  await manager.postTransaction(buildCheckOut(takenUnit, otherCustomer));
+  await app.openTile('Rentals');
+  await app.pressButton('Check out');
+  await app.waitForText('Scan each unit going out');
+  await app.scanCodes('MIX-1', 'MIX-2');
+  await app.pressButton('Check out · 2 units');
+  await app.chooseOption('Customer', customer.name);
+  await app.pressButton('+7 days', 'radio');
+  await app.pressButton('Check out');
+  await app.waitForText('The hand-over note is ready once');
+  await app.setOffline(false);
+  await app.waitForText('MIX-1 is already out with Brandt Well.');
+  await app.captureScreenshots('rentals-rejected');
+  await app.pressButton('View');
+  await app.waitForText(`${customer.name} · `);
+  await app.waitForText('Serial MIX-2');
+  await app.captureScreenshots('rentals-rejected-queue');
+});
+
+test('an enrolment is refused with its reason when the serial changed while the dialog was open', async () => {
+  const item = await fixtures.createItem({tracking: 'serial'});
+  await fixtures.addStock(item, await fixtures.createBin(), 1, {
+    lotOrSerial: 'SAW-1',
+  });
+  const app = await openApp('rental');
+  await app.openTile('Rentals');
+  await app.pressButton('Add to fleet');
+  await app.pressButton('SAW-1', 'checkbox');
+  await app.pressButton('Add to fleet');
+  await manager.post('/rental-units', {itemId: item.id, serial: 'SAW-1'});
+  await app.findText('SAW-1').waitFor({state: 'hidden'});
+  await app.pressButton('Add to fleet');
+  await app.waitForText('Serial SAW-1 is already in the rental fleet.');
+});
+
 for (const timezoneId of ['Asia/Qatar', 'Pacific/Honolulu']) {
   test(`on a device in ${timezoneId}, 30 March stays 30 March and ends at the warehouse's midnight`, async () => {
     const code = timezoneId.split('/')[1];

@@ -5,6 +5,7 @@ import AppButton from '../../../components/AppButton.jsx';
 import AppText from '../../../components/AppText.jsx';
 import Card from '../../../components/Card.jsx';
 import StatusBadge from '../../../components/StatusBadge.jsx';
+import TransactionLines from '../../../components/TransactionLines.jsx';
 import useConfirm from '../../../hooks/useConfirm.js';
 import useSession from '../../../hooks/useSession.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
@@ -54,6 +55,7 @@ export default function QueueEntryCard({entry, isBlocked}) {
       title={title}
       subtitle={joinDetails(
         refNumber,
+        state.get('customers', transaction.customerId)?.name,
         detail,
         formatTimestamp(transaction.createdAt),
         !isOwn && getUserName(entry.user),
@@ -80,6 +82,9 @@ export default function QueueEntryCard({entry, isBlocked}) {
         )
       }>
       {rejection ? <AppText>{getErrorMessage(rejection)}</AppText> : null}
+      {syncState === 'rejected' && (
+        <TransactionLines lines={transaction.lines} />
+      )}
       {isBlocked && <AppText variant="caption">{t('queue.blocked')}</AppText>}
       {!hasSession && (
         <AppText variant="caption">

@@ -6,13 +6,13 @@ import AppButton from '../../../components/AppButton.jsx';
 import AppText from '../../../components/AppText.jsx';
 import Badge from '../../../components/Badge.jsx';
 import Card from '../../../components/Card.jsx';
+import CollapsedLines from '../../../components/CollapsedLines.jsx';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import QuantityStrip from '../../../components/QuantityStrip.jsx';
 import QueryStatus from '../../../components/QueryStatus.jsx';
 import useResource from '../../../hooks/useResource.js';
 import useWrite from '../../../hooks/useWrite.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
-import CollapsedLines from './CollapsedLines.jsx';
 
 /** Returns one row per item of the receipt, those that exceed the order first. */
 function listApprovalRows(order, receipt) {

@@ -4,18 +4,11 @@ import Card from '../../../components/Card.jsx';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import Notice from '../../../components/Notice.jsx';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import TransactionLines from '../../../components/TransactionLines.jsx';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import useWrite from '../../../hooks/useWrite.js';
-import {
-  describeLot,
-  describeTransaction,
-} from '../../../utils/describeStock.js';
-import {
-  formatQty,
-  formatTimestamp,
-  joinDetails,
-} from '../../../utils/format.js';
-import CollapsedLines from './CollapsedLines.jsx';
+import {describeTransaction} from '../../../utils/describeStock.js';
+import {formatTimestamp, joinDetails} from '../../../utils/format.js';
 import {MENU_ICONS} from './menuIcons.js';
 
 function DiscardCard({discard}) {
@@ -29,23 +22,6 @@ function DiscardCard({discard}) {
     ...line,
   }));
   const {title, detail} = describeTransaction(state, {...discard, lines});
-
-  function renderLine(line) {
-    const item = state.get('items', line.itemId);
-    const binCodes = [line.binId, line.fromBinId, line.toBinId].flatMap(
-      binId => state.get('bins', binId)?.code ?? [],
-    );
-    return (
-      <KeyValueRow
-        label={joinDetails(
-          item?.sku ?? t('deletedItem'),
-          describeLot(item, line),
-          lines.length > 1 && binCodes.join(' → '),
-        )}
-        value={`${formatQty(line.qty)} ${item?.uom ?? ''}`}
-      />
-    );
-  }
 
   return (
     <Card
@@ -68,7 +44,7 @@ function DiscardCard({discard}) {
         tone={reviewedById ? 'neutral' : 'warning'}
         message={discard.error ?? t('neverSent')}
       />
-      <CollapsedLines lines={lines} renderLine={renderLine} />
+      <TransactionLines lines={lines} />
       <KeyValueRow
         label={t('author')}
         value={joinDetails(

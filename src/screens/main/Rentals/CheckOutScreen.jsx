@@ -8,15 +8,18 @@ import Card from '../../../components/Card.jsx';
 import Notice from '../../../components/Notice.jsx';
 import useScanTask from '../../../hooks/useScanTask.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
+import {getErrorMessage} from '../../../utils/errorMessages.js';
 import CheckOutDialog from './CheckOutDialog.jsx';
 import HandoverButton from './HandoverButton.jsx';
 import UnitTaskScreen from './UnitTaskScreen.jsx';
+import useQueuedCheckout from './useQueuedCheckout.js';
 
 export default function CheckOutScreen({navigation}) {
   const {t} = useTranslation('rentals');
   const scan = useScanTask(checkOutTask, {name: 'checkOut'});
   const [isConfirming, setIsConfirming] = useState(false);
   const [lastCheckout, setLastCheckout] = useState(null);
+  const rejection = useQueuedCheckout(lastCheckout?.id)?.rejection;
   const {state, draft} = scan.context;
 
   async function confirmCheckOut(terms) {
@@ -27,7 +30,22 @@ export default function CheckOutScreen({navigation}) {
     }
   }
 
+  function openQueue() {
+    setLastCheckout(null);
+    navigation.navigate('Queue');
+  }
+
   function renderHeader() {
+    if (rejection) {
+      return (
+        <Notice
+          tone="danger"
+          title={t('checkOut.rejected')}
+          message={getErrorMessage(rejection)}
+          action={{label: t('scan:undecided.view'), onPress: openQueue}}
+        />
+      );
+    }
     if (listActiveCustomers(state).length === 0) {
       return (
         <Notice
