@@ -128,3 +128,39 @@ test('a manager drafts, compares and releases revisions, then releases a work or
   await app.findButton('Issue').waitFor();
   await app.waitForQuantity('Required', 15);
 });
+
+test('a draft with a cycle shows its components and the path', async () => {
+  const rotor = await fixtures.createItem();
+  const pump = await fixtures.createItem({name: 'Sump pump'});
+  await releaseBom(pump, [[rotor, 1]]);
+  await manager.post(`/items/${rotor.id}/bom-revisions`, {
+    lines: [{componentItemId: pump.id, qtyPer: 3}],
+  });
+  const app = await openApp('manager');
+  await app.scanCodes(rotor.barcode);
+  await app.pressButton('Bill of materials');
+  await app.waitForText(`${rotor.sku} → ${pump.sku} → ${rotor.sku}`);
+  await app.waitForText(pump.name);
+  await app.waitForText('3 EA');
+  await app.captureScreenshots('bom-cycle');
+});
+
+test('a scanned draft order, which no device holds, opens and splits a quantity between lots', async () => {
+  const resin = await fixtures.createItem({tracking: 'lot'});
+  const panel = await fixtures.createItem();
+  const bin = await fixtures.createBin();
+  await fixtures.addStock(resin, bin, 2, {
+    lotOrSerial: 'R1',
+    expiryDate: '2900-01-01',
+  });
+  await fixtures.addStock(resin, bin, 9, {lotOrSerial: 'R2'});
+  await releaseBom(panel, [[resin, 1]]);
+  const order = await manager.post('/work-orders', {
+    itemId: panel.id,
+    qtyPlanned: 5,
+  });
+  const app = await openApp('production');
+  await app.scanCodes(order.number);
+  await app.waitForText('take 5 · the first 2 from Lot R1');
+  await app.captureScreenshots('work-order-draft');
+});

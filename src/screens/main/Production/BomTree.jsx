@@ -9,9 +9,11 @@ import Card from '../../../components/Card.jsx';
 import CardList from '../../../components/CardList.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import Notice from '../../../components/Notice.jsx';
 import Touchable from '../../../components/Touchable.jsx';
 import useResource from '../../../hooks/useResource.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
+import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {formatMoney, formatQty, joinDetails} from '../../../utils/format.js';
 import {colors, metrics} from '../../../utils/theme.js';
 
@@ -62,6 +64,15 @@ function TreeRow({row, isExpanded, onToggle}) {
   );
 }
 
+function listFirstLevelRows({lines}) {
+  return lines.map(line => ({
+    key: line.id,
+    depth: 1,
+    qty: line.qtyPer,
+    node: {...line, itemId: line.componentItemId, lines: []},
+  }));
+}
+
 /** The components of `bom` for one unit. A sub-assembly expands into its released revision. */
 export default function BomTree({bom, header}) {
   const {t} = useTranslation('production');
@@ -72,9 +83,14 @@ export default function BomTree({bom, header}) {
     () => (query.data ? listTreeRows(query.data, expandedKeys) : []),
     [query.data, expandedKeys],
   );
+  const hasCycle = query.error?.code === 'BOM_CYCLE';
   return (
     <CardList
-      query={{...query, data: root && rows}}
+      query={
+        hasCycle
+          ? {data: listFirstLevelRows(bom)}
+          : {...query, data: root && rows}
+      }
       getKey={row => row.key}
       renderRecord={row => (
         <TreeRow
@@ -86,7 +102,14 @@ export default function BomTree({bom, header}) {
       header={
         <>
           {header}
-          {root?.totalCost !== undefined && (
+          {hasCycle && (
+            <Notice
+              tone="danger"
+              title={t('bom.cycleTitle')}
+              message={getErrorMessage(query.error)}
+            />
+          )}
+          {!hasCycle && root?.totalCost !== undefined && (
             <Card>
               <KeyValueRow
                 isEmphasized

@@ -37,6 +37,8 @@ function ComponentBadge({row, isClosed}) {
 
 function SourceRow({item, step}) {
   const {t} = useTranslation('production');
+  const lot = describeLot(item, step);
+  const spansLots = step.suggestedLotQty < step.remainingQty;
   return (
     <View style={styles.source}>
       <Icon name="map-marker-outline" size={18} />
@@ -44,7 +46,10 @@ function SourceRow({item, step}) {
       <AppText variant="caption" style={styles.sourceDetail}>
         {joinDetails(
           t('take', {qty: formatQty(step.remainingQty)}),
-          describeLot(item, step),
+          spansLots
+            ? item.tracking === 'lot' &&
+                t('firstSource', {qty: formatQty(step.suggestedLotQty), lot})
+            : lot,
         )}
       </AppText>
     </View>
