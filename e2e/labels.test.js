@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
 import {registerDevRoutes} from '../dev/devRoutes.js';
 import {startFakePrinter} from '../dev/fakes/fakePrinter.js';
+import {createProductionFixtures} from '../dev/productionFixtures.js';
 import {VIEWPORTS} from './support/AppDriver.js';
 import {startSuite} from './support/startSuite.js';
 
@@ -247,4 +248,31 @@ test('the dev panel supplies the sign-in code, sends scans and takes the app off
 
   await app.waitForQuantity('On hand', 0);
   await app.captureScreenshots('dev-panel-scan');
+});
+
+test('production output is labelled before it is reported, and again from its work order', async () => {
+  const {releaseBom, releaseWorkOrder} = createProductionFixtures(manager);
+  const pump = await fixtures.createItem({tracking: 'serial'});
+  await releaseBom(pump, [[await fixtures.createItem(), 1]]);
+  const order = await releaseWorkOrder(pump, 2);
+  const app = await openApp('production');
+
+  async function assertSerialsPrinted() {
+    await app.pressButton('Print labels');
+    await app.pressButton('Print');
+    const labels = await printer.takeLabels(2);
+    assert.deepEqual(labels.map(({zpl}) => /WO-\d+-\d+/.exec(zpl)[0]).sort(), [
+      `${order.number}-001`,
+      `${order.number}-002`,
+    ]);
+  }
+
+  await app.scanCodes(order.number);
+  await app.pressButton('Report output');
+  await app.pressButton('Assign serial numbers');
+  await app.pressButton('Assign');
+  await assertSerialsPrinted();
+  await app.pressButton('Report');
+  await app.pressButton('Output labels');
+  await assertSerialsPrinted();
 });

@@ -12,14 +12,17 @@ import LineLabelsButton from './LineLabelsButton.jsx';
 export default function NewStockScreen({route}) {
   const {t} = useTranslation('labels');
   const {state, warehouse} = useWarehouse();
-  const orderId = route.params?.orderId;
+  const {orderId, workOrderId} = route.params ?? {};
   const orderReceipts = usePagedList(orderId && '/stock-txns', {
     params: {type: 'receipt', refId: orderId},
   });
   const deviceTransactions = useSelector(
     reduxState => reduxState.printJobs.newStock,
   ).filter(
-    ({warehouseId, lines}) => warehouseId === warehouse.id && lines.length > 0,
+    ({warehouseId, refId, lines}) =>
+      warehouseId === warehouse.id &&
+      lines.length > 0 &&
+      (!workOrderId || refId === workOrderId),
   );
 
   function renderTransaction(transaction) {

@@ -3,6 +3,7 @@ import CartonLabelButton from './CartonLabelButton.jsx';
 import LineLabelsButton from './LineLabelsButton.jsx';
 import NewStockLink from './NewStockLink.jsx';
 import NewStockScreen from './NewStockScreen.jsx';
+import OutputLabelsLink from './OutputLabelsLink.jsx';
 import PrinterChip from './PrinterChip.jsx';
 import PrinterSection from './PrinterSection.jsx';
 import PrintJobsScreen from './PrintJobsScreen.jsx';
@@ -23,5 +24,6 @@ export default {
   cartonActions: [{component: CartonLabelButton, permission}],
   newStockActions: [{component: LineLabelsButton, permission}],
   receiveActions: [{component: NewStockLink, permission}],
+  workOrderActions: [{component: OutputLabelsLink, permission}],
   purchaseOrderActions: [{component: NewStockLink, permission: 'manage'}],
 };

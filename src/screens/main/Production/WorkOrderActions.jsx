@@ -2,6 +2,7 @@ import {WORK_ORDER_ACTIONS} from '@aisleworks/domain/production/workOrders.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
+import ModuleSlot from '../../../components/ModuleSlot.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import useSession from '../../../hooks/useSession.js';
 import useWrite from '../../../hooks/useWrite.js';
@@ -30,6 +31,7 @@ export default function WorkOrderActions({order}) {
           onPress={() => navigation.navigate('ReturnComponents', {id})}
         />
       )}
+      <ModuleSlot name="workOrderActions" order={order} />
       {isAllowed('edit') && (
         <AppButton
           isCompact

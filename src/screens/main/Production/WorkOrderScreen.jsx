@@ -5,6 +5,7 @@ import AppButton from '../../../components/AppButton.jsx';
 import CardList from '../../../components/CardList.jsx';
 import Notice from '../../../components/Notice.jsx';
 import QueryStatus from '../../../components/QueryStatus.jsx';
+import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
 import useResource from '../../../hooks/useResource.js';
@@ -82,10 +83,11 @@ function WorkOrder({order, serverOrder}) {
         records={rows}
         getKey={row => row.itemId}
         renderRecord={row => <ComponentCard row={row} isClosed={isClosed} />}
-        footer={<WorkOrderActions order={order} />}
         header={
           <>
+            <UndecidedWorkNotice refId={order.id} />
             <WorkOrderSummary order={order} serverOrder={serverOrder} />
+            <WorkOrderActions order={order} />
             <SectionTitle>{t('components')}</SectionTitle>
             {rows.length === 0 && (
               <Notice tone="warning" message={t('needsBom')} />
