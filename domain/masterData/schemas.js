@@ -37,6 +37,7 @@ export const warehouseInputSchema = z.object({
     isTimeZone,
     'Enter a time zone, such as Europe/Berlin.',
   ),
+  address: contactShape.address,
 });
 
 export const userInputSchema = z.object({

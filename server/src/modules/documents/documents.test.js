@@ -151,6 +151,23 @@ test('e-mailing a draft quote sends its PDF to the customer and marks it sent', 
   assert.equal(attachments[0].content.toString('latin1', 0, 5), '%PDF-');
 });
 
+test("a purchase order is delivered to its warehouse's address", async () => {
+  const warehouse = await manager.post('/warehouses', {
+    name: 'South depot',
+    timeZone: 'UTC',
+    address: {name: 'Dock 2', line1: '9 Mill Road', city: 'Ames'},
+  });
+  const order = await manager.post('/purchase-orders', {
+    warehouseId: warehouse.id,
+    supplierId: (await fixtures.createSupplier()).id,
+    lines: [{itemId: item.id, qtyOrdered: 1}],
+  });
+  assert.deepEqual((await readDocument('purchaseOrder', order)).addresses[1], {
+    label: 'Deliver to',
+    lines: ['South depot', 'Dock 2', '9 Mill Road', 'Ames'],
+  });
+});
+
 test('e-mailing a draft purchase order needs an address and opens the order', async () => {
   const order = await manager.post('/purchase-orders', {
     supplierId: (await fixtures.createSupplier()).id,

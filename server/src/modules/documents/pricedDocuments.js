@@ -75,11 +75,17 @@ export async function buildPurchaseOrderDocument(context, order) {
   }));
   return {
     title: 'Purchase order',
-    addresses: [buildAddress('Supplier', name, address)],
+    addresses: [
+      buildAddress('Supplier', name, address),
+      buildAddress(
+        'Deliver to',
+        context.warehouse.name,
+        context.warehouse.address,
+      ),
+    ],
     details: [
       ['Status', PRINTED_STATUSES[order.status]],
       ['Order date', formatWarehouseDate(context, order.createdAt)],
-      ['Deliver to', context.warehouse.name],
     ],
     ...buildPricedLines(context, lines),
     note: order.note,

@@ -4,7 +4,8 @@ export const warehouseRepository = new Repository({
   collection: 'warehouses',
   table: 'warehouses',
   label: 'warehouse',
-  columns: ['name', 'timeZone'],
+  columns: ['name', 'timeZone', 'address'],
+  columnTypes: {address: 'json'},
   searchColumns: ['name'],
   sortColumn: 'name',
 });

@@ -2,9 +2,11 @@ import {warehouseInputSchema} from '@aisleworks/domain/masterData/schemas.js';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import AppButton from '../../../components/AppButton.jsx';
+import AddressFields from '../../../components/form/AddressFields.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
 import useSession from '../../../hooks/useSession.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {selectWarehouse} from '../../../redux/authSlice.js';
@@ -28,6 +30,8 @@ export default function WarehouseFormScreen({route}) {
         <>
           <TextField name="name" label={t('common:fields.name')} />
           <TimeZoneField />
+          <SectionTitle>{t('warehouses.deliveryAddress')}</SectionTitle>
+          <AddressFields name="address" />
           {record && (
             <RecordActions
               url="/warehouses"
