@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import useConfirm from '../../hooks/useConfirm.js';
-import useWrite from '../../hooks/useWrite.js';
 import AppButton from '../AppButton.jsx';
 import ButtonRow from '../ButtonRow.jsx';
+import WriteButton from '../WriteButton.jsx';
 
 /** A record's "Change history" button and, with `deleteMessage`, its Delete or Restore button. */
 export default function RecordActions({
@@ -16,38 +15,7 @@ export default function RecordActions({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const {runWrite} = useWrite();
   const recordUrl = `${url}/${record.id}`;
-
-  async function deleteRecord() {
-    if (
-      await confirm({
-        title: t('record.deleteTitle', {name}),
-        message: deleteMessage,
-        confirmLabel: t('delete'),
-        isDestructive: true,
-      })
-    ) {
-      runWrite(
-        {method: 'DELETE', url: recordUrl},
-        {
-          successMessage: t('record.deleted', {name}),
-          onSuccess: onDeleted ?? (() => navigation.goBack()),
-        },
-      );
-    }
-  }
-
-  function restoreRecord() {
-    runWrite(
-      {url: `${recordUrl}/restore`},
-      {
-        successMessage: t('record.restored', {name}),
-        onSuccess: () => navigation.goBack(),
-      },
-    );
-  }
 
   return (
     <ButtonRow>
@@ -66,21 +34,29 @@ export default function RecordActions({
         }
       />
       {deleteMessage && !record.deleted ? (
-        <AppButton
+        <WriteButton
           isCompact
           variant="danger"
           icon="delete-outline"
           label={t('delete')}
-          onPress={deleteRecord}
+          request={{method: 'DELETE', url: recordUrl}}
+          question={{
+            title: t('record.deleteTitle', {name}),
+            message: deleteMessage,
+          }}
+          successMessage={t('record.deleted', {name})}
+          onSuccess={onDeleted ?? (() => navigation.goBack())}
         />
       ) : null}
       {deleteMessage && record.deleted ? (
-        <AppButton
+        <WriteButton
           isCompact
           variant="outline"
           icon="restore"
           label={t('record.restore')}
-          onPress={restoreRecord}
+          request={{url: `${recordUrl}/restore`}}
+          successMessage={t('record.restored', {name})}
+          onSuccess={() => navigation.goBack()}
         />
       ) : null}
     </ButtonRow>

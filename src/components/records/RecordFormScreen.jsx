@@ -9,17 +9,22 @@ function RecordForm({
   record,
   schema,
   defaultValues,
+  detailScreen,
   onSaved,
   footer,
   children,
 }) {
   const navigation = useNavigation();
+  const leaveForm = ({id}) =>
+    detailScreen && !record
+      ? navigation.replace(detailScreen, {id})
+      : navigation.goBack();
   const form = useRecordForm({
     url,
     record,
     schema,
     initialValues: record ?? defaultValues,
-    onSaved: onSaved ?? (() => navigation.goBack()),
+    onSaved: onSaved ?? leaveForm,
   });
   return (
     <FormScreen form={form} title={title} footer={footer}>
@@ -30,8 +35,8 @@ function RecordForm({
 
 /**
  * Creates a record under `url` from `defaultValues`, or edits the record `id`. `children({form,
- * record})` renders the fields. After saving it calls `onSaved(record)`, by default going back.
- * `footer` is pinned beside the Save button.
+ * record})` renders the fields. After saving it calls `onSaved(record)`, which by default opens a new
+ * record in `detailScreen` or else goes back. `footer` is pinned beside the Save button.
  */
 export default function RecordFormScreen({id, ...props}) {
   return id ? (

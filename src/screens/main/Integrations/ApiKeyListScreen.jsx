@@ -1,36 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
 import Badge from '../../../components/Badge.jsx';
 import Card from '../../../components/Card.jsx';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
-import useConfirm from '../../../hooks/useConfirm.js';
-import useSession from '../../../hooks/useSession.js';
-import useWrite from '../../../hooks/useWrite.js';
+import WriteButton from '../../../components/WriteButton.jsx';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
 
 function ApiKeyCard({apiKey}) {
   const {t} = useTranslation('integrations');
-  const {isOnline} = useSession();
-  const confirm = useConfirm();
-  const {runWrite, isWriting} = useWrite();
   const {id, name, active, lastUsedAt} = apiKey;
-
-  async function revokeKey() {
-    if (
-      await confirm({
-        title: t('keys.revokeTitle', {name}),
-        message: t('keys.revokeMessage'),
-        confirmLabel: t('keys.revoke'),
-        isDestructive: true,
-      })
-    ) {
-      runWrite(
-        {url: `/api-keys/${id}/revoke`},
-        {successMessage: t('keys.revokedMessage', {name})},
-      );
-    }
-  }
 
   return (
     <Card
@@ -52,13 +30,16 @@ function ApiKeyCard({apiKey}) {
       }
       actions={
         active && (
-          <AppButton
+          <WriteButton
             isCompact
             variant="danger"
             label={t('keys.revoke')}
-            disabled={!isOnline}
-            isLoading={isWriting}
-            onPress={revokeKey}
+            request={{url: `/api-keys/${id}/revoke`}}
+            question={{
+              title: t('keys.revokeTitle', {name}),
+              message: t('keys.revokeMessage'),
+            }}
+            successMessage={t('keys.revokedMessage', {name})}
           />
         )
       }>

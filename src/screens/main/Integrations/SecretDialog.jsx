@@ -1,34 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
 import AppDialog from '../../../components/AppDialog.jsx';
 import AppText from '../../../components/AppText.jsx';
 import QueryStatus from '../../../components/QueryStatus.jsx';
-import useConfirm from '../../../hooks/useConfirm.js';
+import WriteButton from '../../../components/WriteButton.jsx';
 import useResource from '../../../hooks/useResource.js';
-import useWrite from '../../../hooks/useWrite.js';
 import CopyableText from './CopyableText.jsx';
 
 export default function SecretDialog({webhookUrl, onClose}) {
   const {t} = useTranslation('integrations');
-  const confirm = useConfirm();
-  const {runWrite, isWriting} = useWrite();
   const query = useResource(`${webhookUrl}/secret`);
-
-  async function rotateSecret() {
-    if (
-      await confirm({
-        title: t('webhooks.rotateTitle'),
-        message: t('webhooks.rotateMessage'),
-        confirmLabel: t('webhooks.rotate'),
-        isDestructive: true,
-      })
-    ) {
-      runWrite(
-        {url: `${webhookUrl}/rotate-secret`},
-        {successMessage: t('webhooks.rotated')},
-      );
-    }
-  }
 
   return (
     <AppDialog
@@ -36,12 +16,16 @@ export default function SecretDialog({webhookUrl, onClose}) {
       closeLabel={t('common:close')}
       onClose={onClose}
       actions={
-        <AppButton
+        <WriteButton
           isCompact
           variant="danger"
           label={t('webhooks.rotate')}
-          isLoading={isWriting}
-          onPress={rotateSecret}
+          request={{url: `${webhookUrl}/rotate-secret`}}
+          question={{
+            title: t('webhooks.rotateTitle'),
+            message: t('webhooks.rotateMessage'),
+          }}
+          successMessage={t('webhooks.rotated')}
         />
       }>
       <AppText>{t('webhooks.secretHint')}</AppText>

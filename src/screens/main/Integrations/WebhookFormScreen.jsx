@@ -49,11 +49,7 @@ export default function WebhookFormScreen({navigation, route}) {
       id={id}
       schema={webhookInputSchema}
       defaultValues={DEFAULT_VALUES}
-      onSaved={webhook =>
-        id
-          ? navigation.goBack()
-          : navigation.replace('Webhook', {id: webhook.id})
-      }>
+      detailScreen="Webhook">
       {({record}) => (
         <>
           <TextField name="name" label={t('common:fields.name')} />

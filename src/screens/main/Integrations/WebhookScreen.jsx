@@ -6,12 +6,13 @@ import AppButton from '../../../components/AppButton.jsx';
 import CardList from '../../../components/CardList.jsx';
 import FilterChips from '../../../components/FilterChips.jsx';
 import Notice from '../../../components/Notice.jsx';
+import EditButton from '../../../components/records/EditButton.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
+import WriteButton from '../../../components/WriteButton.jsx';
 import usePagedList from '../../../hooks/usePagedList.js';
-import useSession from '../../../hooks/useSession.js';
-import useWrite from '../../../hooks/useWrite.js';
+import {listStatusFilters} from '../../../utils/statusFilters.js';
 import DeliveryCard from './DeliveryCard.jsx';
 import SecretDialog from './SecretDialog.jsx';
 import WebhookCard from './WebhookCard.jsx';
@@ -19,17 +20,12 @@ import WebhookCard from './WebhookCard.jsx';
 function WebhookDetails({webhook, url}) {
   const {t} = useTranslation('integrations');
   const navigation = useNavigation();
-  const {isOnline} = useSession();
-  const {runWrite, isWriting} = useWrite();
   const [status, setStatus] = useState();
   const [isSecretOpen, setIsSecretOpen] = useState(false);
   const query = usePagedList(`${url}/deliveries`, {params: {status}});
   const statusOptions = [
     {label: t('common:all')},
-    ...DELIVERY_STATUSES.map(value => ({
-      value,
-      label: t(`common:status.${value}`),
-    })),
+    ...listStatusFilters(DELIVERY_STATUSES),
   ];
   return (
     <Screen
@@ -37,22 +33,11 @@ function WebhookDetails({webhook, url}) {
       title={webhook.name}
       footer={
         <>
-          <AppButton
-            variant="outline"
-            label={t('common:edit')}
-            disabled={!isOnline}
-            onPress={() => navigation.navigate('WebhookForm', {id: webhook.id})}
-          />
-          <AppButton
+          <EditButton screen="WebhookForm" id={webhook.id} />
+          <WriteButton
             label={t('webhooks.test')}
-            disabled={!isOnline}
-            isLoading={isWriting}
-            onPress={() =>
-              runWrite(
-                {url: `${url}/test`},
-                {onSuccess: () => setStatus(undefined)},
-              )
-            }
+            request={{url: `${url}/test`}}
+            onSuccess={() => setStatus(undefined)}
           />
         </>
       }>

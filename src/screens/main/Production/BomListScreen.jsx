@@ -6,6 +6,7 @@ import ItemChoiceDialog from '../../../components/scan/ItemChoiceDialog.jsx';
 import StatusBadge from '../../../components/StatusBadge.jsx';
 import useSession from '../../../hooks/useSession.js';
 import {joinDetails} from '../../../utils/format.js';
+import {listStatusFilters} from '../../../utils/statusFilters.js';
 
 export default function BomListScreen({navigation}) {
   const {t} = useTranslation('production');
@@ -39,11 +40,7 @@ export default function BomListScreen({navigation}) {
             label: t('common:record.active'),
             params: {status: 'draft,released'},
           },
-          ...['draft', 'obsolete'].map(status => ({
-            value: status,
-            label: t(`common:status.${status}`),
-            params: {status},
-          })),
+          ...listStatusFilters(['draft', 'obsolete']),
         ]}
         renderRecord={renderBom}
         createAction={

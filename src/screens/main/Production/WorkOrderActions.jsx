@@ -3,16 +3,16 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
+import WriteButton from '../../../components/WriteButton.jsx';
 import useSession from '../../../hooks/useSession.js';
-import useWrite from '../../../hooks/useWrite.js';
 import BomButton from './BomButton.jsx';
 
 export default function WorkOrderActions({order}) {
   const {t} = useTranslation('production');
   const navigation = useNavigation();
-  const {isPermitted, isOnline} = useSession();
-  const {runWrite, isWriting} = useWrite();
+  const {isPermitted} = useSession();
   const {id, number} = order;
   const isAllowed = action =>
     isPermitted('manage') && WORK_ORDER_ACTIONS[action].includes(order.status);
@@ -33,30 +33,17 @@ export default function WorkOrderActions({order}) {
       )}
       <ModuleSlot name="workOrderActions" order={order} />
       {isAllowed('edit') && (
-        <AppButton
-          isCompact
-          variant="outline"
-          icon="pencil-outline"
-          label={t('common:edit')}
-          disabled={!isOnline}
-          onPress={() => navigation.navigate('WorkOrderForm', {id})}
-        />
+        <EditButton isCompact screen="WorkOrderForm" id={id} />
       )}
       <BomButton item={{id: order.itemId}} revisionId={order.bomRevisionId} />
       {isAllowed('unrelease') && (
-        <AppButton
+        <WriteButton
           isCompact
           variant="outline"
           icon="undo"
           label={t('unrelease')}
-          disabled={!isOnline}
-          isLoading={isWriting}
-          onPress={() =>
-            runWrite(
-              {url: `/work-orders/${id}/unrelease`},
-              {successMessage: t('unreleased', {number})},
-            )
-          }
+          request={{url: `/work-orders/${id}/unrelease`}}
+          successMessage={t('unreleased', {number})}
         />
       )}
     </RecordActions>

@@ -12,7 +12,7 @@ import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
 
-export default function WorkOrderFormScreen({navigation, route}) {
+export default function WorkOrderFormScreen({route}) {
   const {t} = useTranslation('production');
   const {state} = useWarehouse();
   const {id, itemId} = route.params ?? {};
@@ -30,11 +30,7 @@ export default function WorkOrderFormScreen({navigation, route}) {
       id={id}
       schema={workOrderInputSchema}
       defaultValues={{itemId, qtyPlanned: 1}}
-      onSaved={
-        id
-          ? undefined
-          : order => navigation.replace('WorkOrder', {id: order.id})
-      }>
+      detailScreen="WorkOrder">
       {({record}) => (
         <>
           <SelectField

@@ -11,6 +11,7 @@ import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
 import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
 import useSession from '../../../hooks/useSession.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
+import {listStatusFilters} from '../../../utils/statusFilters.js';
 import WorkOrderCard from './WorkOrderCard.jsx';
 
 export function listOpenWorkOrders(state) {
@@ -27,11 +28,7 @@ function listFilters(t, today) {
       label: t('late'),
       params: {status: 'open', dueBefore: today},
     },
-    ...['open', ...WORK_ORDER_STATUSES].map(status => ({
-      value: status,
-      label: t(`common:status.${status}`),
-      params: {status},
-    })),
+    ...listStatusFilters(['open', ...WORK_ORDER_STATUSES]),
   ];
 }
 

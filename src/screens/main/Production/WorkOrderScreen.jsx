@@ -8,10 +8,10 @@ import QueryStatus from '../../../components/QueryStatus.jsx';
 import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
+import WriteButton from '../../../components/WriteButton.jsx';
 import useResource from '../../../hooks/useResource.js';
 import useSession from '../../../hooks/useSession.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
-import useWrite from '../../../hooks/useWrite.js';
 import ComponentCard from './ComponentCard.jsx';
 import {getLineItem} from './getLineItem.js';
 import useComponentRows from './useComponentRows.js';
@@ -20,19 +20,12 @@ import WorkOrderSummary from './WorkOrderSummary.jsx';
 
 function ReleaseButton({order: {id, number, components}}) {
   const {t} = useTranslation('production');
-  const {isOnline} = useSession();
-  const {runWrite, isWriting} = useWrite();
   return (
-    <AppButton
+    <WriteButton
       label={t('release')}
-      disabled={!isOnline || components.length === 0}
-      isLoading={isWriting}
-      onPress={() =>
-        runWrite(
-          {url: `/work-orders/${id}/release`},
-          {successMessage: t('released', {number})},
-        )
-      }
+      disabled={components.length === 0}
+      request={{url: `/work-orders/${id}/release`}}
+      successMessage={t('released', {number})}
     />
   );
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import PdfButton from '../../../components/PdfButton.jsx';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
 import useWarehouse from '../../../hooks/useWarehouse.js';
+import {listStatusFilters} from '../../../utils/statusFilters.js';
 import NewPurchaseOrderButton from './NewPurchaseOrderButton.jsx';
 import PurchaseOrderCard from './PurchaseOrderCard.jsx';
 
@@ -17,11 +18,7 @@ export default function PurchaseOrderListScreen({navigation, route}) {
       label: t('late'),
       params: {status: 'open', dueBefore: today},
     },
-    ...PURCHASE_ORDER_STATUSES.map(status => ({
-      value: status,
-      label: t(`common:status.${status}`),
-      params: {status},
-    })),
+    ...listStatusFilters(PURCHASE_ORDER_STATUSES),
   ];
   return (
     <RecordListScreen

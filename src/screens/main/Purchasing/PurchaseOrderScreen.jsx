@@ -11,14 +11,13 @@ import Card from '../../../components/Card.jsx';
 import CardList from '../../../components/CardList.jsx';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
-import useConfirm from '../../../hooks/useConfirm.js';
-import useSession from '../../../hooks/useSession.js';
+import WriteButton from '../../../components/WriteButton.jsx';
 import useWarehouse from '../../../hooks/useWarehouse.js';
-import useWrite from '../../../hooks/useWrite.js';
 import {formatMoney, formatQty, joinDetails} from '../../../utils/format.js';
 import PurchaseOrderCard from './PurchaseOrderCard.jsx';
 import PurchaseProgress from './PurchaseProgress.jsx';
@@ -32,52 +31,35 @@ function allowsAction(order, action) {
 function StatusButtons({order}) {
   const {t} = useTranslation('purchasing');
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const {isOnline} = useSession();
-  const {runWrite, isWriting} = useWrite();
   const {id, number} = order;
-  const runAction = action =>
-    runWrite(
-      {url: `${COLLECTION_URL}/${id}/${action}`},
-      {successMessage: t(`${action}.done`, {number})},
-    );
+  const {qtyRemaining} = sumPurchaseQuantities(order.lines);
+  const closeKey = qtyRemaining > 0 ? 'closeShort' : 'close';
 
-  async function closeOrder() {
-    const {qtyRemaining} = sumPurchaseQuantities(order.lines);
-    const key = qtyRemaining > 0 ? 'closeShort' : 'close';
-    const question = {
-      title: t(`${key}.title`, {number}),
-      message: t(`${key}.message`, {
-        count: qtyRemaining,
-        qty: formatQty(qtyRemaining),
-      }),
-      confirmLabel: t(`${key}.action`),
-      isDestructive: qtyRemaining > 0,
-    };
-    if (await confirm(question)) {
-      runAction('close');
-    }
-  }
+  const renderAction = (action, props) =>
+    allowsAction(order, action) && (
+      <WriteButton
+        label={t(`${action}.action`)}
+        request={{url: `${COLLECTION_URL}/${id}/${action}`}}
+        successMessage={t(`${action}.done`, {number})}
+        {...props}
+      />
+    );
 
   return (
     <>
-      {allowsAction(order, 'close') && (
-        <AppButton
-          variant="outline"
-          label={t('close.action')}
-          disabled={!isOnline}
-          isLoading={isWriting}
-          onPress={closeOrder}
-        />
-      )}
-      {allowsAction(order, 'open') && (
-        <AppButton
-          label={t('open.action')}
-          disabled={!isOnline}
-          isLoading={isWriting}
-          onPress={() => runAction('open')}
-        />
-      )}
+      {renderAction('close', {
+        variant: 'outline',
+        question: {
+          title: t(`${closeKey}.title`, {number}),
+          message: t(`${closeKey}.message`, {
+            count: qtyRemaining,
+            qty: formatQty(qtyRemaining),
+          }),
+          confirmLabel: t(`${closeKey}.action`),
+          isDestructive: qtyRemaining > 0,
+        },
+      })}
+      {renderAction('open')}
       {OPEN_PURCHASE_ORDER_STATUSES.includes(order.status) && (
         <AppButton
           label={t('receive')}
@@ -91,7 +73,6 @@ function StatusButtons({order}) {
 function PurchaseOrderDetail({order}) {
   const {t} = useTranslation('purchasing');
   const navigation = useNavigation();
-  const {isOnline} = useSession();
   const {currency} = useWarehouse().company;
 
   const renderLine = line => (
@@ -132,15 +113,10 @@ function PurchaseOrderDetail({order}) {
                 allowsAction(order, 'delete') && t('deleteMessage')
               }>
               {allowsAction(order, 'edit') && (
-                <AppButton
+                <EditButton
                   isCompact
-                  variant="outline"
-                  icon="pencil-outline"
-                  label={t('common:edit')}
-                  disabled={!isOnline}
-                  onPress={() =>
-                    navigation.navigate('PurchaseOrderForm', {id: order.id})
-                  }
+                  screen="PurchaseOrderForm"
+                  id={order.id}
                 />
               )}
               <ModuleSlot name="purchaseOrderActions" order={order} />

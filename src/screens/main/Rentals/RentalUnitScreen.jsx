@@ -9,11 +9,10 @@ import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.js
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
-import useConfirm from '../../../hooks/useConfirm.js';
+import WriteButton from '../../../components/WriteButton.jsx';
 import usePagedList from '../../../hooks/usePagedList.js';
 import useScanNavigation from '../../../hooks/useScanNavigation.js';
 import useSession from '../../../hooks/useSession.js';
-import useWrite from '../../../hooks/useWrite.js';
 import {formatDate} from '../../../utils/format.js';
 import LotHistoryCard from '../Lots/LotHistoryCard.jsx';
 import HandoverButton from './HandoverButton.jsx';
@@ -34,31 +33,11 @@ const OFFLINE_ACTIONS = ['checkOut', 'checkIn'];
 function RentalUnit({unit}) {
   const {t} = useTranslation('rentals');
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const {isOnline} = useSession();
-  const {runWrite, isWriting} = useWrite();
   const scan = useScanNavigation();
   const historyQuery = usePagedList(`${getUnitUrl(unit)}/history`);
   const [openAction, setOpenAction] = useState(null);
   const footerActions = ACTIONS_BY_STATE[unit.state];
-
-  async function confirmRemoval() {
-    const question = {
-      title: t('remove.title', {serial: unit.serial}),
-      message: t('remove.message'),
-      confirmLabel: t('common:remove'),
-      isDestructive: true,
-    };
-    if (await confirm(question)) {
-      runWrite(
-        {method: 'DELETE', url: getUnitUrl(unit)},
-        {
-          successMessage: t('remove.confirmed', {serial: unit.serial}),
-          onSuccess: () => navigation.goBack(),
-        },
-      );
-    }
-  }
 
   const cardActions = (
     <>
@@ -72,13 +51,19 @@ function RentalUnit({unit}) {
       {isUnitOut(unit) ? (
         <HandoverButton checkoutId={unit.checkoutId} />
       ) : (
-        <AppButton
+        <WriteButton
           isCompact
           variant="outline"
           label={t('remove.button')}
-          disabled={!isOnline}
-          isLoading={isWriting}
-          onPress={confirmRemoval}
+          request={{method: 'DELETE', url: getUnitUrl(unit)}}
+          question={{
+            title: t('remove.title', {serial: unit.serial}),
+            message: t('remove.message'),
+            confirmLabel: t('common:remove'),
+            isDestructive: true,
+          }}
+          successMessage={t('remove.confirmed', {serial: unit.serial})}
+          onSuccess={() => navigation.goBack()}
         />
       )}
     </>

@@ -17,7 +17,7 @@ import {requirePrices} from './requirePrices.js';
 
 const schema = requirePrices(opportunityInputSchema, 'price');
 
-export default function OpportunityFormScreen({navigation, route}) {
+export default function OpportunityFormScreen({route}) {
   const {t} = useTranslation('sales');
   const {user, isPermitted} = useSession();
   const id = route.params?.id;
@@ -34,11 +34,7 @@ export default function OpportunityFormScreen({navigation, route}) {
         ownerId: user.id,
         ownerName: getUserName(user),
       }}
-      onSaved={
-        id
-          ? undefined
-          : saved => navigation.replace('Opportunity', {id: saved.id})
-      }>
+      detailScreen="Opportunity">
       {({form: {values}}) => (
         <>
           <TextField name="name" label={t('common:fields.name')} />

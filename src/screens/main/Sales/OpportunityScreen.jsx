@@ -2,19 +2,17 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v7 as createUuid} from 'uuid';
-import AppButton from '../../../components/AppButton.jsx';
 import CardList from '../../../components/CardList.jsx';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import Notice from '../../../components/Notice.jsx';
+import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
+import WriteButton from '../../../components/WriteButton.jsx';
 import useResource from '../../../hooks/useResource.js';
-import useSession from '../../../hooks/useSession.js';
-import useWrite from '../../../hooks/useWrite.js';
 import {joinDetails} from '../../../utils/format.js';
-import EditButton from './EditButton.jsx';
 import LineCard from './LineCard.jsx';
 import LinkRow from './LinkRow.jsx';
 import OpportunityCard from './OpportunityCard.jsx';
@@ -22,25 +20,15 @@ import OpportunityCard from './OpportunityCard.jsx';
 function OpportunityDetail({opportunity}) {
   const {t} = useTranslation('sales');
   const navigation = useNavigation();
-  const {isOnline} = useSession();
-  const {runWrite, isWriting} = useWrite();
   const {id, name, lines} = opportunity;
   const quotes = useResource('/quotes', {params: {opportunityId: id}}).data
     ?.data;
   // The id makes a retry after a lost response open the quote instead of creating a second one.
   const [quoteId, setQuoteId] = useState(createUuid);
 
-  function createQuote() {
-    runWrite(
-      {url: `/opportunities/${id}/quote`, data: {id: quoteId}},
-      {
-        successMessage: t('opportunity.quoteCreated'),
-        onSuccess(quote) {
-          setQuoteId(createUuid());
-          navigation.push('Quote', {id: quote.id});
-        },
-      },
-    );
+  function openQuote(quote) {
+    setQuoteId(createUuid());
+    navigation.push('Quote', {id: quote.id});
   }
 
   return (
@@ -50,11 +38,12 @@ function OpportunityDetail({opportunity}) {
       footer={
         <>
           <EditButton screen="OpportunityForm" id={id} />
-          <AppButton
+          <WriteButton
             label={t('opportunity.createQuote')}
-            disabled={!isOnline || lines.length === 0}
-            isLoading={isWriting}
-            onPress={createQuote}
+            disabled={lines.length === 0}
+            request={{url: `/opportunities/${id}/quote`, data: {id: quoteId}}}
+            successMessage={t('opportunity.quoteCreated')}
+            onSuccess={openQuote}
           />
         </>
       }>
@@ -91,9 +80,7 @@ function OpportunityDetail({opportunity}) {
               record={opportunity}
               name={name}
               deleteMessage={
-                isOnline &&
-                quotes?.length === 0 &&
-                t('opportunity.deleteMessage')
+                quotes?.length === 0 && t('opportunity.deleteMessage')
               }
             />
             <SectionTitle>{t('opportunity.products')}</SectionTitle>

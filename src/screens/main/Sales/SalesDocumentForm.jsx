@@ -1,5 +1,4 @@
 import {getMaxDiscountPct} from '@aisleworks/domain/sales/discount.js';
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AddressFields from '../../../components/form/AddressFields.jsx';
 import DateField from '../../../components/form/DateField.jsx';
@@ -14,28 +13,19 @@ import PricedLinesField, {LiveTotal} from './PricedLinesField.jsx';
 
 const DEFAULT_VALUES = {customerId: null, discountPct: 0, lines: []};
 
-/** The editor of a quote or a sales order. A new record opens in `detailScreen` once it is saved. */
+/** The editor of a quote or a sales order. */
 export default function SalesDocumentForm({
-  id,
-  detailScreen,
   dateField,
   linesProps,
   renderNotice,
   ...formProps
 }) {
   const {t} = useTranslation('sales');
-  const navigation = useNavigation();
   const {user} = useSession();
   return (
     <RecordFormScreen
-      id={id}
       defaultValues={DEFAULT_VALUES}
       footer={<LiveTotal />}
-      onSaved={
-        id
-          ? undefined
-          : saved => navigation.replace(detailScreen, {id: saved.id})
-      }
       {...formProps}>
       {({record}) => (
         <>

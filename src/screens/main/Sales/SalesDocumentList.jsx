@@ -9,6 +9,7 @@ import StageTrack from '../../../components/StageTrack.jsx';
 import StatusBadge from '../../../components/StatusBadge.jsx';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
+import {listStatusFilters} from '../../../utils/statusFilters.js';
 import useMoneyFormatter from './useMoneyFormatter.js';
 
 /**
@@ -62,11 +63,7 @@ export default function SalesDocumentList({
       filters={[
         {value: 'all', label: t('common:all')},
         ...extraFilters,
-        ...statuses.map(status => ({
-          value: status,
-          label: t(`common:status.${status}`),
-          params: {status},
-        })),
+        ...listStatusFilters(statuses),
       ]}
       renderRecord={renderCard}
       {...listProps}

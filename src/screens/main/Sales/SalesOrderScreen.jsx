@@ -2,24 +2,21 @@ import {getQtyToPick} from '@aisleworks/domain/fulfilment/pick.js';
 import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/sales/salesOrders.js';
 import {groupBy, keyBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
 import Card from '../../../components/Card.jsx';
 import CardList from '../../../components/CardList.jsx';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import ModuleSlot from '../../../components/ModuleSlot.jsx';
 import Notice from '../../../components/Notice.jsx';
 import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
 import StageTrack from '../../../components/StageTrack.jsx';
 import StatusBadge from '../../../components/StatusBadge.jsx';
-import useConfirm from '../../../hooks/useConfirm.js';
-import useSession from '../../../hooks/useSession.js';
-import useWrite from '../../../hooks/useWrite.js';
+import WriteButton from '../../../components/WriteButton.jsx';
 import {formatQty, formatTimestamp} from '../../../utils/format.js';
-import EditButton from './EditButton.jsx';
 import LineCard from './LineCard.jsx';
 import LinkRow from './LinkRow.jsx';
 import OrderStockCard, {TrackingText} from './OrderStockCard.jsx';
@@ -109,37 +106,21 @@ function OrderLineCard({line, status, allocations = []}) {
 
 function CancelOrderButton({order: {id, number, allocations}}) {
   const {t} = useTranslation('sales');
-  const confirm = useConfirm();
-  const {isOnline} = useSession();
-  const {runWrite, isWriting} = useWrite();
-
-  async function cancelOrder() {
-    const question = {
-      title: t('order.cancelTitle', {number}),
-      message: t(
-        allocations.length > 0
-          ? 'order.cancelPickedMessage'
-          : 'order.cancelMessage',
-      ),
-      confirmLabel: t('order.cancel'),
-      cancelLabel: t('order.keep'),
-      isDestructive: true,
-    };
-    if (await confirm(question)) {
-      runWrite(
-        {url: `/sales-orders/${id}/cancel`},
-        {successMessage: t('order.cancelled', {number})},
-      );
-    }
-  }
-
   return (
-    <AppButton
+    <WriteButton
       variant="danger"
       label={t('order.cancel')}
-      disabled={!isOnline}
-      isLoading={isWriting}
-      onPress={cancelOrder}
+      request={{url: `/sales-orders/${id}/cancel`}}
+      question={{
+        title: t('order.cancelTitle', {number}),
+        message: t(
+          allocations.length > 0
+            ? 'order.cancelPickedMessage'
+            : 'order.cancelMessage',
+        ),
+        cancelLabel: t('order.keep'),
+      }}
+      successMessage={t('order.cancelled', {number})}
     />
   );
 }

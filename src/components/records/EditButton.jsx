@@ -1,18 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import useSession from '../../../hooks/useSession.js';
+import useSession from '../../hooks/useSession.js';
+import AppButton from '../AppButton.jsx';
 
-export default function EditButton({screen, id, variant = 'outline'}) {
+/** Opens the form `screen` for the record `id`. */
+export default function EditButton({screen, id, ...buttonProps}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isOnline} = useSession();
   return (
     <AppButton
-      variant={variant}
+      variant="outline"
+      icon={buttonProps.isCompact ? 'pencil-outline' : undefined}
       label={t('edit')}
       disabled={!isOnline}
       onPress={() => navigation.navigate(screen, {id})}
+      {...buttonProps}
     />
   );
 }
