@@ -21,8 +21,8 @@ export async function createNameMatcher(
   const claimExternalId = report.createDuplicateCheck('external ID');
   const firstRowsByName = new Map();
 
-  function findByName(row, namesakes) {
-    const candidates = namesakes.filter(
+  function findByName(row, nameMatches) {
+    const candidates = nameMatches.filter(
       record =>
         !matchedIds.has(record.id) &&
         getScope(record) === getScope(row) &&
@@ -67,7 +67,7 @@ export async function createNameMatcher(
     const recordsByExternalId = new Map(
       identified.map(record => [record.externalId, record]),
     );
-    const findNamesakes = await loadNameIndex(
+    const findNameMatches = await loadNameIndex(
       context,
       repository,
       listValues(
@@ -81,7 +81,7 @@ export async function createNameMatcher(
       }
       const record =
         recordsByExternalId.get(row.externalId) ??
-        (row.name ? findByName(row, findNamesakes(row.name)) : undefined);
+        (row.name ? findByName(row, findNameMatches(row.name)) : undefined);
       if (record?.deleted) {
         report.skipRow(row, MESSAGES.deleted(record.name));
       }

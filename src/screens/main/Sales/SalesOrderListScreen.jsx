@@ -8,7 +8,7 @@ import DueDateText from '../../../components/DueDateText.jsx';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
 import SalesDocumentList from './SalesDocumentList.jsx';
-import {ORDER_STAGES} from './stages.js';
+import {SALES_ORDER_STAGES} from './stages.js';
 
 const UNSHIPPED_PARAMS = {status: UNSHIPPED_STATUSES.join()};
 
@@ -32,7 +32,7 @@ export default function SalesOrderListScreen({navigation}) {
       url="/sales-orders"
       detailScreen="SalesOrder"
       searchLabel={t('common:searchOrders')}
-      stages={ORDER_STAGES}
+      stages={SALES_ORDER_STAGES}
       statuses={SALES_ORDER_STATUSES}
       extraFilters={[
         {

@@ -20,7 +20,7 @@ import {formatQty, formatTimestamp} from '../../../utils/format.js';
 import LineCard from './LineCard.jsx';
 import LinkRow from './LinkRow.jsx';
 import OrderStockCard, {TrackingText} from './OrderStockCard.jsx';
-import {ORDER_STAGES} from './stages.js';
+import {SALES_ORDER_STAGES} from './stages.js';
 import TermsRows from './TermsRows.jsx';
 
 function OrderSummary({order}) {
@@ -33,7 +33,7 @@ function OrderSummary({order}) {
     <Card
       title={order.customerName}
       trailing={<StatusBadge status={order.status} />}>
-      <StageTrack stages={ORDER_STAGES} current={order.status} />
+      <StageTrack stages={SALES_ORDER_STAGES} current={order.status} />
       {isRemainderCancelled && (
         <Notice tone="warning" message={t('order.remainderCancelled')} />
       )}

@@ -2,4 +2,4 @@ import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/sales/quotes.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/sales/salesOrders.js';
 
 export const QUOTE_STAGES = [...OPEN_QUOTE_STATUSES, 'converted'];
-export const ORDER_STAGES = [...UNSHIPPED_STATUSES, 'shipped'];
+export const SALES_ORDER_STAGES = [...UNSHIPPED_STATUSES, 'shipped'];
