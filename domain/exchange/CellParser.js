@@ -1,3 +1,4 @@
+import {multiplyDecimals} from '../decimal.js';
 import {DATE_TYPE} from './dates.js';
 import {MESSAGES} from './messages.js';
 import {NUMBER_TYPE} from './numbers.js';
@@ -6,6 +7,8 @@ const LOCALIZED_TYPES = {number: NUMBER_TYPE, date: DATE_TYPE};
 const SPREADSHEET_PRECISION = 15;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+E\+?|E\+)\d\d$/i;
 const INTEGER_AS_DECIMAL = /^[1-9]\d{2,}\.0$/;
+const GROUPED_INTEGER = /^[1-9]\d{0,2}(,\d{3}){2,}$/;
+const UNROUNDED_QUOTIENT = /\.\d{9,}$/;
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTER = /[\x00\x1b]/;
@@ -18,7 +21,7 @@ export function normalizeText(text) {
 }
 
 function isDamagedCode(text) {
-  return SCIENTIFIC_NOTATION.test(text) || INTEGER_AS_DECIMAL.test(text);
+  return SCIENTIFIC_NOTATION.test(text) || INTEGER_AS_DECIMAL.test(text) || GROUPED_INTEGER.test(text);
 }
 
 /** Returns true when `text`, after any apostrophes, would be refused as damaged by a spreadsheet. */
@@ -75,7 +78,8 @@ export default class CellParser {
     // A formula's result carries binary noise that the spreadsheet does not display.
     const value = Number(cell.toPrecision(SPREADSHEET_PRECISION));
     if (type === 'number') {
-      row[column] = value;
+      // A formula such as =10/3 has more decimals than anyone would type.
+      row[column] = UNROUNDED_QUOTIENT.test(String(value)) ? multiplyDecimals(value, 1) : value;
     } else if (value >= 10 ** SPREADSHEET_PRECISION) {
       this.onError(row, column, MESSAGES.damagedCode(value.toExponential()));
     } else {

@@ -164,6 +164,18 @@ test('a workbook supplies numbers, numeric codes and dates', async () => {
   );
 });
 
+test('a quotient in a workbook is rounded, and a typed fifth decimal is refused', async () => {
+  const importCost = unitCost => importWorkbook('items', buildWorkbook([['sku', 'name', 'unitCost'], ['Q-1', 'Pin', unitCost]]));
+  assert.deepEqual(listErrorCells(await importCost(0.12345)), ['2:unitCost']);
+  await importCost(20 / 3);
+  assert.equal((await manager.get('/items?sku=Q-1')).data[0].unitCost, 6.6667);
+});
+
+test('a barcode with thousands separators is refused, also in a file with CR line ends', async () => {
+  const content = 'sku,name,barcode\rG-1,"Two\nlines",\rG-2,Belt,"5,012,345,678,900"';
+  assert.deepEqual(listErrorCells(await importCsv('items', [content])), ['3:barcode']);
+});
+
 test('files past the limits are refused, whatever sizes a workbook declares', async () => {
   assert.equal(
     (await importCsv('bins', Buffer.alloc(MAX_IMPORT_BYTES + 1))).status,

@@ -34,6 +34,12 @@ function findHeaderDelimiter(entity, text) {
   return maxBy(candidates, candidate => candidate.score).delimiter;
 }
 
+/** The CR of a CRLF is trimmed with the last cell, so LF and CRLF can be mixed. */
+function findNewline(content) {
+  const text = content.toString('utf8', 0, CHUNK_LENGTH);
+  return /^[^\r\n]*\r+[^\r\n]/.test(text) ? '\r' : '\n';
+}
+
 async function* generateChunks(content) {
   const decoder = new TextDecoder();
   for (let start = 0; start < content.length; start += CHUNK_LENGTH) {
@@ -58,8 +64,7 @@ export function readCsv(content, {entity, onRows}) {
   let delimiter = '';
   return new Promise((resolve, reject) => {
     Papa.parse(source, {
-      // The CR of a CRLF is trimmed with the last cell, so the two line ends can be mixed.
-      newline: content.includes('\n') ? '\n' : '\r',
+      newline: findNewline(content),
       delimiter: text => (delimiter = findHeaderDelimiter(entity, text)),
       chunk({data, errors}) {
         // An error in the unfinished last row may only be an effect of the chunk boundary.
