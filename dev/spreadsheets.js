@@ -19,27 +19,48 @@ function buildCell(value, reference) {
     : `<c r="${reference}" t="inlineStr"><is><t>${escape(value)}</t></is></c>`;
 }
 
-/** Returns an XLSX file of `rows`, whose at most 26 cells are strings, numbers or Dates. */
-export function buildWorkbook(rows) {
+function buildSheet(rows) {
   const rowElements = rows.map((values, rowIndex) => {
     const cells = values.map((value, index) =>
       buildCell(value, String.fromCharCode(65 + index) + (rowIndex + 1)),
     );
     return `<row r="${rowIndex + 1}">${cells.join('')}</row>`;
   });
+  return `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`;
+}
+
+/**
+ * Returns an XLSX file of `content`: rows, or an object of rows by sheet name. A row's at most 26 cells
+ * are strings, numbers or Dates.
+ */
+export function buildWorkbook(content) {
+  const sheets = Object.entries(
+    Array.isArray(content) ? {Sheet1: content} : content,
+  );
+  const sheetElements = sheets.map(
+    ([name], index) =>
+      `<sheet name="${escape(name)}" sheetId="${index + 1}" r:id="rId${index}"/>`,
+  );
+  const relationshipElements = sheets.map(
+    (sheet, index) =>
+      `<Relationship Id="rId${index}" Type="${RELATIONSHIPS}/worksheet" Target="sheet${index + 1}.xml"/>`,
+  );
   return Buffer.from(
     zipSync({
       'xl/workbook.xml': strToU8(
-        `<workbook xmlns:r="${RELATIONSHIPS}"><sheets><sheet name="Sheet1" sheetId="1" r:id="rId1"/></sheets></workbook>`,
+        `<workbook xmlns:r="${RELATIONSHIPS}"><sheets>${sheetElements.join('')}</sheets></workbook>`,
       ),
       'xl/_rels/workbook.xml.rels': strToU8(
-        `<Relationships><Relationship Id="rId1" Type="${RELATIONSHIPS}/worksheet" Target="sheet1.xml"/></Relationships>`,
+        `<Relationships>${relationshipElements.join('')}</Relationships>`,
       ),
       'xl/styles.xml': strToU8(
         '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
       ),
-      'xl/sheet1.xml': strToU8(
-        `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`,
+      ...Object.fromEntries(
+        sheets.map(([, rows], index) => [
+          `xl/sheet${index + 1}.xml`,
+          strToU8(buildSheet(rows)),
+        ]),
       ),
     }),
   );
@@ -69,8 +90,8 @@ export function createExchangeClient(client) {
         Array.isArray(content) ? content.join('\n') : content,
         query,
       ),
-    importWorkbook: (entity, content) =>
-      sendFile(XLSX_MEDIA_TYPE, entity, content),
+    importWorkbook: (entity, content, query) =>
+      sendFile(XLSX_MEDIA_TYPE, entity, content, query),
     exportFile,
     exportRows: async (name, query) =>
       Papa.parse(String(await exportFile(name, query)), {

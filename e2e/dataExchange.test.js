@@ -31,7 +31,7 @@ async function readDownload(app, startDownload) {
   return readText(await (await download).createReadStream());
 }
 
-test('a manager maps the columns of a workbook, previews it and imports it', async () => {
+test('a manager chooses the sheet and columns of a workbook, previews it and imports it', async () => {
   const app = await openApp('manager');
   await app.captureScreenshots('import-setup');
   await app.pressButton('Import from spreadsheets');
@@ -50,12 +50,20 @@ test('a manager maps the columns of a workbook, previews it and imports it', asy
   await app.waitForText('The file is not UTF-8 text');
   await app.captureScreenshots('import-file');
 
-  const workbook = buildWorkbook([
-    ['Artikel', 'Bezeichnung', 'Price', 'Colour'],
-    ['HINGE-40', 'Brass hinge 40 mm', 2.35, 'Gold'],
-    ['HINGE-60', 'Brass hinge 60 mm', 3.1, 'Gold'],
-  ]);
+  const workbook = buildWorkbook({
+    Discontinued: [
+      ['SKU', 'Name'],
+      ['HINGE-20', 'Brass hinge 20 mm'],
+    ],
+    Current: [
+      ['Artikel', 'Bezeichnung', 'Price', 'Colour'],
+      ['HINGE-40', 'Brass hinge 40 mm', 2.35, 'Gold'],
+      ['HINGE-60', 'Brass hinge 60 mm', 3.1, 'Gold'],
+    ],
+  });
   await chooseFile(app, 'Choose file', 'Parts list.xlsx', workbook);
+  await app.chooseOption('Sheet', 'Current');
+  await app.waitForText('Sheet “Current”');
   await app.chooseOption('SKU (required)', 'Artikel');
   await app.chooseOption('Name', 'Bezeichnung');
   await app.captureScreenshots('import-columns');

@@ -1,4 +1,4 @@
-import {mapValues, memoize, pickBy} from 'es-toolkit';
+import {mapValues, maxBy, memoize, pickBy} from 'es-toolkit';
 import {ENTITY_COLUMNS} from './entities.js';
 import {IMPORT_FORMATS} from './importFormats.js';
 import {MESSAGES} from './messages.js';
@@ -50,6 +50,23 @@ export function scoreHeader(entity, cells) {
   ).size;
   const hasKnownNames = knownCount > 1 || knownCount === keys.length;
   return (hasKnownNames ? knownCount * 10 : 0) + Math.min(keys.length, 3);
+}
+
+/** Returns the one of `sheets` (`[{name, rows}]`) that is named after `entity`, or else has the best header. */
+export function selectSheet(entity, sheets) {
+  const scoreSheet = ({rows}) =>
+    Math.max(
+      ...rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(cells =>
+        scoreHeader(
+          entity,
+          cells.map(cell => String(cell ?? '')),
+        ),
+      ),
+    );
+  return (
+    sheets.find(({name}) => getHeaderKey(name) === getHeaderKey(entity)) ??
+    maxBy(sheets, scoreSheet)
+  );
 }
 
 /** Returns a distinct name for each of the strings `cells`, or '' where the cell is empty. */

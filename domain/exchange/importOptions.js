@@ -14,6 +14,7 @@ export function getMediaType(fileName) {
 
 /** How to read a file, where its headers and values do not say. */
 export const importOptionsSchema = z.object({
+  sheet: z.string().optional(),
   mapping: z.record(z.string(), z.string().nullable()).optional(),
   decimalSeparator: z.enum(DECIMAL_SEPARATORS).nullish(),
   dateOrder: z.enum(DATE_ORDERS).nullish(),

@@ -56,6 +56,8 @@ export const MESSAGES = {
   notUtf8: 'The file is not UTF-8 text. Save it as “CSV UTF-8” or as XLSX.',
   unreadableWorkbook:
     'The file is not a readable XLSX workbook. Save it again as XLSX without a password, or as CSV UTF-8.',
+  missingSheet: name =>
+    `The workbook has no sheet ${quoteValue(name)} with data.`,
   emptyFile: 'The file is empty.',
   unbalancedQuote:
     'A quotation mark is not closed, or has text after it. Inside a quoted value, write it twice ("").',

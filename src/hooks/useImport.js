@@ -77,8 +77,10 @@ export default function useImport(entity) {
       if (file) {
         const outcome = await sendFile(file, {}, true);
         // A corrected file keeps the choices made for its predecessor.
-        const listNames = result =>
-          result?.layout.headers.map(({name}) => name);
+        const listNames = result => [
+          result?.layout.sheet,
+          result?.layout.headers.map(({name}) => name),
+        ];
         const hasSameHeaders = isEqual(
           listNames(outcome),
           listNames(state.outcome),
@@ -97,10 +99,10 @@ export default function useImport(entity) {
 
   async function runStep(step, options) {
     try {
-      const outcome = await sendFile(state.file, options, step === 'preview');
+      const outcome = await sendFile(state.file, options, step !== 'done');
       setState({
         ...state,
-        step: outcome.errors ? 'preview' : step,
+        step: outcome.errors && step === 'done' ? 'preview' : step,
         options,
         outcome,
       });
@@ -121,6 +123,7 @@ export default function useImport(entity) {
     progress:
       upload && (serverProgress?.phase ? serverProgress : clientProgress),
     chooseFile,
+    chooseSheet: sheet => runStep('columns', {sheet}),
     /** Without `options`, shows the dry run that was made when the file was chosen. */
     previewImport: options =>
       options ? runStep('preview', options) : goToStep('preview'),

@@ -55,6 +55,11 @@ function printResult(result, {dryRun}) {
   if (result.ignoredColumns.length > 0) {
     console.log(`Ignored columns: ${result.ignoredColumns.join(', ')}`);
   }
+  if (result.ignoredSheets) {
+    console.log(
+      `Sheet: ${result.sheet}. Ignored sheets: ${result.ignoredSheets.join(', ')}`,
+    );
+  }
   if (result.imageRowCount) {
     console.log(`Rows with only an image: ${result.imageRowCount}`);
   }
@@ -69,11 +74,12 @@ function printResult(result, {dryRun}) {
 export default {
   name: 'import',
   usage:
-    'ENTITY FILE [--dry-run] [--warehouse NAME] [--email MANAGER] [--map COLUMN=HEADER]... [--decimal-separator point|comma] [--date-order dayFirst|monthFirst]',
+    'ENTITY FILE [--dry-run] [--warehouse NAME] [--email MANAGER] [--sheet NAME] [--map COLUMN=HEADER]... [--decimal-separator point|comma] [--date-order dayFirst|monthFirst]',
   options: {
     'dry-run': {type: 'boolean'},
     warehouse: {type: 'string'},
     email: {type: 'string'},
+    sheet: {type: 'string'},
     map: {type: 'string', multiple: true, default: []},
     'decimal-separator': {type: 'string'},
     'date-order': {type: 'string'},
@@ -84,6 +90,7 @@ export default {
       entity: positionals[0],
       file: positionals[1],
       dryRun: values['dry-run'],
+      sheet: values.sheet,
       decimalSeparator: values['decimal-separator'],
       dateOrder: values['date-order'],
       mapping: Object.fromEntries(

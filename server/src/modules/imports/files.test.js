@@ -165,15 +165,53 @@ test('a workbook supplies numbers, numeric codes and dates', async () => {
 });
 
 test('a quotient in a workbook is rounded, and a typed fifth decimal is refused', async () => {
-  const importCost = unitCost => importWorkbook('items', buildWorkbook([['sku', 'name', 'unitCost'], ['Q-1', 'Pin', unitCost]]));
+  const importCost = unitCost =>
+    importWorkbook(
+      'items',
+      buildWorkbook([
+        ['sku', 'name', 'unitCost'],
+        ['Q-1', 'Pin', unitCost],
+      ]),
+    );
   assert.deepEqual(listErrorCells(await importCost(0.12345)), ['2:unitCost']);
   await importCost(20 / 3);
   assert.equal((await manager.get('/items?sku=Q-1')).data[0].unitCost, 6.6667);
 });
 
 test('a barcode with thousands separators is refused, also in a file with CR line ends', async () => {
-  const content = 'sku,name,barcode\rG-1,"Two\nlines",\rG-2,Belt,"5,012,345,678,900"';
-  assert.deepEqual(listErrorCells(await importCsv('items', [content])), ['3:barcode']);
+  const content =
+    'sku,name,barcode\rG-1,"Two\nlines",\rG-2,Belt,"5,012,345,678,900"';
+  assert.deepEqual(listErrorCells(await importCsv('items', [content])), [
+    '3:barcode',
+  ]);
+});
+
+test('a sheet is selected by name, by header or by option, and the others are listed', async () => {
+  const workbook = buildWorkbook({
+    Notes: [['Fill in the other sheets']],
+    Vendors: [['Name'], ['Sheet supplier']],
+    Customers: [['Name'], ['Sheet customer']],
+    Parts: [
+      ['SKU', 'Name'],
+      ['S-1', 'Shim'],
+    ],
+    Blank: [],
+  });
+  const customers = await importWorkbook('customers', workbook);
+  assert.deepEqual(
+    [customers.sheet, customers.ignoredSheets],
+    ['Customers', ['Notes', 'Vendors', 'Parts']],
+  );
+  assert.equal((await importWorkbook('items', workbook)).sheet, 'Parts');
+  await importWorkbook('suppliers', workbook, {sheet: 'Customers'});
+  assert.equal(
+    (await manager.get('/suppliers?search=Sheet')).data[0].name,
+    'Sheet customer',
+  );
+  assert.match(
+    (await importWorkbook('items', workbook, {sheet: 'Blank'})).error,
+    /no sheet “Blank”/,
+  );
 });
 
 test('files past the limits are refused, whatever sizes a workbook declares', async () => {

@@ -51,6 +51,8 @@ const resultSchema = z.object({
   imageRowCount: z.int().optional(),
   skippedRows: z.array(z.object({row: z.int(), reason: z.string()})),
   ignoredColumns: z.array(z.string()),
+  sheet: z.string().optional(),
+  ignoredSheets: z.array(z.string()).optional(),
   format: z.enum(Object.keys(IMPORT_FORMATS)).nullable(),
   layout: z
     .looseObject({

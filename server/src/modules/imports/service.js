@@ -52,6 +52,10 @@ async function runImport(db, user, {onProgress = () => {}, ...request}) {
       .map(header => header.name)
       .filter(name => !mappedHeaders.includes(name)),
     format: layout.format,
+    ...(layout.sheets && {
+      sheet: layout.sheet,
+      ignoredSheets: layout.sheets.filter(name => name !== layout.sheet),
+    }),
     ...(imageRowCount > 0 && {imageRowCount}),
     ...(includeLayout && {
       layout,

@@ -30,6 +30,7 @@ export default function ColumnsStep({entity, importer, ...screenProps}) {
   const form = useZodForm({
     schema: createCompleteOptionsSchema(entity),
     initialValues: {
+      sheet: outcome.layout.sheet,
       mapping: mapValues(
         columns,
         (column, name) => outcome.layout.mapping[name] ?? null,
@@ -80,6 +81,14 @@ export default function ColumnsStep({entity, importer, ...screenProps}) {
         />
       }>
       <FileCard file={file} layout={outcome.layout} />
+      {outcome.layout.sheets && (
+        <SelectField
+          name="sheet"
+          label={t('mapping.sheet')}
+          options={outcome.layout.sheets.map(value => ({value, label: value}))}
+          onChoose={({value}) => importer.chooseSheet(value)}
+        />
+      )}
       <SectionTitle>{t('mapping.question')}</SectionTitle>
       <FieldRow minWidth={FIELD_MIN_WIDTH}>
         {Object.entries(columns).map(renderColumn)}

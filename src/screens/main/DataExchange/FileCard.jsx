@@ -9,6 +9,7 @@ export default function FileCard({file, layout, children}) {
       title={file.name}
       subtitle={joinDetails(
         layout.format && t(`formats.${layout.format}`),
+        layout.sheet && t('file.sheet', {name: layout.sheet}),
         t('file.headerRow', {row: layout.headerRow}),
       )}>
       {children}

@@ -27,6 +27,10 @@ export default function OutcomeSummary({outcome}) {
         label={t('outcome.imageRows')}
         value={outcome.imageRowCount}
       />
+      <KeyValueRow
+        label={t('outcome.ignoredSheets')}
+        value={outcome.ignoredSheets?.join(', ')}
+      />
       {outcome.ignoredColumns.length > 0 && (
         <FieldFrame
           label={t('outcome.ignoredColumns', {

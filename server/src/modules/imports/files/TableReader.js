@@ -51,6 +51,11 @@ export default class TableReader {
     this.cellParser = new CellParser(options, report.addError.bind(report));
   }
 
+  /** The layout names the `sheet` and all `sheets` when there is a choice. */
+  setWorkbook(workbook) {
+    this.workbook = workbook.sheets.length > 1 ? workbook : null;
+  }
+
   addRows(cellRows) {
     for (const cells of cellRows) {
       if (this.layout) {
@@ -96,6 +101,7 @@ export default class TableReader {
     );
     this.format = IMPORT_FORMATS[formatName];
     this.layout = {
+      ...this.workbook,
       format: formatName,
       headerRow: this.rowNumber,
       mapping,

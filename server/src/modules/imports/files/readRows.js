@@ -58,6 +58,8 @@ export async function readRows({entity, content, mediaType, options}, report) {
   const readFile = mediaType === XLSX_MEDIA_TYPE ? readXlsx : readCsv;
   const delimiter = await readFile(content, {
     entity,
+    sheetName: options.sheet,
+    onWorkbook: workbook => reader.setWorkbook(workbook),
     onRows: rows => reader.addRows(rows),
   });
   reader.finishReading();

@@ -2,7 +2,6 @@ import {fork} from 'node:child_process';
 import {
   createFileError,
   createImportError,
-  MESSAGES,
 } from '@aisleworks/domain/exchange/messages.js';
 
 const PARSER_URL = new URL('./xlsxProcess.js', import.meta.url);
@@ -10,10 +9,11 @@ const PARSER_HEAP_MEGABYTES = 192;
 const PARSER_TIMEOUT_MS = 60_000;
 
 /**
- * Passes all rows of the workbook's first sheet to `onRows` in batches. The parser is synchronous and
- * allocates every cell up to the last used one, so it runs in a process with a bounded heap.
+ * Passes `{sheet, sheets}` to `onWorkbook`, then all rows of that sheet to `onRows` in batches. The
+ * sheet is `sheetName`, or else the best match for `entity`. The parser is synchronous and allocates
+ * every cell up to the last used one, so it runs in a process with a bounded heap.
  */
-export function readXlsx(content, {onRows}) {
+export function readXlsx(content, {entity, sheetName, onWorkbook, onRows}) {
   const parser = fork(PARSER_URL, {
     execArgv: [`--max-old-space-size=${PARSER_HEAP_MEGABYTES}`],
     serialization: 'advanced',
@@ -21,16 +21,19 @@ export function readXlsx(content, {onRows}) {
     timeout: PARSER_TIMEOUT_MS,
   });
   return new Promise((resolve, reject) => {
-    parser.on('message', ({rows, isUnreadable}) => {
+    parser.on('message', ({workbook, rows, error: fileError}) => {
       try {
-        if (isUnreadable) {
-          throw createFileError(MESSAGES.unreadableWorkbook);
+        if (fileError) {
+          throw createFileError(fileError);
         }
-        if (rows.length === 0) {
+        if (workbook) {
+          onWorkbook(workbook);
+        } else if (rows.length > 0) {
+          onRows(rows);
+        } else {
           resolve();
           return;
         }
-        onRows(rows);
         parser.send({});
       } catch (error) {
         reject(error);
@@ -38,6 +41,6 @@ export function readXlsx(content, {onRows}) {
     });
     parser.on('error', reject);
     parser.on('exit', () => reject(createImportError('WORKBOOK_TOO_LARGE')));
-    parser.send({content});
+    parser.send({content, entity, sheetName});
   }).finally(() => parser.kill());
 }

@@ -1,9 +1,11 @@
+import {selectSheet} from '@aisleworks/domain/exchange/columnMapping.js';
+import {MESSAGES} from '@aisleworks/domain/exchange/messages.js';
 import {MAX_IMPORT_BYTES} from '@aisleworks/domain/limits.js';
-import {readSheet} from 'read-excel-file/node';
+import readWorkbook from 'read-excel-file/node';
 import {Parse as ZipParser} from 'unzipper-esm';
 
-// The child process of readXlsx.js. The first message carries the workbook, and every message is
-// answered with the next rows. It exits when the workbook is too large.
+// The child process of readXlsx.js. The first message carries the workbook and is answered with its
+// sheets, every later one with the next rows. It exits when the workbook is too large.
 
 const ROWS_PER_MESSAGE = 2000;
 
@@ -31,14 +33,32 @@ function limitExpandedSize(content) {
 
 let rows;
 
-process.on('message', async ({content}) => {
+async function openSheet({content, entity, sheetName}) {
+  await limitExpandedSize(content);
+  // A chart sheet has no data.
+  const sheets = (await readWorkbook(content))
+    .filter(({data}) => data?.length > 0)
+    .map(({sheet, data}) => ({name: sheet, rows: data}));
+  const sheet = sheetName
+    ? sheets.find(({name}) => name === sheetName)
+    : selectSheet(entity, sheets);
+  if (!sheet) {
+    return {
+      error: sheetName ? MESSAGES.missingSheet(sheetName) : MESSAGES.emptyFile,
+    };
+  }
+  rows = sheet.rows;
+  return {workbook: {sheet: sheet.name, sheets: sheets.map(({name}) => name)}};
+}
+
+process.on('message', async message => {
   try {
-    if (content) {
-      await limitExpandedSize(content);
-      rows = await readSheet(content);
-    }
-    process.send({rows: rows.splice(0, ROWS_PER_MESSAGE)});
+    process.send(
+      message.content
+        ? await openSheet(message)
+        : {rows: rows.splice(0, ROWS_PER_MESSAGE)},
+    );
   } catch {
-    process.send({isUnreadable: true});
+    process.send({error: MESSAGES.unreadableWorkbook});
   }
 });
