@@ -1,4 +1,5 @@
 import {getDateInZone} from '@aisleworks/domain/dates.js';
+import {identity} from 'es-toolkit';
 import {
   createContext,
   useCallback,
@@ -10,8 +11,8 @@ import useServices from './useServices.js';
 
 export const WarehouseContext = createContext(null);
 
-/** Subscribes to the replica and the queue. Returns null until the replica is loaded. */
-export function useWarehouseSubscription() {
+/** Subscribes to `select(state)` of the replica and the queue, also on a screen that is not focused. */
+export function useWarehouseSelector(select) {
   const {store, replica, getWarehouseState} = useServices();
   const subscribe = useCallback(
     listener => {
@@ -23,9 +24,15 @@ export function useWarehouseSubscription() {
     },
     [store, replica],
   );
-  const state = useSyncExternalStore(subscribe, () =>
-    getWarehouseState(store.getState()),
-  );
+  return useSyncExternalStore(subscribe, () => {
+    const state = getWarehouseState(store.getState());
+    return state && select(state);
+  });
+}
+
+/** Returns the value of WarehouseContext, which is null until the replica is loaded. */
+export function useWarehouseSubscription() {
+  const state = useWarehouseSelector(identity);
   return useMemo(
     () =>
       state && {

@@ -1,6 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {Portal} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 import ConfirmProvider from '../components/ConfirmProvider.jsx';
@@ -16,6 +16,7 @@ import i18n from '../locales/i18n.js';
 import FirstSyncScreen from '../screens/auth/FirstSyncScreen.jsx';
 import SignInScreen from '../screens/auth/SignInScreen.jsx';
 import {colors} from '../utils/theme.js';
+import FocusedWarehouseProvider from './FocusedWarehouseProvider.jsx';
 import modules from './modules.js';
 
 const Stack = createNativeStackNavigator();
@@ -42,7 +43,7 @@ function renderScreenLayout({navigation, children}) {
   return (
     <ErrorBoundary
       onRecover={() => navigation.canGoBack() && navigation.goBack()}>
-      {children}
+      <FocusedWarehouseProvider>{children}</FocusedWarehouseProvider>
     </ErrorBoundary>
   );
 }
@@ -71,6 +72,8 @@ function MainStack({startsAtHome}) {
   );
 }
 
+const MemoizedMainStack = memo(MainStack);
+
 /** The token selects the signed-out or the signed-in screens, which need the warehouse's replica. */
 export default function RootNavigator() {
   const isSignedIn = useSelector(state => Boolean(state.auth.token));
@@ -88,7 +91,7 @@ export default function RootNavigator() {
         <Portal.Host key={isReady}>
           <ConfirmProvider>
             {isReady ? (
-              <MainStack startsAtHome={startsAtHome} />
+              <MemoizedMainStack startsAtHome={startsAtHome} />
             ) : (
               <EntryScreen />
             )}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import useWarehouse from '../../hooks/useWarehouse.js';
+import {useWarehouseSelector} from '../../hooks/useWarehouse.js';
 import EmptyState from '../EmptyState.jsx';
 import Screen from '../Screen.jsx';
 import OrphanedDraftNotice from './OrphanedDraftNotice.jsx';
@@ -9,7 +9,7 @@ import OrphanedDraftNotice from './OrphanedDraftNotice.jsx';
 export default function ReplicaRecordLoader({title, collection, id, children}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const record = useWarehouse().state.get(collection, id);
+  const record = useWarehouseSelector(state => state.get(collection, id));
   return record ? (
     children(record)
   ) : (
