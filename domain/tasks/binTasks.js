@@ -1,9 +1,11 @@
-import {sortBy} from 'es-toolkit';
+import {partition, sortBy} from 'es-toolkit';
 import {getLotId} from '../codes.js';
 import {assertManualBin, getSystemBin} from '../masterData/bins.js';
+import {memoizeByState} from '../state/memoizeByState.js';
 import {getBalanceQty} from '../stock/availability.js';
 import {createStockError} from '../stock/errors.js';
 import {createTaskError} from './errors.js';
+import {memoizeByDraft} from './memoizeByDraft.js';
 import {findOnlyLot, getRequiredBinId} from './scanTask.js';
 
 export function isLastScannedStock(draft, {itemId, lotOrSerial}) {
@@ -13,37 +15,52 @@ export function isLastScannedStock(draft, {itemId, lotOrSerial}) {
   );
 }
 
+const ROW_ORDER = [row => row.item.sku, row => row.key];
+
+function createRow(state, {itemId, lotOrSerial}, binQty) {
+  return {
+    key: getLotId({itemId, lotOrSerial}),
+    itemId,
+    lotOrSerial,
+    item: state.get('items', itemId),
+    binQty,
+  };
+}
+
+/** Sorted once, so that the sort after each scan finds the rows in order. */
+const listBalanceRows = memoizeByState((state, binId) =>
+  sortBy(
+    state
+      .find('balances', 'binId', binId)
+      .map(balance => createRow(state, balance, balance.qty))
+      .filter(row => row.item),
+    ROW_ORDER,
+  ),
+);
+
 /**
  * Returns one row per item and lot that is in the draft's bin or in the draft:
  * `{key, item, itemId, lotOrSerial, binQty, line}`. The last scanned lot and its item come first.
  */
-export function listBinRows({state, draft}) {
-  const rowsByKey = new Map();
-  function putRow({itemId, lotOrSerial}, fields) {
-    const key = getLotId({itemId, lotOrSerial});
-    const row = rowsByKey.get(key) ?? {
-      key,
-      itemId,
-      lotOrSerial,
-      item: state.get('items', itemId),
-      binQty: 0,
-    };
-    rowsByKey.set(key, {...row, ...fields});
-  }
-  state
-    .find('balances', 'binId', draft.binId)
-    .forEach(balance => putRow(balance, {binQty: balance.qty}));
-  draft.lines.forEach(line => putRow(line, {line}));
-  return sortBy(
-    [...rowsByKey.values()].filter(row => row.item),
-    [
-      row => row.itemId !== draft.lastItemId,
-      row => !isLastScannedStock(draft, row),
-      row => row.item.sku,
-      row => row.key,
-    ],
+export const listBinRows = memoizeByDraft(({state, draft}) => {
+  const rowsByKey = new Map(
+    listBalanceRows(state, draft.binId).map(row => [row.key, row]),
   );
-}
+  for (const line of draft.lines) {
+    const row = rowsByKey.get(getLotId(line)) ?? createRow(state, line, 0);
+    if (row.item) {
+      rowsByKey.set(row.key, {...row, line});
+    }
+  }
+  const [lastItemRows, otherRows] = partition(
+    sortBy([...rowsByKey.values()], ROW_ORDER),
+    row => row.itemId === draft.lastItemId,
+  );
+  return [
+    ...sortBy(lastItemRows, [row => !isLastScannedStock(draft, row)]),
+    ...otherRows,
+  ];
+});
 
 /** Returns the storage bins that already hold the draft's items, largest balance first. */
 export function suggestDestinationBins({state, draft}) {

@@ -1,32 +1,25 @@
 import {getQtyToPick} from '../fulfilment/pick.js';
 import {mergeLines} from '../stock/lines.js';
 import {createTaskError} from './errors.js';
+import {memoizeByDraft} from './memoizeByDraft.js';
 import {planPickSteps} from './pickPlan.js';
 import {findOnlyLot} from './scanTask.js';
 
 // Besides the common fields, a pick draft has `shortReasons` and `preferredBinIds`, both by item
 // id, and `selectedStepKey`.
 
-const plansByDraft = new WeakMap();
-
 /** Returns the remaining steps of the order; the first one is current. */
-export function listPickSteps(context) {
+export const listPickSteps = memoizeByDraft(context => {
   const {state, draft, refId} = context;
-  if (plansByDraft.get(draft)?.state !== state) {
-    const demands = state
-      .get('salesOrders', refId)
-      .lines.filter(line => !draft.shortReasons?.[line.itemId])
-      .map(line => ({itemId: line.itemId, qty: getQtyToPick(line)}));
-    plansByDraft.set(draft, {
-      state,
-      steps: planPickSteps(
-        context,
-        mergeLines(demands, line => line.itemId),
-      ),
-    });
-  }
-  return plansByDraft.get(draft).steps;
-}
+  const demands = state
+    .get('salesOrders', refId)
+    .lines.filter(line => !draft.shortReasons?.[line.itemId])
+    .map(line => ({itemId: line.itemId, qty: getQtyToPick(line)}));
+  return planPickSteps(
+    context,
+    mergeLines(demands, line => line.itemId),
+  );
+});
 
 function getCurrentStep(context) {
   const [step] = listPickSteps(context);

@@ -6,6 +6,7 @@ import {evaluateStockTransaction} from '../stock/evaluateStockTransaction.js';
 import {mergeLines} from '../stock/lines.js';
 import {parseStockTransaction} from '../stock/transactionTypes.js';
 import {createTaskError} from './errors.js';
+import {memoizeByDraft} from './memoizeByDraft.js';
 import {markTagsCounted, removeLineTags} from './tagReads.js';
 
 /*
@@ -55,9 +56,7 @@ export function findOnlyLot(stocks, item) {
     : undefined;
 }
 
-const evaluationsByDraft = new WeakMap();
-
-function runEvaluation(task, context) {
+const runEvaluation = memoizeByDraft((context, task) => {
   const {state, draft, warehouseId} = context;
   try {
     const transaction = parseStockTransaction({
@@ -72,21 +71,13 @@ function runEvaluation(task, context) {
     }
     throw error;
   }
-}
+});
 
 /** Returns the evaluation of the draft's transaction, cached per draft and state. */
 export function evaluateDraft(task, context) {
-  const {state, draft} = context;
-  if (draft.lines.length === 0) {
-    return {changes: []};
-  }
-  if (evaluationsByDraft.get(draft)?.state !== state) {
-    evaluationsByDraft.set(draft, {
-      state,
-      evaluation: runEvaluation(task, context),
-    });
-  }
-  return evaluationsByDraft.get(draft).evaluation;
+  return context.draft.lines.length === 0
+    ? {changes: []}
+    : runEvaluation(context, task);
 }
 
 function buildLine(

@@ -2,15 +2,17 @@ import {getLotId} from '../codes.js';
 import {listUnpackedStock, summarizeStock} from '../fulfilment/staging.js';
 import {createStockError} from '../stock/errors.js';
 import {assertManualBin} from '../masterData/bins.js';
+import {memoizeByDraft} from './memoizeByDraft.js';
 import {findOnlyLot} from './scanTask.js';
 
 /** Returns the order's unpacked stock that the draft has not taken yet. */
-export function listRemainingStagedStock({state, draft, refId}) {
-  return summarizeStock([
-    ...listUnpackedStock(state.get('salesOrders', refId)),
-    ...draft.lines.map(line => ({...line, qty: -line.qty})),
-  ]).filter(stock => stock.qty > 0);
-}
+export const listRemainingStagedStock = memoizeByDraft(
+  ({state, draft, refId}) =>
+    summarizeStock([
+      ...listUnpackedStock(state.get('salesOrders', refId)),
+      ...draft.lines.map(line => ({...line, qty: -line.qty})),
+    ]).filter(stock => stock.qty > 0),
+);
 
 /** Returns the allocation of the stock's lot, or else any allocation of its item. */
 function findAllocation({state, refId}, stock) {

@@ -1,8 +1,11 @@
 import {getStockRestriction} from '@aisleworks/domain/stock/availability.js';
-import {mergeLines} from '@aisleworks/domain/stock/lines.js';
-import {getDraftLineKey} from '@aisleworks/domain/tasks/scanTask.js';
+import {
+  addDraftLines,
+  getDraftLineKey,
+} from '@aisleworks/domain/tasks/scanTask.js';
 import {listRemainingStagedStock} from '@aisleworks/domain/tasks/stagingTasks.js';
-import {useState} from 'react';
+import {isEqual} from 'es-toolkit';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppButton from '../../../components/AppButton.jsx';
@@ -14,12 +17,32 @@ import SectionTitle from '../../../components/SectionTitle.jsx';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
+const StockCard = memo(
+  ({item, stock, line, toBinCode, restrictionCode, onEdit}) => {
+    const {t} = useTranslation('receive');
+    return (
+      <Card
+        title={item.name}
+        subtitle={joinDetails(
+          item.sku,
+          describeLot(item, stock),
+          toBinCode && t('into', {code: toBinCode}),
+        )}
+        trailing={formatQty(stock.qty)}
+        tone={line && 'success'}
+        onPress={() => onEdit({item, stock, line})}>
+        <RestrictionBadge code={restrictionCode} />
+      </Card>
+    );
+  },
+  isEqual,
+);
+
 /**
  * The staged stock that a pack or unpick has yet to scan, then the scanned lines. `labels` has the
  * section titles `remaining` and `scanned` and the button text `addAll`.
  */
 export default function StagedStockList({scan, labels, header, footer}) {
-  const {t} = useTranslation('fulfilment');
   const [edited, setEdited] = useState(null);
   const {task, context, draft} = scan;
   const {state, today} = context;
@@ -35,20 +58,12 @@ export default function StagedStockList({scan, labels, header, footer}) {
         ...stock,
         ...task.getLineFields(current, stock),
       }));
-      return {
-        ...current.draft,
-        prompt: null,
-        lines: mergeLines(
-          [...current.draft.lines, ...addedLines],
-          getDraftLineKey,
-        ),
-      };
+      return addDraftLines(current.draft, addedLines);
     });
   }
 
   function renderRow(row, index) {
     const {section, stock, line} = row;
-    const item = state.get('items', stock.itemId);
     const toBin = state.get(
       'bins',
       (line ?? task.getLineFields(context, stock)).toBinId,
@@ -69,18 +84,14 @@ export default function StagedStockList({scan, labels, header, footer}) {
             )}
           </View>
         )}
-        <Card
-          title={item.name}
-          subtitle={joinDetails(
-            item.sku,
-            describeLot(item, stock),
-            toBin && t('receive:into', {code: toBin.code}),
-          )}
-          trailing={formatQty(stock.qty)}
-          tone={line && 'success'}
-          onPress={() => setEdited({item, stock, line})}>
-          <RestrictionBadge code={getStockRestriction(state, stock, today)} />
-        </Card>
+        <StockCard
+          item={state.get('items', stock.itemId)}
+          stock={stock}
+          line={line}
+          toBinCode={toBin?.code}
+          restrictionCode={getStockRestriction(state, stock, today)}
+          onEdit={setEdited}
+        />
       </>
     );
   }
