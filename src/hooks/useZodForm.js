@@ -1,7 +1,10 @@
 import {getIn, setIn, useFormik} from 'formik';
+import {useEffect, useRef} from 'react';
 import {isTransientError} from '../services/httpClient.js';
 import {getErrorMessage} from '../utils/errorMessages.js';
 import {showErrorToast} from '../utils/toasts.js';
+
+const NO_VALUES = {};
 
 function nestErrors(fieldErrors) {
   return fieldErrors.reduce(
@@ -16,8 +19,12 @@ function nestErrors(fieldErrors) {
  * the message appears beside the fields that the error names and in `form.status`.
  */
 export default function useZodForm({schema, initialValues, onSubmit}) {
+  const renderedFormRef = useRef(null);
   const form = useFormik({
-    initialValues,
+    // formik uses `initialValues` only on mount, but deep-clones them on every render.
+    initialValues: renderedFormRef.current ? NO_VALUES : initialValues,
+    // Errors are not shown before the first submission.
+    validateOnChange: renderedFormRef.current?.submitCount > 0,
     validateOnBlur: false,
 
     validate(values) {
@@ -46,6 +53,9 @@ export default function useZodForm({schema, initialValues, onSubmit}) {
         helpers.setStatus(message);
       }
     },
+  });
+  useEffect(() => {
+    renderedFormRef.current = form;
   });
   return {...form, submit: () => form.isSubmitting || form.submitForm()};
 }

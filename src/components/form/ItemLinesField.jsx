@@ -1,11 +1,12 @@
 import {addDecimals} from '@aisleworks/domain/decimal.js';
 import {useFormikContext} from 'formik';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useFormField from '../../hooks/useFormField.js';
 import useLinePage from '../../hooks/useLinePage.js';
 import useScanHandler, {rejectResolution} from '../../hooks/useScanHandler.js';
 import useServices from '../../hooks/useServices.js';
+import useStableCallback from '../../hooks/useStableCallback.js';
 import useWarehouse from '../../hooks/useWarehouse.js';
 import {sendRequest} from '../../redux/requests.js';
 import {formatQty, joinDetails} from '../../utils/format.js';
@@ -23,7 +24,8 @@ import LinePager from './LinePager.jsx';
 /**
  * The `lines` of a document form. An item is added by search or by scan; scanning an item that is
  * already listed raises its `qtyField`. `createLine(item)` returns a new line's other fields, and
- * `renderFields(path, line, item)` its inputs.
+ * `renderFields(path, line, item)` its inputs. Other lines are not rendered again on a keystroke
+ * while `renderFields` keeps its identity.
  */
 export default function ItemLinesField({
   title,
@@ -34,12 +36,14 @@ export default function ItemLinesField({
 }) {
   const {t} = useTranslation();
   const {store} = useServices();
-  const {state} = useWarehouse();
   const {setValues} = useFormikContext();
   const {value: lines, setValue: setLines, error} = useFormField('lines');
   const [isChoosing, setIsChoosing] = useState(false);
   const page = useLinePage(itemField);
   const pager = <LinePager page={page} lineCount={lines.length} />;
+  const removeLine = useStableCallback(line =>
+    setLines(lines.filter(other => other !== line)),
+  );
 
   function addLine(item, qty, isScanned) {
     page.showLine(isScanned ? {itemId: item.id} : {index: lines.length});
@@ -85,30 +89,16 @@ export default function ItemLinesField({
     <>
       <SectionTitle>{title ?? t('lines.title')}</SectionTitle>
       {pager}
-      {lines.slice(page.startIndex, page.endIndex).map((line, offset) => {
-        const index = page.startIndex + offset;
-        const item = state.get('items', line[itemField]) ?? {
-          id: line[itemField],
-          sku: line.sku,
-          name: line.itemName,
-        };
-        return (
-          <Card
-            key={`${index}:${item.id}`}
-            title={item.name}
-            subtitle={joinDetails(item.sku, item.uom)}
-            trailing={
-              <IconButton
-                icon="delete-outline"
-                label={t('lines.remove', {sku: item.sku})}
-                onPress={() => setLines(lines.filter(other => other !== line))}
-              />
-            }>
-            <LineError name={`lines.${index}.${itemField}`} />
-            {renderFields(`lines.${index}`, line, item)}
-          </Card>
-        );
-      })}
+      {lines.slice(page.startIndex, page.endIndex).map((line, offset) => (
+        <LineCard
+          key={`${page.startIndex + offset}:${line[itemField]}`}
+          path={`lines.${page.startIndex + offset}`}
+          line={line}
+          itemField={itemField}
+          renderFields={renderFields}
+          onRemove={removeLine}
+        />
+      ))}
       {pager}
       {error ? <Notice tone="danger" message={error} /> : null}
       <ScanBar prompt={t('lines.scan')} />
@@ -139,6 +129,30 @@ export default function ItemLinesField({
     </>
   );
 }
+
+const LineCard = memo(({path, line, itemField, renderFields, onRemove}) => {
+  const {t} = useTranslation();
+  const item = useWarehouse().state.get('items', line[itemField]) ?? {
+    id: line[itemField],
+    sku: line.sku,
+    name: line.itemName,
+  };
+  return (
+    <Card
+      title={item.name}
+      subtitle={joinDetails(item.sku, item.uom)}
+      trailing={
+        <IconButton
+          icon="delete-outline"
+          label={t('lines.remove', {sku: item.sku})}
+          onPress={() => onRemove(line)}
+        />
+      }>
+      <LineError name={`${path}.${itemField}`} />
+      {renderFields(path, line, item)}
+    </Card>
+  );
+});
 
 function LineError({name}) {
   const {error} = useFormField(name);

@@ -1,21 +1,14 @@
+import {memo} from 'react';
 import useFormField from '../../hooks/useFormField.js';
+import useStableCallback from '../../hooks/useStableCallback.js';
 import InputBox from '../InputBox.jsx';
 import FieldFrame from './FieldFrame.jsx';
 
 const CODE_PROPS = {autoCapitalize: 'none', autoCorrect: false};
 
-/** `isCode` turns off capitalization and correction. Other props go to the TextInput. */
-export default function TextField({
-  name,
-  label,
-  hint,
-  warning,
-  isCode,
-  style,
-  ...props
-}) {
-  const {value, setValue, error} = useFormField(name);
-  return (
+/** Memoized, because formik renders every field of a form on each keystroke. */
+const FramedInput = memo(
+  ({label, hint, warning, error, isCode, style, ...props}) => (
     <FieldFrame
       label={label}
       hint={hint}
@@ -24,12 +17,24 @@ export default function TextField({
       style={style}>
       <InputBox
         aria-label={label}
-        value={value ?? ''}
-        onChangeText={setValue}
         hasError={Boolean(warning ?? error)}
         {...(isCode && CODE_PROPS)}
         {...props}
       />
     </FieldFrame>
+  ),
+);
+
+/** `isCode` turns off capitalization and correction. Other props go to the frame or the TextInput. */
+export default function TextField({name, onChangeText, ...props}) {
+  const {value, setValue, error} = useFormField(name);
+  const handleChangeText = useStableCallback(onChangeText ?? setValue);
+  return (
+    <FramedInput
+      value={value ?? ''}
+      error={error}
+      onChangeText={handleChangeText}
+      {...props}
+    />
   );
 }

@@ -3,6 +3,7 @@ import {
   calculateTotalCost,
   purchaseOrderInputSchema,
 } from '@aisleworks/domain/purchasing/purchaseOrders.js';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/Card.jsx';
 import DateField from '../../../components/form/DateField.jsx';
@@ -25,18 +26,21 @@ export default function PurchaseOrderFormScreen({navigation, route}) {
   const {company, today} = useWarehouse();
   const id = route.params?.id;
 
-  const renderLineFields = path => (
-    <FieldRow minWidth={240}>
-      <FieldRow minWidth={100}>
-        <NumberField name={`${path}.qtyOrdered`} label={t('fields.qty')} />
-        <NumberField
-          name={`${path}.unitCost`}
-          label={t('fields.unitCost')}
-          emptyValue={0}
-        />
+  const renderLineFields = useCallback(
+    path => (
+      <FieldRow minWidth={240}>
+        <FieldRow minWidth={100}>
+          <NumberField name={`${path}.qtyOrdered`} label={t('fields.qty')} />
+          <NumberField
+            name={`${path}.unitCost`}
+            label={t('fields.unitCost')}
+            emptyValue={0}
+          />
+        </FieldRow>
+        <DateField name={`${path}.dueDate`} label={t('fields.dueDate')} />
       </FieldRow>
-      <DateField name={`${path}.dueDate`} label={t('fields.dueDate')} />
-    </FieldRow>
+    ),
+    [t],
   );
 
   return (

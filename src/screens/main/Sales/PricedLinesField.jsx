@@ -6,7 +6,9 @@ import {
   getLinePricing,
 } from '@aisleworks/domain/sales/totals.js';
 import {listAvailableStock} from '@aisleworks/domain/stock/availability.js';
+import {memoize} from 'es-toolkit';
 import {useFormikContext} from 'formik';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText.jsx';
@@ -19,11 +21,13 @@ import useWarehouse from '../../../hooks/useWarehouse.js';
 import {formatQty} from '../../../utils/format.js';
 import useMoneyFormatter from './useMoneyFormatter.js';
 
-function isPriced(line) {
-  return Object.values(getLinePricing(line)).every(
-    value => decimalField.safeParse(value).success,
-  );
-}
+const isPriced = memoize(
+  line =>
+    Object.values(getLinePricing(line)).every(
+      value => decimalField.safeParse(value).success,
+    ),
+  {cache: new WeakMap()},
+);
 
 function LineSummary({line, promisedQty = 0}) {
   const {t} = useTranslation('sales');
@@ -93,8 +97,8 @@ export default function PricedLinesField({
     params: {excludedOrderId: orderId},
   });
 
-  function renderFields(path, line) {
-    return (
+  const renderFields = useCallback(
+    (path, line) => (
       <>
         <FieldRow minWidth={110}>
           <NumberField
@@ -113,8 +117,9 @@ export default function PricedLinesField({
         </FieldRow>
         <LineSummary line={line} promisedQty={demand?.[line.itemId]} />
       </>
-    );
-  }
+    ),
+    [t, formatAmount, demand, qtyField, priceField],
+  );
 
   return (
     <ItemLinesField

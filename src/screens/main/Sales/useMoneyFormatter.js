@@ -1,8 +1,9 @@
+import {useCallback} from 'react';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {formatMoney} from '../../../utils/format.js';
 
 /** Returns a function that formats an amount in the company's currency. */
 export default function useMoneyFormatter() {
   const {currency} = useWarehouse().company;
-  return amount => formatMoney(amount, currency);
+  return useCallback(amount => formatMoney(amount, currency), [currency]);
 }
