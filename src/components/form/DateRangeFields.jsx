@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import DateField from '../../../components/form/DateField.jsx';
-import FieldRow from '../../../components/form/FieldRow.jsx';
+import DateField from './DateField.jsx';
+import FieldRow from './FieldRow.jsx';
 
 export function getMonthToDate(today) {
   return {from: `${today.slice(0, 8)}01`, to: today};

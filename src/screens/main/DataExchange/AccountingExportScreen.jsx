@@ -17,7 +17,9 @@ import SectionTitle from '../../../components/SectionTitle.jsx';
 import useAccountingExport from '../../../hooks/useAccountingExport.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {formatDate, formatMoney} from '../../../utils/format.js';
-import DateRangeFields, {getMonthToDate} from './DateRangeFields.jsx';
+import DateRangeFields, {
+  getMonthToDate,
+} from '../../../components/form/DateRangeFields.jsx';
 import DownloadCard from './DownloadCard.jsx';
 import ExportScreen from './ExportScreen.jsx';
 

@@ -15,7 +15,9 @@ import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
 import useDownload from '../../../hooks/useDownload.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
-import DateRangeFields, {getMonthToDate} from './DateRangeFields.jsx';
+import DateRangeFields, {
+  getMonthToDate,
+} from '../../../components/form/DateRangeFields.jsx';
 import DownloadCard from './DownloadCard.jsx';
 
 const SOURCE_ICONS = {

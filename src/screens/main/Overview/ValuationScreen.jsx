@@ -16,7 +16,7 @@ import useWarehouse from '../../../hooks/useWarehouse.js';
 import {formatDate} from '../../../utils/format.js';
 import DateRangeFields, {
   getMonthToDate,
-} from '../DataExchange/DateRangeFields.jsx';
+} from '../../../components/form/DateRangeFields.jsx';
 import ValuationCard from './ValuationCard.jsx';
 
 function ValuationList({period, search}) {
