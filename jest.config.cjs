@@ -1,0 +1,30 @@
+// Packages that React Native resolves to ES modules or Flow sources.
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@reduxjs',
+  'color',
+  'd3-',
+  'immer',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src'],
+  // *.test.js files run on node:test.
+  testMatch: ['**/*.test.jsx'],
+  testTimeout: 600_000,
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/dev/native/jestSetup.js',
+  ],
+  transform: {
+    '\\.(jsx|mjs)$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+  ],
+};
