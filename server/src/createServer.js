@@ -39,6 +39,8 @@ export async function createServer({config, db, webRoot, logStream}) {
       key: readFileSync(config.TLS_KEY_FILE),
     },
     bodyLimit: MAX_JSON_BYTES,
+    // Importing the modules can exceed the default of 10 s on a busy machine.
+    pluginTimeout: 0,
     routerOptions: {maxParamLength: 1600},
     frameworkErrors: sendError,
   });
