@@ -139,15 +139,7 @@ test('a lot label or a second GS1 barcode answers the prompt of a case', () => {
 });
 
 test('the lot that was scanned last is the first row of its bin', () => {
-  const draft = [lotItem.barcode, 'L1', lotItem.barcode, 'L2'].reduce(
-    (current, value) =>
-      applyScan(
-        countTask,
-        {...context, draft: current},
-        resolveScan(context.state, {source: 'sled', value}),
-      ).draft,
-    emptyDraft,
-  );
+  const draft = applyScans(emptyDraft, 'CASE', 'L1', 'CASE', 'L2');
   assert.deepEqual(
     listBinRows({...context, draft}).map(row => row.lotOrSerial),
     ['L2', 'L1'],
