@@ -21,7 +21,7 @@ export function up(db) {
       status ${KEYWORD} NOT NULL,
       note TEXT,
       INDEX (warehouseId, status),
-      INDEX (warehouseId, createdAt),
+      INDEX purchase_orders_search (warehouseId, createdAt, id, status, number, supplierId),
       FOREIGN KEY (warehouseId) REFERENCES warehouses (id),
       FOREIGN KEY (supplierId) REFERENCES suppliers (id)`,
     purchase_order_lines: `
@@ -54,7 +54,9 @@ export function up(db) {
       trackingNo VARCHAR(128),
       shippedAt ${TIMESTAMP},
       INDEX (warehouseId, status, dueDate),
-      INDEX (warehouseId, createdAt),
+      INDEX sales_orders_search
+        (warehouseId, createdAt, id, status, number, customerId, customerReference, trackingNo),
+      INDEX (shippedAt),
       FOREIGN KEY (warehouseId) REFERENCES warehouses (id),
       FOREIGN KEY (customerId) REFERENCES customers (id)`,
     sales_order_lines: `

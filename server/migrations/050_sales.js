@@ -52,7 +52,8 @@ export function up(db) {
       total ${DECIMAL} NOT NULL,
       note TEXT,
       INDEX (warehouseId, status, createdAt),
-      INDEX (warehouseId, createdAt),
+      INDEX quotes_search
+        (warehouseId, createdAt, id, status, number, customerId, customerReference, opportunityId),
       FOREIGN KEY (warehouseId) REFERENCES warehouses (id),
       FOREIGN KEY (customerId) REFERENCES customers (id),
       FOREIGN KEY (opportunityId) REFERENCES opportunities (id),

@@ -21,7 +21,7 @@ export function up(db) {
       note TEXT,
       UNIQUE (itemId, revision),
       INDEX (status, itemId),
-      INDEX (createdAt),
+      INDEX bom_revisions_search (createdAt, id, status, itemId),
       FOREIGN KEY (itemId) REFERENCES items (id)`,
     bom_lines: `
       bomRevisionId ${ID} NOT NULL,
@@ -46,7 +46,7 @@ export function up(db) {
       issuedCost ${DECIMAL} NOT NULL,
       outputCost ${DECIMAL} NOT NULL,
       INDEX (warehouseId, status),
-      INDEX (warehouseId, createdAt),
+      INDEX work_orders_search (warehouseId, createdAt, id, status, number, itemId),
       FOREIGN KEY (warehouseId) REFERENCES warehouses (id),
       FOREIGN KEY (itemId) REFERENCES items (id),
       FOREIGN KEY (bomRevisionId) REFERENCES bom_revisions (id)`,

@@ -1,8 +1,8 @@
 import {createError} from '@aisleworks/domain/errors.js';
-import {isEqual, uniq} from 'es-toolkit';
+import {isEqual, keyBy, uniq} from 'es-toolkit';
 import {deleteRowsByKey, insertRows, queryInChunks} from '../database/bulk.js';
 import {applySearch, fetchPage} from './paging.js';
-import {buildRow, getLookupSql, readRow, selectColumns} from './rows.js';
+import {buildRow, readRow, selectColumns} from './rows.js';
 
 /**
  * Reads and writes versioned records and their child rows. Services write through `saveRecords`.
@@ -71,23 +71,24 @@ export default class Repository {
     return record;
   }
 
+  /** The ids are selected first, so that a search scans a covering index instead of whole rows. */
   async listPage(db, pageQuery, modifyQuery) {
-    const query = selectColumns(db, this).modify(modifyQuery);
-    const searchExpressions = this.searchColumns.map(column =>
-      this.lookups[column]
-        ? getLookupSql(this.table, this.lookups[column])
-        : `${this.table}.${column}`,
+    const {table, lookups, sortColumn} = this;
+    const order = {
+      columns: [`${table}.${sortColumn ?? 'createdAt'}`, `${table}.id`],
+      direction: sortColumn ? 'asc' : 'desc',
+    };
+    const searchTargets = this.searchColumns.map(
+      column => lookups[column] ?? `${table}.${column}`,
     );
-    applySearch(query, searchExpressions, pageQuery.search);
-    const columns = [this.sortColumn ?? 'createdAt', 'id'].map(
-      column => `${this.table}.${column}`,
-    );
-    const page = await fetchPage(
-      query,
-      {columns, direction: this.sortColumn ? 'asc' : 'desc'},
-      pageQuery,
-    );
-    return {...page, data: await this.readRecords(db, page.data)};
+    const idQuery = db(table)
+      .select(`${table}.id`)
+      .modify(modifyQuery)
+      .modify(applySearch, searchTargets, pageQuery.search);
+    const page = await fetchPage(idQuery, order, pageQuery);
+    const ids = page.data.map(row => row.id);
+    const recordsById = keyBy(await this.findByIds(db, ids), ({id}) => id);
+    return {...page, data: ids.flatMap(id => recordsById[id] ?? [])};
   }
 
   async readRecords(db, rows) {

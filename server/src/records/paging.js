@@ -1,6 +1,7 @@
 import {crc32} from 'node:zlib';
 import {createValidationError} from '@aisleworks/domain/errors.js';
 import {MAX_PAGE_SIZE} from '@aisleworks/domain/limits.js';
+import {groupBy, partition} from 'es-toolkit';
 import {z} from 'zod';
 
 export const pageQuerySchema = z.object({
@@ -39,14 +40,42 @@ export function decodeCursor(cursor, positionSchema) {
   }
 }
 
-/** Restricts `query` to rows in which every word of `search` occurs in one of the SQL `expressions`. */
-export function applySearch(query, expressions, search) {
-  for (const word of search?.split(/\s+/).filter(Boolean) ?? []) {
+export function listSearchWords(search) {
+  return search?.match(/\S+/g) ?? [];
+}
+
+function buildLikeSql(expressions) {
+  return expressions
+    .map(expression => `${expression} LIKE :pattern`)
+    .join(' OR ');
+}
+
+/** Unlike a scalar subquery per row, IN lets the database match the referenced table once. */
+function buildLookupSearchSql(lookups) {
+  const [[foreignKey, foreignTable]] = lookups;
+  const likeSql = buildLikeSql(lookups.map(([, , expression]) => expression));
+  return `${foreignKey} IN (SELECT id FROM ${foreignTable} AS referenced WHERE ${likeSql})`;
+}
+
+/**
+ * Restricts `query` to rows in which every word of `search` occurs in one of `targets`. A target is
+ * an SQL expression, or a lookup (rows.js).
+ */
+export function applySearch(query, targets, search) {
+  const [lookups, expressions] = partition(targets, Array.isArray);
+  const conditions = [
+    ...expressions.map(expression => buildLikeSql([expression])),
+    ...Object.values(
+      groupBy(
+        lookups,
+        ([foreignKey, foreignTable]) => foreignKey + foreignTable,
+      ),
+    ).map(buildLookupSearchSql),
+  ];
+  for (const word of listSearchWords(search)) {
     const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
     query.where(group =>
-      expressions.forEach(expression =>
-        group.orWhereRaw(`${expression} LIKE ?`, [pattern]),
-      ),
+      conditions.forEach(sql => group.orWhereRaw(sql, {pattern})),
     );
   }
 }

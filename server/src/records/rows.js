@@ -38,7 +38,7 @@ export function buildRow(
 }
 
 /** Returns the scalar subquery of a lookup `[foreignKeyColumn, foreignTable, sqlExpression]`. */
-export function getLookupSql(table, [foreignKey, foreignTable, expression]) {
+function getLookupSql(table, [foreignKey, foreignTable, expression]) {
   return `(SELECT ${expression} FROM ${foreignTable} AS referenced WHERE referenced.id = ${table}.${foreignKey})`;
 }
 

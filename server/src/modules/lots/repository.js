@@ -2,7 +2,7 @@ import {addDays} from '@aisleworks/domain/dates.js';
 import {createError} from '@aisleworks/domain/errors.js';
 import {EXPIRY_WARNING_DAY_COUNT} from '@aisleworks/domain/lots/lots.js';
 import {queryInChunks} from '../../database/bulk.js';
-import {applySearch, fetchPage} from '../../records/paging.js';
+import {applyKeyset, applySearch, fetchPage} from '../../records/paging.js';
 import {
   createUserNameLookup,
   LINE_ITEM_LOOKUPS,
@@ -87,12 +87,18 @@ export async function listLots(
   {filter, itemId, warehouseId, today, ...pageQuery},
 ) {
   const {apply, order} = LOT_FILTERS[filter];
-  const query = selectColumns(db, LOT_VIEW)
-    .select(db.raw(`${ON_HAND_SQL} AS qtyOnHand`, [warehouseId]))
+  // The keys are selected first, so that a search scans an index instead of whole rows.
+  const keyQuery = db('lots')
+    .select(LOT_KEY_COLUMNS)
     .where(itemId ? {itemId} : {})
     .modify(apply, {warehouseId, today});
   if (pageQuery.search) {
-    query.where(await buildSearchCondition(db, pageQuery.search));
+    keyQuery.where(await buildSearchCondition(db, pageQuery.search));
   }
-  return fetchPage(query, order, pageQuery);
+  const page = await fetchPage(keyQuery, order, pageQuery);
+  const data = await selectColumns(db, LOT_VIEW)
+    .select(db.raw(`${ON_HAND_SQL} AS qtyOnHand`, [warehouseId]))
+    .whereIn(LOT_KEY_COLUMNS, page.data.map(getLotKey))
+    .modify(applyKeyset, order);
+  return {...page, data};
 }

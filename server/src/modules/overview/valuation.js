@@ -63,11 +63,13 @@ export async function listValuation(db, {timeZone}, filters) {
   // Without the hint, a large page runs the subquery for every item and then sorts.
   const page = await fetchPage(
     db
-      .fromRaw('items FORCE INDEX (skuKey)')
+      .fromRaw('items FORCE INDEX (items_search)')
       .select({itemId: 'id', sku: 'sku', itemName: 'name', uom: 'uom'})
+      // A range condition lets the database apply the search within the index.
+      .whereIn('deleted', [false, true])
       .modify(applySearch, ['sku', 'name'], filters.search)
       .whereRaw('? > 0', [openingAndMovedQty]),
-    {columns: ['skuKey']},
+    {columns: ['deleted', 'sku', 'id']},
     filters,
   );
   const sums = await selectEntries()
