@@ -59,7 +59,7 @@ export function calculateTotal(lines, discountPct = 0) {
       Big(0),
     )
     .times(Big(100).minus(discountPct))
-    .div(100)
+    .times(0.01)
     .round(MONEY_SCALE, Big.roundHalfUp)
     .toNumber();
 }
