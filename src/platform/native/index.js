@@ -1,6 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
-import {AppState, Clipboard, Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import files from './files.js';
 import printing from './printing.js';
