@@ -39,7 +39,11 @@ export default function AppDialog({
             style={styles.wrapper}
             contentContainerStyle={styles.surface}>
             <View role="dialog" aria-label={title} style={styles.dialog}>
-              <AppText role="heading" aria-level={2} variant="section">
+              <AppText
+                role="heading"
+                aria-level={2}
+                variant="section"
+                numberOfLines={3}>
                 {title}
               </AppText>
               {hasRefusedScan && (
