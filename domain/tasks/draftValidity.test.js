@@ -126,7 +126,6 @@ function applyStep(task, context, {resolution, removedBalance}) {
     const wholeDraftTask = {
       ...task,
       hasIndependentLots: false,
-      hasIndependentItems: false,
     };
     assert.deepEqual(
       [error, result],

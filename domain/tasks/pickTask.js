@@ -30,7 +30,11 @@ function getCurrentStep(context) {
 }
 
 export const pickTask = {
-  hasIndependentItems: true,
+  hasIndependentLots: true,
+
+  /** An item cannot be over-picked while it still has a step. */
+  hasItemRule: (context, {itemId}) =>
+    !listPickSteps(context).some(step => step.itemId === itemId),
 
   buildTransaction: ({draft, refId}) => ({
     type: 'pick',

@@ -21,7 +21,7 @@ import {markTagsCounted, removeLineTags} from './tagReads.js';
  * - `getImpliedPrompt(context, value)`, optional: the stock that an unknown or ambiguous code is
  *   the lot or serial of.
  * `hasIndependentLots` says that no rule spans lots, so a scan is validated without the other lines.
- * `hasIndependentItems` says the same of items.
+ * `hasItemRule(context, line)`, optional, is true when one does span the lots of the line's item.
  */
 
 /** `id` becomes the transaction's id. `prompt` is the stock that still needs its lot or serial. */
@@ -109,11 +109,9 @@ function findLine(draft, line) {
 
 function assertLineValid(task, context, line) {
   const {draft} = context;
-  const isRelated =
-    (task.hasIndependentLots && isSameLot) ||
-    (task.hasIndependentItems && isSameItem);
+  const isRelated = task.hasItemRule?.(context, line) ? isSameItem : isSameLot;
   const validatedDraft =
-    isRelated && draft.lines.length <= MAX_LINE_COUNT
+    task.hasIndependentLots && draft.lines.length <= MAX_LINE_COUNT
       ? {...draft, lines: draft.lines.filter(other => isRelated(other, line))}
       : draft;
   const {error} = evaluateDraft(task, {...context, draft: validatedDraft});
