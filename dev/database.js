@@ -38,7 +38,7 @@ export function checkDatabaseServer() {
 export function createDatabase(databaseUrl) {
   return runOnServer(
     databaseUrl,
-    'CREATE DATABASE IF NOT EXISTS ?? CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci',
+    'CREATE DATABASE IF NOT EXISTS ?? CHARACTER SET utf8mb4',
   );
 }
 

@@ -129,7 +129,7 @@ async function fillDevice(backend, device) {
 
 function dumpDatabase(databaseUrl) {
   const {hostname, port, username, password, pathname} = new URL(databaseUrl);
-  return execFileSync(
+  const dump = execFileSync(
     options.mysqldump,
     [
       `--host=${hostname}`,
@@ -142,6 +142,8 @@ function dumpDatabase(databaseUrl) {
     ],
     {env: {...process.env, MYSQL_PWD: decodeURIComponent(password)}},
   );
+  // knex's own tables get MySQL's default collation, which MariaDB lacks.
+  return `${dump}`.replaceAll('utf8mb4_0900_ai_ci', 'utf8mb4_unicode_ci');
 }
 
 const backend = await createTestBackend({environment: RECEIVER_ENVIRONMENT});

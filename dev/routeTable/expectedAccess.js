@@ -47,7 +47,7 @@ const ROUTE_PATTERNS = {
   manager: `
     GET /{api-keys,suppliers,users,warehouses,webhooks}{,/:id,/:id/history}
     GET /{discarded-stock-txns,stock-txns,stock-txns/:id,purchase-orders/:id/pdf,time-zones}
-    GET /exports/{:entity,ledger,shipstation-orders}
+    GET /exports/{:entity,ledger,shipstation-orders,valuation}
     GET /exports/{xero,quickbooks}-{invoices,bills}{,/files}
     GET /imports/{:entity/template,progress/:id}
     GET /{lots,lots/history,trace,trace/customers,valuation,valuation/totals}

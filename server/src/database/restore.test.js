@@ -79,9 +79,16 @@ test('work that is still on a device reaches a restored database once, even if i
     device.services.store
       .getState()
       .queue.entries.map(entry => entry.syncState);
-  for (const qty of [1, 10, 1]) {
+  for (const qty of [1, 10]) {
     await device.confirm({...receipt, qty});
   }
+  await device.confirm({
+    type: 'adjust',
+    reason: 'Found',
+    itemId: item.id,
+    toBinId: receiving.id,
+    qty: 1,
+  });
   device.interceptRequest = (send, {url}) =>
     url === '/sync' ? Promise.reject(createNetworkError()) : send();
   await device.synchronize();
