@@ -1,7 +1,7 @@
 import {existsSync} from 'node:fs';
 import {z} from 'zod';
 
-const LOOPBACK_HOSTS = ['127.0.0.1', '::1', 'localhost'];
+export const LOOPBACK_HOSTS = ['127.0.0.1', '::1', '[::1]', 'localhost'];
 const DATABASE_URL_HINT = 'Set it to mysql://user:password@host:port/database.';
 
 const configSchema = z

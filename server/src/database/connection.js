@@ -1,5 +1,6 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import knex from 'knex';
+import {LOOPBACK_HOSTS} from '../config.js';
 
 const MAX_TRANSACTION_ATTEMPTS = 4;
 
@@ -20,6 +21,10 @@ export function connectDatabase(databaseUrl) {
     client: 'mysql2',
     connection: {
       uri: databaseUrl,
+      // Without TLS, a MySQL 8 password login needs the server's key, which only loopback delivers safely.
+      allowPublicKeyRetrieval: LOOPBACK_HOSTS.includes(
+        new URL(databaseUrl).hostname,
+      ),
       charset: 'utf8mb4',
       timezone: 'Z',
       dateStrings: ['DATE'],
