@@ -15,6 +15,7 @@ import {buildRow, readRow, selectColumns} from './rows.js';
  *   child table's primary key is (parentColumn, position). With `historyLabel`, the name of the
  *   field that identifies a child to users, its changes appear in the record's history.
  * - `searchColumns`; `sortColumn`, by default newest first.
+ * - `numberPrefix`: the start of generated document numbers, such as PO.
  * - `isWarehouseScoped`: users other than managers see only their warehouse's records.
  */
 export default class Repository {
