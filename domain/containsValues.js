@@ -1,12 +1,14 @@
-/** Returns true when every value in `input`, at any depth, equals its counterpart in `stored`. */
+import {isEqual, isNil, isPlainObject, omitBy} from 'es-toolkit';
+
+const normalizeValue = value =>
+  isPlainObject(value) ? omitBy(value, isNil) : (value ?? null);
+
+/** Returns true when `stored` has every value of `input`. A line may omit fields; an address is compared whole. */
 export function containsValues(stored, input) {
-  if (input === null || typeof input !== 'object') {
-    return input === undefined || (stored ?? null) === input;
-  }
-  return (
-    stored?.length === input.length &&
-    Object.entries(input).every(([key, value]) =>
-      containsValues(stored?.[key], value),
-    )
+  return Object.entries(input).every(([field, value]) =>
+    Array.isArray(value)
+      ? value.length === stored[field].length &&
+        value.every((line, index) => containsValues(stored[field][index], line))
+      : isEqual(normalizeValue(stored[field]), normalizeValue(value)),
   );
 }

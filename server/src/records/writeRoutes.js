@@ -1,3 +1,4 @@
+import {containsValues} from '@aisleworks/domain/containsValues.js';
 import {createError} from '@aisleworks/domain/errors.js';
 import {
   codeField,
@@ -5,31 +6,11 @@ import {
   idField,
 } from '@aisleworks/domain/fields.js';
 import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
-import {
-  isEqual,
-  isNil,
-  isPlainObject,
-  omit,
-  omitBy,
-  upperFirst,
-} from 'es-toolkit';
+import {omit, upperFirst} from 'es-toolkit';
 import {z} from 'zod';
 import {runInTransaction} from '../database/connection.js';
 import {lockCounter} from '../database/counters.js';
 import {updateRecord} from './saveRecords.js';
-
-const normalizeValue = value =>
-  isPlainObject(value) ? omitBy(value, isNil) : (value ?? null);
-
-/** Returns true when `stored` has every value of `input`. A line may omit fields; an address is compared whole. */
-function containsValues(stored, input) {
-  return Object.entries(input).every(([field, value]) =>
-    Array.isArray(value)
-      ? value.length === stored[field].length &&
-        value.every((line, index) => containsValues(stored[field][index], line))
-      : isEqual(normalizeValue(stored[field]), normalizeValue(value)),
-  );
-}
 
 /** The write half of `registerRecordRoutes`, which documents `options`. */
 export function registerWriteRoutes(
