@@ -164,3 +164,23 @@ test('a scanned draft order, which no device holds, opens and splits a quantity 
   await app.waitForText('take 5 · the first 2 from Lot R1');
   await app.captureScreenshots('work-order-draft');
 });
+
+test('the order number still opens the order after output with the suggested lot', async () => {
+  const sealant = await fixtures.createItem({tracking: 'lot'});
+  await releaseBom(sealant, [[await fixtures.createItem(), 1]]);
+  const order = await releaseWorkOrder(sealant, 5);
+  const app = await openApp('production');
+  await app.scanCodes(order.number);
+  await app.pressButton('Report output');
+  await app.pressButton('Enter quantity');
+  await app.fillField('Quantity', 2);
+  await app.pressButton('Save');
+  await app.pressButton('Report');
+  await app.waitForQuantity('Made', 2);
+  await app.waitForUnsentCount(0);
+  await app.scanCodes(order.number);
+  await app.findButton('Report output').waitFor();
+  assert.deepEqual(await fixtures.getBalances(sealant), {
+    [`RECEIVING/${order.number}-A`]: 2,
+  });
+});

@@ -40,7 +40,8 @@ export default function ReportOutput({order}) {
       ),
       stock: {
         qty: remainingQty || 1,
-        lotOrSerial: item.tracking === 'lot' ? order.number : undefined,
+        // Scans resolve lots before documents, so a lot equal to `order.number` would hide the order.
+        lotOrSerial: item.tracking === 'lot' ? `${order.number}-A` : undefined,
       },
       asksLot: true,
       asksExpiry: true,
