@@ -28,6 +28,7 @@ import {QUOTE_STAGES} from './stages.js';
 import TermsRows from './TermsRows.jsx';
 
 const STATUS_ACTIONS = ['send', 'accept', 'convert', 'reject'];
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 function QuoteSummary({quote}) {
   const {t} = useTranslation('sales');
@@ -74,7 +75,7 @@ function QuoteSummary({quote}) {
 function QuoteDetail({quote}) {
   const {t} = useTranslation('sales');
   const {isOnline} = useSession();
-  const {runWrite, isWriting} = useWrite();
+  const {runWrite, isWriting} = useWrite({cooldownMs: DOUBLE_TAP_INTERVAL_MS});
   const [isConverting, setIsConverting] = useState(false);
   const isAllowed = action => QUOTE_ACTIONS[action].includes(quote.status);
   const [mainAction, ...otherActions] = STATUS_ACTIONS.filter(isAllowed);
