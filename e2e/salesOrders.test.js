@@ -26,6 +26,8 @@ test('a directly entered order is editable until picking starts, then shows its 
   await app.fillField('Street', 'Gate 4');
   await app.pressButton('Save');
   await app.waitForText('Gate 4');
+  await app.waitForText('1 available');
+  await app.captureScreenshots('sales-order-open');
   const {id, number, dueDate, total} = await readOrder();
   assert.deepEqual([dueDate, total], ['2031-03-30', 640]);
   assert.deepEqual(await manager.get('/sales-demand'), {[item.id]: 1});

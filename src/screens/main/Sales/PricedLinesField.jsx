@@ -1,24 +1,20 @@
-import {getRemainder, sumDecimals} from '@aisleworks/domain/decimal.js';
 import {decimalField} from '@aisleworks/domain/fields.js';
 import {discountField} from '@aisleworks/domain/sales/discount.js';
 import {
   calculateTotals,
   getLinePricing,
 } from '@aisleworks/domain/sales/totals.js';
-import {listAvailableStock} from '@aisleworks/domain/stock/availability.js';
 import {memoize} from 'es-toolkit';
 import {useFormikContext} from 'formik';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText.jsx';
-import Badge from '../../../components/Badge.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import ItemLinesField from '../../../components/form/ItemLinesField.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import useResource from '../../../hooks/useResource.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import {formatQty} from '../../../utils/format.js';
+import LineAvailability from './LineAvailability.jsx';
 import useMoneyFormatter from './useMoneyFormatter.js';
 
 const isPriced = memoize(
@@ -29,33 +25,16 @@ const isPriced = memoize(
   {cache: new WeakMap()},
 );
 
-function LineSummary({line, promisedQty = 0}) {
-  const {t} = useTranslation('sales');
-  const {state, today} = useWarehouse();
+function LineSummary({line, promisedQty}) {
   const formatAmount = useMoneyFormatter();
-  const availableQty = getRemainder(
-    sumDecimals(listAvailableStock(state, line.itemId, today)),
-    promisedQty,
-  );
-  const isShort = availableQty === 0 || getLinePricing(line).qty > availableQty;
   return (
-    <View style={styles.summary}>
-      <Badge
-        tone={isShort ? 'warning' : 'success'}
-        icon={isShort ? 'alert-outline' : 'check'}
-        label={t('lines.available', {qty: formatQty(availableQty)})}
-      />
-      {promisedQty > 0 && (
-        <AppText variant="caption">
-          {t('lines.promised', {qty: formatQty(promisedQty)})}
-        </AppText>
-      )}
+    <LineAvailability line={line} promisedQty={promisedQty}>
       {isPriced(line) && (
         <AppText variant="strong" style={styles.amount}>
           {formatAmount(calculateTotals({lines: [line]}).total)}
         </AppText>
       )}
-    </View>
+    </LineAvailability>
   );
 }
 
@@ -135,12 +114,6 @@ export default function PricedLinesField({
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 8,
-  },
   amount: {flexGrow: 1, textAlign: 'right'},
   total: {flexGrow: 1, flexShrink: 1, justifyContent: 'center'},
 });

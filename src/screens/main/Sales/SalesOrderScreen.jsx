@@ -16,7 +16,11 @@ import SectionTitle from '../../../components/SectionTitle.jsx';
 import StageTrack from '../../../components/StageTrack.jsx';
 import StatusBadge from '../../../components/StatusBadge.jsx';
 import WriteButton from '../../../components/WriteButton.jsx';
+import usePollingInterval from '../../../hooks/usePollingInterval.js';
+import useResource from '../../../hooks/useResource.js';
+import useSession from '../../../hooks/useSession.js';
 import {formatQty, formatTimestamp} from '../../../utils/format.js';
+import LineAvailability from './LineAvailability.jsx';
 import LineCard from './LineCard.jsx';
 import LinkRow from './LinkRow.jsx';
 import OrderStockCard, {TrackingText} from './OrderStockCard.jsx';
@@ -73,11 +77,14 @@ function OrderSummary({order}) {
   );
 }
 
-function OrderLineCard({line, status, allocations = []}) {
+function OrderLineCard({line, status, demand, allocations = []}) {
   const {t} = useTranslation('sales');
   const isShipped = status === 'shipped';
   return (
     <LineCard line={line}>
+      {demand && (
+        <LineAvailability line={line} promisedQty={demand[line.itemId]} />
+      )}
       {!['open', 'cancelled'].includes(status) && (
         <QuantityStrip
           values={[
@@ -128,6 +135,13 @@ function CancelOrderButton({order: {id, number, allocations}}) {
 function OrderDetail({order}) {
   const {t} = useTranslation('sales');
   const {id, number, status, lines, cartons, returns} = order;
+  const {user} = useSession();
+  const {data: demand} = useResource(
+    status === 'open' &&
+      order.warehouseId === user.warehouseId &&
+      '/sales-demand',
+    {params: {excludedOrderId: id}, pollingInterval: usePollingInterval(true)},
+  );
   const linesByItemId = keyBy(lines, line => line.itemId);
   const allocationsByItemId = groupBy(order.allocations, stock => stock.itemId);
 
@@ -156,6 +170,7 @@ function OrderDetail({order}) {
       <OrderLineCard
         line={line}
         status={status}
+        demand={demand}
         allocations={isLastOfItem ? allocationsByItemId[line.itemId] : []}
       />
     );
