@@ -7,6 +7,9 @@ import {calculateTotals} from '@aisleworks/domain/sales/totals.js';
 // Parts that several documents share. A document builder receives `{db, company, warehouse}` and its
 // record, and returns the data that pdf/renderDocument.js describes.
 
+/** The width of a digit in points. pdfmake splits a number that is wider than its column. */
+const NUMBER_CHARACTER_WIDTH = 5.4;
+
 export const POSITION_COLUMN = {label: '#', width: 24};
 export const ITEM_COLUMN = {label: 'Item'};
 
@@ -37,13 +40,6 @@ export function buildAddress(label, name, address) {
 export function buildPricedLines({company}, lines, discountPct = 0) {
   const formatAmount = amount => formatMoney(amount, company.currency);
   const {subtotal, discount, total} = calculateTotals({lines, discountPct});
-  const columns = [
-    POSITION_COLUMN,
-    ITEM_COLUMN,
-    createNumberColumn('Quantity'),
-    createNumberColumn('Unit price'),
-    createNumberColumn('Amount', 84),
-  ];
   const rows = lines.map((line, index) => [
     String(index + 1),
     [...buildItemCell(line), line.dueDate && `Due ${formatDate(line.dueDate)}`],
@@ -51,6 +47,18 @@ export function buildPricedLines({company}, lines, discountPct = 0) {
     formatAmount(line.unitPrice),
     formatAmount(calculateTotal([line])),
   ]);
+  const getColumnWidth = (columnIndex, minWidth) =>
+    Math.max(
+      minWidth,
+      ...rows.map(row => row[columnIndex].length * NUMBER_CHARACTER_WIDTH),
+    );
+  const columns = [
+    POSITION_COLUMN,
+    ITEM_COLUMN,
+    createNumberColumn('Quantity'),
+    createNumberColumn('Unit price', getColumnWidth(3, 70)),
+    createNumberColumn('Amount', getColumnWidth(4, 84)),
+  ];
   const discountRows = [
     ['Subtotal', formatAmount(subtotal)],
     [`Discount ${formatQty(discountPct)}%`, formatAmount(-discount)],
