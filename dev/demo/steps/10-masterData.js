@@ -29,7 +29,7 @@ function listOpeningStock(
 export default async function loadMasterData(demo) {
   const {manager} = demo.clients;
   const [company] = (await manager.get('/companies')).data;
-  await manager.patch(`/companies/${company.id}`, {
+  const {address} = await manager.patch(`/companies/${company.id}`, {
     version: company.version,
     name: 'Tamarack Pump Works',
     email: 'orders@tamarack-pumps.example',
@@ -41,6 +41,12 @@ export default async function loadMasterData(demo) {
       postalCode: '55066',
       country: 'US',
     },
+  });
+  const warehouseUrl = `/warehouses/${manager.user.warehouseId}`;
+  const {version} = await manager.get(warehouseUrl);
+  await manager.patch(warehouseUrl, {
+    version,
+    address: {...address, name: 'Receiving dock'},
   });
   for (const [collection, rows] of Object.entries(DEMO_PARTNERS)) {
     for (const [name, line1, city, region, postalCode] of rows) {
