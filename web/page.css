@@ -11,6 +11,10 @@ body {
   overflow: hidden;
 }
 
+[role='dialog'] {
+  outline: none;
+}
+
 #root {
   display: flex;
   flex-direction: column;

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import useDialogScans from '../hooks/useDialogScans.js';
+import useFocusTrap from '../hooks/useFocusTrap.js';
 import {colors, metrics} from '../utils/theme.js';
 import AppButton from './AppButton.jsx';
 import AppText from './AppText.jsx';
@@ -26,6 +27,7 @@ export default function AppDialog({
 }) {
   const {t} = useTranslation();
   const hasRefusedScan = useDialogScans({isEnabled: !forwardsScans, onScan});
+  const dialogRef = useFocusTrap(onClose);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -38,7 +40,11 @@ export default function AppDialog({
             overlayAccessibilityLabel={t('dismissDialog')}
             style={styles.wrapper}
             contentContainerStyle={styles.surface}>
-            <View role="dialog" aria-label={title} style={styles.dialog}>
+            <View
+              ref={dialogRef}
+              role="dialog"
+              aria-label={title}
+              style={styles.dialog}>
               <AppText
                 role="heading"
                 aria-level={2}

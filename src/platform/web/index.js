@@ -2,6 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import files from './files.js';
 import printing from './printing.js';
 import scanning from './scanning.js';
+import trapFocus from './trapFocus.js';
 
 const NETWORK_EVENTS = ['online', 'offline', 'focus'];
 
@@ -35,6 +36,7 @@ export default {
   },
 
   copyText: text => navigator.clipboard.writeText(text),
+  trapFocus,
   files,
   ...scanning,
   ...printing,
