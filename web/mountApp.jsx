@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit';
 import {createRoot} from 'react-dom/client';
 import App from '../src/App.jsx';
 import EmptyState from '../src/components/EmptyState.jsx';
@@ -7,6 +8,8 @@ import './page.css';
 
 /** Renders the app into `#root` with the given platform adapters. */
 export async function mountApp(platform) {
+  // Sign-in has no icons, so the browser would start this download only when Home is already shown.
+  document.fonts.load('1em MaterialDesignIcons').catch(noop);
   const root = createRoot(document.getElementById('root'));
   const storage = await acquireTabStorage(platform.storage, () =>
     root.render(

@@ -1,8 +1,12 @@
+import {createContext, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, metrics, tones} from '../utils/theme.js';
 import AppText from './AppText.jsx';
 import ButtonRow from './ButtonRow.jsx';
 import Touchable from './Touchable.jsx';
+
+/** True where cards stand side by side, and so take the height of their row. */
+export const CardGridContext = createContext(false);
 
 /**
  * `trailing` is a badge or other element, or a string shown as a bold value. `actions` are buttons
@@ -19,11 +23,13 @@ export default function Card({
   style,
   children,
 }) {
+  const isInGrid = useContext(CardGridContext);
   const Body = onPress ? Touchable : View;
   return (
     <View
       style={[
         styles.card,
+        isInGrid && styles.inGrid,
         isHighlighted && styles.highlighted,
         tone && [styles.toned, {borderLeftColor: tones[tone].accent}],
         style,
@@ -59,13 +65,21 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     boxShadow: '0 1px 2px rgba(15, 23, 42, 0.05)',
   },
+  inGrid: {flexGrow: 1},
   highlighted: {
     borderColor: colors.emphasis,
     boxShadow: `0 0 0 1px ${colors.emphasis}`,
   },
   toned: {borderLeftWidth: 4},
   body: {flexGrow: 1, padding: metrics.gutter, gap: metrics.gap},
-  heading: {flexDirection: 'row', alignItems: 'center', gap: metrics.gap},
-  titles: {flex: 1, gap: 2},
+  // A wide `trailing` moves below the titles instead of squeezing them.
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: metrics.gap,
+    rowGap: 6,
+  },
+  titles: {flexGrow: 1, flexBasis: '52%', gap: 2},
   actions: {paddingHorizontal: metrics.gutter, paddingBottom: metrics.gutter},
 });

@@ -1,10 +1,15 @@
+import {createContext, useContext} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {metrics} from '../utils/theme.js';
+import {CardGridContext} from './Card.jsx';
 import Deferred from './Deferred.jsx';
 import EmptyState from './EmptyState.jsx';
 import QueryStatus from './QueryStatus.jsx';
 
 const TWO_COLUMN_MIN_WIDTH = 840;
+
+/** The style that Screen gives its list's content, while the list itself spans the window. */
+export const ListStyleContext = createContext(null);
 
 /**
  * A virtualized list of `records`, or of the pages of a `usePagedList` `query`. `empty` holds the
@@ -24,6 +29,7 @@ export default function CardList({
   isDeferred,
 }) {
   const {width} = useWindowDimensions();
+  const screenStyle = useContext(ListStyleContext);
   const columnCount = hasColumns && width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
   const data = records ?? query.data;
   const isIncomplete = query && (!data || query.error || query.hasNextPage);
@@ -36,7 +42,9 @@ export default function CardList({
       keyExtractor={(record, index) => String(getKey(record, index))}
       renderItem={({item, index}) => (
         <View style={[styles.cell, columnCount > 1 && styles.halfCell]}>
-          {renderRecord(item, index)}
+          <CardGridContext value={columnCount > 1}>
+            {renderRecord(item, index)}
+          </CardGridContext>
         </View>
       )}
       ListHeaderComponent={
@@ -57,7 +65,7 @@ export default function CardList({
       initialNumToRender={8}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, screenStyle]}
     />
   );
   return isDeferred ? <Deferred>{list}</Deferred> : list;

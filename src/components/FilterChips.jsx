@@ -1,12 +1,30 @@
+import {useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {colors, metrics} from '../utils/theme.js';
 import AppText from './AppText.jsx';
 import Touchable from './Touchable.jsx';
 
+const SELECTED_CHIP_OFFSET = 160;
+
 /** A single choice among `options`: `[{value, label}]`. */
 export default function FilterChips({options, value, onChange}) {
+  const scrollRef = useRef(null);
+  const hasScrolledRef = useRef(false);
+
+  /** Shows the initial choice, which can lie beyond the edge of a phone's screen. */
+  function scrollToChip({nativeEvent: {layout}}, isSelected) {
+    if (isSelected && !hasScrolledRef.current) {
+      hasScrolledRef.current = true;
+      scrollRef.current?.scrollTo({
+        x: Math.max(0, layout.x - SELECTED_CHIP_OFFSET),
+        animated: false,
+      });
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
@@ -20,6 +38,7 @@ export default function FilterChips({options, value, onChange}) {
             key={option.label}
             role="radio"
             aria-checked={isSelected}
+            onLayout={event => scrollToChip(event, isSelected)}
             onPress={() => onChange(option.value)}
             style={[styles.chip, isSelected && styles.selected]}>
             <AppText
@@ -35,8 +54,8 @@ export default function FilterChips({options, value, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  scroller: {flexGrow: 0, flexShrink: 0},
-  row: {gap: 8},
+  scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -metrics.gutter},
+  row: {gap: 8, paddingHorizontal: metrics.gutter},
   chip: {
     minHeight: metrics.touchTarget,
     justifyContent: 'center',

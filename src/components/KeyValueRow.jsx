@@ -22,8 +22,13 @@ export default function KeyValueRow({label, value, isEmphasized}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'baseline', gap: 16},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 16,
+  },
   label: {maxWidth: '65%'},
-  value: {flex: 1, textAlign: 'right'},
+  value: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
   plain: {fontWeight: '600'},
 });

@@ -1,7 +1,9 @@
+import {useMemo} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, metrics} from '../utils/theme.js';
 import ButtonRow from './ButtonRow.jsx';
+import {ListStyleContext} from './CardList.jsx';
 import OfflineBanner from './OfflineBanner.jsx';
 import ScreenHeader from './ScreenHeader.jsx';
 
@@ -23,7 +25,12 @@ export default function Screen({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const column = [styles.column, isWide && styles.wideColumn];
+  const column = isWide ? styles.wideColumn : styles.column;
+  const hasToolbar = Boolean(toolbar);
+  const listStyle = useMemo(
+    () => [column, !hasToolbar && styles.listBelowHeader],
+    [column, hasToolbar],
+  );
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -40,7 +47,7 @@ export default function Screen({
           <View style={[column, styles.toolbar]}>{toolbar}</View>
         ) : null}
         {hasList ? (
-          <View style={[column, styles.main]}>{children}</View>
+          <ListStyleContext value={listStyle}>{children}</ListStyleContext>
         ) : (
           <ScrollView
             ref={scrollRef}
@@ -71,13 +78,18 @@ const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.background},
   main: {flex: 1},
   column: {width: '100%', maxWidth: metrics.contentWidth, alignSelf: 'center'},
-  wideColumn: {maxWidth: metrics.wideContentWidth},
+  wideColumn: {
+    width: '100%',
+    maxWidth: metrics.wideContentWidth,
+    alignSelf: 'center',
+  },
   toolbar: {
     paddingHorizontal: metrics.gutter,
     paddingTop: metrics.gutter,
     gap: metrics.gap,
   },
   content: {flexGrow: 1, padding: metrics.gutter, gap: metrics.gap},
+  listBelowHeader: {paddingTop: metrics.gutter - metrics.gap / 2},
   belowToolbar: {paddingTop: metrics.gap},
   footer: {
     backgroundColor: colors.surface,

@@ -16,7 +16,12 @@ function ToastNotice({tone, isVisible, text1, props: {onRetry}}) {
     },
   };
   return isVisible ? (
-    <Notice tone={tone} message={text1} action={action} style={styles.toast} />
+    <Notice
+      tone={tone}
+      message={text1}
+      action={action}
+      style={[styles.toast, tone === 'success' && styles.passThrough]}
+    />
   ) : null;
 }
 
@@ -37,6 +42,7 @@ export default function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  passThrough: {pointerEvents: 'none'},
   toast: {
     width: '92%',
     maxWidth: 460,

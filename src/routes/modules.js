@@ -30,7 +30,7 @@ import scanner from '../screens/main/Scanner/index.js';
  *   a scan on Home, or a falsy value. The lowest `priority` (default 0) is asked first. With
  *   `acceptsRemote`, a target is also asked for documents that only the server holds.
  * - Slots, `{component}`, rendered by ModuleSlot with these props:
- *   `homeStatus` (none), `receiveActions` (none), `scannerSettingsSections` (none),
+ *   `homeStatus` (none), `receiveActions` (`isCompact`), `scannerSettingsSections` (none),
  *   `itemActions` (`item`), `lotActions` (`item`, `lotOrSerial`), `binActions` (`bins`),
  *   `cartonActions` (`order`, `carton`), `newStockActions` (`lines`),
  *   `pickActions`, `shipActions`, `salesOrderActions` and `purchaseOrderActions` (`order`),

@@ -44,7 +44,7 @@ export default function SelectField({
   return (
     <FieldFrame label={label} hint={hint} error={error} style={style}>
       <Touchable
-        aria-label={text ? `${label}: ${text}` : label}
+        aria-label={`${label}: ${text ?? t('form.choose')}`}
         disabled={disabled}
         onPress={() => setIsOpen(true)}
         style={[fieldStyles.frame, styles.box, error && fieldStyles.invalid]}>

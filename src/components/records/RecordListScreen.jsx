@@ -57,22 +57,24 @@ export default function RecordListScreen({
       title={title}
       subtitle={subtitle}
       toolbar={
-        <>
-          {isSearchable && (
-            <SearchField
-              label={searchLabel ?? t('search')}
-              value={search}
-              onChange={setSearch}
-            />
-          )}
-          {filters && (
-            <FilterChips
-              options={filters}
-              value={filter.value}
-              onChange={setFilterValue}
-            />
-          )}
-        </>
+        (isSearchable || filters) && (
+          <>
+            {isSearchable && (
+              <SearchField
+                label={searchLabel ?? t('search')}
+                value={search}
+                onChange={setSearch}
+              />
+            )}
+            {filters && (
+              <FilterChips
+                options={filters}
+                value={filter.value}
+                onChange={setFilterValue}
+              />
+            )}
+          </>
+        )
       }
       footer={
         (createAction || footer) && (

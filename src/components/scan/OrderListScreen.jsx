@@ -4,6 +4,7 @@ import useDocumentScanHandler from '../../hooks/useDocumentScanHandler.js';
 import useOrphanedDrafts from '../../hooks/useOrphanedDrafts.js';
 import {rejectResolution} from '../../hooks/useScanHandler.js';
 import {filterBySearch} from '../../utils/search.js';
+import ButtonRow from '../ButtonRow.jsx';
 import CardList from '../CardList.jsx';
 import Screen from '../Screen.jsx';
 import SearchField from '../SearchField.jsx';
@@ -18,7 +19,8 @@ function listShipmentCodes({trackingNo, allocations = []}) {
 /**
  * The work list of a floor task, read from the replica. Scanning an order of `collection`, or one of
  * its cartons, calls `onOpen(order)`; scanning an item, a tracking number or a shipped serial narrows
- * the list to the orders that have it. A search also covers `searchableOrders`.
+ * the list to the orders that have it. A search also covers `searchableOrders`. `actions` are buttons
+ * that scroll with the list.
  */
 export default function OrderListScreen({
   title,
@@ -29,6 +31,7 @@ export default function OrderListScreen({
   renderOrder,
   onOpen,
   empty,
+  actions,
   footer,
 }) {
   const {t} = useTranslation();
@@ -99,7 +102,14 @@ export default function OrderListScreen({
       <CardList
         hasColumns
         records={visibleOrders}
-        header={orphanedDraft && <OrphanedDraftCard draft={orphanedDraft} />}
+        header={
+          (orphanedDraft || actions) && (
+            <>
+              {orphanedDraft && <OrphanedDraftCard draft={orphanedDraft} />}
+              {actions && <ButtonRow>{actions}</ButtonRow>}
+            </>
+          )
+        }
         renderRecord={renderOrder}
         empty={search ? {icon: 'magnify', title: t('noMatches')} : empty}
       />

@@ -14,6 +14,8 @@ import QuantityStrip from '../../../components/QuantityStrip.jsx';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
+const MAX_DISPLAY_CODE_LENGTH = 10;
+
 function listBinOptions(t, context, itemId) {
   const sources = listPickSources(context, itemId, context.draft.lines);
   return Object.values(groupBy(sources, source => source.binId)).map(
@@ -85,7 +87,12 @@ export default function PickStepCard({scan, step}) {
         <AppText variant="caption">
           {t(draft.binId === step.bin.id ? 'pick.atBin' : 'pick.goToBin')}
         </AppText>
-        <AppText variant="display">{step.bin.code}</AppText>
+        <AppText
+          variant={
+            step.bin.code.length > MAX_DISPLAY_CODE_LENGTH ? 'title' : 'display'
+          }>
+          {step.bin.code}
+        </AppText>
         <AppText variant="strong">{item.name}</AppText>
         <AppText variant="caption">
           {joinDetails(item.sku, describeLot(item, step))}

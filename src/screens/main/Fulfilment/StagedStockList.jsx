@@ -80,6 +80,7 @@ export default function StagedStockList({scan, labels, header, footer}) {
                 icon="check-all"
                 label={labels.addAll}
                 onPress={addAllStock}
+                style={styles.addAll}
               />
             )}
           </View>
@@ -118,6 +119,8 @@ export default function StagedStockList({scan, labels, header, footer}) {
 }
 
 const styles = StyleSheet.create({
+  // Level with the title and flush with the cards.
+  addAll: {marginTop: 6, paddingRight: 0},
   sectionRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -55,6 +55,13 @@ export default function LotListScreen({navigation, route: {params}}) {
             value={search}
             onChange={setSearch}
           />
+        </>
+      }>
+      <CardList
+        hasColumns
+        query={query}
+        getKey={getLotId}
+        header={
           <FilterChips
             options={FILTERS.map(value => ({
               value,
@@ -63,12 +70,7 @@ export default function LotListScreen({navigation, route: {params}}) {
             value={filter}
             onChange={selectFilter}
           />
-        </>
-      }>
-      <CardList
-        hasColumns
-        query={query}
-        getKey={getLotId}
+        }
         renderRecord={lot => (
           <LotCard
             lot={lot}

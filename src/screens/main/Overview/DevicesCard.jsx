@@ -24,7 +24,7 @@ export default function DevicesCard() {
           <AppButton
             isCompact
             variant="outline"
-            label={t('common:showAll', {count: deviceCount})}
+            label={t('devices.showAll', {count: deviceCount})}
             onPress={() => navigation.navigate('Devices')}
           />
         </>

@@ -40,8 +40,8 @@ export default function DonutChart({stages, totalLabel, totalFilter, onOpen}) {
           padAngle={0.03}
         />
         <View style={[StyleSheet.absoluteFill, styles.total]}>
-          <AppText variant="title">{formatQty(total)}</AppText>
           <AppText variant="label">{totalLabel}</AppText>
+          <AppText variant="title">{formatQty(total)}</AppText>
         </View>
       </Touchable>
       <View style={styles.rows}>
@@ -68,6 +68,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: metrics.gutter,
   },
-  total: {alignItems: 'center', justifyContent: 'center'},
+  total: {
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   rows: {flexGrow: 1, flexBasis: 220, gap: 6},
 });

@@ -3,13 +3,15 @@ import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import useSession from '../../../hooks/useSession.js';
 
-export default function NewPurchaseOrderButton() {
+export default function NewPurchaseOrderButton({isCompact}) {
   const {t} = useTranslation('purchasing');
   const navigation = useNavigation();
   const {isOnline} = useSession();
   return (
     <AppButton
-      icon="plus"
+      isCompact={isCompact}
+      variant={isCompact ? 'outline' : 'primary'}
+      icon={isCompact ? undefined : 'plus'}
       label={t('new')}
       disabled={!isOnline}
       onPress={() => navigation.navigate('PurchaseOrderForm')}

@@ -94,8 +94,8 @@ function PurchaseOrderDetail({order}) {
   return (
     <Screen
       hasList
-      title={t('order')}
-      subtitle={order.number}
+      title={order.number}
+      subtitle={t('order')}
       footer={order.status !== 'closed' && <StatusButtons order={order} />}>
       <CardList
         records={order.lines}

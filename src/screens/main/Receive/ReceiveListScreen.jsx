@@ -66,7 +66,7 @@ export default function ReceiveListScreen({navigation}) {
       searchableOrders={state.list('purchaseOrders')}
       renderOrder={renderOrder}
       onOpen={openOrder}
-      footer={<ModuleSlot name="receiveActions" />}
+      actions={<ModuleSlot isCompact name="receiveActions" />}
       empty={{
         icon: 'truck-delivery-outline',
         title: t('empty'),

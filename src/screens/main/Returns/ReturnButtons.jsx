@@ -7,6 +7,7 @@ export function ReturnsButton() {
   const navigation = useNavigation();
   return (
     <AppButton
+      isCompact
       variant="outline"
       icon="keyboard-return"
       label={t('title')}
