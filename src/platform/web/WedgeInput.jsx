@@ -9,9 +9,7 @@ const HIDDEN_STYLE = {
   position: 'fixed',
   top: 0,
   left: 0,
-  // Wide and contained, so that a typed character neither scrolls it nor lays out the page.
-  width: '100%',
-  contain: 'strict',
+  width: 1,
   height: 1,
   opacity: 0,
   pointerEvents: 'none',
@@ -28,13 +26,29 @@ export default function WedgeInput({onScan}) {
   useEffect(() => {
     const input = inputRef.current;
     let lastKeyTime = 0;
+    let typedText = '';
+    // Pasted and composed text is not intercepted, so it is in the input.
+    const getText = () => typedText + input.value;
+
+    function setText(text) {
+      typedText = text;
+      input.value &&= '';
+    }
+
+    /** Editing the input would take the browser longer than the app needs to handle the scan. */
+    function handleBeforeInput(event) {
+      if (event.inputType === 'insertText' && event.cancelable) {
+        event.preventDefault();
+        setText(getText() + event.data);
+      }
+    }
 
     function handleKeyDown(event) {
       // AltGr is reported as Ctrl+Alt on Windows and types ordinary characters.
       const isControlKey = event.ctrlKey && !event.altKey;
       if (
         isControlKey &&
-        (event.key === ']' || (input.value && event.code === 'BracketRight'))
+        (event.key === ']' || (getText() && event.code === 'BracketRight'))
       ) {
         // A sled sends the GS1 separator as Ctrl+], which types nothing.
         event.preventDefault();
@@ -47,14 +61,14 @@ export default function WedgeInput({onScan}) {
         return;
       }
       if (event.timeStamp - lastKeyTime > KEYSTROKE_TIMEOUT_MS) {
-        input.value = '';
+        setText('');
       }
       lastKeyTime = event.timeStamp;
-      if (input.value && (event.key === 'Enter' || event.key === 'Tab')) {
+      if (getText() && (event.key === 'Enter' || event.key === 'Tab')) {
         event.preventDefault();
         event.stopPropagation();
-        const {value} = input;
-        input.value = '';
+        const value = getText();
+        setText('');
         onScan({value});
       } else if (/^\S$/u.test(event.key) && !isControlKey && !event.metaKey) {
         input.focus({preventScroll: true});
@@ -62,7 +76,11 @@ export default function WedgeInput({onScan}) {
     }
 
     document.addEventListener('keydown', handleKeyDown, true);
-    return () => document.removeEventListener('keydown', handleKeyDown, true);
+    input.addEventListener('beforeinput', handleBeforeInput);
+    return () => {
+      document.removeEventListener('keydown', handleKeyDown, true);
+      input.removeEventListener('beforeinput', handleBeforeInput);
+    };
   }, [onScan]);
 
   return (
