@@ -46,8 +46,9 @@ async function downloadPages(dispatch, session, request) {
 }
 
 /**
- * Updates the entries that the server had accepted: a declined one becomes rejected, and one that
- * the server no longer has, because its database was restored from a backup, is sent again.
+ * Updates the entries that the server had accepted. A declined one becomes rejected. One that the
+ * server no longer has, because its database was restored from a backup, is sent again. A rejected
+ * one becomes held when a delayed attempt has reached the approvals.
  */
 function reconcileAcceptedEntries(serverUrl, results) {
   return (dispatch, getState) => {
@@ -59,7 +60,10 @@ function reconcileAcceptedEntries(serverUrl, results) {
       const wasAccepted =
         entry.serverUrl === serverUrl &&
         ['held', 'synced'].includes(entry.syncState);
-      if (wasAccepted && (!result || result.status > 202)) {
+      const isOutdated = wasAccepted
+        ? !result || result.status > 202
+        : entry.syncState === 'rejected' && result?.status === 202;
+      if (isOutdated) {
         changesById[id] = result
           ? getEntryChanges(result)
           : {syncState: 'pending'};

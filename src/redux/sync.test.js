@@ -181,6 +181,16 @@ test('an over-receipt waits for approval, and the put-away behind it then posts'
   });
 });
 
+test('a rejected receipt that a delayed attempt got held is shown as awaiting approval', async () => {
+  const {device, operator, buildReceipt} = await setUpReceipt();
+  const {transaction} = await device.confirm(buildReceipt(10));
+  await manager.postTransaction(buildReceipt(10));
+  await device.synchronize();
+  await operator.postTransaction({...transaction, requestApproval: true});
+  await device.synchronize();
+  assert.deepEqual(listSyncStates(device), ['held']);
+});
+
 test('an unsent receipt is shown to the next user and posts once under its author', async () => {
   const {item, device, operator, buildReceipt} = await setUpReceipt();
   const {transaction} = await device.confirm(buildReceipt(5));
