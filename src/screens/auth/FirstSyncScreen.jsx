@@ -4,7 +4,7 @@ import AppButton from '../../components/AppButton.jsx';
 import AppText from '../../components/AppText.jsx';
 import QueryStatus from '../../components/QueryStatus.jsx';
 import useServices from '../../hooks/useServices.js';
-import {retireSession} from '../../redux/authSlice.js';
+import {retireSession, selectWarehouse} from '../../redux/authSlice.js';
 import {formatQty} from '../../utils/format.js';
 import {colors} from '../../utils/theme.js';
 import AuthLayout from './AuthLayout.jsx';
@@ -14,6 +14,10 @@ export default function FirstSyncScreen() {
   const dispatch = useDispatch();
   const {syncEngine} = useServices();
   const {loadedRecordCount, error} = useSelector(state => state.sync);
+  // Until the download completes, `user` and the replica are still those of the previous warehouse.
+  const {user, selectedWarehouseId} = useSelector(state => state.auth);
+  const isSwitchingWarehouse =
+    Boolean(selectedWarehouseId) && selectedWarehouseId !== user.warehouseId;
   return (
     <AuthLayout title={t('firstSync.title')}>
       <AppText color={colors.muted}>{t('firstSync.message')}</AppText>
@@ -22,6 +26,14 @@ export default function FirstSyncScreen() {
         <AppText role="status">
           {t('firstSync.progress', {qty: formatQty(loadedRecordCount)})}
         </AppText>
+      )}
+      {isSwitchingWarehouse && (
+        <AppButton
+          isCompact
+          variant="outline"
+          label={t('common:goBack')}
+          onPress={() => dispatch(selectWarehouse(user.warehouseId))}
+        />
       )}
       <AppButton
         isCompact
