@@ -1,6 +1,8 @@
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
+import {ConfirmContext} from '../hooks/useConfirm.js';
 import useDialogScans from '../hooks/useDialogScans.js';
 import useFocusTrap from '../hooks/useFocusTrap.js';
 import {colors, metrics} from '../utils/theme.js';
@@ -27,6 +29,8 @@ export default function AppDialog({
 }) {
   const {t} = useTranslation();
   const hasRefusedScan = useDialogScans({isEnabled: !forwardsScans, onScan});
+  // The portal's host is outside ConfirmProvider, whose own dialog needs it.
+  const confirmContext = useContext(ConfirmContext);
   const dialogRef = useFocusTrap(onClose);
   return (
     <Portal>
@@ -76,7 +80,9 @@ export default function AppDialog({
                   label={closeLabel ?? t('cancel')}
                   onPress={onClose}
                 />
-                {actions}
+                <ConfirmContext value={confirmContext}>
+                  {actions}
+                </ConfirmContext>
               </ButtonRow>
             </View>
           </Modal>
