@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {loadDemoCompany} from '../dev/demo/loadDemoCompany.js';
+import {
+  RECEIVER_ENVIRONMENT,
+  startWebhookReceiver,
+} from '../dev/webhookReceiver.js';
+import {
+  listScreenDefects,
+  openScreen,
+} from './support/screens/inspectScreen.js';
+import {listRegisteredScreens} from './support/screens/listRegisteredScreens.js';
+import {prepareScreens} from './support/screens/prepareScreens.js';
+import {startSuite} from './support/startSuite.js';
+
+const SMALL_PHONE = {
+  viewport: {width: 320, height: 568},
+  reducedMotion: 'reduce',
+};
+const LOAD_FAILURE = /This could not be loaded|This is no longer open/;
+
+const suite = await startSuite({environment: RECEIVER_ENVIRONMENT});
+const receiver = await startWebhookReceiver();
+after(() => receiver.close());
+const paramsByScreen = await prepareScreens(
+  await loadDemoCompany(suite),
+  receiver.url,
+);
+
+test('every registered screen has route params in prepareScreens', async () => {
+  const {page} = await suite.openApp();
+  assert.deepEqual(
+    Object.keys(paramsByScreen).sort(),
+    (await listRegisteredScreens(page)).sort(),
+  );
+});
+
+test('no screen overflows at 320 px or has a serious accessibility violation', async () => {
+  const app = await suite.openApp(null, SMALL_PHONE);
+  const defects = [];
+  async function inspectScreen(name) {
+    for (const defect of await listScreenDefects(app.page)) {
+      defects.push(`${name}: ${defect}`);
+    }
+    await app.captureScreenshots(`screen-${name}`);
+  }
+
+  await app.findButton('Send code').waitFor();
+  await inspectScreen('SignIn');
+  await app.signIn('manager');
+  for (const [name, params] of Object.entries(paramsByScreen)) {
+    await openScreen(app.page, name, params);
+    assert.equal(
+      await app.findText(LOAD_FAILURE).count(),
+      0,
+      `${name} did not load`,
+    );
+    await inspectScreen(name);
+  }
+  assert.deepEqual(defects, []);
+});
+
+test('a dialog takes the keyboard focus, keeps it, and returns it after Escape', async () => {
+  const app = await suite.openApp('manager', SMALL_PHONE);
+  const {page} = app;
+  const focused = page.locator(':focus');
+  await openScreen(page, 'CustomerForm', paramsByScreen.CustomerForm);
+  await app.findButton('Delete').press('Enter');
+  await page.getByRole('dialog').and(focused).waitFor();
+  assert.deepEqual(await listScreenDefects(page), []);
+
+  const labels = [];
+  for (const key of ['Tab', 'Tab', 'Tab', 'Shift+Tab']) {
+    await page.keyboard.press(key);
+    labels.push(await page.getByRole('dialog').locator(focused).innerText());
+  }
+  assert.deepEqual(labels, ['Cancel', 'Delete', 'Cancel', 'Delete']);
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({state: 'detached'});
+  await app.findButton('Delete').and(focused).waitFor();
+});

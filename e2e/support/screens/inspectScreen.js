@@ -1,0 +1,69 @@
+/* eslint-env browser */
+import axe from 'axe-core';
+
+/** Runs in the page. Returns the texts and controls that extend past the side of a box around them. */
+function listOverflows() {
+  function isOverflowing(element) {
+    const {left, right} = element.getBoundingClientRect();
+    const isTruncated = getComputedStyle(element).textOverflow === 'ellipsis';
+    if (!isTruncated && element.scrollWidth > element.clientWidth + 1) {
+      return true;
+    }
+    // A radio group is a row of filter chips, which scrolls sideways.
+    for (
+      let box = element.parentElement;
+      box && box.role !== 'radiogroup';
+      box = box.parentElement
+    ) {
+      const bounds = box.getBoundingClientRect();
+      if (
+        bounds.width > 0 &&
+        (left < bounds.left - 1 || right > bounds.right + 1)
+      ) {
+        return true;
+      }
+    }
+    return false;
+  }
+
+  return [
+    ...document.querySelectorAll(
+      '#root :is([dir=auto]:not(input), [role=button], div:has(> input))',
+    ),
+  ]
+    .filter(element => element.checkVisibility() && isOverflowing(element))
+    .map(element => `overflow: ${element.ariaLabel ?? element.textContent}`);
+}
+
+/** Runs in the page. */
+async function listAxeViolations() {
+  const {violations} = await window.axe.run({resultTypes: ['violations']});
+  return violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .map(({id, nodes}) => `${id}: ${nodes[0].html}`);
+}
+
+/** Returns the horizontal overflows and the serious or critical axe violations of `page`. */
+export async function listScreenDefects(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(axe.source);
+  }
+  return [
+    ...(await page.evaluate(listOverflows)),
+    ...(await page.evaluate(listAxeViolations)),
+  ];
+}
+
+/** Shows the screen as the browser's history would, which is faster than loading its URL. */
+export async function openScreen(page, name, params) {
+  await page.evaluate(
+    async url => {
+      history.replaceState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+    },
+    name === 'Home' ? '/' : `/${name}?${new URLSearchParams(params)}`,
+  );
+  await page.getByRole('progressbar').first().waitFor({state: 'hidden'});
+}

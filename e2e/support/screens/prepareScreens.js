@@ -1,0 +1,102 @@
+import {addLongValues} from './addLongValues.js';
+
+// prettier-ignore
+const SCREENS_WITHOUT_PARAMS = [
+  'Home', 'Queue', 'ScannerSettings', 'PrintJobs', 'Receive', 'Pick', 'Pack', 'Ship', 'CountMove',
+  'AddStock', 'RemoveStock', 'WorkOrders', 'WorkOrderForm', 'Boms', 'PurchaseOrders', 'Sales',
+  'Opportunities', 'Quotes', 'SalesOrders', 'Returns', 'Quarantine', 'CustomerReturns',
+  'CustomerReturnSearch', 'SupplierReturns', 'SupplierReturnSearch', 'Rentals', 'CheckOut', 'CheckIn',
+  'EnrolUnits', 'Planning', 'Items', 'Lots', 'Overview', 'DayActivity', 'Devices', 'Valuation', 'Manage',
+  'Approvals', 'Discards', 'Bins', 'BinRange', 'Customers', 'Suppliers', 'Users', 'Warehouses', 'Company',
+  'Import', 'Export', 'Integrations', 'ApiKeys', 'ApiKeyForm', 'Webhooks',
+];
+
+/**
+ * Adds the records that the `demo` company lacks, with a webhook to `webhookUrl`, and returns the
+ * route params of every screen by name.
+ */
+export async function prepareScreens(demo, webhookUrl) {
+  const {manager} = demo.clients;
+  const getFirstId = async path => (await manager.get(path)).data[0].id;
+  const long = await addLongValues(demo);
+  const {packing, packed, shipped, openShort: cancelled} = demo.salesOrders;
+  const valve = demo.items['VLV-040'];
+  await manager.postTransaction({
+    type: 'pick',
+    refId: cancelled.id,
+    itemId: valve.id,
+    fromBinId: valve.binId,
+    qty: 1,
+  });
+  await manager.post(`/sales-orders/${cancelled.id}/cancel`);
+  const webhook = await manager.post('/webhooks', {
+    name: 'Web shop',
+    url: `${webhookUrl}/${long.item.sku}`,
+    eventTypes: ['shipment.posted'],
+  });
+  await manager.post(`/webhooks/${webhook.id}/test`);
+
+  const groups = [
+    [{}, ...SCREENS_WITHOUT_PARAMS],
+    [{id: long.item.id}, 'Item', 'ItemForm'],
+    [{search: 'a'}, 'ItemSearch'],
+    [{collection: 'items', id: valve.id, name: valve.name}, 'RecordHistory'],
+    [{itemId: long.item.id, lotOrSerial: long.lotOrSerial}, 'Trace'],
+    [{id: long.bin.id}, 'Bin', 'BinForm'],
+    [{binId: long.bin.id}, 'Move', 'Count'],
+    [
+      {id: long.purchaseOrder.id},
+      'ReceiveOrder',
+      'PurchaseOrder',
+      'SupplierReturn',
+    ],
+    [{orderId: long.purchaseOrder.id}, 'NewStockLabels'],
+    [
+      {id: await getFirstId('/purchase-orders?status=draft')},
+      'PurchaseOrderForm',
+    ],
+    [{id: long.salesOrder.id}, 'PickOrder', 'SalesOrder', 'SalesOrderForm'],
+    [{id: cancelled.id}, 'UnpickOrder'],
+    [{id: packing.id}, 'PackOrder'],
+    [{id: packed.id}, 'ShipOrder'],
+    [{id: shipped.id}, 'CustomerReturn'],
+    [
+      {id: await getFirstId('/work-orders?status=in_progress')},
+      'WorkOrder',
+      'IssueComponents',
+      'ReturnComponents',
+      'ReportOutput',
+    ],
+    [{itemId: demo.items['PMP-200'].id}, 'Bom', 'BomForm'],
+    [
+      {id: await getFirstId('/opportunities?search=Wash')},
+      'Opportunity',
+      'OpportunityForm',
+    ],
+    [
+      {id: await getFirstId('/quotes?status=sent'), revision: 2},
+      'Quote',
+      'QuoteForm',
+      'QuoteRevisions',
+      'QuoteRevision',
+    ],
+    [{id: await getFirstId('/rental-units')}, 'RentalUnit'],
+    [{id: long.customer.id}, 'CustomerForm'],
+    [{id: long.supplier.id}, 'SupplierForm'],
+    [{id: demo.clients.operator.user.id}, 'UserForm'],
+    [{id: manager.user.warehouseId}, 'WarehouseForm'],
+    [{entity: 'items'}, 'ImportFile'],
+    [{format: 'xero-invoices'}, 'AccountingExport'],
+    [{id: webhook.id}, 'Webhook', 'WebhookForm'],
+    [
+      {
+        webhookId: webhook.id,
+        id: await getFirstId(`/webhooks/${webhook.id}/deliveries`),
+      },
+      'WebhookDelivery',
+    ],
+  ];
+  return Object.fromEntries(
+    groups.flatMap(([params, ...names]) => names.map(name => [name, params])),
+  );
+}
