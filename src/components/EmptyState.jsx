@@ -17,7 +17,9 @@ export default function EmptyState({icon, title, message, action}) {
           {message}
         </AppText>
       ) : null}
-      {action ? <AppButton isCompact {...action} /> : null}
+      {action ? (
+        <AppButton isCompact style={styles.action} {...action} />
+      ) : null}
     </View>
   );
 }
@@ -30,5 +32,6 @@ const styles = StyleSheet.create({
     gap: 14,
     padding: 24,
   },
+  action: {minWidth: 140},
   text: {textAlign: 'center', maxWidth: 320, lineHeight: 22},
 });

@@ -6,8 +6,8 @@ import Touchable from './Touchable.jsx';
 
 const SELECTED_CHIP_OFFSET = 160;
 
-/** A single choice among `options`: `[{value, label}]`. */
-export default function FilterChips({options, value, onChange}) {
+/** A single choice among `options`: `[{value, label}]`. They scroll sideways, unless `isWrapped`. */
+export default function FilterChips({options, value, onChange, isWrapped}) {
   const scrollRef = useRef(null);
   const hasScrolledRef = useRef(false);
 
@@ -25,12 +25,12 @@ export default function FilterChips({options, value, onChange}) {
   return (
     <ScrollView
       ref={scrollRef}
-      horizontal
+      horizontal={!isWrapped}
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.row}>
+      style={[styles.scroller, !isWrapped && styles.fullWidth]}
+      contentContainerStyle={isWrapped ? styles.wrappedRow : styles.row}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -54,8 +54,10 @@ export default function FilterChips({options, value, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -metrics.gutter},
+  scroller: {flexGrow: 0, flexShrink: 0},
+  fullWidth: {marginHorizontal: -metrics.gutter},
   row: {gap: 8, paddingHorizontal: metrics.gutter},
+  wrappedRow: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   chip: {
     minHeight: metrics.touchTarget,
     justifyContent: 'center',

@@ -24,7 +24,10 @@ export default function QuantityStrip({values}) {
               style={[styles.label, onPress && styles.link]}>
               {label}
             </AppText>
-            <AppText variant="section" color={onPress && tones.info.text}>
+            <AppText
+              variant="section"
+              color={onPress && tones.info.text}
+              style={styles.value}>
               {text}
             </AppText>
           </Cell>
@@ -51,5 +54,6 @@ const styles = StyleSheet.create({
     marginVertical: -4,
   },
   label: {fontSize: 12},
+  value: {paddingHorizontal: 4},
   link: {textDecorationLine: 'underline'},
 });

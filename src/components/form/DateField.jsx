@@ -48,6 +48,7 @@ export default function DateField({name, label, ...props}) {
           visible
           locale="en"
           mode="single"
+          allowEditing={false}
           label={label}
           date={isValid ? dayjs(value).toDate() : undefined}
           onDismiss={() => setIsPickerOpen(false)}

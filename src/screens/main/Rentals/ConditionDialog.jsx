@@ -26,6 +26,7 @@ export default function ConditionDialog({line, ...dialogProps}) {
             label={t('common:fields.conditionNote')}
           />
           <FilterChips
+            isWrapped
             options={presets.map(preset => ({value: preset, label: preset}))}
             value={form.values.conditionNote}
             onChange={preset => form.setFieldValue('conditionNote', preset)}

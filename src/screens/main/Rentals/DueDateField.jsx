@@ -22,6 +22,7 @@ export default function DueDateField({startDate}) {
     <>
       <DateField name="dueDate" label={t('common:fields.dueDate')} />
       <FilterChips
+        isWrapped
         options={PRESET_DAY_COUNTS.map(count => ({
           value: addDays(startDate, count),
           label: t('addDays', {count}),
