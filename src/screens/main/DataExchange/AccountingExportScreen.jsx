@@ -15,8 +15,9 @@ import QuantityStrip from '../../../components/QuantityStrip.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
 import useAccountingExport from '../../../hooks/useAccountingExport.js';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
-import {formatDate, formatMoney} from '../../../utils/format.js';
+import {formatDate} from '../../../utils/format.js';
 import DateRangeFields, {
   getMonthToDate,
 } from '../../../components/form/DateRangeFields.jsx';
@@ -27,7 +28,7 @@ const EXAMPLE_DATE = '2028-03-30';
 
 function FileList({format, result: {files, options}}) {
   const {t} = useTranslation('dataExchange');
-  const {company} = useWarehouse();
+  const formatAmount = useMoneyFormatter();
   const {source} = ACCOUNTING_FORMATS[format];
   return (
     <CardList
@@ -62,7 +63,7 @@ function FileList({format, result: {files, options}}) {
           <QuantityStrip
             values={[
               [t(`accounting.${source}.documents`), documentCount],
-              [t('accounting.total'), formatMoney(total, company.currency)],
+              [t('accounting.total'), formatAmount(total)],
             ]}
           />
         </DownloadCard>

@@ -9,22 +9,23 @@ import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import ModuleSlot from '../../../components/ModuleSlot.jsx';
 import QuantityStrip from '../../../components/QuantityStrip.jsx';
 import StatusBadge from '../../../components/StatusBadge.jsx';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
 import useResource from '../../../hooks/useResource.js';
 import useSession from '../../../hooks/useSession.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
-import {formatMoney, joinDetails} from '../../../utils/format.js';
+import {joinDetails} from '../../../utils/format.js';
 
 export default function ItemSummary({item, lotOrSerial, balances}) {
   const {t} = useTranslation('items');
   const navigation = useNavigation();
   const {isPermitted} = useSession();
-  const {state, company, today} = useWarehouse();
+  const {state, today} = useWarehouse();
+  const formatAmount = useMoneyFormatter();
   const {data: details} = useResource(
     isPermitted('viewPrices') && `/items/${item.id}`,
   );
-  const formatAmount = amount =>
-    amount > 0 && formatMoney(amount, company.currency);
+  const formatNonZero = amount => amount > 0 && formatAmount(amount);
   const availableStock = listAvailableStock(state, item.id, today).filter(
     stock => !lotOrSerial || stock.lotOrSerial === lotOrSerial,
   );
@@ -87,11 +88,11 @@ export default function ItemSummary({item, lotOrSerial, balances}) {
       />
       <KeyValueRow
         label={t('common:fields.unitPrice')}
-        value={formatAmount(details?.unitPrice)}
+        value={formatNonZero(details?.unitPrice)}
       />
       <KeyValueRow
         label={t('averageCost')}
-        value={formatAmount(details?.averageCost)}
+        value={formatNonZero(details?.averageCost)}
       />
     </Card>
   );

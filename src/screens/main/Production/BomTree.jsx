@@ -11,10 +11,10 @@ import IconButton from '../../../components/IconButton.jsx';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Touchable from '../../../components/Touchable.jsx';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
 import useResource from '../../../hooks/useResource.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
-import {formatMoney, formatQty, joinDetails} from '../../../utils/format.js';
+import {formatQty, joinDetails} from '../../../utils/format.js';
 import {colors, metrics} from '../../../utils/theme.js';
 
 const INDENT_WIDTH = 14;
@@ -23,7 +23,7 @@ const MAX_INDENT_DEPTH = 5;
 function TreeRow({row, isExpanded, onToggle}) {
   const {t} = useTranslation('production');
   const navigation = useNavigation();
-  const {currency} = useWarehouse().company;
+  const formatAmount = useMoneyFormatter();
   const {itemId, sku, itemName, uom, lines} = row.node;
   const marginLeft = Math.min(row.depth - 1, MAX_INDENT_DEPTH) * INDENT_WIDTH;
   return (
@@ -54,9 +54,7 @@ function TreeRow({row, isExpanded, onToggle}) {
         <View style={styles.figures}>
           <AppText variant="strong">{`${formatQty(row.qty)} ${uom}`}</AppText>
           {row.totalCost !== undefined && (
-            <AppText variant="caption">
-              {formatMoney(row.totalCost, currency)}
-            </AppText>
+            <AppText variant="caption">{formatAmount(row.totalCost)}</AppText>
           )}
         </View>
       </Touchable>
@@ -76,7 +74,7 @@ function listFirstLevelRows({lines}) {
 /** The components of `bom` for one unit. A sub-assembly expands into its released revision. */
 export default function BomTree({bom, header}) {
   const {t} = useTranslation('production');
-  const {currency} = useWarehouse().company;
+  const formatAmount = useMoneyFormatter();
   const [expandedKeys, setExpandedKeys] = useState([]);
   const query = useResource(`/bom-revisions/${bom.id}/tree`);
   const [root, ...rows] = useMemo(
@@ -114,7 +112,7 @@ export default function BomTree({bom, header}) {
               <KeyValueRow
                 isEmphasized
                 label={t('bom.rolledUpCost')}
-                value={formatMoney(root.totalCost, currency)}
+                value={formatAmount(root.totalCost)}
               />
             </Card>
           )}

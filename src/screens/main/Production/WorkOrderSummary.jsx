@@ -3,13 +3,12 @@ import {WORK_ORDER_STATUSES} from '@aisleworks/domain/production/workOrders.js';
 import {useTranslation} from 'react-i18next';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import StageTrack from '../../../components/StageTrack.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import {formatMoney} from '../../../utils/format.js';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
 import WorkOrderCard from './WorkOrderCard.jsx';
 
 function CostRows({order: {issuedCost, outputCost, status}}) {
   const {t} = useTranslation('production');
-  const {currency} = useWarehouse().company;
+  const formatAmount = useMoneyFormatter();
   return [
     ['common:fields.issuedCost', issuedCost],
     ['common:fields.outputCost', outputCost],
@@ -21,7 +20,7 @@ function CostRows({order: {issuedCost, outputCost, status}}) {
     <KeyValueRow
       key={labelKey}
       label={t(labelKey)}
-      value={cost !== 0 && formatMoney(cost, currency)}
+      value={cost !== 0 && formatAmount(cost)}
     />
   ));
 }

@@ -7,8 +7,7 @@ import Card from '../../../components/Card.jsx';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import StageTrack from '../../../components/StageTrack.jsx';
 import StatusBadge from '../../../components/StatusBadge.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import {formatMoney} from '../../../utils/format.js';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
 import PurchaseProgress from './PurchaseProgress.jsx';
 
 /** An order that was closed short omits the stages that it never reached. */
@@ -22,7 +21,7 @@ function listStages({status, lines}) {
 
 export default function PurchaseOrderCard({order, children, ...cardProps}) {
   const {t} = useTranslation('purchasing');
-  const {company} = useWarehouse();
+  const formatAmount = useMoneyFormatter();
   return (
     <Card
       title={order.number}
@@ -33,7 +32,7 @@ export default function PurchaseOrderCard({order, children, ...cardProps}) {
       <PurchaseProgress lines={order.lines} status={order.status} />
       <KeyValueRow
         label={t('lineTotal', {count: order.lines.length})}
-        value={formatMoney(order.totalCost, company.currency)}
+        value={formatAmount(order.totalCost)}
       />
       {children}
     </Card>

@@ -14,16 +14,17 @@ import PartnerField from '../../../components/form/PartnerField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
-import {formatMoney} from '../../../utils/format.js';
 
 function isPriced({qtyOrdered, unitCost}) {
   return [qtyOrdered, unitCost].every(Number.isFinite);
 }
 
-export default function PurchaseOrderFormScreen({navigation, route}) {
+export default function PurchaseOrderFormScreen({route}) {
   const {t} = useTranslation();
-  const {company, today} = useWarehouse();
+  const {today} = useWarehouse();
+  const formatAmount = useMoneyFormatter();
   const id = route.params?.id;
 
   const renderLineFields = useCallback(
@@ -50,11 +51,7 @@ export default function PurchaseOrderFormScreen({navigation, route}) {
       id={id}
       schema={purchaseOrderInputSchema}
       defaultValues={{lines: []}}
-      onSaved={
-        id
-          ? undefined
-          : order => navigation.replace('PurchaseOrder', {id: order.id})
-      }>
+      detailScreen="PurchaseOrder">
       {({form: {values}}) => (
         <>
           <PartnerField kind="supplier" />
@@ -73,9 +70,8 @@ export default function PurchaseOrderFormScreen({navigation, route}) {
             <KeyValueRow
               isEmphasized
               label={t('fields.total')}
-              value={formatMoney(
+              value={formatAmount(
                 calculateTotalCost(values.lines.filter(isPriced)),
-                company.currency,
               )}
             />
           </Card>

@@ -17,8 +17,8 @@ import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
 import WriteButton from '../../../components/WriteButton.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import {formatMoney, formatQty, joinDetails} from '../../../utils/format.js';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
+import {formatQty, joinDetails} from '../../../utils/format.js';
 import PurchaseOrderCard from './PurchaseOrderCard.jsx';
 import PurchaseProgress from './PurchaseProgress.jsx';
 
@@ -73,7 +73,7 @@ function StatusButtons({order}) {
 function PurchaseOrderDetail({order}) {
   const {t} = useTranslation('purchasing');
   const navigation = useNavigation();
-  const {currency} = useWarehouse().company;
+  const formatAmount = useMoneyFormatter();
 
   const renderLine = line => (
     <Card
@@ -81,11 +81,11 @@ function PurchaseOrderDetail({order}) {
       subtitle={joinDetails(
         line.sku,
         t('costPerUnit', {
-          cost: formatMoney(line.unitCost, currency),
+          cost: formatAmount(line.unitCost),
           uom: line.uom,
         }),
       )}
-      trailing={formatMoney(calculateTotalCost([line]), currency)}
+      trailing={formatAmount(calculateTotalCost([line]))}
       onPress={() => navigation.navigate('Item', {id: line.itemId})}>
       <PurchaseProgress lines={[line]} status={order.status} />
     </Card>

@@ -3,8 +3,8 @@ import {
   getLinePricing,
 } from '@aisleworks/domain/sales/totals.js';
 import Card from '../../../components/Card.jsx';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
-import useMoneyFormatter from './useMoneyFormatter.js';
 
 export default function LineCard({line, children}) {
   const formatAmount = useMoneyFormatter();

@@ -2,9 +2,9 @@ import {OPPORTUNITY_STAGES} from '@aisleworks/domain/sales/opportunities.js';
 import {useTranslation} from 'react-i18next';
 import Badge from '../../../components/Badge.jsx';
 import Card from '../../../components/Card.jsx';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
 import useSession from '../../../hooks/useSession.js';
 import {joinDetails} from '../../../utils/format.js';
-import useMoneyFormatter from './useMoneyFormatter.js';
 
 const BADGE_PROPS_BY_STATUS = {
   open: {tone: 'info', icon: 'bullseye-arrow'},

@@ -13,9 +13,9 @@ import AppText from '../../../components/AppText.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import ItemLinesField from '../../../components/form/ItemLinesField.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
 import useResource from '../../../hooks/useResource.js';
 import LineAvailability from './LineAvailability.jsx';
-import useMoneyFormatter from './useMoneyFormatter.js';
 
 const isPriced = memoize(
   line =>

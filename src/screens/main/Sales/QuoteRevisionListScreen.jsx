@@ -4,10 +4,10 @@ import Card from '../../../components/Card.jsx';
 import CardList from '../../../components/CardList.jsx';
 import ChangeRows from '../../../components/records/ChangeRows.jsx';
 import Screen from '../../../components/Screen.jsx';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
 import usePagedList from '../../../hooks/usePagedList.js';
 import useResource from '../../../hooks/useResource.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
-import useMoneyFormatter from './useMoneyFormatter.js';
 
 const MAX_LISTED_CHANGE_COUNT = 8;
 

@@ -7,10 +7,10 @@ import PdfButton from '../../../components/PdfButton.jsx';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
 import StageTrack from '../../../components/StageTrack.jsx';
 import StatusBadge from '../../../components/StatusBadge.jsx';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
 import {listStatusFilters} from '../../../utils/statusFilters.js';
-import useMoneyFormatter from './useMoneyFormatter.js';
 
 /**
  * The list of quotes or sales orders, narrowed by the route's `filter` and `itemId`. `extraFilters`

@@ -2,8 +2,8 @@ import {getAddressLines} from '@aisleworks/domain/address.js';
 import {calculateTotals} from '@aisleworks/domain/sales/totals.js';
 import {useTranslation} from 'react-i18next';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
 import {formatDate, formatQty} from '../../../utils/format.js';
-import useMoneyFormatter from './useMoneyFormatter.js';
 
 /** The rows that a quote and a sales order share, ending with the total. */
 export default function TermsRows({record}) {

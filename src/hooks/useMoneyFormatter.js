@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import {formatMoney} from '../../../utils/format.js';
+import useWarehouse from './useWarehouse.js';
+import {formatMoney} from '../utils/format.js';
 
 /** Returns a function that formats an amount in the company's currency. */
 export default function useMoneyFormatter() {
