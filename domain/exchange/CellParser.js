@@ -20,22 +20,26 @@ export function normalizeText(text) {
     .replace(/\r\n?/g, '\n');
 }
 
-function isDamagedCode(text) {
-  return SCIENTIFIC_NOTATION.test(text) || INTEGER_AS_DECIMAL.test(text) || GROUPED_INTEGER.test(text);
+function isCorruptedCode(text) {
+  return (
+    SCIENTIFIC_NOTATION.test(text) ||
+    INTEGER_AS_DECIMAL.test(text) ||
+    GROUPED_INTEGER.test(text)
+  );
 }
 
-/** Returns true when `text`, after any apostrophes, would be refused as damaged by a spreadsheet. */
-export function resemblesDamage(text) {
+/** Returns true when `text`, after any apostrophes, would be refused as corrupted by a spreadsheet. */
+export function matchesCorruptionPattern(text) {
   const value = text.replace(/^'+/, '');
-  return SPREADSHEET_ERROR.test(value) || isDamagedCode(value);
+  return SPREADSHEET_ERROR.test(value) || isCorruptedCode(value);
 }
 
 function findTextError(text, type) {
   if (SPREADSHEET_ERROR.test(text)) {
     return MESSAGES.spreadsheetError(text);
   }
-  if (type === 'code' && isDamagedCode(text)) {
-    return MESSAGES.damagedCode(text);
+  if (type === 'code' && isCorruptedCode(text)) {
+    return MESSAGES.corruptedCode(text);
   }
   return CONTROL_CHARACTER.test(text) ? MESSAGES.controlCharacter : null;
 }
@@ -46,7 +50,7 @@ function findTextError(text, type) {
  * its delimiter implies. Errors go to `onError(row, column, message)`.
  */
 export default class CellParser {
-  provenConventions = new Set();
+  detectedConventions = new Set();
 
   constructor(options, onError) {
     this.options = options;
@@ -61,7 +65,7 @@ export default class CellParser {
       this.parseDateCell(row, column, type, cell);
     } else if (LOCALIZED_TYPES[type]) {
       this.parseLocalizedCell(row, column, type, cell);
-    } else if (cell[0] === "'" && resemblesDamage(cell)) {
+    } else if (cell[0] === "'" && matchesCorruptionPattern(cell)) {
       // An apostrophe says that the value is meant as it is.
       row[column] = cell.slice(1);
     } else {
@@ -79,9 +83,11 @@ export default class CellParser {
     const value = Number(cell.toPrecision(SPREADSHEET_PRECISION));
     if (type === 'number') {
       // A formula such as =10/3 has more decimals than anyone would type.
-      row[column] = UNROUNDED_QUOTIENT.test(String(value)) ? multiplyDecimals(value, 1) : value;
+      row[column] = UNROUNDED_QUOTIENT.test(String(value))
+        ? multiplyDecimals(value, 1)
+        : value;
     } else if (value >= 10 ** SPREADSHEET_PRECISION) {
-      this.onError(row, column, MESSAGES.damagedCode(value.toExponential()));
+      this.onError(row, column, MESSAGES.corruptedCode(value.toExponential()));
     } else {
       this.parseCell(row, column, type, String(value));
     }
@@ -97,15 +103,17 @@ export default class CellParser {
 
   parseLocalizedCell(row, column, typeName, text) {
     const type = LOCALIZED_TYPES[typeName];
-    const readings = type.listReadings(text);
-    const [first, second] = readings;
+    const candidates = type.parseCandidates(text);
+    const [first, second] = candidates;
     if (first === undefined && second === undefined) {
       this.onError(row, column, type.describeInvalid(text));
     } else if (first === second) {
       row[column] = first;
     } else if (first === undefined || second === undefined) {
       row[column] = first ?? second;
-      this.provenConventions.add(type.conventions[first === undefined ? 1 : 0]);
+      this.detectedConventions.add(
+        type.conventions[first === undefined ? 1 : 0],
+      );
     } else {
       (row.ambiguousCells ??= []).push({column, typeName, text});
     }
@@ -117,16 +125,16 @@ export default class CellParser {
     delete row.ambiguousCells;
     for (const {column, typeName, text} of ambiguousCells) {
       const type = LOCALIZED_TYPES[typeName];
-      const proven = type.conventions.filter(name =>
-        this.provenConventions.has(name),
+      const detected = type.conventions.filter(name =>
+        this.detectedConventions.has(name),
       );
       const convention =
         this.options[type.option] ??
-        (proven.length < 2 &&
-          (proven[0] ?? type.getImpliedConvention?.(text, delimiter)));
+        (detected.length < 2 &&
+          (detected[0] ?? type.getImpliedConvention?.(text, delimiter)));
       if (convention) {
         row[column] =
-          type.listReadings(text)[type.conventions.indexOf(convention)];
+          type.parseCandidates(text)[type.conventions.indexOf(convention)];
       } else {
         this.onError(row, column, type.describeAmbiguous(text));
       }

@@ -55,7 +55,7 @@ export const DATE_TYPE = {
   describeAmbiguous: MESSAGES.ambiguousDate,
 
   /** Returns `text` as YYYY-MM-DD under each convention, undefined where it is invalid. */
-  listReadings(text) {
+  parseCandidates(text) {
     const dateText = text.toLowerCase().replace(TIME_SUFFIX, '');
     const [, first, second, longYear, shortYear] =
       YEAR_LAST.exec(dateText) ?? [];

@@ -72,7 +72,7 @@ export const MESSAGES = {
   spreadsheetError: value =>
     `${quoteValue(value)} is a spreadsheet error, not a value.`,
   controlCharacter: 'This contains an invisible control character. Retype it.',
-  damagedCode: value =>
+  corruptedCode: value =>
     `A spreadsheet turned this code into the number ${quoteValue(value)}${/e/i.test(value) ? ' (scientific notation)' : ''}. Format the column as text and enter it again. If the code is right, put an apostrophe before it.`,
   unexpectedDate:
     'A spreadsheet turned this value into a date. Format the column as text and enter it again.',

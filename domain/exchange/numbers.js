@@ -36,7 +36,7 @@ export const NUMBER_TYPE = {
     delimiter?.startsWith(',') && !text.includes(',') && 'point',
 
   /** Returns the value of `text` under each convention, undefined where it is invalid. */
-  listReadings(text) {
+  parseCandidates(text) {
     if (PLAIN_INTEGER.test(text)) {
       return [Number(text), Number(text)];
     }

@@ -1,7 +1,7 @@
 import {addDays, getStartOfDay} from '@aisleworks/domain/dates.js';
 import {codeField, dateField, idField} from '@aisleworks/domain/fields.js';
 import {mapValues} from 'es-toolkit';
-import {createEnumListParameter} from './paging.js';
+import {z} from 'zod';
 
 // A filter is an optional query parameter of a list route: `{schema, apply(query, value, name)}`.
 
@@ -14,10 +14,13 @@ export const DUE_BEFORE_FILTER = {
   apply: (query, date) => query.where('dueDate', '<', date),
 };
 
-/** Matches any of several `values`. A key of `groups` stands for the values that it lists. */
+/** Matches any of several `values`, separated by commas. A key of `groups` stands for the values that it lists. */
 export function createEnumFilter(values, groups = {}) {
   return {
-    schema: createEnumListParameter([...values, ...Object.keys(groups)]),
+    schema: z
+      .string()
+      .transform(list => list.split(','))
+      .pipe(z.array(z.enum([...values, ...Object.keys(groups)]))),
     apply: (query, names, column) =>
       query.whereIn(
         column,

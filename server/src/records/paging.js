@@ -17,15 +17,6 @@ export function createPageSchema(recordSchema) {
   });
 }
 
-/** A query parameter that takes one or more of `values`, separated by commas. */
-export function createEnumListParameter(values) {
-  return z
-    .string()
-    .transform(list => list.split(','))
-    .pipe(z.array(z.enum(values)))
-    .optional();
-}
-
 export function encodeCursor(position) {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
 }

@@ -1,5 +1,5 @@
 import {formatBarcodeList} from '@aisleworks/domain/exchange/barcodeList.js';
-import {resemblesDamage} from '@aisleworks/domain/exchange/CellParser.js';
+import {matchesCorruptionPattern} from '@aisleworks/domain/exchange/CellParser.js';
 import {
   ADDRESS_COLUMN_NAMES,
   ENTITY_COLUMNS,
@@ -118,7 +118,10 @@ const ENTITY_EXPORTERS = {
 export async function* generateEntityRows(db, entity, warehouseId) {
   for await (const row of ENTITY_EXPORTERS[entity](db, warehouseId)) {
     for (const column in ENTITY_COLUMNS[entity]) {
-      if (typeof row[column] === 'string' && resemblesDamage(row[column])) {
+      if (
+        typeof row[column] === 'string' &&
+        matchesCorruptionPattern(row[column])
+      ) {
         row[column] = `'${row[column]}`;
       }
     }
