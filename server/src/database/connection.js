@@ -16,21 +16,25 @@ async function configureSession(connection) {
   }
 }
 
+export function getConnectionOptions(databaseUrl) {
+  return {
+    uri: databaseUrl,
+    // Without TLS, a MySQL 8 password login needs the server's key, which only loopback delivers safely.
+    allowPublicKeyRetrieval: LOOPBACK_HOSTS.includes(
+      new URL(databaseUrl).hostname,
+    ),
+    charset: 'utf8mb4',
+    timezone: 'Z',
+    dateStrings: ['DATE'],
+    // Stored decimals have at most 15 significant digits, so the conversion is exact.
+    decimalNumbers: true,
+  };
+}
+
 export function connectDatabase(databaseUrl) {
   return knex({
     client: 'mysql2',
-    connection: {
-      uri: databaseUrl,
-      // Without TLS, a MySQL 8 password login needs the server's key, which only loopback delivers safely.
-      allowPublicKeyRetrieval: LOOPBACK_HOSTS.includes(
-        new URL(databaseUrl).hostname,
-      ),
-      charset: 'utf8mb4',
-      timezone: 'Z',
-      dateStrings: ['DATE'],
-      // Stored decimals have at most 15 significant digits, so the conversion is exact.
-      decimalNumbers: true,
-    },
+    connection: getConnectionOptions(databaseUrl),
     pool: {
       min: 0,
       max: 20,
