@@ -51,22 +51,35 @@ export async function lockItems(trx, itemIds) {
   return rows.map(row => ({...row, barcodes: []}));
 }
 
-async function loadBins(trx, lines, serialBalances) {
-  const binIds = [...lines, ...serialBalances].flatMap(line => [
+function loadNamedBins(trx, lines) {
+  const binIds = lines.flatMap(line => [
     line.fromBinId,
     line.toBinId,
     line.binId,
   ]);
   // The shared lock keeps a bin from being deleted while stock moves into it.
-  const namedBins = await queryInChunks(new Set(binIds.filter(Boolean)), ids =>
+  return queryInChunks(new Set(binIds.filter(Boolean)), ids =>
     trx('bins').select(BIN_COLUMNS).whereIn('id', ids).forShare(),
   );
-  return [
-    ...namedBins,
-    ...(await trx('bins')
-      .select(BIN_COLUMNS)
-      .whereIn('kind', Object.keys(SYSTEM_BIN_CODES))),
-  ];
+}
+
+/** Returns all warehouses and the system bins that each of them has, in one round trip. */
+async function loadWarehouses(trx) {
+  const [rows] = await trx.raw(
+    'SELECT ??, name, timeZone FROM bins JOIN warehouses ON warehouses.id = warehouseId WHERE kind IN (?)',
+    [
+      BIN_COLUMNS.map(column => `bins.${column}`),
+      Object.keys(SYSTEM_BIN_CODES),
+    ],
+  );
+  return {
+    warehouses: rows.map(({warehouseId, name, timeZone}) => ({
+      id: warehouseId,
+      name,
+      timeZone,
+    })),
+    bins: rows.map(({name, timeZone, ...bin}) => bin),
+  };
 }
 
 /**
@@ -76,7 +89,10 @@ async function loadBins(trx, lines, serialBalances) {
 export async function loadPostingState(trx, transactions) {
   const reversedIds = listRefIds(transactions, 'stockTxn');
   const originals = await findTransactionsWithEntries(trx, reversedIds);
-  const state = RecordStore.from({stockTxns: originals});
+  const state = RecordStore.from({
+    stockTxns: originals,
+    ...(await loadWarehouses(trx)),
+  });
   await lockOrders(trx, state, [...transactions, ...originals]);
 
   const lines = transactions.flatMap(transaction => [
@@ -98,6 +114,9 @@ export async function loadPostingState(trx, transactions) {
       find(trx, query => query.whereIn(LOT_KEY_COLUMNS, part)),
     );
   const balances = await loadByLotKey(findBalances, lotKeys);
+  const serialBalances = balances.filter(
+    ({itemId}) => state.get('items', itemId).tracking === 'serial',
+  );
   state.putAll({
     balances,
     lots: await loadByLotKey(
@@ -108,14 +127,7 @@ export async function loadPostingState(trx, transactions) {
       trx,
       items.map(item => item.id),
     ),
-    bins: await loadBins(
-      trx,
-      lines,
-      balances.filter(
-        ({itemId}) => state.get('items', itemId).tracking === 'serial',
-      ),
-    ),
-    warehouses: await trx('warehouses').select('id', 'name', 'timeZone'),
+    bins: await loadNamedBins(trx, [...lines, ...serialBalances]),
     // The originals are read again because another reversal may have committed before the locks.
     stockTxns: [
       ...(await findTransactions(
