@@ -133,3 +133,29 @@ test('a change that commits after a later one still reaches a device', async () 
     [slowItem.id],
   );
 });
+
+test('scans that wait for an import’s lock leave connections for other requests', async () => {
+  const item = await fixtures.createItem();
+  const bin = await fixtures.createBin();
+  const scanCount = db.client.pool.max + 2;
+  const scans = [];
+  await db.transaction(async trx => {
+    await trx('items').where({id: item.id}).forShare();
+    while (scans.length < scanCount) {
+      scans.push(
+        manager.tryTransaction({
+          type: 'adjust',
+          reason: 'Found',
+          itemId: item.id,
+          toBinId: bin.id,
+          qty: 1,
+        }),
+      );
+      // Longer than the queue's stall timeout, so that each scan is committed on its own.
+      await delay(70);
+    }
+    await manager.get('/customers');
+  });
+  await Promise.all(scans);
+  assert.equal(await fixtures.getOnHand(item), scanCount);
+});

@@ -1,4 +1,5 @@
 import {createError} from '@aisleworks/domain/errors.js';
+import {Semaphore} from 'es-toolkit';
 import {createBatchQueue} from '../../database/batching.js';
 import {
   isDatabaseUnavailable,
@@ -6,13 +7,28 @@ import {
 } from '../../database/connection.js';
 import {createFailure, postStockTransactions} from './postStockTransactions.js';
 
+/** Commits never use these, so that scans waiting for an import's locks cannot stall the whole API. */
+const RESERVED_CONNECTION_COUNT = 5;
+
 /**
  * Returns `postBatch({user, requests})`. Batches that arrive while a commit is in progress are
  * posted together in the next database transaction (group commit).
  */
 export function createPostingQueue({db, log}) {
-  const commit = batches =>
-    runInTransaction(db, trx => postStockTransactions(trx, batches));
+  const semaphore = new Semaphore(
+    db.client.pool.max - RESERVED_CONNECTION_COUNT,
+  );
+
+  async function commitBatches(batches) {
+    await semaphore.acquire();
+    try {
+      return await runInTransaction(db, trx =>
+        postStockTransactions(trx, batches),
+      );
+    } finally {
+      semaphore.release();
+    }
+  }
 
   function convertToFailure(error) {
     if (isDatabaseUnavailable(error)) {
@@ -29,7 +45,7 @@ export function createPostingQueue({db, log}) {
   async function postSeparately({user, requests}) {
     const settled = [];
     for (const request of requests) {
-      const result = await commit([
+      const result = await commitBatches([
         {user, requests: [...settled, request]},
       ]).then(([results]) => results.at(-1), convertToFailure);
       settled.push({...request, result});
@@ -39,7 +55,7 @@ export function createPostingQueue({db, log}) {
 
   async function runJobs(jobs) {
     try {
-      const results = await commit(jobs.map(job => job.input));
+      const results = await commitBatches(jobs.map(job => job.input));
       jobs.forEach((job, index) => job.resolve(results[index]));
     } catch (error) {
       const isConnectionLost =
