@@ -6,7 +6,7 @@ import Deferred from './Deferred.jsx';
 import EmptyState from './EmptyState.jsx';
 import QueryStatus from './QueryStatus.jsx';
 
-const TWO_COLUMN_MIN_WIDTH = 840;
+const TWO_COLUMN_MIN_WIDTH = 740;
 
 /** The style that Screen gives its list's content, while the list itself spans the window. */
 export const ListStyleContext = createContext(null);
