@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import {metrics} from '../utils/theme.js';
 import Notice from './Notice.jsx';
 
 const FOOTER_CLEARANCE = 92;
@@ -31,11 +32,12 @@ const TOAST_CONFIG = {
 };
 
 export default function ToastHost() {
-  const {bottom} = useSafeAreaInsets();
+  const {top, bottom} = useSafeAreaInsets();
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
+      topOffset={top + metrics.gutter}
       bottomOffset={bottom + FOOTER_CLEARANCE}
     />
   );

@@ -6,7 +6,7 @@ import {z} from 'zod';
 import {startSession} from '../redux/authSlice.js';
 import {sendRequest} from '../redux/requests.js';
 import {normalizeServerUrl} from '../utils/serverUrl.js';
-import {showErrorToast} from '../utils/toasts.js';
+import {hideToast, showErrorToast} from '../utils/toasts.js';
 import useServices from './useServices.js';
 import useZodForm from './useZodForm.js';
 
@@ -35,6 +35,7 @@ export default function useSignIn() {
   async function submitStep({serverUrl, email, code}, {resetForm}) {
     const sendPost = (url, data) =>
       dispatch(sendRequest({method: 'POST', url, data}, {serverUrl}));
+    hideToast();
     if (isCodeSent) {
       dispatch(
         startSession({
@@ -58,7 +59,8 @@ export default function useSignIn() {
     },
     onSubmit: (values, helpers) =>
       submitStep(values, helpers).catch(error =>
-        showErrorToast(error, helpers.submitForm),
+        // At the bottom it would cover the field on a small phone.
+        showErrorToast(error, helpers.submitForm, {position: 'top'}),
       ),
   });
 
