@@ -190,6 +190,8 @@ export async function createWarehouseRecords({manager, sales}, shared, label) {
     values: {
       ...line,
       binId: bin.id,
+      expectedQty: 8,
+      countedQty: 8,
       toBinId: otherBin.id,
       warehouseId: bin.warehouseId,
       itemIds: [itemId],

@@ -10,6 +10,7 @@ import {createSharedRecords, createWarehouseRecords} from './sampleRecords.js';
 /**
  * Returns a test backend for one test file, plus `routes`, as Fastify registered them, and the
  * sample records of the test logins' warehouse (`ownRecords`) and of another (`foreignRecords`).
+ * `createRecords(label)` adds another set to the first.
  */
 export async function startRouteSuite() {
   const routes = [];
@@ -54,6 +55,7 @@ export async function startRouteSuite() {
   return {
     ...backend,
     routes,
+    createRecords,
     postingRoute: routes.find(route => route.name === 'POST /stock-txns'),
     ownRecords: await createRecords('OWN'),
     foreignRecords: await createRecords('FOREIGN', foreignWarehouse.id),

@@ -73,7 +73,10 @@ async function sendCorruptedRequests(route, buildValidRequest) {
 
 test('no invalid field of a transaction causes a server error, singly or in a batch', async () => {
   const batchRoute = routes.find(route => route.path === '/stock-txns/batch');
-  for (const transaction of buildTransactions(postingRoute, ownRecords)) {
+  for (const index of buildTransactions(postingRoute, ownRecords).keys()) {
+    // New records, so that what an earlier type posted does not refuse this one.
+    const records = await suite.createRecords(`TYPE${index}`);
+    const transaction = buildTransactions(postingRoute, records)[index];
     const buildBody = () => ({...transaction, id: crypto.randomUUID()});
     await sendCorruptedRequests(
       {...postingRoute, name: transaction.type},
