@@ -6,7 +6,7 @@ import usePrinter from './usePrinter.js';
 export default function PrinterChip() {
   const {t} = useTranslation('labels');
   const navigation = useNavigation();
-  const {displayName, needsSetup, jobs} = usePrinter();
+  const {displayName, usesSocket, needsSetup, jobs} = usePrinter();
   return jobs.length > 0 ? (
     <StatusChip
       icon="printer-alert"
@@ -17,7 +17,7 @@ export default function PrinterChip() {
   ) : (
     <StatusChip
       icon={needsSetup ? 'printer-off-outline' : 'printer-outline'}
-      label={displayName}
+      label={usesSocket ? displayName : t('printer.browserChip')}
       onPress={() => navigation.navigate('ScannerSettings')}
     />
   );
