@@ -80,3 +80,20 @@ test('a dialog takes the keyboard focus, keeps it, and returns it after Escape',
   await page.getByRole('dialog').waitFor({state: 'detached'});
   await app.findButton('Delete').and(focused).waitFor();
 });
+
+test('the calendar fills a date field and has no serious accessibility violation', async () => {
+  const app = await suite.openApp('manager');
+  await openScreen(app.page, 'SalesOrderForm', {});
+  await app.fillField('Due date', '2028-07-30');
+  await app.pressButton('Open calendar');
+  await app.waitForText('July 2028');
+  await app.captureScreenshots('calendar');
+  assert.deepEqual(await listScreenDefects(app.page), []);
+
+  await app.page.getByTestId('react-native-paper-dates-day-2028-6-12').click();
+
+  assert.equal(
+    await app.page.getByRole('textbox', {name: 'Due date'}).inputValue(),
+    '12 Jul 2028',
+  );
+});

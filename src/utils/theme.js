@@ -91,7 +91,7 @@ export const paperTheme = {
     surface: colors.surface,
     onSurface: colors.text,
     surfaceVariant: colors.inset,
-    onSurfaceVariant: colors.muted,
+    onSurfaceVariant: colors.text,
     inversePrimary: colors.border,
     outline: colors.fieldBorder,
     outlineVariant: colors.border,

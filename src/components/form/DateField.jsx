@@ -2,13 +2,11 @@ import {dateField} from '@aisleworks/domain/fields.js';
 import dayjs from 'dayjs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  DatePickerModal,
-  en,
-  registerTranslation,
-} from 'react-native-paper-dates';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Calendar, en, registerTranslation} from 'react-native-paper-dates';
 import useFormField from '../../hooks/useFormField.js';
 import {formatDate, parseTypedDate} from '../../utils/format.js';
+import AppDialog from '../AppDialog.jsx';
 import IconButton from '../IconButton.jsx';
 import ParsedTextField from './ParsedTextField.jsx';
 
@@ -44,18 +42,25 @@ export default function DateField({name, label, ...props}) {
         {...props}
       />
       {isPickerOpen && (
-        <DatePickerModal
-          visible
-          locale="en"
-          mode="single"
-          allowEditing={false}
-          label={label}
-          date={isValid ? dayjs(value).toDate() : undefined}
-          onDismiss={() => setIsPickerOpen(false)}
-          onChange={handleChoice}
-          onConfirm={handleChoice}
-        />
+        <AppDialog hasList title={label} onClose={() => setIsPickerOpen(false)}>
+          <ScrollView
+            style={styles.scroller}
+            contentContainerStyle={styles.calendar}>
+            <Calendar
+              locale="en"
+              mode="single"
+              date={isValid ? dayjs(value).toDate() : undefined}
+              onChange={handleChoice}
+            />
+          </ScrollView>
+        </AppDialog>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  scroller: {marginHorizontal: -20},
+  // The height of a month with six weeks.
+  calendar: {height: 440, paddingHorizontal: 4},
+});
