@@ -11,6 +11,9 @@ const RELATIONSHIPS =
 const UNIX_EPOCH_SERIAL_NUMBER = 25_569;
 
 function buildCell(value, reference) {
+  if (value.error) {
+    return `<c r="${reference}" t="e"><f>NA()</f><v>${value.error}</v></c>`;
+  }
   if (value instanceof Date) {
     return `<c r="${reference}" s="1"><v>${value / 86_400_000 + UNIX_EPOCH_SERIAL_NUMBER}</v></c>`;
   }
@@ -31,7 +34,7 @@ function buildSheet(rows) {
 
 /**
  * Returns an XLSX file of `content`: rows, or an object of rows by sheet name. A row's at most 26 cells
- * are strings, numbers or Dates.
+ * are strings, numbers, Dates or a failed formula's `{error}`.
  */
 export function buildWorkbook(content) {
   const sheets = Object.entries(

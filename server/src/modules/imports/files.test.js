@@ -178,6 +178,19 @@ test('a quotient in a workbook is rounded, and a typed fifth decimal is refused'
   assert.equal((await manager.get('/items?sku=Q-1')).data[0].unitCost, 6.6667);
 });
 
+test('a formula error in a workbook is refused, unless its column is ignored', async () => {
+  const failed = {error: '#N/A'};
+  const workbook = buildWorkbook([
+    ['sku', 'name', 'barcode', 'unitPrice', 'margin'],
+    ['F-1', 'Crème pot', failed, failed, 1],
+    ['F-2', 'Pin', 'F2', 3, failed],
+  ]);
+  assert.deepEqual(listErrorCells(await importWorkbook('items', workbook)), [
+    '2:unitPrice',
+    '2:barcode',
+  ]);
+});
+
 test('a barcode with thousands separators is refused, also in a file with CR line ends', async () => {
   const content =
     'sku,name,barcode\rG-1,"Two\nlines",\rG-2,Belt,"5,012,345,678,900"';
