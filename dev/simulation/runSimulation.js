@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import {mock} from 'node:test';
 import {format} from 'node:util';
 import {difference} from 'es-toolkit';
 import {discardEntry} from '../../src/redux/queueActions.js';
@@ -112,15 +111,17 @@ async function drainQueue(device) {
   assert.fail(`The queue did not drain: ${JSON.stringify(device.entries)}`);
 }
 
+/** Makes what the app logs a violation, except injected failures. Returns a function that undoes this. */
 function captureAppLog({violations}) {
-  return ['warn', 'error'].map(level =>
-    mock.method(console, level, (...args) => {
-      const message = format(...args);
-      if (!message.includes(INJECTED_FAILURE_MESSAGE)) {
-        violations.push(message);
-      }
-    }),
-  );
+  const {warn, error} = console;
+  function recordMessage(...args) {
+    const message = format(...args);
+    if (!message.includes(INJECTED_FAILURE_MESSAGE)) {
+      violations.push(message);
+    }
+  }
+  Object.assign(console, {warn: recordMessage, error: recordMessage});
+  return () => Object.assign(console, {warn, error});
 }
 
 /**
@@ -140,7 +141,7 @@ export async function runSimulation({
   const company = await createCompany(backend);
   const simulation = new Simulation({backend, serverUrls, seed, company});
   const devices = await createDevices(simulation, seed);
-  const logMocks = captureAppLog(simulation);
+  const restoreLog = captureAppLog(simulation);
   try {
     simulation.hasFaults = true;
     while (simulation.confirmedActions.size < actionCount) {
@@ -173,6 +174,6 @@ export async function runSimulation({
       eventCounts: simulation.eventCounts,
     };
   } finally {
-    logMocks.forEach(logMock => logMock.mock.restore());
+    restoreLog();
   }
 }
