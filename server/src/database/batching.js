@@ -1,18 +1,17 @@
-import {setImmediate as waitForIo} from 'node:timers/promises';
-
 const MAX_JOBS_PER_RUN = 64;
 
 /** A run that takes longer is assumed to wait for a lock, and no longer delays the next one. */
 const STALL_TIMEOUT_MS = 50;
 
 /**
- * Returns `enqueue(input)`. Calls that arrive together, or during a run, share the next call of
+ * Returns `enqueue(input)`. Calls that arrive together, or wait for a run, share the next call of
  * `runJobs([{input, resolve, reject}])`. A job never joins a run that has started, so it sees
  * everything that was committed before it was enqueued.
  */
 export function createBatchQueue(runJobs) {
   const waitingJobs = [];
-  let isDraining = false;
+  let runningJobCount = 0;
+  let isScheduled = false;
 
   function runUntilStalled(jobs) {
     return new Promise(resolve => {
@@ -26,21 +25,28 @@ export function createBatchQueue(runJobs) {
     });
   }
 
-  async function drainQueue() {
-    isDraining = true;
-    while (waitingJobs.length > 0) {
-      await waitForIo();
-      await runUntilStalled(waitingJobs.splice(0, MAX_JOBS_PER_RUN));
+  async function startRun() {
+    const jobs = waitingJobs.splice(0, MAX_JOBS_PER_RUN);
+    isScheduled = false;
+    runningJobCount += jobs.length;
+    await runUntilStalled(jobs);
+    runningJobCount -= jobs.length;
+    scheduleRun();
+  }
+
+  /** Runs overlap, to keep server and database both busy, only when that does not make them smaller. */
+  function scheduleRun() {
+    const jobCount = Math.min(waitingJobs.length, MAX_JOBS_PER_RUN);
+    if (!isScheduled && jobCount > 0 && jobCount >= runningJobCount) {
+      isScheduled = true;
+      setImmediate(startRun);
     }
-    isDraining = false;
   }
 
   return input =>
     new Promise((resolve, reject) => {
       waitingJobs.push({input, resolve, reject});
-      if (!isDraining) {
-        drainQueue();
-      }
+      scheduleRun();
     });
 }
 

@@ -20,12 +20,20 @@ test('calls share a run, but never one that has already started', async () => {
 });
 
 test('a run that fails or stalls does not block later calls', async () => {
-  const runTask = createBatchLoader(async ([task]) => [await task()]);
+  const runTask = createBatchLoader(tasks =>
+    Promise.all(tasks.map(task => task())),
+  );
 
   await assert.rejects(
     runTask(() => Promise.reject(new Error('query failed'))),
     /query failed/,
   );
-  // The outer run cannot end until the inner one has.
-  assert.equal(await runTask(() => runTask(() => 'inner')), 'inner');
+  // The run of two tasks cannot end until a smaller, later one has.
+  assert.deepEqual(
+    await Promise.all([
+      runTask(() => 'outer'),
+      runTask(() => runTask(() => 'inner')),
+    ]),
+    ['outer', 'inner'],
+  );
 });
