@@ -29,14 +29,12 @@ export default async function loadProduction(demo) {
       const [count, qty] =
         tracking === 'serial' ? [qtyRequired, 1] : [1, qtyRequired];
       lines.push(
-        ...balances
-          .slice(0, count)
-          .map(({binId, lotOrSerial}) => ({
-            itemId,
-            fromBinId: binId,
-            lotOrSerial,
-            qty,
-          })),
+        ...balances.slice(0, count).map(({binId, lotOrSerial}) => ({
+          itemId,
+          fromBinId: binId,
+          lotOrSerial,
+          qty,
+        })),
       );
     }
     await production.postTransaction({type: 'issue', refId: order.id, lines});
