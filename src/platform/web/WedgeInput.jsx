@@ -1,5 +1,5 @@
 import {GROUP_SEPARATOR} from '@aisleworks/domain/scanning/gs1.js';
-import {useEffect, useRef} from 'react';
+import {useLayoutEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 /** Characters older than this are stray key presses, not the start of the next scan. */
@@ -23,7 +23,8 @@ export default function WedgeInput({onScan}) {
   const {t} = useTranslation('scan');
   const inputRef = useRef(null);
 
-  useEffect(() => {
+  // A passive effect could run after the first paint and miss the start of a scan.
+  useLayoutEffect(() => {
     const input = inputRef.current;
     let lastKeyTime = 0;
     let typedText = '';
