@@ -224,3 +224,27 @@ test('a batch holds back what depends on a refused or invalid transaction, and p
     [otherBin.code]: 2,
   });
 });
+
+test('sync gives the reason for a decline only within the warehouse', async () => {
+  const {buildReceipt} = await createOrder([{qtyOrdered: 10}]);
+  const {id} = await operator.postTransaction(
+    buildReceipt(12, {requestApproval: true}),
+  );
+  await manager.post(`/stock-txns/${id}/decline`, {reason: 'Send it back.'});
+  const outsider = await backend.signIn('operator', {
+    email: 'outsider@aisleworks.test',
+    warehouseId: (await fixtures.createWarehouse()).id,
+  });
+  async function readReason(client) {
+    const {nextCursor} = await client.get('/sync');
+    const {results} = await client.post('/sync', {
+      cursor: nextCursor,
+      transactionIds: [id],
+    });
+    return results[0].details.reason;
+  }
+  assert.deepEqual(
+    [await readReason(operator), await readReason(outsider)],
+    ['Send it back.', ''],
+  );
+});

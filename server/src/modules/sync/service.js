@@ -152,14 +152,19 @@ async function readDeltaPage(trx, {sources, warehouseId, position}) {
   };
 }
 
-async function readTransactionResults(trx, transactionIds) {
+/** A shared device also asks about other users' transactions; other warehouses' reasons stay hidden. */
+async function readTransactionResults(trx, user, transactionIds) {
   const rows = await queryInChunks(transactionIds, ids =>
     trx('stock_txns')
-      .select('id', 'status', 'declineReason')
+      .select('id', 'status', 'declineReason', 'warehouseId', 'userId')
       .whereIn('id', ids),
   );
   return rows.map(stored => {
-    const {status, error} = getStoredResult(stored);
+    const isVisible =
+      stored.warehouseId === user.warehouseId || stored.userId === user.id;
+    const {status, error} = getStoredResult(
+      isVisible ? stored : {status: stored.status},
+    );
     return {id: stored.id, status, ...error?.toJSON()};
   });
 }
@@ -196,7 +201,7 @@ export async function readSyncPage(db, user, {cursor, transactionIds = []}) {
     });
     const results = hasMore
       ? []
-      : await readTransactionResults(trx, transactionIds);
+      : await readTransactionResults(trx, user, transactionIds);
     return {
       reset,
       changes,
