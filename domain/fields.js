@@ -1,3 +1,4 @@
+import {inRange} from 'es-toolkit';
 import {z} from 'zod';
 import {hasScale, QUANTITY_SCALE} from './decimal.js';
 import {MAX_DECIMAL, MAX_LINE_COUNT} from './limits.js';
@@ -47,7 +48,7 @@ export const dateField = z.iso
 export const timestampField = z.iso
   .datetime({offset: true})
   .refine(
-    timestamp => timestamp >= '1900' && timestamp < '3000',
+    timestamp => inRange(new Date(timestamp).getUTCFullYear(), 1900, 3000),
     'Enter a time between 1900 and 2999.',
   );
 

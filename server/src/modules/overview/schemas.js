@@ -1,4 +1,4 @@
-import {dateField, idField, timestampField} from '@aisleworks/domain/fields.js';
+import {idField, timestampField} from '@aisleworks/domain/fields.js';
 import {ORDER_STAGES} from '@aisleworks/domain/overview/figures.js';
 import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/sales/quotes.js';
 import {mapValues} from 'es-toolkit';
@@ -33,7 +33,11 @@ export const quotePipelineSchema = z.object({
 
 export const dailyActivitySchema = z.object({
   days: z.array(
-    z.object({date: dateField, receiptCount: z.int(), shipmentCount: z.int()}),
+    z.object({
+      date: z.iso.date(),
+      receiptCount: z.int(),
+      shipmentCount: z.int(),
+    }),
   ),
 });
 
