@@ -61,4 +61,14 @@ export function selectReplicaScope(state) {
   return [state.auth.serverUrl, user?.warehouseId, user?.role].join('|');
 }
 
+/** Returns the session in which a user's work on a server may be sent, or undefined. */
+export function findSession({auth}, serverUrl, userId) {
+  return [auth, ...auth.retiredSessions].find(
+    session =>
+      session.token &&
+      session.serverUrl === serverUrl &&
+      session.user.id === userId,
+  );
+}
+
 export default authSlice.reducer;

@@ -3,7 +3,7 @@ import {getUserName} from '@aisleworks/domain/masterData/users.js';
 import {omit, takeWhile} from 'es-toolkit';
 import {ApiError} from '../services/httpClient.js';
 import {invalidateQueries} from './api.js';
-import {removeSession} from './authSlice.js';
+import {findSession, removeSession} from './authSlice.js';
 import {
   createQueueError,
   discardEntry,
@@ -25,16 +25,6 @@ export function getEntryChanges({status, error, code, details}) {
   return status === 202
     ? {syncState: 'held', rejection: null}
     : {syncState: 'rejected', rejection: {error, code, details}};
-}
-
-/** Returns the session in which a user's work on a server may be sent, or undefined. */
-export function findSession({auth}, serverUrl, userId) {
-  return [auth, ...auth.retiredSessions].find(
-    session =>
-      session.token &&
-      session.serverUrl === serverUrl &&
-      session.user.id === userId,
-  );
 }
 
 function listServerEntries(reduxState, serverUrl) {

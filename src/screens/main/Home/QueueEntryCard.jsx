@@ -9,7 +9,7 @@ import TransactionLines from '../../../components/TransactionLines.jsx';
 import useConfirm from '../../../hooks/useConfirm.js';
 import useSession from '../../../hooks/useSession.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
-import {findSession} from '../../../redux/pushQueue.js';
+import {findSession} from '../../../redux/authSlice.js';
 import {discardEntry, retryEntry} from '../../../redux/queueActions.js';
 import {describeTransaction} from '../../../utils/describeStock.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
