@@ -6,10 +6,10 @@ const POLL_INTERVAL_MS = 30_000;
 const NO_COUNTS = {};
 
 /** Returns the server's counts of open work by name; the last known ones while offline. */
-export default function useWorkCounts() {
+export default function useWorkCounts(url = '/work-counts') {
   const isFocused = useIsFocused();
   const lastCountsRef = useRef(NO_COUNTS);
-  const {data} = useResource(isFocused && '/work-counts', {
+  const {data} = useResource(isFocused && url, {
     keepOffline: true,
     pollingInterval: POLL_INTERVAL_MS,
   });

@@ -23,7 +23,8 @@ import scanner from '../screens/main/Scanner/index.js';
  * entry has a `permission`. Labels are i18next keys.
  *
  * - `screens`: `{name, component}`. Route params are strings, because they appear in the browser's URL.
- * - `tiles`: `{label, icon, screen, getCount({state, today, workCounts}), isCountUrgent}`.
+ * - `tiles`: `{label, icon, screen, getCount({state, today, workCounts}), isCountUrgent, countsUrl}`;
+ *   `workCounts` is the response of `countsUrl`, by default `/work-counts`.
  * - `manageEntries`: `{section, label, description, icon, screen, params, countName}`; `section` is
  *   `decisions`, `work`, `records`, `settings` or `data`, and `countName` a key of `GET /work-counts`.
  * - `scanTargets`: `{getRoute(resolution, state), priority}`; `getRoute` returns `[screen, params]` for

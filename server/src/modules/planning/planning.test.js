@@ -211,7 +211,10 @@ test('pages cover every row once, and the tile counts the same rows', async () =
     cursor = page.nextCursor;
   } while (cursor);
   assert.deepEqual(skus, [...new Set(skus)].sort());
-  assert.equal(skus.length, (await manager.get('/work-counts')).shortfalls);
+  assert.equal(
+    skus.length,
+    (await manager.get('/overview/shortages')).itemCount,
+  );
 });
 
 test('each warehouse is planned from its own stock, by managers only', async () => {

@@ -12,11 +12,34 @@ import {colors, metrics} from '../../../utils/theme.js';
 
 const MIN_TILE_WIDTH = 165;
 
-export default function TileGrid() {
+function Tile({
+  tile: {label, icon, screen, getCount, isCountUrgent, countsUrl},
+  isLarge,
+}) {
   const {t} = useTranslation('home');
   const navigation = useNavigation();
   const {state, today} = useWarehouse();
-  const workCounts = useWorkCounts();
+  const workCounts = useWorkCounts(countsUrl);
+  const count = getCount?.({state, today, workCounts});
+  return (
+    <Touchable
+      aria-label={count > 0 ? `${t(label)}, ${count}` : t(label)}
+      onPress={() => navigation.navigate(screen)}
+      style={[styles.tile, isLarge && styles.largeTile]}>
+      <Icon name={icon} size={35} />
+      <AppText style={styles.label}>{t(label)}</AppText>
+      {count > 0 && (
+        <View style={[styles.count, isCountUrgent && styles.urgentCount]}>
+          <AppText variant="label" color={colors.onPrimary}>
+            {formatQty(count)}
+          </AppText>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export default function TileGrid() {
   const {width} = useWindowDimensions();
   const columnCount = Math.max(
     3,
@@ -24,32 +47,13 @@ export default function TileGrid() {
   );
   return (
     <View style={styles.grid}>
-      {useModuleEntries('tiles').map(
-        ({label, icon, screen, getCount, isCountUrgent}) => {
-          const count = getCount?.({state, today, workCounts});
-          return (
-            <View
-              key={screen}
-              style={[styles.cell, {width: `${99.99 / columnCount}%`}]}>
-              <Touchable
-                aria-label={count > 0 ? `${t(label)}, ${count}` : t(label)}
-                onPress={() => navigation.navigate(screen)}
-                style={[styles.tile, columnCount > 3 && styles.largeTile]}>
-                <Icon name={icon} size={35} />
-                <AppText style={styles.label}>{t(label)}</AppText>
-                {count > 0 && (
-                  <View
-                    style={[styles.count, isCountUrgent && styles.urgentCount]}>
-                    <AppText variant="label" color={colors.onPrimary}>
-                      {formatQty(count)}
-                    </AppText>
-                  </View>
-                )}
-              </Touchable>
-            </View>
-          );
-        },
-      )}
+      {useModuleEntries('tiles').map(tile => (
+        <View
+          key={tile.screen}
+          style={[styles.cell, {width: `${99.99 / columnCount}%`}]}>
+          <Tile tile={tile} isLarge={columnCount > 3} />
+        </View>
+      ))}
     </View>
   );
 }

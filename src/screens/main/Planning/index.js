@@ -10,7 +10,9 @@ export default {
       icon: 'chart-timeline-variant',
       screen: 'Planning',
       permission,
-      getCount: ({workCounts}) => workCounts.shortfalls,
+      // This count reads every item, so it must not delay the other tiles' counts.
+      countsUrl: '/overview/shortages',
+      getCount: ({workCounts}) => workCounts.itemCount,
     },
   ],
 };
