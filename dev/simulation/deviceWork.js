@@ -1,8 +1,7 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {DomainError} from '@aisleworks/domain/errors.js';
 import {attemptAsync, mapValues} from 'es-toolkit';
-import {startSession} from '../../src/redux/authSlice.js';
-import {findSession} from '../../src/redux/authSlice.js';
+import {findSession, startSession} from '../../src/redux/authSlice.js';
 import {discardEntry, retryEntry} from '../../src/redux/queueActions.js';
 import {generateTransaction, KIND_WEIGHTS} from './transactionGenerators.js';
 

@@ -1,15 +1,16 @@
 import {hasPermission} from '@aisleworks/domain/roles.js';
 import {z} from 'zod';
 import {loadModuleExports} from '../../loadModules.js';
+import {loadWarehouseScope} from '../warehouses/scope.js';
 
 export default async function registerWorkCountRoutes(app) {
   const {db} = app;
-  // Each module's `counts.js` exports `{name, permission, selectRows(db, user)}`, or a list of them.
+  // Each module's `counts.js` exports `{name, permission, selectRows(db, user, today)}`, or a list of them.
   const counters = await loadModuleExports('counts.js');
 
-  async function countRows({name, selectRows}, user) {
+  async function countRows({name, selectRows}, user, today) {
     const {rowCount} = await db
-      .from(selectRows(db, user).as('counted'))
+      .from(selectRows(db, user, today).as('counted'))
       .count({rowCount: '*'})
       .first();
     return [name, rowCount];
@@ -22,11 +23,14 @@ export default async function registerWorkCountRoutes(app) {
       response: {200: z.record(z.string(), z.int())},
     },
     async handler({user}) {
+      const {today} = await loadWarehouseScope(db, user);
       const permitted = counters.filter(counter =>
         hasPermission(user, counter.permission),
       );
       return Object.fromEntries(
-        await Promise.all(permitted.map(counter => countRows(counter, user))),
+        await Promise.all(
+          permitted.map(counter => countRows(counter, user, today)),
+        ),
       );
     },
   });
