@@ -1,9 +1,9 @@
 import {readFileSync} from 'node:fs';
 import {MAX_JSON_BYTES} from '@aisleworks/domain/limits.js';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
+import helmet from 'helmet';
 import {loadModuleExports} from './loadModules.js';
 import {createMailer} from './mailer.js';
 import {registerAccessControl} from './plugins/accessControl.js';
@@ -51,9 +51,13 @@ export async function createServer({config, db, webRoot, logStream}) {
   registerValidation(app);
   registerErrorHandler(app);
   await registerBackgroundTasks(app);
-  await app.register(helmet, {
+  // Built once here, because @fastify/helmet would parse the policy again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {directives: CONTENT_SECURITY_DIRECTIVES},
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
