@@ -63,7 +63,9 @@ export default function CardList({
       ListFooterComponentStyle={!data?.length && isIncomplete && styles.fill}
       onEndReached={query?.loadMore}
       initialNumToRender={8}
-      windowSize={5}
+      // A scan waits for the batch of rows that is being rendered.
+      windowSize={isDeferred ? 3 : 5}
+      maxToRenderPerBatch={isDeferred ? 3 : 10}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, screenStyle]}
     />
