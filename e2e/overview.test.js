@@ -7,13 +7,14 @@ import {startSuite} from './support/startSuite.js';
 const suite = await startSuite();
 
 test('an empty company sees zeros, and a figure that does not load holds up no other', async () => {
-  const app = await suite.openApp('manager', {serviceWorkers: 'block'});
+  const app = await suite.openApp(null, {serviceWorkers: 'block'});
   await app.page.route('**/api/overview/shortages', () => {});
   await app.page.route(
     '**/api/overview/stock-value',
     route => route.fulfill({status: 500, json: {error: 'Try again.'}}),
     {times: 1},
   );
+  await app.signIn('manager');
   await app.openTile('Overview');
   await app.findButton('To ship: 0').waitFor();
   await app.findButton('Items running short: Loading').waitFor();
