@@ -11,8 +11,8 @@ export function createNetworkError() {
 }
 
 /**
- * The app's real store, queue and replica without screens. It syncs only when `synchronize` is
- * called. `interceptRequest(send, config)` can be set to inject network faults.
+ * The app's real store, queue and replica without screens. It syncs only when `runSync` is
+ * called. `interceptRequest(forwardRequest, config)` can be set to inject network faults.
  */
 export default class TestDevice {
   constructor(serverUrl, storage = createMemoryStorage()) {
@@ -21,7 +21,7 @@ export default class TestDevice {
   }
 
   /** Starts the app on what is in storage. The previous run can no longer write or send. */
-  async restart() {
+  async restartApp() {
     const run = {};
     this.currentRun = run;
     const guardCall =
@@ -37,11 +37,11 @@ export default class TestDevice {
       {storage, deviceName: 'Test device'},
       {
         sendHttpRequest: guardCall((session, config) => {
-          const send = overrides =>
+          const forwardRequest = overrides =>
             sendHttpRequest(session, {...config, ...overrides});
           return this.interceptRequest
-            ? this.interceptRequest(send, config)
-            : send();
+            ? this.interceptRequest(forwardRequest, config)
+            : forwardRequest();
         }),
       },
     );
@@ -50,7 +50,7 @@ export default class TestDevice {
 
   async signIn({token, user}) {
     this.dispatch(startSession({serverUrl: this.serverUrl, token, user}));
-    await this.synchronize();
+    await this.runSync();
     await this.services.flushSlice('auth');
     return this;
   }
@@ -69,12 +69,12 @@ export default class TestDevice {
     return this.services.store.dispatch(action);
   }
 
-  confirm(transaction) {
+  confirmTransaction(transaction) {
     return this.dispatch(confirmTransaction(transaction));
   }
 
-  synchronize() {
-    return this.services.syncEngine.synchronize();
+  runSync() {
+    return this.services.syncEngine.runSync();
   }
 
   /** What the screens show: the replica plus the queue. */

@@ -2,15 +2,19 @@ import {
   CSV_MEDIA_TYPE,
   XLSX_MEDIA_TYPE,
 } from '@aisleworks/domain/exchange/importOptions.js';
-import {escape} from 'es-toolkit';
+import {escape, uniq} from 'es-toolkit';
 import {strToU8, zipSync} from 'fflate';
 import Papa from 'papaparse';
 
 const RELATIONSHIPS =
   'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 const UNIX_EPOCH_SERIAL_NUMBER = 25_569;
+const FIRST_CUSTOM_FORMAT_ID = 164;
 
-function buildCell(value, reference) {
+function buildCell(value, reference, formats) {
+  if (value.format) {
+    return `<c r="${reference}" s="${formats.indexOf(value.format) + 2}"><v>${value.number}</v></c>`;
+  }
   if (value.error) {
     return `<c r="${reference}" t="e"><f>NA()</f><v>${value.error}</v></c>`;
   }
@@ -22,27 +26,47 @@ function buildCell(value, reference) {
     : `<c r="${reference}" t="inlineStr"><is><t>${escape(value)}</t></is></c>`;
 }
 
-function buildSheet(rows) {
+function buildSheet(rows, formats) {
   const rowElements = rows.map((values, rowIndex) => {
     const cells = values.map((value, index) =>
-      buildCell(value, String.fromCharCode(65 + index) + (rowIndex + 1)),
+      buildCell(
+        value,
+        String.fromCharCode(65 + index) + (rowIndex + 1),
+        formats,
+      ),
     );
     return `<row r="${rowIndex + 1}">${cells.join('')}</row>`;
   });
   return `<worksheet><sheetData>${rowElements.join('')}</sheetData></worksheet>`;
 }
 
+/** Style 0 is General, style 1 is a date, and the custom `formats` follow. */
+function buildStyles(formats) {
+  const ids = formats.map((format, index) => FIRST_CUSTOM_FORMAT_ID + index);
+  const formatElements = formats.map(
+    (format, index) =>
+      `<numFmt numFmtId="${ids[index]}" formatCode="${escape(format)}"/>`,
+  );
+  const styleElements = [0, 14, ...ids].map(id => `<xf numFmtId="${id}"/>`);
+  return `<styleSheet><numFmts>${formatElements.join('')}</numFmts><cellStyleXfs><xf numFmtId="0"/></cellStyleXfs><cellXfs>${styleElements.join('')}</cellXfs></styleSheet>`;
+}
+
 /**
  * Returns an XLSX file of `content`: rows, or an object of rows by sheet name. A row's at most 26 cells
- * are strings, numbers, Dates or a failed formula's `{error}`.
+ * are strings, numbers, Dates, a `{number, format}` or a failed formula's `{error}`.
  */
-export function buildWorkbook(content) {
+export function buildWorkbook(content, {statesBySheet = {}} = {}) {
   const sheets = Object.entries(
     Array.isArray(content) ? {Sheet1: content} : content,
   );
+  const formats = uniq(
+    sheets.flatMap(([, rows]) =>
+      rows.flat().flatMap(cell => cell.format ?? []),
+    ),
+  );
   const sheetElements = sheets.map(
     ([name], index) =>
-      `<sheet name="${escape(name)}" sheetId="${index + 1}" r:id="rId${index}"/>`,
+      `<sheet name="${escape(name)}" sheetId="${index + 1}" state="${statesBySheet[name] ?? 'visible'}" r:id="rId${index}"/>`,
   );
   const relationshipElements = sheets.map(
     (sheet, index) =>
@@ -56,13 +80,11 @@ export function buildWorkbook(content) {
       'xl/_rels/workbook.xml.rels': strToU8(
         `<Relationships>${relationshipElements.join('')}</Relationships>`,
       ),
-      'xl/styles.xml': strToU8(
-        '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
-      ),
+      'xl/styles.xml': strToU8(buildStyles(formats)),
       ...Object.fromEntries(
         sheets.map(([, rows], index) => [
           `xl/sheet${index + 1}.xml`,
-          strToU8(buildSheet(rows)),
+          strToU8(buildSheet(rows, formats)),
         ]),
       ),
     }),

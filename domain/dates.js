@@ -13,12 +13,21 @@ const getDateFormat = memoize(
     }),
 );
 
+/** Formatting is slow, and most calls ask for the current date. */
+let lastConversion = {};
+
 /** Returns the calendar date (YYYY-MM-DD) of `timestamp` in the IANA zone `timeZone`. */
 export function getDateInZone(timestamp, timeZone) {
-  const [month, day, year] = getDateFormat(timeZone)
-    .format(new Date(timestamp))
-    .split('/');
-  return `${year}-${month}-${day}`;
+  const time = new Date(timestamp);
+  const minute = Math.floor(time / 60_000);
+  if (
+    lastConversion.minute !== minute ||
+    lastConversion.timeZone !== timeZone
+  ) {
+    const [month, day, year] = getDateFormat(timeZone).format(time).split('/');
+    lastConversion = {minute, timeZone, date: `${year}-${month}-${day}`};
+  }
+  return lastConversion.date;
 }
 
 export function addDays(date, dayCount) {

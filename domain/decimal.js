@@ -22,7 +22,10 @@ export function getRemainder(left, right) {
 }
 
 export function sumDecimals(records, getValue = record => record.qty) {
-  return records.reduce((sum, record) => addDecimals(sum, getValue(record)), 0);
+  const values = records.map(record => getValue(record));
+  return values.every(Number.isInteger)
+    ? values.reduce((sum, value) => sum + value, 0)
+    : values.reduce((sum, value) => sum.plus(value), Big(0)).toNumber();
 }
 
 /** Returns `left * right`, rounded half up to `scale` fraction digits. */
@@ -51,15 +54,21 @@ export function hasScale(value, scale) {
   return Number.isInteger(value) || Big(value).round(scale).eq(value);
 }
 
-/** Returns the sum of `qty * unitPrice` less `discountPct`, rounded once, half up, to 2 digits. */
+/** Returns the exact `value` less `discountPct`, rounded once, half up, to 2 digits. */
+export function applyDiscount(value, discountPct) {
+  const amount = discountPct
+    ? Big(100).minus(discountPct).times(0.01).times(value)
+    : Big(value);
+  return amount.round(MONEY_SCALE, Big.roundHalfUp).toNumber();
+}
+
+/** Returns the sum of `qty * unitPrice` less `discountPct`, rounded as by `applyDiscount`. */
 export function calculateTotal(lines, discountPct = 0) {
-  return lines
-    .reduce(
+  return applyDiscount(
+    lines.reduce(
       (sum, line) => sum.plus(Big(line.qty).times(line.unitPrice)),
       Big(0),
-    )
-    .times(Big(100).minus(discountPct))
-    .times(0.01)
-    .round(MONEY_SCALE, Big.roundHalfUp)
-    .toNumber();
+    ),
+    discountPct,
+  );
 }

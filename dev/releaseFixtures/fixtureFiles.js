@@ -39,8 +39,9 @@ export async function startFixtureDevice(backend, version) {
     STORED_SERVER_URL,
     createMemoryStorage(Object.entries(storedValues)),
   );
-  device.interceptRequest = send => send({baseURL: `${serverUrl}/api`});
-  await device.restart();
+  device.interceptRequest = forwardRequest =>
+    forwardRequest({baseURL: `${serverUrl}/api`});
+  await device.restartApp();
   device.services.platform.printing = {};
   return device;
 }

@@ -10,7 +10,10 @@ import {
   createPrintJob,
   updatePrinterSettings,
 } from '../../src/redux/printActions.js';
-import {discardEntry} from '../../src/redux/queueActions.js';
+import {
+  confirmTransaction,
+  discardEntry,
+} from '../../src/redux/queueActions.js';
 import {saveDraft} from '../../src/redux/queueSlice.js';
 import {
   createSharedRecords,
@@ -83,39 +86,43 @@ async function fillDevice(backend, device) {
   const {user} = operator;
   await device.signIn(operator);
   for (const receipt of [receipts.discarded, receipts.rejected]) {
-    await device.confirm(receipt);
+    await device.confirmTransaction(receipt);
     await backend.manager.postTransaction({...receipt, qty: 1});
   }
-  await device.confirm({...receipts.held, requestApproval: true});
-  await device.confirm(receipts.synced);
+  await device.confirmTransaction({...receipts.held, requestApproval: true});
+  await device.confirmTransaction(receipts.synced);
   const {interceptRequest} = device;
-  device.interceptRequest = (send, {url}) =>
+  device.interceptRequest = (forwardRequest, {url}) =>
     url === '/sync'
       ? Promise.reject(createNetworkError())
-      : interceptRequest(send);
-  await device.synchronize();
+      : interceptRequest(forwardRequest);
+  await device.runSync();
   device.dispatch(discardEntry(device.openEntries[0], user.id));
-  await device.confirm(receipts.pending);
 
   const {state} = device;
-  const {refId, itemId} = receipts.draft;
   const {warehouseId} = user;
-  const context = {
-    state,
-    user,
-    warehouseId,
-    refId,
-    now: new Date().toISOString(),
-    draft: createDraft(crypto.randomUUID()),
-  };
-  device.dispatch(
-    saveDraft({
-      draftKey: [user.id, warehouseId, 'receive', refId].join('|'),
-      draft: addStock(receiveTask, context, receipts.draft),
-    }),
+  function saveReceiptDraft(receipt) {
+    const {refId} = receipt;
+    const context = {
+      state,
+      user,
+      warehouseId,
+      refId,
+      now: new Date().toISOString(),
+      draft: createDraft(crypto.randomUUID()),
+    };
+    const draftKey = [user.id, warehouseId, 'receive', refId].join('|');
+    const draft = addStock(receiveTask, context, receipt);
+    device.dispatch(saveDraft({draftKey, draft}));
+    return {draftKey, route: ['ReceiveOrder', {id: refId}]};
+  }
+  await device.dispatch(
+    confirmTransaction(receipts.pending, saveReceiptDraft(receipts.pending)),
   );
+  saveReceiptDraft(receipts.draft);
+
   const label = createLabelBuilders({state, translate: String}).buildStockLabel(
-    {item: state.get('items', itemId)},
+    {item: state.get('items', receipts.draft.itemId)},
   );
   device.dispatch(updatePrinterSettings({name: 'Dock'}));
   device.dispatch(

@@ -33,8 +33,8 @@ export default class FaultyDevice extends TestDevice {
     super(simulation.serverUrls[0]);
     Object.assign(this, {simulation, warehouse, random});
     this.storage.beforeWrite = () => this.injectStorageFault();
-    this.interceptRequest = send =>
-      this.injectNetworkFault(() => simulation.sendToAnyServer(send));
+    this.interceptRequest = forwardRequest =>
+      this.injectNetworkFault(() => simulation.sendToAnyServer(forwardRequest));
   }
 
   drawFault(weights) {
@@ -51,40 +51,40 @@ export default class FaultyDevice extends TestDevice {
     if (fault === 'failedWrite') {
       throw new Error(INJECTED_FAILURE_MESSAGE);
     }
-    return fault && this.crash();
+    return fault && this.crashApp();
   }
 
-  async injectNetworkFault(send) {
+  async injectNetworkFault(forwardRequest) {
     const {drawInteger} = this.random;
     switch (this.drawFault(NETWORK_FAULT_WEIGHTS)) {
       case 'droppedRequest':
         throw createNetworkError();
       case 'droppedResponse':
-        await Promise.allSettled([send()]);
+        await Promise.allSettled([forwardRequest()]);
         throw createNetworkError();
       case 'delayedRequest':
         // The app times out, and the request reaches the server after later ones.
         this.delayedRequests.push({
-          send,
+          forwardRequest,
           dueStepCount: this.stepCount + drawInteger(1, MAX_DELAY_STEP_COUNT),
         });
         throw createNetworkError();
       case 'delayedResponse':
-        return send().finally(() =>
+        return forwardRequest().finally(() =>
           delay(drawInteger(1, MAX_RESPONSE_DELAY_MS)),
         );
       case 'duplicatedRequest':
-        return Promise.race([send(), send()]);
+        return Promise.race([forwardRequest(), forwardRequest()]);
       case 'crashDuringRequest':
-        send();
-        return this.crash();
+        forwardRequest();
+        return this.crashApp();
       default:
-        return send();
+        return forwardRequest();
     }
   }
 
   /** Ends the current run of the app. The returned promise never settles. */
-  crash() {
+  crashApp() {
     this.currentRun = null;
     this.interruptWait?.();
     return new Promise(() => {});
@@ -101,8 +101,8 @@ export default class FaultyDevice extends TestDevice {
     });
   }
 
-  async restart() {
-    await super.restart();
+  async restartApp() {
+    await super.restartApp();
     const {replica} = this.services;
     replica.subscribe(() =>
       replica.getSnapshot().postedIds.forEach(id => this.replicatedIds.add(id)),
@@ -137,9 +137,9 @@ export default class FaultyDevice extends TestDevice {
         !this.simulation.hasFaults || request.dueStepCount <= this.stepCount,
     );
     this.delayedRequests = laterRequests;
-    dueRequests.forEach(request => request.send());
+    dueRequests.forEach(request => request.forwardRequest());
     while (!this.currentRun) {
-      await this.restart();
+      await this.restartApp();
     }
   }
 

@@ -34,10 +34,10 @@ export default class Simulation {
     this.eventCounts[name] = (this.eventCounts[name] ?? 0) + 1;
   }
 
-  /** Calls `send({baseURL})` for a random server, as a load balancer would. The result may be ignored. */
-  sendToAnyServer(send) {
+  /** Calls `forwardRequest({baseURL})` for a random server, as a load balancer would. The result may be ignored. */
+  sendToAnyServer(forwardRequest) {
     this.countEvent('request');
-    const response = send({
+    const response = forwardRequest({
       baseURL: `${this.random.drawElement(this.serverUrls)}/api`,
     }).catch(async error => {
       if (error.status === 500) {
@@ -48,9 +48,12 @@ export default class Simulation {
       }
       throw error;
     });
-    const completion = Promise.allSettled([response]).then(() =>
-      this.runningRequests.delete(completion),
-    );
+    const completion = Promise.allSettled([response]).then(([{value}]) => {
+      if (value?.results?.some(({status}) => status === 500)) {
+        this.violations.push('A transaction of a batch has status 500');
+      }
+      this.runningRequests.delete(completion);
+    });
     this.runningRequests.add(completion);
     return response;
   }

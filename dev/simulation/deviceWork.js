@@ -41,7 +41,7 @@ async function confirmRandomTransaction(device) {
   const [error, action] = await attemptAsync(() =>
     input.type === 'reversal'
       ? postReversal(device, input)
-      : device.waitUnlessCrashed(device.confirm(input)),
+      : device.waitUnlessCrashed(device.confirmTransaction(input)),
   );
   if (action) {
     simulation.confirmedActions.set(input.id, action);
@@ -80,27 +80,26 @@ export async function signInUser(device, user) {
   device.dispatch(startSession({serverUrl: device.serverUrl, token, user}));
 }
 
-const synchronizeDevice = device =>
-  device.waitUnlessCrashed(device.synchronize());
+const synchronizeDevice = device => device.waitUnlessCrashed(device.runSync());
 
 const ROUTINE_STEPS = {
-  confirm: {weight: 100, run: confirmRandomTransaction},
-  decide: {weight: 20, run: decideEntries},
-  synchronize: {weight: 5, run: synchronizeDevice},
+  confirm: {weight: 100, runStep: confirmRandomTransaction},
+  decide: {weight: 20, runStep: decideEntries},
+  synchronize: {weight: 5, runStep: synchronizeDevice},
   synchronizeInBackground: {
     weight: 1,
-    run(device) {
-      device.synchronize();
+    runStep(device) {
+      device.runSync();
     },
   },
 };
 
 const INTERRUPTIONS = {
-  restart: {weight: 0.4, run: device => device.restart()},
-  signOut: {weight: 0.3, run: device => device.signOut()},
+  restart: {weight: 0.4, runStep: device => device.restartApp()},
+  signOut: {weight: 0.3, runStep: device => device.signOut()},
   revokedToken: {
     weight: 0.1,
-    run: ({simulation, reduxState}) =>
+    runStep: ({simulation, reduxState}) =>
       simulation.tryRequest(reduxState.auth, 'POST', '/auth/logout'),
   },
 };
@@ -128,5 +127,5 @@ export async function runDeviceStep(device) {
   if (name in INTERRUPTIONS) {
     simulation.countEvent(name);
   }
-  await STEPS[name].run(device);
+  await STEPS[name].runStep(device);
 }

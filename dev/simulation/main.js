@@ -55,8 +55,8 @@ async function disruptServers(simulation) {
     `${confirmedCount} actions: ${eventName} during ${simulation.runningRequests.size} requests`,
   );
   simulation.countEvent(eventName);
-  await child.kill();
-  await child.start();
+  await child.killProcess();
+  await child.spawnProcess();
 }
 
 const report = await runSimulation({
@@ -69,5 +69,5 @@ const report = await runSimulation({
 console.log(JSON.stringify(report, null, 2));
 
 await backend.close();
-await Promise.all(processes.map(child => child.kill()));
+await Promise.all(processes.map(child => child.killProcess()));
 rmSync(directory, {recursive: true});

@@ -7,14 +7,14 @@ function createOfficeClient(simulation, warehouse) {
     token: simulation.backend.manager.token,
     selectedWarehouseId: warehouse.id,
   };
-  const request = (...args) => simulation.tryRequest(session, ...args);
+  const sendRequest = (...args) => simulation.tryRequest(session, ...args);
   return {
-    request,
-    listRecords: async url => (await request('GET', url))?.data ?? [],
+    sendRequest,
+    listRecords: async url => (await sendRequest('GET', url))?.data ?? [],
   };
 }
 
-async function replenishOrders({company, random}, {request}) {
+async function replenishOrders({company, random}, {sendRequest}) {
   const drawLines = (maxQty, fields) =>
     uniq(
       range(random.drawInteger(1, 3)).map(() =>
@@ -54,16 +54,16 @@ async function replenishOrders({company, random}, {request}) {
     },
   ];
   async function replenishType({path, action, buildOrder}) {
-    const page = await request(
+    const page = await sendRequest(
       'GET',
       `${path}?status=open&limit=${OPEN_ORDER_COUNT}`,
     );
     await forEachAsync(
       range(page ? OPEN_ORDER_COUNT - page.data.length : 0),
       async () => {
-        const order = await request('POST', path, buildOrder());
+        const order = await sendRequest('POST', path, buildOrder());
         if (order && action) {
-          await request('POST', `${path}/${order.id}/${action}`);
+          await sendRequest('POST', `${path}/${order.id}/${action}`);
         }
       },
     );
@@ -75,7 +75,7 @@ async function replenishOrders({company, random}, {request}) {
 async function editRecords(
   {company, random},
   warehouse,
-  {request, listRecords},
+  {sendRequest, listRecords},
 ) {
   const [path, status, action] = random.drawElement([
     ['/sales-orders', 'picking', 'cancel'],
@@ -83,7 +83,7 @@ async function editRecords(
   ]);
   const [order] = await listRecords(`${path}?status=${status}&limit=1`);
   if (order) {
-    await request('POST', `${path}/${order.id}/${action}`);
+    await sendRequest('POST', `${path}/${order.id}/${action}`);
   }
   const [url, field] = random.drawElement([
     [`/items/${random.drawElement(company.items).id}`, 'name'],
@@ -91,24 +91,37 @@ async function editRecords(
     [`/customers/${random.drawElement(company.customers).id}`, 'name'],
     [`/suppliers/${random.drawElement(company.suppliers).id}`, 'name'],
   ]);
-  const record = await request('GET', url);
+  const record = await sendRequest('GET', url);
   if (record) {
-    await request('PATCH', url, {
+    await sendRequest('PATCH', url, {
       version: record.version,
       [field]: `RENAMED-${random.drawInteger(1, 1e9)}`,
     });
   }
 }
 
+/** Sets a reorder point near an item's stock, so that later work adds it to or removes it from the shortfall list. */
+async function reviewShortfalls({company, random}, {sendRequest}) {
+  const url = `/items/${random.drawElement(company.items).id}`;
+  const item = await sendRequest('GET', url);
+  if (item) {
+    await sendRequest('PATCH', url, {
+      version: item.version,
+      reorderPoint: item.onHand,
+    });
+  }
+  await sendRequest('GET', '/planning');
+}
+
 export async function decideHeldReceipts(simulation, warehouse) {
-  const {request, listRecords} = createOfficeClient(simulation, warehouse);
+  const {sendRequest, listRecords} = createOfficeClient(simulation, warehouse);
   for (const {id} of await listRecords('/stock-txns?status=held')) {
     if (
       simulation.random.drawBoolean(0.7) &&
-      (await request('POST', `/stock-txns/${id}/approve`))
+      (await sendRequest('POST', `/stock-txns/${id}/approve`))
     ) {
       simulation.countEvent('approval');
-    } else if (await request('POST', `/stock-txns/${id}/decline`)) {
+    } else if (await sendRequest('POST', `/stock-txns/${id}/decline`)) {
       simulation.countEvent('decline');
     }
   }
@@ -122,6 +135,7 @@ export async function runOfficeWork(simulation, warehouse) {
   if (simulation.random.drawBoolean(0.4)) {
     await editRecords(simulation, warehouse, client);
   }
+  await reviewShortfalls(simulation, client);
   warehouse.recentTransactionIds = (
     await client.listRecords('/stock-txns?limit=20')
   ).map(({id}) => id);

@@ -34,7 +34,7 @@ async function startProcess({
   let child;
   let exit;
 
-  async function start() {
+  async function spawnProcess() {
     child = spawn(command, args, {
       cwd: directory,
       env,
@@ -55,14 +55,14 @@ async function startProcess({
     }
   }
 
-  function kill() {
+  function killProcess() {
     child.kill('SIGKILL');
     return exit;
   }
 
-  process.on('exit', kill);
-  await start();
-  return {start, kill, assertRunning};
+  process.on('exit', killProcess);
+  await spawnProcess();
+  return {spawnProcess, killProcess, assertRunning};
 }
 
 /** Initializes and starts a private MySQL instance with default durability on a free loopback port. */

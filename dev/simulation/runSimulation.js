@@ -39,7 +39,7 @@ async function createDevices(simulation, seed) {
         warehouse,
         createRandom(`${seed}:${user.email}`),
       );
-      await device.restart();
+      await device.restartApp();
       devices.push(
         await device.signIn({user, token: await simulation.issueToken(user)}),
       );
@@ -82,7 +82,7 @@ async function drainQueue(device) {
     cycleCount += 1
   ) {
     const entriesBefore = device.entries;
-    await device.synchronize();
+    await device.runSync();
     const {token, user} = device.reduxState.auth;
     const unsent = device.entries.find(entry => !isUndecided(entry));
     if (token && !unsent) {
@@ -167,7 +167,7 @@ export async function runSimulation({
     await Promise.all(devices.map(device => device.beginStep()));
     await Promise.all(simulation.runningRequests);
     await Promise.all(devices.map(drainQueue));
-    await Promise.all(devices.map(device => device.synchronize()));
+    await Promise.all(devices.map(device => device.runSync()));
     return {
       confirmedCount: simulation.confirmedActions.size,
       ...(await verifyOutcome(simulation, devices)),

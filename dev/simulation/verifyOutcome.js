@@ -4,6 +4,12 @@ import {sumDecimals} from '@aisleworks/domain/decimal.js';
 import {TRANSACTION_TYPES} from '@aisleworks/domain/stock/transactionTypes.js';
 import {countBy, difference, keyBy, union} from 'es-toolkit';
 import {verifyLedger} from '../../server/src/modules/ledger/verifyLedger.js';
+import {selectShortPositions} from '../../server/src/modules/planning/repository.js';
+import {
+  refreshShortItems,
+  selectShortItems,
+} from '../../server/src/modules/planning/shortItems.js';
+import {loadWarehouseScope} from '../../server/src/modules/warehouses/scope.js';
 import TestDevice from '../TestDevice.js';
 import {getKind} from './transactionGenerators.js';
 
@@ -128,7 +134,7 @@ async function countOutcomes(
 async function verifyReplica({backend: {db}}, device) {
   const {auth} = device.reduxState;
   const newDevice = await (
-    await new TestDevice(device.serverUrl).restart()
+    await new TestDevice(device.serverUrl).restartApp()
   ).signIn(auth);
   const listCollections = ({services}) => [
     ...services.replica.getSnapshot().store.collections.keys(),
@@ -157,6 +163,16 @@ async function verifyReplica({backend: {db}}, device) {
   );
 }
 
+/** Compares the incrementally refreshed shortfall index with a calculation over all items. */
+async function verifyShortItems(db, warehouseId) {
+  const scope = await loadWarehouseScope(db, {warehouseId});
+  await refreshShortItems(db, scope);
+  assert.deepEqual(
+    new Set(await selectShortItems(db, scope).pluck('itemId')),
+    new Set(await selectShortPositions(db, scope).pluck('itemId')),
+  );
+}
+
 /** Asserts the end conditions of a simulation whose queues are drained, and returns its counts. */
 export async function verifyOutcome(simulation, devices) {
   const {db, manager} = simulation.backend;
@@ -165,6 +181,9 @@ export async function verifyOutcome(simulation, devices) {
   for (const [invariant, sql] of Object.entries(INVARIANT_QUERIES)) {
     const [rows] = await db.raw(sql);
     assert.deepEqual({[invariant]: rows}, {[invariant]: []});
+  }
+  for (const {id} of simulation.company.warehouses) {
+    await verifyShortItems(db, id);
   }
   const storedRows = await db('stock_txns')
     .select('id', 'type', 'refType', 'status', 'userId')

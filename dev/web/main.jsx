@@ -1,3 +1,4 @@
+import '../../web/configureZod.js';
 import {createRoot} from 'react-dom/client';
 import platform from '../../src/platform/web/index.js';
 import {mountApp} from '../../web/mountApp.jsx';

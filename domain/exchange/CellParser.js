@@ -1,6 +1,7 @@
 import {multiplyDecimals} from '../decimal.js';
 import {DATE_TYPE} from './dates.js';
 import {MESSAGES} from './messages.js';
+import {formatCode} from './numberFormats.js';
 import {NUMBER_TYPE} from './numbers.js';
 
 const LOCALIZED_TYPES = {number: NUMBER_TYPE, date: DATE_TYPE};
@@ -57,10 +58,15 @@ export default class CellParser {
     this.onError = onError;
   }
 
-  /** Sets `row[column]` from `cell`: a non-empty trimmed string, or a workbook's number or Date. */
+  /**
+   * Sets `row[column]` from `cell`: a non-empty trimmed string, or a workbook's number, Date or
+   * `{number, format}`.
+   */
   parseCell(row, column, type, cell) {
     if (typeof cell === 'number') {
       this.parseNumericCell(row, column, type, cell);
+    } else if (cell.format) {
+      this.parseFormattedCell(row, column, type, cell);
     } else if (cell instanceof Date) {
       this.parseDateCell(row, column, type, cell);
     } else if (LOCALIZED_TYPES[type]) {
@@ -90,6 +96,15 @@ export default class CellParser {
       this.onError(row, column, MESSAGES.corruptedCode(value.toExponential()));
     } else {
       this.parseCell(row, column, type, String(value));
+    }
+  }
+
+  parseFormattedCell(row, column, type, cell) {
+    const text = LOCALIZED_TYPES[type] ? null : formatCode(cell);
+    if (text === null && type === 'code') {
+      this.onError(row, column, MESSAGES.formattedCode(cell));
+    } else {
+      this.parseCell(row, column, type, text ?? cell.number);
     }
   }
 

@@ -1,19 +1,18 @@
 import Big from 'big.js';
-import {calculateTotal, subtractDecimals} from '../decimal.js';
+import {applyDiscount, subtractDecimals} from '../decimal.js';
 
 // An invoice or a bill is `{number, reference, date, partner, discountPct, value, priorValue, lines}`,
 // and a line is `{sku, name, qty, unitPrice}`. `value` is the exact sum of the lines before discount,
 // as a string, and `priorValue` that of the order's earlier shipments or receipts.
 
-function applyDiscount(value, {discountPct}) {
-  return calculateTotal([{qty: 1, unitPrice: value}], discountPct);
-}
-
 /** Rounds the order's running total, so that its documents and their lines add up to its total. */
-function getRoundedAmount(priorValue, value, document) {
+function getRoundedAmount(priorValue, value, {discountPct}) {
+  if (Number(priorValue) === 0) {
+    return applyDiscount(value, discountPct);
+  }
   return subtractDecimals(
-    applyDiscount(Big(priorValue).plus(value), document),
-    applyDiscount(priorValue, document),
+    applyDiscount(Big(priorValue).plus(value), discountPct),
+    applyDiscount(priorValue, discountPct),
   );
 }
 

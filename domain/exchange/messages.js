@@ -58,6 +58,7 @@ export const MESSAGES = {
     'The file is not a readable XLSX workbook. Save it again as XLSX without a password, or as CSV UTF-8.',
   missingSheet: name =>
     `The workbook has no sheet ${quoteValue(name)} with data.`,
+  hiddenSheets: 'Only hidden sheets have data. Unhide the one to import.',
   emptyFile: 'The file is empty.',
   unbalancedQuote:
     'A quotation mark is not closed, or has text after it. Inside a quoted value, write it twice ("").',
@@ -74,6 +75,8 @@ export const MESSAGES = {
   controlCharacter: 'This contains an invisible control character. Retype it.',
   corruptedCode: value =>
     `A spreadsheet turned this code into the number ${quoteValue(value)}${/e/i.test(value) ? ' (scientific notation)' : ''}. Format the column as text and enter it again. If the code is right, put an apostrophe before it.`,
+  formattedCode: ({number, format}) =>
+    `This cell holds ${quoteValue(number)}, which its number format ${quoteValue(format)} may show as a different code. Format the column as text and enter it again.`,
   unexpectedDate:
     'A spreadsheet turned this value into a date. Format the column as text and enter it again.',
   invalidNumber: value => `${quoteValue(value)} is not a number.`,

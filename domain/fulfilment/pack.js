@@ -77,7 +77,7 @@ export default {
   listImpliedLines: (state, {refId, completesStage}) =>
     (completesStage && state.get('salesOrders', refId)?.allocations) || [],
 
-  apply(posting, transaction) {
+  applyEffects(posting, transaction) {
     if (transaction.printedCartonId) {
       markLabelPrinted(posting, transaction);
     }

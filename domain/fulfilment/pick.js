@@ -71,7 +71,7 @@ export default {
     (completesStage && state.get('salesOrders', refId)?.lines) || [],
 
   /** A pick without lines that does not complete the stage only records who is picking. */
-  apply(posting, transaction) {
+  applyEffects(posting, transaction) {
     const order = copyOrder(
       posting.getOrder(transaction, SALES_ORDER_ACTIONS.pick),
     );

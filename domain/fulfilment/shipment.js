@@ -88,7 +88,7 @@ export default {
     return order ? [...order.lines, ...order.allocations] : [];
   },
 
-  apply(posting, transaction) {
+  applyEffects(posting, transaction) {
     const order = posting.getOrder(transaction, SALES_ORDER_ACTIONS.shipment);
     shipAllocations(posting, order);
     posting.state.put('salesOrders', {

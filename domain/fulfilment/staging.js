@@ -20,22 +20,29 @@ export function summarizeStock(lines) {
   );
 }
 
-/** Returns the picked stock of `order` that is in no carton. A cancelled order's cartons count as open. */
-export function listUnpackedStock(order) {
+/**
+ * Returns the picked stock of `order` that is in no carton and passes `isIncluded`. A cancelled
+ * order's cartons count as open.
+ */
+export function listUnpackedStock(order, isIncluded = () => true) {
   const packedLines =
     order.status === 'cancelled'
       ? []
       : order.cartons.flatMap(carton => carton.lines);
   return summarizeStock([
-    ...order.allocations,
-    ...packedLines.map(line => ({...line, qty: -line.qty})),
+    ...order.allocations.filter(isIncluded),
+    ...packedLines.filter(isIncluded).map(line => ({...line, qty: -line.qty})),
   ]);
 }
 
 /** Checks that the unpacked stock of `order` covers `lines`. */
 export function assertStaged(posting, order, lines) {
   lines.forEach(line => assertTracking(posting.getItem(line.itemId), line));
-  const unpackedQtyByLotId = sumQtyBy(listUnpackedStock(order), getLotId);
+  const itemIds = new Set(lines.map(line => line.itemId));
+  const unpackedQtyByLotId = sumQtyBy(
+    listUnpackedStock(order, stock => itemIds.has(stock.itemId)),
+    getLotId,
+  );
   for (const line of summarizeStock(lines)) {
     const availableQty = unpackedQtyByLotId.get(getLotId(line)) ?? 0;
     if (line.qty > availableQty) {

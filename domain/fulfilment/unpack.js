@@ -13,7 +13,7 @@ export default {
   }),
   permission: 'fulfil',
 
-  apply(posting, transaction) {
+  applyEffects(posting, transaction) {
     const order = posting.getOrder(transaction, SALES_ORDER_ACTIONS.unpack);
     const cartons = order.cartons.filter(
       carton => carton.id !== transaction.cartonId,

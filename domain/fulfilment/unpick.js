@@ -32,7 +32,7 @@ export default {
   }),
   permission: 'fulfil',
 
-  apply(posting, transaction) {
+  applyEffects(posting, transaction) {
     const order = copyOrder(
       posting.getOrder(transaction, SALES_ORDER_ACTIONS.unpick),
     );

@@ -18,7 +18,7 @@ export default {
   permission: 'produce',
   defaultBinKind: 'receiving',
 
-  apply(posting, transaction) {
+  applyEffects(posting, transaction) {
     const work = new WorkInProgress(posting, transaction);
     for (const {itemId, lotOrSerial, qty, ...line} of transaction.lines) {
       const stock = {itemId, lotOrSerial, qty};

@@ -33,7 +33,7 @@ export default {
   permission: 'produce',
   isReversible: true,
 
-  apply(posting, transaction) {
+  applyEffects(posting, transaction) {
     const work = new WorkInProgress(posting, transaction);
     const {number, components} = work.order;
     const componentIds = new Set(components.map(({itemId}) => itemId));
@@ -52,7 +52,7 @@ export default {
     }
   },
 
-  reverse(posting, original) {
+  reverseEffects(posting, original) {
     const work = new WorkInProgress(
       posting,
       original,

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {getLotId} from '../codes.js';
 import {prorateDecimal, subtractDecimals, sumDecimals} from '../decimal.js';
 import {createLinesField} from '../fields.js';
 import {
@@ -10,7 +11,24 @@ import {createProductionError} from './errors.js';
 import WorkInProgress from './WorkInProgress.js';
 import {WORK_ORDER_ACTIONS} from './workOrders.js';
 
+const listTrackedIssues = order =>
+  order?.issues.filter(issue => issue.lotOrSerial) ?? [];
+
+/** Returns the held lots and serials that are issued to `order`. */
+export function listHeldComponents(state, order) {
+  return listTrackedIssues(order)
+    .map(issue => state.get('lots', getLotId(issue)))
+    .filter(lot => lot?.holdReason);
+}
+
+/** Blocks the lot for later transactions of the same queue or batch. The server stores the hold. */
+function markLotHeld(state, stock, {holdReason}) {
+  const lot = state.get('lots', getLotId(stock));
+  state.put('lots', {...lot, holdReason: lot.holdReason ?? holdReason});
+}
+
 function postLines(posting, work, {lines, completesStage}) {
+  const [heldComponent] = listHeldComponents(posting.state, work.order);
   let remainingQty = sumDecimals(lines);
   let remainingCost = completesStage
     ? work.unabsorbedCost
@@ -28,6 +46,9 @@ function postLines(posting, work, {lines, completesStage}) {
     // Prorating the remainder gives the last line the rounding difference.
     const totalCost = prorateDecimal(remainingCost, line.qty, remainingQty);
     posting.moveStock({...line, toBinId, totalCost});
+    if (heldComponent && line.lotOrSerial) {
+      markLotHeld(posting.state, line, heldComponent);
+    }
     work.addOutput(line.qty, totalCost);
     remainingQty = subtractDecimals(remainingQty, line.qty);
     remainingCost = subtractDecimals(remainingCost, totalCost);
@@ -47,8 +68,10 @@ export default {
   permission: 'produce',
   defaultBinKind: 'receiving',
   isReversible: true,
+  listImpliedLines: (state, {refId}) =>
+    listTrackedIssues(state.get('workOrders', refId)),
 
-  apply(posting, transaction) {
+  applyEffects(posting, transaction) {
     const {lines, completesStage, excessConfirmed} = transaction;
     const work = new WorkInProgress(posting, transaction);
     postLines(posting, work, transaction);
@@ -66,7 +89,7 @@ export default {
     work.saveOrder(completesStage && {status: 'completed'});
   },
 
-  reverse(posting, original) {
+  reverseEffects(posting, original) {
     const work = new WorkInProgress(
       posting,
       original,

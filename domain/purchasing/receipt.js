@@ -106,7 +106,7 @@ export default {
   defaultBinKind: 'receiving',
   isReversible: true,
 
-  apply(posting, transaction) {
+  applyEffects(posting, transaction) {
     const order = copyOrder(posting.getOrder(transaction, RECEIVABLE_STATUSES));
     const linesByItemId = groupBy(
       sortBy(order.lines, [line => line.dueDate ?? MAX_DATE]),
@@ -141,7 +141,7 @@ export default {
     );
   },
 
-  reverse(posting, original) {
+  reverseEffects(posting, original) {
     const order = updateReceivedStock(
       copyOrder(posting.getOrder(original, PURCHASE_ORDER_STATUSES)),
       posting.entries,

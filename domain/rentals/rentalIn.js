@@ -46,7 +46,7 @@ export default {
   ),
   permission: 'rent',
 
-  apply(posting, transaction) {
+  applyEffects(posting, transaction) {
     for (const line of transaction.lines) {
       const getValue = field => line[field] ?? transaction[field];
       const unit = getPostingUnit(posting, line);

@@ -80,7 +80,7 @@ export default {
   }),
   permission: 'rent',
 
-  apply(posting, {id, customerId, rentalType, dueDate, note, lines}) {
+  applyEffects(posting, {id, customerId, rentalType, dueDate, note, lines}) {
     const customer = posting.getRecord('customers', customerId, 'customer');
     if (customer.deleted) {
       throw createError('DELETED_REFERENCE', {name: customer.name});

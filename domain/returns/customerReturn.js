@@ -14,15 +14,20 @@ import {assertTracking} from '../stock/tracking.js';
 import {createReturnError} from './errors.js';
 import {createReturnSchema} from './schemas.js';
 
-/** Returns `{itemId, lotOrSerial, qtyShipped, qtyReturned}` per item and lot that `order` shipped. */
-export function listShippedStock(order) {
-  const returnedQtyByLotId = sumQtyBy(order.returns, getLotId);
+/** Returns `{itemId, lotOrSerial, qtyShipped, qtyReturned}` per item and lot that `order` shipped and that passes `isIncluded`. */
+export function listShippedStock(order, isIncluded = () => true) {
+  const returnedQtyByLotId = sumQtyBy(
+    order.returns.filter(isIncluded),
+    getLotId,
+  );
   const allocations = order.status === 'shipped' ? order.allocations : [];
-  return summarizeStock(allocations).map(({qty, ...stock}) => ({
-    ...stock,
-    qtyShipped: qty,
-    qtyReturned: returnedQtyByLotId.get(getLotId(stock)) ?? 0,
-  }));
+  return summarizeStock(allocations.filter(isIncluded)).map(
+    ({qty, ...stock}) => ({
+      ...stock,
+      qtyShipped: qty,
+      qtyReturned: returnedQtyByLotId.get(getLotId(stock)) ?? 0,
+    }),
+  );
 }
 
 export function allowsCustomerReturn(order) {
@@ -73,11 +78,15 @@ export default {
   permission: 'receive',
   defaultBinKind: 'quarantine',
 
-  apply(posting, transaction) {
+  applyEffects(posting, transaction) {
     const order = posting.getOrder(transaction, ['shipped']);
     const quarantine = posting.getSystemBin('quarantine');
+    const itemIds = new Set(transaction.lines.map(line => line.itemId));
     const shippedByLotId = new Map(
-      listShippedStock(order).map(stock => [getLotId(stock), stock]),
+      listShippedStock(order, stock => itemIds.has(stock.itemId)).map(stock => [
+        getLotId(stock),
+        stock,
+      ]),
     );
     const entriesByLotId = groupBy(
       listShipmentEntries(posting.state, order),

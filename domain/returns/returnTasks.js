@@ -7,29 +7,32 @@ import {
   getSystemBin,
   MANUAL_BIN_KINDS,
 } from '../masterData/bins.js';
+import {memoizeByState} from '../state/memoizeByState.js';
 import {describeStock} from '../stock/errors.js';
 import {findOnlyLot, getDraftLineKey} from '../tasks/scanTask.js';
 import {listShippedStock} from './customerReturn.js';
 import {createReturnError} from './errors.js';
 
 // These scan tasks also have `listRows(context)`: `[{stock, maxQty, ...quantities}]`, where `stock`
-// is a draft line without its quantity.
+// is a draft line without its quantity. The rows do not depend on the draft.
+
+const listTaskRows = memoizeByState((state, task, refId, warehouseId) =>
+  task.listRows({state, refId, warehouseId}).map(row => ({
+    ...row,
+    key: getDraftLineKey(row.stock),
+    item: state.get('items', row.stock.itemId),
+  })),
+);
 
 /** Returns the task's rows, each with its `item` and draft `line`. The last scanned item comes first. */
-export function listReturnRows(task, context) {
-  const {state, draft} = context;
+export function listReturnRows(task, {state, draft, refId, warehouseId}) {
   const linesByKey = new Map(
     draft.lines.map(line => [getDraftLineKey(line), line]),
   );
-  const rows = task.listRows(context).map(row => {
-    const key = getDraftLineKey(row.stock);
-    return {
-      ...row,
-      key,
-      item: state.get('items', row.stock.itemId),
-      line: linesByKey.get(key),
-    };
-  });
+  const rows = listTaskRows(state, task, refId, warehouseId).map(row => ({
+    ...row,
+    line: linesByKey.get(row.key),
+  }));
   return sortBy(rows, [
     row => row.item.id !== draft.lastItemId,
     row => !row.line,
@@ -45,6 +48,8 @@ function listOrderShippedStock({state, refId}) {
 }
 
 export const customerReturnTask = {
+  hasIndependentLots: true,
+
   buildTransaction: ({draft, refId}) => ({
     type: 'return',
     refType: 'salesOrder',
@@ -103,6 +108,8 @@ function listSourceBalances(state, stock) {
 }
 
 export const supplierReturnTask = {
+  hasIndependentLots: true,
+
   buildTransaction: ({draft, refId}) => ({
     type: 'return',
     refType: 'purchaseOrder',
@@ -174,6 +181,8 @@ export function getRestockBin({state, draft, warehouseId}, itemId) {
 
 /** Restocks quarantined goods. The same draft lines are scrapped as an adjustment. */
 export const quarantineTask = {
+  hasIndependentLots: true,
+
   buildTransaction(context) {
     const getBin = memoize(itemId => getRestockBin(context, itemId));
     return {

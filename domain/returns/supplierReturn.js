@@ -31,7 +31,7 @@ export default {
   schema: createReturnSchema('purchaseOrder', outboundLineSchema),
   permission: 'receive',
 
-  apply(posting, transaction) {
+  applyEffects(posting, transaction) {
     const order = copyOrder(
       posting.getOrder(transaction, PURCHASE_ORDER_STATUSES),
     );

@@ -27,7 +27,7 @@ export default {
     defaultBinKind: transaction => getHandler(transaction)?.defaultBinKind,
     listImpliedLines: (state, transaction) =>
       getHandler(transaction).listImpliedLines?.(state, transaction),
-    apply: (posting, transaction) =>
-      getHandler(transaction).apply(posting, transaction),
+    applyEffects: (posting, transaction) =>
+      getHandler(transaction).applyEffects(posting, transaction),
   },
 };

@@ -3,14 +3,11 @@ const LENGTHS_BY_SYMBOLOGY = {'ean-13': [13], 'ean-8': [8], 'upc-e': [13, 12]};
 
 /** Returns true when `code` is numeric and ends with its GS1 modulo-10 check digit. */
 export function hasValidCheckDigit(code) {
-  return (
-    /^\d{2,}$/.test(code) &&
-    [...code]
-      .reverse()
-      .reduce((sum, digit, index) => sum + digit * (index % 2 ? 3 : 1), 0) %
-      10 ===
-      0
-  );
+  let sum = 0;
+  for (let index = 0; index < code.length; index += 1) {
+    sum += code[index] * ((code.length - index) % 2 ? 1 : 3);
+  }
+  return /^\d{2,}$/.test(code) && sum % 10 === 0;
 }
 
 /** Returns the UPC-A form of the 8-digit UPC-E `code`. */

@@ -1,6 +1,7 @@
 import {uniqBy} from 'es-toolkit';
 import {foldCase} from '../codes.js';
 import {multiplyDecimals} from '../decimal.js';
+import {extendRecord} from '../extendRecord.js';
 import {ORDER_COLLECTIONS} from '../stock/schemas.js';
 import {listGtinForms} from './gtin.js';
 import {parseScan} from './parseScan.js';
@@ -128,13 +129,12 @@ export function resolveScan(state, scanEvent, options) {
   const {source} = scanEvent;
   const parsed = parseScan(scanEvent, options);
   const {value, fields, epc} = parsed;
-  const code = {...parsed, key: foldCase(value)};
+  const code = extendRecord(parsed, {key: foldCase(value)});
   const shared = source === 'rfid' ? {value, epc} : {value};
   for (const findMatches of MATCHERS) {
-    const matches = findMatches(state, code).map(match => ({
-      ...match,
-      ...shared,
-    }));
+    const matches = findMatches(state, code).map(match =>
+      extendRecord(match, shared),
+    );
     if (matches.length > 0) {
       return matches.length === 1
         ? matches[0]

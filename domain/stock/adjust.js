@@ -27,7 +27,7 @@ export default {
   permission: 'moveStock',
   isReversible: true,
 
-  apply(posting, {lines}) {
+  applyEffects(posting, {lines}) {
     for (const line of lines) {
       if (line.unitCost !== undefined) {
         assertPermission(posting.user, 'viewCosts');

@@ -45,7 +45,7 @@ export default {
   permission: 'moveStock',
   isReversible: true,
 
-  apply(posting, {lines}) {
+  applyEffects(posting, {lines}) {
     assertCountsCurrent(posting, lines);
     // Losses go first, so that a serial missing from one bin can be found in another.
     for (const line of sortBy(lines, [

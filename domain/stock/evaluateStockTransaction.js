@@ -22,7 +22,7 @@ export function evaluateStockTransaction(state, transaction, {user, now}) {
       createdAt: transaction.createdAt,
     });
     assertDistinctSerials(state, transaction.lines ?? []);
-    TRANSACTION_TYPES[transaction.type].apply(posting, transaction);
+    TRANSACTION_TYPES[transaction.type].applyEffects(posting, transaction);
     return posting.needsApproval
       ? {entries: [], changes: [], needsApproval: true}
       : {

@@ -14,7 +14,7 @@ export function createReversalType(transactionTypes) {
     listImpliedLines: (state, {refId}) =>
       state.get('stockTxns', refId)?.entries ?? [],
 
-    apply(posting, transaction) {
+    applyEffects(posting, transaction) {
       const original = posting.getWarehouseRecord(
         'stockTxns',
         transaction.refId,
@@ -35,7 +35,7 @@ export function createReversalType(transactionTypes) {
           totalCost: Math.abs(entry.valueChange),
         });
       }
-      originalType.reverse?.(posting, original);
+      originalType.reverseEffects?.(posting, original);
       posting.state.put('stockTxns', {
         ...original,
         reversedById: transaction.id,

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {parseInput} from '../errors.js';
+import {extendRecord} from '../extendRecord.js';
 import pack from '../fulfilment/pack.js';
 import pick from '../fulfilment/pick.js';
 import shipment from '../fulfilment/shipment.js';
@@ -33,11 +34,11 @@ const FORWARD_TYPES = {
  * The handler of each transaction type:
  * - `schema`: the zod schema of the transaction.
  * - `permission`: a permission name, or a function from the transaction to one.
- * - `apply(posting, transaction)`: writes the effects to the Posting, or throws a DomainError.
- * - `isReversible`, and `reverse(posting, original)` when a reversal must also restore an order.
+ * - `applyEffects(posting, transaction)`: writes the effects to the Posting, or throws a DomainError.
+ * - `isReversible`, and `reverseEffects(posting, original)` when a reversal must also restore an order.
  * - `defaultBinKind`: the system bin that receives lines without `toBinId`, or a function from the
  *   transaction to it.
- * - `listImpliedLines(state, transaction)`: stock that `apply` touches beyond `transaction.lines`,
+ * - `listImpliedLines(state, transaction)`: stock that `applyEffects` touches beyond `transaction.lines`,
  *   so that the server locks and loads it. `state` holds the referenced order.
  */
 export const TRANSACTION_TYPES = {
@@ -54,18 +55,16 @@ export function getTypeOption(transaction, name) {
 /** Reads item fields at the top level of `input` as a transaction with one line. */
 export function normalizeLines(input) {
   const isSingleLine = input?.itemId !== undefined && input.lines === undefined;
-  return isSingleLine ? {...input, lines: [input]} : input;
+  return isSingleLine ? extendRecord(input, {lines: [input]}) : input;
 }
 
-export const stockTransactionSchema = z.preprocess(
-  normalizeLines,
-  z.discriminatedUnion(
-    'type',
-    Object.values(TRANSACTION_TYPES).map(type => type.schema),
-    `Use one of: ${Object.keys(TRANSACTION_TYPES).join(', ')}.`,
-  ),
+/** Validates the result of `normalizeLines`. */
+export const stockTransactionSchema = z.discriminatedUnion(
+  'type',
+  Object.values(TRANSACTION_TYPES).map(type => type.schema),
+  `Use one of: ${Object.keys(TRANSACTION_TYPES).join(', ')}.`,
 );
 
 export function parseStockTransaction(input) {
-  return parseInput(stockTransactionSchema, input);
+  return parseInput(stockTransactionSchema, normalizeLines(input));
 }

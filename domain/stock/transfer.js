@@ -9,7 +9,7 @@ export default {
   permission: 'moveStock',
   isReversible: true,
 
-  apply(posting, {lines}) {
+  applyEffects(posting, {lines}) {
     for (const line of lines) {
       posting.assertManualBin(line.fromBinId);
       posting.assertManualBin(line.toBinId);

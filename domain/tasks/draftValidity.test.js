@@ -6,6 +6,11 @@ import {buildReplicaItem} from '../../dev/buildReplicaItem.js';
 import {getBalanceId} from '../codes.js';
 import {DomainError} from '../errors.js';
 import {SYSTEM_BIN_CODES} from '../masterData/bins.js';
+import {
+  customerReturnTask,
+  quarantineTask,
+  supplierReturnTask,
+} from '../returns/returnTasks.js';
 import RecordStore from '../state/RecordStore.js';
 import {applyScan} from './applyScan.js';
 import {countTask, moveTask} from './binTasks.js';
@@ -30,6 +35,7 @@ const systemBins = Object.entries(SYSTEM_BIN_CODES).map(([kind, code]) =>
   buildRecord({kind, code}),
 );
 const stagingBin = systemBins.find(bin => bin.kind === 'staging');
+const quarantineBin = systemBins.find(bin => bin.kind === 'quarantine');
 const items = ['none', 'lot', 'serial'].map(tracking =>
   buildReplicaItem(tracking, {tracking}),
 );
@@ -50,6 +56,7 @@ const stocks = [
 const balances = stocks.flatMap(stock => [
   buildBalance(stock),
   buildBalance({...stock, binId: stagingBin.id}),
+  buildBalance({...stock, binId: quarantineBin.id}),
 ]);
 
 function buildOrder(number, fields) {
@@ -76,17 +83,38 @@ const pickedOrder = buildOrder('SO-2', {
     fromBinId: binId,
   })),
 });
+const shippedSerial = {itemId: serialItem.id, lotOrSerial: 'S3', qty: 1};
+const shippedOrder = buildOrder('SO-3', {
+  status: 'shipped',
+  allocations: [...pickedOrder.allocations, shippedSerial],
+  returns: [],
+});
+const receivedLines = purchaseOrder.lines.map(line => ({
+  ...line,
+  qtyReceived: 4,
+}));
+const receivedOrder = buildOrder('PO-2', {
+  status: 'received',
+  lines: receivedLines,
+  receivedStock: stocks.map(({binId, ...stock}) => ({
+    ...stock,
+    refLineId: receivedLines.find(line => line.itemId === stock.itemId).id,
+  })),
+});
 const replica = RecordStore.from({
   warehouses: [{id: warehouseId, timeZone: 'UTC'}],
   bins: [...storageBins, ...systemBins],
   items,
   balances,
-  purchaseOrders: [purchaseOrder],
-  salesOrders: [openOrder, pickedOrder],
+  purchaseOrders: [purchaseOrder, receivedOrder],
+  salesOrders: [openOrder, pickedOrder, shippedOrder],
 });
 
 const stockScanArbitrary = fc
-  .tuple(fc.constantFrom(...stocks), fc.integer({min: 1, max: 2}))
+  .tuple(
+    fc.constantFrom(...stocks, shippedSerial),
+    fc.integer({min: 1, max: 2}),
+  )
   .map(([{itemId, lotOrSerial}, qty]) => ({
     kind: 'item',
     item: replica.get('items', itemId),
@@ -166,6 +194,9 @@ for (const [name, task, order] of [
   ['pick', pickTask, openOrder],
   ['pack', packTask, pickedOrder],
   ['unpick', unpickTask, pickedOrder],
+  ['customer return', customerReturnTask, shippedOrder],
+  ['supplier return', supplierReturnTask, receivedOrder],
+  ['quarantine', quarantineTask],
   ['move', moveTask],
   ['count', countTask],
 ]) {

@@ -1,5 +1,7 @@
-import {groupBy, sortBy, uniq} from 'es-toolkit';
+import {sortBy, uniq} from 'es-toolkit';
 import {addDecimals, getRemainder, sumDecimals} from '../decimal.js';
+import {extendRecord} from '../extendRecord.js';
+import {indexRecords} from '../indexRecords.js';
 import {PICKABLE_BIN_KINDS} from '../masterData/bins.js';
 import {createProductionError} from '../production/errors.js';
 import {getQtyToIssue} from '../production/workOrders.js';
@@ -20,28 +22,27 @@ export function listComponentRows(context, order) {
       qty: getQtyToIssue(component),
     })),
   );
-  const stepsByItemId = groupBy(
-    allSteps.map((step, index) => ({...step, index})),
-    step => step.itemId,
+  const stepsByItemId = indexRecords(allSteps, step => step.itemId);
+  const indexesByItemId = new Map(
+    Array.from(stepsByItemId.keys(), (itemId, index) => [itemId, index]),
   );
-  const linesByItemId = groupBy(context.draft.lines, line => line.itemId);
+  const linesByItemId = indexRecords(context.draft.lines, line => line.itemId);
   const rows = order.components.map(component => {
-    const steps = stepsByItemId[component.itemId] ?? [];
-    const draftLines = linesByItemId[component.itemId] ?? [];
+    const steps = stepsByItemId.get(component.itemId) ?? [];
+    const draftLines = linesByItemId.get(component.itemId) ?? [];
     const draftQty = sumDecimals(draftLines);
     const totalQty = addDecimals(component.qtyIssued, draftQty);
-    return {
-      ...component,
+    return extendRecord(component, {
       draftLines,
       draftQty,
       totalQty,
       remainingQty: getRemainder(component.qtyRequired, totalQty),
       shortQty: steps.find(step => !step.bin)?.remainingQty ?? 0,
       steps: steps.filter(step => step.bin),
-    };
+    });
   });
   return sortBy(rows, [
-    row => stepsByItemId[row.itemId]?.[0].index ?? allSteps.length,
+    row => indexesByItemId.get(row.itemId) ?? allSteps.length,
   ]);
 }
 

@@ -1,6 +1,7 @@
 import {groupBy, sortBy} from 'es-toolkit';
 import {getBalanceId, getNaturalSortKey} from '../codes.js';
 import {getRemainder, sumDecimals} from '../decimal.js';
+import {indexRecords} from '../indexRecords.js';
 import {memoizeByState} from '../state/memoizeByState.js';
 import {listAvailableStock} from '../stock/availability.js';
 import {distributeQty} from '../stock/lines.js';
@@ -27,8 +28,9 @@ function listSources(state, itemId, today, draftLines, preferredBinId) {
 
 /** Returns an item's available stock, less what the draft has taken, in the order to take it. */
 export function listPickSources({state, draft, today}, itemId, draftLines) {
+  const itemLines = draftLines.filter(line => line.itemId === itemId);
   const preferredBinId = draft.preferredBinIds?.[itemId];
-  return listSources(state, itemId, today, draftLines, preferredBinId);
+  return listSources(state, itemId, today, itemLines, preferredBinId);
 }
 
 /** Memoized, so that a scan plans only the scanned item again. */
@@ -83,7 +85,7 @@ const planItem = memoizeByState(
  * `draft.selectedStepKey` comes first.
  */
 export function planPickSteps({state, draft, today}, demands) {
-  const draftLinesByItemId = groupBy(draft.lines, line => line.itemId);
+  const draftLinesByItemId = indexRecords(draft.lines, line => line.itemId);
   return sortBy(
     demands.flatMap(({itemId, qty}) =>
       planItem(
@@ -91,7 +93,7 @@ export function planPickSteps({state, draft, today}, demands) {
         itemId,
         today,
         qty,
-        draftLinesByItemId[itemId] ?? [],
+        draftLinesByItemId.get(itemId) ?? [],
         draft.preferredBinIds?.[itemId],
       ),
     ),

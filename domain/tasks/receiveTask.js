@@ -1,14 +1,15 @@
-import {groupBy} from 'es-toolkit';
 import {addDecimals, getRemainder, sumDecimals} from '../decimal.js';
+import {indexRecords} from '../indexRecords.js';
 import {createStockError} from '../stock/errors.js';
 import {assertManualBin} from '../masterData/bins.js';
 import {evaluateDraft} from './scanTask.js';
 
-function summarizeItem(orderLines = [], draftLines = []) {
+function summarizeItem(itemId, orderLines = [], draftLines = []) {
   const qtyOrdered = sumDecimals(orderLines, line => line.qtyOrdered);
   const qtyReceived = sumDecimals(orderLines, line => line.qtyReceived);
   const draftQty = sumDecimals(draftLines);
   return {
+    itemId,
     qtyOrdered,
     qtyReceived,
     draftQty,
@@ -19,13 +20,16 @@ function summarizeItem(orderLines = [], draftLines = []) {
 
 /** Returns one row per item of the order, and per scanned item that an edit has removed from it. */
 export function listReceiveRows(order, draft) {
-  const draftLinesByItemId = groupBy(draft.lines, line => line.itemId);
-  const orderLinesByItemId = groupBy(order.lines, line => line.itemId);
-  return Object.keys({...orderLinesByItemId, ...draftLinesByItemId}).map(
-    itemId => ({
-      itemId,
-      ...summarizeItem(orderLinesByItemId[itemId], draftLinesByItemId[itemId]),
-    }),
+  const draftLinesByItemId = indexRecords(draft.lines, line => line.itemId);
+  const orderLinesByItemId = indexRecords(order.lines, line => line.itemId);
+  return Array.from(
+    new Set([...orderLinesByItemId.keys(), ...draftLinesByItemId.keys()]),
+    itemId =>
+      summarizeItem(
+        itemId,
+        orderLinesByItemId.get(itemId),
+        draftLinesByItemId.get(itemId),
+      ),
   );
 }
 
@@ -60,8 +64,11 @@ export const receiveTask = {
     const isOfItem = line => line.itemId === item.id;
     const {lines} = state.get('purchaseOrders', refId);
     return (
-      summarizeItem(lines.filter(isOfItem), draft.lines.filter(isOfItem))
-        .remainingQty > 0
+      summarizeItem(
+        item.id,
+        lines.filter(isOfItem),
+        draft.lines.filter(isOfItem),
+      ).remainingQty > 0
     );
   },
 };

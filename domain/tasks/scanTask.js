@@ -100,7 +100,7 @@ function isSameLot(left, right) {
   );
 }
 
-function findLine(draft, line) {
+export function findLine(draft, line) {
   const key = getDraftLineKey(line);
   return draft.lines.find(
     other => isSameLot(other, line) && getDraftLineKey(other) === key,

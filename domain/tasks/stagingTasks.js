@@ -1,17 +1,34 @@
 import {getLotId} from '../codes.js';
-import {listUnpackedStock, summarizeStock} from '../fulfilment/staging.js';
+import {subtractDecimals, sumDecimals} from '../decimal.js';
+import {listUnpackedStock} from '../fulfilment/staging.js';
+import {indexRecords} from '../indexRecords.js';
+import {memoizeByState} from '../state/memoizeByState.js';
 import {createStockError} from '../stock/errors.js';
 import {assertManualBin} from '../masterData/bins.js';
 import {memoizeByDraft} from './memoizeByDraft.js';
 import {findOnlyLot} from './scanTask.js';
 
+const listOrderStock = memoizeByState((state, orderId) =>
+  listUnpackedStock(state.get('salesOrders', orderId)),
+);
+
+function subtractLines(stock, itemLines) {
+  const lotLines = itemLines.filter(line => getLotId(line) === getLotId(stock));
+  return {...stock, qty: subtractDecimals(stock.qty, sumDecimals(lotLines))};
+}
+
 /** Returns the order's unpacked stock that the draft has not taken yet. */
 export const listRemainingStagedStock = memoizeByDraft(
-  ({state, draft, refId}) =>
-    summarizeStock([
-      ...listUnpackedStock(state.get('salesOrders', refId)),
-      ...draft.lines.map(line => ({...line, qty: -line.qty})),
-    ]).filter(stock => stock.qty > 0),
+  ({state, draft, refId}) => {
+    const linesByItemId = indexRecords(draft.lines, line => line.itemId);
+    return listOrderStock(state, refId)
+      .map(stock =>
+        linesByItemId.has(stock.itemId)
+          ? subtractLines(stock, linesByItemId.get(stock.itemId))
+          : stock,
+      )
+      .filter(stock => stock.qty > 0);
+  },
 );
 
 /** Returns the allocation of the stock's lot, or else any allocation of its item. */
@@ -33,7 +50,7 @@ function findAllocation({state, refId}, stock) {
 }
 
 function inferLot({state, refId}, item) {
-  return findOnlyLot(listUnpackedStock(state.get('salesOrders', refId)), item);
+  return findOnlyLot(listOrderStock(state, refId), item);
 }
 
 export const packTask = {

@@ -11,7 +11,7 @@ import {registerBackgroundTasks} from './plugins/backgroundTasks.js';
 import {registerErrorHandler, sendError} from './plugins/errorHandler.js';
 import {registerOpenApi} from './plugins/openapi.js';
 import RequestLogController from './plugins/RequestLogController.js';
-import {registerValidation} from './plugins/validation.js';
+import {acceptEmptyJsonBodies, compilersFactory} from './plugins/validation.js';
 
 const CONTENT_SECURITY_DIRECTIVES = {
   scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
@@ -43,12 +43,13 @@ export async function createServer({config, db, webRoot, logStream}) {
     pluginTimeout: 0,
     routerOptions: {maxParamLength: 1600},
     frameworkErrors: sendError,
+    schemaController: {compilersFactory},
   });
   app.decorate('config', config);
   app.decorate('db', {getter: () => db});
   app.decorate('mailer', createMailer(config));
 
-  registerValidation(app);
+  acceptEmptyJsonBodies(app);
   registerErrorHandler(app);
   await registerBackgroundTasks(app);
   // Built once here, because @fastify/helmet would parse the policy again for every request.
@@ -61,6 +62,9 @@ export async function createServer({config, db, webRoot, logStream}) {
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
+    // A compression stream keeps its payload alive until a full garbage collection.
+    syncThreshold: 1024 * 1024,
+    zlibOptions: {level: 3},
     globalDecompression: false,
   });
   await registerOpenApi(app);

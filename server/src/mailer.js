@@ -1,7 +1,6 @@
-import nodemailer from 'nodemailer';
-
 const SMTP_TIMEOUT_MS = 10_000;
 
+/** Returns `{sendMail(message)}`. nodemailer is loaded with the first message. */
 export function createMailer({SMTP_URL, MAIL_FROM}) {
   const url = new URL(SMTP_URL);
   for (const option of [
@@ -14,5 +13,10 @@ export function createMailer({SMTP_URL, MAIL_FROM}) {
       url.searchParams.get(option) ?? SMTP_TIMEOUT_MS,
     );
   }
-  return nodemailer.createTransport(url.href, {from: MAIL_FROM});
+  return {
+    async sendMail(message) {
+      const {createTransport} = await import('nodemailer');
+      return createTransport(url.href, {from: MAIL_FROM}).sendMail(message);
+    },
+  };
 }

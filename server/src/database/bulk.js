@@ -1,14 +1,24 @@
 import {chunk} from 'es-toolkit';
+import {runSql} from './runSql.js';
 
 const ROWS_PER_STATEMENT = 2000;
 
 /** Calls `runQuery` for successive chunks of `values` and concatenates the results. */
-export async function queryInChunks(values, runQuery) {
+export async function queryInChunks(
+  values,
+  runQuery,
+  chunkSize = ROWS_PER_STATEMENT,
+) {
   const results = [];
-  for (const part of chunk([...values], ROWS_PER_STATEMENT)) {
+  for (const part of chunk([...values], chunkSize)) {
     results.push(await runQuery(part));
   }
   return results.flat();
+}
+
+/** Returns the rows of `sql`, whose one placeholder is a list of `keys`. */
+export function selectByKeys(db, sql, keys) {
+  return queryInChunks(keys, part => runSql(db, sql, [part]));
 }
 
 /** Inserts `rows`, which share their keys. On a key conflict `updatedColumns` are overwritten. */
@@ -18,7 +28,7 @@ export async function insertRows(trx, table, rows, updatedColumns = []) {
   const sql = `INSERT INTO ?? (??) VALUES ?${assignments && ` ON DUPLICATE KEY UPDATE ${assignments}`}`;
   await queryInChunks(rows, async part => {
     const values = part.map(row => columns.map(column => row[column] ?? null));
-    await trx.raw(sql, [
+    await runSql(trx, sql, [
       table,
       columns,
       values,

@@ -49,11 +49,10 @@ export function connectDatabase(databaseUrl) {
   });
 }
 
-/** Runs `work(trx)`, by default at READ COMMITTED. It is retried after a deadlock, so it must do no other I/O. */
-export async function runInTransaction(db, work, options) {
+export async function retryAfterDeadlock(runTransaction) {
   for (let attempt = 1; ; attempt += 1) {
     try {
-      return await db.transaction(async trx => work(trx), options);
+      return await runTransaction();
     } catch (error) {
       if (
         error.code !== 'ER_LOCK_DEADLOCK' ||
@@ -64,6 +63,16 @@ export async function runInTransaction(db, work, options) {
       await delay(Math.random() * 20 * attempt);
     }
   }
+}
+
+/** Runs `work(trx)`, by default at READ COMMITTED. It is retried after a deadlock, so it must do no other I/O. */
+export async function runInTransaction(db, work, options) {
+  // A knex transaction lives until a full garbage collection, and would keep the result alive.
+  const results = [];
+  await retryAfterDeadlock(() =>
+    db.transaction(async trx => results.push(await work(trx)), options),
+  );
+  return results.pop();
 }
 
 /** Runs `work(trx)` with all reads taken from one consistent snapshot. */

@@ -28,6 +28,27 @@ export async function createTables(db, definitionsByTable) {
   }
 }
 
+async function hasIndex(db, table, indexName) {
+  const [columns] = await db.raw('SHOW INDEX FROM ?? WHERE Key_name = ?', [
+    table,
+    indexName,
+  ]);
+  return columns.length > 0;
+}
+
+/** Creates the index unless `table` has one named `indexName`. */
+export async function createIndex(db, table, indexName, columnsSql) {
+  if (!(await hasIndex(db, table, indexName))) {
+    await db.raw(`CREATE INDEX ?? ON ?? (${columnsSql})`, [indexName, table]);
+  }
+}
+
+export async function dropIndex(db, table, indexName) {
+  if (await hasIndex(db, table, indexName)) {
+    await db.raw('DROP INDEX ?? ON ??', [indexName, table]);
+  }
+}
+
 /** The `down` of every migration. */
 export async function refuseRollback() {
   throw new Error('Migrations are forward-only; restore a backup to downgrade');

@@ -33,7 +33,7 @@ async function backUpDatabase() {
 }
 
 async function startDevice() {
-  return (await new TestDevice(serverUrl).restart()).signIn(
+  return (await new TestDevice(serverUrl).restartApp()).signIn(
     await backend.signIn('operator'),
   );
 }
@@ -46,14 +46,14 @@ test('a device that is ahead of a restored database reloads, also once the feed 
   ];
   const restoreBackup = await backUpDatabase();
   await fixtures.addStock(item, receiving, 5);
-  await firstDevice.synchronize();
-  await secondDevice.synchronize();
+  await firstDevice.runSync();
+  await secondDevice.runSync();
   assert.equal(secondDevice.getQty(item, receiving), 5);
 
   await restoreBackup();
-  await firstDevice.synchronize();
+  await firstDevice.runSync();
   const bin = await fixtures.createBin();
-  await secondDevice.synchronize();
+  await secondDevice.runSync();
 
   assert.deepEqual(
     [firstDevice.getQty(item, receiving), secondDevice.getQty(item, receiving)],
@@ -80,9 +80,9 @@ test('work that is still on a device reaches a restored database once, even if i
       .getState()
       .queue.entries.map(entry => entry.syncState);
   for (const qty of [1, 10]) {
-    await device.confirm({...receipt, qty});
+    await device.confirmTransaction({...receipt, qty});
   }
-  await device.confirm({
+  await device.confirmTransaction({
     type: 'adjust',
     reason: 'Found',
     itemId: item.id,
@@ -91,20 +91,20 @@ test('work that is still on a device reaches a restored database once, even if i
   });
   device.interceptRequest = (send, {url}) =>
     url === '/sync' ? Promise.reject(createNetworkError()) : send();
-  await device.synchronize();
+  await device.runSync();
   assert.deepEqual(listSyncStates(), ['synced', 'held', 'pending']);
 
   await restoreBackup();
   device.setOffline(false);
-  await device.synchronize();
+  await device.runSync();
   assert.equal(device.services.store.getState().auth.token, null);
   await device.signIn(await backend.signIn('operator'));
-  await device.synchronize();
+  await device.runSync();
   await manager.post(
     `/stock-txns/${device.openEntries[0].transaction.id}/approve`,
   );
-  await device.synchronize();
-  await device.synchronize();
+  await device.runSync();
+  await device.runSync();
 
   assert.deepEqual(
     [

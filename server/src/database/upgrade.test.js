@@ -115,16 +115,16 @@ for (const version of listFixtureVersions()) {
       /Part draft/,
     );
 
-    await device.synchronize();
+    await device.runSync();
     device.dispatch(retryEntry(rejected, {requestApproval: true}));
-    await device.confirm(
+    await device.confirmTransaction(
       receiveTask.buildTransaction({draft, refId: draftKey.split('|').at(-1)}),
     );
-    await device.synchronize();
+    await device.runSync();
     for (const {transaction} of [rejected, held]) {
       await manager.post(`/stock-txns/${transaction.id}/approve`);
     }
-    await device.synchronize();
+    await device.runSync();
 
     assert.deepEqual(device.services.store.getState().queue.entries, []);
     for (const [sku, expectedQty] of Object.entries({

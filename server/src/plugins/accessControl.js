@@ -5,8 +5,10 @@ import {
   getHiddenFields,
   hasPermission,
 } from '@aisleworks/domain/roles.js';
-import {isPlainObject} from 'es-toolkit';
+import {isPlainObject, memoize} from 'es-toolkit';
 import {createAuthenticator} from '../modules/auth/tokens.js';
+
+const getHiddenFieldSet = memoize(role => new Set(getHiddenFields({role})));
 
 function omitFieldsDeep(value, hiddenFields) {
   if (Array.isArray(value)) {
@@ -61,9 +63,9 @@ export function registerAccessControl(app) {
   });
 
   app.addHook('preSerialization', async ({user}, reply, payload) => {
-    const hiddenFields = user ? getHiddenFields(user) : [];
-    return hiddenFields.length > 0
-      ? omitFieldsDeep(payload, new Set(hiddenFields))
+    const hiddenFields = user && getHiddenFieldSet(user.role);
+    return hiddenFields?.size > 0
+      ? omitFieldsDeep(payload, hiddenFields)
       : payload;
   });
 }

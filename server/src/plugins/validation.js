@@ -1,16 +1,25 @@
 import {createValidationError} from '@aisleworks/domain/errors.js';
 
-/** Validates requests with their zod schemas. Response schemas feed OpenAPI and are checked in tests. */
-export function registerValidation(app) {
-  app.setValidatorCompiler(({schema}) => input => {
+function compileValidator({schema}) {
+  return input => {
     const result = schema.safeParse(input ?? {});
     return result.success
       ? {value: result.data}
       : {error: createValidationError(result.error.issues)};
-  });
-  app.setSerializerCompiler(() => JSON.stringify);
+  };
+}
 
-  // Many clients send a JSON content type with every POST, including actions that have no body.
+/**
+ * Fastify's `compilersFactory` option, which also keeps it from loading its JSON Schema compilers.
+ * Requests are validated with their zod schemas. Response schemas feed OpenAPI and are checked in tests.
+ */
+export const compilersFactory = {
+  buildValidator: () => compileValidator,
+  buildSerializer: () => () => JSON.stringify,
+};
+
+/** Many clients send a JSON content type with every POST, including actions that have no body. */
+export function acceptEmptyJsonBodies(app) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser(
     'application/json',

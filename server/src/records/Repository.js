@@ -1,8 +1,10 @@
 import {createError} from '@aisleworks/domain/errors.js';
 import {isEqual, keyBy, uniq} from 'es-toolkit';
 import {deleteRowsByKey, insertRows, queryInChunks} from '../database/bulk.js';
-import {applySearch, fetchPage} from './paging.js';
+import {fetchPage} from './paging.js';
 import {buildRow, readRow, selectColumns} from './rows.js';
+import {buildRecordSearch} from './search.js';
+import {buildSearchKey, SEARCH_KEYS} from './searchKey.js';
 
 /**
  * Reads and writes versioned records and their child rows. Services write through `saveRecords`.
@@ -17,6 +19,7 @@ import {buildRow, readRow, selectColumns} from './rows.js';
  * - `searchColumns`; `sortColumn`, by default newest first.
  * - `numberPrefix`: the start of generated document numbers, such as PO.
  * - `isWarehouseScoped`: users other than managers see only their warehouse's records.
+ * - `listPlannedLines(record)`: the parts of the record that planning reads, each with an `itemId`.
  */
 export default class Repository {
   constructor(definition) {
@@ -37,6 +40,12 @@ export default class Repository {
       createdAt: 'timestamp',
       updatedAt: 'timestamp',
     };
+    if (SEARCH_KEYS[this.table]) {
+      this.derivedColumns = {
+        ...definition.derivedColumns,
+        searchKey: record => buildSearchKey(this.table, record),
+      };
+    }
   }
 
   /** Returns the records selected by `modifyQuery(knexQueryBuilder)`. */
@@ -74,18 +83,15 @@ export default class Repository {
 
   /** The ids are selected first, so that a search scans a covering index instead of whole rows. */
   async listPage(db, pageQuery, modifyQuery) {
-    const {table, lookups, sortColumn} = this;
+    const {table, sortColumn} = this;
     const order = {
       columns: [`${table}.${sortColumn ?? 'createdAt'}`, `${table}.id`],
       direction: sortColumn ? 'asc' : 'desc',
     };
-    const searchTargets = this.searchColumns.map(
-      column => lookups[column] ?? `${table}.${column}`,
-    );
     const idQuery = db(table)
       .select(`${table}.id`)
       .modify(modifyQuery)
-      .modify(applySearch, searchTargets, pageQuery.search);
+      .modify(await buildRecordSearch(db, this, pageQuery.search));
     const page = await fetchPage(idQuery, order, pageQuery);
     const ids = page.data.map(row => row.id);
     const recordsById = keyBy(await this.findByIds(db, ids), ({id}) => id);
@@ -114,7 +120,7 @@ export default class Repository {
   }
 
   /** Writes `[{before, after}]`, at most one per record. `before` is null for a new record. */
-  async write(trx, revisions) {
+  async writeRevisions(trx, revisions) {
     const newRows = revisions
       .filter(({before}) => !before)
       .map(({after}) => buildRow(after, this));

@@ -72,6 +72,21 @@ export async function sequenceChanges(db) {
   }
 }
 
+export async function getLastSequenceNumber(db) {
+  const {lastNumber} = await db('change_feed')
+    .max({lastNumber: 'sequenceNumber'})
+    .first();
+  return lastNumber ?? 0;
+}
+
+/** Reads the feed rows selected by `modifyQuery`, and returns `getChangedIds(collection)`, a new Set. */
+export async function readChangedIds(db, modifyQuery) {
+  const texts = await db('change_feed').modify(modifyQuery).pluck('changedIds');
+  const changedIdLists = texts.map(text => JSON.parse(text));
+  return collection =>
+    new Set(changedIdLists.flatMap(changedIds => changedIds[collection] ?? []));
+}
+
 /** Deletes rows older than `cutoff`, except the newest of them, which cursors may still point at. */
 export async function pruneChanges(db, cutoff) {
   const boundary = await db('change_feed')

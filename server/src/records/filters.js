@@ -3,15 +3,15 @@ import {codeField, dateField, idField} from '@aisleworks/domain/fields.js';
 import {mapValues} from 'es-toolkit';
 import {z} from 'zod';
 
-// A filter is an optional query parameter of a list route: `{schema, apply(query, value, name)}`.
+// A filter is an optional query parameter of a list route: `{schema, applyFilter(query, value, name)}`.
 
 const whereEqual = (query, value, column) => query.where(column, value);
 
-export const ID_FILTER = {schema: idField, apply: whereEqual};
-export const CODE_FILTER = {schema: codeField, apply: whereEqual};
+export const ID_FILTER = {schema: idField, applyFilter: whereEqual};
+export const CODE_FILTER = {schema: codeField, applyFilter: whereEqual};
 export const DUE_BEFORE_FILTER = {
   schema: dateField,
-  apply: (query, date) => query.where('dueDate', '<', date),
+  applyFilter: (query, date) => query.where('dueDate', '<', date),
 };
 
 /** Matches any of several `values`, separated by commas. A key of `groups` stands for the values that it lists. */
@@ -21,7 +21,7 @@ export function createEnumFilter(values, groups = {}) {
       .string()
       .transform(list => list.split(','))
       .pipe(z.array(z.enum([...values, ...Object.keys(groups)]))),
-    apply: (query, names, column) =>
+    applyFilter: (query, names, column) =>
       query.whereIn(
         column,
         names.flatMap(name => groups[name] ?? name),
@@ -34,7 +34,7 @@ export function createLineItemFilter(repository) {
   const {table, parentColumn} = repository.children.lines;
   return {
     schema: idField,
-    apply: (query, itemId) =>
+    applyFilter: (query, itemId) =>
       query.whereIn('id', lines =>
         lines.select(parentColumn).from(table).where({itemId}),
       ),
@@ -46,9 +46,9 @@ export function defineFilters(filters) {
   return {
     filterShape: mapValues(filters, ({schema}) => schema.optional()),
     applyFilters(query, values) {
-      for (const [name, {apply}] of Object.entries(filters)) {
+      for (const [name, {applyFilter}] of Object.entries(filters)) {
         if (values[name] !== undefined) {
-          apply(query, values[name], name);
+          applyFilter(query, values[name], name);
         }
       }
     },

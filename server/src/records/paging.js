@@ -1,7 +1,6 @@
 import {crc32} from 'node:zlib';
 import {createValidationError} from '@aisleworks/domain/errors.js';
 import {MAX_PAGE_SIZE} from '@aisleworks/domain/limits.js';
-import {groupBy, partition} from 'es-toolkit';
 import {z} from 'zod';
 
 export const pageQuerySchema = z.object({
@@ -31,46 +30,6 @@ export function decodeCursor(cursor, positionSchema) {
   }
 }
 
-export function listSearchWords(search) {
-  return search?.match(/\S+/g) ?? [];
-}
-
-function buildLikeSql(expressions) {
-  return expressions
-    .map(expression => `${expression} LIKE :pattern`)
-    .join(' OR ');
-}
-
-/** Unlike a scalar subquery per row, IN lets the database match the referenced table once. */
-function buildLookupSearchSql(lookups) {
-  const [[foreignKey, foreignTable]] = lookups;
-  const likeSql = buildLikeSql(lookups.map(([, , expression]) => expression));
-  return `${foreignKey} IN (SELECT id FROM ${foreignTable} AS referenced WHERE ${likeSql})`;
-}
-
-/**
- * Restricts `query` to rows in which every word of `search` occurs in one of `targets`. A target is
- * an SQL expression, or a lookup (rows.js).
- */
-export function applySearch(query, targets, search) {
-  const [lookups, expressions] = partition(targets, Array.isArray);
-  const conditions = [
-    ...expressions.map(expression => buildLikeSql([expression])),
-    ...Object.values(
-      groupBy(
-        lookups,
-        ([foreignKey, foreignTable]) => foreignKey + foreignTable,
-      ),
-    ).map(buildLookupSearchSql),
-  ];
-  for (const word of listSearchWords(search)) {
-    const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-    query.where(group =>
-      conditions.forEach(sql => group.orWhereRaw(sql, {pattern})),
-    );
-  }
-}
-
 /** Orders `query` by `columns`, and restricts it to rows after the optional key `values`. */
 export function applyKeyset(query, {columns, direction = 'asc'}, values) {
   columns.forEach(column => query.orderBy(column, direction));
@@ -88,23 +47,26 @@ export function applyKeyset(query, {columns, direction = 'asc'}, values) {
   );
 }
 
+const keyPositionSchema = z.object({
+  key: z.array(z.union([z.string(), z.number()])),
+  checksum: z.int(),
+});
+
+/** The checksum refuses a damaged cursor or another list's, whose values the columns may not accept. */
+function getChecksum(order, key) {
+  return crc32(JSON.stringify([order.columns, key]));
+}
+
+/** Separate from `fetchPage`, because a zod schema keeps its callback's scope alive until a full garbage collection. */
+function decodeKey(order, cursor) {
+  const isValidPosition = ({key, checksum}) =>
+    key.length === order.columns.length && checksum === getChecksum(order, key);
+  return decodeCursor(cursor, keyPositionSchema.refine(isValidPosition)).key;
+}
+
 /** Runs `query` for one page and returns `{data, nextCursor}`. `order.columns` must be unique together. */
 export async function fetchPage(query, order, {limit, cursor}) {
-  // The checksum refuses a damaged cursor or another list's, whose values the columns may not accept.
-  const getChecksum = key => crc32(JSON.stringify([order.columns, key]));
-  const positionSchema = z
-    .object({
-      key: z
-        .array(z.union([z.string(), z.number()]))
-        .length(order.columns.length),
-      checksum: z.int(),
-    })
-    .refine(({key, checksum}) => checksum === getChecksum(key));
-  applyKeyset(
-    query,
-    order,
-    cursor ? decodeCursor(cursor, positionSchema).key : undefined,
-  );
+  applyKeyset(query, order, cursor ? decodeKey(order, cursor) : undefined);
   const aliases = order.columns.map((column, index) => `pageKey${index}`);
   const rows = await query
     .select(
@@ -118,8 +80,9 @@ export async function fetchPage(query, order, {limit, cursor}) {
     const value = data.at(-1)?.[alias];
     return value instanceof Date ? value.toISOString().slice(0, -1) : value;
   });
-  data.forEach(row => aliases.forEach(alias => delete row[alias]));
-  const position = {key: lastKey, checksum: getChecksum(lastKey)};
+  // JSON omits undefined values. `delete` would turn each row into a hash table.
+  data.forEach(row => aliases.forEach(alias => (row[alias] = undefined)));
+  const position = {key: lastKey, checksum: getChecksum(order, lastKey)};
   return {
     data,
     nextCursor: rows.length > limit ? encodeCursor(position) : null,

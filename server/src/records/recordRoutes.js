@@ -14,9 +14,9 @@ export const idParamsSchema = z.object({id: idField});
  * - `filterShape` and `applyFilters(query, filters, user)` extend the list; `findRecords(db, user,
  *   filters)` may return the complete, presented result instead.
  * - `assertAccess(user, record)` adds a check to every route that names a record.
- * - `present(db, user, records, filters)` adds computed fields to responses.
- * - `create(trx, user, input)`. A repeated `input.id` returns the existing record with status 200.
- * - `update(trx, user, record, changes)` and `remove(trx, user, record)` receive the locked record.
+ * - `presentRecords(db, user, records, filters)` adds computed fields to responses.
+ * - `createRecord(trx, user, input)`. A repeated `input.id` returns the existing record with status 200.
+ * - `updateRecord(trx, user, record, changes)` and `deleteRecord(trx, user, record)` receive the locked record.
  *   A table with `externalId` also gets PUT /external/:externalId, which creates or updates.
  * - `actions`: `{name: {run(trx, user, record, body), bodySchema, permission}}`, as POST /:id/name.
  */
@@ -48,8 +48,8 @@ export function registerRecordRoutes(app, options) {
   }
 
   async function presentRecords({user, query}, records) {
-    return options.present
-      ? options.present(db, user, records, query)
+    return options.presentRecords
+      ? options.presentRecords(db, user, records, query)
       : records;
   }
 

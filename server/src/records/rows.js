@@ -1,21 +1,21 @@
 const COLUMN_TYPES = {
-  boolean: {read: Boolean, write: Boolean},
+  boolean: {readValue: Boolean, writeValue: Boolean},
   json: {
-    read: text => JSON.parse(text),
-    write: value => (value === null ? null : JSON.stringify(value)),
+    readValue: text => JSON.parse(text),
+    writeValue: value => (value === null ? null : JSON.stringify(value)),
   },
   timestamp: {
-    read: date => date && date.toISOString(),
-    write: value => value && new Date(value),
+    readValue: date => date && date.toISOString(),
+    writeValue: value => value && new Date(value),
   },
   // A nullable column would allow duplicates in unique keys, so an absent lot is stored as ''.
-  lot: {read: text => text || null, write: value => value ?? ''},
+  lot: {readValue: text => text || null, writeValue: value => value ?? ''},
 };
 
 /** Converts the columns of `row` named in `columnTypes` to record values, in place. */
 export function readRow(row, columnTypes) {
   for (const column in columnTypes) {
-    row[column] = COLUMN_TYPES[columnTypes[column]].read(row[column]);
+    row[column] = COLUMN_TYPES[columnTypes[column]].readValue(row[column]);
   }
   return row;
 }
@@ -28,7 +28,7 @@ export function buildRow(
   for (const column of columns) {
     const value = record[column] ?? null;
     row[column] = columnTypes[column]
-      ? COLUMN_TYPES[columnTypes[column]].write(value)
+      ? COLUMN_TYPES[columnTypes[column]].writeValue(value)
       : value;
   }
   for (const column in derivedColumns) {
@@ -53,12 +53,15 @@ export const LINE_ITEM_LOOKUPS = {
   uom: ['itemId', 'items', 'uom'],
 };
 
-export function selectColumns(db, {table, columns, lookups = {}}) {
-  const expressions = [
+export function buildColumnsSql({table, columns, lookups = {}}) {
+  return [
     ...columns.map(column => `${table}.${column}`),
     ...Object.entries(lookups).map(
       ([alias, lookup]) => `${getLookupSql(table, lookup)} AS ${alias}`,
     ),
-  ];
-  return db(table).select(db.raw(expressions.join(', ')));
+  ].join(', ');
+}
+
+export function selectColumns(db, definition) {
+  return db(definition.table).select(db.raw(buildColumnsSql(definition)));
 }

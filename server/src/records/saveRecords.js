@@ -1,4 +1,5 @@
 import {createError} from '@aisleworks/domain/errors.js';
+import {uniq, xorBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {insertRows} from '../database/bulk.js';
 import {publishChanges} from './changeFeed.js';
@@ -19,6 +20,24 @@ function buildFeedChange({collection, isWarehouseScoped}, {before, after}) {
         }
       : undefined,
   };
+}
+
+/** Names the items of the lines that a revision changed, or of all lines when the status changed. */
+function listPlanningChanges({listPlannedLines}, {before, after}) {
+  if (!listPlannedLines) {
+    return [];
+  }
+  const oldLines = before ? listPlannedLines(before) : [];
+  const newLines = listPlannedLines(after);
+  const lines =
+    before?.status === after.status
+      ? xorBy(oldLines, newLines, line => JSON.stringify(line))
+      : [...oldLines, ...newLines];
+  return uniq(lines.map(line => line.itemId)).map(id => ({
+    warehouseId: after.warehouseId,
+    collection: 'plannedItems',
+    id,
+  }));
 }
 
 /**
@@ -46,16 +65,19 @@ export async function saveRecords(trx, repository, revisions) {
     });
     return {before: previous, after: saved, user};
   });
-  await repository.write(trx, [...netRevisionsById.values()]);
+  const netRevisions = [...netRevisionsById.values()];
+  await repository.writeRevisions(trx, netRevisions);
   await insertRows(
     trx,
     'record_history',
     savedRevisions.map(revision => buildHistoryRow(repository, revision)),
   );
-  await publishChanges(
-    trx,
-    savedRevisions.map(revision => buildFeedChange(repository, revision)),
-  );
+  await publishChanges(trx, [
+    ...savedRevisions.map(revision => buildFeedChange(repository, revision)),
+    ...netRevisions.flatMap(revision =>
+      listPlanningChanges(repository, revision),
+    ),
+  ]);
   return savedRevisions.map(revision => revision.after);
 }
 
@@ -101,5 +123,6 @@ export async function deleteRecord(
     .delete();
   await publishChanges(trx, [
     buildFeedChange(repository, {before: record, after: record}),
+    ...listPlanningChanges(repository, {after: record}),
   ]);
 }

@@ -17,8 +17,7 @@ export function registerWriteRoutes(
   options,
   {db, recordSchema, addRoute, checkAccess, readRecord},
 ) {
-  const {repository, writePermission, inputSchema, create, update, remove} =
-    options;
+  const {repository, writePermission, inputSchema} = options;
   const {label, isWarehouseScoped} = repository;
   const restore = {
     run: (trx, user, record) =>
@@ -35,9 +34,9 @@ export function registerWriteRoutes(
       : input;
   }
 
-  function changeRecord({user, params}, change) {
+  function changeRecord({user, params}, applyChange) {
     return runInTransaction(db, async trx =>
-      change(
+      applyChange(
         trx,
         user,
         checkAccess(
@@ -48,7 +47,7 @@ export function registerWriteRoutes(
     );
   }
 
-  if (create) {
+  if (options.createRecord) {
     addRoute(
       'POST',
       '',
@@ -67,7 +66,7 @@ export function registerWriteRoutes(
           return readRecord(request, body.id);
         }
         const {id} = await runInTransaction(db, trx =>
-          create(trx, user, addWarehouseId(user, body)),
+          options.createRecord(trx, user, addWarehouseId(user, body)),
         );
         reply.code(201);
         return readRecord(request, id);
@@ -75,7 +74,7 @@ export function registerWriteRoutes(
     );
   }
 
-  if (update) {
+  if (options.updateRecord) {
     const immutableFields =
       isWarehouseScoped && inputSchema.shape.warehouseId
         ? {warehouseId: true}
@@ -98,14 +97,18 @@ export function registerWriteRoutes(
               currentVersion: record.version,
             });
           }
-          return update(trx, user, record, changes);
+          return options.updateRecord(trx, user, record, changes);
         });
         return readRecord(request, request.params.id);
       },
     );
   }
 
-  if (create && update && repository.columns.includes('externalId')) {
+  if (
+    options.createRecord &&
+    options.updateRecord &&
+    repository.columns.includes('externalId')
+  ) {
     addRoute(
       'PUT',
       '/external/:externalId',
@@ -128,7 +131,7 @@ export function registerWriteRoutes(
           );
           reply.code(record ? 200 : 201);
           if (!record) {
-            return create(
+            return options.createRecord(
               trx,
               user,
               addWarehouseId(user, {...body, ...params}),
@@ -137,21 +140,21 @@ export function registerWriteRoutes(
           const changes = omit(body, ['warehouseId']);
           return containsValues(checkAccess(user, record), changes)
             ? record
-            : update(trx, user, record, changes);
+            : options.updateRecord(trx, user, record, changes);
         });
         return readRecord(request, id);
       },
     );
   }
 
-  if (remove) {
+  if (options.deleteRecord) {
     addRoute(
       'DELETE',
       '/:id',
       writePermission,
       {summary: `Delete one ${label}`, response: {204: z.null()}},
       async (request, reply) => {
-        await changeRecord(request, remove);
+        await changeRecord(request, options.deleteRecord);
         return reply.code(204).send();
       },
     );

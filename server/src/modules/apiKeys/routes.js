@@ -27,7 +27,7 @@ export default function registerApiKeyRoutes(app) {
         throw createError('NOT_FOUND', {label: apiKeyRepository.label});
       }
     },
-    present: (db, user, apiKeys) => presentApiKeys(db, apiKeys),
+    presentRecords: (db, user, apiKeys) => presentApiKeys(db, apiKeys),
     actions: {revoke: {run: revokeApiKey}},
   });
 

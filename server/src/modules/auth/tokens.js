@@ -1,11 +1,12 @@
-import {createHash, randomBytes} from 'node:crypto';
+import {hash, randomBytes} from 'node:crypto';
 import {createBatchLoader} from '../../database/batching.js';
+import {runSql} from '../../database/runSql.js';
 
 const TOKEN_IDLE_TIMEOUT_MS = 30 * 24 * 3_600_000;
 const LAST_USE_RESOLUTION_MS = 60_000;
 
 export function hashSecret(secret) {
-  return createHash('sha256').update(secret).digest('hex');
+  return hash('sha256', secret);
 }
 
 export async function issueToken(trx, userId, {lastUsedAt = new Date()} = {}) {
@@ -20,7 +21,8 @@ export async function issueToken(trx, userId, {lastUsedAt = new Date()} = {}) {
 }
 
 async function findTokenUsers(db, tokenHashes) {
-  const [rows] = await db.raw(
+  const rows = await runSql(
+    db,
     `SELECT tokenHash, lastUsedAt, users.id, kind, email, name, role, warehouseId
      FROM auth_tokens JOIN users ON users.id = userId WHERE tokenHash IN (?) AND active`,
     [tokenHashes],

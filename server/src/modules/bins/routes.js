@@ -24,9 +24,9 @@ export default function registerBinRoutes(app) {
     filterShape: {code: codeField.optional()},
     applyFilters: (query, {code}) =>
       code && query.where({codeKey: foldCase(code)}),
-    create: createBin,
-    update: updateBin,
-    remove: deleteBin,
+    createRecord: createBin,
+    updateRecord: updateBin,
+    deleteRecord: deleteBin,
   });
 
   app.post('/bins/range', {

@@ -1,3 +1,4 @@
+import {indexRecords} from '@aisleworks/domain/indexRecords.js';
 import {mapValues} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
 import Repository from '../../records/Repository.js';
@@ -41,36 +42,34 @@ export function selectReleasedLines(db) {
     .select('itemId', 'componentItemId', 'qtyPer');
 }
 
-function addLines(graph, lines) {
-  for (const line of lines) {
-    if (!graph.has(line.itemId)) {
-      graph.set(line.itemId, []);
-    }
-    graph.get(line.itemId).push(line);
-  }
-  return graph;
-}
-
-/** Returns the graph (domain/production/bomGraph.js) of all released revisions. */
-export async function loadReleasedGraph(db) {
-  return addLines(new Map(), await selectReleasedLines(db));
-}
-
-/** Returns the graph of `boms` and of the released revisions below them, with one query per level. */
-export async function loadGraphBelow(db, boms) {
-  const graph = new Map(boms.map(bom => [bom.itemId, bom.lines]));
-  const visitedIds = new Set(graph.keys());
-  let lines = boms.flatMap(bom => bom.lines);
-  while (lines.length > 0) {
-    const itemIds = new Set(
-      lines.map(line => line.componentItemId).filter(id => !visitedIds.has(id)),
-    );
-    itemIds.forEach(id => visitedIds.add(id));
-    lines = await queryInChunks(itemIds, ids =>
+/**
+ * Adds to `graph` (domain/production/bomGraph.js) the released revisions of `rootIds` and below, with
+ * one query per level. Returns `{graph, itemIds}`, where `itemIds` is the Set of all items reached.
+ */
+export async function loadReachableGraph(db, rootIds, graph = new Map()) {
+  const itemIds = new Set(graph.keys());
+  let levelIds = rootIds;
+  while (levelIds.length > 0) {
+    const newIds = new Set(levelIds.filter(id => !itemIds.has(id)));
+    newIds.forEach(id => itemIds.add(id));
+    const lines = await queryInChunks(newIds, ids =>
       selectReleasedLines(db).whereIn('itemId', ids).orderBy('position'),
     );
-    addLines(graph, lines);
+    for (const [id, bomLines] of indexRecords(lines, line => line.itemId)) {
+      graph.set(id, bomLines);
+    }
+    levelIds = lines.map(line => line.componentItemId);
   }
+  return {graph, itemIds};
+}
+
+/** Returns the graph of `boms` and of the released revisions below them. */
+export async function loadGraphBelow(db, boms) {
+  const {graph} = await loadReachableGraph(
+    db,
+    boms.flatMap(bom => bom.lines).map(line => line.componentItemId),
+    new Map(boms.map(bom => [bom.itemId, bom.lines])),
+  );
   return graph;
 }
 

@@ -69,9 +69,9 @@ export default function registerBomRoutes(app) {
       status: createEnumFilter(BOM_STATUSES),
       itemId: ID_FILTER,
     }),
-    create: createBomDraft,
-    update: updateBomDraft,
-    remove: deleteBomDraft,
+    createRecord: createBomDraft,
+    updateRecord: updateBomDraft,
+    deleteRecord: deleteBomDraft,
     actions: {release: {run: releaseBomDraft}},
   });
 

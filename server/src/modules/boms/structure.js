@@ -1,7 +1,8 @@
 import {rollUpCosts} from '@aisleworks/domain/production/bomGraph.js';
 import {getAverageCost} from '@aisleworks/domain/stock/valuation.js';
 import {keyBy, pick} from 'es-toolkit';
-import {applySearch, fetchPage} from '../../records/paging.js';
+import {fetchPage} from '../../records/paging.js';
+import {applySearch} from '../../records/search.js';
 import {itemRepository} from '../items/repository.js';
 import {findValuations} from '../ledger/balances.js';
 import {selectReleasedLines} from './repository.js';

@@ -10,7 +10,7 @@ export default function registerCompanyRoutes(app) {
     readPermission: 'lookup',
     writePermission: 'manage',
     inputSchema: companyInputSchema,
-    update: (trx, user, company, changes) =>
+    updateRecord: (trx, user, company, changes) =>
       updateRecord(trx, user, companyRepository, company, changes),
   });
 }

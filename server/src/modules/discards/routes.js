@@ -58,6 +58,8 @@ const discardSchema = reportSchema.extend({
   reviewedByName: z.string().nullable(),
 });
 
+const acknowledgementSchema = idParamsSchema.extend({isPosted: z.boolean()});
+
 export default function registerDiscardRoutes(app) {
   const {db} = app;
 
@@ -68,14 +70,14 @@ export default function registerDiscardRoutes(app) {
       description:
         'The body is the stock transaction, plus the `error` that it was rejected with.',
       body: z.preprocess(normalizeLines, reportSchema),
-      response: {200: idParamsSchema, 201: idParamsSchema},
+      response: {200: acknowledgementSchema, 201: acknowledgementSchema},
     },
     async handler({user, body}, reply) {
-      const isNew = await runInTransaction(db, trx =>
+      const {isNew, isPosted} = await runInTransaction(db, trx =>
         recordDiscard(trx, user, body),
       );
       reply.code(isNew ? 201 : 200);
-      return {id: body.id};
+      return {id: body.id, isPosted};
     },
   });
 

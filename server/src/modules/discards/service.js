@@ -44,11 +44,14 @@ async function findOrderNumber(db, {refType, refId}) {
   return order ? order.number : null;
 }
 
-/** Stores the report of a discarded transaction. Returns false when its id was already reported. */
+/** Stores the report of a discarded transaction. Returns `{isNew, isPosted}`. */
 export async function recordDiscard(trx, user, {error, ...transaction}) {
   const {id} = transaction;
   if (await trx(DISCARD_TABLE.table).where({id}).first('id')) {
-    return false;
+    const posted = await trx('stock_txns')
+      .where({id, status: 'posted'})
+      .first('id');
+    return {isNew: false, isPosted: Boolean(posted)};
   }
   const refNumber = await findOrderNumber(trx, transaction);
   const header = {
@@ -72,7 +75,7 @@ export async function recordDiscard(trx, user, {error, ...transaction}) {
     })
     .onConflict('id')
     .merge(['id']);
-  return true;
+  return {isNew: true, isPosted: status === 'posted'};
 }
 
 export async function listDiscards(db, {warehouseId, reviewed, ...pageQuery}) {

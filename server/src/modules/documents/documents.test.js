@@ -34,6 +34,21 @@ test('a long quote renders on several pages, also after a failed render', async 
   assert.ok(body.toString('latin1').match(/\/Type \/Page\b/g).length >= 10);
 });
 
+test('a render that exceeds its timeout fails, and the next one gets its own PDF', async () => {
+  const longDocument = await readDocument(
+    'quote',
+    await createQuote({lines: range(200).map(() => lines[0])}),
+  );
+  const shortDocument = await readDocument('quote', await createQuote());
+  const [, pdf] = await Promise.all([
+    assert.rejects(renderDocument(longDocument, {timeoutMs: 1}), {
+      code: 'PDF_TIMEOUT',
+    }),
+    renderDocument(shortDocument),
+  ]);
+  assert.equal(pdf.toString('latin1').match(/\/Type \/Page\b/g).length, 1);
+});
+
 test('each quote revision prints its own total, and an earlier one says that it is replaced', async () => {
   const quote = await reviseQuote(await createQuote());
   const first = await readDocument('quote', quote, {revision: 1});

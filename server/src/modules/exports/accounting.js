@@ -8,40 +8,49 @@ import {
 
 const DOCUMENTS_PER_QUERY = 50;
 
+const SHIPMENT_ORDER = ['shippedAt', 'sales_orders.id'];
+const SHIPPED_VALUE_SQL = 'CAST(SUM(qtyPicked * unitPrice) AS CHAR)';
+
 function listShipments(db, scope, dateRange) {
   const selectOrders = (...columns) =>
     db('sales_orders')
       .select(...columns)
       .where({warehouseId: scope.warehouseId, status: 'shipped'})
       .modify(applyDateRange, 'shippedAt', dateRange, scope.timeZone);
-  // Pairs each order with itself and with every order of which it is a backorder.
-  const chain = db.raw(
-    `? UNION ALL SELECT invoiceId, parent.id, parent.backorderOfId
-     FROM order_chain JOIN sales_orders AS parent ON parent.id = order_chain.parentId`,
+  // Pairs each backorder with every earlier order of its chain.
+  const ancestors = db.raw(
+    `? UNION ALL SELECT invoiceId, backorderOfId
+     FROM ancestors JOIN sales_orders ON id = ancestorId WHERE backorderOfId IS NOT NULL`,
     [
-      selectOrders({
-        invoiceId: 'id',
-        memberId: 'id',
-        parentId: 'backorderOfId',
-      }),
+      selectOrders({invoiceId: 'id', ancestorId: 'backorderOfId'}).whereNotNull(
+        'backorderOfId',
+      ),
     ],
   );
-  const sums = `(
-    SELECT invoiceId, SUM(memberId = invoiceId) AS lineCount,
-      CAST(SUM(IF(memberId = invoiceId, qtyPicked * unitPrice, 0)) AS CHAR) AS value,
-      CAST(SUM(IF(memberId = invoiceId, 0, qtyPicked * unitPrice)) AS CHAR) AS priorValue
-    FROM order_chain JOIN sales_order_lines ON orderId = memberId
-    WHERE qtyPicked > 0 GROUP BY invoiceId) AS sums`;
-  return db
-    .withRecursive('order_chain', chain)
-    .select('id', 'number', 'discountPct', 'lineCount', 'value', 'priorValue', {
+  return selectOrders(
+    'sales_orders.id',
+    'number',
+    'discountPct',
+    {
       reference: 'customerReference',
       partnerId: 'customerId',
       postedAt: 'shippedAt',
-    })
-    .fromRaw(sums)
-    .join('sales_orders', 'id', 'invoiceId')
-    .orderBy(['shippedAt', 'id']);
+    },
+    db.raw(
+      `COUNT(*) AS lineCount, ${SHIPPED_VALUE_SQL} AS value, COALESCE(priorValue, '0') AS priorValue`,
+    ),
+  )
+    .withRecursive('ancestors', ancestors)
+    .joinRaw(
+      `LEFT JOIN (
+         SELECT invoiceId, ${SHIPPED_VALUE_SQL} AS priorValue
+         FROM ancestors JOIN sales_order_lines ON orderId = ancestorId GROUP BY invoiceId
+       ) AS prior_values ON invoiceId = sales_orders.id`,
+    )
+    .join('sales_order_lines', 'orderId', 'sales_orders.id')
+    .where('qtyPicked', '>', 0)
+    .groupBy(SHIPMENT_ORDER)
+    .orderBy(SHIPMENT_ORDER);
 }
 
 function listReceipts(db, scope, dateRange) {
@@ -104,12 +113,8 @@ const SOURCES = {
 };
 
 /** Returns the invoices or bills of `source` in the date range, oldest first, without their lines. */
-export async function listDocuments(db, {source}, scope, dateRange) {
-  const headers = await SOURCES[source].listHeaders(db, scope, dateRange);
-  return headers.map(header => ({
-    ...header,
-    date: getDateInZone(header.postedAt, scope.timeZone),
-  }));
+export function listDocuments(db, {source}, scope, dateRange) {
+  return SOURCES[source].listHeaders(db, scope, dateRange);
 }
 
 export async function* generateAccountingRows(db, format, documents, options) {
@@ -137,6 +142,7 @@ export async function* generateAccountingRows(db, format, documents, options) {
       yield* format.buildRows(
         {
           ...document,
+          date: getDateInZone(document.postedAt, options.timeZone),
           partner: partnersById[document.partnerId],
           lines: linesByDocumentId[document.id],
         },

@@ -4,6 +4,7 @@ import {
   ADDRESS_COLUMN_NAMES,
   ENTITY_COLUMNS,
 } from '@aisleworks/domain/exchange/entities.js';
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {mapKeys} from 'es-toolkit';
 import {bomRepository} from '../boms/repository.js';
 import {binRepository} from '../bins/repository.js';
@@ -25,19 +26,18 @@ const CUSTOMER_LOOKUPS = {
 
 function flattenRecord(record) {
   const address = record.address ?? record.shipTo ?? {};
-  return {
-    ...record,
-    ...mapKeys(address, (value, field) => ADDRESS_COLUMN_NAMES[field]),
-    customer: record.customerName,
-    supplier: record.supplierName,
-  };
+  return extendRecord(
+    record,
+    mapKeys(address, (value, field) => ADDRESS_COLUMN_NAMES[field]),
+    {customer: record.customerName, supplier: record.supplierName},
+  );
 }
 
 /** Returns one row for each line of `record`, or one row when it has none. */
 function buildRecordRows(record) {
   const row = flattenRecord(record);
   return record.lines?.length > 0
-    ? record.lines.map(line => ({...row, ...line}))
+    ? record.lines.map(line => extendRecord(row, line))
     : [row];
 }
 
@@ -78,11 +78,11 @@ const ENTITY_EXPORTERS = {
   suppliers: createExporter(supplierRepository),
   customers: createExporter(customerRepository),
   items: createExporter(itemRepository, {
-    buildRows: item => ({
-      ...item,
-      supplier: item.supplierName,
-      extraBarcodes: formatBarcodeList(item.barcodes),
-    }),
+    buildRows: item =>
+      extendRecord(item, {
+        supplier: item.supplierName,
+        extraBarcodes: formatBarcodeList(item.barcodes),
+      }),
   }),
   bins: createExporter(binRepository),
   stock: generateStockRows,
@@ -104,7 +104,7 @@ const ENTITY_EXPORTERS = {
   opportunities: createExporter(opportunityRepository, {
     lookups: CUSTOMER_LOOKUPS,
     buildRows: opportunity =>
-      buildRecordRows({...opportunity, groupKey: opportunity.id}),
+      buildRecordRows(extendRecord(opportunity, {groupKey: opportunity.id})),
   }),
   'rental-units': createExporter(rentalUnitRepository, {
     lookups: CUSTOMER_LOOKUPS,

@@ -1,3 +1,4 @@
+import {getDateInZone} from '@aisleworks/domain/dates.js';
 import {sumDecimals} from '@aisleworks/domain/decimal.js';
 import {createValidationError} from '@aisleworks/domain/errors.js';
 import {
@@ -102,15 +103,13 @@ function registerAccountingRoutes(app, name, format) {
       },
     },
     async request => {
-      const files = await listFiles(
-        await loadScope(app.db, request),
-        request.query,
-      );
+      const scope = await loadScope(app.db, request);
+      const files = await listFiles(scope, request.query);
       return {
         files: files.map((documents, index) => ({
           part: index + 1,
-          from: documents[0].date,
-          to: documents.at(-1).date,
+          from: getDateInZone(documents[0].postedAt, scope.timeZone),
+          to: getDateInZone(documents.at(-1).postedAt, scope.timeZone),
           documentCount: documents.length,
           total: sumDecimals(documents, getDocumentTotal),
         })),
@@ -137,6 +136,7 @@ function registerAccountingRoutes(app, name, format) {
         rows: generateAccountingRows(app.db, format, documents, {
           ...query,
           currency,
+          timeZone: scope.timeZone,
         }),
       };
     },

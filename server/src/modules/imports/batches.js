@@ -3,20 +3,6 @@ import {countRows} from './PackedList.js';
 
 export const ROWS_PER_BATCH = 2000;
 
-/** Returns a Map from each `getKey(record)` to its records, in first-seen order. */
-export function indexRecords(records, getKey) {
-  const groups = new Map();
-  for (const record of records) {
-    const key = getKey(record);
-    if (groups.has(key)) {
-      groups.get(key).push(record);
-    } else {
-      groups.set(key, [record]);
-    }
-  }
-  return groups;
-}
-
 /** Returns the groups of `rows` with equal keys, as a list that holds only unfinished groups in memory. */
 export async function groupRows(rows, getKey) {
   const sizesByKey = new Map();

@@ -1,5 +1,6 @@
 import {MESSAGES} from '@aisleworks/domain/exchange/messages.js';
 import {createLinesField} from '@aisleworks/domain/fields.js';
+import {indexRecords} from '@aisleworks/domain/indexRecords.js';
 import {
   assertOrderQuantity,
   getQtyField,
@@ -9,7 +10,7 @@ import {z} from 'zod';
 import {saveRecords} from '../../records/saveRecords.js';
 import {buildItemLine} from '../items/lines.js';
 import {customerRepository} from '../partners/repository.js';
-import {indexRecords, ROWS_PER_BATCH} from './batches.js';
+import {ROWS_PER_BATCH} from './batches.js';
 import {hasChanges, pickChanges} from './changes.js';
 import {getNameKey} from './recordIndexes.js';
 
@@ -44,6 +45,25 @@ export function mergeDocumentRow(report, group, lineColumns) {
 /** Returns the rows of `group` except those of an outside product's export whose SKU is unknown. */
 export function removeSkippedRows(report, group, resolveItem) {
   return group.filter(row => resolveItem(row, 'sku') || !report.isSkipped(row));
+}
+
+/**
+ * Returns the rows of `group` except those of an outside product's export that would add a line
+ * of a deleted item. Its `storedLines` keep their rows, since the file's lines replace them.
+ */
+export function skipDeletedItems(report, group, resolveItem, storedLines = []) {
+  if (!report.skipsConflicts) {
+    return group;
+  }
+  const unmatchedByItemId = indexRecords(storedLines, line => line.itemId);
+  return group.filter(row => {
+    const item = resolveItem(row, 'sku');
+    const isSkipped = item?.deleted && !unmatchedByItemId.get(item.id)?.pop();
+    if (isSkipped) {
+      report.skipRow(row, MESSAGES.deleted(item.sku));
+    }
+    return !isSkipped;
+  });
 }
 
 /**
@@ -102,7 +122,7 @@ export async function planWithNewCustomers({user, format}, planDocuments) {
   const plan = await planDocuments(newCustomersByKey);
   return {
     counts: {...plan.counts, createdCustomerCount: newCustomersByKey.size},
-    async write(trx, onProgress) {
+    async writeRecords(trx, onProgress) {
       for (const customers of chunk(
         [...newCustomersByKey.values()],
         ROWS_PER_BATCH,
@@ -113,7 +133,7 @@ export async function planWithNewCustomers({user, format}, planDocuments) {
           customers.map(after => ({before: null, after, user})),
         );
       }
-      await plan.write(trx, onProgress);
+      await plan.writeRecords(trx, onProgress);
     },
   };
 }

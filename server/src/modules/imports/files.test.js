@@ -227,6 +227,100 @@ test('a sheet is selected by name, by header or by option, and the others are li
   );
 });
 
+test('a hidden sheet is read only when the option names it', async () => {
+  const header = ['SKU', 'Name', 'Cost'];
+  const hiddenSheets = {
+    Items: [header, ['H-1', 'Old', 1]],
+    Lookup: [header, ['H-1', 'Older', 2]],
+  };
+  const options = {statesBySheet: {Items: 'hidden', Lookup: 'veryHidden'}};
+  const workbook = buildWorkbook(
+    {
+      Blank: [],
+      ...hiddenSheets,
+      Current: [
+        ['SKU', 'Name'],
+        ['H-1', 'New'],
+      ],
+    },
+    options,
+  );
+  assert.equal((await importWorkbook('items', workbook)).sheet, 'Current');
+  assert.equal(
+    (await importWorkbook('items', workbook, {sheet: 'Items'})).sheet,
+    'Items',
+  );
+  assert.match(
+    (await importWorkbook('items', buildWorkbook(hiddenSheets, options))).error,
+    /Only hidden sheets/,
+  );
+});
+
+test('a code keeps the zeros and text of its number format, and a cost keeps its value', async () => {
+  const cases = [
+    [123, '000000', '000123'],
+    [1310100, '00000-000', '01310-100'],
+    [21340001, '00000\\-0000', '02134-0001'],
+    [1234567, '00-00', '12345-67'],
+    [42, '"R&D-"0000;@', 'R&D-0042'],
+    [77, '"0"#', '077'],
+    [612345678, '0#" "##" "##" "##" "##', '06 12 34 56 78'],
+    [8001, '#,##0.00', '8001'],
+  ];
+  const rows = cases.map(([number, format], index) => [
+    {number, format},
+    `Formatted ${index}`,
+    {number: 2.5, format: '000'},
+  ]);
+  await importWorkbook(
+    'items',
+    buildWorkbook([['sku', 'name', 'unitCost'], ...rows]),
+  );
+  assert.deepEqual(
+    await backend
+      .db('items')
+      .select('sku', 'unitCost')
+      .where('name', 'like', 'Formatted %')
+      .orderBy('name'),
+    cases.map(([, , sku]) => ({sku, unitCost: 2.5})),
+  );
+});
+
+test('a code whose number format cannot be reproduced is refused', async () => {
+  const result = await importWorkbook(
+    'bins',
+    buildWorkbook([
+      ['Bin'],
+      [{number: 2134, format: '[<=99999]00000;00000\\-0000'}],
+      [{number: 1.5, format: '000.00'}],
+      [{number: 2.5, format: '0000'}],
+      [{number: 7, format: '"0"General'}],
+    ]),
+  );
+  assert.deepEqual(listErrorCells(result), [
+    '2:Bin',
+    '3:Bin',
+    '4:Bin',
+    '5:Bin',
+  ]);
+  assert.match(result.error, /Row 2, column Bin: .*“2134”.* number format/);
+});
+
+test('Markdown code fences around a one-column file are neither header nor data', async () => {
+  for (const header of ['code', 'Shelf']) {
+    const {sampleRows} = await importCsv(
+      'bins',
+      ['```csv', header, 'MD-1', '```', ''],
+      {
+        dryRun: true,
+        includeLayout: true,
+        mapping: JSON.stringify({code: header}),
+      },
+    );
+    assert.deepEqual(sampleRows, [{rowNumber: 3, code: 'MD-1'}]);
+  }
+});
+
 test('files past the limits are refused, whatever sizes a workbook declares', async () => {
   assert.equal(
     (await importCsv('bins', Buffer.alloc(MAX_IMPORT_BYTES + 1))).status,

@@ -71,6 +71,53 @@ test('open Shopify orders keep their address and discount when their first line 
   assert.equal((await manager.get('/customers?search=Lind')).data.length, 2);
 });
 
+test('a deleted SKU skips its new Shopify lines and keeps those imported before', async () => {
+  const [active, deleted] = [
+    await fixtures.createItem(),
+    await fixtures.createItem(),
+  ];
+  const buildLine = (number, {sku}, name = 'Cy Holm') =>
+    `${number},1,5.00,${sku},${name}`;
+  const earlierLines = [
+    'Name,Lineitem quantity,Lineitem price,Lineitem sku,Shipping Name',
+    buildLine('#2001', active),
+    buildLine('#2001', deleted),
+    buildLine('#2002', active),
+  ];
+  await importCsv('sales-orders', earlierLines);
+  await backend.db('items').where({id: deleted.id}).update({deleted: true});
+
+  const result = await importCsv('sales-orders', [
+    ...earlierLines,
+    buildLine('#2002', deleted),
+    buildLine('#2003', deleted),
+    buildLine('#2003', active),
+    buildLine('#2004', deleted, 'Di Berg'),
+  ]);
+  assert.deepEqual(
+    [getCounts(result), result.createdCustomerCount],
+    [[1, 0, 2], 0],
+  );
+  assert.deepEqual(
+    result.skippedRows,
+    [5, 6, 8].map(row => ({row, reason: `“${deleted.sku}” has been deleted.`})),
+  );
+  assert.deepEqual(
+    await importTwice('opportunities', [
+      'Opportunity Name,Account Name,Product Code,Quantity',
+      `Spares,Cy Holm,${deleted.sku},1`,
+      `Spares,Cy Holm,${active.sku},1`,
+      `Legacy,Cy Holm,${deleted.sku},1`,
+    ]),
+    ['salesforceOpportunities', 1, [2, 4]],
+  );
+  const {error} = await importCsv('sales-orders', [
+    'number,customer,sku,qtyOrdered',
+    `SO-2005,Cy Holm,${deleted.sku},1`,
+  ]);
+  assert.match(error, /Row 2, column sku: .* has been deleted/);
+});
+
 test('a Salesforce report becomes opportunities, without its footer', async () => {
   const [first, second] = [
     await fixtures.createItem(),

@@ -95,7 +95,7 @@ export async function planRecords(entries, context, definition) {
       updatedCount: updates.length,
       unchangedCount,
     },
-    async write(trx, onProgress) {
+    async writeRecords(trx, onProgress) {
       // Scans wait for the locks on stored records, so those are taken last.
       for await (const writes of generateBatches(
         [creations, updates],

@@ -1,5 +1,5 @@
 import {foldCase} from '@aisleworks/domain/codes.js';
-import {indexRecords} from './batches.js';
+import {indexRecords} from '@aisleworks/domain/indexRecords.js';
 
 /** Returns the key under which names that differ only in case, spacing or typography are equal. */
 export function getNameKey(name) {

@@ -37,7 +37,7 @@ async function runImport(db, user, {onProgress = () => {}, ...request}) {
     // A second process that imports the same file plans after this one has committed.
     await lockCounter(trx, 'imports');
     const plan = await planImport(trx);
-    await plan.write(trx, fraction => onProgress('saving', fraction));
+    await plan.writeRecords(trx, fraction => onProgress('saving', fraction));
     return plan;
   }
 
@@ -66,8 +66,8 @@ async function runImport(db, user, {onProgress = () => {}, ...request}) {
 
 /**
  * Imports `request`: `{entity, content, mediaType, options, onProgress(phase, fraction)}`. The
- * entity's planner checks every row without locking a record and returns `{counts, write}`. A dry
- * run stops there, so it equals the result; otherwise `write` stores everything in one transaction.
+ * entity's planner checks every row without locking a record and returns `{counts, writeRecords}`. A dry
+ * run stops there, so it equals the result; otherwise `writeRecords` stores everything in one transaction.
  */
 export async function importFile(db, user, request) {
   await importMutex.acquire();

@@ -46,9 +46,10 @@ export default function registerItemRoutes(app) {
       const warehouseId = resolveWarehouseId(user, filters.warehouseId);
       return barcode && lookUpScan({barcode, user, warehouseId});
     },
-    present: addItemStock,
-    create: createItem,
-    update: updateItem,
-    remove: (trx, user, item) => deleteRecord(trx, user, itemRepository, item),
+    presentRecords: addItemStock,
+    createRecord: createItem,
+    updateRecord: updateItem,
+    deleteRecord: (trx, user, item) =>
+      deleteRecord(trx, user, itemRepository, item),
   });
 }

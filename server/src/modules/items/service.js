@@ -1,9 +1,11 @@
 import {foldCase} from '@aisleworks/domain/codes.js';
 import {sumDecimals} from '@aisleworks/domain/decimal.js';
 import {defineErrors} from '@aisleworks/domain/errors.js';
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
+import {indexRecords} from '@aisleworks/domain/indexRecords.js';
 import {hasPermission, resolveWarehouseId} from '@aisleworks/domain/roles.js';
 import {getAverageCost} from '@aisleworks/domain/stock/valuation.js';
-import {groupBy, keyBy, uniq} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
 import {assertUnique, loadReference} from '../../records/references.js';
 import {createRecord, updateRecord} from '../../records/saveRecords.js';
 import {findItemBalances, findValuations} from '../ledger/balances.js';
@@ -98,18 +100,20 @@ export async function loadItemStock(db, items, viewers) {
     findItemBalances(db, warehouseIds, itemIds),
     needsCosts ? findValuations(db, itemIds) : [],
   ]);
-  const rowsByItemId = groupBy(rows, row => row.itemId);
-  const valuationsById = keyBy(valuations, valuation => valuation.id);
+  const rowsByItemId = indexRecords(rows, row => row.itemId);
+  const valuationsById = new Map(valuations.map(row => [row.id, row]));
   return (item, viewedWarehouseId) => {
-    const balances = (rowsByItemId[item.id] ?? [])
+    const balances = (rowsByItemId.get(item.id) ?? [])
       .filter(row => row.warehouseId === viewedWarehouseId)
-      .map(({warehouseId, ...balance}) => balance);
-    return {
-      ...item,
-      averageCost: getAverageCost(valuationsById[item.id] ?? {qty: 0}, item),
+      .map(({warehouseId, sortKey, ...balance}) => balance);
+    return extendRecord(item, {
+      averageCost: getAverageCost(
+        valuationsById.get(item.id) ?? {qty: 0},
+        item,
+      ),
       onHand: sumDecimals(balances),
       balances,
-    };
+    });
   };
 }
 

@@ -4,17 +4,27 @@ import {
   parseBalanceId,
 } from '@aisleworks/domain/codes.js';
 import {dateField, idField} from '@aisleworks/domain/fields.js';
-import {partition} from 'es-toolkit';
+import {partition, sortBy} from 'es-toolkit';
 import {z} from 'zod';
 import {
   deleteRowsByKey,
   insertRows,
   queryInChunks,
+  selectByKeys,
 } from '../../database/bulk.js';
-import {applySearch, fetchPage, listSearchWords} from '../../records/paging.js';
+import {runSql} from '../../database/runSql.js';
+import {fetchPage} from '../../records/paging.js';
+import {applySearch, listSearchWords} from '../../records/search.js';
 
 export const LOT_KEY_COLUMNS = ['itemId', 'lotOrSerial'];
 export const BALANCE_KEY_COLUMNS = [...LOT_KEY_COLUMNS, 'binId'];
+
+const DESCRIBED_COLUMNS_SQL = `itemId, binId, bins.code AS binCode, NULLIF(lotOrSerial, '') AS lotOrSerial, expiryDate, qty`;
+const DESCRIBED_TABLES_SQL =
+  'stock_balances AS balance LEFT JOIN lots USING (itemId, lotOrSerial) JOIN bins ON bins.id = binId';
+
+/** With more matching lots, a search scans the balances in order until its page is full. */
+const MAX_INDEXED_LOT_COUNT = 1000;
 
 export const balanceSchema = z.object({
   itemId: idField,
@@ -33,16 +43,27 @@ export function getBalanceKey(balance) {
   return [...getLotKey(balance), balance.binId];
 }
 
+function readBalance({itemId, lotOrSerial, binId, qty}) {
+  const id = getBalanceId({itemId, lotOrSerial, binId});
+  return {id, itemId, lotOrSerial: lotOrSerial || null, binId, qty};
+}
+
+/** Returns the balances, in all warehouses, of each `getLotKey` result in `lotKeys`. */
+export async function findLotBalances(db, lotKeys) {
+  const rows = await selectByKeys(
+    db,
+    `SELECT ${BALANCE_KEY_COLUMNS}, qty FROM stock_balances WHERE (${LOT_KEY_COLUMNS}) IN (?)`,
+    lotKeys,
+  );
+  return rows.map(readBalance);
+}
+
 /** Returns the balances selected by `modifyQuery`, as the records that business rules read. */
 export async function findBalances(db, modifyQuery) {
   const rows = await db('stock_balances')
     .select([...BALANCE_KEY_COLUMNS, 'qty'])
     .modify(modifyQuery);
-  return rows.map(row => ({
-    id: getBalanceId(row),
-    ...row,
-    lotOrSerial: row.lotOrSerial || null,
-  }));
+  return rows.map(readBalance);
 }
 
 export async function findLots(db, modifyQuery) {
@@ -53,30 +74,32 @@ export async function findLots(db, modifyQuery) {
 }
 
 export function findValuations(db, itemIds) {
-  return queryInChunks(itemIds, ids =>
-    db('item_valuations').whereIn('id', ids),
+  return selectByKeys(
+    db,
+    'SELECT * FROM item_valuations WHERE id IN (?)',
+    itemIds,
   );
 }
 
-function selectDescribedBalances(db, warehouseIds) {
-  return db('stock_balances as balance')
-    .select(
-      db.raw(
-        `itemId, binId, bins.code AS binCode, NULLIF(lotOrSerial, '') AS lotOrSerial, expiryDate, qty`,
-      ),
-    )
-    .joinRaw(
-      'LEFT JOIN lots USING (itemId, lotOrSerial) JOIN bins ON bins.id = binId',
-    )
-    .whereIn('balance.warehouseId', warehouseIds);
+export async function findItemBalances(db, warehouseIds, itemIds) {
+  const rows = await queryInChunks(itemIds, ids =>
+    runSql(
+      db,
+      `SELECT ${DESCRIBED_COLUMNS_SQL}, balance.warehouseId, sortKey FROM ${DESCRIBED_TABLES_SQL}
+       WHERE balance.warehouseId IN (?) AND itemId IN (?)`,
+      [warehouseIds, ids],
+    ),
+  );
+  // ORDER BY would need a temporary table.
+  return sortBy(rows, ['sortKey', 'lotOrSerial']);
 }
 
-export function findItemBalances(db, warehouseIds, itemIds) {
-  return queryInChunks(itemIds, ids =>
-    selectDescribedBalances(db, warehouseIds)
-      .select('balance.warehouseId')
-      .whereIn('itemId', ids)
-      .orderBy(['bins.sortKey', 'balance.lotOrSerial']),
+/** Searches the `lotOrSerial` column of `table`, ignoring the letter case that its collation keeps. */
+export function applyLotSearch(query, table, search) {
+  applySearch(
+    query,
+    [`${table}.lotOrSerial COLLATE utf8mb4_unicode_ci`],
+    search,
   );
 }
 
@@ -84,19 +107,32 @@ export async function listBalances(
   db,
   {warehouseId, itemId, binId, ...pageQuery},
 ) {
-  const query = selectDescribedBalances(db, [warehouseId]).where({
-    ...(itemId && {itemId}),
-    ...(binId && {binId}),
-  });
-  // Bins are matched first, because a lookup per balance takes five times as long as the scan.
+  const query = db
+    .select(db.raw(DESCRIBED_COLUMNS_SQL))
+    .fromRaw(DESCRIBED_TABLES_SQL)
+    .where({
+      'balance.warehouseId': warehouseId,
+      ...(itemId && {itemId}),
+      ...(binId && {binId}),
+    });
+  // Bins and lots are matched first, so that the balances of a few matches are found by index.
   for (const word of listSearchWords(pageQuery.search)) {
     const binIds = await db('bins')
       .where({warehouseId})
       .modify(applySearch, ['code'], word)
       .pluck('id');
+    const itemIds = await db('lots')
+      .modify(applyLotSearch, 'lots', word)
+      .limit(MAX_INDEXED_LOT_COUNT + 1)
+      .pluck('itemId');
     query.where(match =>
       match
-        .modify(applySearch, ['balance.lotOrSerial'], word)
+        .where(
+          fewItems =>
+            itemIds.length <= MAX_INDEXED_LOT_COUNT &&
+            fewItems.whereIn('itemId', itemIds),
+        )
+        .modify(applyLotSearch, 'balance', word)
         .orWhereIn('binId', binIds),
     );
   }

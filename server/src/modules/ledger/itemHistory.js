@@ -1,4 +1,5 @@
 import {subtractDecimals} from '@aisleworks/domain/decimal.js';
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {ORDER_COLLECTIONS} from '@aisleworks/domain/stock/schemas.js';
 import {snakeCase} from 'es-toolkit';
 import {z} from 'zod';
@@ -81,13 +82,11 @@ export function listItemHistory(
       );
       balance = subtractDecimals(balance, qtyChange);
       const refNumber = descriptionsById.get(entry.refId)?.refNumber ?? null;
-      return {
-        ...entry,
-        ...descriptionsById.get(entry.txnId),
+      return extendRecord(entry, descriptionsById.get(entry.txnId), {
         refNumber,
         qtyChange,
         balanceAfter,
-      };
+      });
     });
     return {
       data,

@@ -1,21 +1,25 @@
 import {getLotId} from '@aisleworks/domain/codes.js';
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {SYSTEM_BIN_CODES} from '@aisleworks/domain/masterData/bins.js';
 import RecordStore from '@aisleworks/domain/state/RecordStore.js';
 import {ORDER_COLLECTIONS} from '@aisleworks/domain/stock/schemas.js';
 import {TRANSACTION_TYPES} from '@aisleworks/domain/stock/transactionTypes.js';
 import {uniq, uniqBy} from 'es-toolkit';
-import {queryInChunks} from '../../database/bulk.js';
+import {queryInChunks, selectByKeys} from '../../database/bulk.js';
 import {
-  findBalances,
+  findLotBalances,
   findLots,
   findValuations,
   getLotKey,
   LOT_KEY_COLUMNS,
 } from './balances.js';
 import {POSTING_PARTICIPANTS} from './participants.js';
-import {findTransactions, findTransactionsWithEntries} from './transactions.js';
+import {
+  findReplayedTransactions,
+  findTransactionsWithEntries,
+} from './transactions.js';
 
-const BIN_COLUMNS = ['id', 'warehouseId', 'code', 'barcode', 'kind', 'deleted'];
+const BIN_COLUMNS_SQL = 'bins.id, warehouseId, code, barcode, kind, deleted';
 
 function listRefIds(transactions, refType) {
   return uniq(
@@ -41,14 +45,12 @@ async function lockOrders(trx, state, transactions) {
 
 /** Locks items in id order. Every writer of an item's stock, lots or rental units holds this lock. */
 export async function lockItems(trx, itemIds) {
-  const rows = await queryInChunks(uniq(itemIds).sort(), ids =>
-    trx('items')
-      .select('id', 'sku', 'name', 'uom', 'tracking', 'unitCost')
-      .whereIn('id', ids)
-      .orderBy('id')
-      .forUpdate(),
+  const rows = await selectByKeys(
+    trx,
+    'SELECT id, sku, name, uom, tracking, unitCost FROM items WHERE id IN (?) ORDER BY id FOR UPDATE',
+    uniq(itemIds).sort(),
   );
-  return rows.map(row => ({...row, barcodes: []}));
+  return rows.map(row => extendRecord(row, {barcodes: []}));
 }
 
 function loadNamedBins(trx, lines) {
@@ -58,19 +60,19 @@ function loadNamedBins(trx, lines) {
     line.binId,
   ]);
   // The shared lock keeps a bin from being deleted while stock moves into it.
-  return queryInChunks(new Set(binIds.filter(Boolean)), ids =>
-    trx('bins').select(BIN_COLUMNS).whereIn('id', ids).forShare(),
+  return selectByKeys(
+    trx,
+    `SELECT ${BIN_COLUMNS_SQL} FROM bins WHERE id IN (?) LOCK IN SHARE MODE`,
+    new Set(binIds.filter(Boolean)),
   );
 }
 
 /** Returns all warehouses and the system bins that each of them has, in one round trip. */
 async function loadWarehouses(trx) {
-  const [rows] = await trx.raw(
-    'SELECT ??, name, timeZone FROM bins JOIN warehouses ON warehouses.id = warehouseId WHERE kind IN (?)',
-    [
-      BIN_COLUMNS.map(column => `bins.${column}`),
-      Object.keys(SYSTEM_BIN_CODES),
-    ],
+  const rows = await selectByKeys(
+    trx,
+    `SELECT ${BIN_COLUMNS_SQL}, name, timeZone FROM bins JOIN warehouses ON warehouses.id = warehouseId WHERE kind IN (?)`,
+    Object.keys(SYSTEM_BIN_CODES),
   );
   return {
     warehouses: rows.map(({warehouseId, name, timeZone}) => ({
@@ -109,19 +111,15 @@ export async function loadPostingState(trx, transactions) {
   state.putAll({items});
 
   const lotKeys = uniqBy(lines, getLotId).map(getLotKey);
-  const loadByLotKey = (find, keys) =>
-    queryInChunks(keys, part =>
-      find(trx, query => query.whereIn(LOT_KEY_COLUMNS, part)),
-    );
-  const balances = await loadByLotKey(findBalances, lotKeys);
+  const balances = await findLotBalances(trx, lotKeys);
   const serialBalances = balances.filter(
     ({itemId}) => state.get('items', itemId).tracking === 'serial',
   );
   state.putAll({
     balances,
-    lots: await loadByLotKey(
-      findLots,
+    lots: await queryInChunks(
       lotKeys.filter(([, lotOrSerial]) => lotOrSerial),
+      keys => findLots(trx, query => query.whereIn(LOT_KEY_COLUMNS, keys)),
     ),
     valuations: await findValuations(
       trx,
@@ -130,7 +128,7 @@ export async function loadPostingState(trx, transactions) {
     bins: await loadNamedBins(trx, [...lines, ...serialBalances]),
     // The originals are read again because another reversal may have committed before the locks.
     stockTxns: [
-      ...(await findTransactions(
+      ...(await findReplayedTransactions(
         trx,
         transactions.map(({id}) => id),
       )),

@@ -1,3 +1,4 @@
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {createDependencyTracker} from '@aisleworks/domain/stock/dependencies.js';
 import {createStockError} from '@aisleworks/domain/stock/errors.js';
 import {evaluateStockTransaction} from '@aisleworks/domain/stock/evaluateStockTransaction.js';
@@ -114,10 +115,9 @@ export async function postStockTransactions(trx, batches) {
   const results = batches.map(({user, requests}) => {
     const tracker = createDependencyTracker(state);
     return requests.map(request => {
-      const transaction = {
-        ...request.transaction,
+      const transaction = extendRecord(request.transaction, {
         warehouseId: request.transaction.warehouseId ?? user.warehouseId,
-      };
+      });
       const result =
         request.result ??
         evaluateRequest(state, postings, transaction, {user, now, tracker});

@@ -1,28 +1,32 @@
 import {createError} from '@aisleworks/domain/errors.js';
-import {Semaphore} from 'es-toolkit';
+import {range, Semaphore, zip} from 'es-toolkit';
 import {createBatchQueue} from '../../database/batching.js';
-import {
-  isDatabaseUnavailable,
-  runInTransaction,
-} from '../../database/connection.js';
+import {createTransactionChain} from '../../database/chainedTransactions.js';
+import {isDatabaseUnavailable} from '../../database/connection.js';
+import {partitionRequests} from './partitionRequests.js';
 import {createFailure, postStockTransactions} from './postStockTransactions.js';
 
 /** Commits never use these, so that scans waiting for an import's locks cannot stall the whole API. */
 const RESERVED_CONNECTION_COUNT = 5;
 
+const MAX_PARTITION_COUNT = 3;
+
 /**
  * Returns `postBatch({user, requests})`. Batches that arrive while a commit is in progress are
- * posted together in the next database transaction (group commit).
+ * posted together in the next database transaction (group commit). The independent parts of a long
+ * batch are posted concurrently.
  */
 export function createPostingQueue({db, log}) {
   const semaphore = new Semaphore(
     db.client.pool.max - RESERVED_CONNECTION_COUNT,
   );
 
+  const runChainedTransaction = createTransactionChain(db);
+
   async function commitBatches(batches) {
     await semaphore.acquire();
     try {
-      return await runInTransaction(db, trx =>
+      return await runChainedTransaction(trx =>
         postStockTransactions(trx, batches),
       );
     } finally {
@@ -72,5 +76,18 @@ export function createPostingQueue({db, log}) {
     }
   }
 
-  return createBatchQueue(runJobs);
+  const queues = range(MAX_PARTITION_COUNT).map(() =>
+    createBatchQueue(runJobs),
+  );
+
+  return async function postBatch({user, requests}) {
+    const partitions = partitionRequests(requests, MAX_PARTITION_COUNT);
+    const results = await Promise.all(
+      partitions.map((partition, index) =>
+        queues[index]({user, requests: partition}),
+      ),
+    );
+    const resultsByRequest = new Map(zip(partitions.flat(), results.flat()));
+    return requests.map(request => resultsByRequest.get(request));
+  };
 }

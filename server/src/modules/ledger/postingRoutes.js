@@ -60,6 +60,9 @@ export function registerPostingRoutes(app) {
         202: storedTransactionSchema,
       },
     },
+    async preValidation(request) {
+      request.body = normalizeLines(request.body);
+    },
     async handler({user, body}, reply) {
       const [{status, error, stored}] = await postBatch({
         user,
@@ -100,7 +103,7 @@ export function registerPostingRoutes(app) {
     },
   });
 
-  for (const [action, decide] of Object.entries({
+  for (const [action, applyDecision] of Object.entries({
     approve: approveTransaction,
     decline: declineTransaction,
   })) {
@@ -114,7 +117,7 @@ export function registerPostingRoutes(app) {
       },
       async handler({user, params, body}) {
         await runInTransaction(app.db, trx =>
-          decide(trx, user, params.id, body),
+          applyDecision(trx, user, params.id, body),
         );
         const [stored] = await findTransactions(app.db, [params.id]);
         return presentTransaction(stored);

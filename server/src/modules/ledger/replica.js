@@ -8,8 +8,9 @@ import {
   LOT_KEY_COLUMNS,
 } from './balances.js';
 
-const HAS_STOCK_SQL = `EXISTS (SELECT 1 FROM stock_balances AS balance
-  WHERE balance.itemId = lots.itemId AND balance.lotOrSerial = lots.lotOrSerial AND warehouseId = ?)`;
+// A held lot without stock still holds the output of the work orders that consumed it.
+const IS_REPLICATED_SQL = `(holdReason IS NOT NULL OR EXISTS (SELECT 1 FROM stock_balances AS balance
+  WHERE balance.itemId = lots.itemId AND balance.lotOrSerial = lots.lotOrSerial AND warehouseId = ?))`;
 
 export default [
   {
@@ -27,7 +28,7 @@ export default [
     getKey: id => getLotKey(parseLotId(id)),
     findRecords: (db, warehouseId, modifyQuery) =>
       findLots(db, query =>
-        query.whereRaw(HAS_STOCK_SQL, [warehouseId]).modify(modifyQuery),
+        query.whereRaw(IS_REPLICATED_SQL, [warehouseId]).modify(modifyQuery),
       ),
   },
 ];

@@ -1,5 +1,6 @@
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {groupBy} from 'es-toolkit';
-import {insertRows, queryInChunks} from '../../database/bulk.js';
+import {insertRows, queryInChunks, selectByKeys} from '../../database/bulk.js';
 import {fetchPage} from '../../records/paging.js';
 import {
   buildRow,
@@ -7,6 +8,8 @@ import {
   readRow,
   selectColumns,
 } from '../../records/rows.js';
+
+const MAX_PAGE_BYTES = 250_000;
 
 // A stored transaction has the status `posted`, `held` (awaiting approval), `declined` or `discarded`.
 // `createdAt` is the device's time and `postedAt` the server's.
@@ -63,7 +66,7 @@ export const ENTRY_TABLE = {
 
 /** Returns a stored transaction as the API shows it: the submitted fields plus the server's. */
 export function presentTransaction({payload, entries, ...stored}) {
-  return {...payload, ...stored};
+  return extendRecord(payload, stored);
 }
 
 export async function findTransactions(db, ids, {lock = false} = {}) {
@@ -73,6 +76,19 @@ export async function findTransactions(db, ids, {lock = false} = {}) {
       .modify(query => lock && query.forUpdate()),
   );
   return rows.map(row => readRow(row, TRANSACTION_TABLE.columnTypes));
+}
+
+/** Like `findTransactions`, and faster when none of `ids` is stored. */
+export async function findReplayedTransactions(db, ids) {
+  const rows = await selectByKeys(
+    db,
+    'SELECT id FROM stock_txns WHERE id IN (?)',
+    ids,
+  );
+  return findTransactions(
+    db,
+    rows.map(row => row.id),
+  );
 }
 
 export async function findTransactionsWithEntries(db, ids) {
@@ -90,12 +106,27 @@ export async function findTransactionsWithEntries(db, ids) {
   }));
 }
 
-export async function listTransactions(db, conditions, pageQuery) {
-  const query = selectColumns(db, TRANSACTION_TABLE).where(conditions);
-  const page = await fetchPage(
-    query,
-    {columns: ['postedAt', 'id'], direction: 'desc'},
-    pageQuery,
+/** A page ends before its `limit` once its transactions reach MAX_PAGE_BYTES. */
+export async function listTransactions(db, conditions, {limit, cursor}) {
+  // Without the hint, MySQL can filter every newer transaction instead of using the index on type.
+  const source = `stock_txns ${conditions.type ? 'IGNORE INDEX (warehouseId)' : ''}`;
+  const fetchRows = (query, rowCount) =>
+    fetchPage(
+      query.fromRaw(source).where(conditions),
+      {columns: ['postedAt', 'id'], direction: 'desc'},
+      {limit: rowCount, cursor},
+    );
+  const sizes = await fetchRows(
+    db(TRANSACTION_TABLE.table).select(db.raw('LENGTH(payload) AS byteCount')),
+    limit,
+  );
+  let pageByteCount = 0;
+  const lastIndex = sizes.data.findIndex(
+    ({byteCount}) => (pageByteCount += byteCount) >= MAX_PAGE_BYTES,
+  );
+  const page = await fetchRows(
+    selectColumns(db, TRANSACTION_TABLE),
+    lastIndex < 0 ? limit : lastIndex + 1,
   );
   return {
     ...page,
@@ -159,7 +190,9 @@ export async function insertTransactions(trx, transactions) {
         createdAt,
         postedAt,
       };
-      return entries.map(entry => buildRow({...header, ...entry}, ENTRY_TABLE));
+      return entries.map(entry =>
+        buildRow(extendRecord(header, entry), ENTRY_TABLE),
+      );
     },
   );
   await insertRows(trx, ENTRY_TABLE.table, entryRows);

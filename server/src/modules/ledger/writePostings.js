@@ -66,11 +66,12 @@ export async function writePostings(trx, state, postings) {
     valuations.map(change => change.record),
     ['qty', 'stockValue'],
   );
-  for (const {repository} of POSTING_PARTICIPANTS) {
+  for (const {repository, writeRecords} of POSTING_PARTICIPANTS) {
     const revisions = revisionsByCollection[repository?.collection];
     if (revisions) {
       await saveRecords(trx, repository, revisions);
     }
+    await writeRecords?.(trx, {state, postings});
   }
   await publishChanges(
     trx,

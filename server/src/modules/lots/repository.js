@@ -2,13 +2,18 @@ import {addDays} from '@aisleworks/domain/dates.js';
 import {createError} from '@aisleworks/domain/errors.js';
 import {EXPIRY_WARNING_DAY_COUNT} from '@aisleworks/domain/lots/lots.js';
 import {queryInChunks} from '../../database/bulk.js';
-import {applyKeyset, applySearch, fetchPage} from '../../records/paging.js';
+import {applyKeyset, fetchPage} from '../../records/paging.js';
 import {
   createUserNameLookup,
   LINE_ITEM_LOOKUPS,
   selectColumns,
 } from '../../records/rows.js';
-import {getLotKey, LOT_KEY_COLUMNS} from '../ledger/balances.js';
+import {applySearch} from '../../records/search.js';
+import {
+  applyLotSearch,
+  getLotKey,
+  LOT_KEY_COLUMNS,
+} from '../ledger/balances.js';
 
 const LOT_VIEW = {
   table: 'lots',
@@ -27,9 +32,9 @@ const KEY_ORDER = ['lots.lotOrSerial', 'lots.itemId'];
 
 /** Each filter restricts a query on `lots`, given `{warehouseId, today}`, and has its own order. */
 export const LOT_FILTERS = {
-  all: {apply() {}, order: {columns: KEY_ORDER}},
+  all: {applyFilter() {}, order: {columns: KEY_ORDER}},
   expiring: {
-    apply: (query, {warehouseId, today}) =>
+    applyFilter: (query, {warehouseId, today}) =>
       query
         .where('expiryDate', '<=', addDays(today, EXPIRY_WARNING_DAY_COUNT))
         // A semijoin can start from the balances, and so skip the used-up lots of past years.
@@ -42,7 +47,7 @@ export const LOT_FILTERS = {
     order: {columns: ['lots.expiryDate', ...KEY_ORDER]},
   },
   held: {
-    apply: query => query.whereNotNull('heldAt'),
+    applyFilter: query => query.whereNotNull('heldAt'),
     order: {columns: ['lots.heldAt', ...KEY_ORDER], direction: 'desc'},
   },
 };
@@ -73,25 +78,19 @@ async function buildSearchCondition(db, search) {
   return query =>
     query
       .whereIn('itemId', itemIds)
-      .orWhere(codeMatch =>
-        applySearch(
-          codeMatch,
-          ['lots.lotOrSerial COLLATE utf8mb4_unicode_ci'],
-          search,
-        ),
-      );
+      .orWhere(codeMatch => applyLotSearch(codeMatch, 'lots', search));
 }
 
 export async function listLots(
   db,
   {filter, itemId, warehouseId, today, ...pageQuery},
 ) {
-  const {apply, order} = LOT_FILTERS[filter];
+  const {applyFilter, order} = LOT_FILTERS[filter];
   // The keys are selected first, so that a search scans an index instead of whole rows.
   const keyQuery = db('lots')
     .select(LOT_KEY_COLUMNS)
     .where(itemId ? {itemId} : {})
-    .modify(apply, {warehouseId, today});
+    .modify(applyFilter, {warehouseId, today});
   if (pageQuery.search) {
     keyQuery.where(await buildSearchCondition(db, pageQuery.search));
   }

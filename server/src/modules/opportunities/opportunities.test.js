@@ -15,7 +15,7 @@ const input = {
 
 test('a sales user reaches only their own opportunities, until a manager assigns another', async () => {
   const customerId = (await fixtures.createCustomer()).id;
-  const create = (client, name, stage) =>
+  const createOpportunity = (client, name, stage) =>
     client.post('/opportunities', {...input, customerId, name, stage});
   const listOpenNames = async client =>
     (
@@ -23,9 +23,9 @@ test('a sales user reaches only their own opportunities, until a manager assigns
     ).data
       .map(({name}) => name)
       .sort();
-  const own = await create(sales, 'Own', 'Needs Analysis');
-  await create(sales, 'Lost', 'Closed Lost');
-  const other = await create(manager, 'Other');
+  const own = await createOpportunity(sales, 'Own', 'Needs Analysis');
+  await createOpportunity(sales, 'Lost', 'Closed Lost');
+  const other = await createOpportunity(manager, 'Other');
 
   assert.deepEqual(await listOpenNames(sales), ['Own']);
   assert.deepEqual(await listOpenNames(manager), ['Other', 'Own']);

@@ -1,3 +1,4 @@
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {createRecordSchema, idField} from '@aisleworks/domain/fields.js';
 import {hasPermission} from '@aisleworks/domain/roles.js';
 import {
@@ -55,14 +56,13 @@ export default function registerOpportunityRoutes(app) {
       }
     },
     assertAccess: assertOpportunityAccess,
-    present: (connection, user, records) =>
-      records.map(record => ({
-        ...record,
-        status: getOpportunityStatus(record),
-      })),
-    create: createOpportunity,
-    update: updateOpportunity,
-    remove: (trx, user, record) =>
+    presentRecords: (connection, user, records) =>
+      records.map(record =>
+        extendRecord(record, {status: getOpportunityStatus(record)}),
+      ),
+    createRecord: createOpportunity,
+    updateRecord: updateOpportunity,
+    deleteRecord: (trx, user, record) =>
       deleteRecord(trx, user, opportunityRepository, record),
   });
 

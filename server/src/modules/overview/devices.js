@@ -1,4 +1,5 @@
-import {applySearch, fetchPage} from '../../records/paging.js';
+import {fetchPage} from '../../records/paging.js';
+import {applySearch} from '../../records/search.js';
 
 /** Lists the signed-in devices of the warehouse's users and of managers, least recently synced first. */
 export async function listDevices(db, {warehouseId}, pageQuery) {

@@ -5,7 +5,7 @@ import {OUT_STATES} from '@aisleworks/domain/rentals/units.js';
 import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/sales/quotes.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/sales/salesOrders.js';
 import {mapValues} from 'es-toolkit';
-import {selectShortPositions} from '../planning/repository.js';
+import {refreshShortItems, selectShortItems} from '../planning/shortItems.js';
 import {whereLineDueBefore} from '../purchaseOrders/repository.js';
 
 // Each `scope` is `{warehouseId, timeZone, today}`.
@@ -67,12 +67,14 @@ export function countLateRecords(db, scope) {
   });
 }
 
-export function countShortages(db, scope) {
-  return selectShortPositions(db, scope).count({itemCount: '*'}).first();
+export async function countShortages(db, scope) {
+  await refreshShortItems(db, scope);
+  return selectShortItems(db, scope).count({itemCount: '*'}).first();
 }
 
 export async function sumQuotePipeline(db, scope) {
   const rows = await selectDocuments(db, 'quotes', scope, OPEN_QUOTE_STATUSES)
+    .fromRaw('quotes FORCE INDEX (quotes_pipeline)')
     .select('status')
     .count({quoteCount: '*'})
     .sum({total: 'total'})

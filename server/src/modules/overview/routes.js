@@ -23,33 +23,33 @@ const REPORTS = {
   '/overview/orders': {
     summary: 'Count unfinished sales, purchase and work orders by stage',
     resultSchema: schemas.orderStagesSchema,
-    read: countOrderStages,
+    readReport: countOrderStages,
   },
   '/overview/late': {
     summary: 'Count late orders and overdue rental units',
     resultSchema: schemas.lateCountsSchema,
-    read: countLateRecords,
+    readReport: countLateRecords,
   },
   '/overview/shortages': {
     summary: 'Count the items of the planning list',
     resultSchema: schemas.shortagesSchema,
-    read: countShortages,
+    readReport: countShortages,
   },
   '/overview/quotes': {
     summary: 'Count and total open quotes by status',
     resultSchema: schemas.quotePipelineSchema,
-    read: sumQuotePipeline,
+    readReport: sumQuotePipeline,
   },
   '/overview/stock-value': {
     summary: 'Read the current stock value of all warehouses',
     resultSchema: schemas.stockValueSchema,
-    read: sumStockValue,
+    readReport: sumStockValue,
   },
   '/overview/activity': {
     summary: `Count receipts and shipments on the ${ACTIVITY_DAY_COUNT} days up to a date, by default today`,
     querystring: z.object({to: dateField.optional()}),
     resultSchema: schemas.dailyActivitySchema,
-    read: countDailyActivity,
+    readReport: countDailyActivity,
   },
   '/overview/transactions': {
     summary: 'List the receipts or shipments of one day',
@@ -57,33 +57,38 @@ const REPORTS = {
       .omit({search: true})
       .extend({type: z.enum(ACTIVITY_TYPES), date: dateField}),
     resultSchema: createPageSchema(schemas.activityRowSchema),
-    read: listDayActivity,
+    readReport: listDayActivity,
   },
   '/overview/devices': {
     summary: 'List signed-in devices, least recently synced first',
     querystring: pageQuerySchema,
     resultSchema: schemas.devicePageSchema,
-    read: listDevices,
+    readReport: listDevices,
   },
   '/valuation': {
     summary:
       'List opening stock, movements and closing stock per item, for all warehouses',
     querystring: dateRangeSchema.safeExtend(pageQuerySchema.shape),
     resultSchema: createPageSchema(schemas.valuationRowSchema),
-    read: listValuation,
+    readReport: listValuation,
   },
   '/valuation/totals': {
     summary: 'Total the stock valuation of a period',
     querystring: dateRangeSchema,
     resultSchema: schemas.valuationTotalsSchema,
-    read: sumValuation,
+    readReport: sumValuation,
   },
 };
 
 export default function registerOverviewRoutes(app) {
   const {db} = app;
   for (const [url, report] of Object.entries(REPORTS)) {
-    const {summary, querystring = z.object({}), resultSchema, read} = report;
+    const {
+      summary,
+      querystring = z.object({}),
+      resultSchema,
+      readReport,
+    } = report;
     app.get(url, {
       config: {permission: 'manage'},
       schema: {
@@ -93,7 +98,7 @@ export default function registerOverviewRoutes(app) {
       },
       async handler({user, query}) {
         const scope = await loadWarehouseScope(db, user, query.warehouseId);
-        return read(db, scope, query);
+        return readReport(db, scope, query);
       },
     });
   }

@@ -1,8 +1,10 @@
 import {addDays, getStartOfDay} from '@aisleworks/domain/dates.js';
 import {parseInput} from '@aisleworks/domain/errors.js';
 import {dateRangeSchema} from '@aisleworks/domain/exchange/accounting.js';
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {keyBy} from 'es-toolkit';
-import {applySearch, fetchPage} from '../../records/paging.js';
+import {fetchPage} from '../../records/paging.js';
+import {applyTableSearch} from '../../records/search.js';
 import {valuationRowSchema} from './schemas.js';
 import {sumPeriodValues} from './valueTotals.js';
 
@@ -63,11 +65,9 @@ export async function listValuation(db, {timeZone}, filters) {
   // Without the hint, a large page runs the subquery for every item and then sorts.
   const page = await fetchPage(
     db
-      .fromRaw('items FORCE INDEX (items_search)')
+      .fromRaw('items FORCE INDEX (items_search_key)')
       .select({itemId: 'id', sku: 'sku', itemName: 'name', uom: 'uom'})
-      // A range condition lets the database apply the search within the index.
-      .whereIn('deleted', [false, true])
-      .modify(applySearch, ['sku', 'name'], filters.search)
+      .modify(applyTableSearch, 'items', ['sku', 'name'], filters.search)
       .whereRaw('? > 0', [openingAndMovedQty]),
     {columns: ['deleted', 'sku', 'id']},
     filters,
@@ -86,7 +86,7 @@ export async function listValuation(db, {timeZone}, filters) {
   const sumsByItemId = keyBy(sums, row => row.itemId);
   return {
     ...page,
-    data: page.data.map(item => ({...item, ...sumsByItemId[item.itemId]})),
+    data: page.data.map(item => extendRecord(item, sumsByItemId[item.itemId])),
   };
 }
 

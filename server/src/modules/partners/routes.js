@@ -17,11 +17,11 @@ function registerPartnerCollection(app, repository, permission) {
     readPermission: permission,
     writePermission: permission,
     inputSchema: partnerInputSchema,
-    async create(trx, user, input) {
+    async createRecord(trx, user, input) {
       await assertUnique(trx, repository, input, UNIQUE_EXTERNAL_ID);
       return createRecord(trx, user, repository, input);
     },
-    async update(trx, user, partner, changes) {
+    async updateRecord(trx, user, partner, changes) {
       await assertUnique(
         trx,
         repository,
@@ -30,7 +30,7 @@ function registerPartnerCollection(app, repository, permission) {
       );
       return updateRecord(trx, user, repository, partner, changes);
     },
-    remove: (trx, user, partner) =>
+    deleteRecord: (trx, user, partner) =>
       deleteRecord(trx, user, repository, partner),
   });
 }

@@ -14,10 +14,11 @@ import {
 } from './schemas.js';
 import {
   buildDemandPage,
-  buildRowPage,
   listRequirements,
-  listShortfalls,
+  readRequirementPage,
+  readShortfallPage,
 } from './service.js';
+import {refreshShortItems} from './shortItems.js';
 
 const config = {permission: 'manage'};
 const scopeShape = {warehouseId: idField.optional()};
@@ -27,10 +28,11 @@ export default function registerPlanningRoutes(app) {
 
   async function runInScope(user, input, work) {
     const scope = await loadWarehouseScope(db, user, input.warehouseId);
+    await refreshShortItems(db, scope);
     return runInSnapshot(db, trx => work(trx, scope));
   }
 
-  function addListRoute(url, summary, rowSchema, listRows) {
+  function addListRoute(url, summary, rowSchema, readPage) {
     app.get(url, {
       config,
       schema: {
@@ -44,9 +46,7 @@ export default function registerPlanningRoutes(app) {
         },
       },
       handler: ({user, query}) =>
-        runInScope(user, query, async (trx, scope) =>
-          buildRowPage(trx, await listRows(trx, scope), query),
-        ),
+        runInScope(user, query, (trx, scope) => readPage(trx, scope, query)),
     });
   }
 
@@ -54,13 +54,13 @@ export default function registerPlanningRoutes(app) {
     '/planning',
     'List the items whose projected stock is below the reorder point',
     shortfallRowSchema,
-    listShortfalls,
+    readShortfallPage,
   );
   addListRoute(
     '/planning/requirements',
     'List the components that are short, through all BOM levels',
     requirementRowSchema,
-    listRequirements,
+    readRequirementPage,
   );
 
   app.get('/planning/requirements/:id/demands', {

@@ -1,24 +1,25 @@
 import {foldCase} from '@aisleworks/domain/codes.js';
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {planRequirements} from '@aisleworks/domain/planning/requirements.js';
 import {
   calculateShortfall,
   isDraftable,
+  SUPPLY_TYPES,
 } from '@aisleworks/domain/planning/shortfall.js';
 import {countBy, keyBy} from 'es-toolkit';
 import {z} from 'zod';
-import {applySearch, decodeCursor, encodeCursor} from '../../records/paging.js';
+import {queryInChunks} from '../../database/bulk.js';
+import {decodeCursor, encodeCursor, fetchPage} from '../../records/paging.js';
+import {applySearch, buildRecordSearch} from '../../records/search.js';
 import {itemRepository} from '../items/repository.js';
 import {loadPlanningInput, selectShortPositions} from './repository.js';
+import {selectShortItems} from './shortItems.js';
 
 const INLINE_DEMAND_COUNT = 3;
 
-export async function listShortfalls(db, scope) {
-  const positions = await selectShortPositions(db, scope);
-  return positions.map(position => calculateShortfall(position));
-}
-
 export async function calculatePlan(trx, scope) {
-  return planRequirements(await loadPlanningInput(trx, scope));
+  const shortItemIds = await selectShortItems(trx, scope).pluck('itemId');
+  return planRequirements(await loadPlanningInput(trx, scope, shortItemIds));
 }
 
 export async function listRequirements(trx, scope) {
@@ -30,7 +31,7 @@ export async function filterRows(db, rows, {search, supplyType, itemIds}) {
   const matchingIds =
     search &&
     (await db(itemRepository.table)
-      .modify(applySearch, itemRepository.searchColumns, search)
+      .modify(await buildRecordSearch(db, itemRepository, search))
       .pluck('id'));
   const idSets = [matchingIds, itemIds]
     .filter(Boolean)
@@ -71,35 +72,68 @@ function presentDemand({qty, date, parent, order}) {
 }
 
 function presentRow({position, dates, demands, ...figures}, item) {
-  return {
-    ...position,
-    ...figures,
-    ...dates,
+  return extendRecord(position, figures, dates, {
     name: item.name,
     uom: item.uom,
     deleted: item.deleted,
     supplierName: position.supplierId && item.supplierName,
     demandCount: demands?.length,
     demands: demands?.slice(0, INLINE_DEMAND_COUNT).map(presentDemand),
-  };
+  });
 }
 
-/** Returns one page of `allRows` by SKU. The counts by supply type ignore the `supplyType` filter. */
-export async function buildRowPage(
+async function presentRows(db, rows) {
+  const itemsById = await loadRowItems(db, rows);
+  return rows.map(row => presentRow(row, itemsById[row.position.itemId]));
+}
+
+// A page of either list is sorted by SKU. Its counts by supply type ignore the `supplyType` filter.
+
+export async function readShortfallPage(db, scope, pageQuery) {
+  const {search, supplyType} = pageQuery;
+  const selectMatches = () =>
+    selectShortItems(db, scope).modify(
+      applySearch,
+      itemRepository.searchColumns,
+      search,
+    );
+  const supplyTypes = supplyType ? [supplyType] : SUPPLY_TYPES;
+  const counts = await selectMatches().first(
+    db.raw(
+      `COUNT(IF(supplyType = 'buy', 1, NULL)) AS buy, COUNT(IF(supplyType = 'make', 1, NULL)) AS make,
+       COUNT(IF(isDraftable AND supplyType IN (?), 1, NULL)) AS draftable`,
+      [supplyTypes],
+    ),
+  );
+  const {data, nextCursor} = await fetchPage(
+    selectMatches().select('itemId').whereIn('supplyType', supplyTypes),
+    {columns: ['sortKey', 'itemId']},
+    pageQuery,
+  );
+  const positions = await queryInChunks(
+    data.map(row => row.itemId),
+    itemIds => selectShortPositions(db, scope, itemIds),
+  );
+  const rows = positions.map(position => calculateShortfall(position));
+  return {data: await presentRows(db, sortRowsBySku(rows)), nextCursor, counts};
+}
+
+export async function readRequirementPage(
   db,
-  allRows,
+  scope,
   {search, supplyType, cursor, limit},
 ) {
-  const matchingRows = await filterRows(db, allRows, {search});
+  const matchingRows = await filterRows(db, await listRequirements(db, scope), {
+    search,
+  });
   const rows = await filterRows(db, matchingRows, {supplyType});
   const lastKey = cursor ? decodeCursor(cursor, z.string()) : '';
   const remainingRows = rows.filter(
     row => foldCase(row.position.sku) > lastKey,
   );
   const pageRows = sortRowsBySku(remainingRows).slice(0, limit);
-  const itemsById = await loadRowItems(db, pageRows);
   return {
-    data: pageRows.map(row => presentRow(row, itemsById[row.position.itemId])),
+    data: await presentRows(db, pageRows),
     nextCursor:
       remainingRows.length > limit
         ? encodeCursor(foldCase(pageRows.at(-1).position.sku))

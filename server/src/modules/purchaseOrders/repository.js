@@ -26,6 +26,7 @@ export const purchaseOrderRepository = new Repository({
     },
   },
   searchColumns: ['number', 'supplierName'],
+  listPlannedLines: order => order.lines,
 });
 
 /** Restricts `query` to the orders that have an outstanding line due before `date`. */

@@ -1,3 +1,4 @@
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {
   createRecordSchema,
   dateField,
@@ -28,7 +29,7 @@ import {
 } from './service.js';
 
 function addTotalCost(order) {
-  return {...order, totalCost: calculateTotalCost(order.lines)};
+  return extendRecord(order, {totalCost: calculateTotalCost(order.lines)});
 }
 
 export default function registerPurchaseOrderRoutes(app) {
@@ -54,12 +55,12 @@ export default function registerPurchaseOrderRoutes(app) {
       }),
       supplierId: ID_FILTER,
       itemId: createLineItemFilter(purchaseOrderRepository),
-      dueBefore: {schema: dateField, apply: whereLineDueBefore},
+      dueBefore: {schema: dateField, applyFilter: whereLineDueBefore},
     }),
-    present: (db, user, orders) => orders.map(addTotalCost),
-    create: createPurchaseOrder,
-    update: updatePurchaseOrder,
-    remove: deletePurchaseOrder,
+    presentRecords: (db, user, orders) => orders.map(addTotalCost),
+    createRecord: createPurchaseOrder,
+    updateRecord: updatePurchaseOrder,
+    deleteRecord: deletePurchaseOrder,
     actions: {open: {run: openPurchaseOrder}, close: {run: closePurchaseOrder}},
   });
 }

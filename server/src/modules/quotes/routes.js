@@ -61,8 +61,8 @@ export default function registerQuoteRoutes(app) {
       itemId: createLineItemFilter(quoteRepository),
       opportunityId: ID_FILTER,
     }),
-    create: createQuote,
-    update: reviseQuote,
+    createRecord: createQuote,
+    updateRecord: reviseQuote,
     actions: {
       send: {run: sendQuote, bodySchema: actionSchema},
       accept: {run: acceptQuote, bodySchema: actionSchema},

@@ -26,13 +26,13 @@ test('of two offline devices that check out one unit, the second is told who has
     [manager, otherCustomer],
   ]) {
     const device = await (
-      await new TestDevice(serverUrl).restart()
+      await new TestDevice(serverUrl).restartApp()
     ).signIn(client);
-    await device.confirm(buildCheckOut(unit, deviceCustomer));
+    await device.confirmTransaction(buildCheckOut(unit, deviceCustomer));
     devices.push(device);
   }
   for (const device of devices) {
-    await device.synchronize();
+    await device.runSync();
   }
   assert.deepEqual(
     devices.map(device =>
@@ -52,7 +52,7 @@ test('a check-in that arrives after the unit went out again leaves the new renta
     buildCheckOut(unit, await fixtures.createCustomer()),
   );
   const device = await (
-    await new TestDevice(serverUrl).restart()
+    await new TestDevice(serverUrl).restartApp()
   ).signIn(clerk);
   const context = {
     state: device.state,
@@ -62,11 +62,11 @@ test('a check-in that arrives after the unit went out again leaves the new renta
     now: new Date().toISOString(),
   };
   const draft = addStock(checkInTask, context, buildCheckIn(unit));
-  await device.confirm(checkInTask.buildTransaction({draft}));
+  await device.confirmTransaction(checkInTask.buildTransaction({draft}));
 
   await manager.postTransaction(buildCheckIn(unit));
   await manager.postTransaction(buildCheckOut(unit, customer));
-  await device.synchronize();
+  await device.runSync();
   assert.equal((await getUnit(unit)).customerId, customer.id);
   assert.deepEqual(
     device.openEntries.map(entry => entry.rejection.error),

@@ -127,10 +127,10 @@ test("a fleet unit cannot be picked or written off, and an operator's device kno
   ]);
   const operator = await backend.signIn('operator');
   const device = await (
-    await new TestDevice(serverUrl).restart()
+    await new TestDevice(serverUrl).restartApp()
   ).signIn(operator);
   const pick = buildPick(order, unit);
-  await assert.rejects(device.confirm(pick), {code: 'FLEET_UNIT'});
+  await assert.rejects(device.confirmTransaction(pick), {code: 'FLEET_UNIT'});
   for (const transaction of [pick, {...pick, type: 'adjust', reason: 'Lost'}]) {
     assert.equal(
       await getErrorCode(operator.tryTransaction(transaction)),
@@ -138,7 +138,7 @@ test("a fleet unit cannot be picked or written off, and an operator's device kno
     );
   }
   await clerk.postTransaction(buildCheckOut(unit, customer));
-  await device.synchronize();
+  await device.runSync();
   const {state, customerId, customerName} = device.state.get(
     'rentalUnits',
     unit.id,

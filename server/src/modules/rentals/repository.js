@@ -30,6 +30,7 @@ export const rentalUnitRepository = new Repository({
   },
   searchColumns: ['serial', 'sku', 'itemName', 'customerName'],
   sortColumn: 'serial',
+  listPlannedLines: unit => [unit],
 });
 
 /** A check-out as it was agreed. Its id is that of the `rentalOut` transaction. */

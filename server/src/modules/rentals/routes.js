@@ -1,3 +1,4 @@
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {
   codeField,
   createRecordSchema,
@@ -69,7 +70,7 @@ const ACTION_SUMMARIES = {
 };
 
 function presentUnit(unit, today) {
-  return {...unit, overdue: isUnitOverdue(unit, today)};
+  return extendRecord(unit, {overdue: isUnitOverdue(unit, today)});
 }
 
 export default function registerRentalRoutes(app) {

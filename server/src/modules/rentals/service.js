@@ -8,10 +8,9 @@ import {
 import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
 import RecordStore from '@aisleworks/domain/state/RecordStore.js';
 import {pick} from 'es-toolkit';
-import {queryInChunks} from '../../database/bulk.js';
 import {deleteRecord, saveRecords} from '../../records/saveRecords.js';
 import {binRepository} from '../bins/repository.js';
-import {findBalances, LOT_KEY_COLUMNS} from '../ledger/balances.js';
+import {findLotBalances} from '../ledger/balances.js';
 import {lockItems} from '../ledger/loadPostingState.js';
 import {recordLotEvents} from '../lots/events.js';
 import {rentalUnitRepository} from './repository.js';
@@ -25,9 +24,9 @@ async function loadEnrolmentState(trx, inputs) {
     trx,
     inputs.map(input => input.itemId),
   );
-  const balances = await queryInChunks(
+  const balances = await findLotBalances(
+    trx,
     inputs.map(input => [input.itemId, input.serial]),
-    keys => findBalances(trx, query => query.whereIn(LOT_KEY_COLUMNS, keys)),
   );
   return RecordStore.from({
     items,

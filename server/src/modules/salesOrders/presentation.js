@@ -1,3 +1,4 @@
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {createRecordSchema, idField} from '@aisleworks/domain/fields.js';
 import {cartonSchema} from '@aisleworks/domain/fulfilment/pack.js';
 import {
@@ -62,9 +63,9 @@ export async function presentSalesOrders(db, orders) {
       backorderNumber: 'backorder.number',
     });
   const linksById = keyBy(links, link => link.id);
-  return orders.map(order => ({
-    ...order,
-    ...linksById[order.id],
-    total: calculateTotals(order).total,
-  }));
+  return orders.map(order =>
+    extendRecord(order, linksById[order.id], {
+      total: calculateTotals(order).total,
+    }),
+  );
 }

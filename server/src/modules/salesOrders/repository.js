@@ -62,4 +62,5 @@ export const salesOrderRepository = new Repository({
     },
   },
   searchColumns: ['number', 'customerName', 'customerReference', 'trackingNo'],
+  listPlannedLines: order => order.lines,
 });

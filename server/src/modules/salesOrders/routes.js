@@ -38,9 +38,9 @@ export default function registerSalesOrderRoutes(app) {
       itemId: createLineItemFilter(salesOrderRepository),
       dueBefore: DUE_BEFORE_FILTER,
     }),
-    present: (db, user, orders) => presentSalesOrders(db, orders),
-    create: createSalesOrder,
-    update: updateSalesOrder,
+    presentRecords: (db, user, orders) => presentSalesOrders(db, orders),
+    createRecord: createSalesOrder,
+    updateRecord: updateSalesOrder,
     actions: {cancel: {run: cancelSalesOrder}},
   });
 
@@ -52,6 +52,8 @@ export default function registerSalesOrderRoutes(app) {
       querystring: z.object({
         warehouseId: idField.optional(),
         excludedOrderId: idField.optional(),
+        itemsOfOrderId: idField.optional(),
+        itemId: idField.optional(),
       }),
       response: {200: z.record(z.string(), z.number())},
     },
@@ -59,7 +61,7 @@ export default function registerSalesOrderRoutes(app) {
       getUnpickedQtyByItemId(
         app.db,
         resolveWarehouseId(user, query.warehouseId),
-        query.excludedOrderId,
+        query,
       ),
   });
 }

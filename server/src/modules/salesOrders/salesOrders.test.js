@@ -44,3 +44,22 @@ test('create-or-update applies an address that only drops a part, and a repeat c
   const repeated = await putOrder({line1: '5 Landing Drive', line2: null});
   assert.equal(repeated.version, updated.version);
 });
+
+test('sales demand can be restricted to the items of one order', async () => {
+  const lines = [await fixtures.createItem(), await fixtures.createItem()].map(
+    ({id}) => ({itemId: id, qtyOrdered: 2}),
+  );
+  await fixtures.createSalesOrder(lines);
+  const {id} = await fixtures.createSalesOrder([lines[0]]);
+
+  assert.deepEqual(
+    await manager.get(
+      `/sales-demand?excludedOrderId=${id}&itemsOfOrderId=${id}`,
+    ),
+    {[lines[0].itemId]: 2},
+  );
+  assert.deepEqual(
+    await manager.get(`/sales-demand?itemId=${lines[0].itemId}`),
+    {[lines[0].itemId]: 4},
+  );
+});

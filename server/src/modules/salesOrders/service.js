@@ -1,3 +1,4 @@
+import {addDecimals} from '@aisleworks/domain/decimal.js';
 import {assertStatus} from '@aisleworks/domain/errors.js';
 import {assertDiscountAllowed} from '@aisleworks/domain/sales/discount.js';
 import {
@@ -71,14 +72,32 @@ export function cancelSalesOrder(trx, user, order) {
 export async function getUnpickedQtyByItemId(
   db,
   warehouseId,
-  excludedOrderId = '',
+  {excludedOrderId = '', itemsOfOrderId, itemId},
 ) {
-  const rows = await db('sales_orders')
-    .join('sales_order_lines', 'orderId', 'sales_orders.id')
-    .where({warehouseId})
+  const selectLines = () =>
+    db('sales_orders')
+      .join('sales_order_lines', 'orderId', 'sales_orders.id')
+      .where({warehouseId});
+  const rows = await selectLines()
     .whereIn('status', UNSHIPPED_STATUSES)
     .whereNot({orderId: excludedOrderId})
-    .groupBy('itemId')
-    .select('itemId', db.raw('SUM(qtyOrdered - qtyPicked) AS qty'));
-  return Object.fromEntries(rows.map(({itemId, qty}) => [itemId, qty]));
+    .modify(
+      query =>
+        itemsOfOrderId &&
+        query.whereIn(
+          'itemId',
+          selectLines().select('itemId').where({orderId: itemsOfOrderId}),
+        ),
+    )
+    .where(itemId ? {itemId} : {})
+    .select('itemId', db.raw('qtyOrdered - qtyPicked AS qty'));
+  // Few lines share an item, so GROUP BY would cost more than the rows that it saves.
+  const qtyByItemId = {};
+  for (const row of rows) {
+    qtyByItemId[row.itemId] = addDecimals(
+      qtyByItemId[row.itemId] ?? 0,
+      row.qty,
+    );
+  }
+  return qtyByItemId;
 }

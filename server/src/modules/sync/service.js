@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {queryInChunks} from '../../database/bulk.js';
 import {runInSnapshot} from '../../database/connection.js';
 import {loadModuleExports} from '../../loadModules.js';
-import {sequenceChanges} from '../../records/changeFeed.js';
+import {readChangedIds, sequenceChanges} from '../../records/changeFeed.js';
 import {applyKeyset, decodeCursor, encodeCursor} from '../../records/paging.js';
 import {getStoredResult} from '../ledger/postStockTransactions.js';
 import {getRecentCutoff} from './replicaSource.js';
@@ -126,12 +126,9 @@ async function readDeltaPage(trx, {sources, warehouseId, position}) {
   const rowIds = rows
     .filter(row => (row.warehouseId ?? warehouseId) === warehouseId)
     .map(row => row.id);
-  const texts = await queryInChunks(rowIds, ids =>
-    trx('change_feed').whereIn('id', ids).pluck('changedIds'),
+  const getChangedIds = await readChangedIds(trx, query =>
+    query.whereIn('id', rowIds),
   );
-  const changedIdLists = texts.map(text => JSON.parse(text));
-  const getChangedIds = collection =>
-    new Set(changedIdLists.flatMap(changedIds => changedIds[collection] ?? []));
   const changes = {};
   for (const source of sources) {
     const change = await readChangedRecords(

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import Papa from 'papaparse';
 import {createProductionFixtures} from '../../../../dev/productionFixtures.js';
@@ -26,6 +27,8 @@ const buildLine = (stock, binField) => ({
 });
 const getTrace = (stock, path = '/trace') =>
   manager.get(`${path}?${new URLSearchParams(buildKey(stock))}`);
+const postHold = (path, stock, reason) =>
+  manager.post(path, {...buildKey(stock), reason});
 const formatRows = (rows, ...fields) =>
   rows.map(row => fields.map(field => row[field]).join(' '));
 
@@ -263,8 +266,6 @@ test('lifting one recall keeps the holds of another recall and of a single lot',
   await receiveResin('R-FIRST', 2);
   await receiveResin('R-SECOND', 2);
   await produceStock([first, second], [blended, cracked]);
-  const postHold = (path, stock, reason) =>
-    manager.post(path, {...buildKey(stock), reason});
   const listReasons = async () =>
     (await getTrace(first)).lots.map(lot => lot.holdReason);
 
@@ -280,4 +281,73 @@ test('lifting one recall keeps the holds of another recall and of a single lot',
   ]);
   await postHold('/trace/release', second, 'Cleared');
   assert.deepEqual(await listReasons(), [null, null, 'Cracked']);
+});
+
+async function issueResin(product, lots) {
+  const order = await releaseWorkOrder(product, 10);
+  for (const lot of lots) {
+    await receiveResin(lot, 2);
+    await postLines('issue', order, 'fromBinId', [[resin, lot, 2]]);
+  }
+  return order;
+}
+
+const getHoldReason = async stock => (await getTrace(stock)).lots[0].holdReason;
+
+test('output reported after a recall inherits each hold of its components', async () => {
+  const order = await issueResin(housing, ['R-EARLY', 'R-LATE']);
+  await postHold('/trace/hold', [resin, 'R-LATE'], 'First recall');
+  await postHold('/trace/hold', [resin, 'R-EARLY'], 'Second recall');
+  const [inspected, pending] = [
+    [housing, 'H-INSPECTED'],
+    [housing, 'H-PENDING'],
+  ];
+  const {id} = await postLines('output', order, 'toBinId', [inspected]);
+  assert.equal(await getHoldReason(inspected), 'First recall');
+
+  await postHold('/lots/release', inspected, 'Passed inspection');
+  await postLines('output', order, 'toBinId', [inspected], {id});
+  await postLines('output', order, 'toBinId', [pending]);
+  await postLines('output', order, 'toBinId', [pending]);
+  assert.equal(await getHoldReason(inspected), null);
+  const history = await getTrace(pending, '/lots/history');
+  assert.deepEqual(
+    formatRows(
+      history.data.filter(({type}) => type === 'hold'),
+      'reason',
+    ),
+    ['Second recall', 'First recall'],
+  );
+
+  await postHold('/trace/release', [resin, 'R-LATE'], 'Cleared');
+  assert.equal(await getHoldReason(pending), 'Second recall');
+  await postHold('/trace/release', [resin, 'R-EARLY'], 'Cleared');
+  assert.equal(await getHoldReason(pending), null);
+});
+
+test('queued output of a recalled lot is posted, and its pick in the same batch is refused', async () => {
+  const order = await issueResin(housing, ['R-OFFLINE']);
+  const salesOrder = await fixtures.createSalesOrder([
+    {itemId: housing.id, qtyOrdered: 1},
+  ]);
+  await postHold('/trace/hold', [resin, 'R-OFFLINE'], 'Recall');
+  const buildTransaction = (type, refId, binField) => ({
+    id: randomUUID(),
+    type,
+    refId,
+    lines: [buildLine([housing, 'H-OFFLINE'], binField)],
+  });
+  const {results} = await manager.post('/stock-txns/batch', {
+    transactions: [
+      buildTransaction('output', order.id, 'toBinId'),
+      buildTransaction('pick', salesOrder.id, 'fromBinId'),
+    ],
+  });
+  assert.deepEqual(
+    results.map(({status, code}) => [status, code]),
+    [
+      [201, undefined],
+      [409, 'LOT_HELD'],
+    ],
+  );
 });

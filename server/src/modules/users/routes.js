@@ -17,8 +17,8 @@ export default function registerUserRoutes(app) {
         throw createError('NOT_FOUND', {label: userRepository.label});
       }
     },
-    create: createUser,
-    update: updateUser,
-    remove: deleteUser,
+    createRecord: createUser,
+    updateRecord: updateUser,
+    deleteRecord: deleteUser,
   });
 }

@@ -13,9 +13,9 @@ export default function registerWarehouseRoutes(app) {
     readPermission: 'manage',
     writePermission: 'manage',
     inputSchema: warehouseInputSchema,
-    create: createWarehouse,
-    update: updateWarehouse,
-    remove: deleteWarehouse,
+    createRecord: createWarehouse,
+    updateRecord: updateWarehouse,
+    deleteRecord: deleteWarehouse,
   });
 
   app.get('/time-zones', {

@@ -2,7 +2,10 @@ import {chunk} from 'es-toolkit';
 import {insertRows} from '../../database/bulk.js';
 import {runInTransaction} from '../../database/connection.js';
 import {lockCounter, setCounter} from '../../database/counters.js';
-import {sequenceChanges} from '../../records/changeFeed.js';
+import {
+  getLastSequenceNumber,
+  sequenceChanges,
+} from '../../records/changeFeed.js';
 import {buildPublicEvents} from './events.js';
 import {buildDeliveryRow, webhookRepository} from './repository.js';
 
@@ -39,10 +42,8 @@ function listFeedEvents({events, warehouseId, createdAt}) {
 /** Returns true when the feed may have more rows. */
 async function fanOutBatch(trx) {
   const position = await lockCounter(trx, POSITION_COUNTER);
-  const {lastNumber} = await trx('change_feed')
-    .max({lastNumber: 'sequenceNumber'})
-    .first();
-  if ((lastNumber ?? 0) <= position) {
+  const lastNumber = await getLastSequenceNumber(trx);
+  if (lastNumber <= position) {
     return false;
   }
   // The shared lock keeps a webhook from being deleted before its deliveries are inserted.

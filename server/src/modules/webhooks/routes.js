@@ -47,16 +47,16 @@ export default function registerWebhookRoutes(app) {
     writePermission: permission,
     inputSchema: webhookInputSchema,
     recordSchema: webhookSchema,
-    present: (connection, user, webhooks) =>
+    presentRecords: (connection, user, webhooks) =>
       addDeliveryCounts(connection, webhooks),
-    create: createWebhook,
-    update: (trx, user, webhook, changes) =>
+    createRecord: createWebhook,
+    updateRecord: (trx, user, webhook, changes) =>
       updateRecord(trx, user, webhookRepository, webhook, changes),
-    remove: (trx, user, webhook) =>
+    deleteRecord: (trx, user, webhook) =>
       deleteRecord(trx, user, webhookRepository, webhook),
   });
 
-  function addRoute(method, suffix, {resultSchema, ...schema}, handle) {
+  function addRoute(method, suffix, {resultSchema, ...schema}, handleRequest) {
     app.route({
       method,
       url: `/webhooks/:id${suffix}`,
@@ -67,7 +67,7 @@ export default function registerWebhookRoutes(app) {
         ...schema,
       },
       handler: async request =>
-        handle(await getEndpoint(db, request.params.id), request),
+        handleRequest(await getEndpoint(db, request.params.id), request),
     });
   }
 

@@ -168,7 +168,7 @@ test('a redirect is a failure, and 410 turns the webhook off', async context => 
 test('an endpoint that does not answer delays no other', async context => {
   const slowReceiver = await subscribeReceiver(context);
   const receiver = await subscribeReceiver(context);
-  slowReceiver.respond = () => {};
+  slowReceiver.sendResponse = () => {};
   await createOrder();
   const firstRun = runDeliveryJob();
   await Promise.all([
@@ -199,13 +199,13 @@ test('an attempt connects to the checked address, ignores the response body and 
         ...options,
       },
     );
-  receiver.respond = response => response.write('This body never ends');
+  receiver.sendResponse = response => response.write('This body never ends');
   assert.deepEqual(await sendAttempt({allowedAddresses: []}), {
     failureReason: 'addressRefused',
   });
   assert.equal(receiver.requests.length, 0);
   assert.deepEqual(await sendAttempt(), {responseStatus: 200});
-  receiver.respond = () => {};
+  receiver.sendResponse = () => {};
   assert.deepEqual(await sendAttempt({timeoutMs: 100}), {
     failureReason: 'timeout',
   });

@@ -41,4 +41,5 @@ export const workOrderRepository = new Repository({
     },
   },
   searchColumns: ['number', 'sku', 'itemName'],
+  listPlannedLines: order => [order],
 });

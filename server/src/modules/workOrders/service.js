@@ -1,4 +1,5 @@
 import {assertStatus} from '@aisleworks/domain/errors.js';
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {assertOrderQuantity} from '@aisleworks/domain/masterData/orderQuantity.js';
 import {createProductionError} from '@aisleworks/domain/production/errors.js';
 import {
@@ -134,10 +135,9 @@ export async function presentWorkOrders(db, user, orders) {
       : order.components;
     return {
       ...order,
-      components: components.map(component => ({
-        ...component,
-        qtyRemaining: getQtyToIssue(component),
-      })),
+      components: components.map(component =>
+        extendRecord(component, {qtyRemaining: getQtyToIssue(component)}),
+      ),
     };
   });
 }

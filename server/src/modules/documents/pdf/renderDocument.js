@@ -1,8 +1,14 @@
 import {once} from 'node:events';
 import {Worker} from 'node:worker_threads';
+import {defineErrors} from '@aisleworks/domain/errors.js';
 import {Mutex} from 'es-toolkit';
 
 const IDLE_TIMEOUT_MS = 5 * 60_000;
+const RENDER_TIMEOUT_MS = 60_000;
+
+const createRenderError = defineErrors({
+  PDF_TIMEOUT: [503, 'The PDF took too long to create. Try again.'],
+});
 
 const mutex = new Mutex();
 let worker = null;
@@ -15,7 +21,8 @@ function stopWorker() {
 
 /**
  * Resolves with the PDF of `document` as a Buffer. Layout is synchronous and takes seconds for
- * thousands of rows, so it runs in a worker thread that starts on first use.
+ * thousands of rows, so it runs in a worker thread that starts on first use. After `timeoutMs`,
+ * not counting the wait for earlier documents, the worker is terminated.
  *
  * A document is plain data, and every value in it is printed as text:
  * - `company`, `title`, `number`, and `barcode`, by default the number.
@@ -25,20 +32,24 @@ function stopWorker() {
  *   points share the rest. A cell is a string, or `[text, ...captions]`.
  * - `note`; `signatures`: the labels of lines to sign on.
  */
-export async function renderDocument(document) {
+export async function renderDocument(
+  document,
+  {timeoutMs = RENDER_TIMEOUT_MS} = {},
+) {
   await mutex.acquire();
   clearTimeout(idleTimer);
+  const signal = AbortSignal.timeout(timeoutMs);
   try {
     worker ??= new Worker(new URL('./worker.js', import.meta.url));
     worker.ref();
     worker.postMessage(document);
-    const [bytes] = await once(worker, 'message');
+    const [bytes] = await once(worker, 'message', {signal});
     worker.unref();
     idleTimer = setTimeout(stopWorker, IDLE_TIMEOUT_MS).unref();
     return Buffer.from(bytes);
   } catch (error) {
     stopWorker();
-    throw error;
+    throw signal.aborted ? createRenderError('PDF_TIMEOUT') : error;
   } finally {
     mutex.release();
   }

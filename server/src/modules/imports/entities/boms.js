@@ -101,7 +101,7 @@ export async function planBoms(rows, context) {
   const sortedBoms = await sortBoms(context, changedBoms);
   return {
     counts,
-    async write(trx, onProgress) {
+    async writeRecords(trx, onProgress) {
       for await (const batch of generateBatches([sortedBoms], onProgress)) {
         await createReleasedBoms(
           trx,

@@ -13,7 +13,7 @@ import {planStock} from './stock.js';
 import {planTrackingNumbers} from './trackingNumbers.js';
 
 /**
- * `(rows, {db, pool, user, format, report, nameCache, onProgress}) => {counts, write(trx, onProgress)}` for each
+ * `(rows, {db, pool, user, format, report, nameCache, onProgress}) => {counts, writeRecords(trx, onProgress)}` for each
  * entity. `db` is the import's transaction, or `pool` in a dry run.
  */
 export const ENTITY_PLANNERS = {

@@ -16,6 +16,7 @@ import {
   mergeDocumentRow,
   planWithNewCustomers,
   removeSkippedRows,
+  skipDeletedItems,
 } from '../documents.js';
 import {createNameMatcher} from '../namedRecords.js';
 import {loadPartnerResolver} from '../partnerReferences.js';
@@ -45,12 +46,17 @@ function getGroupKey(row) {
 }
 
 function planOpportunity(
-  group,
+  rows,
   {user, report},
   {findOpportunity, resolveCustomer, resolveItem},
 ) {
-  const row = mergeDocumentRow(report, group, LINE_COLUMNS);
-  const before = findOpportunity(row);
+  const mergedRow = mergeDocumentRow(report, rows, LINE_COLUMNS);
+  const before = findOpportunity(mergedRow);
+  const group = skipDeletedItems(report, rows, resolveItem, before?.lines);
+  if (group.length === 0) {
+    return null;
+  }
+  const row = {...mergedRow, rowNumber: group[0].rowNumber};
   const customer = resolveCustomer(row, before);
   const header = report.parseInput(row, headerSchema, {
     ...row,

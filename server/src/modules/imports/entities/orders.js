@@ -1,6 +1,7 @@
 import {foldCase} from '@aisleworks/domain/codes.js';
 import {MESSAGES} from '@aisleworks/domain/exchange/messages.js';
 import {decimalField} from '@aisleworks/domain/fields.js';
+import {indexRecords} from '@aisleworks/domain/indexRecords.js';
 import {
   assertTotalCostInRange,
   PURCHASE_ORDER_ACTIONS,
@@ -30,13 +31,14 @@ import {
   getSalesLineDefaults,
   SALES_ORDER_DEFAULTS,
 } from '../../salesOrders/service.js';
-import {groupRows, indexRecords, listValues} from '../batches.js';
+import {groupRows, listValues} from '../batches.js';
 import {hasChanges, mergeAddress, pickChanges} from '../changes.js';
 import {
   buildLines,
   mergeDocumentRow,
   planWithNewCustomers,
   removeSkippedRows,
+  skipDeletedItems,
 } from '../documents.js';
 import {loadPartnerResolver} from '../partnerReferences.js';
 import {planRecords} from '../planRecords.js';
@@ -111,8 +113,13 @@ const SALES_ORDERS = {
 const getNumberKey = ({number}) => foldCase(number ?? '');
 
 function planOrder(orderRows, before, {user, report}, definition) {
-  const {partnerRepository, resolvePartner} = definition;
-  const group = removeSkippedRows(report, orderRows, definition.resolveItem);
+  const {partnerRepository, resolveItem, resolvePartner} = definition;
+  const group = skipDeletedItems(
+    report,
+    removeSkippedRows(report, orderRows, resolveItem),
+    resolveItem,
+    before?.lines,
+  );
   if (group.length === 0) {
     return null;
   }

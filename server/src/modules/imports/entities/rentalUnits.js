@@ -145,7 +145,7 @@ export async function planRentalUnits(rows, context) {
       updatedCount,
       unchangedCount: rows.length - changedEntries.length,
     },
-    async write(trx, onProgress) {
+    async writeRecords(trx, onProgress) {
       for await (const batch of generateBatches([changedEntries], onProgress)) {
         await writeEntries(trx, user, batch);
       }

@@ -216,7 +216,7 @@ export async function planStock(rows, context) {
       updatedCount,
       unchangedCount: rows.length - targets.length,
     },
-    async write(trx, onProgress) {
+    async writeRecords(trx, onProgress) {
       for await (const batch of generateBatches([targets], onProgress)) {
         await writeTargets(trx, context.user, batch);
       }

@@ -11,6 +11,7 @@ import {
   createImportError,
   MESSAGES,
 } from '@aisleworks/domain/exchange/messages.js';
+import {formatCode} from '@aisleworks/domain/exchange/numberFormats.js';
 import {MAX_IMPORT_ROW_COUNT} from '@aisleworks/domain/limits.js';
 import {maxBy} from 'es-toolkit';
 import {unescapeFormula} from '../../../csv/formulaEscaping.js';
@@ -19,20 +20,31 @@ import PackedList from '../PackedList.js';
 const MAX_COLUMN_COUNT = 500;
 const MAX_SHEET_ROW_COUNT = 1_048_576;
 const MAX_DISPLAY_LENGTH = 100;
+const CODE_FENCE = /^(`{3,}|~{3,})\w*$/;
 
 function cleanCell(cell) {
-  return typeof cell === 'number' || cell instanceof Date
+  return typeof cell === 'number' || cell instanceof Date || cell?.format
     ? cell
     : unescapeFormula(String(cell ?? '').trim());
 }
 
 function formatCell(cell) {
+  if (cell?.format) {
+    return formatCell(formatCode(cell) ?? cell.number);
+  }
   const text =
     cell instanceof Date ? cell.toJSON()?.slice(0, 10) : cleanCell(cell);
   return String(text).slice(0, MAX_DISPLAY_LENGTH);
 }
 
 const isFilled = cell => cleanCell(cell) !== '';
+
+/** A table that was copied from a chat or a Markdown page is enclosed in code fences. */
+function isFenceRow(cells) {
+  return (
+    CODE_FENCE.test(cleanCell(cells[0])) && cells.findLastIndex(isFilled) === 0
+  );
+}
 
 /**
  * Finds a sheet's header and converts the rows below it to `rows`: `{rowNumber, [column]: value}`.
@@ -57,7 +69,7 @@ export default class TableReader {
   }
 
   addRows(cellRows) {
-    for (const cells of cellRows) {
+    for (const cells of cellRows.map(row => (isFenceRow(row) ? [] : row))) {
       if (this.layout) {
         this.addDataRow(cells);
       } else if (this.leadingRows.push(cells) === HEADER_SEARCH_ROW_COUNT) {

@@ -10,8 +10,8 @@ const PARSER_TIMEOUT_MS = 60_000;
 
 /**
  * Passes `{sheet, sheets}` to `onWorkbook`, then all rows of that sheet to `onRows` in batches. The
- * sheet is `sheetName`, or else the best match for `entity`. The parser is synchronous and allocates
- * every cell up to the last used one, so it runs in a process with a bounded heap.
+ * sheet is `sheetName`, or else the best visible match for `entity`. The parser is synchronous and
+ * allocates every cell up to the last used one, so it runs in a process with a bounded heap.
  */
 export function readXlsx(content, {entity, sheetName, onWorkbook, onRows}) {
   const parser = fork(PARSER_URL, {

@@ -1,9 +1,8 @@
 import {selectSheet} from '@aisleworks/domain/exchange/columnMapping.js';
 import {MESSAGES} from '@aisleworks/domain/exchange/messages.js';
 import {MAX_IMPORT_BYTES} from '@aisleworks/domain/limits.js';
-import {zipSync} from 'fflate';
-import readWorkbook from 'read-excel-file/node';
 import {Parse as ZipParser} from 'unzipper-esm';
+import {readSheets} from './readSheets.js';
 
 // The child process of readXlsx.js. The first message carries the workbook and is answered with its
 // sheets, every later one with the next rows. It exits when the workbook is too large.
@@ -38,38 +37,32 @@ function inflateEntries(content) {
   });
 }
 
-/**
- * Returns the workbook with its error cells retyped as text. The reader returns an error such as
- * #N/A as an empty cell, which would silently clear a stored value.
- */
-function retypeErrorCells(chunksByPath) {
-  const entries = [...chunksByPath].map(([path, chunks]) => {
-    const text = Buffer.concat(chunks)
-      .toString('latin1')
-      .replace(/(<(?:\w+:)?c\s[^<>]*\bt=)(["'])e\2/g, '$1"str"');
-    return [path, Buffer.from(text, 'latin1')];
-  });
-  return Buffer.from(zipSync(Object.fromEntries(entries), {level: 0}).buffer);
-}
-
 let rows;
 
 async function openSheet({content, entity, sheetName}) {
-  const workbook = retypeErrorCells(await inflateEntries(content));
-  // A chart sheet has no data.
-  const sheets = (await readWorkbook(workbook))
-    .filter(({data}) => data?.length > 0)
-    .map(({sheet, data}) => ({name: sheet, rows: data}));
+  const sheets = await readSheets(await inflateEntries(content));
+  const visibleSheets = sheets.filter(({isHidden}) => !isHidden);
   const sheet = sheetName
     ? sheets.find(({name}) => name === sheetName)
-    : selectSheet(entity, sheets);
+    : selectSheet(entity, visibleSheets);
+  if (!sheet && sheetName) {
+    return {error: MESSAGES.missingSheet(sheetName)};
+  }
   if (!sheet) {
     return {
-      error: sheetName ? MESSAGES.missingSheet(sheetName) : MESSAGES.emptyFile,
+      error: sheets.length > 0 ? MESSAGES.hiddenSheets : MESSAGES.emptyFile,
     };
   }
   rows = sheet.rows;
-  return {workbook: {sheet: sheet.name, sheets: sheets.map(({name}) => name)}};
+  return {
+    workbook: {
+      sheet: sheet.name,
+      sheets: sheets.map(({name}) => name),
+      hiddenSheets: sheets
+        .filter(({isHidden}) => isHidden)
+        .map(({name}) => name),
+    },
+  };
 }
 
 process.on('message', async message => {

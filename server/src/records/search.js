@@ -1,0 +1,86 @@
+import {groupBy, maxBy, partition, uniq} from 'es-toolkit';
+import {foldSearchText, SEARCH_KEYS} from './searchKey.js';
+
+/** With more matches in a referenced table, a list is read in its own order until the page is full. */
+const MAX_LISTED_ID_COUNT = 1000;
+
+export function listSearchWords(search) {
+  return uniq(search?.match(/\S+/g) ?? []);
+}
+
+/** Restricts `query` to rows in which every word of `search` occurs in one of the SQL `expressions`. */
+export function applySearch(query, expressions, search) {
+  for (const word of listSearchWords(search)) {
+    const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+    query.where(group =>
+      expressions.forEach(sql => group.orWhereRaw(`${sql} LIKE ?`, [pattern])),
+    );
+  }
+}
+
+/** `applySearch` for `columns` of `table`. It tests the table's search key first, if that covers them. */
+export function applyTableSearch(query, table, columns, search) {
+  const searchKey = SEARCH_KEYS[table];
+  if (searchKey && columns.every(name => searchKey.columns.includes(name))) {
+    for (const word of listSearchWords(search)) {
+      query.whereRaw(searchKey.matchSql, [Buffer.from(foldSearchText(word))]);
+    }
+  }
+  applySearch(
+    query,
+    columns.map(column => `${table}.${column}`),
+    search,
+  );
+}
+
+/** Returns the ids that `idQuery` selects, or null when there are too many. */
+async function listFewIds(idQuery) {
+  const rows = await idQuery.clone().limit(MAX_LISTED_ID_COUNT + 1);
+  return rows.length > MAX_LISTED_ID_COUNT ? null : rows.map(row => row.id);
+}
+
+/** Returns a query modifier that applies `search` to a repository's `searchColumns`, which may name lookups. */
+export async function buildRecordSearch(
+  db,
+  {table, lookups, searchColumns},
+  search,
+) {
+  const [lookupNames, ownColumns] = partition(
+    searchColumns,
+    name => name in lookups,
+  );
+  const lookupGroups = Object.values(
+    groupBy(
+      lookupNames.map(name => lookups[name]),
+      ([foreignKey]) => foreignKey,
+    ),
+  );
+  const words = listSearchWords(search);
+  const longestWord = maxBy(words, word => word.length);
+
+  // Listing the ids saves a lookup per row, but scans the referenced table, so one word does it.
+  async function buildReferenceMatch(group, word) {
+    const [[foreignKey, foreignTable]] = group;
+    const columns = group.map(([, , column]) => column);
+    const idQuery = db(foreignTable)
+      .select('id')
+      .modify(applyTableSearch, foreignTable, columns, word);
+    return [
+      foreignKey,
+      (word === longestWord && (await listFewIds(idQuery))) || idQuery,
+    ];
+  }
+
+  async function buildWordCondition(word) {
+    const matches = await Promise.all(
+      lookupGroups.map(group => buildReferenceMatch(group, word)),
+    );
+    return query => {
+      query.where(own => applyTableSearch(own, table, ownColumns, word));
+      matches.forEach(match => query.orWhereIn(...match));
+    };
+  }
+
+  const conditions = await Promise.all(words.map(buildWordCondition));
+  return query => conditions.forEach(condition => query.where(condition));
+}
