@@ -127,3 +127,25 @@ test('when two offline devices each receive 10 of 10, the second needs a manager
   await managerApp.waitForText('No discarded actions to review');
   assert.equal(await fixtures.getOnHand(order.item), 10);
 });
+
+test('a discarded adjustment shows its direction and reason, and which bin is deleted', async () => {
+  const item = await fixtures.createItem();
+  const bin = await fixtures.createBin();
+  await manager.post('/discarded-stock-txns', {
+    id: crypto.randomUUID(),
+    type: 'adjust',
+    reason: 'Dropped from the forklift',
+    lines: [
+      {itemId: item.id, fromBinId: bin.id, qty: 2},
+      {itemId: item.id, toBinId: crypto.randomUUID(), qty: 1},
+    ],
+  });
+
+  const app = await openApp('manager');
+  await app.openTile('Manage, 1');
+  await app.pressCard('Discarded actions');
+
+  await app.waitForText(`Removed from ${bin.code} · Added to (deleted bin)`);
+  await app.waitForText('Dropped from the forklift');
+  await app.captureScreenshots('discarded-adjustment');
+});

@@ -140,3 +140,47 @@ test('a count that finds a serial recorded in another bin moves it on request', 
     [`${countedBin.code}/SN-7`]: 1,
   });
 });
+
+test('a reopened removal stays on the sync screen until it is discarded, and keeps its reason', async () => {
+  const reason = 'Forklift damage, report 4471';
+  const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
+  await fixtures.addStock(item, bin, 2);
+  const app = await openApp('operator');
+  await app.setOffline(true);
+  await manager.postTransaction({
+    type: 'adjust',
+    reason: 'Lost',
+    itemId: item.id,
+    fromBinId: bin.id,
+    qty: 1,
+  });
+  await app.openTile('Count/Move');
+  await app.pressCard('Remove stock');
+  await app.findButton('Choose a bin').waitFor();
+  await app.scanCodes(bin.code, item.barcode, item.barcode);
+  await app.pressButton('Confirm');
+  await app.fillField('Reason', reason);
+  await app.pressButton('Remove stock');
+  await app.waitForText('Stock removed');
+  await app.setOffline(false);
+  await app.openTile('1 to send · 1 rejected');
+
+  await app.pressButton('Edit scans');
+  await app.waitForText('Something changed since you scanned');
+  await app.openTile('0 to send · 1 to confirm');
+  await app.waitForText(item.sku);
+  await app.captureScreenshots('queue-reopened');
+  await app.pressButton('Continue');
+  await app.pressButton('Confirm');
+
+  assert.equal(
+    await app.page.getByRole('textbox', {name: 'Reason'}).inputValue(),
+    reason,
+  );
+  await app.pressButton('Cancel');
+  await app.pressButton('Back');
+  await app.pressButton('Discard');
+  await app.waitForText('Discard this action?');
+  await app.pressButton('Discard');
+  await app.waitForText('Everything has been sent');
+});

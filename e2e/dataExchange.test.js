@@ -50,19 +50,22 @@ test('a manager chooses the sheet and columns of a workbook, previews it and imp
   await app.waitForText('The file is not UTF-8 text');
   await app.captureScreenshots('import-file');
 
-  const workbook = buildWorkbook({
-    Discontinued: [
-      ['SKU', 'Name'],
-      ['HINGE-20', 'Brass hinge 20 mm'],
-    ],
-    Current: [
-      ['Artikel', 'Bezeichnung', 'Price', 'Colour'],
-      ['HINGE-40', 'Brass hinge 40 mm', 2.35, 'Gold'],
-      ['HINGE-60', 'Brass hinge 60 mm', 3.1, 'Gold'],
-    ],
-  });
+  const workbook = buildWorkbook(
+    {
+      Discontinued: [
+        ['SKU', 'Name'],
+        ['HINGE-20', 'Brass hinge 20 mm'],
+      ],
+      Current: [
+        ['Artikel', 'Bezeichnung', 'Price', 'Colour'],
+        ['HINGE-40', 'Brass hinge 40 mm', 2.35, 'Gold'],
+        ['HINGE-60', 'Brass hinge 60 mm', 3.1, 'Gold'],
+      ],
+    },
+    {statesBySheet: {Current: 'hidden'}},
+  );
   await chooseFile(app, 'Choose file', 'Parts list.xlsx', workbook);
-  await app.chooseOption('Sheet', 'Current');
+  await app.chooseOption('Sheet', 'Current (hidden)');
   await app.waitForText('Sheet “Current”');
   await app.chooseOption('SKU (required)', 'Artikel');
   await app.chooseOption('Name', 'Bezeichnung');

@@ -38,10 +38,6 @@ test('a refused save scrolls the first invalid field into view', async () => {
 test('the browser asks before it reloads a form with unsaved input', async () => {
   const app = await openQuoteForm();
   await app.fillField('Discount (%)', 10);
-  const dialogPromise = app.page.waitForEvent('dialog');
-  await app.page.evaluate('void setTimeout(() => location.reload())');
-  const dialog = await dialogPromise;
-  assert.equal(dialog.type(), 'beforeunload');
-  await dialog.dismiss();
+  assert.equal(await app.cancelReload(), 'beforeunload');
   await app.waitForQuantity('Total', '$1,350.00');
 });

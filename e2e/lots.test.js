@@ -46,6 +46,7 @@ test('a lot held after packing cannot ship, and the operator replaces it with an
   await app.scanCodes('QUARANTINE', 'L1', 'L1');
   await app.captureScreenshots('lots-unpick');
   await app.pressButton('Confirm');
+  await app.waitForText('Stock put back');
   await app.pressButton('Pick it');
   await app.waitForText('Lot L3');
   await app.scanCodes(bin.barcode, 'L3', 'L3');

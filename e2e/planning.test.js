@@ -93,3 +93,15 @@ test('reorder point 20 with 5 on hand shows a shortfall of 15, read only while o
   await app.pressCard('On draft purchase orders');
   await app.waitForText(supplier.name);
 });
+
+test('the open shortfall list picks up an order from another device', async () => {
+  const item = await fixtures.createItem({name: 'Lip seal'});
+  const app = await openApp('manager');
+  const firstResponse = app.page.waitForResponse('**/api/planning?*');
+  await app.openTile('Planning');
+  await firstResponse;
+
+  await fixtures.createSalesOrder([{itemId: item.id, qtyOrdered: 9}]);
+
+  await app.waitForText('Lip seal');
+});

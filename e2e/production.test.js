@@ -4,7 +4,8 @@ import {createProductionFixtures} from '../dev/productionFixtures.js';
 import {startSuite} from './support/startSuite.js';
 
 const {openApp, manager, fixtures} = await startSuite();
-const {releaseBom, releaseWorkOrder} = createProductionFixtures(manager);
+const {draftBom, releaseBom, releaseWorkOrder} =
+  createProductionFixtures(manager);
 
 test('components are issued and returned, and serials reported, while offline', async () => {
   const casing = await fixtures.createItem({
@@ -183,4 +184,115 @@ test('the order number still opens the order after output with the suggested lot
   assert.deepEqual(await fixtures.getBalances(sealant), {
     [`RECEIVING/${order.number}-A`]: 2,
   });
+});
+
+/** Opens Report output for an order of `tracking` items whose issued resin lot is then held. */
+async function openOutputWithHeldComponent(tracking) {
+  const resin = await fixtures.createItem({tracking: 'lot'});
+  const product = await fixtures.createItem({tracking});
+  const bin = await fixtures.createBin();
+  const lot = {itemId: resin.id, lotOrSerial: 'R-77'};
+  await fixtures.addStock(resin, bin, 3, lot);
+  await releaseBom(product, [[resin, 1]]);
+  const order = await releaseWorkOrder(product, 3);
+  await manager.postTransaction({
+    type: 'issue',
+    refId: order.id,
+    ...lot,
+    fromBinId: bin.id,
+    qty: 3,
+  });
+  await manager.post('/lots/hold', {...lot, reason: 'Supplier recall'});
+  const app = await openApp('production');
+  await app.scanCodes(order.number);
+  await app.pressButton('Report output');
+  await app.waitForText(`${resin.sku} · Lot R-77 is on hold: Supplier recall`);
+  return {app, product};
+}
+
+test('the operator is told before reporting that tracked output of a held component is held', async () => {
+  const {app} = await openOutputWithHeldComponent('serial');
+  await app.scanCodes('HELD-1');
+  await app.waitForText('This output will be put on hold');
+  await app.captureScreenshots('output-held');
+
+  await app.pressButton('Report · 1 unit');
+  await app.pressButton('Report and hold');
+
+  await app.waitForText(/^Output of .* reported/);
+  await app.waitForUnsentCount(0);
+  const {data: heldLots} = await manager.get('/lots?filter=held');
+  assert.ok(heldLots.some(lot => lot.lotOrSerial === 'HELD-1'));
+});
+
+test('untracked output of a held component is redirected to quarantine with its scans', async () => {
+  const {app, product} = await openOutputWithHeldComponent('none');
+  await app.scanCodes(product.barcode);
+  await app.captureScreenshots('output-held-untracked');
+  await app.pressButton('Complete order');
+  await app.waitForText('Only 1 of 3 made');
+  await app.pressButton('Complete order');
+  await app.findButton('Report anyway').waitFor();
+  await app.pressButton('Cancel');
+
+  await app.pressButton('Send to quarantine');
+  await app.waitForText('This output goes to QUARANTINE');
+  await app.scanCodes(product.barcode);
+  await app.pressButton('Report · 2 units');
+
+  await app.waitForText(/^Output of .* reported/);
+  await app.waitForUnsentCount(0);
+  assert.deepEqual(await fixtures.getBalances(product), {QUARANTINE: 2});
+});
+
+test('the form of a draft revision that was released meanwhile is locked and keeps its input', async () => {
+  const [product, component] = [
+    await fixtures.createItem(),
+    await fixtures.createItem(),
+  ];
+  const bom = await draftBom(product, [[component, 2]]);
+  const app = await openApp('manager');
+  await app.scanCodes(product.barcode);
+  await app.pressButton('Bill of materials');
+  await app.pressButton('Edit draft');
+  await app.fillField('Quantity per unit', 3);
+  await manager.post(`/bom-revisions/${bom.id}/release`);
+
+  await app.pressButton('Save');
+
+  await app.waitForText('This draft can no longer be edited');
+  assert.equal(await app.findButton('Save').isDisabled(), true);
+  assert.equal(
+    await app.page
+      .getByRole('textbox', {name: 'Quantity per unit'})
+      .inputValue(),
+    '3',
+  );
+});
+
+test('a rejected output of a completed order cannot be reopened', async () => {
+  const product = await fixtures.createItem();
+  await releaseBom(product, [[await fixtures.createItem(), 1]]);
+  const order = await releaseWorkOrder(product, 3);
+  const app = await openApp('production');
+  await app.setOffline(true);
+  await manager.postTransaction({
+    type: 'output',
+    refId: order.id,
+    itemId: product.id,
+    qty: 1,
+    completesStage: true,
+  });
+  await app.scanCodes(order.number);
+  await app.pressButton('Report output');
+  await app.waitForText(`Scan ${product.sku} or a bin`);
+  await app.scanCodes(product.barcode);
+  await app.pressButton('Report · 1 unit');
+  await app.waitForText(/^Output of .* reported/);
+  await app.setOffline(false);
+
+  await app.openTile('1 to send · 1 rejected');
+
+  await app.waitForText(`${order.number} is completed`);
+  await app.findButton('Edit scans').waitFor({state: 'hidden'});
 });

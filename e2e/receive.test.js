@@ -1,25 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {setTimeout as delay} from 'node:timers/promises';
+import {createReceiptOpener} from './support/createReceiptOpener.js';
+import {isUnloadAllowed} from './support/isUnloadAllowed.js';
 import {startSuite} from './support/startSuite.js';
 
-const {openApp, manager, fixtures} = await startSuite();
-
-async function openReceipt(role, itemFields, qtyOrdered) {
-  const item = await fixtures.createItem(itemFields);
-  const order = await fixtures.createPurchaseOrder([
-    {itemId: item.id, qtyOrdered},
-  ]);
-  const app = await openApp(role);
-  await app.openTile('Receive');
-  await app.scanCodes(order.number);
-  await app.waitForText('Scan an item');
-  return {
-    app,
-    item,
-    readOrder: () => manager.get(`/purchase-orders/${order.id}`),
-  };
-}
+const suite = await startSuite();
+const {openApp, manager, fixtures} = suite;
+const openReceipt = createReceiptOpener(suite);
 
 test('a manually created item is found by its barcode with nothing on hand', async () => {
   const app = await openApp();
@@ -117,6 +105,7 @@ test('both barcodes of an item count on one line, also after a dialog, an undo a
   await app.waitForText('Unconfirmed');
   await app.captureScreenshots('receive-list');
 
+  await app.page.waitForFunction(isUnloadAllowed);
   await app.restartApp();
   await app.scanCodes((await readOrder()).number);
   await app.pressButton('Confirm receipt · 3 units');
@@ -165,7 +154,7 @@ test('fifty serials 50 ms apart are all recorded while the server does not answe
   await app.page.context().route('**/api/**', () => {});
   await app.scanCodes(item.barcode);
   for (let index = 1; index <= 50; index += 1) {
-    await Promise.all([app.scanCodes(`B${index}`), delay(50)]);
+    await Promise.all([app.typeCodes(`B${index}`), delay(50)]);
   }
   await app.waitForQuantity('This receipt', 50);
 });

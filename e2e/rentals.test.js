@@ -124,9 +124,9 @@ test('several units are checked out and in offline, each with its own condition,
   );
 });
 
-test('a check-out that the server rejects says so, and lists its customer and units', async () => {
+test('a check-out that the server rejects lists its units, and is corrected without scanning them again', async () => {
   const takenUnit = await createUnit('MIX-1');
-  await createUnit('MIX-2');
+  const availableUnit = await createUnit('MIX-2');
   const otherCustomer = await fixtures.createCustomer({name: 'Brandt Well'});
   const app = await openApp('rental');
   await app.setOffline(true);
@@ -147,6 +147,21 @@ test('a check-out that the server rejects says so, and lists its customer and un
   await app.waitForText(`${customer.name} · `);
   await app.waitForText('Serial MIX-2');
   await app.captureScreenshots('rentals-rejected-queue');
+
+  await app.pressButton('Edit scans');
+  await app.waitForText('Something changed since you scanned');
+  await app.captureScreenshots('rentals-reopened');
+  await app.page.getByRole('button', {name: 'Remove'}).last().click();
+  await app.pressButton('Check out · 1 unit');
+  await app.findButton(`Customer: ${customer.name}`).waitFor();
+  await app.pressButton('Check out');
+  await app.waitForUnsentCount(0);
+  assert.deepEqual(
+    (await Promise.all([takenUnit, availableUnit].map(getUnit))).map(
+      unit => unit.customerId,
+    ),
+    [otherCustomer.id, customer.id],
+  );
 });
 
 test('an enrolment is refused with its reason when the serial changed while the dialog was open', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {dropNextResponse} from './support/dropNextResponse.js';
 import {startSuite} from './support/startSuite.js';
 
 const {openApp, manager, fixtures} = await startSuite();
@@ -55,4 +56,41 @@ test('a directly entered order is editable until picking starts, then shows its 
   await app.pressButton('Cancel order');
   await app.waitForText(`${number} cancelled`);
   assert.equal((await readOrder()).status, 'cancelled');
+});
+
+async function openNewOrder() {
+  const item = await fixtures.createItem({unitPrice: 5});
+  const order = await fixtures.createSalesOrder([
+    {itemId: item.id, qtyOrdered: 1},
+  ]);
+  const app = await openApp('sales');
+  await app.scanCodes(order.number);
+  return {app, order};
+}
+
+test('the retry of a cancellation whose response was lost reports success', async () => {
+  const {app, order} = await openNewOrder();
+  await dropNextResponse(app.page, 'POST', '**/cancel');
+  await app.pressButton('Cancel order');
+  await app.waitForText(`Cancel ${order.number}?`);
+  await app.pressButton('Cancel order');
+
+  await app.pressButton('Retry');
+
+  await app.waitForText(`${order.number} cancelled`);
+  await app.waitForText(/^Cancelled$/);
+});
+
+test('an edit of an order whose picking has started meanwhile is not offered for saving', async () => {
+  const {app, order} = await openNewOrder();
+  await app.pressButton('Edit');
+  await app.fillField('Note', 'Leave at gate 4');
+  await manager.postTransaction({type: 'pick', refId: order.id});
+
+  await app.pressButton('Save');
+
+  await app.waitForText(`${order.number} can no longer be edited`);
+  await app.captureScreenshots('sales-order-locked');
+  assert.equal(await app.findButton('Save my changes').count(), 0);
+  assert.equal(await app.findButton('Save').isDisabled(), true);
 });

@@ -31,7 +31,7 @@ test('every registered screen has route params in prepareScreens', async () => {
   const {page} = await suite.openApp();
   assert.deepEqual(
     Object.keys(paramsByScreen).sort(),
-    (await listRegisteredScreens(page)).sort(),
+    (await listRegisteredScreens(page)).map(({name}) => name).sort(),
   );
 });
 
@@ -58,6 +58,46 @@ test('no screen overflows at 320 px or has a serious accessibility violation', a
     await inspectScreen(name);
   }
   assert.deepEqual(defects, []);
+});
+
+test('a URL without its params opens a working screen', async () => {
+  const app = await suite.openApp('manager', SMALL_PHONE);
+  const failedNames = [];
+  for (const name of Object.keys(paramsByScreen)) {
+    await openScreen(app.page, name, {});
+    if (await app.findButton(/^(Retry|Go back)$/).isVisible()) {
+      failedNames.push(name);
+    }
+  }
+  assert.deepEqual(failedNames, []);
+
+  await app.page.goto(`${suite.url}/QuoteRevision?revision=1`);
+  await app.findButton('New quote').waitFor();
+  await app.page.waitForURL('**/Quotes');
+  await app.page.goto(`${suite.url}/RecordHistory`);
+  await app.findButton('Account').waitFor();
+});
+
+test('the URL of a missing record offers a way back instead of a retry', async () => {
+  const app = await suite.openApp('manager');
+  for (const path of [
+    'SalesOrder?id=x',
+    `WorkOrder?id=${crypto.randomUUID()}`,
+  ]) {
+    await app.page.goto(`${suite.url}/${path}`);
+    await app.waitForText('Nothing was found here');
+    await app.captureScreenshots('missing-record');
+    await app.pressButton('Go back');
+    await app.findButton('Account').waitFor();
+  }
+});
+
+test('the URL of a count or move in a deleted bin asks for a bin', async () => {
+  const app = await suite.openApp('operator');
+  for (const name of ['Count', 'Move']) {
+    await app.page.goto(`${suite.url}/${name}?binId=${crypto.randomUUID()}`);
+    await app.findButton('Choose a bin').waitFor();
+  }
 });
 
 test('a dialog takes the keyboard focus, keeps it, and returns it after Escape', async () => {

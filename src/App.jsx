@@ -32,9 +32,17 @@ function ServicesLoader({platform}) {
   }, [platform, attemptCount]);
 
   useEffect(() => {
-    services?.syncEngine.start();
-    return services?.syncEngine.stop;
+    services?.syncEngine.startSyncLoop();
+    return services?.syncEngine.stopSyncLoop;
   }, [services]);
+
+  // A scan is answered before its draft is stored.
+  useEffect(
+    () =>
+      services &&
+      platform.preventUnload?.(() => !services.isSliceStored('queue')),
+    [platform, services],
+  );
 
   if (error) {
     const action = {

@@ -1,3 +1,4 @@
+import './configureZod.js';
 import platform from '../src/platform/web/index.js';
 import {mountApp} from './mountApp.jsx';
 

@@ -24,11 +24,19 @@ export default class AppDriver {
   }
 
   /** Types each value as a keyboard-wedge sled does. */
-  async scanCodes(...values) {
+  async typeCodes(...values) {
     for (const value of values) {
       await this.page.keyboard.type(value);
       await this.page.keyboard.press('Enter');
     }
+  }
+
+  /** `typeCodes`, followed by a wait for the deferred render, which can replace a row during a press. */
+  async scanCodes(...values) {
+    await this.typeCodes(...values);
+    await this.page.evaluate(() =>
+      window.scheduler.postTask(() => {}, {priority: 'background'}),
+    );
   }
 
   /** Returns the open dialog, or else the app. */
@@ -93,10 +101,14 @@ export default class AppDriver {
   }
 
   async goHome() {
-    if (await this.findButton('Home').isVisible()) {
-      await this.pressButton('Home');
+    const homeButton = this.findButton('Home');
+    const accountButton = this.findButton('Account');
+    // Neither is in scope while a dialog is still saving.
+    await homeButton.or(accountButton).first().waitFor();
+    if (await homeButton.isVisible()) {
+      await homeButton.click();
     }
-    await this.findButton('Account').waitFor();
+    await accountButton.waitFor();
   }
 
   async openTile(name) {
@@ -121,6 +133,15 @@ export default class AppDriver {
 
   setOffline(isOffline) {
     return this.page.context().setOffline(isOffline);
+  }
+
+  /** Starts a reload, dismisses the browser's dialog, and returns the dialog's type. */
+  async cancelReload() {
+    const dialogPromise = this.page.waitForEvent('dialog');
+    await this.page.evaluate('void setTimeout(() => location.reload())');
+    const dialog = await dialogPromise;
+    await dialog.dismiss();
+    return dialog.type();
   }
 
   /** Loads the production app again, from the service worker when offline. */

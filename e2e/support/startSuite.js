@@ -28,6 +28,8 @@ export async function startSuite({
 
   afterEach(async () => {
     await Promise.all(browser.contexts().map(context => context.close()));
+    // The tests of one file would otherwise exceed the limit on sign-in codes per address.
+    await backend.db('rate_limits').delete();
     assert.deepEqual(pageErrors.splice(0), []);
   });
 

@@ -4,6 +4,7 @@ import {colors, metrics, tones} from '../utils/theme.js';
 import AppText from './AppText.jsx';
 import {ButtonRowContext} from './ButtonRow.jsx';
 import Icon from './Icon.jsx';
+import memoizeButton from './memoizeButton.jsx';
 import Touchable from './Touchable.jsx';
 
 const LABEL_COLORS = {
@@ -14,7 +15,7 @@ const LABEL_COLORS = {
 };
 
 /** `variant` is `primary`, `outline`, `danger` or `text`. `isCompact` suits cards and dialogs. */
-export default function AppButton({
+function AppButton({
   label,
   icon,
   variant = 'primary',
@@ -29,7 +30,7 @@ export default function AppButton({
   return (
     <Touchable
       disabled={disabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         styles[variant],
@@ -48,6 +49,8 @@ export default function AppButton({
     </Touchable>
   );
 }
+
+export default memoizeButton(AppButton);
 
 const styles = StyleSheet.create({
   button: {

@@ -2,7 +2,6 @@ import {createContext, useContext} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {metrics} from '../utils/theme.js';
 import {CardGridContext} from './Card.jsx';
-import Deferred from './Deferred.jsx';
 import EmptyState from './EmptyState.jsx';
 import QueryStatus from './QueryStatus.jsx';
 
@@ -13,9 +12,7 @@ export const ListStyleContext = createContext(null);
 
 /**
  * A virtualized list of `records`, or of the pages of a `usePagedList` `query`. `empty` holds the
- * props of its EmptyState. `hasColumns` uses two columns in a wide window. `isDeferred` updates the
- * list after the rest of the screen, so that it does not delay a scan's feedback. Its press handlers
- * can then be from an earlier render.
+ * props of its EmptyState. `hasColumns` uses two columns in a wide window. Other props go to FlatList.
  */
 export default function CardList({
   records,
@@ -26,14 +23,14 @@ export default function CardList({
   footer,
   empty,
   hasColumns,
-  isDeferred,
+  ...listProps
 }) {
   const {width} = useWindowDimensions();
   const screenStyle = useContext(ListStyleContext);
   const columnCount = hasColumns && width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
   const data = records ?? query.data;
   const isIncomplete = query && (!data || query.error || query.hasNextPage);
-  const list = (
+  return (
     <FlatList
       key={columnCount}
       tabIndex={0}
@@ -61,16 +58,14 @@ export default function CardList({
         )
       }
       ListFooterComponentStyle={!data?.length && isIncomplete && styles.fill}
-      onEndReached={query?.loadMore}
+      onEndReached={query?.loadNextPage}
       initialNumToRender={8}
-      // A scan waits for the batch of rows that is being rendered.
-      windowSize={isDeferred ? 3 : 5}
-      maxToRenderPerBatch={isDeferred ? 3 : 10}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, screenStyle]}
+      {...listProps}
     />
   );
-  return isDeferred ? <Deferred>{list}</Deferred> : list;
 }
 
 const styles = StyleSheet.create({

@@ -16,7 +16,7 @@ const MIN_SEARCHABLE_COUNT = 8;
 
 /**
  * Lets the user choose one of `options` (`[{value, label, description}]`), or a record of the list
- * route `url`, which `toOption` converts. `onChoose` receives the option. Scanning a bin or item
+ * route `url`, which `buildOption` converts. `onChoose` receives the option. Scanning a bin or item
  * chooses the option whose value is its id, with `isScanned` set.
  */
 export default function ChoiceDialog({
@@ -24,7 +24,7 @@ export default function ChoiceDialog({
   options,
   url,
   params,
-  toOption,
+  buildOption,
   value,
   emptyMessage,
   actions,
@@ -39,7 +39,7 @@ export default function ChoiceDialog({
     ? query.data?.map(record => ({
         record,
         value: record.id,
-        ...toOption(record),
+        ...buildOption(record),
       }))
     : filterBySearch(options, search, option => [
         option.label,
@@ -98,7 +98,7 @@ export default function ChoiceDialog({
         data={visibleOptions}
         keyExtractor={option => String(option.value)}
         renderItem={renderOption}
-        onEndReached={query.loadMore}
+        onEndReached={query.loadNextPage}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
         ListEmptyComponent={

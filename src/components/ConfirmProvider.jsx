@@ -16,7 +16,7 @@ export default function ConfirmProvider({children}) {
   const cancelQuestion = useStableCallback(() => submitAnswer(false));
   const contextValue = useMemo(
     () => ({
-      confirm: options =>
+      requestConfirmation: options =>
         new Promise(resolve => setQuestion({...options, resolve})),
       cancelQuestion,
     }),

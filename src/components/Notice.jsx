@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {metrics, tones} from '../utils/theme.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
+import memoizeButton from './memoizeButton.jsx';
 import Touchable from './Touchable.jsx';
 
 const TONE_ICONS = {
@@ -11,6 +12,14 @@ const TONE_ICONS = {
   info: 'information',
   neutral: 'information-outline',
 };
+
+const ActionButton = memoizeButton(({label, color, onPress}) => (
+  <Touchable onPress={onPress} style={styles.action}>
+    <AppText variant="strong" color={color}>
+      {label}
+    </AppText>
+  </Touchable>
+));
 
 /** A message on a pale fill. `action` is `{label, onPress}`. */
 export default function Notice({tone = 'info', title, message, action, style}) {
@@ -33,13 +42,7 @@ export default function Notice({tone = 'info', title, message, action, style}) {
           </AppText>
         ) : null}
       </View>
-      {action ? (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="strong" color={text}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      ) : null}
+      {action ? <ActionButton {...action} color={text} /> : null}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import useSession from '../hooks/useSession.js';
@@ -5,7 +6,7 @@ import {tones} from '../utils/theme.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 
-export default function OfflineBanner({worksOffline}) {
+function OfflineBanner({worksOffline}) {
   const {t} = useTranslation();
   const {isOnline} = useSession();
   return isOnline ? null : (
@@ -17,6 +18,8 @@ export default function OfflineBanner({worksOffline}) {
     </View>
   );
 }
+
+export default memo(OfflineBanner);
 
 const styles = StyleSheet.create({
   banner: {

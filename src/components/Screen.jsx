@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, metrics} from '../utils/theme.js';
 import ButtonRow from './ButtonRow.jsx';
 import {ListStyleContext} from './CardList.jsx';
+import Deferred from './Deferred.jsx';
 import OfflineBanner from './OfflineBanner.jsx';
 import ScreenHeader from './ScreenHeader.jsx';
 
@@ -28,13 +29,20 @@ export default function Screen({
   const column = isWide ? styles.wideColumn : styles.column;
   const hasToolbar = Boolean(toolbar);
   const listStyle = useMemo(
-    () => [column, !hasToolbar && styles.listBelowHeader],
+    () => [
+      column,
+      hasToolbar ? styles.listBelowToolbar : styles.listBelowHeader,
+    ],
     [column, hasToolbar],
   );
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {header ?? <ScreenHeader title={title} subtitle={subtitle} />}
+      {header ?? (
+        <Deferred>
+          <ScreenHeader title={title} subtitle={subtitle} />
+        </Deferred>
+      )}
       <OfflineBanner worksOffline={worksOffline} />
       <View
         role="main"
@@ -86,11 +94,13 @@ const styles = StyleSheet.create({
   toolbar: {
     paddingHorizontal: metrics.gutter,
     paddingTop: metrics.gutter,
+    paddingBottom: metrics.gap / 2,
     gap: metrics.gap,
   },
   content: {flexGrow: 1, padding: metrics.gutter, gap: metrics.gap},
   listBelowHeader: {paddingTop: metrics.gutter - metrics.gap / 2},
-  belowToolbar: {paddingTop: metrics.gap},
+  listBelowToolbar: {paddingTop: 0},
+  belowToolbar: {paddingTop: metrics.gap / 2},
   footer: {
     backgroundColor: colors.surface,
     borderTopWidth: 1,

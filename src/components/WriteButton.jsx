@@ -15,7 +15,7 @@ export default function WriteButton({
   disabled,
   ...buttonProps
 }) {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const {isOnline} = useSession();
   const {runWrite, isWriting} = useWrite();
 
@@ -24,7 +24,7 @@ export default function WriteButton({
       confirmLabel: buttonProps.label,
       isDestructive: buttonProps.variant === 'danger',
     };
-    if (!question || (await confirm({...defaults, ...question}))) {
+    if (!question || (await requestConfirmation({...defaults, ...question}))) {
       runWrite(request, {successMessage, onSuccess});
     }
   }

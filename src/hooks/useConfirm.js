@@ -3,11 +3,11 @@ import {createContext, useContext} from 'react';
 export const ConfirmContext = createContext(null);
 
 /**
- * Returns `confirm({title, message, confirmLabel, cancelLabel, isDestructive})`, which resolves with
- * the user's answer as a boolean.
+ * Returns `requestConfirmation({title, message, confirmLabel, cancelLabel, isDestructive})`, which
+ * resolves with the user's answer as a boolean.
  */
 export default function useConfirm() {
-  return useContext(ConfirmContext).confirm;
+  return useContext(ConfirmContext).requestConfirmation;
 }
 
 /** Returns a function that answers the open question, if any, with false. */

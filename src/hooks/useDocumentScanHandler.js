@@ -40,7 +40,7 @@ export default function useDocumentScanHandler(handleResolution) {
       return;
     }
     // The document may be newer than the last sync.
-    await syncEngine.synchronize();
+    await syncEngine.runSync();
     const state = getWarehouseState(store.getState());
     if (
       state &&

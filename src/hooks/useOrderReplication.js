@@ -19,7 +19,7 @@ export default function useOrderReplication({collection, url}, id) {
       await store.dispatch(
         sendRequest({method: 'POST', url: `${url}/${id}/prepare-return`}),
       );
-      await syncEngine.synchronize();
+      await syncEngine.runSync();
       const {error} = store.getState().sync;
       setResult({error, isComplete: !error});
     } catch (error) {

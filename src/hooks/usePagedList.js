@@ -34,6 +34,6 @@ export default function usePagedList(
     error: isFetching ? undefined : error,
     hasNextPage,
     refetch,
-    loadMore: () => hasNextPage && !isFetching && !error && fetchNextPage(),
+    loadNextPage: () => hasNextPage && !isFetching && !error && fetchNextPage(),
   };
 }

@@ -1,4 +1,5 @@
 import {containsValues} from '@aisleworks/domain/containsValues.js';
+import {assertStatus} from '@aisleworks/domain/errors.js';
 import {isEqual, pickBy} from 'es-toolkit';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,11 +19,12 @@ export default function useRecordForm({
   record,
   schema,
   initialValues,
+  editableStatuses,
   onSaved,
 }) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   // The id makes a retry after a lost response return the record instead of creating a second one.
   const [{id, ...initial}] = useState({
     id: record?.id ?? createUuid(),
@@ -49,19 +51,6 @@ export default function useRecordForm({
     }
   }
 
-  /** Returns the stored record and the unconfirmed edit, if any, that produced its version. */
-  async function findStoredEdit(currentVersion) {
-    const edits = unconfirmedEditsRef.current.filter(
-      edit => edit.version === currentVersion,
-    );
-    const stored =
-      edits.length > 0 && (await dispatch(sendRequest({url: `${url}/${id}`})));
-    return {
-      stored,
-      edit: edits.find(({changes}) => containsValues(stored, changes)),
-    };
-  }
-
   /** Saves the fields in which `values` differs from `base.values`, on top of `base.version`. */
   async function updateRecord(values, base) {
     const changes = pickBy(
@@ -82,11 +71,19 @@ export default function useRecordForm({
         throw error;
       }
       const {currentVersion} = error.details;
-      const {stored, edit} = await findStoredEdit(currentVersion);
+      const stored = await dispatch(sendRequest({url: `${url}/${id}`}));
+      const edit = unconfirmedEditsRef.current.find(
+        other =>
+          other.version === currentVersion &&
+          containsValues(stored, other.changes),
+      );
       if (edit) {
         return isEqual(values, edit.values)
           ? stored
           : updateRecord(values, edit);
+      }
+      if (editableStatuses) {
+        assertStatus(stored, editableStatuses);
       }
       const question = {
         title: t('form.staleTitle'),
@@ -94,7 +91,7 @@ export default function useRecordForm({
         confirmLabel: t('form.saveMine'),
         cancelLabel: t('form.keepEditing'),
       };
-      if (await confirm(question)) {
+      if (await requestConfirmation(question)) {
         return updateRecord(values, {...base, version: currentVersion});
       }
       throw error;

@@ -4,11 +4,13 @@ import {
   findDraftError,
 } from '@aisleworks/domain/tasks/draftValidity.js';
 import {createDraft} from '@aisleworks/domain/tasks/scanTask.js';
+import {useRoute} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {v7 as createUuid} from 'uuid';
 import {confirmTransaction} from '../redux/queueActions.js';
+import {findBlockedIds, isFailing} from '../redux/queueDependencies.js';
 import {saveDraft} from '../redux/queueSlice.js';
 import {showErrorToast, showSuccessToast} from '../utils/toasts.js';
 import useScanHandler from './useScanHandler.js';
@@ -28,6 +30,7 @@ export function getDraftKey(user, name, refId = '') {
  */
 export default function useScanTask(task, {name, refId}) {
   const {t} = useTranslation();
+  const route = useRoute();
   const {store, getWarehouseState} = useServices();
   const {user} = useSession();
   const {warehouse} = useWarehouse();
@@ -88,6 +91,7 @@ export default function useScanTask(task, {name, refId}) {
     ...scan,
     task,
     context,
+    getContext,
     draft: context.draft,
     hasDraft,
     draftError: findDraftError(task, context),
@@ -98,6 +102,14 @@ export default function useScanTask(task, {name, refId}) {
       const current = getContext();
       replaceDraft(current.draft, change(current));
       scan.setOutcome(outcome);
+    },
+
+    /** Stores a confirmation dialog's `values`, so that a refused or reopened draft still has them. */
+    extendDraft(values) {
+      const draft = store.getState().queue.drafts[draftKey];
+      if (draft) {
+        store.dispatch(saveDraft({draftKey, draft: {...draft, ...values}}));
+      }
     },
 
     undoChange() {
@@ -131,11 +143,17 @@ export default function useScanTask(task, {name, refId}) {
           ...overrides,
         };
         const entry = await store.dispatch(
-          confirmTransaction(input, {draftKey}),
+          confirmTransaction(input, {
+            draftKey,
+            route: [route.name, route.params],
+          }),
         );
-        showSuccessToast(
-          entry.isConfirmedWhileBlocked ? t('savedButWaiting') : successMessage,
-        );
+        const isWaiting =
+          entry.isConfirmedWhileBlocked ||
+          findBlockedIds(store.getState().queue.entries, isFailing).has(
+            input.id,
+          );
+        showSuccessToast(isWaiting ? t('savedButWaiting') : successMessage);
         return true;
       } catch (error) {
         scan.reportError(error);

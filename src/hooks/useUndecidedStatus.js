@@ -1,17 +1,23 @@
 import {useSelector} from 'react-redux';
+import {isFailing} from '../redux/queueDependencies.js';
 import {selectOpenEntries} from '../redux/queueSlice.js';
 
 /**
  * Returns `rejected` or `held` while a queued transaction on the order `refId` waits for a decision.
- * The order's quantities exclude that transaction, although its goods have been handled.
+ * The order's quantities exclude that transaction, although its goods have been handled. Otherwise
+ * returns `failed` while the server keeps failing on one, which the quantities include.
  */
 export default function useUndecidedStatus(refId) {
   return useSelector(state => {
-    const entry = selectOpenEntries(state).find(
-      ({transaction, syncState, needsApproval}) =>
-        transaction.refId === refId &&
-        (syncState !== 'pending' || needsApproval),
+    const entries = selectOpenEntries(state).filter(
+      ({transaction}) => transaction.refId === refId,
     );
-    return entry && (entry.syncState === 'rejected' ? 'rejected' : 'held');
+    const entry = entries.find(
+      ({syncState, needsApproval}) => syncState !== 'pending' || needsApproval,
+    );
+    if (entry) {
+      return entry.syncState === 'rejected' ? 'rejected' : 'held';
+    }
+    return entries.some(isFailing) ? 'failed' : undefined;
   });
 }

@@ -8,14 +8,11 @@ import useServices from './useServices.js';
 export default function useUnsavedChangesGuard(isDirty) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const {platform} = useServices();
   const isSavedRef = useRef(false);
 
-  useEffect(
-    () => (isDirty ? platform.preventUnload?.() : undefined),
-    [isDirty, platform],
-  );
+  useEffect(() => platform.preventUnload?.(() => isDirty), [isDirty, platform]);
 
   usePreventRemove(isDirty, async ({data}) => {
     const question = {
@@ -25,7 +22,7 @@ export default function useUnsavedChangesGuard(isDirty) {
       cancelLabel: t('form.keepEditing'),
       isDestructive: true,
     };
-    if (isSavedRef.current || (await confirm(question))) {
+    if (isSavedRef.current || (await requestConfirmation(question))) {
       navigation.dispatch(data.action);
     }
   });

@@ -14,7 +14,7 @@ export const WarehouseContext = createContext(null);
 /** Subscribes to `select(state)` of the replica and the queue, also on a screen that is not focused. */
 export function useWarehouseSelector(select) {
   const {store, replica, getWarehouseState} = useServices();
-  const subscribe = useCallback(
+  const subscribeToChanges = useCallback(
     listener => {
       const subscriptions = [
         store.subscribe(listener),
@@ -24,7 +24,7 @@ export function useWarehouseSelector(select) {
     },
     [store, replica],
   );
-  return useSyncExternalStore(subscribe, () => {
+  return useSyncExternalStore(subscribeToChanges, () => {
     const state = getWarehouseState(store.getState());
     return state && select(state);
   });

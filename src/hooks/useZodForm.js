@@ -57,5 +57,5 @@ export default function useZodForm({schema, initialValues, onSubmit}) {
   useEffect(() => {
     renderedFormRef.current = form;
   });
-  return {...form, submit: () => form.isSubmitting || form.submitForm()};
+  return {...form, requestSubmit: () => form.isSubmitting || form.submitForm()};
 }

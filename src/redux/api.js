@@ -1,3 +1,4 @@
+import {containsValues} from '@aisleworks/domain/containsValues.js';
 import {createApi} from '@reduxjs/toolkit/query/react';
 import {selectReplicaScope} from './authSlice.js';
 import {sendRequest} from './requests.js';
@@ -53,11 +54,27 @@ export const api = createApi({
 
 export const invalidateQueries = () => api.util.invalidateTags(ALL_TAGS);
 
-/** Sends a write request, then refreshes the replica and the mounted queries. */
-export function sendWrite(config) {
+/**
+ * Sends a write request, then refreshes the replica and the mounted queries. A write whose result is
+ * already stored, as after a lost response, succeeds: a DELETE of a missing record, and an action at
+ * `<record URL>/<name>` whose record has the `expectedValues`.
+ */
+export function sendWrite({expectedValues, ...config}) {
   return async (dispatch, getState, {syncEngine}) => {
     try {
       return await dispatch(sendRequest({method: 'POST', ...config}));
+    } catch (error) {
+      if (config.method === 'DELETE' && error.code === 'NOT_FOUND') {
+        return null;
+      }
+      if (expectedValues && error.status === 409) {
+        const url = config.url.slice(0, config.url.lastIndexOf('/'));
+        const record = await dispatch(sendRequest({url}));
+        if (containsValues(record, expectedValues)) {
+          return record;
+        }
+      }
+      throw error;
     } finally {
       dispatch(invalidateQueries());
       syncEngine.requestSync();

@@ -25,7 +25,7 @@ const ADJUSTMENT = {
 after(backend.close);
 
 async function startDevice() {
-  return (await new TestDevice(serverUrl).restart()).signIn(
+  return (await new TestDevice(serverUrl).restartApp()).signIn(
     await backend.signIn('operator'),
   );
 }
@@ -38,33 +38,33 @@ function failForQueue(key) {
 
 test('a read of the queue that takes an hour still loads it', async context => {
   const device = await startDevice();
-  await device.confirm(ADJUSTMENT);
+  await device.confirmTransaction(ADJUSTMENT);
   context.mock.timers.enable({apis: ['setTimeout']});
   device.storage.beforeRead = () => context.mock.timers.tick(3_600_000);
-  await device.restart();
+  await device.restartApp();
   device.storage.beforeRead = null;
   assert.equal(device.openEntries.length, 1);
 });
 
 test('a failed read or an unknown version stops the start and leaves the stored queue intact', async () => {
   const device = await startDevice();
-  await device.confirm(ADJUSTMENT);
+  await device.confirmTransaction(ADJUSTMENT);
   const storedQueue = device.storage.values.get('persist:queue');
 
   device.storage.beforeRead = failForQueue;
-  await assert.rejects(device.restart(), /Injected storage failure/);
+  await assert.rejects(device.restartApp(), /Injected storage failure/);
   device.storage.beforeRead = null;
-  assert.equal((await device.restart()).openEntries.length, 1);
+  assert.equal((await device.restartApp()).openEntries.length, 1);
 
   const newerQueue = storedQueue.replace('\\"version\\":1', '\\"version\\":99');
   device.storage.values.set('persist:queue', newerQueue);
-  await assert.rejects(device.restart(), /has version 99/);
+  await assert.rejects(device.restartApp(), /has version 99/);
   assert.equal(device.storage.values.get('persist:queue'), newerQueue);
 });
 
 test('a failed write on confirm reports no success, sends nothing and keeps the draft', async () => {
   const device = await startDevice();
-  await device.confirm(ADJUSTMENT);
+  await device.confirmTransaction(ADJUSTMENT);
   device.dispatch(saveDraft({draftKey: 'task', draft: {lines: ['scanned']}}));
   const onHandBefore = await fixtures.getOnHand(item);
   device.storage.beforeWrite = failForQueue;
@@ -74,7 +74,7 @@ test('a failed write on confirm reports no success, sends nothing and keeps the 
   );
   await Promise.all([
     assert.rejects(confirmation, {code: 'STORAGE_WRITE_FAILED'}),
-    device.synchronize(),
+    device.runSync(),
   ]);
 
   assert.equal(await fixtures.getOnHand(item), onHandBefore + 1);
@@ -82,7 +82,7 @@ test('a failed write on confirm reports no success, sends nothing and keeps the 
     task: {lines: ['scanned']},
   });
   assert.deepEqual(
-    (await device.restart()).openEntries.map(
+    (await device.restartApp()).openEntries.map(
       entry => entry.transaction.lines[0].qty,
     ),
     [1],
@@ -114,11 +114,15 @@ test('20,000 items and 500 queued actions survive a restart on storage limited t
   const lines = range(30).map(() => ADJUSTMENT);
   await Promise.all(
     range(500).map(() =>
-      device.confirm({type: 'adjust', reason: '€'.repeat(1000), lines}),
+      device.confirmTransaction({
+        type: 'adjust',
+        reason: '€'.repeat(1000),
+        lines,
+      }),
     ),
   );
 
-  await device.restart();
+  await device.restartApp();
 
   assert.equal(device.openEntries.length, 500);
   assert.equal(device.state.list('items').length, 20_001);

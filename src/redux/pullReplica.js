@@ -113,7 +113,7 @@ export function pullReplica() {
     const postedIds = results
       .filter(result => result.status === 200)
       .map(result => result.id);
-    await replica.commit({
+    await replica.commitSegments({
       ...download,
       scope: selectReplicaScope(getState()),
       postedIds,

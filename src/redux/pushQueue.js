@@ -1,21 +1,22 @@
 import {MAX_BATCH_SIZE} from '@aisleworks/domain/limits.js';
-import {getUserName} from '@aisleworks/domain/masterData/users.js';
-import {omit, takeWhile} from 'es-toolkit';
+import {takeWhile} from 'es-toolkit';
 import {ApiError} from '../services/httpClient.js';
 import {invalidateQueries} from './api.js';
 import {findSession, removeSession} from './authSlice.js';
+import {reportDiscards} from './discardReports.js';
 import {
   createQueueError,
   discardEntry,
   getJsonByteLength,
 } from './queueActions.js';
-import {findBlockedIds, isUndecided} from './queueDependencies.js';
-import {applyResults, removeEntries} from './queueSlice.js';
+import {findBlockedIds, isFailing, isUndecided} from './queueDependencies.js';
+import {applyResults} from './queueSlice.js';
 import {sendRequest} from './requests.js';
 import {updateSyncStatus} from './syncSlice.js';
 
 // Below the 1 MB default body limit of common proxies.
 const MAX_BATCH_BYTES = 900_000;
+const MAX_FAILURE_COUNT = 3;
 
 /** Returns the changes to a queue entry for the server's result `{status, error, code, details}`. */
 export function getEntryChanges({status, error, code, details}) {
@@ -25,6 +26,22 @@ export function getEntryChanges({status, error, code, details}) {
   return status === 202
     ? {syncState: 'held', rejection: null}
     : {syncState: 'rejected', rejection: {error, code, details}};
+}
+
+/** Counts a server error for `entry`. From MAX_FAILURE_COUNT on, it can be discarded. */
+function recordFailure(entry) {
+  return dispatch => {
+    if (!isFailing(entry)) {
+      const failureCount = (entry.failureCount ?? 0) + 1;
+      const rejection =
+        failureCount >= MAX_FAILURE_COUNT
+          ? createQueueError('REPEATED_SERVER_ERROR').toJSON()
+          : null;
+      dispatch(
+        applyResults({[entry.transaction.id]: {failureCount, rejection}}),
+      );
+    }
+  };
 }
 
 function listServerEntries(reduxState, serverUrl) {
@@ -64,8 +81,8 @@ function selectNextBatch(reduxState, serverUrl, failuresById) {
 }
 
 /**
- * Resolves with the server's results for `batch`. A batch that exceeds a proxy's body limit, or the
- * timeout on a slow connection, would fail forever, so the next one is half as large.
+ * Resolves with the server's results for `batch`. A batch that exceeds a proxy's body limit or the
+ * timeout, or that gets a 500 as a whole, could fail forever, so the next one is half as large.
  */
 function sendBatch(serverUrl, batch) {
   return async (dispatch, getState) => {
@@ -79,9 +96,12 @@ function sendBatch(serverUrl, batch) {
       );
       return results;
     } catch (error) {
-      if (error.status === 413 || error.code === 'TIMEOUT') {
+      if ([413, 500].includes(error.status) || error.code === 'TIMEOUT') {
         const reducedBatchSize = Math.ceil(batch.length / 2);
         dispatch(updateSyncStatus({reducedBatchSize}));
+      }
+      if (error.status === 500 && batch.length === 1) {
+        dispatch(recordFailure(batch[0]));
       }
       if (error.status !== 413) {
         throw error;
@@ -105,6 +125,11 @@ function sendPendingEntries(serverUrl) {
       for (const result of await dispatch(sendBatch(serverUrl, batch))) {
         if (result.status >= 500) {
           failuresById.set(result.id, result);
+          dispatch(
+            recordFailure(
+              batch.find(entry => entry.transaction.id === result.id),
+            ),
+          );
         } else if (result.status !== 424) {
           changesById[result.id] = getEntryChanges(result);
         }
@@ -130,49 +155,6 @@ function discardRetiredRejections(serverUrl) {
       );
     for (let entry = findRejection(); entry; entry = findRejection()) {
       dispatch(discardEntry(entry, entry.user.id));
-    }
-  };
-}
-
-/** A report that exceeds a proxy's body limit is sent without its lines. */
-function sendDiscardReport(session, report) {
-  return dispatch => {
-    const postReport = data =>
-      dispatch(
-        sendRequest(
-          {method: 'POST', url: '/discarded-stock-txns', data},
-          session,
-        ),
-      );
-    return postReport(report).catch(error =>
-      error.status === 413
-        ? postReport(omit(report, ['lines']))
-        : Promise.reject(error),
-    );
-  };
-}
-
-function reportDiscards(serverUrl) {
-  return async (dispatch, getState) => {
-    for (const {
-      syncState,
-      transaction,
-      user,
-      rejection,
-      discardedById,
-    } of listServerEntries(getState(), serverUrl)) {
-      const session =
-        syncState === 'discarded' &&
-        findSession(getState(), serverUrl, discardedById);
-      if (session) {
-        const data = {
-          ...transaction,
-          error: rejection?.error,
-          authorName: getUserName(user),
-        };
-        await dispatch(sendDiscardReport(session, data));
-        dispatch(removeEntries([transaction.id]));
-      }
     }
   };
 }

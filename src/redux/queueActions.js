@@ -9,10 +9,12 @@ import {selectUser} from './authSlice.js';
 import {findBlockedIds, isUndecided} from './queueDependencies.js';
 import {
   addEntry,
+  moveEntries,
   removeEntries,
   saveDraft,
   updateEntries,
 } from './queueSlice.js';
+import {listRetryPrerequisites} from './retryPrerequisites.js';
 import {markSaved, markUnsaved} from './syncSlice.js';
 
 export const createQueueError = defineErrors({
@@ -27,6 +29,22 @@ export const createQueueError = defineErrors({
   STORAGE_WRITE_FAILED: [
     507,
     'This device could not save the action. Free some storage and confirm again.',
+  ],
+  REPEATED_SERVER_ERROR: [
+    500,
+    'The server has failed on this action several times.',
+  ],
+  ALREADY_SENT: [
+    409,
+    'The server has just accepted this action, so it was not discarded.',
+  ],
+  DRAFT_IN_PROGRESS: [
+    409,
+    'Confirm or clear these scans first. Then edit the rejected action.',
+  ],
+  REOPENED_AS_DRAFT: [
+    409,
+    '{{reason}} Its author reopened the scans to correct them.',
   ],
   DEPENDENCY_DISCARDED: [
     424,
@@ -84,16 +102,19 @@ function buildEntry(reduxState, state, input) {
 /**
  * Validates a transaction against the device's state, queues it and resolves with its entry once it
  * is in device storage. The draft under `draftKey` is removed in the same write. When it rejects,
- * nothing is queued and the draft remains.
+ * nothing is queued and the draft remains. `route` is the `[screen, params]` that edits the draft.
  */
-export function confirmTransaction(input, {draftKey} = {}) {
+export function confirmTransaction(input, {draftKey, route} = {}) {
   return async (
     dispatch,
     getState,
     {getWarehouseState, flushSlice, syncEngine},
   ) => {
     const draft = getState().queue.drafts[draftKey];
-    const entry = buildEntry(getState(), getWarehouseState(getState()), input);
+    const entry = {
+      ...buildEntry(getState(), getWarehouseState(getState()), input),
+      ...(draft && {source: {draftKey, draft, route}}),
+    };
     const {id} = entry.transaction;
     dispatch(markUnsaved(id));
     dispatch(addEntry({entry, draftKey}));
@@ -113,7 +134,15 @@ export function confirmTransaction(input, {draftKey} = {}) {
 
 /** Sends a rejected entry again under the same id. `overrides` may set the over-receipt flags. */
 export function retryEntry({transaction}, overrides) {
-  return (dispatch, getState, {syncEngine}) => {
+  return (dispatch, getState, {getWarehouseState, syncEngine}) => {
+    const ids = listRetryPrerequisites(
+      getState(),
+      getWarehouseState,
+      transaction.id,
+    ).map(entry => entry.transaction.id);
+    if (ids.length > 0) {
+      dispatch(moveEntries({ids, beforeId: transaction.id}));
+    }
     dispatch(
       updateEntries({
         [transaction.id]: {
@@ -132,10 +161,14 @@ export function retryEntry({transaction}, overrides) {
  * Discards an entry and queues its report for managers. Entries that were validated against its
  * effects become rejected, so that they cannot take other stock without a decision.
  */
-export function discardEntry({transaction: {id}}, discardedById) {
+export function discardEntry({transaction: {id}, syncState}, discardedById) {
   return (dispatch, getState, {syncEngine}) => {
+    // A pending entry's effects were visible even to entries that another one blocked.
     const entries = getState().queue.entries.filter(
-      entry => entry.transaction.id === id || !entry.isConfirmedWhileBlocked,
+      entry =>
+        syncState === 'pending' ||
+        entry.transaction.id === id ||
+        !entry.isConfirmedWhileBlocked,
     );
     const dependentIds = findBlockedIds(
       entries,
@@ -154,5 +187,28 @@ export function discardEntry({transaction: {id}}, discardedById) {
       }),
     );
     syncEngine.requestSync();
+  };
+}
+
+/** Discards a rejected entry and restores its draft under a new id, in one storage write. */
+export function reopenEntry(entry) {
+  return (dispatch, getState) => {
+    const {draftKey, draft, route} = entry.source;
+    if (getState().queue.drafts[draftKey]?.lines.length > 0) {
+      throw createQueueError('DRAFT_IN_PROGRESS');
+    }
+    const rejection = createQueueError('REOPENED_AS_DRAFT', {
+      reason: entry.rejection.error,
+    }).toJSON();
+    dispatch(updateEntries({[entry.transaction.id]: {rejection}}));
+    dispatch(discardEntry(entry, entry.user.id));
+    const origin = {
+      type: entry.transaction.type,
+      refNumber: entry.refNumber,
+      route,
+    };
+    dispatch(
+      saveDraft({draftKey, draft: {...draft, id: createUuid(), origin}}),
+    );
   };
 }

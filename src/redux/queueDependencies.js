@@ -2,6 +2,22 @@ export function isUndecided(entry) {
   return entry.syncState === 'rejected' || entry.syncState === 'held';
 }
 
+/** Returns true for an entry that is still retried although the server keeps failing on it. */
+export function isFailing(entry) {
+  return entry.syncState === 'pending' && Boolean(entry.rejection);
+}
+
+/**
+ * Returns true when the device's state includes the effects of `entry`. One that was confirmed before
+ * its blocker failed was validated against the blocker's effects, and could take other stock without them.
+ */
+export function isOverlaid(entry, blockedIds) {
+  return (
+    ['pending', 'synced'].includes(entry.syncState) &&
+    (entry.isConfirmedWhileBlocked || !blockedIds.has(entry.transaction.id))
+  );
+}
+
 /** Returns the ids of the pending entries that depend, directly or not, on an earlier blocker. */
 export function findBlockedIds(entries, isBlocker = isUndecided) {
   const blockedKeys = new Set();

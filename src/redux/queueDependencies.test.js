@@ -23,7 +23,7 @@ async function setUpOrders(role) {
   }
   const receipts = [await createReceipt(), await createReceipt()];
   const session = await backend.signIn(role);
-  const device = await new TestDevice(serverUrl).restart();
+  const device = await new TestDevice(serverUrl).restartApp();
   await device.signIn(session);
   return {
     item,
@@ -38,7 +38,7 @@ async function setUpOrders(role) {
     },
     discardFirstEntry() {
       device.dispatch(discardEntry(device.openEntries[0], session.user.id));
-      return device.synchronize();
+      return device.runSync();
     },
   };
 }
@@ -52,13 +52,13 @@ for (const [change, replaceReplica] of Object.entries({
 })) {
   test(`the put-away of a rejected receipt does not post after the manager ${change}`, async () => {
     const {item, device, receipts, putAway} = await setUpOrders('manager');
-    await device.confirm(receipts[0]);
-    await device.confirm(putAway);
+    await device.confirmTransaction(receipts[0]);
+    await device.confirmTransaction(putAway);
     await receiveInFull(receipts[0]);
 
     await replaceReplica(device);
-    await device.synchronize();
-    await device.synchronize();
+    await device.runSync();
+    await device.runSync();
 
     assert.deepEqual(await fixtures.getBalances(item), {RECEIVING: 10});
   });
@@ -67,13 +67,13 @@ for (const [change, replaceReplica] of Object.entries({
 test('a put-away still depends on its receipt when both were confirmed behind a rejection', async () => {
   const {item, bin, device, receipts, putAway, discardFirstEntry} =
     await setUpOrders('operator');
-  await device.confirm(receipts[0]);
+  await device.confirmTransaction(receipts[0]);
   await receiveInFull(receipts[0]);
-  await device.synchronize();
-  await device.confirm(receipts[1]);
-  await device.confirm(putAway);
+  await device.runSync();
+  await device.confirmTransaction(receipts[1]);
+  await device.confirmTransaction(putAway);
   device.dispatch(retryEntry(device.openEntries[0]));
-  await device.synchronize();
+  await device.runSync();
   assert.equal(device.getQty(item, bin), 5);
 
   await receiveInFull(receipts[1]);
@@ -87,11 +87,15 @@ test('a put-away still depends on its receipt when both were confirmed behind a 
 
 test('work confirmed behind an unsent approval request stays on screen while the request is held', async () => {
   const {item, bin, device, receipts, putAway} = await setUpOrders('operator');
-  await device.confirm({...receipts[0], qty: 12, requestApproval: true});
-  await device.confirm(receipts[1]);
-  await device.confirm(putAway);
+  await device.confirmTransaction({
+    ...receipts[0],
+    qty: 12,
+    requestApproval: true,
+  });
+  await device.confirmTransaction(receipts[1]);
+  await device.confirmTransaction(putAway);
 
-  await device.synchronize();
+  await device.runSync();
 
   assert.equal(device.openEntries[0].syncState, 'held');
   assert.equal(device.getQty(item, bin), 5);

@@ -1,9 +1,10 @@
 import {createSelector, createSlice, original} from '@reduxjs/toolkit';
+import {partition} from 'es-toolkit';
 import {findBlockedIds, isUndecided} from './queueDependencies.js';
 
 /*
  * An entry is `{transaction, user, serverUrl, refNumber, syncState, rejection}`. `syncState`:
- * - pending: not yet accepted by the server
+ * - pending: not yet accepted by the server; with a `rejection` once `failureCount` reaches its limit
  * - synced: posted, but the replica does not hold its effects yet
  * - held: awaiting a manager's approval
  * - rejected: awaiting the user's retry or discard; `rejection` is the server's error
@@ -15,6 +16,8 @@ import {findBlockedIds, isUndecided} from './queueDependencies.js';
  * - needsApproval, isRetry: it may fail without invalidating the entries confirmed behind it
  *
  * Drafts are stored with the entries, so that confirming replaces a draft in one storage write.
+ * An entry's optional `source`, `{draftKey, draft, route}`, lets a rejected one become a draft again.
+ * That draft's `origin`, `{type, refNumber, route}`, keeps it on the sync screen until it is confirmed.
  */
 const queueSlice = createSlice({
   name: 'queue',
@@ -56,6 +59,18 @@ const queueSlice = createSlice({
         );
       }
     },
+    /** Moves the entries `ids`, in their order, in front of the entry `beforeId`. */
+    moveEntries(state, {payload: {ids, beforeId}}) {
+      const movedIds = new Set(ids);
+      const [movedEntries, entries] = partition(state.entries, entry =>
+        movedIds.has(entry.transaction.id),
+      );
+      const index = entries.findIndex(
+        entry => entry.transaction.id === beforeId,
+      );
+      entries.splice(index, 0, ...movedEntries);
+      state.entries = entries;
+    },
     removeEntries(state, {payload: ids}) {
       const removedIds = new Set(ids);
       state.entries = state.entries.filter(
@@ -65,8 +80,14 @@ const queueSlice = createSlice({
   },
 });
 
-export const {saveDraft, addEntry, updateEntries, applyResults, removeEntries} =
-  queueSlice.actions;
+export const {
+  saveDraft,
+  addEntry,
+  updateEntries,
+  applyResults,
+  moveEntries,
+  removeEntries,
+} = queueSlice.actions;
 
 /** Returns the entries that the sync badge counts. */
 export const selectOpenEntries = createSelector(

@@ -29,7 +29,7 @@ const PERSISTED_SLICES = {
 
 function createPersistedReducers(storage) {
   return mapValues(PERSISTED_SLICES, ({reducer, ...config}, key) => {
-    async function migrate(stored) {
+    async function checkStoredVersion(stored) {
       if (stored && stored._persist.version !== config.version) {
         throw new RangeError(
           `Stored slice ${key} has version ${stored._persist.version}, expected ${config.version}`,
@@ -43,7 +43,7 @@ function createPersistedReducers(storage) {
         ...config,
         key,
         storage,
-        migrate,
+        migrate: checkStoredVersion,
         timeout: 0,
         serialize: false,
         deserialize: false,
@@ -61,7 +61,8 @@ function createPersistedReducers(storage) {
  */
 export async function createAppServices(platform, overrides) {
   const storage = createChunkedStorage(platform.storage);
-  const guardedStorage = createGuardedStorage(createSliceStorage(storage));
+  const sliceStorage = createSliceStorage(storage);
+  const guardedStorage = createGuardedStorage(sliceStorage);
   const replica = createReplica(storage);
   const services = {
     platform,
@@ -94,16 +95,25 @@ export async function createAppServices(platform, overrides) {
   let persistor;
   await Promise.all([
     new Promise(resolve => (persistor = persistStore(store, null, resolve))),
-    replica.load(),
+    replica.loadSegments(),
   ]);
   if (rehydrationError) {
     throw rehydrationError;
   }
   guardedStorage.enableWrites();
+  const loadedState = store.getState();
 
   return Object.assign(services, {
     store,
     syncEngine: createSyncEngine(store, services),
+
+    isSliceStored(sliceName) {
+      const state = store.getState()[sliceName];
+      return (
+        state === loadedState[sliceName] ||
+        sliceStorage.isCommitted(`persist:${sliceName}`, state)
+      );
+    },
 
     /** Resolves when the slice's current state is in device storage, and rejects when the write failed. */
     async flushSlice(sliceName) {

@@ -20,7 +20,7 @@ async function setUpReceipt(qtyOrdered = 10) {
     {itemId: item.id, qtyOrdered},
   ]);
   const device = await (
-    await new TestDevice(serverUrl).restart()
+    await new TestDevice(serverUrl).restartApp()
   ).signIn(operator);
   return {
     item,
@@ -50,17 +50,17 @@ const listSyncStates = device =>
 test('a receipt whose response is lost counts once, on the server and on screen', async () => {
   const {item, device, buildReceipt} = await setUpReceipt();
   const shownQuantities = new Set();
-  await device.confirm(buildReceipt(5));
+  await device.confirmTransaction(buildReceipt(5));
   for (const source of [device.services.store, device.services.replica]) {
     source.subscribe(() => shownQuantities.add(device.getQty(item, receiving)));
   }
 
-  device.interceptRequest = send =>
-    send().then(() => Promise.reject(createNetworkError()));
-  await device.synchronize();
+  device.interceptRequest = forwardRequest =>
+    forwardRequest().then(() => Promise.reject(createNetworkError()));
+  await device.runSync();
   assert.deepEqual(listSyncStates(device), ['pending']);
   device.setOffline(false);
-  await device.synchronize();
+  await device.runSync();
 
   assert.deepEqual([...shownQuantities], [5]);
   assert.deepEqual(
@@ -71,11 +71,11 @@ test('a receipt whose response is lost counts once, on the server and on screen'
 
 test('a crash between storing the replica and the queue does not double a receipt', async () => {
   const {item, device, buildReceipt} = await setUpReceipt();
-  await device.confirm(buildReceipt(5));
+  await device.confirmTransaction(buildReceipt(5));
   device.storage.beforeWrite = key => assert.notEqual(key, 'persist:queue');
-  await device.synchronize();
+  await device.runSync();
 
-  await device.restart();
+  await device.restartApp();
 
   assert.deepEqual(
     [device.getQty(item, receiving), listSyncStates(device)],
@@ -85,14 +85,14 @@ test('a crash between storing the replica and the queue does not double a receip
 
 test('a failed queue write is repeated before the replica forgets the posted receipt', async () => {
   const {item, device, buildReceipt} = await setUpReceipt();
-  await device.confirm(buildReceipt(5));
+  await device.confirmTransaction(buildReceipt(5));
   device.storage.beforeWrite = key => assert.notEqual(key, 'persist:queue');
-  await device.synchronize();
+  await device.runSync();
   await assert.rejects(device.services.flushSlice('queue'));
   device.storage.beforeWrite = null;
-  await device.synchronize();
+  await device.runSync();
 
-  await device.restart();
+  await device.restartApp();
 
   assert.deepEqual(
     [device.getQty(item, receiving), device.openEntries],
@@ -108,15 +108,15 @@ test('an impossible pick is rejected and an unrelated move behind it posts', asy
   const order = await fixtures.createSalesOrder([
     {itemId: pickedItem.id, qtyOrdered: 2},
   ]);
-  await device.synchronize();
-  await device.confirm({
+  await device.runSync();
+  await device.confirmTransaction({
     type: 'pick',
     refId: order.id,
     itemId: pickedItem.id,
     fromBinId: bin.id,
     qty: 2,
   });
-  await device.confirm(buildPutAway(3));
+  await device.confirmTransaction(buildPutAway(3));
   await manager.postTransaction({
     type: 'adjust',
     reason: 'Damaged',
@@ -125,7 +125,7 @@ test('an impossible pick is rejected and an unrelated move behind it posts', asy
     qty: 1,
   });
 
-  await device.synchronize();
+  await device.runSync();
 
   assert.deepEqual(
     device.openEntries.map(entry => [
@@ -140,17 +140,17 @@ test('an impossible pick is rejected and an unrelated move behind it posts', asy
 test("the put-away of a rejected receipt moves no other receipt's stock, also after a discard", async () => {
   const {item, bin, order, device, operator, buildReceipt, buildPutAway} =
     await setUpReceipt();
-  const {transaction} = await device.confirm(buildReceipt(5));
-  await device.confirm(buildPutAway(5));
+  const {transaction} = await device.confirmTransaction(buildReceipt(5));
+  await device.confirmTransaction(buildPutAway(5));
   await manager.postTransaction(buildReceipt(10));
 
-  await device.synchronize();
+  await device.runSync();
   assert.deepEqual(
     [listSyncStates(device), device.getQty(item, bin)],
     [['rejected', 'pending'], 0],
   );
   device.dispatch(discardEntry(device.openEntries[0], operator.user.id));
-  await device.synchronize();
+  await device.runSync();
 
   assert.deepEqual(listSyncStates(device), ['rejected']);
   assert.deepEqual(await fixtures.getBalances(item), {RECEIVING: 10});
@@ -162,17 +162,17 @@ test("the put-away of a rejected receipt moves no other receipt's stock, also af
 
 test('an over-receipt waits for approval, and the put-away behind it then posts', async () => {
   const {item, bin, device, buildReceipt, buildPutAway} = await setUpReceipt();
-  const {transaction} = await device.confirm(buildReceipt(10));
-  await device.confirm(buildPutAway(10));
+  const {transaction} = await device.confirmTransaction(buildReceipt(10));
+  await device.confirmTransaction(buildPutAway(10));
   await manager.postTransaction(buildReceipt(10));
-  await device.synchronize();
+  await device.runSync();
   device.dispatch(retryEntry(device.openEntries[0], {requestApproval: true}));
-  await device.synchronize();
+  await device.runSync();
   assert.deepEqual(listSyncStates(device), ['held', 'pending']);
 
   await manager.post(`/stock-txns/${transaction.id}/approve`);
-  await device.synchronize();
-  await device.synchronize();
+  await device.runSync();
+  await device.runSync();
 
   assert.deepEqual(device.openEntries, []);
   assert.deepEqual(await fixtures.getBalances(item), {
@@ -183,17 +183,17 @@ test('an over-receipt waits for approval, and the put-away behind it then posts'
 
 test('a rejected receipt that a delayed attempt got held is shown as awaiting approval', async () => {
   const {device, operator, buildReceipt} = await setUpReceipt();
-  const {transaction} = await device.confirm(buildReceipt(10));
+  const {transaction} = await device.confirmTransaction(buildReceipt(10));
   await manager.postTransaction(buildReceipt(10));
-  await device.synchronize();
+  await device.runSync();
   await operator.postTransaction({...transaction, requestApproval: true});
-  await device.synchronize();
+  await device.runSync();
   assert.deepEqual(listSyncStates(device), ['held']);
 });
 
 test('an unsent receipt is shown to the next user and posts once under its author', async () => {
   const {item, device, operator, buildReceipt} = await setUpReceipt();
-  const {transaction} = await device.confirm(buildReceipt(5));
+  const {transaction} = await device.confirmTransaction(buildReceipt(5));
   device.setOffline(true);
   device.signOut();
   await device.signIn(
@@ -202,7 +202,7 @@ test('an unsent receipt is shown to the next user and posts once under its autho
   assert.equal(device.getQty(item, receiving), 5);
 
   device.setOffline(false);
-  await device.synchronize();
+  await device.runSync();
 
   assert.equal(await fixtures.getOnHand(item), 5);
   assert.equal(
@@ -214,9 +214,9 @@ test('an unsent receipt is shown to the next user and posts once under its autho
 
 test("after a 401 the queue waits for its author and is never sent with another user's token", async () => {
   const {item, device, operator, buildReceipt} = await setUpReceipt();
-  await device.confirm(buildReceipt(5));
+  await device.confirmTransaction(buildReceipt(5));
   await operator.post('/auth/logout');
-  await device.synchronize();
+  await device.runSync();
   assert.equal(device.services.store.getState().auth.token, null);
 
   await device.signIn(await backend.signIn('manager'));
@@ -233,7 +233,7 @@ test("after a 401 the queue waits for its author and is never sent with another 
 test('signing out removes customers from the device', async () => {
   await fixtures.createCustomer({name: 'Confidential Customer'});
   const device = await (
-    await new TestDevice(serverUrl).restart()
+    await new TestDevice(serverUrl).restartApp()
   ).signIn(await backend.signIn('rental'));
   const isCustomerStored = () =>
     [...device.storage.values.values()].some(text =>
@@ -242,7 +242,7 @@ test('signing out removes customers from the device', async () => {
   assert.equal(isCustomerStored(), true);
   device.setOffline(true);
   device.signOut();
-  await device.synchronize();
+  await device.runSync();
   assert.equal(isCustomerStored(), false);
 });
 
@@ -252,9 +252,9 @@ test('deletions arrive as deltas, and an expired cursor reloads the replica', as
     await fixtures.createItem(),
     await fixtures.createItem(),
   ];
-  await device.synchronize();
+  await device.runSync();
   await manager.delete(`/items/${first.id}`);
-  await device.synchronize();
+  await device.runSync();
   assert.deepEqual(
     [
       device.state.get('items', first.id),
@@ -266,7 +266,7 @@ test('deletions arrive as deltas, and an expired cursor reloads the replica', as
   await manager.delete(`/items/${second.id}`);
   await backend.db('change_feed').delete();
   await fixtures.createBin();
-  await device.synchronize();
+  await device.runSync();
 
   assert.equal(device.state.get('items', second.id), null);
 });
@@ -277,7 +277,7 @@ test('a renamed supplier reaches the orders on the device', async () => {
     version: 1,
     name: 'New name',
   });
-  await device.synchronize();
+  await device.runSync();
   assert.equal(
     device.state.get('purchaseOrders', order.id).supplierName,
     'New name',

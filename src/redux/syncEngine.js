@@ -20,7 +20,7 @@ async function runSyncCycle({dispatch, getState}, replica) {
     replica.getSnapshot().scope &&
     (!user || hasPermission(user, 'editCustomers'))
   ) {
-    await replica.clear();
+    await replica.clearRecords();
   }
   const [pushError] = await attemptAsync(() => dispatch(pushQueue(serverUrl)));
   // An upload that the server refuses must not keep the replica out of date.
@@ -87,14 +87,14 @@ export function createSyncEngine(store, {replica, platform}) {
         MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1),
       );
       timer = setTimeout(
-        synchronize,
+        runSync,
         failureCount > 0 ? retryDelayMs : POLL_INTERVAL_MS,
       );
     }
   }
 
   /** Resolves when a cycle that began after the call has ended. */
-  function synchronize() {
+  function runSync() {
     queuedCycle ??= lastCycle.then(runCycle);
     lastCycle = queuedCycle;
     return queuedCycle;
@@ -102,7 +102,7 @@ export function createSyncEngine(store, {replica, platform}) {
 
   function requestSync() {
     if (subscriptions) {
-      synchronize();
+      runSync();
     }
   }
 
@@ -113,10 +113,10 @@ export function createSyncEngine(store, {replica, platform}) {
   }
 
   return {
-    synchronize,
+    runSync,
     requestSync,
 
-    start() {
+    startSyncLoop() {
       subscriptions = [
         platform.subscribeToNetwork(requestSync),
         watchState(
@@ -133,7 +133,7 @@ export function createSyncEngine(store, {replica, platform}) {
       requestSync();
     },
 
-    stop() {
+    stopSyncLoop() {
       subscriptions?.forEach(unsubscribe => unsubscribe());
       subscriptions = null;
       clearTimeout(timer);

@@ -1,6 +1,6 @@
 import {evaluateStockTransaction} from '@aisleworks/domain/stock/evaluateStockTransaction.js';
 import {selectReplicaScope, selectUser} from './authSlice.js';
-import {findBlockedIds} from './queueDependencies.js';
+import {findBlockedIds, isOverlaid} from './queueDependencies.js';
 
 function listOverlaidEntries(reduxState, {postedIds}) {
   const {warehouseId} = selectUser(reduxState);
@@ -10,14 +10,8 @@ function listOverlaidEntries(reduxState, {postedIds}) {
       transaction.warehouseId === warehouseId &&
       !postedIds.has(transaction.id),
   );
-  // An entry that was confirmed before its blocker failed was validated against the blocker's
-  // effects. Without them it could take other stock, so it is left out.
   const blockedIds = findBlockedIds(entries);
-  return entries.filter(
-    ({syncState, transaction, isConfirmedWhileBlocked}) =>
-      ['pending', 'synced'].includes(syncState) &&
-      (isConfirmedWhileBlocked || !blockedIds.has(transaction.id)),
-  );
+  return entries.filter(entry => isOverlaid(entry, blockedIds));
 }
 
 /**

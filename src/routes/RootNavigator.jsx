@@ -17,6 +17,7 @@ import FirstSyncScreen from '../screens/auth/FirstSyncScreen.jsx';
 import SignInScreen from '../screens/auth/SignInScreen.jsx';
 import {colors} from '../utils/theme.js';
 import FocusedWarehouseProvider from './FocusedWarehouseProvider.jsx';
+import {LINKING} from './linking.js';
 import modules from './modules.js';
 
 const Stack = createNativeStackNavigator();
@@ -27,17 +28,6 @@ const NAVIGATION_THEME = {
 };
 const DOCUMENT_TITLE = {formatter: () => i18n.t('appName')};
 const HOME_STATE = {routes: [{name: 'Home'}]};
-
-const screenPaths = modules
-  .flatMap(module => module.screens ?? [])
-  .map(({name}) => [name, name]);
-const LINKING = {
-  prefixes: [],
-  config: {
-    initialRouteName: 'Home',
-    screens: {...Object.fromEntries(screenPaths), Home: ''},
-  },
-};
 
 function renderScreenLayout({navigation, children}) {
   return (

@@ -22,7 +22,8 @@ import scanner from '../screens/main/Scanner/index.js';
  * The feature modules, in the order of their tiles. A module is an object of lists, and each list
  * entry has a `permission`. Labels are i18next keys.
  *
- * - `screens`: `{name, component}`. Route params are strings, because they appear in the browser's URL.
+ * - `screens`: `{name, component, fallbackScreen, requiredParams}`. Route params are strings, because they
+ *   appear in the browser's URL. A URL without `requiredParams` (default `['id']`) opens `fallbackScreen`.
  * - `tiles`: `{label, icon, screen, getCount({state, today, workCounts}), isCountUrgent, countsUrl}`;
  *   `workCounts` is the response of `countsUrl`, by default `/work-counts`.
  * - `manageEntries`: `{section, label, description, icon, screen, params, countName}`; `section` is

@@ -42,7 +42,7 @@ export function createReplica(storage) {
   let manifest = EMPTY_MANIFEST;
   let snapshot = {store: new RecordStore(), scope: null, postedIds: new Set()};
 
-  function publish(store) {
+  function publishSnapshot(store) {
     snapshot = {
       store,
       scope: manifest.scope,
@@ -75,7 +75,7 @@ export function createReplica(storage) {
   }
 
   /** Stores and then applies the `segments` of one complete sync. Calls must not overlap. */
-  async function commit({reset, segments, ...fields}) {
+  async function commitSegments({reset, segments, ...fields}) {
     const hasChanges =
       reset ||
       segments.length > 0 ||
@@ -90,7 +90,7 @@ export function createReplica(storage) {
     if (hasChanges) {
       const store = reset ? new RecordStore() : snapshot.store;
       segments.forEach(segment => applySegment(store, segment));
-      publish(store);
+      publishSnapshot(store);
     }
     const needsCompaction = manifest.segmentKeys.length > MAX_SEGMENT_COUNT;
     if (needsCompaction) {
@@ -102,9 +102,9 @@ export function createReplica(storage) {
   }
 
   return {
-    commit,
-    clear: () =>
-      commit({
+    commitSegments,
+    clearRecords: () =>
+      commitSegments({
         ...EMPTY_MANIFEST,
         postedIds: manifest.postedIds,
         reset: true,
@@ -121,7 +121,7 @@ export function createReplica(storage) {
     },
 
     /** Loads the stored replica. An unreadable one stays empty and is downloaded again. */
-    async load() {
+    async loadSegments() {
       try {
         const stored = JSON.parse(await storage.getItem(MANIFEST_KEY));
         if (stored?.formatVersion === FORMAT_VERSION) {
@@ -131,7 +131,7 @@ export function createReplica(storage) {
           );
           texts.forEach(text => applySegment(store, JSON.parse(text)));
           manifest = stored;
-          publish(store);
+          publishSnapshot(store);
         }
       } catch (error) {
         console.warn('The stored replica is unreadable', error);

@@ -35,6 +35,11 @@ export function createSliceStorage(storage) {
   }
 
   return {
+    isCommitted: (key, state) =>
+      Object.entries(state).every(
+        ([name, value]) => fieldsByKey.get(key)?.[name]?.value === value,
+      ),
+
     async getItem(key) {
       const text = await storage.getItem(key);
       if (text === null) {

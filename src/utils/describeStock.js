@@ -1,4 +1,5 @@
 import {sumDecimals} from '@aisleworks/domain/decimal.js';
+import {getSystemBin} from '@aisleworks/domain/masterData/bins.js';
 import {uniq} from 'es-toolkit';
 import i18n from '../locales/i18n.js';
 import {formatDate, formatQty, joinDetails} from './format.js';
@@ -20,9 +21,15 @@ export function describeUnitCount(lines) {
   return i18n.t('stock.units', {count, qty: formatQty(count)});
 }
 
-function listBinCodes(state, lines, field) {
+function listBinCodes(state, {warehouseId, lines = []}, field) {
+  // The replica lacks the bins of other warehouses, which is not a deletion.
+  const missingCode = getSystemBin(state, warehouseId, 'quarantine')
+    ? i18n.t('stock.deletedBin')
+    : [];
   const codes = uniq(
-    lines.flatMap(line => state.get('bins', line[field])?.code ?? []),
+    lines
+      .filter(line => line[field])
+      .flatMap(line => state.get('bins', line[field])?.code ?? missingCode),
   );
   return codes.length > 2
     ? i18n.t('stock.bins', {count: codes.length})
@@ -30,7 +37,8 @@ function listBinCodes(state, lines, field) {
 }
 
 /** Returns `{title, detail}` for a stock transaction of any type. */
-export function describeTransaction(state, {type, lines = []}) {
+export function describeTransaction(state, transaction) {
+  const {type, lines = []} = transaction;
   const action = i18n.t(`transactionTypes.${type}`);
   const itemCount = i18n.t('stock.items', {
     count: uniq(lines.map(line => line.itemId)).length,
@@ -38,7 +46,7 @@ export function describeTransaction(state, {type, lines = []}) {
   if (type === 'count') {
     return {
       title: i18n.t('stock.countOfBin', {
-        code: listBinCodes(state, lines, 'binId'),
+        code: listBinCodes(state, transaction, 'binId'),
       }),
       detail: itemCount,
     };
@@ -49,11 +57,17 @@ export function describeTransaction(state, {type, lines = []}) {
   const subject = item
     ? `${formatQty(sumDecimals(lines))} × ${item.name}`
     : itemCount;
-  const bins = ['fromBinId', 'toBinId'].map(field =>
-    listBinCodes(state, lines, field),
+  const [fromCode, toCode] = ['fromBinId', 'toBinId'].map(field =>
+    listBinCodes(state, transaction, field),
   );
   return {
     title: lines.length > 0 ? `${action} ${subject}` : action,
-    detail: bins.filter(Boolean).join(' → '),
+    detail:
+      type === 'adjust'
+        ? joinDetails(
+            fromCode && i18n.t('stock.removedFrom', {code: fromCode}),
+            toCode && i18n.t('stock.addedTo', {code: toCode}),
+          )
+        : [fromCode, toCode].filter(Boolean).join(' → '),
   };
 }

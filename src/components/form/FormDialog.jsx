@@ -39,7 +39,7 @@ export default function FormDialog({
             isCompact
             label={submitLabel}
             isLoading={form.isSubmitting}
-            onPress={form.submit}
+            onPress={form.requestSubmit}
           />
         </>
       }>

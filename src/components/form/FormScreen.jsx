@@ -36,7 +36,7 @@ export default function FormScreen({
               label={submitLabel ?? t('save')}
               disabled={isSubmitDisabled}
               isLoading={form.isSubmitting}
-              onPress={form.submit}
+              onPress={form.requestSubmit}
             />
           </>
         }

@@ -115,7 +115,7 @@ export default function ItemLinesField({
           title={t('lines.add')}
           url="/items"
           emptyMessage={t('lines.noItems')}
-          toOption={item => ({
+          buildOption={item => ({
             label: item.name,
             description: joinDetails(
               item.sku,

@@ -68,7 +68,7 @@ export default function PartnerField({kind, getExtraValues}) {
         initialLabel={values[`${kind}Name`]}
         url={`/${collection}`}
         emptyMessage={t(`manage:${collection}.empty`)}
-        toOption={({name, address}) => ({
+        buildOption={({name, address}) => ({
           label: name,
           description: address?.city,
         })}

@@ -27,13 +27,14 @@ function ReasonField({autoFocus, onSubmit}) {
 export default function ReasonDialog({
   message,
   presets = [],
+  initialReason = '',
   onSubmit,
   ...dialogProps
 }) {
   return (
     <FormDialog
       schema={reasonSchema}
-      initialValues={{reason: ''}}
+      initialValues={{reason: initialReason}}
       onSubmit={({reason}) => onSubmit(reason)}
       {...dialogProps}>
       {form => (
@@ -56,7 +57,7 @@ export default function ReasonDialog({
           )}
           <ReasonField
             autoFocus={presets.length === 0}
-            onSubmit={form.submit}
+            onSubmit={form.requestSubmit}
           />
         </>
       )}

@@ -60,7 +60,7 @@ export default function SelectField({
         <ChoiceDialog
           title={label}
           value={value}
-          toOption={record => ({label: record.name})}
+          buildOption={record => ({label: record.name})}
           actions={
             isClearable && (
               <AppButton

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {closeScreen} from '../../utils/closeScreen.js';
 import AppButton from '../AppButton.jsx';
 import ButtonRow from '../ButtonRow.jsx';
 import WriteButton from '../WriteButton.jsx';
@@ -45,7 +46,7 @@ export default function RecordActions({
             message: deleteMessage,
           }}
           successMessage={t('record.deleted', {name})}
-          onSuccess={onDeleted ?? (() => navigation.goBack())}
+          onSuccess={onDeleted ?? (() => closeScreen(navigation))}
         />
       ) : null}
       {deleteMessage && record.deleted ? (
@@ -56,7 +57,7 @@ export default function RecordActions({
           label={t('record.restore')}
           request={{url: `${recordUrl}/restore`}}
           successMessage={t('record.restored', {name})}
-          onSuccess={() => navigation.goBack()}
+          onSuccess={() => closeScreen(navigation)}
         />
       ) : null}
     </ButtonRow>

@@ -1,7 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 import useRecordForm from '../../hooks/useRecordForm.js';
+import {closeScreen} from '../../utils/closeScreen.js';
 import FormScreen from '../form/FormScreen.jsx';
+import Notice from '../Notice.jsx';
 import RecordLoader from './RecordLoader.jsx';
+
+function LockedNotice({record: {number, status}}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Notice
+      tone="warning"
+      title={t(number ? 'form.lockedTitle' : 'form.lockedDraftTitle', {number})}
+      message={t('form.lockedMessage', {status: t(`status.${status}`)})}
+      action={{label: t('goBack'), onPress: navigation.goBack}}
+    />
+  );
+}
 
 function RecordForm({
   title,
@@ -9,6 +25,7 @@ function RecordForm({
   record,
   schema,
   defaultValues,
+  editableStatuses,
   detailScreen,
   onSaved,
   footer,
@@ -18,16 +35,24 @@ function RecordForm({
   const leaveForm = ({id}) =>
     detailScreen && !record
       ? navigation.replace(detailScreen, {id})
-      : navigation.goBack();
+      : closeScreen(navigation);
   const form = useRecordForm({
     url,
     record,
     schema,
     initialValues: record ?? defaultValues,
+    editableStatuses,
     onSaved: onSaved ?? leaveForm,
   });
+  const isLocked =
+    record && editableStatuses && !editableStatuses.includes(record.status);
   return (
-    <FormScreen form={form} title={title} footer={footer}>
+    <FormScreen
+      form={form}
+      title={title}
+      footer={footer}
+      isSubmitDisabled={isLocked}
+      {...(isLocked && {toolbar: <LockedNotice record={record} />})}>
       {children({form, record})}
     </FormScreen>
   );
@@ -37,6 +62,7 @@ function RecordForm({
  * Creates a record under `url` from `defaultValues`, or edits the record `id`. `children({form,
  * record})` renders the fields. After saving it calls `onSaved(record)`, which by default opens a new
  * record in `detailScreen` or else goes back. `footer` is pinned beside the Save button.
+ * A document with `editableStatuses` cannot be saved in any other status.
  */
 export default function RecordFormScreen({id, ...props}) {
   return id ? (

@@ -1,7 +1,7 @@
 import usePollingInterval from '../../hooks/usePollingInterval.js';
 import useResource from '../../hooks/useResource.js';
-import QueryStatus from '../QueryStatus.jsx';
 import Screen from '../Screen.jsx';
+import RecordQueryStatus from './RecordQueryStatus.jsx';
 
 /** Renders `children(record)` once `url` has loaded, and a screen with its loading or error state before. */
 export default function RecordLoader({
@@ -21,7 +21,7 @@ export default function RecordLoader({
     children(query.data)
   ) : (
     <Screen title={title}>
-      <QueryStatus query={query} />
+      <RecordQueryStatus query={query} />
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ export default function AttachCodeDialog({value, onAttached, onClose}) {
       : {version, rfidEpc};
     const item = await dispatch(sendWrite({method: 'PATCH', url, data}));
     // The next scan is resolved against the replica.
-    await syncEngine.synchronize();
+    await syncEngine.runSync();
     onAttached(item);
   }
 
@@ -55,7 +55,7 @@ export default function AttachCodeDialog({value, onAttached, onClose}) {
         name="itemId"
         label={t('attach.item')}
         url="/items"
-        toOption={item => ({label: item.name, description: item.sku})}
+        buildOption={item => ({label: item.name, description: item.sku})}
         emptyMessage={t('common:lines.noItems')}
         onChoose={({record}) => setCurrentEpc(record.rfidEpc)}
       />

@@ -5,7 +5,7 @@ import AppButton from '../AppButton.jsx';
 /** Drops a scan task's unconfirmed scans, after a question. */
 export default function ClearDraftButton({scan, onCleared}) {
   const {t} = useTranslation('scan');
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   async function clearDraft() {
     const question = {
@@ -14,7 +14,10 @@ export default function ClearDraftButton({scan, onCleared}) {
       confirmLabel: t('clear.confirm'),
       isDestructive: true,
     };
-    if (scan.draft.lines.length === 0 || (await confirm(question))) {
+    if (
+      scan.getContext().draft.lines.length === 0 ||
+      (await requestConfirmation(question))
+    ) {
       scan.clearDraft();
       onCleared?.();
     }

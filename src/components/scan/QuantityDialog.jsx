@@ -96,7 +96,7 @@ export default function QuantityDialog({
               label={t(`lotField.${item.tracking}`)}
               autoFocus={isLotFocused}
               onBlur={() => form.setValues(decodeLabel)}
-              onSubmitEditing={hasQtyField ? undefined : form.submit}
+              onSubmitEditing={hasQtyField ? undefined : form.requestSubmit}
             />
           ) : null}
           {hasQtyField ? (
@@ -105,7 +105,7 @@ export default function QuantityDialog({
               label={t('quantity')}
               hint={item.uom}
               autoFocus={!isLotFocused}
-              onSubmitEditing={form.submit}
+              onSubmitEditing={form.requestSubmit}
             />
           ) : null}
           {isTracked && asksExpiry ? (
@@ -117,7 +117,7 @@ export default function QuantityDialog({
                   ? t('alreadyExpired')
                   : undefined
               }
-              onSubmitEditing={form.submit}
+              onSubmitEditing={form.requestSubmit}
             />
           ) : null}
         </>

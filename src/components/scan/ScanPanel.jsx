@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {getErrorMessage} from '../../utils/errorMessages.js';
+import Deferred from '../Deferred.jsx';
 import Notice from '../Notice.jsx';
 import ScanBar from './ScanBar.jsx';
 import ScanFeedback from './ScanFeedback.jsx';
@@ -17,14 +18,16 @@ export default function ScanPanel({scan, prompt, detail, onPress}) {
   const {draftError} = scan;
   return (
     <>
-      <ScanBar
-        prompt={
-          promptItem
-            ? t(`prompt.${promptItem.tracking}`, {sku: promptItem.sku})
-            : prompt
-        }
-        onPress={onPress}
-      />
+      <Deferred>
+        <ScanBar
+          prompt={
+            promptItem
+              ? t(`prompt.${promptItem.tracking}`, {sku: promptItem.sku})
+              : prompt
+          }
+          onPress={onPress}
+        />
+      </Deferred>
       {draftError && !scan.outcome?.error ? (
         <Notice
           tone="danger"

@@ -12,7 +12,7 @@ export default function UndecidedWorkNotice({refId}) {
     <Notice
       tone="warning"
       title={t(status)}
-      message={t('message')}
+      message={t('message', {context: status})}
       action={{label: t('view'), onPress: () => navigation.navigate('Queue')}}
     />
   ) : null;

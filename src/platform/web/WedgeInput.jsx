@@ -26,7 +26,7 @@ export default function WedgeInput({onScan}) {
   // A passive effect could run after the first paint and miss the start of a scan.
   useLayoutEffect(() => {
     const input = inputRef.current;
-    let lastKeyTime = 0;
+    let lastInputTime = 0;
     let typedText = '';
     // Pasted and composed text is not intercepted, so it is in the input.
     const getText = () => typedText + input.value;
@@ -36,8 +36,17 @@ export default function WedgeInput({onScan}) {
       input.value &&= '';
     }
 
+    function clearStaleText({timeStamp}) {
+      if (timeStamp - lastInputTime > KEYSTROKE_TIMEOUT_MS) {
+        setText('');
+      }
+      lastInputTime = timeStamp;
+    }
+
     /** Editing the input would take the browser longer than the app needs to handle the scan. */
     function handleBeforeInput(event) {
+      // An input method can insert a scan without key events.
+      clearStaleText(event);
       if (event.inputType === 'insertText' && event.cancelable) {
         event.preventDefault();
         setText(getText() + event.data);
@@ -61,10 +70,7 @@ export default function WedgeInput({onScan}) {
       ) {
         return;
       }
-      if (event.timeStamp - lastKeyTime > KEYSTROKE_TIMEOUT_MS) {
-        setText('');
-      }
-      lastKeyTime = event.timeStamp;
+      clearStaleText(event);
       if (getText() && (event.key === 'Enter' || event.key === 'Tab')) {
         event.preventDefault();
         event.stopPropagation();
@@ -76,12 +82,21 @@ export default function WedgeInput({onScan}) {
       }
     }
 
-    document.addEventListener('keydown', handleKeyDown, true);
-    input.addEventListener('beforeinput', handleBeforeInput);
-    return () => {
-      document.removeEventListener('keydown', handleKeyDown, true);
-      input.removeEventListener('beforeinput', handleBeforeInput);
-    };
+    /** React would otherwise dispatch every event of every scanned character. */
+    function stopCharacterEvent(event) {
+      if (event.target === input && event.key?.length === 1) {
+        event.stopPropagation();
+      }
+    }
+
+    const controller = new AbortController();
+    const options = {capture: true, signal: controller.signal};
+    document.addEventListener('keydown', handleKeyDown, options);
+    input.addEventListener('beforeinput', handleBeforeInput, options);
+    for (const type of ['keydown', 'keypress', 'keyup']) {
+      document.addEventListener(type, stopCharacterEvent, options);
+    }
+    return () => controller.abort();
   }, [onScan]);
 
   return (

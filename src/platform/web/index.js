@@ -28,11 +28,11 @@ export default {
       );
   },
 
-  /** Makes the browser ask before the page is reloaded or closed, until the returned function is called. */
-  preventUnload() {
-    const listener = event => event.preventDefault();
-    window.addEventListener('beforeunload', listener);
-    return () => window.removeEventListener('beforeunload', listener);
+  /** Makes the browser ask before a reload or close while `hasUnsavedWork()`. Returns the unsubscribe function. */
+  preventUnload(hasUnsavedWork) {
+    const cancelUnload = event => hasUnsavedWork() && event.preventDefault();
+    window.addEventListener('beforeunload', cancelUnload);
+    return () => window.removeEventListener('beforeunload', cancelUnload);
   },
 
   copyText: text => navigator.clipboard.writeText(text),

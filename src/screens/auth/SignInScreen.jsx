@@ -29,12 +29,12 @@ export default function SignInScreen() {
             label={t('code')}
             inputMode="numeric"
             autoComplete="one-time-code"
-            onSubmitEditing={form.submit}
+            onSubmitEditing={form.requestSubmit}
           />
           <AppButton
             label={t('signIn')}
             isLoading={form.isSubmitting}
-            onPress={form.submit}
+            onPress={form.requestSubmit}
           />
           <AppButton
             isCompact
@@ -61,12 +61,12 @@ export default function SignInScreen() {
             label={t('email')}
             inputMode="email"
             autoComplete="email"
-            onSubmitEditing={form.submit}
+            onSubmitEditing={form.requestSubmit}
           />
           <AppButton
             label={t('sendCode')}
             isLoading={form.isSubmitting}
-            onPress={form.submit}
+            onPress={form.requestSubmit}
           />
           {unsentCount > 0 && (
             <Notice

@@ -28,6 +28,11 @@ export default function AdjustScreen({route: {name}}) {
     ];
   }
 
+  function confirmAdjustment(reason) {
+    scan.extendDraft({reason});
+    return scan.confirmDraft({reason}, t(`${name}.confirmed`));
+  }
+
   return (
     <>
       <BinTaskScreen
@@ -51,9 +56,8 @@ export default function AdjustScreen({route: {name}}) {
           title={t(`${name}.reasonTitle`)}
           presets={t(`${name}.reasons`, {returnObjects: true})}
           submitLabel={t(`${name}.title`)}
-          onSubmit={reason =>
-            scan.confirmDraft({reason}, t(`${name}.confirmed`))
-          }
+          initialReason={scan.draft.reason}
+          onSubmit={confirmAdjustment}
           onClose={() => setIsAskingReason(false)}
         />
       )}

@@ -8,12 +8,12 @@ import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import ButtonRow from '../../../components/ButtonRow.jsx';
 import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
 import QuantityStrip from '../../../components/QuantityStrip.jsx';
 import BinChoiceDialog from '../../../components/scan/BinChoiceDialog.jsx';
 import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
 import DraftQuantityDialog from '../../../components/scan/DraftQuantityDialog.jsx';
 import ItemChoiceDialog from '../../../components/scan/ItemChoiceDialog.jsx';
+import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import useStableCallback from '../../../hooks/useStableCallback.js';
@@ -62,9 +62,12 @@ export default function BinTaskScreen({
   const closeChoice = () => setOpenChoice(null);
   const {state, draft} = scan.context;
   const bin = state.get('bins', draft.binId);
-  const chooseBin = useStableCallback(binId =>
-    scan.applyResolution({kind: 'bin', bin: state.get('bins', binId)}),
-  );
+  const chooseBin = useStableCallback(binId => {
+    const chosenBin = state.get('bins', binId);
+    if (chosenBin) {
+      scan.applyResolution({kind: 'bin', bin: chosenBin});
+    }
+  });
 
   const hadScansRef = useRef(draft.lines.length > 0);
   useEffect(() => {
@@ -91,11 +94,13 @@ export default function BinTaskScreen({
         />
       }
       footer={bin && footer}>
-      <CardList
-        isDeferred
-        records={listBinRows(scan.context)}
+      <ScanList
+        outcome={scan.outcome}
+        key={draft.binId}
+        listRecords={() => listBinRows(scan.context)}
+        showsLastScanFirst
         getKey={row => row.key}
-        header={header}
+        renderHeader={() => header}
         renderRecord={row => (
           <BinRowCard
             row={row}

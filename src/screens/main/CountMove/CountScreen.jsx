@@ -7,7 +7,8 @@ import {
 import {countTask, listBinRows} from '@aisleworks/domain/tasks/binTasks.js';
 import {setStock} from '@aisleworks/domain/tasks/scanTask.js';
 import {summarizeTagReads} from '@aisleworks/domain/tasks/tagReads.js';
-import {useState} from 'react';
+import {zip} from 'es-toolkit';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import AppDialog from '../../../components/AppDialog.jsx';
@@ -27,8 +28,9 @@ import useMoveSerialAction from './useMoveSerialAction.js';
 const MAX_LISTED_ROW_COUNT = 8;
 
 /** Unexpected units are those above the bin's balance, and tagged units that the count refused. */
-function CountSummary({rows, draft}) {
+function CountSummary({context}) {
   const {t} = useTranslation('countMove');
+  const rows = listBinRows(context);
   const sumRows = getQty =>
     sumDecimals(rows, row => getQty(row.binQty, row.line?.qty ?? 0));
   return (
@@ -43,7 +45,7 @@ function CountSummary({rows, draft}) {
               sumRows((expectedQty, countedQty) =>
                 getRemainder(countedQty, expectedQty),
               ),
-              summarizeTagReads(draft).unexpected.length,
+              summarizeTagReads(context.draft).unexpected.length,
             ),
           ],
         ]}
@@ -59,8 +61,6 @@ export default function CountScreen({route}) {
   // Kept from when the question was asked, so that stock which arrives meanwhile is never zeroed.
   const [questionedRows, setQuestionedRows] = useState(null);
   const {context, draft} = scan;
-  const rows = listBinRows(context);
-  const uncountedRows = rows.filter(row => !row.line);
 
   function confirmCount(zeroedRows) {
     setQuestionedRows(null);
@@ -77,14 +77,25 @@ export default function CountScreen({route}) {
     );
   }
 
-  const getValues = ({binQty, line}) => [
-    [t('Count.expected'), binQty],
-    [t('Count.counted'), line?.qty ?? '–'],
-    [
-      t('Count.difference'),
+  function finishCount() {
+    const uncountedRows = listBinRows(context).filter(row => !row.line);
+    if (uncountedRows.length > 0) {
+      setQuestionedRows(uncountedRows);
+    } else {
+      confirmCount([]);
+    }
+  }
+
+  const valueLabels = useMemo(
+    () => [t('Count.expected'), t('Count.counted'), t('Count.difference')],
+    [t],
+  );
+  const getValues = ({binQty, line}) =>
+    zip(valueLabels, [
+      binQty,
+      line?.qty ?? '–',
       line ? formatQtyChange(subtractDecimals(line.qty, binQty)) : '–',
-    ],
-  ];
+    ]);
 
   return (
     <>
@@ -100,18 +111,14 @@ export default function CountScreen({route}) {
           onSubmit: stock =>
             scan.changeDraft(current => setStock(countTask, current, stock)),
         }}
-        header={
-          draft.lines.length > 0 && <CountSummary rows={rows} draft={draft} />
-        }
+        header={draft.lines.length > 0 && <CountSummary context={context} />}
         footer={
           <AppButton
             label={t('Count.confirm')}
-            disabled={rows.length === 0}
-            onPress={() =>
-              uncountedRows.length > 0
-                ? setQuestionedRows(uncountedRows)
-                : confirmCount([])
+            disabled={
+              draft.lines.length === 0 && listBinRows(context).length === 0
             }
+            onPress={finishCount}
           />
         }
       />

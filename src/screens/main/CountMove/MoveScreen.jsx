@@ -15,6 +15,19 @@ import BinTaskScreen from './BinTaskScreen.jsx';
 
 const MAX_SUGGESTION_COUNT = 2;
 
+function addAllStock({state, draft}) {
+  const lines = state
+    .find('balances', 'binId', draft.binId)
+    .slice(0, MAX_LINE_COUNT)
+    .map(({itemId, lotOrSerial, binId, qty}) => ({
+      itemId,
+      lotOrSerial,
+      fromBinId: binId,
+      qty,
+    }));
+  return {...draft, lines, prompt: null};
+}
+
 function DestinationCard({scan, destination}) {
   const {t} = useTranslation('countMove');
   const [isChoosing, setIsChoosing] = useState(false);
@@ -65,19 +78,6 @@ export default function MoveScreen({route}) {
   const {state, draft} = scan.context;
   const hasLines = draft.lines.length > 0;
   const destination = hasLines && state.get('bins', draft.toBinId);
-  const balances = state.find('balances', 'binId', draft.binId);
-
-  function addAllStock() {
-    const lines = balances
-      .slice(0, MAX_LINE_COUNT)
-      .map(({itemId, lotOrSerial, binId, qty}) => ({
-        itemId,
-        lotOrSerial,
-        fromBinId: binId,
-        qty,
-      }));
-    scan.changeDraft(() => ({...draft, lines, prompt: null}));
-  }
 
   return (
     <BinTaskScreen
@@ -93,13 +93,13 @@ export default function MoveScreen({route}) {
         hasLines ? (
           <DestinationCard scan={scan} destination={destination} />
         ) : (
-          balances.length > 0 && (
+          state.find('balances', 'binId', draft.binId).length > 0 && (
             <AppButton
               isCompact
               variant="outline"
               icon="check-all"
               label={t('Move.all')}
-              onPress={addAllStock}
+              onPress={() => scan.changeDraft(addAllStock)}
             />
           )
         )

@@ -85,7 +85,12 @@ export default function ColumnsStep({entity, importer, ...screenProps}) {
         <SelectField
           name="sheet"
           label={t('mapping.sheet')}
-          options={outcome.layout.sheets.map(value => ({value, label: value}))}
+          options={outcome.layout.sheets.map(value => ({
+            value,
+            label: outcome.layout.hiddenSheets.includes(value)
+              ? t('mapping.hiddenSheet', {name: value})
+              : value,
+          }))}
           onChoose={({value}) => importer.chooseSheet(value)}
         />
       )}

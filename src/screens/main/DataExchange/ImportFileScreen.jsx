@@ -22,11 +22,11 @@ export default function ImportFileScreen({navigation, route}) {
   const entity = route.params?.entity;
   const importer = useImport(entity);
   const {step, progress} = importer;
-  const title = t(`entities.${entity}.title`);
 
   if (!ENTITIES.includes(entity)) {
     return <ImportScreen navigation={navigation} />;
   }
+  const title = t(`entities.${entity}.title`);
   if (progress) {
     return (
       <Screen title={title} subtitle={t('import.title')}>

@@ -14,12 +14,12 @@ import {showErrorToast} from '../../../utils/toasts.js';
 export default function CartonCard({order, carton}) {
   const {t} = useTranslation('fulfilment');
   const dispatch = useDispatch();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const {state} = useWarehouse();
 
   async function unpackCarton() {
     if (
-      await confirm({
+      await requestConfirmation({
         title: t('pack.unpackTitle', {number: carton.number}),
         message: t('pack.unpackMessage'),
         confirmLabel: t('pack.unpack'),

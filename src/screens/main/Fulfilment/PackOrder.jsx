@@ -48,6 +48,13 @@ export default function PackOrder({order}) {
     );
   }
 
+  // A reopened draft has a new id, but its carton keeps the one that is on its printed label.
+  function closeCarton({weightKg}) {
+    const carton = {id: draft.carton?.id ?? draft.id, weightKg};
+    scan.extendDraft({carton});
+    return confirmPack(carton);
+  }
+
   function renderFooter() {
     if (isPacked) {
       return (
@@ -133,16 +140,16 @@ export default function PackOrder({order}) {
         <FormDialog
           title={t('pack.weighTitle')}
           schema={weightSchema}
-          initialValues={{weightKg: null}}
+          initialValues={{weightKg: draft.carton?.weightKg ?? null}}
           submitLabel={t('pack.closeCarton')}
-          onSubmit={({weightKg}) => confirmPack({id: draft.id, weightKg})}
+          onSubmit={closeCarton}
           onClose={() => setIsWeighing(false)}>
           {form => (
             <NumberField
               autoFocus
               name="weightKg"
               label={t('pack.weight')}
-              onSubmitEditing={form.submit}
+              onSubmitEditing={form.requestSubmit}
             />
           )}
         </FormDialog>

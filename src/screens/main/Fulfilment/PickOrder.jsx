@@ -7,16 +7,17 @@ import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import ButtonRow from '../../../components/ButtonRow.jsx';
 import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
 import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
 import ModuleSlot from '../../../components/ModuleSlot.jsx';
 import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
 import DraftQuantityDialog from '../../../components/scan/DraftQuantityDialog.jsx';
+import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import usePickClaim from '../../../hooks/usePickClaim.js';
 import useScanTask from '../../../hooks/useScanTask.js';
 import useStableCallback from '../../../hooks/useStableCallback.js';
+import {closeScreen} from '../../../utils/closeScreen.js';
 import PickRow, {listPickRows} from './PickRow.jsx';
 import PickStepCard from './PickStepCard.jsx';
 
@@ -39,7 +40,6 @@ export default function PickOrder({order}) {
   const closeDialog = () => setDialog(null);
   const steps = listPickSteps(scan.context);
   const [step] = steps;
-  const rows = listPickRows(steps, draft);
   const itemCount = uniq(order.lines.map(line => line.itemId)).length;
   const doneCount = itemCount - uniq(steps.map(({itemId}) => itemId)).length;
 
@@ -48,10 +48,10 @@ export default function PickOrder({order}) {
       setDialog({name: 'quantity', itemId, line});
     } else if (section === 'short') {
       const {[itemId]: removedReason, ...shortReasons} = draft.shortReasons;
-      scan.changeDraft(() => ({...draft, shortReasons}), null);
+      scan.changeDraft(current => ({...current.draft, shortReasons}), null);
     } else {
       scan.changeDraft(
-        () => ({...draft, prompt: null, selectedStepKey: key}),
+        current => ({...current.draft, prompt: null, selectedStepKey: key}),
         null,
       );
     }
@@ -80,7 +80,7 @@ export default function PickOrder({order}) {
         }),
       )
     ) {
-      navigation.goBack();
+      closeScreen(navigation);
     }
   }
 
@@ -118,22 +118,24 @@ export default function PickOrder({order}) {
           />
         )
       }>
-      <CardList
-        isDeferred
-        records={rows}
+      <ScanList
+        outcome={scan.outcome}
+        listRecords={() => listPickRows(steps, draft)}
         getKey={row => row.key}
-        header={
+        renderHeader={() =>
           step ? (
             <PickStepCard scan={scan} step={step} />
           ) : (
-            <Card
-              isHighlighted
-              title={t('pick.doneTitle')}
-              subtitle={t('pick.doneMessage')}
-            />
+            !scan.draftError && (
+              <Card
+                isHighlighted
+                title={t('pick.doneTitle')}
+                subtitle={t('pick.doneMessage')}
+              />
+            )
           )
         }
-        renderRecord={(row, index) => (
+        renderRecord={(row, index, rows) => (
           <PickRow
             row={row}
             hasTitle={row.section !== rows[index - 1]?.section}
@@ -185,8 +187,8 @@ export default function PickOrder({order}) {
           presets={t('pick.shortReasons', {returnObjects: true})}
           submitLabel={t('common:save')}
           onSubmit={reason =>
-            scan.changeDraft(() => ({
-              ...draft,
+            scan.changeDraft(current => ({
+              ...current.draft,
               prompt: null,
               shortReasons: {...draft.shortReasons, [dialog.itemId]: reason},
             }))

@@ -52,12 +52,12 @@ export default function PickStepCard({scan, step}) {
 
   function preferBin({value: binId, isScanned}) {
     scan.changeDraft(
-      () => ({
-        ...draft,
+      current => ({
+        ...current.draft,
         ...(isScanned && {binId}),
         prompt: null,
         selectedStepKey: `${item.id}|${binId}`,
-        preferredBinIds: {...draft.preferredBinIds, [item.id]: binId},
+        preferredBinIds: {...current.draft.preferredBinIds, [item.id]: binId},
       }),
       null,
     );

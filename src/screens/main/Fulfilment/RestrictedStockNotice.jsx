@@ -17,7 +17,7 @@ export default function RestrictedStockNotice({order}) {
   const {t} = useTranslation('lots');
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const {state, today} = useWarehouse();
   const getRestriction = line => getStockRestriction(state, line, today);
   const stock = order.allocations.find(getRestriction);
@@ -36,7 +36,7 @@ export default function RestrictedStockNotice({order}) {
       }),
       confirmLabel: t('fulfilment:pack.unpack'),
     };
-    if (cartons.length > 0 && !(await confirm(question))) {
+    if (cartons.length > 0 && !(await requestConfirmation(question))) {
       return;
     }
     for (const {id} of cartons) {

@@ -20,10 +20,12 @@ import SectionTitle from '../../../components/SectionTitle.jsx';
 import useScanHandler, {
   rejectResolution,
 } from '../../../hooks/useScanHandler.js';
+import useUnsavedChangesGuard from '../../../hooks/useUnsavedChangesGuard.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import useZodForm from '../../../hooks/useZodForm.js';
 import {confirmTransaction} from '../../../redux/queueActions.js';
 import {updateSettings} from '../../../redux/settingsSlice.js';
+import {closeScreen} from '../../../utils/closeScreen.js';
 import {formatQty} from '../../../utils/format.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 import CarrierField from './CarrierField.jsx';
@@ -51,11 +53,15 @@ export default function ShipOrder({order}) {
       await dispatch(
         confirmTransaction({type: 'shipment', refId: order.id, ...details}),
       );
+      allowLeaving();
       dispatch(updateSettings({lastCarrier: details.carrier}));
       showSuccessToast(t('ship.confirmed', {number: order.number}));
-      navigation.goBack();
+      closeScreen(navigation);
     },
   });
+  const allowLeaving = useUnsavedChangesGuard(
+    form.values.trackingNo !== form.initialValues.trackingNo,
+  );
 
   const scan = useScanHandler(resolution => {
     if (resolution.kind !== 'unknown') {

@@ -10,31 +10,24 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppButton from '../../../components/AppButton.jsx';
 import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
 import RestrictionBadge from '../../../components/RestrictionBadge.jsx';
 import DraftQuantityDialog from '../../../components/scan/DraftQuantityDialog.jsx';
+import ScanList from '../../../components/scan/ScanList.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
 const StockCard = memo(
-  ({item, stock, line, toBinCode, restrictionCode, onEdit}) => {
-    const {t} = useTranslation('receive');
-    return (
-      <Card
-        title={item.name}
-        subtitle={joinDetails(
-          item.sku,
-          describeLot(item, stock),
-          toBinCode && t('into', {code: toBinCode}),
-        )}
-        trailing={formatQty(stock.qty)}
-        tone={line && 'success'}
-        onPress={() => onEdit({item, stock, line})}>
-        <RestrictionBadge code={restrictionCode} />
-      </Card>
-    );
-  },
+  ({item, stock, line, destination, restrictionCode, onEdit}) => (
+    <Card
+      title={item.name}
+      subtitle={joinDetails(item.sku, describeLot(item, stock), destination)}
+      trailing={formatQty(stock.qty)}
+      tone={line && 'success'}
+      onPress={() => onEdit({item, stock, line})}>
+      <RestrictionBadge code={restrictionCode} />
+    </Card>
+  ),
   isEqual,
 );
 
@@ -43,12 +36,15 @@ const StockCard = memo(
  * section titles `remaining` and `scanned` and the button text `addAll`.
  */
 export default function StagedStockList({scan, labels, header, footer}) {
+  const {t} = useTranslation('receive');
   const [edited, setEdited] = useState(null);
   const {task, context, draft} = scan;
   const {state, today} = context;
-  const remainingStock = listRemainingStagedStock(context);
-  const rows = [
-    ...remainingStock.map(stock => ({section: 'remaining', stock})),
+  const listRows = () => [
+    ...listRemainingStagedStock(context).map(stock => ({
+      section: 'remaining',
+      stock,
+    })),
     ...draft.lines.map(line => ({section: 'scanned', stock: line, line})),
   ];
 
@@ -62,7 +58,7 @@ export default function StagedStockList({scan, labels, header, footer}) {
     });
   }
 
-  function renderRow(row, index) {
+  function renderRow(row, index, rows) {
     const {section, stock, line} = row;
     const toBin = state.get(
       'bins',
@@ -89,7 +85,7 @@ export default function StagedStockList({scan, labels, header, footer}) {
           item={state.get('items', stock.itemId)}
           stock={stock}
           line={line}
-          toBinCode={toBin?.code}
+          destination={toBin && t('into', {code: toBin.code})}
           restrictionCode={getStockRestriction(state, stock, today)}
           onEdit={setEdited}
         />
@@ -99,12 +95,11 @@ export default function StagedStockList({scan, labels, header, footer}) {
 
   return (
     <>
-      <CardList
-        isDeferred
-        records={rows}
+      <ScanList
+        listRecords={listRows}
         getKey={row => row.section + getDraftLineKey(row.stock)}
         renderRecord={renderRow}
-        header={header}
+        renderHeader={() => header}
         footer={footer}
       />
       {edited && (

@@ -7,6 +7,7 @@ import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import useScanTask from '../../../hooks/useScanTask.js';
+import {closeScreen} from '../../../utils/closeScreen.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
 import StagedStockList from './StagedStockList.jsx';
@@ -19,7 +20,7 @@ export default function UnpickOrder({order}) {
 
   async function confirmUnpick() {
     if (await scan.confirmDraft({}, t('unpick.confirmed'))) {
-      navigation.goBack();
+      closeScreen(navigation);
     }
   }
 

@@ -28,22 +28,26 @@ export default {
       name: 'PickOrder',
       component: createStageScreen('pick', PickOrder),
       permission,
+      fallbackScreen: 'Pick',
     },
     {
       name: 'UnpickOrder',
       component: createStageScreen('unpick', UnpickOrder),
       permission,
+      fallbackScreen: 'Pick',
     },
     // A packed order stays open here, for its carton labels and for unpacking.
     {
       name: 'PackOrder',
       component: createStageScreen('pack', PackOrder, ['packing', 'packed']),
       permission,
+      fallbackScreen: 'Pack',
     },
     {
       name: 'ShipOrder',
       component: createStageScreen('shipment', ShipOrder),
       permission,
+      fallbackScreen: 'Ship',
     },
   ],
   tiles: Object.entries(LIST_ICONS).map(([screen, icon]) => ({

@@ -27,7 +27,7 @@ export default function AccountDialog({onClose}) {
         title={t('account.switchWarehouse')}
         url="/warehouses"
         value={warehouse.id}
-        toOption={record => ({label: record.name})}
+        buildOption={record => ({label: record.name})}
         onChoose={option => dispatch(selectWarehouse(option.value))}
         onClose={onClose}
       />

@@ -8,8 +8,10 @@ import HeaderBackground from '../../../components/HeaderBackground.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import ModuleSlot from '../../../components/ModuleSlot.jsx';
 import StatusChip from '../../../components/StatusChip.jsx';
+import useReopenedDrafts from '../../../hooks/useReopenedDrafts.js';
 import useSession from '../../../hooks/useSession.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
+import {isFailing} from '../../../redux/queueDependencies.js';
 import {selectOpenEntries} from '../../../redux/queueSlice.js';
 import {joinDetails} from '../../../utils/format.js';
 import {colors, metrics} from '../../../utils/theme.js';
@@ -25,9 +27,11 @@ export default function HomeHeader() {
   const rejectedCount = openEntries.filter(
     entry => entry.syncState === 'rejected',
   ).length;
+  const failedCount = openEntries.filter(isFailing).length;
+  const reopenedCount = useReopenedDrafts().length;
   const [icon, tone] =
-    (rejectedCount > 0 && ['cloud-alert-outline', 'danger']) ||
-    (openEntries.length > 0
+    (rejectedCount + failedCount > 0 && ['cloud-alert-outline', 'danger']) ||
+    (openEntries.length + reopenedCount > 0
       ? ['cloud-upload-outline', 'warning']
       : ['cloud-check-outline']);
   return (
@@ -64,6 +68,8 @@ export default function HomeHeader() {
             label={joinDetails(
               t('toSend', {count: openEntries.length}),
               rejectedCount > 0 && t('rejected', {count: rejectedCount}),
+              failedCount > 0 && t('failed', {count: failedCount}),
+              reopenedCount > 0 && t('toConfirm', {count: reopenedCount}),
             )}
             onPress={() => navigation.navigate('Queue')}
           />

@@ -1,25 +1,24 @@
 import {getUserName} from '@aisleworks/domain/masterData/users.js';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
-import AppButton from '../../../components/AppButton.jsx';
+import {useSelector} from 'react-redux';
 import AppText from '../../../components/AppText.jsx';
 import Card from '../../../components/Card.jsx';
+import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import StatusBadge from '../../../components/StatusBadge.jsx';
 import TransactionLines from '../../../components/TransactionLines.jsx';
-import useConfirm from '../../../hooks/useConfirm.js';
 import useSession from '../../../hooks/useSession.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {findSession} from '../../../redux/authSlice.js';
-import {discardEntry, retryEntry} from '../../../redux/queueActions.js';
+import {isFailing} from '../../../redux/queueDependencies.js';
 import {describeTransaction} from '../../../utils/describeStock.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
-import {getOverReceiptAction} from '../../../utils/overReceipt.js';
+import QueueEntryActions from './QueueEntryActions.jsx';
+
+const ENTERED_FIELDS = ['reason', 'carrier', 'trackingNo', 'conditionNote'];
 
 export default function QueueEntryCard({entry, isBlocked}) {
   const {t} = useTranslation('home');
-  const dispatch = useDispatch();
-  const confirm = useConfirm();
   const {user, isPermitted} = useSession();
   const {state} = useWarehouse();
   const hasSession = useSelector(reduxState =>
@@ -28,28 +27,13 @@ export default function QueueEntryCard({entry, isBlocked}) {
   const {transaction, syncState, rejection, refNumber} = entry;
   const {title, detail} = describeTransaction(state, transaction);
   const isOwn = entry.user.id === user.id;
-  const canRetry = isOwn && syncState === 'rejected';
-  // An author who was deactivated can never send or discard their work, so a manager may.
-  const canDiscard =
-    canRetry || (!hasSession && syncState !== 'held' && isPermitted('manage'));
+  const status = isFailing(entry) ? 'failed' : syncState;
+  const canRetry = isOwn && Boolean(rejection);
+  // An author who has left or was deactivated cannot discard their work, so a manager may.
+  const isUnsendable =
+    isFailing(entry) || (!hasSession && syncState !== 'held');
+  const canDiscard = canRetry || (isUnsendable && isPermitted('manage'));
 
-  async function confirmDiscard() {
-    if (
-      await confirm({
-        title: t('queue.discardTitle'),
-        message: t('queue.discardMessage'),
-        confirmLabel: t('common:discard'),
-        isDestructive: true,
-      })
-    ) {
-      dispatch(discardEntry(entry, user.id));
-    }
-  }
-
-  const [retryLabel, retryOverrides] =
-    rejection?.code === 'OVER_RECEIPT'
-      ? getOverReceiptAction(user)
-      : ['common:retry'];
   return (
     <Card
       title={title}
@@ -60,30 +44,23 @@ export default function QueueEntryCard({entry, isBlocked}) {
         formatTimestamp(transaction.createdAt),
         !isOwn && getUserName(entry.user),
       )}
-      tone={syncState === 'rejected' ? 'danger' : undefined}
-      trailing={<StatusBadge status={isBlocked ? 'waiting' : syncState} />}
+      tone={rejection ? 'danger' : undefined}
+      trailing={<StatusBadge status={isBlocked ? 'waiting' : status} />}
       actions={
-        canDiscard && (
-          <>
-            <AppButton
-              isCompact
-              variant="outline"
-              label={t('common:discard')}
-              onPress={confirmDiscard}
-            />
-            {canRetry && rejection.code !== 'TRANSACTION_DECLINED' && (
-              <AppButton
-                isCompact
-                label={t(retryLabel)}
-                onPress={() => dispatch(retryEntry(entry, retryOverrides))}
-              />
-            )}
-          </>
-        )
+        canDiscard && <QueueEntryActions entry={entry} canRetry={canRetry} />
       }>
       {rejection ? <AppText>{getErrorMessage(rejection)}</AppText> : null}
-      {syncState === 'rejected' && (
-        <TransactionLines lines={transaction.lines} />
+      {rejection && <TransactionLines lines={transaction.lines} />}
+      {rejection &&
+        ENTERED_FIELDS.map(field => (
+          <KeyValueRow
+            key={field}
+            label={t(`common:fields.${field}`)}
+            value={transaction[field]}
+          />
+        ))}
+      {isFailing(entry) && (
+        <AppText variant="caption">{t('queue.failing')}</AppText>
       )}
       {isBlocked && <AppText variant="caption">{t('queue.blocked')}</AppText>}
       {!hasSession && (

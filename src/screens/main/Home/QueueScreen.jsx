@@ -7,31 +7,44 @@ import CardList from '../../../components/CardList.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
+import useReopenedDrafts from '../../../hooks/useReopenedDrafts.js';
 import useServices from '../../../hooks/useServices.js';
-import {findBlockedIds} from '../../../redux/queueDependencies.js';
+import {
+  findBlockedIds,
+  isFailing,
+  isUndecided,
+} from '../../../redux/queueDependencies.js';
 import {selectOpenEntries} from '../../../redux/queueSlice.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {formatTimestamp} from '../../../utils/format.js';
 import QueueEntryCard from './QueueEntryCard.jsx';
+import ReopenedDraftCard from './ReopenedDraftCard.jsx';
 
 const SECTION_ORDER = ['rejected', 'held', 'pending'];
+
+const getSection = entry => (isFailing(entry) ? 'rejected' : entry.syncState);
+const isBlocker = entry => isUndecided(entry) || isFailing(entry);
 
 export default function QueueScreen() {
   const {t} = useTranslation('home');
   const {syncEngine} = useServices();
   const openEntries = useSelector(selectOpenEntries);
+  const reopenedDrafts = useReopenedDrafts();
   const {lastSyncedAt, error, isOnline} = useSelector(
     reduxState => reduxState.sync,
   );
   const [isSyncing, setIsSyncing] = useState(false);
-  const blockedIds = useMemo(() => findBlockedIds(openEntries), [openEntries]);
+  const blockedIds = useMemo(
+    () => findBlockedIds(openEntries, isBlocker),
+    [openEntries],
+  );
   const entries = sortBy(openEntries, [
-    entry => SECTION_ORDER.indexOf(entry.syncState),
+    entry => SECTION_ORDER.indexOf(getSection(entry)),
   ]);
 
-  async function syncNow() {
+  async function runSync() {
     setIsSyncing(true);
-    await syncEngine.synchronize();
+    await syncEngine.runSync();
     setIsSyncing(false);
   }
 
@@ -60,7 +73,7 @@ export default function QueueScreen() {
           icon="sync"
           label={t('queue.syncNow')}
           isLoading={isSyncing}
-          onPress={syncNow}
+          onPress={runSync}
         />
       }>
       <CardList
@@ -68,9 +81,10 @@ export default function QueueScreen() {
         getKey={entry => entry.transaction.id}
         renderRecord={(entry, index) => (
           <>
-            {entry.syncState !== entries[index - 1]?.syncState && (
+            {(index === 0 ||
+              getSection(entry) !== getSection(entries[index - 1])) && (
               <SectionTitle>
-                {t(`queue.sections.${entry.syncState}`)}
+                {t(`queue.sections.${getSection(entry)}`)}
               </SectionTitle>
             )}
             <QueueEntryCard
@@ -79,11 +93,19 @@ export default function QueueScreen() {
             />
           </>
         )}
-        empty={{
-          icon: 'cloud-check-outline',
-          title: t('queue.empty'),
-          message: t('queue.emptyHint'),
-        }}
+        header={
+          reopenedDrafts.length > 0 &&
+          reopenedDrafts.map(draft => (
+            <ReopenedDraftCard key={draft.draftKey} {...draft} />
+          ))
+        }
+        empty={
+          reopenedDrafts.length === 0 && {
+            icon: 'cloud-check-outline',
+            title: t('queue.empty'),
+            message: t('queue.emptyHint'),
+          }
+        }
       />
     </Screen>
   );

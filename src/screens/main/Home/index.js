@@ -10,6 +10,8 @@ export default {
       name: 'RecordHistory',
       component: RecordHistoryScreen,
       permission: 'lookup',
+      fallbackScreen: 'Home',
+      requiredParams: ['collection', 'id'],
     },
   ],
 };

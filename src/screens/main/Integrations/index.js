@@ -14,9 +14,20 @@ export default {
     {name: 'ApiKeys', component: ApiKeyListScreen, permission},
     {name: 'ApiKeyForm', component: ApiKeyFormScreen, permission},
     {name: 'Webhooks', component: WebhookListScreen, permission},
-    {name: 'Webhook', component: WebhookScreen, permission},
+    {
+      name: 'Webhook',
+      component: WebhookScreen,
+      permission,
+      fallbackScreen: 'Webhooks',
+    },
     {name: 'WebhookForm', component: WebhookFormScreen, permission},
-    {name: 'WebhookDelivery', component: DeliveryScreen, permission},
+    {
+      name: 'WebhookDelivery',
+      component: DeliveryScreen,
+      permission,
+      fallbackScreen: 'Webhooks',
+      requiredParams: ['webhookId', 'id'],
+    },
   ],
   manageEntries: [
     {

@@ -19,8 +19,18 @@ function getScanRoute({kind, item, bin, lotOrSerial}) {
 export default {
   screens: [
     {name: 'ItemSearch', component: ItemSearchScreen, permission: 'lookup'},
-    {name: 'Item', component: ItemScreen, permission: 'lookup'},
-    {name: 'Bin', component: BinScreen, permission: 'lookup'},
+    {
+      name: 'Item',
+      component: ItemScreen,
+      permission: 'lookup',
+      fallbackScreen: 'ItemSearch',
+    },
+    {
+      name: 'Bin',
+      component: BinScreen,
+      permission: 'lookup',
+      fallbackScreen: 'Home',
+    },
     {name: 'Items', component: ItemListScreen, permission: 'manage'},
     {name: 'ItemForm', component: ItemFormScreen, permission: 'manage'},
   ],

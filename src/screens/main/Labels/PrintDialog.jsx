@@ -85,7 +85,7 @@ export default function PrintDialog({
             name="copyCount"
             label={t('copies')}
             inputMode="numeric"
-            onSubmitEditing={form.submit}
+            onSubmitEditing={form.requestSubmit}
           />
           <PrinterFields hasConnectionFields={needsSetup} />
         </>

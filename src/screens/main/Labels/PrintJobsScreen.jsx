@@ -16,13 +16,13 @@ import usePrinter from './usePrinter.js';
 export default function PrintJobsScreen() {
   const {t} = useTranslation('labels');
   const dispatch = useDispatch();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const {jobs, displayName, isSending, sendJobs} = usePrinter();
   const hasJobs = jobs.length > 0;
 
   async function confirmRemoval(job) {
     if (
-      await confirm({
+      await requestConfirmation({
         title: t('jobs.removeTitle'),
         message: t('jobs.removeMessage'),
         confirmLabel: t('common:remove'),

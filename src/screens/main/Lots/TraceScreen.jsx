@@ -19,9 +19,9 @@ import TraceRowCard from './TraceRowCard.jsx';
 
 /** Returns `{entries: [{listName, row}], count}` for each tab but the history. */
 function buildTabs(trace) {
-  function buildTab(listNames, predicate = () => true) {
+  function buildTab(listNames, includesRow = () => true) {
     const entries = listNames.flatMap(listName =>
-      trace[listName].filter(predicate).map(row => ({listName, row})),
+      trace[listName].filter(includesRow).map(row => ({listName, row})),
     );
     return {entries, count: entries.length};
   }

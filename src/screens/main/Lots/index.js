@@ -20,7 +20,13 @@ function createListEntry(filter, icon, countName) {
 export default {
   screens: [
     {name: 'Lots', component: LotListScreen, permission},
-    {name: 'Trace', component: TraceScreen, permission},
+    {
+      name: 'Trace',
+      component: TraceScreen,
+      permission,
+      fallbackScreen: 'Lots',
+      requiredParams: ['itemId', 'lotOrSerial'],
+    },
   ],
   manageEntries: [
     createListEntry('expiring', 'calendar-alert-outline', 'expiringLots'),

@@ -40,7 +40,10 @@ export default function ApprovalCard({receipt, onDecline}) {
 
   const approveReceipt = () =>
     runWrite(
-      {url: `/stock-txns/${receipt.id}/approve`},
+      {
+        url: `/stock-txns/${receipt.id}/approve`,
+        expectedValues: {status: 'posted'},
+      },
       {successMessage: t('approvals.approvedToast', {number: order.number})},
     );
 

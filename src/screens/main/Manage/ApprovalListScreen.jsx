@@ -14,7 +14,11 @@ function DeclineDialog({receipt, order, onClose}) {
 
   async function declineReceipt(reason) {
     await dispatch(
-      sendWrite({url: `/stock-txns/${receipt.id}/decline`, data: {reason}}),
+      sendWrite({
+        url: `/stock-txns/${receipt.id}/decline`,
+        data: {reason},
+        expectedValues: {status: 'declined'},
+      }),
     );
     showSuccessToast(t('declinedToast', {number: order.number}));
   }

@@ -45,6 +45,7 @@ function DiscardCard({discard}) {
         message={discard.error ?? t('neverSent')}
       />
       <TransactionLines lines={lines} />
+      <KeyValueRow label={t('reason')} value={discard.reason} />
       <KeyValueRow
         label={t('author')}
         value={joinDetails(

@@ -50,7 +50,7 @@ export default function DemandList({row}) {
         <ChoiceDialog
           title={t('demandsTitle', {name: row.name})}
           url={`/planning/requirements/${row.itemId}/demands`}
-          toOption={demand => ({
+          buildOption={demand => ({
             label: describeDemand(t, demand),
             description: t('demandDetail', {
               qty: formatQty(demand.qty),

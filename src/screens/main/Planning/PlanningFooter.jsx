@@ -8,7 +8,7 @@ import NewPurchaseOrderButton from '../Purchasing/NewPurchaseOrderButton.jsx';
 /** Drafts the selected rows of `planning` (`usePlanningList`), or else all that match `filters`. */
 export default function PlanningFooter({planning, filters}) {
   const {t} = useTranslation('planning');
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const {isOnline} = useSession();
   const {selectedIds, draftSuggestions, isDrafting} = planning;
   const count = planning.counts?.draftable ?? 0;
@@ -16,7 +16,7 @@ export default function PlanningFooter({planning, filters}) {
 
   async function draftAllSuggestions() {
     if (
-      await confirm({
+      await requestConfirmation({
         title: draftAllLabel,
         message: t('draft.allMessage'),
         confirmLabel: t('draft.confirm'),

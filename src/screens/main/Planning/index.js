@@ -10,7 +10,7 @@ export default {
       icon: 'chart-timeline-variant',
       screen: 'Planning',
       permission,
-      // This count reads every item, so it must not delay the other tiles' counts.
+      // This count can wait for an index rebuild, so it must not delay the other tiles' counts.
       countsUrl: '/overview/shortages',
       getCount: ({workCounts}) => workCounts.itemCount,
     },

@@ -2,6 +2,7 @@ import {MAX_LINE_COUNT} from '@aisleworks/domain/limits.js';
 import {xor} from 'es-toolkit';
 import {useState} from 'react';
 import usePagedList from '../../../hooks/usePagedList.js';
+import usePollingInterval from '../../../hooks/usePollingInterval.js';
 import useStableCallback from '../../../hooks/useStableCallback.js';
 import useWrite from '../../../hooks/useWrite.js';
 
@@ -12,6 +13,9 @@ export const LIST_URLS = {
 
 // The server plans again for every page, so pages are larger than those of other lists.
 const PAGE_SIZE = 200;
+
+// Each request for requirements explodes every BOM.
+const POLL_INTERVALS_MS = {shortfalls: 10_000, requirements: 60_000};
 
 // A bulk draft can write tens of thousands of order lines.
 const DRAFT_TIMEOUT_MS = 120_000;
@@ -25,6 +29,7 @@ export default function usePlanningList(list, {search, supplyType}) {
     params: {supplyType, limit: PAGE_SIZE},
     search,
     keepOffline: search === '',
+    pollingInterval: usePollingInterval(true, POLL_INTERVALS_MS[list]),
   });
 
   const draftSuggestions = useStableCallback(selection =>

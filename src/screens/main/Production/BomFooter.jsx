@@ -28,7 +28,10 @@ export default function BomFooter({itemId, bom}) {
         {renderFormButton('bom.editDraft', 'outline', 'BomForm', {id})}
         <WriteButton
           label={t('bom.release')}
-          request={{url: `/bom-revisions/${id}/release`}}
+          request={{
+            url: `/bom-revisions/${id}/release`,
+            expectedValues: {status: 'released'},
+          }}
           question={{
             title: t('bom.releaseTitle', {revision}),
             message: t('bom.releaseMessage'),

@@ -31,12 +31,13 @@ export default function BomFormScreen({navigation, route}) {
       params={{itemId, status: 'released'}}>
       {({data: [releasedBom]}) => (
         <RecordFormScreen
-          key={releasedBom?.id}
+          key={id ?? releasedBom?.id}
           title={title}
           url="/bom-revisions"
           id={id}
           schema={bomInputSchema}
           defaultValues={{itemId, lines: releasedBom?.lines ?? []}}
+          editableStatuses={['draft']}
           onSaved={showRevision}>
           {() => (
             <>

@@ -6,7 +6,7 @@ import {
   suggestIssueStock,
 } from '@aisleworks/domain/tasks/issueTask.js';
 import {addDraftLines} from '@aisleworks/domain/tasks/scanTask.js';
-import {sortBy} from 'es-toolkit';
+import {partition} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import useStableCallback from '../../../hooks/useStableCallback.js';
@@ -14,21 +14,28 @@ import ComponentCard from './ComponentCard.jsx';
 import TaskLayout from './TaskLayout.jsx';
 import useWorkOrderTask from './useWorkOrderTask.js';
 
+function addUntrackedLines(context) {
+  const rows = listComponentRows(
+    context,
+    context.state.get('workOrders', context.refId),
+  );
+  return addDraftLines(context.draft, listUntrackedLines(rows));
+}
+
 export default function IssueComponents({order}) {
   const {t} = useTranslation('production');
   const scan = useWorkOrderTask(issueTask, 'issue', order);
   const {state, draft} = scan.context;
   const isCurrent = row => row.itemId === draft.lastItemId;
-  const rows = sortBy(listComponentRows(scan.context, order), [
-    row => !isCurrent(row),
-  ]);
-  const untrackedLines = listUntrackedLines(rows);
+  const listRows = () =>
+    partition(listComponentRows(scan.context, order), isCurrent).flat();
+  const isExcess = row => row.draftQty > 0 && row.totalQty > row.qtyRequired;
 
   const editRow = useStableCallback((row, line) => {
     const item = state.get('items', row.itemId);
     const stock = !line && suggestIssueStock(scan.context, row);
     if (stock) {
-      scan.changeDraft(() => ({...draft, binId: stock.binId}), {
+      scan.changeDraft(current => ({...current.draft, binId: stock.binId}), {
         kind: 'bin',
         bin: stock.bin,
       });
@@ -44,11 +51,21 @@ export default function IssueComponents({order}) {
     <TaskLayout
       scan={scan}
       prompt={t('issue.prompt')}
-      hasExcess={rows.some(
-        row => row.draftQty > 0 && row.totalQty > row.qtyRequired,
-      )}
-      records={rows}
+      onConfirm={() => scan.submitDraft({hasExcess: listRows().some(isExcess)})}
+      listRecords={listRows}
+      showsLastScanFirst
       getKey={row => row.itemId}
+      renderHeader={rows =>
+        listUntrackedLines(rows).length > 0 && (
+          <AppButton
+            isCompact
+            variant="outline"
+            icon="check-all"
+            label={t('issue.addUntracked')}
+            onPress={() => scan.changeDraft(addUntrackedLines)}
+          />
+        )
+      }
       renderRecord={row => (
         <ComponentCard
           row={row}
@@ -56,19 +73,6 @@ export default function IssueComponents({order}) {
           onEdit={editRow}
         />
       )}
-      header={
-        untrackedLines.length > 0 && (
-          <AppButton
-            isCompact
-            variant="outline"
-            icon="check-all"
-            label={t('issue.addUntracked')}
-            onPress={() =>
-              scan.changeDraft(() => addDraftLines(draft, untrackedLines))
-            }
-          />
-        )
-      }
     />
   );
 }

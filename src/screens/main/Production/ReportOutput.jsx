@@ -8,20 +8,25 @@ import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import Card from '../../../components/Card.jsx';
 import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import Notice from '../../../components/Notice.jsx';
 import ProgressBar from '../../../components/ProgressBar.jsx';
 import QuantityStrip from '../../../components/QuantityStrip.jsx';
 import DraftLineList from '../../../components/scan/DraftLineList.jsx';
 import StatusBadge from '../../../components/StatusBadge.jsx';
+import useConfirm from '../../../hooks/useConfirm.js';
 import {describeLineBin} from '../../../utils/describeLineBin.js';
 import {joinDetails} from '../../../utils/format.js';
 import CompleteDialog from './CompleteDialog.jsx';
 import SerialsDialog from './SerialsDialog.jsx';
 import TaskLayout from './TaskLayout.jsx';
+import useOutputHold from './useOutputHold.js';
 import useWorkOrderTask from './useWorkOrderTask.js';
 
 export default function ReportOutput({order}) {
   const {t} = useTranslation('production');
   const scan = useWorkOrderTask(outputTask, 'output', order);
+  const hold = useOutputHold(scan);
+  const requestConfirmation = useConfirm();
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
   const {state, draft} = scan.context;
@@ -46,6 +51,22 @@ export default function ReportOutput({order}) {
       asksLot: true,
       asksExpiry: true,
     });
+  }
+
+  async function submitOutput(completesStage) {
+    const needsAcknowledgement =
+      hold && hold.kind !== 'quarantined' && draftQty > 0;
+    if (
+      !needsAcknowledgement ||
+      (await requestConfirmation({
+        title: hold.title,
+        message: hold.message,
+        confirmLabel: t(`output.hold.${hold.kind}.confirm`),
+        isDestructive: hold.kind === 'untracked',
+      }))
+    ) {
+      await scan.submitDraft({hasExcess, completesStage});
+    }
   }
 
   function renderProduct() {
@@ -87,9 +108,26 @@ export default function ReportOutput({order}) {
     <TaskLayout
       scan={scan}
       prompt={t(`output.prompt.${item.tracking}`, {sku: item.sku})}
-      hasExcess={hasExcess}
       confirmVariant={remainingQty > 0 ? 'primary' : 'outline'}
-      records={[item]}
+      onConfirm={() => submitOutput(false)}
+      renderHeader={() =>
+        hold && (
+          <>
+            <Notice tone="warning" title={hold.title} message={hold.message} />
+            {hold.kind === 'untracked' && (
+              <AppButton
+                isCompact
+                variant="outline"
+                icon="shield-search"
+                label={t('output.hold.quarantine')}
+                onPress={hold.quarantineOutput}
+              />
+            )}
+          </>
+        )
+      }
+      listRecords={() => [item]}
+      getKey={record => record.id}
       renderRecord={renderProduct}
       actions={
         <>
@@ -130,7 +168,7 @@ export default function ReportOutput({order}) {
         <CompleteDialog
           order={order}
           qtyCompleted={totalQty}
-          onConfirm={() => scan.submitDraft({hasExcess, completesStage: true})}
+          onConfirm={() => submitOutput(true)}
           onClose={closeDialog}
         />
       )}

@@ -17,10 +17,11 @@ export default function ReturnComponents({order}) {
   const {t} = useTranslation('production');
   const scan = useWorkOrderTask(componentReturnTask, 'return', order);
   const {state, draft} = scan.context;
-  const rows = sortBy(listIssuedRows(scan.context), [
-    row => row.draftQty === 0,
-    row => row.itemId !== draft.lastItemId,
-  ]);
+  const listRows = () =>
+    sortBy(listIssuedRows(scan.context), [
+      row => row.draftQty === 0,
+      row => row.itemId !== draft.lastItemId,
+    ]);
 
   function renderRow(row) {
     const item = state.get('items', row.itemId);
@@ -55,7 +56,7 @@ export default function ReturnComponents({order}) {
     <TaskLayout
       scan={scan}
       prompt={t('return.prompt')}
-      records={rows}
+      listRecords={listRows}
       getKey={getLotId}
       renderRecord={renderRow}
       empty={{icon: 'keyboard-return', title: t('return.empty')}}

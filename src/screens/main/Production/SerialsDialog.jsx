@@ -34,7 +34,7 @@ export default function SerialsDialog({scan, onClose}) {
           name="count"
           label={t('output.unitCount')}
           hint={t('output.firstSerial', {serial: lotOrSerial})}
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.requestSubmit}
         />
       )}
     </FormDialog>

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import ButtonRow from '../../../components/ButtonRow.jsx';
-import CardList from '../../../components/CardList.jsx';
 import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
 import DraftQuantityDialog from '../../../components/scan/DraftQuantityDialog.jsx';
+import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import {describeUnitCount} from '../../../utils/describeStock.js';
@@ -13,8 +13,8 @@ import {joinDetails} from '../../../utils/format.js';
 export default function TaskLayout({
   scan,
   prompt,
-  hasExcess,
   confirmVariant,
+  onConfirm = scan.submitDraft,
   actions,
   footer,
   children,
@@ -39,12 +39,13 @@ export default function TaskLayout({
               lines.length > 0 && describeUnitCount(lines),
             )}
             disabled={lines.length === 0}
-            onPress={() => scan.submitDraft({hasExcess})}
+            onPress={onConfirm}
           />
           {footer}
         </>
       }>
-      <CardList
+      <ScanList
+        outcome={scan.outcome}
         footer={
           <ButtonRow>
             {actions}

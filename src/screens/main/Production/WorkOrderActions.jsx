@@ -42,7 +42,10 @@ export default function WorkOrderActions({order}) {
           variant="outline"
           icon="undo"
           label={t('unrelease')}
-          request={{url: `/work-orders/${id}/unrelease`}}
+          request={{
+            url: `/work-orders/${id}/unrelease`,
+            expectedValues: {status: 'draft'},
+          }}
           successMessage={t('unreleased', {number})}
         />
       )}

@@ -16,7 +16,7 @@ export default function WorkOrderFormScreen({route}) {
   const {t} = useTranslation('production');
   const {state} = useWarehouse();
   const {id, itemId} = route.params ?? {};
-  const toOption = ({name, sku, currentRevision: revision}) => ({
+  const buildOption = ({name, sku, currentRevision: revision}) => ({
     label: name,
     description: joinDetails(
       sku,
@@ -30,6 +30,7 @@ export default function WorkOrderFormScreen({route}) {
       id={id}
       schema={workOrderInputSchema}
       defaultValues={{itemId, qtyPlanned: 1}}
+      editableStatuses={WORK_ORDER_ACTIONS.edit}
       detailScreen="WorkOrder">
       {({record}) => (
         <>
@@ -37,7 +38,7 @@ export default function WorkOrderFormScreen({route}) {
             name="itemId"
             label={t('itemToMake')}
             url="/items"
-            toOption={toOption}
+            buildOption={buildOption}
             initialLabel={record?.itemName ?? state.get('items', itemId)?.name}
             emptyMessage={t('common:lines.noItems')}
             disabled={

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import CardList from '../../../components/CardList.jsx';
 import Notice from '../../../components/Notice.jsx';
-import QueryStatus from '../../../components/QueryStatus.jsx';
+import RecordQueryStatus from '../../../components/records/RecordQueryStatus.jsx';
 import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
@@ -24,7 +24,10 @@ function ReleaseButton({order: {id, number, components}}) {
     <WriteButton
       label={t('release')}
       disabled={components.length === 0}
-      request={{url: `/work-orders/${id}/release`}}
+      request={{
+        url: `/work-orders/${id}/release`,
+        expectedValues: {status: 'released'},
+      }}
       successMessage={t('released', {number})}
     />
   );
@@ -106,7 +109,7 @@ export default function WorkOrderScreen({route}) {
     <WorkOrder order={order} serverOrder={query.data} />
   ) : (
     <Screen title={t('title')}>
-      <QueryStatus query={query} />
+      <RecordQueryStatus query={query} />
     </Screen>
   );
 }

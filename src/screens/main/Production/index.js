@@ -17,30 +17,50 @@ const permission = 'produce';
 export default {
   screens: [
     {name: 'WorkOrders', component: WorkOrderListScreen, permission},
-    {name: 'WorkOrder', component: WorkOrderScreen, permission},
+    {
+      name: 'WorkOrder',
+      component: WorkOrderScreen,
+      permission,
+      fallbackScreen: 'WorkOrders',
+    },
     {
       name: 'IssueComponents',
       component: createTaskScreen(IssueComponents),
       permission,
+      fallbackScreen: 'WorkOrders',
     },
     {
       name: 'ReturnComponents',
       component: createTaskScreen(ReturnComponents),
       permission,
+      fallbackScreen: 'WorkOrders',
     },
     {
       name: 'ReportOutput',
       component: createTaskScreen(ReportOutput),
       permission,
+      fallbackScreen: 'WorkOrders',
     },
     {name: 'Boms', component: BomListScreen, permission},
-    {name: 'Bom', component: BomScreen, permission},
+    {
+      name: 'Bom',
+      component: BomScreen,
+      permission,
+      fallbackScreen: 'Boms',
+      requiredParams: ['itemId'],
+    },
     {
       name: 'WorkOrderForm',
       component: WorkOrderFormScreen,
       permission: 'manage',
     },
-    {name: 'BomForm', component: BomFormScreen, permission: 'manage'},
+    {
+      name: 'BomForm',
+      component: BomFormScreen,
+      permission: 'manage',
+      fallbackScreen: 'Boms',
+      requiredParams: ['itemId'],
+    },
   ],
   tiles: [
     {

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useConfirm from '../../../hooks/useConfirm.js';
 import useScanTask from '../../../hooks/useScanTask.js';
+import {closeScreen} from '../../../utils/closeScreen.js';
 
 /**
  * Runs a scan task on a work order. `name` names its draft and its texts. `edited` holds the props of
@@ -11,7 +12,7 @@ import useScanTask from '../../../hooks/useScanTask.js';
 export default function useWorkOrderTask(task, name, order) {
   const {t} = useTranslation('production');
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const scan = useScanTask(task, {name, refId: order.id});
   const [edited, setEdited] = useState(null);
 
@@ -19,7 +20,7 @@ export default function useWorkOrderTask(task, name, order) {
   async function submitDraft({hasExcess = false, completesStage} = {}) {
     if (
       hasExcess &&
-      !(await confirm({
+      !(await requestConfirmation({
         title: t(`${name}.excessTitle`),
         message: t(`${name}.excessMessage`),
         confirmLabel: t(`${name}.excessConfirm`),
@@ -36,7 +37,7 @@ export default function useWorkOrderTask(task, name, order) {
         message,
       )
     ) {
-      navigation.goBack();
+      closeScreen(navigation);
     }
   }
 

@@ -1,6 +1,7 @@
 import {addDays} from '@aisleworks/domain/dates.js';
 import {
   calculateTotalCost,
+  PURCHASE_ORDER_ACTIONS,
   purchaseOrderInputSchema,
 } from '@aisleworks/domain/purchasing/purchaseOrders.js';
 import {useCallback} from 'react';
@@ -51,6 +52,7 @@ export default function PurchaseOrderFormScreen({route}) {
       id={id}
       schema={purchaseOrderInputSchema}
       defaultValues={{lines: []}}
+      editableStatuses={PURCHASE_ORDER_ACTIONS.edit}
       detailScreen="PurchaseOrder">
       {({form: {values}}) => (
         <>

@@ -35,11 +35,14 @@ function StatusButtons({order}) {
   const {qtyRemaining} = sumPurchaseQuantities(order.lines);
   const closeKey = qtyRemaining > 0 ? 'closeShort' : 'close';
 
-  const renderAction = (action, props) =>
+  const renderAction = (action, status, props) =>
     allowsAction(order, action) && (
       <WriteButton
         label={t(`${action}.action`)}
-        request={{url: `${COLLECTION_URL}/${id}/${action}`}}
+        request={{
+          url: `${COLLECTION_URL}/${id}/${action}`,
+          expectedValues: {status},
+        }}
         successMessage={t(`${action}.done`, {number})}
         {...props}
       />
@@ -47,7 +50,7 @@ function StatusButtons({order}) {
 
   return (
     <>
-      {renderAction('close', {
+      {renderAction('close', 'closed', {
         variant: 'outline',
         question: {
           title: t(`${closeKey}.title`, {number}),
@@ -59,7 +62,7 @@ function StatusButtons({order}) {
           isDestructive: qtyRemaining > 0,
         },
       })}
-      {renderAction('open')}
+      {renderAction('open', 'open')}
       {OPEN_PURCHASE_ORDER_STATUSES.includes(order.status) && (
         <AppButton
           label={t('receive')}

@@ -8,7 +8,12 @@ const permission = 'manage';
 export default {
   screens: [
     {name: 'PurchaseOrders', component: PurchaseOrderListScreen, permission},
-    {name: 'PurchaseOrder', component: PurchaseOrderScreen, permission},
+    {
+      name: 'PurchaseOrder',
+      component: PurchaseOrderScreen,
+      permission,
+      fallbackScreen: 'PurchaseOrders',
+    },
     {name: 'PurchaseOrderForm', component: PurchaseOrderFormScreen, permission},
   ],
   manageEntries: [

@@ -10,16 +10,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import ButtonRow from '../../../components/ButtonRow.jsx';
-import CardList from '../../../components/CardList.jsx';
 import ModuleSlot from '../../../components/ModuleSlot.jsx';
 import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
 import DraftQuantityDialog from '../../../components/scan/DraftQuantityDialog.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
+import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import useConfirm from '../../../hooks/useConfirm.js';
 import useScanTask from '../../../hooks/useScanTask.js';
 import useSession from '../../../hooks/useSession.js';
+import {closeScreen} from '../../../utils/closeScreen.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {joinDetails} from '../../../utils/format.js';
@@ -29,14 +30,15 @@ import ReceiveItemCard from './ReceiveItemCard.jsx';
 function ReceiveOrder({order}) {
   const {t} = useTranslation('receive');
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const {user} = useSession();
   const scan = useScanTask(receiveTask, {name: 'receive', refId: order.id});
   const [edited, setEdited] = useState(null);
   const {state, draft} = scan.context;
-  const rows = sortBy(listReceiveRows(order, draft), [
-    row => row.itemId !== draft.lastItemId,
-  ]);
+  const listRows = () =>
+    sortBy(listReceiveRows(order, draft), [
+      row => row.itemId !== draft.lastItemId,
+    ]);
   const binCode =
     state.get('bins', draft.binId)?.code ?? SYSTEM_BIN_CODES.receiving;
 
@@ -45,7 +47,7 @@ function ReceiveOrder({order}) {
     const [labelKey, approvalFields] = getOverReceiptAction(user);
     if (
       overReceiptError &&
-      !(await confirm({
+      !(await requestConfirmation({
         title: t('overReceipt.title'),
         message: getErrorMessage(overReceiptError),
         confirmLabel: t(labelKey),
@@ -65,7 +67,7 @@ function ReceiveOrder({order}) {
         }),
       )
     ) {
-      navigation.goBack();
+      closeScreen(navigation);
     }
   }
 
@@ -96,9 +98,10 @@ function ReceiveOrder({order}) {
           onPress={confirmReceipt}
         />
       }>
-      <CardList
-        isDeferred
-        records={rows}
+      <ScanList
+        outcome={scan.outcome}
+        listRecords={listRows}
+        showsLastScanFirst
         getKey={row => row.itemId}
         renderRecord={row => (
           <ReceiveItemCard

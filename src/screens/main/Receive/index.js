@@ -8,7 +8,12 @@ const permission = 'receive';
 export default {
   screens: [
     {name: 'Receive', component: ReceiveListScreen, permission},
-    {name: 'ReceiveOrder', component: ReceiveOrderScreen, permission},
+    {
+      name: 'ReceiveOrder',
+      component: ReceiveOrderScreen,
+      permission,
+      fallbackScreen: 'Receive',
+    },
   ],
   tiles: [
     {

@@ -22,6 +22,7 @@ export default function CheckInScreen() {
   const linesWithoutNote = draft.lines.filter(line => !line.conditionNote);
 
   function confirmCheckIn(defaultCondition) {
+    scan.extendDraft({defaultCondition});
     return scan.confirmDraft(
       defaultCondition,
       t('checkIn.confirmed', {count: draft.lines.length}),
@@ -85,7 +86,7 @@ export default function CheckInScreen() {
       )}
       {dialog?.name === 'line' && (
         <ConditionDialog
-          line={dialog.line}
+          initialCondition={dialog.line}
           title={t('checkIn.conditionOf', {
             count: 1,
             serial: dialog.line.lotOrSerial,
@@ -105,6 +106,7 @@ export default function CheckInScreen() {
             count: linesWithoutNote.length,
             serial: linesWithoutNote[0]?.lotOrSerial,
           })}
+          initialCondition={draft.defaultCondition}
           onSubmit={confirmCheckIn}
           onClose={closeDialog}
         />

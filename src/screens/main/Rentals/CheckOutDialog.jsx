@@ -13,7 +13,7 @@ import useSession from '../../../hooks/useSession.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import DueDateField from './DueDateField.jsx';
 
-const INITIAL_TERMS = {
+const DEFAULT_TERMS = {
   customerId: null,
   rentalType: 'rental',
   dueDate: null,
@@ -21,7 +21,10 @@ const INITIAL_TERMS = {
 };
 
 /** Asks for the terms of a check-out and calls `onSubmit(terms)`. */
-export default function CheckOutDialog(dialogProps) {
+export default function CheckOutDialog({
+  initialTerms = DEFAULT_TERMS,
+  ...dialogProps
+}) {
   const {t} = useTranslation('rentals');
   const navigation = useNavigation();
   const {isOnline} = useSession();
@@ -44,7 +47,7 @@ export default function CheckOutDialog(dialogProps) {
     <FormDialog
       title={t('checkOut.title')}
       schema={checkoutTermsSchema}
-      initialValues={INITIAL_TERMS}
+      initialValues={initialTerms}
       submitLabel={t('checkOut.title')}
       {...dialogProps}>
       <SelectField

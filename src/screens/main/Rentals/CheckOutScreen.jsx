@@ -19,12 +19,13 @@ export default function CheckOutScreen({navigation}) {
   const scan = useScanTask(checkOutTask, {name: 'checkOut'});
   const [isConfirming, setIsConfirming] = useState(false);
   const [lastCheckout, setLastCheckout] = useState(null);
-  const rejection = useQueuedCheckout(lastCheckout?.id)?.rejection;
+  const queueEntry = useQueuedCheckout(lastCheckout?.id);
   const {state, draft} = scan.context;
 
   async function confirmCheckOut(terms) {
     const {name} = state.get('customers', terms.customerId);
     const title = t('checkOut.confirmed', {name});
+    scan.extendDraft({terms});
     if (await scan.confirmDraft(terms, title)) {
       setLastCheckout({id: draft.id, lines: draft.lines, title});
     }
@@ -36,12 +37,12 @@ export default function CheckOutScreen({navigation}) {
   }
 
   function renderHeader() {
-    if (rejection) {
+    if (queueEntry?.syncState === 'rejected') {
       return (
         <Notice
           tone="danger"
           title={t('checkOut.rejected')}
-          message={getErrorMessage(rejection)}
+          message={getErrorMessage(queueEntry.rejection)}
           action={{label: t('scan:undecided.view'), onPress: openQueue}}
         />
       );
@@ -79,6 +80,7 @@ export default function CheckOutScreen({navigation}) {
       onConfirm={() => setIsConfirming(true)}>
       {isConfirming && (
         <CheckOutDialog
+          initialTerms={draft.terms}
           onSubmit={confirmCheckOut}
           onClose={() => setIsConfirming(false)}
         />

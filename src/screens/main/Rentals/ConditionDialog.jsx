@@ -6,7 +6,7 @@ import FormDialog from '../../../components/form/FormDialog.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 
 /** Asks in what condition units came back and calls `onSubmit({conditionNote, needsRepair})`. */
-export default function ConditionDialog({line, ...dialogProps}) {
+export default function ConditionDialog({initialCondition, ...dialogProps}) {
   const {t} = useTranslation('rentals');
   const presets = t('checkIn.presets', {returnObjects: true});
   return (
@@ -15,8 +15,8 @@ export default function ConditionDialog({line, ...dialogProps}) {
       submitLabel={t('checkIn.title')}
       schema={conditionSchema}
       initialValues={{
-        conditionNote: line?.conditionNote ?? '',
-        needsRepair: line?.needsRepair ?? false,
+        conditionNote: initialCondition?.conditionNote ?? '',
+        needsRepair: initialCondition?.needsRepair ?? false,
       }}
       {...dialogProps}>
       {form => (

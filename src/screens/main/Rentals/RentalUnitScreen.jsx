@@ -13,6 +13,7 @@ import WriteButton from '../../../components/WriteButton.jsx';
 import usePagedList from '../../../hooks/usePagedList.js';
 import useScanNavigation from '../../../hooks/useScanNavigation.js';
 import useSession from '../../../hooks/useSession.js';
+import {closeScreen} from '../../../utils/closeScreen.js';
 import {formatDate} from '../../../utils/format.js';
 import LotHistoryCard from '../Lots/LotHistoryCard.jsx';
 import HandoverButton from './HandoverButton.jsx';
@@ -63,7 +64,7 @@ function RentalUnit({unit}) {
             isDestructive: true,
           }}
           successMessage={t('remove.confirmed', {serial: unit.serial})}
-          onSuccess={() => navigation.goBack()}
+          onSuccess={() => closeScreen(navigation)}
         />
       )}
     </>

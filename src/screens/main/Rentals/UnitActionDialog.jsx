@@ -51,7 +51,14 @@ export default function UnitActionDialog({unit, action, onClose}) {
 
   async function sendAction(data) {
     await dispatch(
-      sendWrite({url: `${getUnitUrl(unit)}/${kebabCase(action)}`, data}),
+      sendWrite({
+        url: `${getUnitUrl(unit)}/${kebabCase(action)}`,
+        data,
+        expectedValues: {
+          ...data,
+          state: UNIT_ACTIONS[action].state ?? unit.state,
+        },
+      }),
     );
     showSuccessToast(t('common:form.saved'));
   }

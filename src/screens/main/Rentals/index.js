@@ -31,7 +31,12 @@ function getHandoverRoute({kind, value}, state) {
 export default {
   screens: [
     {name: 'Rentals', component: RentalsScreen, permission},
-    {name: 'RentalUnit', component: RentalUnitScreen, permission},
+    {
+      name: 'RentalUnit',
+      component: RentalUnitScreen,
+      permission,
+      fallbackScreen: 'Rentals',
+    },
     {name: 'CheckOut', component: CheckOutScreen, permission},
     {name: 'CheckIn', component: CheckInScreen, permission},
     {name: 'EnrolUnits', component: EnrolScreen, permission},

@@ -23,6 +23,14 @@ export default function QuarantineScreen() {
   const hasLines = lines.length > 0;
   const units = describeUnitCount(lines);
 
+  function confirmScrap(reason) {
+    scan.extendDraft({reason});
+    return scan.confirmDraft(
+      {type: 'adjust', lines, reason: t('Quarantine.scrapReason', {reason})},
+      t('Quarantine.scrapped', {units}),
+    );
+  }
+
   return (
     <>
       <ReturnTaskScreen
@@ -80,16 +88,8 @@ export default function QuarantineScreen() {
           message={t('Quarantine.scrapEffect')}
           presets={t('Quarantine.reasons', {returnObjects: true})}
           submitLabel={t('Quarantine.scrap')}
-          onSubmit={reason =>
-            scan.confirmDraft(
-              {
-                type: 'adjust',
-                lines,
-                reason: t('Quarantine.scrapReason', {reason}),
-              },
-              t('Quarantine.scrapped', {units}),
-            )
-          }
+          initialReason={scan.draft.reason}
+          onSubmit={confirmScrap}
           onClose={closeDialog}
         />
       )}

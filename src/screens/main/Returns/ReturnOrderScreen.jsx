@@ -8,6 +8,7 @@ import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.js
 import Screen from '../../../components/Screen.jsx';
 import useOrderReplication from '../../../hooks/useOrderReplication.js';
 import useScanTask from '../../../hooks/useScanTask.js';
+import {closeScreen} from '../../../utils/closeScreen.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
 import ReturnTaskScreen from './ReturnTaskScreen.jsx';
@@ -21,13 +22,14 @@ function ReturnOrder({kind: {name, icon, task, getRowQuantities}, order}) {
   const hasLines = draft.lines.length > 0;
 
   async function confirmReturn(reason) {
+    scan.extendDraft({reason});
     if (
       await scan.confirmDraft(
         {reason},
         t(`${name}.confirmed`, {number: order.number}),
       )
     ) {
-      navigation.goBack();
+      closeScreen(navigation);
     }
   }
 
@@ -68,6 +70,7 @@ function ReturnOrder({kind: {name, icon, task, getRowQuantities}, order}) {
           })}
           presets={t(`${name}.reasons`, {returnObjects: true})}
           submitLabel={t('save')}
+          initialReason={draft.reason}
           onSubmit={confirmReturn}
           onClose={() => setIsAskingReason(false)}
         />

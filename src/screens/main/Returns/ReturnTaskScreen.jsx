@@ -1,15 +1,29 @@
 import {listReturnRows} from '@aisleworks/domain/returns/returnTasks.js';
-import {useState} from 'react';
+import {isEqual} from 'es-toolkit';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
 import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
 import DraftQuantityDialog from '../../../components/scan/DraftQuantityDialog.jsx';
+import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import {describeLot} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
 import ReturnQuantities from './ReturnQuantities.jsx';
+
+const ReturnRowCard = memo(({row, binText, quantities, onEdit}) => {
+  const {item, stock, line, maxQty} = row;
+  return (
+    <Card
+      title={item.name}
+      subtitle={joinDetails(item.sku, describeLot(item, stock), binText)}
+      isHighlighted={Boolean(line)}
+      onPress={line || maxQty > 0 ? () => onEdit(row) : undefined}>
+      <ReturnQuantities quantities={quantities} />
+    </Card>
+  );
+}, isEqual);
 
 /**
  * The frame of the tasks in domain/returns/returnTasks.js. `name` selects its texts.
@@ -28,23 +42,6 @@ export default function ReturnTaskScreen({
   const [editedRow, setEditedRow] = useState(null);
   const bin = scan.context.state.get('bins', scan.draft.binId);
 
-  function renderRow(row) {
-    const {item, stock, line, maxQty} = row;
-    return (
-      <Card
-        title={item.name}
-        subtitle={joinDetails(
-          item.sku,
-          describeLot(item, stock),
-          describeBin(row),
-        )}
-        isHighlighted={Boolean(line)}
-        onPress={line || maxQty > 0 ? () => setEditedRow(row) : undefined}>
-        <ReturnQuantities quantities={getQuantities(row)} />
-      </Card>
-    );
-  }
-
   return (
     <Screen
       hasList
@@ -59,11 +56,20 @@ export default function ReturnTaskScreen({
         />
       }
       {...screenProps}>
-      <CardList
-        records={listReturnRows(scan.task, scan.context)}
+      <ScanList
+        outcome={scan.outcome}
+        listRecords={() => listReturnRows(scan.task, scan.context)}
+        showsLastScanFirst
         getKey={row => row.key}
-        renderRecord={renderRow}
-        header={header}
+        renderRecord={row => (
+          <ReturnRowCard
+            row={row}
+            binText={describeBin(row)}
+            quantities={getQuantities(row)}
+            onEdit={setEditedRow}
+          />
+        )}
+        renderHeader={() => header}
         empty={{
           icon,
           title: t(`${name}.empty`),

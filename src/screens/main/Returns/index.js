@@ -23,7 +23,10 @@ export default {
     ...RETURN_KINDS.flatMap(kind => [
       createEntry(kind, ReturnListScreen, kind.listScreen),
       createEntry(kind, ReturnSearchScreen, kind.searchScreen),
-      createEntry(kind, ReturnOrderScreen, kind.name),
+      {
+        ...createEntry(kind, ReturnOrderScreen, kind.name),
+        fallbackScreen: kind.listScreen,
+      },
     ]),
   ],
   receiveActions: [{component: ReturnsButton, permission}],

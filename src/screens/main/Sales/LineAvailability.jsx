@@ -8,8 +8,9 @@ import Badge from '../../../components/Badge.jsx';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {formatQty} from '../../../utils/format.js';
 
-/** The pickable stock for a sales `line`, less the `promisedQty` of other orders. `children` end the row. */
-export default function LineAvailability({line, promisedQty = 0, children}) {
+/** The pickable stock for a sales `line`, less the `demand` of other orders once that is loaded. `children` end the row. */
+export default function LineAvailability({line, demand, children}) {
+  const promisedQty = demand?.[line.itemId] ?? 0;
   const {t} = useTranslation('sales');
   const {state, today} = useWarehouse();
   const availableQty = getRemainder(
@@ -19,11 +20,13 @@ export default function LineAvailability({line, promisedQty = 0, children}) {
   const isShort = availableQty === 0 || getLinePricing(line).qty > availableQty;
   return (
     <View style={styles.row}>
-      <Badge
-        tone={isShort ? 'warning' : 'success'}
-        icon={isShort ? 'alert-outline' : 'check'}
-        label={t('lines.available', {qty: formatQty(availableQty)})}
-      />
+      {demand && (
+        <Badge
+          tone={isShort ? 'warning' : 'success'}
+          icon={isShort ? 'alert-outline' : 'check'}
+          label={t('lines.available', {qty: formatQty(availableQty)})}
+        />
+      )}
       {promisedQty > 0 && (
         <AppText variant="caption">
           {t('lines.promised', {qty: formatQty(promisedQty)})}

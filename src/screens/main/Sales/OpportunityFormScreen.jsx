@@ -55,7 +55,7 @@ export default function OpportunityFormScreen({route}) {
                 label={t('common:fields.ownerName')}
                 initialLabel={values.ownerName}
                 url="/users"
-                toOption={owner => ({
+                buildOption={owner => ({
                   label: getUserName(owner),
                   description: t(`common:roles.${owner.role}`),
                 })}

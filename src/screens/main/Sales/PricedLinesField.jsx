@@ -25,10 +25,13 @@ const isPriced = memoize(
   {cache: new WeakMap()},
 );
 
-function LineSummary({line, promisedQty}) {
+function LineSummary({line, orderId}) {
   const formatAmount = useMoneyFormatter();
+  const {data: demand} = useResource('/sales-demand', {
+    params: {itemId: line.itemId, excludedOrderId: orderId},
+  });
   return (
-    <LineAvailability line={line} promisedQty={promisedQty}>
+    <LineAvailability line={line} demand={demand}>
       {isPriced(line) && (
         <AppText variant="strong" style={styles.amount}>
           {formatAmount(calculateTotals({lines: [line]}).total)}
@@ -72,9 +75,6 @@ export default function PricedLinesField({
 }) {
   const {t} = useTranslation('sales');
   const formatAmount = useMoneyFormatter();
-  const {data: demand} = useResource('/sales-demand', {
-    params: {excludedOrderId: orderId},
-  });
 
   const renderFields = useCallback(
     (path, line) => (
@@ -94,10 +94,10 @@ export default function PricedLinesField({
             }
           />
         </FieldRow>
-        <LineSummary line={line} promisedQty={demand?.[line.itemId]} />
+        <LineSummary line={line} orderId={orderId} />
       </>
     ),
-    [t, formatAmount, demand, qtyField, priceField],
+    [t, formatAmount, orderId, qtyField, priceField],
   );
 
   return (

@@ -1,4 +1,7 @@
-import {quoteInputSchema} from '@aisleworks/domain/sales/quotes.js';
+import {
+  QUOTE_ACTIONS,
+  quoteInputSchema,
+} from '@aisleworks/domain/sales/quotes.js';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../../components/Notice.jsx';
 import {requirePrices} from './requirePrices.js';
@@ -15,6 +18,7 @@ export default function QuoteFormScreen({route}) {
       title={t(id ? 'quote.edit' : 'quote.new')}
       url="/quotes"
       schema={schema}
+      editableStatuses={QUOTE_ACTIONS.edit}
       detailScreen="Quote"
       dateField="validUntil"
       renderNotice={({number, revision, status}) => (

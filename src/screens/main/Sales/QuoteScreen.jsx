@@ -28,6 +28,7 @@ import {QUOTE_STAGES} from './stages.js';
 import TermsRows from './TermsRows.jsx';
 
 const STATUS_ACTIONS = ['send', 'accept', 'convert', 'reject'];
+const STATUS_BY_ACTION = {send: 'sent', accept: 'accepted', reject: 'rejected'};
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
 function QuoteSummary({quote}) {
@@ -87,6 +88,10 @@ function QuoteDetail({quote}) {
       runWrite({
         url: `/quotes/${quote.id}/${action}`,
         data: {revision: quote.revision},
+        expectedValues: {
+          status: STATUS_BY_ACTION[action],
+          revision: quote.revision,
+        },
       });
     }
   }

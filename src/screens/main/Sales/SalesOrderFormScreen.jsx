@@ -1,4 +1,7 @@
-import {salesOrderInputSchema} from '@aisleworks/domain/sales/salesOrders.js';
+import {
+  SALES_ORDER_ACTIONS,
+  salesOrderInputSchema,
+} from '@aisleworks/domain/sales/salesOrders.js';
 import {useTranslation} from 'react-i18next';
 import {requirePrices} from './requirePrices.js';
 import SalesDocumentForm from './SalesDocumentForm.jsx';
@@ -14,6 +17,7 @@ export default function SalesOrderFormScreen({route}) {
       title={t(id ? 'order.edit' : 'order.new')}
       url="/sales-orders"
       schema={schema}
+      editableStatuses={SALES_ORDER_ACTIONS.edit}
       detailScreen="SalesOrder"
       dateField="dueDate"
       linesProps={{qtyField: 'qtyOrdered', orderId: id}}

@@ -82,9 +82,7 @@ function OrderLineCard({line, status, demand, allocations = []}) {
   const isShipped = status === 'shipped';
   return (
     <LineCard line={line}>
-      {demand && (
-        <LineAvailability line={line} promisedQty={demand[line.itemId]} />
-      )}
+      {demand && <LineAvailability line={line} demand={demand} />}
       {!['open', 'cancelled'].includes(status) && (
         <QuantityStrip
           values={[
@@ -117,7 +115,10 @@ function CancelOrderButton({order: {id, number, allocations}}) {
     <WriteButton
       variant="danger"
       label={t('order.cancel')}
-      request={{url: `/sales-orders/${id}/cancel`}}
+      request={{
+        url: `/sales-orders/${id}/cancel`,
+        expectedValues: {status: 'cancelled'},
+      }}
       question={{
         title: t('order.cancelTitle', {number}),
         message: t(
@@ -140,7 +141,10 @@ function OrderDetail({order}) {
     status === 'open' &&
       order.warehouseId === user.warehouseId &&
       '/sales-demand',
-    {params: {excludedOrderId: id}, pollingInterval: usePollingInterval(true)},
+    {
+      params: {excludedOrderId: id, itemsOfOrderId: id},
+      pollingInterval: usePollingInterval(true),
+    },
   );
   const linesByItemId = keyBy(lines, line => line.itemId);
   const allocationsByItemId = groupBy(order.allocations, stock => stock.itemId);

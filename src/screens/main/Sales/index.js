@@ -13,27 +13,47 @@ import SalesOrderScreen from './SalesOrderScreen.jsx';
 
 const permission = 'sell';
 
-const SCREENS = {
-  Sales: SalesMenuScreen,
-  Opportunities: OpportunityListScreen,
-  Opportunity: OpportunityScreen,
-  OpportunityForm: OpportunityFormScreen,
-  Quotes: QuoteListScreen,
-  Quote: QuoteScreen,
-  QuoteForm: QuoteFormScreen,
-  QuoteRevisions: QuoteRevisionListScreen,
-  QuoteRevision: QuoteRevisionScreen,
-  SalesOrders: SalesOrderListScreen,
-  SalesOrder: SalesOrderScreen,
-  SalesOrderForm: SalesOrderFormScreen,
-};
-
 export default {
-  screens: Object.entries(SCREENS).map(([name, component]) => ({
-    name,
-    component,
-    permission,
-  })),
+  screens: [
+    {name: 'Sales', component: SalesMenuScreen, permission},
+    {name: 'Opportunities', component: OpportunityListScreen, permission},
+    {
+      name: 'Opportunity',
+      component: OpportunityScreen,
+      permission,
+      fallbackScreen: 'Opportunities',
+    },
+    {name: 'OpportunityForm', component: OpportunityFormScreen, permission},
+    {name: 'Quotes', component: QuoteListScreen, permission},
+    {
+      name: 'Quote',
+      component: QuoteScreen,
+      permission,
+      fallbackScreen: 'Quotes',
+    },
+    {name: 'QuoteForm', component: QuoteFormScreen, permission},
+    {
+      name: 'QuoteRevisions',
+      component: QuoteRevisionListScreen,
+      permission,
+      fallbackScreen: 'Quotes',
+    },
+    {
+      name: 'QuoteRevision',
+      component: QuoteRevisionScreen,
+      permission,
+      fallbackScreen: 'Quotes',
+      requiredParams: ['id', 'revision'],
+    },
+    {name: 'SalesOrders', component: SalesOrderListScreen, permission},
+    {
+      name: 'SalesOrder',
+      component: SalesOrderScreen,
+      permission,
+      fallbackScreen: 'SalesOrders',
+    },
+    {name: 'SalesOrderForm', component: SalesOrderFormScreen, permission},
+  ],
   tiles: [
     {
       label: 'sales:menu.Quotes.label',

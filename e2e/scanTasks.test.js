@@ -1,0 +1,135 @@
+// Behaviour that all scan task screens share, tested on Receive.
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {setTimeout as delay} from 'node:timers/promises';
+import {range} from 'es-toolkit';
+import {createReceiptOpener} from './support/createReceiptOpener.js';
+import {isUnloadAllowed} from './support/isUnloadAllowed.js';
+import {startSuite} from './support/startSuite.js';
+
+const suite = await startSuite();
+const {openApp, fixtures} = suite;
+const openReceipt = createReceiptOpener(suite);
+
+test('the browser does not ask before a reload when nothing has changed since the start', async () => {
+  const app = await openApp('operator');
+  await app.restartApp();
+
+  assert.equal(await app.page.evaluate(isUnloadAllowed), true);
+});
+
+test('a row that is pressed before it shows the last scan opens with that scan counted', async () => {
+  const {app, item} = await openReceipt('operator', {}, 10);
+  await app.scanCodes(item.barcode);
+  await app.page.keyboard.type(item.barcode);
+  await app.page
+    .getByRole('group', {name: 'This receipt 1'})
+    .evaluate(async cell => {
+      document.activeElement.dispatchEvent(
+        new window.KeyboardEvent('keydown', {key: 'Enter'}),
+      );
+      // React renders the feedback in a microtask, and the list in a later task.
+      await Promise.resolve();
+      cell.click();
+    });
+
+  assert.equal(
+    await app.page.getByRole('textbox', {name: 'Quantity'}).inputValue(),
+    '2',
+  );
+});
+
+test('a press on the top row does not edit an item that is scanned during it', async () => {
+  const items = [await fixtures.createItem(), await fixtures.createItem()];
+  const order = await fixtures.createPurchaseOrder(
+    items.map(item => ({itemId: item.id, qtyOrdered: 2})),
+  );
+  const app = await openApp('operator');
+  await app.scanCodes(order.number);
+  await app.findText(items[0].name).hover();
+  await app.page.mouse.down();
+  await app.scanCodes(items[1].barcode);
+  await app.waitForQuantity('This receipt', 1);
+  await app.page.mouse.up();
+
+  assert.equal(
+    await app.page.getByRole('textbox', {name: 'Quantity'}).count(),
+    0,
+  );
+  await app.pressButton('Confirm receipt · 1 unit');
+});
+
+test('the browser asks before a reload that would lose a scan that is not stored', async () => {
+  const {app, item} = await openReceipt('operator', {}, 10);
+  await app.page.evaluate(() => {
+    window.IDBObjectStore.prototype.put = () => {
+      throw new Error('QuotaExceededError');
+    };
+  });
+  await app.scanCodes(item.barcode);
+  await app.waitForQuantity('This receipt', 1);
+
+  assert.equal(await app.cancelReload(), 'beforeunload');
+  await app.waitForQuantity('This receipt', 1);
+});
+
+test('every line of a long order, and the buttons below them, are reached by scrolling, and a scan returns to the top', async () => {
+  const items = await Promise.all(range(45).map(() => fixtures.createItem()));
+  const order = await fixtures.createPurchaseOrder(
+    items.map(item => ({itemId: item.id, qtyOrdered: 2})),
+  );
+  for (const height of [568, 2400]) {
+    const app = await openApp('operator', {viewport: {width: 390, height}});
+    await app.scanCodes(order.number);
+    await app.waitForText(items[0].name);
+    await app.scanCodes(items[40].barcode);
+    await app.waitForQuantity('This receipt', 1);
+    await app.page.mouse.move(200, height / 2 + 100);
+    const deadline = Date.now() + 30_000;
+    while (!(await app.findText(items.at(-1).name).isVisible())) {
+      assert.ok(
+        Date.now() < deadline,
+        `The list did not end at height ${height}`,
+      );
+      await app.page.mouse.wheel(0, height);
+    }
+    await app.findButton('Start over').waitFor();
+    await app.captureScreenshots('receive-scrolled');
+
+    await app.scanCodes(items[0].barcode);
+    await app.page.waitForFunction(() =>
+      [...document.querySelectorAll('[role=main] *')].every(
+        element => element.scrollTop === 0,
+      ),
+    );
+  }
+});
+
+test('a scan that is inserted as text, without key events, is accepted after a stray key and a pause', async () => {
+  const {app, item} = await openReceipt('operator', {}, 10);
+  await app.page.keyboard.type('x');
+  await delay(2100);
+  await app.page.keyboard.insertText(item.barcode);
+  await app.page.keyboard.press('Enter');
+
+  await app.waitForQuantity('This receipt', 1);
+});
+
+test('a confirmation that is stored after the user went back closes no other screen', async () => {
+  const {app, item} = await openReceipt('operator', {}, 10);
+  await app.scanCodes(item.barcode);
+  await app.page.evaluate(() => {
+    const resumed = new Promise(resolve => (window.resumeStorage = resolve));
+    const {prototype} = window.IDBTransaction;
+    const {addEventListener} = prototype;
+    prototype.addEventListener = function (type, listener) {
+      addEventListener.call(this, type, () => resumed.then(listener));
+    };
+  });
+  await app.pressButton('Confirm receipt');
+  await app.pressButton('Back');
+  await app.page.evaluate(() => window.resumeStorage());
+
+  await app.waitForText(/Receipt for \S+ saved/);
+  await app.findButton('Receive', 'heading').waitFor();
+});

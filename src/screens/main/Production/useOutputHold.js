@@ -1,0 +1,56 @@
+import {getSystemBin} from '@aisleworks/domain/masterData/bins.js';
+import {listHeldComponents} from '@aisleworks/domain/production/output.js';
+import {addDraftLines} from '@aisleworks/domain/tasks/scanTask.js';
+import {uniq} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import {describeLot} from '../../../utils/describeStock.js';
+import {joinDetails} from '../../../utils/format.js';
+
+function getHoldKind({state, draft}, order, quarantineId) {
+  if (state.get('items', order.itemId).tracking !== 'none') {
+    return 'tracked';
+  }
+  const binIds =
+    draft.lines.length > 0
+      ? draft.lines.map(line => line.toBinId)
+      : [draft.binId];
+  return binIds.every(id => id === quarantineId) ? 'quarantined' : 'untracked';
+}
+
+/**
+ * Describes the effect of the order's held components on the output draft of `scan`, or returns null
+ * without any. Untracked output cannot be held, so `quarantineOutput` redirects it to the quarantine bin.
+ */
+export default function useOutputHold({context, order, changeDraft}) {
+  const {t} = useTranslation('production', {keyPrefix: 'output.hold'});
+  const {state, warehouseId} = context;
+  const [lot, ...otherLots] = uniq(listHeldComponents(state, order));
+  if (!lot) {
+    return null;
+  }
+  const bin = getSystemBin(state, warehouseId, 'quarantine');
+  const kind = getHoldKind(context, order, bin.id);
+  const component = state.get('items', lot.itemId);
+  const cause = t('cause', {
+    component: joinDetails(
+      component.sku,
+      describeLot(component, {lotOrSerial: lot.lotOrSerial}),
+    ),
+    count: otherLots.length,
+    reason: lot.holdReason,
+  });
+  return {
+    kind,
+    title: t(`${kind}.title`, {binCode: bin.code}),
+    message: `${t(`${kind}.message`)} ${cause}`,
+    quarantineOutput: () =>
+      changeDraft(
+        ({draft}) =>
+          addDraftLines(
+            {...draft, binId: bin.id, lines: []},
+            draft.lines.map(line => ({...line, toBinId: bin.id})),
+          ),
+        {kind: 'bin', bin},
+      ),
+  };
+}
