@@ -8,8 +8,10 @@ import {COLLECTION_INDEXES} from './collections.js';
 export default class RecordStore {
   collections = new Map();
 
-  constructor(parent = null) {
+  /** `MapClass` implements this store's indexes. Its overlays use `Map`. */
+  constructor({parent = null, MapClass = Map} = {}) {
     this.parent = parent;
+    this.MapClass = MapClass;
   }
 
   /** Creates a store from `{collectionName: records}`. */
@@ -20,7 +22,7 @@ export default class RecordStore {
   }
 
   createOverlay() {
-    return new RecordStore(this);
+    return new RecordStore({parent: this});
   }
 
   /** Returns the record, or null. */
@@ -92,7 +94,10 @@ export default class RecordStore {
 
   getCollection(name) {
     if (!this.collections.has(name)) {
-      this.collections.set(name, new Collection(COLLECTION_INDEXES[name]));
+      this.collections.set(
+        name,
+        new Collection(this.MapClass, COLLECTION_INDEXES[name]),
+      );
     }
     return this.collections.get(name);
   }

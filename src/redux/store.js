@@ -63,7 +63,7 @@ export async function createAppServices(platform, overrides) {
   const storage = createChunkedStorage(platform.storage);
   const sliceStorage = createSliceStorage(storage);
   const guardedStorage = createGuardedStorage(sliceStorage);
-  const replica = createReplica(storage);
+  const replica = createReplica(storage, platform.ReplicaMap);
   const services = {
     platform,
     replica,

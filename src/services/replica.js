@@ -35,12 +35,13 @@ function splitIntoSegments(store) {
 /**
  * The device's copy of one warehouse. It is stored as a log of segments, each the `changes` of one
  * sync page. The manifest is written last and commits the segments, the cursor and `postedIds`, the
- * queued transactions whose effects the segments hold, in one step.
+ * queued transactions whose effects the segments hold, in one step. `MapClass` is RecordStore's.
  */
-export function createReplica(storage) {
+export function createReplica(storage, MapClass) {
+  const createStore = () => new RecordStore({MapClass});
   const listeners = new Set();
   let manifest = EMPTY_MANIFEST;
-  let snapshot = {store: new RecordStore(), scope: null, postedIds: new Set()};
+  let snapshot = {store: createStore(), scope: null, postedIds: new Set()};
 
   function publishSnapshot(store) {
     snapshot = {
@@ -88,7 +89,7 @@ export function createReplica(storage) {
     }
     await writeLog(fields, reset ? [] : manifest.segmentKeys, segments);
     if (hasChanges) {
-      const store = reset ? new RecordStore() : snapshot.store;
+      const store = reset ? createStore() : snapshot.store;
       segments.forEach(segment => applySegment(store, segment));
       publishSnapshot(store);
     }
@@ -125,7 +126,7 @@ export function createReplica(storage) {
       try {
         const stored = JSON.parse(await storage.getItem(MANIFEST_KEY));
         if (stored?.formatVersion === FORMAT_VERSION) {
-          const store = new RecordStore();
+          const store = createStore();
           const texts = await Promise.all(
             stored.segmentKeys.map(key => storage.getItem(key)),
           );

@@ -1,5 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import files from './files.js';
+import HashedKeyMap from './HashedKeyMap.js';
 import printing from './printing.js';
 import scanning from './scanning.js';
 import trapFocus from './trapFocus.js';
@@ -36,6 +37,7 @@ export default {
   },
 
   copyText: text => navigator.clipboard.writeText(text),
+  ReplicaMap: HashedKeyMap,
   trapFocus,
   files,
   ...scanning,
