@@ -1,4 +1,5 @@
 import {assertManualBin} from '../masterData/bins.js';
+import {memoizeByState} from '../state/memoizeByState.js';
 import {findFleetUnit} from '../stock/availability.js';
 import {createRentalError} from './errors.js';
 
@@ -11,11 +12,13 @@ function getLineFields({state}, {itemId}) {
   return {};
 }
 
-export function listActiveCustomers(state) {
-  return state.list('customers').filter(customer => !customer.deleted);
-}
+export const listActiveCustomers = memoizeByState(state =>
+  state.list('customers').filter(customer => !customer.deleted),
+);
 
 export const checkOutTask = {
+  hasIndependentLots: true,
+
   // The terms are asked for on confirmation, so scans are validated with any customer.
   buildTransaction({state, draft, today}) {
     const [customer] = listActiveCustomers(state);
@@ -33,6 +36,8 @@ export const checkOutTask = {
 };
 
 export const checkInTask = {
+  hasIndependentLots: true,
+
   // The condition of lines without their own is asked for on confirmation and replaces this value.
   buildTransaction: ({draft}) => ({
     type: 'rentalIn',

@@ -90,10 +90,14 @@ export const customerReturnTask = {
     findOnlyLot(listOrderShippedStock(context), item),
 };
 
+const summarizeReceipts = memoizeByState((state, orderId) =>
+  summarizeStock(state.get('purchaseOrders', orderId).receivedStock).filter(
+    stock => stock.qty > 0,
+  ),
+);
+
 function listReceivedStock({state, refId}) {
-  return summarizeStock(
-    state.get('purchaseOrders', refId).receivedStock,
-  ).filter(stock => stock.qty > 0);
+  return summarizeReceipts(state, refId);
 }
 
 function listSourceBalances(state, stock) {

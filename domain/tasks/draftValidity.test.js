@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {attempt} from 'es-toolkit';
+import {attempt, range} from 'es-toolkit';
 import fc from 'fast-check';
 import {buildReplicaItem} from '../../dev/buildReplicaItem.js';
 import {getBalanceId} from '../codes.js';
 import {DomainError} from '../errors.js';
 import {SYSTEM_BIN_CODES} from '../masterData/bins.js';
+import {checkInTask, checkOutTask} from '../rentals/tasks.js';
 import {
   customerReturnTask,
   quarantineTask,
@@ -101,11 +102,28 @@ const receivedOrder = buildOrder('PO-2', {
     refLineId: receivedLines.find(line => line.itemId === stock.itemId).id,
   })),
 });
+const customerBin = systemBins.find(bin => bin.kind === 'atCustomer');
+const rentalUnits = range(10).map(index =>
+  buildRecord({
+    itemId: serialItem.id,
+    serial: `U${index}`,
+    state: index % 2 ? 'rented' : 'available',
+    returnBinId: storageBins[0].id,
+  }),
+);
+const unitStocks = rentalUnits.map(({itemId, serial, state}) => ({
+  itemId,
+  lotOrSerial: serial,
+  qty: 1,
+  binId: state === 'rented' ? customerBin.id : storageBins[0].id,
+}));
 const replica = RecordStore.from({
   warehouses: [{id: warehouseId, timeZone: 'UTC'}],
   bins: [...storageBins, ...systemBins],
   items,
-  balances,
+  balances: [...balances, ...unitStocks.map(buildBalance)],
+  customers: [buildRecord({name: 'Customer'})],
+  rentalUnits,
   purchaseOrders: [purchaseOrder, receivedOrder],
   salesOrders: [openOrder, pickedOrder, shippedOrder],
 });
@@ -121,11 +139,15 @@ const stockScanArbitrary = fc
     lotOrSerial,
     qty,
   }));
+const unitScanArbitrary = fc
+  .constantFrom(...unitStocks)
+  .map(({lotOrSerial}) => ({kind: 'item', item: serialItem, lotOrSerial}));
 const binScanArbitrary = fc
   .constantFrom(...storageBins, stagingBin)
   .map(bin => ({kind: 'bin', bin}));
 const stepArbitrary = fc.oneof(
   {arbitrary: fc.record({resolution: stockScanArbitrary}), weight: 12},
+  {arbitrary: fc.record({resolution: unitScanArbitrary}), weight: 6},
   {arbitrary: fc.record({resolution: binScanArbitrary}), weight: 6},
   {
     arbitrary: fc.record({removedBalance: fc.constantFrom(...balances)}),
@@ -165,14 +187,14 @@ function applyStep(task, context, {resolution, removedBalance}) {
   return {...context, draft: result?.draft ?? context.draft};
 }
 
-function assertAfterEachStep(task, order, assertContext) {
+function assertAfterEachStep({task, order, role = 'operator'}, assertContext) {
   let maxLineCount = 0;
   fc.assert(
-    fc.property(fc.array(stepArbitrary, {minLength: 20}), steps => {
+    fc.property(fc.array(stepArbitrary, {minLength: 26}), steps => {
       let context = {
         state: replica,
         draft: createDraft(crypto.randomUUID()),
-        user: buildRecord({role: 'operator', name: 'Operator'}),
+        user: buildRecord({role, name: 'User'}),
         warehouseId,
         now: '2027-01-01T08:00:00.000Z',
         today: '2027-01-01',
@@ -189,7 +211,7 @@ function assertAfterEachStep(task, order, assertContext) {
   assert.ok(maxLineCount >= 4, `maxLineCount is only ${maxLineCount}`);
 }
 
-for (const [name, task, order] of [
+for (const [name, task, order, role] of [
   ['receipt', receiveTask, purchaseOrder],
   ['pick', pickTask, openOrder],
   ['pack', packTask, pickedOrder],
@@ -199,9 +221,11 @@ for (const [name, task, order] of [
   ['quarantine', quarantineTask],
   ['move', moveTask],
   ['count', countTask],
+  ['check-out', checkOutTask, null, 'rental'],
+  ['check-in', checkInTask, null, 'rental'],
 ]) {
   test(`${name}: incremental validation equals the evaluation of the whole draft`, () => {
-    assertAfterEachStep(task, order, context =>
+    assertAfterEachStep({task, order, role}, context =>
       assert.deepEqual(
         findDraftError(task, context),
         evaluateDraft(task, createUncachedContext(context)).error,
@@ -211,7 +235,7 @@ for (const [name, task, order] of [
 }
 
 test('the memoized pick plan equals a new plan', () => {
-  assertAfterEachStep(pickTask, openOrder, context => {
+  assertAfterEachStep({task: pickTask, order: openOrder}, context => {
     for (const preferredBinIds of [
       undefined,
       {[plainItem.id]: storageBins[1].id},

@@ -1,3 +1,4 @@
+/* eslint-disable no-bitwise -- A hash function consists of bit operations. */
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 

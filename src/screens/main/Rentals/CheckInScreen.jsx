@@ -1,14 +1,11 @@
 import {checkInTask} from '@aisleworks/domain/rentals/tasks.js';
 import {isUnitOut} from '@aisleworks/domain/rentals/units.js';
 import {updateLine} from '@aisleworks/domain/tasks/scanTask.js';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import Notice from '../../../components/Notice.jsx';
 import BinChoiceDialog from '../../../components/scan/BinChoiceDialog.jsx';
 import useScanTask from '../../../hooks/useScanTask.js';
-import {joinDetails} from '../../../utils/format.js';
 import ConditionDialog from './ConditionDialog.jsx';
 import UnitTaskScreen from './UnitTaskScreen.jsx';
 
@@ -17,6 +14,10 @@ export default function CheckInScreen() {
   const scan = useScanTask(checkInTask, {name: 'checkIn'});
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
+  const editCondition = useCallback(
+    line => setDialog({name: 'line', line}),
+    [],
+  );
   const {state, draft} = scan.context;
   const bin = state.get('bins', draft.binId);
   const linesWithoutNote = draft.lines.filter(line => !line.conditionNote);
@@ -29,34 +30,12 @@ export default function CheckInScreen() {
     );
   }
 
-  function getCardProps(line) {
-    return {
-      children: (
-        <KeyValueRow
-          label={t('common:fields.conditionNote')}
-          value={joinDetails(
-            line.conditionNote,
-            line.needsRepair && t('checkIn.needsRepair'),
-          )}
-        />
-      ),
-      actions: (
-        <AppButton
-          isCompact
-          variant="outline"
-          label={t('checkIn.noteCondition')}
-          onPress={() => setDialog({name: 'line', line})}
-        />
-      ),
-    };
-  }
-
   return (
     <UnitTaskScreen
       name="checkIn"
       scan={scan}
       isEligible={isUnitOut}
-      getCardProps={getCardProps}
+      onEditCondition={editCondition}
       header={
         <Notice
           tone="neutral"

@@ -1,19 +1,18 @@
-import {findFleetUnit} from '@aisleworks/domain/stock/availability.js';
 import {removeLine} from '@aisleworks/domain/tasks/scanTask.js';
 import {sortBy} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import ButtonRow from '../../../components/ButtonRow.jsx';
-import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
 import ChoiceDialog from '../../../components/ChoiceDialog.jsx';
 import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
+import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
+import useStableCallback from '../../../hooks/useStableCallback.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
-import UnitCard from './UnitCard.jsx';
+import ScannedUnitCard from './ScannedUnitCard.jsx';
 
 function listUnitOptions({state, draft}, isEligible) {
   const scannedSerials = new Set(draft.lines.map(line => line.lotOrSerial));
@@ -30,49 +29,29 @@ function listUnitOptions({state, draft}, isEligible) {
 
 /**
  * The units scanned for a check-out or check-in. `name` selects the texts, and `isEligible(unit)` the
- * units that can be chosen without scanning. `getCardProps(line)` may add `children` and `actions`.
+ * units that can be chosen without scanning. `onEditCondition(line)` is optional, and must be stable.
  */
 export default function UnitTaskScreen({
   name,
   scan,
   isEligible,
   header,
-  getCardProps,
+  onEditCondition,
   onConfirm,
   children,
 }) {
   const {t} = useTranslation('rentals');
   const [isChoosing, setIsChoosing] = useState(false);
-  const {state, draft} = scan.context;
+  const {draft} = scan;
   const hasLines = draft.lines.length > 0;
   const chooseAction = {
     label: t('chooseUnit'),
     onPress: () => setIsChoosing(true),
   };
 
-  function renderLine(line) {
-    const unit = findFleetUnit(state, line);
-    const cardProps = getCardProps?.(line);
-    const actions = (
-      <>
-        <AppButton
-          isCompact
-          variant="outline"
-          label={t('common:remove')}
-          onPress={() =>
-            scan.changeDraft(context => removeLine(context.draft, line))
-          }
-        />
-        {cardProps?.actions}
-      </>
-    );
-    // A unit can leave the fleet while it is in a stored draft.
-    return unit ? (
-      <UnitCard unit={unit} {...cardProps} actions={actions} />
-    ) : (
-      <Card title={line.lotOrSerial} actions={actions} />
-    );
-  }
+  const removeUnit = useStableCallback(line =>
+    scan.changeDraft(context => removeLine(context.draft, line)),
+  );
 
   return (
     <Screen
@@ -90,11 +69,18 @@ export default function UnitTaskScreen({
           onPress={onConfirm}
         />
       }>
-      <CardList
-        records={[...draft.lines].reverse()}
+      <ScanList
+        outcome={scan.outcome}
+        listRecords={() => [...draft.lines].reverse()}
         getKey={line => line.lotOrSerial}
-        renderRecord={renderLine}
-        header={header}
+        renderRecord={line => (
+          <ScannedUnitCard
+            line={line}
+            onRemove={removeUnit}
+            onEditCondition={onEditCondition}
+          />
+        )}
+        renderHeader={() => header}
         empty={{
           icon: 'barcode-scan',
           title: t(`${name}.empty`),
