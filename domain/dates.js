@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
-import {memoize} from 'es-toolkit';
+import {memoize, range} from 'es-toolkit';
 
 const MILLISECONDS_PER_QUARTER_HOUR = 15 * 60_000;
+const MILLISECONDS_PER_DAY = 24 * 3_600_000;
 
 const getDateFormat = memoize(
   timeZone =>
@@ -32,6 +33,17 @@ export function getDateInZone(timestamp, timeZone) {
 
 export function addDays(date, dayCount) {
   return dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD');
+}
+
+/** Splits the inclusive range into at most `maxPartCount` consecutive ranges of similar length. */
+export function splitDateRange({from, to}, maxPartCount) {
+  const dayCount =
+    (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY + 1;
+  const step = Math.ceil(dayCount / maxPartCount);
+  return range(0, dayCount, step).map(offset => ({
+    from: addDays(from, offset),
+    to: addDays(from, Math.min(offset + step, dayCount) - 1),
+  }));
 }
 
 /** Returns the first instant of the calendar `date` in `timeZone`. Zone offsets are quarter hours. */

@@ -1,4 +1,4 @@
-import {getDateInZone} from '@aisleworks/domain/dates.js';
+import {getDateInZone, splitDateRange} from '@aisleworks/domain/dates.js';
 import {chunk, groupBy, keyBy} from 'es-toolkit';
 import {applyDateRange} from '../../records/filters.js';
 import {
@@ -7,6 +7,7 @@ import {
 } from '../partners/repository.js';
 
 const DOCUMENTS_PER_QUERY = 50;
+const CONCURRENT_QUERY_COUNT = 3;
 
 const SHIPMENT_ORDER = ['shippedAt', 'sales_orders.id'];
 const SHIPPED_VALUE_SQL = 'CAST(SUM(qtyPicked * unitPrice) AS CHAR)';
@@ -113,8 +114,14 @@ const SOURCES = {
 };
 
 /** Returns the invoices or bills of `source` in the date range, oldest first, without their lines. */
-export function listDocuments(db, {source}, scope, dateRange) {
-  return SOURCES[source].listHeaders(db, scope, dateRange);
+export async function listDocuments(db, {source}, scope, dateRange) {
+  // MySQL runs a statement on one core. No document depends on the range in which it is listed.
+  const parts = await Promise.all(
+    splitDateRange(dateRange, CONCURRENT_QUERY_COUNT).map(part =>
+      SOURCES[source].listHeaders(db, scope, part),
+    ),
+  );
+  return parts.flat();
 }
 
 export async function* generateAccountingRows(db, format, documents, options) {
