@@ -6,6 +6,12 @@ import {Mutex} from 'es-toolkit';
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 const RENDER_TIMEOUT_MS = 60_000;
 
+/** Without limits, a worker sizes its heap by the machine's memory and keeps about 80 MB more garbage. */
+const RESOURCE_LIMITS = {
+  maxYoungGenerationSizeMb: 6,
+  maxOldGenerationSizeMb: 768,
+};
+
 const createRenderError = defineErrors({
   PDF_TIMEOUT: [503, 'The PDF took too long to create. Try again.'],
 });
@@ -40,7 +46,9 @@ export async function renderDocument(
   clearTimeout(idleTimer);
   const signal = AbortSignal.timeout(timeoutMs);
   try {
-    worker ??= new Worker(new URL('./worker.js', import.meta.url));
+    worker ??= new Worker(new URL('./worker.js', import.meta.url), {
+      resourceLimits: RESOURCE_LIMITS,
+    });
     worker.ref();
     worker.postMessage(document);
     const [bytes] = await once(worker, 'message', {signal});
