@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import {z} from 'zod';
 import {FORMULA_PATTERN} from './formulaEscaping.js';
 
-const ROWS_PER_CHUNK = 1000;
+const ROWS_PER_CHUNK = 250;
 
 /** The `schema.response` of a route that calls `sendCsv`. */
 export const CSV_RESPONSE = {

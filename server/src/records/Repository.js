@@ -1,5 +1,6 @@
 import {createError} from '@aisleworks/domain/errors.js';
-import {isEqual, keyBy, uniq} from 'es-toolkit';
+import {indexRecords} from '@aisleworks/domain/indexRecords.js';
+import {isEqual, keyBy, pick, uniq} from 'es-toolkit';
 import {deleteRowsByKey, insertRows, queryInChunks} from '../database/bulk.js';
 import {fetchPage} from './paging.js';
 import {buildRow, readRow, selectColumns} from './rows.js';
@@ -98,22 +99,24 @@ export default class Repository {
     return {...page, data: ids.flatMap(id => recordsById[id] ?? [])};
   }
 
-  async readRecords(db, rows) {
-    const recordsById = new Map(
-      rows.map(row => [row.id, readRow(row, this.columnTypes)]),
-    );
-    for (const [field, child] of Object.entries(this.children)) {
-      for (const record of rows) {
-        record[field] = [];
-      }
-      const childRows = await queryInChunks(recordsById.keys(), ids =>
+  async readRecords(db, rows, children = this.children) {
+    const recordIds = rows.map(row => readRow(row, this.columnTypes).id);
+    for (const [field, child] of Object.entries(children)) {
+      const childRows = await queryInChunks(recordIds, ids =>
         selectColumns(db, child)
           .select({parentId: child.parentColumn})
           .whereIn(child.parentColumn, ids)
           .orderBy([child.parentColumn, 'position']),
       );
-      for (const {parentId, ...row} of childRows) {
-        recordsById.get(parentId)[field].push(readRow(row, child.columnTypes));
+      const rowsByParentId = indexRecords(childRows, row => row.parentId);
+      const childFields = [
+        ...child.columns,
+        ...Object.keys(child.lookups ?? {}),
+      ];
+      for (const record of rows) {
+        record[field] = (rowsByParentId.get(record.id) ?? []).map(row =>
+          readRow(pick(row, childFields), child.columnTypes),
+        );
       }
     }
     return rows;

@@ -78,11 +78,13 @@ const ENTITY_EXPORTERS = {
   suppliers: createExporter(supplierRepository),
   customers: createExporter(customerRepository),
   items: createExporter(itemRepository, {
-    buildRows: item =>
+    childFields: ['barcodes'],
+    buildRows: item => [
       extendRecord(item, {
         supplier: item.supplierName,
         extraBarcodes: formatBarcodeList(item.barcodes),
       }),
+    ],
   }),
   bins: createExporter(binRepository),
   stock: generateStockRows,
@@ -111,7 +113,8 @@ const ENTITY_EXPORTERS = {
   }),
   'tracking-numbers': createExporter(salesOrderRepository, {
     where: {status: 'shipped'},
-    buildRows: order => (order.trackingNo ? order : []),
+    childFields: [],
+    buildRows: order => (order.trackingNo ? [order] : []),
   }),
 };
 

@@ -5,7 +5,7 @@ import {
   LINE_ITEM_LOOKUPS,
   selectColumns,
 } from '../../records/rows.js';
-import {generatePages} from './pages.js';
+import {generateQueryPages} from './pages.js';
 
 export const LEDGER_COLUMNS = [
   'id',
@@ -63,7 +63,9 @@ export async function* generateLedgerRows(db, scope, dateRange) {
   const query = selectColumns(db, ENTRY_SELECTION)
     .where({warehouseId: scope.warehouseId})
     .modify(applyDateRange, 'postedAt', dateRange, scope.timeZone);
-  for await (const entries of generatePages(query, ['ledger_entries.id'])) {
+  for await (const entries of generateQueryPages(query, [
+    'ledger_entries.id',
+  ])) {
     const reasonsByTxnId = await loadReasons(db, entries);
     for (const entry of entries) {
       yield Object.assign(entry, {

@@ -1,44 +1,49 @@
-import {fetchPage} from '../../records/paging.js';
+import {pick} from 'es-toolkit';
+import {fetchPage, generatePages} from '../../records/paging.js';
 import {selectColumns} from '../../records/rows.js';
 
-const ROWS_PER_PAGE = 2000;
-const DOCUMENTS_PER_PAGE = 200;
+const DOCUMENTS_PER_PAGE = 100;
 
 /** Yields the rows of the knex `query` in pages, ordered by the unique key `columns`. */
-export async function* generatePages(query, columns, limit = ROWS_PER_PAGE) {
-  let cursor;
-  do {
-    const page = await fetchPage(query.clone(), {columns}, {limit, cursor});
-    yield page.data;
-    cursor = page.nextCursor;
-  } while (cursor);
+export function generateQueryPages(query, columns) {
+  return generatePages(pageQuery =>
+    fetchPage(query.clone(), {columns}, pageQuery),
+  );
 }
 
 export async function* generateQueryRows(query, columns) {
-  for await (const rows of generatePages(query, columns)) {
+  for await (const rows of generateQueryPages(query, columns)) {
     yield* rows;
   }
 }
 
 /**
- * Yields `buildRows(record)` for each record that matches `where`, oldest first. `lookups` adds to
- * those of the repository.
+ * Yields the rows of `buildRows(record)` for each record that matches `where`, oldest first. `lookups` adds to
+ * those of the repository. Of its children, only `childFields` are read.
  */
 export async function* generateRecordRows(
   db,
   repository,
-  {where = {}, lookups, buildRows},
+  {where = {}, lookups, childFields = ['lines'], buildRows},
 ) {
   const query = selectColumns(db, {
     ...repository,
     lookups: {...repository.lookups, ...lookups},
   }).where(where);
-  const limit = repository.children.lines ? DOCUMENTS_PER_PAGE : ROWS_PER_PAGE;
-  for await (const rows of generatePages(
-    query,
-    [`${repository.table}.id`],
-    limit,
+  const children = pick(repository.children, childFields);
+
+  async function loadPage(pageQuery) {
+    const order = {columns: [`${repository.table}.id`]};
+    const {data, nextCursor} = await fetchPage(query.clone(), order, pageQuery);
+    return {data: await repository.readRecords(db, data, children), nextCursor};
+  }
+
+  for await (const records of generatePages(
+    loadPage,
+    children.lines && DOCUMENTS_PER_PAGE,
   )) {
-    yield* (await repository.readRecords(db, rows)).flatMap(buildRows);
+    for (const record of records) {
+      yield* buildRows(record);
+    }
   }
 }

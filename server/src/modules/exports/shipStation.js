@@ -27,6 +27,7 @@ function getCountryCode(country) {
 export function generateShipStationRows(db, scope) {
   return generateRecordRows(db, salesOrderRepository, {
     where: {warehouseId: scope.warehouseId, status: 'packed'},
+    childFields: ['lines', 'cartons'],
     buildRows: order =>
       buildShipStationRows(order, {
         orderDate: getDateInZone(order.createdAt, scope.timeZone),

@@ -3,14 +3,12 @@ import {parseInput} from '@aisleworks/domain/errors.js';
 import {dateRangeSchema} from '@aisleworks/domain/exchange/accounting.js';
 import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {keyBy} from 'es-toolkit';
-import {fetchPage} from '../../records/paging.js';
+import {fetchPage, generatePages} from '../../records/paging.js';
 import {applyTableSearch} from '../../records/search.js';
 import {valuationRowSchema} from './schemas.js';
 import {sumPeriodValues} from './valueTotals.js';
 
 // The average cost is shared by all warehouses, so the valuation covers the whole company.
-
-const EXPORT_PAGE_SIZE = 2000;
 
 // A move between bins, such as a rental check-out, changes neither quantity nor value.
 const QTY_CHANGE_SQL = 'qty * ((fromBinId IS NULL) - (toBinId IS NULL))';
@@ -91,16 +89,11 @@ export async function listValuation(db, {timeZone}, filters) {
 }
 
 async function* generatePeriodRows(db, scope, period) {
-  let cursor;
-  do {
-    const page = await listValuation(db, scope, {
-      ...period,
-      cursor,
-      limit: EXPORT_PAGE_SIZE,
-    });
-    yield* page.data;
-    cursor = page.nextCursor;
-  } while (cursor);
+  for await (const rows of generatePages(pageQuery =>
+    listValuation(db, scope, {...period, ...pageQuery}),
+  )) {
+    yield* rows;
+  }
 }
 
 /** `to` defaults to today and `from` to `to`. An invalid period throws before the first row is read. */
