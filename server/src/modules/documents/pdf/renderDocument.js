@@ -9,7 +9,7 @@ const RENDER_TIMEOUT_MS = 60_000;
 /** Without limits, a worker sizes its heap by the machine's memory and keeps about 80 MB more garbage. */
 const RESOURCE_LIMITS = {
   maxYoungGenerationSizeMb: 6,
-  maxOldGenerationSizeMb: 768,
+  maxOldGenerationSizeMb: 1536,
 };
 
 const createRenderError = defineErrors({
