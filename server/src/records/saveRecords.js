@@ -1,4 +1,5 @@
 import {createError} from '@aisleworks/domain/errors.js';
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {uniq, xorBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {insertRows} from '../database/bulk.js';
@@ -52,13 +53,12 @@ export async function saveRecords(trx, repository, revisions) {
     const id = after.id ?? createUuid();
     const earlier = netRevisionsById.get(id);
     const previous = earlier?.after ?? before;
-    const saved = {
-      ...after,
+    const saved = extendRecord(after, {
       id,
       version: (previous?.version ?? 0) + 1,
       createdAt: previous?.createdAt ?? now,
       updatedAt: now,
-    };
+    });
     netRevisionsById.set(id, {
       before: earlier ? earlier.before : before,
       after: saved,

@@ -1,7 +1,7 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {constants, deflateRawSync, inflateRawSync} from 'node:zlib';
 
-const ROWS_PER_PAGE = 2000;
+const ROWS_PER_PAGE = 500;
 
 /** Returns how many rows `entry` stands for: it is a row, an array of rows, or a record with `lines`. */
 export function countRows(entry) {

@@ -1,7 +1,7 @@
 import {sumBy} from 'es-toolkit';
 import {countRows} from './PackedList.js';
 
-export const ROWS_PER_BATCH = 2000;
+export const ROWS_PER_BATCH = 500;
 
 /** Returns the groups of `rows` with equal keys, as a list that holds only unfinished groups in memory. */
 export async function groupRows(rows, getKey) {

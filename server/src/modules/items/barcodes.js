@@ -10,19 +10,19 @@ const createBarcodeError = defineErrors({
 });
 
 function listClaims(record) {
-  const owner = {
+  const createClaim = (barcode, field) => ({
     record,
+    barcode,
+    field,
     ownerId: record.id,
     ownerName: record.sku ?? record.code,
     warehouseId: record.warehouseId,
-  };
+  });
   return [
-    {...owner, barcode: record.barcode, field: 'barcode'},
-    ...(record.barcodes ?? []).map(({barcode}, index) => ({
-      ...owner,
-      barcode,
-      field: `barcodes.${index}.barcode`,
-    })),
+    createClaim(record.barcode, 'barcode'),
+    ...(record.barcodes ?? []).map(({barcode}, index) =>
+      createClaim(barcode, `barcodes.${index}.barcode`),
+    ),
   ];
 }
 
