@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import {applyDiscount, subtractDecimals} from '../decimal.js';
+import {extendRecord} from '../extendRecord.js';
 
 // An invoice or a bill is `{number, reference, date, partner, discountPct, value, priorValue, lines}`,
 // and a line is `{sku, name, qty, unitPrice}`. `value` is the exact sum of the lines before discount,
@@ -27,6 +28,6 @@ export function allocateAmounts(document) {
     const value = Big(line.qty).times(line.unitPrice);
     const amount = getRoundedAmount(priorValue, value, document);
     priorValue = priorValue.plus(value);
-    return {...line, amount};
+    return extendRecord(line, {amount});
   });
 }

@@ -31,9 +31,10 @@ function listXeroLines(document) {
     return hasScale(line.unitPrice, MONEY_SCALE) &&
       hasScale(discountPct, MONEY_SCALE)
       ? {
-          ...line,
           amount,
           description: describeItem(line),
+          qty: line.qty,
+          unitPrice: line.unitPrice,
           discountPct: discountPct || null,
         }
       : {

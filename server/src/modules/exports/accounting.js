@@ -1,4 +1,5 @@
 import {getDateInZone, splitDateRange} from '@aisleworks/domain/dates.js';
+import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {chunk, groupBy, keyBy} from 'es-toolkit';
 import {applyDateRange} from '../../records/filters.js';
 import {
@@ -147,12 +148,11 @@ export async function* generateAccountingRows(db, format, documents, options) {
     );
     for (const document of part) {
       yield* format.buildRows(
-        {
-          ...document,
+        extendRecord(document, {
           date: getDateInZone(document.postedAt, options.timeZone),
           partner: partnersById[document.partnerId],
           lines: linesByDocumentId[document.id],
-        },
+        }),
         options,
       );
     }
