@@ -18,7 +18,13 @@ function useDebouncedValue(value) {
 /** Reads a list route page by page. `data` is the records so far, or undefined before the first page. */
 export default function usePagedList(
   url,
-  {params, search = '', keepOffline, pollingInterval} = {},
+  {
+    params,
+    search = '',
+    keepOffline,
+    pollingInterval,
+    keepsPreviousResult = true,
+  } = {},
 ) {
   const debouncedSearch = useDebouncedValue(search.trim()) || undefined;
   const query = api.useGetPagesInfiniteQuery(
@@ -27,7 +33,8 @@ export default function usePagedList(
   );
   const {error, isFetching, hasNextPage, fetchNextPage, refetch} = query;
   // The previous result stays visible while a new search loads, but not after it has failed.
-  const pages = (error ? query.currentData : query.data)?.pages;
+  const pages = (keepsPreviousResult && !error ? query.data : query.currentData)
+    ?.pages;
   return {
     data: useMemo(() => pages?.flatMap(page => page.data), [pages]),
     firstPage: pages?.[0],

@@ -1,5 +1,6 @@
-import {Fragment, useEffect, useRef, useState} from 'react';
+import {Fragment, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
+import useScrollReset from '../../hooks/useScrollReset.js';
 import CardList from '../CardList.jsx';
 import Deferred from '../Deferred.jsx';
 
@@ -18,35 +19,26 @@ function GrowingList({
   empty,
   showsLastScanFirst,
   outcome,
+  scrollTrigger = ['stock', 'prompt'].includes(outcome?.kind) && outcome,
 }) {
   const {height} = useWindowDimensions();
   const [pageCount, setPageCount] = useState(1);
   const records = listRecords();
   const rowCount = pageCount * Math.ceil(height / MIN_ROW_HEIGHT);
   const isTruncated = records.length > rowCount;
-  const listRef = useRef(null);
-  const offsetRef = useRef(0);
-
-  useEffect(() => {
-    if (offsetRef.current > 0 && ['stock', 'prompt'].includes(outcome?.kind)) {
-      listRef.current.scrollToOffset({offset: 0, animated: false});
-    }
-  }, [outcome]);
+  const scrollProps = useScrollReset(scrollTrigger);
 
   return (
     <CardList
-      ref={listRef}
-      onScroll={event =>
-        (offsetRef.current = event.nativeEvent.contentOffset.y)
-      }
+      {...scrollProps}
       records={records.slice(0, rowCount)}
       // React would move a row to the top by inserting all the rows above it again.
       getKey={(record, index) =>
-        showsLastScanFirst && index === 0 ? 'first' : getKey(record)
+        showsLastScanFirst && index === 0 ? 'first' : getKey(record, index)
       }
       // The key cancels a press that began on the cell's previous record.
       renderRecord={(record, index) => (
-        <Fragment key={getKey(record)}>
+        <Fragment key={getKey(record, index)}>
           {renderRecord(record, index, records)}
         </Fragment>
       )}
@@ -63,7 +55,7 @@ function GrowingList({
  * The CardList of a scan task. It calls `listRecords()` and renders after the rest of the screen, so
  * that it does not delay a scan's feedback. Its press handlers can therefore be from an earlier
  * render, and must read the draft from `scan.getContext()` or from `scan.changeDraft`. With the
- * task's `outcome`, an item scan scrolls it to the top.
+ * task's `outcome`, an item scan scrolls it to the top, as does a change of `scrollTrigger`.
  */
 export default function ScanList(props) {
   return (

@@ -4,9 +4,9 @@ import {sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import ButtonRow from '../../../components/ButtonRow.jsx';
-import CardList from '../../../components/CardList.jsx';
 import ModuleSlot from '../../../components/ModuleSlot.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
+import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import useScanNavigation from '../../../hooks/useScanNavigation.js';
@@ -51,10 +51,13 @@ function BinDetail({bin}) {
       title={bin.code}
       subtitle={t(`common:binKinds.${bin.kind}`)}
       toolbar={<ScanPanel scan={scan} prompt={t('scanPrompt')} />}>
-      <CardList
-        records={balances}
+      <ScanList
+        scrollTrigger={bin.id}
+        listRecords={() => balances}
+        // The next scanned bin reuses the rows.
+        getKey={(balance, index) => index}
         renderRecord={renderBalance}
-        header={
+        renderHeader={() => (
           <ButtonRow>
             {taskScreens.map(screen => (
               <AppButton
@@ -67,7 +70,7 @@ function BinDetail({bin}) {
             ))}
             <ModuleSlot name="binActions" bins={[bin]} />
           </ButtonRow>
-        }
+        )}
         empty={{icon: 'tray', title: t('countMove:emptyBin', {code: bin.code})}}
       />
     </Screen>

@@ -4,12 +4,12 @@ import {
   listEnrollableBalances,
 } from '@aisleworks/domain/rentals/enrolment.js';
 import {sortBy, union, without} from 'es-toolkit';
-import {useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
 import Checkbox from '../../../components/Checkbox.jsx';
+import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SearchField from '../../../components/SearchField.jsx';
@@ -22,6 +22,25 @@ import {describeUnitCount} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
 import {filterBySearch} from '../../../utils/search.js';
 import EnrolDialog from './EnrolDialog.jsx';
+
+function listTexts(state, balance) {
+  const {name, sku} = state.get('items', balance.itemId);
+  return [name, sku, state.get('bins', balance.binId).code];
+}
+
+const SerialCard = memo(({balance, isSelected, onChange}) => {
+  const {state} = useWarehouse();
+  return (
+    <Card isHighlighted={isSelected}>
+      <Checkbox
+        label={balance.lotOrSerial}
+        hint={joinDetails(...listTexts(state, balance))}
+        isChecked={isSelected}
+        onChange={isChecked => onChange(balance, isChecked)}
+      />
+    </Card>
+  );
+});
 
 export default function EnrolScreen({navigation, route}) {
   const {t} = useTranslation('rentals');
@@ -39,16 +58,28 @@ export default function EnrolScreen({navigation, route}) {
       ]),
     [state, warehouseId, itemId],
   );
-  const selectedIdSet = new Set(selectedIds);
-  const isSelected = balance => selectedIdSet.has(getLotId(balance));
-  const selectedBalances = balances.filter(isSelected);
+  const balancesByLotId = useMemo(
+    () => new Map(balances.map(balance => [getLotId(balance), balance])),
+    [balances],
+  );
+  const matches = useMemo(
+    () =>
+      filterBySearch(balances, search, balance => [
+        balance.lotOrSerial,
+        ...listTexts(state, balance),
+      ]),
+    [state, balances, search],
+  );
+  const selectedBalances = selectedIds.flatMap(
+    lotId => balancesByLotId.get(lotId) ?? [],
+  );
 
-  function setSelected(stock, isChecked) {
+  const setSelected = useCallback((stock, isChecked) => {
     const lotId = getLotId(stock);
     setSelectedIds(ids =>
       isChecked ? union(ids, [lotId]) : without(ids, lotId),
     );
-  }
+  }, []);
 
   const scan = useScanHandler(resolution => {
     const {kind, item, lotOrSerial} = resolution;
@@ -70,11 +101,6 @@ export default function EnrolScreen({navigation, route}) {
     setSelected(stock, true);
     return {kind: 'stock', item, stock};
   });
-
-  function listTexts(balance) {
-    const {name, sku} = state.get('items', balance.itemId);
-    return [name, sku, state.get('bins', balance.binId).code];
-  }
 
   return (
     <Screen
@@ -101,20 +127,15 @@ export default function EnrolScreen({navigation, route}) {
           onPress={() => setIsConfirming(true)}
         />
       }>
-      <CardList
-        records={filterBySearch(balances, search, balance => [
-          balance.lotOrSerial,
-          ...listTexts(balance),
-        ])}
+      <ScanList
+        listRecords={() => matches}
+        getKey={getLotId}
         renderRecord={balance => (
-          <Card isHighlighted={isSelected(balance)}>
-            <Checkbox
-              label={balance.lotOrSerial}
-              hint={joinDetails(...listTexts(balance))}
-              isChecked={isSelected(balance)}
-              onChange={isChecked => setSelected(balance, isChecked)}
-            />
-          </Card>
+          <SerialCard
+            balance={balance}
+            isSelected={selectedIds.includes(getLotId(balance))}
+            onChange={setSelected}
+          />
         )}
         empty={
           search
