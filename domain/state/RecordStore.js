@@ -75,7 +75,7 @@ export default class RecordStore {
     }
   }
 
-  /** Returns this store's own writes as `{collection, id, record}`; `record` is null when deleted. */
+  /** Returns an overlay's own writes as `{collection, id, record}`; `record` is null when deleted. */
   getChanges() {
     return [...this.collections].flatMap(([collection, {records}]) =>
       [...records].map(([id, record]) => ({collection, id, record})),

@@ -20,6 +20,7 @@ export default class HashedKeyMap {
   #indexesBySlot = new Map();
   #keys = [];
   #values = [];
+  #deletionCount = 0;
 
   /** Returns the index of `key`, or -1. Colliding keys take consecutive slots. */
   #findIndex(key, addsMissingKey) {
@@ -47,9 +48,26 @@ export default class HashedKeyMap {
     this.#values[this.#findIndex(key, true)] = value;
   }
 
-  /** The key keeps its slot, because colliding keys are found through it. */
+  /** The key keeps its slot until the next rebuild, because colliding keys are found through it. */
   delete(key) {
+    if (this.get(key) === undefined) {
+      return;
+    }
     this.set(key, undefined);
+    this.#deletionCount += 1;
+    if (this.#deletionCount > this.#keys.length / 2) {
+      this.#rebuildSlots();
+    }
+  }
+
+  #rebuildSlots() {
+    const keys = [...this.keys()];
+    const values = this.values();
+    this.#indexesBySlot.clear();
+    this.#keys = [];
+    this.#values = [];
+    this.#deletionCount = 0;
+    keys.forEach((key, index) => this.set(key, values[index]));
   }
 
   *keys() {

@@ -5,7 +5,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import Card from '../../../components/Card.jsx';
-import Deferred from '../../../components/Deferred.jsx';
 import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import ModuleSlot from '../../../components/ModuleSlot.jsx';
 import QuantityStrip from '../../../components/QuantityStrip.jsx';
@@ -17,31 +16,16 @@ import useWarehouse from '../../../hooks/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
 
-function ItemPrices({itemId}) {
-  const {t} = useTranslation('items');
-  const formatAmount = useMoneyFormatter();
-  const {data: details} = useResource(`/items/${itemId}`);
-  const formatNonZero = amount => amount > 0 && formatAmount(amount);
-  return (
-    <>
-      {' '}
-      <KeyValueRow
-        label={t('common:fields.unitPrice')}
-        value={formatNonZero(details?.unitPrice)}
-      />
-      <KeyValueRow
-        label={t('averageCost')}
-        value={formatNonZero(details?.averageCost)}
-      />
-    </>
-  );
-}
-
 export default function ItemSummary({item, lotOrSerial, balances}) {
   const {t} = useTranslation('items');
   const navigation = useNavigation();
   const {isPermitted} = useSession();
   const {state, today} = useWarehouse();
+  const formatAmount = useMoneyFormatter();
+  const {data: details} = useResource(
+    isPermitted('viewPrices') && `/items/${item.id}`,
+  );
+  const formatNonZero = amount => amount > 0 && formatAmount(amount);
   const availableStock = listAvailableStock(state, item.id, today).filter(
     stock => !lotOrSerial || stock.lotOrSerial === lotOrSerial,
   );
@@ -60,37 +44,35 @@ export default function ItemSummary({item, lotOrSerial, balances}) {
       )}
       trailing={status !== 'none' && <StatusBadge status={status} />}
       actions={
-        <Deferred>
-          {lotOrSerial ? (
-            <>
+        lotOrSerial ? (
+          <>
+            <AppButton
+              isCompact
+              variant="outline"
+              icon="cube-outline"
+              label={t('allStock')}
+              onPress={() => navigation.push('Item', {id: item.id})}
+            />
+            <ModuleSlot
+              name="lotActions"
+              item={item}
+              lotOrSerial={lotOrSerial}
+            />
+          </>
+        ) : (
+          <>
+            {isPermitted('manage') && (
               <AppButton
                 isCompact
                 variant="outline"
-                icon="cube-outline"
-                label={t('allStock')}
-                onPress={() => navigation.push('Item', {id: item.id})}
+                icon="pencil-outline"
+                label={t('common:edit')}
+                onPress={() => navigation.navigate('ItemForm', {id: item.id})}
               />
-              <ModuleSlot
-                name="lotActions"
-                item={item}
-                lotOrSerial={lotOrSerial}
-              />
-            </>
-          ) : (
-            <>
-              {isPermitted('manage') && (
-                <AppButton
-                  isCompact
-                  variant="outline"
-                  icon="pencil-outline"
-                  label={t('common:edit')}
-                  onPress={() => navigation.navigate('ItemForm', {id: item.id})}
-                />
-              )}
-              <ModuleSlot name="itemActions" item={item} />
-            </>
-          )}
-        </Deferred>
+            )}
+            <ModuleSlot name="itemActions" item={item} />
+          </>
+        )
       }>
       <QuantityStrip
         values={[
@@ -104,11 +86,14 @@ export default function ItemSummary({item, lotOrSerial, balances}) {
         label={t('common:fields.currentRevision')}
         value={item.currentRevision || t('noRevision')}
       />
-      {isPermitted('viewPrices') && (
-        <Deferred>
-          <ItemPrices itemId={item.id} />
-        </Deferred>
-      )}
+      <KeyValueRow
+        label={t('common:fields.unitPrice')}
+        value={formatNonZero(details?.unitPrice)}
+      />
+      <KeyValueRow
+        label={t('averageCost')}
+        value={formatNonZero(details?.averageCost)}
+      />
     </Card>
   );
 }
