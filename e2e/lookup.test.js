@@ -5,15 +5,17 @@ import {startSuite} from './support/startSuite.js';
 
 const {openApp, fixtures} = await startSuite();
 
-function waitForIntersection(locator, isExpectedInView) {
-  return locator.evaluate(
-    (element, expected) =>
-      new Promise(resolve =>
-        new window.IntersectionObserver(
-          entries => entries.at(-1).isIntersecting === expected && resolve(),
-        ).observe(element),
-      ),
-    isExpectedInView,
+async function waitUntilInView(locator, isExpectedInView) {
+  await locator.page().waitForFunction(
+    ([element, expected]) => {
+      const {x, y, width, height} = element.getBoundingClientRect();
+      return (
+        element.contains(
+          document.elementFromPoint(x + width / 2, y + height / 2),
+        ) === expected
+      );
+    },
+    [await locator.elementHandle(), isExpectedInView],
   );
 }
 
@@ -40,42 +42,65 @@ test("the next scanned item shows its stock, and none of the previous item's pri
   await app.waitForText(bins[1].code);
   await app.waitForText(/12\.34/, {state: 'detached'});
   await app.pressButton('History', 'radio');
-  await app.page.getByRole('progressbar').waitFor();
-  assert.equal(
-    await app.page.getByRole('group', {name: 'Balance 7'}).count(),
-    0,
-  );
+  const previousEntry = app.page.getByRole('group', {name: 'Balance 7'});
+  await app.page.getByRole('progressbar').or(previousEntry).first().waitFor();
+  assert.equal(await previousEntry.count(), 0);
 });
 
-test(
-  'the next scanned item or bin is shown from its top',
-  {timeout: 120_000},
-  async () => {
-    const bins = [await fixtures.createBin(), await fixtures.createBin()];
-    const items = [
-      await fixtures.createItem({tracking: 'lot'}),
-      await fixtures.createItem({tracking: 'lot'}),
-    ];
-    for (const index of range(30)) {
-      await fixtures.addStock(items[index % 2], bins[index % 2], 1, {
-        lotOrSerial: `L${index + 10}`,
-      });
-    }
-    const app = await openApp('operator');
+test('the next scanned item or bin is shown from its top', async () => {
+  const bins = [await fixtures.createBin(), await fixtures.createBin()];
+  const items = [
+    await fixtures.createItem({tracking: 'lot'}),
+    await fixtures.createItem({tracking: 'lot'}),
+  ];
+  for (const index of range(30)) {
+    await fixtures.addStock(items[index % 2], bins[index % 2], 1, {
+      lotOrSerial: `L${index + 10}`,
+    });
+  }
+  const app = await openApp('operator');
 
-    for (const [records, topText] of [
-      [items, 'On hand'],
-      [bins, 'Count bin'],
-    ]) {
-      await app.scanCodes(records[0].barcode);
-      await app.waitForText(topText);
-      await app.findText(/L28/).evaluate(element => element.scrollIntoView());
-      await waitForIntersection(app.findText(topText), false);
+  for (const [records, topText] of [
+    [items, 'On hand'],
+    [bins, 'Count bin'],
+  ]) {
+    await app.scanCodes(records[0].barcode);
+    await app.waitForText(topText);
+    await app.findText(/L28/).evaluate(element => element.scrollIntoView());
+    await waitUntilInView(app.findText(topText), false);
 
-      await app.scanCodes(records[1].barcode);
+    await app.scanCodes(records[1].barcode);
 
-      await app.waitForText(/L11/);
-      await waitForIntersection(app.findText(topText), true);
-    }
-  },
-);
+    await app.waitForText(/L11/);
+    await waitUntilInView(app.findText(topText), true);
+  }
+});
+
+test('a button that is pressed directly after a scan acts on the scanned item or bin', async () => {
+  const items = [await fixtures.createItem(), await fixtures.createItem()];
+  const bins = [await fixtures.createBin(), await fixtures.createBin()];
+  const app = await openApp('manager');
+
+  for (const [[first, second], label, path] of [
+    [items, 'Edit', '/ItemForm'],
+    [bins, 'Count bin', '/Count'],
+  ]) {
+    await app.goHome();
+    await app.scanCodes(first.barcode);
+    const button = await app.findButton(label).elementHandle();
+    await app.page.keyboard.type(second.barcode);
+    await button.evaluate(async element => {
+      document.activeElement.dispatchEvent(
+        new window.KeyboardEvent('keydown', {key: 'Enter'}),
+      );
+      // React renders the scan in a microtask, and deferred content in a later task.
+      await Promise.resolve();
+      [...document.querySelectorAll('[role=button]')]
+        .findLast(other => other.textContent === element.textContent)
+        .click();
+    });
+
+    await app.page.waitForURL(url => url.pathname === path);
+    assert.ok(app.page.url().includes(second.id), app.page.url());
+  }
+});

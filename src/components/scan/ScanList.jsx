@@ -19,14 +19,15 @@ function GrowingList({
   empty,
   showsLastScanFirst,
   outcome,
-  scrollTrigger = ['stock', 'prompt'].includes(outcome?.kind) && outcome,
 }) {
   const {height} = useWindowDimensions();
   const [pageCount, setPageCount] = useState(1);
   const records = listRecords();
   const rowCount = pageCount * Math.ceil(height / MIN_ROW_HEIGHT);
   const isTruncated = records.length > rowCount;
-  const scrollProps = useScrollReset(scrollTrigger);
+  const scrollProps = useScrollReset(
+    ['stock', 'prompt'].includes(outcome?.kind) && outcome,
+  );
 
   return (
     <CardList
@@ -34,11 +35,11 @@ function GrowingList({
       records={records.slice(0, rowCount)}
       // React would move a row to the top by inserting all the rows above it again.
       getKey={(record, index) =>
-        showsLastScanFirst && index === 0 ? 'first' : getKey(record, index)
+        showsLastScanFirst && index === 0 ? 'first' : getKey(record)
       }
       // The key cancels a press that began on the cell's previous record.
       renderRecord={(record, index) => (
-        <Fragment key={getKey(record, index)}>
+        <Fragment key={getKey(record)}>
           {renderRecord(record, index, records)}
         </Fragment>
       )}
@@ -55,7 +56,7 @@ function GrowingList({
  * The CardList of a scan task. It calls `listRecords()` and renders after the rest of the screen, so
  * that it does not delay a scan's feedback. Its press handlers can therefore be from an earlier
  * render, and must read the draft from `scan.getContext()` or from `scan.changeDraft`. With the
- * task's `outcome`, an item scan scrolls it to the top, as does a change of `scrollTrigger`.
+ * task's `outcome`, an item scan scrolls it to the top.
  */
 export default function ScanList(props) {
   return (

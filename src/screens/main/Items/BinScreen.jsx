@@ -52,10 +52,9 @@ function BinDetail({bin}) {
       subtitle={t(`common:binKinds.${bin.kind}`)}
       toolbar={<ScanPanel scan={scan} prompt={t('scanPrompt')} />}>
       <ScanList
-        scrollTrigger={bin.id}
+        key={bin.id}
         listRecords={() => balances}
-        // The next scanned bin reuses the rows.
-        getKey={(balance, index) => index}
+        getKey={balance => balance.id}
         renderRecord={renderBalance}
         renderHeader={() => (
           <ButtonRow>

@@ -1,10 +1,9 @@
-import {getLotId, getNaturalSortKey} from '@aisleworks/domain/codes.js';
+import {getNaturalSortKey} from '@aisleworks/domain/codes.js';
 import {useNavigation} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import CardList from '../../../components/CardList.jsx';
-import Deferred from '../../../components/Deferred.jsx';
 import FilterChips from '../../../components/FilterChips.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
@@ -17,23 +16,24 @@ import BalanceCard from './BalanceCard.jsx';
 import ItemSummary from './ItemSummary.jsx';
 import LedgerEntryCard from './LedgerEntryCard.jsx';
 
-/** A scan of another item updates this screen in place, its summary first. Mounting it again would take twice as long. */
-function ItemDetail({item, lotOrSerial}) {
+/**
+ * Each scan replaces `params` and updates this screen in place, which takes half as long as mounting
+ * it. Rows and prices are omitted until the summary is painted.
+ */
+function ItemDetail({item, params}) {
+  const {lotOrSerial} = params;
   const {t} = useTranslation('items');
   const navigation = useNavigation();
   const {state} = useWarehouse();
   const scan = useScanNavigation();
-  const lotId = getLotId({itemId: item.id, lotOrSerial});
-  const [selection, setSelection] = useState(null);
-  if (selection && selection.lotId !== lotId) {
-    setSelection(null);
-  }
-  const tab = selection?.tab ?? 'stock';
+  const showsDetails = useDeferredValue(params) === params;
+  const [tabSelection, setTabSelection] = useState(null);
+  const tab = tabSelection?.params === params ? tabSelection.tab : 'stock';
   const historyQuery = usePagedList(tab === 'history' && '/ledger-entries', {
     params: {itemId: item.id, lotOrSerial},
     keepsPreviousResult: false,
   });
-  const scrollProps = useScrollReset(lotId);
+  const scrollProps = useScrollReset(params);
   const getBinCode = balance => state.get('bins', balance.binId).code;
   const balances = sortBy(
     state
@@ -52,18 +52,15 @@ function ItemDetail({item, lotOrSerial}) {
 
   const listPropsByTab = {
     stock: {
-      records: balances,
-      getKey: (balance, index) => index,
+      records: showsDetails ? balances : [],
       renderRecord: balance => (
-        <Deferred>
-          <BalanceCard
-            balance={balance}
-            title={getBinCode(balance)}
-            onPress={() => openBalance(balance)}
-          />
-        </Deferred>
+        <BalanceCard
+          balance={balance}
+          title={getBinCode(balance)}
+          onPress={() => openBalance(balance)}
+        />
       ),
-      empty: {icon: 'tray', title: t('noStock')},
+      empty: balances.length === 0 && {icon: 'tray', title: t('noStock')},
     },
     history: {
       query: historyQuery,
@@ -87,17 +84,16 @@ function ItemDetail({item, lotOrSerial}) {
               item={item}
               lotOrSerial={lotOrSerial}
               balances={balances}
+              showsPrices={showsDetails}
             />
-            <Deferred>
-              <FilterChips
-                options={Object.keys(listPropsByTab).map(value => ({
-                  value,
-                  label: t(`tabs.${value}`),
-                }))}
-                value={tab}
-                onChange={value => setSelection({lotId, tab: value})}
-              />
-            </Deferred>
+            <FilterChips
+              options={Object.keys(listPropsByTab).map(value => ({
+                value,
+                label: t(`tabs.${value}`),
+              }))}
+              value={tab}
+              onChange={value => setTabSelection({params, tab: value})}
+            />
           </>
         }
         {...listPropsByTab[tab]}
@@ -110,7 +106,7 @@ export default function ItemScreen({route: {params}}) {
   const {t} = useTranslation('items');
   return (
     <ReplicaRecordLoader title={t('lookup')} collection="items" id={params?.id}>
-      {item => <ItemDetail item={item} lotOrSerial={params.lotOrSerial} />}
+      {item => <ItemDetail item={item} params={params} />}
     </ReplicaRecordLoader>
   );
 }

@@ -16,31 +16,32 @@ import useWarehouse from '../../../hooks/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
 
-export default function ItemSummary({item, lotOrSerial, balances}) {
+export default function ItemSummary({
+  item,
+  lotOrSerial,
+  balances,
+  showsPrices,
+}) {
   const {t} = useTranslation('items');
   const navigation = useNavigation();
   const {isPermitted} = useSession();
   const {state, today} = useWarehouse();
   const formatAmount = useMoneyFormatter();
   const {data: details} = useResource(
-    isPermitted('viewPrices') && `/items/${item.id}`,
+    showsPrices && isPermitted('viewPrices') && `/items/${item.id}`,
   );
   const formatNonZero = amount => amount > 0 && formatAmount(amount);
   const availableStock = listAvailableStock(state, item.id, today).filter(
     stock => !lotOrSerial || stock.lotOrSerial === lotOrSerial,
   );
+  const lotId = getLotId({itemId: item.id, lotOrSerial});
   const status = item.deleted ? 'deleted' : item.tracking;
   return (
     <Card
       title={item.name}
       subtitle={joinDetails(
         item.sku,
-        describeLot(
-          item,
-          state.get('lots', getLotId({itemId: item.id, lotOrSerial})) ?? {
-            lotOrSerial,
-          },
-        ),
+        describeLot(item, state.get('lots', lotId) ?? {lotOrSerial}),
       )}
       trailing={status !== 'none' && <StatusBadge status={status} />}
       actions={
@@ -54,6 +55,7 @@ export default function ItemSummary({item, lotOrSerial, balances}) {
               onPress={() => navigation.push('Item', {id: item.id})}
             />
             <ModuleSlot
+              key={lotId}
               name="lotActions"
               item={item}
               lotOrSerial={lotOrSerial}
@@ -70,7 +72,7 @@ export default function ItemSummary({item, lotOrSerial, balances}) {
                 onPress={() => navigation.navigate('ItemForm', {id: item.id})}
               />
             )}
-            <ModuleSlot name="itemActions" item={item} />
+            <ModuleSlot key={lotId} name="itemActions" item={item} />
           </>
         )
       }>
