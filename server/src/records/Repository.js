@@ -100,7 +100,8 @@ export default class Repository {
   }
 
   async readRecords(db, rows, children = this.children) {
-    const recordIds = rows.map(row => readRow(row, this.columnTypes).id);
+    rows.forEach(row => readRow(row, this.columnTypes));
+    const recordIds = rows.map(row => row.id);
     for (const [field, child] of Object.entries(children)) {
       const childRows = await queryInChunks(recordIds, ids =>
         selectColumns(db, child)
@@ -109,13 +110,13 @@ export default class Repository {
           .orderBy([child.parentColumn, 'position']),
       );
       const rowsByParentId = indexRecords(childRows, row => row.parentId);
-      const childFields = [
+      const columnNames = [
         ...child.columns,
         ...Object.keys(child.lookups ?? {}),
       ];
       for (const record of rows) {
         record[field] = (rowsByParentId.get(record.id) ?? []).map(row =>
-          readRow(pick(row, childFields), child.columnTypes),
+          readRow(pick(row, columnNames), child.columnTypes),
         );
       }
     }

@@ -23,6 +23,8 @@ import {
   loadGraphBelow,
 } from './repository.js';
 
+const MAX_LISTED_CYCLE_LENGTH = 12;
+
 /** Serializes numbering and releases, because two releases that are valid alone can form a cycle. */
 function lockBoms(trx) {
   return lockCounter(trx, bomRepository.table);
@@ -80,7 +82,14 @@ export async function loadAcyclicGraph(db, boms) {
     throw createProductionError('BOM_CYCLE', {
       itemIds: cycle,
       path,
-      pathText: path.join(' → '),
+      pathText: (path.length > MAX_LISTED_CYCLE_LENGTH
+        ? [
+            ...path.slice(0, MAX_LISTED_CYCLE_LENGTH - 3),
+            '…',
+            ...path.slice(-2),
+          ]
+        : path
+      ).join(' → '),
     });
   }
   return {graph, sortedIds};

@@ -202,6 +202,53 @@ test('bills leave out a reversed receipt and are split at the limit of a file', 
   assert.equal(sumXeroRows(await exportRows('xero-bills', query)), 33.84);
 });
 
+test('the bills of consecutive days keep their order, numbers and total', async () => {
+  const {warehouseId, query} = await createScope();
+  const {order, transactions} = await createReceipts(warehouseId, 0.335, 3);
+  for (const [index, {id}] of transactions.entries()) {
+    await backend
+      .db('stock_txns')
+      .where({id})
+      .update({postedAt: new Date(Date.UTC(2026, 2, index + 1, 20))});
+  }
+
+  const rows = await exportRows('quickbooks-bills', {
+    ...query,
+    from: '2026-03-01',
+    to: '2026-03-03',
+  });
+
+  assert.deepEqual(
+    rows.map(row => [row['*BillNo'], Number(row['*LineAmount'])]),
+    [
+      [`${order.number}-R1`, 0.34],
+      [`${order.number}-R2`, 0.33],
+      [`${order.number}-R3`, 0.34],
+    ],
+  );
+});
+
+test('an export of several pages has each record once', async () => {
+  const skus = Array.from(
+    {length: 1200},
+    (value, index) => `PAGED-${1000 + index}`,
+  );
+  await importCsv(
+    'items',
+    ['sku,name', ...skus.map(sku => `${sku},Part`)].join('\n'),
+  );
+
+  const rows = await exportRows('items');
+
+  assert.deepEqual(
+    rows
+      .map(row => row.sku)
+      .filter(sku => sku.startsWith('PAGED-'))
+      .sort(),
+    skus,
+  );
+});
+
 test('a date range consists of days in the time zone of the warehouse', async () => {
   const {warehouseId, query} = await createScope();
   const {transactions} = await createReceipts(warehouseId, 1, 2);
