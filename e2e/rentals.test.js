@@ -59,6 +59,60 @@ test("a serial is enrolled, checked out with yesterday's due date and shown as o
   await app.waitForText(/^Rented$/);
 });
 
+test('scanned serials are listed first and once, also from the search field, and leaving asks first', async () => {
+  const item = await fixtures.createItem({tracking: 'serial'});
+  const bin = await fixtures.createBin();
+  for (const lotOrSerial of ['DRL-1', 'DRL-2', 'DRL-3']) {
+    await fixtures.addStock(item, bin, 1, {lotOrSerial});
+  }
+  const app = await openApp('rental');
+  await app.openTile('Rentals');
+  await app.pressButton('Add to fleet');
+  await app.waitForText('Scan the serials to add');
+  await app.scanCodes('DRL-2', 'DRL-2');
+  await app.waitForText('Duplicate serial');
+  await app.page.getByLabel('Search serials in stock').focus();
+  await app.scanCodes('DRL-3');
+
+  await app.page
+    .getByRole('checkbox')
+    .first()
+    .and(app.page.getByRole('checkbox', {name: 'DRL-3', checked: true}))
+    .waitFor();
+  await app.captureScreenshots('rentals-enrol-several');
+  await app.pressButton('Back');
+  await app.pressButton('Keep editing');
+  await app.pressButton('Add to fleet · 2 units');
+  await app.waitForText('These 2 units');
+  await app.pressButton('Add to fleet');
+  await app.waitForText('Serial DRL-3');
+  const {data: units} = await manager.get('/rental-units?search=DRL-');
+  assert.deepEqual(
+    units.map(unit => unit.serial),
+    ['DRL-2', 'DRL-3'],
+  );
+});
+
+test('a double tap on Remove removes one unit, and names it', async () => {
+  await createUnit('TAP-1');
+  await createUnit('TAP-2');
+  const app = await openApp('rental');
+  await app.openTile('Rentals');
+  await app.pressButton('Check out');
+  await app.waitForText('Scan each unit going out');
+  await app.scanCodes('TAP-1', 'TAP-2');
+  const removeButtons = app.page.getByRole('button', {name: 'Remove'});
+  await removeButtons.nth(1).waitFor();
+  await app.page.clock.setFixedTime(Date.now());
+
+  await removeButtons.first().click();
+  await removeButtons.nth(1).waitFor({state: 'detached'});
+  await removeButtons.first().click();
+
+  await app.waitForText('TAP-2 removed');
+  assert.equal(await app.findButton('Check out · 1 unit').count(), 1);
+});
+
 test('several units are checked out and in offline, each with its own condition, across a restart', async () => {
   const units = [await createUnit('PMP-1'), await createUnit('PMP-2')];
   const app = await openApp('rental');
@@ -88,7 +142,8 @@ test('several units are checked out and in offline, each with its own condition,
   await app.pressButton('Needs repair', 'checkbox');
   await app.captureScreenshots('rentals-condition');
   await app.pressButton('Save');
-  await app.waitForText('Seal leaks · Needs repair');
+  await app.waitForText('Condition: Seal leaks');
+  await app.waitForText('Needs repair');
   await app.scanCodes('PMP-2');
   await app.captureScreenshots('rentals-check-in');
   await app.pressButton('Check in · 2 units');
@@ -175,7 +230,7 @@ test('an enrolment is refused with its reason when the serial changed while the 
   await app.pressButton('SAW-1', 'checkbox');
   await app.pressButton('Add to fleet');
   await manager.post('/rental-units', {itemId: item.id, serial: 'SAW-1'});
-  await app.findText('SAW-1').waitFor({state: 'hidden'});
+  await app.findText(/^SAW-1$/).waitFor({state: 'hidden'});
   await app.pressButton('Add to fleet');
   await app.waitForText('Serial SAW-1 is already in the rental fleet.');
 });

@@ -38,6 +38,7 @@ const OUTCOME_NOTICES = {
     title: t('edited'),
     message: item && `${formatQty(qty)} × ${item.name}`,
   }),
+  removed: (t, {serial}) => ({tone: 'neutral', title: t('removed', {serial})}),
   undone: t => ({tone: 'neutral', title: t('undone')}),
   error: (t, {error}) => ({
     tone: 'danger',

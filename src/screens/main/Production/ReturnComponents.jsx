@@ -1,4 +1,5 @@
 import {getLotId} from '@aisleworks/domain/codes.js';
+import {isLastScannedStock} from '@aisleworks/domain/tasks/binTasks.js';
 import {
   componentReturnTask,
   listIssuedRows,
@@ -48,7 +49,7 @@ export default function ReturnComponents({order}) {
   const listRows = () =>
     sortBy(listIssuedRows(scan.context), [
       row => row.draftQty === 0,
-      row => row.itemId !== draft.lastItemId,
+      row => !isLastScannedStock(draft, row),
     ]);
 
   return (

@@ -39,7 +39,9 @@ export default function EnrolDialog({
       submitLabel={t('enrol.title')}
       onSubmit={enrolStocks}
       onClose={onClose}>
-      <AppText>{t('enrol.message', {count})}</AppText>
+      <AppText>
+        {t('enrol.message', {count, serial: stocks[0].lotOrSerial})}
+      </AppText>
       <CoverageFields />
     </FormDialog>
   );

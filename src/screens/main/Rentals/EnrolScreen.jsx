@@ -1,8 +1,10 @@
-import {getLotId} from '@aisleworks/domain/codes.js';
+import {getLotId, parseLotId} from '@aisleworks/domain/codes.js';
 import {
   getEnrolmentError,
   listEnrollableBalances,
 } from '@aisleworks/domain/rentals/enrolment.js';
+import {createStockError} from '@aisleworks/domain/stock/errors.js';
+import {findSerialBalance} from '@aisleworks/domain/stock/tracking.js';
 import {sortBy, union, without} from 'es-toolkit';
 import {memo, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,10 +15,12 @@ import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SearchField from '../../../components/SearchField.jsx';
+import useCodeResolver from '../../../hooks/useCodeResolver.js';
 import useScanHandler, {
   rejectResolution,
 } from '../../../hooks/useScanHandler.js';
 import useSession from '../../../hooks/useSession.js';
+import useUnsavedChangesGuard from '../../../hooks/useUnsavedChangesGuard.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
@@ -46,8 +50,10 @@ export default function EnrolScreen({navigation, route}) {
   const {t} = useTranslation('rentals');
   const {isOnline} = useSession();
   const {state, warehouse} = useWarehouse();
+  const resolveCode = useCodeResolver();
   const [search, setSearch] = useState('');
   const [selectedIds, setSelectedIds] = useState([]);
+  const [scannedIds, setScannedIds] = useState([]);
   const [isConfirming, setIsConfirming] = useState(false);
   const warehouseId = warehouse.id;
   const itemId = route.params?.itemId;
@@ -58,10 +64,6 @@ export default function EnrolScreen({navigation, route}) {
       ]),
     [state, warehouseId, itemId],
   );
-  const balancesByLotId = useMemo(
-    () => new Map(balances.map(balance => [getLotId(balance), balance])),
-    [balances],
-  );
   const matches = useMemo(
     () =>
       filterBySearch(balances, search, balance => [
@@ -70,9 +72,19 @@ export default function EnrolScreen({navigation, route}) {
       ]),
     [state, balances, search],
   );
-  const selectedBalances = selectedIds.flatMap(
-    lotId => balancesByLotId.get(lotId) ?? [],
-  );
+  const findError = stock =>
+    getEnrolmentError(state, {
+      itemId: stock.itemId,
+      serial: stock.lotOrSerial,
+      warehouseId,
+    });
+  const findBalances = lotIds =>
+    lotIds
+      .map(parseLotId)
+      .filter(stock => !findError(stock))
+      .map(stock => findSerialBalance(state, stock));
+  const selectedBalances = findBalances(selectedIds);
+  const markSaved = useUnsavedChangesGuard(selectedBalances.length > 0);
 
   const setSelected = useCallback((stock, isChecked) => {
     const lotId = getLotId(stock);
@@ -89,18 +101,40 @@ export default function EnrolScreen({navigation, route}) {
     if (item.tracking === 'serial' && !lotOrSerial) {
       return setSearch(item.sku);
     }
-    const error = getEnrolmentError(state, {
-      itemId: item.id,
-      serial: lotOrSerial,
-      warehouseId,
-    });
+    const stock = {itemId: item.id, lotOrSerial, qty: 1};
+    const error = selectedIds.includes(getLotId(stock))
+      ? createStockError('DUPLICATE_SERIAL', stock)
+      : findError(stock);
     if (error) {
       throw error;
     }
-    const stock = {itemId: item.id, lotOrSerial, qty: 1};
+    setSearch('');
     setSelected(stock, true);
+    setScannedIds(ids => union([getLotId(stock)], ids));
     return {kind: 'stock', item, stock};
   });
+
+  /** A sled types into the search field while that has the focus. */
+  function submitSearch() {
+    const resolution = resolveCode({source: 'manual', value: search});
+    if (resolution.lotOrSerial) {
+      setSearch('');
+      scan.applyResolution(resolution);
+    }
+  }
+
+  /** Without a search, scanned serials come first. */
+  function listRows() {
+    const scannedBalances = new Set(search ? [] : findBalances(scannedIds));
+    return [...scannedBalances].concat(
+      matches.filter(balance => !scannedBalances.has(balance)),
+    );
+  }
+
+  function leaveScreen() {
+    markSaved();
+    navigation.goBack();
+  }
 
   return (
     <Screen
@@ -114,6 +148,7 @@ export default function EnrolScreen({navigation, route}) {
             label={t('enrol.search')}
             value={search}
             onChange={setSearch}
+            onSubmitEditing={submitSearch}
           />
         </>
       }
@@ -128,7 +163,8 @@ export default function EnrolScreen({navigation, route}) {
         />
       }>
       <ScanList
-        listRecords={() => matches}
+        outcome={scan.outcome}
+        listRecords={listRows}
         getKey={getLotId}
         renderRecord={balance => (
           <SerialCard
@@ -150,7 +186,7 @@ export default function EnrolScreen({navigation, route}) {
       {isConfirming && (
         <EnrolDialog
           stocks={selectedBalances}
-          onEnrolled={navigation.goBack}
+          onEnrolled={leaveScreen}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -2,10 +2,10 @@ import {findFleetUnit} from '@aisleworks/domain/stock/availability.js';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
+import AppText from '../../../components/AppText.jsx';
+import Badge from '../../../components/Badge.jsx';
 import Card from '../../../components/Card.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import useWarehouse from '../../../hooks/useWarehouse.js';
-import {joinDetails} from '../../../utils/format.js';
 import UnitCard from './UnitCard.jsx';
 
 /** A draft `line` of a check-out or, with `onEditCondition`, of a check-in. */
@@ -36,13 +36,16 @@ function ScannedUnitCard({line, onRemove, onEditCondition}) {
   }
   return (
     <UnitCard unit={unit} actions={actions}>
-      <KeyValueRow
-        label={t('common:fields.conditionNote')}
-        value={joinDetails(
-          line.conditionNote,
-          line.needsRepair && t('checkIn.needsRepair'),
-        )}
-      />
+      {line.conditionNote ? (
+        <AppText>{t('checkIn.condition', {note: line.conditionNote})}</AppText>
+      ) : null}
+      {line.needsRepair ? (
+        <Badge
+          tone="warning"
+          icon="wrench-outline"
+          label={t('checkIn.needsRepair')}
+        />
+      ) : null}
     </UnitCard>
   );
 }

@@ -1,6 +1,6 @@
 import {removeLine} from '@aisleworks/domain/tasks/scanTask.js';
 import {sortBy} from 'es-toolkit';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import ButtonRow from '../../../components/ButtonRow.jsx';
@@ -13,6 +13,8 @@ import useStableCallback from '../../../hooks/useStableCallback.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
 import ScannedUnitCard from './ScannedUnitCard.jsx';
+
+const DOUBLE_TAP_MS = 300;
 
 function listUnitOptions({state, draft}, isEligible) {
   const scannedSerials = new Set(draft.lines.map(line => line.lotOrSerial));
@@ -49,9 +51,17 @@ export default function UnitTaskScreen({
     onPress: () => setIsChoosing(true),
   };
 
-  const removeUnit = useStableCallback(line =>
-    scan.changeDraft(context => removeLine(context.draft, line)),
-  );
+  // The second tap of a double tap lands on the button of the next unit.
+  const lastRemovalTimeRef = useRef(0);
+  const removeUnit = useStableCallback(line => {
+    if (Math.abs(Date.now() - lastRemovalTimeRef.current) > DOUBLE_TAP_MS) {
+      lastRemovalTimeRef.current = Date.now();
+      scan.changeDraft(context => removeLine(context.draft, line), {
+        kind: 'removed',
+        serial: line.lotOrSerial,
+      });
+    }
+  });
 
   return (
     <Screen
