@@ -1,6 +1,8 @@
 import {z} from 'zod';
+import {parseLotId} from '../codes.js';
 import {createError} from '../errors.js';
 import {createLinesField} from '../fields.js';
+import {memoizeByState} from '../state/memoizeByState.js';
 import {findSerialBalance} from '../stock/tracking.js';
 import {createRentalError} from './errors.js';
 import {rentalUnitInputSchema} from './units.js';
@@ -34,6 +36,17 @@ export function getEnrolmentError(state, {itemId, serial, warehouseId}) {
     ? createRentalError('SERIAL_STAGED', details)
     : null;
 }
+
+/** Returns the balance of the serial `lotId`, or null when it cannot be enrolled. */
+export const findEnrollableBalance = memoizeByState(
+  (state, lotId, warehouseId) => {
+    const stock = parseLotId(lotId);
+    const unit = {itemId: stock.itemId, serial: stock.lotOrSerial, warehouseId};
+    return getEnrolmentError(state, unit)
+      ? null
+      : findSerialBalance(state, stock);
+  },
+);
 
 /** Returns the balances of the serials that can be enrolled, of one item when `itemId` is given. */
 export function listEnrollableBalances(state, {warehouseId, itemId}) {

@@ -1,10 +1,10 @@
-import {getLotId, parseLotId} from '@aisleworks/domain/codes.js';
+import {getLotId} from '@aisleworks/domain/codes.js';
 import {
+  findEnrollableBalance,
   getEnrolmentError,
   listEnrollableBalances,
 } from '@aisleworks/domain/rentals/enrolment.js';
 import {createStockError} from '@aisleworks/domain/stock/errors.js';
-import {findSerialBalance} from '@aisleworks/domain/stock/tracking.js';
 import {sortBy, union, without} from 'es-toolkit';
 import {memo, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -72,17 +72,10 @@ export default function EnrolScreen({navigation, route}) {
       ]),
     [state, balances, search],
   );
-  const findError = stock =>
-    getEnrolmentError(state, {
-      itemId: stock.itemId,
-      serial: stock.lotOrSerial,
-      warehouseId,
-    });
   const findBalances = lotIds =>
-    lotIds
-      .map(parseLotId)
-      .filter(stock => !findError(stock))
-      .map(stock => findSerialBalance(state, stock));
+    lotIds.flatMap(
+      lotId => findEnrollableBalance(state, lotId, warehouseId) ?? [],
+    );
   const selectedBalances = findBalances(selectedIds);
   const markSaved = useUnsavedChangesGuard(selectedBalances.length > 0);
 
@@ -104,7 +97,11 @@ export default function EnrolScreen({navigation, route}) {
     const stock = {itemId: item.id, lotOrSerial, qty: 1};
     const error = selectedIds.includes(getLotId(stock))
       ? createStockError('DUPLICATE_SERIAL', stock)
-      : findError(stock);
+      : getEnrolmentError(state, {
+          itemId: item.id,
+          serial: lotOrSerial,
+          warehouseId,
+        });
     if (error) {
       throw error;
     }
