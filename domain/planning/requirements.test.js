@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {planRequirements} from './requirements.js';
+import {createPlanner} from './requirements.js';
 
 const ITEM_COUNT = 8;
 
@@ -53,14 +53,22 @@ function buildInput(items) {
   });
   positions.sort((left, right) => left.sortKey - right.sortKey);
   return {
-    positions,
+    assemblies: positions.map(position => ({
+      position,
+      sources: [...graph].flatMap(([parentId, lines]) =>
+        lines
+          .filter(line => line.componentItemId === position.itemId)
+          .map(line => ({parentId, qty: line.qtyPer})),
+      ),
+    })),
     graph,
-    salesDemands: [],
     workOrders: [],
-    componentDemands: [],
     today: '2028-03-30',
   };
 }
+
+const planRequirements = input =>
+  input.assemblies.map(createPlanner(input).planItem).filter(Boolean);
 
 test('drafting every suggestion once leaves no suggestion on any BOM level', () => {
   const property = fc.property(itemsArbitrary, items => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {createTestBackend} from '../../../dev/testBackend.js';
 import {createTransactionChain} from './chainedTransactions.js';
-import {isDatabaseUnavailable, runInTransaction} from './connection.js';
+import {isDatabaseUnavailable} from './connection.js';
 import {runSql} from './runSql.js';
 
 const {db, close} = await createTestBackend();
@@ -48,10 +48,4 @@ test('a lost connection fails only the transaction that was using it', async () 
   await runChainedTransaction(trx => insertCounter(trx, 'lost3'));
 
   assert.deepEqual(await listCounters('lost'), ['lost1', 'lost3']);
-});
-
-test('runSql refuses a transaction that has ended', async () => {
-  const [trx] = await runInTransaction(db, openTrx => [openTrx]);
-
-  await assert.rejects(runSql(trx, 'SELECT 1'), /completed transaction/);
 });

@@ -1,20 +1,50 @@
+async function runOnConnection(db, startQuery) {
+  const connection = await db.client.acquireConnection();
+  try {
+    if (db.isTransaction && db.isCompleted()) {
+      throw new Error('db is a completed transaction');
+    }
+    return await new Promise((resolve, reject) =>
+      startQuery(connection, resolve, reject),
+    );
+  } finally {
+    db.client.releaseConnection(connection);
+  }
+}
+
 /**
  * Resolves with the rows of `sql`, run by mysql2 on the pool or transaction `db`. For statements
  * that run per scan, where compiling and tracking them in knex would cost more than sending them.
  * `values` follow mysql2's placeholder rules: an array becomes a list, and must not be empty.
  */
-export async function runSql(db, sql, values) {
-  const connection = await db.client.acquireConnection();
-  try {
-    if (db.isTransaction && db.isCompleted()) {
-      throw new Error('runSql was called with a completed transaction as db');
-    }
-    return await new Promise((resolve, reject) =>
-      connection.query(sql, values, (error, rows) =>
-        error ? reject(error) : resolve(rows),
-      ),
-    );
-  } finally {
-    db.client.releaseConnection(connection);
-  }
+export function runSql(db, sql, values) {
+  return runOnConnection(db, (connection, resolve, reject) =>
+    connection.query(sql, values, (error, rows) =>
+      error ? reject(error) : resolve(rows),
+    ),
+  );
+}
+
+/** Calls the synchronous `onRow` for each row of the knex `query` as it arrives, and keeps none. */
+export function forEachRow(db, query, onRow) {
+  const {sql, bindings, options} = query.toSQL();
+  return runOnConnection(db, (connection, resolve, reject) => {
+    let firstError;
+    // A query without a callback gets no event when its connection is lost.
+    connection.once('error', reject);
+    connection
+      .query({...options, sql}, bindings)
+      .on('result', row => {
+        try {
+          onRow(row);
+        } catch (error) {
+          firstError ??= error;
+        }
+      })
+      .on('error', error => (firstError ??= error))
+      .on('end', () => {
+        connection.off('error', reject);
+        return firstError ? reject(firstError) : resolve();
+      });
+  });
 }

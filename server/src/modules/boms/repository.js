@@ -43,17 +43,21 @@ export function selectReleasedLines(db) {
 }
 
 /**
- * Adds to `graph` (domain/production/bomGraph.js) the released revisions of `rootIds` and below, with
+ * Adds to `graph` (domain/production/bomGraph.js) the lines of `lineQuery` below `rootIds`, with
  * one query per level. Returns `{graph, itemIds}`, where `itemIds` is the Set of all items reached.
  */
-export async function loadReachableGraph(db, rootIds, graph = new Map()) {
+export async function loadReachableGraph(
+  lineQuery,
+  rootIds,
+  graph = new Map(),
+) {
   const itemIds = new Set(graph.keys());
   let levelIds = rootIds;
   while (levelIds.length > 0) {
     const newIds = new Set(levelIds.filter(id => !itemIds.has(id)));
     newIds.forEach(id => itemIds.add(id));
     const lines = await queryInChunks(newIds, ids =>
-      selectReleasedLines(db).whereIn('itemId', ids).orderBy('position'),
+      lineQuery.clone().whereIn('itemId', ids).orderBy('position'),
     );
     for (const [id, bomLines] of indexRecords(lines, line => line.itemId)) {
       graph.set(id, bomLines);
@@ -66,7 +70,7 @@ export async function loadReachableGraph(db, rootIds, graph = new Map()) {
 /** Returns the graph of `boms` and of the released revisions below them. */
 export async function loadGraphBelow(db, boms) {
   const {graph} = await loadReachableGraph(
-    db,
+    selectReleasedLines(db),
     boms.flatMap(bom => bom.lines).map(line => line.componentItemId),
     new Map(boms.map(bom => [bom.itemId, bom.lines])),
   );

@@ -13,27 +13,30 @@ import {purchaseOrderRepository} from '../purchaseOrders/repository.js';
 import {getPurchaseLineDefaults} from '../purchaseOrders/service.js';
 import {workOrderRepository} from '../workOrders/repository.js';
 import {DRAFT_WORK_ORDER_FIELDS} from '../workOrders/service.js';
-import {
-  calculatePlan,
-  filterRows,
-  listRequirements,
-  loadRowItems,
-  sortRowsBySku,
-} from './service.js';
+import {forEachPlanRow, isRequirement} from './plan.js';
+import {loadRowItems, sortRowsBySku} from './service.js';
 
-/** Returns the shortfall list with the dates of the multi-level plan. */
-async function listDatedShortfalls(trx, scope) {
-  const rows = await calculatePlan(trx, scope);
-  return rows.map(({position, dates}) => ({
-    ...calculateShortfall(position),
-    dates,
-  }));
-}
-
-const LIST_FUNCTIONS = {
-  shortfalls: listDatedShortfalls,
-  requirements: listRequirements,
+/** By list, its row for a row of the multi-level plan. A shortfall takes only the plan's dates. */
+const ROW_SELECTORS = {
+  shortfalls: ({position, dates}) =>
+    Object.assign(calculateShortfall(position), {dates}),
+  requirements: row => (isRequirement(row) ? row : null),
 };
+
+async function listSuggestions(trx, scope, request) {
+  const {list, supplyType} = request;
+  const rows = [];
+  await forEachPlanRow(trx, scope, request, planRow => {
+    const row = ROW_SELECTORS[list](planRow);
+    if (
+      row?.suggestedQty > 0 &&
+      (!supplyType || row.supplyType === supplyType)
+    ) {
+      rows.push(row);
+    }
+  });
+  return sortRowsBySku(rows);
+}
 
 async function buildPurchaseOrders(trx, rows, fallbackSupplierId) {
   const itemsById = await loadRowItems(trx, rows);
@@ -71,18 +74,13 @@ function buildWorkOrder({position, suggestedQty, dates}) {
  */
 export async function draftSuggestions(trx, user, scope, request) {
   const {warehouseId} = scope;
-  const {list, supplierId} = request;
+  const {supplierId} = request;
   await lockCounter(trx, `planning.${warehouseId}`);
   if (supplierId) {
     await loadReference(trx, supplierRepository, supplierId, 'supplierId');
   }
-  const rows = await filterRows(
-    trx,
-    await LIST_FUNCTIONS[list](trx, scope),
-    request,
-  );
   const [skippedRows, draftedRows] = partition(
-    sortRowsBySku(rows.filter(row => row.suggestedQty > 0)),
+    await listSuggestions(trx, scope, request),
     row => row.needsSupplier && !supplierId,
   );
   const {buy = [], make = []} = groupBy(draftedRows, row => row.supplyType);

@@ -217,6 +217,41 @@ test('pages cover every row once, and the tile counts the same rows', async () =
   );
 });
 
+test('requirement pages are sorted by SKU, and count the rows of all pages', async () => {
+  const product = await fixtures.createItem({reorderPoint: 2});
+  const parts = [];
+  for (const suffix of 'gCeAfBd') {
+    parts.push(await fixtures.createItem({sku: `PAGED-${suffix}`}));
+  }
+  await releaseBom(parts[0], [[parts[1], 1]]);
+  await releaseBom(
+    product,
+    parts.map(part => [part, 3]),
+  );
+  const pages = [];
+  let cursor = '';
+  do {
+    const page = await manager.get(
+      `/planning/requirements?search=paged&limit=2&cursor=${cursor}`,
+    );
+    assert.deepEqual(page.counts, {buy: 6, make: 1, draftable: 1});
+    pages.push(page.data.map(row => row.sku.at(-1)).join(''));
+    cursor = page.nextCursor;
+  } while (cursor);
+  assert.deepEqual(pages, ['AB', 'Cd', 'ef', 'g']);
+
+  const {data} = await manager.get(
+    `/planning/requirements/${parts[1].id}/demands`,
+  );
+  assert.deepEqual(
+    data.map(demand => [demand.parentSku, demand.qty]),
+    [
+      [product.sku, 6],
+      [parts[0].sku, 6],
+    ],
+  );
+});
+
 test('each warehouse is planned from its own stock, by managers only', async () => {
   const item = await fixtures.createItem({reorderPoint: 20});
   await fixtures.addStock(item, bin, 5);

@@ -2,14 +2,11 @@ import {UNPLANNED_BIN_KINDS} from '@aisleworks/domain/planning/shortfall.js';
 import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/production/workOrders.js';
 import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/purchasing/purchaseOrders.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/sales/salesOrders.js';
-import {queryInChunks} from '../../database/bulk.js';
-import {loadReachableGraph} from '../boms/repository.js';
 
-/** Keeps a statement below 4 MB. */
-const ITEM_IDS_PER_SCAN = 90_000;
+export const buildItemCondition = (column, itemIds) =>
+  itemIds ? `${column} IN (:itemIds)` : 'TRUE';
 
-/** `restrictItems(column)` returns the condition on an item id column. */
-const buildPositionsSql = restrictItems => `(
+const buildPositionsSql = itemIds => `(
   SELECT items.id AS itemId, sku, tracking, reorderPoint, leadTimeDays, currentRevision,
     items.deleted, suppliers.id AS supplierId,
     COALESCE(stock.qty, 0) AS onHand,
@@ -23,7 +20,7 @@ const buildPositionsSql = restrictItems => `(
   LEFT JOIN (
     SELECT itemId, SUM(qty) AS qty
     FROM stock_balances AS balance
-    WHERE warehouseId = :warehouseId AND ${restrictItems('itemId')}
+    WHERE warehouseId = :warehouseId AND ${buildItemCondition('itemId', itemIds)}
       AND binId NOT IN (SELECT id FROM bins WHERE kind IN (:unplannedBinKinds))
       AND (lotOrSerial = '' OR (
         NOT EXISTS (
@@ -41,7 +38,7 @@ const buildPositionsSql = restrictItems => `(
       SUM(IF(status = 'draft', qtyOrdered, 0)) AS draftQty
     FROM purchase_orders JOIN purchase_order_lines ON orderId = purchase_orders.id
     WHERE warehouseId = :warehouseId AND status IN ('draft', :purchaseStatuses)
-      AND qtyReceived < qtyOrdered AND ${restrictItems('itemId')}
+      AND qtyReceived < qtyOrdered AND ${buildItemCondition('itemId', itemIds)}
     GROUP BY itemId
   ) AS purchases ON purchases.itemId = items.id
   LEFT JOIN (
@@ -50,28 +47,25 @@ const buildPositionsSql = restrictItems => `(
       SUM(IF(status = 'draft', qtyPlanned, 0)) AS draftQty
     FROM work_orders
     WHERE warehouseId = :warehouseId AND status IN ('draft', :productionStatuses)
-      AND qtyCompleted < qtyPlanned AND ${restrictItems('itemId')}
+      AND qtyCompleted < qtyPlanned AND ${buildItemCondition('itemId', itemIds)}
     GROUP BY itemId
   ) AS production ON production.itemId = items.id
   LEFT JOIN (
     SELECT itemId, SUM(qtyOrdered) AS qty
     FROM sales_orders JOIN sales_order_lines ON orderId = sales_orders.id
-    WHERE warehouseId = :warehouseId AND status IN (:salesStatuses) AND ${restrictItems('itemId')}
+    WHERE warehouseId = :warehouseId AND status IN (:salesStatuses) AND ${buildItemCondition('itemId', itemIds)}
     GROUP BY itemId
   ) AS sales ON sales.itemId = items.id
-  WHERE ${restrictItems('items.id')}
+  WHERE ${buildItemCondition('items.id', itemIds)}
 ) AS positions`;
 
 /**
  * Selects `itemIds`, by default every item, with their stock and order quantities. `scope` is
  * `{warehouseId, today}`. shortItems.js must detect a change of anything that this query reads.
  */
-function selectPositions(db, {warehouseId, today}, itemIds = null) {
-  const sql = buildPositionsSql(column =>
-    itemIds ? `${column} IN (:itemIds)` : 'TRUE',
-  );
+export function selectPositions(db, {warehouseId, today}, itemIds = null) {
   return db.from(
-    db.raw(sql, {
+    db.raw(buildPositionsSql(itemIds), {
       warehouseId,
       today,
       itemIds,
@@ -89,49 +83,4 @@ export function selectShortPositions(db, scope, itemIds) {
   return selectPositions(db, scope, itemIds).whereRaw(
     'deleted IS NOT TRUE AND reorderPoint > onHand + openPoQty + openWoQty - openSoQty',
   );
-}
-
-/**
- * Returns the argument of `planRequirements`, restricted to the items that can be short: those of
- * `shortItemIds` and of work orders, and their components. `trx` must be a snapshot transaction.
- */
-export async function loadPlanningInput(trx, scope, shortItemIds) {
-  const {warehouseId, today} = scope;
-  const selectOrders = (table, statuses) =>
-    trx(table).where({warehouseId}).whereIn('status', statuses);
-  const workOrders = await selectOrders('work_orders', [
-    'draft',
-    ...OPEN_WORK_ORDER_STATUSES,
-  ]).select('id', 'number', 'status', 'itemId', 'qtyPlanned', 'dueDate');
-  const componentDemands = await selectOrders(
-    'work_orders',
-    OPEN_WORK_ORDER_STATUSES,
-  )
-    .join({component: 'work_order_components'}, 'orderId', 'work_orders.id')
-    .whereRaw('qtyIssued < qtyRequired')
-    .select(
-      'orderId',
-      'component.itemId',
-      trx.raw('qtyRequired - qtyIssued AS qty'),
-    );
-  const {graph, itemIds} = await loadReachableGraph(trx, [
-    ...shortItemIds,
-    ...[...workOrders, ...componentDemands].map(row => row.itemId),
-  ]);
-  const salesDemands = await selectOrders('sales_orders', UNSHIPPED_STATUSES)
-    .join('sales_order_lines', 'orderId', 'sales_orders.id')
-    .select('itemId', 'dueDate', {qty: 'qtyOrdered'});
-  return {
-    today,
-    graph,
-    workOrders,
-    componentDemands,
-    salesDemands: salesDemands.filter(demand => itemIds.has(demand.itemId)),
-    // The sums are calculated for all items, because a sum by id costs five times as much per item.
-    positions: await queryInChunks(
-      itemIds,
-      ids => selectPositions(trx, scope).whereIn('itemId', trx.raw('?', [ids])),
-      ITEM_IDS_PER_SCAN,
-    ),
-  };
 }

@@ -13,8 +13,7 @@ import {
   shortfallRowSchema,
 } from './schemas.js';
 import {
-  buildDemandPage,
-  listRequirements,
+  readDemandPage,
   readRequirementPage,
   readShortfallPage,
 } from './service.js';
@@ -72,11 +71,10 @@ export default function registerPlanningRoutes(app) {
       querystring: pageQuerySchema.extend(scopeShape),
       response: {200: createPageSchema(demandSchema)},
     },
-    async handler({user, params, query}) {
-      const rows = await runInScope(user, query, listRequirements);
-      const row = rows.find(({position}) => position.itemId === params.id);
-      return buildDemandPage(row?.demands ?? [], query);
-    },
+    handler: ({user, params, query}) =>
+      runInScope(user, query, (trx, scope) =>
+        readDemandPage(trx, scope, params.id, query),
+      ),
   });
 
   app.post('/planning/drafts', {

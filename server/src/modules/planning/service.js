@@ -1,51 +1,27 @@
 import {foldCase} from '@aisleworks/domain/codes.js';
 import {extendRecord} from '@aisleworks/domain/extendRecord.js';
-import {planRequirements} from '@aisleworks/domain/planning/requirements.js';
 import {
   calculateShortfall,
   isDraftable,
   SUPPLY_TYPES,
 } from '@aisleworks/domain/planning/shortfall.js';
-import {countBy, keyBy} from 'es-toolkit';
+import {keyBy} from 'es-toolkit';
 import {z} from 'zod';
 import {queryInChunks} from '../../database/bulk.js';
 import {decodeCursor, encodeCursor, fetchPage} from '../../records/paging.js';
-import {applySearch, buildRecordSearch} from '../../records/search.js';
+import {applySearch} from '../../records/search.js';
 import {itemRepository} from '../items/repository.js';
-import {loadPlanningInput, selectShortPositions} from './repository.js';
+import {forEachPlanRow, isRequirement} from './plan.js';
+import {selectShortPositions} from './repository.js';
 import {selectShortItems} from './shortItems.js';
 
 const INLINE_DEMAND_COUNT = 3;
 
-export async function calculatePlan(trx, scope) {
-  const shortItemIds = await selectShortItems(trx, scope).pluck('itemId');
-  return planRequirements(await loadPlanningInput(trx, scope, shortItemIds));
-}
-
-export async function listRequirements(trx, scope) {
-  const rows = await calculatePlan(trx, scope);
-  return rows.filter(row => row.componentDemandQty > 0);
-}
-
-export async function filterRows(db, rows, {search, supplyType, itemIds}) {
-  const matchingIds =
-    search &&
-    (await db(itemRepository.table)
-      .modify(await buildRecordSearch(db, itemRepository, search))
-      .pluck('id'));
-  const idSets = [matchingIds, itemIds]
-    .filter(Boolean)
-    .map(ids => new Set(ids));
-  return rows.filter(
-    row =>
-      (!supplyType || row.supplyType === supplyType) &&
-      idSets.every(ids => ids.has(row.position.itemId)),
-  );
-}
+const getSortKey = row => foldCase(row.position.sku);
 
 export function sortRowsBySku(rows) {
   return rows
-    .map(row => [foldCase(row.position.sku), row])
+    .map(row => [getSortKey(row), row])
     .sort((left, right) => (left[0] < right[0] ? -1 : 1))
     .map(entry => entry[1]);
 }
@@ -123,31 +99,46 @@ export async function readRequirementPage(
   scope,
   {search, supplyType, cursor, limit},
 ) {
-  const matchingRows = await filterRows(db, await listRequirements(db, scope), {
-    search,
-  });
-  const rows = await filterRows(db, matchingRows, {supplyType});
   const lastKey = cursor ? decodeCursor(cursor, z.string()) : '';
-  const remainingRows = rows.filter(
-    row => foldCase(row.position.sku) > lastKey,
-  );
-  const pageRows = sortRowsBySku(remainingRows).slice(0, limit);
+  const counts = {buy: 0, make: 0, draftable: 0};
+  let candidates = [];
+  await forEachPlanRow(db, scope, {search}, row => {
+    if (!isRequirement(row)) {
+      return;
+    }
+    counts[row.supplyType] += 1;
+    if (supplyType && row.supplyType !== supplyType) {
+      return;
+    }
+    counts.draftable += Number(isDraftable(row));
+    if (getSortKey(row) > lastKey) {
+      candidates.push(row);
+    }
+    if (candidates.length > 2 * limit) {
+      candidates = sortRowsBySku(candidates).slice(0, limit + 1);
+    }
+  });
+  const pageRows = sortRowsBySku(candidates).slice(0, limit);
   return {
     data: await presentRows(db, pageRows),
     nextCursor:
-      remainingRows.length > limit
-        ? encodeCursor(foldCase(pageRows.at(-1).position.sku))
+      candidates.length > limit
+        ? encodeCursor(getSortKey(pageRows.at(-1)))
         : null,
-    counts: {
-      buy: 0,
-      make: 0,
-      ...countBy(matchingRows, row => row.supplyType),
-      draftable: rows.filter(isDraftable).length,
-    },
+    counts,
   };
 }
 
-export function buildDemandPage(allDemands, {search = '', cursor, limit}) {
+export async function readDemandPage(
+  db,
+  scope,
+  itemId,
+  {search = '', cursor, limit},
+) {
+  let allDemands = [];
+  await forEachPlanRow(db, scope, {itemIds: [itemId]}, row => {
+    allDemands = row.demands;
+  });
   const demands = allDemands.filter(({parent, order}) =>
     foldCase(`${order?.number ?? ''} ${parent.sku}`).includes(foldCase(search)),
   );
