@@ -63,7 +63,7 @@ export async function createServer({config, db, webRoot, logStream}) {
     encodings: ['gzip'],
     threshold: 4096,
     // A compression stream keeps its payload alive until a full garbage collection.
-    syncThreshold: 1024 * 1024,
+    syncThreshold: 4 * 1024 * 1024,
     zlibOptions: {level: 3},
     globalDecompression: false,
   });
