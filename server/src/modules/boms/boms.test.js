@@ -54,6 +54,20 @@ test('a cycle is refused with its path', async () => {
   );
 });
 
+test('the message of a long cycle names only its start and its end', async () => {
+  const items = await createItems(13);
+  for (const [index, item] of items.slice(1).entries()) {
+    await releaseBom(item, [[items[index], 1]]);
+  }
+  const {body} = await tryRelease(await draftBom(items[0], [[items[12], 1]]));
+  const [lastSku, nextSku] = items.map(item => item.sku);
+  assert.equal(body.details.path.length, 14);
+  assert.ok(
+    body.error.includes(`${items[5].sku} → … → ${nextSku} → ${lastSku}`),
+    body.error,
+  );
+});
+
 test('of two concurrent releases that would form a cycle, one is refused', async () => {
   const [first, second, third, fourth] = await createItems(4);
   await releaseBom(first, [[second, 1]]);
