@@ -15,6 +15,18 @@ const HIDDEN_STYLE = {
   pointerEvents: 'none',
 };
 
+/** The `keyCode` of a key that an input method handles. */
+const IME_KEY_CODE = 229;
+
+/** Returns whether a keydown `event` types its `key`, and is no part of a composition or Alt code. */
+function isPlainCharacter({key, keyCode, altKey, ctrlKey, metaKey}) {
+  return (
+    /^[\w-]$/.test(key) &&
+    keyCode !== IME_KEY_CODE &&
+    !(altKey || ctrlKey || metaKey)
+  );
+}
+
 /**
  * The hidden input that a keyboard-wedge sled types into. It takes focus on the first character
  * typed outside a field, so buttons remain usable from the keyboard between scans.
@@ -53,7 +65,15 @@ export default function WedgeInput({onScan}) {
       }
     }
 
+    /** React would otherwise dispatch every event of every scanned character. */
+    function stopCharacterEvent(event) {
+      if (event.target === input && event.key?.length === 1) {
+        event.stopPropagation();
+      }
+    }
+
     function handleKeyDown(event) {
+      stopCharacterEvent(event);
       // AltGr is reported as Ctrl+Alt on Windows and types ordinary characters.
       const isControlKey = event.ctrlKey && !event.altKey;
       if (
@@ -77,15 +97,12 @@ export default function WedgeInput({onScan}) {
         const value = getText();
         setText('');
         onScan({value});
+      } else if (event.target === input && isPlainCharacter(event)) {
+        // This saves the browser the keypress and beforeinput events.
+        event.preventDefault();
+        setText(getText() + event.key);
       } else if (/^\S$/u.test(event.key) && !isControlKey && !event.metaKey) {
         input.focus({preventScroll: true});
-      }
-    }
-
-    /** React would otherwise dispatch every event of every scanned character. */
-    function stopCharacterEvent(event) {
-      if (event.target === input && event.key?.length === 1) {
-        event.stopPropagation();
       }
     }
 
@@ -93,7 +110,7 @@ export default function WedgeInput({onScan}) {
     const options = {capture: true, signal: controller.signal};
     document.addEventListener('keydown', handleKeyDown, options);
     input.addEventListener('beforeinput', handleBeforeInput, options);
-    for (const type of ['keydown', 'keypress', 'keyup']) {
+    for (const type of ['keypress', 'keyup']) {
       document.addEventListener(type, stopCharacterEvent, options);
     }
     return () => controller.abort();
