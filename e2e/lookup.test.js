@@ -76,7 +76,7 @@ test('the next scanned item or bin is shown from its top', async () => {
   }
 });
 
-test('a button that is pressed directly after a scan acts on the scanned item or bin', async () => {
+test('a scan is named at once, and a button acts only on the scanned item or bin', async () => {
   const items = [await fixtures.createItem(), await fixtures.createItem()];
   const bins = [await fixtures.createBin(), await fixtures.createBin()];
   const app = await openApp('manager');
@@ -89,18 +89,38 @@ test('a button that is pressed directly after a scan acts on the scanned item or
     await app.scanCodes(first.barcode);
     const button = await app.findButton(label).elementHandle();
     await app.page.keyboard.type(second.barcode);
-    await button.evaluate(async element => {
+    const statusText = await button.evaluate(async element => {
       document.activeElement.dispatchEvent(
         new window.KeyboardEvent('keydown', {key: 'Enter'}),
       );
-      // React renders the scan in a microtask, and deferred content in a later task.
+      // React renders the feedback in a microtask, and the record after the next frame.
       await Promise.resolve();
-      [...document.querySelectorAll('[role=button]')]
-        .findLast(other => other.textContent === element.textContent)
-        .click();
+      element.click();
+      return element.closest('[role=main]').querySelector('[role=status]')
+        .textContent;
     });
 
+    assert.equal(statusText, `Opening ${second.name ?? second.code}…`);
+    await app.page.waitForURL(url => url.href.includes(second.id));
+    await app.pressButton(label);
     await app.page.waitForURL(url => url.pathname === path);
     assert.ok(app.page.url().includes(second.id), app.page.url());
   }
+});
+
+test('items that are scanned before the scanned order has opened are added to that order', async () => {
+  const item = await fixtures.createItem();
+  const order = await fixtures.createPurchaseOrder([
+    {itemId: item.id, qtyOrdered: 5},
+  ]);
+  const app = await openApp('operator');
+
+  await app.emitScanBurst([
+    order.number,
+    item.barcode,
+    item.barcode,
+    item.barcode,
+  ]);
+
+  await app.waitForQuantity('This receipt', 3);
 });

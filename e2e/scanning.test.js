@@ -156,20 +156,7 @@ test('a count from 500 tags, each read 5 times, shows found, missing and unexpec
   await app.scanCodes(bin.barcode);
 
   // Typing 60,000 characters through the browser protocol would take minutes.
-  await app.page.getByLabel('Scanner input').evaluate(
-    (input, reads) => {
-      for (const value of reads) {
-        const init = {bubbles: true, cancelable: true};
-        const events = ['3', 'Enter'].map(
-          key => new KeyboardEvent('keydown', {...init, key}),
-        );
-        input.dispatchEvent(events[0]);
-        input.value = value;
-        input.dispatchEvent(events[1]);
-      }
-    },
-    range(5).flatMap(() => tags),
-  );
+  await app.emitScanBurst(range(5).flatMap(() => tags));
 
   await app.waitForQuantity('Found', 497);
   await app.waitForQuantity('Missing', 3);

@@ -31,12 +31,28 @@ export default class AppDriver {
     }
   }
 
-  /** `typeCodes`, followed by a wait for the deferred render, which can replace a row during a press. */
+  /** `typeCodes`, followed by a wait for the navigation and the deferred render, which can replace a pressed row. */
   async scanCodes(...values) {
     await this.typeCodes(...values);
-    await this.page.evaluate(() =>
-      window.scheduler.postTask(() => {}, {priority: 'background'}),
-    );
+    await this.page.evaluate(async () => {
+      await new Promise(resolve =>
+        requestAnimationFrame(() => setTimeout(resolve)),
+      );
+      await window.scheduler.postTask(() => {}, {priority: 'background'});
+    });
+  }
+
+  /** Enters all `values` into the scanner input within one task, so that no frame lies between them. */
+  emitScanBurst(values) {
+    return this.page.getByLabel('Scanner input').evaluate((input, codes) => {
+      const pressKey = key =>
+        input.dispatchEvent(new window.KeyboardEvent('keydown', {key}));
+      for (const code of codes) {
+        pressKey('Unidentified');
+        input.value = code;
+        pressKey('Enter');
+      }
+    }, values);
   }
 
   /** Returns the open dialog, or else the app. */

@@ -1,8 +1,9 @@
 import {assertStatus} from '@aisleworks/domain/errors.js';
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
 import useDocumentScanHandler from './useDocumentScanHandler.js';
 import useModuleEntries from './useModuleEntries.js';
+import useNavigationScheduler from './useNavigationScheduler.js';
 import {rejectResolution} from './useScanHandler.js';
 
 /**
@@ -11,6 +12,8 @@ import {rejectResolution} from './useScanHandler.js';
  */
 export default function useScanNavigation() {
   const navigation = useNavigation();
+  const screenName = useRoute().name;
+  const scheduleNavigation = useNavigationScheduler();
   const targets = sortBy(useModuleEntries('scanTargets'), [
     target => target.priority ?? 0,
   ]);
@@ -23,6 +26,10 @@ export default function useScanNavigation() {
       // The role has no screen for a document in this status, such as a cancelled order.
       assertStatus(resolution.record, []);
     }
-    return route ? navigation.navigate(...route) : rejectResolution(resolution);
+    return route
+      ? scheduleNavigation(resolution, () => navigation.navigate(...route), {
+          changesScreen: route[0] !== screenName,
+        })
+      : rejectResolution(resolution);
   });
 }

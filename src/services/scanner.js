@@ -1,5 +1,6 @@
 import {hasTagHeader} from '@aisleworks/domain/scanning/epc.js';
 import {debounce, isEqual} from 'es-toolkit';
+import {createScanDispatcher} from './scanDispatcher.js';
 
 /** A keyboard wedge has no connection signal, so a sled counts as connected this long after input. */
 const SLED_IDLE_TIMEOUT_MS = 10 * 60 * 1000;
@@ -11,18 +12,18 @@ const BULK_READ_TIMEOUT_MS = 1000;
 const CAMERA_DEBOUNCE_MS = 700;
 
 /**
- * The scanner interface. Every source emits ScanEvents `{source, symbology, value, at}` here, and
- * the most recently added listener, which is the focused screen, receives them. `isRepeat` marks
- * a tag that the current bulk read has already reported.
+ * The scanner interface. Every source emits ScanEvents `{source, symbology, value, at}` here.
+ * `isRepeat` marks a tag that the current bulk read has already reported.
  */
 export function createScanner() {
-  let listeners = [];
   let status = {
     isSledConnected: false,
     isCameraOpen: false,
     cameraPermission: 'undetermined',
   };
   const statusListeners = new Set();
+  const notifyListeners = () => statusListeners.forEach(listener => listener());
+  const {dispatchScan, ...dispatcher} = createScanDispatcher(notifyListeners);
   const bulkReadValues = new Set();
   /** By scanned value, the time of the first frame without it, or null while it is in view. */
   const absenceTimes = new Map();
@@ -31,7 +32,7 @@ export function createScanner() {
     const nextStatus = {...status, ...changes};
     if (!isEqual(nextStatus, status)) {
       status = nextStatus;
-      statusListeners.forEach(listener => listener());
+      notifyListeners();
     }
   }
 
@@ -63,10 +64,11 @@ export function createScanner() {
       updateStatus({isSledConnected: true});
       scheduleDisconnect();
     }
-    listeners.at(-1)?.(scanEvent);
+    dispatchScan(scanEvent);
   }
 
   return {
+    ...dispatcher,
     emitScan,
 
     /**
@@ -87,13 +89,6 @@ export function createScanner() {
         absenceTimes.set(codes[0].value, null);
         emitScan({...codes[0], source: 'camera'});
       }
-    },
-
-    addListener(listener) {
-      listeners.push(listener);
-      return () => {
-        listeners = listeners.filter(other => other !== listener);
-      };
     },
 
     getStatus: () => status,

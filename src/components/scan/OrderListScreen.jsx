@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useDocumentScanHandler from '../../hooks/useDocumentScanHandler.js';
+import useNavigationScheduler from '../../hooks/useNavigationScheduler.js';
 import useOrphanedDrafts from '../../hooks/useOrphanedDrafts.js';
 import {rejectResolution} from '../../hooks/useScanHandler.js';
 import {filterBySearch} from '../../utils/search.js';
@@ -38,13 +39,16 @@ export default function OrderListScreen({
   const {state} = useWarehouse();
   const [orphanedDraft] = useOrphanedDrafts(collection);
   const [search, setSearch] = useState('');
+  const scheduleNavigation = useNavigationScheduler();
 
   const scan = useDocumentScanHandler(resolution => {
     if (
       resolution.collection === collection ||
       (resolution.kind === 'carton' && collection === 'salesOrders')
     ) {
-      onOpen(resolution.record ?? resolution.order);
+      scheduleNavigation(resolution, () =>
+        onOpen(resolution.record ?? resolution.order),
+      );
     } else if (resolution.kind === 'item') {
       setSearch(resolution.item.sku);
     } else if (

@@ -5,13 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import useManualEntry from '../../hooks/useManualEntry.js';
 import useScannerStatus from '../../hooks/useScannerStatus.js';
 import {colors, metrics} from '../../utils/theme.js';
-import AppText from '../AppText.jsx';
 import Icon from '../Icon.jsx';
 import IconButton from '../IconButton.jsx';
 import Touchable from '../Touchable.jsx';
 import CameraViewfinder from './CameraViewfinder.jsx';
 import ManualEntryDialog from './ManualEntryDialog.jsx';
 import ManualEntryField from './ManualEntryField.jsx';
+import ScanPrompt from './ScanPrompt.jsx';
 import ScanSourceHint from './ScanSourceHint.jsx';
 
 function InlineManualEntry() {
@@ -60,13 +60,7 @@ function ScanBar({prompt, onPress}) {
       <View style={styles.row}>
         <Prompt style={styles.prompt} {...(onPress && {onPress})}>
           <Icon name="barcode-scan" color={colors.onPrimary} />
-          <AppText
-            variant="strong"
-            color={colors.onPrimary}
-            numberOfLines={3}
-            style={styles.text}>
-            {prompt}
-          </AppText>
+          <ScanPrompt prompt={prompt} />
         </Prompt>
         {canUseCamera && (
           <IconButton
@@ -107,5 +101,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
-  text: {flex: 1},
 });

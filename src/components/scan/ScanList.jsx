@@ -1,38 +1,22 @@
-import {Fragment, useState} from 'react';
-import {useWindowDimensions} from 'react-native';
-import useScrollReset from '../../hooks/useScrollReset.js';
-import CardList from '../CardList.jsx';
+import {Fragment} from 'react';
 import Deferred from '../Deferred.jsx';
+import GrowingList from './GrowingList.jsx';
 
-const MIN_ROW_HEIGHT = 76;
-
-/**
- * A scan shifts rows, after which FlatList would render the edge of its window twice more. This list
- * therefore ends shortly below the viewport, and grows as it is scrolled.
- */
-function GrowingList({
+function TaskRows({
   listRecords,
   getKey,
   renderRecord,
   renderHeader,
-  footer,
-  empty,
   showsLastScanFirst,
   outcome,
+  ...listProps
 }) {
-  const {height} = useWindowDimensions();
-  const [pageCount, setPageCount] = useState(1);
   const records = listRecords();
-  const rowCount = pageCount * Math.ceil(height / MIN_ROW_HEIGHT);
-  const isTruncated = records.length > rowCount;
-  const scrollProps = useScrollReset(
-    ['stock', 'prompt'].includes(outcome?.kind) && outcome,
-  );
-
   return (
-    <CardList
-      {...scrollProps}
-      records={records.slice(0, rowCount)}
+    <GrowingList
+      {...listProps}
+      records={records}
+      scrollTrigger={['stock', 'prompt'].includes(outcome?.kind) && outcome}
       // React would move a row to the top by inserting all the rows above it again.
       getKey={(record, index) =>
         showsLastScanFirst && index === 0 ? 'first' : getKey(record)
@@ -44,10 +28,6 @@ function GrowingList({
         </Fragment>
       )}
       header={renderHeader?.(records)}
-      footer={isTruncated ? null : footer}
-      empty={empty}
-      onEndReached={isTruncated ? () => setPageCount(pageCount * 2) : undefined}
-      onEndReachedThreshold={0.5}
     />
   );
 }
@@ -61,7 +41,7 @@ function GrowingList({
 export default function ScanList(props) {
   return (
     <Deferred>
-      <GrowingList {...props} />
+      <TaskRows {...props} />
     </Deferred>
   );
 }

@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import ButtonRow from '../../../components/ButtonRow.jsx';
 import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import GrowingList from '../../../components/scan/GrowingList.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
-import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import useScanNavigation from '../../../hooks/useScanNavigation.js';
@@ -14,7 +14,8 @@ import useSession from '../../../hooks/useSession.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import BalanceCard from './BalanceCard.jsx';
 
-function BinDetail({bin}) {
+/** Each scan replaces `params`. Rows are keyed by index, so that they are updated and not mounted. */
+function BinDetail({bin, params}) {
   const {t} = useTranslation('items');
   const navigation = useNavigation();
   const {isPermitted} = useSession();
@@ -51,12 +52,12 @@ function BinDetail({bin}) {
       title={bin.code}
       subtitle={t(`common:binKinds.${bin.kind}`)}
       toolbar={<ScanPanel scan={scan} prompt={t('scanPrompt')} />}>
-      <ScanList
-        key={bin.id}
-        listRecords={() => balances}
-        getKey={balance => balance.id}
+      <GrowingList
+        records={balances}
+        scrollTrigger={params}
+        getKey={(balance, index) => index}
         renderRecord={renderBalance}
-        renderHeader={() => (
+        header={
           <ButtonRow>
             {taskScreens.map(screen => (
               <AppButton
@@ -67,23 +68,20 @@ function BinDetail({bin}) {
                 onPress={() => navigation.navigate(screen, {binId: bin.id})}
               />
             ))}
-            <ModuleSlot name="binActions" bins={[bin]} />
+            <ModuleSlot key={bin.id} name="binActions" bins={[bin]} />
           </ButtonRow>
-        )}
+        }
         empty={{icon: 'tray', title: t('countMove:emptyBin', {code: bin.code})}}
       />
     </Screen>
   );
 }
 
-export default function BinScreen({route}) {
+export default function BinScreen({route: {params}}) {
   const {t} = useTranslation('items');
   return (
-    <ReplicaRecordLoader
-      title={t('lookup')}
-      collection="bins"
-      id={route.params?.id}>
-      {bin => <BinDetail bin={bin} />}
+    <ReplicaRecordLoader title={t('lookup')} collection="bins" id={params?.id}>
+      {bin => <BinDetail bin={bin} params={params} />}
     </ReplicaRecordLoader>
   );
 }

@@ -1,7 +1,7 @@
 import {getNaturalSortKey} from '@aisleworks/domain/codes.js';
 import {useNavigation} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import CardList from '../../../components/CardList.jsx';
 import FilterChips from '../../../components/FilterChips.jsx';
@@ -16,17 +16,13 @@ import BalanceCard from './BalanceCard.jsx';
 import ItemSummary from './ItemSummary.jsx';
 import LedgerEntryCard from './LedgerEntryCard.jsx';
 
-/**
- * Each scan replaces `params` and updates this screen in place, which takes half as long as mounting
- * it. Rows and prices are omitted until the summary is painted.
- */
+/** Each scan replaces `params`. Balances are keyed by index, so that their rows are updated and not mounted. */
 function ItemDetail({item, params}) {
   const {lotOrSerial} = params;
   const {t} = useTranslation('items');
   const navigation = useNavigation();
   const {state} = useWarehouse();
   const scan = useScanNavigation();
-  const showsDetails = useDeferredValue(params) === params;
   const [tabSelection, setTabSelection] = useState(null);
   const tab = tabSelection?.params === params ? tabSelection.tab : 'stock';
   const historyQuery = usePagedList(tab === 'history' && '/ledger-entries', {
@@ -52,7 +48,8 @@ function ItemDetail({item, params}) {
 
   const listPropsByTab = {
     stock: {
-      records: showsDetails ? balances : [],
+      records: balances,
+      getKey: (balance, index) => index,
       renderRecord: balance => (
         <BalanceCard
           balance={balance}
@@ -60,7 +57,7 @@ function ItemDetail({item, params}) {
           onPress={() => openBalance(balance)}
         />
       ),
-      empty: balances.length === 0 && {icon: 'tray', title: t('noStock')},
+      empty: {icon: 'tray', title: t('noStock')},
     },
     history: {
       query: historyQuery,
@@ -84,7 +81,6 @@ function ItemDetail({item, params}) {
               item={item}
               lotOrSerial={lotOrSerial}
               balances={balances}
-              showsPrices={showsDetails}
             />
             <FilterChips
               options={Object.keys(listPropsByTab).map(value => ({

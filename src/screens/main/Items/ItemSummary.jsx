@@ -16,21 +16,31 @@ import useWarehouse from '../../../hooks/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
 
-export default function ItemSummary({
-  item,
-  lotOrSerial,
-  balances,
-  showsPrices,
-}) {
+/** Prices are not in the replica. As a component of its own, their request renders only these rows. */
+function PriceRows({itemId}) {
+  const {t} = useTranslation('items');
+  const formatAmount = useMoneyFormatter();
+  const {data: details} = useResource(`/items/${itemId}`);
+  const formatNonZero = amount => amount > 0 && formatAmount(amount);
+  return details ? (
+    <>
+      <KeyValueRow
+        label={t('common:fields.unitPrice')}
+        value={formatNonZero(details.unitPrice)}
+      />
+      <KeyValueRow
+        label={t('averageCost')}
+        value={formatNonZero(details.averageCost)}
+      />
+    </>
+  ) : null;
+}
+
+export default function ItemSummary({item, lotOrSerial, balances}) {
   const {t} = useTranslation('items');
   const navigation = useNavigation();
   const {isPermitted} = useSession();
   const {state, today} = useWarehouse();
-  const formatAmount = useMoneyFormatter();
-  const {data: details} = useResource(
-    showsPrices && isPermitted('viewPrices') && `/items/${item.id}`,
-  );
-  const formatNonZero = amount => amount > 0 && formatAmount(amount);
   const availableStock = listAvailableStock(state, item.id, today).filter(
     stock => !lotOrSerial || stock.lotOrSerial === lotOrSerial,
   );
@@ -88,14 +98,7 @@ export default function ItemSummary({
         label={t('common:fields.currentRevision')}
         value={item.currentRevision || t('noRevision')}
       />
-      <KeyValueRow
-        label={t('common:fields.unitPrice')}
-        value={formatNonZero(details?.unitPrice)}
-      />
-      <KeyValueRow
-        label={t('averageCost')}
-        value={formatNonZero(details?.averageCost)}
-      />
+      {isPermitted('viewPrices') && <PriceRows itemId={item.id} />}
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SearchField from '../../../components/SearchField.jsx';
+import useNavigationScheduler from '../../../hooks/useNavigationScheduler.js';
 import usePagedList from '../../../hooks/usePagedList.js';
 import useScanHandler, {
   rejectResolution,
@@ -20,6 +21,7 @@ const FILTERS = ['expiring', 'held', 'all'];
 export default function LotListScreen({navigation, route: {params}}) {
   const {t} = useTranslation('lots');
   const [search, setSearch] = useState('');
+  const scheduleNavigation = useNavigationScheduler();
   const filter = FILTERS.includes(params?.filter) ? params.filter : 'all';
   const query = usePagedList('/lots', {
     params: {filter, itemId: params?.itemId},
@@ -33,7 +35,9 @@ export default function LotListScreen({navigation, route: {params}}) {
   const scan = useScanHandler(resolution => {
     const {kind, item, lotOrSerial, value} = resolution;
     if (kind === 'item' && lotOrSerial) {
-      openTrace({itemId: item.id, lotOrSerial});
+      scheduleNavigation(resolution, () =>
+        openTrace({itemId: item.id, lotOrSerial}),
+      );
     } else if (kind === 'item' || kind === 'unknown') {
       setSearch(item?.sku ?? value);
       selectFilter('all');

@@ -1,0 +1,28 @@
+import {useSyncExternalStore} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import useServices from '../../hooks/useServices.js';
+import {colors} from '../../utils/theme.js';
+import AppText from '../AppText.jsx';
+
+/** The scan bar's text: `prompt`, or the scanned record while its screen is being opened. */
+export default function ScanPrompt({prompt}) {
+  const {t} = useTranslation('scan');
+  const {scanner} = useServices();
+  const label = useSyncExternalStore(
+    scanner.subscribeToStatus,
+    scanner.getOpeningLabel,
+  );
+  return (
+    <AppText
+      variant="strong"
+      color={colors.onPrimary}
+      role={label ? 'status' : undefined}
+      numberOfLines={label ? 2 : 3}
+      style={styles.text}>
+      {label ? t('opening', {label}) : prompt}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({text: {flex: 1}});
