@@ -11,6 +11,18 @@ const suite = await startSuite();
 const {openApp, fixtures} = suite;
 const openReceipt = createReceiptOpener(suite);
 
+async function scanAndPress(app, code, locator) {
+  await app.page.keyboard.type(code);
+  await locator.evaluate(async element => {
+    document.activeElement.dispatchEvent(
+      new window.KeyboardEvent('keydown', {key: 'Enter'}),
+    );
+    // React renders the feedback in a microtask, and the screen in a later task.
+    await Promise.resolve();
+    element.click();
+  });
+}
+
 test('the browser does not ask before a reload when nothing has changed since the start', async () => {
   const app = await openApp('operator');
   await app.restartApp();
@@ -21,22 +33,31 @@ test('the browser does not ask before a reload when nothing has changed since th
 test('a row that is pressed before it shows the last scan opens with that scan counted', async () => {
   const {app, item} = await openReceipt('operator', {}, 10);
   await app.scanCodes(item.barcode);
-  await app.page.keyboard.type(item.barcode);
-  await app.page
-    .getByRole('group', {name: 'This receipt 1'})
-    .evaluate(async cell => {
-      document.activeElement.dispatchEvent(
-        new window.KeyboardEvent('keydown', {key: 'Enter'}),
-      );
-      // React renders the feedback in a microtask, and the list in a later task.
-      await Promise.resolve();
-      cell.click();
-    });
+  await scanAndPress(
+    app,
+    item.barcode,
+    app.page.getByRole('group', {name: 'This receipt 1'}),
+  );
 
   assert.equal(
     await app.page.getByRole('textbox', {name: 'Quantity'}).inputValue(),
     '2',
   );
+});
+
+test('a confirmation that is pressed before it shows the last scan asks about the excess of that scan', async () => {
+  const {app, item} = await openReceipt('operator', {}, 1);
+  await app.scanCodes(item.barcode);
+
+  await scanAndPress(
+    app,
+    item.barcode,
+    app.findButton('Confirm receipt · 1 unit'),
+  );
+
+  await app.page.getByRole('dialog').waitFor();
+  await app.pressButton('Cancel');
+  await app.findButton('Confirm receipt · 2 units').waitFor();
 });
 
 test('a press on the top row does not edit an item that is scanned during it', async () => {

@@ -34,7 +34,7 @@ export default function Card({
         tone && [styles.toned, {borderLeftColor: tones[tone].accent}],
         style,
       ]}>
-      <Body style={styles.body} {...(onPress && {onPress: () => onPress()})}>
+      <Body style={styles.body} {...(onPress && {onPress})}>
         {title ? (
           <View style={styles.heading}>
             <View style={styles.titles}>

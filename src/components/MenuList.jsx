@@ -24,7 +24,7 @@ export default function MenuList({entries}) {
       duration={180}
       style={styles.list}>
       {entries.map(({icon, label, description, count, onPress}) => (
-        <Touchable key={label} onPress={() => onPress()} style={styles.row}>
+        <Touchable key={label} onPress={onPress} style={styles.row}>
           <View style={styles.iconCircle}>
             <Icon name={icon} size={22} color={colors.onPrimary} />
           </View>

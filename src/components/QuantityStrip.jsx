@@ -16,7 +16,7 @@ export default function QuantityStrip({values}) {
             key={label}
             accessible
             role={onPress ? 'button' : 'group'}
-            {...(onPress && {onPress: () => onPress()})}
+            {...(onPress && {onPress})}
             aria-label={`${label} ${text}`}
             style={[styles.cell, onPress && styles.pressableCell]}>
             <AppText

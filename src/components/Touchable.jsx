@@ -1,10 +1,7 @@
 import {Pressable, StyleSheet} from 'react-native';
-import useServices from '../hooks/useServices.js';
+import usePressAfterScans from '../hooks/usePressAfterScans.js';
 
-/**
- * A Pressable with the app's pressed and disabled appearance. It ignores a press between a scan and
- * the screen that the scan opens, which would act on the previous record.
- */
+/** A Pressable with the app's pressed and disabled appearance. `onPress` receives no event. */
 export default function Touchable({
   style,
   disabled,
@@ -12,13 +9,12 @@ export default function Touchable({
   onPress,
   ...props
 }) {
-  // The screens for a failed start have no services.
-  const scanner = useServices()?.scanner;
+  const handlePress = usePressAfterScans(disabled ? null : onPress);
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={event => scanner?.getOpeningLabel() || onPress?.(event)}
+      onPress={handlePress}
       style={({pressed}) => [
         style,
         pressed && styles.pressed,

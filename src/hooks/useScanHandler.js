@@ -1,8 +1,8 @@
 import {DomainError} from '@aisleworks/domain/errors.js';
 import {createTaskError} from '@aisleworks/domain/tasks/errors.js';
-import {useState} from 'react';
 import useCodeResolver from './useCodeResolver.js';
 import useScanListener from './useScanListener.js';
+import useScanOutcome from './useScanOutcome.js';
 import useServices from './useServices.js';
 
 /** The default for a resolution that a screen has no use for. */
@@ -27,7 +27,8 @@ export default function useScanHandler(
 ) {
   const {store, platform, getWarehouseState} = useServices();
   const resolveCode = useCodeResolver();
-  const [outcome, setOutcome] = useState(null);
+  const outcomeState = useScanOutcome();
+  const {setOutcome} = outcomeState;
   const readState = () => getWarehouseState(store.getState());
 
   function reportError(error) {
@@ -56,5 +57,5 @@ export default function useScanHandler(
     }
   });
 
-  return {outcome, setOutcome, reportError, applyResolution};
+  return {...outcomeState, reportError, applyResolution};
 }

@@ -5,9 +5,8 @@ import {
 } from '@aisleworks/domain/tasks/draftValidity.js';
 import {createDraft} from '@aisleworks/domain/tasks/scanTask.js';
 import {useRoute} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useCallback, useRef, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {v7 as createUuid} from 'uuid';
 import {confirmTransaction} from '../redux/queueActions.js';
 import {findBlockedIds, isFailing} from '../redux/queueDependencies.js';
@@ -35,7 +34,15 @@ export default function useScanTask(task, {name, refId}) {
   const {user} = useSession();
   const {warehouse} = useWarehouse();
   const draftKey = getDraftKey(user, name, refId);
-  const hasDraft = Boolean(useSelector(state => state.queue.drafts[draftKey]));
+  // A scan's own change to the draft is rendered with its outcome.
+  const isSavingScanRef = useRef(false);
+  const storedDraft = useSyncExternalStore(
+    useCallback(
+      listener => store.subscribe(() => isSavingScanRef.current || listener()),
+      [store],
+    ),
+    () => store.getState().queue.drafts[draftKey],
+  );
   const emptyDraftRef = useRef(null);
   const undoStackRef = useRef([]);
   const isConfirmingRef = useRef(false);
@@ -70,7 +77,9 @@ export default function useScanTask(task, {name, refId}) {
     const context = getContext();
     const {draft, outcome} = applyScanIncrementally(task, context, resolution);
     if (outcome.kind !== 'ignored') {
+      isSavingScanRef.current = true;
       replaceDraft(context.draft, draft);
+      isSavingScanRef.current = false;
     } else if (draft !== context.draft) {
       // A skipped tag is stored for the summary, but is not a step to undo.
       store.dispatch(saveDraft({draftKey, draft}));
@@ -93,7 +102,7 @@ export default function useScanTask(task, {name, refId}) {
     context,
     getContext,
     draft: context.draft,
-    hasDraft,
+    hasDraft: Boolean(storedDraft),
     draftError: findDraftError(task, context),
     canUndo: undoStackRef.current.length > 0,
 

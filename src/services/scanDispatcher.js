@@ -5,6 +5,7 @@
 export function createScanDispatcher(onLabelChange) {
   let listeners = [];
   let pendingNavigation = null;
+  let deferredRender = null;
   let isBuffering = false;
   const bufferedScans = [];
 
@@ -45,6 +46,19 @@ export function createScanDispatcher(onLabelChange) {
       return () => {
         listeners = listeners.filter(other => other !== listener);
       };
+    },
+
+    /** Stores `renderScreen()`, which renders at once the scans that a screen may not show yet. */
+    setDeferredRender(renderScreen) {
+      deferredRender = renderScreen;
+    },
+
+    /** Calls and removes the function of `setDeferredRender`. Returns whether there was one. */
+    flushDeferredRender() {
+      const renderScreen = deferredRender;
+      deferredRender = null;
+      renderScreen?.();
+      return Boolean(renderScreen);
     },
 
     getOpeningLabel: () => pendingNavigation?.label,

@@ -8,7 +8,7 @@ import Touchable from '../Touchable.jsx';
 /** One scanned line inside a card. Pressing it edits the line. */
 export default function DraftLineRow({label, qty, onPress}) {
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       <AppText style={styles.label}>{label}</AppText>
       <AppText variant="strong">{formatQty(qty)}</AppText>
       <Icon name="pencil-outline" size={18} color={colors.muted} />

@@ -1,3 +1,4 @@
+import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeLot} from '../../utils/describeStock.js';
 import {getErrorMessage} from '../../utils/errorMessages.js';
@@ -53,7 +54,10 @@ const OUTCOME_NOTICES = {
  */
 export default function ScanFeedback({scan, detail}) {
   const {t} = useTranslation('scan');
-  const {outcome} = scan;
+  const outcome = useSyncExternalStore(
+    scan.subscribeToOutcome,
+    scan.getOutcome,
+  );
   if (!outcome) {
     const refId = scan.context?.refId;
     return refId ? <UndecidedWorkNotice refId={refId} /> : null;

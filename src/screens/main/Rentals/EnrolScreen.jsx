@@ -5,8 +5,8 @@ import {
   listEnrollableBalances,
 } from '@aisleworks/domain/rentals/enrolment.js';
 import {createStockError} from '@aisleworks/domain/stock/errors.js';
-import {sortBy, union, without} from 'es-toolkit';
-import {memo, useCallback, useMemo, useState} from 'react';
+import {sortBy, union} from 'es-toolkit';
+import {memo, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import Card from '../../../components/Card.jsx';
@@ -20,6 +20,7 @@ import useScanHandler, {
   rejectResolution,
 } from '../../../hooks/useScanHandler.js';
 import useSession from '../../../hooks/useSession.js';
+import useStableCallback from '../../../hooks/useStableCallback.js';
 import useUnsavedChangesGuard from '../../../hooks/useUnsavedChangesGuard.js';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
@@ -52,8 +53,9 @@ export default function EnrolScreen({navigation, route}) {
   const {state, warehouse} = useWarehouse();
   const resolveCode = useCodeResolver();
   const [search, setSearch] = useState('');
-  const [selectedIds, setSelectedIds] = useState([]);
-  const [scannedIds, setScannedIds] = useState([]);
+  // Not state, because several scans can arrive between two renders.
+  const {current: selectedIds} = useRef(new Set());
+  const scannedIdsRef = useRef([]);
   const [isConfirming, setIsConfirming] = useState(false);
   const warehouseId = warehouse.id;
   const itemId = route.params?.itemId;
@@ -76,15 +78,8 @@ export default function EnrolScreen({navigation, route}) {
     lotIds.flatMap(
       lotId => findEnrollableBalance(state, lotId, warehouseId) ?? [],
     );
-  const selectedBalances = findBalances(selectedIds);
+  const selectedBalances = findBalances([...selectedIds]);
   const markSaved = useUnsavedChangesGuard(selectedBalances.length > 0);
-
-  const setSelected = useCallback((stock, isChecked) => {
-    const lotId = getLotId(stock);
-    setSelectedIds(ids =>
-      isChecked ? union(ids, [lotId]) : without(ids, lotId),
-    );
-  }, []);
 
   const scan = useScanHandler(resolution => {
     const {kind, item, lotOrSerial} = resolution;
@@ -95,7 +90,7 @@ export default function EnrolScreen({navigation, route}) {
       return setSearch(item.sku);
     }
     const stock = {itemId: item.id, lotOrSerial, qty: 1};
-    const error = selectedIds.includes(getLotId(stock))
+    const error = selectedIds.has(getLotId(stock))
       ? createStockError('DUPLICATE_SERIAL', stock)
       : getEnrolmentError(state, {
           itemId: item.id,
@@ -106,9 +101,14 @@ export default function EnrolScreen({navigation, route}) {
       throw error;
     }
     setSearch('');
-    setSelected(stock, true);
-    setScannedIds(ids => union([getLotId(stock)], ids));
+    selectedIds.add(getLotId(stock));
+    scannedIdsRef.current = union([getLotId(stock)], scannedIdsRef.current);
     return {kind: 'stock', item, stock};
+  });
+
+  const setSelected = useStableCallback((stock, isChecked) => {
+    selectedIds[isChecked ? 'add' : 'delete'](getLotId(stock));
+    scan.renderScreen();
   });
 
   /** A sled types into the search field while that has the focus. */
@@ -122,7 +122,9 @@ export default function EnrolScreen({navigation, route}) {
 
   /** Without a search, scanned serials come first. */
   function listRows() {
-    const scannedBalances = new Set(search ? [] : findBalances(scannedIds));
+    const scannedBalances = new Set(
+      search ? [] : findBalances(scannedIdsRef.current),
+    );
     return [...scannedBalances].concat(
       matches.filter(balance => !scannedBalances.has(balance)),
     );
@@ -166,7 +168,7 @@ export default function EnrolScreen({navigation, route}) {
         renderRecord={balance => (
           <SerialCard
             balance={balance}
-            isSelected={selectedIds.includes(getLotId(balance))}
+            isSelected={selectedIds.has(getLotId(balance))}
             onChange={setSelected}
           />
         )}

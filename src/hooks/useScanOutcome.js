@@ -1,0 +1,40 @@
+import {startTransition, useReducer, useState} from 'react';
+import useServices from './useServices.js';
+
+const isAccepted = outcome => ['stock', 'bin'].includes(outcome?.kind);
+
+function createOutcomeStore(scanner, renderScreen) {
+  let outcome = null;
+  const listeners = new Set();
+  return {
+    getOutcome: () => outcome,
+
+    subscribeToOutcome(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    setOutcome(nextOutcome) {
+      const previousOutcome = outcome;
+      outcome = nextOutcome;
+      listeners.forEach(listener => listener());
+      if (isAccepted(previousOutcome) && isAccepted(outcome)) {
+        startTransition(renderScreen);
+        scanner.setDeferredRender(renderScreen);
+      } else if (outcome !== previousOutcome) {
+        renderScreen();
+      }
+    },
+  };
+}
+
+/**
+ * Holds the outcome of the last scan. In a series of accepted scans, only ScanFeedback renders at
+ * once. The calling screen follows in the background, or before Touchable handles the next press.
+ */
+export default function useScanOutcome() {
+  const {scanner} = useServices();
+  const [, renderScreen] = useReducer(renderCount => renderCount + 1, 0);
+  const [store] = useState(() => createOutcomeStore(scanner, renderScreen));
+  return {...store, outcome: store.getOutcome(), renderScreen};
+}
