@@ -78,7 +78,7 @@ const buildAssemblyCondition = column =>
   `(SELECT currentRevision FROM items WHERE items.id = ${column}) > 0`;
 
 /** Returns the argument of `createPlanner`. */
-async function loadAssemblies(trx, scope) {
+async function loadPlannerInput(trx, scope) {
   const {warehouseId, today} = scope;
   const selectOrders = () =>
     trx('work_orders')
@@ -86,7 +86,7 @@ async function loadAssemblies(trx, scope) {
       .whereIn('status', ['draft', ...OPEN_WORK_ORDER_STATUSES]);
   const workOrders = await selectOrders()
     .select('id', 'number', 'status', 'itemId', 'qtyPlanned', 'dueDate')
-    .orderBy('id');
+    .orderByRaw("status <> 'draft', id");
   const rootIds = [
     ...workOrders.map(order => order.itemId),
     ...(await selectOrders()
@@ -118,7 +118,9 @@ async function loadAssemblies(trx, scope) {
  * `itemIds`. Only the assemblies are held in memory. `trx` must be a snapshot transaction.
  */
 export async function forEachPlanRow(trx, scope, {search, itemIds}, onRow) {
-  const {parentIds, planItem} = createPlanner(await loadAssemblies(trx, scope));
+  const {parentIds, planItem} = createPlanner(
+    await loadPlannerInput(trx, scope),
+  );
   const idQuery =
     search &&
     trx(itemRepository.table)
