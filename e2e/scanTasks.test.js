@@ -1,4 +1,4 @@
-// Behaviour that all scan task screens share, tested on Receive.
+// Behaviour that all scan task screens share, tested on Receive and Pick.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {setTimeout as delay} from 'node:timers/promises';
@@ -58,6 +58,29 @@ test('a confirmation that is pressed before it shows the last scan asks about th
   await app.page.getByRole('dialog').waitFor();
   await app.pressButton('Cancel');
   await app.findButton('Confirm receipt · 2 units').waitFor();
+});
+
+test('Short pick does nothing when the last scan has finished its item', async () => {
+  const bin = await fixtures.createBin();
+  const items = [await fixtures.createItem(), await fixtures.createItem()];
+  for (const item of items) {
+    await fixtures.addStock(item, bin, 1);
+  }
+  const order = await fixtures.createSalesOrder(
+    items.map(item => ({itemId: item.id, qtyOrdered: 1})),
+  );
+  const app = await openApp('operator');
+  await app.setOffline(true);
+  await app.scanCodes(order.number, bin.barcode);
+
+  for (const item of items) {
+    await app.waitForText(`Scan ${item.sku}`);
+    await scanAndPress(app, item.barcode, app.findButton('Short pick'));
+    assert.equal(await app.page.getByRole('dialog').count(), 0);
+  }
+
+  await app.pressButton('Undo');
+  await app.waitForText(`Scan ${items[1].sku}`);
 });
 
 test('a press on the top row does not edit an item that is scanned during it', async () => {

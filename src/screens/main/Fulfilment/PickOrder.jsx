@@ -2,7 +2,7 @@ import {createTaskError} from '@aisleworks/domain/tasks/errors.js';
 import {listPickSteps, pickTask} from '@aisleworks/domain/tasks/pickTask.js';
 import {useNavigation} from '@react-navigation/native';
 import {uniq} from 'es-toolkit';
-import {useState} from 'react';
+import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/AppButton.jsx';
 import ButtonRow from '../../../components/ButtonRow.jsx';
@@ -99,7 +99,8 @@ export default function PickOrder({order}) {
       }
       footer={
         step ? (
-          <>
+          // The key cancels a press that was meant for the previous item.
+          <Fragment key={step.itemId}>
             <AppButton
               variant="outline"
               label={t('pick.short')}
@@ -110,7 +111,7 @@ export default function PickOrder({order}) {
               disabled={!step.bin}
               onPress={enterQuantity}
             />
-          </>
+          </Fragment>
         ) : (
           <AppButton
             label={t('pick.complete')}
