@@ -96,7 +96,7 @@ test('a scan is named at once, and a button acts only on the scanned item or bin
       // React renders the feedback in a microtask, and the record after the next frame.
       await Promise.resolve();
       element.click();
-      return element.closest('[role=main]').querySelector('[role=status]')
+      return element.closest('[role=main]').querySelector('[aria-live]')
         .textContent;
     });
 

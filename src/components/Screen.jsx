@@ -4,7 +4,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, metrics} from '../utils/theme.js';
 import ButtonRow from './ButtonRow.jsx';
 import {ListStyleContext} from './CardList.jsx';
-import Deferred from './Deferred.jsx';
 import OfflineBanner from './OfflineBanner.jsx';
 import ScreenHeader from './ScreenHeader.jsx';
 
@@ -38,11 +37,7 @@ export default function Screen({
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {header ?? (
-        <Deferred>
-          <ScreenHeader title={title} subtitle={subtitle} />
-        </Deferred>
-      )}
+      {header ?? <ScreenHeader title={title} subtitle={subtitle} />}
       <OfflineBanner worksOffline={worksOffline} />
       <View
         role="main"

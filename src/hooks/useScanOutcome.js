@@ -1,4 +1,4 @@
-import {startTransition, useReducer, useState} from 'react';
+import {startTransition, useLayoutEffect, useReducer, useState} from 'react';
 import useServices from './useServices.js';
 
 const isAccepted = outcome => ['stock', 'bin'].includes(outcome?.kind);
@@ -36,5 +36,11 @@ export default function useScanOutcome() {
   const {scanner} = useServices();
   const [, renderScreen] = useReducer(renderCount => renderCount + 1, 0);
   const [store] = useState(() => createOutcomeStore(scanner, renderScreen));
-  return {...store, outcome: store.getOutcome(), renderScreen};
+  const outcome = store.getOutcome();
+  useLayoutEffect(() => {
+    if (outcome === store.getOutcome()) {
+      scanner.setDeferredRender(null);
+    }
+  }, [outcome, store, scanner]);
+  return {...store, outcome, renderScreen};
 }

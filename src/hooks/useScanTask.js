@@ -78,8 +78,11 @@ export default function useScanTask(task, {name, refId}) {
     const {draft, outcome} = applyScanIncrementally(task, context, resolution);
     if (outcome.kind !== 'ignored') {
       isSavingScanRef.current = true;
-      replaceDraft(context.draft, draft);
-      isSavingScanRef.current = false;
+      try {
+        replaceDraft(context.draft, draft);
+      } finally {
+        isSavingScanRef.current = false;
+      }
     } else if (draft !== context.draft) {
       // A skipped tag is stored for the summary, but is not a step to undo.
       store.dispatch(saveDraft({draftKey, draft}));

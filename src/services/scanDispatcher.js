@@ -1,3 +1,6 @@
+/** A hidden tab or app gets no animation frames. */
+const FRAME_TIMEOUT_MS = 100;
+
 /**
  * Delivers each ScanEvent to the most recently added listener, which is the focused screen or its
  * dialog. `onLabelChange()` is called when the result of `getOpeningLabel()` changes.
@@ -12,7 +15,12 @@ export function createScanDispatcher(onLabelChange) {
   function flushScans() {
     while (!isBuffering && bufferedScans.length > 0) {
       const scanEvent = bufferedScans.shift();
-      listeners.at(-1)?.(scanEvent);
+      try {
+        listeners.at(-1)?.(scanEvent);
+      } catch (error) {
+        flushScans();
+        throw error;
+      }
     }
   }
 
@@ -29,7 +37,7 @@ export function createScanDispatcher(onLabelChange) {
   function runNavigation(navigation) {
     if (navigation === pendingNavigation) {
       // React renders the navigation in a microtask, so before this timer.
-      setTimeout(resumeScans);
+      setTimeout(resumeScans, 0);
       setPendingNavigation(null);
       navigation.navigate();
     }
@@ -48,7 +56,7 @@ export function createScanDispatcher(onLabelChange) {
       };
     },
 
-    /** Stores `renderScreen()`, which renders at once the scans that a screen may not show yet. */
+    /** Stores `renderScreen()`, which renders at once the scans that a screen does not show yet, or null. */
     setDeferredRender(renderScreen) {
       deferredRender = renderScreen;
     },
@@ -71,8 +79,10 @@ export function createScanDispatcher(onLabelChange) {
     scheduleNavigation(navigation) {
       isBuffering ||= navigation.changesScreen;
       setPendingNavigation(navigation);
+      const startNavigation = () => runNavigation(navigation);
       // An animation frame callback runs before the paint, and a timer set from it afterwards.
-      requestAnimationFrame(() => setTimeout(() => runNavigation(navigation)));
+      requestAnimationFrame(() => setTimeout(startNavigation, 0));
+      setTimeout(startNavigation, FRAME_TIMEOUT_MS);
     },
   };
 }

@@ -50,6 +50,24 @@ test('scans that arrive while a screen opens reach that screen once each, in ord
   assert.equal(dispatcher.getOpeningLabel(), undefined);
 });
 
+test('buffered scans are delivered without an animation frame, and after a listener throws', context => {
+  const {dispatcher} = startDispatcher(context);
+  context.mock.method(globalThis, 'requestAnimationFrame', noop);
+  const values = [];
+  dispatcher.addListener(value => {
+    assert.notEqual(value, 'A');
+    values.push(value);
+  });
+  dispatcher.scheduleNavigation({navigate: noop, changesScreen: true});
+  ['A', 'B', 'C'].forEach(dispatcher.dispatchScan);
+
+  assert.throws(() =>
+    [100, 1].forEach(delayMs => context.mock.timers.tick(delayMs)),
+  );
+
+  assert.deepEqual(values, ['B', 'C']);
+});
+
 test('of several records scanned within a frame on their own screen, only the last is opened', context => {
   const {dispatcher, advanceFrame} = startDispatcher(context);
   const openedValues = [];

@@ -52,7 +52,7 @@ const OUTCOME_NOTICES = {
  * Shows the outcome of the last scan of a `useScanHandler` or `useScanTask` result. A screen can add
  * `scan.errorAction`, the Notice action that resolves the current error.
  */
-export default function ScanFeedback({scan, detail}) {
+export default function ScanFeedback({scan, getDetail}) {
   const {t} = useTranslation('scan');
   const outcome = useSyncExternalStore(
     scan.subscribeToOutcome,
@@ -96,7 +96,7 @@ export default function ScanFeedback({scan, detail}) {
   return (
     <Notice
       {...OUTCOME_NOTICES[outcome.kind](t, outcome, {
-        detail,
+        detail: getDetail?.(scan.getContext()),
         today: scan.context?.today,
       })}
       action={scan.errorAction ?? undoAction}

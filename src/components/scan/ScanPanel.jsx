@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {getErrorMessage} from '../../utils/errorMessages.js';
-import Deferred from '../Deferred.jsx';
 import Notice from '../Notice.jsx';
 import ScanBar from './ScanBar.jsx';
 import ScanFeedback from './ScanFeedback.jsx';
@@ -8,9 +7,9 @@ import TagSummary from './TagSummary.jsx';
 
 /**
  * The scan bar and the feedback below it, for a screen's toolbar. `scan` is a `useScanHandler` or
- * `useScanTask` result. `detail` is appended to the feedback for scanned stock.
+ * `useScanTask` result. `getDetail(context)` is appended to the feedback for scanned stock.
  */
-export default function ScanPanel({scan, prompt, detail, onPress}) {
+export default function ScanPanel({scan, prompt, getDetail, onPress}) {
   const {t} = useTranslation('scan');
   const promptItem =
     scan.draft?.prompt &&
@@ -18,16 +17,14 @@ export default function ScanPanel({scan, prompt, detail, onPress}) {
   const {draftError} = scan;
   return (
     <>
-      <Deferred>
-        <ScanBar
-          prompt={
-            promptItem
-              ? t(`prompt.${promptItem.tracking}`, {sku: promptItem.sku})
-              : prompt
-          }
-          onPress={onPress}
-        />
-      </Deferred>
+      <ScanBar
+        prompt={
+          promptItem
+            ? t(`prompt.${promptItem.tracking}`, {sku: promptItem.sku})
+            : prompt
+        }
+        onPress={onPress}
+      />
       {draftError && !scan.outcome?.error ? (
         <Notice
           tone="danger"
@@ -35,7 +32,7 @@ export default function ScanPanel({scan, prompt, detail, onPress}) {
           message={getErrorMessage(draftError)}
         />
       ) : (
-        <ScanFeedback scan={scan} detail={detail} />
+        <ScanFeedback scan={scan} getDetail={getDetail} />
       )}
       {scan.draft ? <TagSummary draft={scan.draft} /> : null}
     </>

@@ -17,7 +17,7 @@ export default function ScanPrompt({prompt}) {
     <AppText
       variant="strong"
       color={colors.onPrimary}
-      role={label ? 'status' : undefined}
+      aria-live="polite"
       numberOfLines={label ? 2 : 3}
       style={styles.text}>
       {label ? t('opening', {label}) : prompt}

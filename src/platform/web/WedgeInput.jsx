@@ -40,6 +40,8 @@ export default function WedgeInput({onScan}) {
     const input = inputRef.current;
     let lastInputTime = 0;
     let typedText = '';
+    // The key after a dead key can type two characters.
+    let hasDeadKey = false;
     // Pasted and composed text is not intercepted, so it is in the input.
     const getText = () => typedText + input.value;
 
@@ -57,6 +59,7 @@ export default function WedgeInput({onScan}) {
 
     /** Editing the input would take the browser longer than the app needs to handle the scan. */
     function handleBeforeInput(event) {
+      hasDeadKey = false;
       // An input method can insert a scan without key events.
       clearStaleText(event);
       if (event.inputType === 'insertText' && event.cancelable) {
@@ -74,6 +77,7 @@ export default function WedgeInput({onScan}) {
 
     function handleKeyDown(event) {
       stopCharacterEvent(event);
+      hasDeadKey ||= event.key === 'Dead';
       // AltGr is reported as Ctrl+Alt on Windows and types ordinary characters.
       const isControlKey = event.ctrlKey && !event.altKey;
       if (
@@ -97,7 +101,11 @@ export default function WedgeInput({onScan}) {
         const value = getText();
         setText('');
         onScan({value});
-      } else if (event.target === input && isPlainCharacter(event)) {
+      } else if (
+        event.target === input &&
+        !hasDeadKey &&
+        isPlainCharacter(event)
+      ) {
         // This saves the browser the keypress and beforeinput events.
         event.preventDefault();
         setText(getText() + event.key);

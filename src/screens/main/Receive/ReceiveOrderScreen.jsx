@@ -27,6 +27,9 @@ import {joinDetails} from '../../../utils/format.js';
 import {getOverReceiptAction} from '../../../utils/overReceipt.js';
 import ReceiveItemCard from './ReceiveItemCard.jsx';
 
+const getBinCode = ({state, draft}) =>
+  state.get('bins', draft.binId)?.code ?? SYSTEM_BIN_CODES.receiving;
+
 function ReceiveOrder({order}) {
   const {t} = useTranslation('receive');
   const navigation = useNavigation();
@@ -34,13 +37,11 @@ function ReceiveOrder({order}) {
   const {user} = useSession();
   const scan = useScanTask(receiveTask, {name: 'receive', refId: order.id});
   const [edited, setEdited] = useState(null);
-  const {state, draft} = scan.context;
+  const {draft} = scan.context;
   const listRows = () =>
     sortBy(listReceiveRows(order, draft), [
       row => row.itemId !== draft.lastItemId,
     ]);
-  const binCode =
-    state.get('bins', draft.binId)?.code ?? SYSTEM_BIN_CODES.receiving;
 
   async function confirmReceipt() {
     const overReceiptError = findOverReceiptError(scan.context);
@@ -82,10 +83,10 @@ function ReceiveOrder({order}) {
           scan={scan}
           prompt={
             draft.binId
-              ? t('scanItemInto', {code: binCode})
+              ? t('scanItemInto', {code: getBinCode(scan.context)})
               : t('scan:scanItem')
           }
-          detail={t('into', {code: binCode})}
+          getDetail={context => t('into', {code: getBinCode(context)})}
         />
       }
       footer={
