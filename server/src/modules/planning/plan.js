@@ -6,7 +6,11 @@ import {forEachRow} from '../../database/runSql.js';
 import {buildRecordSearch} from '../../records/search.js';
 import {loadReachableGraph, selectReleasedLines} from '../boms/repository.js';
 import {itemRepository} from '../items/repository.js';
-import {buildItemCondition, selectPositions} from './repository.js';
+import {
+  buildItemCondition,
+  selectPositions,
+  SHORT_CONDITION,
+} from './repository.js';
 import {selectShortItems} from './shortItems.js';
 
 const ASSEMBLIES_PER_STATEMENT = 2000;
@@ -47,11 +51,14 @@ function buildSourceTable(
   );
 }
 
-/** Calls `onItem({position, sources})` for each item that matches `{itemIds, idQuery}`. */
+/** Calls `onItem({position, sources})` for each of `itemIds`, by default each item that can be short, that is in `idQuery`. */
 async function forEachItem(db, scope, filter, onItem) {
   const {itemIds, idQuery} = filter;
   const query = selectPositions(db, scope, itemIds)
     .leftJoin(buildSourceTable(db, scope, filter), 'sourceItemId', 'itemId')
+    .whereRaw(
+      itemIds ? 'TRUE' : `(sourceItemId IS NOT NULL OR ${SHORT_CONDITION})`,
+    )
     .modify(builder => idQuery && builder.whereIn('itemId', idQuery))
     .select('positions.*', 'qty', 'date', 'orderId', 'parentId')
     .orderBy('itemId')

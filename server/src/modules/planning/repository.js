@@ -3,6 +3,10 @@ import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/production/workOrders
 import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/purchasing/purchaseOrders.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/sales/salesOrders.js';
 
+/** Selects the positions that are short without component demand. */
+export const SHORT_CONDITION =
+  'reorderPoint > onHand + openPoQty + openWoQty - openSoQty';
+
 export const buildItemCondition = (column, itemIds) =>
   itemIds ? `${column} IN (:itemIds)` : 'TRUE';
 
@@ -81,6 +85,6 @@ export function selectPositions(db, {warehouseId, today}, itemIds = null) {
 export function selectShortPositions(db, scope, itemIds) {
   // Unlike `NOT deleted`, this keeps the scan of items on the primary key instead of the search index.
   return selectPositions(db, scope, itemIds).whereRaw(
-    'deleted IS NOT TRUE AND reorderPoint > onHand + openPoQty + openWoQty - openSoQty',
+    `deleted IS NOT TRUE AND ${SHORT_CONDITION}`,
   );
 }
