@@ -85,6 +85,7 @@ test('scanned serials are listed first and once, also from the search field, and
   await app.pressButton('Add to fleet · 2 units');
   await app.waitForText('These 2 units');
   await app.pressButton('Add to fleet');
+  await app.waitForText('Scan the serials to add', {state: 'detached'});
   await app.waitForText('Serial DRL-3');
   const {data: units} = await manager.get('/rental-units?search=DRL-');
   assert.deepEqual(
