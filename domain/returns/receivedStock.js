@@ -15,11 +15,16 @@ export function updateReceivedStock(order, entries) {
       qty: toBinId ? qty : -qty,
     }),
   );
+  const lineIds = new Set(entries.map(entry => entry.refLineId));
   return {
     ...order,
     receivedStock: mergeLines(
       [...(order.receivedStock ?? []), ...changes],
-      stock => stock.refLineId + getLotId(stock),
+      // The stock of other lines is already merged, so it needs no string key.
+      stock =>
+        lineIds.has(stock.refLineId)
+          ? stock.refLineId + getLotId(stock)
+          : stock,
     ),
   };
 }

@@ -1,4 +1,4 @@
-import {maxBy, memoize, sortBy} from 'es-toolkit';
+import {maxBy, memoize, partition} from 'es-toolkit';
 import {getLotId} from '../codes.js';
 import {subtractDecimals} from '../decimal.js';
 import {summarizeStock} from '../fulfilment/staging.js';
@@ -29,14 +29,17 @@ export function listReturnRows(task, {state, draft, refId, warehouseId}) {
   const linesByKey = new Map(
     draft.lines.map(line => [getDraftLineKey(line), line]),
   );
-  const rows = listTaskRows(state, task, refId, warehouseId).map(row => ({
-    ...row,
-    line: linesByKey.get(row.key),
-  }));
-  return sortBy(rows, [
-    row => row.item.id !== draft.lastItemId,
-    row => !row.line,
-  ]);
+  const [scannedRows, otherRows] = partition(
+    listTaskRows(state, task, refId, warehouseId),
+    row => linesByKey.has(row.key),
+  );
+  return partition(
+    [
+      ...scannedRows.map(row => ({...row, line: linesByKey.get(row.key)})),
+      ...otherRows,
+    ],
+    row => row.item.id === draft.lastItemId,
+  ).flat();
 }
 
 function getSourceStock({itemId, lotOrSerial, binId}) {

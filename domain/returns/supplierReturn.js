@@ -17,13 +17,20 @@ export function allowsSupplierReturn(order) {
   return order.lines.some(line => line.qtyReceived > 0);
 }
 
-/** Returns `{orderLine, qty}` lists by lot id. The order line that was filled last comes first. */
-function groupReceipts(order) {
-  const orderLinesById = keyBy(order.lines, line => line.id);
-  const receipts = (order.receivedStock ?? []).map(stock => ({
-    ...stock,
-    orderLine: orderLinesById[stock.refLineId],
-  }));
+/**
+ * Returns `{orderLine, qty}` lists by lot id, for the items of `returnedLines`. The order line that
+ * was filled last comes first.
+ */
+function groupReceipts(order, returnedLines) {
+  const itemIds = new Set(returnedLines.map(line => line.itemId));
+  const isReturned = ({itemId}) => itemIds.has(itemId);
+  const orderLinesById = keyBy(order.lines.filter(isReturned), line => line.id);
+  const receipts = (order.receivedStock ?? [])
+    .filter(isReturned)
+    .map(stock => ({
+      ...stock,
+      orderLine: orderLinesById[stock.refLineId],
+    }));
   return groupBy(receipts.reverse(), getLotId);
 }
 
@@ -35,7 +42,7 @@ export default {
     const order = copyOrder(
       posting.getOrder(transaction, PURCHASE_ORDER_STATUSES),
     );
-    const receiptsByLotId = groupReceipts(order);
+    const receiptsByLotId = groupReceipts(order, transaction.lines);
     for (const line of transaction.lines) {
       const item = posting.getItem(line.itemId);
       assertTracking(item, line);
