@@ -28,6 +28,8 @@ function parseManifest(stored) {
  * Writes to one key must not overlap.
  */
 export function createChunkedStorage(storage) {
+  /** The keys whose last write is known to have stored no chunks. */
+  const unchunkedKeys = new Set();
   const removeChunks = manifest =>
     Promise.allSettled(
       (manifest?.keys ?? []).map(key => storage.removeItem(key)),
@@ -54,9 +56,13 @@ export function createChunkedStorage(storage) {
     },
 
     async setItem(key, text) {
-      const previous = parseManifest(await storage.getItem(key));
+      const previous = unchunkedKeys.has(key)
+        ? null
+        : parseManifest(await storage.getItem(key));
+      unchunkedKeys.delete(key);
       if (text.length <= MAX_CHUNK_LENGTH) {
         await storage.setItem(key, text);
+        unchunkedKeys.add(key);
       } else {
         const generation = (previous?.generation ?? 0) + 1;
         const chunks = splitText(text);
@@ -77,6 +83,7 @@ export function createChunkedStorage(storage) {
     async removeItem(key) {
       const previous = parseManifest(await storage.getItem(key));
       await storage.removeItem(key);
+      unchunkedKeys.delete(key);
       await removeChunks(previous);
     },
   };
