@@ -3,7 +3,8 @@ import {useWindowDimensions} from 'react-native';
 import useScrollReset from '../../hooks/useScrollReset.js';
 import CardList from '../CardList.jsx';
 
-const MIN_ROW_HEIGHT = 76;
+/** A list of shorter rows reaches its end at once, and so grows without being scrolled. */
+const TYPICAL_ROW_HEIGHT = 140;
 
 /**
  * A CardList that ends shortly below the viewport, and grows as it is scrolled. A scan changes its
@@ -18,7 +19,7 @@ export default function GrowingList({
 }) {
   const {height} = useWindowDimensions();
   const [pageCount, setPageCount] = useState(1);
-  const rowCount = pageCount * Math.ceil(height / MIN_ROW_HEIGHT);
+  const rowCount = pageCount * Math.ceil(height / TYPICAL_ROW_HEIGHT);
   const isTruncated = records.length > rowCount;
   return (
     <CardList
