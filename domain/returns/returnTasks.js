@@ -24,7 +24,10 @@ const listTaskRows = memoizeByState((state, task, refId, warehouseId) =>
   })),
 );
 
-/** Returns the task's rows, each with its `item` and draft `line`. The last scanned item comes first. */
+/**
+ * Returns the task's rows, each with its `item` and draft `line`. The last scanned item comes first,
+ * except for its unscanned stock outside a scanned source bin.
+ */
 export function listReturnRows(task, {state, draft, refId, warehouseId}) {
   const linesByKey = new Map(
     draft.lines.map(line => [getDraftLineKey(line), line]),
@@ -33,12 +36,15 @@ export function listReturnRows(task, {state, draft, refId, warehouseId}) {
     listTaskRows(state, task, refId, warehouseId),
     row => linesByKey.has(row.key),
   );
+  const sourceBinId = task.scansSourceBin && draft.binId;
   return partition(
     [
       ...scannedRows.map(row => ({...row, line: linesByKey.get(row.key)})),
       ...otherRows,
     ],
-    row => row.item.id === draft.lastItemId,
+    ({item, line, stock}) =>
+      item.id === draft.lastItemId &&
+      (Boolean(line) || !sourceBinId || stock.fromBinId === sourceBinId),
   ).flat();
 }
 
@@ -116,6 +122,7 @@ function listSourceBalances(state, stock) {
 
 export const supplierReturnTask = {
   hasIndependentLots: true,
+  scansSourceBin: true,
 
   buildTransaction: ({draft, refId}) => ({
     type: 'return',
