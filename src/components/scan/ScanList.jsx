@@ -1,13 +1,10 @@
-import {Fragment} from 'react';
 import Deferred from '../Deferred.jsx';
 import GrowingList from './GrowingList.jsx';
 
 function TaskRows({
   listRecords,
-  getKey,
   renderRecord,
   renderHeader,
-  showsLastScanFirst,
   outcome,
   ...listProps
 }) {
@@ -17,16 +14,7 @@ function TaskRows({
       {...listProps}
       records={records}
       scrollTrigger={['stock', 'prompt'].includes(outcome?.kind) && outcome}
-      // React would move a row to the top by inserting all the rows above it again.
-      getKey={(record, index) =>
-        showsLastScanFirst && index === 0 ? 'first' : getKey(record)
-      }
-      // The key cancels a press that began on the cell's previous record.
-      renderRecord={(record, index) => (
-        <Fragment key={getKey(record)}>
-          {renderRecord(record, index, records)}
-        </Fragment>
-      )}
+      renderRecord={(record, index) => renderRecord(record, index, records)}
       header={renderHeader?.(records)}
     />
   );

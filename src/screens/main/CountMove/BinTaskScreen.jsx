@@ -98,7 +98,6 @@ export default function BinTaskScreen({
         outcome={scan.outcome}
         key={draft.binId}
         listRecords={() => listBinRows(scan.context)}
-        showsLastScanFirst
         getKey={row => row.key}
         renderHeader={() => header}
         renderRecord={row => (

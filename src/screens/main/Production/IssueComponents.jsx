@@ -53,7 +53,6 @@ export default function IssueComponents({order}) {
       prompt={t('issue.prompt')}
       onConfirm={() => scan.submitDraft({hasExcess: listRows().some(isExcess)})}
       listRecords={listRows}
-      showsLastScanFirst
       getKey={row => row.itemId}
       renderHeader={rows =>
         listUntrackedLines(rows).length > 0 && (

@@ -57,7 +57,6 @@ export default function ReturnComponents({order}) {
       scan={scan}
       prompt={t('return.prompt')}
       listRecords={listRows}
-      showsLastScanFirst
       getKey={getLotId}
       renderRecord={row => (
         <IssuedStockCard row={row} onEdit={scan.setEdited} />

@@ -102,7 +102,6 @@ function ReceiveOrder({order}) {
       <ScanList
         outcome={scan.outcome}
         listRecords={listRows}
-        showsLastScanFirst
         getKey={row => row.itemId}
         renderRecord={row => (
           <ReceiveItemCard

@@ -59,7 +59,6 @@ export default function ReturnTaskScreen({
       <ScanList
         outcome={scan.outcome}
         listRecords={() => listReturnRows(scan.task, scan.context)}
-        showsLastScanFirst
         getKey={row => row.key}
         renderRecord={row => (
           <ReturnRowCard
