@@ -31,16 +31,20 @@ export const listRemainingStagedStock = memoizeByDraft(
   },
 );
 
+const indexAllocations = memoizeByState((state, orderId) =>
+  indexRecords(
+    state.get('salesOrders', orderId).allocations,
+    allocation => allocation.itemId,
+  ),
+);
+
 /** Returns the allocation of the stock's lot, or else any allocation of its item. */
 function findAllocation({state, refId}, stock) {
-  const {allocations, number} = state.get('salesOrders', refId);
-  const candidates = allocations.filter(
-    allocation => allocation.itemId === stock.itemId,
-  );
-  if (candidates.length === 0) {
+  const candidates = indexAllocations(state, refId).get(stock.itemId);
+  if (!candidates) {
     throw createStockError('NOT_ON_ORDER', {
       sku: state.get('items', stock.itemId).sku,
-      number,
+      number: state.get('salesOrders', refId).number,
     });
   }
   return (

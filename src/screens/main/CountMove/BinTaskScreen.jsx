@@ -98,6 +98,7 @@ export default function BinTaskScreen({
         outcome={scan.outcome}
         key={draft.binId}
         listRecords={() => listBinRows(scan.context)}
+        hasTallRows
         getKey={row => row.key}
         renderHeader={() => header}
         renderRecord={row => (

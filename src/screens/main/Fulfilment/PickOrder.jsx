@@ -14,6 +14,7 @@ import DraftQuantityDialog from '../../../components/scan/DraftQuantityDialog.js
 import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import Screen from '../../../components/Screen.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
 import usePickClaim from '../../../hooks/usePickClaim.js';
 import useScanTask from '../../../hooks/useScanTask.js';
 import useStableCallback from '../../../hooks/useStableCallback.js';
@@ -136,13 +137,10 @@ export default function PickOrder({order}) {
             )
           )
         }
-        renderRecord={(row, index, rows) => (
-          <PickRow
-            row={row}
-            hasTitle={row.section !== rows[index - 1]?.section}
-            onPress={handleRowPress}
-          />
+        renderSectionTitle={section => (
+          <SectionTitle>{t(`pick.sections.${section}`)}</SectionTitle>
         )}
+        renderRecord={row => <PickRow row={row} onPress={handleRowPress} />}
         footer={
           <ButtonRow>
             {step && draft.lines.length > 0 && (

@@ -4,7 +4,6 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/Card.jsx';
 import Icon from '../../../components/Icon.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
 import useWarehouse from '../../../hooks/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
@@ -35,33 +34,30 @@ export function listPickRows(steps, draft) {
   ];
 }
 
-function PickRow({row, hasTitle, onPress}) {
+function PickRow({row, onPress}) {
   const {t} = useTranslation('fulfilment');
   const {state} = useWarehouse();
-  const {section, step, line, reason} = row;
+  const {step, line, reason} = row;
   const item = state.get('items', row.itemId);
   const bin = line ? state.get('bins', line.fromBinId) : step?.bin;
   return (
-    <>
-      {hasTitle && <SectionTitle>{t(`pick.sections.${section}`)}</SectionTitle>}
-      <Card
-        title={joinDetails(bin?.code, item.name)}
-        subtitle={joinDetails(
-          item.sku,
-          line && describeLot(item, line),
-          reason,
-          step && !bin && t('pick.outOfStock'),
-        )}
-        trailing={
-          reason ? (
-            <Icon name="undo" />
-          ) : (
-            formatQty(line?.qty ?? step.remainingQty)
-          )
-        }
-        onPress={() => onPress(row)}
-      />
-    </>
+    <Card
+      title={joinDetails(bin?.code, item.name)}
+      subtitle={joinDetails(
+        item.sku,
+        line && describeLot(item, line),
+        reason,
+        step && !bin && t('pick.outOfStock'),
+      )}
+      trailing={
+        reason ? (
+          <Icon name="undo" />
+        ) : (
+          formatQty(line?.qty ?? step.remainingQty)
+        )
+      }
+      onPress={() => onPress(row)}
+    />
   );
 }
 

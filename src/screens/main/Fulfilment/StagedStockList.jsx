@@ -18,16 +18,23 @@ import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
 const StockCard = memo(
-  ({item, stock, line, destination, restrictionCode, onEdit}) => (
-    <Card
-      title={item.name}
-      subtitle={joinDetails(item.sku, describeLot(item, stock), destination)}
-      trailing={formatQty(stock.qty)}
-      tone={line && 'success'}
-      onPress={() => onEdit({item, stock, line})}>
-      <RestrictionBadge code={restrictionCode} />
-    </Card>
-  ),
+  ({item, stock, line, toBinCode, restrictionCode, onEdit}) => {
+    const {t} = useTranslation('receive');
+    return (
+      <Card
+        title={item.name}
+        subtitle={joinDetails(
+          item.sku,
+          describeLot(item, stock),
+          toBinCode && t('into', {code: toBinCode}),
+        )}
+        trailing={formatQty(stock.qty)}
+        tone={line && 'success'}
+        onPress={() => onEdit({item, stock, line})}>
+        <RestrictionBadge code={restrictionCode} />
+      </Card>
+    );
+  },
   isEqual,
 );
 
@@ -36,7 +43,6 @@ const StockCard = memo(
  * section titles `remaining` and `scanned` and the button text `addAll`.
  */
 export default function StagedStockList({scan, labels, header, footer}) {
-  const {t} = useTranslation('receive');
   const [edited, setEdited] = useState(null);
   const {task, context, draft} = scan;
   const {state, today} = context;
@@ -58,38 +64,33 @@ export default function StagedStockList({scan, labels, header, footer}) {
     });
   }
 
-  function renderRow(row, index, rows) {
-    const {section, stock, line} = row;
-    const toBin = state.get(
-      'bins',
-      (line ?? task.getLineFields(context, stock)).toBinId,
-    );
-    return (
-      <>
-        {section !== rows[index - 1]?.section && (
-          <View style={styles.sectionRow}>
-            <SectionTitle>{labels[section]}</SectionTitle>
-            {section === 'remaining' && (
-              <AppButton
-                isCompact
-                variant="text"
-                icon="check-all"
-                label={labels.addAll}
-                onPress={addAllStock}
-                style={styles.addAll}
-              />
-            )}
-          </View>
-        )}
-        <StockCard
-          item={state.get('items', stock.itemId)}
-          stock={stock}
-          line={line}
-          destination={toBin && t('into', {code: toBin.code})}
-          restrictionCode={getStockRestriction(state, stock, today)}
-          onEdit={setEdited}
+  const renderSectionTitle = section => (
+    <View style={styles.sectionRow}>
+      <SectionTitle>{labels[section]}</SectionTitle>
+      {section === 'remaining' && (
+        <AppButton
+          isCompact
+          variant="text"
+          icon="check-all"
+          label={labels.addAll}
+          onPress={addAllStock}
+          style={styles.addAll}
         />
-      </>
+      )}
+    </View>
+  );
+
+  function renderRow({stock, line}) {
+    const {toBinId} = line ?? task.getLineFields(context, stock);
+    return (
+      <StockCard
+        item={state.get('items', stock.itemId)}
+        stock={stock}
+        line={line}
+        toBinCode={state.get('bins', toBinId)?.code}
+        restrictionCode={getStockRestriction(state, stock, today)}
+        onEdit={setEdited}
+      />
     );
   }
 
@@ -98,6 +99,7 @@ export default function StagedStockList({scan, labels, header, footer}) {
       <ScanList
         listRecords={listRows}
         getKey={row => row.section + getDraftLineKey(row.stock)}
+        renderSectionTitle={renderSectionTitle}
         renderRecord={renderRow}
         renderHeader={() => header}
         footer={footer}

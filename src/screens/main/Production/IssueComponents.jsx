@@ -53,6 +53,7 @@ export default function IssueComponents({order}) {
       prompt={t('issue.prompt')}
       onConfirm={() => scan.submitDraft({hasExcess: listRows().some(isExcess)})}
       listRecords={listRows}
+      hasTallRows
       getKey={row => row.itemId}
       renderHeader={rows =>
         listUntrackedLines(rows).length > 0 && (

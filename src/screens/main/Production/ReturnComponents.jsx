@@ -57,6 +57,7 @@ export default function ReturnComponents({order}) {
       scan={scan}
       prompt={t('return.prompt')}
       listRecords={listRows}
+      hasTallRows
       getKey={getLotId}
       renderRecord={row => (
         <IssuedStockCard row={row} onEdit={scan.setEdited} />

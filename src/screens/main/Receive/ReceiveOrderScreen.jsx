@@ -102,6 +102,7 @@ function ReceiveOrder({order}) {
       <ScanList
         outcome={scan.outcome}
         listRecords={listRows}
+        hasTallRows
         getKey={row => row.itemId}
         renderRecord={row => (
           <ReceiveItemCard

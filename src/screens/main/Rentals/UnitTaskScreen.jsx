@@ -82,6 +82,7 @@ export default function UnitTaskScreen({
       <ScanList
         outcome={scan.outcome}
         listRecords={() => [...draft.lines].reverse()}
+        hasTallRows
         getKey={line => line.lotOrSerial}
         renderRecord={line => (
           <ScannedUnitCard

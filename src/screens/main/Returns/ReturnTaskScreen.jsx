@@ -59,6 +59,7 @@ export default function ReturnTaskScreen({
       <ScanList
         outcome={scan.outcome}
         listRecords={() => listReturnRows(scan.task, scan.context)}
+        hasTallRows
         getKey={row => row.key}
         renderRecord={row => (
           <ReturnRowCard
