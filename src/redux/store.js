@@ -61,7 +61,7 @@ function createPersistedReducers(storage) {
  */
 export async function createAppServices(platform, overrides) {
   const storage = createChunkedStorage(platform.storage);
-  const sliceStorage = createSliceStorage(storage);
+  const sliceStorage = createSliceStorage(storage, ['drafts']);
   const guardedStorage = createGuardedStorage(sliceStorage);
   const replica = createReplica(storage, platform.ReplicaMap);
   const services = {

@@ -1,73 +1,112 @@
 import {difference, mapValues} from 'es-toolkit';
 
-const MAX_INLINE_LENGTH = 50_000;
+/** A changed field is likely to change again, and costs a single write while it is inline. */
+const MAX_CHANGED_INLINE_LENGTH = 50_000;
+const MAX_UNCHANGED_INLINE_LENGTH = 2000;
+
+const getValues = fields => mapValues(fields, field => field.value);
+
+function buildManifest(fields) {
+  return mapValues(fields, ({text, key, children}) =>
+    children ? {children: buildManifest(children)} : (text ?? {key}),
+  );
+}
 
 function listFieldKeys(fields) {
-  return Object.values(fields).flatMap(({stored}) => stored.key ?? []);
+  return Object.values(fields).flatMap(({key, children}) =>
+    children ? listFieldKeys(children) : (key ?? []),
+  );
 }
 
 /**
- * Stores the state of redux slices, and serializes only the fields that changed. A slice's value
- * maps each field to its JSON text or, for a large one, to the `{key}` that holds the text. It is
- * written last and commits all fields together. Writes to one key must not overlap.
+ * Stores the state of redux slices, and serializes only the fields that changed. A slice's manifest
+ * maps each field to its JSON text, or to the `{key}` that holds the text. A field in
+ * `dictionaryNames` maps to `{children}`, a manifest of its own entries. The slice's manifest is
+ * written last and commits all fields together. Writes to one slice must not overlap.
  */
-export function createSliceStorage(storage) {
-  /** By slice key, the committed `{value, stored}` of each field. */
-  const fieldsByKey = new Map();
+export function createSliceStorage(storage, dictionaryNames) {
+  /** By slice key, the committed fields: each has its `value`, and `text`, `key` or `children`. */
+  const fieldsBySliceKey = new Map();
 
   async function readField(stored) {
-    const text = stored.key ? await storage.getItem(stored.key) : stored;
-    if (text === null) {
-      throw new Error(`Storage key ${stored.key} is missing`);
+    const {key} = stored;
+    if (stored.children) {
+      const children = await readFields(stored.children);
+      return {value: getValues(children), children};
     }
-    return {value: JSON.parse(text), stored};
+    const text = key ? await storage.getItem(key) : stored;
+    if (text === null) {
+      throw new Error(`Storage key ${key} is missing`);
+    }
+    return {value: JSON.parse(text), ...(key ? {key} : {text})};
   }
 
-  /** Alternates between two keys, so that the committed text is never overwritten. */
-  async function writeField(keyPrefix, value, committedKey) {
-    const text = JSON.stringify(value);
-    if (text.length <= MAX_INLINE_LENGTH) {
-      return {value, stored: text};
+  async function readFields(manifest) {
+    const fields = {};
+    for (const [name, stored] of Object.entries(manifest)) {
+      fields[name] = await readField(stored);
     }
-    const key = `${keyPrefix}.${committedKey === `${keyPrefix}.0` ? 1 : 0}`;
+    return fields;
+  }
+
+  async function writeField(keyPrefix, value, committed) {
+    const isUnchanged = committed?.value === value;
+    if (isUnchanged && committed.key) {
+      return committed;
+    }
+    const [text, maxInlineLength] = isUnchanged
+      ? [committed.text, MAX_UNCHANGED_INLINE_LENGTH]
+      : [JSON.stringify(value), MAX_CHANGED_INLINE_LENGTH];
+    if (text.length <= maxInlineLength) {
+      return {value, text};
+    }
+    // Two keys alternate, so that the committed text is never overwritten.
+    const key = `${keyPrefix}.${committed?.key === `${keyPrefix}.0` ? 1 : 0}`;
     await storage.setItem(key, text);
-    return {value, stored: {key}};
+    return {value, key};
+  }
+
+  async function writeFields(keyPrefix, values, committedFields = {}) {
+    const fields = {};
+    for (const [name, value] of Object.entries(values)) {
+      const fieldPrefix = `${keyPrefix}/${name}`;
+      const committed = committedFields[name];
+      fields[name] = dictionaryNames.includes(name)
+        ? {
+            value,
+            children: await writeFields(
+              fieldPrefix,
+              value,
+              committed?.children,
+            ),
+          }
+        : await writeField(fieldPrefix, value, committed);
+    }
+    return fields;
   }
 
   return {
-    isCommitted: (key, state) =>
+    isCommitted: (sliceKey, state) =>
       Object.entries(state).every(
-        ([name, value]) => fieldsByKey.get(key)?.[name]?.value === value,
+        ([name, value]) =>
+          fieldsBySliceKey.get(sliceKey)?.[name]?.value === value,
       ),
 
-    async getItem(key) {
-      const text = await storage.getItem(key);
+    async getItem(sliceKey) {
+      const text = await storage.getItem(sliceKey);
       if (text === null) {
         return null;
       }
-      const fields = {};
-      for (const [name, stored] of Object.entries(JSON.parse(text))) {
-        fields[name] = await readField(stored);
-      }
-      fieldsByKey.set(key, fields);
-      return mapValues(fields, field => field.value);
+      const fields = await readFields(JSON.parse(text));
+      fieldsBySliceKey.set(sliceKey, fields);
+      return getValues(fields);
     },
 
-    async setItem(key, state) {
-      const committedFields = fieldsByKey.get(key) ?? {};
-      const fields = {};
-      for (const [name, value] of Object.entries(state)) {
-        const committed = committedFields[name];
-        fields[name] =
-          committed?.value === value
-            ? committed
-            : await writeField(`${key}/${name}`, value, committed?.stored.key);
-      }
-      await storage.setItem(
-        key,
-        JSON.stringify(mapValues(fields, field => field.stored)),
-      );
-      fieldsByKey.set(key, fields);
+    async setItem(sliceKey, state) {
+      const committedFields = fieldsBySliceKey.get(sliceKey) ?? {};
+      const fields = await writeFields(sliceKey, state, committedFields);
+      await storage.setItem(sliceKey, JSON.stringify(buildManifest(fields)));
+      fieldsBySliceKey.set(sliceKey, fields);
       await Promise.allSettled(
         difference(listFieldKeys(committedFields), listFieldKeys(fields)).map(
           unusedKey => storage.removeItem(unusedKey),
