@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
+import {decodeLabelImage} from '../dev/fakes/fakePrinterImages.js';
+import {buildBarcode} from '../server/src/modules/documents/pdf/barcode.js';
 import {startSuite} from './support/startSuite.js';
 
 const {openApp, manager, fixtures, mailbox, app: server} = await startSuite();
@@ -83,4 +85,18 @@ test('one order barcode opens the floor task for an operator and the record for 
   await salesApp.scanCodes(order.number);
   await downloadPdf(salesApp, 'Order confirmation');
   await salesApp.captureScreenshots('document-order');
+});
+
+test('the barcode of a document decodes to its number', async () => {
+  const {page} = await openApp('sales');
+  const blankPage = await page.context().newPage();
+  const numbers = ['7', 'PO-000123', 'a 12345/b', 'X'.repeat(48), 'Заказ-📦'];
+  const decodedTexts = [];
+  for (const number of numbers) {
+    await blankPage.setContent(
+      `<div style="margin: 40px">${buildBarcode(number).svg}</div>`,
+    );
+    decodedTexts.push(await decodeLabelImage(await blankPage.screenshot()));
+  }
+  assert.deepEqual(decodedTexts, numbers);
 });

@@ -20,6 +20,9 @@ const createQuote = overrides =>
 const reviseQuote = ({id, customerId, revision}) =>
   sales.put(`/quotes/${id}`, {customerId, revision, lines, discountPct: 10});
 
+const countPages = pdf =>
+  pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+
 async function readDocument(typeName, {id}, options) {
   return (
     await loadDocument(db, manager.user, DOCUMENT_TYPES[typeName], id, options)
@@ -31,7 +34,21 @@ test('a long quote renders on several pages, also after a failed render', async 
   const quote = await createQuote({lines: range(200).map(() => lines[0])});
   const {headers, body} = await sales.request('GET', `/quotes/${quote.id}/pdf`);
   assert.equal(headers['content-type'], 'application/pdf');
-  assert.ok(body.toString('latin1').match(/\/Type \/Page\b/g).length >= 10);
+  assert.ok(countPages(body) >= 10);
+});
+
+test('short documents before and after one that needs its own worker each get their own PDF', async () => {
+  const shortDocument = await readDocument('quote', await createQuote());
+  const longDocument = {...shortDocument, note: 'Long note. '.repeat(5000)};
+  const pdfs = await Promise.all(
+    [shortDocument, longDocument, shortDocument].map(document =>
+      renderDocument(document),
+    ),
+  );
+  assert.deepEqual(
+    pdfs.map(pdf => countPages(pdf) > 1),
+    [false, true, false],
+  );
 });
 
 test('a render that exceeds its timeout fails, and the next one gets its own PDF', async () => {
@@ -46,7 +63,7 @@ test('a render that exceeds its timeout fails, and the next one gets its own PDF
     }),
     renderDocument(shortDocument),
   ]);
-  assert.equal(pdf.toString('latin1').match(/\/Type \/Page\b/g).length, 1);
+  assert.equal(countPages(pdf), 1);
 });
 
 test('each quote revision prints its own total, and an earlier one says that it is replaced', async () => {

@@ -6,11 +6,16 @@ import {Mutex} from 'es-toolkit';
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 const RENDER_TIMEOUT_MS = 60_000;
 
-/** Without limits, a worker sizes its heap by the machine's memory and keeps about 80 MB more garbage. */
-const RESOURCE_LIMITS = {
+// V8 keeps more garbage under higher limits, and by default derives them from the machine's memory.
+const SHORT_DOCUMENT_LIMITS = {
+  maxYoungGenerationSizeMb: 3,
+  maxOldGenerationSizeMb: 256,
+};
+const LONG_DOCUMENT_LIMITS = {
   maxYoungGenerationSizeMb: 6,
   maxOldGenerationSizeMb: 1536,
 };
+const MAX_SHORT_JSON_LENGTH = 50_000;
 
 const createRenderError = defineErrors({
   PDF_TIMEOUT: [503, 'The PDF took too long to create. Try again.'],
@@ -27,8 +32,8 @@ function stopWorker() {
 
 /**
  * Resolves with the PDF of `document` as a Buffer. Layout is synchronous and takes seconds for
- * thousands of rows, so it runs in a worker thread that starts on first use. After `timeoutMs`,
- * not counting the wait for earlier documents, the worker is terminated.
+ * thousands of rows, so it runs in a worker thread. Short documents share one, and a long document
+ * gets its own. After `timeoutMs`, not counting the wait for earlier documents, it is terminated.
  *
  * A document is plain data, and every value in it is printed as text:
  * - `company`, `title`, `number`, and `barcode`, by default the number.
@@ -42,12 +47,16 @@ export async function renderDocument(
   document,
   {timeoutMs = RENDER_TIMEOUT_MS} = {},
 ) {
+  const isLong = JSON.stringify(document).length > MAX_SHORT_JSON_LENGTH;
   await mutex.acquire();
   clearTimeout(idleTimer);
   const signal = AbortSignal.timeout(timeoutMs);
   try {
+    if (isLong) {
+      stopWorker();
+    }
     worker ??= new Worker(new URL('./worker.js', import.meta.url), {
-      resourceLimits: RESOURCE_LIMITS,
+      resourceLimits: isLong ? LONG_DOCUMENT_LIMITS : SHORT_DOCUMENT_LIMITS,
     });
     worker.ref();
     worker.postMessage(document);
@@ -59,6 +68,9 @@ export async function renderDocument(
     stopWorker();
     throw signal.aborted ? createRenderError('PDF_TIMEOUT') : error;
   } finally {
+    if (isLong) {
+      stopWorker();
+    }
     mutex.release();
   }
 }
