@@ -63,3 +63,12 @@ test('sales demand can be restricted to the items of one order', async () => {
     {[lines[0].itemId]: 4},
   );
 });
+
+test('unfiltered sales demand counts every unshipped order once', async () => {
+  const {id: itemId} = await fixtures.createItem();
+  for (let index = 0; index < 12; index += 1) {
+    await fixtures.createSalesOrder([{itemId, qtyOrdered: 1}]);
+  }
+
+  assert.equal((await manager.get('/sales-demand'))[itemId], 12);
+});

@@ -5,6 +5,7 @@ import {
   SALES_ORDER_ACTIONS,
   UNSHIPPED_STATUSES,
 } from '@aisleworks/domain/sales/salesOrders.js';
+import {forEachRow} from '../../database/runSql.js';
 import {assertUnique, resolveOrderNumber} from '../../records/references.js';
 import {createRecord, updateRecord} from '../../records/saveRecords.js';
 import {mergeSalesChanges} from './mergeSalesChanges.js';
@@ -78,9 +79,9 @@ export async function getUnpickedQtyByItemId(
     db('sales_orders')
       .join('sales_order_lines', 'orderId', 'sales_orders.id')
       .where({warehouseId});
-  const rows = await selectLines()
+  const lines = selectLines()
     .whereIn('status', UNSHIPPED_STATUSES)
-    .whereNot({orderId: excludedOrderId})
+    .whereNot('sales_orders.id', excludedOrderId)
     .modify(
       query =>
         itemsOfOrderId &&
@@ -93,11 +94,19 @@ export async function getUnpickedQtyByItemId(
     .select('itemId', db.raw('qtyOrdered - qtyPicked AS qty'));
   // Few lines share an item, so GROUP BY would cost more than the rows that it saves.
   const qtyByItemId = {};
-  for (const row of rows) {
-    qtyByItemId[row.itemId] = addDecimals(
-      qtyByItemId[row.itemId] ?? 0,
-      row.qty,
+  function addLine(line) {
+    qtyByItemId[line.itemId] = addDecimals(
+      qtyByItemId[line.itemId] ?? 0,
+      line.qty,
     );
   }
+  // MySQL runs a statement on one core, so all orders are read as two concurrent halves.
+  const queries =
+    itemId || itemsOfOrderId
+      ? [lines]
+      : [0, 1].map(parity =>
+          lines.clone().whereRaw('CRC32(sales_orders.id) % 2 = ?', [parity]),
+        );
+  await Promise.all(queries.map(query => forEachRow(db, query, addLine)));
   return qtyByItemId;
 }
