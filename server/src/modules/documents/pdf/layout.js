@@ -1,6 +1,5 @@
+// This runs in the worker, which loads its own copy of every import, so it avoids large libraries.
 import {getAddressLines} from '@aisleworks/domain/address.js';
-import {joinDetails} from '@aisleworks/domain/format.js';
-import {sumBy} from 'es-toolkit';
 import {buildBarcode} from './barcode.js';
 
 const LETTER_CURRENCIES = ['USD', 'CAD', 'MXN'];
@@ -121,8 +120,10 @@ function buildCell(value, {alignment}) {
 
 function buildTable({title, columns, rows}, width) {
   const flexibleWidth =
-    (width - sumBy(columns, column => (column.width ?? 0) + 2 * CELL_PADDING)) /
-    columns.filter(column => !column.width).length;
+    columns.reduce(
+      (freeWidth, column) => freeWidth - (column.width ?? 0) - 2 * CELL_PADDING,
+      width,
+    ) / columns.filter(column => !column.width).length;
   const titleRow = columns.map((column, index) =>
     index === 0
       ? {
@@ -236,7 +237,7 @@ export function buildDefinition(document) {
       margin: [PAGE_MARGIN, 16],
       style: 'caption',
       columns: [
-        {text: joinDetails(title, number), width: width - 100},
+        {text: `${title} · ${number}`, width: width - 100},
         {text: `Page ${pageNumber} of ${pageCount}`, alignment: 'right'},
       ],
     }),
