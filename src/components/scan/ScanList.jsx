@@ -42,12 +42,12 @@ function TaskRows({
  * that it does not delay a scan's feedback. Its press handlers can therefore be from an earlier
  * render, and must read the draft from `scan.getContext()` or from `scan.changeDraft`. With the
  * task's `outcome`, an item scan scrolls it to the top. With `renderSectionTitle(section)`, records
- * of the same `section` must be adjacent, and get that title.
+ * of the same `section` must be adjacent, and get that title. A new `resetKey` starts a new list.
  */
-export default function ScanList(props) {
+export default function ScanList({resetKey, ...props}) {
   return (
     <Deferred>
-      <TaskRows {...props} />
+      <TaskRows key={resetKey} {...props} />
     </Deferred>
   );
 }

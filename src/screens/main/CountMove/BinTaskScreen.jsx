@@ -96,7 +96,7 @@ export default function BinTaskScreen({
       footer={bin && footer}>
       <ScanList
         outcome={scan.outcome}
-        key={draft.binId}
+        resetKey={draft.binId}
         listRecords={() => listBinRows(scan.context)}
         hasTallRows
         getKey={row => row.key}
