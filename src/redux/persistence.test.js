@@ -101,6 +101,38 @@ test('an interrupted write of a chunked value leaves the previous value readable
   assert.equal(await storage.getItem('key'), previousText);
 });
 
+test('a value that grows into chunks and shrinks again leaves no chunk', async () => {
+  const memory = createMemoryStorage();
+  const storage = createChunkedStorage(memory);
+  for (const length of [1, 900_000, 1]) {
+    await storage.setItem('key', JSON.stringify('x'.repeat(length)));
+  }
+  assert.deepEqual([...memory.values], [['key', '"x"']]);
+});
+
+test('a start removes the keys of a deleted draft that were left behind, and keeps those of other drafts', async () => {
+  const device = await startDevice();
+  const draft = {lines: ['x'.repeat(400_000)]};
+  const countKeys = text =>
+    [...device.storage.values.keys()].filter(key => key.includes(text)).length;
+  device.dispatch(saveDraft({draftKey: 'retained', draft}));
+  device.dispatch(saveDraft({draftKey: 'deleted', draft}));
+  await device.services.flushSlice('queue');
+  device.storage.beforeWrite = key => assert.doesNotMatch(key, /deleted/);
+  device.dispatch(saveDraft({draftKey: 'deleted', draft: null}));
+  await device.services.flushSlice('queue');
+  device.storage.beforeWrite = null;
+  assert.equal(countKeys('deleted'), 3);
+
+  await device.restartApp();
+  await device.restartApp();
+
+  assert.equal(countKeys('deleted'), 0);
+  assert.deepEqual(device.services.store.getState().queue.drafts, {
+    retained: draft,
+  });
+});
+
 test('20,000 items and 500 queued actions survive a restart on storage limited to 2 MB values', async () => {
   const revisions = range(20_000).map(index => ({
     before: null,

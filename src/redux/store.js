@@ -61,7 +61,7 @@ function createPersistedReducers(storage) {
  */
 export async function createAppServices(platform, overrides) {
   const storage = createChunkedStorage(platform.storage);
-  const sliceStorage = createSliceStorage(storage, ['drafts']);
+  const sliceStorage = createSliceStorage(storage, ['persist:queue/drafts']);
   const guardedStorage = createGuardedStorage(sliceStorage);
   const replica = createReplica(storage, platform.ReplicaMap);
   const services = {
@@ -100,6 +100,7 @@ export async function createAppServices(platform, overrides) {
   if (rehydrationError) {
     throw rehydrationError;
   }
+  await Promise.allSettled([sliceStorage.removeOrphanedKeys('persist:queue')]);
   guardedStorage.enableWrites();
   const loadedState = store.getState();
 

@@ -25,7 +25,7 @@ function parseManifest(stored) {
 /**
  * Stores JSON texts of any size in `storage`. A large text is written as chunks under new keys, and
  * the write of its manifest commits it, so an interrupted write leaves the previous text intact.
- * Writes to one key must not overlap.
+ * Writes to one key must not overlap, and a key must not contain `#`.
  */
 export function createChunkedStorage(storage) {
   /** The keys whose last write is known to have stored no chunks. */
@@ -36,7 +36,14 @@ export function createChunkedStorage(storage) {
     );
 
   return {
-    getAllKeys: () => storage.getAllKeys(),
+    /** Removes the values whose keys start with `prefix` and are not in `usedKeys`. */
+    async removeUnusedItems(prefix, usedKeys) {
+      const retainedKeys = new Set(usedKeys);
+      const unusedKeys = (await storage.getAllKeys()).filter(
+        key => key.startsWith(prefix) && !retainedKeys.has(key.split('#')[0]),
+      );
+      await Promise.allSettled(unusedKeys.map(key => storage.removeItem(key)));
+    },
 
     async getItem(key) {
       const stored = await storage.getItem(key);

@@ -66,15 +66,6 @@ export function createReplica(storage, MapClass) {
     manifest = next;
   }
 
-  async function removeUnusedSegments() {
-    const usedKeys = new Set(manifest.segmentKeys);
-    const keys = await storage.getAllKeys();
-    const unusedKeys = keys.filter(
-      key => key.startsWith(SEGMENT_PREFIX) && !usedKeys.has(key.split('#')[0]),
-    );
-    await Promise.allSettled(unusedKeys.map(key => storage.removeItem(key)));
-  }
-
   /** Stores and then applies the `segments` of one complete sync. Calls must not overlap. */
   async function commitSegments({reset, segments, ...fields}) {
     const hasChanges =
@@ -98,7 +89,7 @@ export function createReplica(storage, MapClass) {
       await writeLog({}, [], splitIntoSegments(snapshot.store));
     }
     if (reset || needsCompaction) {
-      await removeUnusedSegments();
+      await storage.removeUnusedItems(SEGMENT_PREFIX, manifest.segmentKeys);
     }
   }
 

@@ -20,11 +20,11 @@ function listFieldKeys(fields) {
 
 /**
  * Stores the state of redux slices, and serializes only the fields that changed. A slice's manifest
- * maps each field to its JSON text, or to the `{key}` that holds the text. A field in
- * `dictionaryNames` maps to `{children}`, a manifest of its own entries. The slice's manifest is
+ * maps each field to its JSON text, or to the `{key}` that holds the text. A `sliceKey/field` in
+ * `dictionaryPaths` maps to `{children}`, a manifest of its own entries. The slice's manifest is
  * written last and commits all fields together. Writes to one slice must not overlap.
  */
-export function createSliceStorage(storage, dictionaryNames) {
+export function createSliceStorage(storage, dictionaryPaths) {
   /** By slice key, the committed fields: each has its `value`, and `text`, `key` or `children`. */
   const fieldsBySliceKey = new Map();
 
@@ -62,7 +62,15 @@ export function createSliceStorage(storage, dictionaryNames) {
     }
     // Two keys alternate, so that the committed text is never overwritten.
     const key = `${keyPrefix}.${committed?.key === `${keyPrefix}.0` ? 1 : 0}`;
-    await storage.setItem(key, text);
+    try {
+      await storage.setItem(key, text);
+    } catch (error) {
+      // Full storage must still accept a change that frees space.
+      if (isUnchanged) {
+        return committed;
+      }
+      throw error;
+    }
     return {value, key};
   }
 
@@ -71,7 +79,7 @@ export function createSliceStorage(storage, dictionaryNames) {
     for (const [name, value] of Object.entries(values)) {
       const fieldPrefix = `${keyPrefix}/${name}`;
       const committed = committedFields[name];
-      fields[name] = dictionaryNames.includes(name)
+      fields[name] = dictionaryPaths.includes(fieldPrefix)
         ? {
             value,
             children: await writeFields(
@@ -101,6 +109,13 @@ export function createSliceStorage(storage, dictionaryNames) {
       fieldsBySliceKey.set(sliceKey, fields);
       return getValues(fields);
     },
+
+    /** Removes what interrupted writes left behind. Call it after `getItem` and before any write. */
+    removeOrphanedKeys: sliceKey =>
+      storage.removeUnusedItems(
+        `${sliceKey}/`,
+        listFieldKeys(fieldsBySliceKey.get(sliceKey) ?? {}),
+      ),
 
     async setItem(sliceKey, state) {
       const committedFields = fieldsBySliceKey.get(sliceKey) ?? {};

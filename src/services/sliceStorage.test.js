@@ -8,7 +8,7 @@ import {createSliceStorage} from './sliceStorage.js';
 const LENGTHS = {small: 1, medium: 3000, large: 60_000};
 
 const createValue = (character, size) => [character.repeat(LENGTHS[size])];
-const openStorage = memory => createSliceStorage(memory, ['drafts']);
+const openStorage = memory => createSliceStorage(memory, ['slice/drafts']);
 
 test('a series of changes to one draft writes neither the entries nor the other drafts', async () => {
   const memory = createMemoryStorage();
@@ -45,6 +45,21 @@ test('drafts that version 1.1 stored under one key are read, and removing them l
   assert.deepEqual([...memory.values.keys()], ['slice']);
 });
 
+test('storage that accepts no new key still stores a smaller state', async () => {
+  const memory = createMemoryStorage();
+  const storage = openStorage(memory);
+  const drafts = {pick: createValue('a', 'medium')};
+  await storage.setItem('slice', {entries: createValue('b', 'medium'), drafts});
+  memory.beforeWrite = key => assert.equal(key, 'slice');
+
+  await storage.setItem('slice', {entries: [], drafts});
+
+  assert.deepEqual(await openStorage(memory).getItem('slice'), {
+    entries: [],
+    drafts,
+  });
+});
+
 test('whichever write fails, a restart reads all fields of the last committed state', async () => {
   const valueArbitrary = fc
     .tuple(
@@ -59,7 +74,7 @@ test('whichever write fails, a restart reads all fields of the last committed st
       {requiredKeys: []},
     ),
     allowedWriteCount: fc.integer({min: 0, max: 6}),
-    restarts: fc.boolean(),
+    shouldRestart: fc.boolean(),
   });
   await fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, {minLength: 8}), async steps => {
@@ -89,7 +104,7 @@ test('whichever write fails, a restart reads all fields of the last committed st
           await restartedStorage.getItem('slice'),
           committedState,
         );
-        storage = step.restarts ? restartedStorage : storage;
+        storage = step.shouldRestart ? restartedStorage : storage;
       }
     }),
     {seed: 1, numRuns: 50},
