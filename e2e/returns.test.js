@@ -104,6 +104,41 @@ test('an order that is too old for the replica is returned after its carton is s
   assert.deepEqual(await fixtures.getBalances(item), {QUARANTINE: 2});
 });
 
+test('a return to the supplier lists the last scanned serial first, and the stock in other bins last', async () => {
+  const item = await fixtures.createItem();
+  const {id: serialItemId} = await fixtures.createItem({tracking: 'serial'});
+  const order = await fixtures.createPurchaseOrder(
+    [item.id, serialItemId].map(itemId => ({itemId, qtyOrdered: 2})),
+  );
+  const serials = ['BACK-1', 'BACK-2'];
+  await fixtures.addStock(item, bin, 4);
+  await manager.postTransaction({
+    type: 'receipt',
+    refId: order.id,
+    lines: [
+      {itemId: item.id, qty: 1},
+      ...serials.map(lotOrSerial => ({
+        itemId: serialItemId,
+        lotOrSerial,
+        qty: 1,
+      })),
+    ],
+  });
+  const app = await openApp('operator');
+  await openReturnsEntry(app, 'Return to supplier');
+  await app.pressCard(order.number);
+  await app.waitForText('Scan an item to send back');
+  await app.scanCodes('RECEIVING', item.barcode, ...serials);
+  await app.findButton('Confirm return · 3 units').waitFor();
+
+  assert.match(
+    (await app.page.getByText('· from').allTextContents()).join(),
+    new RegExp(
+      `BACK-2.*BACK-1.*${item.sku} · from RECEIVING.*from ${bin.code}$`,
+    ),
+  );
+});
+
 test('a return to the supplier asks for the bin when several hold the item, and reopens the order', async () => {
   const item = await fixtures.createItem();
   const order = await fixtures.createPurchaseOrder([

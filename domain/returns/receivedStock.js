@@ -20,7 +20,7 @@ export function updateReceivedStock(order, entries) {
     ...order,
     receivedStock: mergeLines(
       [...(order.receivedStock ?? []), ...changes],
-      // The stock of other lines is already merged, so it needs no string key.
+      // The stock of other lines is already merged, so it is keyed by identity, which is faster.
       stock =>
         lineIds.has(stock.refLineId)
           ? stock.refLineId + getLotId(stock)

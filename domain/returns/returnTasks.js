@@ -1,4 +1,4 @@
-import {maxBy, memoize, partition} from 'es-toolkit';
+import {maxBy, memoize} from 'es-toolkit';
 import {getLotId} from '../codes.js';
 import {subtractDecimals} from '../decimal.js';
 import {summarizeStock} from '../fulfilment/staging.js';
@@ -9,6 +9,7 @@ import {
 } from '../masterData/bins.js';
 import {memoizeByState} from '../state/memoizeByState.js';
 import {describeStock} from '../stock/errors.js';
+import {isLastScannedStock} from '../tasks/binTasks.js';
 import {findOnlyLot, getDraftLineKey} from '../tasks/scanTask.js';
 import {listShippedStock} from './customerReturn.js';
 import {createReturnError} from './errors.js';
@@ -25,27 +26,40 @@ const listTaskRows = memoizeByState((state, task, refId, warehouseId) =>
 );
 
 /**
- * Returns the task's rows, each with its `item` and draft `line`. The last scanned item comes first,
- * except for its unscanned stock outside a scanned source bin.
+ * Returns the task's rows, each with its `item` and draft `line`, in this order: the last scan, the
+ * rest of its item, other scanned stock, unscanned stock, and unscanned stock outside the source bin.
  */
 export function listReturnRows(task, {state, draft, refId, warehouseId}) {
   const linesByKey = new Map(
     draft.lines.map(line => [getDraftLineKey(line), line]),
   );
-  const [scannedRows, otherRows] = partition(
-    listTaskRows(state, task, refId, warehouseId),
-    row => linesByKey.has(row.key),
-  );
   const sourceBinId = task.scansSourceBin && draft.binId;
-  return partition(
-    [
-      ...scannedRows.map(row => ({...row, line: linesByKey.get(row.key)})),
-      ...otherRows,
-    ],
-    ({item, line, stock}) =>
-      item.id === draft.lastItemId &&
-      (Boolean(line) || !sourceBinId || stock.fromBinId === sourceBinId),
-  ).flat();
+  const groups = {
+    lastScan: [],
+    lastItem: [],
+    scanned: [],
+    unscanned: [],
+    otherBin: [],
+  };
+
+  function getGroup(stock, line) {
+    const isInOtherBin = sourceBinId && stock.fromBinId !== sourceBinId;
+    if (isInOtherBin) {
+      return line ? groups.scanned : groups.otherBin;
+    }
+    if (stock.itemId === draft.lastItemId) {
+      return line && isLastScannedStock(draft, stock)
+        ? groups.lastScan
+        : groups.lastItem;
+    }
+    return line ? groups.scanned : groups.unscanned;
+  }
+
+  for (const row of listTaskRows(state, task, refId, warehouseId)) {
+    const line = linesByKey.get(row.key);
+    getGroup(row.stock, line).push(line ? {...row, line} : row);
+  }
+  return [].concat(...Object.values(groups));
 }
 
 function getSourceStock({itemId, lotOrSerial, binId}) {

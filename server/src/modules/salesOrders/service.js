@@ -79,7 +79,7 @@ export async function getUnpickedQtyByItemId(
     db('sales_orders')
       .join('sales_order_lines', 'orderId', 'sales_orders.id')
       .where({warehouseId});
-  const lines = selectLines()
+  const lineQuery = selectLines()
     .whereIn('status', UNSHIPPED_STATUSES)
     .whereNot('sales_orders.id', excludedOrderId)
     .modify(
@@ -103,9 +103,11 @@ export async function getUnpickedQtyByItemId(
   // MySQL runs a statement on one core, so all orders are read as two concurrent halves.
   const queries =
     itemId || itemsOfOrderId
-      ? [lines]
+      ? [lineQuery]
       : [0, 1].map(parity =>
-          lines.clone().whereRaw('CRC32(sales_orders.id) % 2 = ?', [parity]),
+          lineQuery
+            .clone()
+            .whereRaw('CRC32(sales_orders.id) % 2 = ?', [parity]),
         );
   await Promise.all(queries.map(query => forEachRow(db, query, addLine)));
   return qtyByItemId;
