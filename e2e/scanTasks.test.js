@@ -1,4 +1,4 @@
-// Behaviour that all scan task screens share, tested on Receive and Pick.
+// Behaviour that all scan task screens share, tested on a few of them.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {setTimeout as delay} from 'node:timers/promises';
@@ -83,6 +83,22 @@ test('Short pick does nothing when the last scan has finished its item', async (
   await app.waitForText(`Scan ${items[1].sku}`);
 });
 
+test('a row of the previous bin does not open after another bin is scanned', async () => {
+  const bins = [await fixtures.createBin(), await fixtures.createBin()];
+  const items = [await fixtures.createItem(), await fixtures.createItem()];
+  await fixtures.addStock(items[0], bins[0], 7);
+  await fixtures.addStock(items[1], bins[1], 1);
+  const app = await openApp('operator');
+  await app.scanCodes(bins[0].barcode);
+  await app.pressButton('Move stock');
+  await app.waitForQuantity('To move', 0);
+
+  await scanAndPress(app, bins[1].barcode, app.findText(items[0].name));
+
+  await app.waitForText(items[1].name);
+  assert.equal(await app.page.getByRole('dialog').count(), 0);
+});
+
 test('a press on the top row does not edit an item that is scanned during it', async () => {
   const items = [await fixtures.createItem(), await fixtures.createItem()];
   const order = await fixtures.createPurchaseOrder(
@@ -101,6 +117,55 @@ test('a press on the top row does not edit an item that is scanned during it', a
     0,
   );
   await app.pressButton('Confirm receipt · 1 unit');
+});
+
+test('a finger that is lifted after a scan presses nothing, and the next tap works', async () => {
+  const items = [await fixtures.createItem(), await fixtures.createItem()];
+  const order = await fixtures.createPurchaseOrder(
+    items.map(item => ({itemId: item.id, qtyOrdered: 2})),
+  );
+  const app = await openApp('operator', {hasTouch: true});
+  const devTools = await app.page.context().newCDPSession(app.page);
+  const sendTouch = (type, touchPoints) =>
+    devTools.send('Input.dispatchTouchEvent', {type, touchPoints});
+  await app.scanCodes(order.number, items[0].barcode);
+  await app.waitForQuantity('This receipt', 1);
+  const {x, y} = await app.findText('This receipt').boundingBox();
+
+  await sendTouch('touchStart', [{x, y}]);
+  await app.scanCodes(items[1].barcode);
+  await sendTouch('touchEnd', []);
+  await delay(200);
+  assert.equal(await app.page.getByRole('dialog').count(), 0);
+
+  await app.page.touchscreen.tap(x, y);
+  await app.page.getByRole('dialog').getByText(items[1].name).waitFor();
+});
+
+test('every row of a long list can be reached in a landscape window', async () => {
+  const bin = await fixtures.createBin();
+  for (let index = 0; index < 12; index += 1) {
+    await fixtures.addStock(await fixtures.createItem(), bin, 1);
+  }
+  const app = await openApp('operator');
+  await app.setOffline(true);
+  await app.openTile('Count/Move');
+  await app.pressCard('Count bin');
+  await app.page.setViewportSize({width: 780, height: 390});
+  await app.scanCodes(bin.barcode);
+  await app.page.mouse.move(390, 280);
+  const footerButton = app.findButton('Choose an item');
+
+  for (
+    let step = 0;
+    step < 100 && !(await footerButton.isVisible());
+    step += 1
+  ) {
+    await app.page.mouse.wheel(0, 300);
+    await delay(100);
+  }
+
+  assert.equal(await footerButton.isVisible(), true);
 });
 
 test('the browser asks before a reload that would lose a scan that is not stored', async () => {

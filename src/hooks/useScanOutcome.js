@@ -3,7 +3,7 @@ import useServices from './useServices.js';
 
 const isAccepted = outcome => ['stock', 'bin'].includes(outcome?.kind);
 
-function createOutcomeStore(scanner, renderScreen) {
+function createOutcomeStore({scanner, platform}, renderScreen) {
   let outcome = null;
   const listeners = new Set();
   return {
@@ -17,6 +17,7 @@ function createOutcomeStore(scanner, renderScreen) {
     setOutcome(nextOutcome) {
       const previousOutcome = outcome;
       outcome = nextOutcome;
+      platform.cancelTap?.();
       listeners.forEach(listener => listener());
       if (isAccepted(previousOutcome) && isAccepted(outcome)) {
         startTransition(renderScreen);
@@ -33,9 +34,11 @@ function createOutcomeStore(scanner, renderScreen) {
  * once. The calling screen follows in the background, or before Touchable handles the next press.
  */
 export default function useScanOutcome() {
-  const {scanner} = useServices();
+  const {scanner, platform} = useServices();
   const [, renderScreen] = useReducer(renderCount => renderCount + 1, 0);
-  const [store] = useState(() => createOutcomeStore(scanner, renderScreen));
+  const [store] = useState(() =>
+    createOutcomeStore({scanner, platform}, renderScreen),
+  );
   const outcome = store.getOutcome();
   useLayoutEffect(() => {
     if (outcome === store.getOutcome()) {

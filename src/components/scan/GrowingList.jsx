@@ -24,15 +24,22 @@ export default function GrowingList({
   const [pageCount, setPageCount] = useState(1);
   const rowHeight = hasTallRows ? MIN_TALL_ROW_HEIGHT : MIN_ROW_HEIGHT;
   const rowCount = pageCount * Math.ceil(height / rowHeight);
-  const isTruncated = records.length > rowCount;
+  const {ref, onScroll} = useScrollReset(scrollTrigger);
+
+  // `onEndReached` is skipped when FlatList's window lags behind the scroll position.
+  function handleScroll(event) {
+    onScroll(event);
+    const offset = Math.max(0, event.nativeEvent.contentOffset.y);
+    setPageCount(1 + Math.ceil(offset / height));
+  }
+
   return (
     <CardList
-      {...useScrollReset(scrollTrigger)}
       {...listProps}
+      ref={ref}
+      onScroll={handleScroll}
       records={records.slice(0, rowCount)}
-      footer={isTruncated ? null : footer}
-      onEndReached={isTruncated ? () => setPageCount(pageCount * 2) : undefined}
-      onEndReachedThreshold={0.5}
+      footer={records.length > rowCount ? null : footer}
     />
   );
 }

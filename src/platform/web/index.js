@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import cancelTap from './cancelTap.js';
 import files from './files.js';
 import HashedKeyMap from './HashedKeyMap.js';
 import printing from './printing.js';
@@ -38,6 +39,7 @@ export default {
 
   copyText: text => navigator.clipboard.writeText(text),
   ReplicaMap: HashedKeyMap,
+  cancelTap,
   trapFocus,
   files,
   ...scanning,

@@ -28,12 +28,12 @@ export const BIN_TASK_ICONS = {
 };
 
 const BinRowCard = memo(
-  ({row, values, isHighlighted, onEdit}) => (
+  ({row, binId, values, isHighlighted, onEdit}) => (
     <Card
       title={row.item.name}
       subtitle={joinDetails(row.item.sku, describeLot(row.item, row))}
       isHighlighted={isHighlighted}
-      onPress={() => onEdit(row)}>
+      onPress={() => onEdit(row, binId)}>
       <QuantityStrip values={values} />
     </Card>
   ),
@@ -66,6 +66,13 @@ export default function BinTaskScreen({
     const chosenBin = state.get('bins', binId);
     if (chosenBin) {
       scan.applyResolution({kind: 'bin', bin: chosenBin});
+    }
+  });
+
+  // The previous bin's rows are still shown directly after a bin scan.
+  const editRow = useStableCallback((row, binId) => {
+    if (binId === scan.getContext().draft.binId) {
+      setEditedRow(row);
     }
   });
 
@@ -104,9 +111,10 @@ export default function BinTaskScreen({
         renderRecord={row => (
           <BinRowCard
             row={row}
+            binId={draft.binId}
             values={getValues(row)}
             isHighlighted={Boolean(row.line) && isLastScannedStock(draft, row)}
-            onEdit={setEditedRow}
+            onEdit={editRow}
           />
         )}
         empty={
