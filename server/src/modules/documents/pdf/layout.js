@@ -110,12 +110,17 @@ function buildSummary({addresses = [], details = []}, width) {
   };
 }
 
+/** pdfmake wraps a word that exceeds its column in quadratic time, unless it may break anywhere. */
+function buildText(text) {
+  return {text, wordBreak: /\S{80}/.test(text) ? 'break-all' : 'normal'};
+}
+
 function buildCell(value, {alignment}) {
   const [text, ...captions] = [value].flat();
   const captionNodes = captions
     .filter(Boolean)
-    .map(caption => ({text: `\n${caption}`, style: 'caption'}));
-  return {text: [text ?? '', ...captionNodes], alignment};
+    .map(caption => ({...buildText(`\n${caption}`), style: 'caption'}));
+  return {text: [buildText(text ?? ''), ...captionNodes], alignment};
 }
 
 function buildTable({title, columns, rows}, width) {

@@ -7,11 +7,11 @@ const IDLE_TIMEOUT_MS = 5 * 60_000;
 const RENDER_TIMEOUT_MS = 60_000;
 
 // V8 keeps more garbage under higher limits, and by default derives them from the machine's memory.
-const SHORT_DOCUMENT_LIMITS = {
+const SHARED_WORKER_LIMITS = {
   maxYoungGenerationSizeMb: 3,
   maxOldGenerationSizeMb: 256,
 };
-const LONG_DOCUMENT_LIMITS = {
+const TEMPORARY_WORKER_LIMITS = {
   maxYoungGenerationSizeMb: 6,
   maxOldGenerationSizeMb: 1536,
 };
@@ -28,6 +28,34 @@ let idleTimer;
 function stopWorker() {
   worker?.terminate();
   worker = null;
+}
+
+async function renderInWorker(document, resourceLimits, signal) {
+  worker ??= new Worker(new URL('./worker.js', import.meta.url), {
+    resourceLimits,
+  });
+  worker.ref();
+  worker.postMessage(document);
+  const [bytes] = await once(worker, 'message', {signal});
+  worker.unref();
+  return Buffer.from(bytes);
+}
+
+async function renderInSmallestWorker(document, signal) {
+  if (JSON.stringify(document).length <= MAX_SHORT_JSON_LENGTH) {
+    try {
+      return await renderInWorker(document, SHARED_WORKER_LIMITS, signal);
+    } catch (error) {
+      // The length of a document does not bound the memory of its layout.
+      if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') {
+        throw error;
+      }
+    }
+  }
+  stopWorker();
+  return renderInWorker(document, TEMPORARY_WORKER_LIMITS, signal).finally(
+    stopWorker,
+  );
 }
 
 /**
@@ -47,30 +75,16 @@ export async function renderDocument(
   document,
   {timeoutMs = RENDER_TIMEOUT_MS} = {},
 ) {
-  const isLong = JSON.stringify(document).length > MAX_SHORT_JSON_LENGTH;
   await mutex.acquire();
   clearTimeout(idleTimer);
   const signal = AbortSignal.timeout(timeoutMs);
   try {
-    if (isLong) {
-      stopWorker();
-    }
-    worker ??= new Worker(new URL('./worker.js', import.meta.url), {
-      resourceLimits: isLong ? LONG_DOCUMENT_LIMITS : SHORT_DOCUMENT_LIMITS,
-    });
-    worker.ref();
-    worker.postMessage(document);
-    const [bytes] = await once(worker, 'message', {signal});
-    worker.unref();
-    idleTimer = setTimeout(stopWorker, IDLE_TIMEOUT_MS).unref();
-    return Buffer.from(bytes);
+    return await renderInSmallestWorker(document, signal);
   } catch (error) {
     stopWorker();
     throw signal.aborted ? createRenderError('PDF_TIMEOUT') : error;
   } finally {
-    if (isLong) {
-      stopWorker();
-    }
+    idleTimer = setTimeout(stopWorker, IDLE_TIMEOUT_MS).unref();
     mutex.release();
   }
 }
