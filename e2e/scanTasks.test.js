@@ -23,6 +23,18 @@ async function scanAndPress(app, code, locator) {
   });
 }
 
+async function openMoveWithOtherBin(options) {
+  const bins = [await fixtures.createBin(), await fixtures.createBin()];
+  const items = [await fixtures.createItem(), await fixtures.createItem()];
+  await fixtures.addStock(items[0], bins[0], 7);
+  await fixtures.addStock(items[1], bins[1], 1);
+  const app = await openApp('operator', options);
+  await app.scanCodes(bins[0].barcode);
+  await app.pressButton('Move stock');
+  await app.waitForQuantity('To move', 0);
+  return {app, items, otherBin: bins[1]};
+}
+
 test('the browser does not ask before a reload when nothing has changed since the start', async () => {
   const app = await openApp('operator');
   await app.restartApp();
@@ -84,16 +96,9 @@ test('Short pick does nothing when the last scan has finished its item', async (
 });
 
 test('a row of the previous bin does not open after another bin is scanned', async () => {
-  const bins = [await fixtures.createBin(), await fixtures.createBin()];
-  const items = [await fixtures.createItem(), await fixtures.createItem()];
-  await fixtures.addStock(items[0], bins[0], 7);
-  await fixtures.addStock(items[1], bins[1], 1);
-  const app = await openApp('operator');
-  await app.scanCodes(bins[0].barcode);
-  await app.pressButton('Move stock');
-  await app.waitForQuantity('To move', 0);
+  const {app, items, otherBin} = await openMoveWithOtherBin();
 
-  await scanAndPress(app, bins[1].barcode, app.findText(items[0].name));
+  await scanAndPress(app, otherBin.barcode, app.findText(items[0].name));
 
   await app.waitForText(items[1].name);
   assert.equal(await app.page.getByRole('dialog').count(), 0);
@@ -119,21 +124,16 @@ test('a press on the top row does not edit an item that is scanned during it', a
   await app.pressButton('Confirm receipt · 1 unit');
 });
 
-test('a finger that is lifted after a scan presses nothing, and the next tap works', async () => {
-  const items = [await fixtures.createItem(), await fixtures.createItem()];
-  const order = await fixtures.createPurchaseOrder(
-    items.map(item => ({itemId: item.id, qtyOrdered: 2})),
-  );
-  const app = await openApp('operator', {hasTouch: true});
+test('a finger that is lifted after a scan has removed its row presses nothing, and the next tap works', async () => {
+  const {app, items, otherBin} = await openMoveWithOtherBin({hasTouch: true});
   const devTools = await app.page.context().newCDPSession(app.page);
   const sendTouch = (type, touchPoints) =>
     devTools.send('Input.dispatchTouchEvent', {type, touchPoints});
-  await app.scanCodes(order.number, items[0].barcode);
-  await app.waitForQuantity('This receipt', 1);
-  const {x, y} = await app.findText('This receipt').boundingBox();
+  const {x, y} = await app.findText('To move').boundingBox();
 
   await sendTouch('touchStart', [{x, y}]);
-  await app.scanCodes(items[1].barcode);
+  await app.scanCodes(otherBin.barcode);
+  await app.waitForText(items[1].name);
   await sendTouch('touchEnd', []);
   await delay(200);
   assert.equal(await app.page.getByRole('dialog').count(), 0);
@@ -144,7 +144,7 @@ test('a finger that is lifted after a scan presses nothing, and the next tap wor
 
 test('every row of a long list can be reached in a landscape window', async () => {
   const bin = await fixtures.createBin();
-  for (let index = 0; index < 12; index += 1) {
+  for (let index = 0; index < 30; index += 1) {
     await fixtures.addStock(await fixtures.createItem(), bin, 1);
   }
   const app = await openApp('operator');
@@ -158,11 +158,11 @@ test('every row of a long list can be reached in a landscape window', async () =
 
   for (
     let step = 0;
-    step < 100 && !(await footerButton.isVisible());
+    step < 50 && !(await footerButton.isVisible());
     step += 1
   ) {
-    await app.page.mouse.wheel(0, 300);
-    await delay(100);
+    await app.page.mouse.wheel(0, 3000);
+    await delay(200);
   }
 
   assert.equal(await footerButton.isVisible(), true);

@@ -6,6 +6,8 @@ import EmptyState from './EmptyState.jsx';
 import QueryStatus from './QueryStatus.jsx';
 
 const TWO_COLUMN_MIN_WIDTH = 740;
+/** In a lower window, five list heights can be less than two cards, and FlatList then renders no more. */
+const SHORT_WINDOW_HEIGHT = 500;
 
 /** The style that Screen gives its list's content, while the list itself spans the window. */
 export const ListStyleContext = createContext(null);
@@ -25,7 +27,7 @@ export default function CardList({
   hasColumns,
   ...listProps
 }) {
-  const {width} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
   const screenStyle = useContext(ListStyleContext);
   const columnCount = hasColumns && width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
   const data = records ?? query.data;
@@ -60,7 +62,7 @@ export default function CardList({
       ListFooterComponentStyle={!data?.length && isIncomplete && styles.fill}
       onEndReached={query?.loadNextPage}
       initialNumToRender={8}
-      windowSize={5}
+      windowSize={height < SHORT_WINDOW_HEIGHT ? 21 : 5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, screenStyle]}
       {...listProps}
