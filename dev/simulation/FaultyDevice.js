@@ -102,7 +102,11 @@ export default class FaultyDevice extends TestDevice {
   }
 
   async restartApp() {
-    await super.restartApp();
+    // A start removes orphaned keys, so it can crash like any other write.
+    await this.waitUnlessCrashed(super.restartApp());
+    if (!this.currentRun) {
+      return this;
+    }
     const {replica} = this.services;
     replica.subscribe(() =>
       replica.getSnapshot().postedIds.forEach(id => this.replicatedIds.add(id)),
