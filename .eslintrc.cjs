@@ -27,7 +27,44 @@ function restrictImports(files, patterns) {
   };
 }
 
+const APP_IMPORT = {
+  group: [
+    '**/src/components/**',
+    '**/src/hooks/**',
+    '**/src/redux/**',
+    '**/src/screens/**',
+    '**/src/services/**',
+    '**/src/utils/**',
+  ],
+  message: 'The server does not import the app.',
+};
 const APP = [DEV, PLATFORM, SERVER];
+const SERVER_SIDE = [DEV, PLATFORM, APP_IMPORT];
+const DOMAIN = [
+  DEV,
+  SERVER,
+  {
+    group: ['**/src/**', 'node:*', 'react*'],
+    message: 'domain/ performs no I/O and does not import the app.',
+  },
+];
+
+function forbidDomainLayers(...layers) {
+  return {
+    group: layers.map(layer => `../${layer}/**`),
+    message: 'Imports go from features to scanning to ledger to common.',
+  };
+}
+
+function forbidServerLayers(...names) {
+  return {
+    group: names.map(name => `**/${name}.js`),
+    message: 'Imports go from routes to service to repository.',
+  };
+}
+
+const LEDGER_TABLE_PATTERN =
+  '/\\b(ledger_entries|ledger_value_totals|stock_txns|stock_balances|stock_counts|item_valuations)\\b/';
 
 module.exports = {
   root: true,
@@ -38,6 +75,7 @@ module.exports = {
   ignorePatterns: ['dist', 'build', 'android', 'ios', '!.*.cjs', '!.ci'],
   rules: {
     curly: 'error',
+    'no-directory-cycle': 'error',
     'no-unused-vars': ['error', {ignoreRestSiblings: true}],
   },
   overrides: [
@@ -57,27 +95,44 @@ module.exports = {
       files: ['web/**', 'src/platform/web/**', 'dev/**', 'e2e/**', 'bench/**'],
       env: {browser: true},
     },
-    restrictImports(['./index.js', 'web/**', 'server/src/**'], [DEV]),
+    restrictImports(['./index.js', 'web/**'], [DEV, SERVER]),
+    restrictImports(['server/**'], SERVER_SIDE),
     restrictImports(
-      ['server/src/modules/*/repository.js'],
-      [
-        DEV,
-        {
-          group: ['**/service.js', '**/routes.js'],
-          message: 'Imports go from routes to service to repository.',
-        },
-      ],
+      ['server/src/modules/**'],
+      [...SERVER_SIDE, forbidServerLayers('routes')],
     ),
     restrictImports(
-      ['domain/**'],
       [
-        DEV,
-        SERVER,
-        {
-          group: ['**/src/**', 'node:*', 'react*'],
-          message: 'domain/ performs no I/O and does not import the app.',
-        },
+        'server/src/modules/**/repository.js',
+        'server/src/modules/ledger/queries/**',
       ],
+      [...SERVER_SIDE, forbidServerLayers('routes', 'service')],
+    ),
+    {
+      files: ['server/src/**'],
+      excludedFiles: ['*.test.js', 'server/src/modules/ledger/**'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: `Literal[value=${LEDGER_TABLE_PATTERN}], TemplateElement[value.raw=${LEDGER_TABLE_PATTERN}]`,
+            message: 'Only modules/ledger/ has SQL on ledger tables.',
+          },
+        ],
+      },
+    },
+    restrictImports(['domain/**'], DOMAIN),
+    restrictImports(
+      ['domain/scanning/**'],
+      [...DOMAIN, forbidDomainLayers('features')],
+    ),
+    restrictImports(
+      ['domain/ledger/**'],
+      [...DOMAIN, forbidDomainLayers('features', 'scanning')],
+    ),
+    restrictImports(
+      ['domain/common/**'],
+      [...DOMAIN, forbidDomainLayers('features', 'scanning', 'ledger')],
     ),
     restrictImports(['src/**'], [...APP, AXIOS]),
     restrictImports(

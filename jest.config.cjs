@@ -18,7 +18,7 @@ module.exports = {
   testTimeout: 600_000,
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
-    '<rootDir>/dev/native/jestSetup.js',
+    '<rootDir>/dev/app/native/jestSetup.js',
   ],
   transform: {
     '\\.(jsx|mjs)$': 'babel-jest',

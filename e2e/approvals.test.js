@@ -41,21 +41,21 @@ test('a waiting over-receipt shows on its order and appears in an open Approvals
 });
 
 test("a manager approves one of an operator's over-receipts and declines another", async () => {
-  const [declined, approved] = [
+  const [declinedOrder, approvedOrder] = [
     await createOrderOfTen(),
     await createOrderOfTen(),
   ];
   const operatorApp = await openApp('operator');
   for (const [order, qty] of [
-    [declined, 15],
-    [approved, 12],
+    [declinedOrder, 15],
+    [approvedOrder, 12],
   ]) {
     await confirmReceipt(operatorApp, order, qty);
     await operatorApp.pressButton('Ask for approval');
     await operatorApp.waitForText('Scan a purchase order');
     await operatorApp.syncDevice();
   }
-  assert.equal(await fixtures.getOnHand(approved.item), 0);
+  assert.equal(await fixtures.getOnHand(approvedOrder.item), 0);
 
   const managerApp = await openApp('manager');
   await managerApp.openTile('Manage, 2');
@@ -65,7 +65,7 @@ test("a manager approves one of an operator's over-receipts and declines another
   await managerApp.waitForQuantity('Over', 5);
   await managerApp.captureScreenshots('approvals');
   await managerApp.pressButton('Approve');
-  await managerApp.waitForText(approved.supplierName, {state: 'hidden'});
+  await managerApp.waitForText(approvedOrder.supplierName, {state: 'hidden'});
   await managerApp.pressButton('Decline');
   await managerApp.pressButton('Send the extra back');
   await managerApp.pressButton('Decline');
@@ -77,13 +77,13 @@ test("a manager approves one of an operator's over-receipts and declines another
   );
   assert.deepEqual(
     [
-      await fixtures.getOnHand(approved.item),
-      await fixtures.getOnHand(declined.item),
+      await fixtures.getOnHand(approvedOrder.item),
+      await fixtures.getOnHand(declinedOrder.item),
     ],
     [12, 0],
   );
   const [entry] = (
-    await manager.get(`/ledger-entries?itemId=${approved.item.id}`)
+    await manager.get(`/ledger-entries?itemId=${approvedOrder.item.id}`)
   ).data;
   assert.equal(entry.userName, 'Oscar Reyes');
 });

@@ -1,6 +1,6 @@
 // Builds the pages that the browser tests open: the production app, and the dev page with its fakes.
 import {build} from 'vite';
-import {createDevViteConfig} from '../dev/web/viteConfig.js';
+import {createDevViteConfig} from '../dev/app/web/viteConfig.js';
 import productionConfig from '../web/vite.config.js';
 import {WEB_ROOTS} from './support/webRoots.js';
 

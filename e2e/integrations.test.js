@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {Webhook} from 'standardwebhooks';
-import {createApiClient} from '../dev/apiClient.js';
 import {
   RECEIVER_ENVIRONMENT,
   startWebhookReceiver,
-} from '../dev/webhookReceiver.js';
+} from '../dev/fakes/webhookReceiver.js';
+import {createApiClient} from '../dev/testing/apiClient.js';
 import {startSuite} from './support/startSuite.js';
 
 const suite = await startSuite({environment: RECEIVER_ENVIRONMENT});

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
-import {registerDevRoutes} from '../dev/devRoutes.js';
+import {registerDevRoutes} from '../dev/app/devRoutes.js';
 import {startFakePrinter} from '../dev/fakes/fakePrinter.js';
-import {createProductionFixtures} from '../dev/productionFixtures.js';
+import {createProductionFixtures} from '../dev/testing/productionFixtures.js';
 import {VIEWPORTS} from './support/AppDriver.js';
 import {startSuite} from './support/startSuite.js';
 

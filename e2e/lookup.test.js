@@ -21,22 +21,22 @@ async function waitUntilInView(locator, isExpectedInView) {
 
 test("the next scanned item shows its stock, and none of the previous item's price or history", async () => {
   const bins = [await fixtures.createBin(), await fixtures.createBin()];
-  const first = await fixtures.createItem({unitPrice: 12.34});
-  const second = await fixtures.createItem();
-  await fixtures.addStock(first, bins[0], 7);
-  await fixtures.addStock(second, bins[1], 3);
+  const firstItem = await fixtures.createItem({unitPrice: 12.34});
+  const secondItem = await fixtures.createItem();
+  await fixtures.addStock(firstItem, bins[0], 7);
+  await fixtures.addStock(secondItem, bins[1], 3);
   const app = await openApp('manager');
-  await app.scanCodes(first.barcode);
+  await app.scanCodes(firstItem.barcode);
   await app.waitForText(/12\.34/);
   await app.pressButton('History', 'radio');
   await app.waitForQuantity('Balance', 7);
   // These requests stay pending, as on a slow network.
   await app.page.route(
-    url => url.href.includes('/api/') && url.href.includes(second.id),
+    url => url.href.includes('/api/') && url.href.includes(secondItem.id),
     () => {},
   );
 
-  await app.scanCodes(second.barcode);
+  await app.scanCodes(secondItem.barcode);
 
   await app.waitForQuantity('On hand', 3);
   await app.waitForText(bins[1].code);
@@ -81,30 +81,34 @@ test('a scan is named at once, and a button acts only on the scanned item or bin
   const bins = [await fixtures.createBin(), await fixtures.createBin()];
   const app = await openApp('manager');
 
-  for (const [[first, second], label, path] of [
+  for (const [[firstRecord, secondRecord], label, path] of [
     [items, 'Edit', '/ItemForm'],
     [bins, 'Count bin', '/Count'],
   ]) {
     await app.goHome();
-    await app.scanCodes(first.barcode);
+    await app.scanCodes(firstRecord.barcode);
     const button = await app.findButton(label).elementHandle();
-    await app.page.keyboard.type(second.barcode);
+    await app.page.keyboard.type(secondRecord.barcode);
     const statusText = await button.evaluate(async element => {
       document.activeElement.dispatchEvent(
         new window.KeyboardEvent('keydown', {key: 'Enter'}),
       );
       // React renders the feedback in a microtask, and the record after the next frame.
       await Promise.resolve();
-      element.click();
+      const {x, y} = element.getBoundingClientRect();
+      document.elementFromPoint(x + 20, y + 20).click();
       return element.closest('[role=main]').querySelector('[aria-live]')
         .textContent;
     });
 
-    assert.equal(statusText, `Opening ${second.name ?? second.code}…`);
-    await app.page.waitForURL(url => url.href.includes(second.id));
+    assert.equal(
+      statusText,
+      `Opening ${secondRecord.name ?? secondRecord.code}…`,
+    );
+    await app.page.waitForURL(url => url.href.includes(secondRecord.id));
     await app.pressButton(label);
     await app.page.waitForURL(url => url.pathname === path);
-    assert.ok(app.page.url().includes(second.id), app.page.url());
+    assert.ok(app.page.url().includes(secondRecord.id), app.page.url());
   }
 });
 

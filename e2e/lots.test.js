@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
-import {createProductionFixtures} from '../dev/productionFixtures.js';
+import {createProductionFixtures} from '../dev/testing/productionFixtures.js';
 import {startSuite} from './support/startSuite.js';
 
 const {openApp, manager, fixtures} = await startSuite();
@@ -84,12 +84,12 @@ test('when the pick suggests one serial and another is scanned, only the scanned
   await app.waitForText(`Pick of ${order.number} completed`);
   await app.waitForUnsentCount(0);
 
-  const {allocations} = await manager.get(`/sales-orders/${order.id}`);
+  const {pickedStock} = await manager.get(`/sales-orders/${order.id}`);
   await manager.postTransaction({
     type: 'pack',
     refId: order.id,
     carton: {id: crypto.randomUUID(), weightKg: 1},
-    lines: allocations,
+    lines: pickedStock,
     completesStage: true,
   });
   await manager.postTransaction({

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createProductionFixtures} from '../dev/productionFixtures.js';
+import {createProductionFixtures} from '../dev/testing/productionFixtures.js';
 import {startSuite} from './support/startSuite.js';
 
 const {openApp, manager, fixtures} = await startSuite();

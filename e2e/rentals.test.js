@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createRentalFixtures} from '../dev/rentalFixtures.js';
+import {createRentalFixtures} from '../dev/testing/rentalFixtures.js';
 import {startSuite} from './support/startSuite.js';
 
 const suite = await startSuite({timeZone: 'America/Chicago'});

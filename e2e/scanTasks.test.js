@@ -228,11 +228,13 @@ test('a confirmation that is stored after the user went back closes no other scr
   const {app, item} = await openReceipt('operator', {}, 10);
   await app.scanCodes(item.barcode);
   await app.page.evaluate(() => {
-    const resumed = new Promise(resolve => (window.resumeStorage = resolve));
+    const resumedPromise = new Promise(
+      resolve => (window.resumeStorage = resolve),
+    );
     const {prototype} = window.IDBTransaction;
     const {addEventListener} = prototype;
     prototype.addEventListener = function (type, listener) {
-      addEventListener.call(this, type, () => resumed.then(listener));
+      addEventListener.call(this, type, () => resumedPromise.then(listener));
     };
   });
   await app.pressButton('Confirm receipt');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {range} from 'es-toolkit';
-import {encodeSgtin} from '../dev/encodeSgtin.js';
+import {encodeSgtin} from '../dev/testing/encodeSgtin.js';
 import {createBarcodeCameraArgs} from './support/barcodeVideo.js';
 import {startSuite} from './support/startSuite.js';
 

@@ -4,7 +4,7 @@ import {loadDemoCompany} from '../dev/demo/loadDemoCompany.js';
 import {
   RECEIVER_ENVIRONMENT,
   startWebhookReceiver,
-} from '../dev/webhookReceiver.js';
+} from '../dev/fakes/webhookReceiver.js';
 import {
   listScreenDefects,
   openScreen,
@@ -103,22 +103,24 @@ test('the URL of a count or move in a deleted bin asks for a bin', async () => {
 test('a dialog takes the keyboard focus, keeps it, and returns it after Escape', async () => {
   const app = await suite.openApp('manager', SMALL_PHONE);
   const {page} = app;
-  const focused = page.locator(':focus');
+  const focusedElement = page.locator(':focus');
   await openScreen(page, 'CustomerForm', paramsByScreen.CustomerForm);
   await app.findButton('Delete').press('Enter');
-  await page.getByRole('dialog').and(focused).waitFor();
+  await page.getByRole('dialog').and(focusedElement).waitFor();
   assert.deepEqual(await listScreenDefects(page), []);
 
   const labels = [];
   for (const key of ['Tab', 'Tab', 'Tab', 'Shift+Tab']) {
     await page.keyboard.press(key);
-    labels.push(await page.getByRole('dialog').locator(focused).innerText());
+    labels.push(
+      await page.getByRole('dialog').locator(focusedElement).innerText(),
+    );
   }
   assert.deepEqual(labels, ['Cancel', 'Delete', 'Cancel', 'Delete']);
 
   await page.keyboard.press('Escape');
   await page.getByRole('dialog').waitFor({state: 'detached'});
-  await app.findButton('Delete').and(focused).waitFor();
+  await app.findButton('Delete').and(focusedElement).waitFor();
 });
 
 test('the calendar fills a date field and has no serious accessibility violation', async () => {

@@ -5,12 +5,12 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import EmptyState from './components/EmptyState.jsx';
-import ErrorBoundary from './components/ErrorBoundary.jsx';
-import Icon from './components/Icon.jsx';
-import QueryStatus from './components/QueryStatus.jsx';
-import ToastHost from './components/ToastHost.jsx';
-import {ServicesContext} from './hooks/useServices.js';
+import EmptyState from './components/base/EmptyState.jsx';
+import ErrorBoundary from './components/layout/ErrorBoundary.jsx';
+import Icon from './components/base/Icon.jsx';
+import QueryStatus from './components/base/QueryStatus.jsx';
+import ToastHost from './components/base/ToastHost.jsx';
+import {ServicesContext} from './hooks/session/useServices.js';
 import './locales/i18n.js';
 import {createAppServices} from './redux/store.js';
 import RootNavigator from './routes/RootNavigator.jsx';
@@ -26,7 +26,7 @@ function ServicesLoader({platform}) {
   useEffect(() => {
     setResult({});
     createAppServices(platform).then(
-      created => setResult({services: created}),
+      createdServices => setResult({services: createdServices}),
       failure => setResult({error: failure}),
     );
   }, [platform, attemptCount]);

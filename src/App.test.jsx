@@ -1,4 +1,5 @@
 /* eslint-env jest */
+import {test} from 'node:test';
 import {
   act,
   configure,
@@ -13,12 +14,12 @@ import {
   scanCode,
   signIn,
   signOut,
-} from '../dev/native/appDriver.jsx';
-import {startDemoServer} from '../dev/native/startDemoServer.js';
-import Card from './components/Card.jsx';
-import MenuList from './components/MenuList.jsx';
-import QueryStatus from './components/QueryStatus.jsx';
-import Touchable from './components/Touchable.jsx';
+} from '../dev/app/native/appDriver.jsx';
+import {startDemoServer} from '../dev/app/native/startDemoServer.js';
+import Card from './components/base/Card.jsx';
+import QueryStatus from './components/base/QueryStatus.jsx';
+import Touchable from './components/base/Touchable.jsx';
+import MenuList from './components/layout/MenuList.jsx';
 import modules from './routes/modules.js';
 import TileGrid from './screens/main/Home/TileGrid.jsx';
 

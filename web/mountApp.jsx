@@ -1,7 +1,7 @@
 import {noop} from 'es-toolkit';
 import {createRoot} from 'react-dom/client';
 import App from '../src/App.jsx';
-import EmptyState from '../src/components/EmptyState.jsx';
+import EmptyState from '../src/components/base/EmptyState.jsx';
 import i18n from '../src/locales/i18n.js';
 import {acquireTabStorage} from '../src/platform/web/tabLock.js';
 import './page.css';

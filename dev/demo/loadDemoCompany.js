@@ -1,7 +1,7 @@
 import {readdirSync} from 'node:fs';
-import {addDays, getDateInZone} from '@aisleworks/domain/dates.js';
-import {createFixtures} from '../fixtures.js';
-import {TEST_LOGINS} from '../testLogins.js';
+import {addDays, getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {createFixtures} from '../testing/fixtures.js';
+import {TEST_LOGINS} from '../testing/testLogins.js';
 
 const STEPS_URL = new URL('./steps/', import.meta.url);
 

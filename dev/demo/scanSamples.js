@@ -1,5 +1,5 @@
 import {range} from 'es-toolkit';
-import {encodeSgtin} from '../encodeSgtin.js';
+import {encodeSgtin} from '../testing/encodeSgtin.js';
 
 /** Suppliers' GTINs by SKU, under the prefix 952 that GS1 uses in its examples. */
 export const DEMO_GTINS = {

@@ -1,8 +1,8 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {connectDatabase} from '../../server/src/database/connection.js';
-import {createDatabase} from '../database.js';
 import {createMemoryStorage} from '../fakes/memoryStorage.js';
-import TestDevice from '../TestDevice.js';
+import {createDatabase} from '../testing/database.js';
+import TestDevice from '../testing/TestDevice.js';
 
 const VERSIONS_URL = new URL('./versions/', import.meta.url);
 

@@ -3,28 +3,28 @@ import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {parseArgs} from 'node:util';
-import {createLabelBuilders} from '@aisleworks/domain/labels/labelContent.js';
-import {receiveTask} from '@aisleworks/domain/tasks/receiveTask.js';
-import {addStock, createDraft} from '@aisleworks/domain/tasks/scanTask.js';
+import {createLabelBuilders} from '@aisleworks/domain/features/labels/labelContent.js';
+import {receiveTask} from '@aisleworks/domain/features/purchasing/receiveTask.js';
+import {addStock, createDraft} from '@aisleworks/domain/scanning/scanTask.js';
 import {
   createPrintJob,
   updatePrinterSettings,
-} from '../../src/redux/printActions.js';
+} from '../../src/redux/printing/printActions.js';
 import {
   confirmTransaction,
   discardEntry,
-} from '../../src/redux/queueActions.js';
-import {saveDraft} from '../../src/redux/queueSlice.js';
-import {
-  createSharedRecords,
-  createWarehouseRecords,
-} from '../routeTable/sampleRecords.js';
-import {createTestBackend} from '../testBackend.js';
-import {createNetworkError} from '../TestDevice.js';
+} from '../../src/redux/queue/queueActions.js';
+import {saveDraft} from '../../src/redux/queue/queueSlice.js';
 import {
   RECEIVER_ENVIRONMENT,
   startWebhookReceiver,
-} from '../webhookReceiver.js';
+} from '../fakes/webhookReceiver.js';
+import {
+  createSharedRecords,
+  createWarehouseRecords,
+} from '../testing/routeTable/sampleRecords.js';
+import {createTestBackend} from '../testing/testBackend.js';
+import {createNetworkError} from '../testing/TestDevice.js';
 import {getFixtureUrls, startFixtureDevice} from './fixtureFiles.js';
 
 const {values: options} = parseArgs({
@@ -33,9 +33,9 @@ const {values: options} = parseArgs({
 
 async function createRecords(backend) {
   const receiver = await startWebhookReceiver();
-  const shared = await createSharedRecords(backend, receiver.url);
+  const sharedRecords = await createSharedRecords(backend, receiver.url);
   // The receiver's port may belong to another program when the fixture is loaded.
-  await backend.manager.patch(`/webhooks/${shared.webhook.id}`, {
+  await backend.manager.patch(`/webhooks/${sharedRecords.webhook.id}`, {
     version: 1,
     active: false,
   });
@@ -44,7 +44,7 @@ async function createRecords(backend) {
     manager: backend.manager,
     sales: await backend.signIn('sales'),
   };
-  const {values} = await createWarehouseRecords(clients, shared, 'A');
+  const {values} = await createWarehouseRecords(clients, sharedRecords, 'A');
   await backend.manager.post('/lots/hold', {...values, reason: 'Inspection'});
 
   const {fixtures} = backend;

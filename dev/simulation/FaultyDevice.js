@@ -1,6 +1,6 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import {partition} from 'es-toolkit';
-import TestDevice, {createNetworkError} from '../TestDevice.js';
+import TestDevice, {createNetworkError} from '../testing/TestDevice.js';
 
 export const INJECTED_FAILURE_MESSAGE = 'Injected storage failure';
 

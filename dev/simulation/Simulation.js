@@ -4,8 +4,8 @@ import {issueToken} from '../../server/src/modules/auth/tokens.js';
 import {
   isTransientError,
   sendHttpRequest,
-} from '../../src/services/httpClient.js';
-import {createRandom} from '../createRandom.js';
+} from '../../src/services/http/httpClient.js';
+import {createRandom} from '../testing/createRandom.js';
 
 const DATABASE_RETRY_DELAY_MS = 200;
 const OUTAGE_DELAY_MS = 100;

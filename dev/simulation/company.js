@@ -1,6 +1,6 @@
 import {range} from 'es-toolkit';
-import {createFixtures} from '../fixtures.js';
-import {createProductionFixtures} from '../productionFixtures.js';
+import {createFixtures} from '../testing/fixtures.js';
+import {createProductionFixtures} from '../testing/productionFixtures.js';
 
 const ITEM_COUNT = 24;
 const PRODUCT_COUNT = 4;

@@ -1,8 +1,8 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
-import {DomainError} from '@aisleworks/domain/errors.js';
+import {DomainError} from '@aisleworks/domain/common/errors.js';
 import {attemptAsync, mapValues} from 'es-toolkit';
-import {findSession, startSession} from '../../src/redux/authSlice.js';
-import {discardEntry, retryEntry} from '../../src/redux/queueActions.js';
+import {findSession, startSession} from '../../src/redux/auth/authSlice.js';
+import {discardEntry, retryEntry} from '../../src/redux/queue/queueActions.js';
 import {generateTransaction, KIND_WEIGHTS} from './transactionGenerators.js';
 
 /** The app posts a reversal directly, because replicas hold no ledger entries. */
@@ -59,7 +59,7 @@ function decideEntries(device) {
       entry.user.id === user.id && entry.syncState === 'rejected';
     const isAbandoned =
       user.role === 'manager' &&
-      entry.syncState !== 'held' &&
+      entry.syncState !== 'awaitingApproval' &&
       !findSession(device.reduxState, serverUrl, entry.user.id);
     const code = entry.rejection?.code;
     const maySucceed = ['DEPENDENCY_DISCARDED', 'OVER_RECEIPT'].includes(code);

@@ -5,7 +5,7 @@ import {join} from 'node:path';
 import {setTimeout as delay} from 'node:timers/promises';
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
-import {createBackend} from '../backend.js';
+import {createBackend} from '../testing/backend.js';
 import {startMysqlProcess, startServerProcess} from './processes.js';
 import {runSimulation} from './runSimulation.js';
 

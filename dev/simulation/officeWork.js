@@ -113,7 +113,7 @@ async function reviewShortfalls({company, random}, {sendRequest}) {
   await sendRequest('GET', '/planning');
 }
 
-export async function decideHeldReceipts(simulation, warehouse) {
+export async function decideApprovals(simulation, warehouse) {
   const {sendRequest, listRecords} = createOfficeClient(simulation, warehouse);
   for (const {id} of await listRecords('/stock-txns?status=held')) {
     if (
@@ -130,7 +130,7 @@ export async function decideHeldReceipts(simulation, warehouse) {
 /** Does a manager's online work in `warehouse` once. */
 export async function runOfficeWork(simulation, warehouse) {
   const client = createOfficeClient(simulation, warehouse);
-  await decideHeldReceipts(simulation, warehouse);
+  await decideApprovals(simulation, warehouse);
   await replenishOrders(simulation, client);
   if (simulation.random.drawBoolean(0.4)) {
     await editRecords(simulation, warehouse, client);

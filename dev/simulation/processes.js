@@ -7,8 +7,8 @@ import {join} from 'node:path';
 import {setTimeout as delay} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 import {attemptAsync, pick} from 'es-toolkit';
-import {sendHttpRequest} from '../../src/services/httpClient.js';
-import {createDatabase} from '../database.js';
+import {sendHttpRequest} from '../../src/services/http/httpClient.js';
+import {createDatabase} from '../testing/database.js';
 
 const POLL_INTERVAL_MS = 200;
 

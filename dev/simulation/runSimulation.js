@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import {format} from 'node:util';
 import {difference} from 'es-toolkit';
-import {discardEntry} from '../../src/redux/queueActions.js';
-import {isUndecided} from '../../src/redux/queueDependencies.js';
-import {createRandom} from '../createRandom.js';
+import {discardEntry} from '../../src/redux/queue/queueActions.js';
+import {isUndecided} from '../../src/redux/queue/queueDependencies.js';
+import {createRandom} from '../testing/createRandom.js';
 import {createCompany} from './company.js';
 import {INTERRUPTION_NAMES, runDeviceStep, signInUser} from './deviceWork.js';
 import FaultyDevice, {
   FAULT_NAMES,
   INJECTED_FAILURE_MESSAGE,
 } from './FaultyDevice.js';
-import {decideHeldReceipts, runOfficeWork} from './officeWork.js';
+import {decideApprovals, runOfficeWork} from './officeWork.js';
 import Simulation from './Simulation.js';
 import {getKind, KIND_WEIGHTS} from './transactionGenerators.js';
 import {verifyOutcome} from './verifyOutcome.js';
@@ -99,12 +99,12 @@ async function drainQueue(device) {
       );
     } else if (device.entries === entriesBefore) {
       // The entry waits for a decision on an earlier one.
-      await decideHeldReceipts(simulation, warehouse);
-      const rejected = device.entries.find(
+      await decideApprovals(simulation, warehouse);
+      const rejectedEntry = device.entries.find(
         entry => entry.syncState === 'rejected',
       );
-      if (rejected) {
-        device.dispatch(discardEntry(rejected, user.id));
+      if (rejectedEntry) {
+        device.dispatch(discardEntry(rejectedEntry, user.id));
       }
     }
   }
@@ -152,13 +152,13 @@ export async function runSimulation({
       assert.deepEqual(simulation.violations, []);
     }
     for (let roundCount = 0; ; roundCount += 1) {
-      const missing = await listMissingCoverage(simulation);
-      if (missing.length === 0) {
+      const missingCoverage = await listMissingCoverage(simulation);
+      if (missingCoverage.length === 0) {
         break;
       }
       assert.ok(
         roundCount < MAX_EXTRA_ROUND_COUNT,
-        `Never occurred: ${missing}`,
+        `Never occurred: ${missingCoverage}`,
       );
       await runRound(simulation, devices);
     }

@@ -1,5 +1,5 @@
-import {getQtyToPick} from '@aisleworks/domain/fulfilment/pick.js';
-import {listUnpackedStock} from '@aisleworks/domain/fulfilment/staging.js';
+import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
+import {listUnpackedStock} from '@aisleworks/domain/features/fulfilment/staging.js';
 import {pick} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 
@@ -178,8 +178,8 @@ function createGenerators({state, random, user, reversibleIds}) {
       conditionNote: 'Good',
     }),
     'return:salesOrder'() {
-      const {id, allocations} = drawOrder('salesOrders', 'shipped');
-      return {refId: id, ...drawPortion(drawCandidate(allocations))};
+      const {id, pickedStock} = drawOrder('salesOrders', 'shipped');
+      return {refId: id, ...drawPortion(drawCandidate(pickedStock))};
     },
     'return:purchaseOrder'() {
       const {id, lines} = drawOrder('purchaseOrders', 'partial');

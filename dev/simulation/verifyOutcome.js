@@ -1,16 +1,17 @@
 import assert from 'node:assert/strict';
-import {getBalanceId} from '@aisleworks/domain/codes.js';
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
-import {TRANSACTION_TYPES} from '@aisleworks/domain/stock/transactionTypes.js';
+import {getBalanceId} from '@aisleworks/domain/common/codes.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {AWAITING_APPROVAL} from '@aisleworks/domain/ledger/records.js';
+import {TRANSACTION_TYPES} from '@aisleworks/domain/transactions.js';
 import {countBy, difference, keyBy, union} from 'es-toolkit';
-import {verifyLedger} from '../../server/src/modules/ledger/verifyLedger.js';
+import {verifyLedger} from '../../server/src/modules/ledger/queries/verifyLedger.js';
 import {selectShortPositions} from '../../server/src/modules/planning/repository.js';
 import {
   refreshShortItems,
   selectShortItems,
 } from '../../server/src/modules/planning/shortItems.js';
 import {loadWarehouseScope} from '../../server/src/modules/warehouses/scope.js';
-import TestDevice from '../TestDevice.js';
+import TestDevice from '../testing/TestDevice.js';
 import {getKind} from './transactionGenerators.js';
 
 const SIGNED_QTY_SQL = 'IF(toBinId IS NULL, -qty, qty)';
@@ -54,7 +55,7 @@ async function verifyPostings(
   const movedQtyById = await sumQtyByColumn(db, 'ledger_entries', 'txnId');
   const pickedQtyByOrderId = await sumQtyByColumn(
     db,
-    'sales_order_allocations',
+    'sales_order_picked_stock',
     'orderId',
   );
   function getExpectedQty({type, refId, lines = []}) {
@@ -93,7 +94,9 @@ async function countOutcomes(
 ) {
   const storedById = keyBy(storedRows, row => row.id);
   const discardsById = keyBy(
-    await db('discarded_stock_txns').select('id', 'error'),
+    (
+      await db('stock_exceptions').where({kind: 'discard'}).pluck('details')
+    ).map(text => JSON.parse(text)),
     row => row.id,
   );
   const entriesById = keyBy(
@@ -117,9 +120,9 @@ async function countOutcomes(
       }
       return 'posted';
     }
-    if (status === 'held') {
+    if (status === AWAITING_APPROVAL) {
       assert.equal(discard, undefined);
-      assert.equal(entry?.syncState, 'held');
+      assert.equal(entry?.syncState, 'awaitingApproval');
       return 'awaitingApproval';
     }
     if (discard) {
@@ -191,7 +194,7 @@ export async function verifyOutcome(simulation, devices) {
   const postedRows = storedRows.filter(row => row.status === 'posted');
   assert.deepEqual(
     difference(
-      Object.keys(TRANSACTION_TYPES),
+      TRANSACTION_TYPES,
       postedRows.map(row => row.type),
     ),
     [],

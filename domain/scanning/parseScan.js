@@ -1,4 +1,4 @@
-import {createTextField} from '../fields.js';
+import {createTextField} from '../common/fields.js';
 import {hasEpcFormat, parseEpc} from './epc.js';
 import {GROUP_SEPARATOR, parseGs1} from './gs1.js';
 import {listGtins} from './gtin.js';

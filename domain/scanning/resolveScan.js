@@ -1,8 +1,7 @@
 import {uniqBy} from 'es-toolkit';
-import {foldCase} from '../codes.js';
-import {multiplyDecimals} from '../decimal.js';
-import {extendRecord} from '../extendRecord.js';
-import {ORDER_COLLECTIONS} from '../stock/schemas.js';
+import {foldCase} from '../common/codes.js';
+import {multiplyDecimals} from '../common/decimal.js';
+import {ORDER_COLLECTIONS} from '../common/orderKinds.js';
 import {listGtinForms} from './gtin.js';
 import {parseScan} from './parseScan.js';
 
@@ -127,25 +126,26 @@ const MATCHERS = [
  */
 export function resolveScan(state, scanEvent, options) {
   const {source} = scanEvent;
-  const parsed = parseScan(scanEvent, options);
-  const {value, fields, epc} = parsed;
-  const code = extendRecord(parsed, {key: foldCase(value)});
-  const shared = source === 'rfid' ? {value, epc} : {value};
+  const parsedScan = parseScan(scanEvent, options);
+  const {value, fields, epc} = parsedScan;
+  const code = {...parsedScan, key: foldCase(value)};
+  const sharedValues = source === 'rfid' ? {value, epc} : {value};
   for (const findMatches of MATCHERS) {
-    const matches = findMatches(state, code).map(match =>
-      extendRecord(match, shared),
-    );
+    const matches = findMatches(state, code).map(match => ({
+      ...match,
+      ...sharedValues,
+    }));
     if (matches.length > 0) {
       return matches.length === 1
         ? matches[0]
-        : {kind: 'ambiguous', matches, ...shared};
+        : {kind: 'ambiguous', matches, ...sharedValues};
     }
   }
   const isEpcAssumed = epc && !['rfid', 'camera', 'manual'].includes(source);
   return {
     kind: 'unknown',
     fields,
-    ...shared,
+    ...sharedValues,
     ...(isEpcAssumed && {epc, isEpcAssumed}),
   };
 }

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {pick} from 'es-toolkit';
 import fc from 'fast-check';
-import {buildReplicaItem} from '../../dev/buildReplicaItem.js';
-import RecordStore from '../state/RecordStore.js';
+import {buildReplicaItem} from '../../dev/testing/buildReplicaItem.js';
+import RecordStore from '../common/RecordStore.js';
 import {resolveScan} from './resolveScan.js';
 import {encodeStockCode} from './stockCode.js';
 

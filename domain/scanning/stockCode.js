@@ -1,5 +1,5 @@
 import {attempt} from 'es-toolkit';
-import {dateField} from '../fields.js';
+import {dateField} from '../common/fields.js';
 import {parseGs1} from './gs1.js';
 import {listGtins} from './gtin.js';
 

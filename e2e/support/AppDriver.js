@@ -31,15 +31,10 @@ export default class AppDriver {
     }
   }
 
-  /** `typeCodes`, followed by a wait for the navigation and the deferred render, which can replace a pressed row. */
+  /** `typeCodes`, followed by a wait for any screen that they open. */
   async scanCodes(...values) {
     await this.typeCodes(...values);
-    await this.page.evaluate(async () => {
-      await new Promise(resolve =>
-        requestAnimationFrame(() => setTimeout(resolve)),
-      );
-      await window.scheduler.postTask(() => {}, {priority: 'background'});
-    });
+    await this.findText(/^Opening .*…$/).waitFor({state: 'hidden'});
   }
 
   /** Enters all `values` into the scanner input within one task, so that no frame lies between them. */

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, afterEach} from 'node:test';
-import {createTestBackend} from '../../dev/testBackend.js';
+import {createTestBackend} from '../../dev/testing/testBackend.js';
 import AppDriver, {VIEWPORTS} from './AppDriver.js';
 import {launchBrowser} from './launchBrowser.js';
 import {WEB_ROOTS} from './webRoots.js';
 
-const ACTION_TIMEOUT_MS = 30_000;
+const ACTION_TIMEOUT_MS = Number(process.env.ACTION_TIMEOUT_MS ?? 30_000);
 
 /**
  * Starts the real server on a temporary database, and Chromium, for one test file. Returns the test

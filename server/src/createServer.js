@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import {MAX_JSON_BYTES} from '@aisleworks/domain/limits.js';
+import {MAX_JSON_BYTES} from '@aisleworks/domain/common/limits.js';
 import compress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
@@ -10,6 +10,7 @@ import {registerAccessControl} from './plugins/accessControl.js';
 import {registerBackgroundTasks} from './plugins/backgroundTasks.js';
 import {registerErrorHandler, sendError} from './plugins/errorHandler.js';
 import {registerOpenApi} from './plugins/openapi.js';
+import {registerProtocolCheck} from './plugins/protocolVersion.js';
 import RequestLogController from './plugins/RequestLogController.js';
 import {acceptEmptyJsonBodies, compilersFactory} from './plugins/validation.js';
 
@@ -62,8 +63,7 @@ export async function createServer({config, db, webRoot, logStream}) {
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
-    // A compression stream keeps its payload alive until a full garbage collection.
-    syncThreshold: 4 * 1024 * 1024,
+
     zlibOptions: {level: 3},
     globalDecompression: false,
   });
@@ -71,6 +71,7 @@ export async function createServer({config, db, webRoot, logStream}) {
 
   await app.register(
     async api => {
+      registerProtocolCheck(api);
       registerAccessControl(api);
       for (const registerRoutes of await loadModuleExports('routes.js')) {
         api.register(async scope => registerRoutes(scope));

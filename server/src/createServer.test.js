@@ -3,10 +3,10 @@ import {once} from 'node:events';
 import net from 'node:net';
 import {pipeline} from 'node:stream';
 import {after, test} from 'node:test';
-import {MAX_JSON_BYTES} from '@aisleworks/domain/limits.js';
-import {createApiClient} from '../../dev/apiClient.js';
-import {assertApiError} from '../../dev/assertApiError.js';
-import {createTestBackend} from '../../dev/testBackend.js';
+import {MAX_JSON_BYTES} from '@aisleworks/domain/common/limits.js';
+import {createApiClient} from '../../dev/testing/apiClient.js';
+import {assertApiError} from '../../dev/testing/assertApiError.js';
+import {createTestBackend} from '../../dev/testing/testBackend.js';
 import {createServer} from './createServer.js';
 import {connectDatabase} from './database/connection.js';
 
@@ -83,12 +83,12 @@ test('a database outage gives 503, and the server recovers by itself', async con
 
 test('OpenAPI gives each operation a summary and a success response', async () => {
   const operations = await listOperations();
-  const undocumented = operations.filter(
+  const undocumentedOperations = operations.filter(
     ({summary, responses}) =>
       !summary || !Object.keys(responses).some(status => status < 300),
   );
   assert.deepEqual(
-    undocumented.map(({path}) => path),
+    undocumentedOperations.map(({path}) => path),
     [],
   );
   const {requestBody} = operations.find(

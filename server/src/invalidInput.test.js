@@ -1,21 +1,21 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {ENTITIES} from '@aisleworks/domain/exchange/entities.js';
+import {ENTITIES} from '@aisleworks/domain/features/exchange/entities.js';
 import {range, sortBy, uniqBy} from 'es-toolkit';
 import Papa from 'papaparse';
-import {createRandom} from '../../dev/createRandom.js';
+import {createRandom} from '../../dev/testing/createRandom.js';
 import {
   corruptRequest,
   listInvalidValues,
   listPaths,
-} from '../../dev/routeTable/invalidValues.js';
+} from '../../dev/testing/routeTable/invalidValues.js';
 import {
   buildRequest,
   buildTransactions,
   listFieldNames,
   sendRouteRequest,
-} from '../../dev/routeTable/sampleRequests.js';
-import {startRouteSuite} from '../../dev/routeTable/startRouteSuite.js';
+} from '../../dev/testing/routeTable/sampleRequests.js';
+import {startRouteSuite} from '../../dev/testing/routeTable/startRouteSuite.js';
 
 const {FUZZ_SEED = 1, FUZZ_VALUES_PER_FIELD = 2} = process.env;
 

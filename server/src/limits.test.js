@@ -2,13 +2,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {range} from 'es-toolkit';
-import {assertApiError} from '../../dev/assertApiError.js';
+import {assertApiError} from '../../dev/testing/assertApiError.js';
 import {
   buildRequest,
   buildTransactions,
   sendRouteRequest,
-} from '../../dev/routeTable/sampleRequests.js';
-import {startRouteSuite} from '../../dev/routeTable/startRouteSuite.js';
+} from '../../dev/testing/routeTable/sampleRequests.js';
+import {startRouteSuite} from '../../dev/testing/routeTable/startRouteSuite.js';
 
 const {routes, postingRoute, ownRecords, manager, fixtures} =
   await startRouteSuite();

@@ -1,18 +1,18 @@
-import {existsSync, readdirSync} from 'node:fs';
+import {readdirSync} from 'node:fs';
+import {basename} from 'node:path';
 
 const MODULES_URL = new URL('./modules/', import.meta.url);
 
 /**
- * Returns the default exports of `modules/<module>/<fileName>`, flattened. A module takes part in
+ * Returns the default exports of every `fileName` below `modules/`, flattened. A module takes part in
  * the server by having one of `routes.js`, `jobs.js`, `replica.js`, `posting.js` or `counts.js`.
  */
 export async function loadModuleExports(fileName) {
-  const exported = [];
-  for (const moduleName of readdirSync(MODULES_URL).sort()) {
-    const fileUrl = new URL(`${moduleName}/${fileName}`, MODULES_URL);
-    if (existsSync(fileUrl)) {
-      exported.push((await import(fileUrl)).default);
+  const moduleExports = [];
+  for (const path of readdirSync(MODULES_URL, {recursive: true}).sort()) {
+    if (basename(path) === fileName) {
+      moduleExports.push((await import(new URL(path, MODULES_URL))).default);
     }
   }
-  return exported.flat();
+  return moduleExports.flat();
 }

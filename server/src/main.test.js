@@ -13,8 +13,8 @@ import {
   createDatabase,
   dropDatabase,
   getTemporaryDatabaseUrl,
-} from '../../dev/database.js';
-import {createTestBackend} from '../../dev/testBackend.js';
+} from '../../dev/testing/database.js';
+import {createTestBackend} from '../../dev/testing/testBackend.js';
 import {connectDatabase} from './database/connection.js';
 import {migrateDatabase} from './database/migrate.js';
 
@@ -79,7 +79,7 @@ test('processes that start together on an empty database migrate it once, and sh
       body: JSON.stringify(body),
     });
 
-  const [first, second] = await Promise.all([
+  const [firstServer, secondServer] = await Promise.all([
     startServer(context, environment),
     startServer(context, environment),
     runAdmin(
@@ -93,14 +93,14 @@ test('processes that start together on an empty database migrate it once, and sh
     MIGRATION_NAMES,
   );
   const message = mailbox.waitForMessage(email);
-  await postJson(first, '/auth/request', {email});
-  await first.stop();
-  const response = await postJson(second, '/auth/verify', {
+  await postJson(firstServer, '/auth/request', {email});
+  await firstServer.stop();
+  const response = await postJson(secondServer, '/auth/verify', {
     email,
     code: (await message).code,
   });
   assert.equal((await response.json()).user.role, 'manager');
-  await second.stop();
+  await secondServer.stop();
 });
 
 test('SIGTERM lets a request on a keep-alive connection finish, then exits cleanly', async context => {

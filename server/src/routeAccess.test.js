@@ -2,19 +2,19 @@ import assert from 'node:assert/strict';
 import {mock, test} from 'node:test';
 import {Worker} from 'node:worker_threads';
 import {difference, omit} from 'es-toolkit';
+import {getKind} from '../../dev/simulation/transactionGenerators.js';
 import {
   ROLES_BY_KIND,
   ROLES_BY_ROUTE,
   STAFF_ROLES,
-} from '../../dev/routeTable/expectedAccess.js';
-import {RESTRICTED_DATA} from '../../dev/routeTable/sampleRecords.js';
+} from '../../dev/testing/routeTable/expectedAccess.js';
+import {RESTRICTED_DATA} from '../../dev/testing/routeTable/sampleRecords.js';
 import {
   buildRequest,
   buildTransactions,
   sendRouteRequest,
-} from '../../dev/routeTable/sampleRequests.js';
-import {startRouteSuite} from '../../dev/routeTable/startRouteSuite.js';
-import {getKind} from '../../dev/simulation/transactionGenerators.js';
+} from '../../dev/testing/routeTable/sampleRequests.js';
+import {startRouteSuite} from '../../dev/testing/routeTable/startRouteSuite.js';
 
 const suite = await startRouteSuite();
 const {routes, postingRoute, ownRecords, foreignRecords, manager, db} = suite;
@@ -58,10 +58,10 @@ async function sendChecked(client, route, request) {
     ? `${content}`
     : JSON.stringify(content);
   const description = `${client.user.role}: ${route.name} ${JSON.stringify(request)} returned ${status} ${text}`;
-  const revealed = Object.keys(RESTRICTED_DATA).filter(name =>
+  const revealedData = Object.keys(RESTRICTED_DATA).filter(name =>
     RESTRICTED_DATA[name].pattern.test(text),
   );
-  for (const name of revealed) {
+  for (const name of revealedData) {
     assert.ok(
       isPermitted(client, RESTRICTED_DATA[name].roles),
       `${name} reach ${description}`,
@@ -76,7 +76,7 @@ async function sendChecked(client, route, request) {
     `${foreignValues} reach ${description}`,
   );
   assert.ok(status < 500, description);
-  return {status, body, revealed, description};
+  return {status, body, revealed: revealedData, description};
 }
 
 async function assertForbidden(client, route, request) {
@@ -110,15 +110,15 @@ test('the expected access lists every route and kind of transaction', () => {
 test('only public routes answer without a token or with a revoked one', async () => {
   const signedOut = await suite.signIn('manager');
   await signedOut.post('/auth/logout');
-  const deactivated = await suite.signIn('manager', {
+  const deactivatedClient = await suite.signIn('manager', {
     email: 'former@aisleworks.test',
   });
-  await manager.patch(`/users/${deactivated.user.id}`, {
+  await manager.patch(`/users/${deactivatedClient.user.id}`, {
     version: 1,
     active: false,
   });
 
-  for (const client of [suite.anonymous, signedOut, deactivated]) {
+  for (const client of [suite.anonymous, signedOut, deactivatedClient]) {
     for (const route of routes) {
       const {status} = await sendRouteRequest(
         client,
@@ -147,13 +147,13 @@ test('lists, records, history, /sync, exports and PDFs reveal restricted data on
     for (const client of [...staff, manager].filter(other =>
       isPermitted(other, ROLES_BY_ROUTE[route.name]),
     )) {
-      const {status, revealed, description} = await sendChecked(
-        client,
-        route,
-        buildRequest(route, ownRecords),
-      );
+      const {
+        status,
+        revealed: revealedData,
+        description,
+      } = await sendChecked(client, route, buildRequest(route, ownRecords));
       assert.equal(status, 200, description);
-      revealedByRoute[route.path] = revealed;
+      revealedByRoute[route.path] = revealedData;
     }
   }
   // The manager's responses show that the patterns find the data in each format.

@@ -2,13 +2,13 @@ import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import auth from './en/auth.json';
 import common from './en/common.json';
-import countMove from './en/countMove.json';
-import dataExchange from './en/dataExchange.json';
 import documents from './en/documents.json';
 import errors from './en/errors.json';
+import exchange from './en/exchange.json';
 import fulfilment from './en/fulfilment.json';
 import home from './en/home.json';
 import integrations from './en/integrations.json';
+import inventory from './en/inventory.json';
 import items from './en/items.json';
 import labels from './en/labels.json';
 import lots from './en/lots.json';
@@ -38,8 +38,8 @@ i18n.use(initReactI18next).init({
     en: {
       auth,
       common,
-      countMove,
-      dataExchange,
+      inventory,
+      exchange,
       documents,
       errors,
       fulfilment,

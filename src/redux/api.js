@@ -1,6 +1,6 @@
-import {containsValues} from '@aisleworks/domain/containsValues.js';
+import {containsValues} from '@aisleworks/domain/common/containsValues.js';
 import {createApi} from '@reduxjs/toolkit/query/react';
-import {selectReplicaScope} from './authSlice.js';
+import {selectReplicaScope} from './auth/authSlice.js';
 import {sendRequest} from './requests.js';
 import {cacheResponse, selectCachedData} from './responseCacheSlice.js';
 

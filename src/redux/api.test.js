@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {createRentalFixtures} from '../../dev/rentalFixtures.js';
-import {createTestBackend} from '../../dev/testBackend.js';
-import TestDevice from '../../dev/TestDevice.js';
+import {createRentalFixtures} from '../../dev/testing/rentalFixtures.js';
+import {createTestBackend} from '../../dev/testing/testBackend.js';
+import TestDevice from '../../dev/testing/TestDevice.js';
 import {sendWrite} from './api.js';
 
 const backend = await createTestBackend();

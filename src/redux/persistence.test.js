@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
 import {createMemoryStorage} from '../../dev/fakes/memoryStorage.js';
-import {createTestBackend} from '../../dev/testBackend.js';
-import TestDevice from '../../dev/TestDevice.js';
+import {createTestBackend} from '../../dev/testing/testBackend.js';
+import TestDevice from '../../dev/testing/TestDevice.js';
 import {itemRepository} from '../../server/src/modules/items/repository.js';
 import {buildItem} from '../../server/src/modules/items/service.js';
 import {saveRecords} from '../../server/src/records/saveRecords.js';
-import {createChunkedStorage} from '../services/chunkedStorage.js';
-import {confirmTransaction} from './queueActions.js';
-import {saveDraft} from './queueSlice.js';
+import {createChunkedStorage} from '../services/storage/chunkedStorage.js';
+import {confirmTransaction} from './queue/queueActions.js';
+import {saveDraft} from './queue/queueSlice.js';
 
 const backend = await createTestBackend();
 const {fixtures} = backend;
@@ -56,7 +56,10 @@ test('a failed read or an unknown version stops the start and leaves the stored 
   device.storage.beforeRead = null;
   assert.equal((await device.restartApp()).openEntries.length, 1);
 
-  const newerQueue = storedQueue.replace('\\"version\\":1', '\\"version\\":99');
+  const newerQueue = storedQueue.replace(
+    /\\"version\\":\d+/,
+    '\\"version\\":99',
+  );
   device.storage.values.set('persist:queue', newerQueue);
   await assert.rejects(device.restartApp(), /has version 99/);
   assert.equal(device.storage.values.get('persist:queue'), newerQueue);

@@ -1,4 +1,4 @@
-import {removeSession} from './authSlice.js';
+import {removeSession} from './auth/authSlice.js';
 import {updateSyncStatus} from './syncSlice.js';
 
 /**

@@ -8,10 +8,13 @@ const responseCacheSlice = createSlice({
   initialState: {responses: []},
   reducers: {
     cacheResponse(state, {payload}) {
-      const others = state.responses.filter(
+      const otherResponses = state.responses.filter(
         response => response.key !== payload.key,
       );
-      state.responses = [payload, ...others].slice(0, MAX_RESPONSE_COUNT);
+      state.responses = [payload, ...otherResponses].slice(
+        0,
+        MAX_RESPONSE_COUNT,
+      );
     },
     clearResponseCache(state) {
       state.responses = [];

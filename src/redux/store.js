@@ -1,58 +1,68 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {mapValues} from 'es-toolkit';
-import {persistReducer, persistStore, REHYDRATE} from 'redux-persist';
-import {createChunkedStorage} from '../services/chunkedStorage.js';
-import {createGuardedStorage} from '../services/guardedStorage.js';
-import {sendHttpRequest} from '../services/httpClient.js';
-import {createReplica} from '../services/replica.js';
-import {createScanner} from '../services/scanner.js';
-import {createSliceStorage} from '../services/sliceStorage.js';
+import {
+  createMigrate,
+  persistReducer,
+  persistStore,
+  REHYDRATE,
+} from 'redux-persist';
+import {v7 as createUuid} from 'uuid';
+import {sendHttpRequest} from '../services/http/httpClient.js';
+import {createScanner} from '../services/scanner/scanner.js';
+import {createChunkedStorage} from '../services/storage/chunkedStorage.js';
+import {createGuardedStorage} from '../services/storage/guardedStorage.js';
+import {createReplica} from '../services/storage/replica.js';
+import {createSliceStorage} from '../services/storage/sliceStorage.js';
 import {api} from './api.js';
-import auth from './authSlice.js';
-import printJobs from './printJobsSlice.js';
-import queue from './queueSlice.js';
+import auth from './auth/authSlice.js';
+import printJobs from './printing/printJobsSlice.js';
+import {QUEUE_MIGRATIONS} from './queue/queueMigrations.js';
+import queue from './queue/queueSlice.js';
+import {createWarehouseStateSelector} from './queue/warehouseState.js';
 import responseCache from './responseCacheSlice.js';
 import settings from './settingsSlice.js';
-import {createSyncEngine} from './syncEngine.js';
-import sync from './syncSlice.js';
-import {createWarehouseStateSelector} from './warehouseState.js';
+import {createSyncEngine} from './sync/syncEngine.js';
+import sync, {updateSyncStatus} from './syncSlice.js';
 
 /** Each slice has its own storage key. A change of its stored shape needs a new version and a migration. */
 const PERSISTED_SLICES = {
   auth: {reducer: auth, version: 1},
-  queue: {reducer: queue, version: 1},
+  queue: {reducer: queue, version: 2, migrations: QUEUE_MIGRATIONS},
   settings: {reducer: settings, version: 1},
   printJobs: {reducer: printJobs, version: 1},
   responseCache: {reducer: responseCache, version: 1},
-  sync: {reducer: sync, version: 1, whitelist: ['lastSyncedAt']},
+  sync: {reducer: sync, version: 1, whitelist: ['deviceId', 'lastSyncedAt']},
 };
 
 function createPersistedReducers(storage) {
-  return mapValues(PERSISTED_SLICES, ({reducer, ...config}, key) => {
-    async function checkStoredVersion(stored) {
-      if (stored && stored._persist.version !== config.version) {
-        throw new RangeError(
-          `Stored slice ${key} has version ${stored._persist.version}, expected ${config.version}`,
-        );
+  return mapValues(
+    PERSISTED_SLICES,
+    ({reducer, migrations = {}, ...config}, key) => {
+      async function migrateSlice(storedState) {
+        if (storedState?._persist.version > config.version) {
+          throw new RangeError(
+            `Stored slice ${key} has version ${storedState._persist.version}, expected at most ${config.version}`,
+          );
+        }
+        return createMigrate(migrations)(storedState, config.version);
       }
-      return stored;
-    }
-    // With a timeout, redux-persist would treat a slow read as empty storage.
-    return persistReducer(
-      {
-        ...config,
-        key,
-        storage,
-        migrate: checkStoredVersion,
-        timeout: 0,
-        serialize: false,
-        deserialize: false,
-        writeFailHandler: error =>
-          console.warn(`Slice ${key} was not stored: ${error.message}`),
-      },
-      reducer,
-    );
-  });
+      // With a timeout, redux-persist would treat a slow read as empty storage.
+      return persistReducer(
+        {
+          ...config,
+          key,
+          storage,
+          migrate: migrateSlice,
+          timeout: 0,
+          serialize: false,
+          deserialize: false,
+          writeFailHandler: error =>
+            console.warn(`Slice ${key} was not stored: ${error.message}`),
+        },
+        reducer,
+      );
+    },
+  );
 }
 
 /**
@@ -63,7 +73,7 @@ export async function createAppServices(platform, overrides) {
   const storage = createChunkedStorage(platform.storage);
   const sliceStorage = createSliceStorage(storage, ['persist:queue/drafts']);
   const guardedStorage = createGuardedStorage(sliceStorage);
-  const replica = createReplica(storage, platform.ReplicaMap);
+  const replica = createReplica(storage);
   const services = {
     platform,
     replica,
@@ -102,6 +112,9 @@ export async function createAppServices(platform, overrides) {
   }
   await Promise.allSettled([sliceStorage.removeOrphanedKeys('persist:queue')]);
   guardedStorage.enableWrites();
+  if (!store.getState().sync.deviceId) {
+    store.dispatch(updateSyncStatus({deviceId: createUuid()}));
+  }
   const loadedState = store.getState();
 
   return Object.assign(services, {

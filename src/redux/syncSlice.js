@@ -3,6 +3,8 @@ import {createSlice} from '@reduxjs/toolkit';
 const syncSlice = createSlice({
   name: 'sync',
   initialState: {
+    // Identifies this installation to the server.
+    deviceId: null,
     isOnline: true,
     lastSyncedAt: null,
     // The number of records received so far by a full load.
@@ -30,5 +32,9 @@ const syncSlice = createSlice({
 export const {updateSyncStatus, markUnsaved, markSaved} = syncSlice.actions;
 
 export const selectIsOnline = state => state.sync.isOnline;
+
+/** Returns the error of the last sync when app and server have different protocol versions. */
+export const selectProtocolError = ({sync: {error}}) =>
+  ['APP_OUTDATED', 'SERVER_OUTDATED'].includes(error?.code) ? error : null;
 
 export default syncSlice.reducer;

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useContext, useState} from 'react';
-import {WarehouseContext} from '../hooks/useWarehouse.js';
+import {WarehouseContext} from '../hooks/session/useWarehouse.js';
 
 /** Passes replica and queue changes on to a screen only while it is focused. */
 export default function FocusedWarehouseProvider({children}) {

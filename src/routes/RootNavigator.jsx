@@ -3,18 +3,22 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {memo, useState} from 'react';
 import {Portal} from 'react-native-paper';
 import {useSelector} from 'react-redux';
-import ConfirmProvider from '../components/ConfirmProvider.jsx';
-import ErrorBoundary from '../components/ErrorBoundary.jsx';
+import ConfirmProvider from '../components/base/ConfirmProvider.jsx';
+import ErrorBoundary from '../components/layout/ErrorBoundary.jsx';
 import ScannerProvider from '../components/scan/ScannerProvider.jsx';
-import {useCancelQuestion} from '../hooks/useConfirm.js';
-import useModuleEntries, {ModulesContext} from '../hooks/useModuleEntries.js';
+import {useCancelQuestion} from '../hooks/session/useConfirm.js';
+import useModuleEntries, {
+  ModulesContext,
+} from '../hooks/session/useModuleEntries.js';
 import {
   useWarehouseSubscription,
   WarehouseContext,
-} from '../hooks/useWarehouse.js';
+} from '../hooks/session/useWarehouse.js';
 import i18n from '../locales/i18n.js';
+import {selectProtocolError} from '../redux/syncSlice.js';
 import FirstSyncScreen from '../screens/auth/FirstSyncScreen.jsx';
 import SignInScreen from '../screens/auth/SignInScreen.jsx';
+import UpdateScreen from '../screens/auth/UpdateScreen.jsx';
 import {colors} from '../utils/theme.js';
 import FocusedWarehouseProvider from './FocusedWarehouseProvider.jsx';
 import {LINKING} from './linking.js';
@@ -68,13 +72,16 @@ const MemoizedMainStack = memo(MainStack);
 export default function RootNavigator() {
   const isSignedIn = useSelector(state => Boolean(state.auth.token));
   const warehouseContext = useWarehouseSubscription();
-  const isReady = isSignedIn && Boolean(warehouseContext?.warehouse);
+  const needsUpdate = Boolean(useSelector(selectProtocolError));
+  const isReady =
+    isSignedIn && !needsUpdate && Boolean(warehouseContext?.warehouse);
   // The browser's URL is restored after a reload, but not after a change of user or warehouse.
   const [startsAtHome, setStartsAtHome] = useState(false);
   if (!isReady && !startsAtHome) {
     setStartsAtHome(true);
   }
-  const EntryScreen = isSignedIn ? FirstSyncScreen : SignInScreen;
+  const WaitingScreen = needsUpdate ? UpdateScreen : FirstSyncScreen;
+  const EntryScreen = isSignedIn ? WaitingScreen : SignInScreen;
   return (
     <ModulesContext value={modules}>
       <WarehouseContext value={warehouseContext}>

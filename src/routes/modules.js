@@ -1,22 +1,25 @@
-import countMove from '../screens/main/CountMove/index.js';
-import dataExchange from '../screens/main/DataExchange/index.js';
+import company from '../screens/main/Company/index.js';
 import documents from '../screens/main/Documents/index.js';
+import exceptions from '../screens/main/Exceptions/index.js';
+import exchange from '../screens/main/Exchange/index.js';
 import fulfilment from '../screens/main/Fulfilment/index.js';
 import home from '../screens/main/Home/index.js';
 import integrations from '../screens/main/Integrations/index.js';
+import inventory from '../screens/main/Inventory/index.js';
 import items from '../screens/main/Items/index.js';
 import labels from '../screens/main/Labels/index.js';
 import lots from '../screens/main/Lots/index.js';
 import manage from '../screens/main/Manage/index.js';
 import overview from '../screens/main/Overview/index.js';
+import partners from '../screens/main/Partners/index.js';
 import planning from '../screens/main/Planning/index.js';
 import production from '../screens/main/Production/index.js';
 import purchasing from '../screens/main/Purchasing/index.js';
-import receive from '../screens/main/Receive/index.js';
 import rentals from '../screens/main/Rentals/index.js';
 import returns from '../screens/main/Returns/index.js';
 import sales from '../screens/main/Sales/index.js';
 import scanner from '../screens/main/Scanner/index.js';
+import warehouses from '../screens/main/Warehouses/index.js';
 
 /**
  * The feature modules, in the order of their tiles. A module is an object of lists, and each list
@@ -42,11 +45,10 @@ export default [
   home,
   scanner,
   labels,
-  receive,
-  fulfilment,
-  countMove,
-  production,
   purchasing,
+  fulfilment,
+  inventory,
+  production,
   sales,
   returns,
   documents,
@@ -56,6 +58,10 @@ export default [
   lots,
   overview,
   manage,
-  dataExchange,
+  exceptions,
+  warehouses,
+  partners,
+  company,
+  exchange,
   integrations,
 ];

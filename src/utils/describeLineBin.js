@@ -1,4 +1,4 @@
-import {SYSTEM_BIN_CODES} from '@aisleworks/domain/masterData/bins.js';
+import {SYSTEM_BIN_CODES} from '@aisleworks/domain/ledger/bins.js';
 import i18n from '../locales/i18n.js';
 
 /** Returns "from A-1" for a line that takes stock out, and "into A-1" for one that brings it in. */

@@ -1,5 +1,5 @@
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
-import {getSystemBin} from '@aisleworks/domain/masterData/bins.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {getSystemBin} from '@aisleworks/domain/ledger/bins.js';
 import {uniq} from 'es-toolkit';
 import i18n from '../locales/i18n.js';
 import {formatDate, formatQty, joinDetails} from './format.js';

@@ -1,4 +1,4 @@
-import {DATE_FORMAT, formatQty} from '@aisleworks/domain/format.js';
+import {DATE_FORMAT, formatQty} from '@aisleworks/domain/common/format.js';
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat.js';
 
@@ -7,7 +7,7 @@ export {
   formatMoney,
   formatQty,
   joinDetails,
-} from '@aisleworks/domain/format.js';
+} from '@aisleworks/domain/common/format.js';
 
 dayjs.extend(customParseFormat);
 
@@ -39,20 +39,20 @@ export function formatTimestamp(timestamp) {
 
 /** Returns the number typed with a decimal point or comma. Other text, such as "1,000", is returned as is. */
 export function parseTypedNumber(text) {
-  const trimmed = text.trim();
+  const trimmedText = text.trim();
   const isNumber =
-    /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed) &&
-    !/^-?[1-9]\d{0,2},\d{3}$/.test(trimmed);
-  return isNumber ? Number(trimmed.replace(',', '.')) : text;
+    /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmedText) &&
+    !/^-?[1-9]\d{0,2},\d{3}$/.test(trimmedText);
+  return isNumber ? Number(trimmedText.replace(',', '.')) : text;
 }
 
 /** Returns the typed date as YYYY-MM-DD. Other text, such as "01/02/2028", is returned as is. */
 export function parseTypedDate(text) {
-  const normalized = text
+  const normalizedText = text
     .replace(/[\s,./-]+/g, ' ')
     .trim()
     .toLowerCase()
     .replace(/[a-z]/, letter => letter.toUpperCase());
-  const date = dayjs(normalized, TYPED_DATE_FORMATS, true);
+  const date = dayjs(normalizedText, TYPED_DATE_FORMATS, true);
   return date.isValid() ? date.format('YYYY-MM-DD') : text;
 }

@@ -1,4 +1,4 @@
-import {hasPermission} from '@aisleworks/domain/roles.js';
+import {hasPermission} from '@aisleworks/domain/common/roles.js';
 
 /** Returns `[labelKey, transactionFields]` for how `user` proceeds with a receipt above the limit. */
 export function getOverReceiptAction(user) {

@@ -1,5 +1,5 @@
 import Toast from 'react-native-toast-message';
-import {isTransientError} from '../services/httpClient.js';
+import {isTransientError} from '../services/http/httpClient.js';
 import {getErrorMessage} from './errorMessages.js';
 
 export function showSuccessToast(message) {

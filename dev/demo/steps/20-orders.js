@@ -71,15 +71,19 @@ export default async function loadOrders(demo) {
       },
     );
   }
-  const {shipped, packed, packing} = demo.salesOrders;
-  await fixtures.shipOrder(shipped, listPickLines(shipped), {
+  const {
+    shipped: shippedOrder,
+    packed: packedOrder,
+    packing: packingOrder,
+  } = demo.salesOrders;
+  await fixtures.shipOrder(shippedOrder, listPickLines(shippedOrder), {
     trackingNo: '1Z4F92X70341188205',
   });
-  await fixtures.pickAndPack(packed, listPickLines(packed));
+  await fixtures.pickAndPack(packedOrder, listPickLines(packedOrder));
   await operator.postTransaction({
     type: 'pick',
-    refId: packing.id,
-    lines: listPickLines(packing),
+    refId: packingOrder.id,
+    lines: listPickLines(packingOrder),
     completesStage: true,
   });
 }

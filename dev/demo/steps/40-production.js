@@ -1,4 +1,4 @@
-import {createProductionFixtures} from '../../productionFixtures.js';
+import {createProductionFixtures} from '../../testing/productionFixtures.js';
 
 const ROTOR = {'SFT-025': 1, 'IMP-120': 1, 'BRG-6205': 2, 'SEL-025': 1};
 const KIT = {'SEL-025': 1, 'GSK-200': 1, 'BRG-6205': 2};
@@ -50,14 +50,16 @@ export default async function loadProduction(demo) {
     note: 'Eight casing bolts with washers, for the higher pressure rating.',
   });
 
-  const completed = await releaseWorkOrder(pump, 2, {dueDate: getDate(-1)});
-  await issueComponents(completed, completed.components);
+  const completedOrder = await releaseWorkOrder(pump, 2, {
+    dueDate: getDate(-1),
+  });
+  await issueComponents(completedOrder, completedOrder.components);
   const [shippedLine, stockedLine] = ['PMP-200-2001', 'PMP-200-2002'].map(
     lotOrSerial => ({itemId: pump.id, lotOrSerial, qty: 1}),
   );
   await production.postTransaction({
     type: 'output',
-    refId: completed.id,
+    refId: completedOrder.id,
     lines: [shippedLine, stockedLine].map(line => ({
       ...line,
       toBinId: pump.binId,
@@ -76,10 +78,10 @@ export default async function loadProduction(demo) {
     {trackingNo: '1Z4F92X70341190317'},
   );
 
-  const started = await releaseWorkOrder(items['ROT-200'], 4, {
+  const startedOrder = await releaseWorkOrder(items['ROT-200'], 4, {
     dueDate: getDate(2),
   });
-  await issueComponents(started, started.components.slice(0, 2));
+  await issueComponents(startedOrder, startedOrder.components.slice(0, 2));
   await releaseWorkOrder(pump, 4, {dueDate: getDate(8)});
   await releaseWorkOrder(items['KIT-200'], 12, {dueDate: getDate(21)});
   await manager.post('/work-orders', {

@@ -18,48 +18,61 @@ const SCREENS_WITHOUT_PARAMS = [
 export async function prepareScreens(demo, webhookUrl) {
   const {manager} = demo.clients;
   const getFirstId = async path => (await manager.get(path)).data[0].id;
-  const long = await addLongValues(demo);
-  const {packing, packed, shipped, openShort: cancelled} = demo.salesOrders;
+  const longRecords = await addLongValues(demo);
+  const {
+    packing: packingOrder,
+    packed: packedOrder,
+    shipped: shippedOrder,
+    openShort: cancelledOrder,
+  } = demo.salesOrders;
   const valve = demo.items['VLV-040'];
   await manager.postTransaction({
     type: 'pick',
-    refId: cancelled.id,
+    refId: cancelledOrder.id,
     itemId: valve.id,
     fromBinId: valve.binId,
     qty: 1,
   });
-  await manager.post(`/sales-orders/${cancelled.id}/cancel`);
+  await manager.post(`/sales-orders/${cancelledOrder.id}/cancel`);
   const webhook = await manager.post('/webhooks', {
     name: 'Web shop',
-    url: `${webhookUrl}/${long.item.sku}`,
+    url: `${webhookUrl}/${longRecords.item.sku}`,
     eventTypes: ['shipment.posted'],
   });
   await manager.post(`/webhooks/${webhook.id}/test`);
 
   const groups = [
     [{}, ...SCREENS_WITHOUT_PARAMS],
-    [{id: long.item.id}, 'Item', 'ItemForm'],
+    [{id: longRecords.item.id}, 'Item', 'ItemForm'],
     [{search: 'a'}, 'ItemSearch'],
     [{collection: 'items', id: valve.id, name: valve.name}, 'RecordHistory'],
-    [{itemId: long.item.id, lotOrSerial: long.lotOrSerial}, 'Trace'],
-    [{id: long.bin.id}, 'Bin', 'BinForm'],
-    [{binId: long.bin.id}, 'Move', 'Count'],
     [
-      {id: long.purchaseOrder.id},
+      {itemId: longRecords.item.id, lotOrSerial: longRecords.lotOrSerial},
+      'Trace',
+    ],
+    [{id: longRecords.bin.id}, 'Bin', 'BinForm'],
+    [{binId: longRecords.bin.id}, 'Move', 'Count'],
+    [
+      {id: longRecords.purchaseOrder.id},
       'ReceiveOrder',
       'PurchaseOrder',
       'SupplierReturn',
     ],
-    [{orderId: long.purchaseOrder.id}, 'NewStockLabels'],
+    [{orderId: longRecords.purchaseOrder.id}, 'NewStockLabels'],
     [
       {id: await getFirstId('/purchase-orders?status=draft')},
       'PurchaseOrderForm',
     ],
-    [{id: long.salesOrder.id}, 'PickOrder', 'SalesOrder', 'SalesOrderForm'],
-    [{id: cancelled.id}, 'UnpickOrder'],
-    [{id: packing.id}, 'PackOrder'],
-    [{id: packed.id}, 'ShipOrder'],
-    [{id: shipped.id}, 'CustomerReturn'],
+    [
+      {id: longRecords.salesOrder.id},
+      'PickOrder',
+      'SalesOrder',
+      'SalesOrderForm',
+    ],
+    [{id: cancelledOrder.id}, 'UnpickOrder'],
+    [{id: packingOrder.id}, 'PackOrder'],
+    [{id: packedOrder.id}, 'ShipOrder'],
+    [{id: shippedOrder.id}, 'CustomerReturn'],
     [
       {id: await getFirstId('/work-orders?status=in_progress')},
       'WorkOrder',
@@ -81,8 +94,8 @@ export async function prepareScreens(demo, webhookUrl) {
       'QuoteRevision',
     ],
     [{id: await getFirstId('/rental-units')}, 'RentalUnit'],
-    [{id: long.customer.id}, 'CustomerForm'],
-    [{id: long.supplier.id}, 'SupplierForm'],
+    [{id: longRecords.customer.id}, 'CustomerForm'],
+    [{id: longRecords.supplier.id}, 'SupplierForm'],
     [{id: demo.clients.operator.user.id}, 'UserForm'],
     [{id: manager.user.warehouseId}, 'WarehouseForm'],
     [{entity: 'items'}, 'ImportFile'],

@@ -49,7 +49,7 @@ export function connectDatabase(databaseUrl) {
   });
 }
 
-export async function retryAfterDeadlock(runTransaction) {
+async function retryAfterDeadlock(runTransaction) {
   for (let attempt = 1; ; attempt += 1) {
     try {
       return await runTransaction();
@@ -67,12 +67,9 @@ export async function retryAfterDeadlock(runTransaction) {
 
 /** Runs `work(trx)`, by default at READ COMMITTED. It is retried after a deadlock, so it must do no other I/O. */
 export async function runInTransaction(db, work, options) {
-  // A knex transaction lives until a full garbage collection, and would keep the result alive.
-  const results = [];
-  await retryAfterDeadlock(() =>
-    db.transaction(async trx => results.push(await work(trx)), options),
+  return retryAfterDeadlock(() =>
+    db.transaction(async trx => work(trx), options),
   );
-  return results.pop();
 }
 
 /** Runs `work(trx)` with all reads taken from one consistent snapshot. */

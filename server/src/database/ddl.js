@@ -53,3 +53,18 @@ export async function dropIndex(db, table, indexName) {
 export async function refuseRollback() {
   throw new Error('Migrations are forward-only; restore a backup to downgrade');
 }
+
+/** Runs `ALTER TABLE table specification` unless the table has `column`, which the statement adds. */
+export async function addColumns(db, table, column, specification) {
+  if (!(await db.schema.hasColumn(table, column))) {
+    await db.raw(`ALTER TABLE ?? ${specification}`, [table]);
+  }
+}
+
+export async function dropColumns(db, table, ...columns) {
+  if (await db.schema.hasColumn(table, columns[0])) {
+    await db.schema.alterTable(table, builder =>
+      builder.dropColumns(...columns),
+    );
+  }
+}

@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {createTestBackend} from '../../../dev/testBackend.js';
-import TestDevice, {createNetworkError} from '../../../dev/TestDevice.js';
+import {createTestBackend} from '../../../dev/testing/testBackend.js';
+import TestDevice, {
+  createNetworkError,
+} from '../../../dev/testing/TestDevice.js';
 import {insertRows} from './bulk.js';
 import {runInSnapshot, runInTransaction} from './connection.js';
 
 const backend = await createTestBackend();
 const {db, manager, fixtures} = backend;
 const serverUrl = await backend.app.listen({host: '127.0.0.1', port: 0});
-const receiving = await fixtures.getBin('RECEIVING');
+const receivingBin = await fixtures.getBin('RECEIVING');
 after(backend.close);
 
 /** Copies all rows except job leases, which running jobs write, and returns a function that restores them. */
@@ -45,10 +47,10 @@ test('a device that is ahead of a restored database reloads, also once the feed 
     await startDevice(),
   ];
   const restoreBackup = await backUpDatabase();
-  await fixtures.addStock(item, receiving, 5);
+  await fixtures.addStock(item, receivingBin, 5);
   await firstDevice.runSync();
   await secondDevice.runSync();
-  assert.equal(secondDevice.getQty(item, receiving), 5);
+  assert.equal(secondDevice.getQty(item, receivingBin), 5);
 
   await restoreBackup();
   await firstDevice.runSync();
@@ -56,7 +58,10 @@ test('a device that is ahead of a restored database reloads, also once the feed 
   await secondDevice.runSync();
 
   assert.deepEqual(
-    [firstDevice.getQty(item, receiving), secondDevice.getQty(item, receiving)],
+    [
+      firstDevice.getQty(item, receivingBin),
+      secondDevice.getQty(item, receivingBin),
+    ],
     [0, 0],
   );
   assert.equal(secondDevice.state.get('bins', bin.id).code, bin.code);
@@ -86,13 +91,13 @@ test('work that is still on a device reaches a restored database once, even if i
     type: 'adjust',
     reason: 'Found',
     itemId: item.id,
-    toBinId: receiving.id,
+    toBinId: receivingBin.id,
     qty: 1,
   });
   device.interceptRequest = (send, {url}) =>
     url === '/sync' ? Promise.reject(createNetworkError()) : send();
   await device.runSync();
-  assert.deepEqual(listSyncStates(), ['synced', 'held', 'pending']);
+  assert.deepEqual(listSyncStates(), ['synced', 'awaitingApproval', 'pending']);
 
   await restoreBackup();
   device.setOffline(false);
@@ -109,7 +114,7 @@ test('work that is still on a device reaches a restored database once, even if i
   assert.deepEqual(
     [
       await fixtures.getOnHand(item),
-      device.getQty(item, receiving),
+      device.getQty(item, receivingBin),
       listSyncStates(),
     ],
     [12, 12, []],

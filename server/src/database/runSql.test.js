@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {noop} from 'es-toolkit';
-import {createTestBackend} from '../../../dev/testBackend.js';
+import {createTestBackend} from '../../../dev/testing/testBackend.js';
 import {isDatabaseUnavailable, runInTransaction} from './connection.js';
 import {forEachRow, runSql} from './runSql.js';
 

@@ -1,17 +1,23 @@
 // Opens the database and the device storage of every released version with the current code.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {renderZpl} from '@aisleworks/domain/labels/renderZpl.js';
-import {receiveTask} from '@aisleworks/domain/tasks/receiveTask.js';
-import {dropDatabase, getTemporaryDatabaseUrl} from '../../../dev/database.js';
+import {renderZpl} from '@aisleworks/domain/features/labels/renderZpl.js';
+import {receiveTask} from '@aisleworks/domain/features/purchasing/receiveTask.js';
+import {attemptAsync} from 'es-toolkit';
 import {
   listFixtureVersions,
   loadDatabaseFixture,
   startFixtureDevice,
 } from '../../../dev/releaseFixtures/fixtureFiles.js';
-import {createTestBackend} from '../../../dev/testBackend.js';
-import {selectPrinterSettings} from '../../../src/redux/printActions.js';
-import {retryEntry} from '../../../src/redux/queueActions.js';
+import {
+  dropDatabase,
+  getTemporaryDatabaseUrl,
+} from '../../../dev/testing/database.js';
+import {createTestBackend} from '../../../dev/testing/testBackend.js';
+import {selectPrinterSettings} from '../../../src/redux/printing/printActions.js';
+import {retryEntry} from '../../../src/redux/queue/queueActions.js';
+import {up as migrateStockModel} from '../../migrations/110_stock_model.js';
+import {connectDatabase} from './connection.js';
 
 const RECORD_PATHS = [
   'api-keys',
@@ -72,7 +78,7 @@ for (const version of listFixtureVersions()) {
       );
     }
     const [order] = (await manager.get('/sales-orders?status=packed')).data;
-    const [stock] = order.allocations;
+    const [stock] = order.pickedStock;
     const {itemId, serial} = await manager.get('/rental-units/A-UNIT');
     await manager.post('/lots/release', {...stock, reason: 'Passed'});
     await manager.postTransaction({
@@ -102,12 +108,12 @@ for (const version of listFixtureVersions()) {
     const device = await startFixtureDevice(backend, version);
     const reduxState = device.services.store.getState();
     const {entries, drafts} = reduxState.queue;
-    const [discarded, rejected, held] = entries;
+    const [discardedEntry, rejectedEntry, unapprovedEntry] = entries;
     const [[draftKey, draft]] = Object.entries(drafts);
     const printer = selectPrinterSettings(reduxState, {});
     assert.deepEqual(
       entries.map(entry => entry.syncState),
-      ['discarded', 'rejected', 'held', 'synced', 'pending'],
+      ['discarded', 'rejected', 'awaitingApproval', 'synced', 'pending'],
     );
     assert.equal(printer.name, 'Dock');
     assert.match(
@@ -116,12 +122,12 @@ for (const version of listFixtureVersions()) {
     );
 
     await device.runSync();
-    device.dispatch(retryEntry(rejected, {requestApproval: true}));
+    device.dispatch(retryEntry(rejectedEntry, {requestApproval: true}));
     await device.confirmTransaction(
       receiveTask.buildTransaction({draft, refId: draftKey.split('|').at(-1)}),
     );
     await device.runSync();
-    for (const {transaction} of [rejected, held]) {
+    for (const {transaction} of [rejectedEntry, unapprovedEntry]) {
       await manager.post(`/stock-txns/${transaction.id}/approve`);
     }
     await device.runSync();
@@ -142,8 +148,116 @@ for (const version of listFixtureVersions()) {
       );
     }
     assert.equal(
-      (await manager.get(`/stock-txns/${discarded.transaction.id}`)).status,
+      (await manager.get(`/stock-txns/${discardedEntry.transaction.id}`))
+        .status,
       'discarded',
     );
   });
 }
+
+async function loadUnmigratedFixture(context) {
+  const databaseUrl = getTemporaryDatabaseUrl();
+  await loadDatabaseFixture('1.2.0', databaseUrl);
+  const db = connectDatabase(databaseUrl);
+  context.after(() => db.destroy().finally(() => dropDatabase(databaseUrl)));
+  return db;
+}
+
+test('the stock model migration has the same result when it is interrupted after each statement', async context => {
+  const [expectedDb, db] = [
+    await loadUnmigratedFixture(context),
+    await loadUnmigratedFixture(context),
+  ];
+  const completedStatements = new Set();
+  let isInterrupted = false;
+  // The statement after each new write fails.
+  db.on('query', query => {
+    if (isInterrupted) {
+      isInterrupted = false;
+      throw new Error('Injected interruption');
+    }
+    isInterrupted =
+      !/^\s*(select|show)/i.test(query.sql) &&
+      !completedStatements.has(query.sql);
+    completedStatements.add(query.sql);
+  });
+
+  await migrateStockModel(expectedDb);
+  let interruptionCount = 0;
+  for (;;) {
+    const [error] = await attemptAsync(() => migrateStockModel(db));
+    if (!error) {
+      break;
+    }
+    assert.match(error.message, /Injected interruption/);
+    interruptionCount += 1;
+  }
+  db.removeAllListeners('query');
+
+  assert.ok(interruptionCount > 20);
+  assert.deepEqual(
+    await describeSchema({db}),
+    await describeSchema({db: expectedDb}),
+  );
+  for (const table of [
+    'ledger_entries',
+    'stock_txns',
+    'stock_exceptions',
+    'devices',
+  ]) {
+    assert.deepEqual(
+      await db(table).orderBy('id'),
+      await expectedDb(table).orderBy('id'),
+      table,
+    );
+  }
+});
+
+test('stored entries get their category, and approvals become exceptions', async context => {
+  const db = await loadUnmigratedFixture(context);
+  const [importId, manualId] = await db('stock_txns')
+    .where({type: 'adjust', status: 'posted'})
+    .pluck('id');
+  const reason = 'Imported opening stock';
+  await db('stock_txns')
+    .where({id: importId})
+    .update({payload: JSON.stringify({reason})});
+  await db('stock_txns')
+    .where({id: manualId})
+    .update({
+      payload: JSON.stringify({createdAt: '2026-01-01T00:00:00Z', reason}),
+    });
+  const unapprovedIds = await db('stock_txns')
+    .where({status: 'held'})
+    .orderBy('id')
+    .pluck('id');
+
+  await migrateStockModel(db);
+
+  const categoriesByType = {
+    adjust: 'adjustment',
+    receipt: 'purchase',
+    shipment: 'sale',
+    pick: 'move',
+    transfer: 'move',
+    issue: 'consumption',
+    output: 'production',
+    rentalOut: 'rental',
+    return: 'customerReturn',
+  };
+  for (const {txnId, type, category} of await db('ledger_entries')) {
+    assert.equal(
+      category,
+      txnId === importId ? 'opening' : categoriesByType[type],
+      type,
+    );
+  }
+  assert.notEqual(unapprovedIds.length, 0);
+  assert.deepEqual(
+    await db('stock_exceptions')
+      .where({kind: 'approval', status: 'open'})
+      .orderBy('txnId')
+      .pluck('txnId'),
+    unapprovedIds,
+  );
+});

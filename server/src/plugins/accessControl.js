@@ -1,10 +1,10 @@
-import {createError, parseInput} from '@aisleworks/domain/errors.js';
-import {idField} from '@aisleworks/domain/fields.js';
+import {createError, parseInput} from '@aisleworks/domain/common/errors.js';
+import {idField} from '@aisleworks/domain/common/fields.js';
 import {
   assertPermission,
-  getHiddenFields,
   hasPermission,
-} from '@aisleworks/domain/roles.js';
+} from '@aisleworks/domain/common/roles.js';
+import {getHiddenFields} from '@aisleworks/domain/records.js';
 import {isPlainObject, memoize} from 'es-toolkit';
 import {createAuthenticator} from '../modules/auth/tokens.js';
 
@@ -17,13 +17,13 @@ function omitFieldsDeep(value, hiddenFields) {
   if (!isPlainObject(value)) {
     return value;
   }
-  const visible = {};
+  const visibleFields = {};
   for (const field in value) {
     if (!hiddenFields.has(field)) {
-      visible[field] = omitFieldsDeep(value[field], hiddenFields);
+      visibleFields[field] = omitFieldsDeep(value[field], hiddenFields);
     }
   }
-  return visible;
+  return visibleFields;
 }
 
 /**

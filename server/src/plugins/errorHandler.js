@@ -1,4 +1,4 @@
-import {createError, DomainError} from '@aisleworks/domain/errors.js';
+import {createError, DomainError} from '@aisleworks/domain/common/errors.js';
 import {isDatabaseUnavailable} from '../database/connection.js';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;

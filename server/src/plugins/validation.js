@@ -1,4 +1,4 @@
-import {createValidationError} from '@aisleworks/domain/errors.js';
+import {createValidationError} from '@aisleworks/domain/common/errors.js';
 
 function compileValidator({schema}) {
   return input => {

@@ -1,52 +1,65 @@
-import {createError} from '@aisleworks/domain/errors.js';
-import {indexRecords} from '@aisleworks/domain/indexRecords.js';
-import {isEqual, keyBy, pick, uniq} from 'es-toolkit';
+import {narrowToReplica} from '@aisleworks/domain/common/defineRecord.js';
+import {createError} from '@aisleworks/domain/common/errors.js';
+import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
+import {isEqual, keyBy, mapValues, pick, pickBy, uniq} from 'es-toolkit';
 import {deleteRowsByKey, insertRows, queryInChunks} from '../database/bulk.js';
 import {fetchPage} from './paging.js';
-import {buildRow, readRow, selectColumns} from './rows.js';
+import {
+  buildRow,
+  describeColumns,
+  getTableName,
+  readRow,
+  selectColumns,
+} from './rows.js';
 import {buildRecordSearch} from './search.js';
-import {buildSearchKey, SEARCH_KEYS} from './searchKey.js';
+
+const METADATA_FIELDS = {
+  version: {},
+  createdAt: {type: 'timestamp'},
+  updatedAt: {type: 'timestamp'},
+};
 
 /**
  * Reads and writes versioned records and their child rows. Services write through `saveRecords`.
  *
- * Definition:
- * - `collection`, `table`, and `label`, the record's name in error messages.
- * - `columns`, besides id, version, createdAt and updatedAt; `columnTypes` and `lookups` (rows.js).
+ * `definition` is a `defineRecord` result, and `options` says how it is stored:
  * - `derivedColumns`: `{column: record => value}`, written but not read.
- * - `children`: `{field: {table, parentColumn, columns, columnTypes, lookups, historyLabel}}`. A
- *   child table's primary key is (parentColumn, position). With `historyLabel`, the name of the
- *   field that identifies a child to users, its changes appear in the record's history.
+ * - `children`: `{field: {table, parentColumn, historyLabel}}`. A child table's primary key is
+ *   (parentColumn, position). With `historyLabel`, the name of the field that identifies a child to
+ *   users, its changes appear in the record's history.
  * - `searchColumns`; `sortColumn`, by default newest first.
- * - `numberPrefix`: the start of generated document numbers, such as PO.
- * - `isWarehouseScoped`: users other than managers see only their warehouse's records.
  * - `listPlannedLines(record)`: the parts of the record that planning reads, each with an `itemId`.
  */
 export default class Repository {
-  constructor(definition) {
+  constructor(definition, options = {}) {
+    const fields = {
+      id: {},
+      ...definition.fields,
+      ...(!options.omitsMetadata && METADATA_FIELDS),
+    };
     Object.assign(
       this,
-      {children: {}, lookups: {}, searchColumns: []},
+      {table: getTableName(definition.collection), searchColumns: []},
       definition,
+      describeColumns({fields}),
+      options,
+      {definition, options},
     );
-    this.columns = [
-      'id',
-      ...definition.columns,
-      'version',
-      'createdAt',
-      'updatedAt',
-    ];
-    this.columnTypes = {
-      ...definition.columnTypes,
-      createdAt: 'timestamp',
-      updatedAt: 'timestamp',
-    };
-    if (SEARCH_KEYS[this.table]) {
-      this.derivedColumns = {
-        ...definition.derivedColumns,
-        searchKey: record => buildSearchKey(this.table, record),
-      };
-    }
+    this.children = mapValues(
+      pickBy(fields, field => field.child),
+      ({child}, name) => ({
+        ...describeColumns(child),
+        ...options.children[name],
+      }),
+    );
+  }
+
+  /** Returns a repository that reads only what the devices of `user` hold. */
+  createReplicaView(user) {
+    return new Repository(narrowToReplica(this.definition, user), {
+      ...this.options,
+      omitsMetadata: true,
+    });
   }
 
   /** Returns the records selected by `modifyQuery(knexQueryBuilder)`. */

@@ -2,6 +2,7 @@ import {chunk, groupBy, mapValues} from 'es-toolkit';
 import {insertRows} from '../database/bulk.js';
 import {runInTransaction} from '../database/connection.js';
 import {lockCounter, setCounter} from '../database/counters.js';
+import {isReplicatedChange} from './replicatedChanges.js';
 
 const CHANGES_PER_ROW = 1000;
 const SEQUENCER_BATCH_SIZE = 5000;
@@ -9,8 +10,8 @@ const SEQUENCE_COUNTER = 'changeFeed';
 
 /**
  * Appends `[{warehouseId, collection, id, event}]` to the feed. `collection` and `id` name a record
- * that devices must read again; `event` is `{type, data}` for webhooks. Either may be absent.
- * Without `warehouseId` a change reaches every warehouse.
+ * that has changed; `event` is `{type, data}` for webhooks. Either may be absent.
+ * Without `warehouseId` a change reaches every warehouse. A row's `recordCount` counts what devices read.
  */
 export async function publishChanges(trx, changes) {
   const createdAt = new Date();
@@ -27,7 +28,7 @@ export async function publishChanges(trx, changes) {
       const events = part.flatMap(change => change.event ?? []);
       return {
         warehouseId: part[0].warehouseId,
-        recordCount: recordChanges.length,
+        recordCount: recordChanges.filter(isReplicatedChange).length,
         changedIds: JSON.stringify(
           mapValues(changesByCollection, group =>
             group.map(change => change.id),

@@ -1,5 +1,9 @@
-import {addDays, getStartOfDay} from '@aisleworks/domain/dates.js';
-import {codeField, dateField, idField} from '@aisleworks/domain/fields.js';
+import {addDays, getStartOfDay} from '@aisleworks/domain/common/dates.js';
+import {
+  codeField,
+  dateField,
+  idField,
+} from '@aisleworks/domain/common/fields.js';
 import {mapValues} from 'es-toolkit';
 import {z} from 'zod';
 

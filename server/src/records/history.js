@@ -1,6 +1,6 @@
-import {timestampField} from '@aisleworks/domain/fields.js';
-import {getUserName} from '@aisleworks/domain/masterData/users.js';
-import {getHiddenFields} from '@aisleworks/domain/roles.js';
+import {timestampField} from '@aisleworks/domain/common/fields.js';
+import {getUserName} from '@aisleworks/domain/common/users.js';
+import {getHiddenFields} from '@aisleworks/domain/records.js';
 import {groupBy, isEqual, union, zip} from 'es-toolkit';
 import {z} from 'zod';
 import {fetchPage} from './paging.js';

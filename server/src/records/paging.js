@@ -1,10 +1,9 @@
 import {crc32} from 'node:zlib';
-import {createValidationError} from '@aisleworks/domain/errors.js';
-import {MAX_PAGE_SIZE} from '@aisleworks/domain/limits.js';
-import {noop} from 'es-toolkit';
+import {createValidationError} from '@aisleworks/domain/common/errors.js';
+import {MAX_PAGE_SIZE} from '@aisleworks/domain/common/limits.js';
+import {noop, omit} from 'es-toolkit';
 import {z} from 'zod';
 
-/** Larger pages outlive V8's young generation, and then raise the process's memory by up to 130 MB. */
 const STREAMED_PAGE_SIZE = 500;
 
 export const pageQuerySchema = z.object({
@@ -61,7 +60,6 @@ function getChecksum(order, key) {
   return crc32(JSON.stringify([order.columns, key]));
 }
 
-/** Separate from `fetchPage`, because a zod schema keeps its callback's scope alive until a full garbage collection. */
 function decodeKey(order, cursor) {
   const isValidPosition = ({key, checksum}) =>
     key.length === order.columns.length && checksum === getChecksum(order, key);
@@ -84,11 +82,10 @@ export async function fetchPage(query, order, {limit, cursor}) {
     const value = data.at(-1)?.[alias];
     return value instanceof Date ? value.toISOString().slice(0, -1) : value;
   });
-  // JSON omits undefined values. `delete` would turn each row into a hash table.
-  data.forEach(row => aliases.forEach(alias => (row[alias] = undefined)));
+
   const position = {key: lastKey, checksum: getChecksum(order, lastKey)};
   return {
-    data,
+    data: data.map(row => omit(row, aliases)),
     nextCursor: rows.length > limit ? encodeCursor(position) : null,
   };
 }
@@ -103,4 +100,11 @@ export async function* generatePages(loadPage, limit = STREAMED_PAGE_SIZE) {
     nextPage?.catch(noop);
     yield data;
   }
+}
+
+/** Yields the rows of the knex `query` in pages, ordered by the unique key `columns`. */
+export function generateQueryPages(query, columns) {
+  return generatePages(pageQuery =>
+    fetchPage(query.clone(), {columns}, pageQuery),
+  );
 }

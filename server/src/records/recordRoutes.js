@@ -1,5 +1,5 @@
-import {createRecordSchema, idField} from '@aisleworks/domain/fields.js';
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {createRecordSchema, idField} from '@aisleworks/domain/common/fields.js';
+import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {z} from 'zod';
 import {historyEntrySchema, listHistory} from './history.js';
 import {createPageSchema, pageQuerySchema} from './paging.js';
@@ -55,8 +55,8 @@ export function registerRecordRoutes(app, options) {
 
   async function readRecord(request, id) {
     const record = checkAccess(request.user, await repository.getById(db, id));
-    const [presented] = await presentRecords(request, [record]);
-    return presented;
+    const [presentedRecord] = await presentRecords(request, [record]);
+    return presentedRecord;
   }
 
   function listPage({user, query: filters}) {

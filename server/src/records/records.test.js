@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {assertApiError} from '../../../dev/assertApiError.js';
-import {createTestBackend} from '../../../dev/testBackend.js';
+import {assertApiError} from '../../../dev/testing/assertApiError.js';
+import {createTestBackend} from '../../../dev/testing/testBackend.js';
 
 const backend = await createTestBackend();
 const {manager, fixtures} = backend;
@@ -29,10 +29,10 @@ test('of two concurrent edits one is stale, and the history records the other', 
     ),
   );
 
-  const [saved, stale] = responses.sort(
+  const [savedResponse, staleResponse] = responses.sort(
     (left, right) => left.status - right.status,
   );
-  const {details} = await assertApiError(stale, 409, 'STALE_VERSION');
+  const {details} = await assertApiError(staleResponse, 409, 'STALE_VERSION');
   assert.equal(details.currentVersion, 2);
   const {data: entries} = await manager.get(`${url}/history`);
   assert.deepEqual(
@@ -41,7 +41,7 @@ test('of two concurrent edits one is stale, and the history records the other', 
       [
         2,
         manager.user.name,
-        [{field: 'name', oldValue: 'Old', newValue: saved.body.name}],
+        [{field: 'name', oldValue: 'Old', newValue: savedResponse.body.name}],
       ],
       [1, manager.user.name, []],
     ],
@@ -62,9 +62,9 @@ test('an edit keeps absent fields and clears blank ones', async () => {
 
 test('a repeated create with the same id returns the first record', async () => {
   const input = {id: crypto.randomUUID(), name: 'Repeated'};
-  const created = await manager.post('/suppliers', input);
+  const createdRecord = await manager.post('/suppliers', input);
   const {status, body} = await manager.request('POST', '/suppliers', input);
-  assert.deepEqual([status, body], [200, created]);
+  assert.deepEqual([status, body], [200, createdRecord]);
 });
 
 test('PUT by externalId creates once, and adds a version only for a change', async () => {
@@ -104,9 +104,9 @@ test('pages return each record once when the sort values are equal', async () =>
   const customers = await Promise.all(
     Array.from({length: 5}, () => fixtures.createCustomer({name: 'Paged'})),
   );
-  const listed = await listAllPages('/customers', {search: 'paged'});
+  const listedRecords = await listAllPages('/customers', {search: 'paged'});
   assert.deepEqual(
-    listed.map(({id}) => id),
+    listedRecords.map(({id}) => id),
     customers.map(({id}) => id).sort(),
   );
 });

@@ -1,4 +1,4 @@
-import {createError} from '@aisleworks/domain/errors.js';
+import {createError} from '@aisleworks/domain/common/errors.js';
 import {range} from 'es-toolkit';
 import {queryInChunks} from '../database/bulk.js';
 import {lockCounter, setCounter} from '../database/counters.js';

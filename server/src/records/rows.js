@@ -1,3 +1,6 @@
+import {createItemLookups} from '@aisleworks/domain/common/sharedFields.js';
+import {mapValues, memoize, pickBy, snakeCase} from 'es-toolkit';
+
 const COLUMN_TYPES = {
   boolean: {readValue: Boolean, writeValue: Boolean},
   json: {
@@ -8,8 +11,11 @@ const COLUMN_TYPES = {
     readValue: date => date && date.toISOString(),
     writeValue: value => value && new Date(value),
   },
-  // A nullable column would allow duplicates in unique keys, so an absent lot is stored as ''.
-  lot: {readValue: text => text || null, writeValue: value => value ?? ''},
+  // A nullable column would allow duplicates in unique keys, so an absent code is stored as ''.
+  optionalCode: {
+    readValue: text => text || null,
+    writeValue: value => value ?? '',
+  },
 };
 
 /** Converts the columns of `row` named in `columnTypes` to record values, in place. */
@@ -37,21 +43,38 @@ export function buildRow(
   return row;
 }
 
-/** Returns the scalar subquery of a lookup `[foreignKeyColumn, foreignTable, sqlExpression]`. */
-function getLookupSql(table, [foreignKey, foreignTable, expression]) {
-  return `(SELECT ${expression} FROM ${foreignTable} AS referenced WHERE referenced.id = ${table}.${foreignKey})`;
+/** Returns the scalar subquery of a lookup `[foreignKey, collectionOrTable, ...sqlExpressions]`. */
+function getLookupSql(table, [foreignKey, collection, ...expressions]) {
+  const valueSql =
+    expressions.length > 1 ? `COALESCE(${expressions})` : expressions[0];
+  return `(SELECT ${valueSql} FROM ${getTableName(collection)} AS referenced WHERE referenced.id = ${table}.${foreignKey})`;
 }
 
-export function createUserNameLookup(foreignKey) {
-  return [foreignKey, 'users', 'COALESCE(name, email)'];
+export const getTableName = memoize(snakeCase);
+
+/** Returns the `{columns, columnTypes, lookups}` of a record or child definition. */
+export function describeColumns({fields}) {
+  const collectOption = option =>
+    pickBy(
+      mapValues(fields, field => field[option]),
+      Boolean,
+    );
+  return {
+    columns: Object.keys(
+      pickBy(
+        fields,
+        field => !field.lookup && !field.child && !field.isComputed,
+      ),
+    ),
+    columnTypes: collectOption('type'),
+    lookups: collectOption('lookup'),
+  };
 }
 
-/** The lookups that name the item of a document line. */
-export const LINE_ITEM_LOOKUPS = {
-  sku: ['itemId', 'items', 'sku'],
-  itemName: ['itemId', 'items', 'name'],
-  uom: ['itemId', 'items', 'uom'],
-};
+/** The lookups that name the item of a row. */
+export const LINE_ITEM_LOOKUPS = describeColumns({
+  fields: createItemLookups(),
+}).lookups;
 
 export function buildColumnsSql({table, columns, lookups = {}}) {
   return [

@@ -1,26 +1,30 @@
-import {createError} from '@aisleworks/domain/errors.js';
-import {extendRecord} from '@aisleworks/domain/extendRecord.js';
+import {createError} from '@aisleworks/domain/common/errors.js';
 import {uniq, xorBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {insertRows} from '../database/bulk.js';
 import {publishChanges} from './changeFeed.js';
 import {buildHistoryRow} from './history.js';
+import {listFeedKeys} from './replicatedChanges.js';
 
-function buildFeedChange({collection, isWarehouseScoped}, {before, after}) {
-  const {id, number, status} = after;
-  const previousStatus = before?.status ?? null;
-  const hasNewStatus = status && status !== previousStatus;
-  return {
-    warehouseId: isWarehouseScoped ? after.warehouseId : null,
-    collection,
+function listFeedChanges({collection, isWarehouseScoped}, revision) {
+  const {id, number, status} = revision.after;
+  const warehouseId = isWarehouseScoped ? revision.after.warehouseId : null;
+  const previousStatus = revision.before?.status ?? null;
+  const changes = listFeedKeys(collection, revision).map(key => ({
+    warehouseId,
+    collection: key,
     id,
-    event: hasNewStatus
-      ? {
-          type: `${collection}.statusChanged`,
-          data: {id, number, status, previousStatus},
-        }
-      : undefined,
-  };
+  }));
+  if (status && status !== previousStatus) {
+    changes.push({
+      warehouseId,
+      event: {
+        type: `${collection}.statusChanged`,
+        data: {id, number, status, previousStatus},
+      },
+    });
+  }
+  return changes;
 }
 
 /** Names the items of the lines that a revision changed, or of all lines when the status changed. */
@@ -51,19 +55,20 @@ export async function saveRecords(trx, repository, revisions) {
   const netRevisionsById = new Map();
   const savedRevisions = revisions.map(({before, after, user}) => {
     const id = after.id ?? createUuid();
-    const earlier = netRevisionsById.get(id);
-    const previous = earlier?.after ?? before;
-    const saved = extendRecord(after, {
+    const earlierRevision = netRevisionsById.get(id);
+    const previousRecord = earlierRevision?.after ?? before;
+    const savedRecord = {
+      ...after,
       id,
-      version: (previous?.version ?? 0) + 1,
-      createdAt: previous?.createdAt ?? now,
+      version: (previousRecord?.version ?? 0) + 1,
+      createdAt: previousRecord?.createdAt ?? now,
       updatedAt: now,
-    });
+    };
     netRevisionsById.set(id, {
-      before: earlier ? earlier.before : before,
-      after: saved,
+      before: earlierRevision ? earlierRevision.before : before,
+      after: savedRecord,
     });
-    return {before: previous, after: saved, user};
+    return {before: previousRecord, after: savedRecord, user};
   });
   const netRevisions = [...netRevisionsById.values()];
   await repository.writeRevisions(trx, netRevisions);
@@ -73,7 +78,9 @@ export async function saveRecords(trx, repository, revisions) {
     savedRevisions.map(revision => buildHistoryRow(repository, revision)),
   );
   await publishChanges(trx, [
-    ...savedRevisions.map(revision => buildFeedChange(repository, revision)),
+    ...savedRevisions.flatMap(revision =>
+      listFeedChanges(repository, revision),
+    ),
     ...netRevisions.flatMap(revision =>
       listPlanningChanges(repository, revision),
     ),
@@ -82,17 +89,17 @@ export async function saveRecords(trx, repository, revisions) {
 }
 
 export async function createRecord(trx, user, repository, record) {
-  const [saved] = await saveRecords(trx, repository, [
+  const [savedRecord] = await saveRecords(trx, repository, [
     {before: null, after: record, user},
   ]);
-  return saved;
+  return savedRecord;
 }
 
 export async function updateRecord(trx, user, repository, before, changes) {
-  const [saved] = await saveRecords(trx, repository, [
+  const [savedRecord] = await saveRecords(trx, repository, [
     {before, after: {...before, ...changes}, user},
   ]);
-  return saved;
+  return savedRecord;
 }
 
 /**
@@ -122,7 +129,11 @@ export async function deleteRecord(
     .where({collection: repository.collection, recordId: record.id})
     .delete();
   await publishChanges(trx, [
-    buildFeedChange(repository, {before: record, after: record}),
+    {
+      warehouseId: repository.isWarehouseScoped ? record.warehouseId : null,
+      collection: repository.collection,
+      id: record.id,
+    },
     ...listPlanningChanges(repository, {after: record}),
   ]);
 }

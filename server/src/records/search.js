@@ -1,5 +1,5 @@
 import {groupBy, maxBy, partition, uniq} from 'es-toolkit';
-import {foldSearchText, SEARCH_KEYS} from './searchKey.js';
+import {getTableName} from './rows.js';
 
 /** With more matches in a referenced table, a list is read in its own order until the page is full. */
 const MAX_LISTED_ID_COUNT = 1000;
@@ -18,14 +18,8 @@ export function applySearch(query, expressions, search) {
   }
 }
 
-/** `applySearch` for `columns` of `table`. It tests the table's search key first, if that covers them. */
+/** `applySearch` for `columns` of `table`. */
 export function applyTableSearch(query, table, columns, search) {
-  const searchKey = SEARCH_KEYS[table];
-  if (searchKey && columns.every(name => searchKey.columns.includes(name))) {
-    for (const word of listSearchWords(search)) {
-      query.whereRaw(searchKey.matchSql, [Buffer.from(foldSearchText(word))]);
-    }
-  }
   applySearch(
     query,
     columns.map(column => `${table}.${column}`),
@@ -60,7 +54,8 @@ export async function buildRecordSearch(
 
   // Listing the ids saves a lookup per row, but scans the referenced table, so one word does it.
   async function buildReferenceMatch(group, word) {
-    const [[foreignKey, foreignTable]] = group;
+    const [[foreignKey, collection]] = group;
+    const foreignTable = getTableName(collection);
     const columns = group.map(([, , column]) => column);
     const idQuery = db(foreignTable)
       .select('id')
@@ -76,7 +71,9 @@ export async function buildRecordSearch(
       lookupGroups.map(group => buildReferenceMatch(group, word)),
     );
     return query => {
-      query.where(own => applyTableSearch(own, table, ownColumns, word));
+      query.where(condition =>
+        applyTableSearch(condition, table, ownColumns, word),
+      );
       matches.forEach(match => query.orWhereIn(...match));
     };
   }

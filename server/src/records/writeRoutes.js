@@ -1,11 +1,11 @@
-import {containsValues} from '@aisleworks/domain/containsValues.js';
-import {createError} from '@aisleworks/domain/errors.js';
+import {containsValues} from '@aisleworks/domain/common/containsValues.js';
+import {createError} from '@aisleworks/domain/common/errors.js';
 import {
   codeField,
   createPatchSchema,
   idField,
-} from '@aisleworks/domain/fields.js';
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+} from '@aisleworks/domain/common/fields.js';
+import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {omit, upperFirst} from 'es-toolkit';
 import {z} from 'zod';
 import {runInTransaction} from '../database/connection.js';

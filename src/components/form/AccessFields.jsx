@@ -1,6 +1,6 @@
-import {ROLES} from '@aisleworks/domain/roles.js';
+import {ROLES} from '@aisleworks/domain/common/roles.js';
 import {useTranslation} from 'react-i18next';
-import useFormField from '../../hooks/useFormField.js';
+import useFormField from '../../hooks/records/useFormField.js';
 import FieldRow from './FieldRow.jsx';
 import SelectField from './SelectField.jsx';
 

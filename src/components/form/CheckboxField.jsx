@@ -1,5 +1,5 @@
-import useFormField from '../../hooks/useFormField.js';
-import Checkbox from '../Checkbox.jsx';
+import useFormField from '../../hooks/records/useFormField.js';
+import Checkbox from '../base/Checkbox.jsx';
 
 export default function CheckboxField({name, ...props}) {
   const {value, setValue} = useFormField(name);

@@ -1,13 +1,13 @@
-import {dateField} from '@aisleworks/domain/fields.js';
+import {dateField} from '@aisleworks/domain/common/fields.js';
 import dayjs from 'dayjs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Calendar, en, registerTranslation} from 'react-native-paper-dates';
-import useFormField from '../../hooks/useFormField.js';
+import useFormField from '../../hooks/records/useFormField.js';
 import {formatDate, parseTypedDate} from '../../utils/format.js';
-import AppDialog from '../AppDialog.jsx';
-import IconButton from '../IconButton.jsx';
+import AppDialog from '../base/AppDialog.jsx';
+import IconButton from '../base/IconButton.jsx';
 import ParsedTextField from './ParsedTextField.jsx';
 
 registerTranslation('en', en);

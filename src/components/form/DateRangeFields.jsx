@@ -7,7 +7,7 @@ export function getMonthToDate(today) {
 }
 
 export default function DateRangeFields() {
-  const {t} = useTranslation('dataExchange');
+  const {t} = useTranslation('exchange');
   return (
     <FieldRow minWidth={170}>
       <DateField name="from" label={t('export.from')} />

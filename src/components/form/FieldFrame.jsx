@@ -1,8 +1,8 @@
 import {useContext, useLayoutEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {InvalidViewsContext} from '../../hooks/useErrorScroll.js';
 import {tones} from '../../utils/theme.js';
-import AppText from '../AppText.jsx';
+import AppText from '../base/AppText.jsx';
+import {InvalidViewsContext} from './useErrorScroll.js';
 
 export default function FieldFrame({
   label,

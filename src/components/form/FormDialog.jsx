@@ -1,8 +1,8 @@
 import {FormikProvider} from 'formik';
-import useZodForm from '../../hooks/useZodForm.js';
-import AppButton from '../AppButton.jsx';
-import AppDialog from '../AppDialog.jsx';
-import Notice from '../Notice.jsx';
+import useZodForm from '../../hooks/records/useZodForm.js';
+import AppButton from '../base/AppButton.jsx';
+import AppDialog from '../base/AppDialog.jsx';
+import Notice from '../base/Notice.jsx';
 
 /** A short form in a dialog, which closes after `onSubmit` succeeds. `children` may be a function of the form. */
 export default function FormDialog({

@@ -1,11 +1,9 @@
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
-import useErrorScroll, {
-  InvalidViewsContext,
-} from '../../hooks/useErrorScroll.js';
-import AppButton from '../AppButton.jsx';
-import Notice from '../Notice.jsx';
-import Screen from '../Screen.jsx';
+import AppButton from '../base/AppButton.jsx';
+import Notice from '../base/Notice.jsx';
+import Screen from '../layout/Screen.jsx';
+import useErrorScroll, {InvalidViewsContext} from './useErrorScroll.js';
 
 /** A screen around a `useZodForm` form, with its submit button in the footer. */
 export default function FormScreen({

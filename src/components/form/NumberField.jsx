@@ -1,6 +1,6 @@
-import useBarcodeGuard from '../../hooks/useBarcodeGuard.js';
 import {parseTypedNumber} from '../../utils/format.js';
 import ParsedTextField from './ParsedTextField.jsx';
+import useBarcodeGuard from './useBarcodeGuard.js';
 
 /** With `onSubmitEditing`, a barcode scanned into the field is flagged instead of submitted. */
 export default function NumberField({onSubmitEditing, ...props}) {

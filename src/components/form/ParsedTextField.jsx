@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import useFormField from '../../hooks/useFormField.js';
+import useFormField from '../../hooks/records/useFormField.js';
 import TextField from './TextField.jsx';
 
 /** Shows the text as typed, while the form holds `parse(text)`, or `emptyValue` for no text. */
@@ -11,13 +11,13 @@ export default function ParsedTextField({
   ...props
 }) {
   const {value, setValue} = useFormField(name);
-  const [typed, setTyped] = useState(null);
+  const [typedInput, setTypedInput] = useState(null);
   const isEmpty = value === null || value === undefined;
 
   function handleChange(text) {
-    const parsed = text.trim() === '' ? emptyValue : parse(text);
-    setTyped({text, value: parsed});
-    setValue(parsed);
+    const parsedValue = text.trim() === '' ? emptyValue : parse(text);
+    setTypedInput({text, value: parsedValue});
+    setValue(parsedValue);
   }
 
   const formattedText = isEmpty ? '' : format(value);
@@ -25,7 +25,11 @@ export default function ParsedTextField({
     <TextField
       isCode
       name={name}
-      value={typed && typed.value === value ? typed.text : formattedText}
+      value={
+        typedInput && typedInput.value === value
+          ? typedInput.text
+          : formattedText
+      }
       onChangeText={handleChange}
       {...props}
     />

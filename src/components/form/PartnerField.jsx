@@ -1,11 +1,11 @@
-import {partnerInputSchema} from '@aisleworks/domain/masterData/schemas.js';
+import {partnerInputSchema} from '@aisleworks/domain/features/partners/partners.js';
 import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {v7 as createUuid} from 'uuid';
 import {sendWrite} from '../../redux/api.js';
-import AppButton from '../AppButton.jsx';
+import AppButton from '../base/AppButton.jsx';
 import AddressFields from './AddressFields.jsx';
 import FormDialog from './FormDialog.jsx';
 import SelectField from './SelectField.jsx';

@@ -1,12 +1,12 @@
-import {nameField} from '@aisleworks/domain/fields.js';
+import {nameField} from '@aisleworks/domain/common/fields.js';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import useBarcodeGuard from '../../hooks/useBarcodeGuard.js';
-import AppButton from '../AppButton.jsx';
-import AppText from '../AppText.jsx';
-import ButtonRow from '../ButtonRow.jsx';
+import AppButton from '../base/AppButton.jsx';
+import AppText from '../base/AppText.jsx';
+import ButtonRow from '../base/ButtonRow.jsx';
 import FormDialog from './FormDialog.jsx';
 import TextField from './TextField.jsx';
+import useBarcodeGuard from './useBarcodeGuard.js';
 
 const reasonSchema = z.object({reason: nameField});
 

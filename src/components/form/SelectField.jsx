@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import useFormField from '../../hooks/useFormField.js';
+import useFormField from '../../hooks/records/useFormField.js';
 import {colors} from '../../utils/theme.js';
-import AppButton from '../AppButton.jsx';
-import AppText from '../AppText.jsx';
-import ChoiceDialog from '../ChoiceDialog.jsx';
-import Icon from '../Icon.jsx';
-import {fieldStyles} from '../InputBox.jsx';
-import Touchable from '../Touchable.jsx';
+import AppButton from '../base/AppButton.jsx';
+import AppText from '../base/AppText.jsx';
+import ChoiceDialog from '../base/ChoiceDialog.jsx';
+import Icon from '../base/Icon.jsx';
+import {fieldStyles} from '../base/InputBox.jsx';
+import Touchable from '../base/Touchable.jsx';
 import FieldFrame from './FieldFrame.jsx';
 
 /**

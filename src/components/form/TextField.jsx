@@ -1,7 +1,7 @@
 import {memo} from 'react';
-import useFormField from '../../hooks/useFormField.js';
-import useStableCallback from '../../hooks/useStableCallback.js';
-import InputBox from '../InputBox.jsx';
+import useFormField from '../../hooks/records/useFormField.js';
+import useStableCallback from '../../hooks/session/useStableCallback.js';
+import InputBox from '../base/InputBox.jsx';
 import FieldFrame from './FieldFrame.jsx';
 
 const CODE_PROPS = {autoCapitalize: 'none', autoCorrect: false};

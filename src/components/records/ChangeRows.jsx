@@ -1,6 +1,6 @@
-import {getAddressLines} from '@aisleworks/domain/address.js';
+import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import {useTranslation} from 'react-i18next';
-import useWarehouse from '../../hooks/useWarehouse.js';
+import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {
   formatDate,
   formatMoney,
@@ -8,7 +8,7 @@ import {
   formatTimestamp,
   joinDetails,
 } from '../../utils/format.js';
-import KeyValueRow from '../KeyValueRow.jsx';
+import KeyValueRow from '../base/KeyValueRow.jsx';
 
 const ENUM_KEY_PREFIXES = {
   status: 'status',

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import useSession from '../../hooks/useSession.js';
-import AppButton from '../AppButton.jsx';
+import useSession from '../../hooks/session/useSession.js';
+import AppButton from '../base/AppButton.jsx';
 
 /** Opens the form `screen` for the record `id`. */
 export default function EditButton({screen, id, ...buttonProps}) {

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {closeScreen} from '../../utils/closeScreen.js';
-import AppButton from '../AppButton.jsx';
-import ButtonRow from '../ButtonRow.jsx';
-import WriteButton from '../WriteButton.jsx';
+import AppButton from '../base/AppButton.jsx';
+import ButtonRow from '../base/ButtonRow.jsx';
+import WriteButton from './WriteButton.jsx';
 
 /** A record's "Change history" button and, with `deleteMessage`, its Delete or Restore button. */
 export default function RecordActions({

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import useRecordForm from '../../hooks/useRecordForm.js';
 import {closeScreen} from '../../utils/closeScreen.js';
+import Notice from '../base/Notice.jsx';
 import FormScreen from '../form/FormScreen.jsx';
-import Notice from '../Notice.jsx';
 import RecordLoader from './RecordLoader.jsx';
+import useRecordForm from './useRecordForm.js';
 
 function LockedNotice({record: {number, status}}) {
   const {t} = useTranslation();

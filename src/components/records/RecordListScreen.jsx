@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import usePagedList from '../../hooks/usePagedList.js';
-import usePollingInterval from '../../hooks/usePollingInterval.js';
-import useSession from '../../hooks/useSession.js';
-import AppButton from '../AppButton.jsx';
-import CardList from '../CardList.jsx';
-import FilterChips from '../FilterChips.jsx';
-import Screen from '../Screen.jsx';
-import SearchField from '../SearchField.jsx';
+import usePagedList from '../../hooks/records/usePagedList.js';
+import usePollingInterval from '../../hooks/session/usePollingInterval.js';
+import useSession from '../../hooks/session/useSession.js';
+import AppButton from '../base/AppButton.jsx';
+import FilterChips from '../base/FilterChips.jsx';
+import SearchField from '../base/SearchField.jsx';
+import CardList from '../layout/CardList.jsx';
+import Screen from '../layout/Screen.jsx';
 
 /**
  * The searchable, paged list of a list route. `filters` is `[{value, label, params, empty}]`, starting at

@@ -1,6 +1,6 @@
-import usePollingInterval from '../../hooks/usePollingInterval.js';
-import useResource from '../../hooks/useResource.js';
-import Screen from '../Screen.jsx';
+import useResource from '../../hooks/records/useResource.js';
+import usePollingInterval from '../../hooks/session/usePollingInterval.js';
+import Screen from '../layout/Screen.jsx';
 import RecordQueryStatus from './RecordQueryStatus.jsx';
 
 /** Renders `children(record)` once `url` has loaded, and a screen with its loading or error state before. */

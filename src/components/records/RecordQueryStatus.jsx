@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import EmptyState from '../EmptyState.jsx';
-import QueryStatus from '../QueryStatus.jsx';
+import EmptyState from '../base/EmptyState.jsx';
+import QueryStatus from '../base/QueryStatus.jsx';
 
 /** The record does not exist, or its id is malformed. */
 const MISSING_STATUSES = [404, 422];

@@ -1,18 +1,18 @@
-import {idField, quantityField} from '@aisleworks/domain/fields.js';
+import {idField, quantityField} from '@aisleworks/domain/common/fields.js';
 import {getAttachableCode} from '@aisleworks/domain/scanning/parseScan.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {z} from 'zod';
-import useServices from '../../hooks/useServices.js';
+import useServices from '../../hooks/session/useServices.js';
 import {sendWrite} from '../../redux/api.js';
 import {sendRequest} from '../../redux/requests.js';
 import {selectScannerSettings} from '../../redux/scannerSettings.js';
+import KeyValueRow from '../base/KeyValueRow.jsx';
+import Notice from '../base/Notice.jsx';
 import FormDialog from '../form/FormDialog.jsx';
 import NumberField from '../form/NumberField.jsx';
 import SelectField from '../form/SelectField.jsx';
-import KeyValueRow from '../KeyValueRow.jsx';
-import Notice from '../Notice.jsx';
 
 const schema = z.object({itemId: idField, packQty: quantityField});
 

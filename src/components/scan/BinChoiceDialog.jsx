@@ -1,10 +1,10 @@
-import {getNaturalSortKey} from '@aisleworks/domain/codes.js';
-import {MANUAL_BIN_KINDS} from '@aisleworks/domain/masterData/bins.js';
+import {getNaturalSortKey} from '@aisleworks/domain/common/codes.js';
+import {MANUAL_BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
 import {sortBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import useWarehouse from '../../hooks/useWarehouse.js';
-import ChoiceDialog from '../ChoiceDialog.jsx';
+import useWarehouse from '../../hooks/session/useWarehouse.js';
+import ChoiceDialog from '../base/ChoiceDialog.jsx';
 
 /** Lets the user choose a bin of the replica without scanning it. `onChoose` receives the bin. */
 export default function BinChoiceDialog({
@@ -18,13 +18,13 @@ export default function BinChoiceDialog({
     const bins = state
       .list('bins')
       .filter(bin => !bin.deleted && kinds.includes(bin.kind));
-    const unsorted = bins.map(bin => ({
+    const unsortedOptions = bins.map(bin => ({
       bin,
       value: bin.id,
       label: bin.code,
       sortKey: getNaturalSortKey(bin.code),
     }));
-    return sortBy(unsorted, [
+    return sortBy(unsortedOptions, [
       option => option.bin.kind === 'storage',
       'sortKey',
     ]);

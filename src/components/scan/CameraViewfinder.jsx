@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import useServices from '../../hooks/useServices.js';
+import useServices from '../../hooks/session/useServices.js';
 import {colors} from '../../utils/theme.js';
-import IconButton from '../IconButton.jsx';
-import Notice from '../Notice.jsx';
+import IconButton from '../base/IconButton.jsx';
+import Notice from '../base/Notice.jsx';
 
 /** The preview's share of the window's height, which leaves the scan feedback visible below it. */
 const HEIGHT_RATIO = 0.22;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import useConfirm from '../../hooks/useConfirm.js';
-import AppButton from '../AppButton.jsx';
+import useConfirm from '../../hooks/session/useConfirm.js';
+import AppButton from '../base/AppButton.jsx';
 
 /** Drops a scan task's unconfirmed scans, after a question. */
 export default function ClearDraftButton({scan, onCleared}) {

@@ -1,16 +1,16 @@
-import {getDraftLineKey} from '@aisleworks/domain/tasks/scanTask.js';
+import {getDraftLineKey} from '@aisleworks/domain/scanning/scanTask.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import useWarehouse from '../../hooks/useWarehouse.js';
+import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {describeLineBin} from '../../utils/describeLineBin.js';
 import {describeLot} from '../../utils/describeStock.js';
 import {joinDetails} from '../../utils/format.js';
-import AppButton from '../AppButton.jsx';
+import AppButton from '../base/AppButton.jsx';
 import DraftLineRow from './DraftLineRow.jsx';
 
 const COLLAPSED_LINE_COUNT = 3;
 
-/** The scanned `lines` of one item, newest first, for a card's actions. */
+/** The scanned `lines` of one item, newest first, for a card's actions. `onEdit` receives a line's key. */
 export default function DraftLineList({item, lines, onEdit}) {
   const {t} = useTranslation();
   const {state} = useWarehouse();
@@ -28,7 +28,7 @@ export default function DraftLineList({item, lines, onEdit}) {
             describeLineBin(state, line),
           )}
           qty={line.qty}
-          onPress={() => onEdit(line)}
+          onPress={() => onEdit(getDraftLineKey(line))}
         />
       ))}
       {visibleLines.length < lines.length && (

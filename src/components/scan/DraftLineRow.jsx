@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {formatQty} from '../../utils/format.js';
 import {colors, metrics} from '../../utils/theme.js';
-import AppText from '../AppText.jsx';
-import Icon from '../Icon.jsx';
-import Touchable from '../Touchable.jsx';
+import AppText from '../base/AppText.jsx';
+import Icon from '../base/Icon.jsx';
+import Touchable from '../base/Touchable.jsx';
 
 /** One scanned line inside a card. Pressing it edits the line. */
 export default function DraftLineRow({label, qty, onPress}) {

@@ -1,23 +1,17 @@
 import {
   addStock,
-  findLine,
   removeLine,
   updateLine,
-} from '@aisleworks/domain/tasks/scanTask.js';
-import {useState} from 'react';
+} from '@aisleworks/domain/scanning/scanTask.js';
 import QuantityDialog from './QuantityDialog.jsx';
 
 /** Edits the draft `line` of a scan task, or sets the quantity of `stock` when there is no line yet. */
 export default function DraftQuantityDialog({
   scan,
-  line: pressedLine,
+  line,
   stock,
   ...dialogProps
 }) {
-  // The pressed row may not have shown the last scan yet.
-  const [line] = useState(
-    () => pressedLine && (findLine(scan.draft, pressedLine) ?? pressedLine),
-  );
   return (
     <QuantityDialog
       stock={line ?? stock}

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
-import useScrollReset from '../../hooks/useScrollReset.js';
-import CardList from '../CardList.jsx';
+import useScrollReset from '../../hooks/scan/useScrollReset.js';
+import CardList from '../layout/CardList.jsx';
 
 // The first rows must overflow the viewport, or the list could not be scrolled to grow.
 const MIN_ROW_HEIGHT = 76;

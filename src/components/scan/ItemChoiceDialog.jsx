@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import useWarehouse from '../../hooks/useWarehouse.js';
-import ChoiceDialog from '../ChoiceDialog.jsx';
+import useWarehouse from '../../hooks/session/useWarehouse.js';
+import ChoiceDialog from '../base/ChoiceDialog.jsx';
 
 /** Lets the user choose an item of the replica without scanning it. `onChoose` receives the item. */
 export default function ItemChoiceDialog({onChoose, onClose}) {

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import useManualEntry from '../../hooks/useManualEntry.js';
-import AppButton from '../AppButton.jsx';
-import AppDialog from '../AppDialog.jsx';
+import AppButton from '../base/AppButton.jsx';
+import AppDialog from '../base/AppDialog.jsx';
 import FieldFrame from '../form/FieldFrame.jsx';
 import ManualEntryField from './ManualEntryField.jsx';
+import useManualEntry from './useManualEntry.js';
 
 export default function ManualEntryDialog({prompt, onClose}) {
   const {t} = useTranslation('scan');

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import InputBox from '../InputBox.jsx';
+import InputBox from '../base/InputBox.jsx';
 
 /** The input for a typed code. `entry` is a `useManualEntry` result. */
 export default function ManualEntryField({entry, ...props}) {

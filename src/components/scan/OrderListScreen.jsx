@@ -1,20 +1,20 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import useDocumentScanHandler from '../../hooks/useDocumentScanHandler.js';
-import useNavigationScheduler from '../../hooks/useNavigationScheduler.js';
-import useOrphanedDrafts from '../../hooks/useOrphanedDrafts.js';
-import {rejectResolution} from '../../hooks/useScanHandler.js';
+import useDocumentScanHandler from '../../hooks/scan/useDocumentScanHandler.js';
+import useNavigationScheduler from '../../hooks/scan/useNavigationScheduler.js';
+import {rejectResolution} from '../../hooks/scan/useScanHandler.js';
+import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {filterBySearch} from '../../utils/search.js';
-import ButtonRow from '../ButtonRow.jsx';
-import CardList from '../CardList.jsx';
-import Screen from '../Screen.jsx';
-import SearchField from '../SearchField.jsx';
-import useWarehouse from '../../hooks/useWarehouse.js';
+import ButtonRow from '../base/ButtonRow.jsx';
+import SearchField from '../base/SearchField.jsx';
+import CardList from '../layout/CardList.jsx';
+import Screen from '../layout/Screen.jsx';
 import OrphanedDraftCard from './OrphanedDraftCard.jsx';
 import ScanPanel from './ScanPanel.jsx';
+import useOrphanedDrafts from './useOrphanedDrafts.js';
 
-function listShipmentCodes({trackingNo, allocations = []}) {
-  return [trackingNo, ...allocations.map(stock => stock.lotOrSerial)];
+function listShipmentCodes({trackingNo, pickedStock = []}) {
+  return [trackingNo, ...pickedStock.map(stock => stock.lotOrSerial)];
 }
 
 /**

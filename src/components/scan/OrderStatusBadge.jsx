@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {getDraftKey} from '../../hooks/useScanTask.js';
-import useSession from '../../hooks/useSession.js';
-import useUndecidedStatus from '../../hooks/useUndecidedStatus.js';
-import Badge from '../Badge.jsx';
-import StatusBadge from '../StatusBadge.jsx';
+import {getDraftKey} from '../../hooks/scan/useScanTask.js';
+import useSession from '../../hooks/session/useSession.js';
+import Badge from '../base/Badge.jsx';
+import StatusBadge from '../base/StatusBadge.jsx';
+import useUndecidedStatus from './useUndecidedStatus.js';
 
 /** An order's status, unless it has unconfirmed scans of the user or an undecided transaction. */
 export default function OrderStatusBadge({order, taskName}) {

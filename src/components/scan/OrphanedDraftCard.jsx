@@ -1,13 +1,13 @@
-import {mergeLines} from '@aisleworks/domain/stock/lines.js';
+import {mergeLines} from '@aisleworks/domain/ledger/lines.js';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import useWarehouse from '../../hooks/useWarehouse.js';
-import {saveDraft} from '../../redux/queueSlice.js';
+import useWarehouse from '../../hooks/session/useWarehouse.js';
+import {saveDraft} from '../../redux/queue/queueSlice.js';
 import {formatQty, joinDetails} from '../../utils/format.js';
-import AppButton from '../AppButton.jsx';
-import AppText from '../AppText.jsx';
-import Card from '../Card.jsx';
-import KeyValueRow from '../KeyValueRow.jsx';
+import AppButton from '../base/AppButton.jsx';
+import AppText from '../base/AppText.jsx';
+import Card from '../base/Card.jsx';
+import KeyValueRow from '../base/KeyValueRow.jsx';
 
 const getRowKey = ({itemId, fromBinId}) => `${itemId}|${fromBinId}`;
 

@@ -1,5 +1,5 @@
-import useOrphanedDrafts from '../../hooks/useOrphanedDrafts.js';
 import OrphanedDraftCard from './OrphanedDraftCard.jsx';
+import useOrphanedDrafts from './useOrphanedDrafts.js';
 
 /** Shows the user's unconfirmed scans on the order `id` once it no longer accepts them. */
 export default function OrphanedDraftNotice({collection, id}) {

@@ -4,19 +4,19 @@ import {
   decimalField,
   makeOptional,
   quantityField,
-} from '@aisleworks/domain/fields.js';
+} from '@aisleworks/domain/common/fields.js';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import useLotDecoder from '../../hooks/useLotDecoder.js';
-import useWarehouse from '../../hooks/useWarehouse.js';
+import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../utils/describeStock.js';
 import {joinDetails} from '../../utils/format.js';
-import AppButton from '../AppButton.jsx';
-import AppText from '../AppText.jsx';
+import AppButton from '../base/AppButton.jsx';
+import AppText from '../base/AppText.jsx';
 import DateField from '../form/DateField.jsx';
 import FormDialog from '../form/FormDialog.jsx';
 import NumberField from '../form/NumberField.jsx';
 import TextField from '../form/TextField.jsx';
+import useLotDecoder from './useLotDecoder.js';
 
 /**
  * Asks for the quantity of `stock` (`{qty, lotOrSerial, expiryDate}`) of `item`, and calls `onSubmit`

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useWarehouseSelector} from '../../hooks/useWarehouse.js';
-import EmptyState from '../EmptyState.jsx';
-import Screen from '../Screen.jsx';
+import {useWarehouseSelector} from '../../hooks/session/useWarehouse.js';
+import EmptyState from '../base/EmptyState.jsx';
+import Screen from '../layout/Screen.jsx';
 import OrphanedDraftNotice from './OrphanedDraftNotice.jsx';
 
 /** Renders `children(record)` while the replica holds the record, which a sync can remove at any time. */

@@ -2,17 +2,17 @@ import {useIsFocused} from '@react-navigation/native';
 import {memo, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import useManualEntry from '../../hooks/useManualEntry.js';
-import useScannerStatus from '../../hooks/useScannerStatus.js';
+import useScannerStatus from '../../hooks/scan/useScannerStatus.js';
 import {colors, metrics} from '../../utils/theme.js';
-import Icon from '../Icon.jsx';
-import IconButton from '../IconButton.jsx';
-import Touchable from '../Touchable.jsx';
+import Icon from '../base/Icon.jsx';
+import IconButton from '../base/IconButton.jsx';
+import Touchable from '../base/Touchable.jsx';
 import CameraViewfinder from './CameraViewfinder.jsx';
 import ManualEntryDialog from './ManualEntryDialog.jsx';
 import ManualEntryField from './ManualEntryField.jsx';
 import ScanPrompt from './ScanPrompt.jsx';
 import ScanSourceHint from './ScanSourceHint.jsx';
+import useManualEntry from './useManualEntry.js';
 
 function InlineManualEntry() {
   const {t} = useTranslation('scan');

@@ -1,10 +1,9 @@
-import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeLot} from '../../utils/describeStock.js';
 import {getErrorMessage} from '../../utils/errorMessages.js';
 import {formatQty, joinDetails} from '../../utils/format.js';
-import ChoiceDialog from '../ChoiceDialog.jsx';
-import Notice from '../Notice.jsx';
+import ChoiceDialog from '../base/ChoiceDialog.jsx';
+import Notice from '../base/Notice.jsx';
 import UndecidedWorkNotice from './UndecidedWorkNotice.jsx';
 import UnknownCodeNotice from './UnknownCodeNotice.jsx';
 
@@ -54,10 +53,7 @@ const OUTCOME_NOTICES = {
  */
 export default function ScanFeedback({scan, getDetail}) {
   const {t} = useTranslation('scan');
-  const outcome = useSyncExternalStore(
-    scan.subscribeToOutcome,
-    scan.getOutcome,
-  );
+  const {outcome} = scan;
   if (!outcome) {
     const refId = scan.context?.refId;
     return refId ? <UndecidedWorkNotice refId={refId} /> : null;
@@ -96,7 +92,7 @@ export default function ScanFeedback({scan, getDetail}) {
   return (
     <Notice
       {...OUTCOME_NOTICES[outcome.kind](t, outcome, {
-        detail: getDetail?.(scan.getContext()),
+        detail: getDetail?.(scan.context),
         today: scan.context?.today,
       })}
       action={scan.errorAction ?? undoAction}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {getErrorMessage} from '../../utils/errorMessages.js';
-import Notice from '../Notice.jsx';
+import Notice from '../base/Notice.jsx';
 import ScanBar from './ScanBar.jsx';
 import ScanFeedback from './ScanFeedback.jsx';
 import TagSummary from './TagSummary.jsx';

@@ -1,18 +1,13 @@
-import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import useServices from '../../hooks/useServices.js';
 import {colors} from '../../utils/theme.js';
-import AppText from '../AppText.jsx';
+import AppText from '../base/AppText.jsx';
+import useOpeningLabel from './useOpeningLabel.js';
 
 /** The scan bar's text: `prompt`, or the scanned record while its screen is being opened. */
 export default function ScanPrompt({prompt}) {
   const {t} = useTranslation('scan');
-  const {scanner} = useServices();
-  const label = useSyncExternalStore(
-    scanner.subscribeToStatus,
-    scanner.getOpeningLabel,
-  );
+  const label = useOpeningLabel();
   return (
     <AppText
       variant="strong"

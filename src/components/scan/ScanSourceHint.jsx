@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import useScannerStatus from '../../hooks/useScannerStatus.js';
-import useServices from '../../hooks/useServices.js';
+import useScannerStatus from '../../hooks/scan/useScannerStatus.js';
+import useServices from '../../hooks/session/useServices.js';
 import {colors} from '../../utils/theme.js';
-import AppText from '../AppText.jsx';
-import IconButton from '../IconButton.jsx';
+import AppText from '../base/AppText.jsx';
+import IconButton from '../base/IconButton.jsx';
 
 /** The line in the scan bar that explains a fallback from the chosen scan source. */
 export default function ScanSourceHint() {

@@ -1,5 +1,12 @@
 import {useCallback, useEffect} from 'react';
-import useServices from '../../hooks/useServices.js';
+import {StyleSheet, View} from 'react-native';
+import useServices from '../../hooks/session/useServices.js';
+import useOpeningLabel from './useOpeningLabel.js';
+
+/** Takes the touches on a screen that a scan is about to replace. */
+function OpeningOverlay() {
+  return useOpeningLabel() ? <View style={StyleSheet.absoluteFill} /> : null;
+}
 
 /**
  * Mounts the one hidden input that receives keyboard-wedge scans for the whole app, and keeps the
@@ -22,6 +29,7 @@ export default function ScannerProvider({children}) {
   return (
     <>
       {children}
+      <OpeningOverlay />
       <WedgeInput onScan={handleScan} />
     </>
   );

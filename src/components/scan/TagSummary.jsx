@@ -1,17 +1,17 @@
-import {summarizeTagReads} from '@aisleworks/domain/tasks/tagReads.js';
+import {summarizeTagReads} from '@aisleworks/domain/scanning/tagReads.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import useWarehouse from '../../hooks/useWarehouse.js';
+import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../utils/describeStock.js';
 import {getErrorMessage} from '../../utils/errorMessages.js';
 import {joinDetails} from '../../utils/format.js';
 import {metrics} from '../../utils/theme.js';
-import AppDialog from '../AppDialog.jsx';
-import AppText from '../AppText.jsx';
-import Card from '../Card.jsx';
-import CardList from '../CardList.jsx';
-import Notice from '../Notice.jsx';
+import AppDialog from '../base/AppDialog.jsx';
+import AppText from '../base/AppText.jsx';
+import Card from '../base/Card.jsx';
+import Notice from '../base/Notice.jsx';
+import CardList from '../layout/CardList.jsx';
 
 function SkippedTagCard({read}) {
   const {t} = useTranslation('scan');

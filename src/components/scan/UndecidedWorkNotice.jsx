@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import useUndecidedStatus from '../../hooks/useUndecidedStatus.js';
-import Notice from '../Notice.jsx';
+import Notice from '../base/Notice.jsx';
+import useUndecidedStatus from './useUndecidedStatus.js';
 
 /** Warns against scanning goods again while an earlier transaction on the order `refId` is undecided. */
 export default function UndecidedWorkNotice({refId}) {

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import useSession from '../../hooks/useSession.js';
+import useSession from '../../hooks/session/useSession.js';
 import {formatScannedValue} from '../../utils/formatScannedValue.js';
-import AppButton from '../AppButton.jsx';
-import Notice from '../Notice.jsx';
+import AppButton from '../base/AppButton.jsx';
+import Notice from '../base/Notice.jsx';
 import AttachCodeDialog from './AttachCodeDialog.jsx';
 
 /** Shows a scanned `value` that matches nothing, with a search and, for a manager, a way to attach it. */

@@ -1,7 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import cancelTap from './cancelTap.js';
 import files from './files.js';
-import HashedKeyMap from './HashedKeyMap.js';
 import printing from './printing.js';
 import scanning from './scanning.js';
 import trapFocus from './trapFocus.js';
@@ -37,8 +36,13 @@ export default {
     return () => window.removeEventListener('beforeunload', cancelUnload);
   },
 
+  /** Loads the server's current build instead of the one that the service worker holds. */
+  async updateApp() {
+    await (await navigator.serviceWorker?.getRegistration())?.unregister();
+    window.location.reload();
+  },
   copyText: text => navigator.clipboard.writeText(text),
-  ReplicaMap: HashedKeyMap,
+
   cancelTap,
   trapFocus,
   files,

@@ -1,6 +1,6 @@
-import {layoutLabel} from '@aisleworks/domain/labels/layoutLabel.js';
-import {LABEL_SIZES} from '@aisleworks/domain/labels/printerSettings.js';
-import {getPrintQuantity} from '@aisleworks/domain/labels/printJobs.js';
+import {layoutLabel} from '@aisleworks/domain/features/labels/layoutLabel.js';
+import {LABEL_SIZES} from '@aisleworks/domain/features/labels/printerSettings.js';
+import {getPrintQuantity} from '@aisleworks/domain/features/labels/printJobs.js';
 import {code128, drawingSVG, qrcode} from 'bwip-js/browser';
 import {escape as escapeHtml} from 'es-toolkit';
 

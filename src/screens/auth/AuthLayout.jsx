@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText.jsx';
-import Card from '../../components/Card.jsx';
-import HeaderBackground from '../../components/HeaderBackground.jsx';
-import Logo from '../../components/Logo.jsx';
+import AppText from '../../components/base/AppText.jsx';
+import Card from '../../components/base/Card.jsx';
+import Logo from '../../components/base/Logo.jsx';
+import HeaderBackground from '../../components/layout/HeaderBackground.jsx';
 import {colors, metrics} from '../../utils/theme.js';
 
 export default function AuthLayout({title, children}) {

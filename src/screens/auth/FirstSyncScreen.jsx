@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import AppButton from '../../components/AppButton.jsx';
-import AppText from '../../components/AppText.jsx';
-import QueryStatus from '../../components/QueryStatus.jsx';
-import useServices from '../../hooks/useServices.js';
-import {retireSession, selectWarehouse} from '../../redux/authSlice.js';
+import AppButton from '../../components/base/AppButton.jsx';
+import AppText from '../../components/base/AppText.jsx';
+import QueryStatus from '../../components/base/QueryStatus.jsx';
+import useServices from '../../hooks/session/useServices.js';
+import {retireSession, selectWarehouse} from '../../redux/auth/authSlice.js';
 import {formatQty} from '../../utils/format.js';
 import {colors} from '../../utils/theme.js';
 import AuthLayout from './AuthLayout.jsx';

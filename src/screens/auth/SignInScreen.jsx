@@ -1,14 +1,14 @@
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import AppButton from '../../components/AppButton.jsx';
-import AppText from '../../components/AppText.jsx';
+import AppButton from '../../components/base/AppButton.jsx';
+import AppText from '../../components/base/AppText.jsx';
+import Notice from '../../components/base/Notice.jsx';
 import TextField from '../../components/form/TextField.jsx';
-import Notice from '../../components/Notice.jsx';
-import useSignIn from '../../hooks/useSignIn.js';
-import {selectOpenEntries} from '../../redux/queueSlice.js';
+import {selectOpenEntries} from '../../redux/queue/queueSlice.js';
 import {colors} from '../../utils/theme.js';
 import AuthLayout from './AuthLayout.jsx';
+import useSignIn from './useSignIn.js';
 
 export default function SignInScreen() {
   const {t} = useTranslation('auth');

@@ -1,9 +1,9 @@
-import {parseInput} from '@aisleworks/domain/errors.js';
-import {emailField} from '@aisleworks/domain/fields.js';
-import {warehouseInputSchema} from '@aisleworks/domain/masterData/schemas.js';
+import {parseInput} from '@aisleworks/domain/common/errors.js';
+import {emailField} from '@aisleworks/domain/common/fields.js';
+import {warehouseInputSchema} from '@aisleworks/domain/features/warehouses/warehouses.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
-import {createManager} from '../../modules/users/service.js';
+import {createManager} from '../../modules/company/users/service.js';
 
 const optionsSchema = z.object({
   email: emailField,

@@ -1,19 +1,19 @@
 import {readFile, stat} from 'node:fs/promises';
 import {resolve} from 'node:path';
-import {parseInput} from '@aisleworks/domain/errors.js';
-import {ENTITIES} from '@aisleworks/domain/exchange/entities.js';
+import {parseInput} from '@aisleworks/domain/common/errors.js';
+import {MAX_IMPORT_BYTES} from '@aisleworks/domain/common/limits.js';
+import {ENTITIES} from '@aisleworks/domain/features/exchange/entities.js';
 import {
   getMediaType,
   importOptionsSchema,
-} from '@aisleworks/domain/exchange/importOptions.js';
+} from '@aisleworks/domain/features/exchange/importOptions.js';
 import {
   createImportError,
   formatRowError,
-} from '@aisleworks/domain/exchange/messages.js';
-import {MAX_IMPORT_BYTES} from '@aisleworks/domain/limits.js';
+} from '@aisleworks/domain/features/exchange/messages.js';
 import {z} from 'zod';
-import {importFile} from '../../modules/imports/service.js';
-import {userRepository} from '../../modules/users/repository.js';
+import {userRepository} from '../../modules/company/users/repository.js';
+import {importFile} from '../../modules/exchange/imports/service.js';
 
 const argumentsSchema = importOptionsSchema.extend({
   entity: z.enum(ENTITIES),

@@ -1,4 +1,4 @@
-import {verifyLedger} from '../../modules/ledger/verifyLedger.js';
+import {verifyLedger} from '../../modules/ledger/queries/verifyLedger.js';
 
 export default {
   name: 'verify-ledger',

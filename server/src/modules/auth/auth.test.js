@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {assertApiError} from '../../../../dev/assertApiError.js';
-import {createTestBackend} from '../../../../dev/testBackend.js';
+import {assertApiError} from '../../../../dev/testing/assertApiError.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;

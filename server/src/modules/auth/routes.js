@@ -1,6 +1,6 @@
-import {createError} from '@aisleworks/domain/errors.js';
-import {emailField, idField} from '@aisleworks/domain/fields.js';
-import {userInputSchema} from '@aisleworks/domain/masterData/schemas.js';
+import {createError} from '@aisleworks/domain/common/errors.js';
+import {emailField, idField} from '@aisleworks/domain/common/fields.js';
+import {userInputSchema} from '@aisleworks/domain/features/company/company.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
 import {
@@ -15,7 +15,7 @@ export default function registerAuthRoutes(app) {
   const {db} = app;
 
   app.post('/auth/request', {
-    config: {permission: 'public'},
+    config: {permission: 'public', acceptsOutdatedApps: true},
     schema: {
       summary: 'E-mail a one-time sign-in code',
       body: z.object({email: emailField}),
@@ -37,7 +37,7 @@ export default function registerAuthRoutes(app) {
   });
 
   app.post('/auth/verify', {
-    config: {permission: 'public'},
+    config: {permission: 'public', acceptsOutdatedApps: true},
     schema: {
       summary: 'Exchange a sign-in code for a token',
       body: z.object({email: emailField, code: z.string().trim().max(64)}),
@@ -61,7 +61,7 @@ export default function registerAuthRoutes(app) {
   });
 
   app.post('/auth/logout', {
-    config: {permission: 'lookup'},
+    config: {permission: 'lookup', acceptsOutdatedApps: true},
     schema: {summary: 'Revoke the token', response: {204: z.null()}},
     async handler({token}, reply) {
       await revokeToken(db, token);

@@ -1,5 +1,5 @@
 import {randomInt, randomUUID} from 'node:crypto';
-import {createError} from '@aisleworks/domain/errors.js';
+import {createError} from '@aisleworks/domain/common/errors.js';
 import {consumeRateLimit} from './rateLimits.js';
 import {hashSecret, issueToken} from './tokens.js';
 
@@ -59,12 +59,15 @@ export function sendSignInCode(mailer, email, code) {
 
 /** Returns `{token, user}`, or null for a wrong code. It does not throw, so the attempt is committed. */
 export async function redeemSignInCode(trx, {email, code}) {
-  const stored = await trx('sign_in_codes').where({email}).forUpdate().first();
+  const storedCode = await trx('sign_in_codes')
+    .where({email})
+    .forUpdate()
+    .first();
   await trx('sign_in_codes').where({email}).increment('attemptCount');
   const isValid =
-    stored?.attemptCount < MAX_CODE_ATTEMPTS &&
-    stored.expiresAt > new Date() &&
-    stored.codeHash === hashSecret(stored.salt + code);
+    storedCode?.attemptCount < MAX_CODE_ATTEMPTS &&
+    storedCode.expiresAt > new Date() &&
+    storedCode.codeHash === hashSecret(storedCode.salt + code);
   const user = isValid && (await findActiveUser(trx, email));
   if (!user) {
     return null;

@@ -66,23 +66,6 @@ export async function revokeUserTokens(trx, userId) {
   await trx('auth_tokens').where({userId}).delete();
 }
 
-/** Records a device's completed sync; at most once a minute while `unsentCount` is unchanged. */
-export async function recordDeviceSync(db, token, {deviceName, unsentCount}) {
-  await db('auth_tokens')
-    .where({tokenHash: hashSecret(token)})
-    .where(isOutdated =>
-      isOutdated
-        .whereNull('lastSyncAt')
-        .orWhere(
-          'lastSyncAt',
-          '<',
-          new Date(Date.now() - LAST_USE_RESOLUTION_MS),
-        )
-        .orWhereNot({unsentCount}),
-    )
-    .update({deviceName, unsentCount, lastSyncAt: new Date()});
-}
-
 export async function deleteIdleTokens(db) {
   await db('auth_tokens')
     .where('lastUsedAt', '<', new Date(Date.now() - TOKEN_IDLE_TIMEOUT_MS))

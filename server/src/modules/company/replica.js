@@ -1,7 +1,4 @@
-import {createReplicaSource} from '../sync/replicaSource.js';
+import {createReplicaSource} from '../../records/replicaSource.js';
 import {companyRepository} from './repository.js';
 
-export default createReplicaSource({
-  repository: companyRepository,
-  permission: 'lookup',
-});
+export default createReplicaSource({repository: companyRepository});

@@ -1,12 +1,7 @@
+import {companyRecord} from '@aisleworks/domain/features/company/company.js';
 import Repository from '../../records/Repository.js';
 
-export const companyRepository = new Repository({
-  collection: 'companies',
-  table: 'companies',
-  label: 'company',
-  columns: ['name', 'currency', 'email', 'phone', 'address'],
-  columnTypes: {address: 'json'},
-});
+export const companyRepository = new Repository(companyRecord);
 
 /** Returns the installation's one company, which is created with the first manager. */
 export async function getCompany(db) {

@@ -1,4 +1,4 @@
-import {companyInputSchema} from '@aisleworks/domain/masterData/schemas.js';
+import {companyInputSchema} from '@aisleworks/domain/features/company/company.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {updateRecord} from '../../records/saveRecords.js';
 import {companyRepository} from './repository.js';

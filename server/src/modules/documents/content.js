@@ -1,8 +1,12 @@
-import {getAddressLines} from '@aisleworks/domain/address.js';
-import {getDateInZone} from '@aisleworks/domain/dates.js';
-import {calculateTotal} from '@aisleworks/domain/decimal.js';
-import {formatDate, formatMoney, formatQty} from '@aisleworks/domain/format.js';
-import {calculateTotals} from '@aisleworks/domain/sales/totals.js';
+import {getAddressLines} from '@aisleworks/domain/common/address.js';
+import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {calculateTotal} from '@aisleworks/domain/common/decimal.js';
+import {
+  formatDate,
+  formatMoney,
+  formatQty,
+} from '@aisleworks/domain/common/format.js';
+import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
 
 // Parts that several documents share. A document builder receives `{db, company, warehouse}` and its
 // record, and returns the data that pdf/renderDocument.js describes.

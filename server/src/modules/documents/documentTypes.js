@@ -3,12 +3,12 @@ import {
   customerRepository,
   supplierRepository,
 } from '../partners/repository.js';
-import {purchaseOrderRepository} from '../purchaseOrders/repository.js';
-import {openPurchaseOrder} from '../purchaseOrders/service.js';
-import {quoteRepository} from '../quotes/repository.js';
-import {sendQuote} from '../quotes/service.js';
+import {purchaseOrderRepository} from '../purchasing/repository.js';
+import {openPurchaseOrder} from '../purchasing/service.js';
 import {rentalCheckoutRepository} from '../rentals/repository.js';
-import {salesOrderRepository} from '../salesOrders/repository.js';
+import {salesOrderRepository} from '../sales/orders/repository.js';
+import {quoteRepository} from '../sales/quotes/repository.js';
+import {sendQuote} from '../sales/quotes/service.js';
 import {buildHandoverNote} from './handoverNote.js';
 import {buildPackingSlip} from './packingSlip.js';
 import {buildPickList} from './pickList.js';

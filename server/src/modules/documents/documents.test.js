@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
-import {createTestBackend} from '../../../../dev/testBackend.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 import {DOCUMENT_TYPES} from './documentTypes.js';
 import {renderDocument} from './pdf/renderDocument.js';
 import {loadDocument} from './service.js';
@@ -68,9 +68,9 @@ test('a render that exceeds its timeout fails, and the next one gets its own PDF
 
 test('each quote revision prints its own total, and an earlier one says that it is replaced', async () => {
   const quote = await reviseQuote(await createQuote());
-  const first = await readDocument('quote', quote, {revision: 1});
-  assert.deepEqual(first.totals, [['Total before tax', '$100.00']]);
-  assert.equal(new Map(first.details).get('Replaced by'), 'Revision 2');
+  const firstRevision = await readDocument('quote', quote, {revision: 1});
+  assert.deepEqual(firstRevision.totals, [['Total before tax', '$100.00']]);
+  assert.equal(new Map(firstRevision.details).get('Replaced by'), 'Revision 2');
   assert.deepEqual((await readDocument('quote', quote)).totals, [
     ['Subtotal', '$100.00'],
     ['Discount 10%', '-$10.00'],

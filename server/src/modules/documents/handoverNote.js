@@ -1,8 +1,8 @@
-import {formatDate} from '@aisleworks/domain/format.js';
-import {getHandoverNumber} from '@aisleworks/domain/rentals/units.js';
+import {formatDate} from '@aisleworks/domain/common/format.js';
+import {getHandoverNumber} from '@aisleworks/domain/features/rentals/units.js';
 import {loadReferences} from '../../records/references.js';
 import {itemRepository} from '../items/repository.js';
-import {findTransactions} from '../ledger/transactions.js';
+import {findTransactions} from '../ledger/queries/transactions.js';
 import {customerRepository} from '../partners/repository.js';
 import {buildAddress, formatWarehouseDate, ITEM_COLUMN} from './content.js';
 

@@ -1,4 +1,4 @@
-import {hasPermission} from '@aisleworks/domain/roles.js';
+import {hasPermission} from '@aisleworks/domain/common/roles.js';
 
 const NUMBERED_RECORDS = [
   {collection: 'quotes', table: 'quotes', permission: 'sell'},

@@ -1,8 +1,8 @@
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
-import {PACKING_SLIP_STATUSES} from '@aisleworks/domain/documents.js';
-import {assertStatus} from '@aisleworks/domain/errors.js';
-import {formatQty, joinDetails} from '@aisleworks/domain/format.js';
-import {getQtyToPick} from '@aisleworks/domain/fulfilment/pick.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {assertStatus} from '@aisleworks/domain/common/errors.js';
+import {formatQty, joinDetails} from '@aisleworks/domain/common/format.js';
+import {PACKING_SLIP_STATUSES} from '@aisleworks/domain/features/documents/documents.js';
+import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
 import {keyBy} from 'es-toolkit';
 import {
   buildAddress,

@@ -1,16 +1,16 @@
-import {getNaturalSortKey} from '@aisleworks/domain/codes.js';
-import {getDateInZone} from '@aisleworks/domain/dates.js';
-import {PICK_LIST_STATUSES} from '@aisleworks/domain/documents.js';
-import {assertStatus} from '@aisleworks/domain/errors.js';
-import {formatDate} from '@aisleworks/domain/format.js';
-import {getQtyToPick} from '@aisleworks/domain/fulfilment/pick.js';
-import RecordStore from '@aisleworks/domain/state/RecordStore.js';
-import {listAvailableStock} from '@aisleworks/domain/stock/availability.js';
-import {distributeQty, mergeLines} from '@aisleworks/domain/stock/lines.js';
+import {getNaturalSortKey} from '@aisleworks/domain/common/codes.js';
+import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {assertStatus} from '@aisleworks/domain/common/errors.js';
+import {formatDate} from '@aisleworks/domain/common/format.js';
+import RecordStore from '@aisleworks/domain/common/RecordStore.js';
+import {PICK_LIST_STATUSES} from '@aisleworks/domain/features/documents/documents.js';
+import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
+import {listUsableStock} from '@aisleworks/domain/ledger/availability.js';
+import {distributeQty, mergeLines} from '@aisleworks/domain/ledger/lines.js';
 import {sortBy} from 'es-toolkit';
-import {binRepository} from '../bins/repository.js';
-import {findBalances, findLots} from '../ledger/balances.js';
+import {findBalances, findLots} from '../ledger/queries/balances.js';
 import {rentalUnitRepository} from '../rentals/repository.js';
+import {binRepository} from '../warehouses/bins/repository.js';
 import {
   buildAddress,
   buildItemCell,
@@ -52,7 +52,7 @@ async function loadStock(db, warehouseId, itemIds) {
 function listLineSteps(state, line, today) {
   const {portions, excessQty} = distributeQty(
     line.qty,
-    listAvailableStock(state, line.itemId, today),
+    listUsableStock(state, line.itemId, today),
     balance => balance.qty,
   );
   const steps = portions.map(({target, qty}) => ({...target, line, qty}));

@@ -1,10 +1,10 @@
-import {formatDate} from '@aisleworks/domain/format.js';
+import {formatDate} from '@aisleworks/domain/common/format.js';
 import {isEqual} from 'es-toolkit';
 import {
   customerRepository,
   supplierRepository,
 } from '../partners/repository.js';
-import {getQuoteRevision} from '../quotes/repository.js';
+import {getQuoteRevision} from '../sales/quotes/repository.js';
 import {
   buildAddress,
   buildPricedLines,
@@ -17,11 +17,15 @@ const PRINTED_STATUSES = {cancelled: 'Cancelled', closed: 'Closed'};
 async function buildCustomerAddresses(db, {customerId, customerName, shipTo}) {
   // The customer of an earlier quote revision may have been deleted.
   const [customer] = await customerRepository.findByIds(db, [customerId]);
-  const billing = buildAddress('Customer', customerName, customer?.address);
-  const shipping = buildAddress('Ship to', customerName, shipTo);
-  return shipTo && !isEqual(billing.lines, shipping.lines)
-    ? [billing, shipping]
-    : [billing];
+  const billingAddress = buildAddress(
+    'Customer',
+    customerName,
+    customer?.address,
+  );
+  const shippingAddress = buildAddress('Ship to', customerName, shipTo);
+  return shipTo && !isEqual(billingAddress.lines, shippingAddress.lines)
+    ? [billingAddress, shippingAddress]
+    : [billingAddress];
 }
 
 export async function buildQuoteDocument(

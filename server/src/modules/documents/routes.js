@@ -1,11 +1,11 @@
-import {documentEmailSchema} from '@aisleworks/domain/documents.js';
 import {
   codeField,
   emailField,
   idField,
   makeOptional,
   versionField,
-} from '@aisleworks/domain/fields.js';
+} from '@aisleworks/domain/common/fields.js';
+import {documentEmailSchema} from '@aisleworks/domain/features/documents/documents.js';
 import {z} from 'zod';
 import {createPageSchema} from '../../records/paging.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';

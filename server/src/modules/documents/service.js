@@ -1,6 +1,6 @@
-import {defineErrors} from '@aisleworks/domain/errors.js';
-import {getUserName} from '@aisleworks/domain/masterData/users.js';
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {defineErrors} from '@aisleworks/domain/common/errors.js';
+import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
+import {getUserName} from '@aisleworks/domain/common/users.js';
 import {runInSnapshot, runInTransaction} from '../../database/connection.js';
 import {getCompany} from '../company/repository.js';
 import {warehouseRepository} from '../warehouses/repository.js';
@@ -89,10 +89,13 @@ export async function emailDocument(app, user, type, id, input) {
   const to = input.to ?? (await getPartnerEmail(db, type.email, record));
   await sendDocument(app, user, document, {to, message: input.message});
   const {status} = await runInTransaction(db, async trx => {
-    const [current] = await type.repository.findByIds(trx, [id], {lock: true});
-    return record.status === 'draft' && current?.version === record.version
-      ? type.email.issueDraft(trx, user, current)
-      : (current ?? record);
+    const [currentRecord] = await type.repository.findByIds(trx, [id], {
+      lock: true,
+    });
+    return record.status === 'draft' &&
+      currentRecord?.version === record.version
+      ? type.email.issueDraft(trx, user, currentRecord)
+      : (currentRecord ?? record);
   });
   return {to, status};
 }

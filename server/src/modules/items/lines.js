@@ -1,7 +1,7 @@
 import {
   assertOrderQuantity,
   getQtyField,
-} from '@aisleworks/domain/masterData/orderQuantity.js';
+} from '@aisleworks/domain/features/items/orderQuantity.js';
 import {v7 as createUuid} from 'uuid';
 import {loadReferences} from '../../records/references.js';
 import {itemRepository} from './repository.js';

@@ -1,16 +1,16 @@
-import {foldCase} from '@aisleworks/domain/codes.js';
+import {foldCase} from '@aisleworks/domain/common/codes.js';
 import {
   codeField,
   createRecordSchema,
   createTextField,
-} from '@aisleworks/domain/fields.js';
-import {itemInputSchema} from '@aisleworks/domain/masterData/schemas.js';
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+} from '@aisleworks/domain/common/fields.js';
+import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
+import {itemInputSchema} from '@aisleworks/domain/features/items/items.js';
 import {z} from 'zod';
 import {createBatchLoader} from '../../database/batching.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {deleteRecord} from '../../records/saveRecords.js';
-import {balanceSchema} from '../ledger/balances.js';
+import {balanceSchema} from '../ledger/queries/balances.js';
 import {itemRepository} from './repository.js';
 import {lookUpScans} from './scanLookup.js';
 import {addItemStock, createItem, updateItem} from './service.js';

@@ -1,8 +1,8 @@
-import {foldCase, getLotId} from '@aisleworks/domain/codes.js';
+import {foldCase, getLotId} from '@aisleworks/domain/common/codes.js';
+import RecordStore from '@aisleworks/domain/common/RecordStore.js';
 import {listGtinForms} from '@aisleworks/domain/scanning/gtin.js';
 import {parseScan} from '@aisleworks/domain/scanning/parseScan.js';
 import {resolveScan} from '@aisleworks/domain/scanning/resolveScan.js';
-import RecordStore from '@aisleworks/domain/state/RecordStore.js';
 import {union} from 'es-toolkit';
 import {runSql} from '../../database/runSql.js';
 import {buildColumnsSql, readRow} from '../../records/rows.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {encodeStockCode} from '@aisleworks/domain/scanning/stockCode.js';
-import {encodeSgtin} from '../../../../dev/encodeSgtin.js';
-import {createTestBackend} from '../../../../dev/testBackend.js';
+import {encodeSgtin} from '../../../../dev/testing/encodeSgtin.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
 const {manager, fixtures, signIn, close} = await createTestBackend();
 after(close);

@@ -1,16 +1,20 @@
-import {foldCase} from '@aisleworks/domain/codes.js';
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
-import {defineErrors} from '@aisleworks/domain/errors.js';
-import {extendRecord} from '@aisleworks/domain/extendRecord.js';
-import {indexRecords} from '@aisleworks/domain/indexRecords.js';
-import {hasPermission, resolveWarehouseId} from '@aisleworks/domain/roles.js';
-import {getAverageCost} from '@aisleworks/domain/stock/valuation.js';
+import {foldCase} from '@aisleworks/domain/common/codes.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {defineErrors} from '@aisleworks/domain/common/errors.js';
+import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
+import {
+  hasPermission,
+  resolveWarehouseId,
+} from '@aisleworks/domain/common/roles.js';
+import {itemRecord} from '@aisleworks/domain/features/items/items.js';
+import {getAverageCost} from '@aisleworks/domain/ledger/valuation.js';
 import {uniq} from 'es-toolkit';
+import {assertBarcodesAvailable} from '../../records/barcodes.js';
 import {assertUnique, loadReference} from '../../records/references.js';
 import {createRecord, updateRecord} from '../../records/saveRecords.js';
-import {findItemBalances, findValuations} from '../ledger/balances.js';
+import {findItemBalances, findValuations} from '../ledger/queries/balances.js';
+import {findItemIdsWithHistory} from '../ledger/queries/itemHistory.js';
 import {supplierRepository} from '../partners/repository.js';
-import {assertBarcodesAvailable} from './barcodes.js';
 import {itemRepository} from './repository.js';
 
 /** Fields that cannot change once the item has ledger entries. */
@@ -26,17 +30,7 @@ export const createItemError = defineErrors({
 /** Returns `input` with the defaults of a new item. */
 export function buildItem(input) {
   return {
-    barcodes: [],
-    rfidEpc: null,
-    uom: 'EA',
-    tracking: 'none',
-    reorderPoint: 0,
-    unitCost: 0,
-    unitPrice: 0,
-    supplierId: null,
-    leadTimeDays: 0,
-    currentRevision: 0,
-    deleted: false,
+    ...itemRecord.defaults,
     ...input,
     barcode: input.barcode ?? input.sku,
   };
@@ -77,15 +71,14 @@ export async function createItem(trx, user, input) {
 }
 
 export async function updateItem(trx, user, item, changes) {
-  const changed = await completeItem(trx, item, changes);
-  const field = LEDGER_LOCKED_FIELDS.find(name => changed[name] !== item[name]);
-  if (
-    field &&
-    (await trx('ledger_entries').where({itemId: item.id}).first('id'))
-  ) {
+  const changedItem = await completeItem(trx, item, changes);
+  const field = LEDGER_LOCKED_FIELDS.find(
+    name => changedItem[name] !== item[name],
+  );
+  if (field && (await findItemIdsWithHistory(trx, [item])).size > 0) {
     throw createItemError('ITEM_HAS_HISTORY', {field, sku: item.sku});
   }
-  return updateRecord(trx, user, itemRepository, item, changed);
+  return updateRecord(trx, user, itemRepository, item, changedItem);
 }
 
 /**
@@ -106,14 +99,15 @@ export async function loadItemStock(db, items, viewers) {
     const balances = (rowsByItemId.get(item.id) ?? [])
       .filter(row => row.warehouseId === viewedWarehouseId)
       .map(({warehouseId, sortKey, ...balance}) => balance);
-    return extendRecord(item, {
+    return {
+      ...item,
       averageCost: getAverageCost(
         valuationsById.get(item.id) ?? {qty: 0},
         item,
       ),
       onHand: sumDecimals(balances),
       balances,
-    });
+    };
   };
 }
 

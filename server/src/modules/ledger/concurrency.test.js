@@ -2,31 +2,44 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {setTimeout as delay} from 'node:timers/promises';
-import {createTestBackend} from '../../../../dev/testBackend.js';
-import {postAllOrThrow} from './postStockTransactions.js';
+import {isEqual} from 'es-toolkit';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
+import {postAllOrThrow} from './posting/postStockTransactions.js';
 
 const backend = await createTestBackend();
 const {db, manager, fixtures} = backend;
 after(backend.close);
 
-async function waitForLockingRead() {
+/** Resolves once another connection is in a locking read, or `response` has settled without one. */
+async function waitForLockingRead(response) {
+  let isSettled = false;
+  response.finally(() => (isSettled = true));
   const findStatement = () =>
     db('information_schema.processlist')
       .whereRaw(
-        "db = DATABASE() AND info LIKE '% for update' AND id <> CONNECTION_ID()",
+        "db = DATABASE() AND info REGEXP ' (for update|lock in share mode)$' AND id <> CONNECTION_ID()",
       )
-      .first('id');
-  while (!(await findStatement())) {
-    await delay(5);
+      .first('info');
+  // A statement that is seen twice is waiting, and not just running.
+  let previousStatement;
+  while (!isSettled) {
+    const statement = await findStatement();
+    if (statement && isEqual(statement, previousStatement)) {
+      return;
+    }
+    previousStatement = statement;
+    await delay(30);
   }
 }
 
-/** Posts `first`, keeps it uncommitted until `second` waits for its locks, and returns the response to `second`. */
-async function postOverlapping(first, second) {
+/** Posts `firstTransaction`, keeps it uncommitted until `secondTransaction` waits for its locks, and returns the response to `secondTransaction`. */
+async function postOverlapping(firstTransaction, secondTransaction) {
   const trx = await db.transaction();
-  await postAllOrThrow(trx, manager.user, [{id: randomUUID(), ...first}]);
-  const response = manager.tryTransaction(second);
-  await waitForLockingRead();
+  await postAllOrThrow(trx, manager.user, [
+    {id: randomUUID(), ...firstTransaction},
+  ]);
+  const response = manager.tryTransaction(secondTransaction);
+  await waitForLockingRead(response);
   await trx.commit();
   return response;
 }
@@ -158,4 +171,82 @@ test('scans that wait for an import’s lock leave connections for other request
   });
   await Promise.all(scans);
   assert.equal(await fixtures.getOnHand(item), scanCount);
+});
+
+/** Marks a record deleted, keeps that uncommitted until `transaction` waits for it, and returns the error code. */
+async function postDuringDeletion(table, {id}, transaction) {
+  const trx = await db.transaction();
+  await trx(table).where({id}).update({deleted: true});
+  const response = manager.tryTransaction(transaction);
+  // Without a shared lock, the posting waits in a foreign key check instead.
+  await waitForLockingRead(
+    Promise.race([response, delay(3000, null, {ref: false})]),
+  );
+  await trx.commit();
+  return (await response).body.code;
+}
+
+async function createRentalUnit() {
+  const item = await fixtures.createItem({tracking: 'serial'});
+  const bin = await fixtures.createBin();
+  const customer = await fixtures.createCustomer();
+  const line = {itemId: item.id, lotOrSerial: `${item.sku}-1`};
+  await fixtures.addStock(item, bin, 1, line);
+  await manager.post('/rental-units', {
+    itemId: item.id,
+    serial: line.lotOrSerial,
+  });
+  return {
+    item,
+    bin,
+    customer,
+    line,
+    checkout: {
+      type: 'rentalOut',
+      ...line,
+      customerId: customer.id,
+      dueDate: '2099-01-01',
+    },
+  };
+}
+
+test('stock cannot move into a bin that is being deleted', async () => {
+  const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
+
+  const code = await postDuringDeletion('bins', bin, {
+    type: 'adjust',
+    reason: 'Found',
+    itemId: item.id,
+    toBinId: bin.id,
+    qty: 1,
+  });
+
+  assert.deepEqual(
+    [code, await fixtures.getOnHand(item)],
+    ['DELETED_REFERENCE', 0],
+  );
+});
+
+test('a unit cannot go out to a customer who is being deleted', async () => {
+  const {customer, checkout} = await createRentalUnit();
+
+  assert.equal(
+    await postDuringDeletion('customers', customer, checkout),
+    'DELETED_REFERENCE',
+  );
+});
+
+test('a unit whose bin is being deleted is checked in to the receiving bin', async () => {
+  const {item, bin, line, checkout} = await createRentalUnit();
+  await manager.postTransaction(checkout);
+
+  await postDuringDeletion('bins', bin, {
+    type: 'rentalIn',
+    ...line,
+    conditionNote: 'Good',
+  });
+
+  assert.deepEqual(await fixtures.getBalances(item), {
+    [`RECEIVING/${line.lotOrSerial}`]: 1,
+  });
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {createTestBackend} from '../../../../dev/testBackend.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
 const backend = await createTestBackend();
 const {manager, fixtures} = backend;
@@ -10,7 +10,7 @@ test('received goods are moved, picked, packed and shipped, and the remainder is
   const operator = await backend.signIn('operator');
   const item = await fixtures.createItem();
   const bin = await fixtures.createBin();
-  const receiving = await fixtures.getBin('RECEIVING');
+  const receivingBin = await fixtures.getBin('RECEIVING');
   const purchaseOrder = await fixtures.createPurchaseOrder([
     {itemId: item.id, qtyOrdered: 10, unitCost: 2.5},
   ]);
@@ -23,7 +23,7 @@ test('received goods are moved, picked, packed and shipped, and the remainder is
   await operator.postTransaction({
     type: 'transfer',
     itemId: item.id,
-    fromBinId: receiving.id,
+    fromBinId: receivingBin.id,
     toBinId: bin.id,
     qty: 10,
   });
@@ -31,11 +31,11 @@ test('received goods are moved, picked, packed and shipped, and the remainder is
     {itemId: item.id, qtyOrdered: 6},
   ]);
 
-  const shipped = await fixtures.shipOrder(order, [
+  const shippedOrder = await fixtures.shipOrder(order, [
     {itemId: item.id, fromBinId: bin.id, qty: 4},
   ]);
 
-  assert.equal(shipped.status, 'shipped');
+  assert.equal(shippedOrder.status, 'shipped');
   assert.equal(
     (await manager.get(`/purchase-orders/${purchaseOrder.id}`)).status,
     'received',

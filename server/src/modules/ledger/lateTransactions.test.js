@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {getDateInZone} from '@aisleworks/domain/dates.js';
-import {createTestBackend} from '../../../../dev/testBackend.js';
+import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
 const backend = await createTestBackend({timeZone: 'UTC'});
 const {manager, fixtures} = backend;
@@ -21,16 +21,19 @@ async function shipLot({expiryDayOffset, deviceDayOffset}) {
   const order = await fixtures.createSalesOrder([
     {itemId: item.id, qtyOrdered: 1},
   ]);
+  const stage = {
+    lines: [{itemId: item.id, fromBinId: bin.id, lotOrSerial: 'L1', qty: 1}],
+    completesStage: true,
+  };
   const transactions = [
-    {type: 'pick'},
-    {type: 'pack', carton: {id: crypto.randomUUID(), weightKg: 1}},
+    {type: 'pick', ...stage},
+    {type: 'pack', ...stage, carton: {id: crypto.randomUUID(), weightKg: 1}},
     {type: 'shipment', carrier: 'UPS'},
   ].map(fields => ({
     id: crypto.randomUUID(),
     refId: order.id,
     createdAt: getTimestamp(deviceDayOffset),
-    lines: [{itemId: item.id, fromBinId: bin.id, lotOrSerial: 'L1', qty: 1}],
-    completesStage: true,
+
     ...fields,
   }));
   const {results} = await manager.post('/stock-txns/batch', {transactions});

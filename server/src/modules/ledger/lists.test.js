@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
-import {createTestBackend} from '../../../../dev/testBackend.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
 const backend = await createTestBackend();
 const {manager, fixtures} = backend;
@@ -11,9 +11,9 @@ test('pages of long transactions end early and omit none', async () => {
   const item = await fixtures.createItem({tracking: 'lot'});
   const warehouse = await fixtures.createWarehouse();
   const bin = await fixtures.createBin({warehouseId: warehouse.id});
-  const posted = [];
-  while (posted.length < 8) {
-    posted.push(
+  const postedTransactions = [];
+  while (postedTransactions.length < 8) {
+    postedTransactions.push(
       await manager.postTransaction({
         type: 'adjust',
         reason: 'Opening stock',
@@ -35,7 +35,7 @@ test('pages of long transactions end early and omit none', async () => {
   assert.equal(lastPage.nextCursor, null);
   assert.deepEqual(
     [...firstPage.data, ...lastPage.data].map(({id}) => id),
-    posted.map(({id}) => id).reverse(),
+    postedTransactions.map(({id}) => id).reverse(),
   );
 });
 

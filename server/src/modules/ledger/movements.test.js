@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {createTestBackend} from '../../../../dev/testBackend.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
 const backend = await createTestBackend();
 const {manager, fixtures} = backend;
@@ -74,13 +74,15 @@ test('the running balance of an item history continues across pages', async () =
   for (const qty of [1, 2, 3]) {
     await fixtures.addStock(item, bin, qty);
   }
-  const first = await manager.get(`/ledger-entries?itemId=${item.id}&limit=2`);
+  const firstPage = await manager.get(
+    `/ledger-entries?itemId=${item.id}&limit=2`,
+  );
   await fixtures.addStock(item, bin, 100);
-  const second = await manager.get(
-    `/ledger-entries?itemId=${item.id}&limit=2&cursor=${first.nextCursor}`,
+  const secondPage = await manager.get(
+    `/ledger-entries?itemId=${item.id}&limit=2&cursor=${firstPage.nextCursor}`,
   );
   assert.deepEqual(
-    [...first.data, ...second.data].map(entry => entry.balanceAfter),
+    [...firstPage.data, ...secondPage.data].map(entry => entry.balanceAfter),
     [6, 3, 1],
   );
 });

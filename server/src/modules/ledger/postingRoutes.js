@@ -1,19 +1,15 @@
-import {DomainError} from '@aisleworks/domain/errors.js';
-import {makeOptional, noteField} from '@aisleworks/domain/fields.js';
-import {MAX_BATCH_SIZE} from '@aisleworks/domain/limits.js';
+import {DomainError} from '@aisleworks/domain/common/errors.js';
+import {MAX_BATCH_SIZE} from '@aisleworks/domain/common/limits.js';
 import {
   normalizeLines,
-  parseStockTransaction,
+  parseSubmittedTransaction,
   stockTransactionSchema,
-} from '@aisleworks/domain/stock/transactionTypes.js';
+} from '@aisleworks/domain/transactions.js';
 import {z} from 'zod';
-import {runInTransaction} from '../../database/connection.js';
-import {idParamsSchema} from '../../records/recordRoutes.js';
-import {approveTransaction, declineTransaction} from './approvals.js';
-import {createPostingQueue} from './postingQueue.js';
-import {createFailure} from './postStockTransactions.js';
+import {createPostingQueue} from './posting/postingQueue.js';
+import {createFailure} from './posting/postStockTransactions.js';
+import {presentTransaction} from './queries/transactions.js';
 import {resultSchema, storedTransactionSchema} from './schemas.js';
-import {findTransactions, presentTransaction} from './transactions.js';
 
 // What an invalid transaction still reveals about the order and balances that it was meant for.
 const lenientText = z.string().optional().catch(undefined);
@@ -32,7 +28,7 @@ const invalidTransactionSchema = z.preprocess(
 
 function parseRequest(input) {
   try {
-    return {transaction: parseStockTransaction(input)};
+    return {transaction: parseSubmittedTransaction(input)};
   } catch (error) {
     if (!(error instanceof DomainError)) {
       throw error;
@@ -60,24 +56,23 @@ export function registerPostingRoutes(app) {
         202: storedTransactionSchema,
       },
     },
-    async preValidation(request) {
-      request.body = normalizeLines(request.body);
-    },
+    // The handler parses the body, because a schema cannot tell which top-level fields are a line's.
+    validatorCompiler: () => () => true,
     async handler({user, body}, reply) {
-      const [{status, error, stored}] = await postBatch({
+      const [{status, error, storedTransaction}] = await postBatch({
         user,
-        requests: [{transaction: body}],
+        requests: [{transaction: parseSubmittedTransaction(body ?? {})}],
       });
       if (error) {
         throw error;
       }
       reply.code(status);
-      return presentTransaction(stored);
+      return presentTransaction(storedTransaction);
     },
   });
 
   app.post('/stock-txns/batch', {
-    config: {permission: 'lookup'},
+    config: {permission: 'lookup', acceptsOutdatedApps: true},
     schema: {
       summary: 'Post stock transactions in order',
       body: z.object({
@@ -102,26 +97,4 @@ export function registerPostingRoutes(app) {
       };
     },
   });
-
-  for (const [action, applyDecision] of Object.entries({
-    approve: approveTransaction,
-    decline: declineTransaction,
-  })) {
-    app.post(`/stock-txns/:id/${action}`, {
-      config: {permission: 'manage'},
-      schema: {
-        summary: `Decide a held receipt: ${action}`,
-        params: idParamsSchema,
-        body: z.object({reason: makeOptional(noteField)}),
-        response: {200: storedTransactionSchema},
-      },
-      async handler({user, params, body}) {
-        await runInTransaction(app.db, trx =>
-          applyDecision(trx, user, params.id, body),
-        );
-        const [stored] = await findTransactions(app.db, [params.id]);
-        return presentTransaction(stored);
-      },
-    });
-  }
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
-import {createTestBackend} from '../../../../dev/testBackend.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
 const backend = await createTestBackend();
 const {manager, fixtures} = backend;
@@ -59,30 +59,30 @@ test('the 110% limit is exact and cumulative, and only a manager can confirm abo
     getOutcome(await manager.tryTransaction(buildReceipt(0.0001))),
     [409, 'OVER_RECEIPT'],
   );
-  const confirmed = buildReceipt(1, {overReceiptConfirmed: true});
-  assert.deepEqual(getOutcome(await operator.tryTransaction(confirmed)), [
-    403,
-    'MANAGER_ONLY',
-  ]);
-  assert.equal((await manager.tryTransaction(confirmed)).status, 201);
+  const confirmedReceipt = buildReceipt(1, {overReceiptConfirmed: true});
+  assert.deepEqual(
+    getOutcome(await operator.tryTransaction(confirmedReceipt)),
+    [403, 'MANAGER_ONLY'],
+  );
+  assert.equal((await manager.tryTransaction(confirmedReceipt)).status, 201);
 });
 
 test('a held receipt posts under its author on approval, and never after a decline', async () => {
   const {item, buildReceipt} = await createOrder([{qtyOrdered: 10}]);
-  const [approved, declined] = [12, 13].map(qty =>
+  const [approvedReceipt, declinedReceipt] = [12, 13].map(qty =>
     buildReceipt(qty, {id: randomUUID(), requestApproval: true}),
   );
-  for (const receipt of [approved, approved, declined]) {
+  for (const receipt of [approvedReceipt, approvedReceipt, declinedReceipt]) {
     assert.equal((await operator.tryTransaction(receipt)).status, 202);
   }
   assert.equal(await fixtures.getOnHand(item), 0);
 
   const approvals = await Promise.all(
     [1, 2].map(() =>
-      manager.request('POST', `/stock-txns/${approved.id}/approve`),
+      manager.request('POST', `/stock-txns/${approvedReceipt.id}/approve`),
     ),
   );
-  await manager.post(`/stock-txns/${declined.id}/decline`, {
+  await manager.post(`/stock-txns/${declinedReceipt.id}/decline`, {
     reason: 'Send it back.',
   });
 
@@ -91,10 +91,10 @@ test('a held receipt posts under its author on approval, and never after a decli
     [200, 409],
   );
   assert.equal(
-    (await operator.postTransaction(approved)).userId,
+    (await operator.postTransaction(approvedReceipt)).userId,
     operator.user.id,
   );
-  assert.deepEqual(getOutcome(await operator.tryTransaction(declined)), [
+  assert.deepEqual(getOutcome(await operator.tryTransaction(declinedReceipt)), [
     409,
     'TRANSACTION_DECLINED',
   ]);
@@ -160,7 +160,7 @@ test('a receipt cannot be reversed after its lot has left the bin', async () => 
     buildReceipt(5, {lotOrSerial: 'L1'}),
   );
   await operator.postTransaction(buildReceipt(5, {lotOrSerial: 'L2'}));
-  const [receiving, bin] = [
+  const [receivingBin, bin] = [
     await fixtures.getBin('RECEIVING'),
     await fixtures.createBin(),
   ];
@@ -168,7 +168,7 @@ test('a receipt cannot be reversed after its lot has left the bin', async () => 
     type: 'transfer',
     itemId: item.id,
     lotOrSerial: 'L1',
-    fromBinId: receiving.id,
+    fromBinId: receivingBin.id,
     toBinId: bin.id,
     qty: 1,
   });
@@ -186,7 +186,7 @@ test('a receipt cannot be reversed after its lot has left the bin', async () => 
 
 test('a batch holds back what depends on a refused or invalid transaction, and posts the rest', async () => {
   const {item, buildReceipt} = await createOrder([{qtyOrdered: 10}]);
-  const [receiving, bin, otherBin] = [
+  const [receivingBin, bin, otherBin] = [
     await fixtures.getBin('RECEIVING'),
     await fixtures.createBin(),
     await fixtures.createBin(),
@@ -201,7 +201,7 @@ test('a batch holds back what depends on a refused or invalid transaction, and p
       {
         type: 'transfer',
         itemId: item.id,
-        fromBinId: receiving.id,
+        fromBinId: receivingBin.id,
         toBinId: bin.id,
         qty: 5,
       },
@@ -231,7 +231,7 @@ test('sync gives the reason for a decline only within the warehouse', async () =
     buildReceipt(12, {requestApproval: true}),
   );
   await manager.post(`/stock-txns/${id}/decline`, {reason: 'Send it back.'});
-  const outsider = await backend.signIn('operator', {
+  const otherWarehouseClient = await backend.signIn('operator', {
     email: 'outsider@aisleworks.test',
     warehouseId: (await fixtures.createWarehouse()).id,
   });
@@ -244,7 +244,7 @@ test('sync gives the reason for a decline only within the warehouse', async () =
     return results[0].details.reason;
   }
   assert.deepEqual(
-    [await readReason(operator), await readReason(outsider)],
+    [await readReason(operator), await readReason(otherWarehouseClient)],
     ['Send it back.', ''],
   );
 });

@@ -1,18 +1,18 @@
-import {createError} from '@aisleworks/domain/errors.js';
-import {codeField, idField} from '@aisleworks/domain/fields.js';
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {createError} from '@aisleworks/domain/common/errors.js';
+import {codeField, idField} from '@aisleworks/domain/common/fields.js';
+import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {pick} from 'es-toolkit';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';
-import {balanceSchema, listBalances} from './balances.js';
-import {listItemHistory} from './itemHistory.js';
 import {registerPostingRoutes} from './postingRoutes.js';
-import {ledgerEntrySchema, storedTransactionSchema} from './schemas.js';
+import {balanceSchema, listBalances} from './queries/balances.js';
+import {listItemHistory} from './queries/itemHistory.js';
 import {
   findTransactionsWithEntries,
   listTransactions,
   presentTransaction,
-} from './transactions.js';
+} from './queries/transactions.js';
+import {ledgerEntrySchema, storedTransactionSchema} from './schemas.js';
 
 const warehousePageQuerySchema = pageQuerySchema.extend({
   warehouseId: idField.optional(),
@@ -79,11 +79,16 @@ export default function registerLedgerRoutes(app) {
       response: {200: storedTransactionSchema},
     },
     async handler({params}) {
-      const [stored] = await findTransactionsWithEntries(db, [params.id]);
-      if (!stored) {
+      const [storedTransaction] = await findTransactionsWithEntries(db, [
+        params.id,
+      ]);
+      if (!storedTransaction) {
         throw createError('NOT_FOUND', {label: 'stock action'});
       }
-      return {...presentTransaction(stored), entries: stored.entries};
+      return {
+        ...presentTransaction(storedTransaction),
+        entries: storedTransaction.entries,
+      };
     },
   });
 }

@@ -6,5 +6,5 @@ export default ['expiring', 'held'].map(filter => ({
   selectRows: (db, {warehouseId}, today) =>
     db('lots')
       .select('itemId')
-      .modify(LOT_FILTERS[filter].applyFilter, {warehouseId, today}),
+      .modify(LOT_FILTERS[filter].applyFilter, {db, warehouseId, today}),
 }));

@@ -1,8 +1,8 @@
-import {getLotId} from '@aisleworks/domain/codes.js';
+import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {sortBy, uniqBy} from 'es-toolkit';
 import {insertRows, queryInChunks} from '../../database/bulk.js';
 import {publishChanges} from '../../records/changeFeed.js';
-import {getLotKey, LOT_KEY_COLUMNS} from '../ledger/balances.js';
+import {getLotKey, LOT_KEY_COLUMNS} from '../ledger/queries/balances.js';
 import {recordLotEvents} from './events.js';
 
 // A lot can be held for several causes at once, such as two recalls. `lots.holds` lists them as

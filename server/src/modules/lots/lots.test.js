@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {createTestBackend} from '../../../../dev/testBackend.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
 const backend = await createTestBackend({timeZone: 'Asia/Qatar'});
 const {manager, fixtures} = backend;

@@ -1,19 +1,17 @@
-import {addDays} from '@aisleworks/domain/dates.js';
-import {createError} from '@aisleworks/domain/errors.js';
-import {EXPIRY_WARNING_DAY_COUNT} from '@aisleworks/domain/lots/lots.js';
+import {addDays} from '@aisleworks/domain/common/dates.js';
+import {createError} from '@aisleworks/domain/common/errors.js';
+import {createUserNameLookup} from '@aisleworks/domain/common/users.js';
+import {EXPIRY_WARNING_DAY_COUNT} from '@aisleworks/domain/features/lots/lots.js';
 import {queryInChunks} from '../../database/bulk.js';
 import {applyKeyset, fetchPage} from '../../records/paging.js';
-import {
-  createUserNameLookup,
-  LINE_ITEM_LOOKUPS,
-  selectColumns,
-} from '../../records/rows.js';
+import {LINE_ITEM_LOOKUPS, selectColumns} from '../../records/rows.js';
 import {applySearch} from '../../records/search.js';
 import {
   applyLotSearch,
   getLotKey,
   LOT_KEY_COLUMNS,
-} from '../ledger/balances.js';
+} from '../ledger/queries/balances.js';
+import {selectLotQty, selectStockedLots} from '../ledger/queries/subqueries.js';
 
 const LOT_VIEW = {
   table: 'lots',
@@ -25,25 +23,17 @@ const LOT_VIEW = {
   },
 };
 
-const ON_HAND_SQL = `(SELECT COALESCE(SUM(qty), 0) FROM stock_balances AS balance
-  WHERE balance.itemId = lots.itemId AND balance.lotOrSerial = lots.lotOrSerial AND warehouseId = ?)`;
-
 const KEY_ORDER = ['lots.lotOrSerial', 'lots.itemId'];
 
-/** Each filter restricts a query on `lots`, given `{warehouseId, today}`, and has its own order. */
+/** Each filter restricts a query on `lots`, given `{db, warehouseId, today}`, and has its own order. */
 export const LOT_FILTERS = {
   all: {applyFilter() {}, order: {columns: KEY_ORDER}},
   expiring: {
-    applyFilter: (query, {warehouseId, today}) =>
+    applyFilter: (query, {db, warehouseId, today}) =>
       query
         .where('expiryDate', '<=', addDays(today, EXPIRY_WARNING_DAY_COUNT))
         // A semijoin can start from the balances, and so skip the used-up lots of past years.
-        .whereIn(LOT_KEY_COLUMNS, balances =>
-          balances
-            .select(LOT_KEY_COLUMNS)
-            .from('stock_balances')
-            .where({warehouseId}),
-        ),
+        .whereIn(LOT_KEY_COLUMNS, selectStockedLots(db, warehouseId)),
     order: {columns: ['lots.expiryDate', ...KEY_ORDER]},
   },
   held: {
@@ -90,13 +80,13 @@ export async function listLots(
   const keyQuery = db('lots')
     .select(LOT_KEY_COLUMNS)
     .where(itemId ? {itemId} : {})
-    .modify(applyFilter, {warehouseId, today});
+    .modify(applyFilter, {db, warehouseId, today});
   if (pageQuery.search) {
     keyQuery.where(await buildSearchCondition(db, pageQuery.search));
   }
   const page = await fetchPage(keyQuery, order, pageQuery);
   const data = await selectColumns(db, LOT_VIEW)
-    .select(db.raw(`${ON_HAND_SQL} AS qtyOnHand`, [warehouseId]))
+    .select(selectLotQty(db, warehouseId).as('qtyOnHand'))
     .whereIn(LOT_KEY_COLUMNS, page.data.map(getLotKey))
     .modify(applyKeyset, order);
   return {...page, data};

@@ -1,5 +1,8 @@
-import {idField} from '@aisleworks/domain/fields.js';
-import {holdInputSchema, lotKeySchema} from '@aisleworks/domain/lots/lots.js';
+import {idField} from '@aisleworks/domain/common/fields.js';
+import {
+  holdInputSchema,
+  lotKeySchema,
+} from '@aisleworks/domain/features/lots/lots.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';

@@ -1,5 +1,5 @@
-import {dateField, timestampField} from '@aisleworks/domain/fields.js';
-import {lotKeySchema} from '@aisleworks/domain/lots/lots.js';
+import {dateField, timestampField} from '@aisleworks/domain/common/fields.js';
+import {lotKeySchema} from '@aisleworks/domain/features/lots/lots.js';
 import {z} from 'zod';
 
 export const namedLotSchema = lotKeySchema.extend({

@@ -1,5 +1,5 @@
-import {getLotId} from '@aisleworks/domain/codes.js';
-import {lockItems} from '../ledger/loadPostingState.js';
+import {getLotId} from '@aisleworks/domain/common/codes.js';
+import {lockItems} from '../ledger/posting/loadPostingState.js';
 import {addHold, findLotHolds, removeHolds, saveHolds} from './holds.js';
 
 /**

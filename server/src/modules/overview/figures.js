@@ -1,12 +1,12 @@
-import {ORDER_STAGES} from '@aisleworks/domain/overview/figures.js';
-import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/production/workOrders.js';
-import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/purchasing/purchaseOrders.js';
-import {OUT_STATES} from '@aisleworks/domain/rentals/units.js';
-import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/sales/quotes.js';
-import {UNSHIPPED_STATUSES} from '@aisleworks/domain/sales/salesOrders.js';
+import {ORDER_STAGES} from '@aisleworks/domain/features/overview/figures.js';
+import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
+import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
+import {OUT_STATES} from '@aisleworks/domain/features/rentals/units.js';
+import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/features/sales/quotes.js';
+import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {mapValues} from 'es-toolkit';
 import {refreshShortItems, selectShortItems} from '../planning/shortItems.js';
-import {whereLineDueBefore} from '../purchaseOrders/repository.js';
+import {whereLineDueBefore} from '../purchasing/repository.js';
 
 // Each `scope` is `{warehouseId, timeZone, today}`.
 

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
-import {UNSHIPPED_STATUSES} from '@aisleworks/domain/sales/salesOrders.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {kebabCase} from 'es-toolkit';
-import {assertApiError} from '../../../../dev/assertApiError.js';
 import {loadDemoCompany} from '../../../../dev/demo/loadDemoCompany.js';
-import {createProductionFixtures} from '../../../../dev/productionFixtures.js';
-import {createTestBackend} from '../../../../dev/testBackend.js';
+import {assertApiError} from '../../../../dev/testing/assertApiError.js';
+import {createProductionFixtures} from '../../../../dev/testing/productionFixtures.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
 const backend = await createTestBackend();
 after(backend.close);

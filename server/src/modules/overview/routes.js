@@ -1,14 +1,23 @@
-import {dateRangeSchema} from '@aisleworks/domain/exchange/accounting.js';
-import {dateField, idField} from '@aisleworks/domain/fields.js';
+import {dateField, idField} from '@aisleworks/domain/common/fields.js';
+import {dateRangeSchema} from '@aisleworks/domain/features/exchange/accounting.js';
 import {
   ACTIVITY_DAY_COUNT,
   ACTIVITY_TYPES,
-} from '@aisleworks/domain/overview/figures.js';
+} from '@aisleworks/domain/features/overview/figures.js';
 import {z} from 'zod';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
+import {listDevices} from '../devices/repository.js';
+import {
+  countDailyActivity,
+  listDayActivity,
+} from '../ledger/queries/activity.js';
+import {
+  listValuation,
+  sumStockValue,
+  sumValuation,
+} from '../ledger/queries/valuation.js';
+import {valuationRowSchema, valuationTotalsSchema} from '../ledger/schemas.js';
 import {loadWarehouseScope} from '../warehouses/scope.js';
-import {countDailyActivity, listDayActivity} from './activity.js';
-import {listDevices} from './devices.js';
 import {
   countLateRecords,
   countOrderStages,
@@ -16,7 +25,6 @@ import {
   sumQuotePipeline,
 } from './figures.js';
 import * as schemas from './schemas.js';
-import {listValuation, sumStockValue, sumValuation} from './valuation.js';
 
 /** Each figure has its own route, so that a slow one delays no other. */
 const REPORTS = {
@@ -69,13 +77,13 @@ const REPORTS = {
     summary:
       'List opening stock, movements and closing stock per item, for all warehouses',
     querystring: dateRangeSchema.safeExtend(pageQuerySchema.shape),
-    resultSchema: createPageSchema(schemas.valuationRowSchema),
+    resultSchema: createPageSchema(valuationRowSchema),
     readReport: listValuation,
   },
   '/valuation/totals': {
     summary: 'Total the stock valuation of a period',
     querystring: dateRangeSchema,
-    resultSchema: schemas.valuationTotalsSchema,
+    resultSchema: valuationTotalsSchema,
     readReport: sumValuation,
   },
 };

@@ -1,6 +1,6 @@
-import {idField, timestampField} from '@aisleworks/domain/fields.js';
-import {ORDER_STAGES} from '@aisleworks/domain/overview/figures.js';
-import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/sales/quotes.js';
+import {idField, timestampField} from '@aisleworks/domain/common/fields.js';
+import {ORDER_STAGES} from '@aisleworks/domain/features/overview/figures.js';
+import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/features/sales/quotes.js';
 import {mapValues} from 'es-toolkit';
 import {z} from 'zod';
 import {createPageSchema} from '../../records/paging.js';
@@ -48,6 +48,7 @@ export const activityRowSchema = z.object({
   partnerName: z.string(),
   userName: z.string(),
   itemCount: z.int(),
+  occurredAt: timestampField,
   postedAt: timestampField,
 });
 
@@ -60,22 +61,3 @@ export const devicePageSchema = createPageSchema(
     unsentCount: z.int(),
   }),
 ).extend({deviceCount: z.int()});
-
-export const valuationTotalsSchema = z.object({
-  openingValue: z.number(),
-  inValue: z.number(),
-  outValue: z.number(),
-  closingValue: z.number(),
-});
-
-export const valuationRowSchema = z.object({
-  itemId: idField,
-  sku: z.string(),
-  itemName: z.string(),
-  uom: z.string(),
-  openingQty: z.number(),
-  inQty: z.number(),
-  outQty: z.number(),
-  closingQty: z.number(),
-  ...valuationTotalsSchema.shape,
-});

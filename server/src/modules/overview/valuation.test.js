@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {mapValues} from 'es-toolkit';
-import {assertApiError} from '../../../../dev/assertApiError.js';
-import {createRentalFixtures} from '../../../../dev/rentalFixtures.js';
-import {createTestBackend} from '../../../../dev/testBackend.js';
-import {cacheValueTotals} from './valueTotals.js';
+import {assertApiError} from '../../../../dev/testing/assertApiError.js';
+import {createRentalFixtures} from '../../../../dev/testing/rentalFixtures.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
+import {cacheValueTotals} from '../ledger/queries/valueTotals.js';
 
 const backend = await createTestBackend({timeZone: 'America/Chicago'});
 after(backend.close);
@@ -16,8 +16,10 @@ const bin = await fixtures.createBin();
 async function postBackdated(timestamp, transaction) {
   const {id} = await manager.postTransaction(transaction);
   const postedAt = new Date(timestamp);
-  await db('stock_txns').where({id}).update({postedAt});
-  await db('ledger_entries').where({txnId: id}).update({postedAt});
+  await db('stock_txns').where({id}).update({occurredAt: postedAt, postedAt});
+  await db('ledger_entries')
+    .where({txnId: id})
+    .update({occurredAt: postedAt, postedAt});
   return id;
 }
 

@@ -1,8 +1,4 @@
-import {createReplicaSource} from '../sync/replicaSource.js';
+import {createReplicaSource} from '../../records/replicaSource.js';
 import {customerRepository} from './repository.js';
 
-export default createReplicaSource({
-  repository: customerRepository,
-  permission: 'rent',
-  columns: ['name', 'deleted'],
-});
+export default createReplicaSource({repository: customerRepository});

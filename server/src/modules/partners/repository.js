@@ -1,22 +1,13 @@
+import {
+  customerRecord,
+  supplierRecord,
+} from '@aisleworks/domain/features/partners/partners.js';
 import Repository from '../../records/Repository.js';
 
-function createPartnerRepository(table, label) {
-  return new Repository({
-    collection: table,
-    table,
-    label,
-    columns: ['name', 'externalId', 'email', 'phone', 'address', 'deleted'],
-    columnTypes: {address: 'json', deleted: 'boolean'},
-    searchColumns: ['name', 'externalId', 'email'],
-    sortColumn: 'name',
-  });
-}
+const OPTIONS = {
+  searchColumns: ['name', 'externalId', 'email'],
+  sortColumn: 'name',
+};
 
-export const customerRepository = createPartnerRepository(
-  'customers',
-  'customer',
-);
-export const supplierRepository = createPartnerRepository(
-  'suppliers',
-  'supplier',
-);
+export const customerRepository = new Repository(customerRecord, OPTIONS);
+export const supplierRepository = new Repository(supplierRecord, OPTIONS);

@@ -1,4 +1,4 @@
-import {partnerInputSchema} from '@aisleworks/domain/masterData/schemas.js';
+import {partnerInputSchema} from '@aisleworks/domain/features/partners/partners.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {assertUnique} from '../../records/references.js';
 import {

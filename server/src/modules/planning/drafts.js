@@ -1,5 +1,6 @@
-import {MAX_LINE_COUNT} from '@aisleworks/domain/limits.js';
-import {calculateShortfall} from '@aisleworks/domain/planning/shortfall.js';
+import {MAX_LINE_COUNT} from '@aisleworks/domain/common/limits.js';
+import {calculateShortfall} from '@aisleworks/domain/features/planning/shortfall.js';
+import {workOrderRecord} from '@aisleworks/domain/features/production/workOrders.js';
 import {chunk, groupBy, partition} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {lockCounter} from '../../database/counters.js';
@@ -9,10 +10,9 @@ import {
 } from '../../records/references.js';
 import {saveRecords} from '../../records/saveRecords.js';
 import {supplierRepository} from '../partners/repository.js';
-import {purchaseOrderRepository} from '../purchaseOrders/repository.js';
-import {getPurchaseLineDefaults} from '../purchaseOrders/service.js';
-import {workOrderRepository} from '../workOrders/repository.js';
-import {DRAFT_WORK_ORDER_FIELDS} from '../workOrders/service.js';
+import {workOrderRepository} from '../production/workOrders/repository.js';
+import {purchaseOrderRepository} from '../purchasing/repository.js';
+import {getPurchaseLineDefaults} from '../purchasing/service.js';
 import {forEachPlanRow, isRequirement} from './plan.js';
 import {loadRowItems, sortRowsBySku} from './service.js';
 
@@ -60,7 +60,7 @@ async function buildPurchaseOrders(trx, rows, fallbackSupplierId) {
 
 function buildWorkOrder({position, suggestedQty, dates}) {
   return {
-    ...DRAFT_WORK_ORDER_FIELDS,
+    ...workOrderRecord.defaults,
     itemId: position.itemId,
     qtyPlanned: suggestedQty,
     dueDate: dates.dueDate,
@@ -91,7 +91,7 @@ export async function draftSuggestions(trx, user, scope, request) {
       repository,
       orders.length,
     );
-    const saved = await saveRecords(
+    const savedOrders = await saveRecords(
       trx,
       repository,
       orders.map((order, index) => ({
@@ -100,7 +100,7 @@ export async function draftSuggestions(trx, user, scope, request) {
         user,
       })),
     );
-    return saved.map(({id, number}) => ({id, number}));
+    return savedOrders.map(({id, number}) => ({id, number}));
   }
 
   return {

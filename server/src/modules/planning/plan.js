@@ -1,11 +1,14 @@
-import {createPlanner} from '@aisleworks/domain/planning/requirements.js';
-import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/production/workOrders.js';
-import {UNSHIPPED_STATUSES} from '@aisleworks/domain/sales/salesOrders.js';
+import {createPlanner} from '@aisleworks/domain/features/planning/requirements.js';
+import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
+import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {chunk} from 'es-toolkit';
 import {forEachRow} from '../../database/runSql.js';
 import {buildRecordSearch} from '../../records/search.js';
-import {loadReachableGraph, selectReleasedLines} from '../boms/repository.js';
 import {itemRepository} from '../items/repository.js';
+import {
+  loadReachableGraph,
+  selectReleasedLines,
+} from '../production/boms/repository.js';
 import {
   buildItemCondition,
   selectPositions,
@@ -112,9 +115,8 @@ async function loadPlannerInput(trx, scope) {
   );
   const assemblies = [];
   for (const ids of chunk([...itemIds], ASSEMBLIES_PER_STATEMENT)) {
-    // If mysql2's own rows were kept, V8 would allocate those of all other items in its old generation.
     await forEachItem(trx, scope, {itemIds: ids}, item =>
-      assemblies.push(structuredClone(item)),
+      assemblies.push(item),
     );
   }
   return {assemblies, graph, workOrders, today};

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {createProductionFixtures} from '../../../../dev/productionFixtures.js';
-import {createTestBackend} from '../../../../dev/testBackend.js';
+import {createProductionFixtures} from '../../../../dev/testing/productionFixtures.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
 const backend = await createTestBackend();
 after(() => backend.close());

@@ -1,7 +1,8 @@
-import {UNPLANNED_BIN_KINDS} from '@aisleworks/domain/planning/shortfall.js';
-import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/production/workOrders.js';
-import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/purchasing/purchaseOrders.js';
-import {UNSHIPPED_STATUSES} from '@aisleworks/domain/sales/salesOrders.js';
+import {PLANNED_BIN_KINDS} from '@aisleworks/domain/features/planning/shortfall.js';
+import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
+import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
+import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {selectUnrestrictedQty} from '../ledger/queries/subqueries.js';
 
 /** Selects the positions that are short without component demand. */
 export const SHORT_CONDITION =
@@ -21,21 +22,7 @@ const buildPositionsSql = itemIds => `(
     COALESCE(sales.qty, 0) AS openSoQty
   FROM items
   LEFT JOIN suppliers ON suppliers.id = items.supplierId AND NOT suppliers.deleted
-  LEFT JOIN (
-    SELECT itemId, SUM(qty) AS qty
-    FROM stock_balances AS balance
-    WHERE warehouseId = :warehouseId AND ${buildItemCondition('itemId', itemIds)}
-      AND binId NOT IN (SELECT id FROM bins WHERE kind IN (:unplannedBinKinds))
-      AND (lotOrSerial = '' OR (
-        NOT EXISTS (
-          SELECT 1 FROM lots
-          WHERE lots.itemId = balance.itemId AND lots.lotOrSerial = balance.lotOrSerial
-            AND (holdReason IS NOT NULL OR expiryDate < :today))
-        AND NOT EXISTS (
-          SELECT 1 FROM rental_units AS unit
-          WHERE unit.itemId = balance.itemId AND unit.serial = balance.lotOrSerial)))
-    GROUP BY itemId
-  ) AS stock ON stock.itemId = items.id
+  LEFT JOIN :stock AS stock ON stock.itemId = items.id
   LEFT JOIN (
     SELECT itemId,
       SUM(IF(status = 'draft', 0, qtyOrdered - qtyReceived)) AS openQty,
@@ -71,9 +58,12 @@ export function selectPositions(db, {warehouseId, today}, itemIds = null) {
   return db.from(
     db.raw(buildPositionsSql(itemIds), {
       warehouseId,
-      today,
       itemIds,
-      unplannedBinKinds: UNPLANNED_BIN_KINDS,
+      stock: selectUnrestrictedQty(
+        db,
+        {warehouseId, today},
+        {binKinds: PLANNED_BIN_KINDS, itemIds},
+      ),
       purchaseStatuses: OPEN_PURCHASE_ORDER_STATUSES,
       productionStatuses: OPEN_WORK_ORDER_STATUSES,
       salesStatuses: UNSHIPPED_STATUSES,

@@ -1,5 +1,5 @@
-import {idField} from '@aisleworks/domain/fields.js';
-import {draftRequestSchema} from '@aisleworks/domain/planning/shortfall.js';
+import {idField} from '@aisleworks/domain/common/fields.js';
+import {draftRequestSchema} from '@aisleworks/domain/features/planning/shortfall.js';
 import {runInSnapshot} from '../../database/connection.js';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';

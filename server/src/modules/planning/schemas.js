@@ -1,6 +1,6 @@
-import {dateField, idField} from '@aisleworks/domain/fields.js';
-import {SUPPLY_TYPES} from '@aisleworks/domain/planning/shortfall.js';
-import {WORK_ORDER_STATUSES} from '@aisleworks/domain/production/workOrders.js';
+import {dateField, idField} from '@aisleworks/domain/common/fields.js';
+import {SUPPLY_TYPES} from '@aisleworks/domain/features/planning/shortfall.js';
+import {WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
 import {z} from 'zod';
 
 export const shortfallRowSchema = z.looseObject({

@@ -1,10 +1,9 @@
-import {foldCase} from '@aisleworks/domain/codes.js';
-import {extendRecord} from '@aisleworks/domain/extendRecord.js';
+import {foldCase} from '@aisleworks/domain/common/codes.js';
 import {
   calculateShortfall,
   isDraftable,
   SUPPLY_TYPES,
-} from '@aisleworks/domain/planning/shortfall.js';
+} from '@aisleworks/domain/features/planning/shortfall.js';
 import {keyBy} from 'es-toolkit';
 import {z} from 'zod';
 import {queryInChunks} from '../../database/bulk.js';
@@ -48,14 +47,17 @@ function presentDemand({qty, date, parent, order}) {
 }
 
 function presentRow({position, dates, demands, ...figures}, item) {
-  return extendRecord(position, figures, dates, {
+  return {
+    ...position,
+    ...figures,
+    ...dates,
     name: item.name,
     uom: item.uom,
     deleted: item.deleted,
     supplierName: position.supplierId && item.supplierName,
     demandCount: demands?.length,
     demands: demands?.slice(0, INLINE_DEMAND_COUNT).map(presentDemand),
-  });
+  };
 }
 
 async function presentRows(db, rows) {

@@ -1,10 +1,10 @@
 // `short_items` indexes each warehouse's shortfall list, as of the change feed position and the date
 // in `short_item_cursors`. It is a cache: deleting a cursor makes the next refresh rebuild it.
-import {foldCase, parseLotId} from '@aisleworks/domain/codes.js';
+import {foldCase, parseLotId} from '@aisleworks/domain/common/codes.js';
 import {
   calculateShortfall,
   isDraftable,
-} from '@aisleworks/domain/planning/shortfall.js';
+} from '@aisleworks/domain/features/planning/shortfall.js';
 import {memoize, Mutex} from 'es-toolkit';
 import {insertRows, queryInChunks} from '../../database/bulk.js';
 import {runInTransaction} from '../../database/connection.js';
@@ -15,8 +15,8 @@ import {
 } from '../../records/changeFeed.js';
 import {selectShortPositions} from './repository.js';
 
-/** Above this number of changed records, one query over all items is faster than a query per chunk. */
-const MAX_INCREMENTAL_RECORD_COUNT = 50_000;
+/** About 50,000 ids. With more, one query over all items is faster than a query per chunk. */
+const MAX_INCREMENTAL_FEED_BYTES = 2_000_000;
 
 async function lockCursor(trx, warehouseId) {
   await trx('short_item_cursors')
@@ -27,28 +27,29 @@ async function lockCursor(trx, warehouseId) {
 }
 
 /** Returns the items whose position can differ between two cursors, or null when any item's can. */
-async function listAffectedItemIds(trx, previous, next) {
-  if (previous.sequenceNumber === null) {
+async function listAffectedItemIds(trx, previousCursor, nextCursor) {
+  if (previousCursor.sequenceNumber === null) {
     return null;
   }
   const applyRange = query =>
     query
-      .where('sequenceNumber', '>', previous.sequenceNumber)
-      .where('sequenceNumber', '<=', next.sequenceNumber);
+      .where('sequenceNumber', '>', previousCursor.sequenceNumber)
+      .where('sequenceNumber', '<=', nextCursor.sequenceNumber);
   const isPruned = !(await trx('change_feed')
-    .where({sequenceNumber: previous.sequenceNumber})
+    .where({sequenceNumber: previousCursor.sequenceNumber})
     .first('id'));
-  const {recordCount} = await trx('change_feed')
+  const {byteCount} = await trx('change_feed')
     .modify(applyRange)
-    .sum({recordCount: 'recordCount'})
-    .first();
-  if (isPruned || recordCount > MAX_INCREMENTAL_RECORD_COUNT) {
+    .first(trx.raw('SUM(LENGTH(changedIds)) AS byteCount'));
+  if (isPruned || byteCount > MAX_INCREMENTAL_FEED_BYTES) {
     return null;
   }
   const getChangedIds = await readChangedIds(trx, applyRange);
-  const [earlierDate, laterDate] = [previous.today, next.today].sort();
+  const [earlierDate, laterDate] = [
+    previousCursor.today,
+    nextCursor.today,
+  ].sort();
   return new Set([
-    ...getChangedIds('items'),
     ...getChangedIds('plannedItems'),
     ...[...getChangedIds('balances'), ...getChangedIds('lots')].map(
       id => parseLotId(id).itemId,
@@ -95,13 +96,16 @@ async function applyFeedChanges(db, scope) {
   const {warehouseId, today} = scope;
   await sequenceChanges(db);
   await runInTransaction(db, async trx => {
-    const previous = await lockCursor(trx, warehouseId);
-    const next = {sequenceNumber: await getLastSequenceNumber(trx), today};
-    const itemIds = await listAffectedItemIds(trx, previous, next);
+    const previousCursor = await lockCursor(trx, warehouseId);
+    const nextCursor = {
+      sequenceNumber: await getLastSequenceNumber(trx),
+      today,
+    };
+    const itemIds = await listAffectedItemIds(trx, previousCursor, nextCursor);
     await (itemIds
       ? queryInChunks(itemIds, ids => recalculateItems(trx, scope, ids))
       : recalculateItems(trx, scope));
-    await trx('short_item_cursors').where({warehouseId}).update(next);
+    await trx('short_item_cursors').where({warehouseId}).update(nextCursor);
   });
 }
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
-import {checkInTask} from '@aisleworks/domain/rentals/tasks.js';
-import {addStock, createDraft} from '@aisleworks/domain/tasks/scanTask.js';
-import {createRentalFixtures} from '../../../../dev/rentalFixtures.js';
-import {createTestBackend} from '../../../../dev/testBackend.js';
-import TestDevice from '../../../../dev/TestDevice.js';
+import {checkInTask} from '@aisleworks/domain/features/rentals/tasks.js';
+import {addStock, createDraft} from '@aisleworks/domain/scanning/scanTask.js';
+import {createRentalFixtures} from '../../../../dev/testing/rentalFixtures.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
+import TestDevice from '../../../../dev/testing/TestDevice.js';
 
 const backend = await createTestBackend();
 const {manager, fixtures} = backend;

@@ -1,7 +1,7 @@
 import {compact, uniq} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
-import {binRepository} from '../bins/repository.js';
 import {customerRepository} from '../partners/repository.js';
+import {binRepository} from '../warehouses/bins/repository.js';
 import {rentalCheckoutRepository, rentalUnitRepository} from './repository.js';
 
 /** The shared lock keeps a record from being deleted before the posting commits. */

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {createRentalFixtures} from '../../../../dev/rentalFixtures.js';
-import {createTestBackend} from '../../../../dev/testBackend.js';
-import TestDevice from '../../../../dev/TestDevice.js';
+import {createRentalFixtures} from '../../../../dev/testing/rentalFixtures.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
+import TestDevice from '../../../../dev/testing/TestDevice.js';
 
 const backend = await createTestBackend({timeZone: 'Pacific/Honolulu'});
 const {manager, fixtures} = backend;
@@ -69,9 +69,11 @@ test('a unit goes out, comes back to repair and leaves the fleet, with its value
     serial: unit.serial,
     subscriptionEnd: '2030-01-01',
   });
-  const renewed = await clerk.post(`${url}/renew`, {warrantyEnd: '2031-01-01'});
+  const renewedUnit = await clerk.post(`${url}/renew`, {
+    warrantyEnd: '2031-01-01',
+  });
   assert.deepEqual(
-    [renewed.warrantyEnd, renewed.subscriptionEnd],
+    [renewedUnit.warrantyEnd, renewedUnit.subscriptionEnd],
     ['2031-01-01', '2030-01-01'],
   );
 

@@ -1,18 +1,17 @@
-import {extendRecord} from '@aisleworks/domain/extendRecord.js';
 import {
   codeField,
   createRecordSchema,
   dateField,
   idField,
-} from '@aisleworks/domain/fields.js';
-import {enrolmentBatchSchema} from '@aisleworks/domain/rentals/enrolment.js';
+} from '@aisleworks/domain/common/fields.js';
+import {enrolmentBatchSchema} from '@aisleworks/domain/features/rentals/enrolment.js';
 import {
   isUnitOverdue,
   RENTAL_TYPES,
   rentalUnitInputSchema,
   UNIT_ACTIONS,
   UNIT_STATES,
-} from '@aisleworks/domain/rentals/units.js';
+} from '@aisleworks/domain/features/rentals/units.js';
 import {kebabCase} from 'es-toolkit';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
@@ -70,7 +69,7 @@ const ACTION_SUMMARIES = {
 };
 
 function presentUnit(unit, today) {
-  return extendRecord(unit, {overdue: isUnitOverdue(unit, today)});
+  return {...unit, overdue: isUnitOverdue(unit, today)};
 }
 
 export default function registerRentalRoutes(app) {

@@ -1,18 +1,18 @@
-import {createError} from '@aisleworks/domain/errors.js';
-import {getEnrolmentError} from '@aisleworks/domain/rentals/enrolment.js';
+import {createError} from '@aisleworks/domain/common/errors.js';
+import RecordStore from '@aisleworks/domain/common/RecordStore.js';
+import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
+import {getEnrolmentError} from '@aisleworks/domain/features/rentals/enrolment.js';
 import {
   assertUnitNotOut,
   COVERAGE_FIELDS,
   UNIT_ACTIONS,
-} from '@aisleworks/domain/rentals/units.js';
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
-import RecordStore from '@aisleworks/domain/state/RecordStore.js';
+} from '@aisleworks/domain/features/rentals/units.js';
 import {pick} from 'es-toolkit';
 import {deleteRecord, saveRecords} from '../../records/saveRecords.js';
-import {binRepository} from '../bins/repository.js';
-import {findLotBalances} from '../ledger/balances.js';
-import {lockItems} from '../ledger/loadPostingState.js';
+import {lockItems} from '../ledger/posting/loadPostingState.js';
+import {findLotBalances} from '../ledger/queries/balances.js';
 import {recordLotEvents} from '../lots/events.js';
+import {binRepository} from '../warehouses/bins/repository.js';
 import {rentalUnitRepository} from './repository.js';
 
 function buildEvent({itemId, serial}, type, details) {
@@ -45,7 +45,7 @@ async function loadEnrolmentState(trx, inputs) {
 
 /**
  * Locks the items of `inputs` (`rentalUnitInputSchema`) and returns, per input, `{unit, error,
- * existing}`: the unit to create, the DomainError that prevents it, and the stored unit that
+ * existingUnit}`: the unit to create, the DomainError that prevents it, and the stored unit that
  * already has the serial.
  */
 export async function planEnrolment(trx, user, inputs) {
@@ -58,8 +58,12 @@ export async function planEnrolment(trx, user, inputs) {
     if (!error) {
       state.put('rentalUnits', {...unit, id: index});
     }
-    const [existing] = storedState.find('rentalUnits', 'serial', unit.serial);
-    return {unit, error, existing};
+    const [existingUnit] = storedState.find(
+      'rentalUnits',
+      'serial',
+      unit.serial,
+    );
+    return {unit, error, existingUnit};
   });
 }
 

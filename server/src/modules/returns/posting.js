@@ -1,7 +1,9 @@
 import {union, uniq} from 'es-toolkit';
-import {queryInChunks} from '../../database/bulk.js';
-import {findTransactionsWithEntries} from '../ledger/transactions.js';
-import {addReceivedStock} from './receivedStock.js';
+import {addReceivedStock} from '../ledger/queries/receivedStock.js';
+import {
+  findOrderTransactions,
+  findTransactionsWithEntries,
+} from '../ledger/queries/transactions.js';
 
 function listReturnRefIds(transactions, refType) {
   return uniq(
@@ -23,20 +25,20 @@ function listReversedRefIds(state, transactions) {
 export default {
   /** Loads the shipments that customer returns are valued by, and what purchase orders received. */
   async loadRecords(trx, {state, transactions}) {
-    const shipmentIds = await queryInChunks(
+    const shipments = await findOrderTransactions(
+      trx,
       listReturnRefIds(transactions, 'salesOrder'),
-      ids =>
-        trx('stock_txns')
-          .where({type: 'shipment'})
-          .whereIn('refId', ids)
-          .pluck('id'),
+      {type: 'shipment'},
     );
     const purchaseOrders = union(
       listReturnRefIds(transactions, 'purchaseOrder'),
       listReversedRefIds(state, transactions),
     ).flatMap(id => state.get('purchaseOrders', id) ?? []);
     return {
-      stockTxns: await findTransactionsWithEntries(trx, shipmentIds),
+      stockTxns: await findTransactionsWithEntries(
+        trx,
+        shipments.map(({id}) => id),
+      ),
       purchaseOrders: await addReceivedStock(trx, purchaseOrders),
     };
   },

@@ -1,10 +1,10 @@
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';
-import {purchaseOrderRepository} from '../purchaseOrders/repository.js';
-import {salesOrderRepository} from '../salesOrders/repository.js';
-import {pinOrder} from './replicaPins.js';
+import {pinOrder} from '../../records/replicaPins.js';
+import {purchaseOrderRepository} from '../purchasing/repository.js';
+import {salesOrderRepository} from '../sales/orders/repository.js';
 
 const REPOSITORIES_BY_PATH = {
   '/sales-orders': salesOrderRepository,

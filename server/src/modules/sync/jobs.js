@@ -1,5 +1,5 @@
 import {pruneChanges} from '../../records/changeFeed.js';
-import {fanOutEvents} from '../webhooks/fanOut.js';
+import {fanOutEvents} from '../integrations/webhooks/fanOut.js';
 
 const FEED_RETENTION_MS = 14 * 24 * 3_600_000;
 

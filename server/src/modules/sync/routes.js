@@ -1,9 +1,10 @@
-import {idField, nameField} from '@aisleworks/domain/fields.js';
-import {MAX_QUEUE_LENGTH} from '@aisleworks/domain/limits.js';
-import {resolveWarehouseId, ROLES} from '@aisleworks/domain/roles.js';
+import {idField, nameField} from '@aisleworks/domain/common/fields.js';
+import {MAX_QUEUE_LENGTH} from '@aisleworks/domain/common/limits.js';
+import {resolveWarehouseId, ROLES} from '@aisleworks/domain/common/roles.js';
 import {z} from 'zod';
 import {pageQuerySchema} from '../../records/paging.js';
-import {recordDeviceSync} from '../auth/tokens.js';
+import {hashSecret} from '../auth/tokens.js';
+import {recordDeviceSync} from '../devices/repository.js';
 import {resultSchema} from '../ledger/schemas.js';
 import {readSyncPage} from './service.js';
 
@@ -12,6 +13,7 @@ const syncQuerySchema = pageQuerySchema
   .extend({warehouseId: idField.optional()});
 
 const syncPageSchema = z.object({
+  protocolVersion: z.int(),
   reset: z.boolean(),
   changes: z.record(
     z.string(),
@@ -53,6 +55,7 @@ export default function registerSyncRoutes(app) {
         'Read a replica page and the outcome of queued transactions from one snapshot',
       body: syncQuerySchema.extend({
         transactionIds: z.array(idField).max(MAX_QUEUE_LENGTH).default([]),
+        deviceId: idField.optional(),
         deviceName: nameField.optional(),
       }),
       response: {200: syncPageSchema},
@@ -63,8 +66,12 @@ export default function registerSyncRoutes(app) {
         const unsentCount =
           body.transactionIds.length -
           page.results.filter(({status}) => status === 200).length;
-        await recordDeviceSync(db, token, {
-          deviceName: body.deviceName,
+        await recordDeviceSync(db, {
+          id: body.deviceId,
+          name: body.deviceName,
+          tokenHash: hashSecret(token),
+          userId: user.id,
+          warehouseId: page.user.warehouseId,
           unsentCount,
         });
       }

@@ -1,29 +1,41 @@
-import {hasPermission} from '@aisleworks/domain/roles.js';
-import {uniqBy} from 'es-toolkit';
+import {PROTOCOL_VERSION} from '@aisleworks/domain/common/protocol.js';
+import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {REPLICA_FORMAT_VERSION} from '@aisleworks/domain/records.js';
 import {z} from 'zod';
-import {queryInChunks} from '../../database/bulk.js';
 import {runInSnapshot} from '../../database/connection.js';
 import {loadModuleExports} from '../../loadModules.js';
 import {readChangedIds, sequenceChanges} from '../../records/changeFeed.js';
-import {applyKeyset, decodeCursor, encodeCursor} from '../../records/paging.js';
-import {getStoredResult} from '../ledger/postStockTransactions.js';
-import {getRecentCutoff} from './replicaSource.js';
+import {decodeCursor, encodeCursor} from '../../records/paging.js';
+import {getRecentCutoff} from '../../records/replicaSource.js';
+import {getStoredResult} from '../ledger/posting/postStockTransactions.js';
+import {findTransactionStatuses} from '../ledger/queries/transactions.js';
+import {createScanStep, fillPage, listDeltaSteps} from './fillPage.js';
 
 const RECORDS_PER_PAGE = 5000;
 const FEED_ROWS_PER_PAGE = 2000;
 
-const SOURCES = await loadModuleExports('replica.js');
+const SOURCE_FACTORIES = await loadModuleExports('replica.js');
+
+// A feed row's timestamp distinguishes it from a row that reuses its sequence number after the
+// database was restored from a backup.
+const feedPositionSchema = z.object({
+  sequenceNumber: z.int(),
+  createdAt: z.number(),
+});
+const progressSchema = z.object({
+  stepIndex: z.int().min(0),
+  afterId: z.string().optional(),
+});
 
 const positionSchema = z.object({
   scope: z.string(),
   loadedAt: z.number(),
-  // The last feed row read. Its timestamp distinguishes it from a row that reuses the sequence
-  // number after the database was restored from a backup.
-  feed: z.object({sequenceNumber: z.int(), createdAt: z.number()}),
+  // The last feed row that was read completely.
+  feed: feedPositionSchema,
   // Present until the full load has read every collection.
-  load: z
-    .object({sourceIndex: z.int().min(0), afterId: z.string().optional()})
-    .optional(),
+  load: progressSchema.optional(),
+  // Present while the changes of the feed rows up to `end` span several pages.
+  delta: progressSchema.extend({end: feedPositionSchema}).optional(),
 });
 
 function toFeedPosition({sequenceNumber, createdAt}) {
@@ -49,45 +61,39 @@ async function createStartPosition(trx, scope) {
     scope,
     loadedAt: Date.now(),
     feed: toFeedPosition(lastRow),
-    load: {sourceIndex: 0},
+    load: {stepIndex: 0},
   };
 }
 
-async function readLoadPage(trx, {sources, warehouseId, position}) {
-  const changes = {};
-  let {sourceIndex, afterId} = position.load;
-  let capacity = RECORDS_PER_PAGE;
-  while (capacity > 0 && sourceIndex < sources.length) {
-    const {collection, keyColumns, getKey, findRecords} = sources[sourceIndex];
-    const records = await findRecords(trx, warehouseId, query =>
-      applyKeyset(
-        query.limit(capacity),
-        {columns: keyColumns},
-        afterId && getKey(afterId),
-      ),
-    );
-    changes[collection] = {records, deletedIds: []};
-    capacity -= records.length;
-    [sourceIndex, afterId] =
-      capacity > 0
-        ? [sourceIndex + 1, undefined]
-        : [sourceIndex, records.at(-1).id];
-  }
-  const load =
-    sourceIndex < sources.length ? {sourceIndex, afterId} : undefined;
-  return {changes, position: {...position, load}, hasMore: true};
+async function readLoadPage(trx, {sources, position}) {
+  const {changes, progress} = await fillPage(
+    sources.map(source => createScanStep(trx, source)),
+    position.load,
+  );
+  return {changes, position: {...position, load: progress}, hasMore: true};
 }
 
 /** Returns the next feed rows. The last page includes rows that are committed but not yet numbered. */
-async function readFeedRows(trx, afterNumber) {
+async function readFeedRows(trx, {feed, delta}) {
   const selectRows = () =>
     trx('change_feed')
       .select('id', 'sequenceNumber', 'warehouseId', 'recordCount', 'createdAt')
       .limit(FEED_ROWS_PER_PAGE);
+  const numberedRows = selectRows()
+    .where('sequenceNumber', '>', feed.sequenceNumber)
+    .orderBy('sequenceNumber');
+  if (delta) {
+    return {
+      rows: await numberedRows.where(
+        'sequenceNumber',
+        '<=',
+        delta.end.sequenceNumber,
+      ),
+      hasMore: true,
+    };
+  }
   const candidates = [
-    ...(await selectRows()
-      .where('sequenceNumber', '>', afterNumber)
-      .orderBy('sequenceNumber')),
+    ...(await numberedRows),
     ...(await selectRows().whereNull('sequenceNumber')),
   ];
   const rows = [];
@@ -102,67 +108,43 @@ async function readFeedRows(trx, afterNumber) {
   return {rows, hasMore: rows.length < candidates.length};
 }
 
-/** Reads the records that changed, and those that show a field of one, such as a customer's name. */
-async function readChangedRecords(trx, source, warehouseId, getChangedIds) {
-  const {collection, keyColumns, getKey, findRecords, references = {}} = source;
-  const findByKeys = (columns, keys) =>
-    queryInChunks(keys, part =>
-      findRecords(trx, warehouseId, query => query.whereIn(columns, part)),
-    );
-  const ids = getChangedIds(collection);
-  const recordLists = [await findByKeys(keyColumns, [...ids].map(getKey))];
-  for (const [foreignKey, referencedCollection] of Object.entries(references)) {
-    recordLists.push(
-      await findByKeys(foreignKey, getChangedIds(referencedCollection)),
-    );
-  }
-  const records = uniqBy(recordLists.flat(), record => record.id);
-  records.forEach(record => ids.delete(record.id));
-  return {records, deletedIds: [...ids]};
-}
-
 async function readDeltaPage(trx, {sources, warehouseId, position}) {
-  const {rows, hasMore} = await readFeedRows(trx, position.feed.sequenceNumber);
+  const {rows, hasMore} = await readFeedRows(trx, position);
   const rowIds = rows
-    .filter(row => (row.warehouseId ?? warehouseId) === warehouseId)
+    .filter(
+      row =>
+        row.recordCount > 0 && (row.warehouseId ?? warehouseId) === warehouseId,
+    )
     .map(row => row.id);
   const getChangedIds = await readChangedIds(trx, query =>
     query.whereIn('id', rowIds),
   );
-  const changes = {};
-  for (const source of sources) {
-    const change = await readChangedRecords(
-      trx,
-      source,
-      warehouseId,
-      getChangedIds,
-    );
-    if (change.records.length + change.deletedIds.length > 0) {
-      changes[source.collection] = change;
-    }
-  }
+  const {changes, progress} = await fillPage(
+    sources.flatMap(source => listDeltaSteps(trx, source, getChangedIds)),
+    position.delta,
+  );
   const lastRow = rows.findLast(row => row.sequenceNumber !== null);
-  return {
-    changes,
-    position: lastRow ? {...position, feed: toFeedPosition(lastRow)} : position,
-    hasMore,
-  };
+  const end = lastRow ? toFeedPosition(lastRow) : position.feed;
+  return progress
+    ? {
+        changes,
+        position: {...position, delta: {...progress, end}},
+        hasMore: true,
+      }
+    : {changes, position: {...position, feed: end, delta: undefined}, hasMore};
 }
 
 /** A shared device also asks about other users' transactions; other warehouses' reasons stay hidden. */
 async function readTransactionResults(trx, user, transactionIds) {
-  const rows = await queryInChunks(transactionIds, ids =>
-    trx('stock_txns')
-      .select('id', 'status', 'declineReason', 'warehouseId', 'userId')
-      .whereIn('id', ids),
-  );
-  return rows.map(stored => {
+  const rows = await findTransactionStatuses(trx, transactionIds);
+  return rows.map(storedTransaction => {
     const isVisible =
-      stored.warehouseId === user.warehouseId || stored.userId === user.id;
+      storedTransaction.warehouseId === user.warehouseId ||
+      storedTransaction.userId === user.id;
     const {status, error} = getStoredResult(
-      isVisible ? stored : {status: stored.status},
+      isVisible ? storedTransaction : {status: storedTransaction.status},
     );
-    return {id: stored.id, status, ...error?.toJSON()};
+    return {id: storedTransaction.id, status, ...error?.toJSON()};
   });
 }
 
@@ -172,15 +154,10 @@ async function readTransactionResults(trx, user, transactionIds) {
  * that snapshot contains. `reset` tells the device to start from an empty replica.
  */
 export async function readSyncPage(db, user, {cursor, transactionIds = []}) {
-  // Of several sources for one collection, the user gets the first that their role permits.
-  const sources = uniqBy(
-    SOURCES.filter(source => hasPermission(user, source.permission)),
-    source => source.collection,
-  );
-  const scope = [
-    user.warehouseId,
-    ...sources.map(source => `${source.collection}:${source.permission}`),
-  ].join();
+  const sources = SOURCE_FACTORIES.map(createSource =>
+    createSource(user),
+  ).filter(({definition}) => hasPermission(user, definition.replicaPermission));
+  const scope = [REPLICA_FORMAT_VERSION, user.warehouseId, user.role].join();
   const previousPosition = cursor
     ? decodeCursor(cursor, positionSchema.nullable().catch(null))
     : null;
@@ -200,6 +177,7 @@ export async function readSyncPage(db, user, {cursor, transactionIds = []}) {
       ? []
       : await readTransactionResults(trx, user, transactionIds);
     return {
+      protocolVersion: PROTOCOL_VERSION,
       reset,
       changes,
       results,

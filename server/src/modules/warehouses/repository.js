@@ -1,11 +1,7 @@
+import {warehouseRecord} from '@aisleworks/domain/features/warehouses/warehouses.js';
 import Repository from '../../records/Repository.js';
 
-export const warehouseRepository = new Repository({
-  collection: 'warehouses',
-  table: 'warehouses',
-  label: 'warehouse',
-  columns: ['name', 'timeZone', 'address'],
-  columnTypes: {address: 'json'},
+export const warehouseRepository = new Repository(warehouseRecord, {
   searchColumns: ['name'],
   sortColumn: 'name',
 });

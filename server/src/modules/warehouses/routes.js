@@ -1,4 +1,4 @@
-import {warehouseInputSchema} from '@aisleworks/domain/masterData/schemas.js';
+import {warehouseInputSchema} from '@aisleworks/domain/features/warehouses/warehouses.js';
 import {z} from 'zod';
 import {createPageSchema} from '../../records/paging.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';

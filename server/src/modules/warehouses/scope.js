@@ -1,5 +1,5 @@
-import {getDateInZone} from '@aisleworks/domain/dates.js';
-import {resolveWarehouseId} from '@aisleworks/domain/roles.js';
+import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {warehouseRepository} from './repository.js';
 
 function buildScope({id, timeZone}) {

@@ -1,5 +1,5 @@
-import {defineErrors} from '@aisleworks/domain/errors.js';
-import {SYSTEM_BIN_CODES} from '@aisleworks/domain/masterData/bins.js';
+import {defineErrors} from '@aisleworks/domain/common/errors.js';
+import {SYSTEM_BIN_CODES} from '@aisleworks/domain/ledger/bins.js';
 import {assertUnique} from '../../records/references.js';
 import {
   createRecord,
@@ -7,7 +7,7 @@ import {
   saveRecords,
   updateRecord,
 } from '../../records/saveRecords.js';
-import {binRepository} from '../bins/repository.js';
+import {binRepository} from './bins/repository.js';
 import {warehouseRepository} from './repository.js';
 
 const UNIQUE_NAME = {field: 'name', label: 'The name'};

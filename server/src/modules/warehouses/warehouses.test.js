@@ -1,37 +1,42 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {assertApiError} from '../../../../dev/assertApiError.js';
-import {createTestBackend} from '../../../../dev/testBackend.js';
+import {assertApiError} from '../../../../dev/testing/assertApiError.js';
+import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
 const backend = await createTestBackend();
 const {manager, fixtures} = backend;
 after(backend.close);
 
 test('a new warehouse has its system bins, and can be deleted until it is used', async () => {
-  const [unused, used] = [
+  const [unusedWarehouse, usedWarehouse] = [
     await fixtures.createWarehouse(),
     await fixtures.createWarehouse(),
   ];
-  const {data: bins} = await manager.get(`/bins?warehouseId=${used.id}`);
+  const {data: bins} = await manager.get(
+    `/bins?warehouseId=${usedWarehouse.id}`,
+  );
   assert.deepEqual(
     bins.map(bin => bin.code),
     ['AT-CUSTOMER', 'QUARANTINE', 'RECEIVING', 'STAGING'],
   );
   await fixtures.addStock(await fixtures.createItem(), bins[2], 1);
 
-  await manager.delete(`/warehouses/${unused.id}`);
+  await manager.delete(`/warehouses/${unusedWarehouse.id}`);
 
   await assertApiError(
-    manager.request('GET', `/warehouses/${unused.id}`),
+    manager.request('GET', `/warehouses/${unusedWarehouse.id}`),
     404,
     'NOT_FOUND',
   );
   await assertApiError(
-    manager.request('POST', '/bins', {code: 'A', warehouseId: unused.id}),
+    manager.request('POST', '/bins', {
+      code: 'A',
+      warehouseId: unusedWarehouse.id,
+    }),
     422,
     'UNKNOWN_REFERENCE',
   );
-  for (const id of [used.id, backend.warehouseId]) {
+  for (const id of [usedWarehouse.id, backend.warehouseId]) {
     await assertApiError(
       manager.request('DELETE', `/warehouses/${id}`),
       409,

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import PdfButton from '../../../components/PdfButton.jsx';
+import PdfButton from '../../../components/records/PdfButton.jsx';
 import EmailButton from './EmailButton.jsx';
 
 export function QuoteActions({quote, revision = quote.revision}) {

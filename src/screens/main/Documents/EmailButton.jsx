@@ -1,15 +1,15 @@
-import {documentEmailSchema} from '@aisleworks/domain/documents.js';
+import {documentEmailSchema} from '@aisleworks/domain/features/documents/documents.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import AppButton from '../../../components/AppButton.jsx';
-import AppText from '../../../components/AppText.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import AppText from '../../../components/base/AppText.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import useResource from '../../../hooks/useResource.js';
-import useSession from '../../../hooks/useSession.js';
+import useResource from '../../../hooks/records/useResource.js';
+import useSession from '../../../hooks/session/useSession.js';
 import {sendWrite} from '../../../redux/api.js';
-import {FILE_TRANSFER_TIMEOUT_MS} from '../../../services/httpClient.js';
+import {FILE_TRANSFER_TIMEOUT_MS} from '../../../services/http/httpClient.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 
 /** E-mails the PDF of `record` through the route `url`, by default to the partner at `partnerUrl`. */

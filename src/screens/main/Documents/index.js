@@ -1,8 +1,8 @@
 import {
   PACKING_SLIP_STATUSES,
   PICK_LIST_STATUSES,
-} from '@aisleworks/domain/documents.js';
-import {SALES_ORDER_STATUSES} from '@aisleworks/domain/sales/salesOrders.js';
+} from '@aisleworks/domain/features/documents/documents.js';
+import {SALES_ORDER_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {
   createOrderPdfButton,
   PurchaseOrderActions,

@@ -15,13 +15,15 @@ export default function CarrierField() {
   const inputRef = useRef({text: values.carrier, textBeforePause: '', time: 0});
 
   function recordChange({nativeEvent: {text}}) {
-    const previous = inputRef.current;
+    const previousInput = inputRef.current;
     const time = Date.now();
-    const hasPaused = time - previous.time >= INPUT_PAUSE_MS;
+    const hasPaused = time - previousInput.time >= INPUT_PAUSE_MS;
     inputRef.current = {
       text,
       time,
-      textBeforePause: hasPaused ? previous.text : previous.textBeforePause,
+      textBeforePause: hasPaused
+        ? previousInput.text
+        : previousInput.textBeforePause,
     };
   }
 
@@ -30,7 +32,7 @@ export default function CarrierField() {
     const trackingNo = text.slice(carrier.length);
     if (text.startsWith(carrier) && TRACKING_NUMBER_PATTERN.test(trackingNo)) {
       inputRef.current.text = carrier;
-      setValues(current => ({...current, carrier, trackingNo}));
+      setValues(currentValues => ({...currentValues, carrier, trackingNo}));
     }
   }
 

@@ -1,26 +1,22 @@
-import {cartonSchema} from '@aisleworks/domain/fulfilment/pack.js';
+import {cartonSchema} from '@aisleworks/domain/features/fulfilment/pack.js';
 import {
   listRemainingStagedStock,
   packTask,
-} from '@aisleworks/domain/tasks/stagingTasks.js';
+} from '@aisleworks/domain/features/fulfilment/stagingTasks.js';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import ButtonRow from '../../../components/ButtonRow.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Notice from '../../../components/base/Notice.jsx';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
-import Notice from '../../../components/Notice.jsx';
-import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
-import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import useScanTask from '../../../hooks/useScanTask.js';
-import {describeUnitCount} from '../../../utils/describeStock.js';
-import {joinDetails} from '../../../utils/format.js';
+import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
+import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
+import useScanTask from '../../../hooks/scan/useScanTask.js';
 import CartonCard from './CartonCard.jsx';
+import getStagedStockProps from './getStagedStockProps.jsx';
 import RestrictedStockNotice from './RestrictedStockNotice.jsx';
-import StagedStockList from './StagedStockList.jsx';
 
 const weightSchema = cartonSchema.pick({weightKg: true});
 
@@ -74,68 +70,51 @@ export default function PackOrder({order}) {
     return isCartonEmpty && completesStage ? (
       <AppButton label={t('pack.complete')} onPress={confirmPack} />
     ) : (
-      <AppButton
-        label={joinDetails(
-          t('pack.closeCarton'),
-          !isCartonEmpty && describeUnitCount(draft.lines),
-        )}
-        disabled={isCartonEmpty}
+      <ConfirmDraftButton
+        scan={scan}
+        label={t('pack.closeCarton')}
         onPress={() => setIsWeighing(true)}
       />
     );
   }
 
   return (
-    <Screen
-      hasList
-      worksOffline
+    <ScanTaskScreen
+      {...getStagedStockProps(scan, t('pack.list', {returnObjects: true}))}
       title={order.number}
       subtitle={order.customerName}
+      prompt={t('pack.prompt', {index: order.cartons.length + 1})}
       toolbar={
-        isPacked ? (
-          <Notice tone="success" title={t('otherStage.packed')} />
-        ) : (
-          <ScanPanel
-            scan={scan}
-            prompt={t('pack.prompt', {index: order.cartons.length + 1})}
+        isPacked && <Notice tone="success" title={t('otherStage.packed')} />
+      }
+      renderHeader={() => (
+        <>
+          <RestrictedStockNotice order={order} />
+          {lastCarton && <CartonCard order={order} carton={lastCarton} />}
+        </>
+      )}
+      listFooter={
+        otherCartons.length > 0 && (
+          <>
+            <SectionTitle>{t('cartons')}</SectionTitle>
+            {otherCartons.map(carton => (
+              <CartonCard key={carton.id} order={order} carton={carton} />
+            ))}
+          </>
+        )
+      }
+      actions={
+        !completesStage && (
+          <AppButton
+            isCompact
+            variant="text"
+            icon="undo"
+            label={t('unpick.title')}
+            onPress={() => navigation.navigate('UnpickOrder', {id: order.id})}
           />
         )
       }
       footer={renderFooter()}>
-      <StagedStockList
-        scan={scan}
-        labels={t('pack.list', {returnObjects: true})}
-        header={
-          <>
-            <RestrictedStockNotice order={order} />
-            {lastCarton && <CartonCard order={order} carton={lastCarton} />}
-          </>
-        }
-        footer={
-          <>
-            {otherCartons.length > 0 && (
-              <SectionTitle>{t('cartons')}</SectionTitle>
-            )}
-            {otherCartons.map(carton => (
-              <CartonCard key={carton.id} order={order} carton={carton} />
-            ))}
-            <ButtonRow>
-              {!completesStage && (
-                <AppButton
-                  isCompact
-                  variant="text"
-                  icon="undo"
-                  label={t('unpick.title')}
-                  onPress={() =>
-                    navigation.navigate('UnpickOrder', {id: order.id})
-                  }
-                />
-              )}
-              <ClearDraftButton scan={scan} />
-            </ButtonRow>
-          </>
-        }
-      />
       {isWeighing && (
         <FormDialog
           title={t('pack.weighTitle')}
@@ -154,6 +133,6 @@ export default function PackOrder({order}) {
           )}
         </FormDialog>
       )}
-    </Screen>
+    </ScanTaskScreen>
   );
 }

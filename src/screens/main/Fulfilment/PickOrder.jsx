@@ -1,26 +1,23 @@
-import {createTaskError} from '@aisleworks/domain/tasks/errors.js';
-import {listPickSteps, pickTask} from '@aisleworks/domain/tasks/pickTask.js';
+import {
+  listPickSteps,
+  pickTask,
+} from '@aisleworks/domain/features/fulfilment/pickTask.js';
+import {createTaskError} from '@aisleworks/domain/scanning/errors.js';
 import {useNavigation} from '@react-navigation/native';
-import {uniq} from 'es-toolkit';
+import {omit, uniq} from 'es-toolkit';
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import ButtonRow from '../../../components/ButtonRow.jsx';
-import Card from '../../../components/Card.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Card from '../../../components/base/Card.jsx';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
-import ModuleSlot from '../../../components/ModuleSlot.jsx';
-import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
-import DraftQuantityDialog from '../../../components/scan/DraftQuantityDialog.jsx';
-import ScanList from '../../../components/scan/ScanList.jsx';
-import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import usePickClaim from '../../../hooks/usePickClaim.js';
-import useScanTask from '../../../hooks/useScanTask.js';
-import useStableCallback from '../../../hooks/useStableCallback.js';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
+import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
+import useScanTask from '../../../hooks/scan/useScanTask.js';
 import {closeScreen} from '../../../utils/closeScreen.js';
 import PickRow, {listPickRows} from './PickRow.jsx';
 import PickStepCard from './PickStepCard.jsx';
+import usePickClaim from './usePickClaim.js';
 
 function getScanPrompt(t, {state, draft}, step) {
   if (!step?.bin) {
@@ -37,39 +34,38 @@ export default function PickOrder({order}) {
   const scan = useScanTask(pickTask, {name: 'pick', refId: order.id});
   const {state, draft} = scan.context;
   const releaseClaim = usePickClaim(order, draft.lines.length > 0);
-  const [dialog, setDialog] = useState(null);
-  const closeDialog = () => setDialog(null);
+  const [shortItemId, setShortItemId] = useState(null);
   const steps = listPickSteps(scan.context);
   const [step] = steps;
   const itemCount = uniq(order.lines.map(line => line.itemId)).length;
   const doneCount = itemCount - uniq(steps.map(({itemId}) => itemId)).length;
 
-  const handleRowPress = useStableCallback(({section, key, itemId, line}) => {
+  function handleRowPress({section, key, itemId, line}, context) {
     if (section === 'picked') {
-      setDialog({name: 'quantity', itemId, line});
-    } else if (section === 'short') {
-      const {[itemId]: removedReason, ...shortReasons} = draft.shortReasons;
-      scan.changeDraft(current => ({...current.draft, shortReasons}), null);
-    } else {
-      scan.changeDraft(
-        current => ({...current.draft, prompt: null, selectedStepKey: key}),
-        null,
-      );
+      return {item: context.state.get('items', itemId), line};
     }
-  });
+    const changes =
+      section === 'short'
+        ? {shortReasons: omit(context.draft.shortReasons, [itemId])}
+        : {prompt: null, selectedStepKey: key};
+    scan.changeDraft(() => ({...context.draft, ...changes}), null);
+  }
 
-  function enterQuantity() {
-    if (draft.binId !== step.bin.id) {
+  function enterQuantity(stepKey) {
+    const context = scan.getContext();
+    const {bin, itemId, lotOrSerial, suggestedLotQty} =
+      listPickSteps(context).find(({key}) => key === stepKey) ?? {};
+    if (bin?.id === context.draft.binId) {
+      scan.setEditor({
+        asksLot: true,
+        item: context.state.get('items', itemId),
+        stock: {lotOrSerial, qty: suggestedLotQty},
+      });
+    } else if (bin) {
       scan.reportError(
-        createTaskError('PICK_BIN_REQUIRED', {binCode: step.bin.code}),
+        createTaskError('PICK_BIN_REQUIRED', {binCode: bin.code}),
       );
-      return;
     }
-    setDialog({
-      name: 'quantity',
-      itemId: step.itemId,
-      stock: {lotOrSerial: step.lotOrSerial, qty: step.suggestedLotQty},
-    });
   }
 
   async function confirmPick(completesStage) {
@@ -86,18 +82,15 @@ export default function PickOrder({order}) {
   }
 
   return (
-    <Screen
-      hasList
-      worksOffline
+    <ScanTaskScreen
+      scan={scan}
       title={order.number}
       subtitle={
         step
           ? t('pick.progress', {index: doneCount + 1, count: itemCount})
           : order.customerName
       }
-      toolbar={
-        <ScanPanel scan={scan} prompt={getScanPrompt(t, scan.context, step)} />
-      }
+      prompt={getScanPrompt(t, scan.context, step)}
       footer={
         step ? (
           // The key cancels a press that was meant for the previous item.
@@ -105,12 +98,12 @@ export default function PickOrder({order}) {
             <AppButton
               variant="outline"
               label={t('pick.short')}
-              onPress={() => setDialog({name: 'short', itemId: step.itemId})}
+              onPress={() => setShortItemId(step.itemId)}
             />
             <AppButton
               label={t('scan:enterQuantity')}
               disabled={!step.bin}
-              onPress={enterQuantity}
+              onPress={() => enterQuantity(step.key)}
             />
           </Fragment>
         ) : (
@@ -119,82 +112,71 @@ export default function PickOrder({order}) {
             onPress={() => confirmPick(true)}
           />
         )
-      }>
-      <ScanList
-        outcome={scan.outcome}
-        listRecords={() => listPickRows(steps, draft)}
-        getKey={row => row.key}
-        renderHeader={() =>
-          step ? (
-            <PickStepCard scan={scan} step={step} />
-          ) : (
-            !scan.draftError && (
-              <Card
-                isHighlighted
-                title={t('pick.doneTitle')}
-                subtitle={t('pick.doneMessage')}
-              />
-            )
+      }
+      listRows={listPickRows}
+      renderHeader={() =>
+        step ? (
+          <PickStepCard scan={scan} step={step} />
+        ) : (
+          !scan.draftError && (
+            <Card
+              isHighlighted
+              title={t('pick.doneTitle')}
+              subtitle={t('pick.doneMessage')}
+            />
           )
-        }
-        renderSectionTitle={section => (
-          <SectionTitle>{t(`pick.sections.${section}`)}</SectionTitle>
-        )}
-        renderRecord={row => <PickRow row={row} onPress={handleRowPress} />}
-        footer={
-          <ButtonRow>
-            {step && draft.lines.length > 0 && (
-              <AppButton
-                isCompact
-                variant="text"
-                icon="content-save-outline"
-                label={t('pick.saveProgress')}
-                onPress={() => confirmPick(false)}
-              />
-            )}
-            {order.allocations.length > 0 && (
-              <AppButton
-                isCompact
-                variant="text"
-                icon="undo"
-                label={t('unpick.title')}
-                onPress={() =>
-                  navigation.navigate('UnpickOrder', {id: order.id})
-                }
-              />
-            )}
-            <ClearDraftButton scan={scan} onCleared={releaseClaim} />
-            <ModuleSlot name="pickActions" order={order} />
-          </ButtonRow>
-        }
-      />
-      {dialog?.name === 'quantity' && (
-        <DraftQuantityDialog
-          scan={scan}
-          item={state.get('items', dialog.itemId)}
-          line={dialog.line}
-          stock={dialog.stock}
-          asksLot={!dialog.line}
-          onClose={closeDialog}
-        />
+        )
+      }
+      renderSectionTitle={section => (
+        <SectionTitle>{t(`pick.sections.${section}`)}</SectionTitle>
       )}
-      {dialog?.name === 'short' && (
+      renderRow={(row, pressRow) => <PickRow row={row} onPress={pressRow} />}
+      onRowPress={handleRowPress}
+      onCleared={releaseClaim}
+      actions={
+        <>
+          {step && draft.lines.length > 0 && (
+            <AppButton
+              isCompact
+              variant="text"
+              icon="content-save-outline"
+              label={t('pick.saveProgress')}
+              onPress={() => confirmPick(false)}
+            />
+          )}
+          {order.pickedStock.length > 0 && (
+            <AppButton
+              isCompact
+              variant="text"
+              icon="undo"
+              label={t('unpick.title')}
+              onPress={() => navigation.navigate('UnpickOrder', {id: order.id})}
+            />
+          )}
+
+          <ModuleSlot name="pickActions" order={order} />
+        </>
+      }>
+      {shortItemId && (
         <ReasonDialog
           title={t('pick.shortTitle', {
-            name: state.get('items', dialog.itemId).name,
+            name: state.get('items', shortItemId).name,
           })}
           presets={t('pick.shortReasons', {returnObjects: true})}
           submitLabel={t('common:save')}
           onSubmit={reason =>
-            scan.changeDraft(current => ({
-              ...current.draft,
+            scan.changeDraft(currentContext => ({
+              ...currentContext.draft,
               prompt: null,
-              shortReasons: {...draft.shortReasons, [dialog.itemId]: reason},
+              shortReasons: {
+                ...currentContext.draft.shortReasons,
+                [shortItemId]: reason,
+              },
             }))
           }
-          onClose={closeDialog}
+          onClose={() => setShortItemId(null)}
         />
       )}
-    </Screen>
+    </ScanTaskScreen>
   );
 }

@@ -1,22 +1,26 @@
-import {getDraftLineKey} from '@aisleworks/domain/tasks/scanTask.js';
+import {listPickSteps} from '@aisleworks/domain/features/fulfilment/pickTask.js';
+import {getDraftLineKey} from '@aisleworks/domain/scanning/scanTask.js';
 import {isEqual} from 'es-toolkit';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
-import Icon from '../../../components/Icon.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import Card from '../../../components/base/Card.jsx';
+import Icon from '../../../components/base/Icon.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
 /** Returns the rows below the current step: later steps, items picked short, then picked lines. */
-export function listPickRows(steps, draft) {
+export function listPickRows(context) {
+  const {draft} = context;
   return [
-    ...steps.slice(1).map(step => ({
-      section: 'upNext',
-      key: step.key,
-      itemId: step.itemId,
-      step,
-    })),
+    ...listPickSteps(context)
+      .slice(1)
+      .map(step => ({
+        section: 'upNext',
+        key: step.key,
+        itemId: step.itemId,
+        step,
+      })),
     ...Object.entries(draft.shortReasons ?? {}).map(([itemId, reason]) => ({
       section: 'short',
       key: `short|${itemId}`,
@@ -56,7 +60,7 @@ function PickRow({row, onPress}) {
           formatQty(line?.qty ?? step.remainingQty)
         )
       }
-      onPress={() => onPress(row)}
+      onPress={() => onPress(row.key)}
     />
   );
 }

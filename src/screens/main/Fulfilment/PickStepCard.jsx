@@ -1,16 +1,16 @@
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
-import {getUserName} from '@aisleworks/domain/masterData/users.js';
-import {listPickSources} from '@aisleworks/domain/tasks/pickPlan.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {getUserName} from '@aisleworks/domain/common/users.js';
+import {listPickSources} from '@aisleworks/domain/scanning/pickPlan.js';
 import {groupBy} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import AppButton from '../../../components/AppButton.jsx';
-import AppText from '../../../components/AppText.jsx';
-import Card from '../../../components/Card.jsx';
-import ChoiceDialog from '../../../components/ChoiceDialog.jsx';
-import Notice from '../../../components/Notice.jsx';
-import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Card from '../../../components/base/Card.jsx';
+import ChoiceDialog from '../../../components/base/ChoiceDialog.jsx';
+import Notice from '../../../components/base/Notice.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
@@ -52,12 +52,15 @@ export default function PickStepCard({scan, step}) {
 
   function preferBin({value: binId, isScanned}) {
     scan.changeDraft(
-      current => ({
-        ...current.draft,
+      currentContext => ({
+        ...currentContext.draft,
         ...(isScanned && {binId}),
         prompt: null,
         selectedStepKey: `${item.id}|${binId}`,
-        preferredBinIds: {...current.draft.preferredBinIds, [item.id]: binId},
+        preferredBinIds: {
+          ...currentContext.draft.preferredBinIds,
+          [item.id]: binId,
+        },
       }),
       null,
     );

@@ -1,14 +1,14 @@
 import {
   createRestrictionError,
   getStockRestriction,
-} from '@aisleworks/domain/stock/availability.js';
+} from '@aisleworks/domain/ledger/availability.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import Notice from '../../../components/Notice.jsx';
-import useConfirm from '../../../hooks/useConfirm.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import {confirmTransaction} from '../../../redux/queueActions.js';
+import Notice from '../../../components/base/Notice.jsx';
+import useConfirm from '../../../hooks/session/useConfirm.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {confirmTransaction} from '../../../redux/queue/queueActions.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {showErrorToast} from '../../../utils/toasts.js';
 
@@ -20,7 +20,7 @@ export default function RestrictedStockNotice({order}) {
   const requestConfirmation = useConfirm();
   const {state, today} = useWarehouse();
   const getRestriction = line => getStockRestriction(state, line, today);
-  const stock = order.allocations.find(getRestriction);
+  const stock = order.pickedStock.find(getRestriction);
   if (!stock) {
     return null;
   }

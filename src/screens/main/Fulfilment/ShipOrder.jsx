@@ -1,29 +1,29 @@
-import {getAddressLines} from '@aisleworks/domain/address.js';
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
-import {getQtyToPick} from '@aisleworks/domain/fulfilment/pick.js';
-import {shipmentDetailsSchema} from '@aisleworks/domain/fulfilment/shipment.js';
-import {getStockRestriction} from '@aisleworks/domain/stock/availability.js';
+import {getAddressLines} from '@aisleworks/domain/common/address.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
+import {shipmentDetailsSchema} from '@aisleworks/domain/features/fulfilment/shipment.js';
+import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {useNavigation} from '@react-navigation/native';
 import {uniq} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import AppText from '../../../components/AppText.jsx';
-import Card from '../../../components/Card.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import CheckboxField from '../../../components/form/CheckboxField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import FormScreen from '../../../components/form/FormScreen.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
+import useUnsavedChangesGuard from '../../../hooks/records/useUnsavedChangesGuard.js';
+import useZodForm from '../../../hooks/records/useZodForm.js';
 import useScanHandler, {
   rejectResolution,
-} from '../../../hooks/useScanHandler.js';
-import useUnsavedChangesGuard from '../../../hooks/useUnsavedChangesGuard.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import useZodForm from '../../../hooks/useZodForm.js';
-import {confirmTransaction} from '../../../redux/queueActions.js';
+} from '../../../hooks/scan/useScanHandler.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {confirmTransaction} from '../../../redux/queue/queueActions.js';
 import {updateSettings} from '../../../redux/settingsSlice.js';
 import {closeScreen} from '../../../utils/closeScreen.js';
 import {formatQty} from '../../../utils/format.js';
@@ -76,7 +76,7 @@ export default function ShipOrder({order}) {
       form={form}
       title={order.number}
       subtitle={order.customerName}
-      isSubmitDisabled={order.allocations.some(stock =>
+      isSubmitDisabled={order.pickedStock.some(stock =>
         getStockRestriction(state, stock, today),
       )}
       submitLabel={t('ship.confirm')}>

@@ -1,20 +1,20 @@
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
-import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/sales/salesOrders.js';
-import {MAX_DATE} from '@aisleworks/domain/stock/availability.js';
-import {listPickSteps} from '@aisleworks/domain/tasks/pickTask.js';
-import {createDraft} from '@aisleworks/domain/tasks/scanTask.js';
+import {MAX_DATE} from '@aisleworks/domain/common/dates.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {listPickSteps} from '@aisleworks/domain/features/fulfilment/pickTask.js';
+import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {createDraft} from '@aisleworks/domain/scanning/scanTask.js';
 import {sortBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText.jsx';
-import Badge from '../../../components/Badge.jsx';
-import Card from '../../../components/Card.jsx';
-import DueDateText from '../../../components/DueDateText.jsx';
-import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import DueDateText from '../../../components/base/DueDateText.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
 import OrderStatusBadge from '../../../components/scan/OrderStatusBadge.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {metrics} from '../../../utils/theme.js';
 import {getStageRoutes, LIST_ICONS, listStageOrders} from './stages.js';
 
@@ -57,7 +57,7 @@ function StageOrderCard({order, listName, onPress}) {
         values={[
           [t('common:lines.title'), order.lines.length],
           [t('ordered'), sumDecimals(order.lines, line => line.qtyOrdered)],
-          [t('picked'), sumDecimals(order.allocations)],
+          [t('picked'), sumDecimals(order.pickedStock)],
           ...(listName === 'Pick'
             ? []
             : [[t('cartons'), order.cartons.length]]),

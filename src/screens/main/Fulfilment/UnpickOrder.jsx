@@ -1,22 +1,17 @@
-import {unpickTask} from '@aisleworks/domain/tasks/stagingTasks.js';
+import {unpickTask} from '@aisleworks/domain/features/fulfilment/stagingTasks.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import Notice from '../../../components/Notice.jsx';
-import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
-import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import Screen from '../../../components/Screen.jsx';
-import useScanTask from '../../../hooks/useScanTask.js';
+import Notice from '../../../components/base/Notice.jsx';
+import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
+import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
+import useScanTask from '../../../hooks/scan/useScanTask.js';
 import {closeScreen} from '../../../utils/closeScreen.js';
-import {describeUnitCount} from '../../../utils/describeStock.js';
-import {joinDetails} from '../../../utils/format.js';
-import StagedStockList from './StagedStockList.jsx';
+import getStagedStockProps from './getStagedStockProps.jsx';
 
 export default function UnpickOrder({order}) {
   const {t} = useTranslation('fulfilment');
   const navigation = useNavigation();
   const scan = useScanTask(unpickTask, {name: 'unpick', refId: order.id});
-  const {lines} = scan.draft;
 
   async function confirmUnpick() {
     if (await scan.confirmDraft({}, t('unpick.confirmed'))) {
@@ -25,36 +20,27 @@ export default function UnpickOrder({order}) {
   }
 
   return (
-    <Screen
-      hasList
-      worksOffline
+    <ScanTaskScreen
+      {...getStagedStockProps(scan, t('unpick.list', {returnObjects: true}))}
       title={t('unpick.title')}
       subtitle={order.number}
-      toolbar={<ScanPanel scan={scan} prompt={t('unpick.prompt')} />}
+      prompt={t('unpick.prompt')}
+      renderHeader={() =>
+        order.status === 'cancelled' && (
+          <Notice
+            tone="warning"
+            title={t('otherStage.cancelled')}
+            message={t('putAwayNeeded')}
+          />
+        )
+      }
       footer={
-        <AppButton
-          label={joinDetails(
-            t('common:confirm'),
-            lines.length > 0 && describeUnitCount(lines),
-          )}
-          disabled={lines.length === 0}
+        <ConfirmDraftButton
+          scan={scan}
+          label={t('common:confirm')}
           onPress={confirmUnpick}
         />
-      }>
-      <StagedStockList
-        scan={scan}
-        labels={t('unpick.list', {returnObjects: true})}
-        header={
-          order.status === 'cancelled' && (
-            <Notice
-              tone="warning"
-              title={t('otherStage.cancelled')}
-              message={t('putAwayNeeded')}
-            />
-          )
-        }
-        footer={<ClearDraftButton scan={scan} />}
-      />
-    </Screen>
+      }
+    />
   );
 }

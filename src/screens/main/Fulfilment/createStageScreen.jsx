@@ -1,11 +1,11 @@
-import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/sales/salesOrders.js';
+import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import EmptyState from '../../../components/EmptyState.jsx';
-import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import EmptyState from '../../../components/base/EmptyState.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
 import OrphanedDraftNotice from '../../../components/scan/OrphanedDraftNotice.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
-import Screen from '../../../components/Screen.jsx';
 import {getStageRoutes} from './stages.js';
 
 function OtherStageScreen({order}) {

@@ -15,7 +15,7 @@ export const LIST_ICONS = {
 
 export function getStageRoutes(order) {
   const isFinished =
-    order.status === 'cancelled' && order.allocations.length === 0;
+    order.status === 'cancelled' && order.pickedStock.length === 0;
   return isFinished ? undefined : ROUTES_BY_STATUS[order.status];
 }
 

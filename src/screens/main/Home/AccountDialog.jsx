@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import AppButton from '../../../components/AppButton.jsx';
-import AppDialog from '../../../components/AppDialog.jsx';
-import ChoiceDialog from '../../../components/ChoiceDialog.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import Notice from '../../../components/Notice.jsx';
-import useSession from '../../../hooks/useSession.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import {retireSession, selectWarehouse} from '../../../redux/authSlice.js';
-import {selectOpenEntries} from '../../../redux/queueSlice.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import AppDialog from '../../../components/base/AppDialog.jsx';
+import ChoiceDialog from '../../../components/base/ChoiceDialog.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import Notice from '../../../components/base/Notice.jsx';
+import useSession from '../../../hooks/session/useSession.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {retireSession, selectWarehouse} from '../../../redux/auth/authSlice.js';
+import {selectOpenEntries} from '../../../redux/queue/queueSlice.js';
 
 export default function AccountDialog({onClose}) {
   const {t} = useTranslation('home');

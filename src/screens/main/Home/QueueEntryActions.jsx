@@ -2,16 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import AppButton from '../../../components/AppButton.jsx';
-import useConfirm from '../../../hooks/useConfirm.js';
-import useServices from '../../../hooks/useServices.js';
-import useSession from '../../../hooks/useSession.js';
-import {discardPendingEntry} from '../../../redux/discardReports.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import useConfirm from '../../../hooks/session/useConfirm.js';
+import useServices from '../../../hooks/session/useServices.js';
+import useSession from '../../../hooks/session/useSession.js';
+import {discardPendingEntry} from '../../../redux/queue/discardReports.js';
 import {
   discardEntry,
   reopenEntry,
   retryEntry,
-} from '../../../redux/queueActions.js';
+} from '../../../redux/queue/queueActions.js';
 import {getOverReceiptAction} from '../../../utils/overReceipt.js';
 import {showErrorToast} from '../../../utils/toasts.js';
 import useCanReopen from './useCanReopen.js';

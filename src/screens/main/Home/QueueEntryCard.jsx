@@ -1,15 +1,15 @@
-import {getUserName} from '@aisleworks/domain/masterData/users.js';
+import {getUserName} from '@aisleworks/domain/common/users.js';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import AppText from '../../../components/AppText.jsx';
-import Card from '../../../components/Card.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import StatusBadge from '../../../components/StatusBadge.jsx';
-import TransactionLines from '../../../components/TransactionLines.jsx';
-import useSession from '../../../hooks/useSession.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import {findSession} from '../../../redux/authSlice.js';
-import {isFailing} from '../../../redux/queueDependencies.js';
+import AppText from '../../../components/base/AppText.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import TransactionLines from '../../../components/records/TransactionLines.jsx';
+import useSession from '../../../hooks/session/useSession.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {findSession} from '../../../redux/auth/authSlice.js';
+import {isFailing} from '../../../redux/queue/queueDependencies.js';
 import {describeTransaction} from '../../../utils/describeStock.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
@@ -31,7 +31,7 @@ export default function QueueEntryCard({entry, isBlocked}) {
   const canRetry = isOwn && Boolean(rejection);
   // An author who has left or was deactivated cannot discard their work, so a manager may.
   const isUnsendable =
-    isFailing(entry) || (!hasSession && syncState !== 'held');
+    isFailing(entry) || (!hasSession && syncState !== 'awaitingApproval');
   const canDiscard = canRetry || (isUnsendable && isPermitted('manage'));
 
   return (

@@ -2,25 +2,25 @@ import {sortBy} from 'es-toolkit';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import AppButton from '../../../components/AppButton.jsx';
-import CardList from '../../../components/CardList.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import useReopenedDrafts from '../../../hooks/useReopenedDrafts.js';
-import useServices from '../../../hooks/useServices.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Notice from '../../../components/base/Notice.jsx';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
+import useServices from '../../../hooks/session/useServices.js';
 import {
   findBlockedIds,
   isFailing,
   isUndecided,
-} from '../../../redux/queueDependencies.js';
-import {selectOpenEntries} from '../../../redux/queueSlice.js';
+} from '../../../redux/queue/queueDependencies.js';
+import {selectOpenEntries} from '../../../redux/queue/queueSlice.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {formatTimestamp} from '../../../utils/format.js';
 import QueueEntryCard from './QueueEntryCard.jsx';
 import ReopenedDraftCard from './ReopenedDraftCard.jsx';
+import useReopenedDrafts from './useReopenedDrafts.js';
 
-const SECTION_ORDER = ['rejected', 'held', 'pending'];
+const SECTION_ORDER = ['rejected', 'awaitingApproval', 'pending'];
 
 const getSection = entry => (isFailing(entry) ? 'rejected' : entry.syncState);
 const isBlocker = entry => isUndecided(entry) || isFailing(entry);

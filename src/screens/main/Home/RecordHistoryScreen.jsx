@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import Badge from '../../../components/Badge.jsx';
-import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
 import ChangeRows from '../../../components/records/ChangeRows.jsx';
-import Screen from '../../../components/Screen.jsx';
-import usePagedList from '../../../hooks/usePagedList.js';
+import usePagedList from '../../../hooks/records/usePagedList.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
 
 function HistoryCard({entry}) {

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import AppButton from '../../../components/AppButton.jsx';
-import AppText from '../../../components/AppText.jsx';
-import Badge from '../../../components/Badge.jsx';
-import Card from '../../../components/Card.jsx';
-import TransactionLines from '../../../components/TransactionLines.jsx';
-import useConfirm from '../../../hooks/useConfirm.js';
-import {saveDraft} from '../../../redux/queueSlice.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import TransactionLines from '../../../components/records/TransactionLines.jsx';
+import useConfirm from '../../../hooks/session/useConfirm.js';
+import {saveDraft} from '../../../redux/queue/queueSlice.js';
 
 export default function ReopenedDraftCard({
   draftKey,

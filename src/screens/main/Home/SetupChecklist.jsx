@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AppButton from '../../../components/AppButton.jsx';
-import AppText from '../../../components/AppText.jsx';
-import Card from '../../../components/Card.jsx';
-import Icon from '../../../components/Icon.jsx';
-import Touchable from '../../../components/Touchable.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Card from '../../../components/base/Card.jsx';
+import Icon from '../../../components/base/Icon.jsx';
+import Touchable from '../../../components/base/Touchable.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {colors, metrics, tones} from '../../../utils/theme.js';
 
 const SETUP_STEPS = [
@@ -47,7 +47,7 @@ export default function SetupChecklist() {
           isCompact
           variant="outline"
           icon="file-import-outline"
-          label={t('dataExchange:import.fromFiles')}
+          label={t('exchange:import.fromFiles')}
           onPress={() => navigation.navigate('Import')}
         />
       }>

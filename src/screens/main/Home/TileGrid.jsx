@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import AppText from '../../../components/AppText.jsx';
-import Icon from '../../../components/Icon.jsx';
-import Touchable from '../../../components/Touchable.jsx';
-import useModuleEntries from '../../../hooks/useModuleEntries.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import useWorkCounts from '../../../hooks/useWorkCounts.js';
+import AppText from '../../../components/base/AppText.jsx';
+import Icon from '../../../components/base/Icon.jsx';
+import Touchable from '../../../components/base/Touchable.jsx';
+import useWorkCounts from '../../../hooks/records/useWorkCounts.js';
+import useModuleEntries from '../../../hooks/session/useModuleEntries.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatQty} from '../../../utils/format.js';
 import {colors, metrics} from '../../../utils/theme.js';
 

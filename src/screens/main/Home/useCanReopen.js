@@ -1,7 +1,7 @@
-import {evaluateStockTransaction} from '@aisleworks/domain/stock/evaluateStockTransaction.js';
-import {ORDER_COLLECTIONS} from '@aisleworks/domain/stock/schemas.js';
+import {ORDER_COLLECTIONS} from '@aisleworks/domain/common/orderKinds.js';
+import {evaluateStockTransaction} from '@aisleworks/domain/transactions.js';
 import {useMemo} from 'react';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
 /** Relies on the server's rejection when the replica no longer holds the order. */
 function isRefusedByOrderStatus(state, {transaction, user, rejection}) {

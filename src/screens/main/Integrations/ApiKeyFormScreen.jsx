@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Notice from '../../../components/base/Notice.jsx';
 import AccessFields from '../../../components/form/AccessFields.jsx';
 import FormScreen from '../../../components/form/FormScreen.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Screen from '../../../components/Screen.jsx';
-import useApiKeyForm from '../../../hooks/useApiKeyForm.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import Screen from '../../../components/layout/Screen.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import CopyableText from './CopyableText.jsx';
+import useApiKeyForm from './useApiKeyForm.js';
 
 export default function ApiKeyFormScreen({navigation}) {
   const {t} = useTranslation('integrations');

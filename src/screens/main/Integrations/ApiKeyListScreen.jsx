@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import Badge from '../../../components/Badge.jsx';
-import Card from '../../../components/Card.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
-import WriteButton from '../../../components/WriteButton.jsx';
+import WriteButton from '../../../components/records/WriteButton.jsx';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
 
 function ApiKeyCard({apiKey}) {

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import IconButton from '../../../components/base/IconButton.jsx';
 import FieldFrame from '../../../components/form/FieldFrame.jsx';
-import IconButton from '../../../components/IconButton.jsx';
-import useServices from '../../../hooks/useServices.js';
+import useServices from '../../../hooks/session/useServices.js';
 import {colors} from '../../../utils/theme.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import StatusBadge from '../../../components/StatusBadge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import {formatTimestamp} from '../../../utils/format.js';
 
 export default function DeliveryCard({delivery, onPress}) {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import Screen from '../../../components/layout/Screen.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
-import Screen from '../../../components/Screen.jsx';
-import WriteButton from '../../../components/WriteButton.jsx';
+import WriteButton from '../../../components/records/WriteButton.jsx';
 import CopyableText from './CopyableText.jsx';
 import DeliveryCard from './DeliveryCard.jsx';
 

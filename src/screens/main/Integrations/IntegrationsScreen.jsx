@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {useSelector} from 'react-redux';
-import AppText from '../../../components/AppText.jsx';
-import MenuList from '../../../components/MenuList.jsx';
-import Screen from '../../../components/Screen.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import MenuList from '../../../components/layout/MenuList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
 import {showErrorToast} from '../../../utils/toasts.js';
 import CopyableText from './CopyableText.jsx';
 

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import AppDialog from '../../../components/AppDialog.jsx';
-import AppText from '../../../components/AppText.jsx';
-import QueryStatus from '../../../components/QueryStatus.jsx';
-import WriteButton from '../../../components/WriteButton.jsx';
-import useResource from '../../../hooks/useResource.js';
+import AppDialog from '../../../components/base/AppDialog.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import QueryStatus from '../../../components/base/QueryStatus.jsx';
+import WriteButton from '../../../components/records/WriteButton.jsx';
+import useResource from '../../../hooks/records/useResource.js';
 import CopyableText from './CopyableText.jsx';
 
 export default function SecretDialog({webhookUrl, onClose}) {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import AppText from '../../../components/AppText.jsx';
-import Badge from '../../../components/Badge.jsx';
-import Card from '../../../components/Card.jsx';
-import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import {joinDetails} from '../../../utils/format.js';
 
 export default function WebhookCard({webhook, ...cardProps}) {

@@ -1,18 +1,18 @@
 import {
   EVENT_TYPES,
   webhookInputSchema,
-} from '@aisleworks/domain/integrations/webhooks.js';
+} from '@aisleworks/domain/features/integrations/webhooks.js';
 import {intersection, xor} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Card from '../../../components/Card.jsx';
-import Checkbox from '../../../components/Checkbox.jsx';
+import Card from '../../../components/base/Card.jsx';
+import Checkbox from '../../../components/base/Checkbox.jsx';
 import CheckboxField from '../../../components/form/CheckboxField.jsx';
 import FieldFrame from '../../../components/form/FieldFrame.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
-import useFormField from '../../../hooks/useFormField.js';
+import useFormField from '../../../hooks/records/useFormField.js';
 
 const DEFAULT_VALUES = {name: '', url: '', eventTypes: [], active: true};
 

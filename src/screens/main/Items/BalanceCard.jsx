@@ -1,10 +1,10 @@
-import {getLotId} from '@aisleworks/domain/codes.js';
-import {getStockRestriction} from '@aisleworks/domain/stock/availability.js';
+import {getLotId} from '@aisleworks/domain/common/codes.js';
+import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import RestrictionBadge from '../../../components/RestrictionBadge.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import RestrictionBadge from '../../../components/base/RestrictionBadge.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 

@@ -1,17 +1,17 @@
-import {MANUAL_BIN_KINDS} from '@aisleworks/domain/masterData/bins.js';
+import {MANUAL_BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
 import {useNavigation} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import ButtonRow from '../../../components/ButtonRow.jsx';
-import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import ButtonRow from '../../../components/base/ButtonRow.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
 import GrowingList from '../../../components/scan/GrowingList.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import Screen from '../../../components/Screen.jsx';
-import useScanNavigation from '../../../hooks/useScanNavigation.js';
-import useSession from '../../../hooks/useSession.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
+import useSession from '../../../hooks/session/useSession.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import BalanceCard from './BalanceCard.jsx';
 
 /** Each scan replaces `params`. Rows are keyed by index, so that they are updated and not mounted. */
@@ -64,14 +64,14 @@ function BinDetail({bin, params}) {
                 key={screen}
                 isCompact
                 variant="outline"
-                label={t(`countMove:${screen}.title`)}
+                label={t(`inventory:${screen}.title`)}
                 onPress={() => navigation.navigate(screen, {binId: bin.id})}
               />
             ))}
             <ModuleSlot key={bin.id} name="binActions" bins={[bin]} />
           </ButtonRow>
         }
-        empty={{icon: 'tray', title: t('countMove:emptyBin', {code: bin.code})}}
+        empty={{icon: 'tray', title: t('inventory:emptyBin', {code: bin.code})}}
       />
     </Screen>
   );

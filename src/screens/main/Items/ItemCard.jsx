@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
+import Card from '../../../components/base/Card.jsx';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
 export default function ItemCard({item, onHand}) {

@@ -1,19 +1,19 @@
 import {
   itemInputSchema,
   TRACKING_MODES,
-} from '@aisleworks/domain/masterData/schemas.js';
+} from '@aisleworks/domain/features/items/items.js';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import Card from '../../../components/Card.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Card from '../../../components/base/Card.jsx';
+import IconButton from '../../../components/base/IconButton.jsx';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import IconButton from '../../../components/IconButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import useFormField from '../../../hooks/useFormField.js';
+import useFormField from '../../../hooks/records/useFormField.js';
 
 const DEFAULT_VALUES = {
   sku: '',

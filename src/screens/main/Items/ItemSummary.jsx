@@ -1,18 +1,18 @@
-import {getLotId} from '@aisleworks/domain/codes.js';
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
-import {listAvailableStock} from '@aisleworks/domain/stock/availability.js';
+import {getLotId} from '@aisleworks/domain/common/codes.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {listUsableStock} from '@aisleworks/domain/ledger/availability.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import Card from '../../../components/Card.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import ModuleSlot from '../../../components/ModuleSlot.jsx';
-import QuantityStrip from '../../../components/QuantityStrip.jsx';
-import StatusBadge from '../../../components/StatusBadge.jsx';
-import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
-import useResource from '../../../hooks/useResource.js';
-import useSession from '../../../hooks/useSession.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
+import useResource from '../../../hooks/records/useResource.js';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import useSession from '../../../hooks/session/useSession.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
 
@@ -41,7 +41,7 @@ export default function ItemSummary({item, lotOrSerial, balances}) {
   const navigation = useNavigation();
   const {isPermitted} = useSession();
   const {state, today} = useWarehouse();
-  const availableStock = listAvailableStock(state, item.id, today).filter(
+  const availableStock = listUsableStock(state, item.id, today).filter(
     stock => !lotOrSerial || stock.lotOrSerial === lotOrSerial,
   );
   const lotId = getLotId({itemId: item.id, lotOrSerial});

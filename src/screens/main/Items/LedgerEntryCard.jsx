@@ -1,18 +1,18 @@
-import {subtractDecimals} from '@aisleworks/domain/decimal.js';
-import {TRANSACTION_TYPES} from '@aisleworks/domain/stock/transactionTypes.js';
+import {subtractDecimals} from '@aisleworks/domain/common/decimal.js';
+import {findHandler} from '@aisleworks/domain/transactions.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {v7 as createUuid} from 'uuid';
-import AppButton from '../../../components/AppButton.jsx';
-import AppText from '../../../components/AppText.jsx';
-import Badge from '../../../components/Badge.jsx';
-import Card from '../../../components/Card.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
-import QuantityStrip from '../../../components/QuantityStrip.jsx';
-import useResource from '../../../hooks/useResource.js';
-import useSession from '../../../hooks/useSession.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useResource from '../../../hooks/records/useResource.js';
+import useSession from '../../../hooks/session/useSession.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {sendWrite} from '../../../redux/api.js';
 import {
   describeLot,
@@ -62,7 +62,7 @@ export default function LedgerEntryCard({item, entry}) {
   const [isReversing, setIsReversing] = useState(false);
   const canReverse =
     isPermitted('manage') &&
-    TRANSACTION_TYPES[entry.type].isReversible &&
+    findHandler(entry).isReversible &&
     !entry.reversedById;
   return (
     <Card

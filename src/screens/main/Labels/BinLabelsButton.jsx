@@ -1,9 +1,12 @@
-import {getBinRange, sortBins} from '@aisleworks/domain/labels/labelContent.js';
+import {
+  getBinRange,
+  sortBins,
+} from '@aisleworks/domain/features/labels/labelContent.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import PrintButton from './PrintButton.jsx';
 import PrintDialog from './PrintDialog.jsx';
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import CheckboxField from '../../../components/form/CheckboxField.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import PrintButton from './PrintButton.jsx';
 
 /** Prints the labels of all `lines` of a receipt or a production output. */

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
-import Screen from '../../../components/Screen.jsx';
-import usePagedList from '../../../hooks/usePagedList.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import Card from '../../../components/base/Card.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
+import usePagedList from '../../../hooks/records/usePagedList.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeTransaction} from '../../../utils/describeStock.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
 import LineLabelsButton from './LineLabelsButton.jsx';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
 import PrintDialog from './PrintDialog.jsx';
 import usePrinter from './usePrinter.js';
 

@@ -1,17 +1,17 @@
 import {
   copyCountField,
   countLabels,
-} from '@aisleworks/domain/labels/printJobs.js';
+} from '@aisleworks/domain/features/labels/printJobs.js';
 import {memoize} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import AppText from '../../../components/AppText.jsx';
+import AppText from '../../../components/base/AppText.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import {
   createPrintJob,
   updatePrinterSettings,
-} from '../../../redux/printActions.js';
+} from '../../../redux/printing/printActions.js';
 import {joinDetails} from '../../../utils/format.js';
 import PrinterFields, {getPrinterFieldsSchema} from './PrinterFields.jsx';
 import usePrinter, {useLabelBuilders} from './usePrinter.js';

@@ -1,16 +1,16 @@
-import {LABEL_SIZES} from '@aisleworks/domain/labels/printerSettings.js';
+import {LABEL_SIZES} from '@aisleworks/domain/features/labels/printerSettings.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import AppButton from '../../../components/AppButton.jsx';
-import Card from '../../../components/Card.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Card from '../../../components/base/Card.jsx';
+import Icon from '../../../components/base/Icon.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
-import Icon from '../../../components/Icon.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
 import {
   createPrintJob,
   updatePrinterSettings,
-} from '../../../redux/printActions.js';
+} from '../../../redux/printing/printActions.js';
 import {showErrorToast} from '../../../utils/toasts.js';
 import PrinterFields, {getPrinterFieldsSchema} from './PrinterFields.jsx';
 import usePrinter, {useLabelBuilders} from './usePrinter.js';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import StatusChip from '../../../components/StatusChip.jsx';
+import StatusChip from '../../../components/base/StatusChip.jsx';
 import usePrinter from './usePrinter.js';
 
 export default function PrinterChip() {

@@ -2,7 +2,7 @@ import {
   LABEL_SIZES,
   printerSettingsSchema,
   RESOLUTIONS,
-} from '@aisleworks/domain/labels/printerSettings.js';
+} from '@aisleworks/domain/features/labels/printerSettings.js';
 import {useTranslation} from 'react-i18next';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';

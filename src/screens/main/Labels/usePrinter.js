@@ -1,13 +1,13 @@
-import {createLabelBuilders} from '@aisleworks/domain/labels/labelContent.js';
-import {countLabels} from '@aisleworks/domain/labels/printJobs.js';
+import {createLabelBuilders} from '@aisleworks/domain/features/labels/labelContent.js';
+import {countLabels} from '@aisleworks/domain/features/labels/printJobs.js';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
-import useServices from '../../../hooks/useServices.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useServices from '../../../hooks/session/useServices.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {
   selectPrinterSettings,
   sendPrintJob,
-} from '../../../redux/printActions.js';
+} from '../../../redux/printing/printActions.js';
 import {formatDate, formatQty} from '../../../utils/format.js';
 import {showErrorToast, showSuccessToast} from '../../../utils/toasts.js';
 

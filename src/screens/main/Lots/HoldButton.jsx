@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import AppButton from '../../../components/AppButton.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
 import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
-import useSession from '../../../hooks/useSession.js';
+import useSession from '../../../hooks/session/useSession.js';
 import {sendWrite} from '../../../redux/api.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 

@@ -1,8 +1,8 @@
-import {getLotId} from '@aisleworks/domain/codes.js';
+import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import HoldButton from './HoldButton.jsx';
 
 export default function LotActions({item, lotOrSerial}) {

@@ -1,12 +1,12 @@
-import {addDays} from '@aisleworks/domain/dates.js';
-import {EXPIRY_WARNING_DAY_COUNT} from '@aisleworks/domain/lots/lots.js';
-import {getLotRestriction} from '@aisleworks/domain/stock/availability.js';
+import {addDays} from '@aisleworks/domain/common/dates.js';
+import {EXPIRY_WARNING_DAY_COUNT} from '@aisleworks/domain/features/lots/lots.js';
+import {getLotRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {useTranslation} from 'react-i18next';
-import Badge from '../../../components/Badge.jsx';
-import Card from '../../../components/Card.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import RestrictionBadge from '../../../components/RestrictionBadge.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import RestrictionBadge from '../../../components/base/RestrictionBadge.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
 

@@ -1,17 +1,17 @@
-import {getLotId} from '@aisleworks/domain/codes.js';
+import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import CardList from '../../../components/CardList.jsx';
-import FilterChips from '../../../components/FilterChips.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import FilterChips from '../../../components/base/FilterChips.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import SearchField from '../../../components/base/SearchField.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SearchField from '../../../components/SearchField.jsx';
-import useNavigationScheduler from '../../../hooks/useNavigationScheduler.js';
-import usePagedList from '../../../hooks/usePagedList.js';
+import usePagedList from '../../../hooks/records/usePagedList.js';
+import useNavigationScheduler from '../../../hooks/scan/useNavigationScheduler.js';
 import useScanHandler, {
   rejectResolution,
-} from '../../../hooks/useScanHandler.js';
+} from '../../../hooks/scan/useScanHandler.js';
 import {formatQty} from '../../../utils/format.js';
 import HoldButton from './HoldButton.jsx';
 import LotCard from './LotCard.jsx';

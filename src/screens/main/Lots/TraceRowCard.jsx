@@ -1,11 +1,11 @@
-import {getLotRestriction} from '@aisleworks/domain/stock/availability.js';
+import {getLotRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import RestrictionBadge from '../../../components/RestrictionBadge.jsx';
-import StatusBadge from '../../../components/StatusBadge.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import RestrictionBadge from '../../../components/base/RestrictionBadge.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {
   formatDate,

@@ -1,7 +1,7 @@
-import {RECONCILIATION_SIGNS} from '@aisleworks/domain/lots/reconciliation.js';
+import {RECONCILIATION_SIGNS} from '@aisleworks/domain/features/lots/reconciliation.js';
 import {useTranslation} from 'react-i18next';
-import Badge from '../../../components/Badge.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import {formatQty, formatQtyChange} from '../../../utils/format.js';
 import LotCard from './LotCard.jsx';
 

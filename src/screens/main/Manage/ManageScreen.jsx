@@ -1,11 +1,11 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import MenuList from '../../../components/MenuList.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import useModuleEntries from '../../../hooks/useModuleEntries.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import useWorkCounts from '../../../hooks/useWorkCounts.js';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
+import MenuList from '../../../components/layout/MenuList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
+import useWorkCounts from '../../../hooks/records/useWorkCounts.js';
+import useModuleEntries from '../../../hooks/session/useModuleEntries.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
 const SECTIONS = ['decisions', 'work', 'records', 'settings', 'data'];
 

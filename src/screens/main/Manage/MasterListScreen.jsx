@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
+import Card from '../../../components/base/Card.jsx';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
-import {MENU_ICONS} from './menuIcons.js';
+import {MENU_ICONS} from './menuEntries.js';
 
 /** Lists a master data `collection` as cards with `getCardProps(record)` that open `formScreen`. */
 export default function MasterListScreen({

@@ -1,18 +1,18 @@
-import {addDays} from '@aisleworks/domain/dates.js';
+import {addDays} from '@aisleworks/domain/common/dates.js';
 import {
   ACTIVITY_DAY_COUNT,
   ACTIVITY_TYPES,
-} from '@aisleworks/domain/overview/figures.js';
+} from '@aisleworks/domain/features/overview/figures.js';
 import {useNavigation} from '@react-navigation/native';
 import dayjs from 'dayjs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText.jsx';
-import IconButton from '../../../components/IconButton.jsx';
-import Touchable from '../../../components/Touchable.jsx';
-import useSession from '../../../hooks/useSession.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import AppText from '../../../components/base/AppText.jsx';
+import IconButton from '../../../components/base/IconButton.jsx';
+import Touchable from '../../../components/base/Touchable.jsx';
+import useSession from '../../../hooks/session/useSession.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatDate, formatQty} from '../../../utils/format.js';
 import {colors, metrics, tones} from '../../../utils/theme.js';
 import FigureCard from './FigureCard.jsx';

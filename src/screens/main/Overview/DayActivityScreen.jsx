@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatDate, formatTimestamp} from '../../../utils/format.js';
 
 const TYPE_OPTIONS = {
@@ -33,7 +33,7 @@ export default function DayActivityScreen({navigation, route: {params}}) {
           }>
           <KeyValueRow
             label={transaction.userName}
-            value={formatTimestamp(transaction.postedAt)}
+            value={formatTimestamp(transaction.occurredAt)}
           />
         </Card>
       )}

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
+import Card from '../../../components/base/Card.jsx';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
 import DeviceRow from './DeviceRow.jsx';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText.jsx';
-import Badge from '../../../components/Badge.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Badge from '../../../components/base/Badge.jsx';
 import {formatTimestamp} from '../../../utils/format.js';
 import {metrics} from '../../../utils/theme.js';
 

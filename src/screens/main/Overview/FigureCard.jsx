@@ -1,5 +1,5 @@
-import Card from '../../../components/Card.jsx';
-import QueryStatus from '../../../components/QueryStatus.jsx';
+import Card from '../../../components/base/Card.jsx';
+import QueryStatus from '../../../components/base/QueryStatus.jsx';
 
 /** A card with `children(data)` of `query`, or its own loading or error state. */
 export default function FigureCard({query, children, ...cardProps}) {

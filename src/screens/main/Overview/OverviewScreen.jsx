@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Screen from '../../../components/Screen.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import Screen from '../../../components/layout/Screen.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {metrics} from '../../../utils/theme.js';
 import ActivityCard from './ActivityCard.jsx';
 import AttentionCard from './AttentionCard.jsx';

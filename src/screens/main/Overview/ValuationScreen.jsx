@@ -1,22 +1,22 @@
-import {dateRangeSchema} from '@aisleworks/domain/exchange/accounting.js';
+import {dateRangeSchema} from '@aisleworks/domain/features/exchange/accounting.js';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import CardList from '../../../components/CardList.jsx';
-import FormDialog from '../../../components/form/FormDialog.jsx';
-import QueryStatus from '../../../components/QueryStatus.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SearchField from '../../../components/SearchField.jsx';
-import useDownload from '../../../hooks/useDownload.js';
-import usePagedList from '../../../hooks/usePagedList.js';
-import useResource from '../../../hooks/useResource.js';
-import useSession from '../../../hooks/useSession.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import {formatDate} from '../../../utils/format.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import QueryStatus from '../../../components/base/QueryStatus.jsx';
+import SearchField from '../../../components/base/SearchField.jsx';
 import DateRangeFields, {
   getMonthToDate,
 } from '../../../components/form/DateRangeFields.jsx';
+import FormDialog from '../../../components/form/FormDialog.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
+import useDownload from '../../../hooks/records/useDownload.js';
+import usePagedList from '../../../hooks/records/usePagedList.js';
+import useResource from '../../../hooks/records/useResource.js';
+import useSession from '../../../hooks/session/useSession.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {formatDate} from '../../../utils/format.js';
 import ValuationCard from './ValuationCard.jsx';
 
 function ValuationList({period, search}) {

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import useResource from '../../../hooks/useResource.js';
+import useResource from '../../../hooks/records/useResource.js';
 
 const REFRESH_INTERVAL_MS = 30_000;
 

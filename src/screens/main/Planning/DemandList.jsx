@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import ChoiceDialog from '../../../components/ChoiceDialog.jsx';
+import ChoiceDialog from '../../../components/base/ChoiceDialog.jsx';
 import {formatDate, formatQty, joinDetails} from '../../../utils/format.js';
 import LinkRow from './LinkRow.jsx';
 

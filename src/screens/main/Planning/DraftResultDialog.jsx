@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import AppDialog from '../../../components/AppDialog.jsx';
-import AppText from '../../../components/AppText.jsx';
-import Notice from '../../../components/Notice.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import AppDialog from '../../../components/base/AppDialog.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Notice from '../../../components/base/Notice.jsx';
 
 const ORDER_KINDS = {
   purchaseOrders: {

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import AppText from '../../../components/AppText.jsx';
-import Icon from '../../../components/Icon.jsx';
-import Touchable from '../../../components/Touchable.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Icon from '../../../components/base/Icon.jsx';
+import Touchable from '../../../components/base/Touchable.jsx';
 import {formatQty} from '../../../utils/format.js';
 import {colors, metrics} from '../../../utils/theme.js';
 

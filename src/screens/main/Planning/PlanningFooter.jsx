@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import useConfirm from '../../../hooks/useConfirm.js';
-import useSession from '../../../hooks/useSession.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import useConfirm from '../../../hooks/session/useConfirm.js';
+import useSession from '../../../hooks/session/useSession.js';
 import {formatQty} from '../../../utils/format.js';
 import NewPurchaseOrderButton from '../Purchasing/NewPurchaseOrderButton.jsx';
 

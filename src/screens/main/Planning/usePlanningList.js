@@ -1,10 +1,10 @@
-import {MAX_LINE_COUNT} from '@aisleworks/domain/limits.js';
+import {MAX_LINE_COUNT} from '@aisleworks/domain/common/limits.js';
 import {xor} from 'es-toolkit';
 import {useState} from 'react';
-import usePagedList from '../../../hooks/usePagedList.js';
-import usePollingInterval from '../../../hooks/usePollingInterval.js';
-import useStableCallback from '../../../hooks/useStableCallback.js';
-import useWrite from '../../../hooks/useWrite.js';
+import usePagedList from '../../../hooks/records/usePagedList.js';
+import useWrite from '../../../hooks/records/useWrite.js';
+import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
+import useStableCallback from '../../../hooks/session/useStableCallback.js';
 
 export const LIST_URLS = {
   shortfalls: '/planning',

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
 
 /** Opens the bill of materials of `item`, by default at its released revision. */
 export default function BomButton({item, revisionId}) {

@@ -1,11 +1,11 @@
-import {compareBomLines} from '@aisleworks/domain/production/boms.js';
+import {compareBomLines} from '@aisleworks/domain/features/production/boms.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Badge from '../../../components/Badge.jsx';
-import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
-import FilterChips from '../../../components/FilterChips.jsx';
-import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import FilterChips from '../../../components/base/FilterChips.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
 import {joinDetails} from '../../../utils/format.js';
 
 const CHANGE_BADGES = {
@@ -18,11 +18,11 @@ const CHANGE_BADGES = {
 export default function BomComparison({bom, revisions, header}) {
   const {t} = useTranslation('production');
   const [baseId, setBaseId] = useState(null);
-  const others = revisions.filter(({id}) => id !== bom.id);
+  const otherRevisions = revisions.filter(({id}) => id !== bom.id);
   const base =
-    others.find(({id}) => id === baseId) ??
-    others.find(({revision}) => revision < bom.revision) ??
-    others.at(-1);
+    otherRevisions.find(({id}) => id === baseId) ??
+    otherRevisions.find(({revision}) => revision < bom.revision) ??
+    otherRevisions.at(-1);
 
   function renderLine({itemName, sku, uom, change, oldQty, newQty}) {
     return (
@@ -54,7 +54,7 @@ export default function BomComparison({bom, revisions, header}) {
         <>
           {header}
           <FilterChips
-            options={others.map(({id, revision}) => ({
+            options={otherRevisions.map(({id, revision}) => ({
               value: id,
               label: t('bom.against', {revision}),
             }))}

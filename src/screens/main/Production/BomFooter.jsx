@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import WriteButton from '../../../components/WriteButton.jsx';
-import useSession from '../../../hooks/useSession.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import WriteButton from '../../../components/records/WriteButton.jsx';
+import useSession from '../../../hooks/session/useSession.js';
 
 /** A manager's buttons for the shown revision `bom`, which is absent when the item has none. */
 export default function BomFooter({itemId, bom}) {

@@ -1,12 +1,12 @@
-import {bomInputSchema} from '@aisleworks/domain/production/boms.js';
+import {bomInputSchema} from '@aisleworks/domain/features/production/boms.js';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
-import ItemLinesField from '../../../components/form/ItemLinesField.jsx';
+import Card from '../../../components/base/Card.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
+import ItemLinesField from '../../../components/records/ItemLinesField.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
 /** Edits the draft `id`, or drafts the next revision of `itemId` from its released lines. */
 export default function BomFormScreen({navigation, route}) {

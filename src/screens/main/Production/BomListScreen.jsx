@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
+import Card from '../../../components/base/Card.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
 import ItemChoiceDialog from '../../../components/scan/ItemChoiceDialog.jsx';
-import StatusBadge from '../../../components/StatusBadge.jsx';
-import useSession from '../../../hooks/useSession.js';
+import useSession from '../../../hooks/session/useSession.js';
 import {joinDetails} from '../../../utils/format.js';
 import {listStatusFilters} from '../../../utils/statusFilters.js';
 

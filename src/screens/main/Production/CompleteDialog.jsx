@@ -1,13 +1,13 @@
-import {getRemainder} from '@aisleworks/domain/decimal.js';
-import {listVariances} from '@aisleworks/domain/production/workOrders.js';
+import {getRemainder} from '@aisleworks/domain/common/decimal.js';
+import {listVariances} from '@aisleworks/domain/features/production/workOrders.js';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import AppButton from '../../../components/AppButton.jsx';
-import AppDialog from '../../../components/AppDialog.jsx';
-import AppText from '../../../components/AppText.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import Notice from '../../../components/Notice.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import AppDialog from '../../../components/base/AppDialog.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import Notice from '../../../components/base/Notice.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatQty} from '../../../utils/format.js';
 import {metrics} from '../../../utils/theme.js';
 

@@ -2,14 +2,14 @@ import {isEqual} from 'es-toolkit';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText.jsx';
-import Badge from '../../../components/Badge.jsx';
-import Card from '../../../components/Card.jsx';
-import Icon from '../../../components/Icon.jsx';
-import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import Icon from '../../../components/base/Icon.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import DraftLineList from '../../../components/scan/DraftLineList.jsx';
-import StatusBadge from '../../../components/StatusBadge.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 import {getLineItem} from './getLineItem.js';
@@ -56,7 +56,7 @@ function SourceRow({item, step}) {
   );
 }
 
-/** A row of `listComponentRows`. With `onEdit(row, line)` it belongs to an issue in progress. */
+/** A row of `listComponentRows`. With `onEdit(rowKey, lineKey)` it belongs to an issue in progress. */
 function ComponentCard({row, isClosed, isHighlighted, onEdit}) {
   const {t} = useTranslation('production');
   const item = getLineItem(useWarehouse().state, row);
@@ -67,13 +67,13 @@ function ComponentCard({row, isClosed, isHighlighted, onEdit}) {
       subtitle={joinDetails(item.sku, item.uom)}
       trailing={<ComponentBadge row={row} isClosed={isClosed} />}
       isHighlighted={isHighlighted}
-      onPress={onEdit && (() => onEdit(row))}
+      onPress={onEdit && (() => onEdit(row.key))}
       actions={
         row.draftLines.length > 0 && (
           <DraftLineList
             item={item}
             lines={row.draftLines}
-            onEdit={line => onEdit(row, line)}
+            onEdit={lineKey => onEdit(row.key, lineKey)}
           />
         )
       }>

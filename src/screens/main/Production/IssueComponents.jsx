@@ -4,57 +4,64 @@ import {
   listComponentRows,
   listUntrackedLines,
   suggestIssueStock,
-} from '@aisleworks/domain/tasks/issueTask.js';
-import {addDraftLines} from '@aisleworks/domain/tasks/scanTask.js';
+} from '@aisleworks/domain/features/production/issueTask.js';
+import {
+  addDraftLines,
+  findLineByKey,
+} from '@aisleworks/domain/scanning/scanTask.js';
 import {partition} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import useStableCallback from '../../../hooks/useStableCallback.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
+import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
 import ComponentCard from './ComponentCard.jsx';
-import TaskLayout from './TaskLayout.jsx';
 import useWorkOrderTask from './useWorkOrderTask.js';
 
+const isExcess = row => row.draftQty > 0 && row.totalQty > row.qtyRequired;
+
+function listRows(context) {
+  const {state, draft, refId} = context;
+  return partition(
+    listComponentRows(context, state.get('workOrders', refId)),
+    row => row.itemId === draft.lastItemId,
+  ).flat();
+}
+
 function addUntrackedLines(context) {
-  const rows = listComponentRows(
-    context,
-    context.state.get('workOrders', context.refId),
-  );
-  return addDraftLines(context.draft, listUntrackedLines(rows));
+  return addDraftLines(context.draft, listUntrackedLines(listRows(context)));
 }
 
 export default function IssueComponents({order}) {
   const {t} = useTranslation('production');
   const scan = useWorkOrderTask(issueTask, 'issue', order);
-  const {state, draft} = scan.context;
-  const isCurrent = row => row.itemId === draft.lastItemId;
-  const listRows = () =>
-    partition(listComponentRows(scan.context, order), isCurrent).flat();
-  const isExcess = row => row.draftQty > 0 && row.totalQty > row.qtyRequired;
 
-  const editRow = useStableCallback((row, line) => {
-    const item = state.get('items', row.itemId);
-    const stock = !line && suggestIssueStock(scan.context, row);
+  function buildEditor(row, context, lineKey) {
+    const item = context.state.get('items', row.itemId);
+    const stock = !lineKey && suggestIssueStock(context, row);
     if (stock) {
-      scan.changeDraft(current => ({...current.draft, binId: stock.binId}), {
+      scan.changeDraft(({draft}) => ({...draft, binId: stock.binId}), {
         kind: 'bin',
         bin: stock.bin,
       });
-      scan.setEdited({item, stock, asksLot: true});
-    } else if (row.draftLines.length > 0) {
-      scan.setEdited({item, line: line ?? row.draftLines.at(-1)});
-    } else {
-      scan.reportError(createNoStockError(item));
+      return {item, stock, asksLot: true};
     }
-  });
+    if (row.draftLines.length > 0) {
+      return {
+        item,
+        line: findLineByKey(row.draftLines, lineKey) ?? row.draftLines.at(-1),
+      };
+    }
+    scan.reportError(createNoStockError(item));
+  }
 
   return (
-    <TaskLayout
+    <ScanTaskScreen
       scan={scan}
+      title={t('issue.title')}
+      subtitle={order.number}
       prompt={t('issue.prompt')}
-      onConfirm={() => scan.submitDraft({hasExcess: listRows().some(isExcess)})}
-      listRecords={listRows}
+      listRows={listRows}
       hasTallRows
-      getKey={row => row.itemId}
       renderHeader={rows =>
         listUntrackedLines(rows).length > 0 && (
           <AppButton
@@ -66,13 +73,23 @@ export default function IssueComponents({order}) {
           />
         )
       }
-      renderRecord={row => (
+      renderRow={(row, pressRow) => (
         <ComponentCard
           row={row}
-          isHighlighted={isCurrent(row)}
-          onEdit={editRow}
+          isHighlighted={row.itemId === scan.draft.lastItemId}
+          onEdit={pressRow}
         />
       )}
+      onRowPress={buildEditor}
+      footer={
+        <ConfirmDraftButton
+          scan={scan}
+          label={t('issue.confirm')}
+          onPress={context =>
+            scan.submitDraft({hasExcess: listRows(context).some(isExcess)})
+          }
+        />
+      }
     />
   );
 }

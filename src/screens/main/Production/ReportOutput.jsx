@@ -1,26 +1,33 @@
-import {addDecimals, sumDecimals} from '@aisleworks/domain/decimal.js';
+import {addDecimals, sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {
   getUnreportedQty,
   outputTask,
-} from '@aisleworks/domain/tasks/outputTask.js';
+} from '@aisleworks/domain/features/production/outputTask.js';
+import {findLineByKey} from '@aisleworks/domain/scanning/scanTask.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import Card from '../../../components/Card.jsx';
-import ModuleSlot from '../../../components/ModuleSlot.jsx';
-import Notice from '../../../components/Notice.jsx';
-import ProgressBar from '../../../components/ProgressBar.jsx';
-import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Card from '../../../components/base/Card.jsx';
+import Notice from '../../../components/base/Notice.jsx';
+import ProgressBar from '../../../components/base/ProgressBar.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
+import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
 import DraftLineList from '../../../components/scan/DraftLineList.jsx';
-import StatusBadge from '../../../components/StatusBadge.jsx';
-import useConfirm from '../../../hooks/useConfirm.js';
+import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
+import useConfirm from '../../../hooks/session/useConfirm.js';
 import {describeLineBin} from '../../../utils/describeLineBin.js';
 import {joinDetails} from '../../../utils/format.js';
 import CompleteDialog from './CompleteDialog.jsx';
 import SerialsDialog from './SerialsDialog.jsx';
-import TaskLayout from './TaskLayout.jsx';
 import useOutputHold from './useOutputHold.js';
 import useWorkOrderTask from './useWorkOrderTask.js';
+
+function buildEditor({key: itemId}, {state, draft}, lineKey) {
+  const line = findLineByKey(draft.lines, lineKey);
+  return line && {item: state.get('items', itemId), line, asksExpiry: true};
+}
 
 export default function ReportOutput({order}) {
   const {t} = useTranslation('production');
@@ -35,10 +42,9 @@ export default function ReportOutput({order}) {
   const totalQty = addDecimals(order.qtyCompleted, draftQty);
   const remainingQty = getUnreportedQty(scan.context);
   const hasExcess = draftQty > 0 && totalQty > order.qtyPlanned;
-  const editLine = line => scan.setEdited({item, line, asksExpiry: true});
 
   function enterQuantity() {
-    scan.setEdited({
+    scan.setEditor({
       item,
       line: draft.lines.find(
         line => !line.lotOrSerial && line.toBinId === draft.binId,
@@ -69,7 +75,7 @@ export default function ReportOutput({order}) {
     }
   }
 
-  function renderProduct() {
+  function renderProduct(row, pressRow) {
     return (
       <Card
         isHighlighted
@@ -84,7 +90,11 @@ export default function ReportOutput({order}) {
         }
         actions={
           draft.lines.length > 0 && (
-            <DraftLineList item={item} lines={draft.lines} onEdit={editLine} />
+            <DraftLineList
+              item={item}
+              lines={draft.lines}
+              onEdit={lineKey => pressRow(row.key, lineKey)}
+            />
           )
         }>
         <QuantityStrip
@@ -105,11 +115,12 @@ export default function ReportOutput({order}) {
   }
 
   return (
-    <TaskLayout
+    <ScanTaskScreen
       scan={scan}
+      title={t('output.title')}
+      subtitle={order.number}
       prompt={t(`output.prompt.${item.tracking}`, {sku: item.sku})}
-      confirmVariant={remainingQty > 0 ? 'primary' : 'outline'}
-      onConfirm={() => submitOutput(false)}
+
       renderHeader={() =>
         hold && (
           <>
@@ -126,9 +137,9 @@ export default function ReportOutput({order}) {
           </>
         )
       }
-      listRecords={() => [item]}
-      getKey={record => record.id}
-      renderRecord={renderProduct}
+      listRows={() => [{key: item.id}]}
+      renderRow={renderProduct}
+      onRowPress={buildEditor}
       actions={
         <>
           {item.tracking === 'serial' ? (
@@ -154,12 +165,20 @@ export default function ReportOutput({order}) {
         </>
       }
       footer={
-        <AppButton
-          variant={remainingQty > 0 ? 'outline' : 'primary'}
-          label={t('complete.button')}
-          disabled={totalQty === 0}
-          onPress={() => setDialogName('complete')}
-        />
+        <>
+          <ConfirmDraftButton
+            scan={scan}
+            variant={remainingQty > 0 ? 'primary' : 'outline'}
+            label={t('output.confirm')}
+            onPress={() => submitOutput(false)}
+          />
+          <AppButton
+            variant={remainingQty > 0 ? 'outline' : 'primary'}
+            label={t('complete.button')}
+            disabled={totalQty === 0}
+            onPress={() => setDialogName('complete')}
+          />
+        </>
       }>
       {dialogName === 'serials' && (
         <SerialsDialog scan={scan} onClose={closeDialog} />
@@ -172,6 +191,6 @@ export default function ReportOutput({order}) {
           onClose={closeDialog}
         />
       )}
-    </TaskLayout>
+    </ScanTaskScreen>
   );
 }

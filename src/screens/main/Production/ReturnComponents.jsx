@@ -1,31 +1,34 @@
-import {getLotId} from '@aisleworks/domain/codes.js';
-import {isLastScannedStock} from '@aisleworks/domain/tasks/binTasks.js';
 import {
   componentReturnTask,
   listIssuedRows,
-} from '@aisleworks/domain/tasks/componentReturnTask.js';
+} from '@aisleworks/domain/features/production/componentReturnTask.js';
+import {
+  findLineByKey,
+  isLastScannedStock,
+} from '@aisleworks/domain/scanning/scanTask.js';
 import {isEqual, sortBy} from 'es-toolkit';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
-import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import Card from '../../../components/base/Card.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
 import DraftLineList from '../../../components/scan/DraftLineList.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
-import TaskLayout from './TaskLayout.jsx';
 import useWorkOrderTask from './useWorkOrderTask.js';
 
 const IssuedStockCard = memo(({row, onEdit}) => {
   const {t} = useTranslation('production');
   const item = useWarehouse().state.get('items', row.itemId);
-  const editLine = line => onEdit({item, line, stock: row});
+  const editLine = lineKey => onEdit(row.key, lineKey);
   return (
     <Card
       title={item.name}
       subtitle={joinDetails(item.sku, describeLot(item, row))}
       isHighlighted={row.draftQty > 0}
-      onPress={() => editLine(row.draftLines.at(-1))}
+      onPress={editLine}
       actions={
         row.draftQty > 0 && (
           <DraftLineList item={item} lines={row.draftLines} onEdit={editLine} />
@@ -42,27 +45,44 @@ const IssuedStockCard = memo(({row, onEdit}) => {
   );
 }, isEqual);
 
+function listRows(context) {
+  return sortBy(listIssuedRows(context), [
+    row => row.draftQty === 0,
+    row => !isLastScannedStock(context.draft, row),
+  ]);
+}
+
+function buildEditor(row, {state}, lineKey) {
+  return {
+    item: state.get('items', row.itemId),
+    line: findLineByKey(row.draftLines, lineKey) ?? row.draftLines.at(-1),
+    stock: row,
+  };
+}
+
 export default function ReturnComponents({order}) {
   const {t} = useTranslation('production');
   const scan = useWorkOrderTask(componentReturnTask, 'return', order);
-  const {draft} = scan;
-  const listRows = () =>
-    sortBy(listIssuedRows(scan.context), [
-      row => row.draftQty === 0,
-      row => !isLastScannedStock(draft, row),
-    ]);
-
   return (
-    <TaskLayout
+    <ScanTaskScreen
       scan={scan}
+      title={t('return.title')}
+      subtitle={order.number}
       prompt={t('return.prompt')}
-      listRecords={listRows}
+      listRows={listRows}
       hasTallRows
-      getKey={getLotId}
-      renderRecord={row => (
-        <IssuedStockCard row={row} onEdit={scan.setEdited} />
+      renderRow={(row, pressRow) => (
+        <IssuedStockCard row={row} onEdit={pressRow} />
       )}
+      onRowPress={buildEditor}
       empty={{icon: 'keyboard-return', title: t('return.empty')}}
+      footer={
+        <ConfirmDraftButton
+          scan={scan}
+          label={t('return.confirm')}
+          onPress={() => scan.submitDraft()}
+        />
+      }
     />
   );
 }

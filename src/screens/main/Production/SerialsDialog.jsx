@@ -1,9 +1,9 @@
-import {MAX_LINE_COUNT} from '@aisleworks/domain/limits.js';
+import {MAX_LINE_COUNT} from '@aisleworks/domain/common/limits.js';
 import {
   generateSerialLines,
   getUnreportedQty,
-} from '@aisleworks/domain/tasks/outputTask.js';
-import {addDraftLines} from '@aisleworks/domain/tasks/scanTask.js';
+} from '@aisleworks/domain/features/production/outputTask.js';
+import {addDraftLines} from '@aisleworks/domain/scanning/scanTask.js';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import FormDialog from '../../../components/form/FormDialog.jsx';

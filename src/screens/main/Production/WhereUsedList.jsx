@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
-import usePagedList from '../../../hooks/usePagedList.js';
+import Card from '../../../components/base/Card.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import usePagedList from '../../../hooks/records/usePagedList.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
 /** The items that are made from `itemId`. Pressing one goes up a level. */

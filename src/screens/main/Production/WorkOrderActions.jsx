@@ -1,12 +1,12 @@
-import {WORK_ORDER_ACTIONS} from '@aisleworks/domain/production/workOrders.js';
+import {WORK_ORDER_ACTIONS} from '@aisleworks/domain/features/production/workOrders.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
-import WriteButton from '../../../components/WriteButton.jsx';
-import useSession from '../../../hooks/useSession.js';
+import WriteButton from '../../../components/records/WriteButton.jsx';
+import useSession from '../../../hooks/session/useSession.js';
 import BomButton from './BomButton.jsx';
 
 export default function WorkOrderActions({order}) {

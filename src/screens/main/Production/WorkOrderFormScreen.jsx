@@ -1,7 +1,7 @@
 import {
   WORK_ORDER_ACTIONS,
   workOrderInputSchema,
-} from '@aisleworks/domain/production/workOrders.js';
+} from '@aisleworks/domain/features/production/workOrders.js';
 import {useTranslation} from 'react-i18next';
 import DateField from '../../../components/form/DateField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
@@ -9,7 +9,7 @@ import NumberField from '../../../components/form/NumberField.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
 
 export default function WorkOrderFormScreen({route}) {

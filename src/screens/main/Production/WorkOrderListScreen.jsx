@@ -1,16 +1,16 @@
+import {MAX_DATE} from '@aisleworks/domain/common/dates.js';
 import {
   OPEN_WORK_ORDER_STATUSES,
   WORK_ORDER_STATUSES,
-} from '@aisleworks/domain/production/workOrders.js';
-import {MAX_DATE} from '@aisleworks/domain/stock/availability.js';
+} from '@aisleworks/domain/features/production/workOrders.js';
 import {sortBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
 import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
-import useSession from '../../../hooks/useSession.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useSession from '../../../hooks/session/useSession.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {listStatusFilters} from '../../../utils/statusFilters.js';
 import WorkOrderCard from './WorkOrderCard.jsx';
 

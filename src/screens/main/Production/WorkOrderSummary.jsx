@@ -1,9 +1,9 @@
-import {subtractDecimals} from '@aisleworks/domain/decimal.js';
-import {WORK_ORDER_STATUSES} from '@aisleworks/domain/production/workOrders.js';
+import {subtractDecimals} from '@aisleworks/domain/common/decimal.js';
+import {WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
 import {useTranslation} from 'react-i18next';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import StageTrack from '../../../components/StageTrack.jsx';
-import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import StageTrack from '../../../components/base/StageTrack.jsx';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import WorkOrderCard from './WorkOrderCard.jsx';
 
 function CostRows({order: {issuedCost, outputCost, status}}) {

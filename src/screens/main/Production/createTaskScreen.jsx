@@ -1,8 +1,8 @@
-import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/production/workOrders.js';
+import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
 import {useTranslation} from 'react-i18next';
-import EmptyState from '../../../components/EmptyState.jsx';
+import EmptyState from '../../../components/base/EmptyState.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
-import Screen from '../../../components/Screen.jsx';
 
 /** Returns a screen that renders `Task` while the work order `id` is open. */
 export default function createTaskScreen(Task) {

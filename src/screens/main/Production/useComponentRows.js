@@ -1,7 +1,7 @@
-import {listComponentRows} from '@aisleworks/domain/tasks/issueTask.js';
-import {createDraft} from '@aisleworks/domain/tasks/scanTask.js';
+import {listComponentRows} from '@aisleworks/domain/features/production/issueTask.js';
+import {createDraft} from '@aisleworks/domain/scanning/scanTask.js';
 import {useMemo} from 'react';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
 /** Returns the components of `order` with the stock that the device knows for them. */
 export default function useComponentRows(order) {

@@ -1,20 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import useConfirm from '../../../hooks/useConfirm.js';
-import useScanTask from '../../../hooks/useScanTask.js';
+import useScanTask from '../../../hooks/scan/useScanTask.js';
+import useConfirm from '../../../hooks/session/useConfirm.js';
 import {closeScreen} from '../../../utils/closeScreen.js';
 
-/**
- * Runs a scan task on a work order. `name` names its draft and its texts. `edited` holds the props of
- * the open DraftQuantityDialog.
- */
+/** Runs a scan task on a work order. `name` names its draft and its texts. */
 export default function useWorkOrderTask(task, name, order) {
   const {t} = useTranslation('production');
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
   const scan = useScanTask(task, {name, refId: order.id});
-  const [edited, setEdited] = useState(null);
 
   /** Queues the draft and goes back. An excess over the order's quantities is confirmed first. */
   async function submitDraft({hasExcess = false, completesStage} = {}) {
@@ -41,5 +36,5 @@ export default function useWorkOrderTask(task, name, order) {
     }
   }
 
-  return {...scan, name, order, edited, setEdited, submitDraft};
+  return {...scan, order, submitDraft};
 }

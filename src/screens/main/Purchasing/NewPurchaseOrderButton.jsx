@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import useSession from '../../../hooks/useSession.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import useSession from '../../../hooks/session/useSession.js';
 
 export default function NewPurchaseOrderButton({isCompact}) {
   const {t} = useTranslation('purchasing');

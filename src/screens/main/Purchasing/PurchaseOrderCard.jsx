@@ -1,13 +1,13 @@
 import {
   PURCHASE_ORDER_STATUSES,
   sumPurchaseQuantities,
-} from '@aisleworks/domain/purchasing/purchaseOrders.js';
+} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import StageTrack from '../../../components/StageTrack.jsx';
-import StatusBadge from '../../../components/StatusBadge.jsx';
-import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import StageTrack from '../../../components/base/StageTrack.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import PurchaseProgress from './PurchaseProgress.jsx';
 
 /** An order that was closed short omits the stages that it never reached. */

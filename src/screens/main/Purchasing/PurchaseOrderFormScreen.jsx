@@ -1,22 +1,22 @@
-import {addDays} from '@aisleworks/domain/dates.js';
+import {addDays} from '@aisleworks/domain/common/dates.js';
 import {
   calculateTotalCost,
   PURCHASE_ORDER_ACTIONS,
   purchaseOrderInputSchema,
-} from '@aisleworks/domain/purchasing/purchaseOrders.js';
+} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import DateField from '../../../components/form/DateField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
-import ItemLinesField from '../../../components/form/ItemLinesField.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import PartnerField from '../../../components/form/PartnerField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import ItemLinesField from '../../../components/records/ItemLinesField.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
-import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
 function isPriced({qtyOrdered, unitCost}) {
   return [qtyOrdered, unitCost].every(Number.isFinite);

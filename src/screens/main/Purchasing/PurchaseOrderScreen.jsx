@@ -3,21 +3,21 @@ import {
   OPEN_PURCHASE_ORDER_STATUSES,
   PURCHASE_ORDER_ACTIONS,
   sumPurchaseQuantities,
-} from '@aisleworks/domain/purchasing/purchaseOrders.js';
+} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import ModuleSlot from '../../../components/ModuleSlot.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import WriteButton from '../../../components/WriteButton.jsx';
-import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
+import WriteButton from '../../../components/records/WriteButton.jsx';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 import PurchaseOrderCard from './PurchaseOrderCard.jsx';
 import PurchaseProgress from './PurchaseProgress.jsx';

@@ -1,10 +1,10 @@
 import {
   getNextDueDate,
   sumPurchaseQuantities,
-} from '@aisleworks/domain/purchasing/purchaseOrders.js';
+} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
 import {useTranslation} from 'react-i18next';
-import DueDateText from '../../../components/DueDateText.jsx';
-import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import DueDateText from '../../../components/base/DueDateText.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 
 /** The quantities and the next due date of `lines`, in an order with `status`. */
 export default function PurchaseProgress({lines, status}) {

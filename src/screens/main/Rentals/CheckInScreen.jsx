@@ -1,23 +1,21 @@
-import {checkInTask} from '@aisleworks/domain/rentals/tasks.js';
-import {isUnitOut} from '@aisleworks/domain/rentals/units.js';
-import {updateLine} from '@aisleworks/domain/tasks/scanTask.js';
-import {useCallback, useState} from 'react';
+import {checkInTask} from '@aisleworks/domain/features/rentals/tasks.js';
+import {isUnitOut} from '@aisleworks/domain/features/rentals/units.js';
+import {updateLine} from '@aisleworks/domain/scanning/scanTask.js';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Notice from '../../../components/Notice.jsx';
+import Notice from '../../../components/base/Notice.jsx';
 import BinChoiceDialog from '../../../components/scan/BinChoiceDialog.jsx';
-import useScanTask from '../../../hooks/useScanTask.js';
+import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
+import useScanTask from '../../../hooks/scan/useScanTask.js';
 import ConditionDialog from './ConditionDialog.jsx';
-import UnitTaskScreen from './UnitTaskScreen.jsx';
+import useUnitTaskProps from './useUnitTaskProps.jsx';
 
 export default function CheckInScreen() {
   const {t} = useTranslation('rentals');
   const scan = useScanTask(checkInTask, {name: 'checkIn'});
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
-  const editCondition = useCallback(
-    line => setDialog({name: 'line', line}),
-    [],
-  );
+
   const {state, draft} = scan.context;
   const bin = state.get('bins', draft.binId);
   const linesWithoutNote = draft.lines.filter(line => !line.conditionNote);
@@ -30,31 +28,34 @@ export default function CheckInScreen() {
     );
   }
 
+  const screenProps = useUnitTaskProps(scan, {
+    name: 'checkIn',
+    isEligible: isUnitOut,
+    onEditCondition: line => setDialog({name: 'line', line}),
+    onConfirm: () =>
+      linesWithoutNote.length > 0
+        ? setDialog({name: 'confirm'})
+        : confirmCheckIn({conditionNote: null}),
+  });
   return (
-    <UnitTaskScreen
-      name="checkIn"
-      scan={scan}
-      isEligible={isUnitOut}
-      onEditCondition={editCondition}
-      header={
-        <Notice
-          tone="neutral"
-          message={
-            bin
-              ? t('checkIn.intoBin', {code: bin.code})
-              : t('checkIn.intoOwnBins')
-          }
-          action={{
-            label: t('checkIn.changeBin'),
-            onPress: () => setDialog({name: 'bin'}),
-          }}
-        />
-      }
-      onConfirm={() =>
-        linesWithoutNote.length > 0
-          ? setDialog({name: 'confirm'})
-          : confirmCheckIn({conditionNote: null})
-      }>
+    <>
+      <ScanTaskScreen
+        {...screenProps}
+        renderHeader={() => (
+          <Notice
+            tone="neutral"
+            message={
+              bin
+                ? t('checkIn.intoBin', {code: bin.code})
+                : t('checkIn.intoOwnBins')
+            }
+            action={{
+              label: t('checkIn.changeBin'),
+              onPress: () => setDialog({name: 'bin'}),
+            }}
+          />
+        )}
+      />
       {dialog?.name === 'bin' && (
         <BinChoiceDialog
           onChoose={chosenBin =>
@@ -90,6 +91,6 @@ export default function CheckInScreen() {
           onClose={closeDialog}
         />
       )}
-    </UnitTaskScreen>
+    </>
   );
 }

@@ -1,18 +1,19 @@
 import {
   checkOutTask,
   listActiveCustomers,
-} from '@aisleworks/domain/rentals/tasks.js';
+} from '@aisleworks/domain/features/rentals/tasks.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
-import Notice from '../../../components/Notice.jsx';
-import useScanTask from '../../../hooks/useScanTask.js';
+import Card from '../../../components/base/Card.jsx';
+import Notice from '../../../components/base/Notice.jsx';
+import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
+import useScanTask from '../../../hooks/scan/useScanTask.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import CheckOutDialog from './CheckOutDialog.jsx';
 import HandoverButton from './HandoverButton.jsx';
-import UnitTaskScreen from './UnitTaskScreen.jsx';
 import useQueuedCheckout from './useQueuedCheckout.js';
+import useUnitTaskProps from './useUnitTaskProps.jsx';
 
 export default function CheckOutScreen({navigation}) {
   const {t} = useTranslation('rentals');
@@ -71,13 +72,14 @@ export default function CheckOutScreen({navigation}) {
     );
   }
 
+  const screenProps = useUnitTaskProps(scan, {
+    name: 'checkOut',
+    isEligible: unit => unit.state === 'available',
+    onConfirm: () => setIsConfirming(true),
+  });
   return (
-    <UnitTaskScreen
-      name="checkOut"
-      scan={scan}
-      isEligible={unit => unit.state === 'available'}
-      header={renderHeader()}
-      onConfirm={() => setIsConfirming(true)}>
+    <>
+      <ScanTaskScreen {...screenProps} renderHeader={renderHeader} />
       {isConfirming && (
         <CheckOutDialog
           initialTerms={draft.terms}
@@ -85,6 +87,6 @@ export default function CheckOutScreen({navigation}) {
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </UnitTaskScreen>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import {COVERAGE_FIELDS} from '@aisleworks/domain/rentals/units.js';
+import {COVERAGE_FIELDS} from '@aisleworks/domain/features/rentals/units.js';
 import {useTranslation} from 'react-i18next';
 import DateField from '../../../components/form/DateField.jsx';
 

@@ -1,11 +1,11 @@
-import {addDays} from '@aisleworks/domain/dates.js';
-import {dateField} from '@aisleworks/domain/fields.js';
+import {addDays} from '@aisleworks/domain/common/dates.js';
+import {dateField} from '@aisleworks/domain/common/fields.js';
 import {useTranslation} from 'react-i18next';
-import FilterChips from '../../../components/FilterChips.jsx';
+import FilterChips from '../../../components/base/FilterChips.jsx';
+import Notice from '../../../components/base/Notice.jsx';
 import DateField from '../../../components/form/DateField.jsx';
-import Notice from '../../../components/Notice.jsx';
-import useFormField from '../../../hooks/useFormField.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useFormField from '../../../hooks/records/useFormField.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
 const PRESET_DAY_COUNTS = [1, 7, 30];
 

@@ -1,28 +1,28 @@
-import {getLotId} from '@aisleworks/domain/codes.js';
+import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {
   findEnrollableBalance,
   getEnrolmentError,
   listEnrollableBalances,
-} from '@aisleworks/domain/rentals/enrolment.js';
-import {createStockError} from '@aisleworks/domain/stock/errors.js';
+} from '@aisleworks/domain/features/rentals/enrolment.js';
+import {createStockError} from '@aisleworks/domain/ledger/errors.js';
 import {sortBy, union} from 'es-toolkit';
-import {memo, useMemo, useRef, useState} from 'react';
+import {memo, useMemo, useReducer, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import Card from '../../../components/Card.jsx';
-import Checkbox from '../../../components/Checkbox.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Card from '../../../components/base/Card.jsx';
+import Checkbox from '../../../components/base/Checkbox.jsx';
+import SearchField from '../../../components/base/SearchField.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
 import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SearchField from '../../../components/SearchField.jsx';
-import useCodeResolver from '../../../hooks/useCodeResolver.js';
+import useUnsavedChangesGuard from '../../../hooks/records/useUnsavedChangesGuard.js';
+import useCodeResolver from '../../../hooks/scan/useCodeResolver.js';
 import useScanHandler, {
   rejectResolution,
-} from '../../../hooks/useScanHandler.js';
-import useSession from '../../../hooks/useSession.js';
-import useStableCallback from '../../../hooks/useStableCallback.js';
-import useUnsavedChangesGuard from '../../../hooks/useUnsavedChangesGuard.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+} from '../../../hooks/scan/useScanHandler.js';
+import useSession from '../../../hooks/session/useSession.js';
+import useStableCallback from '../../../hooks/session/useStableCallback.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
 import {filterBySearch} from '../../../utils/search.js';
@@ -55,6 +55,7 @@ export default function EnrolScreen({navigation, route}) {
   const [search, setSearch] = useState('');
   // Not state, because several scans can arrive between two renders.
   const {current: selectedIds} = useRef(new Set());
+  const [, renderScreen] = useReducer(renderCount => renderCount + 1, 0);
   const scannedIdsRef = useRef([]);
   const [isConfirming, setIsConfirming] = useState(false);
   const warehouseId = warehouse.id;
@@ -108,7 +109,7 @@ export default function EnrolScreen({navigation, route}) {
 
   const setSelected = useStableCallback((stock, isChecked) => {
     selectedIds[isChecked ? 'add' : 'delete'](getLotId(stock));
-    scan.renderScreen();
+    renderScreen();
   });
 
   /** A sled types into the search field while that has the focus. */
@@ -163,9 +164,8 @@ export default function EnrolScreen({navigation, route}) {
       }>
       <ScanList
         outcome={scan.outcome}
-        listRecords={listRows}
-        getKey={getLotId}
-        renderRecord={balance => (
+        rows={listRows().map(balance => ({key: balance.id, balance}))}
+        renderRow={({balance}) => (
           <SerialCard
             balance={balance}
             isSelected={selectedIds.has(getLotId(balance))}

@@ -1,11 +1,11 @@
-import {getEnrolmentError} from '@aisleworks/domain/rentals/enrolment.js';
-import {findFleetUnit} from '@aisleworks/domain/stock/availability.js';
+import {getEnrolmentError} from '@aisleworks/domain/features/rentals/enrolment.js';
+import {findFleetUnit} from '@aisleworks/domain/ledger/availability.js';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import useSession from '../../../hooks/useSession.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import useSession from '../../../hooks/session/useSession.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import EnrolDialog from './EnrolDialog.jsx';
 
 /** Opens a serial's rental unit, or enrols the serial when that is possible. */

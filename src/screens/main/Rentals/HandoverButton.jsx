@@ -1,7 +1,7 @@
-import {getHandoverNumber} from '@aisleworks/domain/rentals/units.js';
+import {getHandoverNumber} from '@aisleworks/domain/features/rentals/units.js';
 import {useTranslation} from 'react-i18next';
-import AppText from '../../../components/AppText.jsx';
-import PdfButton from '../../../components/PdfButton.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import PdfButton from '../../../components/records/PdfButton.jsx';
 import useQueuedCheckout from './useQueuedCheckout.js';
 
 /** Downloads the hand-over note, which exists once the server has the check-out. */

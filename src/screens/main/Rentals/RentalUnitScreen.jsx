@@ -1,18 +1,21 @@
-import {COVERAGE_FIELDS, isUnitOut} from '@aisleworks/domain/rentals/units.js';
+import {
+  COVERAGE_FIELDS,
+  isUnitOut,
+} from '@aisleworks/domain/features/rentals/units.js';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import CardList from '../../../components/CardList.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
+import WriteButton from '../../../components/records/WriteButton.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import WriteButton from '../../../components/WriteButton.jsx';
-import usePagedList from '../../../hooks/usePagedList.js';
-import useScanNavigation from '../../../hooks/useScanNavigation.js';
-import useSession from '../../../hooks/useSession.js';
+import usePagedList from '../../../hooks/records/usePagedList.js';
+import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
+import useSession from '../../../hooks/session/useSession.js';
 import {closeScreen} from '../../../utils/closeScreen.js';
 import {formatDate} from '../../../utils/format.js';
 import LotHistoryCard from '../Lots/LotHistoryCard.jsx';

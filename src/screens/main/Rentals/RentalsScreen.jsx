@@ -1,23 +1,23 @@
-import {getNaturalSortKey} from '@aisleworks/domain/codes.js';
+import {getNaturalSortKey} from '@aisleworks/domain/common/codes.js';
+import {MAX_DATE} from '@aisleworks/domain/common/dates.js';
 import {
   createUnitFilters,
   getHandoverNumber,
   isUnitOut,
-} from '@aisleworks/domain/rentals/units.js';
-import {MAX_DATE} from '@aisleworks/domain/stock/availability.js';
+} from '@aisleworks/domain/features/rentals/units.js';
 import {groupBy, sortBy} from 'es-toolkit';
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import ButtonRow from '../../../components/ButtonRow.jsx';
-import CardList from '../../../components/CardList.jsx';
-import ChoiceDialog from '../../../components/ChoiceDialog.jsx';
-import FilterChips from '../../../components/FilterChips.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import ButtonRow from '../../../components/base/ButtonRow.jsx';
+import ChoiceDialog from '../../../components/base/ChoiceDialog.jsx';
+import FilterChips from '../../../components/base/FilterChips.jsx';
+import SearchField from '../../../components/base/SearchField.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SearchField from '../../../components/SearchField.jsx';
-import useScanNavigation from '../../../hooks/useScanNavigation.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatQty} from '../../../utils/format.js';
 import {filterBySearch} from '../../../utils/search.js';
 import UnitCard from './UnitCard.jsx';

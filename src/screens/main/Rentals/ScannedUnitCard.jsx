@@ -1,15 +1,15 @@
-import {findFleetUnit} from '@aisleworks/domain/stock/availability.js';
+import {findFleetUnit} from '@aisleworks/domain/ledger/availability.js';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import AppText from '../../../components/AppText.jsx';
-import Badge from '../../../components/Badge.jsx';
-import Card from '../../../components/Card.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import AppButton from '../../../components/base/AppButton.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import UnitCard from './UnitCard.jsx';
 
-/** A draft `line` of a check-out or, with `onEditCondition`, of a check-in. */
-function ScannedUnitCard({line, onRemove, onEditCondition}) {
+/** A draft `line` of a check-out or, with `hasCondition`, of a check-in. */
+function ScannedUnitCard({rowKey, line, hasCondition, onPress}) {
   const {t} = useTranslation('rentals');
   const unit = findFleetUnit(useWarehouse().state, line);
   const actions = (
@@ -18,14 +18,14 @@ function ScannedUnitCard({line, onRemove, onEditCondition}) {
         isCompact
         variant="outline"
         label={t('common:remove')}
-        onPress={() => onRemove(line)}
+        onPress={() => onPress(rowKey, 'remove')}
       />
-      {onEditCondition && (
+      {hasCondition && (
         <AppButton
           isCompact
           variant="outline"
           label={t('checkIn.noteCondition')}
-          onPress={() => onEditCondition(line)}
+          onPress={() => onPress(rowKey, 'condition')}
         />
       )}
     </>

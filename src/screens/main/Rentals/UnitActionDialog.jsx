@@ -1,15 +1,15 @@
 import {
   COVERAGE_FIELDS,
   UNIT_ACTIONS,
-} from '@aisleworks/domain/rentals/units.js';
+} from '@aisleworks/domain/features/rentals/units.js';
 import {kebabCase, pick} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import FormDialog from '../../../components/form/FormDialog.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {sendWrite} from '../../../redux/api.js';
-import {confirmTransaction} from '../../../redux/queueActions.js';
+import {confirmTransaction} from '../../../redux/queue/queueActions.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 import CheckOutDialog from './CheckOutDialog.jsx';
 import ConditionDialog from './ConditionDialog.jsx';

@@ -1,20 +1,20 @@
-import {getLotId} from '@aisleworks/domain/codes.js';
+import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {
   isUnitOut,
   isUnitOverdue,
   listCoverageWarnings,
-} from '@aisleworks/domain/rentals/units.js';
-import {getLotRestriction} from '@aisleworks/domain/stock/availability.js';
-import {findSerialBalance} from '@aisleworks/domain/stock/tracking.js';
+} from '@aisleworks/domain/features/rentals/units.js';
+import {getLotRestriction} from '@aisleworks/domain/ledger/availability.js';
+import {findSerialBalance} from '@aisleworks/domain/ledger/tracking.js';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import AppText from '../../../components/AppText.jsx';
-import Badge from '../../../components/Badge.jsx';
-import Card from '../../../components/Card.jsx';
-import DueDateText from '../../../components/DueDateText.jsx';
-import RestrictionBadge from '../../../components/RestrictionBadge.jsx';
-import StatusBadge from '../../../components/StatusBadge.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import AppText from '../../../components/base/AppText.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import DueDateText from '../../../components/base/DueDateText.jsx';
+import RestrictionBadge from '../../../components/base/RestrictionBadge.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatDate, joinDetails} from '../../../utils/format.js';
 

@@ -1,8 +1,8 @@
 import {
   getHandoverNumber,
   isUnitOverdue,
-} from '@aisleworks/domain/rentals/units.js';
-import {findFleetUnit} from '@aisleworks/domain/stock/availability.js';
+} from '@aisleworks/domain/features/rentals/units.js';
+import {findFleetUnit} from '@aisleworks/domain/ledger/availability.js';
 import CheckInScreen from './CheckInScreen.jsx';
 import CheckOutScreen from './CheckOutScreen.jsx';
 import EnrolItemButton from './EnrolItemButton.jsx';

@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import {selectOpenEntries} from '../../../redux/queueSlice.js';
+import {selectOpenEntries} from '../../../redux/queue/queueSlice.js';
 
 /** Returns the queue entry of a check-out until the server has posted it. */
 export default function useQueuedCheckout(checkoutId) {

@@ -1,16 +1,17 @@
-import {PICKABLE_BIN_KINDS} from '@aisleworks/domain/masterData/bins.js';
 import {
   getRestockBin,
   quarantineTask,
-} from '@aisleworks/domain/returns/returnTasks.js';
+} from '@aisleworks/domain/features/returns/returnTasks.js';
+import {PICKABLE_BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
 import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
 import BinChoiceDialog from '../../../components/scan/BinChoiceDialog.jsx';
-import useScanTask from '../../../hooks/useScanTask.js';
+import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
+import useScanTask from '../../../hooks/scan/useScanTask.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
-import ReturnTaskScreen from './ReturnTaskScreen.jsx';
+import getReturnTaskProps from './getReturnTaskProps.jsx';
 
 export const QUARANTINE_ICON = 'shield-search';
 
@@ -33,20 +34,20 @@ export default function QuarantineScreen() {
 
   return (
     <>
-      <ReturnTaskScreen
-        name="Quarantine"
-        icon={QUARANTINE_ICON}
-        scan={scan}
-        getQuantities={row => ({
-          inQuarantine: row.maxQty,
-          selected: row.line?.qty ?? 0,
+      <ScanTaskScreen
+        {...getReturnTaskProps(t, scan, {
+          name: 'Quarantine',
+          icon: QUARANTINE_ICON,
+          getQuantities: row => ({
+            inQuarantine: row.maxQty,
+            selected: row.line?.qty ?? 0,
+          }),
+          describeBin: ({item}) =>
+            t('Quarantine.toBin', {
+              code: getRestockBin(scan.context, item.id).code,
+            }),
         })}
-        describeBin={({item}) =>
-          t('Quarantine.toBin', {
-            code: getRestockBin(scan.context, item.id).code,
-          })
-        }
-        header={
+        renderHeader={() =>
           hasLines && (
             <AppButton
               isCompact

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
 
 export function ReturnsButton() {
   const {t} = useTranslation('returns');

@@ -1,9 +1,9 @@
 import {orderBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
 import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import ReturnOrderCard from './ReturnOrderCard.jsx';
 
 /** The replicated orders that a return of `kind` can be made on, newest first. */

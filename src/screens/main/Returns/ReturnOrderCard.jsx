@@ -1,10 +1,10 @@
-import {getDateInZone} from '@aisleworks/domain/dates.js';
+import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppText from '../../../components/AppText.jsx';
-import Card from '../../../components/Card.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Card from '../../../components/base/Card.jsx';
 import OrderStatusBadge from '../../../components/scan/OrderStatusBadge.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatDate, joinDetails} from '../../../utils/format.js';
 import ReturnQuantities from './ReturnQuantities.jsx';
 

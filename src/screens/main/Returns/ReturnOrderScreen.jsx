@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
+import QueryStatus from '../../../components/base/QueryStatus.jsx';
 import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
-import QueryStatus from '../../../components/QueryStatus.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
+import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
-import Screen from '../../../components/Screen.jsx';
-import useOrderReplication from '../../../hooks/useOrderReplication.js';
-import useScanTask from '../../../hooks/useScanTask.js';
+import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
+import useScanTask from '../../../hooks/scan/useScanTask.js';
 import {closeScreen} from '../../../utils/closeScreen.js';
-import {describeUnitCount} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
-import ReturnTaskScreen from './ReturnTaskScreen.jsx';
+import getReturnTaskProps from './getReturnTaskProps.jsx';
+import useOrderReplication from './useOrderReplication.js';
 
 function ReturnOrder({kind: {name, icon, task, getRowQuantities}, order}) {
   const {t} = useTranslation('returns');
@@ -19,7 +19,6 @@ function ReturnOrder({kind: {name, icon, task, getRowQuantities}, order}) {
   const scan = useScanTask(task, {name, refId: order.id});
   const [isAskingReason, setIsAskingReason] = useState(false);
   const {state, draft} = scan.context;
-  const hasLines = draft.lines.length > 0;
 
   async function confirmReturn(reason) {
     scan.extendDraft({reason});
@@ -35,28 +34,26 @@ function ReturnOrder({kind: {name, icon, task, getRowQuantities}, order}) {
 
   return (
     <>
-      <ReturnTaskScreen
-        name={name}
-        icon={icon}
-        scan={scan}
+      <ScanTaskScreen
+        {...getReturnTaskProps(t, scan, {
+          name,
+          icon,
+          getQuantities: row => ({
+            ...getRowQuantities(row),
+            thisReturn: row.line?.qty ?? 0,
+          }),
+          describeBin: ({stock: {fromBinId}}) =>
+            fromBinId &&
+            t('fromBin', {code: state.get('bins', fromBinId).code}),
+        })}
         subtitle={joinDetails(
           order.number,
           order.customerName ?? order.supplierName,
         )}
-        getQuantities={row => ({
-          ...getRowQuantities(row),
-          thisReturn: row.line?.qty ?? 0,
-        })}
-        describeBin={({stock: {fromBinId}}) =>
-          fromBinId && t('fromBin', {code: state.get('bins', fromBinId).code})
-        }
         footer={
-          <AppButton
-            label={joinDetails(
-              t('confirm'),
-              hasLines && describeUnitCount(draft.lines),
-            )}
-            disabled={!hasLines}
+          <ConfirmDraftButton
+            scan={scan}
+            label={t('confirm')}
             onPress={() => setIsAskingReason(true)}
           />
         }

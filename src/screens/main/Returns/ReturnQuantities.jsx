@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 
 /** A QuantityStrip of `quantities`: `{labelKey: qty}`. */
 export default function ReturnQuantities({quantities}) {

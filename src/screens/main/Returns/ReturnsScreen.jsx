@@ -1,8 +1,8 @@
-import {listQuarantineBalances} from '@aisleworks/domain/returns/returnTasks.js';
+import {listQuarantineBalances} from '@aisleworks/domain/features/returns/returnTasks.js';
 import {useTranslation} from 'react-i18next';
-import MenuList from '../../../components/MenuList.jsx';
-import Screen from '../../../components/Screen.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import MenuList from '../../../components/layout/MenuList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {QUARANTINE_ICON} from './QuarantineScreen.jsx';
 import {RETURN_KINDS} from './returnKinds.js';
 

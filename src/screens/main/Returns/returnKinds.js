@@ -1,10 +1,10 @@
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
-import {allowsCustomerReturn} from '@aisleworks/domain/returns/customerReturn.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {allowsCustomerReturn} from '@aisleworks/domain/features/returns/customerReturn.js';
 import {
   customerReturnTask,
   supplierReturnTask,
-} from '@aisleworks/domain/returns/returnTasks.js';
-import {allowsSupplierReturn} from '@aisleworks/domain/returns/supplierReturn.js';
+} from '@aisleworks/domain/features/returns/returnTasks.js';
+import {allowsSupplierReturn} from '@aisleworks/domain/features/returns/supplierReturn.js';
 
 // What differs between the two returns. `name` is the task's screen, its draft name and its section
 // of the locale file. Quantities are keyed by their labels under `quantities` there.
@@ -21,7 +21,7 @@ export const CUSTOMER_RETURN = {
   allowsReturn: allowsCustomerReturn,
   getTimestamp: order => order.shippedAt,
   getOrderQuantities: order => ({
-    shipped: sumDecimals(order.allocations),
+    shipped: sumDecimals(order.pickedStock),
     returned: sumDecimals(order.returns),
   }),
   getRowQuantities: row => ({

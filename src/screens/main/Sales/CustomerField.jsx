@@ -1,4 +1,4 @@
-import {getAddressLines} from '@aisleworks/domain/address.js';
+import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import PartnerField from '../../../components/form/PartnerField.jsx';
 
 function getShipToValues(customer, {customerId, shipTo}) {

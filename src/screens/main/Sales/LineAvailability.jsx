@@ -1,11 +1,11 @@
-import {getRemainder, sumDecimals} from '@aisleworks/domain/decimal.js';
-import {getLinePricing} from '@aisleworks/domain/sales/totals.js';
-import {listAvailableStock} from '@aisleworks/domain/stock/availability.js';
+import {getRemainder, sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {getLinePricing} from '@aisleworks/domain/features/sales/totals.js';
+import {listUsableStock} from '@aisleworks/domain/ledger/availability.js';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText.jsx';
-import Badge from '../../../components/Badge.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import AppText from '../../../components/base/AppText.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatQty} from '../../../utils/format.js';
 
 /** The pickable stock for a sales `line`, less the `demand` of other orders once that is loaded. `children` end the row. */
@@ -14,7 +14,7 @@ export default function LineAvailability({line, demand, children}) {
   const {t} = useTranslation('sales');
   const {state, today} = useWarehouse();
   const availableQty = getRemainder(
-    sumDecimals(listAvailableStock(state, line.itemId, today)),
+    sumDecimals(listUsableStock(state, line.itemId, today)),
     promisedQty,
   );
   const isShort = availableQty === 0 || getLinePricing(line).qty > availableQty;

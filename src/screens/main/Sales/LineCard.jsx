@@ -1,9 +1,9 @@
 import {
   calculateTotals,
   getLinePricing,
-} from '@aisleworks/domain/sales/totals.js';
-import Card from '../../../components/Card.jsx';
-import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
+} from '@aisleworks/domain/features/sales/totals.js';
+import Card from '../../../components/base/Card.jsx';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
 export default function LineCard({line, children}) {

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import Icon from '../../../components/Icon.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import Touchable from '../../../components/Touchable.jsx';
+import Icon from '../../../components/base/Icon.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import Touchable from '../../../components/base/Touchable.jsx';
 import {colors, metrics} from '../../../utils/theme.js';
 
 /** A KeyValueRow that opens the related record `id` in `screen`. Renders nothing without an `id`. */

@@ -1,9 +1,9 @@
-import {OPPORTUNITY_STAGES} from '@aisleworks/domain/sales/opportunities.js';
+import {OPPORTUNITY_STAGES} from '@aisleworks/domain/features/sales/opportunities.js';
 import {useTranslation} from 'react-i18next';
-import Badge from '../../../components/Badge.jsx';
-import Card from '../../../components/Card.jsx';
-import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
-import useSession from '../../../hooks/useSession.js';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import useSession from '../../../hooks/session/useSession.js';
 import {joinDetails} from '../../../utils/format.js';
 
 const BADGE_PROPS_BY_STATUS = {

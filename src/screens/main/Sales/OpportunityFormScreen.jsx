@@ -1,16 +1,16 @@
-import {getUserName} from '@aisleworks/domain/masterData/users.js';
+import {getUserName} from '@aisleworks/domain/common/users.js';
 import {
   OPPORTUNITY_DEFAULTS,
   OPPORTUNITY_STAGES,
   opportunityInputSchema,
-} from '@aisleworks/domain/sales/opportunities.js';
+} from '@aisleworks/domain/features/sales/opportunities.js';
 import {useTranslation} from 'react-i18next';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
-import useSession from '../../../hooks/useSession.js';
+import useSession from '../../../hooks/session/useSession.js';
 import CustomerField from './CustomerField.jsx';
 import PricedLinesField from './PricedLinesField.jsx';
 import {requirePrices} from './requirePrices.js';

@@ -1,4 +1,4 @@
-import {OPPORTUNITY_STATUSES} from '@aisleworks/domain/sales/opportunities.js';
+import {OPPORTUNITY_STATUSES} from '@aisleworks/domain/features/sales/opportunities.js';
 import {useTranslation} from 'react-i18next';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
 import OpportunityCard from './OpportunityCard.jsx';

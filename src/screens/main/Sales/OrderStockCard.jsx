@@ -1,24 +1,25 @@
-import {sumDecimals} from '@aisleworks/domain/decimal.js';
-import {summarizeStock} from '@aisleworks/domain/fulfilment/staging.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {summarizeStock} from '@aisleworks/domain/features/fulfilment/staging.js';
 import {groupBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import AppText from '../../../components/AppText.jsx';
-import Card from '../../../components/Card.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import AppText from '../../../components/base/AppText.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatQty} from '../../../utils/format.js';
 
 /** The lots or serials among `stock`, which is of one item. Renders nothing for untracked stock. */
 export function TrackingText({stock}) {
   const {t} = useTranslation('sales');
   const {state} = useWarehouse();
-  const tracked = summarizeStock(stock).filter(line => line.lotOrSerial);
-  if (tracked.length === 0) {
+  const trackedStock = summarizeStock(stock).filter(line => line.lotOrSerial);
+  if (trackedStock.length === 0) {
     return null;
   }
-  const isSerial = state.get('items', tracked[0].itemId)?.tracking === 'serial';
-  const codes = tracked.map(({lotOrSerial, qty}) =>
+  const isSerial =
+    state.get('items', trackedStock[0].itemId)?.tracking === 'serial';
+  const codes = trackedStock.map(({lotOrSerial, qty}) =>
     isSerial ? lotOrSerial : `${lotOrSerial} (${formatQty(qty)})`,
   );
   return (

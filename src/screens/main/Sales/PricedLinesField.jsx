@@ -1,20 +1,20 @@
-import {decimalField} from '@aisleworks/domain/fields.js';
-import {discountField} from '@aisleworks/domain/sales/discount.js';
+import {decimalField} from '@aisleworks/domain/common/fields.js';
+import {discountField} from '@aisleworks/domain/features/sales/discount.js';
 import {
   calculateTotals,
   getLinePricing,
-} from '@aisleworks/domain/sales/totals.js';
+} from '@aisleworks/domain/features/sales/totals.js';
 import {memoize} from 'es-toolkit';
 import {useFormikContext} from 'formik';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText.jsx';
+import AppText from '../../../components/base/AppText.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
-import ItemLinesField from '../../../components/form/ItemLinesField.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
-import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
-import useResource from '../../../hooks/useResource.js';
+import ItemLinesField from '../../../components/records/ItemLinesField.jsx';
+import useResource from '../../../hooks/records/useResource.js';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import LineAvailability from './LineAvailability.jsx';
 
 const isPriced = memoize(

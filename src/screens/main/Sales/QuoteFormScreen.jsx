@@ -1,9 +1,9 @@
 import {
   QUOTE_ACTIONS,
   quoteInputSchema,
-} from '@aisleworks/domain/sales/quotes.js';
+} from '@aisleworks/domain/features/sales/quotes.js';
 import {useTranslation} from 'react-i18next';
-import Notice from '../../../components/Notice.jsx';
+import Notice from '../../../components/base/Notice.jsx';
 import {requirePrices} from './requirePrices.js';
 import SalesDocumentForm from './SalesDocumentForm.jsx';
 

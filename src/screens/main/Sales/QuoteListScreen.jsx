@@ -2,10 +2,10 @@ import {
   isQuoteExpired,
   OPEN_QUOTE_STATUSES,
   QUOTE_STATUSES,
-} from '@aisleworks/domain/sales/quotes.js';
+} from '@aisleworks/domain/features/sales/quotes.js';
 import {useTranslation} from 'react-i18next';
-import AppText from '../../../components/AppText.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import AppText from '../../../components/base/AppText.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatDate, joinDetails} from '../../../utils/format.js';
 import {tones} from '../../../utils/theme.js';
 import SalesDocumentList from './SalesDocumentList.jsx';

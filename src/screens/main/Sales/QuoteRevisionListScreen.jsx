@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import AppText from '../../../components/AppText.jsx';
-import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Card from '../../../components/base/Card.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
 import ChangeRows from '../../../components/records/ChangeRows.jsx';
-import Screen from '../../../components/Screen.jsx';
-import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
-import usePagedList from '../../../hooks/usePagedList.js';
-import useResource from '../../../hooks/useResource.js';
+import usePagedList from '../../../hooks/records/usePagedList.js';
+import useResource from '../../../hooks/records/useResource.js';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
 
 const MAX_LISTED_CHANGE_COUNT = 8;

@@ -1,25 +1,25 @@
-import {hasOpportunityAccess} from '@aisleworks/domain/sales/opportunities.js';
+import {hasOpportunityAccess} from '@aisleworks/domain/features/sales/opportunities.js';
 import {
   isQuoteExpired,
   QUOTE_ACTIONS,
-} from '@aisleworks/domain/sales/quotes.js';
+} from '@aisleworks/domain/features/sales/quotes.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/AppButton.jsx';
-import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
-import ModuleSlot from '../../../components/ModuleSlot.jsx';
-import Notice from '../../../components/Notice.jsx';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Card from '../../../components/base/Card.jsx';
+import Notice from '../../../components/base/Notice.jsx';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
+import StageTrack from '../../../components/base/StageTrack.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import StageTrack from '../../../components/StageTrack.jsx';
-import StatusBadge from '../../../components/StatusBadge.jsx';
-import useSession from '../../../hooks/useSession.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
-import useWrite from '../../../hooks/useWrite.js';
+import useWrite from '../../../hooks/records/useWrite.js';
+import useSession from '../../../hooks/session/useSession.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatDate} from '../../../utils/format.js';
 import ConvertQuoteDialog from './ConvertQuoteDialog.jsx';
 import LineCard from './LineCard.jsx';

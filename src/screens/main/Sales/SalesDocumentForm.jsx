@@ -1,13 +1,13 @@
-import {getMaxDiscountPct} from '@aisleworks/domain/sales/discount.js';
+import {getMaxDiscountPct} from '@aisleworks/domain/features/sales/discount.js';
 import {useTranslation} from 'react-i18next';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import AddressFields from '../../../components/form/AddressFields.jsx';
 import DateField from '../../../components/form/DateField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import useSession from '../../../hooks/useSession.js';
+import useSession from '../../../hooks/session/useSession.js';
 import CustomerField from './CustomerField.jsx';
 import PricedLinesField, {LiveTotal} from './PricedLinesField.jsx';
 

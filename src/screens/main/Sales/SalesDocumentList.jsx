@@ -1,14 +1,14 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import Card from '../../../components/Card.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import PdfButton from '../../../components/PdfButton.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import StageTrack from '../../../components/base/StageTrack.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import PdfButton from '../../../components/records/PdfButton.jsx';
 import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
-import StageTrack from '../../../components/StageTrack.jsx';
-import StatusBadge from '../../../components/StatusBadge.jsx';
-import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
 import {listStatusFilters} from '../../../utils/statusFilters.js';
 

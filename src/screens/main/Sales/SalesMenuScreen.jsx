@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import MenuList from '../../../components/MenuList.jsx';
-import Screen from '../../../components/Screen.jsx';
-import useWorkCounts from '../../../hooks/useWorkCounts.js';
+import MenuList from '../../../components/layout/MenuList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
+import useWorkCounts from '../../../hooks/records/useWorkCounts.js';
 
 const ICONS_BY_SCREEN = {
   Opportunities: 'bullseye-arrow',

@@ -1,7 +1,7 @@
 import {
   SALES_ORDER_ACTIONS,
   salesOrderInputSchema,
-} from '@aisleworks/domain/sales/salesOrders.js';
+} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {useTranslation} from 'react-i18next';
 import {requirePrices} from './requirePrices.js';
 import SalesDocumentForm from './SalesDocumentForm.jsx';

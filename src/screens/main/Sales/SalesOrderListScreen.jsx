@@ -1,11 +1,11 @@
 import {
   SALES_ORDER_STATUSES,
   UNSHIPPED_STATUSES,
-} from '@aisleworks/domain/sales/salesOrders.js';
+} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {useTranslation} from 'react-i18next';
-import AppText from '../../../components/AppText.jsx';
-import DueDateText from '../../../components/DueDateText.jsx';
-import useWarehouse from '../../../hooks/useWarehouse.js';
+import AppText from '../../../components/base/AppText.jsx';
+import DueDateText from '../../../components/base/DueDateText.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
 import SalesDocumentList from './SalesDocumentList.jsx';
 import {SALES_ORDER_STAGES} from './stages.js';

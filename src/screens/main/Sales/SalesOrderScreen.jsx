@@ -1,24 +1,24 @@
-import {getQtyToPick} from '@aisleworks/domain/fulfilment/pick.js';
-import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/sales/salesOrders.js';
+import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
+import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {groupBy, keyBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import Card from '../../../components/Card.jsx';
-import CardList from '../../../components/CardList.jsx';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import ModuleSlot from '../../../components/ModuleSlot.jsx';
-import Notice from '../../../components/Notice.jsx';
-import QuantityStrip from '../../../components/QuantityStrip.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import Notice from '../../../components/base/Notice.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
+import StageTrack from '../../../components/base/StageTrack.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import StageTrack from '../../../components/StageTrack.jsx';
-import StatusBadge from '../../../components/StatusBadge.jsx';
-import WriteButton from '../../../components/WriteButton.jsx';
-import usePollingInterval from '../../../hooks/usePollingInterval.js';
-import useResource from '../../../hooks/useResource.js';
-import useSession from '../../../hooks/useSession.js';
+import WriteButton from '../../../components/records/WriteButton.jsx';
+import useResource from '../../../hooks/records/useResource.js';
+import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
+import useSession from '../../../hooks/session/useSession.js';
 import {formatQty, formatTimestamp} from '../../../utils/format.js';
 import LineAvailability from './LineAvailability.jsx';
 import LineCard from './LineCard.jsx';
@@ -77,7 +77,7 @@ function OrderSummary({order}) {
   );
 }
 
-function OrderLineCard({line, status, demand, allocations = []}) {
+function OrderLineCard({line, status, demand, pickedStock = []}) {
   const {t} = useTranslation('sales');
   const isShipped = status === 'shipped';
   return (
@@ -100,7 +100,7 @@ function OrderLineCard({line, status, demand, allocations = []}) {
           ]}
         />
       )}
-      <TrackingText stock={allocations} />
+      <TrackingText stock={pickedStock} />
       <KeyValueRow
         label={t('common:fields.shortReason')}
         value={line.shortReason}
@@ -109,7 +109,7 @@ function OrderLineCard({line, status, demand, allocations = []}) {
   );
 }
 
-function CancelOrderButton({order: {id, number, allocations}}) {
+function CancelOrderButton({order: {id, number, pickedStock}}) {
   const {t} = useTranslation('sales');
   return (
     <WriteButton
@@ -122,7 +122,7 @@ function CancelOrderButton({order: {id, number, allocations}}) {
       question={{
         title: t('order.cancelTitle', {number}),
         message: t(
-          allocations.length > 0
+          pickedStock.length > 0
             ? 'order.cancelPickedMessage'
             : 'order.cancelMessage',
         ),
@@ -147,7 +147,7 @@ function OrderDetail({order}) {
     },
   );
   const linesByItemId = keyBy(lines, line => line.itemId);
-  const allocationsByItemId = groupBy(order.allocations, stock => stock.itemId);
+  const pickedStockByItemId = groupBy(order.pickedStock, stock => stock.itemId);
 
   function renderCarton(carton) {
     return (
@@ -167,7 +167,7 @@ function OrderDetail({order}) {
     );
   }
 
-  // Allocations are per item, so an item on several lines shows them once.
+  // Picked stock is per item, so an item on several lines shows it once.
   function renderLine(line) {
     const isLastOfItem = linesByItemId[line.itemId] === line;
     return (
@@ -175,7 +175,7 @@ function OrderDetail({order}) {
         line={line}
         status={status}
         demand={demand}
-        allocations={isLastOfItem ? allocationsByItemId[line.itemId] : []}
+        pickedStock={isLastOfItem ? pickedStockByItemId[line.itemId] : []}
       />
     );
   }

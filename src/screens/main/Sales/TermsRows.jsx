@@ -1,8 +1,8 @@
-import {getAddressLines} from '@aisleworks/domain/address.js';
-import {calculateTotals} from '@aisleworks/domain/sales/totals.js';
+import {getAddressLines} from '@aisleworks/domain/common/address.js';
+import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
 import {useTranslation} from 'react-i18next';
-import KeyValueRow from '../../../components/KeyValueRow.jsx';
-import useMoneyFormatter from '../../../hooks/useMoneyFormatter.js';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import {formatDate, formatQty} from '../../../utils/format.js';
 
 /** The rows that a quote and a sales order share, ending with the total. */

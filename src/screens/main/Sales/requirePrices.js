@@ -1,4 +1,4 @@
-import {decimalField} from '@aisleworks/domain/fields.js';
+import {decimalField} from '@aisleworks/domain/common/fields.js';
 
 /**
  * Returns `schema` with `priceField` required on each line. The API reads an absent price as the list

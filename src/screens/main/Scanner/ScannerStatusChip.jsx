@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import StatusChip from '../../../components/StatusChip.jsx';
-import useScannerStatus from '../../../hooks/useScannerStatus.js';
+import StatusChip from '../../../components/base/StatusChip.jsx';
+import useScannerStatus from '../../../hooks/scan/useScannerStatus.js';
 
 const SOURCE_ICONS = {
   sled: 'barcode-scan',

@@ -1,5 +1,5 @@
 // This runs in the worker, which loads its own copy of every import, so it avoids large libraries.
-import {getAddressLines} from '@aisleworks/domain/address.js';
+import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import {buildBarcode} from './barcode.js';
 
 const LETTER_CURRENCIES = ['USD', 'CAD', 'MXN'];

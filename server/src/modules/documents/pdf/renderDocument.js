@@ -1,6 +1,6 @@
 import {once} from 'node:events';
 import {Worker} from 'node:worker_threads';
-import {defineErrors} from '@aisleworks/domain/errors.js';
+import {defineErrors} from '@aisleworks/domain/common/errors.js';
 import {Mutex} from 'es-toolkit';
 
 const IDLE_TIMEOUT_MS = 5 * 60_000;

@@ -1,0 +1,110 @@
+// Who may use what, stated independently of the routes' configuration and of domain/common/roles.js.
+// A route that is missing here fails the tests.
+
+export const STAFF_ROLES = ['operator', 'production', 'sales', 'rental'];
+
+/** Keys name the roles besides `manager`. `{a,b}` lists alternatives, as in a shell. */
+const ROUTE_PATTERNS = {
+  public: `
+    GET /{docs,health,openapi.json}
+    GET /docs/{json,yaml,static/*,static/index.html,static/swagger-initializer.js}
+    POST /auth/{request,verify}`,
+  [STAFF_ROLES.join(' ')]: `
+    GET /{bins,companies,items}{,/:id,/:id/history}
+    GET /{documents,ledger-entries,stock-balances,sync,work-counts}
+    POST /{auth/logout,discarded-stock-txns,stock-txns,stock-txns/batch,sync}`,
+  operator: `
+    GET /purchase-orders{,/:id,/:id/history}
+    POST /{purchase,sales}-orders/:id/prepare-return`,
+  'operator sales': `
+    GET /sales-orders{,/:id,/:id/history,/:id/pick-list,/:id/packing-slip}`,
+  production: `
+    GET /{bom-revisions,work-orders}{,/:id,/:id/history}
+    GET /bom-revisions/:id/tree
+    GET /items/:id/{bom-revisions,where-used}`,
+  sales: `
+    GET /{opportunities,quotes}{,/:id,/:id/history}
+    GET /quotes/:id/{pdf,revisions,revisions/:revision}
+    GET /{sales-demand,sales-orders/:id/pdf}
+    POST /{opportunities,quotes,sales-orders}
+    POST /{opportunities/:id/quote,sales-orders/:id/cancel}
+    POST /quotes/:id/{email,send,accept,reject,convert}
+    PATCH /{opportunities,quotes,sales-orders}/:id
+    PUT /{opportunities,sales-orders}/external/:externalId
+    PUT /quotes/:id
+    DELETE /opportunities/:id`,
+  'sales rental': `
+    GET /customers{,/:id,/:id/history}
+    POST /customers{,/:id/restore}
+    {PATCH,DELETE} /customers/:id
+    PUT /customers/external/:externalId`,
+  rental: `
+    GET /rental-units{,/:serial,/:serial/history}
+    GET /rental-checkouts/:id/pdf
+    POST /rental-units{,/batch}
+    POST /rental-units/:serial/{extend,renew,start-repair,finish-repair}
+    DELETE /rental-units/:serial`,
+  manager: `
+    GET /{api-keys,suppliers,users,warehouses,webhooks}{,/:id,/:id/history}
+    GET /{discarded-stock-txns,stock-txns,stock-txns/:id,purchase-orders/:id/pdf,time-zones}
+    GET /exports/{:entity,ledger,shipstation-orders,valuation}
+    GET /exports/{xero,quickbooks}-{invoices,bills}{,/files}
+    GET /imports/{:entity/template,progress/:id}
+    GET /{lots,lots/history,trace,trace/customers,valuation,valuation/totals}
+    GET /overview/{activity,devices,late,orders,quotes,shortages,stock-value,transactions}
+    GET /planning{,/requirements,/requirements/:id/demands}
+    GET /webhooks/:id/{secret,deliveries,deliveries/:deliveryId}
+    POST /{bins,bom-revisions,items,purchase-orders,suppliers,users,warehouses,webhooks,work-orders}
+    POST /{api-keys,api-keys/:id/revoke,bins/range,imports/:entity,planning/drafts}
+    POST /{bins,items,suppliers}/:id/restore
+    POST /{bom-revisions/:id/release,items/:id/bom-revisions}
+    POST /{discarded-stock-txns/:id/review,stock-txns/:id/approve,stock-txns/:id/decline}
+    POST /{lots,trace}/{hold,release}
+    POST /purchase-orders/:id/{email,open,close}
+    POST /webhooks/:id/{rotate-secret,test,deliveries/:deliveryId/resend}
+    POST /work-orders/:id/{release,unrelease}
+    PATCH /companies/:id
+    PUT /suppliers/external/:externalId
+    {PATCH,DELETE} /{bins,bom-revisions,items,purchase-orders,suppliers,users,warehouses,webhooks,work-orders}/:id`,
+};
+
+function expandAlternatives(pattern) {
+  const [group, alternatives] = /{(.*?)}/.exec(pattern) ?? [];
+  return group
+    ? alternatives
+        .split(',')
+        .flatMap(value => expandAlternatives(pattern.replace(group, value)))
+    : [pattern];
+}
+
+/** The roles besides `manager`, or `['public']`, by `METHOD /path`. */
+export const ROLES_BY_ROUTE = Object.fromEntries(
+  Object.entries(ROUTE_PATTERNS).flatMap(([roles, patterns]) =>
+    patterns
+      .trim()
+      .split(/\n\s*/)
+      .flatMap(expandAlternatives)
+      .map(name => [name, roles.split(' ')]),
+  ),
+);
+
+/** The roles besides `manager`, by kind of transaction. */
+export const ROLES_BY_KIND = {
+  receipt: ['operator'],
+  transfer: ['operator', 'production'],
+  adjust: ['operator', 'production'],
+  count: ['operator', 'production'],
+  pick: ['operator'],
+  unpick: ['operator'],
+  pack: ['operator'],
+  unpack: ['operator'],
+  shipment: ['operator'],
+  issue: ['production'],
+  output: ['production'],
+  rentalOut: ['rental'],
+  rentalIn: ['rental'],
+  'return:salesOrder': ['operator'],
+  'return:purchaseOrder': ['operator'],
+  'return:workOrder': ['production'],
+  reversal: [],
+};

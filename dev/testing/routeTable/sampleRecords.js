@@ -1,0 +1,216 @@
+import {createFixtures} from '../fixtures.js';
+import {createProductionFixtures} from '../productionFixtures.js';
+
+const COST = 731.19;
+const PRICE = 862.43;
+
+/**
+ * Patterns that find restricted data of the sample records in any response, and the roles besides
+ * `manager` that may see it. Sample quantities are 1 or 10, so that sums keep their digits.
+ */
+export const RESTRICTED_DATA = {
+  costs: {
+    pattern: /731\.19|7,?311\.9|"\w*(cost|stockValue|valueChange)\w*":/i,
+    roles: [],
+  },
+  prices: {
+    pattern: /862\.43|8,?624\.3|"\w*(price|discount)\w*":/i,
+    roles: ['sales'],
+  },
+  customerNames: {
+    pattern: /Confidential Ltd/,
+    roles: ['operator', 'sales', 'rental'],
+  },
+  customerContacts: {
+    pattern: /buyer@customer\.test/,
+    roles: ['sales', 'rental'],
+  },
+  supplierContacts: {pattern: /seller@supplier\.test/, roles: []},
+};
+
+/** Creates the records that all warehouses share. Edits put restricted values into their history. */
+export async function createSharedRecords({manager, fixtures}, webhookUrl) {
+  const createEdited = async (path, input, changes) =>
+    manager.patch(`${path}/${(await manager.post(path, input)).id}`, {
+      version: 1,
+      ...changes,
+    });
+  const item = await createEdited(
+    '/items',
+    {sku: 'PART', name: 'Part', tracking: 'lot'},
+    {unitCost: COST, unitPrice: PRICE},
+  );
+  const product = await fixtures.createItem({tracking: 'lot'});
+  const webhook = await manager.post('/webhooks', {
+    name: 'Receiver',
+    url: webhookUrl,
+    eventTypes: ['salesOrder.statusChanged'],
+  });
+  return {
+    item,
+    product,
+    webhook,
+    delivery: await manager.post(`/webhooks/${webhook.id}/test`),
+    rentalItem: await fixtures.createItem({
+      tracking: 'serial',
+      unitCost: COST,
+      unitPrice: PRICE,
+    }),
+    bom: await createProductionFixtures(manager).releaseBom(product, [
+      [item, 1],
+    ]),
+    customer: await createEdited(
+      '/customers',
+      {name: 'Confidential Ltd'},
+      {email: 'buyer@customer.test'},
+    ),
+    supplier: await createEdited(
+      '/suppliers',
+      {name: 'Supplier'},
+      {email: 'seller@supplier.test'},
+    ),
+    company: (await manager.get('/companies')).data[0],
+    apiKey: await manager.post('/api-keys', {name: 'Shop', role: 'sales'}),
+    user: await manager.post('/users', {
+      email: 'other@aisleworks.test',
+      role: 'sales',
+    }),
+  };
+}
+
+/**
+ * Creates one record of each kind in the warehouse of `manager`, with `label` in its codes. Returns
+ * `ids` by a route's path or its first segment, `refIds` by a transaction's `type` or `refType`, and
+ * `values` by the name of a request field.
+ */
+export async function createWarehouseRecords(
+  {manager, sales},
+  sharedRecords,
+  label,
+) {
+  const fixtures = createFixtures(manager);
+  const {item, product, rentalItem} = sharedRecords;
+  const [itemId, customerId, supplierId] = [
+    item.id,
+    sharedRecords.customer.id,
+    sharedRecords.supplier.id,
+  ];
+  const [lotOrSerial, serial, externalId] = ['LOT', 'UNIT', 'EXT'].map(
+    code => `${label}-${code}`,
+  );
+  const bin = await fixtures.createBin({code: `${label}-1`});
+  const otherBin = await fixtures.createBin({code: `${label}-2`});
+  const line = {itemId, lotOrSerial, fromBinId: bin.id, qty: 1};
+
+  const purchaseOrder = await fixtures.createPurchaseOrder(
+    [{itemId, qtyOrdered: 10, unitCost: COST}],
+    {supplierId, number: `${label}-PO`},
+  );
+  const receipt = {
+    type: 'receipt',
+    refId: purchaseOrder.id,
+    ...line,
+    toBinId: bin.id,
+    qty: 10,
+  };
+  const postedReceipt = await manager.postTransaction(receipt);
+  const unapprovedReceipt = await manager.postTransaction({
+    ...receipt,
+    requestApproval: true,
+  });
+  const discard = await manager.post('/discarded-stock-txns', {
+    ...receipt,
+    id: crypto.randomUUID(),
+  });
+  const salesOrder = await fixtures.createSalesOrder(
+    [{itemId, qtyOrdered: 10}],
+    {
+      customerId,
+      externalId,
+      number: `${label}-SO`,
+    },
+  );
+  const packedOrder = await fixtures.createSalesOrder(
+    [{itemId, qtyOrdered: 1}],
+    {customerId, number: `${label}-PACKED`},
+  );
+  await fixtures.pickAndPack(packedOrder, [line]);
+  const workOrder = await createProductionFixtures(manager).releaseWorkOrder(
+    product,
+    10,
+    {
+      number: `${label}-WO`,
+    },
+  );
+  await manager.postTransaction({type: 'issue', refId: workOrder.id, ...line});
+  const opportunity = await sales.post('/opportunities', {
+    name: `${label} deal`,
+    customerId,
+    externalId,
+    lines: [{itemId, qty: 1, price: PRICE}],
+  });
+  const quote = await sales.post(`/opportunities/${opportunity.id}/quote`);
+  await fixtures.addStock(rentalItem, bin, 1, {lotOrSerial: serial});
+  await manager.post('/rental-units', {itemId: rentalItem.id, serial});
+  const checkout = await manager.postTransaction({
+    type: 'rentalOut',
+    itemId: rentalItem.id,
+    lotOrSerial: serial,
+    customerId,
+    dueDate: '2999-01-01',
+  });
+
+  return {
+    ids: {
+      'api-keys': sharedRecords.apiKey.id,
+      bins: bin.id,
+      'bom-revisions': sharedRecords.bom.id,
+      companies: sharedRecords.company.id,
+      customers: customerId,
+      'discarded-stock-txns': discard.id,
+      imports: crypto.randomUUID(),
+      items: itemId,
+      opportunities: opportunity.id,
+      planning: itemId,
+      'purchase-orders': purchaseOrder.id,
+      quotes: quote.id,
+      'rental-checkouts': checkout.id,
+      'sales-orders': salesOrder.id,
+      '/sales-orders/:id/packing-slip': packedOrder.id,
+      'stock-txns': unapprovedReceipt.id,
+      suppliers: supplierId,
+      users: sharedRecords.user.id,
+      warehouses: bin.warehouseId,
+      webhooks: sharedRecords.webhook.id,
+      'work-orders': workOrder.id,
+    },
+    refIds: {
+      purchaseOrder: purchaseOrder.id,
+      salesOrder: salesOrder.id,
+      workOrder: workOrder.id,
+      stockTxn: postedReceipt.id,
+      shipment: packedOrder.id,
+    },
+    values: {
+      ...line,
+      binId: bin.id,
+      expectedQty: 8,
+      countedQty: 8,
+      toBinId: otherBin.id,
+      warehouseId: bin.warehouseId,
+      itemIds: [itemId],
+      componentItemId: itemId,
+      productId: product.id,
+      rentalItemId: rentalItem.id,
+      customerId,
+      supplierId,
+      serial,
+      externalId,
+      number: salesOrder.number,
+      opportunityId: opportunity.id,
+      ownerId: sales.user.id,
+      deliveryId: sharedRecords.delivery.id,
+      url: sharedRecords.webhook.url,
+    },
+  };
+}

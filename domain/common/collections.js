@@ -1,0 +1,47 @@
+import {foldCase, getLotId} from './codes.js';
+import {ORDER_COLLECTIONS} from './orderKinds.js';
+
+const getNumberKey = document => foldCase(document.number);
+
+/**
+ * The secondary indexes of each collection. An index function returns a key, an array of keys, or
+ * a falsy value for a record that the index omits.
+ */
+export const COLLECTION_INDEXES = {
+  items: {
+    barcode: item => [
+      item.barcode,
+      ...(item.barcodes ?? []).map(entry => entry.barcode),
+    ],
+    rfidEpc: item => item.rfidEpc,
+    sku: item => foldCase(item.sku),
+  },
+  bins: {
+    barcode: bin => bin.barcode,
+    code: bin => foldCase(bin.code),
+    systemKind: bin =>
+      bin.kind !== 'storage' && `${bin.warehouseId}|${bin.kind}`,
+  },
+  balances: {
+    itemId: balance => balance.itemId,
+    binId: balance => balance.binId,
+    lotOrSerial: balance => balance.lotOrSerial,
+  },
+  lots: {lotOrSerial: lot => lot.lotOrSerial},
+  ...Object.fromEntries(
+    Object.values(ORDER_COLLECTIONS).map(collection => [
+      collection,
+      {number: getNumberKey},
+    ]),
+  ),
+  salesOrders: {
+    number: getNumberKey,
+    cartonNumber: order => order.cartons.map(getNumberKey),
+  },
+  reservations: {itemId: reservation => reservation.itemId},
+  stockExceptions: {refId: exception => exception.refId},
+  rentalUnits: {
+    serial: unit => unit.serial,
+    lotId: unit => getLotId({itemId: unit.itemId, lotOrSerial: unit.serial}),
+  },
+};

@@ -1,0 +1,56 @@
+import dayjs from 'dayjs';
+import {memoize} from 'es-toolkit';
+
+const MILLISECONDS_PER_QUARTER_HOUR = 15 * 60_000;
+
+const getDateFormat = memoize(
+  timeZone =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    }),
+);
+
+/** Formatting is slow, and most calls ask for the current date. */
+let lastConversion = {};
+
+/** Returns the calendar date (YYYY-MM-DD) of `timestamp` in the IANA zone `timeZone`. */
+export function getDateInZone(timestamp, timeZone) {
+  const time = new Date(timestamp);
+  const minute = Math.floor(time / 60_000);
+  if (
+    lastConversion.minute !== minute ||
+    lastConversion.timeZone !== timeZone
+  ) {
+    const [month, day, year] = getDateFormat(timeZone).format(time).split('/');
+    lastConversion = {minute, timeZone, date: `${year}-${month}-${day}`};
+  }
+  return lastConversion.date;
+}
+
+export function addDays(date, dayCount) {
+  return dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD');
+}
+
+/** Returns the first instant of the calendar `date` in `timeZone`. Zone offsets are quarter hours. */
+export function getStartOfDay(date, timeZone) {
+  let time = Date.parse(addDays(date, -1));
+  while (getDateInZone(time, timeZone) < date) {
+    time += MILLISECONDS_PER_QUARTER_HOUR;
+  }
+  return new Date(time);
+}
+
+export function isTimeZone(timeZone) {
+  try {
+    getDateFormat(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Sorts after every real date, so that records without a date come last. */
+export const MAX_DATE = '9999-12-31';

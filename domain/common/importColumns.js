@@ -1,0 +1,12 @@
+// An import column's `type` is `text`, `code` (kept exactly), `number`, `date` or `address` (one
+// column per part). `aliases` are other headers that map to it.
+
+const createColumnFactory =
+  type =>
+  (...aliases) => ({type, aliases});
+
+export const defineText = createColumnFactory('text');
+export const defineCode = createColumnFactory('code');
+export const defineNumber = createColumnFactory('number');
+export const defineDate = createColumnFactory('date');
+export const makeRequired = column => ({...column, isRequired: true});

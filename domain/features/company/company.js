@@ -1,0 +1,47 @@
+import {z} from 'zod';
+import {defineRecord} from '../../common/defineRecord.js';
+import {
+  emailField,
+  idField,
+  makeOptional,
+  nameField,
+} from '../../common/fields.js';
+import {ROLES} from '../../common/roles.js';
+import {CONTACT_FIELDS} from '../../common/sharedFields.js';
+
+export const companyRecord = defineRecord({
+  collection: 'companies',
+  label: 'company',
+  replicaPermission: 'lookup',
+  fields: {
+    name: {schema: nameField, replica: true},
+    currency: {
+      schema: z
+        .string()
+        .trim()
+        .toUpperCase()
+        .regex(/^[A-Z]{3}$/, 'Enter a three-letter code, such as USD.'),
+      replica: true,
+    },
+    ...CONTACT_FIELDS,
+  },
+});
+
+export const companyInputSchema = companyRecord.inputSchema;
+
+export const userRecord = defineRecord({
+  collection: 'users',
+  label: 'user',
+  fields: {
+    // `person`, or `apiKey` for the account behind an API key, which has no e-mail address.
+    kind: {},
+    email: {schema: emailField},
+    name: {schema: makeOptional(nameField)},
+    role: {schema: z.enum(ROLES)},
+    warehouseId: {schema: idField.optional()},
+    warehouseName: {lookup: ['warehouseId', 'warehouses', 'name']},
+    active: {schema: z.boolean().optional(), type: 'boolean'},
+  },
+});
+
+export const userInputSchema = userRecord.inputSchema;

@@ -1,0 +1,3 @@
+import {companyRecord, userRecord} from './company.js';
+
+export default {records: [companyRecord, userRecord]};

@@ -1,0 +1,3 @@
+import {exceptionRecord} from './exceptions.js';
+
+export default {records: [exceptionRecord]};

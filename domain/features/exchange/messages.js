@@ -1,0 +1,119 @@
+import {defineErrors} from '../../common/errors.js';
+import {MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT} from '../../common/limits.js';
+
+const MAX_QUOTED_LENGTH = 60;
+const SIZE_LIMIT = `${MAX_IMPORT_BYTES / 1024 / 1024} MB`;
+
+export const createImportError = defineErrors({
+  IMPORT_CONFLICT: [
+    409,
+    'Someone changed these records during the import, so nothing was imported. Try again.',
+  ],
+  FILE_TOO_LARGE: [
+    413,
+    `The file is larger than ${SIZE_LIMIT}. Split it into smaller files.`,
+  ],
+  TOO_MANY_ROWS: [
+    413,
+    `The file has more than ${MAX_IMPORT_ROW_COUNT.toLocaleString('en-US')} rows. Split it into smaller files.`,
+  ],
+  WORKBOOK_TOO_LARGE: [
+    413,
+    `The workbook expands to more than ${SIZE_LIMIT}. Save the sheet as CSV UTF-8, or split it.`,
+  ],
+  INVALID_IMPORT: [422, '{{summary}}'],
+});
+
+/** Returns the 422 for `errors`: `[{row, column, error}]`, where `row` and `column` may be null. */
+export function createInvalidImportError(errors, details) {
+  const errorCount = details?.errorCount ?? errors.length;
+  const remainder = errorCount > 1 ? ` (${errorCount} problems in all.)` : '';
+  return createImportError('INVALID_IMPORT', {
+    summary: formatRowError(errors[0]) + remainder,
+    errors,
+    errorCount,
+    ...details,
+  });
+}
+
+export function createFileError(error, row = null) {
+  return createInvalidImportError([{row, column: null, error}]);
+}
+
+export function formatRowError({row, column, error}) {
+  return row
+    ? `Row ${row}${column ? `, column ${column}` : ''}: ${error}`
+    : error;
+}
+
+function quoteValue(value) {
+  const text = String(value);
+  return `“${text.slice(0, MAX_QUOTED_LENGTH)}${text.length > MAX_QUOTED_LENGTH ? '…' : ''}”`;
+}
+
+/** The reasons for which a file or a row is refused or skipped. */
+export const MESSAGES = {
+  notUtf8: 'The file is not UTF-8 text. Save it as “CSV UTF-8” or as XLSX.',
+  unreadableWorkbook:
+    'The file is not a readable XLSX workbook. Save it again as XLSX without a password, or as CSV UTF-8.',
+  missingSheet: name =>
+    `The workbook has no sheet ${quoteValue(name)} with data.`,
+  hiddenSheets: 'Only hidden sheets have data. Unhide the one to import.',
+  emptyFile: 'The file is empty.',
+  unbalancedQuote:
+    'A quotation mark is not closed, or has text after it. Inside a quoted value, write it twice ("").',
+  rowTooLong: 'This row is too long. Check for an unclosed quotation mark.',
+  tooManyColumns: limit => `The file has more than ${limit} columns.`,
+  missingColumn: name => `The file has no column ${quoteValue(name)}.`,
+  repeatedHeader: header =>
+    `More than one column is named ${quoteValue(header)}. Rename one, or choose which to use.`,
+  extraField:
+    'This row has more fields than the header. Put quotation marks around a value that contains the separator.',
+  required: 'This is required.',
+  spreadsheetError: value =>
+    `${quoteValue(value)} is a spreadsheet error, not a value.`,
+  controlCharacter: 'This contains an invisible control character. Retype it.',
+  corruptedCode: value =>
+    `A spreadsheet turned this code into the number ${quoteValue(value)}${/e/i.test(value) ? ' (scientific notation)' : ''}. Format the column as text and enter it again. If the code is right, put an apostrophe before it.`,
+  formattedCode: ({number, format}) =>
+    `This cell holds ${quoteValue(number)}, which its number format ${quoteValue(format)} may show as a different code. Format the column as text and enter it again.`,
+  unexpectedDate:
+    'A spreadsheet turned this value into a date. Format the column as text and enter it again.',
+  invalidNumber: value => `${quoteValue(value)} is not a number.`,
+  ambiguousNumber: value =>
+    `${quoteValue(value)} is ambiguous: the separator could mark decimals or thousands. Choose the decimal separator.`,
+  invalidDate: value =>
+    `${quoteValue(value)} is not a date. Write it like 2028-03-30.`,
+  ambiguousDate: value =>
+    `${quoteValue(value)} is ambiguous: the day or the month could come first. Choose the date order, or write it like 2028-03-30.`,
+  invalidChoice: choices => `Enter one of: ${choices.join(', ')}.`,
+  duplicate: (label, value, row) =>
+    `Duplicate ${label}: ${quoteValue(value)} is already in row ${row}.`,
+  taken: value => `${quoteValue(value)} is already in use.`,
+  unknown: (label, value) => `There is no ${label} ${quoteValue(value)}.`,
+  deleted: value => `${quoteValue(value)} has been deleted.`,
+  ambiguousName: (label, name) =>
+    `More than one ${label} is named ${quoteValue(name)}. Give its external ID.`,
+  inconsistent: row =>
+    `This differs from row ${row}, which belongs to the same record.`,
+  otherWarehouse: number => `${number} belongs to another warehouse.`,
+  notEditable: (name, status) =>
+    `${name} is ${status} and differs from the file, so it cannot be changed.`,
+  finishedOrder: status => `The order is already ${status}.`,
+  statusDiffers: (number, status) =>
+    `${number} is ${status} here. An import does not close or cancel an order.`,
+  notShipped: number =>
+    `${number} has not been shipped here yet. Ship it, then import the file again.`,
+  stockMoved: qty =>
+    `This stock has been moved or counted, and is now ${qty}. Correct it with a count.`,
+  expiryDiffers:
+    'This stock is already recorded with a different expiry date, or none.',
+  checkoutDiffers: serial =>
+    `${serial} is already in the fleet. Check it out, check it in or extend it in Rentals.`,
+  totalsRow: 'This is a totals row.',
+  footerRow: 'It has no account, so it is read as the report’s footer.',
+  noSku: 'It has no SKU.',
+  noTrackingNo: 'It has no tracking number.',
+  fulfilledLine: 'This line is already fulfilled.',
+  notStockItem: kind => `It is not a stock item (${kind}).`,
+};

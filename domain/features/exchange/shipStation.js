@@ -1,0 +1,44 @@
+import {mapValues} from 'es-toolkit';
+import {
+  calculateTotal,
+  prorateDecimal,
+  sumDecimals,
+} from '../../common/decimal.js';
+
+const KILOGRAMS_PER_OUNCE = 0.028349523125;
+
+const COLUMN_VALUES = {
+  'Order #': ({order}) => order.number,
+  'Order Date': ({orderDate}) =>
+    orderDate.replace(/(\d+)-(\d+)-(\d+)/, '$2/$3/$1'),
+  'Weight(oz)': ({weightKg}) =>
+    prorateDecimal(weightKg, 1, KILOGRAMS_PER_OUNCE, 2),
+  'Recipient Full Name': ({order}) => order.shipTo?.name ?? order.customerName,
+  'Recipient Company': ({order: {shipTo, customerName}}) =>
+    shipTo?.name && shipTo.name !== customerName ? customerName : null,
+  'Address Line 1': ({order}) => order.shipTo?.line1,
+  'Address Line 2': ({order}) => order.shipTo?.line2,
+  City: ({order}) => order.shipTo?.city,
+  State: ({order}) => order.shipTo?.region,
+  'Postal Code': ({order}) => order.shipTo?.postalCode,
+  'Country Code': ({countryCode}) => countryCode,
+  'Item SKU': ({line}) => line.sku,
+  'Item Name / Title': ({line}) => line.itemName,
+  'Item Quantity': ({line}) => line.qtyPicked,
+  'Item Unit Price': ({order, line}) =>
+    calculateTotal([{qty: 1, unitPrice: line.unitPrice}], order.discountPct),
+};
+
+export const SHIPSTATION_COLUMNS = Object.keys(COLUMN_VALUES);
+
+/** Returns one row for each packed line of `order`. */
+export function buildShipStationRows(order, {orderDate, countryCode}) {
+  const weightKg = sumDecimals(order.cartons, carton => carton.weightKg);
+  return order.lines
+    .filter(line => line.qtyPicked > 0)
+    .map(line =>
+      mapValues(COLUMN_VALUES, getValue =>
+        getValue({order, line, orderDate, countryCode, weightKg}),
+      ),
+    );
+}

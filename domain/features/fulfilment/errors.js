@@ -1,0 +1,15 @@
+import {defineErrors} from '../../common/errors.js';
+
+export const createFulfilmentError = defineErrors({
+  SHORT_REASON_REQUIRED: [422, 'Give a reason for picking {{sku}} short.'],
+  OVER_PICK: [
+    409,
+    'Only {{remainingQty}} of {{sku}} left to pick for {{number}}.',
+  ],
+  NOT_STAGED: [
+    409,
+    '{{number}} has {{availableQty}} of {{stockName}} picked and left to pack.',
+  ],
+  PACK_INCOMPLETE: [409, '{{qty}} of {{stockName}} still to pack.'],
+  UNKNOWN_CARTON: [409, 'That carton is not part of {{number}}.'],
+});

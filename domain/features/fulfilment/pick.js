@@ -1,0 +1,112 @@
+import {groupBy} from 'es-toolkit';
+import {z} from 'zod';
+import {
+  addDecimals,
+  getRemainder,
+  subtractDecimals,
+} from '../../common/decimal.js';
+import {createLinesField, idField, nameField} from '../../common/fields.js';
+import {getUserName} from '../../common/users.js';
+import {createStockError} from '../../ledger/errors.js';
+import {copyOrder, distributeQty, mergeLines} from '../../ledger/lines.js';
+import {
+  createReferenceShape,
+  createTransactionSchema,
+  outboundLineSchema,
+} from '../../ledger/schemas.js';
+import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
+import {createFulfilmentError} from './errors.js';
+
+export function getQtyToPick(orderLine) {
+  return getRemainder(orderLine.qtyOrdered, orderLine.qtyPicked);
+}
+
+function fillOrderLines(orderLines, qty, errorDetails) {
+  if (!orderLines) {
+    throw createStockError('NOT_ON_ORDER', errorDetails);
+  }
+  const {portions, excessQty} = distributeQty(qty, orderLines, getQtyToPick);
+  if (excessQty > 0) {
+    throw createFulfilmentError('OVER_PICK', {
+      ...errorDetails,
+      remainingQty: subtractDecimals(qty, excessQty),
+    });
+  }
+  for (const portion of portions) {
+    portion.target.qtyPicked = addDecimals(
+      portion.target.qtyPicked,
+      portion.qty,
+    );
+  }
+}
+
+function completePick(posting, order, shortReasons) {
+  const hasPickedStock = order.pickedStock.length > 0;
+  const reasonsByItemId = new Map(
+    shortReasons.map(({itemId, reason}) => [itemId, reason]),
+  );
+  for (const line of order.lines) {
+    line.shortReason =
+      getQtyToPick(line) > 0 ? reasonsByItemId.get(line.itemId) : null;
+    if (line.shortReason === undefined && hasPickedStock) {
+      throw createFulfilmentError('SHORT_REASON_REQUIRED', {
+        sku: posting.getItem(line.itemId).sku,
+      });
+    }
+  }
+  return hasPickedStock
+    ? {...order, status: 'packing'}
+    : {...order, status: 'open', pickerName: null};
+}
+
+export default {
+  schema: createTransactionSchema('pick', {
+    ...createReferenceShape('salesOrder'),
+    lines: createLinesField(outboundLineSchema, 0).default([]),
+    completesStage: z.boolean().default(false),
+    shortReasons: createLinesField(
+      z.object({itemId: idField, reason: nameField}),
+      0,
+    ).default([]),
+  }),
+  permission: 'fulfil',
+  category: 'move',
+
+  listImpliedLines: (state, {refId, completesStage}) =>
+    (completesStage && state.get('salesOrders', refId)?.lines) || [],
+
+  /** A pick without lines that does not complete the stage only records who is picking. */
+  applyEffects(posting, transaction) {
+    const order = copyOrder(
+      posting.getOrder(transaction, SALES_ORDER_ACTIONS.pick),
+    );
+    const linesByItemId = groupBy(order.lines, line => line.itemId);
+    const toBinId = posting.getSystemBin('staging').id;
+    for (const line of transaction.lines) {
+      const {sku} = posting.getItem(line.itemId);
+      fillOrderLines(linesByItemId[line.itemId], line.qty, {
+        sku,
+        number: order.number,
+      });
+      posting.assertPickable(line);
+      posting.moveStock({...line, toBinId});
+    }
+    order.pickedStock = mergeLines([
+      ...order.pickedStock,
+      ...posting.entries.map(({itemId, lotOrSerial, fromBinId, qty}) => ({
+        itemId,
+        lotOrSerial,
+        fromBinId,
+        qty,
+      })),
+    ]);
+    order.status = 'picking';
+    order.pickerName = getUserName(posting.user);
+    posting.state.put(
+      'salesOrders',
+      transaction.completesStage
+        ? completePick(posting, order, transaction.shortReasons)
+        : order,
+    );
+  },
+};

@@ -1,0 +1,87 @@
+import {mergeLines} from '../../ledger/lines.js';
+import {createTaskError} from '../../scanning/errors.js';
+import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
+import {planPickSteps} from '../../scanning/pickPlan.js';
+import {findOnlyLot} from '../../scanning/scanTask.js';
+import pickHandler, {getQtyToPick} from './pick.js';
+
+// Besides the common fields, a pick draft has `shortReasons` and `preferredBinIds`, both by item
+// id, and `selectedStepKey`.
+
+/** Returns the remaining steps of the order; the first one is current. */
+export const listPickSteps = memoizeByDraft(context => {
+  const {state, draft, refId} = context;
+  const demands = state
+    .get('salesOrders', refId)
+    .lines.filter(line => !draft.shortReasons?.[line.itemId])
+    .map(line => ({itemId: line.itemId, qty: getQtyToPick(line)}));
+  return planPickSteps(
+    context,
+    mergeLines(demands, line => line.itemId),
+  );
+});
+
+function getCurrentStep(context) {
+  const [step] = listPickSteps(context);
+  if (!step?.bin) {
+    throw createTaskError('NOTHING_TO_PICK');
+  }
+  return step;
+}
+
+export const pickTask = {
+  handler: pickHandler,
+  hasIndependentLots: true,
+
+  /** An item cannot be over-picked while it still has a step. */
+  hasItemRule: (context, {itemId}) =>
+    !listPickSteps(context).some(step => step.itemId === itemId),
+
+  buildTransaction: ({draft, refId}) => ({
+    type: 'pick',
+    refId,
+    lines: draft.lines,
+    shortReasons: Object.entries(draft.shortReasons ?? {}).map(
+      ([itemId, reason]) => ({itemId, reason}),
+    ),
+  }),
+
+  getLineFields(context, {itemId}) {
+    const {state, draft} = context;
+    const {bin, itemId: expectedItemId} = getCurrentStep(context);
+    const itemSteps = listPickSteps(context).filter(
+      step => step.itemId === itemId,
+    );
+    if (!itemSteps.some(step => step.bin?.id === bin.id)) {
+      const isFullyPicked =
+        itemSteps.length === 0 &&
+        itemId === draft.lastItemId &&
+        !draft.shortReasons?.[itemId];
+      throw createTaskError(
+        isFullyPicked ? 'ITEM_FULLY_PICKED' : 'WRONG_ITEM',
+        {
+          scannedSku: state.get('items', itemId).sku,
+          sku: state.get('items', expectedItemId).sku,
+        },
+      );
+    }
+    if (draft.binId !== bin.id) {
+      throw createTaskError('PICK_BIN_REQUIRED', {binCode: bin.code});
+    }
+    return {fromBinId: bin.id};
+  },
+
+  scanBin(context, scannedBin) {
+    const {bin} = getCurrentStep(context);
+    if (scannedBin.id !== bin.id) {
+      throw createTaskError('WRONG_BIN', {
+        scannedCode: scannedBin.code,
+        binCode: bin.code,
+      });
+    }
+    return {binId: bin.id};
+  },
+
+  inferLot: ({state, draft}, item) =>
+    findOnlyLot(state.find('balances', 'binId', draft.binId), item),
+};

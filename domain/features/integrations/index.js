@@ -1,0 +1,3 @@
+import {webhookRecord} from './webhooks.js';
+
+export default {records: [webhookRecord]};

@@ -1,0 +1,49 @@
+import {z} from 'zod';
+import {
+  createLinesField,
+  decimalField,
+  idField,
+  makeOptional,
+  noteField,
+} from '../../common/fields.js';
+import {assertPermission} from '../../common/roles.js';
+import {
+  createTransactionSchema,
+  inboundLineSchema,
+} from '../../ledger/schemas.js';
+
+const lineSchema = inboundLineSchema
+  .extend({fromBinId: makeOptional(idField), unitCost: decimalField.optional()})
+  .refine(
+    line => !line.fromBinId !== !line.toBinId,
+    'Give either toBinId to add stock or fromBinId to remove it.',
+  )
+  .refine(
+    line => line.toBinId || line.unitCost === undefined,
+    'Only added stock can have a unitCost.',
+  );
+
+export default {
+  schema: createTransactionSchema('adjust', {
+    reason: noteField,
+    isOpeningStock: z.boolean().optional(),
+    lines: createLinesField(lineSchema),
+  }),
+  permission: 'moveStock',
+  category: 'adjustment',
+  isReversible: true,
+
+  applyEffects(posting, {lines, isOpeningStock}) {
+    if (isOpeningStock) {
+      assertPermission(posting.user, 'manage');
+      posting.category = 'opening';
+    }
+    for (const line of lines) {
+      if (line.unitCost !== undefined) {
+        assertPermission(posting.user, 'viewCosts');
+      }
+      posting.assertManualBin(line.fromBinId ?? line.toBinId);
+      posting.moveStock(line);
+    }
+  },
+};

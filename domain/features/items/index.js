@@ -1,0 +1,3 @@
+import {itemRecord} from './items.js';
+
+export default {records: [itemRecord]};

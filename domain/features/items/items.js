@@ -1,0 +1,126 @@
+import {z} from 'zod';
+import {defineFields, defineRecord} from '../../common/defineRecord.js';
+import {
+  codeField,
+  createTextField,
+  decimalField,
+  idField,
+  makeOptional,
+  nameField,
+  quantityField,
+} from '../../common/fields.js';
+import {
+  defineCode,
+  defineNumber,
+  defineText,
+  makeRequired,
+} from '../../common/importColumns.js';
+import {DELETED_FIELD} from '../../common/sharedFields.js';
+
+export const TRACKING_MODES = ['none', 'lot', 'serial'];
+
+const barcodeFields = defineFields({
+  barcode: {schema: codeField, replica: true},
+  packQty: {schema: quantityField.default(1), replica: true},
+});
+
+export const itemRecord = defineRecord({
+  collection: 'items',
+  label: 'item',
+  replicaPermission: 'lookup',
+  fields: {
+    sku: {
+      schema: codeField,
+      replica: true,
+      importColumn: makeRequired(
+        defineCode('item code', 'item number', 'part number', 'product code'),
+      ),
+    },
+    name: {
+      schema: nameField,
+      replica: true,
+      importColumn: defineText(
+        'item name',
+        'product name',
+        'title',
+        'description',
+      ),
+    },
+    uom: {
+      schema: createTextField(16).optional(),
+      defaultValue: 'EA',
+      replica: true,
+      importColumn: defineText('unit', 'unit of measure'),
+    },
+    reorderPoint: {
+      schema: decimalField.optional(),
+      defaultValue: 0,
+      replica: true,
+      importColumn: defineNumber('reorder level', 'minimum stock'),
+    },
+    // The standard cost: the default of purchase order lines and of opening stock.
+    unitCost: {
+      schema: decimalField.optional(),
+      defaultValue: 0,
+      permission: 'viewCosts',
+      importColumn: defineNumber('cost'),
+    },
+    unitPrice: {
+      schema: decimalField.optional(),
+      defaultValue: 0,
+      permission: 'viewPrices',
+      importColumn: defineNumber('price', 'sales price', 'unit price'),
+    },
+    leadTimeDays: {
+      schema: z.int().min(0).max(3650).optional(),
+      defaultValue: 0,
+      replica: false,
+      importColumn: defineNumber('lead time'),
+    },
+    supplierId: {
+      schema: makeOptional(idField),
+      defaultValue: null,
+      replica: false,
+    },
+    supplierName: {
+      lookup: ['supplierId', 'suppliers', 'name'],
+      replica: false,
+      importColumn: {
+        ...defineText('supplier name', 'vendor'),
+        name: 'supplier',
+      },
+    },
+    barcode: {
+      schema: makeOptional(codeField),
+      replica: true,
+      importColumn: defineCode('ean', 'upc', 'gtin'),
+    },
+    barcodes: {
+      schema: z
+        .array(barcodeFields.inputSchema)
+        .max(50, 'Use at most 50 extra barcodes.')
+        .optional(),
+      child: barcodeFields,
+      defaultValue: [],
+      replica: true,
+      importColumn: {...defineCode('barcodes'), name: 'extraBarcodes'},
+    },
+    tracking: {
+      schema: z.enum(TRACKING_MODES).optional(),
+      defaultValue: 'none',
+      replica: true,
+      importColumn: defineText(),
+    },
+    rfidEpc: {
+      schema: makeOptional(codeField.toUpperCase()),
+      defaultValue: null,
+      replica: true,
+      importColumn: defineCode('rfid', 'epc'),
+    },
+    currentRevision: {defaultValue: 0, replica: true},
+    averageCost: {isComputed: true, permission: 'viewCosts'},
+    deleted: DELETED_FIELD,
+  },
+});
+
+export const itemInputSchema = itemRecord.inputSchema;

@@ -1,0 +1,3 @@
+import {customerRecord, supplierRecord} from './partners.js';
+
+export default {records: [customerRecord, supplierRecord]};

@@ -1,0 +1,67 @@
+import {z} from 'zod';
+import {createLinesField} from '../../common/fields.js';
+import {createStockError} from '../../ledger/errors.js';
+import {
+  createReferenceShape,
+  createTransactionSchema,
+  outboundLineSchema,
+} from '../../ledger/schemas.js';
+import {createProductionError} from './errors.js';
+import WorkInProgress from './WorkInProgress.js';
+import {WORK_ORDER_ACTIONS} from './workOrders.js';
+
+function assertWithinRequirement(posting, order) {
+  const itemIds = new Set(posting.entries.map(entry => entry.itemId));
+  for (const {itemId, qtyIssued, qtyRequired} of order.components) {
+    if (itemIds.has(itemId) && qtyIssued > qtyRequired) {
+      throw createProductionError('OVER_ISSUE', {
+        sku: posting.getItem(itemId).sku,
+        number: order.number,
+        qtyIssued,
+        qtyRequired,
+      });
+    }
+  }
+}
+
+export default {
+  schema: createTransactionSchema('issue', {
+    ...createReferenceShape('workOrder'),
+    lines: createLinesField(outboundLineSchema),
+    excessConfirmed: z.boolean().optional(),
+  }),
+  permission: 'produce',
+  category: 'consumption',
+  isReversible: true,
+
+  applyEffects(posting, transaction) {
+    const work = new WorkInProgress(posting, transaction);
+    const {number, components} = work.order;
+    const componentIds = new Set(components.map(({itemId}) => itemId));
+    for (const line of transaction.lines) {
+      const {sku} = posting.getItem(line.itemId);
+      if (!componentIds.has(line.itemId)) {
+        throw createStockError('NOT_ON_ORDER', {sku, number});
+      }
+      posting.assertPickable(line);
+      const entry = posting.moveStock(line);
+      work.addIssue(entry, -entry.valueChange);
+    }
+    const order = work.saveOrder();
+    if (!transaction.excessConfirmed) {
+      assertWithinRequirement(posting, order);
+    }
+  },
+
+  reverseEffects(posting, original) {
+    const work = new WorkInProgress(
+      posting,
+      original,
+      WORK_ORDER_ACTIONS.reversal,
+    );
+    original.entries.forEach(entry =>
+      work.removeIssue(entry, -entry.valueChange),
+    );
+    work.saveOrder();
+  },
+};

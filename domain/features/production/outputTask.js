@@ -1,0 +1,61 @@
+import {getLotId} from '../../common/codes.js';
+import {getRemainder, sumDecimals} from '../../common/decimal.js';
+import {selectManualBin} from '../../scanning/scanTask.js';
+import {createProductionError} from './errors.js';
+import outputHandler from './output.js';
+import {getQtyToMake} from './workOrders.js';
+
+export function getUnreportedQty({state, draft, refId}) {
+  return getRemainder(
+    getQtyToMake(state.get('workOrders', refId)),
+    sumDecimals(draft.lines),
+  );
+}
+
+/** Returns lines for `count` new serials that continue the order's sequence, such as WO-00042-003. */
+export function generateSerialLines({state, draft, refId}, count) {
+  const {itemId, number, qtyCompleted} = state.get('workOrders', refId);
+  const draftLotIds = new Set(draft.lines.map(getLotId));
+  const lines = [];
+  for (let index = qtyCompleted + 1; lines.length < count; index += 1) {
+    const lotOrSerial = `${number}-${String(index).padStart(3, '0')}`;
+    const lotId = getLotId({itemId, lotOrSerial});
+    if (!draftLotIds.has(lotId) && !state.get('lots', lotId)) {
+      lines.push({itemId, lotOrSerial, qty: 1, toBinId: draft.binId});
+    }
+  }
+  return lines;
+}
+
+export const outputTask = {
+  handler: outputHandler,
+  hasIndependentLots: true,
+
+  // Output above the plan is accepted; the screen asks about it on confirmation.
+  buildTransaction: ({draft, refId}) => ({
+    type: 'output',
+    refId,
+    lines: draft.lines,
+    excessConfirmed: true,
+  }),
+
+  getLineFields({state, draft, refId}, {itemId}) {
+    const order = state.get('workOrders', refId);
+    if (itemId !== order.itemId) {
+      throw createProductionError('NOT_ORDER_PRODUCT', {
+        sku: state.get('items', itemId).sku,
+        number: order.number,
+      });
+    }
+    return {toBinId: draft.binId};
+  },
+
+  scanBin: selectManualBin,
+
+  expectsMore: context => getUnreportedQty(context) > 0,
+
+  getImpliedPrompt({state, refId}) {
+    const {itemId} = state.get('workOrders', refId);
+    return state.get('items', itemId).tracking !== 'none' && {itemId, qty: 1};
+  },
+};

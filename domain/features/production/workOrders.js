@@ -1,0 +1,144 @@
+import {getRemainder, subtractDecimals} from '../../common/decimal.js';
+import {defineFields, defineRecord} from '../../common/defineRecord.js';
+import {
+  dateField,
+  documentNumberField,
+  idField,
+  makeOptional,
+  noteField,
+  quantityField,
+} from '../../common/fields.js';
+import {MAX_DECIMAL_SUM} from '../../common/limits.js';
+import {ORDER_KINDS} from '../../common/orderKinds.js';
+import {createItemLookups, STOCK_FIELDS} from '../../common/sharedFields.js';
+import {sumQtyBy} from '../../ledger/lines.js';
+import {getRequiredQty} from './boms.js';
+import {createProductionError} from './errors.js';
+
+export const OPEN_WORK_ORDER_STATUSES = ['released', 'in_progress'];
+export const WORK_ORDER_STATUSES = [
+  'draft',
+  ...OPEN_WORK_ORDER_STATUSES,
+  'completed',
+];
+
+/** The statuses that allow each action. Issue, return and output need an open order. */
+export const WORK_ORDER_ACTIONS = {
+  edit: ['draft', ...OPEN_WORK_ORDER_STATUSES],
+  changeItem: ['draft'],
+  delete: ['draft'],
+  release: ['draft'],
+  unrelease: ['released'],
+  reversal: [...OPEN_WORK_ORDER_STATUSES, 'completed'],
+};
+
+export const workOrderRecord = defineRecord({
+  ...ORDER_KINDS.workOrder,
+  replicaPermission: 'produce',
+  fields: {
+    number: {schema: makeOptional(documentNumberField), replica: true},
+    warehouseId: {schema: idField.optional(), replica: true},
+    itemId: {schema: idField, replica: true},
+    ...createItemLookups('itemId', true),
+    bomRevisionId: {defaultValue: null, replica: true},
+    revision: {
+      lookup: ['bomRevisionId', 'bomRevisions', 'revision'],
+      defaultValue: null,
+      replica: true,
+    },
+    status: {defaultValue: 'draft', replica: true},
+    qtyPlanned: {schema: quantityField, replica: true},
+    qtyCompleted: {defaultValue: 0, replica: true},
+    dueDate: {schema: makeOptional(dateField), replica: true},
+    note: {schema: makeOptional(noteField), replica: true},
+    issuedCost: {defaultValue: 0, permission: 'viewCosts'},
+    outputCost: {defaultValue: 0, permission: 'viewCosts'},
+    // Copied from the BOM on release.
+    components: {
+      child: defineFields({
+        itemId: {replica: true},
+        qtyPer: {replica: true},
+        qtyRequired: {replica: true},
+        qtyIssued: {replica: true},
+        ...createItemLookups(),
+      }),
+      defaultValue: [],
+      replica: true,
+    },
+    // The issued stock, net of returns.
+    issues: {
+      child: defineFields({
+        ...STOCK_FIELDS,
+        fromBinId: {replica: true},
+        issuedCost: {permission: 'viewCosts'},
+      }),
+      defaultValue: [],
+      replica: true,
+    },
+  },
+});
+
+export const workOrderInputSchema = workOrderRecord.inputSchema;
+
+export function getQtyToIssue(component) {
+  return getRemainder(component.qtyRequired, component.qtyIssued);
+}
+
+export function getQtyToMake(order) {
+  return getRemainder(order.qtyPlanned, order.qtyCompleted);
+}
+
+/** Returns `components` with the `qtyRequired` for `qtyPlanned`. */
+export function scaleComponents(components, qtyPlanned) {
+  return components.map(component => ({
+    ...component,
+    qtyRequired: getRequiredQty(component.qtyPer, qtyPlanned),
+  }));
+}
+
+export function buildComponents(bomLines, qtyPlanned) {
+  return scaleComponents(
+    bomLines.map(({id, componentItemId, ...line}) => ({
+      ...line,
+      itemId: componentItemId,
+      qtyIssued: 0,
+    })),
+    qtyPlanned,
+  );
+}
+
+export function assertRequirementLimit({sku, components}) {
+  if (components.some(({qtyRequired}) => qtyRequired > MAX_DECIMAL_SUM)) {
+    throw createProductionError('REQUIREMENT_LIMIT', {
+      field: 'qtyPlanned',
+      sku,
+      limit: MAX_DECIMAL_SUM,
+    });
+  }
+}
+
+/** Returns `order` with the issued quantities and the open status that its issues and output imply. */
+export function updateProgress(order) {
+  const issuedQtyByItemId = sumQtyBy(order.issues, issue => issue.itemId);
+  return {
+    ...order,
+    components: order.components.map(component => ({
+      ...component,
+      qtyIssued: issuedQtyByItemId.get(component.itemId) ?? 0,
+    })),
+    status:
+      order.issues.length > 0 || order.qtyCompleted > 0
+        ? 'in_progress'
+        : 'released',
+  };
+}
+
+/** Returns the components whose issued quantity differs from what `qtyCompleted` needs. */
+export function listVariances(order, qtyCompleted) {
+  return scaleComponents(order.components, qtyCompleted)
+    .map(component => ({
+      ...component,
+      varianceQty: subtractDecimals(component.qtyIssued, component.qtyRequired),
+    }))
+    .filter(component => component.varianceQty !== 0);
+}

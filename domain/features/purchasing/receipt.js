@@ -1,0 +1,160 @@
+import {groupBy, keyBy, sortBy} from 'es-toolkit';
+import {z} from 'zod';
+import {MAX_DATE} from '../../common/dates.js';
+import {
+  addDecimals,
+  getRemainder,
+  multiplyDecimals,
+  subtractDecimals,
+} from '../../common/decimal.js';
+import {defineErrors} from '../../common/errors.js';
+import {createLinesField} from '../../common/fields.js';
+import {assertPermission} from '../../common/roles.js';
+import {createStockError} from '../../ledger/errors.js';
+import {copyOrder, distributeQty, mergeLines} from '../../ledger/lines.js';
+import {
+  createReferenceShape,
+  createTransactionSchema,
+  inboundLineSchema,
+} from '../../ledger/schemas.js';
+import {
+  PURCHASE_ORDER_STATUSES,
+  RECEIVABLE_STATUSES,
+  updateReceiptStatus,
+} from './purchaseOrders.js';
+import {updateReceivedStock} from './receivedStock.js';
+
+const MAX_RECEIPT_RATIO = 1.1;
+
+const createReceiptError = defineErrors({
+  OVER_RECEIPT: [
+    409,
+    '{{qtyReceived}} of {{sku}} is more than 110% of the {{qtyOrdered}} ordered. A manager must confirm it.',
+  ],
+  RECEIPT_RETURNED: [
+    409,
+    'Part of this receipt has been returned to the supplier.',
+  ],
+});
+
+/** Returns the largest storable cumulative quantity that needs no manager confirmation. */
+function getReceiptLimit({qtyOrdered}) {
+  const exactLimit = multiplyDecimals(qtyOrdered, MAX_RECEIPT_RATIO, 5);
+  const roundedLimit = multiplyDecimals(qtyOrdered, MAX_RECEIPT_RATIO);
+  return roundedLimit > exactLimit
+    ? subtractDecimals(roundedLimit, 0.0001)
+    : roundedLimit;
+}
+
+// A quantity fills the ordered quantities first, then the tolerances, and only then exceeds one.
+const CAPACITY_FUNCTIONS = [
+  line => getRemainder(line.qtyOrdered, line.qtyReceived),
+  line => getRemainder(getReceiptLimit(line), line.qtyReceived),
+  () => Infinity,
+];
+
+/** Adds `qty` to the `qtyReceived` of `orderLines` and returns `[{target: orderLine, qty}]`. */
+function fillOrderLines(orderLines, qty) {
+  let remainingQty = qty;
+  const allPortions = CAPACITY_FUNCTIONS.flatMap(getCapacity => {
+    const {portions, excessQty} = distributeQty(
+      remainingQty,
+      remainingQty > 0 ? orderLines : [],
+      getCapacity,
+    );
+    for (const portion of portions) {
+      portion.target.qtyReceived = addDecimals(
+        portion.target.qtyReceived,
+        portion.qty,
+      );
+    }
+    remainingQty = excessQty;
+    return portions;
+  });
+  return mergeLines(allPortions, portion => portion.target.id);
+}
+
+function checkReceiptLimit(posting, transaction, orderLines) {
+  if (transaction.overReceiptConfirmed) {
+    assertPermission(posting.user, 'manage');
+    return;
+  }
+  const excessLine = orderLines.find(
+    line =>
+      line.qtyReceived > line.qtyOrdered &&
+      line.qtyReceived > getReceiptLimit(line),
+  );
+  if (excessLine && !transaction.requestApproval) {
+    const {itemId, qtyOrdered, qtyReceived} = excessLine;
+    throw createReceiptError('OVER_RECEIPT', {
+      sku: posting.getItem(itemId).sku,
+      qtyOrdered,
+      qtyReceived,
+    });
+  }
+  posting.needsApproval = Boolean(excessLine);
+}
+
+export default {
+  schema: createTransactionSchema('receipt', {
+    ...createReferenceShape('purchaseOrder'),
+    lines: createLinesField(inboundLineSchema),
+    overReceiptConfirmed: z.boolean().optional(),
+    requestApproval: z.boolean().optional(),
+  }),
+  permission: 'receive',
+  category: 'purchase',
+  defaultBinKind: 'receiving',
+  isReversible: true,
+
+  applyEffects(posting, transaction) {
+    const order = copyOrder(posting.getOrder(transaction, RECEIVABLE_STATUSES));
+    const linesByItemId = groupBy(
+      sortBy(order.lines, [line => line.dueDate ?? MAX_DATE]),
+      line => line.itemId,
+    );
+    const changedLines = new Set();
+    for (const line of transaction.lines) {
+      const {sku} = posting.getItem(line.itemId);
+      if (!linesByItemId[line.itemId]) {
+        throw createStockError('NOT_ON_ORDER', {sku, number: order.number});
+      }
+      const toBinId = line.toBinId ?? posting.getSystemBin('receiving').id;
+      posting.assertManualBin(toBinId);
+      for (const {target, qty} of fillOrderLines(
+        linesByItemId[line.itemId],
+        line.qty,
+      )) {
+        posting.moveStock({
+          ...line,
+          toBinId,
+          qty,
+          unitCost: target.unitCost,
+          refLineId: target.id,
+        });
+        changedLines.add(target);
+      }
+    }
+    checkReceiptLimit(posting, transaction, [...changedLines]);
+    posting.state.put(
+      'purchaseOrders',
+      updateReceivedStock(updateReceiptStatus(order), posting.entries),
+    );
+  },
+
+  reverseEffects(posting, original) {
+    const order = updateReceivedStock(
+      copyOrder(posting.getOrder(original, PURCHASE_ORDER_STATUSES)),
+      posting.entries,
+    );
+    if (order.receivedStock.some(stock => stock.qty < 0)) {
+      throw createReceiptError('RECEIPT_RETURNED');
+    }
+    const linesById = keyBy(order.lines, line => line.id);
+    for (const {refLineId, qty} of original.entries) {
+      const line = linesById[refLineId];
+      line.qtyReceived = subtractDecimals(line.qtyReceived, qty);
+    }
+    posting.state.put('purchaseOrders', updateReceiptStatus(order));
+  },
+};

@@ -1,0 +1,87 @@
+import {addDecimals, getRemainder, sumDecimals} from '../../common/decimal.js';
+import {indexRecords} from '../../common/indexRecords.js';
+import {createStockError} from '../../ledger/errors.js';
+import {evaluateDraft, selectManualBin} from '../../scanning/scanTask.js';
+import receiptHandler from './receipt.js';
+
+function summarizeItem(itemId, orderLines = [], draftLines = []) {
+  const qtyOrdered = sumDecimals(orderLines, line => line.qtyOrdered);
+  const qtyReceived = sumDecimals(orderLines, line => line.qtyReceived);
+  const draftQty = sumDecimals(draftLines);
+  return {
+    key: itemId,
+    itemId,
+    qtyOrdered,
+    qtyReceived,
+    draftQty,
+    draftLines,
+    remainingQty: getRemainder(qtyOrdered, addDecimals(qtyReceived, draftQty)),
+  };
+}
+
+/** Returns one row per item of the order, and per scanned item that an edit has removed from it. */
+export function listReceiveRows(order, draft) {
+  const draftLinesByItemId = indexRecords(draft.lines, line => line.itemId);
+  const orderLinesByItemId = indexRecords(order.lines, line => line.itemId);
+  return Array.from(
+    new Set([...orderLinesByItemId.keys(), ...draftLinesByItemId.keys()]),
+    itemId =>
+      summarizeItem(
+        itemId,
+        orderLinesByItemId.get(itemId),
+        draftLinesByItemId.get(itemId),
+      ),
+  );
+}
+
+export const receiveTask = {
+  handler: receiptHandler,
+  hasIndependentLots: true,
+
+  // Scans above the receipt limit are accepted; the screen asks what to do on confirmation.
+  buildTransaction: ({draft, refId}) => ({
+    type: 'receipt',
+    refId,
+    lines: draft.lines,
+    requestApproval: true,
+  }),
+
+  getLineFields({state, draft, refId}, {itemId}) {
+    const order = state.get('purchaseOrders', refId);
+    if (!order.lines.some(line => line.itemId === itemId)) {
+      throw createStockError('NOT_ON_ORDER', {
+        sku: state.get('items', itemId).sku,
+        number: order.number,
+      });
+    }
+    return {toBinId: draft.binId};
+  },
+
+  scanBin: selectManualBin,
+
+  expectsMore({state, draft, refId}, item) {
+    const isOfItem = line => line.itemId === item.id;
+    const {lines} = state.get('purchaseOrders', refId);
+    return (
+      summarizeItem(
+        item.id,
+        lines.filter(isOfItem),
+        draft.lines.filter(isOfItem),
+      ).remainingQty > 0
+    );
+  },
+};
+
+const unapprovedReceiveTask = {
+  handler: receiptHandler,
+  buildTransaction: context => ({
+    ...receiveTask.buildTransaction(context),
+    requestApproval: false,
+  }),
+};
+
+/** Returns the OVER_RECEIPT error for the draft's first line above the limit, or undefined. */
+export function findOverReceiptError(context) {
+  const {error} = evaluateDraft(unapprovedReceiveTask, context);
+  return error?.code === 'OVER_RECEIPT' ? error : undefined;
+}

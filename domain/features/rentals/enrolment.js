@@ -1,0 +1,65 @@
+import {z} from 'zod';
+import {parseLotId} from '../../common/codes.js';
+import {createError} from '../../common/errors.js';
+import {createLinesField} from '../../common/fields.js';
+import {memoizeByState} from '../../common/memoizeByState.js';
+import {findSerialBalance} from '../../ledger/tracking.js';
+import {createRentalError} from './errors.js';
+import {rentalUnitInputSchema} from './units.js';
+
+export const enrolmentBatchSchema = z.object({
+  units: createLinesField(rentalUnitInputSchema),
+});
+
+/** Returns the DomainError that keeps a serial out of the fleet of `warehouseId`, or null. */
+export function getEnrolmentError(state, {itemId, serial, warehouseId}) {
+  const item = state.get('items', itemId);
+  if (!item) {
+    return createError('UNKNOWN_REFERENCE', {field: 'itemId', label: 'item'});
+  }
+  const details = {field: 'serial', serial, sku: item.sku};
+  if (item.tracking !== 'serial') {
+    return createRentalError('NOT_SERIAL_TRACKED', {
+      ...details,
+      field: 'itemId',
+    });
+  }
+  if (state.find('rentalUnits', 'serial', serial).length > 0) {
+    return createRentalError('ALREADY_IN_FLEET', details);
+  }
+  const balance = findSerialBalance(state, {itemId, lotOrSerial: serial});
+  const bin = balance && state.get('bins', balance.binId);
+  if (bin?.warehouseId !== warehouseId) {
+    return createRentalError('SERIAL_NOT_IN_STOCK', details);
+  }
+  return bin.kind === 'staging'
+    ? createRentalError('SERIAL_STAGED', details)
+    : null;
+}
+
+/** Returns the balance of the serial `lotId`, or null when it cannot be enrolled. */
+export const findEnrollableBalance = memoizeByState(
+  (state, lotId, warehouseId) => {
+    const stock = parseLotId(lotId);
+    const unit = {itemId: stock.itemId, serial: stock.lotOrSerial, warehouseId};
+    return getEnrolmentError(state, unit)
+      ? null
+      : findSerialBalance(state, stock);
+  },
+);
+
+/** Returns the balances of the serials that can be enrolled, of one item when `itemId` is given. */
+export function listEnrollableBalances(state, {warehouseId, itemId}) {
+  const balances = itemId
+    ? state.find('balances', 'itemId', itemId)
+    : state.list('balances');
+  return balances.filter(
+    balance =>
+      state.get('items', balance.itemId)?.tracking === 'serial' &&
+      !getEnrolmentError(state, {
+        itemId: balance.itemId,
+        serial: balance.lotOrSerial,
+        warehouseId,
+      }),
+  );
+}

@@ -1,0 +1,8 @@
+import rentalIn from './rentalIn.js';
+import rentalOut from './rentalOut.js';
+import {rentalCheckoutRecord, rentalUnitRecord} from './units.js';
+
+export default {
+  records: [rentalUnitRecord, rentalCheckoutRecord],
+  handlers: [rentalOut, rentalIn],
+};

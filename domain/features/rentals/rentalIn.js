@@ -1,0 +1,76 @@
+import {z} from 'zod';
+import {
+  createLinesField,
+  idField,
+  makeOptional,
+  noteField,
+} from '../../common/fields.js';
+import {createTransactionSchema} from '../../ledger/schemas.js';
+import {createRentalError} from './errors.js';
+import {getPostingUnit, unitLineSchema} from './rentalOut.js';
+import {assertUnitOut, EMPTY_CHECKOUT_FIELDS} from './units.js';
+
+export const conditionSchema = z.object({
+  conditionNote: noteField,
+  needsRepair: z.boolean(),
+});
+
+/** Fields of a line. At the top level of the transaction they are the default for its lines. */
+const RETURN_SHAPE = {
+  conditionNote: makeOptional(noteField),
+  needsRepair: makeOptional(z.boolean()),
+  toBinId: makeOptional(idField),
+};
+
+const lineSchema = unitLineSchema.extend({
+  ...RETURN_SHAPE,
+  checkoutId: makeOptional(idField),
+});
+
+/** Keeps a late offline check-in, which names its `checkoutId`, from ending the unit's next rental. */
+function assertSameCheckout({checkoutId, serial, customerName}, line) {
+  if (line.checkoutId && line.checkoutId !== checkoutId) {
+    throw createRentalError('CHECKOUT_SUPERSEDED', {serial, customerName});
+  }
+}
+
+/** Returns the bin that the unit left, or the receiving bin when that one has been deleted. */
+function getDefaultBinId(posting, unit) {
+  const bin = posting.getBin(unit.returnBinId);
+  return bin.deleted ? posting.getSystemBin('receiving').id : bin.id;
+}
+
+export default {
+  schema: createTransactionSchema('rentalIn', {
+    ...RETURN_SHAPE,
+    lines: createLinesField(lineSchema),
+  }).refine(
+    ({conditionNote, lines}) =>
+      conditionNote || lines.every(line => line.conditionNote),
+    {path: ['conditionNote'], error: 'This is required.'},
+  ),
+  permission: 'rent',
+  category: 'rental',
+
+  applyEffects(posting, transaction) {
+    for (const line of transaction.lines) {
+      const getValue = field => line[field] ?? transaction[field];
+      const unit = getPostingUnit(posting, line);
+      assertUnitOut(unit);
+      assertSameCheckout(unit, line);
+      const toBinId = getValue('toBinId') ?? getDefaultBinId(posting, unit);
+      posting.assertManualBin(toBinId);
+      posting.moveStock({
+        ...line,
+        fromBinId: posting.getSystemBin('atCustomer').id,
+        toBinId,
+      });
+      posting.state.put('rentalUnits', {
+        ...unit,
+        ...EMPTY_CHECKOUT_FIELDS,
+        state: getValue('needsRepair') ? 'repair' : 'available',
+        conditionNote: getValue('conditionNote'),
+      });
+    }
+  },
+};

@@ -1,0 +1,101 @@
+import {pick} from 'es-toolkit';
+import {z} from 'zod';
+import {createError} from '../../common/errors.js';
+import {
+  codeField,
+  createLinesField,
+  dateField,
+  idField,
+  makeOptional,
+  noteField,
+  quantityField,
+} from '../../common/fields.js';
+import {assertLotUsable} from '../../ledger/availability.js';
+import {PICKABLE_BIN_KINDS} from '../../ledger/bins.js';
+import {createStockError} from '../../ledger/errors.js';
+import {createTransactionSchema} from '../../ledger/schemas.js';
+import {findSerialBalance} from '../../ledger/tracking.js';
+import {
+  assertUnitAvailable,
+  COVERAGE_FIELDS,
+  getFleetUnit,
+  RENTAL_TYPES,
+  STATE_BY_RENTAL_TYPE,
+} from './units.js';
+
+/** The fields of a unit that its hand-over note keeps as they were at check-out. */
+const HANDOVER_FIELDS = [
+  'itemId',
+  'serial',
+  'conditionNote',
+  ...COVERAGE_FIELDS,
+];
+
+export const unitLineSchema = z.object({
+  itemId: idField,
+  lotOrSerial: codeField,
+  qty: quantityField.default(1),
+});
+
+export const checkoutTermsSchema = z.object({
+  customerId: idField,
+  rentalType: z.enum(RENTAL_TYPES).default('rental'),
+  dueDate: dateField,
+  note: makeOptional(noteField),
+});
+
+/** Returns the unit of `line`, which must belong to the posting's warehouse. */
+export function getPostingUnit(posting, line) {
+  const {id} = getFleetUnit(posting.state, line);
+  return posting.getWarehouseRecord('rentalUnits', id, 'rental unit');
+}
+
+function checkOutUnit(posting, line, checkout) {
+  const unit = getPostingUnit(posting, line);
+  assertUnitAvailable(unit);
+  assertLotUsable(posting.state, line, posting.today);
+  const bin = posting.getBin(findSerialBalance(posting.state, line)?.binId);
+  if (!PICKABLE_BIN_KINDS.includes(bin.kind)) {
+    throw createStockError('BIN_NOT_PICKABLE', {binCode: bin.code});
+  }
+  posting.moveStock({
+    ...line,
+    fromBinId: bin.id,
+    toBinId: posting.getSystemBin('atCustomer').id,
+  });
+  posting.state.put('rentalUnits', {
+    ...unit,
+    ...pick(checkout, ['customerId', 'customerName', 'rentalType', 'dueDate']),
+    state: STATE_BY_RENTAL_TYPE[checkout.rentalType],
+    checkoutId: checkout.id,
+    returnBinId: bin.id,
+  });
+  return pick(unit, HANDOVER_FIELDS);
+}
+
+export default {
+  schema: createTransactionSchema('rentalOut', {
+    ...checkoutTermsSchema.shape,
+    lines: createLinesField(unitLineSchema),
+  }),
+  permission: 'rent',
+  category: 'rental',
+
+  applyEffects(posting, {id, customerId, rentalType, dueDate, note, lines}) {
+    const customer = posting.getRecord('customers', customerId, 'customer');
+    if (customer.deleted) {
+      throw createError('DELETED_REFERENCE', {name: customer.name});
+    }
+    const checkout = {
+      id,
+      warehouseId: posting.warehouse.id,
+      customerId,
+      customerName: customer.name,
+      rentalType,
+      dueDate,
+      note,
+    };
+    const units = lines.map(line => checkOutUnit(posting, line, checkout));
+    posting.state.put('rentalCheckouts', {...checkout, units});
+  },
+};

@@ -1,0 +1,58 @@
+import {memoizeByState} from '../../common/memoizeByState.js';
+import {findFleetUnit} from '../../ledger/availability.js';
+import {selectManualBin} from '../../scanning/scanTask.js';
+import {createRentalError} from './errors.js';
+import rentalInHandler from './rentalIn.js';
+import rentalOutHandler from './rentalOut.js';
+
+/** Refuses an item without serials before a lot is asked for. The handlers check the serial. */
+function getLineFields({state}, {itemId}) {
+  const {sku, tracking} = state.get('items', itemId);
+  if (tracking !== 'serial') {
+    throw createRentalError('NOT_IN_FLEET', {code: sku});
+  }
+  return {};
+}
+
+export const listActiveCustomers = memoizeByState(state =>
+  state.list('customers').filter(customer => !customer.deleted),
+);
+
+export const checkOutTask = {
+  handler: rentalOutHandler,
+  hasIndependentLots: true,
+
+  // The terms are asked for on confirmation, so scans are validated with any customer.
+  buildTransaction({state, draft, today}) {
+    const [customer] = listActiveCustomers(state);
+    if (!customer) {
+      throw createRentalError('NO_CUSTOMERS');
+    }
+    return {
+      type: 'rentalOut',
+      customerId: customer.id,
+      dueDate: today,
+      lines: draft.lines,
+    };
+  },
+  getLineFields,
+};
+
+export const checkInTask = {
+  handler: rentalInHandler,
+  hasIndependentLots: true,
+
+  // The condition of lines without their own is asked for on confirmation and replaces this value.
+  buildTransaction: ({draft}) => ({
+    type: 'rentalIn',
+    conditionNote: '-',
+    toBinId: draft.binId,
+    lines: draft.lines,
+  }),
+  getLineFields: (context, stock) => ({
+    ...getLineFields(context, stock),
+    checkoutId: findFleetUnit(context.state, stock)?.checkoutId,
+  }),
+
+  scanBin: selectManualBin,
+};

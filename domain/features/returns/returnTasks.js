@@ -1,0 +1,249 @@
+import {maxBy, memoize} from 'es-toolkit';
+import {getLotId} from '../../common/codes.js';
+import {subtractDecimals} from '../../common/decimal.js';
+import {memoizeByState} from '../../common/memoizeByState.js';
+import {
+  assertManualBin,
+  getSystemBin,
+  MANUAL_BIN_KINDS,
+} from '../../ledger/bins.js';
+import {describeStock} from '../../ledger/errors.js';
+import {
+  findOnlyLot,
+  getDraftLineKey,
+  isLastScannedStock,
+  selectManualBin,
+} from '../../scanning/scanTask.js';
+import {summarizeStock} from '../fulfilment/staging.js';
+import transferHandler from '../inventory/transfer.js';
+import customerReturnHandler, {listShippedStock} from './customerReturn.js';
+import {createReturnError} from './errors.js';
+import supplierReturnHandler from './supplierReturn.js';
+
+// These scan tasks also have `listRows(context)`: `[{stock, maxQty, ...quantities}]`, where `stock`
+// is a draft line without its quantity. The rows do not depend on the draft.
+
+const listTaskRows = memoizeByState((state, task, refId, warehouseId) =>
+  task.listRows({state, refId, warehouseId}).map(row => ({
+    ...row,
+    key: getDraftLineKey(row.stock),
+    item: state.get('items', row.stock.itemId),
+  })),
+);
+
+/**
+ * Returns the task's rows, each with its `item` and draft `line`, in this order: the last scan, the
+ * rest of its item, other scanned stock, unscanned stock, and unscanned stock outside the source bin.
+ */
+export function listReturnRows(task, {state, draft, refId, warehouseId}) {
+  const linesByKey = new Map(
+    draft.lines.map(line => [getDraftLineKey(line), line]),
+  );
+  const sourceBinId = task.scansSourceBin && draft.binId;
+  const groups = {
+    lastScan: [],
+    lastItem: [],
+    scanned: [],
+    unscanned: [],
+    otherBin: [],
+  };
+
+  function getGroup(stock, line) {
+    const isInOtherBin = sourceBinId && stock.fromBinId !== sourceBinId;
+    if (isInOtherBin) {
+      return line ? groups.scanned : groups.otherBin;
+    }
+    if (stock.itemId === draft.lastItemId) {
+      return line && isLastScannedStock(draft, stock)
+        ? groups.lastScan
+        : groups.lastItem;
+    }
+    return line ? groups.scanned : groups.unscanned;
+  }
+
+  for (const row of listTaskRows(state, task, refId, warehouseId)) {
+    const line = linesByKey.get(row.key);
+    getGroup(row.stock, line).push(line ? {...row, line} : row);
+  }
+  return [].concat(...Object.values(groups));
+}
+
+function getSourceStock({itemId, lotOrSerial, binId}) {
+  return {itemId, lotOrSerial, fromBinId: binId};
+}
+
+function listOrderShippedStock({state, refId}) {
+  return listShippedStock(state.get('salesOrders', refId));
+}
+
+export const customerReturnTask = {
+  handler: customerReturnHandler,
+  hasIndependentLots: true,
+
+  buildTransaction: ({draft, refId}) => ({
+    type: 'return',
+    refType: 'salesOrder',
+    refId,
+    lines: draft.lines,
+  }),
+
+  listRows: context =>
+    listOrderShippedStock(context).map(
+      ({qtyShipped, qtyReturned, ...stock}) => ({
+        stock,
+        qtyShipped,
+        qtyReturned,
+        maxQty: subtractDecimals(qtyShipped, qtyReturned),
+      }),
+    ),
+
+  getLineFields({state, refId}, {itemId}) {
+    const {pickedStock, number} = state.get('salesOrders', refId);
+    if (!pickedStock.some(pickedLine => pickedLine.itemId === itemId)) {
+      throw createReturnError('NOT_SHIPPED', {
+        ...describeStock(state.get('items', itemId)),
+        number,
+      });
+    }
+    return {};
+  },
+
+  /** A replica drops a lot or serial that has left the warehouse, but the order still lists it. */
+  getImpliedPrompt(context, value) {
+    const matches = listOrderShippedStock(context).filter(
+      stock => stock.lotOrSerial === value,
+    );
+    return matches.length === 1 && {itemId: matches[0].itemId, qty: 1};
+  },
+
+  inferLot: (context, item) =>
+    findOnlyLot(listOrderShippedStock(context), item),
+};
+
+const summarizeReceipts = memoizeByState((state, orderId) =>
+  summarizeStock(state.get('purchaseOrders', orderId).receivedStock).filter(
+    stock => stock.qty > 0,
+  ),
+);
+
+function listReceivedStock({state, refId}) {
+  return summarizeReceipts(state, refId);
+}
+
+function listSourceBalances(state, stock) {
+  const indexName = stock.lotOrSerial ? 'lotOrSerial' : 'itemId';
+  return state
+    .find('balances', indexName, stock[indexName])
+    .filter(
+      balance =>
+        getLotId(balance) === getLotId(stock) &&
+        MANUAL_BIN_KINDS.includes(state.get('bins', balance.binId).kind),
+    );
+}
+
+export const supplierReturnTask = {
+  handler: supplierReturnHandler,
+  hasIndependentLots: true,
+  scansSourceBin: true,
+
+  buildTransaction: ({draft, refId}) => ({
+    type: 'return',
+    refType: 'purchaseOrder',
+    refId,
+    lines: draft.lines,
+  }),
+
+  listRows: context =>
+    listReceivedStock(context).flatMap(receivedStock =>
+      listSourceBalances(context.state, receivedStock).map(balance => ({
+        stock: getSourceStock(balance),
+        qtyReceived: receivedStock.qty,
+        binQty: balance.qty,
+        maxQty: Math.min(receivedStock.qty, balance.qty),
+      })),
+    ),
+
+  /** Without a scanned bin, stock leaves the only bin that holds it. */
+  getLineFields(context, stock) {
+    const {state, draft, refId} = context;
+    const item = state.get('items', stock.itemId);
+    const errorDetails = {
+      ...describeStock(item, stock.lotOrSerial),
+      number: state.get('purchaseOrders', refId).number,
+    };
+    if (!listReceivedStock(context).some(({itemId}) => itemId === item.id)) {
+      throw createReturnError('NOT_RECEIVED', errorDetails);
+    }
+    const isLotPending = item.tracking !== 'none' && !stock.lotOrSerial;
+    if (draft.binId || isLotPending) {
+      return {fromBinId: draft.binId};
+    }
+    const balances = listSourceBalances(state, stock);
+    if (balances.length !== 1) {
+      throw createReturnError(
+        balances.length > 1 ? 'SOURCE_BIN_REQUIRED' : 'NOT_IN_STOCK',
+        errorDetails,
+      );
+    }
+    return {fromBinId: balances[0].binId};
+  },
+
+  scanBin: selectManualBin,
+
+  inferLot: (context, item) => findOnlyLot(listReceivedStock(context), item),
+};
+
+export function listQuarantineBalances({state, warehouseId}) {
+  return state.find(
+    'balances',
+    'binId',
+    getSystemBin(state, warehouseId, 'quarantine').id,
+  );
+}
+
+/** Returns the scanned bin, or else the storage bin that holds most of the item, or else receiving. */
+export function getRestockBin({state, draft, warehouseId}, itemId) {
+  const balances = state
+    .find('balances', 'itemId', itemId)
+    .filter(balance => state.get('bins', balance.binId).kind === 'storage');
+  const binId = draft.binId ?? maxBy(balances, balance => balance.qty)?.binId;
+  return (
+    state.get('bins', binId) ?? getSystemBin(state, warehouseId, 'receiving')
+  );
+}
+
+/** Restocks quarantined goods. The same draft lines are scrapped as an adjustment. */
+export const quarantineTask = {
+  handler: transferHandler,
+  hasIndependentLots: true,
+
+  buildTransaction(context) {
+    const getBin = memoize(itemId => getRestockBin(context, itemId));
+    return {
+      type: 'transfer',
+      lines: context.draft.lines.map(line => ({
+        ...line,
+        toBinId: getBin(line.itemId).id,
+      })),
+    };
+  },
+
+  listRows: context =>
+    listQuarantineBalances(context).map(balance => ({
+      stock: getSourceStock(balance),
+      maxQty: balance.qty,
+    })),
+
+  getLineFields: ({state, warehouseId}) => ({
+    fromBinId: getSystemBin(state, warehouseId, 'quarantine').id,
+  }),
+
+  /** Scanning the quarantine bin itself restores the suggested destinations. */
+  scanBin(context, bin) {
+    assertManualBin(bin);
+    return {binId: bin.kind === 'quarantine' ? null : bin.id};
+  },
+
+  inferLot: (context, item) =>
+    findOnlyLot(listQuarantineBalances(context), item),
+};

@@ -1,0 +1,108 @@
+import {defineFields, defineRecord} from '../../common/defineRecord.js';
+import {
+  addressField,
+  codeField,
+  createLinesField,
+  dateField,
+  decimalField,
+  documentNumberField,
+  idField,
+  makeOptional,
+  noteField,
+  quantityField,
+} from '../../common/fields.js';
+import {ORDER_KINDS} from '../../common/orderKinds.js';
+import {createItemLookups, STOCK_FIELDS} from '../../common/sharedFields.js';
+import {discountField} from './discount.js';
+
+export const UNSHIPPED_STATUSES = ['open', 'picking', 'packing', 'packed'];
+export const SALES_ORDER_STATUSES = [
+  ...UNSHIPPED_STATUSES,
+  'shipped',
+  'cancelled',
+];
+
+/** The statuses that allow each action or transaction type. */
+export const SALES_ORDER_ACTIONS = {
+  edit: ['open'],
+  cancel: UNSHIPPED_STATUSES,
+  pick: ['open', 'picking'],
+  unpick: ['picking', 'packing', 'cancelled'],
+  pack: ['packing'],
+  unpack: ['packing', 'packed', 'cancelled'],
+  shipment: ['packed'],
+};
+
+const lineFields = defineFields({
+  id: {replica: true},
+  itemId: {schema: idField, replica: true},
+  qtyOrdered: {schema: quantityField, replica: true},
+  qtyPicked: {replica: true},
+  unitPrice: {schema: makeOptional(decimalField), permission: 'viewPrices'},
+  shortReason: {replica: true},
+  ...createItemLookups(),
+});
+
+/** The fields that a quote and a sales order share, and that conversion carries over. */
+export const SALES_TERMS_FIELDS = {
+  warehouseId: {schema: idField.optional(), replica: true},
+  customerId: {schema: idField, replica: true},
+  customerName: {lookup: ['customerId', 'customers', 'name'], replica: true},
+  customerReference: {schema: makeOptional(codeField), replica: true},
+  shipTo: {schema: makeOptional(addressField), type: 'json', replica: true},
+  discountPct: {
+    schema: discountField.optional(),
+    defaultValue: 0,
+    permission: 'viewPrices',
+  },
+  note: {schema: makeOptional(noteField), replica: true},
+};
+
+export const salesOrderRecord = defineRecord({
+  ...ORDER_KINDS.salesOrder,
+  replicaPermission: 'fulfil',
+  fields: {
+    number: {schema: makeOptional(documentNumberField), replica: true},
+    externalId: {schema: makeOptional(codeField), replica: false},
+    status: {defaultValue: 'open', replica: true},
+    ...SALES_TERMS_FIELDS,
+    dueDate: {schema: makeOptional(dateField), replica: true},
+    quoteId: {replica: false},
+    backorderOfId: {replica: true},
+    pickerName: {replica: true},
+    carrier: {replica: true},
+    trackingNo: {replica: true},
+    shippedAt: {type: 'timestamp', replica: true},
+    lines: {
+      schema: createLinesField(lineFields.inputSchema),
+      child: lineFields,
+      replica: true,
+    },
+    // In the staging bin until the order ships; afterwards, what was shipped.
+    pickedStock: {
+      child: defineFields({...STOCK_FIELDS, fromBinId: {replica: true}}),
+      defaultValue: [],
+      replica: true,
+    },
+    returns: {
+      child: defineFields(STOCK_FIELDS),
+      defaultValue: [],
+      replica: true,
+    },
+    cartons: {
+      child: defineFields({
+        id: {replica: true},
+        number: {replica: true},
+        weightKg: {replica: true},
+        labelPrinted: {type: 'boolean', replica: true},
+        lines: {type: 'json', replica: true},
+      }),
+      defaultValue: [],
+      replica: true,
+    },
+    total: {isComputed: true, permission: 'viewPrices'},
+  },
+});
+
+export const salesOrderLineSchema = lineFields.inputSchema;
+export const salesOrderInputSchema = salesOrderRecord.inputSchema;

@@ -1,0 +1,3 @@
+import {binRecord, warehouseRecord} from './warehouses.js';
+
+export default {records: [warehouseRecord, binRecord]};

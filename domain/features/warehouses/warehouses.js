@@ -1,0 +1,54 @@
+import {isTimeZone} from '../../common/dates.js';
+import {defineRecord} from '../../common/defineRecord.js';
+import {
+  codeField,
+  createTextField,
+  idField,
+  makeOptional,
+  nameField,
+} from '../../common/fields.js';
+import {defineCode, makeRequired} from '../../common/importColumns.js';
+import {CONTACT_FIELDS, DELETED_FIELD} from '../../common/sharedFields.js';
+
+export const warehouseRecord = defineRecord({
+  collection: 'warehouses',
+  label: 'warehouse',
+  replicaPermission: 'lookup',
+  fields: {
+    name: {schema: nameField, replica: true},
+    timeZone: {
+      schema: createTextField(64).refine(
+        isTimeZone,
+        'Enter a time zone, such as Europe/Berlin.',
+      ),
+      replica: true,
+    },
+    address: CONTACT_FIELDS.address,
+  },
+});
+
+export const warehouseInputSchema = warehouseRecord.inputSchema;
+
+export const binRecord = defineRecord({
+  collection: 'bins',
+  label: 'bin',
+  isWarehouseScoped: true,
+  replicaPermission: 'lookup',
+  fields: {
+    code: {
+      schema: createTextField(64),
+      replica: true,
+      importColumn: makeRequired(defineCode('bin', 'bin code', 'location')),
+    },
+    barcode: {
+      schema: makeOptional(codeField),
+      replica: true,
+      importColumn: defineCode(),
+    },
+    warehouseId: {schema: idField.optional(), replica: true},
+    kind: {defaultValue: 'storage', replica: true},
+    deleted: DELETED_FIELD,
+  },
+});
+
+export const binInputSchema = binRecord.inputSchema;

@@ -1,0 +1,32 @@
+import {createStockError} from './errors.js';
+
+/** The code of the bin that every warehouse has for each kind other than `storage`. */
+export const SYSTEM_BIN_CODES = {
+  receiving: 'RECEIVING',
+  staging: 'STAGING',
+  quarantine: 'QUARANTINE',
+  atCustomer: 'AT-CUSTOMER',
+};
+
+/** A `transit` bin holds what its warehouse has sent to another one. */
+export const BIN_KINDS = [
+  'storage',
+  ...Object.keys(SYSTEM_BIN_CODES),
+  'transit',
+];
+
+/** Kinds whose stock can be picked, issued or checked out. */
+export const PICKABLE_BIN_KINDS = ['storage', 'receiving'];
+
+/** Kinds that users can count, adjust and move stock into or out of. */
+export const MANUAL_BIN_KINDS = [...PICKABLE_BIN_KINDS, 'quarantine'];
+
+export function getSystemBin(state, warehouseId, kind) {
+  return state.find('bins', 'systemKind', `${warehouseId}|${kind}`)[0];
+}
+
+export function assertManualBin(bin) {
+  if (!MANUAL_BIN_KINDS.includes(bin.kind)) {
+    throw createStockError('BIN_NOT_MANUAL', {binCode: bin.code});
+  }
+}

@@ -1,0 +1,51 @@
+import {addDecimals, subtractDecimals} from '../common/decimal.js';
+
+/**
+ * Splits `qty` over `targets` in order, giving each at most `getCapacity(target)`.
+ *
+ * @returns `{portions: [{target, qty}], excessQty}`
+ */
+export function distributeQty(qty, targets, getCapacity) {
+  const portions = [];
+  let excessQty = qty;
+  for (const target of targets) {
+    const portionQty = Math.min(excessQty, getCapacity(target));
+    if (portionQty > 0) {
+      portions.push({target, qty: portionQty});
+      excessQty = subtractDecimals(excessQty, portionQty);
+    }
+  }
+  return {portions, excessQty};
+}
+
+function getLineKey({itemId, fromBinId, toBinId, expiryDate, lotOrSerial}) {
+  return [itemId, fromBinId, toBinId, expiryDate, lotOrSerial].join('|');
+}
+
+/** Sums the `qty` of lines with equal keys, keeps first-seen order and drops zero sums. */
+export function mergeLines(lines, getKey = getLineKey) {
+  const linesByKey = new Map();
+  for (const line of lines) {
+    const key = getKey(line);
+    const existingLine = linesByKey.get(key);
+    linesByKey.set(
+      key,
+      existingLine
+        ? {...existingLine, qty: addDecimals(existingLine.qty, line.qty)}
+        : line,
+    );
+  }
+  return [...linesByKey.values()].filter(line => line.qty !== 0);
+}
+
+/** Returns a Map from `getKey(line)` to the sum of `qty`. */
+export function sumQtyBy(lines, getKey) {
+  return new Map(
+    mergeLines(lines, getKey).map(line => [getKey(line), line.qty]),
+  );
+}
+
+/** Returns a copy of `order` whose lines a handler can modify. */
+export function copyOrder(order) {
+  return {...order, lines: order.lines.map(line => ({...line}))};
+}

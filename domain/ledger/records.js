@@ -1,0 +1,105 @@
+import {defineRecord} from '../common/defineRecord.js';
+import {STOCK_FIELDS} from '../common/sharedFields.js';
+
+/** The status of a transaction that waits for a manager. Its value is part of the HTTP API. */
+export const AWAITING_APPROVAL = 'held';
+
+export const TRANSACTION_STATUSES = [
+  'posted',
+  AWAITING_APPROVAL,
+  'declined',
+  'discarded',
+];
+
+/** What a ledger entry means to reports. A reversal has the category of the entry that it reverses. */
+export const ENTRY_CATEGORIES = [
+  'opening',
+  'purchase',
+  'supplierReturn',
+  'sale',
+  'customerReturn',
+  'consumption',
+  'production',
+  'count',
+  'adjustment',
+  'move',
+  'rental',
+];
+
+/** Each side is a location: a warehouse, a bin and an optional pallet. An absent side is outside the company. */
+export const entryRecord = defineRecord({
+  collection: 'ledgerEntries',
+  label: 'ledger entry',
+  fields: {
+    txnId: {},
+    type: {},
+    category: {},
+    // Where the transaction was posted.
+    warehouseId: {},
+    itemId: {},
+    lotOrSerial: {type: 'optionalCode'},
+    fromWarehouseId: {},
+    fromBinId: {},
+    fromPalletCode: {type: 'optionalCode'},
+    toWarehouseId: {},
+    toBinId: {},
+    toPalletCode: {type: 'optionalCode'},
+    qty: {},
+    unitCost: {permission: 'viewCosts'},
+    valueChange: {permission: 'viewCosts'},
+    refType: {},
+    refId: {},
+    refLineId: {},
+    userId: {},
+    // As submitted, as limited by the server, and when it was stored.
+    createdAt: {type: 'timestamp'},
+    occurredAt: {type: 'timestamp'},
+    postedAt: {type: 'timestamp'},
+  },
+});
+
+/** An item's quantity and value across all warehouses. Its id is the item's. */
+export const valuationRecord = defineRecord({
+  collection: 'valuations',
+  label: 'valuation',
+  fields: {qty: {}, stockValue: {permission: 'viewCosts'}},
+});
+
+/** A quantity of an item in a warehouse that is kept for an order and has not been picked yet. */
+export const reservationRecord = defineRecord({
+  collection: 'reservations',
+  label: 'reservation',
+  isWarehouseScoped: true,
+  replicaPermission: 'lookup',
+  fields: {
+    warehouseId: {replica: true},
+    itemId: {replica: true},
+    refType: {replica: true},
+    refId: {replica: true},
+    refLineId: {replica: true},
+    qty: {replica: true},
+  },
+});
+
+export const balanceRecord = defineRecord({
+  collection: 'balances',
+  label: 'balance',
+  replicaPermission: 'lookup',
+  fields: {
+    ...STOCK_FIELDS,
+    binId: {replica: true},
+    palletCode: {type: 'optionalCode', replica: true},
+  },
+});
+
+export const lotRecord = defineRecord({
+  collection: 'lots',
+  label: 'lot',
+  replicaPermission: 'lookup',
+  fields: {
+    itemId: {replica: true},
+    lotOrSerial: {replica: true},
+    expiryDate: {replica: true},
+    holdReason: {replica: true},
+  },
+});

@@ -1,0 +1,37 @@
+import {z} from 'zod';
+import {
+  codeField,
+  dateField,
+  idField,
+  makeOptional,
+  quantityField,
+  timestampField,
+} from '../common/fields.js';
+
+export const stockLineSchema = z.object({
+  itemId: idField,
+  lotOrSerial: makeOptional(codeField),
+  qty: quantityField,
+});
+
+/** A line that brings stock in. Without `toBinId` it goes to the type's default bin. */
+export const inboundLineSchema = stockLineSchema.extend({
+  toBinId: makeOptional(idField),
+  expiryDate: makeOptional(dateField),
+});
+
+export const outboundLineSchema = stockLineSchema.extend({fromBinId: idField});
+
+export function createTransactionSchema(type, shape) {
+  return z.object({
+    id: idField,
+    type: z.literal(type),
+    warehouseId: makeOptional(idField),
+    createdAt: makeOptional(timestampField),
+    ...shape,
+  });
+}
+
+export function createReferenceShape(refType) {
+  return {refType: z.literal(refType).default(refType), refId: idField};
+}

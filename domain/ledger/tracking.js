@@ -1,0 +1,76 @@
+import {getLotId} from '../common/codes.js';
+import {createStockError, describeStock} from './errors.js';
+
+/** Checks `lotOrSerial`, `expiryDate` and `qty` against the item's tracking mode. */
+export function assertTracking(item, {lotOrSerial, expiryDate, qty}) {
+  if (item.tracking === 'none') {
+    if (lotOrSerial || expiryDate) {
+      throw createStockError('NOT_TRACKED', {sku: item.sku});
+    }
+  } else if (!lotOrSerial) {
+    throw createStockError(
+      item.tracking === 'lot' ? 'LOT_REQUIRED' : 'SERIAL_REQUIRED',
+      {sku: item.sku},
+    );
+  } else if (item.tracking === 'serial' && qty !== 1) {
+    throw createStockError('SERIAL_QUANTITY');
+  }
+}
+
+export function assertDistinctSerials(state, lines) {
+  const lotIds = new Set();
+  for (const line of lines) {
+    if (
+      line.qty &&
+      line.lotOrSerial &&
+      state.get('items', line.itemId)?.tracking === 'serial'
+    ) {
+      if (lotIds.has(getLotId(line))) {
+        throw createStockError('DUPLICATE_SERIAL', {
+          lotOrSerial: line.lotOrSerial,
+        });
+      }
+      lotIds.add(getLotId(line));
+    }
+  }
+}
+
+/** Returns the balance that holds a serial, or undefined when it is not in stock. */
+export function findSerialBalance(state, {itemId, lotOrSerial}) {
+  return state
+    .find('balances', 'lotOrSerial', lotOrSerial)
+    .find(balance => balance.itemId === itemId);
+}
+
+export function assertSerialNotInStock(state, item, lotOrSerial, warehouseId) {
+  const balance = findSerialBalance(state, {itemId: item.id, lotOrSerial});
+  if (balance) {
+    const bin = state.get('bins', balance.binId);
+    const details = describeStock(item, lotOrSerial);
+    throw bin.warehouseId === warehouseId
+      ? createStockError('SERIAL_IN_STOCK', {...details, binCode: bin.code})
+      : createStockError('SERIAL_IN_OTHER_WAREHOUSE', details);
+  }
+}
+
+/** Creates the record of a lot or serial on first use, and sets its expiry date once. */
+export function registerLot(state, {itemId, lotOrSerial, expiryDate}) {
+  const id = getLotId({itemId, lotOrSerial});
+  const lot = state.get('lots', id);
+  if (lot?.expiryDate && expiryDate && lot.expiryDate !== expiryDate) {
+    throw createStockError('EXPIRY_CONFLICT', {
+      lotOrSerial,
+      expiryDate: lot.expiryDate,
+    });
+  }
+  if (!lot || (expiryDate && !lot.expiryDate)) {
+    state.put('lots', {
+      id,
+      itemId,
+      lotOrSerial,
+      holdReason: null,
+      ...lot,
+      expiryDate: expiryDate ?? null,
+    });
+  }
+}

@@ -1,9 +1,0 @@
-import {z} from 'zod';
-import {codeField, idField, noteField} from '../fields.js';
-
-export const EXPIRY_WARNING_DAY_COUNT = 30;
-
-export const lotKeySchema = z.object({itemId: idField, lotOrSerial: codeField});
-
-/** The input that places or lifts a hold. */
-export const holdInputSchema = lotKeySchema.extend({reason: noteField});

@@ -1,3 +1,0 @@
-export function getUserName(user) {
-  return user.name ?? user.email;
-}

@@ -1,4 +1,0 @@
-import issue from './issue.js';
-import output from './output.js';
-
-export default {issue, output};

@@ -1,0 +1,30 @@
+import company from './features/company/index.js';
+import exceptions from './features/exceptions/index.js';
+import fulfilment from './features/fulfilment/index.js';
+import integrations from './features/integrations/index.js';
+import inventory from './features/inventory/index.js';
+import items from './features/items/index.js';
+import partners from './features/partners/index.js';
+import production from './features/production/index.js';
+import purchasing from './features/purchasing/index.js';
+import rentals from './features/rentals/index.js';
+import returns from './features/returns/index.js';
+import sales from './features/sales/index.js';
+import warehouses from './features/warehouses/index.js';
+
+/** The features that declare `records` (common/defineRecord.js) or transaction `handlers`. */
+export const FEATURES = [
+  company,
+  warehouses,
+  items,
+  partners,
+  inventory,
+  purchasing,
+  sales,
+  fulfilment,
+  production,
+  returns,
+  rentals,
+  exceptions,
+  integrations,
+];

@@ -1,4 +1,0 @@
-import rentalIn from './rentalIn.js';
-import rentalOut from './rentalOut.js';
-
-export default {rentalOut, rentalIn};

@@ -1,0 +1,219 @@
+import {addDecimals} from '../common/decimal.js';
+import {DomainError, parseInput} from '../common/errors.js';
+import {MAX_LINE_COUNT} from '../common/limits.js';
+import {assertManualBin} from '../ledger/bins.js';
+import {createStockError} from '../ledger/errors.js';
+import {evaluateTransaction} from '../ledger/evaluateTransaction.js';
+import {mergeLines} from '../ledger/lines.js';
+import {createTaskError} from './errors.js';
+import {memoizeByDraft} from './memoizeByDraft.js';
+import {markTagsCounted, removeLineTags} from './tagReads.js';
+
+/*
+ * A scan task turns scans into a draft, and the draft into one transaction of its `handler`. Its
+ * functions receive a context `{state, draft, user, warehouseId, now, today, refId}`:
+ * - `buildTransaction(context)`: the transaction without `id`, `warehouseId` and `createdAt`.
+ * - `getLineFields(context, stock)`: a line's bins and other fields. It throws for a wrong item, and
+ *   is also called before a lot or serial is asked for.
+ * - `scanBin(context, bin)`, optional: the changes to the draft.
+ * - `inferLot(context, item, resolution)`, optional: the lot to use without asking.
+ * - `expectsMore(context, item)`, optional: true keeps the serial prompt open after a serial.
+ * - `getImpliedPrompt(context, value)`, optional: the stock that an unknown or ambiguous code is
+ *   the lot or serial of.
+ * `hasIndependentLots` says that no rule spans lots, so a scan is validated without the other lines.
+ * `hasItemRule(context, line)`, optional, is true when one does span the lots of the line's item.
+ */
+
+/** `id` becomes the transaction's id. `prompt` is the stock that still needs its lot or serial. */
+export function createDraft(id) {
+  return {
+    id,
+    lines: [],
+    binId: null,
+    prompt: null,
+    lastItemId: null,
+    lastLotOrSerial: null,
+    tagReads: [],
+  };
+}
+
+export function getDraftLineKey({itemId, fromBinId, toBinId, lotOrSerial}) {
+  return [itemId, fromBinId, toBinId, lotOrSerial].join('|');
+}
+
+export function getRequiredBinId(draft) {
+  if (!draft.binId) {
+    throw createTaskError('BIN_REQUIRED');
+  }
+  return draft.binId;
+}
+
+/** Returns the lot of a lot-tracked item when `stocks` has exactly one lot of it. */
+export function findOnlyLot(stocks, item) {
+  const candidates = stocks.filter(stock => stock.itemId === item.id);
+  return item.tracking === 'lot' && candidates.length === 1
+    ? candidates[0].lotOrSerial
+    : undefined;
+}
+
+const runEvaluation = memoizeByDraft((context, task) => {
+  const {state, draft, warehouseId} = context;
+  try {
+    const transaction = parseInput(task.handler.schema, {
+      ...task.buildTransaction(context),
+      id: draft.id,
+      warehouseId,
+    });
+    return evaluateTransaction(task.handler, state, transaction, context);
+  } catch (error) {
+    if (error instanceof DomainError) {
+      return {error};
+    }
+    throw error;
+  }
+});
+
+/** Returns the evaluation of the draft's transaction, cached per draft and state. */
+export function evaluateDraft(task, context) {
+  return context.draft.lines.length === 0
+    ? {changes: []}
+    : runEvaluation(context, task);
+}
+
+function buildLine(
+  task,
+  context,
+  {itemId, lotOrSerial = null, expiryDate, qty},
+) {
+  const stock = {itemId, lotOrSerial, qty, ...(expiryDate && {expiryDate})};
+  return {...stock, ...task.getLineFields(context, stock)};
+}
+
+function isSameItem(left, right) {
+  return left.itemId === right.itemId;
+}
+
+function isSameLot(left, right) {
+  return (
+    (left.lotOrSerial || '') === (right.lotOrSerial || '') &&
+    isSameItem(left, right)
+  );
+}
+
+export function findLine(draft, line) {
+  const key = getDraftLineKey(line);
+  return draft.lines.find(
+    other => isSameLot(other, line) && getDraftLineKey(other) === key,
+  );
+}
+
+function assertLineValid(task, context, line) {
+  const {draft} = context;
+  const isRelated = task.hasItemRule?.(context, line) ? isSameItem : isSameLot;
+  const validatedDraft =
+    task.hasIndependentLots && draft.lines.length <= MAX_LINE_COUNT
+      ? {...draft, lines: draft.lines.filter(other => isRelated(other, line))}
+      : draft;
+  const {error} = evaluateDraft(task, {...context, draft: validatedDraft});
+  if (error) {
+    throw error;
+  }
+}
+
+function putLine(task, context, line) {
+  const {lines} = context.draft;
+  const existingLine = findLine(context.draft, line);
+  const draft = {
+    ...(line.qty === 0
+      ? removeLineTags(context.draft, getDraftLineKey(line))
+      : context.draft),
+    lines: existingLine
+      ? lines.map(other => (other === existingLine ? line : other))
+      : [...lines, line],
+    lastItemId: line.itemId,
+    lastLotOrSerial: line.lotOrSerial,
+    prompt: null,
+  };
+  const item = context.state.get('items', line.itemId);
+  if (
+    item.tracking === 'serial' &&
+    !context.draft.prompt?.epcs &&
+    task.expectsMore?.({...context, draft}, item)
+  ) {
+    draft.prompt = {itemId: item.id, qty: 1};
+  }
+  assertLineValid(task, {...context, draft}, line);
+  return draft;
+}
+
+/** Returns the draft with `stock` (`{itemId, lotOrSerial, expiryDate, qty}`) added to its line. */
+export function addStock(task, context, stock) {
+  const line = buildLine(task, context, stock);
+  const existingLine = findLine(context.draft, line);
+  if (
+    existingLine?.qty &&
+    context.state.get('items', line.itemId).tracking === 'serial'
+  ) {
+    throw createStockError('DUPLICATE_SERIAL', line);
+  }
+  if (
+    existingLine?.expiryDate &&
+    line.expiryDate &&
+    existingLine.expiryDate !== line.expiryDate
+  ) {
+    throw createStockError('EXPIRY_CONFLICT', existingLine);
+  }
+  const draft = putLine(task, context, {
+    ...line,
+    ...existingLine,
+    ...(line.expiryDate && {expiryDate: line.expiryDate}),
+    qty: addDecimals(existingLine?.qty ?? 0, line.qty),
+  });
+  const {prompt} = context.draft;
+  return prompt?.epcs && prompt.itemId === line.itemId
+    ? markTagsCounted(draft, prompt.epcs, getDraftLineKey(line))
+    : draft;
+}
+
+/** Returns the draft with the line of `stock` set to `stock.qty`. */
+export function setStock(task, context, stock) {
+  return putLine(task, context, buildLine(task, context, stock));
+}
+
+export function updateLine(task, context, line, changes) {
+  return putLine(task, context, {...line, ...changes});
+}
+
+/** Returns the draft with complete `lines` merged into it. */
+export function addDraftLines(draft, lines) {
+  return {
+    ...draft,
+    prompt: null,
+    lines: mergeLines([...draft.lines, ...lines], getDraftLineKey),
+  };
+}
+
+export function removeLine(draft, line) {
+  const existingLine = findLine(draft, line);
+  return {
+    ...removeLineTags(draft, getDraftLineKey(line)),
+    lines: draft.lines.filter(other => other !== existingLine),
+  };
+}
+
+export function isLastScannedStock(draft, {itemId, lotOrSerial}) {
+  return (
+    itemId === draft.lastItemId &&
+    (!lotOrSerial || lotOrSerial === draft.lastLotOrSerial)
+  );
+}
+
+/** The `scanBin` of a task whose lines can use any bin that is changed by hand. */
+export function selectManualBin(context, bin) {
+  assertManualBin(bin);
+  return {binId: bin.id};
+}
+
+export function findLineByKey(lines, key) {
+  return lines.find(line => getDraftLineKey(line) === key);
+}

@@ -1,0 +1,166 @@
+import assert from 'node:assert/strict';
+import {text as readText} from 'node:stream/consumers';
+import {test} from 'node:test';
+import {buildWorkbook} from '../dev/testing/spreadsheets.js';
+import {startSuite} from './support/startSuite.js';
+
+const {openApp, manager, fixtures} = await startSuite();
+
+async function openMenu(name) {
+  const app = await openApp('manager');
+  await app.openTile('Manage');
+  await app.pressCard(name);
+  return app;
+}
+
+async function chooseFile(app, buttonName, name, content) {
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.pressButton(buttonName);
+  await (
+    await chooser
+  ).setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
+}
+
+async function readDownload(app, startDownload) {
+  const download = app.page.waitForEvent('download');
+  await startDownload();
+  return readText(await (await download).createReadStream());
+}
+
+test('a manager chooses the sheet and columns of a workbook, previews it and imports it', async () => {
+  const app = await openApp('manager');
+  await app.captureScreenshots('import-setup');
+  await app.pressButton('Import from spreadsheets');
+  await app.captureScreenshots('import-menu');
+  await app.pressCard('Items');
+  assert.match(
+    await readDownload(app, () => app.pressButton('Download template')),
+    /^sku,name,/,
+  );
+  await chooseFile(
+    app,
+    'Choose file',
+    'parts.csv',
+    Buffer.from('sku,name\nA,Crème', 'latin1'),
+  );
+  await app.waitForText('The file is not UTF-8 text');
+  await app.captureScreenshots('import-file');
+
+  const workbook = buildWorkbook(
+    {
+      Discontinued: [
+        ['SKU', 'Name'],
+        ['HINGE-20', 'Brass hinge 20 mm'],
+      ],
+      Current: [
+        ['Artikel', 'Bezeichnung', 'Price', 'Colour'],
+        ['HINGE-40', 'Brass hinge 40 mm', 2.35, 'Gold'],
+        ['HINGE-60', 'Brass hinge 60 mm', 3.1, 'Gold'],
+      ],
+    },
+    {statesBySheet: {Current: 'hidden'}},
+  );
+  await chooseFile(app, 'Choose file', 'Parts list.xlsx', workbook);
+  await app.chooseOption('Sheet', 'Current (hidden)');
+  await app.waitForText('Sheet “Current”');
+  await app.chooseOption('SKU (required)', 'Artikel');
+  await app.chooseOption('Name', 'Bezeichnung');
+  await app.captureScreenshots('import-columns');
+  await app.pressButton('Preview');
+  await app.waitForQuantity('New', 2);
+  await app.captureScreenshots('import-preview');
+  assert.deepEqual((await manager.get('/items?sku=HINGE-40')).data, []);
+
+  await app.pressButton('Import');
+  await app.waitForText('Devices get the changes');
+  await app.captureScreenshots('import-done');
+  assert.equal(
+    (await manager.get('/items?sku=HINGE-40')).data[0].unitPrice,
+    2.35,
+  );
+  await app.pressButton('Done');
+  await app.syncDevice();
+  await app.scanCodes('HINGE-60');
+  await app.waitForText('Brass hinge 60 mm');
+});
+
+test('the preview names the row and column of an unknown bin, and the corrected file imports', async () => {
+  const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
+  const app = await openMenu('Import');
+  await app.pressCard('Stock');
+  await chooseFile(
+    app,
+    'Choose file',
+    'stock.csv',
+    `sku;bin;qty\n${item.sku};Z-99;2,5`,
+  );
+  await app.pressButton('Preview');
+  await app.waitForText('Row 2 · bin');
+  await app.waitForText('There is no bin “Z-99”.');
+  await app.captureScreenshots('import-errors');
+
+  await chooseFile(
+    app,
+    'Change file',
+    'stock.csv',
+    `sku;bin;qty\n${item.sku};${bin.code};2,5`,
+  );
+  await app.pressButton('Preview');
+  await app.pressButton('Import');
+  await app.findButton('Done').waitFor();
+  assert.equal(await fixtures.getOnHand(item), 2.5);
+});
+
+test('a manager downloads records, the ledger and invoices', async () => {
+  const [item, bin] = [
+    await fixtures.createItem({unitPrice: 20}),
+    await fixtures.createBin(),
+  ];
+  await fixtures.addStock(item, bin, 5);
+  const order = await fixtures.createSalesOrder(
+    [{itemId: item.id, qtyOrdered: 5}],
+    {discountPct: 10},
+  );
+  await fixtures.shipOrder(order, [
+    {itemId: item.id, fromBinId: bin.id, qty: 5},
+  ]);
+  const app = await openMenu('Export');
+  await app.captureScreenshots('export-menu');
+  async function fillDateRange() {
+    await app.fillField('First day', '1 Jan 2020');
+    await app.fillField('Last day', '31 Dec 2099');
+  }
+  assert.ok(
+    (await readDownload(app, () => app.pressCard('Items'))).includes(item.sku),
+  );
+  await app.pressCard('Stock ledger');
+  await fillDateRange();
+  await app.captureScreenshots('export-ledger');
+  assert.ok(
+    (await readDownload(app, () => app.pressButton('Download'))).includes(
+      order.number,
+    ),
+  );
+
+  await app.pressCard('Xero invoices');
+  await fillDateRange();
+  await app.fillField('Account code', '200');
+  await app.fillField('Tax rate', 'Tax Exempt');
+  await app.captureScreenshots('export-settings');
+  await app.pressButton('Prepare invoices');
+  await app.waitForText('$90.00');
+  await app.captureScreenshots('export-files');
+  assert.match(
+    await readDownload(app, () => app.pressCard('Download the file')),
+    /,5,20,10,200,Tax Exempt,/,
+  );
+
+  await app.setOffline(true);
+  await app.pressCard('Download the file');
+  await app.waitForText('The server cannot be reached');
+  await app.captureScreenshots('export-offline');
+});

@@ -1,0 +1,58 @@
+import {fetchPage} from '../../records/paging.js';
+import {applySearch} from '../../records/search.js';
+
+const LAST_SYNC_RESOLUTION_MS = 60_000;
+
+/** Records a completed sync; at most once a minute while nothing else changes. Without an `id`, a device is known by its token. */
+export async function recordDeviceSync(db, {id, ...fields}) {
+  const tokenBasedId = fields.tokenHash.slice(0, 16);
+  const device = {id: id ?? tokenBasedId, ...fields};
+  const isCurrent = await db('devices')
+    .where(device)
+    .where('lastSyncAt', '>', new Date(Date.now() - LAST_SYNC_RESOLUTION_MS))
+    .first('id');
+  if (isCurrent) {
+    return;
+  }
+  await db('devices')
+    .insert({...device, lastSyncAt: new Date()})
+    .onConflict('id')
+    .merge();
+  if (id) {
+    await db('devices').where({id: tokenBasedId}).delete();
+  }
+}
+
+/** Lists the signed-in devices of the warehouse and of managers, least recently synced first. */
+export async function listDevices(db, {warehouseId}, pageQuery) {
+  const query = db('devices')
+    .join('users', 'users.id', 'userId')
+    .whereIn('tokenHash', db('auth_tokens').select('tokenHash'))
+    .where({active: true})
+    .where(scope =>
+      scope
+        .where('devices.warehouseId', warehouseId)
+        .orWhere({role: 'manager'}),
+    )
+    .modify(
+      applySearch,
+      ['devices.name', 'users.name', 'email'],
+      pageQuery.search,
+    )
+    .select(
+      'devices.id',
+      {deviceName: 'devices.name'},
+      'lastSyncAt',
+      'unsentCount',
+      db.raw('COALESCE(users.name, email) AS userName'),
+    )
+    .as('devices');
+  return {
+    ...(await db.from(query).count({deviceCount: '*'}).first()),
+    ...(await fetchPage(
+      db.from(query).select('*'),
+      {columns: ['lastSyncAt', 'id']},
+      pageQuery,
+    )),
+  };
+}

@@ -1,0 +1,92 @@
+import {createError} from '@aisleworks/domain/common/errors.js';
+import {ORDER_KINDS} from '@aisleworks/domain/common/orderKinds.js';
+import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {buildException} from '@aisleworks/domain/ledger/buildException.js';
+import {createStockError} from '@aisleworks/domain/ledger/errors.js';
+import {pick} from 'es-toolkit';
+import {createRecord} from '../../../records/saveRecords.js';
+import {markDiscarded} from '../../ledger/posting/writeTransactions.js';
+import {exceptionRepository, resolveExceptions} from '../repository.js';
+
+const KIND = 'discard';
+
+function presentDiscard({details, ...exception}) {
+  return {
+    ...details,
+    ...pick(exception, ['warehouseId', 'userId', 'userName']),
+    id: exception.txnId,
+    discardedAt: exception.createdAt,
+    reviewedById: exception.resolvedById,
+    reviewedByName: exception.resolvedByName,
+  };
+}
+
+async function findDiscard(db, txnId) {
+  const [exception] = await exceptionRepository.findWhere(db, query =>
+    query.where({txnId, kind: KIND}),
+  );
+  return exception;
+}
+
+async function findOrderNumber(db, {refType, refId}) {
+  const order =
+    refId &&
+    Object.hasOwn(ORDER_KINDS, refType) &&
+    (await db(ORDER_KINDS[refType].table).where({id: refId}).first('number'));
+  return order ? order.number : null;
+}
+
+/** Stores the report of a discarded transaction as an exception. Returns `{isNew, isPosted}`. */
+export async function recordDiscard(trx, user, {error = null, ...transaction}) {
+  const {id, type} = transaction;
+  // A user who was moved to another warehouse must still be able to report earlier work.
+  const warehouseId =
+    (hasPermission(user, 'manage') && transaction.warehouseId) ||
+    user.warehouseId;
+  // This locks the transaction's row, so concurrent reports of it take turns.
+  const isPosted =
+    (await markDiscarded(trx, {id, type, warehouseId, userId: user.id})) ===
+    'posted';
+  if (await findDiscard(trx, id)) {
+    return {isNew: false, isPosted};
+  }
+  const refNumber = await findOrderNumber(trx, transaction);
+  const details = {
+    ...transaction,
+    refNumber,
+    error: isPosted ? createStockError('POSTED_BEFORE_DISCARD').message : error,
+  };
+  await resolveExceptions(trx, user, {txnId: id, kind: 'approval'}, 'discard');
+  await createRecord(
+    trx,
+    user,
+    exceptionRepository,
+    buildException(
+      KIND,
+      {...(refNumber && transaction), id, warehouseId},
+      {userId: user.id, details},
+    ),
+  );
+  return {isNew: true, isPosted};
+}
+
+export async function listDiscards(db, {warehouseId, reviewed, ...pageQuery}) {
+  const page = await exceptionRepository.listPage(db, pageQuery, query =>
+    query.where({
+      warehouseId,
+      kind: KIND,
+      ...(reviewed !== undefined && {status: reviewed ? 'resolved' : 'open'}),
+    }),
+  );
+  return {...page, data: page.data.map(presentDiscard)};
+}
+
+/** Marks a discard as reviewed and returns it. The first reviewer is kept. */
+export async function reviewDiscard(trx, user, txnId) {
+  await resolveExceptions(trx, user, {txnId, kind: KIND}, 'review');
+  const exception = await findDiscard(trx, txnId);
+  if (!exception) {
+    throw createError('NOT_FOUND', {label: 'discarded action'});
+  }
+  return presentDiscard(exception);
+}

@@ -1,0 +1,3 @@
+import {exceptionRepository} from './repository.js';
+
+export default {repository: exceptionRepository};

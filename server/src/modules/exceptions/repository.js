@@ -1,0 +1,21 @@
+import {exceptionRecord} from '@aisleworks/domain/features/exceptions/exceptions.js';
+import Repository from '../../records/Repository.js';
+import {saveRecords} from '../../records/saveRecords.js';
+
+export const exceptionRepository = new Repository(exceptionRecord);
+
+/** Resolves the open exceptions that match `conditions`, with the name of the action that did it. */
+export async function resolveExceptions(trx, user, conditions, resolution) {
+  const exceptions = await exceptionRepository.findWhere(trx, query =>
+    query.where({...conditions, status: 'open'}).forUpdate(),
+  );
+  await saveRecords(
+    trx,
+    exceptionRepository,
+    exceptions.map(before => ({
+      before,
+      after: {...before, status: 'resolved', resolution, resolvedById: user.id},
+      user,
+    })),
+  );
+}

@@ -1,0 +1,118 @@
+import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {chunk, groupBy, keyBy} from 'es-toolkit';
+import {applyDateRange} from '../../../records/filters.js';
+import {
+  listReceiptHeaders,
+  selectReceiptLines,
+} from '../../ledger/queries/receipts.js';
+import {
+  customerRepository,
+  supplierRepository,
+} from '../../partners/repository.js';
+
+const DOCUMENTS_PER_QUERY = 50;
+
+const SHIPMENT_ORDER = ['shippedAt', 'sales_orders.id'];
+const SHIPPED_VALUE_SQL = 'CAST(SUM(qtyPicked * unitPrice) AS CHAR)';
+
+function listShipments(db, scope, dateRange) {
+  const selectOrders = (...columns) =>
+    db('sales_orders')
+      .select(...columns)
+      .where({warehouseId: scope.warehouseId, status: 'shipped'})
+      .modify(applyDateRange, 'shippedAt', dateRange, scope.timeZone);
+  // Pairs each backorder with every earlier order of its chain.
+  const ancestors = db.raw(
+    `? UNION ALL SELECT invoiceId, backorderOfId
+     FROM ancestors JOIN sales_orders ON id = ancestorId WHERE backorderOfId IS NOT NULL`,
+    [
+      selectOrders({invoiceId: 'id', ancestorId: 'backorderOfId'}).whereNotNull(
+        'backorderOfId',
+      ),
+    ],
+  );
+  return selectOrders(
+    'sales_orders.id',
+    'number',
+    'discountPct',
+    {
+      reference: 'customerReference',
+      partnerId: 'customerId',
+      occurredAt: 'shippedAt',
+    },
+    db.raw(
+      `COUNT(*) AS lineCount, ${SHIPPED_VALUE_SQL} AS value, COALESCE(priorValue, '0') AS priorValue`,
+    ),
+  )
+    .withRecursive('ancestors', ancestors)
+    .joinRaw(
+      `LEFT JOIN (
+         SELECT invoiceId, ${SHIPPED_VALUE_SQL} AS priorValue
+         FROM ancestors JOIN sales_order_lines ON orderId = ancestorId GROUP BY invoiceId
+       ) AS prior_values ON invoiceId = sales_orders.id`,
+    )
+    .join('sales_order_lines', 'orderId', 'sales_orders.id')
+    .where('qtyPicked', '>', 0)
+    .groupBy(SHIPMENT_ORDER)
+    .orderBy(SHIPMENT_ORDER);
+}
+
+const SOURCES = {
+  shipments: {
+    listHeaders: listShipments,
+    partnerRepository: customerRepository,
+    selectLines: (db, ids) =>
+      db('sales_order_lines')
+        .select('itemId', 'unitPrice', 'position', {
+          documentId: 'orderId',
+          qty: 'qtyPicked',
+        })
+        .whereIn('orderId', ids)
+        .where('qtyPicked', '>', 0),
+  },
+  receipts: {
+    listHeaders: listReceiptHeaders,
+    partnerRepository: supplierRepository,
+    selectLines: selectReceiptLines,
+  },
+};
+
+/** Returns the invoices or bills of `source` in the date range, oldest first, without their lines. */
+export async function listDocuments(db, {source}, scope, dateRange) {
+  return SOURCES[source].listHeaders(db, scope, dateRange);
+}
+
+export async function* generateAccountingRows(db, format, documents, options) {
+  const {partnerRepository, selectLines} = SOURCES[format.source];
+  for (const part of chunk(documents, DOCUMENTS_PER_QUERY)) {
+    const lines = await db
+      .select('line.*', 'sku', 'name')
+      .from(
+        selectLines(
+          db,
+          part.map(({id}) => id),
+        ).as('line'),
+      )
+      .join('items', 'items.id', 'itemId')
+      .orderBy('position');
+    const linesByDocumentId = groupBy(lines, line => line.documentId);
+    const partnersById = keyBy(
+      await partnerRepository.findByIds(
+        db,
+        part.map(({partnerId}) => partnerId),
+      ),
+      partner => partner.id,
+    );
+    for (const document of part) {
+      yield* format.buildRows(
+        {
+          ...document,
+          date: getDateInZone(document.occurredAt, options.timeZone),
+          partner: partnersById[document.partnerId],
+          lines: linesByDocumentId[document.id],
+        },
+        options,
+      );
+    }
+  }
+}

@@ -1,0 +1,124 @@
+import {formatBarcodeList} from '@aisleworks/domain/features/exchange/barcodeList.js';
+import {matchesCorruptionPattern} from '@aisleworks/domain/features/exchange/CellParser.js';
+import {
+  ADDRESS_COLUMN_NAMES,
+  ENTITY_COLUMNS,
+} from '@aisleworks/domain/features/exchange/entities.js';
+import {mapKeys} from 'es-toolkit';
+import {itemRepository} from '../../items/repository.js';
+import {BALANCE_KEY_COLUMNS} from '../../ledger/queries/balances.js';
+import {selectValuedBalances} from '../../ledger/queries/subqueries.js';
+import {
+  customerRepository,
+  supplierRepository,
+} from '../../partners/repository.js';
+import {bomRepository} from '../../production/boms/repository.js';
+import {purchaseOrderRepository} from '../../purchasing/repository.js';
+import {rentalUnitRepository} from '../../rentals/repository.js';
+import {opportunityRepository} from '../../sales/opportunities/repository.js';
+import {salesOrderRepository} from '../../sales/orders/repository.js';
+import {binRepository} from '../../warehouses/bins/repository.js';
+import {generateQueryRows, generateRecordRows} from './pages.js';
+
+const CUSTOMER_LOOKUPS = {
+  customerExternalId: ['customerId', 'customers', 'externalId'],
+};
+
+function flattenRecord(record) {
+  const address = record.address ?? record.shipTo ?? {};
+  return {
+    ...record,
+    ...mapKeys(address, (value, field) => ADDRESS_COLUMN_NAMES[field]),
+    customer: record.customerName,
+    supplier: record.supplierName,
+  };
+}
+
+/** Returns one row for each line of `record`, or one row when it has none. */
+function buildRecordRows(record) {
+  const row = flattenRecord(record);
+  return record.lines?.length > 0
+    ? record.lines.map(line => ({...row, ...line}))
+    : [row];
+}
+
+function createExporter(repository, {where, ...options} = {}) {
+  return (db, warehouseId) =>
+    generateRecordRows(db, repository, {
+      buildRows: buildRecordRows,
+      ...options,
+      where: {
+        ...where,
+        ...(repository.isWarehouseScoped && {warehouseId}),
+        ...(repository.columns.includes('deleted') && {deleted: false}),
+      },
+    });
+}
+
+function generateStockRows(db, warehouseId) {
+  const query = selectValuedBalances(db, warehouseId);
+  return generateQueryRows(
+    query,
+    BALANCE_KEY_COLUMNS.map(column => `balance.${column}`),
+  );
+}
+
+/** `(db, warehouseId) => rows` for each entity, keyed by the columns of its import. */
+const ENTITY_EXPORTERS = {
+  suppliers: createExporter(supplierRepository),
+  customers: createExporter(customerRepository),
+  items: createExporter(itemRepository, {
+    childFields: ['barcodes'],
+    buildRows: item => [
+      {
+        ...item,
+        supplier: item.supplierName,
+        extraBarcodes: formatBarcodeList(item.barcodes),
+      },
+    ],
+  }),
+  bins: createExporter(binRepository),
+  stock: generateStockRows,
+  boms: createExporter(bomRepository, {
+    where: {status: 'released'},
+    buildRows: bom =>
+      bom.lines.map(({sku, qtyPer}) => ({
+        parentSku: bom.sku,
+        componentSku: sku,
+        qtyPer,
+      })),
+  }),
+  'purchase-orders': createExporter(purchaseOrderRepository, {
+    lookups: {supplierExternalId: ['supplierId', 'suppliers', 'externalId']},
+  }),
+  'sales-orders': createExporter(salesOrderRepository, {
+    lookups: CUSTOMER_LOOKUPS,
+  }),
+  opportunities: createExporter(opportunityRepository, {
+    lookups: CUSTOMER_LOOKUPS,
+    buildRows: opportunity =>
+      buildRecordRows({...opportunity, groupKey: opportunity.id}),
+  }),
+  'rental-units': createExporter(rentalUnitRepository, {
+    lookups: CUSTOMER_LOOKUPS,
+  }),
+  'tracking-numbers': createExporter(salesOrderRepository, {
+    where: {status: 'shipped'},
+    childFields: [],
+    buildRows: order => (order.trackingNo ? [order] : []),
+  }),
+};
+
+export async function* generateEntityRows(db, entity, warehouseId) {
+  for await (const row of ENTITY_EXPORTERS[entity](db, warehouseId)) {
+    for (const column in ENTITY_COLUMNS[entity]) {
+      if (
+        typeof row[column] === 'string' &&
+        matchesCorruptionPattern(row[column])
+      ) {
+        row[column] = `'${row[column]}`;
+      }
+    }
+    yield row;
+  }
+}

@@ -1,0 +1,203 @@
+import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {createValidationError} from '@aisleworks/domain/common/errors.js';
+import {dateField, idField} from '@aisleworks/domain/common/fields.js';
+import {
+  ACCOUNTING_FORMATS,
+  dateRangeSchema,
+  splitIntoFiles,
+} from '@aisleworks/domain/features/exchange/accounting.js';
+import {getDocumentTotal} from '@aisleworks/domain/features/exchange/accountingAmounts.js';
+import {
+  ENTITIES,
+  ENTITY_COLUMNS,
+} from '@aisleworks/domain/features/exchange/entities.js';
+import {SHIPSTATION_COLUMNS} from '@aisleworks/domain/features/exchange/shipStation.js';
+import {z} from 'zod';
+import {CSV_RESPONSE, sendCsv} from '../../../csv/sendCsv.js';
+import {getCompany} from '../../company/repository.js';
+import {
+  generateLedgerRows,
+  LEDGER_COLUMNS,
+} from '../../ledger/queries/entryRows.js';
+import {
+  generateValuationRows,
+  VALUATION_COLUMNS,
+} from '../../ledger/queries/valuation.js';
+import {loadWarehouseScope} from '../../warehouses/scope.js';
+import {generateAccountingRows, listDocuments} from './accounting.js';
+import {generateEntityRows} from './entities.js';
+import {generateShipStationRows} from './shipStation.js';
+
+const config = {permission: 'manage'};
+const openDateRangeSchema = z.object(dateRangeSchema.shape).partial();
+const warehouseShape = {warehouseId: idField.optional()};
+
+const fileListSchema = z.object({
+  files: z.array(
+    z.object({
+      part: z.int(),
+      from: dateField,
+      to: dateField,
+      documentCount: z.int(),
+      total: z.number(),
+    }),
+  ),
+});
+
+function loadScope(db, {user, query}) {
+  return loadWarehouseScope(db, user, query.warehouseId);
+}
+
+/** `buildFile(scope, request)` returns the options of `sendCsv`. */
+function registerCsvRoute(
+  app,
+  path,
+  {querystring = z.object({}), ...schema},
+  buildFile,
+) {
+  app.get(
+    `/exports/${path}`,
+    {
+      config,
+      schema: {
+        ...schema,
+        querystring: querystring.safeExtend(warehouseShape),
+        response: CSV_RESPONSE,
+      },
+    },
+    async (request, reply) =>
+      sendCsv(
+        reply,
+        await buildFile(await loadScope(app.db, request), request),
+      ),
+  );
+}
+
+/** Refuses to choose among several files, because the caller would miss the others. */
+function selectFile(files, part) {
+  const fileCount = Math.max(files.length, 1);
+  if (part ? part > fileCount : fileCount > 1) {
+    throw createValidationError([
+      {
+        path: ['part'],
+        message: `Choose a part from 1 to ${fileCount}. Each part is one file.`,
+      },
+    ]);
+  }
+  return files[(part ?? 1) - 1] ?? [];
+}
+
+function registerAccountingRoutes(app, name, format) {
+  const listFiles = async (scope, dateRange) =>
+    splitIntoFiles(
+      await listDocuments(app.db, format, scope, dateRange),
+      format,
+    );
+
+  app.get(
+    `/exports/${name}/files`,
+    {
+      config,
+      schema: {
+        summary: `List the files of ${name} for a date range`,
+        querystring: dateRangeSchema.safeExtend(warehouseShape),
+        response: {200: fileListSchema},
+      },
+    },
+    async request => {
+      const scope = await loadScope(app.db, request);
+      const files = await listFiles(scope, request.query);
+      return {
+        files: files.map((documents, index) => ({
+          part: index + 1,
+          from: getDateInZone(documents[0].occurredAt, scope.timeZone),
+          to: getDateInZone(documents.at(-1).occurredAt, scope.timeZone),
+          documentCount: documents.length,
+          total: sumDecimals(documents, getDocumentTotal),
+        })),
+      };
+    },
+  );
+
+  registerCsvRoute(
+    app,
+    name,
+    {
+      summary: `Export the ${format.source} of a date range as ${name}`,
+      querystring: format.optionsSchema.safeExtend({
+        part: z.coerce.number().int().min(1).optional(),
+      }),
+    },
+    async (scope, {query}) => {
+      const documents = selectFile(await listFiles(scope, query), query.part);
+      const {currency} = await getCompany(app.db);
+      return {
+        fileName: `${name}.csv`,
+        columns: format.columns,
+        hasByteOrderMark: false,
+        rows: generateAccountingRows(app.db, format, documents, {
+          ...query,
+          currency,
+          timeZone: scope.timeZone,
+        }),
+      };
+    },
+  );
+}
+
+export default function registerExportRoutes(app) {
+  registerCsvRoute(
+    app,
+    ':entity',
+    {
+      summary: 'Export records as CSV that their import accepts',
+      params: z.object({entity: z.enum(ENTITIES)}),
+    },
+    (scope, {params: {entity}}) => ({
+      fileName: `${entity}.csv`,
+      columns: Object.keys(ENTITY_COLUMNS[entity]),
+      rows: generateEntityRows(app.db, entity, scope.warehouseId),
+    }),
+  );
+  registerCsvRoute(
+    app,
+    'ledger',
+    {
+      summary: 'Export the stock ledger',
+      querystring: openDateRangeSchema,
+    },
+    (scope, {query}) => ({
+      fileName: 'ledger.csv',
+      columns: LEDGER_COLUMNS,
+      rows: generateLedgerRows(app.db, scope, query),
+    }),
+  );
+  registerCsvRoute(
+    app,
+    'valuation',
+    {
+      summary: 'Export the stock valuation of all warehouses for a period',
+      querystring: openDateRangeSchema,
+    },
+    (scope, {query}) => ({
+      fileName: 'valuation.csv',
+      columns: VALUATION_COLUMNS,
+      rows: generateValuationRows(app.db, scope, query),
+    }),
+  );
+  registerCsvRoute(
+    app,
+    'shipstation-orders',
+    {summary: 'Export packed orders for ShipStation'},
+    scope => ({
+      fileName: 'shipstation-orders.csv',
+      columns: SHIPSTATION_COLUMNS,
+      hasByteOrderMark: false,
+      rows: generateShipStationRows(app.db, scope),
+    }),
+  );
+  for (const [name, format] of Object.entries(ACCOUNTING_FORMATS)) {
+    registerAccountingRoutes(app, name, format);
+  }
+}

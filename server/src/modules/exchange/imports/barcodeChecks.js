@@ -1,0 +1,34 @@
+import {findBarcodeConflicts} from '../../../records/barcodes.js';
+
+function listBarcodes({barcode, barcodes = []}) {
+  return [barcode, ...barcodes.map(extra => extra.barcode)];
+}
+
+/**
+ * Returns a `checkRevisions` for the barcodes of items or bins. A barcode counts as taken even when
+ * another row frees it, because the unique keys are checked row by row.
+ */
+export function createBarcodeCheck({db, report}) {
+  const claimBarcode = report.createDuplicateCheck('barcode');
+  return async revisions => {
+    const claims = [];
+    for (const {row, before, changes} of revisions) {
+      const record = before ? {...before, ...changes} : changes;
+      const storedBarcodes = before ? listBarcodes(before) : [];
+      listBarcodes(record).forEach((barcode, index, barcodes) => {
+        const column = index === 0 ? 'barcode' : 'extraBarcodes';
+        const isKept =
+          storedBarcodes.includes(barcode) &&
+          barcodes.indexOf(barcode) === index;
+        if (!isKept && claimBarcode(row, column, barcode)) {
+          claims.push({row, column, barcode, warehouseId: record.warehouseId});
+        }
+      });
+    }
+    const conflicts =
+      claims.length > 0 ? await findBarcodeConflicts(db, claims) : [];
+    for (const {record: claim, error} of conflicts) {
+      report.addConflict(claim.row, claim.column, error.message);
+    }
+  };
+}

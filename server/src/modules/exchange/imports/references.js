@@ -1,0 +1,53 @@
+import {foldCase} from '@aisleworks/domain/common/codes.js';
+import {MESSAGES} from '@aisleworks/domain/features/exchange/messages.js';
+import {queryInChunks} from '../../../database/bulk.js';
+import {listValues} from './batches.js';
+
+export function listCodeKeys(rows, column) {
+  return listValues(rows, column).map(foldCase);
+}
+
+/** Returns `resolve(row, column)`, which returns the named record or reports that there is none. */
+function createResolver(report, label, records) {
+  const recordsByKey = new Map(records.map(record => [record.key, record]));
+  return (row, column) => {
+    const record = row[column]
+      ? recordsByKey.get(foldCase(row[column]))
+      : undefined;
+    if (row[column] && !record) {
+      report.addConflict(row, column, MESSAGES.unknown(label, row[column]));
+    }
+    return record;
+  };
+}
+
+export async function loadItemResolver({db, report}, rows, columns = ['sku']) {
+  const items = await queryInChunks(
+    columns.flatMap(column => listCodeKeys(rows, column)),
+    keys =>
+      db('items')
+        .select(
+          'id',
+          'sku',
+          'name',
+          'uom',
+          'tracking',
+          'unitCost',
+          'unitPrice',
+          'deleted',
+          {key: 'skuKey'},
+        )
+        .whereIn('skuKey', keys),
+  );
+  return createResolver(report, 'item with the SKU', items);
+}
+
+export async function loadBinResolver({db, user, report}, rows) {
+  const bins = await queryInChunks(listCodeKeys(rows, 'bin'), keys =>
+    db('bins')
+      .select('id', {key: 'codeKey'})
+      .where({warehouseId: user.warehouseId, deleted: false})
+      .whereIn('codeKey', keys),
+  );
+  return createResolver(report, 'bin', bins);
+}

@@ -1,0 +1,41 @@
+import {createError} from '@aisleworks/domain/common/errors.js';
+import {createStockError} from '@aisleworks/domain/ledger/errors.js';
+import {AWAITING_APPROVAL} from '@aisleworks/domain/ledger/records.js';
+import {findTransactions} from '../queries/transactions.js';
+import {postAllOrThrow} from './postStockTransactions.js';
+
+async function lockUndecidedTransaction(trx, id) {
+  const [storedTransaction] = await findTransactions(trx, [id], {lock: true});
+  if (!storedTransaction) {
+    throw createError('NOT_FOUND', {label: 'stock action'});
+  }
+  if (storedTransaction.status !== AWAITING_APPROVAL) {
+    throw createStockError('ALREADY_DECIDED', {
+      status: storedTransaction.status,
+    });
+  }
+  return storedTransaction;
+}
+
+/** Evaluates a transaction again with the manager's authority, and posts it under its author. */
+export async function approveTransaction(trx, manager, id) {
+  const {payload, createdAt, userId, userName} = await lockUndecidedTransaction(
+    trx,
+    id,
+  );
+  await trx('stock_txns').where({id}).delete();
+  const author = {...manager, id: userId, name: userName};
+  await postAllOrThrow(trx, author, [
+    {...payload, createdAt, overReceiptConfirmed: true},
+  ]);
+  await trx('stock_txns').where({id}).update({decidedById: manager.id});
+}
+
+export async function declineTransaction(trx, manager, id, {reason = null}) {
+  await lockUndecidedTransaction(trx, id);
+  await trx('stock_txns').where({id}).update({
+    status: 'declined',
+    decidedById: manager.id,
+    declineReason: reason,
+  });
+}

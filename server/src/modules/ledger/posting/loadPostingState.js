@@ -1,0 +1,161 @@
+import {getLotId} from '@aisleworks/domain/common/codes.js';
+import {ORDER_COLLECTIONS} from '@aisleworks/domain/common/orderKinds.js';
+import RecordStore from '@aisleworks/domain/common/RecordStore.js';
+import {itemRecord} from '@aisleworks/domain/features/items/items.js';
+import {
+  binRecord,
+  warehouseRecord,
+} from '@aisleworks/domain/features/warehouses/warehouses.js';
+import {BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
+import {findHandler} from '@aisleworks/domain/transactions.js';
+import {uniq, uniqBy, without} from 'es-toolkit';
+import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
+import {describeColumns, readRow} from '../../../records/rows.js';
+import {
+  findLotBalances,
+  findLots,
+  findValuations,
+  getLotKey,
+  LOT_KEY_COLUMNS,
+} from '../queries/balances.js';
+import {
+  findReplayedTransactions,
+  findTransactionsWithEntries,
+} from '../queries/transactions.js';
+import {POSTING_PARTICIPANTS} from './participants.js';
+
+/** Returns `{columnsSql, readRecord(row)}` for every column of `definition`. Lists and lookups are not loaded. */
+function createReader(definition) {
+  const {columns, columnTypes} = describeColumns(definition);
+  return {
+    columnsSql: ['id', ...columns].join(),
+    readRecord: row => readRow(row, columnTypes),
+  };
+}
+
+const ITEM_READER = createReader(itemRecord);
+const BIN_READER = createReader(binRecord);
+const WAREHOUSE_READER = createReader(warehouseRecord);
+
+function listRefIds(transactions, refType) {
+  return uniq(
+    transactions
+      .filter(transaction => transaction.refType === refType)
+      .map(({refId}) => refId),
+  );
+}
+
+async function lockOrders(trx, state, transactions) {
+  for (const [refType, collection] of Object.entries(ORDER_COLLECTIONS)) {
+    const ids = listRefIds(transactions, refType);
+    if (ids.length > 0) {
+      const {repository} = POSTING_PARTICIPANTS.find(
+        participant => participant.repository?.collection === collection,
+      );
+      state.putAll({
+        [collection]: await repository.findByIds(trx, ids, {lock: true}),
+      });
+    }
+  }
+}
+
+/** Locks items in id order. Every writer of an item's stock, lots or rental units holds this lock. */
+export async function lockItems(trx, itemIds) {
+  const rows = await selectByKeys(
+    trx,
+    `SELECT ${ITEM_READER.columnsSql} FROM items WHERE id IN (?) ORDER BY id FOR UPDATE`,
+    uniq(itemIds).sort(),
+  );
+  return rows.map(ITEM_READER.readRecord);
+}
+
+async function loadNamedBins(trx, lines) {
+  const binIds = lines.flatMap(line => [
+    line.fromBinId,
+    line.toBinId,
+    line.binId,
+  ]);
+  // The shared lock keeps a bin from being deleted while stock moves into it.
+  const rows = await selectByKeys(
+    trx,
+    `SELECT ${BIN_READER.columnsSql} FROM bins WHERE id IN (?) LOCK IN SHARE MODE`,
+    new Set(binIds.filter(Boolean)),
+  );
+  return rows.map(BIN_READER.readRecord);
+}
+
+/** Returns all warehouses and the system bins that each of them has, in one round trip. */
+async function loadWarehouses(trx) {
+  const rows = await selectByKeys(
+    trx,
+    {
+      sql: `SELECT * FROM (SELECT ${BIN_READER.columnsSql} FROM bins WHERE kind IN (?)) AS bin
+        JOIN (SELECT ${WAREHOUSE_READER.columnsSql} FROM warehouses) AS warehouse ON warehouse.id = warehouseId`,
+      nestTables: true,
+    },
+    without(BIN_KINDS, 'storage'),
+  );
+  return {
+    warehouses: rows.map(row => WAREHOUSE_READER.readRecord(row.warehouse)),
+    bins: rows.map(row => BIN_READER.readRecord(row.bin)),
+  };
+}
+
+/**
+ * Locks and loads everything that `transactions` read. Order headers are locked first and items
+ * second, each sorted by id, so that concurrent postings cannot deadlock.
+ */
+export async function loadPostingState(trx, transactions) {
+  const reversedIds = listRefIds(transactions, 'stockTxn');
+  const originals = await findTransactionsWithEntries(trx, reversedIds);
+  const state = RecordStore.from({
+    stockTxns: originals,
+    ...(await loadWarehouses(trx)),
+  });
+  await lockOrders(trx, state, [...transactions, ...originals]);
+
+  const lines = transactions.flatMap(transaction => [
+    ...(transaction.lines ?? []),
+    ...(findHandler(transaction).listImpliedLines?.(state, transaction) ?? []),
+  ]);
+  const items = await lockItems(
+    trx,
+    lines.map(line => line.itemId),
+  );
+  state.putAll({items});
+
+  const lotKeys = uniqBy(lines, getLotId).map(getLotKey);
+  const balances = await findLotBalances(trx, lotKeys);
+  const serialBalances = balances.filter(
+    ({itemId}) => state.get('items', itemId).tracking === 'serial',
+  );
+  state.putAll({
+    balances,
+    lots: await queryInChunks(
+      lotKeys.filter(([, lotOrSerial]) => lotOrSerial),
+      keys => findLots(trx, query => query.whereIn(LOT_KEY_COLUMNS, keys)),
+    ),
+    valuations: await findValuations(
+      trx,
+      items.map(item => item.id),
+    ),
+    bins: await loadNamedBins(trx, [...lines, ...serialBalances]),
+    // The originals are read again because another reversal may have committed before the locks.
+    stockTxns: [
+      ...(await findReplayedTransactions(
+        trx,
+        transactions.map(({id}) => id),
+      )),
+      ...(await findTransactionsWithEntries(
+        trx,
+        originals.filter(({status}) => status === 'posted').map(({id}) => id),
+      )),
+    ],
+  });
+  for (const {loadRecords} of POSTING_PARTICIPANTS) {
+    state.putAll(
+      (await loadRecords?.(trx, {state, transactions, lines})) ?? {},
+    );
+  }
+  return state;
+}

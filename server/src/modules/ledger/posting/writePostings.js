@@ -1,0 +1,88 @@
+import {getLotId} from '@aisleworks/domain/common/codes.js';
+import {groupBy, uniqBy} from 'es-toolkit';
+import {insertRows} from '../../../database/bulk.js';
+import {publishChanges} from '../../../records/changeFeed.js';
+import {saveRecords} from '../../../records/saveRecords.js';
+import {POSTING_PARTICIPANTS} from './participants.js';
+import {writeBalances} from './writeBalances.js';
+import {insertTransactions} from './writeTransactions.js';
+
+function listFeedChanges({storedTransaction, revisions}) {
+  const {id, type, status, warehouseId, refType, refId, entries} =
+    storedTransaction;
+  if (status !== 'posted') {
+    return [];
+  }
+  return [
+    {
+      warehouseId,
+      id,
+      event: {type: 'stockTxns.posted', data: {id, type, refType, refId}},
+    },
+    ...revisions
+      .filter(({collection}) => collection === 'balances')
+      .map(revision => ({
+        warehouseId,
+        collection: 'balances',
+        id: revision.id,
+      })),
+    // A lot's fields are shared by all warehouses.
+    ...revisions
+      .filter(({collection, before}) => collection === 'lots' && before)
+      .map(revision => ({collection: 'lots', id: revision.id})),
+    // A replica holds a lot while its warehouse has stock of it, so every movement republishes it.
+    ...entries
+      .filter(entry => entry.lotOrSerial)
+      .map(entry => ({warehouseId, collection: 'lots', id: getLotId(entry)})),
+  ];
+}
+
+/** Stores evaluated `postings`: `[{storedTransaction, revisions}]`. `state` is the overlay of their net changes. */
+export async function writePostings(trx, state, postings) {
+  const {
+    balances = [],
+    lots = [],
+    valuations = [],
+  } = groupBy(state.getChanges(), change => change.collection);
+  const revisionsByCollection = groupBy(
+    postings.flatMap(posting => posting.revisions),
+    ({collection}) => collection,
+  );
+
+  await insertTransactions(
+    trx,
+    postings.map(posting => posting.storedTransaction),
+  );
+  for (const {id, after} of revisionsByCollection.stockTxns ?? []) {
+    await trx('stock_txns')
+      .where({id})
+      .update({reversedById: after.reversedById});
+  }
+  await writeBalances(trx, state, balances);
+  const lotRows = lots.map(({record: {itemId, lotOrSerial, expiryDate}}) => ({
+    itemId,
+    lotOrSerial,
+    expiryDate,
+  }));
+  await insertRows(trx, 'lots', lotRows, ['expiryDate']);
+  await insertRows(
+    trx,
+    'item_valuations',
+    valuations.map(change => change.record),
+    ['qty', 'stockValue'],
+  );
+  for (const {repository, writeRecords} of POSTING_PARTICIPANTS) {
+    const revisions = revisionsByCollection[repository?.collection];
+    if (revisions) {
+      await saveRecords(trx, repository, revisions);
+    }
+    await writeRecords?.(trx, {state, postings});
+  }
+  await publishChanges(
+    trx,
+    uniqBy(
+      postings.flatMap(listFeedChanges),
+      change => change.warehouseId + change.id,
+    ),
+  );
+}

@@ -1,0 +1,152 @@
+import {getBalanceId, getLotId} from '@aisleworks/domain/common/codes.js';
+import {dateField, idField} from '@aisleworks/domain/common/fields.js';
+import {balanceRecord, lotRecord} from '@aisleworks/domain/ledger/records.js';
+import {sortBy} from 'es-toolkit';
+import {z} from 'zod';
+import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
+import {runSql} from '../../../database/runSql.js';
+import {fetchPage} from '../../../records/paging.js';
+import {describeColumns, readRow} from '../../../records/rows.js';
+import {applySearch, listSearchWords} from '../../../records/search.js';
+
+export const LOT_KEY_COLUMNS = ['itemId', 'lotOrSerial'];
+export const BALANCE_KEY_COLUMNS = [...LOT_KEY_COLUMNS, 'binId', 'palletCode'];
+export const BALANCE_TABLE = describeColumns(balanceRecord);
+
+const DESCRIBED_COLUMNS_SQL = `itemId, binId, bins.code AS binCode, NULLIF(lotOrSerial, '') AS lotOrSerial, expiryDate, qty`;
+const DESCRIBED_TABLES_SQL =
+  'stock_balances AS balance LEFT JOIN lots USING (itemId, lotOrSerial) JOIN bins ON bins.id = binId';
+
+/** With more matching lots, a search scans the balances in order until its page is full. */
+const MAX_INDEXED_LOT_COUNT = 1000;
+
+export const balanceSchema = z.object({
+  itemId: idField,
+  binId: idField,
+  binCode: z.string(),
+  lotOrSerial: z.string().nullable(),
+  expiryDate: dateField.nullable(),
+  qty: z.number(),
+});
+
+export function getLotKey({itemId, lotOrSerial}) {
+  return [itemId, lotOrSerial ?? ''];
+}
+
+export function getBalanceKey(balance) {
+  return [...getLotKey(balance), balance.binId, balance.palletCode ?? ''];
+}
+
+function readBalance(row) {
+  return {id: getBalanceId(row), ...readRow(row, BALANCE_TABLE.columnTypes)};
+}
+
+/** Returns the balances, in all warehouses, of each `getLotKey` result in `lotKeys`. */
+export async function findLotBalances(db, lotKeys) {
+  const rows = await selectByKeys(
+    db,
+    `SELECT ${BALANCE_TABLE.columns} FROM stock_balances WHERE (${LOT_KEY_COLUMNS}) IN (?)`,
+    lotKeys,
+  );
+  return rows.map(readBalance);
+}
+
+/** Returns the balances selected by `modifyQuery`, as the records that business rules read. */
+export async function findBalances(db, modifyQuery) {
+  const rows = await db('stock_balances')
+    .select(BALANCE_TABLE.columns)
+    .modify(modifyQuery);
+  return rows.map(readBalance);
+}
+
+export async function findLots(db, modifyQuery) {
+  const rows = await db('lots')
+    .select(describeColumns(lotRecord).columns)
+    .modify(modifyQuery);
+  return rows.map(row => ({id: getLotId(row), ...row}));
+}
+
+export function findValuations(db, itemIds) {
+  return selectByKeys(
+    db,
+    'SELECT * FROM item_valuations WHERE id IN (?)',
+    itemIds,
+  );
+}
+
+export async function findItemBalances(db, warehouseIds, itemIds) {
+  const rows = await queryInChunks(itemIds, ids =>
+    runSql(
+      db,
+      `SELECT ${DESCRIBED_COLUMNS_SQL}, balance.warehouseId, sortKey FROM ${DESCRIBED_TABLES_SQL}
+       WHERE balance.warehouseId IN (?) AND itemId IN (?)`,
+      [warehouseIds, ids],
+    ),
+  );
+  // ORDER BY would need a temporary table.
+  return sortBy(rows, ['sortKey', 'lotOrSerial']);
+}
+
+/** Searches the `lotOrSerial` column of `table`, ignoring the letter case that its collation keeps. */
+export function applyLotSearch(query, table, search) {
+  applySearch(
+    query,
+    [`${table}.lotOrSerial COLLATE utf8mb4_unicode_ci`],
+    search,
+  );
+}
+
+export async function listBalances(
+  db,
+  {warehouseId, itemId, binId, ...pageQuery},
+) {
+  const query = db
+    .select(db.raw(DESCRIBED_COLUMNS_SQL))
+    .fromRaw(DESCRIBED_TABLES_SQL)
+    .where({
+      'balance.warehouseId': warehouseId,
+      ...(itemId && {itemId}),
+      ...(binId && {binId}),
+    });
+  // Bins and lots are matched first, so that the balances of a few matches are found by index.
+  for (const word of listSearchWords(pageQuery.search)) {
+    const binIds = await db('bins')
+      .where({warehouseId})
+      .modify(applySearch, ['code'], word)
+      .pluck('id');
+    const itemIds = await db('lots')
+      .modify(applyLotSearch, 'lots', word)
+      .limit(MAX_INDEXED_LOT_COUNT + 1)
+      .pluck('itemId');
+    query.where(match =>
+      match
+        .where(
+          itemCondition =>
+            itemIds.length <= MAX_INDEXED_LOT_COUNT &&
+            itemCondition.whereIn('itemId', itemIds),
+        )
+        .modify(applyLotSearch, 'balance', word)
+        .orWhereIn('binId', binIds),
+    );
+  }
+  return fetchPage(
+    query,
+    {columns: BALANCE_KEY_COLUMNS.map(column => `balance.${column}`)},
+    pageQuery,
+  );
+}
+
+export async function hasBinStock(db, binId) {
+  return Boolean(await db('stock_balances').where({binId}).first('qty'));
+}
+
+/** Returns `[{warehouseId, itemId, qty}]`. */
+export function sumWarehouseBalances(db, itemIds) {
+  return queryInChunks(itemIds, ids =>
+    db('stock_balances')
+      .select('warehouseId', 'itemId')
+      .sum({qty: 'qty'})
+      .whereIn('itemId', ids)
+      .groupBy('itemId', 'warehouseId'),
+  );
+}

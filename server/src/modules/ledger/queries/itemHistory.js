@@ -1,0 +1,129 @@
+import {getBalanceId, getLotId} from '@aisleworks/domain/common/codes.js';
+import {subtractDecimals} from '@aisleworks/domain/common/decimal.js';
+import {ORDER_KINDS} from '@aisleworks/domain/common/orderKinds.js';
+import {createUserNameLookup} from '@aisleworks/domain/common/users.js';
+import {uniqBy} from 'es-toolkit';
+import {z} from 'zod';
+import {queryInChunks} from '../../../database/bulk.js';
+import {runInSnapshot} from '../../../database/connection.js';
+import {decodeCursor, encodeCursor} from '../../../records/paging.js';
+import {readRow, selectColumns} from '../../../records/rows.js';
+import {getLotKey, LOT_KEY_COLUMNS} from './balances.js';
+import {ENTRY_TABLE} from './transactions.js';
+
+const HISTORY_VIEW = {
+  ...ENTRY_TABLE,
+  columns: ['id', ...ENTRY_TABLE.columns],
+  lookups: {
+    fromBinCode: ['fromBinId', 'bins', 'code'],
+    toBinCode: ['toBinId', 'bins', 'code'],
+    userName: createUserNameLookup('userId'),
+  },
+};
+
+const positionSchema = z.object({beforeId: z.int(), balance: z.number()});
+
+/** Returns a Map from each referenced order's or transaction's id to its descriptive fields. */
+async function loadDescriptions(db, entries) {
+  const rows = await db('stock_txns')
+    .select(
+      'id',
+      'reversedById',
+      db.raw("JSON_UNQUOTE(JSON_EXTRACT(payload, '$.reason')) AS reason"),
+    )
+    .whereIn(
+      'id',
+      entries.map(entry => entry.txnId),
+    );
+  for (const [refType, {table}] of Object.entries(ORDER_KINDS)) {
+    const ids = entries
+      .filter(entry => entry.refType === refType)
+      .map(entry => entry.refId);
+    if (ids.length > 0) {
+      rows.push(
+        ...(await db(table)
+          .select('id', {refNumber: 'number'})
+          .whereIn('id', ids)),
+      );
+    }
+  }
+  return new Map(rows.map(({id, ...description}) => [id, description]));
+}
+
+/** Lists an item's entries, newest first, each with the warehouse's `balanceAfter` it. */
+export function listItemHistory(
+  db,
+  {warehouseId, itemId, lotOrSerial, limit, cursor},
+) {
+  const conditions = {warehouseId, itemId, ...(lotOrSerial && {lotOrSerial})};
+  return runInSnapshot(db, async trx => {
+    const start = cursor
+      ? decodeCursor(cursor, positionSchema)
+      : await trx('stock_balances')
+          .where(conditions)
+          .sum({balance: 'qty'})
+          .first();
+    const rows = await selectColumns(trx, HISTORY_VIEW)
+      .where(conditions)
+      .modify(query => cursor && query.where('id', '<', start.beforeId))
+      .orderBy('id', 'desc')
+      .limit(limit + 1);
+    const entries = rows
+      .slice(0, limit)
+      .map(row => readRow(row, ENTRY_TABLE.columnTypes));
+    const descriptionsById = await loadDescriptions(trx, entries);
+    let balance = start.balance ?? 0;
+    const data = entries.map(entry => {
+      const balanceAfter = balance;
+      const qtyChange = subtractDecimals(
+        entry.toBinId ? entry.qty : 0,
+        entry.fromBinId ? entry.qty : 0,
+      );
+      balance = subtractDecimals(balance, qtyChange);
+      const refNumber = descriptionsById.get(entry.refId)?.refNumber ?? null;
+      return {
+        ...entry,
+        ...descriptionsById.get(entry.txnId),
+        refNumber,
+        qtyChange,
+        balanceAfter,
+      };
+    });
+    return {
+      data,
+      nextCursor:
+        rows.length > limit
+          ? encodeCursor({beforeId: data.at(-1).id, balance})
+          : null,
+    };
+  });
+}
+
+export async function findItemIdsWithHistory(db, items) {
+  return new Set(
+    await queryInChunks(
+      items.map(item => item.id),
+      ids =>
+        db('ledger_entries').distinct().whereIn('itemId', ids).pluck('itemId'),
+    ),
+  );
+}
+
+/** Returns the ids of the balances of the lots of `stocks` that have an entry other than opening stock. */
+export async function findMovedBalanceIds(db, stocks) {
+  const entries = await queryInChunks(
+    uniqBy(stocks, getLotId).map(getLotKey),
+    keys =>
+      db('ledger_entries')
+        .distinct(...LOT_KEY_COLUMNS, 'fromBinId', 'toBinId')
+        .whereIn(LOT_KEY_COLUMNS, keys)
+        .whereNot({category: 'opening'}),
+  );
+  return new Set(
+    entries.flatMap(entry =>
+      [entry.fromBinId, entry.toBinId].map(binId =>
+        getBalanceId({...entry, binId}),
+      ),
+    ),
+  );
+}

@@ -1,0 +1,66 @@
+import {BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
+import {difference} from 'es-toolkit';
+import {LOT_KEY_COLUMNS} from './balances.js';
+
+// The parts of other modules' queries that read ledger tables.
+
+/** Selects the `itemId` and `lotOrSerial` of the warehouse's balances. */
+export function selectStockedLots(db, warehouseId) {
+  return db('stock_balances').select(LOT_KEY_COLUMNS).where({warehouseId});
+}
+
+/** Selects the warehouse's quantity of the outer query's `lots` row. */
+export function selectLotQty(db, warehouseId) {
+  return db('stock_balances AS balance')
+    .select(db.raw('COALESCE(SUM(qty), 0)'))
+    .whereRaw(
+      'balance.itemId = lots.itemId AND balance.lotOrSerial = lots.lotOrSerial',
+    )
+    .where({warehouseId});
+}
+
+/** Selects the entries of `{itemId, lotOrSerial}`. */
+export function selectLotEntries(db, {itemId, lotOrSerial}) {
+  return db('ledger_entries').where({itemId, lotOrSerial});
+}
+
+/** Selects `itemId` and `qty`: the stock in bins of `binKinds` for which `getStockRestriction` is null. */
+export function selectUnrestrictedQty(
+  db,
+  {warehouseId, today},
+  {binKinds, itemIds},
+) {
+  return db('stock_balances AS balance')
+    .select('itemId')
+    .sum({qty: 'qty'})
+    .where({warehouseId})
+    .modify(query => itemIds && query.whereIn('itemId', itemIds))
+    .whereNotIn(
+      'binId',
+      db('bins').select('id').whereIn('kind', difference(BIN_KINDS, binKinds)),
+    )
+    .whereRaw(
+      `(lotOrSerial = '' OR (
+        NOT EXISTS (
+          SELECT 1 FROM lots WHERE lots.itemId = balance.itemId AND lots.lotOrSerial = balance.lotOrSerial
+            AND (holdReason IS NOT NULL OR expiryDate < ?))
+        AND NOT EXISTS (
+          SELECT 1 FROM rental_units AS unit WHERE unit.itemId = balance.itemId AND unit.serial = balance.lotOrSerial)))`,
+      [today],
+    )
+    .groupBy('itemId');
+}
+
+/** Selects the warehouse's balances, as `balance`, with the columns of the stock import. */
+export function selectValuedBalances(db, warehouseId) {
+  return db('stock_balances as balance')
+    .select(
+      db.raw(`STRAIGHT_JOIN sku, bins.code AS bin, balance.qty, lotOrSerial, expiryDate,
+        ROUND(stockValue / valuation.qty, 4) AS unitCost`),
+    )
+    .joinRaw('LEFT JOIN lots USING (itemId, lotOrSerial)')
+    .join('items', 'items.id', 'balance.itemId')
+    .join('bins', 'bins.id', 'binId')
+    .join('item_valuations as valuation', 'valuation.id', 'balance.itemId')
+    .where('balance.warehouseId', warehouseId);
+}

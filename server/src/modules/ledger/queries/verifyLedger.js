@@ -1,0 +1,42 @@
+import {runInSnapshot} from '../../../database/connection.js';
+
+/** Each query returns the rows that violate one invariant. */
+const INVARIANT_QUERIES = {
+  balanceEqualsLedger: `
+    SELECT itemId, lotOrSerial, binId, SUM(qty) AS difference FROM (
+      SELECT itemId, lotOrSerial, binId, qty FROM stock_balances
+      UNION ALL SELECT itemId, lotOrSerial, toBinId, -qty FROM ledger_entries WHERE toBinId IS NOT NULL
+      UNION ALL SELECT itemId, lotOrSerial, fromBinId, qty FROM ledger_entries WHERE fromBinId IS NOT NULL
+    ) AS terms GROUP BY itemId, lotOrSerial, binId HAVING difference <> 0`,
+  valuationEqualsLedger: `
+    SELECT itemId, SUM(qty) AS qtyDifference, SUM(stockValue) AS valueDifference FROM (
+      SELECT id AS itemId, qty, stockValue FROM item_valuations
+      UNION ALL SELECT itemId, -qty, 0 FROM stock_balances
+      UNION ALL SELECT itemId, 0, -valueChange FROM ledger_entries WHERE valueChange <> 0
+    ) AS terms GROUP BY itemId HAVING qtyDifference <> 0 OR valueDifference <> 0`,
+  serialInStockOnce: `
+    SELECT itemId, lotOrSerial, SUM(qty) AS totalQty FROM stock_balances JOIN items ON items.id = itemId
+    WHERE tracking = 'serial' GROUP BY itemId, lotOrSerial HAVING totalQty <> 1`,
+  stagingEqualsPickedStock: `
+    SELECT warehouseId, itemId, lotOrSerial, SUM(qty) AS difference FROM (
+      SELECT bins.warehouseId, itemId, lotOrSerial, qty FROM stock_balances JOIN bins ON bins.id = binId
+      WHERE kind = 'staging'
+      UNION ALL SELECT warehouseId, itemId, lotOrSerial, -qty FROM sales_order_picked_stock
+      JOIN sales_orders ON sales_orders.id = orderId WHERE status <> 'shipped'
+    ) AS terms GROUP BY warehouseId, itemId, lotOrSerial HAVING difference <> 0`,
+};
+
+/** Checks the derived tables against the ledger in one snapshot, so it can run during operation. */
+export function verifyLedger(db) {
+  return runInSnapshot(db, async trx => {
+    const {entryCount} = await trx('ledger_entries')
+      .count({entryCount: '*'})
+      .first();
+    const differences = [];
+    for (const [invariant, sql] of Object.entries(INVARIANT_QUERIES)) {
+      const [rows] = await trx.raw(sql);
+      rows.forEach(row => differences.push({invariant, ...row}));
+    }
+    return {entryCount, differences};
+  });
+}

@@ -1,7 +1,0 @@
-import {cacheValueTotals} from './valueTotals.js';
-
-export default {
-  name: 'cacheValueTotals',
-  intervalMs: 15 * 60_000,
-  run: ({db}) => cacheValueTotals(db),
-};

@@ -1,0 +1,15 @@
+import {workOrderRecord} from '@aisleworks/domain/features/production/workOrders.js';
+import Repository from '../../../records/Repository.js';
+
+export const workOrderRepository = new Repository(workOrderRecord, {
+  children: {
+    components: {
+      table: 'work_order_components',
+      parentColumn: 'orderId',
+      historyLabel: 'sku',
+    },
+    issues: {table: 'work_order_issues', parentColumn: 'orderId'},
+  },
+  searchColumns: ['number', 'sku', 'itemName'],
+  listPlannedLines: order => [order],
+});

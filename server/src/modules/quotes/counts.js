@@ -1,8 +1,0 @@
-import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/sales/quotes.js';
-
-export default {
-  name: 'openQuotes',
-  permission: 'sell',
-  selectRows: (db, {warehouseId}) =>
-    db('quotes').where({warehouseId}).whereIn('status', OPEN_QUOTE_STATUSES),
-};

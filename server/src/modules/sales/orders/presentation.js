@@ -1,0 +1,72 @@
+import {createRecordSchema, idField} from '@aisleworks/domain/common/fields.js';
+import {cartonSchema} from '@aisleworks/domain/features/fulfilment/pack.js';
+import {
+  SALES_ORDER_STATUSES,
+  salesOrderInputSchema,
+  salesOrderLineSchema,
+} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
+import {
+  outboundLineSchema,
+  stockLineSchema,
+} from '@aisleworks/domain/ledger/schemas.js';
+import {keyBy} from 'es-toolkit';
+import {z} from 'zod';
+
+export const salesOrderSchema = createRecordSchema(salesOrderInputSchema, {
+  number: z.string(),
+  status: z.enum(SALES_ORDER_STATUSES),
+  customerName: z.string(),
+  quoteId: idField.nullable(),
+  quoteNumber: z.string().nullable(),
+  backorderOfId: idField.nullable(),
+  backorderOfNumber: z.string().nullable(),
+  backorderId: idField.nullable(),
+  backorderNumber: z.string().nullable(),
+  carrier: z.string().nullable(),
+  trackingNo: z.string().nullable(),
+  total: z.number().optional(),
+  lines: z.array(
+    salesOrderLineSchema
+      .extend({id: idField, sku: z.string(), qtyPicked: z.number()})
+      .loose(),
+  ),
+  pickedStock: z.array(outboundLineSchema),
+  allocations: z.array(outboundLineSchema).describe('The same as pickedStock'),
+  returns: z.array(stockLineSchema),
+  cartons: z.array(cartonSchema.extend({lines: z.array(stockLineSchema)})),
+});
+
+/** Adds `total` and the references to each order's quote, original order and backorder. */
+export async function presentSalesOrders(db, orders) {
+  const links = await db('sales_orders')
+    .leftJoin('quotes', 'quotes.id', 'sales_orders.quoteId')
+    .leftJoin(
+      {original: 'sales_orders'},
+      'original.id',
+      'sales_orders.backorderOfId',
+    )
+    .leftJoin(
+      {backorder: 'sales_orders'},
+      'backorder.backorderOfId',
+      'sales_orders.id',
+    )
+    .whereIn(
+      'sales_orders.id',
+      orders.map(order => order.id),
+    )
+    .select({
+      id: 'sales_orders.id',
+      quoteNumber: 'quotes.number',
+      backorderOfNumber: 'original.number',
+      backorderId: 'backorder.id',
+      backorderNumber: 'backorder.number',
+    });
+  const linksById = keyBy(links, link => link.id);
+  return orders.map(order => ({
+    ...order,
+    ...linksById[order.id],
+    allocations: order.pickedStock,
+    total: calculateTotals(order).total,
+  }));
+}

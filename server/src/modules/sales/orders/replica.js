@@ -1,0 +1,18 @@
+import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {whereRecentOrPinned} from '../../../records/replicaPins.js';
+import {createReplicaSource} from '../../../records/replicaSource.js';
+import {salesOrderRepository} from './repository.js';
+
+export default createReplicaSource({
+  repository: salesOrderRepository,
+  // Recently shipped orders are included for returns.
+  applyFilter: query =>
+    query
+      .whereIn('status', UNSHIPPED_STATUSES)
+      .orWhere(condition =>
+        condition.where({status: 'shipped'}).where(whereRecentOrPinned),
+      )
+      .orWhereRaw(
+        "status = 'cancelled' AND EXISTS (SELECT 1 FROM sales_order_picked_stock WHERE orderId = sales_orders.id)",
+      ),
+});

@@ -1,0 +1,67 @@
+import {idField} from '@aisleworks/domain/common/fields.js';
+import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
+import {
+  SALES_ORDER_STATUSES,
+  salesOrderInputSchema,
+} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {z} from 'zod';
+import {
+  CODE_FILTER,
+  createEnumFilter,
+  createLineItemFilter,
+  defineFilters,
+  DUE_BEFORE_FILTER,
+  ID_FILTER,
+} from '../../../records/filters.js';
+import {registerRecordRoutes} from '../../../records/recordRoutes.js';
+import {presentSalesOrders, salesOrderSchema} from './presentation.js';
+import {salesOrderRepository} from './repository.js';
+import {
+  cancelSalesOrder,
+  createSalesOrder,
+  getUnpickedQtyByItemId,
+  updateSalesOrder,
+} from './service.js';
+
+export default function registerSalesOrderRoutes(app) {
+  registerRecordRoutes(app, {
+    path: '/sales-orders',
+    repository: salesOrderRepository,
+    readPermission: 'viewSalesOrders',
+    writePermission: 'sell',
+    inputSchema: salesOrderInputSchema,
+    recordSchema: salesOrderSchema,
+    ...defineFilters({
+      status: createEnumFilter(SALES_ORDER_STATUSES),
+      number: CODE_FILTER,
+      customerId: ID_FILTER,
+      itemId: createLineItemFilter(salesOrderRepository),
+      dueBefore: DUE_BEFORE_FILTER,
+    }),
+    presentRecords: (db, user, orders) => presentSalesOrders(db, orders),
+    createRecord: createSalesOrder,
+    updateRecord: updateSalesOrder,
+    actions: {cancel: {run: cancelSalesOrder}},
+  });
+
+  app.get('/sales-demand', {
+    config: {permission: 'sell'},
+    schema: {
+      summary:
+        'Read the quantity still to pick for unshipped sales orders, by item id',
+      querystring: z.object({
+        warehouseId: idField.optional(),
+        excludedOrderId: idField.optional(),
+        itemsOfOrderId: idField.optional(),
+        itemId: idField.optional(),
+      }),
+      response: {200: z.record(z.string(), z.number())},
+    },
+    handler: ({user, query}) =>
+      getUnpickedQtyByItemId(
+        app.db,
+        resolveWarehouseId(user, query.warehouseId),
+        query,
+      ),
+  });
+}

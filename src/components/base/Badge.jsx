@@ -1,0 +1,29 @@
+import {StyleSheet, View} from 'react-native';
+import {tones} from '../../utils/theme.js';
+import AppText from './AppText.jsx';
+import Icon from './Icon.jsx';
+
+export default function Badge({label, icon, tone = 'neutral'}) {
+  const {fill, text} = tones[tone];
+  return (
+    <View style={[styles.badge, {backgroundColor: fill}]}>
+      {icon ? <Icon name={icon} size={14} color={text} /> : null}
+      <AppText color={text} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    borderRadius: 6,
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+  },
+  label: {fontSize: 12, fontWeight: '700'},
+});

@@ -1,0 +1,34 @@
+import {StyleSheet, View} from 'react-native';
+import {metrics} from '../../utils/theme.js';
+import AppText from './AppText.jsx';
+import Icon from './Icon.jsx';
+import Touchable from './Touchable.jsx';
+
+export default function Checkbox({label, hint, isChecked, onChange, disabled}) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      disabled={disabled}
+      onPress={() => onChange(!isChecked)}
+      style={styles.row}>
+      <Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} />
+      <View style={styles.texts}>
+        <AppText style={styles.label}>{label}</AppText>
+        {hint ? <AppText variant="caption">{hint}</AppText> : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: metrics.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  texts: {flex: 1},
+  label: {fontSize: 16},
+});

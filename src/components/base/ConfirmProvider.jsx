@@ -1,0 +1,47 @@
+import {useMemo, useState} from 'react';
+import {ConfirmContext} from '../../hooks/session/useConfirm.js';
+import useStableCallback from '../../hooks/session/useStableCallback.js';
+import AppButton from './AppButton.jsx';
+import AppDialog from './AppDialog.jsx';
+import AppText from './AppText.jsx';
+
+export default function ConfirmProvider({children}) {
+  const [question, setQuestion] = useState(null);
+
+  function submitAnswer(isConfirmed) {
+    setQuestion(null);
+    question?.resolve(isConfirmed);
+  }
+
+  const cancelQuestion = useStableCallback(() => submitAnswer(false));
+  const contextValue = useMemo(
+    () => ({
+      requestConfirmation: options =>
+        new Promise(resolve => setQuestion({...options, resolve})),
+      cancelQuestion,
+    }),
+    [cancelQuestion],
+  );
+
+  return (
+    <ConfirmContext value={contextValue}>
+      {children}
+      {question && (
+        <AppDialog
+          title={question.title}
+          closeLabel={question.cancelLabel}
+          onClose={cancelQuestion}
+          actions={
+            <AppButton
+              isCompact
+              variant={question.isDestructive ? 'danger' : 'primary'}
+              label={question.confirmLabel}
+              onPress={() => submitAnswer(true)}
+            />
+          }>
+          <AppText>{question.message}</AppText>
+        </AppDialog>
+      )}
+    </ConfirmContext>
+  );
+}

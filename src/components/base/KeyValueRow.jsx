@@ -1,0 +1,34 @@
+import {StyleSheet, View} from 'react-native';
+import {colors} from '../../utils/theme.js';
+import AppText from './AppText.jsx';
+
+/** Renders nothing when `value` is empty. */
+export default function KeyValueRow({label, value, isEmphasized}) {
+  if (!value && value !== 0) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <AppText color={colors.muted} style={styles.label}>
+        {label}
+      </AppText>
+      <AppText
+        variant={isEmphasized ? 'section' : 'body'}
+        style={[styles.value, !isEmphasized && styles.plain]}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 16,
+  },
+  label: {maxWidth: '65%'},
+  value: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
+  plain: {fontWeight: '600'},
+});

@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {colors} from '../../utils/theme.js';
+import IconButton from './IconButton.jsx';
+import InputBox from './InputBox.jsx';
+
+export default function SearchField({label, value, onChange, ...props}) {
+  const {t} = useTranslation();
+  return (
+    <InputBox
+      icon="magnify"
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      maxLength={255}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={
+        value ? (
+          <IconButton
+            icon="close"
+            label={t('clearSearch')}
+            color={colors.muted}
+            onPress={() => onChange('')}
+          />
+        ) : null
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import Badge from './Badge.jsx';
+
+const STATUS_STYLES = {
+  draft: ['neutral', 'pencil-outline'],
+  open: ['info', 'circle-outline'],
+  partial: ['warning', 'progress-clock'],
+  received: ['success', 'check'],
+  closed: ['neutral', 'lock-outline'],
+  picking: ['warning', 'cart-outline'],
+  packing: ['warning', 'package-variant'],
+  packed: ['info', 'package-variant-closed'],
+  shipped: ['success', 'truck-check-outline'],
+  cancelled: ['danger', 'cancel'],
+  sent: ['info', 'send-outline'],
+  accepted: ['success', 'check'],
+  rejected: ['danger', 'close'],
+  converted: ['success', 'swap-horizontal'],
+  released: ['info', 'flag-outline'],
+  in_progress: ['warning', 'progress-clock'],
+  completed: ['success', 'check'],
+  obsolete: ['neutral', 'archive-outline'],
+  available: ['success', 'check'],
+  rented: ['info', 'calendar-clock'],
+  loaned: ['info', 'handshake-outline'],
+  repair: ['warning', 'wrench-outline'],
+  overdue: ['danger', 'alert-outline'],
+  pending: ['warning', 'progress-clock'],
+  delivered: ['success', 'check'],
+  failed: ['danger', 'alert-circle-outline'],
+  waiting: ['neutral', 'timer-sand'],
+  awaitingApproval: ['info', 'account-clock-outline'],
+  deleted: ['danger', 'delete-outline'],
+  full: ['success', 'check'],
+  over: ['danger', 'arrow-up'],
+  lot: ['info', 'tag-outline'],
+  serial: ['info', 'pound'],
+};
+
+export default function StatusBadge({status}) {
+  const {t} = useTranslation();
+  const [tone, icon] = STATUS_STYLES[status];
+  return <Badge tone={tone} icon={icon} label={t(`status.${status}`)} />;
+}

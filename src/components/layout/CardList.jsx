@@ -1,0 +1,82 @@
+import {createContext, useContext} from 'react';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {metrics} from '../../utils/theme.js';
+import {CardGridContext} from '../base/Card.jsx';
+import EmptyState from '../base/EmptyState.jsx';
+import QueryStatus from '../base/QueryStatus.jsx';
+
+const TWO_COLUMN_MIN_WIDTH = 740;
+/** In a lower window, five list heights can be less than two cards, and FlatList then renders no more. */
+const SHORT_WINDOW_HEIGHT = 500;
+
+/** The style that Screen gives its list's content, while the list itself spans the window. */
+export const ListStyleContext = createContext(null);
+
+/**
+ * A virtualized list of `records`, or of the pages of a `usePagedList` `query`. `empty` holds the
+ * props of its EmptyState. `hasColumns` uses two columns in a wide window. Other props go to FlatList.
+ */
+export default function CardList({
+  records,
+  query,
+  renderRecord,
+  getKey = record => record.id,
+  header,
+  footer,
+  empty,
+  hasColumns,
+  ...listProps
+}) {
+  const {width, height} = useWindowDimensions();
+  const screenStyle = useContext(ListStyleContext);
+  const columnCount = hasColumns && width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+  const data = records ?? query.data;
+  const isIncomplete = query && (!data || query.error || query.hasNextPage);
+  return (
+    <FlatList
+      key={columnCount}
+      tabIndex={0}
+      data={data}
+      numColumns={columnCount}
+      keyExtractor={(record, index) => String(getKey(record, index))}
+      renderItem={({item, index}) => (
+        <View style={[styles.cell, columnCount > 1 && styles.halfCell]}>
+          <CardGridContext value={columnCount > 1}>
+            {renderRecord(item, index)}
+          </CardGridContext>
+        </View>
+      )}
+      ListHeaderComponent={
+        header ? <View style={styles.cell}>{header}</View> : null
+      }
+      ListEmptyComponent={
+        empty && !isIncomplete ? <EmptyState {...empty} /> : null
+      }
+      ListFooterComponent={
+        isIncomplete ? (
+          <QueryStatus query={query} />
+        ) : (
+          <View style={styles.cell}>{footer}</View>
+        )
+      }
+      ListFooterComponentStyle={!data?.length && isIncomplete && styles.fill}
+      onEndReached={query?.loadNextPage}
+      initialNumToRender={8}
+      windowSize={height < SHORT_WINDOW_HEIGHT ? 21 : 5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, screenStyle]}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: metrics.gutter - metrics.gap / 2,
+    paddingVertical: metrics.gap / 2,
+  },
+  cell: {padding: metrics.gap / 2, gap: metrics.gap},
+  halfCell: {width: '50%'},
+  fill: {flexGrow: 1},
+});

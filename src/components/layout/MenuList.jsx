@@ -1,0 +1,70 @@
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import * as Animatable from 'react-native-animatable';
+import {colors, metrics} from '../../utils/theme.js';
+import AppText from '../base/AppText.jsx';
+import Badge from '../base/Badge.jsx';
+import Icon from '../base/Icon.jsx';
+import Touchable from '../base/Touchable.jsx';
+
+const FADE_UP = {
+  from: {opacity: 0, translateY: 12},
+  to: {opacity: 1, translateY: 0},
+};
+
+let isMotionReduced = true;
+AccessibilityInfo.isReduceMotionEnabled().then(isEnabled => {
+  isMotionReduced = isEnabled;
+});
+
+/** `entries` is `[{icon, label, description, count, onPress}]`. */
+export default function MenuList({entries}) {
+  return (
+    <Animatable.View
+      animation={isMotionReduced ? undefined : FADE_UP}
+      duration={180}
+      style={styles.list}>
+      {entries.map(({icon, label, description, count, onPress}) => (
+        <Touchable key={label} onPress={onPress} style={styles.row}>
+          <View style={styles.iconCircle}>
+            <Icon name={icon} size={22} color={colors.onPrimary} />
+          </View>
+          <View style={styles.texts}>
+            <AppText variant="strong" color={colors.onPrimary}>
+              {label}
+            </AppText>
+            {description ? (
+              <AppText variant="caption" color={colors.onPrimaryMuted}>
+                {description}
+              </AppText>
+            ) : null}
+          </View>
+          {count > 0 && (
+            <View>
+              <Badge tone="warning" label={String(count)} />
+            </View>
+          )}
+          <Icon name="chevron-right" color={colors.onPrimaryMuted} />
+        </Touchable>
+      ))}
+    </Animatable.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {gap: metrics.gap},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 18,
+    paddingVertical: 14,
+    borderRadius: 12,
+    backgroundColor: colors.primary,
+  },
+  iconCircle: {
+    padding: 10,
+    borderRadius: 21,
+    backgroundColor: colors.onPrimaryFill,
+  },
+  texts: {flex: 1, gap: 2},
+});

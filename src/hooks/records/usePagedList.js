@@ -1,0 +1,46 @@
+import {useEffect, useMemo, useState} from 'react';
+import {api} from '../../redux/api.js';
+
+const SEARCH_DEBOUNCE_MS = 200;
+
+function useDebouncedValue(value) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setDebouncedValue(value),
+      SEARCH_DEBOUNCE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}
+
+/** Reads a list route page by page. `data` is the records so far, or undefined before the first page. */
+export default function usePagedList(
+  url,
+  {
+    params,
+    search = '',
+    keepOffline,
+    pollingInterval,
+    keepsPreviousResult = true,
+  } = {},
+) {
+  const debouncedSearch = useDebouncedValue(search.trim()) || undefined;
+  const query = api.useGetPagesInfiniteQuery(
+    {url, params: {...params, search: debouncedSearch}, keepOffline},
+    {skip: !url, pollingInterval},
+  );
+  const {error, isFetching, hasNextPage, fetchNextPage, refetch} = query;
+  // The previous result stays visible while a new search loads, but not after it has failed.
+  const pages = (keepsPreviousResult && !error ? query.data : query.currentData)
+    ?.pages;
+  return {
+    data: useMemo(() => pages?.flatMap(page => page.data), [pages]),
+    firstPage: pages?.[0],
+    error: isFetching ? undefined : error,
+    hasNextPage,
+    refetch,
+    loadNextPage: () => hasNextPage && !isFetching && !error && fetchNextPage(),
+  };
+}

@@ -1,0 +1,61 @@
+import {DomainError} from '@aisleworks/domain/common/errors.js';
+import {createTaskError} from '@aisleworks/domain/scanning/errors.js';
+import {useState} from 'react';
+import useServices from '../session/useServices.js';
+import useCodeResolver from './useCodeResolver.js';
+import useScanListener from './useScanListener.js';
+
+/** The default for a resolution that a screen has no use for. */
+export function rejectResolution(resolution) {
+  if (resolution.kind === 'ambiguous') {
+    return resolution;
+  }
+  throw createTaskError(
+    resolution.kind === 'unknown' ? 'UNKNOWN_CODE' : 'UNEXPECTED_CODE',
+    {value: resolution.value},
+  );
+}
+
+/**
+ * Resolves each scan on the device and passes it to `handleResolution(resolution, state)`, which
+ * returns an outcome for ScanPanel to show, or throws a DomainError. A reader reports a tag many times
+ * in a row; a handler that de-duplicates tags itself sets `receivesRepeatedTags`.
+ */
+export default function useScanHandler(
+  handleResolution,
+  {receivesRepeatedTags} = {},
+) {
+  const {store, platform, getWarehouseState} = useServices();
+  const resolveCode = useCodeResolver();
+  const [outcome, setOutcome] = useState(null);
+  const readState = () => getWarehouseState(store.getState());
+
+  function reportError(error) {
+    if (!(error instanceof DomainError)) {
+      throw error;
+    }
+    platform.haptics.signalError();
+    setOutcome({kind: 'error', error});
+  }
+
+  function applyResolution(resolution) {
+    try {
+      const nextOutcome = handleResolution(resolution, readState()) ?? null;
+      if (nextOutcome?.kind !== 'ignored') {
+        platform.haptics.signalSuccess();
+        setOutcome(nextOutcome);
+      }
+    } catch (error) {
+      reportError(error);
+    }
+  }
+
+  useScanListener(scanEvent => {
+    if (receivesRepeatedTags || !scanEvent.isRepeat) {
+      platform.cancelTap?.();
+      applyResolution(resolveCode(scanEvent));
+    }
+  });
+
+  return {outcome, setOutcome, reportError, applyResolution};
+}

@@ -1,0 +1,54 @@
+import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {identity} from 'es-toolkit';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
+import useServices from './useServices.js';
+
+export const WarehouseContext = createContext(null);
+
+/** Subscribes to `select(state)` of the replica and the queue, also on a screen that is not focused. */
+export function useWarehouseSelector(select) {
+  const {store, replica, getWarehouseState} = useServices();
+  const subscribeToChanges = useCallback(
+    listener => {
+      const subscriptions = [
+        store.subscribe(listener),
+        replica.subscribe(listener),
+      ];
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+    [store, replica],
+  );
+  return useSyncExternalStore(subscribeToChanges, () => {
+    const state = getWarehouseState(store.getState());
+    return state && select(state);
+  });
+}
+
+/** Returns the value of WarehouseContext, which is null until the replica is loaded. */
+export function useWarehouseSubscription() {
+  const state = useWarehouseSelector(identity);
+  return useMemo(
+    () =>
+      state && {
+        state,
+        warehouse: state.list('warehouses')[0],
+        company: state.list('companies')[0],
+      },
+    [state],
+  );
+}
+
+/**
+ * Returns `{state, warehouse, company, today}`. `state` is a RecordStore of the replica plus the
+ * queued transactions, and `today` is the date in the warehouse's time zone.
+ */
+export default function useWarehouse() {
+  const value = useContext(WarehouseContext);
+  return {...value, today: getDateInZone(Date.now(), value.warehouse.timeZone)};
+}

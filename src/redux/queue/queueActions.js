@@ -1,0 +1,219 @@
+import {createError, defineErrors} from '@aisleworks/domain/common/errors.js';
+import {
+  MAX_JSON_BYTES,
+  MAX_QUEUE_LENGTH,
+} from '@aisleworks/domain/common/limits.js';
+import {ORDER_COLLECTIONS} from '@aisleworks/domain/common/orderKinds.js';
+import {getDependencyKeys} from '@aisleworks/domain/dependencies.js';
+import {
+  evaluateStockTransaction,
+  parseStockTransaction,
+} from '@aisleworks/domain/transactions.js';
+import {v7 as createUuid} from 'uuid';
+import {selectUser} from '../auth/authSlice.js';
+import {markSaved, markUnsaved} from '../syncSlice.js';
+import {findBlockedIds, isUndecided} from './queueDependencies.js';
+import {
+  addEntry,
+  moveEntries,
+  removeEntries,
+  saveDraft,
+  updateEntries,
+} from './queueSlice.js';
+import {listRetryPrerequisites} from './retryPrerequisites.js';
+
+export const createQueueError = defineErrors({
+  QUEUE_FULL: [
+    413,
+    'This device already holds {{limit}} unsent actions. Connect to send them first.',
+  ],
+  TRANSACTION_TOO_LARGE: [
+    413,
+    'This action has more lines than the server accepts. Discard it and confirm it in smaller parts.',
+  ],
+  STORAGE_WRITE_FAILED: [
+    507,
+    'This device could not save the action. Free some storage and confirm again.',
+  ],
+  REPEATED_SERVER_ERROR: [
+    500,
+    'The server has failed on this action several times.',
+  ],
+  ALREADY_SENT: [
+    409,
+    'The server has just accepted this action, so it was not discarded.',
+  ],
+  DRAFT_IN_PROGRESS: [
+    409,
+    'Confirm or clear these scans first. Then edit the rejected action.',
+  ],
+  REOPENED_AS_DRAFT: [
+    409,
+    '{{reason}} Its author reopened the scans to correct them.',
+  ],
+  DEPENDENCY_DISCARDED: [
+    424,
+    'An earlier action on the same order or stock was discarded. Check that this one is still right.',
+  ],
+});
+
+export function getJsonByteLength(value) {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
+
+function buildEntry(reduxState, state, input) {
+  const {entries} = reduxState.queue;
+  const user = selectUser(reduxState);
+  const now = new Date().toISOString();
+  const transaction = parseStockTransaction({
+    id: createUuid(),
+    ...input,
+    warehouseId: user.warehouseId,
+    createdAt: now,
+  });
+  if (entries.length >= MAX_QUEUE_LENGTH) {
+    throw createQueueError('QUEUE_FULL', {limit: MAX_QUEUE_LENGTH});
+  }
+  if (getJsonByteLength(transaction) > MAX_JSON_BYTES * 0.99) {
+    throw createError('TOO_LARGE', {limit: '2 MB'});
+  }
+  const {error, needsApproval} = evaluateStockTransaction(state, transaction, {
+    user,
+    now,
+  });
+  if (error) {
+    throw error;
+  }
+  const orderCollection = ORDER_COLLECTIONS[transaction.refType];
+  const entry = {
+    transaction,
+    user,
+    serverUrl: reduxState.auth.serverUrl,
+    refNumber:
+      orderCollection && state.get(orderCollection, transaction.refId).number,
+    dependencyKeys: getDependencyKeys(state, transaction),
+    syncState: 'pending',
+    needsApproval,
+  };
+  const blockedIds = findBlockedIds(
+    [...entries, entry],
+    other =>
+      isUndecided(other) ||
+      (other.needsApproval && other.syncState === 'pending'),
+  );
+  return {...entry, isConfirmedWhileBlocked: blockedIds.has(transaction.id)};
+}
+
+/**
+ * Validates a transaction against the device's state, queues it and resolves with its entry once it
+ * is in device storage. The draft under `draftKey` is removed in the same write. When it rejects,
+ * nothing is queued and the draft remains. `route` is the `[screen, params]` that edits the draft.
+ */
+export function confirmTransaction(input, {draftKey, route} = {}) {
+  return async (
+    dispatch,
+    getState,
+    {getWarehouseState, flushSlice, syncEngine},
+  ) => {
+    const draft = getState().queue.drafts[draftKey];
+    const entry = {
+      ...buildEntry(getState(), getWarehouseState(getState()), input),
+      ...(draft && {source: {draftKey, draft, route}}),
+    };
+    const {id} = entry.transaction;
+    dispatch(markUnsaved(id));
+    dispatch(addEntry({entry, draftKey}));
+    try {
+      await flushSlice('queue');
+    } catch {
+      dispatch(removeEntries([id]));
+      dispatch(saveDraft({draftKey, draft}));
+      throw createQueueError('STORAGE_WRITE_FAILED');
+    } finally {
+      dispatch(markSaved(id));
+    }
+    syncEngine.requestSync();
+    return entry;
+  };
+}
+
+/** Sends a rejected entry again under the same id. `overrides` may set the over-receipt flags. */
+export function retryEntry({transaction}, overrides) {
+  return (dispatch, getState, {getWarehouseState, syncEngine}) => {
+    const ids = listRetryPrerequisites(
+      getState(),
+      getWarehouseState,
+      transaction.id,
+    ).map(entry => entry.transaction.id);
+    if (ids.length > 0) {
+      dispatch(moveEntries({ids, beforeId: transaction.id}));
+    }
+    dispatch(
+      updateEntries({
+        [transaction.id]: {
+          syncState: 'pending',
+          rejection: null,
+          isRetry: true,
+          transaction: {...transaction, ...overrides},
+        },
+      }),
+    );
+    syncEngine.requestSync();
+  };
+}
+
+/**
+ * Discards an entry and queues its report for managers. Entries that were validated against its
+ * effects become rejected, so that they cannot take other stock without a decision.
+ */
+export function discardEntry({transaction: {id}, syncState}, discardedById) {
+  return (dispatch, getState, {syncEngine}) => {
+    // A pending entry's effects were visible even to entries that another one blocked.
+    const entries = getState().queue.entries.filter(
+      entry =>
+        syncState === 'pending' ||
+        entry.transaction.id === id ||
+        !entry.isConfirmedWhileBlocked,
+    );
+    const dependentIds = findBlockedIds(
+      entries,
+      entry => entry.transaction.id === id,
+    );
+    const rejection = createQueueError('DEPENDENCY_DISCARDED').toJSON();
+    dispatch(
+      updateEntries({
+        ...Object.fromEntries(
+          [...dependentIds].map(dependentId => [
+            dependentId,
+            {syncState: 'rejected', rejection},
+          ]),
+        ),
+        [id]: {syncState: 'discarded', discardedById},
+      }),
+    );
+    syncEngine.requestSync();
+  };
+}
+
+/** Discards a rejected entry and restores its draft under a new id, in one storage write. */
+export function reopenEntry(entry) {
+  return (dispatch, getState) => {
+    const {draftKey, draft, route} = entry.source;
+    if (getState().queue.drafts[draftKey]?.lines.length > 0) {
+      throw createQueueError('DRAFT_IN_PROGRESS');
+    }
+    const rejection = createQueueError('REOPENED_AS_DRAFT', {
+      reason: entry.rejection.error,
+    }).toJSON();
+    dispatch(updateEntries({[entry.transaction.id]: {rejection}}));
+    dispatch(discardEntry(entry, entry.user.id));
+    const origin = {
+      type: entry.transaction.type,
+      refNumber: entry.refNumber,
+      route,
+    };
+    dispatch(
+      saveDraft({draftKey, draft: {...draft, id: createUuid(), origin}}),
+    );
+  };
+}

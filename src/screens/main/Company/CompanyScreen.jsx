@@ -1,0 +1,37 @@
+import {companyInputSchema} from '@aisleworks/domain/features/company/company.js';
+import {useTranslation} from 'react-i18next';
+import ContactFields from '../../../components/form/ContactFields.jsx';
+import FieldRow from '../../../components/form/FieldRow.jsx';
+import TextField from '../../../components/form/TextField.jsx';
+import RecordActions from '../../../components/records/RecordActions.jsx';
+import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+
+export default function CompanyScreen() {
+  const {t} = useTranslation('manage');
+  const {company} = useWarehouse();
+  return (
+    <RecordFormScreen
+      title={t('company.title')}
+      url="/companies"
+      id={company.id}
+      schema={companyInputSchema}>
+      {({record}) => (
+        <>
+          <FieldRow minWidth={220}>
+            <TextField name="name" label={t('common:fields.name')} />
+            <TextField
+              isCode
+              name="currency"
+              autoCapitalize="characters"
+              label={t('common:fields.currency')}
+              hint={t('company.currencyHint')}
+            />
+          </FieldRow>
+          <ContactFields />
+          <RecordActions url="/companies" record={record} name={record.name} />
+        </>
+      )}
+    </RecordFormScreen>
+  );
+}

@@ -1,0 +1,18 @@
+import {createMenuEntry} from '../Manage/menuEntries.js';
+import CompanyScreen from './CompanyScreen.jsx';
+import UserFormScreen from './UserFormScreen.jsx';
+import UserListScreen from './UserListScreen.jsx';
+
+const permission = 'manage';
+
+export default {
+  screens: [
+    {name: 'Users', component: UserListScreen, permission},
+    {name: 'UserForm', component: UserFormScreen, permission},
+    {name: 'Company', component: CompanyScreen, permission},
+  ],
+  manageEntries: [
+    createMenuEntry('settings', 'users', 'Users'),
+    createMenuEntry('settings', 'company', 'Company'),
+  ],
+};

@@ -1,0 +1,95 @@
+import {
+  ACCOUNTING_FORMATS,
+  dateRangeSchema,
+} from '@aisleworks/domain/features/exchange/accounting.js';
+import {ENTITIES} from '@aisleworks/domain/features/exchange/entities.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppText from '../../../components/base/AppText.jsx';
+import Card from '../../../components/base/Card.jsx';
+import Icon from '../../../components/base/Icon.jsx';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
+import DateRangeFields, {
+  getMonthToDate,
+} from '../../../components/form/DateRangeFields.jsx';
+import FieldRow from '../../../components/form/FieldRow.jsx';
+import FormDialog from '../../../components/form/FormDialog.jsx';
+import MenuList from '../../../components/layout/MenuList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
+import useDownload from '../../../hooks/records/useDownload.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import DownloadCard from './DownloadCard.jsx';
+
+const SOURCE_ICONS = {
+  shipments: 'invoice-text-send-outline',
+  receipts: 'receipt-text-outline',
+};
+
+export default function ExportScreen({navigation}) {
+  const {t} = useTranslation('exchange');
+  const {today, warehouse} = useWarehouse();
+  const {downloadFile} = useDownload();
+  const [isLedgerOpen, setIsLedgerOpen] = useState(false);
+  const getFileProps = exportName => ({
+    exportName,
+    fileName: `${exportName}-${today}.csv`,
+  });
+  const accountingEntries = Object.entries(ACCOUNTING_FORMATS).map(
+    ([format, {source}]) => ({
+      icon: SOURCE_ICONS[source],
+      label: t(`accounting.${format}`),
+      description: t(`accounting.${source}.description`),
+      onPress: () => navigation.navigate('AccountingExport', {format}),
+    }),
+  );
+
+  return (
+    <Screen title={t('export.title')} subtitle={warehouse.name}>
+      <SectionTitle>{t('accounting.title')}</SectionTitle>
+      <MenuList entries={accountingEntries} />
+      <SectionTitle>{t('export.shipping')}</SectionTitle>
+      <DownloadCard
+        title={t('export.shipStation')}
+        subtitle={t('export.shipStationHint')}
+        {...getFileProps('shipstation-orders')}
+      />
+      <SectionTitle>{t('export.records')}</SectionTitle>
+      <AppText variant="caption">{t('export.recordsHint')}</AppText>
+      <FieldRow minWidth={260}>
+        {ENTITIES.map(entity => (
+          <DownloadCard
+            key={entity}
+            title={t(`entities.${entity}.title`)}
+            {...getFileProps(entity)}
+          />
+        ))}
+        <Card
+          title={t('export.ledger')}
+          trailing={<Icon name="calendar-range-outline" />}
+          onPress={() => setIsLedgerOpen(true)}
+        />
+        <Card
+          title={t('overview:valuation.title')}
+          trailing={<Icon name="chevron-right" />}
+          onPress={() => navigation.navigate('Valuation')}
+        />
+      </FieldRow>
+      {isLedgerOpen && (
+        <FormDialog
+          title={t('export.ledger')}
+          submitLabel={t('export.download')}
+          schema={dateRangeSchema}
+          initialValues={getMonthToDate(today)}
+          onSubmit={params =>
+            downloadFile('/exports/ledger', {
+              name: `ledger-${params.from}-to-${params.to}.csv`,
+              params,
+            })
+          }
+          onClose={() => setIsLedgerOpen(false)}>
+          <DateRangeFields />
+        </FormDialog>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_ROW_COUNT,
+} from '@aisleworks/domain/common/limits.js';
+import {ENTITY_COLUMNS} from '@aisleworks/domain/features/exchange/entities.js';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/base/AppButton.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import Card from '../../../components/base/Card.jsx';
+import Notice from '../../../components/base/Notice.jsx';
+import FieldFrame from '../../../components/form/FieldFrame.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
+import useDownload from '../../../hooks/records/useDownload.js';
+import useSession from '../../../hooks/session/useSession.js';
+import {getErrorMessage} from '../../../utils/errorMessages.js';
+import {formatQty} from '../../../utils/format.js';
+
+const LIMITS = {
+  rowCount: formatQty(MAX_IMPORT_ROW_COUNT),
+  megabytes: MAX_IMPORT_BYTES / 1024 / 1024,
+};
+
+export default function FileStep({entity, importer, ...screenProps}) {
+  const {t} = useTranslation('exchange');
+  const {isOnline} = useSession();
+  const {downloadFile, isDownloading} = useDownload();
+  const columnLabels = Object.keys(ENTITY_COLUMNS[entity]).map(column =>
+    t(`columns.${column}`),
+  );
+  return (
+    <Screen
+      {...screenProps}
+      footer={
+        <AppButton
+          icon="file-upload-outline"
+          label={t('file.choose')}
+          disabled={!isOnline}
+          onPress={importer.chooseFile}
+        />
+      }>
+      {importer.error ? (
+        <Notice
+          tone="danger"
+          title={t('file.unreadable')}
+          message={getErrorMessage(importer.error)}
+        />
+      ) : null}
+      <Card title={t('file.title')} subtitle={t('file.limits', LIMITS)}>
+        <AppText>{t(`entities.${entity}.help`)}</AppText>
+        <AppText>{t('file.assurance')}</AppText>
+      </Card>
+      <Card
+        title={t('file.templateTitle')}
+        subtitle={t('file.templateHint')}
+        actions={
+          <AppButton
+            isCompact
+            variant="outline"
+            icon="download-outline"
+            label={t('file.template')}
+            disabled={!isOnline}
+            isLoading={isDownloading}
+            onPress={() =>
+              downloadFile(`/imports/${entity}/template`, {
+                name: `${entity}-template.csv`,
+              })
+            }
+          />
+        }>
+        <FieldFrame label={t('mapping.title')}>
+          <AppText>{columnLabels.join(', ')}</AppText>
+        </FieldFrame>
+      </Card>
+    </Screen>
+  );
+}

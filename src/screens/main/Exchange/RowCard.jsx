@@ -1,0 +1,47 @@
+import {ENTITY_COLUMNS} from '@aisleworks/domain/features/exchange/entities.js';
+import {useTranslation} from 'react-i18next';
+import AppText from '../../../components/base/AppText.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import {formatDate, formatQty, joinDetails} from '../../../utils/format.js';
+
+const BADGES = {
+  error: {tone: 'danger', icon: 'alert-circle-outline'},
+  skipped: {tone: 'warning', icon: 'debug-step-over'},
+  sample: {tone: 'neutral', icon: 'eye-outline'},
+};
+const VALUE_FORMATTERS = {
+  text: String,
+  code: String,
+  number: formatQty,
+  date: formatDate,
+};
+
+/** A row of the file, of the `kind` `error` or `skipped` with a `message`, or `sample` with `values`. */
+export default function RowCard({
+  entity,
+  kind,
+  row,
+  column,
+  message,
+  values = {},
+}) {
+  const {t} = useTranslation('exchange');
+  return (
+    <Card
+      title={joinDetails(t('outcome.row', {row}), column)}
+      trailing={<Badge label={t(`outcome.${kind}`)} {...BADGES[kind]} />}>
+      {message ? <AppText>{message}</AppText> : null}
+      {Object.entries(ENTITY_COLUMNS[entity])
+        .filter(([name]) => (values[name] ?? null) !== null)
+        .map(([name, {type}]) => (
+          <KeyValueRow
+            key={name}
+            label={t(`columns.${name}`)}
+            value={VALUE_FORMATTERS[type](values[name])}
+          />
+        ))}
+    </Card>
+  );
+}

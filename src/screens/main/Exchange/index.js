@@ -1,0 +1,33 @@
+import AccountingExportScreen from './AccountingExportScreen.jsx';
+import ExportScreen from './ExportScreen.jsx';
+import ImportFileScreen from './ImportFileScreen.jsx';
+import ImportScreen from './ImportScreen.jsx';
+
+const permission = 'manage';
+
+export default {
+  screens: [
+    {name: 'Import', component: ImportScreen, permission},
+    {name: 'ImportFile', component: ImportFileScreen, permission},
+    {name: 'Export', component: ExportScreen, permission},
+    {name: 'AccountingExport', component: AccountingExportScreen, permission},
+  ],
+  manageEntries: [
+    {
+      section: 'data',
+      label: 'exchange:import.title',
+      description: 'exchange:import.description',
+      icon: 'file-import-outline',
+      screen: 'Import',
+      permission,
+    },
+    {
+      section: 'data',
+      label: 'exchange:export.title',
+      description: 'exchange:export.description',
+      icon: 'file-export-outline',
+      screen: 'Export',
+      permission,
+    },
+  ],
+};

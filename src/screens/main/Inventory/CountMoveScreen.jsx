@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import MenuList from '../../../components/layout/MenuList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
+import ScanPanel from '../../../components/scan/ScanPanel.jsx';
+import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
+import {BIN_TASK_ICONS} from './useBinTaskProps.jsx';
+
+export default function CountMoveScreen({navigation}) {
+  const {t} = useTranslation('inventory');
+  const scan = useScanNavigation();
+  const entries = Object.entries(BIN_TASK_ICONS).map(([screen, icon]) => ({
+    icon,
+    label: t(`${screen}.title`),
+    description: t(`${screen}.description`),
+    onPress: () => navigation.navigate(screen),
+  }));
+  return (
+    <Screen
+      worksOffline
+      title={t('title')}
+      toolbar={<ScanPanel scan={scan} prompt={t('scanBin')} />}>
+      <MenuList entries={entries} />
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import {
+  moveTask,
+  selectAllBinStock,
+  suggestDestinationBins,
+} from '@aisleworks/domain/features/inventory/binTasks.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Card from '../../../components/base/Card.jsx';
+import BinChoiceDialog from '../../../components/scan/BinChoiceDialog.jsx';
+import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
+import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
+import useScanTask from '../../../hooks/scan/useScanTask.js';
+import useBinTaskProps from './useBinTaskProps.jsx';
+
+const MAX_SUGGESTION_COUNT = 2;
+
+function DestinationCard({scan, destination}) {
+  const {t} = useTranslation('inventory');
+  const [isChoosing, setIsChoosing] = useState(false);
+  const suggestions = destination
+    ? []
+    : suggestDestinationBins(scan.context).slice(0, MAX_SUGGESTION_COUNT);
+  const chooseBin = bin => scan.applyResolution({kind: 'bin', bin});
+  return (
+    <Card
+      title={
+        destination
+          ? t('Move.destination', {code: destination.code})
+          : t('Move.whereTo')
+      }
+      subtitle={suggestions.length > 0 && t('Move.suggestions')}
+      actions={
+        <>
+          {suggestions.map(bin => (
+            <AppButton
+              key={bin.id}
+              isCompact
+              variant="outline"
+              label={bin.code}
+              onPress={() => chooseBin(bin)}
+            />
+          ))}
+          <AppButton
+            isCompact
+            variant="outline"
+            label={t('scan:chooseBin')}
+            onPress={() => setIsChoosing(true)}
+          />
+        </>
+      }>
+      {isChoosing && (
+        <BinChoiceDialog
+          onChoose={chooseBin}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export default function MoveScreen() {
+  const {t} = useTranslation('inventory');
+  const scan = useScanTask(moveTask, {name: 'move'});
+  const {state, draft} = scan.context;
+  const hasLines = draft.lines.length > 0;
+  const destination = hasLines && state.get('bins', draft.toBinId);
+
+  const screenProps = useBinTaskProps(scan, {
+    screenName: 'Move',
+    getValues: row => [
+      [t('inBin'), row.binQty],
+      [t('Move.qty'), row.line?.qty ?? 0],
+    ],
+    footer: (
+      <ConfirmDraftButton
+        scan={scan}
+        label={t('Move.confirm')}
+        disabled={!destination}
+        onPress={() =>
+          scan.confirmDraft({}, t('Move.confirmed', {code: destination.code}))
+        }
+      />
+    ),
+  });
+  return (
+    <ScanTaskScreen
+      {...screenProps}
+      {...(hasLines && {prompt: t('Move.scanDestination')})}
+      renderHeader={rows =>
+        hasLines ? (
+          <DestinationCard scan={scan} destination={destination} />
+        ) : (
+          rows.length > 0 && (
+            <AppButton
+              isCompact
+              variant="outline"
+              icon="check-all"
+              label={t('Move.all')}
+              onPress={() => scan.changeDraft(selectAllBinStock)}
+            />
+          )
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,22 @@
+/** The icon of each menu row, which its list repeats when it is empty. */
+export const MENU_ICONS = {
+  approvals: 'check-decagram-outline',
+  discards: 'delete-alert-outline',
+  bins: 'view-grid-outline',
+  customers: 'account-tie-outline',
+  suppliers: 'factory',
+  users: 'account-multiple-outline',
+  warehouses: 'warehouse',
+  company: 'office-building-outline',
+};
+
+export function createMenuEntry(section, name, screen) {
+  return {
+    section,
+    screen,
+    permission: 'manage',
+    label: `manage:${name}.title`,
+    description: `manage:${name}.description`,
+    icon: MENU_ICONS[name],
+  };
+}

@@ -1,0 +1,78 @@
+import {partnerInputSchema} from '@aisleworks/domain/features/partners/partners.js';
+import {useTranslation} from 'react-i18next';
+import ContactFields from '../../../components/form/ContactFields.jsx';
+import FieldRow from '../../../components/form/FieldRow.jsx';
+import TextField from '../../../components/form/TextField.jsx';
+import RecordActions from '../../../components/records/RecordActions.jsx';
+import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import {joinDetails} from '../../../utils/format.js';
+import MasterListScreen from '../Manage/MasterListScreen.jsx';
+
+function getPartnerCardProps({name, externalId, address, email, phone}) {
+  return {
+    title: name,
+    subtitle: joinDetails(externalId, address?.city, email ?? phone),
+  };
+}
+
+/** Returns the screen entries of the list and the form of `collection`: customers or suppliers. */
+export default function createPartnerScreens({
+  collection,
+  listScreen,
+  formScreen,
+  permission,
+}) {
+  const url = `/${collection}`;
+
+  function PartnerListScreen() {
+    return (
+      <MasterListScreen
+        hasDeletedFilter
+        collection={collection}
+        formScreen={formScreen}
+        getCardProps={getPartnerCardProps}
+      />
+    );
+  }
+
+  function PartnerFormScreen({route}) {
+    const {t} = useTranslation('manage');
+    const id = route.params?.id;
+    return (
+      <RecordFormScreen
+        title={t(`${collection}.${id ? 'edit' : 'new'}`)}
+        url={url}
+        id={id}
+        schema={partnerInputSchema}
+        defaultValues={{name: ''}}>
+        {({record}) => (
+          <>
+            <FieldRow minWidth={220}>
+              <TextField name="name" label={t('common:fields.name')} />
+              <TextField
+                isCode
+                name="externalId"
+                label={t('common:fields.externalId')}
+                hint={t('partners.externalIdHint')}
+              />
+            </FieldRow>
+            <ContactFields />
+            {record && (
+              <RecordActions
+                url={url}
+                record={record}
+                name={record.name}
+                deleteMessage={t('partners.deleteMessage')}
+              />
+            )}
+          </>
+        )}
+      </RecordFormScreen>
+    );
+  }
+
+  return [
+    {name: listScreen, component: PartnerListScreen, permission},
+    {name: formScreen, component: PartnerFormScreen, permission},
+  ];
+}

@@ -1,0 +1,46 @@
+import {uniqBy} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/base/AppButton.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {joinDetails} from '../../../utils/format.js';
+import MasterListScreen from '../Manage/MasterListScreen.jsx';
+
+export default function BinListScreen({navigation}) {
+  const {t} = useTranslation();
+  const {state, warehouse} = useWarehouse();
+
+  function getCardProps({id, code, barcode, kind}) {
+    const count = uniqBy(
+      state.find('balances', 'binId', id),
+      balance => balance.itemId,
+    ).length;
+    return {
+      title: code,
+      subtitle: joinDetails(t(`binKinds.${kind}`), barcode !== code && barcode),
+      trailing:
+        count > 0 ? (
+          t('stock.items', {count})
+        ) : (
+          <AppText variant="caption">{t('manage:bins.noStock')}</AppText>
+        ),
+    };
+  }
+
+  return (
+    <MasterListScreen
+      hasDeletedFilter
+      collection="bins"
+      formScreen="BinForm"
+      subtitle={warehouse.name}
+      getCardProps={getCardProps}
+      footer={
+        <AppButton
+          variant="outline"
+          label={t('manage:binRange.title')}
+          onPress={() => navigation.navigate('BinRange')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import Badge from '../../../components/base/Badge.jsx';
+import useSession from '../../../hooks/session/useSession.js';
+import MasterListScreen from '../Manage/MasterListScreen.jsx';
+import {formatTimeZone} from './TimeZoneField.jsx';
+
+export default function WarehouseListScreen() {
+  const {t} = useTranslation('manage');
+  const {user} = useSession();
+  const getCardProps = ({id, name, timeZone}) => ({
+    title: name,
+    subtitle: formatTimeZone(timeZone),
+    trailing: id === user.warehouseId && (
+      <Badge
+        tone="info"
+        icon="map-marker-outline"
+        label={t('warehouses.current')}
+      />
+    ),
+  });
+  return (
+    <MasterListScreen
+      collection="warehouses"
+      formScreen="WarehouseForm"
+      getCardProps={getCardProps}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+/** A hidden tab or app gets no animation frames. */
+const FRAME_TIMEOUT_MS = 100;
+
+/**
+ * Delivers each ScanEvent to the most recently added listener, which is the focused screen or its
+ * dialog. `onLabelChange()` is called when the result of `getOpeningLabel()` changes.
+ */
+export function createScanDispatcher(onLabelChange) {
+  let listeners = [];
+  let pendingNavigation = null;
+
+  let isBuffering = false;
+  const bufferedScans = [];
+
+  function flushScans() {
+    while (!isBuffering && bufferedScans.length > 0) {
+      const scanEvent = bufferedScans.shift();
+      try {
+        listeners.at(-1)?.(scanEvent);
+      } catch (error) {
+        flushScans();
+        throw error;
+      }
+    }
+  }
+
+  function resumeScans() {
+    isBuffering = Boolean(pendingNavigation?.changesScreen);
+    flushScans();
+  }
+
+  function setPendingNavigation(navigation) {
+    pendingNavigation = navigation;
+    onLabelChange();
+  }
+
+  function runNavigation(navigation) {
+    if (navigation === pendingNavigation) {
+      // React renders the navigation in a microtask, so before this timer.
+      setTimeout(resumeScans, 0);
+      setPendingNavigation(null);
+      navigation.navigate();
+    }
+  }
+
+  return {
+    dispatchScan(scanEvent) {
+      bufferedScans.push(scanEvent);
+      flushScans();
+    },
+
+    addListener(listener) {
+      listeners.push(listener);
+      return () => {
+        listeners = listeners.filter(other => other !== listener);
+      };
+    },
+
+    getOpeningLabel: () => pendingNavigation?.label,
+
+    /**
+     * Takes `{label, navigate, changesScreen}`. It publishes `label` as the scan's feedback, and calls
+     * `navigate()` after the next frame, because a screen takes several frames to render. With
+     * `changesScreen`, later scans are buffered for the new screen; otherwise they can supersede it.
+     */
+    scheduleNavigation(navigation) {
+      isBuffering ||= navigation.changesScreen;
+      setPendingNavigation(navigation);
+      const startNavigation = () => runNavigation(navigation);
+      // An animation frame callback runs before the paint, and a timer set from it afterwards.
+      requestAnimationFrame(() => setTimeout(startNavigation, 0));
+      setTimeout(startNavigation, FRAME_TIMEOUT_MS);
+    },
+  };
+}
