@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {mock, test} from 'node:test';
-import {Worker} from 'node:worker_threads';
+import {Piscina} from 'piscina';
 import {difference, omit} from 'es-toolkit';
 import {getKind} from '../../dev/simulation/transactionGenerators.js';
 import {
@@ -39,21 +39,21 @@ const listForeignValues = value =>
   JSON.stringify(value).match(FOREIGN_PATTERN) ?? [];
 
 // A PDF's text is read from the document that its render worker receives.
-const {mock: workerMessages} = mock.method(Worker.prototype, 'postMessage');
+const {mock: workerTasks} = mock.method(Piscina.prototype, 'run');
 
 const isPermitted = ({user: {role}}, roles = []) =>
   role === 'manager' || roles.includes(role);
 
 /** Returns the response with `revealed`, the kinds of restricted data in it, which the role must be allowed. */
 async function sendChecked(client, route, request) {
-  workerMessages.resetCalls();
+  workerTasks.resetCalls();
   // Signing out would end the client's session.
   const sender =
     route.path === '/auth/logout'
       ? await suite.signIn(client.user.role)
       : client;
   const {status, body} = await sendRouteRequest(sender, route, request);
-  const content = workerMessages.calls[0]?.arguments ?? body;
+  const content = workerTasks.calls[0]?.arguments ?? body;
   const text = Buffer.isBuffer(content)
     ? `${content}`
     : JSON.stringify(content);

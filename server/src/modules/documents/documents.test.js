@@ -37,7 +37,7 @@ test('a long quote renders on several pages, also after a failed render', async 
   assert.ok(countPages(body) >= 10);
 });
 
-test('short documents before and after one that needs its own worker each get their own PDF', async () => {
+test('concurrent documents each get their own PDF', async () => {
   const shortDocument = await readDocument('quote', await createQuote());
   const longDocument = {...shortDocument, note: 'Long note. '.repeat(5000)};
   const pdfs = await Promise.all(

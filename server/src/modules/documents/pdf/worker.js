@@ -1,4 +1,3 @@
-import {parentPort} from 'node:worker_threads';
 import pdfmake from 'pdfmake';
 import fonts from 'pdfmake/fonts/Roboto.js';
 import {buildDefinition} from './layout.js';
@@ -10,9 +9,6 @@ pdfmake.setLocalAccessPolicy(path =>
   Object.values(fonts.Roboto).includes(path),
 );
 
-// An uncaught error ends this thread and is emitted by its Worker.
-parentPort.on('message', async document => {
-  parentPort.postMessage(
-    await pdfmake.createPdf(buildDefinition(document)).getBuffer(),
-  );
-});
+export default function renderPdf(document) {
+  return pdfmake.createPdf(buildDefinition(document)).getBuffer();
+}
