@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
-import {createMemoryStorage} from '../../dev/fakes/memoryStorage.js';
 import {createTestBackend} from '../../dev/testing/testBackend.js';
 import TestDevice from '../../dev/testing/TestDevice.js';
 import {itemRepository} from '../../server/src/modules/items/repository.js';
 import {buildItem} from '../../server/src/modules/items/service.js';
 import {saveRecords} from '../../server/src/records/saveRecords.js';
-import {createChunkedStorage} from '../services/storage/chunkedStorage.js';
 import {confirmTransaction} from './queue/queueActions.js';
 import {saveDraft} from './queue/queueSlice.js';
 
@@ -92,48 +90,56 @@ test('a failed write on confirm reports no success, sends nothing and keeps the 
   );
 });
 
-test('an interrupted write of a chunked value leaves the previous value readable', async () => {
-  const memory = createMemoryStorage();
-  const storage = createChunkedStorage(memory);
-  const previousText = JSON.stringify('📦'.repeat(600_000));
-  await storage.setItem('key', previousText);
-  memory.beforeWrite = key => assert.notEqual(key, 'key');
-  await assert.rejects(
-    storage.setItem('key', JSON.stringify('x'.repeat(900_000))),
-  );
-  assert.equal(await storage.getItem('key'), previousText);
-});
-
-test('a value that grows into chunks and shrinks again leaves no chunk', async () => {
-  const memory = createMemoryStorage();
-  const storage = createChunkedStorage(memory);
-  for (const length of [1, 900_000, 1]) {
-    await storage.setItem('key', JSON.stringify('x'.repeat(length)));
-  }
-  assert.deepEqual([...memory.values], [['key', '"x"']]);
-});
-
-test('a start removes the keys of a deleted draft that were left behind, and keeps those of other drafts', async () => {
+test('a confirmation writes one page of a long queue, and a scan writes only its draft', async context => {
   const device = await startDevice();
-  const draft = {lines: ['x'.repeat(400_000)]};
-  const countKeys = text =>
-    [...device.storage.values.keys()].filter(key => key.includes(text)).length;
-  device.dispatch(saveDraft({draftKey: 'retained', draft}));
-  device.dispatch(saveDraft({draftKey: 'deleted', draft}));
+  await Promise.all(
+    range(210).map(() => device.confirmTransaction(ADJUSTMENT)),
+  );
+  const {mock} = context.mock.method(device.storage, 'setItem');
+  await device.restartApp();
+  const ids = device.openEntries.map(entry => entry.transaction.id);
+  const getWrittenText = () => mock.calls.map(call => call.arguments[1]).join();
+  device.dispatch(
+    saveDraft({draftKey: 'count', draft: {lines: ['counted'.repeat(50)]}}),
+  );
   await device.services.flushSlice('queue');
-  device.storage.beforeWrite = key => assert.doesNotMatch(key, /deleted/);
-  device.dispatch(saveDraft({draftKey: 'deleted', draft: null}));
+
+  await device.confirmTransaction(ADJUSTMENT);
+  assert.deepEqual(
+    ids.filter(id => getWrittenText().includes(id)),
+    ids.slice(200),
+  );
+
+  mock.resetCalls();
+  device.dispatch(saveDraft({draftKey: 'move', draft: {lines: ['scanned']}}));
   await device.services.flushSlice('queue');
-  device.storage.beforeWrite = null;
-  assert.equal(countKeys('deleted'), 3);
+  assert.equal(mock.callCount(), 1);
+  assert.match(getWrittenText(), /scanned/);
+  assert.doesNotMatch(getWrittenText(), /counted|Found/);
+});
+
+test('a start removes orphaned chunks and a replica of version 1.2, which is downloaded again', async () => {
+  const device = await startDevice();
+  await device.confirmTransaction(ADJUSTMENT);
+  const {values} = device.storage;
+  const unusedKeys = [
+    'persist:queue@99',
+    'replica',
+    'replica:a',
+    'replica:a#1.0',
+  ];
+  unusedKeys.forEach(key => values.set(key, '{}'));
+  values.set('replica', '{"formatVersion":1,"segmentKeys":["replica:a"]}');
 
   await device.restartApp();
-  await device.restartApp();
 
-  assert.equal(countKeys('deleted'), 0);
-  assert.deepEqual(device.services.store.getState().queue.drafts, {
-    retained: draft,
-  });
+  assert.deepEqual(
+    unusedKeys.filter(key => values.has(key)),
+    [],
+  );
+  assert.equal(device.openEntries.length, 1);
+  await device.runSync();
+  assert.equal(device.state.get('items', item.id).sku, item.sku);
 });
 
 test('20,000 items and 500 queued actions survive a restart on storage limited to 2 MB values', async () => {

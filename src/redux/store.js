@@ -9,8 +9,6 @@ import {
 import {v7 as createUuid} from 'uuid';
 import {sendHttpRequest} from '../services/http/httpClient.js';
 import {createScanner} from '../services/scanner/scanner.js';
-import {createChunkedStorage} from '../services/storage/chunkedStorage.js';
-import {createGuardedStorage} from '../services/storage/guardedStorage.js';
 import {createReplica} from '../services/storage/replica.js';
 import {createSliceStorage} from '../services/storage/sliceStorage.js';
 import {api} from './api.js';
@@ -70,10 +68,8 @@ function createPersistedReducers(storage) {
  * having written anything, when stored state cannot be read. Thunks receive the same services.
  */
 export async function createAppServices(platform, overrides) {
-  const storage = createChunkedStorage(platform.storage);
-  const sliceStorage = createSliceStorage(storage, ['persist:queue/drafts']);
-  const guardedStorage = createGuardedStorage(sliceStorage);
-  const replica = createReplica(storage);
+  const sliceStorage = createSliceStorage(platform.storage);
+  const replica = createReplica(platform.storage);
   const services = {
     platform,
     replica,
@@ -90,7 +86,7 @@ export async function createAppServices(platform, overrides) {
   };
   const store = configureStore({
     reducer: {
-      ...createPersistedReducers(guardedStorage),
+      ...createPersistedReducers(sliceStorage),
       [api.reducerPath]: api.reducer,
     },
     middleware: getDefaultMiddleware =>
@@ -110,8 +106,9 @@ export async function createAppServices(platform, overrides) {
   if (rehydrationError) {
     throw rehydrationError;
   }
-  await Promise.allSettled([sliceStorage.removeOrphanedKeys('persist:queue')]);
-  guardedStorage.enableWrites();
+  // An outdated replica goes first, which frees space for the migration of the slices.
+  await Promise.allSettled([replica.removeUnusedKeys()]);
+  await sliceStorage.enableWrites();
   if (!store.getState().sync.deviceId) {
     store.dispatch(updateSyncStatus({deviceId: createUuid()}));
   }
@@ -132,7 +129,7 @@ export async function createAppServices(platform, overrides) {
     /** Resolves when the slice's current state is in device storage, and rejects when the write failed. */
     async flushSlice(sliceName) {
       await persistor.flush();
-      await guardedStorage.waitForWrite(`persist:${sliceName}`);
+      await sliceStorage.flushItem(`persist:${sliceName}`);
     },
   });
 }

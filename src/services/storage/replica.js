@@ -1,18 +1,16 @@
 import RecordStore from '@aisleworks/domain/common/RecordStore.js';
 import {REPLICA_FORMAT_VERSION} from '@aisleworks/domain/records.js';
 import {chunk, isEqual} from 'es-toolkit';
-import {v7 as createUuid} from 'uuid';
+import {createDocumentStorage} from './documentStorage.js';
 
-const MANIFEST_KEY = 'replica';
-const SEGMENT_PREFIX = 'replica:';
+const REPLICA_KEY = 'replica';
 const MAX_SEGMENT_COUNT = 400;
 const RECORDS_PER_SEGMENT = 5000;
 
-const EMPTY_MANIFEST = {
+const EMPTY_HEADER = {
   formatVersion: REPLICA_FORMAT_VERSION,
   scope: null,
   cursor: null,
-  segmentKeys: [],
   postedIds: [],
 };
 
@@ -33,35 +31,39 @@ function splitIntoSegments(store) {
 
 /**
  * The device's copy of one warehouse. It is stored as a log of segments, each the `changes` of one
- * sync page. The manifest is written last and commits the segments, the cursor and `postedIds`, the
- * queued transactions whose effects the segments hold, in one step.
+ * sync page. One write commits the segments, the cursor and `postedIds`, the queued transactions
+ * whose effects the segments hold.
  */
 export function createReplica(storage) {
+  const documents = createDocumentStorage(storage);
   const listeners = new Set();
-  let manifest = EMPTY_MANIFEST;
+  let header = EMPTY_HEADER;
+  let segmentParts = [];
+  let isOutdated = false;
   let snapshot = {store: new RecordStore(), scope: null, postedIds: new Set()};
 
   function publishSnapshot(store) {
     snapshot = {
       store,
-      scope: manifest.scope,
-      postedIds: new Set(manifest.postedIds),
+      scope: header.scope,
+      postedIds: new Set(header.postedIds),
     };
     listeners.forEach(listener => listener());
   }
 
-  async function writeLog(fields, retainedKeys, segments) {
-    const newKeys = segments.map(() => SEGMENT_PREFIX + createUuid());
-    for (const [index, segment] of segments.entries()) {
-      await storage.setItem(newKeys[index], JSON.stringify(segment));
-    }
-    const nextManifest = {
-      ...manifest,
-      ...fields,
-      segmentKeys: [...retainedKeys, ...newKeys],
-    };
-    await storage.setItem(MANIFEST_KEY, JSON.stringify(nextManifest));
-    manifest = nextManifest;
+  function retainDocument(document) {
+    header = document.header[0].value;
+    // Without their values, the parts keep no superseded records in memory.
+    segmentParts = document.segments.map(({location}) => ({location}));
+  }
+
+  async function writeLog(fields, retainedParts, segments) {
+    retainDocument(
+      await documents.writeDocument(REPLICA_KEY, {
+        header: [{value: {...header, ...fields}, isVolatile: true}],
+        segments: [...retainedParts, ...segments.map(value => ({value}))],
+      }),
+    );
   }
 
   /** Stores and then applies the `segments` of one complete sync. Calls must not overlap. */
@@ -71,23 +73,19 @@ export function createReplica(storage) {
       segments.length > 0 ||
       !isEqual(
         [fields.scope, fields.postedIds],
-        [manifest.scope, manifest.postedIds],
+        [header.scope, header.postedIds],
       );
-    if (!hasChanges && fields.cursor === manifest.cursor) {
+    if (!hasChanges && fields.cursor === header.cursor) {
       return;
     }
-    await writeLog(fields, reset ? [] : manifest.segmentKeys, segments);
+    await writeLog(fields, reset ? [] : segmentParts, segments);
     if (hasChanges) {
       const store = reset ? new RecordStore() : snapshot.store;
       segments.forEach(segment => applySegment(store, segment));
       publishSnapshot(store);
     }
-    const needsCompaction = manifest.segmentKeys.length > MAX_SEGMENT_COUNT;
-    if (needsCompaction) {
+    if (segmentParts.length > MAX_SEGMENT_COUNT) {
       await writeLog({}, [], splitIntoSegments(snapshot.store));
-    }
-    if (reset || needsCompaction) {
-      await storage.removeUnusedItems(SEGMENT_PREFIX, manifest.segmentKeys);
     }
   }
 
@@ -95,12 +93,12 @@ export function createReplica(storage) {
     commitSegments,
     clearRecords: () =>
       commitSegments({
-        ...EMPTY_MANIFEST,
-        postedIds: manifest.postedIds,
+        ...EMPTY_HEADER,
+        postedIds: header.postedIds,
         reset: true,
         segments: [],
       }),
-    getCursor: () => manifest.cursor,
+    getCursor: () => header.cursor,
 
     /** Returns `{store, scope, postedIds}`; the object changes whenever the replica does. */
     getSnapshot: () => snapshot,
@@ -113,19 +111,24 @@ export function createReplica(storage) {
     /** Loads the stored replica. An unreadable one stays empty and is downloaded again. */
     async loadSegments() {
       try {
-        const storedManifest = JSON.parse(await storage.getItem(MANIFEST_KEY));
-        if (storedManifest?.formatVersion === REPLICA_FORMAT_VERSION) {
+        const document = await documents.readDocument(REPLICA_KEY);
+        isOutdated =
+          document?.header[0].value.formatVersion !== REPLICA_FORMAT_VERSION;
+        if (!isOutdated) {
           const store = new RecordStore();
-          const texts = await Promise.all(
-            storedManifest.segmentKeys.map(key => storage.getItem(key)),
-          );
-          texts.forEach(text => applySegment(store, JSON.parse(text)));
-          manifest = storedManifest;
+          document.segments.forEach(part => applySegment(store, part.value));
+          retainDocument(document);
           publishSnapshot(store);
         }
       } catch (error) {
         console.warn('The stored replica is unreadable', error);
       }
     },
+
+    /** Removes orphans, or all of an outdated replica. Call it after `loadSegments` and before any commit. */
+    removeUnusedKeys: () =>
+      isOutdated
+        ? documents.removeDocument(REPLICA_KEY)
+        : documents.removeOrphans(REPLICA_KEY),
   };
 }

@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {range} from 'es-toolkit';
+import {createMemoryStorage} from '../../../dev/fakes/memoryStorage.js';
+import {
+  captureCrashStates,
+  listOrphanedKeys,
+} from '../../../dev/testing/storageFaults.js';
+import {createDocumentStorage} from './documentStorage.js';
+import {createReplica} from './replica.js';
+
+const buildCustomer = index => ({
+  id: `customer-${index}`,
+  name: 'n'.repeat(200),
+});
+const listCustomers = replica => replica.getSnapshot().store.list('customers');
+
+async function openReplica(memory) {
+  const replica = createReplica(memory);
+  await replica.loadSegments();
+  await replica.removeUnusedKeys();
+  return replica;
+}
+
+function commitCustomer(replica, index, deletedIds = []) {
+  return replica.commitSegments({
+    scope: 'scope',
+    cursor: `cursor-${index}`,
+    postedIds: [`posted-${index}`],
+    segments: [{customers: {records: [buildCustomer(index)], deletedIds}}],
+  });
+}
+
+test('compaction keeps the records, the cursor and postedIds, also after a crash at any write', async () => {
+  const memory = createMemoryStorage();
+  const replica = await openReplica(memory);
+  for (const index of range(400)) {
+    await commitCustomer(replica, index);
+  }
+
+  const crashStates = await captureCrashStates(memory, () =>
+    commitCustomer(replica, 400, ['customer-0']),
+  );
+
+  assert.equal(memory.values.size, 2);
+  for (const [writeCount, crashState] of [...crashStates, memory].entries()) {
+    // The second write, the manifest, commits the new segment.
+    const [firstIndex, lastIndex] = writeCount < 2 ? [0, 399] : [1, 400];
+    const restartedReplica = await openReplica(crashState);
+    assert.deepEqual(
+      listCustomers(restartedReplica),
+      range(firstIndex, lastIndex + 1).map(buildCustomer),
+    );
+    assert.equal(restartedReplica.getCursor(), `cursor-${lastIndex}`);
+    assert.deepEqual(
+      [...restartedReplica.getSnapshot().postedIds],
+      [`posted-${lastIndex}`],
+    );
+    assert.deepEqual(listOrphanedKeys(crashState, 'replica'), []);
+  }
+});
+
+test('a replica of another format version is not loaded, and is removed', async () => {
+  const memory = createMemoryStorage();
+  await commitCustomer(await openReplica(memory), 1);
+  const documents = createDocumentStorage(memory);
+  const {header, segments} = await documents.readDocument('replica');
+  await documents.writeDocument('replica', {
+    header: [{value: {...header[0].value, formatVersion: 'other'}}],
+    segments,
+  });
+
+  const replica = await openReplica(memory);
+
+  assert.deepEqual(
+    [listCustomers(replica), replica.getCursor(), memory.values.size],
+    [[], null, 0],
+  );
+});
+
+test('a failed read leaves the stored replica for the next start', async context => {
+  context.mock.method(console, 'warn', () => {});
+  const memory = createMemoryStorage();
+  await commitCustomer(await openReplica(memory), 1);
+
+  memory.beforeRead = key => assert.equal(key, 'replica');
+  assert.equal((await openReplica(memory)).getCursor(), null);
+  memory.beforeRead = null;
+
+  assert.deepEqual(listCustomers(await openReplica(memory)), [
+    buildCustomer(1),
+  ]);
+});
