@@ -1,11 +1,10 @@
 import {multiplyDecimals} from '../../common/decimal.js';
 import {DATE_TYPE} from './dates.js';
 import {MESSAGES} from './messages.js';
-import {formatCode} from './numberFormats.js';
 import {NUMBER_TYPE} from './numbers.js';
 
 const LOCALIZED_TYPES = {number: NUMBER_TYPE, date: DATE_TYPE};
-const SPREADSHEET_PRECISION = 15;
+export const SPREADSHEET_PRECISION = 15;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+E\+?|E\+)\d\d$/i;
 const INTEGER_AS_DECIMAL = /^[1-9]\d{2,}\.0$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(,\d{3}){2,}$/;
@@ -60,7 +59,7 @@ export default class CellParser {
 
   /**
    * Sets `row[column]` from `cell`: a non-empty trimmed string, or a workbook's number, Date or
-   * `{number, format}`.
+   * `{number, format, text, isPercent}`.
    */
   parseCell(row, column, type, cell) {
     if (typeof cell === 'number') {
@@ -100,7 +99,7 @@ export default class CellParser {
   }
 
   parseFormattedCell(row, column, type, cell) {
-    const text = LOCALIZED_TYPES[type] ? null : formatCode(cell);
+    const text = LOCALIZED_TYPES[type] ? null : cell.text;
     if (text === null && type === 'code') {
       this.onError(row, column, MESSAGES.formattedCode(cell));
     } else {

@@ -5,6 +5,7 @@ import {MESSAGES} from './messages.js';
 
 /** The header is looked for in this many rows at the top of a file. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
+export const MAX_COLUMN_COUNT = 500;
 
 function getHeaderKey(header) {
   return header

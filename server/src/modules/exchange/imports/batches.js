@@ -1,56 +1,46 @@
-import {sumBy} from 'es-toolkit';
-import {countRows} from './PackedList.js';
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 
 export const ROWS_PER_BATCH = 500;
 
-/** Returns the groups of `rows` with equal keys, as a list that holds only unfinished groups in memory. */
-export async function groupRows(rows, getKey) {
-  const sizesByKey = new Map();
-  for await (const row of rows) {
-    const key = getKey(row);
-    sizesByKey.set(key, (sizesByKey.get(key) ?? 0) + 1);
+/** Returns how many rows `entry` stands for: it is a row, an array of rows, or a record with `lines`. */
+function countRows(entry) {
+  return (entry.lines ?? entry).length || 1;
+}
+
+/**
+ * Yields `entries` in batches of about ROWS_PER_BATCH rows. After each batch it calls
+ * `onProgress(fraction)` and yields to the event loop.
+ */
+export async function* generateBatches(entries, onProgress) {
+  let endIndex = 0;
+  while (endIndex < entries.length) {
+    const startIndex = endIndex;
+    let rowCount = 0;
+    while (endIndex < entries.length && rowCount < ROWS_PER_BATCH) {
+      rowCount += countRows(entries[endIndex]);
+      endIndex += 1;
+    }
+    yield entries.slice(startIndex, endIndex);
+    await onProgress?.(endIndex / entries.length);
+    await yieldToEventLoop();
   }
-  const length = sizesByKey.size;
-  sizesByKey.forEach((size, key) => size === 1 && sizesByKey.delete(key));
-  return {
-    length,
-    async *[Symbol.asyncIterator]() {
-      const openGroups = new Map();
-      for await (const row of rows) {
-        const key = getKey(row);
-        const group = openGroups.get(key) ?? [];
-        if (group.push(row) < sizesByKey.get(key)) {
-          openGroups.set(key, group);
-        } else {
-          openGroups.delete(key);
-          yield group;
-        }
+}
+
+/** Returns the groups of `rows` with equal keys, in the order of their first rows. */
+export async function groupRows(rows, getKey) {
+  const groupsByKey = new Map();
+  for await (const batch of generateBatches(rows)) {
+    for (const row of batch) {
+      const key = getKey(row);
+      if (!groupsByKey.get(key)?.push(row)) {
+        groupsByKey.set(key, [row]);
       }
-    },
-  };
+    }
+  }
+  return [...groupsByKey.values()];
 }
 
 /** Returns the distinct non-empty values of `column`. */
 export function listValues(rows, column) {
   return [...new Set(rows.map(row => row[column]).filter(Boolean))];
-}
-
-/** Yields the entries of `lists` in batches of about ROWS_PER_BATCH rows, and calls `onProgress(fraction)`. */
-export async function* generateBatches(lists, onProgress) {
-  const entryCount = sumBy(lists, list => list.length);
-  const batch = [];
-  let readCount = 0;
-  let rowCount = 0;
-  for (const list of lists) {
-    for await (const entry of list) {
-      batch.push(entry);
-      readCount += 1;
-      rowCount += countRows(entry);
-      if (rowCount >= ROWS_PER_BATCH || readCount === entryCount) {
-        yield batch.splice(0);
-        rowCount = 0;
-        await onProgress(readCount / entryCount);
-      }
-    }
-  }
 }

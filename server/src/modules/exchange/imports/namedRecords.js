@@ -7,16 +7,13 @@ import {getNameKey, loadNameIndex} from './recordIndexes.js';
  * which resolves to `findRecord(row)`: the stored record of that row, if any. Records that share a
  * name are told apart by `isExactMatch(record, row)`. `getScope(recordOrRow)` is a second part of the name.
  */
-export async function createNameMatcher(
+export function createNameMatcher(
   rows,
   context,
   {repository, isExactMatch, getScope = () => ''},
 ) {
   const {db, report} = context;
-  const fileExternalIds = new Set();
-  for await (const row of rows) {
-    fileExternalIds.add(row.externalId);
-  }
+  const fileExternalIds = new Set(listValues(rows, 'externalId'));
   const matchedIds = new Set();
   const claimExternalId = report.createDuplicateCheck('external ID');
   const firstRowsByName = new Map();

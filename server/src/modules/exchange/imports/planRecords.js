@@ -7,7 +7,6 @@ import {queryInChunks} from '../../../database/bulk.js';
 import {saveRecords} from '../../../records/saveRecords.js';
 import {generateBatches} from './batches.js';
 import {pickChanges} from './changes.js';
-import PackedList from './PackedList.js';
 
 function createUniquenessCheck({db, report}, {repository, uniqueField}) {
   const claimValue = report.createDuplicateCheck('value');
@@ -57,11 +56,11 @@ async function writeBatch(trx, user, repository, writes) {
 export async function planRecords(entries, context, definition) {
   const {user, report} = context;
   const checkUniqueness = createUniquenessCheck(context, definition);
-  const creations = new PackedList();
-  const updates = new PackedList();
+  const creations = [];
+  const updates = [];
   let unchangedCount = 0;
 
-  for await (const batch of generateBatches([entries], context.onProgress)) {
+  for await (const batch of generateBatches(entries, context.onProgress)) {
     const planEntry = await definition.prepareBatch(batch);
     const revisions = [];
     for (const entry of batch) {
@@ -98,7 +97,7 @@ export async function planRecords(entries, context, definition) {
     async writeRecords(trx, onProgress) {
       // Scans wait for the locks on stored records, so those are taken last.
       for await (const writes of generateBatches(
-        [creations, updates],
+        [...creations, ...updates],
         onProgress,
       )) {
         await writeBatch(trx, user, definition.repository, writes);

@@ -75,7 +75,7 @@ export async function planBoms(rows, context) {
   const counts = {createdCount: 0, updatedCount: 0, unchangedCount: 0};
   const changedBoms = [];
   const groups = await groupRows(rows, row => foldCase(row.parentSku ?? ''));
-  for await (const batch of generateBatches([groups], context.onProgress)) {
+  for await (const batch of generateBatches(groups, context.onProgress)) {
     const resolveItem = await loadItemResolver(
       context,
       batch.flat(),
@@ -108,7 +108,7 @@ export async function planBoms(rows, context) {
   return {
     counts,
     async writeRecords(trx, onProgress) {
-      for await (const batch of generateBatches([sortedBoms], onProgress)) {
+      for await (const batch of generateBatches(sortedBoms, onProgress)) {
         await createReleasedBoms(
           trx,
           user,

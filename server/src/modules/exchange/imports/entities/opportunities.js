@@ -89,8 +89,8 @@ function planOpportunity(
   return {row, before, values};
 }
 
-export async function planOpportunities(rows, context) {
-  const loadMatcher = await createNameMatcher(rows, context, {
+export function planOpportunities(rows, context) {
+  const loadMatcher = createNameMatcher(rows, context, {
     repository: opportunityRepository,
     getScope: getCustomerKey,
     isExactMatch: (opportunity, {stage, amount, note}) =>

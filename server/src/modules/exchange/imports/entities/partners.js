@@ -15,8 +15,8 @@ function buildInput(row, before) {
 
 /** Returns the planner of customers or suppliers. */
 export function createPartnerPlanner(repository) {
-  return async (rows, context) => {
-    const loadMatcher = await createNameMatcher(rows, context, {
+  return (rows, context) => {
+    const loadMatcher = createNameMatcher(rows, context, {
       repository,
       isExactMatch: (partner, row) =>
         !hasChanges(partner, buildInput(row, partner)),

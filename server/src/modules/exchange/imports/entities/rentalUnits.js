@@ -20,7 +20,6 @@ import {
 } from '../../../rentals/service.js';
 import {generateBatches} from '../batches.js';
 import {hasChanges, pickChanges} from '../changes.js';
-import PackedList from '../PackedList.js';
 import {loadPartnerResolver} from '../partnerReferences.js';
 import {loadItemResolver} from '../references.js';
 
@@ -83,7 +82,7 @@ async function checkCheckouts({pool, user, report}, entries) {
 async function writeEntries(trx, user, entries) {
   const [renewals, creations] = partition(entries, entry => entry.renewal);
   const plans = await planEnrolment(trx, user, listInputs(renewals));
-  if (plans.some(plan => !plan.existing)) {
+  if (plans.some(plan => !plan.existingUnit)) {
     throw createImportError('IMPORT_CONFLICT');
   }
   await applyUnitAction(
@@ -91,7 +90,7 @@ async function writeEntries(trx, user, entries) {
     user,
     'renew',
     renewals.map(({renewal}, index) => ({
-      unit: plans[index].existing,
+      unit: plans[index].existingUnit,
       values: renewal,
     })),
   );
@@ -102,9 +101,9 @@ async function writeEntries(trx, user, entries) {
 export async function planRentalUnits(rows, context) {
   const {pool, user, report} = context;
   const claimSerial = report.createDuplicateCheck('serial number');
-  const changedEntries = new PackedList();
+  const changedEntries = [];
   let updatedCount = 0;
-  for await (const batch of generateBatches([rows], context.onProgress)) {
+  for await (const batch of generateBatches(rows, context.onProgress)) {
     const entries = await readEntries(batch, context, claimSerial);
     const resolveCustomer = await loadPartnerResolver(
       context,
@@ -147,7 +146,7 @@ export async function planRentalUnits(rows, context) {
       unchangedCount: rows.length - changedEntries.length,
     },
     async writeRecords(trx, onProgress) {
-      for await (const batch of generateBatches([changedEntries], onProgress)) {
+      for await (const batch of generateBatches(changedEntries, onProgress)) {
         await writeEntries(trx, user, batch);
       }
     },

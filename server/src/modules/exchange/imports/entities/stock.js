@@ -23,7 +23,6 @@ import {
 } from '../../../ledger/queries/balances.js';
 import {findMovedBalanceIds} from '../../../ledger/queries/itemHistory.js';
 import {generateBatches, groupRows} from '../batches.js';
-import PackedList from '../PackedList.js';
 import {loadBinResolver, loadItemResolver} from '../references.js';
 
 const IMPORT_REASON = 'Imported opening stock';
@@ -175,9 +174,9 @@ export async function planStock(rows, context) {
     row =>
       `${foldCase(row.sku ?? '')}\n${row.lotOrSerial ?? foldCase(row.bin ?? '')}`,
   );
-  const targets = new PackedList();
+  const targets = [];
   let updatedCount = 0;
-  for await (const batch of generateBatches([groups], context.onProgress)) {
+  for await (const batch of generateBatches(groups, context.onProgress)) {
     const batchTargets = await readTargets(batch.flat(), context);
     for (const {row, ...target} of await checkTargets(batchTargets, context)) {
       targets.push(target);
@@ -191,7 +190,7 @@ export async function planStock(rows, context) {
       unchangedCount: rows.length - targets.length,
     },
     async writeRecords(trx, onProgress) {
-      for await (const batch of generateBatches([targets], onProgress)) {
+      for await (const batch of generateBatches(targets, onProgress)) {
         await writeTargets(trx, context.user, batch);
       }
     },

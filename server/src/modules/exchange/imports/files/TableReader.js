@@ -3,6 +3,7 @@ import CellParser from '@aisleworks/domain/features/exchange/CellParser.js';
 import {
   HEADER_SEARCH_ROW_COUNT,
   mapColumns,
+  MAX_COLUMN_COUNT,
   scoreHeader,
 } from '@aisleworks/domain/features/exchange/columnMapping.js';
 import {ENTITY_COLUMNS} from '@aisleworks/domain/features/exchange/entities.js';
@@ -12,12 +13,9 @@ import {
   createImportError,
   MESSAGES,
 } from '@aisleworks/domain/features/exchange/messages.js';
-import {formatCode} from '@aisleworks/domain/features/exchange/numberFormats.js';
 import {maxBy} from 'es-toolkit';
 import {unescapeFormula} from '../../../../csv/formulaEscaping.js';
-import PackedList from '../PackedList.js';
 
-const MAX_COLUMN_COUNT = 500;
 const MAX_SHEET_ROW_COUNT = 1_048_576;
 const MAX_DISPLAY_LENGTH = 100;
 const CODE_FENCE = /^(`{3,}|~{3,})\w*$/;
@@ -30,7 +28,7 @@ function cleanCell(cell) {
 
 function formatCell(cell) {
   if (cell?.format) {
-    return formatCell(formatCode(cell) ?? cell.number);
+    return formatCell(cell.text ?? cell.number);
   }
   const text =
     cell instanceof Date ? cell.toJSON()?.slice(0, 10) : cleanCell(cell);
@@ -52,9 +50,8 @@ function isFenceRow(cells) {
  * outside product's export an empty cell is undefined too, so that it never erases a stored value.
  */
 export default class TableReader {
-  rows = new PackedList();
+  rows = [];
   leadingRows = [];
-  rowNumber = 0;
 
   constructor(entity, options, report) {
     this.entity = entity;
@@ -64,17 +61,23 @@ export default class TableReader {
   }
 
   /** The layout names the `sheet` and all `sheets` when there is a choice. */
-  setWorkbook(workbook) {
-    this.workbook = workbook.sheets.length > 1 ? workbook : null;
+  setSheetNames(sheetNames) {
+    this.sheetNames = sheetNames.sheets.length > 1 ? sheetNames : null;
   }
 
-  addRows(cellRows) {
-    for (const cells of cellRows.map(row => (isFenceRow(row) ? [] : row))) {
-      if (this.layout) {
-        this.addDataRow(cells);
-      } else if (this.leadingRows.push(cells) === HEADER_SEARCH_ROW_COUNT) {
-        this.readLeadingRows();
-      }
+  addRow(rowNumber, cells) {
+    if (rowNumber > MAX_SHEET_ROW_COUNT) {
+      throw createImportError('TOO_MANY_ROWS');
+    }
+    if (!cells.some(isFilled) || isFenceRow(cells)) {
+      return;
+    }
+    if (this.layout) {
+      this.addDataRow({rowNumber, cells});
+    } else if (
+      this.leadingRows.push({rowNumber, cells}) === HEADER_SEARCH_ROW_COUNT
+    ) {
+      this.readLeadingRows();
     }
   }
 
@@ -88,24 +91,23 @@ export default class TableReader {
     const {entity, leadingRows, report} = this;
     if (
       leadingRows.some(
-        cells => cells.findLastIndex(isFilled) >= MAX_COLUMN_COUNT,
+        ({cells}) => cells.findLastIndex(isFilled) >= MAX_COLUMN_COUNT,
       )
     ) {
       throw createFileError(MESSAGES.tooManyColumns(MAX_COLUMN_COUNT));
     }
     const formatCells = cells =>
-      cells.slice(0, MAX_COLUMN_COUNT).map(formatCell);
-    const headerCells = maxBy(
-      leadingRows.filter(cells => cells.some(isFilled)),
-      cells => scoreHeader(entity, formatCells(cells)),
+      Array.from(cells.slice(0, MAX_COLUMN_COUNT), formatCell);
+    const headerRow = maxBy(leadingRows, ({cells}) =>
+      scoreHeader(entity, formatCells(cells)),
     );
-    if (!headerCells) {
+    if (!headerRow) {
       throw createFileError(MESSAGES.emptyFile);
     }
-    this.rowNumber = leadingRows.indexOf(headerCells) + 1;
+    const headerCells = headerRow.cells;
     this.fieldCount = headerCells.length;
     this.lastHeaderIndex = headerCells.findLastIndex(isFilled);
-    const dataRows = leadingRows.slice(this.rowNumber);
+    const dataRows = leadingRows.slice(leadingRows.indexOf(headerRow) + 1);
     const {formatName, headers, mapping, errors} = mapColumns(
       entity,
       formatCells(headerCells),
@@ -113,21 +115,21 @@ export default class TableReader {
     );
     this.format = IMPORT_FORMATS[formatName];
     this.layout = {
-      ...this.workbook,
+      ...this.sheetNames,
       format: formatName,
-      headerRow: this.rowNumber,
+      headerRow: headerRow.rowNumber,
       mapping,
       headers: headers
         .map((name, index) => ({
           name,
           sample: formatCell(
-            dataRows.map(cells => cells[index]).find(isFilled),
+            dataRows.map(({cells}) => cells[index]).find(isFilled),
           ),
         }))
         .filter(header => header.name),
     };
     for (const {column, error} of errors) {
-      report.addError({rowNumber: this.rowNumber}, column, error);
+      report.addError(headerRow, column, error);
     }
     report.assertValid(this.layout);
     this.columns = Object.entries(mapping).map(([name, header]) => ({
@@ -138,23 +140,17 @@ export default class TableReader {
         this.format.extraColumnTypes?.[name] ??
         'text',
     }));
-    this.addRows(dataRows);
+    dataRows.forEach(row => this.addDataRow(row));
   }
 
-  addDataRow(cells) {
-    this.rowNumber += 1;
-    const lastFilledIndex = cells.findLastIndex(isFilled);
-    if (lastFilledIndex < 0 && this.rowNumber <= MAX_SHEET_ROW_COUNT) {
-      return;
-    }
-    if (this.rows.length === MAX_IMPORT_ROW_COUNT || lastFilledIndex < 0) {
+  addDataRow({rowNumber, cells}) {
+    if (this.rows.length === MAX_IMPORT_ROW_COUNT) {
       throw createImportError('TOO_MANY_ROWS');
     }
-    const row = {rowNumber: this.rowNumber};
-
+    const row = {rowNumber};
     if (
       cells.length > this.fieldCount ||
-      lastFilledIndex > this.lastHeaderIndex
+      cells.findLastIndex(isFilled) > this.lastHeaderIndex
     ) {
       this.report.addError(row, null, MESSAGES.extraField);
       return;

@@ -51,10 +51,10 @@ async function* generateChunks(content) {
 }
 
 /**
- * Passes all rows of the Buffer `content`, empty ones included, to `onRows` in batches. Resolves to
+ * Passes all rows of the Buffer `content`, empty ones included, to the TableReader `reader`. Resolves to
  * the delimiter.
  */
-export function readCsv(content, {entity, onRows}) {
+export function readCsv(content, reader) {
   if (!isUtf8(content)) {
     throw createFileError(MESSAGES.notUtf8);
   }
@@ -65,7 +65,7 @@ export function readCsv(content, {entity, onRows}) {
   return new Promise((resolve, reject) => {
     Papa.parse(source, {
       newline: findNewline(content),
-      delimiter: text => (delimiter = findHeaderDelimiter(entity, text)),
+      delimiter: text => (delimiter = findHeaderDelimiter(reader.entity, text)),
       chunk({data, errors}) {
         // An error in the unfinished last row may only be an effect of the chunk boundary.
         const error = errors.find(({row}) => row < data.length);
@@ -79,8 +79,10 @@ export function readCsv(content, {entity, onRows}) {
         if (pendingLength > MAX_ROW_LENGTH) {
           throw createFileError(MESSAGES.rowTooLong, rowCount + 1);
         }
-        rowCount += data.length;
-        onRows(data);
+        for (const cells of data) {
+          rowCount += 1;
+          reader.addRow(rowCount, cells);
+        }
       },
       complete: () => resolve(delimiter),
       error: reject,

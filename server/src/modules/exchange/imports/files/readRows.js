@@ -3,10 +3,9 @@ import {XLSX_MEDIA_TYPE} from '@aisleworks/domain/features/exchange/importOption
 import {MESSAGES} from '@aisleworks/domain/features/exchange/messages.js';
 import {isNil, pickBy} from 'es-toolkit';
 import {groupRows} from '../batches.js';
-import PackedList from '../PackedList.js';
 import {readCsv} from './readCsv.js';
-import {readXlsx} from './readXlsx.js';
 import TableReader from './TableReader.js';
+import {readXlsx} from './xlsx/readXlsx.js';
 
 const SAMPLE_ROW_COUNT = 3;
 const TOTALS_LABEL = /^(grand )?(totals?|sum):?$/i;
@@ -18,7 +17,7 @@ function isTotalsRow({rowNumber, ...columns}) {
 }
 
 async function applyFormat(format, rows, report) {
-  const convertedRows = new PackedList();
+  const convertedRows = [];
   const getKey = row => row[format.groupColumn] ?? row.rowNumber;
   for await (const group of await groupRows(rows, getKey)) {
     format.convertGroup?.(group);
@@ -36,7 +35,7 @@ async function applyFormat(format, rows, report) {
 
 /** Resolves ambiguous cells, and leaves out image rows and a last row of totals. */
 async function completeRows(reader, delimiter, report) {
-  const rows = new PackedList();
+  const rows = [];
   let imageRowCount = 0;
   for await (const row of reader.rows) {
     reader.cellParser.resolveAmbiguousCells(row, delimiter);
@@ -56,12 +55,7 @@ async function completeRows(reader, delimiter, report) {
 export async function readRows({entity, content, mediaType, options}, report) {
   const reader = new TableReader(entity, options, report);
   const readFile = mediaType === XLSX_MEDIA_TYPE ? readXlsx : readCsv;
-  const delimiter = await readFile(content, {
-    entity,
-    sheetName: options.sheet,
-    onWorkbook: workbook => reader.setWorkbook(workbook),
-    onRows: rows => reader.addRows(rows),
-  });
+  const delimiter = await readFile(content, reader);
   reader.finishReading();
   const {format, layout} = reader;
   const completedRows = await completeRows(reader, delimiter, report);
