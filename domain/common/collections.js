@@ -1,4 +1,4 @@
-import {foldCase, getLotId} from './codes.js';
+import {foldCase, getBalanceId, getLotId} from './codes.js';
 import {ORDER_COLLECTIONS} from './orderKinds.js';
 
 const getNumberKey = document => foldCase(document.number);
@@ -27,7 +27,10 @@ export const COLLECTION_INDEXES = {
     binId: balance => balance.binId,
     lotOrSerial: balance => balance.lotOrSerial,
   },
-  lots: {lotOrSerial: lot => lot.lotOrSerial},
+  lots: {
+    lotOrSerial: lot => lot.lotOrSerial,
+    foldedCode: lot => foldCase(lot.lotOrSerial),
+  },
   ...Object.fromEntries(
     Object.values(ORDER_COLLECTIONS).map(collection => [
       collection,
@@ -38,6 +41,12 @@ export const COLLECTION_INDEXES = {
     number: getNumberKey,
     cartonNumber: order => order.cartons.map(getNumberKey),
   },
+  ledgerEntries: {itemId: entry => entry.itemId, lotId: getLotId},
+  observations: {
+    balanceId: getBalanceId,
+    txnId: observation => observation.txnId,
+  },
+  orderEdits: {refId: edit => edit.refId},
   reservations: {itemId: reservation => reservation.itemId},
   stockExceptions: {refId: exception => exception.refId},
   rentalUnits: {

@@ -87,12 +87,16 @@ export function parseInput(schema, input) {
   return result.data;
 }
 
+export function createStatusError({number, status}) {
+  return createError('INVALID_STATUS', {
+    number,
+    status: status.replace('_', ' '),
+  });
+}
+
 /** Throws a 409 unless the status of the numbered `document` is one of `statuses`. */
 export function assertStatus(document, statuses) {
   if (!statuses.includes(document.status)) {
-    throw createError('INVALID_STATUS', {
-      number: document.number,
-      status: document.status.replace('_', ' '),
-    });
+    throw createStatusError(document);
   }
 }

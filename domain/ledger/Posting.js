@@ -1,27 +1,22 @@
-import {getBalanceId} from '../common/codes.js';
+import {getLotId} from '../common/codes.js';
 import {getDateInZone} from '../common/dates.js';
-import {addDecimals} from '../common/decimal.js';
-import {assertStatus, createError} from '../common/errors.js';
-import {MAX_DECIMAL_SUM} from '../common/limits.js';
+import {
+  assertStatus,
+  createError,
+  createStatusError,
+} from '../common/errors.js';
 import {ORDER_COLLECTIONS} from '../common/orderKinds.js';
 import {resolveWarehouseId} from '../common/roles.js';
 import {
-  assertStockUnrestricted,
-  getBalanceQty,
+  createRestrictionError,
+  getLotRestriction,
   isFleetUnit,
 } from './availability.js';
 import {assertManualBin, getSystemBin, PICKABLE_BIN_KINDS} from './bins.js';
 import {buildException} from './buildException.js';
-import {createStockError, describeStock} from './errors.js';
-import {
-  assertSerialNotInStock,
-  assertTracking,
-  registerLot,
-} from './tracking.js';
-import {getAverageCost, getValuation, valueMovement} from './valuation.js';
-
-/** An older device time is taken for a wrong clock, and no longer decides whether a lot had expired. */
-const MAX_DEVICE_TIME_AGE_MS = 7 * 24 * 3_600_000;
+import {getEffectiveTime, getReplicaPosition} from './effectiveTime.js';
+import {createStockError} from './errors.js';
+import {moveStock} from './movements.js';
 
 /**
  * The effects of one transaction while its handler runs. `state` is an overlay, so a handler sees
@@ -29,20 +24,33 @@ const MAX_DEVICE_TIME_AGE_MS = 7 * 24 * 3_600_000;
  */
 export default class Posting {
   entries = [];
+  /** Entries that correct the variance of a count which already included a movement, each with its `countTxnId`. */
+  countCorrections = [];
+  /** `[{error, collection, id}]`: the refusals that were waived because that record may have changed since. */
+  waivedRefusals = [];
 
   /** Set by a handler whose transaction must wait for a manager instead of posting. */
   needsApproval = false;
 
-  constructor(state, transaction, {user, now, category}) {
+  constructor(
+    state,
+    transaction,
+    {user, now, category, hasHistory, isQueued, isApproved},
+  ) {
     this.state = state.createOverlay();
     this.transaction = transaction;
     this.user = user;
     this.category = category;
-    const ageMs = Date.parse(now) - Date.parse(transaction.createdAt);
-    this.occurredAt =
-      ageMs > 0 && ageMs <= MAX_DEVICE_TIME_AGE_MS
-        ? new Date(transaction.createdAt).toISOString()
-        : now;
+    this.now = now;
+    this.hasHistory = hasHistory;
+    this.isApproved = isApproved;
+    this.position = getReplicaPosition(transaction, user);
+    this.mayBeLate = Boolean(isQueued && this.position);
+    this.occurredAt = getEffectiveTime(
+      transaction.createdAt,
+      this.position,
+      now,
+    );
     this.warehouse = this.getRecord(
       'warehouses',
       resolveWarehouseId(user, transaction.warehouseId),
@@ -50,9 +58,47 @@ export default class Posting {
     );
   }
 
-  /** The date on which the work was done, which for offline work precedes the date of posting. */
+  /** The date that decides expiry: that of the work, when a device checked it at the time. */
   get today() {
-    return getDateInZone(this.occurredAt, this.warehouse.timeZone);
+    return getDateInZone(
+      this.position ? this.occurredAt : this.now,
+      this.warehouse.timeZone,
+    );
+  }
+
+  /**
+   * Throws `error`, which a decision on the record `{collection, id}` causes, unless the work was queued
+   * before its device could know. The goods have then moved, so it posts and managers get an exception.
+   */
+  refuseUnlessLate(error, {collection, id, itemId, lotOrSerial}) {
+    if (this.isApproved) {
+      return;
+    }
+    if (!this.mayBeLate) {
+      throw error;
+    }
+    this.waivedRefusals.push({error, collection, id});
+    const subject = {
+      itemId,
+      lotOrSerial,
+      details: {code: error.code, error: error.message},
+    };
+    const openException = this.state
+      .find('stockExceptions', 'refId', this.transaction.refId)
+      .find(
+        other =>
+          other.details?.code === error.code &&
+          (other.itemId ?? null) === (itemId ?? null) &&
+          (other.lotOrSerial ?? null) === (lotOrSerial ?? null),
+      );
+    if (openException) {
+      this.state.put('stockExceptions', {
+        ...openException,
+        txnId: this.transaction.id,
+      });
+    } else {
+      this.raiseException('lateWork', subject);
+    }
   }
 
   /** Records that a manager must look at this transaction. `subject` may have `itemId`, `lotOrSerial` and `details`. */
@@ -92,14 +138,15 @@ export default class Posting {
     return this.getRecord('items', itemId, 'item');
   }
 
-  /** Returns the order that the transaction refers to, which must have one of `statuses`. */
-  getOrder({refType, refId}, statuses) {
-    const order = this.getWarehouseRecord(
-      ORDER_COLLECTIONS[refType],
-      refId,
-      'order',
-    );
-    assertStatus(order, statuses);
+  /** Returns the transaction's order, which must have one of `statuses` or, for late work, of `lateStatuses`. */
+  getOrder({refType, refId: id}, statuses, lateStatuses = []) {
+    const collection = ORDER_COLLECTIONS[refType];
+    const order = this.getWarehouseRecord(collection, id, 'order');
+    if (lateStatuses.includes(order.status)) {
+      this.refuseUnlessLate(createStatusError(order), {collection, id});
+    } else {
+      assertStatus(order, statuses);
+    }
     return order;
   }
 
@@ -124,113 +171,31 @@ export default class Posting {
     this.assertUnrestricted(line);
   }
 
-  assertUnrestricted(stock) {
-    if (stock.lotOrSerial) {
-      assertStockUnrestricted(this.state, stock, this.today);
-    }
-  }
-
-  /**
-   * Moves stock and returns the ledger entry. Without `fromBinId` the stock enters the company;
-   * without `toBinId` it leaves. Optional: `fromPalletCode`, `toPalletCode`, `category`, `expiryDate`,
-   * `refLineId`, and `unitCost` or `totalCost`.
-   */
-  moveStock(movement) {
-    const {
-      itemId,
-      qty,
-      fromBinId = null,
-      fromPalletCode = null,
-      toBinId = null,
-      toPalletCode = null,
-      category = this.category,
-      lotOrSerial = null,
-      refLineId = null,
-    } = movement;
-    const item = this.getItem(itemId);
-    assertTracking(item, movement);
-    if (fromBinId) {
-      this.changeBalance(
-        {itemId, lotOrSerial, binId: fromBinId, palletCode: fromPalletCode},
-        -qty,
-      );
-    } else if (item.tracking === 'serial') {
-      assertSerialNotInStock(this.state, item, lotOrSerial, this.warehouse.id);
-    }
-    if (toBinId) {
-      this.changeBalance(
-        {itemId, lotOrSerial, binId: toBinId, palletCode: toPalletCode},
-        qty,
-      );
-    } else if (isFleetUnit(this.state, movement)) {
-      throw createStockError('FLEET_UNIT', describeStock(item, lotOrSerial));
-    }
-    if (lotOrSerial) {
-      registerLot(this.state, movement);
-    }
-    const entry = {
-      category,
-      itemId,
-      lotOrSerial,
-      fromWarehouseId: fromBinId && this.getBin(fromBinId).warehouseId,
-      fromBinId,
-      fromPalletCode,
-      toWarehouseId: toBinId && this.getBin(toBinId).warehouseId,
-      toBinId,
-      toPalletCode,
-      qty,
-      refLineId,
-      ...this.applyCost(item, movement),
-    };
-    this.entries.push(entry);
-    return entry;
-  }
-
-  changeBalance(key, qtyChange) {
-    const bin = this.getBin(key.binId);
-    if (bin.deleted) {
-      throw createError('DELETED_REFERENCE', {name: bin.code});
-    }
-
-    const availableQty = getBalanceQty(this.state, key);
-    const qty = addDecimals(availableQty, qtyChange);
-    if (qty < 0) {
-      throw createStockError(
-        availableQty > 0 ? 'INSUFFICIENT_STOCK' : 'NOT_IN_BIN',
-        {
-          ...describeStock(this.getItem(key.itemId), key.lotOrSerial),
-          binCode: bin.code,
-          availableQty,
-        },
-      );
-    }
-    const id = getBalanceId(key);
-    if (qty === 0) {
-      this.state.delete('balances', id);
-    } else {
-      this.state.put('balances', {id, ...key, qty});
-    }
-  }
-
-  applyCost(item, movement) {
-    const currentValuation = getValuation(this.state, item.id);
-    if (movement.fromBinId && movement.toBinId) {
-      return {unitCost: getAverageCost(currentValuation, item), valueChange: 0};
-    }
-    const {valuation, unitCost, valueChange} = valueMovement(
-      currentValuation,
-      item,
-      movement,
-    );
-    if (
-      Math.max(valuation.qty, valuation.stockValue, unitCost) > MAX_DECIMAL_SUM
-    ) {
-      throw createStockError('STOCK_LIMIT', {
-        sku: item.sku,
-        limit: MAX_DECIMAL_SUM,
+  /** Checks that the lot or serial of `stock` is neither on hold nor expired. */
+  assertLotUsable({itemId, lotOrSerial}) {
+    const stock = {itemId, lotOrSerial};
+    const id = getLotId(stock);
+    const code = getLotRestriction(this.state.get('lots', id), this.today);
+    if (code) {
+      this.refuseUnlessLate(createRestrictionError(this.state, stock, code), {
+        collection: 'lots',
+        id,
+        ...stock,
       });
     }
-    this.state.put('valuations', valuation);
-    return {unitCost, valueChange};
+  }
+
+  assertUnrestricted(stock) {
+    if (stock.lotOrSerial) {
+      this.assertLotUsable(stock);
+      if (isFleetUnit(this.state, stock)) {
+        throw createRestrictionError(this.state, stock, 'FLEET_UNIT');
+      }
+    }
+  }
+
+  /** See movements.js. */
+  moveStock(movement) {
+    return moveStock(this, movement);
   }
 }

@@ -46,21 +46,6 @@ export function createRestrictionError(state, stock, code) {
   });
 }
 
-/** Throws when the lot or serial of `stock` is held or expired. */
-export function assertLotUsable(state, stock, today) {
-  const code = getLotRestriction(state.get('lots', getLotId(stock)), today);
-  if (code) {
-    throw createRestrictionError(state, stock, code);
-  }
-}
-
-export function assertStockUnrestricted(state, stock, today) {
-  const code = getStockRestriction(state, stock, today);
-  if (code) {
-    throw createRestrictionError(state, stock, code);
-  }
-}
-
 /**
  * Returns the balances of an item that can be picked or issued, each with `bin` and `expiryDate`:
  * first to expire first, then storage before receiving, then bins in natural order.

@@ -6,7 +6,7 @@ export function buildException(kind, transaction, subject) {
   const {id: txnId, warehouseId, refType = null, refId = null} = transaction;
   return {
     id: createNameBasedUuid(
-      `${kind}|${txnId}|${getLotId(subject)}`,
+      `${kind}|${txnId}|${getLotId(subject)}|${JSON.stringify(subject.details)}`,
       createNameBasedUuid.URL,
     ),
     kind,

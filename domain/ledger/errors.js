@@ -23,7 +23,11 @@ export const createStockError = defineErrors({
   FLEET_UNIT: [409, '{{stockName}} belongs to the rental fleet.'],
   RECOUNT_NEEDED: [
     409,
-    '{{stockName}} in {{binCode}} changed from {{expectedQty}} to {{currentQty}} since the count began. Count it again.',
+    '{{stockName}} in {{binCode}} was moved while it was being counted. Count it again.',
+  ],
+  ORDER_EDITED: [
+    409,
+    '{{number}} was edited before this action reached the server.',
   ],
   TRANSACTION_ID_REUSED: [409, 'This id belongs to a different stock action.'],
   TRANSACTION_DECLINED: [409, 'A manager declined this receipt. {{reason}}'],

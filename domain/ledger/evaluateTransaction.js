@@ -1,7 +1,8 @@
+import {pick} from 'es-toolkit';
 import {DomainError} from '../common/errors.js';
 import {assertPermission} from '../common/roles.js';
 import Posting from './Posting.js';
-import {assertDistinctSerials} from './tracking.js';
+import {assertDistinctSerials, matchLotSpellings} from './tracking.js';
 
 /**
  * Applies the business rules to a parsed `transaction` without modifying `state`. The app calls it
@@ -10,18 +11,25 @@ import {assertDistinctSerials} from './tracking.js';
  * - `category`: that of its ledger entries, unless a movement states its own.
  * - `applyEffects(posting, transaction)`: writes the effects to the Posting, or throws a DomainError.
  * - `isReversible`, and `reverseEffects(posting, original)` when a reversal must also restore an order.
+ * - `reopenDraft(draft)`: the draft to edit after a rejection, when that is not the confirmed one.
  * - `defaultBinKind`: the system bin that receives lines without `toBinId`.
  * - `listImpliedLines(state, transaction)`: stock that `applyEffects` touches beyond `transaction.lines`,
  *   so that the server locks and loads it. `state` holds the referenced order.
  *
- * @returns `{error}`, or `{entries, changes, occurredAt, needsApproval}` where `changes` suits
+ * `context` has `user` and `now`. `isQueued` says that the work is already done, `isApproved` that a
+ * manager posts it, and `hasHistory` that `state` holds the entries and counts since it was done.
+ *
+ * @returns `{error}`, or the Posting's results with `changes`, which suits
  *   `RecordStore.applyChanges`. The only effect of a transaction that needs approval is its exception.
  */
-export function evaluateTransaction(handler, state, transaction, {user, now}) {
+export function evaluateTransaction(handler, state, input, context) {
+  const transaction = input.lines
+    ? {...input, lines: matchLotSpellings(state, input.lines)}
+    : input;
   const createPosting = () =>
-    new Posting(state, transaction, {user, now, category: handler.category});
+    new Posting(state, transaction, {category: handler.category, ...context});
   try {
-    assertPermission(user, handler.permission);
+    assertPermission(context.user, handler.permission);
     let posting = createPosting();
     assertDistinctSerials(state, transaction.lines ?? []);
     handler.applyEffects(posting, transaction);
@@ -31,7 +39,7 @@ export function evaluateTransaction(handler, state, transaction, {user, now}) {
       posting.raiseException('approval');
     }
     return {
-      entries: posting.entries,
+      ...pick(posting, ['entries', 'countCorrections', 'waivedRefusals']),
       changes: posting.state.getChanges(),
       occurredAt,
       needsApproval,

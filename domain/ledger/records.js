@@ -47,10 +47,12 @@ export const entryRecord = defineRecord({
     qty: {},
     unitCost: {permission: 'viewCosts'},
     valueChange: {permission: 'viewCosts'},
+    priceVariance: {permission: 'viewCosts'},
     refType: {},
     refId: {},
     refLineId: {},
     userId: {},
+    deviceId: {},
     // As submitted, as limited by the server, and when it was stored.
     createdAt: {type: 'timestamp'},
     occurredAt: {type: 'timestamp'},
@@ -62,7 +64,11 @@ export const entryRecord = defineRecord({
 export const valuationRecord = defineRecord({
   collection: 'valuations',
   label: 'valuation',
-  fields: {qty: {}, stockValue: {permission: 'viewCosts'}},
+  fields: {
+    qty: {},
+    stockValue: {permission: 'viewCosts'},
+    averageCost: {permission: 'viewCosts'},
+  },
 });
 
 /** A quantity of an item in a warehouse that is kept for an order and has not been picked yet. */
@@ -101,5 +107,25 @@ export const lotRecord = defineRecord({
     lotOrSerial: {replica: true},
     expiryDate: {replica: true},
     holdReason: {replica: true},
+  },
+});
+
+/** One line of a posted count. `unitCost` values its variance and any later correction of it. */
+export const observationRecord = defineRecord({
+  collection: 'observations',
+  label: 'count',
+  fields: {
+    txnId: {},
+    warehouseId: {},
+    deviceId: {},
+    itemId: {},
+    lotOrSerial: {type: 'optionalCode'},
+    binId: {},
+    palletCode: {type: 'optionalCode'},
+    countedQty: {},
+    unitCost: {permission: 'viewCosts'},
+    startedAt: {type: 'timestamp'},
+    occurredAt: {type: 'timestamp'},
+    postedAt: {type: 'timestamp'},
   },
 });

@@ -1,6 +1,86 @@
+import {groupBy, memoize, sortBy} from 'es-toolkit';
+import {getBalanceId} from '../common/codes.js';
+import {sumDecimals} from '../common/decimal.js';
 import {noteField} from '../common/fields.js';
 import {createStockError} from './errors.js';
+import {
+  buildVarianceMovement,
+  changeStockValue,
+  getEntryCost,
+} from './movements.js';
+import {getSideKey} from './observations.js';
 import {createReferenceShape, createTransactionSchema} from './schemas.js';
+import {replayValuation} from './valuation.js';
+
+/** A count's entries and their corrections are reversed as their sum per balance, losses first. */
+function mergeCountEntries(entries) {
+  const movements = Object.values(
+    groupBy(entries, entry =>
+      getBalanceId(getSideKey(entry, entry.toBinId ? 'to' : 'from')),
+    ),
+  ).map(group => ({
+    ...buildVarianceMovement(
+      getSideKey(group[0], group[0].toBinId ? 'to' : 'from'),
+      sumDecimals(group, entry => (entry.toBinId ? entry.qty : -entry.qty)),
+    ),
+    category: 'count',
+    valueChange: sumDecimals(group, getEntryCost),
+    priceVariance: 0,
+  }));
+  return sortBy(
+    movements.filter(({qty}) => qty > 0),
+    [movement => Boolean(movement.toBinId)],
+  );
+}
+
+/** Returns the valuation that the item would have had without `original`. */
+function replayWithout(state, original, itemId) {
+  return replayValuation(
+    sortBy(state.find('ledgerEntries', 'itemId', itemId), ['id']),
+    entry =>
+      entry.type === 'reversal' ||
+      entry.txnId === original.id ||
+      entry.reversedById ||
+      state.get('stockTxns', entry.txnId)?.reversedById,
+  );
+}
+
+function reverseEntries(posting, original) {
+  const entries =
+    original.type === 'count'
+      ? mergeCountEntries([
+          ...original.entries,
+          ...(original.correctionEntries ?? []),
+        ])
+      : original.entries;
+  const getRemainingAverage = memoize(itemId =>
+    replayWithout(posting.state, original, itemId),
+  );
+  for (const entry of [...entries].reverse()) {
+    if (entry.qty === 0) {
+      changeStockValue(posting, {
+        ...entry,
+        valueChange: -entry.valueChange,
+        priceVariance: -entry.priceVariance,
+      });
+      continue;
+    }
+    posting.moveStock({
+      ...entry,
+      fromBinId: entry.toBinId,
+      fromPalletCode: entry.toPalletCode,
+      toBinId: entry.fromBinId,
+      toPalletCode: entry.fromPalletCode,
+      totalCost: Math.abs(getEntryCost(entry)),
+      remainingAverage:
+        !entry.fromBinId &&
+        posting.hasHistory &&
+        getRemainingAverage(entry.itemId),
+      // The movement never happened, so a count since then already shows the stock without it.
+      observedAfter: original.occurredAt,
+    });
+  }
+}
 
 /** Returns the handler that reverses a posted transaction, given `findHandler(original)`. */
 export function createReversalHandler(findHandler) {
@@ -11,8 +91,18 @@ export function createReversalHandler(findHandler) {
     }),
     permission: 'manage',
 
-    listImpliedLines: (state, {refId}) =>
-      state.get('stockTxns', refId)?.entries ?? [],
+    listImpliedLines(state, {refId}) {
+      const original = state.get('stockTxns', refId);
+      return original
+        ? [
+            ...original.entries,
+            ...(original.payload.lines ?? []),
+            ...((findHandler(original)?.isReversible &&
+              findHandler(original).listImpliedLines?.(state, original)) ||
+              []),
+          ]
+        : [];
+    },
 
     applyEffects(posting, transaction) {
       const original = posting.getWarehouseRecord(
@@ -21,20 +111,20 @@ export function createReversalHandler(findHandler) {
         'stock action',
       );
       const originalHandler = findHandler(original);
-      if (original.status !== 'posted' || !originalHandler?.isReversible) {
+      if (
+        original.status !== 'posted' ||
+        original.refType === 'stockTxn' ||
+        !originalHandler?.isReversible
+      ) {
         throw createStockError('NOT_REVERSIBLE');
       }
       if (original.reversedById) {
         throw createStockError('ALREADY_REVERSED');
       }
-      for (const entry of [...original.entries].reverse()) {
-        posting.moveStock({
-          ...entry,
-          fromBinId: entry.toBinId,
-          toBinId: entry.fromBinId,
-          totalCost: Math.abs(entry.valueChange),
-        });
-      }
+      reverseEntries(posting, original);
+      posting.state
+        .find('observations', 'txnId', original.id)
+        .forEach(({id}) => posting.state.delete('observations', id));
       originalHandler.reverseEffects?.(posting, original);
       posting.state.put('stockTxns', {
         ...original,

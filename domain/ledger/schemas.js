@@ -22,12 +22,20 @@ export const inboundLineSchema = stockLineSchema.extend({
 
 export const outboundLineSchema = stockLineSchema.extend({fromBinId: idField});
 
+/** The last sync of the device that validated a transaction. */
+const replicaPositionSchema = z.object({
+  deviceId: idField,
+  sequenceNumber: z.int().min(0),
+  time: timestampField,
+});
+
 export function createTransactionSchema(type, shape) {
   return z.object({
     id: idField,
     type: z.literal(type),
     warehouseId: makeOptional(idField),
     createdAt: makeOptional(timestampField),
+    replicaPosition: makeOptional(replicaPositionSchema),
     ...shape,
   });
 }

@@ -1,4 +1,5 @@
-import {getLotId} from '../common/codes.js';
+import {memoize} from 'es-toolkit';
+import {foldCase, getLotId} from '../common/codes.js';
 import {createStockError, describeStock} from './errors.js';
 
 /** Checks `lotOrSerial`, `expiryDate` and `qty` against the item's tracking mode. */
@@ -73,4 +74,25 @@ export function registerLot(state, {itemId, lotOrSerial, expiryDate}) {
       expiryDate: expiryDate ?? null,
     });
   }
+}
+
+/**
+ * Returns `lines` with the recorded spelling of each lot or serial, or else that of its first line.
+ * An exact match wins over one in another letter case.
+ */
+export function matchLotSpellings(state, lines) {
+  const getSpelling = memoize(
+    ({itemId, lotOrSerial}) =>
+      state
+        .find('lots', 'foldedCode', foldCase(lotOrSerial))
+        .filter(lot => lot.itemId === itemId)
+        .map(lot => lot.lotOrSerial)
+        .sort()[0] ?? lotOrSerial,
+    {getCacheKey: line => foldCase(getLotId(line))},
+  );
+  return lines.map(line =>
+    !line.lotOrSerial || state.get('lots', getLotId(line))
+      ? line
+      : {...line, lotOrSerial: getSpelling(line)},
+  );
 }

@@ -1,53 +1,123 @@
+import {isEqual} from 'es-toolkit';
 import {
   addDecimals,
   multiplyDecimals,
   prorateDecimal,
+  subtractDecimals,
+  sumDecimals,
 } from '../common/decimal.js';
 
-// A valuation is `{id: itemId, qty, stockValue}` across all warehouses. The value is stored instead
-// of the average cost, so that it always equals the sum of the ledger's value changes.
+// A valuation is `{id: itemId, qty, stockValue, averageCost}` across all warehouses. The value always
+// equals the sum of the ledger's value changes. `averageCost` keeps the last average at zero stock.
 
 export function getValuation(state, itemId) {
-  return state.get('valuations', itemId) ?? {id: itemId, qty: 0, stockValue: 0};
+  return (
+    state.get('valuations', itemId) ?? {
+      id: itemId,
+      qty: 0,
+      stockValue: 0,
+      averageCost: null,
+    }
+  );
 }
 
-/** Returns the moving-average cost, or the item's standard cost when there is no stock. */
+/** Returns the moving-average cost, or the item's standard cost when it never had one. */
 export function getAverageCost(valuation, item) {
   return valuation.qty > 0
     ? prorateDecimal(valuation.stockValue, 1, valuation.qty)
-    : (item.unitCost ?? 0);
+    : valuation.averageCost || (item.unitCost ?? 0);
 }
 
-function getMovementCost(valuation, item, {qty, unitCost, totalCost}) {
-  if (totalCost !== undefined) {
-    return totalCost;
+const getQtyChange = entry =>
+  entry.qty * (Boolean(entry.toBinId) - Boolean(entry.fromBinId));
+
+function addToValuation(valuation, qtyChange, valueChange) {
+  const totals = {
+    id: valuation.id,
+    qty: addDecimals(valuation.qty, qtyChange),
+    stockValue: addDecimals(valuation.stockValue, valueChange),
+  };
+  return {
+    ...totals,
+    averageCost: getAverageCost(totals.qty > 0 ? totals : valuation, {}),
+  };
+}
+
+/** Returns the item's valuation at `time`, or the current one when it had no stock then. */
+export function getValuationAt(state, itemId, time) {
+  const valuation = getValuation(state, itemId);
+  const laterEntries = state
+    .find('ledgerEntries', 'itemId', itemId)
+    .filter(entry => entry.occurredAt > time);
+  if (laterEntries.length === 0) {
+    return valuation;
   }
-  if (unitCost === undefined && valuation.qty > 0) {
-    return prorateDecimal(valuation.stockValue, qty, valuation.qty);
-  }
-  return multiplyDecimals(qty, unitCost ?? item.unitCost ?? 0);
+  const pastValuation = addToValuation(
+    valuation,
+    -sumDecimals(laterEntries, getQtyChange),
+    -sumDecimals(laterEntries, entry => entry.valueChange),
+  );
+  return pastValuation.qty > 0 && pastValuation.stockValue >= 0
+    ? pastValuation
+    : valuation;
+}
+
+/** Returns the value of `qty` at the average of `valuation`. */
+export function getValueAtAverage(valuation, item, qty) {
+  return valuation.qty > 0
+    ? prorateDecimal(valuation.stockValue, qty, valuation.qty)
+    : multiplyDecimals(qty, getAverageCost(valuation, item));
 }
 
 /**
- * Returns the valuation after a movement into or out of stock, and its signed `valueChange`.
- * The movement's `totalCost` or `unitCost` overrides the moving average.
+ * Returns the valuation after a movement into or out of stock at `cost`, and the entry's signed
+ * `valueChange`. After an outbound one, the stock has the average of `remainingAverage` when that is
+ * given. `priceVariance` is the signed cost that the stock's value did not take up.
  */
-export function valueMovement(valuation, item, movement) {
-  const cost = getMovementCost(valuation, item, movement);
-  const qty = addDecimals(
-    valuation.qty,
-    movement.toBinId ? movement.qty : -movement.qty,
+export function valueMovement(valuation, movement, cost) {
+  const qtyChange = getQtyChange(movement);
+  const qty = addDecimals(valuation.qty, qtyChange);
+  const signedCost = qtyChange < 0 ? 0 - cost : cost;
+  const stockValue = movement.remainingAverage
+    ? getValueAtAverage(movement.remainingAverage, {}, qty)
+    : Math.max(0, addDecimals(valuation.stockValue, signedCost));
+  const valueChange = subtractDecimals(
+    qty === 0 ? 0 : stockValue,
+    valuation.stockValue,
   );
-  const removedValue =
-    qty > 0 ? Math.min(cost, valuation.stockValue) : valuation.stockValue;
-  const valueChange = movement.toBinId ? cost : 0 - removedValue;
   return {
-    valuation: {
-      id: valuation.id,
-      qty,
-      stockValue: addDecimals(valuation.stockValue, valueChange),
-    },
+    valuation: addToValuation(valuation, qtyChange, valueChange),
     valueChange,
-    unitCost: movement.unitCost ?? prorateDecimal(cost, 1, movement.qty),
+    priceVariance: subtractDecimals(signedCost, valueChange),
   };
+}
+
+/** Returns the valuation that an item's `entries`, in posting order, would give without those that pass `isMistake`. */
+export function replayValuation(entries, isMistake) {
+  let actualValuation = {qty: 0, stockValue: 0, averageCost: 0};
+  let valuation = actualValuation;
+  for (const entry of entries) {
+    const qtyChange = getQtyChange(entry);
+    if (!isMistake(entry)) {
+      const usedAverage = qtyChange < 0 || entry.category === 'count';
+      const valueChange =
+        usedAverage && !isEqual(valuation, actualValuation)
+          ? getValueAtAverage(valuation, entry, qtyChange)
+          : entry.valueChange;
+      // Stock that left while only a mistake covered it takes the cost of the next arrival.
+      if (valuation.qty < 0 && qtyChange > 0) {
+        valuation = {
+          ...valuation,
+          stockValue: prorateDecimal(valueChange, valuation.qty, qtyChange),
+        };
+      }
+      valuation = addToValuation(valuation, qtyChange, valueChange);
+    }
+    actualValuation = addToValuation(
+      actualValuation,
+      qtyChange,
+      entry.valueChange,
+    );
+  }
+  return valuation;
 }

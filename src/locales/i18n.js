@@ -4,6 +4,7 @@ import auth from './en/auth.json';
 import common from './en/common.json';
 import documents from './en/documents.json';
 import errors from './en/errors.json';
+import exceptions from './en/exceptions.json';
 import exchange from './en/exchange.json';
 import fulfilment from './en/fulfilment.json';
 import home from './en/home.json';
@@ -42,6 +43,7 @@ i18n.use(initReactI18next).init({
       exchange,
       documents,
       errors,
+      exceptions,
       fulfilment,
       home,
       integrations,

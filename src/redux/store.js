@@ -29,7 +29,11 @@ const PERSISTED_SLICES = {
   settings: {reducer: settings, version: 1},
   printJobs: {reducer: printJobs, version: 1},
   responseCache: {reducer: responseCache, version: 1},
-  sync: {reducer: sync, version: 1, whitelist: ['deviceId', 'lastSyncedAt']},
+  sync: {
+    reducer: sync,
+    version: 1,
+    whitelist: ['deviceId', 'lastSyncedAt', 'position', 'clockOffsetMs'],
+  },
 };
 
 function createPersistedReducers(storage) {

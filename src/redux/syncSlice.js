@@ -7,6 +7,10 @@ const syncSlice = createSlice({
     deviceId: null,
     isOnline: true,
     lastSyncedAt: null,
+    // The `{sequenceNumber, time}` on the server that the replica has reached.
+    position: null,
+    // What to add to this device's clock to get the server's.
+    clockOffsetMs: 0,
     // The number of records received so far by a full load.
     loadedRecordCount: 0,
     // `{status, code, message}` of the last sync attempt, or null when it succeeded.
@@ -36,5 +40,15 @@ export const selectIsOnline = state => state.sync.isOnline;
 /** Returns the error of the last sync when app and server have different protocol versions. */
 export const selectProtocolError = ({sync: {error}}) =>
   ['APP_OUTDATED', 'SERVER_OUTDATED'].includes(error?.code) ? error : null;
+
+/** Returns the current time by the server's clock. A clock that was set back cannot precede the last sync. */
+export function getCorrectedTime({sync: {clockOffsetMs, position}}) {
+  return new Date(
+    Math.max(
+      Date.now() + clockOffsetMs,
+      position ? Date.parse(position.time) : 0,
+    ),
+  ).toISOString();
+}
 
 export default syncSlice.reducer;

@@ -35,7 +35,7 @@ import warehouses from '../screens/main/Warehouses/index.js';
  *   a scan on Home, or a falsy value. The lowest `priority` (default 0) is asked first. With
  *   `acceptsRemote`, a target is also asked for documents that only the server holds.
  * - Slots, `{component}`, rendered by ModuleSlot with these props:
- *   `homeStatus` (none), `receiveActions` (`isCompact`), `scannerSettingsSections` (none),
+ *   `homeStatus` and `homeNotices` (none), `receiveActions` (`isCompact`), `scannerSettingsSections` (none),
  *   `itemActions` (`item`), `lotActions` (`item`, `lotOrSerial`), `binActions` (`bins`),
  *   `cartonActions` (`order`, `carton`), `newStockActions` (`lines`),
  *   `pickActions`, `shipActions`, `salesOrderActions` and `purchaseOrderActions` (`order`),

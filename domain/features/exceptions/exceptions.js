@@ -1,4 +1,5 @@
 import {defineRecord} from '../../common/defineRecord.js';
+import {defineErrors} from '../../common/errors.js';
 import {createUserNameLookup} from '../../common/users.js';
 
 export const EXCEPTION_STATUSES = ['open', 'resolved'];
@@ -6,8 +7,24 @@ export const EXCEPTION_STATUSES = ['open', 'resolved'];
 /** The actions that resolve each kind of exception. */
 export const EXCEPTION_ACTIONS = {
   approval: ['approve', 'decline'],
-  discard: ['review'],
+  discard: ['post', 'review'],
+  // Work that was done before its device learned of a hold, a cancellation or an edit.
+  lateWork: ['review'],
+  // A movement that a posted count may or may not include. A new count of the balance resolves it too.
+  recount: ['review'],
+  expiryConflict: ['applyDate', 'review'],
+  // Two stored lots of an item whose codes differ only in letter case.
+  caseVariant: ['review'],
 };
+
+/** A discard has its `transaction` only when that is valid, unposted and not replaced by corrected scans. */
+export function listExceptionActions({kind, status, details}) {
+  return status === 'open'
+    ? EXCEPTION_ACTIONS[kind].filter(
+        action => action !== 'post' || details.transaction,
+      )
+    : [];
+}
 
 /** Something that needs a manager. Its subject is a transaction and, where given, an order or a lot. */
 export const exceptionRecord = defineRecord({
@@ -35,3 +52,14 @@ export const exceptionRecord = defineRecord({
     },
   },
 });
+
+export const createExceptionError = defineErrors({
+  ACTION_UNAVAILABLE: [409, 'This cannot be resolved in that way.'],
+  ALREADY_RESOLVED: [409, 'Another manager has already dealt with this.'],
+});
+
+export function hasOpenApproval(state, orderId) {
+  return state
+    .find('stockExceptions', 'refId', orderId)
+    .some(({kind}) => kind === 'approval');
+}

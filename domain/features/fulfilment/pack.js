@@ -14,6 +14,7 @@ import {
 } from '../../ledger/schemas.js';
 import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
 import {createFulfilmentError} from './errors.js';
+import {LATE_STATUSES, saveUnshippedOrder} from './lateWork.js';
 import {
   assertStaged,
   getCartonNumber,
@@ -87,7 +88,10 @@ export default {
     if (!transaction.carton && !transaction.completesStage) {
       return;
     }
-    const order = {...posting.getOrder(transaction, SALES_ORDER_ACTIONS.pack)};
+    const order = {
+      ...posting.getOrder(transaction, SALES_ORDER_ACTIONS.pack, LATE_STATUSES),
+      status: 'packing',
+    };
     if (transaction.carton) {
       assertStaged(posting, order, transaction.lines);
       order.cartons = fillCarton(order, transaction.carton, transaction.lines);
@@ -105,6 +109,6 @@ export default {
       }
       order.status = 'packed';
     }
-    posting.state.put('salesOrders', order);
+    saveUnshippedOrder(posting, order);
   },
 };

@@ -16,6 +16,12 @@ import {
 } from '../../ledger/schemas.js';
 import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
 import {createFulfilmentError} from './errors.js';
+import {
+  LATE_STATUSES,
+  listAddedLineReasons,
+  restorePickedLines,
+  saveUnshippedOrder,
+} from './lateWork.js';
 
 export function getQtyToPick(orderLine) {
   return getRemainder(orderLine.qtyOrdered, orderLine.qtyPicked);
@@ -77,9 +83,18 @@ export default {
 
   /** A pick without lines that does not complete the stage only records who is picking. */
   applyEffects(posting, transaction) {
+    if (
+      posting.mayBeLate &&
+      transaction.lines.length === 0 &&
+      posting.state.get('salesOrders', transaction.refId)?.status ===
+        'cancelled'
+    ) {
+      return;
+    }
     const order = copyOrder(
-      posting.getOrder(transaction, SALES_ORDER_ACTIONS.pick),
+      posting.getOrder(transaction, SALES_ORDER_ACTIONS.pick, LATE_STATUSES),
     );
+    restorePickedLines(posting, order, transaction.lines);
     const linesByItemId = groupBy(order.lines, line => line.itemId);
     const toBinId = posting.getSystemBin('staging').id;
     for (const line of transaction.lines) {
@@ -102,10 +117,13 @@ export default {
     ]);
     order.status = 'picking';
     order.pickerName = getUserName(posting.user);
-    posting.state.put(
-      'salesOrders',
+    saveUnshippedOrder(
+      posting,
       transaction.completesStage
-        ? completePick(posting, order, transaction.shortReasons)
+        ? completePick(posting, order, [
+            ...listAddedLineReasons(posting, order),
+            ...transaction.shortReasons,
+          ])
         : order,
     );
   },

@@ -1,16 +1,20 @@
 import {groupBy} from 'es-toolkit';
 import {v5 as createNameBasedUuid} from 'uuid';
 import {z} from 'zod';
+import {foldCase} from '../../common/codes.js';
 import {subtractDecimals} from '../../common/decimal.js';
+import {createStatusError} from '../../common/errors.js';
 import {codeField, makeOptional} from '../../common/fields.js';
 import {distributeQty} from '../../ledger/lines.js';
+import {listUnseenEdits, reportOrderEdit} from '../../ledger/orderEdits.js';
 import {
   createReferenceShape,
   createTransactionSchema,
 } from '../../ledger/schemas.js';
 import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
+import {LATE_STATUSES} from './lateWork.js';
 import {getQtyToPick} from './pick.js';
-import {summarizeStock} from './staging.js';
+import {listUnpackedStock, summarizeStock} from './staging.js';
 
 export const shipmentDetailsSchema = z.object({
   carrier: codeField,
@@ -24,17 +28,28 @@ function deriveBackorderId(id) {
   return createNameBasedUuid(`backorder:${id}`, createNameBasedUuid.URL);
 }
 
-function getBackorderNumber({number, backorderOfId}) {
-  return backorderOfId && /-B\d+$/.test(number)
-    ? number.replace(/\d+$/, index => Number(index) + 1)
-    : `${number}-B1`;
+export function getBackorderPrefix({number, backorderOfId}) {
+  return `${backorderOfId ? number.replace(/-B\d+$/, '') : number}-B`;
 }
 
-function buildBackorder(order, shortLines) {
+/** The server's `orderNumbers` are the numbers with that prefix, also of orders that a device lacks. */
+function getBackorderNumber(state, order) {
+  const prefix = getBackorderPrefix(order);
+  const isTaken = key =>
+    state.get('orderNumbers', key) ||
+    state.find('salesOrders', 'number', key).length > 0;
+  let index = Number(order.number.slice(prefix.length)) + 1;
+  while (isTaken(foldCase(prefix + index))) {
+    index += 1;
+  }
+  return prefix + index;
+}
+
+function buildBackorder(state, order, shortLines) {
   return {
     ...order,
     id: deriveBackorderId(order.id),
-    number: getBackorderNumber(order),
+    number: getBackorderNumber(state, order),
     backorderOfId: order.id,
     status: 'open',
     externalId: null,
@@ -90,7 +105,22 @@ export default {
   },
 
   applyEffects(posting, transaction) {
-    const order = posting.getOrder(transaction, SALES_ORDER_ACTIONS.shipment);
+    const order = posting.getOrder(
+      transaction,
+      SALES_ORDER_ACTIONS.shipment,
+      LATE_STATUSES,
+    );
+    const isCancelled = order.status === 'cancelled';
+    if (
+      isCancelled &&
+      (order.cartons.length === 0 ||
+        listUnpackedStock({...order, status: 'packed'}).length > 0)
+    ) {
+      throw createStatusError(order);
+    }
+    if (listUnseenEdits(posting, ['customerName', 'shipTo']).length > 0) {
+      reportOrderEdit(posting, order);
+    }
     shipPickedStock(posting, order);
     posting.state.put('salesOrders', {
       ...order,
@@ -100,8 +130,11 @@ export default {
       shippedAt: posting.occurredAt,
     });
     const shortLines = order.lines.filter(line => getQtyToPick(line) > 0);
-    if (transaction.createBackorder && shortLines.length > 0) {
-      posting.state.put('salesOrders', buildBackorder(order, shortLines));
+    if (transaction.createBackorder && !isCancelled && shortLines.length > 0) {
+      posting.state.put(
+        'salesOrders',
+        buildBackorder(posting.state, order, shortLines),
+      );
     }
   },
 };

@@ -140,10 +140,14 @@ export const countTask = {
     lines: draft.lines.map(({qty, ...line}) => ({...line, countedQty: qty})),
   }),
 
-  /** `expectedQty` is fixed when a line is first counted, so that a later movement forces a recount. */
-  getLineFields({state, draft}, stock) {
+  /** These are fixed when a line is first counted, so that a movement during the count forces a recount. */
+  getLineFields({state, draft, now}, stock) {
     const binId = getRequiredBinId(draft);
-    return {binId, expectedQty: getBalanceQty(state, {...stock, binId})};
+    return {
+      binId,
+      startedAt: now,
+      expectedQty: getBalanceQty(state, {...stock, binId}),
+    };
   },
 
   scanBin: selectBin,

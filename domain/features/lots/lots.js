@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {codeField, idField, noteField} from '../../common/fields.js';
+import {codeField, dateField, idField, noteField} from '../../common/fields.js';
 
 export const EXPIRY_WARNING_DAY_COUNT = 30;
 
@@ -7,3 +7,7 @@ export const lotKeySchema = z.object({itemId: idField, lotOrSerial: codeField});
 
 /** The input that places or lifts a hold. */
 export const holdInputSchema = lotKeySchema.extend({reason: noteField});
+
+export const expiryInputSchema = holdInputSchema.extend({
+  expiryDate: dateField.nullable(),
+});

@@ -4,24 +4,62 @@ import {
   addDecimals,
   getRemainder,
   prorateDecimal,
+  subtractDecimals,
   sumDecimals,
 } from '../../common/decimal.js';
+import {createStatusError} from '../../common/errors.js';
 import {describeStock} from '../../ledger/errors.js';
+import {changeStockValue, getEntryCost} from '../../ledger/movements.js';
+import {getValuation} from '../../ledger/valuation.js';
 import {getRequiredQty} from './boms.js';
 import {createProductionError} from './errors.js';
-import {OPEN_WORK_ORDER_STATUSES, updateProgress} from './workOrders.js';
+import {
+  buildComponents,
+  OPEN_WORK_ORDER_STATUSES,
+  updateProgress,
+} from './workOrders.js';
+
+/** Late work releases an order again that had been returned to draft. */
+function getReleaseFields(state, order) {
+  const bom = state
+    .list('bomRevisions')
+    .find(({itemId}) => itemId === order.itemId);
+  if (!bom) {
+    throw createStatusError(order);
+  }
+  return {
+    bomRevisionId: bom.id,
+    revision: bom.revision,
+    components: buildComponents(bom.lines, order.qtyPlanned),
+  };
+}
+
+/** The `listImpliedLines` of a transaction that can change the value of the order's output. */
+export function listProductLines(state, {refId}) {
+  const order = state.get('workOrders', refId);
+  return order ? [{itemId: order.itemId}] : [];
+}
 
 /**
  * The issued stock and the costs of the work order that a transaction refers to, while its handler
  * runs. `order.issues` has one entry per item and lot, net of returns. Replicas omit all costs.
  */
 export default class WorkInProgress {
-  constructor(posting, transaction, statuses = OPEN_WORK_ORDER_STATUSES) {
+  constructor(posting, transaction, statuses) {
     this.posting = posting;
+    const order = statuses
+      ? posting.getOrder(transaction, statuses)
+      : posting.getOrder(transaction, OPEN_WORK_ORDER_STATUSES, [
+          'draft',
+          'completed',
+        ]);
+    /** Late work leaves a completed order completed, while a reversal reopens it. */
+    this.staysCompleted = !statuses && order.status === 'completed';
     this.order = {
       issuedCost: 0,
       outputCost: 0,
-      ...posting.getOrder(transaction, statuses),
+      ...order,
+      ...(order.status === 'draft' && getReleaseFields(posting.state, order)),
     };
     this.issuesByLotId = new Map(
       this.order.issues.map(issue => [
@@ -70,11 +108,10 @@ export default class WorkInProgress {
     return issue;
   }
 
-  /** Returns the cost at which `stock` was issued, less any part that output already carries. */
+  /** Returns the cost at which `stock` was issued. */
   getReturnCost(stock) {
     const issue = this.getIssue(stock);
-    const cost = prorateDecimal(issue.issuedCost, stock.qty, issue.qty);
-    return Math.max(0, Math.min(cost, this.unabsorbedCost));
+    return prorateDecimal(issue.issuedCost, stock.qty, issue.qty);
   }
 
   /** Returns the cost of the issued components that a partial output of `qty` uses, by the BOM. */
@@ -100,10 +137,48 @@ export default class WorkInProgress {
     this.order.outputCost = addDecimals(this.order.outputCost, cost);
   }
 
+  /** Gives the output exactly the issued cost. The share of output that has left stock is a price variance. */
+  settleOutputCost() {
+    const {itemId, qtyCompleted, issuedCost, outputCost} = this.order;
+    const costChange = subtractDecimals(issuedCost, outputCost);
+    if (costChange !== 0 && qtyCompleted > 0) {
+      const valueChange = prorateDecimal(
+        costChange,
+        Math.min(getValuation(this.posting.state, itemId).qty, qtyCompleted),
+        qtyCompleted,
+      );
+      changeStockValue(this.posting, {
+        itemId,
+        category: 'production',
+        valueChange,
+        priceVariance: subtractDecimals(costChange, valueChange),
+      });
+      this.addOutput(0, costChange);
+    }
+  }
+
+  /** Undoes the issues and the output of the reversed `entries`. */
+  reverseEntries(entries) {
+    for (const entry of entries) {
+      if (entry.category === 'production') {
+        this.addOutput(-entry.qty, -getEntryCost(entry));
+      } else {
+        this.removeIssue(entry, -getEntryCost(entry));
+      }
+    }
+  }
+
   /** Writes the order to the posting and returns it. */
-  saveOrder(changes) {
+  saveOrder({completesOrder} = {}) {
+    const isCompleted = completesOrder || this.staysCompleted;
+    if (isCompleted || this.order.outputCost > this.order.issuedCost) {
+      this.settleOutputCost();
+    }
     const issues = [...this.issuesByLotId.values()].filter(({qty}) => qty > 0);
-    const order = {...updateProgress({...this.order, issues}), ...changes};
+    const order = {
+      ...updateProgress({...this.order, issues}),
+      ...(isCompleted && {status: 'completed'}),
+    };
     this.posting.state.put('workOrders', order);
     return order;
   }

@@ -5,7 +5,7 @@ import {
   stockLineSchema,
 } from '../../ledger/schemas.js';
 import {assertTracking} from '../../ledger/tracking.js';
-import WorkInProgress from './WorkInProgress.js';
+import WorkInProgress, {listProductLines} from './WorkInProgress.js';
 
 /** The `return` of unused components from a work order to stock. */
 export default {
@@ -18,6 +18,7 @@ export default {
   permission: 'produce',
   category: 'consumption',
   defaultBinKind: 'receiving',
+  listImpliedLines: listProductLines,
 
   applyEffects(posting, transaction) {
     const work = new WorkInProgress(posting, transaction);

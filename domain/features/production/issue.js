@@ -1,25 +1,30 @@
 import {z} from 'zod';
 import {createLinesField} from '../../common/fields.js';
 import {createStockError} from '../../ledger/errors.js';
+import {getEntryCost} from '../../ledger/movements.js';
 import {
   createReferenceShape,
   createTransactionSchema,
   outboundLineSchema,
 } from '../../ledger/schemas.js';
 import {createProductionError} from './errors.js';
-import WorkInProgress from './WorkInProgress.js';
-import {WORK_ORDER_ACTIONS} from './workOrders.js';
+import WorkInProgress, {listProductLines} from './WorkInProgress.js';
+import {refuseExcess, WORK_ORDER_ACTIONS} from './workOrders.js';
 
 function assertWithinRequirement(posting, order) {
   const itemIds = new Set(posting.entries.map(entry => entry.itemId));
   for (const {itemId, qtyIssued, qtyRequired} of order.components) {
     if (itemIds.has(itemId) && qtyIssued > qtyRequired) {
-      throw createProductionError('OVER_ISSUE', {
-        sku: posting.getItem(itemId).sku,
-        number: order.number,
-        qtyIssued,
-        qtyRequired,
-      });
+      refuseExcess(
+        posting,
+        order,
+        createProductionError('OVER_ISSUE', {
+          sku: posting.getItem(itemId).sku,
+          number: order.number,
+          qtyIssued,
+          qtyRequired,
+        }),
+      );
     }
   }
 }
@@ -33,6 +38,7 @@ export default {
   permission: 'produce',
   category: 'consumption',
   isReversible: true,
+  listImpliedLines: listProductLines,
 
   applyEffects(posting, transaction) {
     const work = new WorkInProgress(posting, transaction);
@@ -45,7 +51,7 @@ export default {
       }
       posting.assertPickable(line);
       const entry = posting.moveStock(line);
-      work.addIssue(entry, -entry.valueChange);
+      work.addIssue(entry, -getEntryCost(entry));
     }
     const order = work.saveOrder();
     if (!transaction.excessConfirmed) {
@@ -59,9 +65,7 @@ export default {
       original,
       WORK_ORDER_ACTIONS.reversal,
     );
-    original.entries.forEach(entry =>
-      work.removeIssue(entry, -entry.valueChange),
-    );
+    work.reverseEntries(original.entries);
     work.saveOrder();
   },
 };

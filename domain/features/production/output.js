@@ -12,8 +12,8 @@ import {
   inboundLineSchema,
 } from '../../ledger/schemas.js';
 import {createProductionError} from './errors.js';
-import WorkInProgress from './WorkInProgress.js';
-import {WORK_ORDER_ACTIONS} from './workOrders.js';
+import WorkInProgress, {listProductLines} from './WorkInProgress.js';
+import {refuseExcess, WORK_ORDER_ACTIONS} from './workOrders.js';
 
 const listTrackedIssues = order =>
   order?.issues.filter(issue => issue.lotOrSerial) ?? [];
@@ -73,8 +73,10 @@ export default {
   category: 'production',
   defaultBinKind: 'receiving',
   isReversible: true,
-  listImpliedLines: (state, {refId}) =>
-    listTrackedIssues(state.get('workOrders', refId)),
+  listImpliedLines: (state, {refId}) => [
+    ...listProductLines(state, {refId}),
+    ...listTrackedIssues(state.get('workOrders', refId)),
+  ],
 
   applyEffects(posting, transaction) {
     const {lines, completesStage, excessConfirmed} = transaction;
@@ -85,13 +87,17 @@ export default {
       throw createProductionError('NO_OUTPUT', {number});
     }
     if (lines.length > 0 && qtyCompleted > qtyPlanned && !excessConfirmed) {
-      throw createProductionError('OVER_OUTPUT', {
-        number,
-        qtyCompleted,
-        qtyPlanned,
-      });
+      refuseExcess(
+        posting,
+        work.order,
+        createProductionError('OVER_OUTPUT', {
+          number,
+          qtyCompleted,
+          qtyPlanned,
+        }),
+      );
     }
-    work.saveOrder(completesStage && {status: 'completed'});
+    work.saveOrder({completesOrder: completesStage});
   },
 
   reverseEffects(posting, original) {
@@ -100,9 +106,7 @@ export default {
       original,
       WORK_ORDER_ACTIONS.reversal,
     );
-    original.entries.forEach(entry =>
-      work.addOutput(-entry.qty, -entry.valueChange),
-    );
+    work.reverseEntries(original.entries);
     work.saveOrder();
   },
 };

@@ -12,6 +12,7 @@ import {MAX_DECIMAL_SUM} from '../../common/limits.js';
 import {ORDER_KINDS} from '../../common/orderKinds.js';
 import {createItemLookups, STOCK_FIELDS} from '../../common/sharedFields.js';
 import {sumQtyBy} from '../../ledger/lines.js';
+import {listUnseenEdits, reportOrderEdit} from '../../ledger/orderEdits.js';
 import {getRequiredQty} from './boms.js';
 import {createProductionError} from './errors.js';
 
@@ -141,4 +142,26 @@ export function listVariances(order, qtyCompleted) {
       varianceQty: subtractDecimals(component.qtyIssued, component.qtyRequired),
     }))
     .filter(component => component.varianceQty !== 0);
+}
+
+/** Throws `error`, unless an edit that the device had not seen changed the plan. */
+export function refuseExcess(posting, order, error) {
+  if (listUnseenEdits(posting, ['qtyPlanned']).length === 0) {
+    throw error;
+  }
+  reportOrderEdit(posting, order);
+}
+
+/** Returns true when returning `lines` leaves less of a component issued than the reported output needs. */
+export function returnsConsumedStock({components, qtyCompleted}, lines) {
+  const qtyByItemId = sumQtyBy(lines, line => line.itemId);
+  return (
+    qtyCompleted > 0 &&
+    components.some(
+      ({itemId, qtyPer, qtyIssued}) =>
+        qtyByItemId.has(itemId) &&
+        subtractDecimals(qtyIssued, qtyByItemId.get(itemId)) <
+          getRequiredQty(qtyPer, qtyCompleted),
+    )
+  );
 }

@@ -11,7 +11,17 @@ import {defineErrors} from '../../common/errors.js';
 import {createLinesField} from '../../common/fields.js';
 import {assertPermission} from '../../common/roles.js';
 import {createStockError} from '../../ledger/errors.js';
-import {copyOrder, distributeQty, mergeLines} from '../../ledger/lines.js';
+import {
+  copyOrder,
+  distributeQty,
+  mergeLines,
+  sumQtyBy,
+} from '../../ledger/lines.js';
+import {
+  getUnseenReduction,
+  reportOrderEdit,
+  restoreOrderedQty,
+} from '../../ledger/orderEdits.js';
 import {
   createReferenceShape,
   createTransactionSchema,
@@ -74,16 +84,47 @@ function fillOrderLines(orderLines, qty) {
   return mergeLines(allPortions, portion => portion.target.id);
 }
 
-function checkReceiptLimit(posting, transaction, orderLines) {
+/** Adds again the lines of received items that an unseen edit removed. */
+function restoreReceivedLines(posting, order, lines) {
+  const orderedItemIds = new Set(order.lines.map(line => line.itemId));
+  for (const [itemId, qty] of sumQtyBy(
+    lines.filter(line => !orderedItemIds.has(line.itemId)),
+    line => line.itemId,
+  )) {
+    const item = posting.getItem(itemId);
+    const reduction = getUnseenReduction(posting, item);
+    if (reduction.qty > 0) {
+      restoreOrderedQty(posting, order, item, Math.min(qty, reduction.qty), {
+        qtyReceived: 0,
+        unitCost: reduction.price,
+      });
+    }
+  }
+}
+
+const exceedsReceiptLimit = line =>
+  line.qtyReceived > line.qtyOrdered &&
+  line.qtyReceived > getReceiptLimit(line);
+
+function checkReceiptLimit(posting, order, orderLines) {
+  const {transaction} = posting;
   if (transaction.overReceiptConfirmed) {
     assertPermission(posting.user, 'manage');
     return;
   }
-  const excessLine = orderLines.find(
-    line =>
-      line.qtyReceived > line.qtyOrdered &&
-      line.qtyReceived > getReceiptLimit(line),
+  const excessLines = orderLines.filter(exceedsReceiptLimit);
+  const excessLine = excessLines.find(line =>
+    exceedsReceiptLimit({
+      ...line,
+      qtyOrdered: addDecimals(
+        line.qtyOrdered,
+        getUnseenReduction(posting, line).qty,
+      ),
+    }),
   );
+  if (excessLines.length > 0 && !excessLine) {
+    reportOrderEdit(posting, order);
+  }
   if (excessLine && !transaction.requestApproval) {
     const {itemId, qtyOrdered, qtyReceived} = excessLine;
     throw createReceiptError('OVER_RECEIPT', {
@@ -108,7 +149,10 @@ export default {
   isReversible: true,
 
   applyEffects(posting, transaction) {
-    const order = copyOrder(posting.getOrder(transaction, RECEIVABLE_STATUSES));
+    const order = copyOrder(
+      posting.getOrder(transaction, RECEIVABLE_STATUSES, ['closed']),
+    );
+    restoreReceivedLines(posting, order, transaction.lines);
     const linesByItemId = groupBy(
       sortBy(order.lines, [line => line.dueDate ?? MAX_DATE]),
       line => line.itemId,
@@ -135,7 +179,7 @@ export default {
         changedLines.add(target);
       }
     }
-    checkReceiptLimit(posting, transaction, [...changedLines]);
+    checkReceiptLimit(posting, order, [...changedLines]);
     posting.state.put(
       'purchaseOrders',
       updateReceivedStock(updateReceiptStatus(order), posting.entries),

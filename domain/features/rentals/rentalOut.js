@@ -10,7 +10,6 @@ import {
   noteField,
   quantityField,
 } from '../../common/fields.js';
-import {assertLotUsable} from '../../ledger/availability.js';
 import {PICKABLE_BIN_KINDS} from '../../ledger/bins.js';
 import {createStockError} from '../../ledger/errors.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
@@ -53,7 +52,7 @@ export function getPostingUnit(posting, line) {
 function checkOutUnit(posting, line, checkout) {
   const unit = getPostingUnit(posting, line);
   assertUnitAvailable(unit);
-  assertLotUsable(posting.state, line, posting.today);
+  posting.assertLotUsable(line);
   const bin = posting.getBin(findSerialBalance(posting.state, line)?.binId);
   if (!PICKABLE_BIN_KINDS.includes(bin.kind)) {
     throw createStockError('BIN_NOT_PICKABLE', {binCode: bin.code});

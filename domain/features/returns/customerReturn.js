@@ -8,6 +8,7 @@ import {
 } from '../../common/decimal.js';
 import {describeStock} from '../../ledger/errors.js';
 import {sumQtyBy} from '../../ledger/lines.js';
+import {getEntryCost} from '../../ledger/movements.js';
 import {inboundLineSchema} from '../../ledger/schemas.js';
 import {assertTracking} from '../../ledger/tracking.js';
 import {summarizeStock} from '../fulfilment/staging.js';
@@ -65,7 +66,7 @@ function listShipmentEntries(state, order) {
 function getReturnCost({qtyShipped, qtyReturned}, qty, shipmentEntries = []) {
   const shippedValue = sumDecimals(
     shipmentEntries,
-    entry => -entry.valueChange,
+    entry => -getEntryCost(entry),
   );
   return subtractDecimals(
     prorateDecimal(shippedValue, addDecimals(qtyReturned, qty), qtyShipped),

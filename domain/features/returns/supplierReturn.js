@@ -5,6 +5,7 @@ import {describeStock} from '../../ledger/errors.js';
 import {copyOrder, distributeQty} from '../../ledger/lines.js';
 import {outboundLineSchema} from '../../ledger/schemas.js';
 import {assertTracking} from '../../ledger/tracking.js';
+import {getValuation} from '../../ledger/valuation.js';
 import {
   PURCHASE_ORDER_STATUSES,
   updateReceiptStatus,
@@ -69,6 +70,7 @@ export default {
           ...line,
           qty,
           unitCost: orderLine.unitCost,
+          remainingAverage: getValuation(posting.state, line.itemId),
           refLineId: orderLine.id,
         });
         receipt.qty = subtractDecimals(receipt.qty, qty);

@@ -7,7 +7,7 @@ const SCREENS_WITHOUT_PARAMS = [
   'Opportunities', 'Quotes', 'SalesOrders', 'Returns', 'Quarantine', 'CustomerReturns',
   'CustomerReturnSearch', 'SupplierReturns', 'SupplierReturnSearch', 'Rentals', 'CheckOut', 'CheckIn',
   'EnrolUnits', 'Planning', 'Items', 'Lots', 'Overview', 'DayActivity', 'Devices', 'Valuation', 'Manage',
-  'Approvals', 'Discards', 'Bins', 'BinRange', 'Customers', 'Suppliers', 'Users', 'Warehouses', 'Company',
+  'Exceptions', 'Bins', 'BinRange', 'Customers', 'Suppliers', 'Users', 'Warehouses', 'Company',
   'Import', 'Export', 'Integrations', 'ApiKeys', 'ApiKeyForm', 'Webhooks',
 ];
 

@@ -98,3 +98,17 @@ export async function pruneChanges(db, cutoff) {
     .where('sequenceNumber', '<', boundary?.sequenceNumber ?? 0)
     .delete();
 }
+
+/** Returns true when the feed names the record after `sequenceNumber`, or no longer reaches back to it. */
+export async function hasChangedSince(db, {collection, id}, sequenceNumber) {
+  if (!(await db('change_feed').where({sequenceNumber}).first('id'))) {
+    return true;
+  }
+  const getChangedIds = await readChangedIds(db, query =>
+    query.whereRaw(
+      '(sequenceNumber > ? OR sequenceNumber IS NULL) AND LOCATE(?, changedIds COLLATE utf8mb4_bin)',
+      [sequenceNumber, JSON.stringify(id)],
+    ),
+  );
+  return getChangedIds(collection).has(id);
+}

@@ -1,3 +1,4 @@
+import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {insertRows} from '../database/bulk.js';
 import {publishChanges} from './changeFeed.js';
 import {getRecentCutoff} from './replicaSource.js';
@@ -16,12 +17,21 @@ export function whereRecentOrPinned(query) {
 }
 
 /** Replicates an old order again, so that its return is validated and queued like any other. */
-export async function pinOrder(trx, {collection}, {id, warehouseId}) {
+export async function pinOrder(
+  trx,
+  {collection},
+  {id, warehouseId, pickedStock = []},
+) {
   await insertRows(
     trx,
     'replica_pins',
     [{recordId: id, pinnedAt: new Date()}],
     ['pinnedAt'],
   );
-  await publishChanges(trx, [{warehouseId, collection, id}]);
+  await publishChanges(trx, [
+    {warehouseId, collection, id},
+    ...pickedStock
+      .filter(stock => stock.lotOrSerial)
+      .map(stock => ({warehouseId, collection: 'lots', id: getLotId(stock)})),
+  ]);
 }

@@ -11,7 +11,7 @@ export function listSearchWords(search) {
 /** Restricts `query` to rows in which every word of `search` occurs in one of the SQL `expressions`. */
 export function applySearch(query, expressions, search) {
   for (const word of listSearchWords(search)) {
-    const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+    const pattern = `%${escapeLikePattern(word)}%`;
     query.where(group =>
       expressions.forEach(sql => group.orWhereRaw(`${sql} LIKE ?`, [pattern])),
     );
@@ -80,4 +80,8 @@ export async function buildRecordSearch(
 
   const conditions = await Promise.all(words.map(buildWordCondition));
   return query => conditions.forEach(condition => query.where(condition));
+}
+
+export function escapeLikePattern(text) {
+  return text.replace(/[\\%_]/g, '\\$&');
 }

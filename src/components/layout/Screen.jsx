@@ -5,6 +5,7 @@ import {colors, metrics} from '../../utils/theme.js';
 import ButtonRow from '../base/ButtonRow.jsx';
 import {ListStyleContext} from './CardList.jsx';
 import OfflineBanner from './OfflineBanner.jsx';
+import RejectionBanner from './RejectionBanner.jsx';
 import ScreenHeader from './ScreenHeader.jsx';
 
 /**
@@ -39,6 +40,7 @@ export default function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header ?? <ScreenHeader title={title} subtitle={subtitle} />}
       <OfflineBanner worksOffline={worksOffline} />
+      <RejectionBanner />
       <View
         role="main"
         style={[

@@ -1,4 +1,6 @@
+import {hasOpenApproval} from '@aisleworks/domain/features/exceptions/exceptions.js';
 import {useSelector} from 'react-redux';
+import {useWarehouseSelector} from '../../hooks/session/useWarehouse.js';
 import {isFailing} from '../../redux/queue/queueDependencies.js';
 import {selectOpenEntries} from '../../redux/queue/queueSlice.js';
 
@@ -8,7 +10,10 @@ import {selectOpenEntries} from '../../redux/queue/queueSlice.js';
  * returns `failed` while the server keeps failing on one, which the quantities include.
  */
 export default function useUndecidedStatus(refId) {
-  return useSelector(state => {
+  const awaitsApproval = useWarehouseSelector(state =>
+    hasOpenApproval(state, refId),
+  );
+  const queueStatus = useSelector(state => {
     const entries = selectOpenEntries(state).filter(
       ({transaction}) => transaction.refId === refId,
     );
@@ -20,4 +25,5 @@ export default function useUndecidedStatus(refId) {
     }
     return entries.some(isFailing) ? 'failed' : undefined;
   });
+  return queueStatus ?? (awaitsApproval ? 'awaitingApproval' : undefined);
 }

@@ -15,6 +15,7 @@ import {
   isFailing,
 } from '../../redux/queue/queueDependencies.js';
 import {saveDraft} from '../../redux/queue/queueSlice.js';
+import {getCorrectedTime} from '../../redux/syncSlice.js';
 import {showErrorToast, showSuccessToast} from '../../utils/toasts.js';
 import useServices from '../session/useServices.js';
 import useSession from '../session/useSession.js';
@@ -47,7 +48,7 @@ export default function useScanTask(task, {name, refId}) {
   /** Reads from the store, because several scans can arrive between two renders. */
   function getContext() {
     const reduxState = store.getState();
-    const now = new Date().toISOString();
+    const now = getCorrectedTime(reduxState);
     emptyDraftRef.current ??= createDraft(createUuid());
     return {
       state: getWarehouseState(reduxState),
@@ -156,11 +157,10 @@ export default function useScanTask(task, {name, refId}) {
             route: [route.name, route.params],
           }),
         );
-        const isWaiting =
-          entry.isConfirmedWhileBlocked ||
-          findBlockedIds(store.getState().queue.entries, isFailing).has(
-            input.id,
-          );
+        const isWaiting = findBlockedIds(
+          store.getState().queue.entries,
+          isFailing,
+        ).has(input.id);
         showSuccessToast(isWaiting ? t('savedButWaiting') : successMessage);
         return true;
       } catch (error) {

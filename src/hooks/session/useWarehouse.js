@@ -7,6 +7,7 @@ import {
   useMemo,
   useSyncExternalStore,
 } from 'react';
+import {getCorrectedTime} from '../../redux/syncSlice.js';
 import useServices from './useServices.js';
 
 export const WarehouseContext = createContext(null);
@@ -50,5 +51,12 @@ export function useWarehouseSubscription() {
  */
 export default function useWarehouse() {
   const value = useContext(WarehouseContext);
-  return {...value, today: getDateInZone(Date.now(), value.warehouse.timeZone)};
+  const {store} = useServices();
+  return {
+    ...value,
+    today: getDateInZone(
+      getCorrectedTime(store.getState()),
+      value.warehouse.timeZone,
+    ),
+  };
 }

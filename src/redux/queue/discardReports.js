@@ -11,6 +11,8 @@ function sendDiscardReport({transaction, user, rejection}, session) {
     const report = {
       ...transaction,
       error: rejection?.error,
+      isReplaced: rejection?.code === 'REOPENED_AS_DRAFT',
+      authorId: user.id,
       authorName: getUserName(user),
     };
     const postReport = data =>

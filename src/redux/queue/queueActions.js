@@ -7,20 +7,19 @@ import {ORDER_COLLECTIONS} from '@aisleworks/domain/common/orderKinds.js';
 import {getDependencyKeys} from '@aisleworks/domain/dependencies.js';
 import {
   evaluateStockTransaction,
+  findHandler,
   parseStockTransaction,
 } from '@aisleworks/domain/transactions.js';
 import {v7 as createUuid} from 'uuid';
 import {selectUser} from '../auth/authSlice.js';
-import {markSaved, markUnsaved} from '../syncSlice.js';
-import {findBlockedIds, isUndecided} from './queueDependencies.js';
+import {getCorrectedTime, markSaved, markUnsaved} from '../syncSlice.js';
+import {isUnseenRejection} from './queueDependencies.js';
 import {
   addEntry,
-  moveEntries,
   removeEntries,
   saveDraft,
   updateEntries,
 } from './queueSlice.js';
-import {listRetryPrerequisites} from './retryPrerequisites.js';
 
 export const createQueueError = defineErrors({
   QUEUE_FULL: [
@@ -51,25 +50,35 @@ export const createQueueError = defineErrors({
     409,
     '{{reason}} Its author reopened the scans to correct them.',
   ],
-  DEPENDENCY_DISCARDED: [
-    424,
-    'An earlier action on the same order or stock was discarded. Check that this one is still right.',
-  ],
 });
 
 export function getJsonByteLength(value) {
   return new TextEncoder().encode(JSON.stringify(value)).length;
 }
 
+/** Returns the corrected time, after that of the previous entry even when the clock has been set back. */
+function getNextTimestamp(reduxState) {
+  const {createdAt, replicaPosition} =
+    reduxState.queue.entries.at(-1)?.transaction ?? {};
+  const isSameOfflinePeriod =
+    replicaPosition && replicaPosition.time === reduxState.sync.position?.time;
+  const earliestTime = isSameOfflinePeriod ? Date.parse(createdAt) + 1 : 0;
+  return new Date(
+    Math.max(Date.parse(getCorrectedTime(reduxState)), earliestTime),
+  ).toISOString();
+}
+
 function buildEntry(reduxState, state, input) {
   const {entries} = reduxState.queue;
   const user = selectUser(reduxState);
-  const now = new Date().toISOString();
+  const {deviceId, position} = reduxState.sync;
+  const now = getNextTimestamp(reduxState);
   const transaction = parseStockTransaction({
     id: createUuid(),
     ...input,
     warehouseId: user.warehouseId,
     createdAt: now,
+    replicaPosition: position && {deviceId, ...position},
   });
   if (entries.length >= MAX_QUEUE_LENGTH) {
     throw createQueueError('QUEUE_FULL', {limit: MAX_QUEUE_LENGTH});
@@ -85,7 +94,7 @@ function buildEntry(reduxState, state, input) {
     throw error;
   }
   const orderCollection = ORDER_COLLECTIONS[transaction.refType];
-  const entry = {
+  return {
     transaction,
     user,
     serverUrl: reduxState.auth.serverUrl,
@@ -95,13 +104,6 @@ function buildEntry(reduxState, state, input) {
     syncState: 'pending',
     needsApproval,
   };
-  const blockedIds = findBlockedIds(
-    [...entries, entry],
-    other =>
-      isUndecided(other) ||
-      (other.needsApproval && other.syncState === 'pending'),
-  );
-  return {...entry, isConfirmedWhileBlocked: blockedIds.has(transaction.id)};
 }
 
 /**
@@ -139,21 +141,13 @@ export function confirmTransaction(input, {draftKey, route} = {}) {
 
 /** Sends a rejected entry again under the same id. `overrides` may set the over-receipt flags. */
 export function retryEntry({transaction}, overrides) {
-  return (dispatch, getState, {getWarehouseState, syncEngine}) => {
-    const ids = listRetryPrerequisites(
-      getState(),
-      getWarehouseState,
-      transaction.id,
-    ).map(entry => entry.transaction.id);
-    if (ids.length > 0) {
-      dispatch(moveEntries({ids, beforeId: transaction.id}));
-    }
+  return (dispatch, getState, {syncEngine}) => {
     dispatch(
       updateEntries({
         [transaction.id]: {
           syncState: 'pending',
           rejection: null,
-          isRetry: true,
+
           transaction: {...transaction, ...overrides},
         },
       }),
@@ -162,35 +156,10 @@ export function retryEntry({transaction}, overrides) {
   };
 }
 
-/**
- * Discards an entry and queues its report for managers. Entries that were validated against its
- * effects become rejected, so that they cannot take other stock without a decision.
- */
-export function discardEntry({transaction: {id}, syncState}, discardedById) {
+/** Discards an entry and queues its report for managers. The entries that waited for it are sent again. */
+export function discardEntry({transaction: {id}}, discardedById) {
   return (dispatch, getState, {syncEngine}) => {
-    // A pending entry's effects were visible even to entries that another one blocked.
-    const entries = getState().queue.entries.filter(
-      entry =>
-        syncState === 'pending' ||
-        entry.transaction.id === id ||
-        !entry.isConfirmedWhileBlocked,
-    );
-    const dependentIds = findBlockedIds(
-      entries,
-      entry => entry.transaction.id === id,
-    );
-    const rejection = createQueueError('DEPENDENCY_DISCARDED').toJSON();
-    dispatch(
-      updateEntries({
-        ...Object.fromEntries(
-          [...dependentIds].map(dependentId => [
-            dependentId,
-            {syncState: 'rejected', rejection},
-          ]),
-        ),
-        [id]: {syncState: 'discarded', discardedById},
-      }),
-    );
+    dispatch(updateEntries({[id]: {syncState: 'discarded', discardedById}}));
     syncEngine.requestSync();
   };
 }
@@ -213,7 +182,28 @@ export function reopenEntry(entry) {
       route,
     };
     dispatch(
-      saveDraft({draftKey, draft: {...draft, id: createUuid(), origin}}),
+      saveDraft({
+        draftKey,
+        draft: {
+          ...(findHandler(entry.transaction).reopenDraft?.(draft) ?? draft),
+          id: createUuid(),
+          origin,
+        },
+      }),
     );
+  };
+}
+
+export function markRejectionsSeen(entries) {
+  return (dispatch, getState) => {
+    for (const {transaction, rejection} of entries.filter(entry =>
+      isUnseenRejection(entry, getState().auth.user),
+    )) {
+      dispatch(
+        updateEntries({
+          [transaction.id]: {rejection: {...rejection, isSeen: true}},
+        }),
+      );
+    }
   };
 }

@@ -9,14 +9,14 @@ export function isFailing(entry) {
   return entry.syncState === 'pending' && Boolean(entry.rejection);
 }
 
-/**
- * Returns true when the device's state includes the effects of `entry`. One that was confirmed before
- * its blocker failed was validated against the blocker's effects, and could take other stock without them.
- */
-export function isOverlaid(entry, blockedIds) {
-  return (
-    ['pending', 'synced'].includes(entry.syncState) &&
-    (entry.isConfirmedWhileBlocked || !blockedIds.has(entry.transaction.id))
+/** Returns the ids of the entries that the server refused while an earlier one that they need is still undecided. */
+export function findWaitingIds(entries) {
+  const blockedIds = findBlockedIds(entries);
+  return new Set(
+    entries
+      .filter(entry => entry.needsEarlierEntry)
+      .map(entry => entry.transaction.id)
+      .filter(id => blockedIds.has(id)),
   );
 }
 
@@ -36,4 +36,12 @@ export function findBlockedIds(entries, isBlocker = isUndecided) {
     }
   }
   return blockedIds;
+}
+
+export function isUnseenRejection(entry, user) {
+  return (
+    entry.syncState === 'rejected' &&
+    !entry.rejection.isSeen &&
+    entry.user.id === user?.id
+  );
 }

@@ -1,6 +1,4 @@
-import {createSelector, createSlice, original} from '@reduxjs/toolkit';
-import {partition} from 'es-toolkit';
-import {findBlockedIds, isUndecided} from './queueDependencies.js';
+import {createSelector, createSlice} from '@reduxjs/toolkit';
 
 /*
  * An entry is `{transaction, user, serverUrl, refNumber, syncState, rejection}`. `syncState`:
@@ -12,8 +10,7 @@ import {findBlockedIds, isUndecided} from './queueDependencies.js';
  *
  * These fields decide what happens to an entry when an earlier one does not post:
  * - dependencyKeys: stored, because the entry's replica is gone after a sign-out or warehouse switch
- * - isConfirmedWhileBlocked: it was validated without the effects of the entries that it waits for
- * - needsApproval, isRetry: it may fail without invalidating the entries confirmed behind it
+ * - needsEarlierEntry: the server refused it without that one, so it waits for the decision
  *
  * Drafts are stored with the entries, so that confirming replaces a draft in one storage write.
  * An entry's optional `source`, `{draftKey, draft, route}`, lets a rejected one become a draft again.
@@ -40,37 +37,6 @@ const queueSlice = createSlice({
         Object.assign(entry, changesById[entry.transaction.id]);
       }
     },
-    /**
-     * Like `updateEntries`, for the server's results. When an entry that was expected to post does
-     * not, its dependents have been validated against effects that no longer apply.
-     */
-    applyResults(state, {payload: changesById}) {
-      const invalidatedIds = findBlockedIds(
-        original(state).entries,
-        ({transaction, needsApproval, isRetry}) =>
-          !needsApproval &&
-          !isRetry &&
-          isUndecided(changesById[transaction.id] ?? {}),
-      );
-      for (const entry of state.entries) {
-        Object.assign(entry, changesById[entry.transaction.id]);
-        entry.isConfirmedWhileBlocked &&= !invalidatedIds.has(
-          entry.transaction.id,
-        );
-      }
-    },
-    /** Moves the entries `ids`, in their order, in front of the entry `beforeId`. */
-    moveEntries(state, {payload: {ids, beforeId}}) {
-      const movedIds = new Set(ids);
-      const [movedEntries, entries] = partition(state.entries, entry =>
-        movedIds.has(entry.transaction.id),
-      );
-      const index = entries.findIndex(
-        entry => entry.transaction.id === beforeId,
-      );
-      entries.splice(index, 0, ...movedEntries);
-      state.entries = entries;
-    },
     removeEntries(state, {payload: ids}) {
       const removedIds = new Set(ids);
       state.entries = state.entries.filter(
@@ -84,8 +50,7 @@ export const {
   saveDraft,
   addEntry,
   updateEntries,
-  applyResults,
-  moveEntries,
+
   removeEntries,
 } = queueSlice.actions;
 

@@ -1,6 +1,6 @@
 import {evaluateStockTransaction} from '@aisleworks/domain/transactions.js';
 import {selectReplicaScope, selectUser} from '../auth/authSlice.js';
-import {findBlockedIds, isOverlaid} from './queueDependencies.js';
+import {findWaitingIds} from './queueDependencies.js';
 
 function listOverlaidEntries(reduxState, {postedIds}) {
   const {warehouseId} = selectUser(reduxState);
@@ -10,8 +10,12 @@ function listOverlaidEntries(reduxState, {postedIds}) {
       transaction.warehouseId === warehouseId &&
       !postedIds.has(transaction.id),
   );
-  const blockedIds = findBlockedIds(entries);
-  return entries.filter(entry => isOverlaid(entry, blockedIds));
+  const waitingIds = findWaitingIds(entries);
+  return entries.filter(
+    ({syncState, transaction}) =>
+      ['pending', 'synced'].includes(syncState) &&
+      !waitingIds.has(transaction.id),
+  );
 }
 
 /**
@@ -48,6 +52,7 @@ export function createWarehouseStateSelector(replica) {
       const {changes = []} = evaluateStockTransaction(overlay, transaction, {
         user,
         now: transaction.createdAt,
+        isQueued: true,
       });
       overlay.applyChanges(changes);
     }

@@ -2,7 +2,7 @@ import {
   getProtocolError,
   PROTOCOL_VERSION,
 } from '@aisleworks/domain/common/protocol.js';
-import {isEqual, keyBy, pick} from 'es-toolkit';
+import {clamp, isEqual, keyBy, pick} from 'es-toolkit';
 import {ApiError} from '../../services/http/httpClient.js';
 import {
   selectReplicaScope,
@@ -12,7 +12,7 @@ import {
 import {removeEntries, updateEntries} from '../queue/queueSlice.js';
 import {sendRequest} from '../requests.js';
 import {updateSyncStatus} from '../syncSlice.js';
-import {getEntryChanges} from './pushQueue.js';
+import {getEntryChanges} from './interpretResults.js';
 
 const USER_FIELDS = ['id', 'email', 'name', 'role', 'warehouseId'];
 
@@ -21,6 +21,7 @@ async function downloadPages(dispatch, session, request) {
   const download = {reset: false, segments: [], cursor: request.cursor};
   let loadedRecordCount = 0;
   for (;;) {
+    const sentAt = Date.now();
     const page = await dispatch(
       sendRequest(
         {
@@ -54,6 +55,11 @@ async function downloadPages(dispatch, session, request) {
       return {
         ...download,
         results: page.results,
+        position: page.position,
+        // The server read its clock between the request and the response.
+        offsetRangeMs: [Date.now(), sentAt].map(
+          time => Date.parse(page.position.time) - time,
+        ),
         user: pick(page.user, USER_FIELDS),
       };
     }
@@ -105,18 +111,15 @@ export function pullReplica() {
     const isSameServer = replica
       .getSnapshot()
       .scope?.startsWith(`${session.serverUrl}|`);
-    const {results, user, ...download} = await downloadPages(
-      dispatch,
-      session,
-      {
+    const {results, user, position, offsetRangeMs, ...download} =
+      await downloadPages(dispatch, session, {
         cursor: isSameServer ? replica.getCursor() : undefined,
         deviceId: getState().sync.deviceId,
         deviceName: platform.deviceName,
         transactionIds: queue.entries
           .filter(entry => entry.serverUrl === session.serverUrl)
           .map(entry => entry.transaction.id),
-      },
-    );
+      });
     // The commit replaces the ids that keep entries of an outdated stored queue out of the overlay.
     if (replica.getSnapshot().postedIds.size > 0) {
       await flushSlice('queue');
@@ -152,7 +155,9 @@ export function pullReplica() {
     dispatch(reconcileAcceptedEntries(session.serverUrl, results));
     dispatch(
       updateSyncStatus({
-        lastSyncedAt: new Date().toISOString(),
+        position,
+        clockOffsetMs: clamp(getState().sync.clockOffsetMs, ...offsetRangeMs),
+        lastSyncedAt: position.time,
         loadedRecordCount: 0,
       }),
     );

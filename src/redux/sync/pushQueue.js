@@ -11,26 +11,17 @@ import {
 } from '../queue/queueActions.js';
 import {
   findBlockedIds,
+  findWaitingIds,
   isFailing,
-  isUndecided,
 } from '../queue/queueDependencies.js';
-import {applyResults} from '../queue/queueSlice.js';
+import {updateEntries} from '../queue/queueSlice.js';
 import {sendRequest} from '../requests.js';
 import {updateSyncStatus} from '../syncSlice.js';
+import {interpretResults} from './interpretResults.js';
 
 // Below the 1 MB default body limit of common proxies.
 const MAX_BATCH_BYTES = 900_000;
 const MAX_FAILURE_COUNT = 3;
-
-/** Returns the changes to a queue entry for the server's result `{status, error, code, details}`. */
-export function getEntryChanges({status, error, code, details}) {
-  if (status === 200 || status === 201) {
-    return {syncState: 'synced', rejection: null};
-  }
-  return status === 202
-    ? {syncState: 'awaitingApproval', rejection: null}
-    : {syncState: 'rejected', rejection: {error, code, details}};
-}
 
 /** Counts a server error for `entry`. From MAX_FAILURE_COUNT on, it can be discarded. */
 function recordFailure(entry) {
@@ -42,7 +33,7 @@ function recordFailure(entry) {
           ? createQueueError('REPEATED_SERVER_ERROR').toJSON()
           : null;
       dispatch(
-        applyResults({[entry.transaction.id]: {failureCount, rejection}}),
+        updateEntries({[entry.transaction.id]: {failureCount, rejection}}),
       );
     }
   };
@@ -61,12 +52,14 @@ function selectNextBatch(reduxState, serverUrl, failuresById) {
     findSession(reduxState, serverUrl, user.id) &&
     !failuresById.has(transaction.id) &&
     !reduxState.sync.unsavedIds.includes(transaction.id);
-  const blockedIds = findBlockedIds(
-    entries,
-    entry =>
-      isUndecided(entry) ||
-      (entry.syncState === 'pending' && !isSendable(entry)),
-  );
+  // An entry that cannot be sent now may still post, so those on its order or stock keep their order.
+  const blockedIds = new Set([
+    ...findBlockedIds(
+      entries,
+      entry => entry.syncState === 'pending' && !isSendable(entry),
+    ),
+    ...findWaitingIds(entries),
+  ]);
   const sendableEntries = entries.filter(
     entry =>
       entry.syncState === 'pending' &&
@@ -126,20 +119,22 @@ function sendPendingEntries(serverUrl) {
     const getNextBatch = () =>
       selectNextBatch(getState(), serverUrl, failuresById);
     for (let batch = getNextBatch(); batch.length > 0; batch = getNextBatch()) {
-      const changesById = {};
-      for (const result of await dispatch(sendBatch(serverUrl, batch))) {
+      const results = await dispatch(sendBatch(serverUrl, batch));
+      for (const [index, result] of results.entries()) {
         if (result.status >= 500) {
           failuresById.set(result.id, result);
-          dispatch(
-            recordFailure(
-              batch.find(entry => entry.transaction.id === result.id),
-            ),
-          );
-        } else if (result.status !== 424) {
-          changesById[result.id] = getEntryChanges(result);
+          dispatch(recordFailure(batch[index]));
         }
       }
-      dispatch(applyResults(changesById));
+      dispatch(
+        updateEntries(
+          interpretResults(
+            listServerEntries(getState(), serverUrl),
+            batch,
+            results,
+          ),
+        ),
+      );
       dispatch(invalidateQueries());
     }
     dispatch(updateSyncStatus({reducedBatchSize: null}));
@@ -147,20 +142,18 @@ function sendPendingEntries(serverUrl) {
   };
 }
 
-/** A user who has signed out cannot decide on a rejection, so it goes to the managers. */
+/** A user who has signed out cannot decide on a rejection, so it goes to the managers. Returns whether any did. */
 function discardRetiredRejections(serverUrl) {
   return (dispatch, getState) => {
-    const findRejection = () =>
-      listServerEntries(getState(), serverUrl).find(
-        ({syncState, user}) =>
-          syncState === 'rejected' &&
-          getState().auth.retiredSessions.includes(
-            findSession(getState(), serverUrl, user.id),
-          ),
-      );
-    for (let entry = findRejection(); entry; entry = findRejection()) {
-      dispatch(discardEntry(entry, entry.user.id));
-    }
+    const entries = listServerEntries(getState(), serverUrl).filter(
+      ({syncState, user}) =>
+        syncState === 'rejected' &&
+        getState().auth.retiredSessions.includes(
+          findSession(getState(), serverUrl, user.id),
+        ),
+    );
+    entries.forEach(entry => dispatch(discardEntry(entry, entry.user.id)));
+    return entries.length > 0;
   };
 }
 
@@ -192,8 +185,10 @@ function revokeRetiredSessions(serverUrl) {
 /** Uploads the work queued for one server, each entry with its own author's token. */
 export function pushQueue(serverUrl) {
   return async dispatch => {
-    const [failure] = await dispatch(sendPendingEntries(serverUrl));
-    dispatch(discardRetiredRejections(serverUrl));
+    let failure;
+    do {
+      [failure] = await dispatch(sendPendingEntries(serverUrl));
+    } while (dispatch(discardRetiredRejections(serverUrl)));
     await dispatch(reportDiscards(serverUrl));
     await dispatch(revokeRetiredSessions(serverUrl));
     if (failure) {

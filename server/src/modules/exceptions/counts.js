@@ -1,8 +1,10 @@
-export default Object.entries({approvals: 'approval', discards: 'discard'}).map(
-  ([name, kind]) => ({
-    name,
-    permission: 'manage',
-    selectRows: (db, {warehouseId}) =>
-      db('stock_exceptions').where({warehouseId, status: 'open', kind}),
-  }),
-);
+export default Object.entries({
+  exceptions: {},
+  approvals: {kind: 'approval'},
+  discards: {kind: 'discard'},
+}).map(([name, conditions]) => ({
+  name,
+  permission: 'manage',
+  selectRows: (db, {warehouseId}) =>
+    db('stock_exceptions').where({warehouseId, status: 'open', ...conditions}),
+}));

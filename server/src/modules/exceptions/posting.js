@@ -1,3 +1,56 @@
-import {exceptionRepository} from './repository.js';
+import {getBalanceId} from '@aisleworks/domain/common/codes.js';
+import {compact} from 'es-toolkit';
+import {queryInChunks} from '../../database/bulk.js';
+import {exceptionRepository, resolveExceptions} from './repository.js';
 
-export default {repository: exceptionRepository};
+/** Loads the open exceptions of the orders that queued work refers to, so that one cause is reported once. */
+async function loadRecords(trx, {transactions}) {
+  const refIds = compact(
+    transactions.map(({replicaPosition, refId}) => replicaPosition && refId),
+  );
+  return {
+    stockExceptions: await queryInChunks(new Set(refIds), ids =>
+      exceptionRepository.findWhere(trx, query =>
+        query
+          .whereIn('refId', ids)
+          .where({status: 'open', kind: 'lateWork'})
+          .forUpdate(),
+      ),
+    ),
+  };
+}
+
+/** A count resolves the requests to count its balances again. */
+async function writeRecords(trx, {postings}) {
+  for (const {
+    storedTransaction: {warehouseId, occurredAt},
+    revisions,
+  } of postings) {
+    const balanceIds = new Set(
+      revisions.flatMap(({collection, after}) =>
+        collection === 'observations' && after ? getBalanceId(after) : [],
+      ),
+    );
+    const exceptions =
+      balanceIds.size === 0
+        ? []
+        : await exceptionRepository.findWhere(trx, query =>
+            query.where({warehouseId, status: 'open', kind: 'recount'}),
+          );
+    for (const exception of exceptions) {
+      if (
+        exception.details.movedAt < occurredAt &&
+        balanceIds.has(getBalanceId({...exception, ...exception.details}))
+      ) {
+        await resolveExceptions(
+          trx,
+          revisions[0].user,
+          {id: exception.id},
+          'count',
+        );
+      }
+    }
+  }
+}
+
+export default {repository: exceptionRepository, loadRecords, writeRecords};

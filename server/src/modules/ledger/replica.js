@@ -4,6 +4,7 @@ import {
   lotRecord,
   reservationRecord,
 } from '@aisleworks/domain/ledger/records.js';
+import {getRecentCutoff} from '../../records/replicaSource.js';
 import {
   BALANCE_KEY_COLUMNS,
   findBalances,
@@ -14,9 +15,19 @@ import {
 } from './queries/balances.js';
 import {findReservations} from './queries/reservations.js';
 
-// A held lot without stock still holds the output of the work orders that consumed it.
-const IS_REPLICATED_SQL = `(holdReason IS NOT NULL OR EXISTS (SELECT 1 FROM stock_balances AS balance
-  WHERE balance.itemId = lots.itemId AND balance.lotOrSerial = lots.lotOrSerial AND warehouseId = ?))`;
+const buildLotCondition = table =>
+  `${table}.itemId = lots.itemId AND ${table}.lotOrSerial = lots.lotOrSerial`;
+
+// A lot without stock is kept while it is on hold, which its work orders' output inherits, and while it
+// has an expiry date and can come back from a replicated order.
+const IS_REPLICATED_SQL = `(holdReason IS NOT NULL
+  OR EXISTS (SELECT 1 FROM stock_balances AS balance WHERE ${buildLotCondition('balance')} AND warehouseId = :warehouseId)
+  OR expiryDate IS NOT NULL AND (
+    EXISTS (SELECT 1 FROM sales_order_picked_stock AS stock STRAIGHT_JOIN sales_orders ON id = orderId
+      WHERE ${buildLotCondition('stock')} AND warehouseId = :warehouseId
+        AND (updatedAt > :cutoff OR id IN (SELECT recordId FROM replica_pins)))
+    OR EXISTS (SELECT 1 FROM work_order_issues AS issue STRAIGHT_JOIN work_orders ON id = orderId
+      WHERE ${buildLotCondition('issue')} AND warehouseId = :warehouseId AND status <> 'completed')))`;
 
 export default [
   ({warehouseId}) => ({
@@ -32,7 +43,9 @@ export default [
     getKey: id => getLotKey(parseLotId(id)),
     findRecords: (db, modifyQuery) =>
       findLots(db, query =>
-        query.whereRaw(IS_REPLICATED_SQL, [warehouseId]).modify(modifyQuery),
+        query
+          .whereRaw(IS_REPLICATED_SQL, {warehouseId, cutoff: getRecentCutoff()})
+          .modify(modifyQuery),
       ),
   }),
   ({warehouseId}) => ({

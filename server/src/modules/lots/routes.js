@@ -1,5 +1,6 @@
 import {idField} from '@aisleworks/domain/common/fields.js';
 import {
+  expiryInputSchema,
   holdInputSchema,
   lotKeySchema,
 } from '@aisleworks/domain/features/lots/lots.js';
@@ -10,7 +11,7 @@ import {loadWarehouseScope} from '../warehouses/scope.js';
 import {listLotHistory, lotHistoryEntrySchema} from './history.js';
 import {getDescribedLot, listLots, LOT_FILTERS} from './repository.js';
 import {lotSchema} from './schemas.js';
-import {setHolds} from './service.js';
+import {setExpiryDate, setHolds} from './service.js';
 
 const config = {permission: 'manage'};
 
@@ -54,6 +55,19 @@ export default function registerLotRoutes(app) {
     },
     handler: ({query: {itemId, lotOrSerial, ...pageQuery}}) =>
       listLotHistory(db, {itemId, lotOrSerial}, pageQuery),
+  });
+
+  app.post('/lots/expiry', {
+    config,
+    schema: {
+      summary: 'Correct the expiry date of a lot or serial',
+      body: expiryInputSchema,
+      response: {200: lotSchema},
+    },
+    async handler({user, body}) {
+      await runInTransaction(db, trx => setExpiryDate(trx, user, body));
+      return getDescribedLot(db, body);
+    },
   });
 
   for (const {url, isHeld, summary} of HOLD_ROUTES) {

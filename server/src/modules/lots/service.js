@@ -1,6 +1,9 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
+import {publishChanges} from '../../records/changeFeed.js';
 import {lockItems} from '../ledger/posting/loadPostingState.js';
+import {recordLotEvents} from './events.js';
 import {addHold, findLotHolds, removeHolds, saveHolds} from './holds.js';
+import {getDescribedLot} from './repository.js';
 
 /**
  * Places (`isHeld`) or lifts a hold, in every warehouse. `stocks` is `[{itemId, lotOrSerial}]`: the
@@ -24,4 +27,21 @@ export async function setHolds(trx, user, stocks, {isHeld, reason}) {
   const type = isHeld ? 'hold' : 'release';
   await saveHolds(trx, user, changedLots, {type, reason});
   return changedLots.length;
+}
+
+/** Corrects the expiry date of a lot or serial in every warehouse, and records that in its history. */
+export async function setExpiryDate(trx, user, {expiryDate, reason, ...stock}) {
+  await lockItems(trx, [stock.itemId]);
+  const {expiryDate: previousExpiryDate} = await getDescribedLot(trx, stock);
+  if (expiryDate !== previousExpiryDate) {
+    await trx('lots').where(stock).update({expiryDate});
+    await recordLotEvents(trx, user, [
+      {
+        ...stock,
+        type: 'expiry',
+        details: {reason, expiryDate, previousExpiryDate},
+      },
+    ]);
+    await publishChanges(trx, [{collection: 'lots', id: getLotId(stock)}]);
+  }
 }

@@ -1,4 +1,8 @@
-import {idField, nameField} from '@aisleworks/domain/common/fields.js';
+import {
+  idField,
+  nameField,
+  timestampField,
+} from '@aisleworks/domain/common/fields.js';
 import {MAX_QUEUE_LENGTH} from '@aisleworks/domain/common/limits.js';
 import {resolveWarehouseId, ROLES} from '@aisleworks/domain/common/roles.js';
 import {z} from 'zod';
@@ -25,6 +29,7 @@ const syncPageSchema = z.object({
   results: z.array(resultSchema),
   hasMore: z.boolean(),
   nextCursor: z.string(),
+  position: z.object({sequenceNumber: z.int(), time: timestampField}),
   user: z.looseObject({id: idField, role: z.enum(ROLES), warehouseId: idField}),
 });
 

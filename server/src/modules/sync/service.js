@@ -162,6 +162,7 @@ export async function readSyncPage(db, user, {cursor, transactionIds = []}) {
     ? decodeCursor(cursor, positionSchema.nullable().catch(null))
     : null;
   await sequenceChanges(db);
+  const time = new Date().toISOString();
   return runInSnapshot(db, async trx => {
     const reset = !(await isPositionValid(trx, previousPosition, scope));
     const start = reset
@@ -183,6 +184,7 @@ export async function readSyncPage(db, user, {cursor, transactionIds = []}) {
       results,
       hasMore,
       nextCursor: encodeCursor(position),
+      position: {sequenceNumber: position.feed.sequenceNumber, time},
       user,
     };
   });

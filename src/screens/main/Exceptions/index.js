@@ -1,22 +1,20 @@
-import {createMenuEntry} from '../Manage/menuEntries.js';
-import ApprovalListScreen from './ApprovalListScreen.jsx';
-import DiscardListScreen from './DiscardListScreen.jsx';
+import ExceptionCountCard from './ExceptionCountCard.jsx';
+import ExceptionListScreen, {EXCEPTIONS_ICON} from './ExceptionListScreen.jsx';
 
 const permission = 'manage';
 
 export default {
-  screens: [
-    {name: 'Approvals', component: ApprovalListScreen, permission},
-    {name: 'Discards', component: DiscardListScreen, permission},
-  ],
+  screens: [{name: 'Exceptions', component: ExceptionListScreen, permission}],
+  homeNotices: [{component: ExceptionCountCard, permission}],
   manageEntries: [
     {
-      ...createMenuEntry('decisions', 'approvals', 'Approvals'),
-      countName: 'approvals',
-    },
-    {
-      ...createMenuEntry('decisions', 'discards', 'Discards'),
-      countName: 'discards',
+      section: 'decisions',
+      label: 'exceptions:title',
+      description: 'exceptions:description',
+      icon: EXCEPTIONS_ICON,
+      screen: 'Exceptions',
+      countName: 'exceptions',
+      permission,
     },
   ],
 };

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
@@ -24,6 +25,7 @@ export default function HomeScreen({navigation}) {
         />
       }>
       {isPermitted('manage') && <SetupChecklist />}
+      <ModuleSlot name="homeNotices" />
       <TileGrid />
     </Screen>
   );

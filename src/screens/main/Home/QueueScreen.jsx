@@ -1,17 +1,19 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import AppButton from '../../../components/base/AppButton.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import useServices from '../../../hooks/session/useServices.js';
+import {markRejectionsSeen} from '../../../redux/queue/queueActions.js';
 import {
   findBlockedIds,
+  findWaitingIds,
   isFailing,
-  isUndecided,
 } from '../../../redux/queue/queueDependencies.js';
 import {selectOpenEntries} from '../../../redux/queue/queueSlice.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
@@ -23,7 +25,6 @@ import useReopenedDrafts from './useReopenedDrafts.js';
 const SECTION_ORDER = ['rejected', 'awaitingApproval', 'pending'];
 
 const getSection = entry => (isFailing(entry) ? 'rejected' : entry.syncState);
-const isBlocker = entry => isUndecided(entry) || isFailing(entry);
 
 export default function QueueScreen() {
   const {t} = useTranslation('home');
@@ -35,8 +36,18 @@ export default function QueueScreen() {
   );
   const [isSyncing, setIsSyncing] = useState(false);
   const blockedIds = useMemo(
-    () => findBlockedIds(openEntries, isBlocker),
+    () =>
+      new Set([
+        ...findBlockedIds(openEntries, isFailing),
+        ...findWaitingIds(openEntries),
+      ]),
     [openEntries],
+  );
+  const dispatch = useDispatch();
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(markRejectionsSeen(openEntries));
+    }, [dispatch, openEntries]),
   );
   const entries = sortBy(openEntries, [
     entry => SECTION_ORDER.indexOf(getSection(entry)),

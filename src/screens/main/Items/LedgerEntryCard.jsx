@@ -63,6 +63,7 @@ export default function LedgerEntryCard({item, entry}) {
   const canReverse =
     isPermitted('manage') &&
     findHandler(entry).isReversible &&
+    entry.refType !== 'stockTxn' &&
     !entry.reversedById;
   return (
     <Card
@@ -70,7 +71,7 @@ export default function LedgerEntryCard({item, entry}) {
         t(`common:transactionTypes.${entry.type}`),
         entry.refNumber,
       )}
-      subtitle={joinDetails(formatTimestamp(entry.createdAt), entry.userName)}
+      subtitle={joinDetails(formatTimestamp(entry.occurredAt), entry.userName)}
       trailing={
         entry.reversedById ? (
           <Badge icon="undo" label={t('history.reversed')} />
@@ -101,6 +102,7 @@ export default function LedgerEntryCard({item, entry}) {
         {joinDetails(
           [entry.fromBinCode, entry.toBinCode].filter(Boolean).join(' → '),
           describeLot(item, entry),
+          entry.qty === 0 && t('history.costOnly'),
           entry.reason,
         )}
       </AppText>

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import ExpiryButton from './ExpiryButton.jsx';
 import HoldButton from './HoldButton.jsx';
 
 export default function LotActions({item, lotOrSerial}) {
@@ -20,6 +21,7 @@ export default function LotActions({item, lotOrSerial}) {
         onPress={() => navigation.push('Trace', stock)}
       />
       {lot && <HoldButton lot={lot} isHeld={Boolean(lot.holdReason)} />}
+      {lot && <ExpiryButton lot={lot} />}
     </>
   );
 }

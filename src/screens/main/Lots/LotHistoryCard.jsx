@@ -10,7 +10,13 @@ import {
 } from '../../../utils/format.js';
 
 const TEXT_FIELDS = ['customerName', 'conditionNote', 'reason', 'note'];
-const DATE_FIELDS = ['dueDate', 'warrantyEnd', 'subscriptionEnd'];
+const DATE_FIELDS = [
+  'expiryDate',
+  'previousExpiryDate',
+  'dueDate',
+  'warrantyEnd',
+  'subscriptionEnd',
+];
 
 /** One movement or event in the history of a lot or serial. `showsQty` suits lots. */
 export default function LotHistoryCard({entry, showsQty, actions}) {

@@ -10,9 +10,6 @@ export default {
       icon: 'tune-variant',
       screen: 'Manage',
       permission,
-      isCountUrgent: true,
-      getCount: ({workCounts: {approvals = 0, discards = 0}}) =>
-        approvals + discards,
     },
   ],
 };

@@ -1,7 +1,5 @@
 /** The icon of each menu row, which its list repeats when it is empty. */
 export const MENU_ICONS = {
-  approvals: 'check-decagram-outline',
-  discards: 'delete-alert-outline',
   bins: 'view-grid-outline',
   customers: 'account-tie-outline',
   suppliers: 'factory',

@@ -2,6 +2,7 @@ import {
   componentReturnTask,
   listIssuedRows,
 } from '@aisleworks/domain/features/production/componentReturnTask.js';
+import {returnsConsumedStock} from '@aisleworks/domain/features/production/workOrders.js';
 import {
   findLineByKey,
   isLastScannedStock,
@@ -80,7 +81,11 @@ export default function ReturnComponents({order}) {
         <ConfirmDraftButton
           scan={scan}
           label={t('return.confirm')}
-          onPress={() => scan.submitDraft()}
+          onPress={({draft}) =>
+            scan.submitDraft({
+              hasExcess: returnsConsumedStock(order, draft.lines),
+            })
+          }
         />
       }
     />

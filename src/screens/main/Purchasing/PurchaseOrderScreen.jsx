@@ -1,3 +1,4 @@
+import {hasOpenApproval} from '@aisleworks/domain/features/exceptions/exceptions.js';
 import {
   calculateTotalCost,
   OPEN_PURCHASE_ORDER_STATUSES,
@@ -17,7 +18,9 @@ import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
+import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 import PurchaseOrderCard from './PurchaseOrderCard.jsx';
 import PurchaseProgress from './PurchaseProgress.jsx';
@@ -33,7 +36,10 @@ function StatusButtons({order}) {
   const navigation = useNavigation();
   const {id, number} = order;
   const {qtyRemaining} = sumPurchaseQuantities(order.lines);
-  const closeKey = qtyRemaining > 0 ? 'closeShort' : 'close';
+  const awaitsApproval = hasOpenApproval(useWarehouse().state, id);
+  const closeKey =
+    (awaitsApproval && 'closeUnapproved') ||
+    (qtyRemaining > 0 ? 'closeShort' : 'close');
 
   const renderAction = (action, status, props) =>
     allowsAction(order, action) && (
@@ -105,6 +111,7 @@ function PurchaseOrderDetail({order}) {
         renderRecord={renderLine}
         header={
           <>
+            <UndecidedWorkNotice refId={order.id} />
             <PurchaseOrderCard order={order}>
               <KeyValueRow label={t('common:fields.note')} value={order.note} />
             </PurchaseOrderCard>

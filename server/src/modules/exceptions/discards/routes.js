@@ -69,7 +69,17 @@ export default function registerDiscardRoutes(app) {
       summary: 'Record a discarded stock transaction, idempotently on its id',
       description:
         'The body is the stock transaction, plus the `error` that it was rejected with.',
-      body: z.preprocess(normalizeLines, reportSchema),
+      body: z.preprocess(
+        input => ({
+          ...normalizeLines(input),
+          transaction: normalizeLines(input),
+        }),
+        reportSchema.extend({
+          isReplaced: z.boolean().catch(false),
+          authorId: idField.optional().catch(undefined),
+          transaction: z.unknown().optional(),
+        }),
+      ),
       response: {200: acknowledgementSchema, 201: acknowledgementSchema},
     },
     async handler({user, body}, reply) {

@@ -1,9 +1,10 @@
 import {createError} from '@aisleworks/domain/common/errors.js';
-import {ORDER_KINDS} from '@aisleworks/domain/common/orderKinds.js';
 import {hasPermission} from '@aisleworks/domain/common/roles.js';
 import {buildException} from '@aisleworks/domain/ledger/buildException.js';
 import {createStockError} from '@aisleworks/domain/ledger/errors.js';
-import {pick} from 'es-toolkit';
+import {stockTransactionSchema} from '@aisleworks/domain/transactions.js';
+import {omit, pick} from 'es-toolkit';
+import {findOrderNumbers} from '../../../records/orderNumbers.js';
 import {createRecord} from '../../../records/saveRecords.js';
 import {markDiscarded} from '../../ledger/posting/writeTransactions.js';
 import {exceptionRepository, resolveExceptions} from '../repository.js';
@@ -12,7 +13,7 @@ const KIND = 'discard';
 
 function presentDiscard({details, ...exception}) {
   return {
-    ...details,
+    ...omit(details, ['transaction']),
     ...pick(exception, ['warehouseId', 'userId', 'userName']),
     id: exception.txnId,
     discardedAt: exception.createdAt,
@@ -28,16 +29,12 @@ async function findDiscard(db, txnId) {
   return exception;
 }
 
-async function findOrderNumber(db, {refType, refId}) {
-  const order =
-    refId &&
-    Object.hasOwn(ORDER_KINDS, refType) &&
-    (await db(ORDER_KINDS[refType].table).where({id: refId}).first('number'));
-  return order ? order.number : null;
-}
-
 /** Stores the report of a discarded transaction as an exception. Returns `{isNew, isPosted}`. */
-export async function recordDiscard(trx, user, {error = null, ...transaction}) {
+export async function recordDiscard(
+  trx,
+  user,
+  {error = null, isReplaced, transaction: input, ...transaction},
+) {
   const {id, type} = transaction;
   // A user who was moved to another warehouse must still be able to report earlier work.
   const warehouseId =
@@ -50,10 +47,16 @@ export async function recordDiscard(trx, user, {error = null, ...transaction}) {
   if (await findDiscard(trx, id)) {
     return {isNew: false, isPosted};
   }
-  const refNumber = await findOrderNumber(trx, transaction);
+  const refNumber =
+    (await findOrderNumbers(trx, [transaction])).get(transaction.refId) ?? null;
   const details = {
     ...transaction,
     refNumber,
+    isReplaced,
+    transaction:
+      isPosted || isReplaced
+        ? undefined
+        : stockTransactionSchema.safeParse(input).data,
     error: isPosted ? createStockError('POSTED_BEFORE_DISCARD').message : error,
   };
   await resolveExceptions(trx, user, {txnId: id, kind: 'approval'}, 'discard');

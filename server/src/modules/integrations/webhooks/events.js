@@ -112,7 +112,8 @@ async function loadContext(db, feedEvents) {
   const txnIds = feedEvents
     .filter(event => event.type === POSTED_EVENT_TYPE)
     .map(event => event.data.id);
-  const lines = await findEntries(db, txnIds, LINE_SELECTION);
+  const entries = await findEntries(db, txnIds, LINE_SELECTION);
+  const lines = entries.filter(entry => entry.qty > 0);
   return {
     documentsById: await loadDocuments(
       db,

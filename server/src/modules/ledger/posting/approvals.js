@@ -25,9 +25,12 @@ export async function approveTransaction(trx, manager, id) {
   );
   await trx('stock_txns').where({id}).delete();
   const author = {...manager, id: userId, name: userName};
-  await postAllOrThrow(trx, author, [
-    {...payload, createdAt, overReceiptConfirmed: true},
-  ]);
+  await postAllOrThrow(
+    trx,
+    author,
+    [{...payload, createdAt, overReceiptConfirmed: true}],
+    {isApproved: true},
+  );
   await trx('stock_txns').where({id}).update({decidedById: manager.id});
 }
 

@@ -7,21 +7,23 @@ import {
   warehouseRecord,
 } from '@aisleworks/domain/features/warehouses/warehouses.js';
 import {BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
+import {matchLotSpellings} from '@aisleworks/domain/ledger/tracking.js';
 import {findHandler} from '@aisleworks/domain/transactions.js';
-import {uniq, uniqBy, without} from 'es-toolkit';
-import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
+import {memoize, uniq, uniqBy, without} from 'es-toolkit';
+import {selectByKeys} from '../../../database/bulk.js';
 import {describeColumns, readRow} from '../../../records/rows.js';
 import {
   findLotBalances,
-  findLots,
+  findLotsInAnyCase,
   findValuations,
   getLotKey,
-  LOT_KEY_COLUMNS,
 } from '../queries/balances.js';
 import {
   findReplayedTransactions,
+  findReversibleTransactions,
   findTransactionsWithEntries,
 } from '../queries/transactions.js';
+import {loadHistory} from './loadHistory.js';
 import {POSTING_PARTICIPANTS} from './participants.js';
 
 /** Returns `{columnsSql, readRecord(row)}` for every column of `definition`. Lists and lookups are not loaded. */
@@ -114,39 +116,46 @@ export async function loadPostingState(trx, transactions) {
   });
   await lockOrders(trx, state, [...transactions, ...originals]);
 
-  const lines = transactions.flatMap(transaction => [
+  const getLines = memoize(transaction => [
     ...(transaction.lines ?? []),
     ...(findHandler(transaction).listImpliedLines?.(state, transaction) ?? []),
   ]);
+  const submittedLines = transactions.flatMap(transaction =>
+    getLines(transaction),
+  );
   const items = await lockItems(
     trx,
-    lines.map(line => line.itemId),
+    submittedLines.map(line => line.itemId),
   );
-  state.putAll({items});
+  state.putAll({items, lots: await findLotsInAnyCase(trx, submittedLines)});
 
-  const lotKeys = uniqBy(lines, getLotId).map(getLotKey);
-  const balances = await findLotBalances(trx, lotKeys);
+  const lines = matchLotSpellings(state, submittedLines);
+  const balances = await findLotBalances(
+    trx,
+    uniqBy(lines, getLotId).map(getLotKey),
+  );
   const serialBalances = balances.filter(
     ({itemId}) => state.get('items', itemId).tracking === 'serial',
   );
   state.putAll({
     balances,
-    lots: await queryInChunks(
-      lotKeys.filter(([, lotOrSerial]) => lotOrSerial),
-      keys => findLots(trx, query => query.whereIn(LOT_KEY_COLUMNS, keys)),
-    ),
+    ...(await loadHistory(trx, state, transactions, getLines)),
     valuations: await findValuations(
       trx,
       items.map(item => item.id),
     ),
-    bins: await loadNamedBins(trx, [...lines, ...serialBalances]),
+    bins: await loadNamedBins(trx, [
+      ...transactions,
+      ...lines,
+      ...serialBalances,
+    ]),
     // The originals are read again because another reversal may have committed before the locks.
     stockTxns: [
       ...(await findReplayedTransactions(
         trx,
         transactions.map(({id}) => id),
       )),
-      ...(await findTransactionsWithEntries(
+      ...(await findReversibleTransactions(
         trx,
         originals.filter(({status}) => status === 'posted').map(({id}) => id),
       )),

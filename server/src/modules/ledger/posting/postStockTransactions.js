@@ -5,12 +5,18 @@ import {
   evaluateStockTransaction,
   parseStockTransaction,
 } from '@aisleworks/domain/transactions.js';
+import {groupBy, uniqBy} from 'es-toolkit';
+import {v5 as createNameBasedUuid} from 'uuid';
+import {hasChangedSince} from '../../../records/changeFeed.js';
 import {loadPostingState} from './loadPostingState.js';
 import {writePostings} from './writePostings.js';
+
+const UNSAVED_ENTRY_ID_STEP = 1_000_000;
 
 /** Fields that a client may change between attempts of one transaction. */
 const ATTEMPT_FIELDS = new Set([
   'createdAt',
+  'replicaPosition',
   'warehouseId',
   'overReceiptConfirmed',
   'requestApproval',
@@ -44,24 +50,11 @@ export function getStoredResult(storedTransaction) {
   };
 }
 
-function evaluateRequest(state, postings, transaction, context) {
-  const existingTransaction = state.get('stockTxns', transaction.id);
-  if (existingTransaction) {
-    return existingTransaction.status === 'discarded' ||
-      serializeContent(existingTransaction.payload) ===
-        serializeContent(transaction)
-      ? getStoredResult(existingTransaction)
-      : createFailure(createStockError('TRANSACTION_ID_REUSED'));
-  }
-  if (context.tracker.isBlocked(transaction)) {
-    return createFailure(createStockError('DEPENDENCY_NOT_POSTED'));
-  }
-  const {error, entries, changes, occurredAt, needsApproval} =
-    evaluateStockTransaction(state, transaction, context);
-  if (error) {
-    return createFailure(error);
-  }
-  const {user, now} = context;
+function buildStoredTransaction(
+  transaction,
+  {entries, occurredAt, needsApproval},
+  {user, now},
+) {
   const {
     id,
     type,
@@ -70,7 +63,7 @@ function evaluateRequest(state, postings, transaction, context) {
     refId = null,
     createdAt,
   } = transaction;
-  const storedTransaction = {
+  return {
     id,
     type,
     warehouseId,
@@ -84,23 +77,118 @@ function evaluateRequest(state, postings, transaction, context) {
     occurredAt,
     postedAt: now,
   };
-  const revisions = changes.map(({collection, id: recordId, record}) => ({
+}
+
+/** Returns a transaction per corrected count. `refId` names the count, and `causeId` the late work. */
+function buildCountCorrections(
+  {id: causeId, warehouseId},
+  countCorrections,
+  context,
+) {
+  return Object.entries(
+    groupBy(countCorrections, entry => entry.countTxnId),
+  ).map(([refId, entries]) => {
+    const id = createNameBasedUuid(causeId + refId, createNameBasedUuid.URL);
+    const reason = 'Corrected for earlier work that was recorded later';
+    return buildStoredTransaction(
+      {
+        id,
+        type: 'count',
+        warehouseId,
+        refType: 'stockTxn',
+        refId,
+        causeId,
+        reason,
+      },
+      {entries, occurredAt: entries[0].occurredAt},
+      context,
+    );
+  });
+}
+
+/** Returns the first waived refusal whose cause the device already knew at its replica position. */
+async function findKnownRefusal(trx, {replicaPosition}, waivedRefusals = []) {
+  for (const refusal of uniqBy(waivedRefusals, ({id}) => id)) {
+    if (
+      !(await hasChangedSince(trx, refusal, replicaPosition.sequenceNumber))
+    ) {
+      return refusal.error;
+    }
+  }
+  return null;
+}
+
+/** Adds a posting to `postings`, and to the `state` that the following transactions read. */
+function addPosting({state, postings, user}, storedTransaction, changes = []) {
+  const revisions = changes.map(({collection, id, record}) => ({
     collection,
-    id: recordId,
-    before: state.get(collection, recordId),
+    id,
+    before: state.get(collection, id),
     after: record,
     user,
   }));
   postings.push({storedTransaction, revisions});
   state.applyChanges(changes);
   state.put('stockTxns', storedTransaction);
-  return {status: needsApproval ? 202 : 201, storedTransaction};
+  const {id: txnId, type, postedAt, entries} = storedTransaction;
+  // These ids sort after those of the stored entries.
+  const firstId =
+    UNSAVED_ENTRY_ID_STEP * (postings.length + UNSAVED_ENTRY_ID_STEP);
+  entries.forEach((entry, index) =>
+    state.put('ledgerEntries', {
+      id: firstId + index,
+      txnId,
+      type,
+      postedAt,
+      ...entry,
+    }),
+  );
+}
+
+async function evaluateRequest(trx, transaction, context) {
+  const {state, refusals, serverErrors} = context;
+  const existingTransaction = state.get('stockTxns', transaction.id);
+  if (existingTransaction) {
+    return existingTransaction.status === 'discarded' ||
+      (!existingTransaction.payload.causeId &&
+        serializeContent(existingTransaction.payload) ===
+          serializeContent(transaction))
+      ? getStoredResult(existingTransaction)
+      : createFailure(createStockError('TRANSACTION_ID_REUSED'));
+  }
+  // A request that failed on the server will be sent again, so those that depend on it keep their order.
+  if (serverErrors.isBlocked(transaction)) {
+    return createFailure(createStockError('DEPENDENCY_NOT_POSTED'));
+  }
+  const evaluation = evaluateStockTransaction(state, transaction, context);
+  const error =
+    evaluation.error ??
+    (await findKnownRefusal(trx, transaction, evaluation.waivedRefusals));
+  if (error) {
+    return createFailure(
+      refusals.isBlocked(transaction)
+        ? createStockError('DEPENDENCY_NOT_POSTED')
+        : error,
+    );
+  }
+  const storedTransaction = buildStoredTransaction(
+    transaction,
+    evaluation,
+    context,
+  );
+  addPosting(context, storedTransaction, evaluation.changes);
+  buildCountCorrections(
+    transaction,
+    evaluation.countCorrections,
+    context,
+  ).forEach(correction => addPosting(context, correction));
+  return {status: evaluation.needsApproval ? 202 : 201, storedTransaction};
 }
 
 /**
  * The only writer of the ledger and balances. `batches` is `[{user, requests}]`, and a request is
  * `{transaction}`, parsed by `parseStockTransaction`. A request that already has a `result` is not
- * evaluated; it only makes the later requests of its batch that depend on it wait.
+ * evaluated. One that fails after an unposted request on the same order or stock gets a 424.
  *
  * @returns per batch, one `{status, storedTransaction}` or `{status, error}` per request.
  */
@@ -116,32 +204,50 @@ export async function postStockTransactions(trx, batches) {
   ).createOverlay();
   const now = new Date().toISOString();
   const postings = [];
-  const results = batches.map(({user, requests}) => {
-    const tracker = createDependencyTracker(state);
-    return requests.map(request => {
+  const results = [];
+  for (const {user, requests, isApproved} of batches) {
+    const refusals = createDependencyTracker(state);
+    const serverErrors = createDependencyTracker(state);
+    const context = {
+      state,
+      postings,
+      refusals,
+      serverErrors,
+      user,
+      now,
+      isApproved,
+      hasHistory: true,
+      isQueued: true,
+    };
+    const batchResults = [];
+    for (const request of requests) {
       const transaction = {
         ...request.transaction,
         warehouseId: request.transaction.warehouseId ?? user.warehouseId,
       };
       const result =
-        request.result ??
-        evaluateRequest(state, postings, transaction, {user, now, tracker});
+        request.result ?? (await evaluateRequest(trx, transaction, context));
       if (result.status > 201) {
-        tracker.blockDependents(transaction);
+        (result.status >= 500 ? serverErrors : refusals).blockDependents(
+          transaction,
+        );
       }
-      return result;
-    });
-  });
+      batchResults.push(result);
+    }
+    results.push(batchResults);
+  }
   await writePostings(trx, state, postings);
   return results;
 }
 
 /** Parses and posts `inputs` within `trx`, throws the first refusal, and returns the stored transactions. */
-export async function postAllOrThrow(trx, user, inputs) {
+export async function postAllOrThrow(trx, user, inputs, {isApproved} = {}) {
   const requests = inputs.map(input => ({
     transaction: parseStockTransaction(input),
   }));
-  const [results] = await postStockTransactions(trx, [{user, requests}]);
+  const [results] = await postStockTransactions(trx, [
+    {user, requests, isApproved},
+  ]);
   const failure = results.find(result => result.error);
   if (failure) {
     throw failure.error;

@@ -1,8 +1,10 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
-import {groupBy, uniqBy} from 'es-toolkit';
-import {insertRows} from '../../../database/bulk.js';
+import {groupBy, partition, uniq, uniqBy} from 'es-toolkit';
+import {deleteRowsByKey, insertRows} from '../../../database/bulk.js';
 import {publishChanges} from '../../../records/changeFeed.js';
+import {buildRow} from '../../../records/rows.js';
 import {saveRecords} from '../../../records/saveRecords.js';
+import {OBSERVATION_TABLE} from '../queries/observations.js';
 import {POSTING_PARTICIPANTS} from './participants.js';
 import {writeBalances} from './writeBalances.js';
 import {insertTransactions} from './writeTransactions.js';
@@ -43,6 +45,7 @@ export async function writePostings(trx, state, postings) {
     balances = [],
     lots = [],
     valuations = [],
+    observations = [],
   } = groupBy(state.getChanges(), change => change.collection);
   const revisionsByCollection = groupBy(
     postings.flatMap(posting => posting.revisions),
@@ -69,7 +72,24 @@ export async function writePostings(trx, state, postings) {
     trx,
     'item_valuations',
     valuations.map(change => change.record),
-    ['qty', 'stockValue'],
+    ['qty', 'stockValue', 'averageCost'],
+  );
+  const [addedObservations, removedObservations] = partition(
+    observations,
+    change => change.record,
+  );
+  await insertRows(
+    trx,
+    OBSERVATION_TABLE.table,
+    addedObservations.map(({record}) => buildRow(record, OBSERVATION_TABLE)),
+  );
+  await deleteRowsByKey(
+    trx,
+    OBSERVATION_TABLE.table,
+    ['txnId'],
+    uniq(removedObservations.map(({id}) => id.split('|')[0])).map(txnId => [
+      txnId,
+    ]),
   );
   for (const {repository, writeRecords} of POSTING_PARTICIPANTS) {
     const revisions = revisionsByCollection[repository?.collection];

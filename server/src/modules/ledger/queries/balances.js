@@ -1,7 +1,11 @@
-import {getBalanceId, getLotId} from '@aisleworks/domain/common/codes.js';
+import {
+  foldCase,
+  getBalanceId,
+  getLotId,
+} from '@aisleworks/domain/common/codes.js';
 import {dateField, idField} from '@aisleworks/domain/common/fields.js';
 import {balanceRecord, lotRecord} from '@aisleworks/domain/ledger/records.js';
-import {sortBy} from 'es-toolkit';
+import {differenceBy, sortBy, uniqBy} from 'es-toolkit';
 import {z} from 'zod';
 import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
 import {runSql} from '../../../database/runSql.js';
@@ -149,4 +153,22 @@ export function sumWarehouseBalances(db, itemIds) {
       .whereIn('itemId', ids)
       .groupBy('itemId', 'warehouseId'),
   );
+}
+
+/** Returns the lots of `lines` and, for a code that has none, those that differ from it only in letter case. */
+export async function findLotsInAnyCase(db, lines) {
+  const findByColumn = (column, keys) =>
+    queryInChunks(keys, part =>
+      findLots(db, query => query.whereIn(['itemId', column], part)),
+    );
+  const trackedLines = uniqBy(
+    lines.filter(line => line.lotOrSerial),
+    getLotId,
+  );
+  const lots = await findByColumn('lotOrSerial', trackedLines.map(getLotKey));
+  const foldedKeys = differenceBy(trackedLines, lots, getLotId).map(line => [
+    line.itemId,
+    foldCase(line.lotOrSerial),
+  ]);
+  return [...lots, ...(await findByColumn('foldedCode', foldedKeys))];
 }

@@ -1,11 +1,11 @@
 import {getBalanceId, getLotId} from '@aisleworks/domain/common/codes.js';
 import {subtractDecimals} from '@aisleworks/domain/common/decimal.js';
-import {ORDER_KINDS} from '@aisleworks/domain/common/orderKinds.js';
 import {createUserNameLookup} from '@aisleworks/domain/common/users.js';
 import {uniqBy} from 'es-toolkit';
 import {z} from 'zod';
 import {queryInChunks} from '../../../database/bulk.js';
 import {runInSnapshot} from '../../../database/connection.js';
+import {findOrderNumbers} from '../../../records/orderNumbers.js';
 import {decodeCursor, encodeCursor} from '../../../records/paging.js';
 import {readRow, selectColumns} from '../../../records/rows.js';
 import {getLotKey, LOT_KEY_COLUMNS} from './balances.js';
@@ -23,7 +23,7 @@ const HISTORY_VIEW = {
 
 const positionSchema = z.object({beforeId: z.int(), balance: z.number()});
 
-/** Returns a Map from each referenced order's or transaction's id to its descriptive fields. */
+/** Returns a Map from each transaction's id to its descriptive fields. */
 async function loadDescriptions(db, entries) {
   const rows = await db('stock_txns')
     .select(
@@ -35,18 +35,6 @@ async function loadDescriptions(db, entries) {
       'id',
       entries.map(entry => entry.txnId),
     );
-  for (const [refType, {table}] of Object.entries(ORDER_KINDS)) {
-    const ids = entries
-      .filter(entry => entry.refType === refType)
-      .map(entry => entry.refId);
-    if (ids.length > 0) {
-      rows.push(
-        ...(await db(table)
-          .select('id', {refNumber: 'number'})
-          .whereIn('id', ids)),
-      );
-    }
-  }
   return new Map(rows.map(({id, ...description}) => [id, description]));
 }
 
@@ -72,6 +60,7 @@ export function listItemHistory(
       .slice(0, limit)
       .map(row => readRow(row, ENTRY_TABLE.columnTypes));
     const descriptionsById = await loadDescriptions(trx, entries);
+    const numbersById = await findOrderNumbers(trx, entries);
     let balance = start.balance ?? 0;
     const data = entries.map(entry => {
       const balanceAfter = balance;
@@ -80,7 +69,7 @@ export function listItemHistory(
         entry.fromBinId ? entry.qty : 0,
       );
       balance = subtractDecimals(balance, qtyChange);
-      const refNumber = descriptionsById.get(entry.refId)?.refNumber ?? null;
+      const refNumber = numbersById.get(entry.refId) ?? null;
       return {
         ...entry,
         ...descriptionsById.get(entry.txnId),

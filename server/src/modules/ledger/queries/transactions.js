@@ -143,3 +143,20 @@ export function findEntries(db, txnIds, selection) {
       .orderBy('id'),
   );
 }
+
+/** `findTransactionsWithEntries`, where a count also has the `correctionEntries` of later work. */
+export async function findReversibleTransactions(db, ids) {
+  const corrections = await findOrderTransactions(db, ids, {type: 'count'});
+  const entriesByCountId = groupBy(
+    await findEntries(
+      db,
+      corrections.map(({id}) => id),
+    ),
+    entry => entry.refId,
+  );
+  const transactions = await findTransactionsWithEntries(db, ids);
+  return transactions.map(transaction => ({
+    ...transaction,
+    correctionEntries: entriesByCountId[transaction.id],
+  }));
+}

@@ -1,5 +1,6 @@
 import {listHeldComponents} from '@aisleworks/domain/features/production/output.js';
 import {inheritHolds} from '../../lots/holds.js';
+import {findReleasedBoms} from '../boms/repository.js';
 import {workOrderRepository} from './repository.js';
 
 /** Stores the holds that output lots inherit from the components of their work order. */
@@ -18,4 +19,15 @@ async function writeRecords(trx, {state, postings}) {
   }
 }
 
-export default {repository: workOrderRepository, writeRecords};
+async function loadRecords(trx, {state}) {
+  const drafts = state
+    .list('workOrders')
+    .filter(({status}) => status === 'draft');
+  const bomsByItemId = await findReleasedBoms(
+    trx,
+    drafts.map(order => order.itemId),
+  );
+  return {bomRevisions: [...bomsByItemId.values()]};
+}
+
+export default {repository: workOrderRepository, loadRecords, writeRecords};

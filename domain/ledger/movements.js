@@ -1,0 +1,245 @@
+import {compact} from 'es-toolkit';
+import {getBalanceId} from '../common/codes.js';
+import {
+  addDecimals,
+  multiplyDecimals,
+  prorateDecimal,
+} from '../common/decimal.js';
+import {createError} from '../common/errors.js';
+import {MAX_DECIMAL_SUM} from '../common/limits.js';
+import {getBalanceQty, isFleetUnit} from './availability.js';
+import {createStockError, describeStock} from './errors.js';
+import {
+  findLaterObservation,
+  getSideKey,
+  isConcurrent,
+  listObservations,
+} from './observations.js';
+import {
+  assertSerialNotInStock,
+  assertTracking,
+  registerLot,
+} from './tracking.js';
+import {
+  getAverageCost,
+  getValuation,
+  getValuationAt,
+  getValueAtAverage,
+  valueMovement,
+} from './valuation.js';
+
+function changeBalance(posting, key, qtyChange) {
+  const {state} = posting;
+  const bin = posting.getBin(key.binId);
+  if (bin.deleted) {
+    throw createError('DELETED_REFERENCE', {name: bin.code});
+  }
+  const availableQty = getBalanceQty(state, key);
+  const qty = addDecimals(availableQty, qtyChange);
+  if (qty < 0) {
+    throw createStockError(
+      availableQty > 0 ? 'INSUFFICIENT_STOCK' : 'NOT_IN_BIN',
+      {
+        ...describeStock(posting.getItem(key.itemId), key.lotOrSerial),
+        binCode: bin.code,
+        availableQty,
+      },
+    );
+  }
+  const id = getBalanceId(key);
+  if (qty === 0) {
+    state.delete('balances', id);
+  } else {
+    state.put('balances', {id, ...key, qty});
+  }
+}
+
+function storeValuation(posting, movement, cost) {
+  const {valuation, ...values} = valueMovement(
+    getValuation(posting.state, movement.itemId),
+    movement,
+    cost,
+  );
+  if (
+    Math.max(valuation.qty, valuation.stockValue, valuation.averageCost, cost) >
+    MAX_DECIMAL_SUM
+  ) {
+    throw createStockError('STOCK_LIMIT', {
+      sku: posting.getItem(movement.itemId).sku,
+      limit: MAX_DECIMAL_SUM,
+    });
+  }
+  posting.state.put('valuations', valuation);
+  return values;
+}
+
+function applyCost(posting, movement) {
+  const {itemId, qty, unitCost, totalCost} = movement;
+  const item = posting.getItem(itemId);
+  if (movement.fromBinId && movement.toBinId) {
+    return {
+      unitCost: getAverageCost(getValuation(posting.state, itemId), item),
+      valueChange: 0,
+      priceVariance: 0,
+    };
+  }
+  const cost =
+    totalCost ??
+    (unitCost === undefined
+      ? getValueAtAverage(
+          getValuationAt(posting.state, itemId, posting.occurredAt),
+          item,
+          qty,
+        )
+      : multiplyDecimals(qty, unitCost));
+  return {
+    unitCost:
+      unitCost ?? Math.min(prorateDecimal(cost, 1, qty), MAX_DECIMAL_SUM),
+    ...storeValuation(posting, movement, cost),
+  };
+}
+
+function buildEntry(posting, movement, values) {
+  const {fromBinId = null, toBinId = null} = movement;
+  return {
+    category: movement.category ?? posting.category,
+    occurredAt: posting.occurredAt,
+    deviceId: posting.position?.deviceId ?? null,
+    itemId: movement.itemId,
+    lotOrSerial: movement.lotOrSerial ?? null,
+    fromWarehouseId: fromBinId && posting.getBin(fromBinId).warehouseId,
+    fromBinId,
+    fromPalletCode: movement.fromPalletCode ?? null,
+    toWarehouseId: toBinId && posting.getBin(toBinId).warehouseId,
+    toBinId,
+    toPalletCode: movement.toPalletCode ?? null,
+    qty: movement.qty,
+    refLineId: movement.refLineId ?? null,
+    ...values,
+  };
+}
+
+/** Returns the movement into or out of the company that changes the balance `key` by `qtyChange`. */
+export function buildVarianceMovement(
+  {itemId, lotOrSerial, binId, palletCode},
+  qtyChange,
+) {
+  const side = qtyChange > 0 ? 'to' : 'from';
+  return {
+    itemId,
+    lotOrSerial,
+    qty: Math.abs(qtyChange),
+    [`${side}BinId`]: binId,
+    [`${side}PalletCode`]: palletCode,
+  };
+}
+
+/** Offsets a movement in the variance of the `observation` that includes it, so the balance stays as counted. */
+function correctCount(posting, observation, qtyChange) {
+  const movement = {
+    ...buildVarianceMovement(observation, qtyChange),
+    category: 'count',
+    unitCost: observation.unitCost,
+  };
+  posting.countCorrections.push({
+    ...buildEntry(posting, movement, applyCost(posting, movement)),
+    occurredAt: [observation.occurredAt, posting.occurredAt].sort()[1],
+    countTxnId: observation.txnId,
+  });
+}
+
+/** Only the newest count decides a balance, and one that the mover's device had seen came first. */
+function requestRecountIfConcurrent(posting, key) {
+  const {position, occurredAt} = posting;
+  const observation = listObservations(posting.state, key).at(-1);
+  if (
+    observation?.postedAt > (position?.time ?? occurredAt) &&
+    isConcurrent(observation, {occurredAt, deviceId: position?.deviceId})
+  ) {
+    posting.raiseException('recount', {
+      itemId: key.itemId,
+      lotOrSerial: key.lotOrSerial,
+      details: {
+        movedAt: occurredAt,
+        palletCode: key.palletCode,
+        binId: key.binId,
+        binCode: posting.getBin(key.binId).code,
+      },
+    });
+  }
+}
+
+/**
+ * Moves stock and returns the ledger entry. Without `fromBinId` the stock enters the company; without
+ * `toBinId` it leaves. Optional: `fromPalletCode`, `toPalletCode`, `category`, `expiryDate`, `refLineId`;
+ * `unitCost` or `totalCost`, and `remainingAverage` (valuation.js); and `observedAfter`, the time after
+ * which counts include the movement, by default that of the posting.
+ */
+export function moveStock(posting, movement) {
+  const {state} = posting;
+  const {
+    itemId,
+    qty,
+    lotOrSerial = null,
+    observedAfter = posting.occurredAt,
+  } = movement;
+  const item = posting.getItem(itemId);
+  assertTracking(item, movement);
+  const [fromKey, toKey] = ['from', 'to'].map(side =>
+    getSideKey(movement, side),
+  );
+  const [fromObservation, toObservation] = [fromKey, toKey].map(
+    key => key && findLaterObservation(state, key, observedAfter),
+  );
+  const removesStock = fromKey && !fromObservation;
+  const addsStock = toKey && !toObservation;
+  if (removesStock) {
+    changeBalance(posting, fromKey, -qty);
+  } else if (addsStock && item.tracking === 'serial') {
+    assertSerialNotInStock(state, item, lotOrSerial, posting.warehouse.id);
+  }
+  if (addsStock) {
+    changeBalance(posting, toKey, qty);
+  } else if (removesStock && isFleetUnit(state, movement)) {
+    throw createStockError('FLEET_UNIT', describeStock(item, lotOrSerial));
+  }
+  if (lotOrSerial) {
+    registerLot(state, movement);
+  }
+  // Inbound entries come first, so that the item's quantity never falls below zero.
+  if (fromObservation) {
+    correctCount(posting, fromObservation, qty);
+  }
+  const entry = buildEntry(posting, movement, applyCost(posting, movement));
+  posting.entries.push(entry);
+  if (toObservation) {
+    correctCount(posting, toObservation, -qty);
+  }
+  if (entry.category !== 'count') {
+    compact([fromKey, toKey]).forEach(key =>
+      requestRecountIfConcurrent(posting, key),
+    );
+  }
+  return entry;
+}
+
+/** Posts an entry that changes an item's value alone. What its stock cannot take up adds to `priceVariance`. */
+export function changeStockValue(
+  posting,
+  {itemId, category, valueChange, priceVariance = 0},
+) {
+  const movement = {itemId, category, qty: 0};
+  const values = storeValuation(posting, movement, valueChange);
+  posting.entries.push(
+    buildEntry(posting, movement, {
+      unitCost: 0,
+      valueChange: values.valueChange,
+      priceVariance: addDecimals(values.priceVariance, priceVariance),
+    }),
+  );
+}
+
+/** Returns the signed cost of `entry` on its document. */
+export function getEntryCost(entry) {
+  return addDecimals(entry.valueChange, entry.priceVariance);
+}

@@ -1,0 +1,71 @@
+import {sortBy} from 'es-toolkit';
+import {getBalanceId, getLotId} from '../common/codes.js';
+import {subtractDecimals, sumDecimals} from '../common/decimal.js';
+import {getBalanceQty} from './availability.js';
+
+// A count is an observation of one balance at one time. The server's state holds the `observations`
+// and `ledgerEntries` from shortly before a transaction's time on; a device holds neither.
+
+/** Two devices' corrected clocks do not order events that are closer than this. */
+export const CLOCK_TOLERANCE_MS = 2000;
+
+/** Returns the balance key of the `from` or `to` side of a movement or entry, or null outside the company. */
+export function getSideKey(movement, side) {
+  const binId = movement[`${side}BinId`];
+  return binId
+    ? {
+        itemId: movement.itemId,
+        lotOrSerial: movement.lotOrSerial ?? null,
+        binId,
+        palletCode: movement[`${side}PalletCode`] ?? null,
+      }
+    : null;
+}
+
+export function getBalanceChange(entry, balanceId) {
+  const isSide = side =>
+    Boolean(entry[`${side}BinId`]) &&
+    getBalanceId(getSideKey(entry, side)) === balanceId;
+  return entry.qty * (isSide('to') - isSide('from'));
+}
+
+export function listBalanceEntries(state, key) {
+  return state
+    .find('ledgerEntries', 'lotId', getLotId(key))
+    .filter(entry => getBalanceChange(entry, getBalanceId(key)) !== 0);
+}
+
+export function getBalanceQtyAt(state, key, time) {
+  const laterEntries = listBalanceEntries(state, key).filter(
+    entry => entry.occurredAt > time,
+  );
+  return subtractDecimals(
+    getBalanceQty(state, key),
+    sumDecimals(laterEntries, entry =>
+      getBalanceChange(entry, getBalanceId(key)),
+    ),
+  );
+}
+
+export function listObservations(state, key) {
+  return sortBy(state.find('observations', 'balanceId', getBalanceId(key)), [
+    'occurredAt',
+  ]);
+}
+
+/** Returns the first observation of the balance after `time`. It already includes a movement at that time. */
+export function findLaterObservation(state, key, time) {
+  return listObservations(state, key).find(
+    observation => observation.occurredAt > time,
+  );
+}
+
+/** Returns true when the times do not tell whether `observation` includes `movement`. */
+export function isConcurrent(observation, movement) {
+  const time = Date.parse(movement.occurredAt);
+  return (
+    !(observation.deviceId && observation.deviceId === movement.deviceId) &&
+    time > Date.parse(observation.startedAt) - CLOCK_TOLERANCE_MS &&
+    time < Date.parse(observation.occurredAt) + CLOCK_TOLERANCE_MS
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  createExceptionError,
+  listExceptionActions,
+} from '@aisleworks/domain/features/exceptions/exceptions.js';
+import {compact, keyBy, noop, omit} from 'es-toolkit';
+import {v5 as createNameBasedUuid} from 'uuid';
+import {findOrderNumbers} from '../../records/orderNumbers.js';
+import {
+  approveTransaction,
+  declineTransaction,
+} from '../ledger/posting/approvals.js';
+import {postAllOrThrow} from '../ledger/posting/postStockTransactions.js';
+import {
+  findTransactions,
+  presentTransaction,
+} from '../ledger/queries/transactions.js';
+import {setExpiryDate} from '../lots/service.js';
+import {exceptionRepository, resolveExceptions} from './repository.js';
+
+/** The id under which a discarded transaction is posted. It is derived, so that it posts once. */
+const getRepostId = txnId =>
+  createNameBasedUuid(`repost:${txnId}`, createNameBasedUuid.URL);
+
+/** Posts a discarded transaction with the manager's authority, at its own time and under its author. */
+async function postDiscard(
+  trx,
+  manager,
+  {txnId, warehouseId, userId, details},
+) {
+  const author = await trx('users')
+    .where({id: details.authorId ?? userId})
+    .first('id', 'name', 'email');
+  await postAllOrThrow(trx, {...manager, ...author}, [
+    {
+      ...details.transaction,
+      id: getRepostId(txnId),
+      warehouseId,
+      overReceiptConfirmed: true,
+    },
+  ]);
+}
+
+const ACTIONS = {
+  approve: (trx, user, {txnId}) => approveTransaction(trx, user, txnId),
+  decline: (trx, user, {txnId}, body) =>
+    declineTransaction(trx, user, txnId, body),
+  post: postDiscard,
+  applyDate: (trx, user, {itemId, lotOrSerial, details: {expiryDate}}) =>
+    setExpiryDate(trx, user, {
+      itemId,
+      lotOrSerial,
+      expiryDate,
+      reason: 'Read in a count',
+    }),
+  review: noop,
+};
+
+/** Applies `body.action` to the exception `id`. Repeating the action that resolved it changes nothing. */
+export async function resolveException(trx, user, id, body) {
+  const {action} = body;
+  function checkOpen(exception) {
+    if (
+      exception.resolution !== action &&
+      !listExceptionActions(exception).includes(action)
+    ) {
+      throw createExceptionError(
+        exception.status === 'open' ? 'ACTION_UNAVAILABLE' : 'ALREADY_RESOLVED',
+      );
+    }
+    return exception.status === 'open';
+  }
+  const exception = await exceptionRepository.getById(trx, id);
+  if (checkOpen(exception)) {
+    await ACTIONS[action](trx, user, exception, body);
+    // The exception is locked last, as a posting locks it, and may have been resolved meanwhile.
+    checkOpen(await exceptionRepository.getById(trx, id, {lock: true}));
+    await resolveExceptions(trx, user, {id}, action);
+  }
+}
+
+/** Adds each exception's `actions`, its `transaction` and the `refNumber` of its order. */
+export async function presentExceptions(db, user, exceptions) {
+  const transactionsById = keyBy(
+    await findTransactions(db, compact(exceptions.map(({txnId}) => txnId))),
+    ({id}) => id,
+  );
+  const numbersById = await findOrderNumbers(db, exceptions);
+  return exceptions.map(exception => {
+    const {kind, txnId, refId, details, resolution} = exception;
+    const storedTransaction =
+      kind === 'discard' ? {payload: details} : transactionsById[txnId];
+    return {
+      ...exception,
+      details: omit(details, ['transaction', 'lines']),
+      actions: listExceptionActions(exception),
+      refNumber: numbersById.get(refId) ?? details.refNumber ?? null,
+      transaction: storedTransaction
+        ? omit(presentTransaction(storedTransaction), ['transaction'])
+        : null,
+      postedTxnId: resolution === 'post' ? getRepostId(txnId) : null,
+    };
+  });
+}

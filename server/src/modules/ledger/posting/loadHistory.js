@@ -1,0 +1,127 @@
+import {ORDER_COLLECTIONS} from '@aisleworks/domain/common/orderKinds.js';
+import {CLOCK_TOLERANCE_MS} from '@aisleworks/domain/ledger/observations.js';
+import {COMMIT_DELAY_MS} from '@aisleworks/domain/ledger/orderEdits.js';
+import {findHandler} from '@aisleworks/domain/transactions.js';
+import {compact, orderBy} from 'es-toolkit';
+import {queryInChunks} from '../../../database/bulk.js';
+import {readRow, selectColumns} from '../../../records/rows.js';
+import {findObservations} from '../queries/observations.js';
+import {ENTRY_TABLE} from '../queries/transactions.js';
+
+const HISTORY_VIEW = {
+  ...ENTRY_TABLE,
+  columns: ['id', ...ENTRY_TABLE.columns],
+  lookups: {reversedById: ['txnId', 'stock_txns', 'reversedById']},
+};
+
+/** Returns the time in ms from which counts and movements can affect `transaction`, or Infinity. */
+function getStartTime(state, {createdAt, refType, refId, lines = []}) {
+  const times = [
+    createdAt,
+    refType === 'stockTxn' && state.get('stockTxns', refId)?.occurredAt,
+    ...lines.map(line => line.startedAt),
+  ];
+  return (
+    Math.min(
+      ...compact(times).map(time => Math.min(Date.parse(time), Date.now())),
+    ) - CLOCK_TOLERANCE_MS
+  );
+}
+
+/** Returns the rows of `findRows(modifyQuery)` for the items of `scopes`, from each one's `startTime` on. */
+function findSince(scopes, findRows) {
+  const startTimesByItemId = new Map();
+  for (const {itemIds, startTime} of orderBy(scopes, ['startTime'], ['desc'])) {
+    itemIds.forEach(itemId => startTimesByItemId.set(itemId, startTime));
+  }
+  return queryInChunks(startTimesByItemId, pairs =>
+    findRows(query =>
+      query.whereRaw(
+        `(${pairs.map(() => '(itemId = ? AND occurredAt > ?)').join(' OR ')})`,
+        pairs.flatMap(([itemId, time]) => [itemId, new Date(time)]),
+      ),
+    ),
+  );
+}
+
+/**
+ * Loads the `observations` and `ledgerEntries` that the time of each transaction makes relevant. A
+ * reversal needs every change of its items' value. `getLines(transaction)` includes implied lines.
+ */
+export async function loadHistory(trx, state, transactions, getLines) {
+  const scopes = transactions
+    .map(transaction => ({
+      transaction,
+      startTime: getStartTime(state, transaction),
+    }))
+    .filter(({startTime}) => startTime < Infinity)
+    .map(scope => ({
+      ...scope,
+      itemIds: getLines(scope.transaction).map(line => line.itemId),
+    }));
+  const selectEntries = modifyQuery =>
+    selectColumns(trx, HISTORY_VIEW).modify(modifyQuery);
+  const rows = [
+    ...(await findSince(
+      scopes.filter(
+        ({transaction}) =>
+          !['move', 'rental', undefined].includes(
+            findHandler(transaction).category,
+          ),
+      ),
+      selectEntries,
+    )),
+    ...(await queryInChunks(
+      new Set(
+        scopes.flatMap(({transaction, itemIds}) =>
+          transaction.type === 'reversal' ? itemIds : [],
+        ),
+      ),
+      itemIds =>
+        selectEntries(query =>
+          query
+            .whereIn('itemId', itemIds)
+            .whereRaw('(fromBinId IS NULL OR toBinId IS NULL)'),
+        ),
+    )),
+  ];
+  return {
+    observations: await findSince(scopes, modifyQuery =>
+      findObservations(trx, modifyQuery),
+    ),
+    ledgerEntries: rows.map(row => readRow(row, ENTRY_TABLE.columnTypes)),
+    orderEdits: await loadOrderEdits(trx, state, transactions),
+  };
+}
+
+/** Loads the history of the orders that changed after the replica position of a transaction on them. */
+async function loadOrderEdits(trx, state, transactions) {
+  const scopes = transactions.flatMap(({refType, refId, replicaPosition}) => {
+    const startTime = Date.parse(replicaPosition?.time) - COMMIT_DELAY_MS;
+    return Date.parse(state.get(ORDER_COLLECTIONS[refType], refId)?.updatedAt) >
+      startTime
+      ? {refId, startTime}
+      : [];
+  });
+  const rows = await queryInChunks(scopes, part =>
+    trx('record_history')
+      .whereIn(
+        'recordId',
+        part.map(({refId}) => refId),
+      )
+      .where(
+        'createdAt',
+        '>',
+        new Date(Math.min(...part.map(({startTime}) => startTime))),
+      )
+      .orderBy('id'),
+  );
+  return rows.flatMap(({id, recordId, changes, createdAt}) =>
+    JSON.parse(changes).map((change, index) => ({
+      ...change,
+      id: `${id}.${index}`,
+      refId: recordId,
+      editedAt: createdAt.toISOString(),
+    })),
+  );
+}

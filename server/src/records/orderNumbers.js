@@ -1,0 +1,17 @@
+import {ORDER_KINDS} from '@aisleworks/domain/common/orderKinds.js';
+import {queryInChunks} from '../database/bulk.js';
+
+/** Returns a Map from the id of each order that `references` (`[{refType, refId}]`) name to its number. */
+export async function findOrderNumbers(db, references) {
+  const numbersById = new Map();
+  for (const [refType, {table}] of Object.entries(ORDER_KINDS)) {
+    const ids = references.flatMap(
+      reference => (reference.refType === refType && reference.refId) || [],
+    );
+    const rows = await queryInChunks(new Set(ids), part =>
+      db(table).select('id', 'number').whereIn('id', part),
+    );
+    rows.forEach(({id, number}) => numbersById.set(id, number));
+  }
+  return numbersById;
+}

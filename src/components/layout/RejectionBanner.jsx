@@ -1,0 +1,36 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {isUnseenRejection} from '../../redux/queue/queueDependencies.js';
+import {getErrorMessage} from '../../utils/errorMessages.js';
+import {joinDetails} from '../../utils/format.js';
+import Notice from '../base/Notice.jsx';
+
+/** Tells the user on every screen that the server rejected their action, until they have seen it. */
+function RejectionBanner() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const entry = useSelector(({queue, auth}) =>
+    queue.entries.find(other => isUnseenRejection(other, auth.user)),
+  );
+  return entry ? (
+    <Notice
+      tone="danger"
+      title={t('actionRejected', {
+        action: joinDetails(
+          t(`transactionTypes.${entry.transaction.type}`),
+          entry.refNumber,
+        ),
+      })}
+      message={getErrorMessage(entry.rejection)}
+      action={{label: t('decide'), onPress: () => navigation.navigate('Queue')}}
+      style={styles.banner}
+    />
+  ) : null;
+}
+
+export default memo(RejectionBanner);
+
+const styles = StyleSheet.create({banner: {borderRadius: 0}});

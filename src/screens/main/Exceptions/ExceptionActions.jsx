@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import {compact, upperFirst} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/base/AppButton.jsx';
+import WriteButton from '../../../components/records/WriteButton.jsx';
+
+export function buildResolveRequest({id}, data) {
+  return {url: `/stock-exceptions/${id}/resolve`, data};
+}
+
+/** Returns `[labelKey, screen, params]` for each screen that helps to resolve the exception. */
+function listLinks({
+  kind,
+  refType,
+  refId,
+  refNumber,
+  itemId,
+  lotOrSerial,
+  details,
+}) {
+  return kind === 'recount'
+    ? [['count', 'Count', {binId: details.binId}]]
+    : compact([
+        lotOrSerial && ['trace', 'Trace', {itemId, lotOrSerial}],
+        kind === 'lateWork' &&
+          refNumber && ['order', upperFirst(refType), {id: refId}],
+      ]);
+}
+
+export default function ExceptionActions({exception, onDecline}) {
+  const {t} = useTranslation('exceptions');
+  const navigation = useNavigation();
+  const {kind, actions, refNumber} = exception;
+  const propsByAction = {
+    approve: {successMessage: t('approvedToast', {number: refNumber})},
+    post: {
+      question: {title: t('postTitle'), message: t('postMessage')},
+      successMessage: t('postedToast'),
+    },
+  };
+
+  function renderAction(action) {
+    const props = {
+      isCompact: true,
+      variant: action === actions[0] ? 'primary' : 'outline',
+      label: t(`actions.${action}`, {context: kind}),
+    };
+    return action === 'decline' ? (
+      <AppButton key={action} {...props} onPress={() => onDecline(exception)} />
+    ) : (
+      <WriteButton
+        key={action}
+        {...props}
+        {...propsByAction[action]}
+        request={buildResolveRequest(exception, {action})}
+      />
+    );
+  }
+
+  return (
+    <>
+      {listLinks(exception).map(([labelKey, ...route]) => (
+        <AppButton
+          key={labelKey}
+          isCompact
+          variant="outline"
+          label={t(`links.${labelKey}`)}
+          onPress={() => navigation.navigate(...route)}
+        />
+      ))}
+      {actions.map(renderAction).reverse()}
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import {pick} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import Notice from '../../../components/base/Notice.jsx';
+import TransactionLines from '../../../components/records/TransactionLines.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {
+  describeLot,
+  describeTransaction,
+} from '../../../utils/describeStock.js';
+import {
+  formatDate,
+  formatTimestamp,
+  joinDetails,
+} from '../../../utils/format.js';
+import ExceptionActions from './ExceptionActions.jsx';
+import ReceiptLines from './ReceiptLines.jsx';
+
+const KIND_ICONS = {
+  approval: 'progress-clock',
+  discard: 'delete-alert-outline',
+  lateWork: 'clock-alert-outline',
+  recount: 'clipboard-list-outline',
+  expiryConflict: 'calendar-alert',
+  caseVariant: 'format-letter-case',
+};
+
+function describeSubject(state, {itemId, lotOrSerial, transaction}, lines) {
+  const item = state.get('items', itemId);
+  return item
+    ? {
+        title: item.name,
+        detail: joinDetails(item.sku, describeLot(item, {lotOrSerial})),
+      }
+    : describeTransaction(state, {...transaction, lines});
+}
+
+export default function ExceptionCard({exception, onDecline}) {
+  const {t} = useTranslation('exceptions');
+  const {state} = useWarehouse();
+  const {kind, details, transaction, itemId, lotOrSerial, userName} = exception;
+  const isOpen = exception.status === 'open';
+  const lines = (transaction?.lines ?? [])
+    .filter(line => !itemId || line.itemId === itemId)
+    .map(line => ({qty: line.countedQty, ...line}));
+  const {title, detail} = describeSubject(state, exception, lines);
+  const message = t(`messages.${kind}`, {
+    ...pick(details, ['binCode', 'otherCode']),
+    lotOrSerial,
+    error: (details.error ?? t('messages.neverSent'))
+      .trim()
+      .replace(/([^.!?])$/, '$1.'),
+    expiryDate: formatDate(details.expiryDate),
+    recordedDate: formatDate(details.recordedDate),
+  });
+  return (
+    <Card
+      title={title}
+      subtitle={joinDetails(exception.refNumber, detail)}
+      trailing={
+        isOpen ? (
+          <Badge
+            tone="warning"
+            icon={KIND_ICONS[kind]}
+            label={t(`kinds.${kind}`)}
+          />
+        ) : (
+          <Badge
+            icon="check"
+            label={t(`resolutions.${exception.resolution}`)}
+          />
+        )
+      }
+      actions={
+        isOpen && (
+          <ExceptionActions exception={exception} onDecline={onDecline} />
+        )
+      }>
+      {(isOpen || kind !== 'approval') && (
+        <Notice tone={isOpen ? 'warning' : 'neutral'} message={message} />
+      )}
+      {isOpen && kind === 'approval' ? (
+        <ReceiptLines receipt={transaction} />
+      ) : (
+        <TransactionLines lines={lines} />
+      )}
+      <KeyValueRow
+        label={t('common:fields.reason')}
+        value={transaction?.declineReason ?? transaction?.reason}
+      />
+      <KeyValueRow
+        label={t('author')}
+        value={joinDetails(
+          details.authorName ?? userName,
+          transaction?.createdAt &&
+            formatTimestamp(transaction.occurredAt ?? transaction.createdAt),
+        )}
+      />
+      {kind === 'discard' && (
+        <KeyValueRow
+          label={t('discardedBy')}
+          value={joinDetails(userName, formatTimestamp(exception.createdAt))}
+        />
+      )}
+      {!isOpen && (
+        <KeyValueRow
+          label={t('resolvedBy')}
+          value={joinDetails(
+            exception.resolvedByName,
+            formatTimestamp(exception.updatedAt),
+          )}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
+import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import {sendWrite} from '../../../redux/api.js';
+import {showSuccessToast} from '../../../utils/toasts.js';
+import {buildResolveRequest} from './ExceptionActions.jsx';
+import ExceptionCard from './ExceptionCard.jsx';
+
+export const EXCEPTIONS_ICON = 'account-alert-outline';
+
+function DeclineDialog({exception, onClose}) {
+  const {t} = useTranslation('exceptions');
+  const dispatch = useDispatch();
+
+  async function declineReceipt(reason) {
+    await dispatch(
+      sendWrite(buildResolveRequest(exception, {action: 'decline', reason})),
+    );
+    showSuccessToast(t('declinedToast', {number: exception.refNumber}));
+  }
+
+  return (
+    <ReasonDialog
+      title={t('declineTitle')}
+      message={t('declineMessage', {name: exception.userName})}
+      presets={t('declinePresets', {returnObjects: true})}
+      submitLabel={t('actions.decline')}
+      onSubmit={declineReceipt}
+      onClose={onClose}
+    />
+  );
+}
+
+export default function ExceptionListScreen() {
+  const {t} = useTranslation('exceptions');
+  // The dialog is outside the list, whose cards remount when a tablet is rotated.
+  const [declineTarget, setDeclineTarget] = useState(null);
+  return (
+    <>
+      <RecordListScreen
+        isPolled
+        isSearchable={false}
+        title={t('title')}
+        url="/stock-exceptions"
+        filters={[
+          {value: 'open', label: t('open')},
+          {
+            value: 'resolved',
+            label: t('resolved'),
+            params: {status: 'resolved'},
+            empty: {icon: EXCEPTIONS_ICON, title: t('noneResolved')},
+          },
+        ]}
+        renderRecord={exception => (
+          <ExceptionCard exception={exception} onDecline={setDeclineTarget} />
+        )}
+        empty={{
+          icon: EXCEPTIONS_ICON,
+          title: t('empty'),
+          message: t('emptyHint'),
+        }}
+      />
+      {declineTarget && (
+        <DeclineDialog
+          exception={declineTarget}
+          onClose={() => setDeclineTarget(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import {dateField, makeOptional} from '@aisleworks/domain/common/fields.js';
+import {expiryInputSchema} from '@aisleworks/domain/features/lots/lots.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import AppButton from '../../../components/base/AppButton.jsx';
+import DateField from '../../../components/form/DateField.jsx';
+import FormDialog from '../../../components/form/FormDialog.jsx';
+import TextField from '../../../components/form/TextField.jsx';
+import useSession from '../../../hooks/session/useSession.js';
+import {sendWrite} from '../../../redux/api.js';
+import {showSuccessToast} from '../../../utils/toasts.js';
+
+const schema = expiryInputSchema
+  .pick({reason: true})
+  .extend({expiryDate: makeOptional(dateField)});
+
+export default function ExpiryButton({lot}) {
+  const {t} = useTranslation('lots');
+  const dispatch = useDispatch();
+  const {isOnline} = useSession();
+  const [isOpen, setIsOpen] = useState(false);
+  const {itemId, lotOrSerial} = lot;
+
+  async function correctDate({expiryDate = null, reason}) {
+    await dispatch(
+      sendWrite({
+        url: '/lots/expiry',
+        data: {itemId, lotOrSerial, expiryDate, reason},
+      }),
+    );
+    showSuccessToast(t('expiry.confirmed', {code: lotOrSerial}));
+  }
+
+  return (
+    <>
+      <AppButton
+        isCompact
+        variant="outline"
+        icon="calendar-edit"
+        label={t('expiry.button')}
+        disabled={!isOnline}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <FormDialog
+          title={t('expiry.title', {code: lotOrSerial})}
+          schema={schema}
+          initialValues={{expiryDate: lot.expiryDate, reason: ''}}
+          submitLabel={t('common:save')}
+          onSubmit={correctDate}
+          onClose={() => setIsOpen(false)}>
+          <DateField name="expiryDate" label={t('common:fields.expiryDate')} />
+          <TextField name="reason" label={t('common:fields.reason')} />
+        </FormDialog>
+      )}
+    </>
+  );
+}
