@@ -1,4 +1,3 @@
-// This runs in the worker, which loads its own copy of every import, so it avoids large libraries.
 import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import {buildBarcode} from './barcode.js';
 
@@ -119,8 +118,8 @@ function buildCell(value, {alignment}) {
   const [text, ...captions] = [value].flat();
   const captionNodes = captions
     .filter(Boolean)
-    .map(caption => ({...buildText(`\n${caption}`), style: 'caption'}));
-  return {text: [buildText(text ?? ''), ...captionNodes], alignment};
+    .map(caption => ({...buildText(caption), style: 'caption'}));
+  return {stack: [buildText(text ?? ''), ...captionNodes], alignment};
 }
 
 function buildTable({title, columns, rows}, width) {
@@ -212,7 +211,9 @@ export function buildDefinition(document) {
     },
     defaultStyle: {
       fontSize: 9.5,
-      lineHeight: 1.1,
+      // By default the line height would follow the font, and Arabic lines would be twice as tall.
+      lineHeightMode: 'css',
+      lineHeight: 1.3,
       color: COLORS.text,
       columnGap: COLUMN_GAP,
     },

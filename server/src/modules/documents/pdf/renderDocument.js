@@ -21,6 +21,18 @@ const pool = new Piscina({
 // Tasks wait here instead of in the pool, so that a slow document does not use up their timeout.
 const mutex = new Mutex();
 
+async function runTask(name, document, timeoutMs = RENDER_TIMEOUT_MS) {
+  await mutex.acquire();
+  const signal = AbortSignal.timeout(timeoutMs);
+  try {
+    return await pool.run(document, {name, signal});
+  } catch (error) {
+    throw signal.aborted ? createRenderError('PDF_TIMEOUT') : error;
+  } finally {
+    mutex.release();
+  }
+}
+
 /**
  * Resolves with the PDF of `document` as a Buffer. Layout is synchronous and takes seconds for
  * thousands of rows, so it runs in a worker thread, which is replaced after `timeoutMs`.
@@ -33,17 +45,11 @@ const mutex = new Mutex();
  *   points share the rest. A cell is a string, or `[text, ...captions]`.
  * - `note`; `signatures`: the labels of lines to sign on.
  */
-export async function renderDocument(
-  document,
-  {timeoutMs = RENDER_TIMEOUT_MS} = {},
-) {
-  await mutex.acquire();
-  const signal = AbortSignal.timeout(timeoutMs);
-  try {
-    return Buffer.from(await pool.run(document, {signal}));
-  } catch (error) {
-    throw signal.aborted ? createRenderError('PDF_TIMEOUT') : error;
-  } finally {
-    mutex.release();
-  }
+export async function renderDocument(document, {timeoutMs} = {}) {
+  return Buffer.from(await runTask('default', document, timeoutMs));
+}
+
+/** Resolves with the characters of `document` that no font covers. */
+export function findUnprintableCharacters(document) {
+  return runTask('listUnprintableGraphemes', document);
 }

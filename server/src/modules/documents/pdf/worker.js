@@ -1,14 +1,22 @@
 import pdfmake from 'pdfmake';
-import fonts from 'pdfmake/fonts/Roboto.js';
+import {createFontFinder, FONTS} from './fonts.js';
 import {buildDefinition} from './layout.js';
+import {typesetDefinition} from './typeset.js';
 
-// Roboto covers Latin, Greek and Cyrillic.
-pdfmake.setFonts(fonts);
-pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy(path =>
-  Object.values(fonts.Roboto).includes(path),
+const FONT_PATHS = new Set(FONTS.flatMap(font => Object.values(font.files)));
+
+pdfmake.setFonts(
+  Object.fromEntries(FONTS.map(font => [font.name, font.files])),
 );
+pdfmake.setUrlAccessPolicy(() => false);
+pdfmake.setLocalAccessPolicy(path => FONT_PATHS.has(path));
+
+export {listUnprintableGraphemes} from './graphemes.js';
 
 export default function renderPdf(document) {
-  return pdfmake.createPdf(buildDefinition(document)).getBuffer();
+  const definition = typesetDefinition(
+    buildDefinition(document),
+    createFontFinder(document),
+  );
+  return pdfmake.createPdf(definition).getBuffer();
 }
