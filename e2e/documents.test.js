@@ -3,6 +3,7 @@ import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import {decodeLabelImage} from '../dev/fakes/fakePrinterImages.js';
 import {buildBarcode} from '../server/src/modules/documents/pdf/barcode.js';
+import {dropNextResponse} from './support/dropNextResponse.js';
 import {startSuite} from './support/startSuite.js';
 
 const {openApp, manager, fixtures, mailbox, app: server} = await startSuite();
@@ -18,21 +19,34 @@ async function downloadPdf(app, label) {
   return download.suggestedFilename();
 }
 
-test('a scanned quote opens, downloads as PDF and is e-mailed to its customer', async () => {
+test('a scanned quote opens, downloads as PDF and is e-mailed once despite a lost response', async () => {
   const customer = await fixtures.createCustomer({email: 'buyer@example.test'});
   const quote = await manager.post('/quotes', {
     customerId: customer.id,
-    lines: [{itemId: item.id, qty: 2}],
+    note: 'Flamingo 🦩',
+    lines: [
+      {itemId: item.id, qty: 2.5, unitPrice: 3.99},
+      {itemId: item.id, qty: 1.5, unitPrice: 4.99},
+    ],
   });
   const app = await openApp('sales');
   await app.scanCodes(quote.number);
   assert.equal(await downloadPdf(app, 'PDF'), `${quote.number} revision 1.pdf`);
+  await app.waitForText('−$0.01');
   await app.captureScreenshots('document-quote');
   await app.pressButton('E-mail');
   await app.fillField('Message (optional)', 'As discussed today.');
+  await app.waitForText('U+1F9A9');
+  await app.captureScreenshots('document-email');
+  await dropNextResponse(app.page, 'POST', '**/email');
   await app.pressButton('Send e-mail');
+  await app.page.getByRole('button', {name: 'Retry'}).last().click();
   await app.waitForText(`${quote.number} was sent to ${customer.email}`);
 
+  assert.equal(
+    mailbox.messages.filter(({to}) => to === customer.email).length,
+    1,
+  );
   assert.match(mailbox.messages.at(-1).text, /^As discussed today\./);
   assert.equal((await manager.get(`/quotes/${quote.id}`)).status, 'sent');
 });
@@ -53,6 +67,7 @@ test('a purchase order stays a draft while the mail server fails, and opens once
   );
   await app.scanCodes(order.number);
   await app.pressButton('E-mail');
+  await app.waitForText('Sending also opens this order for receiving.');
   await app.fillField('To', 'desk@example.test');
   await app.pressButton('Send e-mail');
   await app.page.getByText(`${order.number} was not sent`).waitFor();
@@ -60,7 +75,7 @@ test('a purchase order stays a draft while the mail server fails, and opens once
   assert.equal(await readStatus(), 'draft');
 
   await app.pressButton('Send e-mail');
-  await app.waitForText('was sent to desk@example.test');
+  await app.waitForText('was sent to desk@example.test and is open');
   assert.equal(await readStatus(), 'open');
 });
 

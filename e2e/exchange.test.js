@@ -123,12 +123,16 @@ test('a manager downloads records, the ledger and invoices', async () => {
   await fixtures.addStock(item, bin, 5);
   const order = await fixtures.createSalesOrder(
     [{itemId: item.id, qtyOrdered: 5}],
-    {discountPct: 10},
+    {
+      discountPct: 10,
+      customerId: (await fixtures.createCustomer({name: '@Home Stores'})).id,
+    },
   );
   await fixtures.shipOrder(order, [
     {itemId: item.id, fromBinId: bin.id, qty: 5},
   ]);
   const app = await openMenu('Export');
+  await app.waitForText('Nothing to export');
   await app.captureScreenshots('export-menu');
   async function fillDateRange() {
     await app.fillField('First day', '1 Jan 2020');
@@ -153,10 +157,12 @@ test('a manager downloads records, the ledger and invoices', async () => {
   await app.captureScreenshots('export-settings');
   await app.pressButton('Prepare invoices');
   await app.waitForText('$90.00');
+  await app.waitForText('gets a leading apostrophe');
   await app.captureScreenshots('export-files');
+  await app.pressButton('Keep names exactly as they are', 'checkbox');
   assert.match(
     await readDownload(app, () => app.pressCard('Download the file')),
-    /,5,20,10,200,Tax Exempt,/,
+    /\n@Home Stores,.*,5,20,10,200,Tax Exempt,/,
   );
 
   await app.setOffline(true);

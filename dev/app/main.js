@@ -1,5 +1,7 @@
 import {parseArgs} from 'node:util';
+import {pick} from 'es-toolkit';
 import {createServer as createViteServer} from 'vite';
+import {loadEnvironment} from '../../server/src/config.js';
 import {loadDemoCompany} from '../demo/loadDemoCompany.js';
 import {startFakePrinter} from '../fakes/fakePrinter.js';
 import {createBackend} from '../testing/backend.js';
@@ -21,7 +23,10 @@ async function startDevelopment() {
   if (reset) {
     await dropDatabase(databaseUrl);
   }
-  const backend = await createBackend({databaseUrl});
+  const backend = await createBackend({
+    databaseUrl,
+    environment: pick(loadEnvironment(), ['WEBHOOK_ALLOWED_ADDRESSES']),
+  });
   const printer = await startFakePrinter({
     port: Number(process.env.FAKE_PRINTER_PORT ?? 0),
   });

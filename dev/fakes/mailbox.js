@@ -8,6 +8,7 @@ const MESSAGE_TIMEOUT_MS = 20_000;
 export async function startMailbox() {
   const events = new EventEmitter();
   const messages = [];
+  const deferredConfirmations = [];
 
   async function storeMessage(stream, session) {
     const {subject, text, attachments} = await simpleParser(stream);
@@ -22,6 +23,7 @@ export async function startMailbox() {
     };
     messages.push(message);
     events.emit('message', message);
+    await deferredConfirmations.shift();
   }
 
   const smtpServer = new SMTPServer({
@@ -37,6 +39,15 @@ export async function startMailbox() {
     url: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
     messages,
     events,
+
+    /** Stores the next message, but answers its sender only when the returned function is called. */
+    deferNextConfirmation() {
+      let confirmMessage;
+      deferredConfirmations.push(
+        new Promise(resolve => (confirmMessage = resolve)),
+      );
+      return confirmMessage;
+    },
 
     /** Resolves with the next message to `address`. Call it before the action that sends the message. */
     async waitForMessage(address) {

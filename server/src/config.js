@@ -16,6 +16,12 @@ const configSchema = z
     MAIL_FROM: z
       .string('Set it to the sender address of sign-in mail.')
       .includes('@'),
+    MAIL_TIMEOUT_MS: z.coerce
+      .number()
+      .int()
+      .min(1)
+      .max(600_000)
+      .default(120_000),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     TLS_CERT_FILE: z.string().optional(),

@@ -34,5 +34,10 @@ async function startServer() {
 
 startServer().catch(error => {
   console.error(`The server could not start. ${error.message || error.code}`);
+  if (/^HANDSHAKE_.*SSL/.test(error.code)) {
+    console.error(
+      'DATABASE_URL needs a server with TLS and a trusted certificate; see docs/deployment.md.',
+    );
+  }
   process.exit(1);
 });

@@ -39,6 +39,7 @@ import warehouses from '../screens/main/Warehouses/index.js';
  *   `itemActions` (`item`), `lotActions` (`item`, `lotOrSerial`), `binActions` (`bins`),
  *   `cartonActions` (`order`, `carton`), `newStockActions` (`lines`),
  *   `pickActions`, `shipActions`, `salesOrderActions` and `purchaseOrderActions` (`order`),
+ *   `homeNotices` (none), `userSections` (`account`, `losesAccess`),
  *   `quoteActions` (`quote`, `revision`).
  */
 export default [

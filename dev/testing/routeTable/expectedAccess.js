@@ -24,7 +24,7 @@ const ROUTE_PATTERNS = {
     GET /items/:id/{bom-revisions,where-used}`,
   sales: `
     GET /{opportunities,quotes}{,/:id,/:id/history}
-    GET /quotes/:id/{pdf,revisions,revisions/:revision}
+    GET /quotes/:id/{email,pdf,revisions,revisions/:revision}
     GET /{sales-demand,sales-orders/:id/pdf}
     POST /{opportunities,quotes,sales-orders}
     POST /{opportunities/:id/quote,sales-orders/:id/cancel}
@@ -47,7 +47,8 @@ const ROUTE_PATTERNS = {
   manager: `
     GET /{api-keys,suppliers,users,warehouses,webhooks}{,/:id,/:id/history}
     GET /{discarded-stock-txns,stock-txns,stock-txns/:id,purchase-orders/:id/pdf,time-zones}
-    GET /exports/{:entity,ledger,shipstation-orders,valuation}
+    GET /exports/{:entity,ledger,shipstation-orders,shipstation-orders/summary,valuation}
+    GET /{mail-status,purchase-orders/:id/email}
     GET /exports/{xero,quickbooks}-{invoices,bills}{,/files}
     GET /imports/{:entity/template,progress/:id}
     GET /{lots,lots/history,trace,trace/customers,valuation,valuation/totals}
@@ -57,6 +58,7 @@ const ROUTE_PATTERNS = {
     POST /{bins,bom-revisions,items,purchase-orders,suppliers,users,warehouses,webhooks,work-orders}
     POST /{api-keys,api-keys/:id/revoke,bins/range,imports/:entity,planning/drafts}
     POST /{bins,items,suppliers}/:id/restore
+    POST /{api-keys/:id/take-over,mail-status/test}
     POST /{bom-revisions/:id/release,items/:id/bom-revisions}
     POST /{discarded-stock-txns/:id/review,stock-txns/:id/approve,stock-txns/:id/decline}
     POST /{lots,trace}/{hold,release}

@@ -1,9 +1,6 @@
+import Big from 'big.js';
 import {mapValues} from 'es-toolkit';
-import {
-  calculateTotal,
-  prorateDecimal,
-  sumDecimals,
-} from '../../common/decimal.js';
+import {prorateDecimal, sumDecimals} from '../../common/decimal.js';
 
 const KILOGRAMS_PER_OUNCE = 0.028349523125;
 
@@ -25,8 +22,9 @@ const COLUMN_VALUES = {
   'Item SKU': ({line}) => line.sku,
   'Item Name / Title': ({line}) => line.itemName,
   'Item Quantity': ({line}) => line.qtyPicked,
+  // Not rounded, because the file has no line amount and the quantity would multiply the error.
   'Item Unit Price': ({order, line}) =>
-    calculateTotal([{qty: 1, unitPrice: line.unitPrice}], order.discountPct),
+    Big(100).minus(order.discountPct).div(100).times(line.unitPrice).toFixed(),
 };
 
 export const SHIPSTATION_COLUMNS = Object.keys(COLUMN_VALUES);

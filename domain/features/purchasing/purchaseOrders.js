@@ -86,7 +86,7 @@ export function updateReceiptStatus(order) {
   };
 }
 
-function getLineCosting(line) {
+export function getLineCosting(line) {
   return {qty: line.qtyOrdered, unitPrice: line.unitCost};
 }
 

@@ -1,4 +1,9 @@
-import {calculateTotal, subtractDecimals} from '../../common/decimal.js';
+import {
+  applyDiscount,
+  calculateTotal,
+  subtractDecimals,
+  sumDecimals,
+} from '../../common/decimal.js';
 import {MAX_DECIMAL_SUM} from '../../common/limits.js';
 import {createSalesError} from './errors.js';
 
@@ -10,12 +15,36 @@ export function getLinePricing(line) {
   };
 }
 
-/** Returns `{subtotal, discount, total}` of an opportunity, a quote or a sales order. */
+/**
+ * Returns `{subtotal, discount, rounding, total}` of a priced document. `total` is rounded once,
+ * whereas `subtotal` sums the rounded line amounts: subtotal - discount + rounding = total.
+ */
 export function calculateTotals({lines, discountPct}) {
   const pricedLines = lines.map(getLinePricing);
-  const subtotal = calculateTotal(pricedLines);
+  const subtotal = sumDecimals(pricedLines, line => calculateTotal([line]));
+  const discountedSubtotal = applyDiscount(subtotal, discountPct);
   const total = calculateTotal(pricedLines, discountPct);
-  return {subtotal, discount: subtractDecimals(subtotal, total), total};
+  return {
+    subtotal,
+    discount: subtractDecimals(subtotal, discountedSubtotal),
+    rounding: subtractDecimals(total, discountedSubtotal),
+    total,
+  };
+}
+
+/**
+ * Returns the `{kind, amount}` rows to show above a document's total, which add up to it. There are
+ * none when the line amounts already do.
+ */
+export function listTotalBreakdown(document) {
+  const {subtotal, discount, rounding} = calculateTotals(document);
+  const adjustments = [
+    {kind: 'discount', amount: -discount},
+    {kind: 'rounding', amount: rounding},
+  ].filter(({amount}) => amount !== 0);
+  return adjustments.length > 0
+    ? [{kind: 'subtotal', amount: subtotal}, ...adjustments]
+    : [];
 }
 
 /** Throws a 422 when the sum of `lines` before discount exceeds MAX_DECIMAL_SUM. */

@@ -2,7 +2,10 @@ import {Readable} from 'node:stream';
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import Papa from 'papaparse';
 import {z} from 'zod';
-import {FORMULA_PATTERN} from './formulaEscaping.js';
+import {
+  EXECUTABLE_FORMULA_PATTERN,
+  FORMULA_PATTERN,
+} from './formulaEscaping.js';
 
 const ROWS_PER_CHUNK = 250;
 
@@ -14,11 +17,16 @@ export const CSV_RESPONSE = {
   },
 };
 
-function formatLines(lines) {
-  return `${Papa.unparse(lines, {escapeFormulae: FORMULA_PATTERN})}\r\n`;
-}
-
-async function* generateChunks({columns, rows, hasByteOrderMark = true}) {
+async function* generateChunks({
+  columns,
+  rows,
+  hasByteOrderMark = true,
+  hasExactNames,
+}) {
+  const escapeFormulae = hasExactNames
+    ? EXECUTABLE_FORMULA_PATTERN
+    : FORMULA_PATTERN;
+  const formatLines = cells => `${Papa.unparse(cells, {escapeFormulae})}\r\n`;
   // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
   let header =
     (hasByteOrderMark ? Papa.BYTE_ORDER_MARK : '') + formatLines([columns]);
@@ -38,7 +46,7 @@ async function* generateChunks({columns, rows, hasByteOrderMark = true}) {
 /**
  * Streams `rows`, a sync or async iterable of objects keyed by the names in `columns`, as the
  * attachment `fileName` (ASCII, not user input). Pass numbers as numbers: a string that starts with
- * a minus sign is escaped as text.
+ * a minus sign is escaped as text. `hasExactNames` leaves a name such as "@Home" unescaped.
  */
 export function sendCsv(reply, {fileName, ...table}) {
   return reply

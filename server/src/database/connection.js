@@ -1,4 +1,5 @@
 import {setTimeout as delay} from 'node:timers/promises';
+import {attempt, isPlainObject} from 'es-toolkit';
 import knex from 'knex';
 import {LOOPBACK_HOSTS} from '../config.js';
 
@@ -16,13 +17,26 @@ async function configureSession(connection) {
   }
 }
 
+/** Reads `sslJson`, a boolean or mysql2's options. By default mysql2 would accept any host's certificate. */
+function getTlsOptions(sslJson) {
+  const [, ssl] = attempt(() => JSON.parse(sslJson));
+  if (typeof ssl !== 'boolean' && !isPlainObject(ssl)) {
+    throw new TypeError(
+      'The ssl option of DATABASE_URL must be true, false or a JSON object',
+    );
+  }
+  return ssl && {rejectUnauthorized: true, verifyIdentity: true, ...ssl};
+}
+
+/** Any host but loopback needs verified TLS, unless the `ssl` option of `databaseUrl` turns it off. */
 export function getConnectionOptions(databaseUrl) {
+  const {hostname, searchParams} = new URL(databaseUrl);
+  const isLoopback = LOOPBACK_HOSTS.includes(hostname);
   return {
     uri: databaseUrl,
+    ssl: getTlsOptions(searchParams.get('ssl') || String(!isLoopback)),
     // Without TLS, a MySQL 8 password login needs the server's key, which only loopback delivers safely.
-    allowPublicKeyRetrieval: LOOPBACK_HOSTS.includes(
-      new URL(databaseUrl).hostname,
-    ),
+    allowPublicKeyRetrieval: isLoopback,
     charset: 'utf8mb4',
     timezone: 'Z',
     dateStrings: ['DATE'],
@@ -50,17 +64,17 @@ export function connectDatabase(databaseUrl) {
 }
 
 async function retryAfterDeadlock(runTransaction) {
-  for (let attempt = 1; ; attempt += 1) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
     try {
       return await runTransaction();
     } catch (error) {
       if (
         error.code !== 'ER_LOCK_DEADLOCK' ||
-        attempt === MAX_TRANSACTION_ATTEMPTS
+        attemptCount === MAX_TRANSACTION_ATTEMPTS
       ) {
         throw error;
       }
-      await delay(Math.random() * 20 * attempt);
+      await delay(Math.random() * 20 * attemptCount);
     }
   }
 }

@@ -77,6 +77,8 @@ for (const version of listFixtureVersions()) {
         [],
       );
     }
+    const [apiKey] = (await manager.get('/api-keys')).data;
+    assert.equal(apiKey.ownerId, manager.user.id);
     const [order] = (await manager.get('/sales-orders?status=packed')).data;
     const [stock] = order.pickedStock;
     const {itemId, serial} = await manager.get('/rental-units/A-UNIT');
@@ -104,7 +106,10 @@ for (const version of listFixtureVersions()) {
     const backend = await openDatabaseFixture(context, version);
     const {manager, db} = backend;
     // The stored token would otherwise expire 30 days after the fixture was made.
-    await db('auth_tokens').update({lastUsedAt: new Date()});
+    await db('auth_tokens').update({
+      createdAt: new Date(),
+      lastUsedAt: new Date(),
+    });
     const device = await startFixtureDevice(backend, version);
     const reduxState = device.services.store.getState();
     const {entries, drafts} = reduxState.queue;

@@ -1,4 +1,4 @@
-import {createMailer} from '../../mailer.js';
+import {createMailer, TEST_MESSAGE} from '../../mailer.js';
 
 export default {
   name: 'send-test-mail',
@@ -7,11 +7,7 @@ export default {
 
   async run({config, values, positionals}) {
     const recipient = values.email ?? positionals[0] ?? config.MAIL_FROM;
-    await createMailer(config).sendMail({
-      to: recipient,
-      subject: 'Aisleworks test mail',
-      text: 'Aisleworks can send mail through this server.\n',
-    });
+    await createMailer(config).sendMail({...TEST_MESSAGE, to: recipient});
     console.log(`The SMTP server accepted a message for ${recipient}.`);
   },
 };

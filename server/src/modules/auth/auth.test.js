@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {assertApiError} from '../../../../dev/testing/assertApiError.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
+import TestDevice from '../../../../dev/testing/TestDevice.js';
+import {MailError} from '../../mailer.js';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -197,4 +199,90 @@ test('neither the log nor the database holds a code or a token', async () => {
     storedText,
     new RegExp(`\\b(${usedCode}|${unusedCode})\\b`),
   );
+});
+
+test('a token in regular use expires after 90 days, and an API key does not', async context => {
+  const clock = freezeClock(context);
+  const token = await obtainToken((await createAccount()).email);
+  const apiKey = await manager.post('/api-keys', {name: 'Shop', role: 'sales'});
+  for (const [dayCount, expectedStatus] of [
+    [29, 200],
+    [29, 200],
+    [29, 200],
+    [2, 200],
+    [2, 401],
+  ]) {
+    clock.tick(dayCount * DAY_MS);
+    assert.equal((await sendWithToken(token)).status, expectedStatus);
+  }
+  assert.equal((await sendWithToken(apiKey.token)).status, 200);
+});
+
+test('a change of address signs its previous holder out, and a change of name does not', async () => {
+  const {id, email} = await createAccount();
+  const token = await obtainToken(email);
+  const unusedCode = await requestCode(email);
+  await manager.patch(`/users/${id}`, {
+    version: 1,
+    name: 'Ada',
+    email: email.toUpperCase(),
+  });
+  assert.equal((await sendWithToken(token)).status, 200);
+
+  await manager.patch(`/users/${id}`, {version: 2, email: `new-${email}`});
+
+  await assertTokenRefused(token);
+  await assertCodeRefused(email, unusedCode);
+});
+
+test('managers see a mail server failure until any mail succeeds, and a refused address until its own does', async context => {
+  const emails = [];
+  for (const reason of ['recipient', 'authentication']) {
+    const {email} = await createAccount();
+    context.mock.method(
+      app.mailer,
+      'sendMail',
+      () => Promise.reject(new MailError(reason, new Error('Refused'))),
+      {times: 1},
+    );
+    await assert.rejects(requestCode(email), {reason});
+    emails.push(email);
+  }
+  const listFailures = async () =>
+    (await manager.get('/mail-status')).failures
+      .map(({email, reason}) => [reason, email])
+      .sort();
+
+  assert.deepEqual(await listFailures(), [
+    ['authentication', emails[1]],
+    ['recipient', emails[0]],
+  ]);
+  await requestCode((await createAccount()).email);
+  assert.deepEqual(await listFailures(), [['recipient', emails[0]]]);
+  await requestCode(emails[0]);
+  assert.deepEqual(await listFailures(), []);
+});
+
+// Last, because listening starts jobs, which would replace lastBackgroundTask.
+test('work that is queued when a token reaches its maximum age posts after the next sign-in', async () => {
+  const {fixtures} = backend;
+  const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
+  const operator = await backend.signIn('operator');
+  const device = await new TestDevice(
+    await app.listen({host: '127.0.0.1', port: 0}),
+  ).restartApp();
+  await device.signIn(operator);
+  await device.confirmTransaction({
+    type: 'adjust',
+    reason: 'Found',
+    lines: [{itemId: item.id, toBinId: bin.id, qty: 3}],
+  });
+  await db('auth_tokens')
+    .where({userId: operator.user.id})
+    .update({createdAt: new Date(Date.now() - 91 * DAY_MS)});
+
+  await Promise.allSettled([device.runSync()]);
+  assert.deepEqual(await fixtures.getBalances(item), {});
+  await device.signIn(await backend.signIn('operator'));
+  assert.deepEqual(await fixtures.getBalances(item), {[bin.code]: 3});
 });

@@ -1,4 +1,5 @@
-import {deleteIdleTokens} from './tokens.js';
+import {deleteOldMailFailures} from './mailStatus.js';
+import {deleteExpiredTokens} from './tokens.js';
 
 export default {
   name: 'deleteExpiredCredentials',
@@ -6,6 +7,7 @@ export default {
   async run({db}) {
     await db('rate_limits').where('expiresAt', '<', new Date()).delete();
     await db('sign_in_codes').where('expiresAt', '<', new Date()).delete();
-    await deleteIdleTokens(db);
+    await deleteExpiredTokens(db);
+    await deleteOldMailFailures(db);
   },
 };

@@ -1,8 +1,15 @@
-import {createError} from '@aisleworks/domain/common/errors.js';
-import {emailField, idField} from '@aisleworks/domain/common/fields.js';
+import {createError, defineErrors} from '@aisleworks/domain/common/errors.js';
+import {
+  emailField,
+  idField,
+  timestampField,
+} from '@aisleworks/domain/common/fields.js';
 import {userInputSchema} from '@aisleworks/domain/features/company/company.js';
+import {assertPerson} from '@aisleworks/domain/features/integrations/apiKeys.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
+import {MAIL_FAILURE_REASONS, TEST_MESSAGE} from '../../mailer.js';
+import {listMailFailures, sendMonitoredMail} from './mailStatus.js';
 import {
   assertIpWithinLimit,
   createSignInCode,
@@ -11,8 +18,55 @@ import {
 } from './service.js';
 import {revokeToken} from './tokens.js';
 
+const createMailStatusError = defineErrors({
+  TEST_MAIL_FAILED: [502, 'The test e-mail could not be sent either.'],
+});
+
+function registerMailStatusRoutes(app) {
+  app.get('/mail-status', {
+    config: {permission: 'manage'},
+    schema: {
+      summary: 'List the users whose last sign-in mail failed',
+      response: {
+        200: z.object({
+          failures: z.array(
+            z.object({
+              email: z.string(),
+              reason: z.enum(MAIL_FAILURE_REASONS),
+              failedAt: timestampField,
+            }),
+          ),
+        }),
+      },
+    },
+    handler: async () => ({failures: await listMailFailures(app.db)}),
+  });
+
+  app.post('/mail-status/test', {
+    config: {permission: 'manage'},
+    schema: {
+      summary: 'E-mail a test message to the caller',
+      response: {204: z.null()},
+    },
+    async handler({user, log}, reply) {
+      assertPerson(user);
+      await sendMonitoredMail(app, {...TEST_MESSAGE, to: user.email}).catch(
+        error => {
+          log.error(
+            {code: error.code, reason: error.message},
+            'test e-mail failed',
+          );
+          throw createMailStatusError('TEST_MAIL_FAILED');
+        },
+      );
+      return reply.code(204).send();
+    },
+  });
+}
+
 export default function registerAuthRoutes(app) {
   const {db} = app;
+  registerMailStatusRoutes(app);
 
   app.post('/auth/request', {
     config: {permission: 'public', acceptsOutdatedApps: true},
@@ -29,7 +83,7 @@ export default function registerAuthRoutes(app) {
           createSignInCode(trx, email),
         );
         if (code) {
-          await sendSignInCode(app.mailer, email, code);
+          await sendSignInCode(app, email, code);
         }
       });
       return reply.code(204).send();

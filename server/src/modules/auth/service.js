@@ -1,5 +1,6 @@
 import {randomInt, randomUUID} from 'node:crypto';
 import {createError} from '@aisleworks/domain/common/errors.js';
+import {sendMonitoredMail} from './mailStatus.js';
 import {consumeRateLimit} from './rateLimits.js';
 import {hashSecret, issueToken} from './tokens.js';
 
@@ -45,8 +46,8 @@ export async function createSignInCode(trx, email) {
   return code;
 }
 
-export function sendSignInCode(mailer, email, code) {
-  return mailer.sendMail({
+export function sendSignInCode(app, email, code) {
+  return sendMonitoredMail(app, {
     to: email,
     subject: 'Your Aisleworks sign-in code',
     text: [
@@ -68,7 +69,8 @@ export async function redeemSignInCode(trx, {email, code}) {
     storedCode?.attemptCount < MAX_CODE_ATTEMPTS &&
     storedCode.expiresAt > new Date() &&
     storedCode.codeHash === hashSecret(storedCode.salt + code);
-  const user = isValid && (await findActiveUser(trx, email));
+  // The lock keeps a concurrent change of address from missing the new token when it revokes all.
+  const user = isValid && (await findActiveUser(trx, email).forShare());
   if (!user) {
     return null;
   }

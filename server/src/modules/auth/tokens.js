@@ -3,6 +3,7 @@ import {createBatchLoader} from '../../database/batching.js';
 import {runSql} from '../../database/runSql.js';
 
 const TOKEN_IDLE_TIMEOUT_MS = 30 * 24 * 3_600_000;
+const TOKEN_MAX_AGE_MS = 90 * 24 * 3_600_000;
 const LAST_USE_RESOLUTION_MS = 60_000;
 
 export function hashSecret(secret) {
@@ -23,7 +24,7 @@ export async function issueToken(trx, userId, {lastUsedAt = new Date()} = {}) {
 async function findTokenUsers(db, tokenHashes) {
   const rows = await runSql(
     db,
-    `SELECT tokenHash, lastUsedAt, users.id, kind, email, name, role, warehouseId
+    `SELECT tokenHash, auth_tokens.createdAt, lastUsedAt, users.id, kind, email, name, role, warehouseId
      FROM auth_tokens JOIN users ON users.id = userId WHERE tokenHash IN (?) AND active`,
     [tokenHashes],
   );
@@ -33,7 +34,7 @@ async function findTokenUsers(db, tokenHashes) {
 
 /**
  * Returns `authenticateToken(token)`, which resolves to the active user that `token` belongs to, or
- * to null. Concurrent calls share a query and nothing is cached. API keys have no idle timeout.
+ * to null. Concurrent calls share a query and nothing is cached. API keys do not expire.
  */
 export function createAuthenticator(db) {
   const findTokenUser = createBatchLoader(hashes => findTokenUsers(db, hashes));
@@ -42,9 +43,12 @@ export function createAuthenticator(db) {
     if (!row) {
       return null;
     }
-    const {tokenHash, lastUsedAt, ...user} = row;
+    const {tokenHash, createdAt, lastUsedAt, ...user} = row;
     const idleMs = Date.now() - (lastUsedAt ?? 0);
-    if (user.kind === 'person' && idleMs > TOKEN_IDLE_TIMEOUT_MS) {
+    const isExpired =
+      idleMs > TOKEN_IDLE_TIMEOUT_MS ||
+      Date.now() - createdAt > TOKEN_MAX_AGE_MS;
+    if (user.kind === 'person' && isExpired) {
       return null;
     }
     if (idleMs > LAST_USE_RESOLUTION_MS) {
@@ -66,9 +70,13 @@ export async function revokeUserTokens(trx, userId) {
   await trx('auth_tokens').where({userId}).delete();
 }
 
-export async function deleteIdleTokens(db) {
+export async function deleteExpiredTokens(db) {
   await db('auth_tokens')
-    .where('lastUsedAt', '<', new Date(Date.now() - TOKEN_IDLE_TIMEOUT_MS))
+    .where(query =>
+      query
+        .where('lastUsedAt', '<', new Date(Date.now() - TOKEN_IDLE_TIMEOUT_MS))
+        .orWhere('createdAt', '<', new Date(Date.now() - TOKEN_MAX_AGE_MS)),
+    )
     .whereIn('userId', db('users').where({kind: 'person'}).select('id'))
     .delete();
 }

@@ -6,7 +6,7 @@ import {
   formatMoney,
   formatQty,
 } from '@aisleworks/domain/common/format.js';
-import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
+import {listTotalBreakdown} from '@aisleworks/domain/features/sales/totals.js';
 
 // Parts that several documents share. A document builder receives `{db, company, warehouse}` and its
 // record, and returns the data that pdf/renderDocument.js describes.
@@ -43,7 +43,6 @@ export function buildAddress(label, name, address) {
 /** Returns the `tables` and `totals` of `lines`, each with `qty` and `unitPrice`. */
 export function buildPricedLines({company}, lines, discountPct = 0) {
   const formatAmount = amount => formatMoney(amount, company.currency);
-  const {subtotal, discount, total} = calculateTotals({lines, discountPct});
   const rows = lines.map((line, index) => [
     String(index + 1),
     [...buildItemCell(line), line.dueDate && `Due ${formatDate(line.dueDate)}`],
@@ -63,15 +62,19 @@ export function buildPricedLines({company}, lines, discountPct = 0) {
     createNumberColumn('Unit price', getColumnWidth(3, 70)),
     createNumberColumn('Amount', getColumnWidth(4, 84)),
   ];
-  const discountRows = [
-    ['Subtotal', formatAmount(subtotal)],
-    [`Discount ${formatQty(discountPct)}%`, formatAmount(-discount)],
-  ];
+  const labels = {
+    subtotal: 'Subtotal',
+    discount: `Discount ${formatQty(discountPct)}%`,
+    rounding: 'Rounding',
+  };
   return {
     tables: [{columns, rows}],
     totals: [
-      ...(discountPct > 0 ? discountRows : []),
-      ['Total before tax', formatAmount(total)],
+      ...listTotalBreakdown({lines, discountPct}).map(({kind, amount}) => [
+        labels[kind],
+        formatAmount(amount),
+      ]),
+      ['Total before tax', formatAmount(calculateTotal(lines, discountPct))],
     ],
   };
 }

@@ -3,8 +3,8 @@ import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 import {DOCUMENT_TYPES} from './documentTypes.js';
+import {loadDocument} from './loadDocument.js';
 import {renderDocument} from './pdf/renderDocument.js';
-import {loadDocument} from './service.js';
 
 const backend = await createTestBackend();
 const {app, manager, fixtures, db, mailbox} = backend;
@@ -81,6 +81,37 @@ test('each quote revision prints its own total, and an earlier one says that it 
     `/quotes/${quote.id}/pdf?revision=3`,
   );
   assert.equal(status, 404);
+});
+
+test('every priced document shows the rounding between its lines and its total', async () => {
+  const pricedLines = [
+    [2.5, 3.99],
+    [1.5, 4.99],
+  ].map(([qty, unitPrice]) => ({
+    qty,
+    unitPrice,
+    qtyOrdered: qty,
+    unitCost: unitPrice,
+  }));
+  for (const line of pricedLines) {
+    line.itemId = (await fixtures.createItem()).id;
+  }
+  for (const [typeName, record] of Object.entries({
+    quote: await createQuote({lines: pricedLines}),
+    orderConfirmation: await fixtures.createSalesOrder(pricedLines),
+    purchaseOrder: await fixtures.createPurchaseOrder(pricedLines),
+  })) {
+    const {tables, totals} = await readDocument(typeName, record);
+    assert.deepEqual(
+      tables[0].rows.map(row => row.at(-1)),
+      ['$9.98', '$7.49'],
+    );
+    assert.deepEqual(totals, [
+      ['Subtotal', '$17.47'],
+      ['Rounding', '-$0.01'],
+      ['Total before tax', '$17.46'],
+    ]);
+  }
 });
 
 test('the pick list follows the bins and the packing slip lists cartons, both without prices', async () => {

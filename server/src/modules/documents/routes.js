@@ -3,6 +3,7 @@ import {
   emailField,
   idField,
   makeOptional,
+  timestampField,
   versionField,
 } from '@aisleworks/domain/common/fields.js';
 import {documentEmailSchema} from '@aisleworks/domain/features/documents/documents.js';
@@ -10,9 +11,10 @@ import {z} from 'zod';
 import {createPageSchema} from '../../records/paging.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';
 import {DOCUMENT_TYPES} from './documentTypes.js';
+import {emailDocument, previewEmail} from './emailDocument.js';
+import {loadDocument} from './loadDocument.js';
 import {findDocumentsByNumber, NUMBERED_COLLECTIONS} from './lookup.js';
 import {PDF_RESPONSE, sendPdf} from './sendPdf.js';
-import {emailDocument, loadDocument} from './service.js';
 
 function registerPdfRoute(app, type) {
   app.get(type.path, {
@@ -36,16 +38,40 @@ function registerPdfRoute(app, type) {
   });
 }
 
-function registerEmailRoute(app, type) {
+function registerEmailRoutes(app, type) {
+  app.get(type.email.path, {
+    config: {permission: type.permission},
+    schema: {
+      summary: `Read the recipient, unprintable characters and last e-mail of one ${type.label}`,
+      params: idParamsSchema,
+      response: {
+        200: z.object({
+          to: z.string().nullable(),
+          unprintableCharacters: z.array(z.string()),
+          lastEmail: z
+            .object({
+              to: z.string(),
+              state: z.enum(['sending', 'sent', 'failed', 'unconfirmed']),
+              startedAt: timestampField,
+            })
+            .nullable(),
+        }),
+      },
+    },
+    handler: ({user, params}) => previewEmail(app.db, user, type, params.id),
+  });
+
   app.post(type.email.path, {
     config: {permission: type.permission},
     schema: {
       summary: `E-mail one ${type.label} as PDF`,
       description:
-        '`to` defaults to the partner’s address. A draft is issued only after the mail server has accepted the message.',
+        '`to` defaults to the partner’s address. A draft is issued only after the mail server has accepted the message. Repeating a request with its `id` sends no second message.',
       params: idParamsSchema,
       body: documentEmailSchema.extend({
+        id: idField.optional(),
         to: makeOptional(emailField),
+        allowsUnprintable: z.boolean().optional(),
         version: versionField.optional(),
       }),
       response: {200: z.object({to: z.email(), status: z.string()})},
@@ -59,7 +85,7 @@ export default function registerDocumentRoutes(app) {
   for (const type of Object.values(DOCUMENT_TYPES)) {
     registerPdfRoute(app, type);
     if (type.email) {
-      registerEmailRoute(app, type);
+      registerEmailRoutes(app, type);
     }
   }
 

@@ -1,11 +1,13 @@
 import {getUserName} from '@aisleworks/domain/common/users.js';
 import {userInputSchema} from '@aisleworks/domain/features/company/company.js';
+import {losesApiKeys} from '@aisleworks/domain/features/integrations/apiKeys.js';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../../components/base/Notice.jsx';
 import AccessFields from '../../../components/form/AccessFields.jsx';
 import CheckboxField from '../../../components/form/CheckboxField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import TextField from '../../../components/form/TextField.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
 import useSession from '../../../hooks/session/useSession.js';
@@ -40,6 +42,14 @@ export default function UserFormScreen({route}) {
             />
             <TextField name="name" label={t('common:fields.name')} />
           </FieldRow>
+          {record && values.email?.trim().toLowerCase() !== record.email && (
+            <Notice
+              tone="warning"
+              message={t(
+                id === user.id ? 'users.ownEmailWarning' : 'users.emailWarning',
+              )}
+            />
+          )}
           <AccessFields
             warehouseName={record?.warehouseName ?? warehouse.name}
           />
@@ -62,6 +72,11 @@ export default function UserFormScreen({route}) {
                 record={record}
                 name={getUserName(record)}
                 deleteMessage={id !== user.id && t('users.deleteMessage')}
+              />
+              <ModuleSlot
+                name="userSections"
+                account={record}
+                losesAccess={losesApiKeys(record, values)}
               />
             </>
           )}

@@ -1,5 +1,6 @@
 import {createMenuEntry} from '../Manage/menuEntries.js';
 import CompanyScreen from './CompanyScreen.jsx';
+import MailFailureNotice from './MailFailureNotice.jsx';
 import UserFormScreen from './UserFormScreen.jsx';
 import UserListScreen from './UserListScreen.jsx';
 
@@ -11,6 +12,7 @@ export default {
     {name: 'UserForm', component: UserFormScreen, permission},
     {name: 'Company', component: CompanyScreen, permission},
   ],
+  homeNotices: [{component: MailFailureNotice, permission}],
   manageEntries: [
     createMenuEntry('settings', 'users', 'Users'),
     createMenuEntry('settings', 'company', 'Company'),

@@ -14,7 +14,7 @@ export function QuoteActions({quote, revision = quote.revision}) {
       {revision === quote.revision && (
         <EmailButton
           url={`/quotes/${quote.id}/email`}
-          partnerUrl={`/customers/${quote.customerId}`}
+          documentType="quote"
           record={quote}
         />
       )}
@@ -28,7 +28,7 @@ export function PurchaseOrderActions({order}) {
       <PdfButton url={`/purchase-orders/${order.id}/pdf`} name={order.number} />
       <EmailButton
         url={`/purchase-orders/${order.id}/email`}
-        partnerUrl={`/suppliers/${order.supplierId}`}
+        documentType="purchaseOrder"
         record={order}
       />
     </>

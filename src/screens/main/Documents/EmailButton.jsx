@@ -1,35 +1,29 @@
-import {documentEmailSchema} from '@aisleworks/domain/features/documents/documents.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import AppButton from '../../../components/base/AppButton.jsx';
-import AppText from '../../../components/base/AppText.jsx';
-import FormDialog from '../../../components/form/FormDialog.jsx';
-import TextField from '../../../components/form/TextField.jsx';
-import useResource from '../../../hooks/records/useResource.js';
 import useSession from '../../../hooks/session/useSession.js';
-import {sendWrite} from '../../../redux/api.js';
-import {FILE_TRANSFER_TIMEOUT_MS} from '../../../services/http/httpClient.js';
-import {showSuccessToast} from '../../../utils/toasts.js';
+import {sendRequest} from '../../../redux/requests.js';
+import {showErrorToast} from '../../../utils/toasts.js';
+import EmailDialog from './EmailDialog.jsx';
 
-/** E-mails the PDF of `record` through the route `url`, by default to the partner at `partnerUrl`. */
-export default function EmailButton({url, partnerUrl, record}) {
+/** E-mails the PDF of `record` through the route `url`. `documentType` selects the texts for a draft. */
+export default function EmailButton({url, documentType, record}) {
   const {t} = useTranslation('documents');
   const dispatch = useDispatch();
-  const {user, isOnline} = useSession();
-  const [isOpen, setIsOpen] = useState(false);
-  const partner = useResource(isOpen && partnerUrl);
-  const isLoading = isOpen && !partner.data && !partner.error;
+  const {isOnline} = useSession();
+  const [isLoading, setIsLoading] = useState(false);
+  const [preview, setPreview] = useState(null);
 
-  async function sendEmail(values) {
-    await dispatch(
-      sendWrite({
-        url,
-        data: {...values, version: record.version},
-        timeout: FILE_TRANSFER_TIMEOUT_MS,
-      }),
-    );
-    showSuccessToast(t('email.sent', {name: record.number, to: values.to}));
+  async function openDialog() {
+    setIsLoading(true);
+    try {
+      setPreview(await dispatch(sendRequest({url})));
+    } catch (error) {
+      showErrorToast(error, openDialog);
+    } finally {
+      setIsLoading(false);
+    }
   }
 
   return (
@@ -41,22 +35,16 @@ export default function EmailButton({url, partnerUrl, record}) {
         label={t('email.button')}
         disabled={!isOnline}
         isLoading={isLoading}
-        onPress={() => setIsOpen(true)}
+        onPress={openDialog}
       />
-      {isOpen && !isLoading && (
-        <FormDialog
-          title={t('email.title', {name: record.number})}
-          schema={documentEmailSchema}
-          initialValues={{to: partner.data?.email ?? '', message: ''}}
-          submitLabel={t('email.send')}
-          onSubmit={sendEmail}
-          onClose={() => setIsOpen(false)}>
-          <TextField isCode name="to" inputMode="email" label={t('email.to')} />
-          <TextField multiline name="message" label={t('email.message')} />
-          <AppText variant="caption">
-            {t('email.attachment', {email: user.email})}
-          </AppText>
-        </FormDialog>
+      {preview && (
+        <EmailDialog
+          url={url}
+          documentType={documentType}
+          record={record}
+          preview={preview}
+          onClose={() => setPreview(null)}
+        />
       )}
     </>
   );

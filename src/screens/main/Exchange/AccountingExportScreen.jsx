@@ -3,6 +3,7 @@ import {
   EXPORT_DATE_FORMATS,
 } from '@aisleworks/domain/features/exchange/accounting.js';
 import dayjs from 'dayjs';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import AppText from '../../../components/base/AppText.jsx';
@@ -21,14 +22,16 @@ import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatDate} from '../../../utils/format.js';
 import DownloadCard from './DownloadCard.jsx';
+import EscapedTextNotice from './EscapedTextNotice.jsx';
 import ExportScreen from './ExportScreen.jsx';
 import useAccountingExport from './useAccountingExport.js';
 
 const EXAMPLE_DATE = '2028-03-30';
 
-function FileList({format, result: {files, options}}) {
+function FileList({format, result: {files, escapedTexts, options}}) {
   const {t} = useTranslation('exchange');
   const formatAmount = useMoneyFormatter();
+  const [isExact, setIsExact] = useState(false);
   const {source} = ACCOUNTING_FORMATS[format];
   return (
     <CardList
@@ -36,9 +39,16 @@ function FileList({format, result: {files, options}}) {
       getKey={file => file.part}
       header={
         files.length > 0 && (
-          <AppText variant="caption">
-            {t('accounting.filesHint', {count: files.length})}
-          </AppText>
+          <>
+            <EscapedTextNotice
+              escapedTexts={escapedTexts}
+              isExact={isExact}
+              onChange={setIsExact}
+            />
+            <AppText variant="caption">
+              {t('accounting.filesHint', {count: files.length})}
+            </AppText>
+          </>
         )
       }
       empty={{
@@ -59,7 +69,7 @@ function FileList({format, result: {files, options}}) {
           }
           exportName={format}
           fileName={`${format}-${options.from}-to-${options.to}-${part}.csv`}
-          params={{...options, part}}>
+          params={{...options, part, exactNames: isExact}}>
           <QuantityStrip
             values={[
               [t(`accounting.${source}.documents`), documentCount],

@@ -19,6 +19,7 @@ import Screen from '../../../components/layout/Screen.jsx';
 import useDownload from '../../../hooks/records/useDownload.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import DownloadCard from './DownloadCard.jsx';
+import ShipStationExport from './ShipStationExport.jsx';
 
 const SOURCE_ICONS = {
   shipments: 'invoice-text-send-outline',
@@ -48,11 +49,7 @@ export default function ExportScreen({navigation}) {
       <SectionTitle>{t('accounting.title')}</SectionTitle>
       <MenuList entries={accountingEntries} />
       <SectionTitle>{t('export.shipping')}</SectionTitle>
-      <DownloadCard
-        title={t('export.shipStation')}
-        subtitle={t('export.shipStationHint')}
-        {...getFileProps('shipstation-orders')}
-      />
+      <ShipStationExport {...getFileProps('shipstation-orders')} />
       <SectionTitle>{t('export.records')}</SectionTitle>
       <AppText variant="caption">{t('export.recordsHint')}</AppText>
       <FieldRow minWidth={260}>

@@ -10,7 +10,7 @@ import {updateSettings} from '../../../redux/settingsSlice.js';
 
 /**
  * The options form of an accounting export, whose settings the device remembers. Submitting it sets
- * `result` to `{options, files}`.
+ * `result` to `{options, files, escapedTexts}`.
  */
 export default function useAccountingExport(format, dateRange) {
   const dispatch = useDispatch();
@@ -23,10 +23,10 @@ export default function useAccountingExport(format, dateRange) {
     async onSubmit(options) {
       const {from, to, ...settings} = options;
       dispatch(updateSettings({[settingsKey]: settings}));
-      const {files} = await dispatch(
+      const fileList = await dispatch(
         sendRequest({url: `/exports/${format}/files`, params: {from, to}}),
       );
-      setResult({options, files});
+      setResult({options, ...fileList});
     },
   });
   return {form, result, clearResult: () => setResult(null)};

@@ -24,6 +24,7 @@ export default function HomeScreen({navigation}) {
           onPress={() => navigation.navigate('ItemSearch')}
         />
       }>
+      <ModuleSlot name="homeNotices" />
       {isPermitted('manage') && <SetupChecklist />}
       <ModuleSlot name="homeNotices" />
       <TileGrid />

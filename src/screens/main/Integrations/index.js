@@ -2,6 +2,7 @@ import ApiKeyFormScreen from './ApiKeyFormScreen.jsx';
 import ApiKeyListScreen from './ApiKeyListScreen.jsx';
 import DeliveryScreen from './DeliveryScreen.jsx';
 import IntegrationsScreen from './IntegrationsScreen.jsx';
+import OwnedKeyList from './OwnedKeyList.jsx';
 import WebhookFormScreen from './WebhookFormScreen.jsx';
 import WebhookListScreen from './WebhookListScreen.jsx';
 import WebhookScreen from './WebhookScreen.jsx';
@@ -9,6 +10,7 @@ import WebhookScreen from './WebhookScreen.jsx';
 const permission = 'manage';
 
 export default {
+  userSections: [{component: OwnedKeyList, permission: 'manage'}],
   screens: [
     {name: 'Integrations', component: IntegrationsScreen, permission},
     {name: 'ApiKeys', component: ApiKeyListScreen, permission},

@@ -1,4 +1,5 @@
 import {
+  getLineCosting,
   PURCHASE_ORDER_STATUSES,
   sumPurchaseQuantities,
 } from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
@@ -7,6 +8,7 @@ import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import StageTrack from '../../../components/base/StageTrack.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import TotalBreakdown from '../../../components/records/TotalBreakdown.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import PurchaseProgress from './PurchaseProgress.jsx';
 
@@ -19,7 +21,12 @@ function listStages({status, lines}) {
   );
 }
 
-export default function PurchaseOrderCard({order, children, ...cardProps}) {
+export default function PurchaseOrderCard({
+  order,
+  hasBreakdown,
+  children,
+  ...cardProps
+}) {
   const {t} = useTranslation('purchasing');
   const formatAmount = useMoneyFormatter();
   return (
@@ -30,6 +37,9 @@ export default function PurchaseOrderCard({order, children, ...cardProps}) {
       {...cardProps}>
       <StageTrack stages={listStages(order)} current={order.status} />
       <PurchaseProgress lines={order.lines} status={order.status} />
+      {hasBreakdown && (
+        <TotalBreakdown lines={order.lines.map(getLineCosting)} />
+      )}
       <KeyValueRow
         label={t('lineTotal', {count: order.lines.length})}
         value={formatAmount(order.totalCost)}

@@ -1,6 +1,7 @@
 import {addDays} from '@aisleworks/domain/common/dates.js';
 import {
   calculateTotalCost,
+  getLineCosting,
   PURCHASE_ORDER_ACTIONS,
   purchaseOrderInputSchema,
 } from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
@@ -15,6 +16,7 @@ import PartnerField from '../../../components/form/PartnerField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import ItemLinesField from '../../../components/records/ItemLinesField.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import TotalBreakdown from '../../../components/records/TotalBreakdown.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
@@ -69,6 +71,9 @@ export default function PurchaseOrderFormScreen({route}) {
             renderFields={renderLineFields}
           />
           <Card>
+            <TotalBreakdown
+              lines={values.lines.filter(isPriced).map(getLineCosting)}
+            />
             <KeyValueRow
               isEmphasized
               label={t('fields.total')}

@@ -112,7 +112,7 @@ function PurchaseOrderDetail({order}) {
         header={
           <>
             <UndecidedWorkNotice refId={order.id} />
-            <PurchaseOrderCard order={order}>
+            <PurchaseOrderCard hasBreakdown order={order}>
               <KeyValueRow label={t('common:fields.note')} value={order.note} />
             </PurchaseOrderCard>
             <RecordActions

@@ -10,6 +10,7 @@ import Screen from '../../../components/layout/Screen.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import TotalBreakdown from '../../../components/records/TotalBreakdown.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import useResource from '../../../hooks/records/useResource.js';
 import {joinDetails} from '../../../utils/format.js';
@@ -54,6 +55,7 @@ function OpportunityDetail({opportunity}) {
         header={
           <>
             <OpportunityCard opportunity={opportunity}>
+              <TotalBreakdown lines={lines} />
               <KeyValueRow
                 label={t('common:fields.externalId')}
                 value={opportunity.externalId}

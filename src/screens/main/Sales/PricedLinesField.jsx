@@ -48,9 +48,8 @@ export function LiveTotal() {
   const {lines, discountPct = 0} = useFormikContext().values;
   const isComplete =
     lines.every(isPriced) && discountField.safeParse(discountPct).success;
-  const text = isComplete
-    ? formatAmount(calculateTotals({lines, discountPct}).total)
-    : '–';
+  const totals = isComplete ? calculateTotals({lines, discountPct}) : null;
+  const text = totals ? formatAmount(totals.total) : '–';
   return (
     <View
       accessible
@@ -59,6 +58,13 @@ export function LiveTotal() {
       style={styles.total}>
       <AppText variant="label">{t('fields.total')}</AppText>
       <AppText variant="title">{text}</AppText>
+      {totals?.rounding ? (
+        <AppText variant="caption">
+          {t('documents:totals.includedRounding', {
+            amount: formatAmount(totals.rounding),
+          })}
+        </AppText>
+      ) : null}
     </View>
   );
 }

@@ -2,14 +2,15 @@ import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
 import {useTranslation} from 'react-i18next';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import TotalBreakdown from '../../../components/records/TotalBreakdown.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
-import {formatDate, formatQty} from '../../../utils/format.js';
+import {formatDate} from '../../../utils/format.js';
 
 /** The rows that a quote and a sales order share, ending with the total. */
 export default function TermsRows({record}) {
   const {t} = useTranslation('sales');
   const formatAmount = useMoneyFormatter();
-  const {subtotal, discount, total} = calculateTotals(record);
+  const {total} = calculateTotals(record);
   return (
     <>
       <KeyValueRow
@@ -29,15 +30,7 @@ export default function TermsRows({record}) {
         value={getAddressLines(record.shipTo).join('\n')}
       />
       <KeyValueRow label={t('common:fields.note')} value={record.note} />
-      {record.discountPct > 0 && (
-        <>
-          <KeyValueRow label={t('subtotal')} value={formatAmount(subtotal)} />
-          <KeyValueRow
-            label={t('discount', {discountPct: formatQty(record.discountPct)})}
-            value={`−${formatAmount(discount)}`}
-          />
-        </>
-      )}
+      <TotalBreakdown lines={record.lines} discountPct={record.discountPct} />
       <KeyValueRow
         isEmphasized
         label={t('totalBeforeTax')}

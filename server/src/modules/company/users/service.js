@@ -1,5 +1,10 @@
 import {defineErrors} from '@aisleworks/domain/common/errors.js';
+import {hasPermission} from '@aisleworks/domain/common/roles.js';
 import {getUserName} from '@aisleworks/domain/common/users.js';
+import {
+  assertPerson,
+  losesApiKeys,
+} from '@aisleworks/domain/features/integrations/apiKeys.js';
 import {lockCounter} from '../../../database/counters.js';
 import {assertUnique, loadReference} from '../../../records/references.js';
 import {
@@ -8,6 +13,7 @@ import {
   updateRecord,
 } from '../../../records/saveRecords.js';
 import {revokeUserTokens} from '../../auth/tokens.js';
+import {revokeOwnedApiKeys} from '../../integrations/apiKeys/service.js';
 import {warehouseRepository} from '../../warehouses/repository.js';
 import {createWarehouse} from '../../warehouses/service.js';
 import {companyRepository, getCompany} from '../repository.js';
@@ -37,6 +43,13 @@ async function assertAnotherManager(trx, account) {
   }
 }
 
+/** An API key can neither change a manager nor make one. `user` is null for an admin command. */
+function assertMayChange(user, ...accounts) {
+  if (user && accounts.some(account => hasPermission(account, 'manage'))) {
+    assertPerson(user);
+  }
+}
+
 async function completeAccount(trx, account) {
   await assertUnique(trx, userRepository, account, {
     field: 'email',
@@ -52,6 +65,7 @@ async function completeAccount(trx, account) {
 }
 
 export async function createUser(trx, user, input) {
+  assertMayChange(user, input);
   const account = {
     kind: 'person',
     active: true,
@@ -68,17 +82,23 @@ export async function createUser(trx, user, input) {
 
 export async function updateUser(trx, user, account, changes) {
   const changedAccount = await completeAccount(trx, {...account, ...changes});
+  assertMayChange(user, account, changedAccount);
   if (changedAccount.role !== 'manager' || !changedAccount.active) {
     await assertAnotherManager(trx, account);
   }
-  if (!changedAccount.active) {
+  if (!changedAccount.active || changedAccount.email !== account.email) {
     await revokeUserTokens(trx, account.id);
+  }
+  if (losesApiKeys(account, changedAccount)) {
+    await revokeOwnedApiKeys(trx, user, account.id);
   }
   return updateRecord(trx, user, userRepository, account, changedAccount);
 }
 
 export async function deleteUser(trx, user, account) {
+  assertMayChange(user, account);
   await assertAnotherManager(trx, account);
+  await revokeOwnedApiKeys(trx, user, account.id);
   await deleteRecord(trx, user, userRepository, account, {
     inUseError: createUserError('USER_HAS_HISTORY', {
       name: getUserName(account),

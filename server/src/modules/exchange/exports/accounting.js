@@ -1,5 +1,6 @@
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
-import {chunk, groupBy, keyBy} from 'es-toolkit';
+import {chunk, groupBy, keyBy, uniq} from 'es-toolkit';
+import {listEscapedTexts} from '../../../csv/formulaEscaping.js';
 import {applyDateRange} from '../../../records/filters.js';
 import {
   listReceiptHeaders,
@@ -80,6 +81,15 @@ const SOURCES = {
 /** Returns the invoices or bills of `source` in the date range, oldest first, without their lines. */
 export async function listDocuments(db, {source}, scope, dateRange) {
   return SOURCES[source].listHeaders(db, scope, dateRange);
+}
+
+/** Returns the partner names of `documents` that their files escape. */
+export async function findEscapedNames(db, {source}, documents) {
+  const partners = await SOURCES[source].partnerRepository.findByIds(
+    db,
+    uniq(documents.map(({partnerId}) => partnerId)),
+  );
+  return listEscapedTexts(partners.map(({name}) => name).sort());
 }
 
 export async function* generateAccountingRows(db, format, documents, options) {

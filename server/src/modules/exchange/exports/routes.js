@@ -14,6 +14,7 @@ import {
 } from '@aisleworks/domain/features/exchange/entities.js';
 import {SHIPSTATION_COLUMNS} from '@aisleworks/domain/features/exchange/shipStation.js';
 import {z} from 'zod';
+import {escapedTextsSchema} from '../../../csv/formulaEscaping.js';
 import {CSV_RESPONSE, sendCsv} from '../../../csv/sendCsv.js';
 import {getCompany} from '../../company/repository.js';
 import {
@@ -25,15 +26,24 @@ import {
   VALUATION_COLUMNS,
 } from '../../ledger/queries/valuation.js';
 import {loadWarehouseScope} from '../../warehouses/scope.js';
-import {generateAccountingRows, listDocuments} from './accounting.js';
+import {
+  findEscapedNames,
+  generateAccountingRows,
+  listDocuments,
+} from './accounting.js';
 import {generateEntityRows} from './entities.js';
-import {generateShipStationRows} from './shipStation.js';
+import {
+  generateShipStationRows,
+  summarizeShipStationFile,
+} from './shipStation.js';
 
 const config = {permission: 'manage'};
 const openDateRangeSchema = z.object(dateRangeSchema.shape).partial();
 const warehouseShape = {warehouseId: idField.optional()};
+const exactNamesShape = {exactNames: z.stringbool().default(false)};
 
 const fileListSchema = z.object({
+  escapedTexts: escapedTextsSchema,
   files: z.array(
     z.object({
       part: z.int(),
@@ -109,6 +119,7 @@ function registerAccountingRoutes(app, name, format) {
       const scope = await loadScope(app.db, request);
       const files = await listFiles(scope, request.query);
       return {
+        escapedTexts: await findEscapedNames(app.db, format, files.flat()),
         files: files.map((documents, index) => ({
           part: index + 1,
           from: getDateInZone(documents[0].occurredAt, scope.timeZone),
@@ -126,6 +137,7 @@ function registerAccountingRoutes(app, name, format) {
     {
       summary: `Export the ${format.source} of a date range as ${name}`,
       querystring: format.optionsSchema.safeExtend({
+        ...exactNamesShape,
         part: z.coerce.number().int().min(1).optional(),
       }),
     },
@@ -136,6 +148,7 @@ function registerAccountingRoutes(app, name, format) {
         fileName: `${name}.csv`,
         columns: format.columns,
         hasByteOrderMark: false,
+        hasExactNames: query.exactNames,
         rows: generateAccountingRows(app.db, format, documents, {
           ...query,
           currency,
@@ -189,14 +202,31 @@ export default function registerExportRoutes(app) {
   registerCsvRoute(
     app,
     'shipstation-orders',
-    {summary: 'Export packed orders for ShipStation'},
-    scope => ({
+    {
+      summary: 'Export packed orders for ShipStation',
+      querystring: z.object(exactNamesShape),
+    },
+    (scope, {query}) => ({
       fileName: 'shipstation-orders.csv',
       columns: SHIPSTATION_COLUMNS,
       hasByteOrderMark: false,
+      hasExactNames: query.exactNames,
       rows: generateShipStationRows(app.db, scope),
     }),
   );
+  app.get('/exports/shipstation-orders/summary', {
+    config,
+    schema: {
+      summary:
+        'Count the orders of the ShipStation file, and list the text that it escapes',
+      querystring: z.object(warehouseShape),
+      response: {
+        200: z.object({orderCount: z.int(), escapedTexts: escapedTextsSchema}),
+      },
+    },
+    handler: async request =>
+      summarizeShipStationFile(app.db, await loadScope(app.db, request)),
+  });
   for (const [name, format] of Object.entries(ACCOUNTING_FORMATS)) {
     registerAccountingRoutes(app, name, format);
   }

@@ -1,6 +1,7 @@
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {buildShipStationRows} from '@aisleworks/domain/features/exchange/shipStation.js';
 import {once} from 'es-toolkit';
+import {listEscapedTexts} from '../../../csv/formulaEscaping.js';
 import {salesOrderRepository} from '../../sales/orders/repository.js';
 import {generateRecordRows} from './pages.js';
 
@@ -34,4 +35,17 @@ export function generateShipStationRows(db, scope) {
         countryCode: getCountryCode(order.shipTo?.country),
       }),
   });
+}
+
+export async function summarizeShipStationFile(db, scope) {
+  const orderNumbers = new Set();
+  const values = new Set();
+  for await (const row of generateShipStationRows(db, scope)) {
+    orderNumbers.add(row['Order #']);
+    Object.values(row).forEach(value => values.add(value));
+  }
+  return {
+    orderCount: orderNumbers.size,
+    escapedTexts: listEscapedTexts([...values]),
+  };
 }

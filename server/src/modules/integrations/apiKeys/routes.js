@@ -1,6 +1,7 @@
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {
   createRecordSchema,
+  idField,
   timestampField,
 } from '@aisleworks/domain/common/fields.js';
 import {apiKeyInputSchema} from '@aisleworks/domain/features/integrations/apiKeys.js';
@@ -8,10 +9,17 @@ import {z} from 'zod';
 import {runInTransaction} from '../../../database/connection.js';
 import {registerRecordRoutes} from '../../../records/recordRoutes.js';
 import {API_KEY_KIND, apiKeyRepository} from './repository.js';
-import {createApiKey, presentApiKeys, revokeApiKey} from './service.js';
+import {
+  createApiKey,
+  presentApiKeys,
+  revokeApiKey,
+  takeOverApiKey,
+} from './service.js';
 
 const apiKeySchema = createRecordSchema(apiKeyInputSchema, {
   warehouseName: z.string(),
+  ownerId: idField.nullable(),
+  ownerName: z.string().nullable(),
   active: z.boolean(),
   lastUsedAt: timestampField.nullable(),
 });
@@ -24,14 +32,16 @@ export default function registerApiKeyRoutes(app) {
     writePermission: 'manage',
     inputSchema: apiKeyInputSchema,
     recordSchema: apiKeySchema,
-    applyFilters: query => query.where({kind: API_KEY_KIND}),
+    filterShape: {ownerId: idField.optional()},
+    applyFilters: (query, {ownerId}) =>
+      query.where({kind: API_KEY_KIND, ...(ownerId && {ownerId})}),
     assertAccess(user, {kind}) {
       if (kind !== API_KEY_KIND) {
         throw createError('NOT_FOUND', {label: apiKeyRepository.label});
       }
     },
     presentRecords: (db, user, apiKeys) => presentApiKeys(db, apiKeys),
-    actions: {revoke: {run: revokeApiKey}},
+    actions: {revoke: {run: revokeApiKey}, 'take-over': {run: takeOverApiKey}},
   });
 
   app.post('/api-keys', {

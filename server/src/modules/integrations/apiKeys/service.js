@@ -1,3 +1,9 @@
+import {createError} from '@aisleworks/domain/common/errors.js';
+import {getUserName} from '@aisleworks/domain/common/users.js';
+import {
+  assertPerson,
+  losesApiKeys,
+} from '@aisleworks/domain/features/integrations/apiKeys.js';
 import {keyBy} from 'es-toolkit';
 import {loadReference} from '../../../records/references.js';
 import {createRecord, updateRecord} from '../../../records/saveRecords.js';
@@ -5,8 +11,19 @@ import {issueToken} from '../../auth/tokens.js';
 import {warehouseRepository} from '../../warehouses/repository.js';
 import {API_KEY_KIND, apiKeyRepository} from './repository.js';
 
+/** Returns the fields that make `user` a key's owner. The lock serializes this with their deactivation. */
+async function lockOwner(trx, user) {
+  assertPerson(user);
+  const account = await trx('users').where({id: user.id}).forShare().first();
+  if (!account || losesApiKeys(user, account)) {
+    throw createError('MANAGER_ONLY');
+  }
+  return {ownerId: account.id, ownerName: getUserName(account)};
+}
+
 /** Returns the new key with its `token`, which cannot be read again. */
 export async function createApiKey(trx, user, input) {
+  const owner = await lockOwner(trx, user);
   const warehouse = await loadReference(
     trx,
     warehouseRepository,
@@ -15,6 +32,7 @@ export async function createApiKey(trx, user, input) {
   );
   const apiKey = await createRecord(trx, user, apiKeyRepository, {
     ...input,
+    ...owner,
     kind: API_KEY_KIND,
     warehouseId: warehouse.id,
     warehouseName: warehouse.name,
@@ -26,8 +44,28 @@ export async function createApiKey(trx, user, input) {
 
 /** The token's row is kept for its last use. No route makes a revoked key active again. */
 export async function revokeApiKey(trx, user, apiKey) {
+  assertPerson(user);
   if (apiKey.active) {
     await updateRecord(trx, user, apiKeyRepository, apiKey, {active: false});
+  }
+}
+
+export async function takeOverApiKey(trx, user, apiKey) {
+  const owner = await lockOwner(trx, user);
+  if (apiKey.ownerId !== owner.ownerId) {
+    await updateRecord(trx, user, apiKeyRepository, apiKey, owner);
+  }
+}
+
+export async function revokeOwnedApiKeys(trx, user, ownerId) {
+  const apiKeys = await apiKeyRepository.findByColumn(
+    trx,
+    'ownerId',
+    [ownerId],
+    {lock: true},
+  );
+  for (const apiKey of apiKeys.filter(({active}) => active)) {
+    await revokeApiKey(trx, user, apiKey);
   }
 }
 

@@ -1,0 +1,22 @@
+import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
+import {runInSnapshot} from '../../database/connection.js';
+import {getCompany} from '../company/repository.js';
+import {warehouseRepository} from '../warehouses/repository.js';
+
+/** Returns the record `id` of a document `type` (documentTypes.js), and its document for `renderDocument`. */
+export function loadDocument(db, user, type, id, options) {
+  return runInSnapshot(db, async trx => {
+    const record = await type.repository.getById(trx, id);
+    const warehouse = await warehouseRepository.getById(
+      trx,
+      resolveWarehouseId(user, record.warehouseId),
+    );
+    const company = await getCompany(trx);
+    const content = await type.buildContent(
+      {db: trx, company, warehouse},
+      record,
+      options,
+    );
+    return {record, document: {company, number: record.number, ...content}};
+  });
+}
