@@ -1,3 +1,5 @@
+import {lookup} from 'node:dns';
+import {connect, isIP} from 'node:net';
 import {setTimeout as delay} from 'node:timers/promises';
 import {attempt, isPlainObject} from 'es-toolkit';
 import knex from 'knex';
@@ -28,13 +30,30 @@ function getTlsOptions(sslJson) {
   return ssl && {rejectUnauthorized: true, verifyIdentity: true, ...ssl};
 }
 
+/**
+ * mysql2 does not pass an IP address to TLS, so Node would compare the certificate with "localhost".
+ * A trailing dot makes the address the socket's host name, which Node compares without that dot.
+ */
+function connectToIpAddress({config: {host, port}}) {
+  return connect({
+    host: `${host}.`,
+    port,
+    lookup: (hostname, options, callback) => lookup(host, options, callback),
+    keepAlive: true,
+    noDelay: true,
+  });
+}
+
 /** Any host but loopback needs verified TLS, unless the `ssl` option of `databaseUrl` turns it off. */
 export function getConnectionOptions(databaseUrl) {
   const {hostname, searchParams} = new URL(databaseUrl);
   const isLoopback = LOOPBACK_HOSTS.includes(hostname);
+  const ssl = getTlsOptions(searchParams.get('ssl') || String(!isLoopback));
+  const isIpAddress = isIP(hostname.replace(/[[\]]/g, '')) !== 0;
   return {
     uri: databaseUrl,
-    ssl: getTlsOptions(searchParams.get('ssl') || String(!isLoopback)),
+    ssl,
+    stream: ssl && isIpAddress && !isLoopback ? connectToIpAddress : undefined,
     // Without TLS, a MySQL 8 password login needs the server's key, which only loopback delivers safely.
     allowPublicKeyRetrieval: isLoopback,
     charset: 'utf8mb4',
