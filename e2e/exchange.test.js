@@ -115,6 +115,65 @@ test('the preview names the row and column of an unknown bin, and the corrected 
   assert.equal(await fixtures.getOnHand(item), 2.5);
 });
 
+test('a manager chooses the encoding, the header row and one bin, imports the valid rows and downloads the rest', async () => {
+  const item = await fixtures.createItem({sku: 'DÜSE-7'});
+  const app = await openMenu('Import');
+  await app.pressCard('Stock');
+  await chooseFile(
+    app,
+    'Choose file',
+    'stock.csv',
+    Buffer.from(
+      'Stock;North;All\nArtikel;Qty;Preis\nDÜSE-7;4;2,512345\nTYPO;1;1',
+      'latin1',
+    ),
+  );
+  await app.waitForText('How was the file saved?');
+  await app.captureScreenshots('import-encoding');
+  await app.pressButton('Choose encoding');
+  await app.pressButton('Western (Windows-1252)');
+  await app.chooseOption('Row with the column names', 'Row 2');
+  await app.waitForText('Column names in row 2');
+  await app.chooseOption('SKU (required)', 'Artikel');
+  await app.chooseOption('Unit cost', 'Preis');
+  await app.chooseOption('Bin (required)', 'One value for the whole file');
+  await app.fillField('Bin for every row', 'RECEIVING');
+  await app.captureScreenshots('import-fixed-value');
+  await app.pressButton('Preview');
+  await app.waitForText('1 row has no problem');
+  await app.captureScreenshots('import-partial-offer');
+  await app.pressButton('Preview valid rows only');
+  await app.waitForText('$10.05');
+  await app.captureScreenshots('import-partial');
+  await app.pressButton('Import');
+  await app.findButton('Done').waitFor();
+  assert.equal(await fixtures.getOnHand(item), 4);
+  assert.match(
+    await readDownload(app, () => app.pressButton('Download refused rows')),
+    /\nRow 4: Artikel: There is no item .*;TYPO;1;1/,
+  );
+});
+
+test('the preview asks what a discount applies to, and compares the order total with the file', async () => {
+  const [{sku}, {name}] = [
+    await fixtures.createItem(),
+    await fixtures.createCustomer(),
+  ];
+  const app = await openMenu('Import');
+  await app.pressCard('Sales orders');
+  await chooseFile(
+    app,
+    'Choose file',
+    'orders.csv',
+    `number,customer,sku,qty,price,Discount %,Total\nIMP-1,${name},${sku},1,20,25,120\nIMP-1,${name},${sku},1,100,,`,
+  );
+  await app.pressButton('Preview');
+  await app.pressButton('Choose discount scope');
+  await app.pressButton('Its own line');
+  await app.waitForText('IMP-1 totals 120.00 in the file and 115.00 here.');
+  await app.captureScreenshots('import-orders');
+});
+
 test('a manager downloads records, the ledger and invoices', async () => {
   const [item, bin] = [
     await fixtures.createItem({unitPrice: 20}),

@@ -1,5 +1,5 @@
-// An import column's `type` is `text`, `code` (kept exactly), `number`, `date` or `address` (one
-// column per part). `aliases` are other headers that map to it.
+// An import column's `type` is `text`, `code` (kept exactly), `number`, `percent`, `date` or `address`
+// (one column per part). `aliases` are other headers that map to it.
 
 const createColumnFactory =
   type =>
@@ -8,5 +8,6 @@ const createColumnFactory =
 export const defineText = createColumnFactory('text');
 export const defineCode = createColumnFactory('code');
 export const defineNumber = createColumnFactory('number');
+export const definePercent = createColumnFactory('percent');
 export const defineDate = createColumnFactory('date');
 export const makeRequired = column => ({...column, isRequired: true});

@@ -61,6 +61,7 @@ const ROUTE_PATTERNS = {
     POST /{api-keys/:id/take-over,mail-status/test}
     POST /{bom-revisions/:id/release,items/:id/bom-revisions}
     POST /{discarded-stock-txns/:id/review,stock-txns/:id/approve,stock-txns/:id/decline}
+    POST /imports/:entity/refused-rows
     POST /{lots,trace}/{hold,release}
     POST /purchase-orders/:id/{email,open,close}
     POST /webhooks/:id/{rotate-secret,test,deliveries/:deliveryId/resend}

@@ -1,14 +1,26 @@
-import {multiplyDecimals} from '../../common/decimal.js';
+import {isNotNil} from 'es-toolkit';
+import {multiplyDecimals, QUANTITY_SCALE} from '../../common/decimal.js';
 import {DATE_TYPE} from './dates.js';
 import {MESSAGES} from './messages.js';
 import {NUMBER_TYPE} from './numbers.js';
 
-const LOCALIZED_TYPES = {number: NUMBER_TYPE, date: DATE_TYPE};
+const LOCALIZED_TYPES = {
+  number: NUMBER_TYPE,
+  percent: NUMBER_TYPE,
+  date: DATE_TYPE,
+};
 export const SPREADSHEET_PRECISION = 15;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+E\+?|E\+)\d\d$/i;
 const INTEGER_AS_DECIMAL = /^[1-9]\d{2,}\.0$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(,\d{3}){2,}$/;
-const UNROUNDED_QUOTIENT = /\.\d{9,}$/;
+const CURRENCY_CODE = /^[A-Z]{3}(?=\s?[\d$€£¥])|(?<=\d\s?)[A-Z]{3}$/i;
+const PERCENT_SIGN = /%$/;
+
+// The ways in which people and programs keep a spreadsheet from dropping leading zeros.
+const TEXT_FORMULA = /^=(?:T\("(.+)"\)|"(.+)")$/i;
+const GUARDED_DIGITS =
+  /^(?:['‘’`]|\u200b|\u200c|\u200e|\u2060)(\d[\w -]*)$|^(?:"(\d+)"|'(\d+)'|=(0\d+))$/;
+
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTER = /[\x00\x1b]/;
@@ -28,10 +40,21 @@ function isCorruptedCode(text) {
   );
 }
 
-/** Returns true when `text`, after any apostrophes, would be refused as corrupted by a spreadsheet. */
+/** Returns the text that `pattern` captures, or else `text`. */
+function unwrapText(text, pattern) {
+  return pattern.exec(text)?.findLast(Boolean) ?? text;
+}
+
+/** Returns true when `text` needs an apostrophe before it, to be imported as it is. */
 export function matchesCorruptionPattern(text) {
   const value = text.replace(/^'+/, '');
-  return SPREADSHEET_ERROR.test(value) || isCorruptedCode(value);
+  return (
+    SPREADSHEET_ERROR.test(value) ||
+    isCorruptedCode(value) ||
+    TEXT_FORMULA.test(value) ||
+    GUARDED_DIGITS.test(value) ||
+    GUARDED_DIGITS.test(text.replace(/^'+/, "'"))
+  );
 }
 
 function findTextError(text, type) {
@@ -47,14 +70,19 @@ function findTextError(text, type) {
 /**
  * Converts the cells of one file to the values of rows. A cell such as 1,234 or 01/02/2028 takes
  * the convention in `options`, or else the one that the file's other cells prove, or else the one that
- * its delimiter implies. Errors go to `onError(row, column, message)`.
+ * its delimiter implies. `options.currency` is the code that an amount may have. Problems go to
+ * `onError(row, column, message, question)` and `onWarning(row, message, key)`.
  */
 export default class CellParser {
   detectedConventions = new Set();
 
-  constructor(options, onError) {
+  /** Whether a cell of a `percent` column had a percent sign or format. */
+  hasPercentSign = false;
+
+  constructor(options, {onError, onWarning}) {
     this.options = options;
     this.onError = onError;
+    this.onWarning = onWarning;
   }
 
   /**
@@ -69,28 +97,61 @@ export default class CellParser {
     } else if (cell instanceof Date) {
       this.parseDateCell(row, column, type, cell);
     } else if (LOCALIZED_TYPES[type]) {
-      this.parseLocalizedCell(row, column, type, cell);
-    } else if (cell[0] === "'" && matchesCorruptionPattern(cell)) {
+      this.hasPercentSign ||= type === 'percent' && PERCENT_SIGN.test(cell);
+      this.parseLocalizedCell(row, column, type, this.removeUnit(cell, type));
+    } else {
+      this.parseTextCell(row, column, type, cell);
+    }
+  }
+
+  /** Returns true when a `number` column would accept `cell`. */
+  isNumeric(cell) {
+    return typeof cell === 'string'
+      ? NUMBER_TYPE.parseCandidates(this.removeUnit(cell, 'number')).some(
+          isNotNil,
+        )
+      : !(cell instanceof Date);
+  }
+
+  removeUnit(cell, type) {
+    const text = unwrapText(cell, TEXT_FORMULA).replace(CURRENCY_CODE, code =>
+      code.toUpperCase() === this.options.currency ? '' : code,
+    );
+    return (type === 'percent' ? text.replace(PERCENT_SIGN, '') : text).trim();
+  }
+
+  /** Sets a parsed number or date. A number is rounded to the scale that is stored. */
+  setValue(row, column, value) {
+    const needsRounding =
+      typeof value === 'number' &&
+      Number(value.toFixed(QUANTITY_SCALE)) !== value;
+    row[column] = needsRounding ? multiplyDecimals(value, 1) : value;
+    if (needsRounding) {
+      this.onWarning(row, MESSAGES.roundedNumber(value, row[column]), column);
+    }
+  }
+
+  parseTextCell(row, column, type, cell) {
+    if (cell[0] === "'" && matchesCorruptionPattern(cell.slice(1))) {
       // An apostrophe says that the value is meant as it is.
       row[column] = cell.slice(1);
-    } else {
-      const error = findTextError(cell, type);
-      if (error) {
-        this.onError(row, column, error);
-      } else {
-        row[column] = type === 'text' ? normalizeText(cell) : cell;
-      }
+      return;
     }
+    const error = findTextError(cell, type);
+    if (error) {
+      this.onError(row, column, error);
+      return;
+    }
+    const text = unwrapText(cell, TEXT_FORMULA);
+    row[column] =
+      type === 'text' ? normalizeText(text) : unwrapText(text, GUARDED_DIGITS);
   }
 
   parseNumericCell(row, column, type, cell) {
     // A formula's result carries binary noise that the spreadsheet does not display.
     const value = Number(cell.toPrecision(SPREADSHEET_PRECISION));
-    if (type === 'number') {
-      // A formula such as =10/3 has more decimals than anyone would type.
-      row[column] = UNROUNDED_QUOTIENT.test(String(value))
-        ? multiplyDecimals(value, 1)
-        : value;
+    if (LOCALIZED_TYPES[type] === NUMBER_TYPE) {
+      this.setValue(row, column, value);
     } else if (value >= 10 ** SPREADSHEET_PRECISION) {
       this.onError(row, column, MESSAGES.corruptedCode(value.toExponential()));
     } else {
@@ -100,7 +161,10 @@ export default class CellParser {
 
   parseFormattedCell(row, column, type, cell) {
     const text = LOCALIZED_TYPES[type] ? null : cell.text;
-    if (text === null && type === 'code') {
+    if (type === 'percent' && cell.isPercent) {
+      this.hasPercentSign = true;
+      this.parseCell(row, column, type, cell.number * 100);
+    } else if (text === null && type === 'code') {
       this.onError(row, column, MESSAGES.formattedCode(cell));
     } else {
       this.parseCell(row, column, type, text ?? cell.number);
@@ -120,11 +184,18 @@ export default class CellParser {
     const candidates = type.parseCandidates(text);
     const [firstCandidate, secondCandidate] = candidates;
     if (firstCandidate === undefined && secondCandidate === undefined) {
-      this.onError(row, column, type.describeInvalid(text));
+      const {currency} = this.options;
+      this.onError(
+        row,
+        column,
+        currency && type === NUMBER_TYPE && CURRENCY_CODE.test(text)
+          ? MESSAGES.otherCurrency(text, currency)
+          : type.describeInvalid(text),
+      );
     } else if (firstCandidate === secondCandidate) {
-      row[column] = firstCandidate;
+      this.setValue(row, column, firstCandidate);
     } else if (firstCandidate === undefined || secondCandidate === undefined) {
-      row[column] = firstCandidate ?? secondCandidate;
+      this.setValue(row, column, firstCandidate ?? secondCandidate);
       this.detectedConventions.add(
         type.conventions[firstCandidate === undefined ? 1 : 0],
       );
@@ -148,10 +219,13 @@ export default class CellParser {
           (detectedConventions[0] ??
             type.getImpliedConvention?.(text, delimiter)));
       if (convention) {
-        row[column] =
-          type.parseCandidates(text)[type.conventions.indexOf(convention)];
+        this.setValue(
+          row,
+          column,
+          type.parseCandidates(text)[type.conventions.indexOf(convention)],
+        );
       } else {
-        this.onError(row, column, type.describeAmbiguous(text));
+        this.onError(row, column, type.describeAmbiguous(text), type.option);
       }
     }
   }

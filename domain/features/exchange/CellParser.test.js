@@ -6,9 +6,10 @@ import CellParser from './CellParser.js';
 
 /** Returns the value or the error message of each of the `cells` of one file. */
 function parseCells(type, cells, options = {}) {
-  const parser = new CellParser(options, (row, column, error) =>
-    Object.assign(row, {error}),
-  );
+  const parser = new CellParser(options, {
+    onError: (row, column, error) => Object.assign(row, {error}),
+    onWarning() {},
+  });
   const rows = cells.map(() => ({}));
   rows.forEach((row, index) =>
     parser.parseCell(row, 'value', type, cells[index]),
@@ -99,6 +100,48 @@ test('a damaged code is refused, unless an apostrophe confirms it', () => {
     '12E34',
     '2.0',
   ]);
+});
+
+test('a code that is guarded against losing its zeros gives its digits', () => {
+  const cells = [
+    '="00123"',
+    '=T("00123")',
+    "'00123",
+    '’00123',
+    '"00123"',
+    '\u200b00123',
+  ];
+  assert.deepEqual(
+    parseCells('code', cells),
+    cells.map(() => '00123'),
+  );
+  assert.deepEqual(
+    parseCells(
+      'code',
+      cells.map(cell => `'${cell}`),
+    ),
+    cells,
+  );
+  assert.deepEqual(parseCells('text', ["'90s poster"]), ["'90s poster"]);
+});
+
+test('an amount may have the code of the company currency, and no other', () => {
+  const [prefixed, suffixed, foreign] = parseCells(
+    'number',
+    ['CHF 20.00', '1.250,5 chf', 'EUR 20'],
+    {currency: 'CHF'},
+  );
+  assert.deepEqual([prefixed, suffixed], [20, 1250.5]);
+  assert.match(foreign, /an amount in CHF/);
+});
+
+test('a percent sign or format is read in a percent column only', () => {
+  const formattedCell = {number: 0.07, format: '0%', isPercent: true};
+  assert.deepEqual(
+    parseCells('percent', ['7%', '7,5 %', '7', 7, formattedCell]),
+    [7, 7.5, 7, 7, 7],
+  );
+  assert.match(parseCells('number', ['7%'])[0], /is not a number/);
 });
 
 test('any list of barcodes survives formatting and parsing', () => {

@@ -1,5 +1,5 @@
 import {mapValues, maxBy, memoize, pickBy} from 'es-toolkit';
-import {ENTITY_COLUMNS} from './entities.js';
+import {IMPORT_COLUMNS} from './entities.js';
 import {IMPORT_FORMATS} from './importFormats.js';
 import {MESSAGES} from './messages.js';
 
@@ -22,7 +22,7 @@ function listFormats(entity) {
 }
 
 function getEntityHeaders(entity) {
-  return mapValues(ENTITY_COLUMNS[entity], ({aliases}, name) => [
+  return mapValues(IMPORT_COLUMNS[entity], ({aliases}, name) => [
     name,
     ...aliases,
   ]);
@@ -42,7 +42,7 @@ const getKnownHeaderKeys = memoize(
 
 /**
  * Rates how much the strings `cells` resemble the header of `entity`: by known names, and then by
- * having more cells than a title. One known name among unknown ones may be data, so it is ignored.
+ * having more words than a title. One known name among unknown ones may be data, so it is ignored.
  */
 export function scoreHeader(entity, cells) {
   const keys = cells.map(getHeaderKey).filter(Boolean);
@@ -50,7 +50,8 @@ export function scoreHeader(entity, cells) {
     keys.filter(key => getKnownHeaderKeys(entity).has(key)),
   ).size;
   const hasKnownNames = knownCount > 1 || knownCount === keys.length;
-  return (hasKnownNames ? knownCount * 10 : 0) + Math.min(keys.length, 3);
+  const wordCount = keys.filter(key => /^\p{L}/u.test(key)).length;
+  return (hasKnownNames ? knownCount * 10 : 0) + Math.min(wordCount, 3);
 }
 
 /** Returns the one of `sheets` (`[{name, rows}]`) that is named after `entity`, or else has the best header. */
@@ -78,12 +79,15 @@ function listHeaderNames(cells) {
 }
 
 /**
- * Matches the header `cells` to the columns of `entity`. `overrides` is `{column: header or null}`.
+ * Matches the header `cells` to the columns of `entity`. `options.mapping` is `{column: header or
+ * null}`, and a column in `options.fixedValues` takes no header.
  *
  * @returns `{formatName, headers, mapping, errors}`; `mapping` is `{column: header}` and `errors` is
  *   `[{column, error}]`.
  */
-export function mapColumns(entity, cells, overrides = {}) {
+export function mapColumns(entity, cells, options = {}) {
+  const {fixedValues = {}} = options;
+  const overrides = {...options.mapping, ...mapValues(fixedValues, () => null)};
   const headers = listHeaderNames(cells);
   const keys = cells.map(getHeaderKey);
   const findHeader = candidates =>
@@ -106,13 +110,14 @@ export function mapColumns(entity, cells, overrides = {}) {
 
   function findError(column) {
     const header = mapping[column];
-    if (!ENTITY_COLUMNS[entity][column]?.type) {
-      return MESSAGES.invalidChoice(Object.keys(ENTITY_COLUMNS[entity]));
+    if (!IMPORT_COLUMNS[entity][column]?.type) {
+      return MESSAGES.invalidChoice(Object.keys(IMPORT_COLUMNS[entity]));
     }
     if (!header) {
       return (
-        ENTITY_COLUMNS[entity][column].isRequired &&
-        MESSAGES.missingColumn(column)
+        IMPORT_COLUMNS[entity][column].isRequired &&
+        !(column in fixedValues) &&
+        MESSAGES.missingRequiredColumn(column)
       );
     }
     if (overrides[column]) {
@@ -124,7 +129,7 @@ export function mapColumns(entity, cells, overrides = {}) {
     );
   }
 
-  const errors = Object.keys({...ENTITY_COLUMNS[entity], ...overrides})
+  const errors = Object.keys({...IMPORT_COLUMNS[entity], ...overrides})
     .map(column => ({column, error: findError(column)}))
     .filter(({error}) => error);
   return {formatName, headers, mapping, errors};

@@ -1,8 +1,9 @@
-import {omit} from 'es-toolkit';
+import {mapValues, omit} from 'es-toolkit';
 import {
   defineCode,
   defineDate,
   defineNumber,
+  definePercent,
   defineText,
   makeRequired,
 } from '../../common/importColumns.js';
@@ -44,6 +45,11 @@ function getRecordColumns({fields}) {
   );
 }
 
+const addAliases = (column, ...aliases) => ({
+  ...column,
+  aliases: [...column.aliases, ...aliases],
+});
+
 const ITEM_COLUMNS = getRecordColumns(itemRecord);
 const BIN_COLUMNS = getRecordColumns(binRecord);
 const SKU = omit(ITEM_COLUMNS.sku, ['isRequired']);
@@ -51,6 +57,17 @@ const UNIT_COST = ITEM_COLUMNS.unitCost;
 const UNIT_PRICE = ITEM_COLUMNS.unitPrice;
 const SUPPLIER = ITEM_COLUMNS.supplier;
 const QTY_ORDERED = makeRequired(defineNumber('qty'));
+const DISCOUNT = definePercent(
+  ...['percent', '%', 'rate', 'amount', ''].flatMap(unit =>
+    [
+      'discount',
+      'line discount',
+      'item discount',
+      'order discount',
+      'disc',
+    ].map(name => `${name} ${unit}`),
+  ),
+);
 const CUSTOMER_COLUMNS = {
   customer: makeRequired(defineText('customer name', 'account name')),
   customerExternalId: defineCode('customer id'),
@@ -63,7 +80,7 @@ export const ENTITY_COLUMNS = {
   bins: BIN_COLUMNS,
   stock: {
     sku: makeRequired(SKU),
-    bin: BIN_COLUMNS.code,
+    bin: addAliases(BIN_COLUMNS.code, 'shelf'),
     qty: makeRequired(defineNumber('on hand', 'qty on hand')),
     lotOrSerial: defineCode(
       'lot',
@@ -86,10 +103,17 @@ export const ENTITY_COLUMNS = {
     sku: makeRequired(SKU),
     qtyOrdered: QTY_ORDERED,
     dueDate: defineDate('due', 'delivery date'),
-    unitCost: UNIT_COST,
+    unitCost: addAliases(
+      UNIT_COST,
+      'purchase price',
+      'unit price',
+      'item price',
+      'price',
+      'rate',
+    ),
     qtyReceived: defineNumber(),
     supplierExternalId: defineCode('supplier id'),
-    status: defineText(),
+    status: defineText('order status', 'po status', 'purchase order status'),
     note: defineText('notes'),
   },
   'sales-orders': {
@@ -98,12 +122,12 @@ export const ENTITY_COLUMNS = {
     customerEmail: defineText('email'),
     sku: makeRequired(SKU),
     qtyOrdered: QTY_ORDERED,
-    unitPrice: UNIT_PRICE,
-    discountPct: defineNumber('discount percent'),
+    unitPrice: addAliases(UNIT_PRICE, 'item price', 'rate'),
+    discountPct: DISCOUNT,
     dueDate: defineDate('due', 'delivery date'),
     customerReference: defineCode('reference'),
     externalId: defineCode(),
-    status: defineText(),
+    status: defineText('order status', 'so status', 'sales order status'),
     note: defineText('notes'),
     ...ADDRESS_COLUMNS,
   },
@@ -137,3 +161,49 @@ export const ENTITY_COLUMNS = {
 };
 
 export const ENTITIES = Object.keys(ENTITY_COLUMNS);
+
+/** The entities whose records belong to the warehouse of the import. */
+export const WAREHOUSE_ENTITIES = [
+  'bins',
+  'stock',
+  'purchase-orders',
+  'sales-orders',
+  'rental-units',
+];
+
+/** The file's own total is compared with ours and never stored, so an unreadable one refuses no row. */
+const defineTotal = (...aliases) => ({
+  ...defineNumber(...aliases),
+  isComparedOnly: true,
+});
+const ORDER_TOTAL = defineTotal(
+  'line total',
+  'item total',
+  'line amount',
+  'extended price',
+  'order total',
+  'total',
+  'grand total',
+  'subtotal',
+  'amount',
+);
+
+const IMPORT_ONLY_COLUMNS = {
+  stock: {
+    fileTotal: defineTotal(
+      'stock value',
+      'inventory value',
+      'total value',
+      'total cost',
+      'value',
+    ),
+  },
+  'purchase-orders': {discountPct: DISCOUNT, fileTotal: ORDER_TOTAL},
+  'sales-orders': {fileTotal: ORDER_TOTAL},
+};
+
+/** Every column that an import reads, including those that no template or export has. */
+export const IMPORT_COLUMNS = mapValues(ENTITY_COLUMNS, (columns, entity) => ({
+  ...columns,
+  ...IMPORT_ONLY_COLUMNS[entity],
+}));

@@ -36,8 +36,8 @@ export function createInvalidImportError(errors, details) {
   });
 }
 
-export function createFileError(error, row = null) {
-  return createInvalidImportError([{row, column: null, error}]);
+export function createFileError(error, row = null, details) {
+  return createInvalidImportError([{row, column: null, error}], details);
 }
 
 export function formatRowError({row, column, error}) {
@@ -51,20 +51,31 @@ function quoteValue(value) {
   return `“${text.slice(0, MAX_QUOTED_LENGTH)}${text.length > MAX_QUOTED_LENGTH ? '…' : ''}”`;
 }
 
-/** The reasons for which a file or a row is refused or skipped. */
+function formatAmount(amount) {
+  return amount.toLocaleString('en-US', {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 4,
+  });
+}
+
+/** The reasons for which a file or a row is refused or skipped, and the warnings about imported rows. */
 export const MESSAGES = {
-  notUtf8: 'The file is not UTF-8 text. Save it as “CSV UTF-8” or as XLSX.',
+  wrongEncoding: encoding =>
+    `The file is not ${encoding.toUpperCase()} text. Choose its encoding, such as windows-1252 or utf-16le, or save it as “CSV UTF-8” or as XLSX.`,
   unreadableWorkbook:
     'The file is not a readable XLSX workbook. Save it again as XLSX without a password, or as CSV UTF-8.',
   missingSheet: name =>
     `The workbook has no sheet ${quoteValue(name)} with data.`,
   hiddenSheets: 'Only hidden sheets have data. Unhide the one to import.',
   emptyFile: 'The file is empty.',
+  emptyHeaderRow: 'This row is empty, so it cannot hold the column names.',
   unbalancedQuote:
     'A quotation mark is not closed, or has text after it. Inside a quoted value, write it twice ("").',
   rowTooLong: 'This row is too long. Check for an unclosed quotation mark.',
   tooManyColumns: limit => `The file has more than ${limit} columns.`,
   missingColumn: name => `The file has no column ${quoteValue(name)}.`,
+  missingRequiredColumn: name =>
+    `The file has no column ${quoteValue(name)}. Choose the column that holds it, or one value for the whole file.`,
   repeatedHeader: header =>
     `More than one column is named ${quoteValue(header)}. Rename one, or choose which to use.`,
   extraField:
@@ -80,6 +91,10 @@ export const MESSAGES = {
   unexpectedDate:
     'A spreadsheet turned this value into a date. Format the column as text and enter it again.',
   invalidNumber: value => `${quoteValue(value)} is not a number.`,
+  otherCurrency: (value, currency) =>
+    `${quoteValue(value)} is not a number or an amount in ${currency}.`,
+  roundedNumber: (value, roundedValue) =>
+    `Numbers are rounded to 4 decimals: ${value} becomes ${roundedValue}.`,
   ambiguousNumber: value =>
     `${quoteValue(value)} is ambiguous: the separator could mark decimals or thousands. Choose the decimal separator.`,
   invalidDate: value =>
@@ -100,12 +115,44 @@ export const MESSAGES = {
   notEditable: (name, status) =>
     `${name} is ${status} and differs from the file, so it cannot be changed.`,
   finishedOrder: status => `The order is already ${status}.`,
+  unknownStatus: status =>
+    `The status ${quoteValue(status)} is not known to mean open. Change it to “open” to import this.`,
+  discountUnit: discount =>
+    `The discount ${discount} could be a percentage or an amount. Choose the discount unit.`,
+  discountScope: discount =>
+    `The discount ${discount} could apply to this line or to the whole order. Choose the discount scope.`,
+  discountOutOfRange: limit => `Enter a discount from 0 to ${limit}.`,
+  fractionalDiscount: discount =>
+    `The discount ${discount} is read as ${discount}%, which is less than one percent.`,
+  netPrices: 'Discounts are taken off the unit prices, which are stored net.',
+  totalDiffers: (name, fileTotal, total) =>
+    `${name} totals ${formatAmount(fileTotal)} in the file and ${formatAmount(total)} here.`,
+  sumDiffers: (header, fileTotal, sum) =>
+    `The totals row has ${fileTotal} for ${quoteValue(header)}, but the rows add up to ${sum}.`,
+  uncomparedTotal: error => `The file’s total is not compared. ${error}`,
+  omittedCharge: (label, amount) =>
+    `${label} of ${formatAmount(amount)} is not imported.`,
+  omittedRows: 'Some of its rows are skipped.',
+  refundedOrder: (number, amount) =>
+    `${number} has a refund of ${formatAmount(amount)}, and the file does not say for which line. Check what is still to ship.`,
   statusDiffers: (number, status) =>
     `${number} is ${status} here. An import does not close or cancel an order.`,
   notShipped: number =>
     `${number} has not been shipped here yet. Ship it, then import the file again.`,
   stockMoved: qty =>
     `This stock has been moved or counted, and is now ${qty}. Correct it with a count.`,
+  otherStock: (sku, stock) =>
+    `${sku} already has opening stock that this file does not list: ${stock}. Choose whether to keep or replace the other stock.`,
+  otherStockMoved: stock =>
+    `The earlier opening stock (${stock}) has been moved or counted, so it cannot be replaced. Correct it with a move or a count.`,
+  otherStockRemoved: (sku, stock) =>
+    `The earlier opening stock of ${sku} is removed: ${stock}.`,
+  costKept: (sku, cost) =>
+    `The cost of ${sku} stays ${formatAmount(cost)}, because the item has had other movements.`,
+  zeroCost:
+    'This stock has a cost of zero, so it adds nothing to the stock value. Give a unit cost here or on the item.',
+  refusedRecord: row =>
+    `It belongs to the same record as row ${row}, which has a problem.`,
   expiryDiffers:
     'This stock is already recorded with a different expiry date, or none.',
   checkoutDiffers: serial =>

@@ -33,7 +33,14 @@ export const itemRecord = defineRecord({
       schema: codeField,
       replica: true,
       importColumn: makeRequired(
-        defineCode('item code', 'item number', 'part number', 'product code'),
+        defineCode(
+          'item code',
+          'item number',
+          'item no',
+          'part number',
+          'part no',
+          'product code',
+        ),
       ),
     },
     name: {

@@ -49,8 +49,17 @@ async function* generateChunks({
  * a minus sign is escaped as text. `hasExactNames` leaves a name such as "@Home" unescaped.
  */
 export function sendCsv(reply, {fileName, ...table}) {
+  return sendCsvContent(
+    reply,
+    fileName,
+    Readable.from(generateChunks(table), {objectMode: false}),
+  );
+}
+
+/** Sends `content`, a string or stream that is already CSV, as the attachment `fileName`. */
+export function sendCsvContent(reply, fileName, content) {
   return reply
     .type('text/csv; charset=utf-8')
     .header('Content-Disposition', `attachment; filename="${fileName}"`)
-    .send(Readable.from(generateChunks(table), {objectMode: false}));
+    .send(content);
 }

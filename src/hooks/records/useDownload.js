@@ -8,7 +8,7 @@ import useServices from '../session/useServices.js';
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%]/g;
 
 /**
- * Returns `downloadFile(url, {name, params})`, which reads `GET url` and saves the response as the
+ * Returns `downloadFile(url, {name, ...axiosConfig})`, which requests `url` and saves the response as the
  * file `name` (with its extension) in the browser, or opens it natively. A failure shows a toast.
  */
 export default function useDownload() {
@@ -16,13 +16,13 @@ export default function useDownload() {
   const {platform} = useServices();
   const [activeCount, setActiveCount] = useState(0);
 
-  async function downloadFile(url, {name, params}) {
+  async function downloadFile(url, {name, ...config}) {
     setActiveCount(count => count + 1);
     try {
       const blob = await dispatch(
         sendRequest({
           url,
-          params,
+          ...config,
           responseType: 'blob',
           timeout: FILE_TRANSFER_TIMEOUT_MS,
         }),
@@ -32,7 +32,7 @@ export default function useDownload() {
         blob,
       });
     } catch (error) {
-      showErrorToast(error, () => downloadFile(url, {name, params}));
+      showErrorToast(error, () => downloadFile(url, {name, ...config}));
     } finally {
       setActiveCount(count => count - 1);
     }

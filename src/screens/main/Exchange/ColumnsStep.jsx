@@ -1,7 +1,9 @@
-import {DATE_TYPE} from '@aisleworks/domain/features/exchange/dates.js';
-import {ENTITY_COLUMNS} from '@aisleworks/domain/features/exchange/entities.js';
-import {createCompleteOptionsSchema} from '@aisleworks/domain/features/exchange/importOptions.js';
-import {NUMBER_TYPE} from '@aisleworks/domain/features/exchange/numbers.js';
+import {IMPORT_COLUMNS} from '@aisleworks/domain/features/exchange/entities.js';
+import {
+  createColumnFormSchema,
+  FIXED_VALUE_HEADER,
+  IMPORT_CHOICES,
+} from '@aisleworks/domain/features/exchange/importOptions.js';
 import {mapValues} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
@@ -10,63 +12,52 @@ import FieldRow from '../../../components/form/FieldRow.jsx';
 import FormScreen from '../../../components/form/FormScreen.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
 import useZodForm from '../../../hooks/records/useZodForm.js';
+import ColumnField from './ColumnField.jsx';
 import FileCard from './FileCard.jsx';
 
 const FIELD_MIN_WIDTH = 260;
 
-function listConventionTypes(columns) {
+/** Returns the conventions of the columns' types, and every question that has been answered. */
+function listChoiceNames(columns, options) {
   const columnTypes = Object.values(columns).map(column => column.type);
-  return [
-    columnTypes.includes('number') && NUMBER_TYPE,
-    columnTypes.includes('date') && DATE_TYPE,
-  ].filter(Boolean);
+  const isRelevant = {
+    ...options,
+    decimalSeparator: columnTypes.includes('number'),
+    dateOrder: columnTypes.includes('date'),
+    encoding: false,
+  };
+  return Object.keys(IMPORT_CHOICES).filter(name => isRelevant[name]);
 }
 
 export default function ColumnsStep({entity, importer, ...screenProps}) {
   const {t} = useTranslation('exchange');
   const {file, options, outcome} = importer;
-  const columns = ENTITY_COLUMNS[entity];
-  const conventionTypes = listConventionTypes(columns);
+  const {layout} = outcome;
+  const columns = IMPORT_COLUMNS[entity];
   const form = useZodForm({
-    schema: createCompleteOptionsSchema(entity),
+    schema: createColumnFormSchema(entity),
     initialValues: {
-      sheet: outcome.layout.sheet,
-      mapping: mapValues(
-        columns,
-        (column, name) => outcome.layout.mapping[name] ?? null,
-      ),
+      sheet: layout.sheet,
+      headerRow: layout.headerRow,
       ...options,
+      mapping: mapValues(columns, (column, name) =>
+        options.fixedValues?.[name]
+          ? FIXED_VALUE_HEADER
+          : ((options.mapping ?? layout.mapping)[name] ?? null),
+      ),
     },
     onSubmit(values) {
-      const needsCheck = form.dirty || options.mapping || outcome.errors;
+      const needsCheck =
+        form.dirty || Object.keys(options).length > 0 || outcome.errors;
       return importer.previewImport(needsCheck ? values : undefined);
     },
   });
-  const headerOptions = outcome.layout.headers.map(({name, sample}) => ({
-    value: name,
-    label: name,
-    description: sample,
-  }));
-
-  function renderColumn([name, {isRequired}]) {
-    const sample = headerOptions.find(
-      ({value}) => value === form.values.mapping[name],
-    )?.description;
-    const label = t(`columns.${name}`);
-    return (
-      <SelectField
-        key={name}
-        name={`mapping.${name}`}
-        label={isRequired ? t('mapping.required', {label}) : label}
-        hint={sample ? t('mapping.sample', {sample}) : undefined}
-        options={
-          isRequired
-            ? headerOptions
-            : [{value: null, label: t('mapping.none')}, ...headerOptions]
-        }
-      />
-    );
-  }
+  const choiceNames = listChoiceNames(columns, options);
+  const listChoices = name =>
+    IMPORT_CHOICES[name].map(value => ({
+      value,
+      label: t(`choices.${name}.${value}`),
+    }));
 
   return (
     <FormScreen
@@ -80,37 +71,70 @@ export default function ColumnsStep({entity, importer, ...screenProps}) {
           onPress={importer.chooseFile}
         />
       }>
-      <FileCard file={file} layout={outcome.layout} />
-      {outcome.layout.sheets && (
+      <FileCard file={file} layout={layout} />
+      <FieldRow minWidth={FIELD_MIN_WIDTH}>
+        {layout.sheets && (
+          <SelectField
+            name="sheet"
+            label={t('mapping.sheet')}
+            options={layout.sheets.map(value => ({
+              value,
+              label: layout.hiddenSheets.includes(value)
+                ? t('mapping.hiddenSheet', {name: value})
+                : value,
+            }))}
+            onChoose={({value}) => importer.readLayout({sheet: value})}
+          />
+        )}
+        {options.encoding && (
+          <SelectField
+            name="encoding"
+            label={t('choices.encoding.label')}
+            options={listChoices('encoding')}
+            onChoose={({value}) => importer.readLayout({encoding: value})}
+          />
+        )}
         <SelectField
-          name="sheet"
-          label={t('mapping.sheet')}
-          options={outcome.layout.sheets.map(value => ({
-            value,
-            label: outcome.layout.hiddenSheets.includes(value)
-              ? t('mapping.hiddenSheet', {name: value})
-              : value,
+          name="headerRow"
+          label={t('mapping.headerRow')}
+          options={layout.leadingRows.map(({row, text}) => ({
+            value: row,
+            label: t('outcome.row', {row}),
+            description: text,
           }))}
-          onChoose={({value}) => importer.chooseSheet(value)}
+          onChoose={({value}) =>
+            importer.readLayout({
+              sheet: layout.sheet,
+              encoding: options.encoding,
+              headerRow: value,
+            })
+          }
         />
-      )}
+      </FieldRow>
       <SectionTitle>{t('mapping.question')}</SectionTitle>
       <FieldRow minWidth={FIELD_MIN_WIDTH}>
-        {Object.entries(columns).map(renderColumn)}
+        {Object.entries(columns).map(([name, column]) => (
+          <ColumnField
+            key={name}
+            name={name}
+            column={column}
+            headers={layout.headers}
+          />
+        ))}
       </FieldRow>
-      {conventionTypes.length > 0 && (
-        <SectionTitle>{t('conventions.title')}</SectionTitle>
+      {choiceNames.length > 0 && (
+        <SectionTitle>{t('choices.title')}</SectionTitle>
       )}
       <FieldRow minWidth={FIELD_MIN_WIDTH}>
-        {conventionTypes.map(({option, conventions}) => (
+        {choiceNames.map(name => (
           <SelectField
-            key={option}
-            name={option}
-            label={t(`conventions.${option}`)}
-            options={[undefined, ...conventions].map(value => ({
-              value,
-              label: t(`conventions.${value ?? 'automatic'}`),
-            }))}
+            key={name}
+            name={name}
+            label={t(`choices.${name}.label`)}
+            options={[
+              {value: undefined, label: t('choices.automatic')},
+              ...listChoices(name),
+            ]}
           />
         ))}
       </FieldRow>

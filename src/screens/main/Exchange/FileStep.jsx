@@ -14,6 +14,7 @@ import useDownload from '../../../hooks/records/useDownload.js';
 import useSession from '../../../hooks/session/useSession.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {formatQty} from '../../../utils/format.js';
+import QuestionCard from './QuestionCard.jsx';
 
 const LIMITS = {
   rowCount: formatQty(MAX_IMPORT_ROW_COUNT),
@@ -45,6 +46,9 @@ export default function FileStep({entity, importer, ...screenProps}) {
           message={getErrorMessage(importer.error)}
         />
       ) : null}
+      {importer.error?.details?.questions?.map(name => (
+        <QuestionCard key={name} name={name} onAnswer={importer.readLayout} />
+      ))}
       <Card title={t('file.title')} subtitle={t('file.limits', LIMITS)}>
         <AppText>{t(`entities.${entity}.help`)}</AppText>
         <AppText>{t('file.assurance')}</AppText>

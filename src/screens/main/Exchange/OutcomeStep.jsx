@@ -8,7 +8,10 @@ import Screen from '../../../components/layout/Screen.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import {formatQty} from '../../../utils/format.js';
 import FileCard from './FileCard.jsx';
+import OrderTotalCard from './OrderTotalCard.jsx';
 import OutcomeSummary from './OutcomeSummary.jsx';
+import QuestionCard from './QuestionCard.jsx';
+import RefusedRowsCard from './RefusedRowsCard.jsx';
 import RowCard from './RowCard.jsx';
 
 const STATUS_TONES = {
@@ -30,20 +33,20 @@ function getStatus({step, outcome}) {
     : 'noChanges';
 }
 
-function listRows({errors = [], skippedRows = [], sampleRows}, status) {
+function listRows(outcome, status) {
+  const listKind = (kind, entries = []) =>
+    entries.map(entry => ({
+      kind,
+      message: entry.error ?? entry.warning ?? entry.reason,
+      ...entry,
+    }));
   return [
-    ...errors.map(({row, column, error}) => ({
-      kind: 'error',
-      row,
-      column,
-      message: error,
-    })),
-    ...skippedRows.map(({row, reason}) => ({
-      kind: 'skipped',
-      row,
-      message: reason,
-    })),
-    ...(status === 'ready' ? sampleRows : []).map(values => ({
+    ...listKind('error', outcome.errors),
+    ...listKind('warning', outcome.warnings),
+    ...listKind('order', outcome.orders),
+    ...listKind('error', outcome.refusedRows),
+    ...listKind('skipped', outcome.skippedRows),
+    ...(status === 'ready' ? outcome.sampleRows : []).map(values => ({
       kind: 'sample',
       row: values.rowNumber,
       values,
@@ -58,6 +61,7 @@ export default function OutcomeStep({entity, importer, ...screenProps}) {
   const {isOnline} = useSession();
   const {file, outcome} = importer;
   const status = getStatus(importer);
+  const warningCount = status === 'ready' ? outcome.warnings.length : 0;
   const mainAction = {
     refused: {
       label: t('file.chooseAgain'),
@@ -80,9 +84,13 @@ export default function OutcomeStep({entity, importer, ...screenProps}) {
       hasList
       toolbar={
         <Notice
-          tone={STATUS_TONES[status]}
+          tone={warningCount > 0 ? 'warning' : STATUS_TONES[status]}
           title={t(`outcome.${status}.title`, {count: outcome.errorCount})}
-          message={t(`outcome.${status}.message`)}
+          message={
+            warningCount > 0
+              ? t('outcome.ready.warnings', {count: warningCount})
+              : t(`outcome.${status}.message`)
+          }
         />
       }
       footer={
@@ -100,18 +108,38 @@ export default function OutcomeStep({entity, importer, ...screenProps}) {
       <CardList
         records={listRows(outcome, status)}
         getKey={(row, index) => index}
-        renderRecord={row => <RowCard entity={entity} {...row} />}
+        renderRecord={row =>
+          row.kind === 'order' ? (
+            <OrderTotalCard {...row} />
+          ) : (
+            <RowCard entity={entity} {...row} />
+          )
+        }
         header={
-          <FileCard file={file} layout={outcome.layout}>
-            {outcome.errors ? null : <OutcomeSummary outcome={outcome} />}
-            {outcome.errorCount > outcome.errors?.length && (
-              <AppText>
-                {t('outcome.truncated', {
-                  listedCount: formatQty(outcome.errors.length),
-                })}
-              </AppText>
+          <>
+            <FileCard file={file} layout={outcome.layout}>
+              {outcome.errors ? null : <OutcomeSummary outcome={outcome} />}
+              {outcome.errorCount > outcome.errors?.length && (
+                <AppText>
+                  {t('outcome.truncated', {
+                    listedCount: formatQty(outcome.errors.length),
+                  })}
+                </AppText>
+              )}
+            </FileCard>
+            {status !== 'done' &&
+              outcome.questions.map(name => (
+                <QuestionCard
+                  key={name}
+                  name={name}
+                  value={importer.options[name]}
+                  onAnswer={importer.revisePreview}
+                />
+              ))}
+            {(outcome.validRowCount ?? outcome.refusedRows?.length) > 0 && (
+              <RefusedRowsCard importer={importer} />
             )}
-          </FileCard>
+          </>
         }
       />
     </Screen>

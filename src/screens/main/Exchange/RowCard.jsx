@@ -8,6 +8,7 @@ import {formatDate, formatQty, joinDetails} from '../../../utils/format.js';
 
 const BADGES = {
   error: {tone: 'danger', icon: 'alert-circle-outline'},
+  warning: {tone: 'warning', icon: 'alert'},
   skipped: {tone: 'warning', icon: 'debug-step-over'},
   sample: {tone: 'neutral', icon: 'eye-outline'},
 };
@@ -15,14 +16,16 @@ const VALUE_FORMATTERS = {
   text: String,
   code: String,
   number: formatQty,
+  percent: value => `${formatQty(value)}%`,
   date: formatDate,
 };
 
-/** A row of the file, of the `kind` `error` or `skipped` with a `message`, or `sample` with `values`. */
+/** A row of the file, of the `kind` `error`, `warning` or `skipped` with a `message`, or `sample` with `values`. */
 export default function RowCard({
   entity,
   kind,
   row,
+  rowCount = 1,
   column,
   message,
   values = {},
@@ -30,7 +33,12 @@ export default function RowCard({
   const {t} = useTranslation('exchange');
   return (
     <Card
-      title={joinDetails(t('outcome.row', {row}), column)}
+      title={joinDetails(
+        rowCount > 1
+          ? t('outcome.rows', {row, count: rowCount - 1})
+          : t('outcome.row', {row}),
+        column,
+      )}
       trailing={<Badge label={t(`outcome.${kind}`)} {...BADGES[kind]} />}>
       {message ? <AppText>{message}</AppText> : null}
       {Object.entries(ENTITY_COLUMNS[entity])

@@ -1,19 +1,52 @@
 import {MAX_IMPORT_BYTES} from '@aisleworks/domain/common/limits.js';
 import {getMediaType} from '@aisleworks/domain/features/exchange/importOptions.js';
 import {createImportError} from '@aisleworks/domain/features/exchange/messages.js';
-import {isEqual} from 'es-toolkit';
+import {isEqual, pick} from 'es-toolkit';
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {v7 as createUuid} from 'uuid';
+import useDownload from '../../../hooks/records/useDownload.js';
 import useResource from '../../../hooks/records/useResource.js';
 import useServices from '../../../hooks/session/useServices.js';
 import {sendWrite} from '../../../redux/api.js';
 import {sendRequest} from '../../../redux/requests.js';
-import {FILE_TRANSFER_TIMEOUT_MS} from '../../../services/http/httpClient.js';
+import {
+  FILE_TRANSFER_TIMEOUT_MS,
+  isTransientError,
+} from '../../../services/http/httpClient.js';
 import {showErrorToast} from '../../../utils/toasts.js';
 
 const PROGRESS_INTERVAL_MS = 500;
 const INITIAL_STATE = {step: 'file'};
+
+/** The choices that a corrected file with the same headers keeps from its predecessor. */
+const INHERITED_OPTIONS = [
+  'mapping',
+  'fixedValues',
+  'decimalSeparator',
+  'dateOrder',
+];
+
+function buildUploadConfig(file, options) {
+  return {
+    method: 'POST',
+    params: {
+      ...options,
+      mapping: JSON.stringify(options.mapping),
+      fixedValues: JSON.stringify(options.fixedValues),
+    },
+    headers: {'Content-Type': getMediaType(file.name)},
+    data: file.body,
+    // axios would serialize a native file reference as JSON.
+    transformRequest: [],
+    timeout: FILE_TRANSFER_TIMEOUT_MS,
+  };
+}
+
+const listLayoutNames = outcome => [
+  outcome?.layout.sheet,
+  outcome?.layout.headers.map(({name}) => name),
+];
 
 /**
  * The steps of an import: `file`, `columns`, `preview` and `done`. `outcome` is the server's result
@@ -25,6 +58,7 @@ export default function useImport(entity) {
   const {platform} = useServices();
   const [state, setState] = useState(INITIAL_STATE);
   const [upload, setUpload] = useState(null);
+  const {downloadFile, isDownloading} = useDownload();
   const {data: serverProgress} = useResource(
     upload && `/imports/progress/${upload.progressId}`,
     {
@@ -36,20 +70,13 @@ export default function useImport(entity) {
     const progressId = createUuid();
     setUpload({progressId, percent: 0});
     const config = {
-      method: 'POST',
-      url: `/imports/${entity}`,
-      params: {
+      ...buildUploadConfig(file, {
         ...options,
-        mapping: JSON.stringify(options.mapping),
         dryRun,
         progressId,
         includeLayout: true,
-      },
-      headers: {'Content-Type': getMediaType(file.name)},
-      data: file.body,
-      // axios would serialize a native file reference as JSON.
-      transformRequest: [],
-      timeout: FILE_TRANSFER_TIMEOUT_MS,
+      }),
+      url: `/imports/${entity}`,
       onUploadProgress: ({progress = 0}) =>
         setUpload(
           currentProgress =>
@@ -71,6 +98,31 @@ export default function useImport(entity) {
     }
   }
 
+  /** Checks `file` for the columns step. A file that cannot be read stays on the file step, as `unreadableFile`. */
+  async function readFile(file, options) {
+    try {
+      const outcome = await sendFile(file, options, true);
+      const inheritedOptions = isEqual(
+        listLayoutNames(outcome),
+        listLayoutNames(state.outcome),
+      )
+        ? pick(state.options, INHERITED_OPTIONS)
+        : {};
+      setState({
+        step: 'columns',
+        file,
+        outcome,
+        options: {...inheritedOptions, ...options},
+      });
+    } catch (error) {
+      if (state.step === 'columns' && isTransientError(error)) {
+        showErrorToast(error);
+      } else {
+        setState({...state, step: 'file', error, unreadableFile: file});
+      }
+    }
+  }
+
   async function chooseFile() {
     try {
       const file = await platform.files.chooseSpreadsheet();
@@ -78,22 +130,7 @@ export default function useImport(entity) {
         throw createImportError('FILE_TOO_LARGE');
       }
       if (file) {
-        const outcome = await sendFile(file, {}, true);
-        // A corrected file keeps the choices made for its predecessor.
-        const listNames = result => [
-          result?.layout.sheet,
-          result?.layout.headers.map(({name}) => name),
-        ];
-        const hasSameHeaders = isEqual(
-          listNames(outcome),
-          listNames(state.outcome),
-        );
-        setState({
-          step: 'columns',
-          file,
-          outcome,
-          options: hasSameHeaders ? state.options : {},
-        });
+        await readFile(file, {});
       }
     } catch (error) {
       setState({...state, step: 'file', error});
@@ -126,10 +163,20 @@ export default function useImport(entity) {
     progress:
       upload && (serverProgress?.phase ? serverProgress : clientProgress),
     chooseFile,
-    chooseSheet: sheet => runStep('columns', {sheet}),
+    /** Reads the file again with another `sheet`, `encoding` or `headerRow`. */
+    readLayout: options =>
+      readFile(state.unreadableFile ?? state.file, options),
     /** Without `options`, shows the dry run that was made when the file was chosen. */
     previewImport: options =>
       options ? runStep('preview', options) : goToStep('preview'),
+    revisePreview: changes =>
+      runStep('preview', {...state.options, ...changes}),
+    isDownloading,
+    downloadRefusedRows: () =>
+      downloadFile(`/imports/${entity}/refused-rows`, {
+        name: `${entity}-refused.csv`,
+        ...buildUploadConfig(state.file, state.options),
+      }),
     applyImport: () => runStep('done', state.options),
     editColumns: () => goToStep('columns'),
   };

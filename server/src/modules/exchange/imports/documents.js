@@ -108,6 +108,7 @@ export function buildLines(
     }
     return buildItemLine({...input, ...defaults}, item);
   });
+  group.forEach((row, index) => report.reviseSample(row, lines[index]));
   if (assertLines && lines.every(Boolean)) {
     report.captureError(group[0], null, () => assertLines(lines));
   }

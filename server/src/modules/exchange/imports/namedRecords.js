@@ -19,8 +19,10 @@ export function createNameMatcher(
   const firstRowsByName = new Map();
 
   function findByName(row, nameMatches) {
+    const hasActiveMatch = nameMatches.some(record => !record.deleted);
     const candidates = nameMatches.filter(
       record =>
+        !(record.deleted && hasActiveMatch) &&
         !matchedIds.has(record.id) &&
         getScope(record) === getScope(row) &&
         !(
@@ -29,7 +31,7 @@ export function createNameMatcher(
         ),
     );
     const match =
-      candidates.length > 1
+      candidates.length > 1 && hasActiveMatch
         ? candidates.find(record => isExactMatch(record, row))
         : candidates[0];
     matchedIds.add(match?.id);
@@ -71,6 +73,7 @@ export function createNameMatcher(
         batchRows.filter(row => !recordsByExternalId.has(row.externalId)),
         'name',
       ),
+      {includeDeleted: true},
     );
     return row => {
       if (row.externalId) {

@@ -69,6 +69,7 @@ export async function planRecords(entries, context, definition) {
         continue;
       }
       const changes = before ? pickChanges(before, values) : values;
+      report.reviseSample(row, before, changes);
       if (before && Object.keys(changes).length === 0) {
         unchangedCount += 1;
       } else {

@@ -10,9 +10,9 @@ export function getNameKey(name) {
     .replace(/[‐–—]/g, '-');
 }
 
-function createIndex(records, getKey) {
+function createIndex(records, getKey, {includeDeleted} = {}) {
   const recordsByKey = indexRecords(
-    records.filter(record => !record.deleted),
+    records.filter(record => includeDeleted || !record.deleted),
     getKey,
   );
   return key => (key && recordsByKey.get(key)) || [];
@@ -27,10 +27,15 @@ export async function loadValueIndex(db, repository, field, values) {
 }
 
 /**
- * Returns `findRecords(name)` over the undeleted records with one of `names`. No collation equals
- * `getNameKey`, so a table's names are read once per import.
+ * Returns `findRecords(name)` over the records with one of `names`, deleted ones only with
+ * `options.includeDeleted`. No collation equals `getNameKey`, so a table's names are read once per import.
  */
-export async function loadNameIndex({db, nameCache}, repository, names) {
+export async function loadNameIndex(
+  {db, nameCache},
+  repository,
+  names,
+  options,
+) {
   const {table} = repository;
   if (names.length > 0 && !nameCache.has(table)) {
     nameCache.set(
@@ -49,6 +54,7 @@ export async function loadNameIndex({db, nameCache}, repository, names) {
       matches.map(({id}) => id),
     ),
     record => getNameKey(record.name),
+    options,
   );
   return name => findByKey(getNameKey(name));
 }

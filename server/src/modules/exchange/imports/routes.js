@@ -8,12 +8,13 @@ import {
 import {IMPORT_FORMATS} from '@aisleworks/domain/features/exchange/importFormats.js';
 import {
   CSV_MEDIA_TYPE,
+  IMPORT_CHOICES,
   importOptionsSchema,
   XLSX_MEDIA_TYPE,
 } from '@aisleworks/domain/features/exchange/importOptions.js';
 import {attempt} from 'es-toolkit';
 import {z} from 'zod';
-import {CSV_RESPONSE, sendCsv} from '../../../csv/sendCsv.js';
+import {CSV_RESPONSE, sendCsv, sendCsvContent} from '../../../csv/sendCsv.js';
 import {getProgress, runWithProgress} from './progress.js';
 import {importFile} from './service.js';
 
@@ -21,27 +22,41 @@ const MEDIA_TYPES = [CSV_MEDIA_TYPE, XLSX_MEDIA_TYPE];
 const config = {permission: 'manage'};
 const params = z.object({entity: z.enum(ENTITIES)});
 
-const querySchema = importOptionsSchema.extend({
-  dryRun: z.stringbool().optional(),
-  warehouseId: idField.optional(),
-  mapping: z
+const createJsonField = name =>
+  z
     .string()
     .transform(text => attempt(() => JSON.parse(text))[1] ?? text)
-    .pipe(importOptionsSchema.shape.mapping)
+    .pipe(importOptionsSchema.shape[name])
+    .optional();
+
+const fileQuerySchema = importOptionsSchema.extend({
+  warehouseId: idField.optional(),
+  mapping: createJsonField('mapping').describe(
+    'JSON object from column name to header, or to null to ignore the column',
+  ),
+  fixedValues: createJsonField('fixedValues').describe(
+    'JSON object from column name to its value in every row',
+  ),
+});
+
+const querySchema = fileQuerySchema.extend({
+  dryRun: z.stringbool().optional(),
+  partial: z
+    .stringbool()
     .optional()
-    .describe(
-      'JSON object from column name to header, or to null to ignore the column',
-    ),
+    .describe('Imports the valid records and lists the others in refusedRows'),
   includeLayout: z
     .stringbool()
     .optional()
     .describe(
-      'Adds the headers, the mapping and the first rows as they were read',
+      'Adds the headers, the mapping and the first rows as they will be stored',
     ),
   progressId: idField
     .optional()
     .describe('A new UUID for GET /imports/progress/{id}'),
 });
+
+const rowReasonsSchema = z.array(z.object({row: z.int(), reason: z.string()}));
 
 const resultSchema = z.object({
   createdCount: z.int(),
@@ -49,7 +64,28 @@ const resultSchema = z.object({
   unchangedCount: z.int(),
   createdCustomerCount: z.int().optional(),
   imageRowCount: z.int().optional(),
-  skippedRows: z.array(z.object({row: z.int(), reason: z.string()})),
+  warehouse: z.object({id: idField, name: z.string()}).optional(),
+  stockValue: z.number().optional(),
+  stockValueChange: z.number().optional(),
+  orderTotal: z.number().optional(),
+  orders: z
+    .array(
+      z.object({
+        row: z.int(),
+        number: z.string(),
+        partnerName: z.string(),
+        lineCount: z.int(),
+        total: z.number(),
+        fileTotal: z.number().optional(),
+      }),
+    )
+    .optional(),
+  skippedRows: rowReasonsSchema,
+  refusedRows: rowReasonsSchema.optional(),
+  warnings: z.array(
+    z.object({row: z.int(), warning: z.string(), rowCount: z.int()}),
+  ),
+  questions: z.array(z.enum(Object.keys(IMPORT_CHOICES))),
   ignoredColumns: z.array(z.string()),
   sheet: z.string().optional(),
   ignoredSheets: z.array(z.string()).optional(),
@@ -64,6 +100,36 @@ const resultSchema = z.object({
   sampleRows: z.array(z.looseObject({rowNumber: z.int()})).optional(),
 });
 
+function createUploadOptions(schema) {
+  return {
+    config,
+    bodyLimit: MAX_IMPORT_BYTES,
+    schema: {
+      consumes: MEDIA_TYPES,
+      params,
+      body: z.unknown().meta({type: 'string', format: 'binary'}),
+      ...schema,
+    },
+  };
+}
+
+function importUpload(db, request, forcedOptions) {
+  const {progressId, warehouseId, ...options} = request.query;
+  const user = {
+    ...request.user,
+    warehouseId: resolveWarehouseId(request.user, warehouseId),
+  };
+  const runImport = onProgress =>
+    importFile(db, user, {
+      content: Buffer.alloc(0),
+      ...request.params,
+      ...request.body,
+      options: {...options, ...forcedOptions},
+      onProgress,
+    });
+  return progressId ? runWithProgress(db, progressId, runImport) : runImport();
+}
+
 export default function registerImportRoutes(app) {
   app.removeAllContentTypeParsers();
   for (const mediaType of MEDIA_TYPES) {
@@ -76,35 +142,33 @@ export default function registerImportRoutes(app) {
 
   app.post(
     '/imports/:entity',
-    {
-      config,
-      bodyLimit: MAX_IMPORT_BYTES,
-      schema: {
-        summary: 'Import a CSV or XLSX file, all or nothing',
-        consumes: MEDIA_TYPES,
-        params,
-        querystring: querySchema,
-        body: z.unknown().meta({type: 'string', format: 'binary'}),
-        response: {200: resultSchema},
-      },
-    },
-    request => {
-      const {progressId, warehouseId, ...options} = request.query;
-      const user = {
-        ...request.user,
-        warehouseId: resolveWarehouseId(request.user, warehouseId),
-      };
-      const runImport = onProgress =>
-        importFile(app.db, user, {
-          content: Buffer.alloc(0),
-          ...request.params,
-          ...request.body,
-          options,
-          onProgress,
-        });
-      return progressId
-        ? runWithProgress(app.db, progressId, runImport)
-        : runImport();
+    createUploadOptions({
+      summary: 'Import a CSV or XLSX file, by default all or nothing',
+      querystring: querySchema,
+      response: {200: resultSchema},
+    }),
+    request => importUpload(app.db, request),
+  );
+
+  app.post(
+    '/imports/:entity/refused-rows',
+    createUploadOptions({
+      summary:
+        'Download the rows of a file that a partial import refuses, with their reasons',
+      querystring: fileQuerySchema,
+      response: CSV_RESPONSE,
+    }),
+    async (request, reply) => {
+      const {refusedFile} = await importUpload(app.db, request, {
+        dryRun: true,
+        partial: true,
+        includeRefusedFile: true,
+      });
+      return sendCsvContent(
+        reply,
+        `${request.params.entity}-refused.csv`,
+        refusedFile,
+      );
     },
   );
 

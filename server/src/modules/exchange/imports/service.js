@@ -1,53 +1,30 @@
-import {Mutex} from 'es-toolkit';
+import {
+  ENTITY_COLUMNS,
+  WAREHOUSE_ENTITIES,
+} from '@aisleworks/domain/features/exchange/entities.js';
+import {Mutex, pick} from 'es-toolkit';
 import {runInTransaction} from '../../../database/connection.js';
 import {lockCounter} from '../../../database/counters.js';
+import {getCompany} from '../../company/repository.js';
 import {warehouseRepository} from '../../warehouses/repository.js';
-import {ENTITY_PLANNERS} from './entities/index.js';
+import {ENTITY_PLANNERS, getRecordKeyFunction} from './entities/index.js';
 import {readRows} from './files/readRows.js';
-import ImportReport from './ImportReport.js';
+import ImportReport, {listRowReasons} from './ImportReport.js';
+import {formatRefusedFile, planValidRecords} from './refusedRows.js';
 
 // One import at a time bounds a process's memory and connections.
 const importMutex = new Mutex();
 
-async function runImport(db, user, {onProgress = () => {}, ...request}) {
-  const {dryRun, includeLayout} = request.options;
-  const report = new ImportReport({includeLayout});
-  await warehouseRepository.getById(db, user.warehouseId);
-  const {layout, format, rows, sampleRows, imageRowCount} = await readRows(
-    request,
-    report,
-  );
-  report.skipsConflicts = Boolean(format);
-
-  async function planImport(trx) {
-    const plan = await ENTITY_PLANNERS[request.entity](rows, {
-      db: trx,
-      pool: db,
-      nameCache: new Map(),
-      user,
-      format,
-      report,
-      onProgress: fraction => onProgress('checking', fraction),
-    });
-    report.assertValid(layout);
-    return plan;
-  }
-
-  async function applyImport(trx) {
-    // A second process that imports the same file plans after this one has committed.
-    await lockCounter(trx, 'imports');
-    const plan = await planImport(trx);
-    await plan.writeRecords(trx, fraction => onProgress('saving', fraction));
-    return plan;
-  }
-
-  const {counts} = await (dryRun
-    ? planImport(db)
-    : runInTransaction(db, applyImport));
+function buildResult({entity, options}, {file, plan, report, refusalsByRow}) {
+  const {layout} = report;
   const mappedHeaders = Object.values(layout.mapping);
   return {
-    ...counts,
-    skippedRows: report.listSkippedRows(),
+    ...plan.counts,
+    ...plan.totals,
+    skippedRows: listRowReasons(report.skipReasonsByRow),
+    ...(options.partial && {refusedRows: listRowReasons(refusalsByRow)}),
+    warnings: report.listWarnings(),
+    questions: [...report.questions],
     ignoredColumns: layout.headers
       .map(header => header.name)
       .filter(name => !mappedHeaders.includes(name)),
@@ -56,10 +33,64 @@ async function runImport(db, user, {onProgress = () => {}, ...request}) {
       sheet: layout.sheet,
       ignoredSheets: layout.sheets.filter(name => name !== layout.sheet),
     }),
-    ...(imageRowCount > 0 && {imageRowCount}),
-    ...(includeLayout && {
+    ...(file.imageRowCount > 0 && {imageRowCount: file.imageRowCount}),
+    ...(options.includeLayout && {
       layout,
-      sampleRows: sampleRows.filter(row => !report.isSkipped(row)),
+      sampleRows: report.listSampleRows(Object.keys(ENTITY_COLUMNS[entity])),
+    }),
+    ...(options.includeRefusedFile && {
+      refusedFile: formatRefusedFile(file.source, refusalsByRow),
+    }),
+  };
+}
+
+async function runImport(db, user, {onProgress = () => {}, ...request}) {
+  const {entity, options} = request;
+  const warehouse = await warehouseRepository.getById(db, user.warehouseId);
+  const {currency} = await getCompany(db);
+  const file = await readRows(
+    {...request, options: {...options, currency}},
+    new ImportReport(options),
+  );
+
+  const planImport = trx =>
+    planValidRecords(
+      file,
+      {
+        isPartial: options.partial,
+        getRecordKey: getRecordKeyFunction(entity, options),
+      },
+      (rows, report) =>
+        ENTITY_PLANNERS[entity](rows, {
+          db: trx,
+          pool: db,
+          nameCache: new Map(),
+          user,
+          options,
+          format: file.format,
+          hasPercentSign: file.hasPercentSign,
+          report,
+          onProgress: fraction => onProgress('checking', fraction),
+        }),
+    );
+
+  async function applyImport(trx) {
+    // A second process that imports the same file plans after this one has committed.
+    await lockCounter(trx, 'imports');
+    const outcome = await planImport(trx);
+    await outcome.plan.writeRecords(trx, fraction =>
+      onProgress('saving', fraction),
+    );
+    return outcome;
+  }
+
+  const outcome = await (options.dryRun
+    ? planImport(db)
+    : runInTransaction(db, applyImport));
+  return {
+    ...buildResult(request, {file, ...outcome}),
+    ...(WAREHOUSE_ENTITIES.includes(entity) && {
+      warehouse: pick(warehouse, ['id', 'name']),
     }),
   };
 }

@@ -16,6 +16,8 @@ import {loadItemResolver} from '../references.js';
 const SKU_COLUMNS = ['parentSku', 'componentSku'];
 const quantitySchema = bomLineSchema.pick({qtyPer: true});
 
+export const getParentKey = row => foldCase(row.parentSku ?? '');
+
 function readBom(report, group, resolveItem) {
   const claimComponent = report.createDuplicateCheck('component');
   const lines = group.map(row => {
@@ -74,7 +76,7 @@ export async function planBoms(rows, context) {
   const {db, user, report} = context;
   const counts = {createdCount: 0, updatedCount: 0, unchangedCount: 0};
   const changedBoms = [];
-  const groups = await groupRows(rows, row => foldCase(row.parentSku ?? ''));
+  const groups = await groupRows(rows, getParentKey);
   for await (const batch of generateBatches(groups, context.onProgress)) {
     const resolveItem = await loadItemResolver(
       context,

@@ -3,18 +3,18 @@ import {
   supplierRepository,
 } from '../../../partners/repository.js';
 import {planBins} from './bins.js';
-import {planBoms} from './boms.js';
+import {getParentKey, planBoms} from './boms.js';
 import {planItems} from './items.js';
-import {planOpportunities} from './opportunities.js';
-import {planPurchaseOrders, planSalesOrders} from './orders.js';
+import {getOpportunityKey, planOpportunities} from './opportunities.js';
+import {getNumberKey, planPurchaseOrders, planSalesOrders} from './orders.js';
 import {createPartnerPlanner} from './partners.js';
 import {planRentalUnits} from './rentalUnits.js';
-import {planStock} from './stock.js';
+import {getSkuKey, planStock} from './stock.js';
 import {planTrackingNumbers} from './trackingNumbers.js';
 
 /**
- * `(rows, {db, pool, user, format, report, nameCache, onProgress}) => {counts, writeRecords(trx, onProgress)}` for each
- * entity. `db` is the import's transaction, or `pool` in a dry run.
+ * `(rows, context) => {counts, totals, writeRecords(trx, onProgress)}` for each entity. A planner does
+ * not modify `rows`. service.js builds the context; its `db` is the import's transaction, or `pool` in a dry run.
  */
 export const ENTITY_PLANNERS = {
   suppliers: createPartnerPlanner(supplierRepository),
@@ -29,3 +29,14 @@ export const ENTITY_PLANNERS = {
   'rental-units': planRentalUnits,
   'tracking-numbers': planTrackingNumbers,
 };
+
+/** Returns the function that gives equal keys to rows that are imported together or not at all, if `entity` has such rows. */
+export function getRecordKeyFunction(entity, options) {
+  return {
+    stock: options.otherStock === 'replace' ? getSkuKey : undefined,
+    boms: getParentKey,
+    'purchase-orders': getNumberKey,
+    'sales-orders': getNumberKey,
+    opportunities: getOpportunityKey,
+  }[entity];
+}

@@ -38,7 +38,7 @@ const LINE_DEFINITION = {
 const getCustomerKey = source =>
   getNameKey(source.customerName ?? source.customer ?? '');
 
-function getGroupKey(row) {
+export function getOpportunityKey(row) {
   return (
     row.externalId ??
     [row.groupKey, getNameKey(row.name ?? ''), getCustomerKey(row)].join('\n')
@@ -97,7 +97,7 @@ export function planOpportunities(rows, context) {
       !hasChanges(opportunity, {stage, amount, note}),
   });
   return planWithNewCustomers(context, async newCustomersByKey =>
-    planRecords(await groupRows(rows, getGroupKey), context, {
+    planRecords(await groupRows(rows, getOpportunityKey), context, {
       repository: opportunityRepository,
       async prepareBatch(groups) {
         const batch = groups.flat();

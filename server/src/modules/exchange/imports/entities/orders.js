@@ -1,36 +1,12 @@
 import {foldCase} from '@aisleworks/domain/common/codes.js';
-import {decimalField} from '@aisleworks/domain/common/fields.js';
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
 import {MESSAGES} from '@aisleworks/domain/features/exchange/messages.js';
-import {
-  assertTotalCostInRange,
-  PURCHASE_ORDER_ACTIONS,
-  purchaseOrderInputSchema,
-  purchaseOrderLineSchema,
-  updateReceiptStatus,
-} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
-import {
-  SALES_ORDER_ACTIONS,
-  salesOrderInputSchema,
-  salesOrderLineSchema,
-  salesOrderRecord,
-} from '@aisleworks/domain/features/sales/salesOrders.js';
-import {assertTotalInRange} from '@aisleworks/domain/features/sales/totals.js';
-import {keyBy} from 'es-toolkit';
-import {
-  customerRepository,
-  supplierRepository,
-} from '../../../partners/repository.js';
-import {purchaseOrderRepository} from '../../../purchasing/repository.js';
-import {
-  createPurchaseError,
-  findReceivedOrderIds,
-  getPurchaseLineDefaults,
-} from '../../../purchasing/service.js';
-import {salesOrderRepository} from '../../../sales/orders/repository.js';
-import {getSalesLineDefaults} from '../../../sales/orders/service.js';
+import {getDiscountConvention} from '@aisleworks/domain/features/exchange/orderDiscounts.js';
+import {getStatusSkipReason} from '@aisleworks/domain/features/exchange/orderRows.js';
+import {partial, pick} from 'es-toolkit';
 import {groupRows, listValues} from '../batches.js';
-import {hasChanges, mergeAddress, pickChanges} from '../changes.js';
+import {hasChanges, pickChanges} from '../changes.js';
 import {
   buildLines,
   mergeDocumentRow,
@@ -38,79 +14,31 @@ import {
   removeSkippedRows,
   skipDeletedItems,
 } from '../documents.js';
+import {MAX_LISTED_COUNT} from '../ImportReport.js';
 import {loadPartnerResolver} from '../partnerReferences.js';
 import {planRecords} from '../planRecords.js';
 import {loadItemResolver} from '../references.js';
+import {applyDiscounts, summarizeOrder} from './orderAmounts.js';
+import {PURCHASE_ORDERS, SALES_ORDERS} from './orderDefinitions.js';
 
-const FINISHED_STATUS =
-  /^(received|closed|shipped|fulfilled|completed?|cancell?ed)$/i;
+export const getNumberKey = ({number}) => foldCase(number ?? '');
 
-const PURCHASE_ORDERS = {
-  repository: purchaseOrderRepository,
-  partnerRepository: supplierRepository,
-  editableStatuses: PURCHASE_ORDER_ACTIONS.edit,
-  headerSchema: purchaseOrderInputSchema.omit({supplierId: true, lines: true}),
-  lineColumns: ['sku', 'qtyOrdered', 'qtyReceived', 'dueDate', 'unitCost'],
-  // qtyReceived only starts a new order; afterwards receipts alone change it.
-  lineSchema: purchaseOrderLineSchema
-    .omit({itemId: true})
-    .extend({qtyReceived: decimalField.nullish()})
-    .transform(({qtyReceived, ...line}) => line),
-  getLineDefaults: (row, item, before) => ({
-    ...getPurchaseLineDefaults(row, item),
-    ...(!before && row.qtyReceived && {qtyReceived: row.qtyReceived}),
-  }),
-  assertLines: assertTotalCostInRange,
-  buildInput: row => row,
+/** A refund may have removed a line, so it is raised before the order can be picked. */
+function getRefundSkipReason(row, before, {report, options}) {
+  if (!row.refundedAmount) {
+    return null;
+  }
+  const message = MESSAGES.refundedOrder(row.number, row.refundedAmount);
+  const isImported = options.refundedOrders === 'import';
+  report.questions.add('refundedOrders');
+  if (before || isImported) {
+    report.addWarning(row, message);
+  }
+  return isImported ? null : message;
+}
 
-  async checkRevisions({db, report}, revisions) {
-    const affectedRevisions = revisions.filter(
-      ({before, changes}) => before && changes.supplierId,
-    );
-    const revisionsById = keyBy(affectedRevisions, ({before}) => before.id);
-    for (const id of await findReceivedOrderIds(
-      db,
-      Object.keys(revisionsById),
-    )) {
-      const {row, before} = revisionsById[id];
-      const {message} = createPurchaseError('SUPPLIER_LOCKED', before);
-      report.addError(row, 'supplier', message);
-    }
-  },
-
-  buildOrder(values, row) {
-    const order = updateReceiptStatus(values);
-    const isDraft =
-      order.status === 'open' && row.status?.toLowerCase() === 'draft';
-    return isDraft ? {...order, status: 'draft'} : order;
-  },
-};
-
-const SALES_ORDERS = {
-  repository: salesOrderRepository,
-  partnerRepository: customerRepository,
-  uniqueField: 'externalId',
-  editableStatuses: SALES_ORDER_ACTIONS.edit,
-  headerSchema: salesOrderInputSchema.omit({customerId: true, lines: true}),
-  lineColumns: ['sku', 'qtyOrdered', 'unitPrice', 'lineStatus'],
-  lineSchema: salesOrderLineSchema.omit({itemId: true}),
-  getLineDefaults: getSalesLineDefaults,
-  assertLines: assertTotalInRange,
-  buildInput: (row, before) => ({
-    ...row,
-    externalId: row.externalId ?? undefined,
-    discountPct: row.discountPct ?? undefined,
-    shipTo: mergeAddress(before?.shipTo, row),
-  }),
-  getPartnerValues: (row, customer) => ({
-    shipTo: mergeAddress(null, row) ?? customer.address ?? null,
-  }),
-  buildOrder: values => ({...salesOrderRecord.defaults, ...values}),
-};
-
-const getNumberKey = ({number}) => foldCase(number ?? '');
-
-function planOrder(orderRows, before, {user, report}, definition) {
+function planOrder(orderRows, before, context, definition) {
+  const {user, report, format} = context;
   const {partnerRepository, resolveItem, resolvePartner} = definition;
   const group = skipDeletedItems(
     report,
@@ -121,17 +49,21 @@ function planOrder(orderRows, before, {user, report}, definition) {
   if (group.length === 0) {
     return null;
   }
-  const row = mergeDocumentRow(report, group, definition.lineColumns);
-  if (
-    FINISHED_STATUS.test(row.status) &&
-    !FINISHED_STATUS.test(before?.status)
-  ) {
-    const reason = before
-      ? MESSAGES.statusDiffers(before.number, before.status)
-      : MESSAGES.finishedOrder(row.status);
-    group.forEach(line => report.skipRow(line, reason));
+  const row = mergeDocumentRow(report, group, [
+    ...definition.lineColumns,
+    ...(format?.lineColumns ?? []),
+    'discountPct',
+    'fileTotal',
+  ]);
+  const skipReason =
+    getStatusSkipReason(row, {before, hasDrafts: definition.hasDrafts}) ??
+    getRefundSkipReason(row, before, context);
+  if (skipReason) {
+    group.forEach(line => report.skipRow(line, skipReason));
     return null;
   }
+  const {discountPct, netRows} = applyDiscounts(report, group, definition);
+  row.discountPct = discountPct;
   if (before && before.warehouseId !== user.warehouseId) {
     report.addError(row, 'number', MESSAGES.otherWarehouse(before.number));
   }
@@ -141,7 +73,7 @@ function planOrder(orderRows, before, {user, report}, definition) {
     definition.headerSchema,
     definition.buildInput(row, before),
   );
-  const lines = buildLines(report, group, {
+  const lines = buildLines(report, netRows, {
     ...definition,
     storedLines: before?.lines,
     getDefaults: (line, item) => definition.getLineDefaults(line, item, before),
@@ -160,6 +92,21 @@ function planOrder(orderRows, before, {user, report}, definition) {
     [`${partnerRepository.label}Name`]: partner.name,
     lines,
   };
+  const order = {...before, ...pickChanges(undefined, values)};
+  definition.summaries.push(
+    summarizeOrder(report, row, orderRows, {
+      number: order.number,
+      partnerName: partner.name,
+      lineCount: lines.length,
+      total: definition.getTotal(order),
+    }),
+  );
+  for (const line of group) {
+    report.reviseSample(line, {
+      discountPct: order.discountPct,
+      [partnerRepository.label]: partner.name,
+    });
+  }
   if (!before) {
     return {
       row,
@@ -176,46 +123,70 @@ function planOrder(orderRows, before, {user, report}, definition) {
   return {row, before, values};
 }
 
-function createOrderPlanner(definition) {
-  const {repository, partnerRepository, uniqueField} = definition;
-  return (rows, context) =>
-    planWithNewCustomers(context, async newCustomersByKey =>
-      planRecords(await groupRows(rows, getNumberKey), context, {
-        repository,
-        uniqueField,
-        checkRevisions: revisions =>
-          definition.checkRevisions?.(context, revisions),
-        async prepareBatch(groups) {
-          const batch = groups.flat();
-          const ordersByKey = indexRecords(
-            await repository.findByColumn(
-              context.db,
-              'number',
-              listValues(batch, 'number'),
-            ),
-            getNumberKey,
-          );
-          const batchDefinition = {
-            ...definition,
-            resolveItem: await loadItemResolver(context, batch),
-            resolvePartner: await loadPartnerResolver(
-              context,
-              partnerRepository,
-              batch,
-              newCustomersByKey,
-            ),
-          };
-          return group =>
-            planOrder(
-              group,
-              ordersByKey.get(getNumberKey(group[0]))?.[0],
-              context,
-              batchDefinition,
-            );
-        },
-      }),
+async function prepareOrders(groups, context, definition) {
+  const {repository, partnerRepository, newCustomersByKey} = definition;
+  const batch = groups.flat();
+  const ordersByKey = indexRecords(
+    await repository.findByColumn(
+      context.db,
+      'number',
+      listValues(batch, 'number'),
+    ),
+    getNumberKey,
+  );
+  const batchDefinition = {
+    ...definition,
+    resolveItem: await loadItemResolver(context, batch),
+    resolvePartner: await loadPartnerResolver(
+      context,
+      partnerRepository,
+      batch,
+      newCustomersByKey,
+    ),
+  };
+  return group =>
+    planOrder(
+      group,
+      ordersByKey.get(getNumberKey(group[0]))?.[0],
+      context,
+      batchDefinition,
     );
 }
 
-export const planPurchaseOrders = createOrderPlanner(PURCHASE_ORDERS);
-export const planSalesOrders = createOrderPlanner(SALES_ORDERS);
+async function planOrders(definition, rows, context) {
+  const {report, options, hasPercentSign} = context;
+  const groups = await groupRows(rows, getNumberKey);
+  const summaries = [];
+  const discountConvention = getDiscountConvention(groups, {
+    ...options,
+    header: report.layout.mapping.discountPct,
+    hasPercentSign,
+  });
+  const plan = await planWithNewCustomers(context, newCustomersByKey =>
+    planRecords(groups, context, {
+      ...pick(definition, ['repository', 'uniqueField']),
+      checkRevisions: revisions =>
+        definition.checkRevisions?.(context, revisions),
+      prepareBatch: batch =>
+        prepareOrders(batch, context, {
+          ...definition,
+          discountConvention,
+          newCustomersByKey,
+          summaries,
+        }),
+    }),
+  );
+  const orders = summaries.filter(({row}) =>
+    report.isAccepted({rowNumber: row}),
+  );
+  return {
+    ...plan,
+    totals: {
+      orders: orders.slice(0, MAX_LISTED_COUNT),
+      orderTotal: sumDecimals(orders, order => order.total),
+    },
+  };
+}
+
+export const planPurchaseOrders = partial(planOrders, PURCHASE_ORDERS);
+export const planSalesOrders = partial(planOrders, SALES_ORDERS);

@@ -1,32 +1,40 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {
   foldCase,
   getBalanceId,
   getLotId,
 } from '@aisleworks/domain/common/codes.js';
-import {subtractDecimals} from '@aisleworks/domain/common/decimal.js';
-import {decimalField} from '@aisleworks/domain/common/fields.js';
 import {
-  createImportError,
-  MESSAGES,
-} from '@aisleworks/domain/features/exchange/messages.js';
-import {getBalanceQty} from '@aisleworks/domain/ledger/availability.js';
+  addDecimals,
+  MONEY_SCALE,
+  multiplyDecimals,
+  prorateDecimal,
+  subtractDecimals,
+  sumDecimals,
+} from '@aisleworks/domain/common/decimal.js';
+import {decimalField} from '@aisleworks/domain/common/fields.js';
+import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
+import {MESSAGES} from '@aisleworks/domain/features/exchange/messages.js';
+import {sumOpeningBalances} from '@aisleworks/domain/features/exchange/openingStock.js';
 import {inboundLineSchema} from '@aisleworks/domain/ledger/schemas.js';
 import {evaluateStockTransaction} from '@aisleworks/domain/transactions.js';
-import {chunk} from 'es-toolkit';
-import {v7 as createUuid} from 'uuid';
+import {isNotNil} from 'es-toolkit';
 import {loadPostingState} from '../../../ledger/posting/loadPostingState.js';
-import {postAllOrThrow} from '../../../ledger/posting/postStockTransactions.js';
-import {
-  BALANCE_KEY_COLUMNS,
-  findBalances,
-  getBalanceKey,
-} from '../../../ledger/queries/balances.js';
 import {findMovedBalanceIds} from '../../../ledger/queries/itemHistory.js';
-import {generateBatches, groupRows} from '../batches.js';
+import {
+  findMovedItemIds,
+  findOpeningEntries,
+} from '../../../ledger/queries/openingStock.js';
+import {
+  generateBatches,
+  groupRows,
+  listValues,
+  ROWS_PER_BATCH,
+} from '../batches.js';
 import {loadBinResolver, loadItemResolver} from '../references.js';
+import {planCorrections} from './stockCorrections.js';
+import {buildOpeningAdjustment, postOpeningMovements} from './stockPosting.js';
 
-const IMPORT_REASON = 'Imported opening stock';
-const LINES_PER_TRANSACTION = 100;
 const ERROR_COLUMNS = {
   BIN_NOT_MANUAL: 'bin',
   EXPIRY_CONFLICT: 'expiryDate',
@@ -38,42 +46,13 @@ const rowSchema = inboundLineSchema
   .pick({lotOrSerial: true, expiryDate: true})
   .extend({qty: decimalField, unitCost: decimalField.nullish()});
 
-function buildAdjustment(lines) {
-  return {
-    id: createUuid(),
-    type: 'adjust',
-    reason: IMPORT_REASON,
-    isOpeningStock: true,
-    lines,
-  };
-}
+export const getSkuKey = row => foldCase(row.sku ?? '');
 
-/** Returns the line that takes a balance from `storedQty` to `qty`. */
-function buildLine({
-  itemId,
-  binId,
-  lotOrSerial,
-  expiryDate,
-  unitCost,
-  qty,
-  storedQty,
-}) {
-  const change = subtractDecimals(qty, storedQty);
-  return change > 0
-    ? {
-        itemId,
-        lotOrSerial,
-        expiryDate,
-        qty: change,
-        toBinId: binId,
-        unitCost: unitCost ?? undefined,
-      }
-    : {itemId, lotOrSerial, expiryDate, qty: -change, fromBinId: binId};
-}
+const roundMoney = value => multiplyDecimals(value, 1, MONEY_SCALE);
 
 /** Returns the balance that each valid row asks for. */
 async function readTargets(rows, context) {
-  const {report} = context;
+  const {report, user} = context;
   const resolveItem = await loadItemResolver(context, rows);
   const resolveBin = await loadBinResolver(context, rows);
   const claimBalance = report.createDuplicateCheck('stock');
@@ -84,115 +63,176 @@ async function readTargets(rows, context) {
     if (!report.isAccepted(row)) {
       return [];
     }
-    const target = {
-      row,
-      itemId: item.id,
-      binId: bin.id,
-      isItemDeleted: item.deleted,
-      ...input,
-    };
-    return claimBalance(
-      row,
-      'sku',
-      `${row.sku} in ${row.bin}`,
-      getBalanceId(target),
-    )
-      ? [target]
+    const key = {itemId: item.id, binId: bin.id, ...input};
+    const id = getBalanceId(key);
+    return claimBalance(row, 'sku', `${row.sku} in ${row.bin}`, id)
+      ? {id, ...key, warehouseId: user.warehouseId, row, item}
       : [];
   });
 }
 
-/** Returns the `targets` that differ from their balance, after applying the stock rules to each. */
-async function checkTargets(targets, {db, pool, user, report}) {
-  // Outside the import's transaction, the item locks end with the statement that takes them.
-  const state = await loadPostingState(pool, [buildAdjustment(targets)]);
-  for (const target of targets) {
-    target.storedQty = getBalanceQty(state, target);
-  }
-  const changedTargets = targets.filter(
-    ({qty, storedQty}) => qty !== storedQty,
+async function loadLookups(targets, {db, pool}) {
+  const itemIds = listValues(targets, 'itemId');
+  const openingBalances = sumOpeningBalances(
+    await findOpeningEntries(db, itemIds),
   );
-  const movedIds = await findMovedBalanceIds(db, changedTargets);
-  const now = new Date().toISOString();
-  for (const target of changedTargets) {
-    if (movedIds.has(getBalanceId(target))) {
-      report.addError(target.row, 'qty', MESSAGES.stockMoved(target.storedQty));
-      continue;
-    }
-    if (target.isItemDeleted) {
-      report.addError(target.row, 'sku', MESSAGES.deleted(target.row.sku));
-    }
-    const {error, changes} = evaluateStockTransaction(
-      state,
-      {type: 'adjust', lines: [buildLine(target)]},
-      {user, now},
-    );
-    if (error) {
-      report.addError(
-        target.row,
-        ERROR_COLUMNS[error.code] ?? 'lotOrSerial',
-        error.message,
-      );
-    } else {
-      state.applyChanges(changes);
-    }
-  }
-  for (const target of targets.filter(
-    ({row, qty, expiryDate}) => qty && expiryDate && report.isAccepted(row),
-  )) {
-    if (state.get('lots', getLotId(target))?.expiryDate !== target.expiryDate) {
-      report.addError(target.row, 'expiryDate', MESSAGES.expiryDiffers);
-    }
-  }
-  return changedTargets;
+  const balances = [...targets, ...openingBalances];
+  const movedItemIds = await findMovedItemIds(db, itemIds);
+  return {
+    // Outside the import's transaction, the item locks end with the statement that takes them.
+    state: await loadPostingState(pool, [buildOpeningAdjustment(balances)]),
+    openingByItemId: indexRecords(openingBalances, ({itemId}) => itemId),
+    movedItemIds,
+    movedBalanceIds: await findMovedBalanceIds(
+      db,
+      balances.filter(({itemId}) => movedItemIds.has(itemId)),
+    ),
+  };
 }
 
-async function writeTargets(trx, user, targets) {
-  await postAllOrThrow(
-    trx,
-    user,
-    chunk(targets.map(buildLine), LINES_PER_TRANSACTION).map(buildAdjustment),
-  );
-  // A scan may have changed a balance between the check and the lock.
-  const balances = await findBalances(trx, query =>
-    query.whereIn(BALANCE_KEY_COLUMNS, targets.map(getBalanceKey)),
-  );
-  const qtyById = new Map(balances.map(({id, qty}) => [id, qty]));
-  if (
-    targets.some(
-      target => (qtyById.get(getBalanceId(target)) ?? 0) !== target.qty,
-    )
-  ) {
-    throw createImportError('IMPORT_CONFLICT');
+/** Applies the stock rules to a movement, and returns its ledger entry if they allow it. */
+function evaluateMovement(
+  {target, line},
+  {state, movedBalanceIds},
+  {user, report},
+) {
+  const {row, item, warehouseId} = target;
+  if (movedBalanceIds.has(target.id)) {
+    report.addError(row, 'qty', MESSAGES.stockMoved(target.storedQty));
+    return null;
   }
+  if (item.deleted) {
+    report.addError(row, 'sku', MESSAGES.deleted(row.sku));
+  }
+  const {error, changes, entries} = evaluateStockTransaction(
+    state,
+    {type: 'adjust', isOpeningStock: true, warehouseId, lines: [line]},
+    {user, now: new Date().toISOString()},
+  );
+  if (error) {
+    report.addError(
+      row,
+      ERROR_COLUMNS[error.code] ?? 'lotOrSerial',
+      error.message,
+    );
+    return null;
+  }
+  state.applyChanges(changes);
+  return entries[0];
+}
+
+/** Checks the row of `target` against its balance after the import, and returns that balance's value. */
+function checkOutcome(target, {addition, keptCost, state}, report) {
+  const {row, item, qty, expiryDate} = target;
+  if (qty === 0 || !report.isAccepted(row)) {
+    return 0;
+  }
+  if (
+    expiryDate &&
+    state.get('lots', getLotId(target))?.expiryDate !== expiryDate
+  ) {
+    report.addError(row, 'expiryDate', MESSAGES.expiryDiffers);
+  }
+  const value = addDecimals(
+    multiplyDecimals(subtractDecimals(qty, addition?.qty ?? 0), keptCost),
+    addition?.valueChange ?? 0,
+  );
+  if (value === 0) {
+    report.addWarning(row, MESSAGES.zeroCost);
+  }
+  if (
+    isNotNil(row.fileTotal) &&
+    roundMoney(row.fileTotal) !== roundMoney(value)
+  ) {
+    report.addWarning(
+      row,
+      MESSAGES.totalDiffers(item.sku, row.fileTotal, value),
+    );
+  }
+  report.reviseSample(row, {
+    sku: item.sku,
+    bin: state.get('bins', target.binId).code,
+    unitCost:
+      addition?.qty === qty ? addition.unitCost : prorateDecimal(value, 1, qty),
+  });
+  return value;
+}
+
+/** Plans all rows of one item, because a corrected bin or cost affects its other balances. */
+async function planItemStock(fileTargets, lookups, context) {
+  const {targets, movements, averageCost} = planCorrections(
+    fileTargets,
+    lookups,
+    context,
+  );
+  const additionsByTarget = new Map();
+  let valueChange = 0;
+  for (const [index, movement] of movements.entries()) {
+    const entry = evaluateMovement(movement, lookups, context);
+    valueChange = addDecimals(valueChange, entry?.valueChange ?? 0);
+    if (entry?.toBinId) {
+      additionsByTarget.set(movement.target, entry);
+    }
+    if ((index + 1) % ROWS_PER_BATCH === 0) {
+      await yieldToEventLoop();
+    }
+  }
+  const isMoved = lookups.movedItemIds.has(fileTargets[0].itemId);
+  const value = sumDecimals(fileTargets, target =>
+    checkOutcome(
+      target,
+      {
+        addition: additionsByTarget.get(target),
+        keptCost: isMoved ? averageCost : (target.openingCost ?? 0),
+        state: lookups.state,
+      },
+      context.report,
+    ),
+  );
+  const changedTargets = targets.filter(target => target.isChanged);
+  const createdCount = changedTargets.filter(
+    ({storedQty}) => storedQty === 0,
+  ).length;
+  return {
+    movements,
+    value,
+    valueChange,
+    createdCount,
+    updatedCount: changedTargets.length - createdCount,
+    unchangedCount: fileTargets.filter(target => !target.isChanged).length,
+  };
 }
 
 export async function planStock(rows, context) {
-  // The rows of one lot or serial stay in one batch, where the stock rules see them together.
-  const groups = await groupRows(
-    rows,
-    row =>
-      `${foldCase(row.sku ?? '')}\n${row.lotOrSerial ?? foldCase(row.bin ?? '')}`,
-  );
-  const targets = [];
-  let updatedCount = 0;
+  const plans = [];
+  const groups = await groupRows(rows, getSkuKey);
   for await (const batch of generateBatches(groups, context.onProgress)) {
-    const batchTargets = await readTargets(batch.flat(), context);
-    for (const {row, ...target} of await checkTargets(batchTargets, context)) {
-      targets.push(target);
-      updatedCount += target.storedQty > 0 ? 1 : 0;
+    const targets = await readTargets(batch.flat(), context);
+    const lookups = await loadLookups(targets, context);
+    for (const itemTargets of indexRecords(
+      targets,
+      ({itemId}) => itemId,
+    ).values()) {
+      plans.push(await planItemStock(itemTargets, lookups, context));
     }
   }
+  const sumField = field => sumDecimals(plans, plan => plan[field]);
   return {
     counts: {
-      createdCount: targets.length - updatedCount,
-      updatedCount,
-      unchangedCount: rows.length - targets.length,
+      createdCount: sumField('createdCount'),
+      updatedCount: sumField('updatedCount'),
+      unchangedCount: sumField('unchangedCount'),
     },
-    async writeRecords(trx, onProgress) {
-      for await (const batch of generateBatches(targets, onProgress)) {
-        await writeTargets(trx, context.user, batch);
-      }
+    totals: {
+      stockValue: roundMoney(sumField('value')),
+      stockValueChange: roundMoney(sumField('valueChange')),
     },
+    writeRecords: (trx, onProgress) =>
+      postOpeningMovements(
+        trx,
+        context.user,
+        plans.flatMap(plan => plan.movements),
+        onProgress,
+      ),
   };
 }

@@ -6,36 +6,23 @@ import {
   MAX_COLUMN_COUNT,
   scoreHeader,
 } from '@aisleworks/domain/features/exchange/columnMapping.js';
-import {ENTITY_COLUMNS} from '@aisleworks/domain/features/exchange/entities.js';
+import {IMPORT_COLUMNS} from '@aisleworks/domain/features/exchange/entities.js';
 import {IMPORT_FORMATS} from '@aisleworks/domain/features/exchange/importFormats.js';
 import {
   createFileError,
   createImportError,
   MESSAGES,
 } from '@aisleworks/domain/features/exchange/messages.js';
-import {maxBy} from 'es-toolkit';
-import {unescapeFormula} from '../../../../csv/formulaEscaping.js';
+import {keyBy, maxBy, omit} from 'es-toolkit';
+import {cleanCell, getCellText, isFilled} from './cells.js';
 
 const MAX_SHEET_ROW_COUNT = 1_048_576;
 const MAX_DISPLAY_LENGTH = 100;
 const CODE_FENCE = /^(`{3,}|~{3,})\w*$/;
 
-function cleanCell(cell) {
-  return typeof cell === 'number' || cell instanceof Date || cell?.format
-    ? cell
-    : unescapeFormula(String(cell ?? '').trim());
-}
-
-function formatCell(cell) {
-  if (cell?.format) {
-    return formatCell(cell.text ?? cell.number);
-  }
-  const text =
-    cell instanceof Date ? cell.toJSON()?.slice(0, 10) : cleanCell(cell);
-  return String(text).slice(0, MAX_DISPLAY_LENGTH);
-}
-
-const isFilled = cell => cleanCell(cell) !== '';
+const formatCell = cell => getCellText(cell).slice(0, MAX_DISPLAY_LENGTH);
+const formatCells = cells =>
+  Array.from(cells.slice(0, MAX_COLUMN_COUNT), formatCell);
 
 /** A table that was copied from a chat or a Markdown page is enclosed in code fences. */
 function isFenceRow(cells) {
@@ -53,11 +40,28 @@ export default class TableReader {
   rows = [];
   leadingRows = [];
 
+  /** Those of `rows` whose fields do not line up with the header. They only tell which record is incomplete. */
+  malformedRows = new Set();
+
+  /** The cells of each row, kept only with `options.includeRefusedFile`. */
+  cellsByRow = new Map();
+
   constructor(entity, options, report) {
     this.entity = entity;
     this.options = options;
     this.report = report;
-    this.cellParser = new CellParser(options, report.addError.bind(report));
+    this.cellParser = new CellParser(options, {
+      onError: this.addCellError.bind(this),
+      onWarning: report.addWarning.bind(report),
+    });
+  }
+
+  addCellError(row, column, error, question) {
+    if (IMPORT_COLUMNS[this.entity][column]?.isComparedOnly) {
+      this.report.addWarning(row, MESSAGES.uncomparedTotal(error), column);
+    } else if (!this.malformedRows.has(row)) {
+      this.report.addError(row, column, error, question);
+    }
   }
 
   /** The layout names the `sheet` and all `sheets` when there is a choice. */
@@ -72,52 +76,66 @@ export default class TableReader {
     if (!cells.some(isFilled) || isFenceRow(cells)) {
       return;
     }
-    if (this.layout) {
+    if (this.columns) {
       this.addDataRow({rowNumber, cells});
-    } else if (
-      this.leadingRows.push({rowNumber, cells}) === HEADER_SEARCH_ROW_COUNT
+      return;
+    }
+    if (cells.findLastIndex(isFilled) >= MAX_COLUMN_COUNT) {
+      throw createFileError(MESSAGES.tooManyColumns(MAX_COLUMN_COUNT));
+    }
+    this.leadingRows.push({rowNumber, cells});
+    if (
+      this.leadingRows.length ===
+      HEADER_SEARCH_ROW_COUNT + (this.options.headerRow ?? 0)
     ) {
       this.readLeadingRows();
     }
   }
 
   finishReading() {
-    if (!this.layout) {
+    if (!this.columns) {
       this.readLeadingRows();
     }
   }
 
+  getHeaderRow() {
+    const {entity, leadingRows} = this;
+    const {headerRow: rowNumber} = this.options;
+    const headerRow = rowNumber
+      ? leadingRows.find(row => row.rowNumber === rowNumber)
+      : maxBy(leadingRows, ({cells}) =>
+          scoreHeader(entity, formatCells(cells)),
+        );
+    if (!headerRow) {
+      throw createFileError(
+        rowNumber ? MESSAGES.emptyHeaderRow : MESSAGES.emptyFile,
+        rowNumber,
+      );
+    }
+    return headerRow;
+  }
+
   readLeadingRows() {
     const {entity, leadingRows, report} = this;
-    if (
-      leadingRows.some(
-        ({cells}) => cells.findLastIndex(isFilled) >= MAX_COLUMN_COUNT,
-      )
-    ) {
-      throw createFileError(MESSAGES.tooManyColumns(MAX_COLUMN_COUNT));
-    }
-    const formatCells = cells =>
-      Array.from(cells.slice(0, MAX_COLUMN_COUNT), formatCell);
-    const headerRow = maxBy(leadingRows, ({cells}) =>
-      scoreHeader(entity, formatCells(cells)),
-    );
-    if (!headerRow) {
-      throw createFileError(MESSAGES.emptyFile);
-    }
-    const headerCells = headerRow.cells;
-    this.fieldCount = headerCells.length;
-    this.lastHeaderIndex = headerCells.findLastIndex(isFilled);
+    const headerRow = this.getHeaderRow();
     const dataRows = leadingRows.slice(leadingRows.indexOf(headerRow) + 1);
     const {formatName, headers, mapping, errors} = mapColumns(
       entity,
-      formatCells(headerCells),
-      this.options.mapping,
+      formatCells(headerRow.cells),
+      this.options,
     );
+    this.headerCells = headerRow.cells;
+    this.lastHeaderIndex = headerRow.cells.findLastIndex(isFilled);
     this.format = IMPORT_FORMATS[formatName];
-    this.layout = {
+    report.skipsConflicts = Boolean(this.format);
+    report.layout = {
       ...this.sheetNames,
       format: formatName,
       headerRow: headerRow.rowNumber,
+      leadingRows: leadingRows.map(({rowNumber, cells}) => ({
+        row: rowNumber,
+        text: formatCell(cells.filter(isFilled).map(formatCell).join(', ')),
+      })),
       mapping,
       headers: headers
         .map((name, index) => ({
@@ -131,12 +149,13 @@ export default class TableReader {
     for (const {column, error} of errors) {
       report.addError(headerRow, column, error);
     }
-    report.assertValid(this.layout);
+    report.assertValid();
     this.columns = Object.entries(mapping).map(([name, header]) => ({
       name,
+      header,
       index: headers.indexOf(header),
       type:
-        ENTITY_COLUMNS[entity][name]?.type ??
+        IMPORT_COLUMNS[entity][name]?.type ??
         this.format.extraColumnTypes?.[name] ??
         'text',
     }));
@@ -149,11 +168,11 @@ export default class TableReader {
     }
     const row = {rowNumber};
     if (
-      cells.length > this.fieldCount ||
+      cells.length > this.headerCells.length ||
       cells.findLastIndex(isFilled) > this.lastHeaderIndex
     ) {
       this.report.addError(row, null, MESSAGES.extraField);
-      return;
+      this.malformedRows.add(row);
     }
     for (const {name, index, type} of this.columns) {
       const cell = cleanCell(cells[index]);
@@ -164,5 +183,41 @@ export default class TableReader {
       }
     }
     this.rows.push(row);
+    this.lastCells = cells;
+    if (this.options.includeRefusedFile) {
+      this.cellsByRow.set(rowNumber, cells);
+    }
+  }
+
+  /** Returns the parsed `options.fixedValues`. An invalid one refuses the file, at its header row. */
+  readFixedValues(delimiter) {
+    const {entity, options, report, cellParser} = this;
+    const row = {rowNumber: report.layout.headerRow};
+    for (const [column, cell] of Object.entries(options.fixedValues ?? {})) {
+      cellParser.parseCell(
+        row,
+        column,
+        IMPORT_COLUMNS[entity][column].type,
+        cell,
+      );
+    }
+    cellParser.resolveAmbiguousCells(row, delimiter);
+    if (!report.isAccepted(row)) {
+      report.assertValid();
+    }
+    return omit(row, ['rowNumber']);
+  }
+
+  /** Returns the file as text: its `headers`, and `getTexts(rowNumber)` for the cells of a row. */
+  getSource() {
+    const columnsByIndex = keyBy(this.columns, column => column.index);
+    const listTexts = cells =>
+      Array.from(cells, (cell, index) =>
+        getCellText(cell, columnsByIndex[index]?.type),
+      );
+    return {
+      headers: listTexts(this.headerCells),
+      getTexts: rowNumber => listTexts(this.cellsByRow.get(rowNumber)),
+    };
   }
 }

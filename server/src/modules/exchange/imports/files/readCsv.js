@@ -10,6 +10,7 @@ import {
   MESSAGES,
 } from '@aisleworks/domain/features/exchange/messages.js';
 import {maxBy} from 'es-toolkit';
+import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -18,9 +19,10 @@ const CHUNK_LENGTH = 128 * 1024;
 const MAX_ROW_LENGTH = 1024 * 1024;
 
 /** Returns the text between the names in the header, which decimal commas and titles cannot mislead. */
-function findHeaderDelimiter(entity, text) {
+function findHeaderDelimiter({entity, options: {headerRow}}, text) {
   const candidates = text
-    .split(/\r\n?|\n/, HEADER_SEARCH_ROW_COUNT)
+    .split(/\r\n?|\n/, headerRow ?? HEADER_SEARCH_ROW_COUNT)
+    .slice(headerRow ? -1 : 0)
     .map(line => {
       const delimiter = maxBy(DELIMITERS, value => line.split(value).length);
       const isPadded =
@@ -35,17 +37,27 @@ function findHeaderDelimiter(entity, text) {
 }
 
 /** The CR of a CRLF is trimmed with the last cell, so LF and CRLF can be mixed. */
-function findNewline(content) {
-  const text = content.toString('utf8', 0, CHUNK_LENGTH);
-  return /^[^\r\n]*\r+[^\r\n]/.test(text) ? '\r' : '\n';
+function findNewline(text) {
+  return /^[^\r\n]*\r+[^\r\n]/.test(text.slice(0, CHUNK_LENGTH)) ? '\r' : '\n';
 }
 
-async function* generateChunks(content) {
-  const decoder = new TextDecoder();
-  for (let start = 0; start < content.length; start += CHUNK_LENGTH) {
-    yield decoder.decode(content.subarray(start, start + CHUNK_LENGTH), {
-      stream: true,
+/** Node 20's TextDecoder reads windows-1252 as Latin-1, hence iconv-lite. */
+function decodeContent(content, encoding) {
+  const text = iconv.decode(content, encoding);
+  const hasInvalidBytes =
+    encoding === 'utf-8' ? !isUtf8(content) : text.includes('\ufffd');
+  // UTF-16 is valid in most other encodings, with a NUL beside each ASCII character.
+  if (hasInvalidBytes || text.slice(0, 4).includes('\0')) {
+    throw createFileError(MESSAGES.wrongEncoding(encoding), null, {
+      questions: ['encoding'],
     });
+  }
+  return text;
+}
+
+async function* generateChunks(text) {
+  for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
+    yield text.slice(start, start + CHUNK_LENGTH);
     await yieldToEventLoop();
   }
 }
@@ -55,17 +67,15 @@ async function* generateChunks(content) {
  * the delimiter.
  */
 export function readCsv(content, reader) {
-  if (!isUtf8(content)) {
-    throw createFileError(MESSAGES.notUtf8);
-  }
-  const source = Readable.from(generateChunks(content));
+  const fileText = decodeContent(content, reader.options.encoding ?? 'utf-8');
+  const source = Readable.from(generateChunks(fileText));
   let rowCount = 0;
   let pendingLength = 0;
   let delimiter = '';
   return new Promise((resolve, reject) => {
     Papa.parse(source, {
-      newline: findNewline(content),
-      delimiter: text => (delimiter = findHeaderDelimiter(reader.entity, text)),
+      newline: findNewline(fileText),
+      delimiter: text => (delimiter = findHeaderDelimiter(reader, text)),
       chunk({data, errors}) {
         // An error in the unfinished last row may only be an effect of the chunk boundary.
         const error = errors.find(({row}) => row < data.length);

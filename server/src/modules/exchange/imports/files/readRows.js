@@ -1,79 +1,76 @@
 import {ENTITY_COLUMNS} from '@aisleworks/domain/features/exchange/entities.js';
 import {XLSX_MEDIA_TYPE} from '@aisleworks/domain/features/exchange/importOptions.js';
 import {MESSAGES} from '@aisleworks/domain/features/exchange/messages.js';
-import {isNil, pickBy} from 'es-toolkit';
-import {groupRows} from '../batches.js';
+import {isNil, partition, pickBy} from 'es-toolkit';
+import {generateBatches, groupRows} from '../batches.js';
 import {readCsv} from './readCsv.js';
 import TableReader from './TableReader.js';
+import {skipTotalsRow} from './totalsRow.js';
 import {readXlsx} from './xlsx/readXlsx.js';
 
-const SAMPLE_ROW_COUNT = 3;
-const TOTALS_LABEL = /^(grand )?(totals?|sum):?$/i;
-
-function isTotalsRow({rowNumber, ...columns}) {
-  const values = Object.values(columns).filter(value => value !== null);
-  const texts = values.filter(value => typeof value === 'string');
-  return values.length > 1 && texts.length === 1 && TOTALS_LABEL.test(texts[0]);
-}
-
 async function applyFormat(format, rows, report) {
-  const convertedRows = [];
   const getKey = row => row[format.groupColumn] ?? row.rowNumber;
-  for await (const group of await groupRows(rows, getKey)) {
-    format.convertGroup?.(group);
-    for (const row of group) {
-      const reason = format.getSkipReason(row, group);
-      if (reason) {
-        report.skipRow(row, reason);
-      } else {
-        convertedRows.push(row);
+  for await (const groups of generateBatches(await groupRows(rows, getKey))) {
+    for (const group of groups) {
+      format.convertGroup?.(group);
+      for (const row of group) {
+        const reason = format.getSkipReason(row, group);
+        if (reason) {
+          report.skipRow(row, reason);
+        }
+      }
+      if (group.some(row => report.isSkipped(row))) {
+        group.forEach(row => Object.assign(row, {hasSkippedRows: true}));
       }
     }
   }
-  return convertedRows;
+  return rows.filter(row => !report.isSkipped(row));
 }
 
-/** Resolves ambiguous cells, and leaves out image rows and a last row of totals. */
-async function completeRows(reader, delimiter, report) {
-  const rows = [];
-  let imageRowCount = 0;
-  for await (const row of reader.rows) {
-    reader.cellParser.resolveAmbiguousCells(row, delimiter);
-    const isLast = rows.length > 0 && rows.length === reader.rows.length - 1;
-    if (reader.format?.isImageRow?.(row)) {
-      imageRowCount += 1;
-    } else if (isLast && isTotalsRow(row)) {
-      report.skipRow(row, MESSAGES.totalsRow);
-    } else {
-      rows.push(row);
+async function checkRequiredColumns(entity, rows, report) {
+  const columns = Object.keys(
+    pickBy(ENTITY_COLUMNS[entity], column => column.isRequired),
+  );
+  for await (const batch of generateBatches(rows)) {
+    for (const column of columns) {
+      for (const row of batch.filter(values => isNil(values[column]))) {
+        report.addError(row, column, MESSAGES.required);
+      }
     }
   }
-  return {rows, imageRowCount};
 }
 
-/** Returns the file's `layout`, its outside `format` if any, and the `rows` to import. */
+/**
+ * Reads a file into `report`. Returns the `rows` to import; `allRows`, with the skipped and
+ * malformed ones; its outside `format`, if any; and its `source` text.
+ */
 export async function readRows({entity, content, mediaType, options}, report) {
   const reader = new TableReader(entity, options, report);
   const readFile = mediaType === XLSX_MEDIA_TYPE ? readXlsx : readCsv;
   const delimiter = await readFile(content, reader);
   reader.finishReading();
-  const {format, layout} = reader;
-  const completedRows = await completeRows(reader, delimiter, report);
-  const rows = format
-    ? await applyFormat(format, completedRows.rows, report)
-    : completedRows.rows;
-
-  const requiredColumns = Object.keys(
-    pickBy(ENTITY_COLUMNS[entity], column => column.isRequired),
-  );
-  const sampleRows = [];
-  for await (const row of rows) {
-    for (const column of requiredColumns.filter(name => isNil(row[name]))) {
-      report.addError(row, column, MESSAGES.required);
-    }
-    if (sampleRows.length < SAMPLE_ROW_COUNT) {
-      sampleRows.push(row);
+  const {format, cellParser, malformedRows, rows: allRows} = reader;
+  const fixedValues = reader.readFixedValues(delimiter);
+  for await (const batch of generateBatches(allRows)) {
+    for (const row of batch) {
+      cellParser.resolveAmbiguousCells(row, delimiter);
+      Object.assign(row, fixedValues);
     }
   }
-  return {...completedRows, layout, format, rows, sampleRows};
+  skipTotalsRow(reader);
+  const [imageRows, dataRows] = partition(
+    allRows.filter(row => !malformedRows.has(row)),
+    row => format?.isImageRow?.(row),
+  );
+  const rows = format ? await applyFormat(format, dataRows, report) : dataRows;
+  await checkRequiredColumns(entity, rows, report);
+  return {
+    report,
+    rows,
+    allRows,
+    format,
+    imageRowCount: imageRows.length,
+    hasPercentSign: cellParser.hasPercentSign,
+    source: {...reader.getSource(), delimiter: delimiter?.[0]},
+  };
 }
