@@ -67,16 +67,16 @@ export default function UserFormScreen({route}) {
                     message={t('users.ownAccessWarning')}
                   />
                 )}
+              <ModuleSlot
+                name="userSections"
+                account={record}
+                losesAccess={losesApiKeys(record, values)}
+              />
               <RecordActions
                 url="/users"
                 record={record}
                 name={getUserName(record)}
                 deleteMessage={id !== user.id && t('users.deleteMessage')}
-              />
-              <ModuleSlot
-                name="userSections"
-                account={record}
-                losesAccess={losesApiKeys(record, values)}
               />
             </>
           )}

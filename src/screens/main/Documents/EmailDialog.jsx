@@ -39,7 +39,11 @@ export default function EmailDialog({
   const name = record.number;
   // The id makes a retry after a lost response report the first message instead of sending another.
   const [id, setId] = useState(createUuid);
-  const [wasDraft] = useState(record.status === 'draft');
+  const [openedRecord] = useState(record);
+  const wasDraft = openedRecord.status === 'draft';
+  // A colleague's edit must not be sent unseen, but issuing the draft leaves its content as it was.
+  const isIssued = wasDraft && record.status !== 'draft';
+  const version = openedRecord.version + (isIssued ? 1 : 0);
 
   async function sendEmail(values) {
     try {
@@ -49,7 +53,7 @@ export default function EmailDialog({
           data: {
             ...values,
             id,
-            version: record.version,
+            version,
             allowsUnprintable: hasUnprintable,
           },
           timeout: FILE_TRANSFER_TIMEOUT_MS,
