@@ -8,6 +8,7 @@ const CONSTANT_VALUES = {
   mapping: undefined,
   rfidEpc: undefined,
   currency: 'USD',
+  exactNames: 'true',
   timeZone: 'UTC',
   firstCode: 'R-1',
   lastCode: 'R-3',
