@@ -25,6 +25,13 @@ async function chooseFile(app, buttonName, name, content) {
   });
 }
 
+async function startImport(entityTitle, name, content) {
+  const app = await openMenu('Import');
+  await app.pressCard(entityTitle);
+  await chooseFile(app, 'Choose file', name, content);
+  return app;
+}
+
 async function readDownload(app, startDownload) {
   const download = app.page.waitForEvent('download');
   await startDownload();
@@ -90,11 +97,8 @@ test('a manager chooses the sheet and columns of a workbook, previews it and imp
 
 test('the preview names the row and column of an unknown bin, and the corrected file imports', async () => {
   const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
-  const app = await openMenu('Import');
-  await app.pressCard('Stock');
-  await chooseFile(
-    app,
-    'Choose file',
+  const app = await startImport(
+    'Stock',
     'stock.csv',
     `sku;bin;qty\n${item.sku};Z-99;2,5`,
   );
@@ -117,11 +121,8 @@ test('the preview names the row and column of an unknown bin, and the corrected 
 
 test('a manager chooses the encoding, the header row and one bin, imports the valid rows and downloads the rest', async () => {
   const item = await fixtures.createItem({sku: 'DÜSE-7'});
-  const app = await openMenu('Import');
-  await app.pressCard('Stock');
-  await chooseFile(
-    app,
-    'Choose file',
+  const app = await startImport(
+    'Stock',
     'stock.csv',
     Buffer.from(
       'Stock;North;All\nArtikel;Qty;Preis\nDÜSE-7;4;2,512345\nTYPO;1;1',
@@ -159,11 +160,8 @@ test('the preview asks what a discount applies to, and compares the order total 
     await fixtures.createItem(),
     await fixtures.createCustomer(),
   ];
-  const app = await openMenu('Import');
-  await app.pressCard('Sales orders');
-  await chooseFile(
-    app,
-    'Choose file',
+  const app = await startImport(
+    'Sales orders',
     'orders.csv',
     `number,customer,sku,qty,price,Discount %,Total\nIMP-1,${name},${sku},1,20,25,120\nIMP-1,${name},${sku},1,100,,`,
   );

@@ -10,6 +10,7 @@ const LOCALIZED_TYPES = {
   date: DATE_TYPE,
 };
 export const SPREADSHEET_PRECISION = 15;
+const SCALE_FACTOR = 10 ** QUANTITY_SCALE;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+E\+?|E\+)\d\d$/i;
 const INTEGER_AS_DECIMAL = /^[1-9]\d{2,}\.0$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(,\d{3}){2,}$/;
@@ -124,7 +125,8 @@ export default class CellParser {
   setValue(row, column, value) {
     const needsRounding =
       typeof value === 'number' &&
-      Number(value.toFixed(QUANTITY_SCALE)) !== value;
+      !Number.isInteger(value) &&
+      Math.round(value * SCALE_FACTOR) / SCALE_FACTOR !== value;
     row[column] = needsRounding ? multiplyDecimals(value, 1) : value;
     if (needsRounding) {
       this.onWarning(row, MESSAGES.roundedNumber(value, row[column]), column);

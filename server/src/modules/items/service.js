@@ -29,11 +29,9 @@ export const createItemError = defineErrors({
 
 /** Returns `input` with the defaults of a new item. */
 export function buildItem(input) {
-  return {
-    ...itemRecord.defaults,
-    ...input,
+  return Object.assign({}, itemRecord.defaults, input, {
     barcode: input.barcode ?? input.sku,
-  };
+  });
 }
 
 async function completeItem(trx, before, changes) {

@@ -41,10 +41,9 @@ function listRows(outcome, status) {
       ...entry,
     }));
   return [
-    ...listKind('error', outcome.errors),
+    ...listKind('error', outcome.errors ?? outcome.refusedRows),
     ...listKind('warning', outcome.warnings),
     ...listKind('order', outcome.orders),
-    ...listKind('error', outcome.refusedRows),
     ...listKind('skipped', outcome.skippedRows),
     ...(status === 'ready' ? outcome.sampleRows : []).map(values => ({
       kind: 'sample',

@@ -1,7 +1,7 @@
 import {foldCase} from '@aisleworks/domain/common/codes.js';
 import {normalizeText} from '@aisleworks/domain/features/exchange/CellParser.js';
 import {ADDRESS_COLUMN_NAMES} from '@aisleworks/domain/features/exchange/entities.js';
-import {mapValues, memoize, pickBy} from 'es-toolkit';
+import {mapValues, memoize} from 'es-toolkit';
 
 const isNullable = memoize(schema => schema.safeParse(null).success);
 const isObject = value => typeof value === 'object' && value !== null;
@@ -56,14 +56,19 @@ export function mergeAddress(storedAddress, row) {
   return Object.values(address).some(Boolean) ? address : null;
 }
 
+const listImportedFields = memoize(({fields}) =>
+  Object.entries(fields).filter(
+    ([, {schema, importColumn}]) =>
+      schema && importColumn && !importColumn.name,
+  ),
+);
+
 /** Returns the cells of `row` that are input fields of `definition`. An empty cell clears a nullable field only. */
-export function readFieldColumns({fields}, row) {
-  return mapValues(
-    pickBy(
-      fields,
-      ({schema, importColumn}) => schema && importColumn && !importColumn.name,
-    ),
-    ({schema}, name) =>
-      row[name] === null && !isNullable(schema) ? undefined : row[name],
-  );
+export function readFieldColumns(definition, row) {
+  const values = {};
+  for (const [name, {schema}] of listImportedFields(definition)) {
+    values[name] =
+      row[name] === null && !isNullable(schema) ? undefined : row[name];
+  }
+  return values;
 }

@@ -58,7 +58,7 @@ async function runImport(db, user, {onProgress = () => {}, ...request}) {
       file,
       {
         isPartial: options.partial,
-        getRecordKey: getRecordKeyFunction(entity, options),
+        getRecordKey: getRecordKeyFunction(entity, options, file.format),
       },
       (rows, report) =>
         ENTITY_PLANNERS[entity](rows, {

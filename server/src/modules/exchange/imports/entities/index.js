@@ -31,7 +31,11 @@ export const ENTITY_PLANNERS = {
 };
 
 /** Returns the function that gives equal keys to rows that are imported together or not at all, if `entity` has such rows. */
-export function getRecordKeyFunction(entity, options) {
+export function getRecordKeyFunction(entity, options, format) {
+  // In an outside product's export, later rows of a group cannot be read without its first.
+  if (format?.groupColumn) {
+    return row => row[format.groupColumn];
+  }
   return {
     stock: options.otherStock === 'replace' ? getSkuKey : undefined,
     boms: getParentKey,

@@ -24,8 +24,7 @@ const findLockedField = changes =>
 
 /** A field that every item has keeps its stored or default value when the cell is empty. */
 function buildInput(row, before) {
-  return {
-    ...readFieldColumns(itemRecord, row),
+  return Object.assign(readFieldColumns(itemRecord, row), {
     sku: before?.sku ?? row.sku,
     name: row.name ?? before?.name,
     barcode: row.barcode ?? undefined,
@@ -36,7 +35,7 @@ function buildInput(row, before) {
 
     uom: matchSpelling(row.uom, before ? [before.uom] : []),
     tracking: row.tracking?.toLowerCase(),
-  };
+  });
 }
 
 async function checkLockedFields({db, report}, revisions) {
