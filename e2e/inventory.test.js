@@ -119,7 +119,7 @@ test('a count zeroes unscanned lines only after confirmation', async () => {
   }
 });
 
-test('a count that finds a serial recorded in another bin moves it on request', async () => {
+test('a count that finds a serial recorded in another bin moves it on request, and back on Undo', async () => {
   const item = await fixtures.createItem({tracking: 'serial'});
   const [recordedBin, countedBin] = [
     await fixtures.createBin(),
@@ -134,6 +134,10 @@ test('a count that finds a serial recorded in another bin moves it on request', 
   await app.scanCodes('SN-7');
   await app.waitForText(`already in stock, in ${recordedBin.code}`);
   await app.captureScreenshots('count-serial-in-other-bin');
+  await app.pressButton('Move here');
+  await app.pressButton('Undo');
+  await app.waitForText(`No stock is recorded in ${countedBin.code}`);
+  await app.scanCodes('SN-7');
   await app.pressButton('Move here');
   await app.waitForQuantity('Counted', 1);
   await app.pressButton('Confirm count');

@@ -143,6 +143,7 @@ test("a GS1 label scanned into the lot field supplies lot and expiry, and an ite
   await app.fillField('Lot number', item.barcode);
   await app.pressButton('Save');
   await app.waitForText('This is the code of a bin or an item.');
+  await app.pressButton('Go back');
   await app.fillField('Lot number', '');
   await app.scanCodes('01095212340000201735123110B78');
   await app.pressButton('Save');

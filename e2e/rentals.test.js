@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {createRentalFixtures} from '../dev/testing/rentalFixtures.js';
+import {isUnloadAllowed} from './support/isUnloadAllowed.js';
 import {startSuite} from './support/startSuite.js';
 
 const suite = await startSuite({timeZone: 'America/Chicago'});
@@ -59,7 +60,7 @@ test("a serial is enrolled, checked out with yesterday's due date and shown as o
   await app.waitForText(/^Rented$/);
 });
 
-test('scanned serials are listed first and once, also from the search field, and leaving asks first', async () => {
+test('scanned serials are listed first and once, also from the search field, and survive a restart', async () => {
   const item = await fixtures.createItem({tracking: 'serial'});
   const bin = await fixtures.createBin();
   for (const lotOrSerial of ['DRL-1', 'DRL-2', 'DRL-3']) {
@@ -80,8 +81,10 @@ test('scanned serials are listed first and once, also from the search field, and
     .and(app.page.getByRole('checkbox', {name: 'DRL-3', checked: true}))
     .waitFor();
   await app.captureScreenshots('rentals-enrol-several');
-  await app.pressButton('Back');
-  await app.pressButton('Keep editing');
+  await app.page.waitForFunction(isUnloadAllowed);
+  await app.restartApp();
+  await app.openTile('Rentals');
+  await app.pressButton('Add to fleet');
   await app.pressButton('Add to fleet · 2 units');
   await app.waitForText('These 2 units');
   await app.pressButton('Add to fleet');

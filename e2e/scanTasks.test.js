@@ -153,7 +153,13 @@ test('every row of a long list can be reached in a landscape window', async () =
   await app.pressCard('Count bin');
   await app.page.setViewportSize({width: 780, height: 390});
   await app.scanCodes(bin.barcode);
-  await app.page.mouse.move(390, 280);
+  await app.waitForQuantity('Expected', 1);
+  const {height} = await app.page
+    .locator('[role=main] > [tabindex="0"]')
+    .filter({visible: true})
+    .boundingBox();
+  assert.ok(height >= 270, `The list is only ${height} px high`);
+  await app.page.mouse.move(600, 280);
   const footerButton = app.findButton('Choose an item');
 
   for (

@@ -3,21 +3,31 @@ import {ORDER_COLLECTIONS} from './orderKinds.js';
 
 const getNumberKey = document => foldCase(document.number);
 
+const listBarcodes = item => [
+  item.barcode,
+  ...(item.barcodes ?? []).map(entry => entry.barcode),
+];
+
+/** Omits the codes that folding does not change, because their exact index already has that key. */
+function listFoldedKeys(codes) {
+  const keys = codes.filter(code => code && code !== foldCase(code));
+  return keys.length > 0 && keys.map(foldCase);
+}
+
 /**
  * The secondary indexes of each collection. An index function returns a key, an array of keys, or
  * a falsy value for a record that the index omits.
  */
 export const COLLECTION_INDEXES = {
   items: {
-    barcode: item => [
-      item.barcode,
-      ...(item.barcodes ?? []).map(entry => entry.barcode),
-    ],
+    barcode: listBarcodes,
+    foldedBarcode: item => listFoldedKeys(listBarcodes(item)),
     rfidEpc: item => item.rfidEpc,
     sku: item => foldCase(item.sku),
   },
   bins: {
     barcode: bin => bin.barcode,
+    foldedBarcode: bin => listFoldedKeys([bin.barcode]),
     code: bin => foldCase(bin.code),
     systemKind: bin =>
       bin.kind !== 'storage' && `${bin.warehouseId}|${bin.kind}`,
@@ -40,6 +50,11 @@ export const COLLECTION_INDEXES = {
   salesOrders: {
     number: getNumberKey,
     cartonNumber: order => order.cartons.map(getNumberKey),
+    shippedCode: order =>
+      order.status === 'shipped' &&
+      order.pickedStock.flatMap(({lotOrSerial}) =>
+        lotOrSerial ? foldCase(lotOrSerial) : [],
+      ),
   },
   ledgerEntries: {itemId: entry => entry.itemId, lotId: getLotId},
   observations: {

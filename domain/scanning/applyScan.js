@@ -1,94 +1,169 @@
+import {attempt} from 'es-toolkit';
 import {createTaskError} from './errors.js';
-import {getTrackingFields} from './resolveScan.js';
-import {addStock} from './scanTask.js';
+import {listKnownLots, preferExactLots} from './knownLots.js';
+import {isLabel, isProductLabel} from './labelFields.js';
+import {reopenLastScan} from './lastScan.js';
+import {isBinOrItemCode, readLotCode} from './readLotCode.js';
+import {scanItem} from './scanItem.js';
+import {getPendingScan} from './scanTask.js';
 import {applyTagRead} from './tagReads.js';
 
-/**
- * At a prompt, any code other than a bin's, an item's own or a certain RFID tag is the lot or
- * serial. A GS1 code, such as the second barcode of a supplier's label, supplies its fields.
- */
-function interpretResolution(task, context, resolution) {
-  const {state, draft} = context;
-  const {kind, value, isLotMatch, epc, isEpcAssumed, fields = {}} = resolution;
-  if (kind === 'bin' || (kind === 'item' && !isLotMatch)) {
-    return resolution;
-  }
-  const draftLine = draft.lines.findLast(line => line.lotOrSerial === value);
-  const stock =
-    draft.prompt ??
-    (draftLine && {itemId: draftLine.itemId, qty: 1}) ??
-    (['unknown', 'ambiguous'].includes(kind) &&
-      task.getImpliedPrompt?.(context, value));
-  // While tags wait at the prompt, a bulk read is in progress and an assumed tag is a real one.
-  if (!stock || (epc && (!isEpcAssumed || stock.epcs))) {
-    return resolution;
-  }
-  const item = state.get('items', stock.itemId);
+function buildAnswer({state}, prompt, value, values = {lotOrSerial: value}) {
   return {
-    ...stock,
+    ...prompt,
     kind: 'item',
+    item: state.get('items', prompt.itemId),
     value,
-    item,
-    lotOrSerial: value,
-    ...getTrackingFields(item, fields),
+    ...values,
   };
 }
 
-function scanItem(task, context, resolution) {
-  const {draft} = context;
-  const {item, qty, packQty, lotOrSerial, expiryDate} = resolution;
-  const isSerial = item.tracking === 'serial';
-  const stock = {itemId: item.id, ...(isSerial ? {qty: 1} : {qty, packQty})};
-  if (item.tracking !== 'none') {
-    task.getLineFields(context, {...stock, lotOrSerial});
-    stock.expiryDate = expiryDate;
-    stock.lotOrSerial =
-      lotOrSerial ?? task.inferLot?.(context, item, resolution);
-    if (!stock.lotOrSerial) {
-      return {
-        draft: {...draft, prompt: stock, lastItemId: item.id},
-        outcome: {kind: 'prompt', item},
-      };
-    }
-  }
-  const {prompt} = draft;
-  // A lot label that also names the item answers the prompt, and keeps the quantity waiting there.
-  if (item.tracking === 'lot' && prompt?.itemId === item.id) {
-    stock.expiryDate ??= prompt.expiryDate;
-    if (prompt.epcs || (lotOrSerial && qty === 1)) {
-      Object.assign(stock, {qty: prompt.qty, packQty: prompt.packQty});
-    }
-  }
-  return {
-    draft: addStock(task, context, stock),
-    outcome: {kind: 'stock', item, stock},
-  };
+function isAccepted(task, context, resolution) {
+  const [error] = attempt(() => scanItem(task, context, resolution));
+  return !error;
 }
 
-/** Applies a result of `resolveScan` and returns `{draft, outcome}`, or throws a DomainError. */
-export function applyScan(task, context, scanResolution) {
-  const {draft} = context;
-  const resolution = interpretResolution(task, context, scanResolution);
-  const {kind, value, epc} = resolution;
-  if (epc && kind !== 'bin') {
-    return applyTagRead(draft, resolution, tagDraft =>
-      scanItem(task, {...context, draft: tagDraft}, resolution),
-    );
-  }
+function offerChoice({draft}, value, matches) {
+  return {draft, outcome: {kind: 'ambiguous', value, matches}};
+}
+
+function scanRecord(task, context, resolution) {
+  const {kind, value} = resolution;
   if (kind === 'item') {
     return scanItem(task, context, resolution);
   }
   if (kind === 'bin' && task.scanBin) {
+    const {assignedLines, ...changes} = task.scanBin(context, resolution.bin);
     return {
-      draft: {...draft, ...task.scanBin(context, resolution.bin)},
-      outcome: resolution,
+      draft: {...context.draft, lastScan: null, ...changes},
+      outcome: {...resolution, assignedLines},
     };
   }
   if (kind === 'ambiguous') {
-    return {draft, outcome: resolution};
+    return offerChoice(context, value, resolution.matches);
+  }
+  if (
+    isLabel(resolution) &&
+    !isProductLabel(resolution) &&
+    !resolution.fields.sscc
+  ) {
+    throw createTaskError('ITEM_REQUIRED');
   }
   throw createTaskError(
     kind === 'unknown' ? 'UNKNOWN_CODE' : 'UNEXPECTED_CODE',
     {value},
   );
+}
+
+/** A serial can equal a SKU or a bin code. Typed, it is offered as either; scanned, only after a refusal. */
+function scanRecordAtPrompt(task, context, prompt, resolution) {
+  const {value, isTyped, lotOrSerial} = resolution;
+  const answer = buildAnswer(context, prompt, value);
+  const [error, result] = attempt(() => scanRecord(task, context, resolution));
+  const isAnswerOffered =
+    (error || (isTyped && context.draft.prompt)) &&
+    value &&
+    !lotOrSerial &&
+    !isLabel(resolution) &&
+    isAccepted(task, context, answer);
+  if (error) {
+    throw Object.assign(error, isAnswerOffered && {acceptedResolution: answer});
+  }
+  const matches = (resolution.matches ?? [resolution]).map(match => ({
+    ...match,
+    isTyped: false,
+  }));
+  return isAnswerOffered
+    ? offerChoice(context, value, [answer, ...matches])
+    : result;
+}
+
+function answerPrompt(task, context, prompt, resolution) {
+  const {values, question} = readLotCode(task, context, prompt, resolution);
+  const answer = buildAnswer(context, prompt, resolution.value, values);
+  // A refusal comes first, because no answer to the question would change it.
+  const result = scanItem(task, context, answer);
+  if (question) {
+    throw Object.assign(question, {acceptedResolution: answer});
+  }
+  return result;
+}
+
+/** A lot number that several items have counts without asking only when the task has a use for just one. */
+function scanKnownLot(task, context, value, lots) {
+  const matches = lots.map(({item, lotOrSerial}) => ({
+    kind: 'item',
+    value,
+    item,
+    lotOrSerial,
+    qty: 1,
+  }));
+  const isPlausible = match =>
+    isAccepted(task, context, match) ||
+    context.draft.lines.some(
+      line =>
+        line.itemId === match.item.id && line.lotOrSerial === match.lotOrSerial,
+    );
+  const candidates = matches.length > 1 ? matches.filter(isPlausible) : matches;
+  return candidates.length > 1
+    ? offerChoice(context, value, candidates)
+    : scanItem(task, context, candidates[0] ?? matches[0]);
+}
+
+function scanCode(task, context, resolution) {
+  const {draft} = context;
+  const {kind, value, epc, isEpcAssumed} = resolution;
+  const prompt = draft.prompt ?? task.getImpliedPrompt?.(context);
+  const lots =
+    prompt || isBinOrItemCode(resolution)
+      ? []
+      : preferExactLots(listKnownLots(task, context, value), value);
+  // While tags wait at the prompt, a bulk read is in progress and an assumed tag is a real one.
+  const isLotExpected = prompt ? !prompt.epcs : lots.length > 0;
+  if (epc && kind !== 'bin' && !(isEpcAssumed && isLotExpected)) {
+    return applyTagRead(draft, resolution, tagDraft =>
+      scanItem(task, {...context, draft: tagDraft}, resolution),
+    );
+  }
+  if (prompt) {
+    return isBinOrItemCode(resolution)
+      ? scanRecordAtPrompt(task, context, prompt, resolution)
+      : answerPrompt(task, context, prompt, resolution);
+  }
+  return lots.length > 0
+    ? scanKnownLot(task, context, value, lots)
+    : scanRecord(task, context, resolution);
+}
+
+/** Returns the item of a scan that waited for its lot or serial in `draft` and that `result` abandons. */
+function findAbandonedItem({state, draft}, result) {
+  const itemId = getPendingScan(draft)?.itemId;
+  return itemId &&
+    result.draft.prompt?.itemId !== itemId &&
+    result.outcome.item?.id !== itemId
+    ? state.get('items', itemId)
+    : null;
+}
+
+/**
+ * Applies a result of `resolveScan` and returns `{draft, outcome}`, or throws a DomainError. When the
+ * user can overrule that error, its `acceptedResolution` is the resolution to apply instead. The
+ * outcome has `isContinuation` when the scan completed the previous one, and `abandonedItem`.
+ */
+export function applyScan(task, context, resolution) {
+  const reopenedDraft = !resolution.epc && reopenLastScan(context, resolution);
+  const result = scanCode(
+    task,
+    reopenedDraft ? {...context, draft: reopenedDraft} : context,
+    resolution,
+  );
+  const abandonedItem = findAbandonedItem(context, result);
+  return {
+    draft: result.draft,
+    outcome: {
+      ...result.outcome,
+      ...(reopenedDraft && {isContinuation: true}),
+      ...(abandonedItem && {abandonedItem}),
+    },
+  };
 }

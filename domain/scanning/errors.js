@@ -3,6 +3,22 @@ import {defineErrors} from '../common/errors.js';
 export const createTaskError = defineErrors({
   UNKNOWN_CODE: [422, '{{value}}'],
   UNEXPECTED_CODE: [422, '{{value}} cannot be used here.'],
+  ITEM_REQUIRED: [
+    422,
+    'This barcode names no item. Scan the one with the item first.',
+  ],
+  DOCUMENT_AS_LOT: [
+    422,
+    '{{value}} is the number of an order or carton, not a {{tracking}} number.',
+  ],
+  LABEL_WITHOUT_LOT: [
+    422,
+    'This barcode holds no {{tracking}} number of {{sku}}.',
+  ],
+  UNIT_MISMATCH: [
+    422,
+    'The label states {{qty}} {{uom}}, but {{sku}} is kept in {{itemUom}}. Type the quantity.',
+  ],
   BIN_REQUIRED: [422, 'Scan the bin before the items.'],
   PICK_BIN_REQUIRED: [422, 'Scan bin {{binCode}} before the item.'],
   WRONG_BIN: [422, 'You scanned {{scannedCode}}. Go to {{binCode}}.'],
@@ -15,5 +31,43 @@ export const createTaskError = defineErrors({
   BIN_IN_PROGRESS: [
     422,
     'Confirm or clear the work in {{binCode}} before you scan another bin.',
+  ],
+});
+
+/** A question is a refusal that the user can overrule. */
+export const createQuestion = defineErrors({
+  OTHER_PRODUCT_LABEL: [
+    422,
+    '{{lotOrSerial}} is from the label of a product other than {{sku}}.',
+  ],
+  OTHER_ITEM_LOT: [
+    422,
+    '{{value}} is a lot or serial of {{otherSku}}, not of {{sku}}.',
+  ],
+  BIN_OR_ITEM_CODE: [422, 'This is the code of a bin or an item.'],
+  OTHER_BARCODE: [
+    422,
+    '{{value}} looks like a product number, a pallet number or a web address.',
+  ],
+  INVALID_LABEL: [422, '{{value}} looks like a damaged or misprinted label.'],
+  FRACTIONAL_PIECES: [
+    422,
+    '{{sku}} is counted in {{uom}}, and {{qty}} is not a whole number.',
+  ],
+  QUANTITY_REPLACED: [
+    422,
+    'You already have {{scannedQty}} of {{stockName}}. Saving makes it {{qty}} in total.',
+  ],
+  PENDING_SCAN: [
+    422,
+    'Your scan of {{sku}} has no {{tracking}} number yet, so it is not counted.',
+  ],
+  UNUSED_BIN: [
+    422,
+    'You scanned {{binCode}} but no goods after it, so nothing goes there.',
+  ],
+  RESTRICTED_RESTOCK: [
+    409,
+    '{{reason}}\n\nBack on the shelf it still cannot be used, and it could be taken by mistake.',
   ],
 });

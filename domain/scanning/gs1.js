@@ -25,7 +25,19 @@ const VALIDATORS = {
 };
 
 /** The unit of each net measure, by the first three digits of its AI. */
-const MEASURE_UNITS = {310: 'KG', 311: 'M', 315: 'L', 320: 'LB', 322: 'FT'};
+const MEASURE_UNITS = {
+  310: 'KG',
+  311: 'M',
+  314: 'M2',
+  315: 'L',
+  316: 'M3',
+  320: 'LB',
+  321: 'IN',
+  322: 'FT',
+  323: 'YD',
+  351: 'FT2',
+  361: 'GAL',
+};
 
 function isValidElement({ai, raw, data, isoDate}) {
   if (isoDate) {
@@ -81,7 +93,7 @@ export function parseGs1(text) {
     sscc: byAi['00']?.raw,
     lot: byAi[10]?.raw,
     serial: byAi[21]?.raw,
-    expiryDate: byAi[17]?.isoDate,
+    expiryDate: (byAi[17] ?? byAi[15])?.isoDate,
     count: countElement && Number(countElement.raw),
     isVariableCount: countElement?.ai === '30',
     measures: elements

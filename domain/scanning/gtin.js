@@ -52,3 +52,10 @@ export function listGtinForms(gtin) {
     ...upcEForms,
   ].filter(form => listGtins(form).includes(gtin));
 }
+
+/** Returns the GTINs of `code` when it is an EAN-13, UPC-A or UPC-E followed by a 2- or 5-digit add-on. */
+export function listAddOnGtins(code) {
+  const [, mainCode] =
+    /^(\d{12,13}|[01]\d{7})[ +-]?(?:\d{2}|\d{5})$/.exec(code) ?? [];
+  return mainCode ? listGtins(mainCode, 'upc-e') : [];
+}

@@ -2,6 +2,8 @@ import {createTextField} from '../common/fields.js';
 import {hasEpcFormat, parseEpc} from './epc.js';
 import {GROUP_SEPARATOR, parseGs1} from './gs1.js';
 import {listGtins} from './gtin.js';
+import {parseHibc} from './hibc.js';
+import {ISO_15434_HEADER, parseIso15434} from './iso15434.js';
 import {parseStockCode} from './stockCode.js';
 
 /** GS1 data cannot contain this character, so it is safe as the default substitute. */
@@ -34,26 +36,52 @@ const SYMBOLOGIES_BY_PREFIX = {
   ']e': 'databar',
 };
 
-function parseGs1Scan(prefix, value, gs1Separator) {
-  // A plain lot such as 10452 is also a valid element string, so unmarked data needs a GS1 key.
-  const isMarked = GS1_PREFIX_PATTERN.test(prefix) || value.startsWith('(');
-  if (!isMarked && value.length < GTIN_ELEMENT_LENGTH) {
-    return null;
+/** The start of an element string with brackets, or with a GTIN and a further field. */
+const GS1_SYNTAX_PATTERN = /^(\(\d{2,4}\)|0[12]\d{14}(1[0-7]|21|3\d))/;
+
+function restoreSeparators(value, gs1Separator) {
+  return gs1Separator && !/^https?:/i.test(value)
+    ? value.split(gs1Separator).filter(Boolean).join(GROUP_SEPARATOR)
+    : value;
+}
+
+/** The check character can be a space, which some sources trim and others use as padding. */
+function parseHibcScan(value, hasTrailingSpace) {
+  const symbol = value.replace(/^\*(.+)\*$/, '$1');
+  const [fields, spaceFields] = [symbol, `${symbol} `].map(parseHibc);
+  return hasTrailingSpace ? (spaceFields ?? fields) : (fields ?? spaceFields);
+}
+
+/**
+ * Returns `[format, fields]` for structured data, and otherwise `[]`. `fields` is null when the data
+ * has the syntax of `format` but is invalid.
+ */
+function parseLabel({prefix, value, hasTrailingSpace}, gs1Separator) {
+  const data = restoreSeparators(value, gs1Separator);
+  if (data.startsWith(ISO_15434_HEADER)) {
+    return ['iso15434', parseIso15434(data)];
   }
-  const isUri = /^https?:/i.test(value);
-  const fields = parseGs1(
-    gs1Separator && !isUri
-      ? value.split(gs1Separator).filter(Boolean).join(GROUP_SEPARATOR)
-      : value,
-  );
-  return isMarked || fields?.gtin || fields?.sscc ? fields : null;
+  if (/^\*?\+.{4}/.test(value)) {
+    return ['hibc', parseHibcScan(value, hasTrailingSpace)];
+  }
+  if (GS1_PREFIX_PATTERN.test(prefix) || GS1_SYNTAX_PATTERN.test(data)) {
+    return ['gs1', parseGs1(data)];
+  }
+  // A plain lot such as 10452 is also a valid element string, so it needs a GS1 key or a separator.
+  const hasSeparator = data.includes(GROUP_SEPARATOR);
+  const fields =
+    (hasSeparator || data.length >= GTIN_ELEMENT_LENGTH) && parseGs1(data);
+  return fields && (hasSeparator || fields.gtin || fields.sscc)
+    ? ['gs1', fields]
+    : [];
 }
 
 /**
  * Decodes a ScanEvent without reference to any record, and never throws. Returns:
  * - `value`: the trimmed text without its symbology prefix; `symbology`
- * - `format`: `gtin`, `gs1`, `stockCode`, `epc` or `text`
- * - `fields`: those of `parseGs1`, `parseEpc` or `parseStockCode`
+ * - `format`: `gtin`, `gs1`, `hibc`, `iso15434`, `stockCode`, `epc`, `text`, or `invalid` for a
+ *   label whose data breaks its standard
+ * - `fields`: those of that format's parser
  * - `gtins`: the 14-digit GTINs that the code can denote
  * - `epc`: the upper-case value when it can be an RFID tag
  */
@@ -82,18 +110,20 @@ export function parseScan(
     if (stockFields) {
       return createResult('stockCode', stockFields);
     }
-    const gs1Fields =
-      value.length <= MAX_PARSED_LENGTH &&
-      parseGs1Scan(prefix, value, gs1Separator);
-    if (gs1Fields) {
-      return createResult('gs1', gs1Fields);
+    const hasTrailingSpace = scanEvent.value.endsWith(' ');
+    const [labelFormat, labelFields] =
+      value.length <= MAX_PARSED_LENGTH
+        ? parseLabel({prefix, value, hasTrailingSpace}, gs1Separator)
+        : [];
+    if (labelFields) {
+      return createResult(labelFormat, labelFields);
     }
     const gtins = listGtins(value, symbology);
     if (gtins.length > 0) {
       return createResult('gtin', {gtin: gtins[0]}, {gtins});
     }
     if (prefix || !hasEpcFormat(value)) {
-      return createResult('text', {});
+      return createResult(labelFormat ? 'invalid' : 'text', {});
     }
   }
   return createResult('epc', parseEpc(value) ?? {}, {epc: value.toUpperCase()});
@@ -101,12 +131,13 @@ export function parseScan(
 
 /**
  * Returns the item field, `{barcode}` or `{rfidEpc}`, that makes the scanned `value` resolve. For
- * GS1 data and SGTINs it is the GTIN, which covers the item's other lots and tags too.
+ * labels and SGTINs it is the product's code, which covers the item's other lots and tags too.
  */
 export function getAttachableCode(value, options) {
   const {format, fields, epc} = parseScan({value}, options);
-  if (fields.gtin && format !== 'gtin') {
-    return {barcode: fields.gtin};
+  const barcode = fields.gtin ?? fields.itemCodes?.[0];
+  if (barcode && format !== 'gtin') {
+    return {barcode};
   }
   return epc ? {rfidEpc: epc} : {barcode: value};
 }

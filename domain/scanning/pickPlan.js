@@ -8,7 +8,17 @@ import {distributeQty} from '../ledger/lines.js';
 
 const listItemStock = memoizeByState(listUsableStock);
 
-function listSources(state, itemId, today, draftLines, preferredBinId) {
+function getBinChoices({preferredBinIds, skippedBinIds}, itemId) {
+  return [preferredBinIds?.[itemId], skippedBinIds?.[itemId]];
+}
+
+function listSources(
+  state,
+  itemId,
+  today,
+  draftLines,
+  [preferredBinId, skippedBinIds],
+) {
   const takenQtyById = new Map(
     draftLines.map(line => [
       getBalanceId({...line, binId: line.fromBinId}),
@@ -20,7 +30,9 @@ function listSources(state, itemId, today, draftLines, preferredBinId) {
       ...balance,
       qty: getRemainder(balance.qty, takenQtyById.get(balance.id) ?? 0),
     }))
-    .filter(balance => balance.qty > 0);
+    .filter(
+      balance => balance.qty > 0 && !skippedBinIds?.includes(balance.binId),
+    );
   return preferredBinId
     ? sortBy(sources, [source => source.binId !== preferredBinId])
     : sources;
@@ -29,25 +41,24 @@ function listSources(state, itemId, today, draftLines, preferredBinId) {
 /** Returns an item's available stock, less what the draft has taken, in the order to take it. */
 export function listPickSources({state, draft, today}, itemId, draftLines) {
   const itemLines = draftLines.filter(line => line.itemId === itemId);
-  const preferredBinId = draft.preferredBinIds?.[itemId];
-  return listSources(state, itemId, today, itemLines, preferredBinId);
+  return listSources(
+    state,
+    itemId,
+    today,
+    itemLines,
+    getBinChoices(draft, itemId),
+  );
 }
 
 /** Memoized, so that a scan plans only the scanned item again. */
 const planItem = memoizeByState(
-  (state, itemId, today, demandQty, draftLines, preferredBinId) => {
+  (state, itemId, today, demandQty, draftLines, binChoices) => {
     const pickedQty = sumDecimals(draftLines);
     const remainingQty = getRemainder(demandQty, pickedQty);
     if (remainingQty === 0) {
       return [];
     }
-    const sources = listSources(
-      state,
-      itemId,
-      today,
-      draftLines,
-      preferredBinId,
-    );
+    const sources = listSources(state, itemId, today, draftLines, binChoices);
     const {portions, excessQty} = distributeQty(
       remainingQty,
       sources,
@@ -94,7 +105,7 @@ export function planPickSteps({state, draft, today}, demands) {
         today,
         qty,
         draftLinesByItemId.get(itemId) ?? [],
-        draft.preferredBinIds?.[itemId],
+        getBinChoices(draft, itemId),
       ),
     ),
     [

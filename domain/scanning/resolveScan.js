@@ -1,8 +1,8 @@
 import {uniqBy} from 'es-toolkit';
 import {foldCase} from '../common/codes.js';
-import {multiplyDecimals} from '../common/decimal.js';
 import {ORDER_COLLECTIONS} from '../common/orderKinds.js';
-import {listGtinForms} from './gtin.js';
+import {listAddOnGtins, listGtinForms} from './gtin.js';
+import {readLabelFields} from './labelFields.js';
 import {parseScan} from './parseScan.js';
 
 function matchBins(state, indexName, key) {
@@ -18,70 +18,75 @@ function matchItems(state, indexName, key) {
     .map(item => ({kind: 'item', item, qty: 1}));
 }
 
+function addPackQty(match, isScannedBarcode) {
+  const {packQty = 1} =
+    match.item.barcodes.find(entry => isScannedBarcode(entry.barcode)) ?? {};
+  return packQty === 1 ? match : {...match, qty: packQty, packQty};
+}
+
 function matchItemBarcodes(state, barcode) {
-  return matchItems(state, 'barcode', barcode).map(match => {
-    const {packQty = 1} =
-      match.item.barcodes.find(entry => entry.barcode === barcode) ?? {};
-    return packQty === 1 ? match : {...match, qty: packQty, packQty};
-  });
+  return matchItems(state, 'barcode', barcode).map(match =>
+    addPackQty(match, other => other === barcode),
+  );
+}
+
+function matchFoldedBarcodes(state, key) {
+  const matches = ['barcode', 'foldedBarcode'].flatMap(indexName => [
+    ...matchBins(state, indexName, key),
+    ...matchItems(state, indexName, key).map(match =>
+      addPackQty(match, barcode => foldCase(barcode) === key),
+    ),
+  ]);
+  return uniqBy(matches, ({bin, item}) => bin ?? item);
+}
+
+function matchGtins(state, gtins) {
+  return uniqBy(
+    gtins
+      .flatMap(listGtinForms)
+      .flatMap(barcode => matchItemBarcodes(state, barcode)),
+    match => match.item.id,
+  );
 }
 
 function addEpc(matches, epc) {
   return epc ? matches.map(match => ({...match, epc})) : matches;
 }
 
-/** Returns the `lotOrSerial` and `expiryDate` in parsed `fields` that apply to the tracking of `item`. */
-export function getTrackingFields(item, fields) {
-  if (item.tracking === 'none') {
-    return {};
-  }
-  const {expiryDate, lotOrSerial = fields[item.tracking]} = fields;
-  return {...(lotOrSerial && {lotOrSerial}), ...(expiryDate && {expiryDate})};
-}
-
-function getLabelQty({item, qty}, {count, isVariableCount, measures = []}) {
-  const measure = measures.find(({uom}) => uom === foldCase(item.uom));
-  if (measure) {
-    return measure.qty;
-  }
-  return isVariableCount ? count : multiplyDecimals(qty, count ?? 1);
-}
-
-function matchParsedFields(state, {fields, gtins, epc}) {
-  const labelledItem = fields.itemId && state.get('items', fields.itemId);
-  const matches = labelledItem
-    ? [{kind: 'item', item: labelledItem, qty: 1}]
-    : gtins
-        .flatMap(listGtinForms)
-        .flatMap(barcode => matchItemBarcodes(state, barcode));
-  return addEpc(
-    uniqBy(matches, match => match.item.id),
-    epc,
-  ).map(match => ({
+function matchParsedFields(state, {format, fields, gtins, epc}) {
+  const {itemId, itemCodes = []} = fields;
+  const labelledItem = itemId && state.get('items', itemId);
+  const matches = [
+    labelledItem ? [{kind: 'item', item: labelledItem, qty: 1}] : [],
+    matchGtins(state, gtins),
+    ...itemCodes.flatMap(code => [
+      matchItemBarcodes(state, code),
+      matchItems(state, 'sku', foldCase(code)),
+    ]),
+  ].find(candidates => candidates.length > 0);
+  return addEpc(matches ?? [], epc).map(match => ({
     ...match,
-    // The serial beside a pack's GTIN identifies the pack, not a unit in it.
-    ...getTrackingFields(
-      match.item,
-      match.packQty ? {...fields, serial: undefined} : fields,
-    ),
-    qty: getLabelQty(match, fields),
+    ...readLabelFields(match, fields),
+    format,
+    fields,
   }));
 }
 
-function matchLots(state, tracking, value) {
+function matchLots(state, tracking, key, indexName = 'lotOrSerial') {
   return state
-    .find('lots', 'lotOrSerial', value)
+    .find('lots', indexName, key)
     .map(lot => ({
       kind: 'item',
       item: state.get('items', lot.itemId),
       qty: 1,
-      lotOrSerial: value,
+      lotOrSerial: lot.lotOrSerial,
       isLotMatch: true,
     }))
     .filter(match => match.item?.tracking === tracking);
 }
 
-function matchDocuments(state, key) {
+/** Returns the orders whose case-folded number is `key`. */
+export function matchDocuments(state, key) {
   return Object.values(ORDER_COLLECTIONS).flatMap(collection =>
     state
       .find(collection, 'number', key)
@@ -108,28 +113,38 @@ const MATCHERS = [
   (state, {key}) => matchDocuments(state, key),
   (state, {key}) => matchCartons(state, key),
   matchParsedFields,
+  (state, {key}) => matchFoldedBarcodes(state, key),
+  (state, {key, epc}) =>
+    addEpc(matchLots(state, 'serial', key, 'foldedCode'), epc),
+  (state, {key}) => matchLots(state, 'lot', key, 'foldedCode'),
+  (state, {value}) => matchGtins(state, listAddOnGtins(value)),
 ];
 
 /**
  * Resolves a ScanEvent against `state`; `options` are those of `parseScan`. Every result has a
- * `kind`, and the trimmed `value` without its symbology prefix:
+ * `kind`, the trimmed `value` without its symbology prefix, and `isTyped` for manual entry:
  * - `bin`: `bin`
- * - `item`: `item`, `qty`, and `lotOrSerial` and `expiryDate` when the code carries them;
+ * - `item`: `item`, `qty`, and for a label its `format`, `fields` and the result of `readLabelFields`;
  *   `packQty` when the code is a pack's barcode;
  *   `isLotMatch` when the code is only a known lot or serial and does not name the item itself;
  *   `epc` when the code is an RFID tag
  * - `document`: `collection`, `record`
  * - `carton`: `order`, `carton`
  * - `ambiguous`: `matches`, a list of the above
- * - `unknown`: the parsed `fields`; `epc` when the code is an RFID tag, with `isEpcAssumed` when
- *   only its format says so
+ * - `unknown`: the parsed `format`, `symbology` and `fields`; `epc` when the code is an RFID tag,
+ *   with `isEpcAssumed` when only its format says so
  */
 export function resolveScan(state, scanEvent, options) {
   const {source} = scanEvent;
   const parsedScan = parseScan(scanEvent, options);
-  const {value, fields, epc} = parsedScan;
+  const {value, format, symbology, fields, epc} = parsedScan;
   const code = {...parsedScan, key: foldCase(value)};
-  const sharedValues = source === 'rfid' ? {value, epc} : {value};
+  const sharedValues = {
+    value,
+    ...(source === 'rfid' && {epc}),
+    ...(source === 'manual' && {isTyped: true}),
+    ...(fields.linkCharacter && {linkCharacter: fields.linkCharacter}),
+  };
   for (const findMatches of MATCHERS) {
     const matches = findMatches(state, code).map(match => ({
       ...match,
@@ -144,6 +159,8 @@ export function resolveScan(state, scanEvent, options) {
   const isEpcAssumed = epc && !['rfid', 'camera', 'manual'].includes(source);
   return {
     kind: 'unknown',
+    format,
+    symbology,
     fields,
     ...sharedValues,
     ...(isEpcAssumed && {epc, isEpcAssumed}),

@@ -1,3 +1,4 @@
+import {attempt} from 'es-toolkit';
 import {addDecimals} from '../common/decimal.js';
 import {DomainError, parseInput} from '../common/errors.js';
 import {MAX_LINE_COUNT} from '../common/limits.js';
@@ -6,6 +7,7 @@ import {createStockError} from '../ledger/errors.js';
 import {evaluateTransaction} from '../ledger/evaluateTransaction.js';
 import {mergeLines} from '../ledger/lines.js';
 import {createTaskError} from './errors.js';
+import {getKnownSpelling} from './knownLots.js';
 import {memoizeByDraft} from './memoizeByDraft.js';
 import {markTagsCounted, removeLineTags} from './tagReads.js';
 
@@ -18,13 +20,18 @@ import {markTagsCounted, removeLineTags} from './tagReads.js';
  * - `scanBin(context, bin)`, optional: the changes to the draft.
  * - `inferLot(context, item, resolution)`, optional: the lot to use without asking.
  * - `expectsMore(context, item)`, optional: true keeps the serial prompt open after a serial.
- * - `getImpliedPrompt(context, value)`, optional: the stock that an unknown or ambiguous code is
- *   the lot or serial of.
+ * - `getImpliedPrompt(context)`, optional: the stock that a code is the lot or serial of, without a prompt.
+ * - `listOrderLots(context)`, optional: the order's stock, whose lots the replica may no longer hold.
+ * - `listQuestions(context, transaction)`, optional: what to ask before confirming (questions.js).
+ * `addsSerials` says that its serials enter stock, so the app checks that no customer holds them.
  * `hasIndependentLots` says that no rule spans lots, so a scan is validated without the other lines.
  * `hasItemRule(context, line)`, optional, is true when one does span the lots of the line's item.
  */
 
-/** `id` becomes the transaction's id. `prompt` is the stock that still needs its lot or serial. */
+/**
+ * `id` becomes the transaction's id. `prompt` is the stock that still needs its lot or serial; with
+ * `isOptional`, it only invites another serial.
+ */
 export function createDraft(id) {
   return {
     id,
@@ -33,12 +40,26 @@ export function createDraft(id) {
     prompt: null,
     lastItemId: null,
     lastLotOrSerial: null,
+    lastScan: null,
     tagReads: [],
   };
 }
 
-export function getDraftLineKey({itemId, fromBinId, toBinId, lotOrSerial}) {
-  return [itemId, fromBinId, toBinId, lotOrSerial].join('|');
+/** `assignmentIndex` (destinationBins.js) keeps further scans off a line whose bin is final. */
+export function getDraftLineKey({
+  itemId,
+  fromBinId,
+  toBinId,
+  lotOrSerial,
+  assignmentIndex,
+}) {
+  const key = [itemId, fromBinId, toBinId, lotOrSerial].join('|');
+  return assignmentIndex ? `${assignmentIndex}|${key}` : key;
+}
+
+/** Returns the scanned stock that still waits for its lot or serial, or null. */
+export function getPendingScan({prompt}) {
+  return prompt && !prompt.isOptional ? prompt : null;
 }
 
 export function getRequiredBinId(draft) {
@@ -80,11 +101,9 @@ export function evaluateDraft(task, context) {
     : runEvaluation(context, task);
 }
 
-function buildLine(
-  task,
-  context,
-  {itemId, lotOrSerial = null, expiryDate, qty},
-) {
+export function buildLine(task, context, {itemId, expiryDate, qty, ...values}) {
+  const lotOrSerial =
+    getKnownSpelling(task, context, {...values, itemId}) ?? null;
   const stock = {itemId, lotOrSerial, qty, ...(expiryDate && {expiryDate})};
   return {...stock, ...task.getLineFields(context, stock)};
 }
@@ -93,7 +112,7 @@ function isSameItem(left, right) {
   return left.itemId === right.itemId;
 }
 
-function isSameLot(left, right) {
+export function isSameLot(left, right) {
   return (
     (left.lotOrSerial || '') === (right.lotOrSerial || '') &&
     isSameItem(left, right)
@@ -104,6 +123,18 @@ export function findLine(draft, line) {
   const key = getDraftLineKey(line);
   return draft.lines.find(
     other => isSameLot(other, line) && getDraftLineKey(other) === key,
+  );
+}
+
+/** Returns the latest line of the lot and bins that `stock` would use, if the task accepts it. */
+export function findStockLine(task, context, stock) {
+  const [, line] = attempt(() => buildLine(task, context, stock));
+  return context.draft.lines.findLast(
+    other =>
+      line &&
+      isSameLot(other, line) &&
+      getDraftLineKey({...other, assignmentIndex: null}) ===
+        getDraftLineKey(line),
   );
 }
 
@@ -122,6 +153,7 @@ function assertLineValid(task, context, line) {
 
 function putLine(task, context, line) {
   const {lines} = context.draft;
+  const pendingScan = getPendingScan(context.draft);
   const existingLine = findLine(context.draft, line);
   const draft = {
     ...(line.qty === 0
@@ -132,15 +164,17 @@ function putLine(task, context, line) {
       : [...lines, line],
     lastItemId: line.itemId,
     lastLotOrSerial: line.lotOrSerial,
-    prompt: null,
+    lastScan: null,
+    prompt: pendingScan?.itemId === line.itemId ? null : pendingScan,
   };
   const item = context.state.get('items', line.itemId);
   if (
     item.tracking === 'serial' &&
+    !draft.prompt &&
     !context.draft.prompt?.epcs &&
     task.expectsMore?.({...context, draft}, item)
   ) {
-    draft.prompt = {itemId: item.id, qty: 1};
+    draft.prompt = {itemId: item.id, qty: 1, isOptional: true};
   }
   assertLineValid(task, {...context, draft}, line);
   return draft;
@@ -184,11 +218,23 @@ export function updateLine(task, context, line, changes) {
   return putLine(task, context, {...line, ...changes});
 }
 
+/** Applies a typed quantity, which is the total of its line and so includes earlier scans. */
+export function enterStock(task, context, stock) {
+  const {itemId, qty, expiryDate} = stock;
+  const line =
+    context.state.get('items', itemId).tracking !== 'serial' &&
+    findStockLine(task, context, stock);
+  return line
+    ? updateLine(task, context, line, {qty, ...(expiryDate && {expiryDate})})
+    : addStock(task, context, stock);
+}
+
 /** Returns the draft with complete `lines` merged into it. */
 export function addDraftLines(draft, lines) {
   return {
     ...draft,
     prompt: null,
+    lastScan: null,
     lines: mergeLines([...draft.lines, ...lines], getDraftLineKey),
   };
 }
@@ -198,6 +244,7 @@ export function removeLine(draft, line) {
   return {
     ...removeLineTags(draft, getDraftLineKey(line)),
     lines: draft.lines.filter(other => other !== existingLine),
+    lastScan: null,
   };
 }
 
@@ -216,4 +263,15 @@ export function selectManualBin(context, bin) {
 
 export function findLineByKey(lines, key) {
   return lines.find(line => getDraftLineKey(line) === key);
+}
+
+/** Returns one copy of `row` per draft line in `lines`, each with `line` and a key of its own. */
+export function splitRowByLine(row, lines) {
+  return lines
+    .map((line, index) => ({
+      ...row,
+      line,
+      key: index === 0 ? row.key : `${index}|${row.key}`,
+    }))
+    .reverse();
 }

@@ -1,6 +1,7 @@
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {sumByUnit} from '@aisleworks/domain/common/units.js';
 import {getSystemBin} from '@aisleworks/domain/ledger/bins.js';
-import {uniq} from 'es-toolkit';
+import {uniq, uniqBy} from 'es-toolkit';
 import i18n from '../locales/i18n.js';
 import {formatDate, formatQty, joinDetails} from './format.js';
 
@@ -15,10 +16,43 @@ export function describeLot(item, {lotOrSerial, expiryDate}) {
   );
 }
 
-/** Returns, for example, "60 units". */
-export function describeUnitCount(lines) {
-  const count = sumDecimals(lines);
-  return i18n.t('stock.units', {count, qty: formatQty(count)});
+/** More units than this do not fit a button or a quantity strip, so the items are counted instead. */
+const MAX_LISTED_UNIT_COUNT = 2;
+
+function describeTotals(lines, state, getQty, formatPieces) {
+  const totals = sumByUnit(
+    lines.map(line => ({
+      qty: getQty(line),
+      uom: line.uom ?? state?.get('items', line.itemId)?.uom ?? 'EA',
+    })),
+  );
+  if (totals.length > MAX_LISTED_UNIT_COUNT) {
+    return i18n.t('stock.items', {
+      count: uniqBy(lines.filter(getQty), line => line.itemId).length,
+    });
+  }
+  return (
+    totals
+      .map(({qty, uom}) =>
+        uom ? `${formatQty(qty)} ${uom}` : formatPieces(qty),
+      )
+      .join(' + ') || formatPieces(0)
+  );
+}
+
+/** Returns, for example, "60 units + 2.5 KG". `state` supplies the unit of lines without `uom`. */
+export function describeUnitCount(lines, state) {
+  return describeTotals(
+    lines,
+    state,
+    line => line.qty,
+    count => i18n.t('stock.units', {count, qty: formatQty(count)}),
+  );
+}
+
+/** Like `describeUnitCount`, for a labelled figure: "60 + 2.5 KG". */
+export function formatTotalQty(lines, state, getQty = line => line.qty) {
+  return describeTotals(lines, state, getQty, formatQty);
 }
 
 function listBinCodes(state, {warehouseId, lines = []}, field) {

@@ -10,6 +10,7 @@ const ROUTE_PATTERNS = {
     GET /docs/{json,yaml,static/*,static/index.html,static/swagger-initializer.js}
     POST /auth/{request,verify}`,
   [STAFF_ROLES.join(' ')]: `
+    POST /serials/lookup
     GET /{bins,companies,items}{,/:id,/:id/history}
     GET /{documents,ledger-entries,stock-balances,sync,work-counts}
     POST /{auth/logout,discarded-stock-txns,stock-txns,stock-txns/batch,sync}`,

@@ -15,6 +15,8 @@ export const EXCEPTION_ACTIONS = {
   expiryConflict: ['applyDate', 'review'],
   // Two stored lots of an item whose codes differ only in letter case.
   caseVariant: ['review'],
+  // A serial that entered stock, unconfirmed, while a customer held it.
+  shippedSerial: ['review'],
 };
 
 /** A discard has its `transaction` only when that is valid, unposted and not replaced by corrected scans. */

@@ -11,5 +11,9 @@ export const createFulfilmentError = defineErrors({
     '{{number}} has {{availableQty}} of {{stockName}} picked and left to pack.',
   ],
   PACK_INCOMPLETE: [409, '{{qty}} of {{stockName}} still to pack.'],
+  NOT_TRACKING_NUMBER: [
+    422,
+    '{{value}} is the label of a carton or a product, not a tracking number.',
+  ],
   UNKNOWN_CARTON: [409, 'That carton is not part of {{number}}.'],
 });

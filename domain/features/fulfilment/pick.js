@@ -52,9 +52,9 @@ function completePick(posting, order, shortReasons) {
     shortReasons.map(({itemId, reason}) => [itemId, reason]),
   );
   for (const line of order.lines) {
-    line.shortReason =
-      getQtyToPick(line) > 0 ? reasonsByItemId.get(line.itemId) : null;
-    if (line.shortReason === undefined && hasPickedStock) {
+    const isShort = getQtyToPick(line) > 0;
+    line.shortReason = (isShort && reasonsByItemId.get(line.itemId)) || null;
+    if (isShort && !line.shortReason && hasPickedStock) {
       throw createFulfilmentError('SHORT_REASON_REQUIRED', {
         sku: posting.getItem(line.itemId).sku,
       });

@@ -1,3 +1,4 @@
+import {omit} from 'es-toolkit';
 import {mergeLines} from '../../ledger/lines.js';
 import {createTaskError} from '../../scanning/errors.js';
 import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
@@ -5,21 +6,57 @@ import {planPickSteps} from '../../scanning/pickPlan.js';
 import {findOnlyLot} from '../../scanning/scanTask.js';
 import pickHandler, {getQtyToPick} from './pick.js';
 
-// Besides the common fields, a pick draft has `shortReasons` and `preferredBinIds`, both by item
-// id, and `selectedStepKey`.
+// Besides the common fields, a pick draft has `shortReasons`, `skippedBinIds` and `preferredBinIds`,
+// each by item id, and `selectedStepKey`.
 
 /** Returns the remaining steps of the order; the first one is current. */
 export const listPickSteps = memoizeByDraft(context => {
   const {state, draft, refId} = context;
   const demands = state
     .get('salesOrders', refId)
-    .lines.filter(line => !draft.shortReasons?.[line.itemId])
+    .lines.filter(
+      ({itemId}) =>
+        !draft.shortReasons?.[itemId] || draft.skippedBinIds?.[itemId],
+    )
     .map(line => ({itemId: line.itemId, qty: getQtyToPick(line)}));
   return planPickSteps(
     context,
     mergeLines(demands, line => line.itemId),
-  );
+  ).filter(step => step.bin || !draft.shortReasons?.[step.itemId]);
 });
+
+/** Returns the draft without `step`. Its quantity is planned from other bins, and is short where they lack it. */
+export function markStepShort(draft, {itemId, bin}, reason) {
+  return {
+    ...draft,
+    prompt: null,
+    lastScan: null,
+    shortReasons: {...draft.shortReasons, [itemId]: reason},
+    skippedBinIds: {
+      ...draft.skippedBinIds,
+      [itemId]: (draft.skippedBinIds?.[itemId] ?? []).concat(bin?.id ?? []),
+    },
+  };
+}
+
+export function clearShortPick(
+  {shortReasons, skippedBinIds = {}, ...draft},
+  itemId,
+) {
+  return {
+    ...draft,
+    shortReasons: omit(shortReasons, [itemId]),
+    skippedBinIds: omit(skippedBinIds, [itemId]),
+  };
+}
+
+/** Returns true when nothing is picked, so that completing the pick leaves the order open. */
+export function isPickEmpty({state, draft, refId}) {
+  return (
+    draft.lines.length === 0 &&
+    state.get('salesOrders', refId).pickedStock.length === 0
+  );
+}
 
 function getCurrentStep(context) {
   const [step] = listPickSteps(context);

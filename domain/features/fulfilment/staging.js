@@ -1,5 +1,5 @@
-import {v5 as createNameBasedUuid} from 'uuid';
 import {getLotId} from '../../common/codes.js';
+import {CARTON_CODE_LENGTH, deriveShortCode} from '../../common/shortCodes.js';
 import {describeStock} from '../../ledger/errors.js';
 import {mergeLines, sumQtyBy} from '../../ledger/lines.js';
 import {assertTracking} from '../../ledger/tracking.js';
@@ -52,14 +52,7 @@ export function assertStaged(posting, order, lines) {
   }
 }
 
-const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-
 /** Derives a short carton number from 45 bits of a hash of `cartonId`, so that it needs no server. */
 export function getCartonNumber(cartonId) {
-  const hash = createNameBasedUuid(
-    cartonId,
-    createNameBasedUuid.URL,
-    new Uint8Array(16),
-  );
-  return `C-${Array.from(hash.slice(7), byte => CROCKFORD_ALPHABET[byte % 32]).join('')}`;
+  return `C-${deriveShortCode(cartonId, CARTON_CODE_LENGTH)}`;
 }

@@ -2,11 +2,14 @@ import {getLotId} from '../../common/codes.js';
 import {subtractDecimals, sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
+import {getSystemBin} from '../../ledger/bins.js';
 import {createStockError} from '../../ledger/errors.js';
+import {distributeQty, mergeLines} from '../../ledger/lines.js';
 import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
 import {
   addDraftLines,
   findOnlyLot,
+  isSameLot,
   selectManualBin,
 } from '../../scanning/scanTask.js';
 import packHandler from './pack.js';
@@ -43,20 +46,60 @@ const indexPickedStock = memoizeByState((state, orderId) =>
   ),
 );
 
-/** Returns the picked line of the stock's lot, or else any of its item. */
-function findPickedLine({state, refId}, stock) {
-  const candidates = indexPickedStock(state, refId).get(stock.itemId);
-  if (!candidates) {
+/** Returns the picked lines of the stock's item. */
+function getPickedLines({state, refId}, {itemId}) {
+  const pickedLines = indexPickedStock(state, refId).get(itemId);
+  if (!pickedLines) {
     throw createStockError('NOT_ON_ORDER', {
-      sku: state.get('items', stock.itemId).sku,
+      sku: state.get('items', itemId).sku,
       number: state.get('salesOrders', refId).number,
     });
   }
-  return (
-    candidates.find(pickedLine => getLotId(pickedLine) === getLotId(stock)) ??
-    candidates[0]
-  );
+  return pickedLines;
 }
+
+/** Returns the bin that `pickedLine` came from, or the receiving bin when that one has been deleted. */
+function getOriginBinId({state, warehouseId}, {fromBinId}) {
+  const bin = state.get('bins', fromBinId);
+  return bin && !bin.deleted
+    ? bin.id
+    : getSystemBin(state, warehouseId, 'receiving').id;
+}
+
+/** Returns `[{toBinId, qty}]`: what each bin supplied of the stock's lot, less what the draft returns to it. */
+function listOrigins(context, stock) {
+  const isOfLot = line => isSameLot(line, stock);
+  const origins = getPickedLines(context, stock)
+    .filter(isOfLot)
+    .map(line => ({toBinId: getOriginBinId(context, line), qty: line.qty}));
+  if (origins.length === 1) {
+    return origins;
+  }
+  const returnedLines = context.draft.lines
+    .filter(isOfLot)
+    .map(line => ({...line, qty: -line.qty}));
+  return mergeLines(
+    [...origins, ...returnedLines],
+    line => line.toBinId,
+  ).filter(origin => origin.qty > 0);
+}
+
+/** Returns the remaining staged stock, split by the bin that each part goes back to. */
+const listPutBackLines = memoizeByDraft(context =>
+  listRemainingStagedStock(context).flatMap(stock =>
+    context.draft.binId
+      ? {...stock, toBinId: context.draft.binId}
+      : distributeQty(
+          stock.qty,
+          listOrigins(context, stock),
+          origin => origin.qty,
+        ).portions.map(({target, qty}) => ({
+          ...stock,
+          qty,
+          toBinId: target.toBinId,
+        })),
+  ),
+);
 
 function inferLot({state, refId}, item) {
   return findOnlyLot(listOrderStock(state, refId), item);
@@ -75,9 +118,11 @@ export const packTask = {
   }),
 
   getLineFields(context, stock) {
-    findPickedLine(context, stock);
+    getPickedLines(context, stock);
     return {};
   },
+
+  listRemainingLines: listRemainingStagedStock,
 
   inferLot,
 };
@@ -94,9 +139,17 @@ export const unpickTask = {
 
   /** Stock returns to the bin that it was picked from, unless another bin was scanned. */
   getLineFields(context, stock) {
-    const {fromBinId} = findPickedLine(context, stock);
-    return {toBinId: context.draft.binId ?? fromBinId};
+    const origins = listOrigins(context, stock);
+    const origin = origins.find(({qty}) => qty >= stock.qty) ?? origins[0];
+    return {
+      toBinId:
+        context.draft.binId ??
+        origin?.toBinId ??
+        getOriginBinId(context, getPickedLines(context, stock)[0]),
+    };
   },
+
+  listRemainingLines: listPutBackLines,
 
   scanBin: selectManualBin,
 
@@ -104,11 +157,5 @@ export const unpickTask = {
 };
 
 export function addRemainingStagedStock(task, context) {
-  return addDraftLines(
-    context.draft,
-    listRemainingStagedStock(context).map(stock => ({
-      ...stock,
-      ...task.getLineFields(context, stock),
-    })),
-  );
+  return addDraftLines(context.draft, task.listRemainingLines(context));
 }

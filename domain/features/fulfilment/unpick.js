@@ -1,4 +1,4 @@
-import {groupBy} from 'es-toolkit';
+import {groupBy, sortBy} from 'es-toolkit';
 import {getLotId} from '../../common/codes.js';
 import {subtractDecimals} from '../../common/decimal.js';
 import {createLinesField, idField} from '../../common/fields.js';
@@ -50,7 +50,14 @@ export default {
     for (const line of transaction.lines) {
       posting.assertManualBin(line.toBinId);
       posting.moveStock({...line, fromBinId});
-      deductQty(pickedStockByLotId[getLotId(line)], 'qty', line.qty);
+      // What came from the destination is deducted first, so the rest still names its own bin.
+      deductQty(
+        sortBy(pickedStockByLotId[getLotId(line)], [
+          pickedLine => pickedLine.fromBinId === line.toBinId,
+        ]),
+        'qty',
+        line.qty,
+      );
       deductQty(linesByItemId[line.itemId], 'qtyPicked', line.qty);
     }
     order.pickedStock = pickedStock.filter(pickedLine => pickedLine.qty > 0);

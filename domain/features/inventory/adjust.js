@@ -11,6 +11,10 @@ import {
   createTransactionSchema,
   inboundLineSchema,
 } from '../../ledger/schemas.js';
+import {
+  checkShippedSerials,
+  SHIPPED_SERIALS_SHAPE,
+} from '../serials/shippedSerials.js';
 
 const lineSchema = inboundLineSchema
   .extend({fromBinId: makeOptional(idField), unitCost: decimalField.optional()})
@@ -28,6 +32,7 @@ export default {
     reason: noteField,
     isOpeningStock: z.boolean().optional(),
     lines: createLinesField(lineSchema),
+    ...SHIPPED_SERIALS_SHAPE,
   }),
   permission: 'moveStock',
   category: 'adjustment',
@@ -45,5 +50,6 @@ export default {
       posting.assertManualBin(line.fromBinId ?? line.toBinId);
       posting.moveStock(line);
     }
+    checkShippedSerials(posting);
   },
 };

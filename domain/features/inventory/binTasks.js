@@ -1,16 +1,23 @@
 import {partition, sortBy} from 'es-toolkit';
 import {getLotId} from '../../common/codes.js';
+import {indexRecords} from '../../common/indexRecords.js';
 import {MAX_LINE_COUNT} from '../../common/limits.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
 import {getBalanceQty} from '../../ledger/availability.js';
 import {assertManualBin, getSystemBin} from '../../ledger/bins.js';
 import {createStockError} from '../../ledger/errors.js';
+import {
+  assignDestinationBin,
+  listUnassignedLines,
+} from '../../scanning/destinationBins.js';
 import {createTaskError} from '../../scanning/errors.js';
 import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
+import {listRestockQuestions} from '../../scanning/questions.js';
 import {
   findOnlyLot,
   getRequiredBinId,
   isLastScannedStock,
+  splitRowByLine,
 } from '../../scanning/scanTask.js';
 import adjustHandler from './adjust.js';
 import countHandler from './count.js';
@@ -63,9 +70,21 @@ export const listBinRows = memoizeByDraft(({state, draft}) => {
   ];
 });
 
-/** Returns the storage bins that already hold the draft's items, largest balance first. */
+/** Returns `listBinRows` with a row for each destination of a lot. */
+export function listMoveRows(context) {
+  const rows = listBinRows(context);
+  if (!context.draft.toBinId) {
+    return rows;
+  }
+  const linesByLotId = indexRecords(context.draft.lines, getLotId);
+  return rows.flatMap(row =>
+    row.line ? splitRowByLine(row, linesByLotId.get(row.key)) : row,
+  );
+}
+
+/** Returns the storage bins that already hold the items without a destination, largest balance first. */
 export function suggestDestinationBins({state, draft}) {
-  const balances = draft.lines.flatMap(line =>
+  const balances = listUnassignedLines(draft).flatMap(line =>
     state.find('balances', 'itemId', line.itemId),
   );
   const binIds = new Set(
@@ -110,13 +129,24 @@ export const moveTask = {
     const toBinId = getDestinationId(context);
     return {
       type: 'transfer',
-      lines: context.draft.lines.map(line => ({...line, toBinId})),
+      lines: context.draft.lines.map(line => ({
+        ...line,
+        toBinId: line.toBinId ?? toBinId,
+      })),
     };
   },
 
-  getLineFields: ({draft}) => ({fromBinId: getRequiredBinId(draft)}),
+  listQuestions: (context, {lines}) =>
+    context.state.get('bins', context.draft.binId)?.kind === 'quarantine'
+      ? listRestockQuestions(context, lines)
+      : [],
 
-  /** A bin scanned before the items is the source; one scanned after them is the destination. */
+  getLineFields: ({draft}) => ({
+    fromBinId: getRequiredBinId(draft),
+    toBinId: draft.toBinId,
+  }),
+
+  /** A bin scanned before the items is the source; each later one is the destination of the items before it. */
   scanBin({draft}, bin) {
     assertManualBin(bin);
     if (draft.lines.length === 0) {
@@ -125,7 +155,7 @@ export const moveTask = {
     if (bin.id === draft.binId) {
       throw createStockError('SAME_BIN', {binCode: bin.code});
     }
-    return {toBinId: bin.id, prompt: null};
+    return {toBinId: bin.id, ...assignDestinationBin(draft, bin)};
   },
 
   inferLot,
@@ -172,7 +202,7 @@ function createAdjustTask(binField) {
   };
 }
 
-export const addStockTask = createAdjustTask('toBinId');
+export const addStockTask = {...createAdjustTask('toBinId'), addsSerials: true};
 export const removeStockTask = {...createAdjustTask('fromBinId'), inferLot};
 
 export function selectAllBinStock({state, draft}) {
@@ -185,5 +215,5 @@ export function selectAllBinStock({state, draft}) {
       fromBinId: binId,
       qty,
     }));
-  return {...draft, lines, prompt: null};
+  return {...draft, lines, toBinId: null, prompt: null};
 }

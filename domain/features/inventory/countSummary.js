@@ -1,20 +1,29 @@
-import {addDecimals, getRemainder, sumDecimals} from '../../common/decimal.js';
+import {getRemainder} from '../../common/decimal.js';
 import {summarizeTagReads} from '../../scanning/tagReads.js';
 import {countTask, listBinRows} from './binTasks.js';
 
-/** Unexpected units are those above the bin's balance, and tagged units that the count refused. */
+/**
+ * Returns the `found`, `missing` and `unexpected` stock, each as `[{itemId, qty}]`. Unexpected units
+ * are those above the bin's balance, and tagged units that the count refused.
+ */
 export function summarizeCount(context) {
-  const sumRows = getQty =>
-    sumDecimals(listBinRows(context), row =>
-      getQty(row.binQty, row.line?.qty ?? 0),
-    );
+  const listStock = getQty =>
+    listBinRows(context)
+      .map(({itemId, binQty, line}) => ({
+        itemId,
+        qty: getQty(binQty, line?.qty ?? 0),
+      }))
+      .filter(stock => stock.qty > 0);
   return {
-    foundQty: sumRows(Math.min),
-    missingQty: sumRows(getRemainder),
-    unexpectedQty: addDecimals(
-      sumRows((binQty, countedQty) => getRemainder(countedQty, binQty)),
-      summarizeTagReads(context.draft).unexpected.length,
-    ),
+    found: listStock(Math.min),
+    missing: listStock(getRemainder),
+    unexpected: [
+      ...listStock((binQty, countedQty) => getRemainder(countedQty, binQty)),
+      ...summarizeTagReads(context.draft).unexpected.map(({itemId}) => ({
+        itemId,
+        qty: 1,
+      })),
+    ],
   };
 }
 

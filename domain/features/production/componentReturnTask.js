@@ -2,6 +2,7 @@ import {groupBy} from 'es-toolkit';
 import {getLotId} from '../../common/codes.js';
 import {getRemainder, sumDecimals} from '../../common/decimal.js';
 import {describeStock} from '../../ledger/errors.js';
+import {listRestockQuestions} from '../../scanning/questions.js';
 import {findOnlyLot, selectManualBin} from '../../scanning/scanTask.js';
 import componentReturnHandler from './componentReturn.js';
 import {createProductionError} from './errors.js';
@@ -56,11 +57,7 @@ export const componentReturnTask = {
   inferLot: ({state, refId}, item) =>
     findOnlyLot(state.get('workOrders', refId).issues, item),
 
-  /** A fully issued lot or serial is no longer in the replica, so its code resolves as unknown. */
-  getImpliedPrompt({state, refId}, value) {
-    const issue = state
-      .get('workOrders', refId)
-      .issues.find(({lotOrSerial}) => lotOrSerial === value);
-    return issue && {itemId: issue.itemId, qty: 1};
-  },
+  listOrderLots: ({state, refId}) => state.get('workOrders', refId).issues,
+
+  listQuestions: (context, {lines}) => listRestockQuestions(context, lines),
 };

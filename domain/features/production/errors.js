@@ -23,6 +23,10 @@ export const createProductionError = defineErrors({
     409,
     '{{qtyCompleted}} is more than the {{qtyPlanned}} planned for {{number}}.',
   ],
+  PLAN_BELOW_OUTPUT: [
+    409,
+    '{{number}} has already made {{qtyCompleted}}. Plan at least that many.',
+  ],
   NOT_ISSUED: [409, 'No {{stockName}} is issued to {{number}}.'],
   EXCEEDS_ISSUED: [
     409,

@@ -1,4 +1,5 @@
 import {sortBy, uniq} from 'es-toolkit';
+import {getBalanceId} from '../../common/codes.js';
 import {addDecimals, getRemainder, sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {PICKABLE_BIN_KINDS} from '../../ledger/bins.js';
@@ -48,11 +49,18 @@ export function listComponentRows(context, order) {
   ]);
 }
 
-/** Returns the stock to offer for a typed quantity: from the scanned bin, or else as planned. */
+/** Returns the stock to offer for a typed quantity: the last scanned lot, the scanned bin, or else as planned. */
 export function suggestIssueStock(context, {itemId, draftLines, remainingQty}) {
   const sources = listPickSources(context, itemId, draftLines);
+  const lastLine = draftLines.at(-1);
+  const binSources = sources.filter(({binId}) => binId === context.draft.binId);
+  const candidates = binSources.length > 0 ? binSources : sources;
   const source =
-    sources.find(({binId}) => binId === context.draft.binId) ?? sources[0];
+    candidates.find(
+      ({id}) =>
+        lastLine &&
+        id === getBalanceId({...lastLine, binId: lastLine.fromBinId}),
+    ) ?? candidates[0];
   return source && {...source, qty: Math.min(source.qty, remainingQty || 1)};
 }
 

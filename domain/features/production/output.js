@@ -11,6 +11,10 @@ import {
   createTransactionSchema,
   inboundLineSchema,
 } from '../../ledger/schemas.js';
+import {
+  checkShippedSerials,
+  SHIPPED_SERIALS_SHAPE,
+} from '../serials/shippedSerials.js';
 import {createProductionError} from './errors.js';
 import WorkInProgress, {listProductLines} from './WorkInProgress.js';
 import {refuseExcess, WORK_ORDER_ACTIONS} from './workOrders.js';
@@ -65,6 +69,7 @@ export default {
     lines: createLinesField(inboundLineSchema, 0).default([]),
     completesStage: z.boolean().default(false),
     excessConfirmed: z.boolean().optional(),
+    ...SHIPPED_SERIALS_SHAPE,
   }).refine(({lines, completesStage}) => completesStage || lines.length > 0, {
     path: ['lines'],
     message: 'Add at least one line, or complete the order.',
@@ -82,6 +87,7 @@ export default {
     const {lines, completesStage, excessConfirmed} = transaction;
     const work = new WorkInProgress(posting, transaction);
     postLines(posting, work, transaction);
+    checkShippedSerials(posting);
     const {number, qtyCompleted, qtyPlanned} = work.order;
     if (qtyCompleted === 0) {
       throw createProductionError('NO_OUTPUT', {number});

@@ -1,6 +1,7 @@
 import {getLotId} from '../../common/codes.js';
 import {getRemainder, sumDecimals} from '../../common/decimal.js';
-import {selectManualBin} from '../../scanning/scanTask.js';
+import {deriveShortCode} from '../../common/shortCodes.js';
+import {selectDestinationBin} from '../../scanning/destinationBins.js';
 import {createProductionError} from './errors.js';
 import outputHandler from './output.js';
 import {getQtyToMake} from './workOrders.js';
@@ -12,13 +13,19 @@ export function getUnreportedQty({state, draft, refId}) {
   );
 }
 
-/** Returns lines for `count` new serials that continue the order's sequence, such as WO-00042-003. */
+const SERIES_CODE_LENGTH = 4;
+
+/**
+ * Returns lines for `count` new serials, such as WO-00042-7KQ2-003. The middle part derives from the
+ * draft, so that devices that cannot see each other's output assign different serials.
+ */
 export function generateSerialLines({state, draft, refId}, count) {
   const {itemId, number, qtyCompleted} = state.get('workOrders', refId);
   const draftLotIds = new Set(draft.lines.map(getLotId));
+  const seriesCode = deriveShortCode(draft.id, SERIES_CODE_LENGTH);
   const lines = [];
   for (let index = qtyCompleted + 1; lines.length < count; index += 1) {
-    const lotOrSerial = `${number}-${String(index).padStart(3, '0')}`;
+    const lotOrSerial = `${number}-${seriesCode}-${String(index).padStart(3, '0')}`;
     const lotId = getLotId({itemId, lotOrSerial});
     if (!draftLotIds.has(lotId) && !state.get('lots', lotId)) {
       lines.push({itemId, lotOrSerial, qty: 1, toBinId: draft.binId});
@@ -30,6 +37,7 @@ export function generateSerialLines({state, draft, refId}, count) {
 export const outputTask = {
   handler: outputHandler,
   hasIndependentLots: true,
+  addsSerials: true,
 
   // Output above the plan is accepted; the screen asks about it on confirmation.
   buildTransaction: ({draft, refId}) => ({
@@ -50,7 +58,9 @@ export const outputTask = {
     return {toBinId: draft.binId};
   },
 
-  scanBin: selectManualBin,
+  scanBin: selectDestinationBin,
+
+  listOrderLots: ({state, refId}) => state.get('workOrders', refId).issues,
 
   expectsMore: context => getUnreportedQty(context) > 0,
 

@@ -108,6 +108,20 @@ export function buildComponents(bomLines, qtyPlanned) {
   );
 }
 
+/** An order that has exceeded its plan can keep that plan. */
+export function assertPlanCoversOutput(
+  {number, qtyPlanned, qtyCompleted},
+  newQtyPlanned = qtyPlanned,
+) {
+  if (newQtyPlanned !== qtyPlanned && newQtyPlanned < qtyCompleted) {
+    throw createProductionError('PLAN_BELOW_OUTPUT', {
+      field: 'qtyPlanned',
+      number,
+      qtyCompleted,
+    });
+  }
+}
+
 export function assertRequirementLimit({sku, components}) {
   if (components.some(({qtyRequired}) => qtyRequired > MAX_DECIMAL_SUM)) {
     throw createProductionError('REQUIREMENT_LIMIT', {

@@ -1,8 +1,4 @@
-import {
-  calculateTotal,
-  getRemainder,
-  sumDecimals,
-} from '../../common/decimal.js';
+import {calculateTotal, getRemainder} from '../../common/decimal.js';
 import {defineFields, defineRecord} from '../../common/defineRecord.js';
 import {
   createLinesField,
@@ -98,15 +94,8 @@ export function assertTotalCostInRange(lines) {
   assertTotalInRange(lines.map(getLineCosting));
 }
 
-/** Sums the quantities of `lines`. An over-received line does not offset another line's remainder. */
-export function sumPurchaseQuantities(lines) {
-  return {
-    qtyOrdered: sumDecimals(lines, line => line.qtyOrdered),
-    qtyReceived: sumDecimals(lines, line => line.qtyReceived),
-    qtyRemaining: sumDecimals(lines, line =>
-      getRemainder(line.qtyOrdered, line.qtyReceived),
-    ),
-  };
+export function getQtyToReceive(line) {
+  return getRemainder(line.qtyOrdered, line.qtyReceived);
 }
 
 /** Returns the earliest due date of the `lines` that are not received in full. */

@@ -28,6 +28,10 @@ import {
   inboundLineSchema,
 } from '../../ledger/schemas.js';
 import {
+  checkShippedSerials,
+  SHIPPED_SERIALS_SHAPE,
+} from '../serials/shippedSerials.js';
+import {
   PURCHASE_ORDER_STATUSES,
   RECEIVABLE_STATUSES,
   updateReceiptStatus,
@@ -142,6 +146,7 @@ export default {
     lines: createLinesField(inboundLineSchema),
     overReceiptConfirmed: z.boolean().optional(),
     requestApproval: z.boolean().optional(),
+    ...SHIPPED_SERIALS_SHAPE,
   }),
   permission: 'receive',
   category: 'purchase',
@@ -179,6 +184,7 @@ export default {
         changedLines.add(target);
       }
     }
+    checkShippedSerials(posting);
     checkReceiptLimit(posting, order, [...changedLines]);
     posting.state.put(
       'purchaseOrders',

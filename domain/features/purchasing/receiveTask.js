@@ -1,7 +1,8 @@
 import {addDecimals, getRemainder, sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {createStockError} from '../../ledger/errors.js';
-import {evaluateDraft, selectManualBin} from '../../scanning/scanTask.js';
+import {selectDestinationBin} from '../../scanning/destinationBins.js';
+import {evaluateDraft} from '../../scanning/scanTask.js';
 import receiptHandler from './receipt.js';
 
 function summarizeItem(itemId, orderLines = [], draftLines = []) {
@@ -37,6 +38,7 @@ export function listReceiveRows(order, draft) {
 export const receiveTask = {
   handler: receiptHandler,
   hasIndependentLots: true,
+  addsSerials: true,
 
   // Scans above the receipt limit are accepted; the screen asks what to do on confirmation.
   buildTransaction: ({draft, refId}) => ({
@@ -57,7 +59,7 @@ export const receiveTask = {
     return {toBinId: draft.binId};
   },
 
-  scanBin: selectManualBin,
+  scanBin: selectDestinationBin,
 
   expectsMore({state, draft, refId}, item) {
     const isOfItem = line => line.itemId === item.id;

@@ -1,6 +1,6 @@
 import {memoizeByState} from '../../common/memoizeByState.js';
 import {findFleetUnit} from '../../ledger/availability.js';
-import {selectManualBin} from '../../scanning/scanTask.js';
+import {selectDestinationBin} from '../../scanning/destinationBins.js';
 import {createRentalError} from './errors.js';
 import rentalInHandler from './rentalIn.js';
 import rentalOutHandler from './rentalOut.js';
@@ -52,7 +52,8 @@ export const checkInTask = {
   getLineFields: (context, stock) => ({
     ...getLineFields(context, stock),
     checkoutId: findFleetUnit(context.state, stock)?.checkoutId,
+    toBinId: context.draft.binId,
   }),
 
-  scanBin: selectManualBin,
+  scanBin: selectDestinationBin,
 };

@@ -1,18 +1,21 @@
 import {maxBy, memoize} from 'es-toolkit';
 import {getLotId} from '../../common/codes.js';
 import {subtractDecimals} from '../../common/decimal.js';
+import {indexRecords} from '../../common/indexRecords.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
-import {
-  assertManualBin,
-  getSystemBin,
-  MANUAL_BIN_KINDS,
-} from '../../ledger/bins.js';
+import {getSystemBin, MANUAL_BIN_KINDS} from '../../ledger/bins.js';
 import {describeStock} from '../../ledger/errors.js';
+import {
+  redirectDraft,
+  selectDestinationBin,
+} from '../../scanning/destinationBins.js';
+import {listRestockQuestions} from '../../scanning/questions.js';
 import {
   findOnlyLot,
   getDraftLineKey,
   isLastScannedStock,
   selectManualBin,
+  splitRowByLine,
 } from '../../scanning/scanTask.js';
 import {summarizeStock} from '../fulfilment/staging.js';
 import transferHandler from '../inventory/transfer.js';
@@ -36,8 +39,10 @@ const listTaskRows = memoizeByState((state, task, refId, warehouseId) =>
  * rest of its item, other scanned stock, unscanned stock, and unscanned stock outside the source bin.
  */
 export function listReturnRows(task, {state, draft, refId, warehouseId}) {
-  const linesByKey = new Map(
-    draft.lines.map(line => [getDraftLineKey(line), line]),
+  const linesByKey = indexRecords(
+    draft.lines,
+    ({itemId, fromBinId, lotOrSerial}) =>
+      getDraftLineKey({itemId, fromBinId, lotOrSerial}),
   );
   const sourceBinId = task.scansSourceBin && draft.binId;
   const groups = {
@@ -62,8 +67,10 @@ export function listReturnRows(task, {state, draft, refId, warehouseId}) {
   }
 
   for (const row of listTaskRows(state, task, refId, warehouseId)) {
-    const line = linesByKey.get(row.key);
-    getGroup(row.stock, line).push(line ? {...row, line} : row);
+    const lines = linesByKey.get(row.key);
+    getGroup(row.stock, lines?.[0]).push(
+      ...(lines ? splitRowByLine(row, lines) : [row]),
+    );
   }
   return [].concat(...Object.values(groups));
 }
@@ -108,13 +115,8 @@ export const customerReturnTask = {
     return {};
   },
 
-  /** A replica drops a lot or serial that has left the warehouse, but the order still lists it. */
-  getImpliedPrompt(context, value) {
-    const matches = listOrderShippedStock(context).filter(
-      stock => stock.lotOrSerial === value,
-    );
-    return matches.length === 1 && {itemId: matches[0].itemId, qty: 1};
-  },
+  listOrderLots: ({state, refId}) =>
+    state.get('salesOrders', refId).pickedStock,
 
   inferLot: (context, item) =>
     findOnlyLot(listOrderShippedStock(context), item),
@@ -223,10 +225,13 @@ export const quarantineTask = {
       type: 'transfer',
       lines: context.draft.lines.map(line => ({
         ...line,
-        toBinId: getBin(line.itemId).id,
+        toBinId: line.toBinId ?? getBin(line.itemId).id,
       })),
     };
   },
+
+  listQuestions: (context, {type, lines}) =>
+    type === 'transfer' ? listRestockQuestions(context, lines) : [],
 
   listRows: context =>
     listQuarantineBalances(context).map(balance => ({
@@ -234,15 +239,16 @@ export const quarantineTask = {
       maxQty: balance.qty,
     })),
 
-  getLineFields: ({state, warehouseId}) => ({
+  getLineFields: ({state, draft, warehouseId}) => ({
     fromBinId: getSystemBin(state, warehouseId, 'quarantine').id,
+    toBinId: draft.binId,
   }),
 
   /** Scanning the quarantine bin itself restores the suggested destinations. */
-  scanBin(context, bin) {
-    assertManualBin(bin);
-    return {binId: bin.kind === 'quarantine' ? null : bin.id};
-  },
+  scanBin: (context, bin) =>
+    bin.kind === 'quarantine'
+      ? redirectDraft(context.draft, null)
+      : selectDestinationBin(context, bin),
 
   inferLot: (context, item) =>
     findOnlyLot(listQuarantineBalances(context), item),

@@ -1,5 +1,11 @@
 import {useMemo} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, metrics} from '../../utils/theme.js';
 import ButtonRow from '../base/ButtonRow.jsx';
@@ -7,6 +13,10 @@ import {ListStyleContext} from './CardList.jsx';
 import OfflineBanner from './OfflineBanner.jsx';
 import RejectionBanner from './RejectionBanner.jsx';
 import ScreenHeader from './ScreenHeader.jsx';
+
+/** In a window this low and this wide, pinned bars would leave a list no room, so they stand beside it. */
+const SIDE_PANEL_MAX_HEIGHT = 500;
+const SIDE_PANEL_MIN_WIDTH = 560;
 
 /**
  * The frame of every screen. `toolbar` is pinned above the content and the buttons in `footer` below
@@ -27,7 +37,13 @@ export default function Screen({
 }) {
   const insets = useSafeAreaInsets();
   const column = isWide ? styles.wideColumn : styles.column;
-  const hasToolbar = Boolean(toolbar);
+  const {width, height} = useWindowDimensions();
+  const hasSidePanel =
+    Boolean(toolbar && hasList) &&
+    height <= SIDE_PANEL_MAX_HEIGHT &&
+    width >= SIDE_PANEL_MIN_WIDTH;
+  const hasToolbar = Boolean(toolbar) && !hasSidePanel;
+  const hasFooter = Boolean(footer) && !hasSidePanel;
   const listStyle = useMemo(
     () => [
       column,
@@ -46,9 +62,22 @@ export default function Screen({
         style={[
           styles.main,
           sideInsets,
-          !footer && {paddingBottom: insets.bottom},
+          hasSidePanel && styles.split,
+          !hasFooter && {paddingBottom: insets.bottom},
         ]}>
-        {toolbar ? (
+        {hasSidePanel && (
+          <View style={styles.sidePanel}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.toolbar}>
+              {toolbar}
+            </ScrollView>
+            {footer ? (
+              <ButtonRow style={styles.footerRow}>{footer}</ButtonRow>
+            ) : null}
+          </View>
+        )}
+        {hasToolbar ? (
           <View style={[column, styles.toolbar]}>{toolbar}</View>
         ) : null}
         {hasList ? (
@@ -67,7 +96,7 @@ export default function Screen({
           </ScrollView>
         )}
       </View>
-      {footer ? (
+      {hasFooter ? (
         <View
           style={[styles.footer, sideInsets, {paddingBottom: insets.bottom}]}>
           <ButtonRow style={[styles.column, styles.footerRow]}>
@@ -82,6 +111,13 @@ export default function Screen({
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.background},
   main: {flex: 1},
+  split: {flexDirection: 'row'},
+  sidePanel: {
+    width: '46%',
+    backgroundColor: colors.surface,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+  },
   column: {width: '100%', maxWidth: metrics.contentWidth, alignSelf: 'center'},
   wideColumn: {
     width: '100%',

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import useConfirm from '../../hooks/session/useConfirm.js';
 import AppButton from '../base/AppButton.jsx';
 
-/** Drops a scan task's unconfirmed scans, after a question. */
-export default function ClearDraftButton({scan, onCleared}) {
+/** Calls `onClear` to drop the stored `draft`, after a question when it has scans. */
+export default function ClearDraftButton({draft, onClear}) {
   const {t} = useTranslation('scan');
   const requestConfirmation = useConfirm();
 
@@ -14,16 +14,12 @@ export default function ClearDraftButton({scan, onCleared}) {
       confirmLabel: t('clear.confirm'),
       isDestructive: true,
     };
-    if (
-      scan.getContext().draft.lines.length === 0 ||
-      (await requestConfirmation(question))
-    ) {
-      scan.clearDraft();
-      onCleared?.();
+    if (draft.lines.length === 0 || (await requestConfirmation(question))) {
+      onClear();
     }
   }
 
-  return scan.hasDraft ? (
+  return draft ? (
     <AppButton
       isCompact
       variant="text"

@@ -14,7 +14,10 @@ export default function ConfirmDraftButton({
   return (
     <AppButton
       {...buttonProps}
-      label={joinDetails(label, lines.length > 0 && describeUnitCount(lines))}
+      label={joinDetails(
+        label,
+        lines.length > 0 && describeUnitCount(lines, scan.context.state),
+      )}
       disabled={disabled || lines.length === 0}
       onPress={() => onPress(scan.getContext())}
     />

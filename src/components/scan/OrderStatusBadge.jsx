@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {getDraftKey} from '../../hooks/scan/useScanTask.js';
+import {getDraftKey} from '../../hooks/scan/useStoredDraft.js';
 import useSession from '../../hooks/session/useSession.js';
 import Badge from '../base/Badge.jsx';
 import StatusBadge from '../base/StatusBadge.jsx';

@@ -9,23 +9,24 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../utils/describeStock.js';
-import {joinDetails} from '../../utils/format.js';
+import {formatQty, joinDetails} from '../../utils/format.js';
 import AppButton from '../base/AppButton.jsx';
 import AppText from '../base/AppText.jsx';
 import DateField from '../form/DateField.jsx';
 import FormDialog from '../form/FormDialog.jsx';
 import NumberField from '../form/NumberField.jsx';
 import TextField from '../form/TextField.jsx';
-import useLotDecoder from './useLotDecoder.js';
 
 /**
  * Asks for the quantity of `stock` (`{qty, lotOrSerial, expiryDate}`) of `item`, and calls `onSubmit`
  * with `{itemId, qty, lotOrSerial, expiryDate}`. `asksLot` and `asksExpiry` add those fields for a
- * tracked item.
+ * tracked item. `scannedQty` is the part of `stock.qty` that the draft already has.
  */
 export default function QuantityDialog({
   item,
   stock,
+  scannedQty,
+  decodeLabel,
   asksLot,
   asksExpiry,
   allowsZero,
@@ -40,21 +41,13 @@ export default function QuantityDialog({
   const hasLotField = isTracked && asksLot;
   const hasQtyField = item.tracking !== 'serial' || allowsZero;
   const isLotFocused = hasLotField && !stock.lotOrSerial;
-  const {decodeLabel, isBinOrItemCode} = useLotDecoder(item);
   const stockSchema = z.object({
     qty: allowsZero ? decimalField : quantityField,
     lotOrSerial: isTracked ? codeField : makeOptional(codeField),
     expiryDate: makeOptional(dateField),
   });
   const schema = hasLotField
-    ? z.preprocess(
-        decodeLabel,
-        stockSchema.refine(
-          ({lotOrSerial}) =>
-            lotOrSerial === stock.lotOrSerial || !isBinOrItemCode(lotOrSerial),
-          {path: ['lotOrSerial'], message: t('notLotOrSerial')},
-        ),
-      )
+    ? z.preprocess(decodeLabel, stockSchema)
     : stockSchema;
 
   function removeLine() {
@@ -103,7 +96,11 @@ export default function QuantityDialog({
             <NumberField
               name="qty"
               label={t('quantity')}
-              hint={item.uom}
+              hint={joinDetails(
+                item.uom,
+                scannedQty &&
+                  t('includesScanned', {qty: formatQty(scannedQty)}),
+              )}
               autoFocus={!isLotFocused}
               onSubmitEditing={form.requestSubmit}
             />

@@ -1,5 +1,7 @@
+import {getLotId} from '@aisleworks/domain/common/codes.js';
+import {getLotRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {useTranslation} from 'react-i18next';
-import {describeLot} from '../../utils/describeStock.js';
+import {describeLot, describeUnitCount} from '../../utils/describeStock.js';
 import {getErrorMessage} from '../../utils/errorMessages.js';
 import {formatQty, joinDetails} from '../../utils/format.js';
 import ChoiceDialog from '../base/ChoiceDialog.jsx';
@@ -8,20 +10,24 @@ import UndecidedWorkNotice from './UndecidedWorkNotice.jsx';
 import UnknownCodeNotice from './UnknownCodeNotice.jsx';
 
 const OUTCOME_NOTICES = {
-  stock: (t, {item, stock}, {detail, today}) => ({
-    tone: stock.expiryDate < today ? 'warning' : 'success',
-    title: `+${formatQty(stock.qty)} ${item.name}`,
+  stock: (t, {item, stock, isContinuation}, {detail, restrictionCode}) => ({
+    tone: restrictionCode ? 'warning' : 'success',
+    title: `${isContinuation ? '' : '+'}${formatQty(stock.qty)} ${item.name}`,
     message: joinDetails(
-      stock.expiryDate < today && t('alreadyExpired'),
+      restrictionCode && t(`restrictions.${restrictionCode}`),
+      isContinuation && t('continuation'),
       item.sku,
       stock.packQty && t('pack', {qty: formatQty(stock.packQty)}),
       describeLot(item, stock),
       detail,
     ),
   }),
-  bin: (t, {bin}) => ({
+  bin: (t, {bin, assignedLines}, {state}) => ({
     tone: 'success',
     title: t('binScanned', {code: bin.code}),
+    message:
+      assignedLines &&
+      t('assignedToBin', {units: describeUnitCount(assignedLines, state)}),
   }),
   prompt: (t, {item}) => ({
     tone: 'info',
@@ -42,10 +48,57 @@ const OUTCOME_NOTICES = {
   undone: t => ({tone: 'neutral', title: t('undone')}),
   error: (t, {error}) => ({
     tone: 'danger',
-    title: t([`errorTitles.${error.code}`, 'errorTitles.default']),
+    title: t(
+      [
+        `errorTitles.${error.code}`,
+        error.acceptedResolution
+          ? 'questions.default.title'
+          : 'errorTitles.default',
+      ],
+      {tracking: error.acceptedResolution?.item.tracking},
+    ),
     message: error.details?.errors?.[0].error ?? getErrorMessage(error),
   }),
 };
+
+function buildNotice(t, outcome, context, detail) {
+  const {state, today} = context ?? {};
+  const {stock, abandonedItem} = outcome;
+  const lot = stock && state?.get('lots', getLotId(stock));
+  const restrictionCode =
+    stock &&
+    getLotRestriction(
+      {...lot, expiryDate: stock.expiryDate ?? lot?.expiryDate},
+      today,
+    );
+  const notice = OUTCOME_NOTICES[outcome.kind](t, outcome, {
+    state,
+    detail,
+    restrictionCode,
+  });
+  return abandonedItem
+    ? {
+        ...notice,
+        tone: 'warning',
+        message: joinDetails(
+          notice.message,
+          t(`abandoned.${abandonedItem.tracking}`, {sku: abandonedItem.sku}),
+        ),
+      }
+    : notice;
+}
+
+function describeMatch(t, {item, bin, record, collection, lotOrSerial}) {
+  if (item) {
+    return {
+      label: item.name,
+      description: joinDetails(item.sku, describeLot(item, {lotOrSerial})),
+    };
+  }
+  return bin
+    ? {label: t('binScanned', {code: bin.code})}
+    : {label: record.number, description: t(`documents.${collection}`)};
+}
 
 /**
  * Shows the outcome of the last scan of a `useScanHandler` or `useScanTask` result. A screen can add
@@ -62,13 +115,16 @@ export default function ScanFeedback({scan, getDetail}) {
     return (
       <ChoiceDialog
         title={t('ambiguous', {value: outcome.value})}
-        options={outcome.matches.map(({item, record, collection}, index) => ({
+        options={outcome.matches.map((match, index) => ({
           value: index,
-          label: item?.name ?? record.number,
-          description: item?.sku ?? t(`documents.${collection}`),
+          ...describeMatch(t, match),
         }))}
         onChoose={({value}) =>
-          scan.applyResolution({...outcome.matches[value], isLotMatch: false})
+          scan.applyResolution({
+            ...outcome.matches[value],
+            isLotMatch: false,
+            isTyped: false,
+          })
         }
         onClose={() => scan.setOutcome(null)}
       />
@@ -89,13 +145,15 @@ export default function ScanFeedback({scan, getDetail}) {
       label: t('undo'),
       onPress: scan.undoChange,
     };
+  const answer = outcome.error?.acceptedResolution;
+  const acceptAction = answer && {
+    label: t(`useAs.${answer.item.tracking}`),
+    onPress: () => scan.applyResolution(answer),
+  };
   return (
     <Notice
-      {...OUTCOME_NOTICES[outcome.kind](t, outcome, {
-        detail: getDetail?.(scan.context),
-        today: scan.context?.today,
-      })}
-      action={scan.errorAction ?? undoAction}
+      {...buildNotice(t, outcome, scan.context, getDetail?.(scan.context))}
+      action={scan.errorAction ?? acceptAction ?? undoAction}
     />
   );
 }

@@ -40,6 +40,12 @@ export default function ScanTaskScreen({
     const row = listRows(context).find(({key}) => key === rowKey);
     scan.setEditor((row && onRowPress(row, context, partKey)) || null);
   });
+
+  function clearDraft() {
+    scan.clearDraft();
+    onCleared?.();
+  }
+
   return (
     <Screen
       hasList
@@ -64,7 +70,10 @@ export default function ScanTaskScreen({
             {listFooter}
             <ButtonRow>
               {actions}
-              <ClearDraftButton scan={scan} onCleared={onCleared} />
+              <ClearDraftButton
+                draft={scan.hasDraft && scan.draft}
+                onClear={clearDraft}
+              />
             </ButtonRow>
           </>
         }

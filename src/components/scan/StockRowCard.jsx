@@ -4,6 +4,7 @@ import {describeLot} from '../../utils/describeStock.js';
 import {joinDetails} from '../../utils/format.js';
 import Card from '../base/Card.jsx';
 import QuantityStrip from '../base/QuantityStrip.jsx';
+import RestrictionBadge from '../base/RestrictionBadge.jsx';
 
 /** A ScanTaskScreen row for one lot of `item`. `values` fill its quantity strip. */
 function StockRowCard({
@@ -11,6 +12,7 @@ function StockRowCard({
   item,
   stock,
   detail,
+  restrictionCode,
   values,
   isHighlighted,
   onPress,
@@ -21,6 +23,7 @@ function StockRowCard({
       subtitle={joinDetails(item.sku, describeLot(item, stock), detail)}
       isHighlighted={isHighlighted}
       onPress={onPress && (() => onPress(rowKey))}>
+      <RestrictionBadge code={restrictionCode} />
       <QuantityStrip values={values} />
     </Card>
   );

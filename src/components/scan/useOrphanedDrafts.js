@@ -1,15 +1,27 @@
+import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
 import {RECEIVABLE_STATUSES} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
 import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {pickBy} from 'es-toolkit';
 import {shallowEqual, useSelector} from 'react-redux';
-import {getDraftKey} from '../../hooks/scan/useScanTask.js';
+import {getDraftKey} from '../../hooks/scan/useStoredDraft.js';
 import useSession from '../../hooks/session/useSession.js';
 import useWarehouse from '../../hooks/session/useWarehouse.js';
 
-const TASKS_BY_COLLECTION = {
-  purchaseOrders: {name: 'receive', statuses: RECEIVABLE_STATUSES},
-  salesOrders: {name: 'pick', statuses: SALES_ORDER_ACTIONS.pick},
+/** By collection and task name, the statuses in which an order accepts the task's scans. */
+const STATUSES_BY_COLLECTION = {
+  purchaseOrders: {receive: RECEIVABLE_STATUSES},
+  salesOrders: {pick: SALES_ORDER_ACTIONS.pick},
+  workOrders: {
+    issue: OPEN_WORK_ORDER_STATUSES,
+    return: OPEN_WORK_ORDER_STATUSES,
+    output: OPEN_WORK_ORDER_STATUSES,
+  },
 };
+
+function parseDraftKey(draftKey) {
+  const [taskName, refId] = draftKey.split('|').slice(-2);
+  return {taskName, refId};
+}
 
 /**
  * Returns `[{draftKey, taskName, refId, lines}]` for the user's unconfirmed scans on orders of
@@ -18,21 +30,25 @@ const TASKS_BY_COLLECTION = {
 export default function useOrphanedDrafts(collection) {
   const {user} = useSession();
   const {state} = useWarehouse();
-  const task = TASKS_BY_COLLECTION[collection];
-  const keyPrefix = task && getDraftKey(user, task.name);
-  const getRefId = draftKey => draftKey.slice(keyPrefix.length);
-  const isOrphaned = (draft, draftKey) =>
-    draftKey.startsWith(keyPrefix) &&
-    draft.lines.length > 0 &&
-    !task.statuses.includes(state.get(collection, getRefId(draftKey))?.status);
+
+  function isOrphaned(draft, draftKey) {
+    const {taskName, refId} = parseDraftKey(draftKey);
+    const statuses = STATUSES_BY_COLLECTION[collection]?.[taskName];
+    return (
+      statuses &&
+      draftKey === getDraftKey(user, taskName, refId) &&
+      draft.lines.length > 0 &&
+      !statuses.includes(state.get(collection, refId)?.status)
+    );
+  }
+
   const drafts = useSelector(
-    ({queue}) => (task ? pickBy(queue.drafts, isOrphaned) : {}),
+    ({queue}) => pickBy(queue.drafts, isOrphaned),
     shallowEqual,
   );
   return Object.entries(drafts).map(([draftKey, {lines}]) => ({
     draftKey,
-    taskName: task.name,
-    refId: getRefId(draftKey),
+    ...parseDraftKey(draftKey),
     lines,
   }));
 }

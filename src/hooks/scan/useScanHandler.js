@@ -42,7 +42,9 @@ export default function useScanHandler(
     try {
       const nextOutcome = handleResolution(resolution, readState()) ?? null;
       if (nextOutcome?.kind !== 'ignored') {
-        platform.haptics.signalSuccess();
+        platform.haptics[
+          nextOutcome?.abandonedItem ? 'signalError' : 'signalSuccess'
+        ]();
         setOutcome(nextOutcome);
       }
     } catch (error) {

@@ -17,7 +17,8 @@ export default function useScanNavigation() {
   const targets = sortBy(useModuleEntries('scanTargets'), [
     target => target.priority ?? 0,
   ]);
-  return useDocumentScanHandler((resolution, state) => {
+
+  function openRecord(resolution, state) {
     const route = targets
       .filter(target => target.acceptsRemote || !resolution.isRemote)
       .map(target => target.getRoute(resolution, state))
@@ -31,5 +32,7 @@ export default function useScanNavigation() {
           changesScreen: route[0] !== screenName,
         })
       : rejectResolution(resolution);
-  });
+  }
+
+  return useDocumentScanHandler(openRecord, {findsPastSerials: true});
 }

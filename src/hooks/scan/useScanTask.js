@@ -1,4 +1,5 @@
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {redirectDraft} from '@aisleworks/domain/scanning/destinationBins.js';
 import {
   applyScanIncrementally,
   findDraftError,
@@ -7,26 +8,22 @@ import {createDraft} from '@aisleworks/domain/scanning/scanTask.js';
 import {useRoute} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {v7 as createUuid} from 'uuid';
 import {confirmTransaction} from '../../redux/queue/queueActions.js';
 import {
   findBlockedIds,
   isFailing,
 } from '../../redux/queue/queueDependencies.js';
-import {saveDraft} from '../../redux/queue/queueSlice.js';
 import {getCorrectedTime} from '../../redux/syncSlice.js';
 import {showErrorToast, showSuccessToast} from '../../utils/toasts.js';
 import useServices from '../session/useServices.js';
 import useSession from '../session/useSession.js';
 import useWarehouse from '../session/useWarehouse.js';
+import useDraftQuestions from './useDraftQuestions.js';
 import useScanHandler from './useScanHandler.js';
+import useStoredDraft from './useStoredDraft.js';
 
 const MAX_UNDO_DEPTH = 50;
-
-export function getDraftKey(user, name, refId = '') {
-  return [user.id, user.warehouseId, name, refId].join('|');
-}
 
 /**
  * Runs a scan task (domain/scanning/scanTask.js) on a screen. The draft is stored on the device under
@@ -38,8 +35,11 @@ export default function useScanTask(task, {name, refId}) {
   const {store, getWarehouseState} = useServices();
   const {user} = useSession();
   const {warehouse} = useWarehouse();
-  const draftKey = getDraftKey(user, name, refId);
-  const storedDraft = useSelector(state => state.queue.drafts[draftKey]);
+  const {draftKey, storedDraft, readDraft, storeDraft} = useStoredDraft(
+    name,
+    refId,
+  );
+  const askDraftQuestions = useDraftQuestions(task);
   const [editor, setEditor] = useState(null);
   const emptyDraftRef = useRef(null);
   const undoStackRef = useRef([]);
@@ -52,7 +52,7 @@ export default function useScanTask(task, {name, refId}) {
     emptyDraftRef.current ??= createDraft(createUuid());
     return {
       state: getWarehouseState(reduxState),
-      draft: reduxState.queue.drafts[draftKey] ?? emptyDraftRef.current,
+      draft: readDraft() ?? emptyDraftRef.current,
       warehouseId: warehouse.id,
       today: getDateInZone(now, warehouse.timeZone),
       user,
@@ -61,24 +61,25 @@ export default function useScanTask(task, {name, refId}) {
     };
   }
 
-  function replaceDraft(previousDraft, draft) {
+  function replaceDraft(previousDraft, draft, revertEffect) {
     if (draft !== previousDraft) {
       undoStackRef.current = [
         ...undoStackRef.current.slice(-MAX_UNDO_DEPTH),
-        previousDraft,
+        {draft: previousDraft, revertEffect},
       ];
-      store.dispatch(saveDraft({draftKey, draft}));
+      storeDraft(draft);
     }
   }
 
-  function handleResolution(resolution) {
+  /** `revertEffect()` makes Undo also take back what was recorded outside the draft for this scan. */
+  function handleResolution({revertEffect, ...resolution}) {
     const context = getContext();
     const {draft, outcome} = applyScanIncrementally(task, context, resolution);
     if (outcome.kind !== 'ignored') {
-      replaceDraft(context.draft, draft);
+      replaceDraft(context.draft, draft, revertEffect);
     } else if (draft !== context.draft) {
       // A skipped tag is stored for the summary, but is not a step to undo.
-      store.dispatch(saveDraft({draftKey, draft}));
+      storeDraft(draft);
     }
     return outcome;
   }
@@ -113,28 +114,31 @@ export default function useScanTask(task, {name, refId}) {
       scan.setOutcome(outcome);
     },
 
+    /** Sends all scanned goods, and those that follow, to `bin`. */
+    redirectToBin(bin) {
+      const {draft} = getContext();
+      replaceDraft(draft, redirectDraft(draft, bin.id));
+      scan.setOutcome({kind: 'bin', bin});
+    },
+
     /** Stores a confirmation dialog's `values`, so that a refused or reopened draft still has them. */
     extendDraft(values) {
-      const draft = store.getState().queue.drafts[draftKey];
+      const draft = readDraft();
       if (draft) {
-        store.dispatch(saveDraft({draftKey, draft: {...draft, ...values}}));
+        storeDraft({...draft, ...values});
       }
     },
 
-    undoChange() {
-      const draft = undoStackRef.current.pop();
-      store.dispatch(
-        saveDraft({
-          draftKey,
-          draft: draft === emptyDraftRef.current ? null : draft,
-        }),
-      );
+    async undoChange() {
+      const {draft, revertEffect} = undoStackRef.current.pop();
+      storeDraft(draft === emptyDraftRef.current ? null : draft);
       scan.setOutcome({kind: 'undone'});
+      await revertEffect?.().catch(scan.reportError);
     },
 
     clearDraft() {
       resetLocalState();
-      store.dispatch(saveDraft({draftKey, draft: null}));
+      storeDraft(null);
     },
 
     /** Queues the draft's transaction with `overrides`. Resolves with true once it is stored. */
@@ -145,17 +149,25 @@ export default function useScanTask(task, {name, refId}) {
       isConfirmingRef.current = true;
       try {
         const currentContext = getContext();
-        resetLocalState();
         const input = {
           ...task.buildTransaction(currentContext),
           id: currentContext.draft.id,
           ...overrides,
         };
-        const entry = await store.dispatch(
-          confirmTransaction(input, {
-            draftKey,
-            route: [route.name, route.params],
-          }),
+        const answers = await askDraftQuestions(currentContext, input);
+        // A scan can change the draft while a lookup is in progress.
+        if (!answers || getContext().draft !== currentContext.draft) {
+          return false;
+        }
+        resetLocalState();
+        await store.dispatch(
+          confirmTransaction(
+            {...input, ...answers},
+            {
+              draftKey,
+              route: [route.name, route.params],
+            },
+          ),
         );
         const isWaiting = findBlockedIds(
           store.getState().queue.entries,

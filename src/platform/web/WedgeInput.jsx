@@ -1,9 +1,13 @@
 import {GROUP_SEPARATOR} from '@aisleworks/domain/scanning/gs1.js';
+import {ISO_15434_HEADER} from '@aisleworks/domain/scanning/iso15434.js';
 import {useLayoutEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 /** Characters older than this are stray key presses, not the start of the next scan. */
 const KEYSTROKE_TIMEOUT_MS = 2000;
+
+/** The record separator and the trailer of an ISO 15434 message, by the key that a sled sends with Ctrl. */
+const ENVELOPE_CHARACTERS = {'^': '\x1e', 6: '\x1e', d: '\x04', D: '\x04'};
 
 const HIDDEN_STYLE = {
   position: 'fixed',
@@ -87,6 +91,15 @@ export default function WedgeInput({onScan}) {
         // A sled sends the GS1 separator as Ctrl+], which types nothing.
         event.preventDefault();
         document.execCommand('insertText', false, GROUP_SEPARATOR);
+      }
+      if (
+        isControlKey &&
+        getText().includes(ISO_15434_HEADER) &&
+        Object.hasOwn(ENVELOPE_CHARACTERS, event.key)
+      ) {
+        // The browser would otherwise change its tab or add a bookmark.
+        event.preventDefault();
+        setText(getText() + ENVELOPE_CHARACTERS[event.key]);
       }
       if (
         event.target !== input &&

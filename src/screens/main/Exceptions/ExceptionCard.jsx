@@ -25,6 +25,7 @@ const KIND_ICONS = {
   recount: 'clipboard-list-outline',
   expiryConflict: 'calendar-alert',
   caseVariant: 'format-letter-case',
+  shippedSerial: 'pound',
 };
 
 function describeSubject(state, {itemId, lotOrSerial, transaction}, lines) {
@@ -47,7 +48,7 @@ export default function ExceptionCard({exception, onDecline}) {
     .map(line => ({qty: line.countedQty, ...line}));
   const {title, detail} = describeSubject(state, exception, lines);
   const message = t(`messages.${kind}`, {
-    ...pick(details, ['binCode', 'otherCode']),
+    ...pick(details, ['binCode', 'otherCode', 'orderNumber']),
     lotOrSerial,
     error: (details.error ?? t('messages.neverSent'))
       .trim()

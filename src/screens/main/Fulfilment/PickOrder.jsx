@@ -1,10 +1,13 @@
 import {
+  clearShortPick,
+  isPickEmpty,
   listPickSteps,
+  markStepShort,
   pickTask,
 } from '@aisleworks/domain/features/fulfilment/pickTask.js';
 import {createTaskError} from '@aisleworks/domain/scanning/errors.js';
 import {useNavigation} from '@react-navigation/native';
-import {omit, uniq} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
@@ -34,9 +37,10 @@ export default function PickOrder({order}) {
   const scan = useScanTask(pickTask, {name: 'pick', refId: order.id});
   const {state, draft} = scan.context;
   const releaseClaim = usePickClaim(order, draft.lines.length > 0);
-  const [shortItemId, setShortItemId] = useState(null);
+  const [shortStep, setShortStep] = useState(null);
   const steps = listPickSteps(scan.context);
   const [step] = steps;
+  const textContext = isPickEmpty(scan.context) ? 'empty' : undefined;
   const itemCount = uniq(order.lines.map(line => line.itemId)).length;
   const doneCount = itemCount - uniq(steps.map(({itemId}) => itemId)).length;
 
@@ -44,11 +48,18 @@ export default function PickOrder({order}) {
     if (section === 'picked') {
       return {item: context.state.get('items', itemId), line};
     }
-    const changes =
-      section === 'short'
-        ? {shortReasons: omit(context.draft.shortReasons, [itemId])}
-        : {prompt: null, selectedStepKey: key};
-    scan.changeDraft(() => ({...context.draft, ...changes}), null);
+    scan.changeDraft(
+      () =>
+        section === 'short'
+          ? clearShortPick(context.draft, itemId)
+          : {
+              ...context.draft,
+              prompt: null,
+              lastScan: null,
+              selectedStepKey: key,
+            },
+      null,
+    );
   }
 
   function enterQuantity(stepKey) {
@@ -74,6 +85,7 @@ export default function PickOrder({order}) {
         {completesStage},
         t(completesStage ? 'pick.completed' : 'pick.saved', {
           number: order.number,
+          context: textContext,
         }),
       )
     ) {
@@ -93,12 +105,12 @@ export default function PickOrder({order}) {
       prompt={getScanPrompt(t, scan.context, step)}
       footer={
         step ? (
-          // The key cancels a press that was meant for the previous item.
-          <Fragment key={step.itemId}>
+          // The key cancels a press that was meant for the previous step.
+          <Fragment key={step.key}>
             <AppButton
               variant="outline"
               label={t('pick.short')}
-              onPress={() => setShortItemId(step.itemId)}
+              onPress={() => setShortStep(step)}
             />
             <AppButton
               label={t('scan:enterQuantity')}
@@ -121,8 +133,8 @@ export default function PickOrder({order}) {
           !scan.draftError && (
             <Card
               isHighlighted
-              title={t('pick.doneTitle')}
-              subtitle={t('pick.doneMessage')}
+              title={t('pick.doneTitle', {context: textContext})}
+              subtitle={t('pick.doneMessage', {context: textContext})}
             />
           )
         )
@@ -157,24 +169,19 @@ export default function PickOrder({order}) {
           <ModuleSlot name="pickActions" order={order} />
         </>
       }>
-      {shortItemId && (
+      {shortStep && (
         <ReasonDialog
           title={t('pick.shortTitle', {
-            name: state.get('items', shortItemId).name,
+            name: state.get('items', shortStep.itemId).name,
           })}
           presets={t('pick.shortReasons', {returnObjects: true})}
           submitLabel={t('common:save')}
           onSubmit={reason =>
-            scan.changeDraft(currentContext => ({
-              ...currentContext.draft,
-              prompt: null,
-              shortReasons: {
-                ...currentContext.draft.shortReasons,
-                [shortItemId]: reason,
-              },
-            }))
+            scan.changeDraft(currentContext =>
+              markStepShort(currentContext.draft, shortStep, reason),
+            )
           }
-          onClose={() => setShortItemId(null)}
+          onClose={() => setShortStep(null)}
         />
       )}
     </ScanTaskScreen>

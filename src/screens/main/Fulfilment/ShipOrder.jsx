@@ -2,6 +2,7 @@ import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
 import {shipmentDetailsSchema} from '@aisleworks/domain/features/fulfilment/shipment.js';
+import {assertTrackingNumber} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
 import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {useNavigation} from '@react-navigation/native';
 import {uniq} from 'es-toolkit';
@@ -19,9 +20,11 @@ import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import useUnsavedChangesGuard from '../../../hooks/records/useUnsavedChangesGuard.js';
 import useZodForm from '../../../hooks/records/useZodForm.js';
+import useCodeResolver from '../../../hooks/scan/useCodeResolver.js';
 import useScanHandler, {
   rejectResolution,
 } from '../../../hooks/scan/useScanHandler.js';
+import useConfirm from '../../../hooks/session/useConfirm.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {confirmTransaction} from '../../../redux/queue/queueActions.js';
 import {updateSettings} from '../../../redux/settingsSlice.js';
@@ -37,6 +40,8 @@ export default function ShipOrder({order}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const {state, today} = useWarehouse();
+  const requestConfirmation = useConfirm();
+  const resolveCode = useCodeResolver();
   const lastCarrier = useSelector(
     reduxState => reduxState.settings.lastCarrier,
   );
@@ -50,6 +55,13 @@ export default function ShipOrder({order}) {
       createBackorder: true,
     },
     async onSubmit(details) {
+      // A sled types into the field while that has the focus.
+      if (details.trackingNo) {
+        assertTrackingNumber(
+          resolveCode({source: 'manual', value: details.trackingNo}),
+        );
+      }
+
       await dispatch(
         confirmTransaction({type: 'shipment', refId: order.id, ...details}),
       );
@@ -63,11 +75,27 @@ export default function ShipOrder({order}) {
     form.values.trackingNo !== form.initialValues.trackingNo,
   );
 
+  async function setTrackingNumber(value) {
+    const {trackingNo} = form.values;
+    const question = {
+      title: t('ship.replaceTitle'),
+      message: t('ship.replaceMessage', {trackingNo, value}),
+      confirmLabel: t('ship.replace'),
+    };
+    if (
+      !trackingNo ||
+      (trackingNo !== value && (await requestConfirmation(question)))
+    ) {
+      form.setFieldValue('trackingNo', value);
+    }
+  }
+
   const scan = useScanHandler(resolution => {
     if (resolution.kind !== 'unknown') {
       return rejectResolution(resolution);
     }
-    form.setFieldValue('trackingNo', resolution.value);
+    assertTrackingNumber(resolution);
+    setTrackingNumber(resolution.value);
   });
 
   return (

@@ -1,5 +1,4 @@
 import {MAX_DATE} from '@aisleworks/domain/common/dates.js';
-import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {listPickSteps} from '@aisleworks/domain/features/fulfilment/pickTask.js';
 import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {createDraft} from '@aisleworks/domain/scanning/scanTask.js';
@@ -15,6 +14,7 @@ import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
 import OrderStatusBadge from '../../../components/scan/OrderStatusBadge.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {formatTotalQty} from '../../../utils/describeStock.js';
 import {metrics} from '../../../utils/theme.js';
 import {getStageRoutes, LIST_ICONS, listStageOrders} from './stages.js';
 
@@ -44,6 +44,7 @@ function StockCoverageBadge({order}) {
 
 function StageOrderCard({order, listName, onPress}) {
   const {t} = useTranslation('fulfilment');
+  const {state} = useWarehouse();
   const isPickable = SALES_ORDER_ACTIONS.pick.includes(order.status);
   return (
     <Card
@@ -56,8 +57,11 @@ function StageOrderCard({order, listName, onPress}) {
       <QuantityStrip
         values={[
           [t('common:lines.title'), order.lines.length],
-          [t('ordered'), sumDecimals(order.lines, line => line.qtyOrdered)],
-          [t('picked'), sumDecimals(order.pickedStock)],
+          [
+            t('ordered'),
+            formatTotalQty(order.lines, state, line => line.qtyOrdered),
+          ],
+          [t('picked'), formatTotalQty(order.pickedStock, state)],
           ...(listName === 'Pick'
             ? []
             : [[t('cartons'), order.cartons.length]]),

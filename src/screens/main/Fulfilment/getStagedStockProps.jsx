@@ -1,10 +1,12 @@
-import {
-  addRemainingStagedStock,
-  listRemainingStagedStock,
-} from '@aisleworks/domain/features/fulfilment/stagingTasks.js';
+import {addDecimals} from '@aisleworks/domain/common/decimal.js';
+import {addRemainingStagedStock} from '@aisleworks/domain/features/fulfilment/stagingTasks.js';
 import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
-import {getDraftLineKey} from '@aisleworks/domain/scanning/scanTask.js';
-import {isEqual} from 'es-toolkit';
+import {
+  findLine,
+  getDraftLineKey,
+  isLastScannedStock,
+} from '@aisleworks/domain/scanning/scanTask.js';
+import {isEqual, partition} from 'es-toolkit';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -36,31 +38,57 @@ const StockCard = memo(
   isEqual,
 );
 
-function listRows(context) {
-  const buildRow = (section, stock, line) => ({
-    key: section + getDraftLineKey(stock),
-    section,
-    stock,
-    line,
-  });
+/** A scan scrolls the list to its top, so the scanned line comes first, then what remains of its item. */
+function listRows(task, context) {
+  const {draft} = context;
+  const [lastLines, otherLines] = partition(draft.lines, line =>
+    isLastScannedStock(draft, line),
+  );
+  const remainingLines = partition(
+    task.listRemainingLines(context),
+    stock => stock.itemId === draft.lastItemId,
+  ).flat();
+  const buildScannedRows = (section, lines) =>
+    lines.map(line => ({
+      key: getDraftLineKey(line),
+      section,
+      stock: line,
+      line,
+    }));
   return [
-    ...listRemainingStagedStock(context).map(stock =>
-      buildRow('remaining', stock),
-    ),
-    ...context.draft.lines.map(line => buildRow('scanned', line, line)),
+    ...buildScannedRows('lastScan', lastLines.reverse()),
+    ...remainingLines.map(stock => ({
+      key: `remaining|${getDraftLineKey(stock)}`,
+      section: 'remaining',
+      stock,
+    })),
+    ...buildScannedRows('scanned', otherLines),
   ];
+}
+
+function buildEditor({stock, line}, {state, draft}) {
+  const item = state.get('items', stock.itemId);
+  const scannedQty = findLine(draft, stock)?.qty ?? 0;
+  return line
+    ? {item, line}
+    : {
+        item,
+        scannedQty,
+        line: {...stock, qty: addDecimals(scannedQty, stock.qty)},
+        onRemove: undefined,
+      };
 }
 
 /**
  * Returns the ScanTaskScreen props that list the staged stock which a pack or unpick has yet to scan,
- * then the scanned lines. `labels` has the section titles `remaining` and `scanned`, and `addAll`.
+ * then the scanned lines. `labels` has the section titles `lastScan`, `remaining` and `scanned`, and `addAll`.
  */
 export default function getStagedStockProps(scan, labels) {
   const {task, context} = scan;
   const {state, today} = context;
   return {
     scan,
-    listRows,
+    listRows: currentContext => listRows(task, currentContext),
     renderSectionTitle: section => (
       <View style={styles.sectionRow}>
         <SectionTitle>{labels[section]}</SectionTitle>
@@ -81,22 +109,17 @@ export default function getStagedStockProps(scan, labels) {
       </View>
     ),
     renderRow(row, pressRow) {
-      const {toBinId} = row.line ?? task.getLineFields(context, row.stock);
       return (
         <StockCard
           row={row}
           item={state.get('items', row.stock.itemId)}
-          toBinCode={state.get('bins', toBinId)?.code}
+          toBinCode={state.get('bins', row.stock.toBinId)?.code}
           restrictionCode={getStockRestriction(state, row.stock, today)}
           onPress={pressRow}
         />
       );
     },
-    onRowPress: ({stock, line}) => ({
-      item: state.get('items', stock.itemId),
-      stock,
-      line,
-    }),
+    onRowPress: buildEditor,
   };
 }
 

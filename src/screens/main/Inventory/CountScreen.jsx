@@ -20,6 +20,7 @@ import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
 import useScanTask from '../../../hooks/scan/useScanTask.js';
+import {formatTotalQty} from '../../../utils/describeStock.js';
 import {
   formatQty,
   formatQtyChange,
@@ -32,15 +33,15 @@ const MAX_LISTED_ROW_COUNT = 8;
 
 function CountSummary({context}) {
   const {t} = useTranslation('inventory');
-  const {foundQty, missingQty, unexpectedQty} = summarizeCount(context);
   return (
     <Card>
       <QuantityStrip
-        values={[
-          [t('Count.found'), foundQty],
-          [t('Count.missing'), missingQty],
-          [t('Count.unexpected'), unexpectedQty],
-        ]}
+        values={Object.entries(summarizeCount(context)).map(
+          ([name, stocks]) => [
+            t(`Count.${name}`),
+            formatTotalQty(stocks, context.state),
+          ],
+        )}
       />
     </Card>
   );

@@ -1,8 +1,11 @@
 import {
+  listMoveRows,
   moveTask,
   selectAllBinStock,
   suggestDestinationBins,
 } from '@aisleworks/domain/features/inventory/binTasks.js';
+import {listUnassignedLines} from '@aisleworks/domain/scanning/destinationBins.js';
+import {uniq} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
@@ -11,9 +14,17 @@ import BinChoiceDialog from '../../../components/scan/BinChoiceDialog.jsx';
 import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
 import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
 import useScanTask from '../../../hooks/scan/useScanTask.js';
+import {describeLineBin} from '../../../utils/describeLineBin.js';
 import useBinTaskProps from './useBinTaskProps.jsx';
 
 const MAX_SUGGESTION_COUNT = 2;
+
+/** Returns the codes of the bins that the draft's lines go to, or '' before the first destination. */
+function describeDestinations({state, draft}) {
+  return uniq(draft.lines.map(line => line.toBinId ?? draft.toBinId))
+    .flatMap(binId => state.get('bins', binId)?.code ?? [])
+    .join(', ');
+}
 
 function DestinationCard({scan, destination}) {
   const {t} = useTranslation('inventory');
@@ -26,10 +37,14 @@ function DestinationCard({scan, destination}) {
     <Card
       title={
         destination
-          ? t('Move.destination', {code: destination.code})
+          ? t('Move.destination', {code: destination})
           : t('Move.whereTo')
       }
-      subtitle={suggestions.length > 0 && t('Move.suggestions')}
+      subtitle={
+        destination
+          ? listUnassignedLines(scan.draft).length > 0 && t('Move.nextBin')
+          : suggestions.length > 0 && t('Move.suggestions')
+      }
       actions={
         <>
           {suggestions.map(bin => (
@@ -64,10 +79,12 @@ export default function MoveScreen() {
   const scan = useScanTask(moveTask, {name: 'move'});
   const {state, draft} = scan.context;
   const hasLines = draft.lines.length > 0;
-  const destination = hasLines && state.get('bins', draft.toBinId);
+  const destination = describeDestinations(scan.context);
 
   const screenProps = useBinTaskProps(scan, {
     screenName: 'Move',
+    describeRow: ({line}) =>
+      line?.toBinId && describeLineBin(state, {toBinId: line.toBinId}),
     getValues: row => [
       [t('inBin'), row.binQty],
       [t('Move.qty'), row.line?.qty ?? 0],
@@ -78,7 +95,7 @@ export default function MoveScreen() {
         label={t('Move.confirm')}
         disabled={!destination}
         onPress={() =>
-          scan.confirmDraft({}, t('Move.confirmed', {code: destination.code}))
+          scan.confirmDraft({}, t('Move.confirmed', {code: destination}))
         }
       />
     ),
@@ -86,6 +103,7 @@ export default function MoveScreen() {
   return (
     <ScanTaskScreen
       {...screenProps}
+      listRows={listMoveRows}
       {...(hasLines && {prompt: t('Move.scanDestination')})}
       renderHeader={rows =>
         hasLines ? (

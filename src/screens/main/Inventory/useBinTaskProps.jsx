@@ -1,13 +1,13 @@
 import {listBinRows} from '@aisleworks/domain/features/inventory/binTasks.js';
+import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {isLastScannedStock} from '@aisleworks/domain/scanning/scanTask.js';
-import {useRoute} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import BinChoiceDialog from '../../../components/scan/BinChoiceDialog.jsx';
 import ItemChoiceDialog from '../../../components/scan/ItemChoiceDialog.jsx';
 import StockRowCard from '../../../components/scan/StockRowCard.jsx';
-import useStableCallback from '../../../hooks/session/useStableCallback.js';
+import RequestedBinDialog from './RequestedBinDialog.jsx';
 
 export const BIN_TASK_ICONS = {
   Move: 'swap-horizontal',
@@ -20,30 +20,17 @@ export const BIN_TASK_ICONS = {
  * Returns the ScanTaskScreen props of the tasks that start with a bin scan. `screenName` selects the
  * texts, and `getValues(row)` returns the quantity strip of a `listBinRows` row. `acceptsOtherItems`
  * allows stock that the bin does not hold. `editorProps` go to the quantity dialog.
+ * `describeRow(row)` is optional, and extends a row's subtitle.
  */
 export default function useBinTaskProps(
   scan,
-  {screenName, getValues, acceptsOtherItems, editorProps, footer},
+  {screenName, getValues, describeRow, acceptsOtherItems, editorProps, footer},
 ) {
   const {t} = useTranslation('inventory');
-  const initialBinId = useRoute().params?.binId;
   const [openChoice, setOpenChoice] = useState(null);
   const closeChoice = () => setOpenChoice(null);
-  const {state, draft} = scan.context;
+  const {state, draft, today} = scan.context;
   const bin = state.get('bins', draft.binId);
-
-  const chooseBin = useStableCallback(binId => {
-    const chosenBin = scan.getContext().state.get('bins', binId);
-    if (chosenBin) {
-      scan.applyResolution({kind: 'bin', bin: chosenBin});
-    }
-  });
-  const hadScansRef = useRef(draft.lines.length > 0);
-  useEffect(() => {
-    if (initialBinId && !hadScansRef.current) {
-      chooseBin(initialBinId);
-    }
-  }, [initialBinId, chooseBin]);
 
   const buildEditor = ({item, line, lotOrSerial, binQty}) => ({
     item,
@@ -66,6 +53,8 @@ export default function useBinTaskProps(
         rowKey={row.key}
         item={row.item}
         stock={row}
+        detail={describeRow?.(row)}
+        restrictionCode={getStockRestriction(state, row, today)}
         values={getValues(row)}
         isHighlighted={Boolean(row.line) && isLastScannedStock(draft, row)}
         onPress={pressRow}
@@ -94,9 +83,12 @@ export default function useBinTaskProps(
     footer: bin && footer,
     children: (
       <>
+        <RequestedBinDialog scan={scan} />
         {openChoice === 'bin' && (
           <BinChoiceDialog
-            onChoose={({id}) => chooseBin(id)}
+            onChoose={chosenBin =>
+              scan.applyResolution({kind: 'bin', bin: chosenBin})
+            }
             onClose={closeChoice}
           />
         )}

@@ -5,7 +5,7 @@ import {confirmTransaction} from '../../../redux/queue/queueActions.js';
 
 /**
  * When the count `scan` has refused a serial that is recorded in another bin, returns the Notice
- * action that transfers it to the counted bin and counts it.
+ * action that transfers it to the counted bin and counts it. Undo transfers it back.
  */
 export default function useMoveSerialAction(scan) {
   const {t} = useTranslation('inventory');
@@ -21,20 +21,23 @@ export default function useMoveSerialAction(scan) {
     .find(({itemId}) => state.get('items', itemId).sku === sku);
 
   async function moveSerial() {
-    const {itemId, binId: fromBinId} = balance;
+    const {itemId, binId: recordedBinId} = balance;
     const stock = {lotOrSerial, qty: 1};
-    scan.setOutcome(null);
-    try {
-      await dispatch(
+    const transferSerial = (fromBinId, toBinId) =>
+      dispatch(
         confirmTransaction({
           type: 'transfer',
-          lines: [{...stock, itemId, fromBinId, toBinId: draft.binId}],
+          lines: [{...stock, itemId, fromBinId, toBinId}],
         }),
       );
+    scan.setOutcome(null);
+    try {
+      await transferSerial(recordedBinId, draft.binId);
       scan.applyResolution({
         ...stock,
         kind: 'item',
         item: state.get('items', itemId),
+        revertEffect: () => transferSerial(draft.binId, recordedBinId),
       });
     } catch (transferError) {
       scan.reportError(transferError);

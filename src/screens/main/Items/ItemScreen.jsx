@@ -24,12 +24,6 @@ function ItemDetail({item, params}) {
   const {state} = useWarehouse();
   const scan = useScanNavigation();
   const [tabSelection, setTabSelection] = useState(null);
-  const tab = tabSelection?.params === params ? tabSelection.tab : 'stock';
-  const historyQuery = usePagedList(tab === 'history' && '/ledger-entries', {
-    params: {itemId: item.id, lotOrSerial},
-    keepsPreviousResult: false,
-  });
-  const scrollProps = useScrollReset(params);
   const getBinCode = balance => state.get('bins', balance.binId).code;
   const balances = sortBy(
     state
@@ -37,6 +31,13 @@ function ItemDetail({item, params}) {
       .filter(balance => !lotOrSerial || balance.lotOrSerial === lotOrSerial),
     [balance => getNaturalSortKey(getBinCode(balance)), 'id'],
   );
+  const defaultTab = lotOrSerial && balances.length === 0 ? 'history' : 'stock';
+  const tab = tabSelection?.params === params ? tabSelection.tab : defaultTab;
+  const historyQuery = usePagedList(tab === 'history' && '/ledger-entries', {
+    params: {itemId: item.id, lotOrSerial},
+    keepsPreviousResult: false,
+  });
+  const scrollProps = useScrollReset(params);
 
   function openBalance(balance) {
     if (balance.lotOrSerial && !lotOrSerial) {

@@ -1,5 +1,6 @@
 import {getRemainder} from '@aisleworks/domain/common/decimal.js';
 import {listVariances} from '@aisleworks/domain/features/production/workOrders.js';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import AppButton from '../../../components/base/AppButton.jsx';
@@ -7,7 +8,9 @@ import AppDialog from '../../../components/base/AppDialog.jsx';
 import AppText from '../../../components/base/AppText.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import Notice from '../../../components/base/Notice.jsx';
+import useStoredDraft from '../../../hooks/scan/useStoredDraft.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {describeUnitCount} from '../../../utils/describeStock.js';
 import {formatQty} from '../../../utils/format.js';
 import {metrics} from '../../../utils/theme.js';
 
@@ -22,6 +25,17 @@ export default function CompleteDialog({
   const {state} = useWarehouse();
   const variances = listVariances(order, qtyCompleted);
   const unmadeQty = getRemainder(order.qtyPlanned, qtyCompleted);
+
+  const navigation = useNavigation();
+  const unconfirmedTasks = Object.entries({
+    IssueComponents: useStoredDraft('issue', order.id).storedDraft,
+    ReturnComponents: useStoredDraft('return', order.id).storedDraft,
+  }).filter(([, draft]) => draft?.lines.length > 0);
+
+  function openTask(screen) {
+    onClose();
+    navigation.navigate(screen, {id: order.id});
+  }
 
   function renderVariance({item: {itemId, varianceQty}}) {
     return (
@@ -46,7 +60,12 @@ export default function CompleteDialog({
       actions={
         <AppButton
           isCompact
-          label={t('complete.button')}
+          variant={unconfirmedTasks.length > 0 ? 'danger' : 'primary'}
+          label={t(
+            unconfirmedTasks.length > 0
+              ? 'complete.withoutScans'
+              : 'complete.button',
+          )}
           onPress={confirmCompletion}
         />
       }
@@ -57,6 +76,19 @@ export default function CompleteDialog({
           qtyPlanned: formatQty(order.qtyPlanned),
         })}
       </AppText>
+      {unconfirmedTasks.map(([screen, {lines}]) => (
+        <Notice
+          key={screen}
+          tone="danger"
+          message={t(`complete.unconfirmed.${screen}`, {
+            units: describeUnitCount(lines, state),
+          })}
+          action={{
+            label: t('complete.review'),
+            onPress: () => openTask(screen),
+          }}
+        />
+      ))}
       {variances.length > 0 && (
         <>
           <Notice tone="warning" message={t('complete.variance')} />

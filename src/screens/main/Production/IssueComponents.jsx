@@ -37,7 +37,8 @@ export default function IssueComponents({order}) {
 
   function buildEditor(row, context, lineKey) {
     const item = context.state.get('items', row.itemId);
-    const stock = !lineKey && suggestIssueStock(context, row);
+    const isCovered = row.remainingQty === 0 && row.draftQty > 0;
+    const stock = !lineKey && !isCovered && suggestIssueStock(context, row);
     if (stock) {
       scan.changeDraft(({draft}) => ({...draft, binId: stock.binId}), {
         kind: 'bin',

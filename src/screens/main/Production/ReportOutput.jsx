@@ -46,12 +46,12 @@ export default function ReportOutput({order}) {
   function enterQuantity() {
     scan.setEditor({
       item,
-      line: draft.lines.find(
+      line: draft.lines.findLast(
         line => !line.lotOrSerial && line.toBinId === draft.binId,
       ),
       stock: {
         qty: remainingQty || 1,
-        // Scans resolve lots before documents, so a lot equal to `order.number` would hide the order.
+        // The suffix keeps the lot's label apart from the order's.
         lotOrSerial: item.tracking === 'lot' ? `${order.number}-A` : undefined,
       },
       asksLot: true,

@@ -3,6 +3,7 @@ import {
   listIssuedRows,
 } from '@aisleworks/domain/features/production/componentReturnTask.js';
 import {returnsConsumedStock} from '@aisleworks/domain/features/production/workOrders.js';
+import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {
   findLineByKey,
   isLastScannedStock,
@@ -12,6 +13,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import RestrictionBadge from '../../../components/base/RestrictionBadge.jsx';
 import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
 import DraftLineList from '../../../components/scan/DraftLineList.jsx';
 import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
@@ -22,7 +24,8 @@ import useWorkOrderTask from './useWorkOrderTask.js';
 
 const IssuedStockCard = memo(({row, onEdit}) => {
   const {t} = useTranslation('production');
-  const item = useWarehouse().state.get('items', row.itemId);
+  const {state, today} = useWarehouse();
+  const item = state.get('items', row.itemId);
   const editLine = lineKey => onEdit(row.key, lineKey);
   return (
     <Card
@@ -35,6 +38,7 @@ const IssuedStockCard = memo(({row, onEdit}) => {
           <DraftLineList item={item} lines={row.draftLines} onEdit={editLine} />
         )
       }>
+      <RestrictionBadge code={getStockRestriction(state, row, today)} />
       <QuantityStrip
         values={[
           [t('issued'), row.qty],

@@ -8,6 +8,7 @@ import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import RecordQueryStatus from '../../../components/records/RecordQueryStatus.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
+import OrphanedDraftNotice from '../../../components/scan/OrphanedDraftNotice.jsx';
 import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
 import useResource from '../../../hooks/records/useResource.js';
 import useSession from '../../../hooks/session/useSession.js';
@@ -81,6 +82,7 @@ function WorkOrder({order, serverOrder}) {
         renderRecord={row => <ComponentCard row={row} isClosed={isClosed} />}
         header={
           <>
+            <OrphanedDraftNotice collection="workOrders" id={order.id} />
             <UndecidedWorkNotice refId={order.id} />
             <WorkOrderSummary order={order} serverOrder={serverOrder} />
             <WorkOrderActions order={order} />

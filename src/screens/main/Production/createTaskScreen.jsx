@@ -2,6 +2,7 @@ import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/w
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../../components/base/EmptyState.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
+import OrphanedDraftNotice from '../../../components/scan/OrphanedDraftNotice.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
 
 /** Returns a screen that renders `Task` while the work order `id` is open. */
@@ -18,6 +19,7 @@ export default function createTaskScreen(Task) {
             <Task order={order} />
           ) : (
             <Screen worksOffline title={order.number}>
+              <OrphanedDraftNotice collection="workOrders" id={order.id} />
               <EmptyState
                 icon="clipboard-check-outline"
                 title={t('complete.isCompleted')}

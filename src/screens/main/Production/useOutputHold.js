@@ -1,6 +1,5 @@
 import {listHeldComponents} from '@aisleworks/domain/features/production/output.js';
 import {getSystemBin} from '@aisleworks/domain/ledger/bins.js';
-import {addDraftLines} from '@aisleworks/domain/scanning/scanTask.js';
 import {uniq} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {describeLot} from '../../../utils/describeStock.js';
@@ -21,7 +20,7 @@ function getHoldKind({state, draft}, order, quarantineId) {
  * Describes the effect of the order's held components on the output draft of `scan`, or returns null
  * without any. Untracked output cannot be held, so `quarantineOutput` redirects it to the quarantine bin.
  */
-export default function useOutputHold({context, order, changeDraft}) {
+export default function useOutputHold({context, order, redirectToBin}) {
   const {t} = useTranslation('production', {keyPrefix: 'output.hold'});
   const {state, warehouseId} = context;
   const [lot, ...otherLots] = uniq(listHeldComponents(state, order));
@@ -43,14 +42,6 @@ export default function useOutputHold({context, order, changeDraft}) {
     kind,
     title: t(`${kind}.title`, {binCode: bin.code}),
     message: `${t(`${kind}.message`)} ${cause}`,
-    quarantineOutput: () =>
-      changeDraft(
-        ({draft}) =>
-          addDraftLines(
-            {...draft, binId: bin.id, lines: []},
-            draft.lines.map(line => ({...line, toBinId: bin.id})),
-          ),
-        {kind: 'bin', bin},
-      ),
+    quarantineOutput: () => redirectToBin(bin),
   };
 }

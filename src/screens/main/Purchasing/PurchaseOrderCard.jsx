@@ -1,7 +1,7 @@
 import {
   getLineCosting,
+  getQtyToReceive,
   PURCHASE_ORDER_STATUSES,
-  sumPurchaseQuantities,
 } from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
@@ -14,8 +14,10 @@ import PurchaseProgress from './PurchaseProgress.jsx';
 
 /** An order that was closed short omits the stages that it never reached. */
 function listStages({status, lines}) {
-  const {qtyReceived, qtyRemaining} = sumPurchaseQuantities(lines);
-  const isSkipped = {partial: qtyReceived === 0, received: qtyRemaining > 0};
+  const isSkipped = {
+    partial: lines.every(line => line.qtyReceived === 0),
+    received: lines.some(line => getQtyToReceive(line) > 0),
+  };
   return PURCHASE_ORDER_STATUSES.filter(
     stage => status !== 'closed' || !isSkipped[stage],
   );

@@ -1,9 +1,9 @@
 import {hasOpenApproval} from '@aisleworks/domain/features/exceptions/exceptions.js';
 import {
   calculateTotalCost,
+  getQtyToReceive,
   OPEN_PURCHASE_ORDER_STATUSES,
   PURCHASE_ORDER_ACTIONS,
-  sumPurchaseQuantities,
 } from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -21,7 +21,8 @@ import WriteButton from '../../../components/records/WriteButton.jsx';
 import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import {formatQty, joinDetails} from '../../../utils/format.js';
+import {describeUnitCount} from '../../../utils/describeStock.js';
+import {joinDetails} from '../../../utils/format.js';
 import PurchaseOrderCard from './PurchaseOrderCard.jsx';
 import PurchaseProgress from './PurchaseProgress.jsx';
 
@@ -35,11 +36,13 @@ function StatusButtons({order}) {
   const {t} = useTranslation('purchasing');
   const navigation = useNavigation();
   const {id, number} = order;
-  const {qtyRemaining} = sumPurchaseQuantities(order.lines);
+  const missingLines = order.lines
+    .map(line => ({...line, qty: getQtyToReceive(line)}))
+    .filter(line => line.qty > 0);
   const awaitsApproval = hasOpenApproval(useWarehouse().state, id);
   const closeKey =
     (awaitsApproval && 'closeUnapproved') ||
-    (qtyRemaining > 0 ? 'closeShort' : 'close');
+    (missingLines.length > 0 ? 'closeShort' : 'close');
 
   const renderAction = (action, status, props) =>
     allowsAction(order, action) && (
@@ -61,11 +64,14 @@ function StatusButtons({order}) {
         question: {
           title: t(`${closeKey}.title`, {number}),
           message: t(`${closeKey}.message`, {
-            count: qtyRemaining,
-            qty: formatQty(qtyRemaining),
+            count:
+              missingLines.length === 1
+                ? missingLines[0].qty
+                : missingLines.length,
+            units: describeUnitCount(missingLines),
           }),
           confirmLabel: t(`${closeKey}.action`),
-          isDestructive: qtyRemaining > 0,
+          isDestructive: missingLines.length > 0,
         },
       })}
       {renderAction('open', 'open')}

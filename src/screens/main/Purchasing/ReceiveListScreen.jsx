@@ -2,7 +2,6 @@ import {MAX_DATE} from '@aisleworks/domain/common/dates.js';
 import {
   getNextDueDate,
   OPEN_PURCHASE_ORDER_STATUSES,
-  sumPurchaseQuantities,
 } from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
 import {sortBy} from 'es-toolkit';
 import {useMemo} from 'react';
@@ -15,6 +14,7 @@ import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
 import OrderStatusBadge from '../../../components/scan/OrderStatusBadge.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {formatTotalQty} from '../../../utils/describeStock.js';
 
 export function listOpenPurchaseOrders(state) {
   return state
@@ -38,7 +38,7 @@ export default function ReceiveListScreen({navigation}) {
     navigation.navigate('ReceiveOrder', {id: order.id});
 
   function renderOrder(order) {
-    const {qtyOrdered, qtyReceived} = sumPurchaseQuantities(order.lines);
+    const formatTotal = getQty => formatTotalQty(order.lines, state, getQty);
     return (
       <Card
         title={order.number}
@@ -48,8 +48,8 @@ export default function ReceiveListScreen({navigation}) {
         <QuantityStrip
           values={[
             [t('common:lines.title'), order.lines.length],
-            [t('ordered'), qtyOrdered],
-            [t('received'), qtyReceived],
+            [t('ordered'), formatTotal(line => line.qtyOrdered)],
+            [t('received'), formatTotal(line => line.qtyReceived)],
           ]}
         />
         <DueDateText date={getNextDueDate(order)} />

@@ -18,6 +18,9 @@ export default function CheckInScreen() {
 
   const {state, draft} = scan.context;
   const bin = state.get('bins', draft.binId);
+  const hasSeveralBins = draft.lines.some(
+    line => line.toBinId && line.toBinId !== draft.binId,
+  );
   const linesWithoutNote = draft.lines.filter(line => !line.conditionNote);
 
   function confirmCheckIn(defaultCondition) {
@@ -46,7 +49,12 @@ export default function CheckInScreen() {
             tone="neutral"
             message={
               bin
-                ? t('checkIn.intoBin', {code: bin.code})
+                ? t(
+                    hasSeveralBins
+                      ? 'checkIn.intoSeveralBins'
+                      : 'checkIn.intoBin',
+                    {code: bin.code},
+                  )
                 : t('checkIn.intoOwnBins')
             }
             action={{
@@ -57,12 +65,7 @@ export default function CheckInScreen() {
         )}
       />
       {dialog?.name === 'bin' && (
-        <BinChoiceDialog
-          onChoose={chosenBin =>
-            scan.applyResolution({kind: 'bin', bin: chosenBin})
-          }
-          onClose={closeDialog}
-        />
+        <BinChoiceDialog onChoose={scan.redirectToBin} onClose={closeDialog} />
       )}
       {dialog?.name === 'line' && (
         <ConditionDialog

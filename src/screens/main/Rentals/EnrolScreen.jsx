@@ -5,21 +5,24 @@ import {
   listEnrollableBalances,
 } from '@aisleworks/domain/features/rentals/enrolment.js';
 import {createStockError} from '@aisleworks/domain/ledger/errors.js';
-import {sortBy, union} from 'es-toolkit';
-import {memo, useMemo, useReducer, useRef, useState} from 'react';
+import {isSameLot} from '@aisleworks/domain/scanning/scanTask.js';
+import {pick, sortBy} from 'es-toolkit';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
+import ButtonRow from '../../../components/base/ButtonRow.jsx';
 import Card from '../../../components/base/Card.jsx';
 import Checkbox from '../../../components/base/Checkbox.jsx';
 import SearchField from '../../../components/base/SearchField.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
+import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
 import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import useUnsavedChangesGuard from '../../../hooks/records/useUnsavedChangesGuard.js';
 import useCodeResolver from '../../../hooks/scan/useCodeResolver.js';
 import useScanHandler, {
   rejectResolution,
 } from '../../../hooks/scan/useScanHandler.js';
+import useStoredDraft from '../../../hooks/scan/useStoredDraft.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useStableCallback from '../../../hooks/session/useStableCallback.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -53,10 +56,9 @@ export default function EnrolScreen({navigation, route}) {
   const {state, warehouse} = useWarehouse();
   const resolveCode = useCodeResolver();
   const [search, setSearch] = useState('');
-  // Not state, because several scans can arrive between two renders.
-  const {current: selectedIds} = useRef(new Set());
-  const [, renderScreen] = useReducer(renderCount => renderCount + 1, 0);
-  const scannedIdsRef = useRef([]);
+  const {storedDraft, readDraft, storeDraft} = useStoredDraft('enrol');
+  const lines = storedDraft?.lines ?? [];
+  const selectedIds = new Set(lines.map(getLotId));
   const [isConfirming, setIsConfirming] = useState(false);
   const warehouseId = warehouse.id;
   const itemId = route.params?.itemId;
@@ -80,7 +82,14 @@ export default function EnrolScreen({navigation, route}) {
       lotId => findEnrollableBalance(state, lotId, warehouseId) ?? [],
     );
   const selectedBalances = findBalances([...selectedIds]);
-  const markSaved = useUnsavedChangesGuard(selectedBalances.length > 0);
+  const readLines = () => readDraft()?.lines ?? [];
+
+  const setSelected = useStableCallback((stock, isChecked) => {
+    const line = pick(stock, ['itemId', 'lotOrSerial', 'qty', 'isScanned']);
+    const otherLines = readLines().filter(other => !isSameLot(other, line));
+    const newLines = isChecked ? [line, ...otherLines] : otherLines;
+    storeDraft(newLines.length > 0 ? {lines: newLines} : null);
+  });
 
   const scan = useScanHandler(resolution => {
     const {kind, item, lotOrSerial} = resolution;
@@ -91,7 +100,7 @@ export default function EnrolScreen({navigation, route}) {
       return setSearch(item.sku);
     }
     const stock = {itemId: item.id, lotOrSerial, qty: 1};
-    const error = selectedIds.has(getLotId(stock))
+    const error = readLines().some(line => isSameLot(line, stock))
       ? createStockError('DUPLICATE_SERIAL', stock)
       : getEnrolmentError(state, {
           itemId: item.id,
@@ -102,14 +111,8 @@ export default function EnrolScreen({navigation, route}) {
       throw error;
     }
     setSearch('');
-    selectedIds.add(getLotId(stock));
-    scannedIdsRef.current = union([getLotId(stock)], scannedIdsRef.current);
+    setSelected({...stock, isScanned: true}, true);
     return {kind: 'stock', item, stock};
-  });
-
-  const setSelected = useStableCallback((stock, isChecked) => {
-    selectedIds[isChecked ? 'add' : 'delete'](getLotId(stock));
-    renderScreen();
   });
 
   /** A sled types into the search field while that has the focus. */
@@ -124,15 +127,22 @@ export default function EnrolScreen({navigation, route}) {
   /** Without a search, scanned serials come first. */
   function listRows() {
     const scannedBalances = new Set(
-      search ? [] : findBalances(scannedIdsRef.current),
+      search
+        ? []
+        : findBalances(lines.filter(line => line.isScanned).map(getLotId)),
     );
     return [...scannedBalances].concat(
       matches.filter(balance => !scannedBalances.has(balance)),
     );
   }
 
+  function clearSelection() {
+    storeDraft(null);
+    scan.setOutcome(null);
+  }
+
   function leaveScreen() {
-    markSaved();
+    storeDraft(null);
     navigation.goBack();
   }
 
@@ -164,6 +174,11 @@ export default function EnrolScreen({navigation, route}) {
       }>
       <ScanList
         outcome={scan.outcome}
+        footer={
+          <ButtonRow>
+            <ClearDraftButton draft={storedDraft} onClear={clearSelection} />
+          </ButtonRow>
+        }
         rows={listRows().map(balance => ({key: balance.id, balance}))}
         renderRow={({balance}) => (
           <SerialCard

@@ -11,7 +11,9 @@ import UnitCard from './UnitCard.jsx';
 /** A draft `line` of a check-out or, with `hasCondition`, of a check-in. */
 function ScannedUnitCard({rowKey, line, hasCondition, onPress}) {
   const {t} = useTranslation('rentals');
-  const unit = findFleetUnit(useWarehouse().state, line);
+  const {state} = useWarehouse();
+  const unit = findFleetUnit(state, line);
+  const bin = state.get('bins', line.toBinId);
   const actions = (
     <>
       <AppButton
@@ -36,6 +38,7 @@ function ScannedUnitCard({rowKey, line, hasCondition, onPress}) {
   }
   return (
     <UnitCard unit={unit} actions={actions}>
+      {bin && <AppText>{t('checkIn.destination', {code: bin.code})}</AppText>}
       {line.conditionNote ? (
         <AppText>{t('checkIn.condition', {note: line.conditionNote})}</AppText>
       ) : null}

@@ -3,6 +3,7 @@ import {
   quarantineTask,
 } from '@aisleworks/domain/features/returns/returnTasks.js';
 import {PICKABLE_BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
+import {omit} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
@@ -22,12 +23,17 @@ export default function QuarantineScreen() {
   const closeDialog = () => setOpenDialog(null);
   const {lines} = scan.draft;
   const hasLines = lines.length > 0;
-  const units = describeUnitCount(lines);
+  const {state} = scan.context;
+  const units = describeUnitCount(lines, state);
 
   function confirmScrap(reason) {
     scan.extendDraft({reason});
     return scan.confirmDraft(
-      {type: 'adjust', lines, reason: t('Quarantine.scrapReason', {reason})},
+      {
+        type: 'adjust',
+        lines: lines.map(line => omit(line, ['toBinId'])),
+        reason: t('Quarantine.scrapReason', {reason}),
+      },
       t('Quarantine.scrapped', {units}),
     );
   }
@@ -42,9 +48,12 @@ export default function QuarantineScreen() {
             inQuarantine: row.maxQty,
             selected: row.line?.qty ?? 0,
           }),
-          describeBin: ({item}) =>
+          describeBin: ({item, line}) =>
             t('Quarantine.toBin', {
-              code: getRestockBin(scan.context, item.id).code,
+              code: (
+                state.get('bins', line?.toBinId) ??
+                getRestockBin(scan.context, item.id)
+              ).code,
             }),
         })}
         renderHeader={() =>
@@ -79,7 +88,7 @@ export default function QuarantineScreen() {
       {openDialog === 'bin' && (
         <BinChoiceDialog
           kinds={PICKABLE_BIN_KINDS}
-          onChoose={bin => scan.applyResolution({kind: 'bin', bin})}
+          onChoose={scan.redirectToBin}
           onClose={closeDialog}
         />
       )}

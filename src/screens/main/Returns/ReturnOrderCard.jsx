@@ -11,7 +11,7 @@ import ReturnQuantities from './ReturnQuantities.jsx';
 export default function ReturnOrderCard({kind, order}) {
   const {t} = useTranslation('returns');
   const navigation = useNavigation();
-  const {warehouse} = useWarehouse();
+  const {state, warehouse} = useWarehouse();
   const date = formatDate(
     getDateInZone(kind.getTimestamp(order), warehouse.timeZone),
   );
@@ -24,7 +24,7 @@ export default function ReturnOrderCard({kind, order}) {
       <ReturnQuantities
         quantities={{
           lines: order.lines.length,
-          ...kind.getOrderQuantities(order),
+          ...kind.getOrderQuantities(order, state),
         }}
       />
       <AppText variant="caption">

@@ -1,10 +1,16 @@
 import {listReturnRows} from '@aisleworks/domain/features/returns/returnTasks.js';
+import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import StockRowCard from '../../../components/scan/StockRowCard.jsx';
 
-function buildEditor({item, line, stock, maxQty}) {
+function buildEditor(task, {item, line, stock, maxQty}, {draft}) {
+  const destination = !task.scansSourceBin && {toBinId: draft.binId};
   return line
     ? {item, line}
-    : {item, line: {...stock, qty: maxQty}, onRemove: undefined};
+    : {
+        item,
+        line: {...stock, ...destination, qty: maxQty},
+        onRemove: undefined,
+      };
 }
 
 /**
@@ -16,7 +22,8 @@ export default function getReturnTaskProps(
   scan,
   {name, icon, getQuantities, describeBin},
 ) {
-  const bin = scan.context.state.get('bins', scan.draft.binId);
+  const {state, today} = scan.context;
+  const bin = state.get('bins', scan.draft.binId);
   return {
     scan,
     title: t(`${name}.title`),
@@ -31,6 +38,7 @@ export default function getReturnTaskProps(
         item={row.item}
         stock={row.stock}
         detail={describeBin(row)}
+        restrictionCode={getStockRestriction(state, row.stock, today)}
         values={Object.entries(getQuantities(row)).map(([key, qty]) => [
           t(`quantities.${key}`),
           qty,
@@ -39,7 +47,7 @@ export default function getReturnTaskProps(
         onPress={row.line || row.maxQty > 0 ? pressRow : undefined}
       />
     ),
-    onRowPress: buildEditor,
+    onRowPress: (row, context) => buildEditor(scan.task, row, context),
     empty: {icon, title: t(`${name}.empty`), message: t(`${name}.emptyHint`)},
   };
 }

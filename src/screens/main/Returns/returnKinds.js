@@ -1,10 +1,10 @@
-import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {allowsCustomerReturn} from '@aisleworks/domain/features/returns/customerReturn.js';
 import {
   customerReturnTask,
   supplierReturnTask,
 } from '@aisleworks/domain/features/returns/returnTasks.js';
 import {allowsSupplierReturn} from '@aisleworks/domain/features/returns/supplierReturn.js';
+import {formatTotalQty} from '../../../utils/describeStock.js';
 
 // What differs between the two returns. `name` is the task's screen, its draft name and its section
 // of the locale file. Quantities are keyed by their labels under `quantities` there.
@@ -20,9 +20,9 @@ export const CUSTOMER_RETURN = {
   task: customerReturnTask,
   allowsReturn: allowsCustomerReturn,
   getTimestamp: order => order.shippedAt,
-  getOrderQuantities: order => ({
-    shipped: sumDecimals(order.pickedStock),
-    returned: sumDecimals(order.returns),
+  getOrderQuantities: (order, state) => ({
+    shipped: formatTotalQty(order.pickedStock, state),
+    returned: formatTotalQty(order.returns, state),
   }),
   getRowQuantities: row => ({
     shipped: row.qtyShipped,
@@ -41,9 +41,9 @@ export const SUPPLIER_RETURN = {
   task: supplierReturnTask,
   allowsReturn: allowsSupplierReturn,
   getTimestamp: order => order.createdAt,
-  getOrderQuantities: order => ({
-    ordered: sumDecimals(order.lines, line => line.qtyOrdered),
-    received: sumDecimals(order.lines, line => line.qtyReceived),
+  getOrderQuantities: (order, state) => ({
+    ordered: formatTotalQty(order.lines, state, line => line.qtyOrdered),
+    received: formatTotalQty(order.lines, state, line => line.qtyReceived),
   }),
   getRowQuantities: row => ({received: row.qtyReceived, inBin: row.binQty}),
 };

@@ -1,4 +1,5 @@
 import {createValidationError} from '@aisleworks/domain/common/errors.js';
+import {assertOrderQuantity} from '@aisleworks/domain/features/items/orderQuantity.js';
 import {sortBomGraph} from '@aisleworks/domain/features/production/bomGraph.js';
 import {
   assertDraftBom,
@@ -42,12 +43,11 @@ function loadBomItems(db, boms) {
 }
 
 function buildLines(lines, getItem) {
-  return lines.map(({id = createUuid(), componentItemId, qtyPer}, index) => ({
-    id,
-    componentItemId,
-    qtyPer,
-    sku: getItem(componentItemId, `lines.${index}.componentItemId`).sku,
-  }));
+  return lines.map(({id = createUuid(), componentItemId, qtyPer}, index) => {
+    const item = getItem(componentItemId, `lines.${index}.componentItemId`);
+    assertOrderQuantity(item, qtyPer, `lines.${index}.qtyPer`);
+    return {id, componentItemId, qtyPer, sku: item.sku};
+  });
 }
 
 /** Returns the next revision of each input's item, unsaved. The caller holds the BOM lock. */

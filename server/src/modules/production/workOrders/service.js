@@ -2,6 +2,7 @@ import {assertStatus} from '@aisleworks/domain/common/errors.js';
 import {assertOrderQuantity} from '@aisleworks/domain/features/items/orderQuantity.js';
 import {createProductionError} from '@aisleworks/domain/features/production/errors.js';
 import {
+  assertPlanCoversOutput,
   assertRequirementLimit,
   buildComponents,
   getQtyToIssue,
@@ -61,6 +62,7 @@ export async function createWorkOrder(trx, user, input) {
 export async function updateWorkOrder(trx, user, order, changes) {
   const changesItem = changes.itemId && changes.itemId !== order.itemId;
   assertStatus(order, WORK_ORDER_ACTIONS[changesItem ? 'changeItem' : 'edit']);
+  assertPlanCoversOutput(order, changes.qtyPlanned);
   return updateRecord(
     trx,
     user,

@@ -1,5 +1,6 @@
 import {foldCase} from '@aisleworks/domain/common/codes.js';
 import {MESSAGES} from '@aisleworks/domain/features/exchange/messages.js';
+import {assertOrderQuantity} from '@aisleworks/domain/features/items/orderQuantity.js';
 import {
   bomInputSchema,
   bomLineSchema,
@@ -25,7 +26,11 @@ function readBom(report, group, resolveItem) {
     if (component) {
       claimComponent(row, 'componentSku', component.sku);
     }
-    report.parseInput(row, quantitySchema, row);
+    if (report.parseInput(row, quantitySchema, row) && component) {
+      report.captureError(row, 'qtyPer', () =>
+        assertOrderQuantity(component, row.qtyPer),
+      );
+    }
     return {componentItemId: component?.id, qtyPer: row.qtyPer};
   });
   const parent = resolveItem(group[0], 'parentSku');
