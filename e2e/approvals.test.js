@@ -20,12 +20,12 @@ async function confirmReceipt(app, {number, item}, qty) {
   await app.pressButton(`Confirm receipt · ${qty} units`);
 }
 
-test('a waiting over-receipt shows on its order and appears in an open Approvals list', async () => {
+test('a waiting over-receipt shows on its order and appears in an open Needs a manager list', async () => {
   const order = await createOrderOfTen();
   const managerApp = await openApp('manager');
   await managerApp.openTile('Manage');
-  await managerApp.pressCard('Approvals');
-  await managerApp.waitForText('Nothing is waiting for approval');
+  await managerApp.pressCard('Needs a manager');
+  await managerApp.waitForText('Nothing needs a manager');
 
   const operatorApp = await openApp('operator');
   await confirmReceipt(operatorApp, order, 12);
@@ -36,7 +36,7 @@ test('a waiting over-receipt shows on its order and appears in an open Approvals
   await operatorApp.captureScreenshots('receive-waiting');
 
   await managerApp.pressButton('Approve');
-  await managerApp.waitForText('Nothing is waiting for approval');
+  await managerApp.waitForText('Nothing needs a manager');
   assert.equal(await fixtures.getOnHand(order.item), 12);
 });
 
@@ -58,9 +58,9 @@ test("a manager approves one of an operator's over-receipts and declines another
   assert.equal(await fixtures.getOnHand(approvedOrder.item), 0);
 
   const managerApp = await openApp('manager');
-  await managerApp.openTile('Manage, 2');
+  await managerApp.openTile('Manage');
   await managerApp.captureScreenshots('manage');
-  await managerApp.pressCard('Approvals');
+  await managerApp.pressCard('Needs a manager');
   await managerApp.waitForQuantity('This receipt', 12);
   await managerApp.waitForQuantity('Over', 5);
   await managerApp.captureScreenshots('approvals');
@@ -69,7 +69,7 @@ test("a manager approves one of an operator's over-receipts and declines another
   await managerApp.pressButton('Decline');
   await managerApp.pressButton('Send the extra back');
   await managerApp.pressButton('Decline');
-  await managerApp.waitForText('Nothing is waiting for approval');
+  await managerApp.waitForText('Nothing needs a manager');
 
   await operatorApp.pressButton('1 to send · 1 rejected');
   await operatorApp.waitForText(
@@ -88,7 +88,7 @@ test("a manager approves one of an operator's over-receipts and declines another
   assert.equal(entry.userName, 'Oscar Reyes');
 });
 
-test('when two offline devices each receive 10 of 10, the second needs a manager, who sees its discard', async () => {
+test('when two offline devices each receive 10 of 10, the second needs a manager, who posts its discard', async () => {
   const order = await createOrderOfTen();
   const [firstApp, secondApp] = [
     await openApp('operator'),
@@ -104,7 +104,9 @@ test('when two offline devices each receive 10 of 10, the second needs a manager
   await firstApp.setOffline(false);
   await firstApp.waitForUnsentCount(0);
   await secondApp.setOffline(false);
-  await secondApp.pressButton('1 to send · 1 rejected');
+  await secondApp.waitForText('more than 110% of the 10 ordered');
+  await secondApp.captureScreenshots('rejection-banner');
+  await secondApp.pressButton('Decide');
   await secondApp.findButton('Ask for approval').waitFor();
   await secondApp.pressButton('Discard');
   await secondApp.waitForText('Discard this action?');
@@ -112,8 +114,9 @@ test('when two offline devices each receive 10 of 10, the second needs a manager
   await secondApp.syncDevice();
 
   const managerApp = await openApp('manager');
-  await managerApp.openTile('Manage, 1');
-  await managerApp.pressCard('Discarded actions');
+  await managerApp.findButton(/Needs a manager.*1/).waitFor();
+  await managerApp.captureScreenshots('home-exceptions');
+  await managerApp.pressCard('Needs a manager');
   for (const text of [
     `Receive 10 × ${order.item.name}`,
     order.number,
@@ -123,9 +126,16 @@ test('when two offline devices each receive 10 of 10, the second needs a manager
     await managerApp.waitForText(text);
   }
   await managerApp.captureScreenshots('discards');
-  await managerApp.pressButton('Mark reviewed');
-  await managerApp.waitForText('No discarded actions to review');
   assert.equal(await fixtures.getOnHand(order.item), 10);
+
+  await managerApp.pressButton('Post it');
+  await managerApp.waitForText('Post this discarded action?');
+  await managerApp.pressButton('Post it');
+  await managerApp.waitForText('Nothing needs a manager');
+  assert.equal(await fixtures.getOnHand(order.item), 20);
+  await managerApp.pressButton('Done', 'radio');
+  await managerApp.waitForText(/^Posted$/);
+  await managerApp.captureScreenshots('exceptions-done');
 });
 
 test('a discarded adjustment shows its direction and reason, and which bin is deleted', async () => {
@@ -142,10 +152,11 @@ test('a discarded adjustment shows its direction and reason, and which bin is de
   });
 
   const app = await openApp('manager');
-  await app.openTile('Manage, 1');
-  await app.pressCard('Discarded actions');
+  await app.pressCard('Needs a manager');
 
   await app.waitForText(`Removed from ${bin.code} · Added to (deleted bin)`);
   await app.waitForText('Dropped from the forklift');
   await app.captureScreenshots('discarded-adjustment');
+  await app.pressButton('Mark reviewed');
+  await app.waitForText('Nothing needs a manager');
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import dayjs from 'dayjs';
 import {createRentalFixtures} from '../dev/testing/rentalFixtures.js';
 import {isUnloadAllowed} from './support/isUnloadAllowed.js';
 import {startSuite} from './support/startSuite.js';
@@ -10,6 +11,11 @@ const {createUnit, getUnit, buildCheckOut, buildCheckIn} =
   createRentalFixtures(suite);
 const customer = await fixtures.createCustomer({name: 'Oakes Civil'});
 
+const formatDay = dayOffset =>
+  dayjs(new Date().toLocaleDateString('en-CA', {timeZone: 'America/Chicago'}))
+    .add(dayOffset, 'day')
+    .format('D MMM YYYY');
+
 test("a serial is enrolled, checked out with yesterday's due date and shown as overdue", async () => {
   const item = await fixtures.createItem({
     name: 'Site generator 3 kW',
@@ -19,7 +25,7 @@ test("a serial is enrolled, checked out with yesterday's due date and shown as o
     lotOrSerial: 'GEN-1',
   });
   const app = await openApp('rental');
-  await app.page.clock.setFixedTime('2028-03-31T18:00:00Z');
+
   await app.openTile('Rentals');
   await app.waitForText('No rental units yet');
   await app.captureScreenshots('rentals-empty');
@@ -28,15 +34,15 @@ test("a serial is enrolled, checked out with yesterday's due date and shown as o
   await app.scanCodes('GEN-1');
   await app.captureScreenshots('rentals-enrol');
   await app.pressButton('Add to fleet');
-  await app.fillField('Warranty ends', '2028-04-20');
+  await app.fillField('Warranty ends', formatDay(20));
   await app.pressButton('Add to fleet');
-  await app.waitForText('Warranty ends 20 Apr 2028');
+  await app.waitForText(`Warranty ends ${formatDay(20)}`);
 
   await app.goHome();
   await app.scanCodes('GEN-1');
   await app.pressButton('Check out');
   await app.chooseOption('Customer', customer.name);
-  await app.fillField('Due date', '30 Mar 2028');
+  await app.fillField('Due date', formatDay(-1));
   await app.waitForText('This date has passed');
   await app.captureScreenshots('rentals-terms');
   await app.pressButton('Check out');
@@ -56,7 +62,7 @@ test("a serial is enrolled, checked out with yesterday's due date and shown as o
   await app.pressButton('Extend');
   await app.pressButton('+7 days', 'radio');
   await app.pressButton('Save');
-  await app.waitForText('Due 7 Apr 2028');
+  await app.waitForText(`Due ${formatDay(7)}`);
   await app.waitForText(/^Rented$/);
 });
 
@@ -253,6 +259,8 @@ for (const timezoneId of ['Asia/Qatar', 'Pacific/Honolulu']) {
       {lotOrSerial: `LOT-${code}`, expiryDate: '2028-03-30'},
     );
     const app = await openApp('rental', {timezoneId});
+    // A sync would correct the clock.
+    await app.setOffline(true);
     for (const [timestamp, status, dueText, availableQty] of [
       ['2028-03-31T04:59:59Z', /^Rented$/, /^Due 30 Mar 2028$/, 1],
       ['2028-03-31T05:00:00Z', /^Overdue$/, 'was due 30 Mar 2028', 0],
@@ -269,3 +277,23 @@ for (const timezoneId of ['Asia/Qatar', 'Pacific/Honolulu']) {
     await manager.postTransaction(buildCheckIn(unit));
   });
 }
+
+test('a check-out from the unit’s screen that loses to another device shows its rejection there', async () => {
+  const unit = await createUnit('LFT-1');
+  const otherCustomer = await fixtures.createCustomer({name: 'Hale Roofing'});
+  const app = await openApp('rental');
+  await app.setOffline(true);
+  await manager.postTransaction(buildCheckOut(unit, otherCustomer));
+  await app.scanCodes(unit.serial);
+  await app.pressButton('Check out');
+  await app.chooseOption('Customer', customer.name);
+  await app.pressButton('+7 days', 'radio');
+  await app.pressButton('Check out');
+  await app.findButton('Check in').waitFor();
+
+  await app.setOffline(false);
+
+  await app.waitForText('LFT-1 is already out with Hale Roofing.');
+  await app.waitForText(`Checked out to ${customer.name}`, {state: 'hidden'});
+  await app.captureScreenshots('rental-unit-rejected');
+});

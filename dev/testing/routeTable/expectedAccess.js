@@ -55,6 +55,7 @@ const ROUTE_PATTERNS = {
     GET /{lots,lots/history,trace,trace/customers,valuation,valuation/totals}
     GET /overview/{activity,devices,late,orders,quotes,shortages,stock-value,transactions}
     GET /planning{,/requirements,/requirements/:id/demands}
+    GET /stock-exceptions{,/:id,/:id/history}
     GET /webhooks/:id/{secret,deliveries,deliveries/:deliveryId}
     POST /{bins,bom-revisions,items,purchase-orders,suppliers,users,warehouses,webhooks,work-orders}
     POST /{api-keys,api-keys/:id/revoke,bins/range,imports/:entity,planning/drafts}
@@ -65,6 +66,7 @@ const ROUTE_PATTERNS = {
     POST /imports/:entity/refused-rows
     POST /{lots,trace}/{hold,release}
     POST /purchase-orders/:id/{email,open,close}
+    POST /{lots/expiry,stock-exceptions/:id/resolve}
     POST /webhooks/:id/{rotate-secret,test,deliveries/:deliveryId/resend}
     POST /work-orders/:id/{release,unrelease}
     PATCH /companies/:id

@@ -177,6 +177,8 @@ export async function createWarehouseRecords(
       'rental-checkouts': checkout.id,
       'sales-orders': salesOrder.id,
       '/sales-orders/:id/packing-slip': packedOrder.id,
+      'stock-exceptions': (await manager.get('/stock-exceptions?kind=approval'))
+        .data[0].id,
       'stock-txns': unapprovedReceipt.id,
       suppliers: supplierId,
       users: sharedRecords.user.id,

@@ -3,12 +3,13 @@ import {after, test} from 'node:test';
 import {createTestBackend} from '../../../dev/testing/testBackend.js';
 import TestDevice from '../../../dev/testing/TestDevice.js';
 import {selectWarehouse} from '../auth/authSlice.js';
-import {discardEntry, retryEntry} from './queueActions.js';
+import {retryEntry} from './queueActions.js';
 
 const backend = await createTestBackend();
 const {manager, fixtures} = backend;
 const serverUrl = await backend.app.listen({host: '127.0.0.1', port: 0});
 const receivingBin = await fixtures.getBin('RECEIVING');
+const otherBin = await fixtures.createBin();
 after(backend.close);
 
 /** Creates two purchase orders for 10 of one item. `receipts` holds a receipt of 5 for each. */
@@ -36,20 +37,24 @@ async function setUpOrders(role) {
       toBinId: bin.id,
       ...stock,
     },
-    discardFirstEntry() {
-      device.dispatch(discardEntry(device.openEntries[0], session.user.id));
-      return device.runSync();
-    },
   };
 }
 
-const receiveInFull = receipt => manager.postTransaction({...receipt, qty: 10});
+const receiveInFull = receipt =>
+  manager.postTransaction({...receipt, toBinId: otherBin.id, qty: 10});
 
-for (const [change, replaceReplica] of Object.entries({
-  'signs out': device => device.signOut(),
-  'switches warehouse': async device =>
-    device.dispatch(selectWarehouse((await fixtures.createWarehouse()).id)),
-})) {
+const listSyncStates = device =>
+  device.openEntries.map(entry => entry.syncState);
+
+for (const [change, replaceReplica, expectedStates] of [
+  ['signs out', device => device.signOut(), []],
+  [
+    'switches warehouse',
+    async device =>
+      device.dispatch(selectWarehouse((await fixtures.createWarehouse()).id)),
+    ['rejected', 'pending'],
+  ],
+]) {
   test(`the put-away of a rejected receipt does not post after the manager ${change}`, async () => {
     const {item, device, receipts, putAway} = await setUpOrders('manager');
     await device.confirmTransaction(receipts[0]);
@@ -60,32 +65,46 @@ for (const [change, replaceReplica] of Object.entries({
     await device.runSync();
     await device.runSync();
 
-    assert.deepEqual(await fixtures.getBalances(item), {RECEIVING: 10});
+    const {data: discards} = await manager.get('/discarded-stock-txns');
+    assert.deepEqual(await fixtures.getBalances(item), {[otherBin.code]: 10});
+    assert.deepEqual(listSyncStates(device), expectedStates);
+    assert.equal(
+      discards.filter(({lines}) => lines[0].itemId === item.id).length,
+      2 - expectedStates.length,
+    );
   });
 }
 
-test('a put-away still depends on its receipt when both were confirmed behind a rejection', async () => {
-  const {item, bin, device, receipts, putAway, discardFirstEntry} =
-    await setUpOrders('operator');
+test('a put-away waits for its own receipt, and not for an earlier rejection in the same bin', async () => {
+  const {item, bin, device, receipts, putAway} = await setUpOrders('operator');
   await device.confirmTransaction(receipts[0]);
   await receiveInFull(receipts[0]);
   await device.runSync();
   await device.confirmTransaction(receipts[1]);
   await device.confirmTransaction(putAway);
-  device.dispatch(retryEntry(device.openEntries[0]));
+  const {id} = await receiveInFull(receipts[1]);
+
   await device.runSync();
-  assert.equal(device.getQty(item, bin), 5);
+  assert.deepEqual(
+    [listSyncStates(device), device.getQty(item, bin)],
+    [['rejected', 'rejected', 'pending'], 0],
+  );
 
-  await receiveInFull(receipts[1]);
-  await discardFirstEntry();
-  const shownQty = device.getQty(item, bin);
-  await discardFirstEntry();
-
-  assert.deepEqual(await fixtures.getBalances(item), {RECEIVING: 20});
-  assert.equal(shownQty, 0);
+  await manager.postTransaction({
+    type: 'reversal',
+    refId: id,
+    reason: 'Wrong order',
+  });
+  device.dispatch(retryEntry(device.openEntries[1]));
+  await device.runSync();
+  assert.deepEqual(listSyncStates(device), ['rejected']);
+  assert.deepEqual(await fixtures.getBalances(item), {
+    [otherBin.code]: 10,
+    [bin.code]: 5,
+  });
 });
 
-test('work confirmed behind an unsent approval request stays on screen while the request is held', async () => {
+test('work that does not need an unapproved receipt posts ahead of it', async () => {
   const {item, bin, device, receipts, putAway} = await setUpOrders('operator');
   await device.confirmTransaction({
     ...receipts[0],
@@ -97,6 +116,7 @@ test('work confirmed behind an unsent approval request stays on screen while the
 
   await device.runSync();
 
-  assert.equal(device.openEntries[0].syncState, 'awaitingApproval');
+  assert.deepEqual(listSyncStates(device), ['awaitingApproval']);
+  assert.deepEqual(await fixtures.getBalances(item), {[bin.code]: 5});
   assert.equal(device.getQty(item, bin), 5);
 });

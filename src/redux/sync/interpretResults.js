@@ -40,6 +40,15 @@ export function interpretResults(entries, batch, results) {
   const undecidedKeys = new Set();
   for (const entry of entries) {
     const {id} = entry.transaction;
+    // What has just posted may be all that a waiting entry needed.
+    if (
+      entry.needsEarlierEntry &&
+      !refusedIds.has(id) &&
+      entry.dependencyKeys.some(key => laterPostedKeys.has(key))
+    ) {
+      changesById[id] ??= {needsEarlierEntry: false};
+    }
+
     const isWaiting =
       (refusedIds.has(id) || (entry.needsEarlierEntry && !changesById[id])) &&
       entry.dependencyKeys.some(key => undecidedKeys.has(key));

@@ -10,8 +10,8 @@ after(backend.close);
 const getTimestamp = dayOffset =>
   new Date(Date.now() + dayOffset * 86_400_000).toISOString();
 
-/** Picks, packs and ships a lot with the given device time, and returns the three result codes. */
-async function shipLot({expiryDayOffset, deviceDayOffset}) {
+/** Picks, packs and ships a lot, and returns the three result codes. Without `syncDayOffset` there is no replica position. */
+async function shipLot({expiryDayOffset, deviceDayOffset, syncDayOffset}) {
   const item = await fixtures.createItem({tracking: 'lot'});
   const bin = await fixtures.createBin();
   await fixtures.addStock(item, bin, 1, {
@@ -21,6 +21,15 @@ async function shipLot({expiryDayOffset, deviceDayOffset}) {
   const order = await fixtures.createSalesOrder([
     {itemId: item.id, qtyOrdered: 1},
   ]);
+  const {position} = await manager.get('/sync');
+  const replicaPosition =
+    syncDayOffset === undefined
+      ? undefined
+      : {
+          ...position,
+          deviceId: crypto.randomUUID(),
+          time: getTimestamp(syncDayOffset),
+        };
   const stage = {
     lines: [{itemId: item.id, fromBinId: bin.id, lotOrSerial: 'L1', qty: 1}],
     completesStage: true,
@@ -33,6 +42,7 @@ async function shipLot({expiryDayOffset, deviceDayOffset}) {
     id: crypto.randomUUID(),
     refId: order.id,
     createdAt: getTimestamp(deviceDayOffset),
+    replicaPosition,
 
     ...fields,
   }));
@@ -42,22 +52,29 @@ async function shipLot({expiryDayOffset, deviceDayOffset}) {
 
 test('a lot shipped offline before it expired posts after it has expired', async () => {
   assert.deepEqual(
-    await shipLot({expiryDayOffset: -2, deviceDayOffset: -3}),
+    await shipLot({
+      expiryDayOffset: -2,
+      deviceDayOffset: -3,
+      syncDayOffset: -4,
+    }),
     [201, 201, 201],
   );
 });
 
-test('a device clock that is far behind does not make an expired lot usable', async () => {
-  const [pickResult] = await shipLot({
-    expiryDayOffset: -2,
-    deviceDayOffset: -30,
-  });
-  assert.equal(pickResult, 'LOT_EXPIRED');
+test('a time before the last sync, or without one, does not make an expired lot usable', async () => {
+  for (const syncDayOffset of [0, undefined]) {
+    const [pickResult] = await shipLot({
+      expiryDayOffset: -3,
+      deviceDayOffset: -5,
+      syncDayOffset,
+    });
+    assert.equal(pickResult, 'LOT_EXPIRED');
+  }
 });
 
 test('a device clock that is ahead does not expire a lot', async () => {
   assert.deepEqual(
-    await shipLot({expiryDayOffset: 2, deviceDayOffset: 4}),
+    await shipLot({expiryDayOffset: 2, deviceDayOffset: 4, syncDayOffset: 0}),
     [201, 201, 201],
   );
 });

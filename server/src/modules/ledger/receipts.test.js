@@ -102,14 +102,23 @@ test('a held receipt posts under its author on approval, and never after a decli
 });
 
 test('approval evaluates the receipt again and keeps it held when it no longer applies', async () => {
-  const {order, buildReceipt} = await createOrder([{qtyOrdered: 10}]);
+  const {buildReceipt} = await createOrder([{qtyOrdered: 10}], {
+    tracking: 'lot',
+  });
   const {id} = await operator.postTransaction(
-    buildReceipt(12, {requestApproval: true}),
+    buildReceipt(12, {
+      lotOrSerial: 'L1',
+      expiryDate: '2999-01-01',
+      requestApproval: true,
+    }),
   );
-  await manager.post(`/purchase-orders/${order.id}/close`);
+  await operator.postTransaction(
+    buildReceipt(1, {lotOrSerial: 'L1', expiryDate: '2999-02-02'}),
+  );
+
   assert.deepEqual(
     getOutcome(await manager.request('POST', `/stock-txns/${id}/approve`)),
-    [409, 'INVALID_STATUS'],
+    [409, 'EXPIRY_CONFLICT'],
   );
   assert.equal((await manager.get(`/stock-txns/${id}`)).status, 'held');
 });
@@ -184,7 +193,7 @@ test('a receipt cannot be reversed after its lot has left the bin', async () => 
   );
 });
 
-test('a batch holds back what depends on a refused or invalid transaction, and posts the rest', async () => {
+test('a batch holds back what fails without a refused or invalid transaction, and posts the rest', async () => {
   const {item, buildReceipt} = await createOrder([{qtyOrdered: 10}]);
   const [receivingBin, bin, otherBin] = [
     await fixtures.getBin('RECEIVING'),
@@ -198,13 +207,13 @@ test('a batch holds back what depends on a refused or invalid transaction, and p
   ]) {
     const transactions = [
       buildReceipt(qty),
-      {
+      ...[15, 2].map(movedQty => ({
         type: 'transfer',
         itemId: item.id,
         fromBinId: receivingBin.id,
         toBinId: bin.id,
-        qty: 5,
-      },
+        qty: movedQty,
+      })),
       {
         type: 'adjust',
         reason: 'Found',
@@ -216,11 +225,12 @@ test('a batch holds back what depends on a refused or invalid transaction, and p
     const {results} = await operator.post('/stock-txns/batch', {transactions});
     assert.deepEqual(
       results.map(result => result.status),
-      [expectedStatus, 424, 201],
+      [expectedStatus, 424, 201, 201],
     );
   }
   assert.deepEqual(await fixtures.getBalances(item), {
-    RECEIVING: 10,
+    RECEIVING: 6,
+    [bin.code]: 4,
     [otherBin.code]: 2,
   });
 });

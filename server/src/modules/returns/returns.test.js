@@ -139,7 +139,7 @@ test('a serial is received, returned to the supplier and received again', async 
   );
 });
 
-test('a return to the supplier reopens the line that received the lot and leaves at its cost', async () => {
+test('a return to the supplier reopens the line that received the lot and leaves at the average', async () => {
   const item = await fixtures.createItem({tracking: 'lot'});
   const order = await fixtures.createPurchaseOrder(
     [2, 3].map(unitCost => ({itemId: item.id, qtyOrdered: 5, unitCost})),
@@ -152,7 +152,13 @@ test('a return to the supplier reopens the line that received the lot and leaves
 
   assert.deepEqual(statuses, [201, 201, 201]);
   assert.deepEqual(await readReceiptState(order), ['partial', 1, 5]);
-  assert.deepEqual(await listValueChanges(item, 'return'), [-8]);
+  // 4 leave at the average of 2.5, and the supplier credits 2 for each.
+  assert.deepEqual(
+    await db('ledger_entries')
+      .where({itemId: item.id, type: 'return'})
+      .select('valueChange', 'priceVariance'),
+    [{valueChange: -10, priceVariance: 2}],
+  );
 });
 
 test('a return to the supplier is capped at what that order received, less reversals', async () => {

@@ -12,6 +12,7 @@ import usePagedList from '../../../hooks/records/usePagedList.js';
 import useSession from '../../../hooks/session/useSession.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty} from '../../../utils/format.js';
+import ExpiryButton from './ExpiryButton.jsx';
 import HoldButton from './HoldButton.jsx';
 import LotHistoryCard from './LotHistoryCard.jsx';
 import TracedLotCard from './TracedLotCard.jsx';
@@ -124,12 +125,15 @@ function Trace({trace, stock}) {
             <TracedLotCard
               lot={origin}
               actions={
-                affectedLots.length > 1 && (
-                  <HoldButton
-                    lot={origin}
-                    isHeld={Boolean(origin.holdReason)}
-                  />
-                )
+                <>
+                  <ExpiryButton lot={origin} />
+                  {affectedLots.length > 1 && (
+                    <HoldButton
+                      lot={origin}
+                      isHeld={Boolean(origin.holdReason)}
+                    />
+                  )}
+                </>
               }
             />
             {untrackedSkus.length > 0 && (
