@@ -9,6 +9,7 @@ import EmptyState from './components/base/EmptyState.jsx';
 import ErrorBoundary from './components/layout/ErrorBoundary.jsx';
 import Icon from './components/base/Icon.jsx';
 import QueryStatus from './components/base/QueryStatus.jsx';
+import TapBlocker from './components/base/TapBlocker.jsx';
 import ToastHost from './components/base/ToastHost.jsx';
 import {ServicesContext} from './hooks/session/useServices.js';
 import './locales/i18n.js';
@@ -81,6 +82,7 @@ export default function App({platform}) {
           <ServicesLoader platform={platform} />
         </PaperProvider>
         <ToastHost />
+        <TapBlocker />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

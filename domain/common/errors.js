@@ -41,7 +41,7 @@ export const createError = defineErrors({
   NOT_FOUND: [404, 'That {{label}} does not exist.'],
   STALE_VERSION: [
     409,
-    'Someone else changed this {{label}} while you were editing it.',
+    'Someone else changed this {{label}} while you had it open.',
   ],
   DUPLICATE: [409, '{{label}} {{value}} is already in use.'],
   DUPLICATE_OF_DELETED: [
@@ -51,6 +51,10 @@ export const createError = defineErrors({
   DUPLICATE_RECORD: [
     409,
     'A record with the same code or number already exists.',
+  ],
+  ALREADY_DONE: [
+    409,
+    'This had already been done, so what you just entered was not saved.',
   ],
   RECORD_IN_USE: [409, 'This record is still in use.'],
   INVALID_STATUS: [409, '{{number}} is {{status}}, so this is not possible.'],
@@ -98,5 +102,15 @@ export function createStatusError({number, status}) {
 export function assertStatus(document, statuses) {
   if (!statuses.includes(document.status)) {
     throw createStatusError(document);
+  }
+}
+
+/** Throws a 422 when `record` is marked deleted. `field` is the input that names it. */
+export function assertNotDeleted(record, field) {
+  if (record.deleted) {
+    throw createError('DELETED_REFERENCE', {
+      field,
+      name: record.sku ?? record.code ?? record.name,
+    });
   }
 }

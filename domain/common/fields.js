@@ -124,11 +124,13 @@ export const addressField = z.preprocess(
 );
 
 /**
- * Returns the PATCH body for `inputSchema`: every field optional, plus the edited `version`.
+ * Returns the PATCH body for `inputSchema`: every field optional, plus the edited `version` and an `editId`.
  * `inputSchema` must declare no top-level defaults, because zod would apply them to absent fields.
  */
 export function createPatchSchema(inputSchema) {
-  return inputSchema.partial().extend({version: versionField});
+  return inputSchema
+    .partial()
+    .extend({version: versionField, editId: idField.optional()});
 }
 
 /** Returns the response schema of a stored record: the input fields, metadata and `shape`. */

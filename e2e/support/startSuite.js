@@ -11,11 +11,13 @@ const ACTION_TIMEOUT_MS = Number(process.env.ACTION_TIMEOUT_MS ?? 30_000);
  * Starts the real server on a temporary database, and Chromium, for one test file. Returns the test
  * backend plus `url` and `openApp`. Pages close after each test, which fails if one logged an error.
  * `build` selects the production app or the dev page; `prepareBackend` runs before it listens.
+ * With `keepsPages`, the tests share their pages.
  */
 export async function startSuite({
   build = 'production',
   browserArgs,
   prepareBackend,
+  keepsPages,
   ...backendOptions
 } = {}) {
   const [backend, browser] = await Promise.all([
@@ -27,7 +29,9 @@ export async function startSuite({
   const pageErrors = [];
 
   afterEach(async () => {
-    await Promise.all(browser.contexts().map(context => context.close()));
+    if (!keepsPages) {
+      await Promise.all(browser.contexts().map(context => context.close()));
+    }
     // The tests of one file would otherwise exceed the limit on sign-in codes per address.
     await backend.db('rate_limits').delete();
     assert.deepEqual(pageErrors.splice(0), []);

@@ -1,5 +1,6 @@
 import {containsValues} from '@aisleworks/domain/common/containsValues.js';
 import {createApi} from '@reduxjs/toolkit/query/react';
+import {isConnectionError} from '../services/http/httpClient.js';
 import {selectReplicaScope} from './auth/authSlice.js';
 import {sendRequest} from './requests.js';
 import {cacheResponse, selectCachedData} from './responseCacheSlice.js';
@@ -13,13 +14,17 @@ async function runQuery({url, params, keepOffline}, {dispatch, getState}) {
   const key = JSON.stringify([path, params]);
   try {
     const data = await dispatch(sendRequest({url, params}));
-    if (keepOffline && getState().auth.token === token) {
+    // Each search of a list with large pages would store another large page.
+    const isLargeSearch = params?.search && params.limit > PAGE_SIZE;
+    if (keepOffline && !isLargeSearch && getState().auth.token === token) {
       dispatch(cacheResponse({key, path, data}));
     }
     return {data};
   } catch ({status, code, message, details}) {
     const data =
-      keepOffline && status === 0 && selectCachedData(getState(), {key, path});
+      keepOffline &&
+      isConnectionError({status, code}) &&
+      selectCachedData(getState(), {key, path, params});
     return data ? {data} : {error: {status, code, message, details}};
   }
 }

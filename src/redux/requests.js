@@ -1,3 +1,4 @@
+import {isConnectionError} from '../services/http/httpClient.js';
 import {removeSession} from './auth/authSlice.js';
 import {updateSyncStatus} from './syncSlice.js';
 
@@ -21,7 +22,7 @@ export function sendRequest(config, otherSession) {
       reportConnection(true);
       return body;
     } catch (error) {
-      reportConnection(error.status !== 0);
+      reportConnection(!isConnectionError(error));
       if (error.status === 401) {
         dispatch(removeSession(session.token));
       }

@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {filterCachedPages} from './filterCachedPages.js';
 
 const MAX_RESPONSE_COUNT = 40;
 
@@ -26,9 +27,10 @@ export const {cacheResponse, clearResponseCache} = responseCacheSlice.actions;
 
 /**
  * Returns the newest cached data for `key`. A record at `/collection/:id` is also found in the cached
- * pages of `/collection`, so that every record of a cached list opens offline.
+ * pages of `/collection`, so that every record of a cached list opens offline. A list with
+ * other `params` is filtered from those pages.
  */
-export function selectCachedData(state, {key, path}) {
+export function selectCachedData(state, {key, path, params}) {
   for (const response of state.responseCache.responses) {
     const data =
       response.key === key
@@ -40,7 +42,10 @@ export function selectCachedData(state, {key, path}) {
       return data;
     }
   }
-  return undefined;
+  const pages = state.responseCache.responses
+    .filter(response => response.path === path && response.data.data)
+    .map(response => ({...response.data, params: JSON.parse(response.key)[1]}));
+  return filterCachedPages(pages.reverse(), params);
 }
 
 export default responseCacheSlice.reducer;

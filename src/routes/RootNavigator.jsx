@@ -1,6 +1,10 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {memo, useState} from 'react';
+import {memo, useContext, useState} from 'react';
 import {Portal} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 import ConfirmProvider from '../components/base/ConfirmProvider.jsx';
@@ -10,6 +14,10 @@ import {useCancelQuestion} from '../hooks/session/useConfirm.js';
 import useModuleEntries, {
   ModulesContext,
 } from '../hooks/session/useModuleEntries.js';
+import useRetainedValue, {
+  RetainedValuesContext,
+  useRetainedValues,
+} from '../hooks/session/useRetainedValue.js';
 import {
   useWarehouseSubscription,
   WarehouseContext,
@@ -45,13 +53,27 @@ function renderScreenLayout({navigation, children}) {
 function MainStack({startsAtHome}) {
   // The browser's Back button can leave a screen while its question is open.
   const cancelQuestion = useCancelQuestion();
+  const navigationRef = useNavigationContainerRef();
+  const lastNavigation = useRetainedValue('navigation', () => ({}));
+  const hasRetainedInput = [...useContext(RetainedValuesContext).values()].some(
+    value => value.isDirty,
+  );
+  const defaultState = startsAtHome ? HOME_STATE : undefined;
+
+  function handleStateChange() {
+    lastNavigation.state = navigationRef.getRootState();
+    cancelQuestion();
+  }
+
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={NAVIGATION_THEME}
       linking={LINKING}
-      onStateChange={cancelQuestion}
+      onReady={handleStateChange}
+      onStateChange={handleStateChange}
       documentTitle={DOCUMENT_TITLE}
-      initialState={startsAtHome ? HOME_STATE : undefined}>
+      initialState={hasRetainedInput ? lastNavigation.state : defaultState}>
       <ScannerProvider>
         <Stack.Navigator
           initialRouteName="Home"
@@ -72,6 +94,7 @@ const MemoizedMainStack = memo(MainStack);
 export default function RootNavigator() {
   const isSignedIn = useSelector(state => Boolean(state.auth.token));
   const warehouseContext = useWarehouseSubscription();
+  const retainedValues = useRetainedValues();
   const needsUpdate = Boolean(useSelector(selectProtocolError));
   const isReady =
     isSignedIn && !needsUpdate && Boolean(warehouseContext?.warehouse);
@@ -85,15 +108,17 @@ export default function RootNavigator() {
   return (
     <ModulesContext value={modules}>
       <WarehouseContext value={warehouseContext}>
-        <Portal.Host key={isReady}>
-          <ConfirmProvider>
-            {isReady ? (
-              <MemoizedMainStack startsAtHome={startsAtHome} />
-            ) : (
-              <EntryScreen />
-            )}
-          </ConfirmProvider>
-        </Portal.Host>
+        <RetainedValuesContext value={retainedValues}>
+          <Portal.Host key={isReady}>
+            <ConfirmProvider>
+              {isReady ? (
+                <MemoizedMainStack startsAtHome={startsAtHome} />
+              ) : (
+                <EntryScreen />
+              )}
+            </ConfirmProvider>
+          </Portal.Host>
+        </RetainedValuesContext>
       </WarehouseContext>
     </ModulesContext>
   );

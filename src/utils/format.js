@@ -37,13 +37,28 @@ export function formatTimestamp(timestamp) {
   );
 }
 
-/** Returns the number typed with a decimal point or comma. Other text, such as "1,000", is returned as is. */
-export function parseTypedNumber(text) {
-  const trimmedText = text.trim();
-  const isNumber =
-    /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmedText) &&
-    !/^-?[1-9]\d{0,2},\d{3}$/.test(trimmedText);
-  return isNumber ? Number(trimmedText.replace(',', '.')) : text;
+/** One comma before three digits may be a decimal comma or a group separator. */
+const AMBIGUOUS_NUMBER = /^-?[1-9]\d{0,2},\d{3}$/;
+const GROUPED_NUMBER = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+const PLAIN_NUMBER = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+
+/**
+ * Returns the number typed with a decimal point or comma, or grouped as the app displays it, with at
+ * most one of `unitSymbols` before or after it. Other text, such as "1,000", is returned as is.
+ */
+export function parseTypedNumber(text, unitSymbols = []) {
+  const unsignedText = text.trim().replace(/^-/, '');
+  const symbol = unitSymbols.find(
+    other => unsignedText.startsWith(other) || unsignedText.endsWith(other),
+  );
+  const digits = text.replace(symbol ?? '', '').trim();
+  if (AMBIGUOUS_NUMBER.test(digits)) {
+    return text;
+  }
+  if (GROUPED_NUMBER.test(digits)) {
+    return Number(digits.replace(/,/g, ''));
+  }
+  return PLAIN_NUMBER.test(digits) ? Number(digits.replace(',', '.')) : text;
 }
 
 /** Returns the typed date as YYYY-MM-DD. Other text, such as "01/02/2028", is returned as is. */

@@ -35,7 +35,7 @@ const ROUTE_PATTERNS = {
     PUT /quotes/:id
     DELETE /opportunities/:id`,
   'sales rental': `
-    GET /customers{,/:id,/:id/history}
+    GET /customers{,/:id,/:id/history,/:id/usages}
     POST /customers{,/:id/restore}
     {PATCH,DELETE} /customers/:id
     PUT /customers/external/:externalId`,
@@ -54,6 +54,7 @@ const ROUTE_PATTERNS = {
     GET /imports/{:entity/template,progress/:id}
     GET /{lots,lots/history,trace,trace/customers,valuation,valuation/totals}
     GET /overview/{activity,devices,late,orders,quotes,shortages,stock-value,transactions}
+    GET /{items,suppliers}/:id/usages
     GET /planning{,/requirements,/requirements/:id/demands}
     GET /stock-exceptions{,/:id,/:id/history}
     GET /webhooks/:id/{secret,deliveries,deliveries/:deliveryId}

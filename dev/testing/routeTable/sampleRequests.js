@@ -27,6 +27,7 @@ const LIST_FILTERS = [
   'sku',
   'state',
   'status',
+  'version',
 ];
 
 let textCount = 0;

@@ -59,10 +59,17 @@ export const webhookRecord = defineRecord({
 
 export const webhookInputSchema = webhookRecord.inputSchema;
 
-/** Returns a delivery's new state after an attempt that ended at `nowMs` with `responseStatus`. */
+export function isSuccessStatus(responseStatus) {
+  return responseStatus >= 200 && responseStatus < 300;
+}
+
+/**
+ * Returns a delivery's new state after an attempt that ended at `nowMs` with `responseStatus`.
+ * A failed resend does not undo an earlier success.
+ */
 export function getStateAfterAttempt(delivery, responseStatus, nowMs) {
   const attemptCount = delivery.attemptCount + 1;
-  if (responseStatus >= 200 && responseStatus < 300) {
+  if (delivery.status === 'delivered' || isSuccessStatus(responseStatus)) {
     return {status: 'delivered', attemptCount, nextAttemptAt: null};
   }
   const delaySeconds =

@@ -16,7 +16,7 @@ export const BOM_STATUSES = ['draft', 'released', 'obsolete'];
 const MIN_QUANTITY = 1 / 10 ** QUANTITY_SCALE;
 
 const lineFields = defineFields({
-  id: {},
+  id: {schema: idField.optional()},
   componentItemId: {schema: idField},
   qtyPer: {schema: quantityField},
   ...createItemLookups('componentItemId'),

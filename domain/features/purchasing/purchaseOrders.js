@@ -36,7 +36,7 @@ export const PURCHASE_ORDER_ACTIONS = {
 };
 
 const lineFields = defineFields({
-  id: {replica: true},
+  id: {schema: idField.optional(), replica: true},
   itemId: {schema: idField, replica: true},
   qtyOrdered: {schema: quantityField, replica: true},
   qtyReceived: {replica: true},

@@ -8,6 +8,10 @@ export const createRentalError = defineErrors({
     409,
     '{{serial}} has already been checked in, and is now out with {{customerName}}.',
   ],
+  UNIT_CHANGED: [
+    409,
+    'Someone else has changed {{serial}}. Close this and check the unit first.',
+  ],
   UNIT_NOT_IN_REPAIR: [409, '{{serial}} is not in repair.'],
   ALREADY_IN_FLEET: [409, 'Serial {{serial}} is already in the rental fleet.'],
   SERIAL_NOT_IN_STOCK: [

@@ -1,6 +1,6 @@
 import {pick} from 'es-toolkit';
 import {z} from 'zod';
-import {createError} from '../../common/errors.js';
+import {assertNotDeleted, createError} from '../../common/errors.js';
 import {
   codeField,
   createLinesField,
@@ -52,6 +52,7 @@ export function getPostingUnit(posting, line) {
 function checkOutUnit(posting, line, checkout) {
   const unit = getPostingUnit(posting, line);
   assertUnitAvailable(unit);
+  posting.assertItemActive(unit.itemId);
   posting.assertLotUsable(line);
   const bin = posting.getBin(findSerialBalance(posting.state, line)?.binId);
   if (!PICKABLE_BIN_KINDS.includes(bin.kind)) {

@@ -1,5 +1,6 @@
 import {mapValues, omit} from 'es-toolkit';
 import {z} from 'zod';
+import {containsValues} from '../../common/containsValues.js';
 import {addDays} from '../../common/dates.js';
 import {defineRecord} from '../../common/defineRecord.js';
 import {
@@ -177,6 +178,33 @@ export const UNIT_ACTIONS = {
     state: 'available',
   },
 };
+
+/** The values of a unit that a caller has seen, and expects it to have still. */
+export const expectedUnitSchema = coverageSchema.extend({
+  state: z.enum(UNIT_STATES).optional(),
+  checkoutId: makeOptional(idField),
+  dueDate: makeOptional(dateField),
+  conditionNote: makeOptional(noteField),
+});
+
+export function getUnitAfterAction(unit, actionName, values) {
+  return {
+    ...unit,
+    ...values,
+    state: UNIT_ACTIONS[actionName].state ?? unit.state,
+  };
+}
+
+/** A caller that expects the state that the action leads to is correcting its own earlier request. */
+export function assertUnitActionAllowed(unit, actionName, expected = {}) {
+  const {assertAllowed, state} = UNIT_ACTIONS[actionName];
+  if (!containsValues(unit, expected)) {
+    throw createRentalError('UNIT_CHANGED', {serial: unit.serial});
+  }
+  if (!state || expected.state !== state) {
+    assertAllowed?.(unit);
+  }
+}
 
 /** Derives the number of a hand-over note from the random end of its check-out's id. */
 export function getHandoverNumber(checkoutId) {

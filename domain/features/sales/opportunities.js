@@ -16,13 +16,14 @@ import {createSalesError} from './errors.js';
 import {calculateTotals} from './totals.js';
 
 export const WON_STAGE = 'Closed Won';
+export const LAST_OPEN_STAGE = 'Negotiation';
 
 /** The stages that the app offers. `stage` is free text, so that a CRM's own stages are kept. */
 export const OPPORTUNITY_STAGES = [
   'Prospecting',
   'Qualification',
   'Proposal',
-  'Negotiation',
+  LAST_OPEN_STAGE,
   WON_STAGE,
   'Closed Lost',
 ];
@@ -54,6 +55,7 @@ export function assertOpportunityAccess(user, {ownerId}) {
 }
 
 const lineFields = defineFields({
+  id: {schema: idField.optional()},
   itemId: {schema: idField},
   qty: {schema: quantityField},
   price: {schema: makeOptional(decimalField), permission: 'viewPrices'},

@@ -23,7 +23,7 @@ export const QUOTE_ACTIONS = {
 };
 
 const lineFields = defineFields({
-  id: {},
+  id: {schema: idField.optional()},
   itemId: {schema: idField},
   qty: {schema: quantityField},
   unitPrice: {schema: makeOptional(decimalField), permission: 'viewPrices'},

@@ -34,7 +34,7 @@ export const SALES_ORDER_ACTIONS = {
 };
 
 const lineFields = defineFields({
-  id: {replica: true},
+  id: {schema: idField.optional(), replica: true},
   itemId: {schema: idField, replica: true},
   qtyOrdered: {schema: quantityField, replica: true},
   qtyPicked: {replica: true},

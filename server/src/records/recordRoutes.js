@@ -3,6 +3,7 @@ import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {z} from 'zod';
 import {historyEntrySchema, listHistory} from './history.js';
 import {createPageSchema, pageQuerySchema} from './paging.js';
+import {listUsages, usageSchema} from './usages.js';
 import {registerWriteRoutes} from './writeRoutes.js';
 
 export const idParamsSchema = z.object({id: idField});
@@ -13,12 +14,16 @@ export const idParamsSchema = z.object({id: idField});
  * - `path`, `repository`, `readPermission`, `writePermission`, `inputSchema`, `recordSchema`.
  * - `filterShape` and `applyFilters(query, filters, user)` extend the list; `findRecords(db, user,
  *   filters)` may return the complete, presented result instead.
+ * - `spansWarehouses(user, filters)` returns true when a list is not limited to one warehouse.
  * - `assertAccess(user, record)` adds a check to every route that names a record.
  * - `presentRecords(db, user, records, filters)` adds computed fields to responses.
- * - `createRecord(trx, user, input)`. A repeated `input.id` returns the existing record with status 200.
+ * - `createRecord(trx, user, input)`. A repeated `input.id` returns the existing record with status 200,
+ *   or with an `editId` a 409 (see edits.js).
  * - `updateRecord(trx, user, record, changes)` and `deleteRecord(trx, user, record)` receive the locked record.
  *   A table with `externalId` also gets PUT /external/:externalId, which creates or updates.
  * - `actions`: `{name: {run(trx, user, record, body), bodySchema, permission}}`, as POST /:id/name.
+ *   With `?version=`, an action applies only to that version.
+ * - `usages`: the open work that can refer to a record (see usages.js), as GET /:id/usages.
  */
 export function registerRecordRoutes(app, options) {
   const {db} = app;
@@ -61,7 +66,7 @@ export function registerRecordRoutes(app, options) {
 
   function listPage({user, query: filters}) {
     return repository.listPage(db, filters, query => {
-      if (isWarehouseScoped) {
+      if (isWarehouseScoped && !options.spansWarehouses?.(user, filters)) {
         query.where(
           `${repository.table}.warehouseId`,
           resolveWarehouseId(user, filters.warehouseId),
@@ -127,6 +132,22 @@ export function registerRecordRoutes(app, options) {
       return listHistory(db, user, repository, params.id, query);
     },
   );
+
+  if (options.usages) {
+    addRoute(
+      'GET',
+      '/:id/usages',
+      options.writePermission,
+      {
+        summary: `List the open work that refers to one ${label}`,
+        response: {200: z.object({data: z.array(usageSchema)})},
+      },
+      async ({user, params}) => {
+        const {id} = checkAccess(user, await repository.getById(db, params.id));
+        return {data: await listUsages(db, user, options.usages, id)};
+      },
+    );
+  }
 
   registerWriteRoutes(options, {
     db,

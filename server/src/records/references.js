@@ -1,4 +1,7 @@
-import {createError} from '@aisleworks/domain/common/errors.js';
+import {
+  assertNotDeleted,
+  createError,
+} from '@aisleworks/domain/common/errors.js';
 import {range} from 'es-toolkit';
 import {queryInChunks} from '../database/bulk.js';
 import {lockCounter, setCounter} from '../database/counters.js';
@@ -19,11 +22,8 @@ export async function loadReferences(db, repository, ids) {
         id,
       });
     }
-    if (record.deleted && !allowDeleted) {
-      throw createError('DELETED_REFERENCE', {
-        field,
-        name: record.sku ?? record.code ?? record.name,
-      });
+    if (!allowDeleted) {
+      assertNotDeleted(record, field);
     }
     return record;
   };

@@ -1,15 +1,14 @@
 import {containsValues} from '@aisleworks/domain/common/containsValues.js';
-import {createError} from '@aisleworks/domain/common/errors.js';
 import {
   codeField,
   createPatchSchema,
-  idField,
 } from '@aisleworks/domain/common/fields.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {omit, upperFirst} from 'es-toolkit';
 import {z} from 'zod';
 import {runInTransaction} from '../database/connection.js';
 import {lockCounter} from '../database/counters.js';
+import {createStaleVersionError, CREATION_SHAPE, storeEditId} from './edits.js';
 import {updateRecord} from './saveRecords.js';
 
 /** The write half of `registerRecordRoutes`, which documents `options`. */
@@ -34,17 +33,19 @@ export function registerWriteRoutes(
       : input;
   }
 
-  function changeRecord({user, params}, applyChange) {
-    return runInTransaction(db, async trx =>
-      applyChange(
-        trx,
+  /** Calls `applyChange` with the locked record, which must be at `edit.version` when that is given. */
+  function changeRecord({user, params}, applyChange, edit = {}) {
+    return runInTransaction(db, async trx => {
+      const record = checkAccess(
         user,
-        checkAccess(
-          user,
-          await repository.getById(trx, params.id, {lock: true}),
-        ),
-      ),
-    );
+        await repository.getById(trx, params.id, {lock: true}),
+      );
+      if (edit.version && edit.version !== record.version) {
+        throw await createStaleVersionError(trx, repository, record, edit);
+      }
+      await applyChange(trx, user, record);
+      await storeEditId(trx, repository, record, edit);
+    });
   }
 
   if (options.createRecord) {
@@ -54,20 +55,35 @@ export function registerWriteRoutes(
       writePermission,
       {
         summary: `Create one ${label}`,
-        body: inputSchema.extend({id: idField.optional()}),
+        body: inputSchema.extend(CREATION_SHAPE),
         response: {200: recordSchema, 201: recordSchema},
       },
       async (request, reply) => {
-        const {user, body} = request;
+        const {
+          user,
+          body: {editId, ...input},
+        } = request;
         if (
-          body.id &&
-          (await db(repository.table).where({id: body.id}).first('id'))
+          input.id &&
+          (await db(repository.table).where({id: input.id}).first('id'))
         ) {
-          return readRecord(request, body.id);
+          const record = await readRecord(request, input.id);
+          if (editId) {
+            throw await createStaleVersionError(db, repository, record, {
+              editId,
+            });
+          }
+          return record;
         }
-        const {id} = await runInTransaction(db, trx =>
-          options.createRecord(trx, user, addWarehouseId(user, body)),
-        );
+        const {id} = await runInTransaction(db, async trx => {
+          const record = await options.createRecord(
+            trx,
+            user,
+            addWarehouseId(user, input),
+          );
+          await storeEditId(trx, repository, record, {editId});
+          return record;
+        });
         reply.code(201);
         return readRecord(request, id);
       },
@@ -89,16 +105,13 @@ export function registerWriteRoutes(
         response: {200: recordSchema},
       },
       async request => {
-        const {version, ...changes} = request.body;
-        await changeRecord(request, (trx, user, record) => {
-          if (record.version !== version) {
-            throw createError('STALE_VERSION', {
-              label,
-              currentVersion: record.version,
-            });
-          }
-          return options.updateRecord(trx, user, record, changes);
-        });
+        const {version, editId, ...changes} = request.body;
+        await changeRecord(
+          request,
+          (trx, user, record) =>
+            options.updateRecord(trx, user, record, changes),
+          {version, editId},
+        );
         return readRecord(request, request.params.id);
       },
     );
@@ -170,12 +183,17 @@ export function registerWriteRoutes(
       permission,
       {
         summary: `${upperFirst(name)} one ${label}`,
+        querystring: z.object({
+          version: z.coerce.number().int().positive().optional(),
+        }),
         ...(bodySchema && {body: bodySchema}),
         response: {200: recordSchema},
       },
       async request => {
-        await changeRecord(request, (trx, user, record) =>
-          run(trx, user, record, request.body),
+        await changeRecord(
+          request,
+          (trx, user, record) => run(trx, user, record, request.body),
+          request.query,
         );
         return readRecord(request, request.params.id);
       },

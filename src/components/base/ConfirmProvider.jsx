@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {ConfirmContext} from '../../hooks/session/useConfirm.js';
 import useStableCallback from '../../hooks/session/useStableCallback.js';
+import {blockTaps} from '../../utils/tapBlocking.js';
 import AppButton from './AppButton.jsx';
 import AppDialog from './AppDialog.jsx';
 import AppText from './AppText.jsx';
@@ -11,6 +12,11 @@ export default function ConfirmProvider({children}) {
   function submitAnswer(isConfirmed) {
     setQuestion(null);
     question?.resolve(isConfirmed);
+  }
+
+  function confirmQuestion() {
+    blockTaps();
+    submitAnswer(true);
   }
 
   const cancelQuestion = useStableCallback(() => submitAnswer(false));
@@ -36,7 +42,7 @@ export default function ConfirmProvider({children}) {
               isCompact
               variant={question.isDestructive ? 'danger' : 'primary'}
               label={question.confirmLabel}
-              onPress={() => submitAnswer(true)}
+              onPress={confirmQuestion}
             />
           }>
           <AppText>{question.message}</AppText>

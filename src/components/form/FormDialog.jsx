@@ -1,10 +1,13 @@
 import {FormikProvider} from 'formik';
 import useZodForm from '../../hooks/records/useZodForm.js';
-import AppButton from '../base/AppButton.jsx';
 import AppDialog from '../base/AppDialog.jsx';
 import Notice from '../base/Notice.jsx';
+import SubmitButton from './SubmitButton.jsx';
 
-/** A short form in a dialog, which closes after `onSubmit` succeeds. `children` may be a function of the form. */
+/**
+ * A short form in a dialog, which closes after `onSubmit(values, {unconfirmedValues})` (see
+ * `useZodForm`) succeeds. `children` may be a function of the form.
+ */
 export default function FormDialog({
   title,
   schema,
@@ -18,8 +21,9 @@ export default function FormDialog({
   const form = useZodForm({
     schema,
     initialValues,
-    async onSubmit(values) {
-      await onSubmit(values);
+    retentionKey: JSON.stringify([title, initialValues]),
+    async onSubmit(values, {unconfirmedValues}) {
+      await onSubmit(values, {unconfirmedValues});
       onClose();
     },
   });
@@ -35,12 +39,7 @@ export default function FormDialog({
       actions={
         <>
           {actions}
-          <AppButton
-            isCompact
-            label={submitLabel}
-            isLoading={form.isSubmitting}
-            onPress={form.requestSubmit}
-          />
+          <SubmitButton isCompact form={form} label={submitLabel} />
         </>
       }>
       <FormikProvider value={form}>

@@ -1,8 +1,8 @@
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../base/AppButton.jsx';
 import Notice from '../base/Notice.jsx';
 import Screen from '../layout/Screen.jsx';
+import SubmitButton from './SubmitButton.jsx';
 import useErrorScroll, {InvalidViewsContext} from './useErrorScroll.js';
 
 /** A screen around a `useZodForm` form, with its submit button in the footer. */
@@ -30,11 +30,10 @@ export default function FormScreen({
         footer={
           <>
             {footer}
-            <AppButton
+            <SubmitButton
+              form={form}
               label={submitLabel ?? t('save')}
               disabled={isSubmitDisabled}
-              isLoading={form.isSubmitting}
-              onPress={form.requestSubmit}
             />
           </>
         }

@@ -35,7 +35,7 @@ export default function ReasonDialog({
     <FormDialog
       schema={reasonSchema}
       initialValues={{reason: initialReason}}
-      onSubmit={({reason}) => onSubmit(reason)}
+      onSubmit={({reason}, submission) => onSubmit(reason, submission)}
       {...dialogProps}>
       {form => (
         <>

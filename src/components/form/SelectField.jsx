@@ -1,7 +1,9 @@
+import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import useFormField from '../../hooks/records/useFormField.js';
+import {getLabelField} from '../../utils/fieldValues.js';
 import {colors} from '../../utils/theme.js';
 import AppButton from '../base/AppButton.jsx';
 import AppText from '../base/AppText.jsx';
@@ -13,7 +15,7 @@ import FieldFrame from './FieldFrame.jsx';
 
 /**
  * A searchable dropdown over `options`, or over the list route `url` (see ChoiceDialog). With `url`,
- * `initialLabel` names the initial value.
+ * `initialLabel` names the initial value, and a field `<record>Id` keeps its label in `<record>Name`.
  */
 export default function SelectField({
   name,
@@ -28,8 +30,13 @@ export default function SelectField({
 }) {
   const {t} = useTranslation();
   const {value, setValue, error} = useFormField(name);
+  const {values, setFieldValue} = useFormikContext();
+  const labelField = choices.url && name.endsWith('Id') && getLabelField(name);
   const [isOpen, setIsOpen] = useState(false);
-  const [chosen, setChosen] = useState({value, label: initialLabel});
+  const [chosen, setChosen] = useState({
+    value,
+    label: (labelField && values[labelField]) || initialLabel,
+  });
   const text = [...(choices.options ?? []), chosen].find(
     option => option.value === value,
   )?.label;
@@ -38,6 +45,9 @@ export default function SelectField({
     setIsOpen(false);
     setChosen(option);
     setValue(option.value);
+    if (labelField) {
+      setFieldValue(labelField, option.label ?? null, false);
+    }
     onChoose?.(option);
   }
 

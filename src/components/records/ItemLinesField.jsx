@@ -2,6 +2,7 @@ import {addDecimals} from '@aisleworks/domain/common/decimal.js';
 import {useFormikContext} from 'formik';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v7 as createUuid} from 'uuid';
 import useFormField from '../../hooks/records/useFormField.js';
 import useScanHandler, {
   rejectResolution,
@@ -49,6 +50,7 @@ export default function ItemLinesField({
 
   function addLine(item, qty, isScanned) {
     page.showLine(isScanned ? {itemId: item.id} : {index: lines.length});
+    const id = createUuid();
     setValues(values => {
       const existingLine =
         isScanned &&
@@ -57,6 +59,7 @@ export default function ItemLinesField({
             line[itemField] === item.id && typeof line[qtyField] === 'number',
         );
       const newLine = {
+        id,
         [itemField]: item.id,
         [qtyField]: qty,
         sku: item.sku,

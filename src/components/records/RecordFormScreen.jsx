@@ -1,10 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import useUnsavedChangesGuard from '../../hooks/records/useUnsavedChangesGuard.js';
+import useZodForm from '../../hooks/records/useZodForm.js';
 import {closeScreen} from '../../utils/closeScreen.js';
+import {showSuccessToast} from '../../utils/toasts.js';
 import Notice from '../base/Notice.jsx';
 import FormScreen from '../form/FormScreen.jsx';
+import useRecordEditor from '../form/useRecordEditor.jsx';
 import RecordLoader from './RecordLoader.jsx';
-import useRecordForm from './useRecordForm.js';
 
 function LockedNotice({record: {number, status}}) {
   const {t} = useTranslation();
@@ -31,19 +34,28 @@ function RecordForm({
   footer,
   children,
 }) {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const leaveForm = ({id}) =>
     detailScreen && !record
       ? navigation.replace(detailScreen, {id})
       : closeScreen(navigation);
-  const form = useRecordForm({
+  const {saveRecord, mergeDialog} = useRecordEditor(
+    {url, schema, record, editableStatuses},
     url,
-    record,
+  );
+  const form = useZodForm({
     schema,
     initialValues: record ?? defaultValues,
-    editableStatuses,
-    onSaved: onSaved ?? leaveForm,
+    retentionKey: url,
+    async onSubmit(values) {
+      const savedRecord = await saveRecord(values);
+      allowLeaving();
+      showSuccessToast(t('form.saved'));
+      (onSaved ?? leaveForm)(savedRecord);
+    },
   });
+  const allowLeaving = useUnsavedChangesGuard(form.dirty);
   const isLocked =
     record && editableStatuses && !editableStatuses.includes(record.status);
   return (
@@ -54,6 +66,7 @@ function RecordForm({
       isSubmitDisabled={isLocked}
       {...(isLocked && {toolbar: <LockedNotice record={record} />})}>
       {children({form, record})}
+      {mergeDialog}
     </FormScreen>
   );
 }
@@ -66,7 +79,7 @@ function RecordForm({
  */
 export default function RecordFormScreen({id, ...props}) {
   return id ? (
-    <RecordLoader title={props.title} url={`${props.url}/${id}`}>
+    <RecordLoader skipsCache title={props.title} url={`${props.url}/${id}`}>
       {record => <RecordForm record={record} {...props} />}
     </RecordLoader>
   ) : (

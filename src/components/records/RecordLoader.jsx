@@ -9,12 +9,14 @@ export default function RecordLoader({
   url,
   params,
   keepOffline,
+  skipsCache,
   isPolled,
   children,
 }) {
   const query = useResource(url, {
     params,
     keepOffline,
+    skipsCache,
     pollingInterval: usePollingInterval(isPolled),
   });
   return query.data ? (

@@ -27,11 +27,15 @@ export default function AttachCodeDialog({value, onAttached, onClose}) {
     useSelector(selectScannerSettings),
   );
 
-  async function attachCode({itemId, packQty}) {
+  async function attachCode({itemId, packQty}, {unconfirmedValues}) {
     const url = `/items/${itemId}`;
     const {version, barcodes} = await dispatch(sendRequest({url}));
+    // An unconfirmed submission may have attached the barcode already.
+    const otherBarcodes = barcodes.filter(
+      entry => unconfirmedValues.length === 0 || entry.barcode !== barcode,
+    );
     const data = barcode
-      ? {version, barcodes: [...barcodes, {barcode, packQty}]}
+      ? {version, barcodes: [...otherBarcodes, {barcode, packQty}]}
       : {version, rfidEpc};
     const item = await dispatch(sendWrite({method: 'PATCH', url, data}));
     // The next scan is resolved against the replica.

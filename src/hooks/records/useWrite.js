@@ -1,15 +1,14 @@
-import {delay} from 'es-toolkit';
 import {useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {sendWrite} from '../../redux/api.js';
+import {blockTaps} from '../../utils/tapBlocking.js';
 import {showErrorToast, showSuccessToast} from '../../utils/toasts.js';
 
 /**
  * Returns `runWrite(axiosConfig, {successMessage, onSuccess})`, by default a POST. A failure shows a
  * toast, with a retry when it is transient. A call during another one is ignored.
- * `cooldownMs` prolongs a successful write, for a button that then turns into another action.
  */
-export default function useWrite({cooldownMs} = {}) {
+export default function useWrite() {
   const dispatch = useDispatch();
   const [isWriting, setIsWriting] = useState(false);
   const isWritingRef = useRef(false);
@@ -18,6 +17,7 @@ export default function useWrite({cooldownMs} = {}) {
     if (isWritingRef.current) {
       return;
     }
+    blockTaps();
     isWritingRef.current = true;
     setIsWriting(true);
     try {
@@ -26,9 +26,6 @@ export default function useWrite({cooldownMs} = {}) {
         showSuccessToast(options.successMessage);
       }
       options.onSuccess?.(body);
-      if (cooldownMs) {
-        await delay(cooldownMs);
-      }
     } catch (error) {
       showErrorToast(error, () => runWrite(config, options));
     } finally {

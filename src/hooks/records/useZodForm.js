@@ -1,8 +1,9 @@
 import {getIn, setIn, useFormik} from 'formik';
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {isTransientError} from '../../services/http/httpClient.js';
 import {getErrorMessage} from '../../utils/errorMessages.js';
 import {showErrorToast} from '../../utils/toasts.js';
+import useRetainedValue from '../session/useRetainedValue.js';
 
 const NO_VALUES = {};
 
@@ -17,12 +18,28 @@ function nestErrors(fieldErrors) {
 /**
  * A formik form validated by a zod `schema`. `onSubmit` receives the parsed values. When it throws,
  * the message appears beside the fields that the error names and in `form.status`.
+ * Its second argument is formik's helpers plus `unconfirmedValues`: the values of the earlier
+ * submissions that got no answer, and so may have been stored.
+ * After an expired session, the form with the same `retentionKey` gets its input back.
  */
-export default function useZodForm({schema, initialValues, onSubmit}) {
+export default function useZodForm({
+  schema,
+  initialValues,
+  retentionKey = JSON.stringify(initialValues),
+  onSubmit,
+}) {
+  const input = useRetainedValue(`form:${retentionKey}`, () => ({
+    unconfirmedValues: [],
+  }));
+  const [restoredValues] = useState(input.isDirty ? input.values : undefined);
+  const hideRetryToastRef = useRef(null);
+  const isMountedRef = useRef(false);
   const renderedFormRef = useRef(null);
   const form = useFormik({
     // formik uses `initialValues` only on mount, but deep-clones them on every render.
-    initialValues: renderedFormRef.current ? NO_VALUES : initialValues,
+    initialValues: renderedFormRef.current
+      ? NO_VALUES
+      : (restoredValues ?? initialValues),
     // Errors are not shown before the first submission.
     validateOnChange: renderedFormRef.current?.submitCount > 0,
     validateOnBlur: false,
@@ -38,12 +55,19 @@ export default function useZodForm({schema, initialValues, onSubmit}) {
     },
 
     async onSubmit(values, helpers) {
+      const parsedValues = schema.parse(values);
+      const {unconfirmedValues} = input;
+      hideRetryToastRef.current?.();
       helpers.setStatus(undefined);
       try {
-        await onSubmit(schema.parse(values), helpers);
+        await onSubmit(parsedValues, {...helpers, unconfirmedValues});
       } catch (error) {
         if (isTransientError(error)) {
-          showErrorToast(error, helpers.submitForm);
+          unconfirmedValues.push(parsedValues);
+          hideRetryToastRef.current = showErrorToast(
+            error,
+            isMountedRef.current ? helpers.submitForm : undefined,
+          );
           return;
         }
         const message = getErrorMessage(error);
@@ -54,8 +78,22 @@ export default function useZodForm({schema, initialValues, onSubmit}) {
       }
     },
   });
+  const dirty = form.dirty || Boolean(restoredValues);
   useEffect(() => {
     renderedFormRef.current = form;
+    Object.assign(input, {values: form.values, isDirty: dirty});
   });
-  return {...form, requestSubmit: () => form.isSubmitting || form.submitForm()};
+  // A retry must not save input that the user has discarded.
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      hideRetryToastRef.current?.();
+    };
+  }, []);
+  return {
+    ...form,
+    dirty,
+    requestSubmit: () => form.isSubmitting || form.submitForm(),
+  };
 }

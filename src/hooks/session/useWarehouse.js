@@ -34,14 +34,20 @@ export function useWarehouseSelector(select) {
 /** Returns the value of WarehouseContext, which is null until the replica is loaded. */
 export function useWarehouseSubscription() {
   const state = useWarehouseSelector(identity);
+  // Every sync cycle runs the selector, so open screens render again after the warehouse's midnight.
+  const today = useWarehouseSelector(records => {
+    const [warehouse] = records.list('warehouses');
+    return warehouse && getDateInZone(Date.now(), warehouse.timeZone);
+  });
   return useMemo(
     () =>
       state && {
         state,
+        today,
         warehouse: state.list('warehouses')[0],
         company: state.list('companies')[0],
       },
-    [state],
+    [state, today],
   );
 }
 

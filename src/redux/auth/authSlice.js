@@ -6,6 +6,8 @@ const authSlice = createSlice({
     serverUrl: null,
     token: null,
     user: null,
+    // True when the server, not the user, ended the last session.
+    hasExpired: false,
     // The warehouse that a manager has switched to on this device.
     selectedWarehouseId: null,
     // Signed-out sessions, kept only to upload their user's queued work and then to be revoked.
@@ -13,7 +15,17 @@ const authSlice = createSlice({
   },
   reducers: {
     startSession(state, {payload: {serverUrl, token, user}}) {
-      Object.assign(state, {serverUrl, token, user, selectedWarehouseId: null});
+      const keepsWarehouse =
+        state.hasExpired &&
+        state.user.id === user.id &&
+        user.role === 'manager';
+      Object.assign(state, {
+        serverUrl,
+        token,
+        user,
+        hasExpired: false,
+        selectedWarehouseId: keepsWarehouse ? state.selectedWarehouseId : null,
+      });
     },
     retireSession(state) {
       const {serverUrl, token, user} = state;
@@ -24,8 +36,9 @@ const authSlice = createSlice({
       state.retiredSessions = state.retiredSessions.filter(
         session => session.token !== token,
       );
-      if (state.token === token) {
+      if (token && state.token === token) {
         state.token = null;
+        state.hasExpired = true;
       }
     },
     updateUser(state, {payload: user}) {
@@ -59,6 +72,12 @@ export const selectUser = createSelector(
 export function selectReplicaScope(state) {
   const user = selectUser(state);
   return [state.auth.serverUrl, user?.warehouseId, user?.role].join('|');
+}
+
+/** Identifies the user and replica of the current or expired session. It is null after a sign-out. */
+export function selectSessionOwner(state) {
+  const {token, hasExpired, user} = state.auth;
+  return token || hasExpired ? `${user.id}|${selectReplicaScope(state)}` : null;
 }
 
 /** Returns the session in which a user's work on a server may be sent, or undefined. */

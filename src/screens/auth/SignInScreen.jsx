@@ -14,6 +14,7 @@ export default function SignInScreen() {
   const {t} = useTranslation('auth');
   const {form, isCodeSent, asksServerUrl, restartSignIn} = useSignIn();
   const unsentCount = useSelector(selectOpenEntries).length;
+  const hasExpired = useSelector(state => state.auth.hasExpired);
   return (
     <FormikProvider value={form}>
       {isCodeSent ? (
@@ -45,6 +46,9 @@ export default function SignInScreen() {
         </AuthLayout>
       ) : (
         <AuthLayout title={t('signIn')}>
+          {hasExpired && (
+            <Notice title={t('expiredTitle')} message={t('expiredMessage')} />
+          )}
           <AppText color={colors.muted}>{t('emailMessage')}</AppText>
           {asksServerUrl && (
             <TextField

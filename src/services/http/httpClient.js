@@ -24,6 +24,11 @@ export function isTransientError({status}) {
   return status === 0 || status === 429 || status >= 500;
 }
 
+/** Returns true when the API did not answer: there was no response, or a proxy's gateway error. */
+export function isConnectionError({status, code}) {
+  return status === 0 || (status >= 502 && code === 'UNEXPECTED_RESPONSE');
+}
+
 /** A download's error body arrives as a Blob. */
 async function readErrorBody({config, data}) {
   return config.responseType === 'blob'

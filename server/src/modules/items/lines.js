@@ -3,13 +3,14 @@ import {
   getQtyField,
 } from '@aisleworks/domain/features/items/orderQuantity.js';
 import {v7 as createUuid} from 'uuid';
+import {assignLineIds} from '../../records/lineIds.js';
 import {loadReferences} from '../../records/references.js';
 import {itemRepository} from './repository.js';
 
 export function buildItemLine(line, item) {
   return {
     ...line,
-    id: createUuid(),
+    id: line.id ?? createUuid(),
     itemId: item.id,
     sku: item.sku,
     itemName: item.name,
@@ -18,11 +19,12 @@ export function buildItemLine(line, item) {
 }
 
 /**
- * Returns document lines with a new `id`, the item's `sku`, `itemName` and `uom`, and the fields of
+ * Returns document lines with an `id`, the item's `sku`, `itemName` and `uom`, and the fields of
  * `getDefaults(line, item)`. A deleted item is refused unless `previousLines` already has it.
  */
 export async function buildItemLines(
   db,
+  repository,
   {lines, previousLines = [], getDefaults},
 ) {
   const getItem = await loadReferences(
@@ -31,7 +33,11 @@ export async function buildItemLines(
     lines.map(line => line.itemId),
   );
   const previousItemIds = new Set(previousLines.map(line => line.itemId));
-  return lines.map((line, index) => {
+  const identifiedLines = await assignLineIds(db, repository, {
+    lines,
+    previousLines,
+  });
+  return identifiedLines.map((line, index) => {
     const item = getItem(line.itemId, `lines.${index}.itemId`, {
       allowDeleted: previousItemIds.has(line.itemId),
     });

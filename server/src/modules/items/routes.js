@@ -8,6 +8,7 @@ import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {itemInputSchema} from '@aisleworks/domain/features/items/items.js';
 import {z} from 'zod';
 import {createBatchLoader} from '../../database/batching.js';
+import {ITEM_USAGES} from '../../records/openWork.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {deleteRecord} from '../../records/saveRecords.js';
 import {balanceSchema} from '../ledger/queries/balances.js';
@@ -47,6 +48,7 @@ export default function registerItemRoutes(app) {
       return barcode && lookUpScan({barcode, user, warehouseId});
     },
     presentRecords: addItemStock,
+    usages: ITEM_USAGES,
     createRecord: createItem,
     updateRecord: updateItem,
     deleteRecord: (trx, user, item) =>

@@ -8,24 +8,69 @@ import {
 } from '@aisleworks/domain/common/roles.js';
 import {itemRecord} from '@aisleworks/domain/features/items/items.js';
 import {getAverageCost} from '@aisleworks/domain/ledger/valuation.js';
-import {uniq} from 'es-toolkit';
+import {pickBy, uniq} from 'es-toolkit';
 import {assertBarcodesAvailable} from '../../records/barcodes.js';
+import {ITEM_USAGES} from '../../records/openWork.js';
 import {assertUnique, loadReference} from '../../records/references.js';
 import {createRecord, updateRecord} from '../../records/saveRecords.js';
+import {findUsedIds} from '../../records/usages.js';
 import {findItemBalances, findValuations} from '../ledger/queries/balances.js';
 import {findItemIdsWithHistory} from '../ledger/queries/itemHistory.js';
 import {supplierRepository} from '../partners/repository.js';
 import {itemRepository} from './repository.js';
 
 /** Fields that cannot change once the item has ledger entries. */
-export const LEDGER_LOCKED_FIELDS = ['tracking', 'uom'];
+const LEDGER_LOCKED_FIELDS = ['tracking', 'uom'];
 
-export const createItemError = defineErrors({
+const createItemError = defineErrors({
   ITEM_HAS_HISTORY: [
     409,
     'Tracking and unit of measure cannot change, because {{sku}} has stock history.',
   ],
+  ITEM_UNIT_IN_USE: [
+    409,
+    'The unit of measure cannot change while a bill of materials, an open order, a quote or an opportunity uses {{sku}}.',
+  ],
 });
+
+/** Returns a Map from item id to the DomainError that refuses its entry in `revisions`, `[{before, changes}]`. */
+export async function findLockedFieldErrors(db, revisions) {
+  const findLockedField = changes =>
+    LEDGER_LOCKED_FIELDS.find(field => field in changes);
+  const affectedRevisions = revisions.filter(({changes}) =>
+    findLockedField(changes),
+  );
+  const idsWithHistory = await findItemIdsWithHistory(
+    db,
+    affectedRevisions.map(({before}) => before),
+  );
+  const usedIds = await findUsedIds(
+    db,
+    ITEM_USAGES,
+    affectedRevisions
+      .filter(({changes}) => 'uom' in changes)
+      .map(({before}) => before.id),
+  );
+  const errorsByItemId = new Map();
+  for (const {before, changes} of affectedRevisions) {
+    const {id, sku} = before;
+    if (idsWithHistory.has(id)) {
+      errorsByItemId.set(
+        id,
+        createItemError('ITEM_HAS_HISTORY', {
+          field: findLockedField(changes),
+          sku,
+        }),
+      );
+    } else if (usedIds.has(id)) {
+      errorsByItemId.set(
+        id,
+        createItemError('ITEM_UNIT_IN_USE', {field: 'uom', sku}),
+      );
+    }
+  }
+  return errorsByItemId;
+}
 
 /** Returns `input` with the defaults of a new item. */
 export function buildItem(input) {
@@ -70,11 +115,14 @@ export async function createItem(trx, user, input) {
 
 export async function updateItem(trx, user, item, changes) {
   const changedItem = await completeItem(trx, item, changes);
-  const field = LEDGER_LOCKED_FIELDS.find(
-    name => changedItem[name] !== item[name],
-  );
-  if (field && (await findItemIdsWithHistory(trx, [item])).size > 0) {
-    throw createItemError('ITEM_HAS_HISTORY', {field, sku: item.sku});
+  const errorsByItemId = await findLockedFieldErrors(trx, [
+    {
+      before: item,
+      changes: pickBy(changes, (value, field) => value !== item[field]),
+    },
+  ]);
+  if (errorsByItemId.has(item.id)) {
+    throw errorsByItemId.get(item.id);
   }
   return updateRecord(trx, user, itemRepository, item, changedItem);
 }

@@ -73,12 +73,16 @@ export default function registerLotRoutes(app) {
   for (const {url, isHeld, summary} of HOLD_ROUTES) {
     app.post(url, {
       config,
-      schema: {summary, body: holdInputSchema, response: {200: lotSchema}},
+      schema: {
+        summary,
+        body: holdInputSchema,
+        response: {200: lotSchema.extend({changedCount: z.int()})},
+      },
       async handler({user, body: {reason, ...stock}}) {
-        await runInTransaction(db, trx =>
+        const changedCount = await runInTransaction(db, trx =>
           setHolds(trx, user, [stock], {isHeld, reason}),
         );
-        return getDescribedLot(db, stock);
+        return {...(await getDescribedLot(db, stock)), changedCount};
       },
     });
   }

@@ -1,4 +1,5 @@
 import {partnerInputSchema} from '@aisleworks/domain/features/partners/partners.js';
+import {CUSTOMER_USAGES, SUPPLIER_USAGES} from '../../records/openWork.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {assertUnique} from '../../records/references.js';
 import {
@@ -10,13 +11,14 @@ import {customerRepository, supplierRepository} from './repository.js';
 
 const UNIQUE_EXTERNAL_ID = {field: 'externalId', label: 'The external ID'};
 
-function registerPartnerCollection(app, repository, permission) {
+function registerPartnerCollection(app, repository, permission, usages) {
   registerRecordRoutes(app, {
     path: `/${repository.table}`,
     repository,
     readPermission: permission,
     writePermission: permission,
     inputSchema: partnerInputSchema,
+    usages,
     async createRecord(trx, user, input) {
       await assertUnique(trx, repository, input, UNIQUE_EXTERNAL_ID);
       return createRecord(trx, user, repository, input);
@@ -36,6 +38,11 @@ function registerPartnerCollection(app, repository, permission) {
 }
 
 export default function registerPartnerRoutes(app) {
-  registerPartnerCollection(app, customerRepository, 'editCustomers');
-  registerPartnerCollection(app, supplierRepository, 'manage');
+  registerPartnerCollection(
+    app,
+    customerRepository,
+    'editCustomers',
+    CUSTOMER_USAGES,
+  );
+  registerPartnerCollection(app, supplierRepository, 'manage', SUPPLIER_USAGES);
 }

@@ -48,7 +48,7 @@ async function completeOrder(trx, before, changes) {
     },
   );
   if (changes.lines) {
-    order.lines = await buildItemLines(trx, {
+    order.lines = await buildItemLines(trx, purchaseOrderRepository, {
       lines: changes.lines,
       previousLines: before?.lines,
       getDefaults: getPurchaseLineDefaults,

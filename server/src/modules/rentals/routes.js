@@ -6,6 +6,7 @@ import {
 } from '@aisleworks/domain/common/fields.js';
 import {enrolmentBatchSchema} from '@aisleworks/domain/features/rentals/enrolment.js';
 import {
+  expectedUnitSchema,
   isUnitOverdue,
   RENTAL_TYPES,
   rentalUnitInputSchema,
@@ -181,11 +182,14 @@ export default function registerRentalRoutes(app) {
     addUnitRoute(
       'POST',
       `/${kebabCase(name)}`,
-      {summary: ACTION_SUMMARIES[name], body: schema},
-      async ({user, params, body}) => {
+      {
+        summary: ACTION_SUMMARIES[name],
+        body: schema.extend({expected: expectedUnitSchema.optional()}),
+      },
+      async ({user, params, body: {expected, ...values}}) => {
         await runInTransaction(db, async trx => {
           const unit = await lockUnit(trx, user, params.serial);
-          await applyUnitAction(trx, user, name, [{unit, values: body}]);
+          await applyUnitAction(trx, user, name, [{unit, values, expected}]);
         });
         return readUnit(user, params.serial);
       },

@@ -3,9 +3,10 @@ import RecordStore from '@aisleworks/domain/common/RecordStore.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {getEnrolmentError} from '@aisleworks/domain/features/rentals/enrolment.js';
 import {
+  assertUnitActionAllowed,
   assertUnitNotOut,
   COVERAGE_FIELDS,
-  UNIT_ACTIONS,
+  getUnitAfterAction,
 } from '@aisleworks/domain/features/rentals/units.js';
 import {pick} from 'es-toolkit';
 import {deleteRecord, saveRecords} from '../../records/saveRecords.js';
@@ -107,12 +108,11 @@ export async function lockUnit(trx, user, serial) {
   return rentalUnitRepository.getById(trx, id);
 }
 
-/** Applies the UNIT_ACTIONS entry `actionName` to `[{unit, values}]`, whose items are locked. */
+/** Applies the UNIT_ACTIONS entry `actionName` to `[{unit, values, expected}]`, whose items are locked. */
 export async function applyUnitAction(trx, user, actionName, changes) {
-  const {assertAllowed, state} = UNIT_ACTIONS[actionName];
-  const revisions = changes.map(({unit, values}) => {
-    assertAllowed?.(unit);
-    const after = {...unit, ...values, state: state ?? unit.state};
+  const revisions = changes.map(({unit, values, expected}) => {
+    assertUnitActionAllowed(unit, actionName, expected);
+    const after = getUnitAfterAction(unit, actionName, values);
     return {before: unit, after, user};
   });
   await recordLotEvents(

@@ -1,3 +1,4 @@
+import {isSuccessStatus} from '@aisleworks/domain/features/integrations/webhooks.js';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
@@ -16,13 +17,20 @@ export default function DeliveryCard({delivery, onPress}) {
   const result = failureReason
     ? t(`deliveries.failures.${failureReason}`)
     : responseStatus && t('deliveries.response', {status: responseStatus});
+  const hasFailedResend =
+    delivery.status === 'delivered' && !isSuccessStatus(responseStatus);
   return (
     <Card
       title={t(`events.${delivery.eventType}`)}
       subtitle={formatTimestamp(delivery.createdAt)}
       trailing={<StatusBadge status={delivery.status} />}
       onPress={onPress}>
-      <KeyValueRow label={t('deliveries.result')} value={result} />
+      <KeyValueRow
+        label={t(
+          hasFailedResend ? 'deliveries.resendFailed' : 'deliveries.result',
+        )}
+        value={result}
+      />
       {attemptCount > 1 && (
         <>
           <KeyValueRow label={t('deliveries.attempts')} value={attemptCount} />

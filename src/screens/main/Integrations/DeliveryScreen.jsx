@@ -9,7 +9,7 @@ export default function DeliveryScreen({route: {params}}) {
   const {t} = useTranslation('integrations', {keyPrefix: 'deliveries'});
   const url = `/webhooks/${params?.webhookId}/deliveries/${params?.id}`;
   return (
-    <RecordLoader title={t('detailTitle')} url={url}>
+    <RecordLoader isPolled title={t('detailTitle')} url={url}>
       {delivery => (
         <Screen
           title={t('detailTitle')}

@@ -6,6 +6,7 @@ export default function WebhookListScreen({navigation}) {
   const {t} = useTranslation('integrations', {keyPrefix: 'webhooks'});
   return (
     <RecordListScreen
+      isPolled
       title={t('title')}
       url="/webhooks"
       searchLabel={t('search')}

@@ -12,6 +12,7 @@ import EditButton from '../../../components/records/EditButton.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import usePagedList from '../../../hooks/records/usePagedList.js';
+import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
 import {listStatusFilters} from '../../../utils/statusFilters.js';
 import DeliveryCard from './DeliveryCard.jsx';
 import SecretDialog from './SecretDialog.jsx';
@@ -22,7 +23,10 @@ function WebhookDetails({webhook, url}) {
   const navigation = useNavigation();
   const [status, setStatus] = useState();
   const [isSecretOpen, setIsSecretOpen] = useState(false);
-  const query = usePagedList(`${url}/deliveries`, {params: {status}});
+  const query = usePagedList(`${url}/deliveries`, {
+    params: {status},
+    pollingInterval: usePollingInterval(true),
+  });
   const statusOptions = [
     {label: t('common:all')},
     ...listStatusFilters(DELIVERY_STATUSES),
@@ -92,7 +96,7 @@ export default function WebhookScreen({route}) {
   const {t} = useTranslation('integrations');
   const url = `/webhooks/${route.params?.id}`;
   return (
-    <RecordLoader title={t('webhooks.title')} url={url}>
+    <RecordLoader isPolled title={t('webhooks.title')} url={url}>
       {webhook => <WebhookDetails webhook={webhook} url={url} />}
     </RecordLoader>
   );

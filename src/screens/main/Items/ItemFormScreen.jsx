@@ -18,6 +18,7 @@ import useFormField from '../../../hooks/records/useFormField.js';
 const DEFAULT_VALUES = {
   sku: '',
   name: '',
+  barcode: '',
   uom: 'EA',
   tracking: 'none',
   reorderPoint: 0,
@@ -128,6 +129,7 @@ export default function ItemFormScreen({navigation, route}) {
           </FieldRow>
           {record && (
             <RecordActions
+              hasUsages
               url="/items"
               record={record}
               name={record.sku}

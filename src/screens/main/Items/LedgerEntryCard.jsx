@@ -1,5 +1,6 @@
 import {subtractDecimals} from '@aisleworks/domain/common/decimal.js';
 import {findHandler} from '@aisleworks/domain/transactions.js';
+import {memoize} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
@@ -30,13 +31,19 @@ function ReversalDialog({entry, onClose}) {
   const dispatch = useDispatch();
   const {state} = useWarehouse();
   const {data: original} = useResource(`/stock-txns/${entry.txnId}`);
-  const [id] = useState(createUuid);
+  // A retry repeats its id. A corrected reason gets another, so it is not taken for a replay.
+  const [getTransactionId] = useState(() => memoize(() => createUuid()));
 
   async function reverseTransaction(reason) {
     await dispatch(
       sendWrite({
         url: '/stock-txns',
-        data: {id, type: 'reversal', refId: entry.txnId, reason},
+        data: {
+          id: getTransactionId(reason),
+          type: 'reversal',
+          refId: entry.txnId,
+          reason,
+        },
       }),
     );
     showSuccessToast(t('history.reversed'));

@@ -1,3 +1,4 @@
+import {createError} from '@aisleworks/domain/common/errors.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
@@ -27,13 +28,16 @@ export default function HoldButton({
   const getText = name =>
     t(`holds.${scope}.${action}.${name}`, {code: lotOrSerial, lotCount});
 
-  async function sendAction(reason) {
-    await dispatch(
+  async function sendAction(reason, {unconfirmedValues}) {
+    const {changedCount} = await dispatch(
       sendWrite({
         url: `/${scope}/${action}`,
         data: {itemId, lotOrSerial, reason},
       }),
     );
+    if (changedCount === 0 && unconfirmedValues[0]?.reason !== reason) {
+      throw createError('ALREADY_DONE');
+    }
     showSuccessToast(getText('confirmed'));
   }
 

@@ -59,6 +59,7 @@ export default function createPartnerScreens({
             <ContactFields />
             {record && (
               <RecordActions
+                hasUsages
                 url={url}
                 record={record}
                 name={record.name}

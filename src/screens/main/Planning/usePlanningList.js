@@ -28,7 +28,7 @@ export default function usePlanningList(list, {search, supplyType}) {
   const query = usePagedList(LIST_URLS[list], {
     params: {supplyType, limit: PAGE_SIZE},
     search,
-    keepOffline: search === '',
+    keepOffline: true,
     pollingInterval: usePollingInterval(true, POLL_INTERVALS_MS[list]),
   });
 

@@ -22,7 +22,7 @@ export default function BomFooter({itemId, bom}) {
   }
 
   if (bom?.status === 'draft') {
-    const {id, revision} = bom;
+    const {id, revision, version} = bom;
     return (
       <>
         {renderFormButton('bom.editDraft', 'outline', 'BomForm', {id})}
@@ -30,6 +30,7 @@ export default function BomFooter({itemId, bom}) {
           label={t('bom.release')}
           request={{
             url: `/bom-revisions/${id}/release`,
+            params: {version},
             expectedValues: {status: 'released'},
           }}
           question={{

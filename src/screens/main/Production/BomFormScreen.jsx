@@ -1,5 +1,6 @@
 import {bomInputSchema} from '@aisleworks/domain/features/production/boms.js';
 import {useTranslation} from 'react-i18next';
+import {v7 as createUuid} from 'uuid';
 import Card from '../../../components/base/Card.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
@@ -26,17 +27,22 @@ export default function BomFormScreen({navigation, route}) {
 
   return (
     <RecordLoader
+      skipsCache
       title={title}
       url="/bom-revisions"
       params={{itemId, status: 'released'}}>
       {({data: [releasedBom]}) => (
         <RecordFormScreen
-          key={id ?? releasedBom?.id}
           title={title}
           url="/bom-revisions"
           id={id}
           schema={bomInputSchema}
-          defaultValues={{itemId, lines: releasedBom?.lines ?? []}}
+          defaultValues={{
+            itemId,
+            lines:
+              releasedBom?.lines.map(line => ({...line, id: createUuid()})) ??
+              [],
+          }}
           editableStatuses={['draft']}
           onSaved={showRevision}>
           {() => (

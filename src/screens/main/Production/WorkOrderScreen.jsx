@@ -19,7 +19,7 @@ import useComponentRows from './useComponentRows.js';
 import WorkOrderActions from './WorkOrderActions.jsx';
 import WorkOrderSummary from './WorkOrderSummary.jsx';
 
-function ReleaseButton({order: {id, number, components}}) {
+function ReleaseButton({order: {id, number, version, components}}) {
   const {t} = useTranslation('production');
   return (
     <WriteButton
@@ -27,6 +27,7 @@ function ReleaseButton({order: {id, number, components}}) {
       disabled={components.length === 0}
       request={{
         url: `/work-orders/${id}/release`,
+        params: {version},
         expectedValues: {status: 'released'},
       }}
       successMessage={t('released', {number})}

@@ -50,6 +50,7 @@ function StatusButtons({order}) {
         label={t(`${action}.action`)}
         request={{
           url: `${COLLECTION_URL}/${id}/${action}`,
+          params: {version: order.version},
           expectedValues: {status},
         }}
         successMessage={t(`${action}.done`, {number})}

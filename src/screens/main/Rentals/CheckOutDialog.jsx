@@ -1,14 +1,16 @@
 import {checkoutTermsSchema} from '@aisleworks/domain/features/rentals/rentalOut.js';
 import {listActiveCustomers} from '@aisleworks/domain/features/rentals/tasks.js';
 import {RENTAL_TYPES} from '@aisleworks/domain/features/rentals/units.js';
-import {useNavigation} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
+import NewPartnerDialog from '../../../components/form/NewPartnerDialog.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
+import useFormField from '../../../hooks/records/useFormField.js';
+import useServices from '../../../hooks/session/useServices.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import DueDateField from './DueDateField.jsx';
@@ -20,16 +22,15 @@ const DEFAULT_TERMS = {
   note: '',
 };
 
-/** Asks for the terms of a check-out and calls `onSubmit(terms)`. */
-export default function CheckOutDialog({
-  initialTerms = DEFAULT_TERMS,
-  ...dialogProps
-}) {
+/** Chooses a customer from the replica, so that it works offline, or adds one. */
+function CustomerSelect() {
   const {t} = useTranslation('rentals');
-  const navigation = useNavigation();
+  const {syncEngine} = useServices();
   const {isOnline} = useSession();
-  const {state, today} = useWarehouse();
-  const customerOptions = useMemo(
+  const {state} = useWarehouse();
+  const {setValue} = useFormField('customerId');
+  const [isAdding, setIsAdding] = useState(false);
+  const options = useMemo(
     () =>
       sortBy(listActiveCustomers(state), ['name']).map(({id, name}) => ({
         value: id,
@@ -38,11 +39,48 @@ export default function CheckOutDialog({
     [state],
   );
 
-  function openCustomerForm() {
-    dialogProps.onClose();
-    navigation.navigate('CustomerForm');
+  async function chooseNewCustomer({id}) {
+    // The check-out is validated against the replica.
+    await syncEngine.runSync();
+    setValue(id);
   }
 
+  // The key closes the list while a customer is added.
+  return (
+    <>
+      <SelectField
+        key={isAdding}
+        name="customerId"
+        label={t('common:fields.customerName')}
+        options={options}
+        emptyMessage={t('checkOut.noCustomers')}
+        actions={
+          <AppButton
+            isCompact
+            label={t('checkOut.newCustomer')}
+            disabled={!isOnline}
+            onPress={() => setIsAdding(true)}
+          />
+        }
+      />
+      {isAdding && (
+        <NewPartnerDialog
+          collection="customers"
+          onCreated={chooseNewCustomer}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Asks for the terms of a check-out and calls `onSubmit(terms)`. */
+export default function CheckOutDialog({
+  initialTerms = DEFAULT_TERMS,
+  ...dialogProps
+}) {
+  const {t} = useTranslation('rentals');
+  const {today} = useWarehouse();
   return (
     <FormDialog
       title={t('checkOut.title')}
@@ -50,20 +88,7 @@ export default function CheckOutDialog({
       initialValues={initialTerms}
       submitLabel={t('checkOut.title')}
       {...dialogProps}>
-      <SelectField
-        name="customerId"
-        label={t('common:fields.customerName')}
-        options={customerOptions}
-        emptyMessage={t('checkOut.noCustomers')}
-        actions={
-          <AppButton
-            isCompact
-            label={t('checkOut.newCustomer')}
-            disabled={!isOnline}
-            onPress={openCustomerForm}
-          />
-        }
-      />
+      <CustomerSelect />
       <SelectField
         name="rentalType"
         label={t('checkOut.type')}

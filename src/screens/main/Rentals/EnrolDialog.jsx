@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import AppText from '../../../components/base/AppText.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
-import {sendWrite} from '../../../redux/api.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 import CoverageFields from './CoverageFields.jsx';
+import {sendEnrolment} from './unitRequests.js';
 
 /** Enrols `stocks` (`[{itemId, lotOrSerial}]`) with the same warranty and subscription dates. */
 export default function EnrolDialog({
@@ -20,13 +20,8 @@ export default function EnrolDialog({
   const [stocks] = useState(initialStocks);
   const count = stocks.length;
 
-  async function enrolStocks(coverage) {
-    const units = stocks.map(({itemId, lotOrSerial}) => ({
-      itemId,
-      serial: lotOrSerial,
-      ...coverage,
-    }));
-    await dispatch(sendWrite({url: '/rental-units/batch', data: {units}}));
+  async function enrolStocks(coverage, {unconfirmedValues}) {
+    await dispatch(sendEnrolment(stocks, coverage, unconfirmedValues));
     showSuccessToast(t('enrol.confirmed', {count}));
     onEnrolled?.();
   }

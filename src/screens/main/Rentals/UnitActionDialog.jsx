@@ -2,26 +2,28 @@ import {
   COVERAGE_FIELDS,
   UNIT_ACTIONS,
 } from '@aisleworks/domain/features/rentals/units.js';
-import {kebabCase, pick} from 'es-toolkit';
+import {pick} from 'es-toolkit';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import FormDialog from '../../../components/form/FormDialog.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import {sendWrite} from '../../../redux/api.js';
 import {confirmTransaction} from '../../../redux/queue/queueActions.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 import CheckOutDialog from './CheckOutDialog.jsx';
 import ConditionDialog from './ConditionDialog.jsx';
 import CoverageFields from './CoverageFields.jsx';
 import DueDateField from './DueDateField.jsx';
-import {getUnitUrl} from './unitUrl.js';
+import {sendUnitAction} from './unitRequests.js';
 
 /** The dialog of one unit's `action`: `checkOut` or `checkIn`, which are queued, or a UNIT_ACTIONS key. */
-export default function UnitActionDialog({unit, action, onClose}) {
+export default function UnitActionDialog({unit: currentUnit, action, onClose}) {
   const {t} = useTranslation('rentals');
   const dispatch = useDispatch();
   const {state, today} = useWarehouse();
+  // The action applies to the unit as the clerk saw it, not as a later sync leaves it.
+  const [unit] = useState(currentUnit);
 
   async function queueTransaction(fields, successMessage) {
     const {itemId, serial, checkoutId} = unit;
@@ -49,17 +51,8 @@ export default function UnitActionDialog({unit, action, onClose}) {
     );
   }
 
-  async function sendAction(data) {
-    await dispatch(
-      sendWrite({
-        url: `${getUnitUrl(unit)}/${kebabCase(action)}`,
-        data,
-        expectedValues: {
-          ...data,
-          state: UNIT_ACTIONS[action].state ?? unit.state,
-        },
-      }),
-    );
+  async function sendAction(values, {unconfirmedValues}) {
+    await dispatch(sendUnitAction(unit, action, values, unconfirmedValues));
     showSuccessToast(t('common:form.saved'));
   }
 

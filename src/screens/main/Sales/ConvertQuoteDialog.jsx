@@ -1,44 +1,31 @@
 import {conversionSchema} from '@aisleworks/domain/features/sales/quotes.js';
+import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import AppText from '../../../components/base/AppText.jsx';
 import DateField from '../../../components/form/DateField.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import {sendWrite} from '../../../redux/api.js';
+import useRecordEditor from '../../../components/form/useRecordEditor.jsx';
 import {showSuccessToast} from '../../../utils/toasts.js';
 
 export default function ConvertQuoteDialog({quote, onClose}) {
   const {t} = useTranslation('sales');
-  const dispatch = useDispatch();
   const navigation = useNavigation();
-
-  function openOrder(id, message) {
-    showSuccessToast(message);
-    navigation.push('SalesOrder', {id});
-  }
+  const {saveRecord, mergeDialog} = useRecordEditor({
+    url: '/sales-orders',
+    schema: conversionSchema,
+    editableStatuses: SALES_ORDER_ACTIONS.edit,
+    createRequest: {
+      url: `/quotes/${quote.id}/convert`,
+      data: {revision: quote.revision},
+    },
+  });
 
   async function convertQuote(values) {
-    try {
-      const {id, number} = await dispatch(
-        sendWrite({
-          url: `/quotes/${quote.id}/convert`,
-          data: {...values, revision: quote.revision},
-        }),
-      );
-      openOrder(id, t('conversion.done', {number}));
-    } catch (error) {
-      // An earlier attempt whose response was lost, or another user, has created the order.
-      if (error.code !== 'QUOTE_ALREADY_CONVERTED') {
-        throw error;
-      }
-      const {salesOrderId, salesOrderNumber} = error.details;
-      openOrder(
-        salesOrderId,
-        t('conversion.alreadyDone', {number: salesOrderNumber}),
-      );
-    }
+    const {id, number} = await saveRecord(values);
+    showSuccessToast(t('conversion.done', {number}));
+    navigation.push('SalesOrder', {id});
   }
 
   return (
@@ -59,6 +46,7 @@ export default function ConvertQuoteDialog({quote, onClose}) {
         label={t('common:fields.customerReference')}
       />
       <DateField name="dueDate" label={t('common:fields.dueDate')} />
+      {mergeDialog}
     </FormDialog>
   );
 }

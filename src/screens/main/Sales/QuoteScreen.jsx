@@ -29,7 +29,6 @@ import TermsRows from './TermsRows.jsx';
 
 const STATUS_ACTIONS = ['send', 'accept', 'convert', 'reject'];
 const STATUS_BY_ACTION = {send: 'sent', accept: 'accepted', reject: 'rejected'};
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 function QuoteSummary({quote}) {
   const {t} = useTranslation('sales');
@@ -76,7 +75,7 @@ function QuoteSummary({quote}) {
 function QuoteDetail({quote}) {
   const {t} = useTranslation('sales');
   const {isOnline} = useSession();
-  const {runWrite, isWriting} = useWrite({cooldownMs: DOUBLE_TAP_INTERVAL_MS});
+  const {runWrite, isWriting} = useWrite();
   const [isConverting, setIsConverting] = useState(false);
   const isAllowed = action => QUOTE_ACTIONS[action].includes(quote.status);
   const [mainAction, ...otherActions] = STATUS_ACTIONS.filter(isAllowed);

@@ -57,7 +57,7 @@ export default function BinFormScreen({navigation, route}) {
       url="/bins"
       id={id}
       schema={binInputSchema}
-      defaultValues={{code: ''}}>
+      defaultValues={{code: '', barcode: ''}}>
       {renderFields}
     </RecordFormScreen>
   );

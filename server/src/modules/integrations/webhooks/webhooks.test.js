@@ -143,6 +143,23 @@ test('another server retries with backoff until the last attempt, and a resend k
   );
 });
 
+test('a failed resend leaves a delivered event delivered, and schedules no retry', async context => {
+  const receiver = await subscribeReceiver(context);
+  await createOrder();
+  await runDeliveryJob();
+  const [{id}] = await receiver.listDeliveries();
+  receiver.setStatus(500);
+
+  await manager.post(`${receiver.path}/deliveries/${id}/resend`);
+
+  const [{status, responseStatus, nextAttemptAt}] =
+    await receiver.listDeliveries();
+  assert.deepEqual(
+    [status, responseStatus, nextAttemptAt],
+    ['delivered', 500, null],
+  );
+});
+
 test('a redirect is a failure, and 410 turns the webhook off', async context => {
   const receiver = await subscribeReceiver(context);
   receiver.setStatus(307, {location: `${receiver.url}/moved`});

@@ -9,6 +9,7 @@ import {createProductionError} from '@aisleworks/domain/features/production/erro
 import {keyBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {lockCounter} from '../../../database/counters.js';
+import {assignLineIds} from '../../../records/lineIds.js';
 import {loadReferences} from '../../../records/references.js';
 import {
   createRecord,
@@ -40,6 +41,14 @@ function loadBomItems(db, boms) {
       ...lines.map(line => line.componentItemId),
     ]),
   );
+}
+
+function assignBomLineIds(db, lines, previousLines) {
+  return assignLineIds(db, bomRepository, {
+    lines,
+    previousLines,
+    itemField: 'componentItemId',
+  });
 }
 
 function buildLines(lines, getItem) {
@@ -130,12 +139,12 @@ async function releaseDrafts(trx, user, drafts, currentBoms) {
 /** Creates a draft. Without `lines`, it starts from the item's released revision. */
 export async function createBomDraft(trx, user, input) {
   await lockBoms(trx);
-  const lines =
+  const lines = await assignBomLineIds(
+    trx,
     input.lines ??
-    (await findReleasedBoms(trx, [input.itemId]))
-      .get(input.itemId)
-      ?.lines.map(({id, ...line}) => line) ??
-    [];
+      (await findReleasedBoms(trx, [input.itemId])).get(input.itemId)?.lines ??
+      [],
+  );
   const [draft] = await buildDrafts(trx, [{...input, lines}]);
   if (lines.length === 0) {
     throw createProductionError('NO_RELEASED_BOM', {sku: draft.sku});
@@ -151,7 +160,10 @@ export async function updateBomDraft(trx, user, bom, changes) {
       {path: ['itemId'], message: 'The item of a revision cannot change.'},
     ]);
   }
-  const lines = buildLines(draft.lines, await loadBomItems(trx, [draft]));
+  const lines = buildLines(
+    await assignBomLineIds(trx, draft.lines, bom.lines),
+    await loadBomItems(trx, [draft]),
+  );
   return updateRecord(trx, user, bomRepository, bom, {...changes, lines});
 }
 

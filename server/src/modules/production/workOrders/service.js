@@ -1,4 +1,7 @@
-import {assertStatus} from '@aisleworks/domain/common/errors.js';
+import {
+  assertNotDeleted,
+  assertStatus,
+} from '@aisleworks/domain/common/errors.js';
 import {assertOrderQuantity} from '@aisleworks/domain/features/items/orderQuantity.js';
 import {createProductionError} from '@aisleworks/domain/features/production/errors.js';
 import {
@@ -85,6 +88,11 @@ export async function releaseWorkOrder(trx, user, order) {
   if (!bom) {
     throw createProductionError('NO_RELEASED_BOM', {sku});
   }
+  const componentItems = await itemRepository.findByIds(
+    trx,
+    bom.lines.map(line => line.componentItemId),
+  );
+  componentItems.forEach(item => assertNotDeleted(item));
   const components = buildComponents(bom.lines, order.qtyPlanned);
   assertRequirementLimit({sku, components});
   return updateRecord(trx, user, workOrderRepository, order, {

@@ -5,13 +5,14 @@ import {
   assertOpportunityAccess,
   getOpportunityAmount,
   getOpportunityStatus,
+  LAST_OPEN_STAGE,
   OPPORTUNITY_DEFAULTS,
   WON_STAGE,
 } from '@aisleworks/domain/features/sales/opportunities.js';
 import {assertUnique, loadReference} from '../../../records/references.js';
 import {createRecord, updateRecord} from '../../../records/saveRecords.js';
 import {userRepository} from '../../company/users/repository.js';
-import {mergeSalesChanges} from '../orders/mergeSalesChanges.js';
+import {mergeSalesChanges} from '../mergeSalesChanges.js';
 import {opportunityRepository} from './repository.js';
 
 async function loadOwnerName(trx, ownerId) {
@@ -25,6 +26,7 @@ async function loadOwnerName(trx, ownerId) {
 async function completeOpportunity(trx, user, before, changes) {
   const opportunity = await mergeSalesChanges(
     trx,
+    opportunityRepository,
     before,
     changes,
     (line, item) => ({
@@ -64,6 +66,31 @@ export async function markOpportunityWon(trx, user, id) {
   if (getOpportunityStatus(opportunity) !== 'won') {
     await updateRecord(trx, user, opportunityRepository, opportunity, {
       stage: WON_STAGE,
+    });
+  }
+}
+
+/** Reopens the won opportunity of the quote `quoteId` when every order of its quotes is cancelled. */
+export async function reopenOpportunity(trx, user, quoteId) {
+  const [opportunity] = await opportunityRepository.findByIds(
+    trx,
+    await trx('quotes')
+      .where({id: quoteId})
+      .whereNotNull('opportunityId')
+      .pluck('opportunityId'),
+    {lock: true},
+  );
+  if (!opportunity || getOpportunityStatus(opportunity) !== 'won') {
+    return;
+  }
+  const remainingOrder = await trx('quotes')
+    .join('sales_orders', 'sales_orders.id', 'salesOrderId')
+    .where({opportunityId: opportunity.id})
+    .whereNot('sales_orders.status', 'cancelled')
+    .first('salesOrderId');
+  if (!remainingOrder) {
+    await updateRecord(trx, user, opportunityRepository, opportunity, {
+      stage: LAST_OPEN_STAGE,
     });
   }
 }

@@ -7,7 +7,8 @@ import {
 } from '@aisleworks/domain/features/sales/salesOrders.js';
 import {assertUnique, resolveOrderNumber} from '../../../records/references.js';
 import {createRecord, updateRecord} from '../../../records/saveRecords.js';
-import {mergeSalesChanges} from './mergeSalesChanges.js';
+import {mergeSalesChanges} from '../mergeSalesChanges.js';
+import {reopenOpportunity} from '../opportunities/service.js';
 import {salesOrderRepository} from './repository.js';
 
 export function getSalesLineDefaults(line, item) {
@@ -17,7 +18,13 @@ export function getSalesLineDefaults(line, item) {
 async function completeOrder(trx, user, before, changes) {
   const order = {
     ...salesOrderRecord.defaults,
-    ...(await mergeSalesChanges(trx, before, changes, getSalesLineDefaults)),
+    ...(await mergeSalesChanges(
+      trx,
+      salesOrderRepository,
+      before,
+      changes,
+      getSalesLineDefaults,
+    )),
   };
   // A quote's discount was checked when the quote was saved, possibly by a manager.
   if (!changes.quoteId) {
@@ -54,11 +61,19 @@ export async function updateSalesOrder(trx, user, order, changes) {
   );
 }
 
-export function cancelSalesOrder(trx, user, order) {
+export async function cancelSalesOrder(trx, user, order) {
   assertStatus(order, SALES_ORDER_ACTIONS.cancel);
-  return updateRecord(trx, user, salesOrderRepository, order, {
-    status: 'cancelled',
-  });
+  const cancelledOrder = await updateRecord(
+    trx,
+    user,
+    salesOrderRepository,
+    order,
+    {status: 'cancelled'},
+  );
+  if (order.quoteId) {
+    await reopenOpportunity(trx, user, order.quoteId);
+  }
+  return cancelledOrder;
 }
 
 export async function getUnpickedQtyByItemId(

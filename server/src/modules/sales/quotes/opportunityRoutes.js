@@ -6,7 +6,7 @@ import {idParamsSchema} from '../../../records/recordRoutes.js';
 import {opportunityRepository} from '../opportunities/repository.js';
 import {quoteRepository} from './repository.js';
 import {quoteSchema} from './schemas.js';
-import {createQuoteFromOpportunity} from './service.js';
+import {createQuoteFromOpportunity, getQuoteWarehouseId} from './service.js';
 
 export function registerOpportunityQuoteRoute(app) {
   const {db} = app;
@@ -33,13 +33,17 @@ export function registerOpportunityQuoteRoute(app) {
           trx,
           body.id ? [body.id] : [],
         );
+        const warehouseId = await getQuoteWarehouseId(trx, user, opportunity);
         const isReplay =
           existingQuote?.opportunityId === opportunity.id &&
-          existingQuote.warehouseId === user.warehouseId;
+          existingQuote.warehouseId === warehouseId;
         reply.code(isReplay ? 200 : 201);
         return isReplay
           ? existingQuote
-          : createQuoteFromOpportunity(trx, user, opportunity, body.id);
+          : createQuoteFromOpportunity(trx, user, opportunity, {
+              id: body.id,
+              warehouseId,
+            });
       });
       return quoteRepository.getById(db, id);
     },

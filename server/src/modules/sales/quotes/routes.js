@@ -1,4 +1,5 @@
 import {versionField} from '@aisleworks/domain/common/fields.js';
+import {hasPermission} from '@aisleworks/domain/common/roles.js';
 import {
   conversionSchema,
   QUOTE_STATUSES,
@@ -6,6 +7,7 @@ import {
 } from '@aisleworks/domain/features/sales/quotes.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../../database/connection.js';
+import {CREATION_SHAPE} from '../../../records/edits.js';
 import {
   CODE_FILTER,
   createEnumFilter,
@@ -59,6 +61,8 @@ export default function registerQuoteRoutes(app) {
       itemId: createLineItemFilter(quoteRepository),
       opportunityId: ID_FILTER,
     }),
+    spansWarehouses: (user, {opportunityId, warehouseId}) =>
+      opportunityId && !warehouseId && hasPermission(user, 'manage'),
     createRecord: createQuote,
     updateRecord: reviseQuote,
     actions: {
@@ -94,7 +98,7 @@ export default function registerQuoteRoutes(app) {
       description:
         'A second call returns 409 with the order’s id in `details.salesOrderId`.',
       params: idParamsSchema,
-      body: conversionSchema.extend(actionSchema.shape),
+      body: conversionSchema.extend({...actionSchema.shape, ...CREATION_SHAPE}),
       response: {201: salesOrderSchema},
     },
     async handler({user, params, body}, reply) {

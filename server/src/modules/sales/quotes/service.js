@@ -1,15 +1,21 @@
 import {assertStatus} from '@aisleworks/domain/common/errors.js';
-import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
+import {
+  hasPermission,
+  resolveWarehouseId,
+} from '@aisleworks/domain/common/roles.js';
 import {assertDiscountAllowed} from '@aisleworks/domain/features/sales/discount.js';
 import {createSalesError} from '@aisleworks/domain/features/sales/errors.js';
 import {QUOTE_ACTIONS} from '@aisleworks/domain/features/sales/quotes.js';
 import {SALES_TERMS_FIELDS} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
 import {pick} from 'es-toolkit';
+import {createStaleVersionError, storeEditId} from '../../../records/edits.js';
 import {allocateDocumentNumber} from '../../../records/references.js';
 import {saveRecords, updateRecord} from '../../../records/saveRecords.js';
+import {userRepository} from '../../company/users/repository.js';
+import {mergeSalesChanges} from '../mergeSalesChanges.js';
 import {markOpportunityWon} from '../opportunities/service.js';
-import {mergeSalesChanges} from '../orders/mergeSalesChanges.js';
+import {salesOrderRepository} from '../orders/repository.js';
 import {createSalesOrder} from '../orders/service.js';
 import {insertQuoteRevision, quoteRepository} from './repository.js';
 
@@ -31,9 +37,15 @@ export function assertCurrentRevision(quote, revision = quote.revision) {
 }
 
 async function saveRevision(trx, user, before, changes) {
-  const quote = await mergeSalesChanges(trx, before, changes, (line, item) => ({
-    unitPrice: line.unitPrice ?? item.unitPrice,
-  }));
+  const quote = await mergeSalesChanges(
+    trx,
+    quoteRepository,
+    before,
+    changes,
+    (line, item) => ({
+      unitPrice: line.unitPrice ?? item.unitPrice,
+    }),
+  );
   assertDiscountAllowed(user, before, quote);
   const after = {
     ...quote,
@@ -54,13 +66,27 @@ export function createQuote(trx, user, input) {
   return saveRevision(trx, user, null, {discountPct: 0, ...input});
 }
 
-export function createQuoteFromOpportunity(trx, user, opportunity, quoteId) {
+/** An opportunity's quotes belong to its owner's warehouse, the only one that a sales user sees. */
+export async function getQuoteWarehouseId(db, user, {ownerId}) {
+  const owner =
+    ownerId && ownerId !== user.id
+      ? await userRepository.getById(db, ownerId)
+      : user;
+  return hasPermission(owner, 'manage') ? user.warehouseId : owner.warehouseId;
+}
+
+export function createQuoteFromOpportunity(
+  trx,
+  user,
+  opportunity,
+  {id, warehouseId},
+) {
   if (opportunity.lines.length === 0) {
     throw createSalesError('OPPORTUNITY_EMPTY', {field: 'lines'});
   }
   return createQuote(trx, user, {
-    id: quoteId,
-    warehouseId: user.warehouseId,
+    id,
+    warehouseId,
     opportunityId: opportunity.id,
     customerId: opportunity.customerId,
     lines: opportunity.lines.map(({itemId, qty, price}) => ({
@@ -96,8 +122,16 @@ export async function convertQuote(
   trx,
   user,
   quote,
-  {revision, ...orderFields},
+  {revision, editId, ...orderFields},
 ) {
+  if (editId && quote.salesOrderId === orderFields.id) {
+    throw await createStaleVersionError(
+      trx,
+      salesOrderRepository,
+      await salesOrderRepository.getById(trx, quote.salesOrderId),
+      {editId},
+    );
+  }
   if (quote.salesOrderId) {
     throw createSalesError(
       'QUOTE_ALREADY_CONVERTED',
@@ -116,6 +150,7 @@ export async function convertQuote(
       unitPrice,
     })),
   });
+  await storeEditId(trx, salesOrderRepository, order, {editId});
   await updateRecord(trx, user, quoteRepository, quote, {
     status: 'converted',
     salesOrderId: order.id,

@@ -5,12 +5,7 @@ import {
   itemRecord,
 } from '@aisleworks/domain/features/items/items.js';
 import {itemRepository} from '../../../items/repository.js';
-import {
-  buildItem,
-  createItemError,
-  LEDGER_LOCKED_FIELDS,
-} from '../../../items/service.js';
-import {findItemIdsWithHistory} from '../../../ledger/queries/itemHistory.js';
+import {buildItem, findLockedFieldErrors} from '../../../items/service.js';
 import {supplierRepository} from '../../../partners/repository.js';
 import {createBarcodeCheck} from '../barcodeChecks.js';
 import {matchSpelling, pickChanges, readFieldColumns} from '../changes.js';
@@ -18,9 +13,6 @@ import {createCodeMatcher} from '../codedRecords.js';
 import {loadPartnerResolver} from '../partnerReferences.js';
 import {planRecords} from '../planRecords.js';
 import {listCodeKeys} from '../references.js';
-
-const findLockedField = changes =>
-  LEDGER_LOCKED_FIELDS.find(field => field in changes);
 
 /** A field that every item has keeps its stored or default value when the cell is empty. */
 function buildInput(row, before) {
@@ -39,17 +31,12 @@ function buildInput(row, before) {
 }
 
 async function checkLockedFields({db, report}, revisions) {
-  const affectedRevisions = revisions.filter(
-    ({before, changes}) => before && findLockedField(changes),
-  );
-  const lockedIds = await findItemIdsWithHistory(
-    db,
-    affectedRevisions.map(({before}) => before),
-  );
-  for (const {row, before, changes} of affectedRevisions) {
-    if (lockedIds.has(before.id)) {
-      const {message} = createItemError('ITEM_HAS_HISTORY', before);
-      report.addError(row, findLockedField(changes), message);
+  const updates = revisions.filter(({before}) => before);
+  const errorsByItemId = await findLockedFieldErrors(db, updates);
+  for (const {row, before} of updates) {
+    const error = errorsByItemId.get(before.id);
+    if (error) {
+      report.addError(row, error.details.field, error.message);
     }
   }
 }
@@ -97,10 +84,10 @@ export function planItems(rows, context) {
     },
 
     async verifyWrites(trx, writes) {
-      const affectedWrites = writes.filter(
-        write => write.version && findLockedField(write),
-      );
-      if ((await findItemIdsWithHistory(trx, affectedWrites)).size > 0) {
+      const updates = writes
+        .filter(write => write.version)
+        .map(write => ({before: write, changes: write}));
+      if ((await findLockedFieldErrors(trx, updates)).size > 0) {
         throw createImportError('IMPORT_CONFLICT');
       }
     },

@@ -1,14 +1,20 @@
 import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import {assertTotalInRange} from '@aisleworks/domain/features/sales/totals.js';
-import {loadReference} from '../../../records/references.js';
-import {buildItemLines} from '../../items/lines.js';
-import {customerRepository} from '../../partners/repository.js';
+import {loadReference} from '../../records/references.js';
+import {buildItemLines} from '../items/lines.js';
+import {customerRepository} from '../partners/repository.js';
 
 /**
  * Applies `changes` to an opportunity, quote or sales order (`before`, null for a new one) and
  * validates its customer, items and total. A blank `shipTo` becomes the customer's address.
  */
-export async function mergeSalesChanges(trx, before, changes, getLineDefaults) {
+export async function mergeSalesChanges(
+  trx,
+  repository,
+  before,
+  changes,
+  getLineDefaults,
+) {
   const record = {...before, ...changes};
   const isSameCustomer = record.customerId === before?.customerId;
   const customer = await loadReference(
@@ -19,7 +25,7 @@ export async function mergeSalesChanges(trx, before, changes, getLineDefaults) {
     {allowDeleted: isSameCustomer},
   );
   if (changes.lines) {
-    record.lines = await buildItemLines(trx, {
+    record.lines = await buildItemLines(trx, repository, {
       lines: changes.lines,
       previousLines: before?.lines,
       getDefaults: getLineDefaults,

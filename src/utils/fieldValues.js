@@ -1,0 +1,52 @@
+import {getAddressLines} from '@aisleworks/domain/common/address.js';
+import {isNil} from 'es-toolkit';
+import i18n from '../locales/i18n.js';
+import {formatDate, formatMoney, formatQty, formatTimestamp} from './format.js';
+
+const ENUM_KEY_PREFIXES = {
+  status: 'status',
+  state: 'status',
+  role: 'roles',
+  tracking: 'tracking',
+};
+
+const MONEY_FIELD_PATTERN = /^(total|amount|price)$|(Price|Cost|Amount)$/;
+
+/** Returns the field that holds the name of the reference `field`, or any other `field` itself. */
+export function getLabelField(field) {
+  return field.replace(/Id$/, 'Name');
+}
+
+/** Returns the symbols that may be typed beside the number at the form path `path`. */
+export function listUnitSymbols(path, currency) {
+  const field = path.split('.').at(-1);
+  if (MONEY_FIELD_PATTERN.test(field)) {
+    const symbol = formatMoney(0, currency).replace(/\s*0\.00$/, '');
+    return [currency, symbol, symbol.replace(/[A-Z]/g, '')].filter(Boolean);
+  }
+  return field.endsWith('Pct') ? ['%'] : [];
+}
+
+export function formatFieldValue(field, value, currency) {
+  if (isNil(value)) {
+    return i18n.t('home:history.noValue');
+  }
+  if (ENUM_KEY_PREFIXES[field]) {
+    return i18n.t(`${ENUM_KEY_PREFIXES[field]}.${value}`);
+  }
+  switch (typeof value) {
+    case 'number':
+      return MONEY_FIELD_PATTERN.test(field)
+        ? formatMoney(value, currency)
+        : formatQty(value);
+    case 'boolean':
+      return i18n.t(value ? 'yes' : 'no');
+    case 'object':
+      return (Array.isArray(value) ? value : getAddressLines(value)).join(', ');
+    default:
+      return (
+        (/At$/.test(field) && formatTimestamp(value)) ||
+        (/(Date|End|Until)$/.test(field) ? formatDate(value) : value)
+      );
+  }
+}
