@@ -138,6 +138,16 @@ export default class Posting {
     return this.getRecord('items', itemId, 'item');
   }
 
+  assertItemActive(itemId) {
+    const item = this.getItem(itemId);
+    if (item.deleted) {
+      this.refuseUnlessLate(
+        createError('DELETED_REFERENCE', {name: item.sku}),
+        {collection: 'items', id: itemId, itemId},
+      );
+    }
+  }
+
   /** Returns the transaction's order, which must have one of `statuses` or, for late work, of `lateStatuses`. */
   getOrder({refType, refId: id}, statuses, lateStatuses = []) {
     const collection = ORDER_COLLECTIONS[refType];

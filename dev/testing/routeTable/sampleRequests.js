@@ -5,6 +5,8 @@ import {z} from 'zod';
 const CONSTANT_VALUES = {
   barcodes: undefined,
   cursor: undefined,
+  expected: undefined,
+  expectedDates: undefined,
   mapping: undefined,
   rfidEpc: undefined,
   currency: 'USD',

@@ -10,4 +10,6 @@ export const holdInputSchema = lotKeySchema.extend({reason: noteField});
 
 export const expiryInputSchema = holdInputSchema.extend({
   expiryDate: dateField.nullable(),
+  // When given, the stored date must be one of these.
+  expectedDates: z.array(dateField.nullable()).max(100).optional(),
 });

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {assertNotDeleted} from '../../common/errors.js';
 import {createLinesField} from '../../common/fields.js';
 import {createStockError} from '../../ledger/errors.js';
 import {getEntryCost} from '../../ledger/movements.js';
@@ -50,7 +49,7 @@ export default {
       if (!componentIds.has(line.itemId)) {
         throw createStockError('NOT_ON_ORDER', {sku, number});
       }
-      assertNotDeleted(posting.getItem(line.itemId));
+      posting.assertItemActive(line.itemId);
       posting.assertPickable(line);
       const entry = posting.moveStock(line);
       work.addIssue(entry, -getEntryCost(entry));

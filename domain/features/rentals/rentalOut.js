@@ -1,6 +1,6 @@
 import {pick} from 'es-toolkit';
 import {z} from 'zod';
-import {assertNotDeleted, createError} from '../../common/errors.js';
+import {createError} from '../../common/errors.js';
 import {
   codeField,
   createLinesField,

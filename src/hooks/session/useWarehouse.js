@@ -33,11 +33,15 @@ export function useWarehouseSelector(select) {
 
 /** Returns the value of WarehouseContext, which is null until the replica is loaded. */
 export function useWarehouseSubscription() {
+  const {store} = useServices();
   const state = useWarehouseSelector(identity);
   // Every sync cycle runs the selector, so open screens render again after the warehouse's midnight.
   const today = useWarehouseSelector(records => {
     const [warehouse] = records.list('warehouses');
-    return warehouse && getDateInZone(Date.now(), warehouse.timeZone);
+    return (
+      warehouse &&
+      getDateInZone(getCorrectedTime(store.getState()), warehouse.timeZone)
+    );
   });
   return useMemo(
     () =>

@@ -1,4 +1,5 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
+import {createError} from '@aisleworks/domain/common/errors.js';
 import {publishChanges} from '../../records/changeFeed.js';
 import {lockItems} from '../ledger/posting/loadPostingState.js';
 import {recordLotEvents} from './events.js';
@@ -30,10 +31,17 @@ export async function setHolds(trx, user, stocks, {isHeld, reason}) {
 }
 
 /** Corrects the expiry date of a lot or serial in every warehouse, and records that in its history. */
-export async function setExpiryDate(trx, user, {expiryDate, reason, ...stock}) {
+export async function setExpiryDate(
+  trx,
+  user,
+  {expiryDate, expectedDates, reason, ...stock},
+) {
   await lockItems(trx, [stock.itemId]);
   const {expiryDate: previousExpiryDate} = await getDescribedLot(trx, stock);
   if (expiryDate !== previousExpiryDate) {
+    if (expectedDates && !expectedDates.includes(previousExpiryDate)) {
+      throw createError('STALE_VERSION', {label: 'expiry date'});
+    }
     await trx('lots').where(stock).update({expiryDate});
     await recordLotEvents(trx, user, [
       {

@@ -1,3 +1,4 @@
+import {createError} from '@aisleworks/domain/common/errors.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
@@ -15,9 +16,12 @@ function DeclineDialog({exception, onClose}) {
   const dispatch = useDispatch();
 
   async function declineReceipt(reason) {
-    await dispatch(
+    const {transaction} = await dispatch(
       sendWrite(buildResolveRequest(exception, {action: 'decline', reason})),
     );
+    if (transaction.declineReason !== reason) {
+      throw createError('ALREADY_DONE');
+    }
     showSuccessToast(t('declinedToast', {number: exception.refNumber}));
   }
 

@@ -19,14 +19,18 @@ export default function ExpiryButton({lot}) {
   const {t} = useTranslation('lots');
   const dispatch = useDispatch();
   const {isOnline} = useSession();
-  const [isOpen, setIsOpen] = useState(false);
+  // The lot as it was when the dialog opened.
+  const [openedLot, setOpenedLot] = useState(null);
   const {itemId, lotOrSerial} = lot;
 
-  async function correctDate({expiryDate = null, reason}) {
+  async function correctDate({expiryDate = null, reason}, {unconfirmedValues}) {
+    const expectedDates = [openedLot, ...unconfirmedValues].map(
+      values => values.expiryDate ?? null,
+    );
     await dispatch(
       sendWrite({
         url: '/lots/expiry',
-        data: {itemId, lotOrSerial, expiryDate, reason},
+        data: {itemId, lotOrSerial, expiryDate, expectedDates, reason},
       }),
     );
     showSuccessToast(t('expiry.confirmed', {code: lotOrSerial}));
@@ -40,16 +44,16 @@ export default function ExpiryButton({lot}) {
         icon="calendar-edit"
         label={t('expiry.button')}
         disabled={!isOnline}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenedLot(lot)}
       />
-      {isOpen && (
+      {openedLot && (
         <FormDialog
           title={t('expiry.title', {code: lotOrSerial})}
           schema={schema}
           initialValues={{expiryDate: lot.expiryDate, reason: ''}}
           submitLabel={t('common:save')}
           onSubmit={correctDate}
-          onClose={() => setIsOpen(false)}>
+          onClose={() => setOpenedLot(null)}>
           <DateField name="expiryDate" label={t('common:fields.expiryDate')} />
           <TextField name="reason" label={t('common:fields.reason')} />
         </FormDialog>

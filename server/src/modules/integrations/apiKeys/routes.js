@@ -48,7 +48,7 @@ export default function registerApiKeyRoutes(app) {
     config: {permission: 'manage'},
     schema: {
       summary: 'Create one API key; only this response contains its token',
-      body: apiKeyInputSchema,
+      body: apiKeyInputSchema.extend({id: idField.optional()}),
       response: {201: apiKeySchema.extend({token: z.string()})},
     },
     async handler({user, body}, reply) {
