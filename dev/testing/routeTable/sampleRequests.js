@@ -20,8 +20,10 @@ const CONSTANT_VALUES = {
 const LIST_FILTERS = [
   'barcode',
   'code',
+  'columns',
   'deleted',
   'dryRun',
+  'format',
   'includeLayout',
   'overdue',
   'reviewed',
@@ -30,6 +32,7 @@ const LIST_FILTERS = [
   'state',
   'status',
   'version',
+  'totals',
 ];
 
 let textCount = 0;

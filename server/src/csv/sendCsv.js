@@ -19,6 +19,7 @@ export const CSV_RESPONSE = {
 
 async function* generateChunks({
   columns,
+  headings = columns,
   rows,
   hasByteOrderMark = true,
   hasExactNames,
@@ -29,7 +30,7 @@ async function* generateChunks({
   const formatLines = cells => `${Papa.unparse(cells, {escapeFormulae})}\r\n`;
   // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
   let header =
-    (hasByteOrderMark ? Papa.BYTE_ORDER_MARK : '') + formatLines([columns]);
+    (hasByteOrderMark ? Papa.BYTE_ORDER_MARK : '') + formatLines([headings]);
   let lines = [];
   for await (const row of rows) {
     lines.push(columns.map(column => row[column]));

@@ -4,27 +4,8 @@ import {
   assertPermission,
   hasPermission,
 } from '@aisleworks/domain/common/roles.js';
-import {getHiddenFields} from '@aisleworks/domain/records.js';
-import {isPlainObject, memoize} from 'es-toolkit';
 import {createAuthenticator} from '../modules/auth/tokens.js';
-
-const getHiddenFieldSet = memoize(role => new Set(getHiddenFields({role})));
-
-function omitFieldsDeep(value, hiddenFields) {
-  if (Array.isArray(value)) {
-    return value.map(element => omitFieldsDeep(element, hiddenFields));
-  }
-  if (!isPlainObject(value)) {
-    return value;
-  }
-  const visibleFields = {};
-  for (const field in value) {
-    if (!hiddenFields.has(field)) {
-      visibleFields[field] = omitFieldsDeep(value[field], hiddenFields);
-    }
-  }
-  return visibleFields;
-}
+import {omitHiddenFields} from '../records/hiddenFields.js';
 
 /**
  * Requires every route to declare `config.permission` (`public`, or a permission of roles.js),
@@ -62,10 +43,7 @@ export function registerAccessControl(app) {
       : user;
   });
 
-  app.addHook('preSerialization', async ({user}, reply, payload) => {
-    const hiddenFields = user && getHiddenFieldSet(user.role);
-    return hiddenFields?.size > 0
-      ? omitFieldsDeep(payload, hiddenFields)
-      : payload;
-  });
+  app.addHook('preSerialization', async ({user}, reply, payload) =>
+    user ? omitHiddenFields(user, payload) : payload,
+  );
 }

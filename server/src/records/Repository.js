@@ -1,7 +1,7 @@
 import {narrowToReplica} from '@aisleworks/domain/common/defineRecord.js';
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
-import {isEqual, keyBy, mapValues, pick, pickBy, uniq} from 'es-toolkit';
+import {isEqual, keyBy, mapValues, noop, pick, pickBy, uniq} from 'es-toolkit';
 import {deleteRowsByKey, insertRows, queryInChunks} from '../database/bulk.js';
 import {fetchPage} from './paging.js';
 import {
@@ -12,6 +12,7 @@ import {
   selectColumns,
 } from './rows.js';
 import {buildRecordSearch} from './search.js';
+import {buildOrder, createLookupSort} from './sorting.js';
 
 const METADATA_FIELDS = {
   version: {},
@@ -27,7 +28,8 @@ const METADATA_FIELDS = {
  * - `children`: `{field: {table, parentColumn, historyLabel}}`. A child table's primary key is
  *   (parentColumn, position). With `historyLabel`, the name of the field that identifies a child to
  *   users, its changes appear in the record's history.
- * - `searchColumns`; `sortColumn`, by default newest first.
+ * - `searchColumns`; `sortColumn`, by default newest first; `sorts`, the other orders by name (sorting.js).
+ * - `sums`: `{field: sql}`, the expressions that a list's totals add up.
  * - `listPlannedLines(record)`: the parts of the record that planning reads, each with an `itemId`.
  */
 export default class Repository {
@@ -39,7 +41,12 @@ export default class Repository {
     };
     Object.assign(
       this,
-      {table: getTableName(definition.collection), searchColumns: []},
+      {
+        table: getTableName(definition.collection),
+        searchColumns: [],
+        sorts: {},
+        sums: {},
+      },
       definition,
       describeColumns({fields}),
       options,
@@ -95,18 +102,45 @@ export default class Repository {
     return record;
   }
 
-  /** The ids are selected first, so that a search scans a covering index instead of whole rows. */
+  /** Returns a query modifier for the rows that `modifyQuery` selects and `search` matches. */
+  async buildListFilter(db, {search}, modifyQuery) {
+    const applySearch = await buildRecordSearch(db, this, search);
+    return query => query.modify(modifyQuery).modify(applySearch);
+  }
+
+  getSort(name) {
+    const lookup = this.lookups[name];
+    return {
+      ...(lookup
+        ? createLookupSort(this.table, lookup)
+        : {sql: `${this.table}.${name}`}),
+      ...this.sorts[name],
+    };
+  }
+
+  /** Returns the `count` and `sums` of the records on all pages of `listPage`. */
+  async getTotals(db, pageQuery, modifyQuery) {
+    return db(this.table)
+      .modify(await this.buildListFilter(db, pageQuery, modifyQuery))
+      .count({count: '*'})
+      .first(mapValues(this.sums, sql => db.raw(`COALESCE(SUM(${sql}), 0)`)));
+  }
+
+  /** The ids are selected first, so that a search or sort scans a covering index instead of whole rows. */
   async listPage(db, pageQuery, modifyQuery) {
     const {table, sortColumn} = this;
-    const order = {
-      columns: [`${table}.${sortColumn ?? 'createdAt'}`, `${table}.id`],
+    const {name, direction} = pageQuery.sort ?? {
+      name: sortColumn ?? 'createdAt',
       direction: sortColumn ? 'asc' : 'desc',
     };
+    const sort = this.getSort(name);
     const idQuery = db(table)
       .select(`${table}.id`)
-      .modify(modifyQuery)
-      .modify(await buildRecordSearch(db, this, pageQuery.search));
+      .modify(sort.applyJoin ?? noop, pageQuery)
+      .modify(await this.buildListFilter(db, pageQuery, modifyQuery));
+    const order = buildOrder(db, sort, direction, [`${table}.id`]);
     const page = await fetchPage(idQuery, order, pageQuery);
+
     const ids = page.data.map(row => row.id);
     const recordsById = keyBy(await this.findByIds(db, ids), ({id}) => id);
     return {...page, data: ids.flatMap(id => recordsById[id] ?? [])};

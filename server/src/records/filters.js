@@ -7,7 +7,7 @@ import {
 import {mapValues} from 'es-toolkit';
 import {z} from 'zod';
 
-// A filter is an optional query parameter of a list route: `{schema, applyFilter(query, value, name)}`.
+// A filter is an optional query parameter of a list route: `{schema, applyFilter(query, value, name, filters)}`.
 
 const whereEqual = (query, value, column) => query.where(column, value);
 
@@ -52,7 +52,7 @@ export function defineFilters(filters) {
     applyFilters(query, values) {
       for (const [name, {applyFilter}] of Object.entries(filters)) {
         if (values[name] !== undefined) {
-          applyFilter(query, values[name], name);
+          applyFilter(query, values[name], name, values);
         }
       }
     },
@@ -67,4 +67,30 @@ export function applyDateRange(query, column, {from, to}, timeZone) {
   if (to) {
     query.where(column, '<', getStartOfDay(addDays(to, 1), timeZone));
   }
+}
+
+function createRangeFilters(name, applyRange) {
+  const createFilter = bound => ({
+    schema: dateField,
+    applyFilter: (query, date, filterName, {timeZone}) =>
+      applyRange(query, {[bound]: date}, timeZone),
+  });
+  return {
+    [`${name}From`]: createFilter('from'),
+    [`${name}To`]: createFilter('to'),
+  };
+}
+
+/** Returns the inclusive filters `<name>From` and `<name>To` on a date `column`. */
+export function createDateFilters(name, column) {
+  return createRangeFilters(name, (query, {from, to}) =>
+    query.where(column, from ? '>=' : '<=', from ?? to),
+  );
+}
+
+/** `createDateFilters` for a timestamp `column`, with the days of the warehouse's time zone. */
+export function createTimestampFilters(name, column) {
+  return createRangeFilters(name, (query, range, timeZone) =>
+    applyDateRange(query, column, range, timeZone),
+  );
 }

@@ -51,13 +51,15 @@ export function applyKeyset(query, {columns, direction = 'asc'}, values) {
 }
 
 const keyPositionSchema = z.object({
-  key: z.array(z.union([z.string(), z.number()])),
+  key: z.array(z.union([z.string(), z.number(), z.null()])),
   checksum: z.int(),
 });
 
 /** The checksum refuses a damaged cursor or another list's, whose values the columns may not accept. */
 function getChecksum(order, key) {
-  return crc32(JSON.stringify([order.columns, key]));
+  return crc32(
+    JSON.stringify([order.columns.map(String), order.direction, key]),
+  );
 }
 
 function decodeKey(order, cursor) {

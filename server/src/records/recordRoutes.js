@@ -2,8 +2,10 @@ import {createRecordSchema, idField} from '@aisleworks/domain/common/fields.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {z} from 'zod';
 import {historyEntrySchema, listHistory} from './history.js';
+import {defineListRoute} from './listRoute.js';
 import {createPageSchema, pageQuerySchema} from './paging.js';
 import {listUsages, usageSchema} from './usages.js';
+import {loadTimeZone} from './timeZone.js';
 import {registerWriteRoutes} from './writeRoutes.js';
 
 export const idParamsSchema = z.object({id: idField});
@@ -64,46 +66,53 @@ export function registerRecordRoutes(app, options) {
     return presentedRecord;
   }
 
-  function listPage({user, query: filters}) {
-    return repository.listPage(db, filters, query => {
-      if (isWarehouseScoped && !options.spansWarehouses?.(user, filters)) {
-        query.where(
-          `${repository.table}.warehouseId`,
-          resolveWarehouseId(user, filters.warehouseId),
-        );
+  /** Returns the last two arguments of `listPage` and `getTotals`. */
+  async function prepareList(user, query) {
+    const warehouseId = resolveWarehouseId(user, query.warehouseId);
+    const timeZone = await loadTimeZone(db, user, warehouseId);
+    const filters = {...query, warehouseId, timeZone};
+    function modifyQuery(builder) {
+      if (isWarehouseScoped && !options.spansWarehouses?.(user, query)) {
+        builder.where(`${repository.table}.warehouseId`, warehouseId);
       }
       if (hasSoftDelete) {
-        query.where({deleted: filters.deleted});
+        builder.where({deleted: filters.deleted});
       }
-      options.applyFilters?.(query, filters, user);
-    });
+      options.applyFilters?.(builder, filters, user);
+    }
+    return [filters, modifyQuery];
   }
 
-  addRoute(
-    'GET',
-    '',
-    readPermission,
-    {
+  app.get(
+    path,
+    defineListRoute({
       summary: `List ${label} records`,
-      querystring: pageQuerySchema.extend({
+      permission: readPermission,
+      queryShape: {
         ...scopeShape,
         ...(hasSoftDelete && {deleted: z.stringbool().default(false)}),
         ...options.filterShape,
-      }),
-      response: {200: createPageSchema(recordSchema)},
-    },
-    async request => {
-      const records = await options.findRecords?.(
-        db,
-        request.user,
-        request.query,
-      );
-      if (records) {
-        return {data: records, nextCursor: null};
-      }
-      const {data, nextCursor} = await listPage(request);
-      return {data: await presentRecords(request, data), nextCursor};
-    },
+      },
+      sortNames: Object.keys(repository.sorts),
+      recordSchema,
+      async loadPage(user, query) {
+        const records = await options.findRecords?.(db, user, query);
+        if (records) {
+          return {data: records, nextCursor: null};
+        }
+        const page = await repository.listPage(
+          db,
+          ...(await prepareList(user, query)),
+        );
+        return {...page, data: await presentRecords({user, query}, page.data)};
+      },
+      async loadTotals(user, query) {
+        const records = await options.findRecords?.(db, user, query);
+        return records
+          ? {count: records.length}
+          : repository.getTotals(db, ...(await prepareList(user, query)));
+      },
+    }),
   );
 
   addRoute(

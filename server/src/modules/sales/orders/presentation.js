@@ -68,5 +68,6 @@ export async function presentSalesOrders(db, orders) {
     ...linksById[order.id],
     allocations: order.pickedStock,
     total: calculateTotals(order).total,
+    lineCount: order.lines.length,
   }));
 }

@@ -1,7 +1,16 @@
-import {salesOrderRecord} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {
+  SALES_ORDER_STATUSES,
+  salesOrderRecord,
+} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
 import Repository from '../../../records/Repository.js';
+import {createEnumSort} from '../../../records/sorting.js';
 
 export const salesOrderRepository = new Repository(salesOrderRecord, {
+  derivedColumns: {
+    total: order => calculateTotals(order).total,
+    lineCount: order => order.lines.length,
+  },
   children: {
     lines: {
       table: 'sales_order_lines',
@@ -13,5 +22,17 @@ export const salesOrderRepository = new Repository(salesOrderRecord, {
     cartons: {table: 'cartons', parentColumn: 'orderId'},
   },
   searchColumns: ['number', 'customerName', 'customerReference', 'trackingNo'],
+  sorts: {
+    number: {},
+    customerName: {},
+    customerReference: {isNullable: true},
+    status: createEnumSort('status', SALES_ORDER_STATUSES),
+    dueDate: {isNullable: true},
+    createdAt: {},
+    shippedAt: {isNullable: true},
+    lineCount: {},
+    total: {},
+  },
+  sums: {total: 'total'},
   listPlannedLines: order => order.lines,
 });

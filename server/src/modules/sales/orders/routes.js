@@ -7,8 +7,10 @@ import {
 import {z} from 'zod';
 import {
   CODE_FILTER,
+  createDateFilters,
   createEnumFilter,
   createLineItemFilter,
+  createTimestampFilters,
   defineFilters,
   DUE_BEFORE_FILTER,
   ID_FILTER,
@@ -37,6 +39,9 @@ export default function registerSalesOrderRoutes(app) {
       customerId: ID_FILTER,
       itemId: createLineItemFilter(salesOrderRepository),
       dueBefore: DUE_BEFORE_FILTER,
+      ...createDateFilters('due', 'dueDate'),
+      ...createTimestampFilters('created', 'createdAt'),
+      ...createTimestampFilters('shipped', 'shippedAt'),
     }),
     presentRecords: (db, user, orders) => presentSalesOrders(db, orders),
     createRecord: createSalesOrder,

@@ -1,0 +1,26 @@
+import {getHiddenFields} from '@aisleworks/domain/records.js';
+import {isPlainObject, memoize} from 'es-toolkit';
+
+const getHiddenFieldSet = memoize(role => new Set(getHiddenFields({role})));
+
+function omitFieldsDeep(value, hiddenFields) {
+  if (Array.isArray(value)) {
+    return value.map(element => omitFieldsDeep(element, hiddenFields));
+  }
+  if (!isPlainObject(value)) {
+    return value;
+  }
+  const visibleFields = {};
+  for (const field in value) {
+    if (!hiddenFields.has(field)) {
+      visibleFields[field] = omitFieldsDeep(value[field], hiddenFields);
+    }
+  }
+  return visibleFields;
+}
+
+/** Returns `value` without the costs and prices that `user` may not see. */
+export function omitHiddenFields(user, value) {
+  const hiddenFields = getHiddenFieldSet(user.role);
+  return hiddenFields.size > 0 ? omitFieldsDeep(value, hiddenFields) : value;
+}
