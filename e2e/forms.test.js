@@ -12,7 +12,6 @@ const quote = await manager.post('/quotes', {
 async function openQuoteForm() {
   const app = await openApp('sales');
   await app.openTile('Quotes');
-  await app.pressCard('Quotes');
   await app.pressCard(quote.number);
   await app.pressButton('Edit');
   return app;

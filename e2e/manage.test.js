@@ -112,8 +112,9 @@ test('a late purchase order is closed short and leaves the Receive list', async 
     {itemId, qtyOrdered: 10, dueDate: '2020-01-01'},
   ]);
   await manager.postTransaction({type: 'receipt', refId: id, itemId, qty: 4});
-  const app = await openMenuRow('Purchase orders');
-  await app.pressButton('Late', 'radio');
+  const app = await openApp('manager');
+  await app.openTile('Purchase orders');
+  await app.pressButton(/^Late/, 'radio');
   await app.pressCard(number);
 
   await app.pressButton('Close order');

@@ -22,7 +22,6 @@ async function createQuote(customerName) {
 async function openQuoteList() {
   const app = await openApp('sales');
   await app.openTile('Quotes');
-  await app.pressCard('Quotes');
   return app;
 }
 
@@ -195,7 +194,6 @@ test('a quote from the last loaded list opens read-only after an offline restart
   await app.setOffline(true);
   await app.restartApp();
   await app.openTile('Quotes');
-  await app.pressCard('Quotes');
   await app.pressCard(quote.number);
   await app.waitForText(item.name);
   await app.waitForText('Offline – read only');

@@ -14,8 +14,7 @@ const customer = await fixtures.createCustomer({
 });
 
 async function quoteAndConvert(app) {
-  await app.openTile('Quotes');
-  await app.pressCard('Opportunities');
+  await app.openTile('Opportunities');
   await app.pressButton('New opportunity');
   await app.fillField('Name', 'North field expansion');
   await app.chooseOption('Customer', customer.name);
@@ -101,8 +100,7 @@ test('an opportunity becomes an order that ships short, is completed by its back
     QUARANTINE: 1,
   });
 
-  await sales.openTile('Quotes');
-  await sales.pressCard('Sales orders');
+  await sales.openTile('Sales orders');
   await sales.pressCard('SO-00001');
   await sales.waitForQuantity('Shipped', 3);
   for (const text of [

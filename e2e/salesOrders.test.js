@@ -14,8 +14,7 @@ test('a directly entered order is editable until picking starts, then shows its 
   await fixtures.addStock(item, bin, 1, {lotOrSerial: 'P-1001'});
   const readOrder = async () => (await manager.get('/sales-orders')).data[0];
   const app = await openApp('sales');
-  await app.openTile('Quotes');
-  await app.pressCard('Sales orders');
+  await app.openTile('Sales orders');
   await app.waitForText('No sales orders yet');
   await app.captureScreenshots('sales-orders-empty');
   await app.pressButton('New sales order');

@@ -45,8 +45,7 @@ test('from an empty install, a manager reaches a shipped order using only the ap
   await app.findButton('Close order').waitFor();
   await app.waitForQuantity('Received', 3);
 
-  await app.openTile('Manage');
-  await app.pressCard('Sales orders');
+  await app.openTile('Sales orders');
   await app.pressButton('New sales order');
   await app.pressButton('Customer');
   await app.pressButton('New customer');

@@ -3,7 +3,7 @@ import {escapeRegExp} from 'es-toolkit';
 
 export const VIEWPORTS = {
   phone: {width: 390, height: 780},
-  desktop: {width: 1280, height: 780},
+  desktop: {width: 1440, height: 900},
 };
 
 /** Operates the app in a Playwright `page` as a user would. */

@@ -12,6 +12,7 @@ import integrations from './en/integrations.json';
 import inventory from './en/inventory.json';
 import items from './en/items.json';
 import labels from './en/labels.json';
+import lists from './en/lists.json';
 import lots from './en/lots.json';
 import manage from './en/manage.json';
 import overview from './en/overview.json';
@@ -49,6 +50,7 @@ i18n.use(initReactI18next).init({
       integrations,
       items,
       labels,
+      lists,
       lots,
       manage,
       overview,

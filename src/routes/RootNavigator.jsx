@@ -11,6 +11,11 @@ import ConfirmProvider from '../components/base/ConfirmProvider.jsx';
 import ErrorBoundary from '../components/layout/ErrorBoundary.jsx';
 import ScannerProvider from '../components/scan/ScannerProvider.jsx';
 import {useCancelQuestion} from '../hooks/session/useConfirm.js';
+import {
+  LayoutContext,
+  NARROW_LAYOUT,
+  useWindowLayout,
+} from '../hooks/session/useLayout.js';
 import useModuleEntries, {
   ModulesContext,
 } from '../hooks/session/useModuleEntries.js';
@@ -30,6 +35,7 @@ import UpdateScreen from '../screens/auth/UpdateScreen.jsx';
 import {colors} from '../utils/theme.js';
 import FocusedWarehouseProvider from './FocusedWarehouseProvider.jsx';
 import {LINKING} from './linking.js';
+import MenuLayout from './MenuLayout.jsx';
 import modules from './modules.js';
 
 const Stack = createNativeStackNavigator();
@@ -48,6 +54,10 @@ function renderScreenLayout({navigation, children}) {
       <FocusedWarehouseProvider>{children}</FocusedWarehouseProvider>
     </ErrorBoundary>
   );
+}
+
+function renderStackLayout({state, children}) {
+  return <MenuLayout routes={state.routes}>{children}</MenuLayout>;
 }
 
 function MainStack({startsAtHome}) {
@@ -78,6 +88,7 @@ function MainStack({startsAtHome}) {
         <Stack.Navigator
           initialRouteName="Home"
           screenOptions={{headerShown: false}}
+          layout={renderStackLayout}
           screenLayout={renderScreenLayout}>
           {useModuleEntries('screens').map(({name, component}) => (
             <Stack.Screen key={name} name={name} component={component} />
@@ -95,6 +106,7 @@ export default function RootNavigator() {
   const isSignedIn = useSelector(state => Boolean(state.auth.token));
   const warehouseContext = useWarehouseSubscription();
   const retainedValues = useRetainedValues();
+  const layout = useWindowLayout();
   const needsUpdate = Boolean(useSelector(selectProtocolError));
   const isReady =
     isSignedIn && !needsUpdate && Boolean(warehouseContext?.warehouse);
@@ -109,15 +121,17 @@ export default function RootNavigator() {
     <ModulesContext value={modules}>
       <WarehouseContext value={warehouseContext}>
         <RetainedValuesContext value={retainedValues}>
-          <Portal.Host key={isReady}>
-            <ConfirmProvider>
-              {isReady ? (
-                <MemoizedMainStack startsAtHome={startsAtHome} />
-              ) : (
-                <EntryScreen />
-              )}
-            </ConfirmProvider>
-          </Portal.Host>
+          <LayoutContext value={isReady ? layout : NARROW_LAYOUT}>
+            <Portal.Host key={isReady}>
+              <ConfirmProvider>
+                {isReady ? (
+                  <MemoizedMainStack startsAtHome={startsAtHome} />
+                ) : (
+                  <EntryScreen />
+                )}
+              </ConfirmProvider>
+            </Portal.Host>
+          </LayoutContext>
         </RetainedValuesContext>
       </WarehouseContext>
     </ModulesContext>

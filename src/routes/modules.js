@@ -27,20 +27,21 @@ import warehouses from '../screens/main/Warehouses/index.js';
  *
  * - `screens`: `{name, component, fallbackScreen, requiredParams}`. Route params are strings, because they
  *   appear in the browser's URL. A URL without `requiredParams` (default `['id']`) opens `fallbackScreen`.
- * - `tiles`: `{label, icon, screen, getCount({state, today, workCounts}), isCountUrgent, countsUrl}`;
- *   `workCounts` is the response of `countsUrl`, by default `/work-counts`.
+ * - `menuEntries`, Home's tiles and the side menu's rows: `{section, position, label, icon, screen, params,
+ *   isWideOnly, getCount({state, today, workCounts}), isCountUrgent, countsUrl}`. SideMenu lists the
+ *   sections. `workCounts` is the response of `countsUrl`, by default `/work-counts`.
  * - `manageEntries`: `{section, label, description, icon, screen, params, countName}`; `section` is
  *   `decisions`, `work`, `records`, `settings` or `data`, and `countName` a key of `GET /work-counts`.
  * - `scanTargets`: `{getRoute(resolution, state), priority}`; `getRoute` returns `[screen, params]` for
  *   a scan on Home, or a falsy value. The lowest `priority` (default 0) is asked first. With
  *   `acceptsRemote`, a target is also asked for documents that only the server holds.
  * - Slots, `{component}`, rendered by ModuleSlot with these props:
- *   `homeStatus` and `homeNotices` (none), `receiveActions` (`isCompact`), `scannerSettingsSections` (none),
+ *   `headerItems`, `homeStatus` and `homeNotices` (none), `receiveActions` (`isCompact`), `scannerSettingsSections` (none),
  *   `itemActions` (`item`), `lotActions` (`item`, `lotOrSerial`), `binActions` (`bins`),
  *   `cartonActions` (`order`, `carton`), `newStockActions` (`lines`),
  *   `pickActions`, `shipActions`, `salesOrderActions` and `purchaseOrderActions` (`order`),
  *   `homeNotices` (none), `userSections` (`account`, `losesAccess`),
- *   `quoteActions` (`quote`, `revision`).
+ *   `quoteActions` (`quote`, `revision`), `<list screen>BulkActions` (`selection`).
  */
 export default [
   home,

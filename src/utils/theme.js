@@ -10,6 +10,8 @@ export const colors = {
   onPrimary: '#FFFFFF',
   onPrimaryMuted: '#E2E8F0',
   onPrimaryFill: 'rgba(255, 255, 255, 0.15)',
+  onPrimaryHover: 'rgba(255, 255, 255, 0.07)',
+  onMenuMuted: '#A9B4C6',
   headerStart: '#1A1C22',
   headerEnd: selectColor('#5A5C6A', '#3B4050'),
   background: selectColor('#F3F4F6', '#101216'),
@@ -20,6 +22,7 @@ export const colors = {
   text: selectColor('#1E293B', '#F1F5F9'),
   muted: selectColor('#556277', '#A9B4C6'),
   emphasis: selectColor('#1A1C22', '#F1F5F9'),
+  selection: selectColor('#EFF6FF', '#1B2740'),
   urgent: '#B91C1C',
   scrim: 'rgba(0, 0, 0, 0.45)',
 };
@@ -59,7 +62,13 @@ export const metrics = {
   touchTarget: 48,
   fieldHeight: 52,
   contentWidth: 760,
-  wideContentWidth: 1080,
+  wideContentWidth: 1680,
+  wideWindowWidth: 1024,
+  wideGutter: 20,
+  menuWidth: 224,
+  // For a mouse in a wide window.
+  denseControlHeight: 34,
+  denseRowHeight: 36,
 };
 
 export const typography = {

@@ -3,7 +3,7 @@ import {addLongValues} from './addLongValues.js';
 // prettier-ignore
 const SCREENS_WITHOUT_PARAMS = [
   'Home', 'Queue', 'ScannerSettings', 'PrintJobs', 'Receive', 'Pick', 'Pack', 'Ship', 'CountMove',
-  'AddStock', 'RemoveStock', 'WorkOrders', 'WorkOrderForm', 'Boms', 'PurchaseOrders', 'Sales',
+  'AddStock', 'RemoveStock', 'WorkOrders', 'WorkOrderForm', 'Boms', 'PurchaseOrders',
   'Opportunities', 'Quotes', 'SalesOrders', 'Returns', 'Quarantine', 'CustomerReturns',
   'CustomerReturnSearch', 'SupplierReturns', 'SupplierReturnSearch', 'Rentals', 'CheckOut', 'CheckIn',
   'EnrolUnits', 'Planning', 'Items', 'Lots', 'Overview', 'DayActivity', 'Devices', 'Valuation', 'Manage',

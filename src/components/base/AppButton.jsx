@@ -1,5 +1,6 @@
 import {useContext} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import useLayout from '../../hooks/session/useLayout.js';
 import {colors, metrics, tones} from '../../utils/theme.js';
 import AppText from './AppText.jsx';
 import {ButtonRowContext} from './ButtonRow.jsx';
@@ -26,6 +27,7 @@ function AppButton({
   style,
 }) {
   const isInRow = useContext(ButtonRowContext);
+  const {isWide, isDense} = useLayout();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -35,15 +37,24 @@ function AppButton({
         styles.button,
         styles[variant],
         isCompact && styles.compact,
-        isInRow && styles.inRow,
+        isInRow && !isWide && styles.inRow,
+        !isInRow && isWide && styles.naturalWidth,
+        isDense && styles.dense,
+        isDense && variant === 'outline' && styles.denseOutline,
         style,
       ]}>
       {isLoading ? <ActivityIndicator aria-hidden color={color} /> : null}
-      {icon && !isLoading ? <Icon name={icon} size={20} color={color} /> : null}
+      {icon && !isLoading ? (
+        <Icon name={icon} size={isDense ? 16 : 20} color={color} />
+      ) : null}
       <AppText
         variant="strong"
         color={color}
-        style={[styles.label, isCompact && styles.compactLabel]}>
+        style={[
+          styles.label,
+          isCompact && styles.compactLabel,
+          isDense && styles.denseLabel,
+        ]}>
         {label}
       </AppText>
     </Touchable>
@@ -65,6 +76,15 @@ const styles = StyleSheet.create({
   },
   compact: {minHeight: metrics.touchTarget, borderRadius: 12},
   inRow: {flexGrow: 1, minWidth: 110, maxWidth: '100%'},
+  naturalWidth: {alignSelf: 'flex-start'},
+  dense: {
+    minHeight: metrics.denseControlHeight,
+    borderRadius: 9,
+    paddingHorizontal: 12,
+    gap: 6,
+  },
+  denseOutline: {borderColor: colors.border},
+  denseLabel: {fontSize: 13},
   primary: {backgroundColor: colors.primary},
   outline: {
     borderWidth: 1,

@@ -73,7 +73,7 @@ export default function AppDialog({
                   {children}
                 </ScrollView>
               )}
-              <ButtonRow>
+              <ButtonRow style={styles.buttons}>
                 <AppButton
                   isCompact
                   variant="outline"
@@ -94,6 +94,7 @@ export default function AppDialog({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  buttons: {justifyContent: 'flex-end'},
   wrapper: {padding: metrics.gutter},
   surface: {
     width: '100%',

@@ -28,7 +28,7 @@ export default function Card({
   return (
     <View
       style={[
-        styles.card,
+        cardStyles.card,
         isInGrid && styles.inGrid,
         isHighlighted && styles.highlighted,
         tone && [styles.toned, {borderLeftColor: tones[tone].accent}],
@@ -57,7 +57,7 @@ export default function Card({
   );
 }
 
-const styles = StyleSheet.create({
+export const cardStyles = StyleSheet.create({
   card: {
     backgroundColor: colors.surface,
     borderRadius: 16,
@@ -65,6 +65,9 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     boxShadow: '0 1px 2px rgba(15, 23, 42, 0.05)',
   },
+});
+
+const styles = StyleSheet.create({
   inGrid: {flexGrow: 1},
   highlighted: {
     borderColor: colors.emphasis,

@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     gap: 14,
     padding: 24,
   },
-  action: {minWidth: 140},
+  action: {minWidth: 140, alignSelf: 'center'},
   text: {textAlign: 'center', maxWidth: 320, lineHeight: 22},
 });

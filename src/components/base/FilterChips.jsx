@@ -1,13 +1,15 @@
 import {useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {colors, metrics} from '../../utils/theme.js';
-import AppText from './AppText.jsx';
-import Touchable from './Touchable.jsx';
+import useLayout from '../../hooks/session/useLayout.js';
+import {metrics} from '../../utils/theme.js';
+import Chip from './Chip.jsx';
 
 const SELECTED_CHIP_OFFSET = 160;
 
-/** A single choice among `options`: `[{value, label}]`. They scroll sideways, unless `isWrapped`. */
+/** A single choice among `options`: `[{value, label, icon}]`. They scroll sideways, unless `isWrapped` or in a wide window. */
 export default function FilterChips({options, value, onChange, isWrapped}) {
+  const {isWide} = useLayout();
+  const isScrolled = !isWrapped && !isWide;
   const scrollRef = useRef(null);
   const hasScrolledRef = useRef(false);
 
@@ -25,28 +27,25 @@ export default function FilterChips({options, value, onChange, isWrapped}) {
   return (
     <ScrollView
       ref={scrollRef}
-      horizontal={!isWrapped}
+      horizontal={isScrolled}
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scroller, !isWrapped && styles.fullWidth]}
-      contentContainerStyle={isWrapped ? styles.wrappedRow : styles.row}>
+      style={[styles.scroller, isScrolled ? styles.fullWidth : styles.wrapped]}
+      contentContainerStyle={isScrolled ? styles.row : styles.wrappedRow}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Touchable
-            key={option.label}
+          <Chip
+            key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
+            label={option.label}
+            icon={option.icon}
+            isSelected={isSelected}
             onLayout={event => scrollToChip(event, isSelected)}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected && styles.selected]}>
-            <AppText
-              color={isSelected ? colors.onPrimary : colors.text}
-              style={styles.label}>
-              {option.label}
-            </AppText>
-          </Touchable>
+          />
         );
       })}
     </ScrollView>
@@ -57,16 +56,6 @@ const styles = StyleSheet.create({
   scroller: {flexGrow: 0, flexShrink: 0},
   fullWidth: {marginHorizontal: -metrics.gutter},
   row: {gap: 8, paddingHorizontal: metrics.gutter},
+  wrapped: {maxWidth: '100%'},
   wrappedRow: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  chip: {
-    minHeight: metrics.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: 16,
-    borderRadius: 24,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  selected: {backgroundColor: colors.primary, borderColor: colors.emphasis},
-  label: {fontWeight: '700'},
 });

@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import useLayout from '../../hooks/session/useLayout.js';
 import {colors, metrics} from '../../utils/theme.js';
 import Icon from './Icon.jsx';
 import memoizeButton from './memoizeButton.jsx';
@@ -6,13 +7,22 @@ import Touchable from './Touchable.jsx';
 
 /** `isFilled` draws the translucent circle used on primary surfaces. */
 function IconButton({icon, label, color, isFilled, onPress, disabled}) {
+  const {isDense} = useLayout();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.button, isFilled && styles.filled]}>
-      <Icon name={icon} color={isFilled ? colors.onPrimary : color} />
+      style={[
+        styles.button,
+        isFilled && styles.filled,
+        isDense && styles.dense,
+      ]}>
+      <Icon
+        name={icon}
+        size={isDense ? 20 : 24}
+        color={isFilled ? colors.onPrimary : color}
+      />
     </Touchable>
   );
 }
@@ -26,6 +36,10 @@ const styles = StyleSheet.create({
     borderRadius: metrics.touchTarget / 2,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  dense: {
+    width: metrics.denseControlHeight,
+    height: metrics.denseControlHeight,
   },
   filled: {backgroundColor: colors.onPrimaryFill},
 });

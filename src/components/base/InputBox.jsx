@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
+import useLayout from '../../hooks/session/useLayout.js';
 import {colors, metrics, tones} from '../../utils/theme.js';
 import Icon from './Icon.jsx';
 
@@ -13,15 +14,19 @@ export default function InputBox({
   ...props
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const {isDense} = useLayout();
   return (
     <View
       style={[
         fieldStyles.frame,
+        isDense && fieldStyles.denseFrame,
         isFocused && styles.focused,
         hasError && fieldStyles.invalid,
         !editable && styles.readOnly,
       ]}>
-      {icon ? <Icon name={icon} color={colors.muted} /> : null}
+      {icon ? (
+        <Icon name={icon} size={isDense ? 18 : 24} color={colors.muted} />
+      ) : null}
       <TextInput
         aria-invalid={hasError}
         readOnly={!editable}
@@ -31,7 +36,11 @@ export default function InputBox({
           setIsFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          isDense && styles.denseInput,
+          props.multiline && styles.multiline,
+        ]}
         {...props}
       />
       {trailing}
@@ -50,6 +59,11 @@ export const fieldStyles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.surface,
+  },
+  denseFrame: {
+    minHeight: metrics.denseRowHeight,
+    paddingLeft: 10,
+    borderRadius: 9,
   },
   invalid: {borderColor: tones.danger.accent},
 });
@@ -71,5 +85,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  denseInput: {minHeight: metrics.denseControlHeight, fontSize: 14},
   multiline: {minHeight: 88, paddingVertical: 14, textAlignVertical: 'top'},
 });

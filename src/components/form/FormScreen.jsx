@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Notice from '../base/Notice.jsx';
 import Screen from '../layout/Screen.jsx';
 import SubmitButton from './SubmitButton.jsx';
+import Surface from '../layout/Surface.jsx';
 import useErrorScroll, {InvalidViewsContext} from './useErrorScroll.js';
 
 /** A screen around a `useZodForm` form, with its submit button in the footer. */
@@ -39,7 +40,7 @@ export default function FormScreen({
         }
         {...screenProps}>
         <InvalidViewsContext value={invalidViews}>
-          {children}
+          {screenProps.isFullWidth ? children : <Surface>{children}</Surface>}
         </InvalidViewsContext>
       </Screen>
     </FormikProvider>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import useFormField from '../../hooks/records/useFormField.js';
 import {getLabelField} from '../../utils/fieldValues.js';
+import useLayout from '../../hooks/session/useLayout.js';
 import {colors} from '../../utils/theme.js';
 import AppButton from '../base/AppButton.jsx';
 import AppText from '../base/AppText.jsx';
@@ -29,6 +30,7 @@ export default function SelectField({
   ...choices
 }) {
   const {t} = useTranslation();
+  const {isDense} = useLayout();
   const {value, setValue, error} = useFormField(name);
   const {values, setFieldValue} = useFormikContext();
   const labelField = choices.url && name.endsWith('Id') && getLabelField(name);
@@ -57,11 +59,16 @@ export default function SelectField({
         aria-label={`${label}: ${text ?? t('form.choose')}`}
         disabled={disabled}
         onPress={() => setIsOpen(true)}
-        style={[fieldStyles.frame, styles.box, error && fieldStyles.invalid]}>
+        style={[
+          fieldStyles.frame,
+          isDense && fieldStyles.denseFrame,
+          styles.box,
+          error && fieldStyles.invalid,
+        ]}>
         <AppText
           color={text ? colors.text : colors.muted}
           numberOfLines={1}
-          style={styles.text}>
+          style={[styles.text, isDense && styles.denseText]}>
           {text ?? t('form.choose')}
         </AppText>
         <Icon name="chevron-down" color={colors.muted} />
@@ -93,4 +100,5 @@ export default function SelectField({
 const styles = StyleSheet.create({
   box: {paddingRight: 12},
   text: {flex: 1, fontSize: 16},
+  denseText: {fontSize: 14},
 });

@@ -1,11 +1,13 @@
+import {clamp} from 'es-toolkit';
 import {createContext, useContext} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useContentWidth} from '../../hooks/session/useLayout.js';
 import {metrics} from '../../utils/theme.js';
 import {CardGridContext} from '../base/Card.jsx';
 import EmptyState from '../base/EmptyState.jsx';
 import QueryStatus from '../base/QueryStatus.jsx';
 
-const TWO_COLUMN_MIN_WIDTH = 740;
+const MIN_CARD_WIDTH = 370;
 /** In a lower window, five list heights can be less than two cards, and FlatList then renders no more. */
 const SHORT_WINDOW_HEIGHT = 500;
 
@@ -14,7 +16,7 @@ export const ListStyleContext = createContext(null);
 
 /**
  * A virtualized list of `records`, or of the pages of a `usePagedList` `query`. `empty` holds the
- * props of its EmptyState. `hasColumns` uses two columns in a wide window. Other props go to FlatList.
+ * props of its EmptyState. `hasColumns` uses as many columns as fit. Other props go to FlatList.
  */
 export default function CardList({
   records,
@@ -27,9 +29,12 @@ export default function CardList({
   hasColumns,
   ...listProps
 }) {
-  const {width, height} = useWindowDimensions();
+  const {height} = useWindowDimensions();
+  const width = useContentWidth();
   const screenStyle = useContext(ListStyleContext);
-  const columnCount = hasColumns && width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+  const columnCount = hasColumns
+    ? clamp(Math.floor(width / MIN_CARD_WIDTH), 1, 4)
+    : 1;
   const data = records ?? query.data;
   const isIncomplete = query && (!data || query.error || query.hasNextPage);
   return (
@@ -40,7 +45,11 @@ export default function CardList({
       numColumns={columnCount}
       keyExtractor={(record, index) => String(getKey(record, index))}
       renderItem={({item, index}) => (
-        <View style={[styles.cell, columnCount > 1 && styles.halfCell]}>
+        <View
+          style={[
+            styles.cell,
+            columnCount > 1 && {width: `${100 / columnCount}%`},
+          ]}>
           <CardGridContext value={columnCount > 1}>
             {renderRecord(item, index)}
           </CardGridContext>
@@ -77,6 +86,6 @@ const styles = StyleSheet.create({
     paddingVertical: metrics.gap / 2,
   },
   cell: {padding: metrics.gap / 2, gap: metrics.gap},
-  halfCell: {width: '50%'},
+
   fill: {flexGrow: 1},
 });

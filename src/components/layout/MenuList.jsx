@@ -1,8 +1,10 @@
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import * as Animatable from 'react-native-animatable';
+import useLayout from '../../hooks/session/useLayout.js';
 import {colors, metrics} from '../../utils/theme.js';
 import AppText from '../base/AppText.jsx';
 import Badge from '../base/Badge.jsx';
+import {cardStyles} from '../base/Card.jsx';
 import Icon from '../base/Icon.jsx';
 import Touchable from '../base/Touchable.jsx';
 
@@ -18,22 +20,29 @@ AccessibilityInfo.isReduceMotionEnabled().then(isEnabled => {
 
 /** `entries` is `[{icon, label, description, count, onPress}]`. */
 export default function MenuList({entries}) {
+  const {isWide} = useLayout();
+  const [textColor, mutedColor] = isWide
+    ? [colors.text, colors.muted]
+    : [colors.onPrimary, colors.onPrimaryMuted];
   return (
     <Animatable.View
       animation={isMotionReduced ? undefined : FADE_UP}
       duration={180}
-      style={styles.list}>
+      style={[styles.list, isWide && styles.grid]}>
       {entries.map(({icon, label, description, count, onPress}) => (
-        <Touchable key={label} onPress={onPress} style={styles.row}>
-          <View style={styles.iconCircle}>
+        <Touchable
+          key={label}
+          onPress={onPress}
+          style={[styles.row, isWide && [cardStyles.card, styles.cell]]}>
+          <View style={[styles.iconCircle, isWide && styles.filledCircle]}>
             <Icon name={icon} size={22} color={colors.onPrimary} />
           </View>
           <View style={styles.texts}>
-            <AppText variant="strong" color={colors.onPrimary}>
+            <AppText variant="strong" color={textColor}>
               {label}
             </AppText>
             {description ? (
-              <AppText variant="caption" color={colors.onPrimaryMuted}>
+              <AppText variant="caption" color={mutedColor}>
                 {description}
               </AppText>
             ) : null}
@@ -43,7 +52,7 @@ export default function MenuList({entries}) {
               <Badge tone="warning" label={String(count)} />
             </View>
           )}
-          <Icon name="chevron-right" color={colors.onPrimaryMuted} />
+          <Icon name="chevron-right" color={mutedColor} />
         </Touchable>
       ))}
     </Animatable.View>
@@ -52,6 +61,9 @@ export default function MenuList({entries}) {
 
 const styles = StyleSheet.create({
   list: {gap: metrics.gap},
+  grid: {flexDirection: 'row', flexWrap: 'wrap'},
+  cell: {flexGrow: 1, width: 350, maxWidth: 386},
+  filledCircle: {backgroundColor: colors.primary},
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import useLayout from '../../hooks/session/useLayout.js';
 import {colors, metrics} from '../../utils/theme.js';
 import ButtonRow from '../base/ButtonRow.jsx';
 import {ListStyleContext} from './CardList.jsx';
@@ -22,28 +23,32 @@ const SIDE_PANEL_MIN_WIDTH = 560;
  * The frame of every screen. `toolbar` is pinned above the content and the buttons in `footer` below
  * it. Children scroll, unless `hasList` says that the child is a CardList, which scrolls itself.
  * `worksOffline` selects the offline banner's text. `header` replaces the standard header.
+ * A wide window shows `footer` as a toolbar below the header, beside the `summary` element.
  */
 export default function Screen({
   title,
   subtitle,
   header,
   toolbar,
+  summary,
   footer,
   hasList,
-  isWide,
+  isFullWidth,
   worksOffline,
   scrollRef,
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const column = isWide ? styles.wideColumn : styles.column;
+  const {isWide} = useLayout();
+  const column = isFullWidth ? styles.wideColumn : styles.column;
   const {width, height} = useWindowDimensions();
   const hasSidePanel =
     Boolean(toolbar && hasList) &&
+    !isWide &&
     height <= SIDE_PANEL_MAX_HEIGHT &&
     width >= SIDE_PANEL_MIN_WIDTH;
-  const hasToolbar = Boolean(toolbar) && !hasSidePanel;
-  const hasFooter = Boolean(footer) && !hasSidePanel;
+  const hasFooter = Boolean(footer || (isWide && summary)) && !hasSidePanel;
+  const hasToolbar = Boolean(toolbar || (isWide && hasFooter)) && !hasSidePanel;
   const listStyle = useMemo(
     () => [
       column,
@@ -57,53 +62,70 @@ export default function Screen({
       {header ?? <ScreenHeader title={title} subtitle={subtitle} />}
       <OfflineBanner worksOffline={worksOffline} />
       <RejectionBanner />
-      <View
-        role="main"
-        style={[
-          styles.main,
-          sideInsets,
-          hasSidePanel && styles.split,
-          !hasFooter && {paddingBottom: insets.bottom},
-        ]}>
-        {hasSidePanel && (
-          <View style={styles.sidePanel}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.toolbar}>
-              {toolbar}
-            </ScrollView>
-            {footer ? (
-              <ButtonRow style={styles.footerRow}>{footer}</ButtonRow>
-            ) : null}
-          </View>
-        )}
-        {hasToolbar ? (
-          <View style={[column, styles.toolbar]}>{toolbar}</View>
-        ) : null}
-        {hasList ? (
-          <ListStyleContext value={listStyle}>{children}</ListStyleContext>
-        ) : (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              column,
-              styles.content,
-              toolbar && styles.belowToolbar,
-            ]}>
-            {children}
-          </ScrollView>
-        )}
-      </View>
-      {hasFooter ? (
+      <View role="main" style={[styles.main, isWide && styles.wideMain]}>
         <View
-          style={[styles.footer, sideInsets, {paddingBottom: insets.bottom}]}>
-          <ButtonRow style={[styles.column, styles.footerRow]}>
-            {footer}
-          </ButtonRow>
+          style={[
+            styles.main,
+            sideInsets,
+            hasSidePanel && styles.split,
+            (isWide || !hasFooter) && {paddingBottom: insets.bottom},
+          ]}>
+          {hasSidePanel && (
+            <View style={styles.sidePanel}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.toolbar}>
+                {toolbar}
+              </ScrollView>
+              {footer ? (
+                <ButtonRow style={styles.footerRow}>{footer}</ButtonRow>
+              ) : null}
+            </View>
+          )}
+          {toolbar && !hasSidePanel ? (
+            <View
+              style={[
+                column,
+                styles.toolbar,
+                isWide && styles.wideToolbar,
+                isWide && footer && styles.belowToolbar,
+              ]}>
+              {toolbar}
+            </View>
+          ) : null}
+          {hasList ? (
+            <ListStyleContext value={listStyle}>{children}</ListStyleContext>
+          ) : (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                column,
+                styles.content,
+                hasToolbar && styles.belowToolbar,
+              ]}>
+              {children}
+            </ScrollView>
+          )}
         </View>
-      ) : null}
+        {hasFooter ? (
+          <View
+            style={
+              isWide
+                ? [column, styles.actionBar]
+                : [styles.footer, sideInsets, {paddingBottom: insets.bottom}]
+            }>
+            {isWide && <View style={styles.summary}>{summary}</View>}
+            <ButtonRow
+              style={
+                isWide ? styles.actions : [styles.column, styles.footerRow]
+              }>
+              {footer}
+            </ButtonRow>
+          </View>
+        ) : null}
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -118,6 +140,22 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     borderColor: colors.border,
   },
+  // The buttons follow the content in the tab order, as they do on a phone.
+  wideMain: {
+    flexDirection: 'column-reverse',
+    paddingHorizontal: metrics.wideGutter - metrics.gutter,
+  },
+  wideToolbar: {paddingTop: 12},
+  actionBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: metrics.gap,
+    paddingHorizontal: metrics.gutter,
+    paddingTop: 12,
+    paddingBottom: 7,
+  },
+  summary: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8},
+  actions: {flexShrink: 1, justifyContent: 'flex-end', gap: 8},
   column: {width: '100%', maxWidth: metrics.contentWidth, alignSelf: 'center'},
   wideColumn: {
     width: '100%',

@@ -2,15 +2,20 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {colors, metrics} from '../../utils/theme.js';
+import useLayout from '../../hooks/session/useLayout.js';
+import {colors} from '../../utils/theme.js';
 import AppText from '../base/AppText.jsx';
 import IconButton from '../base/IconButton.jsx';
 import HeaderBackground from './HeaderBackground.jsx';
+import WideHeader from './WideHeader.jsx';
 
 function ScreenHeader({title, subtitle}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  return (
+  const {isWide} = useLayout();
+  return isWide ? (
+    <WideHeader title={title} subtitle={subtitle} onBack={navigation.goBack} />
+  ) : (
     <HeaderBackground>
       <View style={styles.row}>
         <IconButton
@@ -53,10 +58,7 @@ export default memo(ScreenHeader);
 
 const styles = StyleSheet.create({
   row: {
-    width: '100%',
-    maxWidth: metrics.wideContentWidth,
     minHeight: 66,
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: 6,

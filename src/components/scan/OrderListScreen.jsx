@@ -86,7 +86,7 @@ export default function OrderListScreen({
   return (
     <Screen
       hasList
-      isWide
+      isFullWidth
       worksOffline
       title={title}
       footer={footer}

@@ -1,19 +1,6 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {api} from '../../redux/api.js';
-
-const SEARCH_DEBOUNCE_MS = 200;
-
-function useDebouncedValue(value) {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setDebouncedValue(value),
-      SEARCH_DEBOUNCE_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [value]);
-  return debouncedValue;
-}
+import useDebouncedValue from './useDebouncedValue.js';
 
 /** Reads a list route page by page. `data` is the records so far, or undefined before the first page. */
 export default function usePagedList(
@@ -28,7 +15,7 @@ export default function usePagedList(
 ) {
   const debouncedSearch = useDebouncedValue(search.trim()) || undefined;
   const query = api.useGetPagesInfiniteQuery(
-    {url, params: {...params, search: debouncedSearch}, keepOffline},
+    {url, params: {search: debouncedSearch, ...params}, keepOffline},
     {skip: !url, pollingInterval},
   );
   const {error, isFetching, hasNextPage, fetchNextPage, refetch} = query;

@@ -15,6 +15,7 @@ export default {
     navigator.userAgentData?.platform ?? navigator.platform,
   ].join(' · '),
 
+  hasMouse: !window.matchMedia('(pointer: coarse)').matches,
   haptics: {
     signalError: () => navigator.vibrate?.([80, 60, 80]),
     signalSuccess: () => navigator.vibrate?.(15),

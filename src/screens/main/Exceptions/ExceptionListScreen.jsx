@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
-import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import {sendWrite} from '../../../redux/api.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 import {buildResolveRequest} from './ExceptionActions.jsx';
@@ -48,7 +48,7 @@ export default function ExceptionListScreen() {
         isSearchable={false}
         title={t('title')}
         url="/stock-exceptions"
-        filters={[
+        presets={[
           {value: 'open', label: t('open')},
           {
             value: 'resolved',

@@ -6,6 +6,17 @@ const permission = 'manage';
 export default {
   screens: [{name: 'Exceptions', component: ExceptionListScreen, permission}],
   homeNotices: [{component: ExceptionCountCard, permission}],
+  menuEntries: [
+    {
+      section: 'top',
+      label: 'exceptions:title',
+      icon: EXCEPTIONS_ICON,
+      screen: 'Exceptions',
+      getCount: ({workCounts}) => workCounts.exceptions,
+      isWideOnly: true,
+      permission,
+    },
+  ],
   manageEntries: [
     {
       section: 'decisions',

@@ -50,7 +50,8 @@ export default {
       fallbackScreen: 'Ship',
     },
   ],
-  tiles: Object.entries(LIST_ICONS).map(([screen, icon]) => ({
+  menuEntries: Object.entries(LIST_ICONS).map(([screen, icon]) => ({
+    section: 'floor',
     label: `fulfilment:lists.${screen}.title`,
     icon,
     screen,

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import AppButton from '../../../components/base/AppButton.jsx';
 import AppDialog from '../../../components/base/AppDialog.jsx';
-import ChoiceDialog from '../../../components/base/ChoiceDialog.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import {retireSession, selectWarehouse} from '../../../redux/auth/authSlice.js';
+import {retireSession} from '../../../redux/auth/authSlice.js';
 import {selectOpenEntries} from '../../../redux/queue/queueSlice.js';
+import WarehouseDialog from './WarehouseDialog.jsx';
 
 export default function AccountDialog({onClose}) {
   const {t} = useTranslation('home');
@@ -22,16 +22,7 @@ export default function AccountDialog({onClose}) {
   ).length;
 
   if (isChoosingWarehouse) {
-    return (
-      <ChoiceDialog
-        title={t('account.switchWarehouse')}
-        url="/warehouses"
-        value={warehouse.id}
-        buildOption={record => ({label: record.name})}
-        onChoose={option => dispatch(selectWarehouse(option.value))}
-        onClose={onClose}
-      />
-    );
+    return <WarehouseDialog onClose={onClose} />;
   }
   return (
     <AppDialog

@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
+import WideHeader from '../../../components/layout/WideHeader.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
+import useLayout from '../../../hooks/session/useLayout.js';
 import useSession from '../../../hooks/session/useSession.js';
 import HomeHeader from './HomeHeader.jsx';
 import SetupChecklist from './SetupChecklist.jsx';
@@ -11,12 +13,13 @@ import TileGrid from './TileGrid.jsx';
 export default function HomeScreen({navigation}) {
   const {t} = useTranslation('home');
   const {isPermitted} = useSession();
+  const {isWide} = useLayout();
   const scan = useScanNavigation();
   return (
     <Screen
-      isWide
+      isFullWidth
       worksOffline
-      header={<HomeHeader />}
+      header={isWide ? <WideHeader title={t('common:home')} /> : <HomeHeader />}
       toolbar={
         <ScanPanel
           scan={scan}
@@ -24,7 +27,6 @@ export default function HomeScreen({navigation}) {
           onPress={() => navigation.navigate('ItemSearch')}
         />
       }>
-      <ModuleSlot name="homeNotices" />
       {isPermitted('manage') && <SetupChecklist />}
       <ModuleSlot name="homeNotices" />
       <TileGrid />

@@ -1,31 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/base/AppText.jsx';
 import Icon from '../../../components/base/Icon.jsx';
 import Touchable from '../../../components/base/Touchable.jsx';
-import useWorkCounts from '../../../hooks/records/useWorkCounts.js';
+import useMenuCount from '../../../hooks/records/useMenuCount.js';
+import {useContentWidth} from '../../../hooks/session/useLayout.js';
 import useModuleEntries from '../../../hooks/session/useModuleEntries.js';
-import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatQty} from '../../../utils/format.js';
 import {colors, metrics} from '../../../utils/theme.js';
 
 const MIN_TILE_WIDTH = 165;
 
-function Tile({
-  tile: {label, icon, screen, getCount, isCountUrgent, countsUrl},
-  isLarge,
-}) {
+/** A phone is mostly used on the floor, so those tiles come first. */
+const SECTIONS = ['floor', 'sell', 'supply', 'warehouse', 'top', 'company'];
+
+function Tile({entry}) {
+  const {label, icon, screen, params, isCountUrgent} = entry;
   const {t} = useTranslation('home');
   const navigation = useNavigation();
-  const {state, today} = useWarehouse();
-  const workCounts = useWorkCounts(countsUrl);
-  const count = getCount?.({state, today, workCounts});
+  const count = useMenuCount(entry);
   return (
     <Touchable
       aria-label={count > 0 ? `${t(label)}, ${count}` : t(label)}
-      onPress={() => navigation.navigate(screen)}
-      style={[styles.tile, isLarge && styles.largeTile]}>
+      onPress={() => navigation.navigate(screen, params)}
+      style={styles.tile}>
       <Icon name={icon} size={35} />
       <AppText style={styles.label}>{t(label)}</AppText>
       {count > 0 && (
@@ -40,18 +39,22 @@ function Tile({
 }
 
 export default function TileGrid() {
-  const {width} = useWindowDimensions();
+  const width = useContentWidth();
+  const entries = sortBy(
+    useModuleEntries('menuEntries').filter(entry => !entry.isWideOnly),
+    [entry => SECTIONS.indexOf(entry.section), entry => entry.position ?? 0],
+  );
   const columnCount = Math.max(
     3,
     Math.floor(Math.min(width, metrics.wideContentWidth) / MIN_TILE_WIDTH),
   );
   return (
     <View style={styles.grid}>
-      {useModuleEntries('tiles').map(tile => (
+      {entries.map(entry => (
         <View
-          key={tile.screen}
+          key={entry.label}
           style={[styles.cell, {width: `${99.99 / columnCount}%`}]}>
-          <Tile tile={tile} isLarge={columnCount > 3} />
+          <Tile entry={entry} />
         </View>
       ))}
     </View>
@@ -71,7 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: 20,
     backgroundColor: colors.surface,
   },
-  largeTile: {minHeight: 156},
+
   label: {fontSize: 13, fontWeight: '700', textAlign: 'center'},
   count: {
     position: 'absolute',

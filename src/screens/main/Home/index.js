@@ -1,4 +1,6 @@
+import AccountButton from './AccountButton.jsx';
 import HomeScreen from './HomeScreen.jsx';
+import QueueChip from './QueueChip.jsx';
 import QueueScreen from './QueueScreen.jsx';
 import RecordHistoryScreen from './RecordHistoryScreen.jsx';
 
@@ -13,5 +15,19 @@ export default {
       fallbackScreen: 'Home',
       requiredParams: ['collection', 'id'],
     },
+  ],
+  menuEntries: [
+    {
+      section: 'top',
+      label: 'home',
+      icon: 'home-outline',
+      screen: 'Home',
+      isWideOnly: true,
+      permission: 'lookup',
+    },
+  ],
+  headerItems: [
+    {component: QueueChip, permission: 'lookup'},
+    {component: AccountButton, permission: 'lookup'},
   ],
 };

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import WebhookCard from './WebhookCard.jsx';
 
 export default function WebhookListScreen({navigation}) {

@@ -8,12 +8,12 @@ import Notice from '../../../components/base/Notice.jsx';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
+import {listStatusPresets} from '../../../components/lists/statusFilters.js';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import usePagedList from '../../../hooks/records/usePagedList.js';
 import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
-import {listStatusFilters} from '../../../utils/statusFilters.js';
 import DeliveryCard from './DeliveryCard.jsx';
 import SecretDialog from './SecretDialog.jsx';
 import WebhookCard from './WebhookCard.jsx';
@@ -29,7 +29,7 @@ function WebhookDetails({webhook, url}) {
   });
   const statusOptions = [
     {label: t('common:all')},
-    ...listStatusFilters(DELIVERY_STATUSES),
+    ...listStatusPresets(DELIVERY_STATUSES),
   ];
   return (
     <Screen

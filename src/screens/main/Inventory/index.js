@@ -13,8 +13,9 @@ export default {
     {name: 'AddStock', component: AdjustScreen, permission},
     {name: 'RemoveStock', component: AdjustScreen, permission},
   ],
-  tiles: [
+  menuEntries: [
     {
+      section: 'floor',
       label: 'inventory:title',
       icon: 'swap-horizontal',
       screen: 'CountMove',

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import ItemCard from './ItemCard.jsx';
 
 export default function ItemListScreen({navigation}) {

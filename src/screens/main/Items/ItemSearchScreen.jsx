@@ -48,7 +48,7 @@ export default function ItemSearchScreen({navigation, route}) {
   return (
     <Screen
       hasList
-      isWide
+      isFullWidth
       worksOffline
       title={t('lookup')}
       toolbar={

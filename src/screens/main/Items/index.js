@@ -34,8 +34,9 @@ export default {
     {name: 'Items', component: ItemListScreen, permission: 'manage'},
     {name: 'ItemForm', component: ItemFormScreen, permission: 'manage'},
   ],
-  tiles: [
+  menuEntries: [
     {
+      section: 'warehouse',
       label: 'items:title',
       icon: 'cube-outline',
       screen: 'Items',

@@ -49,7 +49,7 @@ export default function LotListScreen({navigation, route: {params}}) {
   return (
     <Screen
       hasList
-      isWide
+      isFullWidth
       title={t(`lists.${filter}.title`)}
       toolbar={
         <>

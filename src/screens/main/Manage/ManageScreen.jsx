@@ -31,7 +31,7 @@ export default function ManageScreen({navigation}) {
   });
 
   return (
-    <Screen title={t('title')} subtitle={warehouse.name}>
+    <Screen isFullWidth title={t('title')} subtitle={warehouse.name}>
       {SECTIONS.map(section => (
         <Fragment key={section}>
           <SectionTitle>{t(`sections.${section}`)}</SectionTitle>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
-import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import {MENU_ICONS} from './menuEntries.js';
 
 /** Lists a master data `collection` as cards with `getCardProps(record)` that open `formScreen`. */

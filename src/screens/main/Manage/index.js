@@ -4,8 +4,10 @@ const permission = 'manage';
 
 export default {
   screens: [{name: 'Manage', component: ManageScreen, permission}],
-  tiles: [
+  menuEntries: [
     {
+      section: 'company',
+      position: 90,
       label: 'manage:title',
       icon: 'tune-variant',
       screen: 'Manage',

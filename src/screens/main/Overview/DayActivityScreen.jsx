@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
-import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatDate, formatTimestamp} from '../../../utils/format.js';
 

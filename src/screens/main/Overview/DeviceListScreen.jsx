@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
-import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import DeviceRow from './DeviceRow.jsx';
 
 export default function DeviceListScreen() {

@@ -14,7 +14,7 @@ export default function OverviewScreen() {
   const {t} = useTranslation('overview');
   const {warehouse} = useWarehouse();
   return (
-    <Screen isWide title={t('title')} subtitle={warehouse.name}>
+    <Screen isFullWidth title={t('title')} subtitle={warehouse.name}>
       <View style={styles.columns}>
         <View style={styles.column}>
           <AttentionCard />

@@ -74,7 +74,7 @@ export default function ValuationScreen({navigation, route}) {
   return (
     <Screen
       hasList
-      isWide
+      isFullWidth
       title={t('title')}
       subtitle={t('period', {
         from: formatDate(period.from),

@@ -12,8 +12,9 @@ export default {
     {name: 'Devices', component: DeviceListScreen, permission},
     {name: 'Valuation', component: ValuationScreen, permission},
   ],
-  tiles: [
+  menuEntries: [
     {
+      section: 'top',
       label: 'overview:title',
       icon: 'chart-donut',
       screen: 'Overview',

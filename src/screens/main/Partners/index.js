@@ -16,6 +16,18 @@ export default {
       permission: 'manage',
     }),
   ],
+  menuEntries: [
+    {
+      ...createMenuEntry('sell', 'customers', 'Customers'),
+      position: 50,
+      permission: 'editCustomers',
+    },
+    {
+      ...createMenuEntry('supply', 'suppliers', 'Suppliers'),
+      position: 20,
+      isWideOnly: true,
+    },
+  ],
   manageEntries: [
     createMenuEntry('records', 'customers', 'Customers'),
     createMenuEntry('records', 'suppliers', 'Suppliers'),

@@ -34,7 +34,7 @@ function PlanningList({list, onListChange}) {
   return (
     <Screen
       hasList
-      isWide
+      isFullWidth
       title={t('title')}
       toolbar={
         <>

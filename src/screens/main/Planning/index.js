@@ -4,8 +4,9 @@ const permission = 'manage';
 
 export default {
   screens: [{name: 'Planning', component: PlanningScreen, permission}],
-  tiles: [
+  menuEntries: [
     {
+      section: 'supply',
       label: 'planning:title',
       icon: 'chart-timeline-variant',
       screen: 'Planning',

@@ -2,11 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
-import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import {listStatusPresets} from '../../../components/lists/statusFilters.js';
 import ItemChoiceDialog from '../../../components/scan/ItemChoiceDialog.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import {joinDetails} from '../../../utils/format.js';
-import {listStatusFilters} from '../../../utils/statusFilters.js';
 
 export default function BomListScreen({navigation}) {
   const {t} = useTranslation('production');
@@ -34,13 +34,13 @@ export default function BomListScreen({navigation}) {
         title={t('bom.listTitle')}
         url="/bom-revisions"
         searchLabel={t('bom.search')}
-        filters={[
+        presets={[
           {
             value: 'active',
             label: t('common:record.active'),
             params: {status: 'draft,released'},
           },
-          ...listStatusFilters(['draft', 'obsolete']),
+          ...listStatusPresets(['draft', 'obsolete']),
         ]}
         renderRecord={renderBom}
         createAction={

@@ -7,11 +7,11 @@ import {sortBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
-import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import {listStatusPresets} from '../../../components/lists/statusFilters.js';
 import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import {listStatusFilters} from '../../../utils/statusFilters.js';
 import WorkOrderCard from './WorkOrderCard.jsx';
 
 export function listOpenWorkOrders(state) {
@@ -28,7 +28,7 @@ function listFilters(t, today) {
       label: t('late'),
       params: {status: 'open', dueBefore: today},
     },
-    ...listStatusFilters(['open', ...WORK_ORDER_STATUSES]),
+    ...listStatusPresets(['open', ...WORK_ORDER_STATUSES]),
   ];
 }
 
@@ -66,8 +66,7 @@ export default function WorkOrderListScreen({navigation, route}) {
       url="/work-orders"
       params={{itemId}}
       searchLabel={t('common:searchOrders')}
-      filters={listFilters(t, today)}
-      initialFilter={filter}
+      presets={listFilters(t, today)}
       renderRecord={renderOrder}
       footer={<AppButton variant="outline" {...bomsAction} />}
       createAction={createAction}

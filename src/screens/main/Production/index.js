@@ -62,8 +62,10 @@ export default {
       requiredParams: ['itemId'],
     },
   ],
-  tiles: [
+  menuEntries: [
     {
+      section: 'supply',
+      position: 30,
       label: 'production:title',
       icon: 'cog-outline',
       screen: 'WorkOrders',

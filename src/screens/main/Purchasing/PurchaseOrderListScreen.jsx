@@ -1,16 +1,16 @@
 import {PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
 import {useTranslation} from 'react-i18next';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import {listStatusPresets} from '../../../components/lists/statusFilters.js';
 import PdfButton from '../../../components/records/PdfButton.jsx';
-import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import {listStatusFilters} from '../../../utils/statusFilters.js';
 import NewPurchaseOrderButton from './NewPurchaseOrderButton.jsx';
 import PurchaseOrderCard from './PurchaseOrderCard.jsx';
 
 export default function PurchaseOrderListScreen({navigation, route}) {
   const {t} = useTranslation('purchasing');
   const {state, today} = useWarehouse();
-  const {filter, itemId} = route.params ?? {};
+  const {itemId} = route.params ?? {};
   const filters = [
     {value: 'all', label: t('common:all')},
     {
@@ -18,7 +18,7 @@ export default function PurchaseOrderListScreen({navigation, route}) {
       label: t('late'),
       params: {status: 'open', dueBefore: today},
     },
-    ...listStatusFilters(PURCHASE_ORDER_STATUSES),
+    ...listStatusPresets(PURCHASE_ORDER_STATUSES),
   ];
   return (
     <RecordListScreen
@@ -28,8 +28,7 @@ export default function PurchaseOrderListScreen({navigation, route}) {
       url="/purchase-orders"
       params={{itemId}}
       searchLabel={t('search')}
-      filters={filters}
-      initialFilter={filter}
+      presets={filters}
       renderRecord={order => (
         <PurchaseOrderCard
           order={order}

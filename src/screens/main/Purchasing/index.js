@@ -27,13 +27,22 @@ export default {
     },
     {name: 'PurchaseOrderForm', component: PurchaseOrderFormScreen, permission},
   ],
-  tiles: [
+  menuEntries: [
     {
+      section: 'floor',
       label: 'receive:title',
       icon: 'truck-delivery-outline',
       screen: 'Receive',
       permission: 'receive',
       getCount: ({state}) => listOpenPurchaseOrders(state).length,
+    },
+    {
+      section: 'supply',
+      position: 10,
+      label: 'purchasing:title',
+      icon: 'clipboard-arrow-down-outline',
+      screen: 'PurchaseOrders',
+      permission,
     },
   ],
   scanTargets: [
@@ -43,15 +52,6 @@ export default {
         collection === 'purchaseOrders' && ['ReceiveOrder', {id: record.id}],
     },
   ],
-  manageEntries: [
-    {
-      section: 'work',
-      label: 'purchasing:title',
-      description: 'purchasing:description',
-      icon: 'clipboard-arrow-down-outline',
-      screen: 'PurchaseOrders',
-      permission,
-    },
-  ],
+
   receiveActions: [{component: NewPurchaseOrderButton, permission}],
 };

@@ -103,7 +103,7 @@ export default function RentalsScreen({navigation, route: {params}}) {
   return (
     <Screen
       hasList
-      isWide
+      isFullWidth
       worksOffline
       title={t('title')}
       subtitle={state.get('items', itemId)?.name}

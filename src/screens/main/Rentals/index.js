@@ -41,8 +41,10 @@ export default {
     {name: 'CheckIn', component: CheckInScreen, permission},
     {name: 'EnrolUnits', component: EnrolScreen, permission},
   ],
-  tiles: [
+  menuEntries: [
     {
+      section: 'sell',
+      position: 60,
       label: 'rentals:title',
       icon: 'calendar-clock-outline',
       screen: 'Rentals',

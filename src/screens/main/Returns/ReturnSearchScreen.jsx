@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import ReturnOrderCard from './ReturnOrderCard.jsx';
 
 /** Searches the server's orders of any age for a return of `kind`. */

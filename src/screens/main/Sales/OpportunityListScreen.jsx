@@ -1,18 +1,17 @@
 import {OPPORTUNITY_STATUSES} from '@aisleworks/domain/features/sales/opportunities.js';
 import {useTranslation} from 'react-i18next';
-import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import OpportunityCard from './OpportunityCard.jsx';
 
-export default function OpportunityListScreen({navigation, route}) {
+export default function OpportunityListScreen({navigation}) {
   const {t} = useTranslation('sales');
   return (
     <RecordListScreen
       keepOffline
-      title={t('menu.Opportunities.label')}
+      title={t('lists.Opportunities')}
       url="/opportunities"
       searchLabel={t('opportunity.search')}
-      initialFilter={route.params?.filter}
-      filters={OPPORTUNITY_STATUSES.map(status => ({
+      presets={OPPORTUNITY_STATUSES.map(status => ({
         value: status,
         label: t(`opportunity.status.${status}`),
         params: {status},

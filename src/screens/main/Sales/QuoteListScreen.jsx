@@ -33,13 +33,13 @@ export default function QuoteListScreen({navigation}) {
 
   return (
     <SalesDocumentList
-      title={t('menu.Quotes.label')}
+      title={t('lists.Quotes')}
       url="/quotes"
       detailScreen="Quote"
       searchLabel={t('quote.search')}
       stages={QUOTE_STAGES}
       statuses={QUOTE_STATUSES}
-      extraFilters={[
+      extraPresets={[
         {
           value: 'open',
           label: t('common:status.open'),

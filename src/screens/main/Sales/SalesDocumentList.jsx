@@ -5,29 +5,33 @@ import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import StageTrack from '../../../components/base/StageTrack.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import {
+  createStatusFilter,
+  listStatusPresets,
+} from '../../../components/lists/statusFilters.js';
 import PdfButton from '../../../components/records/PdfButton.jsx';
-import RecordListScreen from '../../../components/records/RecordListScreen.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
-import {listStatusFilters} from '../../../utils/statusFilters.js';
 
 /**
- * The list of quotes or sales orders, narrowed by the route's `filter` and `itemId`. `extraFilters`
- * precede one filter per status, and `renderDetails(record)` adds rows to each card.
+ * The list of quotes or sales orders, narrowed by the route's `itemId`. `extraPresets`
+ * precede one preset per status, and `renderDetails(record)` adds rows to each card.
  */
 export default function SalesDocumentList({
   url,
   detailScreen,
   stages,
   statuses,
-  extraFilters,
+  extraPresets,
+  extraFilters = [],
   renderDetails,
   ...listProps
 }) {
   const {t} = useTranslation('sales');
   const navigation = useNavigation();
-  const {filter, itemId} = useRoute().params ?? {};
+  const {itemId} = useRoute().params ?? {};
   const {state} = useWarehouse();
   const formatAmount = useMoneyFormatter();
 
@@ -59,12 +63,21 @@ export default function SalesDocumentList({
       url={url}
       params={{itemId}}
       subtitle={state.get('items', itemId)?.name}
-      initialFilter={filter}
-      filters={[
+      presets={[
         {value: 'all', label: t('common:all')},
-        ...extraFilters,
-        ...listStatusFilters(statuses),
+        ...extraPresets,
+        ...listStatusPresets(statuses),
       ]}
+      filters={[
+        createStatusFilter(statuses),
+        {
+          name: 'customerId',
+          label: t('common:fields.customerName'),
+          url: '/customers',
+        },
+        ...extraFilters,
+      ]}
+      getRoute={({id}) => [detailScreen, {id}]}
       renderRecord={renderCard}
       {...listProps}
     />

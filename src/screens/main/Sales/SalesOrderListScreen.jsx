@@ -5,6 +5,11 @@ import {
 import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
 import DueDateText from '../../../components/base/DueDateText.jsx';
+import {
+  createDueDateColumn,
+  createStatusColumn,
+} from '../../../components/lists/columns.jsx';
+import useWorkCounts from '../../../hooks/records/useWorkCounts.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
 import SalesDocumentList from './SalesDocumentList.jsx';
@@ -12,9 +17,50 @@ import {SALES_ORDER_STAGES} from './stages.js';
 
 const UNSHIPPED_PARAMS = {status: UNSHIPPED_STATUSES.join()};
 
+function listColumns(t) {
+  return [
+    {name: 'number', label: t('order.column'), type: 'code', isSortable: true},
+    {name: 'customerName', width: 200, isSortable: true},
+    {
+      name: 'customerReference',
+      label: t('theirReference'),
+      width: 120,
+      isSortable: true,
+      isSecondary: true,
+    },
+    createDueDateColumn(({status}) => UNSHIPPED_STATUSES.includes(status)),
+    createStatusColumn(SALES_ORDER_STATUSES, {label: t('common:fields.stage')}),
+    {
+      name: 'createdAt',
+      label: t('lists:dates.created'),
+      type: 'timestamp',
+      isSortable: true,
+      isHidden: true,
+    },
+    {name: 'shippedAt', type: 'timestamp', isSortable: true, isHidden: true},
+    {
+      name: 'shipTo.city',
+      label: t('common:address.city'),
+      width: 120,
+      isHidden: true,
+    },
+    {name: 'carrier', width: 100, isHidden: true},
+    {name: 'trackingNo', isHidden: true},
+    {
+      name: 'lineCount',
+      label: t('common:lines.title'),
+      type: 'number',
+      width: 64,
+      isSortable: true,
+    },
+    {name: 'total', type: 'money', isSortable: true},
+  ];
+}
+
 export default function SalesOrderListScreen({navigation}) {
   const {t} = useTranslation('sales');
   const {today} = useWarehouse();
+  const workCounts = useWorkCounts();
 
   function renderDetails({status, dueDate, carrier, trackingNo}) {
     if (status === 'shipped') {
@@ -28,22 +74,33 @@ export default function SalesOrderListScreen({navigation}) {
   return (
     <SalesDocumentList
       isPolled
-      title={t('menu.SalesOrders.label')}
+      title={t('lists.SalesOrders')}
       url="/sales-orders"
       detailScreen="SalesOrder"
       searchLabel={t('common:searchOrders')}
       stages={SALES_ORDER_STAGES}
       statuses={SALES_ORDER_STATUSES}
-      extraFilters={[
+      columns={listColumns(t)}
+      describeCount={values => t('order.count', values)}
+      extraFilters={['due', 'created', 'shipped'].map(name => ({
+        name,
+        label: t(`lists:dates.${name}`),
+        isDateRange: true,
+      }))}
+      extraPresets={[
         {
           value: 'unshipped',
           label: t('order.unshipped'),
           params: UNSHIPPED_PARAMS,
+          sort: 'dueDate',
+          count: workCounts.unshippedOrders,
         },
         {
           value: 'late',
           label: t('order.late'),
           params: {...UNSHIPPED_PARAMS, dueBefore: today},
+          sort: 'dueDate',
+          count: workCounts.lateOrders,
         },
       ]}
       renderDetails={renderDetails}

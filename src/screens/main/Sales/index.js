@@ -1,3 +1,4 @@
+import CancelOrdersButton from './CancelOrdersButton.jsx';
 import OpportunityFormScreen from './OpportunityFormScreen.jsx';
 import OpportunityListScreen from './OpportunityListScreen.jsx';
 import OpportunityScreen from './OpportunityScreen.jsx';
@@ -6,7 +7,6 @@ import QuoteListScreen from './QuoteListScreen.jsx';
 import QuoteRevisionListScreen from './QuoteRevisionListScreen.jsx';
 import QuoteRevisionScreen from './QuoteRevisionScreen.jsx';
 import QuoteScreen from './QuoteScreen.jsx';
-import SalesMenuScreen from './SalesMenuScreen.jsx';
 import SalesOrderFormScreen from './SalesOrderFormScreen.jsx';
 import SalesOrderListScreen from './SalesOrderListScreen.jsx';
 import SalesOrderScreen from './SalesOrderScreen.jsx';
@@ -15,7 +15,6 @@ const permission = 'sell';
 
 export default {
   screens: [
-    {name: 'Sales', component: SalesMenuScreen, permission},
     {name: 'Opportunities', component: OpportunityListScreen, permission},
     {
       name: 'Opportunity',
@@ -54,23 +53,23 @@ export default {
     },
     {name: 'SalesOrderForm', component: SalesOrderFormScreen, permission},
   ],
-  tiles: [
+  SalesOrdersBulkActions: [{component: CancelOrdersButton, permission}],
+  menuEntries: [
+    {screen: 'Opportunities', icon: 'bullseye-arrow'},
     {
-      label: 'sales:menu.Quotes.label',
+      screen: 'Quotes',
       icon: 'file-document-outline',
-      screen: 'Sales',
-      permission,
       getCount: ({workCounts}) => workCounts.openQuotes,
     },
-  ],
-  manageEntries: [
     {
-      section: 'work',
-      label: 'sales:menu.SalesOrders.label',
-      description: 'sales:menu.SalesOrders.description',
-      icon: 'clipboard-text-outline',
       screen: 'SalesOrders',
-      permission,
+      icon: 'clipboard-text-outline',
+      getCount: ({workCounts}) => workCounts.unshippedOrders,
     },
-  ],
+  ].map(entry => ({
+    ...entry,
+    section: 'sell',
+    label: `sales:lists.${entry.screen}`,
+    permission,
+  })),
 };

@@ -1,0 +1,18 @@
+import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
+
+const selectUnshippedOrders = (db, {warehouseId}) =>
+  db('sales_orders').where({warehouseId}).whereIn('status', UNSHIPPED_STATUSES);
+
+export default [
+  {
+    name: 'unshippedOrders',
+    permission: 'sell',
+    selectRows: selectUnshippedOrders,
+  },
+  {
+    name: 'lateOrders',
+    permission: 'sell',
+    selectRows: (db, user, today) =>
+      selectUnshippedOrders(db, user).where('dueDate', '<', today),
+  },
+];

@@ -1,0 +1,71 @@
+import {createContext, useContext, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import useSession from '../../hooks/session/useSession.js';
+import {formatQty, joinDetails} from '../../utils/format.js';
+import AppButton from '../base/AppButton.jsx';
+import AppText from '../base/AppText.jsx';
+import FormDialog from '../form/FormDialog.jsx';
+
+/** The `startRun` of the list's `useBulkRun`, which outlives the selection's buttons. */
+export const BulkRunContext = createContext(null);
+
+const NO_FIELDS_SCHEMA = z.object({});
+
+/**
+ * Asks for confirmation, with `message` and any fields in `children` (`schema`, `initialValues`), and
+ * then sends `buildRequest(record, values)` for each record of `selection`.
+ */
+export default function BulkButton({
+  selection,
+  message,
+  schema = NO_FIELDS_SCHEMA,
+  initialValues = {},
+  buildRequest,
+  children,
+  ...buttonProps
+}) {
+  const {t} = useTranslation('lists');
+  const {isOnline} = useSession();
+  const startRun = useContext(BulkRunContext);
+  const [isAsking, setIsAsking] = useState(false);
+  const {label} = buttonProps;
+
+  async function submitRun(values) {
+    const records = await selection.loadRecords();
+    selection.clearSelection();
+    startRun({
+      title: label,
+      records,
+      getName: selection.getName,
+      buildRequest: record => buildRequest(record, values),
+    });
+  }
+
+  return (
+    <>
+      <AppButton
+        isCompact
+        variant="outline"
+        disabled={!isOnline}
+        onPress={() => setIsAsking(true)}
+        {...buttonProps}
+      />
+      {isAsking && (
+        <FormDialog
+          title={joinDetails(
+            label,
+            t('selected', {qty: formatQty(selection.count)}),
+          )}
+          schema={schema}
+          initialValues={initialValues}
+          submitLabel={label}
+          onSubmit={submitRun}
+          onClose={() => setIsAsking(false)}>
+          {message ? <AppText>{message}</AppText> : null}
+          {children}
+        </FormDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import {StyleSheet, View} from 'react-native';
+import AppText from '../base/AppText.jsx';
+
+/** One cell in the share of the row that its `column` declares. A string is shown on one line. */
+export default function TableCell({
+  column: {width, isNumeric, isBold},
+  children,
+  ...props
+}) {
+  return (
+    <View
+      role="cell"
+      style={[styles.cell, {flex: width}, isNumeric && styles.numericCell]}
+      {...props}>
+      {typeof children === 'string' ? (
+        <AppText
+          numberOfLines={1}
+          style={[
+            styles.content,
+            isBold && styles.bold,
+            isNumeric && styles.figure,
+          ]}>
+          {children}
+        </AppText>
+      ) : (
+        <View style={styles.content}>{children}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8},
+  numericCell: {justifyContent: 'flex-end'},
+  content: {flexShrink: 1},
+  bold: {fontWeight: '700'},
+  figure: {fontVariant: ['tabular-nums']},
+});
