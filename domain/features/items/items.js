@@ -7,6 +7,7 @@ import {
   idField,
   makeOptional,
   nameField,
+  noteField,
   quantityField,
 } from '../../common/fields.js';
 import {
@@ -59,6 +60,27 @@ export const itemRecord = defineRecord({
       replica: true,
       importColumn: defineText('unit', 'unit of measure'),
     },
+    category: {
+      schema: makeOptional(createTextField(64)),
+      defaultValue: null,
+      replica: false,
+      importColumn: defineText(
+        'item category',
+        'product category',
+        'item group',
+      ),
+    },
+    description: {
+      schema: makeOptional(noteField),
+      defaultValue: null,
+      replica: false,
+    },
+    weightKg: {
+      schema: makeOptional(decimalField),
+      defaultValue: null,
+      replica: true,
+      importColumn: defineNumber('weight kg'),
+    },
     reorderPoint: {
       schema: decimalField.optional(),
       defaultValue: 0,
@@ -96,6 +118,12 @@ export const itemRecord = defineRecord({
         ...defineText('supplier name', 'vendor'),
         name: 'supplier',
       },
+    },
+    supplierCode: {
+      schema: makeOptional(codeField),
+      defaultValue: null,
+      replica: true,
+      importColumn: defineCode('supplier sku', 'vendor code', 'vendor sku'),
     },
     barcode: {
       schema: makeOptional(codeField),

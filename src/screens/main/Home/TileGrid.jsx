@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/base/AppText.jsx';

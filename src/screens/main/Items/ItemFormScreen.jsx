@@ -97,6 +97,11 @@ export default function ItemFormScreen({navigation, route}) {
               }))}
             />
           </FieldRow>
+          <FieldRow>
+            <TextField {...getFieldProps('category')} />
+            <NumberField {...getFieldProps('weightKg')} />
+          </FieldRow>
+          <TextField multiline {...getFieldProps('description')} />
           <SectionTitle>{t('items:form.codes')}</SectionTitle>
           <FieldRow minWidth={220}>
             <TextField
@@ -108,14 +113,17 @@ export default function ItemFormScreen({navigation, route}) {
           </FieldRow>
           <ExtraBarcodeFields />
           <SectionTitle>{t('items:form.buyingAndSelling')}</SectionTitle>
-          <SelectField
-            isClearable
-            name="supplierId"
-            label={t('fields.supplierName')}
-            url="/suppliers"
-            initialLabel={record?.supplierName}
-            emptyMessage={t('items:form.noSuppliers')}
-          />
+          <FieldRow minWidth={220}>
+            <SelectField
+              isClearable
+              name="supplierId"
+              label={t('fields.supplierName')}
+              url="/suppliers"
+              initialLabel={record?.supplierName}
+              emptyMessage={t('items:form.noSuppliers')}
+            />
+            <TextField isCode {...getFieldProps('supplierCode')} />
+          </FieldRow>
           <FieldRow>
             {['reorderPoint', 'leadTimeDays', 'unitCost', 'unitPrice'].map(
               name => (
