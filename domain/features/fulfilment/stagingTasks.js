@@ -84,22 +84,40 @@ function listOrigins(context, stock) {
   ).filter(origin => origin.qty > 0);
 }
 
+function splitByOrigin(context, stock) {
+  const {portions} = distributeQty(
+    stock.qty,
+    listOrigins(context, stock),
+    origin => origin.qty,
+  );
+  return portions.map(({target, qty}) => ({
+    ...stock,
+    qty,
+    toBinId: target.toBinId,
+  }));
+}
+
+/** Memoized, so that a scan splits only the stock of scanned items again. */
+const splitUnscannedStock = memoizeByState((state, refId, warehouseId) => {
+  const context = {state, refId, warehouseId, draft: {lines: []}};
+  return new Map(
+    listOrderStock(state, refId).map(stock => [
+      stock,
+      splitByOrigin(context, stock),
+    ]),
+  );
+});
+
 /** Returns the remaining staged stock, split by the bin that each part goes back to. */
-const listPutBackLines = memoizeByDraft(context =>
-  listRemainingStagedStock(context).flatMap(stock =>
-    context.draft.binId
-      ? {...stock, toBinId: context.draft.binId}
-      : distributeQty(
-          stock.qty,
-          listOrigins(context, stock),
-          origin => origin.qty,
-        ).portions.map(({target, qty}) => ({
-          ...stock,
-          qty,
-          toBinId: target.toBinId,
-        })),
-  ),
-);
+const listPutBackLines = memoizeByDraft(context => {
+  const {state, draft, refId, warehouseId} = context;
+  const linesByStock = splitUnscannedStock(state, refId, warehouseId);
+  return listRemainingStagedStock(context).flatMap(stock =>
+    draft.binId
+      ? {...stock, toBinId: draft.binId}
+      : (linesByStock.get(stock) ?? splitByOrigin(context, stock)),
+  );
+});
 
 function inferLot({state, refId}, item) {
   return findOnlyLot(listOrderStock(state, refId), item);
