@@ -49,6 +49,8 @@ test('components are issued and returned, and serials reported, while offline', 
   await app.scanCodes(casing.barcode);
   await app.waitForText(`Scan bin ${secondBin.code} before the item.`);
   await app.scanCodes(secondBin.code, casing.barcode, casing.barcode, 'EARLY');
+  await app.waitForQuantity('Scanned', 2);
+  await app.scanCodes('EARLY');
   await app.captureScreenshots('issue');
   await app.pressButton('Add all without lots or serials');
   await app.pressButton('Confirm issue');
