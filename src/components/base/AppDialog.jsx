@@ -25,6 +25,7 @@ export default function AppDialog({
   isDismissable = true,
   forwardsScans,
   onScan,
+  onKeyDown,
   children,
 }) {
   const {t} = useTranslation();
@@ -48,6 +49,7 @@ export default function AppDialog({
               ref={dialogRef}
               role="dialog"
               aria-label={title}
+              onKeyDown={onKeyDown}
               style={styles.dialog}>
               <AppText
                 role="heading"

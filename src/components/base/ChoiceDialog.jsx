@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import usePagedList from '../../hooks/records/usePagedList.js';
@@ -11,13 +11,14 @@ import Icon from './Icon.jsx';
 import QueryStatus from './QueryStatus.jsx';
 import SearchField from './SearchField.jsx';
 import Touchable from './Touchable.jsx';
+import useHighlightedIndex from './useHighlightedIndex.js';
 
 const MIN_SEARCHABLE_COUNT = 8;
 
 /**
  * Lets the user choose one of `options` (`[{value, label, description}]`), or a record of the list
  * route `url`, which `buildOption` converts. `onChoose` receives the option. Scanning a bin or item
- * chooses the option whose value is its id, with `isScanned` set.
+ * chooses the option whose value is its id, with `isScanned` set. Arrow keys and Enter choose too.
  */
 export default function ChoiceDialog({
   title,
@@ -46,14 +47,47 @@ export default function ChoiceDialog({
         option.description,
       ]);
 
+  const listRef = useRef(null);
+  const highlight = useHighlightedIndex({
+    search,
+    count: visibleOptions?.length ?? 0,
+    isCurrent: !url || query.isCurrent,
+    defaultIndex: getDefaultIndex(),
+    onChoose: index => chooseOption(visibleOptions[index]),
+  });
+  const {highlightedIndex, hasMoved} = highlight;
+  useEffect(() => {
+    if (hasMoved && highlightedIndex >= 0) {
+      listRef.current?.scrollToIndex({
+        index: highlightedIndex,
+        viewPosition: 0.5,
+        animated: false,
+      });
+    }
+  }, [hasMoved, highlightedIndex]);
+
+  function getScannedId(scanEvent) {
+    const {bin, item} = resolveCode(scanEvent);
+    return (bin ?? item)?.id;
+  }
+
+  // A sled types into the search field, so the code of one record must not choose a similar one.
+  function getDefaultIndex() {
+    const expectedValue = search.trim()
+      ? getScannedId({source: 'manual', value: search})
+      : value;
+    return search.trim() && !expectedValue
+      ? 0
+      : visibleOptions?.findIndex(option => option.value === expectedValue);
+  }
+
   function chooseOption(option) {
     onClose();
     onChoose(option);
   }
 
   function chooseScannedOption(scanEvent) {
-    const {bin, item} = resolveCode(scanEvent);
-    const id = (bin ?? item)?.id;
+    const id = getScannedId(scanEvent);
     const option =
       id && (options ?? visibleOptions)?.find(other => other.value === id);
     if (option) {
@@ -62,9 +96,35 @@ export default function ChoiceDialog({
     return Boolean(option);
   }
 
-  function renderOption({item: option}) {
+  function submitSearch({nativeEvent: {text}}) {
+    const isChosen =
+      !hasMoved && chooseScannedOption({source: 'manual', value: text});
+    if (!isChosen && text === search) {
+      highlight.chooseHighlighted();
+    }
+  }
+
+  // Without a search field, the dialog itself has the focus.
+  function handleDialogKey(event) {
+    if (event.target !== event.currentTarget) {
+      return;
+    }
+    if (event.nativeEvent.key === 'Enter' && !event.nativeEvent.repeat) {
+      // The key would otherwise press the button that gets the focus back.
+      event.preventDefault();
+      highlight.chooseHighlighted();
+    } else {
+      highlight.handleKeyPress(event);
+    }
+  }
+
+  function renderOption({item: option, index}) {
+    const isHighlighted = index === highlightedIndex;
     return (
-      <Touchable style={styles.option} onPress={() => chooseOption(option)}>
+      <Touchable
+        aria-current={isHighlighted}
+        style={[styles.option, isHighlighted && styles.highlighted]}
+        onPress={() => chooseOption(option)}>
         <View style={styles.texts}>
           <AppText variant="strong">{option.label}</AppText>
           {option.description ? (
@@ -82,6 +142,7 @@ export default function ChoiceDialog({
       title={title}
       actions={actions}
       onScan={chooseScannedOption}
+      onKeyDown={handleDialogKey}
       onClose={onClose}>
       {url || options.length >= MIN_SEARCHABLE_COUNT ? (
         <SearchField
@@ -89,16 +150,19 @@ export default function ChoiceDialog({
           label={t('search')}
           value={search}
           onChange={setSearch}
-          onSubmitEditing={({nativeEvent: {text}}) =>
-            chooseScannedOption({source: 'manual', value: text})
-          }
+          {...highlight.inputProps}
+          onSubmitEditing={submitSearch}
         />
       ) : null}
       <FlatList
+        ref={listRef}
         data={visibleOptions}
         keyExtractor={option => String(option.value)}
         renderItem={renderOption}
         onEndReached={query.loadNextPage}
+        onScrollToIndexFailed={({index, averageItemLength}) =>
+          listRef.current.scrollToOffset({offset: index * averageItemLength})
+        }
         keyboardShouldPersistTaps="handled"
         style={styles.list}
         ListEmptyComponent={
@@ -116,14 +180,15 @@ export default function ChoiceDialog({
 }
 
 const styles = StyleSheet.create({
-  list: {flexGrow: 0, maxHeight: 380},
+  list: {flexGrow: 0, maxHeight: 380, marginHorizontal: -8},
   option: {
     minHeight: metrics.fieldHeight,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 8,
+    padding: 8,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
+  highlighted: {backgroundColor: colors.selection},
   texts: {flex: 1},
 });

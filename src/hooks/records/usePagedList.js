@@ -26,6 +26,10 @@ export default function usePagedList(
     data: useMemo(() => pages?.flatMap(page => page.data), [pages]),
     firstPage: pages?.[0],
     error: isFetching ? undefined : error,
+    // Whether `data` or `error` answers the current `search`.
+    isCurrent:
+      (debouncedSearch ?? '') === search.trim() &&
+      Boolean(query.currentData || (error && !isFetching)),
     hasNextPage,
     refetch,
     loadNextPage: () => hasNextPage && !isFetching && !error && fetchNextPage(),

@@ -1,0 +1,64 @@
+import {clamp} from 'es-toolkit';
+import {useEffect, useState} from 'react';
+import useStableCallback from '../../hooks/session/useStableCallback.js';
+
+const STEPS_BY_KEY = {ArrowDown: 1, ArrowUp: -1};
+
+/**
+ * Moves a highlight through the `count` results of the text `search` with the arrow keys, from
+ * `defaultIndex` (-1 for none), and calls `onChoose(index)` for Enter. While `isCurrent` is false the
+ * results belong to an earlier text, so Enter waits for the new ones; further typing cancels it.
+ * Spread `inputProps` on the TextInput.
+ */
+export default function useHighlightedIndex({
+  search,
+  count,
+  isCurrent = true,
+  defaultIndex = 0,
+  onChoose,
+}) {
+  const initialState = {search, movedIndex: null, isChoicePending: false};
+  const [state, setState] = useState(initialState);
+  if (state.search !== search) {
+    setState(initialState);
+  }
+  const highlightedIndex = Math.min(
+    state.movedIndex ?? defaultIndex,
+    count - 1,
+  );
+
+  const chooseHighlighted = useStableCallback(() => {
+    setState({...state, isChoicePending: !isCurrent});
+    if (isCurrent && highlightedIndex >= 0) {
+      onChoose(highlightedIndex);
+    }
+  });
+  useEffect(() => {
+    if (state.isChoicePending && isCurrent) {
+      chooseHighlighted();
+    }
+  }, [state.isChoicePending, isCurrent, chooseHighlighted]);
+
+  function handleKeyPress(event) {
+    const step = STEPS_BY_KEY[event.nativeEvent.key];
+    if (step && count > 0 && !event.nativeEvent.isComposing) {
+      event.preventDefault();
+      setState({
+        ...initialState,
+        movedIndex: clamp(highlightedIndex + step, 0, count - 1),
+      });
+    }
+  }
+
+  return {
+    highlightedIndex,
+    hasMoved: state.movedIndex !== null,
+    chooseHighlighted,
+    handleKeyPress,
+    inputProps: {
+      submitBehavior: 'submit',
+      onKeyPress: handleKeyPress,
+      onSubmitEditing: chooseHighlighted,
+    },
+  };
+}
