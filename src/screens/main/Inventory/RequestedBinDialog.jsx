@@ -17,8 +17,6 @@ export default function RequestedBinDialog({scan}) {
   const openBin = useStableCallback(binId => {
     const {state, draft} = scan.getContext();
     const bin = state.get('bins', binId);
-    // A reload or a reopened draft uses the route again, and must not request this bin.
-    navigation.setParams({binId: undefined});
     if (bin && draft.lines.length === 0) {
       scan.applyResolution({kind: 'bin', bin});
     } else if (bin && draft.binId !== binId) {
@@ -34,6 +32,18 @@ export default function RequestedBinDialog({scan}) {
       openBin(requestedBinId);
     }
   }, [requestedBinId, openBin]);
+
+  // A reload or a reopened draft uses the route again, so it must not name a bin that the task has left.
+  const clearStaleRequest = useStableCallback(() => {
+    if (requestedBinId && scan.getContext().draft.binId !== requestedBinId) {
+      navigation.setParams({binId: undefined});
+    }
+  });
+  useEffect(clearStaleRequest, [
+    clearStaleRequest,
+    requestedBinId,
+    scan.draft.binId,
+  ]);
 
   if (!conflict) {
     return null;
