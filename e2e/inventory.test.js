@@ -69,19 +69,6 @@ test('a rejected move shows the reason, and posts on retry once the stock is bac
   assert.deepEqual(await fixtures.getBalances(item), {[destination.code]: 2});
 });
 
-test('a second tab takes over the queue, and the first one stops', async () => {
-  const {app, item, destination} = await queueOfflineMove(2);
-  const secondPage = await app.page.context().newPage();
-  await secondPage.goto(app.page.url());
-  await app.waitForText('Aisleworks is open in another tab');
-  await secondPage.getByRole('button', {name: '1 to send'}).waitFor();
-
-  await app.setOffline(false);
-
-  await secondPage.getByRole('button', {name: '0 to send'}).waitFor();
-  assert.deepEqual(await fixtures.getBalances(item), {[destination.code]: 2});
-});
-
 test('a count zeroes unscanned lines only after confirmation', async () => {
   const [countedItem, unscannedItem] = [
     await fixtures.createItem(),

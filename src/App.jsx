@@ -13,29 +13,27 @@ import TapBlocker from './components/base/TapBlocker.jsx';
 import ToastHost from './components/base/ToastHost.jsx';
 import {ServicesContext} from './hooks/session/useServices.js';
 import './locales/i18n.js';
+import {getRuntimeServices} from './redux/runtimeServices.js';
 import {createAppServices} from './redux/store.js';
 import RootNavigator from './routes/RootNavigator.jsx';
 import {colors, paperTheme} from './utils/theme.js';
 
 const PAPER_SETTINGS = {icon: props => <Icon {...props} />};
 
-function ServicesLoader({platform}) {
+function ServicesLoader({platform, createServices}) {
   const {t} = useTranslation();
   const [attemptCount, setAttemptCount] = useState(0);
   const [{services, error}, setResult] = useState({});
 
   useEffect(() => {
     setResult({});
-    createAppServices(platform).then(
+    getRuntimeServices(platform, createServices).then(
       createdServices => setResult({services: createdServices}),
       failure => setResult({error: failure}),
     );
-  }, [platform, attemptCount]);
+  }, [platform, createServices, attemptCount]);
 
-  useEffect(() => {
-    services?.syncEngine.startSyncLoop();
-    return services?.syncEngine.stopSyncLoop;
-  }, [services]);
+  useEffect(() => services?.retainSyncLoop(), [services]);
 
   // A scan is answered before its draft is stored.
   useEffect(
@@ -73,13 +71,13 @@ function ServicesLoader({platform}) {
 }
 
 /** `platform` holds the adapters of src/platform/native or src/platform/web. */
-export default function App({platform}) {
+export default function App({platform, createServices = createAppServices}) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar barStyle="light-content" />
         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-          <ServicesLoader platform={platform} />
+          <ServicesLoader platform={platform} createServices={createServices} />
         </PaperProvider>
         <ToastHost />
         <TapBlocker />

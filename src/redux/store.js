@@ -1,5 +1,5 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {mapValues} from 'es-toolkit';
+import {identity, mapValues} from 'es-toolkit';
 import {
   createMigrate,
   persistReducer,
@@ -23,11 +23,11 @@ import {createSyncEngine} from './sync/syncEngine.js';
 import sync, {updateSyncStatus} from './syncSlice.js';
 
 /** Each slice has its own storage key. A change of its stored shape needs a new version and a migration. */
-const PERSISTED_SLICES = {
+export const PERSISTED_SLICES = {
   auth: {reducer: auth, version: 1},
   queue: {reducer: queue, version: 2, migrations: QUEUE_MIGRATIONS},
   settings: {reducer: settings, version: 1},
-  printJobs: {reducer: printJobs, version: 1},
+  printJobs: {reducer: printJobs, version: 1, blacklist: ['sendingIds']},
   responseCache: {reducer: responseCache, version: 1},
   sync: {
     reducer: sync,
@@ -36,45 +36,44 @@ const PERSISTED_SLICES = {
   },
 };
 
-function createPersistedReducers(storage) {
+/** Brings `storedState` to the slice's version. It rejects with a RangeError for a newer version. */
+export async function migrateSlice(sliceName, storedState) {
+  const {version, migrations = {}} = PERSISTED_SLICES[sliceName];
+  if (storedState?._persist.version > version) {
+    throw new RangeError(
+      `Stored slice ${sliceName} has version ${storedState._persist.version}, expected at most ${version}`,
+    );
+  }
+  return createMigrate(migrations)(storedState, version);
+}
+
+function createPersistedReducers(storage, wrapReducer) {
   return mapValues(
     PERSISTED_SLICES,
-    ({reducer, migrations = {}, ...config}, key) => {
-      async function migrateSlice(storedState) {
-        if (storedState?._persist.version > config.version) {
-          throw new RangeError(
-            `Stored slice ${key} has version ${storedState._persist.version}, expected at most ${config.version}`,
-          );
-        }
-        return createMigrate(migrations)(storedState, config.version);
-      }
+    ({reducer, migrations, ...config}, key) => {
       // With a timeout, redux-persist would treat a slow read as empty storage.
       return persistReducer(
         {
           ...config,
           key,
           storage,
-          migrate: migrateSlice,
+          migrate: storedState => migrateSlice(key, storedState),
           timeout: 0,
           serialize: false,
           deserialize: false,
           writeFailHandler: error =>
             console.warn(`Slice ${key} was not stored: ${error.message}`),
         },
-        reducer,
+        wrapReducer(reducer, key),
       );
     },
   );
 }
 
-/**
- * Creates the store and the services, and loads what the device has stored. It rejects, without
- * having written anything, when stored state cannot be read. Thunks receive the same services.
- */
-export async function createAppServices(platform, overrides) {
-  const sliceStorage = createSliceStorage(platform.storage);
+/** Returns the services that do not depend on the store. */
+export function createBaseServices(platform, overrides) {
   const replica = createReplica(platform.storage);
-  const services = {
+  return {
     platform,
     replica,
     sendHttpRequest,
@@ -82,7 +81,14 @@ export async function createAppServices(platform, overrides) {
     getWarehouseState: createWarehouseStateSelector(replica),
     ...overrides,
   };
+}
 
+/** Resolves with `{store, persistor}` once the slices and the replica are loaded. Thunks receive `services`. */
+export async function loadStore(
+  services,
+  sliceStorage,
+  {wrapReducer = identity, middleware = []} = {},
+) {
   let rehydrationError;
   const captureRehydrationError = () => next => action => {
     rehydrationError ??= action.type === REHYDRATE ? action.err : undefined;
@@ -90,7 +96,7 @@ export async function createAppServices(platform, overrides) {
   };
   const store = configureStore({
     reducer: {
-      ...createPersistedReducers(sliceStorage),
+      ...createPersistedReducers(sliceStorage, wrapReducer),
       [api.reducerPath]: api.reducer,
     },
     middleware: getDefaultMiddleware =>
@@ -98,24 +104,47 @@ export async function createAppServices(platform, overrides) {
         thunk: {extraArgument: services},
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(captureRehydrationError, api.middleware),
+      }).concat(captureRehydrationError, api.middleware, middleware),
     devTools: false,
   });
 
   let persistor;
   await Promise.all([
     new Promise(resolve => (persistor = persistStore(store, null, resolve))),
-    replica.loadSegments(),
+    services.replica.loadSegments(),
   ]);
   if (rehydrationError) {
     throw rehydrationError;
   }
+  return {store, persistor};
+}
+
+/** Removes unused keys and enables the writes of `sliceStorage`. */
+export async function initializeStorage(replica, sliceStorage) {
   // An outdated replica goes first, which frees space for the migration of the slices.
   await Promise.allSettled([replica.removeUnusedKeys()]);
   await sliceStorage.enableWrites();
-  if (!store.getState().sync.deviceId) {
-    store.dispatch(updateSyncStatus({deviceId: createUuid()}));
-  }
+}
+
+/** Gives a new device its id. */
+export function assignDeviceId() {
+  return (dispatch, getState) => {
+    if (!getState().sync.deviceId) {
+      dispatch(updateSyncStatus({deviceId: createUuid()}));
+    }
+  };
+}
+
+/**
+ * Creates the store and the services of the only user of `platform.storage`, and loads what it holds.
+ * It rejects, without having written anything, when stored state cannot be read.
+ */
+export async function createAppServices(platform, overrides) {
+  const sliceStorage = createSliceStorage(platform.storage);
+  const services = createBaseServices(platform, overrides);
+  const {store, persistor} = await loadStore(services, sliceStorage);
+  await initializeStorage(services.replica, sliceStorage);
+  store.dispatch(assignDeviceId());
   const loadedState = store.getState();
 
   return Object.assign(services, {

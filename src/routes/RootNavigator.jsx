@@ -11,6 +11,7 @@ import ConfirmProvider from '../components/base/ConfirmProvider.jsx';
 import ErrorBoundary from '../components/layout/ErrorBoundary.jsx';
 import ScannerProvider from '../components/scan/ScannerProvider.jsx';
 import {useCancelQuestion} from '../hooks/session/useConfirm.js';
+import useIsSessionChanging from '../hooks/session/useIsSessionChanging.js';
 import {
   LayoutContext,
   NARROW_LAYOUT,
@@ -108,8 +109,12 @@ export default function RootNavigator() {
   const retainedValues = useRetainedValues();
   const layout = useWindowLayout();
   const needsUpdate = Boolean(useSelector(selectProtocolError));
+  const isSessionChanging = useIsSessionChanging();
   const isReady =
-    isSignedIn && !needsUpdate && Boolean(warehouseContext?.warehouse);
+    isSignedIn &&
+    !isSessionChanging &&
+    !needsUpdate &&
+    Boolean(warehouseContext?.warehouse);
   // The browser's URL is restored after a reload, but not after a change of user or warehouse.
   const [startsAtHome, setStartsAtHome] = useState(false);
   if (!isReady && !startsAtHome) {

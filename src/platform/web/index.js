@@ -1,14 +1,16 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import cancelTap from './cancelTap.js';
+import {storage} from './fencedStorage.js';
 import files from './files.js';
 import printing from './printing.js';
 import scanning from './scanning.js';
+import tabs from './tabs.js';
 import trapFocus from './trapFocus.js';
 
 const NETWORK_EVENTS = ['online', 'offline', 'focus'];
 
 export default {
-  storage: createAsyncStorage('aisleworks'),
+  storage,
+  tabs,
   serverUrl: window.location.origin,
   deviceName: [
     'Browser',

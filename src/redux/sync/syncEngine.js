@@ -41,7 +41,7 @@ async function runSyncCycle({dispatch, getState}, replica) {
 }
 
 /** Calls `onChange(value)` whenever `select(state)` changes. Returns the unsubscribe function. */
-function watchState(store, select, onChange) {
+export function watchState(store, select, onChange) {
   let previousValue = select(store.getState());
   return store.subscribe(() => {
     const value = select(store.getState());

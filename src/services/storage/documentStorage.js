@@ -8,22 +8,22 @@ const MAX_VOLATILE_INLINE_LENGTH = 50_000;
 
 const getChunkKey = (key, chunkId) => `${key}@${chunkId}`;
 
-const listChunkIds = sections =>
-  Object.values(sections ?? {})
+const listChunkIds = manifest =>
+  Object.values(manifest?.sections ?? {})
     .flat(2)
     .filter(Number.isInteger);
 
-/** Returns the sections, in which a part is its JSON text or its chunk ids. Returns null for another layout. */
+/** Returns `{sections, lastChunkId}`, or null for another layout. A part is its JSON text or its chunk ids. */
 function parseManifest(text) {
   const [, manifest] = attempt(() => JSON.parse(text));
-  return manifest?.layoutVersion === LAYOUT_VERSION ? manifest.sections : null;
+  return manifest?.layoutVersion === LAYOUT_VERSION ? manifest : null;
 }
 
 /**
  * The commit protocol of device storage. A document maps section names to arrays of immutable parts.
  * A new part is `{value}`, with `isVolatile` if the next write is likely to replace it. A stored part
- * also has a `location`, and is not serialized again. Chunks go to unused keys, and the write of the
- * manifest to the document's key commits them. Calls for one key must not overlap.
+ * also has a `location`, and is not serialized again. Chunks get ids that no manifest has listed, and
+ * the write of the manifest to the document's key commits them. Calls for one key must not overlap.
  */
 export function createDocumentStorage(storage) {
   const manifestsByKey = new Map();
@@ -44,8 +44,10 @@ export function createDocumentStorage(storage) {
     }
   }
 
-  async function writeParts(key, document, committedIds) {
-    let lastChunkId = Math.max(0, ...committedIds);
+  async function writeParts(key, document, previousManifest) {
+    let lastChunkId =
+      previousManifest?.lastChunkId ??
+      Math.max(0, ...listChunkIds(previousManifest));
     let inlineCapacity = MAX_CHUNK_LENGTH;
 
     async function writeChunks(text) {
@@ -94,15 +96,25 @@ export function createDocumentStorage(storage) {
         storedDocument[name].push({value: part.value, location});
       }
     }
-    return storedDocument;
+    return {storedDocument, lastChunkId};
   }
 
   return {
     removeOrphans,
 
-    /** Resolves with null when `key` is absent or has another layout. */
-    async readDocument(key) {
+    /** Resolves with null when `key` is absent or has another layout. It reuses the chunked parts of `knownDocument`. */
+    async readDocument(key, knownDocument) {
+      manifestsByKey.delete(key);
+      const knownParts = new Map(
+        Object.values(knownDocument ?? {})
+          .flat()
+          .filter(part => Array.isArray(part.location))
+          .map(part => [part.location[0], part]),
+      );
       async function readPart(location) {
+        if (knownParts.has(location[0])) {
+          return knownParts.get(location[0]);
+        }
         const text = Array.isArray(location)
           ? await readChunks(
               storage,
@@ -113,11 +125,11 @@ export function createDocumentStorage(storage) {
       }
       const manifest = parseManifest(await storage.getItem(key));
       const sections = await Promise.all(
-        Object.values(manifest ?? {}).map(parts =>
+        Object.values(manifest?.sections ?? {}).map(parts =>
           Promise.all(parts.map(readPart)),
         ),
       );
-      return manifest && zipObject(Object.keys(manifest), sections);
+      return manifest && zipObject(Object.keys(manifest.sections), sections);
     },
 
     /** Resolves with the stored document, whose parts a later write can reuse. */
@@ -127,16 +139,18 @@ export function createDocumentStorage(storage) {
       const previousIds = listChunkIds(previousManifest);
       manifestsByKey.delete(key);
       try {
-        const storedDocument = await writeParts(key, document, previousIds);
+        const {storedDocument, lastChunkId} = await writeParts(
+          key,
+          document,
+          previousManifest,
+        );
         const sections = mapValues(storedDocument, parts =>
           parts.map(part => part.location),
         );
-        await storage.setItem(
-          key,
-          JSON.stringify({layoutVersion: LAYOUT_VERSION, sections}),
-        );
-        manifestsByKey.set(key, sections);
-        const unusedIds = difference(previousIds, listChunkIds(sections));
+        const manifest = {layoutVersion: LAYOUT_VERSION, lastChunkId, sections};
+        await storage.setItem(key, JSON.stringify(manifest));
+        manifestsByKey.set(key, manifest);
+        const unusedIds = difference(previousIds, listChunkIds(manifest));
         await removeKeys(unusedIds.map(id => getChunkKey(key, id)));
         return storedDocument;
       } finally {

@@ -14,6 +14,8 @@ const EMPTY_HEADER = {
   postedIds: [],
 };
 
+const EMPTY_DOCUMENT = {header: [{value: EMPTY_HEADER}], segments: []};
+
 function applySegment(store, segment) {
   for (const [collection, {records, deletedIds}] of Object.entries(segment)) {
     store.putAll({[collection]: records});
@@ -66,23 +68,57 @@ export function createReplica(storage) {
     );
   }
 
-  /** Stores and then applies the `segments` of one complete sync. Calls must not overlap. */
-  async function commitSegments({reset, segments, ...fields}) {
-    const hasChanges =
+  function changesSnapshot({reset, segments, scope, postedIds}) {
+    return (
       reset ||
       segments.length > 0 ||
-      !isEqual(
-        [fields.scope, fields.postedIds],
-        [header.scope, header.postedIds],
-      );
+      !isEqual([scope, postedIds], [header.scope, header.postedIds])
+    );
+  }
+
+  function applySegments({reset, segments}) {
+    const store = reset ? new RecordStore() : snapshot.store;
+    segments.forEach(segment => applySegment(store, segment));
+    publishSnapshot(store);
+  }
+
+  /** Applies the stored segments that follow `knownParts`, or all of them when the log was rewritten. */
+  async function readLog(knownParts) {
+    const storedDocument = await documents.readDocument(REPLICA_KEY, {
+      segments: knownParts,
+    });
+    isOutdated =
+      storedDocument?.header[0].value.formatVersion !== REPLICA_FORMAT_VERSION;
+    const document = isOutdated ? EMPTY_DOCUMENT : storedDocument;
+    const reset = segmentParts.some(
+      ({location}, index) =>
+        !isEqual(location, document.segments[index]?.location),
+    );
+    const segments = document.segments
+      .slice(reset ? 0 : segmentParts.length)
+      .map(part => part.value);
+    // A rewritten log can retain known parts, which have no values.
+    if (segments.includes(undefined)) {
+      return readLog([]);
+    }
+    const update = {...document.header[0].value, reset, segments};
+    const hasChanges = changesSnapshot(update);
+    retainDocument(document);
+    if (hasChanges) {
+      applySegments(update);
+    }
+  }
+
+  /** Stores and then applies the `segments` of one complete sync. Calls must not overlap. */
+  async function commitSegments(update) {
+    const {reset, segments, ...fields} = update;
+    const hasChanges = changesSnapshot(update);
     if (!hasChanges && fields.cursor === header.cursor) {
       return;
     }
     await writeLog(fields, reset ? [] : segmentParts, segments);
     if (hasChanges) {
-      const store = reset ? new RecordStore() : snapshot.store;
-      segments.forEach(segment => applySegment(store, segment));
-      publishSnapshot(store);
+      applySegments(update);
     }
     if (segmentParts.length > MAX_SEGMENT_COUNT) {
       await writeLog({}, [], splitIntoSegments(snapshot.store));
@@ -108,18 +144,10 @@ export function createReplica(storage) {
       return () => listeners.delete(listener);
     },
 
-    /** Loads the stored replica. An unreadable one stays empty and is downloaded again. */
+    /** Loads what was stored since the last call. An unreadable replica is downloaded again. */
     async loadSegments() {
       try {
-        const document = await documents.readDocument(REPLICA_KEY);
-        isOutdated =
-          document?.header[0].value.formatVersion !== REPLICA_FORMAT_VERSION;
-        if (!isOutdated) {
-          const store = new RecordStore();
-          document.segments.forEach(part => applySegment(store, part.value));
-          retainDocument(document);
-          publishSnapshot(store);
-        }
+        await readLog(segmentParts);
       } catch (error) {
         console.warn('The stored replica is unreadable', error);
       }

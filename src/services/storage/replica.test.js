@@ -91,3 +91,32 @@ test('a failed read leaves the stored replica for the next start', async context
     buildCustomer(1),
   ]);
 });
+
+test('a second reader loads only new segments, and everything after the log was rewritten', async () => {
+  const memory = createMemoryStorage();
+  const writer = await openReplica(memory);
+  await commitCustomer(writer, 1);
+  const reader = await openReplica(memory);
+  await commitCustomer(writer, 2);
+  const readKeys = [];
+  memory.beforeRead = key => readKeys.push(key);
+
+  await reader.loadSegments();
+  const snapshot = reader.getSnapshot();
+  await reader.loadSegments();
+
+  assert.deepEqual(readKeys, ['replica', 'replica@2', 'replica']);
+  assert.equal(reader.getSnapshot(), snapshot);
+  assert.deepEqual(listCustomers(reader), [1, 2].map(buildCustomer));
+
+  await writer.clearRecords();
+  await commitCustomer(writer, 3);
+  await commitCustomer(writer, 4);
+  await reader.loadSegments();
+  await commitCustomer(reader, 5);
+  await writer.loadSegments();
+
+  for (const replica of [reader, writer, await openReplica(memory)]) {
+    assert.deepEqual(listCustomers(replica), [3, 4, 5].map(buildCustomer));
+  }
+});

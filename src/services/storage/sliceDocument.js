@@ -69,7 +69,8 @@ export function decodeSlice(document) {
     } else if (name === `${field}[]`) {
       state[field] = parts.flatMap(part => part.value);
     } else {
-      state[field][name.slice(field.length + 1)] = parts[0].value;
+      const key = name.slice(field.length + 1);
+      state[field] = {...state[field], [key]: parts[0].value};
     }
   }
   return state;

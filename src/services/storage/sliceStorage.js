@@ -35,7 +35,10 @@ export function createSliceStorage(storage) {
       ),
 
     async getItem(key) {
-      const document = await documents.readDocument(key);
+      const document = await documents.readDocument(
+        key,
+        slices.get(key)?.document,
+      );
       const committedState = document && decodeSlice(document);
       const state = committedState ?? (await readLegacySlice(storage, key));
       slices.set(key, {state, committedState, document});
