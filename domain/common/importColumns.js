@@ -1,5 +1,6 @@
 // An import column's `type` is `text`, `code` (kept exactly), `number`, `percent`, `date` or `address`
-// (one column per part). `aliases` are other headers that map to it.
+// (one column per part). `aliases` are other headers that map to it. `sharesHeaderWith` names the column
+// that takes precedence for a header that both match.
 
 const createColumnFactory =
   type =>

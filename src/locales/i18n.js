@@ -16,6 +16,7 @@ import lists from './en/lists.json';
 import lots from './en/lots.json';
 import manage from './en/manage.json';
 import overview from './en/overview.json';
+import partners from './en/partners.json';
 import planning from './en/planning.json';
 import production from './en/production.json';
 import purchasing from './en/purchasing.json';
@@ -54,6 +55,7 @@ i18n.use(initReactI18next).init({
       lots,
       manage,
       overview,
+      partners,
       planning,
       production,
       purchasing,

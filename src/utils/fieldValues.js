@@ -1,7 +1,13 @@
 import {getAddressLines} from '@aisleworks/domain/common/address.js';
-import {isNil} from 'es-toolkit';
+import {isNil, isPlainObject} from 'es-toolkit';
 import i18n from '../locales/i18n.js';
-import {formatDate, formatMoney, formatQty, formatTimestamp} from './format.js';
+import {
+  formatDate,
+  formatMoney,
+  formatQty,
+  formatTimestamp,
+  joinDetails,
+} from './format.js';
 
 const ENUM_KEY_PREFIXES = {
   status: 'status',
@@ -27,8 +33,16 @@ export function listUnitSymbols(path, currency) {
   return field.endsWith('Pct') ? ['%'] : [];
 }
 
+function formatEntry(entry, currency) {
+  return joinDetails(
+    ...Object.entries(entry).map(
+      ([field, value]) => value && formatFieldValue(field, value, currency),
+    ),
+  );
+}
+
 export function formatFieldValue(field, value, currency) {
-  if (isNil(value)) {
+  if (isNil(value) || value.length === 0) {
     return i18n.t('home:history.noValue');
   }
   if (ENUM_KEY_PREFIXES[field]) {
@@ -42,7 +56,9 @@ export function formatFieldValue(field, value, currency) {
     case 'boolean':
       return i18n.t(value ? 'yes' : 'no');
     case 'object':
-      return (Array.isArray(value) ? value : getAddressLines(value)).join(', ');
+      return Array.isArray(value) && isPlainObject(value[0])
+        ? value.map(entry => formatEntry(entry, currency)).join('; ')
+        : (Array.isArray(value) ? value : getAddressLines(value)).join(', ');
     default:
       return (
         (/At$/.test(field) && formatTimestamp(value)) ||

@@ -35,6 +35,7 @@ const ROUTE_PATTERNS = {
     PATCH /{opportunities,quotes,sales-orders}/:id
     PUT /{opportunities,sales-orders}/external/:externalId
     PUT /quotes/:id
+    {GET,POST} /sales-orders/:id/email
     DELETE /opportunities/:id`,
   'sales rental': `
     GET /customers{,/:id,/:id/history,/:id/usages}

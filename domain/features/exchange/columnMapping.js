@@ -100,13 +100,24 @@ export function mapColumns(entity, cells, options = {}) {
         findHeader(candidate.headers[column]),
       ),
     ) ?? [];
-  const mapping = pickBy(
-    {
-      ...mapValues(format?.headers ?? getEntityHeaders(entity), findHeader),
-      ...overrides,
-    },
-    Boolean,
-  );
+  const candidatesByColumn = format?.headers ?? getEntityHeaders(entity);
+  const matches = {...mapValues(candidatesByColumn, findHeader), ...overrides};
+  for (const [column, {sharesHeaderWith}] of Object.entries(
+    IMPORT_COLUMNS[entity],
+  )) {
+    const header = matches[column];
+    const remappedColumn = [column, sharesHeaderWith].find(
+      name => !overrides[name],
+    );
+    if (header && header === matches[sharesHeaderWith] && remappedColumn) {
+      matches[remappedColumn] = findHeader(
+        candidatesByColumn[remappedColumn].filter(
+          name => getHeaderKey(name) !== getHeaderKey(header),
+        ),
+      );
+    }
+  }
+  const mapping = pickBy(matches, Boolean);
 
   function findError(column) {
     const header = mapping[column];

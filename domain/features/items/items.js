@@ -74,6 +74,10 @@ export const itemRecord = defineRecord({
       schema: makeOptional(noteField),
       defaultValue: null,
       replica: false,
+      importColumn: {
+        ...defineText('long description'),
+        sharesHeaderWith: 'name',
+      },
     },
     weightKg: {
       schema: makeOptional(decimalField),

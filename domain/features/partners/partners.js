@@ -1,5 +1,12 @@
+import {z} from 'zod';
 import {defineRecord} from '../../common/defineRecord.js';
-import {codeField, makeOptional, nameField} from '../../common/fields.js';
+import {
+  addressField,
+  codeField,
+  createTextField,
+  makeOptional,
+  nameField,
+} from '../../common/fields.js';
 import {
   defineCode,
   defineText,
@@ -24,11 +31,43 @@ const fields = {
   deleted: DELETED_FIELD,
 };
 
+const MAX_LIST_LENGTH = 50;
+
+const shipToSchema = z.object({
+  label: createTextField(80),
+  address: addressField.refine(address => address.line1, {
+    path: ['line1'],
+    message: 'Enter the street.',
+  }),
+});
+
+const contactSchema = z.object({
+  name: nameField,
+  jobTitle: makeOptional(nameField),
+  email: CONTACT_FIELDS.email.schema,
+  phone: CONTACT_FIELDS.phone.schema,
+});
+
+function defineListField(entrySchema) {
+  return {
+    schema: z
+      .array(entrySchema)
+      .max(MAX_LIST_LENGTH, `Use at most ${MAX_LIST_LENGTH}.`)
+      .optional(),
+    type: 'jsonList',
+    replica: false,
+  };
+}
+
 export const customerRecord = defineRecord({
   collection: 'customers',
   label: 'customer',
   replicaPermission: 'rent',
-  fields,
+  fields: {
+    ...fields,
+    shipToAddresses: defineListField(shipToSchema),
+    contacts: defineListField(contactSchema),
+  },
 });
 
 export const supplierRecord = defineRecord({
@@ -37,5 +76,7 @@ export const supplierRecord = defineRecord({
   fields,
 });
 
-/** A customer or a supplier. */
-export const partnerInputSchema = customerRecord.inputSchema;
+export const customerInputSchema = customerRecord.inputSchema;
+
+/** The fields that customers and suppliers share. */
+export const partnerInputSchema = supplierRecord.inputSchema;

@@ -7,6 +7,11 @@ const COLUMN_TYPES = {
     readValue: text => JSON.parse(text),
     writeValue: value => (value === null ? null : JSON.stringify(value)),
   },
+  jsonList: {
+    readValue: text => JSON.parse(text) ?? [],
+    writeValue: entries =>
+      entries?.length > 0 ? JSON.stringify(entries) : null,
+  },
   timestamp: {
     readValue: date => date && date.toISOString(),
     writeValue: value => value && new Date(value),

@@ -53,6 +53,11 @@ export const DOCUMENT_TYPES = {
     permission: 'sell',
     repository: salesOrderRepository,
     buildContent: buildOrderConfirmation,
+    email: {
+      path: '/sales-orders/:id/email',
+      partnerRepository: customerRepository,
+      partnerField: 'customerId',
+    },
   },
   pickList: {
     label: 'pick list',

@@ -1,4 +1,3 @@
-import {partnerInputSchema} from '@aisleworks/domain/features/partners/partners.js';
 import {CUSTOMER_USAGES, SUPPLIER_USAGES} from '../../records/openWork.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {assertUnique} from '../../records/references.js';
@@ -17,7 +16,7 @@ function registerPartnerCollection(app, repository, permission, usages) {
     repository,
     readPermission: permission,
     writePermission: permission,
-    inputSchema: partnerInputSchema,
+    inputSchema: repository.inputSchema,
     usages,
     async createRecord(trx, user, input) {
       await assertUnique(trx, repository, input, UNIQUE_EXTERNAL_ID);

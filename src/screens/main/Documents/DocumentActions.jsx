@@ -35,6 +35,10 @@ export function PurchaseOrderActions({order}) {
   );
 }
 
+export function ConfirmationEmailButton({order}) {
+  return <EmailButton url={`/sales-orders/${order.id}/email`} record={order} />;
+}
+
 /** Returns the slot component for the sales order PDF at `path`, shown for orders in `statuses`. */
 export function createOrderPdfButton(labelKey, path, statuses) {
   return function OrderPdfButton({order}) {

@@ -4,6 +4,7 @@ import {
 } from '@aisleworks/domain/features/documents/documents.js';
 import {SALES_ORDER_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {
+  ConfirmationEmailButton,
   createOrderPdfButton,
   PurchaseOrderActions,
   QuoteActions,
@@ -36,7 +37,12 @@ const packingSlip = {
 
 export default {
   quoteActions: [{component: QuoteActions, permission: 'sell'}],
-  salesOrderActions: [confirmation, pickList, packingSlip],
+  salesOrderActions: [
+    confirmation,
+    {component: ConfirmationEmailButton, permission: 'sell'},
+    pickList,
+    packingSlip,
+  ],
   purchaseOrderActions: [
     {component: PurchaseOrderActions, permission: 'manage'},
   ],

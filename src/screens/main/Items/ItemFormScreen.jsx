@@ -3,17 +3,14 @@ import {
   TRACKING_MODES,
 } from '@aisleworks/domain/features/items/items.js';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/base/AppButton.jsx';
-import Card from '../../../components/base/Card.jsx';
-import IconButton from '../../../components/base/IconButton.jsx';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
+import EntryListField from '../../../components/form/EntryListField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
-import useFormField from '../../../hooks/records/useFormField.js';
 
 const DEFAULT_VALUES = {
   sku: '',
@@ -30,43 +27,19 @@ const DEFAULT_VALUES = {
 
 function ExtraBarcodeFields() {
   const {t} = useTranslation();
-  const {value: barcodes, setValue: setBarcodes} = useFormField('barcodes');
   return (
-    <>
-      {barcodes.map((entry, index) => (
-        <Card
-          key={index}
-          title={t('items:form.extraBarcode', {index: index + 1})}
-          trailing={
-            <IconButton
-              icon="delete-outline"
-              label={t('remove')}
-              onPress={() =>
-                setBarcodes(barcodes.filter(other => other !== entry))
-              }
-            />
-          }>
-          <FieldRow>
-            <TextField
-              isCode
-              name={`barcodes.${index}.barcode`}
-              label={t('scan:code')}
-            />
-            <NumberField
-              name={`barcodes.${index}.packQty`}
-              label={t('fields.packQty')}
-            />
-          </FieldRow>
-        </Card>
-      ))}
-      <AppButton
-        isCompact
-        variant="outline"
-        icon="plus"
-        label={t('items:form.addBarcode')}
-        onPress={() => setBarcodes([...barcodes, {barcode: '', packQty: 1}])}
-      />
-    </>
+    <EntryListField
+      name="barcodes"
+      getTitle={index => t('items:form.extraBarcode', {index})}
+      addLabel={t('items:form.addBarcode')}
+      emptyEntry={{barcode: '', packQty: 1}}
+      renderFields={path => (
+        <FieldRow>
+          <TextField isCode name={`${path}.barcode`} label={t('scan:code')} />
+          <NumberField name={`${path}.packQty`} label={t('fields.packQty')} />
+        </FieldRow>
+      )}
+    />
   );
 }
 

@@ -21,6 +21,8 @@ export default function createPartnerScreens({
   listScreen,
   formScreen,
   permission,
+  schema = partnerInputSchema,
+  ExtraFields,
 }) {
   const url = `/${collection}`;
 
@@ -43,7 +45,7 @@ export default function createPartnerScreens({
         title={t(`${collection}.${id ? 'edit' : 'new'}`)}
         url={url}
         id={id}
-        schema={partnerInputSchema}
+        schema={schema}
         defaultValues={{name: ''}}>
         {({record}) => (
           <>
@@ -57,6 +59,7 @@ export default function createPartnerScreens({
               />
             </FieldRow>
             <ContactFields />
+            {ExtraFields && <ExtraFields />}
             {record && (
               <RecordActions
                 hasUsages

@@ -1,5 +1,7 @@
+import {customerInputSchema} from '@aisleworks/domain/features/partners/partners.js';
 import {createMenuEntry} from '../Manage/menuEntries.js';
 import createPartnerScreens from './createPartnerScreens.jsx';
+import CustomerListFields from './CustomerListFields.jsx';
 
 export default {
   screens: [
@@ -8,6 +10,8 @@ export default {
       listScreen: 'Customers',
       formScreen: 'CustomerForm',
       permission: 'editCustomers',
+      schema: customerInputSchema,
+      ExtraFields: CustomerListFields,
     }),
     ...createPartnerScreens({
       collection: 'suppliers',

@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
+import AddressFields from '../../../components/form/AddressFields.jsx';
+import EntryListField from '../../../components/form/EntryListField.jsx';
+import FieldRow from '../../../components/form/FieldRow.jsx';
+import TextField from '../../../components/form/TextField.jsx';
+
+/** The form fields of a customer's ship-to addresses and contacts. */
+export default function CustomerListFields() {
+  const {t} = useTranslation();
+  const getFieldProps = (path, field) => ({
+    name: `${path}.${field}`,
+    label: t(`fields.${field}`),
+  });
+  return (
+    <>
+      <SectionTitle>{t('fields.shipToAddresses')}</SectionTitle>
+      <EntryListField
+        name="shipToAddresses"
+        getTitle={index => t('partners:shipTo.entry', {index})}
+        addLabel={t('partners:shipTo.add')}
+        emptyEntry={{label: '', address: {line1: ''}}}
+        renderFields={path => (
+          <>
+            <TextField
+              {...getFieldProps(path, 'label')}
+              hint={t('partners:shipTo.labelHint')}
+            />
+            <AddressFields name={`${path}.address`} />
+          </>
+        )}
+      />
+      <SectionTitle>{t('fields.contacts')}</SectionTitle>
+      <EntryListField
+        name="contacts"
+        getTitle={index => t('partners:contacts.entry', {index})}
+        addLabel={t('partners:contacts.add')}
+        emptyEntry={{name: ''}}
+        renderFields={path => (
+          <FieldRow minWidth={240}>
+            <TextField {...getFieldProps(path, 'name')} />
+            <TextField {...getFieldProps(path, 'jobTitle')} />
+            <TextField
+              isCode
+              inputMode="email"
+              {...getFieldProps(path, 'email')}
+            />
+            <TextField
+              isCode
+              inputMode="tel"
+              {...getFieldProps(path, 'phone')}
+            />
+          </FieldRow>
+        )}
+      />
+    </>
+  );
+}
