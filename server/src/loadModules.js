@@ -5,7 +5,7 @@ const MODULES_URL = new URL('./modules/', import.meta.url);
 
 /**
  * Returns the default exports of every `fileName` below `modules/`, flattened. A module takes part in
- * the server by having one of `routes.js`, `jobs.js`, `replica.js`, `posting.js` or `counts.js`.
+ * the server by having one of `routes.js`, `jobs.js`, `replica.js`, `posting.js`, `counts.js` or `search.js`.
  */
 export async function loadModuleExports(fileName) {
   const moduleExports = [];

@@ -13,6 +13,7 @@ const ROUTE_PATTERNS = {
     POST /serials/lookup
     GET /{bins,companies,items}{,/:id,/:id/history}
     GET /{documents,ledger-entries,stock-balances,sync,work-counts}
+    GET /search
     {GET,POST} /saved-views
     DELETE /saved-views/:id
     POST /{auth/logout,discarded-stock-txns,stock-txns,stock-txns/batch,sync}`,
