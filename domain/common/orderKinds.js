@@ -1,7 +1,9 @@
 import {kebabCase, mapValues, snakeCase} from 'es-toolkit';
 
-function defineOrderKind(collection, label, numberPrefix) {
+function defineOrderKind(refType, label, numberPrefix) {
+  const collection = `${refType}s`;
   return {
+    refType,
     collection,
     label,
     numberPrefix,
@@ -13,9 +15,9 @@ function defineOrderKind(collection, label, numberPrefix) {
 
 /** The orders that a stock transaction can refer to, by `refType` and in lock order. */
 export const ORDER_KINDS = {
-  purchaseOrder: defineOrderKind('purchaseOrders', 'purchase order', 'PO'),
-  salesOrder: defineOrderKind('salesOrders', 'sales order', 'SO'),
-  workOrder: defineOrderKind('workOrders', 'work order', 'WO'),
+  purchaseOrder: defineOrderKind('purchaseOrder', 'purchase order', 'PO'),
+  salesOrder: defineOrderKind('salesOrder', 'sales order', 'SO'),
+  workOrder: defineOrderKind('workOrder', 'work order', 'WO'),
 };
 
 export const ORDER_COLLECTIONS = mapValues(

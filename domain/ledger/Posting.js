@@ -1,3 +1,4 @@
+import {sortBy} from 'es-toolkit';
 import {getLotId} from '../common/codes.js';
 import {getDateInZone} from '../common/dates.js';
 import {
@@ -9,14 +10,18 @@ import {ORDER_COLLECTIONS} from '../common/orderKinds.js';
 import {resolveWarehouseId} from '../common/roles.js';
 import {
   createRestrictionError,
+  getAvailability,
   getLotRestriction,
+  getStockRestriction,
   isFleetUnit,
 } from './availability.js';
 import {assertManualBin, getSystemBin, PICKABLE_BIN_KINDS} from './bins.js';
 import {buildException} from './buildException.js';
 import {getEffectiveTime, getReplicaPosition} from './effectiveTime.js';
 import {createStockError} from './errors.js';
+import {sumQtyBy} from './lines.js';
 import {moveStock} from './movements.js';
+import {getReservationId} from './reservations.js';
 
 /**
  * The effects of one transaction while its handler runs. `state` is an overlay, so a handler sees
@@ -200,6 +205,37 @@ export default class Posting {
       this.assertLotUsable(stock);
       if (isFleetUnit(this.state, stock)) {
         throw createRestrictionError(this.state, stock, 'FLEET_UNIT');
+      }
+    }
+  }
+
+  /** Checks that `lines`, which the handler has moved, took no stock that was reserved for another order. */
+  assertUnreserved(lines) {
+    const state = this.state.parent;
+    const {refId} = this.transaction;
+    const {today} = this;
+    const usableLines = lines.filter(
+      line => !getStockRestriction(state, line, today),
+    );
+    for (const [itemId, qty] of sumQtyBy(usableLines, line => line.itemId)) {
+      const demand = {itemId, refId, warehouseId: this.warehouse.id};
+      if (qty <= state.get('reservations', getReservationId(demand))?.qty) {
+        continue;
+      }
+      const {availableQty, reservations} = getAvailability(
+        state,
+        demand,
+        today,
+      );
+      if (qty > availableQty && reservations.length > 0) {
+        this.refuseUnlessLate(
+          createStockError('STOCK_RESERVED', {
+            sku: this.getItem(itemId).sku,
+            number: sortBy(reservations, ['sortKey']).at(-1).refNumber,
+            availableQty,
+          }),
+          {collection: 'reservedItems', id: itemId, itemId},
+        );
       }
     }
   }

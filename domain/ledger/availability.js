@@ -1,9 +1,10 @@
-import {sortBy} from 'es-toolkit';
+import {sortBy, unionBy} from 'es-toolkit';
 import {getBalanceId, getLotId, getNaturalSortKey} from '../common/codes.js';
 import {MAX_DATE} from '../common/dates.js';
-import {getRemainder, sumDecimals} from '../common/decimal.js';
+import {subtractDecimals, sumDecimals} from '../common/decimal.js';
 import {PICKABLE_BIN_KINDS} from './bins.js';
 import {createStockError, describeStock} from './errors.js';
+import {shiftReservations} from './reservations.js';
 
 export function getBalanceQty(state, balance) {
   return state.get('balances', getBalanceId(balance))?.qty ?? 0;
@@ -68,13 +69,45 @@ export function listUsableStock(state, itemId, today) {
   ]);
 }
 
-/** Returns the usable quantity on hand, less what is reserved for orders other than `refId`. */
-export function getAvailableQty(state, {itemId, refId}, today) {
-  const reservations = state
-    .find('reservations', 'itemId', itemId)
-    .filter(reservation => reservation.refId !== refId);
-  return getRemainder(
-    sumDecimals(listUsableStock(state, itemId, today)),
-    sumDecimals(reservations),
+/** Returns the quantity that `listUsableStock` lists. A replica holds one warehouse, and needs no `warehouseId`. */
+function getUsableQty(state, {itemId, warehouseId}, today) {
+  return sumDecimals(
+    state.find('balances', 'itemId', itemId).filter(balance => {
+      const bin = state.get('bins', balance.binId);
+      return (
+        PICKABLE_BIN_KINDS.includes(bin?.kind) &&
+        (!warehouseId || bin.warehouseId === warehouseId) &&
+        !getStockRestriction(state, balance, today)
+      );
+    }),
   );
+}
+
+/**
+ * Returns `availableQty`, the usable quantity less what is reserved for orders other than `refId`, and those
+ * `reservations`. Stock that queued work added or removed is shifted first, as the server will shift it.
+ */
+export function getAvailability(state, {itemId, refId, warehouseId}, today) {
+  const usableQty = getUsableQty(state, {itemId, warehouseId}, today);
+  const storedReservations = state
+    .find('reservations', 'itemId', itemId)
+    .filter(
+      reservation => !warehouseId || reservation.warehouseId === warehouseId,
+    );
+  const reservations = unionBy(
+    shiftReservations(
+      storedReservations,
+      subtractDecimals(usableQty, sumDecimals(storedReservations)),
+    ),
+    storedReservations,
+    ({id}) => id,
+  ).filter(reservation => reservation.refId !== refId && reservation.qty > 0);
+  return {
+    availableQty: subtractDecimals(usableQty, sumDecimals(reservations)),
+    reservations,
+  };
+}
+
+export function getAvailableQty(state, demand, today) {
+  return getAvailability(state, demand, today).availableQty;
 }

@@ -21,6 +21,10 @@ export const createStockError = defineErrors({
   LOT_EXPIRED: [409, '{{stockName}} expired on {{expiryDate}}.'],
   LOT_HELD: [409, '{{stockName}} is on hold: {{holdReason}}'],
   FLEET_UNIT: [409, '{{stockName}} belongs to the rental fleet.'],
+  STOCK_RESERVED: [
+    409,
+    '{{sku}} is reserved for {{number}}. Only {{availableQty}} can be taken for this order.',
+  ],
   RECOUNT_NEEDED: [
     409,
     '{{stockName}} in {{binCode}} was moved while it was being counted. Count it again.',

@@ -12,6 +12,7 @@ import {assertDistinctSerials, matchLotSpellings} from './tracking.js';
  * - `applyEffects(posting, transaction)`: writes the effects to the Posting, or throws a DomainError.
  * - `isReversible`, and `reverseEffects(posting, original)` when a reversal must also restore an order.
  * - `reopenDraft(draft)`: the draft to edit after a rejection, when that is not the confirmed one.
+ * - `takesReservedStock`: it calls `posting.assertUnreserved`, so the server loads the reservations.
  * - `defaultBinKind`: the system bin that receives lines without `toBinId`.
  * - `listImpliedLines(state, transaction)`: stock that `applyEffects` touches beyond `transaction.lines`,
  *   so that the server locks and loads it. `state` holds the referenced order.

@@ -71,7 +71,10 @@ export const valuationRecord = defineRecord({
   },
 });
 
-/** A quantity of an item in a warehouse that is kept for an order and has not been picked yet. */
+/**
+ * An order's position in the queue for an item. Of the `qtyNeeded` that it has still to take, `qty` is
+ * kept for it. `qtyWithdrawn` is the part of the difference that it once had.
+ */
 export const reservationRecord = defineRecord({
   collection: 'reservations',
   label: 'reservation',
@@ -82,8 +85,11 @@ export const reservationRecord = defineRecord({
     itemId: {replica: true},
     refType: {replica: true},
     refId: {replica: true},
-    refLineId: {replica: true},
+    refNumber: {replica: true},
+    sortKey: {replica: true},
+    qtyNeeded: {replica: true},
     qty: {replica: true},
+    qtyWithdrawn: {replica: false},
   },
 });
 

@@ -185,16 +185,6 @@ async function dropSearchKeys(db) {
 
 export async function up(db) {
   await createTables(db, {
-    reservations: `
-      id ${ID} NOT NULL PRIMARY KEY,
-      warehouseId ${ID} NOT NULL,
-      itemId ${ID} NOT NULL,
-      refType ${KEYWORD} NOT NULL,
-      refId ${ID} NOT NULL,
-      refLineId ${ID},
-      qty ${DECIMAL} NOT NULL CHECK (qty >= 0),
-      INDEX (itemId, warehouseId),
-      INDEX (refId)`,
     stock_exceptions: `${RECORD_COLUMNS},
       warehouseId ${ID} NOT NULL,
       kind ${KEYWORD} NOT NULL,

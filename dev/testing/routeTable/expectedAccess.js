@@ -14,6 +14,7 @@ const ROUTE_PATTERNS = {
     GET /{bins,companies,items}{,/:id,/:id/history}
     GET /{documents,ledger-entries,stock-balances,sync,work-counts}
     GET /search
+    GET /availability
     {GET,POST} /saved-views
     DELETE /saved-views/:id
     POST /{auth/logout,discarded-stock-txns,stock-txns,stock-txns/batch,sync}`,
@@ -35,6 +36,7 @@ const ROUTE_PATTERNS = {
     POST /quotes/:id/{email,send,accept,reject,convert}
     PATCH /{opportunities,quotes,sales-orders}/:id
     PUT /{opportunities,sales-orders}/external/:externalId
+    POST /sales-orders/:id/{hold,resume}
     PUT /quotes/:id
     {GET,POST} /sales-orders/:id/email
     DELETE /opportunities/:id`,
@@ -59,6 +61,8 @@ const ROUTE_PATTERNS = {
     GET /{lots,lots/history,trace,trace/customers,valuation,valuation/totals}
     GET /overview/{activity,devices,late,orders,quotes,shortages,stock-value,transactions}
     GET /{items,suppliers}/:id/usages
+    GET /sales-orders/:id/priority-impact
+    POST /sales-orders/:id/{prioritize,deprioritize}
     GET /planning{,/requirements,/requirements/:id/demands}
     GET /stock-exceptions{,/:id,/:id/history}
     GET /webhooks/:id/{secret,deliveries,deliveries/:deliveryId}

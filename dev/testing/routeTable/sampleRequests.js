@@ -82,6 +82,7 @@ function selectValues({values}, subject) {
   return {
     ...CONSTANT_VALUES,
     ...values,
+    itemIds: values.itemId,
     ...(/bom-revisions|work-orders|^output/.test(subject) && {
       itemId: values.productId,
     }),

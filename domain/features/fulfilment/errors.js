@@ -2,6 +2,11 @@ import {defineErrors} from '../../common/errors.js';
 
 export const createFulfilmentError = defineErrors({
   SHORT_REASON_REQUIRED: [422, 'Give a reason for picking {{sku}} short.'],
+  ORDER_HELD: [409, '{{number}} is on hold. Sales can resume it.'],
+  SHIP_COMPLETE: [
+    409,
+    '{{number}} must ship complete, and is not fully picked.',
+  ],
   OVER_PICK: [
     409,
     'Only {{remainingQty}} of {{sku}} left to pick for {{number}}.',

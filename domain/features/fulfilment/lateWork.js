@@ -10,15 +10,28 @@ import {
   reportOrderEdit,
   restoreOrderedQty,
 } from '../../ledger/orderEdits.js';
+import {putReservingOrder} from '../../ledger/reservations.js';
+import {salesOrderRecord} from '../sales/salesOrders.js';
+import {createFulfilmentError} from './errors.js';
 
 /** Late work also posts on a cancelled order. It stays cancelled, with goods to put back, unless it has shipped. */
 export const LATE_STATUSES = ['cancelled'];
 
+export function assertNotHeld(posting, {id, number, isHeld}) {
+  if (isHeld) {
+    posting.refuseUnlessLate(createFulfilmentError('ORDER_HELD', {number}), {
+      collection: 'salesOrders',
+      id,
+    });
+  }
+}
+
 export function saveUnshippedOrder(posting, order) {
   const isCancelled =
     posting.state.get('salesOrders', order.id).status === 'cancelled';
-  posting.state.put(
-    'salesOrders',
+  putReservingOrder(
+    posting.state,
+    salesOrderRecord,
     isCancelled ? {...order, status: 'cancelled'} : order,
   );
 }

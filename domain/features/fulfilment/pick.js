@@ -17,6 +17,7 @@ import {
 import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
 import {createFulfilmentError} from './errors.js';
 import {
+  assertNotHeld,
   LATE_STATUSES,
   listAddedLineReasons,
   restorePickedLines,
@@ -60,8 +61,10 @@ function completePick(posting, order, shortReasons) {
       });
     }
   }
+  const mustWait =
+    order.shipComplete && order.lines.some(line => getQtyToPick(line) > 0);
   return hasPickedStock
-    ? {...order, status: 'packing'}
+    ? {...order, ...(mustWait ? {pickerName: null} : {status: 'packing'})}
     : {...order, status: 'open', pickerName: null};
 }
 
@@ -77,6 +80,7 @@ export default {
   }),
   permission: 'fulfil',
   category: 'move',
+  takesReservedStock: true,
 
   listImpliedLines: (state, {refId, completesStage}) =>
     (completesStage && state.get('salesOrders', refId)?.lines) || [],
@@ -94,6 +98,9 @@ export default {
     const order = copyOrder(
       posting.getOrder(transaction, SALES_ORDER_ACTIONS.pick, LATE_STATUSES),
     );
+    if (transaction.lines.length > 0) {
+      assertNotHeld(posting, order);
+    }
     restorePickedLines(posting, order, transaction.lines);
     const linesByItemId = groupBy(order.lines, line => line.itemId);
     const toBinId = posting.getSystemBin('staging').id;
@@ -106,6 +113,7 @@ export default {
       posting.assertPickable(line);
       posting.moveStock({...line, toBinId});
     }
+    posting.assertUnreserved(transaction.lines);
     order.pickedStock = mergeLines([
       ...order.pickedStock,
       ...posting.entries.map(({itemId, lotOrSerial, fromBinId, qty}) => ({

@@ -70,9 +70,9 @@ export const pickTask = {
   handler: pickHandler,
   hasIndependentLots: true,
 
-  /** An item cannot be over-picked while it still has a step. */
+  /** An item cannot be over-picked, or taken from another order, while it still has a step with stock. */
   hasItemRule: (context, {itemId}) =>
-    !listPickSteps(context).some(step => step.itemId === itemId),
+    !listPickSteps(context).some(step => step.itemId === itemId && step.bin),
 
   buildTransaction: ({draft, refId}) => ({
     type: 'pick',

@@ -7,12 +7,14 @@ import {createStatusError} from '../../common/errors.js';
 import {codeField, makeOptional} from '../../common/fields.js';
 import {distributeQty} from '../../ledger/lines.js';
 import {listUnseenEdits, reportOrderEdit} from '../../ledger/orderEdits.js';
+import {getQueueKey, putReservingOrder} from '../../ledger/reservations.js';
 import {
   createReferenceShape,
   createTransactionSchema,
 } from '../../ledger/schemas.js';
-import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
-import {LATE_STATUSES} from './lateWork.js';
+import {SALES_ORDER_ACTIONS, salesOrderRecord} from '../sales/salesOrders.js';
+import {createFulfilmentError} from './errors.js';
+import {assertNotHeld, LATE_STATUSES} from './lateWork.js';
 import {getQtyToPick} from './pick.js';
 import {listUnpackedStock, summarizeStock} from './staging.js';
 
@@ -51,6 +53,7 @@ function buildBackorder(state, order, shortLines) {
     id: deriveBackorderId(order.id),
     number: getBackorderNumber(state, order),
     backorderOfId: order.id,
+    queueKey: getQueueKey(order),
     status: 'open',
     externalId: null,
     quoteId: null,
@@ -121,18 +124,30 @@ export default {
     if (listUnseenEdits(posting, ['customerName', 'shipTo']).length > 0) {
       reportOrderEdit(posting, order);
     }
+    assertNotHeld(posting, order);
+    const shortLines = order.lines.filter(line => getQtyToPick(line) > 0);
+    if (order.shipComplete && shortLines.length > 0) {
+      posting.refuseUnlessLate(
+        createFulfilmentError('SHIP_COMPLETE', {number: order.number}),
+        {collection: 'salesOrders', id: order.id},
+      );
+    }
+
     shipPickedStock(posting, order);
-    posting.state.put('salesOrders', {
+    putReservingOrder(posting.state, salesOrderRecord, {
       ...order,
       status: 'shipped',
+      isHeld: false,
+      holdReason: null,
       carrier: transaction.carrier,
       trackingNo: transaction.trackingNo ?? null,
       shippedAt: posting.occurredAt,
     });
-    const shortLines = order.lines.filter(line => getQtyToPick(line) > 0);
+
     if (transaction.createBackorder && !isCancelled && shortLines.length > 0) {
-      posting.state.put(
-        'salesOrders',
+      putReservingOrder(
+        posting.state,
+        salesOrderRecord,
         buildBackorder(posting.state, order, shortLines),
       );
     }

@@ -3,12 +3,13 @@ import {getLotId} from '../../common/codes.js';
 import {subtractDecimals} from '../../common/decimal.js';
 import {createLinesField, idField} from '../../common/fields.js';
 import {copyOrder, distributeQty} from '../../ledger/lines.js';
+import {putReservingOrder} from '../../ledger/reservations.js';
 import {
   createReferenceShape,
   createTransactionSchema,
   stockLineSchema,
 } from '../../ledger/schemas.js';
-import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
+import {SALES_ORDER_ACTIONS, salesOrderRecord} from '../sales/salesOrders.js';
 import {assertStaged} from './staging.js';
 
 /** Subtracts `qty` from the `field` of `records`, starting with the last record. */
@@ -65,8 +66,9 @@ export default {
       order.pickedStock.length > 0
         ? {status: 'picking'}
         : {status: 'open', pickerName: null};
-    posting.state.put(
-      'salesOrders',
+    putReservingOrder(
+      posting.state,
+      salesOrderRecord,
       isCancelled ? order : {...order, ...stage},
     );
   },

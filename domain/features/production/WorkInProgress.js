@@ -10,6 +10,7 @@ import {
 import {createStatusError} from '../../common/errors.js';
 import {describeStock} from '../../ledger/errors.js';
 import {changeStockValue, getEntryCost} from '../../ledger/movements.js';
+import {putReservingOrder} from '../../ledger/reservations.js';
 import {getValuation} from '../../ledger/valuation.js';
 import {getRequiredQty} from './boms.js';
 import {createProductionError} from './errors.js';
@@ -17,6 +18,7 @@ import {
   buildComponents,
   OPEN_WORK_ORDER_STATUSES,
   updateProgress,
+  workOrderRecord,
 } from './workOrders.js';
 
 /** Late work releases an order again that had been returned to draft. */
@@ -179,7 +181,7 @@ export default class WorkInProgress {
       ...updateProgress({...this.order, issues}),
       ...(isCompleted && {status: 'completed'}),
     };
-    this.posting.state.put('workOrders', order);
+    putReservingOrder(this.posting.state, workOrderRecord, order);
     return order;
   }
 }

@@ -38,6 +38,7 @@ export default {
   permission: 'produce',
   category: 'consumption',
   isReversible: true,
+  takesReservedStock: true,
   listImpliedLines: listProductLines,
 
   applyEffects(posting, transaction) {
@@ -54,6 +55,7 @@ export default {
       const entry = posting.moveStock(line);
       work.addIssue(entry, -getEntryCost(entry));
     }
+    posting.assertUnreserved(transaction.lines);
     const order = work.saveOrder();
     if (!transaction.excessConfirmed) {
       assertWithinRequirement(posting, order);

@@ -112,6 +112,12 @@ export const issueTask = {
   handler: issueHandler,
   hasIndependentLots: true,
 
+  /** Only another order's reservation limits the sum of an item's lots. */
+  hasItemRule: ({state, refId}, {itemId}) =>
+    state
+      .find('reservations', 'itemId', itemId)
+      .some(reservation => reservation.refId !== refId),
+
   // Scans above the requirement are accepted; the screen asks about them on confirmation.
   buildTransaction: ({draft, refId}) => ({
     type: 'issue',

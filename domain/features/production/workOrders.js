@@ -13,6 +13,7 @@ import {ORDER_KINDS} from '../../common/orderKinds.js';
 import {createItemLookups, STOCK_FIELDS} from '../../common/sharedFields.js';
 import {sumQtyBy} from '../../ledger/lines.js';
 import {listUnseenEdits, reportOrderEdit} from '../../ledger/orderEdits.js';
+import {RESERVING_FIELDS} from '../../ledger/reservations.js';
 import {getRequiredQty} from './boms.js';
 import {createProductionError} from './errors.js';
 
@@ -36,6 +37,14 @@ export const WORK_ORDER_ACTIONS = {
 export const workOrderRecord = defineRecord({
   ...ORDER_KINDS.workOrder,
   replicaPermission: 'produce',
+  listDemands: ({status, components}) =>
+    OPEN_WORK_ORDER_STATUSES.includes(status)
+      ? components.map(({itemId, qtyRequired, qtyIssued}) => ({
+          itemId,
+          qtyRequired,
+          qtyTaken: qtyIssued,
+        }))
+      : [],
   fields: {
     number: {schema: makeOptional(documentNumberField), replica: true},
     warehouseId: {schema: idField.optional(), replica: true},
@@ -52,6 +61,7 @@ export const workOrderRecord = defineRecord({
     qtyCompleted: {defaultValue: 0, replica: true},
     dueDate: {schema: makeOptional(dateField), replica: true},
     note: {schema: makeOptional(noteField), replica: true},
+    ...RESERVING_FIELDS,
     issuedCost: {defaultValue: 0, permission: 'viewCosts'},
     outputCost: {defaultValue: 0, permission: 'viewCosts'},
     // Copied from the BOM on release.

@@ -1,11 +1,11 @@
-import {getRemainder} from '../../common/decimal.js';
-import {getAvailableQty} from '../../ledger/availability.js';
+import {getRemainder, sumDecimals} from '../../common/decimal.js';
+import {listUsableStock} from '../../ledger/availability.js';
 import {getLinePricing} from './totals.js';
 
 /** Returns the stock that a sales `line` can expect, when other orders still need `promisedQty` of its item. */
 export function getLineAvailability({state, today}, line, promisedQty) {
   const availableQty = getRemainder(
-    getAvailableQty(state, line, today),
+    sumDecimals(listUsableStock(state, line.itemId, today)),
     promisedQty,
   );
   return {

@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {defineFields, defineRecord} from '../../common/defineRecord.js';
 import {
   addressField,
@@ -13,6 +14,7 @@ import {
 } from '../../common/fields.js';
 import {ORDER_KINDS} from '../../common/orderKinds.js';
 import {createItemLookups, STOCK_FIELDS} from '../../common/sharedFields.js';
+import {RESERVING_FIELDS} from '../../ledger/reservations.js';
 import {discountField} from './discount.js';
 
 export const UNSHIPPED_STATUSES = ['open', 'picking', 'packing', 'packed'];
@@ -26,6 +28,8 @@ export const SALES_ORDER_STATUSES = [
 export const SALES_ORDER_ACTIONS = {
   edit: ['open'],
   cancel: UNSHIPPED_STATUSES,
+  hold: UNSHIPPED_STATUSES,
+  prioritize: UNSHIPPED_STATUSES,
   pick: ['open', 'picking'],
   unpick: ['picking', 'packing', 'cancelled'],
   pack: ['packing'],
@@ -61,12 +65,30 @@ export const SALES_TERMS_FIELDS = {
 export const salesOrderRecord = defineRecord({
   ...ORDER_KINDS.salesOrder,
   replicaPermission: 'fulfil',
+  listDemands: ({status, lines}) =>
+    UNSHIPPED_STATUSES.includes(status)
+      ? lines.map(({itemId, qtyOrdered, qtyPicked}) => ({
+          itemId,
+          qtyRequired: qtyOrdered,
+          qtyTaken: qtyPicked,
+        }))
+      : [],
   fields: {
     number: {schema: makeOptional(documentNumberField), replica: true},
     externalId: {schema: makeOptional(codeField), replica: false},
     status: {defaultValue: 'open', replica: true},
     ...SALES_TERMS_FIELDS,
     dueDate: {schema: makeOptional(dateField), replica: true},
+    shipComplete: {
+      schema: z.boolean().optional(),
+      type: 'boolean',
+      defaultValue: false,
+      replica: true,
+    },
+    isHeld: {type: 'boolean', defaultValue: false, replica: true},
+    holdReason: {defaultValue: null, replica: true},
+    isPrioritized: {type: 'boolean', defaultValue: false, replica: true},
+    ...RESERVING_FIELDS,
     quoteId: {replica: false},
     backorderOfId: {replica: true},
     pickerName: {replica: true},

@@ -98,10 +98,25 @@ async function retryAfterDeadlock(runTransaction) {
   }
 }
 
+const finalTasksByTransaction = new WeakMap();
+
+/** Makes `runInTransaction` call `runTask(trx)` once, after its work and before the commit. */
+export function runBeforeCommit(trx, runTask) {
+  finalTasksByTransaction.get(trx).add(runTask);
+}
+
 /** Runs `work(trx)`, by default at READ COMMITTED. It is retried after a deadlock, so it must do no other I/O. */
 export async function runInTransaction(db, work, options) {
   return retryAfterDeadlock(() =>
-    db.transaction(async trx => work(trx), options),
+    db.transaction(async trx => {
+      const finalTasks = new Set();
+      finalTasksByTransaction.set(trx, finalTasks);
+      const result = await work(trx);
+      for (const runTask of finalTasks) {
+        await runTask(trx);
+      }
+      return result;
+    }, options),
   );
 }
 

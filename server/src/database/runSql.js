@@ -48,3 +48,8 @@ export function forEachRow(db, query, onRow) {
       });
   });
 }
+
+/** Returns the SQL list of `keywords`, which are constants of this program, never input. */
+export function buildKeywordList(keywords) {
+  return keywords.map(keyword => `'${keyword}'`).join();
+}

@@ -30,6 +30,7 @@ const METADATA_FIELDS = {
  *   users, its changes appear in the record's history.
  * - `searchColumns`; `sortColumn`, by default newest first; `sorts`, the other orders by name (sorting.js).
  * - `sums`: `{field: sql}`, the expressions that a list's totals add up.
+ * - `beforeWrite(trx, revisions)`: other effects of saving records, whoever saves them.
  * - `listPlannedLines(record)`: the parts of the record that planning reads, each with an `itemId`.
  */
 export default class Repository {

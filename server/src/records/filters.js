@@ -12,6 +12,7 @@ import {z} from 'zod';
 const whereEqual = (query, value, column) => query.where(column, value);
 
 export const ID_FILTER = {schema: idField, applyFilter: whereEqual};
+export const BOOLEAN_FILTER = {schema: z.stringbool(), applyFilter: whereEqual};
 export const CODE_FILTER = {schema: codeField, applyFilter: whereEqual};
 export const DUE_BEFORE_FILTER = {
   schema: dateField,

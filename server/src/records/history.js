@@ -22,7 +22,8 @@ export const historyEntrySchema = z.object({
 });
 
 // History is read by people, so a reference appears as its lookup (supplierName) instead of its id.
-const UNTRACKED_FIELD_PATTERN = /^(id|version|createdAt|updatedAt)$|Id$/;
+const UNTRACKED_FIELD_PATTERN =
+  /^(id|version|createdAt|updatedAt|queueKey)$|Id$/;
 
 function diffFields(fields, before, after) {
   return fields

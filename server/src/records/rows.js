@@ -93,3 +93,12 @@ export function buildColumnsSql({table, columns, lookups = {}}) {
 export function selectColumns(db, definition) {
   return db(definition.table).select(db.raw(buildColumnsSql(definition)));
 }
+
+/** Returns `{columnsSql, readRecord(row)}` for every column of `definition`. Lists and lookups are not loaded. */
+export function createReader(definition) {
+  const {columns, columnTypes} = describeColumns(definition);
+  return {
+    columnsSql: ['id', ...columns].join(),
+    readRecord: row => readRow(row, columnTypes),
+  };
+}

@@ -71,6 +71,7 @@ export async function saveRecords(trx, repository, revisions) {
     return {before: previousRecord, after: savedRecord, user};
   });
   const netRevisions = [...netRevisionsById.values()];
+  await repository.beforeWrite?.(trx, netRevisions);
   await repository.writeRevisions(trx, netRevisions);
   await insertRows(
     trx,

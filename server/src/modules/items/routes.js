@@ -12,6 +12,7 @@ import {ITEM_USAGES} from '../../records/openWork.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {deleteRecord} from '../../records/saveRecords.js';
 import {balanceSchema} from '../ledger/queries/balances.js';
+import {ITEM_FIGURES_SHAPE} from '../reservations/itemFigures.js';
 import {itemRepository} from './repository.js';
 import {lookUpScans} from './scanLookup.js';
 import {addItemStock, createItem, updateItem} from './service.js';
@@ -30,6 +31,7 @@ export default function registerItemRoutes(app) {
       deleted: z.boolean(),
       averageCost: z.number().optional(),
       onHand: z.number(),
+      ...z.object(ITEM_FIGURES_SHAPE).partial().shape,
       balances: z.array(balanceSchema),
     }),
     filterShape: {

@@ -17,6 +17,8 @@ import {findUsedIds} from '../../records/usages.js';
 import {findItemBalances, findValuations} from '../ledger/queries/balances.js';
 import {findItemIdsWithHistory} from '../ledger/queries/itemHistory.js';
 import {supplierRepository} from '../partners/repository.js';
+import {loadItemFigures} from '../reservations/itemFigures.js';
+import {listWarehouseScopes} from '../warehouses/scope.js';
 import {itemRepository} from './repository.js';
 
 /** Fields that cannot change once the item has ledger entries. */
@@ -135,9 +137,13 @@ export async function loadItemStock(db, items, viewers) {
   const itemIds = items.map(item => item.id);
   const warehouseIds = uniq(viewers.map(viewer => viewer.warehouseId));
   const needsCosts = viewers.some(({user}) => hasPermission(user, 'viewCosts'));
-  const [rows, valuations] = await Promise.all([
+  const scopes = (await listWarehouseScopes(db)).filter(scope =>
+    warehouseIds.includes(scope.warehouseId),
+  );
+  const [rows, valuations, ...figureGetters] = await Promise.all([
     findItemBalances(db, warehouseIds, itemIds),
     needsCosts ? findValuations(db, itemIds) : [],
+    ...scopes.map(scope => loadItemFigures(db, scope, itemIds)),
   ]);
   const rowsByItemId = indexRecords(rows, row => row.itemId);
   const valuationsById = new Map(valuations.map(row => [row.id, row]));
@@ -152,6 +158,9 @@ export async function loadItemStock(db, items, viewers) {
         item,
       ),
       onHand: sumDecimals(balances),
+      ...figureGetters[
+        scopes.findIndex(scope => scope.warehouseId === viewedWarehouseId)
+      ]?.(item.id),
       balances,
     };
   };

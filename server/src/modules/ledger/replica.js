@@ -1,4 +1,5 @@
 import {parseBalanceId, parseLotId} from '@aisleworks/domain/common/codes.js';
+import {narrowToReplica} from '@aisleworks/domain/common/defineRecord.js';
 import {
   balanceRecord,
   lotRecord,
@@ -13,7 +14,10 @@ import {
   getLotKey,
   LOT_KEY_COLUMNS,
 } from './queries/balances.js';
-import {findReservations} from './queries/reservations.js';
+import {
+  findReservations,
+  RESERVATION_KEY_COLUMNS,
+} from './queries/reservations.js';
 
 const buildLotCondition = table =>
   `${table}.itemId = lots.itemId AND ${table}.lotOrSerial = lots.lotOrSerial`;
@@ -49,9 +53,9 @@ export default [
       ),
   }),
   ({warehouseId}) => ({
-    definition: reservationRecord,
-    keyColumns: ['id'],
-    getKey: id => [id],
+    definition: narrowToReplica(reservationRecord),
+    keyColumns: RESERVATION_KEY_COLUMNS,
+    getKey: id => id.split('|'),
     findRecords: (db, modifyQuery) =>
       findReservations(db, query =>
         query.where({warehouseId}).modify(modifyQuery),

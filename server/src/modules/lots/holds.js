@@ -2,6 +2,7 @@ import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {sortBy, uniqBy} from 'es-toolkit';
 import {insertRows, queryInChunks} from '../../database/bulk.js';
 import {publishChanges} from '../../records/changeFeed.js';
+import {requestAllocation} from '../ledger/queries/allocation.js';
 import {getLotKey, LOT_KEY_COLUMNS} from '../ledger/queries/balances.js';
 import {recordLotEvents} from './events.js';
 
@@ -50,6 +51,10 @@ export function removeHolds(lots, originId) {
 /** Writes the `holds` of `lots`, and an event of `type` to each one's history. */
 export async function saveHolds(trx, user, lots, {type, reason}) {
   await insertRows(trx, 'lots', lots.map(buildLotRow), HOLD_COLUMNS);
+  await requestAllocation(
+    trx,
+    lots.map(lot => lot.itemId),
+  );
   await recordLotEvents(
     trx,
     user,

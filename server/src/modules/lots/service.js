@@ -1,7 +1,8 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {publishChanges} from '../../records/changeFeed.js';
-import {lockItems} from '../ledger/posting/loadPostingState.js';
+import {requestAllocation} from '../ledger/queries/allocation.js';
+import {lockItems} from '../ledger/queries/lockItems.js';
 import {recordLotEvents} from './events.js';
 import {addHold, findLotHolds, removeHolds, saveHolds} from './holds.js';
 import {getDescribedLot} from './repository.js';
@@ -36,7 +37,7 @@ export async function setExpiryDate(
   user,
   {expiryDate, expectedDates, reason, ...stock},
 ) {
-  await lockItems(trx, [stock.itemId]);
+  await requestAllocation(trx, [stock.itemId]);
   const {expiryDate: previousExpiryDate} = await getDescribedLot(trx, stock);
   if (expiryDate !== previousExpiryDate) {
     if (expectedDates && !expectedDates.includes(previousExpiryDate)) {

@@ -3,11 +3,17 @@ import {
   rentalUnitRecord,
 } from '@aisleworks/domain/features/rentals/units.js';
 import Repository from '../../records/Repository.js';
+import {requestAllocation} from '../ledger/queries/allocation.js';
 
 /** Every row is in the fleet: removing a unit deletes its row. Writers hold the item's lock. */
 export const rentalUnitRepository = new Repository(rentalUnitRecord, {
   searchColumns: ['serial', 'sku', 'itemName', 'customerName'],
   sortColumn: 'serial',
+  beforeWrite: (trx, revisions) =>
+    requestAllocation(
+      trx,
+      revisions.flatMap(({before, after}) => (before ? [] : after.itemId)),
+    ),
   listPlannedLines: unit => [unit],
 });
 

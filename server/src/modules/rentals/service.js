@@ -10,8 +10,9 @@ import {
 } from '@aisleworks/domain/features/rentals/units.js';
 import {pick} from 'es-toolkit';
 import {deleteRecord, saveRecords} from '../../records/saveRecords.js';
-import {lockItems} from '../ledger/posting/loadPostingState.js';
+import {requestAllocation} from '../ledger/queries/allocation.js';
 import {findLotBalances} from '../ledger/queries/balances.js';
+import {lockItems} from '../ledger/queries/lockItems.js';
 import {recordLotEvents} from '../lots/events.js';
 import {binRepository} from '../warehouses/bins/repository.js';
 import {rentalUnitRepository} from './repository.js';
@@ -128,4 +129,5 @@ export async function removeUnit(trx, user, unit) {
   assertUnitNotOut(unit);
   await recordLotEvents(trx, user, [buildEvent(unit, 'remove')]);
   await deleteRecord(trx, user, rentalUnitRepository, unit);
+  await requestAllocation(trx, [unit.itemId]);
 }

@@ -12,7 +12,6 @@ import TestDevice from '../../../../dev/testing/TestDevice.js';
 import {selectProtocolError} from '../../../../src/redux/syncSlice.js';
 import {runInTransaction} from '../../database/connection.js';
 import {saveRecords} from '../../records/saveRecords.js';
-import {writeReservations} from '../ledger/queries/reservations.js';
 import {salesOrderRepository} from '../sales/orders/repository.js';
 
 const backend = await createTestBackend();
@@ -124,25 +123,19 @@ test('a reservation reaches devices, and lowers what other orders can have', asy
   const item = await fixtures.createItem();
   await fixtures.addStock(item, await fixtures.createBin(), 10);
   const device = await startDevice();
-  const reservation = {
-    id: randomUUID(),
-    warehouseId: backend.warehouseId,
-    itemId: item.id,
-    refType: 'salesOrder',
-    refId: randomUUID(),
-  };
-  async function reserveStock(qty) {
-    await runInTransaction(db, trx =>
-      writeReservations(trx, [{...reservation, qty}]),
-    );
+  const {id: refId} = await fixtures.createSalesOrder([
+    {itemId: item.id, qtyOrdered: 4},
+  ]);
+  async function listAvailableQuantities() {
     await device.runSync();
-    return [{itemId: item.id}, reservation].map(demand =>
-      getAvailableQty(device.state, demand, '2030-01-01'),
+    return [{}, {refId}].map(demand =>
+      getAvailableQty(device.state, {itemId: item.id, ...demand}, '2030-01-01'),
     );
   }
 
-  assert.deepEqual(await reserveStock(4), [6, 10]);
-  assert.deepEqual(await reserveStock(0), [10, 10]);
+  assert.deepEqual(await listAvailableQuantities(), [6, 10]);
+  await manager.post(`/sales-orders/${refId}/cancel`);
+  assert.deepEqual(await listAvailableQuantities(), [10, 10]);
 });
 
 test('an installation is one device across restarts and users', async () => {

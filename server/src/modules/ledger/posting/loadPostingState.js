@@ -1,7 +1,6 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {ORDER_COLLECTIONS} from '@aisleworks/domain/common/orderKinds.js';
 import RecordStore from '@aisleworks/domain/common/RecordStore.js';
-import {itemRecord} from '@aisleworks/domain/features/items/items.js';
 import {
   binRecord,
   warehouseRecord,
@@ -11,31 +10,23 @@ import {matchLotSpellings} from '@aisleworks/domain/ledger/tracking.js';
 import {findHandler} from '@aisleworks/domain/transactions.js';
 import {memoize, uniq, uniqBy, without} from 'es-toolkit';
 import {selectByKeys} from '../../../database/bulk.js';
-import {describeColumns, readRow} from '../../../records/rows.js';
+import {createReader} from '../../../records/rows.js';
 import {
   findLotBalances,
   findLotsInAnyCase,
   findValuations,
   getLotKey,
 } from '../queries/balances.js';
+import {lockItems} from '../queries/lockItems.js';
 import {
   findReplayedTransactions,
   findReversibleTransactions,
   findTransactionsWithEntries,
 } from '../queries/transactions.js';
 import {loadHistory} from './loadHistory.js';
+import {loadReservations} from './loadReservations.js';
 import {POSTING_PARTICIPANTS} from './participants.js';
 
-/** Returns `{columnsSql, readRecord(row)}` for every column of `definition`. Lists and lookups are not loaded. */
-function createReader(definition) {
-  const {columns, columnTypes} = describeColumns(definition);
-  return {
-    columnsSql: ['id', ...columns].join(),
-    readRecord: row => readRow(row, columnTypes),
-  };
-}
-
-const ITEM_READER = createReader(itemRecord);
 const BIN_READER = createReader(binRecord);
 const WAREHOUSE_READER = createReader(warehouseRecord);
 
@@ -59,16 +50,6 @@ async function lockOrders(trx, state, transactions) {
       });
     }
   }
-}
-
-/** Locks items in id order. Every writer of an item's stock, lots or rental units holds this lock. */
-export async function lockItems(trx, itemIds) {
-  const rows = await selectByKeys(
-    trx,
-    `SELECT ${ITEM_READER.columnsSql} FROM items WHERE id IN (?) ORDER BY id FOR UPDATE`,
-    uniq(itemIds).sort(),
-  );
-  return rows.map(ITEM_READER.readRecord);
 }
 
 async function loadNamedBins(trx, lines) {
@@ -134,9 +115,11 @@ export async function loadPostingState(trx, transactions) {
     trx,
     uniqBy(lines, getLotId).map(getLotKey),
   );
+  const contested = await loadReservations(trx, transactions);
   const serialBalances = balances.filter(
     ({itemId}) => state.get('items', itemId).tracking === 'serial',
   );
+  state.putAll(contested);
   state.putAll({
     balances,
     ...(await loadHistory(trx, state, transactions, getLines)),
@@ -148,6 +131,7 @@ export async function loadPostingState(trx, transactions) {
       ...transactions,
       ...lines,
       ...serialBalances,
+      ...contested.balances,
     ]),
     // The originals are read again because another reversal may have committed before the locks.
     stockTxns: [

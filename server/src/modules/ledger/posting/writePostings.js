@@ -1,9 +1,11 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
+import {PICKABLE_BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
 import {groupBy, partition, uniq, uniqBy} from 'es-toolkit';
 import {deleteRowsByKey, insertRows} from '../../../database/bulk.js';
 import {publishChanges} from '../../../records/changeFeed.js';
 import {buildRow} from '../../../records/rows.js';
 import {saveRecords} from '../../../records/saveRecords.js';
+import {requestAllocation} from '../queries/allocation.js';
 import {OBSERVATION_TABLE} from '../queries/observations.js';
 import {POSTING_PARTICIPANTS} from './participants.js';
 import {writeBalances} from './writeBalances.js';
@@ -39,6 +41,22 @@ function listFeedChanges({storedTransaction, revisions}) {
   ];
 }
 
+/** Returns the items of the entries that bring stock into the pickable bins or take it out of them. */
+function listReallocatedItemIds(state, postings) {
+  const getPickableWarehouseId = binId => {
+    const bin = state.get('bins', binId);
+    return PICKABLE_BIN_KINDS.includes(bin?.kind) && bin.warehouseId;
+  };
+  return postings
+    .flatMap(posting => posting.storedTransaction.entries)
+    .filter(
+      entry =>
+        getPickableWarehouseId(entry.fromBinId) !==
+        getPickableWarehouseId(entry.toBinId),
+    )
+    .map(entry => entry.itemId);
+}
+
 /** Stores evaluated `postings`: `[{storedTransaction, revisions}]`. `state` is the overlay of their net changes. */
 export async function writePostings(trx, state, postings) {
   const {
@@ -62,6 +80,7 @@ export async function writePostings(trx, state, postings) {
       .update({reversedById: after.reversedById});
   }
   await writeBalances(trx, state, balances);
+  await requestAllocation(trx, listReallocatedItemIds(state, postings));
   const lotRows = lots.map(({record: {itemId, lotOrSerial, expiryDate}}) => ({
     itemId,
     lotOrSerial,

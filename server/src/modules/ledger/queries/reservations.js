@@ -1,6 +1,11 @@
 import {reservationRecord} from '@aisleworks/domain/ledger/records.js';
-import {partition} from 'es-toolkit';
-import {deleteRowsByKey, insertRows} from '../../../database/bulk.js';
+import {getReservationId} from '@aisleworks/domain/ledger/reservations.js';
+import {difference, partition} from 'es-toolkit';
+import {
+  deleteRowsByKey,
+  insertRows,
+  queryInChunks,
+} from '../../../database/bulk.js';
 import {publishChanges} from '../../../records/changeFeed.js';
 import {
   buildRow,
@@ -8,36 +13,62 @@ import {
   selectColumns,
 } from '../../../records/rows.js';
 
-const RESERVATION_TABLE = {
+export const RESERVATION_TABLE = {
   table: 'reservations',
-  columns: ['id', ...describeColumns(reservationRecord).columns],
+  ...describeColumns(reservationRecord),
 };
+export const RESERVATION_KEY_COLUMNS = ['refId', 'itemId'];
 
-export function findReservations(db, modifyQuery) {
-  return selectColumns(db, RESERVATION_TABLE).modify(modifyQuery);
+const getReservationKey = ({refId, itemId}) => [refId, itemId];
+
+export async function findReservations(db, modifyQuery) {
+  const rows = await selectColumns(db, RESERVATION_TABLE).modify(modifyQuery);
+  return rows.map(row => ({id: getReservationId(row), ...row}));
 }
 
-/** Stores and publishes `reservations`, whose items are locked. One whose `qty` is 0 is deleted. */
+/** Returns a Map, by id, of the reservations of `demands`: `[{refId, itemId}]`. */
+export async function findOrderReservations(db, demands) {
+  const reservations = await queryInChunks(
+    demands.map(getReservationKey),
+    keys =>
+      findReservations(db, query =>
+        query.whereIn(RESERVATION_KEY_COLUMNS, keys),
+      ),
+  );
+  return new Map(
+    reservations.map(reservation => [reservation.id, reservation]),
+  );
+}
+
+/** Stores and publishes `reservations`, whose items are locked. One that needs nothing is deleted. */
 export async function writeReservations(trx, reservations) {
-  const [updates, deletions] = partition(reservations, ({qty}) => qty > 0);
+  const {table, columns} = RESERVATION_TABLE;
+  const [updates, deletions] = partition(
+    reservations,
+    ({qtyNeeded}) => qtyNeeded > 0,
+  );
   await insertRows(
     trx,
-    RESERVATION_TABLE.table,
+    table,
     updates.map(reservation => buildRow(reservation, RESERVATION_TABLE)),
-    RESERVATION_TABLE.columns.slice(1),
+    difference(columns, RESERVATION_KEY_COLUMNS),
   );
   await deleteRowsByKey(
     trx,
-    RESERVATION_TABLE.table,
-    ['id'],
-    deletions.map(({id}) => [id]),
+    table,
+    RESERVATION_KEY_COLUMNS,
+    deletions.map(getReservationKey),
   );
   await publishChanges(
     trx,
-    reservations.map(({warehouseId, id}) => ({
-      warehouseId,
-      collection: reservationRecord.collection,
-      id,
-    })),
+    reservations.flatMap(({warehouseId, ...key}) => [
+      {
+        warehouseId,
+        collection: reservationRecord.collection,
+        id: getReservationId(key),
+      },
+      // Late work asks whether any reservation of its item has changed.
+      {warehouseId, collection: 'reservedItems', id: key.itemId},
+    ]),
   );
 }

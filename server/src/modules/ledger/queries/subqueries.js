@@ -1,4 +1,4 @@
-import {BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
+import {BIN_KINDS, PICKABLE_BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
 import {difference} from 'es-toolkit';
 import {LOT_KEY_COLUMNS} from './balances.js';
 
@@ -48,6 +48,24 @@ export function selectUnrestrictedQty(
           SELECT 1 FROM rental_units AS unit WHERE unit.itemId = balance.itemId AND unit.serial = balance.lotOrSerial)))`,
       [today],
     )
+    .groupBy('itemId');
+}
+
+/** Selects `itemId` and `qty`: the stock of `itemIds`, by default every item, that can be reserved and picked. */
+export function selectUsableQty(db, scope, itemIds) {
+  return selectUnrestrictedQty(db, scope, {
+    binKinds: PICKABLE_BIN_KINDS,
+    itemIds,
+  });
+}
+
+/** Selects `itemId` and `qty`: the stock of `itemIds` in the warehouse's system bin of `kind`. */
+export function selectBinKindQty(db, {warehouseId, kind}, itemIds) {
+  return db('stock_balances')
+    .select('itemId')
+    .sum({qty: 'qty'})
+    .where('binId', db('bins').select('id').where({warehouseId, kind}))
+    .whereIn('itemId', itemIds)
     .groupBy('itemId');
 }
 

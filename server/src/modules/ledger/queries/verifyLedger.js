@@ -1,4 +1,6 @@
 import {runInSnapshot} from '../../../database/connection.js';
+import {listAllocationScopes} from './expiryAllocation.js';
+import {selectUsableQty} from './subqueries.js';
 
 /** Each query returns the rows that violate one invariant. */
 const INVARIANT_QUERIES = {
@@ -24,7 +26,62 @@ const INVARIANT_QUERIES = {
       UNION ALL SELECT warehouseId, itemId, lotOrSerial, -qty FROM sales_order_picked_stock
       JOIN sales_orders ON sales_orders.id = orderId WHERE status <> 'shipped'
     ) AS terms GROUP BY warehouseId, itemId, lotOrSerial HAVING difference <> 0`,
+  reservationsEqualDemand: `
+    SELECT refId, itemId, SUM(qty) AS difference FROM (
+      SELECT refId, itemId, qtyNeeded AS qty FROM reservations
+      UNION ALL SELECT orderId, itemId, qtyPicked - qtyOrdered
+        FROM sales_orders JOIN sales_order_lines ON orderId = sales_orders.id
+        WHERE status IN ('open', 'picking', 'packing', 'packed') AND qtyPicked < qtyOrdered
+      UNION ALL SELECT orderId, component.itemId, qtyIssued - qtyRequired
+        FROM work_orders JOIN work_order_components AS component ON orderId = work_orders.id
+        WHERE status IN ('released', 'in_progress') AND qtyIssued < qtyRequired
+    ) AS terms GROUP BY refId, itemId HAVING difference <> 0`,
 };
+
+/** Returns the items of a warehouse whose reserved, needed and usable quantities meet `conditionSql`. */
+function findAllocations(trx, scope, conditionSql) {
+  return trx
+    .from(
+      trx('reservations')
+        .select('warehouseId', 'itemId')
+        .sum({reservedQty: 'qty', neededQty: 'qtyNeeded'})
+        .where({warehouseId: scope.warehouseId})
+        .groupBy('itemId', 'warehouseId')
+        .as('queue'),
+    )
+    .leftJoin(
+      selectUsableQty(trx, scope).as('usable'),
+      'usable.itemId',
+      'queue.itemId',
+    )
+    .select('queue.*', {usableQty: 'qty'})
+    .whereRaw(conditionSql);
+}
+
+async function listAllocationDifferences(trx, scope) {
+  // Stock that expired at midnight stays reserved until the next run of `allocateAfterExpiry`.
+  const allocatedScope = {...scope, today: scope.allocatedDate ?? scope.today};
+  const excessRows = await findAllocations(
+    trx,
+    allocatedScope,
+    'reservedQty > COALESCE(qty, 0)',
+  );
+  const waitingRows = await findAllocations(
+    trx,
+    scope,
+    'reservedQty < LEAST(qty, neededQty)',
+  );
+  return [
+    ...excessRows.map(row => ({
+      invariant: 'reservedWithinUsableStock',
+      ...row,
+    })),
+    ...waitingRows.map(row => ({
+      invariant: 'noOrderWaitsForFreeStock',
+      ...row,
+    })),
+  ];
+}
 
 /** Checks the derived tables against the ledger in one snapshot, so it can run during operation. */
 export function verifyLedger(db) {
@@ -36,6 +93,11 @@ export function verifyLedger(db) {
     for (const [invariant, sql] of Object.entries(INVARIANT_QUERIES)) {
       const [rows] = await trx.raw(sql);
       rows.forEach(row => differences.push({invariant, ...row}));
+    }
+    for (const scope of await listAllocationScopes(trx)) {
+      (await listAllocationDifferences(trx, scope)).forEach(row =>
+        differences.push(row),
+      );
     }
     return {entryCount, differences};
   });

@@ -4,7 +4,7 @@ import {
   sumFlows,
 } from '@aisleworks/domain/features/lots/reconciliation.js';
 import {groupBy, keyBy, sortBy, uniqBy} from 'es-toolkit';
-import {lockItems} from '../../ledger/posting/loadPostingState.js';
+import {lockItems} from '../../ledger/queries/lockItems.js';
 import {findLocatedBalances} from '../../ledger/queries/lotFlows.js';
 import {findDescribedLots, getDescribedLot} from '../repository.js';
 import {setHolds} from '../service.js';

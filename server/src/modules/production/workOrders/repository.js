@@ -1,5 +1,6 @@
 import {workOrderRecord} from '@aisleworks/domain/features/production/workOrders.js';
 import Repository from '../../../records/Repository.js';
+import {createDemandWriter} from '../../ledger/queries/allocation.js';
 
 export const workOrderRepository = new Repository(workOrderRecord, {
   children: {
@@ -11,5 +12,6 @@ export const workOrderRepository = new Repository(workOrderRecord, {
     issues: {table: 'work_order_issues', parentColumn: 'orderId'},
   },
   searchColumns: ['number', 'sku', 'itemName'],
+  beforeWrite: createDemandWriter(workOrderRecord),
   listPlannedLines: order => [order],
 });

@@ -13,6 +13,7 @@ import {
   WORK_ORDER_ACTIONS,
   workOrderRecord,
 } from '@aisleworks/domain/features/production/workOrders.js';
+import {getQueueKey} from '@aisleworks/domain/ledger/reservations.js';
 import {
   loadReference,
   resolveOrderNumber,
@@ -97,6 +98,8 @@ export async function releaseWorkOrder(trx, user, order) {
   assertRequirementLimit({sku, components});
   return updateRecord(trx, user, workOrderRepository, order, {
     status: 'released',
+    // A draft's age gives it no claim on stock.
+    queueKey: getQueueKey({id: order.id, createdAt: new Date().toISOString()}),
     bomRevisionId: bom.id,
     revision: bom.revision,
     components,

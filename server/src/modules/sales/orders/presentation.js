@@ -12,6 +12,11 @@ import {
 } from '@aisleworks/domain/ledger/schemas.js';
 import {keyBy} from 'es-toolkit';
 import {z} from 'zod';
+import {
+  addPromises,
+  LINE_PROMISE_SHAPE,
+  ORDER_PROMISE_SHAPE,
+} from './promises.js';
 
 export const salesOrderSchema = createRecordSchema(salesOrderInputSchema, {
   number: z.string(),
@@ -26,9 +31,18 @@ export const salesOrderSchema = createRecordSchema(salesOrderInputSchema, {
   carrier: z.string().nullable(),
   trackingNo: z.string().nullable(),
   total: z.number().optional(),
+  isHeld: z.boolean(),
+  holdReason: z.string().nullable(),
+  isPrioritized: z.boolean(),
+  ...ORDER_PROMISE_SHAPE,
   lines: z.array(
     salesOrderLineSchema
-      .extend({id: idField, sku: z.string(), qtyPicked: z.number()})
+      .extend({
+        id: idField,
+        sku: z.string(),
+        qtyPicked: z.number(),
+        ...LINE_PROMISE_SHAPE,
+      })
       .loose(),
   ),
   pickedStock: z.array(outboundLineSchema),
@@ -63,7 +77,7 @@ export async function presentSalesOrders(db, orders) {
       backorderNumber: 'backorder.number',
     });
   const linksById = keyBy(links, link => link.id);
-  return orders.map(order => ({
+  return (await addPromises(db, orders)).map(order => ({
     ...order,
     ...linksById[order.id],
     allocations: order.pickedStock,

@@ -5,6 +5,7 @@ import {
 import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
 import Repository from '../../../records/Repository.js';
 import {createEnumSort} from '../../../records/sorting.js';
+import {createDemandWriter} from '../../ledger/queries/allocation.js';
 
 export const salesOrderRepository = new Repository(salesOrderRecord, {
   derivedColumns: {
@@ -34,5 +35,6 @@ export const salesOrderRepository = new Repository(salesOrderRecord, {
     total: {},
   },
   sums: {total: 'total'},
+  beforeWrite: createDemandWriter(salesOrderRecord),
   listPlannedLines: order => order.lines,
 });

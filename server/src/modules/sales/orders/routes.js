@@ -6,6 +6,7 @@ import {
 } from '@aisleworks/domain/features/sales/salesOrders.js';
 import {z} from 'zod';
 import {
+  BOOLEAN_FILTER,
   CODE_FILTER,
   createDateFilters,
   createEnumFilter,
@@ -17,6 +18,7 @@ import {
 } from '../../../records/filters.js';
 import {registerRecordRoutes} from '../../../records/recordRoutes.js';
 import {presentSalesOrders, salesOrderSchema} from './presentation.js';
+import {QUEUE_ACTIONS, registerPriorityImpactRoute} from './queueActions.js';
 import {salesOrderRepository} from './repository.js';
 import {
   cancelSalesOrder,
@@ -38,6 +40,18 @@ export default function registerSalesOrderRoutes(app) {
       number: CODE_FILTER,
       customerId: ID_FILTER,
       itemId: createLineItemFilter(salesOrderRepository),
+      isHeld: BOOLEAN_FILTER,
+      isPrioritized: BOOLEAN_FILTER,
+      isShort: {
+        schema: z.stringbool(),
+        applyFilter: (query, isShort) =>
+          query.where('id', isShort ? 'in' : 'not in', rows =>
+            rows
+              .select('refId')
+              .from('reservations')
+              .whereRaw('qty < qtyNeeded'),
+          ),
+      },
       dueBefore: DUE_BEFORE_FILTER,
       ...createDateFilters('due', 'dueDate'),
       ...createTimestampFilters('created', 'createdAt'),
@@ -46,8 +60,9 @@ export default function registerSalesOrderRoutes(app) {
     presentRecords: (db, user, orders) => presentSalesOrders(db, orders),
     createRecord: createSalesOrder,
     updateRecord: updateSalesOrder,
-    actions: {cancel: {run: cancelSalesOrder}},
+    actions: {cancel: {run: cancelSalesOrder}, ...QUEUE_ACTIONS},
   });
+  registerPriorityImpactRoute(app);
 
   app.get('/sales-demand', {
     config: {permission: 'sell'},

@@ -68,7 +68,7 @@ export async function cancelSalesOrder(trx, user, order) {
     user,
     salesOrderRepository,
     order,
-    {status: 'cancelled'},
+    {status: 'cancelled', isHeld: false, holdReason: null},
   );
   if (order.quoteId) {
     await reopenOpportunity(trx, user, order.quoteId);

@@ -1,0 +1,45 @@
+import {mergeLines} from '@aisleworks/domain/ledger/lines.js';
+import {getReservationId} from '@aisleworks/domain/ledger/reservations.js';
+import {findHandler} from '@aisleworks/domain/transactions.js';
+import {queryInChunks} from '../../../database/bulk.js';
+import {findBalances} from '../queries/balances.js';
+import {
+  findOrderReservations,
+  findReservations,
+} from '../queries/reservations.js';
+
+/**
+ * Loads the `reservations` and `balances` that `Posting.assertUnreserved` reads: each order's own
+ * reservations and, for an item of which one takes more than that, its whole queue and stock.
+ */
+export async function loadReservations(trx, transactions) {
+  const demands = mergeLines(
+    transactions
+      .filter(transaction => findHandler(transaction).takesReservedStock)
+      .flatMap(({refId, lines}) =>
+        lines.map(({itemId, qty}) => ({refId, itemId, qty})),
+      ),
+    getReservationId,
+  );
+  const reservationsById = await findOrderReservations(trx, demands);
+  const itemIds = new Set(
+    demands
+      .filter(
+        demand =>
+          demand.qty >
+          (reservationsById.get(getReservationId(demand))?.qty ?? 0),
+      )
+      .map(demand => demand.itemId),
+  );
+  const findByItem = findRecords =>
+    queryInChunks(itemIds, ids =>
+      findRecords(trx, query => query.whereIn('itemId', ids)),
+    );
+  return {
+    reservations: [
+      ...reservationsById.values(),
+      ...(await findByItem(findReservations)),
+    ],
+    balances: await findByItem(findBalances),
+  };
+}
