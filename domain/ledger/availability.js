@@ -2,7 +2,7 @@ import {sortBy, unionBy} from 'es-toolkit';
 import {getBalanceId, getLotId, getNaturalSortKey} from '../common/codes.js';
 import {MAX_DATE} from '../common/dates.js';
 import {subtractDecimals, sumDecimals} from '../common/decimal.js';
-import {PICKABLE_BIN_KINDS} from './bins.js';
+import {isBulkBin, PICKABLE_BIN_KINDS} from './bins.js';
 import {createStockError, describeStock} from './errors.js';
 import {shiftReservations} from './reservations.js';
 
@@ -49,7 +49,7 @@ export function createRestrictionError(state, stock, code) {
 
 /**
  * Returns the balances of an item that can be picked or issued, each with `bin` and `expiryDate`:
- * first to expire first, then storage before receiving, then bins in natural order.
+ * first to expire first, then pick faces, bulk storage and receiving, then bins in natural order.
  */
 export function listUsableStock(state, itemId, today) {
   const balances = state
@@ -64,6 +64,7 @@ export function listUsableStock(state, itemId, today) {
   return sortBy(balances, [
     balance => balance.expiryDate ?? MAX_DATE,
     balance => PICKABLE_BIN_KINDS.indexOf(balance.bin.kind),
+    balance => isBulkBin(balance.bin),
     balance => getNaturalSortKey(balance.bin.code),
     balance => balance.lotOrSerial ?? '',
   ]);

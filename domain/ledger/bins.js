@@ -21,6 +21,13 @@ export const PICKABLE_BIN_KINDS = ['storage', 'receiving'];
 /** Kinds that users can count, adjust and move stock into or out of. */
 export const MANUAL_BIN_KINDS = [...PICKABLE_BIN_KINDS, 'quarantine'];
 
+/** A storage bin is a pick face, or bulk storage that replenishes the pick faces. */
+export const BIN_USAGES = ['pick', 'bulk'];
+
+export function isBulkBin({kind, usage}) {
+  return kind === 'storage' && usage === 'bulk';
+}
+
 export function getSystemBin(state, warehouseId, kind) {
   return state.find('bins', 'systemKind', `${warehouseId}|${kind}`)[0];
 }

@@ -1,4 +1,5 @@
 import {getAddressLines} from '@aisleworks/domain/common/address.js';
+import {listMiddleCrossAisles} from '@aisleworks/domain/features/warehouses/layout.js';
 import {isNil, isPlainObject} from 'es-toolkit';
 import i18n from '../locales/i18n.js';
 import {
@@ -14,6 +15,7 @@ const ENUM_KEY_PREFIXES = {
   state: 'status',
   role: 'roles',
   tracking: 'tracking',
+  usage: 'binUsages',
 };
 
 const MONEY_FIELD_PATTERN = /^(total|amount|price)$|(Price|Cost|Amount)$/;
@@ -47,6 +49,14 @@ export function formatFieldValue(field, value, currency) {
   }
   if (ENUM_KEY_PREFIXES[field]) {
     return i18n.t(`${ENUM_KEY_PREFIXES[field]}.${value}`);
+  }
+  if (field === 'layout') {
+    return i18n.t('manage:warehouses.layoutSummary', {
+      ...value,
+      crossAisles: [0, ...listMiddleCrossAisles(value), value.aisleLength].join(
+        ', ',
+      ),
+    });
   }
   switch (typeof value) {
     case 'number':

@@ -1,7 +1,8 @@
-import {range} from 'es-toolkit';
+import {isNotNil, range, round} from 'es-toolkit';
 import {z} from 'zod';
 import {foldCase} from '../../common/codes.js';
 import {defineErrors} from '../../common/errors.js';
+import {parseBinCode} from './binCodes.js';
 import {binInputSchema} from './warehouses.js';
 
 export const MAX_BIN_RANGE_SIZE = 2000;
@@ -28,6 +29,10 @@ export const binRangeSchema = z.object({
   firstCode: binInputSchema.shape.code,
   lastCode: binInputSchema.shape.code,
   warehouseId: binInputSchema.shape.warehouseId,
+  usage: binInputSchema.shape.usage,
+  aisle: binInputSchema.shape.aisle,
+  firstPosition: binInputSchema.shape.position,
+  lastPosition: binInputSchema.shape.position,
 });
 
 /** Returns `{size, formatValue(offset)}` for two corresponding parts, or null when their kinds differ. */
@@ -95,4 +100,29 @@ export function expandBinRange({firstCode, lastCode}) {
     [''],
   );
   return {codes};
+}
+
+/**
+ * Returns the bin input for each of a range's `codes`. Bays are spread evenly from `firstPosition` to
+ * `lastPosition`; when only one of the two is given, every bin has that position.
+ */
+export function buildRangeBins(
+  codes,
+  {usage, aisle, firstPosition, lastPosition},
+) {
+  const start = firstPosition ?? lastPosition;
+  const end = lastPosition ?? firstPosition;
+  const parsedCodes = codes.map(parseBinCode);
+  const bays = parsedCodes.includes(null)
+    ? range(codes.length)
+    : parsedCodes.map(({bay}) => bay);
+  const bayWidth = (end - start) / (bays.at(-1) - bays[0] || 1);
+  return codes.map((code, index) => ({
+    code,
+    ...(usage && {usage}),
+    ...(aisle && {aisle}),
+    ...(isNotNil(start) && {
+      position: round(start + (bays[index] - bays[0]) * bayWidth, 2),
+    }),
+  }));
 }

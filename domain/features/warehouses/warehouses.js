@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {isTimeZone} from '../../common/dates.js';
 import {defineRecord} from '../../common/defineRecord.js';
 import {
@@ -7,8 +8,15 @@ import {
   makeOptional,
   nameField,
 } from '../../common/fields.js';
-import {defineCode, makeRequired} from '../../common/importColumns.js';
+import {
+  defineCode,
+  defineNumber,
+  defineText,
+  makeRequired,
+} from '../../common/importColumns.js';
 import {CONTACT_FIELDS, DELETED_FIELD} from '../../common/sharedFields.js';
+import {BIN_USAGES} from '../../ledger/bins.js';
+import {aisleField, layoutSchema, positionField} from './layout.js';
 
 export const warehouseRecord = defineRecord({
   collection: 'warehouses',
@@ -24,6 +32,7 @@ export const warehouseRecord = defineRecord({
       replica: true,
     },
     address: CONTACT_FIELDS.address,
+    layout: {schema: makeOptional(layoutSchema), type: 'json', replica: true},
   },
 });
 
@@ -44,6 +53,22 @@ export const binRecord = defineRecord({
       schema: makeOptional(codeField),
       replica: true,
       importColumn: defineCode(),
+    },
+    aisle: {
+      schema: makeOptional(aisleField),
+      replica: true,
+      importColumn: defineCode('aisle number'),
+    },
+    position: {
+      schema: makeOptional(positionField),
+      replica: true,
+      importColumn: defineNumber('position m'),
+    },
+    usage: {
+      schema: z.enum(BIN_USAGES, 'Enter pick or bulk.').optional(),
+      defaultValue: 'pick',
+      replica: true,
+      importColumn: defineText('used as'),
     },
     warehouseId: {schema: idField.optional(), replica: true},
     kind: {defaultValue: 'storage', replica: true},

@@ -98,7 +98,7 @@ export function selectColumns(db, definition) {
 export function createReader(definition) {
   const {columns, columnTypes} = describeColumns(definition);
   return {
-    columnsSql: ['id', ...columns].join(),
+    columnsSql: ['id', ...columns].map(column => `\`${column}\``).join(),
     readRecord: row => readRow(row, columnTypes),
   };
 }

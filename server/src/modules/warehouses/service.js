@@ -1,4 +1,5 @@
 import {defineErrors} from '@aisleworks/domain/common/errors.js';
+import {binRecord} from '@aisleworks/domain/features/warehouses/warehouses.js';
 import {SYSTEM_BIN_CODES} from '@aisleworks/domain/ledger/bins.js';
 import {assertUnique} from '../../records/references.js';
 import {
@@ -24,7 +25,13 @@ export async function createWarehouse(trx, user, input) {
   const warehouse = await createRecord(trx, user, warehouseRepository, input);
   const revisions = Object.entries(SYSTEM_BIN_CODES).map(([kind, code]) => ({
     before: null,
-    after: {warehouseId: warehouse.id, kind, code, barcode: code},
+    after: {
+      ...binRecord.defaults,
+      warehouseId: warehouse.id,
+      kind,
+      code,
+      barcode: code,
+    },
     user,
   }));
   await saveRecords(trx, binRepository, revisions);

@@ -1,10 +1,15 @@
 import {binInputSchema} from '@aisleworks/domain/features/warehouses/warehouses.js';
+import {PICKABLE_BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
+import AppText from '../../../components/base/AppText.jsx';
+import FieldRow from '../../../components/form/FieldRow.jsx';
+import NumberField from '../../../components/form/NumberField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import BinUsageField from './BinUsageField.jsx';
 
 export default function BinFormScreen({navigation, route}) {
   const {t} = useTranslation('manage');
@@ -27,6 +32,23 @@ export default function BinFormScreen({navigation, route}) {
           label={t('common:fields.barcode')}
           hint={t('bins.barcodeHint')}
         />
+        {!isSystemBin && <BinUsageField />}
+        {(!bin || PICKABLE_BIN_KINDS.includes(bin.kind)) && (
+          <>
+            <FieldRow>
+              <NumberField
+                name="aisle"
+                inputMode="numeric"
+                label={t('common:fields.aisle')}
+              />
+              <NumberField
+                name="position"
+                label={t('common:fields.position')}
+              />
+            </FieldRow>
+            <AppText variant="caption">{t('bins.positionHint')}</AppText>
+          </>
+        )}
         {bin && (
           <RecordActions
             url="/bins"
@@ -57,7 +79,7 @@ export default function BinFormScreen({navigation, route}) {
       url="/bins"
       id={id}
       schema={binInputSchema}
-      defaultValues={{code: '', barcode: ''}}>
+      defaultValues={{code: '', barcode: '', usage: 'pick'}}>
       {renderFields}
     </RecordFormScreen>
   );

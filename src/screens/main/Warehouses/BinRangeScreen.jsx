@@ -15,6 +15,7 @@ import Notice from '../../../components/base/Notice.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import FormScreen from '../../../components/form/FormScreen.jsx';
+import NumberField from '../../../components/form/NumberField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import useZodForm from '../../../hooks/records/useZodForm.js';
@@ -23,12 +24,13 @@ import {sendWrite} from '../../../redux/api.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {formatQty} from '../../../utils/format.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
+import BinUsageField from './BinUsageField.jsx';
 
 const PREVIEW_EDGE_COUNT = 6;
 
 /** Returns `{codes, existingBins}` or `{error}`, or `{}` while a code is missing. */
-function previewRange(state, values) {
-  const {data: binRange} = binRangeSchema.safeParse(values);
+function previewRange(state, {firstCode, lastCode}) {
+  const {data: binRange} = binRangeSchema.safeParse({firstCode, lastCode});
   const {codes, error} = binRange ? expandBinRange(binRange) : {};
   const existingBins = codes
     ?.flatMap(code => state.find('bins', 'code', foldCase(code)))
@@ -53,7 +55,7 @@ export default function BinRangeScreen() {
   const {state, warehouse} = useWarehouse();
   const form = useZodForm({
     schema: binRangeSchema,
-    initialValues: {firstCode: '', lastCode: ''},
+    initialValues: {firstCode: '', lastCode: '', usage: 'pick'},
     async onSubmit(data) {
       const {createdCount} = await dispatch(
         sendWrite({url: '/bins/range', data}),
@@ -112,6 +114,13 @@ export default function BinRangeScreen() {
           </View>
         </Card>
       )}
+      <BinUsageField />
+      <FieldRow>
+        <NumberField name="aisle" inputMode="numeric" label={t('aisle')} />
+        <NumberField name="firstPosition" label={t('firstPosition')} />
+        <NumberField name="lastPosition" label={t('lastPosition')} />
+      </FieldRow>
+      <AppText variant="caption">{t('positionHint')}</AppText>
     </FormScreen>
   );
 }

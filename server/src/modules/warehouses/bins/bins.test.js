@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {assertApiError} from '../../../../../dev/testing/assertApiError.js';
+import {createExchangeClient} from '../../../../../dev/testing/spreadsheets.js';
 import {createTestBackend} from '../../../../../dev/testing/testBackend.js';
 
 const backend = await createTestBackend();
@@ -109,4 +110,82 @@ test('a bin is deleted once it is empty, takes no stock, and is restored by its 
   );
   await tryRange('Z-1', 'Z-2');
   assert.equal((await fixtures.getBin('Z-1')).id, bin.id);
+});
+
+const getPlacement = async code => {
+  const {aisle, position, usage} = await fixtures.getBin(code);
+  return [aisle, position, usage];
+};
+
+test('a range gives its new bins a usage, an aisle and evenly spread positions', async () => {
+  await fixtures.createBin({code: 'R-02-2'});
+  await manager.post('/bins/range', {
+    firstCode: 'R-01-1',
+    lastCode: 'R-03-2',
+    usage: 'bulk',
+    aisle: 4,
+    firstPosition: 9,
+    lastPosition: 2,
+  });
+
+  assert.deepEqual(
+    await Promise.all(
+      ['R-01-1', 'R-01-2', 'R-02-1', 'R-02-2', 'R-03-2'].map(getPlacement),
+    ),
+    [
+      [4, 9, 'bulk'],
+      [4, 9, 'bulk'],
+      [4, 5.5, 'bulk'],
+      [null, null, 'pick'],
+      [4, 2, 'bulk'],
+    ],
+  );
+});
+
+test('an import sets, keeps and clears aisle, position and usage', async () => {
+  const {importCsv} = createExchangeClient(manager);
+  const report = await importCsv('bins', [
+    'code,aisle,position,usage',
+    'M1,3,4.5,Bulk',
+    'M2,b,0,',
+  ]);
+  assert.equal(report.createdCount, 2);
+  await importCsv('bins', ['code', 'M1']);
+  assert.deepEqual(await getPlacement('M1'), [3, 4.5, 'bulk']);
+  assert.deepEqual(await getPlacement('M2'), [2, 0, 'pick']);
+
+  for (const row of [
+    'M1,0,1,pick',
+    'M1,left,1,pick',
+    'M1,1,-1,pick',
+    'M1,1,1,floor',
+  ]) {
+    assert.equal(
+      (await importCsv('bins', ['code,aisle,position,usage', row])).status,
+      422,
+      row,
+    );
+  }
+  await importCsv('bins', ['code,aisle,position,usage', 'M1,,,']);
+  assert.deepEqual(await getPlacement('M1'), [null, null, 'bulk']);
+});
+
+test('a warehouse stores its layout, and refuses a cross aisle beyond the aisles', async () => {
+  const layout = {
+    aisleSpacing: 2.4,
+    aisleLength: 30,
+    depotAisle: 2,
+    crossAislePositions: [15],
+  };
+  const {id, version} = await fixtures.createWarehouse({layout});
+
+  await assertApiError(
+    manager.request('PATCH', `/warehouses/${id}`, {
+      version,
+      layout: {...layout, aisleLength: 10},
+    }),
+    422,
+    'INVALID_VALUES',
+  );
+  assert.deepEqual((await manager.get(`/warehouses/${id}`)).layout, layout);
 });

@@ -1,6 +1,9 @@
 import {foldCase} from '@aisleworks/domain/common/codes.js';
 import {defineErrors} from '@aisleworks/domain/common/errors.js';
-import {expandBinRange} from '@aisleworks/domain/features/warehouses/binRange.js';
+import {
+  buildRangeBins,
+  expandBinRange,
+} from '@aisleworks/domain/features/warehouses/binRange.js';
 import {binRecord} from '@aisleworks/domain/features/warehouses/warehouses.js';
 import {lockCounter} from '../../../database/counters.js';
 import {assertBarcodesAvailable} from '../../../records/barcodes.js';
@@ -28,6 +31,7 @@ export function buildBin(input) {
     ...binRecord.defaults,
     ...input,
     barcode: input.barcode ?? input.code,
+    usage: input.usage ?? binRecord.defaults.usage,
   };
 }
 
@@ -60,11 +64,19 @@ export async function createBinRange(trx, user, {warehouseId, ...binRange}) {
       .forUpdate(),
   );
   const binsByKey = new Map(storedBins.map(bin => [foldCase(bin.code), bin]));
-  const revisions = codes.flatMap(code => {
-    const before = binsByKey.get(foldCase(code)) ?? null;
-    const after = buildBin({warehouseId, code, ...before, deleted: false});
-    return !before || before.deleted ? {before, after, user} : [];
-  });
+  const revisions = buildRangeBins(codes, binRange).flatMap(
+    ({code, ...values}) => {
+      const before = binsByKey.get(foldCase(code)) ?? null;
+      const after = buildBin({
+        warehouseId,
+        code,
+        ...before,
+        ...values,
+        deleted: false,
+      });
+      return !before || before.deleted ? {before, after, user} : [];
+    },
+  );
   await assertBarcodesAvailable(
     trx,
     revisions.map(({after}) => after),

@@ -1,7 +1,10 @@
+import {parseAisleName} from '@aisleworks/domain/features/warehouses/binCodes.js';
 import {binInputSchema} from '@aisleworks/domain/features/warehouses/warehouses.js';
+import {BIN_USAGES} from '@aisleworks/domain/ledger/bins.js';
 import {binRepository} from '../../../warehouses/bins/repository.js';
 import {buildBin} from '../../../warehouses/bins/service.js';
 import {createBarcodeCheck} from '../barcodeChecks.js';
+import {matchSpelling} from '../changes.js';
 import {createCodeMatcher} from '../codedRecords.js';
 import {planRecords} from '../planRecords.js';
 import {listCodeKeys} from '../references.js';
@@ -26,6 +29,9 @@ export function planBins(rows, context) {
           warehouseId,
           code: before?.code ?? row.code,
           barcode: row.barcode ?? undefined,
+          aisle: row.aisle && (parseAisleName(row.aisle) ?? row.aisle),
+          position: row.position,
+          usage: matchSpelling(row.usage, BIN_USAGES),
         });
         return values && !before ? buildBin(values) : values;
       });
