@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import i18n from '../../../locales/i18n.js';
 import {
   formatDate,
   formatQty,
@@ -18,17 +18,32 @@ const DATE_FIELDS = [
   'subscriptionEnd',
 ];
 
+export function describeEvent({type, txnId, rentalType}) {
+  return joinDetails(
+    i18n.t(txnId ? `transactionTypes.${type}` : `lots:events.${type}`),
+    rentalType && i18n.t(`rentals:types.${rentalType}`),
+  );
+}
+
+/** Returns the `{label, value}` of each field that a history `entry` has. */
+export function listEventDetails(entry) {
+  return [...TEXT_FIELDS, ...DATE_FIELDS]
+    .filter(field => entry[field])
+    .map(field => ({
+      label: i18n.t(`fields.${field}`),
+      value: DATE_FIELDS.includes(field)
+        ? formatDate(entry[field])
+        : entry[field],
+    }));
+}
+
 /** One movement or event in the history of a lot or serial. `showsQty` suits lots. */
 export default function LotHistoryCard({entry, showsQty, actions}) {
-  const {t} = useTranslation('lots');
-  const {type, txnId, rentalType, fromBinCode, toBinCode} = entry;
+  const {txnId, fromBinCode, toBinCode} = entry;
   const qtyText = showsQty && txnId ? formatQty(entry.qty) : null;
   return (
     <Card
-      title={joinDetails(
-        t(txnId ? `common:transactionTypes.${type}` : `events.${type}`),
-        rentalType && t(`rentals:types.${rentalType}`),
-      )}
+      title={describeEvent(entry)}
       subtitle={joinDetails(
         formatTimestamp(entry.createdAt),
         entry.userName,
@@ -36,16 +51,8 @@ export default function LotHistoryCard({entry, showsQty, actions}) {
       )}
       trailing={entry.needsRepair ? <StatusBadge status="repair" /> : qtyText}
       actions={actions}>
-      {[...TEXT_FIELDS, ...DATE_FIELDS].map(field => (
-        <KeyValueRow
-          key={field}
-          label={t(`common:fields.${field}`)}
-          value={
-            DATE_FIELDS.includes(field)
-              ? formatDate(entry[field])
-              : entry[field]
-          }
-        />
+      {listEventDetails(entry).map(detail => (
+        <KeyValueRow key={detail.label} {...detail} />
       ))}
     </Card>
   );

@@ -1,16 +1,17 @@
 import {MAX_PAGE_SIZE} from '@aisleworks/domain/common/limits.js';
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '../../../components/base/AppText.jsx';
-import Card from '../../../components/base/Card.jsx';
+import ButtonRow from '../../../components/base/ButtonRow.jsx';
 import FilterChips from '../../../components/base/FilterChips.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import Notice from '../../../components/base/Notice.jsx';
-import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
-import Screen from '../../../components/layout/Screen.jsx';
+import RecordPage from '../../../components/pages/RecordPage.jsx';
+import {buildItemLink} from '../../../components/pages/subjects.js';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import useLayout from '../../../hooks/session/useLayout.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
@@ -19,22 +20,21 @@ import BomFooter from './BomFooter.jsx';
 import BomTree from './BomTree.jsx';
 import WhereUsedList from './WhereUsedList.jsx';
 
-function RevisionCard({bom, revisions}) {
+const LINES_BY_VIEW = {
+  tree: BomTree,
+  comparison: BomComparison,
+  whereUsed: WhereUsedList,
+};
+
+function RevisionActions({bom, revisions}) {
   const {t} = useTranslation('production');
   const navigation = useNavigation();
   const {isPermitted} = useSession();
-  const name = t('bom.revision', {revision: bom.revision});
+  const {isWide} = useLayout();
   const showRevision = revisionId => navigation.setParams({revisionId});
+  const Row = isWide ? ButtonRow : Fragment;
   return (
-    <Card
-      title={name}
-      subtitle={joinDetails(
-        t('bom.componentCount', {count: bom.lines.length}),
-        bom.releasedAt &&
-          t('bom.releasedAt', {time: formatTimestamp(bom.releasedAt)}),
-      )}
-      trailing={<StatusBadge status={bom.status} />}>
-      {bom.note ? <AppText>{bom.note}</AppText> : null}
+    <Row>
       {revisions.length > 1 && (
         <FilterChips
           options={revisions.map(({id, revision, status}) => ({
@@ -49,45 +49,28 @@ function RevisionCard({bom, revisions}) {
         <RecordActions
           url="/bom-revisions"
           record={bom}
-          name={name}
+          name={t('bom.revision', {revision: bom.revision})}
           deleteMessage={bom.status === 'draft' && t('deleteMessage')}
           onDeleted={() => showRevision(undefined)}
         />
       )}
-    </Card>
+    </Row>
   );
 }
 
-function BomView({view, itemId, bom, revisions}) {
-  const {t} = useTranslation('production');
-  if (view === 'whereUsed' || !bom) {
-    return (
-      <WhereUsedList
-        itemId={itemId}
-        header={
-          !bom && (
-            <>
-              <Notice
-                tone="neutral"
-                title={t('bom.none')}
-                message={t('bom.emptyMessage')}
-              />
-              <SectionTitle>{t('bom.views.whereUsed')}</SectionTitle>
-            </>
-          )
-        }
-      />
-    );
-  }
-  const List = view === 'comparison' ? BomComparison : BomTree;
-  return (
-    <List
-      key={bom.id}
-      bom={bom}
-      revisions={revisions}
-      header={<RevisionCard bom={bom} revisions={revisions} />}
-    />
-  );
+/** Returns the RecordPage props that describe the revision `bom`. */
+function describeRevision(t, bom, revisions) {
+  return {
+    caption: joinDetails(
+      t('bom.revision', {revision: bom.revision}),
+      t('bom.componentCount', {count: bom.lines.length}),
+      bom.releasedAt &&
+        t('bom.releasedAt', {time: formatTimestamp(bom.releasedAt)}),
+    ),
+    badge: <StatusBadge status={bom.status} />,
+    details: <KeyValueRow label={t('common:fields.note')} value={bom.note} />,
+    secondaryActions: <RevisionActions bom={bom} revisions={revisions} />,
+  };
 }
 
 function Bom({itemId, revisionId, revisions}) {
@@ -105,9 +88,9 @@ function Bom({itemId, revisionId, revisions}) {
     revisions.find(({id}) => id === revisionId) ??
     revisions.find(({status}) => status === 'released') ??
     revisions[0];
+  const Lines = bom ? LINES_BY_VIEW[view] : WhereUsedList;
   return (
-    <Screen
-      hasList
+    <RecordPage
       title={t('bom.title')}
       subtitle={joinDetails(item?.sku, item?.name)}
       toolbar={
@@ -122,9 +105,22 @@ function Bom({itemId, revisionId, revisions}) {
           />
         )
       }
-      footer={isPermitted('manage') && <BomFooter itemId={itemId} bom={bom} />}>
-      <BomView view={view} itemId={itemId} bom={bom} revisions={revisions} />
-    </Screen>
+      subject={item && buildItemLink(item)}
+      notices={
+        !bom && (
+          <Notice
+            tone="neutral"
+            title={t('bom.none')}
+            message={t('bom.emptyMessage')}
+          />
+        )
+      }
+      {...(bom && describeRevision(t, bom, revisions))}
+      actions={
+        isPermitted('manage') && <BomFooter itemId={itemId} bom={bom} />
+      }>
+      <Lines key={bom?.id} itemId={itemId} bom={bom} revisions={revisions} />
+    </RecordPage>
   );
 }
 

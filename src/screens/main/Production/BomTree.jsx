@@ -1,16 +1,16 @@
 import {listTreeRows} from '@aisleworks/domain/features/production/bomTree.js';
 import {useNavigation} from '@react-navigation/native';
-import {xor} from 'es-toolkit';
+import {pick, xor} from 'es-toolkit';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/base/AppText.jsx';
-import Card from '../../../components/base/Card.jsx';
 import IconButton from '../../../components/base/IconButton.jsx';
-import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import Touchable from '../../../components/base/Touchable.jsx';
-import CardList from '../../../components/layout/CardList.jsx';
+import FigureStrip from '../../../components/layout/FigureStrip.jsx';
+import PageLines from '../../../components/pages/PageLines.jsx';
+import RecordLink from '../../../components/pages/RecordLink.jsx';
 import useResource from '../../../hooks/records/useResource.js';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
@@ -20,21 +20,46 @@ import {colors, metrics} from '../../../utils/theme.js';
 const INDENT_WIDTH = 14;
 const MAX_INDENT_DEPTH = 5;
 
-function TreeRow({row, isExpanded, onToggle}) {
+const getIndent = ({depth}) =>
+  Math.min(depth - 1, MAX_INDENT_DEPTH) * INDENT_WIDTH;
+
+function ExpandButton({row: {node}, isExpanded, onToggle}) {
+  const {t} = useTranslation('production');
+  return node.lines.length > 0 ? (
+    <IconButton
+      icon={isExpanded ? 'chevron-down' : 'chevron-right'}
+      label={t(isExpanded ? 'bom.collapse' : 'bom.expand', {sku: node.sku})}
+      onPress={onToggle}
+    />
+  ) : null;
+}
+
+function TreeCell({row, ...expansion}) {
+  return (
+    <View style={[styles.cell, {marginLeft: getIndent(row)}]}>
+      <View style={styles.expander}>
+        <ExpandButton row={row} {...expansion} />
+      </View>
+      <View style={styles.link}>
+        <RecordLink
+          numberOfLines={1}
+          text={row.sku}
+          screen="Item"
+          params={{id: row.node.itemId}}
+        />
+      </View>
+    </View>
+  );
+}
+
+function TreeRow({row, ...expansion}) {
   const {t} = useTranslation('production');
   const navigation = useNavigation();
   const formatAmount = useMoneyFormatter();
   const {itemId, sku, itemName, uom, lines} = row.node;
-  const marginLeft = Math.min(row.depth - 1, MAX_INDENT_DEPTH) * INDENT_WIDTH;
   return (
-    <View style={[styles.row, {marginLeft}]}>
-      {lines.length > 0 && (
-        <IconButton
-          icon={isExpanded ? 'chevron-down' : 'chevron-right'}
-          label={t(isExpanded ? 'bom.collapse' : 'bom.expand', {sku})}
-          onPress={onToggle}
-        />
-      )}
+    <View style={[styles.row, {marginLeft: getIndent(row)}]}>
+      <ExpandButton row={row} {...expansion} />
       <Touchable
         style={[styles.body, lines.length === 0 && styles.leaf]}
         onPress={() => navigation.push('Item', {id: itemId})}>
@@ -72,7 +97,7 @@ function listFirstLevelRows({lines}) {
 }
 
 /** The components of `bom` for one unit. A sub-assembly expands into its released revision. */
-export default function BomTree({bom, header}) {
+export default function BomTree({bom}) {
   const {t} = useTranslation('production');
   const formatAmount = useMoneyFormatter();
   const [expandedKeys, setExpandedKeys] = useState([]);
@@ -82,24 +107,48 @@ export default function BomTree({bom, header}) {
     [query.data, expandedKeys],
   );
   const hasCycle = query.error?.code === 'BOM_CYCLE';
+  const treeQuery = hasCycle
+    ? {data: listFirstLevelRows(bom)}
+    : {...query, data: root && rows};
+  const getRowProps = row => ({
+    row,
+    isExpanded: expandedKeys.includes(row.key),
+    onToggle: () => setExpandedKeys(keys => xor(keys, [row.key])),
+  });
   return (
-    <CardList
-      query={
-        hasCycle
-          ? {data: listFirstLevelRows(bom)}
-          : {...query, data: root && rows}
-      }
+    <PageLines
+      title={t('components')}
+      query={{
+        ...treeQuery,
+        data: treeQuery.data?.map(row => ({
+          ...row,
+          ...pick(row.node, ['sku', 'itemName']),
+        })),
+      }}
+      columns={[
+        {
+          name: 'sku',
+          width: 200,
+          render: row => <TreeCell {...getRowProps(row)} />,
+        },
+        {name: 'itemName', width: 240},
+        {
+          name: 'qty',
+          type: 'number',
+          width: 110,
+          render: row => `${formatQty(row.qty)} ${row.node.uom}`,
+        },
+        {
+          name: 'totalCost',
+          label: t('bom.cost'),
+          type: 'money',
+          permission: 'viewCosts',
+        },
+      ]}
       getKey={row => row.key}
-      renderRecord={row => (
-        <TreeRow
-          row={row}
-          isExpanded={expandedKeys.includes(row.key)}
-          onToggle={() => setExpandedKeys(keys => xor(keys, [row.key]))}
-        />
-      )}
+      renderRecord={row => <TreeRow {...getRowProps(row)} />}
       header={
         <>
-          {header}
           {hasCycle && (
             <Notice
               tone="danger"
@@ -108,13 +157,9 @@ export default function BomTree({bom, header}) {
             />
           )}
           {!hasCycle && root?.totalCost !== undefined && (
-            <Card>
-              <KeyValueRow
-                isEmphasized
-                label={t('bom.rolledUpCost')}
-                value={formatAmount(root.totalCost)}
-              />
-            </Card>
+            <FigureStrip
+              values={[[t('bom.rolledUpCost'), formatAmount(root.totalCost)]]}
+            />
           )}
         </>
       }
@@ -139,6 +184,9 @@ const styles = StyleSheet.create({
     paddingVertical: metrics.gap,
     paddingRight: metrics.gutter,
   },
+  cell: {flexDirection: 'row', alignItems: 'center'},
+  expander: {minWidth: metrics.denseControlHeight},
+  link: {flexShrink: 1},
   leaf: {paddingLeft: metrics.gutter},
   names: {flex: 1},
   figures: {maxWidth: '50%', alignItems: 'flex-end'},

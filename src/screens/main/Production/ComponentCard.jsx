@@ -16,7 +16,7 @@ import {getLineItem} from './getLineItem.js';
 
 const MAX_STEP_COUNT = 3;
 
-function ComponentBadge({row, isClosed}) {
+export function ComponentBadge({row, isClosed}) {
   const {t} = useTranslation('production');
   if (row.remainingQty === 0) {
     return (
@@ -57,7 +57,7 @@ function SourceRow({item, step}) {
 }
 
 /** A row of `listComponentRows`. With `onEdit(rowKey, lineKey)` it belongs to an issue in progress. */
-function ComponentCard({row, isClosed, isHighlighted, onEdit}) {
+function ComponentCard({row, isClosed, isHighlighted, onEdit, onOpen}) {
   const {t} = useTranslation('production');
   const item = getLineItem(useWarehouse().state, row);
   const steps = isClosed ? [] : row.steps.slice(0, MAX_STEP_COUNT);
@@ -67,7 +67,7 @@ function ComponentCard({row, isClosed, isHighlighted, onEdit}) {
       subtitle={joinDetails(item.sku, item.uom)}
       trailing={<ComponentBadge row={row} isClosed={isClosed} />}
       isHighlighted={isHighlighted}
-      onPress={onEdit && (() => onEdit(row.key))}
+      onPress={onEdit ? () => onEdit(row.key) : onOpen && (() => onOpen(row))}
       actions={
         row.draftLines.length > 0 && (
           <DraftLineList

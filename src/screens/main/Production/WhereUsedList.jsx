@@ -1,19 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
-import CardList from '../../../components/layout/CardList.jsx';
+import {
+  getItemRoute,
+  LINE_ITEM_COLUMNS,
+} from '../../../components/pages/itemColumns.js';
+import PageLines from '../../../components/pages/PageLines.jsx';
 import usePagedList from '../../../hooks/records/usePagedList.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
 /** The items that are made from `itemId`. Pressing one goes up a level. */
-export default function WhereUsedList({itemId, header}) {
+export default function WhereUsedList({itemId}) {
   const {t} = useTranslation('production');
   const navigation = useNavigation();
   const query = usePagedList(`/items/${itemId}/where-used`);
   return (
-    <CardList
+    <PageLines
       query={query}
-      header={header}
+      title={t('bom.views.whereUsed')}
+      columns={[
+        ...LINE_ITEM_COLUMNS,
+        {name: 'revision', type: 'number'},
+        {name: 'qtyPer', type: 'number', width: 120},
+      ]}
+      getRoute={getItemRoute}
       getKey={parent => parent.itemId}
       renderRecord={parent => (
         <Card

@@ -45,6 +45,14 @@ function AvailabilityBadge({order}) {
   );
 }
 
+export function listOutputFigures(t, order) {
+  return [
+    [t('planned'), order.qtyPlanned],
+    [t('made'), order.qtyCompleted],
+    [t('left'), order.status === 'completed' ? 0 : getQtyToMake(order)],
+  ];
+}
+
 export default function WorkOrderCard({order, children, ...cardProps}) {
   const {t} = useTranslation('production');
   const item = getLineItem(useWarehouse().state, order);
@@ -54,13 +62,7 @@ export default function WorkOrderCard({order, children, ...cardProps}) {
       subtitle={joinDetails(item.name, item.sku)}
       trailing={<OrderStatusBadge order={order} taskName="issue" />}
       {...cardProps}>
-      <QuantityStrip
-        values={[
-          [t('planned'), order.qtyPlanned],
-          [t('made'), order.qtyCompleted],
-          [t('left'), order.status === 'completed' ? 0 : getQtyToMake(order)],
-        ]}
-      />
+      <QuantityStrip values={listOutputFigures(t, order)} />
       <ProgressBar value={order.qtyCompleted} max={order.qtyPlanned} />
       {order.status !== 'completed' && (
         <View style={styles.row}>

@@ -1,23 +1,29 @@
-import {getQtyToMake} from '@aisleworks/domain/features/production/workOrders.js';
+import {
+  getQtyToMake,
+  WORK_ORDER_STATUSES,
+} from '@aisleworks/domain/features/production/workOrders.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
-import Notice from '../../../components/base/Notice.jsx';
-import SectionTitle from '../../../components/base/SectionTitle.jsx';
-import CardList from '../../../components/layout/CardList.jsx';
+import DueDateText from '../../../components/base/DueDateText.jsx';
+import StageTrack from '../../../components/base/StageTrack.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
+import RecordPage from '../../../components/pages/RecordPage.jsx';
+import {buildItemLink} from '../../../components/pages/subjects.js';
 import RecordQueryStatus from '../../../components/records/RecordQueryStatus.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
+import OrderStatusBadge from '../../../components/scan/OrderStatusBadge.jsx';
 import OrphanedDraftNotice from '../../../components/scan/OrphanedDraftNotice.jsx';
 import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
 import useResource from '../../../hooks/records/useResource.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import ComponentCard from './ComponentCard.jsx';
+import ComponentLines from './ComponentLines.jsx';
 import {getLineItem} from './getLineItem.js';
 import useComponentRows from './useComponentRows.js';
 import WorkOrderActions from './WorkOrderActions.jsx';
-import WorkOrderSummary from './WorkOrderSummary.jsx';
+import WorkOrderCard, {listOutputFigures} from './WorkOrderCard.jsx';
+import WorkOrderDetails from './WorkOrderDetails.jsx';
 
 function ReleaseButton({order: {id, number, version, components}}) {
   const {t} = useTranslation('production');
@@ -59,15 +65,45 @@ function WorkOrder({order, serverOrder}) {
   const {isPermitted} = useSession();
   const {state} = useWarehouse();
   const rows = useComponentRows(order);
+  const item = getLineItem(state, order);
+  const stages = {stages: WORK_ORDER_STATUSES, current: order.status};
   const isDraft = order.status === 'draft';
   const isClosed = order.status === 'completed';
   return (
-    <Screen
-      hasList
+    <RecordPage
       worksOffline={!isDraft}
       title={order.number}
-      subtitle={getLineItem(state, order).name}
-      footer={
+      subtitle={item.name}
+      notices={
+        <>
+          <OrphanedDraftNotice collection="workOrders" id={order.id} />
+          <UndecidedWorkNotice refId={order.id} />
+        </>
+      }
+      subject={buildItemLink(item)}
+      caption={
+        <>
+          {item.sku}
+          {!isClosed && order.dueDate ? (
+            <>
+              {' · '}
+              <DueDateText date={order.dueDate} />
+            </>
+          ) : null}
+        </>
+      }
+      badge={<OrderStatusBadge order={order} taskName="issue" />}
+      stages={stages}
+      figures={listOutputFigures(t, order)}
+      details={<WorkOrderDetails order={order} serverOrder={serverOrder} />}
+      renderPhoneSummary={details => (
+        <WorkOrderCard order={order}>
+          <StageTrack {...stages} />
+          {details}
+        </WorkOrderCard>
+      )}
+      secondaryActions={<WorkOrderActions order={order} />}
+      actions={
         isDraft
           ? isPermitted('manage') && <ReleaseButton order={order} />
           : !isClosed && (
@@ -77,24 +113,8 @@ function WorkOrder({order, serverOrder}) {
               />
             )
       }>
-      <CardList
-        records={rows}
-        getKey={row => row.itemId}
-        renderRecord={row => <ComponentCard row={row} isClosed={isClosed} />}
-        header={
-          <>
-            <OrphanedDraftNotice collection="workOrders" id={order.id} />
-            <UndecidedWorkNotice refId={order.id} />
-            <WorkOrderSummary order={order} serverOrder={serverOrder} />
-            <WorkOrderActions order={order} />
-            <SectionTitle>{t('components')}</SectionTitle>
-            {rows.length === 0 && (
-              <Notice tone="warning" message={t('needsBom')} />
-            )}
-          </>
-        }
-      />
-    </Screen>
+      <ComponentLines rows={rows} isClosed={isClosed} />
+    </RecordPage>
   );
 }
 

@@ -1,5 +1,4 @@
 import {
-  getLineCosting,
   getQtyToReceive,
   PURCHASE_ORDER_STATUSES,
 } from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
@@ -8,12 +7,11 @@ import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import StageTrack from '../../../components/base/StageTrack.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
-import TotalBreakdown from '../../../components/records/TotalBreakdown.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import PurchaseProgress from './PurchaseProgress.jsx';
 
 /** An order that was closed short omits the stages that it never reached. */
-function listStages({status, lines}) {
+export function listStages({status, lines}) {
   const isSkipped = {
     partial: lines.every(line => line.qtyReceived === 0),
     received: lines.some(line => getQtyToReceive(line) > 0),
@@ -23,12 +21,7 @@ function listStages({status, lines}) {
   );
 }
 
-export default function PurchaseOrderCard({
-  order,
-  hasBreakdown,
-  children,
-  ...cardProps
-}) {
+export default function PurchaseOrderCard({order, children, ...cardProps}) {
   const {t} = useTranslation('purchasing');
   const formatAmount = useMoneyFormatter();
   return (
@@ -39,9 +32,6 @@ export default function PurchaseOrderCard({
       {...cardProps}>
       <StageTrack stages={listStages(order)} current={order.status} />
       <PurchaseProgress lines={order.lines} status={order.status} />
-      {hasBreakdown && (
-        <TotalBreakdown lines={order.lines.map(getLineCosting)} />
-      )}
       <KeyValueRow
         label={t('lineTotal', {count: order.lines.length})}
         value={formatAmount(order.totalCost)}

@@ -1,6 +1,7 @@
 import {hasOpenApproval} from '@aisleworks/domain/features/exceptions/exceptions.js';
 import {
-  calculateTotalCost,
+  getLineCosting,
+  getNextDueDate,
   getQtyToReceive,
   OPEN_PURCHASE_ORDER_STATUSES,
   PURCHASE_ORDER_ACTIONS,
@@ -8,23 +9,24 @@ import {
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
-import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
-import SectionTitle from '../../../components/base/SectionTitle.jsx';
-import CardList from '../../../components/layout/CardList.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
-import Screen from '../../../components/layout/Screen.jsx';
+import RecordPage from '../../../components/pages/RecordPage.jsx';
+import {buildSupplierLink} from '../../../components/pages/subjects.js';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import TotalBreakdown from '../../../components/records/TotalBreakdown.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
-import {joinDetails} from '../../../utils/format.js';
-import PurchaseOrderCard from './PurchaseOrderCard.jsx';
-import PurchaseProgress from './PurchaseProgress.jsx';
+import {formatDate, formatTimestamp} from '../../../utils/format.js';
+import {listStages} from './PurchaseOrderCard.jsx';
+import PurchaseOrderLines from './PurchaseOrderLines.jsx';
+import {usePurchaseFigures} from './PurchaseProgress.jsx';
 
 const COLLECTION_URL = '/purchase-orders';
 
@@ -88,61 +90,53 @@ function StatusButtons({order}) {
 
 function PurchaseOrderDetail({order}) {
   const {t} = useTranslation('purchasing');
-  const navigation = useNavigation();
   const formatAmount = useMoneyFormatter();
-
-  const renderLine = line => (
-    <Card
-      title={line.itemName}
-      subtitle={joinDetails(
-        line.sku,
-        t('costPerUnit', {
-          cost: formatAmount(line.unitCost),
-          uom: line.uom,
-        }),
-      )}
-      trailing={formatAmount(calculateTotalCost([line]))}
-      onPress={() => navigation.navigate('Item', {id: line.itemId})}>
-      <PurchaseProgress lines={[line]} status={order.status} />
-    </Card>
-  );
-
   return (
-    <Screen
-      hasList
+    <RecordPage
       title={order.number}
       subtitle={t('order')}
-      footer={order.status !== 'closed' && <StatusButtons order={order} />}>
-      <CardList
-        records={order.lines}
-        renderRecord={renderLine}
-        header={
-          <>
-            <UndecidedWorkNotice refId={order.id} />
-            <PurchaseOrderCard hasBreakdown order={order}>
-              <KeyValueRow label={t('common:fields.note')} value={order.note} />
-            </PurchaseOrderCard>
-            <RecordActions
-              url={COLLECTION_URL}
-              record={order}
-              name={order.number}
-              deleteMessage={
-                allowsAction(order, 'delete') && t('deleteMessage')
-              }>
-              {allowsAction(order, 'edit') && (
-                <EditButton
-                  isCompact
-                  screen="PurchaseOrderForm"
-                  id={order.id}
-                />
-              )}
-              <ModuleSlot name="purchaseOrderActions" order={order} />
-            </RecordActions>
-            <SectionTitle>{t('common:lines.title')}</SectionTitle>
-          </>
-        }
-      />
-    </Screen>
+      notices={<UndecidedWorkNotice refId={order.id} />}
+      subject={buildSupplierLink(order)}
+      caption={t('common:createdAt', {time: formatTimestamp(order.createdAt)})}
+      badge={<StatusBadge status={order.status} />}
+      stages={{stages: listStages(order), current: order.status}}
+      figures={usePurchaseFigures(order)}
+      details={
+        <>
+          <KeyValueRow
+            label={t('common:fields.dueDate')}
+            value={
+              order.status !== 'closed' && formatDate(getNextDueDate(order))
+            }
+          />
+          <KeyValueRow label={t('common:fields.note')} value={order.note} />
+        </>
+      }
+      totals={
+        <>
+          <TotalBreakdown lines={order.lines.map(getLineCosting)} />
+          <KeyValueRow
+            isEmphasized
+            label={t('lineTotal', {count: order.lines.length})}
+            value={formatAmount(order.totalCost)}
+          />
+        </>
+      }
+      secondaryActions={
+        <RecordActions
+          url={COLLECTION_URL}
+          record={order}
+          name={order.number}
+          deleteMessage={allowsAction(order, 'delete') && t('deleteMessage')}>
+          {allowsAction(order, 'edit') && (
+            <EditButton isCompact screen="PurchaseOrderForm" id={order.id} />
+          )}
+          <ModuleSlot name="purchaseOrderActions" order={order} />
+        </RecordActions>
+      }
+      actions={order.status !== 'closed' && <StatusButtons order={order} />}>
+      <PurchaseOrderLines order={order} />
+    </RecordPage>
   );
 }
 

@@ -1,27 +1,33 @@
 import {
   COVERAGE_FIELDS,
   isUnitOut,
+  isUnitOverdue,
 } from '@aisleworks/domain/features/rentals/units.js';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
+import ButtonRow from '../../../components/base/ButtonRow.jsx';
+import DueDateText from '../../../components/base/DueDateText.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
-import SectionTitle from '../../../components/base/SectionTitle.jsx';
-import CardList from '../../../components/layout/CardList.jsx';
-import Screen from '../../../components/layout/Screen.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
+import RecordPage from '../../../components/pages/RecordPage.jsx';
+import {
+  buildCustomerLink,
+  buildItemLink,
+} from '../../../components/pages/subjects.js';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
-import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import usePagedList from '../../../hooks/records/usePagedList.js';
 import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
 import useSession from '../../../hooks/session/useSession.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {closeScreen} from '../../../utils/closeScreen.js';
 import {formatDate} from '../../../utils/format.js';
-import LotHistoryCard from '../Lots/LotHistoryCard.jsx';
 import HandoverButton from './HandoverButton.jsx';
 import UnitActionDialog from './UnitActionDialog.jsx';
-import UnitCard from './UnitCard.jsx';
+import UnitCard, {findUnitBin, UnitWarnings} from './UnitCard.jsx';
+import UnitHistory from './UnitHistory.jsx';
 import {getUnitUrl} from './unitUrl.js';
 
 /** The footer's actions in each state. The last one is the unit's next step. */
@@ -39,12 +45,14 @@ function RentalUnit({unit}) {
   const navigation = useNavigation();
   const {isOnline} = useSession();
   const scan = useScanNavigation();
-  const historyQuery = usePagedList(`${getUnitUrl(unit)}/history`);
+  const {state, today} = useWarehouse();
+  const item = state.get('items', unit.itemId);
+  const bin = findUnitBin(state, unit);
   const [openAction, setOpenAction] = useState(null);
   const footerActions = ACTIONS_BY_STATE[unit.state];
 
-  const cardActions = (
-    <>
+  const secondaryActions = (
+    <ButtonRow>
       <AppButton
         isCompact
         variant="outline"
@@ -70,17 +78,56 @@ function RentalUnit({unit}) {
           onSuccess={() => closeScreen(navigation)}
         />
       )}
-    </>
+    </ButtonRow>
   );
 
   return (
-    <Screen
-      hasList
+    <RecordPage
       worksOffline
       title={t('unit.title')}
       subtitle={unit.serial}
-      toolbar={<ScanPanel scan={scan} prompt={t('scanPrompt')} />}
-      footer={footerActions.map(action => (
+      scanProps={{scan, prompt: t('scanPrompt')}}
+      subject={buildItemLink(item)}
+      caption={unit.dueDate ? <DueDateText date={unit.dueDate} /> : item.sku}
+      badge={
+        <ButtonRow>
+          <UnitWarnings unit={unit} />
+          <StatusBadge
+            status={isUnitOverdue(unit, today) ? 'overdue' : unit.state}
+          />
+        </ButtonRow>
+      }
+      details={
+        <>
+          {' '}
+          <KeyValueRow
+            label={t('common:fields.conditionNote')}
+            value={unit.conditionNote}
+          />
+          {COVERAGE_FIELDS.map(field => (
+            <KeyValueRow
+              key={field}
+              label={t(`common:fields.${field}`)}
+              value={formatDate(unit[field]) ?? t('common:form.none')}
+            />
+          ))}
+        </>
+      }
+      links={
+        isUnitOut(unit) ? (
+          <RecordLinkRow {...buildCustomerLink(unit)} />
+        ) : (
+          <RecordLinkRow
+            screen="Bin"
+            id={bin?.id}
+            label={t('items:bin')}
+            value={bin?.code}
+          />
+        )
+      }
+      renderPhoneSummary={rows => <UnitCard unit={unit}>{rows}</UnitCard>}
+      secondaryActions={secondaryActions}
+      actions={footerActions.map(action => (
         <AppButton
           key={action}
           variant={action === footerActions.at(-1) ? 'primary' : 'outline'}
@@ -89,38 +136,7 @@ function RentalUnit({unit}) {
           onPress={() => setOpenAction(action)}
         />
       ))}>
-      <CardList
-        query={historyQuery}
-        header={
-          <>
-            <UnitCard unit={unit} actions={cardActions}>
-              <KeyValueRow
-                label={t('common:fields.conditionNote')}
-                value={unit.conditionNote}
-              />
-              {COVERAGE_FIELDS.map(field => (
-                <KeyValueRow
-                  key={field}
-                  label={t(`common:fields.${field}`)}
-                  value={formatDate(unit[field]) ?? t('common:form.none')}
-                />
-              ))}
-            </UnitCard>
-            <SectionTitle>{t('unit.history')}</SectionTitle>
-          </>
-        }
-        renderRecord={entry => (
-          <LotHistoryCard
-            entry={entry}
-            actions={
-              entry.type === 'rentalOut' &&
-              entry.txnId !== unit.checkoutId && (
-                <HandoverButton checkoutId={entry.txnId} />
-              )
-            }
-          />
-        )}
-      />
+      <UnitHistory unit={unit} />
       {openAction && (
         <UnitActionDialog
           unit={unit}
@@ -128,7 +144,7 @@ function RentalUnit({unit}) {
           onClose={() => setOpenAction(null)}
         />
       )}
-    </Screen>
+    </RecordPage>
   );
 }
 

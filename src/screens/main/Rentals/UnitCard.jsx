@@ -18,31 +18,23 @@ import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatDate, joinDetails} from '../../../utils/format.js';
 
-/** A unit with its state, its customer or bin, and its warnings. Other props go to the Card. */
-export default function UnitCard({unit, children, ...cardProps}) {
+const getUnitStock = ({itemId, serial}) => ({itemId, lotOrSerial: serial});
+
+export function findUnitBin(state, unit) {
+  return state.get('bins', findSerialBalance(state, getUnitStock(unit))?.binId);
+}
+
+/** The badges of a hold on `unit`, and of a warranty or subscription that ends. */
+export function UnitWarnings({unit}) {
   const {t} = useTranslation('rentals');
   const {state, today} = useWarehouse();
-  const item = state.get('items', unit.itemId);
-  const stock = {itemId: unit.itemId, lotOrSerial: unit.serial};
-  const bin = state.get('bins', findSerialBalance(state, stock)?.binId);
-  const isOverdue = isUnitOverdue(unit, today);
   return (
-    <Card
-      title={item.name}
-      subtitle={describeLot(item, stock)}
-      trailing={<StatusBadge status={isOverdue ? 'overdue' : unit.state} />}
-      tone={isOverdue ? 'danger' : undefined}
-      {...cardProps}>
-      <View>
-        <AppText>
-          {isUnitOut(unit)
-            ? joinDetails(unit.customerName, t(`types.${unit.rentalType}`))
-            : t('inBin', {code: bin?.code})}
-        </AppText>
-        <DueDateText date={unit.dueDate} />
-      </View>
+    <>
       <RestrictionBadge
-        code={getLotRestriction(state.get('lots', getLotId(stock)), today)}
+        code={getLotRestriction(
+          state.get('lots', getLotId(getUnitStock(unit))),
+          today,
+        )}
       />
       {listCoverageWarnings(unit, today).map(({field, date, hasEnded}) => (
         <Badge
@@ -54,6 +46,33 @@ export default function UnitCard({unit, children, ...cardProps}) {
           })}
         />
       ))}
+    </>
+  );
+}
+
+/** A unit with its state, its customer or bin, and its warnings. Other props go to the Card. */
+export default function UnitCard({unit, children, ...cardProps}) {
+  const {t} = useTranslation('rentals');
+  const {state, today} = useWarehouse();
+  const item = state.get('items', unit.itemId);
+  const bin = findUnitBin(state, unit);
+  const isOverdue = isUnitOverdue(unit, today);
+  return (
+    <Card
+      title={item.name}
+      subtitle={describeLot(item, getUnitStock(unit))}
+      trailing={<StatusBadge status={isOverdue ? 'overdue' : unit.state} />}
+      tone={isOverdue ? 'danger' : undefined}
+      {...cardProps}>
+      <View>
+        <AppText>
+          {isUnitOut(unit)
+            ? joinDetails(unit.customerName, t(`types.${unit.rentalType}`))
+            : t('inBin', {code: bin?.code})}
+        </AppText>
+        <DueDateText date={unit.dueDate} />
+      </View>
+      <UnitWarnings unit={unit} />
       {children}
     </Card>
   );

@@ -2,11 +2,14 @@ import {
   calculateTotals,
   getLinePricing,
 } from '@aisleworks/domain/features/sales/totals.js';
+import {useNavigation} from '@react-navigation/native';
 import Card from '../../../components/base/Card.jsx';
+import {getItemRoute} from '../../../components/pages/itemColumns.js';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
 export default function LineCard({line, children}) {
+  const navigation = useNavigation();
   const formatAmount = useMoneyFormatter();
   const {qty, unitPrice} = getLinePricing(line);
   return (
@@ -16,7 +19,8 @@ export default function LineCard({line, children}) {
         line.sku,
         `${formatQty(qty)} ${line.uom} × ${formatAmount(unitPrice)}`,
       )}
-      trailing={formatAmount(calculateTotals({lines: [line]}).total)}>
+      trailing={formatAmount(calculateTotals({lines: [line]}).total)}
+      onPress={() => navigation.push(...getItemRoute(line))}>
       {children}
     </Card>
   );

@@ -12,23 +12,27 @@ const BADGE_PROPS_BY_STATUS = {
   lost: {tone: 'danger', icon: 'close'},
 };
 
-export default function OpportunityCard({opportunity, onPress, children}) {
+export function OpportunityBadge({opportunity: {stage, status}}) {
   const {t} = useTranslation('sales');
+  return (
+    <Badge
+      label={OPPORTUNITY_STAGES.includes(stage) ? t(`stages.${stage}`) : stage}
+      {...BADGE_PROPS_BY_STATUS[status]}
+    />
+  );
+}
+
+export default function OpportunityCard({opportunity, onPress, children}) {
   const {isPermitted} = useSession();
   const formatAmount = useMoneyFormatter();
-  const {name, customerName, ownerName, stage, status, amount} = opportunity;
+  const {name, customerName, ownerName, amount} = opportunity;
   return (
     <Card
       title={name}
       subtitle={joinDetails(customerName, isPermitted('manage') && ownerName)}
       trailing={formatAmount(amount)}
       onPress={onPress}>
-      <Badge
-        label={
-          OPPORTUNITY_STAGES.includes(stage) ? t(`stages.${stage}`) : stage
-        }
-        {...BADGE_PROPS_BY_STATUS[status]}
-      />
+      <OpportunityBadge opportunity={opportunity} />
       {children}
     </Card>
   );

@@ -3,24 +3,24 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v7 as createUuid} from 'uuid';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
-import Notice from '../../../components/base/Notice.jsx';
-import SectionTitle from '../../../components/base/SectionTitle.jsx';
-import CardList from '../../../components/layout/CardList.jsx';
-import Screen from '../../../components/layout/Screen.jsx';
+import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
+import RecordPage from '../../../components/pages/RecordPage.jsx';
+import {buildCustomerLink} from '../../../components/pages/subjects.js';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
-import TotalBreakdown from '../../../components/records/TotalBreakdown.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import useResource from '../../../hooks/records/useResource.js';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import {joinDetails} from '../../../utils/format.js';
-import LineCard from './LineCard.jsx';
-import LinkRow from './LinkRow.jsx';
-import OpportunityCard from './OpportunityCard.jsx';
+import OpportunityCard, {OpportunityBadge} from './OpportunityCard.jsx';
+import PricedLines from './PricedLines.jsx';
+import {TotalRows} from './TermsRows.jsx';
 
 function OpportunityDetail({opportunity}) {
   const {t} = useTranslation('sales');
   const navigation = useNavigation();
+  const formatAmount = useMoneyFormatter();
   const {id, name, lines} = opportunity;
   const quotes = useResource('/quotes', {params: {opportunityId: id}}).data
     ?.data;
@@ -33,10 +33,50 @@ function OpportunityDetail({opportunity}) {
   }
 
   return (
-    <Screen
-      hasList
+    <RecordPage
       title={t('opportunity.title')}
-      footer={
+      subject={buildCustomerLink(opportunity)}
+      caption={joinDetails(
+        name,
+        opportunity.ownerName,
+        formatAmount(opportunity.amount),
+      )}
+      badge={<OpportunityBadge opportunity={opportunity} />}
+      renderPhoneSummary={rows => (
+        <OpportunityCard opportunity={opportunity}>{rows}</OpportunityCard>
+      )}
+      details={
+        <>
+          {' '}
+          <KeyValueRow
+            label={t('common:fields.externalId')}
+            value={opportunity.externalId}
+          />
+          <KeyValueRow
+            label={t('common:fields.note')}
+            value={opportunity.note}
+          />
+        </>
+      }
+      totals={lines.length > 0 && <TotalRows record={opportunity} />}
+      links={quotes?.map(quote => (
+        <RecordLinkRow
+          key={quote.id}
+          screen="Quote"
+          id={quote.id}
+          label={t('quote.title')}
+          value={joinDetails(quote.number, t(`common:status.${quote.status}`))}
+        />
+      ))}
+      secondaryActions={
+        <RecordActions
+          url="/opportunities"
+          record={opportunity}
+          name={name}
+          deleteMessage={quotes?.length === 0 && t('opportunity.deleteMessage')}
+        />
+      }
+      actions={
         <>
           <EditButton screen="OpportunityForm" id={id} />
           <WriteButton
@@ -48,51 +88,12 @@ function OpportunityDetail({opportunity}) {
           />
         </>
       }>
-      <CardList
+      <PricedLines
+        title={t('opportunity.products')}
         records={lines}
-        getKey={(line, index) => index}
-        renderRecord={line => <LineCard line={line} />}
-        header={
-          <>
-            <OpportunityCard opportunity={opportunity}>
-              <TotalBreakdown lines={lines} />
-              <KeyValueRow
-                label={t('common:fields.externalId')}
-                value={opportunity.externalId}
-              />
-              <KeyValueRow
-                label={t('common:fields.note')}
-                value={opportunity.note}
-              />
-              {quotes?.map(quote => (
-                <LinkRow
-                  key={quote.id}
-                  screen="Quote"
-                  id={quote.id}
-                  label={t('quote.title')}
-                  value={joinDetails(
-                    quote.number,
-                    t(`common:status.${quote.status}`),
-                  )}
-                />
-              ))}
-            </OpportunityCard>
-            <RecordActions
-              url="/opportunities"
-              record={opportunity}
-              name={name}
-              deleteMessage={
-                quotes?.length === 0 && t('opportunity.deleteMessage')
-              }
-            />
-            <SectionTitle>{t('opportunity.products')}</SectionTitle>
-            {lines.length === 0 && (
-              <Notice message={t('opportunity.noProducts')} />
-            )}
-          </>
-        }
+        empty={{icon: 'cube-outline', title: t('opportunity.noProducts')}}
       />
-    </Screen>
+    </RecordPage>
   );
 }
 

@@ -1,66 +1,64 @@
 import {useTranslation} from 'react-i18next';
+import ButtonRow from '../../../components/base/ButtonRow.jsx';
 import Card from '../../../components/base/Card.jsx';
 import Notice from '../../../components/base/Notice.jsx';
-import SectionTitle from '../../../components/base/SectionTitle.jsx';
-import CardList from '../../../components/layout/CardList.jsx';
+import DetailGrid from '../../../components/layout/DetailGrid.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
-import Screen from '../../../components/layout/Screen.jsx';
+import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
+import RecordPage from '../../../components/pages/RecordPage.jsx';
+import {buildCustomerLink} from '../../../components/pages/subjects.js';
 import ChangeRows from '../../../components/records/ChangeRows.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
-import LineCard from './LineCard.jsx';
-import TermsRows from './TermsRows.jsx';
+import PricedLines from './PricedLines.jsx';
+import TermsRows, {TotalRows} from './TermsRows.jsx';
 
 function RevisionDetail({quote}) {
   const {t} = useTranslation('sales');
   const {revision, currentRevision, changes} = quote;
   return (
-    <Screen
-      hasList
+    <RecordPage
       title={quote.number}
-      subtitle={t('quote.revision', {revision})}>
-      <CardList
-        records={quote.lines}
-        renderRecord={line => <LineCard line={line} />}
-        header={
-          <>
-            {revision < currentRevision && (
-              <Notice
-                message={t('quote.superseded', {revision: currentRevision})}
-              />
-            )}
-            <Card
-              title={quote.customerName}
-              subtitle={joinDetails(
-                quote.userName,
-                formatTimestamp(quote.createdAt),
-              )}
-              actions={
-                <ModuleSlot
-                  name="quoteActions"
-                  quote={{...quote, revision: currentRevision}}
-                  revision={revision}
-                />
-              }>
-              <TermsRows record={quote} />
-            </Card>
-            <SectionTitle>{t('common:lines.title')}</SectionTitle>
-          </>
-        }
-        footer={
-          changes.length > 0 && (
-            <>
-              <SectionTitle>
-                {t('quote.changesSince', {revision: revision - 1})}
-              </SectionTitle>
-              <Card>
-                <ChangeRows changes={changes} />
-              </Card>
-            </>
-          )
-        }
-      />
-    </Screen>
+      subtitle={t('quote.revision', {revision})}
+      notices={
+        revision < currentRevision && (
+          <Notice
+            message={t('quote.superseded', {revision: currentRevision})}
+          />
+        )
+      }
+      subject={buildCustomerLink(quote)}
+      caption={joinDetails(quote.userName, formatTimestamp(quote.createdAt))}
+      details={<TermsRows record={quote} />}
+      totals={<TotalRows record={quote} />}
+      links={
+        <RecordLinkRow
+          screen="Quote"
+          id={quote.id}
+          label={t('quote.title')}
+          value={quote.number}
+        />
+      }
+      secondaryActions={
+        <ButtonRow>
+          <ModuleSlot
+            name="quoteActions"
+            quote={{...quote, revision: currentRevision}}
+            revision={revision}
+          />
+        </ButtonRow>
+      }
+      sections={
+        changes.length > 0 && (
+          <Card title={t('quote.changesSince', {revision: revision - 1})}>
+            <DetailGrid>
+              <ChangeRows changes={changes} />
+            </DetailGrid>
+          </Card>
+        )
+      }>
+      <PricedLines records={quote.lines} />
+    </RecordPage>
   );
 }
 

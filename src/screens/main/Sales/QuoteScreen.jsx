@@ -6,14 +6,12 @@ import {
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
-import Card from '../../../components/base/Card.jsx';
 import Notice from '../../../components/base/Notice.jsx';
-import SectionTitle from '../../../components/base/SectionTitle.jsx';
-import StageTrack from '../../../components/base/StageTrack.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
-import CardList from '../../../components/layout/CardList.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
-import Screen from '../../../components/layout/Screen.jsx';
+import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
+import RecordPage from '../../../components/pages/RecordPage.jsx';
+import {buildCustomerLink} from '../../../components/pages/subjects.js';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
@@ -22,38 +20,25 @@ import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatDate} from '../../../utils/format.js';
 import ConvertQuoteDialog from './ConvertQuoteDialog.jsx';
-import LineCard from './LineCard.jsx';
-import LinkRow from './LinkRow.jsx';
+import PricedLines from './PricedLines.jsx';
 import {QUOTE_STAGES} from './stages.js';
-import TermsRows from './TermsRows.jsx';
+import TermsRows, {TotalRows} from './TermsRows.jsx';
 
 const STATUS_ACTIONS = ['send', 'accept', 'convert', 'reject'];
 const STATUS_BY_ACTION = {send: 'sent', accept: 'accepted', reject: 'rejected'};
 
-function QuoteSummary({quote}) {
+function QuoteLinks({quote}) {
   const {t} = useTranslation('sales');
   const {user} = useSession();
-  const {today} = useWarehouse();
   return (
-    <Card
-      title={quote.customerName}
-      subtitle={t('quote.revision', {revision: quote.revision})}
-      trailing={<StatusBadge status={quote.status} />}>
-      <StageTrack stages={QUOTE_STAGES} current={quote.status} />
-      {isQuoteExpired(quote, today) && (
-        <Notice
-          tone="warning"
-          message={t('quote.expired', {date: formatDate(quote.validUntil)})}
-        />
-      )}
-      <TermsRows record={quote} />
-      <LinkRow
+    <>
+      <RecordLinkRow
         screen="SalesOrder"
         id={quote.salesOrderId}
         label={t('order.title')}
         value={quote.salesOrderNumber}
       />
-      <LinkRow
+      <RecordLinkRow
         screen="Opportunity"
         id={
           hasOpportunityAccess(user, quote.opportunityOwnerId) &&
@@ -62,19 +47,20 @@ function QuoteSummary({quote}) {
         label={t('opportunity.title')}
         value={quote.opportunityName}
       />
-      <LinkRow
+      <RecordLinkRow
         screen="QuoteRevisions"
         id={quote.id}
         label={t('quote.revisions')}
         value={quote.revision}
       />
-    </Card>
+    </>
   );
 }
 
 function QuoteDetail({quote}) {
   const {t} = useTranslation('sales');
   const {isOnline} = useSession();
+  const {today} = useWarehouse();
   const {runWrite, isWriting} = useWrite();
   const [isConverting, setIsConverting] = useState(false);
   const isAllowed = action => QUOTE_ACTIONS[action].includes(quote.status);
@@ -108,11 +94,40 @@ function QuoteDetail({quote}) {
   }
 
   return (
-    <Screen
-      hasList
+    <RecordPage
       title={quote.number}
       subtitle={t('quote.title')}
-      footer={
+      notices={
+        isQuoteExpired(quote, today) && (
+          <Notice
+            tone="warning"
+            message={t('quote.expired', {date: formatDate(quote.validUntil)})}
+          />
+        )
+      }
+      subject={buildCustomerLink(quote)}
+      caption={t('quote.revision', {revision: quote.revision})}
+      badge={<StatusBadge status={quote.status} />}
+      stages={{stages: QUOTE_STAGES, current: quote.status}}
+      details={<TermsRows record={quote} />}
+      totals={<TotalRows record={quote} />}
+      links={<QuoteLinks quote={quote} />}
+      secondaryActions={
+        <RecordActions url="/quotes" record={quote} name={quote.number}>
+          {otherActions.map(action =>
+            renderActionButton(action, {
+              isCompact: true,
+              variant: 'outline',
+            }),
+          )}
+          <ModuleSlot
+            name="quoteActions"
+            quote={quote}
+            revision={quote.revision}
+          />
+        </RecordActions>
+      }
+      actions={
         isAllowed('edit') && (
           <>
             <EditButton screen="QuoteForm" id={quote.id} />
@@ -120,36 +135,14 @@ function QuoteDetail({quote}) {
           </>
         )
       }>
-      <CardList
-        records={quote.lines}
-        renderRecord={line => <LineCard line={line} />}
-        header={
-          <>
-            <QuoteSummary quote={quote} />
-            <RecordActions url="/quotes" record={quote} name={quote.number}>
-              {otherActions.map(action =>
-                renderActionButton(action, {
-                  isCompact: true,
-                  variant: 'outline',
-                }),
-              )}
-              <ModuleSlot
-                name="quoteActions"
-                quote={quote}
-                revision={quote.revision}
-              />
-            </RecordActions>
-            <SectionTitle>{t('common:lines.title')}</SectionTitle>
-          </>
-        }
-      />
+      <PricedLines records={quote.lines} />
       {isConverting && (
         <ConvertQuoteDialog
           quote={quote}
           onClose={() => setIsConverting(false)}
         />
       )}
-    </Screen>
+    </RecordPage>
   );
 }
 

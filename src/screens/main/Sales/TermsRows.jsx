@@ -6,11 +6,9 @@ import TotalBreakdown from '../../../components/records/TotalBreakdown.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import {formatDate} from '../../../utils/format.js';
 
-/** The rows that a quote and a sales order share, ending with the total. */
+/** The rows that a quote and a sales order share. */
 export default function TermsRows({record}) {
   const {t} = useTranslation('sales');
-  const formatAmount = useMoneyFormatter();
-  const {total} = calculateTotals(record);
   return (
     <>
       <KeyValueRow
@@ -30,11 +28,20 @@ export default function TermsRows({record}) {
         value={getAddressLines(record.shipTo).join('\n')}
       />
       <KeyValueRow label={t('common:fields.note')} value={record.note} />
+    </>
+  );
+}
+
+export function TotalRows({record}) {
+  const {t} = useTranslation('sales');
+  const formatAmount = useMoneyFormatter();
+  return (
+    <>
       <TotalBreakdown lines={record.lines} discountPct={record.discountPct} />
       <KeyValueRow
         isEmphasized
         label={t('totalBeforeTax')}
-        value={formatAmount(total)}
+        value={formatAmount(calculateTotals(record).total)}
       />
     </>
   );

@@ -1,0 +1,73 @@
+import {
+  calculateTotalCost,
+  getQtyToReceive,
+} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import Card from '../../../components/base/Card.jsx';
+import {createDueDateColumn} from '../../../components/lists/columns.jsx';
+import {
+  getItemRoute,
+  LINE_ITEM_COLUMNS,
+} from '../../../components/pages/itemColumns.js';
+import PageLines from '../../../components/pages/PageLines.jsx';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import {formatQty, joinDetails} from '../../../utils/format.js';
+import PurchaseProgress from './PurchaseProgress.jsx';
+
+export default function PurchaseOrderLines({order}) {
+  const {t} = useTranslation('purchasing');
+  const navigation = useNavigation();
+  const formatAmount = useMoneyFormatter();
+  const isClosed = order.status === 'closed';
+
+  const renderLine = line => (
+    <Card
+      title={line.itemName}
+      subtitle={joinDetails(
+        line.sku,
+        t('costPerUnit', {
+          cost: formatAmount(line.unitCost),
+          uom: line.uom,
+        }),
+      )}
+      trailing={formatAmount(calculateTotalCost([line]))}
+      onPress={() => navigation.navigate('Item', {id: line.itemId})}>
+      <PurchaseProgress lines={[line]} status={order.status} />
+    </Card>
+  );
+
+  return (
+    <PageLines
+      title={t('common:lines.title')}
+      records={order.lines}
+      columns={[
+        ...LINE_ITEM_COLUMNS,
+        createDueDateColumn(line => !isClosed && getQtyToReceive(line) > 0),
+        {
+          name: 'qtyOrdered',
+          type: 'number',
+          width: 100,
+          render: line => `${formatQty(line.qtyOrdered)} ${line.uom}`,
+        },
+        {name: 'qtyReceived', type: 'number', width: 90},
+        {
+          name: 'qtyToReceive',
+          label: t(isClosed ? 'notDelivered' : 'receive:left'),
+          type: 'number',
+          width: 100,
+          render: line => formatQty(getQtyToReceive(line)),
+        },
+        {name: 'unitCost', type: 'money'},
+        {
+          name: 'amount',
+          type: 'money',
+          width: 130,
+          render: line => formatAmount(calculateTotalCost([line])),
+        },
+      ]}
+      getRoute={getItemRoute}
+      renderRecord={renderLine}
+    />
+  );
+}
