@@ -208,7 +208,7 @@ test('a check-out that the server rejects lists its units, and is corrected with
   await app.setOffline(false);
   await app.waitForText('MIX-1 is already out with Brandt Well.');
   await app.captureScreenshots('rentals-rejected');
-  await app.pressButton('View');
+  await app.pressButton('Decide');
   await app.waitForText(`${customer.name} · `);
   await app.waitForText('Serial MIX-2');
   await app.captureScreenshots('rentals-rejected-queue');

@@ -1,4 +1,7 @@
-import {setTimeout as delay} from 'node:timers/promises';
+import {
+  setImmediate as yieldToEventLoop,
+  setTimeout as delay,
+} from 'node:timers/promises';
 import {partition} from 'es-toolkit';
 import TestDevice, {createNetworkError} from '../testing/TestDevice.js';
 
@@ -28,13 +31,28 @@ export default class FaultyDevice extends TestDevice {
   delayedRequests = [];
   /** The queued transactions whose effects a stored replica has contained. */
   replicatedIds = new Set();
+  crashListeners = new Set();
+  /** The device has no connection until this time. */
+  offlineEndTime = 0;
 
-  constructor(simulation, warehouse, random) {
+  constructor(simulation, {warehouse, role, random, meanClockErrorMs}) {
     super(simulation.serverUrls[0]);
-    Object.assign(this, {simulation, warehouse, random});
+    Object.assign(this, {
+      simulation,
+      warehouse,
+      role,
+      random,
+      meanClockErrorMs,
+      model: simulation.model,
+      clockErrorMs: meanClockErrorMs,
+    });
     this.storage.beforeWrite = () => this.injectStorageFault();
     this.interceptRequest = forwardRequest =>
-      this.injectNetworkFault(() => simulation.sendToAnyServer(forwardRequest));
+      this.isOffline
+        ? Promise.reject(createNetworkError())
+        : this.injectNetworkFault(() =>
+            simulation.sendToAnyServer(forwardRequest),
+          );
   }
 
   drawFault(weights) {
@@ -86,15 +104,18 @@ export default class FaultyDevice extends TestDevice {
   /** Ends the current run of the app. The returned promise never settles. */
   crashApp() {
     this.currentRun = null;
-    this.interruptWait?.();
+    this.crashListeners.forEach(listener => listener());
+    this.crashListeners.clear();
     return new Promise(() => {});
   }
 
   /** Settles like `promise`, or resolves with undefined when the app crashes first. */
   waitUnlessCrashed(promise) {
     return new Promise((resolve, reject) => {
-      this.interruptWait = resolve;
-      promise.then(resolve, reject);
+      this.crashListeners.add(resolve);
+      promise
+        .then(resolve, reject)
+        .then(() => this.crashListeners.delete(resolve));
       if (!this.currentRun) {
         resolve();
       }
@@ -112,15 +133,10 @@ export default class FaultyDevice extends TestDevice {
       replica.getSnapshot().postedIds.forEach(id => this.replicatedIds.add(id)),
     );
     const {scope, postedIds} = replica.getSnapshot();
-    for (const entry of this.entries) {
-      const {
-        transaction: {id},
-        syncState,
-      } = entry;
-      // The app may have crashed between storing an action and reporting it as saved.
-      if (!this.simulation.confirmedActions.has(id)) {
-        this.simulation.unconfirmedActions.set(id, entry);
-      }
+    for (const {
+      transaction: {id},
+      syncState,
+    } of this.entries) {
       const isOverlaid =
         ['pending', 'synced'].includes(syncState) && !postedIds.has(id);
       if (scope && isOverlaid && this.replicatedIds.has(id)) {
@@ -142,9 +158,23 @@ export default class FaultyDevice extends TestDevice {
     );
     this.delayedRequests = laterRequests;
     dueRequests.forEach(request => request.forwardRequest());
+    await this.restartIfCrashed();
+  }
+
+  async restartIfCrashed() {
     while (!this.currentRun) {
+      // A write that was in progress ends before the next run reads.
+      await yieldToEventLoop();
       await this.restartApp();
     }
+  }
+
+  get isOffline() {
+    return this.simulation.hasFaults && Date.now() < this.offlineEndTime;
+  }
+
+  get user() {
+    return this.reduxState.auth.user;
   }
 
   get reduxState() {

@@ -6,6 +6,7 @@ import {
   sendHttpRequest,
 } from '../../src/services/http/httpClient.js';
 import {createRandom} from '../testing/createRandom.js';
+import PhysicalModel from './PhysicalModel.js';
 
 const DATABASE_RETRY_DELAY_MS = 200;
 const OUTAGE_DELAY_MS = 100;
@@ -13,19 +14,19 @@ const OUTAGE_DELAY_MS = 100;
 /** What the simulated devices share: the servers, and the record of everything that happened. */
 export default class Simulation {
   hasFaults = false;
-  /** `{transaction, user}` by id, for every action that the app reported as saved. */
-  confirmedActions = new Map();
-  /** Actions whose outcome the user did not learn. They may be posted, but at most once. */
-  unconfirmedActions = new Map();
+  model = new PhysicalModel();
+  /** `{id, user, time, movements, ...}` by transaction id, for every action that a device has stored. */
+  actions = new Map();
+  labelCount = 0;
   eventCounts = {};
   violations = [];
   runningRequests = new Set();
 
-  constructor({backend, serverUrls, seed, company}) {
+  constructor({backend, serverUrls, seed, features}) {
     Object.assign(this, {
       backend,
       serverUrls,
-      company,
+      features,
       random: createRandom(seed),
     });
   }
@@ -58,18 +59,32 @@ export default class Simulation {
     return response;
   }
 
-  /** Sends a request without injected faults. Resolves with null after an outage, a 401 or a conflict. */
-  tryRequest(session, method, url, data = method === 'GET' ? undefined : {}) {
-    return this.sendToAnyServer(config =>
-      sendHttpRequest(session, {method, url, data, ...config}),
-    ).catch(error => {
-      if (isTransientError(error) || [401, 409].includes(error.status)) {
-        return null;
+  /** Repeats a request, without injected faults, until it is answered. Resolves with null when the state refuses it. */
+  async sendRequest(
+    session,
+    method,
+    url,
+    data = method === 'GET' ? undefined : {},
+  ) {
+    for (;;) {
+      try {
+        return await this.sendToAnyServer(config =>
+          sendHttpRequest(session, {method, url, data, ...config}),
+        );
+      } catch (error) {
+        if (
+          [401, 404, 409].includes(error.status) ||
+          error.code === 'UNKNOWN_REFERENCE'
+        ) {
+          return null;
+        }
+        if (error.status === 500 || !isTransientError(error)) {
+          throw new Error(
+            `${method} ${url} returned ${error.status}: ${error.message}`,
+          );
+        }
       }
-      throw new Error(
-        `${method} ${url} returned ${error.status}: ${error.message}`,
-      );
-    });
+    }
   }
 
   async issueToken(user) {

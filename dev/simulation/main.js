@@ -1,4 +1,5 @@
 // Runs the simulation against two server processes and a private MySQL instance, and kills them in turn.
+import assert from 'node:assert/strict';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -6,10 +7,12 @@ import {setTimeout as delay} from 'node:timers/promises';
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
 import {createBackend} from '../testing/backend.js';
+import {controlClock} from './clock.js';
 import {startMysqlProcess, startServerProcess} from './processes.js';
 import {runSimulation} from './runSimulation.js';
 
 const MAX_KILL_DELAY_MS = 250;
+const MAX_DISCARD_RATIO = 0.01;
 
 const {values} = parseArgs({
   options: {
@@ -32,22 +35,27 @@ const directory = mkdtempSync(join(tmpdir(), 'aisleworks-simulation-'));
 console.log(
   `Data and logs are in ${directory}, which is kept after a failure.`,
 );
+const clockPath = join(directory, 'clock');
+const advanceClock = controlClock(clockPath);
 const mysql = await startMysqlProcess(values.mysqld, directory);
 const backend = await createBackend({databaseUrl: mysql.databaseUrl});
 const servers = [
-  await startServerProcess(backend.config, directory),
-  await startServerProcess(backend.config, directory),
+  await startServerProcess(backend.config, directory, clockPath),
+  await startServerProcess(backend.config, directory, clockPath),
 ];
 const processes = [...servers, mysql];
 let killCount = 0;
+/** The floor works on while a killed process starts again. */
+let lastRestart;
 
 async function disruptServers(simulation) {
   processes.forEach(child => child.assertRunning());
-  const confirmedCount = simulation.confirmedActions.size;
+  const confirmedCount = simulation.actions.size;
   if (confirmedCount < (actionCount * (killCount + 1)) / (maxKillCount + 1)) {
     return;
   }
-  const child = processes[killCount % processes.length];
+  await lastRestart;
+const child = processes[killCount % processes.length];
   const eventName = child === mysql ? 'mysqlKill' : 'serverKill';
   killCount += 1;
   await delay(simulation.random.drawInteger(0, MAX_KILL_DELAY_MS));
@@ -56,7 +64,7 @@ async function disruptServers(simulation) {
   );
   simulation.countEvent(eventName);
   await child.killProcess();
-  await child.spawnProcess();
+  lastRestart = child.spawnProcess();
 }
 
 const report = await runSimulation({
@@ -64,10 +72,14 @@ const report = await runSimulation({
   serverUrls: servers.map(server => server.serverUrl),
   seed: values.seed,
   actionCount,
-  disruptServers,
-});
+  advanceClock,
+  disruptServers, waitForServers: () => lastRestart});
 console.log(JSON.stringify(report, null, 2));
 
+assert.ok(
+  report.discardRatio < MAX_DISCARD_RATIO,
+  `discardRatio must be below ${MAX_DISCARD_RATIO}, received ${report.discardRatio}`,
+);
 await backend.close();
 await Promise.all(processes.map(child => child.killProcess()));
 rmSync(directory, {recursive: true});

@@ -92,17 +92,22 @@ export async function startMysqlProcess(command, directory) {
 }
 
 /** Starts the production entry point of the server on a free loopback port. */
-export async function startServerProcess(config, directory) {
+export async function startServerProcess(config, directory, clockPath) {
   const port = await findFreePort();
   const serverUrl = `http://127.0.0.1:${port}`;
   const controls = await startProcess({
     name: `server-${port}`,
     directory,
     command: process.execPath,
-    args: [fileURLToPath(new URL('../../server/src/main.js', import.meta.url))],
+    args: [
+      '--import',
+      new URL('./serverClock.js', import.meta.url).href,
+      fileURLToPath(new URL('../../server/src/main.js', import.meta.url)),
+    ],
     env: {
       ...pick(config, ['DATABASE_URL', 'SMTP_URL', 'MAIL_FROM', 'LOG_LEVEL']),
       PORT: port,
+      CLOCK_FILE: clockPath,
     },
     checkReadiness: () => sendHttpRequest({serverUrl}, {url: '/health'}),
   });

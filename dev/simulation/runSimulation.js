@@ -1,114 +1,144 @@
 import assert from 'node:assert/strict';
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {format} from 'node:util';
-import {difference} from 'es-toolkit';
-import {discardEntry} from '../../src/redux/queue/queueActions.js';
-import {isUndecided} from '../../src/redux/queue/queueDependencies.js';
+import {difference, forEachAsync, mapAsync, pickBy, uniqBy} from 'es-toolkit';
 import {createRandom} from '../testing/createRandom.js';
+import {DAY_MS} from './clock.js';
 import {createCompany} from './company.js';
-import {INTERRUPTION_NAMES, runDeviceStep, signInUser} from './deviceWork.js';
+import {
+  attemptWork,
+  INTERRUPTION_NAMES,
+  runDeviceStep,
+  signInUser,
+} from './deviceSteps.js';
 import FaultyDevice, {
   FAULT_NAMES,
   INJECTED_FAILURE_MESSAGE,
 } from './FaultyDevice.js';
-import {decideApprovals, runOfficeWork} from './officeWork.js';
+import {ACTIONS, SIMULATED_FEATURES} from './features/index.js';
+import {
+  finishReopenedDraft,
+  listOwnRejections,
+  listReopenedDrafts,
+  retryAction,
+} from './floor/rejections.js';
+import Office from './Office.js';
 import Simulation from './Simulation.js';
-import {getKind, KIND_WEIGHTS} from './transactionGenerators.js';
 import {verifyOutcome} from './verifyOutcome.js';
 
-const DEVICE_COUNTS = [5, 3];
-const STEPS_PER_ROUND = 50;
-const MAX_EXTRA_ROUND_COUNT = 200;
-const MAX_DRAIN_CYCLE_COUNT = 1000;
+/** `[warehouseIndex, role, meanClockErrorMs]` */
+const DEVICES = [
+  [0, 'operator', -5 * DAY_MS],
+  [0, 'operator', 0],
+  [0, 'manager', 90_000],
+  [0, 'production', 5 * DAY_MS],
+  [0, 'rental', -3_600_000],
+  [1, 'operator', 400 * DAY_MS],
+  [1, 'manager', -7000],
+  [1, 'production', -DAY_MS],
+];
+const STEPS_PER_ROUND = 300;
+const MAX_STEP_DURATION_MS = 12 * 60_000;
+const MAX_EXTRA_ROUND_COUNT = 60;
+const MAX_DRAIN_PASS_COUNT = 50;
 const EXPECTED_EVENTS = [
   ...FAULT_NAMES,
   ...INTERRUPTION_NAMES,
+  ...Object.keys(pickBy(ACTIONS, action => !action.isRare)).map(
+    name => `action:${name}`,
+  ),
+  ...SIMULATED_FEATURES.flatMap(feature => feature.expectedEvents ?? []),
   'userChange',
   'retry',
-  'discard',
-  'approval',
-  'decline',
+  'editScans',
 ];
 
-async function createDevices(simulation, seed) {
-  const devices = [];
-  for (const [index, warehouse] of simulation.company.warehouses.entries()) {
-    await runOfficeWork(simulation, warehouse);
-    for (const user of warehouse.users.slice(0, DEVICE_COUNTS[index])) {
-      const device = new FaultyDevice(
-        simulation,
-        warehouse,
-        createRandom(`${seed}:${user.email}`),
-      );
-      await device.restartApp();
-      devices.push(
-        await device.signIn({user, token: await simulation.issueToken(user)}),
-      );
-    }
-  }
-  return devices;
+async function createDevice(
+  simulation,
+  seed,
+  [warehouseIndex, role, meanClockErrorMs],
+) {
+  const warehouse = simulation.company.warehouses[warehouseIndex];
+  const device = new FaultyDevice(simulation, {
+    warehouse,
+    role,
+    meanClockErrorMs,
+    random: createRandom(seed),
+  });
+  const user = warehouse.users.find(other => other.role === role);
+  await device.restartApp();
+  await device.signIn({user, token: await simulation.issueToken(user)});
+  // A short request measures the clock's offset more closely than the full load.
+  await device.runSync();
+  await device.services.flushSlice('sync');
+  return device;
 }
 
-function runRound(simulation, devices) {
-  return Promise.all([
-    ...simulation.company.warehouses.map(warehouse =>
-      runOfficeWork(simulation, warehouse),
+function runOffices(offices, hookName) {
+  return forEachAsync(offices, office =>
+    forEachAsync(SIMULATED_FEATURES, async feature =>
+      feature[hookName]?.(office),
     ),
-    ...devices.map(async device => {
-      for (let index = 0; index < STEPS_PER_ROUND; index += 1) {
-        await runDeviceStep(device);
-      }
-    }),
-  ]);
+  );
 }
 
-/** Returns the events that have not occurred and the kinds of transaction that no device has posted. */
-async function listMissingCoverage({backend: {db, manager}, eventCounts}) {
-  const postedRows = await db('stock_txns')
-    .distinct('type', 'refType')
-    .where({status: 'posted'})
-    .whereNot({userId: manager.user.id});
-  return [
-    ...difference(EXPECTED_EVENTS, Object.keys(eventCounts)),
-    ...difference(Object.keys(KIND_WEIGHTS.manager), postedRows.map(getKind)),
-  ];
+/** Workers take turns, so the model has one order of events. Some steps follow closer than clocks can tell. */
+async function runFloor({random}, devices, advanceClock) {
+  for (let index = 0; index < STEPS_PER_ROUND; index += 1) {
+    advanceClock(
+      random.drawBoolean(0.05)
+        ? 0
+        : random.drawInteger(5000, MAX_STEP_DURATION_MS),
+    );
+    await runDeviceStep(random.drawElement(devices));
+    await yieldToEventLoop();
+  }
 }
 
-/** Uploads a device's queue, as each author in turn, until only rejected and held entries remain. */
-async function drainQueue(device) {
-  const {simulation, warehouse} = device;
-  for (
-    let cycleCount = 0;
-    cycleCount < MAX_DRAIN_CYCLE_COUNT;
-    cycleCount += 1
-  ) {
-    const entriesBefore = device.entries;
+/** Each user with work on `device` signs in, retries their rejections and finishes their reopened drafts. */
+async function uploadQueue(device) {
+  const {actions} = device.simulation;
+  const users = uniqBy(
+    [
+      device,
+      ...device.entries,
+      ...listReopenedDrafts(device).map(({original}) => original),
+    ].map(({user}) => user),
+    ({id}) => id,
+  );
+  for (const user of users) {
+    await signInUser(device, user);
+    listOwnRejections(device)
+      .filter(({transaction}) => !actions.get(transaction.id).isUndone)
+      .forEach(entry => retryAction(device, entry));
     await device.runSync();
-    const {token, user} = device.reduxState.auth;
-    const unsent = device.entries.find(entry => !isUndecided(entry));
-    if (token && !unsent) {
-      return;
-    }
-    const userId = unsent?.discardedById ?? unsent?.user.id ?? user.id;
-    if (!token || userId !== user.id) {
-      if (token) {
-        device.signOut();
-      }
-      await signInUser(
-        device,
-        warehouse.users.find(({id}) => id === userId),
-      );
-    } else if (device.entries === entriesBefore) {
-      // The entry waits for a decision on an earlier one.
-      await decideApprovals(simulation, warehouse);
-      const rejectedEntry = device.entries.find(
-        entry => entry.syncState === 'rejected',
-      );
-      if (rejectedEntry) {
-        device.dispatch(discardEntry(rejectedEntry, user.id));
-      }
+    for (const draft of listReopenedDrafts(device).filter(
+      ({original}) => original.user.id === user.id,
+    )) {
+      await attemptWork(device, () => finishReopenedDraft(device, draft));
+      await device.runSync();
     }
   }
-  assert.fail(`The queue did not drain: ${JSON.stringify(device.entries)}`);
+}
+
+/** Repeats the uploads and the office's decisions until two passes in a row change nothing on the server. */
+async function drainQueues({backend: {db}}, devices, offices, advanceClock) {
+  const lastChangeIds = [];
+  while (
+    lastChangeIds.length < 3 ||
+    lastChangeIds.at(-1) !== lastChangeIds.at(-3)
+  ) {
+    assert.ok(
+      lastChangeIds.length < MAX_DRAIN_PASS_COUNT,
+      `The queues did not drain in ${MAX_DRAIN_PASS_COUNT} passes`,
+    );
+    for (const device of devices) {
+      advanceClock(60_000);
+      await uploadQueue(device);
+    }
+    await runOffices(offices, 'finishOfficeWork');
+    lastChangeIds.push((await db('change_feed').max({id: 'id'}).first()).id);
+  }
 }
 
 /** Makes what the app logs a violation, except injected failures. Returns a function that undoes this. */
@@ -126,52 +156,81 @@ function captureAppLog({violations}) {
 
 /**
  * Drives eight app stores against the servers at `serverUrls`, which use the empty database of
- * `backend`, until `actionCount` actions are confirmed and every kind of transaction and fault has
- * occurred. `disruptServers(simulation)` runs beside each round. Throws when an invariant is violated.
+ * `backend` and follow `advanceClock` (clock.js), until `actionCount` actions are confirmed and every
+ * kind of action and fault has occurred. `disruptServers(simulation)` runs beside each round, and
+ * `waitForServers()` before the queues drain. Returns the report, or throws when an invariant is violated.
  *
- * `seed` fixes each device's random choices. The interleaving of devices is left to real timing.
+ * `seed` fixes the random choices. How syncs and the office interleave with the floor is left to real timing.
  */
 export async function runSimulation({
   backend,
   serverUrls,
   seed,
   actionCount,
-  disruptServers,
-}) {
-  const company = await createCompany(backend);
-  const simulation = new Simulation({backend, serverUrls, seed, company});
-  const devices = await createDevices(simulation, seed);
+  advanceClock,
+  disruptServers, waitForServers}) {
+  const startTime = Date.now();
+  const simulation = new Simulation({
+    backend,
+    serverUrls,
+    seed,
+    features: SIMULATED_FEATURES,
+  });
+  simulation.company = await createCompany(backend);
+  for (const feature of SIMULATED_FEATURES) {
+    await feature.setUpCompany?.(simulation);
+  }
+  const offices = simulation.company.warehouses.map(
+    warehouse => new Office(simulation, warehouse),
+  );
+  await runOffices(offices, 'setUpWarehouse');
+  await runOffices(offices, 'runOfficeWork');
+  const devices = await mapAsync(
+    DEVICES,
+    (device, index) => createDevice(simulation, `${seed}:${index}`, device),
+    {concurrency: 1},
+  );
+  const listMissingEvents = () =>
+    difference(EXPECTED_EVENTS, Object.keys(simulation.eventCounts));
+  async function runRound() {
+    await Promise.all([
+      runFloor(simulation, devices, advanceClock),
+      runOffices(offices, 'runOfficeWork'),
+      disruptServers?.(simulation),
+    ]);
+    assert.deepEqual(simulation.violations, []);
+  }
+
   const restoreLog = captureAppLog(simulation);
   try {
     simulation.hasFaults = true;
-    while (simulation.confirmedActions.size < actionCount) {
-      await Promise.all([
-        runRound(simulation, devices),
-        disruptServers?.(simulation),
-      ]);
-      assert.deepEqual(simulation.violations, []);
+    const workStartMs = performance.now();
+    while (simulation.actions.size < actionCount) {
+      await runRound();
     }
-    for (let roundCount = 0; ; roundCount += 1) {
-      const missingCoverage = await listMissingCoverage(simulation);
-      if (missingCoverage.length === 0) {
-        break;
-      }
+    for (let roundCount = 0; listMissingEvents().length > 0; roundCount += 1) {
       assert.ok(
         roundCount < MAX_EXTRA_ROUND_COUNT,
-        `Never occurred: ${missingCoverage}`,
+        `Never occurred: ${listMissingEvents()}; occurred: ${JSON.stringify(simulation.eventCounts)}`,
       );
-      await runRound(simulation, devices);
+      await runRound();
     }
+    const workSeconds = Math.round((performance.now() - workStartMs) / 1000);
 
     simulation.hasFaults = false;
-    await Promise.all(devices.map(device => device.beginStep()));
+await waitForServers?.();
+    await forEachAsync(devices, device => device.runningSync);
+    await forEachAsync(devices, device => device.beginStep());
     await Promise.all(simulation.runningRequests);
-    await Promise.all(devices.map(drainQueue));
-    await Promise.all(devices.map(device => device.runSync()));
+    await drainQueues(simulation, devices, offices, advanceClock);
     return {
-      confirmedCount: simulation.confirmedActions.size,
+      actionCount: simulation.actions.size,
+      simulatedDayCount: Math.round((Date.now() - startTime) / DAY_MS),
+      workSeconds,
       ...(await verifyOutcome(simulation, devices)),
-      eventCounts: simulation.eventCounts,
+      eventCounts: Object.fromEntries(
+        Object.entries(simulation.eventCounts).sort(),
+      ),
     };
   } finally {
     restoreLog();

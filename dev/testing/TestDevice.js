@@ -15,6 +15,9 @@ export function createNetworkError() {
  * called. `interceptRequest(forwardRequest, config)` can be set to inject network faults.
  */
 export default class TestDevice {
+  /** How far the device's clock is ahead. */
+  clockErrorMs = 0;
+
   constructor(serverUrl, storage = createMemoryStorage()) {
     this.serverUrl = serverUrl;
     this.storage = storage;
@@ -36,6 +39,7 @@ export default class TestDevice {
     this.services = await createAppServices(
       {storage, deviceName: 'Test device'},
       {
+        readClock: () => Date.now() + this.clockErrorMs,
         sendHttpRequest: guardCall((session, config) => {
           const forwardRequest = overrides =>
             sendHttpRequest(session, {...config, ...overrides});

@@ -1,13 +1,11 @@
-import {createHash} from 'node:crypto';
+import {hash} from 'node:crypto';
 import {sum} from 'es-toolkit';
 
 /** Returns random choice functions whose sequence of results depends only on `seed`. */
 export function createRandom(seed) {
   let drawCount = 0;
   const drawFraction = () =>
-    createHash('sha256')
-      .update(`${seed}:${(drawCount += 1)}`)
-      .digest()
+    hash('sha256', `${seed}:${(drawCount += 1)}`, 'buffer')
       .readUInt32BE() /
     2 ** 32;
   const drawInteger = (min, max) =>

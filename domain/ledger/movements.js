@@ -13,6 +13,7 @@ import {
   findLaterObservation,
   getSideKey,
   isConcurrent,
+  isPhysicalMovement,
   listObservations,
 } from './observations.js';
 import {
@@ -115,6 +116,7 @@ function buildEntry(posting, movement, values) {
     toPalletCode: movement.toPalletCode ?? null,
     qty: movement.qty,
     refLineId: movement.refLineId ?? null,
+    ...(movement.observedAfter && {originalOccurredAt: movement.observedAfter}),
     ...values,
   };
 }
@@ -144,6 +146,7 @@ function correctCount(posting, observation, qtyChange) {
   posting.countCorrections.push({
     ...buildEntry(posting, movement, applyCost(posting, movement)),
     occurredAt: [observation.occurredAt, posting.occurredAt].sort()[1],
+    originalOccurredAt: observation.occurredAt,
     countTxnId: observation.txnId,
   });
 }
@@ -215,7 +218,7 @@ export function moveStock(posting, movement) {
   if (toObservation) {
     correctCount(posting, toObservation, -qty);
   }
-  if (entry.category !== 'count') {
+  if (isPhysicalMovement({...entry, type: posting.transaction.type})) {
     compact([fromKey, toKey]).forEach(key =>
       requestRecountIfConcurrent(posting, key),
     );

@@ -1,7 +1,7 @@
 import {sortBy} from 'es-toolkit';
 import {getBalanceId, getLotId} from '../common/codes.js';
 import {subtractDecimals, sumDecimals} from '../common/decimal.js';
-import {getBalanceQty} from './availability.js';
+import {getBalanceQty, isFleetUnit} from './availability.js';
 
 // A count is an observation of one balance at one time. The server's state holds the `observations`
 // and `ledgerEntries` from shortly before a transaction's time on; a device holds neither.
@@ -29,10 +29,44 @@ export function getBalanceChange(entry, balanceId) {
   return entry.qty * (isSide('to') - isSide('from'));
 }
 
-export function listBalanceEntries(state, key) {
+/** A reversal says that its original never happened, so it and a count's correction have the original's time here. */
+function listLotEntries(state, stock) {
   return state
-    .find('ledgerEntries', 'lotId', getLotId(key))
-    .filter(entry => getBalanceChange(entry, getBalanceId(key)) !== 0);
+    .find('ledgerEntries', 'lotId', getLotId(stock))
+    .map(entry =>
+      entry.originalOccurredAt
+        ? {...entry, occurredAt: entry.originalOccurredAt}
+        : entry,
+    );
+}
+
+/** Returns true for an entry of goods that somebody moved. */
+export function isPhysicalMovement(entry) {
+  return (
+    entry.category !== 'count' &&
+    entry.type !== 'reversal' &&
+    !entry.reversedById
+  );
+}
+
+export function listBalanceEntries(state, key) {
+  return listLotEntries(state, key).filter(
+    entry => getBalanceChange(entry, getBalanceId(key)) !== 0,
+  );
+}
+
+/**
+ * Returns true when the fleet unit `stock` has a posted movement after the queued work of `posting`. A
+ * check-out takes a unit from any bin, so only its latest movement tells where it is.
+ */
+export function hasUnitMovedSince({state, mayBeLate, occurredAt}, stock) {
+  return (
+    mayBeLate &&
+    isFleetUnit(state, stock) &&
+    listLotEntries(state, stock).some(
+      entry => isPhysicalMovement(entry) && entry.occurredAt > occurredAt,
+    )
+  );
 }
 
 export function getBalanceQtyAt(state, key, time) {

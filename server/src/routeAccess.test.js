@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {mock, test} from 'node:test';
-import {Piscina} from 'piscina';
 import {difference, omit} from 'es-toolkit';
-import {getKind} from '../../dev/simulation/transactionGenerators.js';
+import {Piscina} from 'piscina';
+import {getTransactionKind} from '../../dev/testing/getTransactionKind.js';
 import {
   ROLES_BY_KIND,
   ROLES_BY_ROUTE,
@@ -102,7 +102,7 @@ test('the expected access lists every route and kind of transaction', () => {
     Object.keys(ROLES_BY_ROUTE).sort(),
   );
   assert.deepEqual(
-    buildTransactions(postingRoute, ownRecords).map(getKind).sort(),
+    buildTransactions(postingRoute, ownRecords).map(getTransactionKind).sort(),
     Object.keys(ROLES_BY_KIND).sort(),
   );
 });
@@ -252,7 +252,10 @@ test("the refusal of a serial in another warehouse's stock does not name its bin
 test('each kind of transaction is open to exactly its roles, singly and in a batch', async () => {
   for (const client of [...staff, manager]) {
     for (const body of buildTransactions(postingRoute, ownRecords)) {
-      const isRefused = !isPermitted(client, ROLES_BY_KIND[getKind(body)]);
+      const isRefused = !isPermitted(
+        client,
+        ROLES_BY_KIND[getTransactionKind(body)],
+      );
       const {status, description} = await sendChecked(client, postingRoute, {
         body,
       });

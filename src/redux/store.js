@@ -77,6 +77,7 @@ export function createBaseServices(platform, overrides) {
     platform,
     replica,
     sendHttpRequest,
+    readClock: () => Date.now(),
     scanner: createScanner(),
     getWarehouseState: createWarehouseStateSelector(replica),
     ...overrides,

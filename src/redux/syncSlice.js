@@ -42,10 +42,13 @@ export const selectProtocolError = ({sync: {error}}) =>
   ['APP_OUTDATED', 'SERVER_OUTDATED'].includes(error?.code) ? error : null;
 
 /** Returns the current time by the server's clock. A clock that was set back cannot precede the last sync. */
-export function getCorrectedTime({sync: {clockOffsetMs, position}}) {
+export function getCorrectedTime(
+  {sync: {clockOffsetMs, position}},
+  deviceTime = Date.now(),
+) {
   return new Date(
     Math.max(
-      Date.now() + clockOffsetMs,
+      deviceTime + clockOffsetMs,
       position ? Date.parse(position.time) : 0,
     ),
   ).toISOString();

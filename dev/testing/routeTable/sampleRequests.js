@@ -25,6 +25,7 @@ const LIST_FILTERS = [
   'dryRun',
   'format',
   'includeLayout',
+  'kind',
   'overdue',
   'reviewed',
   'search',

@@ -16,7 +16,9 @@ import {
   findLaterObservation,
   getBalanceQtyAt,
   isConcurrent,
+  isPhysicalMovement,
   listBalanceEntries,
+  listObservations,
 } from '../../ledger/observations.js';
 import {
   createTransactionSchema,
@@ -76,34 +78,62 @@ function buildObservation(posting, line) {
   };
 }
 
+function createRecountError(posting, observation) {
+  return createStockError('RECOUNT_NEEDED', {
+    ...describeLine(posting, observation),
+    expectedQty: observation.expectedQty,
+    currentQty: getBalanceQty(posting.state, observation),
+  });
+}
+
+const isTimed = posting => posting.hasHistory && posting.transaction.createdAt;
+
+/** Returns true when the author knew of `event`, a ledger entry or another count, before counting. */
+function wasSeen({state, position}, observation, event) {
+  return (
+    event.occurredAt <= observation.startedAt &&
+    (position
+      ? event.postedAt <= position.time
+      : observation.expectedQty ===
+        getBalanceQtyAt(state, observation, observation.occurredAt))
+  );
+}
+
+/** Throws when the newest count of the balance has another result, and may be the earlier or the later one. */
+function assertNoConcurrentCount(posting, observation) {
+  const other = listObservations(posting.state, observation).at(-1);
+  if (
+    isTimed(posting) &&
+    other &&
+    other.countedQty !== observation.countedQty &&
+    (isConcurrent(observation, other) || isConcurrent(other, observation)) &&
+    !wasSeen(posting, observation, other)
+  ) {
+    throw createRecountError(posting, observation);
+  }
+}
+
 /**
  * Returns the counted quantity less the balance at the count's time. Without that time or the history,
  * the balance must still be the expected one. Throws when a movement may or may not have been counted.
  */
 function getVariance(posting, observation) {
-  const {state, position, occurredAt} = posting;
-  const {expectedQty, countedQty} = observation;
+  const {state, occurredAt} = posting;
   const currentQty = getBalanceQty(state, observation);
-  const recordedQty = getBalanceQtyAt(state, observation, occurredAt);
-  const wasSeen = entry =>
-    entry.occurredAt <= occurredAt &&
-    (expectedQty === recordedQty || entry.postedAt < position?.time);
-  const variance = subtractDecimals(countedQty, recordedQty);
-  const isUncertain =
-    posting.hasHistory && posting.transaction.createdAt
-      ? listBalanceEntries(state, observation).some(
-          entry =>
-            entry.category !== 'count' &&
-            isConcurrent(observation, entry) &&
-            !wasSeen(entry),
-        )
-      : currentQty !== expectedQty;
+  const variance = subtractDecimals(
+    observation.countedQty,
+    getBalanceQtyAt(state, observation, occurredAt),
+  );
+  const isUncertain = isTimed(posting)
+    ? listBalanceEntries(state, observation).some(
+        entry =>
+          isPhysicalMovement(entry) &&
+          isConcurrent(observation, entry) &&
+          !wasSeen(posting, observation, entry),
+      )
+    : currentQty !== observation.expectedQty;
   if (isUncertain || variance < -currentQty) {
-    throw createStockError('RECOUNT_NEEDED', {
-      ...describeLine(posting, observation),
-      expectedQty,
-      currentQty,
-    });
+    throw createRecountError(posting, observation);
   }
   return variance;
 }
@@ -139,11 +169,17 @@ export default {
   applyEffects(posting, {lines}) {
     assertLinesValid(posting, lines);
     lines.forEach(line => checkExpiryDate(posting, line));
-    const observations = lines
+    const submittedObservations = lines.map(line =>
+      buildObservation(posting, line),
+    );
+    submittedObservations.forEach(observation =>
+      assertNoConcurrentCount(posting, observation),
+    );
+    const observations = submittedObservations
       .filter(
-        line => !findLaterObservation(posting.state, line, posting.occurredAt),
+        observation =>
+          !findLaterObservation(posting.state, observation, posting.occurredAt),
       )
-      .map(line => buildObservation(posting, line))
       .map(observation => ({
         ...observation,
         variance: getVariance(posting, observation),

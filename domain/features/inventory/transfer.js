@@ -1,5 +1,6 @@
 import {createLinesField, idField} from '../../common/fields.js';
 import {createStockError} from '../../ledger/errors.js';
+import {hasUnitMovedSince} from '../../ledger/observations.js';
 import {
   createTransactionSchema,
   outboundLineSchema,
@@ -22,7 +23,9 @@ export default {
           binCode: posting.getBin(line.toBinId).code,
         });
       }
-      posting.moveStock(line);
+      if (!hasUnitMovedSince(posting, line)) {
+        posting.moveStock(line);
+      }
     }
   },
 };

@@ -5,6 +5,7 @@ import {
   makeOptional,
   noteField,
 } from '../../common/fields.js';
+import {hasUnitMovedSince} from '../../ledger/observations.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
 import {createRentalError} from './errors.js';
 import {getPostingUnit, unitLineSchema} from './rentalOut.js';
@@ -58,7 +59,9 @@ export default {
       const unit = getPostingUnit(posting, line);
       assertUnitOut(unit);
       assertSameCheckout(unit, line);
-      const toBinId = getValue('toBinId') ?? getDefaultBinId(posting, unit);
+      const toBinId =
+        (!hasUnitMovedSince(posting, line) && getValue('toBinId')) ||
+        getDefaultBinId(posting, unit);
       posting.assertManualBin(toBinId);
       posting.moveStock({
         ...line,

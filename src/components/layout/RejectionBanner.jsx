@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {isUnseenRejection} from '../../redux/queue/queueDependencies.js';
 import {getErrorMessage} from '../../utils/errorMessages.js';
 import {joinDetails} from '../../utils/format.js';
+import {hideToast} from '../../utils/toasts.js';
 import Notice from '../base/Notice.jsx';
 
 /** Tells the user on every screen that the server rejected their action, until they have seen it. */
@@ -15,7 +16,16 @@ function RejectionBanner() {
   const entry = useSelector(({queue, auth}) =>
     queue.entries.find(other => isUnseenRejection(other, auth.user)),
   );
-  return entry ? (
+  const id = entry?.transaction.id;
+const initialIdRef = useRef(id);
+// The toast that reported the action as saved may still be showing.
+useEffect(() => {
+if (id && id !== initialIdRef.current) {
+hideToast();
+}
+}, [id]);
+
+return entry ? (
     <Notice
       tone="danger"
       title={t('actionRejected', {

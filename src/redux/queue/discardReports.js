@@ -32,13 +32,15 @@ function sendDiscardReport({transaction, user, rejection}, session) {
 
 /** Reports the discarded entries of one server, and removes them from the queue. */
 export function reportDiscards(serverUrl) {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, {flushSlice}) => {
     for (const entry of getState().queue.entries) {
       const session =
         entry.serverUrl === serverUrl &&
         entry.syncState === 'discarded' &&
         findSession(getState(), serverUrl, entry.discardedById);
       if (session) {
+        // Otherwise a restart could offer Edit scans for an action that a manager has posted.
+        await flushSlice('queue');
         await dispatch(sendDiscardReport(entry, session));
         dispatch(removeEntries([entry.transaction.id]));
       }

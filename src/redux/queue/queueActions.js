@@ -5,11 +5,13 @@ import {
 } from '@aisleworks/domain/common/limits.js';
 import {ORDER_COLLECTIONS} from '@aisleworks/domain/common/orderKinds.js';
 import {getDependencyKeys} from '@aisleworks/domain/dependencies.js';
+import {CLOCK_TOLERANCE_MS} from '@aisleworks/domain/ledger/observations.js';
 import {
   evaluateStockTransaction,
   findHandler,
   parseStockTransaction,
 } from '@aisleworks/domain/transactions.js';
+import {pick} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {selectUser} from '../auth/authSlice.js';
 import {getCorrectedTime, markSaved, markUnsaved} from '../syncSlice.js';
@@ -56,23 +58,27 @@ export function getJsonByteLength(value) {
   return new TextEncoder().encode(JSON.stringify(value)).length;
 }
 
-/** Returns the corrected time, after that of the previous entry even when the clock has been set back. */
-function getNextTimestamp(reduxState) {
+/** Returns the corrected time, after that of the previous entry even when the clock has been set back or corrected. */
+function getNextTimestamp(reduxState, deviceTime) {
   const {createdAt, replicaPosition} =
     reduxState.queue.entries.at(-1)?.transaction ?? {};
-  const isSameOfflinePeriod =
-    replicaPosition && replicaPosition.time === reduxState.sync.position?.time;
-  const earliestTime = isSameOfflinePeriod ? Date.parse(createdAt) + 1 : 0;
+  const time = Date.parse(getCorrectedTime(reduxState, deviceTime));
+  const earliestTime = Date.parse(createdAt) + 1;
+  const followsPrevious =
+    replicaPosition &&
+    (replicaPosition.time === reduxState.sync.position?.time ||
+      earliestTime - time < CLOCK_TOLERANCE_MS);
   return new Date(
-    Math.max(Date.parse(getCorrectedTime(reduxState)), earliestTime),
+    followsPrevious ? Math.max(time, earliestTime) : time,
   ).toISOString();
 }
 
-function buildEntry(reduxState, state, input) {
+/** `workTime` replaces the `createdAt` and `replicaPosition` of the validated transaction. */
+function buildEntry(reduxState, state, input, {deviceTime, workTime}) {
   const {entries} = reduxState.queue;
   const user = selectUser(reduxState);
   const {deviceId, position} = reduxState.sync;
-  const now = getNextTimestamp(reduxState);
+  const now = getNextTimestamp(reduxState, deviceTime);
   const transaction = parseStockTransaction({
     id: createUuid(),
     ...input,
@@ -95,7 +101,7 @@ function buildEntry(reduxState, state, input) {
   }
   const orderCollection = ORDER_COLLECTIONS[transaction.refType];
   return {
-    transaction,
+    transaction: {...transaction, ...workTime},
     user,
     serverUrl: reduxState.auth.serverUrl,
     refNumber:
@@ -115,11 +121,14 @@ export function confirmTransaction(input, {draftKey, route} = {}) {
   return async (
     dispatch,
     getState,
-    {getWarehouseState, flushSlice, syncEngine},
+    {getWarehouseState, flushSlice, syncEngine, readClock},
   ) => {
     const draft = getState().queue.drafts[draftKey];
     const entry = {
-      ...buildEntry(getState(), getWarehouseState(getState()), input),
+      ...buildEntry(getState(), getWarehouseState(getState()), input, {
+        deviceTime: readClock(),
+        workTime: draft?.origin?.workTime,
+      }),
       ...(draft && {source: {draftKey, draft, route}}),
     };
     const {id} = entry.transaction;
@@ -176,16 +185,21 @@ export function reopenEntry(entry) {
     }).toJSON();
     dispatch(updateEntries({[entry.transaction.id]: {rejection}}));
     dispatch(discardEntry(entry, entry.user.id));
+    const newDraft = findHandler(entry.transaction).reopenDraft?.(draft);
     const origin = {
       type: entry.transaction.type,
       refNumber: entry.refNumber,
       route,
+      // The goods moved then, so a count since then already includes them.
+      workTime: newDraft
+        ? null
+        : pick(entry.transaction, ['createdAt', 'replicaPosition']),
     };
     dispatch(
       saveDraft({
         draftKey,
         draft: {
-          ...(findHandler(entry.transaction).reopenDraft?.(draft) ?? draft),
+          ...(newDraft ?? draft),
           id: createUuid(),
           origin,
         },

@@ -14,7 +14,7 @@ import {createSelector, createSlice} from '@reduxjs/toolkit';
  *
  * Drafts are stored with the entries, so that confirming replaces a draft in one storage write.
  * An entry's optional `source`, `{draftKey, draft, route}`, lets a rejected one become a draft again.
- * That draft's `origin`, `{type, refNumber, route}`, keeps it on the sync screen until it is confirmed.
+ * That draft's `origin`, `{type, refNumber, route, workTime}`, keeps it on the sync screen until it is confirmed.
  */
 const queueSlice = createSlice({
   name: 'queue',

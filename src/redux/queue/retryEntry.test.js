@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {createTestBackend} from '../../../dev/testing/testBackend.js';
 import TestDevice from '../../../dev/testing/TestDevice.js';
-import {discardEntry, retryEntry} from './queueActions.js';
+import {
+  confirmTransaction,
+  discardEntry,
+  reopenEntry,
+  retryEntry,
+} from './queueActions.js';
+import {saveDraft} from './queueSlice.js';
 
 const backend = await createTestBackend();
 const {manager, fixtures} = backend;
@@ -185,4 +191,25 @@ test('a retry leaves other rejections as they are', async () => {
 
   assert.deepEqual(listOpenEntries(device), ['adjust rejected']);
   assert.equal(await fixtures.getOnHand(otherItem), 2);
+});
+
+test('scans that are edited keep their time, so a count since then stands', async () => {
+  const {item, destination, device, move} = await setUpStaleDevice();
+  const draftKey = 'move';
+  device.dispatch(saveDraft({draftKey, draft: {lines: [move]}}));
+  await device.dispatch(confirmTransaction(move, {draftKey}));
+  await device.runSync();
+  await device.confirmTransaction({
+    type: 'count',
+    itemId: item.id,
+    binId: destination.id,
+    expectedQty: 0,
+    countedQty: 4,
+  });
+
+  device.dispatch(reopenEntry(device.openEntries[0]));
+  await device.dispatch(confirmTransaction({...move, qty: 4}, {draftKey}));
+  await device.runSync();
+
+  assert.deepEqual(await fixtures.getBalances(item), {[destination.code]: 4});
 });

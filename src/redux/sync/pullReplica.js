@@ -2,7 +2,7 @@ import {
   getProtocolError,
   PROTOCOL_VERSION,
 } from '@aisleworks/domain/common/protocol.js';
-import {clamp, isEqual, keyBy, pick} from 'es-toolkit';
+import {clamp, difference, isEqual, keyBy, pick} from 'es-toolkit';
 import {ApiError} from '../../services/http/httpClient.js';
 import {
   selectReplicaScope,
@@ -17,11 +17,11 @@ import {getEntryChanges} from './interpretResults.js';
 const USER_FIELDS = ['id', 'email', 'name', 'role', 'warehouseId'];
 
 /** Reads pages until the server has no more. Only all of them together are a consistent state. */
-async function downloadPages(dispatch, session, request) {
+async function downloadPages({dispatch, readClock}, session, request) {
   const download = {reset: false, segments: [], cursor: request.cursor};
   let loadedRecordCount = 0;
   for (;;) {
-    const sentAt = Date.now();
+    const sentAt = readClock();
     const page = await dispatch(
       sendRequest(
         {
@@ -57,7 +57,7 @@ async function downloadPages(dispatch, session, request) {
         results: page.results,
         position: page.position,
         // The server read its clock between the request and the response.
-        offsetRangeMs: [Date.now(), sentAt].map(
+        offsetRangeMs: [readClock(), sentAt].map(
           time => Date.parse(page.position.time) - time,
         ),
         user: pick(page.user, USER_FIELDS),
@@ -106,13 +106,17 @@ function reconcileAcceptedEntries(serverUrl, results) {
  * not overlap with `pushQueue`: a transaction posted meanwhile would be missing from `results`.
  */
 export function pullReplica() {
-  return async (dispatch, getState, {replica, platform, flushSlice}) => {
+  return async (
+    dispatch,
+    getState,
+    {replica, platform, flushSlice, readClock},
+  ) => {
     const {auth: session, queue} = getState();
     const isSameServer = replica
       .getSnapshot()
       .scope?.startsWith(`${session.serverUrl}|`);
     const {results, user, position, offsetRangeMs, ...download} =
-      await downloadPages(dispatch, session, {
+      await downloadPages({dispatch, readClock}, session, {
         cursor: isSameServer ? replica.getCursor() : undefined,
         deviceId: getState().sync.deviceId,
         deviceName: platform.deviceName,
@@ -150,7 +154,11 @@ export function pullReplica() {
       dispatch(selectWarehouse(null));
     }
     if (postedIds.length > 0) {
-      dispatch(removeEntries(postedIds));
+      // A posted entry that was discarded stays until managers are told, because its work may be entered again.
+      const discardedIds = getState()
+        .queue.entries.filter(entry => entry.syncState === 'discarded')
+        .map(entry => entry.transaction.id);
+      dispatch(removeEntries(difference(postedIds, discardedIds)));
     }
     dispatch(reconcileAcceptedEntries(session.serverUrl, results));
     dispatch(

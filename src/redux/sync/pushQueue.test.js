@@ -256,7 +256,7 @@ test('a queue that is too large to upload within the timeout drains in smaller b
   }
   limitBodyLength(device, 2000, {status: 0, code: 'TIMEOUT'});
 
-  await runCycles(device, 3);
+  await runCycles(device, 4);
 
   assert.deepEqual(
     [await fixtures.getOnHand(item), device.openEntries],

@@ -88,7 +88,9 @@ export async function presentExceptions(db, user, exceptions) {
   return exceptions.map(exception => {
     const {kind, txnId, refId, details, resolution} = exception;
     const storedTransaction =
-      kind === 'discard' ? {payload: details} : transactionsById[txnId];
+      kind === 'discard'
+        ? {payload: details, warehouseId: exception.warehouseId}
+        : transactionsById[txnId];
     return {
       ...exception,
       details: omit(details, ['transaction', 'lines']),

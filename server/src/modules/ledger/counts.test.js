@@ -186,3 +186,63 @@ test('a counted expiry date that differs goes to a manager, who can apply it', a
     '2029-01-01',
   );
 });
+
+test('a count that arrives after the reversal of an earlier mistake books no variance', async () => {
+  const {buildMove, buildCount, getQuantities} = await createScenario();
+  const mistake = await manager.postTransaction(buildMove(60, -3));
+  await manager.postTransaction({
+    type: 'reversal',
+    refId: mistake.id,
+    reason: 'Never moved',
+  });
+
+  await manager.postTransaction(buildCount(120, 10));
+
+  assert.deepEqual(await getQuantities(), [10, 10]);
+});
+
+test('a move during a count forces a recount, also when the device has synced it', async () => {
+  const {buildMove, buildCount} = await createScenario();
+  await manager.postTransaction(buildMove(60, 3));
+  await manager.postTransaction(buildMove(180, -3));
+  const {position} = await manager.get('/sync');
+
+  const {body} = await manager.tryTransaction({
+    ...buildCount(240, 13, {startedAt: getTime(120)}),
+    replicaPosition: {
+      ...position,
+      deviceId: crypto.randomUUID(),
+      time: getTime(200),
+    },
+  });
+
+  assert.equal(body.code, 'RECOUNT_NEEDED');
+});
+
+test('of two overlapping counts, the second to arrive is refused when their results differ', async () => {
+  for (const isSlowCountFirst of [true, false]) {
+    const {buildCount} = await createScenario();
+    const counts = [
+      buildCount(120, 9),
+      buildCount(180, 10, {startedAt: getTime(60)}),
+    ];
+    const [firstCount, secondCount] = isSlowCountFirst
+      ? counts.reverse()
+      : counts;
+    await manager.postTransaction(firstCount);
+
+    assert.equal(
+      (await manager.tryTransaction(secondCount)).body.code,
+      'RECOUNT_NEEDED',
+    );
+    assert.equal(
+      (
+        await manager.tryTransaction({
+          ...secondCount,
+          countedQty: firstCount.countedQty,
+        })
+      ).status,
+      201,
+    );
+  }
+});

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {after, mock, test} from 'node:test';
+import {after, test} from 'node:test';
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {hasOpenApproval} from '@aisleworks/domain/features/exceptions/exceptions.js';
 import {listUsableStock} from '@aisleworks/domain/ledger/availability.js';
@@ -371,21 +371,13 @@ for (const [clockErrorDays, expiryDayOffset, expectedCode] of [
       expiryDate: getDateInZone(Date.now() + expiryDayOffset * DAY_MS, 'UTC'),
     });
     const order = await createOrder(item);
-    const client = await backend.signIn('operator');
-    // The server reads its clock through the Date constructor.
-    const clock = mock.method(
-      Date,
-      'now',
-      () => new Date().getTime() + clockErrorDays * DAY_MS,
-    );
-    const device = await (
-      await new TestDevice(serverUrl).restartApp()
-    ).signIn(client);
+    const device = await new TestDevice(serverUrl).restartApp();
+    device.clockErrorMs = clockErrorDays * DAY_MS;
+    await device.signIn(await backend.signIn('operator'));
 
     const [error] = await attemptAsync(() =>
       device.confirmTransaction({type: 'pick', refId: order.id, lines: [line]}),
     );
-    clock.mock.restore();
 
     assert.equal(error?.code, expectedCode);
   });

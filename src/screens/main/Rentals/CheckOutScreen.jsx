@@ -39,7 +39,8 @@ export default function CheckOutScreen({navigation}) {
 
   function renderHeader() {
     if (queueEntry?.syncState === 'rejected') {
-      return (
+// The screen's banner shows an unseen rejection.
+return queueEntry.rejection.isSeen && (
         <Notice
           tone="danger"
           title={t('checkOut.rejected')}

@@ -11,7 +11,11 @@ import {ENTRY_TABLE} from '../queries/transactions.js';
 const HISTORY_VIEW = {
   ...ENTRY_TABLE,
   columns: ['id', ...ENTRY_TABLE.columns],
-  lookups: {reversedById: ['txnId', 'stock_txns', 'reversedById']},
+  columnTypes: {...ENTRY_TABLE.columnTypes, originalOccurredAt: 'timestamp'},
+  lookups: {
+    reversedById: ['txnId', 'stock_txns', 'reversedById'],
+    originalOccurredAt: ['refId', 'stock_txns', 'occurredAt'],
+  },
 };
 
 /** Returns the time in ms from which counts and movements can affect `transaction`, or Infinity. */
@@ -26,6 +30,20 @@ function getStartTime(state, {createdAt, refType, refId, lines = []}) {
       ...compact(times).map(time => Math.min(Date.parse(time), Date.now())),
     ) - CLOCK_TOLERANCE_MS
   );
+}
+
+/** Work that changes no value reads the entries of serial items only, which may be fleet units. */
+function narrowEntryScope(state, scope) {
+  return ['move', 'rental', undefined].includes(
+    findHandler(scope.transaction).category,
+  )
+    ? {
+        ...scope,
+        itemIds: scope.itemIds.filter(
+          id => state.get('items', id)?.tracking === 'serial',
+        ),
+      }
+    : scope;
 }
 
 /** Returns the rows of `findRows(modifyQuery)` for the items of `scopes`, from each one's `startTime` on. */
@@ -63,12 +81,7 @@ export async function loadHistory(trx, state, transactions, getLines) {
     selectColumns(trx, HISTORY_VIEW).modify(modifyQuery);
   const rows = [
     ...(await findSince(
-      scopes.filter(
-        ({transaction}) =>
-          !['move', 'rental', undefined].includes(
-            findHandler(transaction).category,
-          ),
-      ),
+      scopes.map(scope => narrowEntryScope(state, scope)),
       selectEntries,
     )),
     ...(await queryInChunks(
@@ -89,7 +102,7 @@ export async function loadHistory(trx, state, transactions, getLines) {
     observations: await findSince(scopes, modifyQuery =>
       findObservations(trx, modifyQuery),
     ),
-    ledgerEntries: rows.map(row => readRow(row, ENTRY_TABLE.columnTypes)),
+    ledgerEntries: rows.map(row => readRow(row, HISTORY_VIEW.columnTypes)),
     orderEdits: await loadOrderEdits(trx, state, transactions),
   };
 }

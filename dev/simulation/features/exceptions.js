@@ -1,0 +1,64 @@
+import {sortBy} from 'es-toolkit';
+
+/** The office tries to post a discard this many times, because it may need work that is still on a device. */
+const MAX_ATTEMPT_COUNT = 6;
+
+async function resolveException(office, {id}, action) {
+  const exception = await office.sendRequest(
+    'POST',
+    `/stock-exceptions/${id}/resolve`,
+    {action},
+  );
+  if (exception) {
+    office.simulation.countEvent(`${exception.kind}:${action}`);
+  }
+  return exception;
+}
+
+/** Posts a discarded action whose goods did move. Any other discard stays open. */
+async function postDiscard(office, exception, maxAttemptCount) {
+  const action = office.simulation.actions.get(exception.txnId);
+  action.attemptCount = (action.attemptCount ?? 0) + 1;
+  if (
+    exception.actions.includes('post') &&
+    !action.isUndone &&
+    action.attemptCount <= maxAttemptCount
+  ) {
+    const {postedTxnId} =
+      (await resolveException(office, exception, 'post')) ?? {};
+    if (postedTxnId) {
+      action.repostId = postedTxnId;
+      action.movements.forEach(movement => movement.txnIds.push(postedTxnId));
+    }
+  }
+}
+
+/** Works through the newest `limit` items of Needs a manager, in the order of their work. */
+async function decideExceptions(office, limit, maxAttemptCount) {
+  const {simulation, random} = office;
+  const {data: exceptions} = await office.sendRequest(
+    'GET',
+    `/stock-exceptions?limit=${limit}`,
+  );
+  for (const exception of sortBy(exceptions, [
+    ({txnId}) => simulation.actions.get(txnId)?.time,
+  ])) {
+    if (exception.kind === 'approval') {
+      await resolveException(
+        office,
+        exception,
+        random.drawBoolean(0.9) ? 'approve' : 'decline',
+      );
+    } else if (exception.kind === 'discard') {
+      await postDiscard(office, exception, maxAttemptCount);
+    } else if (exception.kind === 'lateWork') {
+      await resolveException(office, exception, 'review');
+    }
+  }
+}
+
+export default {
+  runOfficeWork: office => decideExceptions(office, 20, MAX_ATTEMPT_COUNT),
+  finishOfficeWork: office => decideExceptions(office, 1000, Infinity),
+  expectedEvents: ['approval:approve', 'lateWork:review'],
+};

@@ -1,0 +1,88 @@
+import {groupBy, sumBy} from 'es-toolkit';
+import {getStockKey} from './PhysicalModel.js';
+
+const getLineKey = (txnId, binId, stock) =>
+  `${txnId}|${getStockKey(binId, stock)}`;
+
+/** Returns, by stock key, the stored count lines in order of time, each with its `variance` after corrections. */
+async function loadCounts(db) {
+  const entriesByLine = groupBy(
+    await db('ledger_entries')
+      .where({type: 'count'})
+      .select(
+        'txnId',
+        'refId',
+        'itemId',
+        'lotOrSerial',
+        'fromBinId',
+        'toBinId',
+        'qty',
+      ),
+    entry =>
+      getLineKey(
+        entry.refId ?? entry.txnId,
+        entry.toBinId ?? entry.fromBinId,
+        entry,
+      ),
+  );
+  const rows = await db('stock_counts')
+    .select('txnId', 'binId', 'itemId', 'lotOrSerial')
+    .orderBy(['occurredAt', 'postedAt', 'txnId']);
+  return groupBy(
+    rows.map(row => ({
+      ...row,
+      variance: sumBy(
+        entriesByLine[getLineKey(row.txnId, row.binId, row)] ?? [],
+        ({toBinId, qty}) => (toBinId ? qty : -qty),
+      ),
+    })),
+    row => getStockKey(row.binId, row),
+  );
+}
+
+/** Loads what the server and the devices have recorded about the simulation's actions. */
+export async function loadRecords({backend: {db}, actions}, devices) {
+  const transactions = await db('stock_txns').select(
+    'id',
+    'type',
+    'refType',
+    'status',
+    'userId',
+    'warehouseId',
+    'postedAt',
+  );
+  const exceptions = (await db('stock_exceptions')).map(row => ({
+    ...row,
+    details: JSON.parse(row.details),
+  }));
+  const listOpenExceptions = (...kinds) =>
+    exceptions.filter(
+      ({kind, status}) => status === 'open' && kinds.includes(kind),
+    );
+  const entriesById = new Map(
+    devices
+      .flatMap(device => device.entries)
+      .map(entry => [entry.transaction.id, entry]),
+  );
+  const idsByRepostId = new Map(
+    [...actions.values()].map(({id, repostId}) => [repostId, id]),
+  );
+  return {
+    exceptions,
+    entriesById,
+    transactionsById: new Map(transactions.map(row => [row.id, row])),
+    countsByKey: await loadCounts(db),
+    /** A discard that a manager posted has another transaction id than its action. */
+    getActionId: txnId => idsByRepostId.get(txnId) ?? txnId,
+    /** The transactions that a sync screen or Needs a manager shows as not posted. */
+    openTxnIds: new Set([
+      ...entriesById.keys(),
+      ...listOpenExceptions('approval', 'discard').map(({txnId}) => txnId),
+    ]),
+    openRecountKeys: new Set(
+      listOpenExceptions('recount').map(row =>
+        getLineKey(row.txnId, row.details.binId, row),
+      ),
+    ),
+  };
+}

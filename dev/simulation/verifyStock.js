@@ -1,0 +1,140 @@
+// Compares the recorded stock with the physical model. This file imports nothing of the product.
+import assert from 'node:assert/strict';
+import {groupBy, sumBy, union} from 'es-toolkit';
+import {getStockKey} from './PhysicalModel.js';
+
+/** Devices cannot order a count and a movement that are closer than 2 s by their own clocks. */
+const OVERLAP_MARGIN_MS = 3000;
+
+function countPostings({transactionsById}, {txnIds}) {
+  return txnIds.filter(id => transactionsById.get(id)?.status === 'posted')
+    .length;
+}
+
+/** Returns `{index, startTime, endTime, variance}` for each count of `key` that the server kept, in its order. */
+function listStoredCounts({actions, model}, records, key) {
+  const timeline = model.timelines.get(key) ?? [];
+  return (records.countsByKey[key] ?? []).map(({txnId, variance}) => {
+    const {id, time} = actions.get(records.getActionId(txnId));
+    const index = timeline.findIndex(({countId}) => countId === id);
+    assert.ok(
+      index >= 0,
+      `Count ${id} has a line for ${key} that nobody counted`,
+    );
+    return {index, startTime: timeline[index].time, endTime: time, variance};
+  });
+}
+
+/**
+ * Returns the values of recorded less physical quantity that open items account for, each with the
+ * exact quantity of its own movement: one after the last stored count that did not post exactly once,
+ * and one that an open request to recount this balance names, which that count may have misplaced.
+ */
+function listExcusedDifferences(records, key, timeline, lastCountIndex) {
+  let differences = [0];
+  for (const [index, {movement, qtyChange}] of timeline.entries()) {
+    const {txnIds = [], causeId} = movement ?? {};
+    const isAfterCount = index >= lastCountIndex;
+    if (
+      isAfterCount &&
+      [...txnIds, causeId].some(id => records.openTxnIds.has(id))
+    ) {
+      const error = (countPostings(records, movement) - 1) * qtyChange;
+      differences = differences.map(qty => qty + error);
+    }
+    if (txnIds.some(id => records.openRecountKeys.has(`${id}|${key}`))) {
+      differences = differences.flatMap(qty => [
+        qty,
+        isAfterCount ? qty - qtyChange : qty + qtyChange,
+      ]);
+    }
+  }
+  return differences;
+}
+
+function describeEvents({actions}, records, events) {
+  return events
+    .map(({time, qtyChange, movement, countId}) => {
+      const ids = movement?.txnIds ?? [countId];
+      const outcomes = ids.map(
+        id => `${id} ${records.transactionsById.get(id)?.status ?? 'unposted'}`,
+      );
+      return `${new Date(time).toISOString()} ${actions.get(ids[0])?.type ?? 'no action'} ${qtyChange ?? ''} ${outcomes}`;
+    })
+    .join('\n');
+}
+
+/** Asserts that `recordedRows` equal the model, except by what open items account for. Returns the counts of balances. */
+export function verifyBalances(simulation, records, recordedRows) {
+  const {timelines} = simulation.model;
+  const rowsByKey = groupBy(recordedRows, row =>
+    getStockKey(row.location, row),
+  );
+  const balanceCounts = {equal: 0, excused: 0};
+  for (const key of union([...timelines.keys()], Object.keys(rowsByKey))) {
+    const timeline = timelines.get(key) ?? [];
+    const physicalQty = sumBy(timeline, event => event.qtyChange ?? 0);
+    const recordedQty = sumBy(rowsByKey[key] ?? [], row => Number(row.qty));
+    if (recordedQty === physicalQty) {
+      balanceCounts.equal += physicalQty > 0 ? 1 : 0;
+      continue;
+    }
+    const lastCountIndex =
+      listStoredCounts(simulation, records, key).at(-1)?.index ?? 0;
+    assert.ok(
+      listExcusedDifferences(records, key, timeline, lastCountIndex).includes(
+        recordedQty - physicalQty,
+      ),
+      `${key} is recorded as ${recordedQty} and is physically ${physicalQty}:\n${describeEvents(simulation, records, timeline.slice(-12))}`,
+    );
+    balanceCounts.excused += 1;
+  }
+  return balanceCounts;
+}
+
+/**
+ * A count would hide an earlier error from `verifyBalances`. This asserts that each one booked, with its
+ * corrections, exactly what was stolen since the previous one. It skips a line when a movement in between
+ * did not post exactly once, or when anything overlaps either count. Returns the counts of lines.
+ */
+export function verifyVariances(simulation, records) {
+  const lineCounts = {equal: 0, skipped: 0};
+  for (const key of Object.keys(records.countsByKey)) {
+    const timeline = simulation.model.timelines.get(key);
+    let previousCount = {index: 0};
+    for (const count of listStoredCounts(simulation, records, key)) {
+      const {countId} = timeline[count.index];
+      count.isOverlapped = timeline.some(
+        event =>
+          event.time > count.startTime - OVERLAP_MARGIN_MS &&
+          event.time < count.endTime + OVERLAP_MARGIN_MS &&
+          (event.countId ?? event.movement.txnIds[0]) !== countId,
+      );
+      const events = timeline.slice(previousCount.index, count.index + 1);
+      if (
+        count.isOverlapped ||
+        previousCount.isOverlapped ||
+        events.some(
+          ({movement}) =>
+            movement &&
+            !movement.isLoss &&
+            countPostings(records, movement) !== 1,
+        )
+      ) {
+        lineCounts.skipped += 1;
+      } else {
+        const expectedVariance = sumBy(events, event =>
+          event.movement?.isLoss ? event.qtyChange : 0,
+        );
+        if (count.variance !== expectedVariance) {
+          assert.fail(
+            `Count ${countId} of ${key} booked ${count.variance}, expected ${expectedVariance}:\n${describeEvents(simulation, records, events)}`,
+          );
+        }
+        lineCounts.equal += 1;
+      }
+      previousCount = count;
+    }
+  }
+  return lineCounts;
+}
