@@ -26,10 +26,18 @@ async function loadCounts(db) {
       ),
   );
   const rows = await db('stock_counts')
-    .select('txnId', 'binId', 'itemId', 'lotOrSerial')
+    .select('txnId', 'binId', 'itemId', 'lotOrSerial', 'countedQty')
     .orderBy(['occurredAt', 'postedAt', 'txnId']);
+  // The server adds a zero line for each other bin that a counted serial had passed through.
+  const seenKeys = new Set(
+    rows
+      .filter(row => row.countedQty > 0)
+      .map(row => getLineKey(row.txnId, '', row)),
+  );
+  const isCounted = row =>
+    row.countedQty > 0 || !seenKeys.has(getLineKey(row.txnId, '', row));
   return groupBy(
-    rows.map(row => ({
+    rows.filter(isCounted).map(row => ({
       ...row,
       variance: sumBy(
         entriesByLine[getLineKey(row.txnId, row.binId, row)] ?? [],

@@ -55,7 +55,7 @@ async function disruptServers(simulation) {
     return;
   }
   await lastRestart;
-const child = processes[killCount % processes.length];
+  const child = processes[killCount % processes.length];
   const eventName = child === mysql ? 'mysqlKill' : 'serverKill';
   killCount += 1;
   await delay(simulation.random.drawInteger(0, MAX_KILL_DELAY_MS));
@@ -73,7 +73,9 @@ const report = await runSimulation({
   seed: values.seed,
   actionCount,
   advanceClock,
-  disruptServers, waitForServers: () => lastRestart});
+  disruptServers,
+  waitForServers: () => lastRestart,
+});
 console.log(JSON.stringify(report, null, 2));
 
 assert.ok(

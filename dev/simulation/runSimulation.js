@@ -168,7 +168,9 @@ export async function runSimulation({
   seed,
   actionCount,
   advanceClock,
-  disruptServers, waitForServers}) {
+  disruptServers,
+  waitForServers,
+}) {
   const startTime = Date.now();
   const simulation = new Simulation({
     backend,
@@ -218,7 +220,7 @@ export async function runSimulation({
     const workSeconds = Math.round((performance.now() - workStartMs) / 1000);
 
     simulation.hasFaults = false;
-await waitForServers?.();
+    await waitForServers?.();
     await forEachAsync(devices, device => device.runningSync);
     await forEachAsync(devices, device => device.beginStep());
     await Promise.all(simulation.runningRequests);

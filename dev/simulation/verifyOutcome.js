@@ -82,7 +82,9 @@ function countOutcomes({actions}, records) {
 
 /** Returns true for a record that a device may keep after new downloads have stopped including it. */
 function canAgeOut(collection, {status, holdReason}) {
-return collection === 'lots' ? !holdReason : ['shipped', 'received', 'closed', 'completed'].includes(status);
+  return collection === 'lots'
+    ? !holdReason
+    : ['shipped', 'received', 'closed', 'completed'].includes(status);
 }
 
 /** Compares what `device` shows with a newly downloaded replica and with the balance table. */
@@ -99,7 +101,9 @@ async function verifyReplica({backend: {db}}, device) {
     listCollections(newDevice),
   )) {
     for (const {id} of [
-      ...device.state.list(collection).filter(record => !canAgeOut(collection, record)),
+      ...device.state
+        .list(collection)
+        .filter(record => !canAgeOut(collection, record)),
       ...newDevice.state.list(collection),
     ]) {
       assert.deepEqual(

@@ -5,8 +5,7 @@ import {sum} from 'es-toolkit';
 export function createRandom(seed) {
   let drawCount = 0;
   const drawFraction = () =>
-    hash('sha256', `${seed}:${(drawCount += 1)}`, 'buffer')
-      .readUInt32BE() /
+    hash('sha256', `${seed}:${(drawCount += 1)}`, 'buffer').readUInt32BE() /
     2 ** 32;
   const drawInteger = (min, max) =>
     min + Math.floor(drawFraction() * (max - min + 1));

@@ -59,6 +59,7 @@ export const COLLECTION_INDEXES = {
   ledgerEntries: {itemId: entry => entry.itemId, lotId: getLotId},
   observations: {
     balanceId: getBalanceId,
+    lotId: getLotId,
     txnId: observation => observation.txnId,
   },
   orderEdits: {refId: edit => edit.refId},

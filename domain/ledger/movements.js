@@ -8,10 +8,12 @@ import {
 import {createError} from '../common/errors.js';
 import {MAX_DECIMAL_SUM} from '../common/limits.js';
 import {getBalanceQty, isFleetUnit} from './availability.js';
+import {MANUAL_BIN_KINDS} from './bins.js';
 import {createStockError, describeStock} from './errors.js';
 import {
   findLaterObservation,
   getSideKey,
+  inferSerialObservation,
   isConcurrent,
   isPhysicalMovement,
   listObservations,
@@ -151,6 +153,21 @@ function correctCount(posting, observation, qtyChange) {
   });
 }
 
+/** Lets a serial pass through a bin on its way to the one in which it has since been counted. */
+function storeInferredObservation(posting, movement, observedAfter) {
+  const {state} = posting;
+  const observation =
+    posting.getItem(movement.itemId).tracking === 'serial' &&
+    MANUAL_BIN_KINDS.includes(posting.getBin(movement.toBinId).kind) &&
+    inferSerialObservation(state, getSideKey(movement, 'to'), observedAfter, {
+      isNewStock: !movement.fromBinId,
+    });
+  if (observation) {
+    state.put('observations', observation);
+  }
+  return observation;
+}
+
 /** Only the newest count decides a balance, and one that the mover's device had seen came first. */
 function requestRecountIfConcurrent(posting, key) {
   const {position, occurredAt} = posting;
@@ -191,9 +208,13 @@ export function moveStock(posting, movement) {
   const [fromKey, toKey] = ['from', 'to'].map(side =>
     getSideKey(movement, side),
   );
-  const [fromObservation, toObservation] = [fromKey, toKey].map(
-    key => key && findLaterObservation(state, key, observedAfter),
-  );
+  const fromObservation =
+    fromKey && findLaterObservation(state, fromKey, observedAfter);
+  const toObservation =
+    toKey &&
+    (findLaterObservation(state, toKey, observedAfter) ??
+      ((!fromKey || fromObservation) &&
+        storeInferredObservation(posting, movement, observedAfter)));
   const removesStock = fromKey && !fromObservation;
   const addsStock = toKey && !toObservation;
   if (removesStock) {

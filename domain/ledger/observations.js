@@ -94,6 +94,44 @@ export function findLaterObservation(state, key, time) {
   );
 }
 
+export function getObservationId(txnId, key) {
+  return `${txnId}|${getBalanceId(key)}`;
+}
+
+/**
+ * A count that saw a serial in one bin also shows that it had left the balance `key`. Returns that as an
+ * observation, for the first such count after `time`. With `isNewStock`, the count must have found the
+ * serial unrecorded, because otherwise the serial that entered `key` is a duplicate.
+ */
+export function inferSerialObservation(state, key, time, {isNewStock}) {
+  const wasFound = observation =>
+    sumDecimals(
+      listBalanceEntries(state, observation).filter(
+        entry =>
+          entry.category === 'count' &&
+          entry.occurredAt === observation.occurredAt,
+      ),
+      entry => getBalanceChange(entry, getBalanceId(observation)),
+    ) > 0;
+  const sighting = sortBy(state.find('observations', 'lotId', getLotId(key)), [
+    'occurredAt',
+  ]).find(
+    observation =>
+      observation.occurredAt > time &&
+      observation.countedQty > 0 &&
+      (!isNewStock || wasFound(observation)),
+  );
+  return (
+    sighting &&
+    getBalanceQtyAt(state, key, sighting.occurredAt) === 0 && {
+      ...sighting,
+      ...key,
+      id: getObservationId(sighting.txnId, key),
+      countedQty: 0,
+    }
+  );
+}
+
 /** Returns true when the times do not tell whether `observation` includes `movement`. */
 export function isConcurrent(observation, movement) {
   const time = Date.parse(movement.occurredAt);

@@ -173,13 +173,11 @@ function putOrderBack(device) {
 async function shipOrder(device) {
   const {model, random, warehouse} = device;
   const order = drawOrder(device, ['packed']);
-  const movements = model
-    .listStock(getToteLocation(order))
-    .map(stock => ({
-      stock,
-      from: getToteLocation(order),
-      to: getCustomerLocation(order),
-    }));
+  const movements = model.listStock(getToteLocation(order)).map(stock => ({
+    stock,
+    from: getToteLocation(order),
+    to: getCustomerLocation(order),
+  }));
   const action = await confirmAction(
     device,
     {
@@ -282,7 +280,7 @@ export default {
       weight: 7,
       perform: device => pickOrder(device, drawOrder(device, ['open'])),
     },
-    pickTwice: {roles, weight: 0.05, perform: pickOrderTwice, isRare: true},
+    pickTwice: {roles, weight: 0.02, perform: pickOrderTwice, isRare: true},
     pack: {roles, weight: 8, perform: packOrder},
     unpack: {roles, weight: 1.5, perform: unpackOrder},
     putBack: {roles, weight: 2.5, perform: putOrderBack},

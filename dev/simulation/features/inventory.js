@@ -156,17 +156,19 @@ async function countWholeBin(session, draftKey) {
 
 /** Counts one line now and confirms it in the device's next step, so that other workers can move it in between. */
 async function countSlowly(device) {
-const {simulation, warehouse} = device;
+  const {simulation, warehouse} = device;
   const bin = drawStorageBin(device);
   const stock = drawCandidate(device, device.model.listStock(bin.id));
   const session = startAtBin(device, countTask, bin);
   session.scanStock(stock);
   recordCounts(session, [stock]);
   // Until a rejection has led to Edit scans, a manager adds to the goods meanwhile.
-if (!simulation.eventCounts.editScans && !device.isOffline && stock.qty > 1) {
-await new Office(simulation, warehouse).addStock([{stock: {...stock, qty: 1}, bin}]);
-}
-device.nextStep = () => session.confirmDraft({}, {redoDraft: countWholeBin});
+  if (!simulation.eventCounts.editScans && !device.isOffline && stock.qty > 1) {
+    await new Office(simulation, warehouse).addStock([
+      {stock: {...stock, qty: 1}, bin},
+    ]);
+  }
+  device.nextStep = () => session.confirmDraft({}, {redoDraft: countWholeBin});
   return true;
 }
 

@@ -99,8 +99,10 @@ async function orderItems(office, items) {
     })),
   });
   await office.sendRequest('POST', `/purchase-orders/${orderId}/open`);
-  const excessProbability = office.simulation.eventCounts['approval:approve'] ? 0.08 : 0.3;
-for (const {item, qty} of [...deliveries, ...deliveries]) {
+  const excessProbability = office.simulation.eventCounts['approval:approve']
+    ? 0.08
+    : 0.3;
+  for (const {item, qty} of [...deliveries, ...deliveries]) {
     warehouse.deliveries.push({
       orderId,
       item,

@@ -109,7 +109,9 @@ export function listOwnRejections({entries, user}) {
 
 function prefersEditing(device, {source, rejection}, {task, refId, redoDraft}) {
   if (redoDraft) {
-    return rejection.code === 'RECOUNT_NEEDED' && device.random.drawBoolean(0.8);
+    return (
+      rejection.code === 'RECOUNT_NEEDED' && device.random.drawBoolean(0.8)
+    );
   }
   return (
     source &&

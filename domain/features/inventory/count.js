@@ -15,6 +15,7 @@ import {buildVarianceMovement} from '../../ledger/movements.js';
 import {
   findLaterObservation,
   getBalanceQtyAt,
+  getObservationId,
   isConcurrent,
   isPhysicalMovement,
   listBalanceEntries,
@@ -64,7 +65,7 @@ function buildObservation(posting, line) {
   const {transaction, occurredAt} = posting;
   return {
     ...line,
-    id: `${transaction.id}|${getBalanceId(line)}`,
+    id: getObservationId(transaction.id, line),
     txnId: transaction.id,
     warehouseId: posting.warehouse.id,
     deviceId: posting.position?.deviceId,

@@ -17,15 +17,15 @@ function RejectionBanner() {
     queue.entries.find(other => isUnseenRejection(other, auth.user)),
   );
   const id = entry?.transaction.id;
-const initialIdRef = useRef(id);
-// The toast that reported the action as saved may still be showing.
-useEffect(() => {
-if (id && id !== initialIdRef.current) {
-hideToast();
-}
-}, [id]);
+  const initialIdRef = useRef(id);
+  // The toast that reported the action as saved may still be showing.
+  useEffect(() => {
+    if (id && id !== initialIdRef.current) {
+      hideToast();
+    }
+  }, [id]);
 
-return entry ? (
+  return entry ? (
     <Notice
       tone="danger"
       title={t('actionRejected', {

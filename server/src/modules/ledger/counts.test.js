@@ -246,3 +246,53 @@ test('of two overlapping counts, the second to arrive is refused when their resu
     );
   }
 });
+
+test('a serial that a count found posts its late way there, and a duplicate of it is still refused', async () => {
+  const item = await fixtures.createItem({tracking: 'serial'});
+  const bins = [
+    await fixtures.createBin(),
+    await fixtures.createBin(),
+    await fixtures.createBin(),
+  ];
+  const trySerial = (seconds, fields) =>
+    manager.tryTransaction({
+      createdAt: getTime(seconds),
+      itemId: item.id,
+      lotOrSerial: 'S1',
+      qty: 1,
+      ...fields,
+    });
+  const addition = {type: 'adjust', reason: 'Found', toBinId: bins[0].id};
+
+  const responses = [
+    await trySerial(240, {
+      type: 'count',
+      binId: bins[2].id,
+      expectedQty: 0,
+      countedQty: 1,
+    }),
+    await trySerial(60, addition),
+    await trySerial(120, {
+      type: 'transfer',
+      fromBinId: bins[0].id,
+      toBinId: bins[1].id,
+    }),
+    await trySerial(180, {
+      type: 'transfer',
+      fromBinId: bins[1].id,
+      toBinId: bins[2].id,
+    }),
+    await trySerial(90, {
+      ...addition,
+      toBinId: (await fixtures.createBin()).id,
+    }),
+  ];
+
+  assert.deepEqual(
+    responses.map(({status, body}) => body.code ?? status),
+    [201, 201, 201, 201, 'SERIAL_IN_STOCK'],
+  );
+  assert.deepEqual(await fixtures.getBalances(item), {
+    [`${bins[2].code}/S1`]: 1,
+  });
+});

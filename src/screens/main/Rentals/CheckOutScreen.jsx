@@ -39,14 +39,16 @@ export default function CheckOutScreen({navigation}) {
 
   function renderHeader() {
     if (queueEntry?.syncState === 'rejected') {
-// The screen's banner shows an unseen rejection.
-return queueEntry.rejection.isSeen && (
-        <Notice
-          tone="danger"
-          title={t('checkOut.rejected')}
-          message={getErrorMessage(queueEntry.rejection)}
-          action={{label: t('scan:undecided.view'), onPress: openQueue}}
-        />
+      // The screen's banner shows an unseen rejection.
+      return (
+        queueEntry.rejection.isSeen && (
+          <Notice
+            tone="danger"
+            title={t('checkOut.rejected')}
+            message={getErrorMessage(queueEntry.rejection)}
+            action={{label: t('scan:undecided.view'), onPress: openQueue}}
+          />
+        )
       );
     }
     if (listActiveCustomers(state).length === 0) {
