@@ -134,3 +134,33 @@ test('a warehouse switch, a sign-out and a sign-in apply to every tab, also to a
   await tab.waitForText('North warehouse');
   assert.equal(await tab.findButton('Manage').count(), 0);
 });
+
+test("a former owner that was never notified cannot overwrite another tab's confirmation", async () => {
+  const {app, item, readOrder} = await openReceipt('operator', {}, 10);
+  const otherOrder = await fixtures.createPurchaseOrder([
+    {itemId: item.id, qtyOrdered: 10},
+  ]);
+  // With a lock name per tab, only the fencing token is left to stop the write.
+  await app.page.context().addInitScript(() => {
+    if (window.isSecureContext) {
+      const request = navigator.locks.request.bind(navigator.locks);
+      navigator.locks.request = (name, ...args) => request('other', ...args);
+    }
+  });
+  // An unanswered sync keeps the first tab from verifying its token.
+  await app.page.route('**/api/sync*', noop);
+  await focusTab(app);
+  const tab = await openTab(app);
+  await tab.syncDevice();
+  await app.page.context().route('**/stock-txns/batch', noop);
+  await tab.scanCodes(otherOrder.number, item.barcode);
+  await tab.pressButton('Confirm receipt');
+  await tab.waitForText(`Receipt for ${otherOrder.number} saved`);
+
+  await app.scanCodes(item.barcode);
+  await app.pressButton('Confirm receipt');
+  await app.waitForText(`Receipt for ${(await readOrder()).number} saved`);
+
+  await app.waitForUnsentCount(2);
+  await tab.waitForUnsentCount(2);
+});

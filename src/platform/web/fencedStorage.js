@@ -1,15 +1,16 @@
 import {noop} from 'es-toolkit';
 import {openDB} from 'idb';
-import {v7 as createUuid} from 'uuid';
 
 /*
- * The key-value storage that all tabs share. Each write compares this tab's fencing token with the
- * stored one in the same IndexedDB transaction, which AsyncStorage's interface cannot express.
+ * The key-value storage that all tabs share. Each takeover adds the next integer, its fencing token,
+ * as a key that is never removed. A write commits only while the integer after its tab's token is
+ * absent, which AsyncStorage's interface cannot express.
  */
 
 const DATABASE_NAME = 'aisleworks';
 const STORE_NAME = 'entries';
-const TOKEN_KEY = 'fencingToken';
+const LAST_TOKEN_KEY = 'lastFencingToken';
+const STRING_KEYS = IDBKeyRange.lowerBound('');
 
 let connection = null;
 let snapshotStore = null;
@@ -26,51 +27,77 @@ function openDatabase() {
   return connection;
 }
 
-function assertToken(storedToken, {token, onSuperseded}) {
-  if (storedToken !== token) {
+/**
+ * Resolves with the results of the requests that `createRequests(store)` returns. The transaction
+ * needs no callback to finish, so a tab that is frozen meanwhile blocks no other.
+ */
+async function commitRequests(mode, createRequests) {
+  const transaction = (await openDatabase()).transaction(STORE_NAME, mode);
+  const requests = createRequests(transaction.store);
+  transaction.commit();
+  return Promise.all([...requests, transaction.done]);
+}
+
+async function readValue(key) {
+  const [value] = await commitRequests('readonly', store => [store.get(key)]);
+  return value;
+}
+
+/** Rejects when another tab has replaced this tab's token. */
+export async function verifyFencingToken({token, onSuperseded} = fence) {
+  if (await readValue(token + 1)) {
     onSuperseded();
-    throw new Error(`The fencing token is ${storedToken}, expected ${token}`);
+    throw new Error(`Fencing token ${token} is superseded`);
   }
 }
 
 async function runFencedWrite(write) {
   const expectedFence = fence;
-  const {store, done} = (await openDatabase()).transaction(
-    STORE_NAME,
-    'readwrite',
-  );
-  await Promise.all([
-    done,
-    store.get(TOKEN_KEY).then(storedToken => {
-      assertToken(storedToken, expectedFence);
-      return write(store);
-    }),
-  ]);
+  const nextToken = expectedFence.token + 1;
+  try {
+    // `add` aborts the transaction when its key exists.
+    await commitRequests('readwrite', store => [
+      store.add(true, nextToken),
+      store.delete(nextToken),
+      write(store),
+    ]);
+  } catch (error) {
+    await verifyFencingToken(expectedFence);
+    throw error;
+  }
 }
 
 export const storage = {
   async getItem(key) {
-    const value = snapshotStore
-      ? await snapshotStore.get(key)
-      : await (await openDatabase()).get(STORE_NAME, key);
+    const value = await (snapshotStore?.get(key) ?? readValue(key));
     return value ?? null;
   },
-  getAllKeys: async () => (await openDatabase()).getAllKeys(STORE_NAME),
+  async getAllKeys() {
+    const [keys] = await commitRequests('readonly', store => [
+      store.getAllKeys(STRING_KEYS),
+    ]);
+    return keys;
+  },
   setItem: (key, value) => runFencedWrite(store => store.put(value, key)),
   removeItem: key => runFencedWrite(store => store.delete(key)),
 };
 
 /** Makes this tab the only one that can write. `onSuperseded` is called when it finds another tab's token. */
 export async function replaceFencingToken(onSuperseded) {
-  const token = createUuid();
-  await (await openDatabase()).put(STORE_NAME, token, TOKEN_KEY);
-  fence = {token, onSuperseded};
-}
-
-/** Rejects when another tab has replaced this tab's token. */
-export async function verifyFencingToken() {
-  const expectedFence = fence;
-  assertToken(await storage.getItem(TOKEN_KEY), expectedFence);
+  const token = ((await readValue(LAST_TOKEN_KEY)) ?? 0) + 1;
+  try {
+    await commitRequests('readwrite', store => [
+      store.add(true, token),
+      store.put(token, LAST_TOKEN_KEY),
+    ]);
+    fence = {token, onSuperseded};
+  } catch (error) {
+    const isTokenTaken = await readValue(token);
+    if (!isTokenTaken) {
+      throw error;
+    }
+    await replaceFencingToken(onSuperseded);
+  }
 }
 
 /**
