@@ -7,6 +7,7 @@ export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 200_000;
 export const MAX_WORKBOOK_ROW_COUNT = 150_000;
 export const MAX_BULK_RECORD_COUNT = 10_000;
+export const MAX_MERGED_DOCUMENT_COUNT = 100;
 
 /** Largest quantity, price or cost in one field. */
 export const MAX_DECIMAL = 999_999_999;

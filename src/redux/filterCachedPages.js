@@ -1,5 +1,5 @@
 import {getNextDueDate} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
-import {isNil, omitBy} from 'es-toolkit';
+import {isNil, omitBy, orderBy} from 'es-toolkit';
 import {filterBySearch} from '../utils/search.js';
 
 const SEARCHED_FIELD_PATTERN =
@@ -27,8 +27,21 @@ const PREDICATES = {
     ).length > 0,
 };
 
+/** Applies a list's `sort` parameter, with empty values last. */
+function sortRecords(records, sort) {
+  if (!sort) {
+    return records;
+  }
+  const field = sort.replace('-', '');
+  return orderBy(
+    records,
+    [record => isNil(record[field]), field],
+    ['asc', sort === field ? 'asc' : 'desc'],
+  );
+}
+
 function getFilters(params) {
-  const {limit, ...filters} = omitBy(params ?? {}, isNil);
+  const {limit, sort, ...filters} = omitBy(params ?? {}, isNil);
   return {deleted: false, ...filters};
 }
 
@@ -58,5 +71,7 @@ export function filterCachedPages(pages, params) {
         ([name, value]) => filters[name] === value,
       ),
   );
-  return data.length > 0 || isComplete ? {data, nextCursor: null} : undefined;
+  return data.length > 0 || isComplete
+    ? {data: sortRecords(data, params?.sort), nextCursor: null}
+    : undefined;
 }

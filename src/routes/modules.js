@@ -19,6 +19,7 @@ import rentals from '../screens/main/Rentals/index.js';
 import returns from '../screens/main/Returns/index.js';
 import sales from '../screens/main/Sales/index.js';
 import scanner from '../screens/main/Scanner/index.js';
+import stock from '../screens/main/Stock/index.js';
 import warehouses from '../screens/main/Warehouses/index.js';
 
 /**
@@ -57,6 +58,7 @@ export default [
   rentals,
   planning,
   items,
+  stock,
   lots,
   overview,
   manage,

@@ -11,6 +11,7 @@ const ROUTE_PATTERNS = {
     POST /auth/{request,verify}`,
   [STAFF_ROLES.join(' ')]: `
     POST /serials/lookup
+    GET /item-categories
     GET /{bins,companies,items}{,/:id,/:id/history}
     GET /{documents,ledger-entries,stock-balances,sync,work-counts}
     GET /search
@@ -22,7 +23,8 @@ const ROUTE_PATTERNS = {
     GET /purchase-orders{,/:id,/:id/history}
     POST /{purchase,sales}-orders/:id/prepare-return`,
   'operator sales': `
-    GET /sales-orders{,/:id,/:id/history,/:id/pick-list,/:id/packing-slip}`,
+    GET /sales-orders{,/:id,/:id/history,/:id/pick-list,/:id/packing-slip}
+    GET /sales-orders/{pick-list,packing-slip}`,
   production: `
     GET /{bom-revisions,work-orders}{,/:id,/:id/history}
     GET /bom-revisions/:id/tree
@@ -39,6 +41,7 @@ const ROUTE_PATTERNS = {
     POST /sales-orders/:id/{hold,resume}
     PUT /quotes/:id
     {GET,POST} /sales-orders/:id/email
+    GET /{quotes,sales-orders}/pdf
     DELETE /opportunities/:id`,
   'sales rental': `
     GET /customers{,/:id,/:id/history,/:id/usages}
@@ -63,6 +66,7 @@ const ROUTE_PATTERNS = {
     GET /{items,suppliers}/:id/usages
     GET /sales-orders/:id/priority-impact
     POST /sales-orders/:id/{prioritize,deprioritize}
+    GET /{purchase-orders/pdf,stock-movements}
     GET /planning{,/requirements,/requirements/:id/demands}
     GET /stock-exceptions{,/:id,/:id/history}
     GET /webhooks/:id/{secret,deliveries,deliveries/:deliveryId}

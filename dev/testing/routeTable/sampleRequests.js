@@ -18,7 +18,9 @@ const CONSTANT_VALUES = {
 };
 
 const LIST_FILTERS = [
+  'active',
   'barcode',
+  'category',
   'code',
   'columns',
   'deleted',
@@ -27,13 +29,16 @@ const LIST_FILTERS = [
   'includeLayout',
   'kind',
   'overdue',
+  'rentalType',
   'reviewed',
+  'role',
   'search',
   'sku',
   'state',
   'status',
   'version',
   'totals',
+  'tracking',
 ];
 
 let textCount = 0;
@@ -111,14 +116,14 @@ export function buildRequest({method, path, schema = {}}, records) {
   const values = selectValues(records, path);
   const buildPart = (partSchema, overrides) =>
     buildValue(convertSchema(partSchema), '', {...values, ...overrides});
+  const getRecordId = recordPath =>
+    records.ids[recordPath] ?? records.ids[path.split('/')[1]];
   return {
-    params: buildPart(schema.params, {
-      id: records.ids[path] ?? records.ids[path.split('/')[1]],
+    params: buildPart(schema.params, {id: getRecordId(path)}),
+    query: buildPart(schema.querystring, {
+      ...Object.fromEntries(LIST_FILTERS.map(name => [name])),
+      ids: getRecordId(path.replace(/\/[^/]+$/, '/:id$&')),
     }),
-    query: buildPart(
-      schema.querystring,
-      Object.fromEntries(LIST_FILTERS.map(name => [name])),
-    ),
     body:
       method === 'GET'
         ? undefined

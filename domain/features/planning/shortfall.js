@@ -4,7 +4,7 @@ import {
   getRemainder,
   subtractDecimals,
 } from '../../common/decimal.js';
-import {createLinesField, idField} from '../../common/fields.js';
+import {codeField, createLinesField, idField} from '../../common/fields.js';
 import {MAX_DECIMAL} from '../../common/limits.js';
 import {PICKABLE_BIN_KINDS} from '../../ledger/bins.js';
 
@@ -19,6 +19,8 @@ export const draftRequestSchema = z.object({
   itemIds: createLinesField(idField).optional(),
   supplyType: z.enum(SUPPLY_TYPES).optional(),
   search: z.string().trim().max(255).optional(),
+  category: codeField.optional(),
+  itemSupplierId: idField.optional(),
   supplierId: idField.optional(),
 });
 
@@ -56,4 +58,9 @@ export function calculateShortfall(position, componentDemandQty = 0) {
 
 export function isDraftable(row) {
   return row.suggestedQty > 0 && !row.needsSupplier;
+}
+
+/** Returns the number of rows of `supplyType`, by default of all rows, from the `counts` of a page. */
+export function countPlanningRows(counts, supplyType) {
+  return counts[supplyType] ?? counts.buy + counts.make;
 }

@@ -115,6 +115,19 @@ export function createUnitFilters(today) {
   };
 }
 
+/** Returns the params of `GET /rental-units` that select the same units as each of `createUnitFilters`. */
+export function createUnitFilterParams(today) {
+  const state = OUT_STATES.join();
+  return {
+    overdue: {overdue: true},
+    dueSoon: {state, dueFrom: today, dueTo: addDays(today, DUE_SOON_DAY_COUNT)},
+    out: {state},
+    available: {state: 'available'},
+    repair: {state: 'repair'},
+    renewal: {coverageEndTo: addDays(today, COVERAGE_WARNING_DAY_COUNT)},
+  };
+}
+
 /** Returns `{field, date, hasEnded}` for each warranty or subscription that has ended or ends soon. */
 export function listCoverageWarnings(unit, today) {
   const warningEnd = addDays(today, COVERAGE_WARNING_DAY_COUNT);
@@ -209,4 +222,9 @@ export function assertUnitActionAllowed(unit, actionName, expected = {}) {
 /** Derives the number of a hand-over note from the random end of its check-out's id. */
 export function getHandoverNumber(checkoutId) {
   return checkoutId && `HO-${checkoutId.slice(-8).toUpperCase()}`;
+}
+
+/** Returns the end of the check-out's id when `text` is a hand-over number. */
+export function parseHandoverNumber(text = '') {
+  return /^ho-([\da-f]{8})$/.exec(text.toLowerCase())?.[1];
 }

@@ -1,9 +1,9 @@
 import {narrowToReplica} from '@aisleworks/domain/common/defineRecord.js';
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
-import {isEqual, keyBy, mapValues, noop, pick, pickBy, uniq} from 'es-toolkit';
+import {isEqual, mapValues, pick, pickBy, uniq} from 'es-toolkit';
 import {deleteRowsByKey, insertRows, queryInChunks} from '../database/bulk.js';
-import {fetchPage} from './paging.js';
+import {replacePageKeys} from './paging.js';
 import {
   buildRow,
   describeColumns,
@@ -12,7 +12,8 @@ import {
   selectColumns,
 } from './rows.js';
 import {buildRecordSearch} from './search.js';
-import {buildOrder, createLookupSort} from './sorting.js';
+import {createLookupSort, fetchSortedPage} from './sorting.js';
+import {fetchTotals} from './totals.js';
 
 const METADATA_FIELDS = {
   version: {},
@@ -29,8 +30,9 @@ const METADATA_FIELDS = {
  *   (parentColumn, position). With `historyLabel`, the name of the field that identifies a child to
  *   users, its changes appear in the record's history.
  * - `searchColumns`; `sortColumn`, by default newest first; `sorts`, the other orders by name (sorting.js).
- * - `sums`: `{field: sql}`, the expressions that a list's totals add up.
  * - `beforeWrite(trx, revisions)`: other effects of saving records, whoever saves them.
+ * - `sums`: `{field: sql}`, the expressions that a list's totals add up. `relatedSums` are
+ *   `{field: (db, idQuery, filters) => query}`, each a sum over another table's rows for those records.
  * - `listPlannedLines(record)`: the parts of the record that planning reads, each with an `itemId`.
  */
 export default class Repository {
@@ -47,6 +49,7 @@ export default class Repository {
         searchColumns: [],
         sorts: {},
         sums: {},
+        relatedSums: {},
       },
       definition,
       describeColumns({fields}),
@@ -113,7 +116,7 @@ export default class Repository {
     const lookup = this.lookups[name];
     return {
       ...(lookup
-        ? createLookupSort(this.table, lookup)
+        ? createLookupSort(this.table, lookup, this.sorts[name])
         : {sql: `${this.table}.${name}`}),
       ...this.sorts[name],
     };
@@ -121,10 +124,13 @@ export default class Repository {
 
   /** Returns the `count` and `sums` of the records on all pages of `listPage`. */
   async getTotals(db, pageQuery, modifyQuery) {
-    return db(this.table)
-      .modify(await this.buildListFilter(db, pageQuery, modifyQuery))
-      .count({count: '*'})
-      .first(mapValues(this.sums, sql => db.raw(`COALESCE(SUM(${sql}), 0)`)));
+    const query = db(this.table).modify(
+      await this.buildListFilter(db, pageQuery, modifyQuery),
+    );
+    const relatedSums = mapValues(this.relatedSums, selectSum =>
+      selectSum(db, query.clone().select(`${this.table}.id`), pageQuery),
+    );
+    return fetchTotals(db, query, this.sums, relatedSums);
   }
 
   /** The ids are selected first, so that a search or sort scans a covering index instead of whole rows. */
@@ -134,17 +140,17 @@ export default class Repository {
       name: sortColumn ?? 'createdAt',
       direction: sortColumn ? 'asc' : 'desc',
     };
-    const sort = this.getSort(name);
-    const idQuery = db(table)
-      .select(`${table}.id`)
-      .modify(sort.applyJoin ?? noop, pageQuery)
-      .modify(await this.buildListFilter(db, pageQuery, modifyQuery));
-    const order = buildOrder(db, sort, direction, [`${table}.id`]);
-    const page = await fetchPage(idQuery, order, pageQuery);
+    const page = await fetchSortedPage(
+      db,
+      db(table)
+        .select(`${table}.id`)
+        .modify(await this.buildListFilter(db, pageQuery, modifyQuery)),
+      {sorts: {[name]: this.getSort(name)}, keyColumns: [`${table}.id`]},
+      {...pageQuery, sort: {name, direction}},
+    );
 
     const ids = page.data.map(row => row.id);
-    const recordsById = keyBy(await this.findByIds(db, ids), ({id}) => id);
-    return {...page, data: ids.flatMap(id => recordsById[id] ?? [])};
+    return replacePageKeys(page, await this.findByIds(db, ids));
   }
 
   async readRecords(db, rows, children = this.children) {

@@ -46,6 +46,22 @@ export function createLineItemFilter(repository) {
   };
 }
 
+/** Matches the rows whose `itemId` names an item with the value in `column`. */
+export function createItemFieldFilter(column, schema) {
+  return {
+    schema,
+    applyFilter: (query, value) =>
+      query.whereIn('itemId', items =>
+        items.select('id').from('items').where(column, value),
+      ),
+  };
+}
+
+export const ITEM_CATEGORY_FILTER = createItemFieldFilter(
+  'category',
+  codeField,
+);
+
 /** Returns the `filterShape` and `applyFilters` of `registerRecordRoutes` for `{name: filter}`. */
 export function defineFilters(filters) {
   return {

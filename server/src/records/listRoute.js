@@ -1,4 +1,7 @@
+import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {createError} from '@aisleworks/domain/common/errors.js';
+import {idField} from '@aisleworks/domain/common/fields.js';
+import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {getHiddenFields} from '@aisleworks/domain/records.js';
 import {z} from 'zod';
 import {
@@ -29,6 +32,8 @@ function createSortField(sortNames) {
  *   `cursor`, `search`, and `sort` as `{name, direction}` for one of `sortNames`.
  * - `loadTotals(user, query)` returns `count` and any sums over all matching records. A sum is named
  *   after its field, and is therefore hidden from the same roles.
+ * - `pageShape` declares a page's fields besides `data` and `nextCursor`.
+ * - `checkQuery(query)` may refuse a combination of values, before a file starts to stream.
  */
 export function defineListRoute({
   summary,
@@ -36,8 +41,11 @@ export function defineListRoute({
   queryShape,
   sortNames = [],
   recordSchema,
+  pageShape,
   loadPage,
   loadTotals,
+  checkQuery,
+  exportPageSize,
 }) {
   return {
     config: {permission},
@@ -56,11 +64,13 @@ export function defineListRoute({
       }),
       response: {
         200: createPageSchema(recordSchema).extend({
+          ...pageShape,
           totals: z.record(z.string(), z.number()).optional(),
         }),
       },
     },
     async handler({user, query, server}, reply) {
+      checkQuery?.(query);
       // The order of the records would reveal a hidden field.
       if (query.sort && getHiddenFields(user).includes(query.sort.name)) {
         throw createError('FORBIDDEN');
@@ -72,8 +82,9 @@ export function defineListRoute({
         return exportList(reply, {
           ...query,
           timeZone: await loadTimeZone(server.db, user, query.warehouseId),
-          pages: generatePages(({limit, cursor}) =>
-            loadPage(user, {...query, limit, cursor}),
+          pages: generatePages(
+            ({limit, cursor}) => loadPage(user, {...query, limit, cursor}),
+            exportPageSize,
           ),
         });
       }
@@ -85,4 +96,26 @@ export function defineListRoute({
       return {...page, totals};
     },
   };
+}
+
+/**
+ * `defineListRoute` for rows of one warehouse. `listRows(db, filters)` and `sumRows(db, filters)` receive
+ * the query's values with the warehouse's `warehouseId`, `timeZone` and `today`.
+ */
+export function defineWarehouseListRoute(
+  db,
+  {queryShape, listRows, sumRows, ...options},
+) {
+  const createLoader = readRows => async (user, query) => {
+    const warehouseId = resolveWarehouseId(user, query.warehouseId);
+    const timeZone = await loadTimeZone(db, user, warehouseId);
+    const today = getDateInZone(Date.now(), timeZone);
+    return readRows(db, {...query, warehouseId, timeZone, today});
+  };
+  return defineListRoute({
+    ...options,
+    queryShape: {...queryShape, warehouseId: idField.optional()},
+    loadPage: createLoader(listRows),
+    loadTotals: createLoader(sumRows),
+  });
 }

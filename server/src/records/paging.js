@@ -68,9 +68,41 @@ function decodeKey(order, cursor) {
   return decodeCursor(cursor, keyPositionSchema.refine(isValidPosition)).key;
 }
 
+/**
+ * MySQL sorts every row when an order has columns of two tables. The first column alone is read from its
+ * index, so this finds that column's value at the end of the page, and restricts `query` to it.
+ */
+async function applyPageBound(
+  query,
+  {columns: [column], direction},
+  key,
+  limit,
+) {
+  const isAscending = direction === 'asc';
+  const row = await query
+    .clone()
+    .clearSelect()
+    .modify(
+      bound => key && bound.where(column, isAscending ? '>' : '<', key[0]),
+    )
+    .orderBy(column, direction)
+    .offset(limit)
+    .first({pageBound: column});
+  if (row) {
+    query.where(column, isAscending ? '<=' : '>=', row.pageBound);
+  }
+  if (key) {
+    query.where(column, isAscending ? '>=' : '<=', key[0]);
+  }
+}
+
 /** Runs `query` for one page and returns `{data, nextCursor}`. `order.columns` must be unique together. */
 export async function fetchPage(query, order, {limit, cursor}) {
-  applyKeyset(query, order, cursor ? decodeKey(order, cursor) : undefined);
+  const key = cursor ? decodeKey(order, cursor) : undefined;
+  if (order.spansTables) {
+    await applyPageBound(query, order, key, limit);
+  }
+  applyKeyset(query, order, key);
   const aliases = order.columns.map((column, index) => `pageKey${index}`);
   const rows = await query
     .select(
@@ -89,6 +121,15 @@ export async function fetchPage(query, order, {limit, cursor}) {
   return {
     data: data.map(row => omit(row, aliases)),
     nextCursor: rows.length > limit ? encodeCursor(position) : null,
+  };
+}
+
+/** Returns a `page` of keys with each key replaced by the one of `records` that has the same `getId`. */
+export function replacePageKeys(page, records, getId = record => record.id) {
+  const recordsById = new Map(records.map(record => [getId(record), record]));
+  return {
+    ...page,
+    data: page.data.flatMap(key => recordsById.get(getId(key)) ?? []),
   };
 }
 

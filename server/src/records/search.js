@@ -28,7 +28,7 @@ export function applyTableSearch(query, table, columns, search) {
 }
 
 /** Returns the ids that `idQuery` selects, or null when there are too many. */
-async function listFewIds(idQuery) {
+export async function listFewIds(idQuery) {
   const rows = await idQuery.clone().limit(MAX_LISTED_ID_COUNT + 1);
   return rows.length > MAX_LISTED_ID_COUNT ? null : rows.map(row => row.id);
 }

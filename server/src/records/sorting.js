@@ -1,6 +1,11 @@
+import {fetchPage} from './paging.js';
 import {getTableName} from './rows.js';
 
-// A sort is `{sql, isNullable, applyJoin(query, {warehouseId})}`. `sql` defaults to the field of the sort's name.
+// A sort is `{sql, isNullable, isIndexed, applyJoin(query, filters)}`. `sql` defaults to the field of the
+// sort's name. `isIndexed` says that `sql` is an indexed, non-null column of the joined table.
+
+/** The indexed columns that order like a looked-up field. */
+const SORT_COLUMNS = {sku: 'skuKey'};
 
 /** Returns the sort that orders `column` as in `values`, such as a document's statuses. */
 export function createEnumSort(column, values) {
@@ -8,26 +13,50 @@ export function createEnumSort(column, values) {
 }
 
 /** A join costs half as much as the lookup's subquery, and its aliases keep the filters' columns unambiguous. */
-export function createLookupSort(table, [foreignKey, collection, column]) {
+export function createLookupSort(
+  table,
+  [foreignKey, collection, ...columns],
+  {isNullable} = {},
+) {
+  const valueSql =
+    columns.length > 1
+      ? `COALESCE(${columns})`
+      : (SORT_COLUMNS[columns[0]] ?? columns[0]);
   return {
     sql: 'sortValue',
     applyJoin: query =>
       query.joinRaw(
-        `LEFT JOIN (SELECT id AS sortId, ${column} AS sortValue FROM ${getTableName(collection)}) AS sorted
+        `${isNullable ? 'LEFT' : 'INNER'} JOIN (SELECT id AS sortId, ${valueSql} AS sortValue FROM ${getTableName(collection)}) AS sorted
          ON sortId = ${table}.${foreignKey}`,
       ),
   };
 }
 
-/** Returns the `order` of `fetchPage` for a sort. `keyColumns` make it unique. */
-export function buildOrder(db, {sql, isNullable}, direction, keyColumns) {
+/**
+ * `fetchPage` in the order `filters.sort`, which is `{name, direction}` for one of `sorts`, or else in
+ * `defaultOrder`. `keyColumns` make a sort unique, unless it has its own.
+ */
+export function fetchSortedPage(
+  db,
+  query,
+  {sorts, keyColumns, defaultOrder},
+  filters,
+) {
+  if (!filters.sort) {
+    return fetchPage(query, defaultOrder, filters);
+  }
+  const {name, direction} = filters.sort;
+  const {sql = name, isNullable, isIndexed, applyJoin} = sorts[name];
   const nullTest = direction === 'asc' ? 'IS NULL' : 'IS NOT NULL';
-  return {
-    columns: [
-      ...(isNullable ? [db.raw(`(${sql} ${nullTest})`)] : []),
-      db.raw(sql),
-      ...keyColumns,
-    ],
-    direction,
-  };
+  const columns = [
+    ...(isNullable ? [db.raw(`(${sql} ${nullTest})`)] : []),
+    db.raw(sql),
+    ...(sorts[name].keyColumns ?? keyColumns),
+  ];
+  applyJoin?.(query, filters);
+  return fetchPage(
+    query,
+    {columns, direction, spansTables: isIndexed},
+    filters,
+  );
 }

@@ -14,7 +14,8 @@ const NO_FIELDS_SCHEMA = z.object({});
 
 /**
  * Asks for confirmation, with `message` and any fields in `children` (`schema`, `initialValues`), and
- * then sends `buildRequest(record, values)` for each record of `selection`.
+ * then sends `buildRequest(record, values)` for each record of `selection`. A record for which it throws is
+ * refused. `onFinish(records, values)` receives those that succeeded, unless the run was stopped.
  */
 export default function BulkButton({
   selection,
@@ -22,6 +23,8 @@ export default function BulkButton({
   schema = NO_FIELDS_SCHEMA,
   initialValues = {},
   buildRequest,
+  onFinish,
+  maxCount,
   children,
   ...buttonProps
 }) {
@@ -32,13 +35,14 @@ export default function BulkButton({
   const {label} = buttonProps;
 
   async function submitRun(values) {
-    const records = await selection.loadRecords();
+    const records = await selection.loadRecords(maxCount);
     selection.clearSelection();
     startRun({
       title: label,
       records,
       getName: selection.getName,
       buildRequest: record => buildRequest(record, values),
+      onFinish: doneRecords => onFinish?.(doneRecords, values),
     });
   }
 

@@ -9,13 +9,16 @@ import FormDialog from '../form/FormDialog.jsx';
 import SelectField from '../form/SelectField.jsx';
 import {listFilterParamNames} from './useListView.js';
 
-/** Returns the label of the `value` of a filter with `options`, or with the list route `url`. */
-export function useFilterValueLabel({options, url}, value) {
+/** Returns the label of the `value` of a filter with `options`, or with the list route `url`. A text value is its own label. */
+export function useFilterValueLabel(
+  {options, url, isText, buildOption},
+  value,
+) {
   const {data: record} = useResource(
-    url && value && `${url}/${encodeURIComponent(value)}`,
+    url && !isText && value && `${url}/${encodeURIComponent(value)}`,
   );
-  return url
-    ? (record?.name ?? record?.code)
+  return url && !isText
+    ? record && (buildOption?.(record).label ?? record.name)
     : (options?.find(option => option.value === value)?.label ?? value);
 }
 

@@ -27,12 +27,15 @@ import useSelection from './useSelection.js';
  *
  * - `presets`, the chips: `[{value, label, params, sort, count, empty, isSecondary}]`. A table shows a
  *   secondary one only while it is chosen. `hasDeletedFilter` adds Active and Deleted around them.
- * - `filters`: `[{name, label}]`, each with `options`, a list route `url`, or `isDateRange`.
+ * - `filters`: `[{name, label}]`, each with `options`, a list route `url`, or `isDateRange`, and optionally
+ *   a `permission`. commonFilters.js has those that lists share.
  * - A record opens `getRoute(record)`, which is `[screen, params]`, or calls `onRowPress(record)`.
  * - `renderRecord(record)` replaces the card that the columns give.
  * - `createAction` is `{label, onPress}`; `footer` adds other buttons, and `header` precedes the records.
  * - `describeCount({count, qty})` names the number of records. Rows can be selected when a module fills the
  *   slot `<screen>BulkActions`.
+ * - `getTotals(firstPage, params)` replaces the request for totals. `renderButtons` takes the same, and adds to `footer`.
+ * - `scanPanel` is pinned above the controls.
  * - `isPolled` reloads the list while it is open.
  */
 export default function RecordListScreen({
@@ -47,8 +50,11 @@ export default function RecordListScreen({
   columns: declaredColumns,
   presets: declaredPresets = [],
   hasDeletedFilter,
-  filters = [],
+  filters: declaredFilters = [],
   defaultSort,
+  getTotals,
+  renderButtons,
+  scanPanel,
   getKey = record => record.id,
   getRoute,
   onRowPress,
@@ -61,7 +67,7 @@ export default function RecordListScreen({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {isOnline} = useSession();
+  const {isOnline, isPermitted} = useSession();
   const {isWide} = useLayout();
   const columns = useColumns(declaredColumns);
   const hasTable = isWide && columns.length > 0;
@@ -73,6 +79,9 @@ export default function RecordListScreen({
       ]
     : declaredPresets;
 
+  const filters = declaredFilters.filter(
+    ({permission}) => !permission || isPermitted(permission),
+  );
   const view = useListView({columns, presets, filters, defaultSort});
   const {preset, sort} = view;
   const narrowingParams = pickBy(
@@ -87,10 +96,13 @@ export default function RecordListScreen({
     keepOffline,
     pollingInterval,
   });
-  const totals = useResource(hasTable && url, {
+  const totalsQuery = useResource(hasTable && !getTotals && url, {
     params: {...matchParams, totals: true, limit: 1},
     pollingInterval,
-  }).data?.totals;
+  });
+  const totals = getTotals
+    ? query.firstPage && getTotals(query.firstPage, matchParams)
+    : totalsQuery.data?.totals;
 
   const bulkSlotName = `${useRoute().name}BulkActions`;
   const isSelectable = useModuleEntries(bulkSlotName).length > 0;
@@ -104,13 +116,14 @@ export default function RecordListScreen({
   });
 
   const emptyProps = (Object.keys(narrowingParams).length === 0 &&
-    (preset === presets[0] ? empty : preset.empty)) || {
+    (preset?.empty ?? (preset === presets[0] && empty))) || {
     icon: 'magnify',
     title: t('noMatches'),
   };
-  const actions = (createAction || footer) && (
+  const actions = (createAction || footer || renderButtons) && (
     <>
       {footer}
+      {renderButtons?.(query.firstPage, matchParams)}
       {createAction && (
         <AppButton icon="plus" disabled={!isOnline} {...createAction} />
       )}
@@ -140,6 +153,7 @@ export default function RecordListScreen({
       toolbar={
         (isWide || isSearchable || presets.length + columns.length > 0) && (
           <>
+            {scanPanel}
             <ListToolbar
               view={view}
               searchLabel={isSearchable && (searchLabel ?? t('search'))}

@@ -15,6 +15,12 @@ export default function TableFooter({
   bulkSlotName,
 }) {
   const {t} = useTranslation('lists');
+  const countValues = totals?.count !== undefined && {
+    count: totals.count,
+    qty: formatQty(totals.count),
+  };
+  const countText =
+    countValues && (describeCount?.(countValues) ?? t('rowCount', countValues));
   return (
     <View style={styles.footer}>
       <ButtonRow style={styles.actions}>
@@ -29,16 +35,12 @@ export default function TableFooter({
       </ButtonRow>
       {totals && (
         <AppText>
-          {describeCount?.({
-            count: totals.count,
-            qty: formatQty(totals.count),
-          }) ??
-            t('rowCount', {count: totals.count, qty: formatQty(totals.count)})}
+          {countText}
           {columns
             .filter(({name}) => name in totals)
-            .map(({name, label, formatCell}) => (
+            .map(({name, label, formatCell}, index) => (
               <AppText key={name}>
-                {` · ${label} `}
+                {`${countText || index > 0 ? ' · ' : ''}${label} `}
                 <AppText style={styles.bold}>
                   {formatCell(totals[name])}
                 </AppText>

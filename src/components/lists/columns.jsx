@@ -7,6 +7,7 @@ import {
   formatDate,
   formatMoney,
   formatQty,
+  formatQtyChange,
   formatTimestamp,
   joinDetails,
 } from '../../utils/format.js';
@@ -24,6 +25,7 @@ const COLUMN_TYPES = {
   text: {width: 160},
   code: {width: 120, isBold: true},
   number: {width: 80, isNumeric: true, formatValue: formatQty},
+  change: {width: 80, isNumeric: true, formatValue: formatQtyChange},
   money: {
     width: 110,
     isNumeric: true,
@@ -51,6 +53,37 @@ export function createStatusColumn(statuses, overrides) {
     render: ({status}) => <StatusBadge status={status} />,
     ...overrides,
   };
+}
+
+/** Returns the `valueLabels` of a column from the object at the i18next `key`. */
+export function getValueLabels(key) {
+  return i18n.t(key, {returnObjects: true});
+}
+
+export function createCreatedAtColumn(overrides) {
+  return {
+    name: 'createdAt',
+    label: i18n.t('lists:dates.created'),
+    type: 'timestamp',
+    isSortable: true,
+    isHidden: true,
+    ...overrides,
+  };
+}
+
+export function createLineCountColumn(overrides) {
+  return {
+    name: 'lineCount',
+    label: i18n.t('lines.title'),
+    type: 'number',
+    width: 64,
+    isSortable: true,
+    ...overrides,
+  };
+}
+
+export function createUnitColumn(overrides) {
+  return {name: 'uom', label: i18n.t('lists:unit'), width: 56, ...overrides};
 }
 
 function DueDateCell({date, isOpen}) {

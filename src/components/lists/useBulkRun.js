@@ -10,7 +10,7 @@ const CONCURRENT_REQUEST_COUNT = 4;
 
 /**
  * Returns `{run, startRun, stopRun, closeRun}`. `startRun({title, records, getName, buildRequest})` sends one
- * request per record, and `run` holds its progress and each refusal's reason.
+ * request per record, and `run` holds its progress and each refusal's reason. See BulkButton for `onFinish`.
  */
 export default function useBulkRun() {
   const dispatch = useDispatch();
@@ -22,8 +22,10 @@ export default function useBulkRun() {
   }, []);
   useEffect(() => stopRun, [stopRun]);
 
-  async function startRun({title, records, getName, buildRequest}) {
-    pendingRef.current = [...records].reverse();
+  async function startRun({title, records, getName, buildRequest, onFinish}) {
+    const doneRecords = new Set();
+    const pendingRecords = [...records].reverse();
+    pendingRef.current = pendingRecords;
     setRun({
       title,
       totalCount: records.length,
@@ -39,6 +41,7 @@ export default function useBulkRun() {
           await dispatch(
             sendRequest({method: 'POST', ...buildRequest(record)}),
           );
+          doneRecords.add(record);
           setRun(current => ({...current, doneCount: current.doneCount + 1}));
         } catch (error) {
           const refusal = {
@@ -57,6 +60,10 @@ export default function useBulkRun() {
     }
 
     await Promise.all(range(CONCURRENT_REQUEST_COUNT).map(sendPendingRequests));
+    const wasStopped = pendingRef.current !== pendingRecords;
+    if (!wasStopped && doneRecords.size > 0) {
+      await onFinish?.(records.filter(record => doneRecords.has(record)));
+    }
     setRun(current => ({...current, isRunning: false}));
     dispatch(invalidateQueries());
     syncEngine.requestSync();

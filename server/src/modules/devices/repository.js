@@ -1,5 +1,6 @@
-import {fetchPage} from '../../records/paging.js';
 import {applySearch} from '../../records/search.js';
+import {fetchSortedPage} from '../../records/sorting.js';
+import {fetchTotals} from '../../records/totals.js';
 
 const LAST_SYNC_RESOLUTION_MS = 60_000;
 
@@ -23,8 +24,8 @@ export async function recordDeviceSync(db, {id, ...fields}) {
   }
 }
 
-/** Lists the signed-in devices of the warehouse and of managers, least recently synced first. */
-export async function listDevices(db, {warehouseId}, pageQuery) {
+/** Selects the signed-in devices of the warehouse and of managers. */
+function selectDevices(db, {warehouseId, search}) {
   const query = db('devices')
     .join('users', 'users.id', 'userId')
     .whereIn('tokenHash', db('auth_tokens').select('tokenHash'))
@@ -34,11 +35,7 @@ export async function listDevices(db, {warehouseId}, pageQuery) {
         .where('devices.warehouseId', warehouseId)
         .orWhere({role: 'manager'}),
     )
-    .modify(
-      applySearch,
-      ['devices.name', 'users.name', 'email'],
-      pageQuery.search,
-    )
+    .modify(applySearch, ['devices.name', 'users.name', 'email'], search)
     .select(
       'devices.id',
       {deviceName: 'devices.name'},
@@ -47,12 +44,27 @@ export async function listDevices(db, {warehouseId}, pageQuery) {
       db.raw('COALESCE(users.name, email) AS userName'),
     )
     .as('devices');
-  return {
-    ...(await db.from(query).count({deviceCount: '*'}).first()),
-    ...(await fetchPage(
-      db.from(query).select('*'),
-      {columns: ['lastSyncAt', 'id']},
-      pageQuery,
-    )),
-  };
+  return db.from(query);
 }
+
+const ORDERS = {
+  sorts: {lastSyncAt: {}, userName: {}, deviceName: {}, unsentCount: {}},
+  keyColumns: ['id'],
+  defaultOrder: {columns: ['lastSyncAt', 'id']},
+};
+
+export const DEVICE_LIST = {
+  summary: 'List signed-in devices, least recently synced first',
+  sortNames: Object.keys(ORDERS.sorts),
+  listRows: async (db, filters) => ({
+    ...(await selectDevices(db, filters).count({deviceCount: '*'}).first()),
+    ...(await fetchSortedPage(
+      db,
+      selectDevices(db, filters).select('*'),
+      ORDERS,
+      filters,
+    )),
+  }),
+  sumRows: (db, filters) =>
+    fetchTotals(db, selectDevices(db, filters), {unsentCount: 'unsentCount'}),
+};

@@ -5,6 +5,7 @@ import {describeCharacters} from '@aisleworks/domain/features/documents/document
 import {runInTransaction} from '../../database/connection.js';
 import {
   claimEmail,
+  findEarlierRecipient,
   findLastEmail,
   setEmailState,
   waitForEmailState,
@@ -20,6 +21,7 @@ import {getPdfFileName} from './sendPdf.js';
 const LEASE_MARGIN_MS = 30_000;
 
 const createEmailError = defineErrors({
+  ALREADY_EMAILED: [409, '{{number}} has already been e-mailed to {{to}}.'],
   DOCUMENT_CHANGED: [
     409,
     '{{number}} has changed since you opened it. Check it before you send it.',
@@ -171,6 +173,14 @@ async function sendEmail({db, config, mailer, log}, email, input) {
 export async function emailDocument(app, user, type, id, input) {
   const {db} = app;
   const {record, document} = await loadDocument(db, user, type, id);
+  const earlierRecipient =
+    input.isFirstOnly && (await findEarlierRecipient(db, record.id));
+  if (earlierRecipient) {
+    throw createEmailError('ALREADY_EMAILED', {
+      number: record.number,
+      to: earlierRecipient,
+    });
+  }
   const to = input.to ?? (await getDefaultRecipient(db, type, record));
   const requestHash = hash(
     'sha256',

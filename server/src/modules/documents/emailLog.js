@@ -55,3 +55,12 @@ export async function findLastEmail(db, recordId) {
     ? {to: email.recipient, state: getState(email), startedAt: email.startedAt}
     : null;
 }
+
+/** Returns the recipient of an e-mail of the record that was, or may have been, delivered. */
+export async function findEarlierRecipient(db, recordId) {
+  const email = await db('document_emails')
+    .where({recordId})
+    .whereNot({state: 'failed'})
+    .first('recipient');
+  return email?.recipient;
+}

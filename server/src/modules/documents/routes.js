@@ -14,6 +14,7 @@ import {DOCUMENT_TYPES} from './documentTypes.js';
 import {emailDocument, previewEmail} from './emailDocument.js';
 import {loadDocument} from './loadDocument.js';
 import {findDocumentsByNumber, NUMBERED_COLLECTIONS} from './lookup.js';
+import {registerMergedPdfRoute} from './mergedPdfRoute.js';
 import {PDF_RESPONSE, sendPdf} from './sendPdf.js';
 
 function registerPdfRoute(app, type) {
@@ -72,6 +73,10 @@ function registerEmailRoutes(app, type) {
         id: idField.optional(),
         to: makeOptional(emailField),
         allowsUnprintable: z.boolean().optional(),
+        isFirstOnly: z
+          .boolean()
+          .optional()
+          .describe('Answers 409 when the document has been e-mailed before.'),
         version: versionField.optional(),
       }),
       response: {200: z.object({to: z.email(), status: z.string()})},
@@ -84,6 +89,9 @@ function registerEmailRoutes(app, type) {
 export default function registerDocumentRoutes(app) {
   for (const type of Object.values(DOCUMENT_TYPES)) {
     registerPdfRoute(app, type);
+    if (type.repository.numberPrefix) {
+      registerMergedPdfRoute(app, type);
+    }
     if (type.email) {
       registerEmailRoutes(app, type);
     }

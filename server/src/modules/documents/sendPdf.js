@@ -1,6 +1,6 @@
 import {deburr} from 'es-toolkit';
 import {z} from 'zod';
-import {renderDocument} from './pdf/renderDocument.js';
+import {renderDocument, renderDocuments} from './pdf/renderDocument.js';
 
 /** The `schema.response` of a route that calls `sendPdf`. */
 export const PDF_RESPONSE = {
@@ -15,14 +15,26 @@ export function getPdfFileName({title, number}) {
   return `${deburr(`${title} ${number}`).replace(/[^\w-]+/g, '-')}.pdf`;
 }
 
-/** Replies with `document`, which `renderDocument` describes. */
-export async function sendPdf(reply, document) {
-  const pdf = await renderDocument(document);
+function sendPdfContent(reply, fileName, pdf) {
   return reply
     .type('application/pdf')
-    .header(
-      'Content-Disposition',
-      `inline; filename="${getPdfFileName(document)}"`,
-    )
+    .header('Content-Disposition', `inline; filename="${fileName}"`)
     .send(pdf);
+}
+
+/** Replies with `document`, which `renderDocument` describes. */
+export async function sendPdf(reply, document) {
+  return sendPdfContent(
+    reply,
+    getPdfFileName(document),
+    await renderDocument(document),
+  );
+}
+
+export async function sendMergedPdf(reply, documents) {
+  return sendPdfContent(
+    reply,
+    'documents.pdf',
+    await renderDocuments(documents),
+  );
 }

@@ -5,20 +5,38 @@ import {
   createTextField,
 } from '@aisleworks/domain/common/fields.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
-import {itemInputSchema} from '@aisleworks/domain/features/items/items.js';
+import {
+  itemInputSchema,
+  TRACKING_MODES,
+} from '@aisleworks/domain/features/items/items.js';
 import {z} from 'zod';
 import {createBatchLoader} from '../../database/batching.js';
+import {
+  CODE_FILTER,
+  createEnumFilter,
+  defineFilters,
+  ID_FILTER,
+} from '../../records/filters.js';
 import {ITEM_USAGES} from '../../records/openWork.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {deleteRecord} from '../../records/saveRecords.js';
 import {balanceSchema} from '../ledger/queries/balances.js';
 import {ITEM_FIGURES_SHAPE} from '../reservations/itemFigures.js';
+import {registerCategoryRoute} from './categoryRoute.js';
 import {itemRepository} from './repository.js';
 import {lookUpScans} from './scanLookup.js';
 import {addItemStock, createItem, updateItem} from './service.js';
 
+const {filterShape, applyFilters} = defineFilters({
+  category: CODE_FILTER,
+  supplierId: ID_FILTER,
+  tracking: createEnumFilter(TRACKING_MODES),
+});
+
 export default function registerItemRoutes(app) {
   const lookUpScan = createBatchLoader(lookups => lookUpScans(app.db, lookups));
+
+  registerCategoryRoute(app);
 
   registerRecordRoutes(app, {
     path: '/items',
@@ -34,7 +52,9 @@ export default function registerItemRoutes(app) {
       ...z.object(ITEM_FIGURES_SHAPE).partial().shape,
       balances: z.array(balanceSchema),
     }),
+    applyFilters,
     filterShape: {
+      ...filterShape,
       barcode: createTextField(2000).optional(),
       sku: codeField.optional(),
     },

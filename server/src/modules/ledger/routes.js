@@ -2,11 +2,13 @@ import {createError} from '@aisleworks/domain/common/errors.js';
 import {codeField, idField} from '@aisleworks/domain/common/fields.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {pick} from 'es-toolkit';
+import {defineWarehouseListRoute} from '../../records/listRoute.js';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';
 import {registerPostingRoutes} from './postingRoutes.js';
-import {balanceSchema, listBalances} from './queries/balances.js';
+import {BALANCE_LIST} from './queries/balanceList.js';
 import {listItemHistory} from './queries/itemHistory.js';
+import {MOVEMENT_LIST} from './queries/movementList.js';
 import {
   findTransactionsWithEntries,
   listTransactions,
@@ -26,18 +28,8 @@ export default function registerLedgerRoutes(app) {
   const {db} = app;
   registerPostingRoutes(app);
 
-  app.get('/stock-balances', {
-    config: {permission: 'lookup'},
-    schema: {
-      summary: 'List balances',
-      querystring: warehousePageQuerySchema.extend({
-        itemId: idField.optional(),
-        binId: idField.optional(),
-      }),
-      response: {200: createPageSchema(balanceSchema)},
-    },
-    handler: async request => listBalances(db, getFilters(request)),
-  });
+  app.get('/stock-balances', defineWarehouseListRoute(db, BALANCE_LIST));
+  app.get('/stock-movements', defineWarehouseListRoute(db, MOVEMENT_LIST));
 
   app.get('/ledger-entries', {
     config: {permission: 'lookup'},

@@ -1,17 +1,28 @@
+import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {addDays} from '@aisleworks/domain/common/dates.js';
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {createUserNameLookup} from '@aisleworks/domain/common/users.js';
 import {EXPIRY_WARNING_DAY_COUNT} from '@aisleworks/domain/features/lots/lots.js';
+import {z} from 'zod';
 import {queryInChunks} from '../../database/bulk.js';
-import {applyKeyset, fetchPage} from '../../records/paging.js';
+import {
+  createDateFilters,
+  defineFilters,
+  ID_FILTER,
+  ITEM_CATEGORY_FILTER,
+} from '../../records/filters.js';
+import {replacePageKeys} from '../../records/paging.js';
 import {LINE_ITEM_LOOKUPS, selectColumns} from '../../records/rows.js';
 import {applySearch} from '../../records/search.js';
+import {createLookupSort, fetchSortedPage} from '../../records/sorting.js';
+import {fetchTotals} from '../../records/totals.js';
 import {
   applyLotSearch,
   getLotKey,
   LOT_KEY_COLUMNS,
 } from '../ledger/queries/balances.js';
 import {selectLotQty, selectStockedLots} from '../ledger/queries/subqueries.js';
+import {lotSchema} from './schemas.js';
 
 const LOT_VIEW = {
   table: 'lots',
@@ -71,23 +82,60 @@ async function buildSearchCondition(db, search) {
       .orWhere(codeMatch => applyLotSearch(codeMatch, 'lots', search));
 }
 
-export async function listLots(
-  db,
-  {filter, itemId, warehouseId, today, ...pageQuery},
-) {
-  const {applyFilter, order} = LOT_FILTERS[filter];
-  // The keys are selected first, so that a search scans an index instead of whole rows.
-  const keyQuery = db('lots')
-    .select(LOT_KEY_COLUMNS)
-    .where(itemId ? {itemId} : {})
-    .modify(applyFilter, {db, warehouseId, today});
-  if (pageQuery.search) {
-    keyQuery.where(await buildSearchCondition(db, pageQuery.search));
-  }
-  const page = await fetchPage(keyQuery, order, pageQuery);
-  const data = await selectColumns(db, LOT_VIEW)
-    .select(selectLotQty(db, warehouseId).as('qtyOnHand'))
-    .whereIn(LOT_KEY_COLUMNS, page.data.map(getLotKey))
-    .modify(applyKeyset, order);
-  return {...page, data};
+const SORTS = {
+  lotOrSerial: {},
+  sku: createLookupSort('lots', LINE_ITEM_LOOKUPS.sku),
+  itemName: createLookupSort('lots', LINE_ITEM_LOOKUPS.itemName),
+  expiryDate: {isNullable: true},
+  heldAt: {isNullable: true},
+};
+
+const {filterShape, applyFilters} = defineFilters({
+  itemId: ID_FILTER,
+  category: ITEM_CATEGORY_FILTER,
+  ...createDateFilters('expiry', 'expiryDate'),
+});
+
+async function buildListFilter(db, filters) {
+  const condition = filters.search
+    ? await buildSearchCondition(db, filters.search)
+    : {};
+  return query =>
+    query
+      .where(condition)
+      .modify(applyFilters, filters)
+      .modify(LOT_FILTERS[filters.filter].applyFilter, {...filters, db});
 }
+
+async function listLots(db, filters) {
+  // The keys are selected first, so that a search scans an index instead of whole rows.
+  const page = await fetchSortedPage(
+    db,
+    db('lots')
+      .select(LOT_KEY_COLUMNS)
+      .modify(await buildListFilter(db, filters)),
+    {
+      sorts: SORTS,
+      keyColumns: KEY_ORDER,
+      defaultOrder: LOT_FILTERS[filters.filter].order,
+    },
+    filters,
+  );
+  const lots = await selectColumns(db, LOT_VIEW)
+    .select(selectLotQty(db, filters.warehouseId).as('qtyOnHand'))
+    .whereIn(LOT_KEY_COLUMNS, page.data.map(getLotKey));
+  return replacePageKeys(page, lots, getLotId);
+}
+
+export const LOT_LIST = {
+  summary: 'List lots and serials',
+  queryShape: {
+    ...filterShape,
+    filter: z.enum(Object.keys(LOT_FILTERS)).default('all'),
+  },
+  sortNames: Object.keys(SORTS),
+  recordSchema: lotSchema.extend({qtyOnHand: z.number()}),
+  listRows: listLots,
+  sumRows: async (db, filters) =>
+    fetchTotals(db, db('lots').modify(await buildListFilter(db, filters))),
+};

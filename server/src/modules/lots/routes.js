@@ -1,4 +1,3 @@
-import {idField} from '@aisleworks/domain/common/fields.js';
 import {
   expiryInputSchema,
   holdInputSchema,
@@ -6,10 +5,10 @@ import {
 } from '@aisleworks/domain/features/lots/lots.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
+import {defineWarehouseListRoute} from '../../records/listRoute.js';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
-import {loadWarehouseScope} from '../warehouses/scope.js';
 import {listLotHistory, lotHistoryEntrySchema} from './history.js';
-import {getDescribedLot, listLots, LOT_FILTERS} from './repository.js';
+import {getDescribedLot, LOT_LIST} from './repository.js';
 import {lotSchema} from './schemas.js';
 import {setExpiryDate, setHolds} from './service.js';
 
@@ -27,24 +26,7 @@ const HOLD_ROUTES = [
 export default function registerLotRoutes(app) {
   const {db} = app;
 
-  app.get('/lots', {
-    config,
-    schema: {
-      summary: 'List lots and serials',
-      querystring: pageQuerySchema.extend({
-        filter: z.enum(Object.keys(LOT_FILTERS)).default('all'),
-        itemId: idField.optional(),
-        warehouseId: idField.optional(),
-      }),
-      response: {
-        200: createPageSchema(lotSchema.extend({qtyOnHand: z.number()})),
-      },
-    },
-    async handler({user, query}) {
-      const scope = await loadWarehouseScope(db, user, query.warehouseId);
-      return listLots(db, {...query, ...scope});
-    },
-  });
+  app.get('/lots', defineWarehouseListRoute(db, {...config, ...LOT_LIST}));
 
   app.get('/lots/history', {
     config,

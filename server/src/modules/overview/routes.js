@@ -1,22 +1,19 @@
 import {dateField, idField} from '@aisleworks/domain/common/fields.js';
 import {dateRangeSchema} from '@aisleworks/domain/features/exchange/accounting.js';
-import {
-  ACTIVITY_DAY_COUNT,
-  ACTIVITY_TYPES,
-} from '@aisleworks/domain/features/overview/figures.js';
+import {ACTIVITY_DAY_COUNT} from '@aisleworks/domain/features/overview/figures.js';
 import {z} from 'zod';
-import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
-import {listDevices} from '../devices/repository.js';
+import {defineWarehouseListRoute} from '../../records/listRoute.js';
+import {DEVICE_LIST} from '../devices/repository.js';
 import {
   countDailyActivity,
-  listDayActivity,
+  DAY_ACTIVITY_LIST,
 } from '../ledger/queries/activity.js';
 import {
-  listValuation,
   sumStockValue,
   sumValuation,
+  VALUATION_LIST,
 } from '../ledger/queries/valuation.js';
-import {valuationRowSchema, valuationTotalsSchema} from '../ledger/schemas.js';
+import {valuationTotalsSchema} from '../ledger/schemas.js';
 import {loadWarehouseScope} from '../warehouses/scope.js';
 import {
   countLateRecords,
@@ -59,27 +56,7 @@ const REPORTS = {
     resultSchema: schemas.dailyActivitySchema,
     readReport: countDailyActivity,
   },
-  '/overview/transactions': {
-    summary: 'List the receipts or shipments of one day',
-    querystring: pageQuerySchema
-      .omit({search: true})
-      .extend({type: z.enum(ACTIVITY_TYPES), date: dateField}),
-    resultSchema: createPageSchema(schemas.activityRowSchema),
-    readReport: listDayActivity,
-  },
-  '/overview/devices': {
-    summary: 'List signed-in devices, least recently synced first',
-    querystring: pageQuerySchema,
-    resultSchema: schemas.devicePageSchema,
-    readReport: listDevices,
-  },
-  '/valuation': {
-    summary:
-      'List opening stock, movements and closing stock per item, for all warehouses',
-    querystring: dateRangeSchema.safeExtend(pageQuerySchema.shape),
-    resultSchema: createPageSchema(valuationRowSchema),
-    readReport: listValuation,
-  },
+
   '/valuation/totals': {
     summary: 'Total the stock valuation of a period',
     querystring: dateRangeSchema,
@@ -88,8 +65,25 @@ const REPORTS = {
   },
 };
 
+const LISTS = {
+  '/overview/transactions': {
+    ...DAY_ACTIVITY_LIST,
+    recordSchema: schemas.activityRowSchema,
+  },
+  '/overview/devices': {
+    ...DEVICE_LIST,
+    recordSchema: schemas.deviceSchema,
+    pageShape: {deviceCount: z.int()},
+  },
+  '/valuation': VALUATION_LIST,
+};
+
 export default function registerOverviewRoutes(app) {
   const {db} = app;
+  for (const [url, list] of Object.entries(LISTS)) {
+    app.get(url, defineWarehouseListRoute(db, {...list, permission: 'manage'}));
+  }
+
   for (const [url, report] of Object.entries(REPORTS)) {
     const {
       summary,

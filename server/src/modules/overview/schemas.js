@@ -3,7 +3,6 @@ import {ORDER_STAGES} from '@aisleworks/domain/features/overview/figures.js';
 import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/features/sales/quotes.js';
 import {mapValues} from 'es-toolkit';
 import {z} from 'zod';
-import {createPageSchema} from '../../records/paging.js';
 
 export const orderStagesSchema = z.object(
   mapValues(ORDER_STAGES, stages => z.object(mapValues(stages, () => z.int()))),
@@ -52,12 +51,10 @@ export const activityRowSchema = z.object({
   postedAt: timestampField,
 });
 
-export const devicePageSchema = createPageSchema(
-  z.object({
-    id: z.string(),
-    deviceName: z.string(),
-    userName: z.string(),
-    lastSyncAt: timestampField,
-    unsentCount: z.int(),
-  }),
-).extend({deviceCount: z.int()});
+export const deviceSchema = z.object({
+  id: z.string(),
+  deviceName: z.string(),
+  userName: z.string(),
+  lastSyncAt: timestampField,
+  unsentCount: z.int(),
+});

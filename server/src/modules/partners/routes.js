@@ -1,3 +1,4 @@
+import {createTimestampFilters, defineFilters} from '../../records/filters.js';
 import {CUSTOMER_USAGES, SUPPLIER_USAGES} from '../../records/openWork.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {assertUnique} from '../../records/references.js';
@@ -18,6 +19,7 @@ function registerPartnerCollection(app, repository, permission, usages) {
     writePermission: permission,
     inputSchema: repository.inputSchema,
     usages,
+    ...defineFilters(createTimestampFilters('created', 'createdAt')),
     async createRecord(trx, user, input) {
       await assertUnique(trx, repository, input, UNIQUE_EXTERNAL_ID);
       return createRecord(trx, user, repository, input);

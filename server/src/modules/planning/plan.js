@@ -9,6 +9,7 @@ import {
   loadReachableGraph,
   selectReleasedLines,
 } from '../production/boms/repository.js';
+import {PLANNING_FILTERS} from './itemFilters.js';
 import {
   buildItemCondition,
   selectPositions,
@@ -56,13 +57,14 @@ function buildSourceTable(
 
 /** Calls `onItem({position, sources})` for each of `itemIds`, by default each item that can be short, that is in `idQuery`. */
 async function forEachItem(db, scope, filter, onItem) {
-  const {itemIds, idQuery} = filter;
+  const {itemIds, idQuery, itemFilters = {}} = filter;
   const query = selectPositions(db, scope, itemIds)
     .leftJoin(buildSourceTable(db, scope, filter), 'sourceItemId', 'itemId')
     .whereRaw(
       itemIds ? 'TRUE' : `(sourceItemId IS NOT NULL OR ${SHORT_CONDITION})`,
     )
     .modify(builder => idQuery && builder.whereIn('itemId', idQuery))
+    .modify(PLANNING_FILTERS.applyFilters, itemFilters)
     .select('positions.*', 'qty', 'date', 'orderId', 'parentId')
     .orderBy('itemId')
     .options({nestTables: true});
@@ -123,10 +125,15 @@ async function loadPlannerInput(trx, scope) {
 }
 
 /**
- * Calls `onRow` with the multi-level plan's row of each short item that matches `search` and
- * `itemIds`. Only the assemblies are held in memory. `trx` must be a snapshot transaction.
+ * Calls `onRow` with the multi-level plan's row of each short item that matches `search`, `itemIds`
+ * and PLANNING_FILTERS. Only the assemblies are held in memory. `trx` must be a snapshot transaction.
  */
-export async function forEachPlanRow(trx, scope, {search, itemIds}, onRow) {
+export async function forEachPlanRow(
+  trx,
+  scope,
+  {search, itemIds, ...itemFilters},
+  onRow,
+) {
   const {parentIds, planItem} = createPlanner(
     await loadPlannerInput(trx, scope),
   );
@@ -135,10 +142,15 @@ export async function forEachPlanRow(trx, scope, {search, itemIds}, onRow) {
     trx(itemRepository.table)
       .modify(await buildRecordSearch(trx, itemRepository, search))
       .select('id');
-  await forEachItem(trx, scope, {itemIds, idQuery, parentIds}, item => {
-    const row = planItem(item);
-    if (row) {
-      onRow(row);
-    }
-  });
+  await forEachItem(
+    trx,
+    scope,
+    {itemIds, idQuery, itemFilters, parentIds},
+    item => {
+      const row = planItem(item);
+      if (row) {
+        onRow(row);
+      }
+    },
+  );
 }

@@ -1,10 +1,15 @@
 import {idField} from '@aisleworks/domain/common/fields.js';
-import {draftRequestSchema} from '@aisleworks/domain/features/planning/shortfall.js';
+import {
+  countPlanningRows,
+  draftRequestSchema,
+} from '@aisleworks/domain/features/planning/shortfall.js';
 import {runInSnapshot} from '../../database/connection.js';
+import {defineListRoute} from '../../records/listRoute.js';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';
 import {loadWarehouseScope} from '../warehouses/scope.js';
 import {draftSuggestions} from './drafts.js';
+import {PLANNING_FILTERS} from './itemFilters.js';
 import {
   countsSchema,
   demandSchema,
@@ -16,6 +21,8 @@ import {
   readDemandPage,
   readRequirementPage,
   readShortfallPage,
+  REQUIREMENT_SORTS,
+  SHORTFALL_SORTS,
 } from './service.js';
 import {refreshShortItems} from './shortItems.js';
 
@@ -31,36 +38,44 @@ export default function registerPlanningRoutes(app) {
     return runInSnapshot(db, trx => work(trx, scope));
   }
 
-  function addListRoute(url, summary, rowSchema, readPage) {
-    app.get(url, {
-      config,
-      schema: {
-        summary,
-        querystring: pageQuerySchema.extend({
+  function addListRoute(url, {sorts, readPage, ...options}) {
+    const loadPage = (user, query) =>
+      runInScope(user, query, (trx, scope) => readPage(trx, scope, query));
+    app.get(
+      url,
+      defineListRoute({
+        ...config,
+        ...options,
+        queryShape: {
           ...scopeShape,
+          ...PLANNING_FILTERS.filterShape,
           supplyType: draftRequestSchema.shape.supplyType,
-        }),
-        response: {
-          200: createPageSchema(rowSchema).extend({counts: countsSchema}),
         },
-      },
-      handler: ({user, query}) =>
-        runInScope(user, query, (trx, scope) => readPage(trx, scope, query)),
-    });
+        sortNames: Object.keys(sorts),
+        pageShape: {counts: countsSchema},
+        loadPage,
+        async loadTotals(user, query) {
+          const {counts} = await loadPage(user, {...query, limit: 1});
+          return {count: countPlanningRows(counts, query.supplyType)};
+        },
+      }),
+    );
   }
 
-  addListRoute(
-    '/planning',
-    'List the items whose projected stock is below the reorder point',
-    shortfallRowSchema,
-    readShortfallPage,
-  );
-  addListRoute(
-    '/planning/requirements',
-    'List the components that are short, through all BOM levels',
-    requirementRowSchema,
-    readRequirementPage,
-  );
+  addListRoute('/planning', {
+    summary: 'List the items whose projected stock is below the reorder point',
+    recordSchema: shortfallRowSchema,
+    sorts: SHORTFALL_SORTS,
+    readPage: readShortfallPage,
+  });
+  addListRoute('/planning/requirements', {
+    summary: 'List the components that are short, through all BOM levels',
+    recordSchema: requirementRowSchema,
+    sorts: REQUIREMENT_SORTS,
+    readPage: readRequirementPage,
+    // Each page explodes every BOM.
+    exportPageSize: 10_000,
+  });
 
   app.get('/planning/requirements/:id/demands', {
     config,

@@ -7,9 +7,15 @@ import {
 import {keyBy} from 'es-toolkit';
 import {z} from 'zod';
 import {queryInChunks} from '../../database/bulk.js';
-import {decodeCursor, encodeCursor, fetchPage} from '../../records/paging.js';
+import {
+  decodeCursor,
+  encodeCursor,
+  replacePageKeys,
+} from '../../records/paging.js';
 import {applySearch} from '../../records/search.js';
+import {fetchSortedPage} from '../../records/sorting.js';
 import {itemRepository} from '../items/repository.js';
+import {PLANNING_FILTERS} from './itemFilters.js';
 import {forEachPlanRow, isRequirement} from './plan.js';
 import {selectShortPositions} from './repository.js';
 import {selectShortItems} from './shortItems.js';
@@ -65,16 +71,44 @@ async function presentRows(db, rows) {
   return rows.map(row => presentRow(row, itemsById[row.position.itemId]));
 }
 
-// A page of either list is sorted by SKU. Its counts by supply type ignore the `supplyType` filter.
+/** `sql` is a column of `short_items`, and `getValue` reads the same value from a calculated row. */
+export const SHORTFALL_SORTS = {
+  sku: {sql: 'sortKey', getValue: getSortKey},
+  supplyType: {getValue: row => row.supplyType},
+  shortfall: {getValue: row => row.shortfall},
+  suggestedQty: {getValue: row => row.suggestedQty},
+};
+
+export const REQUIREMENT_SORTS = {
+  ...SHORTFALL_SORTS,
+  componentDemandQty: {getValue: row => row.componentDemandQty},
+  needByDate: {getValue: row => row.dates.needByDate},
+  orderByDate: {getValue: row => row.dates.orderByDate},
+};
+
+const requirementKeySchema = z.tuple([
+  z.union([z.string(), z.number()]),
+  z.string(),
+]);
+
+function compareKeys(left, right) {
+  const index = left.findIndex(
+    (value, valueIndex) => value !== right[valueIndex],
+  );
+  if (index < 0) {
+    return 0;
+  }
+  return left[index] < right[index] ? -1 : 1;
+}
+
+// A page of either list is by default sorted by SKU. Its counts by supply type ignore the `supplyType` filter.
 
 export async function readShortfallPage(db, scope, pageQuery) {
   const {search, supplyType} = pageQuery;
   const selectMatches = () =>
-    selectShortItems(db, scope).modify(
-      applySearch,
-      itemRepository.searchColumns,
-      search,
-    );
+    selectShortItems(db, scope)
+      .modify(PLANNING_FILTERS.applyFilters, pageQuery)
+      .modify(applySearch, itemRepository.searchColumns, search);
   const supplyTypes = supplyType ? [supplyType] : SUPPLY_TYPES;
   const counts = await selectMatches().first(
     db.raw(
@@ -83,28 +117,36 @@ export async function readShortfallPage(db, scope, pageQuery) {
       [supplyTypes],
     ),
   );
-  const {data, nextCursor} = await fetchPage(
+  const keyColumns = ['sortKey', 'itemId'];
+  const page = await fetchSortedPage(
+    db,
     selectMatches().select('itemId').whereIn('supplyType', supplyTypes),
-    {columns: ['sortKey', 'itemId']},
+    {sorts: SHORTFALL_SORTS, keyColumns, defaultOrder: {columns: keyColumns}},
     pageQuery,
   );
   const positions = await queryInChunks(
-    data.map(row => row.itemId),
+    page.data.map(row => row.itemId),
     itemIds => selectShortPositions(db, scope, itemIds),
   );
   const rows = positions.map(position => calculateShortfall(position));
-  return {data: await presentRows(db, sortRowsBySku(rows)), nextCursor, counts};
+  return {
+    ...replacePageKeys(page, await presentRows(db, rows), row => row.itemId),
+    counts,
+  };
 }
 
-export async function readRequirementPage(
-  db,
-  scope,
-  {search, supplyType, cursor, limit},
-) {
-  const lastKey = cursor ? decodeCursor(cursor, z.string()) : '';
+export async function readRequirementPage(db, scope, pageQuery) {
+  const {supplyType, cursor, limit, sort = {name: 'sku'}} = pageQuery;
+  const lastKey = cursor && decodeCursor(cursor, requirementKeySchema);
+  const sign = sort.direction === 'desc' ? -1 : 1;
   const counts = {buy: 0, make: 0, draftable: 0};
-  let candidates = [];
-  await forEachPlanRow(db, scope, {search}, row => {
+  const candidates = [];
+  const trimCandidates = () =>
+    candidates
+      .sort((left, right) => sign * compareKeys(left.key, right.key))
+      .splice(limit + 1);
+
+  await forEachPlanRow(db, scope, pageQuery, row => {
     if (!isRequirement(row)) {
       return;
     }
@@ -113,19 +155,23 @@ export async function readRequirementPage(
       return;
     }
     counts.draftable += Number(isDraftable(row));
-    if (getSortKey(row) > lastKey) {
-      candidates.push(row);
+    const key = [REQUIREMENT_SORTS[sort.name].getValue(row), getSortKey(row)];
+    if (!lastKey || sign * compareKeys(key, lastKey) > 0) {
+      candidates.push({key, row});
     }
     if (candidates.length > 2 * limit) {
-      candidates = sortRowsBySku(candidates).slice(0, limit + 1);
+      trimCandidates();
     }
   });
-  const pageRows = sortRowsBySku(candidates).slice(0, limit);
+  trimCandidates();
   return {
-    data: await presentRows(db, pageRows),
+    data: await presentRows(
+      db,
+      candidates.slice(0, limit).map(({row}) => row),
+    ),
     nextCursor:
       candidates.length > limit
-        ? encodeCursor(getSortKey(pageRows.at(-1)))
+        ? encodeCursor(candidates[limit - 1].key)
         : null,
     counts,
   };

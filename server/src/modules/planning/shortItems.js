@@ -86,6 +86,8 @@ async function recalculateItems(trx, scope, itemIds) {
       name,
       barcode,
       supplyType: row.supplyType,
+      shortfall: row.shortfall,
+      suggestedQty: row.suggestedQty,
       isDraftable: isDraftable(row),
     };
   });

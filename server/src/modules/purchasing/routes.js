@@ -4,16 +4,18 @@ import {
   idField,
 } from '@aisleworks/domain/common/fields.js';
 import {
-  calculateTotalCost,
   OPEN_PURCHASE_ORDER_STATUSES,
   PURCHASE_ORDER_STATUSES,
   purchaseOrderInputSchema,
   purchaseOrderLineSchema,
 } from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
+import {mapValues} from 'es-toolkit';
 import {z} from 'zod';
 import {
+  createDateFilters,
   createEnumFilter,
   createLineItemFilter,
+  createTimestampFilters,
   defineFilters,
   ID_FILTER,
 } from '../../records/filters.js';
@@ -27,8 +29,13 @@ import {
   updatePurchaseOrder,
 } from './service.js';
 
-function addTotalCost(order) {
-  return {...order, totalCost: calculateTotalCost(order.lines)};
+function addDerivedFields(order) {
+  return {
+    ...order,
+    ...mapValues(purchaseOrderRepository.derivedColumns, getValue =>
+      getValue(order),
+    ),
+  };
 }
 
 export default function registerPurchaseOrderRoutes(app) {
@@ -42,6 +49,8 @@ export default function registerPurchaseOrderRoutes(app) {
       status: z.enum(PURCHASE_ORDER_STATUSES),
       supplierName: z.string(),
       totalCost: z.number().optional(),
+      lineCount: z.int(),
+      nextDueDate: dateField.nullable(),
       lines: z.array(
         purchaseOrderLineSchema
           .extend({id: idField, sku: z.string(), qtyReceived: z.number()})
@@ -55,8 +64,10 @@ export default function registerPurchaseOrderRoutes(app) {
       supplierId: ID_FILTER,
       itemId: createLineItemFilter(purchaseOrderRepository),
       dueBefore: {schema: dateField, applyFilter: whereLineDueBefore},
+      ...createDateFilters('due', 'nextDueDate'),
+      ...createTimestampFilters('created', 'createdAt'),
     }),
-    presentRecords: (db, user, orders) => orders.map(addTotalCost),
+    presentRecords: (db, user, orders) => orders.map(addDerivedFields),
     createRecord: createPurchaseOrder,
     updateRecord: updatePurchaseOrder,
     deleteRecord: deletePurchaseOrder,

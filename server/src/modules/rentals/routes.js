@@ -7,7 +7,6 @@ import {
 import {enrolmentBatchSchema} from '@aisleworks/domain/features/rentals/enrolment.js';
 import {
   expectedUnitSchema,
-  isUnitOverdue,
   RENTAL_TYPES,
   rentalUnitInputSchema,
   UNIT_ACTIONS,
@@ -16,16 +15,10 @@ import {
 import {kebabCase} from 'es-toolkit';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
-import {
-  createEnumFilter,
-  defineFilters,
-  DUE_BEFORE_FILTER,
-  ID_FILTER,
-} from '../../records/filters.js';
+import {defineWarehouseListRoute} from '../../records/listRoute.js';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {listLotHistory, lotHistoryEntrySchema} from '../lots/history.js';
 import {loadWarehouseScope} from '../warehouses/scope.js';
-import {rentalUnitRepository} from './repository.js';
 import {
   applyUnitAction,
   enrolUnits,
@@ -33,6 +26,7 @@ import {
   lockUnit,
   removeUnit,
 } from './service.js';
+import {presentUnit, UNIT_LIST} from './unitList.js';
 
 const config = {permission: 'rent'};
 const serialParamsSchema = z.object({serial: codeField});
@@ -49,29 +43,12 @@ const unitSchema = createRecordSchema(rentalUnitInputSchema, {
   overdue: z.boolean(),
 });
 
-const {filterShape, applyFilters} = defineFilters({
-  state: createEnumFilter(UNIT_STATES),
-  itemId: ID_FILTER,
-  customerId: ID_FILTER,
-  dueBefore: DUE_BEFORE_FILTER,
-});
-
-const listQuerySchema = pageQuerySchema.extend({
-  ...filterShape,
-  warehouseId: idField.optional(),
-  overdue: z.stringbool().optional(),
-});
-
 const ACTION_SUMMARIES = {
   extend: 'Change the due date of a unit that is out',
   renew: 'Set the warranty and subscription end dates of a unit',
   startRepair: 'Send an available unit to repair',
   finishRepair: 'Make a repaired unit available',
 };
-
-function presentUnit(unit, today) {
-  return {...unit, overdue: isUnitOverdue(unit, today)};
-}
 
 export default function registerRentalRoutes(app) {
   const {db} = app;
@@ -96,29 +73,14 @@ export default function registerRentalRoutes(app) {
     });
   }
 
-  app.get('/rental-units', {
-    config,
-    schema: {
-      summary: 'List rental units',
-      querystring: listQuerySchema,
-      response: {200: createPageSchema(unitSchema)},
-    },
-    async handler({user, query: filters}) {
-      const {warehouseId, today} = await loadWarehouseScope(
-        db,
-        user,
-        filters.warehouseId,
-      );
-      const {overdue} = filters;
-      const page = await rentalUnitRepository.listPage(db, filters, query => {
-        applyFilters(query.where({warehouseId}), filters);
-        if (overdue !== undefined) {
-          query.whereRaw('COALESCE(dueDate < ?, FALSE) = ?', [today, overdue]);
-        }
-      });
-      return {...page, data: page.data.map(unit => presentUnit(unit, today))};
-    },
-  });
+  app.get(
+    '/rental-units',
+    defineWarehouseListRoute(db, {
+      ...config,
+      ...UNIT_LIST,
+      recordSchema: unitSchema,
+    }),
+  );
 
   app.post('/rental-units', {
     config,

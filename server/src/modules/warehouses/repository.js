@@ -4,4 +4,5 @@ import Repository from '../../records/Repository.js';
 export const warehouseRepository = new Repository(warehouseRecord, {
   searchColumns: ['name'],
   sortColumn: 'name',
+  sorts: {name: {}, timeZone: {}},
 });

@@ -2,7 +2,12 @@ import {
   PACKING_SLIP_STATUSES,
   PICK_LIST_STATUSES,
 } from '@aisleworks/domain/features/documents/documents.js';
+import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
+import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/features/sales/quotes.js';
 import {SALES_ORDER_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {without} from 'es-toolkit';
+import createBulkEmailButton from './createBulkEmailButton.jsx';
+import createBulkPrintButton from './createBulkPrintButton.jsx';
 import {
   ConfirmationEmailButton,
   createOrderPdfButton,
@@ -46,6 +51,29 @@ export default {
   purchaseOrderActions: [
     {component: PurchaseOrderActions, permission: 'manage'},
   ],
+  QuotesBulkActions: [
+    createBulkPrintButton('/quotes', {pdf: 'quotes'}),
+    createBulkEmailButton('/quotes', 'quote', OPEN_QUOTE_STATUSES),
+  ].map(component => ({component, permission: 'sell'})),
+  SalesOrdersBulkActions: [
+    createBulkPrintButton('/sales-orders', {
+      pdf: 'confirmations',
+      'pick-list': 'pickLists',
+      'packing-slip': 'packingSlips',
+    }),
+    createBulkEmailButton(
+      '/sales-orders',
+      'orderConfirmation',
+      without(SALES_ORDER_STATUSES, 'cancelled'),
+    ),
+  ].map(component => ({component, permission: 'sell'})),
+  PurchaseOrdersBulkActions: [
+    createBulkPrintButton('/purchase-orders', {pdf: 'purchaseOrders'}),
+    createBulkEmailButton('/purchase-orders', 'purchaseOrder', [
+      'draft',
+      ...OPEN_PURCHASE_ORDER_STATUSES,
+    ]),
+  ].map(component => ({component, permission: 'manage'})),
   pickActions: [pickList],
   shipActions: [packingSlip],
   scanTargets: RECORD_SCREENS.map(entry =>

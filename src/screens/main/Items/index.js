@@ -1,4 +1,5 @@
 import BinScreen from './BinScreen.jsx';
+import EditItemsButton from './EditItemsButton.jsx';
 import ItemFormScreen from './ItemFormScreen.jsx';
 import ItemListScreen from './ItemListScreen.jsx';
 import ItemScreen from './ItemScreen.jsx';
@@ -31,16 +32,17 @@ export default {
       permission: 'lookup',
       fallbackScreen: 'Home',
     },
-    {name: 'Items', component: ItemListScreen, permission: 'manage'},
+    {name: 'Items', component: ItemListScreen, permission: 'lookup'},
     {name: 'ItemForm', component: ItemFormScreen, permission: 'manage'},
   ],
+  ItemsBulkActions: [{component: EditItemsButton, permission: 'manage'}],
   menuEntries: [
     {
       section: 'warehouse',
       label: 'items:title',
       icon: 'cube-outline',
       screen: 'Items',
-      permission: 'manage',
+      permission: 'lookup',
     },
   ],
   scanTargets: [{permission: 'lookup', priority: 10, getRoute: getScanRoute}],

@@ -1,5 +1,6 @@
 import BinLabelsButton from './BinLabelsButton.jsx';
 import CartonLabelButton from './CartonLabelButton.jsx';
+import createBulkLabelsButton from './createBulkLabelsButton.jsx';
 import LineLabelsButton from './LineLabelsButton.jsx';
 import NewStockLink from './NewStockLink.jsx';
 import NewStockScreen from './NewStockScreen.jsx';
@@ -21,6 +22,22 @@ export default {
   itemActions: [{component: StockLabelButton, permission}],
   lotActions: [{component: StockLabelButton, permission}],
   binActions: [{component: BinLabelsButton, permission}],
+  ItemsBulkActions: [
+    {
+      component: createBulkLabelsButton(({buildStockLabel}, item) =>
+        buildStockLabel({item}),
+      ),
+      permission,
+    },
+  ],
+  BinsBulkActions: [
+    {
+      component: createBulkLabelsButton(({buildBinLabel}, bin) =>
+        buildBinLabel(bin),
+      ),
+      permission,
+    },
+  ],
   cartonActions: [{component: CartonLabelButton, permission}],
   newStockActions: [{component: LineLabelsButton, permission}],
   receiveActions: [{component: NewStockLink, permission}],

@@ -1,33 +1,33 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import FilterChips from '../../../components/base/FilterChips.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
-import SearchField from '../../../components/base/SearchField.jsx';
-import CardList from '../../../components/layout/CardList.jsx';
-import Screen from '../../../components/layout/Screen.jsx';
+import {createUnitColumn} from '../../../components/lists/columns.jsx';
+import {
+  createCategoryFilter,
+  createItemFilter,
+  listDateRangeFilters,
+} from '../../../components/lists/commonFilters.js';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import ScanFeedback from '../../../components/scan/ScanFeedback.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import usePagedList from '../../../hooks/records/usePagedList.js';
 import useNavigationScheduler from '../../../hooks/scan/useNavigationScheduler.js';
 import useScanHandler, {
   rejectResolution,
 } from '../../../hooks/scan/useScanHandler.js';
+import useLayout from '../../../hooks/session/useLayout.js';
 import {formatQty} from '../../../utils/format.js';
 import HoldButton from './HoldButton.jsx';
+import {createLotStatusColumn} from './LotBadge.jsx';
 import LotCard from './LotCard.jsx';
 
-const FILTERS = ['expiring', 'held', 'all'];
+const FILTERS = ['all', 'expiring', 'held'];
 
 export default function LotListScreen({navigation, route: {params}}) {
   const {t} = useTranslation('lots');
-  const [search, setSearch] = useState('');
+  const {isWide} = useLayout();
   const scheduleNavigation = useNavigationScheduler();
   const filter = FILTERS.includes(params?.filter) ? params.filter : 'all';
-  const query = usePagedList('/lots', {
-    params: {filter, itemId: params?.itemId},
-    search,
-  });
-  const selectFilter = value => navigation.setParams({filter: value});
+
   const openTrace = ({itemId, lotOrSerial}) =>
     navigation.push('Trace', {itemId, lotOrSerial});
 
@@ -39,63 +39,81 @@ export default function LotListScreen({navigation, route: {params}}) {
         openTrace({itemId: item.id, lotOrSerial}),
       );
     } else if (kind === 'item' || kind === 'unknown') {
-      setSearch(item?.sku ?? value);
-      selectFilter('all');
+      navigation.setParams({search: item?.sku ?? value, filter: 'all'});
     } else {
       return rejectResolution(resolution);
     }
   });
 
   return (
-    <Screen
-      hasList
-      isFullWidth
+    <RecordListScreen
       title={t(`lists.${filter}.title`)}
-      toolbar={
-        <>
+      url="/lots"
+      scanPanel={
+        isWide ? (
+          <ScanFeedback scan={scan} />
+        ) : (
           <ScanPanel scan={scan} prompt={t('scanPrompt')} />
-          <SearchField
-            label={t('search')}
-            value={search}
-            onChange={setSearch}
+        )
+      }
+      searchLabel={t('search')}
+      presets={FILTERS.map(value => ({
+        value,
+        label: t(`lists.${value}.filter`),
+        params: {filter: value},
+        empty: {icon: 'tag-outline', title: t(`lists.${value}.empty`)},
+      }))}
+      columns={[
+        {name: 'lotOrSerial', type: 'code', width: 140, isSortable: true},
+        {name: 'sku', width: 110, isSortable: true, isSecondary: true},
+        {name: 'itemName', width: 200, isSortable: true},
+        {name: 'expiryDate', type: 'date', isSortable: true},
+        createLotStatusColumn(),
+        {
+          name: 'heldByName',
+          label: t('heldBy'),
+          width: 130,
+          isHidden: filter !== 'held',
+          isSecondary: true,
+        },
+        {
+          name: 'heldAt',
+          label: t('heldSince'),
+          type: 'timestamp',
+          isSortable: true,
+          isHidden: filter !== 'held',
+          isSecondary: true,
+        },
+        {
+          name: 'qtyOnHand',
+          label: t('inWarehouse'),
+          type: 'number',
+          width: 125,
+        },
+        createUnitColumn(),
+      ]}
+      filters={[
+        createItemFilter(),
+        createCategoryFilter(),
+        ...listDateRangeFilters('expiry'),
+      ]}
+      getKey={getLotId}
+      getRoute={({itemId, lotOrSerial}) => ['Trace', {itemId, lotOrSerial}]}
+      renderRecord={lot => (
+        <LotCard
+          lot={lot}
+          actions={
+            filter === 'held' && (
+              <HoldButton lot={lot} isHeld={Boolean(lot.holdReason)} />
+            )
+          }
+          onPress={() => openTrace(lot)}>
+          <KeyValueRow
+            label={t('inWarehouse')}
+            value={`${formatQty(lot.qtyOnHand)} ${lot.uom}`}
           />
-        </>
-      }>
-      <CardList
-        hasColumns
-        query={query}
-        getKey={getLotId}
-        header={
-          <FilterChips
-            options={FILTERS.map(value => ({
-              value,
-              label: t(`lists.${value}.filter`),
-            }))}
-            value={filter}
-            onChange={selectFilter}
-          />
-        }
-        renderRecord={lot => (
-          <LotCard
-            lot={lot}
-            actions={
-              filter === 'held' && (
-                <HoldButton lot={lot} isHeld={Boolean(lot.holdReason)} />
-              )
-            }
-            onPress={() => openTrace(lot)}>
-            <KeyValueRow
-              label={t('inWarehouse')}
-              value={`${formatQty(lot.qtyOnHand)} ${lot.uom}`}
-            />
-          </LotCard>
-        )}
-        empty={
-          search
-            ? {icon: 'magnify', title: t('common:noMatches')}
-            : {icon: 'tag-outline', title: t(`lists.${filter}.empty`)}
-        }
-      />
-    </Screen>
+        </LotCard>
+      )}
+    />
   );
 }

@@ -4,14 +4,15 @@ import Card from '../../../components/base/Card.jsx';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import {MENU_ICONS} from './menuEntries.js';
 
-/** Lists a master data `collection` as cards with `getCardProps(record)` that open `formScreen`. */
+/** Lists a master data `collection` with `getCardProps(record)` for its cards. A record opens `detailScreen`. */
 export default function MasterListScreen({
   collection,
   formScreen,
+  detailScreen = formScreen,
   getCardProps,
   ...listProps
 }) {
-  const {t} = useTranslation('manage', {keyPrefix: collection});
+  const {t, i18n} = useTranslation('manage', {keyPrefix: collection});
   const navigation = useNavigation();
   return (
     <RecordListScreen
@@ -19,10 +20,12 @@ export default function MasterListScreen({
       title={t('title')}
       url={`/${collection}`}
       searchLabel={t('search')}
+      describeCount={values => i18n.t(`lists:counts.${collection}`, values)}
+      getRoute={({id}) => [detailScreen, {id}]}
       renderRecord={record => (
         <Card
           {...getCardProps(record)}
-          onPress={() => navigation.navigate(formScreen, {id: record.id})}
+          onPress={() => navigation.navigate(detailScreen, {id: record.id})}
         />
       )}
       createAction={{

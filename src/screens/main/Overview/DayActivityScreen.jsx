@@ -6,8 +6,16 @@ import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatDate, formatTimestamp} from '../../../utils/format.js';
 
 const TYPE_OPTIONS = {
-  receipt: {orderScreen: 'PurchaseOrder', icon: 'truck-delivery-outline'},
-  shipment: {orderScreen: 'SalesOrder', icon: 'truck-fast-outline'},
+  receipt: {
+    orderScreen: 'PurchaseOrder',
+    partnerField: 'supplierName',
+    icon: 'truck-delivery-outline',
+  },
+  shipment: {
+    orderScreen: 'SalesOrder',
+    partnerField: 'customerName',
+    icon: 'truck-fast-outline',
+  },
 };
 
 export default function DayActivityScreen({navigation, route: {params}}) {
@@ -15,14 +23,25 @@ export default function DayActivityScreen({navigation, route: {params}}) {
   const {today} = useWarehouse();
   const type = params?.type === 'shipment' ? 'shipment' : 'receipt';
   const date = params?.date ?? today;
-  const {orderScreen, icon} = TYPE_OPTIONS[type];
+  const {orderScreen, partnerField, icon} = TYPE_OPTIONS[type];
   return (
     <RecordListScreen
-      isSearchable={false}
       title={t(`activity.${type}`)}
       subtitle={formatDate(date)}
       url="/overview/transactions"
       params={{type, date}}
+      columns={[
+        {name: 'orderNumber', label: t('lists:order'), type: 'code'},
+        {
+          name: 'partnerName',
+          label: t(`common:fields.${partnerField}`),
+          width: 220,
+        },
+        {name: 'userName'},
+        {name: 'occurredAt', type: 'timestamp'},
+        {name: 'itemCount', type: 'number'},
+      ].map(column => ({...column, isSortable: true}))}
+      getRoute={({refId}) => [orderScreen, {id: refId}]}
       renderRecord={transaction => (
         <Card
           title={transaction.orderNumber}

@@ -11,6 +11,12 @@ export default function DeviceListScreen() {
       subtitle={t('subtitle')}
       url="/overview/devices"
       searchLabel={t('search')}
+      columns={[
+        {name: 'deviceName', label: t('name'), type: 'code', width: 240},
+        {name: 'userName', width: 200},
+        {name: 'lastSyncAt', label: t('lastSync'), type: 'timestamp'},
+        {name: 'unsentCount', label: t('unsentCount'), type: 'number'},
+      ].map(column => ({...column, isSortable: true}))}
       renderRecord={device => (
         <Card>
           <DeviceRow device={device} />

@@ -5,7 +5,7 @@ import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 import useValueFormatter from './useValueFormatter.js';
 
-const PARTS = ['opening', 'in', 'out', 'closing'];
+export const VALUATION_PARTS = ['opening', 'in', 'out', 'closing'];
 
 /** Shows the totals of a period, or one item's values with their quantities. */
 export default function ValuationCard({valuation, ...cardProps}) {
@@ -14,7 +14,7 @@ export default function ValuationCard({valuation, ...cardProps}) {
   return (
     <Card {...cardProps}>
       <View style={styles.rows}>
-        {PARTS.map(part => (
+        {VALUATION_PARTS.map(part => (
           <KeyValueRow
             key={part}
             isEmphasized={part === 'closing'}

@@ -5,15 +5,7 @@ import FieldRow from '../../../components/form/FieldRow.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
-import {joinDetails} from '../../../utils/format.js';
-import MasterListScreen from '../Manage/MasterListScreen.jsx';
-
-function getPartnerCardProps({name, externalId, address, email, phone}) {
-  return {
-    title: name,
-    subtitle: joinDetails(externalId, address?.city, email ?? phone),
-  };
-}
+import PartnerList from './PartnerList.jsx';
 
 /** Returns the screen entries of the list and the form of `collection`: customers or suppliers. */
 export default function createPartnerScreens({
@@ -27,14 +19,7 @@ export default function createPartnerScreens({
   const url = `/${collection}`;
 
   function PartnerListScreen() {
-    return (
-      <MasterListScreen
-        hasDeletedFilter
-        collection={collection}
-        formScreen={formScreen}
-        getCardProps={getPartnerCardProps}
-      />
-    );
+    return <PartnerList collection={collection} formScreen={formScreen} />;
   }
 
   function PartnerFormScreen({route}) {

@@ -10,7 +10,7 @@ export default function PlanningFooter({planning, filters}) {
   const {t} = useTranslation('planning');
   const requestConfirmation = useConfirm();
   const {isOnline} = useSession();
-  const {selectedIds, draftSuggestions, isDrafting} = planning;
+  const {selectedIds = [], draftSuggestions, isDrafting} = planning;
   const count = planning.counts?.draftable ?? 0;
   const draftAllLabel = t('draft.all', {count, qty: formatQty(count)});
 

@@ -1,15 +1,23 @@
-import {SUPPLY_TYPES} from '@aisleworks/domain/features/planning/shortfall.js';
+import {
+  countPlanningRows,
+  SUPPLY_TYPES,
+} from '@aisleworks/domain/features/planning/shortfall.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import FilterChips from '../../../components/base/FilterChips.jsx';
 import SearchField from '../../../components/base/SearchField.jsx';
 import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
+import useLayout from '../../../hooks/session/useLayout.js';
 import {formatQty} from '../../../utils/format.js';
 import DraftResultDialog from './DraftResultDialog.jsx';
 import PlanningCard from './PlanningCard.jsx';
 import PlanningFooter from './PlanningFooter.jsx';
-import usePlanningList, {LIST_URLS} from './usePlanningList.js';
+import PlanningTable from './PlanningTable.jsx';
+import usePlanningList, {
+  getPlanningListName,
+  LIST_URLS,
+} from './usePlanningList.js';
 
 function listSupplyOptions(t, counts) {
   return [undefined, ...SUPPLY_TYPES].map(value => {
@@ -17,7 +25,7 @@ function listSupplyOptions(t, counts) {
     return {
       value,
       label: counts
-        ? `${name} ${formatQty(counts[value] ?? counts.buy + counts.make)}`
+        ? `${name} ${formatQty(countPlanningRows(counts, value))}`
         : name,
     };
   });
@@ -93,7 +101,16 @@ function PlanningList({list, onListChange}) {
   );
 }
 
-export default function PlanningScreen() {
-  const [list, setList] = useState('shortfalls');
-  return <PlanningList key={list} list={list} onListChange={setList} />;
+export default function PlanningScreen({navigation, route}) {
+  const {isWide} = useLayout();
+  const list = getPlanningListName(route);
+  return isWide ? (
+    <PlanningTable key={list} list={list} />
+  ) : (
+    <PlanningList
+      key={list}
+      list={list}
+      onListChange={filter => navigation.setParams({filter})}
+    />
+  );
 }

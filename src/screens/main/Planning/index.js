@@ -1,9 +1,11 @@
+import DraftSelectionButton from './DraftSelectionButton.jsx';
 import PlanningScreen from './PlanningScreen.jsx';
 
 const permission = 'manage';
 
 export default {
   screens: [{name: 'Planning', component: PlanningScreen, permission}],
+  PlanningBulkActions: [{component: DraftSelectionButton, permission}],
   menuEntries: [
     {
       section: 'supply',

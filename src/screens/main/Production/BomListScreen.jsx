@@ -1,9 +1,21 @@
+import {BOM_STATUSES} from '@aisleworks/domain/features/production/boms.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import {
+  createCreatedAtColumn,
+  createStatusColumn,
+} from '../../../components/lists/columns.jsx';
+import {
+  createCategoryFilter,
+  listDateRangeFilters,
+} from '../../../components/lists/commonFilters.js';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
-import {listStatusPresets} from '../../../components/lists/statusFilters.js';
+import {
+  createStatusFilter,
+  listStatusPresets,
+} from '../../../components/lists/statusFilters.js';
 import ItemChoiceDialog from '../../../components/scan/ItemChoiceDialog.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import {joinDetails} from '../../../utils/format.js';
@@ -40,8 +52,29 @@ export default function BomListScreen({navigation}) {
             label: t('common:record.active'),
             params: {status: 'draft,released'},
           },
-          ...listStatusPresets(['draft', 'obsolete']),
+          ...listStatusPresets(['draft', 'obsolete'], BOM_STATUSES),
         ]}
+        columns={[
+          {name: 'sku', type: 'code', isSortable: true},
+          {name: 'itemName', width: 220, isSortable: true},
+          createStatusColumn(BOM_STATUSES),
+          {name: 'releasedAt', type: 'timestamp', isSortable: true},
+          {name: 'note', width: 220, isSecondary: true},
+          createCreatedAtColumn(),
+          {name: 'revision', type: 'number', isSortable: true},
+          {
+            name: 'lines.length',
+            label: t('components'),
+            type: 'number',
+            width: 95,
+          },
+        ]}
+        filters={[
+          createStatusFilter(BOM_STATUSES),
+          createCategoryFilter(),
+          ...listDateRangeFilters('released'),
+        ]}
+        getRoute={({id, itemId}) => ['Bom', {itemId, revisionId: id}]}
         renderRecord={renderBom}
         createAction={
           isPermitted('manage') && {

@@ -7,9 +7,24 @@ import {sortBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
+import {
+  createCreatedAtColumn,
+  createDueDateColumn,
+  createStatusColumn,
+} from '../../../components/lists/columns.jsx';
+import {
+  createCategoryFilter,
+  createItemFilter,
+  listDateRangeFilters,
+} from '../../../components/lists/commonFilters.js';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
-import {listStatusPresets} from '../../../components/lists/statusFilters.js';
+import {
+  createStatusFilter,
+  listSupplyOrderPresets,
+} from '../../../components/lists/statusFilters.js';
 import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
+import ScanNavigationFeedback from '../../../components/scan/ScanNavigationFeedback.jsx';
+import useLayout from '../../../hooks/session/useLayout.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import WorkOrderCard from './WorkOrderCard.jsx';
@@ -20,23 +35,46 @@ export function listOpenWorkOrders(state) {
     .filter(order => OPEN_WORK_ORDER_STATUSES.includes(order.status));
 }
 
-function listFilters(t, today) {
+function listColumns(t) {
   return [
-    {value: 'all', label: t('common:all')},
     {
-      value: 'late',
-      label: t('late'),
-      params: {status: 'open', dueBefore: today},
+      name: 'number',
+      label: t('lists:order'),
+      type: 'code',
+      width: 100,
+      isSortable: true,
     },
-    ...listStatusPresets(['open', ...WORK_ORDER_STATUSES]),
+    {name: 'sku', width: 110, isSortable: true, isSecondary: true},
+    {name: 'itemName', width: 200, isSortable: true},
+    createDueDateColumn(({status}) =>
+      OPEN_WORK_ORDER_STATUSES.includes(status),
+    ),
+    createStatusColumn(WORK_ORDER_STATUSES, {width: 125}),
+    createCreatedAtColumn(),
+    {
+      name: 'revision',
+      label: t('bomRevision'),
+      type: 'number',
+      width: 110,
+      isHidden: true,
+    },
+    {
+      name: 'issuedCost',
+      type: 'money',
+      permission: 'viewCosts',
+      isHidden: true,
+    },
+    {name: 'qtyPlanned', type: 'number', isSortable: true},
+    {name: 'qtyCompleted', label: t('made'), type: 'number', isSortable: true},
   ];
 }
 
-/** The open orders on the device or, with `filter` or `itemId`, the server's orders of any status. */
+/** The open orders on the device or, with `filter`, `itemId` or a wide, online window, the server's orders of any status. */
 export default function WorkOrderListScreen({navigation, route}) {
   const {t} = useTranslation('production');
   const {isPermitted, isOnline} = useSession();
   const {state, today} = useWarehouse();
+  const {isWide} = useLayout();
   const {filter, itemId} = route.params ?? {};
   const openOrders = useMemo(
     () =>
@@ -59,14 +97,25 @@ export default function WorkOrderListScreen({navigation, route}) {
     onPress: () => navigation.navigate('WorkOrderForm', itemId && {itemId}),
   };
 
-  return filter || itemId ? (
+  return filter || itemId || (isWide && isOnline) ? (
     <RecordListScreen
-      title={t('allTitle')}
+      isPolled={isWide}
+      title={t(isWide ? 'title' : 'allTitle')}
+      scanPanel={isWide && <ScanNavigationFeedback />}
       subtitle={state.get('items', itemId)?.name}
       url="/work-orders"
-      params={{itemId}}
+
       searchLabel={t('common:searchOrders')}
-      presets={listFilters(t, today)}
+      presets={listSupplyOrderPresets(['open', ...WORK_ORDER_STATUSES], today)}
+      columns={listColumns(t)}
+      filters={[
+        createStatusFilter(WORK_ORDER_STATUSES),
+        createItemFilter(),
+        createCategoryFilter(),
+        ...listDateRangeFilters('due', 'created'),
+      ]}
+      describeCount={values => t('lists:counts.orders', values)}
+      getRoute={({id}) => ['WorkOrder', {id}]}
       renderRecord={renderOrder}
       footer={<AppButton variant="outline" {...bomsAction} />}
       createAction={createAction}

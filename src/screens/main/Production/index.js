@@ -1,3 +1,4 @@
+import createBulkAction from '../../../components/lists/createBulkAction.jsx';
 import BomButton from './BomButton.jsx';
 import BomFormScreen from './BomFormScreen.jsx';
 import BomListScreen from './BomListScreen.jsx';
@@ -90,5 +91,16 @@ export default {
         collection === 'workOrders' && ['WorkOrder', {id: record.id}],
     },
   ],
+  WorkOrdersBulkActions: [
+    {action: 'release', icon: 'flag-outline'},
+    {action: 'unrelease', icon: 'undo'},
+  ].map(entry => ({
+    component: createBulkAction({
+      ...entry,
+      url: '/work-orders',
+      textKey: `production:bulk.${entry.action}`,
+    }),
+    permission: 'manage',
+  })),
   itemActions: [{component: BomButton, permission}],
 };

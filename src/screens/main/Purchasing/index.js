@@ -1,3 +1,4 @@
+import createBulkAction from '../../../components/lists/createBulkAction.jsx';
 import NewPurchaseOrderButton from './NewPurchaseOrderButton.jsx';
 import PurchaseOrderFormScreen from './PurchaseOrderFormScreen.jsx';
 import PurchaseOrderListScreen from './PurchaseOrderListScreen.jsx';
@@ -53,5 +54,16 @@ export default {
     },
   ],
 
+  PurchaseOrdersBulkActions: [
+    {action: 'open', icon: 'truck-delivery-outline'},
+    {action: 'close', icon: 'lock-outline'},
+  ].map(entry => ({
+    component: createBulkAction({
+      ...entry,
+      url: '/purchase-orders',
+      textKey: `purchasing:bulk.${entry.action}`,
+    }),
+    permission,
+  })),
   receiveActions: [{component: NewPurchaseOrderButton, permission}],
 };

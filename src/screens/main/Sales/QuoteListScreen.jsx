@@ -5,11 +5,60 @@ import {
 } from '@aisleworks/domain/features/sales/quotes.js';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
+import {
+  createCreatedAtColumn,
+  createStatusColumn,
+} from '../../../components/lists/columns.jsx';
+import {listDateRangeFilters} from '../../../components/lists/commonFilters.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatDate, joinDetails} from '../../../utils/format.js';
 import {tones} from '../../../utils/theme.js';
 import SalesDocumentList from './SalesDocumentList.jsx';
 import {QUOTE_STAGES} from './stages.js';
+
+function listColumns(t, today) {
+  return [
+    {name: 'number', label: t('quote.title'), type: 'code', isSortable: true},
+    {name: 'customerName', width: 200, isSortable: true},
+    {
+      name: 'opportunityName',
+      label: t('opportunity.title'),
+      width: 180,
+      isSecondary: true,
+    },
+    {
+      name: 'customerReference',
+      label: t('theirReference'),
+      width: 120,
+      isSortable: true,
+      isHidden: true,
+    },
+    createStatusColumn(QUOTE_STATUSES),
+    {
+      name: 'validUntil',
+      type: 'date',
+      width: 160,
+      isSortable: true,
+      render: quote =>
+        isQuoteExpired(quote, today) ? (
+          <AppText numberOfLines={1} color={tones.danger.text}>
+            {joinDetails(formatDate(quote.validUntil), t('lists:expired'))}
+          </AppText>
+        ) : (
+          formatDate(quote.validUntil)
+        ),
+    },
+    createCreatedAtColumn(),
+    {
+      name: 'salesOrderNumber',
+      label: t('order.column'),
+      width: 110,
+      isSecondary: true,
+    },
+    {name: 'revision', type: 'number', isSortable: true, isSecondary: true},
+    {name: 'total', type: 'money', isSortable: true},
+  ];
+}
 
 export default function QuoteListScreen({navigation}) {
   const {t} = useTranslation('sales');
@@ -39,6 +88,9 @@ export default function QuoteListScreen({navigation}) {
       searchLabel={t('quote.search')}
       stages={QUOTE_STAGES}
       statuses={QUOTE_STATUSES}
+      columns={listColumns(t, today)}
+      describeCount={values => t('lists:counts.quotes', values)}
+      extraFilters={listDateRangeFilters('created', 'expiry')}
       extraPresets={[
         {
           value: 'open',

@@ -5,6 +5,7 @@ import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import StageTrack from '../../../components/base/StageTrack.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import {createCustomerFilter} from '../../../components/lists/commonFilters.js';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import {
   createStatusFilter,
@@ -70,11 +71,7 @@ export default function SalesDocumentList({
       ]}
       filters={[
         createStatusFilter(statuses),
-        {
-          name: 'customerId',
-          label: t('common:fields.customerName'),
-          url: '/customers',
-        },
+        createCustomerFilter(),
         ...extraFilters,
       ]}
       getRoute={({id}) => [detailScreen, {id}]}

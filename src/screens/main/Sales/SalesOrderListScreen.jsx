@@ -6,9 +6,12 @@ import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
 import DueDateText from '../../../components/base/DueDateText.jsx';
 import {
+  createCreatedAtColumn,
   createDueDateColumn,
+  createLineCountColumn,
   createStatusColumn,
 } from '../../../components/lists/columns.jsx';
+import {listDateRangeFilters} from '../../../components/lists/commonFilters.js';
 import useWorkCounts from '../../../hooks/records/useWorkCounts.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
@@ -30,13 +33,7 @@ function listColumns(t) {
     },
     createDueDateColumn(({status}) => UNSHIPPED_STATUSES.includes(status)),
     createStatusColumn(SALES_ORDER_STATUSES, {label: t('common:fields.stage')}),
-    {
-      name: 'createdAt',
-      label: t('lists:dates.created'),
-      type: 'timestamp',
-      isSortable: true,
-      isHidden: true,
-    },
+    createCreatedAtColumn(),
     {name: 'shippedAt', type: 'timestamp', isSortable: true, isHidden: true},
     {
       name: 'shipTo.city',
@@ -46,13 +43,7 @@ function listColumns(t) {
     },
     {name: 'carrier', width: 100, isHidden: true},
     {name: 'trackingNo', isHidden: true},
-    {
-      name: 'lineCount',
-      label: t('common:lines.title'),
-      type: 'number',
-      width: 64,
-      isSortable: true,
-    },
+    createLineCountColumn(),
     {name: 'total', type: 'money', isSortable: true},
   ];
 }
@@ -82,11 +73,7 @@ export default function SalesOrderListScreen({navigation}) {
       statuses={SALES_ORDER_STATUSES}
       columns={listColumns(t)}
       describeCount={values => t('order.count', values)}
-      extraFilters={['due', 'created', 'shipped'].map(name => ({
-        name,
-        label: t(`lists:dates.${name}`),
-        isDateRange: true,
-      }))}
+      extraFilters={listDateRangeFilters('due', 'created', 'shipped')}
       extraPresets={[
         {
           value: 'unshipped',

@@ -2,6 +2,8 @@ import {uniqBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import AppText from '../../../components/base/AppText.jsx';
+import {getValueLabels} from '../../../components/lists/columns.jsx';
+import {createChoiceFilter} from '../../../components/lists/commonFilters.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
 import MasterListScreen from '../Manage/MasterListScreen.jsx';
@@ -9,6 +11,14 @@ import MasterListScreen from '../Manage/MasterListScreen.jsx';
 export default function BinListScreen({navigation}) {
   const {t} = useTranslation();
   const {state, warehouse} = useWarehouse();
+
+  const kindColumn = {
+    name: 'kind',
+    label: t('manage:bins.kind'),
+    width: 200,
+    valueLabels: getValueLabels('binKinds'),
+    isSortable: true,
+  };
 
   function getCardProps({id, code, barcode, kind}) {
     const count = uniqBy(
@@ -33,6 +43,13 @@ export default function BinListScreen({navigation}) {
       collection="bins"
       formScreen="BinForm"
       subtitle={warehouse.name}
+      columns={[
+        {name: 'code', type: 'code', width: 160, isSortable: true},
+        kindColumn,
+        {name: 'barcode', isSortable: true},
+        {name: 'itemCount', type: 'number'},
+      ]}
+      filters={[createChoiceFilter(kindColumn)]}
       getCardProps={getCardProps}
       footer={
         <AppButton

@@ -1,8 +1,19 @@
 import {createError} from '@aisleworks/domain/common/errors.js';
+import {ROLES} from '@aisleworks/domain/common/roles.js';
 import {userInputSchema} from '@aisleworks/domain/features/company/company.js';
+import {
+  BOOLEAN_FILTER,
+  createEnumFilter,
+  defineFilters,
+} from '../../../records/filters.js';
 import {registerRecordRoutes} from '../../../records/recordRoutes.js';
 import {userRepository} from './repository.js';
 import {createUser, deleteUser, updateUser} from './service.js';
+
+const {filterShape, applyFilters} = defineFilters({
+  role: createEnumFilter(ROLES),
+  active: BOOLEAN_FILTER,
+});
 
 export default function registerUserRoutes(app) {
   registerRecordRoutes(app, {
@@ -11,7 +22,9 @@ export default function registerUserRoutes(app) {
     readPermission: 'manage',
     writePermission: 'manage',
     inputSchema: userInputSchema,
-    applyFilters: query => query.where({kind: 'person'}),
+    filterShape,
+    applyFilters: (query, filters) =>
+      applyFilters(query.where({kind: 'person'}), filters),
     assertAccess(user, account) {
       if (account.kind !== 'person') {
         throw createError('NOT_FOUND', {label: userRepository.label});

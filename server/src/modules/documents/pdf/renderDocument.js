@@ -49,6 +49,11 @@ export async function renderDocument(document, {timeoutMs} = {}) {
   return Buffer.from(await runTask('default', document, timeoutMs));
 }
 
+/** Resolves with one PDF in which each of `documents` starts on a new page, with its own page numbers. */
+export async function renderDocuments(documents) {
+  return Buffer.from(await runTask('renderMergedPdf', documents));
+}
+
 /** Resolves with the characters of `document` that no font covers. */
 export function findUnprintableCharacters(document) {
   return runTask('listUnprintableGraphemes', document);

@@ -1,13 +1,17 @@
 import {addDays} from '@aisleworks/domain/common/dates.js';
+import {dateField} from '@aisleworks/domain/common/fields.js';
 import {createUserNameLookup} from '@aisleworks/domain/common/users.js';
 import {
   ACTIVITY_DAY_COUNT,
   ACTIVITY_TYPES,
 } from '@aisleworks/domain/features/overview/figures.js';
 import {range} from 'es-toolkit';
+import {z} from 'zod';
 import {applyDateRange} from '../../../records/filters.js';
-import {fetchPage} from '../../../records/paging.js';
 import {selectColumns} from '../../../records/rows.js';
+import {applySearch} from '../../../records/search.js';
+import {fetchSortedPage} from '../../../records/sorting.js';
+import {fetchTotals} from '../../../records/totals.js';
 
 function createOrderLookups(orderTable, partner) {
   return {
@@ -49,25 +53,55 @@ export async function countDailyActivity(db, scope, {to = scope.today}) {
   return {days: await db.unionAll(dayQueries, true).orderBy('date', 'desc')};
 }
 
-export function listDayActivity(db, scope, filters) {
-  const query = selectColumns(db, {
-    table: 'stock_txns',
-    columns: ['id', 'refId', 'occurredAt', 'postedAt'],
-    lookups: {
-      ...ORDER_LOOKUPS[filters.type],
-      userName: createUserNameLookup('userId'),
-    },
-  })
-    .select(
-      db('ledger_entries')
-        .countDistinct('itemId')
-        .whereRaw('txnId = stock_txns.id')
-        .as('itemCount'),
+function selectDayActivity(db, {type, date, ...scope}) {
+  return db
+    .from(
+      selectColumns(db, {
+        table: 'stock_txns',
+        columns: ['id', 'refId', 'occurredAt', 'postedAt'],
+        lookups: {
+          ...ORDER_LOOKUPS[type],
+          userName: createUserNameLookup('userId'),
+        },
+      })
+        .select(
+          db('ledger_entries')
+            .countDistinct('itemId')
+            .whereRaw('txnId = stock_txns.id')
+            .as('itemCount'),
+        )
+        .modify(applyActivityFilter, scope, {type, date})
+        .as('activity'),
     )
-    .modify(applyActivityFilter, scope, filters);
-  return fetchPage(
-    query,
-    {columns: ['occurredAt', 'id'], direction: 'desc'},
-    filters,
-  );
+    .modify(
+      applySearch,
+      ['orderNumber', 'partnerName', 'userName'],
+      scope.search,
+    );
 }
+
+const ORDERS = {
+  sorts: {
+    occurredAt: {},
+    orderNumber: {},
+    partnerName: {},
+    userName: {},
+    itemCount: {},
+  },
+  keyColumns: ['id'],
+  defaultOrder: {columns: ['occurredAt', 'id'], direction: 'desc'},
+};
+
+export const DAY_ACTIVITY_LIST = {
+  summary: 'List the receipts or shipments of one day',
+  queryShape: {type: z.enum(ACTIVITY_TYPES), date: dateField},
+  sortNames: Object.keys(ORDERS.sorts),
+  listRows: (db, filters) =>
+    fetchSortedPage(
+      db,
+      selectDayActivity(db, filters).select('*'),
+      ORDERS,
+      filters,
+    ),
+  sumRows: (db, filters) => fetchTotals(db, selectDayActivity(db, filters)),
+};

@@ -9,9 +9,8 @@ import {differenceBy, sortBy, uniqBy} from 'es-toolkit';
 import {z} from 'zod';
 import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
 import {runSql} from '../../../database/runSql.js';
-import {fetchPage} from '../../../records/paging.js';
 import {describeColumns, readRow} from '../../../records/rows.js';
-import {applySearch, listSearchWords} from '../../../records/search.js';
+import {applySearch} from '../../../records/search.js';
 
 export const LOT_KEY_COLUMNS = ['itemId', 'lotOrSerial'];
 export const BALANCE_KEY_COLUMNS = [...LOT_KEY_COLUMNS, 'binId', 'palletCode'];
@@ -20,9 +19,6 @@ export const BALANCE_TABLE = describeColumns(balanceRecord);
 const DESCRIBED_COLUMNS_SQL = `itemId, binId, bins.code AS binCode, NULLIF(lotOrSerial, '') AS lotOrSerial, expiryDate, qty`;
 const DESCRIBED_TABLES_SQL =
   'stock_balances AS balance LEFT JOIN lots USING (itemId, lotOrSerial) JOIN bins ON bins.id = binId';
-
-/** With more matching lots, a search scans the balances in order until its page is full. */
-const MAX_INDEXED_LOT_COUNT = 1000;
 
 export const balanceSchema = z.object({
   itemId: idField,
@@ -100,44 +96,26 @@ export function applyLotSearch(query, table, search) {
   );
 }
 
-export async function listBalances(
-  db,
-  {warehouseId, itemId, binId, ...pageQuery},
-) {
-  const query = db
-    .select(db.raw(DESCRIBED_COLUMNS_SQL))
+/** Returns the balances with the key columns of `keys`, each with its item's names and its lot's hold. */
+export function findDescribedBalances(db, keys) {
+  return db
+    .select(
+      db.raw(`${DESCRIBED_COLUMNS_SQL}, NULLIF(palletCode, '') AS palletCode, holdReason,
+        sku, items.name AS itemName, uom, category`),
+    )
     .fromRaw(DESCRIBED_TABLES_SQL)
-    .where({
-      'balance.warehouseId': warehouseId,
-      ...(itemId && {itemId}),
-      ...(binId && {binId}),
-    });
-  // Bins and lots are matched first, so that the balances of a few matches are found by index.
-  for (const word of listSearchWords(pageQuery.search)) {
-    const binIds = await db('bins')
-      .where({warehouseId})
-      .modify(applySearch, ['code'], word)
-      .pluck('id');
-    const itemIds = await db('lots')
-      .modify(applyLotSearch, 'lots', word)
-      .limit(MAX_INDEXED_LOT_COUNT + 1)
-      .pluck('itemId');
-    query.where(match =>
-      match
-        .where(
-          itemCondition =>
-            itemIds.length <= MAX_INDEXED_LOT_COUNT &&
-            itemCondition.whereIn('itemId', itemIds),
-        )
-        .modify(applyLotSearch, 'balance', word)
-        .orWhereIn('binId', binIds),
-    );
-  }
-  return fetchPage(
-    query,
-    {columns: BALANCE_KEY_COLUMNS.map(column => `balance.${column}`)},
-    pageQuery,
-  );
+    .join('items', 'items.id', 'itemId')
+    .whereIn(BALANCE_KEY_COLUMNS, keys.map(getBalanceKey));
+}
+
+/** Returns a Map from each of `binIds` that holds stock to its number of different items. */
+export async function countBinItems(db, binIds) {
+  const rows = await db('stock_balances')
+    .select('binId')
+    .countDistinct({itemCount: 'itemId'})
+    .whereIn('binId', binIds)
+    .groupBy('binId');
+  return new Map(rows.map(row => [row.binId, row.itemCount]));
 }
 
 export async function hasBinStock(db, binId) {

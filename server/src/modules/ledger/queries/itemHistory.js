@@ -11,7 +11,7 @@ import {readRow, selectColumns} from '../../../records/rows.js';
 import {getLotKey, LOT_KEY_COLUMNS} from './balances.js';
 import {ENTRY_TABLE} from './transactions.js';
 
-const HISTORY_VIEW = {
+export const HISTORY_VIEW = {
   ...ENTRY_TABLE,
   columns: ['id', ...ENTRY_TABLE.columns],
   lookups: {
@@ -38,6 +38,22 @@ async function loadDescriptions(db, entries) {
   return new Map(rows.map(({id, ...description}) => [id, description]));
 }
 
+/** Returns the entries of HISTORY_VIEW `rows`, with their transaction's description, `refNumber` and `qtyChange`. */
+export async function describeEntries(db, rows) {
+  const entries = rows.map(row => readRow(row, ENTRY_TABLE.columnTypes));
+  const descriptionsById = await loadDescriptions(db, entries);
+  const numbersById = await findOrderNumbers(db, entries);
+  return entries.map(entry => ({
+    ...entry,
+    ...descriptionsById.get(entry.txnId),
+    refNumber: numbersById.get(entry.refId) ?? null,
+    qtyChange: subtractDecimals(
+      entry.toBinId ? entry.qty : 0,
+      entry.fromBinId ? entry.qty : 0,
+    ),
+  }));
+}
+
 /** Lists an item's entries, newest first, each with the warehouse's `balanceAfter` it. */
 export function listItemHistory(
   db,
@@ -56,27 +72,12 @@ export function listItemHistory(
       .modify(query => cursor && query.where('id', '<', start.beforeId))
       .orderBy('id', 'desc')
       .limit(limit + 1);
-    const entries = rows
-      .slice(0, limit)
-      .map(row => readRow(row, ENTRY_TABLE.columnTypes));
-    const descriptionsById = await loadDescriptions(trx, entries);
-    const numbersById = await findOrderNumbers(trx, entries);
+    const entries = await describeEntries(trx, rows.slice(0, limit));
     let balance = start.balance ?? 0;
     const data = entries.map(entry => {
       const balanceAfter = balance;
-      const qtyChange = subtractDecimals(
-        entry.toBinId ? entry.qty : 0,
-        entry.fromBinId ? entry.qty : 0,
-      );
-      balance = subtractDecimals(balance, qtyChange);
-      const refNumber = numbersById.get(entry.refId) ?? null;
-      return {
-        ...entry,
-        ...descriptionsById.get(entry.txnId),
-        refNumber,
-        qtyChange,
-        balanceAfter,
-      };
+      balance = subtractDecimals(balance, entry.qtyChange);
+      return {...entry, balanceAfter};
     });
     return {
       data,

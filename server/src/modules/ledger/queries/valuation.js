@@ -1,16 +1,19 @@
 import {addDays, getStartOfDay} from '@aisleworks/domain/common/dates.js';
 import {parseInput} from '@aisleworks/domain/common/errors.js';
+import {codeField} from '@aisleworks/domain/common/fields.js';
 import {dateRangeSchema} from '@aisleworks/domain/features/exchange/accounting.js';
-import {keyBy} from 'es-toolkit';
-import {fetchPage, generatePages} from '../../../records/paging.js';
+import {keyBy, mapValues} from 'es-toolkit';
+import {z} from 'zod';
+import {generatePages} from '../../../records/paging.js';
 import {applyTableSearch} from '../../../records/search.js';
+import {fetchSortedPage} from '../../../records/sorting.js';
 import {valuationRowSchema} from '../schemas.js';
 import {sumPeriodValues} from './valueTotals.js';
 
 // The average cost is shared by all warehouses, so the valuation covers the whole company.
 
 // A move between bins, such as a rental check-out, changes neither quantity nor value.
-const QTY_CHANGE_SQL = 'qty * ((fromBinId IS NULL) - (toBinId IS NULL))';
+export const QTY_CHANGE_SQL = 'qty * ((fromBinId IS NULL) - (toBinId IS NULL))';
 
 export const VALUATION_COLUMNS = Object.keys(
   valuationRowSchema.omit({itemId: true}).shape,
@@ -44,6 +47,27 @@ function buildSumsSql(suffix, changeSql) {
     SUM(${changeSql}) AS closing${suffix}`;
 }
 
+// Each order is complete in the first table, so that the ledger is read only until the page is full.
+const SORTS = {
+  sku: {
+    sql: 'skuKey',
+    applyJoin: query => query.fromRaw('items FORCE INDEX (skuKey)'),
+  },
+  stockValue: {
+    keyColumns: ['valuedId'],
+    applyJoin: query =>
+      query.fromRaw(
+        '(SELECT id AS valuedId, stockValue FROM item_valuations) AS valued STRAIGHT_JOIN items ON items.id = valuedId',
+      ),
+  },
+};
+
+function applyItemFilter(query, {category, search}) {
+  query
+    .where(category ? {'items.category': category} : {})
+    .modify(applyTableSearch, 'items', ['sku', 'name'], search);
+}
+
 /** Returns a page of the items that had stock at the start of the period or moved during it. */
 export async function listValuation(db, {timeZone}, filters) {
   const {start, end} = getPeriod(timeZone, filters);
@@ -61,13 +85,18 @@ export async function listValuation(db, {timeZone}, filters) {
       ),
     );
   // Without the hint, a large page runs the subquery for every item and then sorts.
-  const page = await fetchPage(
+  const page = await fetchSortedPage(
+    db,
     db
       .fromRaw('items FORCE INDEX (items_search)')
       .select({itemId: 'id', sku: 'sku', itemName: 'name', uom: 'uom'})
-      .modify(applyTableSearch, 'items', ['sku', 'name'], filters.search)
+      .modify(applyItemFilter, filters)
       .whereRaw('? > 0', [openingAndMovedQty]),
-    {columns: ['deleted', 'sku', 'id']},
+    {
+      sorts: SORTS,
+      keyColumns: [],
+      defaultOrder: {columns: ['deleted', 'sku', 'id']},
+    },
     filters,
   );
   const sums = await selectEntries()
@@ -80,6 +109,10 @@ export async function listValuation(db, {timeZone}, filters) {
       'itemId',
       db.raw(buildSumsSql('Qty', QTY_CHANGE_SQL), {start}),
       db.raw(buildSumsSql('Value', 'valueChange'), {start}),
+      db('item_valuations')
+        .select('stockValue')
+        .whereRaw('item_valuations.id = itemId')
+        .as('stockValue'),
     );
   const sumsByItemId = keyBy(sums, row => row.itemId);
   return {
@@ -87,6 +120,34 @@ export async function listValuation(db, {timeZone}, filters) {
     data: page.data.map(item => ({...item, ...sumsByItemId[item.itemId]})),
   };
 }
+
+/** There is no `count`, which would need every item's entries. */
+async function sumMatchingValues(db, filters) {
+  const period = getPeriod(filters.timeZone, filters);
+  if (!filters.category && !filters.search) {
+    return sumPeriodValues(db, period);
+  }
+  const sums = await db('ledger_entries')
+    .where('occurredAt', '<', period.end)
+    .whereIn(
+      'itemId',
+      db('items').select('id').modify(applyItemFilter, filters),
+    )
+    .first(db.raw(buildSumsSql('Value', 'valueChange'), period));
+  return mapValues(sums, value => value ?? 0);
+}
+
+export const VALUATION_LIST = {
+  summary:
+    'List opening stock, movements and closing stock per item, for all warehouses',
+  queryShape: {...dateRangeSchema.shape, category: codeField.optional()},
+  checkQuery: query => parseInput(dateRangeSchema, query),
+  sortNames: Object.keys(SORTS),
+  recordSchema: valuationRowSchema.extend({stockValue: z.number()}),
+  listRows: (db, {timeZone, ...filters}) =>
+    listValuation(db, {timeZone}, filters),
+  sumRows: sumMatchingValues,
+};
 
 async function* generatePeriodRows(db, scope, period) {
   for await (const rows of generatePages(pageQuery =>

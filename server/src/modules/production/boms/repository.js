@@ -1,7 +1,11 @@
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
-import {bomRecord} from '@aisleworks/domain/features/production/boms.js';
+import {
+  BOM_STATUSES,
+  bomRecord,
+} from '@aisleworks/domain/features/production/boms.js';
 import {queryInChunks} from '../../../database/bulk.js';
 import Repository from '../../../records/Repository.js';
+import {createEnumSort} from '../../../records/sorting.js';
 
 export const bomRepository = new Repository(bomRecord, {
   children: {
@@ -12,6 +16,14 @@ export const bomRepository = new Repository(bomRecord, {
     },
   },
   searchColumns: ['sku', 'itemName'],
+  sorts: {
+    sku: {},
+    itemName: {},
+    revision: {},
+    status: createEnumSort('status', BOM_STATUSES),
+    releasedAt: {isNullable: true},
+    createdAt: {},
+  },
 });
 
 /** Returns a Map from each of `itemIds` that has a released revision to that revision. */

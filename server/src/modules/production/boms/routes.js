@@ -12,8 +12,10 @@ import {z} from 'zod';
 import {runInSnapshot, runInTransaction} from '../../../database/connection.js';
 import {
   createEnumFilter,
+  createTimestampFilters,
   defineFilters,
   ID_FILTER,
+  ITEM_CATEGORY_FILTER,
 } from '../../../records/filters.js';
 import {createPageSchema, pageQuerySchema} from '../../../records/paging.js';
 import {
@@ -68,6 +70,8 @@ export default function registerBomRoutes(app) {
     ...defineFilters({
       status: createEnumFilter(BOM_STATUSES),
       itemId: ID_FILTER,
+      category: ITEM_CATEGORY_FILTER,
+      ...createTimestampFilters('released', 'releasedAt'),
     }),
     createRecord: createBomDraft,
     updateRecord: updateBomDraft,

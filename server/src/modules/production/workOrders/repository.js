@@ -1,5 +1,9 @@
-import {workOrderRecord} from '@aisleworks/domain/features/production/workOrders.js';
+import {
+  WORK_ORDER_STATUSES,
+  workOrderRecord,
+} from '@aisleworks/domain/features/production/workOrders.js';
 import Repository from '../../../records/Repository.js';
+import {createEnumSort} from '../../../records/sorting.js';
 import {createDemandWriter} from '../../ledger/queries/allocation.js';
 
 export const workOrderRepository = new Repository(workOrderRecord, {
@@ -13,5 +17,16 @@ export const workOrderRepository = new Repository(workOrderRecord, {
   },
   searchColumns: ['number', 'sku', 'itemName'],
   beforeWrite: createDemandWriter(workOrderRecord),
+  sorts: {
+    number: {},
+    sku: {},
+    itemName: {},
+    status: createEnumSort('status', WORK_ORDER_STATUSES),
+    dueDate: {isNullable: true},
+    createdAt: {},
+    qtyPlanned: {},
+    qtyCompleted: {},
+  },
+  sums: {qtyPlanned: 'qtyPlanned', qtyCompleted: 'qtyCompleted'},
   listPlannedLines: order => [order],
 });

@@ -6,10 +6,13 @@ import {
 } from '@aisleworks/domain/features/production/workOrders.js';
 import {z} from 'zod';
 import {
+  createDateFilters,
   createEnumFilter,
+  createTimestampFilters,
   defineFilters,
   DUE_BEFORE_FILTER,
   ID_FILTER,
+  ITEM_CATEGORY_FILTER,
 } from '../../../records/filters.js';
 import {registerRecordRoutes} from '../../../records/recordRoutes.js';
 import {workOrderRepository} from './repository.js';
@@ -54,7 +57,10 @@ export default function registerWorkOrderRoutes(app) {
         open: OPEN_WORK_ORDER_STATUSES,
       }),
       itemId: ID_FILTER,
+      category: ITEM_CATEGORY_FILTER,
       dueBefore: DUE_BEFORE_FILTER,
+      ...createDateFilters('due', 'dueDate'),
+      ...createTimestampFilters('created', 'createdAt'),
     }),
     presentRecords: presentWorkOrders,
     createRecord: createWorkOrder,

@@ -9,7 +9,9 @@ import {
 } from '@aisleworks/domain/features/sales/opportunities.js';
 import {z} from 'zod';
 import {
+  CODE_FILTER,
   createEnumFilter,
+  createTimestampFilters,
   defineFilters,
   ID_FILTER,
 } from '../../../records/filters.js';
@@ -29,6 +31,9 @@ const opportunitySchema = createRecordSchema(opportunityInputSchema, {
 const {filterShape, applyFilters} = defineFilters({
   status: createEnumFilter(OPPORTUNITY_STATUSES),
   customerId: ID_FILTER,
+  ownerId: ID_FILTER,
+  stage: CODE_FILTER,
+  ...createTimestampFilters('created', 'createdAt'),
 });
 
 export default function registerOpportunityRoutes(app) {

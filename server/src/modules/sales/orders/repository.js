@@ -25,7 +25,7 @@ export const salesOrderRepository = new Repository(salesOrderRecord, {
   searchColumns: ['number', 'customerName', 'customerReference', 'trackingNo'],
   sorts: {
     number: {},
-    customerName: {},
+    customerName: {isIndexed: true},
     customerReference: {isNullable: true},
     status: createEnumSort('status', SALES_ORDER_STATUSES),
     dueDate: {isNullable: true},

@@ -1,10 +1,14 @@
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {getUserName} from '@aisleworks/domain/common/users.js';
-import {quoteRecord} from '@aisleworks/domain/features/sales/quotes.js';
+import {
+  QUOTE_STATUSES,
+  quoteRecord,
+} from '@aisleworks/domain/features/sales/quotes.js';
 import {pick} from 'es-toolkit';
 import {diffRecords} from '../../../records/history.js';
 import {fetchPage} from '../../../records/paging.js';
 import Repository from '../../../records/Repository.js';
+import {createEnumSort} from '../../../records/sorting.js';
 
 export const quoteRepository = new Repository(quoteRecord, {
   children: {
@@ -16,6 +20,17 @@ export const quoteRepository = new Repository(quoteRecord, {
     'customerReference',
     'opportunityName',
   ],
+  sorts: {
+    number: {},
+    customerName: {isIndexed: true},
+    customerReference: {isNullable: true},
+    status: createEnumSort('status', QUOTE_STATUSES),
+    validUntil: {isNullable: true},
+    createdAt: {},
+    revision: {},
+    total: {},
+  },
+  sums: {total: 'total'},
 });
 
 // A revision stores names as well as ids, so that it outlives a renamed or deleted item or customer.

@@ -10,8 +10,10 @@ import {runInTransaction} from '../../../database/connection.js';
 import {CREATION_SHAPE} from '../../../records/edits.js';
 import {
   CODE_FILTER,
+  createDateFilters,
   createEnumFilter,
   createLineItemFilter,
+  createTimestampFilters,
   defineFilters,
   ID_FILTER,
 } from '../../../records/filters.js';
@@ -60,6 +62,8 @@ export default function registerQuoteRoutes(app) {
       customerId: ID_FILTER,
       itemId: createLineItemFilter(quoteRepository),
       opportunityId: ID_FILTER,
+      ...createDateFilters('expiry', 'validUntil'),
+      ...createTimestampFilters('created', 'createdAt'),
     }),
     spansWarehouses: (user, {opportunityId, warehouseId}) =>
       opportunityId && !warehouseId && hasPermission(user, 'manage'),

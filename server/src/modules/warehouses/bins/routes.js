@@ -9,7 +9,9 @@ import {binInputSchema} from '@aisleworks/domain/features/warehouses/warehouses.
 import {BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../../database/connection.js';
+import {createEnumFilter, defineFilters} from '../../../records/filters.js';
 import {registerRecordRoutes} from '../../../records/recordRoutes.js';
+import {countBinItems} from '../../ledger/queries/balances.js';
 import {binRepository} from './repository.js';
 import {createBin, createBinRange, deleteBin, updateBin} from './service.js';
 
@@ -23,10 +25,25 @@ export default function registerBinRoutes(app) {
     recordSchema: createRecordSchema(binInputSchema, {
       kind: z.enum(BIN_KINDS),
       deleted: z.boolean(),
+      itemCount: z.int(),
     }),
-    filterShape: {code: codeField.optional()},
-    applyFilters: (query, {code}) =>
-      code && query.where({codeKey: foldCase(code)}),
+    ...defineFilters({
+      code: {
+        schema: codeField,
+        applyFilter: (query, code) => query.where({codeKey: foldCase(code)}),
+      },
+      kind: createEnumFilter(BIN_KINDS),
+    }),
+    async presentRecords(db, user, bins) {
+      const countsByBinId = await countBinItems(
+        db,
+        bins.map(bin => bin.id),
+      );
+      return bins.map(bin => ({
+        ...bin,
+        itemCount: countsByBinId.get(bin.id) ?? 0,
+      }));
+    },
     createRecord: createBin,
     updateRecord: updateBin,
     deleteRecord: deleteBin,

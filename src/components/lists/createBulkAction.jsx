@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import BulkButton from './BulkButton.jsx';
+
+/**
+ * Returns the slot component that posts `<url>/:id/<action>` for the listed version of each selected record.
+ * `textKey` is the i18next key of its `label` and `message`.
+ */
+export default function createBulkAction({url, action, icon, textKey}) {
+  return function BulkAction({selection}) {
+    const {t} = useTranslation();
+    return (
+      <BulkButton
+        selection={selection}
+        icon={icon}
+        label={t(`${textKey}.label`)}
+        message={t(`${textKey}.message`)}
+        buildRequest={({id, version}) => ({
+          url: `${url}/${id}/${action}`,
+          params: {version},
+        })}
+      />
+    );
+  };
+}

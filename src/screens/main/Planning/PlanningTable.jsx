@@ -1,0 +1,156 @@
+import {countPlanningRows} from '@aisleworks/domain/features/planning/shortfall.js';
+import {omit} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import Badge from '../../../components/base/Badge.jsx';
+import {
+  createDueDateColumn,
+  getValueLabels,
+} from '../../../components/lists/columns.jsx';
+import {
+  createCategoryFilter,
+  createChoiceFilter,
+  createSupplierFilter,
+} from '../../../components/lists/commonFilters.js';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import DraftResultDialog from './DraftResultDialog.jsx';
+import PlanningFooter from './PlanningFooter.jsx';
+import usePlanningDrafts from './usePlanningDrafts.js';
+import {LIST_URLS, PLANNING_PAGE_SIZE} from './usePlanningList.js';
+
+function listColumns(t, isRequirements) {
+  const createQtyColumn = (name, labelKey, overrides) => ({
+    name,
+    label: t(labelKey),
+    type: 'number',
+    ...overrides,
+  });
+  return [
+    {name: 'sku', type: 'code', width: 100, isSortable: true},
+    {name: 'name', width: 170},
+    {
+      name: 'supplyType',
+      label: t('columns.supplyType'),
+      width: 70,
+      valueLabels: getValueLabels('planning:supply'),
+      isSortable: true,
+    },
+    {
+      name: 'supplierName',
+      width: 140,
+      render: row =>
+        row.needsSupplier ? (
+          <Badge
+            tone="warning"
+            icon="alert-outline"
+            label={t('columns.noSupplier')}
+          />
+        ) : (
+          row.supplyType === 'buy' && row.supplierName
+        ),
+    },
+    isRequirements && {
+      name: 'needByDate',
+      label: t('columns.needBy'),
+      type: 'date',
+      isSortable: true,
+      isSecondary: true,
+    },
+    isRequirements &&
+      createDueDateColumn(() => true, {
+        name: 'orderByDate',
+        label: t('columns.orderBy'),
+        isSecondary: true,
+      }),
+    createQtyColumn('onHand', 'onHand'),
+    createQtyColumn('openPoQty', 'onOrder', {
+      isSecondary: true,
+      isHidden: isRequirements,
+    }),
+    createQtyColumn('openWoQty', 'beingMade', {
+      width: 90,
+      isSecondary: true,
+      isHidden: isRequirements,
+    }),
+    createQtyColumn('openSoQty', 'sold', {
+      width: 70,
+      isSecondary: true,
+      isHidden: isRequirements,
+    }),
+    createQtyColumn('projectedQty', 'columns.projected', {isHidden: true}),
+    createQtyColumn('reorderPoint', 'common:fields.reorderPoint', {
+      width: 100,
+      isSecondary: true,
+      isHidden: isRequirements,
+    }),
+    isRequirements &&
+      createQtyColumn('componentDemandQty', 'columns.needed', {
+        isSortable: true,
+        isSecondary: true,
+      }),
+    createQtyColumn('shortfall', 'columns.shortfall', {isSortable: true}),
+    createQtyColumn('draftPoQty', 'onDraftPurchaseOrders', {
+      width: 165,
+      isHidden: true,
+    }),
+    createQtyColumn('draftWoQty', 'onDraftWorkOrders', {
+      width: 145,
+      isHidden: true,
+    }),
+    createQtyColumn('suggestedQty', 'columns.suggested', {
+      isSortable: true,
+      isBold: true,
+    }),
+  ];
+}
+
+/** A planning `list` in a wide window. */
+export default function PlanningTable({list}) {
+  const {t} = useTranslation('planning');
+  const drafts = usePlanningDrafts(list);
+  const columns = listColumns(t, list === 'requirements');
+  return (
+    <>
+      <RecordListScreen
+        keepOffline
+        isPolled={list === 'shortfalls'}
+        title={t('title')}
+        url={LIST_URLS[list]}
+        params={{limit: PLANNING_PAGE_SIZE}}
+        searchLabel={t('search')}
+        presets={Object.keys(LIST_URLS).map(value => ({
+          value,
+          label: t(`lists.${value}.title`),
+          empty: {
+            icon: 'chart-timeline-variant',
+            title: t(`lists.${value}.empty`),
+            message: t(`lists.${value}.emptyMessage`),
+          },
+        }))}
+        columns={columns}
+        filters={[
+          createChoiceFilter(columns.find(({name}) => name === 'supplyType')),
+          createSupplierFilter('itemSupplierId'),
+          createCategoryFilter(),
+        ]}
+        getTotals={({counts}, {supplyType}) =>
+          counts && {count: countPlanningRows(counts, supplyType)}
+        }
+        describeCount={values => t('lists:counts.items', values)}
+        getKey={row => row.itemId}
+        getRoute={({itemId}) => ['Item', {id: itemId}]}
+        renderButtons={(firstPage, params) => (
+          <PlanningFooter
+            planning={{...drafts, counts: firstPage?.counts}}
+            filters={omit(params, ['limit'])}
+          />
+        )}
+      />
+      {drafts.result && (
+        <DraftResultDialog
+          result={drafts.result}
+          onClose={drafts.clearResult}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,193 @@
+import {getNaturalSortKey} from '@aisleworks/domain/common/codes.js';
+import {MAX_DATE} from '@aisleworks/domain/common/dates.js';
+import {
+  createUnitFilters,
+  getHandoverNumber,
+  isUnitOut,
+} from '@aisleworks/domain/features/rentals/units.js';
+import {groupBy, sortBy} from 'es-toolkit';
+import {useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/base/AppButton.jsx';
+import ButtonRow from '../../../components/base/ButtonRow.jsx';
+import ChoiceDialog from '../../../components/base/ChoiceDialog.jsx';
+import FilterChips from '../../../components/base/FilterChips.jsx';
+import SearchField from '../../../components/base/SearchField.jsx';
+import CardList from '../../../components/layout/CardList.jsx';
+import Screen from '../../../components/layout/Screen.jsx';
+import ScanPanel from '../../../components/scan/ScanPanel.jsx';
+import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {formatQty} from '../../../utils/format.js';
+import {filterBySearch} from '../../../utils/search.js';
+import UnitCard from './UnitCard.jsx';
+
+/** Returns the fleet with the earliest due date first, then by serial. */
+function listSortedUnits(state) {
+  const entries = state.list('rentalUnits').map(unit => ({
+    unit,
+    sortKey: (unit.dueDate ?? MAX_DATE) + getNaturalSortKey(unit.serial),
+  }));
+  return sortBy(entries, ['sortKey']).map(entry => entry.unit);
+}
+
+function listCustomerOptions(t, units) {
+  const groups = groupBy(units.filter(isUnitOut), unit => unit.customerId);
+  const options = Object.entries(groups).map(([value, group]) => ({
+    value,
+    label: group[0].customerName,
+    description: t('outCount', {count: group.length}),
+  }));
+  return sortBy(options, ['label']);
+}
+
+/** The fleet as the device holds it. */
+export default function FleetCardList({navigation, route: {params}}) {
+  const {t} = useTranslation('rentals');
+  const {state, today} = useWarehouse();
+  const scan = useScanNavigation();
+  const [search, setSearch] = useState('');
+  const [customer, setCustomer] = useState(null);
+  const [isChoosingCustomer, setIsChoosingCustomer] = useState(false);
+  const itemId = params?.itemId;
+  const units = useMemo(
+    () =>
+      listSortedUnits(state).filter(unit => !itemId || unit.itemId === itemId),
+    [state, itemId],
+  );
+  const predicates = {
+    all: () => true,
+    ...createUnitFilters(today),
+    customer: unit => unit.customerId === customer?.value,
+  };
+  const filterNames = Object.keys(predicates);
+  const filter = filterNames.includes(params?.filter) ? params.filter : 'all';
+  const visibleUnits = filterBySearch(
+    units.filter(predicates[filter]),
+    search,
+    unit => {
+      const {sku, name} = state.get('items', unit.itemId);
+      return [
+        unit.serial,
+        unit.customerName,
+        sku,
+        name,
+        getHandoverNumber(unit.checkoutId),
+      ];
+    },
+  );
+
+  // The param is consumed, so that scanning the same hand-over note again searches again.
+  useEffect(() => {
+    if (params?.search) {
+      setSearch(params.search);
+      navigation.setParams({search: undefined});
+    }
+  }, [navigation, params?.search]);
+
+  function getFilterLabel(name) {
+    if (name === 'customer') {
+      return (filter === name && customer?.label) || t('filters.customer');
+    }
+    const unitCount = units.filter(predicates[name]).length;
+    return `${t(`filters.${name}`)} ${formatQty(unitCount)}`;
+  }
+
+  function selectFilter(name) {
+    if (name === 'customer') {
+      setIsChoosingCustomer(true);
+    } else {
+      navigation.setParams({filter: name});
+    }
+  }
+
+  return (
+    <Screen
+      hasList
+      isFullWidth
+      worksOffline
+      title={t('title')}
+      subtitle={state.get('items', itemId)?.name}
+      toolbar={<ScanPanel scan={scan} prompt={t('scanPrompt')} />}
+      footer={
+        units.length > 0 && (
+          <>
+            <AppButton
+              variant="outline"
+              label={t('checkIn.title')}
+              onPress={() => navigation.navigate('CheckIn')}
+            />
+            <AppButton
+              label={t('checkOut.title')}
+              onPress={() => navigation.navigate('CheckOut')}
+            />
+          </>
+        )
+      }>
+      <CardList
+        hasColumns
+        records={visibleUnits}
+        header={
+          <>
+            <ButtonRow>
+              <AppButton
+                isCompact
+                variant="outline"
+                icon="plus"
+                label={t('enrol.title')}
+                onPress={() => navigation.navigate('EnrolUnits')}
+              />
+              <AppButton
+                isCompact
+                variant="outline"
+                icon="account-multiple-outline"
+                label={t('customers')}
+                onPress={() => navigation.navigate('Customers')}
+              />
+            </ButtonRow>
+            {units.length > 0 && (
+              <>
+                <SearchField
+                  label={t('search')}
+                  value={search}
+                  onChange={setSearch}
+                />
+                <FilterChips
+                  options={filterNames.map(value => ({
+                    value,
+                    label: getFilterLabel(value),
+                  }))}
+                  value={filter}
+                  onChange={selectFilter}
+                />
+              </>
+            )}
+          </>
+        }
+        renderRecord={unit => (
+          <UnitCard
+            unit={unit}
+            onPress={() => navigation.navigate('RentalUnit', {id: unit.id})}
+          />
+        )}
+        empty={
+          search
+            ? {icon: 'magnify', title: t('common:noMatches')}
+            : {icon: 'calendar-clock-outline', title: t(`empty.${filter}`)}
+        }
+      />
+      {isChoosingCustomer && (
+        <ChoiceDialog
+          title={t('filters.customer')}
+          options={listCustomerOptions(t, units)}
+          emptyMessage={t('empty.out')}
+          onChoose={option => {
+            setCustomer(option);
+            navigation.setParams({filter: 'customer'});
+          }}
+          onClose={() => setIsChoosingCustomer(false)}
+        />
+      )}
+    </Screen>
+  );
+}

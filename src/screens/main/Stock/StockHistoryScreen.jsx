@@ -1,0 +1,115 @@
+import {compact} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import AppText from '../../../components/base/AppText.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import {getValueLabels} from '../../../components/lists/columns.jsx';
+import {
+  createBinFilter,
+  createChoiceFilter,
+  createItemFilter,
+  createUserFilter,
+  listDateRangeFilters,
+} from '../../../components/lists/commonFilters.js';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {
+  formatQty,
+  formatQtyChange,
+  formatTimestamp,
+  joinDetails,
+} from '../../../utils/format.js';
+import useValueFormatter from '../Overview/useValueFormatter.js';
+import getStockRoute from './getStockRoute.js';
+
+export default function StockHistoryScreen({navigation}) {
+  const {t} = useTranslation('items');
+  const {warehouse} = useWarehouse();
+  const formatValue = useValueFormatter();
+  const typeLabels = getValueLabels('transactionTypes');
+  const categoryColumn = {
+    name: 'category',
+    label: t('movements.category'),
+    width: 140,
+    valueLabels: getValueLabels('items:movements.categories'),
+    isHidden: true,
+  };
+  const describeChange = ({qty, qtyChange}) =>
+    qtyChange === 0 && qty > 0
+      ? t('movements.moved', {qty: formatQty(qty)})
+      : formatQtyChange(qtyChange);
+
+  const renderCard = entry => (
+    <Card
+      title={entry.itemName}
+      subtitle={joinDetails(entry.sku, entry.lotOrSerial)}
+      trailing={describeChange(entry)}
+      onPress={() => navigation.navigate(...getStockRoute(entry))}>
+      <KeyValueRow
+        label={joinDetails(typeLabels[entry.type], entry.refNumber)}
+        value={compact([entry.fromBinCode, entry.toBinCode]).join(' → ')}
+      />
+      <AppText variant="caption">
+        {joinDetails(
+          formatTimestamp(entry.occurredAt),
+          entry.userName,
+          entry.reason,
+        )}
+      </AppText>
+    </Card>
+  );
+
+  return (
+    <RecordListScreen
+      title={t('movements.title')}
+      subtitle={warehouse.name}
+      url="/stock-movements"
+      searchLabel={t('search')}
+      defaultSort="-occurredAt"
+      columns={[
+        {name: 'occurredAt', type: 'timestamp', isSortable: true},
+        {
+          name: 'type',
+          label: t('movements.action'),
+          width: 85,
+          valueLabels: typeLabels,
+        },
+        categoryColumn,
+        {name: 'sku', type: 'code', width: 100},
+        {name: 'itemName', width: 170, isSecondary: true},
+        {name: 'lotOrSerial', width: 110, isSecondary: true},
+        {name: 'fromBinCode', label: t('movements.from'), width: 105},
+        {name: 'toBinCode', label: t('movements.to'), width: 105},
+        {name: 'refNumber', label: t('lists:order'), width: 95},
+        {name: 'userName', width: 120, isSecondary: true},
+        {name: 'reason', isHidden: true},
+        {name: 'qty', type: 'number', width: 75},
+        {
+          name: 'qtyChange',
+          label: t('history.change'),
+          type: 'change',
+          width: 70,
+        },
+        {name: 'unitCost', type: 'money', isHidden: true},
+        {
+          name: 'valueChange',
+          label: t('movements.valueChange'),
+          type: 'money',
+          formatValue,
+          isHidden: true,
+        },
+      ]}
+      filters={[
+        createItemFilter(),
+        createBinFilter(),
+        createChoiceFilter(categoryColumn),
+        createUserFilter('userId', t('common:fields.userName')),
+        ...listDateRangeFilters('occurred'),
+      ]}
+      describeCount={values => t('lists:counts.movements', values)}
+      getRoute={getStockRoute}
+      renderRecord={renderCard}
+      empty={{icon: 'history', title: t('history.empty')}}
+    />
+  );
+}

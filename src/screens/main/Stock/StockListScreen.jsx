@@ -1,0 +1,42 @@
+import {getBalanceId} from '@aisleworks/domain/common/codes.js';
+import {useTranslation} from 'react-i18next';
+import {createUnitColumn} from '../../../components/lists/columns.jsx';
+import {
+  createBinFilter,
+  createCategoryFilter,
+  createItemFilter,
+} from '../../../components/lists/commonFilters.js';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {createLotStatusColumn} from '../Lots/LotBadge.jsx';
+import getStockRoute from './getStockRoute.js';
+
+export default function StockListScreen() {
+  const {t} = useTranslation('items', {keyPrefix: 'stockList'});
+  const {warehouse} = useWarehouse();
+  return (
+    <RecordListScreen
+      keepOffline
+      title={t('title')}
+      subtitle={warehouse.name}
+      url="/stock-balances"
+      searchLabel={t('search')}
+      defaultSort="binCode"
+      columns={[
+        {name: 'binCode', type: 'code', width: 115, isSortable: true},
+        {name: 'itemName', width: 190},
+        {name: 'sku', width: 100, isSortable: true},
+        {name: 'category', width: 110, isHidden: true},
+        {name: 'lotOrSerial', width: 120},
+        {name: 'expiryDate', type: 'date', isSecondary: true},
+        createLotStatusColumn(),
+        {name: 'qty', type: 'number', isSortable: true},
+        createUnitColumn({isSecondary: true}),
+      ]}
+      filters={[createItemFilter(), createBinFilter(), createCategoryFilter()]}
+      getKey={getBalanceId}
+      getRoute={getStockRoute}
+      empty={{icon: 'view-grid-outline', title: t('empty')}}
+    />
+  );
+}
