@@ -1,0 +1,1 @@
+export {planBatches as default} from '@aisleworks/domain/features/batches/planBatches.js';
