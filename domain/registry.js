@@ -8,6 +8,7 @@ import partners from './features/partners/index.js';
 import production from './features/production/index.js';
 import purchasing from './features/purchasing/index.js';
 import rentals from './features/rentals/index.js';
+import replenishment from './features/replenishment/index.js';
 import returns from './features/returns/index.js';
 import sales from './features/sales/index.js';
 import warehouses from './features/warehouses/index.js';
@@ -19,6 +20,7 @@ export const FEATURES = [
   items,
   partners,
   inventory,
+  replenishment,
   purchasing,
   sales,
   fulfilment,

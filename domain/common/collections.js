@@ -29,6 +29,11 @@ export const COLLECTION_INDEXES = {
     barcode: bin => bin.barcode,
     foldedBarcode: bin => listFoldedKeys([bin.barcode]),
     code: bin => foldCase(bin.code),
+    usage: bin =>
+      bin.kind === 'storage' &&
+      !bin.deleted &&
+      bin.usage === 'bulk' &&
+      bin.usage,
     systemKind: bin =>
       bin.kind !== 'storage' && `${bin.warehouseId}|${bin.kind}`,
   },

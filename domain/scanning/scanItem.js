@@ -80,12 +80,18 @@ export function scanItem(task, context, resolution) {
   }
   const prompt =
     context.draft.prompt?.itemId === item.id ? context.draft.prompt : null;
+  const statedStock = prompt
+    ? mergePrompt(scannedStock, prompt, resolution)
+    : scannedStock;
   const {draft, stock} = addScannedStock(
     task,
     prompt === context.draft.prompt
       ? context
       : {...context, draft: {...context.draft, prompt}},
-    prompt ? mergePrompt(scannedStock, prompt, resolution) : scannedStock,
+    {
+      ...statedStock,
+      qty: task.getScanQty?.(context, statedStock) ?? statedStock.qty,
+    },
   );
   // `draft` is new and may have memoized results, which a copy would lose.
   draft.lastScan = prompt?.epcs

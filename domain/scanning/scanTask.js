@@ -19,6 +19,7 @@ import {markTagsCounted, removeLineTags} from './tagReads.js';
  *   is also called before a lot or serial is asked for.
  * - `scanBin(context, bin)`, optional: the changes to the draft.
  * - `inferLot(context, item, resolution)`, optional: the lot to use without asking.
+ * - `getScanQty(context, stock)`, optional: the quantity that a scan adds, in place of the one it states.
  * - `expectsMore(context, item)`, optional: true keeps the serial prompt open after a serial.
  * - `getImpliedPrompt(context)`, optional: the stock that a code is the lot or serial of, without a prompt.
  * - `listOrderLots(context)`, optional: the order's stock, whose lots the replica may no longer hold.

@@ -22,6 +22,7 @@ import production from './en/production.json';
 import purchasing from './en/purchasing.json';
 import receive from './en/receive.json';
 import rentals from './en/rentals.json';
+import replenishment from './en/replenishment.json';
 import returns from './en/returns.json';
 import sales from './en/sales.json';
 import scan from './en/scan.json';
@@ -61,6 +62,7 @@ i18n.use(initReactI18next).init({
       purchasing,
       receive,
       rentals,
+      replenishment,
       returns,
       sales,
       scan,

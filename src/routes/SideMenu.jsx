@@ -9,6 +9,7 @@ import Touchable from '../components/base/Touchable.jsx';
 import useLayout from '../hooks/session/useLayout.js';
 import useModuleEntries from '../hooks/session/useModuleEntries.js';
 import useSession from '../hooks/session/useSession.js';
+import useVisibleEntries from '../hooks/session/useVisibleEntries.js';
 import useWarehouse from '../hooks/session/useWarehouse.js';
 import WarehouseDialog from '../screens/main/Home/WarehouseDialog.jsx';
 import {colors, metrics} from '../utils/theme.js';
@@ -92,7 +93,7 @@ function WarehouseSwitch() {
 export default function SideMenu({routes}) {
   const {t} = useTranslation('home');
   const {top, bottom} = useSafeAreaInsets();
-  const entries = useModuleEntries('menuEntries');
+  const entries = useVisibleEntries('menuEntries');
   const screensByName = keyBy(useModuleEntries('screens'), ({name}) => name);
   const entriesBySection = groupBy(entries, entry => entry.section);
   const activeEntry = routes

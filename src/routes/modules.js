@@ -16,6 +16,7 @@ import planning from '../screens/main/Planning/index.js';
 import production from '../screens/main/Production/index.js';
 import purchasing from '../screens/main/Purchasing/index.js';
 import rentals from '../screens/main/Rentals/index.js';
+import replenishment from '../screens/main/Replenishment/index.js';
 import returns from '../screens/main/Returns/index.js';
 import sales from '../screens/main/Sales/index.js';
 import scanner from '../screens/main/Scanner/index.js';
@@ -33,6 +34,7 @@ import warehouses from '../screens/main/Warehouses/index.js';
  *   sections. `workCounts` is the response of `countsUrl`, by default `/work-counts`.
  * - `manageEntries`: `{section, label, description, icon, screen, params, countName}`; `section` is
  *   `decisions`, `work`, `records`, `settings` or `data`, and `countName` a key of `GET /work-counts`.
+ *   An entry of either menu with `isVisible(state)` is shown only while that is true.
  * - `scanTargets`: `{getRoute(resolution, state), priority}`; `getRoute` returns `[screen, params]` for
  *   a scan on Home, or a falsy value. The lowest `priority` (default 0) is asked first. With
  *   `acceptsRemote`, a target is also asked for documents that only the server holds.
@@ -51,6 +53,7 @@ export default [
   purchasing,
   fulfilment,
   inventory,
+  replenishment,
   production,
   sales,
   returns,

@@ -73,6 +73,9 @@ const ROUTE_PATTERNS = {
     POST /{bins,bom-revisions,items,purchase-orders,suppliers,users,warehouses,webhooks,work-orders}
     POST /{api-keys,api-keys/:id/revoke,bins/range,imports/:entity,planning/drafts}
     POST /{bins,items,suppliers}/:id/restore
+    GET /pick-faces{,/:id,/:id/history}
+    POST /pick-faces
+    {PATCH,DELETE} /pick-faces/:id
     POST /{api-keys/:id/take-over,mail-status/test}
     POST /{bom-revisions/:id/release,items/:id/bom-revisions}
     POST /{discarded-stock-txns/:id/review,stock-txns/:id/approve,stock-txns/:id/decline}

@@ -150,6 +150,12 @@ export async function createWarehouseRecords(
     lines: [{itemId, qty: 1, price: PRICE}],
   });
   const quote = await sales.post(`/opportunities/${opportunity.id}/quote`);
+  const pickFace = await manager.post('/pick-faces', {
+    binId: bin.id,
+    itemId: rentalItem.id,
+    minQty: 1,
+    maxQty: 2,
+  });
   await fixtures.addStock(rentalItem, bin, 1, {lotOrSerial: serial});
   await manager.post('/rental-units', {itemId: rentalItem.id, serial});
   const checkout = await manager.postTransaction({
@@ -171,6 +177,7 @@ export async function createWarehouseRecords(
       imports: crypto.randomUUID(),
       items: itemId,
       opportunities: opportunity.id,
+      'pick-faces': pickFace.id,
       planning: itemId,
       'purchase-orders': purchaseOrder.id,
       quotes: quote.id,

@@ -1,6 +1,7 @@
 import {
   compact,
   identity,
+  isNil,
   isNotNil,
   maxBy,
   minBy,
@@ -10,9 +11,10 @@ import {
 } from 'es-toolkit';
 import {getNaturalSortKey} from '../../common/codes.js';
 import {indexRecords} from '../../common/indexRecords.js';
+import {memoizeByState} from '../../common/memoizeByState.js';
 import {isBulkBin, PICKABLE_BIN_KINDS} from '../../ledger/bins.js';
 import {parseAisleName, parseBinCode} from './binCodes.js';
-import {hasPosition, listMiddleCrossAisles} from './layout.js';
+import {listMiddleCrossAisles} from './layout.js';
 
 const DEFAULT_AISLE_SPACING = 3;
 const DEFAULT_BAY_WIDTH = 1.5;
@@ -90,7 +92,7 @@ export function buildWarehouseMap(bins, storedLayout) {
       usage: isBulkBin(bin) ? 'bulk' : 'pick',
       aisle: isLocated ? aisle : null,
       position: isLocated ? Math.min(position, aisleLength) : null,
-      isInferred: isLocated && !hasPosition(bin),
+      isInferred: isLocated && isNil(bin.position),
       isBeyondAisleEnd: isLocated && bin.position > aisleLength,
     };
   });
@@ -117,3 +119,8 @@ export function buildWarehouseMap(bins, storedLayout) {
       .map(aisle => ({aisle, name: namesByAisle.get(aisle) ?? String(aisle)})),
   };
 }
+
+/** Returns `buildWarehouseMap` for the warehouse of a device's replica. */
+export const getWarehouseMap = memoizeByState(state =>
+  buildWarehouseMap(state.list('bins'), state.list('warehouses')[0].layout),
+);

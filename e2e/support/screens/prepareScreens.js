@@ -8,6 +8,7 @@ const SCREENS_WITHOUT_PARAMS = [
   'CustomerReturnSearch', 'SupplierReturns', 'SupplierReturnSearch', 'Rentals', 'CheckOut', 'CheckIn',
   'EnrolUnits', 'Planning', 'Items', 'Lots', 'Overview', 'DayActivity', 'Devices', 'Valuation', 'Manage',
   'Exceptions', 'Bins', 'BinRange', 'Customers', 'Suppliers', 'Users', 'Warehouses', 'Company',
+  'WarehouseMap', 'WarehouseLayout', 'Replenish', 'PickFaces', 'PickFaceForm',
   'Import', 'Export', 'Integrations', 'ApiKeys', 'ApiKeyForm', 'Webhooks',
   'Stock', 'StockHistory',
 ];

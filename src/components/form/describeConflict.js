@@ -31,7 +31,10 @@ export function describeConflict(conflict, records, currency) {
   if (!Array.isArray(records.local[field])) {
     const labelField = getLabelField(field);
     return describeSides(
-      joinDetails(getFieldLabel(labelField), key && i18n.t(`address.${key}`)),
+      joinDetails(
+        getFieldLabel(labelField),
+        key && i18n.t([`address.${key}`, `fields.${key}`]),
+      ),
       (value, record) =>
         formatFieldValue(
           key ?? labelField,

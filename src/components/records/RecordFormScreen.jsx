@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {identity} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import useUnsavedChangesGuard from '../../hooks/records/useUnsavedChangesGuard.js';
 import useZodForm from '../../hooks/records/useZodForm.js';
@@ -28,6 +29,7 @@ function RecordForm({
   record,
   schema,
   defaultValues,
+  getInitialValues = identity,
   editableStatuses,
   detailScreen,
   onSaved,
@@ -46,7 +48,7 @@ function RecordForm({
   );
   const form = useZodForm({
     schema,
-    initialValues: record ?? defaultValues,
+    initialValues: record ? getInitialValues(record) : defaultValues,
     retentionKey: url,
     async onSubmit(values) {
       const savedRecord = await saveRecord(values);
@@ -75,6 +77,7 @@ function RecordForm({
  * Creates a record under `url` from `defaultValues`, or edits the record `id`. `children({form,
  * record})` renders the fields. After saving it calls `onSaved(record)`, which by default opens a new
  * record in `detailScreen` or else goes back. `footer` is pinned beside the Save button.
+ * `getInitialValues(record)` can fill in what a stored record lacks.
  * A document with `editableStatuses` cannot be saved in any other status.
  */
 export default function RecordFormScreen({id, ...props}) {

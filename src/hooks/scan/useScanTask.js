@@ -28,8 +28,9 @@ const MAX_UNDO_DEPTH = 50;
 /**
  * Runs a scan task (domain/scanning/scanTask.js) on a screen. The draft is stored on the device under
  * the user, warehouse, `name` and `refId`, so it survives leaving the screen and a restart.
+ * `onScanned(draft, outcome)` is called after each accepted scan, before the next one is handled.
  */
-export default function useScanTask(task, {name, refId}) {
+export default function useScanTask(task, {name, refId, onScanned}) {
   const {t} = useTranslation();
   const route = useRoute();
   const {store, getWarehouseState} = useServices();
@@ -77,6 +78,7 @@ export default function useScanTask(task, {name, refId}) {
     const {draft, outcome} = applyScanIncrementally(task, context, resolution);
     if (outcome.kind !== 'ignored') {
       replaceDraft(context.draft, draft, revertEffect);
+      onScanned?.(draft, outcome);
     } else if (draft !== context.draft) {
       // A skipped tag is stored for the summary, but is not a step to undo.
       storeDraft(draft);

@@ -7,7 +7,7 @@ import Icon from '../../../components/base/Icon.jsx';
 import Touchable from '../../../components/base/Touchable.jsx';
 import useMenuCount from '../../../hooks/records/useMenuCount.js';
 import {useContentWidth} from '../../../hooks/session/useLayout.js';
-import useModuleEntries from '../../../hooks/session/useModuleEntries.js';
+import useVisibleEntries from '../../../hooks/session/useVisibleEntries.js';
 import {formatQty} from '../../../utils/format.js';
 import {colors, metrics} from '../../../utils/theme.js';
 
@@ -42,7 +42,7 @@ function Tile({entry}) {
 export default function TileGrid() {
   const width = useContentWidth();
   const entries = sortBy(
-    useModuleEntries('menuEntries').filter(entry => !entry.isWideOnly),
+    useVisibleEntries('menuEntries').filter(entry => !entry.isWideOnly),
     [entry => SECTIONS.indexOf(entry.section), entry => entry.position ?? 0],
   );
   const columnCount = Math.max(

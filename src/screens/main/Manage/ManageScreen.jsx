@@ -4,7 +4,7 @@ import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import MenuList from '../../../components/layout/MenuList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import useWorkCounts from '../../../hooks/records/useWorkCounts.js';
-import useModuleEntries from '../../../hooks/session/useModuleEntries.js';
+import useVisibleEntries from '../../../hooks/session/useVisibleEntries.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
 const SECTIONS = ['decisions', 'work', 'records', 'settings', 'data'];
@@ -12,7 +12,7 @@ const SECTIONS = ['decisions', 'work', 'records', 'settings', 'data'];
 export default function ManageScreen({navigation}) {
   const {t} = useTranslation('manage');
   const {warehouse} = useWarehouse();
-  const entries = useModuleEntries('manageEntries');
+  const entries = useVisibleEntries('manageEntries');
   const workCounts = useWorkCounts();
 
   const buildMenuRow = ({

@@ -1,6 +1,7 @@
 /** The icon of each menu row, which its list repeats when it is empty. */
 export const MENU_ICONS = {
   bins: 'view-grid-outline',
+  map: 'map-outline',
   customers: 'account-tie-outline',
   suppliers: 'factory',
   users: 'account-multiple-outline',

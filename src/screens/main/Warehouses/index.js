@@ -3,7 +3,9 @@ import BinFormScreen from './BinFormScreen.jsx';
 import BinListScreen from './BinListScreen.jsx';
 import BinRangeScreen from './BinRangeScreen.jsx';
 import WarehouseFormScreen from './WarehouseFormScreen.jsx';
+import WarehouseLayoutScreen from './WarehouseLayoutScreen.jsx';
 import WarehouseListScreen from './WarehouseListScreen.jsx';
+import WarehouseMapScreen from './WarehouseMapScreen.jsx';
 
 const permission = 'manage';
 
@@ -12,11 +14,14 @@ export default {
     {name: 'Bins', component: BinListScreen, permission},
     {name: 'BinForm', component: BinFormScreen, permission},
     {name: 'BinRange', component: BinRangeScreen, permission},
+    {name: 'WarehouseMap', component: WarehouseMapScreen, permission},
+    {name: 'WarehouseLayout', component: WarehouseLayoutScreen, permission},
     {name: 'Warehouses', component: WarehouseListScreen, permission},
     {name: 'WarehouseForm', component: WarehouseFormScreen, permission},
   ],
   manageEntries: [
     createMenuEntry('records', 'bins', 'Bins'),
+    createMenuEntry('records', 'map', 'WarehouseMap'),
     createMenuEntry('settings', 'warehouses', 'Warehouses'),
   ],
 };

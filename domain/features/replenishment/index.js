@@ -1,0 +1,3 @@
+import {pickFaceRecord} from './pickFaces.js';
+
+export default {records: [pickFaceRecord]};
