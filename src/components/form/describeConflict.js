@@ -18,6 +18,17 @@ function describeEntry(entry, currency) {
     : i18n.t('merge.removed');
 }
 
+/** Names the entry `key` by its number and SKU in the form, or else in the stored record. */
+function describeLine({local, remote}, field, key) {
+  for (const lines of [local[field], remote[field]]) {
+    const index = lines.findIndex(line => line.id === key);
+    if (index >= 0) {
+      return i18n.t('merge.line', {number: index + 1, sku: lines[index].sku});
+    }
+  }
+  return key;
+}
+
 /** Returns the texts `{label, local, remote}` of a `mergeEdits` conflict between `records`, `{local, remote}`. */
 export function describeConflict(conflict, records, currency) {
   const [field, key, entryField] = conflict.path;
@@ -48,11 +59,11 @@ export function describeConflict(conflict, records, currency) {
       entries.map(entry => describeEntry(entry, currency)).join('\n'),
     );
   }
-  const line = [...records.local[field], ...records.remote[field]].find(
-    entry => entry.id === key,
-  );
   return describeSides(
-    joinDetails(line?.sku ?? key, entryField && getFieldLabel(entryField)),
+    joinDetails(
+      describeLine(records, field, key),
+      entryField && getFieldLabel(entryField),
+    ),
     value =>
       entryField
         ? formatFieldValue(entryField, value, currency)

@@ -1,0 +1,213 @@
+import {createProductionFixtures} from '../../../dev/testing/productionFixtures.js';
+import {createRentalFixtures} from '../../../dev/testing/rentalFixtures.js';
+import {createCode, openScreen} from './formSteps.js';
+
+/** Returns the form table's entries for the actions that ask a question and take no input. */
+export function listConfirmations(context) {
+  const {manager, fixtures, item, webhookUrl} = context;
+  const lines = [{itemId: item.id, qtyOrdered: 1}];
+  const readHttpStatus = async url => [
+    (await manager.request('GET', url)).status,
+  ];
+  const conflictingEdit = {
+    applyChange: async url =>
+      manager.patch(url, {
+        version: (await manager.get(url)).version,
+        note: 'Changed',
+      }),
+    message: 'Someone else changed this',
+  };
+
+  function defineConfirmation({
+    name,
+    screen,
+    path,
+    keyField = 'id',
+    createRecord,
+    ...entry
+  }) {
+    return {
+      name,
+      submitLabel: name,
+      async openForm(app) {
+        const record = await createRecord();
+        await openScreen(app, screen, {id: record.id});
+        await app.pressButton(name);
+        await app.page.getByRole('dialog').waitFor();
+        return `${path}/${record[keyField]}`;
+      },
+      readValues: async url => [(await manager.get(url)).status],
+      ...entry,
+    };
+  }
+
+  return [
+    defineConfirmation({
+      name: 'Cancel order',
+      file: 'SalesOrderScreen',
+      screen: 'SalesOrder',
+      path: '/sales-orders',
+      values: ['cancelled'],
+      createRecord: () => fixtures.createSalesOrder(lines),
+      concurrentEdit: {applyChange: url => manager.post(`${url}/cancel`)},
+    }),
+    defineConfirmation({
+      name: 'Close order',
+      file: 'PurchaseOrderScreen',
+      screen: 'PurchaseOrder',
+      path: '/purchase-orders',
+      submitLabel: 'Close short',
+      values: ['closed'],
+      createRecord: () => fixtures.createPurchaseOrder(lines),
+      concurrentEdit: conflictingEdit,
+    }),
+    defineConfirmation({
+      name: 'Release',
+      file: 'BomFooter',
+      screen: 'Bom',
+      values: ['released'],
+      async openForm(app) {
+        const {id, itemId} = await createProductionFixtures(manager).draftBom(
+          await fixtures.createItem(),
+          [[item, 1]],
+        );
+        await openScreen(app, 'Bom', {itemId});
+        await app.pressButton('Release');
+        await app.page.getByRole('dialog').waitFor();
+        return `/bom-revisions/${id}`;
+      },
+      concurrentEdit: conflictingEdit,
+    }),
+    defineConfirmation({
+      name: 'Delete',
+      file: 'RecordActions',
+      screen: 'SupplierForm',
+      path: '/suppliers',
+      values: [404],
+      createRecord: () => fixtures.createSupplier(),
+      readValues: readHttpStatus,
+      concurrentEdit: {applyChange: manager.delete},
+    }),
+    defineConfirmation({
+      name: 'Remove from fleet',
+      file: 'RentalUnitScreen',
+      screen: 'RentalUnit',
+      path: '/rental-units',
+      keyField: 'serial',
+      submitLabel: 'Remove',
+      values: [404],
+      createRecord: () =>
+        createRentalFixtures(context).createUnit(createCode()),
+      readValues: readHttpStatus,
+      concurrentEdit: {
+        applyChange: url =>
+          manager.post(`${url}/renew`, {warrantyEnd: '2999-01-01'}),
+      },
+    }),
+    {
+      name: 'Post a discard',
+      file: 'ExceptionActions',
+      submitLabel: 'Post it',
+      values: [3],
+      async openForm(app) {
+        const foundItem = await fixtures.createItem();
+        const transaction = {
+          id: crypto.randomUUID(),
+          type: 'adjust',
+          reason: 'Found',
+          lines: [{itemId: foundItem.id, toBinId: context.bin.id, qty: 3}],
+        };
+        await context.operator.post('/discarded-stock-txns', {
+          ...transaction,
+          transaction,
+          createdAt: new Date().toISOString(),
+        });
+        await openScreen(app, 'Exceptions');
+        await app.pressButton('Post it');
+        await app.page.getByRole('dialog').waitFor();
+        return foundItem;
+      },
+      readValues: async foundItem => [await fixtures.getOnHand(foundItem)],
+      concurrentEdit: {
+        async applyChange() {
+          const [{id}] = (await manager.get('/stock-exceptions?kind=discard'))
+            .data;
+          await manager.post(`/stock-exceptions/${id}/resolve`, {
+            action: 'post',
+          });
+        },
+      },
+    },
+    {
+      name: 'Revoke key',
+      file: 'ApiKeyCard',
+      submitLabel: 'Revoke',
+      values: [false],
+      async openForm(app) {
+        const {id, name} = await manager.post('/api-keys', {
+          name: createCode(),
+          role: 'sales',
+        });
+        await openKeyQuestion(app, name, 'Revoke');
+        return `/api-keys/${id}`;
+      },
+      readValues: async url => [(await manager.get(url)).active],
+      concurrentEdit: {applyChange: url => manager.post(`${url}/revoke`)},
+    },
+    {
+      name: 'Take over key',
+      file: 'TakeOverKeyButton',
+      submitLabel: 'Take over',
+      values: [manager.user.id],
+      async openForm(app) {
+        const {id, name} = await context.deputy.post('/api-keys', {
+          name: createCode(),
+          role: 'sales',
+        });
+        await openKeyQuestion(app, name, 'Take over');
+        return `/api-keys/${id}`;
+      },
+      readValues: async url => [(await manager.get(url)).ownerId],
+      concurrentEdit: {applyChange: url => manager.post(`${url}/take-over`)},
+    },
+    {
+      name: 'Replace secret',
+      file: 'SecretDialog',
+      submitLabel: 'Replace secret',
+      values: [true],
+      async openForm(app) {
+        const {id} = await manager.post('/webhooks', {
+          name: createCode(),
+          url: webhookUrl,
+          eventTypes: ['stock.changed'],
+          active: false,
+        });
+        await openScreen(app, 'Webhook', {id});
+        await app.pressButton('Signing secret');
+        await app.pressButton('Replace secret');
+        await app.page.getByRole('dialog').nth(1).waitFor();
+        return {id, ...(await manager.get(`/webhooks/${id}/secret`))};
+      },
+      async readValues({id, secret: oldSecret}, app) {
+        const {secret} = await manager.get(`/webhooks/${id}/secret`);
+        return [
+          secret !== oldSecret && (await app.page.content()).includes(secret),
+        ];
+      },
+      concurrentEdit: {
+        applyChange: ({id}) => manager.post(`/webhooks/${id}/rotate-secret`),
+      },
+    },
+  ];
+}
+
+async function openKeyQuestion(app, keyName, label) {
+  await openScreen(app, 'ApiKeys');
+  await app.page.getByLabel(/^Search/).fill(keyName);
+  await app.page
+    .getByText(/^FORM-/)
+    .nth(1)
+    .waitFor({state: 'detached'});
+  await app.pressButton(label);
+  await app.page.getByRole('dialog', {name: keyName}).waitFor();
+}
