@@ -8,6 +8,7 @@ import {
   RECEIVER_ENVIRONMENT,
   startWebhookReceiver,
 } from '../dev/fakes/webhookReceiver.js';
+import {VIEWPORTS} from './support/AppDriver.js';
 import {listActionForms} from './support/forms/actionForms.js';
 import {listConfirmations} from './support/forms/confirmations.js';
 import {listDeviceForms} from './support/forms/deviceForms.js';
@@ -20,6 +21,7 @@ import {
 } from './support/forms/formSteps.js';
 import {listRecordForms} from './support/forms/recordForms.js';
 import {listRentalForms} from './support/forms/rentalForms.js';
+import {listTableDialogs} from './support/forms/tableDialogs.js';
 import {startSuite} from './support/startSuite.js';
 
 const SOURCE_URL = new URL('../src/', import.meta.url);
@@ -57,6 +59,7 @@ await fixtures.addStock(context.item, context.bin, 1000);
  * - `label` of the field to fill, `values` (the first and its correction) and `submitLabel`;
  * - `readValues(subject, app)`: the stored values, among which the entered ones are looked for;
  * - `correctionMessage`: the refusal, when a stored value cannot be corrected;
+ * - `lostResponseMessage`: what it shows, when it offers no retry;
  * - `concurrentEdit`: `{applyChange(subject, app), message}` for a colleague's action and the conflict
  *   that it causes, if any; or `{otherChange}` for a PATCH that is merged. That goes to the subject of
  *   its own `openForm` or of the entry's, or after a lost create to `findCreatedUrl(value)`.
@@ -67,6 +70,7 @@ const FORMS = [
   listActionForms,
   listConfirmations,
   listDeviceForms,
+  listTableDialogs,
 ]
   .flatMap(listForms => listForms(context))
   .map(form => ({target: 'server', submitLabel: 'Save', ...form}));
@@ -78,6 +82,7 @@ afterEach(() => page.unrouteAll({behavior: 'ignoreErrors'}));
 
 async function startForm(form, openForm = form.openForm) {
   const values = form.values ?? [createCode(), createCode()];
+  await page.setViewportSize(VIEWPORTS.phone);
   const subject = await openForm(app);
   const fillValue = value => form.label && app.fillField(form.label, value);
   const readEnteredValues = async () =>
@@ -121,6 +126,10 @@ async function checkLostResponse(form) {
   const {values, button, fillValue, submitForm, waitForStored} =
     await startForm(form);
   await submitWithoutResponse(page, submitForm);
+  if (form.lostResponseMessage) {
+    await app.waitForText(form.lostResponseMessage);
+    return waitForStored([values[0]]);
+  }
   const retryResponse = page.waitForResponse(response =>
     isWriteRequest(response.request()),
   );

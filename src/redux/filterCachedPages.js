@@ -15,6 +15,8 @@ const PREDICATES = {
         name => name === status || (name === 'open' && status === 'partial'),
       ),
   deleted: (record, deleted) => Boolean(record.deleted) === deleted,
+  customerId: (record, id) => record.customerId === id,
+  supplierId: (record, id) => record.supplierId === id,
   supplyType: (record, supplyType) => record.supplyType === supplyType,
   itemId: ({lines}, itemId) => lines.some(line => line.itemId === itemId),
   dueBefore: (record, date) =>
@@ -43,6 +45,16 @@ function sortRecords(records, sort) {
 function getFilters(params) {
   const {limit, sort, ...filters} = omitBy(params ?? {}, isNil);
   return {deleted: false, ...filters};
+}
+
+function sortRecords(records, sort) {
+  return sort
+    ? orderBy(
+        records,
+        [sort.replace(/^-/, '')],
+        [sort.startsWith('-') ? 'desc' : 'asc'],
+      )
+    : records;
 }
 
 /**

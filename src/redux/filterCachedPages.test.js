@@ -25,13 +25,15 @@ const PAGE = {
 const listIds = (pages, params) =>
   filterCachedPages(pages, params)?.data.map(record => record.id);
 
-test('a cached list is narrowed by each known filter', () => {
+test('a cached list is narrowed by each known filter, and sorted', () => {
   for (const [params, expectedIds] of [
     [{status: 'sent,accepted', search: undefined}, ['b']],
     [{search: 'oak'}, ['a']],
     [{itemId: 'y'}, ['b']],
     [{dueBefore: '2028-01-02'}, ['a']],
     [{status: 'rejected'}, []],
+    [{sort: 'customerName'}, ['b', 'a']],
+    [{sort: '-status'}, ['b', 'a']],
   ]) {
     assert.deepEqual(listIds([PAGE], params), expectedIds);
   }

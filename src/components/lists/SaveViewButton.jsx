@@ -1,5 +1,6 @@
 import {savedViewSchema} from '@aisleworks/domain/features/views/savedViews.js';
 import {useRoute} from '@react-navigation/native';
+import {isEqual} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
@@ -7,6 +8,7 @@ import useWrite from '../../hooks/records/useWrite.js';
 import useConfirm from '../../hooks/session/useConfirm.js';
 import useSession from '../../hooks/session/useSession.js';
 import {sendWrite} from '../../redux/api.js';
+import {sendRequest} from '../../redux/requests.js';
 import IconButton from '../base/IconButton.jsx';
 import FormDialog from '../form/FormDialog.jsx';
 import TextField from '../form/TextField.jsx';
@@ -23,6 +25,25 @@ export default function SaveViewButton({params, savedView}) {
 
   const requestConfirmation = useConfirm();
   const {runWrite} = useWrite();
+
+  async function saveView({name}, {unconfirmedValues}) {
+    const url = '/saved-views';
+    const {id} = await dispatch(sendWrite({url, data: {screen, name, params}}));
+    if (unconfirmedValues.length === 0) {
+      return;
+    }
+    // An unconfirmed submission may have saved the view under the name that was then corrected.
+    const {data: views} = await dispatch(sendRequest({url, params: {screen}}));
+    for (const view of views) {
+      if (
+        view.id !== id &&
+        unconfirmedValues.some(values => values.name === view.name) &&
+        isEqual(view.params, params)
+      ) {
+        await dispatch(sendWrite({method: 'DELETE', url: `${url}/${view.id}`}));
+      }
+    }
+  }
 
   async function deleteView() {
     const question = {
@@ -49,11 +70,7 @@ export default function SaveViewButton({params, savedView}) {
           schema={nameSchema}
           initialValues={{name: ''}}
           submitLabel={t('common:save')}
-          onSubmit={({name}) =>
-            dispatch(
-              sendWrite({url: '/saved-views', data: {screen, name, params}}),
-            )
-          }
+          onSubmit={saveView}
           onClose={() => setIsNaming(false)}>
           <TextField autoFocus name="name" label={t('common:fields.name')} />
         </FormDialog>
