@@ -96,6 +96,9 @@ export function createSharedSlices(sliceStorage, onStage) {
       // The stored responses belong to the session that the pending actions replace.
       if (pendingActions.auth.length > 0) {
         delete storedStates.responseCache;
+      } else if (storedStates.auth?.token === store.getState().auth.token) {
+        // The responses that this tab's screens have loaded may not be stored yet.
+        storedStates.responseCache = store.getState().responseCache;
       }
       store.dispatch(rebaseSlices(storedStates));
     },
