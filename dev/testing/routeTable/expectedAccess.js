@@ -18,6 +18,8 @@ const ROUTE_PATTERNS = {
     GET /availability
     {GET,POST} /saved-views
     DELETE /saved-views/:id
+    GET /items/:id/{photo,projection,stock-summary}
+    GET /companies/:id/logo
     POST /{auth/logout,discarded-stock-txns,stock-txns,stock-txns/batch,sync}`,
   operator: `
     GET /purchase-orders{,/:id,/:id/history}
@@ -40,6 +42,7 @@ const ROUTE_PATTERNS = {
     PUT /{opportunities,sales-orders}/external/:externalId
     POST /sales-orders/:id/{hold,resume}
     PUT /quotes/:id
+    GET /customers/:id/returns
     {GET,POST} /sales-orders/:id/email
     GET /{quotes,sales-orders}/pdf
     DELETE /opportunities/:id`,
@@ -86,6 +89,8 @@ const ROUTE_PATTERNS = {
     POST /webhooks/:id/{rotate-secret,test,deliveries/:deliveryId/resend}
     POST /work-orders/:id/{release,unrelease}
     PATCH /companies/:id
+    GET /suppliers/:id/on-time-rate
+    {PUT,DELETE} /{companies/:id/logo,items/:id/photo}
     PUT /suppliers/external/:externalId
     {PATCH,DELETE} /{bins,bom-revisions,items,purchase-orders,suppliers,users,warehouses,webhooks,work-orders}/:id`,
 };

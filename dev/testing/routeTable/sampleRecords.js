@@ -1,4 +1,5 @@
 import {createFixtures} from '../fixtures.js';
+import {createImage, uploadImage} from '../images.js';
 import {createProductionFixtures} from '../productionFixtures.js';
 
 const COST = 731.19;
@@ -97,6 +98,13 @@ export async function createWarehouseRecords(
   ];
   const [lotOrSerial, serial, externalId] = ['LOT', 'UNIT', 'EXT'].map(
     code => `${label}-${code}`,
+  );
+  const image = await createImage(8, 8).png().toBuffer();
+  await uploadImage(manager, `/items/${itemId}/photo`, image);
+  await uploadImage(
+    manager,
+    `/companies/${sharedRecords.company.id}/logo`,
+    image,
   );
   const bin = await fixtures.createBin({code: `${label}-1`});
   const otherBin = await fixtures.createBin({code: `${label}-2`});

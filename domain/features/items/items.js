@@ -156,6 +156,7 @@ export const itemRecord = defineRecord({
       replica: true,
       importColumn: defineCode('rfid', 'epc'),
     },
+    photoUpdatedAt: {type: 'timestamp', defaultValue: null, replica: true},
     currentRevision: {defaultValue: 0, replica: true},
     averageCost: {isComputed: true, permission: 'viewCosts'},
     deleted: DELETED_FIELD,

@@ -1,6 +1,7 @@
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {runInSnapshot} from '../../database/connection.js';
 import {getCompany} from '../company/repository.js';
+import {findLogoDataUrl} from '../images/repository.js';
 import {warehouseRepository} from '../warehouses/repository.js';
 
 /** Returns the record `id` of a document `type` (documentTypes.js), and its document for `renderDocument`. */
@@ -17,6 +18,10 @@ export function loadDocument(db, user, type, id, options) {
       record,
       options,
     );
-    return {record, document: {company, number: record.number, ...content}};
+    const logo = await findLogoDataUrl(trx, company.id);
+    return {
+      record,
+      document: {company, logo, number: record.number, ...content},
+    };
   });
 }

@@ -71,3 +71,55 @@ test('an order confirmation is e-mailed to the customer once', async () => {
     'DOCUMENT_CHANGED',
   );
 });
+
+test("a supplier's line is on time when all of it arrived by its due date", async () => {
+  const {id: supplierId} = await fixtures.createSupplier();
+  const {id: itemId} = await fixtures.createItem();
+  const getTimestamp = dayCount =>
+    new Date(Date.now() + dayCount * 86_400_000).toISOString();
+  const path = `/suppliers/${supplierId}/on-time-rate`;
+  assert.equal((await manager.get(path)).onTimePct, null);
+
+  async function orderTen(dueDayCount, ...receipts) {
+    const dueDate =
+      dueDayCount === null ? null : getTimestamp(dueDayCount).slice(0, 10);
+    const order = await fixtures.createPurchaseOrder(
+      [{itemId, qtyOrdered: 10, dueDate}],
+      {supplierId},
+    );
+    let lastReceipt;
+    for (const [dayCount, qty] of receipts) {
+      lastReceipt = await manager.postTransaction({
+        type: 'receipt',
+        refId: order.id,
+        itemId,
+        qty,
+        createdAt: getTimestamp(dayCount),
+      });
+    }
+    return lastReceipt;
+  }
+
+  // On time.
+  await orderTen(-2, [-3, 4], [-2, 6]);
+  await orderTen(5, [0, 10]);
+  // Late.
+  await orderTen(-2, [-2, 9], [-1, 1]);
+  await orderTen(-1);
+  const mistakenReceipt = await orderTen(-1, [-1, 10]);
+  await manager.postTransaction({
+    type: 'reversal',
+    refId: mistakenReceipt.id,
+    reason: 'Wrong order',
+  });
+  // Not counted.
+  await orderTen(0);
+  await orderTen(null, [0, 10]);
+  await orderTen(-400);
+
+  assert.deepEqual(await manager.get(path), {
+    lineCount: 5,
+    onTimeLineCount: 2,
+    onTimePct: 40,
+  });
+});

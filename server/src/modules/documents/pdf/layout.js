@@ -8,6 +8,7 @@ const PAGE_MARGIN = 44;
 const COLUMN_GAP = 18;
 const CELL_PADDING = 6;
 const TITLE_WIDTH = 210;
+const LOGO_BOX = [170, 52];
 const SHORT_TEXT_PATTERN = /^.{0,255}$/;
 const COLORS = {
   primary: '#1A1C22',
@@ -43,7 +44,10 @@ function buildColumns(stacks, totalWidth) {
   return stacks.map(stack => ({stack, width}));
 }
 
-function buildLetterhead({company, title, number, barcode = number}, width) {
+function buildLetterhead(
+  {company, logo, title, number, barcode = number},
+  width,
+) {
   const contactLines = [
     ...getAddressLines(company.address),
     company.phone,
@@ -54,6 +58,7 @@ function buildLetterhead({company, title, number, barcode = number}, width) {
       {
         width: width - TITLE_WIDTH - COLUMN_GAP,
         stack: [
+          ...(logo ? [{image: logo, fit: LOGO_BOX, marginBottom: 2}] : []),
           {text: company.name, fontSize: 14, bold: true, margin: [0, 5, 0, 4]},
           {text: contactLines.filter(Boolean).join('\n'), color: COLORS.muted},
         ],

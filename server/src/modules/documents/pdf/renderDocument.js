@@ -39,6 +39,7 @@ async function runTask(name, document, timeoutMs = RENDER_TIMEOUT_MS) {
  *
  * A document is plain data, and every value in it is printed as text:
  * - `company`, `title`, `number`, and `barcode`, by default the number.
+ * - `logo`: the one exception, a JPEG or PNG data URL.
  * - `addresses`: `[{label, lines}]`, at most two.
  * - `details` and `totals`: `[[label, value]]`. Empty details are omitted.
  * - `tables`: `[{title, columns: [{label, width, alignment}], rows}]`. Columns without a `width` in
