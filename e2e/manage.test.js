@@ -15,6 +15,7 @@ test('a stale edit keeps the typed text and saves it over the other change', asy
   const {id, name} = await fixtures.createCustomer();
   const app = await openMenuRow('Customers');
   await app.pressCard(name);
+  await app.pressButton('Edit');
   await app.fillField('City', 'Duluth');
   await manager.patch(`/customers/${id}`, {version: 1, phone: '555 0100'});
 
@@ -23,7 +24,7 @@ test('a stale edit keeps the typed text and saves it over the other change', asy
   await app.waitForText('Someone else changed this customer');
   await app.pressButton('Save');
   await app.pressButton('Save my changes');
-  await app.pressCard(name);
+  await app.findButton('Edit').waitFor();
   await app.pressButton('Change history');
 
   await app.waitForText('none → Duluth');

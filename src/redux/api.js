@@ -1,11 +1,13 @@
 import {containsValues} from '@aisleworks/domain/common/containsValues.js';
 import {createApi} from '@reduxjs/toolkit/query/react';
 import {isConnectionError} from '../services/http/httpClient.js';
+import {readDataUrl} from '../services/http/readDataUrl.js';
 import {selectReplicaScope} from './auth/authSlice.js';
 import {sendRequest} from './requests.js';
 import {cacheResponse, selectCachedData} from './responseCacheSlice.js';
 
 const PAGE_SIZE = 50;
+const IMAGE_RETENTION_SECONDS = 3600;
 const ALL_TAGS = ['Api'];
 
 async function runQuery({url, params, keepOffline}, {dispatch, getState}) {
@@ -29,6 +31,18 @@ async function runQuery({url, params, keepOffline}, {dispatch, getState}) {
   }
 }
 
+/** Loads an image as a data URL, because a browser's `<img>` cannot send the token. A missing one is null. */
+async function loadImage({url, size}, {dispatch}) {
+  try {
+    const blob = await dispatch(
+      sendRequest({url, params: {size}, responseType: 'blob'}),
+    );
+    return {data: await readDataUrl(blob)};
+  } catch ({status, code, message}) {
+    return status === 404 ? {data: null} : {error: {status, code, message}};
+  }
+}
+
 /** Server data for online screens. Every write invalidates all of it. */
 export const api = createApi({
   baseQuery: runQuery,
@@ -38,6 +52,12 @@ export const api = createApi({
     getResource: build.query({
       query: request => request,
       providesTags: ALL_TAGS,
+    }),
+    // An image with `updatedAt` never changes under that argument.
+    getImage: build.query({
+      queryFn: loadImage,
+      keepUnusedDataFor: IMAGE_RETENTION_SECONDS,
+      providesTags: (data, error, {updatedAt}) => (updatedAt ? [] : ALL_TAGS),
     }),
     getPages: build.infiniteQuery({
       infiniteQueryOptions: {

@@ -7,6 +7,8 @@ import {
 } from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import {readDataUrl} from '../../services/http/readDataUrl.js';
+import {chooseImage, takePhoto} from './images.js';
 
 // A response Blob has no `type` on Android.
 const MEDIA_TYPES = {csv: 'text/csv', pdf: 'application/pdf'};
@@ -18,13 +20,8 @@ function ignoreCancellation(error) {
   return [];
 }
 
-function readBase64(blob) {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result.split(';base64,')[1]);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
+async function readBase64(blob) {
+  return (await readDataUrl(blob)).split(';base64,')[1];
 }
 
 async function openOnAndroid(path, name) {
@@ -44,6 +41,9 @@ async function openOnAndroid(path, name) {
 }
 
 export default {
+  chooseImage,
+  takePhoto,
+
   /** Resolves to `{name, size, body}`, where `body` is an XMLHttpRequest body, or to null on cancel. */
   async chooseSpreadsheet() {
     const [file] = await pick({

@@ -6,7 +6,6 @@ import {
 } from '@aisleworks/domain/features/images/images.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
-import {sendError} from '../../plugins/errorHandler.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';
 import {findImage, IMAGE_KINDS, replaceImage} from './repository.js';
 import {scaleImage} from './scaleImage.js';
@@ -57,12 +56,11 @@ function registerImageKind(app, name, kind) {
       description: `The body is a JPEG or PNG file. It is scaled down to ${kind.maxSide} pixels.`,
       ...writeSchema,
     },
-    errorHandler: (error, request, reply) =>
-      sendError(
-        error.statusCode === 413 ? createImageError('IMAGE_TOO_LARGE') : error,
-        request,
-        reply,
-      ),
+    errorHandler(error) {
+      throw error.statusCode === 413
+        ? createImageError('IMAGE_TOO_LARGE')
+        : error;
+    },
     handler: async (request, reply) =>
       storeImage(
         request,

@@ -1,8 +1,11 @@
 import {companyInputSchema} from '@aisleworks/domain/features/company/company.js';
 import {useTranslation} from 'react-i18next';
+import AppText from '../../../components/base/AppText.jsx';
+import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import ContactFields from '../../../components/form/ContactFields.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import TextField from '../../../components/form/TextField.jsx';
+import ImageEditor from '../../../components/images/ImageEditor.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -29,6 +32,13 @@ export default function CompanyScreen() {
             />
           </FieldRow>
           <ContactFields />
+          <SectionTitle>{t('common:images.logo.title')}</SectionTitle>
+          <AppText variant="caption">{t('common:images.logo.hint')}</AppText>
+          <ImageEditor
+            kind="logo"
+            url={`/companies/${record.id}/logo`}
+            label={t('common:images.logo.title')}
+          />
           <RecordActions url="/companies" record={record} name={record.name} />
         </>
       )}

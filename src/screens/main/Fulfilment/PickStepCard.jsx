@@ -4,17 +4,20 @@ import {listPickSources} from '@aisleworks/domain/scanning/pickPlan.js';
 import {groupBy} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppButton from '../../../components/base/AppButton.jsx';
 import AppText from '../../../components/base/AppText.jsx';
 import Card from '../../../components/base/Card.jsx';
 import ChoiceDialog from '../../../components/base/ChoiceDialog.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import ItemThumbnail from '../../../components/images/ItemThumbnail.jsx';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
+import {metrics} from '../../../utils/theme.js';
 
 const MAX_DISPLAY_CODE_LENGTH = 10;
+const MAX_CODE_LENGTH_BESIDE_PHOTO = 7;
 
 function listBinOptions(t, context, itemId) {
   const sources = listPickSources(context, itemId, context.draft.lines);
@@ -66,6 +69,9 @@ export default function PickStepCard({scan, step}) {
     );
   }
 
+  const maxCodeLength = item.photoUpdatedAt
+    ? MAX_CODE_LENGTH_BESIDE_PHOTO
+    : MAX_DISPLAY_CODE_LENGTH;
   const binOptions = listBinOptions(t, scan.context, item.id);
   return (
     <Card
@@ -86,20 +92,23 @@ export default function PickStepCard({scan, step}) {
           message={t('pick.otherPicker', {name: pickerName})}
         />
       )}
-      <View>
-        <AppText variant="caption">
-          {t(draft.binId === step.bin.id ? 'pick.atBin' : 'pick.goToBin')}
-        </AppText>
-        <AppText
-          variant={
-            step.bin.code.length > MAX_DISPLAY_CODE_LENGTH ? 'title' : 'display'
-          }>
-          {step.bin.code}
-        </AppText>
-        <AppText variant="strong">{item.name}</AppText>
-        <AppText variant="caption">
-          {joinDetails(item.sku, describeLot(item, step))}
-        </AppText>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <AppText variant="caption">
+            {t(draft.binId === step.bin.id ? 'pick.atBin' : 'pick.goToBin')}
+          </AppText>
+          <AppText
+            variant={
+              step.bin.code.length > maxCodeLength ? 'title' : 'display'
+            }>
+            {step.bin.code}
+          </AppText>
+          <AppText variant="strong">{item.name}</AppText>
+          <AppText variant="caption">
+            {joinDetails(item.sku, describeLot(item, step))}
+          </AppText>
+        </View>
+        <ItemThumbnail item={item} side={88} />
       </View>
       {item.tracking === 'lot' && step.suggestedLotQty < step.remainingQty && (
         <AppText>
@@ -128,3 +137,8 @@ export default function PickStepCard({scan, step}) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: metrics.gap},
+  texts: {flex: 1},
+});

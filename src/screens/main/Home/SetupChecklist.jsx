@@ -1,3 +1,4 @@
+import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -6,33 +7,56 @@ import AppText from '../../../components/base/AppText.jsx';
 import Card from '../../../components/base/Card.jsx';
 import Icon from '../../../components/base/Icon.jsx';
 import Touchable from '../../../components/base/Touchable.jsx';
+import useResource from '../../../hooks/records/useResource.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {colors, metrics, tones} from '../../../utils/theme.js';
 
+// `isDone` returns undefined while the server has not answered.
 const SETUP_STEPS = [
+  {
+    name: 'company',
+    screen: 'Company',
+    isDone: ({company}) =>
+      company && getAddressLines(company.address).length > 0,
+  },
   {
     name: 'bins',
     screen: 'Bins',
-    isDone: state => state.list('bins').some(bin => bin.kind === 'storage'),
+    isDone: ({state}) => state.list('bins').some(bin => bin.kind === 'storage'),
   },
-  {name: 'items', screen: 'Items', isDone: state => state.hasRecords('items')},
+  {
+    name: 'items',
+    screen: 'Items',
+    isDone: ({state}) => state.hasRecords('items'),
+  },
   {
     name: 'stock',
     screen: 'AddStock',
-    isDone: state => state.hasRecords('balances'),
+    isDone: ({state}) => state.hasRecords('balances'),
+  },
+  {
+    name: 'users',
+    screen: 'Users',
+    isOptional: true,
+    isDone: ({users}) => users && users.length > 1,
   },
 ];
 
-/** Leads a manager through a new warehouse's first steps, and disappears once they are done. */
+/** Leads a manager through a new warehouse's first steps, and disappears once the required ones are done. */
 export default function SetupChecklist() {
   const {t} = useTranslation('home');
   const navigation = useNavigation();
-  const {state} = useWarehouse();
+  const {state, company} = useWarehouse();
+  const records = {
+    state,
+    company: useResource(`/companies/${company.id}`).data,
+    users: useResource('/users', {params: {limit: 2}}).data?.data,
+  };
   const steps = SETUP_STEPS.map(step => ({
     ...step,
-    isComplete: step.isDone(state),
+    isComplete: step.isDone(records),
   }));
-  if (steps.every(step => step.isComplete)) {
+  if (steps.every(step => step.isOptional || step.isComplete !== false)) {
     return null;
   }
   return (

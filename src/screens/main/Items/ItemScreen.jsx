@@ -1,101 +1,41 @@
 import {getNaturalSortKey} from '@aisleworks/domain/common/codes.js';
-import {useNavigation} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import FilterChips from '../../../components/base/FilterChips.jsx';
-import CardList from '../../../components/layout/CardList.jsx';
-import Screen from '../../../components/layout/Screen.jsx';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
-import ScanPanel from '../../../components/scan/ScanPanel.jsx';
-import usePagedList from '../../../hooks/records/usePagedList.js';
 import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
-import useScrollReset from '../../../hooks/scan/useScrollReset.js';
+import useLayout from '../../../hooks/session/useLayout.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import BalanceCard from './BalanceCard.jsx';
-import ItemSummary from './ItemSummary.jsx';
-import LedgerEntryCard from './LedgerEntryCard.jsx';
+import PhoneItemPage from './PhoneItemPage.jsx';
+import WideItemPage from './WideItemPage.jsx';
 
-/** Each scan replaces `params`. Balances are keyed by index, so that their rows are updated and not mounted. */
 function ItemDetail({item, params}) {
   const {lotOrSerial} = params;
   const {t} = useTranslation('items');
-  const navigation = useNavigation();
   const {state} = useWarehouse();
   const scan = useScanNavigation();
-  const [tabSelection, setTabSelection] = useState(null);
-  const getBinCode = balance => state.get('bins', balance.binId).code;
+  const Page = useLayout().isWide ? WideItemPage : PhoneItemPage;
   const balances = sortBy(
     state
       .find('balances', 'itemId', item.id)
-      .filter(balance => !lotOrSerial || balance.lotOrSerial === lotOrSerial),
-    [balance => getNaturalSortKey(getBinCode(balance)), 'id'],
+      .filter(balance => !lotOrSerial || balance.lotOrSerial === lotOrSerial)
+      .map(balance => ({
+        ...balance,
+        binCode: state.get('bins', balance.binId).code,
+      })),
+    [balance => getNaturalSortKey(balance.binCode), 'id'],
   );
-  const defaultTab = lotOrSerial && balances.length === 0 ? 'history' : 'stock';
-  const tab = tabSelection?.params === params ? tabSelection.tab : defaultTab;
-  const historyQuery = usePagedList(tab === 'history' && '/ledger-entries', {
-    params: {itemId: item.id, lotOrSerial},
-    keepsPreviousResult: false,
-  });
-  const scrollProps = useScrollReset(params);
-
-  function openBalance(balance) {
-    if (balance.lotOrSerial && !lotOrSerial) {
-      navigation.push('Item', {id: item.id, lotOrSerial: balance.lotOrSerial});
-    } else {
-      navigation.push('Bin', {id: balance.binId});
-    }
-  }
-
-  const listPropsByTab = {
-    stock: {
-      records: balances,
-      getKey: (balance, index) => index,
-      renderRecord: balance => (
-        <BalanceCard
-          balance={balance}
-          title={getBinCode(balance)}
-          onPress={() => openBalance(balance)}
-        />
-      ),
-      empty: {icon: 'tray', title: t('noStock')},
-    },
-    history: {
-      query: historyQuery,
-      renderRecord: entry => <LedgerEntryCard item={item} entry={entry} />,
-      empty: {icon: 'history', title: t('history.empty')},
-    },
-  };
-
+  const getBalanceRoute = balance =>
+    balance.lotOrSerial && !lotOrSerial
+      ? ['Item', {id: item.id, lotOrSerial: balance.lotOrSerial}]
+      : ['Bin', {id: balance.binId}];
   return (
-    <Screen
-      hasList
-      worksOffline
-      title={t('lookup')}
-      subtitle={item.sku}
-      toolbar={<ScanPanel scan={scan} prompt={t('scanPrompt')} />}>
-      <CardList
-        {...scrollProps}
-        header={
-          <>
-            <ItemSummary
-              item={item}
-              lotOrSerial={lotOrSerial}
-              balances={balances}
-            />
-            <FilterChips
-              options={Object.keys(listPropsByTab).map(value => ({
-                value,
-                label: t(`tabs.${value}`),
-              }))}
-              value={tab}
-              onChange={value => setTabSelection({params, tab: value})}
-            />
-          </>
-        }
-        {...listPropsByTab[tab]}
-      />
-    </Screen>
+    <Page
+      item={item}
+      params={params}
+      balances={balances}
+      getBalanceRoute={getBalanceRoute}
+      scanProps={{scan, prompt: t('scanPrompt')}}
+    />
   );
 }
 

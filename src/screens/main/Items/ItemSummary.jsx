@@ -1,20 +1,18 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
-import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
-import {listUsableStock} from '@aisleworks/domain/ledger/availability.js';
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/base/AppButton.jsx';
 import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
-import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
+import ItemThumbnail from '../../../components/images/ItemThumbnail.jsx';
 import useResource from '../../../hooks/records/useResource.js';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
+import ItemActions from './ItemActions.jsx';
+import useItemFigures from './useItemFigures.js';
 
 /** Prices are not in the replica. As a component of its own, their request renders only these rows. */
 function PriceRows({itemId}) {
@@ -38,12 +36,8 @@ function PriceRows({itemId}) {
 
 export default function ItemSummary({item, lotOrSerial, balances}) {
   const {t} = useTranslation('items');
-  const navigation = useNavigation();
   const {isPermitted} = useSession();
-  const {state, today} = useWarehouse();
-  const availableStock = listUsableStock(state, item.id, today).filter(
-    stock => !lotOrSerial || stock.lotOrSerial === lotOrSerial,
-  );
+  const {state} = useWarehouse();
   const lotId = getLotId({itemId: item.id, lotOrSerial});
   const status = item.deleted ? 'deleted' : item.tracking;
   return (
@@ -53,46 +47,14 @@ export default function ItemSummary({item, lotOrSerial, balances}) {
         item.sku,
         describeLot(item, state.get('lots', lotId) ?? {lotOrSerial}),
       )}
-      trailing={status !== 'none' && <StatusBadge status={status} />}
-      actions={
-        lotOrSerial ? (
-          <>
-            <AppButton
-              isCompact
-              variant="outline"
-              icon="cube-outline"
-              label={t('allStock')}
-              onPress={() => navigation.push('Item', {id: item.id})}
-            />
-            <ModuleSlot
-              key={lotId}
-              name="lotActions"
-              item={item}
-              lotOrSerial={lotOrSerial}
-            />
-          </>
-        ) : (
-          <>
-            {isPermitted('manage') && (
-              <AppButton
-                isCompact
-                variant="outline"
-                icon="pencil-outline"
-                label={t('common:edit')}
-                onPress={() => navigation.navigate('ItemForm', {id: item.id})}
-              />
-            )}
-            <ModuleSlot key={lotId} name="itemActions" item={item} />
-          </>
-        )
-      }>
-      <QuantityStrip
-        values={[
-          [t('onHand'), sumDecimals(balances)],
-          [t('available'), sumDecimals(availableStock)],
-          [t('common:fields.reorderPoint'), item.reorderPoint],
-        ]}
-      />
+      trailing={
+        <>
+          {status !== 'none' && <StatusBadge status={status} />}
+          <ItemThumbnail item={item} side={56} />
+        </>
+      }
+      actions={<ItemActions item={item} lotOrSerial={lotOrSerial} />}>
+      <QuantityStrip values={useItemFigures({item, lotOrSerial, balances})} />
       <KeyValueRow label={t('common:fields.barcode')} value={item.barcode} />
       <KeyValueRow
         label={t('common:fields.currentRevision')}

@@ -7,11 +7,13 @@ import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
 import PartnerList from './PartnerList.jsx';
 
-/** Returns the screen entries of the list and the form of `collection`: customers or suppliers. */
+/** Returns the screen entries of the list, the page and the form of `collection`: customers or suppliers. */
 export default function createPartnerScreens({
   collection,
   listScreen,
   formScreen,
+  detailScreen,
+  DetailComponent,
   permission,
   schema = partnerInputSchema,
   ExtraFields,
@@ -19,10 +21,16 @@ export default function createPartnerScreens({
   const url = `/${collection}`;
 
   function PartnerListScreen() {
-    return <PartnerList collection={collection} formScreen={formScreen} />;
+    return (
+      <PartnerList
+        collection={collection}
+        formScreen={formScreen}
+        detailScreen={detailScreen}
+      />
+    );
   }
 
-  function PartnerFormScreen({route}) {
+  function PartnerFormScreen({navigation, route}) {
     const {t} = useTranslation('manage');
     const id = route.params?.id;
     return (
@@ -52,6 +60,7 @@ export default function createPartnerScreens({
                 record={record}
                 name={record.name}
                 deleteMessage={t('partners.deleteMessage')}
+                onDeleted={() => navigation.pop(2)}
               />
             )}
           </>
@@ -62,6 +71,12 @@ export default function createPartnerScreens({
 
   return [
     {name: listScreen, component: PartnerListScreen, permission},
+    {
+      name: detailScreen,
+      component: DetailComponent,
+      permission,
+      fallbackScreen: listScreen,
+    },
     {name: formScreen, component: PartnerFormScreen, permission},
   ];
 }

@@ -2,6 +2,8 @@ import {customerInputSchema} from '@aisleworks/domain/features/partners/partners
 import {createMenuEntry} from '../Manage/menuEntries.js';
 import createPartnerScreens from './createPartnerScreens.jsx';
 import CustomerListFields from './CustomerListFields.jsx';
+import CustomerScreen from './CustomerScreen.jsx';
+import SupplierScreen from './SupplierScreen.jsx';
 
 export default {
   screens: [
@@ -9,6 +11,8 @@ export default {
       collection: 'customers',
       listScreen: 'Customers',
       formScreen: 'CustomerForm',
+      detailScreen: 'Customer',
+      DetailComponent: CustomerScreen,
       permission: 'editCustomers',
       schema: customerInputSchema,
       ExtraFields: CustomerListFields,
@@ -17,6 +21,8 @@ export default {
       collection: 'suppliers',
       listScreen: 'Suppliers',
       formScreen: 'SupplierForm',
+      detailScreen: 'Supplier',
+      DetailComponent: SupplierScreen,
       permission: 'manage',
     }),
   ],

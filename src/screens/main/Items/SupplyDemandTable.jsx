@@ -1,0 +1,87 @@
+import {useTranslation} from 'react-i18next';
+import AppText from '../../../components/base/AppText.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import QueryTable from '../../../components/pages/QueryTable.jsx';
+import useLayout from '../../../hooks/session/useLayout.js';
+import useRouteBuilder from '../../../hooks/session/useRouteBuilder.js';
+import {
+  formatDate,
+  formatQty,
+  formatQtyChange,
+  joinDetails,
+} from '../../../utils/format.js';
+import {tones} from '../../../utils/theme.js';
+import {getOrderScreen} from './getOrderScreen.js';
+
+/** The rows of `query`, which reads an item's projection. */
+export default function SupplyDemandTable({query}) {
+  const {t} = useTranslation('items', {keyPrefix: 'projection'});
+  const buildRoute = useRouteBuilder();
+  const {isWide} = useLayout();
+  const {rows, rowCount} = query.data ?? {};
+
+  function renderProjectedQty({projectedQty}) {
+    const text = formatQty(projectedQty).replace('-', '−');
+    return isWide && projectedQty < 0 ? (
+      <AppText color={tones.danger.text}>{text}</AppText>
+    ) : (
+      text
+    );
+  }
+
+  return (
+    <QueryTable
+      title={t('changes')}
+      query={{...query, data: rows}}
+      initialRowCount={10}
+      columns={[
+        {
+          name: 'date',
+          width: 170,
+          render: ({date, dueDate}) =>
+            joinDetails(
+              formatDate(dueDate ?? date),
+              dueDate ? dueDate < date && t('late') : t('undated'),
+            ),
+        },
+        {
+          name: 'number',
+          label: t('document'),
+          type: 'code',
+          render: ({number, refType}) => number ?? t(`kinds.${refType}`),
+        },
+        {name: 'partnerName', label: t('partner'), width: 220},
+        {
+          name: 'status',
+          width: 130,
+          render: ({status}) => status && <StatusBadge status={status} />,
+        },
+        {
+          name: 'qtyChange',
+          label: t('change'),
+          type: 'number',
+          width: 100,
+          render: ({qtyChange}) => formatQtyChange(qtyChange),
+        },
+        {
+          name: 'projectedQty',
+          label: t('projected'),
+          type: 'number',
+          width: 100,
+          render: renderProjectedQty,
+        },
+      ]}
+      getRoute={({refType, refId}) =>
+        refId && buildRoute(getOrderScreen(refType), {id: refId})
+      }
+      emptyMessage={t('empty')}
+      footer={
+        rowCount > rows?.length && (
+          <AppText variant="caption">
+            {t('truncated', {shownCount: rows.length, rowCount})}
+          </AppText>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import {getAddressLines} from '@aisleworks/domain/common/address.js';
+import {useTranslation} from 'react-i18next';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import RecordPage from '../../../components/pages/RecordPage.jsx';
+import EditButton from '../../../components/records/EditButton.jsx';
+import RecordActions from '../../../components/records/RecordActions.jsx';
+
+/** The RecordPage of a customer or a supplier. `mainAction` follows the Edit button. */
+export default function PartnerPage({
+  partner,
+  url,
+  formScreen,
+  mainAction,
+  ...pageProps
+}) {
+  const {t} = useTranslation();
+  const {id, name} = partner;
+  return (
+    <RecordPage
+      title={name}
+      subject={{value: name}}
+      badge={partner.deleted && <StatusBadge status="deleted" />}
+      details={
+        <>
+          <KeyValueRow
+            label={t('fields.address')}
+            value={getAddressLines(partner.address).join('\n')}
+          />
+          {['email', 'phone', 'externalId'].map(field => (
+            <KeyValueRow
+              key={field}
+              label={t(`fields.${field}`)}
+              value={partner[field]}
+            />
+          ))}
+        </>
+      }
+      secondaryActions={
+        <RecordActions url={url} record={partner} name={name} />
+      }
+      actions={
+        <>
+          <EditButton screen={formScreen} id={id} />
+          {!partner.deleted && mainAction}
+        </>
+      }
+      {...pageProps}
+    />
+  );
+}
