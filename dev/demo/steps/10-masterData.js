@@ -26,6 +26,33 @@ function listOpeningStock(
   return [{qty: openingQty}];
 }
 
+const PARTNER_LISTS = {
+  'Cedar Valley Irrigation': {
+    contacts: [
+      {
+        name: 'Dana Whitcomb',
+        jobTitle: 'Purchasing',
+        email: 'dana@cedar-valley-irrigation.example',
+        phone: '(319) 555-0117',
+      },
+      {name: 'Luis Ortega', jobTitle: 'Field foreman', phone: '(319) 555-0164'},
+    ],
+    shipToAddresses: [
+      ['North field', '2260 County Road 9'],
+      ['Workshop', '18 Depot Street'],
+    ].map(([label, line1]) => ({
+      label,
+      address: {
+        line1,
+        city: 'Waverly',
+        region: 'IA',
+        postalCode: '50677',
+        country: 'US',
+      },
+    })),
+  },
+};
+
 export default async function loadMasterData(demo) {
   const {manager} = demo.clients;
   const [company] = (await manager.get('/companies')).data;
@@ -54,6 +81,7 @@ export default async function loadMasterData(demo) {
         name,
         email: `office@${kebabCase(name)}.example`,
         address: {line1, city, region, postalCode, country: 'US'},
+        ...PARTNER_LISTS[name],
       });
     }
   }

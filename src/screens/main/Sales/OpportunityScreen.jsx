@@ -35,9 +35,9 @@ function OpportunityDetail({opportunity}) {
   return (
     <RecordPage
       title={t('opportunity.title')}
+      subtitle={name}
       subject={buildCustomerLink(opportunity)}
       caption={joinDetails(
-        name,
         opportunity.ownerName,
         formatAmount(opportunity.amount),
       )}
