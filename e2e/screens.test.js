@@ -5,6 +5,7 @@ import {
   RECEIVER_ENVIRONMENT,
   startWebhookReceiver,
 } from '../dev/fakes/webhookReceiver.js';
+import {VIEWPORTS} from './support/AppDriver.js';
 import {
   listScreenDefects,
   openScreen,
@@ -16,6 +17,12 @@ import {startSuite} from './support/startSuite.js';
 const SMALL_PHONE = {
   viewport: {width: 320, height: 568},
   reducedMotion: 'reduce',
+};
+const DESKTOP = {...SMALL_PHONE, viewport: VIEWPORTS.desktop};
+const DARK_LAPTOP = {
+  ...SMALL_PHONE,
+  viewport: {width: 1024, height: 768},
+  colorScheme: 'dark',
 };
 const LOAD_FAILURE = /This could not be loaded|This is no longer open/;
 
@@ -35,30 +42,34 @@ test('every registered screen has route params in prepareScreens', async () => {
   );
 });
 
-test('no screen overflows at 320 px or has a serious accessibility violation', async () => {
-  const app = await suite.openApp(null, SMALL_PHONE);
-  const defects = [];
-  async function inspectScreen(name) {
-    for (const defect of await listScreenDefects(app.page)) {
-      defects.push(`${name}: ${defect}`);
+for (const contextOptions of [SMALL_PHONE, DESKTOP, DARK_LAPTOP]) {
+  test(`no screen overflows at ${contextOptions.viewport.width} px or has a serious accessibility violation`, async () => {
+    const app = await suite.openApp(null, contextOptions);
+    const defects = [];
+    async function inspectScreen(name) {
+      for (const defect of await listScreenDefects(app.page)) {
+        defects.push(`${name}: ${defect}`);
+      }
+      if (contextOptions === SMALL_PHONE) {
+        await app.captureScreenshots(`screen-${name}`);
+      }
     }
-    await app.captureScreenshots(`screen-${name}`);
-  }
 
-  await app.findButton('Send code').waitFor();
-  await inspectScreen('SignIn');
-  await app.signIn('manager');
-  for (const [name, params] of Object.entries(paramsByScreen)) {
-    await openScreen(app.page, name, params);
-    assert.equal(
-      await app.findText(LOAD_FAILURE).count(),
-      0,
-      `${name} did not load`,
-    );
-    await inspectScreen(name);
-  }
-  assert.deepEqual(defects, []);
-});
+    await app.findButton('Send code').waitFor();
+    await inspectScreen('SignIn');
+    await app.signIn('manager');
+    for (const [name, params] of Object.entries(paramsByScreen)) {
+      await openScreen(app.page, name, params);
+      assert.equal(
+        await app.findText(LOAD_FAILURE).count(),
+        0,
+        `${name} did not load`,
+      );
+      await inspectScreen(name);
+    }
+    assert.deepEqual(defects, []);
+  });
+}
 
 test('a URL without its params opens a working screen', async () => {
   const app = await suite.openApp('manager', SMALL_PHONE);

@@ -26,6 +26,7 @@ import replenishment from './en/replenishment.json';
 import returns from './en/returns.json';
 import sales from './en/sales.json';
 import scan from './en/scan.json';
+import search from './en/search.json';
 
 const i18n = createInstance();
 
@@ -66,6 +67,7 @@ i18n.use(initReactI18next).init({
       returns,
       sales,
       scan,
+      search,
     },
   },
 });

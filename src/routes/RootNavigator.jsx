@@ -57,8 +57,12 @@ function renderScreenLayout({navigation, children}) {
   );
 }
 
-function renderStackLayout({state, children}) {
-  return <MenuLayout routes={state.routes}>{children}</MenuLayout>;
+function renderStackLayout({state, navigation, children}) {
+  return (
+    <MenuLayout routes={state.routes} navigation={navigation}>
+      {children}
+    </MenuLayout>
+  );
 }
 
 function MainStack({startsAtHome}) {

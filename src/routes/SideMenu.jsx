@@ -1,4 +1,4 @@
-import {groupBy, keyBy, sortBy} from 'es-toolkit';
+import {groupBy, sortBy} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -7,13 +7,13 @@ import AppText from '../components/base/AppText.jsx';
 import Icon from '../components/base/Icon.jsx';
 import Touchable from '../components/base/Touchable.jsx';
 import useLayout from '../hooks/session/useLayout.js';
-import useModuleEntries from '../hooks/session/useModuleEntries.js';
 import useSession from '../hooks/session/useSession.js';
 import useVisibleEntries from '../hooks/session/useVisibleEntries.js';
 import useWarehouse from '../hooks/session/useWarehouse.js';
 import WarehouseDialog from '../screens/main/Home/WarehouseDialog.jsx';
 import {colors, metrics} from '../utils/theme.js';
 import SideMenuRow from './SideMenuRow.jsx';
+import useActiveEntry from './useActiveEntry.js';
 
 const SECTIONS = ['top', 'sell', 'supply', 'floor', 'warehouse', 'company'];
 
@@ -89,17 +89,13 @@ function WarehouseSwitch() {
   );
 }
 
-/** Home's menu, at the left of a wide window. It marks the entry nearest to the top of `routes`. */
+/** Home's menu, at the left of a wide window. */
 export default function SideMenu({routes}) {
   const {t} = useTranslation('home');
   const {top, bottom} = useSafeAreaInsets();
   const entries = useVisibleEntries('menuEntries');
-  const screensByName = keyBy(useModuleEntries('screens'), ({name}) => name);
   const entriesBySection = groupBy(entries, entry => entry.section);
-  const activeEntry = routes
-    .flatMap(({name}) => [screensByName[name]?.fallbackScreen, name])
-    .map(name => entries.find(entry => entry.screen === name))
-    .findLast(Boolean);
+  const activeEntry = useActiveEntry(entries, routes);
 
   return (
     <View

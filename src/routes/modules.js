@@ -20,6 +20,7 @@ import replenishment from '../screens/main/Replenishment/index.js';
 import returns from '../screens/main/Returns/index.js';
 import sales from '../screens/main/Sales/index.js';
 import scanner from '../screens/main/Scanner/index.js';
+import search from '../screens/main/Search/index.js';
 import stock from '../screens/main/Stock/index.js';
 import warehouses from '../screens/main/Warehouses/index.js';
 
@@ -29,6 +30,7 @@ import warehouses from '../screens/main/Warehouses/index.js';
  *
  * - `screens`: `{name, component, fallbackScreen, requiredParams}`. Route params are strings, because they
  *   appear in the browser's URL. A URL without `requiredParams` (default `['id']`) opens `fallbackScreen`.
+ *   The side menu marks the entry of `parentScreen`, by default `fallbackScreen`, or of its ancestor.
  * - `menuEntries`, Home's tiles and the side menu's rows: `{section, position, label, icon, screen, params,
  *   isWideOnly, getCount({state, today, workCounts}), isCountUrgent, countsUrl}`. SideMenu lists the
  *   sections. `workCounts` is the response of `countsUrl`, by default `/work-counts`.
@@ -38,6 +40,13 @@ import warehouses from '../screens/main/Warehouses/index.js';
  * - `scanTargets`: `{getRoute(resolution, state), priority}`; `getRoute` returns `[screen, params]` for
  *   a scan on Home, or a falsy value. The lowest `priority` (default 0) is asked first. With
  *   `acceptsRemote`, a target is also asked for documents that only the server holds.
+ * - `searchKinds`: `{kind, position, icon, describeRecord(record, context), getRoute(record, context)}` for the
+ *   results of `GET /search`, headed `search:kinds.<kind>`. `describeRecord` returns `{title, detail, status,
+ *   figure}`; `context` is that of useModuleContext. With `listTexts(record)`, the replica's collection `kind`,
+ *   or else `listRecords(state)`, is searched offline.
+ * - A wide Home's `homePanels` (WorkPanel), `homeFigures` (`{label, screen, params, getCount}`) and
+ *   `homeActions` (`{label, icon, screen}`), ordered by `position`. A manager has the entries of every role,
+ *   and therefore not those with `isSecondary`.
  * - Slots, `{component}`, rendered by ModuleSlot with these props:
  *   `headerItems`, `homeStatus` and `homeNotices` (none), `receiveActions` (`isCompact`), `scannerSettingsSections` (none),
  *   `itemActions` (`item`), `lotActions` (`item`, `lotOrSerial`), `binActions` (`bins`),
@@ -47,6 +56,7 @@ import warehouses from '../screens/main/Warehouses/index.js';
  *   `quoteActions` (`quote`, `revision`), `<list screen>BulkActions` (`selection`).
  */
 export default [
+  search,
   home,
   scanner,
   labels,

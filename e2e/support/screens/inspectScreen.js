@@ -22,6 +22,13 @@ function listOverflows() {
       ) {
         return true;
       }
+      // A popup may be wider than the field that it is anchored to.
+      if (
+        box.role === 'region' &&
+        getComputedStyle(box).position === 'absolute'
+      ) {
+        break;
+      }
     }
     return false;
   }

@@ -46,7 +46,7 @@ export async function prepareScreens(demo, webhookUrl) {
   const groups = [
     [{}, ...SCREENS_WITHOUT_PARAMS],
     [{id: longRecords.item.id}, 'Item', 'ItemForm'],
-    [{search: 'a'}, 'ItemSearch'],
+    [{search: 'a'}, 'Search'],
     [{collection: 'items', id: valve.id, name: valve.name}, 'RecordHistory'],
     [
       {itemId: longRecords.item.id, lotOrSerial: longRecords.lotOrSerial},

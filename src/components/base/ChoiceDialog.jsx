@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import usePagedList from '../../hooks/records/usePagedList.js';
@@ -47,7 +47,6 @@ export default function ChoiceDialog({
         option.description,
       ]);
 
-  const listRef = useRef(null);
   const highlight = useHighlightedIndex({
     search,
     count: visibleOptions?.length ?? 0,
@@ -56,15 +55,6 @@ export default function ChoiceDialog({
     onChoose: index => chooseOption(visibleOptions[index]),
   });
   const {highlightedIndex, hasMoved} = highlight;
-  useEffect(() => {
-    if (hasMoved && highlightedIndex >= 0) {
-      listRef.current?.scrollToIndex({
-        index: highlightedIndex,
-        viewPosition: 0.5,
-        animated: false,
-      });
-    }
-  }, [hasMoved, highlightedIndex]);
 
   function getScannedId(scanEvent) {
     const {bin, item} = resolveCode(scanEvent);
@@ -155,14 +145,11 @@ export default function ChoiceDialog({
         />
       ) : null}
       <FlatList
-        ref={listRef}
+        {...highlight.listProps}
         data={visibleOptions}
         keyExtractor={option => String(option.value)}
         renderItem={renderOption}
         onEndReached={query.loadNextPage}
-        onScrollToIndexFailed={({index, averageItemLength}) =>
-          listRef.current.scrollToOffset({offset: index * averageItemLength})
-        }
         keyboardShouldPersistTaps="handled"
         style={styles.list}
         ListEmptyComponent={

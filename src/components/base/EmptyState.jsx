@@ -9,9 +9,11 @@ export default function EmptyState({icon, title, message, action}) {
   return (
     <View style={styles.container}>
       <Icon name={icon} size={64} color={tones.neutral.accent} />
-      <AppText variant="strong" style={styles.text}>
-        {title}
-      </AppText>
+      {title ? (
+        <AppText variant="strong" style={styles.text}>
+          {title}
+        </AppText>
+      ) : null}
       {message ? (
         <AppText color={colors.muted} style={styles.text}>
           {message}

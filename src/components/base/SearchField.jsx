@@ -3,6 +3,14 @@ import {colors} from '../../utils/theme.js';
 import IconButton from './IconButton.jsx';
 import InputBox from './InputBox.jsx';
 
+export const SEARCH_INPUT_PROPS = {
+  maxLength: 255,
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  enterKeyHint: 'search',
+};
+
 export default function SearchField({label, value, onChange, ...props}) {
   const {t} = useTranslation();
   return (
@@ -12,10 +20,7 @@ export default function SearchField({label, value, onChange, ...props}) {
       placeholder={label}
       value={value}
       onChangeText={onChange}
-      maxLength={255}
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
+      {...SEARCH_INPUT_PROPS}
       trailing={
         value ? (
           <IconButton

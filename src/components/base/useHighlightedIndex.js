@@ -1,5 +1,5 @@
 import {clamp} from 'es-toolkit';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import useStableCallback from '../../hooks/session/useStableCallback.js';
 
 const STEPS_BY_KEY = {ArrowDown: 1, ArrowUp: -1};
@@ -8,7 +8,7 @@ const STEPS_BY_KEY = {ArrowDown: 1, ArrowUp: -1};
  * Moves a highlight through the `count` results of the text `search` with the arrow keys, from
  * `defaultIndex` (-1 for none), and calls `onChoose(index)` for Enter. While `isCurrent` is false the
  * results belong to an earlier text, so Enter waits for the new ones; further typing cancels it.
- * Spread `inputProps` on the TextInput.
+ * Spread `inputProps` on the TextInput, and `listProps` on a FlatList that should follow the highlight.
  */
 export default function useHighlightedIndex({
   search,
@@ -26,6 +26,21 @@ export default function useHighlightedIndex({
     state.movedIndex ?? defaultIndex,
     count - 1,
   );
+
+  const hasMoved = state.movedIndex !== null;
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [search]);
+  useEffect(() => {
+    if (hasMoved && highlightedIndex >= 0) {
+      listRef.current?.scrollToIndex({
+        index: highlightedIndex,
+        viewPosition: 0.5,
+        animated: false,
+      });
+    }
+  }, [hasMoved, highlightedIndex]);
 
   const chooseHighlighted = useStableCallback(() => {
     setState({...state, isChoicePending: !isCurrent});
@@ -52,9 +67,14 @@ export default function useHighlightedIndex({
 
   return {
     highlightedIndex,
-    hasMoved: state.movedIndex !== null,
+    hasMoved,
     chooseHighlighted,
     handleKeyPress,
+    listProps: {
+      ref: listRef,
+      onScrollToIndexFailed: ({index, averageItemLength}) =>
+        listRef.current.scrollToOffset({offset: index * averageItemLength}),
+    },
     inputProps: {
       submitBehavior: 'submit',
       onKeyPress: handleKeyPress,

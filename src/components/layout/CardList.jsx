@@ -1,9 +1,9 @@
 import {clamp} from 'es-toolkit';
 import {createContext, useContext} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useContentWidth} from '../../hooks/session/useLayout.js';
+import useLayout, {useContentWidth} from '../../hooks/session/useLayout.js';
 import {metrics} from '../../utils/theme.js';
-import {CardGridContext} from '../base/Card.jsx';
+import {CardGridContext, cardStyles} from '../base/Card.jsx';
 import EmptyState from '../base/EmptyState.jsx';
 import QueryStatus from '../base/QueryStatus.jsx';
 
@@ -31,6 +31,7 @@ export default function CardList({
 }) {
   const {height} = useWindowDimensions();
   const width = useContentWidth();
+  const {isWide} = useLayout();
   const screenStyle = useContext(ListStyleContext);
   const columnCount = hasColumns
     ? clamp(Math.floor(width / MIN_CARD_WIDTH), 1, 4)
@@ -59,7 +60,12 @@ export default function CardList({
         header ? <View style={styles.cell}>{header}</View> : null
       }
       ListEmptyComponent={
-        empty && !isIncomplete ? <EmptyState {...empty} /> : null
+        empty && !isIncomplete ? (
+          <View
+            style={isWide ? [cardStyles.card, styles.emptyCard] : styles.fill}>
+            <EmptyState {...empty} />
+          </View>
+        ) : null
       }
       ListFooterComponent={
         isIncomplete ? (
@@ -73,6 +79,7 @@ export default function CardList({
       initialNumToRender={8}
       windowSize={height < SHORT_WINDOW_HEIGHT ? 21 : 5}
       keyboardShouldPersistTaps="handled"
+      style={isWide && styles.wideList}
       contentContainerStyle={[styles.content, screenStyle]}
       {...listProps}
     />
@@ -86,6 +93,7 @@ const styles = StyleSheet.create({
     paddingVertical: metrics.gap / 2,
   },
   cell: {padding: metrics.gap / 2, gap: metrics.gap},
-
+  wideList: {flexBasis: 0},
+  emptyCard: {flexGrow: 1, margin: metrics.gap / 2},
   fill: {flexGrow: 1},
 });

@@ -5,7 +5,7 @@ import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {colors} from '../../utils/theme.js';
 
 /** The header gradient, extended under the status bar. */
-export default function HeaderBackground({children}) {
+export default function HeaderBackground({style, children}) {
   const gradientId = useId();
   const {top, left, right} = useSafeAreaInsets();
   return (
@@ -14,6 +14,7 @@ export default function HeaderBackground({children}) {
       style={[
         styles.header,
         {paddingTop: top, paddingLeft: left, paddingRight: right},
+        style,
       ]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
@@ -32,5 +33,6 @@ export default function HeaderBackground({children}) {
 }
 
 const styles = StyleSheet.create({
-  header: {backgroundColor: colors.headerStart},
+  // The search results extend over the content.
+  header: {zIndex: 1, backgroundColor: colors.headerStart},
 });

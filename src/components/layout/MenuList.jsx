@@ -1,12 +1,13 @@
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import * as Animatable from 'react-native-animatable';
 import useLayout from '../../hooks/session/useLayout.js';
-import {colors, metrics} from '../../utils/theme.js';
+import {colors} from '../../utils/theme.js';
 import AppText from '../base/AppText.jsx';
 import Badge from '../base/Badge.jsx';
 import {cardStyles} from '../base/Card.jsx';
 import Icon from '../base/Icon.jsx';
 import Touchable from '../base/Touchable.jsx';
+import CardGrid from './CardGrid.jsx';
 
 const FADE_UP = {
   from: {opacity: 0, translateY: 12},
@@ -18,8 +19,8 @@ AccessibilityInfo.isReduceMotionEnabled().then(isEnabled => {
   isMotionReduced = isEnabled;
 });
 
-/** `entries` is `[{icon, label, description, count, onPress}]`. */
-export default function MenuList({entries}) {
+/** `entries` is `[{icon, label, description, count, onPress}]`. A wide window shows them in columns. */
+export default function MenuList({entries, minCellWidth = 370}) {
   const {isWide} = useLayout();
   const [textColor, mutedColor] = isWide
     ? [colors.text, colors.muted]
@@ -27,42 +28,41 @@ export default function MenuList({entries}) {
   return (
     <Animatable.View
       animation={isMotionReduced ? undefined : FADE_UP}
-      duration={180}
-      style={[styles.list, isWide && styles.grid]}>
-      {entries.map(({icon, label, description, count, onPress}) => (
-        <Touchable
-          key={label}
-          onPress={onPress}
-          style={[styles.row, isWide && [cardStyles.card, styles.cell]]}>
-          <View style={[styles.iconCircle, isWide && styles.filledCircle]}>
-            <Icon name={icon} size={22} color={colors.onPrimary} />
-          </View>
-          <View style={styles.texts}>
-            <AppText variant="strong" color={textColor}>
-              {label}
-            </AppText>
-            {description ? (
-              <AppText variant="caption" color={mutedColor}>
-                {description}
-              </AppText>
-            ) : null}
-          </View>
-          {count > 0 && (
-            <View>
-              <Badge tone="warning" label={String(count)} />
+      duration={180}>
+      <CardGrid minWidth={isWide ? minCellWidth : Infinity}>
+        {entries.map(({icon, label, description, count, onPress}) => (
+          <Touchable
+            key={label}
+            onPress={onPress}
+            style={[styles.row, isWide && [cardStyles.card, styles.card]]}>
+            <View style={[styles.iconCircle, isWide && styles.filledCircle]}>
+              <Icon name={icon} size={22} color={colors.onPrimary} />
             </View>
-          )}
-          <Icon name="chevron-right" color={mutedColor} />
-        </Touchable>
-      ))}
+            <View style={styles.texts}>
+              <AppText variant="strong" color={textColor}>
+                {label}
+              </AppText>
+              {description ? (
+                <AppText variant="caption" color={mutedColor}>
+                  {description}
+                </AppText>
+              ) : null}
+            </View>
+            {count > 0 && (
+              <View>
+                <Badge tone="warning" label={String(count)} />
+              </View>
+            )}
+            <Icon name="chevron-right" color={mutedColor} />
+          </Touchable>
+        ))}
+      </CardGrid>
     </Animatable.View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: {gap: metrics.gap},
-  grid: {flexDirection: 'row', flexWrap: 'wrap'},
-  cell: {flexGrow: 1, width: 350, maxWidth: 386},
+  card: {flexGrow: 1},
   filledCircle: {backgroundColor: colors.primary},
   row: {
     flexDirection: 'row',

@@ -23,7 +23,8 @@ const SIDE_PANEL_MIN_WIDTH = 560;
  * The frame of every screen. `toolbar` is pinned above the content and the buttons in `footer` below
  * it. Children scroll, unless `hasList` says that the child is a CardList, which scrolls itself.
  * `worksOffline` selects the offline banner's text. `header` replaces the standard header.
- * A wide window shows `footer` as a toolbar below the header, beside the `summary` element.
+ * A wide window shows `footer` as a toolbar below the header, beside the `summary` element, and
+ * `aside` in a column at the left of the content. A narrow window omits both.
  */
 export default function Screen({
   title,
@@ -31,6 +32,7 @@ export default function Screen({
   header,
   toolbar,
   summary,
+  aside,
   footer,
   hasList,
   isFullWidth,
@@ -40,7 +42,8 @@ export default function Screen({
 }) {
   const insets = useSafeAreaInsets();
   const {isWide} = useLayout();
-  const column = isFullWidth ? styles.wideColumn : styles.column;
+  const hasAside = isWide && Boolean(aside);
+  const column = isFullWidth || hasAside ? styles.wideColumn : styles.column;
   const {width, height} = useWindowDimensions();
   const hasSidePanel =
     Boolean(toolbar && hasList) &&
@@ -67,9 +70,23 @@ export default function Screen({
           style={[
             styles.main,
             sideInsets,
-            hasSidePanel && styles.split,
+            (hasSidePanel || hasAside) && styles.split,
+            hasAside && column,
             (isWide || !hasFooter) && {paddingBottom: insets.bottom},
           ]}>
+          {hasAside && (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              style={styles.aside}
+              contentContainerStyle={[
+                styles.toolbar,
+                styles.asideContent,
+                hasToolbar && styles.belowToolbar,
+              ]}>
+              {aside}
+            </ScrollView>
+          )}
           {hasSidePanel && (
             <View style={styles.sidePanel}>
               <ScrollView
@@ -134,6 +151,12 @@ const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.background},
   main: {flex: 1},
   split: {flexDirection: 'row'},
+  aside: {flexGrow: 0, flexShrink: 0, width: '42%', maxWidth: 460},
+  asideContent: {
+    flexGrow: 1,
+    paddingBottom: metrics.wideGutter,
+    paddingRight: 0,
+  },
   sidePanel: {
     width: '46%',
     backgroundColor: colors.surface,

@@ -7,8 +7,8 @@ import IconButton from '../base/IconButton.jsx';
 import HeaderBackground from './HeaderBackground.jsx';
 import ModuleSlot from './ModuleSlot.jsx';
 
-/** The header of a wide window: the title, then the modules' `headerItems`. */
-export default function WideHeader({title, subtitle, onBack}) {
+/** The header of a wide window: the title, `children`, then the modules' `headerItems`. */
+export default function WideHeader({title, subtitle, onBack, children}) {
   const {t} = useTranslation();
   const isFocused = useIsFocused();
   return (
@@ -40,6 +40,7 @@ export default function WideHeader({title, subtitle, onBack}) {
             </AppText>
           ) : null}
         </View>
+        {children}
         {isFocused && <ModuleSlot name="headerItems" />}
       </View>
     </HeaderBackground>

@@ -1,5 +1,10 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import useLayout from '../../hooks/session/useLayout.js';
 import useStableCallback from '../../hooks/session/useStableCallback.js';
 import ButtonRow from '../base/ButtonRow.jsx';
+import Card from '../base/Card.jsx';
+import EmptyState from '../base/EmptyState.jsx';
 import Screen from '../layout/Screen.jsx';
 import ClearDraftButton from './ClearDraftButton.jsx';
 import DraftQuantityDialog from './DraftQuantityDialog.jsx';
@@ -34,6 +39,8 @@ export default function ScanTaskScreen({
   children,
   ...listProps
 }) {
+  const {t} = useTranslation('scan');
+  const {isWide} = useLayout();
   const rows = listRows(scan.context);
   const pressRow = useStableCallback((rowKey, partKey) => {
     const context = scan.getContext();
@@ -46,15 +53,24 @@ export default function ScanTaskScreen({
     onCleared?.();
   }
 
+  const scanPanel = toolbar || (
+    <ScanPanel scan={scan} prompt={prompt} getDetail={getDetail} />
+  );
   return (
     <Screen
       hasList
       worksOffline
       title={title}
       subtitle={subtitle}
-      toolbar={
-        toolbar || (
-          <ScanPanel scan={scan} prompt={prompt} getDetail={getDetail} />
+      toolbar={!isWide && scanPanel}
+      aside={
+        isWide && (
+          <Card style={styles.aside}>
+            {scanPanel}
+            {!toolbar && !scan.outcome && (
+              <EmptyState icon="barcode" message={t('outcomeHint')} />
+            )}
+          </Card>
         )
       }
       footer={footer}>
@@ -89,3 +105,5 @@ export default function ScanTaskScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({aside: {flexGrow: 1}});

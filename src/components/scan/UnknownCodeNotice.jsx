@@ -21,7 +21,7 @@ export default function UnknownCodeNotice({value, onAttached}) {
         message={formatScannedValue(value)}
         action={{
           label: t('common:search'),
-          onPress: () => navigation.navigate('ItemSearch', {search: value}),
+          onPress: () => navigation.navigate('Search', {search: value}),
         }}
       />
       {isPermitted('manage') && isOnline ? (

@@ -1,28 +1,19 @@
 import {assertStatus} from '@aisleworks/domain/common/errors.js';
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {sortBy} from 'es-toolkit';
-import useModuleEntries from '../session/useModuleEntries.js';
 import useDocumentScanHandler from './useDocumentScanHandler.js';
 import useNavigationScheduler from './useNavigationScheduler.js';
 import {rejectResolution} from './useScanHandler.js';
+import useScanRoute from './useScanRoute.js';
 
-/**
- * A scan handler that opens whatever is scanned, through the modules' `scanTargets`. A document that
- * the replica does not hold is offered only to targets with `acceptsRemote`.
- */
+/** A scan handler that opens whatever is scanned. */
 export default function useScanNavigation() {
   const navigation = useNavigation();
   const screenName = useRoute().name;
   const scheduleNavigation = useNavigationScheduler();
-  const targets = sortBy(useModuleEntries('scanTargets'), [
-    target => target.priority ?? 0,
-  ]);
+  const getScanRoute = useScanRoute();
 
   function openRecord(resolution, state) {
-    const route = targets
-      .filter(target => target.acceptsRemote || !resolution.isRemote)
-      .map(target => target.getRoute(resolution, state))
-      .find(Boolean);
+    const route = getScanRoute(resolution, state);
     if (!route && resolution.kind === 'document') {
       // The role has no screen for a document in this status, such as a cancelled order.
       assertStatus(resolution.record, []);

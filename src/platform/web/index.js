@@ -3,6 +3,7 @@ import {storage} from './fencedStorage.js';
 import files from './files.js';
 import printing from './printing.js';
 import scanning from './scanning.js';
+import subscribeToShortcut from './subscribeToShortcut.js';
 import tabs from './tabs.js';
 import trapFocus from './trapFocus.js';
 
@@ -48,6 +49,8 @@ export default {
 
   cancelTap,
   trapFocus,
+  subscribeToShortcut,
+  shortcutModifier: navigator.platform.startsWith('Mac') ? '⌘' : 'Ctrl',
   files,
   ...scanning,
   ...printing,

@@ -49,8 +49,11 @@ export function createScanDispatcher(onLabelChange) {
       flushScans();
     },
 
-    addListener(listener) {
-      listeners.push(listener);
+    /** With `isFallback`, `listener` receives scans only while there is no other. */
+    addListener(listener, {isFallback} = {}) {
+      listeners = isFallback
+        ? [listener, ...listeners]
+        : [...listeners, listener];
       return () => {
         listeners = listeners.filter(other => other !== listener);
       };

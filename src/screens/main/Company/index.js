@@ -9,7 +9,12 @@ const permission = 'manage';
 export default {
   screens: [
     {name: 'Users', component: UserListScreen, permission},
-    {name: 'UserForm', component: UserFormScreen, permission},
+    {
+      name: 'UserForm',
+      component: UserFormScreen,
+      parentScreen: 'Users',
+      permission,
+    },
     {name: 'Company', component: CompanyScreen, permission},
   ],
   homeNotices: [{component: MailFailureNotice, permission}],

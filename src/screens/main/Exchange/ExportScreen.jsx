@@ -12,8 +12,8 @@ import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import DateRangeFields, {
   getMonthToDate,
 } from '../../../components/form/DateRangeFields.jsx';
-import FieldRow from '../../../components/form/FieldRow.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
+import CardGrid from '../../../components/layout/CardGrid.jsx';
 import MenuList from '../../../components/layout/MenuList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import useDownload from '../../../hooks/records/useDownload.js';
@@ -45,14 +45,14 @@ export default function ExportScreen({navigation}) {
   );
 
   return (
-    <Screen title={t('export.title')} subtitle={warehouse.name}>
+    <Screen isFullWidth title={t('export.title')} subtitle={warehouse.name}>
       <SectionTitle>{t('accounting.title')}</SectionTitle>
-      <MenuList entries={accountingEntries} />
+      <MenuList entries={accountingEntries} minCellWidth={290} />
       <SectionTitle>{t('export.shipping')}</SectionTitle>
       <ShipStationExport {...getFileProps('shipstation-orders')} />
       <SectionTitle>{t('export.records')}</SectionTitle>
       <AppText variant="caption">{t('export.recordsHint')}</AppText>
-      <FieldRow minWidth={260}>
+      <CardGrid minWidth={260}>
         {ENTITIES.map(entity => (
           <DownloadCard
             key={entity}
@@ -70,7 +70,7 @@ export default function ExportScreen({navigation}) {
           trailing={<Icon name="chevron-right" />}
           onPress={() => navigation.navigate('Valuation')}
         />
-      </FieldRow>
+      </CardGrid>
       {isLedgerOpen && (
         <FormDialog
           title={t('export.ledger')}

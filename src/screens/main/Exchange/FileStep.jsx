@@ -9,6 +9,7 @@ import AppText from '../../../components/base/AppText.jsx';
 import Card from '../../../components/base/Card.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import FieldFrame from '../../../components/form/FieldFrame.jsx';
+import Columns from '../../../components/layout/Columns.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import useDownload from '../../../hooks/records/useDownload.js';
 import useSession from '../../../hooks/session/useSession.js';
@@ -31,6 +32,7 @@ export default function FileStep({entity, importer, ...screenProps}) {
   return (
     <Screen
       {...screenProps}
+      isFullWidth
       footer={
         <AppButton
           icon="file-upload-outline"
@@ -49,32 +51,34 @@ export default function FileStep({entity, importer, ...screenProps}) {
       {importer.error?.details?.questions?.map(name => (
         <QuestionCard key={name} name={name} onAnswer={importer.readLayout} />
       ))}
-      <Card title={t('file.title')} subtitle={t('file.limits', LIMITS)}>
-        <AppText>{t(`entities.${entity}.help`)}</AppText>
-        <AppText>{t('file.assurance')}</AppText>
-      </Card>
-      <Card
-        title={t('file.templateTitle')}
-        subtitle={t('file.templateHint')}
-        actions={
-          <AppButton
-            isCompact
-            variant="outline"
-            icon="download-outline"
-            label={t('file.template')}
-            disabled={!isOnline}
-            isLoading={isDownloading}
-            onPress={() =>
-              downloadFile(`/imports/${entity}/template`, {
-                name: `${entity}-template.csv`,
-              })
-            }
-          />
-        }>
-        <FieldFrame label={t('mapping.title')}>
-          <AppText>{columnLabels.join(', ')}</AppText>
-        </FieldFrame>
-      </Card>
+      <Columns>
+        <Card title={t('file.title')} subtitle={t('file.limits', LIMITS)}>
+          <AppText>{t(`entities.${entity}.help`)}</AppText>
+          <AppText>{t('file.assurance')}</AppText>
+        </Card>
+        <Card
+          title={t('file.templateTitle')}
+          subtitle={t('file.templateHint')}
+          actions={
+            <AppButton
+              isCompact
+              variant="outline"
+              icon="download-outline"
+              label={t('file.template')}
+              disabled={!isOnline}
+              isLoading={isDownloading}
+              onPress={() =>
+                downloadFile(`/imports/${entity}/template`, {
+                  name: `${entity}-template.csv`,
+                })
+              }
+            />
+          }>
+          <FieldFrame label={t('mapping.title')}>
+            <AppText>{columnLabels.join(', ')}</AppText>
+          </FieldFrame>
+        </Card>
+      </Columns>
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ export default function ImportScreen({navigation}) {
     onPress: () => navigation.navigate('ImportFile', {entity}),
   }));
   return (
-    <Screen title={t('import.title')}>
+    <Screen isFullWidth title={t('import.title')}>
       <AppText variant="caption">{t('import.order')}</AppText>
       <MenuList entries={entries} />
     </Screen>

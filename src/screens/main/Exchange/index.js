@@ -8,9 +8,19 @@ const permission = 'manage';
 export default {
   screens: [
     {name: 'Import', component: ImportScreen, permission},
-    {name: 'ImportFile', component: ImportFileScreen, permission},
+    {
+      name: 'ImportFile',
+      component: ImportFileScreen,
+      parentScreen: 'Import',
+      permission,
+    },
     {name: 'Export', component: ExportScreen, permission},
-    {name: 'AccountingExport', component: AccountingExportScreen, permission},
+    {
+      name: 'AccountingExport',
+      component: AccountingExportScreen,
+      parentScreen: 'Export',
+      permission,
+    },
   ],
   manageEntries: [
     {

@@ -1,8 +1,6 @@
-import {MAX_DATE} from '@aisleworks/domain/common/dates.js';
 import {listPickSteps} from '@aisleworks/domain/features/fulfilment/pickTask.js';
 import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {createDraft} from '@aisleworks/domain/scanning/scanTask.js';
-import {sortBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -15,6 +13,7 @@ import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
 import OrderStatusBadge from '../../../components/scan/OrderStatusBadge.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatTotalQty} from '../../../utils/describeStock.js';
+import {sortByDueDate} from '../../../utils/sortByDueDate.js';
 import {metrics} from '../../../utils/theme.js';
 import {getStageRoutes, LIST_ICONS, listStageOrders} from './stages.js';
 
@@ -91,11 +90,7 @@ export default function StageListScreen({navigation, route: {name}}) {
   const {t} = useTranslation('fulfilment');
   const {state} = useWarehouse();
   const orders = useMemo(
-    () =>
-      sortBy(listStageOrders(state, name), [
-        order => order.dueDate ?? MAX_DATE,
-        'number',
-      ]),
+    () => sortByDueDate(listStageOrders(state, name)),
     [state, name],
   );
   const openOrder = order =>

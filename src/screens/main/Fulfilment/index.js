@@ -1,4 +1,5 @@
 import createStageScreen from './createStageScreen.jsx';
+import homeEntries from './homeEntries.js';
 import PackOrder from './PackOrder.jsx';
 import PickOrder from './PickOrder.jsx';
 import ShipOrder from './ShipOrder.jsx';
@@ -18,6 +19,7 @@ function getScanRoute({
 }
 
 export default {
+  ...homeEntries,
   screens: [
     ...Object.keys(LIST_ICONS).map(name => ({
       name,

@@ -9,6 +9,7 @@ import useSession from '../../../hooks/session/useSession.js';
 import HomeHeader from './HomeHeader.jsx';
 import SetupChecklist from './SetupChecklist.jsx';
 import TileGrid from './TileGrid.jsx';
+import WorkToday from './WorkToday.jsx';
 
 export default function HomeScreen({navigation}) {
   const {t} = useTranslation('home');
@@ -19,17 +20,25 @@ export default function HomeScreen({navigation}) {
     <Screen
       isFullWidth
       worksOffline
-      header={isWide ? <WideHeader title={t('common:home')} /> : <HomeHeader />}
+      header={
+        isWide ? (
+          <WideHeader title={t('common:home')}>
+            <ModuleSlot name="homeStatus" />
+          </WideHeader>
+        ) : (
+          <HomeHeader />
+        )
+      }
       toolbar={
         <ScanPanel
           scan={scan}
-          prompt={t('scanPrompt')}
-          onPress={() => navigation.navigate('ItemSearch')}
+          prompt={t(isWide ? 'search:scanPrompt' : 'search:prompt')}
+          onPress={() => navigation.navigate('Search')}
         />
       }>
       {isPermitted('manage') && <SetupChecklist />}
       <ModuleSlot name="homeNotices" />
-      <TileGrid />
+      {isWide ? <WorkToday /> : <TileGrid />}
     </Screen>
   );
 }

@@ -4,6 +4,8 @@ import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import AppButton from '../../../components/base/AppButton.jsx';
+import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import CardList from '../../../components/layout/CardList.jsx';
@@ -67,6 +69,23 @@ export default function QueueScreen() {
       subtitle={
         lastSyncedAt &&
         t('queue.lastSynced', {time: formatTimestamp(lastSyncedAt)})
+      }
+      aside={
+        <Card title={t('queue.device')}>
+          <KeyValueRow
+            label={t('queue.connection')}
+            value={t(isOnline ? 'queue.online' : 'queue.offline')}
+          />
+          {SECTION_ORDER.map(section => (
+            <KeyValueRow
+              key={section}
+              label={t(`queue.sections.${section}`)}
+              value={
+                entries.filter(entry => getSection(entry) === section).length
+              }
+            />
+          ))}
+        </Card>
       }
       toolbar={
         error &&

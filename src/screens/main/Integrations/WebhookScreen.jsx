@@ -13,6 +13,7 @@ import EditButton from '../../../components/records/EditButton.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import usePagedList from '../../../hooks/records/usePagedList.js';
+import useLayout from '../../../hooks/session/useLayout.js';
 import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
 import DeliveryCard from './DeliveryCard.jsx';
 import SecretDialog from './SecretDialog.jsx';
@@ -21,6 +22,7 @@ import WebhookCard from './WebhookCard.jsx';
 function WebhookDetails({webhook, url}) {
   const {t} = useTranslation('integrations');
   const navigation = useNavigation();
+  const {isWide} = useLayout();
   const [status, setStatus] = useState();
   const [isSecretOpen, setIsSecretOpen] = useState(false);
   const query = usePagedList(`${url}/deliveries`, {
@@ -31,9 +33,29 @@ function WebhookDetails({webhook, url}) {
     {label: t('common:all')},
     ...listStatusPresets(DELIVERY_STATUSES),
   ];
+  const summary = (
+    <>
+      {!webhook.active && (
+        <Notice tone="warning" message={t('webhooks.offNotice')} />
+      )}
+      <WebhookCard
+        webhook={webhook}
+        actions={
+          <AppButton
+            isCompact
+            variant="outline"
+            icon="key-outline"
+            label={t('webhooks.secret')}
+            onPress={() => setIsSecretOpen(true)}
+          />
+        }
+      />
+    </>
+  );
   return (
     <Screen
       hasList
+      aside={summary}
       title={webhook.name}
       footer={
         <>
@@ -49,21 +71,7 @@ function WebhookDetails({webhook, url}) {
         query={query}
         header={
           <>
-            {!webhook.active && (
-              <Notice tone="warning" message={t('webhooks.offNotice')} />
-            )}
-            <WebhookCard
-              webhook={webhook}
-              actions={
-                <AppButton
-                  isCompact
-                  variant="outline"
-                  icon="key-outline"
-                  label={t('webhooks.secret')}
-                  onPress={() => setIsSecretOpen(true)}
-                />
-              }
-            />
+            {!isWide && summary}
             <SectionTitle>{t('deliveries.title')}</SectionTitle>
             <FilterChips
               options={statusOptions}

@@ -13,16 +13,36 @@ export default {
   userSections: [{component: OwnedKeyList, permission: 'manage'}],
   screens: [
     {name: 'Integrations', component: IntegrationsScreen, permission},
-    {name: 'ApiKeys', component: ApiKeyListScreen, permission},
-    {name: 'ApiKeyForm', component: ApiKeyFormScreen, permission},
-    {name: 'Webhooks', component: WebhookListScreen, permission},
+    {
+      name: 'ApiKeys',
+      component: ApiKeyListScreen,
+      parentScreen: 'Integrations',
+      permission,
+    },
+    {
+      name: 'ApiKeyForm',
+      component: ApiKeyFormScreen,
+      parentScreen: 'ApiKeys',
+      permission,
+    },
+    {
+      name: 'Webhooks',
+      component: WebhookListScreen,
+      parentScreen: 'Integrations',
+      permission,
+    },
     {
       name: 'Webhook',
       component: WebhookScreen,
       permission,
       fallbackScreen: 'Webhooks',
     },
-    {name: 'WebhookForm', component: WebhookFormScreen, permission},
+    {
+      name: 'WebhookForm',
+      component: WebhookFormScreen,
+      parentScreen: 'Webhooks',
+      permission,
+    },
     {
       name: 'WebhookDelivery',
       component: DeliveryScreen,

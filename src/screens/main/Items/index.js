@@ -3,7 +3,7 @@ import EditItemsButton from './EditItemsButton.jsx';
 import ItemFormScreen from './ItemFormScreen.jsx';
 import ItemListScreen from './ItemListScreen.jsx';
 import ItemScreen from './ItemScreen.jsx';
-import ItemSearchScreen from './ItemSearchScreen.jsx';
+import searchKinds from './searchKinds.js';
 
 function getScanRoute({kind, item, bin, lotOrSerial}) {
   if (kind === 'bin') {
@@ -18,22 +18,28 @@ function getScanRoute({kind, item, bin, lotOrSerial}) {
 }
 
 export default {
+  searchKinds,
   screens: [
-    {name: 'ItemSearch', component: ItemSearchScreen, permission: 'lookup'},
     {
       name: 'Item',
       component: ItemScreen,
       permission: 'lookup',
-      fallbackScreen: 'ItemSearch',
+      fallbackScreen: 'Items',
     },
     {
       name: 'Bin',
       component: BinScreen,
+      parentScreen: 'Bins',
       permission: 'lookup',
       fallbackScreen: 'Home',
     },
     {name: 'Items', component: ItemListScreen, permission: 'lookup'},
-    {name: 'ItemForm', component: ItemFormScreen, permission: 'manage'},
+    {
+      name: 'ItemForm',
+      component: ItemFormScreen,
+      parentScreen: 'Items',
+      permission: 'manage',
+    },
   ],
   ItemsBulkActions: [{component: EditItemsButton, permission: 'manage'}],
   menuEntries: [

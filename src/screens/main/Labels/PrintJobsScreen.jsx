@@ -8,6 +8,7 @@ import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import useConfirm from '../../../hooks/session/useConfirm.js';
+import useLayout from '../../../hooks/session/useLayout.js';
 import {removePrintJob} from '../../../redux/printing/printJobsSlice.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
 import PrinterCard from './PrinterCard.jsx';
@@ -18,6 +19,7 @@ export default function PrintJobsScreen() {
   const dispatch = useDispatch();
   const requestConfirmation = useConfirm();
   const {jobs, displayName, isSending, sendJobs} = usePrinter();
+  const {isWide} = useLayout();
   const hasJobs = jobs.length > 0;
 
   async function confirmRemoval(job) {
@@ -83,6 +85,7 @@ export default function PrintJobsScreen() {
       worksOffline
       title={t('jobs.title')}
       subtitle={displayName}
+      aside={<PrinterCard />}
       footer={
         jobs.length > 1 && (
           <AppButton
@@ -96,7 +99,8 @@ export default function PrintJobsScreen() {
         records={jobs}
         renderRecord={renderJob}
         footer={
-          hasJobs && (
+          hasJobs &&
+          !isWide && (
             <>
               <SectionTitle>{t('printer.title')}</SectionTitle>
               <PrinterCard />

@@ -9,6 +9,7 @@ import Screen from '../../../components/layout/Screen.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import useDownload from '../../../hooks/records/useDownload.js';
 import usePagedList from '../../../hooks/records/usePagedList.js';
+import useLayout from '../../../hooks/session/useLayout.js';
 import useSession from '../../../hooks/session/useSession.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty} from '../../../utils/format.js';
@@ -43,6 +44,7 @@ function buildTabs(trace) {
 
 function Trace({trace, stock}) {
   const {t} = useTranslation('lots');
+  const {isWide} = useLayout();
   const {isOnline} = useSession();
   const {downloadFile, isDownloading} = useDownload();
   const tabs = useMemo(() => buildTabs(trace), [trace]);
@@ -90,9 +92,35 @@ function Trace({trace, stock}) {
           },
         };
 
+  const summary = (
+    <>
+      <TracedLotCard
+        lot={origin}
+        actions={
+          <>
+            <ExpiryButton lot={origin} />
+            {affectedLots.length > 1 && (
+              <HoldButton lot={origin} isHeld={Boolean(origin.holdReason)} />
+            )}
+          </>
+        }
+      />
+      {untrackedSkus.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('trace.untrackedTitle')}
+          message={t('trace.untrackedMessage', {
+            skus: untrackedSkus.join(', '),
+          })}
+        />
+      )}
+    </>
+  );
+
   return (
     <Screen
       hasList
+      aside={summary}
       title={t('trace.title')}
       subtitle={describeLot(origin, stock)}
       footer={
@@ -122,29 +150,7 @@ function Trace({trace, stock}) {
       <CardList
         header={
           <>
-            <TracedLotCard
-              lot={origin}
-              actions={
-                <>
-                  <ExpiryButton lot={origin} />
-                  {affectedLots.length > 1 && (
-                    <HoldButton
-                      lot={origin}
-                      isHeld={Boolean(origin.holdReason)}
-                    />
-                  )}
-                </>
-              }
-            />
-            {untrackedSkus.length > 0 && (
-              <Notice
-                tone="warning"
-                title={t('trace.untrackedTitle')}
-                message={t('trace.untrackedMessage', {
-                  skus: untrackedSkus.join(', '),
-                })}
-              />
-            )}
+            {!isWide && summary}
             <FilterChips
               options={[
                 ...tabOptions,

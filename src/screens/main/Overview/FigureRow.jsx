@@ -8,7 +8,7 @@ import {colors, metrics, tones} from '../../../utils/theme.js';
 export default function FigureRow({label, detail, value, tone, onPress}) {
   return (
     <Touchable
-      aria-label={joinDetails(`${label}: ${value}`, detail)}
+      aria-label={`${joinDetails(label, detail)}: ${value}`}
       onPress={() => onPress()}
       style={[styles.row, {borderLeftColor: tones[tone].accent}]}>
       <View style={styles.texts}>

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import Columns from '../../../components/layout/Columns.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
+import {useContentWidth} from '../../../hooks/session/useLayout.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import {metrics} from '../../../utils/theme.js';
 import ActivityCard from './ActivityCard.jsx';
 import AttentionCard from './AttentionCard.jsx';
 import DevicesCard from './DevicesCard.jsx';
@@ -10,28 +10,34 @@ import OrderCards from './OrderCards.jsx';
 import QuotePipelineCard from './QuotePipelineCard.jsx';
 import StockValueCard from './StockValueCard.jsx';
 
+const THREE_COLUMN_WIDTH = 1180;
+
 export default function OverviewScreen() {
   const {t} = useTranslation('overview');
   const {warehouse} = useWarehouse();
+  const hasThreeColumns = useContentWidth() >= THREE_COLUMN_WIDTH;
   return (
     <Screen isFullWidth title={t('title')} subtitle={warehouse.name}>
-      <View style={styles.columns}>
-        <View style={styles.column}>
+      <Columns>
+        <>
           <AttentionCard />
-          <OrderCards />
-        </View>
-        <View style={styles.column}>
-          <StockValueCard />
+          {hasThreeColumns ? (
+            <>
+              <StockValueCard />
+              <DevicesCard />
+            </>
+          ) : (
+            <OrderCards />
+          )}
+        </>
+        {hasThreeColumns && <OrderCards />}
+        <>
+          {!hasThreeColumns && <StockValueCard />}
           <QuotePipelineCard />
           <ActivityCard />
-          <DevicesCard />
-        </View>
-      </View>
+          {!hasThreeColumns && <DevicesCard />}
+        </>
+      </Columns>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: metrics.gap},
-  column: {flexGrow: 1, flexBasis: 380, maxWidth: '100%', gap: metrics.gap},
-});

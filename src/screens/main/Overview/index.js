@@ -8,9 +8,24 @@ const permission = 'manage';
 export default {
   screens: [
     {name: 'Overview', component: OverviewScreen, permission},
-    {name: 'DayActivity', component: DayActivityScreen, permission},
-    {name: 'Devices', component: DeviceListScreen, permission},
-    {name: 'Valuation', component: ValuationScreen, permission},
+    {
+      name: 'DayActivity',
+      component: DayActivityScreen,
+      parentScreen: 'Overview',
+      permission,
+    },
+    {
+      name: 'Devices',
+      component: DeviceListScreen,
+      parentScreen: 'Overview',
+      permission,
+    },
+    {
+      name: 'Valuation',
+      component: ValuationScreen,
+      parentScreen: 'Overview',
+      permission,
+    },
   ],
   menuEntries: [
     {

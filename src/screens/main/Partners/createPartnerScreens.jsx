@@ -77,6 +77,11 @@ export default function createPartnerScreens({
       permission,
       fallbackScreen: listScreen,
     },
-    {name: formScreen, component: PartnerFormScreen, permission},
+    {
+      name: formScreen,
+      component: PartnerFormScreen,
+      parentScreen: listScreen,
+      permission,
+    },
   ];
 }

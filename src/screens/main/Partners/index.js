@@ -3,9 +3,11 @@ import {createMenuEntry} from '../Manage/menuEntries.js';
 import createPartnerScreens from './createPartnerScreens.jsx';
 import CustomerListFields from './CustomerListFields.jsx';
 import CustomerScreen from './CustomerScreen.jsx';
+import searchKinds from './searchKinds.js';
 import SupplierScreen from './SupplierScreen.jsx';
 
 export default {
+  searchKinds,
   screens: [
     ...createPartnerScreens({
       collection: 'customers',

@@ -1,9 +1,11 @@
 import DraftSelectionButton from './DraftSelectionButton.jsx';
+import homeEntries from './homeEntries.js';
 import PlanningScreen from './PlanningScreen.jsx';
 
 const permission = 'manage';
 
 export default {
+  ...homeEntries,
   screens: [{name: 'Planning', component: PlanningScreen, permission}],
   PlanningBulkActions: [{component: DraftSelectionButton, permission}],
   menuEntries: [

@@ -4,9 +4,11 @@ import BomFormScreen from './BomFormScreen.jsx';
 import BomListScreen from './BomListScreen.jsx';
 import BomScreen from './BomScreen.jsx';
 import createTaskScreen from './createTaskScreen.jsx';
+import homeEntries from './homeEntries.js';
 import IssueComponents from './IssueComponents.jsx';
 import ReportOutput from './ReportOutput.jsx';
 import ReturnComponents from './ReturnComponents.jsx';
+import searchKinds from './searchKinds.js';
 import WorkOrderFormScreen from './WorkOrderFormScreen.jsx';
 import WorkOrderListScreen, {
   listOpenWorkOrders,
@@ -16,6 +18,8 @@ import WorkOrderScreen from './WorkOrderScreen.jsx';
 const permission = 'produce';
 
 export default {
+  ...homeEntries,
+  searchKinds,
   screens: [
     {name: 'WorkOrders', component: WorkOrderListScreen, permission},
     {
@@ -42,7 +46,12 @@ export default {
       permission,
       fallbackScreen: 'WorkOrders',
     },
-    {name: 'Boms', component: BomListScreen, permission},
+    {
+      name: 'Boms',
+      component: BomListScreen,
+      parentScreen: 'WorkOrders',
+      permission,
+    },
     {
       name: 'Bom',
       component: BomScreen,
@@ -53,6 +62,7 @@ export default {
     {
       name: 'WorkOrderForm',
       component: WorkOrderFormScreen,
+      parentScreen: 'WorkOrders',
       permission: 'manage',
     },
     {

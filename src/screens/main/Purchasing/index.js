@@ -1,4 +1,5 @@
 import createBulkAction from '../../../components/lists/createBulkAction.jsx';
+import homeEntries from './homeEntries.js';
 import NewPurchaseOrderButton from './NewPurchaseOrderButton.jsx';
 import PurchaseOrderFormScreen from './PurchaseOrderFormScreen.jsx';
 import PurchaseOrderListScreen from './PurchaseOrderListScreen.jsx';
@@ -7,10 +8,13 @@ import ReceiveListScreen, {
   listOpenPurchaseOrders,
 } from './ReceiveListScreen.jsx';
 import ReceiveOrderScreen from './ReceiveOrderScreen.jsx';
+import searchKinds from './searchKinds.js';
 
 const permission = 'manage';
 
 export default {
+  ...homeEntries,
+  searchKinds,
   screens: [
     {name: 'Receive', component: ReceiveListScreen, permission: 'receive'},
     {
@@ -26,7 +30,12 @@ export default {
       permission,
       fallbackScreen: 'PurchaseOrders',
     },
-    {name: 'PurchaseOrderForm', component: PurchaseOrderFormScreen, permission},
+    {
+      name: 'PurchaseOrderForm',
+      component: PurchaseOrderFormScreen,
+      parentScreen: 'PurchaseOrders',
+      permission,
+    },
   ],
   menuEntries: [
     {

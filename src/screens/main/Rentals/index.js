@@ -8,6 +8,7 @@ import CheckOutScreen from './CheckOutScreen.jsx';
 import EnrolItemButton from './EnrolItemButton.jsx';
 import EnrolScreen from './EnrolScreen.jsx';
 import FleetSerialButton from './FleetSerialButton.jsx';
+import homeEntries from './homeEntries.js';
 import RentalsScreen from './RentalsScreen.jsx';
 import RentalUnitScreen from './RentalUnitScreen.jsx';
 
@@ -29,6 +30,7 @@ function getHandoverRoute({kind, value}, state) {
 }
 
 export default {
+  ...homeEntries,
   screens: [
     {name: 'Rentals', component: RentalsScreen, permission},
     {
@@ -37,9 +39,24 @@ export default {
       permission,
       fallbackScreen: 'Rentals',
     },
-    {name: 'CheckOut', component: CheckOutScreen, permission},
-    {name: 'CheckIn', component: CheckInScreen, permission},
-    {name: 'EnrolUnits', component: EnrolScreen, permission},
+    {
+      name: 'CheckOut',
+      component: CheckOutScreen,
+      parentScreen: 'Rentals',
+      permission,
+    },
+    {
+      name: 'CheckIn',
+      component: CheckInScreen,
+      parentScreen: 'Rentals',
+      permission,
+    },
+    {
+      name: 'EnrolUnits',
+      component: EnrolScreen,
+      parentScreen: 'Rentals',
+      permission,
+    },
   ],
   menuEntries: [
     {

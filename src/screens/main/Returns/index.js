@@ -1,5 +1,6 @@
 import {createElement} from 'react';
 import {createDocumentTarget} from '../Documents/scanTargets.js';
+import homeEntries from './homeEntries.js';
 import QuarantineScreen from './QuarantineScreen.jsx';
 import {OrderReturnButton, ReturnsButton} from './ReturnButtons.jsx';
 import {CUSTOMER_RETURN, RETURN_KINDS, SUPPLIER_RETURN} from './returnKinds.js';
@@ -17,12 +18,29 @@ function createEntry(kind, component, name) {
 }
 
 export default {
+  ...homeEntries,
   screens: [
-    {name: 'Returns', component: ReturnsScreen, permission},
-    {name: 'Quarantine', component: QuarantineScreen, permission},
+    {
+      name: 'Returns',
+      component: ReturnsScreen,
+      parentScreen: 'Receive',
+      permission,
+    },
+    {
+      name: 'Quarantine',
+      component: QuarantineScreen,
+      parentScreen: 'Returns',
+      permission,
+    },
     ...RETURN_KINDS.flatMap(kind => [
-      createEntry(kind, ReturnListScreen, kind.listScreen),
-      createEntry(kind, ReturnSearchScreen, kind.searchScreen),
+      {
+        ...createEntry(kind, ReturnListScreen, kind.listScreen),
+        parentScreen: 'Returns',
+      },
+      {
+        ...createEntry(kind, ReturnSearchScreen, kind.searchScreen),
+        parentScreen: 'Returns',
+      },
       {
         ...createEntry(kind, ReturnOrderScreen, kind.name),
         fallbackScreen: kind.listScreen,

@@ -1,4 +1,5 @@
 import CancelOrdersButton from './CancelOrdersButton.jsx';
+import homeEntries from './homeEntries.js';
 import OpportunityFormScreen from './OpportunityFormScreen.jsx';
 import OpportunityListScreen from './OpportunityListScreen.jsx';
 import OpportunityScreen from './OpportunityScreen.jsx';
@@ -10,10 +11,13 @@ import QuoteScreen from './QuoteScreen.jsx';
 import SalesOrderFormScreen from './SalesOrderFormScreen.jsx';
 import SalesOrderListScreen from './SalesOrderListScreen.jsx';
 import SalesOrderScreen from './SalesOrderScreen.jsx';
+import searchKinds from './searchKinds.js';
 
 const permission = 'sell';
 
 export default {
+  ...homeEntries,
+  searchKinds,
   screens: [
     {name: 'Opportunities', component: OpportunityListScreen, permission},
     {
@@ -22,7 +26,12 @@ export default {
       permission,
       fallbackScreen: 'Opportunities',
     },
-    {name: 'OpportunityForm', component: OpportunityFormScreen, permission},
+    {
+      name: 'OpportunityForm',
+      component: OpportunityFormScreen,
+      parentScreen: 'Opportunities',
+      permission,
+    },
     {name: 'Quotes', component: QuoteListScreen, permission},
     {
       name: 'Quote',
@@ -30,7 +39,12 @@ export default {
       permission,
       fallbackScreen: 'Quotes',
     },
-    {name: 'QuoteForm', component: QuoteFormScreen, permission},
+    {
+      name: 'QuoteForm',
+      component: QuoteFormScreen,
+      parentScreen: 'Quotes',
+      permission,
+    },
     {
       name: 'QuoteRevisions',
       component: QuoteRevisionListScreen,
@@ -51,7 +65,12 @@ export default {
       permission,
       fallbackScreen: 'SalesOrders',
     },
-    {name: 'SalesOrderForm', component: SalesOrderFormScreen, permission},
+    {
+      name: 'SalesOrderForm',
+      component: SalesOrderFormScreen,
+      parentScreen: 'SalesOrders',
+      permission,
+    },
   ],
   SalesOrdersBulkActions: [{component: CancelOrdersButton, permission}],
   menuEntries: [

@@ -5,12 +5,13 @@ import {useDispatch} from 'react-redux';
 import {z} from 'zod';
 import AppButton from '../../../components/base/AppButton.jsx';
 import AppText from '../../../components/base/AppText.jsx';
-import Card from '../../../components/base/Card.jsx';
+import Card, {CardGridContext} from '../../../components/base/Card.jsx';
 import FilterChips from '../../../components/base/FilterChips.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
 import TextField from '../../../components/form/TextField.jsx';
+import Columns from '../../../components/layout/Columns.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import useScannerStatus from '../../../hooks/scan/useScannerStatus.js';
@@ -42,57 +43,62 @@ export default function ScannerSettingsScreen() {
   }
 
   return (
-    <Screen worksOffline title={t('settings.title')}>
-      <SectionTitle>{t('settings.source')}</SectionTitle>
-      <FilterChips
-        options={SCAN_SOURCES.map(value => ({
-          value,
-          label: t(`settings.sources.${value}`),
-        }))}
-        value={scanSource}
-        onChange={chooseSource}
-      />
-      <AppText variant="caption">
-        {t(`settings.sourceHints.${scanSource}`)}
-      </AppText>
-      <Card
-        actions={
-          <>
-            <AppButton
-              isCompact
-              variant="outline"
-              label={t('settings.changeSeparator')}
-              onPress={() => setIsEditingSeparator(true)}
+    <Screen isFullWidth worksOffline title={t('settings.title')}>
+      <Columns>
+        <>
+          <SectionTitle>{t('settings.source')}</SectionTitle>
+          <FilterChips
+            options={SCAN_SOURCES.map(value => ({
+              value,
+              label: t(`settings.sources.${value}`),
+            }))}
+            value={scanSource}
+            onChange={chooseSource}
+          />
+          <AppText variant="caption">
+            {t(`settings.sourceHints.${scanSource}`)}
+          </AppText>
+          <Card
+            actions={
+              <>
+                <AppButton
+                  isCompact
+                  variant="outline"
+                  label={t('settings.changeSeparator')}
+                  onPress={() => setIsEditingSeparator(true)}
+                />
+                {cameraPermission === 'denied' && openSettings ? (
+                  <AppButton
+                    isCompact
+                    variant="outline"
+                    label={t('camera.allow')}
+                    onPress={openSettings}
+                  />
+                ) : null}
+              </>
+            }>
+            <KeyValueRow
+              label={t('settings.sources.sled')}
+              value={t(
+                isSledConnected
+                  ? 'settings.sledConnected'
+                  : 'settings.sledDisconnected',
+              )}
             />
-            {cameraPermission === 'denied' && openSettings ? (
-              <AppButton
-                isCompact
-                variant="outline"
-                label={t('camera.allow')}
-                onPress={openSettings}
-              />
-            ) : null}
-          </>
-        }>
-        <KeyValueRow
-          label={t('settings.sources.sled')}
-          value={t(
-            isSledConnected
-              ? 'settings.sledConnected'
-              : 'settings.sledDisconnected',
-          )}
-        />
-        <KeyValueRow
-          label={t('settings.sources.camera')}
-          value={t(`settings.permissions.${cameraPermission}`)}
-        />
-        <KeyValueRow label={t('settings.separator')} value={gs1Separator} />
-      </Card>
+            <KeyValueRow
+              label={t('settings.sources.camera')}
+              value={t(`settings.permissions.${cameraPermission}`)}
+            />
+            <KeyValueRow label={t('settings.separator')} value={gs1Separator} />
+          </Card>
 
-      <SectionTitle>{t('test.title')}</SectionTitle>
-      <ScanTest />
-
-      <ModuleSlot name="scannerSettingsSections" />
+          <SectionTitle>{t('test.title')}</SectionTitle>
+          <ScanTest />
+        </>
+        <CardGridContext value={false}>
+          <ModuleSlot name="scannerSettingsSections" />
+        </CardGridContext>
+      </Columns>
 
       {isEditingSeparator && (
         <FormDialog

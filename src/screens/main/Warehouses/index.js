@@ -12,12 +12,32 @@ const permission = 'manage';
 export default {
   screens: [
     {name: 'Bins', component: BinListScreen, permission},
-    {name: 'BinForm', component: BinFormScreen, permission},
-    {name: 'BinRange', component: BinRangeScreen, permission},
     {name: 'WarehouseMap', component: WarehouseMapScreen, permission},
-    {name: 'WarehouseLayout', component: WarehouseLayoutScreen, permission},
+    {
+      name: 'WarehouseLayout',
+      component: WarehouseLayoutScreen,
+      parentScreen: 'WarehouseMap',
+      permission,
+    },
+    {
+      name: 'BinForm',
+      component: BinFormScreen,
+      parentScreen: 'Bins',
+      permission,
+    },
+    {
+      name: 'BinRange',
+      component: BinRangeScreen,
+      parentScreen: 'Bins',
+      permission,
+    },
     {name: 'Warehouses', component: WarehouseListScreen, permission},
-    {name: 'WarehouseForm', component: WarehouseFormScreen, permission},
+    {
+      name: 'WarehouseForm',
+      component: WarehouseFormScreen,
+      parentScreen: 'Warehouses',
+      permission,
+    },
   ],
   manageEntries: [
     createMenuEntry('records', 'bins', 'Bins'),

@@ -1,0 +1,14 @@
+import {defineBinStockPanel} from '../../../components/panels/binStockPanel.js';
+
+export const PUT_AWAY_PANEL = {
+  ...defineBinStockPanel('receiving'),
+  textKey: 'home:panels.putAway',
+  position: 70,
+  isSecondary: true,
+  icon: 'dolly',
+  getRoute: ({binId}) => ['Move', {binId}],
+  getListRoute: ([{binId}]) => ['Bin', {id: binId}],
+  permission: 'moveStock',
+};
+
+export default {homePanels: [PUT_AWAY_PANEL]};

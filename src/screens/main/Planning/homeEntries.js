@@ -1,0 +1,19 @@
+export default {
+  homePanels: [
+    {
+      textKey: 'home:panels.shortages',
+      position: 30,
+      icon: 'chart-timeline-variant',
+      url: '/planning',
+      listColumns: ({t}) => [
+        {name: 'sku', type: 'code'},
+        {name: 'name', width: 200},
+        {name: 'onHand', label: t('items:onHand'), type: 'number'},
+        {name: 'shortfall', label: t('home:columns.short'), type: 'number'},
+      ],
+      getRoute: ({itemId}) => ['Item', {id: itemId}],
+      listRoute: ['Planning'],
+      permission: 'manage',
+    },
+  ],
+};

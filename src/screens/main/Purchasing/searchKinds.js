@@ -1,0 +1,13 @@
+import {createOrderSearchKind} from '../../../utils/orderSearchKind.js';
+
+export default [
+  createOrderSearchKind({
+    kind: 'purchaseOrders',
+    position: 50,
+    icon: 'clipboard-arrow-down-outline',
+    permission: 'receive',
+    screen: 'PurchaseOrder',
+    screenPermission: 'manage',
+    detailField: 'supplierName',
+  }),
+];
