@@ -62,9 +62,8 @@ export default function WarehouseMap({
   const routePath = `M${traceRoute(layout, locatedStops)
     .map(({aisle, position}) => `${getX(aisle)} ${getY(position)}`)
     .join('L')}`;
-  const crossAislePath = [0, ...layout.crossAislePositions, layout.aisleLength]
-    .map(position => `M0 ${getY(position)}H${width}`)
-    .join('');
+  const buildCrossAislePath = positions =>
+    positions.map(position => `M0 ${getY(position)}H${width}`).join('');
   const Column = onAislePress ? Touchable : View;
 
   return (
@@ -113,12 +112,16 @@ export default function WarehouseMap({
                 />
               ))}
               <Path
-                d={crossAislePath}
+                d={buildCrossAislePath(layout.crossAislePositions)}
                 stroke={colors.surface}
                 strokeWidth={12}
               />
               <Path
-                d={crossAislePath}
+                d={buildCrossAislePath([
+                  0,
+                  ...layout.crossAislePositions,
+                  layout.aisleLength,
+                ])}
                 stroke={tones.neutral.accent}
                 strokeDasharray="4 4"
               />

@@ -5,10 +5,11 @@ import {clamp, sortBy} from 'es-toolkit';
 // All lengths are in pixels. The front cross aisle is at the bottom, and aisles without bins take no room.
 
 export const MARKER_SIZE = 22;
-export const TOP_MARGIN = 44;
+const TOP_MARGIN = 44;
 const BOTTOM_MARGIN = 46;
 const SIDE_MARGIN = 14;
-const RACK_GAP = 3;
+const RACK_GAP = 5;
+const RACK_RADIUS = 3;
 const MIN_COLUMN_WIDTH = 48;
 const MAX_COLUMN_WIDTH = 96;
 const NAME_CHARACTER_WIDTH = 8;
@@ -35,6 +36,20 @@ function getBayPitch(baysByAisle) {
     )
     .sort((left, right) => left - right);
   return gaps[Math.floor((gaps.length - 1) / 2)];
+}
+
+/** Returns the SVG path of a rectangle with rounded corners. */
+function buildRackPath(x, y, width, height) {
+  const radius = Math.min(RACK_RADIUS, height / 2);
+  const buildCorner = (xSign, ySign) =>
+    `a${radius} ${radius} 0 0 1 ${xSign * radius} ${ySign * radius}`;
+  return [
+    `M${x + radius} ${y}`,
+    `H${x + width - radius}${buildCorner(1, 1)}`,
+    `V${y + height - radius}${buildCorner(-1, 1)}`,
+    `H${x + radius}${buildCorner(-1, -1)}`,
+    `V${y + radius}${buildCorner(1, -1)}z`,
+  ].join('');
 }
 
 /** Returns the size of the drawing of a `buildWarehouseMap` result, its scales, and an SVG path of the racks per usage. */
@@ -66,7 +81,7 @@ export function buildMapGeometry(
 
   // A bay with both usages shows one on each side of the aisle.
   const rackPaths = {pick: '', bulk: ''};
-  const rackWidth = columnWidth * 0.26;
+  const rackWidth = columnWidth * 0.22;
   for (const bins of baysByAisle.flat()) {
     const [{aisle, position}] = bins;
     const usages = bins.map(bin => bin.usage).sort();
@@ -77,8 +92,12 @@ export function buildMapGeometry(
       const x =
         getX(aisle) +
         (side * (columnWidth - RACK_GAP - rackWidth) - rackWidth) / 2;
-      rackPaths[usage] +=
-        `M${x} ${getY(position) - bayHeight / 2}h${rackWidth}v${bayHeight}h${-rackWidth}z`;
+      rackPaths[usage] += buildRackPath(
+        x,
+        getY(position) - bayHeight / 2,
+        rackWidth,
+        bayHeight,
+      );
     }
   }
   return {

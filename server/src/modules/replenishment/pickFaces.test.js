@@ -28,6 +28,7 @@ test('pick faces are listed in bin order, searched, and removed with their bin',
 
   assert.deepEqual(await listCodes(`itemId=${item.id}`), ['A-9', 'A-10']);
   assert.deepEqual(await listCodes('search=A-10'), ['A-10']);
+  assert.equal((await manager.get('/pick-faces?totals=true')).totals.count, 2);
   await manager.request('DELETE', `/bins/${binId}`);
   assert.deepEqual(await listCodes(`itemId=${item.id}`), ['A-9']);
 });

@@ -115,8 +115,8 @@ export default function BinRangeScreen() {
         </Card>
       )}
       <BinUsageField />
+      <NumberField name="aisle" inputMode="numeric" label={t('aisle')} />
       <FieldRow>
-        <NumberField name="aisle" inputMode="numeric" label={t('aisle')} />
         <NumberField name="firstPosition" label={t('firstPosition')} />
         <NumberField name="lastPosition" label={t('lastPosition')} />
       </FieldRow>
