@@ -4,8 +4,6 @@ export {refuseRollback as down} from '../src/database/ddl.js';
 
 // Each list scans one index, which holds every column that it searches, filters, sorts or sums.
 const SEARCH_INDEX_COLUMNS = {
-  items: `deleted, sku, id, name, barcode, category, supplierId, tracking, reorderPoint,
-    leadTimeDays, weightKg, unitCost, unitPrice`,
   purchase_orders:
     'warehouseId, createdAt, id, status, number, supplierId, nextDueDate, lineCount, totalCost',
   quotes: `warehouseId, createdAt, id, status, number, customerId, customerReference, opportunityId,

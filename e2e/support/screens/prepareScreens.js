@@ -10,7 +10,6 @@ const SCREENS_WITHOUT_PARAMS = [
   'Exceptions', 'Bins', 'BinRange', 'Customers', 'Suppliers', 'Users', 'Warehouses', 'Company',
   'WarehouseMap', 'WarehouseLayout', 'Replenish', 'PickFaces', 'PickFaceForm',
   'Import', 'Export', 'Integrations', 'ApiKeys', 'ApiKeyForm', 'Webhooks',
-  'Stock', 'StockHistory',
 ];
 
 /**
@@ -52,6 +51,7 @@ export async function prepareScreens(demo, webhookUrl) {
       {itemId: longRecords.item.id, lotOrSerial: longRecords.lotOrSerial},
       'Trace',
     ],
+    [{search: valve.sku}, 'Stock', 'StockHistory'],
     [{id: longRecords.bin.id}, 'Bin', 'BinForm'],
     [{binId: longRecords.bin.id}, 'Move', 'Count'],
     [

@@ -33,6 +33,7 @@ const METADATA_FIELDS = {
  * - `beforeWrite(trx, revisions)`: other effects of saving records, whoever saves them.
  * - `sums`: `{field: sql}`, the expressions that a list's totals add up. `relatedSums` are
  *   `{field: (db, idQuery, filters) => query}`, each a sum over another table's rows for those records.
+ * - `chooseListIndex(filters, sortName)`: the index that a list must scan, if any. Totals have no `sortName`.
  * - `listPlannedLines(record)`: the parts of the record that planning reads, each with an `itemId`.
  */
 export default class Repository {
@@ -112,6 +113,13 @@ export default class Repository {
     return query => query.modify(modifyQuery).modify(applySearch);
   }
 
+  selectListRows(db, filters, sortName) {
+    const indexName = this.chooseListIndex?.(filters, sortName);
+    return indexName
+      ? db.fromRaw('?? FORCE INDEX (??)', [this.table, indexName])
+      : db(this.table);
+  }
+
   getSort(name) {
     const lookup = this.lookups[name];
     return {
@@ -124,7 +132,7 @@ export default class Repository {
 
   /** Returns the `count` and `sums` of the records on all pages of `listPage`. */
   async getTotals(db, pageQuery, modifyQuery) {
-    const query = db(this.table).modify(
+    const query = this.selectListRows(db, pageQuery).modify(
       await this.buildListFilter(db, pageQuery, modifyQuery),
     );
     const relatedSums = mapValues(this.relatedSums, selectSum =>
@@ -142,7 +150,7 @@ export default class Repository {
     };
     const page = await fetchSortedPage(
       db,
-      db(table)
+      this.selectListRows(db, pageQuery, name)
         .select(`${table}.id`)
         .modify(await this.buildListFilter(db, pageQuery, modifyQuery)),
       {sorts: {[name]: this.getSort(name)}, keyColumns: [`${table}.id`]},

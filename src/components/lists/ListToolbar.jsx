@@ -75,7 +75,8 @@ export default function ListToolbar({
 
   return (
     <>
-      <ButtonRow style={[styles.row, !isWide && styles.narrowRow]}>
+      <ButtonRow
+        style={[styles.row, isWide ? styles.wideRow : styles.narrowRow]}>
         {isWide && chips}
         {searchLabel ? (
           <View style={[styles.search, isWide && styles.wideSearch]}>
@@ -133,6 +134,7 @@ export default function ListToolbar({
 const styles = StyleSheet.create({
   row: {alignItems: 'center', gap: 8},
   narrowRow: {gap: 0},
+  wideRow: {justifyContent: 'flex-end'},
   search: {flex: 1, minWidth: 130},
   wideSearch: {flexGrow: 100, maxWidth: 300},
   spacer: {flexGrow: 1, marginLeft: -8},

@@ -7,6 +7,15 @@ import Repository from '../../records/Repository.js';
 import {createEnumSort} from '../../records/sorting.js';
 import {ON_HAND_SORT, selectTotalOnHand} from '../ledger/queries/subqueries.js';
 
+/** Both indexes start with `deleted`, and the optimizer would scan one that lacks the sorted column. */
+function chooseListIndex({search, category, supplierId, tracking}, sortName) {
+  const isTextSort = ['sku', 'name'].includes(sortName);
+  if (search || (isTextSort && !category && !supplierId && !tracking)) {
+    return 'items_search_text';
+  }
+  return isTextSort ? undefined : 'items_list';
+}
+
 export const itemRepository = new Repository(itemRecord, {
   derivedColumns: {skuKey: item => foldCase(item.sku)},
   children: {
@@ -31,6 +40,7 @@ export const itemRepository = new Repository(itemRecord, {
     unitCost: {},
     unitPrice: {},
   },
+  chooseListIndex,
   relatedSums: {onHand: selectTotalOnHand},
   listPlannedLines: ({id, version}) => [{itemId: id, version}],
 });

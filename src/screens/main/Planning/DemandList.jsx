@@ -16,19 +16,37 @@ function describeDemand(t, {number, status, parentSku}) {
     : t('suggestedOrder', {sku: parentSku});
 }
 
+function getDemandRoute({workOrderId, parentItemId}) {
+  return workOrderId
+    ? ['WorkOrder', {id: workOrderId}]
+    : ['Bom', {itemId: parentItemId}];
+}
+
+export function DemandDialog({row, onClose}) {
+  const {t} = useTranslation('planning');
+  const navigation = useNavigation();
+  return (
+    <ChoiceDialog
+      title={t('demandsTitle', {name: row.name})}
+      url={`/planning/requirements/${row.itemId}/demands`}
+      buildOption={demand => ({
+        label: describeDemand(t, demand),
+        description: t('demandDetail', {
+          qty: formatQty(demand.qty),
+          date: formatDate(demand.needByDate),
+        }),
+      })}
+      onChoose={({record}) => navigation.navigate(...getDemandRoute(record))}
+      onClose={onClose}
+    />
+  );
+}
+
 /** The work orders and suggestions that need the component of `row`. */
 export default function DemandList({row}) {
   const {t} = useTranslation('planning');
   const navigation = useNavigation();
   const [isListOpen, setIsListOpen] = useState(false);
-
-  function openDemand({workOrderId, parentItemId}) {
-    if (workOrderId) {
-      navigation.navigate('WorkOrder', {id: workOrderId});
-    } else {
-      navigation.navigate('Bom', {itemId: parentItemId});
-    }
-  }
 
   return (
     <View>
@@ -37,7 +55,7 @@ export default function DemandList({row}) {
           key={demand.id}
           label={describeDemand(t, demand)}
           qty={demand.qty}
-          onPress={() => openDemand(demand)}
+          onPress={() => navigation.navigate(...getDemandRoute(demand))}
         />
       ))}
       {row.demandCount > row.demands.length && (
@@ -47,19 +65,7 @@ export default function DemandList({row}) {
         />
       )}
       {isListOpen && (
-        <ChoiceDialog
-          title={t('demandsTitle', {name: row.name})}
-          url={`/planning/requirements/${row.itemId}/demands`}
-          buildOption={demand => ({
-            label: describeDemand(t, demand),
-            description: t('demandDetail', {
-              qty: formatQty(demand.qty),
-              date: formatDate(demand.needByDate),
-            }),
-          })}
-          onChoose={({record}) => openDemand(record)}
-          onClose={() => setIsListOpen(false)}
-        />
+        <DemandDialog row={row} onClose={() => setIsListOpen(false)} />
       )}
     </View>
   );

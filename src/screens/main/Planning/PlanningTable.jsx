@@ -1,5 +1,6 @@
 import {countPlanningRows} from '@aisleworks/domain/features/planning/shortfall.js';
 import {omit} from 'es-toolkit';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Badge from '../../../components/base/Badge.jsx';
 import {
@@ -12,6 +13,7 @@ import {
   createSupplierFilter,
 } from '../../../components/lists/commonFilters.js';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import {DemandDialog} from './DemandList.jsx';
 import DraftResultDialog from './DraftResultDialog.jsx';
 import PlanningFooter from './PlanningFooter.jsx';
 import usePlanningDrafts from './usePlanningDrafts.js';
@@ -107,7 +109,9 @@ function listColumns(t, isRequirements) {
 export default function PlanningTable({list}) {
   const {t} = useTranslation('planning');
   const drafts = usePlanningDrafts(list);
-  const columns = listColumns(t, list === 'requirements');
+  const [openedRow, setOpenedRow] = useState(null);
+  const isRequirements = list === 'requirements';
+  const columns = listColumns(t, isRequirements);
   return (
     <>
       <RecordListScreen
@@ -137,7 +141,8 @@ export default function PlanningTable({list}) {
         }
         describeCount={values => t('lists:counts.items', values)}
         getKey={row => row.itemId}
-        getRoute={({itemId}) => ['Item', {id: itemId}]}
+        getRoute={({itemId}) => !isRequirements && ['Item', {id: itemId}]}
+        onRowPress={setOpenedRow}
         renderButtons={(firstPage, params) => (
           <PlanningFooter
             planning={{...drafts, counts: firstPage?.counts}}
@@ -145,6 +150,9 @@ export default function PlanningTable({list}) {
           />
         )}
       />
+      {openedRow && (
+        <DemandDialog row={openedRow} onClose={() => setOpenedRow(null)} />
+      )}
       {drafts.result && (
         <DraftResultDialog
           result={drafts.result}

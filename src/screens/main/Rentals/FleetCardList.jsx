@@ -20,6 +20,7 @@ import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatQty} from '../../../utils/format.js';
 import {filterBySearch} from '../../../utils/search.js';
+import FleetTaskButtons from './FleetTaskButtons.jsx';
 import UnitCard from './UnitCard.jsx';
 
 /** Returns the fleet with the earliest due date first, then by serial. */
@@ -112,15 +113,7 @@ export default function FleetCardList({navigation, route: {params}}) {
       footer={
         units.length > 0 && (
           <>
-            <AppButton
-              variant="outline"
-              label={t('checkIn.title')}
-              onPress={() => navigation.navigate('CheckIn')}
-            />
-            <AppButton
-              label={t('checkOut.title')}
-              onPress={() => navigation.navigate('CheckOut')}
-            />
+            <FleetTaskButtons />
           </>
         )
       }>

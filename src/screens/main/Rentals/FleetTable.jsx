@@ -22,6 +22,7 @@ import {
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import ScanNavigationFeedback from '../../../components/scan/ScanNavigationFeedback.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import FleetTaskButtons from './FleetTaskButtons.jsx';
 
 /** The fleet as the server lists it. */
 export default function FleetTable({navigation}) {
@@ -91,15 +92,7 @@ export default function FleetTable({navigation}) {
             label={t('enrol.title')}
             onPress={() => navigation.navigate('EnrolUnits')}
           />
-          <AppButton
-            variant="outline"
-            label={t('checkIn.title')}
-            onPress={() => navigation.navigate('CheckIn')}
-          />
-          <AppButton
-            label={t('checkOut.title')}
-            onPress={() => navigation.navigate('CheckOut')}
-          />
+          <FleetTaskButtons />
         </>
       }
     />

@@ -22,7 +22,8 @@ import {
 import useValueFormatter from '../Overview/useValueFormatter.js';
 import getStockRoute from './getStockRoute.js';
 
-export default function StockHistoryScreen({navigation}) {
+export default function StockHistoryScreen({navigation, route}) {
+  const hasOneItem = Boolean(route.params?.itemId);
   const {t} = useTranslation('items');
   const {warehouse} = useWarehouse();
   const formatValue = useValueFormatter();
@@ -76,10 +77,10 @@ export default function StockHistoryScreen({navigation}) {
         },
         categoryColumn,
         {name: 'sku', type: 'code', width: 100},
-        {name: 'itemName', width: 170, isSecondary: true},
-        {name: 'lotOrSerial', width: 110, isSecondary: true},
-        {name: 'fromBinCode', label: t('movements.from'), width: 105},
-        {name: 'toBinCode', label: t('movements.to'), width: 105},
+        {name: 'itemName', width: 170, isHidden: hasOneItem, isSecondary: true},
+        {name: 'lotOrSerial', width: 125, isSecondary: true},
+        {name: 'fromBinCode', label: t('movements.from'), width: 118},
+        {name: 'toBinCode', label: t('movements.to'), width: 118},
         {name: 'refNumber', label: t('lists:order'), width: 95},
         {name: 'userName', width: 120, isSecondary: true},
         {name: 'reason', isHidden: true},
@@ -88,7 +89,7 @@ export default function StockHistoryScreen({navigation}) {
           name: 'qtyChange',
           label: t('history.change'),
           type: 'change',
-          width: 70,
+          isHidden: !hasOneItem,
         },
         {name: 'unitCost', type: 'money', isHidden: true},
         {

@@ -16,7 +16,6 @@ export default function StockListScreen() {
   const {warehouse} = useWarehouse();
   return (
     <RecordListScreen
-      keepOffline
       title={t('title')}
       subtitle={warehouse.name}
       url="/stock-balances"

@@ -88,7 +88,7 @@ export async function listValuation(db, {timeZone}, filters) {
   const page = await fetchSortedPage(
     db,
     db
-      .fromRaw('items FORCE INDEX (items_search)')
+      .fromRaw('items FORCE INDEX (items_search_text)')
       .select({itemId: 'id', sku: 'sku', itemName: 'name', uom: 'uom'})
       .modify(applyItemFilter, filters)
       .whereRaw('? > 0', [openingAndMovedQty]),
