@@ -47,16 +47,6 @@ function getFilters(params) {
   return {deleted: false, ...filters};
 }
 
-function sortRecords(records, sort) {
-  return sort
-    ? orderBy(
-        records,
-        [sort.replace(/^-/, '')],
-        [sort.startsWith('-') ? 'desc' : 'asc'],
-      )
-    : records;
-}
-
 /**
  * Returns the page for `params` from the cached `pages` (`{data, nextCursor, params}`, oldest first) of
  * one list. Returns undefined for an unknown filter, and when no match may only mean a missing page.
