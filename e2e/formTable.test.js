@@ -10,6 +10,7 @@ import {
 } from '../dev/fakes/webhookReceiver.js';
 import {VIEWPORTS} from './support/AppDriver.js';
 import {listActionForms} from './support/forms/actionForms.js';
+import {listBinForms} from './support/forms/binForms.js';
 import {listConfirmations} from './support/forms/confirmations.js';
 import {listDeviceForms} from './support/forms/deviceForms.js';
 import {
@@ -67,6 +68,7 @@ await fixtures.addStock(context.item, context.bin, 1000);
 const FORMS = [
   listRecordForms,
   listRentalForms,
+  listBinForms,
   listActionForms,
   listConfirmations,
   listDeviceForms,

@@ -20,14 +20,17 @@ export default function BinListScreen({navigation}) {
     isSortable: true,
   };
 
-  function getCardProps({id, code, barcode, kind}) {
+  function getCardProps({id, code, barcode, kind, usage}) {
     const count = uniqBy(
       state.find('balances', 'binId', id),
       balance => balance.itemId,
     ).length;
     return {
       title: code,
-      subtitle: joinDetails(t(`binKinds.${kind}`), barcode !== code && barcode),
+      subtitle: joinDetails(
+        t(kind === 'storage' ? `binUsages.${usage}` : `binKinds.${kind}`),
+        barcode !== code && barcode,
+      ),
       trailing:
         count > 0 ? (
           t('stock.items', {count})
@@ -46,6 +49,12 @@ export default function BinListScreen({navigation}) {
       columns={[
         {name: 'code', type: 'code', width: 160, isSortable: true},
         kindColumn,
+        {
+          name: 'usage',
+          valueLabels: getValueLabels('binUsages'),
+          render: ({kind, usage}) =>
+            kind === 'storage' ? t(`binUsages.${usage}`) : '',
+        },
         {name: 'barcode', isSortable: true},
         {name: 'itemCount', type: 'number'},
       ]}
