@@ -57,7 +57,11 @@ export default class FaultyDevice extends TestDevice {
 
   drawFault(weights) {
     const fault =
-      this.simulation.hasFaults && this.random.drawKey({...weights, '': 100});
+      this.simulation.hasFaults &&
+      this.random.drawKey({
+        ...this.simulation.boostMissingEvents(weights),
+        '': 100,
+      });
     if (fault) {
       this.simulation.countEvent(fault);
     }

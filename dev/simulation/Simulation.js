@@ -1,4 +1,5 @@
 import {setTimeout as delay} from 'node:timers/promises';
+import {mapValues} from 'es-toolkit';
 import {isDatabaseUnavailable} from '../../server/src/database/connection.js';
 import {issueToken} from '../../server/src/modules/auth/tokens.js';
 import {
@@ -33,6 +34,13 @@ export default class Simulation {
 
   countEvent(name) {
     this.eventCounts[name] = (this.eventCounts[name] ?? 0) + 1;
+  }
+
+  /** Returns `weights`, by event name, raised for the events that have not occurred, so that a short run reaches them. */
+  boostMissingEvents(weights) {
+    return mapValues(weights, (weight, name) =>
+      this.eventCounts[name] ? weight : 4 * weight,
+    );
   }
 
   /** Calls `forwardRequest({baseURL})` for a random server, as a load balancer would. The result may be ignored. */

@@ -92,9 +92,13 @@ const STEPS = {
   ...INTERRUPTIONS,
 };
 const STEP_WEIGHTS = mapValues(STEPS, step => step.weight);
+const INTERRUPTION_WEIGHTS = mapValues(INTERRUPTIONS, step => step.weight);
 
 function runRandomStep(device) {
-  const name = device.random.drawKey(STEP_WEIGHTS);
+  const name = device.random.drawKey({
+    ...STEP_WEIGHTS,
+    ...device.simulation.boostMissingEvents(INTERRUPTION_WEIGHTS),
+  });
   if (name in INTERRUPTIONS) {
     device.simulation.countEvent(name);
   }

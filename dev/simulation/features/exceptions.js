@@ -47,7 +47,7 @@ async function decideExceptions(office, limit, maxAttemptCount) {
       await resolveException(
         office,
         exception,
-        random.drawBoolean(0.9) ? 'approve' : 'decline',
+        random.drawBoolean(0.93) ? 'approve' : 'decline',
       );
     } else if (exception.kind === 'discard') {
       await postDiscard(office, exception, maxAttemptCount);

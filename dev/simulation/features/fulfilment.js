@@ -115,7 +115,11 @@ function pickOrderTwice(device) {
 }
 
 async function packOrder(device) {
-  const order = drawOrder(device, ['packing']);
+  const order = drawOrder(
+    device,
+    ['packing'],
+    other => !needsPuttingBack(device, other),
+  );
   const session = new ScanSession(device, packTask, order.id);
   device.model
     .listStock(getToteLocation(order))
@@ -128,12 +132,12 @@ async function packOrder(device) {
 }
 
 /** Returns true for an order that cannot ship, and now and then for any other. */
-function needsPuttingBack({state, random}, {status, pickedStock}) {
+function needsPuttingBack({simulation, state, random}, {status, pickedStock}) {
   const today = new Date().toISOString().slice(0, 10);
   return (
     status === 'cancelled' ||
     pickedStock.some(stock => getStockRestriction(state, stock, today)) ||
-    random.drawBoolean(0.05)
+    random.drawBoolean(simulation.eventCounts['action:unpack'] ? 0.01 : 0.1)
   );
 }
 

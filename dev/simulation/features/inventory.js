@@ -103,11 +103,15 @@ async function reverseMistakes(office) {
   const {mistakeIds} = office.warehouse;
   for (const refId of mistakeIds) {
     if (await office.sendRequest('GET', `/stock-txns/${refId}`)) {
-      await office.createRecord('/stock-txns', {
-        type: 'reversal',
-        refId,
-        reason: 'Entered by mistake',
-      });
+      if (
+        await office.createRecord('/stock-txns', {
+          type: 'reversal',
+          refId,
+          reason: 'Entered by mistake',
+        })
+      ) {
+        office.simulation.countEvent('reversal');
+      }
       mistakeIds.delete(refId);
     }
   }
@@ -190,7 +194,7 @@ export default {
     move: {roles, weight: 5, perform: moveGoods},
     addStock: {roles, weight: 0.3, perform: addFoundGoods},
     scrap: {roles, weight: 1, perform: scrapGoods},
-    mistake: {roles, weight: 0.3, perform: enterMistake},
+    mistake: {roles, weight: 0.15, perform: enterMistake},
     count: {
       roles,
       weight: 2,
@@ -207,6 +211,7 @@ export default {
   },
   runOfficeWork: reverseMistakes,
   finishOfficeWork: reverseMistakes,
+  expectedEvents: ['reversal'],
   stockSql: `
     SELECT binId AS location, itemId, lotOrSerial, qty FROM stock_balances
     JOIN bins ON bins.id = binId WHERE kind IN ('storage', 'receiving', 'quarantine')`,

@@ -115,6 +115,7 @@ function prefersEditing(device, {source, rejection}, {task, refId, redoDraft}) {
   }
   return (
     source &&
+    rejection.code !== 'OVER_RECEIPT' &&
     device.random.drawBoolean(0.2) &&
     listRefusedLines(new ScanSession(device, task, refId, source.draft))
       .length < source.draft.lines.length

@@ -54,7 +54,8 @@ function buildBackorder(state, order, shortLines) {
     number: getBackorderNumber(state, order),
     backorderOfId: order.id,
     queueKey: getQueueKey(order),
-    status: 'open',
+    // A device that missed the cancellation may have picked the backorder too.
+    status: order.status === 'cancelled' ? 'cancelled' : 'open',
     externalId: null,
     quoteId: null,
     pickerName: null,
@@ -144,7 +145,7 @@ export default {
       shippedAt: posting.occurredAt,
     });
 
-    if (transaction.createBackorder && !isCancelled && shortLines.length > 0) {
+    if (transaction.createBackorder && shortLines.length > 0) {
       putReservingOrder(
         posting.state,
         salesOrderRecord,

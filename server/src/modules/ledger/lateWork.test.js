@@ -43,9 +43,9 @@ const createOrder = (item, qtyOrdered = 1) =>
   fixtures.createSalesOrder([{itemId: item.id, qtyOrdered, unitPrice: 7}]);
 const getOrder = ({id}) => manager.get(`/sales-orders/${id}`);
 
-async function shipOnDevice(device, order, line) {
+async function shipOnDevice(device, order, line, pickFields) {
   const stage = {refId: order.id, lines: [line], completesStage: true};
-  await device.confirmTransaction({type: 'pick', ...stage});
+  await device.confirmTransaction({type: 'pick', ...stage, ...pickFields});
   await device.confirmTransaction({
     type: 'pack',
     ...stage,
@@ -111,6 +111,30 @@ test('a pick of an order that was cancelled meanwhile leaves it cancelled, with 
   assert.deepEqual(
     [status, pickedStock.length, (await listExceptions(order)).length],
     ['cancelled', 1, 1],
+  );
+});
+
+test('a backorder that was shipped offline posts although its order was cancelled meanwhile', async () => {
+  const {item, line} = await createStock(2);
+  const order = await createOrder(item, 2);
+  const device = await startDevice();
+  await shipOnDevice(device, order, line, {
+    shortReasons: [{itemId: item.id, reason: 'Not found'}],
+  });
+  await shipOnDevice(
+    device,
+    device.state
+      .list('salesOrders')
+      .find(({backorderOfId}) => backorderOfId === order.id),
+    line,
+  );
+  await manager.post(`/sales-orders/${order.id}/cancel`);
+
+  await device.runSync();
+
+  assert.deepEqual(
+    [device.openEntries, await fixtures.getOnHand(item)],
+    [[], 0],
   );
 });
 
