@@ -37,9 +37,9 @@ export default class Simulation {
   }
 
   /** Returns `weights`, by event name, raised for the events that have not occurred, so that a short run reaches them. */
-  boostMissingEvents(weights) {
+  boostMissingEvents(weights, prefix = '') {
     return mapValues(weights, (weight, name) =>
-      this.eventCounts[name] ? weight : 4 * weight,
+      this.eventCounts[prefix + name] ? weight : 4 * weight,
     );
   }
 
@@ -81,8 +81,8 @@ export default class Simulation {
         );
       } catch (error) {
         if (
-          [401, 404, 409].includes(error.status) ||
-          error.code === 'UNKNOWN_REFERENCE'
+          [401, 404, 409, 422].includes(error.status) &&
+          error.code !== 'INVALID_VALUES'
         ) {
           return null;
         }

@@ -30,7 +30,12 @@ export async function attemptWork({simulation}, performWork) {
 }
 
 async function performRandomAction(device) {
-  const name = device.random.drawKey(getActionWeights(device.user.role));
+  const name = device.random.drawKey(
+    device.simulation.boostMissingEvents(
+      getActionWeights(device.user.role),
+      'action:',
+    ),
+  );
   if (await ACTIONS[name].perform(device)) {
     device.simulation.countEvent(`action:${name}`);
   }

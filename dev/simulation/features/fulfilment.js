@@ -265,6 +265,7 @@ async function manageOrders(office) {
         }),
       );
     },
+    {concurrency: 2},
   );
 }
 
