@@ -91,7 +91,7 @@ export function listActionForms({
     }),
     defineReasonDialog({
       name: 'Reverse',
-      file: 'LedgerEntryCard',
+      file: 'ReversalButton',
       message: 'has already been reversed',
       async openForm(app) {
         const stockedItem = await fixtures.createItem();

@@ -1,3 +1,4 @@
+import {createImage, uploadImage} from '../../../dev/testing/images.js';
 import {createProductionFixtures} from '../../../dev/testing/productionFixtures.js';
 import {createRentalFixtures} from '../../../dev/testing/rentalFixtures.js';
 import {createCode, openScreen} from './formSteps.js';
@@ -103,6 +104,20 @@ export function listConfirmations(context) {
         applyChange: url =>
           manager.post(`${url}/renew`, {warrantyEnd: '2999-01-01'}),
       },
+    }),
+    defineConfirmation({
+      name: 'Remove logo',
+      file: 'ImageEditor',
+      screen: 'Company',
+      path: '/companies',
+      values: [404],
+      async createRecord() {
+        const [company] = (await manager.get('/companies')).data;
+        const logo = await createImage(8, 8).png().toBuffer();
+        await uploadImage(manager, `/companies/${company.id}/logo`, logo);
+        return company;
+      },
+      readValues: url => readHttpStatus(`${url}/logo`),
     }),
     {
       name: 'Post a discard',

@@ -42,7 +42,7 @@ export default function ItemStockTable({
       records={rows}
       initialRowCount={6}
       columns={[
-        {name: 'warehouseName', width: 140},
+        otherBalances.length > 0 && {name: 'warehouseName', width: 140},
         {name: 'binCode', label: t('bin'), type: 'code'},
         rows.some(formatLastCount) && {
           name: 'countedAt',

@@ -37,7 +37,7 @@ export default function SupplyDemandTable({query}) {
       columns={[
         {
           name: 'date',
-          width: 170,
+          width: 200,
           render: ({date, dueDate}) =>
             joinDetails(
               formatDate(dueDate ?? date),
@@ -50,7 +50,7 @@ export default function SupplyDemandTable({query}) {
           type: 'code',
           render: ({number, refType}) => number ?? t(`kinds.${refType}`),
         },
-        {name: 'partnerName', label: t('partner'), width: 220},
+        {name: 'partnerName', label: t('partner'), width: 190},
         {
           name: 'status',
           width: 130,
