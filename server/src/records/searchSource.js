@@ -4,13 +4,15 @@ import Repository from './Repository.js';
 /**
  * Returns the export of a module's `search.js` for the records of `repository` that are not deleted and,
  * if they have a warehouse, in the user's. `columns` are searched, and should share a covering index with
- * the list's order. A result has those and `fields`. `applyFilter(query, user)` narrows the records.
+ * the list's order; `indexName` forces it. A result has those columns and `fields`.
+ * `applyFilter(query, user)` narrows the records.
  */
 export function createSearchSource({
   repository,
   permission,
   columns,
   fields = [],
+  indexName,
   applyFilter,
 }) {
   const {definition, options, table, sortColumn, isWarehouseScoped} =
@@ -24,7 +26,7 @@ export function createSearchSource({
     permission,
     columns,
     selectRows: (db, user) =>
-      db(table)
+      db(indexName ? db.raw('?? FORCE INDEX (??)', [table, indexName]) : table)
         .select('id')
         .where({
           ...(isWarehouseScoped && {warehouseId: user.warehouseId}),

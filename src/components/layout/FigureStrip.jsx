@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingRight: 8,
   },
-  wideCell: {flexGrow: 1, minWidth: 110, paddingRight: 12},
+  wideCell: {flexGrow: 1, minWidth: 90, paddingRight: 12},
 });

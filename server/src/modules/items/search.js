@@ -6,6 +6,8 @@ const itemSource = createSearchSource({
   permission: 'lookup',
   columns: ['sku', 'name', 'barcode', 'supplierCode'],
   fields: ['uom'],
+  // MySQL would choose the list's index, which has the same prefix but lacks `supplierCode`.
+  indexName: 'items_search_text',
 });
 
 export default [

@@ -33,10 +33,10 @@ async function findCandidates(db, user, {selectRows, columns}, search) {
     return rows;
   }
   const pattern = escapeLikePattern(search);
-  const betterRows = await Promise.all(
-    [pattern, `${pattern}%`].map(findByPattern),
-  );
-  return [...betterRows.flat(), ...rows];
+  const prefixRows = await findByPattern(`${pattern}%`);
+  const exactRows =
+    prefixRows.length < MAX_CANDIDATE_COUNT ? [] : await findByPattern(pattern);
+  return [...exactRows, ...prefixRows, ...rows];
 }
 
 function getAlias(column) {
