@@ -118,6 +118,7 @@ export function listConfirmations(context) {
         return company;
       },
       readValues: url => readHttpStatus(`${url}/logo`),
+      concurrentEdit: {applyChange: url => manager.delete(`${url}/logo`)},
     }),
     {
       name: 'Post a discard',
