@@ -5,6 +5,7 @@ import {parseStockTransaction} from '@aisleworks/domain/transactions.js';
 import {countBy, range} from 'es-toolkit';
 import fc from 'fast-check';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
+import {runInTransaction} from '../../database/connection.js';
 import {postStockTransactions} from './posting/postStockTransactions.js';
 import {verifyLedger} from './queries/verifyLedger.js';
 
@@ -31,11 +32,17 @@ function parseRequests(transactions) {
 
 /** Returns the statuses that `transactions` get in one database transaction, which is rolled back. */
 async function getSequentialStatuses(transactions) {
-  const trx = await db.transaction();
-  const [results] = await postStockTransactions(trx, [
-    {user: manager.user, requests: parseRequests(transactions)},
-  ]);
-  await trx.rollback();
+  const rollbackError = new Error('Rollback');
+  let results;
+  await assert.rejects(
+    runInTransaction(db, async trx => {
+      [results] = await postStockTransactions(trx, [
+        {user: manager.user, requests: parseRequests(transactions)},
+      ]);
+      throw rollbackError;
+    }),
+    rollbackError,
+  );
   return results.map(({status}) => status);
 }
 

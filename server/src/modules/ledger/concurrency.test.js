@@ -4,6 +4,7 @@ import {after, test} from 'node:test';
 import {setTimeout as delay} from 'node:timers/promises';
 import {isEqual} from 'es-toolkit';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
+import {runInTransaction} from '../../database/connection.js';
 import {postAllOrThrow} from './posting/postStockTransactions.js';
 
 const backend = await createTestBackend();
@@ -34,13 +35,14 @@ async function waitForLockingRead(response) {
 
 /** Posts `firstTransaction`, keeps it uncommitted until `secondTransaction` waits for its locks, and returns the response to `secondTransaction`. */
 async function postOverlapping(firstTransaction, secondTransaction) {
-  const trx = await db.transaction();
-  await postAllOrThrow(trx, manager.user, [
-    {id: randomUUID(), ...firstTransaction},
-  ]);
-  const response = manager.tryTransaction(secondTransaction);
-  await waitForLockingRead(response);
-  await trx.commit();
+  let response;
+  await runInTransaction(db, async trx => {
+    await postAllOrThrow(trx, manager.user, [
+      {id: randomUUID(), ...firstTransaction},
+    ]);
+    response = manager.tryTransaction(secondTransaction);
+    await waitForLockingRead(response);
+  });
   return response;
 }
 
@@ -124,20 +126,20 @@ test('a change that commits after a later one still reaches a device', async () 
     await fixtures.createBin(),
   ];
   const readPage = cursor => manager.get(`/sync?cursor=${cursor}`);
-  const trx = await db.transaction();
-  await postAllOrThrow(trx, manager.user, [
-    {
-      id: randomUUID(),
-      type: 'adjust',
-      reason: 'Found',
-      itemId: slowItem.id,
-      toBinId: bin.id,
-      qty: 1,
-    },
-  ]);
-  await fixtures.addStock(fastItem, bin, 1);
-  const {nextCursor} = await readPage((await readPage('')).nextCursor);
-  await trx.commit();
+  const {nextCursor} = await runInTransaction(db, async trx => {
+    await postAllOrThrow(trx, manager.user, [
+      {
+        id: randomUUID(),
+        type: 'adjust',
+        reason: 'Found',
+        itemId: slowItem.id,
+        toBinId: bin.id,
+        qty: 1,
+      },
+    ]);
+    await fixtures.addStock(fastItem, bin, 1);
+    return readPage((await readPage('')).nextCursor);
+  });
 
   const {changes} = await readPage(nextCursor);
 
