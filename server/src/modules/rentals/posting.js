@@ -11,15 +11,15 @@ function findWithSharedLock(trx, repository, ids) {
   );
 }
 
-/** Units are loaded for the serials of every transaction type, since none may sell a fleet unit. */
+/** Units are loaded for the serials of all lines and loaded balances, since a fleet unit is never usable stock. */
 async function loadRecords(trx, {state, transactions, lines}) {
-  const serials = lines
+  const serials = [...lines, ...state.list('balances')]
     .filter(line => state.get('items', line.itemId)?.tracking === 'serial')
     .map(line => line.lotOrSerial);
   const rentalUnits = await rentalUnitRepository.findByColumn(
     trx,
     'serial',
-    compact(serials),
+    uniq(compact(serials)),
   );
   return {
     rentalUnits,

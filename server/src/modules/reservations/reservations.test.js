@@ -95,6 +95,54 @@ test('a later order cannot pick the stock of an earlier one, and gets what arriv
   assert.deepEqual(await getFigures(), [13, 4, 9, 0]);
 });
 
+test('restricted stock of another lot does not let a later order take an earlier one’s', async () => {
+  const {item, createOrder, tryPick} = await createScenario(1, {
+    tracking: 'serial',
+    lotOrSerial: 'USABLE',
+  });
+  await fixtures.addStock(item, bin, 1, {
+    lotOrSerial: 'EXPIRED',
+    expiryDate: addDays(today, -1),
+  });
+  await fixtures.addStock(item, bin, 1, {lotOrSerial: 'HELD'});
+  await manager.post('/lots/hold', {
+    itemId: item.id,
+    lotOrSerial: 'HELD',
+    reason: 'Recall',
+  });
+  await fixtures.addStock(item, bin, 1, {lotOrSerial: 'FLEET'});
+  await manager.post('/rental-units', {itemId: item.id, serial: 'FLEET'});
+  const orders = [await createOrder(1), await createOrder(1)];
+
+  const {body} = await tryPick(orders[1], 1);
+
+  assert.deepEqual(
+    [body.code, await listReserved(...orders)],
+    ['STOCK_RESERVED', [1, 0]],
+  );
+});
+
+test('a count that supplies a past expiry date withdraws the lot from its order', async () => {
+  const stock = {lotOrSerial: 'A'};
+  const {item, createOrder} = await createScenario(5, {
+    tracking: 'lot',
+    ...stock,
+  });
+  const order = await createOrder(5);
+
+  await manager.postTransaction({
+    type: 'count',
+    ...stock,
+    itemId: item.id,
+    binId: bin.id,
+    expectedQty: 5,
+    countedQty: 5,
+    expiryDate: addDays(today, -1),
+  });
+
+  assert.deepEqual(await listReserved(order), [0]);
+});
+
 test('the last in line gives way when stock is lost, held or expires, and shows that', async () => {
   const {item, createOrder, removeStock} = await createScenario(10, {
     tracking: 'lot',

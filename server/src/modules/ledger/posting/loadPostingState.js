@@ -115,11 +115,11 @@ export async function loadPostingState(trx, transactions) {
     trx,
     uniqBy(lines, getLotId).map(getLotKey),
   );
-  const contested = await loadReservations(trx, transactions);
+  const reservationRecords = await loadReservations(trx, transactions);
   const serialBalances = balances.filter(
     ({itemId}) => state.get('items', itemId).tracking === 'serial',
   );
-  state.putAll(contested);
+  state.putAll(reservationRecords);
   state.putAll({
     balances,
     ...(await loadHistory(trx, state, transactions, getLines)),
@@ -131,7 +131,7 @@ export async function loadPostingState(trx, transactions) {
       ...transactions,
       ...lines,
       ...serialBalances,
-      ...contested.balances,
+      ...reservationRecords.balances,
     ]),
     // The originals are read again because another reversal may have committed before the locks.
     stockTxns: [

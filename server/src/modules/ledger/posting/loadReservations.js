@@ -2,14 +2,14 @@ import {mergeLines} from '@aisleworks/domain/ledger/lines.js';
 import {getReservationId} from '@aisleworks/domain/ledger/reservations.js';
 import {findHandler} from '@aisleworks/domain/transactions.js';
 import {queryInChunks} from '../../../database/bulk.js';
-import {findBalances} from '../queries/balances.js';
+import {findBalances, findLotsInAnyCase} from '../queries/balances.js';
 import {
   findOrderReservations,
   findReservations,
 } from '../queries/reservations.js';
 
 /**
- * Loads the `reservations` and `balances` that `Posting.assertUnreserved` reads: each order's own
+ * Loads the `reservations`, `balances` and `lots` that `Posting.assertUnreserved` reads: each order's own
  * reservations and, for an item of which one takes more than that, its whole queue and stock.
  */
 export async function loadReservations(trx, transactions) {
@@ -35,11 +35,13 @@ export async function loadReservations(trx, transactions) {
     queryInChunks(itemIds, ids =>
       findRecords(trx, query => query.whereIn('itemId', ids)),
     );
+  const balances = await findByItem(findBalances);
   return {
     reservations: [
       ...reservationsById.values(),
       ...(await findByItem(findReservations)),
     ],
-    balances: await findByItem(findBalances),
+    balances,
+    lots: await findLotsInAnyCase(trx, balances),
   };
 }

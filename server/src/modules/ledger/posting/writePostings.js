@@ -80,7 +80,11 @@ export async function writePostings(trx, state, postings) {
       .update({reversedById: after.reversedById});
   }
   await writeBalances(trx, state, balances);
-  await requestAllocation(trx, listReallocatedItemIds(state, postings));
+  // A lot can get a past expiry date without moving.
+  await requestAllocation(trx, [
+    ...listReallocatedItemIds(state, postings),
+    ...lots.map(({record}) => record.itemId),
+  ]);
   const lotRows = lots.map(({record: {itemId, lotOrSerial, expiryDate}}) => ({
     itemId,
     lotOrSerial,
