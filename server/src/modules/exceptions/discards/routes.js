@@ -75,7 +75,7 @@ export default function registerDiscardRoutes(app) {
           transaction: normalizeLines(input),
         }),
         reportSchema.extend({
-          isReplaced: z.boolean().catch(false),
+          isReplaced: z.boolean().optional().catch(undefined),
           authorId: idField.optional().catch(undefined),
           transaction: z.unknown().optional(),
         }),

@@ -11,6 +11,9 @@ import {exceptionRepository, resolveExceptions} from '../repository.js';
 
 const KIND = 'discard';
 
+/** Apps before 2.0 send no `isReplaced`. Their `error` has this suffix after Edit scans. */
+const LEGACY_REPLACED_SUFFIX = 'Its author reopened the scans to correct them.';
+
 function presentDiscard({details, ...exception}) {
   return {
     ...omit(details, ['transaction']),
@@ -33,7 +36,12 @@ async function findDiscard(db, txnId) {
 export async function recordDiscard(
   trx,
   user,
-  {error = null, isReplaced, transaction: input, ...transaction},
+  {
+    error = null,
+    isReplaced = Boolean(error?.endsWith(LEGACY_REPLACED_SUFFIX)),
+    transaction: input,
+    ...transaction
+  },
 ) {
   const {id, type} = transaction;
   // A user who was moved to another warehouse must still be able to report earlier work.
