@@ -81,7 +81,7 @@ test('a counted expiry date that differs leads to the lot, whose date a manager 
   });
   const app = await openApp('manager');
   await app.pressCard('Needs a manager');
-  await app.waitForText('The count read 30 Jun 2039');
+  await app.waitForText('30 Jun 2039 was entered');
   await app.captureScreenshots('exceptions');
 
   await app.pressButton('Trace');

@@ -228,7 +228,7 @@ export function moveStock(posting, movement) {
     throw createStockError('FLEET_UNIT', describeStock(item, lotOrSerial));
   }
   if (lotOrSerial) {
-    registerLot(state, movement);
+    registerLot(posting, movement);
   }
   // Inbound entries come first, so that the item's quantity never falls below zero.
   if (fromObservation) {

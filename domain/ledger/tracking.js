@@ -54,14 +54,29 @@ export function assertSerialNotInStock(state, item, lotOrSerial, warehouseId) {
   }
 }
 
-/** Creates the record of a lot or serial on first use, and sets its expiry date once. */
-export function registerLot(state, {itemId, lotOrSerial, expiryDate}) {
+/**
+ * Creates the record of a lot or serial on first use, and sets its expiry date once. Another `expiryDate`
+ * is refused or, with `reportsConflict`, raises an exception for a manager.
+ */
+export function registerLot(
+  posting,
+  {itemId, lotOrSerial, expiryDate},
+  {reportsConflict = posting.mayBeLate || posting.isApproved} = {},
+) {
+  const {state} = posting;
   const id = getLotId({itemId, lotOrSerial});
   const lot = state.get('lots', id);
   if (lot?.expiryDate && expiryDate && lot.expiryDate !== expiryDate) {
-    throw createStockError('EXPIRY_CONFLICT', {
+    if (!reportsConflict) {
+      throw createStockError('EXPIRY_CONFLICT', {
+        lotOrSerial,
+        expiryDate: lot.expiryDate,
+      });
+    }
+    posting.raiseException('expiryConflict', {
+      itemId,
       lotOrSerial,
-      expiryDate: lot.expiryDate,
+      details: {expiryDate, recordedDate: lot.expiryDate},
     });
   }
   if (!lot || (expiryDate && !lot.expiryDate)) {

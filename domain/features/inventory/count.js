@@ -1,5 +1,5 @@
 import {sortBy} from 'es-toolkit';
-import {getBalanceId, getLotId} from '../../common/codes.js';
+import {getBalanceId} from '../../common/codes.js';
 import {subtractDecimals} from '../../common/decimal.js';
 import {
   createLinesField,
@@ -139,23 +139,6 @@ function getVariance(posting, observation) {
   return variance;
 }
 
-/** A count supplies a missing expiry date. One that differs from the recorded date goes to a manager. */
-function checkExpiryDate(posting, {itemId, lotOrSerial, expiryDate}) {
-  const recordedDate = posting.state.get(
-    'lots',
-    getLotId({itemId, lotOrSerial}),
-  )?.expiryDate;
-  if (expiryDate && !recordedDate) {
-    registerLot(posting.state, {itemId, lotOrSerial, expiryDate});
-  } else if (expiryDate && expiryDate !== recordedDate) {
-    posting.raiseException('expiryConflict', {
-      itemId,
-      lotOrSerial,
-      details: {expiryDate, recordedDate},
-    });
-  }
-}
-
 export default {
   schema: createTransactionSchema('count', {
     lines: createLinesField(lineSchema),
@@ -169,7 +152,9 @@ export default {
 
   applyEffects(posting, {lines}) {
     assertLinesValid(posting, lines);
-    lines.forEach(line => checkExpiryDate(posting, line));
+    lines
+      .filter(line => line.expiryDate)
+      .forEach(line => registerLot(posting, line, {reportsConflict: true}));
     const submittedObservations = lines.map(line =>
       buildObservation(posting, line),
     );

@@ -50,7 +50,7 @@ const ACTIONS = {
       itemId,
       lotOrSerial,
       expiryDate,
-      reason: 'Read in a count',
+      reason: 'Read from the goods',
     }),
   review: noop,
 };

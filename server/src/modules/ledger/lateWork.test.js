@@ -338,6 +338,56 @@ test('a manager posts a discarded action once, unless corrected scans replaced i
   );
 });
 
+test('a discard that an app of release 1.2 replaced through Edit scans cannot be posted', async () => {
+  const item = await fixtures.createItem();
+  const order = await fixtures.createPurchaseOrder([
+    {itemId: item.id, qtyOrdered: 10},
+  ]);
+
+  await manager.post('/discarded-stock-txns', {
+    id: randomUUID(),
+    type: 'receipt',
+    refType: 'purchaseOrder',
+    refId: order.id,
+    lines: [{itemId: item.id, qty: 40}],
+    error:
+      'A manager must confirm it. Its author reopened the scans to correct them.',
+  });
+
+  const [discard] = await listExceptions(order);
+  assert.deepEqual(discard.actions, ['review']);
+});
+
+test('an offline receipt posts when its lot has got another expiry date meanwhile, and a manager decides', async () => {
+  const item = await fixtures.createItem({tracking: 'lot'});
+  const order = await fixtures.createPurchaseOrder([
+    {itemId: item.id, qtyOrdered: 10},
+  ]);
+  const receipt = {
+    type: 'receipt',
+    refId: order.id,
+    itemId: item.id,
+    lotOrSerial: 'L1',
+    qty: 3,
+  };
+  const device = await startDevice();
+  await device.confirmTransaction({...receipt, expiryDate: '2039-06-30'});
+  await manager.postTransaction({...receipt, expiryDate: '2093-06-30'});
+
+  await device.runSync();
+
+  assert.equal(await fixtures.getOnHand(item), 6);
+  assert.deepEqual(
+    (await listExceptions(order)).map(({kind, details}) => [kind, details]),
+    [
+      [
+        'expiryConflict',
+        {expiryDate: '2039-06-30', recordedDate: '2093-06-30'},
+      ],
+    ],
+  );
+});
+
 test('an expired lot that comes back offline is not usable', async () => {
   const {item, bin, line} = await createStock(1, {
     lotOrSerial: 'L1',
