@@ -136,7 +136,10 @@ export async function decideRejections(device) {
     ) {
       return discardAction(device, entry, action, isFinal);
     }
-    if (prefersEditing(device, entry, action)) {
+    if (
+      device.simulation.eventCounts.retry &&
+      prefersEditing(device, entry, action)
+    ) {
       device.dispatch(reopenEntry(entry));
       break;
     }

@@ -107,9 +107,25 @@ function buildCountCorrections(
 }
 
 /** Returns the first waived refusal whose cause the device already knew at its replica position. */
-async function findKnownRefusal(trx, {replicaPosition}, waivedRefusals = []) {
+async function findKnownRefusal(
+  trx,
+  {replicaPosition},
+  postings,
+  waivedRefusals = [],
+) {
+  // The feed does not have the backorders of this commit yet.
+  const isNew = ({id}) =>
+    postings.some(({revisions}) =>
+      revisions.some(
+        revision =>
+          revision.id === id &&
+          revision.collection === 'salesOrders' &&
+          !revision.before,
+      ),
+    );
   for (const refusal of uniqBy(waivedRefusals, ({id}) => id)) {
     if (
+      !isNew(refusal) &&
       !(await hasChangedSince(trx, refusal, replicaPosition.sequenceNumber))
     ) {
       return refusal.error;
@@ -163,7 +179,12 @@ async function evaluateRequest(trx, transaction, context) {
   const evaluation = evaluateStockTransaction(state, transaction, context);
   const error =
     evaluation.error ??
-    (await findKnownRefusal(trx, transaction, evaluation.waivedRefusals));
+    (await findKnownRefusal(
+      trx,
+      transaction,
+      context.postings,
+      evaluation.waivedRefusals,
+    ));
   if (error) {
     return createFailure(
       refusals.isBlocked(transaction)
