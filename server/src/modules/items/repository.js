@@ -31,7 +31,7 @@ export const itemRepository = new Repository(itemRecord, {
     sku: {},
     name: {},
     category: {isNullable: true},
-    supplierName: {isNullable: true},
+
     tracking: createEnumSort('tracking', TRACKING_MODES),
     onHand: ON_HAND_SORT,
     reorderPoint: {},

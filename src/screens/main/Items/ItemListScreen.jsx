@@ -34,7 +34,7 @@ export default function ItemListScreen({navigation}) {
         {name: 'sku', type: 'code', width: 110, isSortable: true},
         {name: 'name', width: 210, isSortable: true},
         {name: 'category', width: 110, isSortable: true},
-        {name: 'supplierName', width: 150, isSortable: true, isSecondary: true},
+        {name: 'supplierName', width: 150, isSecondary: true},
         {name: 'supplierCode', width: 120, isHidden: true},
         {name: 'barcode', width: 140, isHidden: true},
         trackingColumn,

@@ -56,6 +56,12 @@ export default function BinListScreen({navigation}) {
             kind === 'storage' ? t(`binUsages.${usage}`) : '',
         },
         {name: 'barcode', isSortable: true},
+        ...['aisle', 'position'].map(name => ({
+          name,
+          type: 'number',
+          width: 110,
+          isSecondary: true,
+        })),
         {name: 'itemCount', type: 'number'},
       ]}
       filters={[createChoiceFilter(kindColumn)]}

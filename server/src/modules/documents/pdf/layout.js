@@ -58,7 +58,7 @@ function buildLetterhead(
       {
         width: width - TITLE_WIDTH - COLUMN_GAP,
         stack: [
-          ...(logo ? [{image: logo, fit: LOGO_BOX, marginBottom: 2}] : []),
+          ...(logo ? [{image: 'logo', fit: LOGO_BOX, marginBottom: 2}] : []),
           {text: company.name, fontSize: 14, bold: true, margin: [0, 5, 0, 4]},
           {text: contactLines.filter(Boolean).join('\n'), color: COLORS.muted},
         ],
@@ -223,6 +223,8 @@ export function buildDefinition(document) {
       columnGap: COLUMN_GAP,
     },
     styles: STYLES,
+    // By name, a merged PDF embeds the logo once.
+    images: document.logo ? {logo: document.logo} : {},
     content: [
       buildLetterhead(document, width),
       {

@@ -90,6 +90,8 @@ export async function listValuation(db, {timeZone}, filters) {
     db
       .fromRaw('items FORCE INDEX (items_search_text)')
       .select({itemId: 'id', sku: 'sku', itemName: 'name', uom: 'uom'})
+      // A range lets MySQL apply the search to the index, before it reads a row.
+      .whereIn('deleted', [false, true])
       .modify(applyItemFilter, filters)
       .whereRaw('? > 0', [openingAndMovedQty]),
     {
