@@ -164,6 +164,23 @@ test('a workbook supplies numbers, numeric codes and dates', async () => {
   );
 });
 
+test('a workbook whose entry sizes are in ZIP64 data descriptors is read', async () => {
+  const content = await readFile(
+    new URL(
+      '../../../../../dev/testing/zip64Descriptors.xlsx',
+      import.meta.url,
+    ),
+  );
+
+  await importWorkbook('items', content);
+
+  const {data} = await manager.get('/items?search=Z64-');
+  assert.deepEqual(
+    data.map(item => item.name),
+    ['Washer', 'Rivet'],
+  );
+});
+
 test('a quotient in a workbook is rounded, with a warning', async () => {
   const importCost = unitCost =>
     importWorkbook(
