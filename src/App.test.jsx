@@ -137,7 +137,7 @@ test('every screen renders with native components', async () => {
   const paramsByName = new Map();
 
   await visitScreens(paramsByName);
-  const menuScreenNames = ['tiles', 'manageEntries']
+  const menuScreenNames = ['menuEntries', 'manageEntries']
     .flatMap(listModuleEntries)
     .map(entry => entry.screen);
   expect(menuScreenNames.filter(name => !paramsByName.has(name))).toEqual([]);

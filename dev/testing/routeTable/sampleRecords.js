@@ -130,19 +130,19 @@ export async function createWarehouseRecords(
     ...receipt,
     id: crypto.randomUUID(),
   });
+  const packedOrder = await fixtures.createSalesOrder(
+    [{itemId, qtyOrdered: 1}],
+    {customerId, number: `${label}-PACKED`},
+  );
+  await fixtures.pickAndPack(packedOrder, [line]);
   const salesOrder = await fixtures.createSalesOrder(
-    [{itemId, qtyOrdered: 10}],
+    [{itemId, qtyOrdered: 1}],
     {
       customerId,
       externalId,
       number: `${label}-SO`,
     },
   );
-  const packedOrder = await fixtures.createSalesOrder(
-    [{itemId, qtyOrdered: 1}],
-    {customerId, number: `${label}-PACKED`},
-  );
-  await fixtures.pickAndPack(packedOrder, [line]);
   const workOrder = await createProductionFixtures(manager).releaseWorkOrder(
     product,
     10,

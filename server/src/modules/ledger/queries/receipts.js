@@ -24,7 +24,7 @@ export function listReceiptHeaders(db, scope, dateRange) {
     .select(
       db.raw(
         `receipt.id, CONCAT(number, '-R', ordinal) AS number, number AS reference, supplierId AS partnerId,
-         occurredAt, 0 AS discountPct, lineCount, CAST(value AS CHAR) AS value, CAST(priorValue AS CHAR) AS priorValue`,
+         occurredAt, 0 AS discountPct, receipt.lineCount, CAST(value AS CHAR) AS value, CAST(priorValue AS CHAR) AS priorValue`,
       ),
     )
     .from(receipts)
