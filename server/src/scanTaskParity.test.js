@@ -30,12 +30,13 @@ import {
   quarantineTask,
   supplierReturnTask,
 } from '@aisleworks/domain/features/returns/returnTasks.js';
+import {getAvailability} from '@aisleworks/domain/ledger/availability.js';
 import {RECORD_TYPES} from '@aisleworks/domain/records.js';
 import {
   evaluateStockTransaction,
   parseStockTransaction,
 } from '@aisleworks/domain/transactions.js';
-import {mapValues, omitBy, range} from 'es-toolkit';
+import {mapValues, omit, omitBy, range} from 'es-toolkit';
 import fc from 'fast-check';
 import {createProductionFixtures} from '../../dev/testing/productionFixtures.js';
 import ScanSession from '../../dev/testing/ScanSession.js';
@@ -127,18 +128,20 @@ const ENTRY_FIELDS = [
 const describeEntries = entries =>
   entries.map(entry => ENTRY_FIELDS.map(field => entry[field] ?? '').join());
 
-/** Returns the fields that devices hold. The server lists a record's children in its own order. */
+/** Returns the fields that devices hold. The server sets `createdAt`, and lists a record's children in its own order. */
 function describeRecord(collection, record) {
   const definition = RECORD_TYPES.find(
     type => type.collection === collection && type.replicaPermission,
   );
   return definition && record
-    ? mapValues(projectRecord(narrowToReplica(definition), record), value =>
-        Array.isArray(value)
-          ? value
-              .map(child => JSON.stringify(child, Object.keys(child).sort()))
-              .sort()
-          : value,
+    ? mapValues(
+        omit(projectRecord(narrowToReplica(definition), record), ['createdAt']),
+        value =>
+          Array.isArray(value)
+            ? value
+                .map(child => JSON.stringify(child, Object.keys(child).sort()))
+                .sort()
+            : value,
       )
     : null;
 }
@@ -155,6 +158,21 @@ const createContext = refId => {
     refId,
   };
 };
+
+const describeReservations = reservations =>
+  reservations
+    .filter(({qty}) => qty > 0)
+    .map(({id, qty, qtyNeeded}) => [id, qty, qtyNeeded].join())
+    .sort();
+
+/** Returns the reservations that a device reads after `changes`. It shifts them then, while the server stores the shift. */
+function predictReservations({state, today}, changes) {
+  const overlay = state.createOverlay();
+  overlay.applyChanges(changes);
+  return items.flatMap(
+    item => getAvailability(overlay, {itemId: item.id}, today).reservations,
+  );
+}
 
 /** Evaluates `input` on both sides, and returns whether it posted. */
 async function assertSameResult(input) {
@@ -180,7 +198,12 @@ async function assertSameResult(input) {
   if (error) {
     return false;
   }
+  const expectedReservations = predictReservations(context, changes);
   await device.runSync();
+  assert.deepEqual(
+    describeReservations(device.state.list('reservations')),
+    describeReservations(expectedReservations),
+  );
   assert.deepEqual(
     describeEntries(
       (await manager.get(`/stock-txns/${transaction.id}`)).entries,
@@ -191,7 +214,8 @@ async function assertSameResult(input) {
   for (const {collection, id, record} of changes) {
     const serverRecord = device.state.get(collection, id);
     // A replica drops a lot without stock.
-    if (serverRecord || collection !== 'lots') {
+    const isDroppedLot = collection === 'lots' && !serverRecord;
+    if (!isDroppedLot && collection !== 'reservations') {
       assert.deepEqual(
         describeRecord(collection, serverRecord),
         describeRecord(collection, record),
@@ -229,6 +253,8 @@ test('device and server reach the same verdict and effects on what every scan ta
     const lines = stockedItems.map(item => ({itemId: item.id, qtyOrdered: 12}));
     const purchaseOrder = await fixtures.createPurchaseOrder(lines);
     const salesOrder = await fixtures.createSalesOrder(lines);
+    // The work orders of earlier rounds would otherwise keep the stock reserved.
+    await manager.post(`/sales-orders/${salesOrder.id}/prioritize`);
     const workOrder = await releaseWorkOrder(product, 5);
     await device.runSync();
     const stage = {refId: salesOrder.id, completesStage: true};
