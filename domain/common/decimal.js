@@ -62,13 +62,25 @@ export function applyDiscount(value, discountPct) {
   return amount.round(MONEY_SCALE, Big.roundHalfUp).toNumber();
 }
 
-/** Returns the sum of `qty * unitPrice` less `discountPct`, rounded as by `applyDiscount`. */
-export function calculateTotal(lines, discountPct = 0) {
-  return applyDiscount(
-    lines.reduce(
-      (sum, line) => sum.plus(Big(line.qty).times(line.unitPrice)),
-      Big(0),
-    ),
-    discountPct,
+/** Returns what `value` adds to the rounded total of `priorValue`, so that successive parts add up to their whole. */
+export function roundIncrement(priorValue, value, discountPct) {
+  return Number(priorValue) === 0
+    ? applyDiscount(value, discountPct)
+    : subtractDecimals(
+        applyDiscount(Big(priorValue).plus(value), discountPct),
+        applyDiscount(priorValue, discountPct),
+      );
+}
+
+/** Returns `priorValue` plus the exact sum of `qty * unitPrice`, as a Big. */
+export function sumLineValues(lines, priorValue = 0) {
+  return lines.reduce(
+    (sum, line) => sum.plus(Big(line.qty).times(line.unitPrice)),
+    Big(priorValue),
   );
+}
+
+/** Returns the sum of `qty * unitPrice` less `discountPct`, rounded as by `roundIncrement`. */
+export function calculateTotal(lines, discountPct = 0, priorValue = 0) {
+  return roundIncrement(priorValue, sumLineValues(lines), discountPct);
 }

@@ -1,7 +1,7 @@
 import {inRange} from 'es-toolkit';
 import {z} from 'zod';
 import {hasScale, QUANTITY_SCALE} from './decimal.js';
-import {MAX_DECIMAL, MAX_LINE_COUNT} from './limits.js';
+import {MAX_DECIMAL, MAX_ID_LIST_LENGTH, MAX_LINE_COUNT} from './limits.js';
 
 const REQUIRED_MESSAGE = 'This is required.';
 
@@ -36,6 +36,17 @@ z.config({customError: describeIssue});
 export const MAX_CODE_LENGTH = 128;
 
 export const idField = z.guid().toLowerCase();
+
+/** Ids separated by commas, in a query string. */
+export const idListField = z
+  .string()
+  .transform(list => list.split(','))
+  .pipe(
+    z
+      .array(idField)
+      .max(MAX_ID_LIST_LENGTH, `Name at most ${MAX_ID_LIST_LENGTH} items.`),
+  );
+
 export const versionField = z.int().positive();
 
 export const dateField = z.iso

@@ -2,6 +2,7 @@ export const MAX_LINE_COUNT = 2000;
 export const MAX_BATCH_SIZE = 200;
 export const MAX_QUEUE_LENGTH = 20_000;
 export const MAX_JSON_BYTES = 2 * 1024 * 1024;
+export const MAX_ID_LIST_LENGTH = 200;
 export const MAX_PAGE_SIZE = 1000;
 export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 200_000;

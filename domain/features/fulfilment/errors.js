@@ -15,6 +15,14 @@ export const createFulfilmentError = defineErrors({
     409,
     '{{number}} has {{availableQty}} of {{stockName}} picked and left to pack.',
   ],
+  PUT_BACK_REQUIRED: [
+    409,
+    '{{number}} was changed. Put back what it no longer needs first.',
+  ],
+  PUT_BACK_LIMIT: [
+    409,
+    'Only {{qty}} of {{sku}} goes back. The rest stays with {{number}}.',
+  ],
   PACK_INCOMPLETE: [409, '{{qty}} of {{stockName}} still to pack.'],
   NOT_TRACKING_NUMBER: [
     422,

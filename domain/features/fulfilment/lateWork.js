@@ -11,11 +11,42 @@ import {
   restoreOrderedQty,
 } from '../../ledger/orderEdits.js';
 import {putReservingOrder} from '../../ledger/reservations.js';
-import {salesOrderRecord} from '../sales/salesOrders.js';
+import {SALES_ORDER_ACTIONS, salesOrderRecord} from '../sales/salesOrders.js';
 import {createFulfilmentError} from './errors.js';
+import {hasPutBacks} from './putBacks.js';
 
-/** Late work also posts on a cancelled order. It stays cancelled, with goods to put back, unless it has shipped. */
-export const LATE_STATUSES = ['cancelled'];
+/** By transaction type, the statuses to which an amendment can move an order that allowed it. */
+const AMENDED_STATUSES = {
+  pick: ['packing'],
+  pack: ['picking'],
+  shipment: ['picking', 'packing'],
+};
+
+/**
+ * Returns the order of a pick, pack or shipment. Late work also posts after an amendment, and on a cancelled
+ * order, which stays cancelled, with goods to put back, unless it has shipped.
+ */
+export function getStageOrder(posting) {
+  const {transaction} = posting;
+  const isAmended =
+    listUnseenEdits(posting, ['qtyOrdered', 'shipComplete']).length > 0;
+  return posting.getOrder(transaction, SALES_ORDER_ACTIONS[transaction.type], [
+    'cancelled',
+    ...(isAmended ? AMENDED_STATUSES[transaction.type] : []),
+  ]);
+}
+
+/** `getStageOrder` for a pack, which waits for the order's put-backs. */
+export function getPackingOrder(posting) {
+  const order = getStageOrder(posting);
+  if (hasPutBacks(order)) {
+    posting.refuseUnlessLate(
+      createFulfilmentError('PUT_BACK_REQUIRED', {number: order.number}),
+      {collection: 'salesOrders', id: order.id},
+    );
+  }
+  return order;
+}
 
 export function assertNotHeld(posting, {id, number, isHeld}) {
   if (isHeld) {
@@ -26,14 +57,39 @@ export function assertNotHeld(posting, {id, number, isHeld}) {
   }
 }
 
+/** Late work undoes neither a cancellation nor the picks and put-backs that an amendment asks for. */
+function getNextStatus({state, transaction}, order) {
+  const {status} = state.get('salesOrders', order.id);
+  if (
+    status === 'cancelled' ||
+    (status === 'picking' && transaction.type === 'pack')
+  ) {
+    return status;
+  }
+  return order.status === 'packed' && hasPutBacks(order)
+    ? 'packing'
+    : order.status;
+}
+
 export function saveUnshippedOrder(posting, order) {
-  const isCancelled =
-    posting.state.get('salesOrders', order.id).status === 'cancelled';
-  putReservingOrder(
-    posting.state,
-    salesOrderRecord,
-    isCancelled ? {...order, status: 'cancelled'} : order,
-  );
+  putReservingOrder(posting.state, salesOrderRecord, {
+    ...order,
+    status: getNextStatus(posting, order),
+  });
+}
+
+/** Puts `qty` of the item back on `order` and returns true, when unseen edits took at least that off. */
+export function restoreUnseenReduction(posting, order, {itemId, qty}) {
+  const item = posting.getItem(itemId);
+  const reduction = getUnseenReduction(posting, item);
+  const isCovered = qty <= reduction.qty;
+  if (isCovered) {
+    restoreOrderedQty(posting, order, item, qty, {
+      qtyPicked: 0,
+      unitPrice: reduction.price,
+    });
+  }
+  return isCovered;
 }
 
 /** Undoes as much of an unseen edit of `order` as is needed for the picked `lines` to be on it. */
@@ -42,8 +98,6 @@ export function restorePickedLines(posting, order, lines) {
     return;
   }
   for (const [itemId, qty] of sumQtyBy(lines, line => line.itemId)) {
-    const item = posting.getItem(itemId);
-    const reduction = getUnseenReduction(posting, item);
     const missingQty = getRemainder(
       qty,
       sumDecimals(
@@ -51,11 +105,8 @@ export function restorePickedLines(posting, order, lines) {
         line => subtractDecimals(line.qtyOrdered, line.qtyPicked),
       ),
     );
-    if (missingQty > 0 && missingQty <= reduction.qty) {
-      restoreOrderedQty(posting, order, item, missingQty, {
-        qtyPicked: 0,
-        unitPrice: reduction.price,
-      });
+    if (missingQty > 0) {
+      restoreUnseenReduction(posting, order, {itemId, qty: missingQty});
     }
   }
 }

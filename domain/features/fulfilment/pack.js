@@ -12,9 +12,8 @@ import {
   createTransactionSchema,
   stockLineSchema,
 } from '../../ledger/schemas.js';
-import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
 import {createFulfilmentError} from './errors.js';
-import {LATE_STATUSES, saveUnshippedOrder} from './lateWork.js';
+import {getPackingOrder, saveUnshippedOrder} from './lateWork.js';
 import {
   assertStaged,
   getCartonNumber,
@@ -89,7 +88,7 @@ export default {
       return;
     }
     const order = {
-      ...posting.getOrder(transaction, SALES_ORDER_ACTIONS.pack, LATE_STATUSES),
+      ...getPackingOrder(posting),
       status: 'packing',
     };
     if (transaction.carton) {

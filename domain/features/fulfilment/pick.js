@@ -14,11 +14,10 @@ import {
   createTransactionSchema,
   outboundLineSchema,
 } from '../../ledger/schemas.js';
-import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
 import {createFulfilmentError} from './errors.js';
 import {
   assertNotHeld,
-  LATE_STATUSES,
+  getStageOrder,
   listAddedLineReasons,
   restorePickedLines,
   saveUnshippedOrder,
@@ -95,9 +94,7 @@ export default {
     ) {
       return;
     }
-    const order = copyOrder(
-      posting.getOrder(transaction, SALES_ORDER_ACTIONS.pick, LATE_STATUSES),
-    );
+    const order = copyOrder(getStageOrder(posting));
     if (transaction.lines.length > 0) {
       assertNotHeld(posting, order);
     }

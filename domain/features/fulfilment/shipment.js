@@ -3,7 +3,6 @@ import {v5 as createNameBasedUuid} from 'uuid';
 import {z} from 'zod';
 import {foldCase} from '../../common/codes.js';
 import {subtractDecimals} from '../../common/decimal.js';
-import {createStatusError} from '../../common/errors.js';
 import {codeField, makeOptional} from '../../common/fields.js';
 import {distributeQty} from '../../ledger/lines.js';
 import {listUnseenEdits, reportOrderEdit} from '../../ledger/orderEdits.js';
@@ -12,11 +11,14 @@ import {
   createReferenceShape,
   createTransactionSchema,
 } from '../../ledger/schemas.js';
-import {SALES_ORDER_ACTIONS, salesOrderRecord} from '../sales/salesOrders.js';
+import {salesOrderRecord} from '../sales/salesOrders.js';
+import {getCumulativeValue} from '../sales/totals.js';
 import {createFulfilmentError} from './errors.js';
-import {assertNotHeld, LATE_STATUSES} from './lateWork.js';
+import {getShippingOrder} from './lateShipment.js';
+import {assertNotHeld} from './lateWork.js';
 import {getQtyToPick} from './pick.js';
-import {listUnpackedStock, summarizeStock} from './staging.js';
+import {assignPickedStock} from './putBacks.js';
+import {summarizeStock} from './staging.js';
 
 export const shipmentDetailsSchema = z.object({
   carrier: codeField,
@@ -47,19 +49,21 @@ function getBackorderNumber(state, order) {
   return prefix + index;
 }
 
-function buildBackorder(state, order, shortLines) {
-  return {
+function buildBackorder(state, order, shortLines, pickedStock) {
+  return assignPickedStock({
     ...order,
     id: deriveBackorderId(order.id),
     number: getBackorderNumber(state, order),
     backorderOfId: order.id,
     queueKey: getQueueKey(order),
+    priorValue: getCumulativeValue(order),
     // A device that missed the cancellation may have picked the backorder too.
     status: order.status === 'cancelled' ? 'cancelled' : 'open',
+    ...(pickedStock.length > 0 && {status: 'picking'}),
     externalId: null,
     quoteId: null,
     pickerName: null,
-    pickedStock: [],
+    pickedStock,
     cartons: [],
     lines: shortLines.map(line => ({
       ...line,
@@ -68,7 +72,7 @@ function buildBackorder(state, order, shortLines) {
       qtyPicked: 0,
       shortReason: null,
     })),
-  };
+  });
 }
 
 function shipPickedStock(posting, order) {
@@ -109,19 +113,8 @@ export default {
   },
 
   applyEffects(posting, transaction) {
-    const order = posting.getOrder(
-      transaction,
-      SALES_ORDER_ACTIONS.shipment,
-      LATE_STATUSES,
-    );
+    const {order, unpackedStock} = getShippingOrder(posting);
     const isCancelled = order.status === 'cancelled';
-    if (
-      isCancelled &&
-      (order.cartons.length === 0 ||
-        listUnpackedStock({...order, status: 'packed'}).length > 0)
-    ) {
-      throw createStatusError(order);
-    }
     if (listUnseenEdits(posting, ['customerName', 'shipTo']).length > 0) {
       reportOrderEdit(posting, order);
     }
@@ -145,11 +138,13 @@ export default {
       shippedAt: posting.occurredAt,
     });
 
-    if (transaction.createBackorder && shortLines.length > 0) {
+    const needsBackorder =
+      transaction.createBackorder || unpackedStock.length > 0;
+    if (needsBackorder && shortLines.length > 0) {
       putReservingOrder(
         posting.state,
         salesOrderRecord,
-        buildBackorder(posting.state, order, shortLines),
+        buildBackorder(posting.state, order, shortLines, unpackedStock),
       );
     }
   },

@@ -13,7 +13,8 @@ import {
   selectManualBin,
 } from '../../scanning/scanTask.js';
 import packHandler from './pack.js';
-import {listUnpackedStock} from './staging.js';
+import {hasPutBacks, suggestPutBackStock} from './putBacks.js';
+import {listUnpackedStock, summarizeStock} from './staging.js';
 import unpickHandler from './unpick.js';
 
 const listOrderStock = memoizeByState((state, orderId) =>
@@ -108,11 +109,15 @@ const splitUnscannedStock = memoizeByState((state, refId, warehouseId) => {
   );
 });
 
-/** Returns the remaining staged stock, split by the bin that each part goes back to. */
+/** Returns the remaining put-backs, or without any all staged stock, split by the bin that each part goes back to. */
 const listPutBackLines = memoizeByDraft(context => {
   const {state, draft, refId, warehouseId} = context;
   const linesByStock = splitUnscannedStock(state, refId, warehouseId);
-  return listRemainingStagedStock(context).flatMap(stock =>
+  const order = state.get('salesOrders', refId);
+  const remainingStock = hasPutBacks(order)
+    ? suggestPutBackStock(order, draft.lines)
+    : listRemainingStagedStock(context);
+  return remainingStock.flatMap(stock =>
     draft.binId
       ? {...stock, toBinId: draft.binId}
       : (linesByStock.get(stock) ?? splitByOrigin(context, stock)),
@@ -149,6 +154,8 @@ export const unpickTask = {
   handler: unpickHandler,
   hasIndependentLots: true,
 
+  hasItemRule: ({state, refId}) => hasPutBacks(state.get('salesOrders', refId)),
+
   buildTransaction: ({draft, refId}) => ({
     type: 'unpick',
     refId,
@@ -171,7 +178,12 @@ export const unpickTask = {
 
   scanBin: selectManualBin,
 
-  inferLot,
+  inferLot(context, item) {
+    const order = context.state.get('salesOrders', context.refId);
+    return hasPutBacks(order)
+      ? findOnlyLot(summarizeStock(order.pickedStock), item)
+      : inferLot(context, item);
+  },
 };
 
 export function addRemainingStagedStock(task, context) {

@@ -21,7 +21,7 @@ export default {
     if (cartons.length === order.cartons.length) {
       throw createFulfilmentError('UNKNOWN_CARTON', {number: order.number});
     }
-    const status = order.status === 'cancelled' ? 'cancelled' : 'packing';
+    const status = order.status === 'packed' ? 'packing' : order.status;
     posting.state.put('salesOrders', {...order, cartons, status});
   },
 };

@@ -1,8 +1,8 @@
-import {groupBy, sortBy} from 'es-toolkit';
+import {difference, groupBy, sortBy} from 'es-toolkit';
 import {getLotId} from '../../common/codes.js';
-import {subtractDecimals} from '../../common/decimal.js';
+import {subtractDecimals, sumDecimals} from '../../common/decimal.js';
 import {createLinesField, idField} from '../../common/fields.js';
-import {copyOrder, distributeQty} from '../../ledger/lines.js';
+import {distributeQty} from '../../ledger/lines.js';
 import {putReservingOrder} from '../../ledger/reservations.js';
 import {
   createReferenceShape,
@@ -10,20 +10,53 @@ import {
   stockLineSchema,
 } from '../../ledger/schemas.js';
 import {SALES_ORDER_ACTIONS, salesOrderRecord} from '../sales/salesOrders.js';
+import {createFulfilmentError} from './errors.js';
+import {
+  assignPickedStock,
+  listCartonsToOpen,
+  listPutBacks,
+} from './putBacks.js';
 import {assertStaged} from './staging.js';
 
-/** Subtracts `qty` from the `field` of `records`, starting with the last record. */
-function deductQty(records, field, qty) {
-  for (const portion of distributeQty(
+/** Subtracts `qty` from `pickedLines`, starting with the last one. */
+function deductQty(pickedLines, qty) {
+  const {portions} = distributeQty(
     qty,
-    [...records].reverse(),
-    record => record[field],
-  ).portions) {
-    portion.target[field] = subtractDecimals(
-      portion.target[field],
-      portion.qty,
-    );
+    [...pickedLines].reverse(),
+    line => line.qty,
+  );
+  for (const portion of portions) {
+    portion.target.qty = subtractDecimals(portion.target.qty, portion.qty);
   }
+}
+
+/** Returns the cartons that stay closed when the put-backs among `lines` are taken out of `order`. */
+function listClosedCartons(posting, order, lines) {
+  const linesByItemId = groupBy(lines, line => line.itemId);
+  const openedCartons = listPutBacks(order).flatMap(({itemId, qty}) => {
+    const itemLines = linesByItemId[itemId];
+    const cartons = itemLines ? listCartonsToOpen(order, itemLines) : [];
+    if (cartons.length > 0 && sumDecimals(itemLines) > qty) {
+      throw createFulfilmentError('PUT_BACK_LIMIT', {
+        qty,
+        sku: posting.getItem(itemId).sku,
+        number: order.number,
+      });
+    }
+    return cartons;
+  });
+  return difference(order.cartons, openedCartons);
+}
+
+/** Only stock that a line needs sends the order back to picking. */
+function getNextStage(before, after) {
+  if (after.pickedStock.length === 0) {
+    return {status: 'open', pickerName: null};
+  }
+  const hasLostStock = after.lines.some(
+    (line, index) => line.qtyPicked < before.lines[index].qtyPicked,
+  );
+  return hasLostStock ? {status: 'picking'} : {};
 }
 
 export default {
@@ -35,18 +68,21 @@ export default {
   category: 'move',
 
   applyEffects(posting, transaction) {
-    const order = copyOrder(
-      posting.getOrder(transaction, SALES_ORDER_ACTIONS.unpick),
+    const storedOrder = posting.getOrder(
+      transaction,
+      SALES_ORDER_ACTIONS.unpick,
     );
-    const isCancelled = order.status === 'cancelled';
-    if (isCancelled) {
+    const isCancelled = storedOrder.status === 'cancelled';
+    const order = {
+      ...storedOrder,
       // Putting a cancelled order away implies opening its cartons.
-      order.cartons = [];
-    }
+      cartons: isCancelled
+        ? []
+        : listClosedCartons(posting, storedOrder, transaction.lines),
+    };
     assertStaged(posting, order, transaction.lines);
     const pickedStock = order.pickedStock.map(pickedLine => ({...pickedLine}));
     const pickedStockByLotId = groupBy(pickedStock, getLotId);
-    const linesByItemId = groupBy(order.lines, line => line.itemId);
     const fromBinId = posting.getSystemBin('staging').id;
     for (const line of transaction.lines) {
       posting.assertManualBin(line.toBinId);
@@ -56,20 +92,15 @@ export default {
         sortBy(pickedStockByLotId[getLotId(line)], [
           pickedLine => pickedLine.fromBinId === line.toBinId,
         ]),
-        'qty',
         line.qty,
       );
-      deductQty(linesByItemId[line.itemId], 'qtyPicked', line.qty);
     }
     order.pickedStock = pickedStock.filter(pickedLine => pickedLine.qty > 0);
-    const stage =
-      order.pickedStock.length > 0
-        ? {status: 'picking'}
-        : {status: 'open', pickerName: null};
+    order.lines = assignPickedStock(order).lines;
     putReservingOrder(
       posting.state,
       salesOrderRecord,
-      isCancelled ? order : {...order, ...stage},
+      isCancelled ? order : {...order, ...getNextStage(storedOrder, order)},
     );
   },
 };

@@ -29,7 +29,9 @@ export const RECEIVABLE_STATUSES = [
 
 /** The statuses that allow each action. */
 export const PURCHASE_ORDER_ACTIONS = {
-  edit: ['draft', 'open'],
+  edit: ['draft', ...OPEN_PURCHASE_ORDER_STATUSES],
+  // By an import.
+  replace: ['draft', 'open'],
   delete: ['draft'],
   open: ['draft'],
   close: RECEIVABLE_STATUSES,

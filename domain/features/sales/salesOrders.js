@@ -26,14 +26,16 @@ export const SALES_ORDER_STATUSES = [
 
 /** The statuses that allow each action or transaction type. */
 export const SALES_ORDER_ACTIONS = {
-  edit: ['open'],
+  edit: UNSHIPPED_STATUSES,
+  // By an import or another system, which cannot see what the warehouse has done.
+  replace: ['open'],
   cancel: UNSHIPPED_STATUSES,
   hold: UNSHIPPED_STATUSES,
   prioritize: UNSHIPPED_STATUSES,
   pick: ['open', 'picking'],
   unpick: ['picking', 'packing', 'cancelled'],
   pack: ['packing'],
-  unpack: ['packing', 'packed', 'cancelled'],
+  unpack: ['picking', 'packing', 'packed', 'cancelled'],
   shipment: ['packed'],
 };
 
@@ -91,6 +93,8 @@ export const salesOrderRecord = defineRecord({
     ...RESERVING_FIELDS,
     quoteId: {replica: false},
     backorderOfId: {replica: true},
+    // What the earlier orders of a backorder's chain shipped: an exact sum before discount, as a string.
+    priorValue: {defaultValue: null, permission: 'viewPrices'},
     pickerName: {replica: true},
     carrier: {replica: true},
     trackingNo: {replica: true},

@@ -3,6 +3,7 @@ import {
   calculateTotal,
   subtractDecimals,
   sumDecimals,
+  sumLineValues,
 } from '../../common/decimal.js';
 import {MAX_DECIMAL_SUM} from '../../common/limits.js';
 import {createSalesError} from './errors.js';
@@ -15,15 +16,36 @@ export function getLinePricing(line) {
   };
 }
 
+/** Returns a document's lines with the `qty` and `unitPrice` that it charges. A shipped order charges what it shipped. */
+export function listChargedLines({lines, status}) {
+  return lines.map(line => ({
+    ...line,
+    ...getLinePricing(line),
+    ...(status === 'shipped' && {qty: line.qtyPicked}),
+  }));
+}
+
+/** Returns the `priorValue` of the backorder of `order`. It is 0 on a device, which holds no prices. */
+export function getCumulativeValue({lines, priorValue}) {
+  return sumLineValues(
+    lines.map(({qtyPicked, unitPrice}) => ({
+      qty: qtyPicked,
+      unitPrice: unitPrice ?? 0,
+    })),
+    priorValue ?? 0,
+  ).toFixed();
+}
+
 /**
  * Returns `{subtotal, discount, rounding, total}` of a priced document. `total` is rounded once,
  * whereas `subtotal` sums the rounded line amounts: subtotal - discount + rounding = total.
  */
-export function calculateTotals({lines, discountPct}) {
-  const pricedLines = lines.map(getLinePricing);
+export function calculateTotals(document) {
+  const {discountPct, priorValue} = document;
+  const pricedLines = listChargedLines(document);
   const subtotal = sumDecimals(pricedLines, line => calculateTotal([line]));
   const discountedSubtotal = applyDiscount(subtotal, discountPct);
-  const total = calculateTotal(pricedLines, discountPct);
+  const total = calculateTotal(pricedLines, discountPct, priorValue ?? 0);
   return {
     subtotal,
     discount: subtractDecimals(subtotal, discountedSubtotal),

@@ -4,8 +4,8 @@ import {z} from 'zod';
 import {historyEntrySchema, listHistory} from './history.js';
 import {defineListRoute} from './listRoute.js';
 import {createPageSchema, pageQuerySchema} from './paging.js';
-import {listUsages, usageSchema} from './usages.js';
 import {loadTimeZone} from './timeZone.js';
+import {listUsages, usageSchema} from './usages.js';
 import {registerWriteRoutes} from './writeRoutes.js';
 
 export const idParamsSchema = z.object({id: idField});
@@ -23,6 +23,7 @@ export const idParamsSchema = z.object({id: idField});
  *   or with an `editId` a 409 (see edits.js).
  * - `updateRecord(trx, user, record, changes)` and `deleteRecord(trx, user, record)` receive the locked record.
  *   A table with `externalId` also gets PUT /external/:externalId, which creates or updates.
+ *   `replaceableStatuses` limits the records that it changes.
  * - `actions`: `{name: {run(trx, user, record, body), bodySchema, permission}}`, as POST /:id/name.
  *   With `?version=`, an action applies only to that version.
  * - `usages`: the open work that can refer to a record (see usages.js), as GET /:id/usages.

@@ -1,4 +1,5 @@
 import {containsValues} from '@aisleworks/domain/common/containsValues.js';
+import {assertStatus} from '@aisleworks/domain/common/errors.js';
 import {
   codeField,
   createPatchSchema,
@@ -151,9 +152,13 @@ export function registerWriteRoutes(
             );
           }
           const changes = omit(body, ['warehouseId']);
-          return containsValues(checkAccess(user, record), changes)
-            ? record
-            : options.updateRecord(trx, user, record, changes);
+          if (containsValues(checkAccess(user, record), changes)) {
+            return record;
+          }
+          if (options.replaceableStatuses) {
+            assertStatus(record, options.replaceableStatuses);
+          }
+          return options.updateRecord(trx, user, record, changes);
         });
         return readRecord(request, id);
       },

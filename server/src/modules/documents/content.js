@@ -6,7 +6,10 @@ import {
   formatMoney,
   formatQty,
 } from '@aisleworks/domain/common/format.js';
-import {listTotalBreakdown} from '@aisleworks/domain/features/sales/totals.js';
+import {
+  calculateTotals,
+  listTotalBreakdown,
+} from '@aisleworks/domain/features/sales/totals.js';
 
 // Parts that several documents share. A document builder receives `{db, company, warehouse}` and its
 // record, and returns the data that pdf/renderDocument.js describes.
@@ -40,8 +43,13 @@ export function buildAddress(label, name, address) {
   };
 }
 
-/** Returns the `tables` and `totals` of `lines`, each with `qty` and `unitPrice`. */
-export function buildPricedLines({company}, lines, discountPct = 0) {
+/** Returns the `tables` and `totals` of `lines`, each with `qty` and `unitPrice`, under their document's terms. */
+export function buildPricedLines(
+  {company},
+  lines,
+  {discountPct = 0, priorValue} = {},
+) {
+  const document = {lines, discountPct, priorValue};
   const formatAmount = amount => formatMoney(amount, company.currency);
   const rows = lines.map((line, index) => [
     String(index + 1),
@@ -70,11 +78,11 @@ export function buildPricedLines({company}, lines, discountPct = 0) {
   return {
     tables: [{columns, rows}],
     totals: [
-      ...listTotalBreakdown({lines, discountPct}).map(({kind, amount}) => [
+      ...listTotalBreakdown(document).map(({kind, amount}) => [
         labels[kind],
         formatAmount(amount),
       ]),
-      ['Total before tax', formatAmount(calculateTotal(lines, discountPct))],
+      ['Total before tax', formatAmount(calculateTotals(document).total)],
     ],
   };
 }

@@ -1,4 +1,5 @@
 import {formatDate} from '@aisleworks/domain/common/format.js';
+import {listChargedLines} from '@aisleworks/domain/features/sales/totals.js';
 import {isEqual} from 'es-toolkit';
 import {
   customerRepository,
@@ -46,13 +47,13 @@ export async function buildQuoteDocument(
       ['Your reference', quote.customerReference],
       ['Prepared by', quote.userName],
     ],
-    ...buildPricedLines(context, quote.lines, quote.discountPct),
+    ...buildPricedLines(context, quote.lines, quote),
     note: quote.note,
   };
 }
 
 export async function buildOrderConfirmation(context, order) {
-  const lines = order.lines.map(line => ({...line, qty: line.qtyOrdered}));
+  const lines = listChargedLines(order).filter(line => line.qty > 0);
   return {
     title: 'Order confirmation',
     addresses: await buildCustomerAddresses(context.db, order),
@@ -62,7 +63,7 @@ export async function buildOrderConfirmation(context, order) {
       ['Due date', formatDate(order.dueDate)],
       ['Your reference', order.customerReference],
     ],
-    ...buildPricedLines(context, lines, order.discountPct),
+    ...buildPricedLines(context, lines, order),
     note: order.note,
   };
 }

@@ -3,6 +3,7 @@ import {
   codeField,
   createRecordSchema,
   createTextField,
+  idListField,
 } from '@aisleworks/domain/common/fields.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {
@@ -57,9 +58,18 @@ export default function registerItemRoutes(app) {
       ...filterShape,
       barcode: createTextField(2000).optional(),
       sku: codeField.optional(),
+      ids: idListField.optional(),
     },
     async findRecords(db, user, filters) {
-      const {barcode, sku} = filters;
+      const {barcode, sku, ids} = filters;
+      if (ids) {
+        return addItemStock(
+          db,
+          user,
+          await itemRepository.findByIds(db, ids),
+          filters,
+        );
+      }
       if (sku) {
         const items = await itemRepository.findByColumn(db, 'skuKey', [
           foldCase(sku),

@@ -1,9 +1,10 @@
 import {assertStatus, defineErrors} from '@aisleworks/domain/common/errors.js';
+import {amendPurchaseOrder} from '@aisleworks/domain/features/purchasing/amendment.js';
 import {
   assertTotalCostInRange,
   PURCHASE_ORDER_ACTIONS,
 } from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
-import {uniq} from 'es-toolkit';
+import {keyBy, uniq} from 'es-toolkit';
 import {loadReference, resolveOrderNumber} from '../../records/references.js';
 import {
   createRecord,
@@ -36,6 +37,17 @@ export function getPurchaseLineDefaults(line, item) {
   return {qtyReceived: 0, unitCost: line.unitCost ?? item.unitCost};
 }
 
+/** A line of `before` that has receipts keeps them, and by default its cost. */
+function createLineDefaults(before) {
+  const linesById = keyBy(before?.lines ?? [], line => line.id);
+  return (line, item) => {
+    const {qtyReceived, unitCost} = linesById[line.id] ?? {};
+    return qtyReceived > 0
+      ? {qtyReceived, unitCost: line.unitCost ?? unitCost}
+      : getPurchaseLineDefaults(line, item);
+  };
+}
+
 async function completeOrder(trx, before, changes) {
   const order = {status: 'draft', ...before, ...changes};
   const supplier = await loadReference(
@@ -51,7 +63,7 @@ async function completeOrder(trx, before, changes) {
     order.lines = await buildItemLines(trx, purchaseOrderRepository, {
       lines: changes.lines,
       previousLines: before?.lines,
-      getDefaults: getPurchaseLineDefaults,
+      getDefaults: createLineDefaults(before),
     });
     assertTotalCostInRange(order.lines);
   }
@@ -89,7 +101,7 @@ export async function updatePurchaseOrder(trx, user, order, changes) {
     user,
     purchaseOrderRepository,
     order,
-    await completeOrder(trx, order, changes),
+    amendPurchaseOrder(order, await completeOrder(trx, order, changes)),
   );
 }
 

@@ -1,4 +1,8 @@
-import {dateField, idField} from '@aisleworks/domain/common/fields.js';
+import {
+  dateField,
+  idField,
+  idListField,
+} from '@aisleworks/domain/common/fields.js';
 import {sumQtyBy} from '@aisleworks/domain/ledger/lines.js';
 import {uniq} from 'es-toolkit';
 import {z} from 'zod';
@@ -7,8 +11,6 @@ import {sumWarehouseBalances} from '../ledger/queries/balances.js';
 import {loadWarehouseScope} from '../warehouses/scope.js';
 import {ITEM_FIGURES_SHAPE} from './itemFigures.js';
 import {listItemOutlooks} from './outlook.js';
-
-const MAX_ITEM_COUNT = 200;
 
 const outlookSchema = z.object({
   itemId: idField,
@@ -30,14 +32,7 @@ export default function registerAvailabilityRoutes(app) {
     schema: {
       summary: 'Read how much of some items an order can have, now and later',
       querystring: z.object({
-        itemIds: z
-          .string()
-          .transform(list => list.split(','))
-          .pipe(
-            z
-              .array(idField)
-              .max(MAX_ITEM_COUNT, `Name at most ${MAX_ITEM_COUNT} items.`),
-          ),
+        itemIds: idListField,
         orderId: idField.optional(),
         warehouseId: idField.optional(),
       }),

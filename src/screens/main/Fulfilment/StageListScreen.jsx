@@ -1,4 +1,5 @@
 import {listPickSteps} from '@aisleworks/domain/features/fulfilment/pickTask.js';
+import {hasPutBacks} from '@aisleworks/domain/features/fulfilment/putBacks.js';
 import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {createDraft} from '@aisleworks/domain/scanning/scanTask.js';
 import {useMemo} from 'react';
@@ -73,13 +74,18 @@ function StageOrderCard({order, listName, onPress}) {
           ) : (
             <DueDateText date={order.dueDate} />
           )}
-          {order.status === 'picking' && (
+          {order.status === 'picking' && Boolean(order.pickerName) && (
             <AppText variant="caption">
               {t('pickedBy', {name: order.pickerName})}
             </AppText>
           )}
         </View>
-        {isPickable && <StockCoverageBadge order={order} />}
+        {hasPutBacks(order) && (
+          <Badge tone="warning" icon="undo" label={t('unpick.title')} />
+        )}
+        {isPickable && !hasPutBacks(order) && (
+          <StockCoverageBadge order={order} />
+        )}
       </View>
     </Card>
   );

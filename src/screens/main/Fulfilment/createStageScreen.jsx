@@ -1,3 +1,4 @@
+import {hasPutBacks} from '@aisleworks/domain/features/fulfilment/putBacks.js';
 import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -31,7 +32,7 @@ function OtherStageScreen({order}) {
       <OrphanedDraftNotice collection="salesOrders" id={order.id} />
       <EmptyState
         icon="clipboard-check-outline"
-        title={t(`otherStage.${order.status}`)}
+        title={t(`otherStage.${hasPutBacks(order) ? 'amended' : order.status}`)}
         action={action}
       />
     </Screen>
@@ -52,7 +53,8 @@ export default function createStageScreen(
         collection="salesOrders"
         id={route.params?.id}>
         {order =>
-          statuses.includes(order.status) ? (
+          statuses.includes(order.status) &&
+          !(transactionType === 'pack' && hasPutBacks(order)) ? (
             <Stage order={order} />
           ) : (
             <OtherStageScreen order={order} />

@@ -1,8 +1,12 @@
+import {hasPutBacks} from '@aisleworks/domain/features/fulfilment/putBacks.js';
+
+const PUT_BACK_ROUTES = {list: 'Pick', screen: 'UnpickOrder'};
+
 /** The work list that shows each order status, and the screen that continues the order. */
 const ROUTES_BY_STATUS = {
   open: {list: 'Pick', screen: 'PickOrder'},
   picking: {list: 'Pick', screen: 'PickOrder'},
-  cancelled: {list: 'Pick', screen: 'UnpickOrder'},
+  cancelled: PUT_BACK_ROUTES,
   packing: {list: 'Pack', screen: 'PackOrder'},
   packed: {list: 'Ship', screen: 'ShipOrder'},
 };
@@ -14,6 +18,9 @@ export const LIST_ICONS = {
 };
 
 export function getStageRoutes(order) {
+  if (hasPutBacks(order)) {
+    return PUT_BACK_ROUTES;
+  }
   const isFinished =
     order.status === 'cancelled' && order.pickedStock.length === 0;
   return isFinished ? undefined : ROUTES_BY_STATUS[order.status];

@@ -5,8 +5,8 @@ import {confirmTransaction} from '../../../redux/queue/queueActions.js';
 import {showErrorToast} from '../../../utils/toasts.js';
 
 /**
- * Marks an open order as being picked once `hasScans`, so that other devices see who has it and it
- * can no longer be edited. Returns a function that reopens an order on which nothing was picked.
+ * Marks an open order as being picked once `hasScans`, so that other devices see who has it.
+ * Returns a function that reopens an order on which nothing was picked.
  */
 export default function usePickClaim({id, status, pickedStock}, hasScans) {
   const dispatch = useDispatch();

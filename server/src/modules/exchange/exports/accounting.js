@@ -17,41 +17,22 @@ const SHIPMENT_ORDER = ['shippedAt', 'sales_orders.id'];
 const SHIPPED_VALUE_SQL = 'CAST(SUM(qtyPicked * unitPrice) AS CHAR)';
 
 function listShipments(db, scope, dateRange) {
-  const selectOrders = (...columns) =>
-    db('sales_orders')
-      .select(...columns)
-      .where({warehouseId: scope.warehouseId, status: 'shipped'})
-      .modify(applyDateRange, 'shippedAt', dateRange, scope.timeZone);
-  // Pairs each backorder with every earlier order of its chain.
-  const ancestors = db.raw(
-    `? UNION ALL SELECT invoiceId, backorderOfId
-     FROM ancestors JOIN sales_orders ON id = ancestorId WHERE backorderOfId IS NOT NULL`,
-    [
-      selectOrders({invoiceId: 'id', ancestorId: 'backorderOfId'}).whereNotNull(
-        'backorderOfId',
+  return db('sales_orders')
+    .select(
+      'sales_orders.id',
+      'number',
+      'discountPct',
+      {
+        reference: 'customerReference',
+        partnerId: 'customerId',
+        occurredAt: 'shippedAt',
+      },
+      db.raw(
+        `COUNT(*) AS lineCount, ${SHIPPED_VALUE_SQL} AS value, COALESCE(priorValue, '0') AS priorValue`,
       ),
-    ],
-  );
-  return selectOrders(
-    'sales_orders.id',
-    'number',
-    'discountPct',
-    {
-      reference: 'customerReference',
-      partnerId: 'customerId',
-      occurredAt: 'shippedAt',
-    },
-    db.raw(
-      `COUNT(*) AS lineCount, ${SHIPPED_VALUE_SQL} AS value, COALESCE(priorValue, '0') AS priorValue`,
-    ),
-  )
-    .withRecursive('ancestors', ancestors)
-    .joinRaw(
-      `LEFT JOIN (
-         SELECT invoiceId, ${SHIPPED_VALUE_SQL} AS priorValue
-         FROM ancestors JOIN sales_order_lines ON orderId = ancestorId GROUP BY invoiceId
-       ) AS prior_values ON invoiceId = sales_orders.id`,
     )
+    .where({warehouseId: scope.warehouseId, status: 'shipped'})
+    .modify(applyDateRange, 'shippedAt', dateRange, scope.timeZone)
     .join('sales_order_lines', 'orderId', 'sales_orders.id')
     .where('qtyPicked', '>', 0)
     .groupBy(SHIPMENT_ORDER)

@@ -1,9 +1,11 @@
+import {allocateAmounts} from '@aisleworks/domain/features/exchange/accountingAmounts.js';
 import {formatBarcodeList} from '@aisleworks/domain/features/exchange/barcodeList.js';
 import {matchesCorruptionPattern} from '@aisleworks/domain/features/exchange/CellParser.js';
 import {
   ADDRESS_COLUMN_NAMES,
   ENTITY_COLUMNS,
 } from '@aisleworks/domain/features/exchange/entities.js';
+import {listChargedLines} from '@aisleworks/domain/features/sales/totals.js';
 import {mapKeys} from 'es-toolkit';
 import {itemRepository} from '../../items/repository.js';
 import {BALANCE_KEY_COLUMNS} from '../../ledger/queries/balances.js';
@@ -40,6 +42,32 @@ function buildRecordRows(record) {
   return record.lines?.length > 0
     ? record.lines.map(line => ({...row, ...line}))
     : [row];
+}
+
+/** By entity, the columns that follow those of its import. */
+const COMPUTED_COLUMNS = {'sales-orders': ['qtyCharged', 'amountCharged']};
+
+export function listExportColumns(entity) {
+  return [
+    ...Object.keys(ENTITY_COLUMNS[entity]),
+    ...(COMPUTED_COLUMNS[entity] ?? []),
+  ];
+}
+
+function buildSalesOrderRows(order) {
+  const lines = allocateAmounts({
+    ...order,
+    priorValue: order.priorValue ?? 0,
+    lines: listChargedLines(order),
+  });
+  return buildRecordRows({
+    ...order,
+    lines: lines.map(line => ({
+      ...line,
+      qtyCharged: line.qty,
+      amountCharged: line.amount,
+    })),
+  });
 }
 
 function createExporter(repository, {where, ...options} = {}) {
@@ -93,6 +121,7 @@ const ENTITY_EXPORTERS = {
   }),
   'sales-orders': createExporter(salesOrderRepository, {
     lookups: CUSTOMER_LOOKUPS,
+    buildRows: buildSalesOrderRows,
   }),
   opportunities: createExporter(opportunityRepository, {
     lookups: CUSTOMER_LOOKUPS,

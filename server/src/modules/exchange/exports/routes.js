@@ -8,10 +8,7 @@ import {
   splitIntoFiles,
 } from '@aisleworks/domain/features/exchange/accounting.js';
 import {getDocumentTotal} from '@aisleworks/domain/features/exchange/accountingAmounts.js';
-import {
-  ENTITIES,
-  ENTITY_COLUMNS,
-} from '@aisleworks/domain/features/exchange/entities.js';
+import {ENTITIES} from '@aisleworks/domain/features/exchange/entities.js';
 import {SHIPSTATION_COLUMNS} from '@aisleworks/domain/features/exchange/shipStation.js';
 import {z} from 'zod';
 import {escapedTextsSchema} from '../../../csv/formulaEscaping.js';
@@ -31,7 +28,7 @@ import {
   generateAccountingRows,
   listDocuments,
 } from './accounting.js';
-import {generateEntityRows} from './entities.js';
+import {generateEntityRows, listExportColumns} from './entities.js';
 import {
   generateShipStationRows,
   summarizeShipStationFile,
@@ -169,7 +166,7 @@ export default function registerExportRoutes(app) {
     },
     (scope, {params: {entity}}) => ({
       fileName: `${entity}.csv`,
-      columns: Object.keys(ENTITY_COLUMNS[entity]),
+      columns: listExportColumns(entity),
       rows: generateEntityRows(app.db, entity, scope.warehouseId),
     }),
   );

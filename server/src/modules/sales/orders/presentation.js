@@ -1,5 +1,6 @@
 import {createRecordSchema, idField} from '@aisleworks/domain/common/fields.js';
 import {cartonSchema} from '@aisleworks/domain/features/fulfilment/pack.js';
+import {listPutBacks} from '@aisleworks/domain/features/fulfilment/putBacks.js';
 import {
   SALES_ORDER_STATUSES,
   salesOrderInputSchema,
@@ -47,6 +48,9 @@ export const salesOrderSchema = createRecordSchema(salesOrderInputSchema, {
   ),
   pickedStock: z.array(outboundLineSchema),
   allocations: z.array(outboundLineSchema).describe('The same as pickedStock'),
+  putBacks: z
+    .array(z.object({itemId: idField, qty: z.number()}))
+    .describe('Picked stock that no line needs since an amendment'),
   returns: z.array(stockLineSchema),
   cartons: z.array(cartonSchema.extend({lines: z.array(stockLineSchema)})),
 });
@@ -81,6 +85,7 @@ export async function presentSalesOrders(db, orders) {
     ...order,
     ...linksById[order.id],
     allocations: order.pickedStock,
+    putBacks: listPutBacks(order),
     total: calculateTotals(order).total,
     lineCount: order.lines.length,
   }));

@@ -1,6 +1,7 @@
 import {idField} from '@aisleworks/domain/common/fields.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {
+  SALES_ORDER_ACTIONS,
   SALES_ORDER_STATUSES,
   salesOrderInputSchema,
 } from '@aisleworks/domain/features/sales/salesOrders.js';
@@ -60,6 +61,7 @@ export default function registerSalesOrderRoutes(app) {
     presentRecords: (db, user, orders) => presentSalesOrders(db, orders),
     createRecord: createSalesOrder,
     updateRecord: updateSalesOrder,
+    replaceableStatuses: SALES_ORDER_ACTIONS.replace,
     actions: {cancel: {run: cancelSalesOrder}, ...QUEUE_ACTIONS},
   });
   registerPriorityImpactRoute(app);

@@ -1,4 +1,5 @@
 import {assertStatus} from '@aisleworks/domain/common/errors.js';
+import {amendSalesOrder} from '@aisleworks/domain/features/fulfilment/amendment.js';
 import {assertDiscountAllowed} from '@aisleworks/domain/features/sales/discount.js';
 import {
   SALES_ORDER_ACTIONS,
@@ -57,7 +58,7 @@ export async function updateSalesOrder(trx, user, order, changes) {
     user,
     salesOrderRepository,
     order,
-    await completeOrder(trx, user, order, changes),
+    amendSalesOrder(order, await completeOrder(trx, user, order, changes)),
   );
 }
 

@@ -37,7 +37,7 @@ import {mergeAddress} from '../changes.js';
 export const PURCHASE_ORDERS = {
   repository: purchaseOrderRepository,
   partnerRepository: supplierRepository,
-  editableStatuses: PURCHASE_ORDER_ACTIONS.edit,
+  editableStatuses: PURCHASE_ORDER_ACTIONS.replace,
   headerSchema: purchaseOrderInputSchema.omit({supplierId: true, lines: true}),
   lineColumns: ['sku', 'qtyOrdered', 'qtyReceived', 'dueDate', 'unitCost'],
   // qtyReceived only starts a new order; afterwards receipts alone change it.
@@ -82,7 +82,7 @@ export const SALES_ORDERS = {
   repository: salesOrderRepository,
   partnerRepository: customerRepository,
   uniqueField: 'externalId',
-  editableStatuses: SALES_ORDER_ACTIONS.edit,
+  editableStatuses: SALES_ORDER_ACTIONS.replace,
   headerSchema: salesOrderInputSchema.omit({customerId: true, lines: true}),
   lineColumns: ['sku', 'qtyOrdered', 'unitPrice'],
   lineSchema: salesOrderLineSchema.omit({itemId: true}),
@@ -90,7 +90,8 @@ export const SALES_ORDERS = {
   assertLines: assertTotalInRange,
   priceColumn: 'unitPrice',
   hasOrderDiscount: true,
-  getTotal: order => calculateTotals(order).total,
+  getTotal: ({lines, discountPct}) =>
+    calculateTotals({lines, discountPct}).total,
   buildInput: (row, before) => ({
     ...row,
     externalId: row.externalId ?? undefined,
