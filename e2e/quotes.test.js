@@ -33,7 +33,9 @@ test('a quote of 2 × 50.00 with 10% discount totals 90.00, and an edit creates 
   await app.pressButton('New quote');
   await app.waitForText('Scan an item to add it');
   await app.scanCodes(item.barcode, item.barcode);
-  await app.waitForText('9 available');
+  await app.pressButton('In stock');
+  await app.waitForQuantity('Available', 9);
+  await app.pressButton('Close');
   await app.fillField('Discount (%)', 10);
   await app.pressButton('Customer');
   await app.pressButton('New customer');

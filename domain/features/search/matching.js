@@ -4,7 +4,7 @@ import {foldCase} from '../../common/codes.js';
 /** How well a result matches: a value equals the search text, starts with it, or contains its words. */
 export const RANKS = {exact: 0, prefix: 1, partial: 2};
 
-function foldText(text) {
+export function foldText(text) {
   return foldCase(/[^ -~]/.test(text) ? deburr(text) : text);
 }
 

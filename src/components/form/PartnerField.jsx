@@ -1,18 +1,22 @@
 import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import useLayout from '../../hooks/session/useLayout.js';
 import AppButton from '../base/AppButton.jsx';
 import NewPartnerDialog from './NewPartnerDialog.jsx';
 import SelectField from './SelectField.jsx';
 
 /**
  * Chooses or adds a form's partner of `kind`, `customer` or `supplier`, and sets `<kind>Id`,
- * `<kind>Name` and the values that `getExtraValues(partner, values)` returns.
+ * `<kind>Name` and the values that `getExtraValues(partner, values)` returns. With `isFirst`, it has the
+ * focus in a new form on a desktop.
  */
-export default function PartnerField({kind, getExtraValues}) {
+export default function PartnerField({kind, isFirst, getExtraValues}) {
   const {t} = useTranslation();
   const {values, setValues} = useFormikContext();
   const [isAdding, setIsAdding] = useState(false);
+  const {isDense} = useLayout();
+  const [autoFocus] = useState(isFirst && isDense && !values[`${kind}Id`]);
   const collection = `${kind}s`;
 
   function applyPartner(partner) {
@@ -29,6 +33,7 @@ export default function PartnerField({kind, getExtraValues}) {
     <>
       <SelectField
         key={isAdding}
+        autoFocus={autoFocus && !isAdding}
         name={`${kind}Id`}
         label={t(`fields.${kind}Name`)}
         initialLabel={values[`${kind}Name`]}

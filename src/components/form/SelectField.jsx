@@ -1,18 +1,12 @@
 import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import useFormField from '../../hooks/records/useFormField.js';
 import {getLabelField} from '../../utils/fieldValues.js';
-import useLayout from '../../hooks/session/useLayout.js';
-import {colors} from '../../utils/theme.js';
 import AppButton from '../base/AppButton.jsx';
-import AppText from '../base/AppText.jsx';
 import ChoiceDialog from '../base/ChoiceDialog.jsx';
-import Icon from '../base/Icon.jsx';
-import {fieldStyles} from '../base/InputBox.jsx';
-import Touchable from '../base/Touchable.jsx';
 import FieldFrame from './FieldFrame.jsx';
+import SelectButton from './SelectButton.jsx';
 
 /**
  * A searchable dropdown over `options`, or over the list route `url` (see ChoiceDialog). With `url`,
@@ -24,13 +18,13 @@ export default function SelectField({
   hint,
   initialLabel,
   isClearable,
+  autoFocus,
   disabled,
   onChoose,
   style,
   ...choices
 }) {
   const {t} = useTranslation();
-  const {isDense} = useLayout();
   const {value, setValue, error} = useFormField(name);
   const {values, setFieldValue} = useFormikContext();
   const labelField = choices.url && name.endsWith('Id') && getLabelField(name);
@@ -55,24 +49,14 @@ export default function SelectField({
 
   return (
     <FieldFrame label={label} hint={hint} error={error} style={style}>
-      <Touchable
-        aria-label={`${label}: ${text ?? t('form.choose')}`}
+      <SelectButton
+        label={label}
+        text={text}
+        hasError={Boolean(error)}
+        autoFocus={autoFocus}
         disabled={disabled}
         onPress={() => setIsOpen(true)}
-        style={[
-          fieldStyles.frame,
-          isDense && fieldStyles.denseFrame,
-          styles.box,
-          error && fieldStyles.invalid,
-        ]}>
-        <AppText
-          color={text ? colors.text : colors.muted}
-          numberOfLines={1}
-          style={[styles.text, isDense && styles.denseText]}>
-          {text ?? t('form.choose')}
-        </AppText>
-        <Icon name="chevron-down" color={colors.muted} />
-      </Touchable>
+      />
       {isOpen && (
         <ChoiceDialog
           title={label}
@@ -96,9 +80,3 @@ export default function SelectField({
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  box: {paddingRight: 12},
-  text: {flex: 1, fontSize: 16},
-  denseText: {fontSize: 14},
-});

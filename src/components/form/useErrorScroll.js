@@ -20,7 +20,7 @@ export default function useErrorScroll({isSubmitting, submitCount}) {
   const [invalidViews] = useState(() => new Set());
 
   useEffect(() => {
-    // The timer runs after useLinePage has mounted the page with the invalid line.
+    // The timer runs after useLineEditor has mounted the page with the invalid line.
     const timer = setTimeout(async () => {
       if (!isSubmitting && invalidViews.size > 0) {
         const content = scrollRef.current.getInnerViewRef();

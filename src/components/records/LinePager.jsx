@@ -2,9 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../base/AppText.jsx';
 import IconButton from '../base/IconButton.jsx';
-import {LINES_PER_PAGE} from './useLinePage.js';
 
-/** The controls of a `useLinePage` result. Renders nothing when the lines fit on one page. */
+export const LINES_PER_PAGE = 20;
+
+/** The controls of a `page` of lines. Renders nothing when the lines fit on one page. */
 export default function LinePager({
   page: {startIndex, endIndex, showLine},
   lineCount,

@@ -33,6 +33,8 @@ function RecordForm({
   editableStatuses,
   detailScreen,
   onSaved,
+  isIncomplete,
+  isFullWidth,
   footer,
   children,
 }) {
@@ -50,6 +52,7 @@ function RecordForm({
     schema,
     initialValues: record ? getInitialValues(record) : defaultValues,
     retentionKey: url,
+    isIncomplete,
     async onSubmit(values) {
       const savedRecord = await saveRecord(values);
       allowLeaving();
@@ -65,6 +68,7 @@ function RecordForm({
       form={form}
       title={title}
       footer={footer}
+      isFullWidth={isFullWidth}
       isSubmitDisabled={isLocked}
       {...(isLocked && {toolbar: <LockedNotice record={record} />})}>
       {children({form, record})}

@@ -21,11 +21,13 @@ function nestErrors(fieldErrors) {
  * Its second argument is formik's helpers plus `unconfirmedValues`: the values of the earlier
  * submissions that got no answer, and so may have been stored.
  * After an expired session, the form with the same `retentionKey` gets its input back.
+ * `requestSubmit` waits while `isIncomplete(values)`, which means that values are still being loaded.
  */
 export default function useZodForm({
   schema,
   initialValues,
   retentionKey = JSON.stringify(initialValues),
+  isIncomplete,
   onSubmit,
 }) {
   const input = useRetainedValue(`form:${retentionKey}`, () => ({
@@ -91,9 +93,21 @@ export default function useZodForm({
       hideRetryToastRef.current?.();
     };
   }, []);
+  const [isSubmitQueued, setIsSubmitQueued] = useState(false);
+  const mustWait = isIncomplete?.(form.values);
+  const {submitForm} = form;
+  useEffect(() => {
+    if (isSubmitQueued && !mustWait) {
+      setIsSubmitQueued(false);
+      submitForm();
+    }
+  }, [isSubmitQueued, mustWait, submitForm]);
+  const isSubmitting = form.isSubmitting || isSubmitQueued;
   return {
     ...form,
+    isSubmitting,
     dirty,
-    requestSubmit: () => form.isSubmitting || form.submitForm(),
+    requestSubmit: () =>
+      isSubmitting || (mustWait ? setIsSubmitQueued(true) : submitForm()),
   };
 }

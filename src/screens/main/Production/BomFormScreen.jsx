@@ -1,13 +1,27 @@
 import {bomInputSchema} from '@aisleworks/domain/features/production/boms.js';
 import {useTranslation} from 'react-i18next';
 import {v7 as createUuid} from 'uuid';
-import Card from '../../../components/base/Card.jsx';
-import NumberField from '../../../components/form/NumberField.jsx';
+import AppText from '../../../components/base/AppText.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import ItemLinesField from '../../../components/records/ItemLinesField.jsx';
-import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import DocumentFormScreen from '../../../components/lines/DocumentFormScreen.jsx';
+import {
+  createQtyColumn,
+  UNIT_COLUMN,
+} from '../../../components/lines/lineColumns.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {joinDetails} from '../../../utils/format.js';
+
+const BOM_LINES = {
+  titleKey: 'production:components',
+  itemField: 'componentItemId',
+  qtyField: 'qtyPer',
+  hasUniqueItems: true,
+  columns: [
+    createQtyColumn('qtyPer', {labelKey: 'fields.qtyPer'}),
+    UNIT_COLUMN,
+  ],
+};
 
 /** Edits the draft `id`, or drafts the next revision of `itemId` from its released lines. */
 export default function BomFormScreen({navigation, route}) {
@@ -32,7 +46,7 @@ export default function BomFormScreen({navigation, route}) {
       url="/bom-revisions"
       params={{itemId, status: 'released'}}>
       {({data: [releasedBom]}) => (
-        <RecordFormScreen
+        <DocumentFormScreen
           title={title}
           url="/bom-revisions"
           id={id}
@@ -44,26 +58,17 @@ export default function BomFormScreen({navigation, route}) {
               [],
           }}
           editableStatuses={['draft']}
-          onSaved={showRevision}>
-          {() => (
+          onSaved={showRevision}
+          declaration={BOM_LINES}
+          renderHeader={() => (
             <>
-              <Card title={item?.name} subtitle={item?.sku}>
-                <TextField name="note" label={t('bom.note')} />
-              </Card>
-              <ItemLinesField
-                title={t('components')}
-                itemField="componentItemId"
-                qtyField="qtyPer"
-                renderFields={path => (
-                  <NumberField
-                    name={`${path}.qtyPer`}
-                    label={t('common:fields.qtyPer')}
-                  />
-                )}
-              />
+              <AppText variant="strong">
+                {joinDetails(item?.sku, item?.name)}
+              </AppText>
+              <TextField name="note" label={t('bom.note')} />
             </>
           )}
-        </RecordFormScreen>
+        />
       )}
     </RecordLoader>
   );

@@ -9,6 +9,8 @@ function getShipToValues(customer, {customerId, shipTo}) {
 }
 
 /** Chooses or adds the form's customer, whose address becomes `shipTo` unless one was typed first. */
-export default function CustomerField() {
-  return <PartnerField kind="customer" getExtraValues={getShipToValues} />;
+export default function CustomerField(props) {
+  return (
+    <PartnerField kind="customer" getExtraValues={getShipToValues} {...props} />
+  );
 }

@@ -9,11 +9,11 @@ import FieldRow from '../../../components/form/FieldRow.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import DocumentFormScreen from '../../../components/lines/DocumentFormScreen.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import CustomerField from './CustomerField.jsx';
-import PricedLinesField from './PricedLinesField.jsx';
 import {requirePrices} from './requirePrices.js';
+import {OPPORTUNITY_LINES} from './salesLines.jsx';
 
 const schema = requirePrices(opportunityInputSchema, 'price');
 
@@ -22,7 +22,7 @@ export default function OpportunityFormScreen({route}) {
   const {user, isPermitted} = useSession();
   const id = route.params?.id;
   return (
-    <RecordFormScreen
+    <DocumentFormScreen
       id={id}
       title={t(id ? 'opportunity.edit' : 'opportunity.new')}
       url="/opportunities"
@@ -34,38 +34,37 @@ export default function OpportunityFormScreen({route}) {
         ownerId: user.id,
         ownerName: getUserName(user),
       }}
-      detailScreen="Opportunity">
-      {({form: {values}}) => (
-        <>
+      detailScreen="Opportunity"
+      declaration={OPPORTUNITY_LINES}
+      renderHeader={({form: {values}}) => (
+        <FieldRow minWidth={200}>
           <TextField name="name" label={t('common:fields.name')} />
           <CustomerField />
-          <FieldRow minWidth={200}>
-            <SelectField
-              name="stage"
-              label={t('common:fields.stage')}
-              initialLabel={values.stage}
-              options={OPPORTUNITY_STAGES.map(stage => ({
-                value: stage,
-                label: t(`stages.${stage}`),
-              }))}
-            />
-            {isPermitted('manage') && (
-              <SelectField
-                name="ownerId"
-                label={t('common:fields.ownerName')}
-                initialLabel={values.ownerName}
-                url="/users"
-                buildOption={owner => ({
-                  label: getUserName(owner),
-                  description: t(`common:roles.${owner.role}`),
-                })}
-              />
-            )}
-          </FieldRow>
-          <PricedLinesField
-            title={t('opportunity.products')}
-            priceField="price"
+          <SelectField
+            name="stage"
+            label={t('common:fields.stage')}
+            initialLabel={values.stage}
+            options={OPPORTUNITY_STAGES.map(stage => ({
+              value: stage,
+              label: t(`stages.${stage}`),
+            }))}
           />
+          {isPermitted('manage') && (
+            <SelectField
+              name="ownerId"
+              label={t('common:fields.ownerName')}
+              initialLabel={values.ownerName}
+              url="/users"
+              buildOption={owner => ({
+                label: getUserName(owner),
+                description: t(`common:roles.${owner.role}`),
+              })}
+            />
+          )}
+        </FieldRow>
+      )}
+      renderTerms={({form: {values}}) => (
+        <>
           {values.lines.length === 0 && (
             <NumberField
               name="amount"
@@ -76,6 +75,6 @@ export default function OpportunityFormScreen({route}) {
           <TextField multiline name="note" label={t('common:fields.note')} />
         </>
       )}
-    </RecordFormScreen>
+    />
   );
 }

@@ -34,13 +34,17 @@ export function TrackingText({stock}) {
 
 /** A card that lists `stock`, the contents of a carton or the returns of an order, by item. */
 export default function OrderStockCard({stock, linesByItemId, ...cardProps}) {
+  const {state} = useWarehouse();
   return (
     <Card {...cardProps}>
       {Object.entries(groupBy(stock, line => line.itemId)).map(
         ([itemId, itemStock]) => (
           <View key={itemId}>
             <KeyValueRow
-              label={linesByItemId[itemId].itemName}
+              label={
+                linesByItemId[itemId]?.itemName ??
+                state.get('items', itemId)?.name
+              }
               value={formatQty(sumDecimals(itemStock))}
             />
             <TrackingText stock={itemStock} />

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import Notice from '../../../components/base/Notice.jsx';
 import {requirePrices} from './requirePrices.js';
 import SalesDocumentForm from './SalesDocumentForm.jsx';
+import {QUOTE_LINES} from './salesLines.jsx';
 
 const schema = requirePrices(quoteInputSchema);
 
@@ -18,6 +19,7 @@ export default function QuoteFormScreen({route}) {
       title={t(id ? 'quote.edit' : 'quote.new')}
       url="/quotes"
       schema={schema}
+      declaration={QUOTE_LINES}
       editableStatuses={QUOTE_ACTIONS.edit}
       detailScreen="Quote"
       dateField="validUntil"

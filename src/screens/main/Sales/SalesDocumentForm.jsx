@@ -1,38 +1,59 @@
 import {getMaxDiscountPct} from '@aisleworks/domain/features/sales/discount.js';
 import {useTranslation} from 'react-i18next';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
-import AddressFields from '../../../components/form/AddressFields.jsx';
 import DateField from '../../../components/form/DateField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import DocumentFormScreen from '../../../components/lines/DocumentFormScreen.jsx';
+import useLayout from '../../../hooks/session/useLayout.js';
 import useSession from '../../../hooks/session/useSession.js';
 import CustomerField from './CustomerField.jsx';
-import PricedLinesField, {LiveTotal} from './PricedLinesField.jsx';
+import ShipToField from './ShipToField.jsx';
 
-const DEFAULT_VALUES = {customerId: null, discountPct: 0, lines: []};
-
-/** The editor of a quote or a sales order. */
+/** The editor of a quote or a sales order. `children` are further terms. */
 export default function SalesDocumentForm({
   dateField,
-  linesProps,
+  defaultValues,
   renderNotice,
+  children,
   ...formProps
 }) {
   const {t} = useTranslation('sales');
   const {user} = useSession();
+  const {isWide} = useLayout();
+  const referenceFields = (
+    <FieldRow minWidth={170}>
+      <TextField
+        isCode
+        name="customerReference"
+        label={t('common:fields.customerReference')}
+      />
+      <DateField name={dateField} label={t(`common:fields.${dateField}`)} />
+    </FieldRow>
+  );
   return (
-    <RecordFormScreen
-      defaultValues={DEFAULT_VALUES}
-      footer={<LiveTotal />}
-      {...formProps}>
-      {({record}) => (
+    <DocumentFormScreen
+      defaultValues={{
+        customerId: null,
+        discountPct: 0,
+        lines: [],
+        ...defaultValues,
+      }}
+      renderHeader={({record}) => (
         <>
-          {record && renderNotice?.(record)}
-          <CustomerField />
-          <PricedLinesField {...linesProps} />
-          <SectionTitle>{t('terms')}</SectionTitle>
+          {record && renderNotice(record)}
+          <FieldRow minWidth={isWide ? 340 : 220}>
+            <CustomerField isFirst />
+            <ShipToField />
+            {isWide && referenceFields}
+          </FieldRow>
+        </>
+      )}
+      renderTerms={() => (
+        <>
+          {!isWide && <SectionTitle>{t('terms')}</SectionTitle>}
+          {!isWide && referenceFields}
           <FieldRow minWidth={200}>
             <NumberField
               name="discountPct"
@@ -42,21 +63,12 @@ export default function SalesDocumentForm({
                 maxDiscountPct: getMaxDiscountPct(user),
               })}
             />
-            <DateField
-              name={dateField}
-              label={t(`common:fields.${dateField}`)}
-            />
+            <TextField multiline name="note" label={t('common:fields.note')} />
           </FieldRow>
-          <TextField
-            isCode
-            name="customerReference"
-            label={t('common:fields.customerReference')}
-          />
-          <TextField multiline name="note" label={t('common:fields.note')} />
-          <SectionTitle>{t('common:fields.shipTo')}</SectionTitle>
-          <AddressFields name="shipTo" />
+          {children}
         </>
       )}
-    </RecordFormScreen>
+      {...formProps}
+    />
   );
 }

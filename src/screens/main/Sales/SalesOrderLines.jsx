@@ -1,16 +1,17 @@
+import {getRemainder} from '@aisleworks/domain/common/decimal.js';
 import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
+import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {listChargedLines} from '@aisleworks/domain/features/sales/totals.js';
 import {groupBy, keyBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
-import useResource from '../../../hooks/records/useResource.js';
-import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
-import useSession from '../../../hooks/session/useSession.js';
+import PromiseBadge from '../../../components/lines/PromiseBadge.jsx';
 import {formatQty} from '../../../utils/format.js';
-import LineAvailability from './LineAvailability.jsx';
 import LineCard from './LineCard.jsx';
 import {TrackingText} from './OrderStockCard.jsx';
 import PricedLines from './PricedLines.jsx';
+import PutBackNotice from './PutBackNotice.jsx';
 
 /** Returns the quantities of a line after `qtyOrdered`, as `{name, label, getQty}`: columns, or a card's strip. */
 function listQuantities(t, status) {
@@ -36,26 +37,26 @@ function listQuantities(t, status) {
 
 export default function SalesOrderLines({order}) {
   const {t} = useTranslation('sales');
-  const {id, status, lines, pickedStock} = order;
-  const {user} = useSession();
-  const {data: demand} = useResource(
-    status === 'open' &&
-      order.warehouseId === user.warehouseId &&
-      '/sales-demand',
-    {
-      params: {excludedOrderId: id, itemsOfOrderId: id},
-      pollingInterval: usePollingInterval(true),
-    },
-  );
+  const {status, lines, pickedStock} = order;
+  const isUnshipped = UNSHIPPED_STATUSES.includes(status);
   const quantities = listQuantities(t, status);
   const linesByItemId = keyBy(lines, line => line.itemId);
   const pickedStockByItemId = groupBy(pickedStock, stock => stock.itemId);
 
   const renderAvailability = line =>
-    demand && <LineAvailability line={line} demand={demand} />;
+    isUnshipped &&
+    line.qtyReserved !== undefined && (
+      <PromiseBadge
+        promise={{
+          qtyNow: line.qtyReserved,
+          qtyLater: getRemainder(line.qtyOrdered, line.qtyReserved),
+          availableDate: line.availableDate,
+        }}
+      />
+    );
   // Picked stock is per item, so an item on several lines shows it once.
   const renderTracking = (line, textProps) =>
-    linesByItemId[line.itemId] === line && (
+    linesByItemId[line.itemId].id === line.id && (
       <TrackingText
         stock={pickedStockByItemId[line.itemId] ?? []}
         {...textProps}
@@ -64,18 +65,23 @@ export default function SalesOrderLines({order}) {
 
   return (
     <PricedLines
-      records={lines}
+      records={listChargedLines(order)}
+      header={<PutBackNotice order={order} />}
       extraColumns={[
-        ...quantities.map(({name, label, getQty}) => ({
-          name,
-          label,
-          type: 'number',
-          render: line => formatQty(getQty(line)),
-        })),
-        demand && {
+        // The quantity that a shipped order charges is what it shipped.
+        status === 'shipped' && {name: 'qtyOrdered', type: 'number'},
+        ...quantities
+          .slice(status === 'shipped' ? 1 : 0)
+          .map(({name, label, getQty}) => ({
+            name,
+            label,
+            type: 'number',
+            render: line => formatQty(getQty(line)),
+          })),
+        isUnshipped && {
           name: 'availability',
           label: t('order.availability'),
-          width: 280,
+          width: 190,
           render: renderAvailability,
         },
         pickedStock.some(stock => stock.lotOrSerial) && {

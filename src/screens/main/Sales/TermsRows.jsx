@@ -37,7 +37,7 @@ export function TotalRows({record}) {
   const formatAmount = useMoneyFormatter();
   return (
     <>
-      <TotalBreakdown lines={record.lines} discountPct={record.discountPct} />
+      <TotalBreakdown {...record} />
       <KeyValueRow
         isEmphasized
         label={t('totalBeforeTax')}

@@ -101,7 +101,12 @@ test('every export imports back unchanged, and no cell is a formula', async () =
     const result = await importCsv(entity, await exportFile(entity));
     assert.deepEqual(
       [entity, getCounts(result), result.skippedRows, result.ignoredColumns],
-      [entity, [0, 0, result.unchangedCount], [], []],
+      [
+        entity,
+        [0, 0, result.unchangedCount],
+        [],
+        entity === 'sales-orders' ? ['qtyCharged', 'amountCharged'] : [],
+      ],
     );
     assert.ok(result.unchangedCount > 0, entity);
     const cells = (await exportRows(entity)).flatMap(Object.values);

@@ -1,0 +1,75 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import useLayout from '../../hooks/session/useLayout.js';
+import AppButton from '../base/AppButton.jsx';
+import Surface from '../layout/Surface.jsx';
+import RecordFormScreen from '../records/RecordFormScreen.jsx';
+import DocumentTotals from './DocumentTotals.jsx';
+import LinesField from './LinesField.jsx';
+import {hasPendingDefaults} from './useLineDefaults.js';
+
+function saveOnShortcut(event, form) {
+  const {key, ctrlKey, metaKey, altKey, repeat} = event.nativeEvent;
+  if (key?.toLowerCase() === 's' && (ctrlKey || metaKey) && !altKey) {
+    event.preventDefault();
+    if (!repeat) {
+      form.requestSubmit();
+    }
+  }
+}
+
+/**
+ * A RecordFormScreen for a document whose lines have the `declaration` (see lineColumns.jsx).
+ * `renderHeader({form, record})` renders the fields above them, and `renderTerms` those below.
+ */
+export default function DocumentFormScreen({
+  declaration,
+  renderHeader,
+  renderTerms,
+  ...formProps
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isWide} = useLayout();
+  const {getPricing} = declaration;
+  const totals = getPricing && <DocumentTotals getPricing={getPricing} />;
+  return (
+    <RecordFormScreen
+      isFullWidth
+      isIncomplete={hasPendingDefaults}
+      footer={
+        isWide ? (
+          <AppButton
+            variant="outline"
+            label={t('discard')}
+            onPress={navigation.goBack}
+          />
+        ) : (
+          totals
+        )
+      }
+      {...formProps}>
+      {context => (
+        <View
+          style={styles.stack}
+          onKeyDown={event => saveOnShortcut(event, context.form)}>
+          <Surface>{renderHeader(context)}</Surface>
+          <LinesField declaration={declaration} />
+          <View style={isWide && styles.row}>
+            <View style={isWide && styles.terms}>
+              {renderTerms && <Surface>{renderTerms(context)}</Surface>}
+            </View>
+            {isWide && totals}
+          </View>
+        </View>
+      )}
+    </RecordFormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: {gap: 12},
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
+  terms: {flex: 1},
+});

@@ -1,0 +1,77 @@
+import {discountField} from '@aisleworks/domain/features/sales/discount.js';
+import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
+import {useFormikContext} from 'formik';
+import {memo, useDeferredValue} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import useLayout from '../../hooks/session/useLayout.js';
+import useMoneyFormatter from '../../hooks/session/useMoneyFormatter.js';
+import {formatQty} from '../../utils/format.js';
+import AppText from '../base/AppText.jsx';
+import Card from '../base/Card.jsx';
+import KeyValueRow from '../base/KeyValueRow.jsx';
+import TotalBreakdown from '../records/TotalBreakdown.jsx';
+
+/** Returns the priced `document` of the form's values and its `totals`, or neither while a value is invalid. */
+function priceValues({lines, discountPct = 0}, getPricing) {
+  const document = {lines: lines.map(line => getPricing(line)), discountPct};
+  return document.lines.every(Boolean) &&
+    discountField.safeParse(discountPct).success
+    ? {document, totals: calculateTotals(document)}
+    : {};
+}
+
+const Totals = memo(({getPricing, ...values}) => {
+  const {t} = useTranslation();
+  const {isWide} = useLayout();
+  const formatAmount = useMoneyFormatter();
+  const {document, totals} = priceValues(values, getPricing);
+  const text = totals ? formatAmount(totals.total) : '–';
+  const groupProps = {
+    accessible: true,
+    role: 'group',
+    'aria-label': `${t('fields.total')} ${text}`,
+  };
+
+  return isWide ? (
+    <Card style={styles.card}>
+      <KeyValueRow
+        label={t('lines.title')}
+        value={formatQty(values.lines.length)}
+      />
+      {document && <TotalBreakdown {...document} />}
+      <View {...groupProps}>
+        <KeyValueRow
+          isEmphasized
+          label={t('sales:totalBeforeTax')}
+          value={text}
+        />
+      </View>
+    </Card>
+  ) : (
+    <View style={styles.footer} {...groupProps}>
+      <AppText variant="label">{t('fields.total')}</AppText>
+      <AppText variant="title">{text}</AppText>
+      {totals?.rounding ? (
+        <AppText variant="caption">
+          {t('documents:totals.includedRounding', {
+            amount: formatAmount(totals.rounding),
+          })}
+        </AppText>
+      ) : null}
+    </View>
+  );
+});
+
+/** The form's totals: a card in a wide window, and a figure for the footer on a phone. Keystrokes do not wait for them. */
+export default function DocumentTotals({getPricing}) {
+  const {lines, discountPct} = useDeferredValue(useFormikContext().values);
+  return (
+    <Totals lines={lines} discountPct={discountPct} getPricing={getPricing} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {width: 300},
+  footer: {flexGrow: 1, flexShrink: 1, justifyContent: 'center'},
+});
