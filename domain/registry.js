@@ -1,3 +1,4 @@
+import batches from './features/batches/index.js';
 import company from './features/company/index.js';
 import exceptions from './features/exceptions/index.js';
 import fulfilment from './features/fulfilment/index.js';
@@ -24,6 +25,7 @@ export const FEATURES = [
   purchasing,
   sales,
   fulfilment,
+  batches,
   production,
   returns,
   rentals,

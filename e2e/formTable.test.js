@@ -10,6 +10,7 @@ import {
 } from '../dev/fakes/webhookReceiver.js';
 import {VIEWPORTS} from './support/AppDriver.js';
 import {listActionForms} from './support/forms/actionForms.js';
+import {listBatchForms} from './support/forms/batchForms.js';
 import {listBinForms} from './support/forms/binForms.js';
 import {listConfirmations} from './support/forms/confirmations.js';
 import {listDeviceForms} from './support/forms/deviceForms.js';
@@ -69,6 +70,7 @@ const FORMS = [
   listRecordForms,
   listRentalForms,
   listBinForms,
+  listBatchForms,
   listActionForms,
   listConfirmations,
   listDeviceForms,

@@ -62,7 +62,12 @@ test('an order is picked in bin order, packed and shipped short, and wrong scans
   await app.fillField('Weight (kg)', 1);
   await app.pressButton('Close carton');
   await app.pressButton('Ship it');
-  await app.scanCodes('1Z999AA10123456784');
+  await app.waitForText('Scan the tracking number');
+  await app.scanCodes(
+    '1Z999AA10123456784',
+    '1Z999AA10123456784',
+    '1Z999AA10123456795',
+  );
   await app.fillField('Carrier', 'UPS');
   await app.captureScreenshots('ship');
   await app.pressButton('Confirm shipment');
@@ -73,6 +78,10 @@ test('an order is picked in bin order, packed and shipped short, and wrong scans
   assert.deepEqual(
     [status, trackingNo, cartons.map(carton => carton.weightKg)],
     ['shipped', '1Z999AA10123456784', [3.5, 1]],
+  );
+  assert.deepEqual(
+    cartons.map(carton => carton.trackingNo),
+    ['1Z999AA10123456784', '1Z999AA10123456795'],
   );
   assert.deepEqual(await fixtures.getBalances(hose), {'A-2-3': 39});
   await app.openTile('Pick');

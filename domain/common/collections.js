@@ -55,11 +55,17 @@ export const COLLECTION_INDEXES = {
   salesOrders: {
     number: getNumberKey,
     cartonNumber: order => order.cartons.map(getNumberKey),
+    toteCode: ({toteCode}) => toteCode && foldCase(toteCode),
+    trackingNo: order => order.trackingNo,
     shippedCode: order =>
       order.status === 'shipped' &&
       order.pickedStock.flatMap(({lotOrSerial}) =>
         lotOrSerial ? foldCase(lotOrSerial) : [],
       ),
+  },
+  pickBatches: {
+    number: getNumberKey,
+    orderId: batch => batch.pendingOrders.map(({orderId}) => orderId),
   },
   ledgerEntries: {itemId: entry => entry.itemId, lotId: getLotId},
   observations: {

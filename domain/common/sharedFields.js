@@ -1,4 +1,5 @@
 import {mapValues} from 'es-toolkit';
+import {z} from 'zod';
 import {
   addressField,
   createTextField,
@@ -19,6 +20,14 @@ export const DELETED_FIELD = {
   type: 'boolean',
   defaultValue: false,
   replica: true,
+};
+
+/** On a customer, or on the company for all customers. */
+export const EMAILS_SHIPMENTS_FIELD = {
+  schema: z.boolean().optional(),
+  type: 'boolean',
+  defaultValue: false,
+  replica: false,
 };
 
 export const CONTACT_FIELDS = {

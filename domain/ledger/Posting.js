@@ -1,4 +1,3 @@
-import {sortBy} from 'es-toolkit';
 import {getLotId} from '../common/codes.js';
 import {getDateInZone} from '../common/dates.js';
 import {
@@ -9,6 +8,7 @@ import {
 import {ORDER_COLLECTIONS} from '../common/orderKinds.js';
 import {resolveWarehouseId} from '../common/roles.js';
 import {
+  createReservedError,
   createRestrictionError,
   getAvailability,
   getLotRestriction,
@@ -229,10 +229,9 @@ export default class Posting {
       );
       if (qty > availableQty && reservations.length > 0) {
         this.refuseUnlessLate(
-          createStockError('STOCK_RESERVED', {
-            sku: this.getItem(itemId).sku,
-            number: sortBy(reservations, ['sortKey']).at(-1).refNumber,
+          createReservedError(this.getItem(itemId), {
             availableQty,
+            reservations,
           }),
           {collection: 'reservedItems', id: itemId, itemId},
         );

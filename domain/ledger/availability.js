@@ -1,4 +1,4 @@
-import {sortBy, unionBy} from 'es-toolkit';
+import {sortBy, unionBy, uniq} from 'es-toolkit';
 import {getBalanceId, getLotId, getNaturalSortKey} from '../common/codes.js';
 import {MAX_DATE} from '../common/dates.js';
 import {subtractDecimals, sumDecimals} from '../common/decimal.js';
@@ -111,4 +111,20 @@ export function getAvailability(state, {itemId, refId, warehouseId}, today) {
 
 export function getAvailableQty(state, demand, today) {
   return getAvailability(state, demand, today).availableQty;
+}
+
+/** Returns the refusal of a pick or issue beyond a `getAvailability` result. It names the last order in line. */
+export function createReservedError({sku}, {availableQty, reservations}) {
+  const {refNumber: number} = sortBy(reservations, ['sortKey']).at(-1);
+  return createStockError('STOCK_RESERVED', {sku, number, availableQty});
+}
+
+/** Returns the ids of the pickable bins that hold an item, or one lot or serial of it. */
+export function listStockedBinIds(state, {itemId, lotOrSerial}) {
+  return uniq(
+    state
+      .find('balances', 'itemId', itemId)
+      .filter(balance => !lotOrSerial || balance.lotOrSerial === lotOrSerial)
+      .map(balance => balance.binId),
+  ).filter(id => PICKABLE_BIN_KINDS.includes(state.get('bins', id).kind));
 }

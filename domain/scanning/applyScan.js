@@ -42,6 +42,10 @@ function scanRecord(task, context, resolution) {
   if (kind === 'ambiguous') {
     return offerChoice(context, value, resolution.matches);
   }
+  const result = task.scanOtherCode?.(context, resolution);
+  if (result) {
+    return result;
+  }
   if (
     isLabel(resolution) &&
     !isProductLabel(resolution) &&

@@ -2,6 +2,7 @@ import {defineErrors} from '../common/errors.js';
 
 export const createTaskError = defineErrors({
   UNKNOWN_CODE: [422, '{{value}}'],
+  EMPTY_TOTE: [422, 'No picked order is in {{value}}.'],
   UNEXPECTED_CODE: [422, '{{value}} cannot be used here.'],
   ITEM_REQUIRED: [
     422,

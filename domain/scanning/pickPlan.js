@@ -3,27 +3,28 @@ import {getBalanceId, getNaturalSortKey} from '../common/codes.js';
 import {getRemainder, sumDecimals} from '../common/decimal.js';
 import {indexRecords} from '../common/indexRecords.js';
 import {memoizeByState} from '../common/memoizeByState.js';
-import {listUsableStock} from '../ledger/availability.js';
-import {distributeQty} from '../ledger/lines.js';
+import {getAvailableQty, listUsableStock} from '../ledger/availability.js';
+import {distributeQty, sumQtyBy} from '../ledger/lines.js';
 
 const listItemStock = memoizeByState(listUsableStock);
 
-function getBinChoices({preferredBinIds, skippedBinIds}, itemId) {
+const getItemAvailableQty = memoizeByState((state, itemId, refId, today) =>
+  getAvailableQty(state, {itemId, refId}, today),
+);
+
+export function getBinChoices({preferredBinIds, skippedBinIds}, itemId) {
   return [preferredBinIds?.[itemId], skippedBinIds?.[itemId]];
 }
 
-function listSources(
+export function listSources(
   state,
   itemId,
   today,
   draftLines,
   [preferredBinId, skippedBinIds],
 ) {
-  const takenQtyById = new Map(
-    draftLines.map(line => [
-      getBalanceId({...line, binId: line.fromBinId}),
-      line.qty,
-    ]),
+  const takenQtyById = sumQtyBy(draftLines, line =>
+    getBalanceId({...line, binId: line.fromBinId}),
   );
   const sources = listItemStock(state, itemId, today)
     .map(balance => ({
@@ -52,18 +53,23 @@ export function listPickSources({state, draft, today}, itemId, draftLines) {
 
 /** Memoized, so that a scan plans only the scanned item again. */
 const planItem = memoizeByState(
-  (state, itemId, today, demandQty, draftLines, binChoices) => {
+  (state, itemId, refId, today, demandQty, draftLines, binChoices) => {
     const pickedQty = sumDecimals(draftLines);
     const remainingQty = getRemainder(demandQty, pickedQty);
     if (remainingQty === 0) {
       return [];
     }
     const sources = listSources(state, itemId, today, draftLines, binChoices);
-    const {portions, excessQty} = distributeQty(
-      remainingQty,
+    const availableQty = getRemainder(
+      getItemAvailableQty(state, itemId, refId, today),
+      pickedQty,
+    );
+    const {portions} = distributeQty(
+      Math.min(remainingQty, availableQty),
       sources,
       source => source.qty,
     );
+    const excessQty = getRemainder(remainingQty, sumDecimals(portions));
     const steps = Object.values(
       groupBy(portions, portion => portion.target.binId),
     ).map(binPortions => {
@@ -84,24 +90,33 @@ const planItem = memoizeByState(
         binQty: sumDecimals(sources.filter(source => source.binId === bin.id)),
       };
     });
-    return excessQty > 0
-      ? [...steps, {key: itemId, itemId, bin: null, remainingQty: excessQty}]
-      : steps;
+    if (excessQty === 0) {
+      return steps;
+    }
+    const isReserved =
+      availableQty < remainingQty &&
+      getItemAvailableQty(state, itemId, refId, today) <
+        sumDecimals(listItemStock(state, itemId, today));
+    return [
+      ...steps,
+      {key: itemId, itemId, bin: null, remainingQty: excessQty, isReserved},
+    ];
   },
 );
 
 /**
  * Returns the steps that remain to pick `demands` (`[{itemId, qty}]`, one per item), in walking
- * order. A step without `bin` is demand that no stock covers. The step whose key is
- * `draft.selectedStepKey` comes first.
+ * order. A step without `bin` is demand that no stock covers, or that `isReserved` for other orders.
+ * The step whose key is `draft.selectedStepKey` comes first.
  */
-export function planPickSteps({state, draft, today}, demands) {
+export function planPickSteps({state, draft, refId, today}, demands) {
   const draftLinesByItemId = indexRecords(draft.lines, line => line.itemId);
   return sortBy(
     demands.flatMap(({itemId, qty}) =>
       planItem(
         state,
         itemId,
+        refId,
         today,
         qty,
         draftLinesByItemId.get(itemId) ?? [],

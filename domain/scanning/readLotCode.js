@@ -107,7 +107,7 @@ export function readLotCode(task, context, prompt, resolution) {
     return {values};
   }
   const {kind} = resolution.matches?.[0] ?? resolution;
-  if (kind === 'document' || kind === 'carton') {
+  if (['document', 'carton', 'tote'].includes(kind)) {
     throw createTaskError('DOCUMENT_AS_LOT', details);
   }
   return isLabel(resolution)

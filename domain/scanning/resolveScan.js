@@ -1,6 +1,7 @@
 import {uniqBy} from 'es-toolkit';
 import {foldCase} from '../common/codes.js';
 import {ORDER_COLLECTIONS} from '../common/orderKinds.js';
+import {isToteLabel, occupiesTote} from '../common/totes.js';
 import {listAddOnGtins, listGtinForms} from './gtin.js';
 import {readLabelFields} from './labelFields.js';
 import {parseScan} from './parseScan.js';
@@ -85,12 +86,13 @@ function matchLots(state, tracking, key, indexName = 'lotOrSerial') {
     .filter(match => match.item?.tracking === tracking);
 }
 
-/** Returns the orders whose case-folded number is `key`. */
+/** Returns the orders and pick batches whose case-folded number is `key`. */
 export function matchDocuments(state, key) {
-  return Object.values(ORDER_COLLECTIONS).flatMap(collection =>
-    state
-      .find(collection, 'number', key)
-      .map(record => ({kind: 'document', collection, record})),
+  return [...Object.values(ORDER_COLLECTIONS), 'pickBatches'].flatMap(
+    collection =>
+      state
+        .find(collection, 'number', key)
+        .map(record => ({kind: 'document', collection, record})),
   );
 }
 
@@ -100,6 +102,21 @@ function matchCartons(state, key) {
     order,
     carton: order.cartons.find(carton => foldCase(carton.number) === key),
   }));
+}
+
+function matchTotes(state, key) {
+  const orders = state.find('salesOrders', 'toteCode', key);
+  const matches = orders
+    .filter(occupiesTote)
+    .map(record => ({
+      kind: 'document',
+      collection: 'salesOrders',
+      record,
+      isTote: true,
+    }));
+  return matches.length === 0 && (orders.length > 0 || isToteLabel(key))
+    ? [{kind: 'tote', isTote: true}]
+    : matches;
 }
 
 const MATCHERS = [
@@ -112,6 +129,7 @@ const MATCHERS = [
   (state, {key}) => matchBins(state, 'code', key),
   (state, {key}) => matchDocuments(state, key),
   (state, {key}) => matchCartons(state, key),
+  (state, {key}) => matchTotes(state, key),
   matchParsedFields,
   (state, {key}) => matchFoldedBarcodes(state, key),
   (state, {key, epc}) =>
@@ -128,7 +146,8 @@ const MATCHERS = [
  *   `packQty` when the code is a pack's barcode;
  *   `isLotMatch` when the code is only a known lot or serial and does not name the item itself;
  *   `epc` when the code is an RFID tag
- * - `document`: `collection`, `record`
+ * - `document`: `collection`, `record`; `isTote` when the code is that of the tote that holds the order
+ * - `tote`: an empty tote, with `isTote`
  * - `carton`: `order`, `carton`
  * - `ambiguous`: `matches`, a list of the above
  * - `unknown`: the parsed `format`, `symbology` and `fields`; `epc` when the code is an RFID tag,

@@ -18,12 +18,15 @@ import {markTagsCounted, removeLineTags} from './tagReads.js';
  * - `getLineFields(context, stock)`: a line's bins and other fields. It throws for a wrong item, and
  *   is also called before a lot or serial is asked for.
  * - `scanBin(context, bin)`, optional: the changes to the draft.
+ * - `scanOtherCode(context, resolution)`, optional: `{draft, outcome}` for a code that is no item or bin.
  * - `inferLot(context, item, resolution)`, optional: the lot to use without asking.
  * - `getScanQty(context, stock)`, optional: the quantity that a scan adds, in place of the one it states.
  * - `expectsMore(context, item)`, optional: true keeps the serial prompt open after a serial.
  * - `getImpliedPrompt(context)`, optional: the stock that a code is the lot or serial of, without a prompt.
  * - `listOrderLots(context)`, optional: the order's stock, whose lots the replica may no longer hold.
  * - `listQuestions(context, transaction)`, optional: what to ask before confirming (questions.js).
+ * A task whose draft becomes several transactions has `findLineError(context, line)` in place of `handler`
+ * and `buildTransaction`. Its lines have `orderId`.
  * `addsSerials` says that its serials enter stock, so the app checks that no customer holds them.
  * `hasIndependentLots` says that no rule spans lots, so a scan is validated without the other lines.
  * `hasItemRule(context, line)`, optional, is true when one does span the lots of the line's item.
@@ -53,9 +56,11 @@ export function getDraftLineKey({
   toBinId,
   lotOrSerial,
   assignmentIndex,
+  orderId,
 }) {
   const key = [itemId, fromBinId, toBinId, lotOrSerial].join('|');
-  return assignmentIndex ? `${assignmentIndex}|${key}` : key;
+  const prefix = assignmentIndex || orderId;
+  return prefix ? `${prefix}|${key}` : key;
 }
 
 /** Returns the scanned stock that still waits for its lot or serial, or null. */
@@ -97,7 +102,7 @@ const runEvaluation = memoizeByDraft((context, task) => {
 
 /** Returns the evaluation of the draft's transaction, cached per draft and state. */
 export function evaluateDraft(task, context) {
-  return context.draft.lines.length === 0
+  return context.draft.lines.length === 0 || !task.handler
     ? {changes: []}
     : runEvaluation(context, task);
 }
@@ -146,7 +151,9 @@ function assertLineValid(task, context, line) {
     task.hasIndependentLots && draft.lines.length <= MAX_LINE_COUNT
       ? {...draft, lines: draft.lines.filter(other => isRelated(other, line))}
       : draft;
-  const {error} = evaluateDraft(task, {...context, draft: validatedDraft});
+  const error = task.findLineError
+    ? task.findLineError(context, line)
+    : evaluateDraft(task, {...context, draft: validatedDraft}).error;
   if (error) {
     throw error;
   }

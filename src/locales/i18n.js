@@ -1,6 +1,7 @@
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import auth from './en/auth.json';
+import batches from './en/batches.json';
 import common from './en/common.json';
 import documents from './en/documents.json';
 import errors from './en/errors.json';
@@ -42,6 +43,7 @@ i18n.use(initReactI18next).init({
   resources: {
     en: {
       auth,
+      batches,
       common,
       inventory,
       exchange,

@@ -1,3 +1,4 @@
+import batches from '../screens/main/Batches/index.js';
 import company from '../screens/main/Company/index.js';
 import documents from '../screens/main/Documents/index.js';
 import exceptions from '../screens/main/Exceptions/index.js';
@@ -51,6 +52,7 @@ import warehouses from '../screens/main/Warehouses/index.js';
  *   `headerItems`, `homeStatus` and `homeNotices` (none), `receiveActions` (`isCompact`), `scannerSettingsSections` (none),
  *   `itemActions` (`item`), `lotActions` (`item`, `lotOrSerial`), `binActions` (`bins`),
  *   `cartonActions` (`order`, `carton`), `newStockActions` (`lines`),
+ *   `pickListHeader`, `pickListActions` and `toteActions` (none),
  *   `pickActions`, `shipActions`, `salesOrderActions` and `purchaseOrderActions` (`order`),
  *   `homeNotices` (none), `userSections` (`account`, `losesAccess`),
  *   `quoteActions` (`quote`, `revision`), `<list screen>BulkActions` (`selection`).
@@ -62,6 +64,7 @@ export default [
   labels,
   purchasing,
   fulfilment,
+  batches,
   inventory,
   replenishment,
   production,

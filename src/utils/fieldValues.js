@@ -58,6 +58,14 @@ export function formatFieldValue(field, value, currency) {
       ),
     });
   }
+  if (field === 'batchLimits') {
+    return joinDetails(
+      ...Object.entries(value).map(
+        ([name, limit]) =>
+          limit && `${i18n.t(`batchLimits.${name}`)} ${formatQty(limit)}`,
+      ),
+    );
+  }
   switch (typeof value) {
     case 'number':
       return MONEY_FIELD_PATTERN.test(field)

@@ -23,6 +23,8 @@ const ROUTE_PATTERNS = {
     POST /{auth/logout,discarded-stock-txns,stock-txns,stock-txns/batch,sync}`,
   operator: `
     GET /purchase-orders{,/:id,/:id/history}
+    GET /pick-batches{,/:id,/:id/history,/:id/pdf,/pdf}
+    POST /pick-batches/{next,:id/claim,:id/release}
     POST /{purchase,sales}-orders/:id/prepare-return`,
   'operator sales': `
     GET /sales-orders{,/:id,/:id/history,/:id/pick-list,/:id/packing-slip}
@@ -67,6 +69,8 @@ const ROUTE_PATTERNS = {
     GET /{lots,lots/history,trace,trace/customers,valuation,valuation/totals}
     GET /overview/{activity,devices,late,orders,quotes,shortages,stock-value,transactions}
     GET /{items,suppliers}/:id/usages
+    GET /pick-batches/summary
+    POST /pick-batches/{plan,:id/assign,:id/cancel}
     GET /sales-orders/:id/priority-impact
     POST /sales-orders/:id/{prioritize,deprioritize}
     GET /{purchase-orders/pdf,stock-movements}

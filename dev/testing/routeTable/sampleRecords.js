@@ -151,6 +151,9 @@ export async function createWarehouseRecords(
     },
   );
   await manager.postTransaction({type: 'issue', refId: workOrder.id, ...line});
+  const {data: batches} = await manager.post('/pick-batches/plan', {
+    orderIds: [salesOrder.id],
+  });
   const opportunity = await sales.post('/opportunities', {
     name: `${label} deal`,
     customerId,
@@ -186,6 +189,7 @@ export async function createWarehouseRecords(
       items: itemId,
       opportunities: opportunity.id,
       'pick-faces': pickFace.id,
+      'pick-batches': batches[0].id,
       planning: itemId,
       'purchase-orders': purchaseOrder.id,
       quotes: quote.id,
@@ -226,6 +230,9 @@ export async function createWarehouseRecords(
       number: salesOrder.number,
       opportunityId: opportunity.id,
       ownerId: sales.user.id,
+      orderIds: [salesOrder.id],
+      assigneeId: manager.user.id,
+      cartons: [],
       deliveryId: sharedRecords.delivery.id,
       url: sharedRecords.webhook.url,
     },

@@ -7,7 +7,10 @@ import {
   nameField,
 } from '../../common/fields.js';
 import {ROLES} from '../../common/roles.js';
-import {CONTACT_FIELDS} from '../../common/sharedFields.js';
+import {
+  CONTACT_FIELDS,
+  EMAILS_SHIPMENTS_FIELD,
+} from '../../common/sharedFields.js';
 
 export const companyRecord = defineRecord({
   collection: 'companies',
@@ -24,6 +27,7 @@ export const companyRecord = defineRecord({
       replica: true,
     },
     ...CONTACT_FIELDS,
+    emailsShipments: EMAILS_SHIPMENTS_FIELD,
   },
 });
 

@@ -12,6 +12,8 @@ export const EXCEPTION_ACTIONS = {
   lateWork: ['review'],
   // A movement that a posted count may or may not include. A new count of the balance resolves it too.
   recount: ['review'],
+  // A bin in which a picker did not find the recorded stock. A count of the item there resolves it too.
+  shortPick: ['review'],
   expiryConflict: ['applyDate', 'review'],
   // Two stored lots of an item whose codes differ only in letter case.
   caseVariant: ['review'],

@@ -137,8 +137,13 @@ export const MESSAGES = {
     `${number} has a refund of ${formatAmount(amount)}, and the file does not say for which line. Check what is still to ship.`,
   statusDiffers: (number, status) =>
     `${number} is ${status} here. An import does not close or cancel an order.`,
-  notShipped: number =>
-    `${number} has not been shipped here yet. Ship it, then import the file again.`,
+  notPacked: number =>
+    `${number} is not packed. Pack it, then import the file again.`,
+  cannotShip: number =>
+    `${number} is on hold, or has goods that are on hold or expired.`,
+  noCartonLeft: number =>
+    `Earlier rows give every carton of ${number} a tracking number.`,
+  shipsOrder: 'This order is packed, so the import ships it.',
   stockMoved: qty =>
     `This stock has been moved or counted, and is now ${qty}. Correct it with a count.`,
   otherStock: (sku, stock) =>

@@ -2,6 +2,7 @@ import {defineErrors} from '../../common/errors.js';
 
 export const createFulfilmentError = defineErrors({
   SHORT_REASON_REQUIRED: [422, 'Give a reason for picking {{sku}} short.'],
+  ALREADY_CLAIMED: [409, '{{pickerName}} is picking {{number}}.'],
   ORDER_HELD: [409, '{{number}} is on hold. Sales can resume it.'],
   SHIP_COMPLETE: [
     409,
@@ -28,5 +29,14 @@ export const createFulfilmentError = defineErrors({
     422,
     '{{value}} is the label of a carton or a product, not a tracking number.',
   ],
+  UNLIKELY_TRACKING_NUMBER: [
+    422,
+    '{{value}} does not look like a tracking number.',
+  ],
+  USED_TRACKING_NUMBER: [
+    409,
+    '{{value}} is the tracking number of {{number}}.',
+  ],
+  TOTE_FIRST: [422, 'Scan a tote or an order before the tracking number.'],
   UNKNOWN_CARTON: [409, 'That carton is not part of {{number}}.'],
 });

@@ -5,7 +5,14 @@ import {
   getRemainder,
   subtractDecimals,
 } from '../../common/decimal.js';
-import {createLinesField, idField, nameField} from '../../common/fields.js';
+import {
+  codeField,
+  createLinesField,
+  idField,
+  makeOptional,
+  nameField,
+} from '../../common/fields.js';
+import {occupiesTote} from '../../common/totes.js';
 import {getUserName} from '../../common/users.js';
 import {createStockError} from '../../ledger/errors.js';
 import {copyOrder, distributeQty, mergeLines} from '../../ledger/lines.js';
@@ -14,6 +21,7 @@ import {
   createTransactionSchema,
   outboundLineSchema,
 } from '../../ledger/schemas.js';
+import {applyClaim, settleClaim} from './claims.js';
 import {createFulfilmentError} from './errors.js';
 import {
   assertNotHeld,
@@ -67,6 +75,29 @@ function completePick(posting, order, shortReasons) {
     : {...order, status: 'open', pickerName: null};
 }
 
+/** Asks for a count of each bin in which the picker did not find an item of `order`. */
+function reportShortBins(posting, order, {shortBins = [], shortReasons}) {
+  for (const {itemId, binId} of shortBins) {
+    const bin = posting.state.get('bins', binId);
+    if (
+      bin?.warehouseId === order.warehouseId &&
+      order.lines.some(line => line.itemId === itemId)
+    ) {
+      const {reason} =
+        shortReasons.find(entry => entry.itemId === itemId) ?? {};
+      posting.raiseException('shortPick', {
+        itemId,
+        details: {
+          binId,
+          binCode: bin.code,
+          reason,
+          movedAt: posting.occurredAt,
+        },
+      });
+    }
+  }
+}
+
 export default {
   schema: createTransactionSchema('pick', {
     ...createReferenceShape('salesOrder'),
@@ -76,16 +107,27 @@ export default {
       z.object({itemId: idField, reason: nameField}),
       0,
     ).default([]),
+    shortBins: createLinesField(
+      z.object({itemId: idField, binId: idField}),
+      0,
+    ).optional(),
+    toteCode: makeOptional(codeField),
+    claim: z.enum(['takeOver', 'release']).optional(),
   }),
   permission: 'fulfil',
   category: 'move',
   takesReservedStock: true,
 
-  listImpliedLines: (state, {refId, completesStage}) =>
-    (completesStage && state.get('salesOrders', refId)?.lines) || [],
+  listImpliedLines: (state, {refId, completesStage, shortBins = []}) => [
+    ...((completesStage && state.get('salesOrders', refId)?.lines) || []),
+    ...shortBins,
+  ],
 
-  /** A pick without lines that does not complete the stage only records who is picking. */
   applyEffects(posting, transaction) {
+    if (transaction.lines.length === 0 && !transaction.completesStage) {
+      applyClaim(posting);
+      return;
+    }
     if (
       posting.mayBeLate &&
       transaction.lines.length === 0 &&
@@ -111,6 +153,8 @@ export default {
       posting.moveStock({...line, toBinId});
     }
     posting.assertUnreserved(transaction.lines);
+    order.toteCode =
+      transaction.toteCode ?? (occupiesTote(order) ? order.toteCode : null);
     order.pickedStock = mergeLines([
       ...order.pickedStock,
       ...posting.entries.map(({itemId, lotOrSerial, fromBinId, qty}) => ({
@@ -122,14 +166,13 @@ export default {
     ]);
     order.status = 'picking';
     order.pickerName = getUserName(posting.user);
-    saveUnshippedOrder(
-      posting,
-      transaction.completesStage
-        ? completePick(posting, order, [
-            ...listAddedLineReasons(posting, order),
-            ...transaction.shortReasons,
-          ])
-        : order,
-    );
+    reportShortBins(posting, order, transaction);
+    const pickedOrder = transaction.completesStage
+      ? completePick(posting, order, [
+          ...listAddedLineReasons(posting, order),
+          ...transaction.shortReasons,
+        ])
+      : order;
+    saveUnshippedOrder(posting, settleClaim(posting, pickedOrder));
   },
 };

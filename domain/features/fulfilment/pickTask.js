@@ -1,28 +1,28 @@
 import {omit} from 'es-toolkit';
-import {mergeLines} from '../../ledger/lines.js';
+import {
+  createReservedError,
+  getAvailability,
+} from '../../ledger/availability.js';
 import {createTaskError} from '../../scanning/errors.js';
 import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
 import {planPickSteps} from '../../scanning/pickPlan.js';
 import {findOnlyLot} from '../../scanning/scanTask.js';
-import pickHandler, {getQtyToPick} from './pick.js';
+import pickHandler from './pick.js';
+import {listUnpickedItems} from './pickDemands.js';
 
 // Besides the common fields, a pick draft has `shortReasons`, `skippedBinIds` and `preferredBinIds`,
-// each by item id, and `selectedStepKey`.
+// each by item id, and `selectedStepKey`. One that comes from a batch has `toteCode`.
 
 /** Returns the remaining steps of the order; the first one is current. */
 export const listPickSteps = memoizeByDraft(context => {
   const {state, draft, refId} = context;
-  const demands = state
-    .get('salesOrders', refId)
-    .lines.filter(
-      ({itemId}) =>
-        !draft.shortReasons?.[itemId] || draft.skippedBinIds?.[itemId],
-    )
-    .map(line => ({itemId: line.itemId, qty: getQtyToPick(line)}));
-  return planPickSteps(
-    context,
-    mergeLines(demands, line => line.itemId),
-  ).filter(step => step.bin || !draft.shortReasons?.[step.itemId]);
+  const demands = listUnpickedItems(state.get('salesOrders', refId)).filter(
+    ({itemId}) =>
+      !draft.shortReasons?.[itemId] || draft.skippedBinIds?.[itemId],
+  );
+  return planPickSteps(context, demands).filter(
+    step => step.bin || !draft.shortReasons?.[step.itemId],
+  );
 });
 
 /** Returns the draft without `step`. Its quantity is planned from other bins, and is short where they lack it. */
@@ -66,6 +66,28 @@ function getCurrentStep(context) {
   return step;
 }
 
+/** The `scanBin` of a task that leads the picker to the bin of `step`. */
+export function scanStepBin({bin}, scannedBin) {
+  if (scannedBin.id !== bin.id) {
+    throw createTaskError('WRONG_BIN', {
+      scannedCode: scannedBin.code,
+      binCode: bin.code,
+    });
+  }
+  return {binId: bin.id};
+}
+
+/** Throws when the item has no step with stock, because what there is belongs to other orders. */
+function assertUnreserved({state, refId, today}, [step, ...otherSteps]) {
+  if (step?.isReserved && otherSteps.length === 0) {
+    const {itemId} = step;
+    throw createReservedError(
+      state.get('items', itemId),
+      getAvailability(state, {itemId, refId}, today),
+    );
+  }
+}
+
 export const pickTask = {
   handler: pickHandler,
   hasIndependentLots: true,
@@ -81,14 +103,21 @@ export const pickTask = {
     shortReasons: Object.entries(draft.shortReasons ?? {}).map(
       ([itemId, reason]) => ({itemId, reason}),
     ),
+    shortBins:
+      draft.skippedBinIds &&
+      Object.entries(draft.skippedBinIds).flatMap(([itemId, binIds]) =>
+        binIds.map(binId => ({itemId, binId})),
+      ),
+    toteCode: draft.toteCode,
   }),
 
   getLineFields(context, {itemId}) {
     const {state, draft} = context;
-    const {bin, itemId: expectedItemId} = getCurrentStep(context);
     const itemSteps = listPickSteps(context).filter(
       step => step.itemId === itemId,
     );
+    assertUnreserved(context, itemSteps);
+    const {bin, itemId: expectedItemId} = getCurrentStep(context);
     if (!itemSteps.some(step => step.bin?.id === bin.id)) {
       const isFullyPicked =
         itemSteps.length === 0 &&
@@ -108,16 +137,7 @@ export const pickTask = {
     return {fromBinId: bin.id};
   },
 
-  scanBin(context, scannedBin) {
-    const {bin} = getCurrentStep(context);
-    if (scannedBin.id !== bin.id) {
-      throw createTaskError('WRONG_BIN', {
-        scannedCode: scannedBin.code,
-        binCode: bin.code,
-      });
-    }
-    return {binId: bin.id};
-  },
+  scanBin: (context, bin) => scanStepBin(getCurrentStep(context), bin),
 
   inferLot: ({state, draft}, item) =>
     findOnlyLot(state.find('balances', 'binId', draft.binId), item),

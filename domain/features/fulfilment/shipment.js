@@ -3,7 +3,12 @@ import {v5 as createNameBasedUuid} from 'uuid';
 import {z} from 'zod';
 import {foldCase} from '../../common/codes.js';
 import {subtractDecimals} from '../../common/decimal.js';
-import {codeField, makeOptional} from '../../common/fields.js';
+import {
+  codeField,
+  createLinesField,
+  idField,
+  makeOptional,
+} from '../../common/fields.js';
 import {distributeQty} from '../../ledger/lines.js';
 import {listUnseenEdits, reportOrderEdit} from '../../ledger/orderEdits.js';
 import {getQueueKey, putReservingOrder} from '../../ledger/reservations.js';
@@ -19,10 +24,15 @@ import {assertNotHeld} from './lateWork.js';
 import {getQtyToPick} from './pick.js';
 import {assignPickedStock} from './putBacks.js';
 import {summarizeStock} from './staging.js';
+import {applyTrackingNumbers} from './trackingNumber.js';
 
 export const shipmentDetailsSchema = z.object({
   carrier: codeField,
   trackingNo: makeOptional(codeField),
+  cartons: createLinesField(
+    z.object({id: idField, trackingNo: makeOptional(codeField)}),
+    0,
+  ).optional(),
   createBackorder: z.boolean().default(true),
 });
 
@@ -61,6 +71,7 @@ function buildBackorder(state, order, shortLines, pickedStock) {
     status: order.status === 'cancelled' ? 'cancelled' : 'open',
     ...(pickedStock.length > 0 && {status: 'picking'}),
     externalId: null,
+    toteCode: null,
     quoteId: null,
     pickerName: null,
     pickedStock,
@@ -134,7 +145,7 @@ export default {
       isHeld: false,
       holdReason: null,
       carrier: transaction.carrier,
-      trackingNo: transaction.trackingNo ?? null,
+      ...applyTrackingNumbers(order, transaction),
       shippedAt: posting.occurredAt,
     });
 

@@ -98,8 +98,13 @@ const translate = await createInstance().init({
   interpolation: {escapeValue: false},
   resources: {en: {translation: content}},
 });
-const {buildStockLabel, buildLineLabels, buildBinLabel, buildCartonLabel} =
-  createLabelBuilders({state, translate, formatDate, formatQty});
+const {
+  buildStockLabel,
+  buildLineLabels,
+  buildBinLabel,
+  buildCartonLabel,
+  buildToteLabel,
+} = createLabelBuilders({state, translate, formatDate, formatQty});
 
 /** The expected scan resolution of each label, which is also the input of its builder. */
 const LABEL_CASES = {
@@ -116,9 +121,13 @@ const LABEL_CASES = {
   bin: {bin: bins[0]},
   nonAsciiBin: {bin: bins[1]},
   carton: {order, carton},
+  tote: {kind: 'tote'},
 };
 
 function buildLabel(record) {
+  if (record.kind === 'tote') {
+    return buildToteLabel(7);
+  }
   if (record.item) {
     return buildStockLabel(record);
   }
@@ -160,13 +169,29 @@ for (const format of FORMATS) {
         joinTexts(layoutLabel(label, format).textLines),
         joinTexts(
           label.fields.filter(
-            ({minHeight = 0}) => minHeight <= LABEL_SIZES[labelSize].height,
+            ({minHeight = 0, maxHeight = 6}) =>
+              minHeight <= LABEL_SIZES[labelSize].height &&
+              maxHeight >= LABEL_SIZES[labelSize].height,
           ),
         ),
       );
     }
   });
 }
+
+test('a 4-inch carton label has the whole address once', () => {
+  for (const labelSize of ['4x2', '4x6']) {
+    const {textLines} = layoutLabel(buildCartonLabel(order, carton), {
+      labelSize,
+      dpi: 203,
+    });
+    assert.equal(
+      joinTexts(textLines).match(/1204CountyRoad9,?Gate4,?WaverlyIA50677,?US/g)
+        .length,
+      1,
+    );
+  }
+});
 
 test('ZPL command characters are printed literally, and prices are not printed', () => {
   assert.match(

@@ -103,7 +103,10 @@ export function layoutLabel(label, format) {
     width,
     height,
     textLines: layoutText(
-      fields.filter(({minHeight = 0}) => size.height >= minHeight),
+      fields.filter(
+        ({minHeight = 0, maxHeight = Infinity}) =>
+          size.height >= minHeight && size.height <= maxHeight,
+      ),
       textBox,
       metrics,
     ),

@@ -12,7 +12,11 @@ import {
   defineText,
   makeRequired,
 } from '../../common/importColumns.js';
-import {CONTACT_FIELDS, DELETED_FIELD} from '../../common/sharedFields.js';
+import {
+  CONTACT_FIELDS,
+  DELETED_FIELD,
+  EMAILS_SHIPMENTS_FIELD,
+} from '../../common/sharedFields.js';
 
 const fields = {
   externalId: {
@@ -67,6 +71,7 @@ export const customerRecord = defineRecord({
     ...fields,
     shipToAddresses: defineListField(shipToSchema),
     contacts: defineListField(contactSchema),
+    emailsShipments: EMAILS_SHIPMENTS_FIELD,
   },
 });
 

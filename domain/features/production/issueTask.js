@@ -1,7 +1,8 @@
-import {sortBy, uniq} from 'es-toolkit';
+import {sortBy} from 'es-toolkit';
 import {getBalanceId} from '../../common/codes.js';
 import {addDecimals, getRemainder, sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
+import {listStockedBinIds} from '../../ledger/availability.js';
 import {PICKABLE_BIN_KINDS} from '../../ledger/bins.js';
 import {createStockError, describeStock} from '../../ledger/errors.js';
 import {createTaskError} from '../../scanning/errors.js';
@@ -50,7 +51,10 @@ export function listComponentRows(context, order) {
 }
 
 /** Returns the stock to offer for a typed quantity: the last scanned lot, the scanned bin, or else as planned. */
-export function suggestIssueStock(context, {itemId, draftLines, remainingQty}) {
+export function suggestIssueStock(
+  context,
+  {itemId, draftLines, remainingQty, shortQty = 0},
+) {
   const sources = listPickSources(context, itemId, draftLines);
   const lastLine = draftLines.at(-1);
   const binSources = sources.filter(({binId}) => binId === context.draft.binId);
@@ -61,7 +65,12 @@ export function suggestIssueStock(context, {itemId, draftLines, remainingQty}) {
         lastLine &&
         id === getBalanceId({...lastLine, binId: lastLine.fromBinId}),
     ) ?? candidates[0];
-  return source && {...source, qty: Math.min(source.qty, remainingQty || 1)};
+  return (
+    source && {
+      ...source,
+      qty: Math.min(source.qty, getRemainder(remainingQty, shortQty) || 1),
+    }
+  );
 }
 
 /** Returns lines for the planned steps that need no lot or serial to be scanned. */
@@ -87,12 +96,7 @@ export function createNoStockError(item, lotOrSerial) {
 /** Returns the scanned bin when it holds the stock. Stock that is in one bin needs no bin scan. */
 function getSourceBinId(context, {itemId, lotOrSerial}) {
   const {state, draft} = context;
-  const binIds = uniq(
-    state
-      .find('balances', 'itemId', itemId)
-      .filter(balance => !lotOrSerial || balance.lotOrSerial === lotOrSerial)
-      .map(balance => balance.binId),
-  ).filter(id => PICKABLE_BIN_KINDS.includes(state.get('bins', id).kind));
+  const binIds = listStockedBinIds(state, {itemId, lotOrSerial});
   if (binIds.length === 0) {
     throw createNoStockError(state.get('items', itemId), lotOrSerial);
   }

@@ -96,6 +96,8 @@ export const salesOrderRecord = defineRecord({
     // What the earlier orders of a backorder's chain shipped: an exact sum before discount, as a string.
     priorValue: {defaultValue: null, permission: 'viewPrices'},
     pickerName: {replica: true},
+    claimId: {replica: true},
+    toteCode: {replica: true},
     carrier: {replica: true},
     trackingNo: {replica: true},
     shippedAt: {type: 'timestamp', replica: true},
@@ -120,6 +122,7 @@ export const salesOrderRecord = defineRecord({
         id: {replica: true},
         number: {replica: true},
         weightKg: {replica: true},
+        trackingNo: {replica: true},
         labelPrinted: {type: 'boolean', replica: true},
         lines: {type: 'json', replica: true},
       }),

@@ -16,6 +16,7 @@ import {
 } from '../../common/importColumns.js';
 import {CONTACT_FIELDS, DELETED_FIELD} from '../../common/sharedFields.js';
 import {BIN_USAGES} from '../../ledger/bins.js';
+import {batchLimitsSchema} from './batchLimits.js';
 import {aisleField, layoutSchema, positionField} from './layout.js';
 
 export const warehouseRecord = defineRecord({
@@ -33,6 +34,11 @@ export const warehouseRecord = defineRecord({
     },
     address: CONTACT_FIELDS.address,
     layout: {schema: makeOptional(layoutSchema), type: 'json', replica: true},
+    batchLimits: {
+      schema: makeOptional(batchLimitsSchema),
+      type: 'json',
+      replica: true,
+    },
   },
 });
 

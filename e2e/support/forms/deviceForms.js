@@ -119,7 +119,7 @@ export function listDeviceForms({manager, fixtures, item, bin}) {
     }),
     {
       name: 'Short pick',
-      file: 'PickOrder',
+      file: 'ShortPickDialog',
       target: 'device',
       label: 'Reason',
       async openForm(app) {

@@ -3,6 +3,7 @@ import {addLongValues} from './addLongValues.js';
 // prettier-ignore
 const SCREENS_WITHOUT_PARAMS = [
   'Home', 'Queue', 'ScannerSettings', 'PrintJobs', 'Receive', 'Pick', 'Pack', 'Ship', 'CountMove',
+  'PickBatches',
   'AddStock', 'RemoveStock', 'WorkOrders', 'WorkOrderForm', 'Boms', 'PurchaseOrders',
   'Opportunities', 'Quotes', 'SalesOrders', 'Returns', 'Quarantine', 'CustomerReturns',
   'CustomerReturnSearch', 'SupplierReturns', 'SupplierReturnSearch', 'Rentals', 'CheckOut', 'CheckIn',
@@ -72,7 +73,8 @@ export async function prepareScreens(demo, webhookUrl) {
       'SalesOrderForm',
     ],
     [{id: cancelledOrder.id}, 'UnpickOrder'],
-    [{id: packingOrder.id}, 'PackOrder'],
+    [{id: demo.batches[0].id}, 'PickBatch', 'Batch'],
+    [{id: packingOrder.id}, 'PackOrder', 'PackAndShip'],
     [{id: packedOrder.id}, 'ShipOrder'],
     [{id: shippedOrder.id}, 'CustomerReturn'],
     [

@@ -4,6 +4,7 @@ import Badge from './Badge.jsx';
 const STATUS_STYLES = {
   draft: ['neutral', 'pencil-outline'],
   open: ['info', 'circle-outline'],
+  ready: ['info', 'circle-outline'],
   partial: ['warning', 'progress-clock'],
   received: ['success', 'check'],
   closed: ['neutral', 'lock-outline'],

@@ -1,8 +1,11 @@
+import {listTrackingNumbers} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
+import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useDocumentScanHandler from '../../hooks/scan/useDocumentScanHandler.js';
 import useNavigationScheduler from '../../hooks/scan/useNavigationScheduler.js';
 import {rejectResolution} from '../../hooks/scan/useScanHandler.js';
+import useScanRoute from '../../hooks/scan/useScanRoute.js';
 import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {filterBySearch} from '../../utils/search.js';
 import ButtonRow from '../base/ButtonRow.jsx';
@@ -13,15 +16,18 @@ import OrphanedDraftCard from './OrphanedDraftCard.jsx';
 import ScanPanel from './ScanPanel.jsx';
 import useOrphanedDrafts from './useOrphanedDrafts.js';
 
-function listShipmentCodes({trackingNo, pickedStock = []}) {
-  return [trackingNo, ...pickedStock.map(stock => stock.lotOrSerial)];
+function listShipmentCodes({pickedStock = [], ...order}) {
+  return [
+    ...listTrackingNumbers(order),
+    ...pickedStock.map(stock => stock.lotOrSerial),
+  ];
 }
 
 /**
  * The work list of a floor task, read from the replica. Scanning an order of `collection`, or one of
  * its cartons, calls `onOpen(order)`; scanning an item, a tracking number or a shipped serial narrows
- * the list to the orders that have it. A search also covers `searchableOrders`. `actions` are buttons
- * that scroll with the list.
+ * the list to the orders that have it. A search also covers `searchableOrders`. `header` and the buttons in
+ * `actions` scroll with the list. A scanned pick batch opens its task.
  */
 export default function OrderListScreen({
   title,
@@ -32,6 +38,7 @@ export default function OrderListScreen({
   renderOrder,
   onOpen,
   empty,
+  header,
   actions,
   footer,
 }) {
@@ -39,6 +46,8 @@ export default function OrderListScreen({
   const {state} = useWarehouse();
   const [orphanedDraft] = useOrphanedDrafts(collection);
   const [search, setSearch] = useState('');
+  const navigation = useNavigation();
+  const getScanRoute = useScanRoute();
   const scheduleNavigation = useNavigationScheduler();
 
   const scan = useDocumentScanHandler(resolution => {
@@ -48,6 +57,10 @@ export default function OrderListScreen({
     ) {
       scheduleNavigation(resolution, () =>
         onOpen(resolution.record ?? resolution.order),
+      );
+    } else if (resolution.collection === 'pickBatches') {
+      scheduleNavigation(resolution, () =>
+        navigation.navigate(...getScanRoute(resolution, state)),
       );
     } else if (resolution.kind === 'item') {
       setSearch(resolution.item.sku);
@@ -67,6 +80,7 @@ export default function OrderListScreen({
       order.number,
       order.supplierName ?? order.customerName,
       order.customerReference,
+      order.toteCode,
       ...listShipmentCodes(order),
       ...(order.lines ?? [order]).flatMap(({itemId}) => [
         state.get('items', itemId)?.sku,
@@ -107,8 +121,9 @@ export default function OrderListScreen({
         hasColumns
         records={visibleOrders}
         header={
-          (orphanedDraft || actions) && (
+          (orphanedDraft || header || actions) && (
             <>
+              {header}
               {orphanedDraft && <OrphanedDraftCard draft={orphanedDraft} />}
               {actions && <ButtonRow>{actions}</ButtonRow>}
             </>

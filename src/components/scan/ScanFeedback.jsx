@@ -29,6 +29,20 @@ const OUTCOME_NOTICES = {
       assignedLines &&
       t('assignedToBin', {units: describeUnitCount(assignedLines, state)}),
   }),
+  tote: (t, {toteCode, toteNumber}) => ({
+    tone: 'success',
+    title: t('putInTote', {toteName: toteCode ?? t('tote', {toteNumber})}),
+  }),
+  carton: (t, {carton}) => ({
+    tone: 'info',
+    title: t('test.carton', {number: carton.number}),
+    message: t('fulfilment:ship.prompt'),
+  }),
+  shipped: (t, {number, carrier, trackingNo}) => ({
+    tone: 'success',
+    title: t('fulfilment:ship.confirmed', {number}),
+    message: joinDetails(carrier, trackingNo),
+  }),
   prompt: (t, {item}) => ({
     tone: 'info',
     title: item.name,

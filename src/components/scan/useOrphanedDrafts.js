@@ -1,3 +1,4 @@
+import {PICKABLE_BATCH_STATUSES} from '@aisleworks/domain/features/batches/pickBatches.js';
 import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
 import {RECEIVABLE_STATUSES} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
 import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
@@ -11,6 +12,7 @@ import useWarehouse from '../../hooks/session/useWarehouse.js';
 const STATUSES_BY_COLLECTION = {
   purchaseOrders: {receive: RECEIVABLE_STATUSES},
   salesOrders: {pick: SALES_ORDER_ACTIONS.pick},
+  pickBatches: {batch: PICKABLE_BATCH_STATUSES},
   workOrders: {
     issue: OPEN_WORK_ORDER_STATUSES,
     return: OPEN_WORK_ORDER_STATUSES,

@@ -13,6 +13,9 @@ import useSession from '../session/useSession.js';
 import useScanHandler from './useScanHandler.js';
 import useSerialLookup from './useSerialLookup.js';
 
+/** Another device may just have filled a tote that is empty in the replica. */
+const isUnresolved = ({kind}) => kind === 'unknown' || kind === 'tote';
+
 function combineMatches(value, matches) {
   const results = matches.map(match => ({...match, value}));
   return results.length > 1
@@ -97,7 +100,7 @@ export default function useDocumentScanHandler(
     ) {
       const localResolution = resolveScan(state, {value});
       scan.applyResolution(
-        localResolution.kind === 'unknown'
+        isUnresolved(localResolution)
           ? (resolveRemoteDocuments(value, documents) ??
               resolvePastLots(state, value, serials) ?? {
                 ...localResolution,
@@ -117,7 +120,7 @@ export default function useDocumentScanHandler(
       addHiddenDocuments(state, scanResolution);
     lastResolutionRef.current = resolution;
     if (
-      resolution.kind === 'unknown' &&
+      isUnresolved(resolution) &&
       !resolution.epc &&
       !resolution.isRemote &&
       isOnline

@@ -5,15 +5,16 @@ import useServices from '../session/useServices.js';
 import useCodeResolver from './useCodeResolver.js';
 import useScanListener from './useScanListener.js';
 
+const REJECTION_CODES = {unknown: 'UNKNOWN_CODE', tote: 'EMPTY_TOTE'};
+
 /** The default for a resolution that a screen has no use for. */
 export function rejectResolution(resolution) {
   if (resolution.kind === 'ambiguous') {
     return resolution;
   }
-  throw createTaskError(
-    resolution.kind === 'unknown' ? 'UNKNOWN_CODE' : 'UNEXPECTED_CODE',
-    {value: resolution.value},
-  );
+  throw createTaskError(REJECTION_CODES[resolution.kind] ?? 'UNEXPECTED_CODE', {
+    value: resolution.value,
+  });
 }
 
 /**

@@ -94,6 +94,14 @@ export default function useScanTask(task, {name, refId, onScanned}) {
     scan.setOutcome(null);
   }
 
+  function reportConfirmError(error) {
+    scan.reportError(error);
+    // The screen may have been replaced while the queued entry changed the order's stage.
+    if (error.code === 'STORAGE_WRITE_FAILED') {
+      showErrorToast(error);
+    }
+  }
+
   const context = getContext();
   return {
     ...scan,
@@ -143,6 +151,18 @@ export default function useScanTask(task, {name, refId, onScanned}) {
       storeDraft(null);
     },
 
+    /** Queues `input` for a part of the draft, with the options of `confirmTransactions`. It cannot be undone. */
+    async confirmPart(input, options) {
+      undoStackRef.current = [];
+      try {
+        await store.dispatch(confirmTransaction(input, {draftKey, ...options}));
+        return true;
+      } catch (error) {
+        reportConfirmError(error);
+        return false;
+      }
+    },
+
     /** Queues the draft's transaction with `overrides`. Resolves with true once it is stored. */
     async confirmDraft(overrides, successMessage) {
       if (isConfirmingRef.current) {
@@ -178,11 +198,7 @@ export default function useScanTask(task, {name, refId, onScanned}) {
         showSuccessToast(isWaiting ? t('savedButWaiting') : successMessage);
         return true;
       } catch (error) {
-        scan.reportError(error);
-        // The screen may have been replaced while the queued entry changed the order's stage.
-        if (error.code === 'STORAGE_WRITE_FAILED') {
-          showErrorToast(error);
-        }
+        reportConfirmError(error);
         return false;
       } finally {
         isConfirmingRef.current = false;

@@ -113,39 +113,56 @@ function buildEntry(reduxState, state, input, {deviceTime, workTime}) {
 }
 
 /**
- * Validates a transaction against the device's state, queues it and resolves with its entry once it
- * is in device storage. The draft under `draftKey` is removed in the same write. When it rejects,
- * nothing is queued and the draft remains. `route` is the `[screen, params]` that edits the draft.
+ * Validates transactions against the device's state, queues them and resolves with their entries once they
+ * are in device storage. The draft under `draftKey` is removed, or replaced by `remainingDraft`, in the same
+ * write. When it rejects, nothing is queued and the draft remains. `route` is the `[screen, params]` that edits
+ * the draft; `source` names another draft and route for correcting a rejection.
  */
-export function confirmTransaction(input, {draftKey, route} = {}) {
+export function confirmTransactions(
+  inputs,
+  {draftKey, route, remainingDraft, source} = {},
+) {
   return async (
     dispatch,
     getState,
     {getWarehouseState, flushSlice, syncEngine, readClock},
   ) => {
     const draft = getState().queue.drafts[draftKey];
-    const entry = {
-      ...buildEntry(getState(), getWarehouseState(getState()), input, {
-        deviceTime: readClock(),
-        workTime: draft?.origin?.workTime,
-      }),
-      ...(draft && {source: {draftKey, draft, route}}),
-    };
-    const {id} = entry.transaction;
-    dispatch(markUnsaved(id));
-    dispatch(addEntry({entry, draftKey}));
+    const entries = [];
+    const listIds = () => entries.map(entry => entry.transaction.id);
     try {
-      await flushSlice('queue');
-    } catch {
-      dispatch(removeEntries([id]));
-      dispatch(saveDraft({draftKey, draft}));
-      throw createQueueError('STORAGE_WRITE_FAILED');
+      for (const input of inputs) {
+        const entry = {
+          ...buildEntry(getState(), getWarehouseState(getState()), input, {
+            deviceTime: readClock(),
+            workTime: draft?.origin?.workTime,
+          }),
+          ...(draft && {source: source ?? {draftKey, draft, route}}),
+        };
+        entries.push(entry);
+        dispatch(markUnsaved(entry.transaction.id));
+        dispatch(addEntry({entry, draftKey, remainingDraft}));
+      }
+      await flushSlice('queue').catch(() => {
+        throw createQueueError('STORAGE_WRITE_FAILED');
+      });
+    } catch (error) {
+      if (entries.length > 0) {
+        dispatch(removeEntries(listIds()));
+        dispatch(saveDraft({draftKey, draft}));
+      }
+      throw error;
     } finally {
-      dispatch(markSaved(id));
+      listIds().forEach(id => dispatch(markSaved(id)));
     }
     syncEngine.requestSync();
-    return entry;
+    return entries;
   };
+}
+
+export function confirmTransaction(input, options) {
+  return async dispatch =>
+    (await dispatch(confirmTransactions([input], options)))[0];
 }
 
 /** Sends a rejected entry again under the same id. `overrides` may set the over-receipt flags. */

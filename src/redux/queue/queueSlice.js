@@ -27,9 +27,11 @@ const queueSlice = createSlice({
         delete state.drafts[draftKey];
       }
     },
-    addEntry(state, {payload: {entry, draftKey}}) {
+    addEntry(state, {payload: {entry, draftKey, remainingDraft}}) {
       state.entries.push(entry);
-      delete state.drafts[draftKey];
+      queueSlice.caseReducers.saveDraft(state, {
+        payload: {draftKey, draft: remainingDraft},
+      });
     },
     /** The payload maps transaction ids to the fields to change. */
     updateEntries(state, {payload: changesById}) {

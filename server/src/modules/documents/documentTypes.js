@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {pickBatchRepository} from '../fulfilment/repository.js';
 import {
   customerRepository,
   supplierRepository,
@@ -9,6 +10,7 @@ import {rentalCheckoutRepository} from '../rentals/repository.js';
 import {salesOrderRepository} from '../sales/orders/repository.js';
 import {quoteRepository} from '../sales/quotes/repository.js';
 import {sendQuote} from '../sales/quotes/service.js';
+import {buildBatchSheet} from './batchSheet.js';
 import {buildHandoverNote} from './handoverNote.js';
 import {buildPackingSlip} from './packingSlip.js';
 import {buildPickList} from './pickList.js';
@@ -65,6 +67,13 @@ export const DOCUMENT_TYPES = {
     permission: 'viewSalesOrders',
     repository: salesOrderRepository,
     buildContent: buildPickList,
+  },
+  batchSheet: {
+    label: 'batch sheet',
+    path: '/pick-batches/:id/pdf',
+    permission: 'fulfil',
+    repository: pickBatchRepository,
+    buildContent: buildBatchSheet,
   },
   packingSlip: {
     label: 'packing slip',

@@ -1,3 +1,4 @@
+import {foldCase} from '@aisleworks/domain/common/codes.js';
 import {hasPermission} from '@aisleworks/domain/common/roles.js';
 
 const NUMBERED_RECORDS = [
@@ -19,12 +20,20 @@ export const NUMBERED_COLLECTIONS = NUMBERED_RECORDS.map(
   ({collection}) => collection,
 );
 
-/** Returns the records with `number` that `user` may read. A carton's number finds its sales order. */
+/** Returns the records with `number` that `user` may read. The code of a carton or tote finds its sales order. */
 export async function findDocumentsByNumber(db, user, number) {
   const scope = hasPermission(user, 'manage')
     ? {}
     : {warehouseId: user.warehouseId};
-  const carton = await db('cartons').where({number}).first('orderId');
+  const container =
+    (await db('cartons').where({number}).first('orderId')) ??
+    (await db('sales_orders')
+      .where({
+        warehouseId: user.warehouseId,
+        status: 'packing',
+        toteCode: foldCase(number),
+      })
+      .first({orderId: 'id'}));
   const results = await Promise.all(
     NUMBERED_RECORDS.filter(({permission}) =>
       hasPermission(user, permission),
@@ -33,8 +42,8 @@ export async function findDocumentsByNumber(db, user, number) {
         .select('id', 'number', 'status')
         .where(scope)
         .where(
-          carton && collection === 'salesOrders'
-            ? {id: carton.orderId}
+          container && collection === 'salesOrders'
+            ? {id: container.orderId}
             : {number},
         );
       return rows.map(row => ({collection, ...row}));

@@ -42,6 +42,7 @@ function buildCartonTables({lines, cartons}) {
       `Carton ${index + 1} of ${cartons.length}`,
       carton.number,
       formatWeight(carton.weightKg),
+      cartons.length > 1 && carton.trackingNo,
     ),
     columns: [
       ITEM_COLUMN,

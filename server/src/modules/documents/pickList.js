@@ -1,16 +1,19 @@
 import {getNaturalSortKey} from '@aisleworks/domain/common/codes.js';
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {getRemainder, sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {assertStatus} from '@aisleworks/domain/common/errors.js';
 import {formatDate} from '@aisleworks/domain/common/format.js';
-import RecordStore from '@aisleworks/domain/common/RecordStore.js';
 import {PICK_LIST_STATUSES} from '@aisleworks/domain/features/documents/documents.js';
 import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
 import {listUsableStock} from '@aisleworks/domain/ledger/availability.js';
-import {distributeQty, mergeLines} from '@aisleworks/domain/ledger/lines.js';
+import {
+  distributeQty,
+  mergeLines,
+  sumQtyBy,
+} from '@aisleworks/domain/ledger/lines.js';
 import {sortBy} from 'es-toolkit';
-import {findBalances, findLots} from '../ledger/queries/balances.js';
-import {rentalUnitRepository} from '../rentals/repository.js';
-import {binRepository} from '../warehouses/bins/repository.js';
+import {loadPickableStock} from '../batches/loadPickableStock.js';
+import {findReservations} from '../ledger/queries/reservations.js';
 import {
   buildAddress,
   buildItemCell,
@@ -27,34 +30,14 @@ const COLUMNS = [
   createNumberColumn('Picked', 44),
 ];
 
-async function loadStock(db, warehouseId, itemIds) {
-  const whereItem = query => query.whereIn('itemId', itemIds);
-  const balances = await findBalances(db, query =>
-    whereItem(query).where({warehouseId}),
-  );
-  return RecordStore.from({
-    balances,
-    bins: await binRepository.findByIds(
-      db,
-      balances.map(balance => balance.binId),
-    ),
-    // A lot with neither an expiry date nor a hold does not affect what is picked.
-    lots: await findLots(db, query =>
-      whereItem(query).whereRaw(
-        '(expiryDate IS NOT NULL OR holdReason IS NOT NULL)',
-      ),
-    ),
-    rentalUnits: await rentalUnitRepository.findWhere(db, whereItem),
-  });
-}
-
-/** Returns one step per balance to take from, and one without `bin` for what no stock covers. */
-function listLineSteps(state, line, today) {
-  const {portions, excessQty} = distributeQty(
-    line.qty,
+/** Returns one step per balance to take from, and one without `bin` for what is not reserved for the order. */
+function listLineSteps(state, line, reservedQty, today) {
+  const {portions} = distributeQty(
+    reservedQty,
     listUsableStock(state, line.itemId, today),
     balance => balance.qty,
   );
+  const excessQty = getRemainder(line.qty, sumDecimals(portions));
   const steps = portions.map(({target, qty}) => ({...target, line, qty}));
   return excessQty > 0 ? [...steps, {line, qty: excessQty}] : steps;
 }
@@ -66,13 +49,24 @@ export async function buildPickList({db, warehouse}, order) {
     order.lines.map(line => ({...line, qty: getQtyToPick(line)})),
     line => line.itemId,
   );
-  const state = await loadStock(
+  const state = await loadPickableStock(
     db,
     warehouse.id,
     lines.map(line => line.itemId),
   );
+  const reservedQtyByItemId = sumQtyBy(
+    await findReservations(db, query => query.where({refId: order.id})),
+    reservation => reservation.itemId,
+  );
   const steps = sortBy(
-    lines.flatMap(line => listLineSteps(state, line, today)),
+    lines.flatMap(line =>
+      listLineSteps(
+        state,
+        line,
+        reservedQtyByItemId.get(line.itemId) ?? 0,
+        today,
+      ),
+    ),
     [step => !step.bin, step => getNaturalSortKey(step.bin?.code ?? '')],
   );
   const rows = steps.map(({bin, line, lotOrSerial, expiryDate, qty}) => [

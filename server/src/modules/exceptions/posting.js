@@ -20,27 +20,38 @@ async function loadRecords(trx, {transactions}) {
   };
 }
 
-/** A count resolves the requests to count its balances again. */
+/** Returns what a count must observe to resolve `exception`: a balance, or any lot of an item in a bin. */
+function getCountKey({kind, itemId, lotOrSerial, details}) {
+  return kind === 'recount'
+    ? getBalanceId({itemId, lotOrSerial, ...details})
+    : itemId + details.binId;
+}
+
+/** A count resolves the requests to count its balances. */
 async function writeRecords(trx, {postings}) {
   for (const {
     storedTransaction: {warehouseId, occurredAt},
     revisions,
   } of postings) {
-    const balanceIds = new Set(
+    const countKeys = new Set(
       revisions.flatMap(({collection, after}) =>
-        collection === 'observations' && after ? getBalanceId(after) : [],
+        collection === 'observations' && after
+          ? [getBalanceId(after), after.itemId + after.binId]
+          : [],
       ),
     );
     const exceptions =
-      balanceIds.size === 0
+      countKeys.size === 0
         ? []
         : await exceptionRepository.findWhere(trx, query =>
-            query.where({warehouseId, status: 'open', kind: 'recount'}),
+            query
+              .where({warehouseId, status: 'open'})
+              .whereIn('kind', ['recount', 'shortPick']),
           );
     for (const exception of exceptions) {
       if (
         exception.details.movedAt < occurredAt &&
-        balanceIds.has(getBalanceId({...exception, ...exception.details}))
+        countKeys.has(getCountKey(exception))
       ) {
         await resolveExceptions(
           trx,

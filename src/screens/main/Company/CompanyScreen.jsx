@@ -2,6 +2,7 @@ import {companyInputSchema} from '@aisleworks/domain/features/company/company.js
 import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
+import CheckboxField from '../../../components/form/CheckboxField.jsx';
 import ContactFields from '../../../components/form/ContactFields.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import TextField from '../../../components/form/TextField.jsx';
@@ -32,6 +33,11 @@ export default function CompanyScreen() {
             />
           </FieldRow>
           <ContactFields />
+          <CheckboxField
+            name="emailsShipments"
+            label={t('common:fields.emailsShipments')}
+            hint={t('fulfilment:shipmentEmail.companyHint')}
+          />
           <SectionTitle>{t('common:images.logo.title')}</SectionTitle>
           <AppText variant="caption">{t('common:images.logo.hint')}</AppText>
           <ImageEditor

@@ -18,7 +18,7 @@ function listLinks({
   lotOrSerial,
   details,
 }) {
-  return kind === 'recount'
+  return ['recount', 'shortPick'].includes(kind)
     ? [['count', 'Count', {binId: details.binId}]]
     : compact([
         lotOrSerial && ['trace', 'Trace', {itemId, lotOrSerial}],

@@ -23,6 +23,7 @@ const KIND_ICONS = {
   discard: 'delete-alert-outline',
   lateWork: 'clock-alert-outline',
   recount: 'clipboard-list-outline',
+  shortPick: 'cart-remove',
   expiryConflict: 'calendar-alert',
   caseVariant: 'format-letter-case',
   shippedSerial: 'pound',
@@ -89,7 +90,9 @@ export default function ExceptionCard({exception, onDecline}) {
       )}
       <KeyValueRow
         label={t('common:fields.reason')}
-        value={transaction?.declineReason ?? transaction?.reason}
+        value={
+          transaction?.declineReason ?? transaction?.reason ?? details.reason
+        }
       />
       <KeyValueRow
         label={t('author')}

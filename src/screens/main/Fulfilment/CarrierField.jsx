@@ -8,10 +8,10 @@ const INPUT_PAUSE_MS = 400;
 
 const TRACKING_NUMBER_PATTERN = /^\S*\d{6}\S*$/;
 
-/** A tracking number that a sled scans while this field still has the focus moves to `trackingNo`. */
-export default function CarrierField() {
+/** A tracking number that a sled scans while this field still has the focus goes to `onTrackingNumber`. */
+export default function CarrierField({onTrackingNumber}) {
   const {t} = useTranslation();
-  const {values, setValues} = useFormikContext();
+  const {values, setFieldValue} = useFormikContext();
   const inputRef = useRef({text: values.carrier, textBeforePause: '', time: 0});
 
   function recordChange({nativeEvent: {text}}) {
@@ -32,7 +32,8 @@ export default function CarrierField() {
     const trackingNo = text.slice(carrier.length);
     if (text.startsWith(carrier) && TRACKING_NUMBER_PATTERN.test(trackingNo)) {
       inputRef.current.text = carrier;
-      setValues(currentValues => ({...currentValues, carrier, trackingNo}));
+      setFieldValue('carrier', carrier);
+      onTrackingNumber(trackingNo);
     }
   }
 

@@ -1,5 +1,9 @@
 import {cartonSchema} from '@aisleworks/domain/features/fulfilment/pack.js';
 import {
+  calculateWeight,
+  canPackAndShip,
+} from '@aisleworks/domain/features/fulfilment/packAndShip.js';
+import {
   listRemainingStagedStock,
   packTask,
 } from '@aisleworks/domain/features/fulfilment/stagingTasks.js';
@@ -90,6 +94,15 @@ export default function PackOrder({order}) {
       renderHeader={() => (
         <>
           <RestrictedStockNotice order={order} />
+          {isCartonEmpty && canPackAndShip(order) && (
+            <AppButton
+              isCompact
+              variant="outline"
+              icon="truck-fast-outline"
+              label={t('packAndShip.oneCarton')}
+              onPress={() => navigation.popTo('PackAndShip', {id: order.id})}
+            />
+          )}
           {lastCarton && <CartonCard order={order} carton={lastCarton} />}
         </>
       )}
@@ -119,7 +132,11 @@ export default function PackOrder({order}) {
         <FormDialog
           title={t('pack.weighTitle')}
           schema={weightSchema}
-          initialValues={{weightKg: draft.carton?.weightKg ?? null}}
+          initialValues={{
+            weightKg:
+              draft.carton?.weightKg ??
+              calculateWeight(scan.context.state, draft.lines),
+          }}
           submitLabel={t('pack.closeCarton')}
           onSubmit={closeCarton}
           onClose={() => setIsWeighing(false)}>

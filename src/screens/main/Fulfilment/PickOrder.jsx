@@ -1,3 +1,6 @@
+import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {occupiesTote} from '@aisleworks/domain/common/totes.js';
+import {listUnpickedItems} from '@aisleworks/domain/features/fulfilment/pickDemands.js';
 import {
   clearShortPick,
   isPickEmpty,
@@ -5,21 +8,22 @@ import {
   markStepShort,
   pickTask,
 } from '@aisleworks/domain/features/fulfilment/pickTask.js';
-import {createTaskError} from '@aisleworks/domain/scanning/errors.js';
 import {useNavigation} from '@react-navigation/native';
 import {uniq} from 'es-toolkit';
-import {Fragment, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import Card from '../../../components/base/Card.jsx';
-import SectionTitle from '../../../components/base/SectionTitle.jsx';
-import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
 import useScanTask from '../../../hooks/scan/useScanTask.js';
 import {closeScreen} from '../../../utils/closeScreen.js';
-import PickRow, {listPickRows} from './PickRow.jsx';
+import getPickListProps from './getPickListProps.jsx';
+import PickRestrictionNotice from './PickRestrictionNotice.jsx';
 import PickStepCard from './PickStepCard.jsx';
+import ShortPickDialog from './ShortPickDialog.jsx';
+import StepButtons from './StepButtons.jsx';
 import usePickClaim from './usePickClaim.js';
 
 function getScanPrompt(t, {state, draft}, step) {
@@ -35,8 +39,11 @@ export default function PickOrder({order}) {
   const {t} = useTranslation('fulfilment');
   const navigation = useNavigation();
   const scan = useScanTask(pickTask, {name: 'pick', refId: order.id});
-  const {state, draft} = scan.context;
-  const releaseClaim = usePickClaim(order, draft.lines.length > 0);
+  const {draft} = scan;
+  const releaseClaim = usePickClaim(
+    order,
+    Boolean(draft.binId) || draft.lines.length > 0,
+  );
   const [shortStep, setShortStep] = useState(null);
   const steps = listPickSteps(scan.context);
   const [step] = steps;
@@ -44,42 +51,14 @@ export default function PickOrder({order}) {
   const itemCount = uniq(order.lines.map(line => line.itemId)).length;
   const doneCount = itemCount - uniq(steps.map(({itemId}) => itemId)).length;
 
-  function handleRowPress({section, key, itemId, line}, context) {
-    if (section === 'picked') {
-      return {item: context.state.get('items', itemId), line};
-    }
-    scan.changeDraft(
-      () =>
-        section === 'short'
-          ? clearShortPick(context.draft, itemId)
-          : {
-              ...context.draft,
-              prompt: null,
-              lastScan: null,
-              selectedStepKey: key,
-            },
-      null,
+  const canPack =
+    !textContext &&
+    !(
+      order.shipComplete &&
+      sumDecimals(draft.lines) < sumDecimals(listUnpickedItems(order))
     );
-  }
 
-  function enterQuantity(stepKey) {
-    const context = scan.getContext();
-    const {bin, itemId, lotOrSerial, suggestedLotQty} =
-      listPickSteps(context).find(({key}) => key === stepKey) ?? {};
-    if (bin?.id === context.draft.binId) {
-      scan.setEditor({
-        asksLot: true,
-        item: context.state.get('items', itemId),
-        stock: {lotOrSerial, qty: suggestedLotQty},
-      });
-    } else if (bin) {
-      scan.reportError(
-        createTaskError('PICK_BIN_REQUIRED', {binCode: bin.code}),
-      );
-    }
-  }
-
-  async function confirmPick(completesStage) {
+  async function confirmPick(completesStage, nextScreen) {
     if (
       await scan.confirmDraft(
         {completesStage},
@@ -89,13 +68,17 @@ export default function PickOrder({order}) {
         }),
       )
     ) {
-      closeScreen(navigation);
+      if (nextScreen && navigation.isFocused()) {
+        navigation.replace(nextScreen, {id: order.id});
+      } else {
+        closeScreen(navigation);
+      }
     }
   }
 
   return (
     <ScanTaskScreen
-      scan={scan}
+      {...getPickListProps(scan, {listSteps: listPickSteps, clearShortPick})}
       title={order.number}
       subtitle={
         step
@@ -105,30 +88,43 @@ export default function PickOrder({order}) {
       prompt={getScanPrompt(t, scan.context, step)}
       footer={
         step ? (
-          // The key cancels a press that was meant for the previous step.
-          <Fragment key={step.key}>
-            <AppButton
-              variant="outline"
-              label={t('pick.short')}
-              onPress={() => setShortStep(step)}
-            />
-            <AppButton
-              label={t('scan:enterQuantity')}
-              disabled={!step.bin}
-              onPress={() => enterQuantity(step.key)}
-            />
-          </Fragment>
-        ) : (
-          <AppButton
-            label={t('pick.complete')}
-            onPress={() => confirmPick(true)}
+          <StepButtons
+            key={step.key}
+            scan={scan}
+            step={step}
+            listSteps={listPickSteps}
+            onShort={setShortStep}
           />
+        ) : (
+          <>
+            {canPack && (
+              <AppButton
+                variant="outline"
+                label={t('continueTo.PackOrder')}
+                onPress={() => confirmPick(true, 'PackOrder')}
+              />
+            )}
+            <AppButton
+              label={t('pick.complete')}
+              onPress={() => confirmPick(true)}
+            />
+          </>
         )
       }
-      listRows={listPickRows}
+
       renderHeader={() =>
         step ? (
-          <PickStepCard scan={scan} step={step} />
+          <>
+            <PickRestrictionNotice order={order} />
+            <PickStepCard scan={scan} step={step}>
+              <KeyValueRow
+                label={t('common:fields.toteCode')}
+                value={
+                  draft.toteCode ?? (occupiesTote(order) && order.toteCode)
+                }
+              />
+            </PickStepCard>
+          </>
         ) : (
           !scan.draftError && (
             <Card
@@ -139,11 +135,7 @@ export default function PickOrder({order}) {
           )
         )
       }
-      renderSectionTitle={section => (
-        <SectionTitle>{t(`pick.sections.${section}`)}</SectionTitle>
-      )}
-      renderRow={(row, pressRow) => <PickRow row={row} onPress={pressRow} />}
-      onRowPress={handleRowPress}
+
       onCleared={releaseClaim}
       actions={
         <>
@@ -170,12 +162,8 @@ export default function PickOrder({order}) {
         </>
       }>
       {shortStep && (
-        <ReasonDialog
-          title={t('pick.shortTitle', {
-            name: state.get('items', shortStep.itemId).name,
-          })}
-          presets={t('pick.shortReasons', {returnObjects: true})}
-          submitLabel={t('common:save')}
+        <ShortPickDialog
+          step={shortStep}
           onSubmit={reason =>
             scan.changeDraft(currentContext =>
               markStepShort(currentContext.draft, shortStep, reason),

@@ -1,4 +1,3 @@
-import {listPickSteps} from '@aisleworks/domain/features/fulfilment/pickTask.js';
 import {getDraftLineKey} from '@aisleworks/domain/scanning/scanTask.js';
 import {isEqual} from 'es-toolkit';
 import {memo} from 'react';
@@ -10,17 +9,14 @@ import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
 /** Returns the rows below the current step: later steps, items picked short, then picked lines. */
-export function listPickRows(context) {
-  const {draft} = context;
+export function listPickRows(draft, steps) {
   return [
-    ...listPickSteps(context)
-      .slice(1)
-      .map(step => ({
-        section: 'upNext',
-        key: step.key,
-        itemId: step.itemId,
-        step,
-      })),
+    ...steps.slice(1).map(step => ({
+      section: 'upNext',
+      key: step.key,
+      itemId: step.itemId,
+      step,
+    })),
     ...Object.entries(draft.shortReasons ?? {}).map(([itemId, reason]) => ({
       section: 'short',
       key: `short|${itemId}`,
@@ -49,9 +45,12 @@ function PickRow({row, onPress}) {
       title={joinDetails(bin?.code, item.name)}
       subtitle={joinDetails(
         item.sku,
+        state.get('salesOrders', (line ?? step)?.orderId)?.number,
         line && describeLot(item, line),
         reason,
-        step && !bin && t('pick.outOfStock'),
+        step &&
+          !bin &&
+          t(step.isReserved ? 'pick.reserved' : 'pick.outOfStock'),
       )}
       trailing={
         reason ? (

@@ -1,5 +1,4 @@
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
-import {getUserName} from '@aisleworks/domain/common/users.js';
 import {listPickSources} from '@aisleworks/domain/scanning/pickPlan.js';
 import {groupBy} from 'es-toolkit';
 import {useState} from 'react';
@@ -33,21 +32,21 @@ function listBinOptions(t, context, itemId) {
 }
 
 /** The current step of a pick: where to go and what to take. */
-export default function PickStepCard({scan, step}) {
+export default function PickStepCard({scan, step, children}) {
   const {t} = useTranslation('fulfilment');
   const [isChoosingBin, setIsChoosingBin] = useState(false);
-  const {state, draft, user, refId} = scan.context;
+  const {state, draft, refId} = scan.context;
   const item = state.get('items', step.itemId);
-  const {status, pickerName} = state.get('salesOrders', refId);
-  const hasOtherPicker =
-    status === 'picking' && pickerName !== getUserName(user);
+  const {note} = state.get('salesOrders', step.orderId ?? refId);
 
   if (!step.bin) {
     return (
       <Card isHighlighted title={item.name} subtitle={item.sku}>
         <Notice
           tone="warning"
-          message={t('pick.noStock', {qty: formatQty(step.remainingQty)})}
+          message={t(step.isReserved ? 'pick.stockReserved' : 'pick.noStock', {
+            qty: formatQty(step.remainingQty),
+          })}
         />
       </Card>
     );
@@ -86,16 +85,14 @@ export default function PickStepCard({scan, step}) {
           />
         )
       }>
-      {hasOtherPicker && draft.lines.length === 0 && (
-        <Notice
-          tone="warning"
-          message={t('pick.otherPicker', {name: pickerName})}
-        />
-      )}
       <View style={styles.row}>
         <View style={styles.texts}>
           <AppText variant="caption">
-            {t(draft.binId === step.bin.id ? 'pick.atBin' : 'pick.goToBin')}
+            {t(
+              draft.binId === step.bin.id || step.awaitsTote
+                ? 'pick.atBin'
+                : 'pick.goToBin',
+            )}
           </AppText>
           <AppText
             variant={
@@ -125,6 +122,8 @@ export default function PickStepCard({scan, step}) {
           [t('pick.inBin'), step.binQty],
         ]}
       />
+      {children}
+      {note ? <Notice tone="neutral" message={note} /> : null}
       {isChoosingBin && (
         <ChoiceDialog
           title={t('pick.useAnotherBin')}

@@ -1,14 +1,16 @@
-import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
 import {shipmentDetailsSchema} from '@aisleworks/domain/features/fulfilment/shipment.js';
-import {assertTrackingNumber} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
+import {
+  assertTrackingNumber,
+  listTrackingNumbers,
+} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
 import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {useNavigation} from '@react-navigation/native';
-import {uniq} from 'es-toolkit';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import AppText from '../../../components/base/AppText.jsx';
+import {z} from 'zod';
 import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
@@ -34,6 +36,17 @@ import {showSuccessToast} from '../../../utils/toasts.js';
 import CarrierField from './CarrierField.jsx';
 import CartonCard from './CartonCard.jsx';
 import RestrictedStockNotice from './RestrictedStockNotice.jsx';
+import ShipToCard from './ShipToCard.jsx';
+
+/** `trackingNumbers` is keyed by carton id. */
+const formSchema = shipmentDetailsSchema
+  .pick({carrier: true, createBackorder: true})
+  .extend({
+    trackingNumbers: z.record(
+      z.string(),
+      shipmentDetailsSchema.shape.trackingNo,
+    ),
+  });
 
 export default function ShipOrder({order}) {
   const {t} = useTranslation('fulfilment');
@@ -48,22 +61,30 @@ export default function ShipOrder({order}) {
   const shortLines = order.lines.filter(line => getQtyToPick(line) > 0);
 
   const form = useZodForm({
-    schema: shipmentDetailsSchema,
+    schema: formSchema,
     initialValues: {
       carrier: order.carrier ?? lastCarrier ?? '',
-      trackingNo: order.trackingNo ?? '',
+      trackingNumbers: {},
       createBackorder: true,
     },
-    async onSubmit(details) {
-      // A sled types into the field while that has the focus.
-      if (details.trackingNo) {
-        assertTrackingNumber(
-          resolveCode({source: 'manual', value: details.trackingNo}),
-        );
-      }
-
+    async onSubmit({trackingNumbers, ...details}) {
+      const cartons = order.cartons.map(({id}) => ({
+        id,
+        trackingNo: trackingNumbers[id],
+      }));
+      const numbers = listTrackingNumbers({cartons});
+      // A sled types into a field while that has the focus.
+      numbers.forEach(value =>
+        assertTrackingNumber(resolveCode({source: 'manual', value})),
+      );
       await dispatch(
-        confirmTransaction({type: 'shipment', refId: order.id, ...details}),
+        confirmTransaction({
+          type: 'shipment',
+          refId: order.id,
+          ...details,
+          trackingNo: numbers[0],
+          ...(cartons.length > 1 && {cartons}),
+        }),
       );
       allowLeaving();
       dispatch(updateSettings({lastCarrier: details.carrier}));
@@ -72,25 +93,43 @@ export default function ShipOrder({order}) {
     },
   });
   const allowLeaving = useUnsavedChangesGuard(
-    form.values.trackingNo !== form.initialValues.trackingNo,
+    Object.values(form.values.trackingNumbers).some(Boolean),
   );
 
+  // Several scans can arrive between two renders.
+  const trackingRef = useRef({carton: null, numbersById: {}});
+  useEffect(() => {
+    trackingRef.current.numbersById = form.values.trackingNumbers;
+  }, [form.values.trackingNumbers]);
+
+  /** Gives `value` to the carton whose label was scanned before it, or else to the first without a number. */
   async function setTrackingNumber(value) {
-    const {trackingNo} = form.values;
+    const numbersById = trackingRef.current.numbersById;
+    const {id} =
+      trackingRef.current.carton ??
+      order.cartons.find(carton => !numbersById[carton.id]) ??
+      order.cartons.at(-1);
+    const trackingNo = numbersById[id];
+    trackingRef.current.carton = null;
     const question = {
       title: t('ship.replaceTitle'),
       message: t('ship.replaceMessage', {trackingNo, value}),
       confirmLabel: t('ship.replace'),
     };
     if (
-      !trackingNo ||
-      (trackingNo !== value && (await requestConfirmation(question)))
+      !Object.values(numbersById).includes(value) &&
+      (!trackingNo || (await requestConfirmation(question)))
     ) {
-      form.setFieldValue('trackingNo', value);
+      trackingRef.current.numbersById = {...numbersById, [id]: value};
+      form.setFieldValue(`trackingNumbers.${id}`, value);
     }
   }
 
   const scan = useScanHandler(resolution => {
+    if (resolution.kind === 'carton' && resolution.order.id === order.id) {
+      trackingRef.current.carton = resolution.carton;
+      return resolution;
+    }
     if (resolution.kind !== 'unknown') {
       return rejectResolution(resolution);
     }
@@ -111,12 +150,19 @@ export default function ShipOrder({order}) {
       <RestrictedStockNotice order={order} />
       <ScanPanel scan={scan} prompt={t('ship.prompt')} />
       <FieldRow minWidth={220}>
-        <CarrierField />
-        <TextField
-          isCode
-          name="trackingNo"
-          label={t('common:fields.trackingNo')}
-        />
+        <CarrierField onTrackingNumber={setTrackingNumber} />
+        {order.cartons.map(({id, number}) => (
+          <TextField
+            key={id}
+            isCode
+            name={`trackingNumbers.${id}`}
+            label={
+              order.cartons.length > 1
+                ? t('ship.cartonTrackingNo', {number})
+                : t('common:fields.trackingNo')
+            }
+          />
+        ))}
       </FieldRow>
       {shortLines.length > 0 && (
         <Card tone="warning" title={t('ship.shortTitle')}>
@@ -134,25 +180,15 @@ export default function ShipOrder({order}) {
           />
         </Card>
       )}
-      <Card
-        title={t('common:fields.shipTo')}
+      <ShipToCard
+        order={order}
         trailing={t('pack.kilograms', {
           weight: formatQty(
             sumDecimals(order.cartons, carton => carton.weightKg),
           ),
         })}>
-        <AppText>
-          {uniq([order.customerName, ...getAddressLines(order.shipTo)]).join(
-            '\n',
-          )}
-        </AppText>
-        <KeyValueRow
-          label={t('common:fields.customerReference')}
-          value={order.customerReference}
-        />
-        <KeyValueRow label={t('common:fields.note')} value={order.note} />
         <ModuleSlot name="shipActions" order={order} />
-      </Card>
+      </ShipToCard>
       <SectionTitle>{t('cartons')}</SectionTitle>
       {order.cartons.map(carton => (
         <CartonCard key={carton.id} order={order} carton={carton} />

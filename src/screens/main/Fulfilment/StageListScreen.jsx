@@ -1,7 +1,12 @@
-import {listPickSteps} from '@aisleworks/domain/features/fulfilment/pickTask.js';
+import {occupiesTote} from '@aisleworks/domain/common/totes.js';
+import {staysInBatch} from '@aisleworks/domain/features/batches/pickBatches.js';
+import {getClaimId} from '@aisleworks/domain/features/fulfilment/claims.js';
+import {
+  countShortItems,
+  getPickRestriction,
+} from '@aisleworks/domain/features/fulfilment/pickDemands.js';
 import {hasPutBacks} from '@aisleworks/domain/features/fulfilment/putBacks.js';
 import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
-import {createDraft} from '@aisleworks/domain/scanning/scanTask.js';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -10,27 +15,34 @@ import Badge from '../../../components/base/Badge.jsx';
 import Card from '../../../components/base/Card.jsx';
 import DueDateText from '../../../components/base/DueDateText.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
 import OrderStatusBadge from '../../../components/scan/OrderStatusBadge.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatTotalQty} from '../../../utils/describeStock.js';
-import {sortByDueDate} from '../../../utils/sortByDueDate.js';
+import {joinDetails} from '../../../utils/format.js';
 import {metrics} from '../../../utils/theme.js';
-import {getStageRoutes, LIST_ICONS, listStageOrders} from './stages.js';
+import {
+  getStageRoutes,
+  LIST_ICONS,
+  listStageOrders,
+  sortStageOrders,
+} from './stages.js';
 
 function StockCoverageBadge({order}) {
   const {t} = useTranslation('fulfilment');
   const {state, today} = useWarehouse();
-  const shortCount = useMemo(
-    () =>
-      listPickSteps({
-        state,
-        today,
-        refId: order.id,
-        draft: createDraft(order.id),
-      }).filter(step => !step.bin).length,
-    [state, today, order.id],
-  );
+  const restriction = getPickRestriction(state, order, today);
+  if (restriction) {
+    return (
+      <Badge
+        tone="warning"
+        icon="pause"
+        label={t(`restrictions.${restriction}.label`)}
+      />
+    );
+  }
+  const shortCount = countShortItems(state, order, today);
   return shortCount > 0 ? (
     <Badge
       tone="danger"
@@ -40,6 +52,21 @@ function StockCoverageBadge({order}) {
   ) : (
     <Badge tone="success" icon="check" label={t('inStock')} />
   );
+}
+
+function PickerText({order}) {
+  const {t} = useTranslation('fulfilment');
+  const batch = useWarehouse()
+    .state.find('pickBatches', 'orderId', order.id)
+    .find(other => staysInBatch(order, other));
+  const text = joinDetails(
+    batch && t('inBatch', {number: batch.number}),
+    occupiesTote(order) && order.toteCode,
+    order.status === 'picking' &&
+      order.pickerName &&
+      t(getClaimId(order) ? 'pickedBy' : 'startedBy', {name: order.pickerName}),
+  );
+  return text ? <AppText variant="caption">{text}</AppText> : null;
 }
 
 function StageOrderCard({order, listName, onPress}) {
@@ -74,17 +101,15 @@ function StageOrderCard({order, listName, onPress}) {
           ) : (
             <DueDateText date={order.dueDate} />
           )}
-          {order.status === 'picking' && Boolean(order.pickerName) && (
-            <AppText variant="caption">
-              {t('pickedBy', {name: order.pickerName})}
-            </AppText>
-          )}
+          <PickerText order={order} />
         </View>
-        {hasPutBacks(order) && (
-          <Badge tone="warning" icon="undo" label={t('unpick.title')} />
+        {order.isPrioritized && (
+          <Badge tone="info" icon="flag" label={t('prioritized')} />
         )}
-        {isPickable && !hasPutBacks(order) && (
-          <StockCoverageBadge order={order} />
+        {hasPutBacks(order) ? (
+          <Badge tone="warning" icon="undo" label={t('unpick.title')} />
+        ) : (
+          (isPickable || order.isHeld) && <StockCoverageBadge order={order} />
         )}
       </View>
     </Card>
@@ -96,7 +121,7 @@ export default function StageListScreen({navigation, route: {name}}) {
   const {t} = useTranslation('fulfilment');
   const {state} = useWarehouse();
   const orders = useMemo(
-    () => sortByDueDate(listStageOrders(state, name)),
+    () => sortStageOrders(listStageOrders(state, name)),
     [state, name],
   );
   const openOrder = order =>
@@ -117,12 +142,19 @@ export default function StageListScreen({navigation, route: {name}}) {
         />
       )}
       onOpen={openOrder}
+      header={name === 'Pick' && <ModuleSlot name="pickListHeader" />}
+      footer={name === 'Pick' && <ModuleSlot name="pickListActions" />}
       empty={{icon: LIST_ICONS[name], title: t(`lists.${name}.empty`)}}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {flexDirection: 'row', alignItems: 'center', gap: metrics.gap},
-  notes: {flex: 1},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: metrics.gap,
+  },
+  notes: {flexGrow: 1, flexBasis: 120},
 });

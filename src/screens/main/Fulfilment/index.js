@@ -1,7 +1,8 @@
+import ClaimablePickOrder from './ClaimablePickOrder.jsx';
 import createStageScreen from './createStageScreen.jsx';
 import homeEntries from './homeEntries.js';
+import PackAndShipScreen from './PackAndShipScreen.jsx';
 import PackOrder from './PackOrder.jsx';
-import PickOrder from './PickOrder.jsx';
 import ShipOrder from './ShipOrder.jsx';
 import StageListScreen from './StageListScreen.jsx';
 import {getStageRoutes, LIST_ICONS, listStageOrders} from './stages.js';
@@ -28,7 +29,7 @@ export default {
     })),
     {
       name: 'PickOrder',
-      component: createStageScreen('pick', PickOrder),
+      component: createStageScreen('pick', ClaimablePickOrder),
       permission,
       fallbackScreen: 'Pick',
     },
@@ -45,6 +46,7 @@ export default {
       permission,
       fallbackScreen: 'Pack',
     },
+    {name: 'PackAndShip', component: PackAndShipScreen, permission},
     {
       name: 'ShipOrder',
       component: createStageScreen('shipment', ShipOrder),

@@ -1,4 +1,7 @@
+import {canPackAndShip} from '@aisleworks/domain/features/fulfilment/packAndShip.js';
 import {hasPutBacks} from '@aisleworks/domain/features/fulfilment/putBacks.js';
+import {sortBy} from 'es-toolkit';
+import {sortByDueDate} from '../../../utils/sortByDueDate.js';
 
 const PUT_BACK_ROUTES = {list: 'Pick', screen: 'UnpickOrder'};
 
@@ -21,6 +24,9 @@ export function getStageRoutes(order) {
   if (hasPutBacks(order)) {
     return PUT_BACK_ROUTES;
   }
+  if (order.toteCode && canPackAndShip(order)) {
+    return {list: 'Pack', screen: 'PackAndShip'};
+  }
   const isFinished =
     order.status === 'cancelled' && order.pickedStock.length === 0;
   return isFinished ? undefined : ROUTES_BY_STATUS[order.status];
@@ -30,4 +36,12 @@ export function listStageOrders(state, listName) {
   return state
     .list('salesOrders')
     .filter(order => getStageRoutes(order)?.list === listName);
+}
+
+/** Sorts prioritized orders first and held ones last, each by due date. */
+export function sortStageOrders(orders) {
+  return sortBy(sortByDueDate(orders), [
+    order => order.isHeld,
+    order => !order.isPrioritized,
+  ]);
 }

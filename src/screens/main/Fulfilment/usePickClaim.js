@@ -1,34 +1,34 @@
-import {useEffect, useRef} from 'react';
-import {useDispatch} from 'react-redux';
-import useSession from '../../../hooks/session/useSession.js';
+import {getClaimId} from '@aisleworks/domain/features/fulfilment/claims.js';
+import {v7 as createUuid} from 'uuid';
+import useServices from '../../../hooks/session/useServices.js';
 import {confirmTransaction} from '../../../redux/queue/queueActions.js';
 import {showErrorToast} from '../../../utils/toasts.js';
+import useClaim from './useClaim.js';
 
-/**
- * Marks an open order as being picked once `hasScans`, so that other devices see who has it.
- * Returns a function that reopens an order on which nothing was picked.
- */
-export default function usePickClaim({id, status, pickedStock}, hasScans) {
-  const dispatch = useDispatch();
-  const {isOnline} = useSession();
-  const hasClaimedRef = useRef(false);
-  const needsClaim = hasScans && isOnline && status === 'open';
+/** Claims `order` once it `hasScans`. Returns a function that ends this device's claim. */
+export default function usePickClaim(order, hasScans) {
+  const {store} = useServices();
+  const claim = {type: 'pick', refId: order.id};
+  const waitForClaim = useClaim(
+    hasScans && !order.isHeld && !getClaimId(order),
+    () => {
+      const {deviceId, position} = store.getState().sync;
+      return {
+        url: '/stock-txns',
+        data: {
+          ...claim,
+          id: createUuid(),
+          replicaPosition: {deviceId, ...position},
+        },
+      };
+    },
+  );
 
-  useEffect(() => {
-    if (needsClaim && !hasClaimedRef.current) {
-      hasClaimedRef.current = true;
-      dispatch(confirmTransaction({type: 'pick', refId: id})).catch(
-        showErrorToast,
-      );
-    }
-  }, [needsClaim, dispatch, id]);
-
-  return () => {
-    hasClaimedRef.current = false;
-    if (status === 'picking' && pickedStock.length === 0) {
-      dispatch(
-        confirmTransaction({type: 'pick', refId: id, completesStage: true}),
-      ).catch(showErrorToast);
+  return async () => {
+    if ((await waitForClaim()) || getClaimId(order)) {
+      store
+        .dispatch(confirmTransaction({...claim, claim: 'release'}))
+        .catch(showErrorToast);
     }
   };
 }

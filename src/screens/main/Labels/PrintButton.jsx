@@ -8,6 +8,7 @@ import usePrinter from './usePrinter.js';
 export default function PrintButton({
   recordCount = 1,
   isReprint,
+  label: customLabel,
   Dialog = PrintDialog,
   ...dialogProps
 }) {
@@ -15,9 +16,9 @@ export default function PrintButton({
   const {isSending} = usePrinter();
   const [isOpen, setIsOpen] = useState(false);
   const [jobId, setJobId] = useState(null);
-  const label = isReprint
-    ? t('reprint')
-    : t('printLabel', {count: recordCount});
+  const label =
+    customLabel ??
+    t(isReprint ? 'reprint' : 'printLabel', {count: recordCount});
   if (recordCount === 0) {
     return null;
   }

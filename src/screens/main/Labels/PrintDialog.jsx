@@ -18,12 +18,14 @@ import usePrinter, {useLabelBuilders} from './usePrinter.js';
 
 /**
  * Asks for the copy count and size, and prints `buildLabels(builders, values)`. `children` are more
- * fields, whose values start as `initialValues`. It closes without waiting for the printer.
+ * fields, whose values start as `initialValues` and are checked by `shape`.
+ * It closes without waiting for the printer.
  */
 export default function PrintDialog({
   title,
   buildLabels,
   initialValues,
+  shape,
   carton,
   onJobCreated,
   onClose,
@@ -70,7 +72,9 @@ export default function PrintDialog({
   return (
     <FormDialog
       title={title}
-      schema={settingsSchema.extend({copyCount: copyCountField}).loose()}
+      schema={settingsSchema
+        .extend({copyCount: copyCountField, ...shape})
+        .loose()}
       initialValues={{...settings, copyCount: 1, ...initialValues}}
       submitLabel={t('print')}
       onSubmit={submitJob}

@@ -9,6 +9,7 @@ import PrinterChip from './PrinterChip.jsx';
 import PrinterSection from './PrinterSection.jsx';
 import PrintJobsScreen from './PrintJobsScreen.jsx';
 import StockLabelButton from './StockLabelButton.jsx';
+import ToteLabelsButton from './ToteLabelsButton.jsx';
 
 const permission = 'lookup';
 
@@ -38,6 +39,7 @@ export default {
       permission,
     },
   ],
+  toteActions: [{component: ToteLabelsButton, permission}],
   cartonActions: [{component: CartonLabelButton, permission}],
   newStockActions: [{component: LineLabelsButton, permission}],
   receiveActions: [{component: NewStockLink, permission}],

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import AddressFields from '../../../components/form/AddressFields.jsx';
+import CheckboxField from '../../../components/form/CheckboxField.jsx';
 import EntryListField from '../../../components/form/EntryListField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 
-/** The form fields of a customer's ship-to addresses and contacts. */
+/** The form fields of a customer's shipment e-mails, ship-to addresses and contacts. */
 export default function CustomerListFields() {
   const {t} = useTranslation();
   const getFieldProps = (path, field) => ({
@@ -14,6 +15,11 @@ export default function CustomerListFields() {
   });
   return (
     <>
+      <CheckboxField
+        name="emailsShipments"
+        label={t('fields.emailsShipments')}
+        hint={t('fulfilment:shipmentEmail.customerHint')}
+      />
       <SectionTitle>{t('fields.shipToAddresses')}</SectionTitle>
       <EntryListField
         name="shipToAddresses"

@@ -45,6 +45,7 @@ function listColumns(t) {
     {name: 'trackingNo', isHidden: true},
     createLineCountColumn(),
     {name: 'total', type: 'money', isSortable: true},
+    {name: 'batchNumber', width: 90, isSecondary: true},
   ];
 }
 

@@ -1,4 +1,5 @@
 import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
+import {listTrackingNumbers} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
 import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {useTranslation} from 'react-i18next';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
@@ -34,7 +35,14 @@ function OrderDetails({order}) {
       <KeyValueRow label={t('common:fields.carrier')} value={order.carrier} />
       <KeyValueRow
         label={t('common:fields.trackingNo')}
-        value={order.trackingNo}
+        value={listTrackingNumbers(order).join(', ')}
+      />
+      <KeyValueRow
+        label={t('fulfilment:shipmentEmail.label')}
+        value={
+          order.shipmentEmailState &&
+          t(`fulfilment:shipmentEmail.states.${order.shipmentEmailState}`)
+        }
       />
       <TermsRows record={order} />
     </>

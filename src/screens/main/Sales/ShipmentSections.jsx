@@ -24,6 +24,7 @@ export default function ShipmentSections({order: {lines, cartons, returns}}) {
               <OrderStockCard
                 key={carton.id}
                 title={carton.number}
+                subtitle={carton.trackingNo}
                 trailing={t('fulfilment:pack.kilograms', {
                   weight: formatQty(carton.weightKg),
                 })}

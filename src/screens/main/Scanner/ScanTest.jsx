@@ -20,6 +20,7 @@ const MATCH_DESCRIPTIONS = {
   document: (t, {collection, record}) =>
     joinDetails(t(`documents.${collection}`), record.number),
   carton: (t, {carton}) => t('test.carton', {number: carton.number}),
+  tote: t => t('test.emptyTote'),
   ambiguous: (t, {matches}) => t('test.matchCount', {count: matches.length}),
   unknown: t => t('test.noMatch'),
 };

@@ -5,6 +5,7 @@ import {
   ADDRESS_COLUMN_NAMES,
   ENTITY_COLUMNS,
 } from '@aisleworks/domain/features/exchange/entities.js';
+import {listTrackingNumbers} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
 import {listChargedLines} from '@aisleworks/domain/features/sales/totals.js';
 import {mapKeys} from 'es-toolkit';
 import {itemRepository} from '../../items/repository.js';
@@ -133,8 +134,9 @@ const ENTITY_EXPORTERS = {
   }),
   'tracking-numbers': createExporter(salesOrderRepository, {
     where: {status: 'shipped'},
-    childFields: [],
-    buildRows: order => (order.trackingNo ? [order] : []),
+    childFields: ['cartons'],
+    buildRows: order =>
+      listTrackingNumbers(order).map(trackingNo => ({...order, trackingNo})),
   }),
 };
 

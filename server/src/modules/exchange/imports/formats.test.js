@@ -144,7 +144,7 @@ test('a Salesforce report becomes opportunities, without its footer', async () =
   assert.deepEqual([amount, lines.length, customerName], [70, 2, 'Polar Yard']);
 });
 
-test('ShipStation tracking numbers reach shipped orders only', async () => {
+test('ShipStation tracking numbers correct a shipped order and skip an open one', async () => {
   const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
   await fixtures.addStock(item, bin, 1);
   const createOrder = () =>

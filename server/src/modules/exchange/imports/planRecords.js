@@ -51,6 +51,7 @@ async function writeBatch(trx, user, repository, writes) {
  * - `prepareBatch(entries)`: loads what a batch refers to and returns `planEntry(entry)`, which
  *   returns `{row, before, values}`, or nothing for a refused entry. Undefined values are left alone.
  * - `checkRevisions([{row, before, changes}])`: reports conflicts of a batch's changed records.
+ * - `postWrites(trx, writes)`: applies some writes as stock transactions, and returns the others.
  * - `verifyWrites(trx, writes)`: repeats, under the lock, a check that versions do not cover.
  */
 export async function planRecords(entries, context, definition) {
@@ -101,7 +102,9 @@ export async function planRecords(entries, context, definition) {
         [...creations, ...updates],
         onProgress,
       )) {
-        await writeBatch(trx, user, definition.repository, writes);
+        const recordWrites =
+          (await definition.postWrites?.(trx, writes)) ?? writes;
+        await writeBatch(trx, user, definition.repository, recordWrites);
         await definition.verifyWrites?.(trx, writes);
       }
     },

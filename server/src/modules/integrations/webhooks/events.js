@@ -71,7 +71,10 @@ const LINE_SELECTION = {
 /** The transaction types with an event of their own, and the submitted fields that it repeats. */
 const TRANSACTION_EVENTS = {
   receipt: {type: 'receipt.posted', fields: []},
-  shipment: {type: 'shipment.posted', fields: ['carrier', 'trackingNo']},
+  shipment: {
+    type: 'shipment.posted',
+    fields: ['carrier', 'trackingNo', 'cartons'],
+  },
   rentalOut: {
     type: 'rental.checkedOut',
     fields: ['customerId', 'rentalType', 'dueDate'],

@@ -29,6 +29,12 @@ export const salesOrderSchema = createRecordSchema(salesOrderInputSchema, {
   backorderOfNumber: z.string().nullable(),
   backorderId: idField.nullable(),
   backorderNumber: z.string().nullable(),
+  batchId: idField.nullable().describe('The batch that has still to pick it'),
+  batchNumber: z.string().nullable(),
+  toteCode: z.string().nullable(),
+  shipmentEmailState: z
+    .enum(['pending', 'sent', 'failed', 'unconfirmed'])
+    .nullable(),
   carrier: z.string().nullable(),
   trackingNo: z.string().nullable(),
   total: z.number().optional(),
@@ -52,7 +58,12 @@ export const salesOrderSchema = createRecordSchema(salesOrderInputSchema, {
     .array(z.object({itemId: idField, qty: z.number()}))
     .describe('Picked stock that no line needs since an amendment'),
   returns: z.array(stockLineSchema),
-  cartons: z.array(cartonSchema.extend({lines: z.array(stockLineSchema)})),
+  cartons: z.array(
+    cartonSchema.extend({
+      trackingNo: z.string().nullable(),
+      lines: z.array(stockLineSchema),
+    }),
+  ),
 });
 
 /** Adds `total` and the references to each order's quote, original order and backorder. */
@@ -69,6 +80,13 @@ export async function presentSalesOrders(db, orders) {
       'backorder.backorderOfId',
       'sales_orders.id',
     )
+    .leftJoin(
+      {member: 'pick_batch_orders'},
+      'member.orderId',
+      'sales_orders.id',
+    )
+    .leftJoin({batch: 'pick_batches'}, 'batch.id', 'member.batchId')
+    .leftJoin({email: 'shipment_emails'}, 'email.orderId', 'sales_orders.id')
     .whereIn(
       'sales_orders.id',
       orders.map(order => order.id),
@@ -79,6 +97,9 @@ export async function presentSalesOrders(db, orders) {
       backorderOfNumber: 'original.number',
       backorderId: 'backorder.id',
       backorderNumber: 'backorder.number',
+      batchId: 'batch.id',
+      batchNumber: 'batch.number',
+      shipmentEmailState: 'email.state',
     });
   const linksById = keyBy(links, link => link.id);
   return (await addPromises(db, orders)).map(order => ({

@@ -5,6 +5,7 @@ import {
   makeOptional,
   nameField,
 } from '@aisleworks/domain/common/fields.js';
+import {buildRelease} from '@aisleworks/domain/features/fulfilment/claims.js';
 import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {keyBy, pick} from 'es-toolkit';
 import {z} from 'zod';
@@ -26,7 +27,11 @@ export const QUEUE_ACTIONS = {
   hold: {
     bodySchema: z.object({reason: makeOptional(nameField)}),
     run: (trx, user, order, {reason = null}) =>
-      updateOrder(trx, user, order, 'hold', {isHeld: true, holdReason: reason}),
+      updateOrder(trx, user, order, 'hold', {
+        isHeld: true,
+        holdReason: reason,
+        ...buildRelease(order),
+      }),
   },
   resume: {
     run: (trx, user, order) =>

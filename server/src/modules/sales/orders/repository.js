@@ -5,7 +5,10 @@ import {
 import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
 import Repository from '../../../records/Repository.js';
 import {createEnumSort} from '../../../records/sorting.js';
+import {updateBatchProgress} from '../../fulfilment/batchProgress.js';
 import {createDemandWriter} from '../../ledger/queries/allocation.js';
+
+const writeDemands = createDemandWriter(salesOrderRecord);
 
 export const salesOrderRepository = new Repository(salesOrderRecord, {
   derivedColumns: {
@@ -35,6 +38,9 @@ export const salesOrderRepository = new Repository(salesOrderRecord, {
     total: {},
   },
   sums: {total: 'total'},
-  beforeWrite: createDemandWriter(salesOrderRecord),
+  async beforeWrite(trx, revisions) {
+    await writeDemands(trx, revisions);
+    await updateBatchProgress(trx, revisions);
+  },
   listPlannedLines: order => order.lines,
 });

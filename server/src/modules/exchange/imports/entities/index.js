@@ -42,5 +42,6 @@ export function getRecordKeyFunction(entity, options, format) {
     'purchase-orders': getNumberKey,
     'sales-orders': getNumberKey,
     opportunities: getOpportunityKey,
+    'tracking-numbers': getNumberKey,
   }[entity];
 }

@@ -1,0 +1,86 @@
+import {memoize} from 'es-toolkit';
+import {subtractDecimals} from '../../common/decimal.js';
+import {indexRecords} from '../../common/indexRecords.js';
+import {listUsableStock} from '../../ledger/availability.js';
+import {distributeQty, mergeLines} from '../../ledger/lines.js';
+import {getReservationId} from '../../ledger/reservations.js';
+
+/** Takes up to `qty` from `sources`, or from those in `binId`, by lowering their `qty`. Returns `[{target, qty}]`. */
+export function takeStock(sources, qty, binId) {
+  const {portions} = distributeQty(qty, sources, source =>
+    !binId || source.binId === binId ? source.qty : 0,
+  );
+  for (const portion of portions) {
+    portion.target.qty = subtractDecimals(portion.target.qty, portion.qty);
+  }
+  return portions;
+}
+
+/** Returns `{orderId, itemId, binId, qty}` for the pending orders of `batch`, in walking order. */
+export function listPlannedLines({stops, pendingOrders}) {
+  const orderIds = new Set(pendingOrders.map(({orderId}) => orderId));
+  return stops.flatMap(({binId, lines}) =>
+    lines
+      .filter(line => orderIds.has(line.orderId))
+      .map(line => ({...line, binId})),
+  );
+}
+
+/** Returns a Map from item id to the planned lines, each with `batchId`, of all batches in `state`. */
+const indexAssignedLines = memoize(
+  state =>
+    indexRecords(
+      state
+        .list('pickBatches')
+        .flatMap(batch =>
+          listPlannedLines(batch).map(line =>
+            Object.assign(line, {batchId: batch.id}),
+          ),
+        ),
+      line => line.itemId,
+    ),
+  {cache: new WeakMap()},
+);
+
+/** Takes from an item's `sources` what the batches other than `excludedBatchId` will pick. */
+export function subtractAssignedStock(
+  state,
+  sources,
+  {itemId, excludedBatchId},
+) {
+  for (const {batchId, orderId, binId, qty} of indexAssignedLines(state).get(
+    itemId,
+  ) ?? []) {
+    const reservation = state.get(
+      'reservations',
+      getReservationId({refId: orderId, itemId}),
+    );
+    if (batchId !== excludedBatchId && reservation) {
+      takeStock(sources, Math.min(qty, reservation.qty), binId);
+    }
+  }
+}
+
+/**
+ * Returns `assignBins(reservation)`, which returns the `[{orderId, itemId, binId, qty}]` to pick it from. It
+ * assigns no unit twice, none that a batch in `state` has, and none of a balance that `isExcluded`.
+ */
+export function createBinAssigner(state, today, isExcluded) {
+  const getSources = memoize(itemId => {
+    const sources = listUsableStock(state, itemId, today).filter(
+      balance => !isExcluded(balance),
+    );
+    subtractAssignedStock(state, sources, {itemId});
+    return sources;
+  });
+  return ({refId: orderId, itemId, qty}) =>
+    mergeLines(
+      takeStock(getSources(itemId), qty).map(portion => ({
+        orderId,
+        itemId,
+        binId: portion.target.binId,
+        qty: portion.qty,
+      })),
+      line => line.binId,
+    );
+}

@@ -1,0 +1,3 @@
+import {pickBatchRecord} from './pickBatches.js';
+
+export default {records: [pickBatchRecord]};

@@ -1,0 +1,8 @@
+import {PICKABLE_BATCH_STATUSES} from '@aisleworks/domain/features/batches/pickBatches.js';
+import {createReplicaSource} from '../../records/replicaSource.js';
+import {pickBatchRepository} from '../fulfilment/repository.js';
+
+export default createReplicaSource({
+  repository: pickBatchRepository,
+  applyFilter: query => query.whereIn('status', PICKABLE_BATCH_STATUSES),
+});
