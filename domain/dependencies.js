@@ -1,8 +1,9 @@
-import {getBalanceId, getLotId} from './common/codes.js';
+import {getBinStockId, getLotId} from './common/codes.js';
 import {getSystemBin} from './ledger/bins.js';
+import {listPalletCodes, listPalletContents} from './ledger/pallets.js';
 import {findHandler} from './transactions.js';
 
-/** Returns the ids of the order, balances and serials that `transaction` reads or writes. */
+/** Returns the ids of the order, pallets, bin stock and serials that `transaction` reads or writes. */
 export function getDependencyKeys(state, transaction) {
   const defaultBinKind = findHandler(transaction)?.defaultBinKind;
   const defaultBinId = getSystemBin(
@@ -10,14 +11,22 @@ export function getDependencyKeys(state, transaction) {
     transaction.warehouseId,
     defaultBinKind,
   )?.id;
-  const keys = (transaction.lines ?? []).flatMap(line => {
+  const lines = [
+    ...(transaction.lines ?? []),
+    ...listPalletContents(state, transaction.palletCode).map(balance => ({
+      ...balance,
+      toBinId: transaction.toBinId,
+    })),
+  ];
+  const stockKeys = lines.flatMap(line => {
     if (state.get('items', line.itemId)?.tracking === 'serial') {
       return [getLotId(line)];
     }
     return [line.fromBinId, line.toBinId ?? defaultBinId, line.binId]
       .filter(Boolean)
-      .map(binId => getBalanceId({...line, binId}));
+      .map(binId => getBinStockId({...line, binId}));
   });
+  const keys = [...stockKeys, ...listPalletCodes([transaction, ...lines])];
   return transaction.refId ? [transaction.refId, ...keys] : keys;
 }
 

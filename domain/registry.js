@@ -5,6 +5,7 @@ import fulfilment from './features/fulfilment/index.js';
 import integrations from './features/integrations/index.js';
 import inventory from './features/inventory/index.js';
 import items from './features/items/index.js';
+import pallets from './features/pallets/index.js';
 import partners from './features/partners/index.js';
 import production from './features/production/index.js';
 import purchasing from './features/purchasing/index.js';
@@ -21,6 +22,7 @@ export const FEATURES = [
   items,
   partners,
   inventory,
+  pallets,
   replenishment,
   purchasing,
   sales,

@@ -11,6 +11,11 @@ export function getNaturalSortKey(code) {
   );
 }
 
+/** Returns the stored form of a pallet code: upper case, and for an SSCC its 18 digits without AI 00. */
+export function normalizePalletCode(code) {
+  return foldCase(code).replace(/^(?:\(00\)|00)(\d{18})$/, '$1');
+}
+
 export function getLotId({itemId, lotOrSerial}) {
   return `${itemId}|${lotOrSerial ?? ''}`;
 }
@@ -21,6 +26,11 @@ export function getBalanceId({itemId, binId, palletCode, lotOrSerial}) {
     ? `${binId}@${encodeURIComponent(palletCode)}`
     : binId;
   return `${itemId}|${location}|${lotOrSerial ?? ''}`;
+}
+
+/** Returns the id that the loose and the palletized stock of one lot in one bin share. */
+export function getBinStockId({itemId, binId, lotOrSerial}) {
+  return getBalanceId({itemId, binId, lotOrSerial});
 }
 
 export function parseLotId(id) {

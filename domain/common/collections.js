@@ -1,4 +1,4 @@
-import {foldCase, getBalanceId, getLotId} from './codes.js';
+import {foldCase, getBalanceId, getBinStockId, getLotId} from './codes.js';
 import {ORDER_COLLECTIONS} from './orderKinds.js';
 
 const getNumberKey = document => foldCase(document.number);
@@ -41,6 +41,8 @@ export const COLLECTION_INDEXES = {
     itemId: balance => balance.itemId,
     binId: balance => balance.binId,
     lotOrSerial: balance => balance.lotOrSerial,
+    palletCode: balance => balance.palletCode,
+    palletizedStock: balance => balance.palletCode && getBinStockId(balance),
   },
   lots: {
     lotOrSerial: lot => lot.lotOrSerial,

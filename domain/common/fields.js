@@ -1,5 +1,6 @@
 import {inRange} from 'es-toolkit';
 import {z} from 'zod';
+import {normalizePalletCode} from './codes.js';
 import {hasScale, QUANTITY_SCALE} from './decimal.js';
 import {MAX_DECIMAL, MAX_ID_LIST_LENGTH, MAX_LINE_COUNT} from './limits.js';
 
@@ -77,6 +78,9 @@ export function createTextField(maxLength) {
 }
 
 export const codeField = createTextField(MAX_CODE_LENGTH);
+export const palletCodeField = codeField
+  .overwrite(normalizePalletCode)
+  .max(MAX_CODE_LENGTH);
 export const nameField = createTextField(255);
 export const noteField = createTextField(1000);
 export const documentNumberField = createTextField(40);

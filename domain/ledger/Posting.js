@@ -20,7 +20,7 @@ import {buildException} from './buildException.js';
 import {getEffectiveTime, getReplicaPosition} from './effectiveTime.js';
 import {createStockError} from './errors.js';
 import {sumQtyBy} from './lines.js';
-import {moveStock} from './movements.js';
+import {moveStock} from './moveStock.js';
 import {getReservationId} from './reservations.js';
 
 /**
@@ -239,7 +239,7 @@ export default class Posting {
     }
   }
 
-  /** See movements.js. */
+  /** See moveStock.js. */
   moveStock(movement) {
     return moveStock(this, movement);
   }

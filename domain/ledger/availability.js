@@ -1,13 +1,22 @@
 import {sortBy, unionBy, uniq} from 'es-toolkit';
 import {getBalanceId, getLotId, getNaturalSortKey} from '../common/codes.js';
 import {MAX_DATE} from '../common/dates.js';
-import {subtractDecimals, sumDecimals} from '../common/decimal.js';
+import {addDecimals, subtractDecimals, sumDecimals} from '../common/decimal.js';
 import {isBulkBin, PICKABLE_BIN_KINDS} from './bins.js';
 import {createStockError, describeStock} from './errors.js';
+import {listPalletizedBalances, mergePalletBalances} from './pallets.js';
 import {shiftReservations} from './reservations.js';
 
 export function getBalanceQty(state, balance) {
   return state.get('balances', getBalanceId(balance))?.qty ?? 0;
+}
+
+/** Returns the quantity of a lot on `stock.palletCode`, or without one in the whole bin. */
+export function getLocationQty(state, stock) {
+  return addDecimals(
+    getBalanceQty(state, stock),
+    stock.palletCode ? 0 : sumDecimals(listPalletizedBalances(state, stock)),
+  );
 }
 
 export function findFleetUnit(state, stock) {
@@ -48,12 +57,11 @@ export function createRestrictionError(state, stock, code) {
 }
 
 /**
- * Returns the balances of an item that can be picked or issued, each with `bin` and `expiryDate`:
+ * Returns an item's stock that can be picked or issued, per lot and bin, each with `bin` and `expiryDate`:
  * first to expire first, then pick faces, bulk storage and receiving, then bins in natural order.
  */
 export function listUsableStock(state, itemId, today) {
-  const balances = state
-    .find('balances', 'itemId', itemId)
+  const balances = mergePalletBalances(state.find('balances', 'itemId', itemId))
     .filter(balance => !getStockRestriction(state, balance, today))
     .map(balance => ({
       ...balance,

@@ -6,6 +6,15 @@ export const createStockError = defineErrors({
     'Only {{availableQty}} of {{stockName}} left in {{binCode}}.',
   ],
   NOT_IN_BIN: [409, 'There is no {{stockName}} in {{binCode}}.'],
+  PALLET_EMPTY: [
+    409,
+    'Pallet {{palletCode}} holds no stock in this warehouse.',
+  ],
+  PALLET_IN_OTHER_BIN: [409, 'Pallet {{palletCode}} is in {{binCode}}.'],
+  PALLET_IN_OTHER_WAREHOUSE: [
+    409,
+    'Pallet {{palletCode}} is in another warehouse.',
+  ],
   SERIAL_IN_OTHER_WAREHOUSE: [
     409,
     'Serial {{lotOrSerial}} is already in stock in another warehouse.',
@@ -69,13 +78,14 @@ export const createStockError = defineErrors({
   ],
 });
 
-/** Returns the error details that identify an item and its lot or serial. */
-export function describeStock(item, lotOrSerial) {
+/** Returns the error details that identify an item and its lot or serial, on `palletCode` if given. */
+export function describeStock(item, lotOrSerial, palletCode) {
+  const lotName = lotOrSerial
+    ? `${item.sku} (${item.tracking} ${lotOrSerial})`
+    : item.sku;
   return {
     sku: item.sku,
     lotOrSerial,
-    stockName: lotOrSerial
-      ? `${item.sku} (${item.tracking} ${lotOrSerial})`
-      : item.sku,
+    stockName: palletCode ? `${lotName} on pallet ${palletCode}` : lotName,
   };
 }

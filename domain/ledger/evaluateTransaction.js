@@ -1,6 +1,7 @@
 import {pick} from 'es-toolkit';
 import {DomainError} from '../common/errors.js';
 import {assertPermission} from '../common/roles.js';
+import {assertPalletsInOneBin} from './pallets.js';
 import Posting from './Posting.js';
 import {assertDistinctSerials, matchLotSpellings} from './tracking.js';
 
@@ -15,7 +16,7 @@ import {assertDistinctSerials, matchLotSpellings} from './tracking.js';
  * - `takesReservedStock`: it calls `posting.assertUnreserved`, so the server loads the reservations.
  * - `defaultBinKind`: the system bin that receives lines without `toBinId`.
  * - `listImpliedLines(state, transaction)`: stock that `applyEffects` touches beyond `transaction.lines`,
- *   so that the server locks and loads it. `state` holds the referenced order.
+ *   so that the server locks and loads it. `state` holds the referenced order and the named pallets.
  *
  * `context` has `user` and `now`. `isQueued` says that the work is already done, `isApproved` that a
  * manager posts it, and `hasHistory` that `state` holds the entries and counts since it was done.
@@ -34,6 +35,7 @@ export function evaluateTransaction(handler, state, input, context) {
     let posting = createPosting();
     assertDistinctSerials(state, transaction.lines ?? []);
     handler.applyEffects(posting, transaction);
+    assertPalletsInOneBin(posting);
     const {needsApproval, occurredAt} = posting;
     if (needsApproval) {
       posting = createPosting();

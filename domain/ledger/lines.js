@@ -18,8 +18,12 @@ export function distributeQty(qty, targets, getCapacity) {
   return {portions, excessQty};
 }
 
-function getLineKey({itemId, fromBinId, toBinId, expiryDate, lotOrSerial}) {
-  return [itemId, fromBinId, toBinId, expiryDate, lotOrSerial].join('|');
+function getLineKey(line) {
+  const {itemId, fromBinId, toBinId, expiryDate, palletCode, lotOrSerial} =
+    line;
+  return [itemId, fromBinId, toBinId, expiryDate, palletCode, lotOrSerial].join(
+    '|',
+  );
 }
 
 /** Sums the `qty` of lines with equal keys, keeps first-seen order and drops zero sums. */

@@ -2,8 +2,10 @@ import {compact} from 'es-toolkit';
 import {getBalanceId} from '../common/codes.js';
 import {
   addDecimals,
+  getRemainder,
   multiplyDecimals,
   prorateDecimal,
+  subtractDecimals,
 } from '../common/decimal.js';
 import {createError} from '../common/errors.js';
 import {MAX_DECIMAL_SUM} from '../common/limits.js';
@@ -12,6 +14,7 @@ import {MANUAL_BIN_KINDS} from './bins.js';
 import {createStockError, describeStock} from './errors.js';
 import {
   findLaterObservation,
+  getPostedVariance,
   getSideKey,
   inferSerialObservation,
   isConcurrent,
@@ -43,7 +46,11 @@ function changeBalance(posting, key, qtyChange) {
     throw createStockError(
       availableQty > 0 ? 'INSUFFICIENT_STOCK' : 'NOT_IN_BIN',
       {
-        ...describeStock(posting.getItem(key.itemId), key.lotOrSerial),
+        ...describeStock(
+          posting.getItem(key.itemId),
+          key.lotOrSerial,
+          key.palletCode,
+        ),
         binCode: bin.code,
         availableQty,
       },
@@ -138,10 +145,9 @@ export function buildVarianceMovement(
   };
 }
 
-/** Offsets a movement in the variance of the `observation` that includes it, so the balance stays as counted. */
-function correctCount(posting, observation, qtyChange) {
+function postCountCorrection(posting, observation, key, qtyChange) {
   const movement = {
-    ...buildVarianceMovement(observation, qtyChange),
+    ...buildVarianceMovement(key, qtyChange),
     category: 'count',
     unitCost: observation.unitCost,
   };
@@ -151,6 +157,42 @@ function correctCount(posting, observation, qtyChange) {
     originalOccurredAt: observation.occurredAt,
     countTxnId: observation.txnId,
   });
+}
+
+/** Returns the part of a correction of the pallet balance `key` that belongs to the bin's loose stock. */
+function getLooseCorrection(state, observation, key, qtyChange) {
+  return qtyChange > 0
+    ? Math.min(
+        getRemainder(qtyChange, -getPostedVariance(state, observation, key)),
+        qtyChange,
+        getBalanceQty(state, key),
+      )
+    : -Math.min(-qtyChange, getBalanceQty(state, observation));
+}
+
+/**
+ * Offsets a movement of the balance `key` in the variance of the `observation` that includes it, so the
+ * quantity stays as counted. A count of the whole bin fixes only the total, so the pallet still changes.
+ */
+function correctCount(posting, observation, key, qtyChange) {
+  const looseChange =
+    key.palletCode && !observation.palletCode
+      ? getLooseCorrection(posting.state, observation, key, qtyChange)
+      : 0;
+  if (looseChange !== 0) {
+    const looseKey = {...key, palletCode: null};
+    changeBalance(posting, key, -looseChange);
+    changeBalance(posting, looseKey, looseChange);
+    postCountCorrection(posting, observation, looseKey, looseChange);
+  }
+  if (looseChange !== qtyChange) {
+    postCountCorrection(
+      posting,
+      observation,
+      key,
+      subtractDecimals(qtyChange, looseChange),
+    );
+  }
 }
 
 /** Lets a serial pass through a bin on its way to the one in which it has since been counted. */
@@ -190,12 +232,12 @@ function requestRecountIfConcurrent(posting, key) {
 }
 
 /**
- * Moves stock and returns the ledger entry. Without `fromBinId` the stock enters the company; without
+ * Moves stock between two exact balances and returns the ledger entry. Without `fromBinId` the stock enters the company; without
  * `toBinId` it leaves. Optional: `fromPalletCode`, `toPalletCode`, `category`, `expiryDate`, `refLineId`;
  * `unitCost` or `totalCost`, and `remainingAverage` (valuation.js); and `observedAfter`, the time after
  * which counts include the movement, by default that of the posting.
  */
-export function moveStock(posting, movement) {
+export function postMovement(posting, movement) {
   const {state} = posting;
   const {
     itemId,
@@ -232,12 +274,12 @@ export function moveStock(posting, movement) {
   }
   // Inbound entries come first, so that the item's quantity never falls below zero.
   if (fromObservation) {
-    correctCount(posting, fromObservation, qty);
+    correctCount(posting, fromObservation, fromKey, qty);
   }
   const entry = buildEntry(posting, movement, applyCost(posting, movement));
   posting.entries.push(entry);
   if (toObservation) {
-    correctCount(posting, toObservation, -qty);
+    correctCount(posting, toObservation, toKey, -qty);
   }
   if (isPhysicalMovement({...entry, type: posting.transaction.type})) {
     compact([fromKey, toKey]).forEach(key =>

@@ -1,9 +1,11 @@
-import {sortBy} from 'es-toolkit';
-import {getBalanceId, getLotId} from '../common/codes.js';
+import {sortBy, uniq, uniqBy} from 'es-toolkit';
+import {getBalanceId, getBinStockId, getLotId} from '../common/codes.js';
 import {subtractDecimals, sumDecimals} from '../common/decimal.js';
 import {getBalanceQty, isFleetUnit} from './availability.js';
+import {listPalletizedBalances} from './pallets.js';
 
-// A count is an observation of one balance at one time. The server's state holds the `observations`
+// A count is an observation of one balance at one time. Without a `palletCode` it also covers the lot on
+// each pallet in the bin that the same count does not name. The server's state holds the `observations`
 // and `ledgerEntries` from shortly before a transaction's time on; a device holds neither.
 
 /** Two devices' corrected clocks do not order events that are closer than this. */
@@ -81,10 +83,40 @@ export function getBalanceQtyAt(state, key, time) {
   );
 }
 
+/** Returns the observations that cover the balance `key`, oldest first. */
 export function listObservations(state, key) {
-  return sortBy(state.find('observations', 'balanceId', getBalanceId(key)), [
-    'occurredAt',
-  ]);
+  const observations = uniq([getBalanceId(key), getBinStockId(key)]).flatMap(
+    id => state.find('observations', 'balanceId', id),
+  );
+  return sortBy(
+    uniqBy(observations, observation => observation.txnId),
+    ['occurredAt'],
+  );
+}
+
+/** Returns the keys of the balances that a lot has in a bin, or had within the loaded history. The loose one is first. */
+export function listBinKeys(state, {itemId, lotOrSerial = null, binId}) {
+  const stock = {itemId, lotOrSerial, binId};
+  return uniq([
+    null,
+    ...listPalletizedBalances(state, stock).map(balance => balance.palletCode),
+    ...state
+      .find('ledgerEntries', 'lotId', getLotId(stock))
+      .filter(entry => entry.fromBinId === binId && entry.fromPalletCode)
+      .map(entry => entry.fromPalletCode),
+  ]).map(palletCode => ({...stock, palletCode}));
+}
+
+/** Returns the net variance that `observation` has posted to the balance `key`. */
+export function getPostedVariance(state, observation, key = observation) {
+  return sumDecimals(
+    listBalanceEntries(state, key).filter(
+      entry =>
+        entry.category === 'count' &&
+        entry.occurredAt === observation.occurredAt,
+    ),
+    entry => getBalanceChange(entry, getBalanceId(key)),
+  );
 }
 
 /** Returns the first observation of the balance after `time`. It already includes a movement at that time. */
@@ -104,22 +136,13 @@ export function getObservationId(txnId, key) {
  * serial unrecorded, because otherwise the serial that entered `key` is a duplicate.
  */
 export function inferSerialObservation(state, key, time, {isNewStock}) {
-  const wasFound = observation =>
-    sumDecimals(
-      listBalanceEntries(state, observation).filter(
-        entry =>
-          entry.category === 'count' &&
-          entry.occurredAt === observation.occurredAt,
-      ),
-      entry => getBalanceChange(entry, getBalanceId(observation)),
-    ) > 0;
   const sighting = sortBy(state.find('observations', 'lotId', getLotId(key)), [
     'occurredAt',
   ]).find(
     observation =>
       observation.occurredAt > time &&
       observation.countedQty > 0 &&
-      (!isNewStock || wasFound(observation)),
+      (!isNewStock || getPostedVariance(state, observation) > 0),
   );
   return (
     sighting &&

@@ -9,6 +9,7 @@ import {
   getEntryCost,
 } from './movements.js';
 import {getSideKey} from './observations.js';
+import {findPalletBinId} from './pallets.js';
 import {createReferenceShape, createTransactionSchema} from './schemas.js';
 import {replayValuation} from './valuation.js';
 
@@ -45,6 +46,17 @@ function replayWithout(state, original, itemId) {
   );
 }
 
+/** Stock returns to its bin loose when the pallet that it was taken from has left that bin. */
+function getRestoredPalletCode(
+  state,
+  {fromBinId, fromPalletCode, toPalletCode},
+) {
+  return fromPalletCode === toPalletCode ||
+    (findPalletBinId(state, fromPalletCode) ?? fromBinId) === fromBinId
+    ? fromPalletCode
+    : null;
+}
+
 function reverseEntries(posting, original) {
   const entries =
     original.type === 'count'
@@ -70,7 +82,7 @@ function reverseEntries(posting, original) {
       fromBinId: entry.toBinId,
       fromPalletCode: entry.toPalletCode,
       toBinId: entry.fromBinId,
-      toPalletCode: entry.fromPalletCode,
+      toPalletCode: getRestoredPalletCode(posting.state, entry),
       totalCost: Math.abs(getEntryCost(entry)),
       remainingAverage:
         !entry.fromBinId &&

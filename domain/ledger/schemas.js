@@ -4,6 +4,7 @@ import {
   dateField,
   idField,
   makeOptional,
+  palletCodeField,
   quantityField,
   timestampField,
 } from '../common/fields.js';
@@ -14,13 +15,18 @@ export const stockLineSchema = z.object({
   qty: quantityField,
 });
 
-/** A line that brings stock in. Without `toBinId` it goes to the type's default bin. */
+/** A line that brings stock in, onto `palletCode` if given. Without `toBinId` it goes to the type's default bin. */
 export const inboundLineSchema = stockLineSchema.extend({
   toBinId: makeOptional(idField),
   expiryDate: makeOptional(dateField),
+  palletCode: makeOptional(palletCodeField),
 });
 
-export const outboundLineSchema = stockLineSchema.extend({fromBinId: idField});
+/** A line that takes stock from `palletCode`, or else from the bin's loose stock and then its pallets. */
+export const outboundLineSchema = stockLineSchema.extend({
+  fromBinId: idField,
+  palletCode: makeOptional(palletCodeField),
+});
 
 /** The last sync of the device that validated a transaction. */
 const replicaPositionSchema = z.object({

@@ -5,6 +5,7 @@ import {isLabel, isProductLabel} from './labelFields.js';
 import {reopenLastScan} from './lastScan.js';
 import {isBinOrItemCode, readLotCode} from './readLotCode.js';
 import {scanItem} from './scanItem.js';
+import {applyLocationScan, scanPallet} from './scanPallet.js';
 import {getPendingScan} from './scanTask.js';
 import {applyTagRead} from './tagReads.js';
 
@@ -33,11 +34,12 @@ function scanRecord(task, context, resolution) {
     return scanItem(task, context, resolution);
   }
   if (kind === 'bin' && task.scanBin) {
-    const {assignedLines, ...changes} = task.scanBin(context, resolution.bin);
-    return {
-      draft: {...context.draft, lastScan: null, ...changes},
-      outcome: {...resolution, assignedLines},
-    };
+    const {palletCode, palletFields} = context.draft;
+    return applyLocationScan(context, resolution, {
+      // A pallet that was scanned just before its bin stays open for the goods that follow.
+      ...(palletFields && {palletCode}),
+      ...task.scanBin(context, resolution.bin),
+    });
   }
   if (kind === 'ambiguous') {
     return offerChoice(context, value, resolution.matches);
@@ -155,12 +157,16 @@ function findAbandonedItem({state, draft}, result) {
  * outcome has `isContinuation` when the scan completed the previous one, and `abandonedItem`.
  */
 export function applyScan(task, context, resolution) {
-  const reopenedDraft = !resolution.epc && reopenLastScan(context, resolution);
-  const result = scanCode(
-    task,
-    reopenedDraft ? {...context, draft: reopenedDraft} : context,
-    resolution,
-  );
+  const palletResult = scanPallet(task, context, resolution);
+  const reopenedDraft =
+    !palletResult && !resolution.epc && reopenLastScan(context, resolution);
+  const result =
+    palletResult ||
+    scanCode(
+      task,
+      reopenedDraft ? {...context, draft: reopenedDraft} : context,
+      resolution,
+    );
   const abandonedItem = findAbandonedItem(context, result);
   return {
     draft: result.draft,

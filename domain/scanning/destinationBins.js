@@ -33,9 +33,9 @@ export function listUnassignedLines({lines}) {
 
 /**
  * Returns the `scanBin` result that sends the goods scanned since the last bin to `bin`. Without any,
- * it corrects that last bin. `assignedLines` are the affected lines.
+ * it corrects that last bin. `assignedLines` are the affected lines, which also get `lineFields`.
  */
-export function assignDestinationBin(draft, bin) {
+export function assignDestinationBin(draft, bin, lineFields) {
   const lastIndex = Math.max(
     ...draft.lines.map(line => line.assignmentIndex ?? 0),
   );
@@ -48,6 +48,7 @@ export function assignDestinationBin(draft, bin) {
     ...changeLines(draft, assignedLines, {
       toBinId: bin.id,
       assignmentIndex: lastIndex + 1,
+      ...lineFields,
     }),
     assignedLines,
   };

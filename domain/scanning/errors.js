@@ -29,6 +29,15 @@ export const createTaskError = defineErrors({
     'You already have enough {{scannedSku}}. Put this one back.',
   ],
   NOTHING_TO_PICK: [422, 'There is nothing more to pick for this order.'],
+  PALLET_ALREADY_SCANNED: [
+    422,
+    'Pallet {{palletCode}} has already been scanned, and is not counted again.',
+  ],
+  PALLET_IN_PROGRESS: [
+    422,
+    'Confirm or clear these scans before you go on to another bin or pallet.',
+  ],
+  SAME_PALLET: [422, 'The stock is already on pallet {{palletCode}}.'],
   BIN_IN_PROGRESS: [
     422,
     'Confirm or clear the work in {{binCode}} before you scan another bin.',

@@ -73,6 +73,7 @@ function convertDigitalLink(text) {
 /**
  * Parses a GS1 element string, plain or bracketed, or a Digital Link URI. Returns null for invalid
  * data. `count` is a number of trade items (AI 37) or, with `isVariableCount`, of units in one (AI 30).
+ * `isPalletContent` marks the part of a logistic label that states what the pallet holds.
  */
 export function parseGs1(text) {
   const [, elements] = attempt(
@@ -91,6 +92,7 @@ export function parseGs1(text) {
   return {
     gtin: (byAi['01'] ?? byAi['02'])?.raw,
     sscc: byAi['00']?.raw,
+    ...((byAi['02'] ?? byAi[37]) && {isPalletContent: true}),
     lot: byAi[10]?.raw,
     serial: byAi[21]?.raw,
     expiryDate: (byAi[17] ?? byAi[15])?.isoDate,

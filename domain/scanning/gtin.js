@@ -10,6 +10,10 @@ export function hasValidCheckDigit(code) {
   return /^\d{2,}$/.test(code) && sum % 10 === 0;
 }
 
+export function isSscc(code) {
+  return code.length === 18 && hasValidCheckDigit(code);
+}
+
 /** Returns the UPC-A form of the 8-digit UPC-E `code`. */
 function expandUpcE(code) {
   const mode = Number(code[6]);

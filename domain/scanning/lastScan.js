@@ -57,7 +57,12 @@ export function reopenLastScan({state, draft}, resolution) {
   ) {
     return null;
   }
-  const {stock, lineKey, isLotInferred} = lastScan;
+  return revertLastScan(draft);
+}
+
+/** Returns the draft with its last scan taken off its line and waiting at the prompt, or null when that line is gone. */
+export function revertLastScan(draft) {
+  const {stock, lineKey, isLotInferred} = draft.lastScan;
   const line = findLineByKey(draft.lines, lineKey);
   if (!line) {
     return null;

@@ -1,5 +1,5 @@
 import {groupBy, sortBy} from 'es-toolkit';
-import {getBalanceId, getNaturalSortKey} from '../common/codes.js';
+import {getBinStockId, getNaturalSortKey} from '../common/codes.js';
 import {getRemainder, sumDecimals} from '../common/decimal.js';
 import {indexRecords} from '../common/indexRecords.js';
 import {memoizeByState} from '../common/memoizeByState.js';
@@ -24,7 +24,7 @@ export function listSources(
   [preferredBinId, skippedBinIds],
 ) {
   const takenQtyById = sumQtyBy(draftLines, line =>
-    getBalanceId({...line, binId: line.fromBinId}),
+    getBinStockId({...line, binId: line.fromBinId}),
   );
   const sources = listItemStock(state, itemId, today)
     .map(balance => ({

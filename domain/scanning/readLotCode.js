@@ -1,5 +1,5 @@
 import {createQuestion, createTaskError} from './errors.js';
-import {hasValidCheckDigit} from './gtin.js';
+import {isSscc} from './gtin.js';
 import {listKnownLots} from './knownLots.js';
 import {isLabel, isProductLabel, readLabelFields} from './labelFields.js';
 
@@ -10,7 +10,7 @@ const TEXT_SYMBOLOGIES = ['code-39', 'code-128', 'data-matrix', 'qr-code'];
 function looksLikeOtherBarcode(
   {lastItemId, lastLotOrSerial},
   item,
-  {value, format, symbology},
+  {kind, value, format, symbology},
 ) {
   const continuesSeries =
     lastItemId === item.id &&
@@ -21,9 +21,10 @@ function looksLikeOtherBarcode(
     (value.length > 8
       ? !TEXT_SYMBOLOGIES.includes(symbology)
       : /^(ean|upc)/.test(symbology));
-  const isSscc = value.length === 18 && hasValidCheckDigit(value);
   return (
-    ((isGtin || isSscc) && !continuesSeries) || /^https?:\/\//i.test(value)
+    kind === 'pallet' ||
+    ((isGtin || isSscc(value)) && !continuesSeries) ||
+    /^https?:\/\//i.test(value)
   );
 }
 

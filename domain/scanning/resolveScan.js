@@ -1,7 +1,9 @@
 import {uniqBy} from 'es-toolkit';
-import {foldCase} from '../common/codes.js';
+import {foldCase, normalizePalletCode} from '../common/codes.js';
 import {ORDER_COLLECTIONS} from '../common/orderKinds.js';
+import {isGeneratedPalletCode} from '../common/shortCodes.js';
 import {isToteLabel, occupiesTote} from '../common/totes.js';
+import {findPalletBinId} from '../ledger/pallets.js';
 import {listAddOnGtins, listGtinForms} from './gtin.js';
 import {readLabelFields} from './labelFields.js';
 import {parseScan} from './parseScan.js';
@@ -106,17 +108,28 @@ function matchCartons(state, key) {
 
 function matchTotes(state, key) {
   const orders = state.find('salesOrders', 'toteCode', key);
-  const matches = orders
-    .filter(occupiesTote)
-    .map(record => ({
-      kind: 'document',
-      collection: 'salesOrders',
-      record,
-      isTote: true,
-    }));
+  const matches = orders.filter(occupiesTote).map(record => ({
+    kind: 'document',
+    collection: 'salesOrders',
+    record,
+    isTote: true,
+  }));
   return matches.length === 0 && (orders.length > 0 || isToteLabel(key))
     ? [{kind: 'tote', isTote: true}]
     : matches;
+}
+
+/** The label of an empty pallet that also names a product resolves to that item. */
+function matchPallet(state, {value, format, fields}) {
+  // A bulk read would report the tags of neighbouring pallets.
+  if (format === 'epc') {
+    return [];
+  }
+  const palletCode = fields.sscc ?? normalizePalletCode(value);
+  const bin = state.get('bins', findPalletBinId(state, palletCode));
+  return bin || (fields.sscc && !fields.gtin) || isGeneratedPalletCode(value)
+    ? [{kind: 'pallet', palletCode, palletBin: bin, format, fields}]
+    : [];
 }
 
 const MATCHERS = [
@@ -130,6 +143,7 @@ const MATCHERS = [
   (state, {key}) => matchDocuments(state, key),
   (state, {key}) => matchCartons(state, key),
   (state, {key}) => matchTotes(state, key),
+  matchPallet,
   matchParsedFields,
   (state, {key}) => matchFoldedBarcodes(state, key),
   (state, {key, epc}) =>
@@ -149,6 +163,7 @@ const MATCHERS = [
  * - `document`: `collection`, `record`; `isTote` when the code is that of the tote that holds the order
  * - `tote`: an empty tote, with `isTote`
  * - `carton`: `order`, `carton`
+ * - `pallet`: `palletCode`, `palletBin` (null for an empty pallet), and its label's `format` and `fields`
  * - `ambiguous`: `matches`, a list of the above
  * - `unknown`: the parsed `format`, `symbology` and `fields`; `epc` when the code is an RFID tag,
  *   with `isEpcAssumed` when only its format says so

@@ -1,8 +1,15 @@
-import {attempt} from 'es-toolkit';
+import {attempt, pick} from 'es-toolkit';
 import {getRemainder} from '../common/decimal.js';
+import {listPalletContents} from '../ledger/pallets.js';
 import {createTaskError} from './errors.js';
 import {getKnownSpelling} from './knownLots.js';
-import {addStock, buildLine, findLine, getDraftLineKey} from './scanTask.js';
+import {
+  addStock,
+  buildLine,
+  findLine,
+  findOnlyLot,
+  getDraftLineKey,
+} from './scanTask.js';
 
 /** A scan that states no quantity takes what is left when that is less than 1. Returns `{draft, stock}`. */
 function addScannedStock(task, context, stock) {
@@ -35,10 +42,23 @@ function mergePrompt(stock, prompt, {item, lotOrSerial}) {
     item.tracking === 'lot' &&
     (prompt.epcs || (lotOrSerial && stock.qty === 1 && !stock.hasLabelQty));
   return {
+    ...pick(prompt, ['palletLabel']),
     ...stock,
     ...(keepsQty && pickQuantity(prompt)),
     expiryDate: stock.expiryDate ?? prompt.expiryDate,
   };
+}
+
+/** A task that takes the only lot in a bin also takes the only lot on the scanned pallet. */
+function inferLot(task, context, resolution) {
+  const {state, draft} = context;
+  const {item} = resolution;
+  return (
+    task.inferLot?.(context, item, resolution) ??
+    (task.inferLot && !task.verifiesLots
+      ? findOnlyLot(listPalletContents(state, draft.palletCode), item)
+      : undefined)
+  );
 }
 
 /** Applies an `item` resolution: adds its stock, or opens the prompt for its lot or serial. */
@@ -55,6 +75,7 @@ export function scanItem(task, context, resolution) {
   const scannedStock = {
     itemId: item.id,
     linkCharacter,
+    ...pick(resolution, ['palletLabel']),
     ...(item.tracking === 'serial' ? {qty: 1} : pickQuantity(resolution)),
   };
   if (item.tracking !== 'none') {
@@ -65,11 +86,12 @@ export function scanItem(task, context, resolution) {
     task.getLineFields(context, {...scannedStock, lotOrSerial});
     scannedStock.expiryDate = expiryDate;
     scannedStock.lotOrSerial =
-      lotOrSerial ?? task.inferLot?.(context, item, resolution);
+      lotOrSerial ?? inferLot(task, context, resolution);
     if (!scannedStock.lotOrSerial) {
       return {
         draft: {
           ...context.draft,
+          ...(context.draft.palletFields && {palletFields: null}),
           prompt: {...scannedStock, epcs},
           lastItemId: item.id,
           lastScan: null,

@@ -1,11 +1,14 @@
-import {attempt} from 'es-toolkit';
+import {attempt, uniqBy} from 'es-toolkit';
+import {getLotId} from '../common/codes.js';
 import {addDecimals} from '../common/decimal.js';
 import {DomainError, parseInput} from '../common/errors.js';
 import {MAX_LINE_COUNT} from '../common/limits.js';
+import {getBalanceQty} from '../ledger/availability.js';
 import {assertManualBin} from '../ledger/bins.js';
 import {createStockError} from '../ledger/errors.js';
 import {evaluateTransaction} from '../ledger/evaluateTransaction.js';
 import {mergeLines} from '../ledger/lines.js';
+import {listPalletContents, mergePalletBalances} from '../ledger/pallets.js';
 import {createTaskError} from './errors.js';
 import {getKnownSpelling} from './knownLots.js';
 import {memoizeByDraft} from './memoizeByDraft.js';
@@ -17,7 +20,9 @@ import {markTagsCounted, removeLineTags} from './tagReads.js';
  * - `buildTransaction(context)`: the transaction without `id`, `warehouseId` and `createdAt`.
  * - `getLineFields(context, stock)`: a line's bins and other fields. It throws for a wrong item, and
  *   is also called before a lot or serial is asked for.
- * - `scanBin(context, bin)`, optional: the changes to the draft.
+ * - `scanBin(context, bin, palletCode)`, optional: the changes to the draft. A scanned pallet stands for its
+ *   bin, and becomes `draft.palletCode`: the source of the lines that follow, where it holds their lot.
+ * - `scanPallet(context, resolution)`, optional: changes to the draft that replace that default.
  * - `scanOtherCode(context, resolution)`, optional: `{draft, outcome}` for a code that is no item or bin.
  * - `inferLot(context, item, resolution)`, optional: the lot to use without asking.
  * - `getScanQty(context, stock)`, optional: the quantity that a scan adds, in place of the one it states.
@@ -27,6 +32,8 @@ import {markTagsCounted, removeLineTags} from './tagReads.js';
  * - `listQuestions(context, transaction)`, optional: what to ask before confirming (questions.js).
  * A task whose draft becomes several transactions has `findLineError(context, line)` in place of `handler`
  * and `buildTransaction`. Its lines have `orderId`.
+ * `verifiesLots` says that a lot is asked for even when the scanned pallet holds only one.
+ * `fillsPallets` says that its lines go onto the scanned pallet, which may be empty (scanPallet.js).
  * `addsSerials` says that its serials enter stock, so the app checks that no customer holds them.
  * `hasIndependentLots` says that no rule spans lots, so a scan is validated without the other lines.
  * `hasItemRule(context, line)`, optional, is true when one does span the lots of the line's item.
@@ -55,10 +62,14 @@ export function getDraftLineKey({
   fromBinId,
   toBinId,
   lotOrSerial,
+  palletCode,
+  toPalletCode,
   assignmentIndex,
   orderId,
 }) {
-  const key = [itemId, fromBinId, toBinId, lotOrSerial].join('|');
+  const key = [itemId, fromBinId, toBinId, lotOrSerial]
+    .concat(palletCode || toPalletCode ? [palletCode, toPalletCode] : [])
+    .join('|');
   const prefix = assignmentIndex || orderId;
   return prefix ? `${prefix}|${key}` : key;
 }
@@ -75,10 +86,17 @@ export function getRequiredBinId(draft) {
   return draft.binId;
 }
 
+/** Returns the stock on the draft's pallet, or without one in its whole bin, per lot. */
+export function listLocationStock(state, {binId, palletCode}) {
+  return palletCode
+    ? listPalletContents(state, palletCode)
+    : mergePalletBalances(state.find('balances', 'binId', binId));
+}
+
 /** Returns the lot of a lot-tracked item when `stocks` has exactly one lot of it. */
 export function findOnlyLot(stocks, item) {
   const candidates = stocks.filter(stock => stock.itemId === item.id);
-  return item.tracking === 'lot' && candidates.length === 1
+  return item.tracking === 'lot' && uniqBy(candidates, getLotId).length === 1
     ? candidates[0].lotOrSerial
     : undefined;
 }
@@ -107,11 +125,28 @@ export function evaluateDraft(task, context) {
     : runEvaluation(context, task);
 }
 
+/** `palletLabel` is `{code}` for goods that a logistic label states; the code is null until its SSCC is scanned. */
+function getLinePalletCode(task, {state, draft}, line, palletLabel) {
+  const {palletCode, prompt} = draft;
+  if (task.fillsPallets) {
+    const label =
+      palletLabel ?? (prompt?.itemId === line.itemId && prompt.palletLabel);
+    return label ? label.code : palletCode;
+  }
+  return (
+    palletCode &&
+    getBalanceQty(state, {...line, binId: line.fromBinId, palletCode}) > 0 &&
+    palletCode
+  );
+}
+
 export function buildLine(task, context, {itemId, expiryDate, qty, ...values}) {
   const lotOrSerial =
     getKnownSpelling(task, context, {...values, itemId}) ?? null;
   const stock = {itemId, lotOrSerial, qty, ...(expiryDate && {expiryDate})};
-  return {...stock, ...task.getLineFields(context, stock)};
+  const line = {...stock, ...task.getLineFields(context, stock)};
+  const palletCode = getLinePalletCode(task, context, line, values.palletLabel);
+  return palletCode ? {...line, palletCode} : line;
 }
 
 function isSameItem(left, right) {
@@ -173,6 +208,7 @@ function putLine(task, context, line) {
     lastItemId: line.itemId,
     lastLotOrSerial: line.lotOrSerial,
     lastScan: null,
+    ...(context.draft.palletFields && {palletFields: null}),
     prompt: pendingScan?.itemId === line.itemId ? null : pendingScan,
   };
   const item = context.state.get('items', line.itemId);

@@ -1,7 +1,7 @@
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {sumByUnit} from '@aisleworks/domain/common/units.js';
 import {getSystemBin} from '@aisleworks/domain/ledger/bins.js';
-import {uniq, uniqBy} from 'es-toolkit';
+import {compact, uniq, uniqBy} from 'es-toolkit';
 import i18n from '../locales/i18n.js';
 import {formatDate, formatQty, joinDetails} from './format.js';
 
@@ -14,6 +14,11 @@ export function describeLot(item, {lotOrSerial, expiryDate}) {
       }),
     expiryDate && i18n.t('stock.expires', {date: formatDate(expiryDate)}),
   );
+}
+
+/** Returns, for example, "Pallet PL-7K3M9QXB2", or '' without a code. */
+export function describePallet(code) {
+  return code ? i18n.t('stock.pallet', {code}) : '';
 }
 
 /** More units than this do not fit a button or a quantity strip, so the items are counted instead. */
@@ -77,6 +82,15 @@ export function describeTransaction(state, transaction) {
   const itemCount = i18n.t('stock.items', {
     count: uniq(lines.map(line => line.itemId)).length,
   });
+  if (type === 'palletMove') {
+    const move = {...transaction, lines: [transaction]};
+    return {
+      title: `${action} ${transaction.palletCode ?? ''}`.trim(),
+      detail: compact(
+        ['fromBinId', 'toBinId'].map(field => listBinCodes(state, move, field)),
+      ).join(' → '),
+    };
+  }
   if (type === 'count') {
     return {
       title: i18n.t('stock.countOfBin', {

@@ -15,6 +15,7 @@ const ROUTE_PATTERNS = {
     GET /{bins,companies,items}{,/:id,/:id/history}
     GET /{documents,ledger-entries,stock-balances,sync,work-counts}
     GET /search
+    GET /pallets/:code
     GET /availability
     {GET,POST} /saved-views
     DELETE /saved-views/:id
@@ -123,6 +124,7 @@ export const ROLES_BY_ROUTE = Object.fromEntries(
 export const ROLES_BY_KIND = {
   receipt: ['operator'],
   transfer: ['operator', 'production'],
+  palletMove: ['operator', 'production'],
   adjust: ['operator', 'production'],
   count: ['operator', 'production'],
   pick: ['operator'],

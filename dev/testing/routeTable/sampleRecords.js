@@ -168,6 +168,8 @@ export async function createWarehouseRecords(
     maxQty: 2,
   });
   await fixtures.addStock(rentalItem, bin, 1, {lotOrSerial: serial});
+  const palletCode = `${label}-PALLET`;
+  await fixtures.addStock(product, bin, 1, {lotOrSerial, palletCode});
   await manager.post('/rental-units', {itemId: rentalItem.id, serial});
   const checkout = await manager.postTransaction({
     type: 'rentalOut',
@@ -226,6 +228,7 @@ export async function createWarehouseRecords(
       customerId,
       supplierId,
       serial,
+      palletCode,
       externalId,
       number: salesOrder.number,
       opportunityId: opportunity.id,

@@ -96,6 +96,8 @@ function selectValues({values}, subject) {
       itemId: values.rentalItemId,
       lotOrSerial: values.serial,
     }),
+    ...(subject === '/pallets/:code' && {code: values.palletCode}),
+    ...(subject !== 'palletMove' && {palletCode: undefined}),
     ...(subject === 'adjust' && {fromBinId: undefined, unitCost: undefined}),
   };
 }

@@ -10,6 +10,14 @@ import {isCartonNumber} from '../../common/shortCodes.js';
 import {isProductLabel} from '../../scanning/labelFields.js';
 import {createFulfilmentError} from './errors.js';
 
+/** Returns true for a code that no record has. That includes an SSCC without stock, by which some carriers track. */
+export function isUnassignedCode({kind, fields, palletBin}) {
+  return (
+    kind === 'unknown' ||
+    (kind === 'pallet' && Boolean(fields.sscc) && !palletBin)
+  );
+}
+
 /** Throws when `resolution`, a code that no record has, is the label of an unpacked carton or of a product. */
 export function assertTrackingNumber(resolution) {
   const {value} = resolution;

@@ -3,9 +3,10 @@ import {getLotId} from '../../common/codes.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {MAX_LINE_COUNT} from '../../common/limits.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
-import {getBalanceQty} from '../../ledger/availability.js';
+import {getLocationQty} from '../../ledger/availability.js';
 import {assertManualBin, getSystemBin} from '../../ledger/bins.js';
 import {createStockError} from '../../ledger/errors.js';
+import {findPalletBinId, listPalletContents} from '../../ledger/pallets.js';
 import {
   assignDestinationBin,
   listUnassignedLines,
@@ -15,8 +16,10 @@ import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
 import {listRestockQuestions} from '../../scanning/questions.js';
 import {
   findOnlyLot,
+  getPendingScan,
   getRequiredBinId,
   isLastScannedStock,
+  listLocationStock,
   splitRowByLine,
 } from '../../scanning/scanTask.js';
 import adjustHandler from './adjust.js';
@@ -36,10 +39,9 @@ function createRow(state, {itemId, lotOrSerial}, binQty) {
 }
 
 /** Sorted once, so that the sort after each scan finds the rows in order. */
-const listBalanceRows = memoizeByState((state, binId) =>
+const listBalanceRows = memoizeByState((state, binId, palletCode) =>
   sortBy(
-    state
-      .find('balances', 'binId', binId)
+    listLocationStock(state, {binId, palletCode})
       .map(balance => createRow(state, balance, balance.qty))
       .filter(row => row.item),
     ROW_ORDER,
@@ -47,12 +49,15 @@ const listBalanceRows = memoizeByState((state, binId) =>
 );
 
 /**
- * Returns one row per item and lot that is in the draft's bin or in the draft:
+ * Returns one row per item and lot that is in the draft's bin, or on its pallet, or in the draft:
  * `{key, item, itemId, lotOrSerial, binQty, line}`. The last scanned lot and its item come first.
  */
 export const listBinRows = memoizeByDraft(({state, draft}) => {
   const rowsByKey = new Map(
-    listBalanceRows(state, draft.binId).map(row => [row.key, row]),
+    listBalanceRows(state, draft.binId, draft.palletCode).map(row => [
+      row.key,
+      row,
+    ]),
   );
   for (const line of draft.lines) {
     const row = rowsByKey.get(getLotId(line)) ?? createRow(state, line, 0);
@@ -70,13 +75,14 @@ export const listBinRows = memoizeByDraft(({state, draft}) => {
   ];
 });
 
-/** Returns `listBinRows` with a row for each destination of a lot. */
+/** Returns `listBinRows` with a row for each destination bin or pallet of a lot. */
 export function listMoveRows(context) {
   const rows = listBinRows(context);
-  if (!context.draft.toBinId) {
+  const {toBinId, lines} = context.draft;
+  if (!toBinId && !lines.some(line => line.palletCode)) {
     return rows;
   }
-  const linesByLotId = indexRecords(context.draft.lines, getLotId);
+  const linesByLotId = indexRecords(lines, getLotId);
   return rows.flatMap(row =>
     row.line ? splitRowByLine(row, linesByLotId.get(row.key)) : row,
   );
@@ -108,8 +114,22 @@ function selectBin({state, draft}, bin) {
     : {binId: bin.id, prompt: null, tagReads: []};
 }
 
+/** The `scanBin` of a task whose draft covers one bin or one pallet. */
+function selectLocation(context, bin, palletCode = null) {
+  const changes = selectBin(context, bin);
+  if (palletCode === (context.draft.palletCode ?? null)) {
+    return changes;
+  }
+  if (context.draft.lines.length > 0) {
+    throw createTaskError('PALLET_IN_PROGRESS');
+  }
+  return {...changes, prompt: null, tagReads: []};
+}
+
+const getPalletField = ({palletCode}) => palletCode && {palletCode};
+
 function inferLot({state, draft}, item) {
-  return findOnlyLot(state.find('balances', 'binId', draft.binId), item);
+  return findOnlyLot(listLocationStock(state, draft), item);
 }
 
 /** Until the destination is scanned, a move is validated against any other bin. */
@@ -121,12 +141,56 @@ function getDestinationId({state, draft, warehouseId}) {
   return draft.toBinId ?? getSystemBin(state, warehouseId, kind).id;
 }
 
+/** Returns true when a pallet and then a bin were scanned, with no goods in between. */
+export function isPalletMove({movesPallet, toBinId, lines}) {
+  return Boolean(movesPallet && toBinId) && lines.length === 0;
+}
+
+/** Goods that go onto an empty pallet stay in their bin, unless another one is scanned next. */
+function assignDestinationPallet({state, draft}, {palletCode, palletBin}) {
+  if (palletCode === draft.palletCode) {
+    throw createTaskError('SAME_PALLET', {palletCode});
+  }
+  const palletLine = draft.lines.find(line => line.toPalletCode === palletCode);
+  const bin =
+    palletBin ?? state.get('bins', palletLine?.toBinId ?? draft.binId);
+  assertManualBin(bin);
+  return {
+    palletCode: draft.palletCode,
+    toBinId: bin.id,
+    toPalletCode: palletCode,
+    ...assignDestinationBin(draft, bin, {toPalletCode: palletCode}),
+  };
+}
+
+/** A bin that follows an empty pallet is where that pallet goes. Otherwise the goods go into it loose. */
+function assignDestination({state, draft}, bin) {
+  const {palletCode, toPalletCode} = draft;
+  if (!palletCode && !toPalletCode) {
+    return {toBinId: bin.id, ...assignDestinationBin(draft, bin)};
+  }
+  const keepsPallet =
+    listUnassignedLines(draft).length === 0 &&
+    (findPalletBinId(state, toPalletCode) ?? bin.id) === bin.id;
+  const fields = {toPalletCode: keepsPallet ? toPalletCode : null};
+  return {
+    palletCode,
+    toBinId: bin.id,
+    ...fields,
+    ...assignDestinationBin(draft, bin, fields),
+  };
+}
+
 export const moveTask = {
   handler: transferHandler,
   hasIndependentLots: true,
 
   buildTransaction(context) {
+    const {palletCode, binId: fromBinId} = context.draft;
     const toBinId = getDestinationId(context);
+    if (isPalletMove(context.draft)) {
+      return {type: 'palletMove', palletCode, fromBinId, toBinId};
+    }
     return {
       type: 'transfer',
       lines: context.draft.lines.map(line => ({
@@ -136,33 +200,58 @@ export const moveTask = {
     };
   },
 
-  listQuestions: (context, {lines}) =>
+  listQuestions: (context, {lines, palletCode}) =>
     context.state.get('bins', context.draft.binId)?.kind === 'quarantine'
-      ? listRestockQuestions(context, lines)
+      ? listRestockQuestions(
+          context,
+          lines ?? listPalletContents(context.state, palletCode),
+        )
       : [],
 
   getLineFields: ({draft}) => ({
     fromBinId: getRequiredBinId(draft),
     toBinId: draft.toBinId,
+    ...getPalletField(draft),
+    ...(draft.toPalletCode && {toPalletCode: draft.toPalletCode}),
   }),
 
-  /** A bin scanned before the items is the source; each later one is the destination of the items before it. */
-  scanBin({draft}, bin) {
+  /**
+   * A bin or pallet scanned before the items is the source; each later one is the destination of the items
+   * before it. Another bin straight after a pallet is the destination of the whole pallet.
+   */
+  scanBin(context, bin, palletCode) {
+    const {draft} = context;
     assertManualBin(bin);
     if (draft.lines.length === 0) {
-      return {binId: bin.id, toBinId: null};
+      return draft.palletCode &&
+        !palletCode &&
+        !getPendingScan(draft) &&
+        bin.id !== draft.binId
+        ? {palletCode: draft.palletCode, toBinId: bin.id, movesPallet: true}
+        : {
+            binId: bin.id,
+            toBinId: null,
+            toPalletCode: null,
+            movesPallet: false,
+          };
     }
-    if (bin.id === draft.binId) {
+    const changes = assignDestination(context, bin);
+    if (bin.id === draft.binId && !draft.palletCode && !changes.toPalletCode) {
       throw createStockError('SAME_BIN', {binCode: bin.code});
     }
-    return {toBinId: bin.id, ...assignDestinationBin(draft, bin)};
+    return changes;
   },
+
+  scanPallet: (context, resolution) =>
+    context.draft.lines.length > 0 &&
+    assignDestinationPallet(context, resolution),
 
   inferLot,
 };
 
 export const countTask = {
   handler: countHandler,
+  verifiesLots: true,
   hasIndependentLots: true,
 
   buildTransaction: ({draft}) => ({
@@ -172,15 +261,15 @@ export const countTask = {
 
   /** These are fixed when a line is first counted, so that a movement during the count forces a recount. */
   getLineFields({state, draft, now}, stock) {
-    const binId = getRequiredBinId(draft);
+    const location = {binId: getRequiredBinId(draft), ...getPalletField(draft)};
     return {
-      binId,
+      ...location,
       startedAt: now,
-      expectedQty: getBalanceQty(state, {...stock, binId}),
+      expectedQty: getLocationQty(state, {...stock, ...location}),
     };
   },
 
-  scanBin: selectBin,
+  scanBin: selectLocation,
 
   /** A count verifies lots, but an RFID tag carries none. */
   inferLot: (context, item, {epc}) => epc && inferLot(context, item),
@@ -202,17 +291,25 @@ function createAdjustTask(binField) {
   };
 }
 
-export const addStockTask = {...createAdjustTask('toBinId'), addsSerials: true};
-export const removeStockTask = {...createAdjustTask('fromBinId'), inferLot};
+export const addStockTask = {
+  ...createAdjustTask('toBinId'),
+  addsSerials: true,
+  fillsPallets: true,
+};
+export const removeStockTask = {
+  ...createAdjustTask('fromBinId'),
+  scanBin: selectLocation,
+  inferLot,
+};
 
 export function selectAllBinStock({state, draft}) {
-  const lines = state
-    .find('balances', 'binId', draft.binId)
+  const lines = listLocationStock(state, draft)
     .slice(0, MAX_LINE_COUNT)
     .map(({itemId, lotOrSerial, binId, qty}) => ({
       itemId,
       lotOrSerial,
       fromBinId: binId,
+      ...getPalletField(draft),
       qty,
     }));
   return {...draft, lines, toBinId: null, prompt: null};

@@ -1,6 +1,6 @@
 import {sortBy} from 'es-toolkit';
-import {getBalanceId} from '../../common/codes.js';
-import {subtractDecimals} from '../../common/decimal.js';
+import {getBalanceId, getBinStockId} from '../../common/codes.js';
+import {subtractDecimals, sumDecimals} from '../../common/decimal.js';
 import {
   createLinesField,
   decimalField,
@@ -8,6 +8,7 @@ import {
   makeOptional,
   timestampField,
 } from '../../common/fields.js';
+import {indexRecords} from '../../common/indexRecords.js';
 import {getBalanceQty} from '../../ledger/availability.js';
 import {getEffectiveTime} from '../../ledger/effectiveTime.js';
 import {createStockError, describeStock} from '../../ledger/errors.js';
@@ -19,6 +20,7 @@ import {
   isConcurrent,
   isPhysicalMovement,
   listBalanceEntries,
+  listBinKeys,
   listObservations,
 } from '../../ledger/observations.js';
 import {
@@ -38,7 +40,11 @@ const lineSchema = inboundLineSchema.omit({qty: true, toBinId: true}).extend({
 
 function describeLine(posting, line) {
   return {
-    ...describeStock(posting.getItem(line.itemId), line.lotOrSerial),
+    ...describeStock(
+      posting.getItem(line.itemId),
+      line.lotOrSerial,
+      line.palletCode,
+    ),
     binCode: posting.getBin(line.binId).code,
   };
 }
@@ -61,10 +67,12 @@ function assertLinesValid(posting, lines) {
   }
 }
 
-function buildObservation(posting, line) {
+/** `palletLines` are those of the count that name a pallet of the same lot and bin. */
+function buildObservation(posting, line, palletLines = []) {
   const {transaction, occurredAt} = posting;
   return {
     ...line,
+    excludedPalletCodes: palletLines.map(({palletCode}) => palletCode),
     id: getObservationId(transaction.id, line),
     txnId: transaction.id,
     warehouseId: posting.warehouse.id,
@@ -79,11 +87,27 @@ function buildObservation(posting, line) {
   };
 }
 
+/** Returns the keys of the balances that `observation` covers. */
+function listCountedKeys(state, observation) {
+  return observation.palletCode
+    ? [observation]
+    : listBinKeys(state, observation).filter(
+        key => !observation.excludedPalletCodes.includes(key.palletCode),
+      );
+}
+
+/** Returns the recorded quantity of what `observation` covers: the current one, or that at `time`. */
+function getRecordedQty(state, observation, time) {
+  return sumDecimals(listCountedKeys(state, observation), key =>
+    time ? getBalanceQtyAt(state, key, time) : getBalanceQty(state, key),
+  );
+}
+
 function createRecountError(posting, observation) {
   return createStockError('RECOUNT_NEEDED', {
     ...describeLine(posting, observation),
     expectedQty: observation.expectedQty,
-    currentQty: getBalanceQty(posting.state, observation),
+    currentQty: getRecordedQty(posting.state, observation),
   });
 }
 
@@ -96,7 +120,7 @@ function wasSeen({state, position}, observation, event) {
     (position
       ? event.postedAt <= position.time
       : observation.expectedQty ===
-        getBalanceQtyAt(state, observation, observation.occurredAt))
+        getRecordedQty(state, observation, observation.occurredAt))
   );
 }
 
@@ -120,18 +144,20 @@ function assertNoConcurrentCount(posting, observation) {
  */
 function getVariance(posting, observation) {
   const {state, occurredAt} = posting;
-  const currentQty = getBalanceQty(state, observation);
+  const currentQty = getRecordedQty(state, observation);
   const variance = subtractDecimals(
     observation.countedQty,
-    getBalanceQtyAt(state, observation, occurredAt),
+    getRecordedQty(state, observation, occurredAt),
   );
   const isUncertain = isTimed(posting)
-    ? listBalanceEntries(state, observation).some(
-        entry =>
-          isPhysicalMovement(entry) &&
-          isConcurrent(observation, entry) &&
-          !wasSeen(posting, observation, entry),
-      )
+    ? listCountedKeys(state, observation)
+        .flatMap(key => listBalanceEntries(state, key))
+        .some(
+          entry =>
+            isPhysicalMovement(entry) &&
+            isConcurrent(observation, entry) &&
+            !wasSeen(posting, observation, entry),
+        )
     : currentQty !== observation.expectedQty;
   if (isUncertain || variance < -currentQty) {
     throw createRecountError(posting, observation);
@@ -155,8 +181,16 @@ export default {
     lines
       .filter(line => line.expiryDate)
       .forEach(line => registerLot(posting, line, {reportsConflict: true}));
+    const palletLinesByStockId = indexRecords(
+      lines.filter(line => line.palletCode),
+      getBinStockId,
+    );
     const submittedObservations = lines.map(line =>
-      buildObservation(posting, line),
+      buildObservation(
+        posting,
+        line,
+        palletLinesByStockId.get(getBinStockId(line)),
+      ),
     );
     submittedObservations.forEach(observation =>
       assertNoConcurrentCount(posting, observation),
@@ -175,9 +209,10 @@ export default {
       ({variance}) => Math.sign(variance),
     ])) {
       if (observation.variance !== 0) {
-        posting.moveStock(
-          buildVarianceMovement(observation, observation.variance),
-        );
+        posting.moveStock({
+          ...buildVarianceMovement(observation, observation.variance),
+          excludedPalletCodes: observation.excludedPalletCodes,
+        });
       }
       if (posting.hasHistory) {
         posting.state.put('observations', observation);

@@ -1,3 +1,4 @@
+import {pick} from 'es-toolkit';
 import {getRemainder} from '../../common/decimal.js';
 import {summarizeTagReads} from '../../scanning/tagReads.js';
 import {countTask, listBinRows} from './binTasks.js';
@@ -38,7 +39,7 @@ export function buildCountLines(context, missingRows) {
     ...missingRows.map(({itemId, lotOrSerial, binQty}) => ({
       itemId,
       lotOrSerial,
-      binId: context.draft.binId,
+      ...pick(context.draft, ['binId', 'palletCode']),
       expectedQty: binQty,
       countedQty: 0,
     })),

@@ -1,4 +1,9 @@
-import {createLinesField, idField} from '../../common/fields.js';
+import {
+  createLinesField,
+  idField,
+  makeOptional,
+  palletCodeField,
+} from '../../common/fields.js';
 import {createStockError} from '../../ledger/errors.js';
 import {hasUnitMovedSince} from '../../ledger/observations.js';
 import {
@@ -8,7 +13,12 @@ import {
 
 export default {
   schema: createTransactionSchema('transfer', {
-    lines: createLinesField(outboundLineSchema.extend({toBinId: idField})),
+    lines: createLinesField(
+      outboundLineSchema.extend({
+        toBinId: idField,
+        toPalletCode: makeOptional(palletCodeField),
+      }),
+    ),
   }),
   permission: 'moveStock',
   category: 'move',
@@ -18,13 +28,20 @@ export default {
     for (const line of lines) {
       posting.assertManualBin(line.fromBinId);
       posting.assertManualBin(line.toBinId);
-      if (line.fromBinId === line.toBinId) {
+      if (
+        line.fromBinId === line.toBinId &&
+        (line.palletCode ?? null) === (line.toPalletCode ?? null)
+      ) {
         throw createStockError('SAME_BIN', {
           binCode: posting.getBin(line.toBinId).code,
         });
       }
       if (!hasUnitMovedSince(posting, line)) {
-        posting.moveStock(line);
+        posting.moveStock(
+          line.toPalletCode && line.fromBinId === line.toBinId
+            ? {...line, excludedPalletCodes: [line.toPalletCode]}
+            : line,
+        );
       }
     }
   },

@@ -1,5 +1,5 @@
 import {sortBy} from 'es-toolkit';
-import {getBalanceId} from '../../common/codes.js';
+import {getBinStockId} from '../../common/codes.js';
 import {addDecimals, getRemainder, sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {listStockedBinIds} from '../../ledger/availability.js';
@@ -63,7 +63,7 @@ export function suggestIssueStock(
     candidates.find(
       ({id}) =>
         lastLine &&
-        id === getBalanceId({...lastLine, binId: lastLine.fromBinId}),
+        id === getBinStockId({...lastLine, binId: lastLine.fromBinId}),
     ) ?? candidates[0];
   return (
     source && {

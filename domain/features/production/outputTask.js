@@ -1,3 +1,4 @@
+import {pick} from 'es-toolkit';
 import {getLotId} from '../../common/codes.js';
 import {getRemainder, sumDecimals} from '../../common/decimal.js';
 import {deriveShortCode} from '../../common/shortCodes.js';
@@ -28,7 +29,13 @@ export function generateSerialLines({state, draft, refId}, count) {
     const lotOrSerial = `${number}-${seriesCode}-${String(index).padStart(3, '0')}`;
     const lotId = getLotId({itemId, lotOrSerial});
     if (!draftLotIds.has(lotId) && !state.get('lots', lotId)) {
-      lines.push({itemId, lotOrSerial, qty: 1, toBinId: draft.binId});
+      lines.push({
+        itemId,
+        lotOrSerial,
+        qty: 1,
+        toBinId: draft.binId,
+        ...pick(draft, ['palletCode']),
+      });
     }
   }
   return lines;
@@ -38,6 +45,7 @@ export const outputTask = {
   handler: outputHandler,
   hasIndependentLots: true,
   addsSerials: true,
+  fillsPallets: true,
 
   // Output above the plan is accepted; the screen asks about it on confirmation.
   buildTransaction: ({draft, refId}) => ({

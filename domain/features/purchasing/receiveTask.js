@@ -39,6 +39,7 @@ export const receiveTask = {
   handler: receiptHandler,
   hasIndependentLots: true,
   addsSerials: true,
+  fillsPallets: true,
 
   // Scans above the receipt limit are accepted; the screen asks what to do on confirmation.
   buildTransaction: ({draft, refId}) => ({

@@ -2,7 +2,7 @@ import {partition, sortBy} from 'es-toolkit';
 import {getRemainder, sumDecimals} from '../../common/decimal.js';
 import {
   createRestrictionError,
-  getBalanceQty,
+  getLocationQty,
   getStockRestriction,
 } from '../../ledger/availability.js';
 import {createTaskError} from '../../scanning/errors.js';
@@ -104,7 +104,7 @@ export const replenishTask = {
     }
     const line = buildLine(replenishTask, context, stock);
     const lotQty = getRemainder(
-      getBalanceQty(state, {...line, binId: draft.binId}),
+      getLocationQty(state, {...line, binId: draft.binId}),
       sumDecimals(draft.lines.filter(other => isSameLot(other, line))),
     );
     // Without stock, the scanned quantity stands, and the transfer refuses it.

@@ -5,6 +5,7 @@ import {indexRecords} from '../../common/indexRecords.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
 import {getSystemBin, MANUAL_BIN_KINDS} from '../../ledger/bins.js';
 import {describeStock} from '../../ledger/errors.js';
+import {mergePalletBalances} from '../../ledger/pallets.js';
 import {
   redirectDraft,
   selectDestinationBin,
@@ -134,13 +135,13 @@ function listReceivedStock({state, refId}) {
 
 function listSourceBalances(state, stock) {
   const indexName = stock.lotOrSerial ? 'lotOrSerial' : 'itemId';
-  return state
-    .find('balances', indexName, stock[indexName])
-    .filter(
-      balance =>
-        getLotId(balance) === getLotId(stock) &&
-        MANUAL_BIN_KINDS.includes(state.get('bins', balance.binId).kind),
-    );
+  return mergePalletBalances(
+    state.find('balances', indexName, stock[indexName]),
+  ).filter(
+    balance =>
+      getLotId(balance) === getLotId(stock) &&
+      MANUAL_BIN_KINDS.includes(state.get('bins', balance.binId).kind),
+  );
 }
 
 export const supplierReturnTask = {
@@ -196,10 +197,12 @@ export const supplierReturnTask = {
 };
 
 export function listQuarantineBalances({state, warehouseId}) {
-  return state.find(
-    'balances',
-    'binId',
-    getSystemBin(state, warehouseId, 'quarantine').id,
+  return mergePalletBalances(
+    state.find(
+      'balances',
+      'binId',
+      getSystemBin(state, warehouseId, 'quarantine').id,
+    ),
   );
 }
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import useWarehouse from '../../hooks/session/useWarehouse.js';
-import {describeLot} from '../../utils/describeStock.js';
+import {describeLot, describePallet} from '../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../utils/format.js';
 import CollapsedLines from '../base/CollapsedLines.jsx';
 import KeyValueRow from '../base/KeyValueRow.jsx';
@@ -20,6 +20,7 @@ export default function TransactionLines({lines = []}) {
         label={joinDetails(
           item?.sku ?? t('lines.deletedItem'),
           describeLot(item, line),
+          describePallet(line.palletCode),
           lines.length > 1 && binCodes.join(' → '),
         )}
         value={`${formatQty(line.qty ?? line.countedQty)} ${item?.uom ?? ''}`}

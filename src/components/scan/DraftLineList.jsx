@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {describeLineBin} from '../../utils/describeLineBin.js';
-import {describeLot} from '../../utils/describeStock.js';
+import {describeLot, describePallet} from '../../utils/describeStock.js';
 import {joinDetails} from '../../utils/format.js';
 import AppButton from '../base/AppButton.jsx';
 import DraftLineRow from './DraftLineRow.jsx';
@@ -25,6 +25,7 @@ export default function DraftLineList({item, lines, onEdit}) {
           key={getDraftLineKey(line)}
           label={joinDetails(
             describeLot(item, line),
+            describePallet(line.palletCode),
             describeLineBin(state, line),
           )}
           qty={line.qty}

@@ -1,7 +1,12 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {getLotRestriction} from '@aisleworks/domain/ledger/availability.js';
+import {listPalletContents} from '@aisleworks/domain/ledger/pallets.js';
 import {useTranslation} from 'react-i18next';
-import {describeLot, describeUnitCount} from '../../utils/describeStock.js';
+import {
+  describeLot,
+  describePallet,
+  describeUnitCount,
+} from '../../utils/describeStock.js';
 import {getErrorMessage} from '../../utils/errorMessages.js';
 import {formatQty, joinDetails} from '../../utils/format.js';
 import ChoiceDialog from '../base/ChoiceDialog.jsx';
@@ -19,6 +24,7 @@ const OUTCOME_NOTICES = {
       item.sku,
       stock.packQty && t('pack', {qty: formatQty(stock.packQty)}),
       describeLot(item, stock),
+      describePallet(stock.palletLabel?.code),
       detail,
     ),
   }),
@@ -42,6 +48,20 @@ const OUTCOME_NOTICES = {
     tone: 'success',
     title: t('fulfilment:ship.confirmed', {number}),
     message: joinDetails(carrier, trackingNo),
+  }),
+  pallet: (t, {palletCode, palletBin, assignedLines}, {state}) => ({
+    tone: 'success',
+    title: describePallet(palletCode),
+    message: assignedLines
+      ? t('assignedToBin', {units: describeUnitCount(assignedLines, state)})
+      : palletBin &&
+        t('palletInBin', {
+          units: describeUnitCount(
+            listPalletContents(state, palletCode),
+            state,
+          ),
+          code: palletBin.code,
+        }),
   }),
   prompt: (t, {item}) => ({
     tone: 'info',

@@ -31,12 +31,12 @@ export default function useScanHandler(
   const [outcome, setOutcome] = useState(null);
   const readState = () => getWarehouseState(store.getState());
 
-  function reportError(error) {
+  function reportError(error, resolution) {
     if (!(error instanceof DomainError)) {
       throw error;
     }
     platform.haptics.signalError();
-    setOutcome({kind: 'error', error});
+    setOutcome({kind: 'error', error, resolution});
   }
 
   function applyResolution(resolution) {
@@ -44,12 +44,14 @@ export default function useScanHandler(
       const nextOutcome = handleResolution(resolution, readState()) ?? null;
       if (nextOutcome?.kind !== 'ignored') {
         platform.haptics[
-          nextOutcome?.abandonedItem ? 'signalError' : 'signalSuccess'
+          nextOutcome?.abandonedItem || nextOutcome?.error
+            ? 'signalError'
+            : 'signalSuccess'
         ]();
         setOutcome(nextOutcome);
       }
     } catch (error) {
-      reportError(error);
+      reportError(error, resolution);
     }
   }
 

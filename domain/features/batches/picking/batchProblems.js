@@ -1,8 +1,9 @@
 import {partition} from 'es-toolkit';
-import {getBalanceId} from '../../../common/codes.js';
+import {getBinStockId} from '../../../common/codes.js';
 import {getRemainder, sumDecimals} from '../../../common/decimal.js';
 import {indexRecords} from '../../../common/indexRecords.js';
 import {memoizeByState} from '../../../common/memoizeByState.js';
+import {getLocationQty} from '../../../ledger/availability.js';
 import {createStockError, describeStock} from '../../../ledger/errors.js';
 import {memoizeByDraft} from '../../../scanning/memoizeByDraft.js';
 import {createDraft, evaluateDraft} from '../../../scanning/scanTask.js';
@@ -30,13 +31,19 @@ function findPickError(context, lines) {
   return entry.evaluation.error;
 }
 
-const getSourceId = line => getBalanceId({...line, binId: line.fromBinId});
+const getSourceId = line => getBinStockId({...line, binId: line.fromBinId});
 
 function findSharedStockError(state, line, otherLines) {
   const sourceId = getSourceId(line);
   const availableQty = getRemainder(
-    state.get('balances', sourceId)?.qty ?? 0,
-    sumDecimals(otherLines.filter(other => getSourceId(other) === sourceId)),
+    getLocationQty(state, {...line, binId: line.fromBinId}),
+    sumDecimals(
+      otherLines.filter(
+        other =>
+          getSourceId(other) === sourceId &&
+          (!line.palletCode || other.palletCode === line.palletCode),
+      ),
+    ),
   );
   if (line.qty <= availableQty) {
     return undefined;

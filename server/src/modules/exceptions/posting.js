@@ -1,4 +1,4 @@
-import {getBalanceId} from '@aisleworks/domain/common/codes.js';
+import {getBalanceId, getBinStockId} from '@aisleworks/domain/common/codes.js';
 import {compact} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
 import {exceptionRepository, resolveExceptions} from './repository.js';
@@ -20,11 +20,13 @@ async function loadRecords(trx, {transactions}) {
   };
 }
 
-/** Returns what a count must observe to resolve `exception`: a balance, or any lot of an item in a bin. */
-function getCountKey({kind, itemId, lotOrSerial, details}) {
+/** Returns what a count can observe to resolve `exception`: a balance or its bin's total, or any lot of an item in a bin. */
+function listCountKeys({kind, itemId, lotOrSerial, details}) {
   return kind === 'recount'
-    ? getBalanceId({itemId, lotOrSerial, ...details})
-    : itemId + details.binId;
+    ? [getBalanceId, getBinStockId].map(getId =>
+        getId({itemId, lotOrSerial, ...details}),
+      )
+    : [itemId + details.binId];
 }
 
 /** A count resolves the requests to count its balances. */
@@ -51,7 +53,7 @@ async function writeRecords(trx, {postings}) {
     for (const exception of exceptions) {
       if (
         exception.details.movedAt < occurredAt &&
-        countKeys.has(getCountKey(exception))
+        listCountKeys(exception).some(key => countKeys.has(key))
       ) {
         await resolveExceptions(
           trx,

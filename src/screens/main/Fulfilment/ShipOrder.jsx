@@ -3,6 +3,7 @@ import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
 import {shipmentDetailsSchema} from '@aisleworks/domain/features/fulfilment/shipment.js';
 import {
   assertTrackingNumber,
+  isUnassignedCode,
   listTrackingNumbers,
 } from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
 import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
@@ -130,7 +131,7 @@ export default function ShipOrder({order}) {
       trackingRef.current.carton = resolution.carton;
       return resolution;
     }
-    if (resolution.kind !== 'unknown') {
+    if (!isUnassignedCode(resolution)) {
       return rejectResolution(resolution);
     }
     assertTrackingNumber(resolution);

@@ -10,6 +10,7 @@ import ScanBar from '../../../components/scan/ScanBar.jsx';
 import useScanListener from '../../../hooks/scan/useScanListener.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {selectScannerSettings} from '../../../redux/scannerSettings.js';
+import {describePallet} from '../../../utils/describeStock.js';
 import {formatDate, formatQty, joinDetails} from '../../../utils/format.js';
 import {formatScannedValue} from '../../../utils/formatScannedValue.js';
 
@@ -21,6 +22,7 @@ const MATCH_DESCRIPTIONS = {
     joinDetails(t(`documents.${collection}`), record.number),
   carton: (t, {carton}) => t('test.carton', {number: carton.number}),
   tote: t => t('test.emptyTote'),
+  pallet: (t, {palletCode}) => describePallet(palletCode),
   ambiguous: (t, {matches}) => t('test.matchCount', {count: matches.length}),
   unknown: t => t('test.noMatch'),
 };

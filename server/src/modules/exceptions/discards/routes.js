@@ -31,6 +31,9 @@ const reportSchema = createLenientSchema({
   refId: idField,
   reason: noteField,
   authorName: nameField,
+  palletCode: codeField,
+  fromBinId: idField,
+  toBinId: idField,
   lines: z.array(
     createLenientSchema({
       itemId: idField,
@@ -38,6 +41,8 @@ const reportSchema = createLenientSchema({
       fromBinId: idField,
       toBinId: idField,
       lotOrSerial: codeField,
+      palletCode: codeField,
+      toPalletCode: codeField,
       qty: z.number(),
       expectedQty: z.number(),
       countedQty: z.number(),

@@ -9,7 +9,7 @@ import {listTrackingNumbers} from '@aisleworks/domain/features/fulfilment/tracki
 import {listChargedLines} from '@aisleworks/domain/features/sales/totals.js';
 import {mapKeys} from 'es-toolkit';
 import {itemRepository} from '../../items/repository.js';
-import {BALANCE_KEY_COLUMNS} from '../../ledger/queries/balances.js';
+import {BIN_STOCK_KEY_COLUMNS} from '../../ledger/queries/balances.js';
 import {selectValuedBalances} from '../../ledger/queries/subqueries.js';
 import {
   customerRepository,
@@ -88,7 +88,7 @@ function generateStockRows(db, warehouseId) {
   const query = selectValuedBalances(db, warehouseId);
   return generateQueryRows(
     query,
-    BALANCE_KEY_COLUMNS.map(column => `balance.${column}`),
+    BIN_STOCK_KEY_COLUMNS.map(column => `balance.${column}`),
   );
 }
 

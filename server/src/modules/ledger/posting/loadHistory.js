@@ -32,15 +32,18 @@ function getStartTime(state, {createdAt, refType, refId, lines = []}) {
   );
 }
 
-/** Work that changes no value reads the entries of serial items only, which may be fleet units. */
-function narrowEntryScope(state, scope) {
-  return ['move', 'rental', undefined].includes(
-    findHandler(scope.transaction).category,
-  )
+/** Work that changes no value reads only the entries of serial items, counted items and whole pallets. */
+function narrowEntryScope(state, scope, countedItemIds) {
+  return !scope.transaction.palletCode &&
+    ['move', 'rental', undefined].includes(
+      findHandler(scope.transaction).category,
+    )
     ? {
         ...scope,
         itemIds: scope.itemIds.filter(
-          id => state.get('items', id)?.tracking === 'serial',
+          id =>
+            state.get('items', id)?.tracking === 'serial' ||
+            countedItemIds.has(id),
         ),
       }
     : scope;
@@ -79,9 +82,13 @@ export async function loadHistory(trx, state, transactions, getLines) {
     }));
   const selectEntries = modifyQuery =>
     selectColumns(trx, HISTORY_VIEW).modify(modifyQuery);
+  const observations = await findSince(scopes, modifyQuery =>
+    findObservations(trx, modifyQuery),
+  );
+  const countedItemIds = new Set(observations.map(({itemId}) => itemId));
   const rows = [
     ...(await findSince(
-      scopes.map(scope => narrowEntryScope(state, scope)),
+      scopes.map(scope => narrowEntryScope(state, scope, countedItemIds)),
       selectEntries,
     )),
     ...(await queryInChunks(
@@ -99,9 +106,7 @@ export async function loadHistory(trx, state, transactions, getLines) {
     )),
   ];
   return {
-    observations: await findSince(scopes, modifyQuery =>
-      findObservations(trx, modifyQuery),
-    ),
+    observations,
     ledgerEntries: rows.map(row => readRow(row, HISTORY_VIEW.columnTypes)),
     orderEdits: await loadOrderEdits(trx, state, transactions),
   };

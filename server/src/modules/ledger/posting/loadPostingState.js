@@ -6,6 +6,7 @@ import {
   warehouseRecord,
 } from '@aisleworks/domain/features/warehouses/warehouses.js';
 import {BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
+import {listPalletCodes} from '@aisleworks/domain/ledger/pallets.js';
 import {matchLotSpellings} from '@aisleworks/domain/ledger/tracking.js';
 import {findHandler} from '@aisleworks/domain/transactions.js';
 import {memoize, uniq, uniqBy, without} from 'es-toolkit';
@@ -24,6 +25,7 @@ import {
   findTransactionsWithEntries,
 } from '../queries/transactions.js';
 import {loadHistory} from './loadHistory.js';
+import {loadPallets, lockPallets} from './loadPallets.js';
 import {loadReservations} from './loadReservations.js';
 import {POSTING_PARTICIPANTS} from './participants.js';
 
@@ -84,9 +86,39 @@ async function loadWarehouses(trx) {
   };
 }
 
+function listLines(state, transaction) {
+  return [
+    ...(transaction.lines ?? []),
+    ...(findHandler(transaction).listImpliedLines?.(state, transaction) ?? []),
+  ];
+}
+
+/** Locks the pallets and items of `transactions`, puts the pallets' balances into `state`, and returns the items. */
+async function lockStock(trx, state, transactions) {
+  const preview = state.createOverlay();
+  const listAllLines = () =>
+    transactions.flatMap(transaction => listLines(preview, transaction));
+  const palletCodes = listPalletCodes([...transactions, ...listAllLines()]);
+  await lockPallets(trx, palletCodes);
+  preview.putAll(await loadPallets(trx, palletCodes, transactions));
+  const itemIds = new Set(listAllLines().map(line => line.itemId));
+  const items = await lockItems(trx, [...itemIds]);
+  // A line that names no pallet takes from one under its item's lock alone, so they are read again.
+  const {balances, observations} = await loadPallets(
+    trx,
+    palletCodes,
+    transactions,
+  );
+  state.putAll({
+    balances,
+    observations: observations.filter(({itemId}) => itemIds.has(itemId)),
+  });
+  return items;
+}
+
 /**
- * Locks and loads everything that `transactions` read. Order headers are locked first and items
- * second, each sorted by id, so that concurrent postings cannot deadlock.
+ * Locks and loads everything that `transactions` read. Order headers are locked first, then pallets,
+ * then items, each in key order, so that concurrent postings cannot deadlock.
  */
 export async function loadPostingState(trx, transactions) {
   const reversedIds = listRefIds(transactions, 'stockTxn');
@@ -96,18 +128,13 @@ export async function loadPostingState(trx, transactions) {
     ...(await loadWarehouses(trx)),
   });
   await lockOrders(trx, state, [...transactions, ...originals]);
+  const items = await lockStock(trx, state, transactions);
 
-  const getLines = memoize(transaction => [
-    ...(transaction.lines ?? []),
-    ...(findHandler(transaction).listImpliedLines?.(state, transaction) ?? []),
-  ]);
+  const getLines = memoize(transaction => listLines(state, transaction));
   const submittedLines = transactions.flatMap(transaction =>
     getLines(transaction),
   );
-  const items = await lockItems(
-    trx,
-    submittedLines.map(line => line.itemId),
-  );
+  const palletBalances = state.list('balances');
   state.putAll({items, lots: await findLotsInAnyCase(trx, submittedLines)});
 
   const lines = matchLotSpellings(state, submittedLines);
@@ -131,6 +158,7 @@ export async function loadPostingState(trx, transactions) {
       ...transactions,
       ...lines,
       ...serialBalances,
+      ...palletBalances,
       ...reservationRecords.balances,
     ]),
     // The originals are read again because another reversal may have committed before the locks.

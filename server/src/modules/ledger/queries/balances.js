@@ -1,9 +1,11 @@
 import {
   foldCase,
   getBalanceId,
+  getBinStockId,
   getLotId,
 } from '@aisleworks/domain/common/codes.js';
 import {dateField, idField} from '@aisleworks/domain/common/fields.js';
+import {mergeLines} from '@aisleworks/domain/ledger/lines.js';
 import {balanceRecord, lotRecord} from '@aisleworks/domain/ledger/records.js';
 import {differenceBy, sortBy, uniqBy} from 'es-toolkit';
 import {z} from 'zod';
@@ -13,7 +15,8 @@ import {describeColumns, readRow} from '../../../records/rows.js';
 import {applySearch} from '../../../records/search.js';
 
 export const LOT_KEY_COLUMNS = ['itemId', 'lotOrSerial'];
-export const BALANCE_KEY_COLUMNS = [...LOT_KEY_COLUMNS, 'binId', 'palletCode'];
+export const BIN_STOCK_KEY_COLUMNS = [...LOT_KEY_COLUMNS, 'binId'];
+export const BALANCE_KEY_COLUMNS = [...BIN_STOCK_KEY_COLUMNS, 'palletCode'];
 export const BALANCE_TABLE = describeColumns(balanceRecord);
 
 const DESCRIBED_COLUMNS_SQL = `itemId, binId, bins.code AS binCode, NULLIF(lotOrSerial, '') AS lotOrSerial, expiryDate, qty`;
@@ -74,6 +77,7 @@ export function findValuations(db, itemIds) {
   );
 }
 
+/** Returns one row per lot and bin, which includes the stock on its pallets. */
 export async function findItemBalances(db, warehouseIds, itemIds) {
   const rows = await queryInChunks(itemIds, ids =>
     runSql(
@@ -83,8 +87,8 @@ export async function findItemBalances(db, warehouseIds, itemIds) {
       [warehouseIds, ids],
     ),
   );
-  // ORDER BY would need a temporary table.
-  return sortBy(rows, ['sortKey', 'lotOrSerial']);
+  // GROUP BY or ORDER BY would need a temporary table.
+  return sortBy(mergeLines(rows, getBinStockId), ['sortKey', 'lotOrSerial']);
 }
 
 /** Searches the `lotOrSerial` column of `table`, ignoring the letter case that its collation keeps. */
@@ -106,6 +110,27 @@ export function findDescribedBalances(db, keys) {
     .fromRaw(DESCRIBED_TABLES_SQL)
     .join('items', 'items.id', 'itemId')
     .whereIn(BALANCE_KEY_COLUMNS, keys.map(getBalanceKey));
+}
+
+/** Returns the balances on a pallet, each with its warehouse, its item's names and its lot's hold. */
+export function findPalletContents(db, palletCode) {
+  return db
+    .select(
+      db.raw(
+        `${DESCRIBED_COLUMNS_SQL}, balance.warehouseId, holdReason, sku, items.name AS itemName, uom`,
+      ),
+    )
+    .fromRaw(DESCRIBED_TABLES_SQL)
+    .join('items', 'items.id', 'itemId')
+    .where({palletCode})
+    .orderBy(['sku', 'lotOrSerial']);
+}
+
+/** Selects the `palletCode` and `binId` of the pallets that hold stock. */
+export function selectPallets(db) {
+  return db('stock_balances')
+    .distinct('palletCode', 'binId')
+    .where('palletCode', '>', '');
 }
 
 /** Returns a Map from each of `binIds` that holds stock to its number of different items. */

@@ -50,6 +50,7 @@ export function findLocatedBalances(db, lots) {
   return queryInChunks(lots.map(getLotKey), keys =>
     db
       .select(...LOT_KEY_COLUMNS, 'binId', 'qty', 'bins.warehouseId', {
+        palletCode: db.raw("NULLIF(palletCode, '')"),
         binCode: 'bins.code',
         binKind: 'bins.kind',
         warehouseName: 'warehouses.name',

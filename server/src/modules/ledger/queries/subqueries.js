@@ -1,6 +1,6 @@
 import {BIN_KINDS, PICKABLE_BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
 import {difference} from 'es-toolkit';
-import {LOT_KEY_COLUMNS} from './balances.js';
+import {BIN_STOCK_KEY_COLUMNS, LOT_KEY_COLUMNS} from './balances.js';
 
 // The parts of other modules' queries that read ledger tables.
 
@@ -69,18 +69,19 @@ export function selectBinKindQty(db, {warehouseId, kind}, itemIds) {
     .groupBy('itemId');
 }
 
-/** Selects the warehouse's balances, as `balance`, with the columns of the stock import. */
+/** Selects the warehouse's stock per lot and bin, as `balance`, with the columns of the stock import. */
 export function selectValuedBalances(db, warehouseId) {
   return db('stock_balances as balance')
     .select(
-      db.raw(`STRAIGHT_JOIN sku, bins.code AS bin, balance.qty, lotOrSerial, expiryDate,
+      db.raw(`STRAIGHT_JOIN sku, bins.code AS bin, SUM(balance.qty) AS qty, lotOrSerial, expiryDate,
         ROUND(stockValue / valuation.qty, 4) AS unitCost`),
     )
     .joinRaw('LEFT JOIN lots USING (itemId, lotOrSerial)')
     .join('items', 'items.id', 'balance.itemId')
     .join('bins', 'bins.id', 'binId')
     .join('item_valuations as valuation', 'valuation.id', 'balance.itemId')
-    .where('balance.warehouseId', warehouseId);
+    .where('balance.warehouseId', warehouseId)
+    .groupBy(BIN_STOCK_KEY_COLUMNS.map(column => `balance.${column}`));
 }
 
 /** Sorts `items` by their quantity in the warehouse. */

@@ -5,11 +5,14 @@ import {selectUsableQty} from './subqueries.js';
 /** Each query returns the rows that violate one invariant. */
 const INVARIANT_QUERIES = {
   balanceEqualsLedger: `
-    SELECT itemId, lotOrSerial, binId, SUM(qty) AS difference FROM (
-      SELECT itemId, lotOrSerial, binId, qty FROM stock_balances
-      UNION ALL SELECT itemId, lotOrSerial, toBinId, -qty FROM ledger_entries WHERE toBinId IS NOT NULL
-      UNION ALL SELECT itemId, lotOrSerial, fromBinId, qty FROM ledger_entries WHERE fromBinId IS NOT NULL
-    ) AS terms GROUP BY itemId, lotOrSerial, binId HAVING difference <> 0`,
+    SELECT itemId, lotOrSerial, binId, palletCode, SUM(qty) AS difference FROM (
+      SELECT itemId, lotOrSerial, binId, palletCode, qty FROM stock_balances
+      UNION ALL SELECT itemId, lotOrSerial, toBinId, toPalletCode, -qty FROM ledger_entries WHERE toBinId IS NOT NULL
+      UNION ALL SELECT itemId, lotOrSerial, fromBinId, fromPalletCode, qty FROM ledger_entries WHERE fromBinId IS NOT NULL
+    ) AS terms GROUP BY itemId, lotOrSerial, binId, palletCode HAVING difference <> 0`,
+  palletInOneBin: `
+    SELECT palletCode, COUNT(DISTINCT binId) AS binCount FROM stock_balances
+    WHERE palletCode > '' GROUP BY palletCode HAVING binCount > 1`,
   valuationEqualsLedger: `
     SELECT itemId, SUM(qty) AS qtyDifference, SUM(stockValue) AS valueDifference FROM (
       SELECT id AS itemId, qty, stockValue FROM item_valuations

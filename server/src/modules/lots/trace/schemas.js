@@ -68,6 +68,7 @@ const ROW_SCHEMAS = {
     warehouseName: z.string(),
     binId: idField,
     binCode: z.string(),
+    palletCode: z.string().nullable(),
     holdReason: z.string().nullable(),
     qty: z.number(),
   }),

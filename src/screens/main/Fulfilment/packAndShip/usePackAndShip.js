@@ -8,6 +8,7 @@ import {
 import {
   assertTrackingNumber,
   findTrackingQuestion,
+  isUnassignedCode,
 } from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
@@ -102,7 +103,7 @@ export default function usePackAndShip(orderId) {
     if (kind === 'tote' || kind === 'ambiguous') {
       selectOrder(undefined);
     }
-    if (kind !== 'unknown' || (epc && !isEpcAssumed)) {
+    if (!isUnassignedCode(resolution) || (epc && !isEpcAssumed)) {
       return rejectResolution(resolution);
     }
     const order = currentState.get('salesOrders', orderIdRef.current);

@@ -3,7 +3,7 @@ import {
   listCostCorrections,
   listOpeningMovements,
 } from '@aisleworks/domain/features/exchange/openingStock.js';
-import {getBalanceQty} from '@aisleworks/domain/ledger/availability.js';
+import {getLocationQty} from '@aisleworks/domain/ledger/availability.js';
 import {
   getAverageCost,
   getValuation,
@@ -75,7 +75,7 @@ export function planCorrections(fileTargets, lookups, context) {
     openingByItemId.get(item.id)?.map(balance => [balance.id, balance]),
   );
   for (const target of fileTargets) {
-    target.storedQty = getBalanceQty(state, target);
+    target.storedQty = getLocationQty(state, target);
     target.openingCost = omittedById.get(target.id)?.unitCost;
     target.isChanged = target.qty !== target.storedQty;
     omittedById.delete(target.id);

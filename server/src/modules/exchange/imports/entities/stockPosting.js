@@ -1,12 +1,14 @@
+import {getBinStockId} from '@aisleworks/domain/common/codes.js';
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
 import {createImportError} from '@aisleworks/domain/features/exchange/messages.js';
-import {chunk, partition, uniq} from 'es-toolkit';
+import {sumQtyBy} from '@aisleworks/domain/ledger/lines.js';
+import {chunk, partition} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {postAllOrThrow} from '../../../ledger/posting/postStockTransactions.js';
 import {
-  BALANCE_KEY_COLUMNS,
+  BIN_STOCK_KEY_COLUMNS,
   findBalances,
-  getBalanceKey,
+  getLotKey,
 } from '../../../ledger/queries/balances.js';
 import {generateBatches} from '../batches.js';
 
@@ -43,9 +45,12 @@ function buildAdjustments(movements) {
 /** A scan may have changed a balance between the check and the lock. */
 async function assertBalances(trx, targets) {
   const balances = await findBalances(trx, query =>
-    query.whereIn(BALANCE_KEY_COLUMNS, targets.map(getBalanceKey)),
+    query.whereIn(
+      BIN_STOCK_KEY_COLUMNS,
+      targets.map(target => [...getLotKey(target), target.binId]),
+    ),
   );
-  const qtyById = new Map(balances.map(({id, qty}) => [id, qty]));
+  const qtyById = sumQtyBy(balances, getBinStockId);
   if (targets.some(({id, qty}) => (qtyById.get(id) ?? 0) !== qty)) {
     throw createImportError('IMPORT_CONFLICT');
   }

@@ -1,0 +1,3 @@
+import palletMove from './palletMove.js';
+
+export default {handlers: [palletMove]};

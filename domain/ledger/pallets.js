@@ -1,0 +1,70 @@
+import {compact, uniq} from 'es-toolkit';
+import {getBinStockId} from '../common/codes.js';
+import {createStockError} from './errors.js';
+import {mergeLines} from './lines.js';
+
+// A pallet is the set of balances that share a `palletCode`. It exists while it holds stock.
+
+export function listPalletContents(state, palletCode) {
+  return palletCode ? state.find('balances', 'palletCode', palletCode) : [];
+}
+
+/** Returns the distinct pallet codes that transactions, lines or entries name. */
+export function listPalletCodes(records) {
+  return uniq(
+    compact(
+      records.flatMap(record => [
+        record.palletCode,
+        record.fromPalletCode,
+        record.toPalletCode,
+      ]),
+    ),
+  );
+}
+
+/** Returns undefined for an empty pallet. */
+export function findPalletBinId(state, palletCode) {
+  return listPalletContents(state, palletCode)[0]?.binId;
+}
+
+/** Returns the balances of `{itemId, lotOrSerial, binId}` that are on pallets. */
+export function listPalletizedBalances(state, stock) {
+  return state.find('balances', 'palletizedStock', getBinStockId(stock));
+}
+
+/** Returns `balances` summed per lot and bin, without pallet codes. */
+export function mergePalletBalances(balances) {
+  return balances.some(balance => balance.palletCode)
+    ? mergeLines(
+        balances.map(balance => ({
+          ...balance,
+          id: getBinStockId(balance),
+          palletCode: null,
+        })),
+        balance => balance.id,
+      )
+    : balances;
+}
+
+/** Checks that each pallet onto which the posting put stock is in one bin. */
+export function assertPalletsInOneBin({state, entries, warehouse}) {
+  const binIdsByPalletCode = new Map(
+    entries
+      .filter(entry => entry.toPalletCode)
+      .map(entry => [entry.toPalletCode, entry.toBinId]),
+  );
+  for (const [palletCode, binId] of binIdsByPalletCode) {
+    const otherBalance = listPalletContents(state, palletCode).find(
+      balance => balance.binId !== binId,
+    );
+    if (otherBalance) {
+      const bin = state.get('bins', otherBalance.binId);
+      throw bin.warehouseId === warehouse.id
+        ? createStockError('PALLET_IN_OTHER_BIN', {
+            palletCode,
+            binCode: bin.code,
+          })
+        : createStockError('PALLET_IN_OTHER_WAREHOUSE', {palletCode});
+    }
+  }
+}
