@@ -3,12 +3,12 @@ import {tones} from '../../utils/theme.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 
-export default function Badge({label, icon, tone = 'neutral'}) {
+export default function Badge({label, icon, tone = 'neutral', numberOfLines}) {
   const {fill, text} = tones[tone];
   return (
     <View style={[styles.badge, {backgroundColor: fill}]}>
       {icon ? <Icon name={icon} size={14} color={text} /> : null}
-      <AppText color={text} style={styles.label}>
+      <AppText numberOfLines={numberOfLines} color={text} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -18,6 +18,7 @@ export default function Badge({label, icon, tone = 'neutral'}) {
 const styles = StyleSheet.create({
   badge: {
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
@@ -25,5 +26,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     paddingVertical: 4,
   },
-  label: {fontSize: 12, fontWeight: '700'},
+  label: {flexShrink: 1, fontSize: 12, fontWeight: '700'},
 });

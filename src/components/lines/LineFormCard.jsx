@@ -78,7 +78,9 @@ function LineFormCard({
       {otherColumns.length > 0 && (
         <View style={styles.values}>
           {otherColumns.map(column => (
-            <View key={column.name}>{renderValue(column)}</View>
+            <View key={column.name} style={styles.value}>
+              {renderValue(column)}
+            </View>
           ))}
         </View>
       )}
@@ -89,6 +91,7 @@ function LineFormCard({
 export default memo(LineFormCard);
 
 const styles = StyleSheet.create({
+  value: {maxWidth: '100%'},
   // As high as a badge's button, so that the card keeps its size when the availability loads.
   values: {
     minHeight: metrics.touchTarget,
@@ -96,6 +99,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: metrics.gap,
   },

@@ -27,6 +27,7 @@ export default function PromiseBadge({
   return availableDate ? (
     <Badge
       tone="warning"
+      numberOfLines={1}
       icon="clock-outline"
       label={t('lines.promise.later', {
         ...values,
@@ -36,6 +37,7 @@ export default function PromiseBadge({
   ) : (
     <Badge
       tone="danger"
+      numberOfLines={1}
       icon="alert-outline"
       label={t('lines.promise.noSupply', values)}
     />

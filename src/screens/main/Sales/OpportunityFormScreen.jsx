@@ -37,7 +37,7 @@ export default function OpportunityFormScreen({route}) {
       detailScreen="Opportunity"
       declaration={OPPORTUNITY_LINES}
       renderHeader={({form: {values}}) => (
-        <FieldRow minWidth={200}>
+        <FieldRow minWidth={175}>
           <TextField name="name" label={t('common:fields.name')} />
           <CustomerField />
           <SelectField

@@ -1,6 +1,7 @@
 import {getMaxDiscountPct} from '@aisleworks/domain/features/sales/discount.js';
 import {useTranslation} from 'react-i18next';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
+import AddressFields from '../../../components/form/AddressFields.jsx';
 import DateField from '../../../components/form/DateField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
@@ -66,6 +67,12 @@ export default function SalesDocumentForm({
             <TextField multiline name="note" label={t('common:fields.note')} />
           </FieldRow>
           {children}
+          {!isWide && (
+            <>
+              <SectionTitle>{t('common:fields.shipTo')}</SectionTitle>
+              <AddressFields name="shipTo" />
+            </>
+          )}
         </>
       )}
       {...formProps}
