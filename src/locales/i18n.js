@@ -24,6 +24,7 @@ import purchasing from './en/purchasing.json';
 import receive from './en/receive.json';
 import rentals from './en/rentals.json';
 import replenishment from './en/replenishment.json';
+import reservations from './en/reservations.json';
 import returns from './en/returns.json';
 import sales from './en/sales.json';
 import scan from './en/scan.json';
@@ -66,6 +67,7 @@ i18n.use(initReactI18next).init({
       receive,
       rentals,
       replenishment,
+      reservations,
       returns,
       sales,
       scan,

@@ -18,6 +18,7 @@ import production from '../screens/main/Production/index.js';
 import purchasing from '../screens/main/Purchasing/index.js';
 import rentals from '../screens/main/Rentals/index.js';
 import replenishment from '../screens/main/Replenishment/index.js';
+import reservations from '../screens/main/Reservations/index.js';
 import returns from '../screens/main/Returns/index.js';
 import sales from '../screens/main/Sales/index.js';
 import scanner from '../screens/main/Scanner/index.js';
@@ -53,8 +54,8 @@ import warehouses from '../screens/main/Warehouses/index.js';
  *   `itemActions` (`item`), `lotActions` (`item`, `lotOrSerial`), `binActions` (`bins`),
  *   `cartonActions` (`order`, `carton`), `newStockActions` (`lines`),
  *   `pickListHeader`, `pickListActions` and `toteActions` (none),
- *   `pickActions`, `shipActions`, `salesOrderActions` and `purchaseOrderActions` (`order`),
- *   `homeNotices` (none), `userSections` (`account`, `losesAccess`),
+ *   `pickActions`, `shipActions`, `salesOrderActions`, `salesOrderNotices` and `purchaseOrderActions` (`order`),
+ *   `userSections` (`account`, `losesAccess`),
  *   `quoteActions` (`quote`, `revision`), `<list screen>BulkActions` (`selection`).
  */
 export default [
@@ -69,6 +70,7 @@ export default [
   replenishment,
   production,
   sales,
+  reservations,
   returns,
   documents,
   rentals,

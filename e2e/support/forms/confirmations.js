@@ -19,6 +19,11 @@ export function listConfirmations(context) {
     message: 'Someone else changed this',
   };
 
+  const cancellation = {
+    applyChange: url => manager.post(`${url}/cancel`),
+    message: 'is cancelled',
+  };
+
   function defineConfirmation({
     name,
     screen,
@@ -51,6 +56,26 @@ export function listConfirmations(context) {
       values: ['cancelled'],
       createRecord: () => fixtures.createSalesOrder(lines),
       concurrentEdit: {applyChange: url => manager.post(`${url}/cancel`)},
+    }),
+    defineConfirmation({
+      name: 'Prioritize',
+      file: 'PrioritizeButton',
+      screen: 'SalesOrder',
+      path: '/sales-orders',
+      values: [true],
+      createRecord: () => fixtures.createSalesOrder(lines),
+      readValues: async url => [(await manager.get(url)).isPrioritized],
+      concurrentEdit: cancellation,
+    }),
+    defineConfirmation({
+      name: 'Hold',
+      file: 'HoldOrderButton',
+      label: 'Reason',
+      screen: 'SalesOrder',
+      path: '/sales-orders',
+      createRecord: () => fixtures.createSalesOrder(lines),
+      readValues: async url => [(await manager.get(url)).holdReason],
+      concurrentEdit: cancellation,
     }),
     defineConfirmation({
       name: 'Close order',

@@ -16,9 +16,9 @@ export default function ExportButton({title, url, params, columns}) {
 
   function exportFile({value: format}) {
     const fileColumns = columns.map(
-      ({name, label, exportType, valueLabels}) => ({
+      ({name, label, exportLabel = label, exportType, valueLabels}) => ({
         name,
-        label,
+        label: exportLabel,
         type: exportType,
         valueLabels,
       }),

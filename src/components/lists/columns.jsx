@@ -19,6 +19,7 @@ import StatusBadge from '../base/StatusBadge.jsx';
 // - `name` is a field or dotted path of the record, and the server's name of the sort and the sum.
 // - `width` is its share of the table, and about its smallest width in pixels.
 // - `isHidden` leaves it out until the user chooses it; `isSecondary` does so in a window under 1,280 px.
+// - `exportLabel` heads its values in a file, when `label` describes what `render` shows.
 // - `render(record)` replaces the formatted value with a string or an element.
 
 const COLUMN_TYPES = {

@@ -66,6 +66,9 @@ export default function ItemListScreen({navigation}) {
           width: 90,
           isSortable: true,
         },
+        {name: 'reservedQty', type: 'number', isHidden: true},
+        {name: 'availableQty', type: 'number'},
+        {name: 'incomingQty', type: 'number', isHidden: true},
         createUnitColumn(),
         {
           name: 'averageCost',

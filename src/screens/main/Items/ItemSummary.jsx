@@ -34,6 +34,10 @@ function PriceRows({itemId}) {
   ) : null;
 }
 
+function ItemFigures(props) {
+  return <QuantityStrip values={useItemFigures(props)} />;
+}
+
 export default function ItemSummary({item, lotOrSerial, balances}) {
   const {t} = useTranslation('items');
   const {isPermitted} = useSession();
@@ -54,7 +58,11 @@ export default function ItemSummary({item, lotOrSerial, balances}) {
         </>
       }
       actions={<ItemActions item={item} lotOrSerial={lotOrSerial} />}>
-      <QuantityStrip values={useItemFigures({item, lotOrSerial, balances})} />
+      <ItemFigures item={item} lotOrSerial={lotOrSerial} balances={balances} />
+      <KeyValueRow
+        label={t('common:fields.reorderPoint')}
+        value={item.reorderPoint}
+      />
       <KeyValueRow label={t('common:fields.barcode')} value={item.barcode} />
       <KeyValueRow
         label={t('common:fields.currentRevision')}

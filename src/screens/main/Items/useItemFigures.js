@@ -1,18 +1,50 @@
-import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
-import {listUsableStock} from '@aisleworks/domain/ledger/availability.js';
+import {
+  subtractDecimals,
+  sumDecimals,
+} from '@aisleworks/domain/common/decimal.js';
+import {
+  getAvailableQty,
+  listUsableStock,
+} from '@aisleworks/domain/ledger/availability.js';
 import {useTranslation} from 'react-i18next';
+import useResource from '../../../hooks/records/useResource.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
-/** Returns the headline quantities of an item, or of one lot or serial, from the replica. */
+/** Returns the headline quantities of an item, or of one lot or serial. Only Incoming needs the server. */
 export default function useItemFigures({item, lotOrSerial, balances}) {
   const {t} = useTranslation('items');
   const {state, today} = useWarehouse();
-  const availableStock = listUsableStock(state, item.id, today).filter(
-    stock => !lotOrSerial || stock.lotOrSerial === lotOrSerial,
+  const {data} = useResource(!lotOrSerial && '/availability', {
+    params: {itemIds: item.id},
+  });
+  const usableStock = listUsableStock(state, item.id, today);
+  const onHand = [t('onHand'), sumDecimals(balances)];
+  if (lotOrSerial) {
+    return [
+      onHand,
+      [
+        t('usable'),
+        sumDecimals(
+          usableStock.filter(stock => stock.lotOrSerial === lotOrSerial),
+        ),
+      ],
+    ];
+  }
+
+  const availableQty = getAvailableQty(state, {itemId: item.id}, today);
+  const pickedStock = balances.filter(
+    ({binId}) => state.get('bins', binId).kind === 'staging',
   );
   return [
-    [t('onHand'), sumDecimals(balances)],
-    [t('available'), sumDecimals(availableStock)],
-    [t('common:fields.reorderPoint'), item.reorderPoint],
+    onHand,
+    [
+      t('common:fields.reservedQty'),
+      subtractDecimals(
+        sumDecimals([...usableStock, ...pickedStock]),
+        availableQty,
+      ),
+    ],
+    [t('common:fields.availableQty'), availableQty],
+    [t('common:fields.incomingQty'), data?.data[0].incomingQty ?? '–'],
   ];
 }

@@ -3,8 +3,10 @@ import {
   UNSHIPPED_STATUSES,
 } from '@aisleworks/domain/features/sales/salesOrders.js';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/base/AppText.jsx';
 import DueDateText from '../../../components/base/DueDateText.jsx';
+import Icon from '../../../components/base/Icon.jsx';
 import {
   createCreatedAtColumn,
   createDueDateColumn,
@@ -15,14 +17,37 @@ import {listDateRangeFilters} from '../../../components/lists/commonFilters.js';
 import useWorkCounts from '../../../hooks/records/useWorkCounts.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
+import OrderStockBadge from './OrderStockBadge.jsx';
 import SalesDocumentList from './SalesDocumentList.jsx';
 import {SALES_ORDER_STAGES} from './stages.js';
 
 const UNSHIPPED_PARAMS = {status: UNSHIPPED_STATUSES.join()};
 
+function OrderNumber({order: {number, isPrioritized}}) {
+  const {t} = useTranslation('reservations');
+  return (
+    <View style={styles.number}>
+      <AppText numberOfLines={1} style={styles.numberText}>
+        {number}
+      </AppText>
+      {isPrioritized && (
+        <View role="img" aria-label={t('prioritized')}>
+          <Icon name="flag" size={14} />
+        </View>
+      )}
+    </View>
+  );
+}
+
 function listColumns(t) {
   return [
-    {name: 'number', label: t('order.column'), type: 'code', isSortable: true},
+    {
+      name: 'number',
+      label: t('order.column'),
+      type: 'code',
+      isSortable: true,
+      render: order => <OrderNumber order={order} />,
+    },
     {name: 'customerName', width: 200, isSortable: true},
     {
       name: 'customerReference',
@@ -33,6 +58,14 @@ function listColumns(t) {
     },
     createDueDateColumn(({status}) => UNSHIPPED_STATUSES.includes(status)),
     createStatusColumn(SALES_ORDER_STATUSES, {label: t('common:fields.stage')}),
+    {
+      name: 'shortLineCount',
+      label: t('reservations:stock'),
+      exportLabel: t('reservations:shortLineCount'),
+      width: 190,
+      isSecondary: true,
+      render: order => <OrderStockBadge order={order} />,
+    },
     createCreatedAtColumn(),
     {name: 'shippedAt', type: 'timestamp', isSortable: true, isHidden: true},
     {
@@ -54,13 +87,19 @@ export default function SalesOrderListScreen({navigation}) {
   const {today} = useWarehouse();
   const workCounts = useWorkCounts();
 
-  function renderDetails({status, dueDate, carrier, trackingNo}) {
+  function renderDetails(order) {
+    const {status, dueDate, carrier, trackingNo} = order;
     if (status === 'shipped') {
       return (
         <AppText variant="caption">{joinDetails(carrier, trackingNo)}</AppText>
       );
     }
-    return status === 'cancelled' ? null : <DueDateText date={dueDate} />;
+    return status === 'cancelled' ? null : (
+      <>
+        <OrderStockBadge order={order} />
+        <DueDateText date={dueDate} />
+      </>
+    );
   }
 
   return (
@@ -90,6 +129,20 @@ export default function SalesOrderListScreen({navigation}) {
           sort: 'dueDate',
           count: workCounts.lateOrders,
         },
+        {
+          value: 'short',
+          label: t('reservations:short'),
+          params: {isShort: true},
+          sort: 'dueDate',
+          count: workCounts.shortOrders,
+        },
+        {
+          value: 'held',
+          label: t('reservations:onHold'),
+          params: {...UNSHIPPED_PARAMS, isHeld: true},
+          count: workCounts.heldOrders,
+          isSecondary: !workCounts.heldOrders,
+        },
       ]}
       renderDetails={renderDetails}
       createAction={{
@@ -100,3 +153,8 @@ export default function SalesOrderListScreen({navigation}) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  number: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  numberText: {flexShrink: 1, fontWeight: '700'},
+});

@@ -111,9 +111,12 @@ function OrderPage({order}) {
       title={number}
       subtitle={t('order.title')}
       notices={
-        isRemainderCancelled && (
-          <Notice tone="warning" message={t('order.remainderCancelled')} />
-        )
+        <>
+          <ModuleSlot name="salesOrderNotices" order={order} />
+          {isRemainderCancelled && (
+            <Notice tone="warning" message={t('order.remainderCancelled')} />
+          )}
+        </>
       }
       subject={buildCustomerLink(order)}
       caption={t('common:createdAt', {time: formatTimestamp(order.createdAt)})}

@@ -5,6 +5,21 @@ const selectUnshippedOrders = (db, {warehouseId}) =>
 
 export default [
   {
+    name: 'heldOrders',
+    permission: 'sell',
+    selectRows: (db, user) =>
+      selectUnshippedOrders(db, user).where({isHeld: true}),
+  },
+  {
+    name: 'shortOrders',
+    permission: 'sell',
+    selectRows: (db, {warehouseId}) =>
+      db('reservations')
+        .distinct('refId')
+        .where({warehouseId, refType: 'salesOrder'})
+        .whereRaw('qty < qtyNeeded'),
+  },
+  {
     name: 'unshippedOrders',
     permission: 'sell',
     selectRows: selectUnshippedOrders,
