@@ -46,3 +46,10 @@ test('a manager takes over one API key of a user, whose deactivation revokes the
     [true, manager.user.id],
   ]);
 });
+
+test('the header does not cover the sign-in card on a phone', async () => {
+  const {page} = await openApp();
+  await assert.doesNotReject(
+    page.getByRole('heading', {level: 2}).click({trial: true}),
+  );
+});

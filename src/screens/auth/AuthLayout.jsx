@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     maxWidth: 460,
     alignSelf: 'center',
   },
-  overlapping: {marginTop: -56, padding: metrics.gutter},
+  overlapping: {zIndex: 2, marginTop: -56, padding: metrics.gutter},
   halves: {flexGrow: 1, flexDirection: 'row'},
   half: {flex: 1, justifyContent: 'center'},
   card: {padding: 8},
