@@ -73,9 +73,13 @@ export default class Posting {
 
   /**
    * Throws `error`, which a decision on the record `{collection, id}` causes, unless the work was queued
-   * before its device could know. The goods have then moved, so it posts and managers get an exception.
+   * before its device could know. The goods have then moved, so it posts and managers get an exception
+   * with `message`.
    */
-  refuseUnlessLate(error, {collection, id, itemId, lotOrSerial}) {
+  refuseUnlessLate(
+    error,
+    {collection, id, itemId, lotOrSerial, message = error.message},
+  ) {
     if (this.isApproved) {
       return;
     }
@@ -86,7 +90,7 @@ export default class Posting {
     const subject = {
       itemId,
       lotOrSerial,
-      details: {code: error.code, error: error.message},
+      details: {code: error.code, error: message},
     };
     const openException = this.state
       .find('stockExceptions', 'refId', this.transaction.refId)
@@ -158,7 +162,11 @@ export default class Posting {
     const collection = ORDER_COLLECTIONS[refType];
     const order = this.getWarehouseRecord(collection, id, 'order');
     if (lateStatuses.includes(order.status)) {
-      this.refuseUnlessLate(createStatusError(order), {collection, id});
+      this.refuseUnlessLate(createStatusError(order), {
+        collection,
+        id,
+        message: `${order.number} was set to ${order.status}.`,
+      });
     } else {
       assertStatus(order, statuses);
     }

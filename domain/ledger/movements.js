@@ -38,7 +38,17 @@ function changeBalance(posting, key, qtyChange) {
   const {state} = posting;
   const bin = posting.getBin(key.binId);
   if (bin.deleted) {
-    throw createError('DELETED_REFERENCE', {name: bin.code});
+    posting.refuseUnlessLate(
+      createError('DELETED_REFERENCE', {name: bin.code}),
+      {
+        collection: 'bins',
+        id: bin.id,
+        itemId: key.itemId,
+        message: `${bin.code} was deleted, and has been restored.`,
+      },
+    );
+    // No task can reach stock in a deleted bin.
+    state.put('bins', {...bin, deleted: false});
   }
   const availableQty = getBalanceQty(state, key);
   const qty = addDecimals(availableQty, qtyChange);

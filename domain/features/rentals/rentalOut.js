@@ -84,7 +84,10 @@ export default {
   applyEffects(posting, {id, customerId, rentalType, dueDate, note, lines}) {
     const customer = posting.getRecord('customers', customerId, 'customer');
     if (customer.deleted) {
-      throw createError('DELETED_REFERENCE', {name: customer.name});
+      posting.refuseUnlessLate(
+        createError('DELETED_REFERENCE', {name: customer.name}),
+        {collection: 'customers', id: customerId},
+      );
     }
     const checkout = {
       id,
