@@ -11,6 +11,7 @@ import {listLotHistory, lotHistoryEntrySchema} from './history.js';
 import {getDescribedLot, LOT_LIST} from './repository.js';
 import {lotSchema} from './schemas.js';
 import {setExpiryDate, setHolds} from './service.js';
+import {addLotSpellingHook} from './spelling.js';
 
 const config = {permission: 'manage'};
 
@@ -25,6 +26,7 @@ const HOLD_ROUTES = [
 
 export default function registerLotRoutes(app) {
   const {db} = app;
+  addLotSpellingHook(app);
 
   app.get('/lots', defineWarehouseListRoute(db, {...config, ...LOT_LIST}));
 

@@ -92,10 +92,16 @@ export async function enrolUnits(trx, user, inputs) {
 
 /** Returns the unit, or throws a 404, or a 403 when it belongs to another warehouse. */
 export async function getUnitBySerial(db, user, serial) {
-  const [unit] = await rentalUnitRepository.findByColumn(db, 'serial', [
+  const exactUnits = await rentalUnitRepository.findByColumn(db, 'serial', [
     serial,
   ]);
-  if (!unit) {
+  const [unit, otherUnit] =
+    exactUnits.length > 0
+      ? exactUnits
+      : await rentalUnitRepository.findWhere(db, query =>
+          query.whereRaw('UPPER(serial) = UPPER(?)', [serial]),
+        );
+  if (!unit || otherUnit) {
     throw createError('NOT_FOUND', {label: rentalUnitRepository.label});
   }
   resolveWarehouseId(user, unit.warehouseId);

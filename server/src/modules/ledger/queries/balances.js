@@ -5,8 +5,10 @@ import {
   getLotId,
 } from '@aisleworks/domain/common/codes.js';
 import {dateField, idField} from '@aisleworks/domain/common/fields.js';
+import RecordStore from '@aisleworks/domain/common/RecordStore.js';
 import {mergeLines} from '@aisleworks/domain/ledger/lines.js';
 import {balanceRecord, lotRecord} from '@aisleworks/domain/ledger/records.js';
+import {matchLotSpellings} from '@aisleworks/domain/ledger/tracking.js';
 import {differenceBy, sortBy, uniqBy} from 'es-toolkit';
 import {z} from 'zod';
 import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
@@ -174,4 +176,12 @@ export async function findLotsInAnyCase(db, lines) {
     foldCase(line.lotOrSerial),
   ]);
   return [...lots, ...(await findByColumn('foldedCode', foldedKeys))];
+}
+
+/** `matchLotSpellings` against the stored lots. */
+export async function matchStoredLotSpellings(db, lines) {
+  return matchLotSpellings(
+    RecordStore.from({lots: await findLotsInAnyCase(db, lines)}),
+    lines,
+  );
 }

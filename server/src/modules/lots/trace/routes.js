@@ -5,6 +5,7 @@ import {
 import {z} from 'zod';
 import {CSV_RESPONSE, sendCsv} from '../../../csv/sendCsv.js';
 import {runInSnapshot, runInTransaction} from '../../../database/connection.js';
+import {addLotSpellingHook} from '../spelling.js';
 import {CUSTOMER_COLUMNS, listCustomerRows} from './customerRows.js';
 import {traceSchema} from './schemas.js';
 import {setAffectedHolds, traceLot} from './service.js';
@@ -13,6 +14,7 @@ const config = {permission: 'manage'};
 
 export default function registerTraceRoutes(app) {
   const {db} = app;
+  addLotSpellingHook(app);
 
   app.get('/trace', {
     config,
