@@ -18,11 +18,13 @@ function listLinks({
   lotOrSerial,
   details,
 }) {
-  return ['recount', 'shortPick'].includes(kind)
-    ? [['count', 'Count', {binId: details.binId}]]
+  // Among discards, only a count's lines have a `binId`.
+  const binId = details.binId ?? details.lines?.[0]?.binId;
+  return binId
+    ? [['count', 'Count', {binId}]]
     : compact([
         lotOrSerial && ['trace', 'Trace', {itemId, lotOrSerial}],
-        kind === 'lateWork' &&
+        ['lateWork', 'discard'].includes(kind) &&
           refNumber && ['order', upperFirst(refType), {id: refId}],
       ]);
 }
