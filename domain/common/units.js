@@ -53,6 +53,11 @@ export function isMeasuredUnit(uom) {
   return (parseUnit(uom).dimension ?? 'pieces') !== 'pieces';
 }
 
+/** Returns true for two spellings of one unit. */
+export function isSameUnit(uom, otherUom) {
+  return parseUnit(uom).code === parseUnit(otherUom).code;
+}
+
 /** Returns `measure` (`{qty, uom}`) in `targetUom`, or undefined when the units are not convertible. */
 export function convertMeasure(measure, targetUom) {
   const [source, target] = [parseUnit(measure.uom), parseUnit(targetUom)];

@@ -2,7 +2,7 @@ import {isNotNil} from 'es-toolkit';
 import {multiplyDecimals, QUANTITY_SCALE} from '../../common/decimal.js';
 import {DATE_TYPE} from './dates.js';
 import {MESSAGES} from './messages.js';
-import {NUMBER_TYPE} from './numbers.js';
+import {CURRENCY_SYMBOL, NUMBER_TYPE} from './numbers.js';
 
 const LOCALIZED_TYPES = {
   number: NUMBER_TYPE,
@@ -58,6 +58,20 @@ export function matchesCorruptionPattern(text) {
   );
 }
 
+function getCurrencySymbol(currency) {
+  return new Intl.NumberFormat('en', {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'narrowSymbol',
+  })
+    .formatToParts(0)
+    .find(part => part.type === 'currency').value;
+}
+
+function findCurrencySign(text) {
+  return (CURRENCY_SYMBOL.exec(text) ?? CURRENCY_CODE.exec(text))?.[0].trim();
+}
+
 function findTextError(text, type) {
   if (SPREADSHEET_ERROR.test(text)) {
     return MESSAGES.spreadsheetError(text);
@@ -77,13 +91,14 @@ function findTextError(text, type) {
 export default class CellParser {
   detectedConventions = new Set();
 
-  /** Whether a cell of a `percent` column had a percent sign or format. */
-  hasPercentSign = false;
-
   constructor(options, {onError, onWarning}) {
     this.options = options;
     this.onError = onError;
     this.onWarning = onWarning;
+    this.currencySigns = options.currency && [
+      options.currency,
+      getCurrencySymbol(options.currency),
+    ];
   }
 
   /**
@@ -98,10 +113,36 @@ export default class CellParser {
     } else if (cell instanceof Date) {
       this.parseDateCell(row, column, type, cell);
     } else if (LOCALIZED_TYPES[type]) {
-      this.hasPercentSign ||= type === 'percent' && PERCENT_SIGN.test(cell);
+      this.readUnit(row, column, type, cell);
       this.parseLocalizedCell(row, column, type, this.removeUnit(cell, type));
+    } else if (type === 'currency') {
+      this.checkCurrency(row, cell);
     } else {
       this.parseTextCell(row, column, type, cell);
+    }
+  }
+
+  checkCurrency(row, sign) {
+    if (
+      this.currencySigns &&
+      !this.currencySigns.includes(sign.toUpperCase())
+    ) {
+      this.onWarning(
+        row,
+        MESSAGES.assumedCurrency(sign, this.options.currency),
+      );
+    }
+  }
+
+  /** Checks the currency of `cell`. In a `percent` column, its sign sets `row[column + 'Unit']` to `percent` or `amount`. */
+  readUnit(row, column, type, cell) {
+    const sign =
+      LOCALIZED_TYPES[type] === NUMBER_TYPE && findCurrencySign(cell);
+    if (sign) {
+      this.checkCurrency(row, sign);
+    }
+    if (type === 'percent' && (sign || PERCENT_SIGN.test(cell))) {
+      row[`${column}Unit`] = sign ? 'amount' : 'percent';
     }
   }
 
@@ -163,8 +204,10 @@ export default class CellParser {
 
   parseFormattedCell(row, column, type, cell) {
     const text = LOCALIZED_TYPES[type] ? null : cell.text;
+    if (cell.format.includes('%')) {
+      this.readUnit(row, column, type, '%');
+    }
     if (type === 'percent' && cell.isPercent) {
-      this.hasPercentSign = true;
       this.parseCell(row, column, type, cell.number * 100);
     } else if (text === null && type === 'code') {
       this.onError(row, column, MESSAGES.formattedCode(cell));

@@ -1,6 +1,7 @@
 import {mapValues, omit} from 'es-toolkit';
 import {
   defineCode,
+  defineCurrency,
   defineDate,
   defineNumber,
   definePercent,
@@ -88,6 +89,10 @@ export const ENTITY_COLUMNS = {
       'batch',
       'serial',
       'serial number',
+      'lot no',
+      'batch number',
+      'batch no',
+      'serial no',
     ),
     expiryDate: defineDate('expiry', 'expiration date', 'best before'),
     unitCost: UNIT_COST,
@@ -98,7 +103,18 @@ export const ENTITY_COLUMNS = {
     qtyPer: makeRequired(defineNumber('qty')),
   },
   'purchase-orders': {
-    number: makeRequired(defineCode('order number', 'po number', 'po')),
+    number: makeRequired(
+      defineCode(
+        'order number',
+        'po number',
+        'po',
+        'po no',
+        'purchase order number',
+        'purchase order',
+        'order no',
+        'order',
+      ),
+    ),
     supplier: makeRequired(SUPPLIER),
     sku: makeRequired(SKU),
     qtyOrdered: QTY_ORDERED,
@@ -111,13 +127,29 @@ export const ENTITY_COLUMNS = {
       'price',
       'rate',
     ),
-    qtyReceived: defineNumber(),
+    qtyReceived: defineNumber('received qty'),
     supplierExternalId: defineCode('supplier id'),
-    status: defineText('order status', 'po status', 'purchase order status'),
+    status: defineText(
+      'order status',
+      'po status',
+      'purchase order status',
+      'document status',
+    ),
     note: defineText('notes'),
   },
   'sales-orders': {
-    number: makeRequired(defineCode('order number', 'so number')),
+    number: makeRequired(
+      defineCode(
+        'order number',
+        'so number',
+        'so no',
+        'so',
+        'sales order number',
+        'sales order',
+        'order no',
+        'order',
+      ),
+    ),
     ...CUSTOMER_COLUMNS,
     customerEmail: defineText('email'),
     sku: makeRequired(SKU),
@@ -127,7 +159,12 @@ export const ENTITY_COLUMNS = {
     dueDate: defineDate('due', 'delivery date'),
     customerReference: defineCode('reference'),
     externalId: defineCode(),
-    status: defineText('order status', 'so status', 'sales order status'),
+    status: defineText(
+      'order status',
+      'so status',
+      'sales order status',
+      'document status',
+    ),
     note: defineText('notes'),
     ...ADDRESS_COLUMNS,
   },
@@ -188,8 +225,26 @@ const ORDER_TOTAL = defineTotal(
   'amount',
 );
 
+const CURRENCY = defineCurrency('currency code');
+const ORDER_CHECK_COLUMNS = {
+  deliveryStatus: defineText(
+    'fulfillment status',
+    'fulfilment status',
+    'shipment status',
+    'shipping status',
+    'receipt status',
+  ),
+  uom: ITEM_COLUMNS.uom,
+  currency: CURRENCY,
+  fileTotal: ORDER_TOTAL,
+};
+
 const IMPORT_ONLY_COLUMNS = {
+  items: {currency: CURRENCY},
+  boms: {uom: ITEM_COLUMNS.uom},
   stock: {
+    uom: ITEM_COLUMNS.uom,
+    currency: CURRENCY,
     fileTotal: defineTotal(
       'stock value',
       'inventory value',
@@ -198,8 +253,16 @@ const IMPORT_ONLY_COLUMNS = {
       'value',
     ),
   },
-  'purchase-orders': {discountPct: DISCOUNT, fileTotal: ORDER_TOTAL},
-  'sales-orders': {fileTotal: ORDER_TOTAL},
+  'purchase-orders': {discountPct: DISCOUNT, ...ORDER_CHECK_COLUMNS},
+  'sales-orders': {
+    qtyShipped: defineNumber(
+      'shipped qty',
+      'qty delivered',
+      'delivered qty',
+      'qty fulfilled',
+    ),
+    ...ORDER_CHECK_COLUMNS,
+  },
 };
 
 /** Every column that an import reads, including those that no template or export has. */

@@ -62,6 +62,7 @@ function formatAmount(amount) {
 export const MESSAGES = {
   wrongEncoding: encoding =>
     `The file is not ${encoding.toUpperCase()} text. Choose its encoding, such as windows-1252 or utf-16le, or save it as “CSV UTF-8” or as XLSX.`,
+  markedAsUtf8: 'The file is marked as UTF-8. Choose that encoding.',
   unreadableWorkbook:
     'The file is not a readable XLSX workbook. Save it again as XLSX without a password, or as CSV UTF-8.',
   missingSheet: name =>
@@ -93,6 +94,12 @@ export const MESSAGES = {
   invalidNumber: value => `${quoteValue(value)} is not a number.`,
   otherCurrency: (value, currency) =>
     `${quoteValue(value)} is not a number or an amount in ${currency}.`,
+  assumedCurrency: (value, currency) =>
+    `Amounts in ${quoteValue(value)} are stored as ${currency}, without conversion.`,
+  otherUnit: ({sku, uom}, fileUom) =>
+    `${sku} is kept in ${uom}, not in ${quoteValue(fileUom)}. Give this row in ${uom}.`,
+  assumedUnit: ({sku, uom}, fileUom) =>
+    `${sku} is kept in ${uom}. Quantities in ${quoteValue(fileUom)} are stored as ${uom}, without conversion.`,
   roundedNumber: (value, roundedValue) =>
     `Numbers are rounded to 4 decimals: ${value} becomes ${roundedValue}.`,
   ambiguousNumber: value =>
@@ -115,6 +122,8 @@ export const MESSAGES = {
   notEditable: (name, status) =>
     `${name} is ${status} and differs from the file, so it cannot be changed.`,
   finishedOrder: status => `The order is already ${status}.`,
+  partlyShipped:
+    'Some of this order has shipped. To import the rest, enter the remaining quantities and clear the shipped ones.',
   unknownStatus: status =>
     `The status ${quoteValue(status)} is not known to mean open. Change it to “open” to import this.`,
   discountUnit: discount =>
@@ -163,6 +172,7 @@ export const MESSAGES = {
   checkoutDiffers: serial =>
     `${serial} is already in the fleet. Check it out, check it in or extend it in Rentals.`,
   totalsRow: 'This is a totals row.',
+  belowTotals: 'It is below the totals, so it is read as the report’s footer.',
   footerRow: 'It has no account, so it is read as the report’s footer.',
   noSku: 'It has no SKU.',
   noTrackingNo: 'It has no tracking number.',

@@ -2,7 +2,7 @@ import {MESSAGES} from './messages.js';
 
 const PLAIN_INTEGER = /^\d{1,15}$/;
 const MAX_NUMBER_LENGTH = 40;
-const CURRENCY_SYMBOL = /^[$€£¥]\s*|\s*[$€£¥]$/;
+export const CURRENCY_SYMBOL = /^[$€£¥]\s*|\s*[$€£¥]$/;
 
 const NOTATIONS = {
   point: {

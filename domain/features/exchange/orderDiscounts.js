@@ -10,6 +10,7 @@ import {MESSAGES} from './messages.js';
 
 // The discount column of an order file holds percentages or amounts (its `unit`), of lines or of
 // whole orders (its `scope`). An order stores at most one percentage; the rest become net prices.
+// A cell with a percent or currency sign has its own unit, `row.discountPctUnit`.
 
 const UNITLESS_HEADER = /^((line|item|order) ?)?disc(ount|\.)?$/i;
 const AMOUNT_HEADER = /amount|value/i;
@@ -19,11 +20,11 @@ const ORDER_HEADER = /order|entity/i;
 const listDiscounts = rows =>
   uniq(rows.map(row => row.discountPct).filter(isNotNil));
 
-function detectUnit(header, hasPercentSign) {
-  if (!hasPercentSign && UNITLESS_HEADER.test(header)) {
+function detectUnit(header) {
+  if (UNITLESS_HEADER.test(header)) {
     return undefined;
   }
-  return !hasPercentSign && AMOUNT_HEADER.test(header) ? 'amount' : 'percent';
+  return AMOUNT_HEADER.test(header) ? 'amount' : 'percent';
 }
 
 function detectScope(header, orders) {
@@ -39,10 +40,10 @@ function detectScope(header, orders) {
 /** Returns the `{unit, scope}` of the file whose rows are grouped in `orders`. Each is undefined when nothing decides it. */
 export function getDiscountConvention(
   orders,
-  {header = '', hasPercentSign, discountUnit, discountScope},
+  {header = '', discountUnit, discountScope},
 ) {
   return {
-    unit: discountUnit ?? detectUnit(header, hasPercentSign),
+    unit: discountUnit ?? detectUnit(header),
     scope: discountScope ?? detectScope(header, orders),
   };
 }
@@ -53,8 +54,8 @@ export function deductLineAmount(unitPrice, qty, amount) {
 }
 
 /** Returns the discount of each of `lines` as a net price. */
-function listNetPrices(lines, unit, onError) {
-  return lines.map(({row, qty, unitPrice, discount}) => {
+function listNetPrices(lines, onError) {
+  return lines.map(({row, qty, unitPrice, discount, unit}) => {
     if (!discount) {
       return undefined;
     }
@@ -77,7 +78,7 @@ function listNetPrices(lines, unit, onError) {
  */
 export function resolveDiscounts(
   lines,
-  {unit, scope, hasOrderDiscount, onError},
+  {unit: defaultUnit, scope, hasOrderDiscount, onError},
 ) {
   const rows = lines.map(line => line.row);
   const discounts = listDiscounts(rows);
@@ -86,10 +87,18 @@ export function resolveDiscounts(
     return {discountPct: discounts[0]};
   }
   const discount = discountedRow.discountPct;
-  const isUniformPercentage =
-    unit === 'percent' && rows.every(row => row.discountPct === discount);
-  if (!unit) {
-    onError(discountedRow, MESSAGES.discountUnit(discount), 'discountUnit');
+  const getUnit = row => row.discountPctUnit ?? defaultUnit;
+  const unit = getUnit(discountedRow);
+  const hasSameDiscount = row =>
+    row.discountPct === discount && getUnit(row) === unit;
+  const isUniformPercentage = unit === 'percent' && rows.every(hasSameDiscount);
+  const unitlessRow = rows.find(row => row.discountPct && !getUnit(row));
+  if (unitlessRow) {
+    onError(
+      unitlessRow,
+      MESSAGES.discountUnit(unitlessRow.discountPct),
+      'discountUnit',
+    );
     return {};
   }
   if (!scope && !isUniformPercentage && rows.length > 1) {
@@ -100,14 +109,15 @@ export function resolveDiscounts(
     const discountedLines = lines.map(line => ({
       ...line,
       discount: line.row.discountPct,
+      unit: getUnit(line.row),
     }));
     return {
       discountPct: 0,
-      netPrices: listNetPrices(discountedLines, unit, onError),
+      netPrices: listNetPrices(discountedLines, onError),
     };
   }
   const conflictingRow = rows.find(
-    row => (row.discountPct ?? discount) !== discount,
+    row => isNotNil(row.discountPct) && !hasSameDiscount(row),
   );
   const limit = unit === 'percent' ? 100 : calculateTotal(lines);
   if (conflictingRow) {

@@ -12,12 +12,12 @@ const PARTLY_RECEIVED_STATUS = /^(partial|part(ial)?ly received)$/;
 const FINISHED_STATUS =
   /^(received|closed|shipped|fulfilled|delivered|invoiced|billed|completed?|cancell?ed|void(ed)?|refunded)$/;
 
-/**
- * Returns why the status of an order's `row` excludes it, if it does. Only a status known to be open
- * creates open work. `before` is the stored order, and `hasDrafts` is true when its kind has drafts.
- */
-export function getStatusSkipReason(row, {before, hasDrafts}) {
-  const status = (row.status ?? 'open').toLowerCase().replace(/[\s_-]+/g, ' ');
+const STARTED_DELIVERY_STATUS = /^(full|part)/;
+
+const normalizeStatus = text => text.toLowerCase().replace(/[\s_-]+/g, ' ');
+
+function findStatusProblem(text, row, {before, hasDrafts}) {
+  const status = normalizeStatus(text);
   const isFinished = FINISHED_STATUS.test(status);
   if (
     OPEN_STATUS.test(status) ||
@@ -33,7 +33,27 @@ export function getStatusSkipReason(row, {before, hasDrafts}) {
   }
   return isFinished
     ? MESSAGES.finishedOrder(status)
-    : MESSAGES.unknownStatus(row.status);
+    : MESSAGES.unknownStatus(text);
+}
+
+/**
+ * Returns why the status of an order's `row` excludes it, if it does. Only a status known to be open
+ * creates open work. `before` is the stored order, and `hasDrafts` is true when its kind has drafts.
+ */
+export function getStatusSkipReason(row, options) {
+  const deliveryStatus = normalizeStatus(row.deliveryStatus ?? '');
+  const hasDelivery =
+    FINISHED_STATUS.test(deliveryStatus) ||
+    STARTED_DELIVERY_STATUS.test(deliveryStatus);
+  return (
+    findStatusProblem(row.status ?? 'open', row, options) ??
+    (hasDelivery ? findStatusProblem(row.deliveryStatus, row, options) : null)
+  );
+}
+
+/** Returns why an order is excluded when one of its `rows` has shipped, since it would be picked again. */
+export function getShippedSkipReason(rows) {
+  return rows.some(row => row.qtyShipped > 0) ? MESSAGES.partlyShipped : null;
 }
 
 /**

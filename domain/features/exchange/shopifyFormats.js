@@ -135,6 +135,7 @@ export const shopifyOrders = {
     company: ['Shipping Company'],
     billingName: ['Billing Name'],
     note: ['Notes'],
+    currency: ['Currency'],
     fileTotal: ['Total'],
     subtotal: ['Subtotal'],
     shippingAmount: ['Shipping'],

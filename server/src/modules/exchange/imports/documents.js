@@ -13,6 +13,7 @@ import {customerRepository} from '../../partners/repository.js';
 import {ROWS_PER_BATCH} from './batches.js';
 import {hasChanges, pickChanges} from './changes.js';
 import {getNameKey} from './recordIndexes.js';
+import {checkRowUnit} from './references.js';
 
 // A document is an order, an opportunity or a bill of materials: one row for each of its lines.
 
@@ -88,6 +89,7 @@ export function buildLines(
     if (!item || !input) {
       return null;
     }
+    checkRowUnit(report, row, item);
     const qtyField = getQtyField(input);
     report.captureError(row, qtyField, () =>
       assertOrderQuantity(item, input[qtyField]),

@@ -29,6 +29,15 @@ test('a file that is not UTF-8 asks for its encoding, and is then read with it',
   }
 });
 
+test('a file that is marked as UTF-8 is not read in another encoding', async () => {
+  const {details} = await importCsv(
+    'customers',
+    ['\ufeffcode,name', '1,Größe'],
+    {encoding: 'windows-1252'},
+  );
+  assert.deepEqual(details.questions, ['encoding']);
+});
+
 test('a title with a date is not the header, and the option chooses any row', async () => {
   const getHeaderRow = async (title, options) =>
     (
@@ -52,7 +61,10 @@ test('a last row of totals is skipped wherever its label is, and a record that r
     ['items', [...items, 'Total,,3.5,7'], [4]],
     ['items', [...items, '123,Total,5,'], []],
     ['items', [...items, ',,9,'], ['4:sku']],
+    ['items', [...items, 'Subtotal,,3.5,7', 'Total,,3.5,7'], [4, 5]],
     ['customers', [...customers, 'Total;;7'], [3]],
+    ['customers', [...customers, 'Total;;7', 'Printed 8 Jan;;'], [3, 4]],
+    ['customers', [...customers, 'Total;;7', 'Yew Farm;;2'], []],
     ['customers', [...customers, 'Total;0147444546;7'], []],
   ]) {
     const result = await importCsv(entity, lines, {dryRun: true});

@@ -1,4 +1,5 @@
 import {foldCase} from '@aisleworks/domain/common/codes.js';
+import {convertMeasure, isSameUnit} from '@aisleworks/domain/common/units.js';
 import {MESSAGES} from '@aisleworks/domain/features/exchange/messages.js';
 import {queryInChunks} from '../../../database/bulk.js';
 import {listValues} from './batches.js';
@@ -50,4 +51,20 @@ export async function loadBinResolver({db, user, report}, rows) {
       .whereIn('codeKey', keys),
   );
   return createResolver(report, 'bin', bins);
+}
+
+/** Reports a `row.uom` that is not the unit of `item`. An inconvertible one may be a synonym, so it only warns. */
+export function checkRowUnit(report, row, item) {
+  if (!item || !row.uom || isSameUnit(row.uom, item.uom)) {
+    return;
+  }
+  if (convertMeasure({qty: 1, uom: row.uom}, item.uom) === undefined) {
+    report.addWarning(
+      row,
+      MESSAGES.assumedUnit(item, row.uom),
+      `${row.uom}|${item.uom}`,
+    );
+  } else {
+    report.addError(row, 'uom', MESSAGES.otherUnit(item, row.uom));
+  }
 }

@@ -68,7 +68,6 @@ async function runImport(db, user, {onProgress = () => {}, ...request}) {
           user,
           options,
           format: file.format,
-          hasPercentSign: file.hasPercentSign,
           report,
           onProgress: fraction => onProgress('checking', fraction),
         }),

@@ -12,7 +12,7 @@ import {
   loadAcyclicGraph,
 } from '../../../production/boms/service.js';
 import {generateBatches, groupRows} from '../batches.js';
-import {loadItemResolver} from '../references.js';
+import {checkRowUnit, loadItemResolver} from '../references.js';
 
 const SKU_COLUMNS = ['parentSku', 'componentSku'];
 const quantitySchema = bomLineSchema.pick({qtyPer: true});
@@ -25,6 +25,7 @@ function readBom(report, group, resolveItem) {
     const component = resolveItem(row, 'componentSku');
     if (component) {
       claimComponent(row, 'componentSku', component.sku);
+      checkRowUnit(report, row, component);
     }
     if (report.parseInput(row, quantitySchema, row) && component) {
       report.captureError(row, 'qtyPer', () =>

@@ -27,7 +27,12 @@ export function applyDiscounts(report, rows, definition) {
   const isPercentColumn =
     discountConvention.unit === 'percent' && report.layout.mapping.discountPct;
   const netRows = rows.map((row, index) => {
-    if (isPercentColumn && row.discountPct > 0 && row.discountPct < 1) {
+    if (
+      isPercentColumn &&
+      !row.discountPctUnit &&
+      row.discountPct > 0 &&
+      row.discountPct < 1
+    ) {
       report.addWarning(
         row,
         MESSAGES.fractionalDiscount(row.discountPct),

@@ -3,7 +3,10 @@ import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
 import {MESSAGES} from '@aisleworks/domain/features/exchange/messages.js';
 import {getDiscountConvention} from '@aisleworks/domain/features/exchange/orderDiscounts.js';
-import {getStatusSkipReason} from '@aisleworks/domain/features/exchange/orderRows.js';
+import {
+  getShippedSkipReason,
+  getStatusSkipReason,
+} from '@aisleworks/domain/features/exchange/orderRows.js';
 import {partial, pick} from 'es-toolkit';
 import {groupRows, listValues} from '../batches.js';
 import {hasChanges, pickChanges} from '../changes.js';
@@ -53,10 +56,14 @@ function planOrder(orderRows, before, context, definition) {
     ...definition.lineColumns,
     ...(format?.lineColumns ?? []),
     'discountPct',
+    'discountPctUnit',
     'fileTotal',
+    'qtyShipped',
+    'uom',
   ]);
   const skipReason =
     getStatusSkipReason(row, {before, hasDrafts: definition.hasDrafts}) ??
+    getShippedSkipReason(group) ??
     getRefundSkipReason(row, before, context);
   if (skipReason) {
     group.forEach(line => report.skipRow(line, skipReason));
@@ -154,13 +161,12 @@ async function prepareOrders(groups, context, definition) {
 }
 
 async function planOrders(definition, rows, context) {
-  const {report, options, hasPercentSign} = context;
+  const {report, options} = context;
   const groups = await groupRows(rows, getNumberKey);
   const summaries = [];
   const discountConvention = getDiscountConvention(groups, {
     ...options,
     header: report.layout.mapping.discountPct,
-    hasPercentSign,
   });
   const plan = await planWithNewCustomers(context, newCustomersByKey =>
     planRecords(groups, context, {

@@ -20,6 +20,7 @@ import {inboundLineSchema} from '@aisleworks/domain/ledger/schemas.js';
 import {evaluateStockTransaction} from '@aisleworks/domain/transactions.js';
 import {isNotNil} from 'es-toolkit';
 import {loadPostingState} from '../../../ledger/posting/loadPostingState.js';
+import {matchStoredLotSpellings} from '../../../ledger/queries/balances.js';
 import {findMovedBalanceIds} from '../../../ledger/queries/itemHistory.js';
 import {
   findMovedItemIds,
@@ -31,7 +32,11 @@ import {
   listValues,
   ROWS_PER_BATCH,
 } from '../batches.js';
-import {loadBinResolver, loadItemResolver} from '../references.js';
+import {
+  checkRowUnit,
+  loadBinResolver,
+  loadItemResolver,
+} from '../references.js';
 import {planCorrections} from './stockCorrections.js';
 import {buildOpeningAdjustment, postOpeningMovements} from './stockPosting.js';
 
@@ -56,17 +61,21 @@ async function readTargets(rows, context) {
   const resolveItem = await loadItemResolver(context, rows);
   const resolveBin = await loadBinResolver(context, rows);
   const claimBalance = report.createDuplicateCheck('stock');
-  return rows.flatMap(row => {
+  const lines = rows.flatMap(row => {
     const item = resolveItem(row, 'sku');
     const bin = resolveBin(row, 'bin');
     const input = report.parseInput(row, rowSchema, row);
-    if (!report.isAccepted(row)) {
-      return [];
-    }
-    const key = {itemId: item.id, binId: bin.id, ...input};
-    const id = getBalanceId(key);
+    checkRowUnit(report, row, item);
+    return report.isAccepted(row)
+      ? {itemId: item.id, binId: bin.id, ...input, row, item}
+      : [];
+  });
+  return (await matchStoredLotSpellings(context.db, lines)).flatMap(line => {
+    const {row, lotOrSerial} = line;
+    const id = getBalanceId(line);
+    report.reviseSample(row, {lotOrSerial});
     return claimBalance(row, 'sku', `${row.sku} in ${row.bin}`, id)
-      ? {id, ...key, warehouseId: user.warehouseId, row, item}
+      ? {id, ...line, warehouseId: user.warehouseId}
       : [];
   });
 }

@@ -18,6 +18,7 @@ import {cleanCell, getCellText, isFilled} from './cells.js';
 
 const MAX_SHEET_ROW_COUNT = 1_048_576;
 const MAX_DISPLAY_LENGTH = 100;
+const MAX_FOOTER_ROW_COUNT = 6;
 const CODE_FENCE = /^(`{3,}|~{3,})\w*$/;
 
 const formatCell = cell => getCellText(cell).slice(0, MAX_DISPLAY_LENGTH);
@@ -42,6 +43,9 @@ export default class TableReader {
 
   /** Those of `rows` whose fields do not line up with the header. They only tell which record is incomplete. */
   malformedRows = new Set();
+
+  /** The cells of the last of `rows`, which may be totals and a footer. */
+  trailingCells = [];
 
   /** The cells of each row, kept only with `options.includeRefusedFile`. */
   cellsByRow = new Map();
@@ -183,7 +187,10 @@ export default class TableReader {
       }
     }
     this.rows.push(row);
-    this.lastCells = cells;
+    this.trailingCells.push(cells);
+    if (this.trailingCells.length > MAX_FOOTER_ROW_COUNT) {
+      this.trailingCells.shift();
+    }
     if (this.options.includeRefusedFile) {
       this.cellsByRow.set(rowNumber, cells);
     }

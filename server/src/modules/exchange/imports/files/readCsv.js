@@ -43,6 +43,15 @@ function findNewline(text) {
 
 /** Node 20's TextDecoder reads windows-1252 as Latin-1, hence iconv-lite. */
 function decodeContent(content, encoding) {
+  // A single-byte encoding accepts most UTF-8, such as a file of refused rows, and garbles it.
+  if (
+    encoding !== 'utf-8' &&
+    content.toString('utf8', 0, 3) === Papa.BYTE_ORDER_MARK
+  ) {
+    throw createFileError(MESSAGES.markedAsUtf8, null, {
+      questions: ['encoding'],
+    });
+  }
   const text = iconv.decode(content, encoding);
   const hasInvalidBytes =
     encoding === 'utf-8' ? !isUtf8(content) : text.includes('\ufffd');

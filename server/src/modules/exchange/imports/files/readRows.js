@@ -5,7 +5,7 @@ import {isNil, partition, pickBy} from 'es-toolkit';
 import {generateBatches, groupRows} from '../batches.js';
 import {readCsv} from './readCsv.js';
 import TableReader from './TableReader.js';
-import {skipTotalsRow} from './totalsRow.js';
+import {skipTotalsRows} from './totalsRow.js';
 import {readXlsx} from './xlsx/readXlsx.js';
 
 async function applyFormat(format, rows, report) {
@@ -57,7 +57,7 @@ export async function readRows({entity, content, mediaType, options}, report) {
       Object.assign(row, fixedValues);
     }
   }
-  skipTotalsRow(reader);
+  skipTotalsRows(reader);
   const [imageRows, dataRows] = partition(
     allRows.filter(row => !malformedRows.has(row)),
     row => format?.isImageRow?.(row),
@@ -70,7 +70,6 @@ export async function readRows({entity, content, mediaType, options}, report) {
     allRows,
     format,
     imageRowCount: imageRows.length,
-    hasPercentSign: cellParser.hasPercentSign,
     source: {...reader.getSource(), delimiter: delimiter?.[0]},
   };
 }
