@@ -97,3 +97,22 @@ test('a counted expiry date that differs leads to the lot, whose date a manager 
     '2039-06-30',
   );
 });
+
+test('a discarded count leads to a new count of its bin', async () => {
+  const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
+  await manager.post('/discarded-stock-txns', {
+    id: crypto.randomUUID(),
+    type: 'count',
+    lines: [{itemId: item.id, binId: bin.id, expectedQty: 1, countedQty: 2}],
+  });
+  const app = await openApp('manager');
+  await app.pressCard('Needs a manager');
+
+  await app.pressButton('Count bin');
+  await app.findButton('Confirm count').waitFor();
+  await app.scanCodes(item.barcode);
+  await app.pressButton('Confirm count');
+  await app.waitForUnsentCount(0);
+
+  assert.deepEqual(await fixtures.getBalances(item), {[bin.code]: 1});
+});

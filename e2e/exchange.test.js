@@ -166,6 +166,7 @@ test('the preview asks what a discount applies to, and compares the order total 
     `number,customer,sku,qty,price,Discount %,Total\nIMP-1,${name},${sku},1,20,25,120\nIMP-1,${name},${sku},1,100,,`,
   );
   await app.pressButton('Preview');
+  await app.waitForText('Answer the question below');
   await app.pressButton('Choose discount scope');
   await app.pressButton('Its own line');
   await app.waitForText('IMP-1 totals 120.00 in the file and 115.00 here.');

@@ -17,9 +17,11 @@ function listLinks({
   itemId,
   lotOrSerial,
   details,
+  transaction,
 }) {
   // Among discards, only a count's lines have a `binId`.
-  const binId = details.binId ?? details.lines?.[0]?.binId;
+  const binId =
+    kind === 'discard' ? transaction?.lines?.[0]?.binId : details.binId;
   return binId
     ? [['count', 'Count', {binId}]]
     : compact([

@@ -88,7 +88,10 @@ export default function OutcomeStep({entity, importer, ...screenProps}) {
           message={
             warningCount > 0
               ? t('outcome.ready.warnings', {count: warningCount})
-              : t(`outcome.${status}.message`)
+              : t(`outcome.${status}.message`, {
+                  context:
+                    outcome.questions.length > 0 ? 'question' : undefined,
+                })
           }
         />
       }

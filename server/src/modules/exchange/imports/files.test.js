@@ -328,7 +328,7 @@ test('Markdown code fences around a one-column file are neither header nor data'
       },
     );
     assert.deepEqual(sampleRows, [
-      {rowNumber: 3, code: 'MD-1', barcode: 'MD-1'},
+      {rowNumber: 3, code: 'MD-1', barcode: 'MD-1', usage: 'pick'},
     ]);
   }
 });
