@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {range, sumBy} from 'es-toolkit';
+import {VIEWPORTS} from './support/AppDriver.js';
 import {startSuite} from './support/startSuite.js';
 
 const ORDER_COUNT = 60;
@@ -249,5 +250,56 @@ test('a batch without tote labels goes on after a cancellation and a short pick'
   assert.deepEqual(
     exceptions.map(({details}) => details.binCode),
     [farItem.bin.code],
+  );
+});
+
+test('a manager plans and assigns selected orders, and the picker hands the rest back', async () => {
+  const [nearItem, , , , farItem] = items;
+  const orders = [
+    await createOrder([nearItem, farItem]),
+    await createOrder([farItem]),
+  ];
+  const office = await openApp('manager', {viewport: VIEWPORTS.desktop});
+  await office.pressButton(/^Sales orders/, 'link');
+  for (const {number} of orders) {
+    await office.pressButton(new RegExp(number), 'checkbox');
+  }
+  await office.pressButton('Plan batches');
+  await office.fillField('Totes per cart', 2);
+  await office.pressButton('Plan batches');
+  await office.waitForText('1 batch planned');
+  await office.pressButton(/^Pick batches/, 'link');
+  const app = await openDevice(0);
+  await office.pressButton('Assign');
+  await office.pressCard('Picker 0');
+  await office.findButton('Release').waitFor();
+  await office.pressButton('Tote labels');
+  await office.waitForText('TOTE-001 and 23 more');
+
+  await app.pressButton('Pick');
+  await startNextBatch(app);
+  await pickStep(app);
+  await Promise.all([
+    app.page.waitForResponse('**/release'),
+    app.pressButton('Finish later'),
+  ]);
+
+  const [batch] = (await manager.get('/pick-batches?status=open')).data;
+  assert.deepEqual(
+    [
+      batch.status,
+      batch.orders.map(({status, isPending, toteCode}) => [
+        status,
+        isPending,
+        toteCode,
+      ]),
+    ],
+    [
+      'ready',
+      [
+        ['picking', false, 'TOTE-000'],
+        ['open', true, null],
+      ],
+    ],
   );
 });

@@ -26,6 +26,12 @@ const ITEM_ROWS = [
   ['KIT-200', 'Service kit P200', 'none', 14.3, 49, 10, null, 'A-04-1', 26],
 ];
 
+// prettier-ignore
+const WEIGHTS_BY_SKU = {
+  'BLT-M8-40': 0.02, 'WSH-M8': 0.002, 'CLP-040': 0.03, 'HOS-200': 1.4, 'HOS-600': 3.9, 'GSK-200': 0.05, 'SEA-050': 0.07,
+  'GRS-400': 0.45, 'STR-110': 0.6, 'VLV-040': 0.4, 'CPL-040': 0.25, 'BRG-6205': 0.13, 'PMP-200': 18.5, 'KIT-200': 0.8,
+};
+
 export const DEMO_ITEMS = ITEM_ROWS.map(
   ([
     sku,
@@ -38,7 +44,15 @@ export const DEMO_ITEMS = ITEM_ROWS.map(
     binCode,
     openingQty,
   ]) => ({
-    fields: {sku, name, tracking, unitCost, unitPrice, reorderPoint},
+    fields: {
+      sku,
+      name,
+      tracking,
+      unitCost,
+      unitPrice,
+      reorderPoint,
+      weightKg: WEIGHTS_BY_SKU[sku],
+    },
     supplierName,
     binCode,
     openingQty,

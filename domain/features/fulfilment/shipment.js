@@ -125,7 +125,7 @@ export default {
 
   applyEffects(posting, transaction) {
     const {order, unpackedStock} = getShippingOrder(posting);
-    const isCancelled = order.status === 'cancelled';
+
     if (listUnseenEdits(posting, ['customerName', 'shipTo']).length > 0) {
       reportOrderEdit(posting, order);
     }

@@ -114,11 +114,11 @@ export default function BatchListScreen({navigation, route}) {
       {selectedBatch && summary && (
         <FigureStrip
           values={[
-            [t('orderCount'), summary[view].orderCount],
-            ...listDistanceFigures(summary[view]),
+            [t('orders'), summary[view].orderCount],
             ...(view === 'open'
               ? [[t('dueToday'), summary.dueOrderCount]]
               : []),
+            ...listDistanceFigures(summary[view]),
           ]}
         />
       )}

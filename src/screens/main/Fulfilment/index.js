@@ -46,7 +46,13 @@ export default {
       permission,
       fallbackScreen: 'Pack',
     },
-    {name: 'PackAndShip', component: PackAndShipScreen, permission},
+    {
+      name: 'PackAndShip',
+      component: PackAndShipScreen,
+      permission,
+      fallbackScreen: 'Pack',
+      requiredParams: [],
+    },
     {
       name: 'ShipOrder',
       component: createStageScreen('shipment', ShipOrder),
