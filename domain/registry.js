@@ -7,12 +7,14 @@ import inventory from './features/inventory/index.js';
 import items from './features/items/index.js';
 import pallets from './features/pallets/index.js';
 import partners from './features/partners/index.js';
+import planning from './features/planning/index.js';
 import production from './features/production/index.js';
 import purchasing from './features/purchasing/index.js';
 import rentals from './features/rentals/index.js';
 import replenishment from './features/replenishment/index.js';
 import returns from './features/returns/index.js';
 import sales from './features/sales/index.js';
+import transfers from './features/transfers/index.js';
 import warehouses from './features/warehouses/index.js';
 
 /** The features that declare `records` (common/defineRecord.js) or transaction `handlers`. */
@@ -29,6 +31,8 @@ export const FEATURES = [
   fulfilment,
   batches,
   production,
+  transfers,
+  planning,
   returns,
   rentals,
   exceptions,

@@ -22,17 +22,14 @@ import {
   moveTask,
 } from './features/inventory/binTasks.js';
 import {componentReturnTask} from './features/production/componentReturnTask.js';
-import {
-  issueTask,
-  listComponentRows,
-  suggestIssueStock,
-} from './features/production/issueTask.js';
+import {issueTask, listComponentRows} from './features/production/issueTask.js';
 import {
   generateSerialLines,
   outputTask,
 } from './features/production/outputTask.js';
 import {receiveTask} from './features/purchasing/receiveTask.js';
 import {quarantineTask} from './features/returns/returnTasks.js';
+import {suggestDemandStock} from './scanning/demandTask.js';
 import {findDraftError} from './scanning/draftValidity.js';
 import {listEntryQuestions} from './scanning/questions.js';
 import {resolveScan} from './scanning/resolveScan.js';
@@ -79,7 +76,7 @@ test('a typed quantity is the total of its line, and is offered for the scanned 
   warehouse.addStock('RESIN', 'A', 20, 'R2');
   const order = warehouse.createWorkOrder('PUMP', {RESIN: 0.44});
   const session = warehouse.startTask(issueTask, order).scanCodes('R2');
-  const stock = suggestIssueStock(
+  const stock = suggestDemandStock(
     session.context,
     listComponentRows(session.context, order)[0],
   );

@@ -24,6 +24,7 @@ import {
 import {listRecordForms} from './support/forms/recordForms.js';
 import {listRentalForms} from './support/forms/rentalForms.js';
 import {listTableDialogs} from './support/forms/tableDialogs.js';
+import {listTransferForms} from './support/forms/transferForms.js';
 import {startSuite} from './support/startSuite.js';
 
 const SOURCE_URL = new URL('../src/', import.meta.url);
@@ -51,6 +52,7 @@ const context = {
     email: 'abbot@customer.test',
   }),
   supplier: await fixtures.createSupplier({name: 'Acme Valves'}),
+  depot: await fixtures.createWarehouse({name: 'Airport depot'}),
   webhookUrl: receiver.url,
 };
 await fixtures.addStock(context.item, context.bin, 1000);
@@ -71,6 +73,7 @@ const FORMS = [
   listRentalForms,
   listBinForms,
   listBatchForms,
+  listTransferForms,
   listActionForms,
   listConfirmations,
   listDeviceForms,

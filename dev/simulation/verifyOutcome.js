@@ -9,7 +9,14 @@ import TestDevice from '../testing/TestDevice.js';
 import {loadRecords} from './loadRecords.js';
 import {verifyBalances, verifyVariances} from './verifyStock.js';
 
-const UNSIMULATED_TYPES = ['palletMove', 'receiptCorrection'];
+const UNSIMULATED_TYPES = [
+  'transferOut',
+  'transferIn',
+  'transferReturn',
+  'transferWriteOff',
+  'palletMove',
+  'receiptCorrection',
+];
 
 /** Asserts that each transaction of a device was stored there, by the user that it is posted under. */
 function verifyAuthors({actions, backend}, records, postedRows) {

@@ -76,6 +76,7 @@ export const COLLECTION_INDEXES = {
     txnId: observation => observation.txnId,
   },
   orderEdits: {refId: edit => edit.refId},
+  reorderRules: {itemId: rule => rule.itemId},
   reservations: {itemId: reservation => reservation.itemId},
   stockExceptions: {refId: exception => exception.refId},
   rentalUnits: {

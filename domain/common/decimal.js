@@ -50,6 +50,11 @@ export function prorateDecimal(
     .toNumber();
 }
 
+/** Returns the smallest multiple of `step` that is not below `value`. */
+export function roundUpToMultiple(value, step) {
+  return Big(value).div(step).round(0, Big.roundUp).times(step).toNumber();
+}
+
 export function hasScale(value, scale) {
   return Number.isInteger(value) || Big(value).round(scale).eq(value);
 }

@@ -45,6 +45,8 @@ function assertReplicaDeclared(path, {fields}) {
 
 /**
  * Declares a record type: `collection`; `label`, its name in messages; `fields`; `isWarehouseScoped`;
+ * `warehouseFields`, when it belongs to more warehouses than that of `warehouseId`;
+ * `feedKey`, when its changes are published under another collection;
  * and `replicaPermission`, when the devices of users with that permission hold it.
  */
 export function defineRecord(definition) {

@@ -18,6 +18,7 @@ export const ORDER_KINDS = {
   purchaseOrder: defineOrderKind('purchaseOrder', 'purchase order', 'PO'),
   salesOrder: defineOrderKind('salesOrder', 'sales order', 'SO'),
   workOrder: defineOrderKind('workOrder', 'work order', 'WO'),
+  transferOrder: defineOrderKind('transferOrder', 'transfer order', 'TO'),
 };
 
 export const ORDER_COLLECTIONS = mapValues(

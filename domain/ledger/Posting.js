@@ -15,7 +15,12 @@ import {
   getStockRestriction,
   isFleetUnit,
 } from './availability.js';
-import {assertManualBin, getSystemBin, PICKABLE_BIN_KINDS} from './bins.js';
+import {
+  assertManualBin,
+  getSystemBin,
+  PICKABLE_BIN_KINDS,
+  TRANSIT_BIN,
+} from './bins.js';
 import {buildException} from './buildException.js';
 import {getEffectiveTime, getReplicaPosition} from './effectiveTime.js';
 import {createStockError} from './errors.js';
@@ -174,7 +179,9 @@ export default class Posting {
   }
 
   getBin(binId) {
-    return this.getWarehouseRecord('bins', binId, 'bin');
+    return binId === TRANSIT_BIN.id
+      ? TRANSIT_BIN
+      : this.getWarehouseRecord('bins', binId, 'bin');
   }
 
   getSystemBin(kind) {

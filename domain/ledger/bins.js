@@ -8,7 +8,17 @@ export const SYSTEM_BIN_CODES = {
   atCustomer: 'AT-CUSTOMER',
 };
 
-/** A `transit` bin holds what its warehouse has sent to another one. */
+/**
+ * Holds the stock of all transfer orders that is between warehouses. It belongs to no warehouse, so no
+ * warehouse's lists, sums or replicas contain it or its balances. The first transfer order stores its row.
+ */
+export const TRANSIT_BIN = {
+  id: '00000000-0000-8000-8000-000000000001',
+  warehouseId: null,
+  kind: 'transit',
+  code: 'IN-TRANSIT',
+};
+
 export const BIN_KINDS = [
   'storage',
   ...Object.keys(SYSTEM_BIN_CODES),

@@ -19,6 +19,10 @@ export const createStockError = defineErrors({
     409,
     'Serial {{lotOrSerial}} is already in stock in another warehouse.',
   ],
+  SERIAL_IN_TRANSIT: [
+    409,
+    'Serial {{lotOrSerial}} is on its way between warehouses. Receive it under Transfers.',
+  ],
   SERIAL_IN_STOCK: [
     409,
     'Serial {{lotOrSerial}} is already in stock, in {{binCode}}.',

@@ -14,6 +14,8 @@ import {assertDistinctSerials, matchLotSpellings} from './tracking.js';
  * - `isReversible`, and `reverseEffects(posting, original)` when a reversal must also restore an order.
  * - `reopenDraft(draft)`: the draft to edit after a rejection, when that is not the confirmed one.
  * - `takesReservedStock`: it calls `posting.assertUnreserved`, so the server loads the reservations.
+ * - `approvalKind`: the kind of exception that reports it while it waits, by default `approval`.
+ * - `unblocksType`: the server then posts the waiting transactions of that type on its order, if they are valid.
  * - `defaultBinKind`: the system bin that receives lines without `toBinId`.
  * - `listImpliedLines(state, transaction)`: stock that `applyEffects` touches beyond `transaction.lines`,
  *   so that the server locks and loads it. `state` holds the referenced order and the named pallets.
@@ -39,7 +41,7 @@ export function evaluateTransaction(handler, state, input, context) {
     const {needsApproval, occurredAt} = posting;
     if (needsApproval) {
       posting = createPosting();
-      posting.raiseException('approval');
+      posting.raiseException(handler.approvalKind ?? 'approval');
     }
     return {
       ...pick(posting, ['entries', 'countCorrections', 'waivedRefusals']),

@@ -37,6 +37,10 @@ import {
 function changeBalance(posting, key, qtyChange) {
   const {state} = posting;
   const bin = posting.getBin(key.binId);
+  // A replica holds no transit balances. Its transfer orders say what is in transit.
+  if (bin.kind === 'transit' && !state.get('bins', bin.id)) {
+    return;
+  }
   if (bin.deleted) {
     posting.refuseUnlessLate(
       createError('DELETED_REFERENCE', {name: bin.code}),

@@ -50,7 +50,12 @@ export function assertSerialNotInStock(state, item, lotOrSerial, warehouseId) {
     const details = describeStock(item, lotOrSerial);
     throw bin.warehouseId === warehouseId
       ? createStockError('SERIAL_IN_STOCK', {...details, binCode: bin.code})
-      : createStockError('SERIAL_IN_OTHER_WAREHOUSE', details);
+      : createStockError(
+          bin.kind === 'transit'
+            ? 'SERIAL_IN_TRANSIT'
+            : 'SERIAL_IN_OTHER_WAREHOUSE',
+          details,
+        );
   }
 }
 

@@ -76,6 +76,14 @@ export const createQuestion = defineErrors({
     422,
     'You scanned {{binCode}} but no goods after it, so nothing goes there.',
   ],
+  RESTRICTED_TRANSFER: [
+    409,
+    '{{reason}}\n\nIt cannot be used in {{toWarehouseName}} either.',
+  ],
+  NOT_SENT_YET: [
+    409,
+    'This device does not know yet that {{warehouseName}} sent {{stockName}}. The receipt goes into stock as soon as their dispatch is recorded.',
+  ],
   RESTRICTED_RESTOCK: [
     409,
     '{{reason}}\n\nBack on the shelf it still cannot be used, and it could be taken by mistake.',

@@ -37,17 +37,24 @@ export function listDraftQuestions(
   ]);
 }
 
-/** Returns a list of at most one question, about the held or expired stock that `lines` put where goods are picked. */
-export function listRestockQuestions({state, today}, lines) {
+/** Returns one sentence per held or expired lot of `lines`, or '' when all are usable. */
+export function describeRestrictions({state, today}, lines) {
   const reasons = lines.flatMap(line => {
     const code = getLotRestriction(state.get('lots', getLotId(line)), today);
-    return code && state.get('bins', line.toBinId)?.kind !== 'quarantine'
-      ? createRestrictionError(state, line, code).message
-      : [];
+    return code ? createRestrictionError(state, line, code).message : [];
   });
-  return reasons.length > 0
-    ? [createQuestion('RESTRICTED_RESTOCK', {reason: uniq(reasons).join('\n')})]
-    : [];
+  return uniq(reasons).join('\n');
+}
+
+/** Returns a list of at most one question, about the held or expired stock that `lines` put where goods are picked. */
+export function listRestockQuestions(context, lines) {
+  const reason = describeRestrictions(
+    context,
+    lines.filter(
+      line => context.state.get('bins', line.toBinId)?.kind !== 'quarantine',
+    ),
+  );
+  return reason ? [createQuestion('RESTRICTED_RESTOCK', {reason})] : [];
 }
 
 /**

@@ -1,4 +1,6 @@
 import {pickBy} from 'es-toolkit';
+import {normalizePalletCode} from '../common/codes.js';
+import {sumDecimals} from '../common/decimal.js';
 import {isGeneratedPalletCode} from '../common/shortCodes.js';
 import {createStockError} from '../ledger/errors.js';
 import {listPalletContents} from '../ledger/pallets.js';
@@ -7,7 +9,7 @@ import {isSscc} from './gtin.js';
 import {isLabel, isProductLabel, readLabelFields} from './labelFields.js';
 import {revertLastScan} from './lastScan.js';
 import {scanItem} from './scanItem.js';
-import {getPendingScan} from './scanTask.js';
+import {addDraftLines, evaluateDraft, getPendingScan} from './scanTask.js';
 
 // A GS1 logistic label spreads its SSCC, product, quantity, lot and date over up to three barcodes,
 // which are scanned in any order. `draft.palletFields` collects those that follow the SSCC, until the
@@ -185,8 +187,43 @@ function scanSourcePallet(task, context, resolution) {
   );
 }
 
+/** Adds the lines of `task.listPalletLines`, when the task accepts all of them. */
+function scanWholePallet(task, context, {kind, value, fields, ...resolution}) {
+  const palletCode =
+    resolution.palletCode ??
+    fields?.sscc ??
+    (kind === 'unknown' &&
+      !getPendingScan(context.draft) &&
+      normalizePalletCode(value));
+  const addedLines = palletCode
+    ? task.listPalletLines(context, palletCode)
+    : [];
+  if (addedLines.length === 0) {
+    return null;
+  }
+  const scannedQty = sumDecimals(
+    context.draft.lines.filter(line => line.palletCode === palletCode),
+  );
+  if (scannedQty >= sumDecimals(addedLines)) {
+    throw createTaskError('PALLET_ALREADY_SCANNED', {palletCode});
+  }
+  const draft = addDraftLines(closePallet(context.draft), addedLines);
+  return (
+    scannedQty === 0 &&
+    !evaluateDraft(task, {...context, draft}).error && {
+      draft,
+      outcome: {kind: 'wholePallet', palletCode, addedLines},
+    }
+  );
+}
+
 /** Applies the scan of a pallet or of a part of its label. Returns a falsy value for any other scan. */
 export function scanPallet(task, context, resolution) {
+  const result =
+    task.listPalletLines && scanWholePallet(task, context, resolution);
+  if (result) {
+    return result;
+  }
   return task.fillsPallets
     ? scanInbound(task, context, resolution)
     : resolution.kind === 'pallet' &&

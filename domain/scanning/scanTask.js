@@ -23,6 +23,7 @@ import {markTagsCounted, removeLineTags} from './tagReads.js';
  * - `scanBin(context, bin, palletCode)`, optional: the changes to the draft. A scanned pallet stands for its
  *   bin, and becomes `draft.palletCode`: the source of the lines that follow, where it holds their lot.
  * - `scanPallet(context, resolution)`, optional: changes to the draft that replace that default.
+ * - `listPalletLines(context, palletCode)`, optional: the lines with which one scan takes a whole pallet.
  * - `scanOtherCode(context, resolution)`, optional: `{draft, outcome}` for a code that is no item or bin.
  * - `inferLot(context, item, resolution)`, optional: the lot to use without asking.
  * - `getScanQty(context, stock)`, optional: the quantity that a scan adds, in place of the one it states.

@@ -35,6 +35,8 @@ const FOREIGN_PATTERN = new RegExp(
   ].join('|'),
   'g',
 );
+/** The one route that shows staff other warehouses: their names and total quantities. */
+const ALL_WAREHOUSES_PATH = '/items/:id/warehouses';
 const listForeignValues = value =>
   JSON.stringify(value).match(FOREIGN_PATTERN) ?? [];
 
@@ -72,7 +74,9 @@ async function sendChecked(client, route, request) {
     listForeignValues(request),
   );
   assert.ok(
-    isPermitted(client) || foreignValues.length === 0,
+    isPermitted(client) ||
+      route.path === ALL_WAREHOUSES_PATH ||
+      foreignValues.length === 0,
     `${foreignValues} reach ${description}`,
   );
   assert.ok(status < 500, description);

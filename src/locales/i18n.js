@@ -29,6 +29,7 @@ import returns from './en/returns.json';
 import sales from './en/sales.json';
 import scan from './en/scan.json';
 import search from './en/search.json';
+import transfers from './en/transfers.json';
 
 const i18n = createInstance();
 
@@ -72,6 +73,7 @@ i18n.use(initReactI18next).init({
       sales,
       scan,
       search,
+      transfers,
     },
   },
 });

@@ -24,6 +24,7 @@ import sales from '../screens/main/Sales/index.js';
 import scanner from '../screens/main/Scanner/index.js';
 import search from '../screens/main/Search/index.js';
 import stock from '../screens/main/Stock/index.js';
+import transfers from '../screens/main/Transfers/index.js';
 import warehouses from '../screens/main/Warehouses/index.js';
 
 /**
@@ -68,6 +69,7 @@ export default [
   batches,
   inventory,
   replenishment,
+  transfers,
   production,
   sales,
   reservations,

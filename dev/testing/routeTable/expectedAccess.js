@@ -24,6 +24,7 @@ const ROUTE_PATTERNS = {
     POST /{auth/logout,discarded-stock-txns,stock-txns,stock-txns/batch,sync}`,
   operator: `
     GET /purchase-orders{,/:id,/:id/history}
+    GET /transfer-orders{,/pdf,/:id,/:id/history,/:id/pdf}
     GET /pick-batches{,/:id,/:id/history,/:id/pdf,/pdf}
     POST /pick-batches/{next,:id/claim,:id/release}
     POST /{purchase,sales}-orders/:id/prepare-return`,
@@ -46,6 +47,7 @@ const ROUTE_PATTERNS = {
     POST /sales-orders/:id/{hold,resume}
     PUT /quotes/:id
     GET /customers/:id/returns
+    GET /items/:id/warehouses
     {GET,POST} /sales-orders/:id/email
     GET /{quotes,sales-orders}/pdf
     DELETE /opportunities/:id`,
@@ -95,6 +97,9 @@ const ROUTE_PATTERNS = {
     POST /work-orders/:id/{release,unrelease}
     PATCH /companies/:id
     GET /suppliers/:id/on-time-rate
+    POST /{planning/transfers,transfer-orders,transfer-orders/:id/cancel}
+    PATCH /transfer-orders/:id
+    PUT /items/:id/warehouses/:warehouseId
     {PUT,DELETE} /{companies/:id/logo,items/:id/photo}
     PUT /suppliers/external/:externalId
     {PATCH,DELETE} /{bins,bom-revisions,items,purchase-orders,suppliers,users,warehouses,webhooks,work-orders}/:id`,
@@ -134,6 +139,10 @@ export const ROLES_BY_KIND = {
   shipment: ['operator'],
   issue: ['production'],
   output: ['production'],
+  transferOut: ['operator'],
+  transferIn: ['operator'],
+  transferReturn: [],
+  transferWriteOff: [],
   rentalOut: ['rental'],
   rentalIn: ['rental'],
   'return:salesOrder': ['operator'],

@@ -161,6 +161,14 @@ export async function createWarehouseRecords(
     lines: [{itemId, qty: 1, price: PRICE}],
   });
   const quote = await sales.post(`/opportunities/${opportunity.id}/quote`);
+  const {id: toWarehouseId} = await fixtures.createWarehouse({
+    name: `${label} depot`,
+  });
+  const transferOrder = await manager.post('/transfer-orders', {
+    toWarehouseId,
+    number: `${label}-TO`,
+    lines: [{itemId, qtyOrdered: 1}],
+  });
   const pickFace = await manager.post('/pick-faces', {
     binId: bin.id,
     itemId: rentalItem.id,
@@ -202,6 +210,7 @@ export async function createWarehouseRecords(
         .data[0].id,
       'stock-txns': unapprovedReceipt.id,
       suppliers: supplierId,
+      'transfer-orders': transferOrder.id,
       users: sharedRecords.user.id,
       warehouses: bin.warehouseId,
       webhooks: sharedRecords.webhook.id,
@@ -211,6 +220,7 @@ export async function createWarehouseRecords(
       purchaseOrder: purchaseOrder.id,
       salesOrder: salesOrder.id,
       workOrder: workOrder.id,
+      transferOrder: transferOrder.id,
       stockTxn: postedReceipt.id,
       shipment: packedOrder.id,
     },
@@ -221,6 +231,7 @@ export async function createWarehouseRecords(
       countedQty: 8,
       toBinId: otherBin.id,
       warehouseId: bin.warehouseId,
+      toWarehouseId,
       itemIds: [itemId],
       componentItemId: itemId,
       productId: product.id,

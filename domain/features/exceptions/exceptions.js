@@ -8,6 +8,8 @@ export const EXCEPTION_STATUSES = ['open', 'resolved'];
 export const EXCEPTION_ACTIONS = {
   approval: ['approve', 'decline'],
   discard: ['post', 'review'],
+  // A transfer's receipt that reached the server before its dispatch, which posts and resolves it.
+  earlyReceipt: ['decline'],
   // Work that was done before its device learned of a hold, a cancellation or an edit.
   lateWork: ['review'],
   // A movement that a posted count may or may not include. A new count of the balance resolves it too.

@@ -1,4 +1,4 @@
-import {mapValues, omit} from 'es-toolkit';
+import {mapValues, omit, pick} from 'es-toolkit';
 import {
   defineCode,
   defineCurrency,
@@ -96,6 +96,10 @@ export const ENTITY_COLUMNS = {
     ),
     expiryDate: defineDate('expiry', 'expiration date', 'best before'),
     unitCost: UNIT_COST,
+  },
+  'reorder-points': {
+    sku: makeRequired(SKU),
+    ...pick(ITEM_COLUMNS, ['reorderPoint', 'maxQty']),
   },
   boms: {
     parentSku: makeRequired(defineCode('parent', 'assembly')),
@@ -203,6 +207,7 @@ export const ENTITIES = Object.keys(ENTITY_COLUMNS);
 export const WAREHOUSE_ENTITIES = [
   'bins',
   'stock',
+  'reorder-points',
   'purchase-orders',
   'sales-orders',
   'rental-units',

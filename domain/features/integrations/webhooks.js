@@ -6,6 +6,7 @@ export const EVENT_TYPES = [
   'salesOrder.statusChanged',
   'purchaseOrder.statusChanged',
   'workOrder.statusChanged',
+  'transferOrder.statusChanged',
   'quote.statusChanged',
   'receipt.posted',
   'shipment.posted',

@@ -25,6 +25,14 @@ const barcodeFields = defineFields({
   packQty: {schema: quantityField.default(1), replica: true},
 });
 
+/** A quantity that shapes suggested orders. Null and 0 mean that it does not apply. */
+const definePlanningQty = (...aliases) => ({
+  schema: makeOptional(decimalField),
+  defaultValue: null,
+  replica: false,
+  importColumn: defineNumber(...aliases),
+});
+
 export const itemRecord = defineRecord({
   collection: 'items',
   label: 'item',
@@ -91,6 +99,9 @@ export const itemRecord = defineRecord({
       replica: true,
       importColumn: defineNumber('reorder level', 'minimum stock'),
     },
+    maxQty: definePlanningQty('maximum stock', 'order up to'),
+    minOrderQty: definePlanningQty('minimum order', 'minimum order qty', 'moq'),
+    orderMultiple: definePlanningQty(),
     // The standard cost: the default of purchase order lines and of opening stock.
     unitCost: {
       schema: decimalField.optional(),

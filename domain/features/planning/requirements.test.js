@@ -48,6 +48,8 @@ function buildInput(items) {
       openWoQty: 0,
       openSoQty: 0,
       draftPoQty: 0,
+      transferInQty: 0,
+      transferOutQty: 0,
       draftWoQty: 0,
     };
   });

@@ -1,7 +1,9 @@
+import {maxBy, pick} from 'es-toolkit';
 import {z} from 'zod';
 import {
   addDecimals,
   getRemainder,
+  roundUpToMultiple,
   subtractDecimals,
 } from '../../common/decimal.js';
 import {codeField, createLinesField, idField} from '../../common/fields.js';
@@ -28,9 +30,36 @@ export function getSupplyQty({onHand, openPoQty, openWoQty}) {
   return addDecimals(addDecimals(onHand, openPoQty), openWoQty);
 }
 
+/** Returns what remains of `shortfall` after drafts and transfers, raised to reach the position's maximum. */
+function getNeededQty(position, shortfall) {
+  const uncoveredQty = getRemainder(
+    addDecimals(shortfall, position.transferOutQty),
+    addDecimals(
+      addDecimals(position.draftPoQty, position.draftWoQty),
+      position.transferInQty,
+    ),
+  );
+  return shortfall > 0 && uncoveredQty > 0 && !position.deleted
+    ? addDecimals(
+        uncoveredQty,
+        getRemainder(position.maxQty ?? 0, position.reorderPoint),
+      )
+    : 0;
+}
+
+function limitToOrderable({tracking}, qty) {
+  return Math.min(tracking === 'serial' ? Math.ceil(qty) : qty, MAX_DECIMAL);
+}
+
+function applyOrderRules({minOrderQty, orderMultiple}, neededQty) {
+  const qty = Math.max(neededQty, minOrderQty ?? 0);
+  return orderMultiple ? roundUpToMultiple(qty, orderMultiple) : qty;
+}
+
 /**
- * Returns the planning row of a `position`: an item with its stock and order quantities in one
- * warehouse. Drafts reduce `suggestedQty` but not `shortfall`.
+ * Returns the planning row of a `position`: an item with its stock and order quantities in one warehouse.
+ * Drafts, transfers and the maximum change `neededQty` but not `shortfall`. `suggestedQty` is `neededQty`
+ * rounded up to the minimum order and the multiple.
  */
 export function calculateShortfall(position, componentDemandQty = 0) {
   const projectedQty = subtractDecimals(
@@ -41,19 +70,39 @@ export function calculateShortfall(position, componentDemandQty = 0) {
     addDecimals(position.reorderPoint, componentDemandQty),
     projectedQty,
   );
-  const draftQty = addDecimals(position.draftPoQty, position.draftWoQty);
-  const uncoveredQty = position.deleted
-    ? 0
-    : Math.min(getRemainder(shortfall, draftQty), MAX_DECIMAL);
+  const neededQty = limitToOrderable(
+    position,
+    getNeededQty(position, shortfall),
+  );
   return {
     position,
     projectedQty,
     shortfall,
+    neededQty,
     suggestedQty:
-      position.tracking === 'serial' ? Math.ceil(uncoveredQty) : uncoveredQty,
+      neededQty &&
+      limitToOrderable(position, applyOrderRules(position, neededQty)),
     supplyType: position.currentRevision > 0 ? 'make' : 'buy',
     needsSupplier: position.currentRevision === 0 && !position.supplierId,
   };
+}
+
+/**
+ * Returns `{warehouseId, warehouseName, qty}` for the one of `sources` with the largest surplus, or null. A
+ * source is another warehouse with the item's `availableQty` and `reorderPoint` there.
+ */
+export function suggestTransfer({position, neededQty}, sources) {
+  const getSurplusQty = source =>
+    getRemainder(source.availableQty, source.reorderPoint);
+  const source = maxBy(sources, getSurplusQty);
+  const surplusQty = source ? getSurplusQty(source) : 0;
+  const qty = Math.min(
+    neededQty,
+    position.tracking === 'serial' ? Math.floor(surplusQty) : surplusQty,
+  );
+  return qty > 0
+    ? {...pick(source, ['warehouseId', 'warehouseName']), qty}
+    : null;
 }
 
 export function isDraftable(row) {

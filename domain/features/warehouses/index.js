@@ -1,3 +1,7 @@
-import {binRecord, warehouseRecord} from './warehouses.js';
+import {
+  binRecord,
+  otherWarehouseRecord,
+  warehouseRecord,
+} from './warehouses.js';
 
-export default {records: [warehouseRecord, binRecord]};
+export default {records: [warehouseRecord, otherWarehouseRecord, binRecord]};

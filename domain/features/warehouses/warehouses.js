@@ -83,3 +83,12 @@ export const binRecord = defineRecord({
 });
 
 export const binInputSchema = binRecord.inputSchema;
+
+/** The warehouses besides a device's own. Without any, the app does not offer transfers. */
+export const otherWarehouseRecord = defineRecord({
+  collection: 'otherWarehouses',
+  feedKey: 'warehouses',
+  label: 'warehouse',
+  replicaPermission: 'manage',
+  fields: {name: {replica: true}},
+});

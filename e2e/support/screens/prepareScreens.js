@@ -102,6 +102,17 @@ export async function prepareScreens(demo, webhookUrl) {
     [{id: longRecords.supplier.id}, 'Supplier', 'SupplierForm'],
     [{id: demo.clients.operator.user.id}, 'UserForm'],
     [{id: manager.user.warehouseId}, 'WarehouseForm'],
+    [{}, 'Transfers', 'TransferOrders'],
+    [
+      {id: await getFirstId('/transfer-orders?direction=outbound')},
+      'SendTransfer',
+      'TransferOrderForm',
+    ],
+    [
+      {id: await getFirstId('/transfer-orders?direction=inbound')},
+      'ReceiveTransfer',
+      'TransferOrder',
+    ],
     [{entity: 'items'}, 'ImportFile'],
     [{format: 'xero-invoices'}, 'AccountingExport'],
     [{id: webhook.id}, 'Webhook', 'WebhookForm'],

@@ -3,6 +3,7 @@ import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/features/purchasi
 import {OUT_STATES} from '@aisleworks/domain/features/rentals/units.js';
 import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/features/sales/quotes.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {OPEN_TRANSFER_STATUSES} from '@aisleworks/domain/features/transfers/transferOrders.js';
 
 // The usages (see usages.js) of each type of master record.
 
@@ -64,6 +65,12 @@ export const ITEM_USAGES = [
     ...WORK_ORDERS,
     kind: 'parentWorkOrders',
     lines: ['work_order_components', 'orderId'],
+  },
+  {
+    kind: 'transferOrders',
+    table: 'transfer_orders',
+    statuses: OPEN_TRANSFER_STATUSES,
+    lines: ['transfer_order_lines', 'orderId'],
   },
   {...QUOTES, lines: ['quote_lines', 'quoteId']},
   {...OPPORTUNITIES, lines: ['opportunity_lines', 'opportunityId']},

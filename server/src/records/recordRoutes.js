@@ -4,6 +4,10 @@ import {z} from 'zod';
 import {historyEntrySchema, listHistory} from './history.js';
 import {defineListRoute} from './listRoute.js';
 import {createPageSchema, pageQuerySchema} from './paging.js';
+import {
+  resolveRecordWarehouseId,
+  whereInWarehouse,
+} from './recordWarehouses.js';
 import {loadTimeZone} from './timeZone.js';
 import {listUsages, usageSchema} from './usages.js';
 import {registerWriteRoutes} from './writeRoutes.js';
@@ -49,7 +53,7 @@ export function registerRecordRoutes(app, options) {
 
   function checkAccess(user, record) {
     if (isWarehouseScoped) {
-      resolveWarehouseId(user, record.warehouseId);
+      resolveRecordWarehouseId(user, repository, record);
     }
     options.assertAccess?.(user, record);
     return record;
@@ -74,7 +78,7 @@ export function registerRecordRoutes(app, options) {
     const filters = {...query, warehouseId, timeZone};
     function modifyQuery(builder) {
       if (isWarehouseScoped && !options.spansWarehouses?.(user, query)) {
-        builder.where(`${repository.table}.warehouseId`, warehouseId);
+        whereInWarehouse(builder, repository, warehouseId);
       }
       if (hasSoftDelete) {
         builder.where({deleted: filters.deleted});

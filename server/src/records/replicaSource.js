@@ -1,3 +1,5 @@
+import {whereInWarehouse} from './recordWarehouses.js';
+
 const RECENT_PERIOD_MS = 30 * 24 * 3_600_000;
 
 /** Returns the time before which a finished record is no longer replicated. */
@@ -25,7 +27,11 @@ export function createReplicaSource({
       async findRecords(db, modifyQuery) {
         const records = await view.findWhere(db, query =>
           query
-            .where(repository.isWarehouseScoped ? {warehouseId} : {})
+            .where(
+              filter =>
+                repository.isWarehouseScoped &&
+                whereInWarehouse(filter, repository, warehouseId),
+            )
             .where(filter => applyFilter?.(filter, warehouseId))
             .modify(modifyQuery),
         );

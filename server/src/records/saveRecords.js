@@ -4,20 +4,22 @@ import {v7 as createUuid} from 'uuid';
 import {insertRows} from '../database/bulk.js';
 import {publishChanges} from './changeFeed.js';
 import {buildHistoryRow} from './history.js';
+import {listWarehouseIds} from './recordWarehouses.js';
 import {listFeedKeys} from './replicatedChanges.js';
 
-function listFeedChanges({collection, isWarehouseScoped}, revision) {
+function listFeedChanges(repository, revision) {
+  const {collection, isWarehouseScoped} = repository;
   const {id, number, status} = revision.after;
-  const warehouseId = isWarehouseScoped ? revision.after.warehouseId : null;
+  const warehouseIds = isWarehouseScoped
+    ? listWarehouseIds(repository, revision.after)
+    : [null];
   const previousStatus = revision.before?.status ?? null;
-  const changes = listFeedKeys(collection, revision).map(key => ({
-    warehouseId,
-    collection: key,
-    id,
-  }));
+  const changes = listFeedKeys(collection, revision).flatMap(key =>
+    warehouseIds.map(warehouseId => ({warehouseId, collection: key, id})),
+  );
   if (status && status !== previousStatus) {
     changes.push({
-      warehouseId,
+      warehouseId: warehouseIds[0],
       event: {
         type: `${collection}.statusChanged`,
         data: {id, number, status, previousStatus},

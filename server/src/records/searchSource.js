@@ -1,4 +1,5 @@
 import {pick} from 'es-toolkit';
+import {whereInWarehouse} from './recordWarehouses.js';
 import Repository from './Repository.js';
 
 /**
@@ -28,10 +29,12 @@ export function createSearchSource({
     selectRows: (db, user) =>
       db(indexName ? db.raw('?? FORCE INDEX (??)', [table, indexName]) : table)
         .select('id')
-        .where({
-          ...(isWarehouseScoped && {warehouseId: user.warehouseId}),
-          ...(definition.fields.deleted && {deleted: false}),
-        })
+        .where(
+          filter =>
+            isWarehouseScoped &&
+            whereInWarehouse(filter, repository, user.warehouseId),
+        )
+        .where(definition.fields.deleted ? {deleted: false} : {})
         .modify(query => applyFilter?.(query, user))
         .orderBy(sortColumn ?? 'createdAt', sortColumn ? 'asc' : 'desc'),
     getId: row => row.id,

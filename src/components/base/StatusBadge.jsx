@@ -19,6 +19,7 @@ const STATUS_STYLES = {
   converted: ['success', 'swap-horizontal'],
   released: ['info', 'flag-outline'],
   in_progress: ['warning', 'progress-clock'],
+  in_transit: ['warning', 'truck-fast-outline'],
   completed: ['success', 'check'],
   obsolete: ['neutral', 'archive-outline'],
   available: ['success', 'check'],

@@ -80,6 +80,8 @@ export default function OrderListScreen({
       order.number,
       order.supplierName ?? order.customerName,
       order.customerReference,
+      order.warehouseName,
+      order.toWarehouseName,
       order.toteCode,
       ...listShipmentCodes(order),
       ...(order.lines ?? [order]).flatMap(({itemId}) => [

@@ -63,6 +63,11 @@ const OUTCOME_NOTICES = {
           code: palletBin.code,
         }),
   }),
+  wholePallet: (t, {palletCode, addedLines}, {state}) => ({
+    tone: 'success',
+    title: describePallet(palletCode),
+    message: t('wholePallet', {units: describeUnitCount(addedLines, state)}),
+  }),
   prompt: (t, {item}) => ({
     tone: 'info',
     title: item.name,

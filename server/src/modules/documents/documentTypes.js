@@ -10,7 +10,9 @@ import {rentalCheckoutRepository} from '../rentals/repository.js';
 import {salesOrderRepository} from '../sales/orders/repository.js';
 import {quoteRepository} from '../sales/quotes/repository.js';
 import {sendQuote} from '../sales/quotes/service.js';
+import {transferOrderRepository} from '../transfers/repository.js';
 import {buildBatchSheet} from './batchSheet.js';
+import {buildDeliveryNote} from './deliveryNote.js';
 import {buildHandoverNote} from './handoverNote.js';
 import {buildPackingSlip} from './packingSlip.js';
 import {buildPickList} from './pickList.js';
@@ -81,6 +83,13 @@ export const DOCUMENT_TYPES = {
     permission: 'viewSalesOrders',
     repository: salesOrderRepository,
     buildContent: buildPackingSlip,
+  },
+  deliveryNote: {
+    label: 'delivery note',
+    path: '/transfer-orders/:id/pdf',
+    permission: 'transfer',
+    repository: transferOrderRepository,
+    buildContent: buildDeliveryNote,
   },
   handoverNote: {
     label: 'hand-over note',

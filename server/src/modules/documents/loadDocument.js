@@ -1,5 +1,5 @@
-import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {runInSnapshot} from '../../database/connection.js';
+import {resolveRecordWarehouseId} from '../../records/recordWarehouses.js';
 import {getCompany} from '../company/repository.js';
 import {findLogoDataUrl} from '../images/repository.js';
 import {warehouseRepository} from '../warehouses/repository.js';
@@ -10,7 +10,7 @@ export function loadDocument(db, user, type, id, options) {
     const record = await type.repository.getById(trx, id);
     const warehouse = await warehouseRepository.getById(
       trx,
-      resolveWarehouseId(user, record.warehouseId),
+      resolveRecordWarehouseId(user, type.repository, record),
     );
     const company = await getCompany(trx);
     const content = await type.buildContent(

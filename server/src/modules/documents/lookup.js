@@ -1,5 +1,7 @@
 import {foldCase} from '@aisleworks/domain/common/codes.js';
 import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {transferOrderRecord} from '@aisleworks/domain/features/transfers/transferOrders.js';
+import {whereInWarehouse} from '../../records/recordWarehouses.js';
 
 const NUMBERED_RECORDS = [
   {collection: 'quotes', table: 'quotes', permission: 'sell'},
@@ -14,6 +16,7 @@ const NUMBERED_RECORDS = [
     permission: 'receive',
   },
   {collection: 'workOrders', table: 'work_orders', permission: 'produce'},
+  {...transferOrderRecord, permission: 'transfer'},
 ];
 
 export const NUMBERED_COLLECTIONS = NUMBERED_RECORDS.map(
@@ -22,9 +25,6 @@ export const NUMBERED_COLLECTIONS = NUMBERED_RECORDS.map(
 
 /** Returns the records with `number` that `user` may read. The code of a carton or tote finds its sales order. */
 export async function findDocumentsByNumber(db, user, number) {
-  const scope = hasPermission(user, 'manage')
-    ? {}
-    : {warehouseId: user.warehouseId};
   const container =
     (await db('cartons').where({number}).first('orderId')) ??
     (await db('sales_orders')
@@ -34,13 +34,19 @@ export async function findDocumentsByNumber(db, user, number) {
         toteCode: foldCase(number),
       })
       .first({orderId: 'id'}));
+
   const results = await Promise.all(
     NUMBERED_RECORDS.filter(({permission}) =>
       hasPermission(user, permission),
-    ).map(async ({collection, table}) => {
+    ).map(async definition => {
+      const {collection, table} = definition;
       const rows = await db(table)
         .select('id', 'number', 'status')
-        .where(scope)
+        .where(
+          filter =>
+            hasPermission(user, 'manage') ||
+            whereInWarehouse(filter, definition, user.warehouseId),
+        )
         .where(
           container && collection === 'salesOrders'
             ? {id: container.orderId}

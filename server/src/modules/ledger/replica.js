@@ -22,10 +22,12 @@ import {
 const buildLotCondition = table =>
   `${table}.itemId = lots.itemId AND ${table}.lotOrSerial = lots.lotOrSerial`;
 
-// A lot without stock is kept while it is on hold, which its work orders' output inherits, and while it
-// has an expiry date and can come back from a replicated order.
+// A lot without stock is kept while it is on hold, which its work orders' output inherits, while it is in
+// transit to the warehouse, and while it has an expiry date and can come back from a replicated order.
 const IS_REPLICATED_SQL = `(holdReason IS NOT NULL
   OR EXISTS (SELECT 1 FROM stock_balances AS balance WHERE ${buildLotCondition('balance')} AND warehouseId = :warehouseId)
+  OR EXISTS (SELECT 1 FROM transfer_order_stock AS stock STRAIGHT_JOIN transfer_orders ON id = orderId
+    WHERE ${buildLotCondition('stock')} AND qtyInTransit > 0 AND toWarehouseId = :warehouseId)
   OR expiryDate IS NOT NULL AND (
     EXISTS (SELECT 1 FROM sales_order_picked_stock AS stock STRAIGHT_JOIN sales_orders ON id = orderId
       WHERE ${buildLotCondition('stock')} AND warehouseId = :warehouseId

@@ -9,7 +9,9 @@ const LOCATION_FIELDS = ['warehouseId', 'binId', 'binCode'];
 
 const palletSchema = z.object({
   code: z.string(),
-  warehouseId: idField,
+  warehouseId: idField
+    .nullable()
+    .describe('Null while the pallet is in transit'),
   binId: idField,
   binCode: z.string(),
   contents: z.array(
@@ -38,7 +40,7 @@ export default function registerPalletRoutes(app) {
       const [{warehouseId, binId, binCode}] = balances;
       return {
         code,
-        warehouseId: resolveWarehouseId(user, warehouseId),
+        warehouseId: warehouseId && resolveWarehouseId(user, warehouseId),
         binId,
         binCode,
         contents: balances.map(balance => omit(balance, LOCATION_FIELDS)),

@@ -23,7 +23,12 @@ const ROW_SELECTORS = {
   requirements: row => (isRequirement(row) ? row : null),
 };
 
-async function listSuggestions(trx, scope, request) {
+/** Serializes the planners of one warehouse, so that each sees the orders of the one before. */
+export function lockPlanning(trx, {warehouseId}) {
+  return lockCounter(trx, `planning.${warehouseId}`);
+}
+
+export async function listSuggestions(trx, scope, request) {
   const {list, supplyType} = request;
   const rows = [];
   await forEachPlanRow(trx, scope, request, planRow => {
@@ -75,7 +80,7 @@ function buildWorkOrder({position, suggestedQty, dates}) {
 export async function draftSuggestions(trx, user, scope, request) {
   const {warehouseId} = scope;
   const {supplierId} = request;
-  await lockCounter(trx, `planning.${warehouseId}`);
+  await lockPlanning(trx, scope);
   if (supplierId) {
     await loadReference(trx, supplierRepository, supplierId, 'supplierId');
   }

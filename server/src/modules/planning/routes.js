@@ -16,6 +16,7 @@ import {
   draftResultSchema,
   requirementRowSchema,
   shortfallRowSchema,
+  transferResultSchema,
 } from './schemas.js';
 import {
   readDemandPage,
@@ -25,6 +26,7 @@ import {
   SHORTFALL_SORTS,
 } from './service.js';
 import {refreshShortItems} from './shortItems.js';
+import {orderSuggestedTransfers} from './transfers.js';
 
 const config = {permission: 'manage'};
 const scopeShape = {warehouseId: idField.optional()};
@@ -32,9 +34,14 @@ const scopeShape = {warehouseId: idField.optional()};
 export default function registerPlanningRoutes(app) {
   const {db} = app;
 
-  async function runInScope(user, input, work) {
-    const scope = await loadWarehouseScope(db, user, input.warehouseId);
+  async function loadRefreshedScope(user, {warehouseId}) {
+    const scope = await loadWarehouseScope(db, user, warehouseId);
     await refreshShortItems(db, scope);
+    return scope;
+  }
+
+  async function runInScope(user, input, work) {
+    const scope = await loadRefreshedScope(user, input);
     return runInSnapshot(db, trx => work(trx, scope));
   }
 
@@ -89,6 +96,23 @@ export default function registerPlanningRoutes(app) {
     handler: ({user, params, query}) =>
       runInScope(user, query, (trx, scope) =>
         readDemandPage(trx, scope, params.id, query),
+      ),
+  });
+
+  app.post('/planning/transfers', {
+    config,
+    schema: {
+      summary:
+        'Create the suggested transfer orders from warehouses with a surplus',
+      body: draftRequestSchema.omit({supplierId: true}).extend(scopeShape),
+      response: {200: transferResultSchema},
+    },
+    handler: async ({user, body}) =>
+      orderSuggestedTransfers(
+        db,
+        user,
+        await loadRefreshedScope(user, body),
+        body,
       ),
   });
 

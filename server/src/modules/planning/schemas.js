@@ -17,7 +17,18 @@ export const shortfallRowSchema = z.looseObject({
   shortfall: z.number(),
   draftPoQty: z.number(),
   draftWoQty: z.number(),
+  transferInQty: z.number(),
+  transferOutQty: z.number(),
+  maxQty: z.number().nullable(),
+  minOrderQty: z.number().nullable(),
+  orderMultiple: z.number().nullable(),
+  neededQty: z
+    .number()
+    .describe('`suggestedQty` before the minimum order and the multiple'),
   suggestedQty: z.number(),
+  suggestedTransfer: z
+    .object({warehouseId: idField, warehouseName: z.string(), qty: z.number()})
+    .nullable(),
   supplyType: z.enum(SUPPLY_TYPES),
   needsSupplier: z.boolean(),
   supplierId: idField.nullable(),
@@ -56,3 +67,5 @@ export const draftResultSchema = z.object({
   workOrders: draftListSchema,
   withoutSupplierCount: z.int(),
 });
+
+export const transferResultSchema = z.object({transferOrders: draftListSchema});

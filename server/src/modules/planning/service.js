@@ -19,6 +19,7 @@ import {PLANNING_FILTERS} from './itemFilters.js';
 import {forEachPlanRow, isRequirement} from './plan.js';
 import {selectShortPositions} from './repository.js';
 import {selectShortItems} from './shortItems.js';
+import {addSuggestedTransfers} from './warehouseLevels.js';
 
 const INLINE_DEMAND_COUNT = 3;
 
@@ -66,9 +67,11 @@ function presentRow({position, dates, demands, ...figures}, item) {
   };
 }
 
-async function presentRows(db, rows) {
+async function presentRows(db, scope, rows) {
   const itemsById = await loadRowItems(db, rows);
-  return rows.map(row => presentRow(row, itemsById[row.position.itemId]));
+  return (await addSuggestedTransfers(db, scope, rows)).map(row =>
+    presentRow(row, itemsById[row.position.itemId]),
+  );
 }
 
 /** `sql` is a column of `short_items`, and `getValue` reads the same value from a calculated row. */
@@ -130,7 +133,11 @@ export async function readShortfallPage(db, scope, pageQuery) {
   );
   const rows = positions.map(position => calculateShortfall(position));
   return {
-    ...replacePageKeys(page, await presentRows(db, rows), row => row.itemId),
+    ...replacePageKeys(
+      page,
+      await presentRows(db, scope, rows),
+      row => row.itemId,
+    ),
     counts,
   };
 }
@@ -167,6 +174,7 @@ export async function readRequirementPage(db, scope, pageQuery) {
   return {
     data: await presentRows(
       db,
+      scope,
       candidates.slice(0, limit).map(({row}) => row),
     ),
     nextCursor:

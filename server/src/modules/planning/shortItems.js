@@ -45,6 +45,10 @@ async function listAffectedItemIds(trx, previousCursor, nextCursor) {
     return null;
   }
   const getChangedIds = await readChangedIds(trx, applyRange);
+  // A deletion can make another warehouse the first, in which every item's reorder point applies.
+  if (getChangedIds('warehouses').size > 0) {
+    return null;
+  }
   const [earlierDate, laterDate] = [
     previousCursor.today,
     nextCursor.today,

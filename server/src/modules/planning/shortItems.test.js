@@ -148,6 +148,8 @@ test('the cache is rebuilt when the feed has been pruned past its cursor', async
 
 test('concurrent first requests for a warehouse return the same count', async () => {
   const {id} = await fixtures.createWarehouse();
+  const item = await fixtures.createItem();
+  await manager.put(`/items/${item.id}/warehouses/${id}`, {reorderPoint: 1});
   const results = await Promise.all(
     [1, 2, 3, 4].map(() =>
       manager.get(`/overview/shortages?warehouseId=${id}`),
@@ -156,6 +158,7 @@ test('concurrent first requests for a warehouse return the same count', async ()
   const positions = await selectShortPositions(db, {
     ...currentScope,
     warehouseId: id,
+    isAdditional: true,
   });
   assert.notEqual(positions.length, 0);
   for (const {itemCount} of results) {

@@ -5,23 +5,34 @@ import {loadModuleExports} from '../../loadModules.js';
 
 /**
  * Each module's `supply.js` is a SELECT of its open supply, whose one placeholder is a list of item ids. Its
- * columns are `warehouseId`, `itemId`, `refType`, `refId`, `qty`, `dueDate` and `orderedAt`.
+ * columns are `warehouseId`, `itemId`, `refType`, `refId`, `refLineId`, `number`, `status`, `partnerId`
+ * (a supplier or warehouse), `qty`, `dueDate` and `orderedAt`.
  */
 const SUPPLY_QUERIES = await loadModuleExports('supply.js');
+
+/** Returns `columnsSql` of the warehouse's open supply of `itemIds`, joined with `items`. */
+export function findOpenSupply(db, warehouseId, itemIds, columnsSql) {
+  return queryInChunks(itemIds, ids =>
+    runSql(
+      db,
+      `SELECT ${columnsSql}
+       FROM (${SUPPLY_QUERIES.join(' UNION ALL ')}) AS supply STRAIGHT_JOIN items ON items.id = itemId
+       WHERE warehouseId = ?`,
+      [...SUPPLY_QUERIES.map(() => ids), warehouseId],
+    ),
+  );
+}
 
 /**
  * Returns the open supply of `itemIds` as `[{itemId, refType, refId, qty, date}]`, by date. Supply without a
  * due date is expected after the item's lead time, and overdue supply today.
  */
 export async function listArrivals(db, {warehouseId, today}, itemIds) {
-  const rows = await queryInChunks(itemIds, ids =>
-    runSql(
-      db,
-      `SELECT itemId, refType, refId, qty, COALESCE(dueDate, DATE(orderedAt + INTERVAL leadTimeDays DAY)) AS date
-       FROM (${SUPPLY_QUERIES.join(' UNION ALL ')}) AS supply STRAIGHT_JOIN items ON items.id = itemId
-       WHERE warehouseId = ?`,
-      [...SUPPLY_QUERIES.map(() => ids), warehouseId],
-    ),
+  const rows = await findOpenSupply(
+    db,
+    warehouseId,
+    itemIds,
+    'itemId, refType, refId, qty, COALESCE(dueDate, DATE(orderedAt + INTERVAL leadTimeDays DAY)) AS date',
   );
   return sortBy(rows, ['date']).map(row =>
     row.date < today ? {...row, date: today} : row,

@@ -56,7 +56,11 @@ export function listDeltaSteps(trx, source, getChangedIds) {
     ([foreignKey]) => foreignKey,
   );
   return [
-    createIdStep(trx, source, getChangedIds(definition.collection)),
+    createIdStep(
+      trx,
+      source,
+      getChangedIds(definition.feedKey ?? definition.collection),
+    ),
     ...lookups.map(([foreignKey, collection]) => {
       const ids = [...getChangedIds(getLookupFeedKey(collection))];
       // The list keeps its length, because a cursor holds an index into it.

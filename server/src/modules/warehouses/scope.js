@@ -1,29 +1,29 @@
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {createError} from '@aisleworks/domain/common/errors.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {warehouseRepository} from './repository.js';
 
-function buildScope({id, timeZone}) {
-  return {
+/** Returns `{warehouseId, timeZone, today, isAdditional}` per warehouse. Only the oldest is not additional. */
+export async function listWarehouseScopes(db) {
+  const rows = await db(warehouseRepository.table)
+    .select('id', 'timeZone')
+    .orderBy(['createdAt', 'id']);
+  return rows.map(({id, timeZone}, index) => ({
     warehouseId: id,
     timeZone,
     today: getDateInZone(Date.now(), timeZone),
-  };
+    isAdditional: index > 0,
+  }));
 }
 
-/**
- * Returns `{warehouseId, timeZone, today}` of `warehouseId`, by default the user's own. Throws a 404,
- * or a 403 when `user` may not use it.
- */
+/** Returns the scope of `warehouseId`, by default the user's own. Throws a 404, or a 403 when `user` may not use it. */
 export async function loadWarehouseScope(db, user, warehouseId) {
-  return buildScope(
-    await warehouseRepository.getById(
-      db,
-      resolveWarehouseId(user, warehouseId),
-    ),
+  const id = resolveWarehouseId(user, warehouseId);
+  const scope = (await listWarehouseScopes(db)).find(
+    other => other.warehouseId === id,
   );
-}
-
-export async function listWarehouseScopes(db) {
-  const rows = await db(warehouseRepository.table).select('id', 'timeZone');
-  return rows.map(buildScope);
+  if (!scope) {
+    throw createError('NOT_FOUND', {label: warehouseRepository.label});
+  }
+  return scope;
 }

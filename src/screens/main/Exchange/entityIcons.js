@@ -4,6 +4,7 @@ export const ENTITY_ICONS = {
   items: 'cube-outline',
   bins: 'view-grid-outline',
   stock: 'warehouse',
+  'reorder-points': 'chart-timeline-variant',
   boms: 'file-tree-outline',
   'purchase-orders': 'cart-arrow-down',
   'sales-orders': 'clipboard-text-outline',

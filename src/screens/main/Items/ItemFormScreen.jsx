@@ -108,6 +108,15 @@ export default function ItemFormScreen({navigation, route}) {
               ),
             )}
           </FieldRow>
+          <FieldRow>
+            {['maxQty', 'minOrderQty', 'orderMultiple'].map(name => (
+              <NumberField
+                key={name}
+                {...getFieldProps(name)}
+                hint={t(`items:form.hints.${name}`)}
+              />
+            ))}
+          </FieldRow>
           {record && (
             <RecordActions
               hasUsages

@@ -1,4 +1,5 @@
 import {getNaturalSortKey} from '@aisleworks/domain/common/codes.js';
+import {getReorderPoint} from '@aisleworks/domain/features/planning/reorderRules.js';
 import {sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
@@ -30,7 +31,7 @@ function ItemDetail({item, params}) {
       : ['Bin', {id: balance.binId}];
   return (
     <Page
-      item={item}
+      item={{...item, reorderPoint: getReorderPoint(state, item)}}
       params={params}
       balances={balances}
       getBalanceRoute={getBalanceRoute}

@@ -11,6 +11,7 @@ import useScrollReset from '../../../hooks/scan/useScrollReset.js';
 import BalanceCard from './BalanceCard.jsx';
 import ItemDetailsCard from './ItemDetailsCard.jsx';
 import ItemSummary from './ItemSummary.jsx';
+import ItemWarehouseTable from './ItemWarehouseTable.jsx';
 import LedgerEntryCard from './LedgerEntryCard.jsx';
 import ProjectionChart from './ProjectionChart.jsx';
 import SupplyDemandTable from './SupplyDemandTable.jsx';
@@ -50,6 +51,7 @@ export default function PhoneItemPage({
         />
       ),
       empty: {icon: 'tray', title: t('noStock')},
+      footer: !lotOrSerial && <ItemWarehouseTable item={item} />,
     },
     history: {
       query: historyQuery,

@@ -20,6 +20,7 @@ import ItemActions from './ItemActions.jsx';
 import ItemDetailsCard from './ItemDetailsCard.jsx';
 import ItemHistoryTable from './ItemHistoryTable.jsx';
 import ItemStockTable from './ItemStockTable.jsx';
+import ItemWarehouseTable from './ItemWarehouseTable.jsx';
 import ProjectionChart from './ProjectionChart.jsx';
 import SupplyDemandTable from './SupplyDemandTable.jsx';
 import useItemFigures from './useItemFigures.js';
@@ -118,6 +119,7 @@ export default function WideItemPage({
                 <ProjectionChart item={item} query={projectionQuery} />
                 {stockTable}
               </Columns>
+              <ItemWarehouseTable item={item} />
               <SupplyDemandTable query={projectionQuery} />
             </>
           )}

@@ -56,8 +56,10 @@ const ROW_DESCRIBERS = {
     status: row.state,
     values: {dueDate: formatDate(row.dueDate)},
   }),
-  balances: row => ({
-    title: joinDetails(row.binCode, row.warehouseName),
+  balances: (row, t) => ({
+    title: row.warehouseName
+      ? joinDetails(row.binCode, row.warehouseName)
+      : t('common:status.in_transit'),
     values: {},
   }),
   receipts: row => ({

@@ -13,6 +13,7 @@ import {tones} from '../../../utils/theme.js';
 import DemandList from './DemandList.jsx';
 import LinkRow from './LinkRow.jsx';
 import SuggestionActions from './SuggestionActions.jsx';
+import TransferButton, {describeSuggestedTransfer} from './TransferButton.jsx';
 
 function Requirement({row}) {
   const {t} = useTranslation('planning');
@@ -88,6 +89,10 @@ function PlanningCard({row, ...actionProps}) {
         {joinDetails(
           t('projected', {qty: formatQty(row.projectedQty), uom: row.uom}),
           row.supplyType === 'buy' && row.supplierName,
+          ...['maxQty', 'minOrderQty', 'orderMultiple'].map(
+            name =>
+              row[name] > 0 && t(`rules.${name}`, {qty: formatQty(row[name])}),
+          ),
         )}
       </AppText>
       {row.demands && <Requirement row={row} />}
@@ -103,6 +108,25 @@ function PlanningCard({row, ...actionProps}) {
           label={t('onDraftWorkOrders')}
           qty={row.draftWoQty}
           onPress={createListOpener('WorkOrders', 'draft')}
+        />
+      )}
+      {['transferInQty', 'transferOutQty'].map(
+        name =>
+          row[name] > 0 && (
+            <LinkRow
+              key={name}
+              label={t(name)}
+              qty={row[name]}
+              onPress={createListOpener('TransferOrders', 'open')}
+            />
+          ),
+      )}
+      {row.suggestedTransfer && (
+        <TransferButton
+          itemIds={[itemId]}
+          label={t('transfer.action', {
+            source: describeSuggestedTransfer(t, row),
+          })}
         />
       )}
       {row.deleted && <Notice tone="warning" message={t('deletedComponent')} />}

@@ -13,13 +13,15 @@ import {
   createSupplierFilter,
 } from '../../../components/lists/commonFilters.js';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {DemandDialog} from './DemandList.jsx';
 import DraftResultDialog from './DraftResultDialog.jsx';
 import PlanningFooter from './PlanningFooter.jsx';
+import {describeSuggestedTransfer} from './TransferButton.jsx';
 import usePlanningDrafts from './usePlanningDrafts.js';
 import {LIST_URLS, PLANNING_PAGE_SIZE} from './usePlanningList.js';
 
-function listColumns(t, isRequirements) {
+function listColumns(t, isRequirements, hasTransfers) {
   const createQtyColumn = (name, labelKey, overrides) => ({
     name,
     label: t(labelKey),
@@ -98,6 +100,23 @@ function listColumns(t, isRequirements) {
       width: 145,
       isHidden: true,
     }),
+    ...['maxQty', 'minOrderQty', 'orderMultiple'].map(name =>
+      createQtyColumn(name, `common:fields.${name}`, {
+        width: 120,
+        isHidden: true,
+      }),
+    ),
+    ...['transferInQty', 'transferOutQty'].map(
+      name =>
+        hasTransfers &&
+        createQtyColumn(name, name, {width: 150, isHidden: true}),
+    ),
+    hasTransfers && {
+      name: 'suggestedTransfer.qty',
+      label: t('columns.transfer'),
+      width: 150,
+      render: row => describeSuggestedTransfer(t, row),
+    },
     createQtyColumn('suggestedQty', 'columns.suggested', {
       isSortable: true,
       isBold: true,
@@ -111,7 +130,11 @@ export default function PlanningTable({list}) {
   const drafts = usePlanningDrafts(list);
   const [openedRow, setOpenedRow] = useState(null);
   const isRequirements = list === 'requirements';
-  const columns = listColumns(t, isRequirements);
+  const columns = listColumns(
+    t,
+    isRequirements,
+    useWarehouse().state.hasRecords('otherWarehouses'),
+  );
   return (
     <>
       <RecordListScreen

@@ -1,13 +1,16 @@
 import DraftSelectionButton from './DraftSelectionButton.jsx';
 import homeEntries from './homeEntries.js';
 import PlanningScreen from './PlanningScreen.jsx';
+import TransferSelectionButton from './TransferSelectionButton.jsx';
 
 const permission = 'manage';
 
 export default {
   ...homeEntries,
   screens: [{name: 'Planning', component: PlanningScreen, permission}],
-  PlanningBulkActions: [{component: DraftSelectionButton, permission}],
+  PlanningBulkActions: [DraftSelectionButton, TransferSelectionButton].map(
+    component => ({component, permission}),
+  ),
   menuEntries: [
     {
       section: 'supply',

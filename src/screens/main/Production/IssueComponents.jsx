@@ -2,78 +2,31 @@ import {
   createNoStockError,
   issueTask,
   listComponentRows,
-  listUntrackedLines,
-  suggestIssueStock,
 } from '@aisleworks/domain/features/production/issueTask.js';
-import {
-  addDraftLines,
-  findLineByKey,
-} from '@aisleworks/domain/scanning/scanTask.js';
-import {partition} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/base/AppButton.jsx';
 import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
-import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
+import DemandTaskScreen from '../../../components/scan/DemandTaskScreen.jsx';
 import ComponentCard from './ComponentCard.jsx';
 import useWorkOrderTask from './useWorkOrderTask.js';
 
 const isExcess = row => row.draftQty > 0 && row.totalQty > row.qtyRequired;
 
-function listRows(context) {
-  const {state, draft, refId} = context;
-  return partition(
-    listComponentRows(context, state.get('workOrders', refId)),
-    row => row.itemId === draft.lastItemId,
-  ).flat();
-}
-
-function addUntrackedLines(context) {
-  return addDraftLines(context.draft, listUntrackedLines(listRows(context)));
-}
+const listRows = context =>
+  listComponentRows(context, context.state.get('workOrders', context.refId));
 
 export default function IssueComponents({order}) {
   const {t} = useTranslation('production');
   const scan = useWorkOrderTask(issueTask, 'issue', order);
 
-  function buildEditor(row, context, lineKey) {
-    const item = context.state.get('items', row.itemId);
-    const isCovered = row.remainingQty === 0 && row.draftQty > 0;
-    const stock = !lineKey && !isCovered && suggestIssueStock(context, row);
-    if (stock) {
-      scan.changeDraft(({draft}) => ({...draft, binId: stock.binId}), {
-        kind: 'bin',
-        bin: stock.bin,
-      });
-      return {item, stock, asksLot: true};
-    }
-    if (row.draftLines.length > 0) {
-      return {
-        item,
-        line: findLineByKey(row.draftLines, lineKey) ?? row.draftLines.at(-1),
-      };
-    }
-    scan.reportError(createNoStockError(item));
-  }
-
   return (
-    <ScanTaskScreen
+    <DemandTaskScreen
       scan={scan}
       title={t('issue.title')}
       subtitle={order.number}
       prompt={t('issue.prompt')}
       listRows={listRows}
-      hasTallRows
-      renderHeader={rows =>
-        listUntrackedLines(rows).length > 0 && (
-          <AppButton
-            isCompact
-            variant="outline"
-            icon="check-all"
-            label={t('issue.addUntracked')}
-            onPress={() => scan.changeDraft(addUntrackedLines)}
-          />
-        )
-      }
+      createNoStockError={createNoStockError}
+      addUntrackedLabel={t('issue.addUntracked')}
       renderRow={(row, pressRow) => (
         <ComponentCard
           row={row}
@@ -81,7 +34,7 @@ export default function IssueComponents({order}) {
           onEdit={pressRow}
         />
       )}
-      onRowPress={buildEditor}
+
       footer={
         <ConfirmDraftButton
           scan={scan}

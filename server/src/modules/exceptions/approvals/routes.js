@@ -1,4 +1,5 @@
 import {makeOptional, noteField} from '@aisleworks/domain/common/fields.js';
+import {findHandler} from '@aisleworks/domain/transactions.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../../database/connection.js';
 import {idParamsSchema} from '../../../records/recordRoutes.js';
@@ -27,11 +28,12 @@ export default function registerApprovalRoutes(app) {
       },
       async handler({user, params: {id}, body}) {
         await runInTransaction(app.db, async trx => {
+          const [waiting] = await findTransactions(trx, [id]);
           await applyDecision(trx, user, id, body);
           await resolveExceptions(
             trx,
             user,
-            {txnId: id, kind: 'approval'},
+            {txnId: id, kind: findHandler(waiting).approvalKind ?? 'approval'},
             action,
           );
         });

@@ -8,6 +8,7 @@ import {
 import {listTrackingNumbers} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
 import {listChargedLines} from '@aisleworks/domain/features/sales/totals.js';
 import {mapKeys} from 'es-toolkit';
+import {LINE_ITEM_LOOKUPS} from '../../../records/rows.js';
 import {itemRepository} from '../../items/repository.js';
 import {BIN_STOCK_KEY_COLUMNS} from '../../ledger/queries/balances.js';
 import {selectValuedBalances} from '../../ledger/queries/subqueries.js';
@@ -15,6 +16,7 @@ import {
   customerRepository,
   supplierRepository,
 } from '../../partners/repository.js';
+import {reorderRuleRepository} from '../../planning/reorderRules/repository.js';
 import {bomRepository} from '../../production/boms/repository.js';
 import {purchaseOrderRepository} from '../../purchasing/repository.js';
 import {rentalUnitRepository} from '../../rentals/repository.js';
@@ -108,6 +110,9 @@ const ENTITY_EXPORTERS = {
   }),
   bins: createExporter(binRepository),
   stock: generateStockRows,
+  'reorder-points': createExporter(reorderRuleRepository, {
+    lookups: {sku: LINE_ITEM_LOOKUPS.sku},
+  }),
   boms: createExporter(bomRepository, {
     where: {status: 'released'},
     buildRows: bom =>

@@ -48,6 +48,11 @@ const DOCUMENT_SELECTIONS = {
     columns: ['id', 'number', 'itemId'],
     lookups: {sku: LINE_ITEM_LOOKUPS.sku},
   },
+  transferOrders: {
+    name: 'transferOrder',
+    table: 'transfer_orders',
+    columns: ['id', 'number', 'toWarehouseId'],
+  },
   quotes: {
     name: 'quote',
     table: 'quotes',

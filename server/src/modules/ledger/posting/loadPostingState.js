@@ -5,7 +5,7 @@ import {
   binRecord,
   warehouseRecord,
 } from '@aisleworks/domain/features/warehouses/warehouses.js';
-import {BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
+import {BIN_KINDS, TRANSIT_BIN} from '@aisleworks/domain/ledger/bins.js';
 import {listPalletCodes} from '@aisleworks/domain/ledger/pallets.js';
 import {matchLotSpellings} from '@aisleworks/domain/ledger/tracking.js';
 import {findHandler} from '@aisleworks/domain/transactions.js';
@@ -82,7 +82,7 @@ async function loadWarehouses(trx) {
   );
   return {
     warehouses: rows.map(row => WAREHOUSE_READER.readRecord(row.warehouse)),
-    bins: rows.map(row => BIN_READER.readRecord(row.bin)),
+    bins: [TRANSIT_BIN, ...rows.map(row => BIN_READER.readRecord(row.bin))],
   };
 }
 

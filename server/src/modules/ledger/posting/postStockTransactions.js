@@ -9,6 +9,7 @@ import {groupBy, uniqBy} from 'es-toolkit';
 import {v5 as createNameBasedUuid} from 'uuid';
 import {hasChangedSince} from '../../../records/changeFeed.js';
 import {loadPostingState} from './loadPostingState.js';
+import {postUnblockedTransactions} from './postUnblocked.js';
 import {writePostings} from './writePostings.js';
 
 const UNSAVED_ENTRY_ID_STEP = 1_000_000;
@@ -258,6 +259,7 @@ export async function postStockTransactions(trx, batches) {
     results.push(batchResults);
   }
   await writePostings(trx, state, postings);
+  await postUnblockedTransactions(trx, postings, postStockTransactions);
   return results;
 }
 

@@ -36,6 +36,8 @@ const ENTRY_SELECTION = {
     'createdAt',
     'type',
     'refType',
+    'fromWarehouseId',
+    'toWarehouseId',
     'lotOrSerial',
     'qty',
     'unitCost',
@@ -71,7 +73,8 @@ export async function* generateLedgerRows(db, scope, dateRange) {
     for (const entry of entries) {
       yield Object.assign(entry, {
         qtyChange:
-          (entry.toBin ? entry.qty : 0) - (entry.fromBin ? entry.qty : 0),
+          (entry.toWarehouseId ? entry.qty : 0) -
+          (entry.fromWarehouseId ? entry.qty : 0),
         order: entry[entry.refType],
         reason: reasonsByTxnId.get(entry.txnId),
       });

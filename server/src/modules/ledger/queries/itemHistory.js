@@ -48,8 +48,8 @@ export async function describeEntries(db, rows) {
     ...descriptionsById.get(entry.txnId),
     refNumber: numbersById.get(entry.refId) ?? null,
     qtyChange: subtractDecimals(
-      entry.toBinId ? entry.qty : 0,
-      entry.fromBinId ? entry.qty : 0,
+      entry.toWarehouseId ? entry.qty : 0,
+      entry.fromWarehouseId ? entry.qty : 0,
     ),
   }));
 }

@@ -58,7 +58,7 @@ export function findLocatedBalances(db, lots) {
       .fromRaw(
         `stock_balances FORCE INDEX (PRIMARY)
          STRAIGHT_JOIN bins ON bins.id = binId
-         STRAIGHT_JOIN warehouses ON warehouses.id = bins.warehouseId`,
+         LEFT JOIN warehouses ON warehouses.id = bins.warehouseId`,
       )
       .whereIn(LOT_KEY_COLUMNS, keys),
   );

@@ -14,7 +14,6 @@ import {fetchSortedPage} from '../../../records/sorting.js';
 import {fetchTotals} from '../../../records/totals.js';
 import {ledgerEntrySchema} from '../schemas.js';
 import {describeEntries, HISTORY_VIEW} from './itemHistory.js';
-import {QTY_CHANGE_SQL} from './valuation.js';
 
 const MOVEMENT_VIEW = {
   ...HISTORY_VIEW,
@@ -29,7 +28,7 @@ const ORDERS = {
   defaultOrder: {columns: ['occurredAt', 'id'], direction: 'desc'},
 };
 const ITEM_SUMS = {
-  qtyChange: QTY_CHANGE_SQL,
+  qtyChange: 'qty * ((fromWarehouseId IS NULL) - (toWarehouseId IS NULL))',
   valueChange: 'valueChange',
 };
 

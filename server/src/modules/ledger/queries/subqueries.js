@@ -104,3 +104,11 @@ export function selectTotalOnHand(db, idQuery, {warehouseId}) {
     .where({warehouseId})
     .whereIn('itemId', idQuery);
 }
+
+/** Selects the `itemId` of those of `itemIds`, by default all items, that the warehouse has ever had in stock. */
+export function selectEverStockedItems(db, warehouseId, itemIds) {
+  return db('ledger_entries')
+    .distinct('itemId')
+    .where({warehouseId})
+    .modify(query => itemIds && query.whereIn('itemId', itemIds));
+}

@@ -1,3 +1,4 @@
+import {TRANSIT_BIN} from '@aisleworks/domain/ledger/bins.js';
 import {runInSnapshot} from '../../../database/connection.js';
 import {listAllocationScopes} from './expiryAllocation.js';
 import {selectUsableQty} from './subqueries.js';
@@ -29,9 +30,25 @@ const INVARIANT_QUERIES = {
       UNION ALL SELECT warehouseId, itemId, lotOrSerial, -qty FROM sales_order_picked_stock
       JOIN sales_orders ON sales_orders.id = orderId WHERE status <> 'shipped'
     ) AS terms GROUP BY warehouseId, itemId, lotOrSerial HAVING difference <> 0`,
+  transitEqualsTransferStock: `
+    SELECT itemId, lotOrSerial, palletCode, SUM(qty) AS difference FROM (
+      SELECT itemId, lotOrSerial, palletCode, qty FROM stock_balances JOIN bins ON bins.id = binId WHERE kind = 'transit'
+      UNION ALL
+      SELECT itemId, lotOrSerial, palletCode, -qtyInTransit FROM transfer_order_stock
+    ) AS terms GROUP BY itemId, lotOrSerial, palletCode HAVING difference <> 0`,
+  transferLinesEqualLedger: `
+    SELECT orderId, itemId, SUM(qty) AS difference FROM (
+      SELECT orderId, itemId, qtyInTransit AS qty FROM transfer_order_lines
+      UNION ALL
+      SELECT COALESCE(original.refId, entry.refId), itemId, qty * ((fromBinId <=> '${TRANSIT_BIN.id}') - (toBinId <=> '${TRANSIT_BIN.id}'))
+      FROM ledger_entries AS entry LEFT JOIN stock_txns AS original ON original.id = entry.refId
+      WHERE fromBinId = '${TRANSIT_BIN.id}' OR toBinId = '${TRANSIT_BIN.id}'
+    ) AS terms GROUP BY orderId, itemId HAVING difference <> 0`,
   reservationsEqualDemand: `
     SELECT refId, itemId, SUM(qty) AS difference FROM (
       SELECT refId, itemId, qtyNeeded AS qty FROM reservations
+      UNION ALL
+      SELECT orderId, itemId, -qtyToSend FROM transfer_order_lines
       UNION ALL SELECT orderId, itemId, qtyPicked - qtyOrdered
         FROM sales_orders JOIN sales_order_lines ON orderId = sales_orders.id
         WHERE status IN ('open', 'picking', 'packing', 'packed') AND qtyPicked < qtyOrdered

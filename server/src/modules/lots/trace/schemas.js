@@ -64,8 +64,8 @@ const ROW_SCHEMAS = {
     dueDate: dateField,
   }),
   balances: namedLotSchema.extend({
-    warehouseId: idField,
-    warehouseName: z.string(),
+    warehouseId: idField.nullable().describe('Null for stock in transit'),
+    warehouseName: z.string().nullable(),
     binId: idField,
     binCode: z.string(),
     palletCode: z.string().nullable(),

@@ -1,9 +1,9 @@
 import {hasPermission} from '@aisleworks/domain/common/roles.js';
 import {projectStock} from '@aisleworks/domain/features/planning/projection.js';
 import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
-import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {omit} from 'es-toolkit';
+import {findOpenSupply} from '../../reservations/arrivals.js';
 import {selectPositions} from '../repository.js';
 
 const MAX_ROW_COUNT = 500;
@@ -12,24 +12,23 @@ const PERMISSIONS_BY_REF_TYPE = {
   salesOrder: 'viewSalesOrders',
   purchaseOrder: 'receive',
   workOrder: 'produce',
+  transferOrder: 'transfer',
 };
 
-const OPEN_CHANGES_SQL = `
+const SUPPLY_COLUMNS_SQL = `refType, refId, refLineId, number, status, dueDate, qty AS qtyChange,
+  COALESCE((SELECT name FROM suppliers WHERE suppliers.id = partnerId),
+    (SELECT name FROM warehouses WHERE warehouses.id = partnerId)) AS partnerName`;
+
+const OPEN_DEMAND_SQL = `
   SELECT 'salesOrder' AS refType, orderId AS refId, number, status, dueDate, -qtyOrdered AS qtyChange,
     (SELECT name FROM customers WHERE customers.id = customerId) AS partnerName, line.id AS refLineId
   FROM sales_orders JOIN sales_order_lines AS line ON orderId = sales_orders.id
   WHERE warehouseId = :warehouseId AND status IN (:salesStatuses) AND itemId = :itemId
   UNION ALL
-  SELECT 'purchaseOrder', orderId, number, status, line.dueDate, line.qtyOrdered - line.qtyReceived,
-    (SELECT name FROM suppliers WHERE suppliers.id = supplierId), line.id
-  FROM purchase_orders JOIN purchase_order_lines AS line ON orderId = purchase_orders.id
-  WHERE warehouseId = :warehouseId AND status IN (:purchaseStatuses) AND itemId = :itemId
-    AND line.qtyReceived < line.qtyOrdered
-  UNION ALL
-  SELECT 'workOrder', id, number, status, dueDate, qtyPlanned - qtyCompleted, NULL, NULL
-  FROM work_orders
-  WHERE warehouseId = :warehouseId AND status IN (:productionStatuses) AND itemId = :itemId
-    AND qtyCompleted < qtyPlanned
+  SELECT 'transferOrder', orderId, number, status, NULL, -qtyToSend,
+    (SELECT name FROM warehouses WHERE warehouses.id = toWarehouseId), line.id
+  FROM transfer_orders JOIN transfer_order_lines AS line ON orderId = transfer_orders.id
+  WHERE warehouseId = :warehouseId AND itemId = :itemId AND qtyToSend > 0
   UNION ALL
   SELECT 'workOrder', orderId, number, status, dueDate - INTERVAL leadTimeDays DAY, qtyIssued - qtyRequired, NULL, NULL
   FROM work_orders JOIN work_order_components AS component ON orderId = work_orders.id
@@ -48,17 +47,22 @@ function redactRow(user, row) {
 export async function readProjection(trx, {user, scope, record: {id: itemId}}) {
   const {warehouseId, today} = scope;
   const [position] = await selectPositions(trx, scope, [itemId]);
-  const [changes] = await trx.raw(OPEN_CHANGES_SQL, {
+  const supply = await findOpenSupply(
+    trx,
+    warehouseId,
+    [itemId],
+    SUPPLY_COLUMNS_SQL,
+  );
+  const [demand] = await trx.raw(OPEN_DEMAND_SQL, {
     warehouseId,
     itemId,
     salesStatuses: UNSHIPPED_STATUSES,
-    purchaseStatuses: OPEN_PURCHASE_ORDER_STATUSES,
     productionStatuses: OPEN_WORK_ORDER_STATUSES,
   });
   const {onHand: openingQty, leadTimeDays} = position;
   const {rows, points} = projectStock({
     openingQty,
-    changes,
+    changes: [...demand, ...supply],
     today,
     leadTimeDays,
   });

@@ -9,6 +9,7 @@ import {getOpportunityKey, planOpportunities} from './opportunities.js';
 import {getNumberKey, planPurchaseOrders, planSalesOrders} from './orders.js';
 import {createPartnerPlanner} from './partners.js';
 import {planRentalUnits} from './rentalUnits.js';
+import {planReorderPoints} from './reorderPoints.js';
 import {getSkuKey, planStock} from './stock.js';
 import {planTrackingNumbers} from './trackingNumbers.js';
 
@@ -22,6 +23,7 @@ export const ENTITY_PLANNERS = {
   items: planItems,
   bins: planBins,
   stock: planStock,
+  'reorder-points': planReorderPoints,
   boms: planBoms,
   'purchase-orders': planPurchaseOrders,
   'sales-orders': planSalesOrders,

@@ -1,0 +1,3 @@
+import {reorderRuleRecord} from './reorderRules.js';
+
+export default {records: [reorderRuleRecord]};

@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {createTransferFixtures} from '../dev/testing/transferFixtures.js';
+import {startSuite} from './support/startSuite.js';
+
+const suite = await startSuite();
+const {openApp, manager, fixtures} = suite;
+
+test('a suggested transfer is ordered, sent and received while both warehouses are offline', async () => {
+  const app = await openApp('manager');
+  await app.findButton('Planning').waitFor();
+  assert.equal(await app.findButton('Transfers').count(), 0);
+  const {depot, depotBin, receiver} = await createTransferFixtures(suite);
+  const item = await fixtures.createItem({reorderPoint: 2});
+  await fixtures.addStock(item, depotBin, 9);
+  await app.syncDevice();
+
+  await app.openTile('Planning');
+  await app.pressButton('Transfer 2 from Depot');
+  await app.waitForText('Coming by transfer');
+  await app.syncDevice();
+  const depotApp = await openApp();
+  await depotApp.signIn('operator', {email: receiver.user.email});
+  await Promise.all([app.setOffline(true), depotApp.setOffline(true)]);
+
+  await depotApp.scanCodes('TO-00001');
+  await depotApp.scanCodes(item.barcode, item.barcode);
+  await depotApp.pressButton('Send · 2 units');
+  await depotApp.waitForUnsentCount(1);
+  await app.scanCodes('TO-00001');
+  await app.scanCodes(item.barcode, item.barcode);
+  await app.pressButton('Confirm receipt · 2 units');
+  await app.pressButton('Save receipt');
+  await app.waitForUnsentCount(1);
+
+  await app.setOffline(false);
+  await app.syncDevice();
+  await app.scanCodes('TO-00001');
+  await app.waitForText('An earlier receipt waits for Depot');
+  await depotApp.setOffline(false);
+  await depotApp.waitForUnsentCount(0);
+
+  assert.deepEqual(await fixtures.getBalances(item), {RECEIVING: 2});
+  assert.equal(
+    (await manager.get(`/items/${item.id}?warehouseId=${depot.id}`)).onHand,
+    7,
+  );
+});
