@@ -34,6 +34,7 @@ export const plannedBatchSchema = z.object({
 
 export const pickBatchSchema = createRecordSchema(pickBatchRecord.inputSchema, {
   ...plannedBatchSchema.shape,
+  orderCount: z.int(),
   assigneeId: idField.nullable(),
   pickerName: z.string().nullable(),
   stops: z.array(
@@ -92,6 +93,7 @@ export async function presentBatches(db, batches) {
     const pendingIds = new Set(pendingOrders.map(({orderId}) => orderId));
     return {
       ...batch,
+      orderCount: batch.orderIds.length,
       stops: batch.stops.map(stop => ({
         ...stop,
         isDone: !stop.lines.some(line => pendingIds.has(line.orderId)),
