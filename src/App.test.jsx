@@ -1,5 +1,4 @@
 /* eslint-env jest */
-import {test} from 'node:test';
 import {
   act,
   configure,
