@@ -75,6 +75,7 @@ module.exports = {
   ignorePatterns: ['dist', 'build', 'android', 'ios', '!.*.cjs', '!.ci'],
   rules: {
     curly: 'error',
+    'no-bare-space': 'error',
     'no-directory-cycle': 'error',
     'no-unused-vars': ['error', {ignoreRestSiblings: true}],
   },

@@ -99,7 +99,6 @@ function RentalUnit({unit}) {
       }
       details={
         <>
-          {' '}
           <KeyValueRow
             label={t('common:fields.conditionNote')}
             value={unit.conditionNote}

@@ -47,7 +47,6 @@ function OpportunityDetail({opportunity}) {
       )}
       details={
         <>
-          {' '}
           <KeyValueRow
             label={t('common:fields.externalId')}
             value={opportunity.externalId}
