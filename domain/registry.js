@@ -5,6 +5,7 @@ import fulfilment from './features/fulfilment/index.js';
 import integrations from './features/integrations/index.js';
 import inventory from './features/inventory/index.js';
 import items from './features/items/index.js';
+import journal from './features/journal/index.js';
 import pallets from './features/pallets/index.js';
 import partners from './features/partners/index.js';
 import planning from './features/planning/index.js';
@@ -12,6 +13,7 @@ import production from './features/production/index.js';
 import purchasing from './features/purchasing/index.js';
 import rentals from './features/rentals/index.js';
 import replenishment from './features/replenishment/index.js';
+import reports from './features/reports/index.js';
 import returns from './features/returns/index.js';
 import sales from './features/sales/index.js';
 import transfers from './features/transfers/index.js';
@@ -35,6 +37,8 @@ export const FEATURES = [
   planning,
   returns,
   rentals,
+  journal,
+  reports,
   exceptions,
   integrations,
 ];

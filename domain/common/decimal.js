@@ -55,6 +55,26 @@ export function roundUpToMultiple(value, step) {
   return Big(value).div(step).round(0, Big.roundUp).times(step).toNumber();
 }
 
+/** Returns the sum of each of `fields` over `records`. */
+export function sumFields(records, fields) {
+  return Object.fromEntries(
+    fields.map(field => [field, sumDecimals(records, record => record[field])]),
+  );
+}
+
+/** Splits `value` in proportion to `weights`. The running total is rounded, so the shares add up to `value`. */
+export function splitDecimal(value, weights, scale = QUANTITY_SCALE) {
+  const totalWeight = weights.reduce((sum, weight) => sum.plus(weight), Big(0));
+  let runningWeight = Big(0);
+  let runningValue = 0;
+  return weights.map(weight => {
+    const previousValue = runningValue;
+    runningWeight = runningWeight.plus(weight);
+    runningValue = prorateDecimal(value, runningWeight, totalWeight, scale);
+    return subtractDecimals(runningValue, previousValue);
+  });
+}
+
 export function hasScale(value, scale) {
   return Number.isInteger(value) || Big(value).round(scale).eq(value);
 }

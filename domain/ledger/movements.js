@@ -306,13 +306,13 @@ export function postMovement(posting, movement) {
 /** Posts an entry that changes an item's value alone. What its stock cannot take up adds to `priceVariance`. */
 export function changeStockValue(
   posting,
-  {itemId, category, valueChange, priceVariance = 0},
+  {itemId, category, refLineId, unitCost = 0, valueChange, priceVariance = 0},
 ) {
-  const movement = {itemId, category, qty: 0};
+  const movement = {itemId, category, refLineId, qty: 0};
   const values = storeValuation(posting, movement, valueChange);
   posting.entries.push(
     buildEntry(posting, movement, {
-      unitCost: 0,
+      unitCost,
       valueChange: values.valueChange,
       priceVariance: addDecimals(values.priceVariance, priceVariance),
     }),

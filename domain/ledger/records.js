@@ -16,6 +16,8 @@ export const ENTRY_CATEGORIES = [
   'opening',
   'purchase',
   'supplierReturn',
+  'landedCost',
+  'revaluation',
   'sale',
   'customerReturn',
   'consumption',

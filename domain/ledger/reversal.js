@@ -102,6 +102,7 @@ export function createReversalHandler(findHandler) {
       reason: noteField,
     }),
     permission: 'manage',
+    readsValueHistory: true,
 
     listImpliedLines(state, {refId}) {
       const original = state.get('stockTxns', refId);

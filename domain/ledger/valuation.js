@@ -28,7 +28,7 @@ export function getAverageCost(valuation, item) {
     : valuation.averageCost || (item.unitCost ?? 0);
 }
 
-const getQtyChange = entry =>
+export const getQtyChange = entry =>
   entry.qty * (Boolean(entry.toBinId) - Boolean(entry.fromBinId));
 
 function addToValuation(valuation, qtyChange, valueChange) {
@@ -92,10 +92,26 @@ export function valueMovement(valuation, movement, cost) {
   };
 }
 
+/** A revaluation sets the average, whatever the stock is. A landed cost belongs to the receipt `refLineId`. */
+function getOwnValueChange(entry, valuation, mistakenTxnIds) {
+  if (entry.category === 'revaluation') {
+    return subtractDecimals(
+      multiplyDecimals(valuation.qty, entry.unitCost),
+      valuation.stockValue,
+    );
+  }
+  return entry.category === 'landedCost' && mistakenTxnIds.has(entry.refLineId)
+    ? 0
+    : entry.valueChange;
+}
+
 /** Returns the valuation that an item's `entries`, in posting order, would give without those that pass `isMistake`. */
 export function replayValuation(entries, isMistake) {
   let actualValuation = {qty: 0, stockValue: 0, averageCost: 0};
   let valuation = actualValuation;
+  const mistakenTxnIds = new Set(
+    entries.filter(isMistake).map(({txnId}) => txnId),
+  );
   for (const entry of entries) {
     const qtyChange = getQtyChange(entry);
     if (!isMistake(entry)) {
@@ -103,7 +119,7 @@ export function replayValuation(entries, isMistake) {
       const valueChange =
         usedAverage && !isEqual(valuation, actualValuation)
           ? getValueAtAverage(valuation, entry, qtyChange)
-          : entry.valueChange;
+          : getOwnValueChange(entry, valuation, mistakenTxnIds);
       // Stock that left while only a mistake covered it takes the cost of the next arrival.
       if (valuation.qty < 0 && qtyChange > 0) {
         valuation = {

@@ -48,6 +48,7 @@ const ROUTE_PATTERNS = {
     PUT /quotes/:id
     GET /customers/:id/returns
     GET /items/:id/warehouses
+    GET /reports/{deliveries,sales}
     {GET,POST} /sales-orders/:id/email
     GET /{quotes,sales-orders}/pdf
     DELETE /opportunities/:id`,
@@ -100,6 +101,10 @@ const ROUTE_PATTERNS = {
     POST /{planning/transfers,transfer-orders,transfer-orders/:id/cancel}
     PATCH /transfer-orders/:id
     PUT /items/:id/warehouses/:warehouseId
+    GET /{accounts,journal,journal/entries,landed-costs/receipts,periods,periods/unsynced-devices}
+    GET /reports/{dead-stock,stock-ageing,stock-turns,stock-value,suppliers,uncosted-stock}
+    POST /{landed-costs,periods/close}
+    PUT /accounts/:account
     {PUT,DELETE} /{companies/:id/logo,items/:id/photo}
     PUT /suppliers/external/:externalId
     {PATCH,DELETE} /{bins,bom-revisions,items,purchase-orders,suppliers,users,warehouses,webhooks,work-orders}/:id`,
@@ -149,4 +154,6 @@ export const ROLES_BY_KIND = {
   'return:purchaseOrder': ['operator'],
   'return:workOrder': ['production'],
   reversal: [],
+  revaluation: [],
+  landedCost: [],
 };

@@ -235,6 +235,8 @@ export async function createWarehouseRecords(
       itemIds: [itemId],
       componentItemId: itemId,
       productId: product.id,
+      receiptId: postedReceipt.id,
+      receiptIds: [postedReceipt.id],
       rentalItemId: rentalItem.id,
       customerId,
       supplierId,

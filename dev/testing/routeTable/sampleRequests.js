@@ -12,6 +12,7 @@ const CONSTANT_VALUES = {
   currency: 'USD',
   exactNames: 'true',
   timeZone: 'UTC',
+  through: '2020-01-31',
   firstCode: 'R-1',
   lastCode: 'R-3',
   limit: 100,
@@ -19,6 +20,7 @@ const CONSTANT_VALUES = {
 
 const LIST_FILTERS = [
   'active',
+  'allWarehouses',
   'barcode',
   'category',
   'code',
@@ -39,6 +41,7 @@ const LIST_FILTERS = [
   'version',
   'totals',
   'tracking',
+  'uncategorized',
 ];
 
 let textCount = 0;

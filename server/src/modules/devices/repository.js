@@ -1,3 +1,5 @@
+import {timestampField} from '@aisleworks/domain/common/fields.js';
+import {z} from 'zod';
 import {applySearch} from '../../records/search.js';
 import {fetchSortedPage} from '../../records/sorting.js';
 import {fetchTotals} from '../../records/totals.js';
@@ -24,16 +26,25 @@ export async function recordDeviceSync(db, {id, ...fields}) {
   }
 }
 
-/** Selects the signed-in devices of the warehouse and of managers. */
-function selectDevices(db, {warehouseId, search}) {
+/** Selects the signed-in devices of the warehouse and of managers, or without `warehouseId` all of them. */
+function selectDevices(db, {warehouseId, unsyncedSince, search}) {
   const query = db('devices')
     .join('users', 'users.id', 'userId')
     .whereIn('tokenHash', db('auth_tokens').select('tokenHash'))
     .where({active: true})
-    .where(scope =>
-      scope
-        .where('devices.warehouseId', warehouseId)
-        .orWhere({role: 'manager'}),
+    .where(
+      sync =>
+        unsyncedSince &&
+        sync
+          .where('lastSyncAt', '<', unsyncedSince)
+          .orWhere('unsentCount', '>', 0),
+    )
+    .where(
+      scope =>
+        warehouseId &&
+        scope
+          .where('devices.warehouseId', warehouseId)
+          .orWhere({role: 'manager'}),
     )
     .modify(applySearch, ['devices.name', 'users.name', 'email'], search)
     .select(
@@ -56,6 +67,14 @@ const ORDERS = {
 export const DEVICE_LIST = {
   summary: 'List signed-in devices, least recently synced first',
   sortNames: Object.keys(ORDERS.sorts),
+  recordSchema: z.object({
+    id: z.string(),
+    deviceName: z.string(),
+    userName: z.string(),
+    lastSyncAt: timestampField,
+    unsentCount: z.int(),
+  }),
+  pageShape: {deviceCount: z.int()},
   listRows: async (db, filters) => ({
     ...(await selectDevices(db, filters).count({deviceCount: '*'}).first()),
     ...(await fetchSortedPage(

@@ -4,15 +4,12 @@ import {ACTIVITY_DAY_COUNT} from '@aisleworks/domain/features/overview/figures.j
 import {z} from 'zod';
 import {defineWarehouseListRoute} from '../../records/listRoute.js';
 import {DEVICE_LIST} from '../devices/repository.js';
+import {sumValuation, VALUATION_LIST} from '../journal/valuation.js';
 import {
   countDailyActivity,
   DAY_ACTIVITY_LIST,
 } from '../ledger/queries/activity.js';
-import {
-  sumStockValue,
-  sumValuation,
-  VALUATION_LIST,
-} from '../ledger/queries/valuation.js';
+import {sumStockValue} from '../ledger/queries/valuation.js';
 import {valuationTotalsSchema} from '../ledger/schemas.js';
 import {loadWarehouseScope} from '../warehouses/scope.js';
 import {
@@ -70,11 +67,7 @@ const LISTS = {
     ...DAY_ACTIVITY_LIST,
     recordSchema: schemas.activityRowSchema,
   },
-  '/overview/devices': {
-    ...DEVICE_LIST,
-    recordSchema: schemas.deviceSchema,
-    pageShape: {deviceCount: z.int()},
-  },
+  '/overview/devices': DEVICE_LIST,
   '/valuation': VALUATION_LIST,
 };
 

@@ -50,11 +50,3 @@ export const activityRowSchema = z.object({
   occurredAt: timestampField,
   postedAt: timestampField,
 });
-
-export const deviceSchema = z.object({
-  id: z.string(),
-  deviceName: z.string(),
-  userName: z.string(),
-  lastSyncAt: timestampField,
-  unsentCount: z.int(),
-});

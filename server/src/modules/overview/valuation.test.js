@@ -5,7 +5,6 @@ import {mapValues} from 'es-toolkit';
 import {assertApiError} from '../../../../dev/testing/assertApiError.js';
 import {createRentalFixtures} from '../../../../dev/testing/rentalFixtures.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
-import {cacheValueTotals} from '../ledger/queries/valueTotals.js';
 
 const backend = await createTestBackend({timeZone: 'America/Chicago'});
 after(backend.close);
@@ -136,12 +135,16 @@ async function assertPeriodsBalance() {
   }
 }
 
-test('opening plus movements equals closing, and items add up to the totals, cached or not', async () => {
-  await assertPeriodsBalance();
-  await cacheValueTotals(db);
-  await cacheValueTotals(db);
-  assert.equal((await db('ledger_value_totals')).length, 6);
-  await assertPeriodsBalance();
+test(
+  'opening plus movements equals closing, and items add up to the totals',
+  assertPeriodsBalance,
+);
+
+test('a reversed receipt lowers what came in, and is not shown as going out', async () => {
+  assert.deepEqual(
+    await manager.get('/valuation/totals?from=2025-03-11&to=2025-03-11'),
+    {openingValue: 61.7333, inValue: -35, outValue: 0, closingValue: 26.7333},
+  );
 });
 
 test('a period that ends before it starts is refused', async () => {

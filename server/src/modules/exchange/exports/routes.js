@@ -15,13 +15,13 @@ import {escapedTextsSchema} from '../../../csv/formulaEscaping.js';
 import {CSV_RESPONSE, sendCsv} from '../../../csv/sendCsv.js';
 import {getCompany} from '../../company/repository.js';
 import {
+  generateValuationRows,
+  VALUATION_COLUMNS,
+} from '../../journal/valuation.js';
+import {
   generateLedgerRows,
   LEDGER_COLUMNS,
 } from '../../ledger/queries/entryRows.js';
-import {
-  generateValuationRows,
-  VALUATION_COLUMNS,
-} from '../../ledger/queries/valuation.js';
 import {loadWarehouseScope} from '../../warehouses/scope.js';
 import {
   findEscapedNames,

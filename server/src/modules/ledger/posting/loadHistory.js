@@ -66,8 +66,8 @@ function findSince(scopes, findRows) {
 }
 
 /**
- * Loads the `observations` and `ledgerEntries` that the time of each transaction makes relevant. A
- * reversal needs every change of its items' value. `getLines(transaction)` includes implied lines.
+ * Loads the `observations` and `ledgerEntries` that the time of each transaction makes relevant.
+ * `getLines(transaction)` includes implied lines.
  */
 export async function loadHistory(trx, state, transactions, getLines) {
   const scopes = transactions
@@ -93,9 +93,10 @@ export async function loadHistory(trx, state, transactions, getLines) {
     )),
     ...(await queryInChunks(
       new Set(
-        scopes.flatMap(({transaction, itemIds}) =>
-          transaction.type === 'reversal' ? itemIds : [],
-        ),
+        transactions
+          .filter(transaction => findHandler(transaction).readsValueHistory)
+          .flatMap(transaction => getLines(transaction))
+          .map(line => line.itemId),
       ),
       itemIds =>
         selectEntries(query =>

@@ -59,6 +59,13 @@ async function buildListFilter(db, filters) {
       .modify(applyItemSearch);
 }
 
+export async function findMovements(db, entryIds) {
+  return describeEntries(
+    db,
+    await selectColumns(db, MOVEMENT_VIEW).whereIn('id', entryIds),
+  );
+}
+
 export const MOVEMENT_LIST = {
   summary: 'List the ledger entries of all items, newest first',
   permission: 'manage',
@@ -79,11 +86,13 @@ export const MOVEMENT_LIST = {
       ORDERS,
       filters,
     );
-    const rows = await selectColumns(db, MOVEMENT_VIEW).whereIn(
-      'id',
-      page.data.map(row => row.id),
+    return replacePageKeys(
+      page,
+      await findMovements(
+        db,
+        page.data.map(row => row.id),
+      ),
     );
-    return replacePageKeys(page, await describeEntries(db, rows));
   },
   sumRows: async (db, filters) =>
     fetchTotals(

@@ -1,0 +1,3 @@
+import {salesFiguresRecord} from './figures.js';
+
+export default {records: [salesFiguresRecord]};

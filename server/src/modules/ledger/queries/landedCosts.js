@@ -1,0 +1,75 @@
+import {idField, timestampField} from '@aisleworks/domain/common/fields.js';
+import {z} from 'zod';
+import {fetchPage} from '../../../records/paging.js';
+import {applySearch} from '../../../records/search.js';
+import {fetchTotals} from '../../../records/totals.js';
+
+function selectReceipts(db) {
+  return db({receipt: 'stock_txns'}).where({
+    'receipt.type': 'receipt',
+    'receipt.status': 'posted',
+    'receipt.reversedById': null,
+  });
+}
+
+/** Returns the `receivedItems` of `allocateLandedCost` for the unreversed ones of `receiptIds`. */
+export function listReceivedItems(db, receiptIds) {
+  return selectReceipts(db)
+    .join({entry: 'ledger_entries'}, 'txnId', 'receipt.id')
+    .join('items', 'items.id', 'itemId')
+    .whereIn('receipt.id', receiptIds)
+    .select({receiptId: 'txnId'}, 'itemId', 'sku')
+    .select(
+      db.raw(
+        'SUM(valueChange + priceVariance) AS value, SUM(qty) AS quantity, SUM(qty * weightKg) AS weight',
+      ),
+    )
+    .groupBy('txnId', 'itemId', 'sku')
+    .orderByRaw('MIN(entry.id)');
+}
+
+function selectListedReceipts(db, {warehouseId, orderId, search}) {
+  return selectReceipts(db)
+    .leftJoin({orders: 'purchase_orders'}, 'orders.id', 'receipt.refId')
+    .leftJoin('suppliers', 'suppliers.id', 'orders.supplierId')
+    .where('receipt.warehouseId', warehouseId)
+    .where(orderId ? {'receipt.refId': orderId} : {})
+    .modify(applySearch, ['orders.number', 'suppliers.name'], search);
+}
+
+export const RECEIPT_LIST = {
+  summary: 'List the receipts that can take freight or duty, newest first',
+  permission: 'manage',
+  queryShape: {orderId: idField.optional()},
+  recordSchema: z.object({
+    id: idField,
+    orderNumber: z.string().nullable(),
+    supplierName: z.string().nullable(),
+    occurredAt: timestampField,
+    totalCost: z.number(),
+    landedCost: z.number(),
+  }),
+  listRows(db, filters) {
+    const selectCost = conditionSql =>
+      db('ledger_entries')
+        .select(db.raw('COALESCE(SUM(valueChange + priceVariance), 0)'))
+        .whereRaw(conditionSql);
+    return fetchPage(
+      selectListedReceipts(db, filters).select(
+        'receipt.id',
+        'receipt.occurredAt',
+        {
+          orderNumber: 'orders.number',
+          supplierName: 'suppliers.name',
+          totalCost: selectCost('txnId = receipt.id'),
+          landedCost: selectCost(
+            "category = 'landedCost' AND refLineId = receipt.id",
+          ),
+        },
+      ),
+      {columns: ['receipt.occurredAt', 'receipt.id'], direction: 'desc'},
+      filters,
+    );
+  },
+  sumRows: (db, filters) => fetchTotals(db, selectListedReceipts(db, filters)),
+};

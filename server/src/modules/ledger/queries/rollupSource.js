@@ -1,0 +1,54 @@
+import {selectByKeys} from '../../../database/bulk.js';
+
+/** Returns the first `limit` of the committed entries in the id `ranges`, as `{id, postedAt}`. */
+export function listEntryIds(db, ranges, limit) {
+  return db('ledger_entries')
+    .select('id', 'postedAt')
+    .where(anyRange =>
+      ranges.forEach(({firstId, lastId}) =>
+        anyRange.orWhereBetween('id', [firstId, lastId]),
+      ),
+    )
+    .orderBy('id')
+    .limit(limit);
+}
+
+const buildLocationSql = side =>
+  `IF(${side}Bin.kind = 'transit', 'transit', ${side}Bin.warehouseId)`;
+
+/**
+ * Returns the entries `ids`, except moves within one location. `originalOccurredAt` is the time of
+ * the transaction that an entry reverses or corrects.
+ */
+export function findRollupEntries(db, ids) {
+  return selectByKeys(
+    db,
+    `SELECT entry.id, entry.type, entry.category, entry.warehouseId, entry.itemId, entry.qty, entry.valueChange,
+       entry.priceVariance, entry.refId, entry.refLineId, entry.occurredAt,
+       ${buildLocationSql('from')} AS fromLocation, ${buildLocationSql('to')} AS toLocation,
+       (SELECT COALESCE(items.category, '') FROM items WHERE items.id = entry.itemId) AS itemCategory,
+       IF(entry.refType = 'salesOrder', (SELECT customerId FROM sales_orders WHERE id = entry.refId), NULL) AS customerId,
+       IF(entry.refType = 'stockTxn', (SELECT occurredAt FROM stock_txns WHERE id = entry.refId), NULL) AS originalOccurredAt
+     FROM ledger_entries AS entry
+     LEFT JOIN bins AS fromBin ON fromBin.id = entry.fromBinId
+     LEFT JOIN bins AS toBin ON toBin.id = entry.toBinId
+     WHERE entry.id IN (?) AND (${buildLocationSql('from')} = ${buildLocationSql('to')}) IS NOT TRUE`,
+    ids,
+  );
+}
+
+/** Selects the posted shipments and customer returns. */
+export function selectSalesTransactions(db) {
+  return db('stock_txns')
+    .whereIn('type', ['shipment', 'return'])
+    .where({status: 'posted', refType: 'salesOrder'});
+}
+
+/** Selects the quantity that the transactions `txnIds` sold of each order line. A return's is negative. */
+export function selectSoldQuantities(db, txnIds) {
+  return db('ledger_entries')
+    .select('txnId', 'refLineId')
+    .select(db.raw('SUM(IF(toBinId IS NULL, qty, -qty)) AS qty'))
+    .whereIn('txnId', txnIds)
+    .groupBy('txnId', 'refLineId');
+}
