@@ -1,3 +1,4 @@
+import {union} from 'es-toolkit';
 import Collection from './Collection.js';
 import {COLLECTION_INDEXES} from './collections.js';
 
@@ -44,6 +45,13 @@ export default class RecordStore {
       Boolean,
     );
     return this.mergeRecords(name, this.parent?.list(name), ownRecords);
+  }
+
+  /** Returns the keys of an index. An overlay also returns those whose records it has deleted. */
+  listIndexKeys(name, indexName) {
+    return union(this.parent?.listIndexKeys(name, indexName) ?? [], [
+      ...this.getCollection(name).indexes[indexName].recordsByKey.keys(),
+    ]);
   }
 
   hasRecords(name, viewer = this) {

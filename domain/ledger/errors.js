@@ -58,6 +58,10 @@ export const createStockError = defineErrors({
   ],
   ALREADY_DECIDED: [409, 'This receipt has already been {{status}}.'],
   ALREADY_REVERSED: [409, 'This action has already been reversed.'],
+  ALREADY_CORRECTED: [
+    409,
+    'This receipt has been corrected, so it cannot be reversed. Correct its lines to 0 instead.',
+  ],
   NOT_REVERSIBLE: [409, 'This kind of action cannot be reversed.'],
   DEPENDENCY_NOT_POSTED: [
     424,

@@ -3,6 +3,7 @@ import {getBalanceId, getBinStockId, getLotId} from '../common/codes.js';
 import {subtractDecimals, sumDecimals} from '../common/decimal.js';
 import {getBalanceQty, isFleetUnit} from './availability.js';
 import {listPalletizedBalances} from './pallets.js';
+import {AMENDING_TYPES} from './records.js';
 
 // A count is an observation of one balance at one time. Without a `palletCode` it also covers the lot on
 // each pallet in the bin that the same count does not name. The server's state holds the `observations`
@@ -46,7 +47,7 @@ function listLotEntries(state, stock) {
 export function isPhysicalMovement(entry) {
   return (
     entry.category !== 'count' &&
-    entry.type !== 'reversal' &&
+    !AMENDING_TYPES.includes(entry.type) &&
     !entry.reversedById
   );
 }

@@ -11,6 +11,9 @@ export const TRANSACTION_STATUSES = [
   'discarded',
 ];
 
+/** The transaction types that amend the record of an earlier transaction, and move no goods. */
+export const AMENDING_TYPES = ['reversal', 'receiptCorrection'];
+
 /** What a ledger entry means to reports. A reversal has the category of the entry that it reverses. */
 export const ENTRY_CATEGORIES = [
   'opening',

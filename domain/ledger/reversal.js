@@ -11,7 +11,7 @@ import {
 import {getSideKey} from './observations.js';
 import {findPalletBinId} from './pallets.js';
 import {createReferenceShape, createTransactionSchema} from './schemas.js';
-import {replayValuation} from './valuation.js';
+import {replayWithoutMistakes} from './valuation.js';
 
 /** A count's entries and their corrections are reversed as their sum per balance, losses first. */
 function mergeCountEntries(entries) {
@@ -31,18 +31,6 @@ function mergeCountEntries(entries) {
   return sortBy(
     movements.filter(({qty}) => qty > 0),
     [movement => Boolean(movement.toBinId)],
-  );
-}
-
-/** Returns the valuation that the item would have had without `original`. */
-function replayWithout(state, original, itemId) {
-  return replayValuation(
-    sortBy(state.find('ledgerEntries', 'itemId', itemId), ['id']),
-    entry =>
-      entry.type === 'reversal' ||
-      entry.txnId === original.id ||
-      entry.reversedById ||
-      state.get('stockTxns', entry.txnId)?.reversedById,
   );
 }
 
@@ -66,7 +54,7 @@ function reverseEntries(posting, original) {
         ])
       : original.entries;
   const getRemainingAverage = memoize(itemId =>
-    replayWithout(posting.state, original, itemId),
+    replayWithoutMistakes(posting.state, itemId, original.id),
   );
   for (const entry of [...entries].reverse()) {
     if (entry.qty === 0) {
@@ -133,6 +121,13 @@ export function createReversalHandler(findHandler) {
       }
       if (original.reversedById) {
         throw createStockError('ALREADY_REVERSED');
+      }
+      if (
+        original.entries.some(({id}) =>
+          posting.state.get('entryCorrections', id),
+        )
+      ) {
+        throw createStockError('ALREADY_CORRECTED');
       }
       reverseEntries(posting, original);
       posting.state

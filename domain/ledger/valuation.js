@@ -1,4 +1,4 @@
-import {isEqual} from 'es-toolkit';
+import {isEqual, sortBy} from 'es-toolkit';
 import {
   addDecimals,
   multiplyDecimals,
@@ -6,6 +6,7 @@ import {
   subtractDecimals,
   sumDecimals,
 } from '../common/decimal.js';
+import {AMENDING_TYPES} from './records.js';
 
 // A valuation is `{id: itemId, qty, stockValue, averageCost}` across all warehouses. The value always
 // equals the sum of the ledger's value changes. `averageCost` keeps the last average at zero stock.
@@ -105,21 +106,22 @@ function getOwnValueChange(entry, valuation, mistakenTxnIds) {
     : entry.valueChange;
 }
 
-/** Returns the valuation that an item's `entries`, in posting order, would give without those that pass `isMistake`. */
-export function replayValuation(entries, isMistake) {
+/** Returns the valuation that an item's `entries`, in posting order, would give if each were `getIntendedEntry(entry)`. Null omits it. */
+function replayValuation(entries, getIntendedEntry) {
   let actualValuation = {qty: 0, stockValue: 0, averageCost: 0};
   let valuation = actualValuation;
   const mistakenTxnIds = new Set(
-    entries.filter(isMistake).map(({txnId}) => txnId),
+    entries.filter(entry => !getIntendedEntry(entry)).map(({txnId}) => txnId),
   );
   for (const entry of entries) {
-    const qtyChange = getQtyChange(entry);
-    if (!isMistake(entry)) {
+    const intendedEntry = getIntendedEntry(entry);
+    if (intendedEntry) {
+      const qtyChange = getQtyChange(intendedEntry);
       const usedAverage = qtyChange < 0 || entry.category === 'count';
       const valueChange =
         usedAverage && !isEqual(valuation, actualValuation)
           ? getValueAtAverage(valuation, entry, qtyChange)
-          : getOwnValueChange(entry, valuation, mistakenTxnIds);
+          : getOwnValueChange(intendedEntry, valuation, mistakenTxnIds);
       // Stock that left while only a mistake covered it takes the cost of the next arrival.
       if (valuation.qty < 0 && qtyChange > 0) {
         valuation = {
@@ -131,9 +133,30 @@ export function replayValuation(entries, isMistake) {
     }
     actualValuation = addToValuation(
       actualValuation,
-      qtyChange,
+      getQtyChange(entry),
       entry.valueChange,
     );
   }
   return valuation;
+}
+
+/** Returns the valuation that an item would have without its reversed entries and those of `omittedTxnId`, and with its corrected ones right from the start. */
+export function replayWithoutMistakes(state, itemId, omittedTxnId) {
+  return replayValuation(
+    sortBy(state.find('ledgerEntries', 'itemId', itemId), ['id']),
+    entry => {
+      if (
+        AMENDING_TYPES.includes(entry.type) ||
+        entry.txnId === omittedTxnId ||
+        entry.reversedById ||
+        state.get('stockTxns', entry.txnId)?.reversedById
+      ) {
+        return null;
+      }
+      const correction = state.get('entryCorrections', entry.id);
+      return correction
+        ? {...entry, qty: correction.qty, valueChange: correction.totalCost}
+        : entry;
+    },
+  );
 }

@@ -119,16 +119,23 @@ function matchTotes(state, key) {
     : matches;
 }
 
+/** Returns the resolution of a scan of `palletCode`. */
+export function resolvePallet(state, palletCode) {
+  const palletBin = state.get('bins', findPalletBinId(state, palletCode));
+  return {kind: 'pallet', palletCode, palletBin, fields: {}};
+}
+
 /** The label of an empty pallet that also names a product resolves to that item. */
 function matchPallet(state, {value, format, fields}) {
   // A bulk read would report the tags of neighbouring pallets.
   if (format === 'epc') {
     return [];
   }
-  const palletCode = fields.sscc ?? normalizePalletCode(value);
-  const bin = state.get('bins', findPalletBinId(state, palletCode));
-  return bin || (fields.sscc && !fields.gtin) || isGeneratedPalletCode(value)
-    ? [{kind: 'pallet', palletCode, palletBin: bin, format, fields}]
+  const match = resolvePallet(state, fields.sscc ?? normalizePalletCode(value));
+  return match.palletBin ||
+    (fields.sscc && !fields.gtin) ||
+    isGeneratedPalletCode(value)
+    ? [{...match, format, fields}]
     : [];
 }
 

@@ -12,10 +12,12 @@ import labels from '../screens/main/Labels/index.js';
 import lots from '../screens/main/Lots/index.js';
 import manage from '../screens/main/Manage/index.js';
 import overview from '../screens/main/Overview/index.js';
+import pallets from '../screens/main/Pallets/index.js';
 import partners from '../screens/main/Partners/index.js';
 import planning from '../screens/main/Planning/index.js';
 import production from '../screens/main/Production/index.js';
 import purchasing from '../screens/main/Purchasing/index.js';
+import putAway from '../screens/main/PutAway/index.js';
 import rentals from '../screens/main/Rentals/index.js';
 import replenishment from '../screens/main/Replenishment/index.js';
 import reservations from '../screens/main/Reservations/index.js';
@@ -53,7 +55,7 @@ import warehouses from '../screens/main/Warehouses/index.js';
  * - Slots, `{component}`, rendered by ModuleSlot with these props:
  *   `headerItems`, `homeStatus` and `homeNotices` (none), `receiveActions` (`isCompact`), `scannerSettingsSections` (none),
  *   `itemActions` (`item`), `lotActions` (`item`, `lotOrSerial`), `binActions` (`bins`),
- *   `cartonActions` (`order`, `carton`), `newStockActions` (`lines`),
+ *   `cartonActions` (`order`, `carton`), `newStockActions` (`lines`), `palletActions` (`palletCode`, or none for new pallets),
  *   `pickListHeader`, `pickListActions` and `toteActions` (none),
  *   `pickActions`, `shipActions`, `salesOrderActions`, `salesOrderNotices` and `purchaseOrderActions` (`order`),
  *   `userSections` (`account`, `losesAccess`),
@@ -65,6 +67,7 @@ export default [
   scanner,
   labels,
   purchasing,
+  putAway,
   fulfilment,
   batches,
   inventory,
@@ -78,6 +81,7 @@ export default [
   rentals,
   planning,
   items,
+  pallets,
   stock,
   lots,
   overview,

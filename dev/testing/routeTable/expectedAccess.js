@@ -105,6 +105,7 @@ const ROUTE_PATTERNS = {
     GET /reports/{dead-stock,stock-ageing,stock-turns,stock-value,suppliers,uncosted-stock}
     POST /{landed-costs,periods/close}
     PUT /accounts/:account
+    GET /purchase-orders/:id/receipt-lines
     {PUT,DELETE} /{companies/:id/logo,items/:id/photo}
     PUT /suppliers/external/:externalId
     {PATCH,DELETE} /{bins,bom-revisions,items,purchase-orders,suppliers,users,warehouses,webhooks,work-orders}/:id`,
@@ -156,4 +157,5 @@ export const ROLES_BY_KIND = {
   reversal: [],
   revaluation: [],
   landedCost: [],
+  receiptCorrection: [],
 };

@@ -70,6 +70,14 @@ export function createLabelBuilders({state, translate, formatDate, formatQty}) {
     ]);
   }
 
+  /** The label names no contents, because they change while it stays on the pallet. */
+  function buildPalletLabel(palletCode) {
+    return createLabel(palletCode, palletCode, [
+      {style: 'caption', text: translate('pallet')},
+      {style: 'display', text: palletCode},
+    ]);
+  }
+
   function listCartonContents(carton) {
     const lines = mergeLines(carton.lines, line => line.itemId);
     const omittedCount = lines.length - MAX_CONTENT_LINE_COUNT;
@@ -134,6 +142,7 @@ export function createLabelBuilders({state, translate, formatDate, formatQty}) {
     buildStockLabel,
     buildLineLabels,
     buildBinLabel,
+    buildPalletLabel,
     buildCartonLabel,
     buildToteLabel,
     buildTestLabel,

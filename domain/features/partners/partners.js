@@ -78,6 +78,7 @@ export const customerRecord = defineRecord({
 export const supplierRecord = defineRecord({
   collection: 'suppliers',
   label: 'supplier',
+  replicaPermission: 'receive',
   fields,
 });
 

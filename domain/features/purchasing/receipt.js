@@ -8,7 +8,7 @@ import {
   subtractDecimals,
 } from '../../common/decimal.js';
 import {defineErrors} from '../../common/errors.js';
-import {createLinesField} from '../../common/fields.js';
+import {createLinesField, idField, makeOptional} from '../../common/fields.js';
 import {assertPermission} from '../../common/roles.js';
 import {createStockError} from '../../ledger/errors.js';
 import {
@@ -37,6 +37,11 @@ import {
   updateReceiptStatus,
 } from './purchaseOrders.js';
 import {updateReceivedStock} from './receivedStock.js';
+import {
+  addUnorderedLines,
+  buildDeliveryOrder,
+  trimUnorderedLines,
+} from './unorderedGoods.js';
 
 const MAX_RECEIPT_RATIO = 1.1;
 
@@ -140,10 +145,19 @@ function checkReceiptLimit(posting, order, orderLines) {
   posting.needsApproval = Boolean(excessLine);
 }
 
+/** Checks that `order`, after a reversal or correction, has still received what it returned to the supplier. */
+export function assertNothingReturned(order) {
+  if (order.receivedStock.some(stock => stock.qty < 0)) {
+    throw createReceiptError('RECEIPT_RETURNED');
+  }
+}
+
 export default {
   schema: createTransactionSchema('receipt', {
     ...createReferenceShape('purchaseOrder'),
     lines: createLinesField(inboundLineSchema),
+    // For a delivery without an order. `refId` is then a new id, which its order gets.
+    supplierId: makeOptional(idField),
     overReceiptConfirmed: z.boolean().optional(),
     requestApproval: z.boolean().optional(),
     ...SHIPPED_SERIALS_SHAPE,
@@ -154,10 +168,18 @@ export default {
   isReversible: true,
 
   applyEffects(posting, transaction) {
-    const order = copyOrder(
-      posting.getOrder(transaction, RECEIVABLE_STATUSES, ['closed']),
-    );
+    const {refId, supplierId, requestApproval} = transaction;
+    const isNewOrder =
+      supplierId && !posting.state.get('purchaseOrders', refId);
+    const order = isNewOrder
+      ? buildDeliveryOrder(posting, transaction)
+      : copyOrder(
+          posting.getOrder(transaction, RECEIVABLE_STATUSES, ['closed']),
+        );
     restoreReceivedLines(posting, order, transaction.lines);
+    const hasUnorderedGoods =
+      (isNewOrder || requestApproval) &&
+      addUnorderedLines(posting, order, transaction);
     const linesByItemId = groupBy(
       sortBy(order.lines, [line => line.dueDate ?? MAX_DATE]),
       line => line.itemId,
@@ -186,6 +208,9 @@ export default {
     }
     checkShippedSerials(posting);
     checkReceiptLimit(posting, order, [...changedLines]);
+    if (hasUnorderedGoods && !transaction.overReceiptConfirmed) {
+      posting.needsApproval = true;
+    }
     posting.state.put(
       'purchaseOrders',
       updateReceivedStock(updateReceiptStatus(order), posting.entries),
@@ -197,14 +222,15 @@ export default {
       copyOrder(posting.getOrder(original, PURCHASE_ORDER_STATUSES)),
       posting.entries,
     );
-    if (order.receivedStock.some(stock => stock.qty < 0)) {
-      throw createReceiptError('RECEIPT_RETURNED');
-    }
+    assertNothingReturned(order);
     const linesById = keyBy(order.lines, line => line.id);
     for (const {refLineId, qty} of original.entries) {
       const line = linesById[refLineId];
       line.qtyReceived = subtractDecimals(line.qtyReceived, qty);
     }
-    posting.state.put('purchaseOrders', updateReceiptStatus(order));
+    posting.state.put(
+      'purchaseOrders',
+      updateReceiptStatus(trimUnorderedLines(order, original.id)),
+    );
   },
 };

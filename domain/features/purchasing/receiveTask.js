@@ -1,3 +1,4 @@
+import {difference, uniq} from 'es-toolkit';
 import {addDecimals, getRemainder, sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {createStockError} from '../../ledger/errors.js';
@@ -35,6 +36,22 @@ export function listReceiveRows(order, draft) {
   );
 }
 
+/** Returns the ids of the draft's items that the order lacks. */
+export function listUnorderedItemIds({state, draft, refId}) {
+  return difference(
+    uniq(draft.lines.map(line => line.itemId)),
+    state.get('purchaseOrders', refId)?.lines.map(line => line.itemId) ?? [],
+  );
+}
+
+/** Returns the draft that accepts scans of an item which is not on the order. */
+export function allowUnorderedItem(draft, itemId) {
+  return {
+    ...draft,
+    unorderedItemIds: [...(draft.unorderedItemIds ?? []), itemId],
+  };
+}
+
 export const receiveTask = {
   handler: receiptHandler,
   hasIndependentLots: true,
@@ -42,16 +59,22 @@ export const receiveTask = {
   fillsPallets: true,
 
   // Scans above the receipt limit are accepted; the screen asks what to do on confirmation.
-  buildTransaction: ({draft, refId}) => ({
+  // An item that an edit has removed from the order is refused.
+  buildTransaction: context => ({
     type: 'receipt',
-    refId,
-    lines: draft.lines,
-    requestApproval: true,
+    refId: context.refId,
+    lines: context.draft.lines,
+    requestApproval: listUnorderedItemIds(context).every(itemId =>
+      context.draft.unorderedItemIds?.includes(itemId),
+    ),
   }),
 
   getLineFields({state, draft, refId}, {itemId}) {
     const order = state.get('purchaseOrders', refId);
-    if (!order.lines.some(line => line.itemId === itemId)) {
+    if (
+      !order.lines.some(line => line.itemId === itemId) &&
+      !draft.unorderedItemIds?.includes(itemId)
+    ) {
       throw createStockError('NOT_ON_ORDER', {
         sku: state.get('items', itemId).sku,
         number: order.number,
@@ -73,6 +96,21 @@ export const receiveTask = {
       ).remainingQty > 0
     );
   },
+};
+
+/** Receives a delivery that has no order. Its `refId` is the supplier's id. */
+export const directReceiveTask = {
+  ...receiveTask,
+
+  buildTransaction: ({draft, refId}) => ({
+    type: 'receipt',
+    refId: draft.id,
+    supplierId: refId,
+    lines: draft.lines,
+  }),
+
+  getLineFields: ({draft}) => ({toBinId: draft.binId}),
+  expectsMore: () => true,
 };
 
 const unapprovedReceiveTask = {

@@ -106,6 +106,41 @@ export function listActionForms({
         manager.postTransaction({type: 'reversal', refId, reason: 'Mistake'}),
     }),
     {
+      name: 'Correct receipt',
+      file: 'CorrectReceiptDialog',
+      label: 'Quantity',
+      values: [8, 7],
+      submitLabel: 'Save correction',
+      async openForm(app) {
+        const {id} = await fixtures.createPurchaseOrder([
+          {itemId: item.id, qtyOrdered: 10},
+        ]);
+        await manager.postTransaction({
+          type: 'receipt',
+          refId: id,
+          itemId: item.id,
+          qty: 10,
+        });
+        await openScreen(app, 'ReceiptLines', {id});
+        await app.pressButton('Correct');
+        await app.fillField('Reason', 'Miscounted');
+        return `/purchase-orders/${id}/receipt-lines`;
+      },
+      readValues: url => listValues(url, 'qty'),
+      concurrentEdit: {
+        async applyChange(url) {
+          const [{id: entryId, txnId: refId}] = (await manager.get(url)).data;
+          await manager.postTransaction({
+            type: 'receiptCorrection',
+            refId,
+            entryId,
+            unitCost: 3,
+            reason: 'Invoice',
+          });
+        },
+      },
+    },
+    {
       name: 'Attach code',
       file: 'AttachCodeDialog',
       label: 'Quantity per scan',

@@ -9,7 +9,7 @@ const SCREENS_WITHOUT_PARAMS = [
   'CustomerReturnSearch', 'SupplierReturns', 'SupplierReturnSearch', 'Rentals', 'CheckOut', 'CheckIn',
   'EnrolUnits', 'Planning', 'Items', 'Lots', 'Overview', 'DayActivity', 'Devices', 'Valuation', 'Manage',
   'Exceptions', 'Bins', 'BinRange', 'Customers', 'Suppliers', 'Users', 'Warehouses', 'Company',
-  'WarehouseMap', 'WarehouseLayout', 'Replenish', 'PickFaces', 'PickFaceForm',
+  'WarehouseMap', 'WarehouseLayout', 'Replenish', 'PutAway', 'PickFaces', 'PickFaceForm',
   'Import', 'Export', 'Integrations', 'ApiKeys', 'ApiKeyForm', 'Webhooks',
 ];
 
@@ -47,6 +47,8 @@ export async function prepareScreens(demo, webhookUrl) {
     [{}, ...SCREENS_WITHOUT_PARAMS],
     [{id: longRecords.item.id}, 'Item', 'ItemForm'],
     [{search: 'a'}, 'Search'],
+    [{code: 'PL-7K3M9QXB2'}, 'Pallet'],
+    [{id: longRecords.supplier.id}, 'ReceiveDelivery'],
     [{collection: 'items', id: valve.id, name: valve.name}, 'RecordHistory'],
     [
       {itemId: longRecords.item.id, lotOrSerial: longRecords.lotOrSerial},
@@ -58,6 +60,7 @@ export async function prepareScreens(demo, webhookUrl) {
     [
       {id: longRecords.purchaseOrder.id},
       'ReceiveOrder',
+      'ReceiptLines',
       'PurchaseOrder',
       'SupplierReturn',
     ],

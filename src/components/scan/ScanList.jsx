@@ -27,7 +27,9 @@ export default function ScanList({
     <GrowingList
       {...listProps}
       records={renderSectionTitle ? insertTitleRows(rows) : rows}
-      scrollTrigger={['stock', 'prompt'].includes(outcome?.kind) && outcome}
+      scrollTrigger={
+        ['stock', 'prompt', 'pallet'].includes(outcome?.kind) && outcome
+      }
       getKey={row => (row.isTitle ? row.section : row.key)}
       renderRecord={row =>
         row.isTitle ? renderSectionTitle(row.section) : renderRow(row)

@@ -8,6 +8,7 @@ import EmptyState from '../base/EmptyState.jsx';
 import Screen from '../layout/Screen.jsx';
 import ClearDraftButton from './ClearDraftButton.jsx';
 import DraftQuantityDialog from './DraftQuantityDialog.jsx';
+import OpenPalletNotice from './OpenPalletNotice.jsx';
 import ScanList from './ScanList.jsx';
 import ScanPanel from './ScanPanel.jsx';
 
@@ -80,7 +81,16 @@ export default function ScanTaskScreen({
         rows={rows}
         outcome={scan.outcome}
         renderRow={row => renderRow(row, pressRow)}
-        header={renderHeader?.(rows)}
+        header={
+          scan.task.fillsPallets && scan.draft.palletCode ? (
+            <>
+              <OpenPalletNotice scan={scan} />
+              {renderHeader?.(rows)}
+            </>
+          ) : (
+            renderHeader?.(rows)
+          )
+        }
         footer={
           <>
             {listFooter}

@@ -105,7 +105,7 @@ function buildEntry(reduxState, state, input, {deviceTime, workTime}) {
     user,
     serverUrl: reduxState.auth.serverUrl,
     refNumber:
-      orderCollection && state.get(orderCollection, transaction.refId).number,
+      orderCollection && state.get(orderCollection, transaction.refId)?.number,
     dependencyKeys: getDependencyKeys(state, transaction),
     syncState: 'pending',
     needsApproval,

@@ -115,6 +115,12 @@ test('a receipt goes onto a pallet, which moves whole and is found by any form o
   );
   assert.equal(pallet.binId, binB.id);
   assert.deepEqual(
+    (await manager.get('/search?search=34012345')).data.map(
+      ({record}) => record,
+    ),
+    [{id: palletCode, binId: binB.id}],
+  );
+  assert.deepEqual(
     pallet.contents.map(line => pick(line, ['itemId', 'lotOrSerial', 'qty'])),
     contents,
   );

@@ -1,4 +1,6 @@
 import {createReplicaSource} from '../../records/replicaSource.js';
-import {customerRepository} from './repository.js';
+import {customerRepository, supplierRepository} from './repository.js';
 
-export default createReplicaSource({repository: customerRepository});
+export default [customerRepository, supplierRepository].map(repository =>
+  createReplicaSource({repository}),
+);

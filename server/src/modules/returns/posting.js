@@ -1,3 +1,4 @@
+import {AMENDING_TYPES} from '@aisleworks/domain/ledger/records.js';
 import {union, uniq} from 'es-toolkit';
 import {addReceivedStock} from '../ledger/queries/receivedStock.js';
 import {
@@ -16,9 +17,9 @@ function listReturnRefIds(transactions, refType) {
   );
 }
 
-function listReversedRefIds(state, transactions) {
+function listAmendedRefIds(state, transactions) {
   return transactions
-    .filter(transaction => transaction.type === 'reversal')
+    .filter(transaction => AMENDING_TYPES.includes(transaction.type))
     .map(transaction => state.get('stockTxns', transaction.refId)?.refId);
 }
 
@@ -32,7 +33,7 @@ export default {
     );
     const purchaseOrders = union(
       listReturnRefIds(transactions, 'purchaseOrder'),
-      listReversedRefIds(state, transactions),
+      listAmendedRefIds(state, transactions),
     ).flatMap(id => state.get('purchaseOrders', id) ?? []);
     return {
       stockTxns: await findTransactionsWithEntries(

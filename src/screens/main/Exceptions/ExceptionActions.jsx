@@ -36,7 +36,11 @@ export default function ExceptionActions({exception, onDecline}) {
   const navigation = useNavigation();
   const {kind, actions, refNumber} = exception;
   const propsByAction = {
-    approve: {successMessage: t('approvedToast', {number: refNumber})},
+    approve: {
+      successMessage: t('approvedToast', {
+        number: refNumber ?? t('unorderedGoods'),
+      }),
+    },
     post: {
       question: {title: t('postTitle'), message: t('postMessage')},
       successMessage: t('postedToast'),

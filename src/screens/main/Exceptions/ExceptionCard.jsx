@@ -84,7 +84,10 @@ export default function ExceptionCard({exception, onDecline}) {
         <Notice tone={isOpen ? 'warning' : 'neutral'} message={message} />
       )}
       {isOpen && kind === 'approval' ? (
-        <ReceiptLines receipt={transaction} />
+        <ReceiptLines
+          receipt={transaction}
+          hasOrder={Boolean(exception.refNumber)}
+        />
       ) : (
         <TransactionLines lines={lines} />
       )}

@@ -22,7 +22,9 @@ function DeclineDialog({exception, onClose}) {
     if (transaction.declineReason !== reason) {
       throw createError('ALREADY_DONE');
     }
-    showSuccessToast(t('declinedToast', {number: exception.refNumber}));
+    showSuccessToast(
+      t('declinedToast', {number: exception.refNumber ?? t('unorderedGoods')}),
+    );
   }
 
   return (

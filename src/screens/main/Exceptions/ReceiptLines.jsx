@@ -1,6 +1,6 @@
 import {addDecimals, getRemainder} from '@aisleworks/domain/common/decimal.js';
 import {listReceiveRows} from '@aisleworks/domain/features/purchasing/receiveTask.js';
-import {keyBy, sortBy} from 'es-toolkit';
+import {sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
 import CollapsedLines from '../../../components/base/CollapsedLines.jsx';
@@ -8,15 +8,14 @@ import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import QueryStatus from '../../../components/base/QueryStatus.jsx';
 import useResource from '../../../hooks/records/useResource.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
 
 /** Returns one row per item of the receipt, those that exceed the order first. */
 function listApprovalRows(order, receipt) {
-  const orderLinesByItemId = keyBy(order.lines, line => line.itemId);
   const rows = listReceiveRows(order, receipt)
     .filter(row => row.draftQty > 0)
     .map(row => ({
-      ...orderLinesByItemId[row.itemId],
       ...row,
       excessQty: getRemainder(
         addDecimals(row.qtyReceived, row.draftQty),
@@ -27,13 +26,24 @@ function listApprovalRows(order, receipt) {
 }
 
 /** The lines of a receipt that awaits approval, beside what was ordered and received. */
-export default function ReceiptLines({receipt}) {
+export default function ReceiptLines({receipt, hasOrder}) {
   const {t} = useTranslation('receive');
+  const {state} = useWarehouse();
   // The replica lacks an order that was closed long ago.
-  const orderQuery = useResource(`/purchase-orders/${receipt.refId}`);
+  const orderQuery = useResource(
+    hasOrder && `/purchase-orders/${receipt.refId}`,
+  );
+  const order = hasOrder
+    ? orderQuery.data
+    : {
+        lines: [],
+        supplierName: state.get('suppliers', receipt.supplierId)?.name,
+      };
+  const describeItem = item =>
+    item ? joinDetails(item.name, item.sku) : t('common:lines.deletedItem');
   const renderRow = row => (
     <>
-      <AppText>{joinDetails(row.itemName, row.sku)}</AppText>
+      <AppText>{describeItem(state.get('items', row.itemId))}</AppText>
       <QuantityStrip
         values={[
           [t('ordered'), row.qtyOrdered],
@@ -44,14 +54,14 @@ export default function ReceiptLines({receipt}) {
       />
     </>
   );
-  return orderQuery.data ? (
+  return order ? (
     <>
       <KeyValueRow
         label={t('common:fields.supplierName')}
-        value={orderQuery.data.supplierName}
+        value={order.supplierName}
       />
       <CollapsedLines
-        lines={listApprovalRows(orderQuery.data, receipt)}
+        lines={listApprovalRows(order, receipt)}
         renderLine={renderRow}
       />
     </>

@@ -30,7 +30,8 @@ export default function QueueEntryActions({entry, canRetry}) {
   const isRejected = syncState === 'rejected';
   const canReopen = useCanReopen(entry) && canRetry;
   const [retryLabel, retryOverrides] =
-    rejection?.code === 'OVER_RECEIPT'
+    entry.transaction.type === 'receipt' &&
+    ['OVER_RECEIPT', 'NOT_ON_ORDER'].includes(rejection?.code)
       ? getOverReceiptAction(user)
       : ['common:retry'];
 

@@ -1,6 +1,7 @@
 import {addDecimals} from '@aisleworks/domain/common/decimal.js';
 import {
   addStockTask,
+  listMoveRows,
   removeStockTask,
 } from '@aisleworks/domain/features/inventory/binTasks.js';
 import {useState} from 'react';
@@ -9,6 +10,7 @@ import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
 import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
 import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
 import useScanTask from '../../../hooks/scan/useScanTask.js';
+import {describePallet} from '../../../utils/describeStock.js';
 import useBinTaskProps from './useBinTaskProps.jsx';
 
 /** Adds stock as the route `AddStock`, and removes it as `RemoveStock`. */
@@ -35,6 +37,7 @@ export default function AdjustScreen({route: {name}}) {
     screenName: name,
     acceptsOtherItems: isAdding,
     getValues,
+    describeRow: ({line}) => describePallet(line?.palletCode),
     footer: (
       <ConfirmDraftButton
         scan={scan}
@@ -45,7 +48,7 @@ export default function AdjustScreen({route: {name}}) {
   });
   return (
     <>
-      <ScanTaskScreen {...screenProps} />
+      <ScanTaskScreen {...screenProps} listRows={listMoveRows} />
       {isAskingReason && (
         <ReasonDialog
           title={t(`${name}.reasonTitle`)}

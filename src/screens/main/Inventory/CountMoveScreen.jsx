@@ -12,7 +12,10 @@ export default function CountMoveScreen({navigation}) {
   const {t} = useTranslation('inventory');
   const {isWide} = useLayout();
   const scan = useScanNavigation();
-  const entries = Object.entries(BIN_TASK_ICONS).map(([screen, icon]) => ({
+  const entries = Object.entries({
+    PutAway: PUT_AWAY_PANEL.icon,
+    ...BIN_TASK_ICONS,
+  }).map(([screen, icon]) => ({
     icon,
     label: t(`${screen}.title`),
     description: t(`${screen}.description`),

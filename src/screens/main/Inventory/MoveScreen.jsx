@@ -1,4 +1,5 @@
 import {
+  isPalletMove,
   listMoveRows,
   moveTask,
   selectAllBinStock,
@@ -13,8 +14,10 @@ import Card from '../../../components/base/Card.jsx';
 import BinChoiceDialog from '../../../components/scan/BinChoiceDialog.jsx';
 import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
 import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
-import useScanTask from '../../../hooks/scan/useScanTask.js';
+import useMoveTask from '../../../hooks/scan/useMoveTask.js';
 import {describeLineBin} from '../../../utils/describeLineBin.js';
+import {describePallet} from '../../../utils/describeStock.js';
+import {joinDetails} from '../../../utils/format.js';
 import useBinTaskProps from './useBinTaskProps.jsx';
 
 const MAX_SUGGESTION_COUNT = 2;
@@ -76,7 +79,13 @@ function DestinationCard({scan, destination}) {
 
 export default function MoveScreen() {
   const {t} = useTranslation('inventory');
-  const scan = useScanTask(moveTask, {name: 'move'});
+  const scan = useMoveTask(moveTask, {
+    name: 'move',
+    getSuccessMessage: (scannedDraft, {bin}) =>
+      bin &&
+      isPalletMove(scannedDraft) &&
+      t('Move.confirmed', {code: bin.code}),
+  });
   const {state, draft} = scan.context;
   const hasLines = draft.lines.length > 0;
   const destination = describeDestinations(scan.context);
@@ -84,7 +93,11 @@ export default function MoveScreen() {
   const screenProps = useBinTaskProps(scan, {
     screenName: 'Move',
     describeRow: ({line}) =>
-      line?.toBinId && describeLineBin(state, {toBinId: line.toBinId}),
+      line?.toBinId &&
+      joinDetails(
+        describeLineBin(state, {toBinId: line.toBinId}),
+        describePallet(line.toPalletCode),
+      ),
     getValues: row => [
       [t('inBin'), row.binQty],
       [t('Move.qty'), row.line?.qty ?? 0],
@@ -104,6 +117,7 @@ export default function MoveScreen() {
     <ScanTaskScreen
       {...screenProps}
       listRows={listMoveRows}
+      {...(draft.palletCode && {prompt: t('Move.scanPalletDestination')})}
       {...(hasLines && {prompt: t('Move.scanDestination')})}
       renderHeader={rows =>
         hasLines ? (
@@ -114,7 +128,7 @@ export default function MoveScreen() {
               isCompact
               variant="outline"
               icon="check-all"
-              label={t('Move.all')}
+              label={t(draft.palletCode ? 'Move.allOnPallet' : 'Move.all')}
               onPress={() => scan.changeDraft(selectAllBinStock)}
             />
           )

@@ -1,3 +1,4 @@
+import {resolvePallet} from '@aisleworks/domain/scanning/resolveScan.js';
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,19 +8,32 @@ import AppText from '../../../components/base/AppText.jsx';
 import useStableCallback from '../../../hooks/session/useStableCallback.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 
-/** Starts a bin task in the bin of the route's `binId`. Renders only to ask about scans in another bin. */
+/** Starts a bin task in the route's `binId`, on its `palletCode` if any. Renders only to ask about scans elsewhere. */
 export default function RequestedBinDialog({scan}) {
   const {t} = useTranslation('inventory', {keyPrefix: 'otherBin'});
   const navigation = useNavigation();
-  const requestedBinId = useRoute().params?.binId;
+  const {binId: requestedBinId, palletCode} = useRoute().params ?? {};
   const [conflict, setConflict] = useState(null);
+
+  function startLocation(bin) {
+    const {state, draft} = scan.getContext();
+    if (draft.palletCode || draft.lines.length > 0) {
+      scan.clearDraft();
+    }
+    scan.applyResolution(
+      palletCode ? resolvePallet(state, palletCode) : {kind: 'bin', bin},
+    );
+  }
 
   const openBin = useStableCallback(binId => {
     const {state, draft} = scan.getContext();
     const bin = state.get('bins', binId);
     if (bin && draft.lines.length === 0) {
-      scan.applyResolution({kind: 'bin', bin});
-    } else if (bin && draft.binId !== binId) {
+      startLocation(bin);
+    } else if (
+      bin &&
+      (draft.binId !== binId || (palletCode && palletCode !== draft.palletCode))
+    ) {
       setConflict({
         bin,
         draftCode: state.get('bins', draft.binId)?.code,
@@ -36,7 +50,7 @@ export default function RequestedBinDialog({scan}) {
   // A reload or a reopened draft uses the route again, so it must not name a bin that the task has left.
   const clearStaleRequest = useStableCallback(() => {
     if (requestedBinId && scan.getContext().draft.binId !== requestedBinId) {
-      navigation.setParams({binId: undefined});
+      navigation.setParams({binId: undefined, palletCode: undefined});
     }
   });
   useEffect(clearStaleRequest, [
@@ -49,11 +63,11 @@ export default function RequestedBinDialog({scan}) {
     return null;
   }
   const {bin, draftCode, units} = conflict;
+  const code = palletCode ?? bin.code;
 
   function startRequestedBin() {
     setConflict(null);
-    scan.clearDraft();
-    scan.applyResolution({kind: 'bin', bin});
+    startLocation(bin);
   }
 
   return (
@@ -65,11 +79,11 @@ export default function RequestedBinDialog({scan}) {
         <AppButton
           isCompact
           variant="danger"
-          label={t('start', {code: bin.code})}
+          label={t('start', {code})}
           onPress={startRequestedBin}
         />
       }>
-      <AppText>{t('message', {code: bin.code, draftCode, units})}</AppText>
+      <AppText>{t('message', {code, draftCode, units})}</AppText>
     </AppDialog>
   );
 }

@@ -6,8 +6,8 @@ export const PUT_AWAY_PANEL = {
   position: 70,
   isSecondary: true,
   icon: 'dolly',
-  getRoute: ({binId}) => ['Move', {binId}],
-  getListRoute: ([{binId}]) => ['Bin', {id: binId}],
+  getRoute: () => ['PutAway'],
+  getListRoute: () => ['PutAway'],
   permission: 'moveStock',
 };
 

@@ -7,6 +7,8 @@ import AppButton from '../../../components/base/AppButton.jsx';
 import BinChoiceDialog from '../../../components/scan/BinChoiceDialog.jsx';
 import ItemChoiceDialog from '../../../components/scan/ItemChoiceDialog.jsx';
 import StockRowCard from '../../../components/scan/StockRowCard.jsx';
+import {describePallet} from '../../../utils/describeStock.js';
+import {joinDetails} from '../../../utils/format.js';
 import RequestedBinDialog from './RequestedBinDialog.jsx';
 
 export const BIN_TASK_ICONS = {
@@ -43,7 +45,7 @@ export default function useBinTaskProps(
   return {
     scan,
     title: t(`${screenName}.title`),
-    subtitle: bin?.code,
+    subtitle: joinDetails(bin?.code, describePallet(draft.palletCode)),
     prompt: t(bin ? 'scan:scanItem' : 'scanBin'),
     listKey: draft.binId,
     listRows: listBinRows,

@@ -5,7 +5,7 @@ import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import RestrictionBadge from '../../../components/base/RestrictionBadge.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import {describeLot} from '../../../utils/describeStock.js';
+import {describeLot, describePallet} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
 /** One balance, with its lot's expiry date and any restriction on using it. */
@@ -17,7 +17,11 @@ export default function BalanceCard({balance, title, detail, onPress}) {
   return (
     <Card
       title={title}
-      subtitle={joinDetails(detail, describeLot(item, lot ?? balance))}
+      subtitle={joinDetails(
+        detail,
+        describeLot(item, lot ?? balance),
+        describePallet(balance.palletCode),
+      )}
       trailing={`${formatQty(balance.qty)} ${item.uom}`}
       onPress={onPress}>
       <RestrictionBadge code={getStockRestriction(state, balance, today)} />

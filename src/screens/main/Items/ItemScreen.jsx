@@ -9,6 +9,9 @@ import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import PhoneItemPage from './PhoneItemPage.jsx';
 import WideItemPage from './WideItemPage.jsx';
 
+const getLocationRoute = ({binId, palletCode}) =>
+  palletCode ? ['Pallet', {code: palletCode}] : ['Bin', {id: binId}];
+
 function ItemDetail({item, params}) {
   const {lotOrSerial} = params;
   const {t} = useTranslation('items');
@@ -28,7 +31,7 @@ function ItemDetail({item, params}) {
   const getBalanceRoute = balance =>
     balance.lotOrSerial && !lotOrSerial
       ? ['Item', {id: item.id, lotOrSerial: balance.lotOrSerial}]
-      : ['Bin', {id: balance.binId}];
+      : getLocationRoute(balance);
   return (
     <Page
       item={{...item, reorderPoint: getReorderPoint(state, item)}}

@@ -1,11 +1,12 @@
 import {subtractDecimals} from '@aisleworks/domain/common/decimal.js';
+import {listPalletCodes} from '@aisleworks/domain/ledger/pallets.js';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
 import Card from '../../../components/base/Card.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
 import useRouteBuilder from '../../../hooks/session/useRouteBuilder.js';
-import {describeLot} from '../../../utils/describeStock.js';
+import {describeLot, describePallet} from '../../../utils/describeStock.js';
 import {
   formatQtyChange,
   formatTimestamp,
@@ -19,6 +20,7 @@ export function describeEntryDetails(t, item, entry) {
   return joinDetails(
     [entry.fromBinCode, entry.toBinCode].filter(Boolean).join(' → '),
     describeLot(item, entry),
+    describePallet(listPalletCodes([entry]).join(' → ')),
     entry.qty === 0 && t('items:history.costOnly'),
     entry.reason,
   );

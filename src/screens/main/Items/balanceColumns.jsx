@@ -3,12 +3,16 @@ import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import RestrictionBadge from '../../../components/base/RestrictionBadge.jsx';
 import {formatDate, formatQty} from '../../../utils/format.js';
 
-/** Returns the lot, expiry and restriction columns that `balances` have values for, and the quantity column. */
+/** Returns the pallet, lot, expiry and restriction columns that `balances` have values for, and the quantity column. */
 export function listBalanceColumns({state, today}, balances) {
   const getExpiryDate = balance =>
     balance.expiryDate ?? state.get('lots', getLotId(balance))?.expiryDate;
   const getRestriction = balance => getStockRestriction(state, balance, today);
   return [
+    balances.some(balance => balance.palletCode) && {
+      name: 'palletCode',
+      width: 170,
+    },
     balances.some(balance => balance.lotOrSerial) && {
       name: 'lotOrSerial',
       width: 130,

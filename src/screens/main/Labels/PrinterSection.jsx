@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import ButtonRow from '../../../components/base/ButtonRow.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import NewStockLink from './NewStockLink.jsx';
+import PalletLabelsButton from './PalletLabelsButton.jsx';
 import PrinterCard from './PrinterCard.jsx';
 import usePrinter from './usePrinter.js';
 
@@ -24,7 +26,10 @@ export default function PrinterSection() {
         />
       )}
       <PrinterCard />
-      <NewStockLink />
+      <ButtonRow>
+        <NewStockLink />
+        <PalletLabelsButton />
+      </ButtonRow>
     </>
   );
 }

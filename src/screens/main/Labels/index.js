@@ -5,6 +5,7 @@ import LineLabelsButton from './LineLabelsButton.jsx';
 import NewStockLink from './NewStockLink.jsx';
 import NewStockScreen from './NewStockScreen.jsx';
 import OutputLabelsLink from './OutputLabelsLink.jsx';
+import PalletLabelsButton from './PalletLabelsButton.jsx';
 import PrinterChip from './PrinterChip.jsx';
 import PrinterSection from './PrinterSection.jsx';
 import PrintJobsScreen from './PrintJobsScreen.jsx';
@@ -40,6 +41,7 @@ export default {
     },
   ],
   toteActions: [{component: ToteLabelsButton, permission}],
+  palletActions: [{component: PalletLabelsButton, permission}],
   cartonActions: [{component: CartonLabelButton, permission}],
   newStockActions: [{component: LineLabelsButton, permission}],
   receiveActions: [{component: NewStockLink, permission}],

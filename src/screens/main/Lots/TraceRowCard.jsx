@@ -60,7 +60,7 @@ const ROW_DESCRIBERS = {
     title: row.warehouseName
       ? joinDetails(row.binCode, row.warehouseName)
       : t('common:status.in_transit'),
-    values: {},
+    values: {pallet: row.palletCode},
   }),
   receipts: row => ({
     title: row.supplierName,

@@ -2,6 +2,7 @@ import {addDecimals} from '@aisleworks/domain/common/decimal.js';
 import {isEqual} from 'es-toolkit';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import Badge from '../../../components/base/Badge.jsx';
 import Card from '../../../components/base/Card.jsx';
 import ProgressBar from '../../../components/base/ProgressBar.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
@@ -26,15 +27,28 @@ function ReceiveItemCard({row, isHighlighted, onEdit}) {
   const item = state.get('items', row.itemId);
   const totalQty = addDecimals(row.qtyReceived, row.draftQty);
   const status = getRowStatus(item, row, totalQty);
+  const isOrdered = row.qtyOrdered > 0;
   return (
     <Card
       title={item.name}
       subtitle={joinDetails(item.sku, item.uom)}
-      trailing={status && <StatusBadge status={status} />}
+      trailing={
+        isOrdered ? (
+          status && <StatusBadge status={status} />
+        ) : (
+          <Badge
+            tone="warning"
+            icon="alert-outline"
+            label={t('unordered.badge')}
+          />
+        )
+      }
       isHighlighted={isHighlighted}
       onPress={() => onEdit(row.key)}
       actions={
-        row.draftLines.some(line => line.lotOrSerial || line.toBinId) && (
+        row.draftLines.some(
+          line => line.lotOrSerial || line.toBinId || line.palletCode,
+        ) && (
           <DraftLineList
             item={item}
             lines={row.draftLines}
@@ -50,11 +64,13 @@ function ReceiveItemCard({row, isHighlighted, onEdit}) {
           [t('left'), row.remainingQty],
         ]}
       />
-      <ProgressBar
-        value={totalQty}
-        max={row.qtyOrdered}
-        tone={status === 'over' ? 'danger' : 'success'}
-      />
+      {isOrdered && (
+        <ProgressBar
+          value={totalQty}
+          max={row.qtyOrdered}
+          tone={status === 'over' ? 'danger' : 'success'}
+        />
+      )}
     </Card>
   );
 }

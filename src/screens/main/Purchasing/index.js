@@ -4,6 +4,10 @@ import NewPurchaseOrderButton from './NewPurchaseOrderButton.jsx';
 import PurchaseOrderFormScreen from './PurchaseOrderFormScreen.jsx';
 import PurchaseOrderListScreen from './PurchaseOrderListScreen.jsx';
 import PurchaseOrderScreen from './PurchaseOrderScreen.jsx';
+import ReceiptLinesButton from './ReceiptLinesButton.jsx';
+import ReceiptLinesScreen from './ReceiptLinesScreen.jsx';
+import ReceiveDeliveryButton from './ReceiveDeliveryButton.jsx';
+import ReceiveDeliveryScreen from './ReceiveDeliveryScreen.jsx';
 import ReceiveListScreen, {
   listOpenPurchaseOrders,
 } from './ReceiveListScreen.jsx';
@@ -22,6 +26,18 @@ export default {
       component: ReceiveOrderScreen,
       permission: 'receive',
       fallbackScreen: 'Receive',
+    },
+    {
+      name: 'ReceiveDelivery',
+      component: ReceiveDeliveryScreen,
+      permission: 'receive',
+      fallbackScreen: 'Receive',
+    },
+    {
+      name: 'ReceiptLines',
+      component: ReceiptLinesScreen,
+      permission,
+      fallbackScreen: 'PurchaseOrders',
     },
     {name: 'PurchaseOrders', component: PurchaseOrderListScreen, permission},
     {
@@ -74,5 +90,9 @@ export default {
     }),
     permission,
   })),
-  receiveActions: [{component: NewPurchaseOrderButton, permission}],
+  receiveActions: [
+    {component: NewPurchaseOrderButton, permission},
+    {component: ReceiveDeliveryButton, permission: 'receive'},
+  ],
+  purchaseOrderActions: [{component: ReceiptLinesButton, permission}],
 };

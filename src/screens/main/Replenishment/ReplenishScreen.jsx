@@ -6,20 +6,18 @@ import {
 import {findLineByKey} from '@aisleworks/domain/scanning/scanTask.js';
 import {useTranslation} from 'react-i18next';
 import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
-import useScanTask from '../../../hooks/scan/useScanTask.js';
+import useMoveTask from '../../../hooks/scan/useMoveTask.js';
 import useSession from '../../../hooks/session/useSession.js';
 import MoveCard from './MoveCard.jsx';
 
 export default function ReplenishScreen({navigation}) {
   const {t} = useTranslation('replenishment');
   const {isPermitted} = useSession();
-  const scan = useScanTask(replenishTask, {
+  const scan = useMoveTask(replenishTask, {
     name: 'replenish',
-    onScanned(scannedDraft, outcome) {
-      if (isDestinationScan(scannedDraft, outcome)) {
-        scan.confirmDraft({}, t('confirmed', {code: outcome.bin.code}));
-      }
-    },
+    getSuccessMessage: (scannedDraft, outcome) =>
+      isDestinationScan(scannedDraft, outcome) &&
+      t('confirmed', {code: outcome.bin.code}),
   });
   const {state, draft} = scan.context;
   const [currentMove] = listDraftMoves(scan.context);

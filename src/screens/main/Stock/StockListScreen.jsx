@@ -1,4 +1,5 @@
 import {getBalanceId} from '@aisleworks/domain/common/codes.js';
+import {hasPallets} from '@aisleworks/domain/features/pallets/palletList.js';
 import {useTranslation} from 'react-i18next';
 import {createUnitColumn} from '../../../components/lists/columns.jsx';
 import {
@@ -13,7 +14,7 @@ import getStockRoute from './getStockRoute.js';
 
 export default function StockListScreen() {
   const {t} = useTranslation('items', {keyPrefix: 'stockList'});
-  const {warehouse} = useWarehouse();
+  const {state, warehouse} = useWarehouse();
   return (
     <RecordListScreen
       title={t('title')}
@@ -23,6 +24,7 @@ export default function StockListScreen() {
       defaultSort="binCode"
       columns={[
         {name: 'binCode', type: 'code', width: 115, isSortable: true},
+        ...(hasPallets(state) ? [{name: 'palletCode', width: 170}] : []),
         {name: 'itemName', width: 190},
         {name: 'sku', width: 100, isSortable: true},
         {name: 'category', width: 110, isHidden: true},

@@ -14,7 +14,11 @@ const HISTORY_VIEW = {
   columnTypes: {...ENTRY_TABLE.columnTypes, originalOccurredAt: 'timestamp'},
   lookups: {
     reversedById: ['txnId', 'stock_txns', 'reversedById'],
-    originalOccurredAt: ['refId', 'stock_txns', 'occurredAt'],
+    originalOccurredAt: [
+      'txnId',
+      'stock_txns',
+      '(SELECT occurredAt FROM stock_txns WHERE id = referenced.refId)',
+    ],
   },
 };
 

@@ -19,6 +19,7 @@ import {
   getLotKey,
 } from '../queries/balances.js';
 import {lockItems} from '../queries/lockItems.js';
+import {findEntryCorrections} from '../queries/receipts.js';
 import {
   findReplayedTransactions,
   findReversibleTransactions,
@@ -129,6 +130,12 @@ export async function loadPostingState(trx, transactions) {
   });
   await lockOrders(trx, state, [...transactions, ...originals]);
   const items = await lockStock(trx, state, transactions);
+  state.putAll({
+    entryCorrections: await findEntryCorrections(
+      trx,
+      originals.flatMap(({entries}) => entries.map(entry => entry.itemId)),
+    ),
+  });
 
   const getLines = memoize(transaction => listLines(state, transaction));
   const submittedLines = transactions.flatMap(transaction =>

@@ -64,6 +64,7 @@ export async function writePostings(trx, state, postings) {
     lots = [],
     valuations = [],
     observations = [],
+    entryCorrections = [],
   } = groupBy(state.getChanges(), change => change.collection);
   const revisionsByCollection = groupBy(
     postings.flatMap(posting => posting.revisions),
@@ -96,6 +97,12 @@ export async function writePostings(trx, state, postings) {
     'item_valuations',
     valuations.map(change => change.record),
     ['qty', 'stockValue', 'averageCost'],
+  );
+  await insertRows(
+    trx,
+    'entry_corrections',
+    entryCorrections.map(change => change.record),
+    ['lotOrSerial', 'qty', 'unitCost', 'totalCost'],
   );
   const [addedObservations, removedObservations] = partition(
     observations,

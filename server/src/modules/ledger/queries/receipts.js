@@ -1,4 +1,76 @@
+import {selectByKeys} from '../../../database/bulk.js';
 import {applyDateRange} from '../../../records/filters.js';
+import {fetchPage} from '../../../records/paging.js';
+import {readRow} from '../../../records/rows.js';
+import {applySearch} from '../../../records/search.js';
+
+/** A derived table of the receipts' ledger entries, as corrected. */
+export const RECEIPT_LINES_SQL = `(
+  SELECT original.id, txnId, type, refId, refLineId, original.itemId, occurredAt, toPalletCode,
+    COALESCE(correction.lotOrSerial, original.lotOrSerial) AS lotOrSerial,
+    COALESCE(correction.qty, original.qty) AS qty,
+    COALESCE(correction.unitCost, original.unitCost) AS unitCost,
+    COALESCE(correction.totalCost, valueChange + priceVariance) AS totalCost,
+    correction.id IS NOT NULL AS isCorrected
+  FROM ledger_entries AS original LEFT JOIN entry_corrections AS correction ON correction.id = original.id
+  WHERE type = 'receipt') AS entry`;
+
+export function findEntryCorrections(db, itemIds) {
+  return selectByKeys(
+    db,
+    'SELECT * FROM entry_corrections WHERE itemId IN (?)',
+    new Set(itemIds),
+  );
+}
+
+/** Lists the lines of a purchase order's unreversed receipts, newest first. */
+export async function listReceiptLines(db, orderId, pageQuery) {
+  const query = db
+    .select(
+      'entry.id',
+      'txnId',
+      'itemId',
+      'sku',
+      'uom',
+      'qty',
+      'entry.unitCost',
+      'lotOrSerial',
+      'isCorrected',
+      'entry.occurredAt',
+      {
+        itemName: 'items.name',
+        palletCode: 'toPalletCode',
+      },
+    )
+    .fromRaw(RECEIPT_LINES_SQL)
+    .join('stock_txns AS txn', 'txn.id', 'txnId')
+    .join('items', 'items.id', 'itemId')
+    .where({'entry.refId': orderId, reversedById: null})
+    .modify(
+      applySearch,
+      [
+        'sku',
+        'items.name',
+        ...['lotOrSerial', 'toPalletCode'].map(
+          column => `${column} COLLATE utf8mb4_unicode_ci`,
+        ),
+      ],
+      pageQuery.search,
+    );
+  const page = await fetchPage(
+    query,
+    {columns: ['entry.id'], direction: 'desc'},
+    pageQuery,
+  );
+  page.data.forEach(row =>
+    readRow(row, {
+      lotOrSerial: 'optionalCode',
+      palletCode: 'optionalCode',
+      isCorrected: 'boolean',
+    }),
+  );
+  return page;
+}
 
 /** Returns the unreversed receipts of the date range, numbered per purchase order. */
 export function listReceiptHeaders(db, scope, dateRange) {
@@ -14,8 +86,8 @@ export function listReceiptHeaders(db, scope, dateRange) {
         ROW_NUMBER() OVER earlier AS ordinal,
         SUM(IF(reversedById IS NULL, value, 0)) OVER earlier - value AS priorValue
       FROM (
-        SELECT txnId, MIN(id) AS firstEntryId, COUNT(DISTINCT refLineId) AS lineCount, SUM(qty * unitCost) AS value
-        FROM ledger_entries WHERE type = 'receipt' AND refId IN ? GROUP BY txnId
+        SELECT txnId, MIN(id) AS firstEntryId, COUNT(DISTINCT IF(qty > 0, refLineId, NULL)) AS lineCount, SUM(qty * unitCost) AS value
+        FROM ${RECEIPT_LINES_SQL} WHERE refId IN ? GROUP BY txnId
       ) AS sums JOIN stock_txns ON id = txnId
       WINDOW earlier AS (PARTITION BY refId ORDER BY firstEntryId)) AS receipt`,
     [orderIds],
@@ -30,15 +102,18 @@ export function listReceiptHeaders(db, scope, dateRange) {
     .from(receipts)
     .join('purchase_orders', 'purchase_orders.id', 'refId')
     .whereNull('reversedById')
+    .where('receipt.lineCount', '>', 0)
     .modify(restrictDates)
     .orderBy(['occurredAt', 'refId', 'ordinal']);
 }
 
 export function selectReceiptLines(db, txnIds) {
-  return db('ledger_entries')
+  return db
+    .fromRaw(RECEIPT_LINES_SQL)
     .select('itemId', {documentId: 'txnId', unitPrice: 'unitCost'})
     .sum({qty: 'qty'})
     .min({position: 'id'})
     .whereIn('txnId', txnIds)
+    .where('qty', '>', 0)
     .groupBy('txnId', 'refLineId', 'itemId', 'unitCost');
 }

@@ -1,11 +1,17 @@
 import {queryInChunks} from '../../../database/bulk.js';
 import {applyDateRange} from '../../../records/filters.js';
 import {fetchPage} from '../../../records/paging.js';
+import {RECEIPT_LINES_SQL} from './receipts.js';
 
 // What the pages of items, customers and suppliers read from the ledger.
 
-function selectUnreversedEntries(db, type) {
-  return db('ledger_entries AS entry')
+function selectUnreversedEntries(
+  db,
+  type,
+  tableSql = 'ledger_entries AS entry',
+) {
+  return db
+    .fromRaw(tableSql)
     .join('stock_txns AS txn', 'txn.id', 'txnId')
     .where('entry.type', type)
     .whereNull('reversedById');
@@ -62,7 +68,7 @@ export function listCustomerReturns(db, {warehouseId}, customerId, pageQuery) {
 /** Returns `[{refLineId, occurredAt, qty}]`: the unreversed receipts of the purchase orders `orderIds`. */
 export function listLineReceipts(db, orderIds) {
   return queryInChunks(orderIds, ids =>
-    selectUnreversedEntries(db, 'receipt')
+    selectUnreversedEntries(db, 'receipt', RECEIPT_LINES_SQL)
       .select('refLineId', 'entry.occurredAt')
       .sum({qty: 'entry.qty'})
       .whereIn('entry.refId', ids)

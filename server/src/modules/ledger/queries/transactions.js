@@ -76,7 +76,9 @@ export async function findReplayedTransactions(db, ids) {
 
 export async function findTransactionsWithEntries(db, ids) {
   const transactions = await findTransactions(db, ids);
-  const rows = await findEntries(db, ids);
+  const rows = await findEntries(db, ids, {
+    columns: ['id', ...ENTRY_TABLE.columns],
+  });
   const entriesByTxnId = groupBy(
     rows.map(row => readRow(row, ENTRY_TABLE.columnTypes)),
     entry => entry.txnId,

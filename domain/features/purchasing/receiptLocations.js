@@ -1,0 +1,90 @@
+import {sortBy, uniqBy} from 'es-toolkit';
+import {getBalanceId, getLotId} from '../../common/codes.js';
+import {addDecimals, subtractDecimals} from '../../common/decimal.js';
+import {getBalanceQty} from '../../ledger/availability.js';
+import {MANUAL_BIN_KINDS} from '../../ledger/bins.js';
+import {
+  findLaterObservation,
+  getBalanceQtyAt,
+  getPostedVariance,
+  getSideKey,
+  listBinKeys,
+} from '../../ledger/observations.js';
+
+/** Follows the goods of a receipt `line` through later moves. Returns balance keys with the `tracedQty` still there and the time of arrival. */
+function traceGoods(state, line) {
+  const locationsById = new Map();
+  function addArrival(entry, qty) {
+    const key = getSideKey(entry, 'to');
+    const location = locationsById.get(getBalanceId(key)) ?? {
+      ...key,
+      observedAfter: entry.occurredAt,
+      tracedQty: 0,
+    };
+    location.tracedQty = addDecimals(location.tracedQty, qty);
+    locationsById.set(getBalanceId(key), location);
+  }
+
+  addArrival(line, line.qty);
+  const laterEntries = state
+    .find('ledgerEntries', 'lotId', getLotId(line))
+    .filter(entry => entry.id > line.id && entry.toBinId);
+  for (const entry of sortBy(laterEntries, ['id'])) {
+    const source =
+      entry.fromBinId &&
+      locationsById.get(getBalanceId(getSideKey(entry, 'from')));
+    if (source?.tracedQty > 0) {
+      const qty = Math.min(entry.qty, source.tracedQty);
+      source.tracedQty = subtractDecimals(source.tracedQty, qty);
+      addArrival(entry, qty);
+    } else if (
+      entry.type === 'receiptCorrection' &&
+      entry.refLineId === line.refLineId
+    ) {
+      addArrival(entry, entry.qty);
+    }
+  }
+  return sortBy(
+    [...locationsById.values()],
+    [({tracedQty}) => tracedQty === 0],
+  );
+}
+
+/** A count may already have written the excess off, so a counted balance offers what it held before. */
+function getCorrectableQty(state, location) {
+  const observation = findLaterObservation(
+    state,
+    location,
+    location.observedAfter,
+  );
+  return observation
+    ? subtractDecimals(
+        getBalanceQtyAt(state, location, observation.occurredAt),
+        getPostedVariance(state, observation, location),
+      )
+    : getBalanceQty(state, location);
+}
+
+/**
+ * Returns the balances that hold the goods of a receipt `line`, or with `binId` the lot's balances in that
+ * bin, most likely first: `[{binId, palletCode, qty, observedAfter}]`.
+ */
+export function listReceiptLocations({state, warehouse}, line, binId) {
+  const tracedLocations = traceGoods(state, line).filter(location => {
+    const bin = state.get('bins', location.binId);
+    return binId
+      ? bin.id === binId
+      : bin.warehouseId === warehouse.id &&
+          !bin.deleted &&
+          MANUAL_BIN_KINDS.includes(bin.kind);
+  });
+  const binLocations = binId
+    ? listBinKeys(state, {...line, binId}).map(key => ({
+        ...key,
+        observedAfter: line.occurredAt,
+      }))
+    : [];
+  return uniqBy([...tracedLocations, ...binLocations], getBalanceId)
+    .map(location => ({...location, qty: getCorrectableQty(state, location)}))
+    .filter(location => location.qty > 0);
+}

@@ -1,0 +1,76 @@
+import {receiptCorrectionSchema} from '@aisleworks/domain/features/purchasing/receiptCorrection.js';
+import {memoize, pick} from 'es-toolkit';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {v7 as createUuid} from 'uuid';
+import AppText from '../../../components/base/AppText.jsx';
+import FieldRow from '../../../components/form/FieldRow.jsx';
+import FormDialog from '../../../components/form/FormDialog.jsx';
+import NumberField from '../../../components/form/NumberField.jsx';
+import SelectField from '../../../components/form/SelectField.jsx';
+import TextField from '../../../components/form/TextField.jsx';
+import {sendWrite} from '../../../redux/api.js';
+import {showSuccessToast} from '../../../utils/toasts.js';
+
+const LINE_FIELDS = ['qty', 'lotOrSerial', 'unitCost'];
+
+/** Corrects one `line` of `GET /purchase-orders/:id/receipt-lines`. */
+export default function CorrectReceiptDialog({line, warehouseId, onClose}) {
+  const {t} = useTranslation('receive');
+  const dispatch = useDispatch();
+  // A retry repeats its id. Other values get another, so they are not taken for a replay.
+  const [getTransactionId] = useState(() => memoize(() => createUuid()));
+  // Untouched fields are not sent, so that a colleague's correction of them stays.
+  const [changedFields] = useState(() => new Set());
+
+  async function correctLine(values) {
+    LINE_FIELDS.filter(field => values[field] !== line[field]).forEach(field =>
+      changedFields.add(field),
+    );
+    const changes = pick(values, [...changedFields, 'binId', 'reason']);
+    await dispatch(
+      sendWrite({
+        url: '/stock-txns',
+        data: {
+          id: getTransactionId(JSON.stringify(changes)),
+          type: 'receiptCorrection',
+          warehouseId,
+          refId: line.txnId,
+          entryId: line.id,
+          ...changes,
+        },
+      }),
+    );
+    showSuccessToast(t('corrections.saved'));
+  }
+
+  return (
+    <FormDialog
+      title={t('corrections.dialogTitle', {sku: line.sku})}
+      schema={receiptCorrectionSchema}
+      initialValues={{...pick(line, LINE_FIELDS), binId: null, reason: ''}}
+      submitLabel={t('corrections.save')}
+      onSubmit={correctLine}
+      onClose={onClose}>
+      <AppText>{t('corrections.message')}</AppText>
+      <FieldRow>
+        <NumberField name="qty" label={t('common:fields.qty')} />
+        <NumberField name="unitCost" label={t('common:fields.unitCost')} />
+      </FieldRow>
+      {line.lotOrSerial ? (
+        <TextField name="lotOrSerial" label={t('common:fields.lotOrSerial')} />
+      ) : null}
+      <SelectField
+        isClearable
+        name="binId"
+        label={t('corrections.bin')}
+        hint={t('corrections.binHint')}
+        url="/bins"
+        params={{warehouseId}}
+        buildOption={bin => ({label: bin.code})}
+      />
+      <TextField name="reason" label={t('common:fields.reason')} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,128 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/base/AppButton.jsx';
+import Badge from '../../../components/base/Badge.jsx';
+import Card from '../../../components/base/Card.jsx';
+import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import SearchField from '../../../components/base/SearchField.jsx';
+import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
+import PageLines from '../../../components/pages/PageLines.jsx';
+import RecordPage from '../../../components/pages/RecordPage.jsx';
+import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import usePagedList from '../../../hooks/records/usePagedList.js';
+import useLayout from '../../../hooks/session/useLayout.js';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import {describePallet} from '../../../utils/describeStock.js';
+import {
+  formatQty,
+  formatTimestamp,
+  joinDetails,
+} from '../../../utils/format.js';
+import CorrectReceiptDialog from './CorrectReceiptDialog.jsx';
+
+function ReceiptLineList({order}) {
+  const {t} = useTranslation('receive', {keyPrefix: 'corrections'});
+  const {t: translateField} = useTranslation('common', {keyPrefix: 'fields'});
+  const {isWide} = useLayout();
+  const formatAmount = useMoneyFormatter();
+  const [search, setSearch] = useState('');
+  const [editedLine, setEditedLine] = useState(null);
+  const query = usePagedList(`/purchase-orders/${order.id}/receipt-lines`, {
+    search,
+  });
+  const hasValues = field => query.data?.some(line => line[field]);
+
+  const renderBadge = line =>
+    line.isCorrected && <Badge icon="pencil-outline" label={t('corrected')} />;
+  const renderButton = line => (
+    <AppButton
+      isCompact
+      variant={isWide ? 'text' : 'outline'}
+      label={t('correct')}
+      onPress={() => setEditedLine(line)}
+    />
+  );
+  const renderLine = line => (
+    <Card
+      title={line.itemName}
+      subtitle={joinDetails(
+        line.sku,
+        line.lotOrSerial,
+        describePallet(line.palletCode),
+        formatTimestamp(line.occurredAt),
+      )}
+      trailing={renderBadge(line)}
+      actions={renderButton(line)}>
+      <QuantityStrip
+        values={[
+          [translateField('qty'), `${formatQty(line.qty)} ${line.uom}`],
+          [translateField('unitCost'), formatAmount(line.unitCost)],
+        ]}
+      />
+    </Card>
+  );
+
+  // The dialog is outside the page, whose content remounts when a tablet is rotated.
+  return (
+    <>
+      <RecordPage
+        title={t('title')}
+        subtitle={joinDetails(order.number, order.supplierName)}>
+        <PageLines
+          title={translateField('qtyReceived')}
+          query={query}
+          header={
+            <SearchField
+              label={t('search')}
+              value={search}
+              onChange={setSearch}
+            />
+          }
+          columns={[
+            {name: 'occurredAt', type: 'timestamp'},
+            ...LINE_ITEM_COLUMNS,
+            hasValues('lotOrSerial') && {name: 'lotOrSerial', width: 110},
+            hasValues('palletCode') && {name: 'palletCode', width: 170},
+            {name: 'qty', type: 'number'},
+            {name: 'unitCost', type: 'money', width: 90},
+            hasValues('isCorrected') && {
+              name: 'status',
+              width: 120,
+              render: renderBadge,
+            },
+            {
+              name: 'correction',
+              label: t('column'),
+              width: 100,
+              isNumeric: true,
+              render: renderButton,
+            },
+          ]}
+          renderRecord={renderLine}
+          empty={{
+            icon: 'truck-delivery-outline',
+            title: t(search ? 'noMatches' : 'empty'),
+          }}
+        />
+      </RecordPage>
+      {editedLine && (
+        <CorrectReceiptDialog
+          line={editedLine}
+          warehouseId={order.warehouseId}
+          onClose={() => setEditedLine(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export default function ReceiptLinesScreen({route}) {
+  const {t} = useTranslation('receive');
+  return (
+    <RecordLoader
+      title={t('corrections.title')}
+      url={`/purchase-orders/${route.params?.id}`}>
+      {order => <ReceiptLineList order={order} />}
+    </RecordLoader>
+  );
+}
