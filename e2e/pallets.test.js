@@ -134,7 +134,7 @@ test('a delivery without an order goes onto a label printed offline, and is appr
   await office.scanCodes(palletCodes[0]);
   await office.waitForText('Pallet in RECEIVING');
   await office.captureScreenshots('pallet');
-  await office.pressButton('Move stock');
+  await office.pressButton('Move pallet');
   await office.waitForText('Scan the pallet’s new bin');
   await office.captureScreenshots('move-pallet');
   await office.scanCodes('E-1');

@@ -140,23 +140,26 @@ function replayValuation(entries, getIntendedEntry) {
   return valuation;
 }
 
-/** Returns the valuation that an item would have without its reversed entries and those of `omittedTxnId`, and with its corrected ones right from the start. */
+/** Returns `entry` as it should have been posted, or null when it is reversed or only amends another. */
+export function getCorrectedEntry(state, entry) {
+  if (
+    AMENDING_TYPES.includes(entry.type) ||
+    entry.reversedById ||
+    state.get('stockTxns', entry.txnId)?.reversedById
+  ) {
+    return null;
+  }
+  const correction = state.get('entryCorrections', entry.id);
+  return correction
+    ? {...entry, qty: correction.qty, valueChange: correction.totalCost}
+    : entry;
+}
+
+/** Returns the valuation that an item's corrected entries give, without those of `omittedTxnId`. */
 export function replayWithoutMistakes(state, itemId, omittedTxnId) {
   return replayValuation(
     sortBy(state.find('ledgerEntries', 'itemId', itemId), ['id']),
-    entry => {
-      if (
-        AMENDING_TYPES.includes(entry.type) ||
-        entry.txnId === omittedTxnId ||
-        entry.reversedById ||
-        state.get('stockTxns', entry.txnId)?.reversedById
-      ) {
-        return null;
-      }
-      const correction = state.get('entryCorrections', entry.id);
-      return correction
-        ? {...entry, qty: correction.qty, valueChange: correction.totalCost}
-        : entry;
-    },
+    entry =>
+      entry.txnId === omittedTxnId ? null : getCorrectedEntry(state, entry),
   );
 }

@@ -19,7 +19,7 @@ import {
 } from '../../common/fields.js';
 import {changeStockValue} from '../../ledger/movements.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
-import {getQtyChange} from '../../ledger/valuation.js';
+import {getCorrectedEntry, getQtyChange} from '../../ledger/valuation.js';
 
 export const LANDED_COST_BASES = ['value', 'quantity', 'weight'];
 export const MAX_RECEIPT_COUNT = 100;
@@ -78,12 +78,7 @@ function getRetainedAmount(state, {itemId, receiptId}, amount) {
   const entries = sortBy(state.find('ledgerEntries', 'itemId', itemId), [
     'occurredAt',
     'id',
-  ]).filter(
-    entry =>
-      entry.type !== 'reversal' &&
-      !entry.reversedById &&
-      !state.get('stockTxns', entry.txnId)?.reversedById,
-  );
+  ]).flatMap(entry => getCorrectedEntry(state, entry) ?? []);
   const isReceived = entry =>
     entry.txnId === receiptId && entry.type === 'receipt';
   const receivedQty = sumDecimals(entries.filter(isReceived));

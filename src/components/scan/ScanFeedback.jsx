@@ -20,7 +20,7 @@ const OUTCOME_NOTICES = {
     title: `${isContinuation ? '' : '+'}${formatQty(stock.qty)} ${item.name}`,
     message: joinDetails(
       restrictionCode && t(`restrictions.${restrictionCode}`),
-      isContinuation && t('continuation'),
+      isContinuation && !stock.palletLabel?.code && t('continuation'),
       item.sku,
       stock.packQty && t('pack', {qty: formatQty(stock.packQty)}),
       describeLot(item, stock),

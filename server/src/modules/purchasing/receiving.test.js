@@ -343,3 +343,27 @@ test('an impossible correction is refused, and a corrected receipt cannot be rev
   );
   assert.equal(await fixtures.getOnHand(item), 55);
 });
+
+test('freight is spread over a receipt as corrected', async () => {
+  const item = await fixtures.createItem();
+  const {order, correction, correctLine} = await receiveOrder(item, 100, 2);
+  await removeStock(item, 5);
+  await correctLine({qty: 10});
+
+  await manager.post('/landed-costs', {
+    id: randomUUID(),
+    receiptIds: [correction.refId],
+    amount: 10,
+    reason: 'Freight',
+  });
+
+  const {data: receipts} = await manager.get(
+    `/landed-costs/receipts?orderId=${order.id}`,
+  );
+  assert.equal(receipts[0].totalCost, 20);
+  assert.deepEqual(await readCosts(item), {
+    onHand: 5,
+    averageCost: 3,
+    priceVariance: 5,
+  });
+});

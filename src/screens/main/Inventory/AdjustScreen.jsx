@@ -22,7 +22,7 @@ export default function AdjustScreen({route: {name}}) {
 
   function getValues({binQty, line: {qty = 0} = {}}) {
     return [
-      [t('inBin'), binQty],
+      [t(scan.draft.palletCode ? 'onPallet' : 'inBin'), binQty],
       [t(`${name}.qty`), qty],
       [t('after'), addDecimals(binQty, isAdding ? qty : -qty)],
     ];

@@ -99,7 +99,7 @@ export default function MoveScreen() {
         describePallet(line.toPalletCode),
       ),
     getValues: row => [
-      [t('inBin'), row.binQty],
+      [t(draft.palletCode ? 'onPallet' : 'inBin'), row.binQty],
       [t('Move.qty'), row.line?.qty ?? 0],
     ],
     footer: (

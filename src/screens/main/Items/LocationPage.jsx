@@ -67,7 +67,9 @@ export default function LocationPage({
               key={screen}
               isCompact
               variant="outline"
-              label={t(`inventory:${screen}.title`)}
+              label={t(`inventory:${screen}.title`, {
+                context: palletCode && 'pallet',
+              })}
               onPress={() =>
                 navigation.navigate(screen, {
                   binId: bin.id,

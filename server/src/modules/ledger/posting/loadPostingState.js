@@ -133,7 +133,10 @@ export async function loadPostingState(trx, transactions) {
   state.putAll({
     entryCorrections: await findEntryCorrections(
       trx,
-      originals.flatMap(({entries}) => entries.map(entry => entry.itemId)),
+      transactions
+        .filter(transaction => findHandler(transaction).readsValueHistory)
+        .flatMap(transaction => listLines(state, transaction))
+        .map(line => line.itemId),
     ),
   });
 

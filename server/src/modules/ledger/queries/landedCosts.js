@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {fetchPage} from '../../../records/paging.js';
 import {applySearch} from '../../../records/search.js';
 import {fetchTotals} from '../../../records/totals.js';
+import {RECEIPT_LINES_SQL} from './receipts.js';
 
 function selectReceipts(db) {
   return db({receipt: 'stock_txns'}).where({
@@ -15,13 +16,13 @@ function selectReceipts(db) {
 /** Returns the `receivedItems` of `allocateLandedCost` for the unreversed ones of `receiptIds`. */
 export function listReceivedItems(db, receiptIds) {
   return selectReceipts(db)
-    .join({entry: 'ledger_entries'}, 'txnId', 'receipt.id')
+    .joinRaw(`JOIN ${RECEIPT_LINES_SQL} ON txnId = receipt.id AND qty > 0`)
     .join('items', 'items.id', 'itemId')
     .whereIn('receipt.id', receiptIds)
     .select({receiptId: 'txnId'}, 'itemId', 'sku')
     .select(
       db.raw(
-        'SUM(valueChange + priceVariance) AS value, SUM(qty) AS quantity, SUM(qty * weightKg) AS weight',
+        'SUM(totalCost) AS value, SUM(qty) AS quantity, SUM(qty * weightKg) AS weight',
       ),
     )
     .groupBy('txnId', 'itemId', 'sku')
@@ -50,10 +51,6 @@ export const RECEIPT_LIST = {
     landedCost: z.number(),
   }),
   listRows(db, filters) {
-    const selectCost = conditionSql =>
-      db('ledger_entries')
-        .select(db.raw('COALESCE(SUM(valueChange + priceVariance), 0)'))
-        .whereRaw(conditionSql);
     return fetchPage(
       selectListedReceipts(db, filters).select(
         'receipt.id',
@@ -61,10 +58,13 @@ export const RECEIPT_LIST = {
         {
           orderNumber: 'orders.number',
           supplierName: 'suppliers.name',
-          totalCost: selectCost('txnId = receipt.id'),
-          landedCost: selectCost(
-            "category = 'landedCost' AND refLineId = receipt.id",
-          ),
+          totalCost: db
+            .sum('totalCost')
+            .fromRaw(RECEIPT_LINES_SQL)
+            .whereRaw('txnId = receipt.id'),
+          landedCost: db('ledger_entries')
+            .select(db.raw('COALESCE(SUM(valueChange + priceVariance), 0)'))
+            .whereRaw("category = 'landedCost' AND refLineId = receipt.id"),
         },
       ),
       {columns: ['receipt.occurredAt', 'receipt.id'], direction: 'desc'},
