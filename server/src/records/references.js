@@ -55,7 +55,10 @@ export async function assertUnique(
   }
 }
 
-/** Returns the next `count` free numbers, such as PO-00042, skipping numbers that users or imports took. */
+/**
+ * Returns the next `count` free numbers, such as PO-00042, skipping numbers that users or imports took.
+ * The counter stays locked until `trx` ends, so the caller locks the documents' items first.
+ */
 export async function allocateDocumentNumbers(trx, repository, count) {
   const prefix = repository.numberPrefix;
   const formatNumbers = offset =>

@@ -1,3 +1,4 @@
+import {crc32} from 'node:zlib';
 import {containsValues} from '@aisleworks/domain/common/containsValues.js';
 import {assertStatus} from '@aisleworks/domain/common/errors.js';
 import {
@@ -11,6 +12,14 @@ import {runInTransaction} from '../database/connection.js';
 import {lockCounter} from '../database/counters.js';
 import {createStaleVersionError, CREATION_SHAPE, storeEditId} from './edits.js';
 import {updateRecord} from './saveRecords.js';
+
+const EXTERNAL_ID_LOCK_COUNT = 1024;
+
+/** Serializes the upserts of `externalId`, which may have no row to lock yet. The hash bounds the number of counters. */
+function lockExternalId(trx, {table}, externalId) {
+  const lockIndex = crc32(externalId) % EXTERNAL_ID_LOCK_COUNT;
+  return lockCounter(trx, `${table}.externalId.${lockIndex}`);
+}
 
 /** The write half of `registerRecordRoutes`, which documents `options`. */
 export function registerWriteRoutes(
@@ -136,7 +145,7 @@ export function registerWriteRoutes(
       async (request, reply) => {
         const {user, params, body} = request;
         const {id} = await runInTransaction(db, async trx => {
-          await lockCounter(trx, `${repository.table}.externalId`);
+          await lockExternalId(trx, repository, params.externalId);
           const [record] = await repository.findByColumn(
             trx,
             'externalId',

@@ -5,6 +5,7 @@ import {
 import {v7 as createUuid} from 'uuid';
 import {assignLineIds} from '../../records/lineIds.js';
 import {loadReferences} from '../../records/references.js';
+import {ensureItemsLocked} from '../ledger/queries/lockItems.js';
 import {itemRepository} from './repository.js';
 
 export function buildItemLine(line, item) {
@@ -27,6 +28,13 @@ export async function buildItemLines(
   repository,
   {lines, previousLines = [], getDefaults},
 ) {
+  // A new document locks its number counter next, and must not wait for an item while it holds that.
+  if (previousLines.length === 0) {
+    await ensureItemsLocked(
+      db,
+      lines.map(line => line.itemId),
+    );
+  }
   const getItem = await loadReferences(
     db,
     itemRepository,

@@ -252,3 +252,32 @@ test('a unit whose bin is being deleted is checked in to the receiving bin', asy
     [`RECEIVING/${line.lotOrSerial}`]: 1,
   });
 });
+
+test('a new document that waits for a locked item does not block one for another item', async () => {
+  const {id: customerId} = await fixtures.createCustomer();
+  const {id: supplierId} = await fixtures.createSupplier();
+  const lockedItem = await fixtures.createItem();
+  const otherItem = await fixtures.createItem();
+  const buildLines = itemId => [{itemId, qtyOrdered: 1}];
+  for (const createDocument of [
+    itemId =>
+      manager.post('/sales-orders', {customerId, lines: buildLines(itemId)}),
+    itemId =>
+      manager.put(
+        `/sales-orders/external/SHOP-${itemId === lockedItem.id ? 1 : 2}`,
+        {customerId, lines: buildLines(itemId)},
+      ),
+    itemId =>
+      manager.post('/purchase-orders', {supplierId, lines: buildLines(itemId)}),
+    itemId => manager.post('/work-orders', {itemId, qtyPlanned: 1}),
+  ]) {
+    let waitingDocument;
+    const otherDocument = await db.transaction(async trx => {
+      await trx('items').where({id: lockedItem.id}).forUpdate();
+      waitingDocument = createDocument(lockedItem.id);
+      await waitForLockingRead(waitingDocument);
+      return createDocument(otherItem.id);
+    });
+    assert.ok(otherDocument.number < (await waitingDocument).number);
+  }
+});

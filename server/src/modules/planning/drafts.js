@@ -9,6 +9,7 @@ import {
   loadReference,
 } from '../../records/references.js';
 import {saveRecords} from '../../records/saveRecords.js';
+import {ensureItemsLocked} from '../ledger/queries/lockItems.js';
 import {supplierRepository} from '../partners/repository.js';
 import {workOrderRepository} from '../production/workOrders/repository.js';
 import {purchaseOrderRepository} from '../purchasing/repository.js';
@@ -89,6 +90,10 @@ export async function draftSuggestions(trx, user, scope, request) {
     row => row.needsSupplier && !supplierId,
   );
   const {buy = [], make = []} = groupBy(draftedRows, row => row.supplyType);
+  await ensureItemsLocked(
+    trx,
+    draftedRows.map(row => row.position.itemId),
+  );
 
   async function saveOrders(repository, orders) {
     const numbers = await allocateDocumentNumbers(

@@ -24,6 +24,7 @@ import {
   updateRecord,
 } from '../../../records/saveRecords.js';
 import {itemRepository} from '../../items/repository.js';
+import {ensureItemsLocked} from '../../ledger/queries/lockItems.js';
 import {findOrderTransactions} from '../../ledger/queries/transactions.js';
 import {findReleasedBoms} from '../boms/repository.js';
 import {workOrderRepository} from './repository.js';
@@ -55,6 +56,7 @@ async function buildOrder(trx, before, changes) {
 }
 
 export async function createWorkOrder(trx, user, input) {
+  await ensureItemsLocked(trx, [input.itemId]);
   return createRecord(
     trx,
     user,
