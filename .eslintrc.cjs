@@ -64,7 +64,7 @@ function forbidServerLayers(...names) {
 }
 
 const LEDGER_TABLE_PATTERN =
-  '/\\b(ledger_entries|stock_txns|stock_balances|stock_counts|item_valuations)\\b/';
+  '/\\b(ledger_entries|stock_txns|stock_balances|stock_totals|stock_counts|item_valuations)\\b/';
 
 module.exports = {
   root: true,

@@ -13,6 +13,7 @@ import {loadDemoCompany} from '../../dev/demo/loadDemoCompany.js';
 import {RECEIVER_ENVIRONMENT} from '../../dev/fakes/webhookReceiver.js';
 import {createTestBackend} from '../../dev/testing/testBackend.js';
 import {up as addListColumns} from '../migrations/142_list_columns.js';
+import {verifyLedger} from './modules/ledger/queries/verifyLedger.js';
 import {loadWarehouseScope} from './modules/warehouses/scope.js';
 
 const backend = await createTestBackend({environment: RECEIVER_ENVIRONMENT});
@@ -163,6 +164,40 @@ test('items filter by category, and sort and total the stock of one warehouse', 
   );
 });
 
+test('items without stock sort first in a warehouse that was created before, with or after them', async () => {
+  const [warehouse] = await Promise.all([
+    fixtures.createWarehouse(),
+    fixtures.createItem(),
+  ]);
+  const item = await fixtures.createItem();
+  const warehouseId = warehouse.id;
+  await fixtures.addStock(item, await fixtures.createBin({warehouseId}), 0.5);
+  const {count} = (await getPage('/items', {totals: true})).totals;
+
+  assert.deepEqual(
+    await listValues(
+      '/items',
+      {warehouseId, sort: 'onHand', limit: 20},
+      'onHand',
+    ),
+    [...Array(count - 1).fill('0'), '0.5'],
+  );
+});
+
+test('verify-ledger reports a wrong and a missing stock total', async () => {
+  const key = {itemId: gauge.id, warehouseId: firstBin.warehouseId};
+  const difference = {invariant: 'totalEqualsBalances', ...key, balanceQty: 10};
+  await db('stock_totals').where(key).update({qty: 9});
+  assert.deepEqual((await verifyLedger(db)).differences, [
+    {...difference, totalQty: 9},
+  ]);
+  await db('stock_totals').where(key).delete();
+  assert.deepEqual((await verifyLedger(db)).differences, [
+    {...difference, totalQty: null},
+  ]);
+  await db('stock_totals').insert({...key, qty: 10});
+});
+
 test('stock sorts bins in walking order, and is found by item name', async () => {
   assert.deepEqual(
     await listValues(
@@ -226,6 +261,20 @@ test('the valuation of a category covers all warehouses', async () => {
     outValue: 0,
     closingValue: 1070,
   });
+});
+
+test('a valuation search pages through its matches in each order', async () => {
+  for (const [order, expectedSkus] of [
+    [{}, ['G-1', 'G-2']],
+    [{sort: '-sku'}, ['G-2', 'G-1']],
+    [{sort: 'stockValue'}, ['G-1', 'G-2']],
+  ]) {
+    const listSkus = search =>
+      listValues('/valuation', {...order, category, search, limit: 1}, 'sku');
+    assert.deepEqual(await listSkus('g-'), expectedSkus);
+    assert.deepEqual(await listSkus('anomet'), ['G-1']);
+    assert.deepEqual(await listSkus('unmatched'), []);
+  }
 });
 
 test('each rental preset selects the same units on the server as on a device', async () => {

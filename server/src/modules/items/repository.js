@@ -5,7 +5,11 @@ import {
 } from '@aisleworks/domain/features/items/items.js';
 import Repository from '../../records/Repository.js';
 import {createEnumSort} from '../../records/sorting.js';
-import {ON_HAND_SORT, selectTotalOnHand} from '../ledger/queries/subqueries.js';
+import {
+  createTotalsInitializer,
+  ON_HAND_SORT,
+  selectTotalOnHand,
+} from '../ledger/queries/stockTotals.js';
 
 /** Both indexes start with `deleted`, and the optimizer would scan one that lacks the sorted column. */
 function chooseListIndex({search, category, supplierId, tracking}, sortName) {
@@ -31,7 +35,6 @@ export const itemRepository = new Repository(itemRecord, {
     sku: {},
     name: {},
     category: {isNullable: true},
-
     tracking: createEnumSort('tracking', TRACKING_MODES),
     onHand: ON_HAND_SORT,
     reorderPoint: {},
@@ -41,6 +44,7 @@ export const itemRepository = new Repository(itemRecord, {
     unitPrice: {},
   },
   chooseListIndex,
+  beforeWrite: createTotalsInitializer('items'),
   relatedSums: {onHand: selectTotalOnHand},
   listPlannedLines: ({id, version}) => [{itemId: id, version}],
 });

@@ -73,11 +73,17 @@ export function buildValuationSums(db, suffix, {from}) {
   );
 }
 
+/** Reads `fewIds` by their key, and otherwise scans `indexName`. */
+function buildItemsSql(fewIds, indexName) {
+  return `items FORCE INDEX (${fewIds ? 'PRIMARY' : indexName})`;
+}
+
 // Each order is complete in the first table, so that the days are read only until the page is full.
 const SORTS = {
   sku: {
     sql: 'skuKey',
-    applyJoin: query => query.fromRaw('items FORCE INDEX (skuKey)'),
+    applyJoin: (query, {fewIds}) =>
+      query.fromRaw(buildItemsSql(fewIds, 'skuKey')),
   },
   stockValue: {
     keyColumns: ['valuedId'],
@@ -92,6 +98,10 @@ function applyItemSearch(query, {search}) {
   query.modify(applyTableSearch, 'items', ['sku', 'name'], search);
 }
 
+function selectMatchingItems(db, filters) {
+  return db('items').select('id').modify(applyItemSearch, filters);
+}
+
 /**
  * Returns a page of the items that had stock at the start of the period or moved during it, each with
  * the aggregate columns `sums` of its days.
@@ -101,7 +111,9 @@ export async function fetchValuedItems(db, filters, sums) {
   if (!(await selectStockDays(db, 'rollup_stock_days', filters).first())) {
     return {data: [], nextCursor: null};
   }
-  const fewIds = await listFewIds(selectDays().distinct({id: 'itemId'}));
+  const fewIds =
+    (filters.search && (await listFewIds(selectMatchingItems(db, filters)))) ||
+    (await listFewIds(selectDays().distinct({id: 'itemId'})));
   const isListed = selectDays()
     .whereRaw('itemId = items.id')
     .select(buildHasStockSql(db, filters));
@@ -109,7 +121,7 @@ export async function fetchValuedItems(db, filters, sums) {
   const page = await fetchSortedPage(
     db,
     db
-      .fromRaw('items FORCE INDEX (items_search_text)')
+      .fromRaw(buildItemsSql(fewIds, 'items_search_text'))
       .select({itemId: 'id', sku: 'sku', itemName: 'name', uom: 'uom'})
       // A range lets MySQL apply the search to the index, before it reads a row.
       .whereIn('deleted', [false, true])
@@ -121,7 +133,7 @@ export async function fetchValuedItems(db, filters, sums) {
       keyColumns: [],
       defaultOrder: {columns: ['deleted', 'sku', 'id']},
     },
-    filters,
+    {...filters, fewIds},
   );
   const rows = await selectDays()
     .whereIn(
@@ -152,7 +164,7 @@ const sumMatchingValues = createRollupReader((db, filters) =>
   (filters.search
     ? selectStockDays(db, 'rollup_item_days', filters).whereIn(
         'itemId',
-        db('items').select('id').modify(applyItemSearch, filters),
+        selectMatchingItems(db, filters),
       )
     : selectStockDays(db, 'rollup_stock_days', filters)
   ).first(buildValuationSums(db, 'Value', filters)),

@@ -7,6 +7,7 @@ import {buildRow} from '../../../records/rows.js';
 import {saveRecords} from '../../../records/saveRecords.js';
 import {requestAllocation} from '../queries/allocation.js';
 import {OBSERVATION_TABLE} from '../queries/observations.js';
+import {updateStockTotals} from '../queries/stockTotals.js';
 import {POSTING_PARTICIPANTS} from './participants.js';
 import {writeBalances} from './writeBalances.js';
 import {insertTransactions} from './writeTransactions.js';
@@ -42,13 +43,12 @@ function listFeedChanges({storedTransaction, revisions}) {
 }
 
 /** Returns the items of the entries that bring stock into the pickable bins or take it out of them. */
-function listReallocatedItemIds(state, postings) {
+function listReallocatedItemIds(state, entries) {
   const getPickableWarehouseId = binId => {
     const bin = state.get('bins', binId);
     return PICKABLE_BIN_KINDS.includes(bin?.kind) && bin.warehouseId;
   };
-  return postings
-    .flatMap(posting => posting.storedTransaction.entries)
+  return entries
     .filter(
       entry =>
         getPickableWarehouseId(entry.fromBinId) !==
@@ -81,9 +81,13 @@ export async function writePostings(trx, state, postings) {
       .update({reversedById: after.reversedById});
   }
   await writeBalances(trx, state, balances);
+  const entries = postings.flatMap(
+    posting => posting.storedTransaction.entries,
+  );
+  await updateStockTotals(trx, entries);
   // A lot can get a past expiry date without moving.
   await requestAllocation(trx, [
-    ...listReallocatedItemIds(state, postings),
+    ...listReallocatedItemIds(state, entries),
     ...lots.map(({record}) => record.itemId),
   ]);
   const lotRows = lots.map(({record: {itemId, lotOrSerial, expiryDate}}) => ({

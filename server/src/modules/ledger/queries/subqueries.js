@@ -84,27 +84,6 @@ export function selectValuedBalances(db, warehouseId) {
     .groupBy(BIN_STOCK_KEY_COLUMNS.map(column => `balance.${column}`));
 }
 
-/** Sorts `items` by their quantity in the warehouse. */
-export const ON_HAND_SORT = {
-  sql: 'COALESCE(stockedQty, 0)',
-  applyJoin: (query, {warehouseId}) =>
-    query.joinRaw(
-      `LEFT JOIN (
-         SELECT itemId AS stockedItemId, SUM(qty) AS stockedQty FROM stock_balances
-         WHERE warehouseId = ? GROUP BY itemId
-       ) AS stocked ON stockedItemId = items.id`,
-      [warehouseId],
-    ),
-};
-
-/** Selects the warehouse's total quantity of the items whose ids `idQuery` selects. */
-export function selectTotalOnHand(db, idQuery, {warehouseId}) {
-  return db('stock_balances')
-    .select(db.raw('COALESCE(SUM(qty), 0)'))
-    .where({warehouseId})
-    .whereIn('itemId', idQuery);
-}
-
 /** Selects the `itemId` of those of `itemIds`, by default all items, that the warehouse has ever had in stock. */
 export function selectEverStockedItems(db, warehouseId, itemIds) {
   return db('ledger_entries')

@@ -11,6 +11,13 @@ const INVARIANT_QUERIES = {
       UNION ALL SELECT itemId, lotOrSerial, toBinId, toPalletCode, -qty FROM ledger_entries WHERE toBinId IS NOT NULL
       UNION ALL SELECT itemId, lotOrSerial, fromBinId, fromPalletCode, qty FROM ledger_entries WHERE fromBinId IS NOT NULL
     ) AS terms GROUP BY itemId, lotOrSerial, binId, palletCode HAVING difference <> 0`,
+  totalEqualsBalances: `
+    SELECT items.id AS itemId, warehouses.id AS warehouseId, total.qty AS totalQty, (
+      SELECT COALESCE(SUM(qty), 0) FROM stock_balances AS balance
+      WHERE balance.itemId = items.id AND balance.warehouseId = warehouses.id) AS balanceQty
+    FROM items CROSS JOIN warehouses
+    LEFT JOIN stock_totals AS total ON total.itemId = items.id AND total.warehouseId = warehouses.id
+    HAVING NOT (totalQty <=> balanceQty)`,
   palletInOneBin: `
     SELECT palletCode, COUNT(DISTINCT binId) AS binCount FROM stock_balances
     WHERE palletCode > '' GROUP BY palletCode HAVING binCount > 1`,

@@ -1,0 +1,80 @@
+// `stock_totals` has a row for every item and warehouse, also without stock, so that one index orders all items.
+import {mergeLines} from '@aisleworks/domain/ledger/lines.js';
+import {queryInChunks} from '../../../database/bulk.js';
+import {runBeforeCommit} from '../../../database/connection.js';
+import {lockCounter} from '../../../database/counters.js';
+import {runSql} from '../../../database/runSql.js';
+
+/** Inserts the missing totals of the rows `ids` of `table`, which is `items` or `warehouses`. */
+export async function insertEmptyTotals(db, table, ids) {
+  await queryInChunks(ids, part =>
+    runSql(
+      db,
+      `INSERT IGNORE INTO stock_totals (itemId, warehouseId, qty)
+       SELECT items.id, warehouses.id, 0 FROM items CROSS JOIN warehouses WHERE ??.id IN (?)`,
+      [table, part],
+    ),
+  );
+}
+
+/** Returns the `beforeWrite` option of the repository of `table`. */
+export function createTotalsInitializer(table) {
+  return (trx, revisions) => {
+    const ids = revisions.flatMap(({before, after}) =>
+      before ? [] : after.id,
+    );
+    if (ids.length > 0) {
+      runBeforeCommit(trx, async () => {
+        // Of a concurrently created item and warehouse, the second to commit then reads the first.
+        await lockCounter(trx, 'stockTotals');
+        await insertEmptyTotals(trx, table, ids);
+      });
+    }
+  };
+}
+
+/** Adds ledger `entries`, whose items are locked, to the totals. A move within a warehouse writes nothing. */
+export async function updateStockTotals(trx, entries) {
+  const changes = mergeLines(
+    entries
+      .flatMap(({itemId, fromWarehouseId, toWarehouseId, qty}) => [
+        {itemId, warehouseId: fromWarehouseId, qty: -qty},
+        {itemId, warehouseId: toWarehouseId, qty},
+      ])
+      .filter(change => change.warehouseId),
+    change => change.itemId + change.warehouseId,
+  );
+  await queryInChunks(changes, part =>
+    runSql(
+      trx,
+      'INSERT INTO stock_totals (itemId, warehouseId, qty) VALUES ? ON DUPLICATE KEY UPDATE qty = qty + VALUES(qty)',
+      [part.map(({itemId, warehouseId, qty}) => [itemId, warehouseId, qty])],
+    ),
+  );
+}
+
+const TOTALS_SQL =
+  '(SELECT itemId AS stockedId, qty AS stockedQty FROM stock_totals WHERE warehouseId = ?) AS stocked';
+
+/** Sorts `items` by their quantity in the warehouse. Unless a filter is selective, the totals are read first. */
+export const ON_HAND_SORT = {
+  sql: 'stockedQty',
+  keyColumns: ['stockedId'],
+  applyJoin: (query, {warehouseId, search, category, supplierId, deleted}) =>
+    search || category || supplierId || deleted
+      ? query.joinRaw(`STRAIGHT_JOIN ${TOTALS_SQL} ON stockedId = items.id`, [
+          warehouseId,
+        ])
+      : query.fromRaw(
+          `${TOTALS_SQL} STRAIGHT_JOIN items ON items.id = stockedId`,
+          [warehouseId],
+        ),
+};
+
+/** Selects the warehouse's total quantity of the items whose ids `idQuery` selects. */
+export function selectTotalOnHand(db, idQuery, {warehouseId}) {
+  return db('stock_totals')
+    .select(db.raw('COALESCE(SUM(qty), 0)'))
+    .where({warehouseId})
+    .whereIn('itemId', idQuery);
+}
