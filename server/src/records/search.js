@@ -1,11 +1,14 @@
-import {groupBy, maxBy, partition, uniq} from 'es-toolkit';
+import {groupBy, partition, uniq} from 'es-toolkit';
 import {getTableName} from './rows.js';
 
 /** With more matches in a referenced table, a list is read in its own order until the page is full. */
 const MAX_LISTED_ID_COUNT = 1000;
 
+/** The longest word comes first, because it usually excludes a row before the others are compared. */
 export function listSearchWords(search) {
-  return uniq(search?.match(/\S+/g) ?? []);
+  return uniq(search?.match(/\S+/g) ?? []).sort(
+    (left, right) => right.length - left.length,
+  );
 }
 
 /** Restricts `query` to rows in which every word of `search` occurs in one of the SQL `expressions`. */
@@ -50,7 +53,7 @@ export async function buildRecordSearch(
     ),
   );
   const words = listSearchWords(search);
-  const longestWord = maxBy(words, word => word.length);
+  const [longestWord] = words;
 
   // Listing the ids saves a lookup per row, but scans the referenced table, so one word does it.
   async function buildReferenceMatch(group, word) {

@@ -140,3 +140,46 @@ test('deleted records and those of another warehouse are left out', async () => 
   assert.deepEqual(await findIds('south'), []);
   assert.deepEqual(await findIds('south', operator), [order.id, bin.id]);
 });
+
+test('an order is found by the tracking number of its second carton, only in its warehouse', async () => {
+  const item = await fixtures.createItem();
+  const bin = await fixtures.createBin();
+  await fixtures.addStock(item, bin, 2);
+  const {id: refId} = await fixtures.createSalesOrder([
+    {itemId: item.id, qtyOrdered: 2},
+  ]);
+  const line = {itemId: item.id, fromBinId: bin.id};
+  await manager.postTransaction({
+    type: 'pick',
+    refId,
+    lines: [{...line, qty: 2}],
+    completesStage: true,
+  });
+  const cartons = ['1ZFIRST01', '1ZSECOND02'].map(trackingNo => ({
+    id: crypto.randomUUID(),
+    trackingNo,
+  }));
+  for (const {id} of cartons) {
+    await manager.postTransaction({
+      type: 'pack',
+      refId,
+      lines: [{...line, qty: 1}],
+      carton: {id, weightKg: 1},
+      completesStage: id === cartons[1].id,
+    });
+  }
+  await manager.postTransaction({
+    type: 'shipment',
+    refId,
+    carrier: 'UPS',
+    cartons,
+  });
+  const foreignClient = await signIn('sales', {
+    email: 'depot@aisleworks.test',
+    warehouseId: (await fixtures.createWarehouse()).id,
+  });
+
+  assert.deepEqual(await findIds('zfirst0'), [refId]);
+  assert.deepEqual(await findIds('zsecond0'), [refId]);
+  assert.deepEqual(await findIds('zsecond0', foreignClient), []);
+});

@@ -1,3 +1,4 @@
+import {listTrackingNumbers} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
 import {joinDetails} from '../../../utils/format.js';
 import {createOrderSearchKind} from '../../../utils/orderSearchKind.js';
 
@@ -15,7 +16,7 @@ export default [
     listTexts: order => [
       order.number,
       order.customerReference,
-      order.trackingNo,
+      ...listTrackingNumbers(order),
     ],
   }),
   {
