@@ -32,6 +32,19 @@ test('arrow keys and Enter choose an option, never one of an earlier search text
   await pressKeys('ArrowUp', 'Enter');
   assert.match(await app.findButton('Supplier').innerText(), /Birch Metals/);
 
+  let releaseRequest;
+  const release = new Promise(resolve => (releaseRequest = resolve));
+  await page.route(/\/suppliers\?.*search=alder/, async route => {
+    await release;
+    await route.continue();
+  });
+  await app.pressButton('Supplier');
+  await dialog.getByText('Alder Tools').waitFor();
+  await page.keyboard.type('alder\n12');
+  releaseRequest();
+  await dialog.waitFor({state: 'detached'});
+  assert.match(await app.findButton('Supplier').innerText(), /Alder Tools/);
+
   await app.findButton('Tracking').press('Enter');
   await dialog.and(page.locator(':focus')).waitFor();
   await pressKeys('ArrowDown', 'ArrowDown', 'Enter');

@@ -86,6 +86,13 @@ export default function ChoiceDialog({
     return Boolean(option);
   }
 
+  // Keys that follow Enter are not part of the search, and must not cancel its choice.
+  function changeSearch(text) {
+    if (!highlight.isChoicePending) {
+      setSearch(text);
+    }
+  }
+
   function submitSearch({nativeEvent: {text}}) {
     const isChosen =
       !hasMoved && chooseScannedOption({source: 'manual', value: text});
@@ -139,7 +146,7 @@ export default function ChoiceDialog({
           autoFocus
           label={t('search')}
           value={search}
-          onChange={setSearch}
+          onChange={changeSearch}
           {...highlight.inputProps}
           onSubmitEditing={submitSearch}
         />

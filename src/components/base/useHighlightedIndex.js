@@ -7,7 +7,7 @@ const STEPS_BY_KEY = {ArrowDown: 1, ArrowUp: -1};
 /**
  * Moves a highlight through the `count` results of the text `search` with the arrow keys, from
  * `defaultIndex` (-1 for none), and calls `onChoose(index)` for Enter. While `isCurrent` is false the
- * results belong to an earlier text, so Enter waits for the new ones; further typing cancels it.
+ * results belong to an earlier text, so Enter sets `isChoicePending` and waits for the new ones. Another `search` cancels it.
  * Spread `inputProps` on the TextInput, and `listProps` on a FlatList that should follow the highlight.
  */
 export default function useHighlightedIndex({
@@ -68,6 +68,7 @@ export default function useHighlightedIndex({
   return {
     highlightedIndex,
     hasMoved,
+    isChoicePending: state.isChoicePending,
     chooseHighlighted,
     handleKeyPress,
     listProps: {
