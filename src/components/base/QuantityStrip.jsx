@@ -1,38 +1,25 @@
 import {StyleSheet, View} from 'react-native';
-import {formatQty} from '../../utils/format.js';
-import {colors, metrics, tones} from '../../utils/theme.js';
-import AppText from './AppText.jsx';
-import Touchable from './Touchable.jsx';
+import {colors, metrics} from '../../utils/theme.js';
+import FigureCell from './FigureCell.jsx';
 
-/** `values` is `[[label, value, onPress]]`, with `onPress` optional. A numeric value is formatted as a quantity. */
+/** `values` is `[[label, value, onPress]]`, with `onPress` optional. */
 export default function QuantityStrip({values}) {
   return (
     <View style={styles.strip}>
-      {values.map(([label, value, onPress]) => {
-        const text = typeof value === 'number' ? formatQty(value) : value;
-        const Cell = onPress ? Touchable : View;
-        return (
-          <Cell
-            key={label}
-            accessible
-            role={onPress ? 'button' : 'group'}
-            {...(onPress && {onPress})}
-            aria-label={`${label} ${text}`}
-            style={[styles.cell, onPress && styles.pressableCell]}>
-            <AppText
-              variant="caption"
-              style={[styles.label, onPress && styles.link]}>
-              {label}
-            </AppText>
-            <AppText
-              variant="section"
-              color={onPress && tones.info.text}
-              style={styles.value}>
-              {text}
-            </AppText>
-          </Cell>
-        );
-      })}
+      {values.map(([label, value, onPress]) => (
+        <FigureCell
+          key={label}
+          label={label}
+          value={value}
+          onPress={onPress}
+          style={[styles.cell, onPress && styles.pressableCell]}
+          labelProps={{
+            variant: 'caption',
+            style: [styles.label, onPress && styles.link],
+          }}
+          valueProps={{variant: 'section', style: styles.value}}
+        />
+      ))}
     </View>
   );
 }
