@@ -47,6 +47,10 @@ export async function createSharedRecords({manager, fixtures}, webhookUrl) {
     url: webhookUrl,
     eventTypes: ['salesOrder.statusChanged'],
   });
+  const [company] = (await manager.get('/companies')).data;
+  const image = await createImage(8, 8).png().toBuffer();
+  await uploadImage(manager, `/items/${item.id}/photo`, image);
+  await uploadImage(manager, `/companies/${company.id}/logo`, image);
   return {
     item,
     product,
@@ -70,7 +74,7 @@ export async function createSharedRecords({manager, fixtures}, webhookUrl) {
       {name: 'Supplier'},
       {email: 'seller@supplier.test'},
     ),
-    company: (await manager.get('/companies')).data[0],
+    company,
     apiKey: await manager.post('/api-keys', {name: 'Shop', role: 'sales'}),
     user: await manager.post('/users', {
       email: 'other@aisleworks.test',
@@ -98,13 +102,6 @@ export async function createWarehouseRecords(
   ];
   const [lotOrSerial, serial, externalId] = ['LOT', 'UNIT', 'EXT'].map(
     code => `${label}-${code}`,
-  );
-  const image = await createImage(8, 8).png().toBuffer();
-  await uploadImage(manager, `/items/${itemId}/photo`, image);
-  await uploadImage(
-    manager,
-    `/companies/${sharedRecords.company.id}/logo`,
-    image,
   );
   const bin = await fixtures.createBin({code: `${label}-1`});
   const otherBin = await fixtures.createBin({code: `${label}-2`});
