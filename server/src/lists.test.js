@@ -259,6 +259,7 @@ test('the valuation of a category covers all warehouses', async () => {
     openingValue: 0,
     inValue: 1070,
     outValue: 0,
+    movedValue: 0,
     closingValue: 1070,
   });
 });

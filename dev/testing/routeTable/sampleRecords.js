@@ -166,6 +166,12 @@ export async function createWarehouseRecords(
     number: `${label}-TO`,
     lines: [{itemId, qtyOrdered: 1}],
   });
+  const inboundTransferOrder = await manager.post('/transfer-orders', {
+    warehouseId: toWarehouseId,
+    toWarehouseId: bin.warehouseId,
+    number: `${label}-INBOUND`,
+    lines: [{itemId, qtyOrdered: 1}],
+  });
   const pickFace = await manager.post('/pick-faces', {
     binId: bin.id,
     itemId: rentalItem.id,
@@ -218,6 +224,7 @@ export async function createWarehouseRecords(
       salesOrder: salesOrder.id,
       workOrder: workOrder.id,
       transferOrder: transferOrder.id,
+      transferIn: inboundTransferOrder.id,
       stockTxn: postedReceipt.id,
       shipment: packedOrder.id,
     },
