@@ -3,6 +3,7 @@ import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
 import {createTestBackend} from '../../dev/testing/testBackend.js';
 import TestDevice from '../../dev/testing/TestDevice.js';
+import {runInTransaction} from '../../server/src/database/connection.js';
 import {itemRepository} from '../../server/src/modules/items/repository.js';
 import {buildItem} from '../../server/src/modules/items/service.js';
 import {saveRecords} from '../../server/src/records/saveRecords.js';
@@ -147,7 +148,7 @@ test('20,000 items and 500 queued actions survive a restart on storage limited t
     before: null,
     after: buildItem({sku: `BULK-${index}`, name: `Bulk item ${index}`}),
   }));
-  await backend.db.transaction(trx =>
+  await runInTransaction(backend.db, trx =>
     saveRecords(trx, itemRepository, revisions),
   );
   const device = await startDevice();
