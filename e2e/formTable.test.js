@@ -21,6 +21,7 @@ import {
   tapTwice,
   waitForValue,
 } from './support/forms/formSteps.js';
+import {listJournalForms} from './support/forms/journalForms.js';
 import {listRecordForms} from './support/forms/recordForms.js';
 import {listRentalForms} from './support/forms/rentalForms.js';
 import {listTableDialogs} from './support/forms/tableDialogs.js';
@@ -72,6 +73,7 @@ const FORMS = [
   listRecordForms,
   listRentalForms,
   listBinForms,
+  listJournalForms,
   listBatchForms,
   listTransferForms,
   listActionForms,

@@ -9,22 +9,32 @@ export const DATE_FORMAT = 'D MMM YYYY';
 const quantityFormat = new Intl.NumberFormat(LOCALE, {
   maximumFractionDigits: 4,
 });
-const getMoneyFormat = memoize(
-  currency =>
-    new Intl.NumberFormat(LOCALE, {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: 2,
-      maximumFractionDigits: 4,
-    }),
-);
+const createCurrencyFormats = options =>
+  memoize(
+    currency =>
+      new Intl.NumberFormat(LOCALE, {style: 'currency', currency, ...options}),
+  );
+const getMoneyFormat = createCurrencyFormats();
+const getUnitPriceFormat = createCurrencyFormats({maximumFractionDigits: 4});
 
 export function formatQty(qty) {
   return quantityFormat.format(qty);
 }
 
+/** Formats an amount with the currency's fraction digits. One that rounds to zero has no sign. */
 export function formatMoney(amount, currency) {
-  return getMoneyFormat(currency).format(amount);
+  return getMoneyFormat(currency)
+    .format(amount)
+    .replace(/^-(?=[^1-9]*$)/, '');
+}
+
+/** Formats the price or cost of one unit, with up to 4 fraction digits. */
+export function formatUnitPrice(price, currency) {
+  return getUnitPriceFormat(currency).format(price);
+}
+
+export function getFractionDigitCount(currency) {
+  return getMoneyFormat(currency).resolvedOptions().maximumFractionDigits;
 }
 
 /** Formats a calendar date, which dayjs reads as local time, so no zone shifts the day. */

@@ -17,6 +17,7 @@ const PERMISSION_ROLES = {
   viewAllWarehouses: ['sales'],
   viewPrices: ['sales'],
   viewCosts: [],
+  viewReports: ['sales'],
   account: [],
   manage: [],
 };

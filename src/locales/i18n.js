@@ -12,6 +12,7 @@ import home from './en/home.json';
 import integrations from './en/integrations.json';
 import inventory from './en/inventory.json';
 import items from './en/items.json';
+import journal from './en/journal.json';
 import labels from './en/labels.json';
 import lists from './en/lists.json';
 import lots from './en/lots.json';
@@ -24,6 +25,7 @@ import purchasing from './en/purchasing.json';
 import receive from './en/receive.json';
 import rentals from './en/rentals.json';
 import replenishment from './en/replenishment.json';
+import reports from './en/reports.json';
 import reservations from './en/reservations.json';
 import returns from './en/returns.json';
 import sales from './en/sales.json';
@@ -56,6 +58,7 @@ i18n.use(initReactI18next).init({
       home,
       integrations,
       items,
+      journal,
       labels,
       lists,
       lots,
@@ -69,6 +72,7 @@ i18n.use(initReactI18next).init({
       rentals,
       replenishment,
       reservations,
+      reports,
       returns,
       sales,
       scan,

@@ -8,6 +8,7 @@ import home from '../screens/main/Home/index.js';
 import integrations from '../screens/main/Integrations/index.js';
 import inventory from '../screens/main/Inventory/index.js';
 import items from '../screens/main/Items/index.js';
+import journal from '../screens/main/Journal/index.js';
 import labels from '../screens/main/Labels/index.js';
 import lots from '../screens/main/Lots/index.js';
 import manage from '../screens/main/Manage/index.js';
@@ -20,6 +21,7 @@ import purchasing from '../screens/main/Purchasing/index.js';
 import putAway from '../screens/main/PutAway/index.js';
 import rentals from '../screens/main/Rentals/index.js';
 import replenishment from '../screens/main/Replenishment/index.js';
+import reports from '../screens/main/Reports/index.js';
 import reservations from '../screens/main/Reservations/index.js';
 import returns from '../screens/main/Returns/index.js';
 import sales from '../screens/main/Sales/index.js';
@@ -42,6 +44,7 @@ import warehouses from '../screens/main/Warehouses/index.js';
  * - `manageEntries`: `{section, label, description, icon, screen, params, countName}`; `section` is
  *   `decisions`, `work`, `records`, `settings` or `data`, and `countName` a key of `GET /work-counts`.
  *   An entry of either menu with `isVisible(state)` is shown only while that is true.
+ * - `reportEntries`, the rows of Reports: `{section, name, icon, screen}`, with the texts `reports:reports.<name>`.
  * - `scanTargets`: `{getRoute(resolution, state), priority}`; `getRoute` returns `[screen, params]` for
  *   a scan on Home, or a falsy value. The lowest `priority` (default 0) is asked first. With
  *   `acceptsRemote`, a target is also asked for documents that only the server holds.
@@ -85,6 +88,8 @@ export default [
   stock,
   lots,
   overview,
+  journal,
+  reports,
   manage,
   exceptions,
   warehouses,

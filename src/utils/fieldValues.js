@@ -7,6 +7,7 @@ import {
   formatMoney,
   formatQty,
   formatTimestamp,
+  formatUnitPrice,
   joinDetails,
 } from './format.js';
 
@@ -19,6 +20,7 @@ const ENUM_KEY_PREFIXES = {
 };
 
 const MONEY_FIELD_PATTERN = /^(total|amount|price)$|(Price|Cost|Amount)$/;
+const UNIT_PRICE_FIELD_PATTERN = /^price$|Price$|^(average|pack|unit)Cost$/;
 
 /** Returns the field that holds the name of the reference `field`, or any other `field` itself. */
 export function getLabelField(field) {
@@ -29,7 +31,7 @@ export function getLabelField(field) {
 export function listUnitSymbols(path, currency) {
   const field = path.split('.').at(-1);
   if (MONEY_FIELD_PATTERN.test(field)) {
-    const symbol = formatMoney(0, currency).replace(/\s*0\.00$/, '');
+    const symbol = formatMoney(0, currency).replace(/\s*0(\.0+)?$/, '');
     return [currency, symbol, symbol.replace(/[A-Z]/g, '')].filter(Boolean);
   }
   return field.endsWith('Pct') ? ['%'] : [];
@@ -68,6 +70,9 @@ export function formatFieldValue(field, value, currency) {
   }
   switch (typeof value) {
     case 'number':
+      if (UNIT_PRICE_FIELD_PATTERN.test(field)) {
+        return formatUnitPrice(value, currency);
+      }
       return MONEY_FIELD_PATTERN.test(field)
         ? formatMoney(value, currency)
         : formatQty(value);

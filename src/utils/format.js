@@ -6,6 +6,7 @@ export {
   formatDate,
   formatMoney,
   formatQty,
+  formatUnitPrice,
   joinDetails,
 } from '@aisleworks/domain/common/format.js';
 
@@ -24,6 +25,10 @@ const TYPED_DATE_FORMATS = [
   'MMMM D YYYY',
   'MMMM DD YYYY',
 ];
+
+export function formatPercent(percent) {
+  return `${formatQty(percent)}%`;
+}
 
 export function formatQtyChange(qty) {
   return qty === 0 ? '0' : `${qty > 0 ? '+' : '−'}${formatQty(Math.abs(qty))}`;

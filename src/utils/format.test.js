@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {parseTypedDate, parseTypedNumber} from './format.js';
+import {
+  formatMoney,
+  formatUnitPrice,
+  parseTypedDate,
+  parseTypedNumber,
+} from './format.js';
 
 test('a typed date is accepted only when its day and month cannot be confused', () => {
   for (const text of [
@@ -43,4 +48,14 @@ test('a number is accepted as the app displays it, but not with another unit or 
   ]) {
     assert.equal(parseTypedNumber(text, ['USD', '$']), text);
   }
+});
+
+test('an amount has its currency’s digits, and a unit price up to four', () => {
+  assert.equal(formatMoney(3272.102, 'USD'), '$3,272.10');
+  assert.equal(formatMoney(1.005, 'USD'), '$1.01');
+  assert.equal(formatMoney(-0.004, 'USD'), '$0.00');
+  assert.equal(formatMoney(-1200.5, 'JPY'), '-¥1,201');
+  assert.match(formatMoney(1.2, 'KWD'), /1\.200$/);
+  assert.equal(formatUnitPrice(0.0125, 'USD'), '$0.0125');
+  assert.equal(formatUnitPrice(4, 'USD'), '$4.00');
 });

@@ -24,7 +24,11 @@ import {getCorrectedEntry, getQtyChange} from '../../ledger/valuation.js';
 export const LANDED_COST_BASES = ['value', 'quantity', 'weight'];
 export const MAX_RECEIPT_COUNT = 100;
 
-const createLandedCostError = defineErrors({
+export const createLandedCostError = defineErrors({
+  LANDED_COST_ADDED: [
+    409,
+    'This cost has already been added as you first entered it. Add or take back the difference separately.',
+  ],
   RECEIPT_NOT_POSTED: [
     409,
     'One of these receipts does not exist, or has been reversed.',

@@ -194,7 +194,7 @@ export function listDeviceForms({manager, fixtures, item, bin}) {
     }),
     defineLocalDialog({
       name: 'Change period',
-      file: 'ValuationScreen',
+      file: 'PeriodButton',
       screen: 'Valuation',
       submitLabel: 'Show',
     }),

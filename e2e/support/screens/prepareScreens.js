@@ -10,6 +10,8 @@ const SCREENS_WITHOUT_PARAMS = [
   'EnrolUnits', 'Planning', 'Items', 'Lots', 'Overview', 'DayActivity', 'Devices', 'Valuation', 'Manage',
   'Exceptions', 'Bins', 'BinRange', 'Customers', 'Suppliers', 'Users', 'Warehouses', 'Company',
   'WarehouseMap', 'WarehouseLayout', 'Replenish', 'PutAway', 'PickFaces', 'PickFaceForm',
+  'Reports', 'SalesReport', 'DeliveryReport', 'SupplierReport', 'StockValueReport', 'TurnsReport', 'AgeingReport',
+  'DeadStockReport', 'UncostedStockReport', 'Journal', 'JournalEntries', 'Periods', 'AccountCodes', 'LandedCost',
   'Import', 'Export', 'Integrations', 'ApiKeys', 'ApiKeyForm', 'Webhooks',
 ];
 

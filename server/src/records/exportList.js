@@ -7,7 +7,10 @@ import {
   nameField,
   timestampField,
 } from '@aisleworks/domain/common/fields.js';
-import {formatQty} from '@aisleworks/domain/common/format.js';
+import {
+  formatQty,
+  getFractionDigitCount,
+} from '@aisleworks/domain/common/format.js';
 import {MAX_WORKBOOK_ROW_COUNT} from '@aisleworks/domain/common/limits.js';
 import {
   attempt,
@@ -35,7 +38,7 @@ const createExportError = defineErrors({
 const columnSchema = z.object({
   name: codeField,
   label: codeField.optional(),
-  type: z.enum(['date', 'timestamp', 'money']).optional(),
+  type: z.enum(['date', 'timestamp', 'money', 'price']).optional(),
   valueLabels: z.record(z.string(), nameField).optional(),
 });
 
@@ -117,5 +120,11 @@ export async function exportList(reply, {pages, format, columns, timeZone}) {
   for await (const row of generateRows()) {
     assertWorkbookSize(rows.push(row));
   }
-  return sendXlsx(reply, {fileName, columns: headings, rows});
+  const {currency} = await reply.server.db('companies').first('currency');
+  const fractionDigitCount = getFractionDigitCount(currency);
+  return sendXlsx(reply, {
+    fileName,
+    columns: headings.map(heading => ({...heading, fractionDigitCount})),
+    rows,
+  });
 }

@@ -4,15 +4,22 @@ import writeExcelFile from 'write-excel-file/node';
 const DATE_FORMATS = {date: 'yyyy-mm-dd', timestamp: 'yyyy-mm-dd hh:mm'};
 const MEASURED_ROW_COUNT = 200;
 
-function buildCell(value, {type}) {
+/** A price shows up to 4 fraction digits, and any other amount those of the currency. */
+function getMoneyFormat(type, fractionDigitCount) {
+  return type === 'price'
+    ? '#,##0.00##'
+    : `#,##${(0).toFixed(fractionDigitCount)}`;
+}
+
+function buildCell(value, {type, fractionDigitCount}) {
   const format = DATE_FORMATS[type];
   // The library writes a Date's UTC fields, and `value` is already local time.
   const date = format && value && new Date(`${value}Z`);
   if (date && !Number.isNaN(date.getTime())) {
     return {value: date, format};
   }
-  return type === 'money' && typeof value === 'number'
-    ? {value, format: '#,##0.00##'}
+  return ['money', 'price'].includes(type) && typeof value === 'number'
+    ? {value, format: getMoneyFormat(type, fractionDigitCount)}
     : value;
 }
 

@@ -4,13 +4,16 @@ import AppText from '../base/AppText.jsx';
 import KeyValueRow from '../base/KeyValueRow.jsx';
 
 /**
- * A record's `columns` at a phone's width: the first as its title, the second as its subtitle, elements
- * such as badges beside them, and the other values as rows.
+ * A record's `columns` at a phone's width: the first as its title, the second as its subtitle unless it
+ * is a figure, elements such as badges beside them, and the other values as rows.
  */
 export default function RecordSummary({columns, record}) {
-  const [title, subtitle, ...cells] = columns.map(
-    ({name, label, renderValue}) => ({name, label, value: renderValue(record)}),
-  );
+  const [title, ...cells] = columns.map(({name, label, renderValue}) => ({
+    name,
+    label,
+    value: renderValue(record),
+  }));
+  const subtitle = columns[1]?.isNumeric ? undefined : cells.shift();
   const [textCells, elementCells] = partition(
     cells.filter(cell => cell.value),
     cell => isString(cell.value),

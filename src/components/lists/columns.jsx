@@ -6,9 +6,11 @@ import i18n from '../../locales/i18n.js';
 import {
   formatDate,
   formatMoney,
+  formatPercent,
   formatQty,
   formatQtyChange,
   formatTimestamp,
+  formatUnitPrice,
   joinDetails,
 } from '../../utils/format.js';
 import {tones} from '../../utils/theme.js';
@@ -33,6 +35,13 @@ const COLUMN_TYPES = {
     formatValue: formatMoney,
     exportType: 'money',
   },
+  price: {
+    width: 110,
+    isNumeric: true,
+    formatValue: formatUnitPrice,
+    exportType: 'price',
+  },
+  percent: {width: 110, isNumeric: true, formatValue: formatPercent},
   date: {width: 110, formatValue: formatDate, exportType: 'date'},
   timestamp: {
     width: 150,

@@ -5,6 +5,7 @@ import {
   formatDate,
   formatMoney,
   formatQty,
+  formatUnitPrice,
 } from '@aisleworks/domain/common/format.js';
 import {
   calculateTotals,
@@ -55,7 +56,7 @@ export function buildPricedLines(
     String(index + 1),
     [...buildItemCell(line), line.dueDate && `Due ${formatDate(line.dueDate)}`],
     formatLineQty(line.qty, line),
-    formatAmount(line.unitPrice),
+    formatUnitPrice(line.unitPrice, company.currency),
     formatAmount(calculateTotal([line])),
   ]);
   const getColumnWidth = (columnIndex, minWidth) =>

@@ -27,7 +27,7 @@ function buildRatioSql(name) {
   return `ROUND(${factor} * ${numerator} / IF(${denominator} > 0, ${denominator}, NULL), ${RATIO_SCALE})`;
 }
 
-async function addLookupColumns(db, page, {table, columns}) {
+async function addLookupColumns(db, page, {table, columns, fallback}) {
   const records = await queryInChunks(
     page.data.map(({id}) => id),
     ids =>
@@ -38,7 +38,10 @@ async function addLookupColumns(db, page, {table, columns}) {
   const recordsById = keyBy(records, ({id}) => id);
   return {
     ...page,
-    data: page.data.map(row => ({...recordsById[row.id], ...row})),
+    data: page.data.map(row => ({
+      ...(recordsById[row.id] ?? fallback),
+      ...row,
+    })),
   };
 }
 

@@ -1,7 +1,7 @@
 import {mapValues} from 'es-toolkit';
 import {z} from 'zod';
 
-// A lookup adds `columns` of the record whose id is a row's `id`, for the rows of one page.
+// A lookup adds `columns` of the record whose id is a row's `id`, or else `fallback`, to the rows of one page.
 
 export const ITEM_LOOKUP = {table: 'items', columns: ['sku', 'name', 'uom']};
 export const CUSTOMER_LOOKUP = {table: 'customers', columns: ['name']};

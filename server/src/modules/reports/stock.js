@@ -33,7 +33,11 @@ function createStockGroupings(buildSums) {
   return {
     location: {
       selectRows: createSelector('location'),
-      lookup: {table: 'warehouses', columns: ['name']},
+      lookup: {
+        table: 'warehouses',
+        columns: ['name'],
+        fallback: {name: 'In transit'},
+      },
     },
     category: {selectRows: createSelector('itemCategory')},
   };

@@ -73,20 +73,20 @@ export default function ItemListScreen({navigation}) {
         {
           name: 'averageCost',
           label: t('averageCost'),
-          type: 'money',
+          type: 'price',
           permission: 'viewCosts',
           isHidden: true,
         },
         {
           name: 'unitCost',
-          type: 'money',
+          type: 'price',
           permission: 'viewCosts',
           isSortable: true,
           isSecondary: true,
         },
         {
           name: 'unitPrice',
-          type: 'money',
+          type: 'price',
           permission: 'viewPrices',
           isSortable: true,
         },

@@ -6,7 +6,7 @@ import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import ItemThumbnail from '../../../components/images/ItemThumbnail.jsx';
 import useResource from '../../../hooks/records/useResource.js';
-import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import {usePriceFormatter} from '../../../hooks/session/useMoneyFormatter.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
@@ -17,9 +17,9 @@ import useItemFigures from './useItemFigures.js';
 /** Prices are not in the replica. As a component of its own, their request renders only these rows. */
 function PriceRows({itemId}) {
   const {t} = useTranslation('items');
-  const formatAmount = useMoneyFormatter();
+  const formatPrice = usePriceFormatter();
   const {data: details} = useResource(`/items/${itemId}`);
-  const formatNonZero = amount => amount > 0 && formatAmount(amount);
+  const formatNonZero = amount => amount > 0 && formatPrice(amount);
   return details ? (
     <>
       <KeyValueRow

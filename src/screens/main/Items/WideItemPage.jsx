@@ -10,7 +10,7 @@ import ItemThumbnail from '../../../components/images/ItemThumbnail.jsx';
 import Columns from '../../../components/layout/Columns.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import useResource from '../../../hooks/records/useResource.js';
-import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import {usePriceFormatter} from '../../../hooks/session/useMoneyFormatter.js';
 import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
@@ -35,7 +35,7 @@ export default function WideItemPage({
 }) {
   const {t} = useTranslation('items');
   const {state} = useWarehouse();
-  const formatAmount = useMoneyFormatter();
+  const formatPrice = usePriceFormatter();
   const url = `/items/${item.id}`;
   const {data: details} = useResource(url);
   const {data: summary} = useResource(`${url}/stock-summary`);
@@ -48,11 +48,11 @@ export default function WideItemPage({
     ...useItemFigures({item, lotOrSerial, balances}),
     details?.averageCost > 0 && [
       t('averageCost'),
-      formatAmount(details.averageCost),
+      formatPrice(details.averageCost),
     ],
     details?.unitPrice > 0 && [
       t('common:fields.unitPrice'),
-      formatAmount(details.unitPrice),
+      formatPrice(details.unitPrice),
     ],
     summary && !lotOrSerial && [t('sold'), summary.soldQty],
   ];

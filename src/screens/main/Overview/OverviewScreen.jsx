@@ -8,6 +8,7 @@ import AttentionCard from './AttentionCard.jsx';
 import DevicesCard from './DevicesCard.jsx';
 import OrderCards from './OrderCards.jsx';
 import QuotePipelineCard from './QuotePipelineCard.jsx';
+import RevenueCard from './RevenueCard.jsx';
 import StockValueCard from './StockValueCard.jsx';
 
 const THREE_COLUMN_WIDTH = 1180;
@@ -32,6 +33,7 @@ export default function OverviewScreen() {
         </>
         {hasThreeColumns && <OrderCards />}
         <>
+          <RevenueCard />
           {!hasThreeColumns && <StockValueCard />}
           <QuotePipelineCard />
           <ActivityCard />

@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import {formatQty} from '../../../utils/format.js';
 import FigureCard from './FigureCard.jsx';
 import FigureRow from './FigureRow.jsx';
 import useFigure from './useFigure.js';
-import useValueFormatter from './useValueFormatter.js';
 
 export default function StockValueCard() {
   const {t} = useTranslation('overview');
   const navigation = useNavigation();
-  const formatValue = useValueFormatter();
+  const formatAmount = useMoneyFormatter();
   const query = useFigure('stock-value');
   return (
     <FigureCard
@@ -23,7 +23,7 @@ export default function StockValueCard() {
             count: itemCount,
             qty: formatQty(itemCount),
           })}
-          value={formatValue(stockValue)}
+          value={formatAmount(stockValue)}
           onPress={() => navigation.navigate('Valuation')}
         />
       )}

@@ -2,19 +2,22 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
-import useValueFormatter from './useValueFormatter.js';
 
-export const VALUATION_PARTS = ['opening', 'in', 'out', 'closing'];
+export const VALUATION_PARTS = ['opening', 'in', 'out', 'moved', 'closing'];
 
 /** Shows the totals of a period, or one item's values with their quantities. */
 export default function ValuationCard({valuation, ...cardProps}) {
   const {t} = useTranslation('overview');
-  const formatValue = useValueFormatter();
+  const formatAmount = useMoneyFormatter();
   return (
     <Card {...cardProps}>
       <View style={styles.rows}>
-        {VALUATION_PARTS.map(part => (
+        {VALUATION_PARTS.filter(
+          part =>
+            part !== 'moved' || valuation.movedQty || valuation.movedValue,
+        ).map(part => (
           <KeyValueRow
             key={part}
             isEmphasized={part === 'closing'}
@@ -23,7 +26,7 @@ export default function ValuationCard({valuation, ...cardProps}) {
               valuation.uom &&
                 `${formatQty(valuation[`${part}Qty`])} ${valuation.uom}`,
             )}
-            value={formatValue(valuation[`${part}Value`])}
+            value={formatAmount(valuation[`${part}Value`])}
           />
         ))}
       </View>

@@ -73,7 +73,7 @@ function SupplierPage({supplier}) {
               {name: 'name', width: 220},
               {name: 'supplierCode', width: 130},
               {name: 'leadTimeDays', type: 'number', width: 130},
-              {name: 'unitCost', type: 'money'},
+              {name: 'unitCost', type: 'price'},
               {name: 'onHand', label: t('items:onHand'), type: 'number'},
             ]}
             emptyMessage={t('supplier.noItems')}

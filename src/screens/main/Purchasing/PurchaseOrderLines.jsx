@@ -11,7 +11,9 @@ import {
   LINE_ITEM_COLUMNS,
 } from '../../../components/pages/itemColumns.js';
 import PageLines from '../../../components/pages/PageLines.jsx';
-import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import useMoneyFormatter, {
+  usePriceFormatter,
+} from '../../../hooks/session/useMoneyFormatter.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 import PurchaseProgress from './PurchaseProgress.jsx';
 
@@ -19,6 +21,7 @@ export default function PurchaseOrderLines({order}) {
   const {t} = useTranslation('purchasing');
   const navigation = useNavigation();
   const formatAmount = useMoneyFormatter();
+  const formatPrice = usePriceFormatter();
   const isClosed = order.status === 'closed';
 
   const renderLine = line => (
@@ -27,7 +30,7 @@ export default function PurchaseOrderLines({order}) {
       subtitle={joinDetails(
         line.sku,
         t('costPerUnit', {
-          cost: formatAmount(line.unitCost),
+          cost: formatPrice(line.unitCost),
           uom: line.uom,
         }),
       )}
@@ -58,7 +61,7 @@ export default function PurchaseOrderLines({order}) {
           width: 100,
           render: line => formatQty(getQtyToReceive(line)),
         },
-        {name: 'unitCost', type: 'money'},
+        {name: 'unitCost', type: 'price'},
         {
           name: 'amount',
           type: 'money',

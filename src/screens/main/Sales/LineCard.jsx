@@ -5,19 +5,22 @@ import {
 import {useNavigation} from '@react-navigation/native';
 import Card from '../../../components/base/Card.jsx';
 import {getItemRoute} from '../../../components/pages/itemColumns.js';
-import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import useMoneyFormatter, {
+  usePriceFormatter,
+} from '../../../hooks/session/useMoneyFormatter.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
 export default function LineCard({line, children}) {
   const navigation = useNavigation();
   const formatAmount = useMoneyFormatter();
+  const formatPrice = usePriceFormatter();
   const {qty, unitPrice} = getLinePricing(line);
   return (
     <Card
       title={line.itemName}
       subtitle={joinDetails(
         line.sku,
-        `${formatQty(qty)} ${line.uom} × ${formatAmount(unitPrice)}`,
+        `${formatQty(qty)} ${line.uom} × ${formatPrice(unitPrice)}`,
       )}
       trailing={formatAmount(calculateTotals({lines: [line]}).total)}
       onPress={() => navigation.push(...getItemRoute(line))}>

@@ -8,7 +8,9 @@ import {
   LINE_ITEM_COLUMNS,
 } from '../../../components/pages/itemColumns.js';
 import PageLines from '../../../components/pages/PageLines.jsx';
-import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import useMoneyFormatter, {
+  usePriceFormatter,
+} from '../../../hooks/session/useMoneyFormatter.js';
 import {formatQty} from '../../../utils/format.js';
 import LineCard from './LineCard.jsx';
 
@@ -16,6 +18,7 @@ import LineCard from './LineCard.jsx';
 export default function PricedLines({extraColumns = [], ...linesProps}) {
   const {t} = useTranslation();
   const formatAmount = useMoneyFormatter();
+  const formatPrice = usePriceFormatter();
   return (
     <PageLines
       title={t('lines.title')}
@@ -30,8 +33,8 @@ export default function PricedLines({extraColumns = [], ...linesProps}) {
         ...extraColumns,
         {
           name: 'unitPrice',
-          type: 'money',
-          render: line => formatAmount(getLinePricing(line).unitPrice),
+          type: 'price',
+          render: line => formatPrice(getLinePricing(line).unitPrice),
         },
         {
           name: 'amount',

@@ -9,7 +9,7 @@ import {
   UNIT_COLUMN,
 } from '../../../components/lines/lineColumns.jsx';
 import i18n from '../../../locales/i18n.js';
-import {formatMoney} from '../../../utils/format.js';
+import {formatUnitPrice} from '../../../utils/format.js';
 
 const getPricing = createPricingReader(getLinePricing);
 
@@ -37,7 +37,7 @@ function declareSalesLines(qtyField, priceField) {
         getHint: ({listPrice}, currency) =>
           listPrice
             ? i18n.t('sales:lines.listPrice', {
-                price: formatMoney(listPrice, currency),
+                price: formatUnitPrice(listPrice, currency),
               })
             : undefined,
       }),

@@ -19,14 +19,12 @@ import {
   formatTimestamp,
   joinDetails,
 } from '../../../utils/format.js';
-import useValueFormatter from '../Overview/useValueFormatter.js';
 import getStockRoute from './getStockRoute.js';
 
 export default function StockHistoryScreen({navigation, route}) {
   const hasOneItem = Boolean(route.params?.itemId);
   const {t} = useTranslation('items');
   const {warehouse} = useWarehouse();
-  const formatValue = useValueFormatter();
   const typeLabels = getValueLabels('transactionTypes');
   const categoryColumn = {
     name: 'category',
@@ -91,12 +89,11 @@ export default function StockHistoryScreen({navigation, route}) {
           type: 'change',
           isHidden: !hasOneItem,
         },
-        {name: 'unitCost', type: 'money', isHidden: true},
+        {name: 'unitCost', type: 'price', isHidden: true},
         {
           name: 'valueChange',
           label: t('movements.valueChange'),
           type: 'money',
-          formatValue,
           isHidden: true,
         },
       ]}

@@ -1,0 +1,80 @@
+import {addDays} from '@aisleworks/domain/common/dates.js';
+import {dateRangeSchema} from '@aisleworks/domain/features/exchange/accounting.js';
+import {
+  getLastTwelveMonths,
+  getMonthStart,
+} from '@aisleworks/domain/features/reports/figures.js';
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {findKey, isEqual} from 'es-toolkit';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import useWarehouse from '../../hooks/session/useWarehouse.js';
+import {formatDate} from '../../utils/format.js';
+import AppButton from '../base/AppButton.jsx';
+import FilterChips from '../base/FilterChips.jsx';
+import DateRangeFields, {getMonthToDate} from './DateRangeFields.jsx';
+import FormDialog from './FormDialog.jsx';
+
+/** Returns the `period` in the route's params `from` and `to`, or else `getDefault(today)`, with its `periodLabel`. */
+export function usePeriod(getDefault = getMonthToDate) {
+  const {t} = useTranslation('lists');
+  const {today} = useWarehouse();
+  const period =
+    dateRangeSchema.safeParse(useRoute().params).data ?? getDefault(today);
+  return {
+    period,
+    periodLabel: t('range.between', {
+      from: formatDate(period.from),
+      to: formatDate(period.to),
+    }),
+  };
+}
+
+/** Changes the `period` of `usePeriod`. */
+export default function PeriodButton({period}) {
+  const {t} = useTranslation('reports', {keyPrefix: 'period'});
+  const navigation = useNavigation();
+  const {today} = useWarehouse();
+  const [isOpen, setIsOpen] = useState(false);
+  const presets = {
+    thisMonth: getMonthToDate(today),
+    lastMonth: {
+      from: getMonthStart(today, -1),
+      to: addDays(getMonthStart(today), -1),
+    },
+    lastTwelveMonths: getLastTwelveMonths(today),
+  };
+  return (
+    <>
+      <AppButton
+        variant="outline"
+        label={t('change')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <FormDialog
+          title={t('change')}
+          submitLabel={t('show')}
+          schema={dateRangeSchema}
+          initialValues={period}
+          onSubmit={values => navigation.setParams(values)}
+          onClose={() => setIsOpen(false)}>
+          {form => (
+            <>
+              <FilterChips
+                isWrapped
+                options={Object.keys(presets).map(value => ({
+                  value,
+                  label: t(value),
+                }))}
+                value={findKey(presets, preset => isEqual(preset, form.values))}
+                onChange={name => form.setValues(presets[name])}
+              />
+              <DateRangeFields />
+            </>
+          )}
+        </FormDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import {pick} from 'es-toolkit';
+import {getMonthToDate} from '../../../components/form/DateRangeFields.jsx';
+import {getValueLabels} from '../../../components/lists/columns.jsx';
+import i18n from '../../../locales/i18n.js';
+
+export function createCategoryColumn() {
+  return {
+    name: 'category',
+    label: i18n.t('items:movements.category'),
+    width: 140,
+    valueLabels: getValueLabels('items:movements.categories'),
+  };
+}
+
+export function listAccountColumns() {
+  return [
+    {
+      name: 'account',
+      label: i18n.t('journal:account'),
+      isBold: true,
+      valueLabels: getValueLabels('journal:accounts'),
+    },
+    {name: 'accountCode', label: i18n.t('journal:accountCode'), width: 110},
+  ];
+}
+
+const ACCOUNT_VIEW = {
+  hasFixedOrder: true,
+  getLabel: row => i18n.t(`journal:accounts.${row.account}`),
+  listColumns: listAccountColumns,
+  getParams: row => pick(row, ['account', 'category']),
+  getRoute: (row, params) => ['JournalEntries', params],
+};
+
+export default {
+  name: 'journal',
+  screen: 'Journal',
+  section: 'monthEnd',
+  icon: 'book-open-variant',
+  permission: 'account',
+  url: '/journal',
+  getDefaultPeriod: getMonthToDate,
+  getKey: row => `${row.category}:${row.account}`,
+  figures: [
+    {name: 'debit', type: 'money'},
+    {name: 'credit', type: 'money'},
+  ],
+  pageAmounts: {
+    openingValue: 'journal:openingInventory',
+    closingValue: 'journal:closingInventory',
+  },
+  chartView: 'account',
+  views: {
+    category: {
+      ...ACCOUNT_VIEW,
+      listColumns: () => [createCategoryColumn(), ...listAccountColumns()],
+    },
+    account: ACCOUNT_VIEW,
+  },
+};
