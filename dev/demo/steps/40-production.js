@@ -83,7 +83,10 @@ export default async function loadProduction(demo) {
   });
   await issueComponents(startedOrder, startedOrder.components.slice(0, 2));
   await releaseWorkOrder(pump, 4, {dueDate: getDate(8)});
-  await releaseWorkOrder(items['KIT-200'], 12, {dueDate: getDate(21)});
+  await releaseWorkOrder(items['KIT-200'], 12, {
+    dueDate: getDate(21),
+    isBackflushed: true,
+  });
   await manager.post('/work-orders', {
     itemId: pump.id,
     qtyPlanned: 10,

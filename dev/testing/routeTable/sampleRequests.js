@@ -4,6 +4,7 @@ import {z} from 'zod';
 /** Values for the fields whose rules JSON Schema does not express. `undefined` omits a field. */
 const CONSTANT_VALUES = {
   barcodes: undefined,
+  consumedLines: undefined,
   cursor: undefined,
   expected: undefined,
   expectedDates: undefined,

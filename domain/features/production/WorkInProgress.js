@@ -14,6 +14,7 @@ import {putReservingOrder} from '../../ledger/reservations.js';
 import {getValuation} from '../../ledger/valuation.js';
 import {getRequiredQty} from './boms.js';
 import {createProductionError} from './errors.js';
+import {addScrap} from './scrap.js';
 import {
   buildComponents,
   OPEN_WORK_ORDER_STATUSES,
@@ -60,6 +61,7 @@ export default class WorkInProgress {
     this.order = {
       issuedCost: 0,
       outputCost: 0,
+      scrapLines: [],
       ...order,
       ...(order.status === 'draft' && getReleaseFields(posting.state, order)),
     };
@@ -124,19 +126,31 @@ export default class WorkInProgress {
       [...this.issuesByLotId.values()],
       issue => issue.itemId,
     );
-    const usedCost = sumDecimals(components, ({itemId, qtyPer, qtyIssued}) =>
-      prorateDecimal(
-        sumDecimals(issuesByItemId[itemId] ?? [], issue => issue.issuedCost),
+    const usedCost = sumDecimals(components, ({itemId, qtyPer}) => {
+      const issues = issuesByItemId[itemId] ?? [];
+      const qtyIssued = sumDecimals(issues);
+      return prorateDecimal(
+        sumDecimals(issues, issue => issue.issuedCost),
         Math.min(qtyIssued, getRequiredQty(qtyPer, totalQty)),
         qtyIssued,
-      ),
-    );
+      );
+    });
     return Math.min(getRemainder(usedCost, outputCost), this.unabsorbedCost);
   }
 
   addOutput(qty, cost) {
     this.order.qtyCompleted = addDecimals(this.order.qtyCompleted, qty);
     this.order.outputCost = addDecimals(this.order.outputCost, cost);
+  }
+
+  addScrap(scrapLines = []) {
+    this.order = addScrap(
+      this.order,
+      scrapLines.map(line => ({
+        ...line,
+        sku: this.posting.getItem(line.itemId).sku,
+      })),
+    );
   }
 
   /** Gives the output exactly the issued cost. The share of output that has left stock is a price variance. */

@@ -33,6 +33,10 @@ export const createProductionError = defineErrors({
     'Only {{availableQty}} of {{stockName}} issued to {{number}}.',
   ],
   NO_COMPONENT_STOCK: [409, 'There is no {{stockName}} available to issue.'],
+  COMPONENT_SHORT: [
+    409,
+    'This needs {{shortQty}} more {{sku}} than the recorded stock. Receive or count it first.',
+  ],
   NO_OUTPUT: [409, 'Report some output before you complete {{number}}.'],
   NOT_ORDER_PRODUCT: [422, '{{number}} does not make {{sku}}.'],
   BIN_WITHOUT_COMPONENTS: [

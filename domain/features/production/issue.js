@@ -11,7 +11,7 @@ import {createProductionError} from './errors.js';
 import WorkInProgress, {listProductLines} from './WorkInProgress.js';
 import {refuseExcess, WORK_ORDER_ACTIONS} from './workOrders.js';
 
-function assertWithinRequirement(posting, order) {
+export function assertWithinRequirement(posting, order) {
   const itemIds = new Set(posting.entries.map(entry => entry.itemId));
   for (const {itemId, qtyIssued, qtyRequired} of order.components) {
     if (itemIds.has(itemId) && qtyIssued > qtyRequired) {
@@ -29,6 +29,23 @@ function assertWithinRequirement(posting, order) {
   }
 }
 
+/** Moves the components in `lines` from stock into the WorkInProgress `work`. */
+export function issueLines(posting, work, lines) {
+  const {number, components} = work.order;
+  const componentIds = new Set(components.map(({itemId}) => itemId));
+  for (const line of lines) {
+    const {sku} = posting.getItem(line.itemId);
+    if (!componentIds.has(line.itemId)) {
+      throw createStockError('NOT_ON_ORDER', {sku, number});
+    }
+    posting.assertItemActive(line.itemId);
+    posting.assertPickable(line);
+    const entry = posting.moveStock({...line, category: 'consumption'});
+    work.addIssue(entry, -getEntryCost(entry));
+  }
+  posting.assertUnreserved(lines);
+}
+
 export default {
   schema: createTransactionSchema('issue', {
     ...createReferenceShape('workOrder'),
@@ -43,19 +60,7 @@ export default {
 
   applyEffects(posting, transaction) {
     const work = new WorkInProgress(posting, transaction);
-    const {number, components} = work.order;
-    const componentIds = new Set(components.map(({itemId}) => itemId));
-    for (const line of transaction.lines) {
-      const {sku} = posting.getItem(line.itemId);
-      if (!componentIds.has(line.itemId)) {
-        throw createStockError('NOT_ON_ORDER', {sku, number});
-      }
-      posting.assertItemActive(line.itemId);
-      posting.assertPickable(line);
-      const entry = posting.moveStock(line);
-      work.addIssue(entry, -getEntryCost(entry));
-    }
-    posting.assertUnreserved(transaction.lines);
+    issueLines(posting, work, transaction.lines);
     const order = work.saveOrder();
     if (!transaction.excessConfirmed) {
       assertWithinRequirement(posting, order);

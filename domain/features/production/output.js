@@ -10,14 +10,22 @@ import {
   createReferenceShape,
   createTransactionSchema,
   inboundLineSchema,
+  outboundLineSchema,
 } from '../../ledger/schemas.js';
 import {
   checkShippedSerials,
   SHIPPED_SERIALS_SHAPE,
 } from '../serials/shippedSerials.js';
+import {getConsumedLines} from './backflush.js';
 import {createProductionError} from './errors.js';
+import {assertWithinRequirement, issueLines} from './issue.js';
+import {assertScrapValid, scrapLineSchema} from './scrap.js';
 import WorkInProgress, {listProductLines} from './WorkInProgress.js';
-import {refuseExcess, WORK_ORDER_ACTIONS} from './workOrders.js';
+import {
+  assertRequirementLimit,
+  refuseExcess,
+  WORK_ORDER_ACTIONS,
+} from './workOrders.js';
 
 const listTrackedIssues = order =>
   order?.issues.filter(issue => issue.lotOrSerial) ?? [];
@@ -63,33 +71,64 @@ function postLines(posting, work, {lines, completesStage}) {
   }
 }
 
+/** Returns the components that the `output` may take from stock. */
+export function listConsumableLines(state, {refId, consumedLines}) {
+  const order = state.get('workOrders', refId);
+  return consumedLines ?? (order?.isBackflushed ? order.components : []);
+}
+
 export default {
   schema: createTransactionSchema('output', {
     ...createReferenceShape('workOrder'),
     lines: createLinesField(inboundLineSchema, 0).default([]),
+    scrapLines: createLinesField(scrapLineSchema, 0).optional(),
+    consumedLines: createLinesField(
+      outboundLineSchema.omit({lotOrSerial: true}),
+      0,
+    ).optional(),
     completesStage: z.boolean().default(false),
     excessConfirmed: z.boolean().optional(),
     ...SHIPPED_SERIALS_SHAPE,
-  }).refine(({lines, completesStage}) => completesStage || lines.length > 0, {
-    path: ['lines'],
-    message: 'Add at least one line, or complete the order.',
-  }),
+  }).refine(
+    ({lines, scrapLines, completesStage}) =>
+      completesStage || lines.length > 0 || scrapLines?.length > 0,
+    {
+      path: ['lines'],
+      message: 'Add at least one line, or complete the order.',
+    },
+  ),
   permission: 'produce',
   category: 'production',
   defaultBinKind: 'receiving',
   isReversible: true,
-  listImpliedLines: (state, {refId}) => [
-    ...listProductLines(state, {refId}),
-    ...listTrackedIssues(state.get('workOrders', refId)),
+  listImpliedLines: (state, transaction) => [
+    ...listProductLines(state, transaction),
+    ...listTrackedIssues(state.get('workOrders', transaction.refId)),
+    ...listConsumableLines(state, transaction),
+    ...(transaction.scrapLines ?? []),
   ],
 
   applyEffects(posting, transaction) {
-    const {lines, completesStage, excessConfirmed} = transaction;
+    const {
+      lines,
+      scrapLines = [],
+      completesStage,
+      excessConfirmed,
+    } = transaction;
     const work = new WorkInProgress(posting, transaction);
+    assertScrapValid(posting, work.order, scrapLines);
+    issueLines(
+      posting,
+      work,
+      transaction.consumedLines ??
+        getConsumedLines(posting, work.order, transaction),
+    );
+    work.addScrap(scrapLines);
+    assertRequirementLimit(work.order);
     postLines(posting, work, transaction);
     checkShippedSerials(posting);
     const {number, qtyCompleted, qtyPlanned} = work.order;
-    if (qtyCompleted === 0) {
+    if (completesStage && qtyCompleted === 0) {
       throw createProductionError('NO_OUTPUT', {number});
     }
     if (lines.length > 0 && qtyCompleted > qtyPlanned && !excessConfirmed) {
@@ -103,7 +142,11 @@ export default {
         }),
       );
     }
-    work.saveOrder({completesOrder: completesStage});
+    const order = work.saveOrder({completesOrder: completesStage});
+    // Queued work names what its device knew to be unissued, and those goods are used.
+    if (transaction.consumedLines && !excessConfirmed && !posting.position) {
+      assertWithinRequirement(posting, order);
+    }
   },
 
   reverseEffects(posting, original) {
@@ -113,6 +156,9 @@ export default {
       WORK_ORDER_ACTIONS.reversal,
     );
     work.reverseEntries(original.entries);
+    work.addScrap(
+      original.payload.scrapLines?.map(line => ({...line, qty: -line.qty})),
+    );
     work.saveOrder();
   },
 };

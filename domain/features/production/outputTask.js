@@ -52,6 +52,8 @@ export const outputTask = {
     type: 'output',
     refId,
     lines: draft.lines,
+    // The screen plans these on confirmation, so that a scan does not evaluate every component.
+    consumedLines: [],
     excessConfirmed: true,
   }),
 

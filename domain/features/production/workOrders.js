@@ -1,4 +1,10 @@
-import {getRemainder, subtractDecimals} from '../../common/decimal.js';
+import {z} from 'zod';
+import {
+  addDecimals,
+  getRemainder,
+  subtractDecimals,
+  sumDecimals,
+} from '../../common/decimal.js';
 import {defineFields, defineRecord} from '../../common/defineRecord.js';
 import {
   dateField,
@@ -61,6 +67,12 @@ export const workOrderRecord = defineRecord({
     qtyCompleted: {defaultValue: 0, replica: true},
     dueDate: {schema: makeOptional(dateField), replica: true},
     note: {schema: makeOptional(noteField), replica: true},
+    // Output consumes the untracked components, which then need no issue.
+    isBackflushed: {
+      schema: z.boolean().optional(),
+      type: 'boolean',
+      replica: true,
+    },
     ...RESERVING_FIELDS,
     issuedCost: {defaultValue: 0, permission: 'viewCosts'},
     outputCost: {defaultValue: 0, permission: 'viewCosts'},
@@ -86,6 +98,17 @@ export const workOrderRecord = defineRecord({
       defaultValue: [],
       replica: true,
     },
+    // Spoiled units of the product or of a component, per reason.
+    scrapLines: {
+      child: defineFields({
+        itemId: {replica: true},
+        qty: {replica: true},
+        reason: {replica: true},
+        ...createItemLookups(),
+      }),
+      defaultValue: [],
+      replica: true,
+    },
   },
 });
 
@@ -99,23 +122,30 @@ export function getQtyToMake(order) {
   return getRemainder(order.qtyPlanned, order.qtyCompleted);
 }
 
-/** Returns `components` with the `qtyRequired` for `qtyPlanned`. */
-export function scaleComponents(components, qtyPlanned) {
+/** Returns the order's components with the `qtyRequired` for `goodQty` of its product and for its scrap. */
+export function scaleComponents(
+  {itemId, components, scrapLines = []},
+  goodQty,
+) {
+  const getScrapQty = id =>
+    sumDecimals(scrapLines.filter(line => line.itemId === id));
+  const builtQty = addDecimals(goodQty, getScrapQty(itemId));
   return components.map(component => ({
     ...component,
-    qtyRequired: getRequiredQty(component.qtyPer, qtyPlanned),
+    qtyRequired: addDecimals(
+      getRequiredQty(component.qtyPer, builtQty),
+      getScrapQty(component.itemId),
+    ),
   }));
 }
 
 export function buildComponents(bomLines, qtyPlanned) {
-  return scaleComponents(
-    bomLines.map(({id, componentItemId, ...line}) => ({
-      ...line,
-      itemId: componentItemId,
-      qtyIssued: 0,
-    })),
-    qtyPlanned,
-  );
+  const components = bomLines.map(({id, componentItemId, ...line}) => ({
+    ...line,
+    itemId: componentItemId,
+    qtyIssued: 0,
+  }));
+  return scaleComponents({components}, qtyPlanned);
 }
 
 /** An order that has exceeded its plan can keep that plan. */
@@ -152,7 +182,9 @@ export function updateProgress(order) {
       qtyIssued: issuedQtyByItemId.get(component.itemId) ?? 0,
     })),
     status:
-      order.issues.length > 0 || order.qtyCompleted > 0
+      order.issues.length > 0 ||
+      order.scrapLines.length > 0 ||
+      order.qtyCompleted > 0
         ? 'in_progress'
         : 'released',
   };
@@ -160,7 +192,7 @@ export function updateProgress(order) {
 
 /** Returns the components whose issued quantity differs from what `qtyCompleted` needs. */
 export function listVariances(order, qtyCompleted) {
-  return scaleComponents(order.components, qtyCompleted)
+  return scaleComponents(order, qtyCompleted)
     .map(component => ({
       ...component,
       varianceQty: subtractDecimals(component.qtyIssued, component.qtyRequired),
@@ -176,16 +208,12 @@ export function refuseExcess(posting, order, error) {
   reportOrderEdit(posting, order);
 }
 
-/** Returns true when returning `lines` leaves less of a component issued than the reported output needs. */
-export function returnsConsumedStock({components, qtyCompleted}, lines) {
+/** Returns true when returning `lines` leaves less of a component issued than the reported output and scrap need. */
+export function returnsConsumedStock(order, lines) {
   const qtyByItemId = sumQtyBy(lines, line => line.itemId);
-  return (
-    qtyCompleted > 0 &&
-    components.some(
-      ({itemId, qtyPer, qtyIssued}) =>
-        qtyByItemId.has(itemId) &&
-        subtractDecimals(qtyIssued, qtyByItemId.get(itemId)) <
-          getRequiredQty(qtyPer, qtyCompleted),
-    )
+  return scaleComponents(order, order.qtyCompleted).some(
+    ({itemId, qtyRequired, qtyIssued}) =>
+      qtyByItemId.has(itemId) &&
+      getRemainder(qtyIssued, qtyByItemId.get(itemId)) < qtyRequired,
   );
 }

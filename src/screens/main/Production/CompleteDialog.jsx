@@ -1,4 +1,5 @@
 import {getRemainder} from '@aisleworks/domain/common/decimal.js';
+import {isBackflushedComponent} from '@aisleworks/domain/features/production/backflush.js';
 import {listVariances} from '@aisleworks/domain/features/production/workOrders.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
@@ -23,7 +24,11 @@ export default function CompleteDialog({
 }) {
   const {t} = useTranslation('production');
   const {state} = useWarehouse();
-  const variances = listVariances(order, qtyCompleted);
+  const variances = listVariances(order, qtyCompleted).filter(
+    variance =>
+      variance.varianceQty > 0 ||
+      !isBackflushedComponent(state, order, variance),
+  );
   const unmadeQty = getRemainder(order.qtyPlanned, qtyCompleted);
 
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import {addDecimals, sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {planBackflush} from '@aisleworks/domain/features/production/backflush.js';
 import {
   getUnreportedQty,
   outputTask,
@@ -20,6 +21,7 @@ import useConfirm from '../../../hooks/session/useConfirm.js';
 import {describeLineBin} from '../../../utils/describeLineBin.js';
 import {joinDetails} from '../../../utils/format.js';
 import CompleteDialog from './CompleteDialog.jsx';
+import ConsumedLines from './ConsumedLines.jsx';
 import SerialsDialog from './SerialsDialog.jsx';
 import useOutputHold from './useOutputHold.js';
 import useWorkOrderTask from './useWorkOrderTask.js';
@@ -60,6 +62,12 @@ export default function ReportOutput({order}) {
   }
 
   async function submitOutput(completesStage) {
+    const context = scan.getContext();
+    const {consumedLines, error} = planBackflush(context, order, context.draft);
+    if (error) {
+      scan.reportError(error);
+      return;
+    }
     const needsAcknowledgement =
       hold && hold.kind !== 'quarantined' && draftQty > 0;
     if (
@@ -71,7 +79,7 @@ export default function ReportOutput({order}) {
         isDestructive: hold.kind === 'untracked',
       }))
     ) {
-      await scan.submitDraft({hasExcess, completesStage});
+      await scan.submitDraft({hasExcess, completesStage, consumedLines});
     }
   }
 
@@ -140,6 +148,9 @@ export default function ReportOutput({order}) {
       listRows={() => [{key: item.id}]}
       renderRow={renderProduct}
       onRowPress={buildEditor}
+      listFooter={
+        <ConsumedLines plan={planBackflush(scan.context, order, draft)} />
+      }
       actions={
         <>
           {item.tracking === 'serial' ? (

@@ -1,4 +1,7 @@
-import {WORK_ORDER_ACTIONS} from '@aisleworks/domain/features/production/workOrders.js';
+import {
+  OPEN_WORK_ORDER_STATUSES,
+  WORK_ORDER_ACTIONS,
+} from '@aisleworks/domain/features/production/workOrders.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
@@ -8,6 +11,7 @@ import RecordActions from '../../../components/records/RecordActions.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import BomButton from './BomButton.jsx';
+import ScrapButton from './ScrapButton.jsx';
 
 export default function WorkOrderActions({order}) {
   const {t} = useTranslation('production');
@@ -30,6 +34,9 @@ export default function WorkOrderActions({order}) {
           label={t('return.title')}
           onPress={() => navigation.navigate('ReturnComponents', {id})}
         />
+      )}
+      {OPEN_WORK_ORDER_STATUSES.includes(order.status) && (
+        <ScrapButton order={order} />
       )}
       <ModuleSlot name="workOrderActions" order={order} />
       {isAllowed('edit') && (

@@ -3,6 +3,7 @@ import {
   workOrderInputSchema,
 } from '@aisleworks/domain/features/production/workOrders.js';
 import {useTranslation} from 'react-i18next';
+import CheckboxField from '../../../components/form/CheckboxField.jsx';
 import DateField from '../../../components/form/DateField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
@@ -49,6 +50,11 @@ export default function WorkOrderFormScreen({route}) {
             <NumberField name="qtyPlanned" label={t('common:fields.qty')} />
             <DateField name="dueDate" label={t('common:fields.dueDate')} />
           </FieldRow>
+          <CheckboxField
+            name="isBackflushed"
+            label={t('common:fields.isBackflushed')}
+            hint={t('backflush.hint')}
+          />
           <TextField multiline name="note" label={t('common:fields.note')} />
         </>
       )}

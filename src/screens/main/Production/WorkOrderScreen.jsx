@@ -1,10 +1,6 @@
-import {
-  getQtyToMake,
-  WORK_ORDER_STATUSES,
-} from '@aisleworks/domain/features/production/workOrders.js';
-import {useNavigation} from '@react-navigation/native';
+import {isBackflushedComponent} from '@aisleworks/domain/features/production/backflush.js';
+import {WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/base/AppButton.jsx';
 import DueDateText from '../../../components/base/DueDateText.jsx';
 import StageTrack from '../../../components/base/StageTrack.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
@@ -20,6 +16,7 @@ import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import ComponentLines from './ComponentLines.jsx';
 import {getLineItem} from './getLineItem.js';
+import TaskButtons from './TaskButtons.jsx';
 import useComponentRows from './useComponentRows.js';
 import WorkOrderActions from './WorkOrderActions.jsx';
 import WorkOrderCard, {listOutputFigures} from './WorkOrderCard.jsx';
@@ -38,25 +35,6 @@ function ReleaseButton({order: {id, number, version, components}}) {
       }}
       successMessage={t('released', {number})}
     />
-  );
-}
-
-function TaskButtons({order, isIssued}) {
-  const {t} = useTranslation('production');
-  const navigation = useNavigation();
-  return (
-    <>
-      <AppButton
-        variant={isIssued ? 'outline' : 'primary'}
-        label={t('issue.button')}
-        onPress={() => navigation.navigate('IssueComponents', {id: order.id})}
-      />
-      <AppButton
-        variant={isIssued ? 'primary' : 'outline'}
-        label={t(getQtyToMake(order) > 0 ? 'output.title' : 'complete.button')}
-        onPress={() => navigation.navigate('ReportOutput', {id: order.id})}
-      />
-    </>
   );
 }
 
@@ -109,7 +87,11 @@ function WorkOrder({order, serverOrder}) {
           : !isClosed && (
               <TaskButtons
                 order={order}
-                isIssued={rows.every(row => row.remainingQty === 0)}
+                isIssued={rows.every(
+                  row =>
+                    row.remainingQty === 0 ||
+                    isBackflushedComponent(state, order, row),
+                )}
               />
             )
       }>

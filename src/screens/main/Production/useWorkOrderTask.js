@@ -12,7 +12,7 @@ export default function useWorkOrderTask(task, name, order) {
   const scan = useScanTask(task, {name, refId: order.id});
 
   /** Queues the draft and goes back. An excess over the order's quantities is confirmed first. */
-  async function submitDraft({hasExcess = false, completesStage} = {}) {
+  async function submitDraft({hasExcess = false, ...fields} = {}) {
     if (
       hasExcess &&
       !(await requestConfirmation({
@@ -23,14 +23,14 @@ export default function useWorkOrderTask(task, name, order) {
     ) {
       return;
     }
-    const message = t(`${completesStage ? 'complete' : name}.confirmed`, {
-      number: order.number,
-    });
+    const message = t(
+      `${fields.completesStage ? 'complete' : name}.confirmed`,
+      {
+        number: order.number,
+      },
+    );
     if (
-      await scan.confirmDraft(
-        {excessConfirmed: hasExcess, completesStage},
-        message,
-      )
+      await scan.confirmDraft({excessConfirmed: hasExcess, ...fields}, message)
     ) {
       closeScreen(navigation);
     }

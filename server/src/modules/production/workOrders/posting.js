@@ -1,5 +1,12 @@
-import {listHeldComponents} from '@aisleworks/domain/features/production/output.js';
+import {
+  listConsumableLines,
+  listHeldComponents,
+} from '@aisleworks/domain/features/production/output.js';
+import {uniq} from 'es-toolkit';
+import {queryInChunks} from '../../../database/bulk.js';
+import {findReservations} from '../../ledger/queries/reservations.js';
 import {inheritHolds} from '../../lots/holds.js';
+import {binRepository} from '../../warehouses/bins/repository.js';
 import {findReleasedBoms} from '../boms/repository.js';
 import {workOrderRepository} from './repository.js';
 
@@ -19,7 +26,28 @@ async function writeRecords(trx, {state, postings}) {
   }
 }
 
-async function loadRecords(trx, {state}) {
+/** Loads the bins and reservations that decide which stock an output may consume. */
+async function loadBackflushRecords(trx, {state, transactions}) {
+  const itemIds = uniq(
+    transactions
+      .filter(({type}) => type === 'output')
+      .flatMap(transaction => listConsumableLines(state, transaction))
+      .map(line => line.itemId),
+  );
+  return {
+    bins: await binRepository.findByIds(
+      trx,
+      itemIds
+        .flatMap(itemId => state.find('balances', 'itemId', itemId))
+        .map(balance => balance.binId),
+    ),
+    reservations: await queryInChunks(itemIds, ids =>
+      findReservations(trx, query => query.whereIn('itemId', ids)),
+    ),
+  };
+}
+
+async function loadRecords(trx, {state, transactions}) {
   const drafts = state
     .list('workOrders')
     .filter(({status}) => status === 'draft');
@@ -27,7 +55,10 @@ async function loadRecords(trx, {state}) {
     trx,
     drafts.map(order => order.itemId),
   );
-  return {bomRevisions: [...bomsByItemId.values()]};
+  return {
+    bomRevisions: [...bomsByItemId.values()],
+    ...(await loadBackflushRecords(trx, {state, transactions})),
+  };
 }
 
 export default {repository: workOrderRepository, loadRecords, writeRecords};

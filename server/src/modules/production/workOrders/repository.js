@@ -14,6 +14,11 @@ export const workOrderRepository = new Repository(workOrderRecord, {
       historyLabel: 'sku',
     },
     issues: {table: 'work_order_issues', parentColumn: 'orderId'},
+    scrapLines: {
+      table: 'work_order_scrap_lines',
+      parentColumn: 'orderId',
+      historyLabel: 'sku',
+    },
   },
   searchColumns: ['number', 'sku', 'itemName'],
   beforeWrite: createDemandWriter(workOrderRecord),

@@ -1,4 +1,5 @@
 import {createRecordSchema, idField} from '@aisleworks/domain/common/fields.js';
+import {scrapLineSchema} from '@aisleworks/domain/features/production/scrap.js';
 import {
   OPEN_WORK_ORDER_STATUSES,
   WORK_ORDER_STATUSES,
@@ -51,6 +52,7 @@ export default function registerWorkOrderRoutes(app) {
       issuedCost: z.number().optional(),
       outputCost: z.number().optional(),
       components: z.array(componentSchema),
+      scrapLines: z.array(scrapLineSchema.loose()),
     }),
     ...defineFilters({
       status: createEnumFilter(WORK_ORDER_STATUSES, {

@@ -45,7 +45,7 @@ async function buildOrder(trx, before, changes) {
     sku,
     itemName: name,
     uom,
-    components: scaleComponents(order.components, order.qtyPlanned),
+    components: scaleComponents(order, order.qtyPlanned),
   });
   assertRequirementLimit(order);
   order.number = await resolveOrderNumber(trx, workOrderRepository, {
