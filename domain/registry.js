@@ -1,5 +1,6 @@
 import batches from './features/batches/index.js';
 import company from './features/company/index.js';
+import counts from './features/counts/index.js';
 import exceptions from './features/exceptions/index.js';
 import fulfilment from './features/fulfilment/index.js';
 import integrations from './features/integrations/index.js';
@@ -26,6 +27,7 @@ export const FEATURES = [
   items,
   partners,
   inventory,
+  counts,
   pallets,
   replenishment,
   purchasing,

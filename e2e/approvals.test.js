@@ -72,9 +72,7 @@ test("a manager approves one of an operator's over-receipts and declines another
   await managerApp.waitForText('Nothing needs a manager');
 
   await operatorApp.pressButton('1 to send · 1 rejected');
-  await operatorApp.waitForText(
-    'A manager declined this receipt. Send the extra back',
-  );
+  await operatorApp.waitForText('A manager declined this. Send the extra back');
   assert.deepEqual(
     [
       await fixtures.getOnHand(approvedOrder.item),

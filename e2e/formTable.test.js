@@ -13,6 +13,7 @@ import {listActionForms} from './support/forms/actionForms.js';
 import {listBatchForms} from './support/forms/batchForms.js';
 import {listBinForms} from './support/forms/binForms.js';
 import {listConfirmations} from './support/forms/confirmations.js';
+import {listCountForms} from './support/forms/countForms.js';
 import {listDeviceForms} from './support/forms/deviceForms.js';
 import {
   createCode,
@@ -22,6 +23,7 @@ import {
   waitForValue,
 } from './support/forms/formSteps.js';
 import {listJournalForms} from './support/forms/journalForms.js';
+import {listProductionForms} from './support/forms/productionForms.js';
 import {listRecordForms} from './support/forms/recordForms.js';
 import {listRentalForms} from './support/forms/rentalForms.js';
 import {listTableDialogs} from './support/forms/tableDialogs.js';
@@ -74,6 +76,8 @@ const FORMS = [
   listRentalForms,
   listBinForms,
   listJournalForms,
+  listCountForms,
+  listProductionForms,
   listBatchForms,
   listTransferForms,
   listActionForms,

@@ -1,3 +1,4 @@
+import {MAX_DECIMAL} from '@aisleworks/domain/common/limits.js';
 import {keyBy, mapAsync, range} from 'es-toolkit';
 import {createFixtures} from '../testing/fixtures.js';
 import {createGtin} from './floor/goods.js';
@@ -17,9 +18,14 @@ const ROLES = ['operator', 'manager', 'production', 'rental'];
 async function createWarehouseData(
   {manager, db},
   fixtures,
-  {id, timeZone},
+  {id, timeZone, version},
   index,
 ) {
+  // The physical model expects every count and adjustment to post.
+  await manager.patch(`/warehouses/${id}`, {
+    version,
+    approvalThreshold: MAX_DECIMAL,
+  });
   const storageBins = await mapAsync(range(BIN_COUNT), binIndex =>
     fixtures.createBin({warehouseId: id, barcode: `B${index}.${binIndex}`}),
   );

@@ -19,6 +19,7 @@ const PERMISSION_ROLES = {
   viewCosts: [],
   viewReports: ['sales'],
   account: [],
+  supervise: [],
   manage: [],
 };
 

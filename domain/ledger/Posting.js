@@ -41,6 +41,8 @@ export default class Posting {
 
   /** Set by a handler whose transaction must wait for a manager instead of posting. */
   needsApproval = false;
+  /** The `details` of the approval exception. */
+  approvalDetails = null;
 
   constructor(
     state,

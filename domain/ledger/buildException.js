@@ -1,3 +1,4 @@
+import {pick} from 'es-toolkit';
 import {v5 as createNameBasedUuid} from 'uuid';
 import {getLotId} from '../common/codes.js';
 
@@ -16,6 +17,7 @@ export function buildException(kind, transaction, subject) {
     refType,
     refId,
     details: {},
+    ...pick(subject.details ?? {}, ['binId', 'movedAt']),
     ...subject,
   };
 }

@@ -47,7 +47,7 @@ export const createStockError = defineErrors({
     '{{number}} was edited before this action reached the server.',
   ],
   TRANSACTION_ID_REUSED: [409, 'This id belongs to a different stock action.'],
-  TRANSACTION_DECLINED: [409, 'A manager declined this receipt. {{reason}}'],
+  TRANSACTION_DECLINED: [409, 'A manager declined this. {{reason}}'],
   TRANSACTION_DISCARDED: [
     409,
     'This action has already been discarded and reported to the managers.',
@@ -56,7 +56,7 @@ export const createStockError = defineErrors({
     409,
     'This action was already posted when it was discarded. Check that nobody entered it again.',
   ],
-  ALREADY_DECIDED: [409, 'This receipt has already been {{status}}.'],
+  ALREADY_DECIDED: [409, 'This action has already been {{status}}.'],
   ALREADY_REVERSED: [409, 'This action has already been reversed.'],
   ALREADY_CORRECTED: [
     409,

@@ -39,10 +39,13 @@ export function evaluateTransaction(handler, state, input, context) {
     assertDistinctSerials(state, transaction.lines ?? []);
     handler.applyEffects(posting, transaction);
     assertPalletsInOneBin(posting);
-    const {needsApproval, occurredAt} = posting;
+    const {needsApproval, approvalDetails: details, occurredAt} = posting;
     if (needsApproval) {
       posting = createPosting();
-      posting.raiseException(handler.approvalKind ?? 'approval');
+      posting.raiseException(
+        handler.approvalKind ?? 'approval',
+        details && {details},
+      );
     }
     return {
       ...pick(posting, ['entries', 'countCorrections', 'waivedRefusals']),

@@ -224,6 +224,20 @@ function storeInferredObservation(posting, movement, observedAfter) {
   return observation;
 }
 
+/** Asks for a count of the balance `key` that is later than `posting`. */
+export function requestRecount(posting, key) {
+  posting.raiseException('recount', {
+    itemId: key.itemId,
+    lotOrSerial: key.lotOrSerial,
+    details: {
+      movedAt: posting.occurredAt,
+      palletCode: key.palletCode,
+      binId: key.binId,
+      binCode: posting.getBin(key.binId).code,
+    },
+  });
+}
+
 /** Only the newest count decides a balance, and one that the mover's device had seen came first. */
 function requestRecountIfConcurrent(posting, key) {
   const {position, occurredAt} = posting;
@@ -232,16 +246,7 @@ function requestRecountIfConcurrent(posting, key) {
     observation?.postedAt > (position?.time ?? occurredAt) &&
     isConcurrent(observation, {occurredAt, deviceId: position?.deviceId})
   ) {
-    posting.raiseException('recount', {
-      itemId: key.itemId,
-      lotOrSerial: key.lotOrSerial,
-      details: {
-        movedAt: occurredAt,
-        palletCode: key.palletCode,
-        binId: key.binId,
-        binCode: posting.getBin(key.binId).code,
-      },
-    });
+    requestRecount(posting, key);
   }
 }
 

@@ -9,6 +9,8 @@ export const TRANSACTION_STATUSES = [
   AWAITING_APPROVAL,
   'declined',
   'discarded',
+  // A count that awaited approval until a newer count replaced it.
+  'superseded',
 ];
 
 /** The transaction types that amend the record of an earlier transaction, and move no goods. */

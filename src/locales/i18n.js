@@ -3,6 +3,7 @@ import {initReactI18next} from 'react-i18next';
 import auth from './en/auth.json';
 import batches from './en/batches.json';
 import common from './en/common.json';
+import counts from './en/counts.json';
 import documents from './en/documents.json';
 import errors from './en/errors.json';
 import exceptions from './en/exceptions.json';
@@ -49,6 +50,7 @@ i18n.use(initReactI18next).init({
       auth,
       batches,
       common,
+      counts,
       inventory,
       exchange,
       documents,

@@ -1,5 +1,6 @@
 import batches from '../screens/main/Batches/index.js';
 import company from '../screens/main/Company/index.js';
+import counts from '../screens/main/Counts/index.js';
 import documents from '../screens/main/Documents/index.js';
 import exceptions from '../screens/main/Exceptions/index.js';
 import exchange from '../screens/main/Exchange/index.js';
@@ -76,6 +77,7 @@ export default [
   inventory,
   replenishment,
   transfers,
+  counts,
   production,
   sales,
   reservations,

@@ -94,7 +94,14 @@ export function describeTransaction(state, transaction) {
   if (type === 'count') {
     return {
       title: i18n.t('stock.countOfBin', {
-        code: listBinCodes(state, transaction, 'binId'),
+        code: listBinCodes(
+          state,
+          {
+            ...transaction,
+            lines: [...lines, {binId: transaction.completedBinId}],
+          },
+          'binId',
+        ),
       }),
       detail: itemCount,
     };

@@ -19,7 +19,8 @@ const ENUM_KEY_PREFIXES = {
   usage: 'binUsages',
 };
 
-const MONEY_FIELD_PATTERN = /^(total|amount|price)$|(Price|Cost|Amount)$/;
+const MONEY_FIELD_PATTERN =
+  /^(total|amount|price|approvalThreshold)$|(Price|Cost|Amount)$/;
 const UNIT_PRICE_FIELD_PATTERN = /^price$|Price$|^(average|pack|unit)Cost$/;
 
 /** Returns the field that holds the name of the reference `field`, or any other `field` itself. */

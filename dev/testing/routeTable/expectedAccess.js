@@ -86,6 +86,10 @@ const ROUTE_PATTERNS = {
     POST /{bins,items,suppliers}/:id/restore
     GET /pick-faces{,/:id,/:id/history}
     POST /pick-faces
+    GET /{count-accuracy,count-classes,item-classes,stock-txns/:id/preview}
+    GET /count-programmes{,/:id,/:id/history}
+    POST /{count-classes/refresh,count-programmes,count-programmes/:id/close}
+    PATCH /count-programmes/:id
     {PATCH,DELETE} /pick-faces/:id
     POST /{api-keys/:id/take-over,mail-status/test}
     POST /{bom-revisions/:id/release,items/:id/bom-revisions}

@@ -196,6 +196,9 @@ export async function createWarehouseRecords(
       bins: bin.id,
       'bom-revisions': sharedRecords.bom.id,
       companies: sharedRecords.company.id,
+      'count-programmes': (
+        await manager.post('/count-programmes', {name: `${label} count`})
+      ).id,
       customers: customerId,
       'discarded-stock-txns': discard.id,
       imports: crypto.randomUUID(),
@@ -233,6 +236,7 @@ export async function createWarehouseRecords(
       binId: bin.id,
       expectedQty: 8,
       countedQty: 8,
+      completedBinId: bin.id,
       toBinId: otherBin.id,
       warehouseId: bin.warehouseId,
       toWarehouseId,

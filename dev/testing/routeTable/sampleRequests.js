@@ -10,6 +10,7 @@ const CONSTANT_VALUES = {
   expectedDates: undefined,
   mapping: undefined,
   rfidEpc: undefined,
+  zone: undefined,
   currency: 'USD',
   exactNames: 'true',
   timeZone: 'UTC',

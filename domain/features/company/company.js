@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import {z} from 'zod';
 import {defineRecord} from '../../common/defineRecord.js';
 import {
@@ -11,6 +12,29 @@ import {
   CONTACT_FIELDS,
   EMAILS_SHIPMENTS_FIELD,
 } from '../../common/sharedFields.js';
+
+const MAX_REASON_COUNT = 20;
+const MAX_REASON_LENGTH = 40;
+
+/** The reasons that the app offers for an adjustment. Null selects its built-in ones. */
+const REASONS_FIELD = {
+  schema: makeOptional(
+    z
+      .array(z.string())
+      .max(MAX_REASON_COUNT, `Use at most ${MAX_REASON_COUNT} reasons.`)
+      .refine(
+        reasons => reasons.every(reason => reason.length <= MAX_REASON_LENGTH),
+        `Use at most ${MAX_REASON_LENGTH} characters for each reason.`,
+      )
+      .refine(
+        reasons => uniq(reasons).length === reasons.length,
+        'List each reason once.',
+      )
+      .pipe(z.array(nameField)),
+  ),
+  type: 'json',
+  replica: true,
+};
 
 export const companyRecord = defineRecord({
   collection: 'companies',
@@ -26,6 +50,8 @@ export const companyRecord = defineRecord({
         .regex(/^[A-Z]{3}$/, 'Enter a three-letter code, such as USD.'),
       replica: true,
     },
+    stockAdditionReasons: REASONS_FIELD,
+    stockRemovalReasons: REASONS_FIELD,
     ...CONTACT_FIELDS,
     emailsShipments: EMAILS_SHIPMENTS_FIELD,
   },

@@ -45,6 +45,9 @@ export const exceptionRecord = defineRecord({
     txnId: {replica: true},
     refType: {replica: true},
     refId: {replica: true},
+    // The bin that needs a count later than `movedAt`.
+    binId: {replica: true},
+    movedAt: {type: 'timestamp', replica: true},
     itemId: {replica: false},
     lotOrSerial: {replica: false},
     details: {type: 'json', replica: false},

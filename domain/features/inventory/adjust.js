@@ -15,6 +15,7 @@ import {
   checkShippedSerials,
   SHIPPED_SERIALS_SHAPE,
 } from '../serials/shippedSerials.js';
+import {exceedsApprovalThreshold} from './approvalThreshold.js';
 
 const lineSchema = inboundLineSchema
   .extend({fromBinId: makeOptional(idField), unitCost: decimalField.optional()})
@@ -51,5 +52,6 @@ export default {
       posting.moveStock(line);
     }
     checkShippedSerials(posting);
+    posting.needsApproval = exceedsApprovalThreshold(posting);
   },
 };

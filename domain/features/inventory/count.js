@@ -12,7 +12,7 @@ import {indexRecords} from '../../common/indexRecords.js';
 import {getBalanceQty} from '../../ledger/availability.js';
 import {getEffectiveTime} from '../../ledger/effectiveTime.js';
 import {createStockError, describeStock} from '../../ledger/errors.js';
-import {buildVarianceMovement} from '../../ledger/movements.js';
+import {buildVarianceMovement, requestRecount} from '../../ledger/movements.js';
 import {
   findLaterObservation,
   getBalanceQtyAt,
@@ -30,6 +30,7 @@ import {
 import {assertTracking, registerLot} from '../../ledger/tracking.js';
 import {getAverageCost, getValuationAt} from '../../ledger/valuation.js';
 import {createDraft} from '../../scanning/scanTask.js';
+import {exceedsApprovalThreshold} from './approvalThreshold.js';
 
 const lineSchema = inboundLineSchema.omit({qty: true, toBinId: true}).extend({
   binId: idField,
@@ -129,12 +130,30 @@ function assertNoConcurrentCount(posting, observation) {
   const other = listObservations(posting.state, observation).at(-1);
   if (
     isTimed(posting) &&
+    !posting.isApproved &&
     other &&
     other.countedQty !== observation.countedQty &&
     (isConcurrent(observation, other) || isConcurrent(other, observation)) &&
     !wasSeen(posting, observation, other)
   ) {
     throw createRecountError(posting, observation);
+  }
+}
+
+/**
+ * An approved count passed the checks when it arrived. A movement since then that it may or may not include
+ * asks for a recount, as it would after a posted count. Only a device's clock makes a later time uncertain.
+ */
+function reportUncertainMovements(posting, observation, entries) {
+  const {occurredAt} = observation;
+  if (
+    entries.some(
+      entry =>
+        entry.postedAt > occurredAt &&
+        (entry.deviceId || entry.occurredAt <= occurredAt),
+    )
+  ) {
+    requestRecount(posting, observation);
   }
 }
 
@@ -149,15 +168,19 @@ function getVariance(posting, observation) {
     observation.countedQty,
     getRecordedQty(state, observation, occurredAt),
   );
+  const uncertainEntries = listCountedKeys(state, observation)
+    .flatMap(key => listBalanceEntries(state, key))
+    .filter(
+      entry =>
+        isPhysicalMovement(entry) &&
+        isConcurrent(observation, entry) &&
+        !wasSeen(posting, observation, entry),
+    );
+  if (posting.isApproved) {
+    reportUncertainMovements(posting, observation, uncertainEntries);
+  }
   const isUncertain = isTimed(posting)
-    ? listCountedKeys(state, observation)
-        .flatMap(key => listBalanceEntries(state, key))
-        .some(
-          entry =>
-            isPhysicalMovement(entry) &&
-            isConcurrent(observation, entry) &&
-            !wasSeen(posting, observation, entry),
-        )
+    ? !posting.isApproved && uncertainEntries.length > 0
     : currentQty !== observation.expectedQty;
   if (isUncertain || variance < -currentQty) {
     throw createRecountError(posting, observation);
@@ -165,9 +188,27 @@ function getVariance(posting, observation) {
   return variance;
 }
 
+/** Takes the bin off the device's due list. The server stores its own record of the count. */
+function markBinCounted(posting, id) {
+  const {state, occurredAt} = posting;
+  posting.assertManualBin(id);
+  if (!posting.hasHistory) {
+    state.put('countSchedules', {
+      id,
+      ...state.get('countSchedules', id),
+      countedAt: occurredAt,
+    });
+  }
+}
+
 export default {
   schema: createTransactionSchema('count', {
-    lines: createLinesField(lineSchema),
+    lines: createLinesField(lineSchema, 0),
+    // The bin that held nothing but the counted lines.
+    completedBinId: makeOptional(idField),
+  }).refine(({lines, completedBinId}) => completedBinId || lines.length > 0, {
+    path: ['lines'],
+    message: 'Add at least one line.',
   }),
   permission: 'moveStock',
   category: 'count',
@@ -176,7 +217,10 @@ export default {
   /** A count's figures describe the shelf at its time, so they are counted again instead of edited. */
   reopenDraft: draft => ({...createDraft(draft.id), binId: draft.binId}),
 
-  applyEffects(posting, {lines}) {
+  applyEffects(posting, {lines, completedBinId}) {
+    if (completedBinId) {
+      markBinCounted(posting, completedBinId);
+    }
     assertLinesValid(posting, lines);
     lines
       .filter(line => line.expiryDate)
@@ -218,5 +262,12 @@ export default {
         posting.state.put('observations', observation);
       }
     }
+    posting.needsApproval = exceedsApprovalThreshold(posting);
+    posting.approvalDetails = {
+      countedAt: posting.occurredAt,
+      balanceIds: observations
+        .filter(({variance}) => variance !== 0)
+        .map(getBalanceId),
+    };
   },
 };

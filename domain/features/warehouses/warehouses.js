@@ -4,6 +4,7 @@ import {defineRecord} from '../../common/defineRecord.js';
 import {
   codeField,
   createTextField,
+  decimalField,
   idField,
   makeOptional,
   nameField,
@@ -19,6 +20,14 @@ import {BIN_USAGES} from '../../ledger/bins.js';
 import {batchLimitsSchema} from './batchLimits.js';
 import {aisleField, layoutSchema, positionField} from './layout.js';
 
+function defineCountInterval(defaultValue) {
+  return {
+    schema: z.int().min(1).max(3650).optional(),
+    defaultValue,
+    replica: true,
+  };
+}
+
 export const warehouseRecord = defineRecord({
   collection: 'warehouses',
   label: 'warehouse',
@@ -33,6 +42,14 @@ export const warehouseRecord = defineRecord({
       replica: true,
     },
     address: CONTACT_FIELDS.address,
+    approvalThreshold: {
+      schema: decimalField.optional(),
+      defaultValue: 500,
+      replica: true,
+    },
+    countIntervalDaysA: defineCountInterval(30),
+    countIntervalDaysB: defineCountInterval(90),
+    countIntervalDaysC: defineCountInterval(180),
     layout: {schema: makeOptional(layoutSchema), type: 'json', replica: true},
     batchLimits: {
       schema: makeOptional(batchLimitsSchema),

@@ -12,6 +12,7 @@ const SCREENS_WITHOUT_PARAMS = [
   'WarehouseMap', 'WarehouseLayout', 'Replenish', 'PutAway', 'PickFaces', 'PickFaceForm',
   'Reports', 'SalesReport', 'DeliveryReport', 'SupplierReport', 'StockValueReport', 'TurnsReport', 'AgeingReport',
   'DeadStockReport', 'UncostedStockReport', 'Journal', 'JournalEntries', 'Periods', 'AccountCodes', 'LandedCost',
+  'Counts', 'CountsDue', 'CountProgrammeForm', 'ItemClasses', 'CountSettings', 'AdjustmentReasons',
   'Import', 'Export', 'Integrations', 'ApiKeys', 'ApiKeyForm', 'Webhooks',
 ];
 

@@ -10,6 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useLayout from '../../hooks/session/useLayout.js';
 import {colors, metrics} from '../../utils/theme.js';
 import ButtonRow from '../base/ButtonRow.jsx';
+import ApprovalBanner from './ApprovalBanner.jsx';
 import {ListStyleContext} from './CardList.jsx';
 import OfflineBanner from './OfflineBanner.jsx';
 import RejectionBanner from './RejectionBanner.jsx';
@@ -65,6 +66,7 @@ export default function Screen({
       {header ?? <ScreenHeader title={title} subtitle={subtitle} />}
       <OfflineBanner worksOffline={worksOffline} />
       <RejectionBanner />
+      <ApprovalBanner />
       <View role="main" style={[styles.main, isWide && styles.wideMain]}>
         <View
           style={[

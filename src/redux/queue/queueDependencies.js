@@ -1,3 +1,5 @@
+import {THRESHOLD_TYPES} from '@aisleworks/domain/features/inventory/approvalThreshold.js';
+
 export function isUndecided(entry) {
   return (
     entry.syncState === 'rejected' || entry.syncState === 'awaitingApproval'
@@ -36,6 +38,14 @@ export function findBlockedIds(entries, isBlocker = isUndecided) {
     }
   }
   return blockedIds;
+}
+
+/** Returns true for an entry that waits because of its value, which its device could not foresee. */
+export function isAboveThreshold({syncState, transaction}) {
+  return (
+    syncState === 'awaitingApproval' &&
+    THRESHOLD_TYPES.includes(transaction.type)
+  );
 }
 
 export function isUnseenRejection(entry, user) {

@@ -4,7 +4,7 @@ import {createSelector, createSlice} from '@reduxjs/toolkit';
  * An entry is `{transaction, user, serverUrl, refNumber, syncState, rejection}`. `syncState`:
  * - pending: not yet accepted by the server; with a `rejection` once `failureCount` reaches its limit
  * - synced: posted, but the replica does not hold its effects yet
- * - awaitingApproval: with a manager
+ * - awaitingApproval: with a manager; `isApprovalSeen` once its author has acknowledged that
  * - rejected: awaiting the user's retry or discard; `rejection` is the server's error
  * - discarded: to be reported to managers with the token of the user `discardedById`
  *

@@ -4,7 +4,7 @@ export default Object.entries({
   discards: {kind: 'discard'},
 }).map(([name, conditions]) => ({
   name,
-  permission: 'manage',
+  permission: 'supervise',
   selectRows: (db, {warehouseId}) =>
     db('stock_exceptions').where({warehouseId, status: 'open', ...conditions}),
 }));

@@ -2,6 +2,7 @@ import {getBalanceId, getBinStockId} from '@aisleworks/domain/common/codes.js';
 import {compact} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
 import {exceptionRepository, resolveExceptions} from './repository.js';
+import {supersedeCounts} from './supersedeCounts.js';
 
 /** Loads the open exceptions of the orders that queued work refers to, so that one cause is reported once. */
 async function loadRecords(trx, {transactions}) {
@@ -30,7 +31,7 @@ function listCountKeys({kind, itemId, lotOrSerial, details}) {
 }
 
 /** A count resolves the requests to count its balances. */
-async function writeRecords(trx, {postings}) {
+async function resolveCountRequests(trx, {postings}) {
   for (const {
     storedTransaction: {warehouseId, occurredAt},
     revisions,
@@ -64,6 +65,11 @@ async function writeRecords(trx, {postings}) {
       }
     }
   }
+}
+
+async function writeRecords(trx, context) {
+  await resolveCountRequests(trx, context);
+  await supersedeCounts(trx, context);
 }
 
 export default {repository: exceptionRepository, loadRecords, writeRecords};

@@ -1,8 +1,20 @@
 import {exceptionRecord} from '@aisleworks/domain/features/exceptions/exceptions.js';
 import Repository from '../../records/Repository.js';
 import {saveRecords} from '../../records/saveRecords.js';
+import {deleteBinCounts} from '../ledger/queries/binCounts.js';
 
-export const exceptionRepository = new Repository(exceptionRecord);
+const isRefusedApproval = ({kind, resolution}) =>
+  kind === 'approval' && ['decline', 'discard'].includes(resolution);
+
+export const exceptionRepository = new Repository(exceptionRecord, {
+  beforeWrite: (trx, revisions) =>
+    deleteBinCounts(
+      trx,
+      revisions.flatMap(({after}) =>
+        isRefusedApproval(after) ? after.txnId : [],
+      ),
+    ),
+});
 
 /** Resolves the open exceptions that match `conditions`, with the name of the action that did it. */
 export async function resolveExceptions(trx, user, conditions, resolution) {

@@ -35,8 +35,8 @@ export default function registerExceptionRoutes(app) {
   registerRecordRoutes(app, {
     path: '/stock-exceptions',
     repository: exceptionRepository,
-    readPermission: 'manage',
-    writePermission: 'manage',
+    readPermission: 'supervise',
+    writePermission: 'supervise',
     inputSchema: exceptionRecord.inputSchema,
     recordSchema: createRecordSchema(exceptionRecord.inputSchema, {
       kind: z.enum(KINDS),
@@ -57,7 +57,7 @@ export default function registerExceptionRoutes(app) {
   });
 
   app.post('/stock-exceptions/:id/resolve', {
-    config: {permission: 'manage'},
+    config: {permission: 'supervise'},
     schema: {
       summary: 'Resolve an exception with one of its actions',
       params: idParamsSchema,

@@ -93,7 +93,7 @@ export async function presentExceptions(db, user, exceptions) {
         : transactionsById[txnId];
     return {
       ...exception,
-      details: omit(details, ['transaction', 'lines']),
+      details: omit(details, ['transaction', 'lines', 'balanceIds']),
       actions: listExceptionActions(exception),
       refNumber: numbersById.get(refId) ?? details.refNumber ?? null,
       transaction: storedTransaction

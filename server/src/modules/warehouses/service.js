@@ -1,5 +1,8 @@
 import {defineErrors} from '@aisleworks/domain/common/errors.js';
-import {binRecord} from '@aisleworks/domain/features/warehouses/warehouses.js';
+import {
+  binRecord,
+  warehouseRecord,
+} from '@aisleworks/domain/features/warehouses/warehouses.js';
 import {SYSTEM_BIN_CODES} from '@aisleworks/domain/ledger/bins.js';
 import {assertUnique} from '../../records/references.js';
 import {
@@ -22,7 +25,10 @@ const createWarehouseError = defineErrors({
 
 export async function createWarehouse(trx, user, input) {
   await assertUnique(trx, warehouseRepository, input, UNIQUE_NAME);
-  const warehouse = await createRecord(trx, user, warehouseRepository, input);
+  const warehouse = await createRecord(trx, user, warehouseRepository, {
+    ...warehouseRecord.defaults,
+    ...input,
+  });
   const revisions = Object.entries(SYSTEM_BIN_CODES).map(([kind, code]) => ({
     before: null,
     after: {

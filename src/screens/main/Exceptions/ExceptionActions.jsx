@@ -39,6 +39,7 @@ export default function ExceptionActions({exception, onDecline}) {
     approve: {
       successMessage: t('approvedToast', {
         number: refNumber ?? t('unorderedGoods'),
+        context: exception.transaction?.type,
       }),
     },
     post: {

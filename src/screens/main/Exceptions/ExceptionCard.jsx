@@ -1,3 +1,4 @@
+import {THRESHOLD_TYPES} from '@aisleworks/domain/features/inventory/approvalThreshold.js';
 import {pick} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import Badge from '../../../components/base/Badge.jsx';
@@ -17,6 +18,7 @@ import {
 } from '../../../utils/format.js';
 import ExceptionActions from './ExceptionActions.jsx';
 import ReceiptLines from './ReceiptLines.jsx';
+import VarianceLines from './VarianceLines.jsx';
 
 const KIND_ICONS = {
   approval: 'progress-clock',
@@ -39,6 +41,14 @@ function describeSubject(state, {itemId, lotOrSerial, transaction}, lines) {
     : describeTransaction(state, {...transaction, lines});
 }
 
+function ApprovalLines({exception: {transaction, refNumber}}) {
+  return THRESHOLD_TYPES.includes(transaction.type) ? (
+    <VarianceLines transaction={transaction} />
+  ) : (
+    <ReceiptLines receipt={transaction} hasOrder={Boolean(refNumber)} />
+  );
+}
+
 export default function ExceptionCard({exception, onDecline}) {
   const {t} = useTranslation('exceptions');
   const {state} = useWarehouse();
@@ -50,6 +60,7 @@ export default function ExceptionCard({exception, onDecline}) {
   const {title, detail} = describeSubject(state, exception, lines);
   const message = t(`messages.${kind}`, {
     ...pick(details, ['binCode', 'otherCode', 'orderNumber']),
+    context: transaction?.type,
     lotOrSerial,
     error: (details.error ?? t('messages.neverSent'))
       .trim()
@@ -84,10 +95,7 @@ export default function ExceptionCard({exception, onDecline}) {
         <Notice tone={isOpen ? 'warning' : 'neutral'} message={message} />
       )}
       {isOpen && kind === 'approval' ? (
-        <ReceiptLines
-          receipt={transaction}
-          hasOrder={Boolean(exception.refNumber)}
-        />
+        <ApprovalLines exception={exception} />
       ) : (
         <TransactionLines lines={lines} />
       )}

@@ -14,8 +14,9 @@ export const EXCEPTIONS_ICON = 'account-alert-outline';
 function DeclineDialog({exception, onClose}) {
   const {t} = useTranslation('exceptions');
   const dispatch = useDispatch();
+  const context = exception.transaction.type;
 
-  async function declineReceipt(reason) {
+  async function declineApproval(reason) {
     const {transaction} = await dispatch(
       sendWrite(buildResolveRequest(exception, {action: 'decline', reason})),
     );
@@ -23,17 +24,20 @@ function DeclineDialog({exception, onClose}) {
       throw createError('ALREADY_DONE');
     }
     showSuccessToast(
-      t('declinedToast', {number: exception.refNumber ?? t('unorderedGoods')}),
+      t('declinedToast', {
+        context,
+        number: exception.refNumber ?? t('unorderedGoods'),
+      }),
     );
   }
 
   return (
     <ReasonDialog
-      title={t('declineTitle')}
-      message={t('declineMessage', {name: exception.userName})}
-      presets={t('declinePresets', {returnObjects: true})}
+      title={t('declineTitle', {context})}
+      message={t('declineMessage', {context, name: exception.userName})}
+      presets={t('declinePresets', {context, returnObjects: true})}
       submitLabel={t('actions.decline')}
-      onSubmit={declineReceipt}
+      onSubmit={declineApproval}
       onClose={onClose}
     />
   );

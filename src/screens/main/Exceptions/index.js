@@ -1,7 +1,7 @@
 import ExceptionCountCard from './ExceptionCountCard.jsx';
 import ExceptionListScreen, {EXCEPTIONS_ICON} from './ExceptionListScreen.jsx';
 
-const permission = 'manage';
+const permission = 'supervise';
 
 export default {
   screens: [{name: 'Exceptions', component: ExceptionListScreen, permission}],

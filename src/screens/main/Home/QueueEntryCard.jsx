@@ -9,7 +9,10 @@ import TransactionLines from '../../../components/records/TransactionLines.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {findSession} from '../../../redux/auth/authSlice.js';
-import {isFailing} from '../../../redux/queue/queueDependencies.js';
+import {
+  isAboveThreshold,
+  isFailing,
+} from '../../../redux/queue/queueDependencies.js';
 import {describeTransaction} from '../../../utils/describeStock.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
@@ -61,6 +64,9 @@ export default function QueueEntryCard({entry, isBlocked}) {
         ))}
       {isFailing(entry) && (
         <AppText variant="caption">{t('queue.failing')}</AppText>
+      )}
+      {isAboveThreshold(entry) && (
+        <AppText variant="caption">{t('common:aboveThreshold')}</AppText>
       )}
       {isBlocked && <AppText variant="caption">{t('queue.blocked')}</AppText>}
       {!hasSession && (

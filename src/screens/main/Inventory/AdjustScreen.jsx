@@ -11,6 +11,8 @@ import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx'
 import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
 import useScanTask from '../../../hooks/scan/useScanTask.js';
 import {describePallet} from '../../../utils/describeStock.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {getAdjustmentReasons} from '../../../utils/adjustmentReasons.js';
 import useBinTaskProps from './useBinTaskProps.jsx';
 
 /** Adds stock as the route `AddStock`, and removes it as `RemoveStock`. */
@@ -18,6 +20,7 @@ export default function AdjustScreen({route: {name}}) {
   const {t} = useTranslation('inventory');
   const isAdding = name === 'AddStock';
   const scan = useScanTask(isAdding ? addStockTask : removeStockTask, {name});
+  const reasons = getAdjustmentReasons(useWarehouse().company);
   const [isAskingReason, setIsAskingReason] = useState(false);
 
   function getValues({binQty, line: {qty = 0} = {}}) {
@@ -52,7 +55,11 @@ export default function AdjustScreen({route: {name}}) {
       {isAskingReason && (
         <ReasonDialog
           title={t(`${name}.reasonTitle`)}
-          presets={t(`${name}.reasons`, {returnObjects: true})}
+          presets={
+            isAdding
+              ? reasons.stockAdditionReasons
+              : reasons.stockRemovalReasons
+          }
           submitLabel={t(`${name}.title`)}
           initialReason={scan.draft.reason}
           onSubmit={confirmAdjustment}

@@ -8,7 +8,6 @@ import {
   listUncountedRows,
   summarizeCount,
 } from '@aisleworks/domain/features/inventory/countSummary.js';
-import {setStock} from '@aisleworks/domain/scanning/scanTask.js';
 import {zip} from 'es-toolkit';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -26,8 +25,7 @@ import {
   formatQtyChange,
   joinDetails,
 } from '../../../utils/format.js';
-import useBinTaskProps from './useBinTaskProps.jsx';
-import useMoveSerialAction from './useMoveSerialAction.js';
+import useCountProps from './useCountProps.js';
 
 const MAX_LISTED_ROW_COUNT = 8;
 
@@ -50,7 +48,6 @@ function CountSummary({context}) {
 export default function CountScreen() {
   const {t} = useTranslation('inventory');
   const scan = useScanTask(countTask, {name: 'count'});
-  const errorAction = useMoveSerialAction(scan);
   // Kept from when the question was asked, so that stock which arrives meanwhile is never zeroed.
   const [uncountedRows, setUncountedRows] = useState(null);
   const {context, draft} = scan;
@@ -83,29 +80,16 @@ export default function CountScreen() {
       line ? formatQtyChange(subtractDecimals(line.qty, binQty)) : '–',
     ]);
 
-  const screenProps = useBinTaskProps(
-    {...scan, errorAction},
-    {
-      screenName: 'Count',
-      acceptsOtherItems: true,
-      getValues,
-      // A typed quantity is a new count of the line, so it also renews the expected quantity.
-      editorProps: {
-        allowsZero: true,
-        onSubmit: stock =>
-          scan.changeDraft(currentContext =>
-            setStock(countTask, currentContext, stock),
-          ),
-      },
-      footer: (
-        <AppButton
-          label={t('Count.confirm')}
-          disabled={listBinRows(context).length === 0}
-          onPress={finishCount}
-        />
-      ),
-    },
-  );
+  const screenProps = useCountProps(scan, {
+    getValues,
+    footer: (
+      <AppButton
+        label={t('Count.confirm')}
+        disabled={listBinRows(context).length === 0}
+        onPress={finishCount}
+      />
+    ),
+  });
   return (
     <>
       <ScanTaskScreen

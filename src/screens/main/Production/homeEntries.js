@@ -88,7 +88,6 @@ export default {
         {name: 'qty', label: t('home:columns.toIssue'), type: 'number'},
         {
           name: 'availableQty',
-          label: t('items:available'),
           type: 'number',
           render: ({itemId, order}) =>
             formatQty(getAvailableQty(state, {itemId, refId: order.id}, today)),

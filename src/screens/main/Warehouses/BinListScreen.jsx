@@ -62,6 +62,7 @@ export default function BinListScreen({navigation}) {
           width: 110,
           isSecondary: true,
         })),
+        {name: 'countedAt', type: 'timestamp'},
         {name: 'itemCount', type: 'number'},
       ]}
       filters={[createChoiceFilter(kindColumn)]}

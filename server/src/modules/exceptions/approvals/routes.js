@@ -8,6 +8,10 @@ import {
   declineTransaction,
 } from '../../ledger/posting/approvals.js';
 import {
+  approvalPreviewSchema,
+  previewApproval,
+} from '../../ledger/posting/previewApproval.js';
+import {
   findTransactions,
   presentTransaction,
 } from '../../ledger/queries/transactions.js';
@@ -17,9 +21,20 @@ import {resolveExceptions} from '../repository.js';
 const DECISIONS = {approve: approveTransaction, decline: declineTransaction};
 
 export default function registerApprovalRoutes(app) {
+  app.get('/stock-txns/:id/preview', {
+    config: {permission: 'supervise'},
+    schema: {
+      summary: 'Calculate what approving a transaction would post now',
+      params: idParamsSchema,
+      response: {200: approvalPreviewSchema},
+    },
+    handler: ({user, params}) =>
+      runInTransaction(app.db, trx => previewApproval(trx, user, params.id)),
+  });
+
   for (const [action, applyDecision] of Object.entries(DECISIONS)) {
     app.post(`/stock-txns/:id/${action}`, {
-      config: {permission: 'manage'},
+      config: {permission: 'supervise'},
       schema: {
         summary: `Decide a transaction that awaits approval: ${action}`,
         params: idParamsSchema,

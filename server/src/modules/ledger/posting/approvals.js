@@ -4,7 +4,7 @@ import {AWAITING_APPROVAL} from '@aisleworks/domain/ledger/records.js';
 import {findTransactions} from '../queries/transactions.js';
 import {postAllOrThrow} from './postStockTransactions.js';
 
-async function lockUndecidedTransaction(trx, id) {
+export async function lockUndecidedTransaction(trx, id) {
   const [storedTransaction] = await findTransactions(trx, [id], {lock: true});
   if (!storedTransaction) {
     throw createError('NOT_FOUND', {label: 'stock action'});
@@ -17,18 +17,21 @@ async function lockUndecidedTransaction(trx, id) {
   return storedTransaction;
 }
 
+/** Returns the input that evaluates a stored transaction at its original time, also when its clock was ahead. */
+export function getTimedPayload({payload, createdAt, postedAt}) {
+  return {...payload, createdAt: createdAt < postedAt ? createdAt : postedAt};
+}
+
 /** Evaluates a transaction again with the manager's authority, and posts it under its author. */
 export async function approveTransaction(trx, manager, id) {
-  const {payload, createdAt, userId, userName} = await lockUndecidedTransaction(
-    trx,
-    id,
-  );
+  const storedTransaction = await lockUndecidedTransaction(trx, id);
+  const {userId, userName} = storedTransaction;
   await trx('stock_txns').where({id}).delete();
   const author = {...manager, id: userId, name: userName};
   await postAllOrThrow(
     trx,
     author,
-    [{...payload, createdAt, overReceiptConfirmed: true}],
+    [{...getTimedPayload(storedTransaction), overReceiptConfirmed: true}],
     {isApproved: true},
   );
   await trx('stock_txns').where({id}).update({decidedById: manager.id});

@@ -34,6 +34,15 @@ export async function markDiscarded(trx, {id, type, warehouseId, userId}) {
   return status;
 }
 
+/** Withdraws a count from approval. Returns false when it has been decided meanwhile. */
+export async function markSuperseded(trx, id) {
+  return (
+    (await trx(TRANSACTION_TABLE.table)
+      .where({id, status: AWAITING_APPROVAL})
+      .update({status: 'superseded'})) > 0
+  );
+}
+
 export async function insertTransactions(trx, transactions) {
   await insertRows(
     trx,

@@ -2,16 +2,19 @@ import {foldCase} from '@aisleworks/domain/common/codes.js';
 import {
   codeField,
   createRecordSchema,
+  timestampField,
 } from '@aisleworks/domain/common/fields.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {binRangeSchema} from '@aisleworks/domain/features/warehouses/binRange.js';
 import {binInputSchema} from '@aisleworks/domain/features/warehouses/warehouses.js';
 import {BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
+import {keyBy} from 'es-toolkit';
 import {z} from 'zod';
 import {runInTransaction} from '../../../database/connection.js';
 import {createEnumFilter, defineFilters} from '../../../records/filters.js';
 import {registerRecordRoutes} from '../../../records/recordRoutes.js';
 import {countBinItems} from '../../ledger/queries/balances.js';
+import {fetchWithLastCount} from '../../ledger/queries/binCounts.js';
 import {binRepository} from './repository.js';
 import {createBin, createBinRange, deleteBin, updateBin} from './service.js';
 
@@ -26,6 +29,7 @@ export default function registerBinRoutes(app) {
       kind: z.enum(BIN_KINDS),
       deleted: z.boolean(),
       itemCount: z.int(),
+      countedAt: timestampField.nullable(),
     }),
     ...defineFilters({
       code: {
@@ -35,12 +39,18 @@ export default function registerBinRoutes(app) {
       kind: createEnumFilter(BIN_KINDS),
     }),
     async presentRecords(db, user, bins) {
-      const countsByBinId = await countBinItems(
-        db,
-        bins.map(bin => bin.id),
+      const ids = bins.map(bin => bin.id);
+      const countsByBinId = await countBinItems(db, ids);
+      const lastCountsById = keyBy(
+        await fetchWithLastCount(
+          db,
+          db('bins').select('id').whereIn('id', ids),
+        ),
+        bin => bin.id,
       );
       return bins.map(bin => ({
         ...bin,
+        countedAt: lastCountsById[bin.id]?.countedAt ?? null,
         itemCount: countsByBinId.get(bin.id) ?? 0,
       }));
     },

@@ -1,0 +1,38 @@
+import {COUNT_CLASSES} from '@aisleworks/domain/features/counts/itemClasses.js';
+import {useTranslation} from 'react-i18next';
+import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
+
+export default function ItemClassListScreen() {
+  const {t} = useTranslation('counts');
+  return (
+    <RecordListScreen
+      title={t('classes.listTitle')}
+      subtitle={useWarehouse().warehouse.name}
+      url="/item-classes"
+      defaultSort="-movedValue"
+      presets={[
+        {value: 'all', label: t('common:all')},
+        ...COUNT_CLASSES.map(countClass => ({
+          value: countClass,
+          label: t('classes.name', {countClass}),
+          params: {countClass},
+        })),
+      ]}
+      columns={[
+        {name: 'sku', type: 'code', isSortable: true},
+        {name: 'itemName', width: 280, isSortable: true},
+        {name: 'countClass', width: 80},
+        {name: 'movedValue', type: 'money', isSortable: true},
+      ]}
+      describeCount={({count}) => t('common:stock.items', {count})}
+      getKey={row => row.itemId}
+      getRoute={({itemId}) => ['Item', {id: itemId}]}
+      empty={{
+        icon: 'sort-alphabetical-variant',
+        title: t('classes.empty'),
+        message: t('classes.hint'),
+      }}
+    />
+  );
+}
