@@ -27,6 +27,7 @@ const LIST_FILTERS = [
   'category',
   'code',
   'columns',
+  'countClass',
   'deleted',
   'dryRun',
   'format',

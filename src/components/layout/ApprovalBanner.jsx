@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -6,12 +6,15 @@ import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {isAboveThreshold} from '../../redux/queue/queueDependencies.js';
 import {updateEntries} from '../../redux/queue/queueSlice.js';
 import {describeTransaction} from '../../utils/describeStock.js';
+import {hideToast} from '../../utils/toasts.js';
 import Notice from '../base/Notice.jsx';
 
 function ApprovalNotice({transaction}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {title} = describeTransaction(useWarehouse().state, transaction);
+  // The toast that reported the action as saved may still be showing.
+  useEffect(hideToast, [transaction.id]);
   return (
     <Notice
       tone="warning"

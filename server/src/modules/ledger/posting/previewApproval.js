@@ -92,7 +92,10 @@ export async function previewApproval(trx, user, id) {
     isQueued: true,
     isApproved: true,
   });
-  const lines = describeEntries(state, transaction, {entries, occurredAt});
+  const lines = describeEntries(state, transaction, {
+    entries: entries.filter(entry => entry.qty > 0),
+    occurredAt,
+  });
   return {
     lines: sortBy(lines, [line => -Math.abs(line.valueChange)]),
     valueChange: sumDecimals(lines, line => line.valueChange),
