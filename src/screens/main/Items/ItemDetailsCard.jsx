@@ -52,6 +52,7 @@ export default function ItemDetailsCard({item}) {
               'currentRevision',
               item.currentRevision || t('items:noRevision'),
             )}
+            {renderRow('reorderPoint', formatQty(item.reorderPoint))}
             {renderRow('leadTimeDays')}
             {renderRow('supplierCode')}
             <RecordLinkRow {...buildSupplierLink(details)} />

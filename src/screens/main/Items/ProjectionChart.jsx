@@ -18,13 +18,17 @@ const TIME_SPAN_RATIO = 1.2;
 
 function ProjectionPlot({projection: {openingQty, points}, reorderPoint}) {
   const {t} = useTranslation('items');
-  const steps = [{date: points[0].date, qty: openingQty}, ...points];
   const start = dayjs(points[0].date);
   const dayCount = dayjs(points.at(-1).date).diff(start, 'day');
   const end = start.add(
     Math.max(MIN_DAY_COUNT, Math.ceil(dayCount * TIME_SPAN_RATIO)),
     'day',
   );
+  const steps = [
+    {date: start, qty: openingQty},
+    ...points,
+    {date: end, qty: points.at(-1).qty},
+  ];
   const dateFormat = end.diff(start, 'year') > 0 ? 'MMM YYYY' : 'D MMM';
   const quantities = [0, reorderPoint, ...steps.map(step => step.qty)];
   const lowestPoint = minBy(points, point => point.qty);

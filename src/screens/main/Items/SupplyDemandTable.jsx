@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
+import Badge from '../../../components/base/Badge.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import QueryTable from '../../../components/pages/QueryTable.jsx';
 import useLayout from '../../../hooks/session/useLayout.js';
@@ -29,6 +30,21 @@ export default function SupplyDemandTable({query}) {
     );
   }
 
+  function renderStatus({status, qtyShort}) {
+    if (qtyShort === undefined) {
+      return status && <StatusBadge status={status} />;
+    }
+    return qtyShort > 0 ? (
+      <Badge
+        tone="danger"
+        icon="arrow-down"
+        label={t('short', {qty: formatQty(qtyShort)})}
+      />
+    ) : (
+      <Badge tone="success" icon="check" label={t('reserved')} />
+    );
+  }
+
   return (
     <QueryTable
       title={t('changes')}
@@ -54,7 +70,7 @@ export default function SupplyDemandTable({query}) {
         {
           name: 'status',
           width: 130,
-          render: ({status}) => status && <StatusBadge status={status} />,
+          render: renderStatus,
         },
         {
           name: 'qtyChange',

@@ -58,6 +58,11 @@ test('the projection runs through open orders by date, and names only those that
       [getDate(30), 'purchaseOrder', 7, 0.9, false],
     ],
   );
+  // The 14 in stock go to the orders by age: 0.1, 13.9 of 30, and none of 6.
+  assert.deepEqual(
+    rows.map(row => row.qtyShort),
+    [0, undefined, 16.1, 6, undefined],
+  );
   assert.deepEqual(
     points.map(point => point.qty),
     [13.9, -0.1, -6.1, 0.9],

@@ -15,6 +15,10 @@ const rowSchema = z.object({
   dueDate: z.iso.date().nullable(),
   date: z.iso.date(),
   qtyChange: z.number(),
+  qtyShort: z
+    .number()
+    .optional()
+    .describe('The part of a demand that is neither reserved nor picked'),
   projectedQty: z.number(),
 });
 

@@ -2,8 +2,11 @@ import {hasPermission} from '@aisleworks/domain/common/roles.js';
 import {projectStock} from '@aisleworks/domain/features/planning/projection.js';
 import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
-import {omit} from 'es-toolkit';
 import {findOpenSupply} from '../../reservations/arrivals.js';
+import {distributeQty} from '@aisleworks/domain/ledger/lines.js';
+import {getQtyWaiting} from '@aisleworks/domain/ledger/reservations.js';
+import {groupBy, omit} from 'es-toolkit';
+import {findOrderReservations} from '../../ledger/queries/reservations.js';
 import {selectPositions} from '../repository.js';
 
 const MAX_ROW_COUNT = 500;
@@ -43,6 +46,30 @@ function redactRow(user, row) {
     : omit(row, ['refId', 'refLineId', 'number', 'partnerName', 'status']);
 }
 
+const isDemand = row => row.qtyChange < 0;
+
+/** Returns the first MAX_ROW_COUNT `rows`, with `qtyShort` on demands. An order's last rows are short first. */
+async function listFirstRows(trx, itemId, rows) {
+  const listedRows = rows.slice(0, MAX_ROW_COUNT);
+  const rowsByRefId = groupBy(rows.filter(isDemand), row => row.refId);
+  const reservationsById = await findOrderReservations(
+    trx,
+    listedRows.filter(isDemand).map(({refId}) => ({refId, itemId})),
+  );
+  const qtyByRow = new Map(
+    [...reservationsById.values()].flatMap(reservation =>
+      distributeQty(
+        getQtyWaiting(reservation),
+        rowsByRefId[reservation.refId].toReversed(),
+        row => -row.qtyChange,
+      ).portions.map(({target, qty}) => [target, qty]),
+    ),
+  );
+  return listedRows.map(row =>
+    isDemand(row) ? {...row, qtyShort: qtyByRow.get(row) ?? 0} : row,
+  );
+}
+
 /** Returns the item's open supply and demand, running from the stock that planning counts. */
 export async function readProjection(trx, {user, scope, record: {id: itemId}}) {
   const {warehouseId, today} = scope;
@@ -70,6 +97,8 @@ export async function readProjection(trx, {user, scope, record: {id: itemId}}) {
     openingQty,
     points,
     rowCount: rows.length,
-    rows: rows.slice(0, MAX_ROW_COUNT).map(row => redactRow(user, row)),
+    rows: (await listFirstRows(trx, itemId, rows)).map(row =>
+      redactRow(user, row),
+    ),
   };
 }
