@@ -34,12 +34,16 @@ export function formatQtyChange(qty) {
   return qty === 0 ? '0' : `${qty > 0 ? '+' : '−'}${formatQty(Math.abs(qty))}`;
 }
 
+export function formatFullTimestamp(timestamp) {
+  return dayjs(timestamp).format(`${DATE_FORMAT}, HH:mm`);
+}
+
 /** Formats a timestamp in the device's zone, without the date when it is today. */
 export function formatTimestamp(timestamp) {
   const time = dayjs(timestamp);
-  return time.format(
-    time.isSame(dayjs(), 'day') ? 'HH:mm' : `${DATE_FORMAT}, HH:mm`,
-  );
+  return time.isSame(dayjs(), 'day')
+    ? time.format('HH:mm')
+    : formatFullTimestamp(timestamp);
 }
 
 /** One comma before three digits may be a decimal comma or a group separator. */

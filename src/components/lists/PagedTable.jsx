@@ -8,6 +8,7 @@ import QueryStatus from '../base/QueryStatus.jsx';
 import {ListStyleContext} from '../layout/CardList.jsx';
 import TableHeader from './TableHeader.jsx';
 import TableRow, {useRowHeight} from './TableRow.jsx';
+import useFittedColumns from './useFittedColumns.js';
 
 /**
  * The virtualized table of a `usePagedList` `query`, which fills the screen. It scrolls sideways when
@@ -15,7 +16,7 @@ import TableRow, {useRowHeight} from './TableRow.jsx';
  */
 export default function PagedTable({
   label,
-  columns,
+  columns: chosenColumns,
   query,
   getKey,
   getRoute,
@@ -26,6 +27,7 @@ export default function PagedTable({
   ...headerProps
 }) {
   const screenStyle = useContext(ListStyleContext);
+  const columns = useFittedColumns(chosenColumns, query.data);
   const rowHeight = useRowHeight();
   const hasRows = query.data?.length > 0;
 

@@ -1,6 +1,7 @@
+import {sumBy} from 'es-toolkit';
 import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import useLayout from '../../hooks/session/useLayout.js';
 import {colors, metrics} from '../../utils/theme.js';
 import AppButton from '../base/AppButton.jsx';
@@ -11,8 +12,29 @@ import RecordSummary from './RecordSummary.jsx';
 import RowFrame from './RowFrame.jsx';
 import TableHeader from './TableHeader.jsx';
 import TableRow from './TableRow.jsx';
+import useFittedColumns from './useFittedColumns.js';
 
 const MAX_ADDED_ROW_COUNT = 100;
+const MIN_TEXT_COLUMN_WIDTH = 80;
+
+/** Scrolls sideways when the figures leave the other `columns` too little room. */
+function Table({title, columns, children}) {
+  const minWidth = sumBy(
+    columns,
+    column => column.minWidth ?? Math.min(column.width, MIN_TEXT_COLUMN_WIDTH),
+  );
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.fill}>
+      <View role="table" aria-label={title} style={[styles.table, {minWidth}]}>
+        <TableHeader columns={columns} />
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
 
 /**
  * A card of `records` within a page: a table in a wide window, and rows of RecordSummary on a phone.
@@ -34,7 +56,7 @@ export default function RecordTable({
   const {t} = useTranslation('lists');
   const {isWide} = useLayout();
   const isInGrid = useContext(CardGridContext);
-  const columns = useColumns(declaredColumns);
+  const columns = useFittedColumns(useColumns(declaredColumns), records);
   const [rowCount, setRowCount] = useState(initialRowCount);
   const addedRowCount = Math.min(
     records.length - rowCount,
@@ -64,8 +86,9 @@ export default function RecordTable({
     );
   }
 
+  const rows = records.slice(0, rowCount).map(renderRow);
   return (
-    <View style={[cardStyles.card, styles.card, isInGrid && styles.inGrid]}>
+    <View style={[cardStyles.card, styles.card, isInGrid && styles.fill]}>
       {title ? (
         <View style={styles.heading}>
           <AppText
@@ -86,11 +109,14 @@ export default function RecordTable({
         </View>
       ) : null}
       {records.length > 0 ? (
-        <View
-          style={styles.rows}
-          {...(isWide && {role: 'table', 'aria-label': title})}>
-          {isWide && <TableHeader columns={columns} />}
-          {records.slice(0, rowCount).map(renderRow)}
+        <View style={styles.rows}>
+          {isWide ? (
+            <Table title={title} columns={columns}>
+              {rows}
+            </Table>
+          ) : (
+            rows
+          )}
         </View>
       ) : (
         <AppText color={colors.muted} style={styles.message}>
@@ -113,7 +139,8 @@ export default function RecordTable({
 
 const styles = StyleSheet.create({
   card: {overflow: 'hidden'},
-  inGrid: {flexGrow: 1},
+  fill: {flexGrow: 1},
+  table: {width: 0, flexGrow: 1},
   heading: {
     minHeight: metrics.touchTarget,
     flexDirection: 'row',

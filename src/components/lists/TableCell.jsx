@@ -3,14 +3,18 @@ import AppText from '../base/AppText.jsx';
 
 /** One cell in the share of the row that its `column` declares. A string is shown on one line. */
 export default function TableCell({
-  column: {width, isNumeric, isBold},
+  column: {width, minWidth, isNumeric, isBold},
   children,
   ...props
 }) {
   return (
     <View
       role="cell"
-      style={[styles.cell, {flex: width}, isNumeric && styles.numericCell]}
+      style={[
+        styles.cell,
+        {flex: width, minWidth},
+        isNumeric && styles.numericCell,
+      ]}
       {...props}>
       {typeof children === 'string' ? (
         <AppText

@@ -5,11 +5,11 @@ import useWarehouse from '../../hooks/session/useWarehouse.js';
 import i18n from '../../locales/i18n.js';
 import {
   formatDate,
+  formatFullTimestamp,
   formatMoney,
   formatPercent,
   formatQty,
   formatQtyChange,
-  formatTimestamp,
   formatUnitPrice,
   joinDetails,
 } from '../../utils/format.js';
@@ -20,6 +20,7 @@ import StatusBadge from '../base/StatusBadge.jsx';
 // A column is `{name, label, type, width, isSortable, isHidden, isSecondary, permission, valueLabels, render}`.
 // - `name` is a field or dotted path of the record, and the server's name of the sort and the sum.
 // - `width` is its share of the table, and about its smallest width in pixels.
+// - `minWidth` keeps a badge or button whole when long figures take room from the other columns.
 // - `isHidden` leaves it out until the user chooses it; `isSecondary` does so in a window under 1,280 px.
 // - `exportLabel` heads its values in a file, when `label` describes what `render` shows.
 // - `render(record)` replaces the formatted value with a string or an element.
@@ -45,7 +46,7 @@ const COLUMN_TYPES = {
   date: {width: 110, formatValue: formatDate, exportType: 'date'},
   timestamp: {
     width: 150,
-    formatValue: formatTimestamp,
+    formatValue: formatFullTimestamp,
     exportType: 'timestamp',
   },
 };
@@ -56,6 +57,7 @@ export function createStatusColumn(statuses, overrides) {
     name: 'status',
     label: i18n.t('fields.status'),
     width: 115,
+    minWidth: 112,
     isSortable: true,
     valueLabels: Object.fromEntries(
       statuses.map(status => [status, i18n.t(`status.${status}`)]),
