@@ -24,6 +24,20 @@ test("an item's page projects its stock, takes a photo that pickers see, and kee
   ]);
   const app = await openPage('manager', `/Item?id=${item.id}`);
   await app.page.getByRole('img', {name: /starts at 10.*ends at 6/}).waitFor();
+  await findRow(app, order.number).getByText('Reserved').click();
+  const stockCells = app.page
+    .getByRole('table', {name: 'Stock of these items'})
+    .getByRole('cell');
+  await stockCells.first().waitFor();
+  assert.deepEqual(await stockCells.allInnerTexts(), [
+    item.sku,
+    item.name,
+    '10',
+    '4',
+    '6',
+    '0',
+  ]);
+  await app.pressButton('Back');
 
   const chooser = app.page.waitForEvent('filechooser');
   await app.pressButton('Add a photo');

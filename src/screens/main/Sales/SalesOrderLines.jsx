@@ -7,8 +7,10 @@ import {useTranslation} from 'react-i18next';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import PromiseBadge from '../../../components/lines/PromiseBadge.jsx';
+import useLayout from '../../../hooks/session/useLayout.js';
 import {formatQty} from '../../../utils/format.js';
 import LineCard from './LineCard.jsx';
+import OrderItemStockTable from './OrderItemStockTable.jsx';
 import {TrackingText} from './OrderStockCard.jsx';
 import PricedLines from './PricedLines.jsx';
 import PutBackNotice from './PutBackNotice.jsx';
@@ -37,6 +39,7 @@ function listQuantities(t, status) {
 
 export default function SalesOrderLines({order}) {
   const {t} = useTranslation('sales');
+  const {isWide} = useLayout();
   const {status, lines, pickedStock} = order;
   const isUnshipped = UNSHIPPED_STATUSES.includes(status);
   const quantities = listQuantities(t, status);
@@ -63,7 +66,7 @@ export default function SalesOrderLines({order}) {
       />
     );
 
-  return (
+  const lineList = (
     <PricedLines
       records={listChargedLines(order)}
       header={<PutBackNotice order={order} />}
@@ -109,5 +112,11 @@ export default function SalesOrderLines({order}) {
         </LineCard>
       )}
     />
+  );
+  return (
+    <>
+      {lineList}
+      {isWide && isUnshipped && <OrderItemStockTable order={order} />}
+    </>
   );
 }

@@ -1,0 +1,54 @@
+import {MAX_ID_LIST_LENGTH} from '@aisleworks/domain/common/limits.js';
+import {keyBy, sortBy, uniqBy} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import {getValueLabels} from '../../../components/lists/columns.jsx';
+import {
+  getItemRoute,
+  LINE_ITEM_COLUMNS,
+} from '../../../components/pages/itemColumns.js';
+import QueryTable from '../../../components/pages/QueryTable.jsx';
+import useResource from '../../../hooks/records/useResource.js';
+import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
+
+/** The warehouse's figures for the items of `order`, those of short lines first. */
+export default function OrderItemStockTable({order: {lines, warehouseId}}) {
+  const {t} = useTranslation();
+  const itemLines = uniqBy(
+    sortBy(lines, [line => Number(line.qtyReserved >= line.qtyOrdered)]),
+    line => line.itemId,
+  );
+  const listedLines = itemLines.slice(0, MAX_ID_LIST_LENGTH);
+  const query = useResource('/availability', {
+    params: {warehouseId, itemIds: listedLines.map(line => line.itemId).join()},
+    pollingInterval: usePollingInterval(true),
+  });
+  const outlooksByItemId = keyBy(
+    query.data?.data ?? [],
+    outlook => outlook.itemId,
+  );
+  const records = listedLines.map(({itemId, sku, itemName}) => ({
+    itemId,
+    sku,
+    itemName,
+    ...outlooksByItemId[itemId],
+  }));
+  return (
+    <QueryTable
+      title={t(
+        itemLines.length > listedLines.length
+          ? 'sales:order.firstItemStock'
+          : 'sales:order.itemStock',
+        {itemCount: listedLines.length},
+      )}
+      query={{...query, data: query.data && records}}
+      initialRowCount={10}
+      columns={[
+        ...LINE_ITEM_COLUMNS,
+        ...Object.entries(getValueLabels('lines.figures')).map(
+          ([name, label]) => ({name, label, type: 'number'}),
+        ),
+      ]}
+      getRoute={getItemRoute}
+    />
+  );
+}
