@@ -75,7 +75,7 @@ test('a table’s sort, filter and columns live in the URL, export, and can be s
 
   await app.pressButton('Save view');
   await app.fillField('Name', 'Bravo by size');
-  await app.pressButton('Save');
+  await page.keyboard.press('Enter');
   await app.findButton('Delete view').waitFor();
   await app.pressButton('All', 'radio');
   await waitForFirstRow(app, 'L-60');
@@ -89,6 +89,7 @@ test('a table’s sort, filter and columns live in the URL, export, and can be s
   );
   await firstRow.press('Enter');
   await app.findButton('L-5', 'heading').waitFor();
+  await page.waitForFunction("document.title === 'L-5 · Aisleworks'");
 });
 
 test('a bulk action covers all matching rows except the unchecked one, and names each refusal', async () => {

@@ -33,6 +33,7 @@ import {selectProtocolError} from '../redux/syncSlice.js';
 import FirstSyncScreen from '../screens/auth/FirstSyncScreen.jsx';
 import SignInScreen from '../screens/auth/SignInScreen.jsx';
 import UpdateScreen from '../screens/auth/UpdateScreen.jsx';
+import {joinDetails} from '../utils/format.js';
 import {colors} from '../utils/theme.js';
 import FocusedWarehouseProvider from './FocusedWarehouseProvider.jsx';
 import {LINKING} from './linking.js';
@@ -45,7 +46,9 @@ const NAVIGATION_THEME = {
   ...DefaultTheme,
   colors: {...DefaultTheme.colors, background: colors.background},
 };
-const DOCUMENT_TITLE = {formatter: () => i18n.t('appName')};
+const DOCUMENT_TITLE = {
+  formatter: options => joinDetails(options?.title, i18n.t('appName')),
+};
 const HOME_STATE = {routes: [{name: 'Home'}]};
 
 function renderScreenLayout({navigation, children}) {

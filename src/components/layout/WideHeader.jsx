@@ -1,4 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../../utils/theme.js';
@@ -11,6 +12,9 @@ import ModuleSlot from './ModuleSlot.jsx';
 export default function WideHeader({title, subtitle, onBack, children}) {
   const {t} = useTranslation();
   const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  // Names the browser's tab and history entry.
+  useEffect(() => navigation.setOptions({title}), [navigation, title]);
   return (
     <HeaderBackground>
       <View style={styles.row}>

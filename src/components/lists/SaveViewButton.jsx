@@ -72,7 +72,14 @@ export default function SaveViewButton({params, savedView}) {
           submitLabel={t('common:save')}
           onSubmit={saveView}
           onClose={() => setIsNaming(false)}>
-          <TextField autoFocus name="name" label={t('common:fields.name')} />
+          {form => (
+            <TextField
+              autoFocus
+              name="name"
+              label={t('common:fields.name')}
+              onSubmitEditing={form.requestSubmit}
+            />
+          )}
         </FormDialog>
       )}
     </>
