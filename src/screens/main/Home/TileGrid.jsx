@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {sortBy} from 'es-toolkit';
+import {groupBy, sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/base/AppText.jsx';
@@ -13,10 +13,13 @@ import {colors, metrics} from '../../../utils/theme.js';
 
 const MIN_TILE_WIDTH = 165;
 
+/** With more entries, only floor tasks keep large tiles, and the others are grouped as in the side menu. */
+const MAX_TILE_COUNT = 12;
+
 /** A phone is mostly used on the floor, so those tiles come first. */
 const SECTIONS = ['floor', 'sell', 'supply', 'warehouse', 'top', 'company'];
 
-function Tile({entry}) {
+function Tile({entry, isCompact}) {
   const {label, icon, screen, params, isCountUrgent} = entry;
   const {t} = useTranslation('home');
   const navigation = useNavigation();
@@ -25,11 +28,18 @@ function Tile({entry}) {
     <Touchable
       aria-label={count > 0 ? `${t(label)}, ${count}` : t(label)}
       onPress={() => navigation.navigate(screen, params)}
-      style={styles.tile}>
-      <Icon name={icon} size={35} />
-      <AppText style={styles.label}>{t(label)}</AppText>
+      style={[styles.tile, isCompact && styles.compactTile]}>
+      <Icon name={icon} size={isCompact ? 22 : 35} />
+      <AppText style={[styles.label, isCompact && styles.compactLabel]}>
+        {t(label)}
+      </AppText>
       {count > 0 && (
-        <View style={[styles.count, isCountUrgent && styles.urgentCount]}>
+        <View
+          style={[
+            styles.count,
+            !isCompact && styles.cornerCount,
+            isCountUrgent && styles.urgentCount,
+          ]}>
           <AppText variant="label" color={colors.onPrimary}>
             {formatQty(count)}
           </AppText>
@@ -39,14 +49,10 @@ function Tile({entry}) {
   );
 }
 
-export default function TileGrid() {
+function TileRows({entries, isCompact}) {
   const width = useContentWidth();
-  const entries = sortBy(
-    useVisibleEntries('menuEntries').filter(entry => !entry.isWideOnly),
-    [entry => SECTIONS.indexOf(entry.section), entry => entry.position ?? 0],
-  );
   const columnCount = Math.max(
-    3,
+    isCompact ? 2 : 3,
     Math.floor(Math.min(width, metrics.wideContentWidth) / MIN_TILE_WIDTH),
   );
   return (
@@ -55,10 +61,37 @@ export default function TileGrid() {
         <View
           key={entry.label}
           style={[styles.cell, {width: `${99.99 / columnCount}%`}]}>
-          <Tile entry={entry} />
+          <Tile entry={entry} isCompact={isCompact} />
         </View>
       ))}
     </View>
+  );
+}
+
+export default function TileGrid() {
+  const {t} = useTranslation('home');
+  const entries = sortBy(
+    useVisibleEntries('menuEntries').filter(entry => !entry.isWideOnly),
+    [entry => SECTIONS.indexOf(entry.section), entry => entry.position ?? 0],
+  );
+  if (entries.length <= MAX_TILE_COUNT) {
+    return <TileRows entries={entries} />;
+  }
+  const {floor = [], ...officeSections} = groupBy(entries, ({section}) =>
+    section === 'top' ? 'company' : section,
+  );
+  return (
+    <>
+      <TileRows entries={floor} />
+      {Object.entries(officeSections).map(([name, sectionEntries]) => (
+        <View key={name} style={styles.section}>
+          <AppText role="heading" aria-level={2} variant="label">
+            {t(`menu.${name}`)}
+          </AppText>
+          <TileRows isCompact entries={sectionEntries} />
+        </View>
+      ))}
+    </>
   );
 }
 
@@ -75,12 +108,19 @@ const styles = StyleSheet.create({
     borderRadius: 20,
     backgroundColor: colors.surface,
   },
-
+  compactTile: {
+    minHeight: metrics.touchTarget,
+    flexDirection: 'row',
+    gap: 6,
+    paddingTop: 0,
+    paddingHorizontal: 10,
+    borderRadius: 14,
+  },
+  section: {gap: 6, marginTop: 4},
+  compactLabel: {flex: 1, textAlign: 'left'},
   label: {fontSize: 13, fontWeight: '700', textAlign: 'center'},
+  cornerCount: {position: 'absolute', top: 8, right: 8},
   count: {
-    position: 'absolute',
-    top: 8,
-    right: 8,
     minWidth: 24,
     minHeight: 24,
     alignItems: 'center',
