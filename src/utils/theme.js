@@ -65,6 +65,7 @@ export const metrics = {
   wideContentWidth: 1680,
   wideWindowWidth: 1024,
   wideGutter: 20,
+  largeWindowWidth: 1280,
   menuWidth: 224,
   // For a mouse in a wide window.
   denseControlHeight: 34,

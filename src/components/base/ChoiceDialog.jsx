@@ -29,6 +29,7 @@ export default function ChoiceDialog({
   value,
   emptyMessage,
   actions,
+  closeLabel,
   onChoose,
   onClose,
 }) {
@@ -138,6 +139,7 @@ export default function ChoiceDialog({
       hasList
       title={title}
       actions={actions}
+      closeLabel={closeLabel}
       onScan={chooseScannedOption}
       onKeyDown={handleDialogKey}
       onClose={onClose}>

@@ -1,19 +1,25 @@
 import {Children} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import useLayout from '../../hooks/session/useLayout.js';
 import {metrics} from '../../utils/theme.js';
 import {CardGridContext} from '../base/Card.jsx';
 
-/** Stacks its children on a phone, and sets them side by side in a wide window, in the ratio of `weights`. */
-export default function Columns({weights = [], children}) {
+/**
+ * Stacks its children on a phone, and sets them side by side in a wide window, in the ratio of `weights`.
+ * With `hasWideContent`, they stay stacked below `metrics.largeWindowWidth`.
+ */
+export default function Columns({weights = [], hasWideContent, children}) {
   const {isWide} = useLayout();
+  const {width} = useWindowDimensions();
+  const isRow =
+    isWide && (!hasWideContent || width >= metrics.largeWindowWidth);
   return (
-    <View style={[styles.stack, isWide && styles.row]}>
-      <CardGridContext value={isWide}>
+    <View style={[styles.stack, isRow && styles.row]}>
+      <CardGridContext value={isRow}>
         {Children.toArray(children).map((child, index) => (
           <View
             key={child.key}
-            style={[styles.stack, isWide && {flex: weights[index] ?? 1}]}>
+            style={[styles.stack, isRow && {flex: weights[index] ?? 1}]}>
             {child}
           </View>
         ))}

@@ -102,7 +102,7 @@ export default function ListToolbar({
           />
         )}
         {hasColumns && <ExportButton columns={view.columns} {...exportProps} />}
-        {actions}
+        {actions ? <ButtonRow style={styles.row}>{actions}</ButtonRow> : null}
       </ButtonRow>
       {!isWide && chips}
       {hasFilters ? (

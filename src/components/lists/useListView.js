@@ -1,8 +1,7 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {isString, omit, pick, pickBy} from 'es-toolkit';
 import {useWindowDimensions} from 'react-native';
-
-const SECONDARY_COLUMNS_WINDOW_WIDTH = 1280;
+import {metrics} from '../../utils/theme.js';
 
 /** Returns the names of the request params of one of a list's `filters`. */
 export function listFilterParamNames({name, isDateRange}) {
@@ -16,7 +15,7 @@ export function listFilterParamNames({name, isDateRange}) {
 export default function useListView({columns, presets, filters, defaultSort}) {
   const navigation = useNavigation();
   const routeParams = useRoute().params ?? {};
-  const hasRoom = useWindowDimensions().width >= SECONDARY_COLUMNS_WINDOW_WIDTH;
+  const hasRoom = useWindowDimensions().width >= metrics.largeWindowWidth;
   const filterNames = filters.flatMap(listFilterParamNames);
   const viewNames = ['filter', 'search', 'sort', 'columns', ...filterNames];
   const params = pickBy(

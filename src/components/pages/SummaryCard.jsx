@@ -41,5 +41,5 @@ export default function SummaryCard({
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center', gap: metrics.gap},
   titles: {flex: 1},
-  track: {width: 400},
+  track: {width: '46%', maxWidth: 400},
 });

@@ -123,7 +123,7 @@ export default function BatchListScreen({navigation, route}) {
         />
       )}
       {selectedBatch && (
-        <Columns>
+        <Columns hasWideContent>
           <RecordTable
             columns={listColumns(t)}
             records={batches}

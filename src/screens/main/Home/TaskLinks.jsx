@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: metrics.gap},
   link: {
     flexGrow: 1,
+    maxWidth: 220,
     minHeight: metrics.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

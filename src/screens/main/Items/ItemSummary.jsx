@@ -10,7 +10,7 @@ import {usePriceFormatter} from '../../../hooks/session/useMoneyFormatter.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
-import {joinDetails} from '../../../utils/format.js';
+import {formatQty, joinDetails} from '../../../utils/format.js';
 import ItemActions from './ItemActions.jsx';
 import useItemFigures from './useItemFigures.js';
 
@@ -61,7 +61,7 @@ export default function ItemSummary({item, lotOrSerial, balances}) {
       <ItemFigures item={item} lotOrSerial={lotOrSerial} balances={balances} />
       <KeyValueRow
         label={t('common:fields.reorderPoint')}
-        value={item.reorderPoint}
+        value={formatQty(item.reorderPoint)}
       />
       <KeyValueRow label={t('common:fields.barcode')} value={item.barcode} />
       <KeyValueRow

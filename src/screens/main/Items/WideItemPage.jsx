@@ -115,7 +115,9 @@ export default function WideItemPage({
             stockTable
           ) : (
             <>
-              <Columns weights={item.tracking === 'none' ? [1, 1] : [2, 3]}>
+              <Columns
+                hasWideContent={item.tracking !== 'none'}
+                weights={item.tracking === 'none' ? [1, 1] : [2, 3]}>
                 <ProjectionChart item={item} query={projectionQuery} />
                 {stockTable}
               </Columns>

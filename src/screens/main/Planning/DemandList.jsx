@@ -37,6 +37,7 @@ export function DemandDialog({row, onClose}) {
         }),
       })}
       onChoose={({record}) => navigation.navigate(...getDemandRoute(record))}
+      closeLabel={t('common:close')}
       onClose={onClose}
     />
   );

@@ -56,7 +56,7 @@ export default function BomListScreen({navigation}) {
         ]}
         columns={[
           {name: 'sku', type: 'code', isSortable: true},
-          {name: 'itemName', width: 220, isSortable: true},
+          {name: 'itemName', width: 190, isSortable: true},
           createStatusColumn(BOM_STATUSES),
           {name: 'releasedAt', type: 'timestamp', isSortable: true},
           {name: 'note', width: 220, isSecondary: true},

@@ -11,7 +11,12 @@ export default {
   screens: [
     {name: 'Replenish', component: ReplenishScreen, permission: 'moveStock'},
     {name: 'PickFaces', component: PickFaceListScreen, permission: 'manage'},
-    {name: 'PickFaceForm', component: PickFaceFormScreen, permission: 'manage'},
+    {
+      name: 'PickFaceForm',
+      component: PickFaceFormScreen,
+      parentScreen: 'PickFaces',
+      permission: 'manage',
+    },
   ],
   menuEntries: [
     {

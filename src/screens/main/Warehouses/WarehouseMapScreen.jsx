@@ -119,7 +119,7 @@ export default function WarehouseMapScreen({navigation}) {
           })}
         />
       )}
-      <Columns>
+      <Columns hasWideContent>
         <Card title={t('map.plan')} subtitle={t('map.hint')}>
           <WarehouseMap
             map={map}

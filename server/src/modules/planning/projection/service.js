@@ -2,11 +2,11 @@ import {hasPermission} from '@aisleworks/domain/common/roles.js';
 import {projectStock} from '@aisleworks/domain/features/planning/projection.js';
 import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
-import {findOpenSupply} from '../../reservations/arrivals.js';
 import {distributeQty} from '@aisleworks/domain/ledger/lines.js';
 import {getQtyWaiting} from '@aisleworks/domain/ledger/reservations.js';
 import {groupBy, omit} from 'es-toolkit';
 import {findOrderReservations} from '../../ledger/queries/reservations.js';
+import {findOpenSupply} from '../../reservations/arrivals.js';
 import {selectPositions} from '../repository.js';
 
 const MAX_ROW_COUNT = 500;
