@@ -1,3 +1,5 @@
+import {findKey} from 'es-toolkit';
+
 // prettier-ignore
 const ITEM_ROWS = [
   // sku, name, tracking, cost, price, reorder point, supplier, bin, opening quantity
@@ -32,6 +34,17 @@ const WEIGHTS_BY_SKU = {
   'GRS-400': 0.45, 'STR-110': 0.6, 'VLV-040': 0.4, 'CPL-040': 0.25, 'BRG-6205': 0.13, 'PMP-200': 18.5, 'KIT-200': 0.8,
 };
 
+const SKU_PREFIXES_BY_CATEGORY = {
+  Fasteners: ['BLT', 'NUT', 'WSH'],
+  Hoses: ['HOS', 'CLP', 'CPL', 'STR'],
+  Seals: ['SEL', 'GSK'],
+  Chemicals: ['SEA', 'GRS'],
+  Valves: ['VLV'],
+  'Pump parts': ['CAS', 'IMP', 'SFT', 'BRG', 'ROT', 'KIT'],
+  Electrical: ['MTR', 'FLT'],
+  Machines: ['GEN', 'PMP'],
+};
+
 export const DEMO_ITEMS = ITEM_ROWS.map(
   ([
     sku,
@@ -51,6 +64,9 @@ export const DEMO_ITEMS = ITEM_ROWS.map(
       unitCost,
       unitPrice,
       reorderPoint,
+      category: findKey(SKU_PREFIXES_BY_CATEGORY, prefixes =>
+        prefixes.includes(sku.split('-')[0]),
+      ),
       weightKg: WEIGHTS_BY_SKU[sku],
     },
     supplierName,
