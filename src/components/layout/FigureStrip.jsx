@@ -24,7 +24,11 @@ export default function FigureStrip({values}) {
           label={label}
           value={value}
           onPress={onPress}
-          style={isWide ? styles.wideCell : [styles.cell, hasLongText && styles.halfCell]}
+          style={
+            isWide
+              ? styles.wideCell
+              : [styles.cell, hasLongText && styles.halfCell]
+          }
           labelProps={{variant: 'label'}}
           valueProps={{variant: isWide ? 'title' : 'section'}}
         />

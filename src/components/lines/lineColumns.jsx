@@ -127,6 +127,7 @@ export function createPricingReader(readPricing) {
 export function createAmountColumn(getPricing) {
   return {
     name: 'amount',
+    minWidth: 136,
     width: 120,
     isNumeric: true,
     render: (line, currency) =>

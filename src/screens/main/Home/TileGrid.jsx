@@ -13,8 +13,9 @@ import {colors, metrics} from '../../../utils/theme.js';
 
 const MIN_TILE_WIDTH = 165;
 
-/** With more entries, only floor tasks keep large tiles, and the others are grouped as in the side menu. */
+/** With more entries, only the first LARGE_TILE_COUNT stay large, and the others are grouped as in the side menu. */
 const MAX_TILE_COUNT = 12;
+const LARGE_TILE_COUNT = 6;
 
 /** A phone is mostly used on the floor, so those tiles come first. */
 const SECTIONS = ['floor', 'sell', 'supply', 'warehouse', 'top', 'company'];
@@ -77,13 +78,14 @@ export default function TileGrid() {
   if (entries.length <= MAX_TILE_COUNT) {
     return <TileRows entries={entries} />;
   }
-  const {floor = [], ...officeSections} = groupBy(entries, ({section}) =>
-    section === 'top' ? 'company' : section,
+  const entriesBySection = groupBy(
+    entries.slice(LARGE_TILE_COUNT),
+    ({section}) => (section === 'top' ? 'company' : section),
   );
   return (
     <>
-      <TileRows entries={floor} />
-      {Object.entries(officeSections).map(([name, sectionEntries]) => (
+      <TileRows entries={entries.slice(0, LARGE_TILE_COUNT)} />
+      {Object.entries(entriesBySection).map(([name, sectionEntries]) => (
         <View key={name} style={styles.section}>
           <AppText role="heading" aria-level={2} variant="label">
             {t(`menu.${name}`)}

@@ -36,6 +36,7 @@ export default function ItemHistoryTable({item, lotOrSerial}) {
           name: 'refNumber',
           label: t('history.document'),
           width: 135,
+          minWidth: 110,
           render: ({refNumber, refType, refId}) =>
             refNumber && (
               <RecordLink
@@ -78,6 +79,7 @@ export default function ItemHistoryTable({item, lotOrSerial}) {
           name: 'reversal',
           label: t('history.correction'),
           width: 130,
+          minWidth: 100,
           isNumeric: true,
           permission: 'manage',
           render: entry => <ReversalButton entry={entry} />,

@@ -37,6 +37,7 @@ export default function SupplyDemandTable({query}) {
     return qtyShort > 0 ? (
       <Badge
         tone="danger"
+        numberOfLines={1}
         icon="arrow-down"
         label={t('short', {qty: formatQty(qtyShort)})}
       />
@@ -70,6 +71,7 @@ export default function SupplyDemandTable({query}) {
         {
           name: 'status',
           width: 130,
+          minWidth: 120,
           render: renderStatus,
         },
         {

@@ -36,6 +36,7 @@ function listColumns(t, isRequirements, hasTransfers) {
       label: t('columns.supplyType'),
       width: 70,
       valueLabels: getValueLabels('planning:supply'),
+      isHidden: hasTransfers,
       isSortable: true,
     },
     {
@@ -65,7 +66,7 @@ function listColumns(t, isRequirements, hasTransfers) {
         label: t('columns.orderBy'),
         isSecondary: true,
       }),
-    createQtyColumn('onHand', 'onHand'),
+    createQtyColumn('onHand', 'onHand', {isSecondary: hasTransfers}),
     createQtyColumn('openPoQty', 'onOrder', {
       isSecondary: true,
       isHidden: isRequirements,

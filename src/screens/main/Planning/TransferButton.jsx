@@ -35,7 +35,7 @@ export default function TransferButton({itemIds, onOrdered, ...buttonProps}) {
     <WriteButton
       isCompact
       variant="outline"
-      icon="truck-fast-outline"
+      icon="home-switch-outline"
       request={{
         ...buildDraftRequest(list, {itemIds}),
         url: '/planning/transfers',

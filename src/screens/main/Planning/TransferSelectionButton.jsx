@@ -50,7 +50,7 @@ export default function TransferSelectionButton({selection}) {
       <SelectionDialogButton
         selection={selection}
         maxCount={MAX_LINE_COUNT}
-        icon="truck-fast-outline"
+        icon="home-switch-outline"
         label={t('transfer.create')}
         renderDialog={renderDialog}
       />

@@ -1,4 +1,5 @@
 import {MAX_ID_LIST_LENGTH} from '@aisleworks/domain/common/limits.js';
+import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {keyBy, sortBy, uniqBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {getValueLabels} from '../../../components/lists/columns.jsx';
@@ -8,10 +9,10 @@ import {
 } from '../../../components/pages/itemColumns.js';
 import QueryTable from '../../../components/pages/QueryTable.jsx';
 import useResource from '../../../hooks/records/useResource.js';
+import useLayout from '../../../hooks/session/useLayout.js';
 import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
 
-/** The warehouse's figures for the items of `order`, those of short lines first. */
-export default function OrderItemStockTable({order: {lines, warehouseId}}) {
+function ItemFigureTable({order: {lines, warehouseId}}) {
   const {t} = useTranslation();
   const itemLines = uniqBy(
     sortBy(lines, [line => Number(line.qtyReserved >= line.qtyOrdered)]),
@@ -51,4 +52,12 @@ export default function OrderItemStockTable({order: {lines, warehouseId}}) {
       getRoute={getItemRoute}
     />
   );
+}
+
+/** The warehouse's figures for the items of an unshipped `order`, short ones first. On a phone, a line opens them. */
+export default function OrderItemStockTable({order}) {
+  const {isWide} = useLayout();
+  return isWide && UNSHIPPED_STATUSES.includes(order.status) ? (
+    <ItemFigureTable order={order} />
+  ) : null;
 }

@@ -7,10 +7,8 @@ import {useTranslation} from 'react-i18next';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import PromiseBadge from '../../../components/lines/PromiseBadge.jsx';
-import useLayout from '../../../hooks/session/useLayout.js';
 import {formatQty} from '../../../utils/format.js';
 import LineCard from './LineCard.jsx';
-import OrderItemStockTable from './OrderItemStockTable.jsx';
 import {TrackingText} from './OrderStockCard.jsx';
 import PricedLines from './PricedLines.jsx';
 import PutBackNotice from './PutBackNotice.jsx';
@@ -39,7 +37,6 @@ function listQuantities(t, status) {
 
 export default function SalesOrderLines({order}) {
   const {t} = useTranslation('sales');
-  const {isWide} = useLayout();
   const {status, lines, pickedStock} = order;
   const isUnshipped = UNSHIPPED_STATUSES.includes(status);
   const quantities = listQuantities(t, status);
@@ -66,7 +63,7 @@ export default function SalesOrderLines({order}) {
       />
     );
 
-  const lineList = (
+  return (
     <PricedLines
       records={listChargedLines(order)}
       header={<PutBackNotice order={order} />}
@@ -112,11 +109,5 @@ export default function SalesOrderLines({order}) {
         </LineCard>
       )}
     />
-  );
-  return (
-    <>
-      {lineList}
-      {isWide && isUnshipped && <OrderItemStockTable order={order} />}
-    </>
   );
 }

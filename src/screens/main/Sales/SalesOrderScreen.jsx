@@ -15,6 +15,7 @@ import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import {formatTimestamp} from '../../../utils/format.js';
+import OrderItemStockTable from './OrderItemStockTable.jsx';
 import SalesOrderLines from './SalesOrderLines.jsx';
 import ShipmentSections from './ShipmentSections.jsx';
 import {SALES_ORDER_STAGES} from './stages.js';
@@ -141,7 +142,12 @@ function OrderPage({order}) {
           </>
         )
       }
-      sections={<ShipmentSections order={order} />}>
+      sections={
+        <>
+          <OrderItemStockTable order={order} />
+          <ShipmentSections order={order} />
+        </>
+      }>
       <SalesOrderLines order={order} />
     </RecordPage>
   );

@@ -55,8 +55,8 @@ export default function TransferOrderListScreen({navigation, route}) {
           type: 'code',
           isSortable: true,
         },
-        {name: 'warehouseName', label: t('from'), isSortable: true},
-        {name: 'toWarehouseName', label: t('to'), isSortable: true},
+        {name: 'warehouseName', label: t('from'), width: 130, isSortable: true},
+        {name: 'toWarehouseName', label: t('to'), width: 130, isSortable: true},
         createCreatedAtColumn({isHidden: false, isSecondary: true}),
         createDueDateColumn(({status}) =>
           OPEN_TRANSFER_STATUSES.includes(status),

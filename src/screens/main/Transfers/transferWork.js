@@ -4,7 +4,7 @@ import {
 } from '@aisleworks/domain/features/transfers/transferOrders.js';
 import {sortByDueDate} from '../../../utils/sortByDueDate.js';
 
-export const TRANSFER_ICON = 'truck-fast-outline';
+export const TRANSFER_ICON = 'home-switch-outline';
 
 /** A replica holds only its own warehouse. */
 export const isInbound = (state, order) =>
