@@ -10,9 +10,9 @@ import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
 import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
 import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
 import useScanTask from '../../../hooks/scan/useScanTask.js';
-import {describePallet} from '../../../utils/describeStock.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {getAdjustmentReasons} from '../../../utils/adjustmentReasons.js';
+import {describePallet} from '../../../utils/describeStock.js';
 import useBinTaskProps from './useBinTaskProps.jsx';
 
 /** Adds stock as the route `AddStock`, and removes it as `RemoveStock`. */

@@ -1,3 +1,4 @@
+import {isCountableBin} from '@aisleworks/domain/features/counts/countProgrammes.js';
 import {MANUAL_BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
 import {
   listPalletContents,
@@ -7,6 +8,7 @@ import {useNavigation} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
+import AppText from '../../../components/base/AppText.jsx';
 import ButtonRow from '../../../components/base/ButtonRow.jsx';
 import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
 import PageLines from '../../../components/pages/PageLines.jsx';
@@ -15,6 +17,7 @@ import GrowingList from '../../../components/scan/GrowingList.jsx';
 import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {describeLastCount} from '../../../utils/describeLastCount.js';
 import BalanceCard from './BalanceCard.jsx';
 import {listBalanceColumns} from './balanceColumns.jsx';
 
@@ -84,6 +87,14 @@ export default function LocationPage({
       <PageLines
         List={GrowingList}
         title={t(palletCode ? 'pallet.contents' : 'binContents')}
+        header={
+          !palletCode &&
+          isCountableBin(bin) && (
+            <AppText variant="caption">
+              {describeLastCount(state, bin.id)}
+            </AppText>
+          )
+        }
         records={balances}
         columns={[
           ...LINE_ITEM_COLUMNS,
