@@ -10,6 +10,7 @@ import journal from './features/journal/index.js';
 import pallets from './features/pallets/index.js';
 import partners from './features/partners/index.js';
 import planning from './features/planning/index.js';
+import pricing from './features/pricing/index.js';
 import production from './features/production/index.js';
 import purchasing from './features/purchasing/index.js';
 import rentals from './features/rentals/index.js';
@@ -26,6 +27,7 @@ export const FEATURES = [
   warehouses,
   items,
   partners,
+  pricing,
   inventory,
   counts,
   pallets,

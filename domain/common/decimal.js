@@ -5,6 +5,8 @@ import Big from 'big.js';
 
 export const QUANTITY_SCALE = 4;
 export const MONEY_SCALE = 2;
+/** Above the scale of any exact product, and below the 20 digits at which Big cuts a pack's quotient. */
+const QUOTIENT_SCALE = 15;
 
 export function addDecimals(left, right) {
   return Number.isInteger(left) && Number.isInteger(right)
@@ -84,7 +86,10 @@ export function applyDiscount(value, discountPct) {
   const amount = discountPct
     ? Big(100).minus(discountPct).times(0.01).times(value)
     : Big(value);
-  return amount.round(MONEY_SCALE, Big.roundHalfUp).toNumber();
+  return amount
+    .round(QUOTIENT_SCALE, Big.roundHalfUp)
+    .round(MONEY_SCALE, Big.roundHalfUp)
+    .toNumber();
 }
 
 /** Returns what `value` adds to the rounded total of `priorValue`, so that successive parts add up to their whole. */
@@ -97,15 +102,22 @@ export function roundIncrement(priorValue, value, discountPct) {
       );
 }
 
-/** Returns `priorValue` plus the exact sum of `qty * unitPrice`, as a Big. */
+/** Returns the unrounded value of a line, as a Big. With a `packPrice` or a stated `value`, `unitPrice` is only approximate. */
+export function getLineValue({qty, unitPrice, packQty, packPrice, value}) {
+  return packQty && packPrice
+    ? Big(qty).times(packPrice).div(packQty)
+    : Big(value ?? Big(qty).times(unitPrice));
+}
+
+/** Returns `priorValue` plus the unrounded values of `lines`, as a Big. */
 export function sumLineValues(lines, priorValue = 0) {
   return lines.reduce(
-    (sum, line) => sum.plus(Big(line.qty).times(line.unitPrice)),
+    (sum, line) => sum.plus(getLineValue(line)),
     Big(priorValue),
   );
 }
 
-/** Returns the sum of `qty * unitPrice` less `discountPct`, rounded as by `roundIncrement`. */
+/** Returns the value of `lines` less `discountPct`, rounded as by `roundIncrement`. */
 export function calculateTotal(lines, discountPct = 0, priorValue = 0) {
   return roundIncrement(priorValue, sumLineValues(lines), discountPct);
 }

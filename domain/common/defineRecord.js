@@ -6,7 +6,7 @@ import {hasPermission} from './roles.js';
  * A field declares any of:
  * - `schema`: validates it as input. A field without one is set by the server.
  * - `defaultValue`: its value in a new record.
- * - `type`: `boolean`, `json`, `jsonList`, `timestamp` or `optionalCode`, when its column needs a conversion.
+ * - `type`: `boolean`, `json`, `jsonList`, `timestamp`, `optionalCode` or `amount`, when its column needs a conversion.
  * - `lookup`: `[foreignKey, collection, field]`, when it is read from another record.
  * - `child`: a `defineFields` result, when it is a list with its own table.
  * - `isComputed`: it is added to responses and not stored.

@@ -4,7 +4,7 @@ import {normalizePalletCode} from './codes.js';
 import {hasScale, QUANTITY_SCALE} from './decimal.js';
 import {MAX_DECIMAL, MAX_ID_LIST_LENGTH, MAX_LINE_COUNT} from './limits.js';
 
-const REQUIRED_MESSAGE = 'This is required.';
+export const REQUIRED_MESSAGE = 'This is required.';
 
 function describeIssue(issue) {
   if (issue.input === undefined || issue.input === null || issue.input === '') {
@@ -83,6 +83,7 @@ export const palletCodeField = codeField
   .max(MAX_CODE_LENGTH);
 export const nameField = createTextField(255);
 export const noteField = createTextField(1000);
+export const packNameField = createTextField(40);
 export const documentNumberField = createTextField(40);
 
 export const emailField = z

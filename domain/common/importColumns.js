@@ -1,6 +1,6 @@
 // An import column's `type` is `text`, `code` (kept exactly), `number`, `percent`, `currency`, `date` or `address`
 // (one column per part). `aliases` are other headers that map to it. `sharesHeaderWith` names the column
-// that takes precedence for a header that both match.
+// that takes precedence for a header that both match. A required column may be replaced by its `alternative`.
 
 const createColumnFactory =
   type =>

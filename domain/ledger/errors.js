@@ -68,6 +68,7 @@ export const createStockError = defineErrors({
     'An earlier action on the same order or stock has not posted.',
   ],
   NOT_ON_ORDER: [422, '{{sku}} is not on {{number}}.'],
+  SERVICE_ITEM: [422, '{{sku}} is a service, so it has no stock.'],
   LOT_REQUIRED: [422, '{{sku}} needs a lot number.'],
   SERIAL_REQUIRED: [422, '{{sku}} needs a serial number.'],
   NOT_TRACKED: [422, '{{sku}} is not tracked by lot or serial number.'],

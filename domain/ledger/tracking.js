@@ -2,8 +2,16 @@ import {memoize} from 'es-toolkit';
 import {foldCase, getLotId} from '../common/codes.js';
 import {createStockError, describeStock} from './errors.js';
 
+/** Throws a 422 for a service. `field` is the input that names the item. */
+export function assertStockItem({kind, sku}, field) {
+  if (kind === 'service') {
+    throw createStockError('SERVICE_ITEM', {field, sku});
+  }
+}
+
 /** Checks `lotOrSerial`, `expiryDate` and `qty` against the item's tracking mode. */
 export function assertTracking(item, {lotOrSerial, expiryDate, qty}) {
+  assertStockItem(item);
   if (item.tracking === 'none') {
     if (lotOrSerial || expiryDate) {
       throw createStockError('NOT_TRACKED', {sku: item.sku});

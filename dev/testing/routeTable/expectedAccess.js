@@ -49,11 +49,14 @@ const ROUTE_PATTERNS = {
     GET /customers/:id/returns
     GET /items/:id/warehouses
     GET /reports/{deliveries,sales}
+    GET /price-lists{,/:id,/:id/history}
+    POST /sales-orders/:id/complete
     {GET,POST} /sales-orders/:id/email
     GET /{quotes,sales-orders}/pdf
     DELETE /opportunities/:id`,
   'sales rental': `
     GET /customers{,/:id,/:id/history,/:id/usages}
+    GET /tax-codes{,/:id,/:id/history}
     POST /customers{,/:id/restore}
     {PATCH,DELETE} /customers/:id
     PUT /customers/external/:externalId`,
@@ -110,6 +113,8 @@ const ROUTE_PATTERNS = {
     POST /{landed-costs,periods/close}
     PUT /accounts/:account
     GET /purchase-orders/:id/receipt-lines
+    POST /{price-lists,tax-codes}
+    {PATCH,DELETE} /{price-lists,tax-codes}/:id
     {PUT,DELETE} /{companies/:id/logo,items/:id/photo}
     PUT /suppliers/external/:externalId
     {PATCH,DELETE} /{bins,bom-revisions,items,purchase-orders,suppliers,users,warehouses,webhooks,work-orders}/:id`,

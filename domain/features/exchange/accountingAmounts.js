@@ -1,25 +1,18 @@
-import Big from 'big.js';
-import {roundIncrement} from '../../common/decimal.js';
+import {addDecimals, roundIncrement} from '../../common/decimal.js';
 
 // An invoice or a bill is `{number, reference, date, partner, discountPct, value, priorValue, lines}`,
-// and a line is `{sku, name, qty, unitPrice}`. `value` is the exact sum of the lines before discount,
+// with its order's `paymentDays`, the `freightAmount` that it charges, and any `taxCodeId` and `taxRates`.
+// A line is `{sku, name, qty, unitPrice, value}`. `value` is the exact sum of the lines before discount,
 // as a string, and `priorValue` that of the order's earlier shipments or receipts.
 
-export function getDocumentTotal(document) {
-  return roundIncrement(
-    document.priorValue,
-    document.value,
-    document.discountPct,
+export function getDocumentTotal({
+  priorValue,
+  value,
+  discountPct,
+  freightAmount,
+}) {
+  return addDecimals(
+    roundIncrement(priorValue, value, discountPct),
+    freightAmount,
   );
-}
-
-/** Returns the lines with an `amount` after discount. The amounts add up to the document's total. */
-export function allocateAmounts(document) {
-  let priorValue = Big(document.priorValue);
-  return document.lines.map(line => {
-    const value = Big(line.qty).times(line.unitPrice);
-    const amount = roundIncrement(priorValue, value, document.discountPct);
-    priorValue = priorValue.plus(value);
-    return {...line, amount};
-  });
 }

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import {pick} from 'es-toolkit';
 import {addDays} from '../../common/dates.js';
 import {
   calculateTotal,
@@ -8,30 +9,60 @@ import {
   subtractDecimals,
   sumDecimals,
 } from '../../common/decimal.js';
-import {allocateAmounts, getDocumentTotal} from './accountingAmounts.js';
+import {calculateTotals} from '../sales/totals.js';
+import {getDocumentTotal} from './accountingAmounts.js';
 
 const QUICKBOOKS_RATE_SCALE = 7;
 
-function formatDates({date}, {dateFormat, paymentDays}) {
-  return [date, addDays(date, paymentDays)].map(day =>
-    dayjs(day).format(dateFormat),
+function formatDates({date, paymentDays}, options) {
+  return [date, addDays(date, paymentDays ?? options.paymentDays)].map(day =>
+    dayjs(day).format(options.dateFormat),
   );
 }
 
-const describeItem = ({sku, name}) => `${name} (${sku})`;
+const describeItem = ({sku, name}) => (sku ? `${name} (${sku})` : name);
 const describeLine = (line, {discountPct}) =>
-  `${line.qty} x ${describeItem(line)} at ${line.unitPrice}${discountPct ? ` less ${discountPct}%` : ''}`;
+  line.sku
+    ? `${line.qty} x ${describeItem(line)} at ${line.unitPrice}${discountPct ? ` less ${discountPct}%` : ''}`
+    : line.name;
+
+/** Returns the lines, and one for any freight, each with the `discountPct` that applies and its `netAmount`. */
+function listAccountingLines(document) {
+  const {lines, freightAmount} = calculateTotals(document);
+  return [
+    ...lines.map(line => ({...line, discountPct: document.discountPct})),
+    ...(freightAmount > 0
+      ? [
+          {
+            name: 'Freight',
+            qty: 1,
+            unitPrice: freightAmount,
+            netAmount: freightAmount,
+            discountPct: 0,
+          },
+        ]
+      : []),
+  ];
+}
+
+function getTaxType({taxCodeId, taxRates}, line) {
+  return taxRates?.find(
+    rate => rate.taxCodeId === (line.taxCodeId ?? taxCodeId),
+  )?.accountingName;
+}
 
 /** Xero computes each line's amount itself, so a last line carries the rounding difference. */
 function listXeroLines(document) {
-  const {discountPct} = document;
-  const lines = document.lines.map(line => {
+  const lines = listAccountingLines(document).map(line => {
+    const {discountPct, taxCodeId} = line;
     const amount = calculateTotal([line], discountPct);
     // A price or discount that an import might round to 2 digits goes into the description.
     return hasScale(line.unitPrice, MONEY_SCALE) &&
-      hasScale(discountPct, MONEY_SCALE)
+      hasScale(discountPct, MONEY_SCALE) &&
+      amount === calculateTotal([pick(line, ['qty', 'unitPrice'])], discountPct)
       ? {
           amount,
+          taxCodeId,
           description: describeItem(line),
           qty: line.qty,
           unitPrice: line.unitPrice,
@@ -39,6 +70,7 @@ function listXeroLines(document) {
         }
       : {
           amount,
+          taxCodeId,
           description: describeLine(line, document),
           qty: 1,
           unitPrice: amount,
@@ -75,30 +107,35 @@ export function buildXeroRows(document, options) {
     '*UnitAmount': line.unitPrice,
     Discount: line.discountPct,
     '*AccountCode': options.accountCode,
-    '*TaxType': options.taxType,
+    '*TaxType': getTaxType(document, line) ?? options.taxType,
     Currency: options.currency,
   }));
 }
 
 export function buildQuickBooksInvoiceRows(document, options) {
   const [date, dueDate] = formatDates(document, options);
-  return allocateAmounts(document).map(line => ({
+  return listAccountingLines(document).map(line => ({
     '*InvoiceNo': document.number,
     '*Customer': document.partner.name,
     '*InvoiceDate': date,
     '*DueDate': dueDate,
     Memo: document.reference,
-    'Item(Product/Service)': options.productName ?? line.sku,
+    'Item(Product/Service)': options.productName ?? line.sku ?? line.name,
     ItemDescription: describeItem(line),
     ItemQuantity: line.qty,
-    ItemRate: prorateDecimal(line.amount, 1, line.qty, QUICKBOOKS_RATE_SCALE),
-    '*ItemAmount': line.amount,
+    ItemRate: prorateDecimal(
+      line.netAmount,
+      1,
+      line.qty,
+      QUICKBOOKS_RATE_SCALE,
+    ),
+    '*ItemAmount': line.netAmount,
   }));
 }
 
 export function buildQuickBooksBillRows(document, options) {
   const [date, dueDate] = formatDates(document, options);
-  return allocateAmounts(document).map(line => ({
+  return listAccountingLines(document).map(line => ({
     '*BillNo': document.number,
     '*Supplier': document.partner.name,
     '*BillDate': date,
@@ -106,7 +143,7 @@ export function buildQuickBooksBillRows(document, options) {
     Memo: document.reference,
     '*Account': options.accountName,
     LineDescription: describeLine(line, document),
-    '*LineAmount': line.amount,
+    '*LineAmount': line.netAmount,
     Currency: options.currency,
   }));
 }

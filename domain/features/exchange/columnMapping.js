@@ -125,8 +125,10 @@ export function mapColumns(entity, cells, options = {}) {
       return MESSAGES.invalidChoice(Object.keys(IMPORT_COLUMNS[entity]));
     }
     if (!header) {
+      const {isRequired, alternative} = IMPORT_COLUMNS[entity][column];
       return (
-        IMPORT_COLUMNS[entity][column].isRequired &&
+        isRequired &&
+        !mapping[alternative] &&
         !(column in fixedValues) &&
         MESSAGES.missingRequiredColumn(column)
       );

@@ -57,7 +57,21 @@ const SKU = omit(ITEM_COLUMNS.sku, ['isRequired']);
 const UNIT_COST = ITEM_COLUMNS.unitCost;
 const UNIT_PRICE = ITEM_COLUMNS.unitPrice;
 const SUPPLIER = ITEM_COLUMNS.supplier;
-const QTY_ORDERED = makeRequired(defineNumber('qty'));
+const QTY_ORDERED = {
+  ...makeRequired(defineNumber('qty')),
+  alternative: 'packCount',
+};
+const PACK_COLUMNS = {
+  packName: defineText(),
+  packCount: defineNumber('number of packs'),
+};
+const FREIGHT = defineNumber(
+  'freight',
+  'freight charge',
+  'shipping amount',
+  'shipping charge',
+  'shipping cost',
+);
 const DISCOUNT = definePercent(
   ...['percent', '%', 'rate', 'amount', ''].flatMap(unit =>
     [
@@ -78,6 +92,21 @@ export const ENTITY_COLUMNS = {
   suppliers: getRecordColumns(supplierRecord),
   customers: getRecordColumns(customerRecord),
   items: ITEM_COLUMNS,
+  'price-lists': {
+    priceList: makeRequired(
+      defineText('price list name', 'list', 'price level', 'price tier'),
+    ),
+    sku: makeRequired(SKU),
+    minQty: defineNumber(
+      'minimum qty',
+      'from qty',
+      'qty from',
+      'qty break',
+      'break qty',
+      'qty',
+    ),
+    unitPrice: makeRequired(UNIT_PRICE),
+  },
   bins: BIN_COLUMNS,
   stock: {
     sku: makeRequired(SKU),
@@ -140,6 +169,9 @@ export const ENTITY_COLUMNS = {
       'document status',
     ),
     note: defineText('notes'),
+    ...PACK_COLUMNS,
+    packCost: defineNumber('pack price'),
+    freightAmount: FREIGHT,
   },
   'sales-orders': {
     number: makeRequired(
@@ -171,6 +203,9 @@ export const ENTITY_COLUMNS = {
     ),
     note: defineText('notes'),
     ...ADDRESS_COLUMNS,
+    ...PACK_COLUMNS,
+    packPrice: defineNumber(),
+    freightAmount: FREIGHT,
   },
   opportunities: {
     externalId: defineCode('id', 'opportunity id'),

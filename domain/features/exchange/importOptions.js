@@ -57,8 +57,10 @@ export const importOptionsSchema = z.object({
 
 /** Returns the schema of the column form, which needs a header or a value for each required column. Its output is options. */
 export function createColumnFormSchema(entity) {
-  const shape = mapValues(IMPORT_COLUMNS[entity], ({isRequired}) =>
-    isRequired ? z.string() : z.string().nullable(),
+  const shape = mapValues(
+    IMPORT_COLUMNS[entity],
+    ({isRequired, alternative}) =>
+      isRequired && !alternative ? z.string() : z.string().nullable(),
   );
   return z
     .looseObject({mapping: z.object(shape)})

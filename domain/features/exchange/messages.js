@@ -139,8 +139,10 @@ export const MESSAGES = {
   sumDiffers: (header, fileTotal, sum) =>
     `The totals row has ${fileTotal} for ${quoteValue(header)}, but the rows add up to ${sum}.`,
   uncomparedTotal: error => `The file’s total is not compared. ${error}`,
-  omittedCharge: (label, amount) =>
-    `${label} of ${formatAmount(amount)} is not imported.`,
+  taxDiffers: (fileTax, tax) =>
+    `Tax of ${formatAmount(fileTax)} is not imported${tax > 0 ? `; the tax codes here give ${formatAmount(tax)}` : ''}.`,
+  packCountRequired:
+    'Give the number of packs in the packCount column. The quantity column counts single units.',
   omittedRows: 'Some of its rows are skipped.',
   refundedOrder: (number, amount) =>
     `${number} has a refund of ${formatAmount(amount)}, and the file does not say for which line. Check what is still to ship.`,

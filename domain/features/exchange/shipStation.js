@@ -1,8 +1,12 @@
 import Big from 'big.js';
 import {mapValues} from 'es-toolkit';
 import {prorateDecimal, sumDecimals} from '../../common/decimal.js';
+import {getUnitValue} from '../sales/totals.js';
 
 const KILOGRAMS_PER_OUNCE = 0.028349523125;
+
+/** The scale of a price times a discount factor. Only a share of a pack's price has more digits. */
+const UNIT_PRICE_SCALE = 10;
 
 const COLUMN_VALUES = {
   'Order #': ({order}) => order.number,
@@ -22,9 +26,14 @@ const COLUMN_VALUES = {
   'Item SKU': ({line}) => line.sku,
   'Item Name / Title': ({line}) => line.itemName,
   'Item Quantity': ({line}) => line.qtyPicked,
-  // Not rounded, because the file has no line amount and the quantity would multiply the error.
+  // Not rounded to cents, because the file has no line amount and the quantity would multiply the error.
   'Item Unit Price': ({order, line}) =>
-    Big(100).minus(order.discountPct).div(100).times(line.unitPrice).toFixed(),
+    Big(100)
+      .minus(order.discountPct)
+      .div(100)
+      .times(getUnitValue(line))
+      .round(UNIT_PRICE_SCALE)
+      .toFixed(),
 };
 
 export const SHIPSTATION_COLUMNS = Object.keys(COLUMN_VALUES);

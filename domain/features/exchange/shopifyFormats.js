@@ -138,7 +138,7 @@ export const shopifyOrders = {
     currency: ['Currency'],
     fileTotal: ['Total'],
     subtotal: ['Subtotal'],
-    shippingAmount: ['Shipping'],
+    freightAmount: ['Shipping'],
     taxAmount: ['Taxes'],
     refundedAmount: ['Refunded Amount'],
     discountAmount: ['Discount Amount'],
@@ -151,7 +151,7 @@ export const shopifyOrders = {
   },
   extraColumnTypes: {
     subtotal: 'number',
-    shippingAmount: 'number',
+
     taxAmount: 'number',
     refundedAmount: 'number',
     discountAmount: 'number',

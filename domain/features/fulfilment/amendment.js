@@ -1,6 +1,7 @@
 import {keyBy} from 'es-toolkit';
 import {sumQtyBy} from '../../ledger/lines.js';
 import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
+import {hasOnlyServices} from '../sales/services.js';
 import {getQtyToPick} from './pick.js';
 import {assignPickedStock, hasPutBacks} from './putBacks.js';
 
@@ -12,6 +13,9 @@ function sumUnpickedQty({lines}) {
 }
 
 function getAmendedStage(order, hasNewDemand) {
+  if (hasOnlyServices(order)) {
+    return {status: 'open', pickerName: null};
+  }
   const isShort = order.lines.some(line => getQtyToPick(line) > 0);
   if (SALES_ORDER_ACTIONS.pick.includes(order.status)) {
     // A picker who has the order completes it.

@@ -12,6 +12,7 @@ import {
 } from '../../ledger/orderEdits.js';
 import {putReservingOrder} from '../../ledger/reservations.js';
 import {SALES_ORDER_ACTIONS, salesOrderRecord} from '../sales/salesOrders.js';
+import {isStockLine} from '../sales/services.js';
 import {createFulfilmentError} from './errors.js';
 import {hasPutBacks} from './putBacks.js';
 
@@ -115,6 +116,7 @@ export function restorePickedLines(posting, order, lines) {
 export function listAddedLineReasons(posting, order) {
   const addedLines = order.lines.filter(
     line =>
+      isStockLine(line) &&
       line.qtyPicked < line.qtyOrdered &&
       getUnseenReduction(posting, line).qty < 0,
   );

@@ -32,7 +32,9 @@ import {
 } from './lateWork.js';
 
 export function getQtyToPick(orderLine) {
-  return getRemainder(orderLine.qtyOrdered, orderLine.qtyPicked);
+  return orderLine.isService
+    ? 0
+    : getRemainder(orderLine.qtyOrdered, orderLine.qtyPicked);
 }
 
 function fillOrderLines(orderLines, qty, errorDetails) {

@@ -17,7 +17,8 @@ import {
   createTransactionSchema,
 } from '../../ledger/schemas.js';
 import {salesOrderRecord} from '../sales/salesOrders.js';
-import {getCumulativeValue} from '../sales/totals.js';
+import {deliverServices} from '../sales/services.js';
+import {getBackorderAmounts} from '../sales/totals.js';
 import {createFulfilmentError} from './errors.js';
 import {getShippingOrder} from './lateShipment.js';
 import {assertNotHeld} from './lateWork.js';
@@ -66,7 +67,7 @@ function buildBackorder(state, order, shortLines, pickedStock) {
     number: getBackorderNumber(state, order),
     backorderOfId: order.id,
     queueKey: getQueueKey(order),
-    priorValue: getCumulativeValue(order),
+    ...getBackorderAmounts(order),
     // A device that missed the cancellation may have picked the backorder too.
     status: order.status === 'cancelled' ? 'cancelled' : 'open',
     ...(pickedStock.length > 0 && {status: 'picking'}),
@@ -141,6 +142,7 @@ export default {
     shipPickedStock(posting, order);
     putReservingOrder(posting.state, salesOrderRecord, {
       ...order,
+      lines: deliverServices(order),
       status: 'shipped',
       isHeld: false,
       holdReason: null,

@@ -8,6 +8,7 @@ import {
   makeOptional,
   nameField,
   noteField,
+  packNameField,
   quantityField,
 } from '../../common/fields.js';
 import {
@@ -17,8 +18,12 @@ import {
   makeRequired,
 } from '../../common/importColumns.js';
 import {DELETED_FIELD} from '../../common/sharedFields.js';
+import {createTaxCodeFields} from '../pricing/taxCodes.js';
+import {MAX_BARCODE_COUNT, packsField} from './itemRules.js';
 
 export const TRACKING_MODES = ['none', 'lot', 'serial'];
+
+export const ITEM_KINDS = ['stock', 'service'];
 
 const barcodeFields = defineFields({
   barcode: {schema: codeField, replica: true},
@@ -32,6 +37,12 @@ const definePlanningQty = (...aliases) => ({
   replica: false,
   importColumn: defineNumber(...aliases),
 });
+const DEFAULT_PACK_FIELD = {
+  schema: makeOptional(packNameField),
+  defaultValue: null,
+  replica: true,
+  importColumn: defineText(),
+};
 
 export const itemRecord = defineRecord({
   collection: 'items',
@@ -148,7 +159,10 @@ export const itemRecord = defineRecord({
     barcodes: {
       schema: z
         .array(barcodeFields.inputSchema)
-        .max(50, 'Use at most 50 extra barcodes.')
+        .max(
+          MAX_BARCODE_COUNT,
+          `Use at most ${MAX_BARCODE_COUNT} extra barcodes.`,
+        )
         .optional(),
       child: barcodeFields,
       defaultValue: [],
@@ -167,6 +181,22 @@ export const itemRecord = defineRecord({
       replica: true,
       importColumn: defineCode('rfid', 'epc'),
     },
+    kind: {
+      schema: z.enum(ITEM_KINDS).optional(),
+      defaultValue: 'stock',
+      replica: true,
+      importColumn: defineText(),
+    },
+    packs: {
+      schema: packsField.optional(),
+      type: 'jsonList',
+      defaultValue: [],
+      replica: true,
+      importColumn: defineText(),
+    },
+    purchasePackName: DEFAULT_PACK_FIELD,
+    salesPackName: DEFAULT_PACK_FIELD,
+    ...createTaxCodeFields({replica: true}),
     photoUpdatedAt: {type: 'timestamp', defaultValue: null, replica: true},
     currentRevision: {defaultValue: 0, replica: true},
     averageCost: {isComputed: true, permission: 'viewCosts'},

@@ -4,6 +4,7 @@ import {
   addressField,
   codeField,
   createTextField,
+  idField,
   makeOptional,
   nameField,
 } from '../../common/fields.js';
@@ -17,6 +18,8 @@ import {
   DELETED_FIELD,
   EMAILS_SHIPMENTS_FIELD,
 } from '../../common/sharedFields.js';
+import {PAYMENT_DAYS_FIELD} from '../pricing/pricingFields.js';
+import {createTaxCodeFields} from '../pricing/taxCodes.js';
 
 const fields = {
   externalId: {
@@ -32,6 +35,7 @@ const fields = {
     ),
   },
   ...CONTACT_FIELDS,
+  paymentDays: PAYMENT_DAYS_FIELD,
   deleted: DELETED_FIELD,
 };
 
@@ -69,6 +73,19 @@ export const customerRecord = defineRecord({
   replicaPermission: 'rent',
   fields: {
     ...fields,
+    ...createTaxCodeFields({replica: false}),
+    isTaxExempt: {
+      schema: z.boolean().optional(),
+      type: 'boolean',
+      replica: false,
+      importColumn: defineText('tax exempt'),
+    },
+    priceListId: {schema: makeOptional(idField), permission: 'viewPrices'},
+    priceListName: {
+      lookup: ['priceListId', 'priceLists', 'name'],
+      permission: 'viewPrices',
+      importColumn: {...defineText(), name: 'priceList'},
+    },
     shipToAddresses: defineListField(shipToSchema),
     contacts: defineListField(contactSchema),
     emailsShipments: EMAILS_SHIPMENTS_FIELD,

@@ -1,4 +1,5 @@
 import {defineErrors} from '../../common/errors.js';
+import {getUnitValue} from '../sales/totals.js';
 import {updateReceiptStatus} from './purchaseOrders.js';
 
 const createAmendmentError = defineErrors({
@@ -17,7 +18,7 @@ const createAmendmentError = defineErrors({
 });
 
 function assertReceiptsKept(receivedLine, lines) {
-  const {id, sku, qtyOrdered, qtyReceived, unitCost} = receivedLine;
+  const {id, sku, qtyOrdered, qtyReceived} = receivedLine;
   const index = lines.findIndex(line => line.id === id);
   const createLineError = (code, field) =>
     createAmendmentError(code, {field, sku, qtyReceived});
@@ -31,7 +32,7 @@ function assertReceiptsKept(receivedLine, lines) {
     );
   }
   // A supplier return is valued at the line's cost, which must therefore stay that of its receipts.
-  if (lines[index].unitCost !== unitCost) {
+  if (!getUnitValue(lines[index]).eq(getUnitValue(receivedLine))) {
     throw createLineError('RECEIVED_COST_LOCKED', `lines.${index}.unitCost`);
   }
 }

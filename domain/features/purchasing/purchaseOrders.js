@@ -1,7 +1,6 @@
 import {calculateTotal, getRemainder} from '../../common/decimal.js';
 import {defineFields, defineRecord} from '../../common/defineRecord.js';
 import {
-  createLinesField,
   dateField,
   decimalField,
   documentNumberField,
@@ -12,7 +11,13 @@ import {
 } from '../../common/fields.js';
 import {ORDER_KINDS} from '../../common/orderKinds.js';
 import {createItemLookups} from '../../common/sharedFields.js';
-import {assertTotalInRange} from '../sales/totals.js';
+import {
+  createPackLinesField,
+  FREIGHT_FIELD,
+  LINE_PACK_FIELDS,
+  PAYMENT_DAYS_FIELD,
+} from '../pricing/pricingFields.js';
+import {getLinePricing} from '../sales/totals.js';
 
 export const PURCHASE_ORDER_STATUSES = [
   'draft',
@@ -40,10 +45,14 @@ export const PURCHASE_ORDER_ACTIONS = {
 const lineFields = defineFields({
   id: {schema: idField.optional(), replica: true},
   itemId: {schema: idField, replica: true},
-  qtyOrdered: {schema: quantityField, replica: true},
+  qtyOrdered: {schema: makeOptional(quantityField), replica: true},
   qtyReceived: {replica: true},
   dueDate: {schema: makeOptional(dateField), replica: true},
   unitCost: {schema: makeOptional(decimalField), permission: 'viewCosts'},
+  ...LINE_PACK_FIELDS,
+  packCost: {schema: makeOptional(decimalField), permission: 'viewCosts'},
+  // See receivedCost.js.
+  costRemainder: {type: 'amount', permission: 'viewCosts'},
   ...createItemLookups(),
 });
 
@@ -56,9 +65,11 @@ export const purchaseOrderRecord = defineRecord({
     supplierId: {schema: idField, replica: true},
     supplierName: {lookup: ['supplierId', 'suppliers', 'name'], replica: true},
     status: {replica: true},
+    freightAmount: FREIGHT_FIELD,
+    paymentDays: PAYMENT_DAYS_FIELD,
     note: {schema: makeOptional(noteField), replica: true},
     lines: {
-      schema: createLinesField(lineFields.inputSchema),
+      schema: createPackLinesField(lineFields.inputSchema, 'qtyOrdered'),
       child: lineFields,
       replica: true,
     },
@@ -84,16 +95,8 @@ export function updateReceiptStatus(order) {
   };
 }
 
-export function getLineCosting(line) {
-  return {qty: line.qtyOrdered, unitPrice: line.unitCost};
-}
-
 export function calculateTotalCost(lines) {
-  return calculateTotal(lines.map(getLineCosting));
-}
-
-export function assertTotalCostInRange(lines) {
-  assertTotalInRange(lines.map(getLineCosting));
+  return calculateTotal(lines.map(getLinePricing));
 }
 
 export function getQtyToReceive(line) {

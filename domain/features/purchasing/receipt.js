@@ -36,6 +36,7 @@ import {
   RECEIVABLE_STATUSES,
   updateReceiptStatus,
 } from './purchaseOrders.js';
+import {reverseReceivedEntry, settleMovementCost} from './receivedCost.js';
 import {updateReceivedStock} from './receivedStock.js';
 import {
   addUnorderedLines,
@@ -200,7 +201,7 @@ export default {
           ...line,
           toBinId,
           qty,
-          unitCost: target.unitCost,
+          ...settleMovementCost(target, qty),
           refLineId: target.id,
         });
         changedLines.add(target);
@@ -224,9 +225,8 @@ export default {
     );
     assertNothingReturned(order);
     const linesById = keyBy(order.lines, line => line.id);
-    for (const {refLineId, qty} of original.entries) {
-      const line = linesById[refLineId];
-      line.qtyReceived = subtractDecimals(line.qtyReceived, qty);
+    for (const entry of original.entries) {
+      reverseReceivedEntry(linesById[entry.refLineId], entry);
     }
     posting.state.put(
       'purchaseOrders',

@@ -81,6 +81,14 @@ function findReceiptLine(state, {refId, entryId}) {
     : undefined;
 }
 
+/** Returns the cost of `qty` at the rate of the receipt `line`. A pack's cost is more exact than that of a small receipt. */
+function getCostOfQty(state, line, qty) {
+const orderLine = state.get('purchaseOrders', line.refId)?.lines.find(({id}) => id === line.refLineId);
+return qty !== line.qty && orderLine?.packCost && orderLine.unitCost === line.unitCost
+? prorateDecimal(orderLine.packCost, qty, orderLine.packQty)
+: prorateDecimal(line.totalCost, qty, line.qty);
+}
+
 function buildCorrectedLine(posting, line, transaction) {
   const {qty = line.qty, unitCost = line.unitCost} = transaction;
   const [correctedLine] = matchLotSpellings(posting.state, [
@@ -91,7 +99,7 @@ function buildCorrectedLine(posting, line, transaction) {
       lotOrSerial: transaction.lotOrSerial ?? line.lotOrSerial,
       totalCost:
         unitCost === line.unitCost && line.qty > 0
-          ? prorateDecimal(line.totalCost, qty, line.qty)
+          ? getCostOfQty(posting.state, line, qty)
           : multiplyDecimals(qty, unitCost),
     },
   ]);
@@ -223,7 +231,8 @@ function correctOrder(posting, line, correctedLine) {
   orderLine.qtyReceived = addDecimals(otherQty, correctedLine.qty);
   if (otherQty === 0 && correctedLine.unitCost !== line.unitCost) {
     orderLine.unitCost = correctedLine.unitCost;
-    assertTotalCostInRange(order.lines);
+    orderLine.packCost = orderLine.packQty && multiplyDecimals(orderLine.unitCost, orderLine.packQty);
+assertTotalInRange(order.lines);
   }
   posting.state.put(
     'purchaseOrders',

@@ -25,7 +25,7 @@ export function buildDeliveryOrder(posting, {refId, supplierId}) {
     number: `RCV-${deriveShortCode(refId, ORDER_CODE_LENGTH)}`,
     warehouseId: posting.warehouse.id,
     supplierId,
-    supplierName: supplier.name,
+    supplierName: supplier.name, paymentDays: supplier.paymentDays,
     status: 'open',
     note: null,
     lines: [],

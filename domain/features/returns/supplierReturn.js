@@ -10,6 +10,7 @@ import {
   PURCHASE_ORDER_STATUSES,
   updateReceiptStatus,
 } from '../purchasing/purchaseOrders.js';
+import {settleMovementCost} from '../purchasing/receivedCost.js';
 import {updateReceivedStock} from '../purchasing/receivedStock.js';
 import {createReturnError} from './errors.js';
 import {createReturnSchema} from './schemas.js';
@@ -69,7 +70,7 @@ export default {
         posting.moveStock({
           ...line,
           qty,
-          unitCost: orderLine.unitCost,
+          ...settleMovementCost(orderLine, -qty),
           remainingAverage: getValuation(posting.state, line.itemId),
           refLineId: orderLine.id,
         });

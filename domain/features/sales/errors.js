@@ -17,6 +17,7 @@ export const createSalesError = defineErrors({
     409,
     '{{number}} has already been converted to {{salesOrderNumber}}.',
   ],
+  ORDER_HAS_GOODS: [409, '{{number}} has goods, so the warehouse ships it.'],
   INVALID_OWNER: [422, 'Choose an active sales user or manager.'],
   OPPORTUNITY_EMPTY: [422, 'Add at least one product before creating a quote.'],
   TOTAL_TOO_LARGE: [

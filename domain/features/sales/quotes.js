@@ -1,13 +1,15 @@
 import {defineFields, defineRecord} from '../../common/defineRecord.js';
 import {
-  createLinesField,
   dateField,
-  decimalField,
   idField,
   makeOptional,
   quantityField,
 } from '../../common/fields.js';
 import {createItemLookups} from '../../common/sharedFields.js';
+import {
+  createPackLinesField,
+  SALES_LINE_FIELDS,
+} from '../pricing/pricingFields.js';
 import {SALES_TERMS_FIELDS, salesOrderInputSchema} from './salesOrders.js';
 
 export const OPEN_QUOTE_STATUSES = ['draft', 'sent', 'accepted'];
@@ -25,8 +27,8 @@ export const QUOTE_ACTIONS = {
 const lineFields = defineFields({
   id: {schema: idField.optional()},
   itemId: {schema: idField},
-  qty: {schema: quantityField},
-  unitPrice: {schema: makeOptional(decimalField), permission: 'viewPrices'},
+  qty: {schema: makeOptional(quantityField)},
+  ...SALES_LINE_FIELDS,
   ...createItemLookups(),
   listPrice: {
     lookup: ['itemId', 'items', 'unitPrice'],
@@ -55,7 +57,7 @@ export const quoteRecord = defineRecord({
     salesOrderId: {},
     salesOrderNumber: {lookup: ['salesOrderId', 'salesOrders', 'number']},
     lines: {
-      schema: createLinesField(lineFields.inputSchema),
+      schema: createPackLinesField(lineFields.inputSchema, 'qty'),
       child: lineFields,
     },
   },

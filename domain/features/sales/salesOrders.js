@@ -3,9 +3,7 @@ import {defineFields, defineRecord} from '../../common/defineRecord.js';
 import {
   addressField,
   codeField,
-  createLinesField,
   dateField,
-  decimalField,
   documentNumberField,
   idField,
   makeOptional,
@@ -15,7 +13,15 @@ import {
 import {ORDER_KINDS} from '../../common/orderKinds.js';
 import {createItemLookups, STOCK_FIELDS} from '../../common/sharedFields.js';
 import {RESERVING_FIELDS} from '../../ledger/reservations.js';
+import {
+  createPackLinesField,
+  DOCUMENT_TAX_FIELDS,
+  FREIGHT_FIELD,
+  PAYMENT_DAYS_FIELD,
+  SALES_LINE_FIELDS,
+} from '../pricing/pricingFields.js';
 import {discountField} from './discount.js';
+import {isStockLine} from './services.js';
 
 export const UNSHIPPED_STATUSES = ['open', 'picking', 'packing', 'packed'];
 export const SALES_ORDER_STATUSES = [
@@ -30,6 +36,7 @@ export const SALES_ORDER_ACTIONS = {
   // By an import or another system, which cannot see what the warehouse has done.
   replace: ['open'],
   cancel: UNSHIPPED_STATUSES,
+  complete: ['open'],
   hold: UNSHIPPED_STATUSES,
   prioritize: UNSHIPPED_STATUSES,
   pick: ['open', 'picking'],
@@ -42,9 +49,9 @@ export const SALES_ORDER_ACTIONS = {
 const lineFields = defineFields({
   id: {schema: idField.optional(), replica: true},
   itemId: {schema: idField, replica: true},
-  qtyOrdered: {schema: quantityField, replica: true},
+  qtyOrdered: {schema: makeOptional(quantityField), replica: true},
   qtyPicked: {replica: true},
-  unitPrice: {schema: makeOptional(decimalField), permission: 'viewPrices'},
+  ...SALES_LINE_FIELDS,
   shortReason: {replica: true},
   ...createItemLookups(),
 });
@@ -61,6 +68,9 @@ export const SALES_TERMS_FIELDS = {
     defaultValue: 0,
     permission: 'viewPrices',
   },
+  freightAmount: FREIGHT_FIELD,
+  paymentDays: PAYMENT_DAYS_FIELD,
+  ...DOCUMENT_TAX_FIELDS,
   note: {schema: makeOptional(noteField), replica: true},
 };
 
@@ -69,7 +79,7 @@ export const salesOrderRecord = defineRecord({
   replicaPermission: 'fulfil',
   listDemands: ({status, lines}) =>
     UNSHIPPED_STATUSES.includes(status)
-      ? lines.map(({itemId, qtyOrdered, qtyPicked}) => ({
+      ? lines.filter(isStockLine).map(({itemId, qtyOrdered, qtyPicked}) => ({
           itemId,
           qtyRequired: qtyOrdered,
           qtyTaken: qtyPicked,
@@ -95,6 +105,7 @@ export const salesOrderRecord = defineRecord({
     backorderOfId: {replica: true},
     // What the earlier orders of a backorder's chain shipped: an exact sum before discount, as a string.
     priorValue: {defaultValue: null, permission: 'viewPrices'},
+    priorTaxBases: {type: 'json', permission: 'viewPrices'},
     pickerName: {replica: true},
     claimId: {replica: true},
     toteCode: {replica: true},
@@ -102,7 +113,7 @@ export const salesOrderRecord = defineRecord({
     trackingNo: {replica: true},
     shippedAt: {type: 'timestamp', replica: true},
     lines: {
-      schema: createLinesField(lineFields.inputSchema),
+      schema: createPackLinesField(lineFields.inputSchema, 'qtyOrdered'),
       child: lineFields,
       replica: true,
     },

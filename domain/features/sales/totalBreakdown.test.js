@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {sum} from 'es-toolkit';
 import fc from 'fast-check';
-import {calculateTotals, listTotalBreakdown} from './totals.js';
+import {calculateTotals, listTotalRows} from './totals.js';
 
 const divideHalfUp = (dividend, divisor) =>
   Math.floor((dividend + divisor / 2) / divisor);
@@ -25,8 +25,11 @@ test('the printed line amounts and the breakdown add up to the total that is rou
         })),
         discountPct,
       };
-      const [subtotalCents = lineCents, ...adjustmentCents] =
-        listTotalBreakdown(document).map(row => convertToCents(row.amount));
+      const [subtotalCents = lineCents, ...adjustmentCents] = listTotalRows(
+        calculateTotals(document),
+      )
+        .slice(0, -1)
+        .map(row => convertToCents(row.amount));
 
       assert.equal(subtotalCents, lineCents);
       assert.equal(lineCents + sum(adjustmentCents), totalCents);

@@ -30,6 +30,7 @@ const METADATA_FIELDS = {
  *   (parentColumn, position). With `historyLabel`, the name of the field that identifies a child to
  *   users, its changes appear in the record's history.
  * - `searchColumns`; `sortColumn`, by default newest first; `sorts`, the other orders by name (sorting.js).
+ * - `omitsChildrenInLists`: a page has the records without their children.
  * - `beforeWrite(trx, revisions)`: other effects of saving records, whoever saves them.
  * - `sums`: `{field: sql}`, the expressions that a list's totals add up. `relatedSums` are
  *   `{field: (db, idQuery, filters) => query}`, each a sum over another table's rows for those records.
@@ -158,7 +159,14 @@ export default class Repository {
     );
 
     const ids = page.data.map(row => row.id);
-    return replacePageKeys(page, await this.findByIds(db, ids));
+    const records = this.omitsChildrenInLists
+      ? await this.readRecords(
+          db,
+          await selectColumns(db, this).whereIn('id', ids),
+          {},
+        )
+      : await this.findByIds(db, ids);
+    return replacePageKeys(page, records);
   }
 
   async readRecords(db, rows, children = this.children) {

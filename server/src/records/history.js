@@ -23,7 +23,7 @@ export const historyEntrySchema = z.object({
 
 // History is read by people, so a reference appears as its lookup (supplierName) instead of its id.
 const UNTRACKED_FIELD_PATTERN =
-  /^(id|version|createdAt|updatedAt|queueKey)$|Id$/;
+  /^(id|version|createdAt|updatedAt|queueKey|taxRates|costRemainder)$|Id$/;
 
 function diffFields(fields, before, after) {
   return fields

@@ -27,7 +27,7 @@ export const idParamsSchema = z.object({id: idField});
  *   or with an `editId` a 409 (see edits.js).
  * - `updateRecord(trx, user, record, changes)` and `deleteRecord(trx, user, record)` receive the locked record.
  *   A table with `externalId` also gets PUT /external/:externalId, which creates or updates.
- *   `replaceableStatuses` limits the records that it changes.
+ *   `replaceableStatuses` limits the records that it changes, and `containsInput(record, input)` detects a repeat.
  * - `actions`: `{name: {run(trx, user, record, body), bodySchema, permission}}`, as POST /:id/name.
  *   With `?version=`, an action applies only to that version.
  * - `usages`: the open work that can refer to a record (see usages.js), as GET /:id/usages.

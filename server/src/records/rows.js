@@ -2,6 +2,7 @@ import {createItemLookups} from '@aisleworks/domain/common/sharedFields.js';
 import {mapValues, memoize, pickBy, snakeCase} from 'es-toolkit';
 
 const COLUMN_TYPES = {
+  amount: {readValue: Number, writeValue: value => value ?? 0},
   boolean: {readValue: Boolean, writeValue: Boolean},
   json: {
     readValue: text => JSON.parse(text),

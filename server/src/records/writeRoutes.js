@@ -26,7 +26,12 @@ export function registerWriteRoutes(
   options,
   {db, recordSchema, addRoute, checkAccess, readRecord},
 ) {
-  const {repository, writePermission, inputSchema} = options;
+  const {
+    repository,
+    writePermission,
+    inputSchema,
+    containsInput = containsValues,
+  } = options;
   const {label, isWarehouseScoped} = repository;
   const restore = {
     run: (trx, user, record) =>
@@ -161,7 +166,7 @@ export function registerWriteRoutes(
             );
           }
           const changes = omit(body, ['warehouseId']);
-          if (containsValues(checkAccess(user, record), changes)) {
+          if (containsInput(checkAccess(user, record), changes)) {
             return record;
           }
           if (options.replaceableStatuses) {

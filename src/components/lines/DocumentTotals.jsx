@@ -10,7 +10,7 @@ import {formatQty} from '../../utils/format.js';
 import AppText from '../base/AppText.jsx';
 import Card from '../base/Card.jsx';
 import KeyValueRow from '../base/KeyValueRow.jsx';
-import TotalBreakdown from '../records/TotalBreakdown.jsx';
+import TotalRows from '../records/TotalRows.jsx';
 
 /** Returns the priced `document` of the form's values and its `totals`, or neither while a value is invalid. */
 function priceValues({lines, discountPct = 0}, getPricing) {
@@ -39,13 +39,12 @@ const Totals = memo(({getPricing, ...values}) => {
         label={t('lines.title')}
         value={formatQty(values.lines.length)}
       />
-      {document && <TotalBreakdown {...document} />}
-      <View {...groupProps}>
-        <KeyValueRow
-          isEmphasized
-          label={t('sales:totalBeforeTax')}
-          value={text}
-        />
+      <View style={styles.rows} {...groupProps}>
+        {document ? (
+          <TotalRows record={document} />
+        ) : (
+          <KeyValueRow isEmphasized label={t('fields.total')} value={text} />
+        )}
       </View>
     </Card>
   ) : (
@@ -73,5 +72,6 @@ export default function DocumentTotals({getPricing}) {
 
 const styles = StyleSheet.create({
   card: {width: 300},
+  rows: {gap: 8},
   footer: {flexGrow: 1, flexShrink: 1, justifyContent: 'center'},
 });

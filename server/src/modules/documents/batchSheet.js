@@ -1,6 +1,7 @@
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {assertStatus} from '@aisleworks/domain/common/errors.js';
 import {formatDate, formatQty} from '@aisleworks/domain/common/format.js';
+import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {listPlannedLines} from '@aisleworks/domain/features/batches/assignedStock.js';
 import {OPEN_BATCH_STATUSES} from '@aisleworks/domain/features/batches/pickBatches.js';
 import {keyBy} from 'es-toolkit';
@@ -9,7 +10,6 @@ import {binRepository} from '../warehouses/bins/repository.js';
 import {
   buildItemCell,
   createNumberColumn,
-  formatLineQty,
   formatWarehouseDate,
   ITEM_COLUMN,
 } from './content.js';

@@ -1,6 +1,5 @@
 import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
-import {calculateTotal} from '@aisleworks/domain/common/decimal.js';
 import {
   formatDate,
   formatMoney,
@@ -8,9 +7,15 @@ import {
   formatUnitPrice,
 } from '@aisleworks/domain/common/format.js';
 import {
+  formatLineQty,
+  formatPriceUnit,
+} from '@aisleworks/domain/common/packs.js';
+import {
   calculateTotals,
-  listTotalBreakdown,
+  formatTaxRate,
+  listTotalRows,
 } from '@aisleworks/domain/features/sales/totals.js';
+import {isNotNil} from 'es-toolkit';
 
 // Parts that several documents share. A document builder receives `{db, company, warehouse}` and its
 // record, and returns the data that pdf/renderDocument.js describes.
@@ -29,10 +34,6 @@ export function buildItemCell({itemName, sku}) {
   return [itemName, sku];
 }
 
-export function formatLineQty(qty, {uom}) {
-  return `${formatQty(qty)} ${uom}`;
-}
-
 export function formatWarehouseDate({warehouse}, timestamp) {
   return timestamp && formatDate(getDateInZone(timestamp, warehouse.timeZone));
 }
@@ -44,46 +45,70 @@ export function buildAddress(label, name, address) {
   };
 }
 
-/** Returns the `tables` and `totals` of `lines`, each with `qty` and `unitPrice`, under their document's terms. */
-export function buildPricedLines(
-  {company},
-  lines,
-  {discountPct = 0, priorValue} = {},
-) {
-  const document = {lines, discountPct, priorValue};
+/** Returns a quantity column that is wide enough for the packs of `lines`. */
+export function createLineQtyColumn(label, lines) {
+  return createNumberColumn(
+    label,
+    lines.some(line => line.packQty) ? 92 : undefined,
+  );
+}
+
+export function buildPaymentDetail({paymentDays}) {
+  return [
+    'Payment terms',
+    isNotNil(paymentDays) &&
+      (paymentDays > 0 ? `Net ${paymentDays}` : 'Due on receipt'),
+  ];
+}
+
+/** Returns the `tables` and `totals` of a priced document (see `calculateTotals`), without the lines that charge no quantity. */
+export function buildPricedLines({company}, document) {
+  const totals = calculateTotals(document);
+  const lines = totals.lines.filter(line => line.qty > 0);
   const formatAmount = amount => formatMoney(amount, company.currency);
+  const formatPrice = line => formatUnitPrice(line.packPrice ?? line.unitPrice, company.currency);
   const rows = lines.map((line, index) => [
     String(index + 1),
-    [...buildItemCell(line), line.dueDate && `Due ${formatDate(line.dueDate)}`],
+    [
+      ...buildItemCell(line),
+      line.dueDate && `Due ${formatDate(line.dueDate)}`,
+      line.lineDiscountPct &&
+        `${formatQty(line.lineDiscountPct)}% off ${formatUnitPrice(line.grossPrice, company.currency)}`,
+    ],
     formatLineQty(line.qty, line),
-    formatUnitPrice(line.unitPrice, company.currency),
-    formatAmount(calculateTotal([line])),
+    line.packQty
+      ? [formatPrice(line), `per ${formatPriceUnit(line)}`]
+      : formatPrice(line),
+    formatAmount(line.amount),
   ]);
-  const getColumnWidth = (columnIndex, minWidth) =>
+  const getColumnWidth = (formatLine, minWidth) =>
     Math.max(
       minWidth,
-      ...rows.map(row => row[columnIndex].length * NUMBER_CHARACTER_WIDTH),
+      ...lines.map(line => formatLine(line).length * NUMBER_CHARACTER_WIDTH),
     );
   const columns = [
     POSITION_COLUMN,
     ITEM_COLUMN,
-    createNumberColumn('Quantity'),
-    createNumberColumn('Unit price', getColumnWidth(3, 70)),
-    createNumberColumn('Amount', getColumnWidth(4, 84)),
+    createLineQtyColumn('Quantity', lines),
+    createNumberColumn('Unit price', getColumnWidth(formatPrice, 70)),
+    createNumberColumn(
+      'Amount',
+      getColumnWidth(line => formatAmount(line.amount), 84),
+    ),
   ];
   const labels = {
     subtotal: 'Subtotal',
-    discount: `Discount ${formatQty(discountPct)}%`,
+    discount: `Discount ${formatQty(document.discountPct ?? 0)}%`,
     rounding: 'Rounding',
+    freight: 'Freight',
+    totalBeforeTax: 'Total before tax',
+    grandTotal: 'Total',
   };
   return {
     tables: [{columns, rows}],
-    totals: [
-      ...listTotalBreakdown(document).map(({kind, amount}) => [
-        labels[kind],
-        formatAmount(amount),
-      ]),
-      ['Total before tax', formatAmount(calculateTotals(document).total)],
-    ],
+    totals: listTotalRows(totals).map(({kind, amount, tax}) => [
+      tax ? formatTaxRate(tax) : labels[kind],
+      formatAmount(amount),
+    ]),
   };
 }

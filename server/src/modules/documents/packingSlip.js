@@ -1,14 +1,15 @@
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {assertStatus} from '@aisleworks/domain/common/errors.js';
 import {formatQty, joinDetails} from '@aisleworks/domain/common/format.js';
+import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {PACKING_SLIP_STATUSES} from '@aisleworks/domain/features/documents/documents.js';
 import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
+import {isStockLine} from '@aisleworks/domain/features/sales/services.js';
 import {keyBy} from 'es-toolkit';
 import {
   buildAddress,
   buildItemCell,
-  createNumberColumn,
-  formatLineQty,
+  createLineQtyColumn,
   formatWarehouseDate,
   ITEM_COLUMN,
   POSITION_COLUMN,
@@ -21,17 +22,19 @@ function buildLineTable(order, backorder) {
     columns: [
       POSITION_COLUMN,
       ITEM_COLUMN,
-      createNumberColumn('Ordered'),
-      createNumberColumn('Enclosed'),
-      createNumberColumn(backorder ? 'To follow' : 'Not enclosed'),
-    ],
-    rows: order.lines.map((line, index) => [
-      String(index + 1),
-      buildItemCell(line),
-      ...[line.qtyOrdered, line.qtyPicked, getQtyToPick(line)].map(qty =>
-        qty > 0 ? formatLineQty(qty, line) : '–',
+      ...['Ordered', 'Enclosed', backorder ? 'To follow' : 'Not enclosed'].map(
+        label => createLineQtyColumn(label, order.lines),
       ),
-    ]),
+    ],
+    rows: order.lines
+      .filter(isStockLine)
+      .map((line, index) => [
+        String(index + 1),
+        buildItemCell(line),
+        ...[line.qtyOrdered, line.qtyPicked, getQtyToPick(line)].map(qty =>
+          qty > 0 ? formatLineQty(qty, line) : '–',
+        ),
+      ]),
   };
 }
 
@@ -47,7 +50,7 @@ function buildCartonTables({lines, cartons}) {
     columns: [
       ITEM_COLUMN,
       {label: 'Lot or serial', width: 152},
-      createNumberColumn('Quantity'),
+      createLineQtyColumn('Quantity', lines),
     ],
     rows: carton.lines.map(({itemId, lotOrSerial, qty}) => [
       buildItemCell(linesByItemId[itemId]),

@@ -3,6 +3,7 @@ import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {getRemainder, sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {assertStatus} from '@aisleworks/domain/common/errors.js';
 import {formatDate} from '@aisleworks/domain/common/format.js';
+import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {PICK_LIST_STATUSES} from '@aisleworks/domain/features/documents/documents.js';
 import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
 import {listUsableStock} from '@aisleworks/domain/ledger/availability.js';
@@ -18,7 +19,6 @@ import {
   buildAddress,
   buildItemCell,
   createNumberColumn,
-  formatLineQty,
   ITEM_COLUMN,
 } from './content.js';
 

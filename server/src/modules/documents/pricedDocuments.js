@@ -1,5 +1,4 @@
 import {formatDate} from '@aisleworks/domain/common/format.js';
-import {listChargedLines} from '@aisleworks/domain/features/sales/totals.js';
 import {isEqual} from 'es-toolkit';
 import {
   customerRepository,
@@ -8,6 +7,7 @@ import {
 import {getQuoteRevision} from '../sales/quotes/repository.js';
 import {
   buildAddress,
+  buildPaymentDetail,
   buildPricedLines,
   formatWarehouseDate,
 } from './content.js';
@@ -45,15 +45,15 @@ export async function buildQuoteDocument(
       ['Replaced by', isSuperseded && `Revision ${quote.currentRevision}`],
       ['Valid until', formatDate(quote.validUntil)],
       ['Your reference', quote.customerReference],
+      buildPaymentDetail(quote),
       ['Prepared by', quote.userName],
     ],
-    ...buildPricedLines(context, quote.lines, quote),
+    ...buildPricedLines(context, quote),
     note: quote.note,
   };
 }
 
 export async function buildOrderConfirmation(context, order) {
-  const lines = listChargedLines(order).filter(line => line.qty > 0);
   return {
     title: 'Order confirmation',
     addresses: await buildCustomerAddresses(context.db, order),
@@ -62,8 +62,9 @@ export async function buildOrderConfirmation(context, order) {
       ['Order date', formatWarehouseDate(context, order.createdAt)],
       ['Due date', formatDate(order.dueDate)],
       ['Your reference', order.customerReference],
+      buildPaymentDetail(order),
     ],
-    ...buildPricedLines(context, lines, order),
+    ...buildPricedLines(context, order),
     note: order.note,
   };
 }
@@ -73,11 +74,7 @@ export async function buildPurchaseOrderDocument(context, order) {
     context.db,
     order.supplierId,
   );
-  const lines = order.lines.map(line => ({
-    ...line,
-    qty: line.qtyOrdered,
-    unitPrice: line.unitCost,
-  }));
+
   return {
     title: 'Purchase order',
     addresses: [
@@ -91,8 +88,9 @@ export async function buildPurchaseOrderDocument(context, order) {
     details: [
       ['Status', PRINTED_STATUSES[order.status]],
       ['Order date', formatWarehouseDate(context, order.createdAt)],
+      buildPaymentDetail(order),
     ],
-    ...buildPricedLines(context, lines),
+    ...buildPricedLines(context, order),
     note: order.note,
   };
 }

@@ -1,13 +1,13 @@
 // One row per order: `pending`, and then `sent`, `failed` or `unconfirmed`. A row is `unconfirmed` from before its
 // message is sent until the result is stored, so that neither a crash nor a timeout sends a second one.
 import {getAddressLines} from '@aisleworks/domain/common/address.js';
+import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
 import {listTrackingNumbers} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
 import {attemptAsync, compact} from 'es-toolkit';
 import {insertRows, selectByKeys} from '../../database/bulk.js';
 import {getCompany} from '../company/repository.js';
 import {salesOrderRepository} from '../sales/orders/repository.js';
-import {formatLineQty} from './content.js';
 
 const MAX_ATTEMPT_COUNT = 10;
 const FIRST_RETRY_DELAY_MS = 60_000;

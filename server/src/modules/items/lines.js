@@ -2,6 +2,8 @@ import {
   assertOrderQuantity,
   getQtyField,
 } from '@aisleworks/domain/features/items/orderQuantity.js';
+import {assertStockItem} from '@aisleworks/domain/ledger/tracking.js';
+import {keyBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {assignLineIds} from '../../records/lineIds.js';
 import {loadReferences} from '../../records/references.js';
@@ -21,12 +23,13 @@ export function buildItemLine(line, item) {
 
 /**
  * Returns document lines with an `id`, the item's `sku`, `itemName` and `uom`, and the fields of
- * `getDefaults(line, item)`. A deleted item is refused unless `previousLines` already has it.
+ * `getDefaults(line, item, previousLine)`. A deleted item is refused unless `previousLines` already has it, and a
+ * service without `allowsServices`.
  */
 export async function buildItemLines(
   db,
   repository,
-  {lines, previousLines = [], getDefaults},
+  {lines, previousLines = [], getDefaults, allowsServices},
 ) {
   // A new document locks its number counter next, and must not wait for an item while it holds that.
   if (previousLines.length === 0) {
@@ -45,12 +48,27 @@ export async function buildItemLines(
     lines,
     previousLines,
   });
+  const previousLinesById = keyBy(previousLines, line => line.id);
   return identifiedLines.map((line, index) => {
     const item = getItem(line.itemId, `lines.${index}.itemId`, {
       allowDeleted: previousItemIds.has(line.itemId),
     });
-    const qtyField = getQtyField(line);
-    assertOrderQuantity(item, line[qtyField], `lines.${index}.${qtyField}`);
-    return buildItemLine({...line, ...getDefaults(line, item)}, item);
+    try {
+      if (!allowsServices) {
+        assertStockItem(item, 'itemId');
+      }
+      const values = {
+        ...line,
+        ...getDefaults(line, item, previousLinesById[line.id]),
+      };
+      const qtyField = getQtyField(values);
+      assertOrderQuantity(item, values[qtyField], qtyField);
+      return buildItemLine(values, item);
+    } catch (error) {
+      if (error.details?.field) {
+        error.details.field = `lines.${index}.${error.details.field}`;
+      }
+      throw error;
+    }
   });
 }

@@ -6,6 +6,10 @@ import {
   hasPermission,
   resolveWarehouseId,
 } from '@aisleworks/domain/common/roles.js';
+import {
+  assertItemKindValid,
+  resolveItemPacks,
+} from '@aisleworks/domain/features/items/itemRules.js';
 import {itemRecord} from '@aisleworks/domain/features/items/items.js';
 import {getAverageCost} from '@aisleworks/domain/ledger/valuation.js';
 import {pickBy, uniq} from 'es-toolkit';
@@ -17,17 +21,22 @@ import {findUsedIds} from '../../records/usages.js';
 import {findItemBalances, findValuations} from '../ledger/queries/balances.js';
 import {findItemIdsWithHistory} from '../ledger/queries/itemHistory.js';
 import {supplierRepository} from '../partners/repository.js';
+import {loadPricingNames} from '../pricing/service.js';
 import {loadItemFigures} from '../reservations/itemFigures.js';
 import {listWarehouseScopes} from '../warehouses/scope.js';
 import {itemRepository} from './repository.js';
 
 /** Fields that cannot change once the item has ledger entries. */
-const LEDGER_LOCKED_FIELDS = ['tracking', 'uom'];
+const LEDGER_LOCKED_FIELDS = ['kind', 'tracking', 'uom'];
 
 const createItemError = defineErrors({
   ITEM_HAS_HISTORY: [
     409,
     'Tracking and unit of measure cannot change, because {{sku}} has stock history.',
+  ],
+  ITEM_KIND_IN_USE: [
+    409,
+    '{{sku}} has stock history or is in open work, so it cannot change between goods and a service. Create a new item.',
   ],
   ITEM_UNIT_IN_USE: [
     409,
@@ -50,13 +59,18 @@ export async function findLockedFieldErrors(db, revisions) {
     db,
     ITEM_USAGES,
     affectedRevisions
-      .filter(({changes}) => 'uom' in changes)
+      .filter(({changes}) => 'uom' in changes || 'kind' in changes)
       .map(({before}) => before.id),
   );
   const errorsByItemId = new Map();
   for (const {before, changes} of affectedRevisions) {
     const {id, sku} = before;
-    if (idsWithHistory.has(id)) {
+    if ('kind' in changes && (idsWithHistory.has(id) || usedIds.has(id))) {
+      errorsByItemId.set(
+        id,
+        createItemError('ITEM_KIND_IN_USE', {field: 'kind', sku}),
+      );
+    } else if (idsWithHistory.has(id)) {
       errorsByItemId.set(
         id,
         createItemError('ITEM_HAS_HISTORY', {
@@ -83,6 +97,12 @@ export function buildItem(input) {
 
 async function completeItem(trx, before, changes) {
   const item = buildItem({...before, ...changes});
+  assertItemKindValid(item);
+  Object.assign(
+    item,
+    resolveItemPacks(item, before),
+    await loadPricingNames(trx, item),
+  );
   await assertUnique(trx, itemRepository, item, {
     field: 'sku',
     label: 'SKU',

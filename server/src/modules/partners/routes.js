@@ -7,6 +7,7 @@ import {
   deleteRecord,
   updateRecord,
 } from '../../records/saveRecords.js';
+import {loadPricingNames} from '../pricing/service.js';
 import {customerRepository, supplierRepository} from './repository.js';
 
 const UNIQUE_EXTERNAL_ID = {field: 'externalId', label: 'The external ID'};
@@ -22,7 +23,10 @@ function registerPartnerCollection(app, repository, permission, usages) {
     ...defineFilters(createTimestampFilters('created', 'createdAt')),
     async createRecord(trx, user, input) {
       await assertUnique(trx, repository, input, UNIQUE_EXTERNAL_ID);
-      return createRecord(trx, user, repository, input);
+      return createRecord(trx, user, repository, {
+        ...input,
+        ...(await loadPricingNames(trx, input)),
+      });
     },
     async updateRecord(trx, user, partner, changes) {
       await assertUnique(
@@ -31,7 +35,10 @@ function registerPartnerCollection(app, repository, permission, usages) {
         {...partner, ...changes},
         UNIQUE_EXTERNAL_ID,
       );
-      return updateRecord(trx, user, repository, partner, changes);
+      return updateRecord(trx, user, repository, partner, {
+        ...changes,
+        ...(await loadPricingNames(trx, {...partner, ...changes})),
+      });
     },
     deleteRecord: (trx, user, partner) =>
       deleteRecord(trx, user, repository, partner),

@@ -44,21 +44,27 @@ export async function listSuggestions(trx, scope, request) {
   return sortRowsBySku(rows);
 }
 
+/** A suggestion of whole packs is ordered in the item's buying pack. */
+function priceSuggestion(item, qtyOrdered) {
+const pack = findPack(item, item.purchasePackName);
+const isWhole = pack && splitIntoPacks(qtyOrdered, pack.qty).looseQty === 0;
+return resolvePurchaseLine({qtyOrdered, packName: isWhole ? pack.name : null}, {item});
+}
+
 async function buildPurchaseOrders(trx, rows, fallbackSupplierId) {
   const itemsById = await loadRowItems(trx, rows);
   const buildLine = ({position: {itemId}, suggestedQty, dates}) => ({
     id: createUuid(),
     itemId,
-    qtyOrdered: suggestedQty,
+    qtyReceived: 0,
     dueDate: dates.dueDate,
-    ...getPurchaseLineDefaults({}, itemsById[itemId]),
+    ...priceSuggestion(itemsById[itemId], suggestedQty),
   });
-  return Object.entries(
-    groupBy(rows, row => row.position.supplierId ?? fallbackSupplierId),
-  ).flatMap(([supplierId, supplierRows]) =>
+  const rowsBySupplierId = groupBy(rows, row => row.position.supplierId ?? fallbackSupplierId);
+const suppliersById = keyBy(await supplierRepository.findByIds(trx, Object.keys(rowsBySupplierId)), ({id}) => id);
+return Object.entries(rowsBySupplierId).flatMap(([supplierId, supplierRows]) =>
     chunk(supplierRows.map(buildLine), MAX_LINE_COUNT).map(lines => ({
-      status: 'draft',
-      supplierId,
+      status: 'draft', supplierId, paymentDays: suppliersById[supplierId].paymentDays,
       lines,
     })),
   );

@@ -44,7 +44,7 @@ const buildPositionsSql = (itemIds, isAdditional) => `(
     COALESCE(purchases.draftQty, 0) AS draftPoQty,
     COALESCE(production.openQty, 0) AS openWoQty,
     COALESCE(production.draftQty, 0) AS draftWoQty,
-    COALESCE(sales.qty, 0) AS openSoQty
+    IF(items.kind = 'service', 0, COALESCE(sales.qty, 0)) AS openSoQty
   FROM items
   LEFT JOIN suppliers ON suppliers.id = items.supplierId AND NOT suppliers.deleted
   LEFT JOIN :stock AS stock ON stock.itemId = items.id

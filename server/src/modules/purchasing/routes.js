@@ -1,8 +1,11 @@
+import {addDecimals} from '@aisleworks/domain/common/decimal.js';
 import {
   createRecordSchema,
   dateField,
   idField,
 } from '@aisleworks/domain/common/fields.js';
+import {addPackCount} from '@aisleworks/domain/common/packs.js';
+import {hasPermission} from '@aisleworks/domain/common/roles.js';
 import {
   OPEN_PURCHASE_ORDER_STATUSES,
   PURCHASE_ORDER_STATUSES,
@@ -29,12 +32,19 @@ import {
   updatePurchaseOrder,
 } from './service.js';
 
-function addDerivedFields(order) {
+/** Fields are hidden by name, and `freightAmount` is a price in sales documents, so here it is removed as a cost. */
+function addDerivedFields(user, {freightAmount, ...order}) {
+  const values = mapValues(purchaseOrderRepository.derivedColumns, getValue =>
+    getValue(order),
+  );
   return {
     ...order,
-    ...mapValues(purchaseOrderRepository.derivedColumns, getValue =>
-      getValue(order),
-    ),
+    ...values,
+    ...(hasPermission(user, 'viewCosts') && {
+      freightAmount,
+      grandTotal: addDecimals(values.totalCost, freightAmount),
+    }),
+    lines: order.lines.map(addPackCount),
   };
 }
 
@@ -49,11 +59,17 @@ export default function registerPurchaseOrderRoutes(app) {
       status: z.enum(PURCHASE_ORDER_STATUSES),
       supplierName: z.string(),
       totalCost: z.number().optional(),
+      grandTotal: z.number().optional().describe('totalCost + freightAmount'),
       lineCount: z.int(),
       nextDueDate: dateField.nullable(),
       lines: z.array(
         purchaseOrderLineSchema
-          .extend({id: idField, sku: z.string(), qtyReceived: z.number()})
+          .extend({
+            id: idField,
+            sku: z.string(),
+            qtyOrdered: z.number(),
+            qtyReceived: z.number(),
+          })
           .loose(),
       ),
     }),
@@ -67,7 +83,8 @@ export default function registerPurchaseOrderRoutes(app) {
       ...createDateFilters('due', 'nextDueDate'),
       ...createTimestampFilters('created', 'createdAt'),
     }),
-    presentRecords: (db, user, orders) => orders.map(addDerivedFields),
+    presentRecords: (db, user, orders) =>
+      orders.map(order => addDerivedFields(user, order)),
     createRecord: createPurchaseOrder,
     updateRecord: updatePurchaseOrder,
     deleteRecord: deletePurchaseOrder,

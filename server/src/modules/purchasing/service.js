@@ -1,10 +1,11 @@
 import {assertStatus, defineErrors} from '@aisleworks/domain/common/errors.js';
+import {PURCHASE_LINE_NAMES} from '@aisleworks/domain/features/pricing/linePrices.js';
+import {getPaymentDays} from '@aisleworks/domain/features/pricing/pricingFields.js';
+import {resolvePricedLine} from '@aisleworks/domain/features/pricing/resolveLine.js';
 import {amendPurchaseOrder} from '@aisleworks/domain/features/purchasing/amendment.js';
-import {
-  assertTotalCostInRange,
-  PURCHASE_ORDER_ACTIONS,
-} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
-import {keyBy, uniq} from 'es-toolkit';
+import {PURCHASE_ORDER_ACTIONS} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
+import {assertTotalInRange} from '@aisleworks/domain/features/sales/totals.js';
+import {uniq} from 'es-toolkit';
 import {loadReference, resolveOrderNumber} from '../../records/references.js';
 import {
   createRecord,
@@ -33,18 +34,27 @@ export async function findReceivedOrderIds(db, orderIds) {
   return uniq(receipts.map(receipt => receipt.refId));
 }
 
-export function getPurchaseLineDefaults(line, item) {
-  return {qtyReceived: 0, unitCost: line.unitCost ?? item.unitCost};
+
+/** `resolvePricedLine` for a purchase line, whose default is the item's standard cost. */
+export function resolvePurchaseLine(line, context) {
+  return resolvePricedLine(line, {
+    ...context,
+    fieldNames: PURCHASE_LINE_NAMES,
+    getUnitPrice: () => context.item.unitCost,
+  });
 }
 
-/** A line of `before` that has receipts keeps them, and by default its cost. */
-function createLineDefaults(before) {
-  const linesById = keyBy(before?.lines ?? [], line => line.id);
-  return (line, item) => {
-    const {qtyReceived, unitCost} = linesById[line.id] ?? {};
-    return qtyReceived > 0
-      ? {qtyReceived, unitCost: line.unitCost ?? unitCost}
-      : getPurchaseLineDefaults(line, item);
+/** A line that has receipts keeps them, and by default its cost. */
+function completeLine(line, item, storedLine) {
+  const {qtyReceived = 0, costRemainder = 0} = storedLine ?? {};
+  return {
+    qtyReceived,
+    costRemainder,
+    ...resolvePurchaseLine(line, {
+      item,
+      storedLine,
+      keepsPrice: qtyReceived > 0,
+    }),
   };
 }
 
@@ -63,15 +73,24 @@ async function completeOrder(trx, before, changes) {
     order.lines = await buildItemLines(trx, purchaseOrderRepository, {
       lines: changes.lines,
       previousLines: before?.lines,
-      getDefaults: createLineDefaults(before),
+      getDefaults: completeLine,
     });
-    assertTotalCostInRange(order.lines);
+    assertTotalInRange(order.lines);
   }
   order.number = await resolveOrderNumber(trx, purchaseOrderRepository, {
     before,
     order,
   });
-  return {...order, supplierName: supplier.name};
+  return {
+    ...order,
+    supplierName: supplier.name,
+    paymentDays: getPaymentDays({
+      before,
+      changes,
+      partner: supplier,
+      isSamePartner: supplier.id === before?.supplierId,
+    }),
+  };
 }
 
 export async function createPurchaseOrder(trx, user, input) {

@@ -1,6 +1,7 @@
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {createReplenishmentError} from '@aisleworks/domain/features/replenishment/errors.js';
 import {assertPickFaceValid} from '@aisleworks/domain/features/replenishment/pickFaces.js';
+import {assertStockItem} from '@aisleworks/domain/ledger/tracking.js';
 import {loadReference} from '../../records/references.js';
 import {
   createRecord,
@@ -22,7 +23,13 @@ async function assertSavable(trx, pickFace) {
     });
   }
   assertPickFaceValid(pickFace, bin);
-  const {sku} = await loadReference(trx, itemRepository, itemId, 'itemId');
+  const {sku, kind} = await loadReference(
+    trx,
+    itemRepository,
+    itemId,
+    'itemId',
+  );
+  assertStockItem({sku, kind}, 'itemId');
   if (
     await trx(pickFaceRepository.table)
       .where({binId, itemId})

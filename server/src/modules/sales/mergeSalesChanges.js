@@ -29,6 +29,7 @@ export async function mergeSalesChanges(
       lines: changes.lines,
       previousLines: before?.lines,
       getDefaults: getLineDefaults,
+      allowsServices: true,
     });
     assertTotalInRange(record.lines);
   }

@@ -14,7 +14,10 @@ export default function ColumnField({name, column, headers}) {
   const sample = headers.find(header => header.name === chosenHeader)?.sample;
   const label = t(`columns.${name}`);
   const options = compact([
-    !column.isRequired && {value: null, label: t('mapping.none')},
+    (!column.isRequired || column.alternative) && {
+      value: null,
+      label: t('mapping.none'),
+    },
     !column.isComparedOnly && {
       value: FIXED_VALUE_HEADER,
       label: t('mapping.fixed'),

@@ -2,6 +2,7 @@ export const ENTITY_ICONS = {
   suppliers: 'truck-outline',
   customers: 'account-group-outline',
   items: 'cube-outline',
+  'price-lists': 'tag-multiple-outline',
   bins: 'view-grid-outline',
   stock: 'warehouse',
   'reorder-points': 'chart-timeline-variant',

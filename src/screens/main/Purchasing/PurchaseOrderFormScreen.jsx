@@ -1,9 +1,9 @@
 import {addDays} from '@aisleworks/domain/common/dates.js';
 import {
-  getLineCosting,
   PURCHASE_ORDER_ACTIONS,
   purchaseOrderInputSchema,
 } from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
+import {getLinePricing} from '@aisleworks/domain/features/sales/totals.js';
 import {useTranslation} from 'react-i18next';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import PartnerField from '../../../components/form/PartnerField.jsx';
@@ -19,7 +19,7 @@ import {
   UNIT_COLUMN,
 } from '../../../components/lines/lineColumns.jsx';
 
-const getPricing = createPricingReader(getLineCosting);
+const getPricing = createPricingReader(getLinePricing);
 
 const PURCHASE_ORDER_LINES = {
   itemField: 'itemId',

@@ -1,6 +1,5 @@
 import {hasOpenApproval} from '@aisleworks/domain/features/exceptions/exceptions.js';
 import {
-  getLineCosting,
   getNextDueDate,
   getQtyToReceive,
   OPEN_PURCHASE_ORDER_STATUSES,
@@ -17,10 +16,9 @@ import {buildSupplierLink} from '../../../components/pages/subjects.js';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
-import TotalBreakdown from '../../../components/records/TotalBreakdown.jsx';
+import TotalRows from '../../../components/records/TotalRows.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
-import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 import {formatDate, formatTimestamp} from '../../../utils/format.js';
@@ -90,7 +88,7 @@ function StatusButtons({order}) {
 
 function PurchaseOrderDetail({order}) {
   const {t} = useTranslation('purchasing');
-  const formatAmount = useMoneyFormatter();
+
   return (
     <RecordPage
       title={order.number}
@@ -113,14 +111,12 @@ function PurchaseOrderDetail({order}) {
         </>
       }
       totals={
-        <>
-          <TotalBreakdown lines={order.lines.map(getLineCosting)} />
-          <KeyValueRow
-            isEmphasized
-            label={t('lineTotal', {count: order.lines.length})}
-            value={formatAmount(order.totalCost)}
-          />
-        </>
+        <TotalRows
+          record={order}
+          totalLabel={
+            !order.freightAmount && t('lineTotal', {count: order.lines.length})
+          }
+        />
       }
       secondaryActions={
         <RecordActions

@@ -9,13 +9,13 @@ import {buildCustomerLink} from '../../../components/pages/subjects.js';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import TotalRows from '../../../components/records/TotalRows.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import useResource from '../../../hooks/records/useResource.js';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import {joinDetails} from '../../../utils/format.js';
 import OpportunityCard, {OpportunityBadge} from './OpportunityCard.jsx';
 import PricedLines from './PricedLines.jsx';
-import {TotalRows} from './TermsRows.jsx';
 
 function OpportunityDetail({opportunity}) {
   const {t} = useTranslation('sales');

@@ -9,9 +9,10 @@ import RecordPage from '../../../components/pages/RecordPage.jsx';
 import {buildCustomerLink} from '../../../components/pages/subjects.js';
 import ChangeRows from '../../../components/records/ChangeRows.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import TotalRows from '../../../components/records/TotalRows.jsx';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
 import PricedLines from './PricedLines.jsx';
-import TermsRows, {TotalRows} from './TermsRows.jsx';
+import TermsRows from './TermsRows.jsx';
 
 function RevisionDetail({quote}) {
   const {t} = useTranslation('sales');

@@ -15,6 +15,7 @@ import {buildCustomerLink} from '../../../components/pages/subjects.js';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import TotalRows from '../../../components/records/TotalRows.jsx';
 import useWrite from '../../../hooks/records/useWrite.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -22,7 +23,7 @@ import {formatDate} from '../../../utils/format.js';
 import ConvertQuoteDialog from './ConvertQuoteDialog.jsx';
 import PricedLines from './PricedLines.jsx';
 import {QUOTE_STAGES} from './stages.js';
-import TermsRows, {TotalRows} from './TermsRows.jsx';
+import TermsRows from './TermsRows.jsx';
 
 const STATUS_ACTIONS = ['send', 'accept', 'convert', 'reject'];
 const STATUS_BY_ACTION = {send: 'sent', accept: 'accepted', reject: 'rejected'};

@@ -13,13 +13,14 @@ import EditButton from '../../../components/records/EditButton.jsx';
 import OrderAgainButton from '../../../components/records/OrderAgainButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import TotalRows from '../../../components/records/TotalRows.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import {formatTimestamp} from '../../../utils/format.js';
 import OrderItemStockTable from './OrderItemStockTable.jsx';
 import SalesOrderLines from './SalesOrderLines.jsx';
 import ShipmentSections from './ShipmentSections.jsx';
 import {SALES_ORDER_STAGES} from './stages.js';
-import TermsRows, {TotalRows} from './TermsRows.jsx';
+import TermsRows from './TermsRows.jsx';
 
 function OrderDetails({order}) {
   const {t} = useTranslation('sales');

@@ -14,7 +14,8 @@ import {
 const DOCUMENTS_PER_QUERY = 50;
 
 const SHIPMENT_ORDER = ['shippedAt', 'sales_orders.id'];
-const SHIPPED_VALUE_SQL = 'CAST(SUM(qtyPicked * unitPrice) AS CHAR)';
+const LINE_VALUE_SQL =
+  'CAST(qtyPicked * COALESCE(packPrice, unitPrice) AS DECIMAL(45, 20)) / COALESCE(packQty, 1)';
 
 function listShipments(db, scope, dateRange) {
   return db('sales_orders')
@@ -22,13 +23,18 @@ function listShipments(db, scope, dateRange) {
       'sales_orders.id',
       'number',
       'discountPct',
+      'freightAmount',
+      'paymentDays',
+      'sales_orders.taxCodeId',
+      'taxRates',
       {
         reference: 'customerReference',
         partnerId: 'customerId',
         occurredAt: 'shippedAt',
       },
       db.raw(
-        `COUNT(*) AS lineCount, ${SHIPPED_VALUE_SQL} AS value, COALESCE(priorValue, '0') AS priorValue`,
+        `COUNT(*) + (freightAmount > 0) AS lineCount,
+          CAST(SUM(${LINE_VALUE_SQL}) AS CHAR) AS value, COALESCE(priorValue, '0') AS priorValue`,
       ),
     )
     .where({warehouseId: scope.warehouseId, status: 'shipped'})
@@ -45,7 +51,8 @@ const SOURCES = {
     partnerRepository: customerRepository,
     selectLines: (db, ids) =>
       db('sales_order_lines')
-        .select('itemId', 'unitPrice', 'position', {
+        .select('itemId', 'unitPrice', 'taxCodeId', 'position', {
+          value: db.raw(`CAST(${LINE_VALUE_SQL} AS CHAR)`),
           documentId: 'orderId',
           qty: 'qtyPicked',
         })
@@ -99,6 +106,7 @@ export async function* generateAccountingRows(db, format, documents, options) {
         {
           ...document,
           date: getDateInZone(document.occurredAt, options.timeZone),
+          taxRates: JSON.parse(document.taxRates ?? null),
           partner: partnersById[document.partnerId],
           lines: linesByDocumentId[document.id],
         },

@@ -1,12 +1,15 @@
-import {allocateAmounts} from '@aisleworks/domain/features/exchange/accountingAmounts.js';
-import {formatBarcodeList} from '@aisleworks/domain/features/exchange/barcodeList.js';
+import {addPackCount} from '@aisleworks/domain/common/packs.js';
+import {
+  formatBarcodeList,
+  formatPackList,
+} from '@aisleworks/domain/features/exchange/barcodeList.js';
 import {matchesCorruptionPattern} from '@aisleworks/domain/features/exchange/CellParser.js';
 import {
   ADDRESS_COLUMN_NAMES,
   ENTITY_COLUMNS,
 } from '@aisleworks/domain/features/exchange/entities.js';
 import {listTrackingNumbers} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
-import {listChargedLines} from '@aisleworks/domain/features/sales/totals.js';
+import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
 import {mapKeys} from 'es-toolkit';
 import {LINE_ITEM_LOOKUPS} from '../../../records/rows.js';
 import {itemRepository} from '../../items/repository.js';
@@ -17,6 +20,7 @@ import {
   supplierRepository,
 } from '../../partners/repository.js';
 import {reorderRuleRepository} from '../../planning/reorderRules/repository.js';
+import {priceListRepository} from '../../pricing/repository.js';
 import {bomRepository} from '../../production/boms/repository.js';
 import {purchaseOrderRepository} from '../../purchasing/repository.js';
 import {rentalUnitRepository} from '../../rentals/repository.js';
@@ -36,6 +40,8 @@ function flattenRecord(record) {
     ...mapKeys(address, (value, field) => ADDRESS_COLUMN_NAMES[field]),
     customer: record.customerName,
     supplier: record.supplierName,
+    taxCode: record.taxCodeName,
+    priceList: record.priceListName,
   };
 }
 
@@ -43,7 +49,7 @@ function flattenRecord(record) {
 function buildRecordRows(record) {
   const row = flattenRecord(record);
   return record.lines?.length > 0
-    ? record.lines.map(line => ({...row, ...line}))
+    ? record.lines.map(line => ({...row, ...addPackCount(line)}))
     : [row];
 }
 
@@ -58,17 +64,13 @@ export function listExportColumns(entity) {
 }
 
 function buildSalesOrderRows(order) {
-  const lines = allocateAmounts({
-    ...order,
-    priorValue: order.priorValue ?? 0,
-    lines: listChargedLines(order),
-  });
+  const {lines} = calculateTotals(order);
   return buildRecordRows({
     ...order,
     lines: lines.map(line => ({
       ...line,
       qtyCharged: line.qty,
-      amountCharged: line.amount,
+      amountCharged: line.netAmount,
     })),
   });
 }
@@ -97,7 +99,13 @@ function generateStockRows(db, warehouseId) {
 /** `(db, warehouseId) => rows` for each entity, keyed by the columns of its import. */
 const ENTITY_EXPORTERS = {
   suppliers: createExporter(supplierRepository),
-  customers: createExporter(customerRepository),
+  customers: createExporter(customerRepository, {
+    buildRows: customer =>
+      buildRecordRows({
+        ...customer,
+        isTaxExempt: customer.isTaxExempt ? 'yes' : 'no',
+      }),
+  }),
   items: createExporter(itemRepository, {
     childFields: ['barcodes'],
     buildRows: item => [
@@ -105,8 +113,15 @@ const ENTITY_EXPORTERS = {
         ...item,
         supplier: item.supplierName,
         extraBarcodes: formatBarcodeList(item.barcodes),
+        packs: formatPackList(item.packs),
+        taxCode: item.taxCodeName,
       },
     ],
+  }),
+  'price-lists': createExporter(priceListRepository, {
+    childFields: ['prices'],
+    buildRows: ({name, prices}) =>
+      prices.map(price => ({...price, priceList: name})),
   }),
   bins: createExporter(binRepository),
   stock: generateStockRows,

@@ -37,7 +37,7 @@ export async function* generateRecordRows(
 
   for await (const records of generatePages(
     loadPage,
-    children.lines ? DOCUMENTS_PER_PAGE : undefined,
+    children.lines || children.prices ? DOCUMENTS_PER_PAGE : undefined,
   )) {
     for (const record of records) {
       yield* buildRows(record);

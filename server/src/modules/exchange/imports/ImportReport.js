@@ -86,15 +86,20 @@ export default class ImportReport {
     }
   }
 
-  /** Reports the DomainError that `assertRule` throws, if any. */
-  captureError(row, column, assertRule) {
+  /** Returns the result of `applyRule`, or reports its DomainError. An undefined `column` is the error's field. */
+  captureError(row, column, applyRule) {
     try {
-      assertRule();
+      return applyRule();
     } catch (error) {
       if (!(error instanceof DomainError)) {
         throw error;
       }
-      this.addError(row, column, error.message);
+      this.addError(
+        row,
+        column === undefined ? error.details.field : column,
+        error.message,
+      );
+      return undefined;
     }
   }
 

@@ -1,11 +1,12 @@
 import {createLinesField} from '@aisleworks/domain/common/fields.js';
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
+import {addPackCount} from '@aisleworks/domain/common/packs.js';
 import {MESSAGES} from '@aisleworks/domain/features/exchange/messages.js';
 import {
   assertOrderQuantity,
   getQtyField,
 } from '@aisleworks/domain/features/items/orderQuantity.js';
-import {chunk} from 'es-toolkit';
+import {chunk, omit} from 'es-toolkit';
 import {z} from 'zod';
 import {saveRecords} from '../../../records/saveRecords.js';
 import {buildItemLine} from '../../items/lines.js';
@@ -74,11 +75,19 @@ export function skipDeletedItems(report, group, resolveItem, storedLines = []) {
 /**
  * Returns the lines of the rows in `group`, or `storedLines` itself when they say the same. A row
  * updates the stored line of its item, so that a line keeps its id and the values that the row lacks.
+ * `resolveLine(input, item, storedLine)` returns the values that follow from those of the row.
  */
 export function buildLines(
   report,
   group,
-  {storedLines = [], resolveItem, lineSchema, getDefaults, assertLines},
+  {
+    storedLines = [],
+    resolveItem,
+    lineSchema,
+    getDefaults,
+    resolveLine,
+    assertLines,
+  },
 ) {
   report.parseInput(group[0], lineCountSchema, group);
   const unmatchedByItemId = indexRecords(storedLines, line => line.itemId);
@@ -90,25 +99,36 @@ export function buildLines(
       return null;
     }
     checkRowUnit(report, row, item);
-    const qtyField = getQtyField(input);
-    report.captureError(row, qtyField, () =>
-      assertOrderQuantity(item, input[qtyField]),
-    );
+
     const defaults = getDefaults(row, item);
     for (const field in defaults) {
       input[field] ??= undefined;
     }
     const candidates = unmatchedByItemId.get(item.id) ?? [];
-    const matchIndex = candidates.findIndex(line => !hasChanges(line, input));
+    const matchIndex = candidates.findIndex(
+      line => !hasChanges(addPackCount(line), input),
+    );
     const [storedLine] = candidates.splice(Math.max(matchIndex, 0), 1);
     isChanged ||= matchIndex < 0;
+    const values = report.captureError(row, undefined, () => {
+      const line = {
+        ...omit(input, ['packCount']),
+        ...resolveLine?.(input, item, storedLine),
+      };
+      const qtyField = getQtyField(line);
+      assertOrderQuantity(item, line[qtyField], qtyField);
+      return line;
+    });
+    if (!values) {
+      return null;
+    }
     if (storedLine) {
-      return {...storedLine, ...pickChanges(storedLine, input)};
+      return {...storedLine, ...pickChanges(storedLine, values)};
     }
     if (item.deleted) {
       report.addError(row, 'sku', MESSAGES.deleted(item.sku));
     }
-    return buildItemLine({...input, ...defaults}, item);
+    return buildItemLine({...values, ...defaults}, item);
   });
   group.forEach((row, index) => report.reviseSample(row, lines[index]));
   if (assertLines && lines.every(Boolean)) {

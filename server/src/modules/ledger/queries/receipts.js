@@ -72,7 +72,11 @@ export async function listReceiptLines(db, orderId, pageQuery) {
   return page;
 }
 
-/** Returns the unreversed receipts of the date range, numbered per purchase order. */
+/** An entry's cost: unrounded where its `unitCost` is exact, and as posted where that is a rounded share of a pack's. */
+const RECEIPT_VALUE_SQL =
+  'IF(ROUND(qty * unitCost, 4) = totalCost, qty * unitCost, totalCost)';
+
+/** Returns the unreversed receipts of the date range, numbered per purchase order. The first has its freight. */
 export function listReceiptHeaders(db, scope, dateRange) {
   const restrictDates = query =>
     applyDateRange(query, 'occurredAt', dateRange, scope.timeZone);
@@ -83,10 +87,10 @@ export function listReceiptHeaders(db, scope, dateRange) {
   // A reversed receipt keeps its ordinal, so that the numbers of later bills never change.
   const receipts = db.raw(
     `(SELECT id, refId, occurredAt, reversedById, lineCount, value,
-        ROW_NUMBER() OVER earlier AS ordinal,
+        ROW_NUMBER() OVER earlier AS ordinal, SUM(reversedById IS NULL) OVER earlier = 1 AS isFirst,
         SUM(IF(reversedById IS NULL, value, 0)) OVER earlier - value AS priorValue
       FROM (
-        SELECT txnId, MIN(id) AS firstEntryId, COUNT(DISTINCT IF(qty > 0, refLineId, NULL)) AS lineCount, SUM(qty * unitCost) AS value
+        SELECT txnId, MIN(id) AS firstEntryId, COUNT(DISTINCT IF(qty > 0, refLineId, NULL)) AS lineCount, SUM(${RECEIPT_VALUE_SQL}) AS value
         FROM ${RECEIPT_LINES_SQL} WHERE refId IN ? GROUP BY txnId
       ) AS sums JOIN stock_txns ON id = txnId
       WINDOW earlier AS (PARTITION BY refId ORDER BY firstEntryId)) AS receipt`,
@@ -96,7 +100,8 @@ export function listReceiptHeaders(db, scope, dateRange) {
     .select(
       db.raw(
         `receipt.id, CONCAT(number, '-R', ordinal) AS number, number AS reference, supplierId AS partnerId,
-         occurredAt, 0 AS discountPct, receipt.lineCount, CAST(value AS CHAR) AS value, CAST(priorValue AS CHAR) AS priorValue`,
+         occurredAt, 0 AS discountPct, paymentDays, IF(isFirst, freightAmount, 0) AS freightAmount,
+        receipt.lineCount + (isFirst AND freightAmount > 0) AS lineCount, CAST(value AS CHAR) AS value, CAST(priorValue AS CHAR) AS priorValue`,
       ),
     )
     .from(receipts)
@@ -110,7 +115,7 @@ export function listReceiptHeaders(db, scope, dateRange) {
 export function selectReceiptLines(db, txnIds) {
   return db
     .fromRaw(RECEIPT_LINES_SQL)
-    .select('itemId', {documentId: 'txnId', unitPrice: 'unitCost'})
+    .select('itemId', {documentId: 'txnId', unitPrice: 'unitCost', value: db.raw(`CAST(SUM(${RECEIPT_VALUE_SQL}) AS CHAR)`)})
     .sum({qty: 'qty'})
     .min({position: 'id'})
     .whereIn('txnId', txnIds)

@@ -58,7 +58,7 @@ const INVARIANT_QUERIES = {
       SELECT orderId, itemId, -qtyToSend FROM transfer_order_lines
       UNION ALL SELECT orderId, itemId, qtyPicked - qtyOrdered
         FROM sales_orders JOIN sales_order_lines ON orderId = sales_orders.id
-        WHERE status IN ('open', 'picking', 'packing', 'packed') AND qtyPicked < qtyOrdered
+        WHERE status IN ('open', 'picking', 'packing', 'packed') AND qtyPicked < qtyOrdered AND NOT isService
       UNION ALL SELECT orderId, component.itemId, qtyIssued - qtyRequired
         FROM work_orders JOIN work_order_components AS component ON orderId = work_orders.id
         WHERE status IN ('released', 'in_progress') AND qtyIssued < qtyRequired

@@ -26,7 +26,7 @@ const OPEN_DEMAND_SQL = `
   SELECT 'salesOrder' AS refType, orderId AS refId, number, status, dueDate, -qtyOrdered AS qtyChange,
     (SELECT name FROM customers WHERE customers.id = customerId) AS partnerName, line.id AS refLineId
   FROM sales_orders JOIN sales_order_lines AS line ON orderId = sales_orders.id
-  WHERE warehouseId = :warehouseId AND status IN (:salesStatuses) AND itemId = :itemId
+  WHERE warehouseId = :warehouseId AND status IN (:salesStatuses) AND itemId = :itemId AND NOT isService
   UNION ALL
   SELECT 'transferOrder', orderId, number, status, NULL, -qtyToSend,
     (SELECT name FROM warehouses WHERE warehouses.id = toWarehouseId), line.id

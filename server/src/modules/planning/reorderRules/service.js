@@ -48,7 +48,9 @@ export async function listItemWarehouses(db, itemId) {
 /** Replaces the item's levels in one warehouse. The item's lock serializes the creation of its rule. */
 export async function putReorderRule(trx, user, {itemId, warehouseId}, levels) {
   await warehouseRepository.getById(trx, warehouseId);
-  assertNotDeleted(await itemRepository.getById(trx, itemId, {lock: true}));
+  const item = await itemRepository.getById(trx, itemId, {lock: true});
+assertNotDeleted(item);
+assertStockItem(item);
   const [before = null] = await reorderRuleRepository.findWhere(trx, query =>
     query.where({itemId, warehouseId}).forUpdate(),
   );

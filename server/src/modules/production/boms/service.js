@@ -6,6 +6,7 @@ import {
   compareBomLines,
 } from '@aisleworks/domain/features/production/boms.js';
 import {createProductionError} from '@aisleworks/domain/features/production/errors.js';
+import {assertStockItem} from '@aisleworks/domain/ledger/tracking.js';
 import {keyBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {lockCounter} from '../../../database/counters.js';
@@ -54,6 +55,7 @@ function assignBomLineIds(db, lines, previousLines) {
 function buildLines(lines, getItem) {
   return lines.map(({id = createUuid(), componentItemId, qtyPer}, index) => {
     const item = getItem(componentItemId, `lines.${index}.componentItemId`);
+    assertStockItem(item, `lines.${index}.componentItemId`);
     assertOrderQuantity(item, qtyPer, `lines.${index}.qtyPer`);
     return {id, componentItemId, qtyPer, sku: item.sku};
   });
@@ -62,6 +64,9 @@ function buildLines(lines, getItem) {
 /** Returns the next revision of each input's item, unsaved. The caller holds the BOM lock. */
 async function buildDrafts(trx, inputs) {
   const getItem = await loadBomItems(trx, inputs);
+  inputs.forEach(input =>
+    assertStockItem(getItem(input.itemId, 'itemId'), 'itemId'),
+  );
   const latestNumbers = await findLatestRevisionNumbers(
     trx,
     inputs.map(input => input.itemId),

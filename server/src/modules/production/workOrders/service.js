@@ -14,6 +14,7 @@ import {
   workOrderRecord,
 } from '@aisleworks/domain/features/production/workOrders.js';
 import {getQueueKey} from '@aisleworks/domain/ledger/reservations.js';
+import {assertStockItem} from '@aisleworks/domain/ledger/tracking.js';
 import {
   loadReference,
   resolveOrderNumber,
@@ -31,7 +32,7 @@ import {workOrderRepository} from './repository.js';
 
 async function buildOrder(trx, before, changes) {
   const order = {...workOrderRecord.defaults, ...before, ...changes};
-  const {sku, name, uom, tracking} = await loadReference(
+  const {sku, name, uom, tracking, kind} = await loadReference(
     trx,
     itemRepository,
     order.itemId,
@@ -40,6 +41,7 @@ async function buildOrder(trx, before, changes) {
       allowDeleted: order.itemId === before?.itemId,
     },
   );
+  assertStockItem({sku, kind}, 'itemId');
   assertOrderQuantity({sku, tracking}, order.qtyPlanned, 'qtyPlanned');
   Object.assign(order, {
     sku,

@@ -6,13 +6,14 @@ import {
   salesOrderInputSchema,
   salesOrderLineSchema,
 } from '@aisleworks/domain/features/sales/salesOrders.js';
-import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
+import {addDocumentTotals} from '@aisleworks/domain/features/sales/totals.js';
 import {
   outboundLineSchema,
   stockLineSchema,
 } from '@aisleworks/domain/ledger/schemas.js';
 import {keyBy} from 'es-toolkit';
 import {z} from 'zod';
+import {DOCUMENT_TOTALS_SHAPE} from '../totalsShape.js';
 import {
   addPromises,
   LINE_PROMISE_SHAPE,
@@ -37,7 +38,7 @@ export const salesOrderSchema = createRecordSchema(salesOrderInputSchema, {
     .nullable(),
   carrier: z.string().nullable(),
   trackingNo: z.string().nullable(),
-  total: z.number().optional(),
+  ...DOCUMENT_TOTALS_SHAPE,
   isHeld: z.boolean(),
   holdReason: z.string().nullable(),
   isPrioritized: z.boolean(),
@@ -47,7 +48,9 @@ export const salesOrderSchema = createRecordSchema(salesOrderInputSchema, {
       .extend({
         id: idField,
         sku: z.string(),
+        qtyOrdered: z.number(),
         qtyPicked: z.number(),
+        isService: z.boolean(),
         ...LINE_PROMISE_SHAPE,
       })
       .loose(),
@@ -66,7 +69,7 @@ export const salesOrderSchema = createRecordSchema(salesOrderInputSchema, {
   ),
 });
 
-/** Adds `total` and the references to each order's quote, original order and backorder. */
+/** Adds the totals and the references to each order's quote, original order and backorder. */
 export async function presentSalesOrders(db, orders) {
   const links = await db('sales_orders')
     .leftJoin('quotes', 'quotes.id', 'sales_orders.quoteId')
@@ -103,11 +106,11 @@ export async function presentSalesOrders(db, orders) {
     });
   const linksById = keyBy(links, link => link.id);
   return (await addPromises(db, orders)).map(order => ({
-    ...order,
+    ...addDocumentTotals(order),
     ...linksById[order.id],
     allocations: order.pickedStock,
     putBacks: listPutBacks(order),
-    total: calculateTotals(order).total,
+
     lineCount: order.lines.length,
   }));
 }

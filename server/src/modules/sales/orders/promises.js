@@ -4,6 +4,7 @@ import {dateField} from '@aisleworks/domain/common/fields.js';
 import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
 import {listLinePromises} from '@aisleworks/domain/features/reservations/promises.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {isStockLine} from '@aisleworks/domain/features/sales/services.js';
 import {zipWith} from 'es-toolkit';
 import {z} from 'zod';
 import {loadOrderOutlooks} from '../../reservations/outlook.js';
@@ -69,7 +70,9 @@ export async function addPromises(db, orders) {
           availableDate: null,
         }));
     const shortLineCount = isUnshipped(order)
-      ? lines.filter(line => line.qtyReserved < line.qtyOrdered).length
+      ? lines.filter(
+          line => isStockLine(line) && line.qtyReserved < line.qtyOrdered,
+        ).length
       : 0;
     const lastDate = lines
       .map(line => line.availableDate ?? MAX_DATE)

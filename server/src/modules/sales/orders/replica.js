@@ -1,10 +1,14 @@
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {isStockLine} from '@aisleworks/domain/features/sales/services.js';
 import {whereRecentOrPinned} from '../../../records/replicaPins.js';
 import {createReplicaSource} from '../../../records/replicaSource.js';
 import {salesOrderRepository} from './repository.js';
 
 export default createReplicaSource({
   repository: salesOrderRepository,
+  // The floor has no work for services.
+  extendRecords: (db, orders) =>
+    orders.map(order => ({...order, lines: order.lines.filter(isStockLine)})),
   // Recently shipped orders are included for returns.
   applyFilter: query =>
     query

@@ -2,7 +2,7 @@ import {
   SALES_ORDER_STATUSES,
   salesOrderRecord,
 } from '@aisleworks/domain/features/sales/salesOrders.js';
-import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
+import {calculateDocumentTotal} from '@aisleworks/domain/features/sales/totals.js';
 import Repository from '../../../records/Repository.js';
 import {createEnumSort} from '../../../records/sorting.js';
 import {updateBatchProgress} from '../../fulfilment/batchProgress.js';
@@ -12,7 +12,7 @@ const writeDemands = createDemandWriter(salesOrderRecord);
 
 export const salesOrderRepository = new Repository(salesOrderRecord, {
   derivedColumns: {
-    total: order => calculateTotals(order).total,
+    total: calculateDocumentTotal,
     lineCount: order => order.lines.length,
   },
   children: {

@@ -1,10 +1,17 @@
+import {containsValues} from '@aisleworks/domain/common/containsValues.js';
 import {idField} from '@aisleworks/domain/common/fields.js';
+import {addPackCount} from '@aisleworks/domain/common/packs.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
+import {
+  buildLinePrices,
+  ORDER_LINE_NAMES,
+} from '@aisleworks/domain/features/pricing/linePrices.js';
 import {
   SALES_ORDER_ACTIONS,
   SALES_ORDER_STATUSES,
   salesOrderInputSchema,
 } from '@aisleworks/domain/features/sales/salesOrders.js';
+import {isNil} from 'es-toolkit';
 import {z} from 'zod';
 import {
   BOOLEAN_FILTER,
@@ -23,10 +30,30 @@ import {QUEUE_ACTIONS, registerPriorityImpactRoute} from './queueActions.js';
 import {salesOrderRepository} from './repository.js';
 import {
   cancelSalesOrder,
+  completeServiceOrder,
   createSalesOrder,
   getUnpickedQtyByItemId,
   updateSalesOrder,
 } from './service.js';
+
+/** A line can also be stated by its pack count, and by its price before its discount. */
+function containsOrderInput(order, input) {
+  const lines = order.lines.map((line, index) => {
+    const {lineDiscountPct, grossPrice} = input.lines[index] ?? {};
+    const statesGrossPrice =
+      line.lineDiscountPct && lineDiscountPct && isNil(grossPrice);
+    return {
+      ...addPackCount(line),
+      ...(statesGrossPrice &&
+        buildLinePrices(
+          line.grossPrice,
+          {packQty: line.packQty},
+          ORDER_LINE_NAMES,
+        )),
+    };
+  });
+  return containsValues({...order, lines}, input);
+}
 
 export default function registerSalesOrderRoutes(app) {
   registerRecordRoutes(app, {
@@ -62,7 +89,12 @@ export default function registerSalesOrderRoutes(app) {
     createRecord: createSalesOrder,
     updateRecord: updateSalesOrder,
     replaceableStatuses: SALES_ORDER_ACTIONS.replace,
-    actions: {cancel: {run: cancelSalesOrder}, ...QUEUE_ACTIONS},
+    containsInput: containsOrderInput,
+    actions: {
+      cancel: {run: cancelSalesOrder},
+      complete: {run: completeServiceOrder},
+      ...QUEUE_ACTIONS,
+    },
   });
   registerPriorityImpactRoute(app);
 

@@ -1,36 +1,45 @@
 import {assertStatus} from '@aisleworks/domain/common/errors.js';
 import {amendSalesOrder} from '@aisleworks/domain/features/fulfilment/amendment.js';
-import {assertDiscountAllowed} from '@aisleworks/domain/features/sales/discount.js';
+import {createFulfilmentError} from '@aisleworks/domain/features/fulfilment/errors.js';
+import {ORDER_LINE_NAMES} from '@aisleworks/domain/features/pricing/linePrices.js';
+import {createSalesError} from '@aisleworks/domain/features/sales/errors.js';
 import {
   SALES_ORDER_ACTIONS,
   salesOrderRecord,
   UNSHIPPED_STATUSES,
 } from '@aisleworks/domain/features/sales/salesOrders.js';
+import {
+  deliverServices,
+  hasOnlyServices,
+} from '@aisleworks/domain/features/sales/services.js';
 import {assertUnique, resolveOrderNumber} from '../../../records/references.js';
 import {createRecord, updateRecord} from '../../../records/saveRecords.js';
+import {mergePricedChanges} from '../mergePricedChanges.js';
 import {mergeSalesChanges} from '../mergeSalesChanges.js';
 import {reopenOpportunity} from '../opportunities/service.js';
 import {salesOrderRepository} from './repository.js';
 
-export function getSalesLineDefaults(line, item) {
-  return {qtyPicked: 0, unitPrice: line.unitPrice ?? item.unitPrice};
-}
+const LINE_DEFAULTS = {qtyPicked: 0};
 
 async function completeOrder(trx, user, before, changes) {
-  const order = {
-    ...salesOrderRecord.defaults,
-    ...(await mergeSalesChanges(
-      trx,
-      salesOrderRepository,
-      before,
-      changes,
-      getSalesLineDefaults,
-    )),
-  };
-  // A quote's discount was checked when the quote was saved, possibly by a manager.
-  if (!changes.quoteId) {
-    assertDiscountAllowed(user, before, order);
-  }
+  const repository = salesOrderRepository;
+  // A quote brings its own prices and taxes. Its discount was checked when it was saved, possibly by a manager.
+  const values = changes.quoteId
+    ? await mergeSalesChanges(
+        trx,
+        repository,
+        before,
+        changes,
+        () => LINE_DEFAULTS,
+      )
+    : await mergePricedChanges(trx, user, {
+        repository,
+        before,
+        changes,
+        fieldNames: ORDER_LINE_NAMES,
+        lineDefaults: LINE_DEFAULTS,
+      });
+  const order = {...salesOrderRecord.defaults, ...values};
   await assertUnique(trx, salesOrderRepository, order, {
     field: 'externalId',
     label: 'The external ID',
@@ -62,6 +71,23 @@ export async function updateSalesOrder(trx, user, order, changes) {
   );
 }
 
+/** Marks an order of services alone as shipped. */
+export function completeServiceOrder(trx, user, order) {
+  const {number} = order;
+  assertStatus(order, SALES_ORDER_ACTIONS.complete);
+  if (!hasOnlyServices(order)) {
+    throw createSalesError('ORDER_HAS_GOODS', {number});
+  }
+  if (order.isHeld) {
+    throw createFulfilmentError('ORDER_HELD', {number});
+  }
+  return updateRecord(trx, user, salesOrderRepository, order, {
+    status: 'shipped',
+    shippedAt: new Date().toISOString(),
+    lines: deliverServices(order),
+  });
+}
+
 export async function cancelSalesOrder(trx, user, order) {
   assertStatus(order, SALES_ORDER_ACTIONS.cancel);
   const cancelledOrder = await updateRecord(
@@ -85,7 +111,7 @@ export async function getUnpickedQtyByItemId(
   const selectLines = () =>
     db('sales_orders')
       .join('sales_order_lines', 'orderId', 'sales_orders.id')
-      .where({warehouseId});
+      .where({warehouseId, isService: false});
   const rows = await selectLines()
     .whereIn('status', UNSHIPPED_STATUSES)
     .whereNot('sales_orders.id', excludedOrderId)

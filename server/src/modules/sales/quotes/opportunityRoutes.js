@@ -1,5 +1,6 @@
 import {idField} from '@aisleworks/domain/common/fields.js';
 import {assertOpportunityAccess} from '@aisleworks/domain/features/sales/opportunities.js';
+import {addDocumentTotals} from '@aisleworks/domain/features/sales/totals.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../../database/connection.js';
 import {idParamsSchema} from '../../../records/recordRoutes.js';
@@ -45,7 +46,7 @@ export function registerOpportunityQuoteRoute(app) {
               warehouseId,
             });
       });
-      return quoteRepository.getById(db, id);
+      return addDocumentTotals(await quoteRepository.getById(db, id));
     },
   });
 }

@@ -4,6 +4,7 @@ import {
   QUOTE_STATUSES,
   quoteRecord,
 } from '@aisleworks/domain/features/sales/quotes.js';
+import {addDocumentTotals} from '@aisleworks/domain/features/sales/totals.js';
 import {pick} from 'es-toolkit';
 import {diffRecords} from '../../../records/history.js';
 import {fetchPage} from '../../../records/paging.js';
@@ -41,6 +42,10 @@ const REVISION_FIELDS = [
   'validUntil',
   'shipTo',
   'discountPct',
+  'freightAmount',
+  'paymentDays',
+  'taxCodeId',
+  'taxRates',
   'total',
   'note',
   'lines',
@@ -49,7 +54,7 @@ const REVISION_FIELDS = [
 function readRevisionRow({content, changes, createdAt, ...row}) {
   return {
     ...Object.fromEntries(REVISION_FIELDS.map(field => [field, null])),
-    ...JSON.parse(content),
+    ...addDocumentTotals(JSON.parse(content)),
     ...row,
     changes: JSON.parse(changes),
     createdAt: createdAt.toISOString(),

@@ -5,6 +5,7 @@ import {
   QUOTE_STATUSES,
   quoteInputSchema,
 } from '@aisleworks/domain/features/sales/quotes.js';
+import {addDocumentTotals} from '@aisleworks/domain/features/sales/totals.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../../database/connection.js';
 import {CREATION_SHAPE} from '../../../records/edits.js';
@@ -67,6 +68,7 @@ export default function registerQuoteRoutes(app) {
     }),
     spansWarehouses: (user, {opportunityId, warehouseId}) =>
       opportunityId && !warehouseId && hasPermission(user, 'manage'),
+    presentRecords: (connection, user, quotes) => quotes.map(addDocumentTotals),
     createRecord: createQuote,
     updateRecord: reviseQuote,
     actions: {
@@ -91,7 +93,7 @@ export default function registerQuoteRoutes(app) {
         const quote = await getQuote(trx, user, params.id, {lock: true});
         assertCurrentRevision(quote, revision);
         await reviseQuote(trx, user, quote, changes);
-        return quoteRepository.getById(trx, quote.id);
+        return addDocumentTotals(await quoteRepository.getById(trx, quote.id));
       }),
   });
 

@@ -10,13 +10,16 @@ import {
 } from '@aisleworks/domain/features/sales/quotes.js';
 import {z} from 'zod';
 import {historyEntrySchema} from '../../../records/history.js';
+import {DOCUMENT_TOTALS_SHAPE} from '../totalsShape.js';
 
 const contentShape = {
   revision: versionField,
   customerName: z.string(),
-  total: z.number(),
+  ...DOCUMENT_TOTALS_SHAPE,
   lines: z.array(
-    quoteLineSchema.extend({id: idField, sku: z.string()}).loose(),
+    quoteLineSchema
+      .extend({id: idField, sku: z.string(), qty: z.number()})
+      .loose(),
   ),
 };
 

@@ -3,17 +3,18 @@ import {
   hasPermission,
   resolveWarehouseId,
 } from '@aisleworks/domain/common/roles.js';
-import {assertDiscountAllowed} from '@aisleworks/domain/features/sales/discount.js';
+import {QUOTE_LINE_NAMES} from '@aisleworks/domain/features/pricing/linePrices.js';
+import {SALES_LINE_FIELDS} from '@aisleworks/domain/features/pricing/pricingFields.js';
 import {createSalesError} from '@aisleworks/domain/features/sales/errors.js';
 import {QUOTE_ACTIONS} from '@aisleworks/domain/features/sales/quotes.js';
 import {SALES_TERMS_FIELDS} from '@aisleworks/domain/features/sales/salesOrders.js';
-import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
+import {calculateDocumentTotal} from '@aisleworks/domain/features/sales/totals.js';
 import {pick} from 'es-toolkit';
 import {createStaleVersionError, storeEditId} from '../../../records/edits.js';
 import {allocateDocumentNumber} from '../../../records/references.js';
 import {saveRecords, updateRecord} from '../../../records/saveRecords.js';
 import {userRepository} from '../../company/users/repository.js';
-import {mergeSalesChanges} from '../mergeSalesChanges.js';
+import {mergePricedChanges} from '../mergePricedChanges.js';
 import {markOpportunityWon} from '../opportunities/service.js';
 import {salesOrderRepository} from '../orders/repository.js';
 import {createSalesOrder} from '../orders/service.js';
@@ -37,23 +38,19 @@ export function assertCurrentRevision(quote, revision = quote.revision) {
 }
 
 async function saveRevision(trx, user, before, changes) {
-  const quote = await mergeSalesChanges(
-    trx,
-    quoteRepository,
+  const quote = await mergePricedChanges(trx, user, {
+    repository: quoteRepository,
     before,
     changes,
-    (line, item) => ({
-      unitPrice: line.unitPrice ?? item.unitPrice,
-    }),
-  );
-  assertDiscountAllowed(user, before, quote);
+    fieldNames: QUOTE_LINE_NAMES,
+  });
   const after = {
     ...quote,
     number:
       before?.number ?? (await allocateDocumentNumber(trx, quoteRepository)),
     revision: (before?.revision ?? 0) + 1,
     status: 'draft',
-    total: calculateTotals(quote).total,
+    total: calculateDocumentTotal(quote),
   };
   const [savedQuote] = await saveRecords(trx, quoteRepository, [
     {before, after, user},
@@ -144,10 +141,10 @@ export async function convertQuote(
     ...pick(quote, Object.keys(SALES_TERMS_FIELDS)),
     ...orderFields,
     quoteId: quote.id,
-    lines: quote.lines.map(({itemId, qty, unitPrice}) => ({
-      itemId,
-      qtyOrdered: qty,
-      unitPrice,
+    lines: quote.lines.map(line => ({
+      itemId: line.itemId,
+      qtyOrdered: line.qty,
+      ...pick(line, Object.keys(SALES_LINE_FIELDS)),
     })),
   });
   await storeEditId(trx, salesOrderRepository, order, {editId});

@@ -6,6 +6,7 @@ import {
   bomLineSchema,
   compareBomLines,
 } from '@aisleworks/domain/features/production/boms.js';
+import {assertStockItem} from '@aisleworks/domain/ledger/tracking.js';
 import {findReleasedBoms} from '../../../production/boms/repository.js';
 import {
   createReleasedBoms,
@@ -25,6 +26,9 @@ function readBom(report, group, resolveItem) {
     const component = resolveItem(row, 'componentSku');
     if (component) {
       claimComponent(row, 'componentSku', component.sku);
+      report.captureError(row, 'componentSku', () =>
+        assertStockItem(component),
+      );
       checkRowUnit(report, row, component);
     }
     if (report.parseInput(row, quantitySchema, row) && component) {
@@ -35,6 +39,9 @@ function readBom(report, group, resolveItem) {
     return {componentItemId: component?.id, qtyPer: row.qtyPer};
   });
   const parent = resolveItem(group[0], 'parentSku');
+  if (parent) {
+    report.captureError(group[0], 'parentSku', () => assertStockItem(parent));
+  }
   const bom =
     group.every(row => report.isAccepted(row)) &&
     report.parseInput(group[0], bomInputSchema, {itemId: parent.id, lines});

@@ -8,6 +8,7 @@ import {planItems} from './items.js';
 import {getOpportunityKey, planOpportunities} from './opportunities.js';
 import {getNumberKey, planPurchaseOrders, planSalesOrders} from './orders.js';
 import {createPartnerPlanner} from './partners.js';
+import {planPriceLists} from './priceLists.js';
 import {planRentalUnits} from './rentalUnits.js';
 import {planReorderPoints} from './reorderPoints.js';
 import {getSkuKey, planStock} from './stock.js';
@@ -21,6 +22,7 @@ export const ENTITY_PLANNERS = {
   suppliers: createPartnerPlanner(supplierRepository),
   customers: createPartnerPlanner(customerRepository),
   items: planItems,
+  'price-lists': planPriceLists,
   bins: planBins,
   stock: planStock,
   'reorder-points': planReorderPoints,

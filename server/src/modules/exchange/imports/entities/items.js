@@ -1,5 +1,12 @@
-import {parseBarcodeList} from '@aisleworks/domain/features/exchange/barcodeList.js';
+import {
+  parseBarcodeList,
+  parsePackList,
+} from '@aisleworks/domain/features/exchange/barcodeList.js';
 import {createImportError} from '@aisleworks/domain/features/exchange/messages.js';
+import {
+  assertItemKindValid,
+  resolveItemPacks,
+} from '@aisleworks/domain/features/items/itemRules.js';
 import {
   itemInputSchema,
   itemRecord,
@@ -12,7 +19,7 @@ import {matchSpelling, pickChanges, readFieldColumns} from '../changes.js';
 import {createCodeMatcher} from '../codedRecords.js';
 import {loadPartnerResolver} from '../partnerReferences.js';
 import {planRecords} from '../planRecords.js';
-import {listCodeKeys} from '../references.js';
+import {listCodeKeys, loadPricingReader} from '../references.js';
 
 /** A field that every item has keeps its stored or default value when the cell is empty. */
 function buildInput(row, before) {
@@ -27,7 +34,15 @@ function buildInput(row, before) {
 
     uom: matchSpelling(row.uom, before ? [before.uom] : []),
     tracking: row.tracking?.toLowerCase(),
+    kind: row.kind?.toLowerCase(),
+    packs: row.packs === undefined ? undefined : parsePackList(row.packs ?? ''),
   });
+}
+
+function applyItemRules(values, before) {
+  const item = {...before, ...pickChanges(undefined, values)};
+  assertItemKindValid(item);
+  return resolveItemPacks(item, before);
 }
 
 async function checkLockedFields({db, report}, revisions) {
@@ -41,8 +56,9 @@ async function checkLockedFields({db, report}, revisions) {
   }
 }
 
-export function planItems(rows, context) {
+export async function planItems(rows, context) {
   const {db, report} = context;
+  const readPricing = await loadPricingReader(context);
   const matchRows = createCodeMatcher(report, 'sku', 'SKU');
   const checkBarcodes = createBarcodeCheck(context);
 
@@ -68,6 +84,15 @@ export function planItems(rows, context) {
           itemInputSchema,
           buildInput(row, before),
         );
+        if (values) {
+          Object.assign(
+            values,
+            readPricing(row),
+            report.captureError(row, undefined, () =>
+              applyItemRules(values, before),
+            ),
+          );
+        }
         if (values && supplier !== undefined) {
           values.supplierId = supplier?.id ?? null;
           values.supplierName = supplier?.name ?? null;

@@ -1,7 +1,9 @@
 import {decimalField} from '@aisleworks/domain/common/fields.js';
 import {
-  assertTotalCostInRange,
-  calculateTotalCost,
+  ORDER_LINE_NAMES,
+  PURCHASE_LINE_NAMES,
+} from '@aisleworks/domain/features/pricing/linePrices.js';
+import {
   PURCHASE_ORDER_ACTIONS,
   purchaseOrderInputSchema,
   purchaseOrderLineSchema,
@@ -13,23 +15,20 @@ import {
   salesOrderLineSchema,
   salesOrderRecord,
 } from '@aisleworks/domain/features/sales/salesOrders.js';
-import {
-  assertTotalInRange,
-  calculateTotals,
-} from '@aisleworks/domain/features/sales/totals.js';
-import {keyBy} from 'es-toolkit';
+import {assertStockItem} from '@aisleworks/domain/ledger/tracking.js';
+import {keyBy, partial, pick} from 'es-toolkit';
 import {
   customerRepository,
   supplierRepository,
 } from '../../../partners/repository.js';
+import {loadSalesPricing} from '../../../pricing/service.js';
 import {purchaseOrderRepository} from '../../../purchasing/repository.js';
 import {
   createPurchaseError,
   findReceivedOrderIds,
-  getPurchaseLineDefaults,
+  resolvePurchaseLine,
 } from '../../../purchasing/service.js';
 import {salesOrderRepository} from '../../../sales/orders/repository.js';
-import {getSalesLineDefaults} from '../../../sales/orders/service.js';
 import {mergeAddress} from '../changes.js';
 
 // What orders.js needs to know about each kind of order.
@@ -39,21 +38,34 @@ export const PURCHASE_ORDERS = {
   partnerRepository: supplierRepository,
   editableStatuses: PURCHASE_ORDER_ACTIONS.replace,
   headerSchema: purchaseOrderInputSchema.omit({supplierId: true, lines: true}),
-  lineColumns: ['sku', 'qtyOrdered', 'qtyReceived', 'dueDate', 'unitCost'],
+  lineColumns: [
+    'sku',
+    'qtyOrdered',
+    'qtyReceived',
+    'dueDate',
+    'unitCost',
+    'packName',
+    'packCount',
+    'packCost',
+  ],
   // qtyReceived only starts a new order; afterwards receipts alone change it.
   lineSchema: purchaseOrderLineSchema
     .omit({itemId: true})
     .extend({qtyReceived: decimalField.nullish()})
     .transform(({qtyReceived, ...line}) => line),
-  getLineDefaults: (row, item, before) => ({
-    ...getPurchaseLineDefaults(row, item),
-    ...(!before && row.qtyReceived && {qtyReceived: row.qtyReceived}),
+  getLineDefaults: (row, before) => ({
+    qtyReceived: (!before && row.qtyReceived) || 0,
   }),
-  assertLines: assertTotalCostInRange,
-  priceColumn: 'unitCost',
+  fieldNames: PURCHASE_LINE_NAMES,
+  loadPricing: () => () => ({
+    resolveLine(line, context) {
+      assertStockItem(context.item, 'sku');
+      return resolvePurchaseLine(line, context);
+    },
+  }),
   hasDrafts: true,
-  getTotal: order => calculateTotalCost(order.lines),
-  buildInput: row => row,
+  buildInput: row => ({...row, freightAmount: row.freightAmount ?? undefined}),
+  getPartnerValues: (row, supplier) => pick(supplier, ['paymentDays']),
 
   async checkRevisions({db, report}, revisions) {
     const affectedRevisions = revisions.filter(
@@ -84,22 +96,47 @@ export const SALES_ORDERS = {
   uniqueField: 'externalId',
   editableStatuses: SALES_ORDER_ACTIONS.replace,
   headerSchema: salesOrderInputSchema.omit({customerId: true, lines: true}),
-  lineColumns: ['sku', 'qtyOrdered', 'unitPrice'],
+  lineColumns: [
+    'sku',
+    'qtyOrdered',
+    'unitPrice',
+    'packName',
+    'packCount',
+    'packPrice',
+  ],
   lineSchema: salesOrderLineSchema.omit({itemId: true}),
-  getLineDefaults: getSalesLineDefaults,
-  assertLines: assertTotalInRange,
-  priceColumn: 'unitPrice',
+  getLineDefaults: () => ({qtyPicked: 0}),
+  fieldNames: ORDER_LINE_NAMES,
+  /** Returns `getPricing(partner)` for a batch with these items and stored orders. */
+  async loadPricing(db, itemIds, orders) {
+    const pricing = await loadSalesPricing(db, itemIds);
+    const customersById = keyBy(
+      await customerRepository.findByIds(
+        db,
+        orders.map(order => order.customerId),
+      ),
+      ({id}) => id,
+    );
+    return partner => {
+      const customer = customersById[partner?.id] ?? partner ?? {};
+      return {
+        resolveLine: partial(pricing.resolveLine, customer),
+        applyTaxes: partial(pricing.applyTaxes, customer),
+      };
+    };
+  },
   hasOrderDiscount: true,
-  getTotal: ({lines, discountPct}) =>
-    calculateTotals({lines, discountPct}).total,
+
   buildInput: (row, before) => ({
     ...row,
     externalId: row.externalId ?? undefined,
     discountPct: row.discountPct ?? undefined,
+    freightAmount: row.freightAmount ?? undefined,
     shipTo: mergeAddress(before?.shipTo, row),
   }),
   getPartnerValues: (row, customer) => ({
     shipTo: mergeAddress(null, row) ?? customer.address ?? null,
+    paymentDays: customer.paymentDays,
   }),
   buildOrder: values => ({...salesOrderRecord.defaults, ...values}),
 };

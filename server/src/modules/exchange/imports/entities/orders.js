@@ -7,7 +7,11 @@ import {
   getShippedSkipReason,
   getStatusSkipReason,
 } from '@aisleworks/domain/features/exchange/orderRows.js';
-import {partial, pick} from 'es-toolkit';
+import {
+  assertTotalInRange,
+  calculateTotals,
+} from '@aisleworks/domain/features/sales/totals.js';
+import {isNil, partial, pick} from 'es-toolkit';
 import {groupRows, listValues} from '../batches.js';
 import {hasChanges, pickChanges} from '../changes.js';
 import {
@@ -20,7 +24,7 @@ import {
 import {MAX_LISTED_COUNT} from '../ImportReport.js';
 import {loadPartnerResolver} from '../partnerReferences.js';
 import {planRecords} from '../planRecords.js';
-import {loadItemResolver} from '../references.js';
+import {createItemResolver, findRowItems} from '../references.js';
 import {applyDiscounts, summarizeOrder} from './orderAmounts.js';
 import {PURCHASE_ORDERS, SALES_ORDERS} from './orderDefinitions.js';
 
@@ -38,6 +42,15 @@ function getRefundSkipReason(row, before, {report, options}) {
     report.addWarning(row, message);
   }
   return isImported ? null : message;
+}
+
+/** Beside a pack's name, the quantity column could be meant as packs or as units. */
+function checkPackCounts(report, rows) {
+  rows
+    .filter(row => row.packName && isNil(row.packCount))
+    .forEach(row =>
+      report.addError(row, 'packName', MESSAGES.packCountRequired),
+    );
 }
 
 function planOrder(orderRows, before, context, definition) {
@@ -69,12 +82,25 @@ function planOrder(orderRows, before, context, definition) {
     group.forEach(line => report.skipRow(line, skipReason));
     return null;
   }
-  const {discountPct, netRows} = applyDiscounts(report, group, definition);
+  checkPackCounts(report, group);
+  const partner = resolvePartner(row, before);
+  const pricing = definition.getPricing(partner);
+  const resolveLine = (line, item, storedLine) =>
+    pricing.resolveLine(line, {
+      item,
+      storedLine,
+      fieldNames: definition.fieldNames,
+      keepsPrice: true,
+    });
+  const {discountPct, netRows} = applyDiscounts(report, group, {
+    ...definition,
+    resolveLine,
+  });
   row.discountPct = discountPct;
   if (before && before.warehouseId !== user.warehouseId) {
     report.addError(row, 'number', MESSAGES.otherWarehouse(before.number));
   }
-  const partner = resolvePartner(row, before);
+
   const header = report.parseInput(
     row,
     definition.headerSchema,
@@ -83,7 +109,9 @@ function planOrder(orderRows, before, context, definition) {
   const lines = buildLines(report, netRows, {
     ...definition,
     storedLines: before?.lines,
-    getDefaults: (line, item) => definition.getLineDefaults(line, item, before),
+    getDefaults: line => definition.getLineDefaults(line, before),
+    resolveLine,
+    assertLines: assertTotalInRange,
   });
   if (!group.every(line => report.isAccepted(line))) {
     return null;
@@ -99,13 +127,16 @@ function planOrder(orderRows, before, context, definition) {
     [`${partnerRepository.label}Name`]: partner.name,
     lines,
   };
+  if (partner.id !== before?.[partnerField] || hasChanges(before, {lines})) {
+    Object.assign(values, pricing.applyTaxes?.({lines}));
+  }
   const order = {...before, ...pickChanges(undefined, values)};
   definition.summaries.push(
     summarizeOrder(report, row, orderRows, {
       number: order.number,
       partnerName: partner.name,
       lineCount: lines.length,
-      total: definition.getTotal(order),
+      totals: calculateTotals(order),
     }),
   );
   for (const line of group) {
@@ -141,9 +172,15 @@ async function prepareOrders(groups, context, definition) {
     ),
     getNumberKey,
   );
+  const items = await findRowItems(context.db, batch);
   const batchDefinition = {
     ...definition,
-    resolveItem: await loadItemResolver(context, batch),
+    resolveItem: createItemResolver(context.report, items),
+    getPricing: await definition.loadPricing(
+      context.db,
+      items.map(item => item.id),
+      [...ordersByKey.values()].flat(),
+    ),
     resolvePartner: await loadPartnerResolver(
       context,
       partnerRepository,

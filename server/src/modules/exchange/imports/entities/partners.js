@@ -1,7 +1,17 @@
 import {partnerInputSchema} from '@aisleworks/domain/features/partners/partners.js';
+import {z} from 'zod';
 import {hasChanges, mergeAddress} from '../changes.js';
 import {createNameMatcher} from '../namedRecords.js';
 import {planRecords} from '../planRecords.js';
+import {loadPricingReader} from '../references.js';
+
+const exemptionSchema = z.object({
+  isTaxExempt: z
+    .stringbool('Enter yes or no.')
+    .nullable()
+    .transform(Boolean)
+    .optional(),
+});
 
 function buildInput(row, before) {
   return {
@@ -9,13 +19,15 @@ function buildInput(row, before) {
     externalId: row.externalId ?? undefined,
     email: row.email,
     phone: row.phone,
+    paymentDays: row.paymentDays,
     address: mergeAddress(before?.address, row),
   };
 }
 
 /** Returns the planner of customers or suppliers. */
 export function createPartnerPlanner(repository) {
-  return (rows, context) => {
+  return async (rows, context) => {
+    const readPricing = await loadPricingReader(context);
     const loadMatcher = createNameMatcher(rows, context, {
       repository,
       isExactMatch: (partner, row) =>
@@ -32,7 +44,15 @@ export function createPartnerPlanner(repository) {
             partnerInputSchema,
             buildInput(row, before),
           );
-          return {row, before, values};
+          return {
+            row,
+            before,
+            values: values && {
+              ...values,
+              ...readPricing(row),
+              ...context.report.parseInput(row, exemptionSchema, row),
+            },
+          };
         };
       },
     });

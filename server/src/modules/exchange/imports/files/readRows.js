@@ -33,7 +33,10 @@ async function checkRequiredColumns(entity, rows, report) {
   );
   for await (const batch of generateBatches(rows)) {
     for (const column of columns) {
-      for (const row of batch.filter(values => isNil(values[column]))) {
+      const {alternative} = ENTITY_COLUMNS[entity][column];
+      for (const row of batch.filter(values =>
+        isNil(values[column] ?? values[alternative]),
+      )) {
         report.addError(row, column, MESSAGES.required);
       }
     }
