@@ -21,6 +21,7 @@ import manage from './en/manage.json';
 import overview from './en/overview.json';
 import partners from './en/partners.json';
 import planning from './en/planning.json';
+import pricing from './en/pricing.json';
 import production from './en/production.json';
 import purchasing from './en/purchasing.json';
 import receive from './en/receive.json';
@@ -68,6 +69,7 @@ i18n.use(initReactI18next).init({
       overview,
       partners,
       planning,
+      pricing,
       production,
       purchasing,
       receive,

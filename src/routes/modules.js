@@ -17,6 +17,7 @@ import overview from '../screens/main/Overview/index.js';
 import pallets from '../screens/main/Pallets/index.js';
 import partners from '../screens/main/Partners/index.js';
 import planning from '../screens/main/Planning/index.js';
+import pricing from '../screens/main/Pricing/index.js';
 import production from '../screens/main/Production/index.js';
 import purchasing from '../screens/main/Purchasing/index.js';
 import putAway from '../screens/main/PutAway/index.js';
@@ -96,6 +97,7 @@ export default [
   exceptions,
   warehouses,
   partners,
+  pricing,
   company,
   exchange,
   integrations,

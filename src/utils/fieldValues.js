@@ -16,6 +16,7 @@ const ENUM_KEY_PREFIXES = {
   state: 'status',
   role: 'roles',
   tracking: 'tracking',
+  kind: 'itemKinds',
   usage: 'binUsages',
 };
 

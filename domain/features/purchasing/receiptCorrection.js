@@ -39,8 +39,8 @@ import {
   getValueAtAverage,
   replayWithoutMistakes,
 } from '../../ledger/valuation.js';
+import {assertTotalInRange} from '../sales/totals.js';
 import {
-  assertTotalCostInRange,
   PURCHASE_ORDER_STATUSES,
   updateReceiptStatus,
 } from './purchaseOrders.js';
@@ -83,10 +83,14 @@ function findReceiptLine(state, {refId, entryId}) {
 
 /** Returns the cost of `qty` at the rate of the receipt `line`. A pack's cost is more exact than that of a small receipt. */
 function getCostOfQty(state, line, qty) {
-const orderLine = state.get('purchaseOrders', line.refId)?.lines.find(({id}) => id === line.refLineId);
-return qty !== line.qty && orderLine?.packCost && orderLine.unitCost === line.unitCost
-? prorateDecimal(orderLine.packCost, qty, orderLine.packQty)
-: prorateDecimal(line.totalCost, qty, line.qty);
+  const orderLine = state
+    .get('purchaseOrders', line.refId)
+    ?.lines.find(({id}) => id === line.refLineId);
+  return qty !== line.qty &&
+    orderLine?.packCost &&
+    orderLine.unitCost === line.unitCost
+    ? prorateDecimal(orderLine.packCost, qty, orderLine.packQty)
+    : prorateDecimal(line.totalCost, qty, line.qty);
 }
 
 function buildCorrectedLine(posting, line, transaction) {
@@ -231,8 +235,10 @@ function correctOrder(posting, line, correctedLine) {
   orderLine.qtyReceived = addDecimals(otherQty, correctedLine.qty);
   if (otherQty === 0 && correctedLine.unitCost !== line.unitCost) {
     orderLine.unitCost = correctedLine.unitCost;
-    orderLine.packCost = orderLine.packQty && multiplyDecimals(orderLine.unitCost, orderLine.packQty);
-assertTotalInRange(order.lines);
+    orderLine.packCost =
+      orderLine.packQty &&
+      multiplyDecimals(orderLine.unitCost, orderLine.packQty);
+    assertTotalInRange(order.lines);
   }
   posting.state.put(
     'purchaseOrders',

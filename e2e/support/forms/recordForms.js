@@ -136,6 +136,23 @@ export function listRecordForms({
       }),
     ),
     defineForm({
+      name: 'Tax code',
+      file: 'TaxCodeFormScreen',
+      screen: 'TaxCodeForm',
+      path: '/tax-codes',
+      getInput: () => ({ratePct: 5}),
+      fillRequired: app => app.fillField('Rate (%)', '5'),
+      otherChange: {ratePct: 7},
+    }),
+    defineForm({
+      name: 'Price list',
+      file: 'PriceListFormScreen',
+      screen: 'PriceListForm',
+      path: '/price-lists',
+      fillRequired: app => app.chooseOption('Add item', item.name),
+      otherChange: {prices: [{itemId, minQty: 5, unitPrice: 2}]},
+    }),
+    defineForm({
       name: 'User',
       file: 'UserFormScreen',
       screen: 'UserForm',

@@ -14,6 +14,7 @@ const SCREENS_WITHOUT_PARAMS = [
   'DeadStockReport', 'UncostedStockReport', 'Journal', 'JournalEntries', 'Periods', 'AccountCodes', 'LandedCost',
   'Counts', 'CountsDue', 'CountProgrammeForm', 'ItemClasses', 'CountSettings', 'AdjustmentReasons',
   'Import', 'Export', 'Integrations', 'ApiKeys', 'ApiKeyForm', 'Webhooks',
+  'PriceLists', 'TaxCodes',
 ];
 
 /**
@@ -119,6 +120,8 @@ export async function prepareScreens(demo, webhookUrl) {
       'ReceiveTransfer',
       'TransferOrder',
     ],
+    [{id: await getFirstId('/price-lists')}, 'PriceListForm'],
+    [{id: await getFirstId('/tax-codes')}, 'TaxCodeForm'],
     [{entity: 'items'}, 'ImportFile'],
     [{format: 'xero-invoices'}, 'AccountingExport'],
     [{id: webhook.id}, 'Webhook', 'WebhookForm'],

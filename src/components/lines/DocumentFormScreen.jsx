@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import useLayout from '../../hooks/session/useLayout.js';
@@ -22,22 +23,28 @@ function saveOnShortcut(event, form) {
 /**
  * A RecordFormScreen for a document whose lines have the `declaration` (see lineColumns.jsx).
  * `renderHeader({form, record})` renders the fields above them, and `renderTerms` those below.
+ * `PricingProvider` supplies a LinePricingContext.
  */
 export default function DocumentFormScreen({
   declaration,
   renderHeader,
   renderTerms,
+  PricingProvider = Fragment,
   ...formProps
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isWide} = useLayout();
-  const {getPricing} = declaration;
-  const totals = getPricing && <DocumentTotals getPricing={getPricing} />;
+  const {getPricing, listField = 'lines'} = declaration;
+  const totals = getPricing && (
+    <PricingProvider>
+      <DocumentTotals getPricing={getPricing} />
+    </PricingProvider>
+  );
   return (
     <RecordFormScreen
       isFullWidth
-      isIncomplete={hasPendingDefaults}
+      isIncomplete={values => hasPendingDefaults(values[listField])}
       footer={
         isWide ? (
           <AppButton
@@ -55,7 +62,9 @@ export default function DocumentFormScreen({
           style={styles.stack}
           onKeyDown={event => saveOnShortcut(event, context.form)}>
           <Surface>{renderHeader(context)}</Surface>
-          <LinesField declaration={declaration} />
+          <PricingProvider>
+            <LinesField declaration={declaration} />
+          </PricingProvider>
           <View style={isWide && styles.row}>
             <View style={isWide && styles.terms}>
               {renderTerms && <Surface>{renderTerms(context)}</Surface>}

@@ -8,7 +8,7 @@ import Badge from '../base/Badge.jsx';
 import IconButton from '../base/IconButton.jsx';
 import TableCell from '../lists/TableCell.jsx';
 import {tableStyles, useRowHeight} from '../lists/TableRow.jsx';
-import {ITEM_NAME_COLUMN, SKU_COLUMN} from './lineColumns.jsx';
+import {getColumnField, ITEM_NAME_COLUMN, SKU_COLUMN} from './lineColumns.jsx';
 import SearchCell from './SearchCell.jsx';
 import ValueCell from './ValueCell.jsx';
 
@@ -67,10 +67,16 @@ function GridRow({line, index, itemField, columns, errors, target, handlers}) {
           <InputFrame key={column.name} column={column}>
             <ValueCell
               column={column}
-              value={line[column.name]}
+              name={getColumnField(column, line)}
+              value={line[getColumnField(column, line)]}
               index={index}
-              hasError={Boolean(errors?.[column.name])}
-              focusRequest={getFocusRequest(column.name)}
+              hasError={Boolean(
+                errors?.[column.name] ?? errors?.[getColumnField(column, line)],
+              )}
+              focusRequest={
+                getFocusRequest(column.name) ??
+                getFocusRequest(getColumnField(column, line))
+              }
               handlers={handlers}
             />
           </InputFrame>

@@ -2,6 +2,7 @@ import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import useLayout from '../../hooks/session/useLayout.js';
+import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {formatDate, formatQty} from '../../utils/format.js';
 import {metrics} from '../../utils/theme.js';
 import AppDialog from '../base/AppDialog.jsx';
@@ -10,6 +11,7 @@ import QuantityStrip from '../base/QuantityStrip.jsx';
 import Touchable from '../base/Touchable.jsx';
 import {OutlookContext} from './OutlookProvider.jsx';
 import PromiseBadge from './PromiseBadge.jsx';
+import ServiceBadge from './ServiceBadge.jsx';
 
 const FIGURE_NAMES = ['onHand', 'reservedQty', 'availableQty', 'incomingQty'];
 
@@ -17,10 +19,14 @@ const FIGURE_NAMES = ['onHand', 'reservedQty', 'availableQty', 'incomingQty'];
 export default function LineAvailability({line}) {
   const {t} = useTranslation();
   const {isDense} = useLayout();
+  const {state} = useWarehouse();
   const {outlooksByItemId, promisesByLineId} = useContext(OutlookContext);
   const [isOpen, setIsOpen] = useState(false);
   const outlook = outlooksByItemId[line.itemId];
   const promise = promisesByLineId[line.id];
+  if (state.get('items', line.itemId)?.kind === 'service') {
+    return <ServiceBadge />;
+  }
   return promise ? (
     <>
       <Touchable

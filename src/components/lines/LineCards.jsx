@@ -57,6 +57,7 @@ export default function LineCards({title, declaration, editor, children}) {
           key={line.id}
           line={line}
           index={startIndex + offset}
+          listField={declaration.listField}
           itemField={itemField}
           columns={columns}
           itemError={lineErrors[startIndex + offset]?.[itemField]}

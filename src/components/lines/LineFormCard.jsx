@@ -11,12 +11,13 @@ import Card from '../base/Card.jsx';
 import IconButton from '../base/IconButton.jsx';
 import Notice from '../base/Notice.jsx';
 import FieldRow from '../form/FieldRow.jsx';
-import {getColumnLabel} from './lineColumns.jsx';
+import {getColumnField, getColumnLabel} from './lineColumns.jsx';
 
 /** The line at `index` on a phone: a field for each column with an input, then the other columns. */
 function LineFormCard({
   line,
   index,
+  listField,
   itemField,
   columns,
   itemError,
@@ -68,8 +69,8 @@ function LineFormCard({
         {inputColumns.map(column => (
           <column.input.Field
             key={column.name}
-            name={`lines.${index}.${column.name}`}
-            label={getColumnLabel(column)}
+            name={`${listField}.${index}.${getColumnField(column, line)}`}
+            label={column.getCardLabel?.(line) || getColumnLabel(column)}
             hint={column.getHint?.(line, currency)}
             emptyValue={column.emptyValue}
           />

@@ -9,7 +9,12 @@ import Notice from '../base/Notice.jsx';
 import TableCell from '../lists/TableCell.jsx';
 import {tableStyles, useRowHeight} from '../lists/TableRow.jsx';
 import GridRow from './GridRow.jsx';
-import {getColumnLabel, ITEM_NAME_COLUMN, SKU_COLUMN} from './lineColumns.jsx';
+import {
+  getColumnField,
+  getColumnLabel,
+  ITEM_NAME_COLUMN,
+  SKU_COLUMN,
+} from './lineColumns.jsx';
 import OutlookProvider from './OutlookProvider.jsx';
 import SearchCell from './SearchCell.jsx';
 import SuggestionList from './SuggestionList.jsx';
@@ -56,7 +61,9 @@ function FirstErrorNotice({itemField, columns, editor: {lines, lineErrors}}) {
     return null;
   }
   const [[field, message]] = Object.entries(lineErrors[index]);
-  const column = columns.find(({name}) => name === field);
+  const column = columns.find(other =>
+    [other.name, getColumnField(other, lines[index])].includes(field),
+  );
   return (
     <Notice
       tone="danger"

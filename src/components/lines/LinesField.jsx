@@ -6,10 +6,13 @@ import useScanHandler, {
   rejectResolution,
 } from '../../hooks/scan/useScanHandler.js';
 import useLayout from '../../hooks/session/useLayout.js';
+import useStableCallback from '../../hooks/session/useStableCallback.js';
+import useWarehouse from '../../hooks/session/useWarehouse.js';
 import Notice from '../base/Notice.jsx';
 import ScanBar from '../scan/ScanBar.jsx';
 import ScanFeedback from '../scan/ScanFeedback.jsx';
 import LineCards from './LineCards.jsx';
+import {LineChangeContext} from './lineContexts.js';
 import LineGrid from './LineGrid.jsx';
 import useLineEditor from './useLineEditor.js';
 
@@ -17,20 +20,33 @@ import useLineEditor from './useLineEditor.js';
 export default function LinesField({declaration: fullDeclaration}) {
   const {t} = useTranslation();
   const {isWide, isDense} = useLayout();
-  const {status} = useFormikContext().values;
-  const {error} = useFormField('lines');
+  const {state} = useWarehouse();
+  const {values} = useFormikContext();
+  const visibility = fullDeclaration.columns
+    .map(({statuses, isVisible}) =>
+      Number(
+        Boolean(
+          (statuses?.includes(values.status) ?? true) &&
+          (!isVisible || isVisible(values, state)),
+        ),
+      ),
+    )
+    .join('');
   const declaration = useMemo(
     () => ({
+      listField: 'lines',
       ...fullDeclaration,
       columns: fullDeclaration.columns.filter(
-        ({statuses}) => !statuses || statuses.includes(status),
+        (column, index) => visibility[index] === '1',
       ),
     }),
-    [fullDeclaration, status],
+    [fullDeclaration, visibility],
   );
+  const {error} = useFormField(declaration.listField);
   const {itemField, titleKey = 'lines.title'} = declaration;
   const editor = useLineEditor(declaration);
 
+  const changeLine = useStableCallback(editor.changeLine);
   const scan = useScanHandler(resolution => {
     if (resolution.kind !== 'item') {
       return rejectResolution(resolution);
@@ -68,16 +84,20 @@ export default function LinesField({declaration: fullDeclaration}) {
   );
   const props = {title: t(titleKey), declaration, editor};
 
-  return isWide ? (
-    <>
-      {notices}
-      <LineGrid {...props} />
-      {scanControls}
-    </>
-  ) : (
-    <LineCards {...props}>
-      {notices}
-      {scanControls}
-    </LineCards>
+  return (
+    <LineChangeContext value={changeLine}>
+      {isWide ? (
+        <>
+          {notices}
+          <LineGrid {...props} />
+          {scanControls}
+        </>
+      ) : (
+        <LineCards {...props}>
+          {notices}
+          {scanControls}
+        </LineCards>
+      )}
+    </LineChangeContext>
   );
 }

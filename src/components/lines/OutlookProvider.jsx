@@ -34,12 +34,17 @@ function useOutlooks(itemIds, params) {
 
 /** Loads the stock of `itemIds`, which are on screen, and shares it among all the form's lines of those items. */
 export default function OutlookProvider({
-  declaration: {itemField, qtyField, reservesStock},
+  declaration: {itemField, qtyField, listField, reservesStock},
   itemIds,
   children,
 }) {
   const {today} = useWarehouse();
-  const {id, warehouseId, lines, pickedStock} = useFormikContext().values;
+  const {
+    id,
+    warehouseId,
+    [listField]: lines,
+    pickedStock,
+  } = useFormikContext().values;
   const outlooksByItemId = useOutlooks(itemIds, {
     warehouseId,
     orderId: reservesStock ? id : undefined,

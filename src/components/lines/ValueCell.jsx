@@ -9,13 +9,14 @@ import {getColumnLabel} from './lineColumns.jsx';
 /** Edits one field of the line at `index`. `handlers` are those of useGridKeyboard. */
 export default function ValueCell({
   column,
+  name,
   value,
   index,
   hasError,
   focusRequest,
   handlers,
 }) {
-  const {name, input, emptyValue} = column;
+  const {input, emptyValue} = column;
   const {currency} = useWarehouse().company;
   const {isTyped, resetText, inputProps} = useParsedText({
     value,
@@ -49,7 +50,7 @@ export default function ValueCell({
       hasError={hasError || !(isTyped || isNil(value) || input.isValid(value))}
       focusRequest={focusRequest}
       onBlur={resetText}
-      onKeyPress={event => handlers.handleCellKey(event, index, name)}
+      onKeyPress={event => handlers.handleCellKey(event, index, column.name)}
       onSubmitEditing={submitText}
       style={column.isNumeric && styles.figure}
       {...inputProps}

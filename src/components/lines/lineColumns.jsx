@@ -1,5 +1,5 @@
+import {calculateTotal} from '@aisleworks/domain/common/decimal.js';
 import {dateField, decimalField} from '@aisleworks/domain/common/fields.js';
-import {calculateTotals} from '@aisleworks/domain/features/sales/totals.js';
 import {memoize} from 'es-toolkit';
 import i18n from '../../locales/i18n.js';
 import {listUnitSymbols} from '../../utils/fieldValues.js';
@@ -17,13 +17,16 @@ import NumberField from '../form/NumberField.jsx';
 // - `titleKey`: the i18next key of their heading.
 // - `getDefaults(item, {today, previousLine})`: the other fields of a new line.
 // - `getPricing(line)`: its `{qty, unitPrice}`, which adds the totals.
+// - `fieldNames` (domain/features/pricing/linePrices.js): the lines have packs and derived prices.
+// - `listField` and `maxLineCount`, when the list is not a document's `lines`.
 // - `hasUniqueItems`: entering an item again goes to its line.
 // - `reservesStock`: the stored document has reservations of its own.
 //
 // A column is `{name, labelKey, width, isNumeric, statuses}` and follows the SKU and the item's name. With
-// `statuses`, only a document in one of them shows it. It has one of:
-// - `input`, one of INPUTS, which edits the field `name`; with `emptyValue`, `getHint(line, currency)`
-//   for cards, and the `headings` that select it in pasted rows.
+// `statuses`, only a document in one of them shows it, and with `isVisible(values, state)`, only while that is true.
+// It has one of:
+// - `input`, one of INPUTS, which edits the field `getField(line)` or `name`; with `emptyValue`,
+//   `getHint(line, currency)` and `getCardLabel(line)` for cards, and the `headings` that select it in pasted rows.
 // - `render(line, currency)`, which returns a string or an element. Cards omit it with `isGridOnly`.
 
 const parseNumber = (text, {name, currency}) =>
@@ -64,6 +67,9 @@ export const UNIT_COLUMN = {
 
 export const getColumnLabel = ({name, labelKey = `fields.${name}`}) =>
   i18n.t(labelKey);
+
+export const getColumnField = (column, line) =>
+  column.getField?.(line) ?? column.name;
 
 export function createQtyColumn(name, overrides) {
   return {
@@ -132,6 +138,6 @@ export function createAmountColumn(getPricing) {
     isNumeric: true,
     render: (line, currency) =>
       getPricing(line) &&
-      formatMoney(calculateTotals({lines: [getPricing(line)]}).total, currency),
+      formatMoney(calculateTotal([getPricing(line)]), currency),
   };
 }

@@ -7,8 +7,8 @@ import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {sendRequest} from '../../redux/requests.js';
 import {showErrorToast} from '../../utils/toasts.js';
 
-export const hasPendingDefaults = ({lines}) =>
-  lines.some(line => line.needsDefaults);
+export const hasPendingDefaults = lines =>
+  lines.some(line => line.needsDefaults || line.isPricePending);
 
 /**
  * Fills the fields that lines with `needsDefaults` lack from their items, which are read from the server,
@@ -61,7 +61,10 @@ export default function useLineDefaults(
       changeLines(fillLines);
       setItemsById(null);
       isLoadingRef.current = false;
-    } else if (!isLoadingRef.current && hasPendingDefaults({lines})) {
+    } else if (
+      !isLoadingRef.current &&
+      lines.some(line => line.needsDefaults)
+    ) {
       const ids = lines.flatMap(line =>
         line.needsDefaults ? line[itemField] : [],
       );

@@ -1,26 +1,36 @@
 import {addDecimals} from '@aisleworks/domain/common/decimal.js';
+import {findPack} from '@aisleworks/domain/common/packs.js';
+import {buildPackValues} from '@aisleworks/domain/features/pricing/editedLines.js';
+import {identity} from 'es-toolkit';
 import {useFormikContext} from 'formik';
 import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {v7 as createUuid} from 'uuid';
 import useStableCallback from '../../hooks/session/useStableCallback.js';
 import useLineDefaults from './useLineDefaults.js';
+import useLineDeriver from './useLineDeriver.js';
 
 /**
  * Edits the `lines` of a form by their `declaration` (see lineColumns.jsx). `target` is the `{index, field}`
  * to show and focus: the line last added, or the first invalid one after a refused submission.
  */
 export default function useLineEditor(declaration) {
-  const {itemField, qtyField, getDefaults, hasUniqueItems} = declaration;
   const {
-    values: {lines},
-    errors,
+    itemField,
+    qtyField,
+    getDefaults,
+    hasUniqueItems,
+    listField,
+    fieldNames,
+  } = declaration;
+  const {
+    values: {[listField]: lines},
+    errors: {[listField]: errors},
     isSubmitting,
     submitCount,
     setFieldValue,
   } = useFormikContext();
   const [target, showLine] = useState({index: 0});
-  const lineErrors =
-    submitCount > 0 && Array.isArray(errors.lines) ? errors.lines : [];
+  const lineErrors = submitCount > 0 && Array.isArray(errors) ? errors : [];
 
   // Several scans can arrive between two renders.
   const linesRef = useRef(lines);
@@ -28,10 +38,22 @@ export default function useLineEditor(declaration) {
     linesRef.current = lines;
   }, [lines]);
 
+  const deriveLine = useLineDeriver(declaration);
   function changeLines(applyChange) {
-    linesRef.current = applyChange(linesRef.current);
-    setFieldValue('lines', linesRef.current);
+    linesRef.current = applyChange(linesRef.current).map(line =>
+      deriveLine(line),
+    );
+    setFieldValue(listField, linesRef.current);
   }
+
+  // A card's fields write to the form directly.
+  const deriveLines = useStableCallback(() => {
+    if (linesRef.current.some(line => deriveLine(line) !== line)) {
+      changeLines(identity);
+    }
+  });
+  useLayoutEffect(deriveLines, [deriveLines, deriveLine, lines]);
+
   useLineDefaults(declaration, lines, changeLines);
 
   const showFirstInvalidLine = useStableCallback(() => {
@@ -69,7 +91,9 @@ export default function useLineEditor(declaration) {
       ...currentLines,
       ...entries.map(({item, code, values}) => ({
         id: createUuid(),
-        [qtyField]: 1,
+        ...(fieldNames
+          ? buildPackValues(1, null, fieldNames)
+          : {[qtyField]: 1}),
         ...(item ? buildItemFields(item) : {[itemField]: null, sku: code}),
         ...values,
       })),
@@ -77,17 +101,33 @@ export default function useLineEditor(declaration) {
     return index;
   }
 
-  /** Returns the index of the item's line. A scan raises the quantity of a line that the item already has. */
+  /** Returns the index of the item's line. A scan raises the quantity of a line that has the same item and pack. */
   function addItem({item, qty, isScan}) {
+    const pack =
+      fieldNames &&
+      (isScan
+        ? item.packs.find(other => qty !== 1 && other.qty === qty)
+        : findPack(item, item[fieldNames.defaultPack]));
+    const [field, count] = pack ? ['packCount', 1] : [qtyField, qty];
     const index = linesRef.current.findLastIndex(
-      line => line[itemField] === item.id && Number.isFinite(line[qtyField]),
+      line =>
+        line[itemField] === item.id &&
+        (line.packQty ?? undefined) === pack?.qty &&
+        Number.isFinite(line[field]),
     );
     if (index < 0 || !(isScan || hasUniqueItems)) {
-      return addLines([{item, values: {[qtyField]: qty}}]);
+      return addLines([
+        {
+          item,
+          values: pack
+            ? buildPackValues(count, pack, fieldNames)
+            : {[field]: count},
+        },
+      ]);
     }
     if (isScan) {
       updateLine(index, {
-        [qtyField]: addDecimals(linesRef.current[index][qtyField], qty),
+        [field]: addDecimals(linesRef.current[index][field], count),
       });
     }
     return index;
@@ -101,6 +141,10 @@ export default function useLineEditor(declaration) {
     addLines,
     addItem,
     updateLine,
+    changeLine: (id, applyChange) =>
+      changeLines(currentLines =>
+        currentLines.map(line => (line.id === id ? applyChange(line) : line)),
+      ),
     assignItem: (index, item) => updateLine(index, buildItemFields(item)),
     removeLine: id =>
       changeLines(currentLines => currentLines.filter(line => line.id !== id)),

@@ -9,7 +9,7 @@ import useItemMatcher from './useItemMatcher.js';
 
 /** Returns `pasteRows(text)`, which appends a line for each row and shows the first one with an unknown code. */
 export default function usePastedRows(
-  {itemField, qtyField, columns: allColumns},
+  {itemField, qtyField, columns: allColumns, maxLineCount = MAX_LINE_COUNT},
   editor,
 ) {
   const {t} = useTranslation();
@@ -43,9 +43,9 @@ export default function usePastedRows(
 
   return text => {
     const rows = parsePastedRows(text, {columns, isKnownCode: findMatch});
-    if (editor.lines.length + rows.length > MAX_LINE_COUNT) {
+    if (editor.lines.length + rows.length > maxLineCount) {
       showErrorToast({
-        message: t('lines.tooManyRows', {maxCount: formatQty(MAX_LINE_COUNT)}),
+        message: t('lines.tooManyRows', {maxCount: formatQty(maxLineCount)}),
       });
       return;
     }

@@ -9,10 +9,14 @@ import {formatQty} from '../../utils/format.js';
 import KeyValueRow from '../base/KeyValueRow.jsx';
 
 /** The rows that lead from the lines of a priced `record` to its total. `totalLabel` replaces "Total before tax". */
-export default function TotalRows({record, totalLabel}) {
+export default function TotalRows({
+  record,
+  totals = calculateTotals(record),
+  totalLabel,
+}) {
   const {t} = useTranslation('documents');
   const formatAmount = useMoneyFormatter();
-  const rows = listTotalRows(calculateTotals(record));
+  const rows = listTotalRows(totals);
   const getLabel = kind =>
     (kind === 'totalBeforeTax' && totalLabel) ||
     t(`totals.${kind}`, {discountPct: formatQty(record.discountPct ?? 0)});

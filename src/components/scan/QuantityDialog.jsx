@@ -5,6 +5,7 @@ import {
   makeOptional,
   quantityField,
 } from '@aisleworks/domain/common/fields.js';
+import {findPack, formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import useWarehouse from '../../hooks/session/useWarehouse.js';
@@ -16,6 +17,7 @@ import DateField from '../form/DateField.jsx';
 import FormDialog from '../form/FormDialog.jsx';
 import NumberField from '../form/NumberField.jsx';
 import TextField from '../form/TextField.jsx';
+import PackChips, {getUnitQty} from './PackChips.jsx';
 
 /**
  * Asks for the quantity of `stock` (`{qty, lotOrSerial, expiryDate}`) of `item`, and calls `onSubmit`
@@ -46,9 +48,30 @@ export default function QuantityDialog({
     lotOrSerial: isTracked ? codeField : makeOptional(codeField),
     expiryDate: makeOptional(dateField),
   });
-  const schema = hasLotField
-    ? z.preprocess(decodeLabel, stockSchema)
-    : stockSchema;
+  const schema = z.preprocess(values => {
+    const unitValues = {...values, qty: getUnitQty(item, values)};
+    return hasLotField ? decodeLabel(unitValues) : unitValues;
+  }, stockSchema);
+
+  function describeUnit(values) {
+    const pack = findPack(item, values.packName);
+    const qty = getUnitQty(item, values);
+    return pack && Number.isFinite(qty)
+      ? formatLineQty(qty, {
+          packName: pack.name,
+          packQty: pack.qty,
+          uom: item.uom,
+        })
+      : (pack?.name ?? item.uom);
+  }
+
+  /** A quantity that the label states is in base units. */
+  function decodeValues(values) {
+    const decodedValues = decodeLabel(values);
+    return decodedValues.qty === values.qty
+      ? decodedValues
+      : {...decodedValues, packName: null};
+  }
 
   function removeLine() {
     onRemove();
@@ -88,16 +111,19 @@ export default function QuantityDialog({
               name="lotOrSerial"
               label={t(`lotField.${item.tracking}`)}
               autoFocus={isLotFocused}
-              onBlur={() => form.setValues(decodeLabel)}
+              onBlur={() => form.setValues(decodeValues)}
               onSubmitEditing={hasQtyField ? undefined : form.requestSubmit}
             />
           ) : null}
+          {item.tracking !== 'serial' && item.packs.length > 0 && (
+            <PackChips item={item} />
+          )}
           {hasQtyField ? (
             <NumberField
               name="qty"
               label={t('quantity')}
               hint={joinDetails(
-                item.uom,
+                describeUnit(form.values),
                 scannedQty &&
                   t('includesScanned', {qty: formatQty(scannedQty)}),
               )}

@@ -66,7 +66,8 @@ export function buildPricedLines({company}, document) {
   const totals = calculateTotals(document);
   const lines = totals.lines.filter(line => line.qty > 0);
   const formatAmount = amount => formatMoney(amount, company.currency);
-  const formatPrice = line => formatUnitPrice(line.packPrice ?? line.unitPrice, company.currency);
+  const formatPrice = line =>
+    formatUnitPrice(line.packPrice ?? line.unitPrice, company.currency);
   const rows = lines.map((line, index) => [
     String(index + 1),
     [

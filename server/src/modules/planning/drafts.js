@@ -1,7 +1,8 @@
 import {MAX_LINE_COUNT} from '@aisleworks/domain/common/limits.js';
+import {findPack, splitIntoPacks} from '@aisleworks/domain/common/packs.js';
 import {calculateShortfall} from '@aisleworks/domain/features/planning/shortfall.js';
 import {workOrderRecord} from '@aisleworks/domain/features/production/workOrders.js';
-import {chunk, groupBy, partition} from 'es-toolkit';
+import {chunk, groupBy, keyBy, partition} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {lockCounter} from '../../database/counters.js';
 import {
@@ -13,7 +14,7 @@ import {ensureItemsLocked} from '../ledger/queries/lockItems.js';
 import {supplierRepository} from '../partners/repository.js';
 import {workOrderRepository} from '../production/workOrders/repository.js';
 import {purchaseOrderRepository} from '../purchasing/repository.js';
-import {getPurchaseLineDefaults} from '../purchasing/service.js';
+import {resolvePurchaseLine} from '../purchasing/service.js';
 import {forEachPlanRow, isRequirement} from './plan.js';
 import {loadRowItems, sortRowsBySku} from './service.js';
 
@@ -46,9 +47,12 @@ export async function listSuggestions(trx, scope, request) {
 
 /** A suggestion of whole packs is ordered in the item's buying pack. */
 function priceSuggestion(item, qtyOrdered) {
-const pack = findPack(item, item.purchasePackName);
-const isWhole = pack && splitIntoPacks(qtyOrdered, pack.qty).looseQty === 0;
-return resolvePurchaseLine({qtyOrdered, packName: isWhole ? pack.name : null}, {item});
+  const pack = findPack(item, item.purchasePackName);
+  const isWhole = pack && splitIntoPacks(qtyOrdered, pack.qty).looseQty === 0;
+  return resolvePurchaseLine(
+    {qtyOrdered, packName: isWhole ? pack.name : null},
+    {item},
+  );
 }
 
 async function buildPurchaseOrders(trx, rows, fallbackSupplierId) {
@@ -60,13 +64,22 @@ async function buildPurchaseOrders(trx, rows, fallbackSupplierId) {
     dueDate: dates.dueDate,
     ...priceSuggestion(itemsById[itemId], suggestedQty),
   });
-  const rowsBySupplierId = groupBy(rows, row => row.position.supplierId ?? fallbackSupplierId);
-const suppliersById = keyBy(await supplierRepository.findByIds(trx, Object.keys(rowsBySupplierId)), ({id}) => id);
-return Object.entries(rowsBySupplierId).flatMap(([supplierId, supplierRows]) =>
-    chunk(supplierRows.map(buildLine), MAX_LINE_COUNT).map(lines => ({
-      status: 'draft', supplierId, paymentDays: suppliersById[supplierId].paymentDays,
-      lines,
-    })),
+  const rowsBySupplierId = groupBy(
+    rows,
+    row => row.position.supplierId ?? fallbackSupplierId,
+  );
+  const suppliersById = keyBy(
+    await supplierRepository.findByIds(trx, Object.keys(rowsBySupplierId)),
+    ({id}) => id,
+  );
+  return Object.entries(rowsBySupplierId).flatMap(
+    ([supplierId, supplierRows]) =>
+      chunk(supplierRows.map(buildLine), MAX_LINE_COUNT).map(lines => ({
+        status: 'draft',
+        supplierId,
+        paymentDays: suppliersById[supplierId].paymentDays,
+        lines,
+      })),
   );
 }
 

@@ -21,6 +21,9 @@ const exportText = async path =>
   (await manager.get(`/exports/${path}`)).toString().trim();
 const exportRows = async path =>
   Papa.parse(await exportText(path), {header: true}).data;
+const getStockValue = async sku =>
+  (await manager.get(`/valuation?from=2000-01-01&to=2999-01-01&search=${sku}`))
+    .data[0].closingValue;
 const sumColumn = (rows, column) =>
   sumDecimals(rows, row => Number(row[column]));
 
@@ -76,8 +79,6 @@ test('40 cases of 24 at 10.00 are worth 400.00 in the ledger and in the bills, a
       qty,
       toBinId: bin.id,
     });
-  const getStockValue = async () =>
-    (await manager.get(`/valuation?search=${sku}`)).data[0].stockValue;
   const mistake = await receive(1);
   await receive(1);
   await manager.postTransaction({
@@ -91,9 +92,9 @@ test('40 cases of 24 at 10.00 are worth 400.00 in the ledger and in the bills, a
     lines: [{itemId, qtyOrdered: 960, unitCost: 0.4167}],
   });
   await receive(239);
-  assert.equal(await getStockValue(), 100);
+  assert.equal(await getStockValue(sku), 100);
   await receive(720);
-  assert.equal(await getStockValue(), 400);
+  assert.equal(await getStockValue(sku), 400);
 
   const bills = await exportRows(
     'quickbooks-bills?from=2000-01-01&to=2999-01-01&accountName=Stock',
@@ -111,7 +112,7 @@ test('40 cases of 24 at 10.00 are worth 400.00 in the ledger and in the bills, a
     qty: 480,
     fromBinId: bin.id,
   });
-  assert.equal(await getStockValue(), 200);
+  assert.equal(await getStockValue(sku), 200);
   const operator = await signIn('operator');
   assert.doesNotMatch(
     JSON.stringify(await operator.get(`/purchase-orders/${order.id}`)),
@@ -174,4 +175,42 @@ test('files take packs, and an export imports again without a change', async () 
     );
     assert.deepEqual(counts.slice(0, 2), [0, 0], `${entity}: ${counts}`);
   }
+});
+
+test("Planning drafts whole packs, and a corrected receipt keeps the pack's cost", async () => {
+  const supplier = await fixtures.createSupplier({paymentDays: 45});
+  const {id: itemId} = await createCasedItem({
+    supplierId: supplier.id,
+    purchasePackName: 'Case',
+    reorderPoint: 960,
+    unitCost: 0.4167,
+  });
+  const {purchaseOrders} = await manager.post('/planning/drafts', {
+    itemIds: [itemId],
+  });
+  const order = await manager.post(
+    `/purchase-orders/${purchaseOrders[0].id}/open`,
+  );
+  assert.deepEqual(
+    [order.lines[0].packCount, order.totalCost, order.paymentDays],
+    [40, 400, 45],
+  );
+
+  const receipt = await manager.postTransaction({
+    type: 'receipt',
+    refId: order.id,
+    itemId,
+    qty: 1,
+  });
+  const [entry] = (
+    await manager.get(`/purchase-orders/${order.id}/receipt-lines`)
+  ).data;
+  await manager.postTransaction({
+    type: 'receiptCorrection',
+    refId: receipt.id,
+    entryId: entry.id,
+    qty: 960,
+    reason: 'Mistyped',
+  });
+  assert.equal(await getStockValue(entry.sku), 400);
 });

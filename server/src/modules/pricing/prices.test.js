@@ -182,8 +182,11 @@ test('a service cannot get stock, and goods with history cannot become one', asy
 });
 
 test("the 50% limit covers a person's whole reduction from the customer's price, and a key's discountPct", async () => {
-  const {key} = await manager.post('/api-keys', {name: 'Shop', role: 'sales'});
-  const shop = createApiClient(app, {token: key});
+  const {token} = await manager.post('/api-keys', {
+    name: 'Shop',
+    role: 'sales',
+  });
+  const shop = createApiClient(app, {token});
   for (const [client, line, discountPct, expectedStatus] of [
     [sales, {unitPrice: 0.4}, 0, 403],
     [sales, {unitPrice: 2}, 0, 201],

@@ -34,7 +34,6 @@ export async function findReceivedOrderIds(db, orderIds) {
   return uniq(receipts.map(receipt => receipt.refId));
 }
 
-
 /** `resolvePricedLine` for a purchase line, whose default is the item's standard cost. */
 export function resolvePurchaseLine(line, context) {
   return resolvePricedLine(line, {

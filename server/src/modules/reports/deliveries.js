@@ -72,7 +72,8 @@ const LINE_SUMS = {
   ratedCount: 'COUNT(*)',
   onTimeCount: `SUM(${RECEIVED_ON_TIME_SQL})`,
   inFullCount: 'SUM(qtyReceived >= qtyOrdered)',
-  receivedValue: 'SUM(ROUND(qtyReceived * COALESCE(packCost, unitCost) / COALESCE(packQty, 1), 2))',
+  receivedValue:
+    'SUM(ROUND(qtyReceived * COALESCE(packCost, unitCost) / COALESCE(packQty, 1), 2))',
 };
 
 /** Rates purchase order lines as `calculateOnTimeRate` does. */

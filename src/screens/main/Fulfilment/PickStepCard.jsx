@@ -11,6 +11,7 @@ import ChoiceDialog from '../../../components/base/ChoiceDialog.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import ItemThumbnail from '../../../components/images/ItemThumbnail.jsx';
+import {describeItemPacks} from '../../../utils/describePrices.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 import {metrics} from '../../../utils/theme.js';
@@ -102,7 +103,11 @@ export default function PickStepCard({scan, step, children}) {
           </AppText>
           <AppText variant="strong">{item.name}</AppText>
           <AppText variant="caption">
-            {joinDetails(item.sku, describeLot(item, step))}
+            {joinDetails(
+              item.sku,
+              describeItemPacks(item, step.remainingQty),
+              describeLot(item, step),
+            )}
           </AppText>
         </View>
         <ItemThumbnail item={item} side={88} />

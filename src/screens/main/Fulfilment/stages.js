@@ -1,5 +1,6 @@
 import {canPackAndShip} from '@aisleworks/domain/features/fulfilment/packAndShip.js';
 import {hasPutBacks} from '@aisleworks/domain/features/fulfilment/putBacks.js';
+import {hasOnlyServices} from '@aisleworks/domain/features/sales/services.js';
 import {sortBy} from 'es-toolkit';
 import {sortByDueDate} from '../../../utils/sortByDueDate.js';
 
@@ -29,7 +30,9 @@ export function getStageRoutes(order) {
   }
   const isFinished =
     order.status === 'cancelled' && order.pickedStock.length === 0;
-  return isFinished ? undefined : ROUTES_BY_STATUS[order.status];
+  return isFinished || hasOnlyServices(order)
+    ? undefined
+    : ROUTES_BY_STATUS[order.status];
 }
 
 export function listStageOrders(state, listName) {

@@ -47,6 +47,17 @@ export default function ItemDetailsCard({item}) {
             {renderRow('category')}
             {renderRow('barcode')}
             {renderRow('uom')}
+            {renderRow(
+              'kind',
+              item.kind === 'service' && t('itemKinds.service'),
+            )}
+            {renderRow(
+              'packs',
+              item.packs
+                .map(({name, qty}) => `${name} (${formatQty(qty)})`)
+                .join(', '),
+            )}
+            {renderRow('taxCodeName')}
             {renderRow('weightKg', item.weightKg && formatQty(item.weightKg))}
             {renderRow(
               'currentRevision',

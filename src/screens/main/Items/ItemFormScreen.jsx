@@ -1,16 +1,23 @@
 import {
+  mergePackBarcodes,
+  splitPackBarcodes,
+} from '@aisleworks/domain/features/items/itemRules.js';
+import {
   itemInputSchema,
   TRACKING_MODES,
 } from '@aisleworks/domain/features/items/items.js';
 import {useTranslation} from 'react-i18next';
+import Checkbox from '../../../components/base/Checkbox.jsx';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import EntryListField from '../../../components/form/EntryListField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
+import TaxCodeField from '../../../components/form/TaxCodeField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
+import PackFields from './PackFields.jsx';
 
 const DEFAULT_VALUES = {
   sku: '',
@@ -23,7 +30,11 @@ const DEFAULT_VALUES = {
   unitPrice: 0,
   leadTimeDays: 0,
   barcodes: [],
+  packs: [],
+  kind: 'stock',
 };
+
+const schema = itemInputSchema.transform(mergePackBarcodes);
 
 function ExtraBarcodeFields() {
   const {t} = useTranslation();
@@ -52,9 +63,10 @@ export default function ItemFormScreen({navigation, route}) {
       title={t(id ? 'items:edit' : 'items:new')}
       url="/items"
       id={id}
-      schema={itemInputSchema}
+      schema={schema}
+      getInitialValues={splitPackBarcodes}
       defaultValues={DEFAULT_VALUES}>
-      {({record}) => (
+      {({record, form}) => (
         <>
           <FieldRow minWidth={220}>
             <TextField isCode {...getFieldProps('sku')} />
@@ -75,6 +87,14 @@ export default function ItemFormScreen({navigation, route}) {
             <NumberField {...getFieldProps('weightKg')} />
           </FieldRow>
           <TextField multiline {...getFieldProps('description')} />
+          <Checkbox
+            label={t('pricing:service.label')}
+            hint={t('pricing:service.hint')}
+            isChecked={form.values.kind === 'service'}
+            onChange={isService =>
+              form.setFieldValue('kind', isService ? 'service' : 'stock')
+            }
+          />
           <SectionTitle>{t('items:form.codes')}</SectionTitle>
           <FieldRow minWidth={220}>
             <TextField
@@ -117,6 +137,8 @@ export default function ItemFormScreen({navigation, route}) {
               />
             ))}
           </FieldRow>
+          <TaxCodeField hint={t('pricing:itemTaxHint')} />
+          <PackFields />
           {record && (
             <RecordActions
               hasUsages

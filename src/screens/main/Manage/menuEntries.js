@@ -4,6 +4,8 @@ export const MENU_ICONS = {
   map: 'map-outline',
   customers: 'account-tie-outline',
   suppliers: 'factory',
+  priceLists: 'tag-multiple-outline',
+  taxCodes: 'percent-outline',
   users: 'account-multiple-outline',
   warehouses: 'warehouse',
   company: 'office-building-outline',

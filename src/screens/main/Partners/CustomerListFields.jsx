@@ -4,17 +4,35 @@ import AddressFields from '../../../components/form/AddressFields.jsx';
 import CheckboxField from '../../../components/form/CheckboxField.jsx';
 import EntryListField from '../../../components/form/EntryListField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
+import SelectField from '../../../components/form/SelectField.jsx';
+import TaxCodeField from '../../../components/form/TaxCodeField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
+import useHasRecords from '../../../hooks/records/useHasRecords.js';
+import useSession from '../../../hooks/session/useSession.js';
 
-/** The form fields of a customer's shipment e-mails, ship-to addresses and contacts. */
+/** The form fields of a customer's prices, tax, shipment e-mails, ship-to addresses and contacts. */
 export default function CustomerListFields() {
   const {t} = useTranslation();
+  const hasPriceLists = useHasRecords(
+    useSession().isPermitted('sell') && '/price-lists',
+  );
   const getFieldProps = (path, field) => ({
     name: `${path}.${field}`,
     label: t(`fields.${field}`),
   });
   return (
     <>
+      {hasPriceLists && (
+        <SelectField
+          isClearable
+          name="priceListId"
+          url="/price-lists"
+          label={t('fields.priceListName')}
+        />
+      )}
+      <TaxCodeField>
+        <CheckboxField name="isTaxExempt" label={t('fields.isTaxExempt')} />
+      </TaxCodeField>
       <CheckboxField
         name="emailsShipments"
         label={t('fields.emailsShipments')}

@@ -5,6 +5,7 @@ import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
+import {describePaymentTerms} from '../../../utils/describePrices.js';
 
 /** The RecordPage of a customer or a supplier. `mainAction` follows the Edit button. */
 export default function PartnerPage({
@@ -27,13 +28,25 @@ export default function PartnerPage({
             label={t('fields.address')}
             value={getAddressLines(partner.address).join('\n')}
           />
-          {['email', 'phone', 'externalId'].map(field => (
+          {['email', 'phone', 'externalId', 'priceListName'].map(field => (
             <KeyValueRow
               key={field}
               label={t(`fields.${field}`)}
               value={partner[field]}
             />
           ))}
+          <KeyValueRow
+            label={t('fields.taxCodeName')}
+            value={
+              partner.isTaxExempt
+                ? t('fields.isTaxExempt')
+                : partner.taxCodeName
+            }
+          />
+          <KeyValueRow
+            label={t('pricing:paymentTerms')}
+            value={describePaymentTerms(partner)}
+          />
         </>
       }
       secondaryActions={

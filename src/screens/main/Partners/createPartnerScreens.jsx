@@ -2,6 +2,7 @@ import {partnerInputSchema} from '@aisleworks/domain/features/partners/partners.
 import {useTranslation} from 'react-i18next';
 import ContactFields from '../../../components/form/ContactFields.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
+import OptionalNumberField from '../../../components/form/OptionalNumberField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
@@ -52,6 +53,12 @@ export default function createPartnerScreens({
               />
             </FieldRow>
             <ContactFields />
+            <OptionalNumberField
+              name="paymentDays"
+              label={t('common:fields.paymentDays')}
+              addLabel={t('pricing:addPaymentTerms')}
+              hint={t('pricing:paymentDaysHint')}
+            />
             {ExtraFields && <ExtraFields />}
             {record && (
               <RecordActions

@@ -1,4 +1,5 @@
 import {addDays} from '@aisleworks/domain/common/dates.js';
+import {PURCHASE_LINE_NAMES} from '@aisleworks/domain/features/pricing/linePrices.js';
 import {
   PURCHASE_ORDER_ACTIONS,
   purchaseOrderInputSchema,
@@ -6,35 +7,39 @@ import {
 import {getLinePricing} from '@aisleworks/domain/features/sales/totals.js';
 import {useTranslation} from 'react-i18next';
 import FieldRow from '../../../components/form/FieldRow.jsx';
+import FreightField from '../../../components/form/FreightField.jsx';
 import PartnerField from '../../../components/form/PartnerField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import DocumentFormScreen from '../../../components/lines/DocumentFormScreen.jsx';
 import {
   createAmountColumn,
-  createPriceColumn,
   createPricingReader,
   createProgressColumn,
-  createQtyColumn,
   INPUTS,
-  UNIT_COLUMN,
 } from '../../../components/lines/lineColumns.jsx';
+import {
+  createPackPriceColumn,
+  listPackQtyColumns,
+} from '../../../components/lines/packColumns.jsx';
 
+const schema = purchaseOrderInputSchema.omit({paymentDays: true});
 const getPricing = createPricingReader(getLinePricing);
 
 const PURCHASE_ORDER_LINES = {
   itemField: 'itemId',
   qtyField: 'qtyOrdered',
+  fieldNames: PURCHASE_LINE_NAMES,
   getPricing,
   getDefaults: ({unitCost, leadTimeDays}, {today, previousLine}) => ({
-    unitCost,
+    listPrice: unitCost,
+    followsDefault: true,
     dueDate:
       leadTimeDays > 0 ? addDays(today, leadTimeDays) : previousLine?.dueDate,
   }),
   columns: [
-    createQtyColumn('qtyOrdered'),
-    UNIT_COLUMN,
+    ...listPackQtyColumns(PURCHASE_LINE_NAMES),
     createProgressColumn('qtyReceived', ['partial']),
-    createPriceColumn('unitCost', {
+    createPackPriceColumn(PURCHASE_LINE_NAMES, {
       emptyValue: 0,
       headings: [
         'unit cost',
@@ -58,7 +63,7 @@ export default function PurchaseOrderFormScreen({route}) {
       title={t(id ? 'purchasing:edit' : 'purchasing:new')}
       url="/purchase-orders"
       id={id}
-      schema={purchaseOrderInputSchema}
+      schema={schema}
       declaration={PURCHASE_ORDER_LINES}
       defaultValues={{lines: []}}
       editableStatuses={PURCHASE_ORDER_ACTIONS.edit}
@@ -75,7 +80,10 @@ export default function PurchaseOrderFormScreen({route}) {
         </FieldRow>
       )}
       renderTerms={() => (
-        <TextField multiline name="note" label={t('fields.note')} />
+        <FieldRow isBottomAligned minWidth={200}>
+          <TextField multiline name="note" label={t('fields.note')} />
+          <FreightField />
+        </FieldRow>
       )}
     />
   );

@@ -1,3 +1,4 @@
+import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {
   calculateTotalCost,
   getQtyToReceive,
@@ -14,6 +15,7 @@ import PageLines from '../../../components/pages/PageLines.jsx';
 import useMoneyFormatter, {
   usePriceFormatter,
 } from '../../../hooks/session/useMoneyFormatter.js';
+import {describeLinePrice} from '../../../utils/describePrices.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 import PurchaseProgress from './PurchaseProgress.jsx';
 
@@ -22,6 +24,7 @@ export default function PurchaseOrderLines({order}) {
   const navigation = useNavigation();
   const formatAmount = useMoneyFormatter();
   const formatPrice = usePriceFormatter();
+  const hasPacks = order.lines.some(line => line.packQty);
   const isClosed = order.status === 'closed';
 
   const renderLine = line => (
@@ -29,10 +32,12 @@ export default function PurchaseOrderLines({order}) {
       title={line.itemName}
       subtitle={joinDetails(
         line.sku,
-        t('costPerUnit', {
-          cost: formatPrice(line.unitCost),
-          uom: line.uom,
-        }),
+        line.packQty
+          ? `${formatLineQty(line.qtyOrdered, line)} × ${describeLinePrice(line, formatPrice)}`
+          : t('costPerUnit', {
+              cost: formatPrice(line.unitCost),
+              uom: line.uom,
+            }),
       )}
       trailing={formatAmount(calculateTotalCost([line]))}
       onPress={() => navigation.navigate('Item', {id: line.itemId})}>
@@ -50,8 +55,8 @@ export default function PurchaseOrderLines({order}) {
         {
           name: 'qtyOrdered',
           type: 'number',
-          width: 100,
-          render: line => `${formatQty(line.qtyOrdered)} ${line.uom}`,
+          width: hasPacks ? 150 : 100,
+          render: line => formatLineQty(line.qtyOrdered, line),
         },
         {name: 'qtyReceived', type: 'number', width: 90},
         {
@@ -61,7 +66,12 @@ export default function PurchaseOrderLines({order}) {
           width: 100,
           render: line => formatQty(getQtyToReceive(line)),
         },
-        {name: 'unitCost', type: 'price'},
+        {
+          name: 'unitCost',
+          type: 'price',
+          ...(hasPacks && {width: 140}),
+          render: line => describeLinePrice(line, formatPrice),
+        },
         {
           name: 'amount',
           type: 'money',

@@ -20,6 +20,7 @@ import TotalRows from '../../../components/records/TotalRows.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {describePaymentTerms} from '../../../utils/describePrices.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 import {formatDate, formatTimestamp} from '../../../utils/format.js';
 import {listStages} from './PurchaseOrderCard.jsx';
@@ -106,6 +107,10 @@ function PurchaseOrderDetail({order}) {
             value={
               order.status !== 'closed' && formatDate(getNextDueDate(order))
             }
+          />
+          <KeyValueRow
+            label={t('pricing:paymentTerms')}
+            value={describePaymentTerms(order)}
           />
           <KeyValueRow label={t('common:fields.note')} value={order.note} />
         </>

@@ -9,6 +9,7 @@ import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import DraftLineList from '../../../components/scan/DraftLineList.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {describeItemPacks} from '../../../utils/describePrices.js';
 import {joinDetails} from '../../../utils/format.js';
 
 function getRowStatus(item, {qtyOrdered, remainingQty}, totalQty) {
@@ -31,7 +32,10 @@ function ReceiveItemCard({row, isHighlighted, onEdit}) {
   return (
     <Card
       title={item.name}
-      subtitle={joinDetails(item.sku, item.uom)}
+      subtitle={joinDetails(
+        item.sku,
+        describeItemPacks(item, row.qtyOrdered) || item.uom,
+      )}
       trailing={
         isOrdered ? (
           status && <StatusBadge status={status} />

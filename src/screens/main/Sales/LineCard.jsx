@@ -1,3 +1,4 @@
+import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {
   calculateTotals,
   getLinePricing,
@@ -8,19 +9,24 @@ import {getItemRoute} from '../../../components/pages/itemColumns.js';
 import useMoneyFormatter, {
   usePriceFormatter,
 } from '../../../hooks/session/useMoneyFormatter.js';
-import {formatQty, joinDetails} from '../../../utils/format.js';
+import {
+  describeLineDiscount,
+  describeLinePrice,
+} from '../../../utils/describePrices.js';
+import {joinDetails} from '../../../utils/format.js';
 
 export default function LineCard({line, children}) {
   const navigation = useNavigation();
   const formatAmount = useMoneyFormatter();
   const formatPrice = usePriceFormatter();
-  const {qty, unitPrice} = getLinePricing(line);
+  const {qty} = getLinePricing(line);
   return (
     <Card
       title={line.itemName}
       subtitle={joinDetails(
         line.sku,
-        `${formatQty(qty)} ${line.uom} × ${formatPrice(unitPrice)}`,
+        `${formatLineQty(qty, line)} × ${describeLinePrice(line, formatPrice)}`,
+        describeLineDiscount(line, formatPrice),
       )}
       trailing={formatAmount(calculateTotals({lines: [line]}).total)}
       onPress={() => navigation.push(...getItemRoute(line))}>

@@ -1,3 +1,4 @@
+import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {
   calculateTotals,
   getLinePricing,
@@ -11,7 +12,10 @@ import PageLines from '../../../components/pages/PageLines.jsx';
 import useMoneyFormatter, {
   usePriceFormatter,
 } from '../../../hooks/session/useMoneyFormatter.js';
-import {formatQty} from '../../../utils/format.js';
+import {
+  describeLineDiscount,
+  describeLinePrice,
+} from '../../../utils/describePrices.js';
 import LineCard from './LineCard.jsx';
 
 /** The PageLines of an opportunity, a quote or a sales order. `extraColumns` follow the quantity. */
@@ -19,6 +23,7 @@ export default function PricedLines({extraColumns = [], ...linesProps}) {
   const {t} = useTranslation();
   const formatAmount = useMoneyFormatter();
   const formatPrice = usePriceFormatter();
+  const hasPacks = linesProps.records.some(line => line.packQty);
   return (
     <PageLines
       title={t('lines.title')}
@@ -27,14 +32,22 @@ export default function PricedLines({extraColumns = [], ...linesProps}) {
         {
           name: 'qty',
           type: 'number',
-          width: 100,
-          render: line => `${formatQty(getLinePricing(line).qty)} ${line.uom}`,
+          width: hasPacks ? 150 : 100,
+          render: line => formatLineQty(getLinePricing(line).qty, line),
         },
         ...extraColumns,
+        linesProps.records.some(line => line.lineDiscountPct) && {
+          name: 'lineDiscountPct',
+          label: t('pricing:discount'),
+          type: 'number',
+          width: 140,
+          render: line => describeLineDiscount(line, formatPrice),
+        },
         {
           name: 'unitPrice',
           type: 'price',
-          render: line => formatPrice(getLinePricing(line).unitPrice),
+          ...(hasPacks && {width: 140}),
+          render: line => describeLinePrice(line, formatPrice),
         },
         {
           name: 'amount',

@@ -8,7 +8,7 @@ import {requirePrices} from './requirePrices.js';
 import SalesDocumentForm from './SalesDocumentForm.jsx';
 import {QUOTE_LINES} from './salesLines.jsx';
 
-const schema = requirePrices(quoteInputSchema);
+const schema = requirePrices(quoteInputSchema.omit({paymentDays: true}));
 
 export default function QuoteFormScreen({route}) {
   const {t} = useTranslation('sales');

@@ -1,15 +1,18 @@
 import {getMaxDiscountPct} from '@aisleworks/domain/features/sales/discount.js';
 import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/base/AppButton.jsx';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import AddressFields from '../../../components/form/AddressFields.jsx';
 import DateField from '../../../components/form/DateField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
+import FreightField from '../../../components/form/FreightField.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import DocumentFormScreen from '../../../components/lines/DocumentFormScreen.jsx';
 import useLayout from '../../../hooks/session/useLayout.js';
 import useSession from '../../../hooks/session/useSession.js';
 import CustomerField from './CustomerField.jsx';
+import CustomerPricingProvider from './CustomerPricingProvider.jsx';
 import ShipToField from './ShipToField.jsx';
 
 /** The editor of a quote or a sales order. `children` are further terms. */
@@ -41,6 +44,11 @@ export default function SalesDocumentForm({
         lines: [],
         ...defaultValues,
       }}
+      PricingProvider={CustomerPricingProvider}
+      getInitialValues={record => ({
+        ...record,
+        hasLineDiscounts: record.lines.some(line => line.lineDiscountPct),
+      })}
       renderHeader={({record}) => (
         <>
           {record && renderNotice(record)}
@@ -51,7 +59,7 @@ export default function SalesDocumentForm({
           </FieldRow>
         </>
       )}
-      renderTerms={() => (
+      renderTerms={({form}) => (
         <>
           {!isWide && <SectionTitle>{t('terms')}</SectionTitle>}
           {!isWide && referenceFields}
@@ -65,6 +73,18 @@ export default function SalesDocumentForm({
               })}
             />
             <TextField multiline name="note" label={t('common:fields.note')} />
+          </FieldRow>
+          <FieldRow isBottomAligned minWidth={200}>
+            <FreightField />
+            {!form.values.hasLineDiscounts && (
+              <AppButton
+                isCompact
+                variant="outline"
+                icon="plus"
+                label={t('pricing:addLineDiscounts')}
+                onPress={() => form.setFieldValue('hasLineDiscounts', true)}
+              />
+            )}
           </FieldRow>
           {children}
           {!isWide && (

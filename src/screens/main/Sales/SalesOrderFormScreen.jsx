@@ -1,3 +1,4 @@
+import {LINE_PACK_FIELDS} from '@aisleworks/domain/features/pricing/pricingFields.js';
 import {
   SALES_ORDER_ACTIONS,
   salesOrderInputSchema,
@@ -12,14 +13,23 @@ import {requirePrices} from './requirePrices.js';
 import SalesDocumentForm from './SalesDocumentForm.jsx';
 import {SALES_ORDER_LINES} from './salesLines.jsx';
 
-const schema = requirePrices(salesOrderInputSchema.omit({number: true}));
+const schema = requirePrices(
+  salesOrderInputSchema.omit({number: true, paymentDays: true}),
+);
 
 /** The lines get today's prices as their defaults. */
 function copyOrderValues(order) {
   return {
     ...pick(order, ['customerId', 'customerName', 'shipTo', 'shipComplete']),
     lines: order.lines.map(line => ({
-      ...pick(line, ['itemId', 'sku', 'itemName', 'uom', 'qtyOrdered']),
+      ...pick(line, [
+        'itemId',
+        'sku',
+        'itemName',
+        'uom',
+        'qtyOrdered',
+        ...Object.keys(LINE_PACK_FIELDS),
+      ]),
       id: createUuid(),
       needsDefaults: true,
     })),

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import PromiseBadge from '../../../components/lines/PromiseBadge.jsx';
+import ServiceBadge from '../../../components/lines/ServiceBadge.jsx';
 import {formatQty} from '../../../utils/format.js';
 import LineCard from './LineCard.jsx';
 import {TrackingText} from './OrderStockCard.jsx';
@@ -44,15 +45,19 @@ export default function SalesOrderLines({order}) {
   const pickedStockByItemId = groupBy(pickedStock, stock => stock.itemId);
 
   const renderAvailability = line =>
-    isUnshipped &&
-    line.qtyReserved !== undefined && (
-      <PromiseBadge
-        promise={{
-          qtyNow: line.qtyReserved,
-          qtyLater: getRemainder(line.qtyOrdered, line.qtyReserved),
-          availableDate: line.availableDate,
-        }}
-      />
+    line.isService ? (
+      <ServiceBadge />
+    ) : (
+      isUnshipped &&
+      line.qtyReserved !== undefined && (
+        <PromiseBadge
+          promise={{
+            qtyNow: line.qtyReserved,
+            qtyLater: getRemainder(line.qtyOrdered, line.qtyReserved),
+            availableDate: line.availableDate,
+          }}
+        />
+      )
     );
   // Picked stock is per item, so an item on several lines shows it once.
   const renderTracking = (line, textProps) =>
@@ -93,7 +98,7 @@ export default function SalesOrderLines({order}) {
       renderRecord={line => (
         <LineCard line={line}>
           {renderAvailability(line)}
-          {quantities.length > 0 && (
+          {quantities.length > 0 && !line.isService && (
             <QuantityStrip
               values={[
                 [t('common:fields.qtyOrdered'), line.qtyOrdered],

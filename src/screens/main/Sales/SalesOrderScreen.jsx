@@ -1,6 +1,7 @@
 import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
 import {listTrackingNumbers} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
 import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {hasOnlyServices} from '@aisleworks/domain/features/sales/services.js';
 import {useTranslation} from 'react-i18next';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import Notice from '../../../components/base/Notice.jsx';
@@ -16,6 +17,7 @@ import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import TotalRows from '../../../components/records/TotalRows.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import {formatTimestamp} from '../../../utils/format.js';
+import CompleteOrderButton from './CompleteOrderButton.jsx';
 import OrderItemStockTable from './OrderItemStockTable.jsx';
 import SalesOrderLines from './SalesOrderLines.jsx';
 import ShipmentSections from './ShipmentSections.jsx';
@@ -138,8 +140,13 @@ function OrderPage({order}) {
           <>
             <CancelOrderButton order={order} />
             {SALES_ORDER_ACTIONS.edit.includes(status) && (
-              <EditButton variant="primary" screen="SalesOrderForm" id={id} />
+              <EditButton
+                variant={hasOnlyServices(order) ? 'outline' : 'primary'}
+                screen="SalesOrderForm"
+                id={id}
+              />
             )}
+            {hasOnlyServices(order) && <CompleteOrderButton order={order} />}
           </>
         )
       }

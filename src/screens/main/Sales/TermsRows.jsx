@@ -1,6 +1,7 @@
 import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import {useTranslation} from 'react-i18next';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import {describePaymentTerms} from '../../../utils/describePrices.js';
 import {formatDate} from '../../../utils/format.js';
 
 /** The rows that a quote and a sales order share. */
@@ -19,6 +20,10 @@ export default function TermsRows({record}) {
       <KeyValueRow
         label={t('common:fields.dueDate')}
         value={formatDate(record.dueDate)}
+      />
+      <KeyValueRow
+        label={t('pricing:paymentTerms')}
+        value={describePaymentTerms(record)}
       />
       <KeyValueRow
         label={t('common:fields.shipTo')}

@@ -1,4 +1,8 @@
 import {decimalField} from '@aisleworks/domain/common/fields.js';
+import {
+  getNetPriceField,
+  ORDER_LINE_NAMES,
+} from '@aisleworks/domain/features/pricing/linePrices.js';
 
 /**
  * Returns `schema` with `priceField` required on each line. The API reads an absent price as the list
@@ -7,10 +11,12 @@ import {decimalField} from '@aisleworks/domain/common/fields.js';
 export function requirePrices(schema, priceField = 'unitPrice') {
   return schema.superRefine(({lines = []}, context) => {
     lines.forEach((line, index) => {
-      const [issue] =
-        decimalField.safeParse(line[priceField]).error?.issues ?? [];
+      const field = line.lineDiscountPct
+        ? 'grossPrice'
+        : getNetPriceField(line, {...ORDER_LINE_NAMES, unitPrice: priceField});
+      const [issue] = decimalField.safeParse(line[field]).error?.issues ?? [];
       if (issue) {
-        context.addIssue({...issue, path: ['lines', index, priceField]});
+        context.addIssue({...issue, path: ['lines', index, field]});
       }
     });
   });

@@ -158,7 +158,7 @@ test('only a status that is known to be open creates a sales order', async () =>
   );
 });
 
-test('a Shopify order keeps each discount on its line, names its shipping and raises its refund', async () => {
+test('a Shopify order keeps each discount on its line, keeps its shipping and raises its refund', async () => {
   const lines = [
     'Name,Shipping Name,Fulfillment Status,Shipping,Total,Discount Amount,Refunded Amount,Lineitem name,Lineitem sku,Lineitem quantity,Lineitem price,Lineitem discount,Lineitem fulfillment status',
     '#71,Eva,partial,0,330,100,0,Lamp,LAMP,1,30,0,pending',
@@ -179,7 +179,11 @@ test('a Shopify order keeps each discount on its line, names its shipping and ra
     orders.map(order => order?.total),
     [30, 54, 315, undefined],
   );
-  assert.match(warnings.at(-1).warning, /^#73 .* Shipping of 4\.90/);
+  assert.deepEqual(
+    [orders[2].freightAmount, orders[2].grandTotal],
+    [4.9, 319.9],
+  );
+  assert.match(warnings.at(-1).warning, /^#72 totals/);
   assert.match(skippedRows.at(-1).reason, /^#74 has a refund of 30\.00/);
   assert.deepEqual(questions, ['refundedOrders']);
 

@@ -115,7 +115,11 @@ export function listReceiptHeaders(db, scope, dateRange) {
 export function selectReceiptLines(db, txnIds) {
   return db
     .fromRaw(RECEIPT_LINES_SQL)
-    .select('itemId', {documentId: 'txnId', unitPrice: 'unitCost', value: db.raw(`CAST(SUM(${RECEIPT_VALUE_SQL}) AS CHAR)`)})
+    .select('itemId', {
+      documentId: 'txnId',
+      unitPrice: 'unitCost',
+      value: db.raw(`CAST(SUM(${RECEIPT_VALUE_SQL}) AS CHAR)`),
+    })
     .sum({qty: 'qty'})
     .min({position: 'id'})
     .whereIn('txnId', txnIds)

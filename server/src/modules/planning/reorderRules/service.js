@@ -1,6 +1,7 @@
 import {assertNotDeleted} from '@aisleworks/domain/common/errors.js';
 import {reorderRuleRecord} from '@aisleworks/domain/features/planning/reorderRules.js';
 import {sumQtyBy} from '@aisleworks/domain/ledger/lines.js';
+import {assertStockItem} from '@aisleworks/domain/ledger/tracking.js';
 import {isEqual, keyBy, pick} from 'es-toolkit';
 import {saveRecords} from '../../../records/saveRecords.js';
 import {itemRepository} from '../../items/repository.js';
@@ -49,8 +50,8 @@ export async function listItemWarehouses(db, itemId) {
 export async function putReorderRule(trx, user, {itemId, warehouseId}, levels) {
   await warehouseRepository.getById(trx, warehouseId);
   const item = await itemRepository.getById(trx, itemId, {lock: true});
-assertNotDeleted(item);
-assertStockItem(item);
+  assertNotDeleted(item);
+  assertStockItem(item);
   const [before = null] = await reorderRuleRepository.findWhere(trx, query =>
     query.where({itemId, warehouseId}).forUpdate(),
   );

@@ -1,4 +1,5 @@
 import {reorderRuleInputSchema} from '@aisleworks/domain/features/planning/reorderRules.js';
+import {assertStockItem} from '@aisleworks/domain/ledger/tracking.js';
 import {compact, keyBy} from 'es-toolkit';
 import {reorderRuleRepository} from '../../../planning/reorderRules/repository.js';
 import {pickChanges} from '../changes.js';
@@ -28,6 +29,7 @@ export function planReorderPoints(rows, context) {
         if (!item || !claimSku(row, 'sku', row.sku, item.id)) {
           return null;
         }
+        report.captureError(row, 'sku', () => assertStockItem(item));
         const before = rulesByItemId[item.id];
         const levels = report.parseInput(row, reorderRuleInputSchema, {
           ...before,
