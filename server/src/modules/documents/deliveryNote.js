@@ -1,5 +1,6 @@
 import {assertStatus} from '@aisleworks/domain/common/errors.js';
 import {formatDate} from '@aisleworks/domain/common/format.js';
+import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {TRANSFER_STATUSES} from '@aisleworks/domain/features/transfers/transferOrders.js';
 import {compact, keyBy, without} from 'es-toolkit';
 import {warehouseRepository} from '../warehouses/repository.js';
@@ -7,7 +8,6 @@ import {
   buildAddress,
   buildItemCell,
   createNumberColumn,
-  formatLineQty,
   ITEM_COLUMN,
   POSITION_COLUMN,
 } from './content.js';

@@ -186,6 +186,7 @@ test("Planning drafts whole packs, and a corrected receipt keeps the pack's cost
     unitCost: 0.4167,
   });
   const {purchaseOrders} = await manager.post('/planning/drafts', {
+    list: 'shortfalls',
     itemIds: [itemId],
   });
   const order = await manager.post(
