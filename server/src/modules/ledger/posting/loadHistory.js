@@ -38,10 +38,13 @@ function getStartTime(state, {createdAt, refType, refId, lines = []}) {
 
 /** Work that changes no value reads only the entries of serial items, counted items and whole pallets. */
 function narrowEntryScope(state, scope, countedItemIds) {
-  return !scope.transaction.palletCode &&
-    ['move', 'rental', undefined].includes(
-      findHandler(scope.transaction).category,
-    )
+  if (scope.transaction.palletCode) {
+    // Only later entries can change a pallet's move.
+    return {...scope, startTime: scope.startTime + CLOCK_TOLERANCE_MS};
+  }
+  return ['move', 'rental', undefined].includes(
+    findHandler(scope.transaction).category,
+  )
     ? {
         ...scope,
         itemIds: scope.itemIds.filter(

@@ -1,12 +1,32 @@
-import {parseBalanceId} from '@aisleworks/domain/common/codes.js';
-import {partition} from 'es-toolkit';
-import {deleteRowsByKey, insertRows} from '../../../database/bulk.js';
+import {getBalanceId, parseBalanceId} from '@aisleworks/domain/common/codes.js';
+import {groupBy, partition} from 'es-toolkit';
+import {insertRows, queryInChunks} from '../../../database/bulk.js';
+import {runSql} from '../../../database/runSql.js';
 import {buildRow} from '../../../records/rows.js';
-import {
-  BALANCE_KEY_COLUMNS,
-  BALANCE_TABLE,
-  getBalanceKey,
-} from '../queries/balances.js';
+import {BALANCE_TABLE} from '../queries/balances.js';
+
+/** The lots of one item and location share a condition, which is several times faster for many serials. */
+function deleteBalances(trx, keys) {
+  return queryInChunks(keys, part => {
+    const groups = Object.values(
+      groupBy(part, key => getBalanceId({...key, lotOrSerial: null})),
+    );
+    const conditions = groups.map(
+      () =>
+        '(itemId = ? AND binId = ? AND palletCode = ? AND lotOrSerial IN (?))',
+    );
+    return runSql(
+      trx,
+      `DELETE FROM stock_balances WHERE ${conditions.join(' OR ')}`,
+      groups.flatMap(group => [
+        group[0].itemId,
+        group[0].binId,
+        group[0].palletCode,
+        group.map(key => key.lotOrSerial),
+      ]),
+    );
+  });
+}
 
 /** Writes `[{id, record}]`; a null record deletes the row. */
 export async function writeBalances(trx, state, changes) {
@@ -16,13 +36,8 @@ export async function writeBalances(trx, state, changes) {
     ...buildRow(record, BALANCE_TABLE),
   }));
   await insertRows(trx, 'stock_balances', rows, ['qty']);
-  const deletedKeys = deletions.map(({id}) =>
-    getBalanceKey(parseBalanceId(id)),
-  );
-  await deleteRowsByKey(
+  await deleteBalances(
     trx,
-    'stock_balances',
-    BALANCE_KEY_COLUMNS,
-    deletedKeys,
+    deletions.map(({id}) => parseBalanceId(id)),
   );
 }
