@@ -2,9 +2,14 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../base/AppText.jsx';
 import createValueScale from './createValueScale.js';
 
+const DIGIT_WIDTH = 7.5;
+
 /** A horizontal bar per row and `series`, which is `[{name, color, formatCell}]`. The first one's value is written. */
 export default function BarChart({label, rows, series, getLabel}) {
   const scale = createValueScale(rows, series).range([0, 100]);
+  const texts = rows.map(row => series[0].formatCell(row[series[0].name]));
+  // Equal widths keep the bars on one scale.
+  const minWidth = Math.max(...texts.map(text => text.length)) * DIGIT_WIDTH;
   const getBarStyle = (value, backgroundColor) => ({
     backgroundColor,
     left: `${scale(Math.min(value, 0))}%`,
@@ -25,8 +30,8 @@ export default function BarChart({label, rows, series, getLabel}) {
               />
             ))}
           </View>
-          <AppText variant="caption" style={styles.value}>
-            {series[0].formatCell(row[series[0].name])}
+          <AppText variant="caption" style={[styles.value, {minWidth}]}>
+            {texts[index]}
           </AppText>
         </View>
       ))}
@@ -40,5 +45,5 @@ const styles = StyleSheet.create({
   label: {width: '38%', maxWidth: 220},
   track: {flex: 1, height: 14},
   bar: {flex: 1, borderRadius: 2},
-  value: {minWidth: 88, textAlign: 'right', fontVariant: ['tabular-nums']},
+  value: {textAlign: 'right', fontVariant: ['tabular-nums']},
 });

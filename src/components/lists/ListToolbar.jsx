@@ -82,7 +82,9 @@ export default function ListToolbar({
           <View style={[styles.search, isWide && styles.wideSearch]}>
             <ListSearchField label={searchLabel} view={view} />
           </View>
-        ) : null}
+        ) : (
+          !isWide && <View style={styles.inlineChips}>{chips}</View>
+        )}
         {filters.length + sortColumns.length > 0 && (
           <ToolbarButton
             icon="filter-variant"
@@ -104,7 +106,7 @@ export default function ListToolbar({
         {hasColumns && <ExportButton columns={view.columns} {...exportProps} />}
         {actions ? <ButtonRow style={styles.row}>{actions}</ButtonRow> : null}
       </ButtonRow>
-      {!isWide && chips}
+      {!isWide && searchLabel ? chips : null}
       {hasFilters ? (
         <ButtonRow style={styles.row}>
           {filters.map(filter => (
@@ -132,6 +134,7 @@ export default function ListToolbar({
 }
 
 const styles = StyleSheet.create({
+  inlineChips: {flex: 1, overflow: 'hidden'},
   row: {alignItems: 'center', gap: 8},
   narrowRow: {gap: 0},
   wideRow: {justifyContent: 'flex-end'},

@@ -11,9 +11,13 @@ import {
 const ORDER_FILTERS = defineFilters({customerId: ID_FILTER});
 const LINE_FILTERS = defineFilters({supplierId: ID_FILTER});
 
+/** Spares most lookups of a delivery's local date. A day ends first at UTC+14, which is 10:00 UTC. */
+const buildEarlySql = (timeColumn, dateColumn) =>
+  `${timeColumn} < ${dateColumn} + INTERVAL 10 HOUR`;
+
 // An order without goods has no delivery.
-const SHIPPED_ON_TIME_SQL =
-  '(COALESCE(deliveredOn, DATE(shippedAt)) <= dueDate) IS TRUE';
+const SHIPPED_ON_TIME_SQL = `shippedAt IS NOT NULL AND (${buildEarlySql('shippedAt', 'dueDate')}
+  OR COALESCE((SELECT MAX(deliveredOn) FROM rollup_deliveries WHERE refId = sales_orders.id), DATE(shippedAt)) <= dueDate)`;
 const SHIPPED_IN_FULL_SQL = "status = 'shipped' AND shortOrderId IS NULL";
 
 const ORDER_COUNTS = {
@@ -25,10 +29,11 @@ const ORDER_COUNTS = {
 
 /** Rates the orders that have shipped or are overdue. A backorder is rated through its first order. */
 const createOrderSelector = keySql => (db, filters) =>
-  db('sales_orders')
-    .leftJoin('rollup_deliveries', 'refId', 'sales_orders.id')
+  db
+    .fromRaw('sales_orders FORCE INDEX (sales_orders_deliveries)')
     .leftJoin(
-      db('sales_order_lines')
+      db
+        .fromRaw('sales_order_lines FORCE INDEX (sales_order_lines_short)')
         .distinct({shortOrderId: 'orderId'})
         .whereNotNull('shortReason')
         .whereRaw('qtyPicked < qtyOrdered')
@@ -65,8 +70,9 @@ export const DELIVERY_REPORT = {
   },
 };
 
-const RECEIVED_ON_TIME_SQL = `((SELECT SUM(deliveredQty) FROM rollup_deliveries
-  WHERE refId = line.id AND deliveredOn <= line.dueDate) >= qtyOrdered) IS TRUE`;
+// Every receipt updates its order.
+const RECEIVED_ON_TIME_SQL = `(qtyReceived >= qtyOrdered AND ${buildEarlySql('updatedAt', 'line.dueDate')})
+  OR ((SELECT SUM(deliveredQty) FROM rollup_deliveries WHERE refId = line.id AND deliveredOn <= line.dueDate) >= qtyOrdered) IS TRUE`;
 
 const LINE_SUMS = {
   ratedCount: 'COUNT(*)',

@@ -204,7 +204,15 @@ test('supplier performance agrees with the supplier’s page', async () => {
     });
   await receiveLine(-10, -10, 10);
   await receiveLine(-9, -10, 10);
-  await receiveLine(-11, -10, 6);
+  const {id: refId} = await receiveLine(-11, -10, 10);
+  const {entries} = await manager.get(`/stock-txns/${refId}`);
+  await manager.postTransaction({
+    type: 'receiptCorrection',
+    refId,
+    entryId: entries[0].id,
+    qty: 6,
+    reason: 'Miscounted',
+  });
   await receiveLine(-2, 5, 10);
   await receiveLine(-2, 5, 1);
   const mistake = await receiveLine(-12, -10, 10);

@@ -32,7 +32,7 @@ export default function JournalEntriesScreen() {
         {name: 'reason', isSecondary: true},
         {name: 'userName', isHidden: true},
         {name: 'qtyChange', label: t('qty'), type: 'change'},
-        {name: 'balance', label: t('balance'), type: 'money', width: 120},
+        {name: 'balance', label: t('balance'), type: 'money', width: 140},
       ]}
       filters={[listAccountColumns()[0], createCategoryColumn()].map(
         createChoiceFilter,

@@ -2,6 +2,7 @@ import {pick} from 'es-toolkit';
 import {getMonthToDate} from '../../../components/form/DateRangeFields.jsx';
 import {getValueLabels} from '../../../components/lists/columns.jsx';
 import i18n from '../../../locales/i18n.js';
+import {formatMoney} from '../../../utils/format.js';
 
 export function createCategoryColumn() {
   return {
@@ -42,9 +43,15 @@ export default {
   getDefaultPeriod: getMonthToDate,
   getKey: row => `${row.category}:${row.account}`,
   figures: [
-    {name: 'debit', type: 'money'},
-    {name: 'credit', type: 'money'},
+    ...['debit', 'credit'].map(name => ({
+      name,
+      type: 'money',
+      formatValue: (amount, currency) =>
+        amount === 0 ? '' : formatMoney(amount, currency),
+    })),
+    {name: 'balance', type: 'money', isHidden: true},
   ],
+  chartFigures: ['balance'],
   pageAmounts: {
     openingValue: 'journal:openingInventory',
     closingValue: 'journal:closingInventory',

@@ -24,6 +24,7 @@ export default function OverviewScreen() {
           <AttentionCard />
           {hasThreeColumns ? (
             <>
+              <RevenueCard />
               <StockValueCard />
               <DevicesCard />
             </>
@@ -33,7 +34,7 @@ export default function OverviewScreen() {
         </>
         {hasThreeColumns && <OrderCards />}
         <>
-          <RevenueCard />
+          {!hasThreeColumns && <RevenueCard />}
           {!hasThreeColumns && <StockValueCard />}
           <QuotePipelineCard />
           <ActivityCard />

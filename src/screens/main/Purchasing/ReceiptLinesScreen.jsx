@@ -11,7 +11,7 @@ import RecordPage from '../../../components/pages/RecordPage.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import usePagedList from '../../../hooks/records/usePagedList.js';
 import useLayout from '../../../hooks/session/useLayout.js';
-import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import {usePriceFormatter} from '../../../hooks/session/useMoneyFormatter.js';
 import {describePallet} from '../../../utils/describeStock.js';
 import {
   formatQty,
@@ -24,7 +24,7 @@ function ReceiptLineList({order}) {
   const {t} = useTranslation('receive', {keyPrefix: 'corrections'});
   const {t: translateField} = useTranslation('common', {keyPrefix: 'fields'});
   const {isWide} = useLayout();
-  const formatAmount = useMoneyFormatter();
+  const formatPrice = usePriceFormatter();
   const [search, setSearch] = useState('');
   const [editedLine, setEditedLine] = useState(null);
   const query = usePagedList(`/purchase-orders/${order.id}/receipt-lines`, {
@@ -56,7 +56,7 @@ function ReceiptLineList({order}) {
       <QuantityStrip
         values={[
           [translateField('qty'), `${formatQty(line.qty)} ${line.uom}`],
-          [translateField('unitCost'), formatAmount(line.unitCost)],
+          [translateField('unitCost'), formatPrice(line.unitCost)],
         ]}
       />
     </Card>
@@ -84,7 +84,7 @@ function ReceiptLineList({order}) {
             hasValues('lotOrSerial') && {name: 'lotOrSerial', width: 110},
             hasValues('palletCode') && {name: 'palletCode', width: 170},
             {name: 'qty', type: 'number'},
-            {name: 'unitCost', type: 'money', width: 90},
+            {name: 'unitCost', type: 'price', width: 90},
             hasValues('isCorrected') && {
               name: 'status',
               width: 120,

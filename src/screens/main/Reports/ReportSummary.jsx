@@ -36,14 +36,16 @@ export default function ReportSummary({report, view, params, figures}) {
   return (
     <View style={[styles.summary, isWide && styles.wideSummary]}>
       <Card style={isWide && styles.totals}>
-        {columns.map(({name, label, formatCell}) => (
-          <KeyValueRow
-            key={name}
-            isEmphasized={name === chartColumns[0].name}
-            label={label}
-            value={formatCell(getTotalFigure(page.totals, name))}
-          />
-        ))}
+        {columns
+          .filter(({isHidden}) => !isHidden)
+          .map(({name, label, formatCell}) => (
+            <KeyValueRow
+              key={name}
+              isEmphasized={name === chartColumns[0].name}
+              label={label}
+              value={formatCell(getTotalFigure(page.totals, name))}
+            />
+          ))}
         {Object.entries(report.pageAmounts ?? {}).map(([field, labelKey]) => (
           <KeyValueRow
             key={field}

@@ -1,4 +1,6 @@
+import {AMENDING_TYPES} from '@aisleworks/domain/ledger/records.js';
 import {selectByKeys} from '../../../database/bulk.js';
+import {buildKeywordList} from '../../../database/runSql.js';
 
 /** Returns the first `limit` of the committed entries in the id `ranges`, as `{id, postedAt}`. */
 export function listEntryIds(db, ranges, limit) {
@@ -28,7 +30,8 @@ export function findRollupEntries(db, ids) {
        ${buildLocationSql('from')} AS fromLocation, ${buildLocationSql('to')} AS toLocation,
        (SELECT COALESCE(items.category, '') FROM items WHERE items.id = entry.itemId) AS itemCategory,
        IF(entry.refType = 'salesOrder', (SELECT customerId FROM sales_orders WHERE id = entry.refId), NULL) AS customerId,
-       IF(entry.refType = 'stockTxn', (SELECT occurredAt FROM stock_txns WHERE id = entry.refId), NULL) AS originalOccurredAt
+       IF(entry.type IN (${buildKeywordList(AMENDING_TYPES)}), (SELECT original.occurredAt FROM stock_txns AS txn
+         JOIN stock_txns AS original ON original.id = txn.refId WHERE txn.id = entry.txnId), NULL) AS originalOccurredAt
      FROM ledger_entries AS entry
      LEFT JOIN bins AS fromBin ON fromBin.id = entry.fromBinId
      LEFT JOIN bins AS toBin ON toBin.id = entry.toBinId
