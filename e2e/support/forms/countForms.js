@@ -17,6 +17,8 @@ export function listCountForms({manager}) {
       label: 'Approval limit',
       values: [701, 702],
       async openForm(app) {
+        const {version} = await manager.get(warehouseUrl);
+        await manager.patch(warehouseUrl, {version, approvalThreshold: 500});
         await openScreen(app, 'CountSettings');
         return warehouseUrl;
       },
