@@ -56,6 +56,7 @@ function listColumns(t, isRequirements, hasTransfers) {
     isRequirements && {
       name: 'needByDate',
       label: t('columns.needBy'),
+      isHidden: hasTransfers,
       type: 'date',
       isSortable: true,
       isSecondary: true,
@@ -74,7 +75,7 @@ function listColumns(t, isRequirements, hasTransfers) {
     createQtyColumn('openWoQty', 'beingMade', {
       width: 90,
       isSecondary: true,
-      isHidden: isRequirements,
+      isHidden: isRequirements || hasTransfers,
     }),
     createQtyColumn('openSoQty', 'sold', {
       width: 70,
@@ -112,16 +113,18 @@ function listColumns(t, isRequirements, hasTransfers) {
         hasTransfers &&
         createQtyColumn(name, name, {width: 150, isHidden: true}),
     ),
-    hasTransfers && {
-      name: 'suggestedTransfer.qty',
-      label: t('columns.transfer'),
-      width: 150,
-      render: row => describeSuggestedTransfer(t, row),
-    },
+
     createQtyColumn('suggestedQty', 'columns.suggested', {
       isSortable: true,
       isBold: true,
     }),
+    hasTransfers && {
+      name: 'suggestedTransfer.qty',
+      label: t('columns.transfer'),
+      width: 150,
+      isSecondary: true,
+      render: row => describeSuggestedTransfer(t, row),
+    },
   ];
 }
 

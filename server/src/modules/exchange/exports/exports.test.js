@@ -97,6 +97,10 @@ test('every export imports back unchanged, and no cell is a formula', async () =
       customerId: customer.id,
     });
   }
+  await manager.put(
+    `/items/${(await fixtures.createItem()).id}/warehouses/${manager.user.warehouseId}`,
+    {reorderPoint: 2.5},
+  );
   for (const entity of ENTITIES) {
     const result = await importCsv(entity, await exportFile(entity));
     assert.deepEqual(
