@@ -28,12 +28,14 @@ const FIRST_PAGE_SIZE = 16;
 
 const getPendingItemIds = memoize(() => new Set(), {cache: new WeakMap()});
 
-/** Reads the end of each shift's queue that `shiftReservations` changes, so that a long queue costs no more. */
+/** Reads the end of each shift's queue that `shiftReservations` changes. The rest is skipped within the index. */
 function findQueueEnds(db, shifts, pageSize) {
   const buildSql = ({qtyChange}) =>
-    `(SELECT ${RESERVATION_TABLE.columns} FROM reservations
-      WHERE itemId = ? AND warehouseId = ? AND sortKey > ? AND sortKey < ?
-        AND ${qtyChange > 0 ? 'qty < qtyNeeded ORDER BY sortKey' : 'qty > 0 ORDER BY sortKey DESC'} LIMIT ${pageSize})`;
+    `(SELECT ${RESERVATION_TABLE.columns} FROM (
+        SELECT refId, itemId FROM reservations
+        WHERE itemId = ? AND warehouseId = ? AND sortKey > ? AND sortKey < ?
+          AND ${qtyChange > 0 ? 'qty < qtyNeeded ORDER BY sortKey' : 'qty > 0 ORDER BY sortKey DESC'} LIMIT ${pageSize}
+      ) AS queueEnd JOIN reservations USING (refId, itemId))`;
   return queryInChunks(
     shifts,
     part =>

@@ -10,6 +10,24 @@ import {createDemandWriter} from '../../ledger/queries/allocation.js';
 
 const writeDemands = createDemandWriter(salesOrderRecord);
 
+const SCANNED_SORTS = ['customerReference', 'lineCount', 'total'];
+const SELECTIVE_FILTERS = [
+  'number',
+  'customerId',
+  'itemId',
+  'isHeld',
+  'isPrioritized',
+  'isShort',
+];
+
+/** For these sorts and for totals, the optimizer would choose an index that needs a row lookup per order. */
+function chooseListIndex(filters, sortName) {
+  const scansAllOrders =
+    (!sortName || SCANNED_SORTS.includes(sortName)) &&
+    !SELECTIVE_FILTERS.some(name => filters[name]);
+  return scansAllOrders ? 'sales_orders_list' : undefined;
+}
+
 export const salesOrderRepository = new Repository(salesOrderRecord, {
   derivedColumns: {
     total: calculateDocumentTotal,
@@ -38,6 +56,7 @@ export const salesOrderRepository = new Repository(salesOrderRecord, {
     total: {},
   },
   sums: {total: 'total'},
+  chooseListIndex,
   async beforeWrite(trx, revisions) {
     await writeDemands(trx, revisions);
     await updateBatchProgress(trx, revisions);
