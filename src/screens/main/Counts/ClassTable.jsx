@@ -12,6 +12,7 @@ export default function ClassTable() {
   const {t} = useTranslation('counts', {keyPrefix: 'classes'});
   const navigation = useNavigation();
   const {warehouse} = useWarehouse();
+  const query = useResource('/count-classes');
   return (
     <QueryTable
       title={t('title')}
@@ -19,7 +20,7 @@ export default function ClassTable() {
         label: t('allItems'),
         onPress: () => navigation.navigate('ItemClasses'),
       }}
-      query={useResource('/count-classes')}
+      query={{...query, data: query.data?.data}}
       columns={[
         {
           name: 'countClass',
