@@ -80,10 +80,10 @@ export default function PurchaseOrderFormScreen({route}) {
         </FieldRow>
       )}
       renderTerms={() => (
-        <FieldRow isBottomAligned minWidth={200}>
+        <>
           <TextField multiline name="note" label={t('fields.note')} />
           <FreightField />
-        </FieldRow>
+        </>
       )}
     />
   );
