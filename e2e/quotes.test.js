@@ -135,10 +135,10 @@ test('a refused save shows the invalid line when it is on another page of a long
   await app.waitForText('1–20 of 26');
   await app.pressButton('Save');
   await app.waitForText('Enter 0 or more.');
-  await app.fillField('Unit price', 1);
+  await app.fillField('Unit price', 45);
   await app.pressButton('Save');
   await app.findButton('Revisions: 3').waitFor();
-  assert.equal((await manager.get(`/quotes/${id}`)).lines[25].unitPrice, 1);
+  assert.equal((await manager.get(`/quotes/${id}`)).lines[25].unitPrice, 45);
 });
 
 test('a stale edit is refused and keeps what the user typed', async () => {

@@ -175,7 +175,7 @@ test('lists, records, history, /sync, exports and PDFs reveal restricted data on
     ].map(path => revealedByRoute[path]),
     [
       ['costs', 'prices'],
-      ['customerNames', 'customerContacts'],
+      ['prices', 'customerNames', 'customerContacts'],
       ['supplierContacts'],
       ['costs'],
       ['prices', 'customerNames'],

@@ -1,5 +1,6 @@
 import {MAX_ID_LIST_LENGTH} from '@aisleworks/domain/common/limits.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
+import {isStockLine} from '@aisleworks/domain/features/sales/services.js';
 import {keyBy, sortBy, uniqBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {getValueLabels} from '../../../components/lists/columns.jsx';
@@ -15,7 +16,9 @@ import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
 function ItemFigureTable({order: {lines, warehouseId}}) {
   const {t} = useTranslation();
   const itemLines = uniqBy(
-    sortBy(lines, [line => Number(line.qtyReserved >= line.qtyOrdered)]),
+    sortBy(lines.filter(isStockLine), [
+      line => Number(line.qtyReserved >= line.qtyOrdered),
+    ]),
     line => line.itemId,
   );
   const listedLines = itemLines.slice(0, MAX_ID_LIST_LENGTH);
@@ -57,7 +60,9 @@ function ItemFigureTable({order: {lines, warehouseId}}) {
 /** The warehouse's figures for the items of an unshipped `order`, short ones first. On a phone, a line opens them. */
 export default function OrderItemStockTable({order}) {
   const {isWide} = useLayout();
-  return isWide && UNSHIPPED_STATUSES.includes(order.status) ? (
+  return isWide &&
+    UNSHIPPED_STATUSES.includes(order.status) &&
+    order.lines.some(isStockLine) ? (
     <ItemFigureTable order={order} />
   ) : null;
 }
