@@ -15,8 +15,10 @@ export function createRentalFixtures({manager, fixtures}) {
       return {...unit, item, bin};
     },
 
-    getUnit: ({serial}) =>
-      manager.get(`/rental-units/${encodeURIComponent(serial)}`),
+    getUnit: ({serial, itemId}) =>
+      manager.get(
+        `/rental-units/${encodeURIComponent(serial)}${itemId ? `?itemId=${itemId}` : ''}`,
+      ),
 
     buildCheckOut: ({itemId, serial}, customer, overrides) => ({
       type: 'rentalOut',

@@ -80,7 +80,7 @@ export const COLLECTION_INDEXES = {
   reservations: {itemId: reservation => reservation.itemId},
   stockExceptions: {refId: exception => exception.refId},
   rentalUnits: {
-    serial: unit => unit.serial,
+    itemId: unit => unit.itemId,
     lotId: unit => getLotId({itemId: unit.itemId, lotOrSerial: unit.serial}),
   },
 };

@@ -3,6 +3,7 @@ import {parseLotId} from '../../common/codes.js';
 import {createError} from '../../common/errors.js';
 import {createLinesField} from '../../common/fields.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
+import {findFleetUnit} from '../../ledger/availability.js';
 import {findSerialBalance} from '../../ledger/tracking.js';
 import {createRentalError} from './errors.js';
 import {rentalUnitInputSchema} from './units.js';
@@ -24,7 +25,7 @@ export function getEnrolmentError(state, {itemId, serial, warehouseId}) {
       field: 'itemId',
     });
   }
-  if (state.find('rentalUnits', 'serial', serial).length > 0) {
+  if (findFleetUnit(state, {itemId, lotOrSerial: serial})) {
     return createRentalError('ALREADY_IN_FLEET', details);
   }
   const balance = findSerialBalance(state, {itemId, lotOrSerial: serial});

@@ -14,6 +14,10 @@ export const createRentalError = defineErrors({
   ],
   UNIT_NOT_IN_REPAIR: [409, '{{serial}} is not in repair.'],
   ALREADY_IN_FLEET: [409, 'Serial {{serial}} is already in the rental fleet.'],
+  AMBIGUOUS_SERIAL: [
+    409,
+    'Several items have the serial {{serial}}. Name the item too.',
+  ],
   SERIAL_NOT_IN_STOCK: [
     409,
     'Serial {{serial}} of {{sku}} is not in stock in this warehouse.',

@@ -187,7 +187,6 @@ test('enrolment refuses staged, absent and already enrolled serials, and then en
   for (const [serial, expectedCode] of Object.entries({
     'STAGED-1': 'SERIAL_STAGED',
     'ABSENT-1': 'SERIAL_NOT_IN_STOCK',
-    'SHARED-1': 'ALREADY_IN_FLEET',
     'FREE-1': 'ALREADY_IN_FLEET',
   })) {
     const units = ['FREE-1', serial].map(code => ({
@@ -207,6 +206,32 @@ test('enrolment refuses staged, absent and already enrolled serials, and then en
   await manager.postTransaction(
     buildPick(order, {itemId: item.id, serial: 'SHARED-1', bin}),
   );
+});
+
+test('two items each have a fleet unit with the same serial, which itemId tells apart', async () => {
+  const units = [await createUnit('TWIN-1'), await createUnit('TWIN-1')];
+  await clerk.postTransaction(buildCheckOut(units[1], customer));
+  await clerk.post(
+    `/rental-units/TWIN-1/start-repair?itemId=${units[0].itemId}`,
+    {conditionNote: 'Leaks'},
+  );
+  assert.deepEqual(
+    [(await getUnit(units[0])).state, (await getUnit(units[1])).state],
+    ['repair', 'rented'],
+  );
+  assert.equal(
+    await getErrorCode(clerk.request('GET', '/rental-units/TWIN-1')),
+    'AMBIGUOUS_SERIAL',
+  );
+  const {updatedCount} = await manager.post(
+    '/imports/rental-units',
+    [
+      'sku,serial,warrantyEnd',
+      ...units.map(({sku}) => `${sku},TWIN-1,2031-01-01`),
+    ].join('\n'),
+    {'content-type': 'text/csv'},
+  );
+  assert.equal(updatedCount, 2);
 });
 
 test('a check-out of several units is refused whole when one is held', async () => {

@@ -31,6 +31,17 @@ import {presentUnit, UNIT_LIST} from './unitList.js';
 const config = {permission: 'rent'};
 const serialParamsSchema = z.object({serial: codeField});
 
+const unitQuerySchema = z.object({
+  itemId: idField
+    .optional()
+    .describe('Needed when several items have a unit with this serial.'),
+});
+
+const getUnitKey = ({params, query}) => ({
+  serial: params.serial,
+  itemId: query.itemId,
+});
+
 const unitSchema = createRecordSchema(rentalUnitInputSchema, {
   sku: z.string(),
   state: z.enum(UNIT_STATES),
@@ -53,8 +64,8 @@ const ACTION_SUMMARIES = {
 export default function registerRentalRoutes(app) {
   const {db} = app;
 
-  async function readUnit(user, serial) {
-    const unit = await getUnitBySerial(db, user, serial);
+  async function readUnit(user, unitKey) {
+    const unit = await getUnitBySerial(db, user, unitKey);
     const {today} = await loadWarehouseScope(db, user, unit.warehouseId);
     return presentUnit(unit, today);
   }
@@ -66,6 +77,7 @@ export default function registerRentalRoutes(app) {
       config,
       schema: {
         params: serialParamsSchema,
+        querystring: unitQuerySchema,
         response: {200: unitSchema},
         ...schema,
       },
@@ -92,7 +104,7 @@ export default function registerRentalRoutes(app) {
     async handler({user, body}, reply) {
       await runInTransaction(db, trx => enrolUnits(trx, user, [body]));
       reply.code(201);
-      return readUnit(user, body.serial);
+      return readUnit(user, body);
     },
   });
 
@@ -110,17 +122,24 @@ export default function registerRentalRoutes(app) {
     },
   });
 
-  addUnitRoute('GET', '', {summary: 'Read one rental unit'}, ({user, params}) =>
-    readUnit(user, params.serial),
+  addUnitRoute(
+    'GET',
+    '',
+    {summary: 'Read one rental unit'},
+    ({user, params, query}) => readUnit(user, getUnitKey({params, query})),
   );
 
   addUnitRoute(
     'DELETE',
     '',
     {summary: 'Remove a unit from the fleet', response: {204: z.null()}},
-    async ({user, params}, reply) => {
+    async ({user, params, query}, reply) => {
       await runInTransaction(db, async trx =>
-        removeUnit(trx, user, await lockUnit(trx, user, params.serial)),
+        removeUnit(
+          trx,
+          user,
+          await lockUnit(trx, user, getUnitKey({params, query})),
+        ),
       );
       return reply.code(204).send();
     },
@@ -131,11 +150,15 @@ export default function registerRentalRoutes(app) {
     '/history',
     {
       summary: 'List the movements, rentals, repairs and renewals of a unit',
-      querystring: pageQuerySchema,
+      querystring: pageQuerySchema.extend(unitQuerySchema.shape),
       response: {200: createPageSchema(lotHistoryEntrySchema)},
     },
     async ({user, params, query}) => {
-      const {itemId, serial} = await getUnitBySerial(db, user, params.serial);
+      const {itemId, serial} = await getUnitBySerial(
+        db,
+        user,
+        getUnitKey({params, query}),
+      );
       return listLotHistory(db, {itemId, lotOrSerial: serial}, query);
     },
   );
@@ -148,12 +171,12 @@ export default function registerRentalRoutes(app) {
         summary: ACTION_SUMMARIES[name],
         body: schema.extend({expected: expectedUnitSchema.optional()}),
       },
-      async ({user, params, body: {expected, ...values}}) => {
+      async ({user, params, query, body: {expected, ...values}}) => {
         await runInTransaction(db, async trx => {
-          const unit = await lockUnit(trx, user, params.serial);
+          const unit = await lockUnit(trx, user, getUnitKey({params, query}));
           await applyUnitAction(trx, user, name, [{unit, values, expected}]);
         });
-        return readUnit(user, params.serial);
+        return readUnit(user, getUnitKey({params, query}));
       },
     );
   }

@@ -2,12 +2,14 @@ import {createError} from '@aisleworks/domain/common/errors.js';
 import RecordStore from '@aisleworks/domain/common/RecordStore.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {getEnrolmentError} from '@aisleworks/domain/features/rentals/enrolment.js';
+import {createRentalError} from '@aisleworks/domain/features/rentals/errors.js';
 import {
   assertUnitActionAllowed,
   assertUnitNotOut,
   COVERAGE_FIELDS,
   getUnitAfterAction,
 } from '@aisleworks/domain/features/rentals/units.js';
+import {findFleetUnit} from '@aisleworks/domain/ledger/availability.js';
 import {pick} from 'es-toolkit';
 import {deleteRecord, saveRecords} from '../../records/saveRecords.js';
 import {requestAllocation} from '../ledger/queries/allocation.js';
@@ -48,7 +50,7 @@ async function loadEnrolmentState(trx, inputs) {
 /**
  * Locks the items of `inputs` (`rentalUnitInputSchema`) and returns, per input, `{unit, error,
  * existingUnit}`: the unit to create, the DomainError that prevents it, and the stored unit that
- * already has the serial.
+ * already has the item and serial.
  */
 export async function planEnrolment(trx, user, inputs) {
   const storedState = await loadEnrolmentState(trx, inputs);
@@ -60,11 +62,10 @@ export async function planEnrolment(trx, user, inputs) {
     if (!error) {
       state.put('rentalUnits', {...unit, id: index});
     }
-    const [existingUnit] = storedState.find(
-      'rentalUnits',
-      'serial',
-      unit.serial,
-    );
+    const existingUnit = findFleetUnit(storedState, {
+      itemId: unit.itemId,
+      lotOrSerial: unit.serial,
+    });
     return {unit, error, existingUnit};
   });
 }
@@ -90,27 +91,33 @@ export async function enrolUnits(trx, user, inputs) {
   );
 }
 
-/** Returns the unit, or throws a 404, or a 403 when it belongs to another warehouse. */
-export async function getUnitBySerial(db, user, serial) {
-  const exactUnits = await rentalUnitRepository.findByColumn(db, 'serial', [
-    serial,
-  ]);
+/**
+ * Returns the unit with `serial`, of `itemId` when that is given. Throws a 404, a 409 when several units
+ * match, or a 403 when the unit belongs to another warehouse.
+ */
+export async function getUnitBySerial(db, user, {serial, itemId}) {
+  const findUnits = conditionSql =>
+    rentalUnitRepository.findWhere(db, query =>
+      query.where(itemId ? {itemId} : {}).whereRaw(conditionSql, [serial]),
+    );
+  const exactUnits = await findUnits('serial = ?');
   const [unit, otherUnit] =
     exactUnits.length > 0
       ? exactUnits
-      : await rentalUnitRepository.findWhere(db, query =>
-          query.whereRaw('UPPER(serial) = UPPER(?)', [serial]),
-        );
-  if (!unit || otherUnit) {
+      : await findUnits('UPPER(serial) = UPPER(?)');
+  if (!unit) {
     throw createError('NOT_FOUND', {label: rentalUnitRepository.label});
+  }
+  if (otherUnit) {
+    throw createRentalError('AMBIGUOUS_SERIAL', {serial});
   }
   resolveWarehouseId(user, unit.warehouseId);
   return unit;
 }
 
 /** Takes the lock of the unit's item and returns the unit as it is under that lock. */
-export async function lockUnit(trx, user, serial) {
-  const {id, itemId} = await getUnitBySerial(trx, user, serial);
+export async function lockUnit(trx, user, unitKey) {
+  const {id, itemId} = await getUnitBySerial(trx, user, unitKey);
   await lockItems(trx, [itemId]);
   return rentalUnitRepository.getById(trx, id);
 }

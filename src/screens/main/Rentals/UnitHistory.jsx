@@ -30,7 +30,7 @@ export default function UnitHistory({unit}) {
   return (
     <PageLines
       title={t('unit.history')}
-      query={usePagedList(`${getUnitUrl(unit)}/history`)}
+      query={usePagedList(getUnitUrl(unit, '/history'))}
       columns={[
         {name: 'createdAt', label: t('common:fields.date'), type: 'timestamp'},
         {

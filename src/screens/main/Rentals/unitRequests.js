@@ -30,7 +30,7 @@ export function sendUnitAction(unit, actionName, values, unconfirmedValues) {
     }
     return dispatch(
       sendWrite({
-        url: `${url}/${kebabCase(actionName)}`,
+        url: getUnitUrl(unit, `/${kebabCase(actionName)}`),
         data: {...values, expected},
       }),
     );
@@ -51,8 +51,13 @@ export function sendEnrolment(stocks, coverage, unconfirmedValues) {
       if (error.code !== 'ALREADY_IN_FLEET' || unconfirmedValues.length === 0) {
         throw error;
       }
-      for (const {serial} of units) {
-        const unit = {serial, state: 'available', ...unconfirmedValues[0]};
+      for (const {itemId, serial} of units) {
+        const unit = {
+          itemId,
+          serial,
+          state: 'available',
+          ...unconfirmedValues[0],
+        };
         await dispatch(
           sendUnitAction(unit, 'renew', coverage, unconfirmedValues),
         );

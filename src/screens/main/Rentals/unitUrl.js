@@ -1,3 +1,3 @@
-export function getUnitUrl({serial}) {
-  return `/rental-units/${encodeURIComponent(serial)}`;
+export function getUnitUrl({serial, itemId}, pathSuffix = '') {
+  return `/rental-units/${encodeURIComponent(serial)}${pathSuffix}?itemId=${itemId}`;
 }

@@ -1,3 +1,4 @@
+import {findFleetUnit} from '@aisleworks/domain/ledger/availability.js';
 import {
   getDraftLineKey,
   removeLine,
@@ -14,14 +15,16 @@ import ScannedUnitCard from './ScannedUnitCard.jsx';
 const DOUBLE_TAP_MS = 300;
 
 function listUnitOptions({state, draft}, isEligible) {
-  const scannedSerials = new Set(draft.lines.map(line => line.lotOrSerial));
+  const scannedUnits = new Set(
+    draft.lines.map(line => findFleetUnit(state, line)),
+  );
   const options = state
     .list('rentalUnits')
-    .filter(unit => isEligible(unit) && !scannedSerials.has(unit.serial))
-    .map(({itemId, serial, customerName}) => {
+    .filter(unit => isEligible(unit) && !scannedUnits.has(unit))
+    .map(({id, itemId, serial, customerName}) => {
       const item = state.get('items', itemId);
       const description = joinDetails(item.name, customerName);
-      return {item, value: serial, label: serial, description};
+      return {item, value: id, label: serial, description};
     });
   return sortBy(options, ['label']);
 }
@@ -99,7 +102,7 @@ export default function useUnitTaskProps(
         title={t('chooseUnit')}
         options={listUnitOptions(scan.context, isEligible)}
         emptyMessage={t(`${name}.noUnits`)}
-        onChoose={({item, value}) =>
+        onChoose={({item, label: value}) =>
           scan.applyResolution({kind: 'item', item, value, lotOrSerial: value})
         }
         onClose={() => setIsChoosing(false)}

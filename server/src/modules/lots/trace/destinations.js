@@ -1,8 +1,10 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {subtractDecimals} from '@aisleworks/domain/common/decimal.js';
+import RecordStore from '@aisleworks/domain/common/RecordStore.js';
 import {summarizeStock} from '@aisleworks/domain/features/fulfilment/staging.js';
 import {sumFlowsByOrder} from '@aisleworks/domain/features/lots/reconciliation.js';
 import {rentalUnitRecord} from '@aisleworks/domain/features/rentals/units.js';
+import {findFleetUnit} from '@aisleworks/domain/ledger/availability.js';
 import {groupBy, keyBy, pick, sortBy} from 'es-toolkit';
 import Repository from '../../../records/Repository.js';
 import {findPickingOrderIds} from '../../ledger/queries/lotFlows.js';
@@ -97,10 +99,10 @@ export async function listRentals(db, lots) {
     'serial',
     rentedLots.map(lot => lot.lotOrSerial),
   );
-  const unitsBySerial = new Map(units.map(unit => [unit.serial, unit]));
+  const state = RecordStore.from({rentalUnits: units});
   return rentedLots.map(lot => ({
     ...getLotNames(lot),
-    ...pick(unitsBySerial.get(lot.lotOrSerial), [
+    ...pick(findFleetUnit(state, lot), [
       'warehouseId',
       'customerId',
       'customerName',

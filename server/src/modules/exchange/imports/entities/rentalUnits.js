@@ -35,7 +35,8 @@ async function readEntries(rows, context, claimSerial) {
     const input =
       item &&
       report.parseInput(row, rentalUnitInputSchema, {...row, itemId: item.id});
-    return input && claimSerial(row, 'serial', input.serial)
+    return input &&
+      claimSerial(row, 'serial', input.serial, input.itemId + input.serial)
       ? {row, input}
       : [];
   });
@@ -114,7 +115,7 @@ export async function planRentalUnits(rows, context) {
     entries.forEach((entry, index) => {
       const {unit, error, existingUnit} = plans[index];
       entry.customer = resolveCustomer(entry.row, existingUnit);
-      if (existingUnit?.itemId === unit.itemId) {
+      if (existingUnit) {
         checkStoredUnit(context, entry, existingUnit);
         const coverage = pick(entry.input, COVERAGE_FIELDS);
         entry.renewal =
