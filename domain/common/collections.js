@@ -58,7 +58,8 @@ export const COLLECTION_INDEXES = {
     number: getNumberKey,
     cartonNumber: order => order.cartons.map(getNumberKey),
     toteCode: ({toteCode}) => toteCode && foldCase(toteCode),
-    trackingNo: order => order.trackingNo,
+    trackingNo: order =>
+      [order, ...order.cartons].flatMap(({trackingNo}) => trackingNo ?? []),
     shippedCode: order =>
       order.status === 'shipped' &&
       order.pickedStock.flatMap(({lotOrSerial}) =>

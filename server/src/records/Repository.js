@@ -28,7 +28,7 @@ const METADATA_FIELDS = {
  * - `derivedColumns`: `{column: record => value}`, written but not read.
  * - `children`: `{field: {table, parentColumn, historyLabel}}`. A child table's primary key is
  *   (parentColumn, position). With `historyLabel`, the name of the field that identifies a child to
- *   users, its changes appear in the record's history.
+ *   users, its changes appear in the record's history. A list's search also matches its `searchColumn`.
  * - `searchColumns`; `sortColumn`, by default newest first; `sorts`, the other orders by name (sorting.js).
  * - `omitsChildrenInLists`: a page has the records without their children.
  * - `beforeWrite(trx, revisions)`: other effects of saving records, whoever saves them.

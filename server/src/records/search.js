@@ -36,10 +36,10 @@ export async function listFewIds(idQuery) {
   return rows.length > MAX_LISTED_ID_COUNT ? null : rows.map(row => row.id);
 }
 
-/** Returns a query modifier that applies `search` to a repository's `searchColumns`, which may name lookups. */
+/** Returns a query modifier that applies `search` to a repository's `searchColumns`, which may name lookups, and to its children's. */
 export async function buildRecordSearch(
   db,
-  {table, lookups, searchColumns},
+  {table, lookups, searchColumns, options = {}},
   search,
 ) {
   const [lookupNames, ownColumns] = partition(
@@ -55,7 +55,14 @@ export async function buildRecordSearch(
   const words = listSearchWords(search);
   const [longestWord] = words;
 
-  // Listing the ids saves a lookup per row, but scans the referenced table, so one word does it.
+  const searchedChildren = Object.values(options.children ?? {}).filter(
+    child => child.searchColumn,
+  );
+
+  // Listing the ids saves a lookup per row, but scans the other table, so one word does it.
+  const resolveIds = async (idQuery, word) =>
+    (word === longestWord && (await listFewIds(idQuery))) || idQuery;
+
   async function buildReferenceMatch(group, word) {
     const [[foreignKey, collection]] = group;
     const foreignTable = getTableName(collection);
@@ -63,16 +70,23 @@ export async function buildRecordSearch(
     const idQuery = db(foreignTable)
       .select('id')
       .modify(applyTableSearch, foreignTable, columns, word);
-    return [
-      foreignKey,
-      (word === longestWord && (await listFewIds(idQuery))) || idQuery,
-    ];
+    return [foreignKey, await resolveIds(idQuery, word)];
+  }
+
+  async function buildChildMatch(child, word) {
+    const column = `${child.table}.${child.searchColumn}`;
+    const idQuery = db(child.table)
+      .select({id: child.parentColumn})
+      .whereNotNull(column)
+      .modify(applySearch, [`${column} COLLATE utf8mb4_unicode_ci`], word);
+    return [`${table}.id`, await resolveIds(idQuery, word)];
   }
 
   async function buildWordCondition(word) {
-    const matches = await Promise.all(
-      lookupGroups.map(group => buildReferenceMatch(group, word)),
-    );
+    const matches = await Promise.all([
+      ...lookupGroups.map(group => buildReferenceMatch(group, word)),
+      ...searchedChildren.map(child => buildChildMatch(child, word)),
+    ]);
     return query => {
       query.where(condition =>
         applyTableSearch(condition, table, ownColumns, word),

@@ -41,7 +41,11 @@ export const salesOrderRepository = new Repository(salesOrderRecord, {
     },
     pickedStock: {table: 'sales_order_picked_stock', parentColumn: 'orderId'},
     returns: {table: 'sales_order_returns', parentColumn: 'orderId'},
-    cartons: {table: 'cartons', parentColumn: 'orderId'},
+    cartons: {
+      table: 'cartons',
+      parentColumn: 'orderId',
+      searchColumn: 'trackingNo',
+    },
   },
   searchColumns: ['number', 'customerName', 'customerReference', 'trackingNo'],
   sorts: {
