@@ -1,4 +1,4 @@
-import {keyBy} from 'es-toolkit';
+import {isEqual, keyBy, pickBy} from 'es-toolkit';
 import {sumQtyBy} from '../../ledger/lines.js';
 import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
 import {hasOnlyServices} from '../sales/services.js';
@@ -27,6 +27,15 @@ function getAmendedStage(order, hasNewDemand) {
   return hasPutBacks(order) ? {status: 'packing'} : {};
 }
 
+/** A carton label shows the customer and the address, so a change of either needs new labels. */
+function getAmendedCartons(before, {customerId, shipTo, cartons}) {
+  const getAddress = address => pickBy(address ?? {}, Boolean);
+  return customerId === before.customerId &&
+    isEqual(getAddress(shipTo), getAddress(before.shipTo))
+    ? cartons
+    : cartons.map(carton => ({...carton, labelPrinted: false}));
+}
+
 /** Returns `after`, an edit of the unshipped order `before`, with the picked quantities and the status that follow. */
 export function amendSalesOrder(before, after) {
   const previousLinesById = keyBy(before.lines, line => line.id);
@@ -48,6 +57,7 @@ export function amendSalesOrder(before, after) {
   return {
     ...order,
     ...getAmendedStage(order, raisedItemIds.size > 0),
+    cartons: getAmendedCartons(before, order),
     lines: order.lines.map(line => ({
       ...line,
       shortReason:

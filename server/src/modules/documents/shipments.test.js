@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import RecordStore from '@aisleworks/domain/common/RecordStore.js';
+import {findTrackingQuestion} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
 import {noop, range} from 'es-toolkit';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 import {MailError} from '../../mailer.js';
@@ -176,4 +178,58 @@ test('a carrier’s file ships packed orders once, with one row per carton', asy
     ['1Z-A', '1Z-C'],
   ]);
   assert.equal(await fixtures.getOnHand(item), initialQty - 2);
+});
+
+test('the tracking number of any carton finds its order, and is questioned for another order', async () => {
+  const order = await createPackedOrder(2);
+  const cartons = order.cartons.map(({id}, index) => ({
+    id,
+    trackingNo: `1ZPARCEL77${index}`,
+  }));
+  await manager.postTransaction(buildShipment(order, {cartons}));
+  const state = RecordStore.from({salesOrders: [await readOrder(order)]});
+
+  for (const {trackingNo} of cartons) {
+    const search = trackingNo.slice(2).toLowerCase();
+    const {data: results} = await manager.get(`/search?search=${search}`);
+    const {data: orders} = await manager.get(
+      `/sales-orders?search=${search}+${order.number}&totals=true`,
+    );
+    assert.deepEqual(
+      [
+        results.map(({record}) => record.id),
+        orders.map(({id}) => id),
+        findTrackingQuestion(state, {value: trackingNo})?.code,
+      ],
+      [[order.id], [order.id], 'USED_TRACKING_NUMBER'],
+    );
+  }
+});
+
+test('a new address, but no other amendment, marks the carton labels as not printed', async () => {
+  const order = await createPackedOrder(1, {
+    address: {line1: '1 Old Road', city: 'Waverly'},
+  });
+  await manager.postTransaction({
+    type: 'pack',
+    refId: order.id,
+    printedCartonId: order.cartons[0].id,
+  });
+  async function amendOrder(changes) {
+    const {version} = await readOrder(order);
+    const {cartons} = await manager.patch(`/sales-orders/${order.id}`, {
+      version,
+      ...changes,
+    });
+    return cartons[0].labelPrinted;
+  }
+
+  assert.equal(
+    await amendOrder({note: 'Ring first', shipTo: order.shipTo}),
+    true,
+  );
+  assert.equal(
+    await amendOrder({shipTo: {line1: '2 New Road', city: 'Waverly'}}),
+    false,
+  );
 });
