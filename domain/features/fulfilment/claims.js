@@ -44,13 +44,7 @@ function isClaimedByOther({user, position}, order) {
 /** Applies a pick without lines that does not complete the stage: it claims its order, or releases it. */
 export function applyClaim(posting) {
   const {transaction, user, position, state} = posting;
-  const statuses = SALES_ORDER_ACTIONS.pick;
-  const status = state.get('salesOrders', transaction.refId)?.status;
-  // Nothing has moved, so a queued claim on a finished order needs no decision.
-  if (posting.mayBeLate && status && !statuses.includes(status)) {
-    return;
-  }
-  const order = posting.getOrder(transaction, statuses);
+  const order = posting.getOrder(transaction, SALES_ORDER_ACTIONS.pick);
   const isContested = isClaimedByOther(posting, order);
   if (transaction.claim === 'release') {
     if (!isContested) {

@@ -21,6 +21,7 @@ import {
   createTransactionSchema,
   outboundLineSchema,
 } from '../../ledger/schemas.js';
+import {SALES_ORDER_ACTIONS} from '../sales/salesOrders.js';
 import {applyClaim, settleClaim} from './claims.js';
 import {createFulfilmentError} from './errors.js';
 import {
@@ -100,6 +101,17 @@ function reportShortBins(posting, order, {shortBins = [], shortReasons}) {
   }
 }
 
+/** A queued pick without lines has moved nothing, so it needs no decision once its order is past picking. */
+function isObsolete({mayBeLate, state}, {refId, lines}) {
+  const status = state.get('salesOrders', refId)?.status;
+  return (
+    mayBeLate &&
+    lines.length === 0 &&
+    status &&
+    !SALES_ORDER_ACTIONS.pick.includes(status)
+  );
+}
+
 export default {
   schema: createTransactionSchema('pick', {
     ...createReferenceShape('salesOrder'),
@@ -126,16 +138,11 @@ export default {
   ],
 
   applyEffects(posting, transaction) {
-    if (transaction.lines.length === 0 && !transaction.completesStage) {
-      applyClaim(posting);
+    if (isObsolete(posting, transaction)) {
       return;
     }
-    if (
-      posting.mayBeLate &&
-      transaction.lines.length === 0 &&
-      posting.state.get('salesOrders', transaction.refId)?.status ===
-        'cancelled'
-    ) {
+    if (transaction.lines.length === 0 && !transaction.completesStage) {
+      applyClaim(posting);
       return;
     }
     const order = copyOrder(getStageOrder(posting));

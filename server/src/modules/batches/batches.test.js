@@ -324,3 +324,29 @@ test('plans avoid a bin that was short until it is counted', async () => {
   assert.deepEqual(await listFlags(), []);
   assert.equal((await planBatches()).length, 1);
 });
+
+test('a queued pick that found nothing is accepted after a colleague has picked the order', async () => {
+  const item = await createStockedItem(1);
+  const order = await createOrder(item);
+  const deviceId = crypto.randomUUID();
+  let page;
+  do {
+    page = await operator.post('/sync', {deviceId, cursor: page?.nextCursor});
+  } while (page.hasMore);
+  await colleague.postTransaction(buildPick(order, item));
+  const emptyPick = {type: 'pick', refId: order.id, completesStage: true};
+
+  const responses = [
+    await operator.tryTransaction(emptyPick),
+    await operator.tryTransaction({
+      ...emptyPick,
+      replicaPosition: {deviceId, ...page.position},
+    }),
+  ];
+
+  assert.deepEqual(
+    responses.map(({status}) => status),
+    [409, 201],
+  );
+  assert.equal((await readOrder(order)).status, 'packing');
+});
