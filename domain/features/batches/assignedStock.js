@@ -1,7 +1,8 @@
-import {memoize} from 'es-toolkit';
-import {subtractDecimals} from '../../common/decimal.js';
+import {memoize, partition} from 'es-toolkit';
+import {subtractDecimals, sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {listUsableStock} from '../../ledger/availability.js';
+import {isBulkBin} from '../../ledger/bins.js';
 import {distributeQty, mergeLines} from '../../ledger/lines.js';
 import {getReservationId} from '../../ledger/reservations.js';
 
@@ -61,25 +62,52 @@ export function subtractAssignedStock(
   }
 }
 
+export function isInBulk(state, {binId}) {
+  return isBulkBin(state.get('bins', binId) ?? {});
+}
+
+/** Returns copies of the `sources` outside bulk storage, less what other batches may take there instead of from bulk. */
+export function listSpareStock(state, sources, {itemId, excludedBatchId}) {
+  const spareSources = sources
+    .filter(source => !isInBulk(state, source))
+    .map(source => ({...source}));
+  subtractAssignedStock(state, spareSources, {itemId, excludedBatchId});
+  takeStock(
+    spareSources,
+    sumDecimals(
+      (indexAssignedLines(state).get(itemId) ?? []).filter(
+        line => line.batchId !== excludedBatchId && isInBulk(state, line),
+      ),
+    ),
+  );
+  return spareSources;
+}
+
 /**
  * Returns `assignBins(reservation)`, which returns the `[{orderId, itemId, binId, qty}]` to pick it from. It
  * assigns no unit twice, none that a batch in `state` has, and none of a balance that `isExcluded`.
+ * The lines of an item with such a balance have `avoidsShortBin`, because devices do not know of it.
  */
 export function createBinAssigner(state, today, isExcluded) {
   const getSources = memoize(itemId => {
-    const sources = listUsableStock(state, itemId, today).filter(
-      balance => !isExcluded(balance),
+    const [excludedSources, sources] = partition(
+      listUsableStock(state, itemId, today),
+      balance => isExcluded(balance),
     );
     subtractAssignedStock(state, sources, {itemId});
-    return sources;
+    return {
+      sources,
+      lineFields: excludedSources.length > 0 && {avoidsShortBin: true},
+    };
   });
   return ({refId: orderId, itemId, qty}) =>
     mergeLines(
-      takeStock(getSources(itemId), qty).map(portion => ({
+      takeStock(getSources(itemId).sources, qty).map(portion => ({
         orderId,
         itemId,
         binId: portion.target.binId,
         qty: portion.qty,
+        ...getSources(itemId).lineFields,
       })),
       line => line.binId,
     );

@@ -1,4 +1,4 @@
-import {memoize, pick, sortBy, union} from 'es-toolkit';
+import {memoize, pick, sortBy, takeWhile, union} from 'es-toolkit';
 import {getNaturalSortKey} from '../../../common/codes.js';
 import {getRemainder, sumDecimals} from '../../../common/decimal.js';
 import {indexRecords} from '../../../common/indexRecords.js';
@@ -11,7 +11,9 @@ import {
   listPickDemands,
 } from '../../fulfilment/pickDemands.js';
 import {
+  isInBulk,
   listPlannedLines,
+  listSpareStock,
   subtractAssignedStock,
   takeStock,
 } from '../assignedStock.js';
@@ -43,13 +45,35 @@ function supplyNeeds(state, batch, {itemId, needs, sources, preferredBinId}) {
   if (preferredBinId) {
     needs.forEach(need => supplyNeed(need, preferredBinId));
   }
-  for (const {orderId, binId, qty} of indexBatch(batch).linesByItemId.get(
-    itemId,
-  ) ?? []) {
+  for (const line of sortBy(indexBatch(batch).linesByItemId.get(itemId) ?? [], [
+    other => isInBulk(state, other),
+  ])) {
+    const {orderId, binId, qty, avoidsShortBin} = line;
     const need = needs.find(other => other.orderId === orderId);
-    if (need) {
-      supplyNeed(need, binId, getRemainder(qty, sumBinQty(need.lines, binId)));
+    if (!need) {
+      continue;
     }
+    const pickedQty = sumBinQty(need.lines, binId);
+    // A pick face that was filled after the planning comes before bulk storage, within first-expiry order.
+    const sparePortions =
+      isInBulk(state, line) && pickedQty === 0 && !avoidsShortBin
+        ? takeStock(
+            listSpareStock(
+              state,
+              takeWhile(sources, source => source.binId !== binId),
+              {itemId, excludedBatchId: batch.id},
+            ),
+            qty,
+          )
+        : [];
+    sparePortions.forEach(portion =>
+      supplyNeed(need, portion.target.binId, portion.qty),
+    );
+    supplyNeed(
+      need,
+      binId,
+      getRemainder(qty, pickedQty || sumDecimals(sparePortions)),
+    );
   }
   if (needs.some(need => need.qty > 0)) {
     subtractAssignedStock(state, sources, {itemId, excludedBatchId: batch.id});

@@ -4,6 +4,7 @@ import {createTestWarehouse} from '../../../../dev/testing/createTestWarehouse.j
 import {getReservationId} from '../../../ledger/reservations.js';
 import {listPickSteps, pickTask} from '../../fulfilment/pickTask.js';
 import {issueTask, listComponentRows} from '../../production/issueTask.js';
+import {createBinAssigner} from '../assignedStock.js';
 import {
   findFinishedOrder,
   markBatchStepShort,
@@ -328,4 +329,41 @@ test('pick and issue plans leave out the stock of other orders', () => {
     workOrder,
   );
   assert.deepEqual([row.steps[0].remainingQty, row.shortQty], [1, 9]);
+});
+
+test('a pick face that is filled after the planning replaces bulk storage, as far as no other batch needs it', () => {
+  const warehouse = createWarehouse();
+  warehouse.putRecord('bins', {...warehouse.bins.C, usage: 'bulk'});
+  warehouse.addStock('NUT', 'A', 2);
+  warehouse.addStock('NUT', 'C', 100);
+  const order = createOrder(warehouse, 'SO-1', {NUT: 10});
+  const batch = createBatch(warehouse, [order], {
+    A: [[order, 'NUT', 2]],
+    C: [[order, 'NUT', 8]],
+  });
+  const listSteps = () => describeSteps(warehouse.startTask(batchTask, batch));
+  assert.deepEqual(listSteps(), ['A 2 NUT #1', 'C 8 NUT #1']);
+
+  warehouse.addStock('NUT', 'A', 28);
+  assert.deepEqual(listSteps(), ['A 10 NUT #1']);
+
+  const otherOrder = createOrder(warehouse, 'SO-2', {NUT: 25});
+  createBatch(warehouse, [otherOrder], {C: [[otherOrder, 'NUT', 25]]});
+  assert.deepEqual(listSteps(), ['A 5 NUT #1', 'C 5 NUT #1']);
+
+  const assignBins = createBinAssigner(
+    warehouse.context.state,
+    warehouse.context.today,
+    ({binId}) => binId === warehouse.bins.A.id,
+  );
+  const lines = assignBins({
+    refId: order.id,
+    itemId: warehouse.items.NUT.id,
+    qty: 10,
+  });
+  warehouse.putRecord('pickBatches', {
+    ...batch,
+    stops: [{binId: lines[0].binId, lines}],
+  });
+  assert.deepEqual(listSteps(), ['C 10 NUT #1']);
 });

@@ -7,7 +7,7 @@ import {
   DEFAULT_BATCH_LIMITS,
   hasBatchLimit,
 } from '@aisleworks/domain/features/warehouses/batchLimits.js';
-import {chunk, difference, Mutex} from 'es-toolkit';
+import {chunk, difference, Mutex, omit} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
 import {runInSnapshot, runInTransaction} from '../../database/connection.js';
 import {lockCounter, setCounter} from '../../database/counters.js';
@@ -78,9 +78,7 @@ function buildBatch(
     pendingOrders: orderIds.map(orderId => ({orderId})),
     stops: route.map(({binId}) => ({
       binId,
-      lines: linesByBinId
-        .get(binId)
-        .map(({orderId, itemId, qty}) => ({orderId, itemId, qty})),
+      lines: linesByBinId.get(binId).map(line => omit(line, ['binId'])),
     })),
     distance: measureRoute(layout, route),
     singleOrderDistance,
