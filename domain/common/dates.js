@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import {memoize} from 'es-toolkit';
 
 const MILLISECONDS_PER_QUARTER_HOUR = 15 * 60_000;
+const MAX_CACHED_DATE_COUNT = 2000;
 
 const getDateFormat = memoize(
   timeZone =>
@@ -13,21 +14,22 @@ const getDateFormat = memoize(
     }),
 );
 
-/** Formatting is slow, and most calls ask for the current date. */
-let lastConversion = {};
+/** Formatting is slow, and each sync asks again for the date of every queued transaction. */
+const getDatesByQuarterHour = memoize(() => new Map());
 
 /** Returns the calendar date (YYYY-MM-DD) of `timestamp` in the IANA zone `timeZone`. */
 export function getDateInZone(timestamp, timeZone) {
   const time = new Date(timestamp);
-  const minute = Math.floor(time / 60_000);
-  if (
-    lastConversion.minute !== minute ||
-    lastConversion.timeZone !== timeZone
-  ) {
+  const quarterHour = Math.floor(time / MILLISECONDS_PER_QUARTER_HOUR);
+  const dates = getDatesByQuarterHour(timeZone);
+  if (!dates.has(quarterHour)) {
     const [month, day, year] = getDateFormat(timeZone).format(time).split('/');
-    lastConversion = {minute, timeZone, date: `${year}-${month}-${day}`};
+    if (dates.size === MAX_CACHED_DATE_COUNT) {
+      dates.clear();
+    }
+    dates.set(quarterHour, `${year}-${month}-${day}`);
   }
-  return lastConversion.date;
+  return dates.get(quarterHour);
 }
 
 export function addDays(date, dayCount) {
