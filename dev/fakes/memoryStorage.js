@@ -1,5 +1,19 @@
 const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
+/** Returns `value` after its conversion to UTF-8 and back, which changes only unpaired surrogates. */
+function getStoredValue(key, value) {
+  if (3 * value.length <= MAX_VALUE_BYTES && !/[\ud800-\udfff]/.test(value)) {
+    return value;
+  }
+  const bytes = new TextEncoder().encode(value);
+  if (bytes.length > MAX_VALUE_BYTES) {
+    throw new RangeError(
+      `The value of ${key} has ${bytes.length} bytes, more than ${MAX_VALUE_BYTES}`,
+    );
+  }
+  return new TextDecoder().decode(bytes);
+}
+
 /**
  * An AsyncStorage in memory that, like Android's, cannot hold a value over 2 MB. A test can set
  * `beforeRead` or `beforeWrite` to a function of the key that delays or throws.
@@ -14,13 +28,7 @@ export function createMemoryStorage(entries = []) {
     },
     async setItem(key, value) {
       await storage.beforeWrite?.(key);
-      const bytes = new TextEncoder().encode(value);
-      if (bytes.length > MAX_VALUE_BYTES) {
-        throw new RangeError(
-          `The value of ${key} has ${bytes.length} bytes, more than ${MAX_VALUE_BYTES}`,
-        );
-      }
-      values.set(key, new TextDecoder().decode(bytes));
+      values.set(key, getStoredValue(key, value));
     },
     async removeItem(key) {
       await storage.beforeWrite?.(key);

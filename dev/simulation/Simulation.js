@@ -95,10 +95,15 @@ export default class Simulation {
     }
   }
 
-  async issueToken(user) {
+  issueToken(user) {
+    return this.queryDatabase(db => issueToken(db, user.id));
+  }
+
+  /** Repeats `runQueries(db)` while the database is unavailable. */
+  async queryDatabase(runQueries) {
     for (;;) {
       try {
-        return await issueToken(this.backend.db, user.id);
+        return await runQueries(this.backend.db);
       } catch (error) {
         if (!isDatabaseUnavailable(error)) {
           throw error;

@@ -6,6 +6,7 @@ import {createGtin} from './floor/goods.js';
 const ITEM_COUNT = 20;
 const PARTNER_COUNT = 8;
 const BIN_COUNT = 16;
+const BULK_BIN_COUNT = 5;
 const ITEM_TYPES = [
   {tracking: 'none'},
   {tracking: 'lot'},
@@ -27,7 +28,13 @@ async function createWarehouseData(
     approvalThreshold: MAX_DECIMAL,
   });
   const storageBins = await mapAsync(range(BIN_COUNT), binIndex =>
-    fixtures.createBin({warehouseId: id, barcode: `B${index}.${binIndex}`}),
+    fixtures.createBin({
+      warehouseId: id,
+      barcode: `B${index}.${binIndex}`,
+      aisle: 1 + (binIndex % 4),
+      position: 1 + binIndex,
+      usage: binIndex < BULK_BIN_COUNT ? 'bulk' : 'pick',
+    }),
   );
   const {receiving: receivingBin, quarantine: quarantineBin} = keyBy(
     await db('bins').where({warehouseId: id}),

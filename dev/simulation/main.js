@@ -43,7 +43,7 @@ const servers = [
   await startServerProcess(backend.config, directory, clockPath),
   await startServerProcess(backend.config, directory, clockPath),
 ];
-const processes = [...servers, mysql];
+const processes = [servers[0], mysql, servers[1]];
 let killCount = 0;
 /** The floor works on while a killed process starts again. */
 let lastRestart;
@@ -51,7 +51,10 @@ let lastRestart;
 async function disruptServers(simulation) {
   processes.forEach(child => child.assertRunning());
   const confirmedCount = simulation.actions.size;
-  if (confirmedCount < (actionCount * (killCount + 1)) / (maxKillCount + 1)) {
+  if (
+    killCount === maxKillCount ||
+    confirmedCount < (actionCount * (killCount + 1)) / (maxKillCount + 1)
+  ) {
     return;
   }
   await lastRestart;
@@ -60,7 +63,7 @@ async function disruptServers(simulation) {
   killCount += 1;
   await delay(simulation.random.drawInteger(0, MAX_KILL_DELAY_MS));
   console.log(
-    `${confirmedCount} actions: ${eventName} during ${simulation.runningRequests.size} requests`,
+    `${confirmedCount} actions in ${Math.round(process.uptime())} s: ${eventName} during ${simulation.runningRequests.size} requests`,
   );
   simulation.countEvent(eventName);
   await child.killProcess();

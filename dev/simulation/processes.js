@@ -71,6 +71,11 @@ export async function startMysqlProcess(command, directory) {
   const databaseUrl = `mysql://root@127.0.0.1:${port}/simulation`;
   const args = [
     '--no-defaults',
+    // Crash recovery needs neither of these.
+    '--skip-log-bin',
+    '--performance-schema=OFF',
+    // The dedicated log threads spin while they wait, which only pays with many more connections.
+    '--innodb-log-writer-threads=OFF',
     `--user=${userInfo().username}`,
     `--datadir=${join(directory, 'data')}`,
   ];
@@ -85,6 +90,7 @@ export async function startMysqlProcess(command, directory) {
       '--bind-address=127.0.0.1',
       `--port=${port}`,
       '--mysqlx=OFF',
+      '--innodb-buffer-pool-size=512M',
     ],
     checkReadiness: () => createDatabase(databaseUrl),
   });
@@ -100,12 +106,14 @@ export async function startServerProcess(config, directory, clockPath) {
     directory,
     command: process.execPath,
     args: [
+      '--max-semi-space-size=64',
       '--import',
       new URL('./serverClock.js', import.meta.url).href,
       fileURLToPath(new URL('../../server/src/main.js', import.meta.url)),
     ],
     env: {
       ...pick(config, ['DATABASE_URL', 'SMTP_URL', 'MAIL_FROM', 'LOG_LEVEL']),
+      NODE_ENV: 'production',
       PORT: port,
       CLOCK_FILE: clockPath,
     },

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {format} from 'node:util';
-import {difference, forEachAsync, mapAsync, pickBy, uniqBy} from 'es-toolkit';
+import {
+  difference,
+  forEachAsync,
+  mapAsync,
+  pickBy,
+  round,
+  sum,
+  uniqBy,
+} from 'es-toolkit';
 import {createRandom} from '../testing/createRandom.js';
 import {DAY_MS} from './clock.js';
 import {createCompany} from './company.js';
@@ -37,7 +45,8 @@ const DEVICES = [
   [1, 'manager', -7000],
   [1, 'production', -DAY_MS],
 ];
-const STEPS_PER_ROUND = 300;
+/** The office works once per round, which costs about as much as the floor. Rounds are short until every event has occurred. */
+const STEP_COUNTS = {shortRound: 300, longRound: 600};
 const MAX_STEP_DURATION_MS = 12 * 60_000;
 const MAX_EXTRA_ROUND_COUNT = 60;
 const MAX_DRAIN_PASS_COUNT = 50;
@@ -83,8 +92,8 @@ function runOffices(offices, hookName) {
 }
 
 /** Workers take turns, so the model has one order of events. Some steps follow closer than clocks can tell. */
-async function runFloor({random}, devices, advanceClock) {
-  for (let index = 0; index < STEPS_PER_ROUND; index += 1) {
+async function runFloor({random}, devices, advanceClock, stepCount) {
+  for (let index = 0; index < stepCount; index += 1) {
     advanceClock(
       random.drawBoolean(0.05)
         ? 0
@@ -195,8 +204,10 @@ export async function runSimulation({
   const listMissingEvents = () =>
     difference(EXPECTED_EVENTS, Object.keys(simulation.eventCounts));
   async function runRound() {
+    const stepCount =
+      STEP_COUNTS[listMissingEvents().length > 0 ? 'shortRound' : 'longRound'];
     await Promise.all([
-      runFloor(simulation, devices, advanceClock),
+      runFloor(simulation, devices, advanceClock, stepCount),
       runOffices(offices, 'runOfficeWork'),
       disruptServers?.(simulation),
     ]);
@@ -207,6 +218,7 @@ export async function runSimulation({
   try {
     simulation.hasFaults = true;
     const workStartMs = performance.now();
+    const startCpuUsage = process.cpuUsage();
     while (simulation.actions.size < actionCount) {
       await runRound();
     }
@@ -218,6 +230,8 @@ export async function runSimulation({
       await runRound();
     }
     const workSeconds = Math.round((performance.now() - workStartMs) / 1000);
+    const workCpuMs =
+      sum(Object.values(process.cpuUsage(startCpuUsage))) / 1000;
 
     simulation.hasFaults = false;
     await waitForServers?.();
@@ -229,6 +243,7 @@ export async function runSimulation({
       actionCount: simulation.actions.size,
       simulatedDayCount: Math.round((Date.now() - startTime) / DAY_MS),
       workSeconds,
+      cpuMsPerAction: round(workCpuMs / simulation.actions.size, 1),
       ...(await verifyOutcome(simulation, devices)),
       eventCounts: Object.fromEntries(
         Object.entries(simulation.eventCounts).sort(),

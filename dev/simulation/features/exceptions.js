@@ -51,7 +51,7 @@ async function decideExceptions(office, limit, maxAttemptCount) {
       );
     } else if (exception.kind === 'discard') {
       await postDiscard(office, exception, maxAttemptCount);
-    } else if (exception.kind === 'lateWork') {
+    } else if (['lateWork', 'shortPick'].includes(exception.kind)) {
       await resolveException(office, exception, 'review');
     }
   }

@@ -1,3 +1,5 @@
+import {getClaimId} from '@aisleworks/domain/features/fulfilment/claims.js';
+import {getPickRestriction} from '@aisleworks/domain/features/fulfilment/pickDemands.js';
 import {
   listPickSteps,
   pickTask,
@@ -14,34 +16,34 @@ import {
   drawPortion,
   drawRecord,
   drawStorageBin,
-  isSameStock,
-  listReachableStock,
 } from '../floor/candidates.js';
 import {confirmAction} from '../floor/confirmAction.js';
 import ScanSession from '../floor/ScanSession.js';
+import {
+  getToteLocation,
+  isToteAsShown,
+  pickStep,
+  sumQty,
+  sumStockQty,
+} from '../floor/totes.js';
 
-// Picked goods are in their order's tote. `warehouse.cartonIds` has the label of each packed tote, by
-// order id, and keeps it after shipping. `warehouse.shipments` are the latest that can come back.
+// `warehouse.shipments` are the latest that can come back.
 
 const OPEN_ORDER_COUNT = 20;
 const MAX_SHIPMENT_COUNT = 30;
 
-const getToteLocation = order => `tote:${order.id}`;
 const getCustomerLocation = order => `customer:${order.customerId}`;
-const sumQty = stocks => sumBy(stocks, stock => stock.qty);
 
-/** Returns true when the order's tote and carton are what the device shows. */
-function isToteAsShown({model, warehouse}, order) {
+/** Returns the goods in the order's tote that its lines no longer ask for. */
+function listExcessStock({model}, order) {
   const stocks = model.listStock(getToteLocation(order));
-  return (
-    warehouse.cartonIds.get(order.id) === order.cartons[0]?.id &&
-    sumQty(stocks) === sumQty(order.pickedStock) &&
-    stocks.every(
-      stock =>
-        stock.qty ===
-        sumQty(order.pickedStock.filter(line => isSameStock(line, stock))),
-    )
-  );
+  return stocks.flatMap((stock, index) => {
+    const hasSameItem = ({itemId}) => itemId === stock.itemId;
+    const excessQty =
+      sumQty(stocks.slice(0, index + 1).filter(hasSameItem)) -
+      sumBy(order.lines.filter(hasSameItem), line => line.qtyOrdered);
+    return excessQty > 0 ? {...stock, qty: Math.min(stock.qty, excessQty)} : [];
+  });
 }
 
 function drawOrder(device, statuses, isCandidate = Boolean) {
@@ -53,26 +55,6 @@ function drawOrder(device, statuses, isCandidate = Boolean) {
       isToteAsShown(device, order) &&
       isCandidate(order),
   );
-}
-
-/** Takes what the step's bin has of its item, oldest arrival first. Only the app refuses held and expired lots. */
-function pickStep(session, order, {bin, itemId, remainingQty}) {
-  let missingQty = remainingQty;
-  session.scanCodes(bin.barcode);
-  for (const candidate of listReachableStock(
-    session.device,
-    [bin],
-    stock => stock.itemId === itemId,
-  )) {
-    const stock = {
-      ...candidate.stock,
-      qty: Math.min(candidate.stock.qty, missingQty),
-    };
-    if (stock.qty > 0 && session.tryScanStock(stock)) {
-      session.movements.push({stock, from: bin.id, to: getToteLocation(order)});
-      missingQty -= stock.qty;
-    }
-  }
 }
 
 function pickOrder(device, order) {
@@ -98,6 +80,24 @@ function pickOrder(device, order) {
   );
 }
 
+/** Picks an unclaimed order by itself, and only now and then one that is in a batch. */
+function pickWaitingOrder(device) {
+  const {state, today} = new ScanSession(device, pickTask).context;
+  const ignoresBatches = device.random.drawBoolean(0.1);
+  return pickOrder(
+    device,
+    drawOrder(
+      device,
+      ['open', 'picking'],
+      order =>
+        !getClaimId(order) &&
+        !getPickRestriction(state, order, today) &&
+        (ignoresBatches ||
+          state.find('pickBatches', 'orderId', order.id).length === 0),
+    ),
+  );
+}
+
 /** Picks an order whose tote another worker has already filled. */
 function pickOrderTwice(device) {
   const {model, warehouse} = device;
@@ -108,7 +108,7 @@ function pickOrderTwice(device) {
       'salesOrders',
       order =>
         order.status === 'open' &&
-        !warehouse.cartonIds.has(order.id) &&
+        !warehouse.cartonIds.get(order.id) &&
         model.listStock(getToteLocation(order)).length > 0,
     ),
   );
@@ -121,21 +121,32 @@ async function packOrder(device) {
     other => !needsPuttingBack(device, other),
   );
   const session = new ScanSession(device, packTask, order.id);
-  device.model
+  const packedLines = order.cartons.flatMap(carton => carton.lines);
+  const stocks = device.model
     .listStock(getToteLocation(order))
-    .forEach(stock => session.scanStock(stock));
-  const action = await session.confirmDraft({
-    carton: {id: session.draft.id, weightKg: 2.5},
-    completesStage: true,
-  });
-  return action && device.warehouse.cartonIds.set(order.id, action.id);
+    .map(stock => ({
+      ...stock,
+      qty: stock.qty - sumStockQty(packedLines, stock),
+    }))
+    .filter(stock => stock.qty > 0);
+  stocks.forEach(stock => session.scanStock(stock));
+  const carton =
+    stocks.length > 0 ? {id: session.draft.id, weightKg: 2.5} : undefined;
+  const action = await session.confirmDraft({carton, completesStage: true});
+  if (action && carton) {
+    device.warehouse.cartonIds.set(order.id, carton.id);
+  }
+  return action;
 }
 
 /** Returns true for an order that cannot ship, and now and then for any other. */
-function needsPuttingBack({simulation, state, random}, {status, pickedStock}) {
+function needsPuttingBack(device, order) {
+  const {simulation, state, random} = device;
+  const {status, pickedStock} = order;
   const today = new Date().toISOString().slice(0, 10);
   return (
     status === 'cancelled' ||
+    listExcessStock(device, order).length > 0 ||
     pickedStock.some(stock => getStockRestriction(state, stock, today)) ||
     random.drawBoolean(simulation.eventCounts['action:unpack'] ? 0.01 : 0.1)
   );
@@ -144,16 +155,26 @@ function needsPuttingBack({simulation, state, random}, {status, pickedStock}) {
 async function unpackOrder(device) {
   const {id, cartons} = drawOrder(
     device,
-    ['packed', 'cancelled'],
+    ['picking', 'packing', 'packed', 'cancelled'],
     order => order.cartons.length > 0 && needsPuttingBack(device, order),
   );
   return (
     (await confirmAction(device, {
       type: 'unpack',
       refId: id,
-      cartonId: cartons[0].id,
-    })) && device.warehouse.cartonIds.delete(id)
+      cartonId: cartons.at(-1).id,
+    })) && device.warehouse.cartonIds.set(id, cartons.at(-2)?.id)
   );
+}
+
+function putStockBack(device, order, stocks) {
+  const bin = drawStorageBin(device);
+  const session = new ScanSession(device, unpickTask, order.id);
+  session.scanCodes(bin.barcode);
+  for (const stock of stocks) {
+    session.carryStock(stock, getToteLocation(order), bin.id);
+  }
+  return session.confirmDraft();
 }
 
 function putOrderBack(device) {
@@ -163,20 +184,30 @@ function putOrderBack(device) {
     other =>
       other.cartons.length === 0 &&
       other.pickedStock.length > 0 &&
+      (other.status === 'cancelled' ||
+        listExcessStock(device, other).length === 0) &&
       needsPuttingBack(device, other),
   );
-  const bin = drawStorageBin(device);
-  const session = new ScanSession(device, unpickTask, order.id);
-  session.scanCodes(bin.barcode);
-  for (const stock of device.model.listStock(getToteLocation(order))) {
-    session.carryStock(stock, getToteLocation(order), bin.id);
-  }
-  return session.confirmDraft();
+  return putStockBack(
+    device,
+    order,
+    device.model.listStock(getToteLocation(order)),
+  );
+}
+
+function putExcessBack(device) {
+  const order = drawOrder(
+    device,
+    ['picking', 'packing'],
+    other =>
+      other.cartons.length === 0 && listExcessStock(device, other).length > 0,
+  );
+  return putStockBack(device, order, listExcessStock(device, order));
 }
 
 async function shipOrder(device) {
   const {model, random, warehouse} = device;
-  const order = drawOrder(device, ['packed']);
+  const order = drawOrder(device, ['packed'], other => !other.isHeld);
   const movements = model.listStock(getToteLocation(order)).map(stock => ({
     stock,
     from: getToteLocation(order),
@@ -280,15 +311,12 @@ export default {
     });
   },
   actions: {
-    pick: {
-      roles,
-      weight: 7,
-      perform: device => pickOrder(device, drawOrder(device, ['open'])),
-    },
+    pick: {roles, weight: 4, perform: pickWaitingOrder},
     pickTwice: {roles, weight: 0.02, perform: pickOrderTwice, isRare: true},
     pack: {roles, weight: 8, perform: packOrder},
-    unpack: {roles, weight: 1.5, perform: unpackOrder},
+    unpack: {roles, weight: 2.5, perform: unpackOrder},
     putBack: {roles, weight: 2.5, perform: putOrderBack},
+    putExcessBack: {roles, weight: 2.5, perform: putExcessBack},
     ship: {roles, weight: 8, perform: shipOrder},
     customerReturn: {roles, weight: 0.7, perform: takeCustomerReturn},
   },

@@ -67,20 +67,19 @@ function addFoundGoods(device) {
 function scrapGoods(device) {
   const today = new Date().toISOString().slice(0, 10);
   const isDamaged = device.random.drawBoolean(0.2);
+  const isCandidate = ({expiryDate}) => isDamaged || expiryDate < today;
   const {bin, stock} = drawCandidate(
     device,
-    listReachableStock(
-      device,
-      device.warehouse.bins,
-      ({expiryDate}) => isDamaged || expiryDate < today,
-    ),
+    listReachableStock(device, device.warehouse.bins, isCandidate),
   );
   const session = startAtBin(device, removeStockTask, bin);
-  session.carryStock(
-    isDamaged ? drawPortion(device, stock) : stock,
-    bin.id,
-    null,
-  );
+  // One lot at a time would not keep up with expiry, and the bins would fill during a long run.
+  const stocks = isDamaged
+    ? [drawPortion(device, stock)]
+    : listReachableStock(device, [bin], isCandidate).map(
+        candidate => candidate.stock,
+      );
+  stocks.forEach(goods => session.carryStock(goods, bin.id, null));
   return session.confirmDraft({reason: isDamaged ? 'Damaged' : 'Expired'});
 }
 

@@ -4,6 +4,7 @@ import {
 } from '@aisleworks/domain/features/purchasing/receiveTask.js';
 import {supplierReturnTask} from '@aisleworks/domain/features/returns/returnTasks.js';
 import {chunk, forEachAsync, remove} from 'es-toolkit';
+import {DAY_MS} from '../clock.js';
 import {
   drawCandidate,
   drawPortion,
@@ -19,6 +20,7 @@ import ScanSession from '../floor/ScanSession.js';
 
 const MAX_DELIVERY_COUNT = 50;
 const MAX_RETURNABLE_COUNT = 40;
+const MAX_ORDER_AGE_MS = 15 * DAY_MS;
 
 async function receiveDelivery(device) {
   const {simulation, state, random, warehouse} = device;
@@ -113,6 +115,20 @@ async function orderItems(office, items) {
   warehouse.deliveries = warehouse.deliveries.slice(-MAX_DELIVERY_COUNT);
 }
 
+/** Orders that are never received in full would otherwise accumulate in every replica. */
+async function closeOldOrders(office) {
+  const ids = await office.simulation.queryDatabase(db =>
+    db('purchase_orders')
+      .where({warehouseId: office.warehouse.id})
+      .whereIn('status', ['open', 'partial'])
+      .where('createdAt', '<', new Date(Date.now() - MAX_ORDER_AGE_MS))
+      .pluck('id'),
+  );
+  await forEachAsync(ids, id =>
+    office.sendRequest('POST', `/purchase-orders/${id}/close`),
+  );
+}
+
 export default {
   setUpWarehouse({warehouse}) {
     Object.assign(warehouse, {deliveries: [], returnableGoods: []});
@@ -138,6 +154,7 @@ export default {
     await forEachAsync(chunk(shortItems, 4), items =>
       orderItems(office, items),
     );
+    await closeOldOrders(office);
   },
   invariantQueries: {
     receivedEqualsLedger: `
