@@ -253,6 +253,32 @@ test('a batch without tote labels goes on after a cancellation and a short pick'
   );
 });
 
+test('Next batch can finish a batch that kept an order of which nothing was found offline', async () => {
+  const order = await createOrder([items[7]]);
+  await manager.post('/pick-batches/plan', {orderIds: [order.id]});
+  const app = await openDevice(0);
+  await app.pressButton('Pick');
+  await app.waitForText(order.number);
+  await app.setOffline(true);
+  await app.waitForText(/^Offline/);
+  await app.pressButton('Next batch');
+  await app.pressButton('Start');
+  await app.pressButton('Short pick');
+  await app.pressButton('Not in the bin');
+  await app.pressButton('Save');
+  await app.waitForText('This batch is finished');
+  await app.setOffline(false);
+  await app.syncDevice();
+
+  await app.pressButton('Pick');
+  await app.pressButton('Next batch');
+  await app.pressButton('Finish batch');
+  await app.waitForText('This batch is finished');
+  await app.waitForUnsentCount(0);
+
+  assert.deepEqual((await manager.get('/pick-batches?status=open')).data, []);
+});
+
 test('a manager plans and assigns selected orders, and the picker hands the rest back', async () => {
   const [nearItem, , , , farItem] = items;
   const orders = [

@@ -9,7 +9,7 @@ import useServices from '../../../hooks/session/useServices.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {sendWrite} from '../../../redux/api.js';
-import {selectOpenEntries} from '../../../redux/queue/queueSlice.js';
+import {saveDraft, selectOpenEntries} from '../../../redux/queue/queueSlice.js';
 import {showErrorToast} from '../../../utils/toasts.js';
 import {useClaimant} from '../Fulfilment/useClaim.js';
 
@@ -27,15 +27,37 @@ export default function useNextBatch() {
   const [isLoading, setIsLoading] = useState(false);
   const readState = () => getWarehouseState(store.getState());
 
-  /** Returns the batches that need picking, and those whose remaining orders only wait in the queue. */
-  function partitionBatches() {
-    const queuedIds = new Set(
-      selectOpenEntries(store.getState()).map(entry => entry.transaction.refId),
+  /** Returns true while the order's pick is in the queue, or reopened for correction. */
+  function hasUnpostedPick(orderId) {
+    const reduxState = store.getState();
+    return (
+      selectOpenEntries(reduxState).some(
+        entry => entry.transaction.refId === orderId,
+      ) ||
+      Boolean(
+        reduxState.queue.drafts[getDraftKey(user, 'pick', orderId)]?.origin,
+      )
     );
+  }
+
+  /** Returns the batches that need picking, and those whose remaining orders all have unposted picks. */
+  function partitionBatches() {
     return partition(
       listBatchQueue({state: readState(), today, user, claimId}),
-      batch => batch.orders.some(order => !queuedIds.has(order.id)),
+      batch => batch.orders.some(order => !hasUnpostedPick(order.id)),
     );
+  }
+
+  /** A confirmed order is still in its batch after a discard, or after an empty pick without a claim. */
+  function reopenConfirmedOrders(batch) {
+    const draftKey = getDraftKey(user, 'batch', batch.id);
+    const draft = store.getState().queue.drafts[draftKey];
+    if (draft?.confirmedOrderIds) {
+      const confirmedOrderIds = draft.confirmedOrderIds.filter(hasUnpostedPick);
+      store.dispatch(
+        saveDraft({draftKey, draft: {...draft, confirmedOrderIds}}),
+      );
+    }
   }
 
   function findStartedBatch() {
@@ -86,6 +108,7 @@ export default function useNextBatch() {
         findStartedBatch() ??
         (await (isOnline ? claimBatch() : chooseOfflineBatch()));
       if (batch && navigation.isFocused()) {
+        reopenConfirmedOrders(batch);
         navigation.navigate('PickBatch', {id: batch.id});
       }
     } catch (error) {
