@@ -5,6 +5,7 @@ import exceptions from './features/exceptions/index.js';
 import fulfilment from './features/fulfilment/index.js';
 import integrations from './features/integrations/index.js';
 import inventory from './features/inventory/index.js';
+import invoices from './features/invoices/index.js';
 import items from './features/items/index.js';
 import journal from './features/journal/index.js';
 import pallets from './features/pallets/index.js';
@@ -41,6 +42,7 @@ export const FEATURES = [
   planning,
   returns,
   rentals,
+  invoices,
   journal,
   reports,
   exceptions,

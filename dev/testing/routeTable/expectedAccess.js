@@ -47,6 +47,8 @@ const ROUTE_PATTERNS = {
     POST /sales-orders/:id/{hold,resume}
     PUT /quotes/:id
     GET /customers/:id/returns
+    GET /invoices{,/pdf,/:id,/:id/history,/:id/pdf}
+    {GET,POST} /invoices/:id/email
     GET /items/:id/warehouses
     GET /reports/{deliveries,sales}
     GET /price-lists{,/:id,/:id/history}
@@ -112,6 +114,7 @@ const ROUTE_PATTERNS = {
     GET /reports/{dead-stock,stock-ageing,stock-turns,stock-value,suppliers,uncosted-stock}
     POST /{landed-costs,periods/close}
     PUT /accounts/:account
+    POST /invoices/:id/credit-notes
     GET /purchase-orders/:id/receipt-lines
     POST /{price-lists,tax-codes}
     {PATCH,DELETE} /{price-lists,tax-codes}/:id

@@ -145,6 +145,18 @@ export async function createWarehouseRecords(
       number: `${label}-SO`,
     },
   );
+  const service = await fixtures.createItem({
+    sku: `${label}-SERVICE`,
+    kind: 'service',
+    unitPrice: PRICE,
+  });
+  const serviceOrder = await fixtures.createSalesOrder(
+    [{itemId: service.id, qtyOrdered: 10}],
+    {customerId, number: `${label}-DONE`, freightAmount: 1000},
+  );
+  await manager.post(`/sales-orders/${serviceOrder.id}/complete`);
+  const [invoice] = (await manager.get(`/invoices?sourceId=${serviceOrder.id}`))
+    .data;
   const workOrder = await createProductionFixtures(manager).releaseWorkOrder(
     product,
     10,
@@ -207,6 +219,7 @@ export async function createWarehouseRecords(
       customers: customerId,
       'discarded-stock-txns': discard.id,
       imports: crypto.randomUUID(),
+      invoices: invoice.id,
       items: itemId,
       opportunities: opportunity.id,
       'pick-faces': pickFace.id,

@@ -54,6 +54,11 @@ export const companyRecord = defineRecord({
     stockRemovalReasons: REASONS_FIELD,
     ...CONTACT_FIELDS,
     emailsShipments: EMAILS_SHIPMENTS_FIELD,
+    hasInvoiceSeries: {
+      schema: z.boolean().optional(),
+      type: 'boolean',
+      replica: false,
+    },
   },
 });
 

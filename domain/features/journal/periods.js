@@ -12,7 +12,10 @@ const createPeriodError = defineErrors({
 
 /** Returns the date on which work counts: its own in `timeZone`, or the first open day when that is closed. */
 export function getBookingDate(occurredAt, timeZone, firstOpenDate) {
-  const date = getDateInZone(occurredAt, timeZone);
+  return getOpenDate(getDateInZone(occurredAt, timeZone), firstOpenDate);
+}
+
+export function getOpenDate(date, firstOpenDate) {
   return date < firstOpenDate ? firstOpenDate : date;
 }
 

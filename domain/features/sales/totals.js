@@ -89,11 +89,20 @@ export function calculateDocumentTotal(document) {
  */
 export function calculateTotals(document) {
   const lines = addLineAmounts(document, listChargedLines(document));
+  return summarizeAmounts({
+    ...document,
+    lines,
+    taxes: listTaxes(document, lines),
+  });
+}
+
+/** `calculateTotals` for a document that already has its `taxes` and the amounts of its `lines`. */
+export function summarizeAmounts(document) {
+  const {lines, taxes} = document;
   const subtotal = sumDecimals(lines, line => line.amount);
   const discountedSubtotal = applyDiscount(subtotal, document.discountPct);
   const total = sumDecimals(lines, line => line.netAmount);
   const freightAmount = document.freightAmount ?? 0;
-  const taxes = listTaxes(document, lines);
   const taxAmount = sumDecimals(taxes, tax => tax.taxAmount);
   return {
     lines,

@@ -60,12 +60,12 @@ export async function assertUnique(
  * The counter stays locked until `trx` ends, so the caller locks the documents' items first.
  */
 export async function allocateDocumentNumbers(trx, repository, count) {
-  const prefix = repository.numberPrefix;
+  const {numberPrefix: prefix, counterName = repository.table} = repository;
   const formatNumbers = offset =>
     range(offset + 1, offset + 1 + count).map(
       value => `${prefix}-${String(value).padStart(5, '0')}`,
     );
-  let lastValue = await lockCounter(trx, repository.table);
+  let lastValue = await lockCounter(trx, counterName);
   const takenIds = await queryInChunks(formatNumbers(lastValue), numbers =>
     trx(repository.table).whereIn('number', numbers).pluck('id'),
   );
@@ -79,7 +79,7 @@ export async function allocateDocumentNumbers(trx, repository, count) {
       );
     lastValue = highestValue;
   }
-  await setCounter(trx, repository.table, lastValue + count);
+  await setCounter(trx, counterName, lastValue + count);
   return formatNumbers(lastValue);
 }
 

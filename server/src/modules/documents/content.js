@@ -15,7 +15,7 @@ import {
   formatTaxRate,
   listTotalRows,
 } from '@aisleworks/domain/features/sales/totals.js';
-import {isNotNil} from 'es-toolkit';
+import {isEqual, isNotNil} from 'es-toolkit';
 
 // Parts that several documents share. A document builder receives `{db, company, warehouse}` and its
 // record, and returns the data that pdf/renderDocument.js describes.
@@ -45,6 +45,14 @@ export function buildAddress(label, name, address) {
   };
 }
 
+export function buildBillingAddresses({customerName, billTo, shipTo}) {
+  const billingAddress = buildAddress('Customer', customerName, billTo);
+  const shippingAddress = buildAddress('Ship to', customerName, shipTo);
+  return shipTo && !isEqual(billingAddress.lines, shippingAddress.lines)
+    ? [billingAddress, shippingAddress]
+    : [billingAddress];
+}
+
 /** Returns a quantity column that is wide enough for the packs of `lines`. */
 export function createLineQtyColumn(label, lines) {
   return createNumberColumn(
@@ -62,8 +70,11 @@ export function buildPaymentDetail({paymentDays}) {
 }
 
 /** Returns the `tables` and `totals` of a priced document (see `calculateTotals`), without the lines that charge no quantity. */
-export function buildPricedLines({company}, document) {
-  const totals = calculateTotals(document);
+export function buildPricedLines(
+  {company},
+  document,
+  totals = calculateTotals(document),
+) {
   const lines = totals.lines.filter(line => line.qty > 0);
   const formatAmount = amount => formatMoney(amount, company.currency);
   const formatPrice = line =>

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {pickBatchRepository} from '../fulfilment/repository.js';
+import {invoiceRepository} from '../invoices/repository.js';
 import {
   customerRepository,
   supplierRepository,
@@ -14,6 +15,7 @@ import {transferOrderRepository} from '../transfers/repository.js';
 import {buildBatchSheet} from './batchSheet.js';
 import {buildDeliveryNote} from './deliveryNote.js';
 import {buildHandoverNote} from './handoverNote.js';
+import {buildInvoiceDocument} from './invoice.js';
 import {buildPackingSlip} from './packingSlip.js';
 import {buildPickList} from './pickList.js';
 import {
@@ -59,6 +61,18 @@ export const DOCUMENT_TYPES = {
     buildContent: buildOrderConfirmation,
     email: {
       path: '/sales-orders/:id/email',
+      partnerRepository: customerRepository,
+      partnerField: 'customerId',
+    },
+  },
+  invoice: {
+    label: 'invoice or credit note',
+    path: '/invoices/:id/pdf',
+    permission: 'sell',
+    repository: invoiceRepository,
+    buildContent: buildInvoiceDocument,
+    email: {
+      path: '/invoices/:id/email',
       partnerRepository: customerRepository,
       partnerField: 'customerId',
     },

@@ -1,5 +1,4 @@
 import {formatDate} from '@aisleworks/domain/common/format.js';
-import {isEqual} from 'es-toolkit';
 import {
   customerRepository,
   supplierRepository,
@@ -7,6 +6,7 @@ import {
 import {getQuoteRevision} from '../sales/quotes/repository.js';
 import {
   buildAddress,
+  buildBillingAddresses,
   buildPaymentDetail,
   buildPricedLines,
   formatWarehouseDate,
@@ -18,15 +18,11 @@ const PRINTED_STATUSES = {cancelled: 'Cancelled', closed: 'Closed'};
 async function buildCustomerAddresses(db, {customerId, customerName, shipTo}) {
   // The customer of an earlier quote revision may have been deleted.
   const [customer] = await customerRepository.findByIds(db, [customerId]);
-  const billingAddress = buildAddress(
-    'Customer',
+  return buildBillingAddresses({
     customerName,
-    customer?.address,
-  );
-  const shippingAddress = buildAddress('Ship to', customerName, shipTo);
-  return shipTo && !isEqual(billingAddress.lines, shippingAddress.lines)
-    ? [billingAddress, shippingAddress]
-    : [billingAddress];
+    billTo: customer?.address,
+    shipTo,
+  });
 }
 
 export async function buildQuoteDocument(

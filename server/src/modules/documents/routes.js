@@ -79,7 +79,7 @@ function registerEmailRoutes(app, type) {
           .describe('Answers 409 when the document has been e-mailed before.'),
         version: versionField.optional(),
       }),
-      response: {200: z.object({to: z.email(), status: z.string()})},
+      response: {200: z.object({to: z.email(), status: z.string().optional()})},
     },
     handler: ({user, params, body}) =>
       emailDocument(app, user, type, params.id, body),

@@ -1,41 +1,42 @@
-import {
-  calculateTotal,
-  sumLineValues,
-} from '@aisleworks/domain/common/decimal.js';
-import {
-  selectSalesTransactions,
-  selectSoldQuantities,
-} from '../ledger/queries/rollupSource.js';
+import {applyKindSign} from '@aisleworks/domain/features/invoices/invoices.js';
 
-// The only definition of revenue: shipments and customer returns at their order's prices, before tax.
+// The only definition of revenue: the lines of invoices less those of credit notes, without freight and tax.
 
-/** Selects `{id, warehouseId, occurredAt, postedAt}` of every immutable document that changes revenue. */
-export function selectRevenueDocuments(db) {
-  return selectSalesTransactions(db).select(
-    'id',
-    'warehouseId',
-    'occurredAt',
-    'postedAt',
-  );
+/** Returns at most `limit` ids of committed documents that no earlier call has returned. */
+export async function takeUnbookedDocumentIds(trx, limit) {
+  const ids = await trx('invoices')
+    .where({isBooked: false})
+    .orderBy('id')
+    .limit(limit)
+    .pluck('id');
+  if (ids.length > 0) {
+    await trx('invoices').whereIn('id', ids).update({isBooked: true});
+  }
+  return ids;
 }
 
-/** Returns `[{documentId, customerId, orderId, itemId, qty, revenue}]`. `orderId` and `itemId` may be null. */
+/** Returns `[{date, warehouseId, customerId, orderId, itemId, itemCategory, qty, revenue}]`. `orderId` and `itemId` may be null. */
 export async function listRevenueLines(db, documentIds) {
-  const lines = await db
-    .from(selectSoldQuantities(db, documentIds).as('sold'))
-    .join({line: 'sales_order_lines'}, 'line.id', 'refLineId')
-    .join({orders: 'sales_orders'}, 'orders.id', 'orderId')
-    .select('line.*', {documentId: 'txnId'}, 'sold.qty', 'customerId', {
-      orderDiscountPct: 'orders.discountPct',
-    })
-    .orderBy(['txnId', 'line.position']);
-  const priorValues = {};
-  return lines.map(line => {
-    const priorValue = priorValues[line.documentId];
-    priorValues[line.documentId] = sumLineValues([line], priorValue);
-    return {
-      ...line,
-      revenue: calculateTotal([line], line.orderDiscountPct, priorValue),
-    };
-  });
+  const lines = await db('invoices')
+    .join('invoice_lines', 'invoiceId', 'invoices.id')
+    .leftJoin('items', 'items.id', 'itemId')
+    .select(
+      'invoices.kind',
+      'warehouseId',
+      'customerId',
+      'sourceType',
+      'sourceId',
+      'itemId',
+      'qty',
+      'isAllowance',
+      'netAmount',
+      {date: 'invoiceDate', itemCategory: 'category'},
+    )
+    .whereIn('invoices.id', documentIds);
+  return lines.map(line => ({
+    ...line,
+    orderId: line.sourceType === 'salesOrder' ? line.sourceId : null,
+    qty: line.isAllowance ? 0 : applyKindSign(line, line.qty),
+    revenue: applyKindSign(line, line.netAmount),
+  }));
 }

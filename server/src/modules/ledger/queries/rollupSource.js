@@ -39,19 +39,3 @@ export function findRollupEntries(db, ids) {
     ids,
   );
 }
-
-/** Selects the posted shipments and customer returns. */
-export function selectSalesTransactions(db) {
-  return db('stock_txns')
-    .whereIn('type', ['shipment', 'return'])
-    .where({status: 'posted', refType: 'salesOrder'});
-}
-
-/** Selects the quantity that the transactions `txnIds` sold of each order line. A return's is negative. */
-export function selectSoldQuantities(db, txnIds) {
-  return db('ledger_entries')
-    .select('txnId', 'refLineId')
-    .select(db.raw('SUM(IF(toBinId IS NULL, qty, -qty)) AS qty'))
-    .whereIn('txnId', txnIds)
-    .groupBy('txnId', 'refLineId');
-}

@@ -14,6 +14,7 @@ import {
 } from '@aisleworks/domain/features/sales/services.js';
 import {assertUnique, resolveOrderNumber} from '../../../records/references.js';
 import {createRecord, updateRecord} from '../../../records/saveRecords.js';
+import {invoiceShippedOrders} from '../../invoices/service.js';
 import {mergePricedChanges} from '../mergePricedChanges.js';
 import {mergeSalesChanges} from '../mergeSalesChanges.js';
 import {reopenOpportunity} from '../opportunities/service.js';
@@ -71,8 +72,8 @@ export async function updateSalesOrder(trx, user, order, changes) {
   );
 }
 
-/** Marks an order of services alone as shipped. */
-export function completeServiceOrder(trx, user, order) {
+/** Marks an order of services alone as shipped, and invoices it. */
+export async function completeServiceOrder(trx, user, order) {
   const {number} = order;
   assertStatus(order, SALES_ORDER_ACTIONS.complete);
   if (!hasOnlyServices(order)) {
@@ -81,11 +82,19 @@ export function completeServiceOrder(trx, user, order) {
   if (order.isHeld) {
     throw createFulfilmentError('ORDER_HELD', {number});
   }
-  return updateRecord(trx, user, salesOrderRepository, order, {
-    status: 'shipped',
-    shippedAt: new Date().toISOString(),
-    lines: deliverServices(order),
-  });
+  const shippedOrder = await updateRecord(
+    trx,
+    user,
+    salesOrderRepository,
+    order,
+    {
+      status: 'shipped',
+      shippedAt: new Date().toISOString(),
+      lines: deliverServices(order),
+    },
+  );
+  await invoiceShippedOrders(trx, [{order: shippedOrder, user}]);
+  return shippedOrder;
 }
 
 export async function cancelSalesOrder(trx, user, order) {

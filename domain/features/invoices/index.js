@@ -1,0 +1,3 @@
+import {invoiceRecord} from './invoices.js';
+
+export default {records: [invoiceRecord]};

@@ -1,0 +1,79 @@
+import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {
+  getInvoiceDueDate,
+  INVOICE_NUMBER_PREFIXES,
+} from '@aisleworks/domain/features/invoices/invoices.js';
+import {getOpenDate} from '@aisleworks/domain/features/journal/periods.js';
+import {compact, keyBy, uniq} from 'es-toolkit';
+import {queryInChunks} from '../../database/bulk.js';
+import {lockCounter} from '../../database/counters.js';
+import {allocateDocumentNumbers} from '../../records/references.js';
+import {saveRecords} from '../../records/saveRecords.js';
+import {getFirstOpenDate} from '../rollups/closedPeriods.js';
+import {listWarehouseScopes} from '../warehouses/scope.js';
+import {invoiceRepository} from './repository.js';
+
+const getSeries = kind => ({
+  table: invoiceRepository.table,
+  counterName: `${kind}s`,
+  numberPrefix: INVOICE_NUMBER_PREFIXES[kind],
+});
+
+/** Serializes the issuers of documents of `kind` until `trx` ends. */
+export function lockInvoiceSeries(trx, kind) {
+  return lockCounter(trx, getSeries(kind).counterName);
+}
+
+/** Returns the items of `lines` by id. Their foreign key's lock must precede those of invoices and counters. */
+export async function lockInvoicedItems(trx, lines) {
+  const items = await queryInChunks(
+    uniq(compact(lines.map(line => line.itemId))).sort(),
+    ids =>
+      trx('items')
+        .select('id', 'sku', 'name', 'uom', 'taxCodeId')
+        .whereIn('id', ids)
+        .orderBy('id')
+        .forShare(),
+  );
+  return keyBy(items, item => item.id);
+}
+
+/** Dates and saves `documents` of one `kind`, and numbers those without a `number`. Returns the records. */
+export async function storeInvoices(trx, kind, documents) {
+  if (documents.length === 0) {
+    return [];
+  }
+  const scopesById = keyBy(
+    await listWarehouseScopes(trx),
+    scope => scope.warehouseId,
+  );
+  const firstOpenDate = await getFirstOpenDate(trx);
+  const numberCount = documents.filter(({number}) => !number).length;
+  const numbers = (
+    numberCount > 0
+      ? await allocateDocumentNumbers(trx, getSeries(kind), numberCount)
+      : []
+  ).values();
+  return saveRecords(
+    trx,
+    invoiceRepository,
+    documents.map(({user, occurredAt = Date.now(), ...document}) => {
+      const occurredOn =
+        document.occurredOn ??
+        getDateInZone(occurredAt, scopesById[document.warehouseId].timeZone);
+      const invoiceDate = getOpenDate(occurredOn, firstOpenDate);
+      return {
+        before: null,
+        after: {
+          ...document,
+          kind,
+          number: document.number ?? numbers.next().value,
+          occurredOn,
+          invoiceDate,
+          dueDate: getInvoiceDueDate({...document, invoiceDate}),
+        },
+        user,
+      };
+    }),
+  );
+}
