@@ -42,7 +42,12 @@ const COLUMN_TYPES = {
     formatValue: formatUnitPrice,
     exportType: 'price',
   },
-  percent: {width: 110, isNumeric: true, formatValue: formatPercent},
+  percent: {
+    width: 110,
+    isNumeric: true,
+    formatValue: formatPercent,
+    axisMax: 100,
+  },
   date: {width: 110, formatValue: formatDate, exportType: 'date'},
   timestamp: {
     width: 150,
