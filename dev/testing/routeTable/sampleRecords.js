@@ -146,7 +146,6 @@ export async function createWarehouseRecords(
     },
   );
   const service = await fixtures.createItem({
-    sku: `${label}-SERVICE`,
     kind: 'service',
     unitPrice: PRICE,
   });
