@@ -56,6 +56,7 @@ export async function createSharedRecords({manager, fixtures}, webhookUrl) {
     product,
     webhook,
     delivery: await manager.post(`/webhooks/${webhook.id}/test`),
+    service: await fixtures.createItem({kind: 'service', unitPrice: PRICE}),
     rentalItem: await fixtures.createItem({
       tracking: 'serial',
       unitCost: COST,
@@ -99,7 +100,7 @@ export async function createWarehouseRecords(
   label,
 ) {
   const fixtures = createFixtures(manager);
-  const {item, product, rentalItem} = sharedRecords;
+  const {item, product, rentalItem, service} = sharedRecords;
   const [itemId, customerId, supplierId] = [
     item.id,
     sharedRecords.customer.id,
@@ -145,10 +146,6 @@ export async function createWarehouseRecords(
       number: `${label}-SO`,
     },
   );
-  const service = await fixtures.createItem({
-    kind: 'service',
-    unitPrice: PRICE,
-  });
   const serviceOrder = await fixtures.createSalesOrder(
     [{itemId: service.id, qtyOrdered: 10}],
     {customerId, number: `${label}-DONE`, freightAmount: 1000},
