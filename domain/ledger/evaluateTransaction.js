@@ -13,6 +13,7 @@ import {assertDistinctSerials, matchLotSpellings} from './tracking.js';
  * - `applyEffects(posting, transaction)`: writes the effects to the Posting, or throws a DomainError.
  * - `isReversible`, and `reverseEffects(posting, original)` when a reversal must also restore an order.
  * - `reopenDraft(draft)`: the draft to edit after a rejection, when that is not the confirmed one.
+ * - `replaceReference(transaction, oldId, newId)`: a queued transaction that names the reopened `oldId`, updated.
  * - `takesReservedStock`: it calls `posting.assertUnreserved`, so the server loads the reservations.
  * - `approvalKind`: the kind of exception that reports it while it waits, by default `approval`.
  * - `unblocksType`: the server then posts the waiting transactions of that type on its order, if they are valid.

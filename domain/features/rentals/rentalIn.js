@@ -53,6 +53,14 @@ export default {
   permission: 'rent',
   category: 'rental',
 
+  replaceReference: (transaction, oldId, newId) =>
+    transaction.lines.some(line => line.checkoutId === oldId) && {
+      ...transaction,
+      lines: transaction.lines.map(line =>
+        line.checkoutId === oldId ? {...line, checkoutId: newId} : line,
+      ),
+    },
+
   applyEffects(posting, transaction) {
     for (const line of transaction.lines) {
       const getValue = field => line[field] ?? transaction[field];

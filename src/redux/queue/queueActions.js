@@ -202,6 +202,17 @@ export function reopenEntry(entry) {
     }).toJSON();
     dispatch(updateEntries({[entry.transaction.id]: {rejection}}));
     dispatch(discardEntry(entry, entry.user.id));
+    const newId = createUuid();
+    for (const other of getState().queue.entries) {
+      const transaction = findHandler(other.transaction).replaceReference?.(
+        other.transaction,
+        entry.transaction.id,
+        newId,
+      );
+      if (transaction) {
+        dispatch(updateEntries({[transaction.id]: {transaction}}));
+      }
+    }
     const newDraft = findHandler(entry.transaction).reopenDraft?.(draft);
     const origin = {
       type: entry.transaction.type,
@@ -217,7 +228,7 @@ export function reopenEntry(entry) {
         draftKey,
         draft: {
           ...(newDraft ?? draft),
-          id: createUuid(),
+          id: newId,
           origin,
         },
       }),
