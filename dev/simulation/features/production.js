@@ -87,11 +87,6 @@ async function manageWorkOrders(office) {
       `/work-orders/${unstartedOrder.id}/unrelease`,
     );
   }
-  // An unreleased order would otherwise occupy one of the open orders for the rest of the run.
-  await forEachAsync(
-    orders.filter(({status}) => status === 'draft'),
-    ({id}) => office.sendRequest('POST', `/work-orders/${id}/release`),
-  );
   // Unsold serials would accumulate, so they are made only when they run low.
   const products = company.items
     .slice(0, PRODUCT_COUNT)

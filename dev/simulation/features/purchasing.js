@@ -102,7 +102,7 @@ async function orderItems(office, items) {
   });
   await office.sendRequest('POST', `/purchase-orders/${orderId}/open`);
   const excessProbability = office.simulation.eventCounts['approval:approve']
-    ? 0.08
+    ? 0.04
     : 0.3;
   for (const {item, qty} of [...deliveries, ...deliveries]) {
     warehouse.deliveries.push({
