@@ -4,4 +4,7 @@ export const TEST_LOGINS = {
   production: {email: 'production@aisleworks.test', name: 'Priya Nair'},
   sales: {email: 'sales@aisleworks.test', name: 'Sam Okafor'},
   rental: {email: 'rental@aisleworks.test', name: 'Rosa Lindqvist'},
+  supervisor: {email: 'supervisor@aisleworks.test', name: 'Sunita Varga'},
+  buyer: {email: 'buyer@aisleworks.test', name: 'Bruno Keller'},
+  accountant: {email: 'accountant@aisleworks.test', name: 'Amara Chen'},
 };

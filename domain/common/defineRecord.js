@@ -1,6 +1,6 @@
 import {isUndefined, mapValues, omitBy, pickBy} from 'es-toolkit';
 import {z} from 'zod';
-import {hasPermission} from './roles.js';
+import {hasReadPermission} from './roles.js';
 
 /**
  * A field declares any of:
@@ -61,7 +61,8 @@ export function narrowToReplica(definition, user) {
   const fields = pickBy(
     definition.fields,
     ({replica}) =>
-      replica === true || (replica && (!user || hasPermission(user, replica))),
+      replica === true ||
+      (replica && (!user || hasReadPermission(user, replica))),
   );
   return {
     ...definition,

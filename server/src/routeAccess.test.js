@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import {mock, test} from 'node:test';
-import {difference, omit} from 'es-toolkit';
+import {chunk, difference, omit} from 'es-toolkit';
 import {Piscina} from 'piscina';
 import {getTransactionKind} from '../../dev/testing/getTransactionKind.js';
 import {
+  ROLE_COMBINATIONS,
   ROLES_BY_KIND,
   ROLES_BY_ROUTE,
   STAFF_ROLES,
@@ -18,7 +19,15 @@ import {startRouteSuite} from '../../dev/testing/routeTable/startRouteSuite.js';
 
 const suite = await startRouteSuite();
 const {routes, postingRoute, ownRecords, foreignRecords, manager, db} = suite;
-const staff = await Promise.all(STAFF_ROLES.map(role => suite.signIn(role)));
+const staff = await Promise.all([
+  ...STAFF_ROLES.map(role => suite.signIn(role)),
+  ...ROLE_COMBINATIONS.map(([role, ...additionalRoles]) =>
+    suite.signIn(role, {
+      email: `${role}-and-others@aisleworks.test`,
+      additionalRoles,
+    }),
+  ),
+]);
 const privateRoutes = routes.filter(
   ({name}) => !ROLES_BY_ROUTE[name]?.includes('public'),
 );
@@ -40,11 +49,34 @@ const ALL_WAREHOUSES_PATH = '/items/:id/warehouses';
 const listForeignValues = value =>
   JSON.stringify(value).match(FOREIGN_PATTERN) ?? [];
 
-// A PDF's text is read from the document that its render worker receives.
-const {mock: workerTasks} = mock.method(Piscina.prototype, 'run');
+// A PDF's text is read from the document that its render worker would receive, so it is not rendered.
+const runWorkerTask = Piscina.prototype.run;
+const {mock: workerTasks} = mock.method(
+  Piscina.prototype,
+  'run',
+  function (task, options) {
+    return this.options.filename.endsWith('pdf/worker.js')
+      ? Promise.resolve([])
+      : runWorkerTask.call(this, task, options);
+  },
+);
 
-const isPermitted = ({user: {role}}, roles = []) =>
-  role === 'manager' || roles.includes(role);
+const listClientRoles = ({user}) => [user.role, ...user.additionalRoles];
+const isPermitted = (client, roles = []) =>
+  listClientRoles(client).some(
+    role => role === 'manager' || roles.includes(role),
+  );
+const isAccountant = client => listClientRoles(client).includes('accountant');
+
+const isPdfRoute = route =>
+  route.schema?.response?.[200]?.content?.['application/pdf'];
+
+/** Calls `send(client)` concurrently, except for PDFs, whose text only identifies its request one at a time. */
+async function sendAsEach(clients, route, send) {
+  for (const group of isPdfRoute(route) ? chunk(clients, 1) : [clients]) {
+    await Promise.all(group.map(send));
+  }
+}
 
 /** Returns the response with `revealed`, the kinds of restricted data in it, which the role must be allowed. */
 async function sendChecked(client, route, request) {
@@ -52,14 +84,15 @@ async function sendChecked(client, route, request) {
   // Signing out would end the client's session.
   const sender =
     route.path === '/auth/logout'
-      ? await suite.signIn(client.user.role)
+      ? await suite.signIn(client.user.role, {email: client.user.email})
       : client;
   const {status, body} = await sendRouteRequest(sender, route, request);
-  const content = workerTasks.calls[0]?.arguments ?? body;
+  const content =
+    (isPdfRoute(route) && workerTasks.calls[0]?.arguments) || body;
   const text = Buffer.isBuffer(content)
     ? `${content}`
     : JSON.stringify(content);
-  const description = `${client.user.role}: ${route.name} ${JSON.stringify(request)} returned ${status} ${text}`;
+  const description = `${listClientRoles(client)}: ${route.name} ${JSON.stringify(request)} returned ${status} ${text}`;
   const revealedData = Object.keys(RESTRICTED_DATA).filter(name =>
     RESTRICTED_DATA[name].pattern.test(text),
   );
@@ -74,7 +107,7 @@ async function sendChecked(client, route, request) {
     listForeignValues(request),
   );
   assert.ok(
-    isPermitted(client) ||
+    isPermitted(client, ['accountant']) ||
       route.path === ALL_WAREHOUSES_PATH ||
       foreignValues.length === 0,
     `${foreignValues} reach ${description}`,
@@ -83,9 +116,13 @@ async function sendChecked(client, route, request) {
   return {status, body, revealed: revealedData, description};
 }
 
-async function assertForbidden(client, route, request) {
-  const {status, description} = await sendChecked(client, route, request);
-  assert.equal(status, 403, description);
+function assertForbidden(clients, route, request) {
+  return Promise.all(
+    clients.map(async client => {
+      const {status, description} = await sendChecked(client, route, request);
+      assert.equal(status, 403, description);
+    }),
+  );
 }
 
 async function assertNothingWritten(sendRequests) {
@@ -122,26 +159,32 @@ test('only public routes answer without a token or with a revoked one', async ()
     active: false,
   });
 
-  for (const client of [suite.anonymous, signedOut, deactivatedClient]) {
-    for (const route of routes) {
-      const {status} = await sendRouteRequest(
-        client,
-        route,
-        buildRequest(route, ownRecords),
-      );
-      assert.equal(status === 401, privateRoutes.includes(route), route.name);
-    }
+  for (const route of routes) {
+    await sendAsEach(
+      [suite.anonymous, signedOut, deactivatedClient],
+      route,
+      async client => {
+        const {status} = await sendRouteRequest(
+          client,
+          route,
+          buildRequest(route, ownRecords),
+        );
+        assert.equal(status === 401, privateRoutes.includes(route), route.name);
+      },
+    );
   }
 });
 
 test('a route refuses the roles that are not listed for it', () =>
   assertNothingWritten(async () => {
     for (const route of privateRoutes) {
-      for (const client of staff.filter(
-        other => !isPermitted(other, ROLES_BY_ROUTE[route.name]),
-      )) {
-        await assertForbidden(client, route, buildRequest(route, ownRecords));
-      }
+      await assertForbidden(
+        staff.filter(
+          client => !isPermitted(client, ROLES_BY_ROUTE[route.name]),
+        ),
+        route,
+        buildRequest(route, ownRecords),
+      );
     }
   }));
 
@@ -149,19 +192,23 @@ test('lists, records, history, /sync, exports and PDFs reveal restricted data on
   const revealedByRoute = {};
   const failedRequests = [];
   for (const route of readRoutes) {
-    for (const client of [...staff, manager].filter(other =>
-      isPermitted(other, ROLES_BY_ROUTE[route.name]),
-    )) {
+    const request = buildRequest(route, ownRecords);
+    const clients = [...staff, manager].filter(client =>
+      isPermitted(client, ROLES_BY_ROUTE[route.name]),
+    );
+    await sendAsEach(clients, route, async client => {
       const {
         status,
         revealed: revealedData,
         description,
-      } = await sendChecked(client, route, buildRequest(route, ownRecords));
+      } = await sendChecked(client, route, request);
       if (status !== 200) {
         failedRequests.push(description);
       }
-      revealedByRoute[route.path] = revealedData;
-    }
+      if (client === manager) {
+        revealedByRoute[route.path] = revealedData;
+      }
+    });
   }
   assert.deepEqual(failedRequests, []);
   // The manager's responses show that the patterns find the data in each format.
@@ -200,17 +247,22 @@ test("staff can neither read nor change another warehouse's records", async () =
       query: omit(query, ['warehouseId']),
       body: body && omit(body, ['warehouseId']),
     };
-    for (const client of staff.filter(other =>
-      isPermitted(other, ROLES_BY_ROUTE[route.name]),
-    )) {
-      for (const [variant, isRefused] of [
-        [request, namesForeignRecord || isForeignWrite],
-        [unscopedRequest, namesForeignRecord],
-      ]) {
-        await (isRefused
-          ? assertNothingWritten(() => assertForbidden(client, route, variant))
-          : sendChecked(client, route, variant));
-      }
+    const roles = ROLES_BY_ROUTE[route.name];
+    // An accountant's own routes span warehouses.
+    const clients = staff.filter(
+      client =>
+        isPermitted(client, roles) &&
+        !(isAccountant(client) && roles.includes('accountant')),
+    );
+    for (const [variant, isRefused] of [
+      [request, namesForeignRecord || isForeignWrite],
+      [unscopedRequest, namesForeignRecord],
+    ]) {
+      await (isRefused
+        ? assertNothingWritten(() => assertForbidden(clients, route, variant))
+        : sendAsEach(clients, route, client =>
+            sendChecked(client, route, variant),
+          ));
     }
   }
 });
@@ -222,21 +274,19 @@ test("a create that repeats the id of another warehouse's record does not return
     const request = buildRequest(route, ownRecords);
     request.body.id =
       foreignRecords.ids[route.path.slice(1)] ?? foreignRecords.ids.quotes;
-    for (const client of staff) {
-      await sendChecked(client, route, request);
-    }
+    await sendAsEach(staff, route, client =>
+      sendChecked(client, route, request),
+    );
   }
 });
 
 test("no transaction of staff reaches another warehouse's stock or orders", () =>
   assertNothingWritten(async () => {
     for (const body of buildTransactions(postingRoute, foreignRecords)) {
-      for (const client of staff) {
-        await assertForbidden(client, postingRoute, {body});
-        await assertForbidden(client, postingRoute, {
-          body: omit(body, ['warehouseId']),
-        });
-      }
+      await assertForbidden(staff, postingRoute, {body});
+      await assertForbidden(staff, postingRoute, {
+        body: omit(body, ['warehouseId']),
+      });
     }
   }));
 
@@ -258,7 +308,7 @@ test("the refusal of a serial in another warehouse's stock does not name its bin
 });
 
 test('each kind of transaction is open to exactly its roles, singly and in a batch', async () => {
-  for (const client of [...staff, manager]) {
+  await sendAsEach([...staff, manager], postingRoute, async client => {
     for (const body of buildTransactions(postingRoute, ownRecords)) {
       const isRefused = !isPermitted(
         client,
@@ -276,7 +326,7 @@ test('each kind of transaction is open to exactly its roles, singly and in a bat
         description,
       );
     }
-  }
+  });
 });
 
 test('a write route accepts the roles that are listed for it', async () => {

@@ -60,7 +60,7 @@ function WarehouseSwitch() {
   const {warehouse} = useWarehouse();
   const {isDense} = useLayout();
   const [isChoosing, setIsChoosing] = useState(false);
-  const canSwitch = isOnline && isPermitted('manage');
+  const canSwitch = isOnline && isPermitted('audit');
   const Frame = canSwitch ? Touchable : View;
   return (
     <View style={styles.brand}>

@@ -56,7 +56,7 @@ import warehouses from '../screens/main/Warehouses/index.js';
  *   or else `listRecords(state)`, is searched offline.
  * - A wide Home's `homePanels` (WorkPanel), `homeFigures` (`{label, screen, params, getCount}`) and
  *   `homeActions` (`{label, icon, screen}`), ordered by `position`. A manager has the entries of every role,
- *   and therefore not those with `isSecondary`.
+ *   and therefore not those with `isSecondary`. `excludedPermission` hides an entry from its holders.
  * - Slots, `{component}`, rendered by ModuleSlot with these props:
  *   `headerItems`, `homeStatus` and `homeNotices` (none), `receiveActions` (`isCompact`), `scannerSettingsSections` (none),
  *   `itemActions` (`item`), `lotActions` (`item`, `lotOrSerial`), `binActions` (`bins`),

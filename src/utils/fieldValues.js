@@ -15,6 +15,7 @@ const ENUM_KEY_PREFIXES = {
   status: 'status',
   state: 'status',
   role: 'roles',
+  additionalRoles: 'roles',
   tracking: 'tracking',
   kind: 'itemKinds',
   usage: 'binUsages',
@@ -52,7 +53,10 @@ export function formatFieldValue(field, value, currency) {
     return i18n.t('home:history.noValue');
   }
   if (ENUM_KEY_PREFIXES[field]) {
-    return i18n.t(`${ENUM_KEY_PREFIXES[field]}.${value}`);
+    return [value]
+      .flat()
+      .map(name => i18n.t(`${ENUM_KEY_PREFIXES[field]}.${name}`))
+      .join(', ');
   }
   if (field === 'layout') {
     return i18n.t('manage:warehouses.layoutSummary', {

@@ -1,9 +1,26 @@
+import {mapValues} from 'es-toolkit';
+
 // Who may use what, stated independently of the routes' configuration and of domain/common/roles.js.
 // A route that is missing here fails the tests.
 
-export const STAFF_ROLES = ['operator', 'production', 'sales', 'rental'];
+export const STAFF_ROLES = [
+  'operator',
+  'production',
+  'sales',
+  'rental',
+  'supervisor',
+  'buyer',
+  'accountant',
+];
 
-/** Keys name the roles besides `manager`. `{a,b}` lists alternatives, as in a shell. */
+/** Each role is in one combination. */
+export const ROLE_COMBINATIONS = [
+  ['operator', 'accountant'],
+  ['sales', 'buyer'],
+  ['production', 'rental', 'supervisor'],
+];
+
+/** Keys name the roles besides `manager` and those of DELEGATED_PATTERNS. `{a,b}` lists alternatives, as in a shell. */
 const ROUTE_PATTERNS = {
   public: `
     GET /{docs,health,openapi.json}
@@ -123,6 +140,39 @@ const ROUTE_PATTERNS = {
     {PATCH,DELETE} /{bins,bom-revisions,items,purchase-orders,suppliers,users,warehouses,webhooks,work-orders}/:id`,
 };
 
+/** The routes above that these roles may use too. An accountant may also read all but ADMINISTRATION_READS. */
+const DELEGATED_PATTERNS = {
+  supervisor: `
+    GET /pick-batches{,/:id,/:id/history,/:id/pdf,/pdf,/summary}
+    POST /pick-batches/{next,plan,:id/claim,:id/release,:id/assign,:id/cancel}
+    GET /sales-orders{,/:id,/:id/history,/:id/pick-list,/:id/packing-slip,/pick-list,/packing-slip}
+    GET /{count-programmes,stock-exceptions,users}{,/:id,/:id/history}
+    GET /{count-accuracy,count-classes,item-classes,stock-txns/:id/preview}
+    POST /{count-classes/refresh,count-programmes,count-programmes/:id/close}
+    PATCH /count-programmes/:id
+    POST /{stock-exceptions/:id/resolve,stock-txns/:id/approve,stock-txns/:id/decline}`,
+  buyer: `
+    GET /{bom-revisions,purchase-orders,suppliers,transfer-orders,work-orders}{,/:id,/:id/history}
+    GET /{purchase,transfer}-orders/{pdf,:id/pdf}
+    GET /purchase-orders/:id/{email,receipt-lines}
+    GET /suppliers/:id/{on-time-rate,usages}
+    GET /items/:id/{bom-revisions,warehouses,where-used}
+    GET /{bom-revisions/:id/tree,overview/shortages}
+    GET /planning{,/requirements,/requirements/:id/demands}
+    GET /reports/{dead-stock,stock-ageing,stock-turns,stock-value,suppliers,uncosted-stock}
+    POST /planning/{drafts,transfers}
+    POST /{purchase-orders,suppliers,suppliers/:id/restore}
+    POST /purchase-orders/:id/{email,open,close}
+    PUT /suppliers/external/:externalId
+    {PATCH,DELETE} /{purchase-orders,suppliers}/:id`,
+  accountant: `
+    POST /{invoices/:id/credit-notes,periods/close}
+    PUT /accounts/:account`,
+};
+
+const ADMINISTRATION_READS =
+  /^GET \/(api-keys|imports|items\/:id\/usages|mail-status|time-zones|webhooks)/;
+
 function expandAlternatives(pattern) {
   const [group, alternatives] = /{(.*?)}/.exec(pattern) ?? [];
   return group
@@ -132,29 +182,44 @@ function expandAlternatives(pattern) {
     : [pattern];
 }
 
-/** The roles besides `manager`, or `['public']`, by `METHOD /path`. */
+const listRouteNames = patterns =>
+  patterns.trim().split(/\n\s*/).flatMap(expandAlternatives);
+
+const DELEGATED_ROUTES = mapValues(DELEGATED_PATTERNS, listRouteNames);
+
+function listDelegates(name) {
+  return [
+    ...Object.keys(DELEGATED_ROUTES).filter(role =>
+      DELEGATED_ROUTES[role].includes(name),
+    ),
+    ...(name.startsWith('GET') && !ADMINISTRATION_READS.test(name)
+      ? ['accountant']
+      : []),
+  ];
+}
+
+/** The roles besides `manager`, which may include `public`, by `METHOD /path`. */
 export const ROLES_BY_ROUTE = Object.fromEntries(
   Object.entries(ROUTE_PATTERNS).flatMap(([roles, patterns]) =>
-    patterns
-      .trim()
-      .split(/\n\s*/)
-      .flatMap(expandAlternatives)
-      .map(name => [name, roles.split(' ')]),
+    listRouteNames(patterns).map(name => [
+      name,
+      [...roles.split(' '), ...listDelegates(name)],
+    ]),
   ),
 );
 
 /** The roles besides `manager`, by kind of transaction. */
 export const ROLES_BY_KIND = {
   receipt: ['operator'],
-  transfer: ['operator', 'production'],
-  palletMove: ['operator', 'production'],
-  adjust: ['operator', 'production'],
-  count: ['operator', 'production'],
-  pick: ['operator'],
-  unpick: ['operator'],
-  pack: ['operator'],
-  unpack: ['operator'],
-  shipment: ['operator'],
+  transfer: ['operator', 'production', 'supervisor'],
+  palletMove: ['operator', 'production', 'supervisor'],
+  adjust: ['operator', 'production', 'supervisor'],
+  count: ['operator', 'production', 'supervisor'],
+  pick: ['operator', 'supervisor'],
+  unpick: ['operator', 'supervisor'],
+  pack: ['operator', 'supervisor'],
+  unpack: ['operator', 'supervisor'],
+  shipment: ['operator', 'supervisor'],
   issue: ['production'],
   output: ['production'],
   transferOut: ['operator'],

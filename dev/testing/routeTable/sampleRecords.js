@@ -12,21 +12,24 @@ const PRICE = 862.43;
 export const RESTRICTED_DATA = {
   costs: {
     pattern: /731\.19|7,?311\.9|"\w*(cost|stockValue|valueChange)\w*":/i,
-    roles: [],
+    roles: ['buyer', 'accountant'],
   },
   prices: {
     pattern: /862\.43|8,?624\.3|"\w*(price|discount)\w*":/i,
-    roles: ['sales'],
+    roles: ['sales', 'accountant'],
   },
   customerNames: {
     pattern: /Confidential Ltd/,
-    roles: ['operator', 'sales', 'rental'],
+    roles: ['operator', 'sales', 'rental', 'supervisor', 'accountant'],
   },
   customerContacts: {
     pattern: /buyer@customer\.test/,
-    roles: ['sales', 'rental'],
+    roles: ['sales', 'rental', 'accountant'],
   },
-  supplierContacts: {pattern: /seller@supplier\.test/, roles: []},
+  supplierContacts: {
+    pattern: /seller@supplier\.test/,
+    roles: ['buyer', 'accountant'],
+  },
 };
 
 /** Creates the records that all warehouses share. Edits put restricted values into their history. */
@@ -95,7 +98,7 @@ export async function createSharedRecords({manager, fixtures}, webhookUrl) {
  * `values` by the name of a request field.
  */
 export async function createWarehouseRecords(
-  {manager, sales},
+  {manager, sales, operator},
   sharedRecords,
   label,
 ) {
@@ -125,9 +128,11 @@ export async function createWarehouseRecords(
     qty: 10,
   };
   const postedReceipt = await manager.postTransaction(receipt);
-  const unapprovedReceipt = await manager.postTransaction({
-    ...receipt,
-    requestApproval: true,
+  await manager.postTransaction({...receipt, requestApproval: true});
+  const heldAdjustment = await operator.postTransaction({
+    type: 'adjust',
+    reason: 'Damaged',
+    ...line,
   });
   const discard = await manager.post('/discarded-stock-txns', {
     ...receipt,
@@ -228,9 +233,10 @@ export async function createWarehouseRecords(
       'rental-checkouts': checkout.id,
       'sales-orders': salesOrder.id,
       '/sales-orders/:id/packing-slip': packedOrder.id,
-      'stock-exceptions': (await manager.get('/stock-exceptions?kind=approval'))
-        .data[0].id,
-      'stock-txns': unapprovedReceipt.id,
+      'stock-exceptions': (
+        await manager.get('/stock-exceptions?kind=approval')
+      ).data.find(({txnId}) => txnId === heldAdjustment.id).id,
+      'stock-txns': heldAdjustment.id,
       suppliers: supplierId,
       'transfer-orders': transferOrder.id,
       users: sharedRecords.user.id,

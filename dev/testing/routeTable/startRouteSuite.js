@@ -43,7 +43,11 @@ export async function startRouteSuite() {
         },
       );
     return createWarehouseRecords(
-      {manager: await signIn('manager'), sales: await signIn('sales')},
+      {
+        manager: await signIn('manager'),
+        sales: await signIn('sales'),
+        operator: await signIn('operator'),
+      },
       sharedRecords,
       label,
     );

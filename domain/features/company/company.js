@@ -7,7 +7,7 @@ import {
   makeOptional,
   nameField,
 } from '../../common/fields.js';
-import {ROLES} from '../../common/roles.js';
+import {additionalRolesField, ROLES} from '../../common/roles.js';
 import {
   CONTACT_FIELDS,
   EMAILS_SHIPMENTS_FIELD,
@@ -73,6 +73,7 @@ export const userRecord = defineRecord({
     email: {schema: emailField},
     name: {schema: makeOptional(nameField)},
     role: {schema: z.enum(ROLES)},
+    additionalRoles: {schema: additionalRolesField, type: 'jsonList'},
     warehouseId: {schema: idField.optional()},
     warehouseName: {lookup: ['warehouseId', 'warehouses', 'name']},
     active: {schema: z.boolean().optional(), type: 'boolean'},

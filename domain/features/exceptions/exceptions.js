@@ -1,6 +1,8 @@
 import {defineRecord} from '../../common/defineRecord.js';
 import {defineErrors} from '../../common/errors.js';
+import {hasPermission} from '../../common/roles.js';
 import {createUserNameLookup} from '../../common/users.js';
+import {getDecisionError} from '../inventory/approvalThreshold.js';
 
 export const EXCEPTION_STATUSES = ['open', 'resolved'];
 
@@ -30,6 +32,25 @@ export function listExceptionActions({kind, status, details}) {
         action => action !== 'post' || details.transaction,
       )
     : [];
+}
+
+/** The kinds that a count resolves, and that a supervisor may therefore review. */
+export const COUNT_EXCEPTION_KINDS = ['recount', 'shortPick'];
+
+/** `storedTransaction` is that of an `approval`. */
+export function canResolveException(
+  user,
+  {kind, warehouseId},
+  storedTransaction,
+) {
+  return (
+    hasPermission(user, 'manage') ||
+    (kind === 'approval'
+      ? !getDecisionError(user, storedTransaction)
+      : COUNT_EXCEPTION_KINDS.includes(kind) &&
+        hasPermission(user, 'supervise') &&
+        warehouseId === user.warehouseId)
+  );
 }
 
 /** Something that needs a manager. Its subject is a transaction and, where given, an order or a lot. */

@@ -1,11 +1,16 @@
 import {z} from 'zod';
 import {defineErrors} from '../../common/errors.js';
 import {idField, nameField} from '../../common/fields.js';
-import {hasPermission, ROLES} from '../../common/roles.js';
+import {
+  additionalRolesField,
+  hasPermission,
+  ROLES,
+} from '../../common/roles.js';
 
 export const apiKeyInputSchema = z.object({
   name: nameField,
   role: z.enum(ROLES),
+  additionalRoles: additionalRolesField,
   warehouseId: idField.optional(),
 });
 

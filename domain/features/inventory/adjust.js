@@ -45,7 +45,8 @@ export default {
       posting.category = 'opening';
     }
     for (const line of lines) {
-      if (line.unitCost !== undefined) {
+      // The author's permission was checked before the transaction was held.
+      if (line.unitCost !== undefined && !posting.isApproved) {
         assertPermission(posting.user, 'viewCosts');
       }
       posting.assertManualBin(line.fromBinId ?? line.toBinId);

@@ -45,7 +45,11 @@ export function getOpportunityAmount({lines, amount}) {
 }
 
 export function hasOpportunityAccess(user, ownerId) {
-  return ownerId === user.id || hasPermission(user, 'manage');
+  return (
+    ownerId === user.id ||
+    hasPermission(user, 'manage') ||
+    Boolean(user.isAuditing)
+  );
 }
 
 export function assertOpportunityAccess(user, {ownerId}) {

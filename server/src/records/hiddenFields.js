@@ -1,7 +1,10 @@
+import {getRoleKey} from '@aisleworks/domain/common/roles.js';
 import {getHiddenFields} from '@aisleworks/domain/records.js';
 import {isPlainObject, memoize} from 'es-toolkit';
 
-const getHiddenFieldSet = memoize(role => new Set(getHiddenFields({role})));
+const getHiddenFieldSet = memoize(user => new Set(getHiddenFields(user)), {
+  getCacheKey: getRoleKey,
+});
 
 function omitFieldsDeep(value, hiddenFields) {
   if (Array.isArray(value)) {
@@ -21,6 +24,6 @@ function omitFieldsDeep(value, hiddenFields) {
 
 /** Returns `value` without the costs and prices that `user` may not see. */
 export function omitHiddenFields(user, value) {
-  const hiddenFields = getHiddenFieldSet(user.role);
+  const hiddenFields = getHiddenFieldSet(user);
   return hiddenFields.size > 0 ? omitFieldsDeep(value, hiddenFields) : value;
 }

@@ -35,6 +35,7 @@ const PURCHASE_ORDERS = {
   kind: 'purchaseOrders',
   table: 'purchase_orders',
   statuses: ['draft', ...OPEN_PURCHASE_ORDER_STATUSES],
+  permission: 'purchase',
 };
 const WORK_ORDERS = {
   kind: 'workOrders',

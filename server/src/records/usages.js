@@ -1,4 +1,7 @@
-import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {
+  canSpanWarehouses,
+  hasReadPermission,
+} from '@aisleworks/domain/common/roles.js';
 import {z} from 'zod';
 import {queryInChunks} from '../database/bulk.js';
 
@@ -29,12 +32,12 @@ function selectUsageRows(db, usage, ids) {
 }
 
 async function listNames(db, user, usage, id) {
-  const {nameColumn = 'number', permission = 'manage'} = usage;
-  if (!hasPermission(user, permission)) {
+  const {nameColumn = 'number', permission = 'audit'} = usage;
+  if (!hasReadPermission(user, permission)) {
     return [];
   }
   const rows = await selectUsageRows(db, usage, [id])
-    .where(hasPermission(user, 'manage') ? {} : {warehouseId: user.warehouseId})
+    .where(canSpanWarehouses(user) ? {} : {warehouseId: user.warehouseId})
     .distinct(db.raw(`${nameColumn} AS usageName`))
     .orderBy('usageName')
     .limit(MAX_NAME_COUNT);

@@ -31,7 +31,7 @@ import useSelection from './useSelection.js';
  *   a `permission`. commonFilters.js has those that lists share.
  * - A record opens `getRoute(record)`, which is `[screen, params]`, or calls `onRowPress(record)`.
  * - `renderRecord(record)` replaces the card that the columns give.
- * - `createAction` is `{label, onPress}`; `footer` adds other buttons, and `header` precedes the records.
+ * - `createAction` is `{label, onPress}`, for users with `createPermission`; `footer` adds other buttons, and `header` precedes the records.
  * - `describeCount({count, qty})` names the number of records. Rows can be selected when a module fills the
  *   slot `<screen>BulkActions`.
  * - `getTotals(firstPage, params)` replaces the request for totals. `renderButtons` takes the same, and adds to `footer`.
@@ -60,7 +60,8 @@ export default function RecordListScreen({
   onRowPress,
   renderRecord,
   describeCount,
-  createAction,
+  createAction: declaredCreateAction,
+  createPermission = 'lookup',
   header,
   footer,
   empty,
@@ -120,6 +121,7 @@ export default function RecordListScreen({
     icon: 'magnify',
     title: t('noMatches'),
   };
+  const createAction = isPermitted(createPermission) && declaredCreateAction;
   const actions = (createAction || footer || renderButtons) && (
     <>
       {footer}

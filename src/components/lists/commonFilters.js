@@ -61,7 +61,7 @@ export function createCustomerFilter() {
     name: 'customerId',
     label: i18n.t('fields.customerName'),
     url: '/customers',
-    permission: 'editCustomers',
+    permission: 'viewCustomers',
   };
 }
 
@@ -70,7 +70,7 @@ export function createSupplierFilter(name = 'supplierId') {
     name,
     label: i18n.t('fields.supplierName'),
     url: '/suppliers',
-    permission: 'manage',
+    permission: 'viewPurchasing',
   };
 }
 
@@ -79,7 +79,7 @@ export function createUserFilter(name, label) {
     name,
     label,
     url: '/users',
-    permission: 'manage',
+    permission: 'viewSupervision',
     buildOption: user => ({label: getUserName(user)}),
   };
 }

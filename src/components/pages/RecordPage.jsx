@@ -1,6 +1,7 @@
 import {createContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import useLayout from '../../hooks/session/useLayout.js';
+import useSession from '../../hooks/session/useSession.js';
 import Card from '../base/Card.jsx';
 import FigureStrip from '../layout/FigureStrip.jsx';
 import Screen from '../layout/Screen.jsx';
@@ -18,7 +19,7 @@ export const PageSectionsContext = createContext(null);
  *   `badge` and `stages` (StageTrack's props).
  * - `details`, `totals` and `links`: KeyValueRows and RecordLinkRows. `figures`: FigureStrip's values.
  * - `renderPhoneSummary(rows)` replaces the summary and the figures on a phone.
- * - `actions`: its next steps, pinned on a phone. `secondaryActions`: a ButtonRow.
+ * - `actions`: its next steps, pinned on a phone, for users with `actionPermission`. `secondaryActions`: a ButtonRow.
  * - `children`: one PageLines, and any dialogs. `notices` come first and `sections` last.
  * - `scanProps`: see useScanPanel.
  *
@@ -35,6 +36,7 @@ export default function RecordPage({
   figures,
   renderPhoneSummary,
   actions,
+  actionPermission = 'lookup',
   secondaryActions,
   notices,
   sections,
@@ -43,6 +45,7 @@ export default function RecordPage({
   ...screenProps
 }) {
   const {isWide} = useLayout();
+  const {isPermitted} = useSession();
   const scanPanel = useScanPanel(scanProps);
   const rows = (
     <>
@@ -87,7 +90,7 @@ export default function RecordPage({
       summary={
         secondaryActions && <View style={styles.fill}>{secondaryActions}</View>
       }
-      footer={actions}
+      footer={isPermitted(actionPermission) && actions}
       {...screenProps}>
       {!hasList && header}
       <PageSectionsContext value={{header, footer: sections}}>

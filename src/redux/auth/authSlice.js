@@ -1,3 +1,4 @@
+import {getRoleKey, hasPermission} from '@aisleworks/domain/common/roles.js';
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 
 const authSlice = createSlice({
@@ -18,7 +19,7 @@ const authSlice = createSlice({
       const keepsWarehouse =
         state.hasExpired &&
         state.user.id === user.id &&
-        user.role === 'manager';
+        hasPermission(user, 'audit');
       Object.assign(state, {
         serverUrl,
         token,
@@ -43,7 +44,7 @@ const authSlice = createSlice({
     },
     updateUser(state, {payload: user}) {
       state.user = user;
-      if (user.role !== 'manager') {
+      if (!hasPermission(user, 'audit')) {
         state.selectedWarehouseId = null;
       }
     },
@@ -71,7 +72,11 @@ export const selectUser = createSelector(
 /** Identifies the replica that the session needs. */
 export function selectReplicaScope(state) {
   const user = selectUser(state);
-  return [state.auth.serverUrl, user?.warehouseId, user?.role].join('|');
+  return [
+    state.auth.serverUrl,
+    user?.warehouseId,
+    user && getRoleKey(user),
+  ].join('|');
 }
 
 /** Identifies the user and replica of the current or expired session. It is null after a sign-out. */

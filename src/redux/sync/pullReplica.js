@@ -14,7 +14,14 @@ import {sendRequest} from '../requests.js';
 import {updateSyncStatus} from '../syncSlice.js';
 import {getEntryChanges} from './interpretResults.js';
 
-const USER_FIELDS = ['id', 'email', 'name', 'role', 'warehouseId'];
+const USER_FIELDS = [
+  'id',
+  'email',
+  'name',
+  'role',
+  'additionalRoles',
+  'warehouseId',
+];
 
 /** Reads pages until the server has no more. Only all of them together are a consistent state. */
 async function downloadPages({dispatch, readClock}, session, request) {

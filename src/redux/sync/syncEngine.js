@@ -18,7 +18,7 @@ async function runSyncCycle({dispatch, getState}, replica) {
   if (
     !token &&
     replica.getSnapshot().scope &&
-    (!user || hasPermission(user, 'editCustomers'))
+    (!user || hasPermission(user, 'viewCustomers'))
   ) {
     await replica.clearRecords();
   }

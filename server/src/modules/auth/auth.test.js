@@ -73,6 +73,7 @@ test('a mailed code signs in once, whatever the case of the address', async () =
     email,
     name: null,
     role: 'operator',
+    additionalRoles: [],
     warehouseId: backend.warehouseId,
   });
   assert.equal((await sendWithToken(token)).status, 200);

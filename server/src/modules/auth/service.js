@@ -2,7 +2,7 @@ import {randomInt, randomUUID} from 'node:crypto';
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {sendMonitoredMail} from './mailStatus.js';
 import {consumeRateLimit} from './rateLimits.js';
-import {hashSecret, issueToken} from './tokens.js';
+import {hashSecret, issueToken, readSessionUser} from './tokens.js';
 
 const CODE_LENGTH = 8;
 const CODE_VALIDITY_MINUTES = 10;
@@ -19,7 +19,7 @@ export async function assertIpWithinLimit(trx, ip) {
 function findActiveUser(db, email) {
   return db('users')
     .where({email, active: true})
-    .first('id', 'email', 'name', 'role', 'warehouseId');
+    .first('id', 'email', 'name', 'role', 'additionalRoles', 'warehouseId');
 }
 
 /** Replaces the address's code and returns the new one, or null for an unknown or limited address. */
@@ -75,5 +75,5 @@ export async function redeemSignInCode(trx, {email, code}) {
     return null;
   }
   await trx('sign_in_codes').where({email}).delete();
-  return {token: await issueToken(trx, user.id), user};
+  return {token: await issueToken(trx, user.id), user: readSessionUser(user)};
 }

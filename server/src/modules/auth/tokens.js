@@ -1,6 +1,7 @@
 import {hash, randomBytes} from 'node:crypto';
 import {createBatchLoader} from '../../database/batching.js';
 import {runSql} from '../../database/runSql.js';
+import {readRow} from '../../records/rows.js';
 
 const TOKEN_IDLE_TIMEOUT_MS = 30 * 24 * 3_600_000;
 const TOKEN_MAX_AGE_MS = 90 * 24 * 3_600_000;
@@ -21,10 +22,15 @@ export async function issueToken(trx, userId, {lastUsedAt = new Date()} = {}) {
   return token;
 }
 
+/** Converts columns of `users` to the user of a session. */
+export function readSessionUser(row) {
+  return readRow(row, {additionalRoles: 'jsonList'});
+}
+
 async function findTokenUsers(db, tokenHashes) {
   const rows = await runSql(
     db,
-    `SELECT tokenHash, auth_tokens.createdAt, lastUsedAt, users.id, kind, email, name, role, warehouseId
+    `SELECT tokenHash, auth_tokens.createdAt, lastUsedAt, users.id, kind, email, name, role, additionalRoles, warehouseId
      FROM auth_tokens JOIN users ON users.id = userId WHERE tokenHash IN (?) AND active`,
     [tokenHashes],
   );
@@ -56,7 +62,7 @@ export function createAuthenticator(db) {
         .where({tokenHash})
         .update({lastUsedAt: new Date()});
     }
-    return user;
+    return readSessionUser(user);
   };
 }
 

@@ -60,13 +60,13 @@ const ACTIONS = {
   },
   assign: {
     summary: 'Keep a pick batch for one picker',
-    permission: 'manage',
+    permission: 'supervise',
     body: z.object({assigneeId: idField.nullable()}),
     run: assignBatch,
   },
   cancel: {
     summary: 'Cancel a pick batch, but not its orders',
-    permission: 'manage',
+    permission: 'supervise',
     run: cancelBatch,
   },
 };
@@ -90,7 +90,7 @@ export default function registerBatchRoutes(app) {
   });
 
   app.get('/pick-batches/summary', {
-    config: {permission: 'manage'},
+    config: {permission: 'supervise'},
     schema: {
       summary:
         'Read the figures of the open batches and of those completed today',
@@ -102,7 +102,7 @@ export default function registerBatchRoutes(app) {
   });
 
   app.post('/pick-batches/plan', {
-    config: {permission: 'manage'},
+    config: {permission: 'supervise'},
     schema: {
       summary:
         'Create pick batches for the open orders that have reserved stock',

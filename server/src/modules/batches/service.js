@@ -88,7 +88,7 @@ export async function releaseBatch(trx, user, locked, {deviceId}) {
     if (deviceId) {
       return;
     }
-    assertPermission(user, 'manage');
+    assertPermission(user, 'supervise');
   }
   assertStatus(batch, OPEN_BATCH_STATUSES);
   await updateBatch(trx, user, locked, {

@@ -43,7 +43,7 @@ export const DOCUMENT_TYPES = {
   purchaseOrder: {
     label: 'purchase order',
     path: '/purchase-orders/:id/pdf',
-    permission: 'manage',
+    permission: 'purchase',
     repository: purchaseOrderRepository,
     buildContent: buildPurchaseOrderDocument,
     email: {

@@ -1,5 +1,8 @@
 import {foldCase} from '@aisleworks/domain/common/codes.js';
-import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {
+  canSpanWarehouses,
+  hasReadPermission,
+} from '@aisleworks/domain/common/roles.js';
 import {transferOrderRecord} from '@aisleworks/domain/features/transfers/transferOrders.js';
 import {whereInWarehouse} from '../../records/recordWarehouses.js';
 
@@ -37,14 +40,14 @@ export async function findDocumentsByNumber(db, user, number) {
 
   const results = await Promise.all(
     NUMBERED_RECORDS.filter(({permission}) =>
-      hasPermission(user, permission),
+      hasReadPermission(user, permission),
     ).map(async definition => {
       const {collection, table} = definition;
       const rows = await db(table)
         .select('id', 'number', 'status')
         .where(
           filter =>
-            hasPermission(user, 'manage') ||
+            canSpanWarehouses(user) ||
             whereInWarehouse(filter, definition, user.warehouseId),
         )
         .where(

@@ -1,3 +1,5 @@
+import {whereListedFor} from './repository.js';
+
 export default Object.entries({
   exceptions: {},
   approvals: {kind: 'approval'},
@@ -5,6 +7,8 @@ export default Object.entries({
 }).map(([name, conditions]) => ({
   name,
   permission: 'supervise',
-  selectRows: (db, {warehouseId}) =>
-    db('stock_exceptions').where({warehouseId, status: 'open', ...conditions}),
+  selectRows: (db, user) =>
+    db('stock_exceptions')
+      .where({warehouseId: user.warehouseId, status: 'open', ...conditions})
+      .modify(whereListedFor, user),
 }));

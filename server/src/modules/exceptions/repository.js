@@ -1,7 +1,13 @@
-import {exceptionRecord} from '@aisleworks/domain/features/exceptions/exceptions.js';
+import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {
+  COUNT_EXCEPTION_KINDS,
+  exceptionRecord,
+} from '@aisleworks/domain/features/exceptions/exceptions.js';
+import {THRESHOLD_TYPES} from '@aisleworks/domain/features/inventory/approvalThreshold.js';
 import Repository from '../../records/Repository.js';
 import {saveRecords} from '../../records/saveRecords.js';
 import {deleteBinCounts} from '../ledger/queries/binCounts.js';
+import {selectTransactionOfTypes} from '../ledger/queries/subqueries.js';
 
 const isRefusedApproval = ({kind, resolution}) =>
   kind === 'approval' && ['decline', 'discard'].includes(resolution);
@@ -30,4 +36,25 @@ export async function resolveExceptions(trx, user, conditions, resolution) {
       user,
     })),
   );
+}
+
+/** Restricts a supervisor's `query` to the exceptions that concern counts and adjustments. */
+export function whereListedFor(query, user) {
+  if (!hasPermission(user, 'audit')) {
+    query.where(condition =>
+      condition
+        .whereIn('kind', COUNT_EXCEPTION_KINDS)
+        .orWhere(approval =>
+          approval
+            .where({kind: 'approval'})
+            .whereExists(transactions =>
+              selectTransactionOfTypes(
+                transactions,
+                'stock_exceptions.txnId',
+                THRESHOLD_TYPES,
+              ),
+            ),
+        ),
+    );
+  }
 }

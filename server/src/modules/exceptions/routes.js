@@ -21,7 +21,7 @@ import {
   idParamsSchema,
   registerRecordRoutes,
 } from '../../records/recordRoutes.js';
-import {exceptionRepository} from './repository.js';
+import {exceptionRepository, whereListedFor} from './repository.js';
 import {presentExceptions, resolveException} from './service.js';
 
 const KINDS = Object.keys(EXCEPTION_ACTIONS);
@@ -51,8 +51,11 @@ export default function registerExceptionRoutes(app) {
       ...filterShape,
       status: z.enum(EXCEPTION_STATUSES).default('open'),
     },
-    applyFilters: (query, filters) =>
-      applyFilters(query.where({status: filters.status}), filters),
+    applyFilters: (query, filters, user) =>
+      applyFilters(
+        query.where({status: filters.status}).modify(whereListedFor, user),
+        filters,
+      ),
     presentRecords: presentExceptions,
   });
 

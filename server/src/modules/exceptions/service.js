@@ -1,4 +1,7 @@
+import {createError} from '@aisleworks/domain/common/errors.js';
+import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {
+  canResolveException,
   createExceptionError,
   listExceptionActions,
 } from '@aisleworks/domain/features/exceptions/exceptions.js';
@@ -70,6 +73,11 @@ export async function resolveException(trx, user, id, body) {
     return exception.status === 'open';
   }
   const exception = await exceptionRepository.getById(trx, id);
+  resolveWarehouseId(user, exception.warehouseId);
+  // An approval is checked under the lock of its transaction.
+  if (exception.kind !== 'approval' && !canResolveException(user, exception)) {
+    throw createError('MANAGER_ONLY');
+  }
   if (checkOpen(exception)) {
     await ACTIONS[action](trx, user, exception, body);
     // The exception is locked last, as a posting locks it, and may have been resolved meanwhile.
@@ -94,7 +102,9 @@ export async function presentExceptions(db, user, exceptions) {
     return {
       ...exception,
       details: omit(details, ['transaction', 'lines', 'balanceIds']),
-      actions: listExceptionActions(exception),
+      actions: canResolveException(user, exception, storedTransaction)
+        ? listExceptionActions(exception)
+        : [],
       refNumber: numbersById.get(refId) ?? details.refNumber ?? null,
       transaction: storedTransaction
         ? omit(presentTransaction(storedTransaction), ['transaction'])

@@ -1,4 +1,4 @@
-import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {hasReadPermission} from '@aisleworks/domain/common/roles.js';
 import {z} from 'zod';
 import {loadModuleExports} from '../../loadModules.js';
 import {loadWarehouseScope} from '../warehouses/scope.js';
@@ -25,7 +25,7 @@ export default async function registerWorkCountRoutes(app) {
     async handler({user}) {
       const {today} = await loadWarehouseScope(db, user);
       const permittedCounters = counters.filter(counter =>
-        hasPermission(user, counter.permission),
+        hasReadPermission(user, counter.permission),
       );
       return Object.fromEntries(
         await Promise.all(

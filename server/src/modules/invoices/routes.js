@@ -1,5 +1,5 @@
 import {idField} from '@aisleworks/domain/common/fields.js';
-import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {canSpanWarehouses} from '@aisleworks/domain/common/roles.js';
 import {creditNoteInputSchema} from '@aisleworks/domain/features/invoices/creditNotes.js';
 import {INVOICE_KINDS} from '@aisleworks/domain/features/invoices/invoices.js';
 import {z} from 'zod';
@@ -44,7 +44,7 @@ export default function registerInvoiceRoutes(app) {
       ...createDateFilters('due', 'dueDate'),
     }),
     spansWarehouses: (user, {warehouseId, customerId, sourceId, exportId}) =>
-      hasPermission(user, 'manage') &&
+      canSpanWarehouses(user) &&
       Boolean(sourceId || exportId || (customerId && !warehouseId)),
     presentRecords: (db, user, invoices) => presentInvoices(db, invoices),
   });

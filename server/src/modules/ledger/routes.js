@@ -45,7 +45,7 @@ export default function registerLedgerRoutes(app) {
   });
 
   app.get('/stock-txns', {
-    config: {permission: 'manage'},
+    config: {permission: 'audit'},
     schema: {
       summary: 'List stock transactions; status=held lists the approvals',
       querystring: warehousePageQuerySchema.extend({
@@ -64,7 +64,7 @@ export default function registerLedgerRoutes(app) {
   });
 
   app.get('/stock-txns/:id', {
-    config: {permission: 'manage'},
+    config: {permission: 'audit'},
     schema: {
       summary: 'Read one stock transaction with its ledger entries',
       params: idParamsSchema,

@@ -2,7 +2,7 @@ import {LOT_FILTERS} from './repository.js';
 
 export default ['expiring', 'held'].map(filter => ({
   name: `${filter}Lots`,
-  permission: 'manage',
+  permission: 'audit',
   selectRows: (db, {warehouseId}, today) =>
     db('lots')
       .select('itemId')

@@ -13,6 +13,7 @@ import {lotSchema} from './schemas.js';
 import {setExpiryDate, setHolds} from './service.js';
 import {addLotSpellingHook} from './spelling.js';
 
+const readConfig = {permission: 'audit'};
 const config = {permission: 'manage'};
 
 const HOLD_ROUTES = [
@@ -28,10 +29,10 @@ export default function registerLotRoutes(app) {
   const {db} = app;
   addLotSpellingHook(app);
 
-  app.get('/lots', defineWarehouseListRoute(db, {...config, ...LOT_LIST}));
+  app.get('/lots', defineWarehouseListRoute(db, {...readConfig, ...LOT_LIST}));
 
   app.get('/lots/history', {
-    config,
+    config: readConfig,
     schema: {
       summary: 'List the movements, holds and rentals of a lot or serial',
       querystring: pageQuerySchema.extend(lotKeySchema.shape),

@@ -36,6 +36,7 @@ const REPORTS = {
     summary: 'Count the items of the planning list',
     resultSchema: schemas.shortagesSchema,
     readReport: countShortages,
+    permission: 'viewPurchasing',
   },
   '/overview/quotes': {
     summary: 'Count and total open quotes by status',
@@ -74,7 +75,7 @@ const LISTS = {
 export default function registerOverviewRoutes(app) {
   const {db} = app;
   for (const [url, list] of Object.entries(LISTS)) {
-    app.get(url, defineWarehouseListRoute(db, {...list, permission: 'manage'}));
+    app.get(url, defineWarehouseListRoute(db, {...list, permission: 'audit'}));
   }
 
   for (const [url, report] of Object.entries(REPORTS)) {
@@ -83,9 +84,10 @@ export default function registerOverviewRoutes(app) {
       querystring = z.object({}),
       resultSchema,
       readReport,
+      permission = 'audit',
     } = report;
     app.get(url, {
-      config: {permission: 'manage'},
+      config: {permission},
       schema: {
         summary,
         querystring: querystring.safeExtend({warehouseId: idField.optional()}),

@@ -52,5 +52,10 @@ export default function registerPartnerRoutes(app) {
     'editCustomers',
     CUSTOMER_USAGES,
   );
-  registerPartnerCollection(app, supplierRepository, 'manage', SUPPLIER_USAGES);
+  registerPartnerCollection(
+    app,
+    supplierRepository,
+    'purchase',
+    SUPPLIER_USAGES,
+  );
 }

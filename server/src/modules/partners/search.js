@@ -11,7 +11,7 @@ export default [
   }),
   createSearchSource({
     repository: supplierRepository,
-    permission: 'manage',
+    permission: 'purchase',
     columns,
   }),
 ];

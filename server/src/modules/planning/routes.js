@@ -28,7 +28,7 @@ import {
 import {refreshShortItems} from './shortItems.js';
 import {orderSuggestedTransfers} from './transfers.js';
 
-const config = {permission: 'manage'};
+const config = {permission: 'purchase'};
 const scopeShape = {warehouseId: idField.optional()};
 
 export default function registerPlanningRoutes(app) {

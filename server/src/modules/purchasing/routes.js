@@ -53,7 +53,7 @@ export default function registerPurchaseOrderRoutes(app) {
     path: '/purchase-orders',
     repository: purchaseOrderRepository,
     readPermission: 'receive',
-    writePermission: 'manage',
+    writePermission: 'purchase',
     inputSchema: purchaseOrderInputSchema,
     recordSchema: createRecordSchema(purchaseOrderInputSchema, {
       status: z.enum(PURCHASE_ORDER_STATUSES),

@@ -9,7 +9,7 @@ export default function registerPickFaceRoutes(app) {
   registerRecordRoutes(app, {
     path: '/pick-faces',
     repository: pickFaceRepository,
-    readPermission: 'manage',
+    readPermission: 'audit',
     writePermission: 'manage',
     inputSchema: pickFaceInputSchema,
     filterShape: {binId: idField.optional(), itemId: idField.optional()},

@@ -65,7 +65,7 @@ export function defineReportRoute(
 
   const createLoader = readRows => async (user, query) => {
     if (query.allWarehouses) {
-      assertPermission(user, 'manage');
+      assertPermission(user, 'audit');
     }
     const scope = await loadWarehouseScope(db, user, query.warehouseId);
     const {to = scope.today, from = getLastTwelveMonths(to).from} = query;

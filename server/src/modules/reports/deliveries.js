@@ -103,7 +103,7 @@ const createLineSelector = keySql => (db, filters) => {
 export const SUPPLIER_REPORT = {
   summary:
     'Report the purchase order lines due in a period that arrived on time',
-  permission: 'manage',
+  permission: 'purchase',
   filterShape: {...LINE_FILTERS.filterShape, ...WAREHOUSE_SCOPE_SHAPE},
   sums: Object.keys(LINE_SUMS),
   ratios: ['onTimePct', 'inFullPct'],

@@ -1,4 +1,4 @@
-import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {hasReadPermission} from '@aisleworks/domain/common/roles.js';
 import {
   createTextMatcher,
   RANKS,
@@ -77,7 +77,7 @@ async function searchKind(db, user, sources, {search, limit}) {
 /** Returns up to `query.limit` results of each kind that `user` may see, best matches first. */
 export async function searchRecords(db, user, sources, query) {
   const sourcesByKind = groupBy(
-    sources.filter(source => hasPermission(user, source.permission)),
+    sources.filter(source => hasReadPermission(user, source.permission)),
     source => source.kind,
   );
   const resultLists = await Promise.all(

@@ -1,5 +1,8 @@
 import {PROTOCOL_VERSION} from '@aisleworks/domain/common/protocol.js';
-import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {
+  getRoleKey,
+  hasReadPermission,
+} from '@aisleworks/domain/common/roles.js';
 import {REPLICA_FORMAT_VERSION} from '@aisleworks/domain/records.js';
 import {z} from 'zod';
 import {runInSnapshot} from '../../database/connection.js';
@@ -156,8 +159,14 @@ async function readTransactionResults(trx, user, transactionIds) {
 export async function readSyncPage(db, user, {cursor, transactionIds = []}) {
   const sources = SOURCE_FACTORIES.map(createSource =>
     createSource(user),
-  ).filter(({definition}) => hasPermission(user, definition.replicaPermission));
-  const scope = [REPLICA_FORMAT_VERSION, user.warehouseId, user.role].join();
+  ).filter(({definition}) =>
+    hasReadPermission(user, definition.replicaPermission),
+  );
+  const scope = [
+    REPLICA_FORMAT_VERSION,
+    user.warehouseId,
+    getRoleKey(user),
+  ].join();
   const previousPosition = cursor
     ? decodeCursor(cursor, positionSchema.nullable().catch(null))
     : null;

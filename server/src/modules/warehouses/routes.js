@@ -10,7 +10,7 @@ export default function registerWarehouseRoutes(app) {
   registerRecordRoutes(app, {
     path: '/warehouses',
     repository: warehouseRepository,
-    readPermission: 'manage',
+    readPermission: 'audit',
     writePermission: 'manage',
     inputSchema: warehouseInputSchema,
     createRecord: createWarehouse,

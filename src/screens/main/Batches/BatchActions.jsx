@@ -7,6 +7,7 @@ import PdfButton from '../../../components/records/PdfButton.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import useWrite from '../../../hooks/records/useWrite.js';
 import useSession from '../../../hooks/session/useSession.js';
+import {describeRoles} from '../../../utils/describeRoles.js';
 import {joinDetails} from '../../../utils/format.js';
 
 function AssignButton({batch}) {
@@ -29,14 +30,11 @@ function AssignButton({batch}) {
         <ChoiceDialog
           title={t('assign.title', {number: batch.number})}
           url="/users"
-          params={{role: 'operator,manager', active: true}}
+          params={{role: 'operator,supervisor,manager', active: true}}
           value={batch.assigneeId}
           buildOption={user => ({
             label: getUserName(user),
-            description: joinDetails(
-              t(`common:roles.${user.role}`),
-              user.warehouseName,
-            ),
+            description: joinDetails(describeRoles(user), user.warehouseName),
           })}
           onChoose={({value: assigneeId}) =>
             runWrite({
@@ -51,7 +49,7 @@ function AssignButton({batch}) {
   );
 }
 
-/** What a manager can do with an open batch. */
+/** What a supervisor can do with an open batch. */
 export default function BatchActions({batch}) {
   const {t} = useTranslation('batches');
   const {id, number, status, assigneeId, pickerName} = batch;

@@ -4,6 +4,7 @@ import AppButton from '../../../components/base/AppButton.jsx';
 import ButtonRow from '../../../components/base/ButtonRow.jsx';
 import EmptyState from '../../../components/base/EmptyState.jsx';
 import FilterChips from '../../../components/base/FilterChips.jsx';
+import Permitted from '../../../components/base/Permitted.jsx';
 import QueryStatus from '../../../components/base/QueryStatus.jsx';
 import Columns from '../../../components/layout/Columns.jsx';
 import FigureStrip from '../../../components/layout/FigureStrip.jsx';
@@ -87,7 +88,9 @@ export default function BatchListScreen({navigation, route}) {
   const setupButtons = (
     <>
       <ModuleSlot name="toteActions" />
-      <LimitsButton />
+      <Permitted permission="manage">
+        <LimitsButton />
+      </Permitted>
     </>
   );
 

@@ -9,7 +9,7 @@ const LIST_ENTRY = {
   label: 'batches:title',
   icon: 'map-marker-path',
   screen: 'PickBatches',
-  permission: 'manage',
+  permission: 'supervise',
 };
 
 export default {
@@ -20,11 +20,11 @@ export default {
       permission: 'fulfil',
       fallbackScreen: 'Pick',
     },
-    {name: 'PickBatches', component: BatchListScreen, permission: 'manage'},
+    {name: 'PickBatches', component: BatchListScreen, permission: 'supervise'},
     {
       name: 'Batch',
       component: BatchScreen,
-      permission: 'manage',
+      permission: 'supervise',
       fallbackScreen: 'PickBatches',
     },
   ],
@@ -49,5 +49,5 @@ export default {
   ],
   pickListHeader: [{component: OwnBatches, permission: 'fulfil'}],
   pickListActions: [{component: NextBatchButton, permission: 'fulfil'}],
-  SalesOrdersBulkActions: [{component: PlanButton, permission: 'manage'}],
+  SalesOrdersBulkActions: [{component: PlanButton, permission: 'supervise'}],
 };

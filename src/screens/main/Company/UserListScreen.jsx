@@ -7,6 +7,7 @@ import {
   getValueLabels,
 } from '../../../components/lists/columns.jsx';
 import {createChoiceFilter} from '../../../components/lists/commonFilters.js';
+import {describeRoles} from '../../../utils/describeRoles.js';
 import MasterListScreen from '../Manage/MasterListScreen.jsx';
 
 export default function UserListScreen() {
@@ -32,7 +33,7 @@ export default function UserListScreen() {
     children: (
       <KeyValueRow
         label={account.warehouseName}
-        value={t(`roles.${account.role}`)}
+        value={describeRoles(account)}
       />
     ),
   });
@@ -43,7 +44,7 @@ export default function UserListScreen() {
       columns={[
         {name: 'email', type: 'code', width: 240, isSortable: true},
         {name: 'name', isSortable: true},
-        roleColumn,
+        {...roleColumn, width: 240, render: describeRoles},
         {name: 'warehouseName', isSortable: true, isSecondary: true},
         activeColumn,
         createCreatedAtColumn(),

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
 import ButtonRow from '../../../components/base/ButtonRow.jsx';
+import Permitted from '../../../components/base/Permitted.jsx';
 import QueryTable from '../../../components/pages/QueryTable.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import useResource from '../../../hooks/records/useResource.js';
@@ -42,16 +43,18 @@ export default function ClassTable() {
       footer={
         <>
           <AppText variant="caption">{t('hint')}</AppText>
-          <ButtonRow>
-            <WriteButton
-              isCompact
-              variant="outline"
-              icon="refresh"
-              label={t('refresh')}
-              request={{url: '/count-classes/refresh'}}
-              successMessage={t('refreshed')}
-            />
-          </ButtonRow>
+          <Permitted permission="supervise">
+            <ButtonRow>
+              <WriteButton
+                isCompact
+                variant="outline"
+                icon="refresh"
+                label={t('refresh')}
+                request={{url: '/count-classes/refresh'}}
+                successMessage={t('refreshed')}
+              />
+            </ButtonRow>
+          </Permitted>
         </>
       }
     />

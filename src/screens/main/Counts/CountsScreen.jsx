@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import ButtonRow from '../../../components/base/ButtonRow.jsx';
 import FilterChips from '../../../components/base/FilterChips.jsx';
+import Permitted from '../../../components/base/Permitted.jsx';
 import Columns from '../../../components/layout/Columns.jsx';
 import FigureStrip from '../../../components/layout/FigureStrip.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
@@ -81,12 +82,14 @@ export default function CountsScreen({navigation}) {
       footer={
         <>
           {isWide && settingsButtons}
-          <AppButton
-            icon="plus"
-            label={t('programmes.start')}
-            disabled={!isOnline}
-            onPress={() => navigation.navigate('CountProgrammeForm')}
-          />
+          <Permitted permission="supervise">
+            <AppButton
+              icon="plus"
+              label={t('programmes.start')}
+              disabled={!isOnline}
+              onPress={() => navigation.navigate('CountProgrammeForm')}
+            />
+          </Permitted>
         </>
       }>
       <FigureStrip
@@ -94,7 +97,9 @@ export default function CountsScreen({navigation}) {
           [
             t('figures.due'),
             listDueBins(state, today).length,
-            () => navigation.navigate('CountsDue'),
+            isPermitted('moveStock')
+              ? () => navigation.navigate('CountsDue')
+              : undefined,
           ],
           [
             t('figures.approvals'),

@@ -6,7 +6,7 @@ import CountSettingsScreen from './CountSettingsScreen.jsx';
 import CountsScreen from './CountsScreen.jsx';
 import ItemClassListScreen from './ItemClassListScreen.jsx';
 
-const permission = 'supervise';
+const permission = 'viewSupervision';
 
 const officeEntry = {
   label: 'counts:title',
@@ -23,7 +23,7 @@ export default {
       {
         name: 'CountProgrammeForm',
         component: CountProgrammeFormScreen,
-        permission,
+        permission: 'supervise',
       },
       {name: 'ItemClasses', component: ItemClassListScreen, permission},
       {

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import Permitted from '../../../components/base/Permitted.jsx';
 import PdfButton from '../../../components/records/PdfButton.jsx';
 import EmailButton from './EmailButton.jsx';
 
@@ -12,11 +13,13 @@ export function QuoteActions({quote, revision = quote.revision}) {
         name={name}
       />
       {revision === quote.revision && (
-        <EmailButton
-          url={`/quotes/${quote.id}/email`}
-          documentType="quote"
-          record={quote}
-        />
+        <Permitted permission="sell">
+          <EmailButton
+            url={`/quotes/${quote.id}/email`}
+            documentType="quote"
+            record={quote}
+          />
+        </Permitted>
       )}
     </>
   );
@@ -26,11 +29,13 @@ export function PurchaseOrderActions({order}) {
   return (
     <>
       <PdfButton url={`/purchase-orders/${order.id}/pdf`} name={order.number} />
-      <EmailButton
-        url={`/purchase-orders/${order.id}/email`}
-        documentType="purchaseOrder"
-        record={order}
-      />
+      <Permitted permission="purchase">
+        <EmailButton
+          url={`/purchase-orders/${order.id}/email`}
+          documentType="purchaseOrder"
+          record={order}
+        />
+      </Permitted>
     </>
   );
 }

@@ -17,15 +17,19 @@ import {
 import {createDocumentTarget} from './scanTargets.js';
 
 const RECORD_SCREENS = [
-  {collection: 'quotes', screen: 'Quote', permission: 'sell'},
-  {collection: 'salesOrders', screen: 'SalesOrder', permission: 'sell'},
-  {collection: 'purchaseOrders', screen: 'PurchaseOrder', permission: 'manage'},
-  {collection: 'workOrders', screen: 'WorkOrder', permission: 'produce'},
+  {collection: 'quotes', screen: 'Quote', permission: 'viewSales'},
+  {collection: 'salesOrders', screen: 'SalesOrder', permission: 'viewSales'},
+  {
+    collection: 'purchaseOrders',
+    screen: 'PurchaseOrder',
+    permission: 'viewPurchasing',
+  },
+  {collection: 'workOrders', screen: 'WorkOrder', permission: 'viewProduction'},
 ];
 
 const confirmation = {
   component: createOrderPdfButton('confirmation', 'pdf', SALES_ORDER_STATUSES),
-  permission: 'sell',
+  permission: 'viewSales',
 };
 const pickList = {
   component: createOrderPdfButton('pickList', 'pick-list', PICK_LIST_STATUSES),
@@ -41,7 +45,7 @@ const packingSlip = {
 };
 
 export default {
-  quoteActions: [{component: QuoteActions, permission: 'sell'}],
+  quoteActions: [{component: QuoteActions, permission: 'viewSales'}],
   salesOrderActions: [
     confirmation,
     {component: ConfirmationEmailButton, permission: 'sell'},
@@ -49,7 +53,7 @@ export default {
     packingSlip,
   ],
   purchaseOrderActions: [
-    {component: PurchaseOrderActions, permission: 'manage'},
+    {component: PurchaseOrderActions, permission: 'viewPurchasing'},
   ],
   QuotesBulkActions: [
     createBulkPrintButton('/quotes', {pdf: 'quotes'}),
@@ -73,7 +77,7 @@ export default {
       'draft',
       ...OPEN_PURCHASE_ORDER_STATUSES,
     ]),
-  ].map(component => ({component, permission: 'manage'})),
+  ].map(component => ({component, permission: 'purchase'})),
   pickActions: [pickList],
   shipActions: [packingSlip],
   scanTargets: RECORD_SCREENS.map(entry =>

@@ -3,6 +3,7 @@ import {compact, upperFirst} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
+import useRouteBuilder from '../../../hooks/session/useRouteBuilder.js';
 
 export function buildResolveRequest({id}, data) {
   return {url: `/stock-exceptions/${id}/resolve`, data};
@@ -34,6 +35,7 @@ function listLinks({
 export default function ExceptionActions({exception, onDecline}) {
   const {t} = useTranslation('exceptions');
   const navigation = useNavigation();
+  const buildRoute = useRouteBuilder();
   const {kind, actions, refNumber} = exception;
   const propsByAction = {
     approve: {
@@ -68,15 +70,17 @@ export default function ExceptionActions({exception, onDecline}) {
 
   return (
     <>
-      {listLinks(exception).map(([labelKey, ...route]) => (
-        <AppButton
-          key={labelKey}
-          isCompact
-          variant="outline"
-          label={t(`links.${labelKey}`)}
-          onPress={() => navigation.navigate(...route)}
-        />
-      ))}
+      {listLinks(exception)
+        .filter(([, screen]) => buildRoute(screen))
+        .map(([labelKey, ...route]) => (
+          <AppButton
+            key={labelKey}
+            isCompact
+            variant="outline"
+            label={t(`links.${labelKey}`)}
+            onPress={() => navigation.navigate(...route)}
+          />
+        ))}
       {actions.map(renderAction).reverse()}
     </>
   );

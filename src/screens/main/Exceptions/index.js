@@ -1,11 +1,11 @@
 import ExceptionCountCard from './ExceptionCountCard.jsx';
 import ExceptionListScreen, {EXCEPTIONS_ICON} from './ExceptionListScreen.jsx';
 
-const permission = 'supervise';
+const permission = 'viewSupervision';
 
 export default {
   screens: [{name: 'Exceptions', component: ExceptionListScreen, permission}],
-  homeNotices: [{component: ExceptionCountCard, permission}],
+  homeNotices: [{component: ExceptionCountCard, permission: 'supervise'}],
   menuEntries: [
     {
       section: 'top',

@@ -14,12 +14,21 @@ export default {
       parentScreen: 'Import',
       permission,
     },
-    {name: 'Export', component: ExportScreen, permission},
+    {name: 'Export', component: ExportScreen, permission: 'audit'},
     {
       name: 'AccountingExport',
       component: AccountingExportScreen,
       parentScreen: 'Export',
-      permission,
+      permission: 'audit',
+    },
+  ],
+  homeActions: [
+    {
+      label: 'exchange:export.title',
+      icon: 'file-export-outline',
+      screen: 'Export',
+      isSecondary: true,
+      permission: 'audit',
     },
   ],
   manageEntries: [
@@ -37,7 +46,7 @@ export default {
       description: 'exchange:export.description',
       icon: 'file-export-outline',
       screen: 'Export',
-      permission,
+      permission: 'audit',
     },
   ],
 };

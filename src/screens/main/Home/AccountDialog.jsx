@@ -9,6 +9,7 @@ import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {retireSession} from '../../../redux/auth/authSlice.js';
 import {selectOpenEntries} from '../../../redux/queue/queueSlice.js';
+import {describeRoles} from '../../../utils/describeRoles.js';
 import WarehouseDialog from './WarehouseDialog.jsx';
 
 export default function AccountDialog({onClose}) {
@@ -40,13 +41,13 @@ export default function AccountDialog({onClose}) {
       <KeyValueRow label={t('common:fields.email')} value={user.email} />
       <KeyValueRow
         label={t('common:fields.role')}
-        value={t(`common:roles.${user.role}`)}
+        value={describeRoles(user)}
       />
       <KeyValueRow
         label={t('common:fields.warehouseName')}
         value={warehouse.name}
       />
-      {isPermitted('manage') && (
+      {isPermitted('audit') && (
         <AppButton
           isCompact
           variant="outline"

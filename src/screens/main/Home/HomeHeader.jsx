@@ -5,6 +5,7 @@ import HeaderBackground from '../../../components/layout/HeaderBackground.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {describeRoles} from '../../../utils/describeRoles.js';
 import {joinDetails} from '../../../utils/format.js';
 import {colors, metrics} from '../../../utils/theme.js';
 import AccountButton from './AccountButton.jsx';
@@ -36,7 +37,7 @@ export default function HomeHeader() {
           variant="caption"
           color={colors.onPrimaryMuted}
           numberOfLines={1}>
-          {joinDetails(user.name, t(`common:roles.${user.role}`))}
+          {joinDetails(user.name, describeRoles(user))}
         </AppText>
         <View style={styles.chips}>
           <QueueChip />

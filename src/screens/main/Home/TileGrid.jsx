@@ -7,6 +7,7 @@ import Icon from '../../../components/base/Icon.jsx';
 import Touchable from '../../../components/base/Touchable.jsx';
 import useMenuCount from '../../../hooks/records/useMenuCount.js';
 import {useContentWidth} from '../../../hooks/session/useLayout.js';
+import useSession from '../../../hooks/session/useSession.js';
 import useVisibleEntries from '../../../hooks/session/useVisibleEntries.js';
 import {formatQty} from '../../../utils/format.js';
 import {colors, metrics} from '../../../utils/theme.js';
@@ -71,10 +72,14 @@ function TileRows({entries, isCompact}) {
 
 export default function TileGrid() {
   const {t} = useTranslation('home');
-  const entries = sortBy(
-    useVisibleEntries('menuEntries').filter(entry => !entry.isWideOnly),
-    [entry => SECTIONS.indexOf(entry.section), entry => entry.position ?? 0],
-  );
+  const {isPermitted} = useSession();
+  // A manager has too many entries for tiles, and reaches the wide-only ones through Manage.
+  const hasTile = ({isWideOnly, screen}) =>
+    !isWideOnly || (screen !== 'Home' && !isPermitted('manage'));
+  const entries = sortBy(useVisibleEntries('menuEntries').filter(hasTile), [
+    entry => SECTIONS.indexOf(entry.section),
+    entry => entry.position ?? 0,
+  ]);
   if (entries.length <= MAX_TILE_COUNT) {
     return <TileRows entries={entries} />;
   }

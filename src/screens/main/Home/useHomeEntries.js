@@ -7,7 +7,8 @@ export default function useHomeEntries(name) {
   const {isPermitted} = useSession();
   return sortBy(
     useModuleEntries(name).filter(
-      entry => !entry.isSecondary || !isPermitted('manage'),
+      ({isSecondary, excludedPermission = isSecondary && 'manage'}) =>
+        !(excludedPermission && isPermitted(excludedPermission)),
     ),
     [entry => entry.position ?? 0],
   );

@@ -4,6 +4,7 @@ import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import useSession from '../../../hooks/session/useSession.js';
+import {describeRoles} from '../../../utils/describeRoles.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
 import TakeOverKeyButton from './TakeOverKeyButton.jsx';
 
@@ -15,10 +16,7 @@ export default function ApiKeyCard({apiKey}) {
   return (
     <Card
       title={name}
-      subtitle={joinDetails(
-        t(`common:roles.${apiKey.role}`),
-        apiKey.warehouseName,
-      )}
+      subtitle={joinDetails(describeRoles(apiKey), apiKey.warehouseName)}
       trailing={
         active ? (
           <Badge

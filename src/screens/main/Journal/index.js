@@ -50,5 +50,14 @@ export default {
     journalReport,
     ...TASKS.map(task => ({...task, section: 'monthEnd'})),
   ],
+  homeActions: [journalReport, TASKS[0]].map(
+    ({name, icon, screen, permission}) => ({
+      label: `reports:reports.${name}.title`,
+      icon,
+      screen,
+      permission,
+      isSecondary: true,
+    }),
+  ),
   itemActions: [{component: RevalueButton, permission: 'manage'}],
 };

@@ -18,7 +18,7 @@ const schema = expiryInputSchema
 export default function ExpiryButton({lot}) {
   const {t} = useTranslation('lots');
   const dispatch = useDispatch();
-  const {isOnline} = useSession();
+  const {isOnline, isPermitted} = useSession();
   // The lot as it was when the dialog opened.
   const [openedLot, setOpenedLot] = useState(null);
   const {itemId, lotOrSerial} = lot;
@@ -37,27 +37,32 @@ export default function ExpiryButton({lot}) {
   }
 
   return (
-    <>
-      <AppButton
-        isCompact
-        variant="outline"
-        icon="calendar-edit"
-        label={t('expiry.button')}
-        disabled={!isOnline}
-        onPress={() => setOpenedLot(lot)}
-      />
-      {openedLot && (
-        <FormDialog
-          title={t('expiry.title', {code: lotOrSerial})}
-          schema={schema}
-          initialValues={{expiryDate: lot.expiryDate, reason: ''}}
-          submitLabel={t('common:save')}
-          onSubmit={correctDate}
-          onClose={() => setOpenedLot(null)}>
-          <DateField name="expiryDate" label={t('common:fields.expiryDate')} />
-          <TextField name="reason" label={t('common:fields.reason')} />
-        </FormDialog>
-      )}
-    </>
+    isPermitted('manage') && (
+      <>
+        <AppButton
+          isCompact
+          variant="outline"
+          icon="calendar-edit"
+          label={t('expiry.button')}
+          disabled={!isOnline}
+          onPress={() => setOpenedLot(lot)}
+        />
+        {openedLot && (
+          <FormDialog
+            title={t('expiry.title', {code: lotOrSerial})}
+            schema={schema}
+            initialValues={{expiryDate: lot.expiryDate, reason: ''}}
+            submitLabel={t('common:save')}
+            onSubmit={correctDate}
+            onClose={() => setOpenedLot(null)}>
+            <DateField
+              name="expiryDate"
+              label={t('common:fields.expiryDate')}
+            />
+            <TextField name="reason" label={t('common:fields.reason')} />
+          </FormDialog>
+        )}
+      </>
+    )
   );
 }

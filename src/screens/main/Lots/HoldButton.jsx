@@ -21,7 +21,7 @@ export default function HoldButton({
 }) {
   const {t} = useTranslation('lots');
   const dispatch = useDispatch();
-  const {isOnline} = useSession();
+  const {isOnline, isPermitted} = useSession();
   // The action is fixed when the dialog opens, so that another manager's change cannot invert it.
   const [openAction, setOpenAction] = useState(null);
   const action = openAction ?? (isHeld ? 'release' : 'hold');
@@ -42,25 +42,27 @@ export default function HoldButton({
   }
 
   return (
-    <>
-      <AppButton
-        isCompact
-        variant="outline"
-        icon={isHeld ? 'lock-open-variant-outline' : 'lock-outline'}
-        label={getText('button')}
-        disabled={!isOnline}
-        onPress={() => setOpenAction(action)}
-        {...buttonProps}
-      />
-      {openAction && (
-        <ReasonDialog
-          title={getText('title')}
-          message={getText('message')}
-          submitLabel={getText('button')}
-          onSubmit={sendAction}
-          onClose={() => setOpenAction(null)}
+    isPermitted('manage') && (
+      <>
+        <AppButton
+          isCompact
+          variant="outline"
+          icon={isHeld ? 'lock-open-variant-outline' : 'lock-outline'}
+          label={getText('button')}
+          disabled={!isOnline}
+          onPress={() => setOpenAction(action)}
+          {...buttonProps}
         />
-      )}
-    </>
+        {openAction && (
+          <ReasonDialog
+            title={getText('title')}
+            message={getText('message')}
+            submitLabel={getText('button')}
+            onSubmit={sendAction}
+            onClose={() => setOpenAction(null)}
+          />
+        )}
+      </>
+    )
   );
 }

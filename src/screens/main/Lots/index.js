@@ -2,7 +2,7 @@ import LotActions from './LotActions.jsx';
 import LotListScreen from './LotListScreen.jsx';
 import TraceScreen from './TraceScreen.jsx';
 
-const permission = 'manage';
+const permission = 'audit';
 
 function createListEntry(filter, icon, countName) {
   return {

@@ -32,7 +32,9 @@ export default function ManageScreen({navigation}) {
 
   return (
     <Screen isFullWidth title={t('title')} subtitle={warehouse.name}>
-      {SECTIONS.map(section => (
+      {SECTIONS.filter(section =>
+        entries.some(entry => entry.section === section),
+      ).map(section => (
         <Fragment key={section}>
           <SectionTitle>{t(`sections.${section}`)}</SectionTitle>
           <MenuList

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import useRouteBuilder from '../../../hooks/session/useRouteBuilder.js';
 import {MENU_ICONS} from './menuEntries.js';
 
 /** Lists a master data `collection` with `getCardProps(record)` for its cards. A record opens `detailScreen`. */
@@ -14,6 +15,7 @@ export default function MasterListScreen({
 }) {
   const {t, i18n} = useTranslation('manage', {keyPrefix: collection});
   const navigation = useNavigation();
+  const formRoute = useRouteBuilder()(formScreen);
   return (
     <RecordListScreen
       keepOffline
@@ -28,10 +30,12 @@ export default function MasterListScreen({
           onPress={() => navigation.navigate(detailScreen, {id: record.id})}
         />
       )}
-      createAction={{
-        label: t('new'),
-        onPress: () => navigation.navigate(formScreen),
-      }}
+      createAction={
+        formRoute && {
+          label: t('new'),
+          onPress: () => navigation.navigate(formScreen),
+        }
+      }
       empty={{icon: MENU_ICONS[collection], title: t('empty')}}
       {...listProps}
     />

@@ -1,6 +1,6 @@
 import ManageScreen from './ManageScreen.jsx';
 
-const permission = 'manage';
+const permission = 'audit';
 
 export default {
   screens: [{name: 'Manage', component: ManageScreen, permission}],

@@ -3,7 +3,7 @@ import DeviceListScreen from './DeviceListScreen.jsx';
 import OverviewScreen from './OverviewScreen.jsx';
 import ValuationScreen from './ValuationScreen.jsx';
 
-const permission = 'manage';
+const permission = 'audit';
 
 export default {
   screens: [

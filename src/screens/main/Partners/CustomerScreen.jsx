@@ -71,8 +71,8 @@ function CustomerPage({customer}) {
   const {today} = useWarehouse();
   const formatAmount = useMoneyFormatter();
   const {id: customerId, shipToAddresses, contacts} = customer;
-  const canSell = isPermitted('sell');
-  const ordersUrl = canSell && '/sales-orders';
+  const canViewSales = isPermitted('viewSales');
+  const ordersUrl = canViewSales && '/sales-orders';
   const unshipped = useListTotals(ordersUrl, {
     customerId,
     status: UNSHIPPED_STATUSES.join(),
@@ -99,7 +99,7 @@ function CustomerPage({customer}) {
         )
       }
       figures={
-        canSell && [
+        canViewSales && [
           [t('customer.toShip'), unshipped.count ?? '–'],
           [t('customer.toShipValue'), formatTotal(unshipped)],
           [t('customer.shipped'), formatTotal(shipped)],
@@ -125,7 +125,7 @@ function CustomerPage({customer}) {
               emptyMessage={t('shipTo.empty')}
             />
           </Columns>
-          {canSell && <CustomerSalesSections customerId={customerId} />}
+          {canViewSales && <CustomerSalesSections customerId={customerId} />}
           {isPermitted('rent') && <UnitsOutTable customerId={customerId} />}
         </>
       }

@@ -1,3 +1,4 @@
+import {getReadPermission} from '@aisleworks/domain/common/roles.js';
 import {partnerInputSchema} from '@aisleworks/domain/features/partners/partners.js';
 import {useTranslation} from 'react-i18next';
 import ContactFields from '../../../components/form/ContactFields.jsx';
@@ -77,11 +78,15 @@ export default function createPartnerScreens({
   }
 
   return [
-    {name: listScreen, component: PartnerListScreen, permission},
+    {
+      name: listScreen,
+      component: PartnerListScreen,
+      permission: getReadPermission(permission),
+    },
     {
       name: detailScreen,
       component: DetailComponent,
-      permission,
+      permission: getReadPermission(permission),
       fallbackScreen: listScreen,
     },
     {

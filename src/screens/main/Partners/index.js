@@ -25,19 +25,20 @@ export default {
       formScreen: 'SupplierForm',
       detailScreen: 'Supplier',
       DetailComponent: SupplierScreen,
-      permission: 'manage',
+      permission: 'purchase',
     }),
   ],
   menuEntries: [
     {
       ...createMenuEntry('sell', 'customers', 'Customers'),
       position: 50,
-      permission: 'editCustomers',
+      permission: 'viewCustomers',
     },
     {
       ...createMenuEntry('supply', 'suppliers', 'Suppliers'),
       position: 20,
       isWideOnly: true,
+      permission: 'viewPurchasing',
     },
   ],
   manageEntries: [

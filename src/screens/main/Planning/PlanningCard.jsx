@@ -7,6 +7,7 @@ import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatDate, formatQty, joinDetails} from '../../../utils/format.js';
 import {tones} from '../../../utils/theme.js';
@@ -40,6 +41,8 @@ function Requirement({row}) {
 function PlanningCard({row, ...actionProps}) {
   const {t} = useTranslation('planning');
   const navigation = useNavigation();
+  const {isPermitted} = useSession();
+  const canOrder = isPermitted('purchase');
   const {itemId} = row;
   const createListOpener = (screen, filter) => () =>
     navigation.navigate(screen, {itemId, filter});
@@ -59,6 +62,7 @@ function PlanningCard({row, ...actionProps}) {
       }
       isHighlighted={actionProps.isSelected}
       actions={
+        canOrder &&
         row.suggestedQty > 0 && <SuggestionActions row={row} {...actionProps} />
       }>
       <QuantityStrip
@@ -81,7 +85,9 @@ function PlanningCard({row, ...actionProps}) {
           [
             t('sold'),
             row.openSoQty,
-            createListOpener('SalesOrders', 'unshipped'),
+            isPermitted('viewSales')
+              ? createListOpener('SalesOrders', 'unshipped')
+              : undefined,
           ],
         ]}
       />
@@ -121,7 +127,7 @@ function PlanningCard({row, ...actionProps}) {
             />
           ),
       )}
-      {row.suggestedTransfer && (
+      {canOrder && row.suggestedTransfer && (
         <TransferButton
           itemIds={[itemId]}
           label={t('transfer.action', {

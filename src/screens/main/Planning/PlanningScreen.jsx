@@ -9,6 +9,7 @@ import SearchField from '../../../components/base/SearchField.jsx';
 import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import useLayout from '../../../hooks/session/useLayout.js';
+import useSession from '../../../hooks/session/useSession.js';
 import {formatQty} from '../../../utils/format.js';
 import DraftResultDialog from './DraftResultDialog.jsx';
 import PlanningCard from './PlanningCard.jsx';
@@ -38,6 +39,7 @@ function PlanningList({list, onListChange}) {
   const filters = {search, supplyType};
   const planning = usePlanningList(list, filters);
   const {counts, result} = planning;
+  const canOrder = useSession().isPermitted('purchase');
   const isNarrowed = Boolean(search || supplyType);
   return (
     <Screen
@@ -61,7 +63,9 @@ function PlanningList({list, onListChange}) {
           />
         </>
       }
-      footer={<PlanningFooter planning={planning} filters={filters} />}>
+      footer={
+        canOrder && <PlanningFooter planning={planning} filters={filters} />
+      }>
       <CardList
         hasColumns
         query={planning.query}

@@ -3,6 +3,7 @@ import {omit} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Badge from '../../../components/base/Badge.jsx';
+import Permitted from '../../../components/base/Permitted.jsx';
 import {
   createDueDateColumn,
   getValueLabels,
@@ -171,10 +172,12 @@ export default function PlanningTable({list}) {
         getRoute={({itemId}) => !isRequirements && ['Item', {id: itemId}]}
         onRowPress={setOpenedRow}
         renderButtons={(firstPage, params) => (
-          <PlanningFooter
-            planning={{...drafts, counts: firstPage?.counts}}
-            filters={omit(params, ['limit'])}
-          />
+          <Permitted permission="purchase">
+            <PlanningFooter
+              planning={{...drafts, counts: firstPage?.counts}}
+              filters={omit(params, ['limit'])}
+            />
+          </Permitted>
         )}
       />
       {openedRow && (

@@ -13,7 +13,7 @@ export default {
       ],
       getRoute: ({itemId}) => ['Item', {id: itemId}],
       listRoute: ['Planning'],
-      permission: 'manage',
+      permission: 'purchase',
     },
   ],
 };

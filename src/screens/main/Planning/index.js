@@ -3,13 +3,13 @@ import homeEntries from './homeEntries.js';
 import PlanningScreen from './PlanningScreen.jsx';
 import TransferSelectionButton from './TransferSelectionButton.jsx';
 
-const permission = 'manage';
+const permission = 'viewPurchasing';
 
 export default {
   ...homeEntries,
   screens: [{name: 'Planning', component: PlanningScreen, permission}],
   PlanningBulkActions: [DraftSelectionButton, TransferSelectionButton].map(
-    component => ({component, permission}),
+    component => ({component, permission: 'purchase'}),
   ),
   menuEntries: [
     {

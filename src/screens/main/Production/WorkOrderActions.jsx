@@ -26,18 +26,21 @@ export default function WorkOrderActions({order}) {
       record={order}
       name={number}
       deleteMessage={isAllowed('delete') && t('deleteMessage')}>
-      {order.status === 'in_progress' && order.issues.length > 0 && (
-        <AppButton
-          isCompact
-          variant="outline"
-          icon="keyboard-return"
-          label={t('return.title')}
-          onPress={() => navigation.navigate('ReturnComponents', {id})}
-        />
-      )}
-      {OPEN_WORK_ORDER_STATUSES.includes(order.status) && (
-        <ScrapButton order={order} />
-      )}
+      {isPermitted('produce') &&
+        order.status === 'in_progress' &&
+        order.issues.length > 0 && (
+          <AppButton
+            isCompact
+            variant="outline"
+            icon="keyboard-return"
+            label={t('return.title')}
+            onPress={() => navigation.navigate('ReturnComponents', {id})}
+          />
+        )}
+      {isPermitted('produce') &&
+        OPEN_WORK_ORDER_STATUSES.includes(order.status) && (
+          <ScrapButton order={order} />
+        )}
       <ModuleSlot name="workOrderActions" order={order} />
       {isAllowed('edit') && (
         <EditButton isCompact screen="WorkOrderForm" id={id} />

@@ -81,6 +81,7 @@ function WorkOrder({order, serverOrder}) {
         </WorkOrderCard>
       )}
       secondaryActions={<WorkOrderActions order={order} />}
+      actionPermission="produce"
       actions={
         isDraft
           ? isPermitted('manage') && <ReleaseButton order={order} />

@@ -21,11 +21,15 @@ export default {
   ...homeEntries,
   searchKinds,
   screens: [
-    {name: 'WorkOrders', component: WorkOrderListScreen, permission},
+    {
+      name: 'WorkOrders',
+      component: WorkOrderListScreen,
+      permission: 'viewProduction',
+    },
     {
       name: 'WorkOrder',
       component: WorkOrderScreen,
-      permission,
+      permission: 'viewProduction',
       fallbackScreen: 'WorkOrders',
     },
     {
@@ -50,12 +54,12 @@ export default {
       name: 'Boms',
       component: BomListScreen,
       parentScreen: 'WorkOrders',
-      permission,
+      permission: 'viewProduction',
     },
     {
       name: 'Bom',
       component: BomScreen,
-      permission,
+      permission: 'viewProduction',
       fallbackScreen: 'Boms',
       requiredParams: ['itemId'],
     },
@@ -80,7 +84,7 @@ export default {
       label: 'production:title',
       icon: 'cog-outline',
       screen: 'WorkOrders',
-      permission,
+      permission: 'viewProduction',
       getCount: ({state}) => listOpenWorkOrders(state).length,
     },
   ],
@@ -91,12 +95,12 @@ export default {
       description: 'production:bom.description',
       icon: 'file-tree-outline',
       screen: 'Boms',
-      permission,
+      permission: 'viewProduction',
     },
   ],
   scanTargets: [
     {
-      permission,
+      permission: 'viewProduction',
       getRoute: ({collection, record}) =>
         collection === 'workOrders' && ['WorkOrder', {id: record.id}],
     },
@@ -112,5 +116,5 @@ export default {
     }),
     permission: 'manage',
   })),
-  itemActions: [{component: BomButton, permission}],
+  itemActions: [{component: BomButton, permission: 'viewProduction'}],
 };

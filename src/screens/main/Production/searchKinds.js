@@ -5,9 +5,9 @@ export default [
     kind: 'workOrders',
     position: 60,
     icon: 'cog-outline',
-    permission: 'produce',
+    permission: 'viewProduction',
     screen: 'WorkOrder',
-    screenPermission: 'produce',
+    screenPermission: 'viewProduction',
     detailField: 'itemName',
   }),
 ];

@@ -6,15 +6,17 @@ import useSession from '../../../hooks/session/useSession.js';
 export default function NewPurchaseOrderButton({isCompact}) {
   const {t} = useTranslation('purchasing');
   const navigation = useNavigation();
-  const {isOnline} = useSession();
+  const {isOnline, isPermitted} = useSession();
   return (
-    <AppButton
-      isCompact={isCompact}
-      variant={isCompact ? 'outline' : 'primary'}
-      icon={isCompact ? undefined : 'plus'}
-      label={t('new')}
-      disabled={!isOnline}
-      onPress={() => navigation.navigate('PurchaseOrderForm')}
-    />
+    isPermitted('purchase') && (
+      <AppButton
+        isCompact={isCompact}
+        variant={isCompact ? 'outline' : 'primary'}
+        icon={isCompact ? undefined : 'plus'}
+        label={t('new')}
+        disabled={!isOnline}
+        onPress={() => navigation.navigate('PurchaseOrderForm')}
+      />
+    )
   );
 }

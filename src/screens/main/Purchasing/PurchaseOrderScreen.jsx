@@ -9,6 +9,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import Permitted from '../../../components/base/Permitted.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
@@ -78,10 +79,12 @@ function StatusButtons({order}) {
       })}
       {renderAction('open', 'open')}
       {OPEN_PURCHASE_ORDER_STATUSES.includes(order.status) && (
-        <AppButton
-          label={t('receive')}
-          onPress={() => navigation.navigate('ReceiveOrder', {id})}
-        />
+        <Permitted permission="receive">
+          <AppButton
+            label={t('receive')}
+            onPress={() => navigation.navigate('ReceiveOrder', {id})}
+          />
+        </Permitted>
       )}
     </>
   );

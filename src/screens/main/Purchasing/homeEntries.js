@@ -6,7 +6,15 @@ import {listOrderColumns} from '../../../components/panels/listOrderColumns.js';
 import {sortByDueDate} from '../../../utils/sortByDueDate.js';
 import {listOpenPurchaseOrders} from './ReceiveListScreen.jsx';
 
-const permission = 'receive';
+/** The deliveries lead to Receive, or for those who do not receive to the purchase orders. */
+const VARIANTS = [
+  {screen: 'Receive', permission: 'receive'},
+  {
+    screen: 'PurchaseOrders',
+    permission: 'viewPurchasing',
+    excludedPermission: 'receive',
+  },
+];
 
 function listDeliveries(state) {
   return listOpenPurchaseOrders(state).map(order => ({
@@ -15,33 +23,44 @@ function listDeliveries(state) {
   }));
 }
 
+const FIGURES = [
+  {
+    label: 'home:figures.deliveriesDue',
+    getCount: ({state, today}) =>
+      listDeliveries(state).filter(({dueDate}) => dueDate === today).length,
+  },
+  {
+    label: 'home:figures.lateDeliveries',
+    getCount: ({state, today}) =>
+      listDeliveries(state).filter(({dueDate}) => dueDate < today).length,
+  },
+];
+
 export default {
-  homeFigures: [
+  homeActions: [
     {
-      label: 'home:figures.deliveriesDue',
-      getCount: ({state, today}) =>
-        listDeliveries(state).filter(({dueDate}) => dueDate === today).length,
-    },
-    {
-      label: 'home:figures.lateDeliveries',
-      getCount: ({state, today}) =>
-        listDeliveries(state).filter(({dueDate}) => dueDate < today).length,
-    },
-  ].map(figure => ({...figure, position: 20, screen: 'Receive', permission})),
-  homePanels: [
-    {
-      textKey: 'home:panels.deliveries',
-      position: 20,
-      icon: 'truck-delivery-outline',
-      listRecords: ({state}) => sortByDueDate(listDeliveries(state)),
-      listColumns: () =>
-        listOrderColumns('supplierName', OPEN_PURCHASE_ORDER_STATUSES),
-      getRoute: ({id}, {isPermitted}) => [
-        isPermitted('manage') ? 'PurchaseOrder' : 'ReceiveOrder',
-        {id},
-      ],
-      listRoute: ['Receive'],
-      permission,
+      label: 'purchasing:new',
+      icon: 'plus',
+      screen: 'PurchaseOrderForm',
+      isSecondary: true,
+      permission: 'purchase',
     },
   ],
+  homeFigures: VARIANTS.flatMap(variant =>
+    FIGURES.map(figure => ({...figure, ...variant, position: 20})),
+  ),
+  homePanels: VARIANTS.map(({screen, ...access}) => ({
+    textKey: 'home:panels.deliveries',
+    position: 20,
+    icon: 'truck-delivery-outline',
+    listRecords: ({state}) => sortByDueDate(listDeliveries(state)),
+    listColumns: () =>
+      listOrderColumns('supplierName', OPEN_PURCHASE_ORDER_STATUSES),
+    getRoute: ({id}, {isPermitted}) => [
+      isPermitted('viewPurchasing') ? 'PurchaseOrder' : 'ReceiveOrder',
+      {id},
+    ],
+    listRoute: [screen],
+    ...access,
+  })),
 };

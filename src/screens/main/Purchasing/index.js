@@ -14,7 +14,7 @@ import ReceiveListScreen, {
 import ReceiveOrderScreen from './ReceiveOrderScreen.jsx';
 import searchKinds from './searchKinds.js';
 
-const permission = 'manage';
+const permission = 'purchase';
 
 export default {
   ...homeEntries,
@@ -36,14 +36,18 @@ export default {
     {
       name: 'ReceiptLines',
       component: ReceiptLinesScreen,
-      permission,
+      permission: 'manage',
       fallbackScreen: 'PurchaseOrders',
     },
-    {name: 'PurchaseOrders', component: PurchaseOrderListScreen, permission},
+    {
+      name: 'PurchaseOrders',
+      component: PurchaseOrderListScreen,
+      permission: 'viewPurchasing',
+    },
     {
       name: 'PurchaseOrder',
       component: PurchaseOrderScreen,
-      permission,
+      permission: 'viewPurchasing',
       fallbackScreen: 'PurchaseOrders',
     },
     {
@@ -68,7 +72,7 @@ export default {
       label: 'purchasing:title',
       icon: 'clipboard-arrow-down-outline',
       screen: 'PurchaseOrders',
-      permission,
+      permission: 'viewPurchasing',
     },
   ],
   scanTargets: [
@@ -76,6 +80,12 @@ export default {
       permission: 'receive',
       getRoute: ({collection, record}) =>
         collection === 'purchaseOrders' && ['ReceiveOrder', {id: record.id}],
+    },
+    {
+      permission: 'viewPurchasing',
+      priority: 1,
+      getRoute: ({collection, record}) =>
+        collection === 'purchaseOrders' && ['PurchaseOrder', {id: record.id}],
     },
   ],
 
@@ -94,5 +104,5 @@ export default {
     {component: NewPurchaseOrderButton, permission},
     {component: ReceiveDeliveryButton, permission: 'receive'},
   ],
-  purchaseOrderActions: [{component: ReceiptLinesButton, permission}],
+  purchaseOrderActions: [{component: ReceiptLinesButton, permission: 'manage'}],
 };

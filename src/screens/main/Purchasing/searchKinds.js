@@ -5,9 +5,9 @@ export default [
     kind: 'purchaseOrders',
     position: 50,
     icon: 'clipboard-arrow-down-outline',
-    permission: 'receive',
+    permission: 'viewPurchaseOrders',
     screen: 'PurchaseOrder',
-    screenPermission: 'manage',
+    screenPermission: 'viewPurchasing',
     detailField: 'supplierName',
   }),
 ];

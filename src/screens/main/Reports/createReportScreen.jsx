@@ -35,7 +35,7 @@ function ReportScreen({report, navigation, route}) {
               label: t('filters.allWarehouses'),
               valueLabels: {true: t('allWarehouses')},
             }),
-            permission: 'manage',
+            permission: 'audit',
           },
         ]
       : []),

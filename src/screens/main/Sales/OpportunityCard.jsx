@@ -29,7 +29,7 @@ export default function OpportunityCard({opportunity, onPress, children}) {
   return (
     <Card
       title={name}
-      subtitle={joinDetails(customerName, isPermitted('manage') && ownerName)}
+      subtitle={joinDetails(customerName, isPermitted('audit') && ownerName)}
       trailing={formatAmount(amount)}
       onPress={onPress}>
       <OpportunityBadge opportunity={opportunity} />

@@ -11,6 +11,7 @@ import SelectField from '../../../components/form/SelectField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import DocumentFormScreen from '../../../components/lines/DocumentFormScreen.jsx';
 import useSession from '../../../hooks/session/useSession.js';
+import {describeRoles} from '../../../utils/describeRoles.js';
 import CustomerField from './CustomerField.jsx';
 import {requirePrices} from './requirePrices.js';
 import {OPPORTUNITY_LINES} from './salesLines.jsx';
@@ -57,7 +58,7 @@ export default function OpportunityFormScreen({route}) {
               url="/users"
               buildOption={owner => ({
                 label: getUserName(owner),
-                description: t(`common:roles.${owner.role}`),
+                description: describeRoles(owner),
               })}
             />
           )}

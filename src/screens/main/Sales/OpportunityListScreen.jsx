@@ -46,7 +46,7 @@ export default function OpportunityListScreen({navigation}) {
         {
           name: 'ownerName',
           width: 140,
-          permission: 'manage',
+          permission: 'audit',
           isSortable: true,
           isSecondary: true,
         },
@@ -70,6 +70,7 @@ export default function OpportunityListScreen({navigation}) {
           }
         />
       )}
+      createPermission="sell"
       createAction={{
         label: t('opportunity.new'),
         onPress: () => navigation.navigate('OpportunityForm'),

@@ -67,6 +67,7 @@ function OpportunityDetail({opportunity}) {
           value={joinDetails(quote.number, t(`common:status.${quote.status}`))}
         />
       ))}
+      actionPermission="sell"
       secondaryActions={
         <RecordActions
           url="/opportunities"

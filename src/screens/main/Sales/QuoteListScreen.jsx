@@ -99,6 +99,7 @@ export default function QuoteListScreen({navigation}) {
         },
       ]}
       renderDetails={renderDetails}
+      createPermission="sell"
       createAction={{
         label: t('quote.new'),
         onPress: () => navigation.navigate('QuoteForm'),

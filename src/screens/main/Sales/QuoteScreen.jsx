@@ -113,6 +113,7 @@ function QuoteDetail({quote}) {
       details={<TermsRows record={quote} />}
       totals={<TotalRows record={quote} />}
       links={<QuoteLinks quote={quote} />}
+      actionPermission="sell"
       secondaryActions={
         <RecordActions url="/quotes" record={quote} name={quote.number}>
           {otherActions.map(action =>

@@ -145,6 +145,7 @@ export default function SalesOrderListScreen({navigation}) {
         },
       ]}
       renderDetails={renderDetails}
+      createPermission="sell"
       createAction={{
         label: t('order.new'),
         onPress: () => navigation.navigate('SalesOrderForm'),

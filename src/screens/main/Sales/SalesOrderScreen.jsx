@@ -129,6 +129,7 @@ function OrderPage({order}) {
       details={<OrderDetails order={order} />}
       totals={<TotalRows record={order} />}
       links={<OrderLinks order={order} />}
+      actionPermission="sell"
       secondaryActions={
         <RecordActions url="/sales-orders" record={order} name={number}>
           <ModuleSlot name="salesOrderActions" order={order} />

@@ -44,7 +44,7 @@ export default {
     ...figure,
     label: `home:figures.${name}`,
     getCount: ({workCounts}) => workCounts[name],
-    permission,
+    permission: 'viewSales',
   })),
   homePanels: [
     {
@@ -107,7 +107,7 @@ export default {
       ],
       getRoute: getOrderRoute,
       listRoute: ['SalesOrders', {filter: 'shipped'}],
-      permission,
+      permission: 'viewSales',
     },
   ],
 };

@@ -13,7 +13,7 @@ import SalesOrderListScreen from './SalesOrderListScreen.jsx';
 import SalesOrderScreen from './SalesOrderScreen.jsx';
 import searchKinds from './searchKinds.js';
 
-const permission = 'sell';
+const permission = 'viewSales';
 
 export default {
   ...homeEntries,
@@ -30,7 +30,7 @@ export default {
       name: 'OpportunityForm',
       component: OpportunityFormScreen,
       parentScreen: 'Opportunities',
-      permission,
+      permission: 'sell',
     },
     {name: 'Quotes', component: QuoteListScreen, permission},
     {
@@ -43,7 +43,7 @@ export default {
       name: 'QuoteForm',
       component: QuoteFormScreen,
       parentScreen: 'Quotes',
-      permission,
+      permission: 'sell',
     },
     {
       name: 'QuoteRevisions',
@@ -69,10 +69,10 @@ export default {
       name: 'SalesOrderForm',
       component: SalesOrderFormScreen,
       parentScreen: 'SalesOrders',
-      permission,
+      permission: 'sell',
     },
   ],
-  SalesOrdersBulkActions: [{component: CancelOrdersButton, permission}],
+  SalesOrdersBulkActions: [{component: CancelOrdersButton, permission: 'sell'}],
   menuEntries: [
     {screen: 'Opportunities', icon: 'bullseye-arrow'},
     {

@@ -2,7 +2,7 @@ import {listTrackingNumbers} from '@aisleworks/domain/features/fulfilment/tracki
 import {joinDetails} from '../../../utils/format.js';
 import {createOrderSearchKind} from '../../../utils/orderSearchKind.js';
 
-const permission = 'sell';
+const permission = 'viewSales';
 
 export default [
   createOrderSearchKind({

@@ -5,13 +5,13 @@ const HISTORY_ENTRY = {
   label: 'items:movements.title',
   icon: 'history',
   screen: 'StockHistory',
-  permission: 'manage',
+  permission: 'audit',
 };
 
 export default {
   screens: [
     {name: 'Stock', component: StockListScreen, permission: 'lookup'},
-    {name: 'StockHistory', component: StockHistoryScreen, permission: 'manage'},
+    {name: 'StockHistory', component: StockHistoryScreen, permission: 'audit'},
   ],
   menuEntries: [
     {

@@ -78,6 +78,7 @@ export default function TransferOrderListScreen({navigation, route}) {
           onPress={() => navigation.navigate('TransferOrder', {id: order.id})}
         />
       )}
+      createPermission="manage"
       createAction={{
         label: t('new'),
         onPress: () => navigation.navigate('TransferOrderForm'),

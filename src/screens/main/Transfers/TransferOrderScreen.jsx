@@ -80,6 +80,7 @@ function TransferOrderDetail({order}) {
           <KeyValueRow label={t('common:fields.note')} value={order.note} />
         </>
       }
+      actionPermission="transfer"
       secondaryActions={
         <RecordActions url={COLLECTION_URL} record={order} name={order.number}>
           <DeliveryNoteButton order={order} />

@@ -97,7 +97,7 @@ export default function registerDiscardRoutes(app) {
   });
 
   app.get('/discarded-stock-txns', {
-    config: {permission: 'manage'},
+    config: {permission: 'audit'},
     schema: {
       summary: 'List discarded stock transactions',
       querystring: pageQuerySchema.extend({

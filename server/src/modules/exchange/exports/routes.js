@@ -34,7 +34,7 @@ import {
   summarizeShipStationFile,
 } from './shipStation.js';
 
-const config = {permission: 'manage'};
+const config = {permission: 'audit'};
 const openDateRangeSchema = z.object(dateRangeSchema.shape).partial();
 const warehouseShape = {warehouseId: idField.optional()};
 const exactNamesShape = {exactNames: z.stringbool().default(false)};

@@ -1,6 +1,6 @@
 import {addDays} from '@aisleworks/domain/common/dates.js';
 import {idField, timestampField} from '@aisleworks/domain/common/fields.js';
-import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {canSpanWarehouses} from '@aisleworks/domain/common/roles.js';
 import {z} from 'zod';
 import {
   balanceSchema,
@@ -17,7 +17,7 @@ import {itemRepository} from '../repository.js';
 const SALES_DAY_COUNT = 90;
 
 async function readStockSummary(trx, {user, scope, record: {id}}) {
-  const otherWarehouses = hasPermission(user, 'manage')
+  const otherWarehouses = canSpanWarehouses(user)
     ? await warehouseRepository.findWhere(trx, query =>
         query.whereNot({id: scope.warehouseId}).orderBy('name'),
       )

@@ -77,7 +77,7 @@ function describeEntries(state, transaction, {entries, occurredAt}) {
  */
 export async function previewApproval(trx, user, id) {
   const transaction = parseStockTransaction({
-    ...getTimedPayload(await lockUndecidedTransaction(trx, id)),
+    ...getTimedPayload(await lockUndecidedTransaction(trx, user, id)),
     overReceiptConfirmed: true,
   });
   const state = await loadPostingState(trx, [transaction]);
@@ -86,7 +86,8 @@ export async function previewApproval(trx, user, id) {
     entries = [],
     occurredAt,
   } = evaluateStockTransaction(state, transaction, {
-    user,
+    // The result does not depend on who may approve it.
+    user: {...user, role: 'manager'},
     now: new Date().toISOString(),
     hasHistory: true,
     isQueued: true,

@@ -40,7 +40,7 @@ function selectListedReceipts(db, {warehouseId, orderId, search}) {
 
 export const RECEIPT_LIST = {
   summary: 'List the receipts that can take freight or duty, newest first',
-  permission: 'manage',
+  permission: 'audit',
   queryShape: {orderId: idField.optional()},
   recordSchema: z.object({
     id: idField,

@@ -68,7 +68,7 @@ export async function findMovements(db, entryIds) {
 
 export const MOVEMENT_LIST = {
   summary: 'List the ledger entries of all items, newest first',
-  permission: 'manage',
+  permission: 'audit',
   queryShape: filterShape,
   sortNames: Object.keys(ORDERS.sorts),
   recordSchema: ledgerEntrySchema.omit({balanceAfter: true}).extend({

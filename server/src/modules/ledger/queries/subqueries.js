@@ -91,3 +91,11 @@ export function selectEverStockedItems(db, warehouseId, itemIds) {
     .where({warehouseId})
     .modify(query => itemIds && query.whereIn('itemId', itemIds));
 }
+
+/** Makes `query` select the transaction that the outer query's `idColumn` names, if it has one of `types`. */
+export function selectTransactionOfTypes(query, idColumn, types) {
+  query
+    .from('stock_txns')
+    .whereRaw('stock_txns.id = ??', [idColumn])
+    .whereIn('type', types);
+}

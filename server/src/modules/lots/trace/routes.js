@@ -10,6 +10,7 @@ import {CUSTOMER_COLUMNS, listCustomerRows} from './customerRows.js';
 import {traceSchema} from './schemas.js';
 import {setAffectedHolds, traceLot} from './service.js';
 
+const readConfig = {permission: 'audit'};
 const config = {permission: 'manage'};
 
 export default function registerTraceRoutes(app) {
@@ -17,7 +18,7 @@ export default function registerTraceRoutes(app) {
   addLotSpellingHook(app);
 
   app.get('/trace', {
-    config,
+    config: readConfig,
     schema: {
       summary: 'Trace a lot or serial to its suppliers, products and customers',
       querystring: lotKeySchema,
@@ -27,7 +28,7 @@ export default function registerTraceRoutes(app) {
   });
 
   app.get('/trace/customers', {
-    config,
+    config: readConfig,
     schema: {
       summary: 'Export the customers of a trace as CSV',
       querystring: lotKeySchema,

@@ -1,4 +1,4 @@
-import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {hasReadPermission} from '@aisleworks/domain/common/roles.js';
 import {projectStock} from '@aisleworks/domain/features/planning/projection.js';
 import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
@@ -41,7 +41,7 @@ const OPEN_DEMAND_SQL = `
 
 /** An order that `user` may not read keeps only its kind, date and quantity. */
 function redactRow(user, row) {
-  return hasPermission(user, PERMISSIONS_BY_REF_TYPE[row.refType])
+  return hasReadPermission(user, PERMISSIONS_BY_REF_TYPE[row.refType])
     ? row
     : omit(row, ['refId', 'refLineId', 'number', 'partnerName', 'status']);
 }

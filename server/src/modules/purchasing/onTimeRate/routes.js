@@ -50,7 +50,7 @@ export default function registerOnTimeRateRoutes(app) {
     '/suppliers/:id/on-time-rate',
     defineScopedRoute({
       summary: `Read the share of a supplier's order lines of ${RATED_DAY_COUNT} days that arrived in full by their due date`,
-      permission: 'manage',
+      permission: 'purchase',
       repository: supplierRepository,
       responseSchema: z.object({
         lineCount: z.int(),

@@ -22,7 +22,7 @@ const receiptLineSchema = z.object({
 
 export default function registerReceiptLineRoutes(app) {
   app.get('/purchase-orders/:id/receipt-lines', {
-    config: {permission: 'manage'},
+    config: {permission: 'purchase'},
     schema: {
       summary:
         "List the lines of an order's receipts, as corrected, newest first",

@@ -47,7 +47,7 @@ export default function registerOpportunityRoutes(app) {
     filterShape,
     applyFilters(query, filters, user) {
       applyFilters(query, filters);
-      if (!hasPermission(user, 'manage')) {
+      if (!hasPermission(user, 'audit')) {
         query.where({ownerId: user.id});
       }
     },

@@ -8,5 +8,5 @@ export default createSearchSource({
   columns: ['name', 'externalId'],
   fields: ['stage', 'customerName'],
   applyFilter: (query, user) =>
-    query.where(hasPermission(user, 'manage') ? {} : {ownerId: user.id}),
+    query.where(hasPermission(user, 'audit') ? {} : {ownerId: user.id}),
 });

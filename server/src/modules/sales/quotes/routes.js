@@ -67,7 +67,7 @@ export default function registerQuoteRoutes(app) {
       ...createTimestampFilters('created', 'createdAt'),
     }),
     spansWarehouses: (user, {opportunityId, warehouseId}) =>
-      opportunityId && !warehouseId && hasPermission(user, 'manage'),
+      opportunityId && !warehouseId && hasPermission(user, 'audit'),
     presentRecords: (connection, user, quotes) => quotes.map(addDocumentTotals),
     createRecord: createQuote,
     updateRecord: reviseQuote,
