@@ -22,6 +22,7 @@ import {
   tapTwice,
   waitForValue,
 } from './support/forms/formSteps.js';
+import {listInvoiceForms} from './support/forms/invoiceForms.js';
 import {listJournalForms} from './support/forms/journalForms.js';
 import {listProductionForms} from './support/forms/productionForms.js';
 import {listRecordForms} from './support/forms/recordForms.js';
@@ -75,6 +76,7 @@ const FORMS = [
   listRecordForms,
   listRentalForms,
   listBinForms,
+  listInvoiceForms,
   listJournalForms,
   listCountForms,
   listProductionForms,

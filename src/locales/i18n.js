@@ -1,5 +1,6 @@
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
+import accounting from './en/accounting.json';
 import auth from './en/auth.json';
 import batches from './en/batches.json';
 import common from './en/common.json';
@@ -12,6 +13,7 @@ import fulfilment from './en/fulfilment.json';
 import home from './en/home.json';
 import integrations from './en/integrations.json';
 import inventory from './en/inventory.json';
+import invoices from './en/invoices.json';
 import items from './en/items.json';
 import journal from './en/journal.json';
 import labels from './en/labels.json';
@@ -48,6 +50,7 @@ i18n.use(initReactI18next).init({
     console.error(`Missing translation ${namespace}:${key}`),
   resources: {
     en: {
+      accounting,
       auth,
       batches,
       common,
@@ -60,6 +63,7 @@ i18n.use(initReactI18next).init({
       fulfilment,
       home,
       integrations,
+      invoices,
       items,
       journal,
       labels,

@@ -1,3 +1,4 @@
+import accounting from '../screens/main/Accounting/index.js';
 import batches from '../screens/main/Batches/index.js';
 import company from '../screens/main/Company/index.js';
 import counts from '../screens/main/Counts/index.js';
@@ -8,6 +9,7 @@ import fulfilment from '../screens/main/Fulfilment/index.js';
 import home from '../screens/main/Home/index.js';
 import integrations from '../screens/main/Integrations/index.js';
 import inventory from '../screens/main/Inventory/index.js';
+import invoices from '../screens/main/Invoices/index.js';
 import items from '../screens/main/Items/index.js';
 import journal from '../screens/main/Journal/index.js';
 import labels from '../screens/main/Labels/index.js';
@@ -63,6 +65,7 @@ import warehouses from '../screens/main/Warehouses/index.js';
  *   `cartonActions` (`order`, `carton`), `newStockActions` (`lines`), `palletActions` (`palletCode`, or none for new pallets),
  *   `pickListHeader`, `pickListActions` and `toteActions` (none),
  *   `pickActions`, `shipActions`, `salesOrderActions`, `salesOrderNotices` and `purchaseOrderActions` (`order`),
+ *   `invoiceTables` (`customerId` or `sourceId`),
  *   `userSections` (`account`, `losesAccess`),
  *   `quoteActions` (`quote`, `revision`), `<list screen>BulkActions` (`selection`).
  */
@@ -81,6 +84,7 @@ export default [
   counts,
   production,
   sales,
+  invoices,
   reservations,
   returns,
   documents,
@@ -92,6 +96,7 @@ export default [
   lots,
   overview,
   journal,
+  accounting,
   reports,
   manage,
   exceptions,

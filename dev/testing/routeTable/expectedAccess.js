@@ -132,6 +132,8 @@ const ROUTE_PATTERNS = {
     POST /{landed-costs,periods/close}
     PUT /accounts/:account
     POST /invoices/:id/credit-notes
+    GET /accounting-exports{,/pending,/:id,/:id/history,/:id/files/:part}
+    POST /accounting-exports{,/statements}
     GET /purchase-orders/:id/receipt-lines
     POST /{price-lists,tax-codes}
     {PATCH,DELETE} /{price-lists,tax-codes}/:id

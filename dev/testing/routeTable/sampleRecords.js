@@ -210,6 +210,11 @@ export async function createWarehouseRecords(
 
   return {
     ids: {
+      'accounting-exports': (
+        await manager.post('/accounting-exports', {
+          format: 'quickbooks-invoices',
+        })
+      ).id,
       'api-keys': sharedRecords.apiKey.id,
       bins: bin.id,
       'bom-revisions': sharedRecords.bom.id,

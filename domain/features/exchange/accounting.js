@@ -21,7 +21,7 @@ export const dateRangeSchema = z
     message: 'Enter a date on or after the first day.',
   });
 
-const commonOptionsSchema = dateRangeSchema.safeExtend({
+export const COMMON_SETTINGS_SHAPE = {
   dateFormat: z
     .enum(EXPORT_DATE_FORMATS)
     .default(ACCOUNTING_DEFAULTS.dateFormat),
@@ -31,7 +31,7 @@ const commonOptionsSchema = dateRangeSchema.safeExtend({
     .min(0)
     .max(365)
     .default(ACCOUNTING_DEFAULTS.paymentDays),
-});
+};
 
 const XERO = {
   maxDocumentCount: 500,
@@ -45,25 +45,31 @@ function defineFormat({header, ...format}) {
   return {
     ...format,
     columns: header.split(','),
-    optionsSchema: commonOptionsSchema.safeExtend(format.settingsShape),
+    optionsSchema: dateRangeSchema.safeExtend({
+      ...COMMON_SETTINGS_SHAPE,
+      ...format.settingsShape,
+    }),
   };
 }
 
-/** `source` is `shipments` or `receipts`. `settingsShape` holds what depends on the organisation. */
+/** `settingsShape` holds what depends on the organisation. In a recorded file with tax, `taxColumns` follow their key. */
 export const ACCOUNTING_FORMATS = {
   'xero-invoices': defineFormat({
     ...XERO,
-    source: 'shipments',
+    family: 'invoices',
+    taxColumns: {'*TaxType': ['TaxAmount']},
     header: `${XERO_ADDRESS_COLUMNS},*InvoiceNumber,Reference,*InvoiceDate,*DueDate,InventoryItemCode,*Description,*Quantity,*UnitAmount,Discount,${XERO_CODING_COLUMNS},BrandingTheme`,
   }),
   'xero-bills': defineFormat({
     ...XERO,
-    source: 'receipts',
+    family: 'bills',
     header: `${XERO_ADDRESS_COLUMNS},*InvoiceNumber,*InvoiceDate,*DueDate,InventoryItemCode,Description,*Quantity,*UnitAmount,${XERO_CODING_COLUMNS}`,
   }),
   'quickbooks-invoices': defineFormat({
     ...QUICKBOOKS,
-    source: 'shipments',
+    family: 'invoices',
+    taxColumns: {'*ItemAmount': ['*ItemTaxCode', 'ItemTaxAmount']},
+    creditLabel: 'CreditNote',
     header:
       '*InvoiceNo,*Customer,*InvoiceDate,*DueDate,Terms,Location,Memo,Item(Product/Service),ItemDescription,ItemQuantity,ItemRate,*ItemAmount,Service Date',
     buildRows: buildQuickBooksInvoiceRows,
@@ -71,7 +77,8 @@ export const ACCOUNTING_FORMATS = {
   }),
   'quickbooks-bills': defineFormat({
     ...QUICKBOOKS,
-    source: 'receipts',
+    family: 'bills',
+    creditLabel: 'SupplierCredit',
     header:
       '*BillNo,*Supplier,*BillDate,*DueDate,Terms,Location,Memo,*Account,LineDescription,*LineAmount,Currency',
     buildRows: buildQuickBooksBillRows,

@@ -6,13 +6,17 @@ import {
   hasScale,
   MONEY_SCALE,
   prorateDecimal,
+  splitDecimal,
   subtractDecimals,
   sumDecimals,
 } from '../../common/decimal.js';
-import {calculateTotals} from '../sales/totals.js';
-import {getDocumentTotal} from './accountingAmounts.js';
+
+// A document is `{number, reference, date, paymentDays, partner, isCredit, discountPct, freightAmount, taxCodeId,
+// taxes, lines}`. A line has `sku`, `name`, `taxCodeId`, `netAmount` and what `getLineValue` reads. Amounts are positive.
 
 const QUICKBOOKS_RATE_SCALE = 7;
+/** The import asks which of the company's tax codes each name stands for. */
+const QUICKBOOKS_UNTAXED_CODE = 'No tax';
 
 function formatDates({date, paymentDays}, options) {
   return [date, addDays(date, paymentDays ?? options.paymentDays)].map(day =>
@@ -26,68 +30,74 @@ const describeLine = (line, {discountPct}) =>
     ? `${line.qty} x ${describeItem(line)} at ${line.unitPrice}${discountPct ? ` less ${discountPct}%` : ''}`
     : line.name;
 
-/** Returns the lines, and one for any freight, each with the `discountPct` that applies and its `netAmount`. */
+/** Returns the lines, and one for any freight, each with its `discountPct`, any `tax`, and its share of that as `taxAmount`. */
 function listAccountingLines(document) {
-  const {lines, freightAmount} = calculateTotals(document);
-  return [
-    ...lines.map(line => ({...line, discountPct: document.discountPct})),
-    ...(freightAmount > 0
-      ? [
-          {
-            name: 'Freight',
-            qty: 1,
-            unitPrice: freightAmount,
-            netAmount: freightAmount,
-            discountPct: 0,
-          },
-        ]
-      : []),
-  ];
-}
-
-function getTaxType({taxCodeId, taxRates}, line) {
-  return taxRates?.find(
-    rate => rate.taxCodeId === (line.taxCodeId ?? taxCodeId),
-  )?.accountingName;
+  const {discountPct, freightAmount, taxCodeId} = document;
+  const lines = document.lines.map(line => ({...line, discountPct}));
+  if (freightAmount > 0) {
+    lines.push({
+      name: 'Freight',
+      qty: 1,
+      unitPrice: freightAmount,
+      netAmount: freightAmount,
+      discountPct: 0,
+      taxCodeId,
+    });
+  }
+  for (const tax of document.taxes) {
+    const taxedLines = lines.filter(line => line.taxCodeId === tax.taxCodeId);
+    const weights = taxedLines.map(line => line.netAmount);
+    splitDecimal(
+      tax.taxAmount,
+      weights.some(Boolean) ? weights : weights.map(() => 1),
+      MONEY_SCALE,
+    ).forEach((taxAmount, index) =>
+      Object.assign(taxedLines[index], {tax, taxAmount}),
+    );
+  }
+  return lines;
 }
 
 /** Xero computes each line's amount itself, so a last line carries the rounding difference. */
 function listXeroLines(document) {
   const lines = listAccountingLines(document).map(line => {
-    const {discountPct, taxCodeId} = line;
+    const {discountPct} = line;
     const amount = calculateTotal([line], discountPct);
     // A price or discount that an import might round to 2 digits goes into the description.
     return hasScale(line.unitPrice, MONEY_SCALE) &&
       hasScale(discountPct, MONEY_SCALE) &&
       amount === calculateTotal([pick(line, ['qty', 'unitPrice'])], discountPct)
       ? {
+          ...line,
           amount,
-          taxCodeId,
           description: describeItem(line),
-          qty: line.qty,
-          unitPrice: line.unitPrice,
           discountPct: discountPct || null,
         }
       : {
+          ...line,
           amount,
-          taxCodeId,
+          discountPct: null,
           description: describeLine(line, document),
           qty: 1,
           unitPrice: amount,
         };
   });
   const difference = subtractDecimals(
-    getDocumentTotal(document),
+    sumDecimals(lines, line => line.netAmount),
     sumDecimals(lines, line => line.amount),
   );
   return difference === 0
     ? lines
-    : [...lines, {description: 'Rounding', qty: 1, unitPrice: difference}];
+    : [
+        ...lines,
+        {description: 'Rounding', qty: 1, unitPrice: difference, taxAmount: 0},
+      ];
 }
 
 export function buildXeroRows(document, options) {
   const {name, email, address} = document.partner;
   const [date, dueDate] = formatDates(document, options);
+  const applySign = amount => (document.isCredit && amount ? -amount : amount);
   return listXeroLines(document).map(line => ({
     '*ContactName': name,
     EmailAddress: email,
@@ -104,10 +114,11 @@ export function buildXeroRows(document, options) {
     '*Description': line.description,
     Description: line.description,
     '*Quantity': line.qty,
-    '*UnitAmount': line.unitPrice,
+    '*UnitAmount': applySign(line.unitPrice),
     Discount: line.discountPct,
     '*AccountCode': options.accountCode,
-    '*TaxType': getTaxType(document, line) ?? options.taxType,
+    '*TaxType': line.tax?.accountingName ?? options.taxType,
+    TaxAmount: applySign(line.taxAmount),
     Currency: options.currency,
   }));
 }
@@ -130,6 +141,9 @@ export function buildQuickBooksInvoiceRows(document, options) {
       QUICKBOOKS_RATE_SCALE,
     ),
     '*ItemAmount': line.netAmount,
+    '*ItemTaxCode':
+      line.tax?.accountingName ?? line.tax?.name ?? QUICKBOOKS_UNTAXED_CODE,
+    ItemTaxAmount: line.taxAmount ?? 0,
   }));
 }
 

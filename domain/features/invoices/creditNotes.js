@@ -18,6 +18,7 @@ import {
   noteField,
   quantityField,
 } from '../../common/fields.js';
+import {formatQty} from '../../common/format.js';
 import {distributeQty} from '../../ledger/lines.js';
 import {FREIGHT_FIELD} from '../pricing/pricingFields.js';
 import {summarizeAmounts} from '../sales/totals.js';
@@ -33,16 +34,19 @@ const createCreditError = defineErrors({
 
 export const creditAmountField = FREIGHT_FIELD.schema.unwrap();
 
-const creditLineSchema = z
-  .object({
-    id: idField,
-    qty: makeOptional(quantityField),
-    amount: makeOptional(creditAmountField.positive()),
-  })
-  .refine(({qty, amount}) => isNil(qty) !== isNil(amount), {
-    path: ['amount'],
-    message: 'Enter either a quantity or an amount.',
-  });
+export const creditLineShape = {
+  id: idField,
+  qty: makeOptional(quantityField),
+  amount: makeOptional(creditAmountField.positive()),
+};
+
+/** The arguments of `refine` for an object of `creditLineShape`. */
+export const CREDIT_LINE_RULE = [
+  ({qty, amount}) => isNil(qty) !== isNil(amount),
+  {path: ['amount'], message: 'Enter either a quantity or an amount.'},
+];
+
+const creditLineSchema = z.object(creditLineShape).refine(...CREDIT_LINE_RULE);
 
 export const creditNoteInputSchema = z.object({
   reason: noteField,
@@ -87,6 +91,16 @@ export function addCreditableAmounts(invoice, creditNotes) {
   };
 }
 
+/** Returns the credit of all that is left of the creditable `invoice`. */
+export function buildFullCredit({lines, creditableFreight}) {
+  return {
+    lines: lines
+      .filter(line => line.creditableAmount > 0)
+      .map(({id, creditableQty}) => ({id, qty: creditableQty})),
+    freightAmount: creditableFreight,
+  };
+}
+
 /** Throws unless the creditable `invoice` covers `credit`, a parsed `creditNoteInputSchema`. */
 export function assertCreditable(invoice, {lines, freightAmount}) {
   if (lines.length === 0 && !freightAmount) {
@@ -96,7 +110,7 @@ export function assertCreditable(invoice, {lines, freightAmount}) {
     if (value > remainder) {
       throw createCreditError('CREDIT_LIMIT', {
         number: invoice.number,
-        remainder,
+        remainder: formatQty(remainder),
         name,
       });
     }

@@ -33,6 +33,11 @@ export function getUnitValue(line) {
   return getLineValue({...getLinePricing(line), qty: 1});
 }
 
+/** Returns the rounded amount of `line` before its document's discount. An invoice's line states its own. */
+export function getLineAmount(line) {
+  return line.amount ?? calculateTotal([getLinePricing(line)]);
+}
+
 /** Returns a document's lines with the `qty` and `unitPrice` that it charges. A shipped order charges what it shipped. */
 export function listChargedLines({lines, status}) {
   return lines.map(line => ({

@@ -123,6 +123,19 @@ export async function prepareScreens(demo, webhookUrl) {
     ],
     [{id: await getFirstId('/price-lists')}, 'PriceListForm'],
     [{id: await getFirstId('/tax-codes')}, 'TaxCodeForm'],
+    [{}, 'Invoices', 'AccountingExports'],
+    [{id: await getFirstId('/invoices?kind=invoice')}, 'Invoice'],
+    [
+      {
+        id: (
+          await manager.post('/accounting-exports', {
+            format: 'quickbooks-bills',
+            accountName: 'Goods received',
+          })
+        ).id,
+      },
+      'AccountingExportFiles',
+    ],
     [{entity: 'items'}, 'ImportFile'],
     [{format: 'xero-invoices'}, 'AccountingExport'],
     [{id: webhook.id}, 'Webhook', 'WebhookForm'],

@@ -77,6 +77,14 @@ for (const version of listFixtureVersions()) {
         [],
       );
     }
+    const listAmounts = async path =>
+      (await manager.get(`${path}&sort=number`)).data.map(
+        ({number, grandTotal}) => [number, grandTotal],
+      );
+    assert.deepEqual(
+      await listAmounts('/invoices?kind=invoice'),
+      await listAmounts('/sales-orders?status=shipped'),
+    );
     const [apiKey] = (await manager.get('/api-keys')).data;
     assert.equal(apiKey.ownerId, manager.user.id);
     const [order] = (await manager.get('/sales-orders?status=packed')).data;

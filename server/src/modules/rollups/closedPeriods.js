@@ -1,4 +1,6 @@
 import {addDays} from '@aisleworks/domain/common/dates.js';
+import {getBookingDate} from '@aisleworks/domain/features/journal/periods.js';
+import {loadTimeZonesById} from './timeZones.js';
 
 const MIN_DATE = '1900-01-01';
 
@@ -11,4 +13,18 @@ export async function getClosedThrough(db) {
 export async function getFirstOpenDate(db) {
   const closedThrough = await getClosedThrough(db);
   return closedThrough ? addDays(closedThrough, 1) : MIN_DATE;
+}
+
+/** Returns `getDate({warehouseId, occurredAt, postedAt})`: the booking date, given the periods that were closed at `postedAt`. */
+export async function loadBookingDates(db) {
+  const timeZonesById = await loadTimeZonesById(db);
+  const periods = await db('closed_periods').orderBy('through', 'desc');
+  return ({warehouseId, occurredAt, postedAt}) => {
+    const period = periods.find(({closedAt}) => closedAt <= postedAt);
+    return getBookingDate(
+      occurredAt,
+      timeZonesById[warehouseId],
+      period ? addDays(period.through, 1) : MIN_DATE,
+    );
+  };
 }

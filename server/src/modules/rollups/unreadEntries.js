@@ -6,7 +6,7 @@ import {listEntryIds} from '../ledger/queries/rollupSource.js';
 // unread id ranges: the gaps, and everything after the last entry. Posting takes no part in it.
 
 /** After this time, a row that has not been committed has been rolled back. */
-export const MAX_COMMIT_DELAY_MS = 24 * 3_600_000;
+const MAX_COMMIT_DELAY_MS = 24 * 3_600_000;
 
 const ALL_IDS = {firstId: 1, lastId: Number.MAX_SAFE_INTEGER, expiresAt: null};
 

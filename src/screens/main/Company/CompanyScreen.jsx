@@ -38,6 +38,11 @@ export default function CompanyScreen() {
             label={t('common:fields.emailsShipments')}
             hint={t('fulfilment:shipmentEmail.companyHint')}
           />
+          <CheckboxField
+            name="hasInvoiceSeries"
+            label={t('common:fields.hasInvoiceSeries')}
+            hint={t('invoices:seriesHint')}
+          />
           <SectionTitle>{t('common:images.logo.title')}</SectionTitle>
           <AppText variant="caption">{t('common:images.logo.hint')}</AppText>
           <ImageEditor

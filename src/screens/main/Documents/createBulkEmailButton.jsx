@@ -12,10 +12,12 @@ const schema = documentEmailSchema
   .pick({message: true})
   .extend({sendsAgain: z.boolean()});
 
-/** Returns the slot component that e-mails each selected record of `url` in one of `statuses` to its partner. */
+/** Returns the slot component that e-mails each selected record of `url` to its partner. `statuses` may limit them. */
 export default function createBulkEmailButton(url, documentType, statuses) {
   function buildRequest(record, {message, sendsAgain}) {
-    assertStatus(record, statuses);
+    if (statuses) {
+      assertStatus(record, statuses);
+    }
     return {
       url: `${url}/${record.id}/email`,
       // With the record's id, two users who start the same run at once send one message.

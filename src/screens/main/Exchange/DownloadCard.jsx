@@ -5,13 +5,8 @@ import Icon from '../../../components/base/Icon.jsx';
 import useDownload from '../../../hooks/records/useDownload.js';
 import {colors} from '../../../utils/theme.js';
 
-/** Downloads `GET /exports/{exportName}` as `fileName` when pressed. */
-export default function DownloadCard({
-  exportName,
-  fileName,
-  params,
-  ...cardProps
-}) {
+/** Downloads `url` as `fileName` when pressed. */
+export default function DownloadCard({url, fileName, params, ...cardProps}) {
   const {t} = useTranslation();
   const {downloadFile, isDownloading} = useDownload();
   return (
@@ -28,8 +23,7 @@ export default function DownloadCard({
         )
       }
       onPress={() =>
-        isDownloading ||
-        downloadFile(`/exports/${exportName}`, {name: fileName, params})
+        isDownloading || downloadFile(url, {name: fileName, params})
       }
     />
   );

@@ -21,9 +21,9 @@ import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import DownloadCard from './DownloadCard.jsx';
 import ShipStationExport from './ShipStationExport.jsx';
 
-const SOURCE_ICONS = {
-  shipments: 'invoice-text-send-outline',
-  receipts: 'receipt-text-outline',
+const FAMILY_ICONS = {
+  invoices: 'invoice-text-send-outline',
+  bills: 'receipt-text-outline',
 };
 
 export default function ExportScreen({navigation}) {
@@ -32,14 +32,14 @@ export default function ExportScreen({navigation}) {
   const {downloadFile} = useDownload();
   const [isLedgerOpen, setIsLedgerOpen] = useState(false);
   const getFileProps = exportName => ({
-    exportName,
+    url: `/exports/${exportName}`,
     fileName: `${exportName}-${today}.csv`,
   });
   const accountingEntries = Object.entries(ACCOUNTING_FORMATS).map(
-    ([format, {source}]) => ({
-      icon: SOURCE_ICONS[source],
+    ([format, {family}]) => ({
+      icon: FAMILY_ICONS[family],
       label: t(`accounting.${format}`),
-      description: t(`accounting.${source}.description`),
+      description: t(`accounting.${family}.description`),
       onPress: () => navigation.navigate('AccountingExport', {format}),
     }),
   );
@@ -47,6 +47,19 @@ export default function ExportScreen({navigation}) {
   return (
     <Screen isFullWidth title={t('export.title')} subtitle={warehouse.name}>
       <SectionTitle>{t('accounting.title')}</SectionTitle>
+      <MenuList
+        minCellWidth={290}
+        entries={[
+          {
+            icon: 'file-export-outline',
+            label: t('reports:reports.accountingExports.title'),
+            description: t('reports:reports.accountingExports.description'),
+            onPress: () => navigation.navigate('AccountingExports'),
+          },
+        ]}
+      />
+      <SectionTitle>{t('accounting.byDate')}</SectionTitle>
+      <AppText variant="caption">{t('accounting.byDateHint')}</AppText>
       <MenuList entries={accountingEntries} minCellWidth={290} />
       <SectionTitle>{t('export.shipping')}</SectionTitle>
       <ShipStationExport {...getFileProps('shipstation-orders')} />

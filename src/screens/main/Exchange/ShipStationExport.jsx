@@ -6,10 +6,10 @@ import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
 import DownloadCard from './DownloadCard.jsx';
 import EscapedTextNotice from './EscapedTextNotice.jsx';
 
-export default function ShipStationExport({exportName, fileName}) {
+export default function ShipStationExport({url, fileName}) {
   const {t} = useTranslation('exchange', {keyPrefix: 'export'});
   const [isExact, setIsExact] = useState(false);
-  const {data: summary} = useResource(`/exports/${exportName}/summary`, {
+  const {data: summary} = useResource(`${url}/summary`, {
     pollingInterval: usePollingInterval(true),
   });
   if (summary?.orderCount === 0) {
@@ -24,7 +24,7 @@ export default function ShipStationExport({exportName, fileName}) {
             ? t('packedOrders', {count: summary.orderCount})
             : t('shipStationHint')
         }
-        exportName={exportName}
+        url={url}
         fileName={fileName}
         params={{exactNames: isExact}}
       />

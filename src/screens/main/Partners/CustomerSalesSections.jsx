@@ -5,6 +5,7 @@ import {
 } from '@aisleworks/domain/features/sales/salesOrders.js';
 import {useTranslation} from 'react-i18next';
 import Columns from '../../../components/layout/Columns.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import {
   createDueDateColumn,
   createStatusColumn,
@@ -12,7 +13,7 @@ import {
 import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
 import RelatedTable from './RelatedTable.jsx';
 
-/** A customer's orders, quotes, opportunities and returns. */
+/** A customer's orders, invoices, quotes, opportunities and returns. */
 export default function CustomerSalesSections({customerId}) {
   const {t} = useTranslation('partners');
   const params = {customerId};
@@ -34,6 +35,7 @@ export default function CustomerSalesSections({customerId}) {
         ]}
         emptyMessage={t('customer.noOrders')}
       />
+      <ModuleSlot name="invoiceTables" customerId={customerId} />
       <Columns>
         <RelatedTable
           title={t('sales:lists.Quotes')}

@@ -1,6 +1,6 @@
 import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {
-  calculateTotals,
+  getLineAmount,
   getLinePricing,
 } from '@aisleworks/domain/features/sales/totals.js';
 import {useNavigation} from '@react-navigation/native';
@@ -28,8 +28,8 @@ export default function LineCard({line, children}) {
         `${formatLineQty(qty, line)} × ${describeLinePrice(line, formatPrice)}`,
         describeLineDiscount(line, formatPrice),
       )}
-      trailing={formatAmount(calculateTotals({lines: [line]}).total)}
-      onPress={() => navigation.push(...getItemRoute(line))}>
+      trailing={formatAmount(getLineAmount(line))}
+      onPress={line.itemId && (() => navigation.push(...getItemRoute(line)))}>
       {children}
     </Card>
   );

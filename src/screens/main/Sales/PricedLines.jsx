@@ -1,6 +1,6 @@
 import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {
-  calculateTotals,
+  getLineAmount,
   getLinePricing,
 } from '@aisleworks/domain/features/sales/totals.js';
 import {useTranslation} from 'react-i18next';
@@ -53,11 +53,11 @@ export default function PricedLines({extraColumns = [], ...linesProps}) {
           name: 'amount',
           type: 'money',
           width: 130,
-          render: line => formatAmount(calculateTotals({lines: [line]}).total),
+          render: line => formatAmount(getLineAmount(line)),
         },
       ]}
       getKey={(line, index) => line.id ?? index}
-      getRoute={getItemRoute}
+      getRoute={line => line.itemId && getItemRoute(line)}
       renderRecord={line => <LineCard line={line} />}
       {...linesProps}
     />

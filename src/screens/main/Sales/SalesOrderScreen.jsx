@@ -154,6 +154,9 @@ function OrderPage({order}) {
       sections={
         <>
           <OrderItemStockTable order={order} />
+          {status === 'shipped' && (
+            <ModuleSlot name="invoiceTables" sourceId={id} />
+          )}
           <ShipmentSections order={order} />
         </>
       }>

@@ -1,5 +1,3 @@
-import {getDateInZone} from '@aisleworks/domain/common/dates.js';
-import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {createValidationError} from '@aisleworks/domain/common/errors.js';
 import {dateField, idField} from '@aisleworks/domain/common/fields.js';
 import {
@@ -7,12 +5,17 @@ import {
   dateRangeSchema,
   splitIntoFiles,
 } from '@aisleworks/domain/features/exchange/accounting.js';
-import {getDocumentTotal} from '@aisleworks/domain/features/exchange/accountingAmounts.js';
+import {summarizeHeaders} from '@aisleworks/domain/features/exchange/accountingExports.js';
 import {ENTITIES} from '@aisleworks/domain/features/exchange/entities.js';
 import {SHIPSTATION_COLUMNS} from '@aisleworks/domain/features/exchange/shipStation.js';
 import {z} from 'zod';
 import {escapedTextsSchema} from '../../../csv/formulaEscaping.js';
 import {CSV_RESPONSE, sendCsv} from '../../../csv/sendCsv.js';
+import {findEscapedNames} from '../../accounting/partners.js';
+import {
+  DOCUMENT_SOURCES,
+  generateAccountingRows,
+} from '../../accounting/sources.js';
 import {getCompany} from '../../company/repository.js';
 import {
   generateValuationRows,
@@ -23,11 +26,6 @@ import {
   LEDGER_COLUMNS,
 } from '../../ledger/queries/entryRows.js';
 import {loadWarehouseScope} from '../../warehouses/scope.js';
-import {
-  findEscapedNames,
-  generateAccountingRows,
-  listDocuments,
-} from './accounting.js';
 import {generateEntityRows, listExportColumns} from './entities.js';
 import {
   generateShipStationRows,
@@ -96,9 +94,10 @@ function selectFile(files, part) {
 }
 
 function registerAccountingRoutes(app, name, format) {
+  const source = DOCUMENT_SOURCES[format.family];
   const listFiles = async (scope, dateRange) =>
     splitIntoFiles(
-      await listDocuments(app.db, format, scope, dateRange),
+      await source.listDateRange(app.db, scope, dateRange),
       format,
     );
 
@@ -116,13 +115,10 @@ function registerAccountingRoutes(app, name, format) {
       const scope = await loadScope(app.db, request);
       const files = await listFiles(scope, request.query);
       return {
-        escapedTexts: await findEscapedNames(app.db, format, files.flat()),
+        escapedTexts: await findEscapedNames(app.db, source, files.flat()),
         files: files.map((documents, index) => ({
           part: index + 1,
-          from: getDateInZone(documents[0].occurredAt, scope.timeZone),
-          to: getDateInZone(documents.at(-1).occurredAt, scope.timeZone),
-          documentCount: documents.length,
-          total: sumDecimals(documents, getDocumentTotal),
+          ...summarizeHeaders(documents),
         })),
       };
     },
@@ -132,7 +128,7 @@ function registerAccountingRoutes(app, name, format) {
     app,
     name,
     {
-      summary: `Export the ${format.source} of a date range as ${name}`,
+      summary: `Export the ${format.family} of a date range as ${name}`,
       querystring: format.optionsSchema.safeExtend({
         ...exactNamesShape,
         part: z.coerce.number().int().min(1).optional(),
@@ -149,7 +145,6 @@ function registerAccountingRoutes(app, name, format) {
         rows: generateAccountingRows(app.db, format, documents, {
           ...query,
           currency,
-          timeZone: scope.timeZone,
         }),
       };
     },

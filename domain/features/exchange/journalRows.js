@@ -1,0 +1,26 @@
+import dayjs from 'dayjs';
+import {lowerCase, upperFirst} from 'es-toolkit';
+
+const describeAccount = account => upperFirst(lowerCase(account));
+
+export function buildXeroJournalRows({number, date, lines}, options) {
+  return lines.map(({account, accountCode, balance}) => ({
+    '*Narration': `Stock journal ${number}`,
+    '*Date': dayjs(date).format(options.dateFormat),
+    Description: describeAccount(account),
+    '*AccountCode': accountCode,
+    '*TaxRate': options.taxType,
+    '*Amount': balance,
+  }));
+}
+
+export function buildQuickBooksJournalRows({number, date, lines}, options) {
+  return lines.map(({account, accountCode, balance}) => ({
+    '*JournalNo': number,
+    '*JournalDate': dayjs(date).format(options.dateFormat),
+    '*AccountName': accountCode,
+    [balance > 0 ? '*Debits' : '*Credits']: Math.abs(balance),
+    Description: describeAccount(account),
+    Currency: options.currency,
+  }));
+}

@@ -1,0 +1,89 @@
+import {keyBy, pick} from 'es-toolkit';
+import {queryInChunks} from '../../database/bulk.js';
+import {invoiceRepository, SIGNED_AMOUNT_SQL} from '../invoices/repository.js';
+import {customerRepository} from '../partners/repository.js';
+import {loadPartnersById} from './partners.js';
+
+function selectHeaders(db) {
+  return db('invoices')
+    .select('id', 'lineCount', {
+      date: 'invoiceDate',
+      partnerId: 'customerId',
+      isCredit: db.raw("kind = 'creditNote'"),
+      hasTax: db.raw('taxes IS NOT NULL'),
+      amount: db.raw(
+        `${SIGNED_AMOUNT_SQL.total} + ${SIGNED_AMOUNT_SQL.freightAmount}`,
+      ),
+    })
+    .orderBy(['invoiceDate', 'createdAt', 'id']);
+}
+
+function buildDocument(invoice, partner) {
+  const isCredit = invoice.kind === 'creditNote';
+  return {
+    ...pick(invoice, [
+      'number',
+      'discountPct',
+      'freightAmount',
+      'taxCodeId',
+      'taxes',
+    ]),
+    partner,
+    isCredit,
+    date: invoice.invoiceDate,
+    paymentDays: isCredit ? 0 : invoice.paymentDays,
+    reference: invoice.creditedInvoiceNumber ?? invoice.customerReference,
+    lines: invoice.lines.map(line => ({
+      ...pick(line, [
+        'sku',
+        'qty',
+        'unitPrice',
+        'packQty',
+        'packPrice',
+        'taxCodeId',
+        'netAmount',
+      ]),
+      name: line.description,
+    })),
+  };
+}
+
+export const invoiceSource = {
+  partnerRepository: customerRepository,
+
+  listDateRange: (db, {warehouseId}, {from, to}) =>
+    selectHeaders(db)
+      .where({warehouseId, kind: 'invoice'})
+      .whereBetween('occurredOn', [from, to]),
+
+  async listPending(db, through) {
+    const headers = await selectHeaders(db)
+      .whereNull('exportId')
+      .where('invoiceDate', '<=', through);
+    return {
+      headers,
+      markExported: exportId =>
+        queryInChunks(headers.map(({id}) => id).sort(), ids =>
+          db('invoices').whereIn('id', ids).update({exportId}),
+        ),
+    };
+  },
+
+  async loadDocuments(db, headers) {
+    const partnersById = await loadPartnersById(
+      db,
+      customerRepository,
+      headers,
+    );
+    const invoicesById = keyBy(
+      await invoiceRepository.findByIds(
+        db,
+        headers.map(({id}) => id),
+      ),
+      ({id}) => id,
+    );
+    return headers.map(({id, partnerId}) =>
+      buildDocument(invoicesById[id], partnersById[partnerId]),
+    );
+  },
+};
