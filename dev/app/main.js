@@ -37,7 +37,7 @@ async function startDevelopment() {
   });
   if (!empty && !(await backend.db('items').first('id'))) {
     console.log('Loading the demo company…');
-    await loadDemoCompany(backend);
+    await loadDemoCompany(backend, {hasHistory: true});
   }
   backend.mailbox.events.on('message', ({to, subject, code}) =>
     console.log(`Mail to ${to}: ${subject}${code ? ` is ${code}` : ''}`),

@@ -8,8 +8,9 @@ const STEPS_URL = new URL('./steps/', import.meta.url);
 /**
  * Loads a fictional pump manufacturer through the API. The files in steps/ run in name order and
  * share one context: an API client per role, and the created records by SKU, code or name.
+ * `hasHistory` adds six months of trading, which takes several times as long as the rest.
  */
-export async function loadDemoCompany(backend) {
+export async function loadDemoCompany(backend, {hasHistory = false} = {}) {
   const {timeZone} = await backend.manager.get(
     `/warehouses/${backend.warehouseId}`,
   );
@@ -17,6 +18,9 @@ export async function loadDemoCompany(backend) {
   const demo = {
     fixtures: createFixtures(backend.manager),
     getDate: dayOffset => addDays(today, dayOffset),
+    hasHistory,
+    openingDayOffset: hasHistory ? -200 : -90,
+    pastMovements: [],
     clients: {},
     items: {},
     bins: {},

@@ -16,6 +16,18 @@ function shiftDate(getOffsetMs) {
   });
 }
 
+/** Awaits `callback()` while the clock of this process runs from the ISO timestamp `time`. */
+export async function runAtTime(time, callback) {
+  const RealDate = Date;
+  const offsetMs = Date.parse(time) - Date.now();
+  shiftDate(() => offsetMs);
+  try {
+    return await callback();
+  } finally {
+    global.Date = RealDate;
+  }
+}
+
 /** Returns `advanceClock(durationMs)` for this process, and for those that follow the file at `path`. */
 export function controlClock(path) {
   const offsetMs = new Float64Array(1);

@@ -116,7 +116,7 @@ export default async function loadMasterData(demo) {
   await manager.postTransaction({
     type: 'adjust',
     reason: 'Opening stock',
-    createdAt: `${demo.getDate(-90)}T15:00:00Z`,
+    createdAt: `${demo.getDate(demo.openingDayOffset)}T15:00:00Z`,
     lines,
   });
 }

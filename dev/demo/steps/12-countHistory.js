@@ -32,6 +32,8 @@ export default async function loadCountHistory({
   items,
   getDate,
   fixtures,
+  openingDayOffset,
+  pastMovements,
 }) {
   const getTime = dayOffset => `${getDate(dayOffset)}T15:00:00Z`;
   const sumLosses = (sku, firstIndex) =>
@@ -43,7 +45,7 @@ export default async function loadCountHistory({
   await manager.postTransaction({
     type: 'adjust',
     reason: 'Opening stock',
-    createdAt: getTime(-89),
+    createdAt: getTime(openingDayOffset + 1),
     lines: stocks.map(({id, sku, binId}) => ({
       itemId: id,
       toBinId: binId,
@@ -51,15 +53,25 @@ export default async function loadCountHistory({
     })),
   });
   for (const index of WEEKLY_LOSSES.keys()) {
+    const dayOffset = 7 * (index - WEEKLY_LOSSES.length);
     await manager.postTransaction({
       type: 'count',
-      createdAt: getTime(7 * (index - WEEKLY_LOSSES.length)),
-      lines: stocks.map(({id, sku, binId, finalQty}) => ({
-        itemId: id,
-        binId,
-        expectedQty: finalQty + sumLosses(sku, index),
-        countedQty: finalQty + sumLosses(sku, index + 1),
-      })),
+      createdAt: getTime(dayOffset),
+      lines: stocks.map(({id, sku, binId, finalQty}) => {
+        const baseQty =
+          finalQty -
+          sumBy(pastMovements, movement =>
+            movement.sku === sku && movement.time > getTime(dayOffset)
+              ? movement.qty
+              : 0,
+          );
+        return {
+          itemId: id,
+          binId,
+          expectedQty: baseQty + sumLosses(sku, index),
+          countedQty: baseQty + sumLosses(sku, index + 1),
+        };
+      }),
     });
   }
 }

@@ -1,25 +1,10 @@
 import {createProductionFixtures} from '../../testing/productionFixtures.js';
 
-const ROTOR = {'SFT-025': 1, 'IMP-120': 1, 'BRG-6205': 2, 'SEL-025': 1};
-const KIT = {'SEL-025': 1, 'GSK-200': 1, 'BRG-6205': 2};
-const FIRST_PUMP = {
-  'CAS-200': 1,
-  'ROT-200': 1,
-  'MTR-750': 1,
-  'GSK-200': 1,
-  'BLT-M8-40': 6,
-  'NUT-M8': 6,
-};
-const PUMP = {...FIRST_PUMP, 'BLT-M8-40': 8, 'NUT-M8': 8, 'WSH-M8': 8};
-
 export default async function loadProduction(demo) {
   const {items, getDate} = demo;
   const {manager, production} = demo.clients;
-  const {draftBom, releaseBom, releaseWorkOrder} =
-    createProductionFixtures(manager);
+  const {releaseWorkOrder} = createProductionFixtures(manager);
   const pump = items['PMP-200'];
-  const listComponents = qtyBySku =>
-    Object.entries(qtyBySku).map(([sku, qty]) => [items[sku], qty]);
 
   /** Issues each component from its first balances, which gives the output lots to be traced to. */
   async function issueComponents(order, components) {
@@ -39,16 +24,6 @@ export default async function loadProduction(demo) {
     }
     await production.postTransaction({type: 'issue', refId: order.id, lines});
   }
-
-  await releaseBom(items['ROT-200'], listComponents(ROTOR));
-  await releaseBom(items['KIT-200'], listComponents(KIT));
-  await draftBom(items['KIT-200'], listComponents({...KIT, 'SEA-050': 1}), {
-    note: 'Dealers asked for sealant in the kit.',
-  });
-  await releaseBom(pump, listComponents(FIRST_PUMP));
-  await releaseBom(pump, listComponents(PUMP), {
-    note: 'Eight casing bolts with washers, for the higher pressure rating.',
-  });
 
   const completedOrder = await releaseWorkOrder(pump, 2, {
     dueDate: getDate(-1),
