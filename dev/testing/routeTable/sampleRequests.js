@@ -38,6 +38,7 @@ const LIST_FILTERS = [
   'deleted',
   'dryRun',
   'exportId',
+  'family',
   'format',
   'includeLayout',
   'isExported',
