@@ -228,3 +228,41 @@ test('a manager downloads records, the ledger and invoices', async () => {
   await app.waitForText('The server cannot be reached');
   await app.captureScreenshots('export-offline');
 });
+
+test('a manager credits an order’s invoice, and exports both once', async () => {
+  await manager.post('/accounting-exports', {
+    format: 'xero-invoices',
+    accountCode: '200',
+    taxType: 'None',
+  });
+  const service = await fixtures.createItem({kind: 'service', unitPrice: 40});
+  const order = await fixtures.createSalesOrder(
+    [{itemId: service.id, qtyOrdered: 3}],
+    {freightAmount: 5},
+  );
+  await manager.post(`/sales-orders/${order.id}/complete`);
+  const app = await openApp('manager');
+
+  await app.openTile('Invoices');
+  await app.pressCard(order.number);
+  await app.pressButton('Credit without goods');
+  await app.captureScreenshots('credit-note');
+  await app.chooseOption('What to credit', 'Everything that is left');
+  await app.fillField('Reason', 'Billed twice');
+  await app.pressButton('Issue credit note');
+  await app.waitForText('CN-00001 credits $125.00');
+  await app.openTile('Reports');
+  await app.pressCard('Export to accounting');
+  await app.pressButton('Export invoices');
+  await app.captureScreenshots('recorded-export');
+  await app.pressButton('Create files');
+
+  assert.match(
+    await readDownload(app, () => app.pressCard('Download the file')),
+    /,3,40,.*,1,5,.*CN-00001.*,3,-40,.*,1,-5,/s,
+  );
+  assert.equal(
+    (await manager.get('/accounting-exports/pending')).data[0].documentCount,
+    0,
+  );
+});

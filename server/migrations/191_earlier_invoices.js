@@ -63,7 +63,7 @@ async function insertInvoices(trx, dateSql) {
       FROM invoices
       JOIN sales_orders ON sales_orders.id = sourceId
       JOIN sales_order_lines AS line ON orderId = sourceId AND qtyPicked > 0
-      WINDOW earlier AS (PARTITION BY invoices.id ORDER BY line.position ROWS UNBOUNDED PRECEDING)
+      WINDOW earlier AS (PARTITION BY invoices.id ORDER BY line.position)
     ) AS shipped JOIN items ON items.id = itemId`);
 }
 

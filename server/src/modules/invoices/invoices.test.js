@@ -132,6 +132,14 @@ test('the invoices of an order and its backorders add up to it, and returns cred
     [invoices[0].customerName, invoices[0].creditableTotal],
     [customer.name, 10.82],
   );
+  assert.match(
+    String(
+      await manager.get(
+        `/invoices?customerId=${customer.id}&format=csv&columns=[{"name":"number"},{"name":"grandTotal"}]`,
+      ),
+    ),
+    /,-6\.49\b/,
+  );
   for (const {id} of [invoices[0], invoices[2]]) {
     assert.match(String(await manager.get(`/invoices/${id}/pdf`)), /^%PDF/);
   }

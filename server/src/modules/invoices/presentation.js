@@ -1,7 +1,11 @@
 import {createRecordSchema, idField} from '@aisleworks/domain/common/fields.js';
 import {addCreditableAmounts} from '@aisleworks/domain/features/invoices/creditNotes.js';
-import {INVOICE_KINDS} from '@aisleworks/domain/features/invoices/invoices.js';
-import {pick, sortBy} from 'es-toolkit';
+import {
+  applyKindSign,
+  INVOICE_AMOUNT_FIELDS,
+  INVOICE_KINDS,
+} from '@aisleworks/domain/features/invoices/invoices.js';
+import {mapValues, pick, sortBy} from 'es-toolkit';
 import {z} from 'zod';
 import {findCreditNotesByInvoiceId} from './repository.js';
 
@@ -62,4 +66,14 @@ export async function presentInvoices(db, invoices) {
       ),
     };
   });
+}
+
+/** Makes a credit note's amounts negative, so that a spreadsheet's columns add up. */
+export function applyAmountSigns(invoice) {
+  return {
+    ...invoice,
+    ...mapValues(pick(invoice, INVOICE_AMOUNT_FIELDS), amount =>
+      applyKindSign(invoice, amount),
+    ),
+  };
 }

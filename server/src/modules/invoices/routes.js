@@ -17,7 +17,11 @@ import {
   registerRecordRoutes,
 } from '../../records/recordRoutes.js';
 import {creditInvoice} from './creditNotes.js';
-import {invoiceSchema, presentInvoices} from './presentation.js';
+import {
+  applyAmountSigns,
+  invoiceSchema,
+  presentInvoices,
+} from './presentation.js';
 import {invoiceRepository} from './repository.js';
 
 export default function registerInvoiceRoutes(app) {
@@ -46,7 +50,8 @@ export default function registerInvoiceRoutes(app) {
     spansWarehouses: (user, {warehouseId, customerId, sourceId, exportId}) =>
       canSpanWarehouses(user) &&
       Boolean(sourceId || exportId || (customerId && !warehouseId)),
-    presentRecords: (db, user, invoices) => presentInvoices(db, invoices),
+    presentRecords: (db, user, invoices, {format}) =>
+      format ? invoices.map(applyAmountSigns) : presentInvoices(db, invoices),
   });
 
   app.post('/invoices/:id/credit-notes', {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import Screen from '../../../components/layout/Screen.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
-import {formatDate, formatTimestamp} from '../../../utils/format.js';
+import {formatDate, formatFullTimestamp} from '../../../utils/format.js';
 import AccountingFileList from '../Exchange/AccountingFileList.jsx';
 import {describeExport} from './describeExport.js';
 
@@ -17,7 +17,7 @@ function ExportFiles({record}) {
     <Screen
       hasList
       title={describeExport(record)}
-      subtitle={formatTimestamp(record.createdAt)}>
+      subtitle={formatFullTimestamp(record.createdAt)}>
       <AccountingFileList
         files={files}
         escapedTexts={record.escapedTexts}

@@ -41,7 +41,7 @@ export default function useInvoiceColumns() {
     {name: 'dueDate', type: 'date', isSortable: true, isSecondary: true},
     createAmountColumn('total', {isHidden: true}),
     createAmountColumn('freightAmount', {isHidden: true}),
-    createAmountColumn('taxAmount', {isSecondary: true}),
+    createAmountColumn('taxAmount', {isHidden: true}),
     createAmountColumn('grandTotal'),
   ];
 }
