@@ -122,6 +122,20 @@ module.exports = {
         ],
       },
     },
+    {
+      files: ['src/**/*.jsx'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'JSXOpeningElement[name.name=/^(ScrollView|FlatList|SectionList)$/]:not(:has(JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+            message:
+              'Set keyboardShouldPersistTaps. Without it, Android 7 to 10 drops taps while the scanner input has focus.',
+          },
+        ],
+      },
+    },
     restrictImports(['domain/**'], DOMAIN),
     restrictImports(
       ['domain/scanning/**'],

@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   'color',
   'd3-',
   'immer',
+  'internmap',
   'react-redux',
   'uuid',
 ];

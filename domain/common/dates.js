@@ -1,29 +1,54 @@
 import dayjs from 'dayjs';
-import {memoize} from 'es-toolkit';
+import {attempt, memoize} from 'es-toolkit';
 
 const MILLISECONDS_PER_QUARTER_HOUR = 15 * 60_000;
 const MAX_CACHED_DATE_COUNT = 2000;
 
-const getDateFormat = memoize(
-  timeZone =>
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    }),
-);
+/** Hermes uses the operating system's zones, which may list only one name of a renamed zone. */
+const ZONE_ALIASES = [
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+];
+
+/** Returns null when this runtime lacks `timeZone`. An undefined `timeZone` is the device's. */
+const findDateFormat = memoize(timeZone => {
+  const aliases = ZONE_ALIASES.find(names => names.includes(timeZone));
+  for (const name of aliases ?? [timeZone]) {
+    const [, format] = attempt(
+      () =>
+        new Intl.DateTimeFormat('en-US', {
+          timeZone: name,
+          year: 'numeric',
+          month: '2-digit',
+          day: '2-digit',
+        }),
+    );
+    if (format) {
+      return format;
+    }
+  }
+  return null;
+});
 
 /** Formatting is slow, and each sync asks again for the date of every queued transaction. */
 const getDatesByQuarterHour = memoize(() => new Map());
 
-/** Returns the calendar date (YYYY-MM-DD) of `timestamp` in the IANA zone `timeZone`. */
+/**
+ * Returns the calendar date (YYYY-MM-DD) of `timestamp` in the IANA zone `timeZone`. A device that
+ * lacks the zone uses its own; the server stores only zones that it has.
+ */
 export function getDateInZone(timestamp, timeZone) {
   const time = new Date(timestamp);
   const quarterHour = Math.floor(time / MILLISECONDS_PER_QUARTER_HOUR);
   const dates = getDatesByQuarterHour(timeZone);
   if (!dates.has(quarterHour)) {
-    const [month, day, year] = getDateFormat(timeZone).format(time).split('/');
+    const dateFormat = findDateFormat(timeZone) ?? findDateFormat(undefined);
+    const [month, day, year] = dateFormat.format(time).split('/');
     if (dates.size === MAX_CACHED_DATE_COUNT) {
       dates.clear();
     }
@@ -46,12 +71,7 @@ export function getStartOfDay(date, timeZone) {
 }
 
 export function isTimeZone(timeZone) {
-  try {
-    getDateFormat(timeZone);
-    return true;
-  } catch {
-    return false;
-  }
+  return findDateFormat(timeZone) !== null;
 }
 
 /** Sorts after every real date, so that records without a date come last. */

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {EventEmitter, once} from 'node:events';
 import {after, test} from 'node:test';
-import {noop} from 'es-toolkit';
+import {delay, noop} from 'es-toolkit';
 import {createMemoryStorage} from '../../dev/fakes/memoryStorage.js';
 import {createTestBackend} from '../../dev/testing/testBackend.js';
 import TestDevice, {createNetworkError} from '../../dev/testing/TestDevice.js';
@@ -97,4 +97,40 @@ test('a start that could not read the storage can be retried', async () => {
   const {store} = await getRuntimeServices(platform, createAppServices);
 
   assert.deepEqual(store.getState().queue.entries, []);
+});
+
+test('a confirmation survives a power failure, and is refused when storage cannot be flushed', async () => {
+  const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
+  const adjustment = {
+    type: 'adjust',
+    reason: 'Found',
+    itemId: item.id,
+    toBinId: bin.id,
+  };
+  const device = await new TestDevice(serverUrl).restartApp();
+  await device.signIn(await backend.signIn('operator'));
+  let diskEntries = [...device.storage.values];
+  const platform = {
+    ...createPlatform(device.storage),
+    async flushStorage() {
+      const entries = [...device.storage.values];
+      await delay(20);
+      diskEntries = entries;
+    },
+  };
+  const {store} = await createAppServices(platform);
+
+  await store.dispatch(confirmTransaction({...adjustment, qty: 3}));
+  const restartedDevice = await new TestDevice(
+    serverUrl,
+    createMemoryStorage(diskEntries),
+  ).restartApp();
+  assert.equal(restartedDevice.getQty(item, bin), 3);
+
+  platform.flushStorage = () => Promise.reject(new Error('EIO'));
+  await assert.rejects(
+    store.dispatch(confirmTransaction({...adjustment, qty: 4})),
+    {code: 'STORAGE_WRITE_FAILED'},
+  );
+  assert.equal(store.getState().queue.entries.length, 1);
 });

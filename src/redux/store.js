@@ -160,10 +160,11 @@ export async function createAppServices(platform, overrides) {
       );
     },
 
-    /** Resolves when the slice's current state is in device storage, and rejects when the write failed. */
+    /** Resolves when the slice's current state is on disk, and rejects when the write failed. */
     async flushSlice(sliceName) {
       await persistor.flush();
       await sliceStorage.flushItem(`persist:${sliceName}`);
+      await platform.flushStorage?.();
     },
   });
 }

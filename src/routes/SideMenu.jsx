@@ -103,7 +103,9 @@ export default function SideMenu({routes}) {
       aria-label={t('menu.title')}
       style={[styles.menu, {paddingTop: top, paddingBottom: bottom}]}>
       <WarehouseSwitch />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
         {SECTIONS.filter(name => entriesBySection[name]).map(name => (
           <MenuSection
             key={name}

@@ -66,6 +66,7 @@ import warehouses from '../screens/main/Warehouses/index.js';
  *   `pickListHeader`, `pickListActions` and `toteActions` (none),
  *   `pickActions`, `shipActions`, `salesOrderActions`, `salesOrderNotices` and `purchaseOrderActions` (`order`),
  *   `invoiceTables` (`customerId` or `sourceId`),
+ *   `deviceChecks` (`results` and `onResult` of DeviceCheckCard),
  *   `userSections` (`account`, `losesAccess`),
  *   `quoteActions` (`quote`, `revision`), `<list screen>BulkActions` (`selection`).
  */

@@ -31,7 +31,12 @@ export function renderApp() {
     storage: createMemoryStorage(),
     deviceName: 'Test phone',
     camera: createFakeCamera().camera,
-    haptics: {signalError: jest.fn(), signalSuccess: jest.fn()},
+    haptics: {
+      signalError: jest.fn(),
+      signalSuccess: jest.fn(),
+      signalCompletion: jest.fn(),
+    },
+    playTone: jest.fn(),
     files: {chooseSpreadsheet: jest.fn(), saveFile: jest.fn()},
     copyText: jest.fn(),
     printing: {createSocket: jest.fn()},
@@ -64,7 +69,7 @@ export async function signIn(server, role) {
   await pressButton('Send code');
   await fillField('Code', await waitFor(() => code));
   await pressButton('Sign in');
-  await screen.findByLabelText('Account');
+  await screen.findAllByLabelText('Account');
 }
 
 /** Signing out also cancels the timers of the query cache, which would outlive the test. */

@@ -204,6 +204,26 @@ test('ZPL command characters are printed literally, and prices are not printed',
   );
 });
 
+test('a code with ^, > or ~ at any index decodes whole', async () => {
+  const codes = [
+    'A^B~C_1>2',
+    'A^B~C_1>23',
+    '>8AB',
+    '^^^AB',
+    'AB>',
+    'AB~1',
+    'AB^1',
+  ];
+  for (const code of codes) {
+    const zpl = renderLabel({...buildLabel(LABEL_CASES.item), code});
+    assert.equal(await decodeLabelImage(await renderLabelImage(zpl)), code);
+  }
+  assert.match(
+    renderLabel({...buildLabel(LABEL_CASES.item), code: 'A^B~C_1>23'}),
+    /\^BC.*\^FDA><B>=C_5F1>023\^FS/,
+  );
+});
+
 test('any text stays inside one label and clear of its barcode', () => {
   const unit = fc.constantFrom('W', 'i', ' ', '^XZ', '~JR', '\n', '倉', '😀');
   const text = fc.string({unit, minLength: 1, maxLength: 255, size: 'max'});

@@ -18,14 +18,19 @@ const QR_CAPACITIES = [
   1452, 1538, 1628, 1722, 1809, 1911, 1989, 2099, 2213, 2331,
 ];
 
-/** Returns null when `value` is not printable ASCII or is too long for the label. */
+/** At least one ZPL interpreter drops a last character that follows the invocation code of `^`, `>` or `~`. */
+function isSafeInCode128(value) {
+  return /^[ -~]+$/.test(value) && !/[\^>~].$/.test(value);
+}
+
+/** Returns null when `value` is not safe in Code 128 or is too long for the label. */
 function fitCode128(value, {width, margin, barHeight, minModuleSize}) {
   // Subset B: 11 modules per character, and 35 for the start, check and stop characters.
   const moduleCount = 11 * value.length + 35;
   const moduleSize = Math.floor(
     Math.min((width - 2 * margin) / moduleCount, margin / CODE128_QUIET_ZONE),
   );
-  return /^[ -~]+$/.test(value) && moduleSize >= minModuleSize
+  return isSafeInCode128(value) && moduleSize >= minModuleSize
     ? {
         symbology: 'code128',
         moduleSize,

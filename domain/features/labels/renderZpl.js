@@ -18,10 +18,16 @@ function renderTextLine({text, x, y, fontSize}) {
   return `^FT${x},${y}^A0N,${fontSize},${fontSize}${renderFieldData(text)}`;
 }
 
+/** Subset B of ^BC takes these characters only as invocation codes. */
+const INVOCATION_CODES = {'^': '><', '>': '>0', '~': '>='};
+
+function escapeCode128(value) {
+  return value.replace(/[\^>~]/g, character => INVOCATION_CODES[character]);
+}
+
 const BARCODE_RENDERERS = {
-  // `>` starts an invocation code in ^BC, and `>0` is the character itself.
   code128: ({value, x, y, height, moduleSize}) =>
-    `^BY${moduleSize}^FO${x},${y}^BCN,${height},N,N,N${renderFieldData(value.replaceAll('>', '>0'))}`,
+    `^BY${moduleSize}^FO${x},${y}^BCN,${height},N,N,N${renderFieldData(escapeCode128(value))}`,
   // `MA,` selects error correction level M and automatic encoding.
   qrcode: ({value, x, y, moduleSize}) =>
     `^BY2,3,${QR_OFFSET}^FO${x},${y - QR_OFFSET}^BQN,2,${moduleSize}${renderFieldData(`MA,${value}`)}`,

@@ -3,7 +3,7 @@ import {addLongValues} from './addLongValues.js';
 // prettier-ignore
 const SCREENS_WITHOUT_PARAMS = [
   'Home', 'Queue', 'ScannerSettings', 'PrintJobs', 'Receive', 'Pick', 'Pack', 'Ship', 'CountMove',
-  'PickBatches',
+  'PickBatches', 'DeviceCheck',
   'AddStock', 'RemoveStock', 'WorkOrders', 'WorkOrderForm', 'Boms', 'PurchaseOrders',
   'Opportunities', 'Quotes', 'SalesOrders', 'Returns', 'Quarantine', 'CustomerReturns',
   'CustomerReturnSearch', 'SupplierReturns', 'SupplierReturnSearch', 'Rentals', 'CheckOut', 'CheckIn',

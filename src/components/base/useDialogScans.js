@@ -1,17 +1,18 @@
 import {useLayoutEffect, useState} from 'react';
 import useServices from '../../hooks/session/useServices.js';
 import useStableCallback from '../../hooks/session/useStableCallback.js';
+import {signalFeedback} from '../../redux/feedback.js';
 
 /**
  * Takes scans away from the screen behind a dialog while `isEnabled`. Returns whether a scan was
  * refused, which it is unless `onScan(scanEvent)` returns true.
  */
 export default function useDialogScans({isEnabled, onScan}) {
-  const {scanner, platform} = useServices();
+  const {scanner, store} = useServices();
   const [hasRefusedScan, setHasRefusedScan] = useState(false);
   const handleScan = useStableCallback(scanEvent => {
     if (!scanEvent.isRepeat && !onScan?.(scanEvent)) {
-      platform.haptics.signalError();
+      store.dispatch(signalFeedback('refused'));
       setHasRefusedScan(true);
     }
   });

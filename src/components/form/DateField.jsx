@@ -1,10 +1,11 @@
 import {dateField} from '@aisleworks/domain/common/fields.js';
 import dayjs from 'dayjs';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Calendar, en, registerTranslation} from 'react-native-paper-dates';
 import useFormField from '../../hooks/records/useFormField.js';
+import useServices from '../../hooks/session/useServices.js';
 import {formatDate, parseTypedDate} from '../../utils/format.js';
 import AppDialog from '../base/AppDialog.jsx';
 import IconButton from '../base/IconButton.jsx';
@@ -18,6 +19,13 @@ export default function DateField({name, label, ...props}) {
   const {value, setValue} = useFormField(name);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isValid = dateField.safeParse(value).success;
+  const {releaseInputFocus} = useServices().platform;
+
+  // The calendar's own scroll views take no keyboardShouldPersistTaps.
+  useEffect(
+    () => (isPickerOpen ? releaseInputFocus?.() : undefined),
+    [isPickerOpen, releaseInputFocus],
+  );
 
   function handleChoice({date}) {
     setIsPickerOpen(false);
@@ -44,6 +52,7 @@ export default function DateField({name, label, ...props}) {
       {isPickerOpen && (
         <AppDialog hasList title={label} onClose={() => setIsPickerOpen(false)}>
           <ScrollView
+            keyboardShouldPersistTaps="handled"
             style={styles.scroller}
             contentContainerStyle={styles.calendar}>
             <Calendar

@@ -1,10 +1,9 @@
 import {memo} from 'react';
 import useFormField from '../../hooks/records/useFormField.js';
 import useStableCallback from '../../hooks/session/useStableCallback.js';
+import {CODE_INPUT_PROPS} from '../../utils/codeInputProps.js';
 import InputBox from '../base/InputBox.jsx';
 import FieldFrame from './FieldFrame.jsx';
-
-const CODE_PROPS = {autoCapitalize: 'none', autoCorrect: false};
 
 /** Memoized, because formik renders every field of a form on each keystroke. */
 const FramedInput = memo(
@@ -18,7 +17,7 @@ const FramedInput = memo(
       <InputBox
         aria-label={label}
         hasError={Boolean(warning ?? error)}
-        {...(isCode && CODE_PROPS)}
+        {...(isCode && CODE_INPUT_PROPS)}
         {...props}
       />
     </FieldFrame>

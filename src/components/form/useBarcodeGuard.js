@@ -3,6 +3,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useCodeResolver from '../../hooks/scan/useCodeResolver.js';
 import useServices from '../../hooks/session/useServices.js';
+import {signalFeedback} from '../../redux/feedback.js';
 
 /** Shorter known codes, such as lot "12", are too often also a quantity. */
 const MIN_KNOWN_CODE_LENGTH = 3;
@@ -29,7 +30,7 @@ function isLikelyBarcode(text, resolveCode) {
  */
 export default function useBarcodeGuard(onSubmit) {
   const {t} = useTranslation();
-  const {platform} = useServices();
+  const {store} = useServices();
   const resolveCode = useCodeResolver();
   const [hasWarning, setHasWarning] = useState(false);
   // Enter can arrive before the last character has been rendered.
@@ -43,6 +44,8 @@ export default function useBarcodeGuard(onSubmit) {
     },
 
     onSubmitEditing: () =>
-      isBarcodeRef.current ? platform.haptics.signalError() : onSubmit(),
+      isBarcodeRef.current
+        ? store.dispatch(signalFeedback('refused'))
+        : onSubmit(),
   };
 }

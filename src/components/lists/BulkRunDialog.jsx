@@ -47,6 +47,7 @@ export default function BulkRunDialog({run, stopRun, closeRun}) {
       </AppText>
       {refusals.length > 0 && (
         <FlatList
+          keyboardShouldPersistTaps="handled"
           tabIndex={0}
           data={refusals}
           renderItem={renderRefusal}

@@ -46,7 +46,10 @@ export default function PagedTable({
     <View style={[screenStyle, styles.frame]}>
       <View style={[cardStyles.card, styles.card]}>
         {hasRows ? (
-          <ScrollView horizontal contentContainerStyle={styles.fill}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            horizontal
+            contentContainerStyle={styles.fill}>
             <View
               role="table"
               aria-label={label}

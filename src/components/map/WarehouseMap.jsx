@@ -71,6 +71,7 @@ export default function WarehouseMap({
       style={styles.container}
       onLayout={event => setAvailableWidth(event.nativeEvent.layout.width)}>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         horizontal
         tabIndex={0}
         role="group"

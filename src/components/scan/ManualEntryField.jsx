@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {CODE_INPUT_PROPS} from '../../utils/codeInputProps.js';
 import InputBox from '../base/InputBox.jsx';
 
 /** The input for a typed code. `entry` is a `useManualEntry` result. */
@@ -7,8 +8,7 @@ export default function ManualEntryField({entry, ...props}) {
   return (
     <InputBox
       aria-label={t('code')}
-      autoCapitalize="none"
-      autoCorrect={false}
+      {...CODE_INPUT_PROPS}
       blurOnSubmit={false}
       enterKeyHint="go"
       value={entry.value}

@@ -1,6 +1,7 @@
 import {DomainError} from '@aisleworks/domain/common/errors.js';
 import {createTaskError} from '@aisleworks/domain/scanning/errors.js';
 import {useState} from 'react';
+import {signalFeedback} from '../../redux/feedback.js';
 import useServices from '../session/useServices.js';
 import useCodeResolver from './useCodeResolver.js';
 import useScanListener from './useScanListener.js';
@@ -35,7 +36,7 @@ export default function useScanHandler(
     if (!(error instanceof DomainError)) {
       throw error;
     }
-    platform.haptics.signalError();
+    store.dispatch(signalFeedback('refused'));
     setOutcome({kind: 'error', error, resolution});
   }
 
@@ -43,11 +44,8 @@ export default function useScanHandler(
     try {
       const nextOutcome = handleResolution(resolution, readState()) ?? null;
       if (nextOutcome?.kind !== 'ignored') {
-        platform.haptics[
-          nextOutcome?.abandonedItem || nextOutcome?.error
-            ? 'signalError'
-            : 'signalSuccess'
-        ]();
+        const isRefused = nextOutcome?.abandonedItem || nextOutcome?.error;
+        store.dispatch(signalFeedback(isRefused ? 'refused' : 'accepted'));
         setOutcome(nextOutcome);
       }
     } catch (error) {

@@ -9,6 +9,7 @@ import {useRoute} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v7 as createUuid} from 'uuid';
+import {signalFeedback} from '../../redux/feedback.js';
 import {confirmTransaction} from '../../redux/queue/queueActions.js';
 import {
   findBlockedIds,
@@ -156,6 +157,7 @@ export default function useScanTask(task, {name, refId, onScanned}) {
       undoStackRef.current = [];
       try {
         await store.dispatch(confirmTransaction(input, {draftKey, ...options}));
+        store.dispatch(signalFeedback('finished'));
         return true;
       } catch (error) {
         reportConfirmError(error);
@@ -195,6 +197,7 @@ export default function useScanTask(task, {name, refId, onScanned}) {
           store.getState().queue.entries,
           isFailing,
         ).has(input.id);
+        store.dispatch(signalFeedback('finished'));
         showSuccessToast(isWaiting ? t('savedButWaiting') : successMessage);
         return true;
       } catch (error) {

@@ -72,6 +72,8 @@ export default function CameraPreview({isTorchOn, onReady, onCodes, onError}) {
       device={device}
       outputs={[output]}
       isActive={appState === 'active'}
+      // The default follows the accelerometer, so coordinates would rotate while the preview does not.
+      orientationSource="interface"
       // The default surface does not support views on top of it.
       implementationMode="compatible"
       // Setting any torch mode fails without a torch or a running session.

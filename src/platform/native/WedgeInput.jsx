@@ -1,11 +1,42 @@
+import {noop} from 'es-toolkit';
 import {useEffect, useRef, useState} from 'react';
 import {Keyboard, Platform, StyleSheet, TextInput} from 'react-native';
+import {CODE_INPUT_PROPS} from '../../utils/codeInputProps.js';
 import {createWedgeBuffer} from './wedgeBuffer.js';
 
 const POLL_INTERVAL_MS = 100;
 
 /** Text older than this when the input loses focus is stray key presses, not a scan. */
 const TAB_SUFFIX_TIMEOUT_MS = 500;
+
+/** Below this Android API level, ScrollView takes any focused input for an open keyboard. */
+const MIN_KEYBOARD_EVENT_API_LEVEL = 30;
+
+let focusSuspensionCount = 0;
+
+/**
+ * A ScrollView without `keyboardShouldPersistTaps` consumes taps while the keyboard may be open. This
+ * prevents that for a library's ScrollView, until the returned function is called.
+ */
+export function releaseInputFocus() {
+  Keyboard.dismiss();
+  if (
+    Platform.OS !== 'android' ||
+    Platform.Version >= MIN_KEYBOARD_EVENT_API_LEVEL
+  ) {
+    return noop;
+  }
+  focusSuspensionCount += 1;
+  return () => {
+    focusSuspensionCount -= 1;
+  };
+}
+
+function requestFocus(input) {
+  if (focusSuspensionCount === 0) {
+    input?.focus();
+  }
+}
 
 /** The hidden input that a keyboard-wedge sled types into. It holds focus whenever no field does. */
 export default function WedgeInput({onScan}) {
@@ -16,7 +47,7 @@ export default function WedgeInput({onScan}) {
   useEffect(() => {
     const timer = setInterval(() => {
       if (!TextInput.State.currentlyFocusedInput()) {
-        inputRef.current?.focus();
+        requestFocus(inputRef.current);
       }
       // Within onChangeText, clear() would carry an outdated event count and be ignored.
       if (buffer.pollClearRequest()) {
@@ -30,7 +61,7 @@ export default function WedgeInput({onScan}) {
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidHide', () => {
       if (Platform.OS === 'android') {
-        inputRef.current?.focus();
+        requestFocus(inputRef.current);
       }
     });
     return () => subscription.remove();
@@ -53,7 +84,7 @@ export default function WedgeInput({onScan}) {
       values.length > 0
     ) {
       emitScans(values);
-      inputRef.current.focus();
+      requestFocus(inputRef.current);
     }
   }
 
@@ -63,9 +94,8 @@ export default function WedgeInput({onScan}) {
       aria-hidden
       autoFocus
       caretHidden
-      autoCapitalize="none"
+      {...CODE_INPUT_PROPS}
       autoComplete="off"
-      autoCorrect={false}
       showSoftInputOnFocus={false}
       submitBehavior="submit"
       onChangeText={handleChangeText}

@@ -1,11 +1,12 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
-import {AppState, Platform} from 'react-native';
+import {AppState, Platform, Share} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import files from './files.js';
 import printing from './printing.js';
 import scanning from './scanning.js';
+import {createTonePlayer} from './sound.js';
+import {flushStorage, storage} from './storage.js';
 
 // The API's own responses decide whether the app is online; the default probe calls an outside host.
 NetInfo.configure({reachabilityShouldRun: () => false});
@@ -16,7 +17,8 @@ const HAPTIC_OPTIONS = {
 };
 
 export default {
-  storage: createAsyncStorage('aisleworks'),
+  storage,
+  flushStorage,
   deviceName:
     Platform.OS === 'android'
       ? Platform.constants.Model
@@ -25,7 +27,9 @@ export default {
   haptics: {
     signalError: () => trigger('notificationError', HAPTIC_OPTIONS),
     signalSuccess: () => trigger('impactLight'),
+    signalCompletion: () => trigger('notificationSuccess'),
   },
+  playTone: createTonePlayer(),
 
   /** Calls `listener` when the connection may have changed. */
   subscribeToNetwork(listener) {
@@ -38,6 +42,8 @@ export default {
   },
 
   copyText: async text => Clipboard.setString(text),
+  shareText: ({title, text}) =>
+    Share.share({title, message: text}, {subject: title}),
   files,
   ...scanning,
   ...printing,

@@ -1,7 +1,7 @@
 import {AppState, Linking} from 'react-native';
 import {getCameraDevice, VisionCamera} from 'react-native-vision-camera';
 import CameraPreview from './CameraPreview.jsx';
-import WedgeInput from './WedgeInput.jsx';
+import WedgeInput, {releaseInputFocus} from './WedgeInput.jsx';
 
 // Android reports a first refusal as not-determined.
 let wasRequestRefused = false;
@@ -40,4 +40,4 @@ const camera = {
   openSettings: () => Linking.openSettings(),
 };
 
-export default {WedgeInput, camera};
+export default {WedgeInput, camera, releaseInputFocus};

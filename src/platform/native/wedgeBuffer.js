@@ -2,6 +2,10 @@
 const POLLS_UNTIL_CLEARED = 5;
 const POLLS_UNTIL_STRAY = 20;
 
+// DataWedge can send Tab and Enter as text instead of key events.
+const SUFFIX_CHARACTERS = ['\t', '\n', '\r'];
+const SUFFIX_PATTERN = new RegExp(SUFFIX_CHARACTERS.join('|'));
+
 /**
  * Splits the text of the hidden input into scans. `TextInput.clear()` is ignored when newer
  * keystrokes have arrived, so the text may still start with scans that were already returned.
@@ -12,14 +16,17 @@ export function createWedgeBuffer() {
   let idlePollCount = 0;
 
   function consumeText(text) {
-    const values = text.slice(consumedText.length).split('\t').filter(Boolean);
+    const values = text
+      .slice(consumedText.length)
+      .split(SUFFIX_PATTERN)
+      .filter(Boolean);
     consumedText = text;
     idlePollCount = 0;
     return values;
   }
 
   return {
-    /** Returns the new scans in `text` that end with a Tab character. */
+    /** Returns the new scans in `text` that end with a suffix character. */
     readChange(text) {
       // clear() has taken effect once the text no longer extends the consumed text.
       if (
@@ -30,7 +37,9 @@ export function createWedgeBuffer() {
       }
       inputText = text;
       idlePollCount = 0;
-      const endIndex = text.lastIndexOf('\t') + 1;
+      const endIndex =
+        Math.max(...SUFFIX_CHARACTERS.map(suffix => text.lastIndexOf(suffix))) +
+        1;
       return endIndex > consumedText.length
         ? consumeText(text.slice(0, endIndex))
         : [];

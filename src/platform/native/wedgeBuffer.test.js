@@ -45,3 +45,14 @@ test('a stray key press is not part of the next scan', () => {
   buffer.readChange('71111');
   assert.deepEqual(buffer.readRemainder('71111'), ['1111']);
 });
+
+test('a line break that is sent as text ends a scan', () => {
+  for (const suffix of ['\n', '\r', '\r\n']) {
+    const buffer = createWedgeBuffer();
+    assert.deepEqual(buffer.readChange(`11${suffix}`), ['11']);
+    assert.deepEqual(buffer.readChange(`11${suffix}11${suffix}2`), ['11']);
+    const text = `11${suffix}11${suffix}22${suffix}`;
+    assert.deepEqual(buffer.readChange(text), ['22']);
+    assert.deepEqual(buffer.readRemainder(text), []);
+  }
+});

@@ -32,7 +32,10 @@ function openDatabase() {
  * needs no callback to finish, so a tab that is frozen meanwhile blocks no other.
  */
 async function commitRequests(mode, createRequests) {
-  const transaction = (await openDatabase()).transaction(STORE_NAME, mode);
+  // With the default durability, a browser reports a commit before it is on disk.
+  const transaction = (await openDatabase()).transaction(STORE_NAME, mode, {
+    durability: 'strict',
+  });
   const requests = createRequests(transaction.store);
   transaction.commit();
   return Promise.all([...requests, transaction.done]);

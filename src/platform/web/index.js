@@ -1,6 +1,7 @@
 import cancelTap from './cancelTap.js';
 import {storage} from './fencedStorage.js';
 import files from './files.js';
+import playTone from './playTone.js';
 import printing from './printing.js';
 import scanning from './scanning.js';
 import subscribeToShortcut from './subscribeToShortcut.js';
@@ -22,7 +23,9 @@ export default {
   haptics: {
     signalError: () => navigator.vibrate?.([80, 60, 80]),
     signalSuccess: () => navigator.vibrate?.(15),
+    signalCompletion: () => navigator.vibrate?.([15, 60, 15, 60, 40]),
   },
+  playTone,
 
   /** Calls `listener` when the connection may have changed. */
   subscribeToNetwork(listener) {
@@ -46,6 +49,11 @@ export default {
     window.location.reload();
   },
   copyText: text => navigator.clipboard.writeText(text),
+  shareText: ({title, text}) =>
+    files.saveFile({
+      name: `${title}.txt`,
+      blob: new Blob([text], {type: 'text/plain'}),
+    }),
 
   cancelTap,
   trapFocus,

@@ -7,6 +7,7 @@ import OrphanedDraftCard from '../../../components/scan/OrphanedDraftCard.jsx';
 import useScanListener from '../../../hooks/scan/useScanListener.js';
 import useStoredDraft from '../../../hooks/scan/useStoredDraft.js';
 import useServices from '../../../hooks/session/useServices.js';
+import {signalFeedback} from '../../../redux/feedback.js';
 
 /** Replaces the task `taskName` while another picker has the order or batch `record`. */
 export default function ClaimedScreen({
@@ -17,9 +18,9 @@ export default function ClaimedScreen({
 }) {
   const {t} = useTranslation('fulfilment');
   const navigation = useNavigation();
-  const {haptics} = useServices().platform;
+  const {store} = useServices();
   const {draftKey, storedDraft} = useStoredDraft(taskName, record.id);
-  useScanListener(() => haptics.signalError());
+  useScanListener(() => store.dispatch(signalFeedback('refused')));
   return (
     <Screen
       worksOffline

@@ -29,6 +29,7 @@ import useScanHandler, {
 } from '../../../hooks/scan/useScanHandler.js';
 import useConfirm from '../../../hooks/session/useConfirm.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {confirmWithFeedback} from '../../../redux/feedback.js';
 import {confirmTransaction} from '../../../redux/queue/queueActions.js';
 import {updateSettings} from '../../../redux/settingsSlice.js';
 import {closeScreen} from '../../../utils/closeScreen.js';
@@ -79,13 +80,15 @@ export default function ShipOrder({order}) {
         assertTrackingNumber(resolveCode({source: 'manual', value})),
       );
       await dispatch(
-        confirmTransaction({
-          type: 'shipment',
-          refId: order.id,
-          ...details,
-          trackingNo: numbers[0],
-          ...(cartons.length > 1 && {cartons}),
-        }),
+        confirmWithFeedback(
+          confirmTransaction({
+            type: 'shipment',
+            refId: order.id,
+            ...details,
+            trackingNo: numbers[0],
+            ...(cartons.length > 1 && {cartons}),
+          }),
+        ),
       );
       allowLeaving();
       dispatch(updateSettings({lastCarrier: details.carrier}));

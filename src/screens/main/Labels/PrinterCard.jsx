@@ -1,4 +1,3 @@
-import {LABEL_SIZES} from '@aisleworks/domain/features/labels/printerSettings.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
@@ -7,39 +6,24 @@ import Card from '../../../components/base/Card.jsx';
 import Icon from '../../../components/base/Icon.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
-import {
-  createPrintJob,
-  updatePrinterSettings,
-} from '../../../redux/printing/printActions.js';
+import {updatePrinterSettings} from '../../../redux/printing/printActions.js';
 import {showErrorToast} from '../../../utils/toasts.js';
 import PrinterFields, {getPrinterFieldsSchema} from './PrinterFields.jsx';
-import usePrinter, {useLabelBuilders} from './usePrinter.js';
-
-/** A test print replaces a kept one, so that failed attempts do not accumulate. */
-const TEST_JOB_ID = 'test';
+import usePrinter from './usePrinter.js';
+import useTestJob, {TEST_JOB_ID} from './useTestJob.js';
 
 export default function PrinterCard() {
   const {t} = useTranslation('labels');
   const dispatch = useDispatch();
-  const {buildTestLabel} = useLabelBuilders();
+  const {sizeText, resolutionText, createTestJob} = useTestJob();
   const {settings, displayName, usesSocket, needsSetup, isSending, sendJobs} =
     usePrinter();
   const [isEditing, setIsEditing] = useState(false);
-  const sizeText = t('sizeOption', LABEL_SIZES[settings.labelSize]);
-  const resolutionText =
-    usesSocket && t('resolutionOption', {dpi: settings.dpi});
   const editLabel = t(needsSetup ? 'printer.setUp' : 'printer.edit');
 
   function printTestLabel() {
-    const label = buildTestLabel([sizeText, resolutionText]);
-    const job = {
-      id: TEST_JOB_ID,
-      title: label.title,
-      labels: [label],
-      copyCount: 1,
-    };
     try {
-      sendJobs([dispatch(createPrintJob(job))]);
+      sendJobs([createTestJob()]);
     } catch (error) {
       showErrorToast(error);
     }

@@ -6,6 +6,7 @@ import NewStockLink from './NewStockLink.jsx';
 import NewStockScreen from './NewStockScreen.jsx';
 import OutputLabelsLink from './OutputLabelsLink.jsx';
 import PalletLabelsButton from './PalletLabelsButton.jsx';
+import PrinterCheck from './PrinterCheck.jsx';
 import PrinterChip from './PrinterChip.jsx';
 import PrinterSection from './PrinterSection.jsx';
 import PrintJobsScreen from './PrintJobsScreen.jsx';
@@ -21,6 +22,7 @@ export default {
   ],
   homeStatus: [{component: PrinterChip, permission}],
   scannerSettingsSections: [{component: PrinterSection, permission}],
+  deviceChecks: [{component: PrinterCheck, permission}],
   itemActions: [{component: StockLabelButton, permission}],
   lotActions: [{component: StockLabelButton, permission}],
   binActions: [{component: BinLabelsButton, permission}],

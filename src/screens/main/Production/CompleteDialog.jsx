@@ -98,6 +98,7 @@ export default function CompleteDialog({
         <>
           <Notice tone="warning" message={t('complete.variance')} />
           <FlatList
+            keyboardShouldPersistTaps="handled"
             tabIndex={0}
             data={variances}
             keyExtractor={variance => variance.itemId}

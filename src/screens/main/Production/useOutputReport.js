@@ -1,6 +1,7 @@
 import {buildOutputTransaction} from '@aisleworks/domain/features/production/backflush.js';
 import {useDispatch} from 'react-redux';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {confirmWithFeedback} from '../../../redux/feedback.js';
 import {confirmTransaction} from '../../../redux/queue/queueActions.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 
@@ -10,7 +11,9 @@ export default function useOutputReport(order) {
   const context = useWarehouse();
   return async (report, successMessage) => {
     await dispatch(
-      confirmTransaction(buildOutputTransaction(context, order, report)),
+      confirmWithFeedback(
+        confirmTransaction(buildOutputTransaction(context, order, report)),
+      ),
     );
     showSuccessToast(successMessage);
   };

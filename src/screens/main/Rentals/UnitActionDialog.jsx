@@ -9,6 +9,7 @@ import {useDispatch} from 'react-redux';
 import FormDialog from '../../../components/form/FormDialog.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
+import {confirmWithFeedback} from '../../../redux/feedback.js';
 import {confirmTransaction} from '../../../redux/queue/queueActions.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 import CheckOutDialog from './CheckOutDialog.jsx';
@@ -28,7 +29,9 @@ export default function UnitActionDialog({unit: currentUnit, action, onClose}) {
   async function queueTransaction(fields, successMessage) {
     const {itemId, serial, checkoutId} = unit;
     const lines = [{itemId, lotOrSerial: serial, checkoutId}];
-    const entry = await dispatch(confirmTransaction({...fields, lines}));
+    const entry = await dispatch(
+      confirmWithFeedback(confirmTransaction({...fields, lines})),
+    );
     showSuccessToast(
       entry.isConfirmedWhileBlocked
         ? t('common:savedButWaiting')

@@ -1,11 +1,13 @@
 import {gs1SeparatorField} from '@aisleworks/domain/scanning/parseScan.js';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {z} from 'zod';
 import AppButton from '../../../components/base/AppButton.jsx';
 import AppText from '../../../components/base/AppText.jsx';
 import Card, {CardGridContext} from '../../../components/base/Card.jsx';
+import Checkbox from '../../../components/base/Checkbox.jsx';
 import FilterChips from '../../../components/base/FilterChips.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
@@ -16,6 +18,7 @@ import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import useScannerStatus from '../../../hooks/scan/useScannerStatus.js';
 import useServices from '../../../hooks/session/useServices.js';
+import {selectIsSoundOn} from '../../../redux/feedback.js';
 import {SCAN_SOURCES} from '../../../redux/scannerSettings.js';
 import {updateSettings} from '../../../redux/settingsSlice.js';
 import ScanTest from './ScanTest.jsx';
@@ -25,6 +28,8 @@ const separatorSchema = z.object({gs1Separator: gs1SeparatorField});
 export default function ScannerSettingsScreen() {
   const {t} = useTranslation('scan');
   const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isSoundOn = useSelector(selectIsSoundOn);
   const {openSettings} = useServices().platform.camera;
   const {
     scanSource,
@@ -43,7 +48,18 @@ export default function ScannerSettingsScreen() {
   }
 
   return (
-    <Screen isFullWidth worksOffline title={t('settings.title')}>
+    <Screen
+      isFullWidth
+      worksOffline
+      title={t('settings.title')}
+      footer={
+        <AppButton
+          variant="outline"
+          icon="cellphone-check"
+          label={t('check.title')}
+          onPress={() => navigation.navigate('DeviceCheck')}
+        />
+      }>
       <Columns>
         <>
           <SectionTitle>{t('settings.source')}</SectionTitle>
@@ -91,6 +107,14 @@ export default function ScannerSettingsScreen() {
             />
             <KeyValueRow label={t('settings.separator')} value={gs1Separator} />
           </Card>
+          <Checkbox
+            label={t('settings.sound')}
+            hint={t('settings.soundHint')}
+            isChecked={isSoundOn}
+            onChange={isChecked =>
+              dispatch(updateSettings({isSoundOn: isChecked}))
+            }
+          />
 
           <SectionTitle>{t('test.title')}</SectionTitle>
           <ScanTest />

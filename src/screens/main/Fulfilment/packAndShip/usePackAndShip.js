@@ -20,6 +20,7 @@ import useQuestion from '../../../../hooks/scan/useQuestion.js';
 import {rejectResolution} from '../../../../hooks/scan/useScanHandler.js';
 import useScanRoute from '../../../../hooks/scan/useScanRoute.js';
 import useWarehouse from '../../../../hooks/session/useWarehouse.js';
+import {confirmWithFeedback} from '../../../../redux/feedback.js';
 import {confirmTransactions} from '../../../../redux/queue/queueActions.js';
 import {updateSettings} from '../../../../redux/settingsSlice.js';
 
@@ -59,7 +60,9 @@ export default function usePackAndShip(orderId) {
   async function shipOrder(order, {weightKg, ...details}) {
     const carton = {id: createUuid(), weightKg};
     await dispatch(
-      confirmTransactions(buildPackAndShip(order, {carton, ...details})),
+      confirmWithFeedback(
+        confirmTransactions(buildPackAndShip(order, {carton, ...details})),
+      ),
     );
     if (orderIdRef.current === order.id) {
       scan.setOutcome({kind: 'shipped', number: order.number, ...details});
