@@ -169,6 +169,7 @@ const DELEGATED_PATTERNS = {
     {PATCH,DELETE} /{purchase-orders,suppliers}/:id`,
   accountant: `
     POST /{invoices/:id/credit-notes,periods/close}
+    POST /accounting-exports{,/statements}
     PUT /accounts/:account`,
 };
 

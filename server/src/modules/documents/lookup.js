@@ -20,6 +20,14 @@ const NUMBERED_RECORDS = [
   },
   {collection: 'workOrders', table: 'work_orders', permission: 'produce'},
   {...transferOrderRecord, permission: 'transfer'},
+  // An order's number opens the order, not its invoice.
+  {
+    collection: 'invoices',
+    table: 'invoices',
+    permission: 'sell',
+    statusColumn: 'kind',
+    conditionSql: 'NOT (number <=> sourceNumber)',
+  },
 ];
 
 export const NUMBERED_COLLECTIONS = NUMBERED_RECORDS.map(
@@ -42,9 +50,15 @@ export async function findDocumentsByNumber(db, user, number) {
     NUMBERED_RECORDS.filter(({permission}) =>
       hasReadPermission(user, permission),
     ).map(async definition => {
-      const {collection, table} = definition;
+      const {
+        collection,
+        table,
+        statusColumn = 'status',
+        conditionSql = 'TRUE',
+      } = definition;
       const rows = await db(table)
-        .select('id', 'number', 'status')
+        .select('id', 'number', {status: statusColumn})
+        .whereRaw(conditionSql)
         .where(
           filter =>
             canSpanWarehouses(user) ||

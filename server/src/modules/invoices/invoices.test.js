@@ -140,6 +140,13 @@ test('the invoices of an order and its backorders add up to it, and returns cred
     ),
     /,-6\.49\b/,
   );
+  for (const {id, number} of [order, invoices[2]]) {
+    const {data} = await manager.get(`/documents?number=${number}`);
+    assert.deepEqual(
+      data.map(document => document.id),
+      [id],
+    );
+  }
   for (const {id} of [invoices[0], invoices[2]]) {
     assert.match(String(await manager.get(`/invoices/${id}/pdf`)), /^%PDF/);
   }

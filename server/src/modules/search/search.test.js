@@ -41,7 +41,6 @@ test('a record is found by part of any of its codes, in any case', async () => {
     ['N-5501', 'lots', `${item.id}|Sn-55018`, 'Sn-55018'],
     ['v-884', 'salesOrders', order.id, 'CV-8841'],
     ['477ab', 'salesOrders', order.id, '1Z4477AB'],
-    [order.number.slice(1), 'salesOrders', order.id, order.number],
   ]) {
     assert.deepEqual(
       (await findResults(search)).map(result => [
@@ -53,6 +52,16 @@ test('a record is found by part of any of its codes, in any case', async () => {
       search,
     );
   }
+  assert.deepEqual(
+    (await findResults(order.number.slice(1))).map(({kind, matchedText}) => [
+      kind,
+      matchedText,
+    ]),
+    [
+      ['invoices', order.number],
+      ['salesOrders', order.number],
+    ],
+  );
   for (const search of ['', '  ', '_', '\\', "' OR ?"]) {
     assert.deepEqual(await findIds(search), [], search);
   }

@@ -24,6 +24,7 @@ const RECORD_SCREENS = [
     screen: 'PurchaseOrder',
     permission: 'viewPurchasing',
   },
+  {collection: 'invoices', screen: 'Invoice', permission: 'viewSales'},
   {collection: 'workOrders', screen: 'WorkOrder', permission: 'viewProduction'},
 ];
 

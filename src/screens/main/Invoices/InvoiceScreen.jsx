@@ -108,7 +108,9 @@ function InvoicePage({invoice}) {
             url={`/invoices/${id}/pdf`}
             name={`${t(`kinds.${kind}`)} ${number}`}
           />
-          <EmailButton url={`/invoices/${id}/email`} record={invoice} />
+          {isPermitted('sell') && (
+            <EmailButton url={`/invoices/${id}/email`} record={invoice} />
+          )}
         </ButtonRow>
       }
       actions={

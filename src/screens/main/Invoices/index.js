@@ -6,7 +6,7 @@ import InvoiceListScreen from './InvoiceListScreen.jsx';
 import InvoiceScreen from './InvoiceScreen.jsx';
 import InvoiceTable from './InvoiceTable.jsx';
 
-const permission = 'sell';
+const permission = 'viewSales';
 const icon = 'invoice-text-outline';
 
 export default {
@@ -47,7 +47,13 @@ export default {
   ],
   invoiceTables: [{component: InvoiceTable, permission}],
   InvoicesBulkActions: [
-    createBulkPrintButton('/invoices', {pdf: 'invoices'}),
-    createBulkEmailButton('/invoices', 'invoice'),
-  ].map(component => ({component, permission})),
+    {
+      component: createBulkPrintButton('/invoices', {pdf: 'invoices'}),
+      permission,
+    },
+    {
+      component: createBulkEmailButton('/invoices', 'invoice'),
+      permission: 'sell',
+    },
+  ],
 };
