@@ -1,6 +1,7 @@
 // Packages that React Native resolves to ES modules or Flow sources.
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
+  '@noble',
   '@react-navigation',
   '@reduxjs',
   'color',

@@ -10,6 +10,7 @@ import {
 } from '../dev/fakes/webhookReceiver.js';
 import {VIEWPORTS} from './support/AppDriver.js';
 import {listActionForms} from './support/forms/actionForms.js';
+import {listBadgeForms} from './support/forms/badgeForms.js';
 import {listBatchForms} from './support/forms/batchForms.js';
 import {listBinForms} from './support/forms/binForms.js';
 import {listConfirmations} from './support/forms/confirmations.js';
@@ -80,6 +81,7 @@ const FORMS = [
   listJournalForms,
   listCountForms,
   listProductionForms,
+  listBadgeForms,
   listBatchForms,
   listTransferForms,
   listActionForms,

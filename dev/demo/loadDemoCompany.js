@@ -1,7 +1,8 @@
 import {readdirSync} from 'node:fs';
 import {addDays, getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {storeBadge} from '../../server/src/modules/sharedDevices/badges.js';
 import {createFixtures} from '../testing/fixtures.js';
-import {TEST_LOGINS} from '../testing/testLogins.js';
+import {TEST_BADGES, TEST_LOGINS} from '../testing/testLogins.js';
 
 const STEPS_URL = new URL('./steps/', import.meta.url);
 
@@ -29,6 +30,9 @@ export async function loadDemoCompany(backend, {hasHistory = false} = {}) {
   };
   for (const role of Object.keys(TEST_LOGINS)) {
     demo.clients[role] = await backend.signIn(role);
+  }
+  for (const [role, badge] of Object.entries(TEST_BADGES)) {
+    await storeBadge(backend.db, demo.clients[role].user.id, badge);
   }
   for (const fileName of readdirSync(STEPS_URL).sort()) {
     await (await import(new URL(fileName, STEPS_URL))).default(demo);

@@ -8,3 +8,9 @@ export const TEST_LOGINS = {
   buyer: {email: 'buyer@aisleworks.test', name: 'Bruno Keller'},
   accountant: {email: 'accountant@aisleworks.test', name: 'Amara Chen'},
 };
+
+/** The badges of the demo company's test logins, by role. */
+export const TEST_BADGES = {
+  operator: {code: 'AWB00000000000000000001', pin: '1111'},
+  supervisor: {code: 'AWB00000000000000000002', pin: '2222'},
+};

@@ -61,7 +61,10 @@ const {mock: workerTasks} = mock.method(
   },
 );
 
-const listClientRoles = ({user}) => [user.role, ...user.additionalRoles];
+const listClientRoles = ({user}) => [
+  user.role,
+  ...(user.additionalRoles ?? []),
+];
 const isPermitted = (client, roles = []) =>
   listClientRoles(client).some(
     role => role === 'manager' || roles.includes(role),
@@ -235,9 +238,9 @@ test("staff can neither read nor change another warehouse's records", async () =
   for (const route of privateRoutes) {
     const request = {...buildRequest(route, foreignRecords), headers};
     const {params, query, body} = request;
-    // Customers belong to no warehouse, whatever their externalId.
+    // Partners belong to no warehouse, whatever their externalId.
     const namesForeignRecord =
-      !route.path.startsWith('/customers') &&
+      !/^\/(customers|suppliers)/.test(route.path) &&
       listForeignValues(params).length > 0;
     // A discard is always accepted, and is filed in the reporter's own warehouse.
     const isForeignWrite =

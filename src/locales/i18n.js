@@ -2,6 +2,7 @@ import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import accounting from './en/accounting.json';
 import auth from './en/auth.json';
+import badges from './en/badges.json';
 import batches from './en/batches.json';
 import common from './en/common.json';
 import counts from './en/counts.json';
@@ -52,6 +53,7 @@ i18n.use(initReactI18next).init({
     en: {
       accounting,
       auth,
+      badges,
       batches,
       common,
       counts,

@@ -1,3 +1,4 @@
+import {createBadgeError} from '@aisleworks/domain/features/sharedDevices/badges.js';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -6,10 +7,11 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {memo, useContext, useState} from 'react';
 import {Portal} from 'react-native-paper';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import ConfirmProvider from '../components/base/ConfirmProvider.jsx';
 import ErrorBoundary from '../components/layout/ErrorBoundary.jsx';
 import ScannerProvider from '../components/scan/ScannerProvider.jsx';
+import useScannedBadge from '../hooks/scan/useScannedBadge.js';
 import {useCancelQuestion} from '../hooks/session/useConfirm.js';
 import useIsSessionChanging from '../hooks/session/useIsSessionChanging.js';
 import {
@@ -29,13 +31,17 @@ import {
   WarehouseContext,
 } from '../hooks/session/useWarehouse.js';
 import i18n from '../locales/i18n.js';
+import {retireSession, selectEnrolment} from '../redux/auth/authSlice.js';
 import {selectProtocolError} from '../redux/syncSlice.js';
 import FirstSyncScreen from '../screens/auth/FirstSyncScreen.jsx';
+import LockScreen from '../screens/auth/LockScreen.jsx';
 import SignInScreen from '../screens/auth/SignInScreen.jsx';
 import UpdateScreen from '../screens/auth/UpdateScreen.jsx';
 import {joinDetails} from '../utils/format.js';
 import {colors} from '../utils/theme.js';
+import {showErrorToast} from '../utils/toasts.js';
 import FocusedWarehouseProvider from './FocusedWarehouseProvider.jsx';
+import IdleLock from './IdleLock.jsx';
 import {LINKING} from './linking.js';
 import MenuLayout from './MenuLayout.jsx';
 import modules from './modules.js';
@@ -109,6 +115,25 @@ function MainStack({startsAtHome}) {
 
 const MemoizedMainStack = memo(MainStack);
 
+/** On an enrolled device, a badge that is scanned on any screen ends the session and asks for its PIN. */
+function useSignedOutScreen() {
+  const dispatch = useDispatch();
+  const enrolment = useSelector(selectEnrolment);
+  const badge = useScannedBadge(() => {
+    if (enrolment) {
+      dispatch(retireSession());
+    } else {
+      showErrorToast(createBadgeError('DEVICE_NOT_ENROLLED'));
+    }
+    return Boolean(enrolment);
+  });
+  return enrolment ? (
+    <LockScreen badge={badge} deviceName={enrolment.name} />
+  ) : (
+    <SignInScreen />
+  );
+}
+
 /** The token selects the signed-out or the signed-in screens, which need the warehouse's replica. */
 export default function RootNavigator() {
   const isSignedIn = useSelector(state => Boolean(state.auth.token));
@@ -128,21 +153,24 @@ export default function RootNavigator() {
     setStartsAtHome(true);
   }
   const WaitingScreen = needsUpdate ? UpdateScreen : FirstSyncScreen;
-  const EntryScreen = isSignedIn ? WaitingScreen : SignInScreen;
+  const signedOutScreen = useSignedOutScreen();
+  const entryScreen = isSignedIn ? <WaitingScreen /> : signedOutScreen;
   return (
     <ModulesContext value={modules}>
       <WarehouseContext value={warehouseContext}>
         <RetainedValuesContext value={retainedValues}>
           <LayoutContext value={isReady ? layout : NARROW_LAYOUT}>
-            <Portal.Host key={isReady}>
-              <ConfirmProvider>
-                {isReady ? (
-                  <MemoizedMainStack startsAtHome={startsAtHome} />
-                ) : (
-                  <EntryScreen />
-                )}
-              </ConfirmProvider>
-            </Portal.Host>
+            <IdleLock>
+              <Portal.Host key={isReady}>
+                <ConfirmProvider>
+                  {isReady ? (
+                    <MemoizedMainStack startsAtHome={startsAtHome} />
+                  ) : (
+                    entryScreen
+                  )}
+                </ConfirmProvider>
+              </Portal.Host>
+            </IdleLock>
           </LayoutContext>
         </RetainedValuesContext>
       </WarehouseContext>

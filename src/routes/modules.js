@@ -31,6 +31,7 @@ import returns from '../screens/main/Returns/index.js';
 import sales from '../screens/main/Sales/index.js';
 import scanner from '../screens/main/Scanner/index.js';
 import search from '../screens/main/Search/index.js';
+import sharedDevices from '../screens/main/SharedDevices/index.js';
 import stock from '../screens/main/Stock/index.js';
 import transfers from '../screens/main/Transfers/index.js';
 import warehouses from '../screens/main/Warehouses/index.js';
@@ -105,6 +106,7 @@ export default [
   partners,
   pricing,
   company,
+  sharedDevices,
   exchange,
   integrations,
 ];

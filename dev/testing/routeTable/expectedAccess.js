@@ -25,7 +25,7 @@ const ROUTE_PATTERNS = {
   public: `
     GET /{docs,health,openapi.json}
     GET /docs/{json,yaml,static/*,static/index.html,static/swagger-initializer.js}
-    POST /auth/{request,verify}`,
+    POST /auth/{badge,device,request,verify}`,
   [STAFF_ROLES.join(' ')]: `
     POST /serials/lookup
     GET /item-categories
@@ -45,6 +45,8 @@ const ROUTE_PATTERNS = {
     GET /pick-batches{,/:id,/:id/history,/:id/pdf,/pdf}
     POST /pick-batches/{next,:id/claim,:id/release}
     POST /{purchase,sales}-orders/:id/prepare-return`,
+  'operator production supervisor': `
+    POST /stock-txns/:id/badge-approval`,
   'operator sales': `
     GET /sales-orders{,/:id,/:id/history,/:id/pick-list,/:id/packing-slip}
     GET /sales-orders/{pick-list,packing-slip}`,
@@ -96,6 +98,9 @@ const ROUTE_PATTERNS = {
     GET /overview/{activity,devices,late,orders,quotes,shortages,stock-value,transactions}
     GET /{items,suppliers}/:id/usages
     GET /pick-batches/summary
+    GET /device-enrolments{,/:id,/:id/history}
+    POST /{device-enrolments,device-enrolments/:id/revoke,users/:id/badge/unlock}
+    {GET,POST,DELETE} /users/:id/badge
     POST /pick-batches/{plan,:id/assign,:id/cancel}
     GET /sales-orders/:id/priority-impact
     POST /sales-orders/:id/{prioritize,deprioritize}
@@ -174,7 +179,7 @@ const DELEGATED_PATTERNS = {
 };
 
 const ADMINISTRATION_READS =
-  /^GET \/(api-keys|imports|items\/:id\/usages|mail-status|time-zones|webhooks)/;
+  /^GET \/(api-keys|device-enrolments|imports|items\/:id\/usages|mail-status|time-zones|users\/:id\/badge|webhooks)/;
 
 function expandAlternatives(pattern) {
   const [group, alternatives] = /{(.*?)}/.exec(pattern) ?? [];

@@ -223,6 +223,9 @@ export async function createWarehouseRecords(
         await manager.post('/count-programmes', {name: `${label} count`})
       ).id,
       customers: customerId,
+      'device-enrolments': (
+        await manager.post('/device-enrolments', {name: `${label} handheld`})
+      ).id,
       'discarded-stock-txns': discard.id,
       imports: crypto.randomUUID(),
       invoices: invoice.id,

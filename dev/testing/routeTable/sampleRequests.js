@@ -19,6 +19,7 @@ const CONSTANT_VALUES = {
   purchasePackName: undefined,
   salesPackName: undefined,
   currency: 'USD',
+  pin: '4827',
   exactNames: 'true',
   timeZone: 'UTC',
   through: '2020-01-31',

@@ -70,7 +70,7 @@ export const userRecord = defineRecord({
   fields: {
     // `person`, or `apiKey` for the account behind an API key, which has no e-mail address.
     kind: {},
-    email: {schema: emailField},
+    email: {schema: makeOptional(emailField)},
     name: {schema: makeOptional(nameField)},
     role: {schema: z.enum(ROLES)},
     additionalRoles: {schema: additionalRolesField, type: 'jsonList'},

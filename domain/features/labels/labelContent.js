@@ -131,6 +131,11 @@ export function createLabelBuilders({state, translate, formatDate, formatQty}) {
     return createLabel(code, code, [{style: 'display', text: code}]);
   }
 
+  /** The code is a secret, so it is not printed as text. */
+  function buildBadgeLabel({name, code}) {
+    return createLabel(name, code, [{style: 'heading', text: name}]);
+  }
+
   function buildTestLabel(descriptions) {
     return createLabel(translate('test'), TEST_CODE, [
       {style: 'heading', text: translate('test')},
@@ -145,6 +150,7 @@ export function createLabelBuilders({state, translate, formatDate, formatQty}) {
     buildPalletLabel,
     buildCartonLabel,
     buildToteLabel,
+    buildBadgeLabel,
     buildTestLabel,
   };
 }

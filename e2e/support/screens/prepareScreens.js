@@ -13,7 +13,7 @@ const SCREENS_WITHOUT_PARAMS = [
   'Reports', 'SalesReport', 'DeliveryReport', 'SupplierReport', 'StockValueReport', 'TurnsReport', 'AgeingReport',
   'DeadStockReport', 'UncostedStockReport', 'Journal', 'Periods', 'AccountCodes', 'LandedCost',
   'Counts', 'CountsDue', 'CountProgrammeForm', 'ItemClasses', 'CountSettings', 'AdjustmentReasons',
-  'Import', 'Export', 'Integrations', 'ApiKeys', 'ApiKeyForm', 'Webhooks',
+  'Import', 'Export', 'Integrations', 'ApiKeys', 'ApiKeyForm', 'Webhooks', 'SharedDevices',
   'PriceLists', 'TaxCodes',
 ];
 

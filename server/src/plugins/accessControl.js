@@ -40,7 +40,7 @@ export function registerAccessControl(app) {
 
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const {permission} = request.routeOptions.config;
+    const {permission, acceptsRevokedBadges} = request.routeOptions.config;
     if (permission === 'public') {
       return;
     }
@@ -48,7 +48,7 @@ export function registerAccessControl(app) {
       request.headers.authorization ?? '',
     )?.[1];
     const user = request.token && (await authenticateToken(request.token));
-    if (!user) {
+    if (!user || (user.isRevoked && !acceptsRevokedBadges)) {
       throw createError('UNAUTHENTICATED');
     }
     const isRead = READ_METHODS.includes(request.method);

@@ -1,5 +1,14 @@
 import {getRoleKey, hasPermission} from '@aisleworks/domain/common/roles.js';
+import {getReplicaUser} from '@aisleworks/domain/features/sharedDevices/badges.js';
 import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {
+  deleteInactiveSession,
+  endSession,
+  listSessions,
+  retireCurrentSession,
+  SHARED_DEVICE_STATE,
+  sharedDeviceReducers,
+} from './sharedDeviceReducers.js';
 
 const authSlice = createSlice({
   name: 'auth',
@@ -13,34 +22,28 @@ const authSlice = createSlice({
     selectedWarehouseId: null,
     // Signed-out sessions, kept only to upload their user's queued work and then to be revoked.
     retiredSessions: [],
+    ...SHARED_DEVICE_STATE,
   },
   reducers: {
+    ...sharedDeviceReducers,
     startSession(state, {payload: {serverUrl, token, user}}) {
       const keepsWarehouse =
         state.hasExpired &&
         state.user.id === user.id &&
         hasPermission(user, 'audit');
+      deleteInactiveSession(state, token);
       Object.assign(state, {
         serverUrl,
         token,
         user,
+        lastActivityTime: null,
         hasExpired: false,
         selectedWarehouseId: keepsWarehouse ? state.selectedWarehouseId : null,
       });
     },
-    retireSession(state) {
-      const {serverUrl, token, user} = state;
-      state.retiredSessions.push({serverUrl, token, user});
-      state.token = null;
-    },
+    retireSession: retireCurrentSession,
     removeSession(state, {payload: token}) {
-      state.retiredSessions = state.retiredSessions.filter(
-        session => session.token !== token,
-      );
-      if (token && state.token === token) {
-        state.token = null;
-        state.hasExpired = true;
-      }
+      endSession(state, token);
     },
     updateUser(state, {payload: user}) {
       state.user = user;
@@ -60,6 +63,13 @@ export const {
   removeSession,
   updateUser,
   selectWarehouse,
+  setEnrolment,
+  saveBadge,
+  updateBadge,
+  removeBadges,
+  countPinAttempt,
+  removeInactiveSession,
+  recordActivity,
 } = authSlice.actions;
 
 /** Returns the current or last user, with the warehouse that they are working in. */
@@ -75,23 +85,35 @@ export function selectReplicaScope(state) {
   return [
     state.auth.serverUrl,
     user?.warehouseId,
-    user && getRoleKey(user),
+    user && getRoleKey(getReplicaUser(user)),
   ].join('|');
 }
 
 /** Identifies the user and replica of the current or expired session. It is null after a sign-out. */
 export function selectSessionOwner(state) {
   const {token, hasExpired, user} = state.auth;
-  return token || hasExpired ? `${user.id}|${selectReplicaScope(state)}` : null;
+  return token || hasExpired
+    ? `${user.badgeId ?? user.id}|${selectReplicaScope(state)}`
+    : null;
 }
 
-/** Returns the session in which a user's work on a server may be sent, or undefined. */
-export function findSession({auth}, serverUrl, userId) {
-  return [auth, ...auth.retiredSessions].find(
-    session =>
-      session.token &&
-      session.serverUrl === serverUrl &&
-      session.user.id === userId,
+export const selectEnrolment = state => state.auth.enrolment;
+
+function listUserSessions({auth}, serverUrl, userId) {
+  return listSessions(auth).filter(
+    session => session.serverUrl === serverUrl && session.user.id === userId,
+  );
+}
+
+/** Returns any session of a user on a server, or undefined. */
+export function findSession(state, serverUrl, userId) {
+  return listUserSessions(state, serverUrl, userId)[0];
+}
+
+/** Returns the session that may send a queue entry. Work done by badge and by e-mail never share one. */
+export function findAuthorSession(state, {serverUrl, user}) {
+  return listUserSessions(state, serverUrl, user.id).find(
+    session => session.user.badgeId === user.badgeId,
   );
 }
 

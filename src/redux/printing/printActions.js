@@ -52,12 +52,26 @@ export function createPrintJob(input) {
   };
 }
 
+/** Prints `{labels, copyCount}` with the current settings, without storing a job. */
+export function printLabels(job) {
+  return (dispatch, getState, {platform: {printing}}) => {
+    const settings = selectPrinterSettings(getState(), printing);
+    return printing.createSocket
+      ? sendToPrinter(
+          printing.createSocket,
+          settings.address,
+          renderZpl(job, settings),
+        )
+      : printing.openPrintDialog(job, settings.labelSize);
+  };
+}
+
 /**
  * Sends a job with the current printer settings. Resolves with true when it was sent, and with false
  * when it was removed or is already being sent. When it rejects, the job is kept.
  */
 export function sendPrintJob(jobId) {
-  return async (dispatch, getState, {platform: {printing}, flushSlice}) => {
+  return async (dispatch, getState, {flushSlice}) => {
     const {jobs, sendingIds} = getState().printJobs;
     const job = jobs.find(({id}) => id === jobId);
     if (!job || sendingIds.includes(jobId)) {
@@ -66,15 +80,8 @@ export function sendPrintJob(jobId) {
     dispatch(startSending(jobId));
     // Full storage must not prevent printing.
     const [storageError] = await attemptAsync(() => flushSlice('printJobs'));
-    const settings = selectPrinterSettings(getState(), printing);
     try {
-      await (printing.createSocket
-        ? sendToPrinter(
-            printing.createSocket,
-            settings.address,
-            renderZpl(job, settings),
-          )
-        : printing.openPrintDialog(job, settings.labelSize));
+      await dispatch(printLabels(job));
       dispatch(removePrintJob(jobId));
     } catch (error) {
       throw storageError ? createPrintError('PRINT_JOB_NOT_STORED') : error;

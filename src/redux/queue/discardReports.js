@@ -6,13 +6,12 @@ import {createQueueError, discardEntry} from './queueActions.js';
 import {removeEntries} from './queueSlice.js';
 
 /** Resolves with `{isPosted}`. A report that exceeds a proxy's body limit is sent without its lines. */
-function sendDiscardReport({transaction, user, rejection}, session) {
+export function sendDiscardReport({transaction, user, rejection}, session) {
   return dispatch => {
     const report = {
       ...transaction,
       error: rejection?.error,
       isReplaced: rejection?.code === 'REOPENED_AS_DRAFT',
-      authorId: user.id,
       authorName: getUserName(user),
     };
     const postReport = data =>

@@ -20,6 +20,7 @@ const USER_FIELDS = [
   'name',
   'role',
   'additionalRoles',
+  'badgeId',
   'warehouseId',
 ];
 

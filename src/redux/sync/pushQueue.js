@@ -2,7 +2,11 @@ import {MAX_BATCH_SIZE} from '@aisleworks/domain/common/limits.js';
 import {takeWhile} from 'es-toolkit';
 import {ApiError} from '../../services/http/httpClient.js';
 import {invalidateQueries} from '../api.js';
-import {findSession, removeSession} from '../auth/authSlice.js';
+import {
+  findAuthorSession,
+  findSession,
+  removeSession,
+} from '../auth/authSlice.js';
 import {reportDiscards} from '../queue/discardReports.js';
 import {
   createQueueError,
@@ -49,7 +53,7 @@ function listServerEntries(reduxState, serverUrl) {
 function selectNextBatch(reduxState, serverUrl, failuresById) {
   const entries = listServerEntries(reduxState, serverUrl);
   const isSendable = ({user, transaction}) =>
-    findSession(reduxState, serverUrl, user.id) &&
+    findAuthorSession(reduxState, {serverUrl, user}) &&
     !failuresById.has(transaction.id) &&
     !reduxState.sync.unsavedIds.includes(transaction.id);
   // An entry that cannot be sent now may still post, so those on its order or stock keep their order.
@@ -73,6 +77,7 @@ function selectNextBatch(reduxState, serverUrl, failuresById) {
     return (
       entry === sendableEntries[0] ||
       (entry.user.id === sendableEntries[0].user.id &&
+        entry.user.badgeId === sendableEntries[0].user.badgeId &&
         byteLength <= MAX_BATCH_BYTES)
     );
   });
@@ -89,7 +94,7 @@ function sendBatch(serverUrl, batch) {
       const {results} = await dispatch(
         sendRequest(
           {method: 'POST', url: '/stock-txns/batch', data: {transactions}},
-          findSession(getState(), serverUrl, batch[0].user.id),
+          findAuthorSession(getState(), batch[0]),
         ),
       );
       return results;
@@ -148,6 +153,8 @@ function discardRetiredRejections(serverUrl) {
     const entries = listServerEntries(getState(), serverUrl).filter(
       ({syncState, user}) =>
         syncState === 'rejected' &&
+        // The user of a locked device can still decide, until someone else signs in.
+        !(user.badgeId && user.badgeId === getState().auth.user.badgeId) &&
         getState().auth.retiredSessions.includes(
           findSession(getState(), serverUrl, user.id),
         ),
@@ -171,6 +178,8 @@ function revokeRetiredSessions(serverUrl) {
     for (const session of getState().auth.retiredSessions) {
       if (
         session.serverUrl === serverUrl &&
+        // A badge's token stays valid for its next offline sign-in.
+        !session.user.badgeId &&
         !neededSessions.includes(session)
       ) {
         await dispatch(

@@ -10,7 +10,7 @@ import {colors} from '../../utils/theme.js';
 import AuthLayout from './AuthLayout.jsx';
 import useSignIn from './useSignIn.js';
 
-export default function SignInScreen() {
+export default function SignInScreen({footer}) {
   const {t} = useTranslation('auth');
   const {form, isCodeSent, asksServerUrl, restartSignIn} = useSignIn();
   const unsentCount = useSelector(selectOpenEntries).length;
@@ -72,6 +72,7 @@ export default function SignInScreen() {
             isLoading={form.isSubmitting}
             onPress={form.requestSubmit}
           />
+          {footer}
           {unsentCount > 0 && (
             <Notice
               tone="warning"

@@ -1,3 +1,4 @@
+import {parseBadgeCode} from '@aisleworks/domain/features/sharedDevices/badges.js';
 import {hasTagHeader} from '@aisleworks/domain/scanning/epc.js';
 import {debounce, isEqual} from 'es-toolkit';
 import {createScanDispatcher} from './scanDispatcher.js';
@@ -24,6 +25,9 @@ export function createScanner() {
   const statusListeners = new Set();
   const notifyListeners = () => statusListeners.forEach(listener => listener());
   const {dispatchScan, ...dispatcher} = createScanDispatcher(notifyListeners);
+  // A badge's code is a secret, so no screen receives it.
+  const badgeDispatcher = createScanDispatcher(notifyListeners);
+  const inputListeners = new Set();
   const bulkReadValues = new Set();
   /** By scanned value, the time of the first frame without it, or null while it is in view. */
   const absenceTimes = new Map();
@@ -64,7 +68,13 @@ export function createScanner() {
       updateStatus({isSledConnected: true});
       scheduleDisconnect();
     }
-    dispatchScan(scanEvent);
+    inputListeners.forEach(listener => listener());
+    const badgeCode = parseBadgeCode(value);
+    if (badgeCode) {
+      badgeDispatcher.dispatchScan(badgeCode);
+    } else {
+      dispatchScan(scanEvent);
+    }
   }
 
   return {
@@ -89,6 +99,15 @@ export function createScanner() {
         absenceTimes.set(codes[0].value, null);
         emitScan({...codes[0], source: 'camera'});
       }
+    },
+
+    /** The most recently added `listener(code)` receives scanned badges. */
+    addBadgeListener: badgeDispatcher.addListener,
+
+    /** Calls `listener()` before each scan is delivered. */
+    subscribeToInput(listener) {
+      inputListeners.add(listener);
+      return () => inputListeners.delete(listener);
     },
 
     getStatus: () => status,

@@ -1,23 +1,46 @@
 import {hash, randomBytes} from 'node:crypto';
+import {
+  buildBadgeUser,
+  OFFLINE_VALIDITY_DAYS,
+} from '@aisleworks/domain/features/sharedDevices/badges.js';
+import {pick} from 'es-toolkit';
 import {createBatchLoader} from '../../database/batching.js';
 import {runSql} from '../../database/runSql.js';
 import {readRow} from '../../records/rows.js';
 
 const TOKEN_IDLE_TIMEOUT_MS = 30 * 24 * 3_600_000;
 const TOKEN_MAX_AGE_MS = 90 * 24 * 3_600_000;
+// Work from the last day of offline use can be uploaded for as long again.
+const BADGE_TOKEN_MAX_AGE_MS = 2 * OFFLINE_VALIDITY_DAYS * 24 * 3_600_000;
 const LAST_USE_RESOLUTION_MS = 60_000;
+
+const USER_COLUMNS = [
+  'id',
+  'kind',
+  'email',
+  'name',
+  'role',
+  'additionalRoles',
+  'warehouseId',
+];
 
 export function hashSecret(secret) {
   return hash('sha256', secret);
 }
 
-export async function issueToken(trx, userId, {lastUsedAt = new Date()} = {}) {
+export async function issueToken(
+  trx,
+  userId,
+  {lastUsedAt = new Date(), badgeId, enrolmentId} = {},
+) {
   const token = randomBytes(32).toString('base64url');
   await trx('auth_tokens').insert({
     tokenHash: hashSecret(token),
     userId,
     createdAt: new Date(),
     lastUsedAt,
+    badgeId,
+    enrolmentId,
   });
   return token;
 }
@@ -30,12 +53,35 @@ export function readSessionUser(row) {
 async function findTokenUsers(db, tokenHashes) {
   const rows = await runSql(
     db,
-    `SELECT tokenHash, auth_tokens.createdAt, lastUsedAt, users.id, kind, email, name, role, additionalRoles, warehouseId
-     FROM auth_tokens JOIN users ON users.id = userId WHERE tokenHash IN (?) AND active`,
+    `SELECT tokens.tokenHash, tokens.createdAt, lastUsedAt, users.id, kind, email, users.name, role,
+       additionalRoles, users.warehouseId, users.active, badgeId, enrolments.warehouseId AS deviceWarehouseId,
+       enrolments.active AND badges.id IS NOT NULL AS isBadgeAccepted
+     FROM auth_tokens AS tokens JOIN users ON users.id = tokens.userId
+     LEFT JOIN device_enrolments AS enrolments ON enrolments.id = enrolmentId
+     LEFT JOIN badges ON badges.id = badgeId
+     WHERE tokens.tokenHash IN (?) AND (users.active OR badgeId IS NOT NULL)`,
     [tokenHashes],
   );
   const rowsByHash = new Map(rows.map(row => [row.tokenHash, row]));
   return tokenHashes.map(tokenHash => rowsByHash.get(tokenHash));
+}
+
+/** The user of an ended badge session has `isRevoked`, and serves only to identify the author of unsent work. */
+function restrictToBadge(
+  user,
+  {active, createdAt, badgeId, isBadgeAccepted, deviceWarehouseId: warehouseId},
+) {
+  const isValid =
+    isBadgeAccepted && Date.now() - createdAt <= BADGE_TOKEN_MAX_AGE_MS;
+  return (
+    (isValid && buildBadgeUser({...user, active}, {badgeId, warehouseId})) || {
+      ...user,
+      role: 'operator',
+      additionalRoles: [],
+      warehouseId,
+      isRevoked: true,
+    }
+  );
 }
 
 /**
@@ -49,7 +95,8 @@ export function createAuthenticator(db) {
     if (!row) {
       return null;
     }
-    const {tokenHash, createdAt, lastUsedAt, ...user} = row;
+    const {tokenHash, createdAt, lastUsedAt} = row;
+    const user = readSessionUser(pick(row, USER_COLUMNS));
     const idleMs = Date.now() - (lastUsedAt ?? 0);
     const isExpired =
       idleMs > TOKEN_IDLE_TIMEOUT_MS ||
@@ -62,7 +109,7 @@ export function createAuthenticator(db) {
         .where({tokenHash})
         .update({lastUsedAt: new Date()});
     }
-    return readSessionUser(user);
+    return row.badgeId ? restrictToBadge(user, row) : user;
   };
 }
 
@@ -72,8 +119,24 @@ export async function revokeToken(db, token) {
     .delete();
 }
 
+/** Ends the user's e-mail sessions. */
 export async function revokeUserTokens(trx, userId) {
-  await trx('auth_tokens').where({userId}).delete();
+  await trx('auth_tokens').where({userId, badgeId: null}).delete();
+}
+
+/** Deletes the user's badge, which ends its sessions. */
+export async function revokeBadge(trx, userId) {
+  await trx('badges').where({userId}).delete();
+}
+
+/** Returns true while a shared device may hold unsent work of the user. */
+export async function hasBadgeTokens(trx, userId) {
+  return Boolean(
+    await trx('auth_tokens')
+      .where({userId})
+      .whereNotNull('badgeId')
+      .first('userId'),
+  );
 }
 
 export async function deleteExpiredTokens(db) {

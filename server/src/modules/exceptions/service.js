@@ -24,14 +24,14 @@ import {exceptionRepository, resolveExceptions} from './repository.js';
 const getRepostId = txnId =>
   createNameBasedUuid(`repost:${txnId}`, createNameBasedUuid.URL);
 
-/** Posts a discarded transaction with the manager's authority, at its own time and under its author. */
+/** Posts a discarded transaction with the manager's authority, at its own time and under the user whose token reported it. */
 async function postDiscard(
   trx,
   manager,
   {txnId, warehouseId, userId, details},
 ) {
   const author = await trx('users')
-    .where({id: details.authorId ?? userId})
+    .where({id: userId})
     .first('id', 'name', 'email');
   await postAllOrThrow(trx, {...manager, ...author}, [
     {

@@ -3,6 +3,7 @@ import {
   getRoleKey,
   hasReadPermission,
 } from '@aisleworks/domain/common/roles.js';
+import {getReplicaUser} from '@aisleworks/domain/features/sharedDevices/badges.js';
 import {REPLICA_FORMAT_VERSION} from '@aisleworks/domain/records.js';
 import {z} from 'zod';
 import {runInSnapshot} from '../../database/connection.js';
@@ -157,15 +158,16 @@ async function readTransactionResults(trx, user, transactionIds) {
  * that snapshot contains. `reset` tells the device to start from an empty replica.
  */
 export async function readSyncPage(db, user, {cursor, transactionIds = []}) {
+  const replicaUser = getReplicaUser(user);
   const sources = SOURCE_FACTORIES.map(createSource =>
-    createSource(user),
+    createSource(replicaUser),
   ).filter(({definition}) =>
-    hasReadPermission(user, definition.replicaPermission),
+    hasReadPermission(replicaUser, definition.replicaPermission),
   );
   const scope = [
     REPLICA_FORMAT_VERSION,
     user.warehouseId,
-    getRoleKey(user),
+    getRoleKey(replicaUser),
   ].join();
   const previousPosition = cursor
     ? decodeCursor(cursor, positionSchema.nullable().catch(null))

@@ -63,7 +63,9 @@ export default function AccountDialog({onClose}) {
           message={t('account.unsent', {count: unsentCount})}
         />
       )}
-      {!isOnline && <Notice tone="warning" message={t('account.offline')} />}
+      {!isOnline && !user.badgeId && (
+        <Notice tone="warning" message={t('account.offline')} />
+      )}
     </AppDialog>
   );
 }

@@ -8,7 +8,10 @@ import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import TransactionLines from '../../../components/records/TransactionLines.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import {findSession} from '../../../redux/auth/authSlice.js';
+import {
+  findAuthorSession,
+  selectEnrolment,
+} from '../../../redux/auth/authSlice.js';
 import {
   isAboveThreshold,
   isFailing,
@@ -16,6 +19,7 @@ import {
 import {describeTransaction} from '../../../utils/describeStock.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
+import BadgeApprovalButton from './BadgeApprovalButton.jsx';
 import QueueEntryActions from './QueueEntryActions.jsx';
 
 const ENTERED_FIELDS = ['reason', 'carrier', 'trackingNo', 'conditionNote'];
@@ -25,12 +29,16 @@ export default function QueueEntryCard({entry, isBlocked}) {
   const {user, isPermitted} = useSession();
   const {state} = useWarehouse();
   const hasSession = useSelector(reduxState =>
-    Boolean(findSession(reduxState, entry.serverUrl, entry.user.id)),
+    Boolean(findAuthorSession(reduxState, entry)),
   );
   const {transaction, syncState, rejection, refNumber} = entry;
   const {title, detail} = describeTransaction(state, transaction);
   const isOwn = entry.user.id === user.id;
   const status = isFailing(entry) ? 'failed' : syncState;
+  const canApproveHere =
+    Boolean(useSelector(selectEnrolment)) &&
+    isAboveThreshold(entry) &&
+    isPermitted('moveStock');
   const canRetry = isOwn && Boolean(rejection);
   // An author who has left or was deactivated cannot discard their work, so a manager may.
   const isUnsendable =
@@ -50,7 +58,11 @@ export default function QueueEntryCard({entry, isBlocked}) {
       tone={rejection ? 'danger' : undefined}
       trailing={<StatusBadge status={isBlocked ? 'waiting' : status} />}
       actions={
-        canDiscard && <QueueEntryActions entry={entry} canRetry={canRetry} />
+        canApproveHere ? (
+          <BadgeApprovalButton transaction={transaction} />
+        ) : (
+          canDiscard && <QueueEntryActions entry={entry} canRetry={canRetry} />
+        )
       }>
       {rejection ? <AppText>{getErrorMessage(rejection)}</AppText> : null}
       {rejection && <TransactionLines lines={transaction.lines} />}

@@ -10,6 +10,7 @@ import FormDialog from '../../../components/form/FormDialog.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import {
   createPrintJob,
+  printLabels,
   updatePrinterSettings,
 } from '../../../redux/printing/printActions.js';
 import {joinDetails} from '../../../utils/format.js';
@@ -19,7 +20,7 @@ import usePrinter, {useLabelBuilders} from './usePrinter.js';
 /**
  * Asks for the copy count and size, and prints `buildLabels(builders, values)`. `children` are more
  * fields, whose values start as `initialValues` and are checked by `shape`.
- * It closes without waiting for the printer.
+ * It closes without waiting for the printer, unless `isSecret` keeps the labels out of the stored jobs.
  */
 export default function PrintDialog({
   title,
@@ -27,6 +28,7 @@ export default function PrintDialog({
   initialValues,
   shape,
   carton,
+  isSecret,
   onJobCreated,
   onClose,
   children,
@@ -62,8 +64,12 @@ export default function PrintDialog({
     );
   }
 
-  function submitJob(values) {
+  async function submitJob(values) {
     dispatch(updatePrinterSettings(settingsSchema.parse(values)));
+    if (isSecret) {
+      await dispatch(printLabels(buildJob(values)));
+      return;
+    }
     const job = dispatch(createPrintJob(buildJob(values)));
     onJobCreated(job);
     sendJobs([job]);

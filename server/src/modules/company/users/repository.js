@@ -7,7 +7,7 @@ export const userRepository = new Repository(userRecord, {
   searchColumns: ['email', 'name'],
   sortColumn: 'email',
   sorts: {
-    email: {},
+    email: {isNullable: true},
     name: {isNullable: true},
     role: createEnumSort('role', ROLES),
     warehouseName: {},

@@ -1,10 +1,14 @@
-import {defineErrors} from '@aisleworks/domain/common/errors.js';
+import {
+  createValidationError,
+  defineErrors,
+} from '@aisleworks/domain/common/errors.js';
 import {hasPermission} from '@aisleworks/domain/common/roles.js';
 import {getUserName} from '@aisleworks/domain/common/users.js';
 import {
   assertPerson,
   losesApiKeys,
 } from '@aisleworks/domain/features/integrations/apiKeys.js';
+import {canHoldBadge} from '@aisleworks/domain/features/sharedDevices/badges.js';
 import {lockCounter} from '../../../database/counters.js';
 import {assertUnique, loadReference} from '../../../records/references.js';
 import {
@@ -12,7 +16,11 @@ import {
   deleteRecord,
   updateRecord,
 } from '../../../records/saveRecords.js';
-import {revokeUserTokens} from '../../auth/tokens.js';
+import {
+  hasBadgeTokens,
+  revokeBadge,
+  revokeUserTokens,
+} from '../../auth/tokens.js';
 import {revokeOwnedApiKeys} from '../../integrations/apiKeys/service.js';
 import {warehouseRepository} from '../../warehouses/repository.js';
 import {createWarehouse} from '../../warehouses/service.js';
@@ -50,7 +58,19 @@ function assertMayChange(user, ...accounts) {
   }
 }
 
+/** A user without an address signs in by badge, which gives no manager rights. */
+function assertIdentified({email, name, role}) {
+  if (!email && (role === 'manager' || !name)) {
+    const message =
+      role === 'manager'
+        ? 'A manager needs an e-mail address.'
+        : 'Enter an e-mail address or a name.';
+    throw createValidationError([{path: ['email'], message}]);
+  }
+}
+
 async function completeAccount(trx, account) {
+  assertIdentified(account);
   await assertUnique(trx, userRepository, account, {
     field: 'email',
     label: 'The address',
@@ -89,6 +109,9 @@ export async function updateUser(trx, user, account, changes) {
   if (!changedAccount.active || changedAccount.email !== account.email) {
     await revokeUserTokens(trx, account.id);
   }
+  if (!canHoldBadge(changedAccount)) {
+    await revokeBadge(trx, account.id);
+  }
   if (losesApiKeys(account, changedAccount)) {
     await revokeOwnedApiKeys(trx, user, account.id);
   }
@@ -99,11 +122,13 @@ export async function deleteUser(trx, user, account) {
   assertMayChange(user, account);
   await assertAnotherManager(trx, account);
   await revokeOwnedApiKeys(trx, user, account.id);
-  await deleteRecord(trx, user, userRepository, account, {
-    inUseError: createUserError('USER_HAS_HISTORY', {
-      name: getUserName(account),
-    }),
+  const inUseError = createUserError('USER_HAS_HISTORY', {
+    name: getUserName(account),
   });
+  if (await hasBadgeTokens(trx, account.id)) {
+    throw inUseError;
+  }
+  await deleteRecord(trx, user, userRepository, account, {inUseError});
 }
 
 /** Creates a manager, and the named warehouse and the company when they do not exist. */

@@ -1,24 +1,13 @@
 import {makeOptional, noteField} from '@aisleworks/domain/common/fields.js';
-import {findHandler} from '@aisleworks/domain/transactions.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../../database/connection.js';
 import {idParamsSchema} from '../../../records/recordRoutes.js';
 import {
-  approveTransaction,
-  declineTransaction,
-} from '../../ledger/posting/approvals.js';
-import {
   approvalPreviewSchema,
   previewApproval,
 } from '../../ledger/posting/previewApproval.js';
-import {
-  findTransactions,
-  presentTransaction,
-} from '../../ledger/queries/transactions.js';
 import {storedTransactionSchema} from '../../ledger/schemas.js';
-import {resolveExceptions} from '../repository.js';
-
-const DECISIONS = {approve: approveTransaction, decline: declineTransaction};
+import {decideTransaction, DECISIONS} from './service.js';
 
 export default function registerApprovalRoutes(app) {
   app.get('/stock-txns/:id/preview', {
@@ -32,7 +21,7 @@ export default function registerApprovalRoutes(app) {
       runInTransaction(app.db, trx => previewApproval(trx, user, params.id)),
   });
 
-  for (const [action, applyDecision] of Object.entries(DECISIONS)) {
+  for (const action of Object.keys(DECISIONS)) {
     app.post(`/stock-txns/:id/${action}`, {
       config: {permission: 'supervise'},
       schema: {
@@ -41,20 +30,8 @@ export default function registerApprovalRoutes(app) {
         body: z.object({reason: makeOptional(noteField)}),
         response: {200: storedTransactionSchema},
       },
-      async handler({user, params: {id}, body}) {
-        await runInTransaction(app.db, async trx => {
-          const [waiting] = await findTransactions(trx, [id]);
-          await applyDecision(trx, user, id, body);
-          await resolveExceptions(
-            trx,
-            user,
-            {txnId: id, kind: findHandler(waiting).approvalKind ?? 'approval'},
-            action,
-          );
-        });
-        const [storedTransaction] = await findTransactions(app.db, [id]);
-        return presentTransaction(storedTransaction);
-      },
+      handler: ({user, params, body}) =>
+        decideTransaction(app.db, user, params.id, {...body, action}),
     });
   }
 }

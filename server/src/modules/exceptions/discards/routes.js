@@ -69,7 +69,11 @@ export default function registerDiscardRoutes(app) {
   const {db} = app;
 
   app.post('/discarded-stock-txns', {
-    config: {permission: 'lookup', acceptsOutdatedApps: true},
+    config: {
+      permission: 'lookup',
+      acceptsOutdatedApps: true,
+      acceptsRevokedBadges: true,
+    },
     schema: {
       summary: 'Record a discarded stock transaction, idempotently on its id',
       description:
@@ -81,7 +85,7 @@ export default function registerDiscardRoutes(app) {
         }),
         reportSchema.extend({
           isReplaced: z.boolean().optional().catch(undefined),
-          authorId: idField.optional().catch(undefined),
+
           transaction: z.unknown().optional(),
         }),
       ),

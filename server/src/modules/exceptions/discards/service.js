@@ -1,5 +1,6 @@
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {hasPermission} from '@aisleworks/domain/common/roles.js';
+import {getUserName} from '@aisleworks/domain/common/users.js';
 import {buildException} from '@aisleworks/domain/ledger/buildException.js';
 import {createStockError} from '@aisleworks/domain/ledger/errors.js';
 import {stockTransactionSchema} from '@aisleworks/domain/transactions.js';
@@ -7,6 +8,7 @@ import {omit, pick} from 'es-toolkit';
 import {findOrderNumbers} from '../../../records/orderNumbers.js';
 import {createRecord} from '../../../records/saveRecords.js';
 import {markDiscarded} from '../../ledger/posting/writeTransactions.js';
+import {findTransactions} from '../../ledger/queries/transactions.js';
 import {exceptionRepository, resolveExceptions} from '../repository.js';
 
 const KIND = 'discard';
@@ -44,6 +46,12 @@ export async function recordDiscard(
   },
 ) {
   const {id, type} = transaction;
+  if (
+    user.isRevoked &&
+    (await findTransactions(trx, [id])).some(({userId}) => userId !== user.id)
+  ) {
+    throw createError('FORBIDDEN');
+  }
   // A user who was moved to another warehouse must still be able to report earlier work.
   const warehouseId =
     (hasPermission(user, 'manage') && transaction.warehouseId) ||
@@ -59,6 +67,9 @@ export async function recordDiscard(
     (await findOrderNumbers(trx, [transaction])).get(transaction.refId) ?? null;
   const details = {
     ...transaction,
+    // Only a manager can discard another user's work.
+    ...(transaction.authorName &&
+      !hasPermission(user, 'manage') && {authorName: getUserName(user)}),
     refNumber,
     isReplaced,
     transaction:
