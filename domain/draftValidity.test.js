@@ -4,6 +4,7 @@ import {attempt, range} from 'es-toolkit';
 import fc from 'fast-check';
 import {buildReplicaItem} from '../dev/testing/buildReplicaItem.js';
 import {getBalanceId} from './common/codes.js';
+import {sumDecimals} from './common/decimal.js';
 import {DomainError} from './common/errors.js';
 import RecordStore from './common/RecordStore.js';
 import {listPickSteps, pickTask} from './features/fulfilment/pickTask.js';
@@ -82,6 +83,10 @@ const purchaseOrder = buildOrder('PO-1');
 const openOrder = buildOrder('SO-1');
 const pickedOrder = buildOrder('SO-2', {
   status: 'packing',
+  lines: items.map(({id: itemId}) => {
+    const qty = sumDecimals(stocks.filter(stock => stock.itemId === itemId));
+    return buildRecord({itemId, qtyOrdered: qty, qtyPicked: qty});
+  }),
   pickedStock: stocks.map(({binId, ...stock}) => ({
     ...stock,
     fromBinId: binId,

@@ -140,7 +140,11 @@ for (const {path, sorts} of sortedLists) {
     assert.deepEqual(
       totals,
       mapValues(totals, (total, field) =>
-        field === 'count' ? rows.length : sumDecimals(rows, row => row[field]),
+        field === 'count'
+          ? rows.length
+          : sumDecimals(rows, row =>
+              row.kind === 'creditNote' ? -row[field] : row[field],
+            ),
       ),
     );
     const columns = JSON.stringify([{name: sorts[0]}, {name: 'id'}]);
@@ -308,6 +312,11 @@ test('the migration derives the same purchase order columns as saving does', asy
   const readColumns = () =>
     db('purchase_orders')
       .select('totalCost', 'lineCount', 'nextDueDate')
+      // No order has packs when this migration runs.
+      .whereNotIn(
+        'id',
+        db('purchase_order_lines').select('orderId').whereNotNull('packName'),
+      )
       .orderBy('id');
   const expected = await readColumns();
   await db('purchase_orders').update({

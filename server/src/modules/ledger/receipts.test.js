@@ -102,23 +102,19 @@ test('a held receipt posts under its author on approval, and never after a decli
 });
 
 test('approval evaluates the receipt again and keeps it held when it no longer applies', async () => {
-  const {buildReceipt} = await createOrder([{qtyOrdered: 10}], {
-    tracking: 'lot',
+  const {buildReceipt} = await createOrder([{qtyOrdered: 1}], {
+    tracking: 'serial',
   });
-  const {id} = await operator.postTransaction(
-    buildReceipt(12, {
-      lotOrSerial: 'L1',
-      expiryDate: '2999-01-01',
-      requestApproval: true,
-    }),
-  );
-  await operator.postTransaction(
-    buildReceipt(1, {lotOrSerial: 'L1', expiryDate: '2999-02-02'}),
+  await operator.postTransaction(buildReceipt(1, {lotOrSerial: 'S1'}));
+  const receipt = buildReceipt(1, {lotOrSerial: 'S2', requestApproval: true});
+  const {id} = await operator.postTransaction(receipt);
+  await manager.postTransaction(
+    buildReceipt(1, {lotOrSerial: 'S2', overReceiptConfirmed: true}),
   );
 
   assert.deepEqual(
     getOutcome(await manager.request('POST', `/stock-txns/${id}/approve`)),
-    [409, 'EXPIRY_CONFLICT'],
+    [409, 'SERIAL_IN_STOCK'],
   );
   assert.equal((await manager.get(`/stock-txns/${id}`)).status, 'held');
 });

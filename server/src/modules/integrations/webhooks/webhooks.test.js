@@ -77,6 +77,10 @@ test('every event type arrives signed, once, with two servers running', async co
   const production = createProductionFixtures(manager);
   await production.releaseBom(item, [[await fixtures.createItem(), 1]]);
   await production.releaseWorkOrder(item, 1);
+  await manager.post('/transfer-orders', {
+    toWarehouseId: (await fixtures.createWarehouse()).id,
+    lines: [{itemId, qtyOrdered: 1}],
+  });
   const rentals = createRentalFixtures(backend);
   const unit = await rentals.createUnit('Ü-1');
   await manager.postTransaction(

@@ -17,6 +17,8 @@ const housing = await fixtures.createItem({tracking: 'lot'});
 const pump = await fixtures.createItem({tracking: 'serial'});
 await releaseBom(housing, [[resin, 2]]);
 await releaseBom(pump, [[housing, 1]]);
+// Covers what the work orders that stay open reserve.
+await fixtures.addStock(resin, bin, 1000, {lotOrSerial: 'R-SPARE'});
 
 // A stock is `[item, lotOrSerial, qty]`.
 const buildKey = ([item, lotOrSerial]) => ({itemId: item.id, lotOrSerial});
@@ -45,10 +47,10 @@ async function receiveResin(lot, qty) {
   return order;
 }
 
-async function produceStock(inputs, outputs) {
+async function produceStock(inputs, outputs, {completesStage = true} = {}) {
   const order = await releaseWorkOrder(outputs[0][0], 10);
   await postLines('issue', order, 'fromBinId', inputs);
-  await postLines('output', order, 'toBinId', outputs);
+  await postLines('output', order, 'toBinId', outputs, {completesStage});
   return order;
 }
 
@@ -140,6 +142,7 @@ test('a reversed issue, a reversed output and a component returned in full link 
       [resin, 'R-USED', 4],
     ],
     [[housing, 'H-KEPT', 1]],
+    {completesStage: false},
   );
   await postLines(
     'return',
@@ -285,6 +288,7 @@ test('lifting one recall keeps the holds of another recall and of a single lot',
 
 async function issueResin(product, lots) {
   const order = await releaseWorkOrder(product, 10);
+
   for (const lot of lots) {
     await receiveResin(lot, 2);
     await postLines('issue', order, 'fromBinId', [[resin, lot, 2]]);
