@@ -60,26 +60,28 @@ export async function buildRecordSearch(
   );
 
   // Listing the ids saves a lookup per row, but scans the other table, so one word does it.
-  const resolveIds = async (idQuery, word) =>
-    (word === longestWord && (await listFewIds(idQuery))) || idQuery;
+  const buildMatch = async (column, idQuery, word) => [
+    column,
+    (word === longestWord && (await listFewIds(idQuery))) || idQuery,
+  ];
 
-  async function buildReferenceMatch(group, word) {
+  function buildReferenceMatch(group, word) {
     const [[foreignKey, collection]] = group;
     const foreignTable = getTableName(collection);
     const columns = group.map(([, , column]) => column);
     const idQuery = db(foreignTable)
       .select('id')
       .modify(applyTableSearch, foreignTable, columns, word);
-    return [foreignKey, await resolveIds(idQuery, word)];
+    return buildMatch(foreignKey, idQuery, word);
   }
 
-  async function buildChildMatch(child, word) {
+  function buildChildMatch(child, word) {
     const column = `${child.table}.${child.searchColumn}`;
     const idQuery = db(child.table)
       .select({id: child.parentColumn})
       .whereNotNull(column)
       .modify(applySearch, [`${column} COLLATE utf8mb4_unicode_ci`], word);
-    return [`${table}.id`, await resolveIds(idQuery, word)];
+    return buildMatch(`${table}.id`, idQuery, word);
   }
 
   async function buildWordCondition(word) {
