@@ -34,8 +34,12 @@ import {startSuite} from './support/startSuite.js';
 
 const SOURCE_URL = new URL('../src/', import.meta.url);
 const FORM_PATTERN =
-  /<(RecordFormScreen|FormScreen|FormDialog|ReasonDialog)\b|\bquestion(=|: ){/g;
-const SHARED_COMPONENTS = ['RecordFormScreen', 'ReasonDialog'];
+  /<(DocumentFormScreen|RecordFormScreen|FormScreen|FormDialog|ReasonDialog)\b|\bquestion(=|: ){/g;
+const SHARED_COMPONENTS = [
+  'DocumentFormScreen',
+  'RecordFormScreen',
+  'ReasonDialog',
+];
 
 const suite = await startSuite({
   keepsPages: true,

@@ -274,7 +274,7 @@ test('the form of a draft revision that was released meanwhile is locked and kee
   );
 });
 
-test('a rejected output of a completed order cannot be reopened', async () => {
+test('output that was reported offline posts after a colleague completed the order', async () => {
   const product = await fixtures.createItem();
   await releaseBom(product, [[await fixtures.createItem(), 1]]);
   const order = await releaseWorkOrder(product, 3);
@@ -295,8 +295,11 @@ test('a rejected output of a completed order cannot be reopened', async () => {
   await app.waitForText(/^Output of .* reported/);
   await app.setOffline(false);
 
-  await app.openTile('1 to send · 1 rejected');
-
-  await app.waitForText(`${order.number} is completed`);
-  await app.findButton('Edit scans').waitFor({state: 'hidden'});
+  await app.waitForUnsentCount(0);
+  const {status, qtyCompleted} = await manager.get(`/work-orders/${order.id}`);
+  const {data} = await manager.get(`/stock-exceptions?refId=${order.id}`);
+  assert.deepEqual(
+    [status, qtyCompleted, data.map(({kind}) => kind)],
+    ['completed', 2, ['lateWork']],
+  );
 });

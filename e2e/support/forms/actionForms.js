@@ -1,3 +1,4 @@
+import {VIEWPORTS} from '../AppDriver.js';
 import {createCode, openScreen} from './formSteps.js';
 
 /** Returns the form table's entries for the other forms that write to the server. */
@@ -218,6 +219,33 @@ export function listActionForms({
             list: 'shortfalls',
             itemIds: [itemId],
             supplierId: supplier.id,
+          }),
+      },
+    },
+    {
+      name: 'Create drafts',
+      file: 'DraftSelectionButton',
+      submitLabel: 'Create drafts',
+      values: [supplier.id],
+      async openForm(app) {
+        const {id, sku} = await fixtures.createItem({
+          reorderPoint: 5,
+          supplierId: supplier.id,
+        });
+        await app.page.setViewportSize(VIEWPORTS.desktop);
+        await openScreen(app, 'Planning', {search: sku});
+        await app.pressButton(`Select ${sku}`, 'checkbox');
+        await app.pressButton('Create drafts');
+        await app.page.getByRole('dialog').waitFor();
+        return id;
+      },
+      readValues: itemId =>
+        listValues(`/purchase-orders?itemId=${itemId}`, 'supplierId'),
+      concurrentEdit: {
+        applyChange: itemId =>
+          manager.post('/planning/drafts', {
+            list: 'shortfalls',
+            itemIds: [itemId],
           }),
       },
     },

@@ -78,6 +78,21 @@ export function listConfirmations(context) {
       concurrentEdit: cancellation,
     }),
     defineConfirmation({
+      name: 'Mark as done',
+      file: 'CompleteOrderButton',
+      screen: 'SalesOrder',
+      path: '/sales-orders',
+      values: ['shipped'],
+      async createRecord() {
+        const service = await fixtures.createItem({
+          kind: 'service',
+          unitPrice: 90,
+        });
+        return fixtures.createSalesOrder([{itemId: service.id, qtyOrdered: 1}]);
+      },
+      concurrentEdit: conflictingEdit,
+    }),
+    defineConfirmation({
       name: 'Close order',
       file: 'PurchaseOrderScreen',
       screen: 'PurchaseOrder',

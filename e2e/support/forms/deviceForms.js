@@ -199,6 +199,26 @@ export function listDeviceForms({manager, fixtures, item, bin}) {
       submitLabel: 'Show',
     }),
     defineLocalDialog({
+      name: 'Paste rows',
+      file: 'LineCards',
+      screen: 'SalesOrderForm',
+      label: 'Rows',
+      values: [`${item.sku}\t2`],
+      submitLabel: 'Add lines',
+    }),
+    {
+      name: 'Ship to',
+      file: 'ShipToField',
+      target: 'device',
+      label: 'Street',
+      submitLabel: 'Use address',
+      async openForm(app) {
+        await openScreen(app, 'SalesOrderForm');
+        await app.pressButton('Ship to');
+        await app.pressButton('Type an address');
+      },
+    },
+    defineLocalDialog({
       name: 'Change separator',
       file: 'ScannerSettingsScreen',
       screen: 'ScannerSettings',
