@@ -5,35 +5,43 @@ import {
   sumDecimals,
 } from '../common/decimal.js';
 import {getBalanceQty} from './availability.js';
-import {MANUAL_BIN_KINDS} from './bins.js';
 import {createStockError, describeStock} from './errors.js';
 import {distributeQty} from './lines.js';
 import {postMovement} from './movements.js';
 import {
+  findFormerBinId,
   findLaterObservation,
+  findObservationOnRoute,
+  followPallet,
   getBalanceQtyAt,
   getSideKey,
   listBinKeys,
 } from './observations.js';
-import {findPalletBinId} from './pallets.js';
+import {keepsPallet, relocateToPallet} from './pallets.js';
 
 /** Returns `[{target: {palletCode}, qty}]` for a movement that names no source pallet: loose stock, then the smallest pallets. */
 function listSourcePortions(posting, movement) {
   const {state} = posting;
   const {qty, observedAfter = posting.occurredAt} = movement;
   const looseKey = getSideKey(movement, 'from');
-  const isCounted = key => findLaterObservation(state, key, observedAfter);
+  const isCounted = key => findObservationOnRoute(state, key, observedAfter);
   const loosePortions = [{target: looseKey, qty}];
-  if (getBalanceQty(state, looseKey) >= qty || isCounted(looseKey)) {
+  if (getBalanceQty(state, looseKey) >= qty) {
     return loosePortions;
   }
-  const sources = listBinKeys(state, looseKey)
+  const keys = listBinKeys(state, looseKey);
+  const hasLeft = key =>
+    findFormerBinId(state, key, observedAfter) === key.binId;
+  if (isCounted(looseKey) && !keys.some(hasLeft)) {
+    return loosePortions;
+  }
+  const sources = keys
     .filter(key => !movement.excludedPalletCodes?.includes(key.palletCode))
     .map(key => ({
       ...key,
       qty: isCounted(key)
         ? getBalanceQtyAt(state, key, observedAfter)
-        : getBalanceQty(state, key),
+        : getBalanceQty(state, followPallet(state, key, observedAfter)),
     }));
   if (!sources.some(source => source.palletCode && source.qty > 0)) {
     return loosePortions;
@@ -47,6 +55,9 @@ function listSourcePortions(posting, movement) {
     ]),
     source => source.qty,
   );
+  if (excessQty > 0 && isCounted(looseKey)) {
+    return loosePortions;
+  }
   if (excessQty > 0) {
     throw createStockError('INSUFFICIENT_STOCK', {
       ...describeStock(posting.getItem(movement.itemId), movement.lotOrSerial),
@@ -57,19 +68,34 @@ function listSourcePortions(posting, movement) {
   return portions;
 }
 
-/** Queued work takes from its pallet even when that has since been moved, with the taken stock still recorded on it. */
-function getPalletSourceBinId(posting, movement) {
-  const {state, mayBeLate, occurredAt, warehouse} = posting;
-  const key = getSideKey(movement, 'from');
-  const bin =
-    mayBeLate &&
-    getBalanceQty(state, key) === 0 &&
-    !findLaterObservation(state, key, occurredAt) &&
-    state.get('bins', findPalletBinId(state, key.palletCode));
-  return bin?.warehouseId === warehouse.id &&
-    MANUAL_BIN_KINDS.includes(bin.kind)
-    ? bin.id
-    : key.binId;
+/** Returns the bin of one `side`: that of its pallet, when this moved after the work or unseen by the device. */
+function resolveBinId({state, mayBeLate, occurredAt}, movement, side) {
+  const {observedAfter = occurredAt} = movement;
+  const key = getSideKey(movement, side);
+  if (!key?.palletCode) {
+    return key?.binId;
+  }
+  if (
+    keepsPallet(movement) &&
+    (side === 'to' ||
+      !mayBeLate ||
+      findLaterObservation(state, key, occurredAt))
+  ) {
+    return key.binId;
+  }
+  return (
+    mayBeLate
+      ? relocateToPallet(state, key)
+      : followPallet(state, key, observedAfter)
+  ).binId;
+}
+
+function postOnPallets(posting, movement) {
+  return postMovement(posting, {
+    ...movement,
+    fromBinId: resolveBinId(posting, movement, 'from'),
+    toBinId: resolveBinId(posting, movement, 'to'),
+  });
 }
 
 function postFromBin(posting, movement) {
@@ -81,7 +107,7 @@ function postFromBin(posting, movement) {
         : remainingCost;
     remainingCost &&= subtractDecimals(remainingCost, totalCost);
     remainingQty = subtractDecimals(remainingQty, qty);
-    return postMovement(posting, {
+    return postOnPallets(posting, {
       ...movement,
       fromPalletCode: target.palletCode,
       qty,
@@ -110,13 +136,7 @@ export function moveStock(posting, line) {
         ...line,
       }
     : line;
-  if (!movement.fromBinId) {
-    return postMovement(posting, movement);
-  }
-  return movement.fromPalletCode
-    ? postMovement(posting, {
-        ...movement,
-        fromBinId: getPalletSourceBinId(posting, movement),
-      })
-    : postFromBin(posting, movement);
+  return movement.fromBinId && !movement.fromPalletCode
+    ? postFromBin(posting, movement)
+    : postOnPallets(posting, movement);
 }

@@ -14,6 +14,7 @@ import {MANUAL_BIN_KINDS} from './bins.js';
 import {createStockError, describeStock} from './errors.js';
 import {
   findLaterObservation,
+  findObservationOnRoute,
   getPostedVariance,
   getSideKey,
   inferSerialObservation,
@@ -21,6 +22,7 @@ import {
   isPhysicalMovement,
   listObservations,
 } from './observations.js';
+import {keepsPallet} from './pallets.js';
 import {
   assertSerialNotInStock,
   assertTracking,
@@ -194,7 +196,7 @@ function correctCount(posting, observation, key, qtyChange) {
       ? getLooseCorrection(posting.state, observation, key, qtyChange)
       : 0;
   if (looseChange !== 0) {
-    const looseKey = {...key, palletCode: null};
+    const looseKey = {...key, binId: observation.binId, palletCode: null};
     changeBalance(posting, key, -looseChange);
     changeBalance(posting, looseKey, looseChange);
     postCountCorrection(posting, observation, looseKey, looseChange);
@@ -269,11 +271,14 @@ export function postMovement(posting, movement) {
   const [fromKey, toKey] = ['from', 'to'].map(side =>
     getSideKey(movement, side),
   );
+  const findObservation = keepsPallet(movement)
+    ? findLaterObservation
+    : findObservationOnRoute;
   const fromObservation =
-    fromKey && findLaterObservation(state, fromKey, observedAfter);
+    fromKey && findObservation(state, fromKey, observedAfter);
   const toObservation =
     toKey &&
-    (findLaterObservation(state, toKey, observedAfter) ??
+    (findObservation(state, toKey, observedAfter) ??
       ((!fromKey || fromObservation) &&
         storeInferredObservation(posting, movement, observedAfter)));
   const removesStock = fromKey && !fromObservation;

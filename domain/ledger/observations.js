@@ -2,7 +2,7 @@ import {sortBy, uniq, uniqBy} from 'es-toolkit';
 import {getBalanceId, getBinStockId, getLotId} from '../common/codes.js';
 import {subtractDecimals, sumDecimals} from '../common/decimal.js';
 import {getBalanceQty, isFleetUnit} from './availability.js';
-import {listPalletizedBalances} from './pallets.js';
+import {listPalletizedBalances, relocateToPallet} from './pallets.js';
 import {AMENDING_TYPES} from './records.js';
 
 // A count is an observation of one balance at one time. Without a `palletCode` it also covers the lot on
@@ -72,7 +72,46 @@ export function hasUnitMovedSince({state, mayBeLate, occurredAt}, stock) {
   );
 }
 
-export function getBalanceQtyAt(state, key, time) {
+export function isPalletMoveAfter(entry, palletCode, time) {
+  return (
+    entry.fromPalletCode === palletCode &&
+    entry.toPalletCode === palletCode &&
+    entry.occurredAt > time &&
+    isPhysicalMovement(entry)
+  );
+}
+
+/** Returns `{binIds, getBinIdAt(laterTime)}` for the pallet of `key` from `time` on, or null when it has not moved with that lot. */
+function findPalletRoute(state, key, time) {
+  const moves = sortBy(
+    (key.palletCode ? listLotEntries(state, key) : []).filter(entry =>
+      isPalletMoveAfter(entry, key.palletCode, time),
+    ),
+    ['occurredAt'],
+  );
+  return moves.length === 0
+    ? null
+    : {
+        binIds: uniq(moves.flatMap(move => [move.fromBinId, move.toBinId])),
+        getBinIdAt: laterTime =>
+          moves.find(move => move.occurredAt > laterTime)?.fromBinId ??
+          moves.at(-1).toBinId,
+      };
+}
+
+/** Returns the bin that the pallet of `key` was in at `time`, or undefined when it has not moved since. */
+export function findFormerBinId(state, key, time) {
+  return findPalletRoute(state, key, time)?.getBinIdAt(time);
+}
+
+/** Returns the key of the balance that now holds what `key` held at `time`, because stock moves with its pallet. */
+export function followPallet(state, key, time) {
+  return findFormerBinId(state, key, time) === key.binId
+    ? relocateToPallet(state, key)
+    : key;
+}
+
+function rewindBalanceQty(state, key, time) {
   const laterEntries = listBalanceEntries(state, key).filter(
     entry => entry.occurredAt > time,
   );
@@ -82,6 +121,19 @@ export function getBalanceQtyAt(state, key, time) {
       getBalanceChange(entry, getBalanceId(key)),
     ),
   );
+}
+
+/** Late work is posted in a pallet's current bin, so a moved pallet's quantity is the sum over its route. */
+export function getBalanceQtyAt(state, key, time) {
+  const route = findPalletRoute(state, key, time);
+  if (!route) {
+    return rewindBalanceQty(state, key, time);
+  }
+  return route.getBinIdAt(time) === key.binId
+    ? sumDecimals(route.binIds, binId =>
+        rewindBalanceQty(state, {...key, binId}, time),
+      )
+    : 0;
 }
 
 /** Returns the observations that cover the balance `key`, oldest first. */
@@ -108,15 +160,23 @@ export function listBinKeys(state, {itemId, lotOrSerial = null, binId}) {
   ]).map(palletCode => ({...stock, palletCode}));
 }
 
-/** Returns the net variance that `observation` has posted to the balance `key`. */
+/** Returns the net variance that `observation` has posted to the balance `key`, or to its lot and pallet in any bin. */
 export function getPostedVariance(state, observation, key = observation) {
   return sumDecimals(
-    listBalanceEntries(state, key).filter(
+    listLotEntries(state, key).filter(
       entry =>
         entry.category === 'count' &&
         entry.occurredAt === observation.occurredAt,
     ),
-    entry => getBalanceChange(entry, getBalanceId(key)),
+    entry =>
+      getBalanceChange(
+        entry,
+        getBalanceId(
+          key.palletCode
+            ? {...key, binId: entry.toBinId ?? entry.fromBinId}
+            : key,
+        ),
+      ),
   );
 }
 
@@ -124,6 +184,21 @@ export function getPostedVariance(state, observation, key = observation) {
 export function findLaterObservation(state, key, time) {
   return listObservations(state, key).find(
     observation => observation.occurredAt > time,
+  );
+}
+
+/** `findLaterObservation` in each bin that the pallet of `key` has been in since `time`, while it was there. */
+export function findObservationOnRoute(state, key, time) {
+  const route = findPalletRoute(state, key, time);
+  if (!route) {
+    return findLaterObservation(state, key, time);
+  }
+  return sortBy(
+    route.binIds.flatMap(binId => listObservations(state, {...key, binId})),
+    ['occurredAt'],
+  ).find(
+    ({binId, occurredAt}) =>
+      occurredAt > time && binId === route.getBinIdAt(occurredAt),
   );
 }
 

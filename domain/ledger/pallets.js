@@ -1,5 +1,6 @@
 import {compact, uniq} from 'es-toolkit';
 import {getBinStockId} from '../common/codes.js';
+import {MANUAL_BIN_KINDS} from './bins.js';
 import {createStockError} from './errors.js';
 import {mergeLines} from './lines.js';
 
@@ -25,6 +26,20 @@ export function listPalletCodes(records) {
 /** Returns undefined for an empty pallet. */
 export function findPalletBinId(state, palletCode) {
   return listPalletContents(state, palletCode)[0]?.binId;
+}
+
+/** Returns the balance `key` in the bin of its pallet, unless that pallet is empty or has left the warehouse. */
+export function relocateToPallet(state, key) {
+  const bin = state.get('bins', findPalletBinId(state, key.palletCode));
+  return MANUAL_BIN_KINDS.includes(bin?.kind) &&
+    bin.warehouseId === state.get('bins', key.binId)?.warehouseId
+    ? {...key, binId: bin.id}
+    : key;
+}
+
+/** Returns true for a movement or entry whose stock stays on its pallet. */
+export function keepsPallet({fromPalletCode, toPalletCode}) {
+  return Boolean(fromPalletCode) && fromPalletCode === toPalletCode;
 }
 
 /** Returns the balances of `{itemId, lotOrSerial, binId}` that are on pallets. */

@@ -14,7 +14,9 @@ import {getEffectiveTime} from '../../ledger/effectiveTime.js';
 import {createStockError, describeStock} from '../../ledger/errors.js';
 import {buildVarianceMovement, requestRecount} from '../../ledger/movements.js';
 import {
+  findFormerBinId,
   findLaterObservation,
+  followPallet,
   getBalanceQtyAt,
   getObservationId,
   isConcurrent,
@@ -23,6 +25,7 @@ import {
   listBinKeys,
   listObservations,
 } from '../../ledger/observations.js';
+import {relocateToPallet} from '../../ledger/pallets.js';
 import {
   createTransactionSchema,
   inboundLineSchema,
@@ -68,6 +71,18 @@ function assertLinesValid(posting, lines) {
   }
 }
 
+/** A device that missed a pallet's move counts that pallet in its former bin. */
+function relocateLine({state, mayBeLate, occurredAt}, line) {
+  return mayBeLate && line.palletCode
+    ? {
+        ...line,
+        binId:
+          findFormerBinId(state, line, occurredAt) ??
+          relocateToPallet(state, line).binId,
+      }
+    : line;
+}
+
 /** `palletLines` are those of the count that name a pallet of the same lot and bin. */
 function buildObservation(posting, line, palletLines = []) {
   const {transaction, occurredAt} = posting;
@@ -100,7 +115,9 @@ function listCountedKeys(state, observation) {
 /** Returns the recorded quantity of what `observation` covers: the current one, or that at `time`. */
 function getRecordedQty(state, observation, time) {
   return sumDecimals(listCountedKeys(state, observation), key =>
-    time ? getBalanceQtyAt(state, key, time) : getBalanceQty(state, key),
+    time
+      ? getBalanceQtyAt(state, key, time)
+      : getBalanceQty(state, followPallet(state, key, observation.occurredAt)),
   );
 }
 
@@ -217,7 +234,9 @@ export default {
   /** A count's figures describe the shelf at its time, so they are counted again instead of edited. */
   reopenDraft: draft => ({...createDraft(draft.id), binId: draft.binId}),
 
-  applyEffects(posting, {lines, completedBinId}) {
+  applyEffects(posting, transaction) {
+    const {completedBinId} = transaction;
+    const lines = transaction.lines.map(line => relocateLine(posting, line));
     if (completedBinId) {
       markBinCounted(posting, completedBinId);
     }

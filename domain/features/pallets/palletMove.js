@@ -7,7 +7,7 @@ import {createStockError} from '../../ledger/errors.js';
 import {
   findLaterObservation,
   getPostedVariance,
-  isPhysicalMovement,
+  isPalletMoveAfter,
 } from '../../ledger/observations.js';
 import {listPalletContents} from '../../ledger/pallets.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
@@ -52,13 +52,7 @@ function buildMovement({state, occurredAt, now}, key) {
 function hasPalletMovedSince({state, occurredAt}, palletCode) {
   return state
     .list('ledgerEntries')
-    .some(
-      entry =>
-        entry.fromPalletCode === palletCode &&
-        entry.toPalletCode === palletCode &&
-        entry.occurredAt > occurredAt &&
-        isPhysicalMovement(entry),
-    );
+    .some(entry => isPalletMoveAfter(entry, palletCode, occurredAt));
 }
 
 export default {
@@ -87,15 +81,15 @@ export default {
     }
     const [{fromBinId}] = movements;
     if (
-      posting.state.get('bins', fromBinId).warehouseId !== posting.warehouse.id
-    ) {
-      throw createStockError('PALLET_IN_OTHER_WAREHOUSE', {palletCode});
-    }
-    if (
       posting.mayBeLate &&
       (fromBinId === toBinId || hasPalletMovedSince(posting, palletCode))
     ) {
       return;
+    }
+    if (
+      posting.state.get('bins', fromBinId).warehouseId !== posting.warehouse.id
+    ) {
+      throw createStockError('PALLET_IN_OTHER_WAREHOUSE', {palletCode});
     }
     if (fromBinId === toBinId) {
       throw createStockError('SAME_BIN', {

@@ -16,7 +16,7 @@ import {
   makeOptional,
   noteField,
 } from '../../common/fields.js';
-import {MAX_DECIMAL_SUM} from '../../common/limits.js';
+import {MAX_DECIMAL, MAX_DECIMAL_SUM} from '../../common/limits.js';
 import {
   createRestrictionError,
   getBalanceQty,
@@ -39,6 +39,7 @@ import {
   getValueAtAverage,
   replayWithoutMistakes,
 } from '../../ledger/valuation.js';
+import {createPricingError} from '../pricing/errors.js';
 import {assertTotalInRange} from '../sales/totals.js';
 import {
   PURCHASE_ORDER_STATUSES,
@@ -51,6 +52,10 @@ import {trimUnorderedLines} from './unorderedGoods.js';
 
 const createCorrectionError = defineErrors({
   NOTHING_TO_CORRECT: [422, 'The receipt line already has these values.'],
+  PACK_COST_UNUSABLE: [
+    422,
+    'Give either a unit cost or, for a line that was ordered in packs, a pack cost.',
+  ],
   RECEIVED_GOODS_GONE: [
     409,
     'This correction takes {{qty}} of {{stockName}} out of stock, but only {{availableQty}} can be found. Choose the bin that holds the goods.',
@@ -61,6 +66,8 @@ export const receiptCorrectionSchema = z.object({
   qty: decimalField.optional(),
   lotOrSerial: makeOptional(codeField),
   unitCost: decimalField.optional(),
+  // In place of `unitCost`, for an order line in packs.
+  packCost: decimalField.optional(),
   // The bin that holds the goods now, when it is not the one to which the ledger traces them.
   binId: makeOptional(idField),
   reason: noteField,
@@ -81,11 +88,15 @@ function findReceiptLine(state, {refId, entryId}) {
     : undefined;
 }
 
-/** Returns the cost of `qty` at the rate of the receipt `line`. A pack's cost is more exact than that of a small receipt. */
-function getCostOfQty(state, line, qty) {
-  const orderLine = state
+function findOrderLine(state, line) {
+  return state
     .get('purchaseOrders', line.refId)
     ?.lines.find(({id}) => id === line.refLineId);
+}
+
+/** Returns the cost of `qty` at the rate of the receipt `line`. A pack's cost is more exact than that of a small receipt. */
+function getCostOfQty(state, line, qty) {
+  const orderLine = findOrderLine(state, line);
   return qty !== line.qty &&
     orderLine?.packCost &&
     orderLine.unitCost === line.unitCost
@@ -93,18 +104,39 @@ function getCostOfQty(state, line, qty) {
     : prorateDecimal(line.totalCost, qty, line.qty);
 }
 
+function buildCorrectedCosts(state, line, transaction) {
+  const {qty = line.qty, unitCost = line.unitCost, packCost} = transaction;
+  if (packCost === undefined) {
+    return {
+      unitCost,
+      totalCost:
+        unitCost === line.unitCost && line.qty > 0
+          ? getCostOfQty(state, line, qty)
+          : multiplyDecimals(qty, unitCost),
+    };
+  }
+  const packQty = findOrderLine(state, line)?.packQty;
+  if (!packQty || transaction.unitCost !== undefined) {
+    throw createCorrectionError('PACK_COST_UNUSABLE');
+  }
+  const packUnitCost = prorateDecimal(packCost, 1, packQty);
+  if (packUnitCost > MAX_DECIMAL) {
+    throw createPricingError('PACK_OUT_OF_RANGE', {field: 'packCost', packQty});
+  }
+  return {
+    unitCost: packUnitCost,
+    totalCost: prorateDecimal(packCost, qty, packQty),
+  };
+}
+
 function buildCorrectedLine(posting, line, transaction) {
-  const {qty = line.qty, unitCost = line.unitCost} = transaction;
+  const {qty = line.qty} = transaction;
   const [correctedLine] = matchLotSpellings(posting.state, [
     {
       ...line,
       qty,
-      unitCost,
       lotOrSerial: transaction.lotOrSerial ?? line.lotOrSerial,
-      totalCost:
-        unitCost === line.unitCost && line.qty > 0
-          ? getCostOfQty(posting.state, line, qty)
-          : multiplyDecimals(qty, unitCost),
+      ...buildCorrectedCosts(posting.state, line, transaction),
     },
   ]);
   if (isEqual(correctedLine, line)) {
@@ -161,9 +193,17 @@ function planStockChanges(posting, line, correctedLine, binId) {
   const defaultLocation = locations[0] ?? {
     binId: binId ?? posting.getSystemBin('receiving').id,
   };
+  const surplusLocation =
+    !isRelabelled && locations.find(location => location.surplusQty > 0);
+  const preferredLocations = surplusLocation
+    ? [{...surplusLocation, qty: surplusLocation.surplusQty}]
+    : removals;
   const {portions} = distributeQty(
     subtractDecimals(correctedLine.qty, keptQty),
-    [...removals, {...(removals[0] ?? defaultLocation), qty: Infinity}],
+    [
+      ...preferredLocations,
+      {...(removals[0] ?? defaultLocation), qty: Infinity},
+    ],
     location => location.qty,
   );
   return {
@@ -218,7 +258,7 @@ function correctValue(posting, itemId, costChange) {
 }
 
 /** The order line takes a corrected cost when it has no other receipt, because supplier returns are valued by it. */
-function correctOrder(posting, line, correctedLine) {
+function correctOrder(posting, line, correctedLine, packCost) {
   const order = updateReceivedStock(
     copyOrder(posting.getOrder(line, PURCHASE_ORDER_STATUSES)),
     posting.entries,
@@ -233,11 +273,15 @@ function correctOrder(posting, line, correctedLine) {
   }
   const otherQty = subtractDecimals(orderLine.qtyReceived, line.qty);
   orderLine.qtyReceived = addDecimals(otherQty, correctedLine.qty);
-  if (otherQty === 0 && correctedLine.unitCost !== line.unitCost) {
+  if (
+    otherQty === 0 &&
+    (correctedLine.unitCost !== line.unitCost || packCost !== undefined)
+  ) {
     orderLine.unitCost = correctedLine.unitCost;
     orderLine.packCost =
-      orderLine.packQty &&
-      multiplyDecimals(orderLine.unitCost, orderLine.packQty);
+      packCost ??
+      (orderLine.packQty &&
+        multiplyDecimals(orderLine.unitCost, orderLine.packQty));
     assertTotalInRange(order.lines);
   }
   posting.state.put(
@@ -295,7 +339,7 @@ export default {
       ]),
     );
     correctStock(posting, line, correctedLine, binId);
-    correctOrder(posting, line, correctedLine);
+    correctOrder(posting, line, correctedLine, transaction.packCost);
     correctValue(
       posting,
       line.itemId,

@@ -4,21 +4,22 @@ import {addDecimals, subtractDecimals} from '../../common/decimal.js';
 import {getBalanceQty} from '../../ledger/availability.js';
 import {MANUAL_BIN_KINDS} from '../../ledger/bins.js';
 import {
-  findLaterObservation,
+  findObservationOnRoute,
   getBalanceQtyAt,
   getPostedVariance,
   getSideKey,
   listBinKeys,
 } from '../../ledger/observations.js';
+import {keepsPallet, relocateToPallet} from '../../ledger/pallets.js';
 
 /** Follows the goods of a receipt `line` through later moves. Returns balance keys with the `tracedQty` still there and the time of arrival. */
 function traceGoods(state, line) {
   const locationsById = new Map();
-  function addArrival(entry, qty) {
+  function addArrival(entry, qty, observedAfter = entry.occurredAt) {
     const key = getSideKey(entry, 'to');
     const location = locationsById.get(getBalanceId(key)) ?? {
       ...key,
-      observedAfter: entry.occurredAt,
+      observedAfter,
       tracedQty: 0,
     };
     location.tracedQty = addDecimals(location.tracedQty, qty);
@@ -36,7 +37,11 @@ function traceGoods(state, line) {
     if (source?.tracedQty > 0) {
       const qty = Math.min(entry.qty, source.tracedQty);
       source.tracedQty = subtractDecimals(source.tracedQty, qty);
-      addArrival(entry, qty);
+      addArrival(
+        entry,
+        qty,
+        keepsPallet(entry) ? source.observedAfter : entry.occurredAt,
+      );
     } else if (
       entry.type === 'receiptCorrection' &&
       entry.refLineId === line.refLineId
@@ -50,24 +55,32 @@ function traceGoods(state, line) {
   );
 }
 
-/** A count may already have written the excess off, so a counted balance offers what it held before. */
-function getCorrectableQty(state, location) {
-  const observation = findLaterObservation(
+/**
+ * A count may already have written the excess off, so a counted balance offers the `qty` that it held before.
+ * `surplusQty` is what that count found above the record.
+ */
+function getCorrectableQuantities(state, location) {
+  const observation = findObservationOnRoute(
     state,
     location,
     location.observedAfter,
   );
-  return observation
-    ? subtractDecimals(
-        getBalanceQtyAt(state, location, observation.occurredAt),
-        getPostedVariance(state, observation, location),
-      )
-    : getBalanceQty(state, location);
+  if (!observation) {
+    return {qty: getBalanceQty(state, location), surplusQty: 0};
+  }
+  const {binId, occurredAt} = observation;
+  return {
+    qty: subtractDecimals(
+      getBalanceQtyAt(state, {...location, binId}, occurredAt),
+      getPostedVariance(state, observation, location),
+    ),
+    surplusQty: Math.max(0, getPostedVariance(state, observation)),
+  };
 }
 
 /**
  * Returns the balances that hold the goods of a receipt `line`, or with `binId` the lot's balances in that
- * bin, most likely first: `[{binId, palletCode, qty, observedAfter}]`.
+ * bin, most likely first: `[{binId, palletCode, qty, surplusQty, observedAfter}]`.
  */
 export function listReceiptLocations({state, warehouse}, line, binId) {
   const tracedLocations = traceGoods(state, line).filter(location => {
@@ -84,7 +97,12 @@ export function listReceiptLocations({state, warehouse}, line, binId) {
         observedAfter: line.occurredAt,
       }))
     : [];
-  return uniqBy([...tracedLocations, ...binLocations], getBalanceId)
-    .map(location => ({...location, qty: getCorrectableQty(state, location)}))
-    .filter(location => location.qty > 0);
+  const locations = uniqBy([...tracedLocations, ...binLocations], getBalanceId)
+    .map(location => ({
+      ...location,
+      ...getCorrectableQuantities(state, location),
+    }))
+    .filter(({qty, surplusQty}) => qty > 0 || surplusQty > 0)
+    .map(location => relocateToPallet(state, location));
+  return uniqBy(locations, getBalanceId);
 }

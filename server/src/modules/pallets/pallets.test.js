@@ -5,6 +5,10 @@ import {pick, sumBy} from 'es-toolkit';
 import fc from 'fast-check';
 import {assertApiError} from '../../../../dev/testing/assertApiError.js';
 import {createProductionFixtures} from '../../../../dev/testing/productionFixtures.js';
+import {
+  buildQueuedFields,
+  getPastTime,
+} from '../../../../dev/testing/queuedWork.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 import {runInTransaction} from '../../database/connection.js';
 import {postAllOrThrow} from '../ledger/posting/postStockTransactions.js';
@@ -16,18 +20,6 @@ after(backend.close);
 const [binA, binB, binC] = await Promise.all(
   ['A', 'B', 'C'].map(code => fixtures.createBin({code})),
 );
-const getPastTime = minuteCount =>
-  new Date(Date.now() - minuteCount * 60_000).toISOString();
-
-/** Returns the fields of work that a device queued `minuteCount` minutes ago. */
-const buildQueuedFields = minuteCount => ({
-  createdAt: getPastTime(minuteCount),
-  replicaPosition: {
-    deviceId: randomUUID(),
-    sequenceNumber: 0,
-    time: getPastTime(60),
-  },
-});
 
 /** Creates an item with `qtyByName` in bin A, where a name is `loose` or that of a pallet. */
 async function createStock(qtyByName, itemFields) {

@@ -1,3 +1,4 @@
+import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {receiptCorrectionSchema} from '@aisleworks/domain/features/purchasing/receiptCorrection.js';
 import {memoize, pick} from 'es-toolkit';
 import {useState} from 'react';
@@ -12,8 +13,7 @@ import SelectField from '../../../components/form/SelectField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import {sendWrite} from '../../../redux/api.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
-
-const LINE_FIELDS = ['qty', 'lotOrSerial', 'unitCost'];
+import {describeReceiptCost} from './describeReceiptCost.js';
 
 /** Corrects one `line` of `GET /purchase-orders/:id/receipt-lines`. */
 export default function CorrectReceiptDialog({line, warehouseId, onClose}) {
@@ -23,11 +23,13 @@ export default function CorrectReceiptDialog({line, warehouseId, onClose}) {
   const [getTransactionId] = useState(() => memoize(() => createUuid()));
   // Untouched fields are not sent, so that a colleague's correction of them stays.
   const [changedFields] = useState(() => new Set());
+  const cost = describeReceiptCost(line);
+  const lineFields = ['qty', 'lotOrSerial', cost.field];
 
   async function correctLine(values) {
-    LINE_FIELDS.filter(field => values[field] !== line[field]).forEach(field =>
-      changedFields.add(field),
-    );
+    lineFields
+      .filter(field => values[field] !== line[field])
+      .forEach(field => changedFields.add(field));
     const changes = pick(values, [...changedFields, 'binId', 'reason']);
     await dispatch(
       sendWrite({
@@ -49,14 +51,24 @@ export default function CorrectReceiptDialog({line, warehouseId, onClose}) {
     <FormDialog
       title={t('corrections.dialogTitle', {sku: line.sku})}
       schema={receiptCorrectionSchema}
-      initialValues={{...pick(line, LINE_FIELDS), binId: null, reason: ''}}
+      initialValues={{...pick(line, lineFields), binId: null, reason: ''}}
       submitLabel={t('corrections.save')}
       onSubmit={correctLine}
       onClose={onClose}>
       <AppText>{t('corrections.message')}</AppText>
       <FieldRow>
-        <NumberField name="qty" label={t('common:fields.qty')} />
-        <NumberField name="unitCost" label={t('common:fields.unitCost')} />
+        <NumberField
+          name="qty"
+          label={t('common:fields.qty')}
+          hint={
+            line.packName &&
+            t('corrections.qtyHint', {
+              uom: line.uom,
+              packSize: formatLineQty(line.packQty, line),
+            })
+          }
+        />
+        <NumberField name={cost.field} label={cost.label} />
       </FieldRow>
       {line.lotOrSerial ? (
         <TextField name="lotOrSerial" label={t('common:fields.lotOrSerial')} />

@@ -1,3 +1,4 @@
+import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
@@ -13,12 +14,9 @@ import usePagedList from '../../../hooks/records/usePagedList.js';
 import useLayout from '../../../hooks/session/useLayout.js';
 import {usePriceFormatter} from '../../../hooks/session/useMoneyFormatter.js';
 import {describePallet} from '../../../utils/describeStock.js';
-import {
-  formatQty,
-  formatTimestamp,
-  joinDetails,
-} from '../../../utils/format.js';
+import {formatTimestamp, joinDetails} from '../../../utils/format.js';
 import CorrectReceiptDialog from './CorrectReceiptDialog.jsx';
+import {describeReceiptCost} from './describeReceiptCost.js';
 
 function ReceiptLineList({order}) {
   const {t} = useTranslation('receive', {keyPrefix: 'corrections'});
@@ -55,8 +53,11 @@ function ReceiptLineList({order}) {
       actions={renderButton(line)}>
       <QuantityStrip
         values={[
-          [translateField('qty'), `${formatQty(line.qty)} ${line.uom}`],
-          [translateField('unitCost'), formatPrice(line.unitCost)],
+          [translateField('qty'), formatLineQty(line.qty, line)],
+          [
+            describeReceiptCost(line).label,
+            formatPrice(line.packCost ?? line.unitCost),
+          ],
         ]}
       />
     </Card>
@@ -85,6 +86,12 @@ function ReceiptLineList({order}) {
             hasValues('palletCode') && {name: 'palletCode', width: 170},
             {name: 'qty', type: 'number'},
             {name: 'unitCost', type: 'price', width: 90},
+            hasValues('packName') && {
+              name: 'packCost',
+              label: t('packCost'),
+              type: 'price',
+              width: 90,
+            },
             hasValues('isCorrected') && {
               name: 'status',
               width: 120,

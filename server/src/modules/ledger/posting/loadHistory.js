@@ -36,8 +36,8 @@ function getStartTime(state, {createdAt, refType, refId, lines = []}) {
   );
 }
 
-/** Work that changes no value reads only the entries of serial items, counted items and whole pallets. */
-function narrowEntryScope(state, scope, countedItemIds) {
+/** Work that changes no value reads only the entries of serial items, whole pallets and `relevantItemIds`. */
+function narrowEntryScope(state, scope, relevantItemIds) {
   if (scope.transaction.palletCode) {
     // Only later entries can change a pallet's move.
     return {...scope, startTime: scope.startTime + CLOCK_TOLERANCE_MS};
@@ -50,7 +50,7 @@ function narrowEntryScope(state, scope, countedItemIds) {
         itemIds: scope.itemIds.filter(
           id =>
             state.get('items', id)?.tracking === 'serial' ||
-            countedItemIds.has(id),
+            relevantItemIds.has(id),
         ),
       }
     : scope;
@@ -92,10 +92,15 @@ export async function loadHistory(trx, state, transactions, getLines) {
   const observations = await findSince(scopes, modifyQuery =>
     findObservations(trx, modifyQuery),
   );
-  const countedItemIds = new Set(observations.map(({itemId}) => itemId));
+  const relevantItemIds = new Set(
+    [
+      ...observations,
+      ...state.list('balances').filter(balance => balance.palletCode),
+    ].map(({itemId}) => itemId),
+  );
   const rows = [
     ...(await findSince(
-      scopes.map(scope => narrowEntryScope(state, scope, countedItemIds)),
+      scopes.map(scope => narrowEntryScope(state, scope, relevantItemIds)),
       selectEntries,
     )),
     ...(await queryInChunks(

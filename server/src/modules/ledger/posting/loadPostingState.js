@@ -153,12 +153,13 @@ export async function loadPostingState(trx, transactions) {
     uniqBy(lines, getLotId).map(getLotKey),
   );
   const reservationRecords = await loadReservations(trx, transactions);
-  const serialBalances = balances.filter(
-    ({itemId}) => state.get('items', itemId).tracking === 'serial',
+  const labelledBalances = balances.filter(
+    ({itemId, palletCode}) =>
+      palletCode || state.get('items', itemId).tracking === 'serial',
   );
   state.putAll(reservationRecords);
+  state.putAll({balances});
   state.putAll({
-    balances,
     ...(await loadHistory(trx, state, transactions, getLines)),
     valuations: await findValuations(
       trx,
@@ -167,7 +168,7 @@ export async function loadPostingState(trx, transactions) {
     bins: await loadNamedBins(trx, [
       ...transactions,
       ...lines,
-      ...serialBalances,
+      ...labelledBalances,
       ...palletBalances,
       ...reservationRecords.balances,
     ]),

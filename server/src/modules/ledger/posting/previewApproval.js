@@ -4,6 +4,8 @@ import {idField} from '@aisleworks/domain/common/fields.js';
 import {getBalanceQty} from '@aisleworks/domain/ledger/availability.js';
 import {getEntryCost} from '@aisleworks/domain/ledger/movements.js';
 import {
+  findFormerBinId,
+  followPallet,
   getBalanceQtyAt,
   getSideKey,
   listBinKeys,
@@ -44,6 +46,9 @@ function describeEntries(state, transaction, {entries, occurredAt}) {
   const isNamedPallet = key => palletCodes.includes(key.palletCode);
   function getLineKey(entry) {
     const key = getSideKey(entry, entry.toBinId ? 'to' : 'from');
+    key.binId =
+      state.get('bins', findFormerBinId(state, key, occurredAt))?.id ??
+      key.binId;
     return isNamedPallet(key) ? key : {...key, palletCode: null};
   }
   return Object.values(
@@ -65,7 +70,9 @@ function describeEntries(state, transaction, {entries, occurredAt}) {
       qtyChange: sumDecimals(group, entry =>
         entry.toBinId ? entry.qty : -entry.qty,
       ),
-      currentQty: sumDecimals(keys, key => getBalanceQty(state, key)),
+      currentQty: sumDecimals(keys, key =>
+        getBalanceQty(state, followPallet(state, key, occurredAt)),
+      ),
       valueChange: sumDecimals(group, getEntryCost),
     };
   });

@@ -33,6 +33,8 @@ export async function listReceiptLines(db, orderId, pageQuery) {
       'uom',
       'qty',
       'entry.unitCost',
+      'entry.totalCost',
+      'refLineId',
       'lotOrSerial',
       'isCorrected',
       'entry.occurredAt',
