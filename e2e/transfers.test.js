@@ -46,3 +46,34 @@ test('a suggested transfer is ordered, sent and received while both warehouses a
     7,
   );
 });
+
+test('a transfer is ordered in cases, and keeps them when its line is edited', async () => {
+  const {name} = await fixtures.createWarehouse();
+  const item = await fixtures.createItem({
+    packs: [{name: 'Case', qty: 24}],
+    purchasePackName: 'Case',
+  });
+  const app = await openApp('manager');
+
+  await app.page.goto(`${suite.url}/TransferOrderForm`);
+  await app.chooseOption('To', name);
+  await app.chooseOption('Add item', item.name);
+  await app.fillField('Quantity', 40);
+  await app.captureScreenshots('transfer-cases');
+  await app.pressButton('Save');
+  await app.findButton('Cancel transfer').waitFor();
+  await app.waitForText('40 cases (960)');
+  await app.captureScreenshots('transfer-cases-page');
+
+  const [{id, version, lines}] = (
+    await manager.get(`/transfer-orders?itemId=${item.id}`)
+  ).data;
+  const order = await manager.patch(`/transfer-orders/${id}`, {
+    version,
+    lines: [{...lines[0], packCount: 2}],
+  });
+  assert.deepEqual(
+    order.lines.map(line => [line.packName, line.qtyToSend]),
+    [['Case', 48]],
+  );
+});

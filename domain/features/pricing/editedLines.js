@@ -101,6 +101,9 @@ export function changeLinePack(line, pack, fieldNames) {
       fieldNames,
     ),
   };
+  if (!fieldNames.unitPrice) {
+    return packLine;
+  }
   return {
     ...packLine,
     defaultPrice: price,

@@ -1,4 +1,4 @@
-import {isNil} from 'es-toolkit';
+import {isNil, pick} from 'es-toolkit';
 import {
   MONEY_SCALE,
   multiplyDecimals,
@@ -21,6 +21,10 @@ export const PURCHASE_LINE_NAMES = {
   packPrice: 'packCost',
   defaultPack: 'purchasePackName',
 };
+export const TRANSFER_LINE_NAMES = pick(PURCHASE_LINE_NAMES, [
+  'qty',
+  'defaultPack',
+]);
 
 export function getNetPriceField(line, fieldNames) {
   return line.packQty ? fieldNames.packPrice : fieldNames.unitPrice;

@@ -2,7 +2,7 @@ import {isNil, isNotNil, pick} from 'es-toolkit';
 import {foldCase} from '../../common/codes.js';
 import {multiplyDecimals} from '../../common/decimal.js';
 import {decimalField, quantityField} from '../../common/fields.js';
-import {addPackCount, findPack, getPackCount} from '../../common/packs.js';
+import {findPack, getPackCount} from '../../common/packs.js';
 import {createPricingError} from './errors.js';
 import {
   buildLinePrices,
@@ -140,17 +140,8 @@ function resolvePrices(input, {packQty, qty}, context) {
 }
 
 /** A pack's size can take a valid input out of the range of the values that follow from it. */
-function assertStorable(line, fieldNames) {
-  for (const [field, schema, value] of [
-    ['packCount', quantityField, line[fieldNames.qty]],
-    ['packCount', quantityField, addPackCount(line).packCount],
-    [fieldNames.packPrice, decimalField, line[fieldNames.unitPrice]],
-    [
-      fieldNames.packPrice,
-      decimalField,
-      line[getEnteredPriceField(line, fieldNames)],
-    ],
-  ]) {
+function assertStorable(line, field, schema, values) {
+  for (const value of values) {
     if (!schema.safeParse(value).success) {
       throw createPricingError('PACK_OUT_OF_RANGE', {
         field,
@@ -160,26 +151,44 @@ function assertStorable(line, fieldNames) {
   }
 }
 
+/** The values of a stored line in a pack of another size do not apply. */
+function buildPackContext(context, packQty) {
+  return (context.storedLine?.packQty ?? null) === packQty
+    ? context
+    : {...context, storedLine: undefined};
+}
+
+/** `resolvePricedLine` without the prices. */
+export function resolvePackedLine(input, context) {
+  const pack = resolvePack(input, context);
+  const qty = resolveQty(input, pack, buildPackContext(context, pack.packQty));
+  if (pack.packQty) {
+    assertStorable(pack, 'packCount', quantityField, [
+      qty,
+      getPackCount(qty, pack.packQty),
+    ]);
+  }
+  return {...pack, [context.fieldNames.qty]: qty};
+}
+
 /**
  * Returns the pack, quantity and prices to store for the line `input`, or throws a 422 whose `field` is one of the line's.
  * `context` has `item`, `fieldNames` (linePrices.js), the default `getUnitPrice(qty)` and any `storedLine`. With
  * `keepsPrice`, an input without a price keeps the stored one.
  */
 export function resolvePricedLine(input, context) {
-  const {storedLine, fieldNames} = context;
-  const pack = resolvePack(input, context);
-  const packContext =
-    (storedLine?.packQty ?? null) === pack.packQty
-      ? context
-      : {...context, storedLine: undefined};
-  const qty = resolveQty(input, pack, packContext);
+  const {fieldNames} = context;
+  const packedLine = resolvePackedLine(input, context);
+  const {packQty, [fieldNames.qty]: qty} = packedLine;
   const line = {
-    ...pack,
-    [fieldNames.qty]: qty,
-    ...resolvePrices(input, {...pack, qty}, packContext),
+    ...packedLine,
+    ...resolvePrices(input, {packQty, qty}, buildPackContext(context, packQty)),
   };
-  if (pack.packQty) {
-    assertStorable(line, fieldNames);
+  if (packQty) {
+    assertStorable(line, fieldNames.packPrice, decimalField, [
+      line[fieldNames.unitPrice],
+      line[getEnteredPriceField(line, fieldNames)],
+    ]);
   }
   return line;
 }

@@ -3,7 +3,6 @@ import {getBalanceId} from '../../common/codes.js';
 import {addDecimals, getRemainder} from '../../common/decimal.js';
 import {defineFields, defineRecord} from '../../common/defineRecord.js';
 import {
-  createLinesField,
   dateField,
   documentNumberField,
   idField,
@@ -16,6 +15,10 @@ import {createItemLookups, STOCK_FIELDS} from '../../common/sharedFields.js';
 import {createStockError} from '../../ledger/errors.js';
 import {sumQtyBy} from '../../ledger/lines.js';
 import {RESERVING_FIELDS} from '../../ledger/reservations.js';
+import {
+  createPackLinesField,
+  LINE_PACK_FIELDS,
+} from '../pricing/pricingFields.js';
 import {createTransferError} from './errors.js';
 
 export const OPEN_TRANSFER_STATUSES = ['open', 'in_transit', 'partial'];
@@ -30,7 +33,8 @@ export const TRANSFER_STATUSES = [
 const lineFields = defineFields({
   id: {schema: idField.optional(), replica: true},
   itemId: {schema: idField, replica: true},
-  qtyOrdered: {schema: quantityField, replica: true},
+  qtyOrdered: {schema: makeOptional(quantityField), replica: true},
+  ...LINE_PACK_FIELDS,
   qtyToSend: {replica: true},
   qtySent: {replica: true},
   qtyInTransit: {replica: true},
@@ -70,7 +74,7 @@ export const transferOrderRecord = defineRecord({
     note: {schema: makeOptional(noteField), replica: true},
     ...RESERVING_FIELDS,
     lines: {
-      schema: createLinesField(lineFields.inputSchema),
+      schema: createPackLinesField(lineFields.inputSchema, 'qtyOrdered'),
       child: lineFields,
       replica: true,
     },

@@ -1,5 +1,6 @@
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {createRecordSchema, idField} from '@aisleworks/domain/common/fields.js';
+import {addPackCount} from '@aisleworks/domain/common/packs.js';
 import {
   OPEN_TRANSFER_STATUSES,
   TRANSFER_STATUSES,
@@ -33,6 +34,7 @@ const WAREHOUSE_COLUMNS = {outbound: 'warehouseId', inbound: 'toWarehouseId'};
 
 const addTotals = order => ({
   ...order,
+  lines: order.lines.map(addPackCount),
   qtyOrdered: sumDecimals(order.lines, line => line.qtyOrdered),
   qtyInTransit: sumDecimals(order.lines, line => line.qtyInTransit),
 });

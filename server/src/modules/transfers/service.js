@@ -1,4 +1,6 @@
 import {assertStatus} from '@aisleworks/domain/common/errors.js';
+import {TRANSFER_LINE_NAMES} from '@aisleworks/domain/features/pricing/linePrices.js';
+import {resolvePackedLine} from '@aisleworks/domain/features/pricing/resolveLine.js';
 import {createTransferError} from '@aisleworks/domain/features/transfers/errors.js';
 import {
   assertTransferValid,
@@ -9,7 +11,6 @@ import {
 } from '@aisleworks/domain/features/transfers/transferOrders.js';
 import {binRecord} from '@aisleworks/domain/features/warehouses/warehouses.js';
 import {TRANSIT_BIN} from '@aisleworks/domain/ledger/bins.js';
-import {noop} from 'es-toolkit';
 import {insertRows} from '../../database/bulk.js';
 import {loadReferences, resolveOrderNumber} from '../../records/references.js';
 import {buildRow} from '../../records/rows.js';
@@ -57,7 +58,12 @@ async function buildOrder(trx, before, changes) {
     order.lines = await buildItemLines(trx, transferOrderRepository, {
       lines: changes.lines,
       previousLines: before?.lines,
-      getDefaults: noop,
+      getDefaults: (line, item, storedLine) =>
+        resolvePackedLine(line, {
+          item,
+          storedLine: storedLine?.itemId === item.id ? storedLine : undefined,
+          fieldNames: TRANSFER_LINE_NAMES,
+        }),
     });
   }
   order.number = await resolveOrderNumber(trx, transferOrderRepository, {

@@ -1,3 +1,4 @@
+import {TRANSFER_LINE_NAMES} from '@aisleworks/domain/features/pricing/linePrices.js';
 import {
   OPEN_TRANSFER_STATUSES,
   transferOrderInputSchema,
@@ -9,20 +10,17 @@ import FieldRow from '../../../components/form/FieldRow.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import DocumentFormScreen from '../../../components/lines/DocumentFormScreen.jsx';
-import {
-  createProgressColumn,
-  createQtyColumn,
-  UNIT_COLUMN,
-} from '../../../components/lines/lineColumns.jsx';
+import {createProgressColumn} from '../../../components/lines/lineColumns.jsx';
+import {listPackQtyColumns} from '../../../components/lines/packColumns.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
 const TRANSFER_LINES = {
   itemField: 'itemId',
   qtyField: 'qtyOrdered',
+  fieldNames: TRANSFER_LINE_NAMES,
   hasUniqueItems: true,
   columns: [
-    createQtyColumn('qtyOrdered'),
-    UNIT_COLUMN,
+    ...listPackQtyColumns(TRANSFER_LINE_NAMES),
     createProgressColumn('qtySent', ['in_transit', 'partial']),
   ],
 };
