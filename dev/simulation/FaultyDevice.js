@@ -174,7 +174,8 @@ export default class FaultyDevice extends TestDevice {
   }
 
   get isOffline() {
-    return this.simulation.hasFaults && Date.now() < this.offlineEndTime;
+    const {hasFaults, isInOutage} = this.simulation;
+    return isInOutage || (hasFaults && Date.now() < this.offlineEndTime);
   }
 
   get user() {

@@ -12,6 +12,18 @@ export default class PhysicalModel {
   stockByLocation = new Map();
   /** By stock key, in order: `{time, qtyChange, movement}`, or `{time, countId}` when a worker counted it. */
   timelines = new Map();
+  /** By code: `{code, bin, binIds, txnIds}`, with each bin that it has been in and each action that moved it. */
+  pallets = new Map();
+
+  /** Puts a pallet into `bin`, or with null in transit, and returns it. Its stock stays at its own location. */
+  movePallet(code, bin, txnId) {
+    const pallet = this.pallets.get(code) ?? {code, binIds: [], txnIds: []};
+    this.pallets.set(code, pallet);
+    pallet.bin = bin;
+    pallet.binIds.push(bin?.id);
+    pallet.txnIds.push(txnId);
+    return pallet;
+  }
 
   listStock(location) {
     return [...(this.stockByLocation.get(location)?.values() ?? [])];

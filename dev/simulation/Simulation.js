@@ -18,6 +18,8 @@ export default class Simulation {
   model = new PhysicalModel();
   /** `{id, user, time, movements, ...}` by transaction id, for every action that a device has stored. */
   actions = new Map();
+  /** No device of either warehouse has a connection until this time. */
+  outageEndTime = 0;
   labelCount = 0;
   eventCounts = {};
   violations = [];
@@ -32,6 +34,10 @@ export default class Simulation {
     });
   }
 
+  get isInOutage() {
+    return this.hasFaults && Date.now() < this.outageEndTime;
+  }
+
   countEvent(name) {
     this.eventCounts[name] = (this.eventCounts[name] ?? 0) + 1;
   }
@@ -39,7 +45,9 @@ export default class Simulation {
   /** Returns `weights`, by event name, raised for the events that have not occurred, so that a short run reaches them. */
   boostMissingEvents(weights, prefix = '') {
     return mapValues(weights, (weight, name) =>
-      this.eventCounts[prefix + name] ? weight : 4 * weight,
+      this.eventCounts[prefix + name]
+        ? weight
+        : weight * (4 + Math.min(this.actions.size, 1000) / 50),
     );
   }
 

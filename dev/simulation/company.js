@@ -1,4 +1,3 @@
-import {MAX_DECIMAL} from '@aisleworks/domain/common/limits.js';
 import {keyBy, mapAsync, range} from 'es-toolkit';
 import {createFixtures} from '../testing/fixtures.js';
 import {createGtin} from './floor/goods.js';
@@ -7,6 +6,7 @@ const ITEM_COUNT = 20;
 const PARTNER_COUNT = 8;
 const BIN_COUNT = 16;
 const BULK_BIN_COUNT = 5;
+const RACK_COUNT = 8;
 const ITEM_TYPES = [
   {tracking: 'none'},
   {tracking: 'lot'},
@@ -19,14 +19,9 @@ const ROLES = ['operator', 'manager', 'production', 'rental'];
 async function createWarehouseData(
   {manager, db},
   fixtures,
-  {id, timeZone, version},
+  {id, timeZone},
   index,
 ) {
-  // The physical model expects every count and adjustment to post.
-  await manager.patch(`/warehouses/${id}`, {
-    version,
-    approvalThreshold: MAX_DECIMAL,
-  });
   const storageBins = await mapAsync(range(BIN_COUNT), binIndex =>
     fixtures.createBin({
       warehouseId: id,
@@ -35,6 +30,9 @@ async function createWarehouseData(
       position: 1 + binIndex,
       usage: binIndex < BULK_BIN_COUNT ? 'bulk' : 'pick',
     }),
+  );
+  const rackBins = await mapAsync(range(RACK_COUNT), () =>
+    fixtures.createBin({warehouseId: id, usage: 'bulk'}),
   );
   const {receiving: receivingBin, quarantine: quarantineBin} = keyBy(
     await db('bins').where({warehouseId: id}),
@@ -53,6 +51,8 @@ async function createWarehouseData(
     timeZone,
     users,
     storageBins,
+    // Only pallets stand here, and they are not among `bins`.
+    rackBins,
     receivingBin,
     quarantineBin,
     pickableBins,

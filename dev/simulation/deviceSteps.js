@@ -56,7 +56,9 @@ async function signInNextUser(device) {
   const {simulation, random, warehouse} = device;
   const role = random.drawBoolean(0.9) ? device.role : 'manager';
   const user =
-    (random.drawBoolean(0.8) && device.openEntries[0]?.user) ||
+    (simulation.eventCounts.userChange &&
+      random.drawBoolean(0.8) &&
+      device.openEntries[0]?.user) ||
     random.drawElement(warehouse.users.filter(other => other.role === role));
   if (user.id !== device.user.id) {
     simulation.countEvent('userChange');

@@ -4,8 +4,8 @@ import {getStockKey} from './PhysicalModel.js';
 const getLineKey = (txnId, binId, stock) =>
   `${txnId}|${getStockKey(binId, stock)}`;
 
-/** Returns, by stock key, the stored count lines in order of time, each with its `variance` after corrections. */
-async function loadCounts(db) {
+/** Returns, by stock key at `getLocation(row)`, the stored count lines in order of time, each with its `variance` after corrections. */
+async function loadCounts(db, getLocation) {
   const entriesByLine = groupBy(
     await db('ledger_entries')
       .where({type: 'count'})
@@ -18,12 +18,11 @@ async function loadCounts(db) {
         'toBinId',
         'qty',
       ),
-    entry =>
-      getLineKey(
-        entry.refId ?? entry.txnId,
-        entry.toBinId ?? entry.fromBinId,
-        entry,
-      ),
+    entry => {
+      const txnId = entry.refId ?? entry.txnId;
+      const binId = entry.toBinId ?? entry.fromBinId;
+      return getLineKey(txnId, getLocation({...entry, txnId, binId}), entry);
+    },
   );
   const rows = await db('stock_counts')
     .select('txnId', 'binId', 'itemId', 'lotOrSerial', 'countedQty')
@@ -40,11 +39,11 @@ async function loadCounts(db) {
     rows.filter(isCounted).map(row => ({
       ...row,
       variance: sumBy(
-        entriesByLine[getLineKey(row.txnId, row.binId, row)] ?? [],
+        entriesByLine[getLineKey(row.txnId, getLocation(row), row)] ?? [],
         ({toBinId, qty}) => (toBinId ? qty : -qty),
       ),
     })),
-    row => getStockKey(row.binId, row),
+    row => getStockKey(getLocation(row), row),
   );
 }
 
@@ -75,17 +74,28 @@ export async function loadRecords({backend: {db}, actions}, devices) {
   const idsByRepostId = new Map(
     [...actions.values()].map(({id, repostId}) => [repostId, id]),
   );
+  const getActionId = txnId => idsByRepostId.get(txnId) ?? txnId;
   return {
     exceptions,
     entriesById,
     transactionsById: new Map(transactions.map(row => [row.id, row])),
-    countsByKey: await loadCounts(db),
+    countsByKey: await loadCounts(
+      db,
+      ({txnId, binId, lotOrSerial}) =>
+        actions.get(getActionId(txnId)).countLocationsByLot?.[lotOrSerial] ??
+        binId,
+    ),
     /** A discard that a manager posted has another transaction id than its action. */
-    getActionId: txnId => idsByRepostId.get(txnId) ?? txnId,
-    /** The transactions that a sync screen or Needs a manager shows as not posted. */
+    getActionId,
+    /** The transactions that a sync screen or Needs a manager shows as not posted, and superseded counts. */
     openTxnIds: new Set([
       ...entriesById.keys(),
-      ...listOpenExceptions('approval', 'discard').map(({txnId}) => txnId),
+      ...transactions
+        .filter(({status}) => status === 'superseded')
+        .map(({id}) => id),
+      ...listOpenExceptions('approval', 'discard', 'earlyReceipt').map(
+        ({txnId}) => txnId,
+      ),
     ]),
     openRecountKeys: new Set(
       listOpenExceptions('recount').map(row =>

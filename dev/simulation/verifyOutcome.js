@@ -9,15 +9,6 @@ import TestDevice from '../testing/TestDevice.js';
 import {loadRecords} from './loadRecords.js';
 import {verifyBalances, verifyVariances} from './verifyStock.js';
 
-const UNSIMULATED_TYPES = [
-  'transferOut',
-  'transferIn',
-  'transferReturn',
-  'transferWriteOff',
-  'palletMove',
-  'receiptCorrection',
-];
-
 /** Asserts that each transaction of a device was stored there, by the user that it is posted under. */
 function verifyAuthors({actions, backend}, records, postedRows) {
   for (const {id, userId, refType} of postedRows) {
@@ -46,6 +37,10 @@ function getOutcome(
       `Transaction ${id} was posted after its discard`,
     );
     return {outcome: 'posted'};
+  }
+  if (status === 'superseded') {
+    assert.equal(entry, undefined);
+    return {outcome: status};
   }
   if (status === AWAITING_APPROVAL) {
     assert.deepEqual(
@@ -161,7 +156,7 @@ export async function verifyOutcome(simulation, devices) {
   );
   assert.deepEqual(
     difference(
-      difference(TRANSACTION_TYPES, UNSIMULATED_TYPES),
+      TRANSACTION_TYPES,
       postedRows.map(row => row.type),
     ),
     [],

@@ -15,11 +15,17 @@ const QUERIES = {
     SELECT orderId AS refId, component.itemId, qtyRequired, qtyIssued AS qtyTaken
     FROM work_orders JOIN work_order_components AS component ON orderId = work_orders.id
     WHERE warehouseId = ? AND status IN ('released', 'in_progress')`,
+  transferLines: `
+    SELECT orderId AS refId, itemId, qtyOrdered AS qtyRequired, qtySent AS qtyTaken
+    FROM transfer_orders JOIN transfer_order_lines ON orderId = transfer_orders.id
+    WHERE warehouseId = ? AND NOT isCancelled`,
   balances: `
     SELECT binId, itemId, lotOrSerial, qty, expiryDate, holdReason
     FROM stock_balances AS balance LEFT JOIN lots USING (itemId, lotOrSerial) WHERE balance.warehouseId = ?`,
 };
 
+const listUsableBinIds = ({pickableBins, rackBins}) =>
+  [...pickableBins, ...rackBins].map(({id}) => id);
 const sumQty = rows => sumBy(rows, row => row.qty);
 
 /** Returns the warehouse's rows of each of `QUERIES`. `trx` must read one snapshot. */
@@ -32,10 +38,15 @@ export async function loadAllocationRows(trx, warehouse) {
 }
 
 /** Returns `{refId, itemId, neededQty, reservedQty}` for each order and item. */
-export function listDemands({reservations, orderLines, components}) {
+export function listDemands({
+  reservations,
+  orderLines,
+  components,
+  transferLines,
+}) {
   return Object.values(
     groupBy(
-      [...reservations, ...orderLines, ...components],
+      [...reservations, ...orderLines, ...components, ...transferLines],
       ({refId, itemId}) => refId + itemId,
     ),
   ).map(rows => ({
@@ -56,7 +67,7 @@ export function verifyAllocation(warehouse, demands, balances, startTime) {
   const [startDate, endDate] = [startTime, Date.now()].map(time =>
     new Date(time).toLocaleDateString('en-CA', {timeZone: warehouse.timeZone}),
   );
-  const binIds = new Set(warehouse.pickableBins.map(({id}) => id));
+  const binIds = new Set(listUsableBinIds(warehouse));
   const balancesByItemId = groupBy(
     balances.filter(({binId, holdReason}) => binIds.has(binId) && !holdReason),
     ({itemId}) => itemId,
@@ -87,7 +98,7 @@ export function verifyAllocation(warehouse, demands, balances, startTime) {
 
 /** `verifyAllocation` against the goods and labels on the shelves, except for items with an excused difference. */
 export function verifyPhysicalAllocation(model, warehouse, rows, startTime) {
-  const binIds = warehouse.pickableBins.map(({id}) => id);
+  const binIds = listUsableBinIds(warehouse);
   const recordedBalances = rows.balances.filter(({binId}) =>
     binIds.includes(binId),
   );

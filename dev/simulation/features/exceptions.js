@@ -15,6 +15,16 @@ async function resolveException(office, {id}, action) {
   return exception;
 }
 
+async function decideApproval(office, exception) {
+  const {simulation, random} = office;
+  const {type} = simulation.actions.get(exception.txnId) ?? {};
+  if (random.drawBoolean(type === 'receipt' ? 0.07 : 0.02)) {
+    await resolveException(office, exception, 'decline');
+  } else if (await resolveException(office, exception, 'approve')) {
+    simulation.countEvent(`approval:${type}`);
+  }
+}
+
 /** Posts a discarded action whose goods did move. Any other discard stays open. */
 async function postDiscard(office, exception, maxAttemptCount) {
   const action = office.simulation.actions.get(exception.txnId);
@@ -35,7 +45,7 @@ async function postDiscard(office, exception, maxAttemptCount) {
 
 /** Works through the newest `limit` items of Needs a manager, in the order of their work. */
 async function decideExceptions(office, limit, maxAttemptCount) {
-  const {simulation, random} = office;
+  const {simulation} = office;
   const {data: exceptions} = await office.sendRequest(
     'GET',
     `/stock-exceptions?limit=${limit}`,
@@ -44,11 +54,7 @@ async function decideExceptions(office, limit, maxAttemptCount) {
     ({txnId}) => simulation.actions.get(txnId)?.time,
   ])) {
     if (exception.kind === 'approval') {
-      await resolveException(
-        office,
-        exception,
-        random.drawBoolean(0.93) ? 'approve' : 'decline',
-      );
+      await decideApproval(office, exception);
     } else if (exception.kind === 'discard') {
       await postDiscard(office, exception, maxAttemptCount);
     } else if (['lateWork', 'shortPick'].includes(exception.kind)) {

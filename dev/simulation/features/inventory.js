@@ -141,11 +141,11 @@ async function countWholeBin(session, draftKey) {
     }
     return isCounted;
   });
-  // A count cannot write off a unit of the fleet.
+  // A count cannot write off a unit of the fleet, and pallets have their own counts.
   const missingRows = listUncountedRows(session.context).filter(
     row =>
       model.getQty(binId, row) === 0 &&
-      row.itemId !== simulation.company.rentalItem.id,
+      simulation.company.items.some(({id}) => id === row.itemId),
   );
   const lines = buildCountLines(session.context, missingRows);
   const action =
@@ -213,7 +213,7 @@ export default {
   expectedEvents: ['reversal'],
   stockSql: `
     SELECT binId AS location, itemId, lotOrSerial, qty FROM stock_balances
-    JOIN bins ON bins.id = binId WHERE kind IN ('storage', 'receiving', 'quarantine')`,
+    JOIN bins ON bins.id = binId WHERE kind IN ('storage', 'receiving', 'quarantine') AND palletCode = ''`,
   invariantQueries: {
     noNegativeBalance: 'SELECT * FROM stock_balances WHERE qty < 0',
     shippedOrReversedOnce: `

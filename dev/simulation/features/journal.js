@@ -11,9 +11,9 @@ async function changeCosts(office) {
     unitCost: random.drawInteger(1, 5000) / 100,
     reason: 'Market price',
   });
-  const {data: receipts} = await office.sendRequest(
-    'GET',
-    '/landed-costs/receipts',
+  const {data} = await office.sendRequest('GET', '/landed-costs/receipts');
+  const receipts = data.filter(
+    ({supplierName}) => supplierName !== company.caseSupplier.name,
   );
   if (receipts.length > 0) {
     await office.createRecord('/landed-costs', {

@@ -7,7 +7,7 @@ const MAX_ACTIVE_HOLD_COUNT = 2;
 const CLOCK_MARGIN_MS = 2000;
 
 async function manageHolds(office) {
-  const {random, warehouse} = office;
+  const {company, random, warehouse} = office;
   const activeHolds = warehouse.holds.filter(
     ({endTime}) => endTime === Infinity,
   );
@@ -27,10 +27,10 @@ async function manageHolds(office) {
       .listShelfStock()
       .filter(
         ({expiryDate, lotOrSerial}) =>
-          expiryDate &&
-          !activeHolds.some(hold => hold.lotOrSerial === lotOrSerial),
+          expiryDate && !company.heldLots.has(lotOrSerial),
       ),
   );
+  company.heldLots.add(stock?.lotOrSerial);
   if (stock && (await sendDecision('/lots/hold', stock))) {
     office.simulation.countEvent('hold');
     warehouse.holds.push({...stock, startTime: Date.now(), endTime: Infinity});
@@ -74,6 +74,10 @@ function verifyShipments({actions, company}, {transactionsById, exceptions}) {
 }
 
 export default {
+  /** A lot can be in both warehouses. It is held only once, so that neither releases the other's hold. */
+  setUpCompany({company}) {
+    company.heldLots = new Set();
+  },
   setUpWarehouse({warehouse}) {
     warehouse.holds = [];
   },

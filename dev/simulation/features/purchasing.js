@@ -13,6 +13,7 @@ import {
   listReachableStock,
 } from '../floor/candidates.js';
 import {createGoods} from '../floor/goods.js';
+import {receiveStock, reportMiscounts} from '../floor/miscounts.js';
 import ScanSession from '../floor/ScanSession.js';
 
 // `warehouse.deliveries` are the goods at the dock, `{orderId, item, qty}`. `warehouse.returnableGoods`
@@ -41,13 +42,15 @@ async function receiveDelivery(device) {
     session.scanCodes(bin.barcode);
   }
   const goods = createGoods(simulation, item, qty);
-  goods.forEach(stock => session.carryStock(stock, null, bin.id));
+  const errorQty = item.tracking === 'lot' ? 1 : 0;
+  goods.forEach(stock => receiveStock(session, {stock, to: bin.id, errorQty}));
   const isOverLimit = Boolean(findOverReceiptError(session.context));
   const action = await session.confirmDraft({
     requestApproval: isOverLimit,
     overReceiptConfirmed: isOverLimit && device.user.role === 'manager',
   });
   if (action) {
+    reportMiscounts(device, action, bin.id);
     remove(warehouse.deliveries, other => other === delivery);
     warehouse.returnableGoods = [
       ...warehouse.returnableGoods.slice(-MAX_RETURNABLE_COUNT),

@@ -37,6 +37,8 @@ export function createGoods(simulation, item, qty) {
   ];
 }
 
+export const formatLabelDate = date => date.replaceAll('-', '').slice(2);
+
 /** Returns the barcodes that a worker scans for `stock`: plain ones for single units, otherwise a GS1 label. */
 export function listBarcodes(item, {lotOrSerial, expiryDate, qty}) {
   if (item.tracking === 'serial') {
@@ -49,7 +51,7 @@ export function listBarcodes(item, {lotOrSerial, expiryDate, qty}) {
   return [
     [
       `(01)${item.barcode}`,
-      expiryDate ? `(17)${expiryDate.replaceAll('-', '').slice(2)}` : '',
+      expiryDate ? `(17)${formatLabelDate(expiryDate)}` : '',
       isWeighed ? `(3102)${String(qty * 100).padStart(6, '0')}` : `(30)${qty}`,
       lotOrSerial ? `(10)${lotOrSerial}` : '',
     ].join(''),

@@ -107,10 +107,16 @@ export function listOwnRejections({entries, user}) {
   );
 }
 
-function prefersEditing(device, {source, rejection}, {task, refId, redoDraft}) {
-  if (redoDraft) {
+function prefersEditing(
+  device,
+  {source, rejection},
+  {type, task, refId, redoDraft},
+) {
+  if (type === 'count') {
     return (
-      rejection.code === 'RECOUNT_NEEDED' && device.random.drawBoolean(0.8)
+      redoDraft &&
+      rejection.code === 'RECOUNT_NEEDED' &&
+      device.random.drawBoolean(0.8)
     );
   }
   return (
@@ -132,6 +138,7 @@ export async function decideRejections(device) {
     if (
       isFinal ||
       action.isUndone ||
+      entry.rejection.code === 'TRANSACTION_DECLINED' ||
       Date.now() - action.time > RETRY_PERIOD_MS
     ) {
       return discardAction(device, entry, action, isFinal);
