@@ -4,7 +4,7 @@ export const createCountError = defineErrors({
   EMPTY_ZONE: [422, 'No bin code starts with {{zone}}.'],
   PALLET_IN_BIN_COUNT: [
     422,
-    'Scan the bin, then the goods. Count those on pallets together with the rest.',
+    'A pallet’s number adds nothing to the count. Only its goods do.',
   ],
   ALREADY_COUNTED: [422, '{{stockName}} needs no second count.'],
 });

@@ -1,4 +1,4 @@
-import {formatLineQty} from '@aisleworks/domain/common/packs.js';
+import {formatPackName} from '@aisleworks/domain/common/packs.js';
 import {receiptCorrectionSchema} from '@aisleworks/domain/features/purchasing/receiptCorrection.js';
 import {memoize, pick} from 'es-toolkit';
 import {useState} from 'react';
@@ -64,7 +64,8 @@ export default function CorrectReceiptDialog({line, warehouseId, onClose}) {
             line.packName &&
             t('corrections.qtyHint', {
               uom: line.uom,
-              packSize: formatLineQty(line.packQty, line),
+              packQty: line.packQty,
+              pack: formatPackName(line.packName),
             })
           }
         />
