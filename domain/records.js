@@ -36,7 +36,7 @@ const RESTRICTED_FIELDS = RECORD_TYPES.flatMap(type =>
 export function getHiddenFields(user) {
   return uniq(
     RESTRICTED_FIELDS.filter(
-      field => !hasPermission(user, field.permission),
+      field => !user.seesAllFields && !hasPermission(user, field.permission),
     ).map(field => field.name),
   );
 }

@@ -19,6 +19,7 @@ import replenishment from './features/replenishment/index.js';
 import reports from './features/reports/index.js';
 import returns from './features/returns/index.js';
 import sales from './features/sales/index.js';
+import subscriptions from './features/subscriptions/index.js';
 import transfers from './features/transfers/index.js';
 import warehouses from './features/warehouses/index.js';
 
@@ -42,6 +43,7 @@ export const FEATURES = [
   planning,
   returns,
   rentals,
+  subscriptions,
   invoices,
   journal,
   reports,

@@ -13,6 +13,7 @@ import {listActionForms} from './support/forms/actionForms.js';
 import {listBadgeForms} from './support/forms/badgeForms.js';
 import {listBatchForms} from './support/forms/batchForms.js';
 import {listBinForms} from './support/forms/binForms.js';
+import {listBookingForms} from './support/forms/bookingForms.js';
 import {listConfirmations} from './support/forms/confirmations.js';
 import {listCountForms} from './support/forms/countForms.js';
 import {listDeviceForms} from './support/forms/deviceForms.js';
@@ -80,6 +81,7 @@ await fixtures.addStock(context.item, context.bin, 1000);
 const FORMS = [
   listRecordForms,
   listRentalForms,
+  listBookingForms,
   listBinForms,
   listInvoiceForms,
   listJournalForms,

@@ -80,6 +80,10 @@ export const COLLECTION_INDEXES = {
   reorderRules: {itemId: rule => rule.itemId},
   reservations: {itemId: reservation => reservation.itemId},
   stockExceptions: {refId: exception => exception.refId},
+  rentalBookings: {
+    itemId: booking => booking.lines.map(line => line.itemId),
+    number: getNumberKey,
+  },
   rentalUnits: {
     itemId: unit => unit.itemId,
     lotId: unit => getLotId({itemId: unit.itemId, lotOrSerial: unit.serial}),

@@ -3,6 +3,7 @@ import {attempt, memoize} from 'es-toolkit';
 
 const MILLISECONDS_PER_QUARTER_HOUR = 15 * 60_000;
 const MAX_CACHED_DATE_COUNT = 2000;
+const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Hermes uses the operating system's zones, which may list only one name of a renamed zone. */
 const ZONE_ALIASES = [
@@ -59,6 +60,20 @@ export function getDateInZone(timestamp, timeZone) {
 
 export function addDays(date, dayCount) {
   return dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD');
+}
+
+/** Returns the days from 1970-01-01 to the calendar `date`, which is parsed as UTC. */
+export function getDayNumber(date) {
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
+export function getDateOfDay(dayNumber) {
+  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Counts the days from `firstDate` to `lastDate`, both included. */
+export function countCalendarDays(firstDate, lastDate) {
+  return Math.max(0, getDayNumber(lastDate) - getDayNumber(firstDate) + 1);
 }
 
 /** Returns the first instant of the calendar `date` in `timeZone`. Zone offsets are quarter hours. */

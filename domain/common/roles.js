@@ -48,6 +48,7 @@ const PERMISSION_ROLES = {
   viewTransfers: ['operator', 'buyer', 'accountant'],
   viewAllWarehouses: ['sales', 'buyer', 'accountant'],
   viewPrices: ['sales', 'accountant'],
+  viewRentalRates: ['sales', 'rental', 'accountant'],
   viewCosts: ['buyer', 'accountant'],
   viewReports: ['sales', 'buyer', 'accountant'],
   // Reads and exports the ledger and the company's figures, in every warehouse.

@@ -4,6 +4,8 @@ import accounting from './en/accounting.json';
 import auth from './en/auth.json';
 import badges from './en/badges.json';
 import batches from './en/batches.json';
+import billing from './en/billing.json';
+import bookings from './en/bookings.json';
 import common from './en/common.json';
 import counts from './en/counts.json';
 import documents from './en/documents.json';
@@ -55,6 +57,8 @@ i18n.use(initReactI18next).init({
       auth,
       badges,
       batches,
+      billing,
+      bookings,
       common,
       counts,
       inventory,

@@ -1,5 +1,7 @@
 import accounting from '../screens/main/Accounting/index.js';
 import batches from '../screens/main/Batches/index.js';
+import billing from '../screens/main/Billing/index.js';
+import bookings from '../screens/main/Bookings/index.js';
 import company from '../screens/main/Company/index.js';
 import counts from '../screens/main/Counts/index.js';
 import documents from '../screens/main/Documents/index.js';
@@ -91,6 +93,8 @@ export default [
   returns,
   documents,
   rentals,
+  bookings,
+  billing,
   planning,
   items,
   pallets,

@@ -22,7 +22,7 @@ const ENUM_KEY_PREFIXES = {
 };
 
 const MONEY_FIELD_PATTERN =
-  /^(total|amount|price|approvalThreshold)$|(Price|Cost|Amount)$/;
+  /^(total|amount|price|approvalThreshold)$|(Price|Cost|Amount|Charge)$|^(day|week|month)Rate$/;
 const UNIT_PRICE_FIELD_PATTERN = /^price$|Price$|^(average|pack|unit)Cost$/;
 
 /** Returns the field that holds the name of the reference `field`, or any other `field` itself. */

@@ -26,6 +26,12 @@ const TYPED_DATE_FORMATS = [
   'MMMM DD YYYY',
 ];
 
+export function formatDateRange(firstDate, lastDate) {
+  return [...new Set([firstDate, lastDate])]
+    .map(date => dayjs(date).format(DATE_FORMAT))
+    .join(' – ');
+}
+
 export function formatPercent(percent) {
   return `${formatQty(percent)}%`;
 }

@@ -65,6 +65,9 @@ const ROUTE_PATTERNS = {
     PUT /{opportunities,sales-orders}/external/:externalId
     POST /sales-orders/:id/{hold,resume}
     PUT /quotes/:id
+    GET /subscriptions{,/:id,/:id/history}
+    POST /subscriptions{,/:id/cancel}
+    PATCH /subscriptions/:id
     GET /customers/:id/returns
     GET /invoices{,/pdf,/:id,/:id/history,/:id/pdf}
     {GET,POST} /invoices/:id/email
@@ -84,6 +87,10 @@ const ROUTE_PATTERNS = {
   rental: `
     GET /rental-units{,/:serial,/:serial/history}
     GET /rental-checkouts/:id/pdf
+    GET /rental-{availability,timeline}
+    GET /rental-bookings{,/:id,/:id/history,/:id/pdf,/pdf}
+    POST /rental-bookings{,/:id/cancel}
+    PATCH /rental-bookings/:id
     POST /rental-units{,/batch}
     POST /rental-units/:serial/{extend,renew,start-repair,finish-repair}
     DELETE /rental-units/:serial`,
@@ -113,6 +120,8 @@ const ROUTE_PATTERNS = {
     POST /{bins,items,suppliers}/:id/restore
     GET /pick-faces{,/:id,/:id/history}
     POST /pick-faces
+    GET /{billing-runs/due,reports/rental-units}
+    POST /billing-runs
     GET /{count-accuracy,count-classes,item-classes,stock-txns/:id/preview}
     GET /count-programmes{,/:id,/:id/history}
     POST /{count-classes/refresh,count-programmes,count-programmes/:id/close}
@@ -173,6 +182,7 @@ const DELEGATED_PATTERNS = {
     PUT /suppliers/external/:externalId
     {PATCH,DELETE} /{purchase-orders,suppliers}/:id`,
   accountant: `
+    POST /billing-runs
     POST /{invoices/:id/credit-notes,periods/close}
     POST /accounting-exports{,/statements}
     PUT /accounts/:account`,

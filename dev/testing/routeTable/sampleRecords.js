@@ -207,6 +207,18 @@ export async function createWarehouseRecords(
     customerId,
     dueDate: '2999-01-01',
   });
+  const booking = await manager.post('/rental-bookings', {
+    customerId,
+    startDate: '2999-06-01',
+    endDate: '2999-06-02',
+    lines: [{itemId: rentalItem.id, qty: 1}],
+  });
+  const subscription = await manager.post('/subscriptions', {
+    customerId,
+    startDate: '2999-01-01',
+    intervalMonths: 1,
+    lines: [{itemId, qty: 1}],
+  });
 
   return {
     ids: {
@@ -238,6 +250,8 @@ export async function createWarehouseRecords(
       'price-lists': sharedRecords.priceList.id,
       'tax-codes': sharedRecords.taxCode.id,
       quotes: quote.id,
+      'rental-bookings': booking.id,
+      subscriptions: subscription.id,
       'rental-checkouts': checkout.id,
       'sales-orders': salesOrder.id,
       '/sales-orders/:id/packing-slip': packedOrder.id,

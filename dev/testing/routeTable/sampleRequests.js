@@ -4,6 +4,9 @@ import {z} from 'zod';
 /** Values for the fields whose rules JSON Schema does not express. `undefined` omits a field. */
 const CONSTANT_VALUES = {
   barcodes: undefined,
+  bookingId: undefined,
+  quantities: undefined,
+  serialItemId: undefined,
   consumedLines: undefined,
   cursor: undefined,
   expected: undefined,

@@ -19,6 +19,7 @@ import {
 } from '../../common/importColumns.js';
 import {DELETED_FIELD} from '../../common/sharedFields.js';
 import {createTaxCodeFields} from '../pricing/taxCodes.js';
+import {RENTAL_ITEM_FIELDS} from '../rentals/rates.js';
 import {MAX_BARCODE_COUNT, packsField} from './itemRules.js';
 
 export const TRACKING_MODES = ['none', 'lot', 'serial'];
@@ -197,6 +198,7 @@ export const itemRecord = defineRecord({
     purchasePackName: DEFAULT_PACK_FIELD,
     salesPackName: DEFAULT_PACK_FIELD,
     ...createTaxCodeFields({replica: true}),
+    ...RENTAL_ITEM_FIELDS,
     photoUpdatedAt: {type: 'timestamp', defaultValue: null, replica: true},
     currentRevision: {defaultValue: 0, replica: true},
     averageCost: {isComputed: true, permission: 'viewCosts'},

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {getDateInZone} from '../../common/dates.js';
 import {
   createLinesField,
   idField,
@@ -7,11 +8,21 @@ import {
 } from '../../common/fields.js';
 import {hasUnitMovedSince} from '../../ledger/observations.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
+import {addBookingProgress} from './bookings.js';
 import {createRentalError} from './errors.js';
+import {rentalAmountField} from './rates.js';
 import {getPostingUnit, unitLineSchema} from './rentalOut.js';
 import {assertUnitOut, EMPTY_CHECKOUT_FIELDS} from './units.js';
 
+/** Amounts before tax that a line adds to the return's invoice. */
+const CHARGE_SHAPE = {
+  damageCharge: rentalAmountField,
+  lossCharge: rentalAmountField,
+};
+export const RETURN_CHARGE_FIELDS = Object.keys(CHARGE_SHAPE);
+
 export const conditionSchema = z.object({
+  ...CHARGE_SHAPE,
   conditionNote: noteField,
   needsRepair: z.boolean(),
 });
@@ -25,6 +36,7 @@ const RETURN_SHAPE = {
 
 const lineSchema = unitLineSchema.extend({
   ...RETURN_SHAPE,
+  ...CHARGE_SHAPE,
   checkoutId: makeOptional(idField),
 });
 
@@ -79,9 +91,24 @@ export default {
       posting.state.put('rentalUnits', {
         ...unit,
         ...EMPTY_CHECKOUT_FIELDS,
-        state: getValue('needsRepair') ? 'repair' : 'available',
+        // A lost unit must not be booked before it is written off.
+        state:
+          getValue('needsRepair') || line.lossCharge > 0
+            ? 'repair'
+            : 'available',
         conditionNote: getValue('conditionNote'),
+        returnDate: getDateInZone(
+          posting.occurredAt,
+          posting.warehouse.timeZone,
+        ),
       });
+      const booking = posting.state.get('rentalBookings', unit.bookingId);
+      if (booking) {
+        posting.state.put(
+          'rentalBookings',
+          addBookingProgress(booking, 'qtyReturned', [unit]),
+        );
+      }
     }
   },
 };

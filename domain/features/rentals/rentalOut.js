@@ -1,4 +1,4 @@
-import {pick} from 'es-toolkit';
+import {pick, uniq} from 'es-toolkit';
 import {z} from 'zod';
 import {createError} from '../../common/errors.js';
 import {
@@ -14,6 +14,9 @@ import {PICKABLE_BIN_KINDS} from '../../ledger/bins.js';
 import {createStockError} from '../../ledger/errors.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
 import {findSerialBalance} from '../../ledger/tracking.js';
+import {addBookingProgress, getPickUpError} from './bookings.js';
+import {getOverbookingError, hasItemBookings, readFleet} from './fleet.js';
+import {rentalAmountField} from './rates.js';
 import {
   assertUnitAvailable,
   COVERAGE_FIELDS,
@@ -41,6 +44,8 @@ export const checkoutTermsSchema = z.object({
   rentalType: z.enum(RENTAL_TYPES).default('rental'),
   dueDate: dateField,
   note: makeOptional(noteField),
+  bookingId: makeOptional(idField),
+  depositAmount: rentalAmountField,
 });
 
 /** Returns the unit of `line`, which must belong to the posting's warehouse. */
@@ -65,12 +70,55 @@ function checkOutUnit(posting, line, checkout) {
   });
   posting.state.put('rentalUnits', {
     ...unit,
-    ...pick(checkout, ['customerId', 'customerName', 'rentalType', 'dueDate']),
+    ...pick(checkout, [
+      'customerId',
+      'customerName',
+      'rentalType',
+      'dueDate',
+      'bookingId',
+      'depositAmount',
+    ]),
     state: STATE_BY_RENTAL_TYPE[checkout.rentalType],
     checkoutId: checkout.id,
     returnBinId: bin.id,
   });
   return pick(unit, HANDOVER_FIELDS);
+}
+
+/** Returns the booking that `transaction` picks up, or null. Late work that no longer fits it is a walk-in. */
+function getPickedUpBooking(posting, transaction) {
+  const id = transaction.bookingId;
+  if (!id) {
+    return null;
+  }
+  const booking = posting.getWarehouseRecord('rentalBookings', id, 'booking');
+  transaction.lines.forEach(line => getPostingUnit(posting, line));
+  const error = getPickUpError(posting.state, booking, transaction);
+  if (error) {
+    posting.refuseUnlessLate(error, {collection: 'rentalBookings', id});
+  }
+  return error ? null : booking;
+}
+
+/** Checks that the units of `lines`, which have gone out, are back before a booking needs them. */
+function assertBookingsCovered(posting, lines) {
+  const {state, today, warehouse} = posting;
+  const itemIds = uniq(lines.map(line => line.itemId));
+  for (const itemId of itemIds.filter(id => hasItemBookings(state, id))) {
+    const scope = {itemId, warehouseId: warehouse.id, today};
+    const error = getOverbookingError(
+      readFleet(state.parent, scope),
+      readFleet(state, scope),
+      posting.getItem(itemId).sku,
+    );
+    if (error) {
+      posting.refuseUnlessLate(error, {
+        collection: 'fleetItems',
+        id: itemId,
+        itemId,
+      });
+    }
+  }
 }
 
 export default {
@@ -81,7 +129,8 @@ export default {
   permission: 'rent',
   category: 'rental',
 
-  applyEffects(posting, {id, customerId, rentalType, dueDate, note, lines}) {
+  applyEffects(posting, transaction) {
+    const {id, customerId, rentalType, dueDate, note, lines} = transaction;
     const customer = posting.getRecord('customers', customerId, 'customer');
     if (customer.deleted) {
       posting.refuseUnlessLate(
@@ -89,6 +138,13 @@ export default {
         {collection: 'customers', id: customerId},
       );
     }
+    const booking = getPickedUpBooking(posting, transaction);
+    // A booking's deposit is taken with its first pick-up.
+    const {
+      depositAmount = booking?.status === 'booked'
+        ? booking.depositAmount
+        : null,
+    } = transaction;
     const checkout = {
       id,
       warehouseId: posting.warehouse.id,
@@ -97,8 +153,17 @@ export default {
       rentalType,
       dueDate,
       note,
+      bookingId: booking?.id ?? null,
+      depositAmount,
     };
     const units = lines.map(line => checkOutUnit(posting, line, checkout));
     posting.state.put('rentalCheckouts', {...checkout, units});
+    if (booking) {
+      posting.state.put(
+        'rentalBookings',
+        addBookingProgress(booking, 'qtyPickedUp', units),
+      );
+    }
+    assertBookingsCovered(posting, lines);
   },
 };

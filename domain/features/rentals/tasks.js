@@ -2,6 +2,7 @@ import {memoizeByState} from '../../common/memoizeByState.js';
 import {findFleetUnit} from '../../ledger/availability.js';
 import {selectDestinationBin} from '../../scanning/destinationBins.js';
 import {createRentalError} from './errors.js';
+import {hasItemBookings} from './fleet.js';
 import rentalInHandler from './rentalIn.js';
 import rentalOutHandler from './rentalOut.js';
 
@@ -21,16 +22,21 @@ export const listActiveCustomers = memoizeByState(state =>
 export const checkOutTask = {
   handler: rentalOutHandler,
   hasIndependentLots: true,
+  hasItemRule: ({state}, {itemId}) => hasItemBookings(state, itemId),
 
-  // The terms are asked for on confirmation, so scans are validated with any customer.
-  buildTransaction({state, draft, today}) {
-    const [customer] = listActiveCustomers(state);
+  // `refId` names a booking. The terms are asked for on confirmation, so a walk-in's scans are validated with any customer.
+  buildTransaction({state, draft, today, refId}) {
+    const booking = state.get('rentalBookings', refId);
+    const customer = booking
+      ? {id: booking.customerId}
+      : listActiveCustomers(state)[0];
     if (!customer) {
       throw createRentalError('NO_CUSTOMERS');
     }
     return {
       type: 'rentalOut',
       customerId: customer.id,
+      bookingId: booking?.id,
       dueDate: today,
       lines: draft.lines,
     };

@@ -28,6 +28,8 @@ export const RENTAL_TYPES = Object.keys(STATE_BY_RENTAL_TYPE);
 /** The check-out fields of a unit that is not out. */
 export const EMPTY_CHECKOUT_FIELDS = {
   checkoutId: null,
+  bookingId: null,
+  depositAmount: null,
   customerId: null,
   customerName: null,
   rentalType: null,
@@ -58,6 +60,9 @@ export const rentalUnitRecord = defineRecord({
     state: {replica: true},
     returnBinId: {replica: true},
     checkoutId: {replica: 'rent'},
+    bookingId: {replica: 'rent'},
+    // The deposit of the whole check-out.
+    depositAmount: {replica: 'rent'},
     customerId: {replica: 'rent'},
     customerName: {
       lookup: ['customerId', 'customers', 'name'],
@@ -65,6 +70,11 @@ export const rentalUnitRecord = defineRecord({
     },
     rentalType: {replica: 'rent'},
     dueDate: {replica: 'rent'},
+    returnDate: {replica: 'rent'},
+    turnaroundDays: {
+      lookup: ['itemId', 'items', 'turnaroundDays'],
+      replica: 'rent',
+    },
     conditionNote: {replica: 'rent'},
     ...mapValues(coverageSchema.shape, schema => ({schema, replica: 'rent'})),
   },
@@ -83,6 +93,8 @@ export const rentalCheckoutRecord = defineRecord({
     customerName: {lookup: ['customerId', 'customers', 'name']},
     rentalType: {},
     dueDate: {},
+    bookingId: {},
+    depositAmount: {},
     note: {},
     units: {type: 'json'},
   },

@@ -21,6 +21,7 @@ export const RATIOS = {
   marginPct: [100, 'margin', 'revenue'],
   turns: [1, 'annualUsedValue', 'averageValue'],
   daysOnHand: [DAYS_PER_YEAR, 'averageValue', 'annualUsedValue'],
+  utilizationPct: [100, 'outDayCount', 'fleetDayCount'],
   onTimePct: [100, 'onTimeCount', 'ratedCount'],
   inFullPct: [100, 'inFullCount', 'ratedCount'],
   onTimeInFullPct: [100, 'onTimeInFullCount', 'ratedCount'],

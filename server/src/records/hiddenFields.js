@@ -24,6 +24,9 @@ function omitFieldsDeep(value, hiddenFields) {
 
 /** Returns `value` without the costs and prices that `user` may not see. */
 export function omitHiddenFields(user, value) {
+  if (user.seesAllFields) {
+    return value;
+  }
   const hiddenFields = getHiddenFieldSet(user);
   return hiddenFields.size > 0 ? omitFieldsDeep(value, hiddenFields) : value;
 }

@@ -1,5 +1,6 @@
 import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
 import {OPEN_PURCHASE_ORDER_STATUSES} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
+import {PICK_UP_STATUSES} from '@aisleworks/domain/features/rentals/bookings.js';
 import {OUT_STATES} from '@aisleworks/domain/features/rentals/units.js';
 import {OPEN_QUOTE_STATUSES} from '@aisleworks/domain/features/sales/quotes.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
@@ -50,6 +51,18 @@ const RENTAL_UNITS = {
   nameColumn: 'serial',
   permission: 'rent',
 };
+const RENTAL_BOOKINGS = {
+  kind: 'rentalBookings',
+  table: 'rental_bookings',
+  statuses: PICK_UP_STATUSES,
+  permission: 'rent',
+};
+const SUBSCRIPTIONS = {
+  kind: 'subscriptions',
+  table: 'subscriptions',
+  statuses: ['active'],
+  permission: 'sell',
+};
 
 export const ITEM_USAGES = [
   BOMS,
@@ -76,6 +89,8 @@ export const ITEM_USAGES = [
   {...QUOTES, lines: ['quote_lines', 'quoteId']},
   {...OPPORTUNITIES, lines: ['opportunity_lines', 'opportunityId']},
   RENTAL_UNITS,
+  {...RENTAL_BOOKINGS, lines: ['rental_booking_lines', 'bookingId']},
+  {...SUBSCRIPTIONS, lines: ['subscription_lines', 'subscriptionId']},
 ].map(usage => ({column: 'itemId', ...usage}));
 
 export const CUSTOMER_USAGES = [
@@ -83,6 +98,8 @@ export const CUSTOMER_USAGES = [
   QUOTES,
   OPPORTUNITIES,
   RENTAL_UNITS,
+  RENTAL_BOOKINGS,
+  SUBSCRIPTIONS,
 ].map(usage => ({...usage, column: 'customerId'}));
 
 export const SUPPLIER_USAGES = [{...PURCHASE_ORDERS, column: 'supplierId'}];

@@ -5,6 +5,7 @@ import useWarehouse from '../../hooks/session/useWarehouse.js';
 import i18n from '../../locales/i18n.js';
 import {
   formatDate,
+  formatDateRange,
   formatFullTimestamp,
   formatMoney,
   formatPercent,
@@ -96,6 +97,18 @@ export function createLineCountColumn(overrides) {
     width: 64,
     isSortable: true,
     ...overrides,
+  };
+}
+
+/** Returns the column of a record's `periodStart` to `periodEnd`. */
+export function createPeriodColumn() {
+  return {
+    name: 'periodStart',
+    label: i18n.t('billing:period'),
+    type: 'date',
+    width: 210,
+    render: ({periodStart, periodEnd}) =>
+      periodStart ? formatDateRange(periodStart, periodEnd) : '',
   };
 }
 

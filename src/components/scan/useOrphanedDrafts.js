@@ -1,6 +1,7 @@
 import {PICKABLE_BATCH_STATUSES} from '@aisleworks/domain/features/batches/pickBatches.js';
 import {OPEN_WORK_ORDER_STATUSES} from '@aisleworks/domain/features/production/workOrders.js';
 import {RECEIVABLE_STATUSES} from '@aisleworks/domain/features/purchasing/purchaseOrders.js';
+import {PICK_UP_STATUSES} from '@aisleworks/domain/features/rentals/bookings.js';
 import {SALES_ORDER_ACTIONS} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {OPEN_TRANSFER_STATUSES} from '@aisleworks/domain/features/transfers/transferOrders.js';
 import {pickBy} from 'es-toolkit';
@@ -14,6 +15,7 @@ const STATUSES_BY_COLLECTION = {
   purchaseOrders: {receive: RECEIVABLE_STATUSES},
   salesOrders: {pick: SALES_ORDER_ACTIONS.pick},
   pickBatches: {batch: PICKABLE_BATCH_STATUSES},
+  rentalBookings: {pickUp: PICK_UP_STATUSES},
   transferOrders: {send: OPEN_TRANSFER_STATUSES},
   workOrders: {
     issue: OPEN_WORK_ORDER_STATUSES,

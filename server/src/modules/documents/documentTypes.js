@@ -7,7 +7,10 @@ import {
 } from '../partners/repository.js';
 import {purchaseOrderRepository} from '../purchasing/repository.js';
 import {openPurchaseOrder} from '../purchasing/service.js';
-import {rentalCheckoutRepository} from '../rentals/repository.js';
+import {
+  rentalBookingRepository,
+  rentalCheckoutRepository,
+} from '../rentals/repository.js';
 import {salesOrderRepository} from '../sales/orders/repository.js';
 import {quoteRepository} from '../sales/quotes/repository.js';
 import {sendQuote} from '../sales/quotes/service.js';
@@ -23,6 +26,7 @@ import {
   buildPurchaseOrderDocument,
   buildQuoteDocument,
 } from './pricedDocuments.js';
+import {buildRentalAgreement} from './rentalAgreement.js';
 
 // A PDF is not redacted, so each `permission` must cover the prices or costs that it prints.
 export const DOCUMENT_TYPES = {
@@ -104,6 +108,13 @@ export const DOCUMENT_TYPES = {
     permission: 'transfer',
     repository: transferOrderRepository,
     buildContent: buildDeliveryNote,
+  },
+  rentalAgreement: {
+    label: 'rental agreement',
+    path: '/rental-bookings/:id/pdf',
+    permission: 'rent',
+    repository: rentalBookingRepository,
+    buildContent: buildRentalAgreement,
   },
   handoverNote: {
     label: 'hand-over note',

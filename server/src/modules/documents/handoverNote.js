@@ -5,6 +5,7 @@ import {itemRepository} from '../items/repository.js';
 import {findTransactions} from '../ledger/queries/transactions.js';
 import {customerRepository} from '../partners/repository.js';
 import {buildAddress, formatWarehouseDate, ITEM_COLUMN} from './content.js';
+import {buildDepositDetail, listRateTables} from './rentalAgreement.js';
 
 const RENTAL_TYPE_LABELS = {
   rental: 'Rental',
@@ -49,10 +50,11 @@ export async function buildHandoverNote(context, checkout) {
       ['Type', RENTAL_TYPE_LABELS[rentalType]],
       ['Handed over', formatWarehouseDate(context, createdAt)],
       ['Due back', formatDate(dueDate)],
+      buildDepositDetail(context, checkout),
       ['Return to', warehouse.name],
       ['Checked out by', userName],
     ],
-    tables: [{columns: COLUMNS, rows}],
+    tables: [{columns: COLUMNS, rows}, ...(await listRateTables(context, id))],
     note,
     signatures: ['Handed over by', 'Received by'],
   };

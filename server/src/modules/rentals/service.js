@@ -17,6 +17,7 @@ import {findLotBalances} from '../ledger/queries/balances.js';
 import {lockItems} from '../ledger/queries/lockItems.js';
 import {recordLotEvents} from '../lots/events.js';
 import {binRepository} from '../warehouses/bins/repository.js';
+import {assertUnitNotBooked} from './fleets.js';
 import {rentalUnitRepository} from './repository.js';
 
 function buildEvent({itemId, serial}, type, details) {
@@ -129,6 +130,11 @@ export async function applyUnitAction(trx, user, actionName, changes) {
     const after = getUnitAfterAction(unit, actionName, values);
     return {before: unit, after, user};
   });
+  if (actionName === 'extend') {
+    for (const {before, after} of revisions) {
+      await assertUnitNotBooked(trx, user, before, after);
+    }
+  }
   await recordLotEvents(
     trx,
     user,
@@ -140,6 +146,7 @@ export async function applyUnitAction(trx, user, actionName, changes) {
 /** Makes the locked `unit` ordinary stock again. The history of its serial remains. */
 export async function removeUnit(trx, user, unit) {
   assertUnitNotOut(unit);
+  await assertUnitNotBooked(trx, user, unit, null);
   await recordLotEvents(trx, user, [buildEvent(unit, 'remove')]);
   await deleteRecord(trx, user, rentalUnitRepository, unit);
   await requestAllocation(trx, [unit.itemId]);

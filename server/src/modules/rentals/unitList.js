@@ -24,6 +24,7 @@ const {filterShape, applyFilters} = defineFilters({
   itemId: ID_FILTER,
   category: ITEM_CATEGORY_FILTER,
   customerId: ID_FILTER,
+  bookingId: ID_FILTER,
   dueBefore: DUE_BEFORE_FILTER,
   ...createDateFilters('due', 'dueDate'),
   overdue: {

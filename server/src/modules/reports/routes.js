@@ -1,5 +1,6 @@
 import {defineReportRoute} from './defineReportRoute.js';
 import {DELIVERY_REPORT, SUPPLIER_REPORT} from './deliveries.js';
+import {FLEET_REPORT} from './fleet.js';
 import {SALES_REPORT} from './sales.js';
 import {
   AGEING_REPORT,
@@ -13,6 +14,7 @@ export const REPORTS = {
   sales: SALES_REPORT,
   deliveries: DELIVERY_REPORT,
   suppliers: SUPPLIER_REPORT,
+  'rental-units': FLEET_REPORT,
   'stock-value': STOCK_VALUE_REPORT,
   'stock-turns': TURNS_REPORT,
   'stock-ageing': AGEING_REPORT,

@@ -18,6 +18,7 @@ import TextField from '../../../components/form/TextField.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
 import PackFields from './PackFields.jsx';
+import RentalRateFields from './RentalRateFields.jsx';
 
 const DEFAULT_VALUES = {
   sku: '',
@@ -139,6 +140,9 @@ export default function ItemFormScreen({navigation, route}) {
           </FieldRow>
           <TaxCodeField hint={t('pricing:itemTaxHint')} />
           <PackFields />
+          {form.values.tracking === 'serial' && (
+            <RentalRateFields record={record} />
+          )}
           {record && (
             <RecordActions
               hasUsages

@@ -1,6 +1,9 @@
+import {RETURN_CHARGE_FIELDS} from '@aisleworks/domain/features/rentals/rentalIn.js';
 import {checkInTask} from '@aisleworks/domain/features/rentals/tasks.js';
 import {isUnitOut} from '@aisleworks/domain/features/rentals/units.js';
+import {findFleetUnit} from '@aisleworks/domain/ledger/availability.js';
 import {updateLine} from '@aisleworks/domain/scanning/scanTask.js';
+import {omit, pick} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../../components/base/Notice.jsx';
@@ -25,8 +28,14 @@ export default function CheckInScreen() {
 
   function confirmCheckIn(defaultCondition) {
     scan.extendDraft({defaultCondition});
+    const charges = pick(defaultCondition, RETURN_CHARGE_FIELDS);
+    const lines = scan
+      .getContext()
+      .draft.lines.map(line =>
+        line.conditionNote ? line : {...line, ...charges},
+      );
     return scan.confirmDraft(
-      defaultCondition,
+      {...omit(defaultCondition, RETURN_CHARGE_FIELDS), lines},
       t('checkIn.confirmed', {count: draft.lines.length}),
     );
   }
@@ -69,6 +78,7 @@ export default function CheckInScreen() {
       )}
       {dialog?.name === 'line' && (
         <ConditionDialog
+          units={[findFleetUnit(state, dialog.line)]}
           initialCondition={dialog.line}
           title={t('checkIn.conditionOf', {
             count: 1,
@@ -89,6 +99,7 @@ export default function CheckInScreen() {
             count: linesWithoutNote.length,
             serial: linesWithoutNote[0]?.lotOrSerial,
           })}
+          units={linesWithoutNote.map(line => findFleetUnit(state, line))}
           initialCondition={draft.defaultCondition}
           onSubmit={confirmCheckIn}
           onClose={closeDialog}

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
 import NewPartnerDialog from '../../../components/form/NewPartnerDialog.jsx';
+import OptionalNumberField from '../../../components/form/OptionalNumberField.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
 import useFormField from '../../../hooks/records/useFormField.js';
@@ -74,9 +75,19 @@ function CustomerSelect() {
   );
 }
 
-/** Asks for the terms of a check-out and calls `onSubmit(terms)`. */
+function getBookedTerms({customerId, endDate, status, depositAmount}) {
+  return {
+    ...DEFAULT_TERMS,
+    customerId,
+    dueDate: endDate,
+    depositAmount: status === 'booked' ? depositAmount : null,
+  };
+}
+
+/** Asks for the terms of a check-out that the optional `booking` leaves open, and calls `onSubmit(terms)`. */
 export default function CheckOutDialog({
-  initialTerms = DEFAULT_TERMS,
+  booking,
+  initialTerms = booking ? getBookedTerms(booking) : DEFAULT_TERMS,
   ...dialogProps
 }) {
   const {t} = useTranslation('rentals');
@@ -88,7 +99,7 @@ export default function CheckOutDialog({
       initialValues={initialTerms}
       submitLabel={t('checkOut.title')}
       {...dialogProps}>
-      <CustomerSelect />
+      {!booking && <CustomerSelect />}
       <SelectField
         name="rentalType"
         label={t('checkOut.type')}
@@ -99,6 +110,11 @@ export default function CheckOutDialog({
       />
       <DueDateField startDate={today} />
       <TextField name="note" label={t('checkOut.note')} />
+      <OptionalNumberField
+        name="depositAmount"
+        label={t('common:fields.depositAmount')}
+        addLabel={t('deposit.add')}
+      />
     </FormDialog>
   );
 }

@@ -12,18 +12,24 @@ import {describeUnitCount} from '../../../utils/describeStock.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import CheckOutDialog from './CheckOutDialog.jsx';
 import HandoverButton from './HandoverButton.jsx';
+import PickUpCard from './PickUpCard.jsx';
 import useQueuedCheckout from './useQueuedCheckout.js';
 import useUnitTaskProps from './useUnitTaskProps.jsx';
 
-export default function CheckOutScreen({navigation}) {
+/** A walk-in check-out, or the pick-up of `booking`. */
+export default function CheckOutScreen({navigation, booking}) {
   const {t} = useTranslation('rentals');
-  const scan = useScanTask(checkOutTask, {name: 'checkOut'});
+  const scan = useScanTask(checkOutTask, {
+    name: booking ? 'pickUp' : 'checkOut',
+    refId: booking?.id,
+  });
   const [isConfirming, setIsConfirming] = useState(false);
   const [lastCheckout, setLastCheckout] = useState(null);
   const queueEntry = useQueuedCheckout(lastCheckout?.id);
   const {state, draft} = scan.context;
 
-  async function confirmCheckOut(terms) {
+  async function confirmCheckOut(values) {
+    const terms = {...values, customerId: (booking ?? values).customerId};
     const {name} = state.get('customers', terms.customerId);
     const title = t('checkOut.confirmed', {name});
     scan.extendDraft({terms});
@@ -62,22 +68,24 @@ export default function CheckOutScreen({navigation}) {
         />
       );
     }
-    return (
-      lastCheckout &&
-      draft.lines.length === 0 && (
+    if (lastCheckout && draft.lines.length === 0) {
+      return (
         <Card
           tone="success"
           title={lastCheckout.title}
           subtitle={describeUnitCount(lastCheckout.lines)}
           actions={<HandoverButton checkoutId={lastCheckout.id} />}
         />
-      )
-    );
+      );
+    }
+    return booking && <PickUpCard booking={booking} draftLines={draft.lines} />;
   }
 
   const screenProps = useUnitTaskProps(scan, {
     name: 'checkOut',
-    isEligible: unit => unit.state === 'available',
+    isEligible: unit =>
+      unit.state === 'available' &&
+      (!booking || booking.lines.some(line => line.itemId === unit.itemId)),
     onConfirm: () => setIsConfirming(true),
   });
   return (
@@ -85,6 +93,7 @@ export default function CheckOutScreen({navigation}) {
       <ScanTaskScreen {...screenProps} renderHeader={renderHeader} />
       {isConfirming && (
         <CheckOutDialog
+          booking={booking}
           initialTerms={draft.terms}
           onSubmit={confirmCheckOut}
           onClose={() => setIsConfirming(false)}

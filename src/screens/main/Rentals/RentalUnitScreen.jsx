@@ -114,7 +114,15 @@ function RentalUnit({unit}) {
       }
       links={
         isUnitOut(unit) ? (
-          <RecordLinkRow {...buildCustomerLink(unit)} />
+          <>
+            <RecordLinkRow {...buildCustomerLink(unit)} />
+            <RecordLinkRow
+              screen="RentalBooking"
+              id={unit.bookingId}
+              label={t('bookings:booking')}
+              value={state.get('rentalBookings', unit.bookingId)?.number}
+            />
+          </>
         ) : (
           <RecordLinkRow
             screen="Bin"

@@ -1,3 +1,4 @@
+import {RETURN_CHARGE_FIELDS} from '@aisleworks/domain/features/rentals/rentalIn.js';
 import {findFleetUnit} from '@aisleworks/domain/ledger/availability.js';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,6 +6,8 @@ import AppButton from '../../../components/base/AppButton.jsx';
 import AppText from '../../../components/base/AppText.jsx';
 import Badge from '../../../components/base/Badge.jsx';
 import Card from '../../../components/base/Card.jsx';
+import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import UnitCard from './UnitCard.jsx';
 
@@ -12,6 +15,7 @@ import UnitCard from './UnitCard.jsx';
 function ScannedUnitCard({rowKey, line, hasCondition, onPress}) {
   const {t} = useTranslation('rentals');
   const {state} = useWarehouse();
+  const formatAmount = useMoneyFormatter();
   const unit = findFleetUnit(state, line);
   const bin = state.get('bins', line.toBinId);
   const actions = (
@@ -42,6 +46,13 @@ function ScannedUnitCard({rowKey, line, hasCondition, onPress}) {
       {line.conditionNote ? (
         <AppText>{t('checkIn.condition', {note: line.conditionNote})}</AppText>
       ) : null}
+      {RETURN_CHARGE_FIELDS.filter(field => line[field] > 0).map(field => (
+        <KeyValueRow
+          key={field}
+          label={t(`charges.${field}.label`)}
+          value={formatAmount(line[field])}
+        />
+      ))}
       {line.needsRepair ? (
         <Badge
           tone="warning"

@@ -1,8 +1,9 @@
+import {RETURN_CHARGE_FIELDS} from '@aisleworks/domain/features/rentals/rentalIn.js';
 import {
   COVERAGE_FIELDS,
   UNIT_ACTIONS,
 } from '@aisleworks/domain/features/rentals/units.js';
-import {pick} from 'es-toolkit';
+import {omit, pick} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
@@ -28,9 +29,18 @@ export default function UnitActionDialog({unit: currentUnit, action, onClose}) {
 
   async function queueTransaction(fields, successMessage) {
     const {itemId, serial, checkoutId} = unit;
-    const lines = [{itemId, lotOrSerial: serial, checkoutId}];
+    const lines = [
+      {
+        itemId,
+        lotOrSerial: serial,
+        checkoutId,
+        ...pick(fields, RETURN_CHARGE_FIELDS),
+      },
+    ];
     const entry = await dispatch(
-      confirmWithFeedback(confirmTransaction({...fields, lines})),
+      confirmWithFeedback(
+        confirmTransaction({...omit(fields, RETURN_CHARGE_FIELDS), lines}),
+      ),
     );
     showSuccessToast(
       entry.isConfirmedWhileBlocked
@@ -63,7 +73,13 @@ export default function UnitActionDialog({unit: currentUnit, action, onClose}) {
     return <CheckOutDialog onSubmit={checkOutUnit} onClose={onClose} />;
   }
   if (action === 'checkIn') {
-    return <ConditionDialog onSubmit={checkInUnit} onClose={onClose} />;
+    return (
+      <ConditionDialog
+        units={[unit]}
+        onSubmit={checkInUnit}
+        onClose={onClose}
+      />
+    );
   }
   const repairForm = {
     initialValues: {conditionNote: ''},

@@ -1,4 +1,6 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
+import {listEndangeredDemands} from '@aisleworks/domain/features/rentals/dayPlan.js';
+import {getUnitFreeDay} from '@aisleworks/domain/features/rentals/fleet.js';
 import {
   isUnitOut,
   isUnitOverdue,
@@ -24,12 +26,23 @@ export function findUnitBin(state, unit) {
   return state.get('bins', findSerialBalance(state, getUnitStock(unit))?.binId);
 }
 
-/** The badges of a hold on `unit`, and of a warranty or subscription that ends. */
+/** The badges of a hold on `unit`, of a booking that it endangers, and of a warranty or subscription that ends. */
 export function UnitWarnings({unit}) {
   const {t} = useTranslation('rentals');
   const {state, today} = useWarehouse();
+  const [endangeredDemand] =
+    getUnitFreeDay(unit, today) === Infinity
+      ? listEndangeredDemands(state, unit.itemId, today)
+      : [];
   return (
     <>
+      {endangeredDemand && (
+        <Badge
+          tone="danger"
+          icon="calendar-alert"
+          label={t('neededFor', {number: endangeredDemand.number})}
+        />
+      )}
       <RestrictionBadge
         code={getLotRestriction(
           state.get('lots', getLotId(getUnitStock(unit))),

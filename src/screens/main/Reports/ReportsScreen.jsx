@@ -4,14 +4,14 @@ import {useTranslation} from 'react-i18next';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import MenuList from '../../../components/layout/MenuList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
-import useModuleEntries from '../../../hooks/session/useModuleEntries.js';
+import useVisibleEntries from '../../../hooks/session/useVisibleEntries.js';
 
 const SECTIONS = ['orders', 'stock', 'monthEnd'];
 
 export default function ReportsScreen({navigation}) {
   const {t} = useTranslation('reports');
   const entriesBySection = groupBy(
-    useModuleEntries('reportEntries'),
+    useVisibleEntries('reportEntries'),
     entry => entry.section,
   );
   return (

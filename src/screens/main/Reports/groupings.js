@@ -65,6 +65,13 @@ export const GROUPINGS = {
   order: createGrouping('order', {
     getLabel: row => row.name ?? i18n.t('reports:noOrder'),
   }),
+  unit: {
+    getLabel: row => row.serial,
+    listColumns: () => [
+      {name: 'serial', type: 'code'},
+      {name: 'itemName', width: 200},
+    ],
+  },
   item: {
     getLabel: getItemName,
     getParams: row => row.id && {itemId: row.id},

@@ -137,6 +137,31 @@ export const REPORTS = [
     },
   },
   {
+    name: 'fleet',
+    screen: 'FleetReport',
+    section: 'orders',
+    icon: 'calendar-clock-outline',
+    permission: 'manage',
+    isVisible: state => state.hasRecords('rentalUnits'),
+    url: '/reports/rental-units',
+    isPerWarehouse: true,
+    getDefaultPeriod: getLastTwelveMonths,
+    figures: [
+      ...listFigures('number', ['fleetDayCount', 'outDayCount'], {width: 110}),
+      {name: 'utilizationPct', type: 'percent'},
+      {name: 'revenue', type: 'money'},
+    ],
+    chartFigures: ['utilizationPct'],
+    listFilters: () => [createItemFilter()],
+    views: {
+      unit: {
+        getRoute: ({unitId}) =>
+          unitId ? ['RentalUnit', {id: unitId}] : undefined,
+      },
+      item: {nextView: 'unit'},
+    },
+  },
+  {
     name: 'stockValue',
     screen: 'StockValueReport',
     section: 'stock',

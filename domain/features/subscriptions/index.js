@@ -1,0 +1,3 @@
+import {subscriptionRecord} from './subscriptions.js';
+
+export default {records: [subscriptionRecord]};

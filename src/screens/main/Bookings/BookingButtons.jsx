@@ -1,0 +1,28 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import AppButton from '../../../components/base/AppButton.jsx';
+import useSession from '../../../hooks/session/useSession.js';
+
+/** Links to the other views of bookings, `screens`, and the New booking button. */
+export default function BookingButtons({screens}) {
+  const {t} = useTranslation('bookings');
+  const navigation = useNavigation();
+  const {isOnline} = useSession();
+  return (
+    <>
+      {screens.map(screen => (
+        <AppButton
+          key={screen}
+          variant="outline"
+          label={t(`views.${screen}`)}
+          onPress={() => navigation.navigate(screen)}
+        />
+      ))}
+      <AppButton
+        label={t('new')}
+        disabled={!isOnline}
+        onPress={() => navigation.navigate('BookingForm')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import {foldCase} from '@aisleworks/domain/common/codes.js';
+import {PICK_UP_STATUSES} from '@aisleworks/domain/features/rentals/bookings.js';
+import {planRentalDay} from '@aisleworks/domain/features/rentals/dayPlan.js';
+import {createOrderSearchKind} from '../../../utils/orderSearchKind.js';
+import BookingFormScreen from './BookingFormScreen.jsx';
+import BookingListScreen from './BookingListScreen.jsx';
+import BookingScreen from './BookingScreen.jsx';
+import PickUpScreen from './PickUpScreen.jsx';
+import RentalDayScreen from './RentalDayScreen.jsx';
+import RentalDeskScreen from './RentalDeskScreen.jsx';
+
+const permission = 'rent';
+const icon = 'calendar-check-outline';
+
+/** The agreement's barcode leads to the pick-up, which works offline. */
+function getBookingRoute({kind, value}, state) {
+  const [booking] =
+    kind === 'unknown'
+      ? state.find('rentalBookings', 'number', foldCase(value))
+      : [];
+  return (
+    booking && [
+      PICK_UP_STATUSES.includes(booking.status) ? 'PickUp' : 'RentalBooking',
+      {id: booking.id},
+    ]
+  );
+}
+
+export default {
+  screens: [
+    {name: 'RentalDesk', component: RentalDeskScreen},
+    {name: 'RentalDay', component: RentalDayScreen, parentScreen: 'RentalDesk'},
+    {
+      name: 'Bookings',
+      component: BookingListScreen,
+      parentScreen: 'RentalDesk',
+    },
+    {
+      name: 'BookingForm',
+      component: BookingFormScreen,
+      parentScreen: 'RentalDesk',
+    },
+    {
+      name: 'RentalBooking',
+      component: BookingScreen,
+      fallbackScreen: 'RentalDesk',
+    },
+    {name: 'PickUp', component: PickUpScreen, fallbackScreen: 'RentalDesk'},
+  ].map(screen => ({...screen, permission})),
+  menuEntries: [
+    {
+      section: 'sell',
+      position: 61,
+      label: 'bookings:title',
+      icon,
+      screen: 'RentalDesk',
+      permission,
+      isVisible: state => state.hasRecords('rentalUnits'),
+      getCount({state, today}) {
+        const {pickUps, endangeredBookings} = planRentalDay(state, today);
+        return pickUps.length + endangeredBookings.length;
+      },
+    },
+  ],
+  scanTargets: [{permission, getRoute: getBookingRoute}],
+  searchKinds: [
+    createOrderSearchKind({
+      kind: 'rentalBookings',
+      position: 72,
+      icon,
+      permission,
+      screen: 'RentalBooking',
+      screenPermission: permission,
+      detailField: 'customerName',
+    }),
+  ],
+};
