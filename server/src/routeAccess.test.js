@@ -337,7 +337,11 @@ test('a write route accepts the roles that are listed for it', async () => {
     ...readRoutes,
     postingRoute,
   ])) {
-    for (const client of [...staff, manager].filter(other =>
+    // The sample opportunity belongs to the plain sales user.
+    const clients = route.path.startsWith('/opportunities')
+      ? staff.slice(0, STAFF_ROLES.length)
+      : staff;
+    for (const client of [...clients, manager].filter(other =>
       isPermitted(other, ROLES_BY_ROUTE[route.name]),
     )) {
       const {status, description} = await sendChecked(

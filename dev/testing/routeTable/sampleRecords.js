@@ -11,11 +11,12 @@ const PRICE = 862.43;
  */
 export const RESTRICTED_DATA = {
   costs: {
-    pattern: /731\.19|7,?311\.9|"\w*(cost|stockValue|valueChange)\w*":/i,
+    pattern:
+      /731\.19|7,?311\.9|"\w*(cost|priceVariance|stockValue|valueChange)\w*":/i,
     roles: ['buyer', 'accountant'],
   },
   prices: {
-    pattern: /862\.43|8,?624\.3|"\w*(price|discount)\w*":/i,
+    pattern: /862\.43|8,?624\.3|"\w*(price(?!Variance)|discount)\w*":/i,
     roles: ['sales', 'accountant'],
   },
   customerNames: {

@@ -112,7 +112,7 @@ function selectValues({values}, subject) {
   return {
     ...CONSTANT_VALUES,
     ...values,
-    itemIds: values.itemId,
+    itemIds: subject.startsWith('/planning/') ? values.itemIds : values.itemId,
     ...(/bom-revisions|work-orders|^output/.test(subject) && {
       itemId: values.productId,
     }),

@@ -25,7 +25,9 @@ export default function BadgeApprovalButton({
         <BadgeApprovalDialog
           transactionId={id}
           onClose={() => setIsOpen(false)}>
-          <TransactionLines lines={lines} />
+          <TransactionLines
+            lines={lines.map(line => ({qty: line.countedQty, ...line}))}
+          />
           <KeyValueRow label={t('common:fields.reason')} value={reason} />
         </BadgeApprovalDialog>
       )}

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import useRouteBuilder from '../../../hooks/session/useRouteBuilder.js';
 import {formatQty} from '../../../utils/format.js';
 import FigureCard from './FigureCard.jsx';
 import FigureRow from './FigureRow.jsx';
@@ -16,6 +17,7 @@ const LATE_ROUTES = {
 export default function AttentionCard() {
   const {t} = useTranslation('overview');
   const navigation = useNavigation();
+  const buildRoute = useRouteBuilder();
   const lateQuery = useFigure('late');
   const shortageQuery = useFigure('shortages');
 
@@ -38,9 +40,9 @@ export default function AttentionCard() {
     <FigureCard title={t('attention.title')} query={lateQuery}>
       {counts => (
         <View style={styles.rows}>
-          {Object.entries(LATE_ROUTES).map(([name, route]) =>
-            renderRow(name, counts[name], route),
-          )}
+          {Object.entries(LATE_ROUTES)
+            .filter(([, route]) => buildRoute(...route))
+            .map(([name, route]) => renderRow(name, counts[name], route))}
           {renderRow('shortages', shortageQuery.data?.itemCount, ['Planning'])}
         </View>
       )}
