@@ -169,11 +169,9 @@ function revokeRetiredSessions(serverUrl) {
     const neededSessions = listServerEntries(getState(), serverUrl)
       .filter(entry => entry.syncState !== 'synced')
       .map(entry =>
-        findSession(
-          getState(),
-          serverUrl,
-          entry.discardedById ?? entry.user.id,
-        ),
+        entry.discardedById
+          ? findSession(getState(), serverUrl, entry.discardedById)
+          : findAuthorSession(getState(), entry),
       );
     for (const session of getState().auth.retiredSessions) {
       if (
