@@ -10,6 +10,8 @@ export function listBadgeForms({manager}) {
     mapAsync(await listDevices(), ({id}) =>
       manager.post(`/device-enrolments/${id}/revoke`),
     );
+  const issueBadge = ({id}) =>
+    manager.post(`/users/${id}/badge`, {pin: '9051'});
   const hasBadge = async ({id}) =>
     Boolean((await manager.get(`/users/${id}/badge`)).badge);
 
@@ -30,12 +32,17 @@ export function listBadgeForms({manager}) {
         await openDialog(app, ['SharedDevices'], 'Enrol this device');
       },
       readValues: async () => (await listDevices()).map(({name}) => name),
+      concurrentEdit: {
+        applyChange: () =>
+          manager.post('/device-enrolments', {name: createCode()}),
+      },
     },
     {
       name: 'Revoke device',
       file: 'SharedDeviceListScreen',
       submitLabel: 'Revoke device',
       values: ['revoked'],
+      concurrentEdit: {applyChange: revokeDevices},
       async openForm(app) {
         await revokeDevices();
         await manager.post('/device-enrolments', {name: createCode()});
@@ -50,6 +57,7 @@ export function listBadgeForms({manager}) {
       file: 'IssueBadgeDialog',
       submitLabel: 'Issue badge',
       values: ['issued'],
+      concurrentEdit: {applyChange: issueBadge},
       async openForm(app) {
         const user = await manager.post('/users', {
           name: createCode(),
@@ -66,6 +74,7 @@ export function listBadgeForms({manager}) {
       file: 'UserBadgeCard',
       submitLabel: 'Revoke badge',
       values: ['none'],
+      concurrentEdit: {applyChange: issueBadge},
       async openForm(app) {
         const {user} = await createBadgeHolder(manager);
         await openDialog(app, ['UserForm', {id: user.id}], 'Revoke badge');

@@ -12,7 +12,9 @@ export function createCode() {
 }
 
 export function isWriteRequest(request) {
-  return request.method() !== 'GET' && !request.url().endsWith('/sync');
+  return (
+    request.method() !== 'GET' && !/\/(sync|auth\/device)$/.test(request.url())
+  );
 }
 
 export function openScreen({page}, name, params) {
