@@ -9,10 +9,10 @@ import AppButton from '../../../components/base/AppButton.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
+import CancelRecordButton from '../../../components/records/CancelRecordButton.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
-import WriteButton from '../../../components/records/WriteButton.jsx';
 import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -25,28 +25,6 @@ import {describeTransferRoute, getTaskScreen} from './transferWork.js';
 import useTransferFigures from './useTransferFigures.js';
 
 const COLLECTION_URL = '/transfer-orders';
-
-function CancelButton({order}) {
-  const {t} = useTranslation('transfers', {
-    keyPrefix: order.sentStock.length > 0 ? 'cancelRest' : 'cancel',
-  });
-  const {id, number, version} = order;
-  return (
-    <WriteButton
-      isCompact
-      variant="danger"
-      icon="cancel"
-      label={t('action')}
-      request={{
-        url: `${COLLECTION_URL}/${id}/cancel`,
-        params: {version},
-        expectedValues: {isCancelled: true},
-      }}
-      question={{title: t('title', {number}), message: t('message')}}
-      successMessage={t('done', {number})}
-    />
-  );
-}
 
 function TransferOrderDetail({order}) {
   const {t} = useTranslation('transfers');
@@ -92,7 +70,18 @@ function TransferOrderDetail({order}) {
                 )}
               <SettleTransitButton order={order} type="transferReturn" />
               <SettleTransitButton order={order} type="transferWriteOff" />
-              {hasStockToSend(order) && <CancelButton order={order} />}
+              {hasStockToSend(order) && (
+                <CancelRecordButton
+                  url={COLLECTION_URL}
+                  record={order}
+                  textKey={
+                    order.sentStock.length > 0
+                      ? 'transfers:cancelRest'
+                      : 'transfers:cancel'
+                  }
+                  expectedValues={{isCancelled: true}}
+                />
+              )}
             </>
           )}
         </RecordActions>
