@@ -28,6 +28,7 @@ import {listInvoiceForms} from './support/forms/invoiceForms.js';
 import {listJournalForms} from './support/forms/journalForms.js';
 import {listProductionForms} from './support/forms/productionForms.js';
 import {listRecordForms} from './support/forms/recordForms.js';
+import {listRecoveryForms} from './support/forms/recoveryForms.js';
 import {listRentalForms} from './support/forms/rentalForms.js';
 import {listTableDialogs} from './support/forms/tableDialogs.js';
 import {listTransferForms} from './support/forms/transferForms.js';
@@ -94,6 +95,7 @@ const FORMS = [
   listConfirmations,
   listDeviceForms,
   listTableDialogs,
+  listRecoveryForms,
 ]
   .flatMap(listForms => listForms(context))
   .map(form => ({target: 'server', submitLabel: 'Save', ...form}));

@@ -9,6 +9,7 @@ import {
 import {v7 as createUuid} from 'uuid';
 import {sendHttpRequest} from '../services/http/httpClient.js';
 import {createScanner} from '../services/scanner/scanner.js';
+import {createPostedLogs} from '../services/storage/postedLog.js';
 import {createReplica} from '../services/storage/replica.js';
 import {createSliceStorage} from '../services/storage/sliceStorage.js';
 import {api} from './api.js';
@@ -76,6 +77,7 @@ export function createBaseServices(platform, overrides) {
   return {
     platform,
     replica,
+    getPostedLog: createPostedLogs(platform.storage),
     sendHttpRequest,
     readClock: () => Date.now(),
     scanner: createScanner(),

@@ -38,6 +38,7 @@ const ROUTE_PATTERNS = {
     DELETE /saved-views/:id
     GET /items/:id/{photo,projection,stock-summary}
     GET /companies/:id/logo
+    POST /recovery/{missing,resend}
     POST /{auth/logout,discarded-stock-txns,stock-txns,stock-txns/batch,sync}`,
   operator: `
     GET /purchase-orders{,/:id,/:id/history}
@@ -131,6 +132,8 @@ const ROUTE_PATTERNS = {
     POST /{bom-revisions/:id/release,items/:id/bom-revisions}
     POST /{discarded-stock-txns/:id/review,stock-txns/:id/approve,stock-txns/:id/decline}
     POST /imports/:entity/refused-rows
+    GET /recovery
+    POST /recovery/confirm
     POST /{lots,trace}/{hold,release}
     POST /purchase-orders/:id/{email,open,close}
     POST /{lots/expiry,stock-exceptions/:id/resolve}

@@ -7,6 +7,7 @@ const CONSTANT_VALUES = {
   bookingId: undefined,
   quantities: undefined,
   serialItemId: undefined,
+  checkpointIds: undefined,
   consumedLines: undefined,
   cursor: undefined,
   expected: undefined,

@@ -10,6 +10,8 @@ export const EXCEPTION_STATUSES = ['open', 'resolved'];
 export const EXCEPTION_ACTIONS = {
   approval: ['approve', 'decline'],
   discard: ['post', 'review'],
+  // Work that a restore lost and that could not be posted again. A later retry resolves it too.
+  lostWork: ['post', 'review'],
   // A transfer's receipt that reached the server before its dispatch, which posts and resolves it.
   earlyReceipt: ['decline'],
   // Work that was done before its device learned of a hold, a cancellation or an edit.

@@ -91,6 +91,7 @@ export function getInvoiceDueDate({invoiceDate, paymentDays}) {
 }
 
 export const getOrderSourceKey = orderId => `salesOrder:${orderId}`;
+export const getReturnSourceKey = txnId => `return:${txnId}`;
 
 /** Returns the lines and amounts of the invoice for a priced `document` (see `calculateTotals`). */
 export function calculateInvoiceAmounts(document) {

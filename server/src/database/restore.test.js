@@ -1,38 +1,16 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {backUpDatabase} from '../../../dev/testing/backUpDatabase.js';
 import {createTestBackend} from '../../../dev/testing/testBackend.js';
 import TestDevice, {
   createNetworkError,
 } from '../../../dev/testing/TestDevice.js';
-import {insertRows} from './bulk.js';
-import {runInSnapshot, runInTransaction} from './connection.js';
 
 const backend = await createTestBackend();
 const {db, manager, fixtures} = backend;
 const serverUrl = await backend.app.listen({host: '127.0.0.1', port: 0});
 const receivingBin = await fixtures.getBin('RECEIVING');
 after(backend.close);
-
-/** Copies all rows except job leases, which running jobs write, and returns a function that restores them. */
-async function backUpDatabase() {
-  const rowsByTable = new Map();
-  await runInSnapshot(db, async trx => {
-    const [tables] = await trx.raw('SHOW TABLES');
-    for (const table of tables.flatMap(Object.values)) {
-      rowsByTable.set(table, await trx(table));
-    }
-  });
-  rowsByTable.delete('job_leases');
-  return () =>
-    runInTransaction(db, async trx => {
-      await trx.raw('SET foreign_key_checks = 0');
-      for (const [table, rows] of rowsByTable) {
-        await trx(table).delete();
-        await insertRows(trx, table, rows);
-      }
-      await trx.raw('SET foreign_key_checks = 1');
-    });
-}
 
 async function startDevice() {
   return (await new TestDevice(serverUrl).restartApp()).signIn(
@@ -46,7 +24,7 @@ test('a device that is ahead of a restored database reloads, also once the feed 
     await startDevice(),
     await startDevice(),
   ];
-  const restoreBackup = await backUpDatabase();
+  const restoreBackup = await backUpDatabase(db);
   await fixtures.addStock(item, receivingBin, 5);
   await firstDevice.runSync();
   await secondDevice.runSync();
@@ -78,7 +56,7 @@ test('work that is still on a device reaches a restored database once, even if i
     itemId: item.id,
     requestApproval: true,
   };
-  const restoreBackup = await backUpDatabase();
+  const restoreBackup = await backUpDatabase(db);
   const device = await startDevice();
   const listSyncStates = () =>
     device.services.store

@@ -10,9 +10,9 @@ import {
   updateUser,
 } from '../auth/authSlice.js';
 import {removeEntries, updateEntries} from '../queue/queueSlice.js';
-import {sendRequest} from '../requests.js';
 import {updateSyncStatus} from '../syncSlice.js';
 import {getEntryChanges} from './interpretResults.js';
+import {sendSyncRequest} from './resendLostWork.js';
 
 const USER_FIELDS = [
   'id',
@@ -31,14 +31,7 @@ async function downloadPages({dispatch, readClock}, session, request) {
   for (;;) {
     const sentAt = readClock();
     const page = await dispatch(
-      sendRequest(
-        {
-          method: 'POST',
-          url: '/sync',
-          data: {...request, cursor: download.cursor},
-        },
-        session,
-      ),
+      sendSyncRequest('/sync', {...request, cursor: download.cursor}, session),
     );
     // A server of the first protocol version states none, and ignores the app's.
     const protocolError = getProtocolError({
@@ -117,9 +110,12 @@ export function pullReplica() {
   return async (
     dispatch,
     getState,
-    {replica, platform, flushSlice, readClock},
+    {replica, platform, flushSlice, readClock, getPostedLog},
   ) => {
     const {auth: session, queue} = getState();
+    const entries = queue.entries.filter(
+      entry => entry.serverUrl === session.serverUrl,
+    );
     const isSameServer = replica
       .getSnapshot()
       .scope?.startsWith(`${session.serverUrl}|`);
@@ -128,8 +124,9 @@ export function pullReplica() {
         cursor: isSameServer ? replica.getCursor() : undefined,
         deviceId: getState().sync.deviceId,
         deviceName: platform.deviceName,
-        transactionIds: queue.entries
-          .filter(entry => entry.serverUrl === session.serverUrl)
+        transactionIds: entries.map(entry => entry.transaction.id),
+        unacknowledgedIds: entries
+          .filter(entry => entry.syncState !== 'synced')
           .map(entry => entry.transaction.id),
       });
     // The commit replaces the ids that keep entries of an outdated stored queue out of the overlay.
@@ -177,5 +174,6 @@ export function pullReplica() {
         loadedRecordCount: 0,
       }),
     );
+    await getPostedLog(session.serverUrl).removeExpired(position.time);
   };
 }

@@ -22,6 +22,7 @@ import {updateEntries} from '../queue/queueSlice.js';
 import {sendRequest} from '../requests.js';
 import {updateSyncStatus} from '../syncSlice.js';
 import {interpretResults} from './interpretResults.js';
+import {sendSyncRequest} from './resendLostWork.js';
 
 // Below the 1 MB default body limit of common proxies.
 const MAX_BATCH_BYTES = 900_000;
@@ -92,8 +93,9 @@ function sendBatch(serverUrl, batch) {
     const transactions = batch.map(entry => entry.transaction);
     try {
       const {results} = await dispatch(
-        sendRequest(
-          {method: 'POST', url: '/stock-txns/batch', data: {transactions}},
+        sendSyncRequest(
+          '/stock-txns/batch',
+          {transactions},
           findAuthorSession(getState(), batch[0]),
         ),
       );

@@ -1,4 +1,5 @@
-import {noop} from 'es-toolkit';
+import {mapValues, noop} from 'es-toolkit';
+import {createPostedLogs} from '../../services/storage/postedLog.js';
 import {createSyncEngine} from '../sync/syncEngine.js';
 import {markDisposable} from './sharedSlices.js';
 
@@ -21,6 +22,8 @@ export function startLeasedSync(services, signal) {
   const leasedServices = {
     ...services,
     flushSlice: guardCall(services.flushSlice),
+    // Another tab may have written the logs since this one's last lease.
+    getPostedLog: createPostedLogs(mapValues(platform.storage, guardCall)),
     replica: {
       ...replica,
       commitSegments: guardReplicaWrite(replica.commitSegments),

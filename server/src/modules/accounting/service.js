@@ -13,6 +13,7 @@ import {runInSnapshot} from '../../database/connection.js';
 import {lockCounter} from '../../database/counters.js';
 import {createRecord} from '../../records/saveRecords.js';
 import {getCompany} from '../company/repository.js';
+import {assertInvoicingActive} from '../invoices/pauses.js';
 import {findEscapedNames} from './partners.js';
 import {accountingExportRepository} from './repository.js';
 import {DOCUMENT_SOURCES, DOCUMENTS_PER_QUERY} from './sources.js';
@@ -74,6 +75,7 @@ export async function recordExport(
       return {record: existingRecord, isNew: false};
     }
 
+    await assertInvoicingActive(trx);
     const {headers, markExported} =
       format || through
         ? await source.listPending(trx, through ?? MAX_DATE)

@@ -27,7 +27,7 @@ export async function recordDeviceSync(db, {id, ...fields}) {
 }
 
 /** Selects the signed-in devices of the warehouse and of managers, or without `warehouseId` all of them. */
-function selectDevices(db, {warehouseId, unsyncedSince, search}) {
+export function selectDevices(db, {warehouseId, unsyncedSince, search}) {
   const query = db('devices')
     .join('users', 'users.id', 'userId')
     .whereIn('tokenHash', db('auth_tokens').select('tokenHash'))

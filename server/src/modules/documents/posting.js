@@ -5,6 +5,8 @@ export default {
     queueShipmentEmails(
       trx,
       postings
+        // The e-mail of a shipment that a restore lost was queued at its first posting.
+        .filter(posting => !posting.original)
         .map(posting => posting.storedTransaction)
         .filter(({type}) => type === 'shipment')
         .map(({refId}) => state.get('salesOrders', refId)),

@@ -1,4 +1,5 @@
 import {
+  codeField,
   createRecordSchema,
   idField,
   makeOptional,
@@ -21,6 +22,7 @@ import {
   idParamsSchema,
   registerRecordRoutes,
 } from '../../records/recordRoutes.js';
+import {retryLostWork} from './lostWork.js';
 import {exceptionRepository, whereListedFor} from './repository.js';
 import {presentExceptions, resolveException} from './service.js';
 
@@ -64,7 +66,13 @@ export default function registerExceptionRoutes(app) {
     schema: {
       summary: 'Resolve an exception with one of its actions',
       params: idParamsSchema,
-      body: z.object({action: actionField, reason: makeOptional(noteField)}),
+      body: z.object({
+        action: actionField,
+        reason: makeOptional(noteField),
+        orderNumber: makeOptional(codeField).describe(
+          'For `lostWork`, the order that replaces one that the backup lacks.',
+        ),
+      }),
       response: {
         200: z.looseObject({
           id: idField,
@@ -80,6 +88,9 @@ export default function registerExceptionRoutes(app) {
       const [exception] = await presentExceptions(app.db, user, [
         await exceptionRepository.getById(app.db, id),
       ]);
+      if (exception.kind === 'lostWork' && body.action === 'post') {
+        await retryLostWork(app);
+      }
       return exception;
     },
   });

@@ -18,6 +18,7 @@ import {
   presentTransaction,
 } from '../ledger/queries/transactions.js';
 import {setExpiryDate} from '../lots/service.js';
+import {dismissLostWork, postLostWork} from './lostWork.js';
 import {exceptionRepository, resolveExceptions} from './repository.js';
 
 /** The id under which a discarded transaction is posted. It is derived, so that it posts once. */
@@ -58,6 +59,10 @@ const ACTIONS = {
   review: noop,
 };
 
+const ACTIONS_BY_KIND = {
+  lostWork: {post: postLostWork, review: dismissLostWork},
+};
+
 /** Applies `body.action` to the exception `id`. Repeating the action that resolved it changes nothing. */
 export async function resolveException(trx, user, id, body) {
   const {action} = body;
@@ -79,7 +84,12 @@ export async function resolveException(trx, user, id, body) {
     throw createError('MANAGER_ONLY');
   }
   if (checkOpen(exception)) {
-    await ACTIONS[action](trx, user, exception, body);
+    await (ACTIONS_BY_KIND[exception.kind] ?? ACTIONS)[action](
+      trx,
+      user,
+      exception,
+      body,
+    );
     // The exception is locked last, as a posting locks it, and may have been resolved meanwhile.
     checkOpen(await exceptionRepository.getById(trx, id, {lock: true}));
     await resolveExceptions(trx, user, {id}, action);
@@ -95,10 +105,11 @@ export async function presentExceptions(db, user, exceptions) {
   const numbersById = await findOrderNumbers(db, exceptions);
   return exceptions.map(exception => {
     const {kind, txnId, refId, details, resolution} = exception;
-    const storedTransaction =
-      kind === 'discard'
-        ? {payload: details, warehouseId: exception.warehouseId}
-        : transactionsById[txnId];
+    const payload = {discard: details, lostWork: details.transaction}[kind];
+    const postedTxnId = kind === 'discard' ? getRepostId(txnId) : txnId;
+    const storedTransaction = payload
+      ? {payload, warehouseId: exception.warehouseId}
+      : transactionsById[txnId];
     return {
       ...exception,
       details: omit(details, ['transaction', 'lines', 'balanceIds']),
@@ -109,7 +120,7 @@ export async function presentExceptions(db, user, exceptions) {
       transaction: storedTransaction
         ? omit(presentTransaction(storedTransaction), ['transaction'])
         : null,
-      postedTxnId: resolution === 'post' ? getRepostId(txnId) : null,
+      postedTxnId: resolution === 'post' ? postedTxnId : null,
     };
   });
 }

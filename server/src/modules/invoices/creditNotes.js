@@ -6,13 +6,17 @@ import {
   buildCreditNote,
   matchReturnedLines,
 } from '@aisleworks/domain/features/invoices/creditNotes.js';
-import {getOrderSourceKey} from '@aisleworks/domain/features/invoices/invoices.js';
+import {
+  getOrderSourceKey,
+  getReturnSourceKey,
+} from '@aisleworks/domain/features/invoices/invoices.js';
 import {isEqual, keyBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
+import {assertInvoicingActive} from './pauses.js';
 import {findCreditNotesByInvoiceId, invoiceRepository} from './repository.js';
 import {lockInvoicedItems, storeInvoices} from './storeInvoices.js';
 
-/** Issues the credit notes of customer `returns`, `[{transaction, user}]`, which are posted in `trx`. */
+/** Issues the credit notes of customer `returns`, `[{transaction, user, originalNumber}]`, which are posted. */
 export async function creditReturns(trx, returns) {
   const invoices = await invoiceRepository.findByColumn(
     trx,
@@ -23,7 +27,7 @@ export async function creditReturns(trx, returns) {
   const invoicesByOrderId = keyBy(invoices, invoice => invoice.sourceId);
   const notesByInvoiceId = await findCreditNotesByInvoiceId(trx, invoices);
   const newNotes = [];
-  for (const {transaction, user} of returns) {
+  for (const {transaction, user, originalNumber} of returns) {
     const {id, refId, entries, occurredAt, payload} = transaction;
     const storedInvoice = invoicesByOrderId[refId];
     const notes = (notesByInvoiceId[storedInvoice.id] ??= []);
@@ -35,7 +39,13 @@ export async function creditReturns(trx, returns) {
         reason: payload.reason,
       });
       notes.push(note);
-      newNotes.push({...note, sourceKey: `return:${id}`, occurredAt, user});
+      newNotes.push({
+        ...note,
+        number: originalNumber,
+        sourceKey: getReturnSourceKey(id),
+        occurredAt,
+        user,
+      });
     }
   }
   await storeInvoices(trx, 'creditNote', newNotes);
@@ -77,6 +87,7 @@ export async function creditInvoice(
     });
   }
   await lockInvoicedItems(trx, storedInvoice.lines);
+  await assertInvoicingActive(trx);
   await trx(invoiceRepository.table)
     .where({id: invoiceId})
     .forUpdate()

@@ -1,29 +1,36 @@
-import {creditReturns} from './creditNotes.js';
-import {invoiceShippedOrders} from './service.js';
+import {insertRows} from '../../database/bulk.js';
+import {isPauseOpen, listPauses} from './pauses.js';
+import {issuePostedDocuments} from './postedDocuments.js';
 
-function listSalesPostings(postings, type) {
-  return postings
-    .filter(
-      ({storedTransaction: transaction}) =>
-        transaction.type === type &&
-        transaction.refType === 'salesOrder' &&
-        transaction.status === 'posted',
-    )
-    .map(({storedTransaction, revisions}) => ({
-      transaction: storedTransaction,
-      user: revisions[0].user,
-    }));
-}
+const isInvoiced = ({type, refType, status}) =>
+  ['shipment', 'return'].includes(type) &&
+  refType === 'salesOrder' &&
+  status === 'posted';
 
 export default {
   async writeRecords(trx, {state, postings}) {
-    await invoiceShippedOrders(
-      trx,
-      listSalesPostings(postings, 'shipment').map(({transaction, user}) => ({
+    const sources = postings
+      .filter(posting => isInvoiced(posting.storedTransaction))
+      .map(({storedTransaction: transaction, revisions, original}) => ({
+        transaction,
         order: state.get('salesOrders', transaction.refId),
-        user,
-      })),
-    );
-    await creditReturns(trx, listSalesPostings(postings, 'return'));
+        user: revisions[0].user,
+        originalNumber: original?.documentNumber,
+      }));
+    if (sources.length === 0) {
+      return;
+    }
+    if ((await listPauses(trx)).some(isPauseOpen)) {
+      await insertRows(
+        trx,
+        'deferred_invoices',
+        sources.map(({transaction, originalNumber}) => ({
+          txnId: transaction.id,
+          originalNumber,
+        })),
+      );
+    } else {
+      await issuePostedDocuments(trx, sources);
+    }
   },
 };

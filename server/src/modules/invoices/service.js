@@ -11,6 +11,7 @@ import {loadReferences} from '../../records/references.js';
 import {getCompany} from '../company/repository.js';
 import {customerRepository} from '../partners/repository.js';
 import {taxCodeRepository} from '../pricing/repository.js';
+import {assertInvoicingActive, hasReissuedNumber} from './pauses.js';
 import {invoiceRepository} from './repository.js';
 import {
   lockInvoicedItems,
@@ -69,6 +70,8 @@ function assertDraft({sourceKey, lines}) {
  *   `periodStart`, `periodEnd`; `occurredOn`, a date, by default today; `customerReference`, `shipTo`, `note`,
  *   `discountPct`, `freightAmount` and `paymentDays`.
  *
+ * It throws INVOICING_PAUSED after a restore, until a manager has confirmed the last numbers.
+ *
  * @returns the invoice of each draft, in order. `isNew` is false for one that existed.
  */
 export async function issueInvoices(trx, user, drafts) {
@@ -84,6 +87,7 @@ export async function issueInvoices(trx, user, drafts) {
     trx,
     drafts.flatMap(draft => draft.lines),
   );
+  await assertInvoicingActive(trx);
   await lockInvoiceSeries(trx, 'invoice');
   const existingInvoices = await invoiceRepository.findByColumn(
     trx,
@@ -124,7 +128,7 @@ export async function issueInvoices(trx, user, drafts) {
   return drafts.map(draft => invoicesByKey.get(draft.sourceKey));
 }
 
-/** Issues the invoices of `shipments`, `[{order, user}]`, whose locked orders become shipped in `trx`. */
+/** Issues the invoices of `shipments`, `[{order, user, originalNumber}]`, whose orders are shipped. */
 export async function invoiceShippedOrders(trx, shipments) {
   if (shipments.length === 0) {
     return;
@@ -136,17 +140,22 @@ export async function invoiceShippedOrders(trx, shipments) {
     trx,
     orders.flatMap(order => order.lines),
   );
+  const pauses = await assertInvoicingActive(trx);
   await storeInvoices(
     trx,
     'invoice',
-    shipments.map(({order, user}) => ({
+    shipments.map(({order, user, originalNumber}) => ({
       ...buildOrderInvoice(
         {
           ...order,
           lines: order.lines.map(line => describeLine(line, itemsById)),
         },
-        company,
+        {
+          hasInvoiceSeries:
+            company.hasInvoiceSeries || hasReissuedNumber(pauses, order),
+        },
       ),
+      ...(originalNumber && {number: originalNumber}),
       ...copyCustomer(getCustomer(order)),
       user,
     })),

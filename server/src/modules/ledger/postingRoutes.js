@@ -1,11 +1,14 @@
 import {DomainError} from '@aisleworks/domain/common/errors.js';
 import {MAX_BATCH_SIZE} from '@aisleworks/domain/common/limits.js';
+import {checkpointIdsField} from '@aisleworks/domain/features/recovery/recovery.js';
 import {
   normalizeLines,
   parseSubmittedTransaction,
   stockTransactionSchema,
 } from '@aisleworks/domain/transactions.js';
 import {z} from 'zod';
+import {assertCheckpoint} from './acknowledgements/checkpoints.js';
+import {issueAcknowledgements} from './acknowledgements/issueAcknowledgements.js';
 import {createPostingQueue} from './posting/postingQueue.js';
 import {createFailure} from './posting/postStockTransactions.js';
 import {presentTransaction} from './queries/transactions.js';
@@ -82,17 +85,27 @@ export function registerPostingRoutes(app) {
             MAX_BATCH_SIZE,
             `Send at most ${MAX_BATCH_SIZE} transactions per batch.`,
           ),
+        checkpointIds: checkpointIdsField,
       }),
       response: {200: z.object({results: z.array(resultSchema)})},
     },
     async handler({user, body}) {
+      await assertCheckpoint(app.db, body.checkpointIds);
       const requests = body.transactions.map(parseRequest);
       const results = await postBatch({user, requests});
+      const acknowledgements =
+        body.checkpointIds &&
+        (await issueAcknowledgements(
+          app.db,
+          user,
+          results.flatMap(result => result.storedTransaction ?? []),
+        ));
       return {
-        results: results.map(({status, error}, index) => ({
+        results: results.map(({status, error, storedTransaction}, index) => ({
           id: requests[index].transaction.id ?? null,
           status,
           ...error?.toJSON(),
+          acknowledgement: acknowledgements?.get(storedTransaction?.id),
         })),
       };
     },

@@ -24,6 +24,7 @@ export const resultSchema = z.object({
   error: z.string().optional(),
   code: z.string().optional(),
   details: z.looseObject({}).optional(),
+  acknowledgement: z.string().optional(),
 });
 
 export const ledgerEntrySchema = z.looseObject({

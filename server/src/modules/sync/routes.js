@@ -5,10 +5,14 @@ import {
 } from '@aisleworks/domain/common/fields.js';
 import {MAX_QUEUE_LENGTH} from '@aisleworks/domain/common/limits.js';
 import {resolveWarehouseId, ROLES} from '@aisleworks/domain/common/roles.js';
+import {checkpointIdsField} from '@aisleworks/domain/features/recovery/recovery.js';
+import {intersection} from 'es-toolkit';
 import {z} from 'zod';
 import {pageQuerySchema} from '../../records/paging.js';
 import {hashSecret} from '../auth/tokens.js';
 import {recordDeviceSync} from '../devices/repository.js';
+import {assertCheckpoint} from '../ledger/acknowledgements/checkpoints.js';
+import {acknowledgeDeviceTransactions} from '../ledger/acknowledgements/issueAcknowledgements.js';
 import {resultSchema} from '../ledger/schemas.js';
 import {readSyncPage} from './service.js';
 
@@ -60,17 +64,27 @@ export default function registerSyncRoutes(app) {
         'Read a replica page and the outcome of queued transactions from one snapshot',
       body: syncQuerySchema.extend({
         transactionIds: z.array(idField).max(MAX_QUEUE_LENGTH).default([]),
+        unacknowledgedIds: z
+          .array(idField)
+          .max(MAX_QUEUE_LENGTH)
+          .default([])
+          .describe(
+            'Those of `transactionIds` whose results need an `acknowledgement`.',
+          ),
+        checkpointIds: checkpointIdsField,
         deviceId: idField.optional(),
         deviceName: nameField.optional(),
       }),
       response: {200: syncPageSchema},
     },
     async handler({user, token, body}) {
+      await assertCheckpoint(db, body.checkpointIds);
       const page = await readPage(user, body);
+      const postedIds = page.results
+        .filter(({status}) => status === 200)
+        .map(({id}) => id);
       if (body.deviceName && !page.hasMore) {
-        const unsentCount =
-          body.transactionIds.length -
-          page.results.filter(({status}) => status === 200).length;
+        const unsentCount = body.transactionIds.length - postedIds.length;
         await recordDeviceSync(db, {
           id: body.deviceId,
           name: body.deviceName,
@@ -80,7 +94,19 @@ export default function registerSyncRoutes(app) {
           unsentCount,
         });
       }
-      return page;
+      const acknowledgements = await acknowledgeDeviceTransactions(
+        db,
+        user,
+        body.deviceId,
+        intersection(postedIds, body.unacknowledgedIds),
+      );
+      return {
+        ...page,
+        results: page.results.map(result => ({
+          ...result,
+          acknowledgement: acknowledgements.get(result.id),
+        })),
+      };
     },
   });
 }

@@ -20,19 +20,25 @@ function listLinks({
   details,
   transaction,
 }) {
-  // Among discards, only a count's lines have a `binId`.
-  const binId =
-    kind === 'discard' ? transaction?.lines?.[0]?.binId : details.binId;
+  // Among unposted actions, only a count's lines have a `binId`.
+  const binId = ['discard', 'lostWork'].includes(kind)
+    ? transaction?.lines?.[0]?.binId
+    : details.binId;
   return binId
     ? [['count', 'Count', {binId}]]
     : compact([
         lotOrSerial && ['trace', 'Trace', {itemId, lotOrSerial}],
-        ['lateWork', 'discard'].includes(kind) &&
+        ['lateWork', 'discard', 'lostWork'].includes(kind) &&
+          !details.isOrderMissing &&
           refNumber && ['order', upperFirst(refType), {id: refId}],
       ]);
 }
 
-export default function ExceptionActions({exception, onDecline}) {
+export default function ExceptionActions({
+  exception,
+  onDecline,
+  onReplaceOrder,
+}) {
   const {t} = useTranslation('exceptions');
   const navigation = useNavigation();
   const buildRoute = useRouteBuilder();
@@ -45,7 +51,10 @@ export default function ExceptionActions({exception, onDecline}) {
       }),
     },
     post: {
-      question: {title: t('postTitle'), message: t('postMessage')},
+      question: {
+        title: t('postTitle', {context: kind}),
+        message: t('postMessage'),
+      },
       successMessage: t('postedToast'),
     },
   };
@@ -56,6 +65,16 @@ export default function ExceptionActions({exception, onDecline}) {
       variant: action === actions[0] ? 'primary' : 'outline',
       label: t(`actions.${action}`, {context: kind}),
     };
+    if (action === 'post' && exception.details.isOrderMissing) {
+      return (
+        <AppButton
+          key={action}
+          {...props}
+          label={t('replacement.open')}
+          onPress={() => onReplaceOrder(exception)}
+        />
+      );
+    }
     return action === 'decline' ? (
       <AppButton key={action} {...props} onPress={() => onDecline(exception)} />
     ) : (

@@ -23,6 +23,7 @@ import VarianceLines from './VarianceLines.jsx';
 const KIND_ICONS = {
   approval: 'progress-clock',
   discard: 'delete-alert-outline',
+  lostWork: 'backup-restore',
   lateWork: 'clock-alert-outline',
   recount: 'clipboard-list-outline',
   shortPick: 'cart-remove',
@@ -49,7 +50,7 @@ function ApprovalLines({exception: {transaction, refNumber}}) {
   );
 }
 
-export default function ExceptionCard({exception, onDecline}) {
+export default function ExceptionCard({exception, ...actionProps}) {
   const {t} = useTranslation('exceptions');
   const {state} = useWarehouse();
   const {kind, details, transaction, itemId, lotOrSerial, userName} = exception;
@@ -60,7 +61,8 @@ export default function ExceptionCard({exception, onDecline}) {
   const {title, detail} = describeSubject(state, exception, lines);
   const message = t(`messages.${kind}`, {
     ...pick(details, ['binCode', 'otherCode', 'orderNumber']),
-    context: transaction?.type,
+    context: details.isOrderMissing ? 'missingOrder' : transaction?.type,
+    number: exception.refNumber,
     lotOrSerial,
     error: (details.error ?? t('messages.neverSent'))
       .trim()
@@ -87,9 +89,7 @@ export default function ExceptionCard({exception, onDecline}) {
         )
       }
       actions={
-        isOpen && (
-          <ExceptionActions exception={exception} onDecline={onDecline} />
-        )
+        isOpen && <ExceptionActions exception={exception} {...actionProps} />
       }>
       {(isOpen || kind !== 'approval') && (
         <Notice tone={isOpen ? 'warning' : 'neutral'} message={message} />
@@ -113,6 +113,18 @@ export default function ExceptionCard({exception, onDecline}) {
             formatTimestamp(transaction.occurredAt ?? transaction.createdAt),
         )}
       />
+      {kind === 'lostWork' && (
+        <>
+          <KeyValueRow
+            label={t('shippedWith')}
+            value={joinDetails(transaction.carrier, transaction.trackingNo)}
+          />
+          <KeyValueRow
+            label={t('documentNumber', {context: transaction.type})}
+            value={details.documentNumber}
+          />
+        </>
+      )}
       {kind === 'discard' && (
         <KeyValueRow
           label={t('discardedBy')}

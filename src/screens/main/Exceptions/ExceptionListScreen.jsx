@@ -8,6 +8,7 @@ import {sendWrite} from '../../../redux/api.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 import {buildResolveRequest} from './ExceptionActions.jsx';
 import ExceptionCard from './ExceptionCard.jsx';
+import ReplacementOrderDialog from './ReplacementOrderDialog.jsx';
 
 export const EXCEPTIONS_ICON = 'account-alert-outline';
 
@@ -45,8 +46,9 @@ function DeclineDialog({exception, onClose}) {
 
 export default function ExceptionListScreen() {
   const {t} = useTranslation('exceptions');
-  // The dialog is outside the list, whose cards remount when a tablet is rotated.
+  // The dialogs are outside the list, whose cards remount when a tablet is rotated.
   const [declineTarget, setDeclineTarget] = useState(null);
+  const [replacementTarget, setReplacementTarget] = useState(null);
   return (
     <>
       <RecordListScreen
@@ -64,7 +66,11 @@ export default function ExceptionListScreen() {
           },
         ]}
         renderRecord={exception => (
-          <ExceptionCard exception={exception} onDecline={setDeclineTarget} />
+          <ExceptionCard
+            exception={exception}
+            onDecline={setDeclineTarget}
+            onReplaceOrder={setReplacementTarget}
+          />
         )}
         empty={{
           icon: EXCEPTIONS_ICON,
@@ -72,6 +78,12 @@ export default function ExceptionListScreen() {
           message: t('emptyHint'),
         }}
       />
+      {replacementTarget && (
+        <ReplacementOrderDialog
+          exception={replacementTarget}
+          onClose={() => setReplacementTarget(null)}
+        />
+      )}
       {declineTarget && (
         <DeclineDialog
           exception={declineTarget}

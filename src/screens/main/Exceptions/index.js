@@ -1,11 +1,15 @@
 import ExceptionCountCard from './ExceptionCountCard.jsx';
 import ExceptionListScreen, {EXCEPTIONS_ICON} from './ExceptionListScreen.jsx';
+import RestoreNotice from './RestoreNotice.jsx';
 
 const permission = 'viewSupervision';
 
 export default {
   screens: [{name: 'Exceptions', component: ExceptionListScreen, permission}],
-  homeNotices: [{component: ExceptionCountCard, permission: 'supervise'}],
+  homeNotices: [
+    {component: RestoreNotice, permission: 'manage'},
+    {component: ExceptionCountCard, permission: 'supervise'},
+  ],
   menuEntries: [
     {
       section: 'top',

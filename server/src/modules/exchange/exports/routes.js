@@ -17,6 +17,7 @@ import {
   generateAccountingRows,
 } from '../../accounting/sources.js';
 import {getCompany} from '../../company/repository.js';
+import {assertInvoicingActive} from '../../invoices/pauses.js';
 import {
   generateValuationRows,
   VALUATION_COLUMNS,
@@ -95,11 +96,13 @@ function selectFile(files, part) {
 
 function registerAccountingRoutes(app, name, format) {
   const source = DOCUMENT_SOURCES[format.family];
-  const listFiles = async (scope, dateRange) =>
-    splitIntoFiles(
+  const listFiles = async (scope, dateRange) => {
+    await assertInvoicingActive(app.db);
+    return splitIntoFiles(
       await source.listDateRange(app.db, scope, dateRange),
       format,
     );
+  };
 
   app.get(
     `/exports/${name}/files`,

@@ -54,7 +54,7 @@ export function getStoredResult(storedTransaction) {
 function buildStoredTransaction(
   transaction,
   {entries, occurredAt, needsApproval},
-  {user, now},
+  {user, now, postings},
 ) {
   const {
     id,
@@ -77,6 +77,7 @@ function buildStoredTransaction(
     createdAt: new Date(createdAt ?? now).toISOString(),
     occurredAt,
     postedAt: now,
+    postingIndex: postings.length,
   };
 }
 
@@ -136,7 +137,11 @@ async function findKnownRefusal(
 }
 
 /** Adds a posting to `postings`, and to the `state` that the following transactions read. */
-function addPosting({state, postings, user}, storedTransaction, changes = []) {
+function addPosting(
+  {state, postings, user, original},
+  storedTransaction,
+  changes = [],
+) {
   const revisions = changes.map(({collection, id, record}) => ({
     collection,
     id,
@@ -144,7 +149,7 @@ function addPosting({state, postings, user}, storedTransaction, changes = []) {
     after: record,
     user,
   }));
-  postings.push({storedTransaction, revisions});
+  postings.push({storedTransaction, revisions, original});
   state.applyChanges(changes);
   state.put('stockTxns', storedTransaction);
   const {id: txnId, type, postedAt, entries} = storedTransaction;
@@ -162,6 +167,22 @@ function addPosting({state, postings, user}, storedTransaction, changes = []) {
   );
 }
 
+/** Evaluates work that a restore lost at the time of its first posting. What was waived then is not refused now. */
+function evaluateReplay(state, transaction, context) {
+  const evaluate = isApproved =>
+    evaluateStockTransaction(state, transaction, {
+      ...context,
+      now: context.original.postedAt,
+      isApproved,
+    });
+  // Without approval, work that crosses a restored hold or cancellation is reported as late work.
+  const evaluation = evaluate(context.isApproved);
+  return {
+    ...(evaluation.error ? evaluate(true) : evaluation),
+    waivedRefusals: [],
+  };
+}
+
 async function evaluateRequest(trx, transaction, context) {
   const {state, refusals, serverErrors} = context;
   const existingTransaction = state.get('stockTxns', transaction.id);
@@ -177,7 +198,9 @@ async function evaluateRequest(trx, transaction, context) {
   if (serverErrors.isBlocked(transaction)) {
     return createFailure(createStockError('DEPENDENCY_NOT_POSTED'));
   }
-  const evaluation = evaluateStockTransaction(state, transaction, context);
+  const evaluation = context.original
+    ? evaluateReplay(state, transaction, context)
+    : evaluateStockTransaction(state, transaction, context);
   const error =
     evaluation.error ??
     (await findKnownRefusal(
@@ -211,6 +234,7 @@ async function evaluateRequest(trx, transaction, context) {
  * The only writer of the ledger and balances. `batches` is `[{user, requests}]`, and a request is
  * `{transaction}`, parsed by `parseStockTransaction`. A request that already has a `result` is not
  * evaluated. One that fails after an unposted request on the same order or stock gets a 424.
+ * A batch that replays lost work has `original`, the claims of its acknowledgement.
  *
  * @returns per batch, one `{status, storedTransaction}` or `{status, error}` per request.
  */
@@ -227,7 +251,7 @@ export async function postStockTransactions(trx, batches) {
   const now = new Date().toISOString();
   const postings = [];
   const results = [];
-  for (const {user, requests, isApproved} of batches) {
+  for (const {user, requests, isApproved, original} of batches) {
     const refusals = createDependencyTracker(state);
     const serverErrors = createDependencyTracker(state);
     const context = {
@@ -238,6 +262,7 @@ export async function postStockTransactions(trx, batches) {
       user,
       now,
       isApproved,
+      original,
       hasHistory: true,
       isQueued: true,
     };

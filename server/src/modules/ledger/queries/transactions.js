@@ -26,6 +26,8 @@ export const TRANSACTION_TABLE = {
     'createdAt',
     'occurredAt',
     'postedAt',
+    // Its position among the transactions of one commit, which share `postedAt`.
+    'postingIndex',
     'decidedById',
     'declineReason',
     'reversedById',
@@ -48,7 +50,12 @@ export const ENTRY_TABLE = {
 };
 
 /** Returns a stored transaction as the API shows it: the submitted fields plus the server's. */
-export function presentTransaction({payload, entries, ...storedTransaction}) {
+export function presentTransaction({
+  payload,
+  entries,
+  postingIndex,
+  ...storedTransaction
+}) {
   return {...payload, ...storedTransaction};
 }
 

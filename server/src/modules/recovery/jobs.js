@@ -1,0 +1,7 @@
+import {settleLostWork} from './resending.js';
+
+export default {
+  name: 'settleLostWork',
+  intervalMs: 15_000,
+  run: app => settleLostWork(app),
+};
