@@ -135,9 +135,13 @@ function ReportScreen({report, navigation, route}) {
  *   `chartView`, and `pageAmounts`, `{field: labelKey}`, for amounts that a page has beside its rows.
  */
 export default function createReportScreen(report) {
+  // React Navigation warns about a function that is named `component`.
+  const BoundReportScreen = props => (
+    <ReportScreen report={report} {...props} />
+  );
   return {
     name: report.screen,
-    component: props => <ReportScreen report={report} {...props} />,
+    component: BoundReportScreen,
     parentScreen: 'Reports',
     permission: report.permission,
   };
