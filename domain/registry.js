@@ -22,6 +22,7 @@ import sales from './features/sales/index.js';
 import subscriptions from './features/subscriptions/index.js';
 import transfers from './features/transfers/index.js';
 import warehouses from './features/warehouses/index.js';
+import warranties from './features/warranties/index.js';
 
 /** The features that declare `records` (common/defineRecord.js) or transaction `handlers`. */
 export const FEATURES = [
@@ -42,6 +43,7 @@ export const FEATURES = [
   transfers,
   planning,
   returns,
+  warranties,
   rentals,
   subscriptions,
   invoices,

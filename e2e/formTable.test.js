@@ -32,6 +32,7 @@ import {listRecoveryForms} from './support/forms/recoveryForms.js';
 import {listRentalForms} from './support/forms/rentalForms.js';
 import {listTableDialogs} from './support/forms/tableDialogs.js';
 import {listTransferForms} from './support/forms/transferForms.js';
+import {listWarrantyForms} from './support/forms/warrantyForms.js';
 import {startSuite} from './support/startSuite.js';
 
 const SOURCE_URL = new URL('../src/', import.meta.url);
@@ -91,6 +92,7 @@ const FORMS = [
   listBadgeForms,
   listBatchForms,
   listTransferForms,
+  listWarrantyForms,
   listActionForms,
   listConfirmations,
   listDeviceForms,

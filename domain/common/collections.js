@@ -66,6 +66,10 @@ export const COLLECTION_INDEXES = {
         lotOrSerial ? foldCase(lotOrSerial) : [],
       ),
   },
+  warrantyClaims: {
+    number: getNumberKey,
+    foldedSerial: claim => foldCase(claim.serial),
+  },
   pickBatches: {
     number: getNumberKey,
     orderId: batch => batch.pendingOrders.map(({orderId}) => orderId),

@@ -19,6 +19,7 @@ export const ORDER_KINDS = {
   salesOrder: defineOrderKind('salesOrder', 'sales order', 'SO'),
   workOrder: defineOrderKind('workOrder', 'work order', 'WO'),
   transferOrder: defineOrderKind('transferOrder', 'transfer order', 'TO'),
+  warrantyClaim: defineOrderKind('warrantyClaim', 'warranty claim', 'WC'),
 };
 
 export const ORDER_COLLECTIONS = mapValues(

@@ -32,6 +32,7 @@ const PERMISSION_ROLES = {
   produce: ['production'],
   sell: ['sales'],
   rent: ['rental'],
+  handleClaims: ['sales', 'rental'],
   editCustomers: ['sales', 'rental'],
   purchase: ['buyer'],
   supervise: ['supervisor'],

@@ -23,6 +23,10 @@ export const createStockError = defineErrors({
     409,
     'Serial {{lotOrSerial}} is on its way between warehouses. Receive it under Transfers.',
   ],
+  CUSTOMER_PROPERTY: [
+    409,
+    'Serial {{lotOrSerial}} is a customer’s unit, in on claim {{number}}. It is not stock.',
+  ],
   SERIAL_IN_STOCK: [
     409,
     'Serial {{lotOrSerial}} is already in stock, in {{binCode}}.',

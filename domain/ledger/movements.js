@@ -24,6 +24,7 @@ import {
 } from './observations.js';
 import {keepsPallet} from './pallets.js';
 import {
+  assertNotCustomerProperty,
   assertSerialNotInStock,
   assertTracking,
   registerLot,
@@ -287,6 +288,7 @@ export function postMovement(posting, movement) {
     changeBalance(posting, fromKey, -qty);
   } else if (addsStock && item.tracking === 'serial') {
     assertSerialNotInStock(state, item, lotOrSerial, posting.warehouse.id);
+    assertNotCustomerProperty(state, movement);
   }
   if (addsStock) {
     changeBalance(posting, toKey, qty);

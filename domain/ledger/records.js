@@ -25,6 +25,8 @@ export const ENTRY_CATEGORIES = [
   'revaluation',
   'sale',
   'customerReturn',
+  'warranty',
+  'paidRepair',
   'consumption',
   'production',
   'count',

@@ -51,6 +51,27 @@ export function findSerialBalance(state, {itemId, lotOrSerial}) {
     .find(balance => balance.itemId === itemId);
 }
 
+export function listSerialClaims(state, {itemId, lotOrSerial}) {
+  return state
+    .find('warrantyClaims', 'foldedSerial', foldCase(lotOrSerial ?? ''))
+    .filter(claim => claim.itemId === itemId);
+}
+
+/** Returns the warranty claim on which a customer's serial has been taken in, if any. */
+export function findOpenClaim(state, stock) {
+  return listSerialClaims(state, stock).find(({status}) => status === 'open');
+}
+
+export function assertNotCustomerProperty(state, {itemId, lotOrSerial}) {
+  const claim = findOpenClaim(state, {itemId, lotOrSerial});
+  if (claim) {
+    throw createStockError('CUSTOMER_PROPERTY', {
+      lotOrSerial,
+      number: claim.number,
+    });
+  }
+}
+
 export function assertSerialNotInStock(state, item, lotOrSerial, warehouseId) {
   const balance = findSerialBalance(state, {itemId: item.id, lotOrSerial});
   if (balance) {

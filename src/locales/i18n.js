@@ -39,6 +39,7 @@ import sales from './en/sales.json';
 import scan from './en/scan.json';
 import search from './en/search.json';
 import transfers from './en/transfers.json';
+import warranties from './en/warranties.json';
 
 const i18n = createInstance();
 
@@ -92,6 +93,7 @@ i18n.use(initReactI18next).init({
       scan,
       search,
       transfers,
+      warranties,
     },
   },
 });

@@ -37,6 +37,7 @@ import sharedDevices from '../screens/main/SharedDevices/index.js';
 import stock from '../screens/main/Stock/index.js';
 import transfers from '../screens/main/Transfers/index.js';
 import warehouses from '../screens/main/Warehouses/index.js';
+import warranties from '../screens/main/Warranties/index.js';
 
 /**
  * The feature modules, in the order of their tiles. A module is an object of lists, and each list
@@ -71,6 +72,7 @@ import warehouses from '../screens/main/Warehouses/index.js';
  *   `invoiceTables` (`customerId` or `sourceId`),
  *   `deviceChecks` (`results` and `onResult` of DeviceCheckCard),
  *   `userSections` (`account`, `losesAccess`),
+ *   `lotSections` (`item`, `lotOrSerial`), `customerSections` (`customerId`),
  *   `quoteActions` (`quote`, `revision`), `<list screen>BulkActions` (`selection`).
  */
 export default [
@@ -95,6 +97,7 @@ export default [
   rentals,
   bookings,
   billing,
+  warranties,
   planning,
   items,
   pallets,

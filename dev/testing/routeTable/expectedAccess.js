@@ -80,12 +80,16 @@ const ROUTE_PATTERNS = {
     GET /{quotes,sales-orders}/pdf
     DELETE /opportunities/:id`,
   'sales rental': `
+    GET /{sold-units,warranty-claims}
+    GET /warranty-claims/:id{,/history}
+    POST /warranty-claims{,/:id/repair,/:id/replace,/:id/cancel}
     GET /customers{,/:id,/:id/history,/:id/usages}
     GET /tax-codes{,/:id,/:id/history}
     POST /customers{,/:id/restore}
     {PATCH,DELETE} /customers/:id
     PUT /customers/external/:externalId`,
   rental: `
+    POST /warranty-claims/:id/lend
     GET /rental-units{,/:serial,/:serial/history}
     GET /rental-checkouts/:id/pdf
     GET /rental-{availability,timeline}
@@ -109,6 +113,8 @@ const ROUTE_PATTERNS = {
     GET /device-enrolments{,/:id,/:id/history}
     POST /{device-enrolments,device-enrolments/:id/revoke,users/:id/badge/unlock}
     {GET,POST,DELETE} /users/:id/badge
+    GET /reports/warranty-claims
+    POST /warranty-claims/:id/{cover,credit}
     POST /pick-batches/{plan,:id/assign,:id/cancel}
     GET /sales-orders/:id/priority-impact
     POST /sales-orders/:id/{prioritize,deprioritize}
@@ -247,6 +253,8 @@ export const ROLES_BY_KIND = {
   transferIn: ['operator'],
   transferReturn: [],
   transferWriteOff: [],
+  claimIssue: ['sales', 'rental'],
+  claimReplacement: ['sales', 'rental'],
   rentalOut: ['rental'],
   rentalIn: ['rental'],
   'return:salesOrder': ['operator'],

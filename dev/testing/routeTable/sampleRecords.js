@@ -1,6 +1,7 @@
 import {createFixtures} from '../fixtures.js';
 import {createImage, uploadImage} from '../images.js';
 import {createProductionFixtures} from '../productionFixtures.js';
+import {createWarrantyFixtures} from '../warrantyFixtures.js';
 
 const COST = 731.19;
 const PRICE = 862.43;
@@ -191,6 +192,15 @@ export async function createWarehouseRecords(
     number: `${label}-INBOUND`,
     lines: [{itemId, qtyOrdered: 1}],
   });
+  const {sellUnit, openClaim} = createWarrantyFixtures({manager, fixtures});
+  const claim = await openClaim(
+    await sellUnit(`${label}-SOLD`, {
+      item: rentalItem,
+      bin,
+      customerId,
+      number: `${label}-CLAIMED`,
+    }),
+  );
   const pickFace = await manager.post('/pick-faces', {
     binId: bin.id,
     itemId: rentalItem.id,
@@ -264,6 +274,7 @@ export async function createWarehouseRecords(
       'transfer-orders': transferOrder.id,
       users: sharedRecords.user.id,
       warehouses: bin.warehouseId,
+      'warranty-claims': claim.id,
       webhooks: sharedRecords.webhook.id,
       'work-orders': workOrder.id,
     },
@@ -273,6 +284,7 @@ export async function createWarehouseRecords(
       workOrder: workOrder.id,
       transferOrder: transferOrder.id,
       transferIn: inboundTransferOrder.id,
+      warrantyClaim: claim.id,
       stockTxn: postedReceipt.id,
       shipment: packedOrder.id,
     },

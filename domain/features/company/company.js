@@ -50,6 +50,7 @@ export const companyRecord = defineRecord({
         .regex(/^[A-Z]{3}$/, 'Enter a three-letter code, such as USD.'),
       replica: true,
     },
+    hasSoldSerials: {type: 'boolean', replica: true},
     stockAdditionReasons: REASONS_FIELD,
     stockRemovalReasons: REASONS_FIELD,
     ...CONTACT_FIELDS,

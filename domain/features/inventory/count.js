@@ -30,7 +30,11 @@ import {
   createTransactionSchema,
   inboundLineSchema,
 } from '../../ledger/schemas.js';
-import {assertTracking, registerLot} from '../../ledger/tracking.js';
+import {
+  assertTracking,
+  findOpenClaim,
+  registerLot,
+} from '../../ledger/tracking.js';
 import {getAverageCost, getValuationAt} from '../../ledger/valuation.js';
 import {createDraft} from '../../scanning/scanTask.js';
 import {exceedsApprovalThreshold} from './approvalThreshold.js';
@@ -205,6 +209,13 @@ function getVariance(posting, observation) {
   return variance;
 }
 
+/** A finished count may include a unit whose claim its author could not know of. That is no surplus. */
+function omitCustomerProperty({state, mayBeLate, isApproved}, lines) {
+  return mayBeLate || isApproved
+    ? lines.filter(line => !findOpenClaim(state, line))
+    : lines;
+}
+
 /** Takes the bin off the device's due list. The server stores its own record of the count. */
 function markBinCounted(posting, id) {
   const {state, occurredAt} = posting;
@@ -236,7 +247,9 @@ export default {
 
   applyEffects(posting, transaction) {
     const {completedBinId} = transaction;
-    const lines = transaction.lines.map(line => relocateLine(posting, line));
+    const lines = omitCustomerProperty(posting, transaction.lines).map(line =>
+      relocateLine(posting, line),
+    );
     if (completedBinId) {
       markBinCounted(posting, completedBinId);
     }

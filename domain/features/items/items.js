@@ -199,6 +199,12 @@ export const itemRecord = defineRecord({
     salesPackName: DEFAULT_PACK_FIELD,
     ...createTaxCodeFields({replica: true}),
     ...RENTAL_ITEM_FIELDS,
+    warrantyMonths: {
+      schema: makeOptional(z.int().min(0).max(600)),
+      defaultValue: null,
+      replica: false,
+      importColumn: defineNumber('warranty term'),
+    },
     photoUpdatedAt: {type: 'timestamp', defaultValue: null, replica: true},
     currentRevision: {defaultValue: 0, replica: true},
     averageCost: {isComputed: true, permission: 'viewCosts'},

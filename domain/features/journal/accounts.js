@@ -8,6 +8,7 @@ export const ACCOUNTS = [
   'landedCosts',
   'openingBalance',
   'costOfGoodsSold',
+  'warrantyCosts',
   'stockAdjustments',
   'priceVariance',
 ];
@@ -20,6 +21,8 @@ const OFFSET_ACCOUNTS = {
   landedCost: 'landedCosts',
   sale: 'costOfGoodsSold',
   customerReturn: 'costOfGoodsSold',
+  paidRepair: 'costOfGoodsSold',
+  warranty: 'warrantyCosts',
   consumption: 'workInProgress',
   production: 'workInProgress',
   count: 'stockAdjustments',

@@ -22,8 +22,8 @@ export const STOCK_SUMS = [
   'usedValue',
 ];
 
-export const SALES_CATEGORIES = ['sale', 'customerReturn'];
-const USAGE_CATEGORIES = [...SALES_CATEGORIES, 'consumption'];
+export const SALES_CATEGORIES = ['sale', 'customerReturn', 'paidRepair'];
+const USAGE_CATEGORIES = [...SALES_CATEGORIES, 'consumption', 'warranty'];
 
 /** A decrease in these categories corrects what came in. */
 const INBOUND_CATEGORIES = ['opening', 'purchase', 'landedCost', 'production'];

@@ -27,6 +27,8 @@ const TOTAL_NAMES_BY_CATEGORY = {
   count: 'qtyAdjusted',
   consumption: 'qtyConsumed',
   sale: 'qtyShipped',
+  warranty: 'qtyShipped',
+  paidRepair: 'qtyShipped',
   customerReturn: 'qtyReturnedByCustomers',
   supplierReturn: 'qtyReturnedToSuppliers',
 };

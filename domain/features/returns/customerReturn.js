@@ -12,6 +12,7 @@ import {getEntryCost} from '../../ledger/movements.js';
 import {inboundLineSchema} from '../../ledger/schemas.js';
 import {assertTracking} from '../../ledger/tracking.js';
 import {summarizeStock} from '../fulfilment/staging.js';
+import {assertNotSettled} from '../warranties/settledSerials.js';
 import {createReturnError} from './errors.js';
 import {createReturnSchema} from './schemas.js';
 
@@ -103,6 +104,7 @@ export default {
         ...describeStock(item, line.lotOrSerial),
         number: order.number,
       });
+      assertNotSettled(posting.state, order, line);
       if (line.toBinId && line.toBinId !== quarantine.id) {
         throw createReturnError('QUARANTINE_REQUIRED', {
           binCode: quarantine.code,

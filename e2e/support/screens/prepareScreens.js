@@ -123,6 +123,12 @@ export async function prepareScreens(demo, webhookUrl) {
     [{id: longRecords.supplier.id}, 'Supplier', 'SupplierForm'],
     [{id: demo.clients.operator.user.id}, 'UserForm'],
     [{id: manager.user.warehouseId}, 'WarehouseForm'],
+    [{}, 'WarrantyClaims', 'ClaimReport'],
+    [
+      {id: await getFirstId('/warranty-claims?status=open')},
+      'WarrantyClaim',
+      'ClaimRepair',
+    ],
     [{}, 'Transfers', 'TransferOrders'],
     [
       {id: await getFirstId('/transfer-orders?direction=outbound')},

@@ -48,6 +48,16 @@ function resolvePastLots(state, value, lots) {
   );
 }
 
+/** Returns the lots and serials `value` that the replica's orders have shipped, or its claims have taken in. */
+function listCustomerSerials(state, value) {
+  return [
+    ...listUnreturnedShipments(state, value),
+    ...state
+      .find('warrantyClaims', 'foldedSerial', foldCase(value))
+      .map(({itemId, serial}) => ({itemId, lotOrSerial: serial})),
+  ];
+}
+
 /** A lot with the number of an order would otherwise hide that order. */
 function addHiddenDocuments(state, resolution) {
   const {value, matches = [resolution]} = resolution;
@@ -116,7 +126,7 @@ export default function useDocumentScanHandler(
     const resolution =
       (findsPastSerials &&
         kind === 'unknown' &&
-        resolvePastLots(state, value, listUnreturnedShipments(state, value))) ||
+        resolvePastLots(state, value, listCustomerSerials(state, value))) ||
       addHiddenDocuments(state, scanResolution);
     lastResolutionRef.current = resolution;
     if (

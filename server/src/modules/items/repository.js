@@ -10,6 +10,7 @@ import {
   ON_HAND_SORT,
   selectTotalOnHand,
 } from '../ledger/queries/stockTotals.js';
+import {fillWarrantyTerms} from './warrantyTerms.js';
 
 /** Both indexes start with `deleted`, and the optimizer would scan one that lacks the sorted column. */
 function chooseListIndex({search, category, supplierId, tracking}, sortName) {
@@ -19,6 +20,8 @@ function chooseListIndex({search, category, supplierId, tracking}, sortName) {
   }
   return isTextSort ? undefined : 'items_list';
 }
+
+const initializeTotals = createTotalsInitializer('items');
 
 export const itemRepository = new Repository(itemRecord, {
   derivedColumns: {skuKey: item => foldCase(item.sku)},
@@ -44,7 +47,10 @@ export const itemRepository = new Repository(itemRecord, {
     unitPrice: {},
   },
   chooseListIndex,
-  beforeWrite: createTotalsInitializer('items'),
+  async beforeWrite(trx, revisions) {
+    initializeTotals(trx, revisions);
+    await fillWarrantyTerms(trx, revisions);
+  },
   relatedSums: {onHand: selectTotalOnHand},
   listPlannedLines: ({id, version}) => [{itemId: id, version}],
 });

@@ -66,7 +66,7 @@ function listSalesCosts(entries) {
     .filter(({category}) => SALES_CATEGORIES.includes(category))
     .map(entry => ({
       ...entry,
-      orderId: entry.refId,
+      orderId: entry.category === 'paidRepair' ? null : entry.refId,
       // The sold quantity comes with the revenue.
       qty: 0,
       costOfSales: -getEntryCost(entry),

@@ -65,6 +65,7 @@ export default function ItemDetailsCard({item}) {
             )}
             {renderRow('reorderPoint', formatQty(item.reorderPoint))}
             {renderRow('leadTimeDays')}
+            {renderRow('warrantyMonths')}
             {renderRow('supplierCode')}
             <RecordLinkRow {...buildSupplierLink(details)} />
           </DetailGrid>

@@ -138,6 +138,12 @@ export default function ItemFormScreen({navigation, route}) {
               />
             ))}
           </FieldRow>
+          {form.values.tracking === 'serial' && (
+            <NumberField
+              {...getFieldProps('warrantyMonths')}
+              hint={t('items:form.hints.warrantyMonths')}
+            />
+          )}
           <TaxCodeField hint={t('pricing:itemTaxHint')} />
           <PackFields />
           {form.values.tracking === 'serial' && (

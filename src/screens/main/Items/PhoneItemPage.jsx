@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import FilterChips from '../../../components/base/FilterChips.jsx';
 import CardList from '../../../components/layout/CardList.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import usePagedList from '../../../hooks/records/usePagedList.js';
@@ -90,6 +91,13 @@ export default function PhoneItemPage({
               lotOrSerial={lotOrSerial}
               balances={balances}
             />
+            {lotOrSerial ? (
+              <ModuleSlot
+                name="lotSections"
+                item={item}
+                lotOrSerial={lotOrSerial}
+              />
+            ) : null}
             <FilterChips
               options={Object.keys(listPropsByTab).map(value => ({
                 value,

@@ -8,6 +8,7 @@ import Notice from '../../../components/base/Notice.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import ItemThumbnail from '../../../components/images/ItemThumbnail.jsx';
 import Columns from '../../../components/layout/Columns.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import useResource from '../../../hooks/records/useResource.js';
 import {usePriceFormatter} from '../../../hooks/session/useMoneyFormatter.js';
@@ -112,7 +113,14 @@ export default function WideItemPage({
       sections={
         <>
           {lotOrSerial ? (
-            stockTable
+            <>
+              <ModuleSlot
+                name="lotSections"
+                item={item}
+                lotOrSerial={lotOrSerial}
+              />
+              {stockTable}
+            </>
           ) : (
             <>
               <Columns

@@ -8,12 +8,14 @@ import TextField from '../../../components/form/TextField.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import QueryTable from '../../../components/pages/QueryTable.jsx';
 import usePagedList from '../../../hooks/records/usePagedList.js';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {sendWrite} from '../../../redux/api.js';
 import {listAccountColumns} from './journalReport.js';
 
 export default function AccountCodesScreen() {
   const {t} = useTranslation('journal');
   const dispatch = useDispatch();
+  const {company} = useWarehouse();
   const query = usePagedList('/accounts');
   const [editedRow, setEditedRow] = useState(null);
   const [accountColumn, codeColumn] = listAccountColumns();
@@ -23,6 +25,9 @@ export default function AccountCodesScreen() {
       <QueryTable
         title={t('codes.title')}
         query={query}
+        records={(query.data ?? []).filter(
+          ({account}) => account !== 'warrantyCosts' || company.hasSoldSerials,
+        )}
         columns={[
           accountColumn,
           {...codeColumn, render: row => row.accountCode ?? t('codes.none')},

@@ -22,7 +22,9 @@ function formatRowQty(row, field = 'qty') {
 function describeOrderRow(row) {
   return {
     title: row.customerName,
-    route: ['SalesOrder', {id: row.salesOrderId}],
+    route: row.warrantyClaimId
+      ? ['WarrantyClaim', {id: row.warrantyClaimId}]
+      : ['SalesOrder', {id: row.salesOrderId}],
     values: {
       order: row.number,
       cartons: row.cartons.map(carton => carton.number).join(', '),

@@ -11,6 +11,7 @@ import AppText from '../../../components/base/AppText.jsx';
 import Card from '../../../components/base/Card.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import Columns from '../../../components/layout/Columns.jsx';
+import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import OrderAgainButton from '../../../components/records/OrderAgainButton.jsx';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
@@ -126,6 +127,7 @@ function CustomerPage({customer}) {
             />
           </Columns>
           {canViewSales && <CustomerSalesSections customerId={customerId} />}
+          <ModuleSlot name="customerSections" customerId={customerId} />
           {isPermitted('rent') && <UnitsOutTable customerId={customerId} />}
         </>
       }

@@ -29,7 +29,8 @@ export function findRollupEntries(db, ids) {
        entry.priceVariance, entry.refId, entry.refLineId, entry.occurredAt,
        ${buildLocationSql('from')} AS fromLocation, ${buildLocationSql('to')} AS toLocation,
        (SELECT COALESCE(items.category, '') FROM items WHERE items.id = entry.itemId) AS itemCategory,
-       IF(entry.refType = 'salesOrder', (SELECT customerId FROM sales_orders WHERE id = entry.refId), NULL) AS customerId,
+       CASE entry.refType WHEN 'salesOrder' THEN (SELECT customerId FROM sales_orders WHERE id = entry.refId)
+         WHEN 'warrantyClaim' THEN (SELECT customerId FROM warranty_claims WHERE id = entry.refId) END AS customerId,
        IF(entry.type IN (${buildKeywordList(AMENDING_TYPES)}), (SELECT original.occurredAt FROM stock_txns AS txn
          JOIN stock_txns AS original ON original.id = txn.refId WHERE txn.id = entry.txnId), NULL) AS originalOccurredAt
      FROM ledger_entries AS entry

@@ -26,7 +26,7 @@ export async function listCustomerRows(db, {shipments, rentals}) {
   const deliveries = [
     ...shipments.map(shipment => ({
       ...shipment,
-      type: 'sale',
+      type: shipment.warrantyClaimId ? 'claim' : 'sale',
       orderNumber: shipment.number,
       cartons: shipment.cartons.map(carton => carton.number).join(', '),
     })),

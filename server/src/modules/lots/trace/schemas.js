@@ -52,7 +52,11 @@ const ROW_SCHEMAS = {
   }),
   shipments: orderedLotSchema.extend({
     shippedAt: timestampField,
-    carrier: z.string(),
+    salesOrderId: idField.nullable(),
+    warrantyClaimId: idField
+      .optional()
+      .describe('In place of `salesOrderId`, for a part or a replacement'),
+    carrier: z.string().nullable(),
     trackingNo: z.string().nullable(),
     qtyReturned: z.number(),
     qtyAtCustomer: z.number(),

@@ -8,6 +8,7 @@ import {lockItems} from '../../ledger/queries/lockItems.js';
 import {findLocatedBalances} from '../../ledger/queries/lotFlows.js';
 import {findDescribedLots, getDescribedLot} from '../repository.js';
 import {setHolds} from '../service.js';
+import {listClaimShipments} from './claimShipments.js';
 import {
   getLotNames,
   listRentals,
@@ -110,7 +111,10 @@ export async function traceLot(trx, stock) {
       trx,
       uniqBy([...forward.workOrders, ...backward.workOrders], ({id}) => id),
     ),
-    shipments: await listShipments(trx, affectedLots),
+    shipments: [
+      ...(await listShipments(trx, affectedLots)),
+      ...(await listClaimShipments(trx, affectedLots)),
+    ],
     stagedOrders: await listStagedOrders(trx, affectedLots),
     rentals: await listRentals(trx, affectedLots),
     balances: affectedLots.flatMap(lot =>
