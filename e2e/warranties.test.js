@@ -62,7 +62,7 @@ test('a covered unit is replaced, and its customer’s page lists the replacemen
 
   await app.openTile('Warranty claims');
   await app.pressButton('New claim');
-  await app.chooseOption('Serial', 'SN-2');
+  await app.chooseOption('Serial number', 'SN-2');
   await app.pressButton('Take unit in');
   await app.pressButton('Replace');
   await app.chooseOption('Replacement', 'SN-3');

@@ -192,6 +192,7 @@ const DELEGATED_PATTERNS = {
     {PATCH,DELETE} /{purchase-orders,suppliers}/:id`,
   accountant: `
     POST /billing-runs
+    POST /warranty-claims/:id/credit
     POST /{invoices/:id/credit-notes,periods/close}
     POST /accounting-exports{,/statements}
     PUT /accounts/:account`,

@@ -50,7 +50,7 @@ function selectLotRows(db, filters) {
 
 export const CLAIM_REPORT = {
   summary: 'Report warranty claims by item, lot or month',
-  permission: 'manage',
+  permission: 'audit',
   filterShape: {...filterShape, ...WAREHOUSE_SCOPE_SHAPE},
   sums: Object.keys(FIGURES),
   groupings: {

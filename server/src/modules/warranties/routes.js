@@ -117,7 +117,7 @@ export default function registerWarrantyRoutes(app) {
   registerRecordRoutes(app, {
     path: warrantyClaimRepository.path,
     repository: warrantyClaimRepository,
-    readPermission: 'handleClaims',
+    readPermission: 'viewClaims',
     writePermission: 'handleClaims',
     inputSchema: claimInputSchema,
     recordSchema: claimSchema,

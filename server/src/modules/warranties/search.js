@@ -3,7 +3,7 @@ import {warrantyClaimRepository} from './repository.js';
 
 export default createSearchSource({
   repository: warrantyClaimRepository,
-  permission: 'handleClaims',
+  permission: 'viewClaims',
   columns: ['number', 'serial'],
   fields: ['status'],
 });

@@ -64,7 +64,7 @@ async function prepareList(db, user, query) {
   );
   const spansWarehouses =
     query.serial ||
-    (hasPermission(user, 'manage') && query.customerId && !query.warehouseId);
+    (hasPermission(user, 'audit') && query.customerId && !query.warehouseId);
   return {
     today,
     modifyQuery: builder =>
@@ -100,7 +100,7 @@ async function presentUnits(db, units, today) {
 export function defineSoldUnitList(db) {
   return defineListRoute({
     summary: 'List shipped serials with their customer, cover and claims',
-    permission: 'handleClaims',
+    permission: 'viewClaims',
     queryShape: {...filterShape, warehouseId: idField.optional()},
     sortNames: Object.keys(soldUnitRepository.sorts),
     recordSchema: soldUnitSchema,

@@ -157,7 +157,8 @@ function ClaimDetail({claim}) {
         </RecordActions>
       }
       actions={
-        isOpen && (
+        isOpen &&
+        isPermitted('handleClaims') && (
           <>
             {renderButton('replace')}
             <AppButton

@@ -20,13 +20,14 @@ import NewClaimDialog from './NewClaimDialog.jsx';
 
 function OwnerCard({unit}) {
   const {t} = useTranslation('warranties');
-  const {isOnline} = useSession();
+  const {isOnline, isPermitted} = useSession();
   const [isClaiming, setIsClaiming] = useState(false);
   return (
     <Card
       title={t('unit.title')}
       trailing={<CoverBadge isCovered={unit.isCovered} />}
       actions={
+        isPermitted('handleClaims') &&
         unit.claims[0]?.status !== 'open' && (
           <AppButton
             isCompact

@@ -11,7 +11,7 @@ export const CLAIM_REPORT = {
   screen: 'ClaimReport',
   section: 'orders',
   icon: 'shield-check-outline',
-  permission: 'manage',
+  permission: 'audit',
   url: '/reports/warranty-claims',
   isPerWarehouse: true,
   getDefaultPeriod: getLastTwelveMonths,

@@ -8,7 +8,7 @@ import CustomerPropertyNotice from './CustomerPropertyNotice.jsx';
 import CustomerUnitsTable from './CustomerUnitsTable.jsx';
 import SoldUnitSection from './SoldUnitSection.jsx';
 
-const permission = 'handleClaims';
+const permission = 'viewClaims';
 const icon = 'shield-check-outline';
 
 const isVisible = state => Boolean(state.list('companies')[0]?.hasSoldSerials);
@@ -26,7 +26,7 @@ export default {
       name: 'ClaimRepair',
       component: ClaimRepairScreen,
       fallbackScreen: 'WarrantyClaims',
-      permission,
+      permission: 'handleClaims',
     },
     createReportScreen(CLAIM_REPORT),
   ],
