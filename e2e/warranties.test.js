@@ -71,7 +71,7 @@ test('a covered unit is replaced, and its customer’s page lists the replacemen
 
   await app.findButton('Replacement').waitFor();
   await app.waitForText('Replaced');
-  await app.pressButton('Customer');
+  await app.findText(unit.order.customerName).click();
   await app.waitForText('Units owned');
   await app.waitForText('SN-3');
   assert.deepEqual(await listInvoices(unit), [['invoice', 500]]);

@@ -8,17 +8,8 @@ import Surface from '../layout/Surface.jsx';
 import RecordFormScreen from '../records/RecordFormScreen.jsx';
 import DocumentTotals from './DocumentTotals.jsx';
 import LinesField from './LinesField.jsx';
+import {saveOnShortcut} from './saveOnShortcut.js';
 import {hasPendingDefaults} from './useLineDefaults.js';
-
-function saveOnShortcut(event, form) {
-  const {key, ctrlKey, metaKey, altKey, repeat} = event.nativeEvent;
-  if (key?.toLowerCase() === 's' && (ctrlKey || metaKey) && !altKey) {
-    event.preventDefault();
-    if (!repeat) {
-      form.requestSubmit();
-    }
-  }
-}
 
 /**
  * A RecordFormScreen for a document whose lines have the `declaration` (see lineColumns.jsx).

@@ -4,6 +4,7 @@ import {
   hasReadPermission,
 } from '@aisleworks/domain/common/roles.js';
 import {transferOrderRecord} from '@aisleworks/domain/features/transfers/transferOrders.js';
+import {warrantyClaimRecord} from '@aisleworks/domain/features/warranties/claims.js';
 import {whereInWarehouse} from '../../records/recordWarehouses.js';
 
 const NUMBERED_RECORDS = [
@@ -28,6 +29,7 @@ const NUMBERED_RECORDS = [
     statusColumn: 'kind',
     conditionSql: 'NOT (number <=> sourceNumber)',
   },
+  {...warrantyClaimRecord, permission: 'viewClaims'},
 ];
 
 export const NUMBERED_COLLECTIONS = NUMBERED_RECORDS.map(

@@ -9,6 +9,7 @@ import {useNavigation} from '@react-navigation/native';
 import {isEqual} from 'es-toolkit';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {z} from 'zod';
 import Notice from '../../../components/base/Notice.jsx';
@@ -22,6 +23,7 @@ import {
   UNIT_COLUMN,
 } from '../../../components/lines/lineColumns.jsx';
 import LinesField from '../../../components/lines/LinesField.jsx';
+import {saveOnShortcut} from '../../../components/lines/saveOnShortcut.js';
 import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import useUnsavedChangesGuard from '../../../hooks/records/useUnsavedChangesGuard.js';
 import useZodForm from '../../../hooks/records/useZodForm.js';
@@ -127,22 +129,26 @@ function RepairForm({claim: loadedClaim}) {
         title={t(`covers.${claim.isCovered}`)}
         message={t(`coverMessages.${claim.isCovered}`)}
       />
-      <LinesField declaration={REPAIR_LINES} />
-      <Surface>
-        <SourceFields lines={form.values.lines} />
-        {!claim.isCovered && (
-          <NumberField
-            name="labourAmount"
-            label={t('repair.labour')}
-            hint={t('repair.labourHint')}
+      <View
+        style={styles.stack}
+        onKeyDown={event => saveOnShortcut(event, form)}>
+        <LinesField declaration={REPAIR_LINES} />
+        <Surface>
+          <SourceFields lines={form.values.lines} />
+          {!claim.isCovered && (
+            <NumberField
+              name="labourAmount"
+              label={t('repair.labour')}
+              hint={t('repair.labourHint')}
+            />
+          )}
+          <TextField
+            multiline
+            name="resolution"
+            label={t('common:fields.resolution')}
           />
-        )}
-        <TextField
-          multiline
-          name="resolution"
-          label={t('common:fields.resolution')}
-        />
-      </Surface>
+        </Surface>
+      </View>
     </FormScreen>
   );
 }
@@ -158,3 +164,5 @@ export default function ClaimRepairScreen({route}) {
     </RecordLoader>
   );
 }
+
+const styles = StyleSheet.create({stack: {gap: 12}});
