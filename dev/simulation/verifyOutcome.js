@@ -9,6 +9,8 @@ import TestDevice from '../testing/TestDevice.js';
 import {loadRecords} from './loadRecords.js';
 import {verifyBalances, verifyVariances} from './verifyStock.js';
 
+const UNSIMULATED_TYPES = ['claimIssue', 'claimReplacement'];
+
 /** Asserts that each transaction of a device was stored there, by the user that it is posted under. */
 function verifyAuthors({actions, backend}, records, postedRows) {
   for (const {id, userId, refType} of postedRows) {
@@ -156,7 +158,7 @@ export async function verifyOutcome(simulation, devices) {
   );
   assert.deepEqual(
     difference(
-      TRANSACTION_TYPES,
+      difference(TRANSACTION_TYPES, UNSIMULATED_TYPES),
       postedRows.map(row => row.type),
     ),
     [],
