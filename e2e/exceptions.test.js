@@ -47,8 +47,7 @@ test('an order shows a receipt that waits for approval, and closing it warns', a
     requestApproval: true,
   });
   const app = await openApp('manager');
-  await app.openTile('Manage');
-  await app.pressCard('Purchase orders');
+  await app.openTile('Purchase orders');
   await app.pressCard(order.number);
   await app.waitForText('A receipt is waiting for a manager');
 

@@ -137,7 +137,11 @@ for (const version of listFixtureVersions()) {
     await device.runSync();
     device.dispatch(retryEntry(rejectedEntry, {requestApproval: true}));
     await device.confirmTransaction(
-      receiveTask.buildTransaction({draft, refId: draftKey.split('|').at(-1)}),
+      receiveTask.buildTransaction({
+        state: device.state,
+        draft,
+        refId: draftKey.split('|').at(-1),
+      }),
     );
     await device.runSync();
     for (const {transaction} of [rejectedEntry, unapprovedEntry]) {
