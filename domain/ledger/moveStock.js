@@ -50,6 +50,8 @@ function listSourcePortions(posting, movement) {
     qty,
     sortBy(sources, [
       source => Boolean(source.palletCode),
+      // A pallet that was loaded after the work comes last.
+      source => getBalanceQtyAt(state, source, observedAfter) <= 0,
       'qty',
       'palletCode',
     ]),

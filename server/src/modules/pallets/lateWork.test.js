@@ -216,3 +216,11 @@ test('a corrected pack cost gives the exact amount to the order and the stock', 
     [11, 440, 440],
   );
 });
+
+test('a late removal that names only the bin skips a pallet that was loaded afterwards', async () => {
+  const {takeCase, palletCode} = await receiveCases(960);
+  await takeCase(30, {toBinId: binA.id, toPalletCode: 'SPLIT'});
+  await takeCase(40, BY_BIN);
+  const {contents} = await manager.get(`/pallets/${palletCode}`);
+  assert.equal(contents[0].qty, 912);
+});
