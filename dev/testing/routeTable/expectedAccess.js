@@ -179,7 +179,7 @@ const DELEGATED_PATTERNS = {
   buyer: `
     GET /{bom-revisions,purchase-orders,suppliers,transfer-orders,work-orders}{,/:id,/:id/history}
     GET /{purchase,transfer}-orders/{pdf,:id/pdf}
-    GET /purchase-orders/:id/{email,receipt-lines}
+    GET /purchase-orders/:id/email
     GET /suppliers/:id/{on-time-rate,usages}
     GET /items/:id/{bom-revisions,warehouses,where-used}
     GET /{bom-revisions/:id/tree,overview/shortages}

@@ -122,6 +122,8 @@ function selectValues({values}, subject) {
       lotOrSerial: values.serial,
     }),
     ...(subject === '/invoices/:id/credit-notes' && {lines: []}),
+    // Its first sort is by a cost, which a supervisor may not see.
+    ...(subject === '/item-classes' && {sort: undefined}),
     ...(subject === '/pallets/:code' && {code: values.palletCode}),
     ...(subject !== 'palletMove' && {palletCode: undefined}),
     ...(subject === 'adjust' && {fromBinId: undefined, unitCost: undefined}),

@@ -47,7 +47,7 @@ function addPackFields({totalCost, ...line}, orderLine = {}) {
 
 export default function registerReceiptLineRoutes(app) {
   app.get('/purchase-orders/:id/receipt-lines', {
-    config: {permission: 'purchase'},
+    config: {permission: 'audit'},
     schema: {
       summary:
         "List the lines of an order's receipts, as corrected, newest first",
