@@ -69,13 +69,19 @@ export function assertDiscountAllowed(
   if (user.kind === 'apiKey') {
     return;
   }
+  // A smaller quantity can lose its quantity break, which deepens the reduction of an unchanged price.
+  const isReductionKept = line =>
+    isApproved(line) &&
+    discountPct <= before.discountPct &&
+    getCustomerUnitPrice(line) <=
+      getCustomerUnitPrice(before.lines.find(({id}) => id === line.id));
   const index = lines.findIndex(
     line =>
       exceedsReduction(line, {
         customerPrice: getCustomerUnitPrice(line),
         discountPct,
         maxDiscountPct,
-      }) && !(isApproved(line) && discountPct <= before.discountPct),
+      }) && !isReductionKept(line),
   );
   if (index >= 0) {
     throw createSalesError('DISCOUNT_LIMIT', {

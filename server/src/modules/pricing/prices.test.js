@@ -206,6 +206,24 @@ test("the 50% limit covers a person's whole reduction from the customer's price,
   }
 });
 
+test('lowering a quantity below its break cannot take a price past the 50% limit', async () => {
+  // The price of 1.50 is 50% of the break at 10, and 37.5% of the item's price.
+  for (const [qtyOrdered, expectedStatus] of [
+    [10, 200],
+    [9, 403],
+  ]) {
+    const {id, version, lines} = await sales.post('/sales-orders', {
+      customerId,
+      lines: [{itemId: lamp.id, qtyOrdered: 100, unitPrice: 1.5}],
+    });
+    const {status} = await sales.request('PATCH', `/sales-orders/${id}`, {
+      version,
+      lines: [{id: lines[0].id, itemId: lamp.id, qtyOrdered, unitPrice: 1.5}],
+    });
+    assert.equal(status, expectedStatus);
+  }
+});
+
 test('a repeated upsert does not take a line discount off twice', async () => {
   const input = {
     customerId,
