@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {omit, range, sortBy} from 'es-toolkit';
+import {delay, omit, range, sortBy} from 'es-toolkit';
 import {createDatedFixtures} from '../../../../dev/testing/datedFixtures.js';
 import {createExchangeClient} from '../../../../dev/testing/spreadsheets.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
@@ -320,5 +320,31 @@ test('a shipment in a closed period is invoiced and booked on the first open day
   assert.deepEqual(
     data.filter(row => row.revenue).map(row => [row.id, row.revenue]),
     [['2025-07', 14]],
+  );
+});
+
+test('a close waits for an uncommitted invoice of its period, and includes its revenue', async () => {
+  const {id: customerId} = await fixtures.createCustomer();
+  let closeRequest;
+  await runInTransaction(db, async trx => {
+    await issueInvoices(trx, manager.user, [
+      {
+        sourceKey: 'test:concurrentClose',
+        customerId,
+        occurredOn: '2025-07-20',
+        lines: [{description: 'Setup', qty: 1, unitPrice: 10}],
+      },
+    ]);
+    closeRequest = manager.post('/periods/close', {through: '2025-07-31'});
+    await Promise.race([closeRequest, delay(1000)]);
+  });
+  await closeRequest;
+
+  const {data} = await manager.get(
+    `/reports/sales?from=2025-07-01&to=2025-08-31&customerId=${customerId}`,
+  );
+  assert.deepEqual(
+    data.map(row => [row.id, row.revenue]),
+    [['2025-07', 10]],
   );
 });

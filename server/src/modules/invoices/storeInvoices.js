@@ -9,7 +9,7 @@ import {queryInChunks} from '../../database/bulk.js';
 import {lockCounter} from '../../database/counters.js';
 import {allocateDocumentNumbers} from '../../records/references.js';
 import {saveRecords} from '../../records/saveRecords.js';
-import {getFirstOpenDate} from '../rollups/closedPeriods.js';
+import {lockFirstOpenDate} from '../rollups/closedPeriods.js';
 import {listWarehouseScopes} from '../warehouses/scope.js';
 import {invoiceRepository} from './repository.js';
 
@@ -47,7 +47,7 @@ export async function storeInvoices(trx, kind, documents) {
     await listWarehouseScopes(trx),
     scope => scope.warehouseId,
   );
-  const firstOpenDate = await getFirstOpenDate(trx);
+  const firstOpenDate = await lockFirstOpenDate(trx);
   const numberCount = documents.filter(({number}) => !number).length;
   const numbers = (
     numberCount > 0

@@ -10,7 +10,7 @@ import {fetchPage} from '../../records/paging.js';
 import {selectColumns} from '../../records/rows.js';
 import {fetchTotals} from '../../records/totals.js';
 import {DEVICE_LIST} from '../devices/repository.js';
-import {getClosedThrough} from '../rollups/closedPeriods.js';
+import {getClosedThrough, lockPeriods} from '../rollups/closedPeriods.js';
 import {refreshRollups} from '../rollups/refreshRollups.js';
 import {loadTimeZonesById} from '../rollups/timeZones.js';
 import {sumInventoryBalances} from './journal.js';
@@ -30,7 +30,10 @@ export const periodSchema = z.object({
 
 /** Closes every day up to `through`. Repeating the latest close changes nothing. */
 export async function closePeriod(db, user, {through}) {
+  // The backlog is booked first, because `lockPeriods` blocks shipments.
+  await refreshRollups(db);
   await refreshRollups(db, {
+    beforeBatch: lockPeriods,
     async onCurrent(trx) {
       const closedThrough = await getClosedThrough(trx);
       const now = new Date();

@@ -28,3 +28,17 @@ export async function loadBookingDates(db) {
     );
   };
 }
+
+// The company's row is the lock. No secondary index covers `currency`, so both modes lock the same record.
+const selectPeriodLock = trx => trx('companies').select('currency');
+
+/** `getFirstOpenDate`, which stays open until `trx` ends. */
+export async function lockFirstOpenDate(trx) {
+  await selectPeriodLock(trx).forShare();
+  return getFirstOpenDate(trx);
+}
+
+/** Waits for the callers of `lockFirstOpenDate` to commit, and blocks new ones until `trx` ends. */
+export async function lockPeriods(trx) {
+  await selectPeriodLock(trx).forUpdate();
+}

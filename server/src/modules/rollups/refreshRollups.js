@@ -27,11 +27,12 @@ const getMutex = memoize(() => new Mutex(), {cache: new WeakMap()});
 
 /**
  * Adds everything that was committed before this call to the rollups, or stops after `timeoutMs`.
+ * `beforeBatch(trx)` starts each transaction.
  * `onCurrent(trx)` runs in the transaction that completes them, while no other can write to them.
  */
 export async function refreshRollups(
   db,
-  {timeoutMs = Infinity, onCurrent} = {},
+  {timeoutMs = Infinity, beforeBatch, onCurrent} = {},
 ) {
   const deadline = performance.now() + timeoutMs;
   const mutex = getMutex(db);
@@ -41,6 +42,7 @@ export async function refreshRollups(
     let isDone = false;
     while (!isDone && performance.now() < deadline) {
       isDone = await runInTransaction(db, async trx => {
+        await beforeBatch?.(trx);
         const isCurrent = await runBatch(trx);
         if (isCurrent) {
           await onCurrent?.(trx);
