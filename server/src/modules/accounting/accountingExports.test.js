@@ -119,6 +119,14 @@ test('concurrent and repeated exports take each document once, and a file never 
   await postCustomerReturn(order, 1);
   await receiveStock(undefined, item, bin, {qty: 1, unitCost: 1});
 
+  const [invoices] = (await manager.get('/accounting-exports/pending')).data;
+  const [{invoiceDate}] = (await manager.get(`/invoices?sourceId=${order.id}`))
+    .data;
+  assert.deepEqual(
+    [invoices.documentCount, invoices.total, invoices.from, invoices.to],
+    [2, 5, invoiceDate, invoiceDate],
+  );
+
   for (const [options, expectedCount] of [
     [XERO_INVOICES, 2],
     [XERO_BILLS, 1],
@@ -277,6 +285,32 @@ test('supplier returns, and corrections and reversals before and after an export
     [`${mistakeNumber}-R1-A1`, '10'],
   );
   assert.deepEqual(await exportFiles(XERO_BILLS), []);
+});
+
+test('the reversal of an exported bill credits its supplier, also after the order got another one', async () => {
+  const receipt = await receiveStock(undefined, item, bin, {
+    qty: 1,
+    unitCost: 2,
+  });
+  const [[bill]] = await exportFiles(XERO_BILLS);
+  await manager.postTransaction({
+    type: 'reversal',
+    refId: receipt.id,
+    reason: 'Wrong supplier',
+  });
+  const path = `/purchase-orders/${receipt.refId}`;
+  await manager.patch(path, {
+    version: (await manager.get(path)).version,
+    supplierId: (await fixtures.createSupplier({name: 'Other supplier'})).id,
+  });
+
+  const [[credit]] = await exportFiles(XERO_BILLS);
+
+  assert.ok(bill['*ContactName']);
+  assert.deepEqual(
+    [credit['*ContactName'], credit['*UnitAmount']],
+    [bill['*ContactName'], '-2'],
+  );
 });
 
 test('exported journals balance and add up to the valuation, and late work in a closed period has the first open day', async () => {

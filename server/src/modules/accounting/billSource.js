@@ -52,6 +52,8 @@ function listPendingHeaders(header, exportedRows, changeDate) {
           ...header,
           amount,
           revision,
+          // An order can get another supplier once its receipts are reversed.
+          partnerId: exportedRows[0].partnerId,
           isCredit: amount < 0,
           date: changeDate,
           lineCount: 1,
@@ -140,7 +142,7 @@ export const billSource = {
     const exportedByTxnId = groupBy(
       await selectByKeys(
         db,
-        'SELECT txnId, amount FROM exported_bills WHERE txnId IN (?)',
+        'SELECT txnId, partnerId, amount FROM exported_bills WHERE txnId IN (?)',
         rows.map(({id}) => id),
       ),
       row => row.txnId,
@@ -162,8 +164,9 @@ export const billSource = {
         await insertRows(
           db,
           'exported_bills',
-          headers.map(({id, revision, amount}) => ({
+          headers.map(({id, partnerId, revision, amount}) => ({
             txnId: id,
+            partnerId,
             revision,
             exportId,
             amount,

@@ -4,6 +4,8 @@ import {invoiceRepository, SIGNED_AMOUNT_SQL} from '../invoices/repository.js';
 import {customerRepository} from '../partners/repository.js';
 import {loadPartnersById} from './partners.js';
 
+const AMOUNT_SQL = `${SIGNED_AMOUNT_SQL.total} + ${SIGNED_AMOUNT_SQL.freightAmount}`;
+
 function selectHeaders(db) {
   return db('invoices')
     .select('id', 'lineCount', {
@@ -11,9 +13,7 @@ function selectHeaders(db) {
       partnerId: 'customerId',
       isCredit: db.raw("kind = 'creditNote'"),
       hasTax: db.raw('taxes IS NOT NULL'),
-      amount: db.raw(
-        `${SIGNED_AMOUNT_SQL.total} + ${SIGNED_AMOUNT_SQL.freightAmount}`,
-      ),
+      amount: db.raw(AMOUNT_SQL),
     })
     .orderBy(['invoiceDate', 'createdAt', 'id']);
 }
@@ -55,6 +55,14 @@ export const invoiceSource = {
     selectHeaders(db)
       .where({warehouseId, kind: 'invoice'})
       .whereBetween('occurredOn', [from, to]),
+
+  summarizePending: db =>
+    db('invoices')
+      .whereNull('exportId')
+      .count({documentCount: '*'})
+      .min({from: 'invoiceDate'})
+      .max({to: 'invoiceDate'})
+      .first({total: db.raw(`COALESCE(SUM(${AMOUNT_SQL}), 0)`)}),
 
   async listPending(db, through) {
     const headers = await selectHeaders(db)

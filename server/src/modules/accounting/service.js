@@ -101,7 +101,9 @@ export async function recordExport(
 export async function summarizePending(db, family) {
   const source = DOCUMENT_SOURCES[family];
   await source.refreshData?.(db);
-  const {headers} = await source.listPending(db, MAX_DATE);
+  const summary =
+    (await source.summarizePending?.(db)) ??
+    summarizeHeaders((await source.listPending(db, MAX_DATE)).headers);
   const [lastExport] = await accountingExportRepository.findWhere(db, query =>
     query
       .where({family})
@@ -111,7 +113,7 @@ export async function summarizePending(db, family) {
   );
   return {
     family,
-    ...summarizeHeaders(headers),
+    ...summary,
     needsStatement: Boolean(
       await db('unstated_export_families').where({family}).first(),
     ),

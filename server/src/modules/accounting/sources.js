@@ -12,6 +12,7 @@ export const DOCUMENTS_PER_QUERY = 100;
  * - `loadDocuments(db, headers)`: the input of a format's `buildRows`.
  * - Optional: `partnerRepository`, `listDateRange(db, scope, dateRange)`, and `refreshData(db)`, which must
  *   precede `listPending` outside its transaction.
+ * - Optional `summarizePending(db)`: the `summarizeHeaders` of all pending documents, without loading them.
  */
 export const DOCUMENT_SOURCES = {
   invoices: invoiceSource,
