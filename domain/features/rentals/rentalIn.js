@@ -7,6 +7,7 @@ import {
   noteField,
 } from '../../common/fields.js';
 import {hasUnitMovedSince} from '../../ledger/observations.js';
+import {getRepostId} from '../../ledger/repostId.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
 import {addBookingProgress} from './bookings.js';
 import {createRentalError} from './errors.js';
@@ -42,7 +43,10 @@ const lineSchema = unitLineSchema.extend({
 
 /** Keeps a late offline check-in, which names its `checkoutId`, from ending the unit's next rental. */
 function assertSameCheckout({checkoutId, serial, customerName}, line) {
-  if (line.checkoutId && line.checkoutId !== checkoutId) {
+  if (
+    line.checkoutId &&
+    ![line.checkoutId, getRepostId(line.checkoutId)].includes(checkoutId)
+  ) {
     throw createRentalError('CHECKOUT_SUPERSEDED', {serial, customerName});
   }
 }

@@ -5,8 +5,8 @@ import {
   createExceptionError,
   listExceptionActions,
 } from '@aisleworks/domain/features/exceptions/exceptions.js';
+import {getRepostId} from '@aisleworks/domain/ledger/repostId.js';
 import {compact, keyBy, noop, omit} from 'es-toolkit';
-import {v5 as createNameBasedUuid} from 'uuid';
 import {findOrderNumbers} from '../../records/orderNumbers.js';
 import {
   approveTransaction,
@@ -20,10 +20,6 @@ import {
 import {setExpiryDate} from '../lots/service.js';
 import {dismissLostWork, postLostWork} from './lostWork.js';
 import {exceptionRepository, resolveExceptions} from './repository.js';
-
-/** The id under which a discarded transaction is posted. It is derived, so that it posts once. */
-const getRepostId = txnId =>
-  createNameBasedUuid(`repost:${txnId}`, createNameBasedUuid.URL);
 
 /** Posts a discarded transaction with the manager's authority, at its own time and under the user whose token reported it. */
 async function postDiscard(

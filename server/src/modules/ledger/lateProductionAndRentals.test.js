@@ -109,3 +109,22 @@ test('a late move or rental of a unit leaves it where a later check-in put it', 
     [[], {[`${finalBin.code}/GEN-1`]: 1}],
   );
 });
+
+test('a check-in applies to its discarded check-out after a manager has posted that', async () => {
+  const unit = await createUnit('GEN-DISCARDED');
+  const checkoutId = crypto.randomUUID();
+  await manager.post(
+    '/discarded-stock-txns',
+    buildCheckOut(unit, await fixtures.createCustomer(), {id: checkoutId}),
+  );
+  const {id} = (await manager.get('/stock-exceptions')).data.find(
+    ({txnId}) => txnId === checkoutId,
+  );
+  await manager.post(`/stock-exceptions/${id}/resolve`, {action: 'post'});
+
+  await manager.postTransaction(buildCheckIn(unit, {checkoutId}));
+
+  assert.deepEqual(await fixtures.getBalances(unit.item), {
+    [`${unit.bin.code}/GEN-DISCARDED`]: 1,
+  });
+});
