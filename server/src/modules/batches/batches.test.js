@@ -62,6 +62,20 @@ const buildPick = (order, item) => ({
   completesStage: true,
 });
 
+test('global search finds a batch by its number', async () => {
+  await createOrder(await createStockedItem(1));
+  const [{id, number}] = await planBatches();
+
+  const {data} = await operator.get(`/search?search=${number}`);
+
+  assert.deepEqual(
+    data
+      .filter(({kind}) => kind === 'pickBatches')
+      .map(({record}) => record.id),
+    [id],
+  );
+});
+
 test('a plan groups orders by distance, and only the given limits apply', async () => {
   const nearItem = await createStockedItem(9, {
     aisle: 1,

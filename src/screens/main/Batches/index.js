@@ -1,3 +1,4 @@
+import {createOrderSearchKind} from '../../../utils/orderSearchKind.js';
 import BatchListScreen from './BatchListScreen.jsx';
 import BatchScreen from './BatchScreen.jsx';
 import NextBatchButton from './NextBatchButton.jsx';
@@ -46,6 +47,17 @@ export default {
       getRoute: ({collection, record}) =>
         collection === 'pickBatches' && ['PickBatch', {id: record.id}],
     },
+  ],
+  searchKinds: [
+    createOrderSearchKind({
+      kind: 'pickBatches',
+      position: 57,
+      icon: LIST_ENTRY.icon,
+      permission: 'viewBatches',
+      screen: 'Batch',
+      screenPermission: 'supervise',
+      detailField: 'pickerName',
+    }),
   ],
   pickListHeader: [{component: OwnBatches, permission: 'fulfil'}],
   pickListActions: [{component: NextBatchButton, permission: 'fulfil'}],
