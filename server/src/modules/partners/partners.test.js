@@ -8,7 +8,8 @@ import {
 } from '../../../../dev/testing/spreadsheets.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
-const {manager, fixtures, mailbox, signIn, close} = await createTestBackend();
+const {db, manager, fixtures, mailbox, signIn, close} =
+  await createTestBackend();
 after(close);
 const sales = await signIn('sales');
 const {importCsv} = createExchangeClient(manager);
@@ -116,10 +117,20 @@ test("a supplier's line is on time when all of it arrived by its due date", asyn
   await orderTen(0);
   await orderTen(null, [0, 10]);
   await orderTen(-400);
+  // Closed on the due date: not counted. Closed a day later: late.
+  for (const closedDayCount of [-3, -2]) {
+    const {refId: id} = await orderTen(-3, [-4, 1]);
+    await db('purchase_orders')
+      .where({id})
+      .update({
+        status: 'closed',
+        updatedAt: new Date(getTimestamp(closedDayCount)),
+      });
+  }
 
   assert.deepEqual(await manager.get(path), {
-    lineCount: 5,
+    lineCount: 6,
     onTimeLineCount: 2,
-    onTimePct: 40,
+    onTimePct: 33.3,
   });
 });

@@ -82,7 +82,10 @@ const LINE_SUMS = {
     'SUM(ROUND(qtyReceived * COALESCE(packCost, unitCost) / COALESCE(packQty, 1), 2))',
 };
 
-/** Rates purchase order lines as `calculateOnTimeRate` does. */
+/**
+ * Rates purchase order lines. A line is on time when all of it arrived by its due date, and late when that date
+ * passed first. A line that is not due yet, or whose order was closed before it became late, is not counted.
+ */
 const createLineSelector = keySql => (db, filters) => {
   const {today, timeZone} = filters;
   const offsetMinutes =

@@ -1,21 +1,7 @@
-import {queryInChunks} from '../../../database/bulk.js';
 import {applyDateRange} from '../../../records/filters.js';
 import {fetchPage} from '../../../records/paging.js';
-import {RECEIPT_LINES_SQL} from './receipts.js';
 
 // What the pages of items, customers and suppliers read from the ledger.
-
-function selectUnreversedEntries(
-  db,
-  type,
-  tableSql = 'ledger_entries AS entry',
-) {
-  return db
-    .fromRaw(tableSql)
-    .join('stock_txns AS txn', 'txn.id', 'txnId')
-    .where('entry.type', type)
-    .whereNull('reversedById');
-}
 
 /** Returns the quantity of an item that was shipped since the date `from`, less customer returns. */
 export async function sumSoldQty(db, {warehouseId, timeZone}, itemId, from) {
@@ -40,7 +26,8 @@ export function listLastCounts(db, itemId, warehouseIds) {
 }
 
 export function listCustomerReturns(db, {warehouseId}, customerId, pageQuery) {
-  const query = selectUnreversedEntries(db, 'return')
+  const query = db({entry: 'ledger_entries'})
+    .where('entry.type', 'return')
     .join('sales_orders', 'sales_orders.id', 'entry.refId')
     .join('items', 'items.id', 'itemId')
     .where({customerId, 'sales_orders.warehouseId': warehouseId})
@@ -62,16 +49,5 @@ export function listCustomerReturns(db, {warehouseId}, customerId, pageQuery) {
     query,
     {columns: ['entry.id'], direction: 'desc'},
     pageQuery,
-  );
-}
-
-/** Returns `[{refLineId, occurredAt, qty}]`: the unreversed receipts of the purchase orders `orderIds`. */
-export function listLineReceipts(db, orderIds) {
-  return queryInChunks(orderIds, ids =>
-    selectUnreversedEntries(db, 'receipt', RECEIPT_LINES_SQL)
-      .select('refLineId', 'entry.occurredAt')
-      .sum({qty: 'entry.qty'})
-      .whereIn('entry.refId', ids)
-      .groupBy('refLineId', 'entry.occurredAt'),
   );
 }
