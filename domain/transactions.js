@@ -1,11 +1,11 @@
-import {groupBy} from 'es-toolkit';
 import {z} from 'zod';
 import {createValidationError, parseInput} from './common/errors.js';
+import {indexRecords} from './common/indexRecords.js';
 import {evaluateTransaction} from './ledger/evaluateTransaction.js';
 import {createReversalHandler} from './ledger/reversal.js';
 import {FEATURES} from './registry.js';
 
-const HANDLERS_BY_TYPE = groupBy(
+const HANDLERS_BY_TYPE = indexRecords(
   [
     ...FEATURES.flatMap(feature => feature.handlers ?? []),
     createReversalHandler(findHandler),
@@ -13,7 +13,7 @@ const HANDLERS_BY_TYPE = groupBy(
   handler => handler.schema.shape.type.value,
 );
 
-export const TRANSACTION_TYPES = Object.keys(HANDLERS_BY_TYPE);
+export const TRANSACTION_TYPES = [...HANDLERS_BY_TYPE.keys()];
 
 /** The fields of a flat stock transaction, which every type accepts even where it has no use for them. */
 const COMMON_FIELDS = [
@@ -33,9 +33,7 @@ const getRefType = handler => handler.schema.shape.refType.unwrap().value;
 
 /** Returns the handler (ledger/evaluateTransaction.js) of `type`. Of several, `refType` selects one. */
 export function findHandler({type, refType}) {
-  const handlers = TRANSACTION_TYPES.includes(type)
-    ? HANDLERS_BY_TYPE[type]
-    : [];
+  const handlers = HANDLERS_BY_TYPE.get(type) ?? [];
   return handlers.length > 1
     ? handlers.find(handler => getRefType(handler) === refType)
     : handlers[0];
@@ -62,7 +60,7 @@ export function normalizeLines(input) {
 /** Validates the result of `normalizeLines`. */
 export const stockTransactionSchema = z.discriminatedUnion(
   'type',
-  Object.values(HANDLERS_BY_TYPE).map(createTypeSchema),
+  [...HANDLERS_BY_TYPE.values()].map(createTypeSchema),
   `Use one of: ${TRANSACTION_TYPES.join(', ')}.`,
 );
 

@@ -55,7 +55,7 @@ export default class RecordStore {
   }
 
   hasRecords(name, viewer = this) {
-    for (const id of this.getCollection(name).records.keys()) {
+    for (const id of this.collections.get(name)?.records.keys() ?? []) {
       if (viewer.get(name, id)) {
         return true;
       }

@@ -138,6 +138,9 @@ export function getBalanceQtyAt(state, key, time) {
 
 /** Returns the observations that cover the balance `key`, oldest first. */
 export function listObservations(state, key) {
+  if (!state.hasRecords('observations')) {
+    return [];
+  }
   const observations = uniq([getBalanceId(key), getBinStockId(key)]).flatMap(
     id => state.find('observations', 'balanceId', id),
   );

@@ -1,3 +1,5 @@
+import {once, zipObject} from 'es-toolkit';
+
 async function runOnConnection(db, startQuery) {
   const connection = await db.client.acquireConnection();
   try {
@@ -23,6 +25,31 @@ export function runSql(db, sql, values) {
       error ? reject(error) : resolve(rows),
     ),
   );
+}
+
+/**
+ * Returns `runQuery(db, values)` for the knex query `buildQuery(db, placeholders)`, which is compiled once.
+ * Both objects have the keys `names`. A list's placeholder is given to knex as the list's only element.
+ */
+export function compileQuery(names, buildQuery) {
+  const namesByPlaceholder = new Map(names.map(name => [`:${name}`, name]));
+  const getStatement = once(db =>
+    buildQuery(db, zipObject(names, [...namesByPlaceholder.keys()])).toSQL(),
+  );
+  return (db, values) => {
+    const {sql, bindings} = getStatement(db);
+    return runSql(
+      db,
+      sql,
+      bindings
+        .flat()
+        .map(binding =>
+          namesByPlaceholder.has(binding)
+            ? values[namesByPlaceholder.get(binding)]
+            : binding,
+        ),
+    );
+  };
 }
 
 /** Calls the synchronous `onRow` for each row of the knex `query` as it arrives, and keeps none. */

@@ -10,13 +10,28 @@ import {loadModuleExports} from '../../loadModules.js';
  */
 const SUPPLY_QUERIES = await loadModuleExports('supply.js');
 
+const SUPPLY_SQL = `(${SUPPLY_QUERIES.join(' UNION ALL ')}) AS supply`;
+
+/** Selects `itemId` and `qty`: the warehouse's open supply of `itemIds`. */
+export function selectIncomingQty(db, {warehouseId}, itemIds) {
+  return db
+    .fromRaw(
+      SUPPLY_SQL,
+      SUPPLY_QUERIES.map(() => itemIds),
+    )
+    .select('itemId')
+    .sum({qty: 'qty'})
+    .where({warehouseId})
+    .groupBy('itemId');
+}
+
 /** Returns `columnsSql` of the warehouse's open supply of `itemIds`, joined with `items`. */
 export function findOpenSupply(db, warehouseId, itemIds, columnsSql) {
   return queryInChunks(itemIds, ids =>
     runSql(
       db,
       `SELECT ${columnsSql}
-       FROM (${SUPPLY_QUERIES.join(' UNION ALL ')}) AS supply STRAIGHT_JOIN items ON items.id = itemId
+       FROM ${SUPPLY_SQL} STRAIGHT_JOIN items ON items.id = itemId
        WHERE warehouseId = ?`,
       [...SUPPLY_QUERIES.map(() => ids), warehouseId],
     ),

@@ -2,11 +2,12 @@ import {addDecimals, getRemainder} from '@aisleworks/domain/common/decimal.js';
 import {sumQtyBy} from '@aisleworks/domain/ledger/lines.js';
 import {z} from 'zod';
 import {queryInChunks} from '../../database/bulk.js';
+import {compileQuery} from '../../database/runSql.js';
 import {
   selectBinKindQty,
   selectUsableQty,
 } from '../ledger/queries/subqueries.js';
-import {listArrivals} from './arrivals.js';
+import {selectIncomingQty} from './arrivals.js';
 
 export const ITEM_FIGURES_SHAPE = {
   reservedQty: z.number().describe('Includes what is picked'),
@@ -14,32 +15,38 @@ export const ITEM_FIGURES_SHAPE = {
   incomingQty: z.number(),
 };
 
+const findQuantities = compileQuery(
+  ['warehouseId', 'today', 'itemIds'],
+  (db, {itemIds, ...scope}) => {
+    const {warehouseId} = scope;
+    const queries = {
+      usableQty: selectUsableQty(db, scope, [itemIds]),
+      pickedQty: selectBinKindQty(db, {warehouseId, kind: 'staging'}, [
+        itemIds,
+      ]),
+      incomingQty: selectIncomingQty(db, scope, [itemIds]),
+      unpickedQty: db('reservations')
+        .select('itemId')
+        .sum({qty: 'qty'})
+        .where({warehouseId})
+        .whereIn('itemId', [itemIds])
+        .groupBy('itemId'),
+    };
+    return db.unionAll(
+      Object.entries(queries).map(([name, query]) =>
+        query.select(db.raw('? AS name', [name])),
+      ),
+    );
+  },
+);
+
 /** Returns `getFigures(itemId)`, which has the fields of ITEM_FIGURES_SHAPE in `scope`: `{warehouseId, today}`. */
 export async function loadItemFigures(db, scope, itemIds) {
-  const {warehouseId} = scope;
-  const selectQueries = ids => ({
-    usableQty: selectUsableQty(db, scope, ids),
-    pickedQty: selectBinKindQty(db, {warehouseId, kind: 'staging'}, ids),
-    unpickedQty: db('reservations')
-      .select('itemId')
-      .sum({qty: 'qty'})
-      .where({warehouseId})
-      .whereIn('itemId', ids)
-      .groupBy('itemId'),
-  });
-  const [rows, arrivals] = await Promise.all([
-    queryInChunks(itemIds, ids =>
-      db.unionAll(
-        Object.entries(selectQueries(ids)).map(([name, query]) =>
-          query.select(db.raw('? AS name', [name])),
-        ),
-      ),
-    ),
-    listArrivals(db, scope, itemIds),
-  ]);
   const qtyByKey = sumQtyBy(
-    [...rows, ...arrivals],
-    ({name = 'incomingQty', itemId}) => name + itemId,
+    await queryInChunks(itemIds, ids =>
+      findQuantities(db, {...scope, itemIds: ids}),
+    ),
+    ({name, itemId}) => name + itemId,
   );
 
   return itemId => {

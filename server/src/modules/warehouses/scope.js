@@ -1,13 +1,15 @@
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
+import {runSql} from '../../database/runSql.js';
 import {warehouseRepository} from './repository.js';
 
 /** Returns `{warehouseId, timeZone, today, isAdditional}` per warehouse. Only the oldest is not additional. */
 export async function listWarehouseScopes(db) {
-  const rows = await db(warehouseRepository.table)
-    .select('id', 'timeZone')
-    .orderBy(['createdAt', 'id']);
+  const rows = await runSql(
+    db,
+    'SELECT id, timeZone FROM warehouses ORDER BY createdAt, id',
+  );
   return rows.map(({id, timeZone}, index) => ({
     warehouseId: id,
     timeZone,

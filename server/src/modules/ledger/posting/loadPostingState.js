@@ -82,7 +82,9 @@ async function loadWarehouses(trx) {
     without(BIN_KINDS, 'storage'),
   );
   return {
-    warehouses: rows.map(row => WAREHOUSE_READER.readRecord(row.warehouse)),
+    warehouses: uniqBy(rows, row => row.warehouse.id).map(row =>
+      WAREHOUSE_READER.readRecord(row.warehouse),
+    ),
     bins: [TRANSIT_BIN, ...rows.map(row => BIN_READER.readRecord(row.bin))],
   };
 }

@@ -37,6 +37,7 @@ export function createTotalsInitializer(table) {
 export async function updateStockTotals(trx, entries) {
   const changes = mergeLines(
     entries
+      .filter(entry => entry.fromWarehouseId !== entry.toWarehouseId)
       .flatMap(({itemId, fromWarehouseId, toWarehouseId, qty}) => [
         {itemId, warehouseId: fromWarehouseId, qty: -qty},
         {itemId, warehouseId: toWarehouseId, qty},
