@@ -1,5 +1,5 @@
 import {setTimeout as delay} from 'node:timers/promises';
-import {mapValues} from 'es-toolkit';
+import {attemptAsync, mapValues} from 'es-toolkit';
 import {isDatabaseUnavailable} from '../../server/src/database/connection.js';
 import {issueToken} from '../../server/src/modules/auth/tokens.js';
 import {
@@ -36,6 +36,14 @@ export default class Simulation {
 
   get isInOutage() {
     return this.hasFaults && Date.now() < this.outageEndTime;
+  }
+
+  /** Awaits `verify()`, and records a failed assertion as a violation, so that one run reports all of them. */
+  async runCheck(verify) {
+    const [error] = await attemptAsync(async () => verify());
+    if (error) {
+      this.violations.push(error.message);
+    }
   }
 
   countEvent(name) {

@@ -80,6 +80,7 @@ const report = await runSimulation({
   waitForServers: () => lastRestart,
 });
 console.log(JSON.stringify(report, null, 2));
+assert.equal(report.violations.length, 0);
 
 assert.ok(
   report.discardRatio < MAX_DISCARD_RATIO,

@@ -64,13 +64,13 @@ function describeEvents({actions}, records, events) {
     .join('\n');
 }
 
-/** Asserts that `recordedRows` equal the model, except by what open items account for. Returns the counts of balances. */
+/** Checks that `recordedRows` equal the model, except by what open items account for. Returns the counts of balances. */
 export function verifyBalances(simulation, records, recordedRows) {
   const {timelines} = simulation.model;
   const rowsByKey = groupBy(recordedRows, row =>
     getStockKey(row.location, row),
   );
-  const balanceCounts = {equal: 0, excused: 0};
+  const balanceCounts = {equal: 0, excused: 0, wrong: 0};
   for (const key of union([...timelines.keys()], Object.keys(rowsByKey))) {
     const timeline = timelines.get(key) ?? [];
     const physicalQty = sumBy(timeline, event => event.qtyChange ?? 0);
@@ -81,24 +81,29 @@ export function verifyBalances(simulation, records, recordedRows) {
     }
     const lastCountIndex =
       listStoredCounts(simulation, records, key).at(-1)?.index ?? 0;
-    assert.ok(
+    if (
       listExcusedDifferences(records, key, timeline, lastCountIndex).includes(
         recordedQty - physicalQty,
-      ),
+      )
+    ) {
+      balanceCounts.excused += 1;
+      continue;
+    }
+    balanceCounts.wrong += 1;
+    simulation.violations.push(
       `${key} is recorded as ${recordedQty} and is physically ${physicalQty}:\n${describeEvents(simulation, records, timeline.slice(-12))}`,
     );
-    balanceCounts.excused += 1;
   }
   return balanceCounts;
 }
 
 /**
- * A count would hide an earlier error from `verifyBalances`. This asserts that each one booked, with its
+ * A count would hide an earlier error from `verifyBalances`. This checks that each one booked, with its
  * corrections, exactly what was stolen since the previous one. It skips a line when a movement in between
  * did not post exactly once, or when anything overlaps either count. Returns the counts of lines.
  */
 export function verifyVariances(simulation, records) {
-  const lineCounts = {equal: 0, skipped: 0};
+  const lineCounts = {equal: 0, skipped: 0, wrong: 0};
   for (const key of Object.keys(records.countsByKey)) {
     const timeline = simulation.model.timelines.get(key);
     let previousCount = {index: 0};
@@ -126,12 +131,14 @@ export function verifyVariances(simulation, records) {
         const expectedVariance = sumBy(events, event =>
           event.movement?.isLoss ? event.qtyChange : 0,
         );
-        if (count.variance !== expectedVariance) {
-          assert.fail(
+        if (count.variance === expectedVariance) {
+          lineCounts.equal += 1;
+        } else {
+          lineCounts.wrong += 1;
+          simulation.violations.push(
             `Count ${countId} of ${key} booked ${count.variance}, expected ${expectedVariance}:\n${describeEvents(simulation, records, events)}`,
           );
         }
-        lineCounts.equal += 1;
       }
       previousCount = count;
     }

@@ -18,6 +18,7 @@ test('the recorded stock equals the physical model under wrong clocks, offline p
   });
 
   context.diagnostic(JSON.stringify(report));
+  assert.deepEqual(report.violations, []);
   // One sign-out can discard 1% of so short a run. The long run holds the ratio below 0.01.
   assert.ok(report.discardRatio < 0.03, JSON.stringify(report.causeCounts));
 });
