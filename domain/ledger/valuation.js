@@ -44,13 +44,14 @@ function addToValuation(valuation, qtyChange, valueChange) {
   };
 }
 
-/** Returns the item's valuation at `time`, or the current one when it had no stock then. */
-export function getValuationAt(state, itemId, time) {
-  const valuation = getValuation(state, itemId);
-  const laterEntries = state
-    .find('ledgerEntries', 'itemId', itemId)
-    .filter(entry => entry.occurredAt > time);
-  if (laterEntries.length === 0) {
+const replacesCost = ({type, category, valueChange}) =>
+  valueChange !== 0 &&
+  (AMENDING_TYPES.includes(type) || category === 'revaluation');
+
+/** Returns `valuation` without the `entries` after `time`, unless there was no stock then or one of them replaced its cost. */
+function rewindValuation(valuation, entries, time) {
+  const laterEntries = entries.filter(entry => entry.occurredAt > time);
+  if (laterEntries.length === 0 || laterEntries.some(replacesCost)) {
     return valuation;
   }
   const pastValuation = addToValuation(
@@ -61,6 +62,15 @@ export function getValuationAt(state, itemId, time) {
   return pastValuation.qty > 0 && pastValuation.stockValue >= 0
     ? pastValuation
     : valuation;
+}
+
+/** Returns the item's valuation for work that was done at `time`. */
+export function getValuationAt(state, itemId, time) {
+  return rewindValuation(
+    getValuation(state, itemId),
+    state.find('ledgerEntries', 'itemId', itemId),
+    time,
+  );
 }
 
 /** Returns the value of `qty` at the average of `valuation`. */
@@ -110,6 +120,22 @@ function getOwnValueChange(entry, valuation, mistakenTxnIds) {
 function replayValuation(entries, getIntendedEntry) {
   let actualValuation = {qty: 0, stockValue: 0, averageCost: 0};
   let valuation = actualValuation;
+  let latestTime = '';
+  const replayedEntries = [];
+  function getReplayedValueChange(entry, qtyChange) {
+    if (!(entry.occurredAt < latestTime) || valuation.qty + qtyChange <= 0) {
+      return getValueAtAverage(valuation, entry, qtyChange);
+    }
+    const pastValuation = rewindValuation(
+      valuation,
+      replayedEntries,
+      entry.occurredAt,
+    );
+    return Math.max(
+      getValueAtAverage(pastValuation, entry, qtyChange),
+      Math.min(0, -valuation.stockValue),
+    );
+  }
   const mistakenTxnIds = new Set(
     entries.filter(entry => !getIntendedEntry(entry)).map(({txnId}) => txnId),
   );
@@ -120,7 +146,7 @@ function replayValuation(entries, getIntendedEntry) {
       const usedAverage = qtyChange < 0 || entry.category === 'count';
       const valueChange =
         usedAverage && !isEqual(valuation, actualValuation)
-          ? getValueAtAverage(valuation, entry, qtyChange)
+          ? getReplayedValueChange(entry, qtyChange)
           : getOwnValueChange(intendedEntry, valuation, mistakenTxnIds);
       // Stock that left while only a mistake covered it takes the cost of the next arrival.
       if (valuation.qty < 0 && qtyChange > 0) {
@@ -130,6 +156,9 @@ function replayValuation(entries, getIntendedEntry) {
         };
       }
       valuation = addToValuation(valuation, qtyChange, valueChange);
+      replayedEntries.push({...intendedEntry, valueChange});
+      latestTime =
+        entry.occurredAt > latestTime ? entry.occurredAt : latestTime;
     }
     actualValuation = addToValuation(
       actualValuation,
