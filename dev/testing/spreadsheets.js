@@ -91,6 +91,10 @@ export function buildWorkbook(content, {statesBySheet = {}} = {}) {
   );
 }
 
+export function parseCsvRows(content) {
+  return Papa.parse(String(content), {header: true, skipEmptyLines: true}).data;
+}
+
 /** Returns functions that import and export through the API `client`. An import returns `{status, ...body}`. */
 export function createExchangeClient(client) {
   async function sendFile(mediaType, entity, content, query) {
@@ -119,10 +123,7 @@ export function createExchangeClient(client) {
       sendFile(XLSX_MEDIA_TYPE, entity, content, query),
     exportFile,
     exportRows: async (name, query) =>
-      Papa.parse(String(await exportFile(name, query)), {
-        header: true,
-        skipEmptyLines: true,
-      }).data,
+      parseCsvRows(await exportFile(name, query)),
   };
 }
 
