@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import {memoize} from 'es-toolkit';
+import {MONEY_SCALE} from './decimal.js';
 
 // Formats shared by the app's screens and the server's documents.
 
@@ -35,6 +36,11 @@ export function formatUnitPrice(price, currency) {
 
 export function getFractionDigitCount(currency) {
   return getMoneyFormat(currency).resolvedOptions().maximumFractionDigits;
+}
+
+/** Returns the fraction digits to which tax and exported journals are rounded in `currency`. */
+export function getMoneyScale(currency) {
+  return Math.min(MONEY_SCALE, getFractionDigitCount(currency));
 }
 
 /** Formats a calendar date, which dayjs reads as local time, so no zone shifts the day. */

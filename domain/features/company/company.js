@@ -54,6 +54,7 @@ export const companyRecord = defineRecord({
     stockAdditionReasons: REASONS_FIELD,
     stockRemovalReasons: REASONS_FIELD,
     ...CONTACT_FIELDS,
+    taxNumber: {schema: makeOptional(nameField), replica: false},
     emailsShipments: EMAILS_SHIPMENTS_FIELD,
     hasInvoiceSeries: {
       schema: z.boolean().optional(),

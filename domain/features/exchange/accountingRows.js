@@ -24,6 +24,7 @@ function formatDates({date, paymentDays}, options) {
   );
 }
 
+const getTaxName = ({tax}) => tax?.accountingName ?? tax?.name;
 const describeItem = ({sku, name}) => (sku ? `${name} (${sku})` : name);
 const describeLine = (line, {discountPct}) =>
   line.sku
@@ -50,7 +51,7 @@ function listAccountingLines(document) {
     splitDecimal(
       tax.taxAmount,
       weights.some(Boolean) ? weights : weights.map(() => 1),
-      MONEY_SCALE,
+      tax.scale ?? MONEY_SCALE,
     ).forEach((taxAmount, index) =>
       Object.assign(taxedLines[index], {tax, taxAmount}),
     );
@@ -117,7 +118,7 @@ export function buildXeroRows(document, options) {
     '*UnitAmount': applySign(line.unitPrice),
     Discount: line.discountPct,
     '*AccountCode': options.accountCode,
-    '*TaxType': line.tax?.accountingName ?? options.taxType,
+    '*TaxType': getTaxName(line) ?? options.taxType,
     TaxAmount: applySign(line.taxAmount),
     Currency: options.currency,
   }));
@@ -141,8 +142,7 @@ export function buildQuickBooksInvoiceRows(document, options) {
       QUICKBOOKS_RATE_SCALE,
     ),
     '*ItemAmount': line.netAmount,
-    '*ItemTaxCode':
-      line.tax?.accountingName ?? line.tax?.name ?? QUICKBOOKS_UNTAXED_CODE,
+    '*ItemTaxCode': getTaxName(line) ?? QUICKBOOKS_UNTAXED_CODE,
     ItemTaxAmount: line.taxAmount ?? 0,
   }));
 }

@@ -1,13 +1,11 @@
 import dayjs from 'dayjs';
-import {lowerCase, upperFirst} from 'es-toolkit';
-
-const describeAccount = account => upperFirst(lowerCase(account));
+import {getAccountName} from '../journal/accounts.js';
 
 export function buildXeroJournalRows({number, date, lines}, options) {
   return lines.map(({account, accountCode, balance}) => ({
     '*Narration': `Stock journal ${number}`,
     '*Date': dayjs(date).format(options.dateFormat),
-    Description: describeAccount(account),
+    Description: getAccountName(account),
     '*AccountCode': accountCode,
     '*TaxRate': options.taxType,
     '*Amount': balance,
@@ -20,7 +18,7 @@ export function buildQuickBooksJournalRows({number, date, lines}, options) {
     '*JournalDate': dayjs(date).format(options.dateFormat),
     '*AccountName': accountCode,
     [balance > 0 ? '*Debits' : '*Credits']: Math.abs(balance),
-    Description: describeAccount(account),
+    Description: getAccountName(account),
     Currency: options.currency,
   }));
 }

@@ -5,7 +5,6 @@ import {
   calculateTotal,
   getLineValue,
   getRemainder,
-  MONEY_SCALE,
   prorateDecimal,
   subtractDecimals,
   sumDecimals,
@@ -21,6 +20,7 @@ import {
 import {formatQty} from '../../common/format.js';
 import {distributeQty} from '../../ledger/lines.js';
 import {FREIGHT_FIELD} from '../pricing/pricingFields.js';
+import {calculateTax} from '../pricing/taxes.js';
 import {summarizeAmounts} from '../sales/totals.js';
 import {INVOICE_AMOUNT_FIELDS} from './invoices.js';
 
@@ -216,10 +216,7 @@ function listCreditTaxes(invoice, creditNotes, lines, freightAmount) {
       );
       const cumulativeTax =
         cumulativeAmount < tax.taxableAmount
-          ? Math.min(
-              tax.taxAmount,
-              prorateDecimal(cumulativeAmount, tax.ratePct, 100, MONEY_SCALE),
-            )
+          ? Math.min(tax.taxAmount, calculateTax(tax, cumulativeAmount))
           : tax.taxAmount;
       // The lines' rounded shares of a code can differ from its `taxableAmount` by a cent.
       const isLastCredit =

@@ -1,3 +1,4 @@
+import {lowerCase, upperFirst} from 'es-toolkit';
 import {z} from 'zod';
 import {codeField, makeOptional} from '../../common/fields.js';
 
@@ -12,6 +13,13 @@ export const ACCOUNTS = [
   'stockAdjustments',
   'priceVariance',
 ];
+
+/** Returns the name that the screens have for `account`. */
+export function getAccountName(account) {
+  return account === 'landedCosts'
+    ? 'Freight and duty'
+    : upperFirst(lowerCase(account));
+}
 
 /** The account that balances an entry's cost, by ledger category. */
 const OFFSET_ACCOUNTS = {

@@ -1,6 +1,5 @@
 import {groupBy, sortBy, uniq} from 'es-toolkit';
 import {
-  MONEY_SCALE,
   multiplyDecimals,
   subtractDecimals,
   sumDecimals,
@@ -44,8 +43,8 @@ function sumByCategory(days) {
   );
 }
 
-/** Returns each account's balance in cents. They add up to zero. */
-function roundBalances(categorySums) {
+/** Returns each account's balance rounded to `scale`. They add up to zero. */
+function roundBalances(categorySums, scale) {
   const linesByAccount = groupBy(
     categorySums.flatMap(listJournalLines),
     line => line.account,
@@ -56,7 +55,7 @@ function roundBalances(categorySums) {
       multiplyDecimals(
         sumDecimals(linesByAccount[account] ?? [], line => line.balance),
         1,
-        MONEY_SCALE,
+        scale,
       ),
     ]),
   );
@@ -68,17 +67,17 @@ function roundBalances(categorySums) {
 }
 
 /**
- * Returns a balanced journal in cents for each month of `pendingDays`. The running balances are rounded, so
+ * Returns a balanced journal, rounded to `scale`, for each month of `pendingDays`. The running balances are rounded, so
  * all journals add up to the rounded valuation. A journal's `amount` is its change of inventory.
  */
-export function buildJournalDocuments(pendingDays, exportedDays) {
+export function buildJournalDocuments(pendingDays, exportedDays, scale) {
   const exportedByMonth = groupBy(exportedDays, getMonth);
   let categorySums = sumByCategory(exportedDays);
   return Object.entries(groupBy(pendingDays, getMonth))
     .map(([month, days]) => {
-      const priorBalances = roundBalances(categorySums);
+      const priorBalances = roundBalances(categorySums, scale);
       categorySums = sumByCategory([...categorySums, ...days]);
-      const balances = roundBalances(categorySums);
+      const balances = roundBalances(categorySums, scale);
       const getChange = account =>
         subtractDecimals(balances[account], priorBalances[account]);
       const lines = ACCOUNTS.filter(getChange).map(account => ({

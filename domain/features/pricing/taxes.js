@@ -9,9 +9,13 @@ import {
 
 // A document's `taxCodeId` applies to its freight and to each line without a `taxCodeId` of its own.
 // `taxRates` copies those codes, so that a later change of a code does not change the document.
+// In a currency without cents, a rate also has the `scale` of its amounts.
 
 /** Returns `document` with the codes of `customer` and of its items, at the current rates of `taxCodes`. */
-export function applyTaxCodes(document, {customer, taxCodes, getItem}) {
+export function applyTaxCodes(
+  document,
+  {customer, taxCodes, getItem, moneyScale},
+) {
   const getCodeId = record =>
     (!customer?.isTaxExempt && record?.taxCodeId) || null;
   const taxCodeId = getCodeId(customer);
@@ -27,8 +31,13 @@ export function applyTaxCodes(document, {customer, taxCodes, getItem}) {
       name,
       ratePct,
       accountingName,
+      ...(moneyScale < MONEY_SCALE && {scale: moneyScale}),
     }));
   return {...document, taxCodeId, taxRates, lines};
+}
+
+export function calculateTax({ratePct, scale = MONEY_SCALE}, taxableAmount) {
+  return prorateDecimal(taxableAmount, ratePct, 100, scale);
 }
 
 const EMPTY_TAX_BASE = {value: '0', freightAmount: 0};
@@ -67,16 +76,14 @@ export function listTaxes(document, chargedLines) {
 
   return (taxRates ?? [])
     .map(rate => {
-      const calculateTax = base =>
-        prorateDecimal(base, rate.ratePct, 100, MONEY_SCALE);
       const amount = getTaxableAmount(bases[rate.taxCodeId]);
       const priorAmount = getTaxableAmount(priorTaxBases?.[rate.taxCodeId]);
       return {
         ...rate,
         taxableAmount: subtractDecimals(amount, priorAmount),
         taxAmount: subtractDecimals(
-          calculateTax(amount),
-          calculateTax(priorAmount),
+          calculateTax(rate, amount),
+          calculateTax(rate, priorAmount),
         ),
       };
     })

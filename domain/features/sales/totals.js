@@ -5,6 +5,8 @@ import {
   applyDiscount,
   calculateTotal,
   getLineValue,
+  MONEY_SCALE,
+  multiplyDecimals,
   subtractDecimals,
   sumDecimals,
   sumLineValues,
@@ -137,18 +139,31 @@ export function addDocumentTotals(document) {
   };
 }
 
-/** Returns the `{kind, amount}` rows that lead from the line amounts of `totals` to the last row, which is `grandTotal`. */
-export function listTotalRows(totals) {
-  const {subtotal, total, freightAmount, taxes, grandTotal} = totals;
+/** Returns the `{kind, amount}` rows that lead from the line amounts of `totals` to the last row, which is `grandTotal`. They add up at `scale`. */
+export function listTotalRows(totals, scale = MONEY_SCALE) {
+  const {lines, total, taxes, grandTotal} = totals;
+  const roundAmount = amount => multiplyDecimals(amount, 1, scale);
+  const subtotal = sumDecimals(lines, line => roundAmount(line.amount));
+  const [discount, freightAmount, totalBeforeTax] = [
+    totals.discount,
+    totals.freightAmount,
+    addDecimals(total, totals.freightAmount),
+  ].map(roundAmount);
   const adjustments = [
-    {kind: 'discount', amount: -totals.discount},
-    {kind: 'rounding', amount: totals.rounding},
+    {kind: 'discount', amount: -discount},
+    {
+      kind: 'rounding',
+      amount: subtractDecimals(
+        addDecimals(totalBeforeTax, discount),
+        addDecimals(subtotal, freightAmount),
+      ),
+    },
     {kind: 'freight', amount: freightAmount},
   ].filter(({amount}) => amount !== 0);
   return compact([
     adjustments.length > 0 && {kind: 'subtotal', amount: subtotal},
     ...adjustments,
-    {kind: 'totalBeforeTax', amount: addDecimals(total, freightAmount)},
+    {kind: 'totalBeforeTax', amount: totalBeforeTax},
     ...taxes.map(tax => ({kind: 'tax', amount: tax.taxAmount, tax})),
     taxes.length > 0 && {kind: 'grandTotal', amount: grandTotal},
   ]);

@@ -1,3 +1,4 @@
+import {getMoneyScale} from '@aisleworks/domain/common/format.js';
 import {
   calculateTotals,
   formatTaxRate,
@@ -5,6 +6,7 @@ import {
 } from '@aisleworks/domain/features/sales/totals.js';
 import {useTranslation} from 'react-i18next';
 import useMoneyFormatter from '../../hooks/session/useMoneyFormatter.js';
+import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {formatQty} from '../../utils/format.js';
 import KeyValueRow from '../base/KeyValueRow.jsx';
 
@@ -16,7 +18,8 @@ export default function TotalRows({
 }) {
   const {t} = useTranslation('documents');
   const formatAmount = useMoneyFormatter();
-  const rows = listTotalRows(totals);
+  const {currency} = useWarehouse().company;
+  const rows = listTotalRows(totals, getMoneyScale(currency));
   const getLabel = kind =>
     (kind === 'totalBeforeTax' && totalLabel) ||
     t(`totals.${kind}`, {discountPct: formatQty(record.discountPct ?? 0)});

@@ -1,10 +1,13 @@
 import {defineErrors} from '@aisleworks/domain/common/errors.js';
+import {getMoneyScale} from '@aisleworks/domain/common/format.js';
+import {getAccountName} from '@aisleworks/domain/features/journal/accounts.js';
 import {
   buildJournalDocuments,
   subtractExportedDays,
 } from '@aisleworks/domain/features/journal/journalDocuments.js';
-import {keyBy, lowerCase, uniq} from 'es-toolkit';
+import {keyBy, uniq} from 'es-toolkit';
 import {insertRows} from '../../database/bulk.js';
+import {getCompany} from '../company/repository.js';
 import {listAccounts} from '../journal/journal.js';
 import {refreshRollups} from '../rollups/refreshRollups.js';
 
@@ -27,7 +30,11 @@ export const journalSource = {
       exportedDays,
     );
     return {
-      headers: buildJournalDocuments(pendingDays, exportedDays),
+      headers: buildJournalDocuments(
+        pendingDays,
+        exportedDays,
+        getMoneyScale((await getCompany(db)).currency),
+      ),
       markExported: exportId =>
         insertRows(
           db,
@@ -48,9 +55,9 @@ export const journalSource = {
       .filter(line => !line.accountCode);
     if (uncodedLines.length > 0) {
       throw createJournalError('ACCOUNT_CODES_REQUIRED', {
-        accounts: uniq(uncodedLines.map(line => lowerCase(line.account))).join(
-          ', ',
-        ),
+        accounts: uniq(
+          uncodedLines.map(line => getAccountName(line.account).toLowerCase()),
+        ).join(', '),
       });
     }
     return documents;

@@ -1,10 +1,12 @@
 import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {addDecimals} from '@aisleworks/domain/common/decimal.js';
 import {
   formatDate,
   formatMoney,
   formatQty,
   formatUnitPrice,
+  getMoneyScale,
 } from '@aisleworks/domain/common/format.js';
 import {
   formatLineQty,
@@ -83,6 +85,7 @@ export function buildPricedLines(
     String(index + 1),
     [
       ...buildItemCell(line),
+      line.isAllowance && 'Price reduction',
       line.dueDate && `Due ${formatDate(line.dueDate)}`,
       line.lineDiscountPct &&
         `${formatQty(line.lineDiscountPct)}% off ${formatUnitPrice(line.grossPrice, company.currency)}`,
@@ -116,11 +119,17 @@ export function buildPricedLines(
     totalBeforeTax: 'Total before tax',
     grandTotal: 'Total',
   };
+  const describeTax = tax =>
+    tax.taxableAmount === addDecimals(totals.total, totals.freightAmount)
+      ? formatTaxRate(tax)
+      : `${formatTaxRate(tax)} on ${formatAmount(tax.taxableAmount)}`;
   return {
     tables: [{columns, rows}],
-    totals: listTotalRows(totals).map(({kind, amount, tax}) => [
-      tax ? formatTaxRate(tax) : labels[kind],
-      formatAmount(amount),
-    ]),
+    totals: listTotalRows(totals, getMoneyScale(company.currency)).map(
+      ({kind, amount, tax}) => [
+        tax ? describeTax(tax) : labels[kind],
+        formatAmount(amount),
+      ],
+    ),
   };
 }

@@ -1,4 +1,5 @@
 import {createError} from '@aisleworks/domain/common/errors.js';
+import {getMoneyScale} from '@aisleworks/domain/common/format.js';
 import {
   buildOrderInvoice,
   calculateInvoiceAmounts,
@@ -80,6 +81,7 @@ export async function issueInvoices(trx, user, drafts) {
   }
   drafts.forEach(assertDraft);
   const getCustomer = await loadCustomers(trx, drafts);
+  const moneyScale = getMoneyScale((await getCompany(trx)).currency);
   const taxCodes = await taxCodeRepository.findWhere(trx, query =>
     query.orderBy('name'),
   );
@@ -114,7 +116,7 @@ export async function issueInvoices(trx, user, drafts) {
         ...calculateInvoiceAmounts(
           applyTaxCodes(
             {...draft, lines},
-            {customer, taxCodes, getItem: id => itemsById[id]},
+            {customer, taxCodes, moneyScale, getItem: id => itemsById[id]},
           ),
         ),
         warehouseId: draft.warehouseId ?? user.warehouseId,

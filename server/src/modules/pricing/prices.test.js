@@ -118,7 +118,7 @@ test('a quote keeps its rates through conversion, and services and freight ship 
     ]),
     [
       [3, standard.accountingName],
-      [50, 'Other'],
+      [50, reduced.name],
       [8, standard.accountingName],
     ],
   );

@@ -2,6 +2,7 @@ import {
   assertNotDeleted,
   createError,
 } from '@aisleworks/domain/common/errors.js';
+import {getMoneyScale} from '@aisleworks/domain/common/format.js';
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
 import {getCustomerPrice} from '@aisleworks/domain/features/pricing/priceLists.js';
 import {resolvePricedLine} from '@aisleworks/domain/features/pricing/resolveLine.js';
@@ -10,6 +11,7 @@ import {compact, keyBy, uniq} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {queryInChunks} from '../../database/bulk.js';
 import {loadReference} from '../../records/references.js';
+import {getCompany} from '../company/repository.js';
 import {priceListRepository, taxCodeRepository} from './repository.js';
 
 function findPricedItems(db, itemIds) {
@@ -79,6 +81,7 @@ export async function loadSalesPricing(db, itemIds, priceListIds) {
   const taxCodes = await taxCodeRepository.findWhere(db, query =>
     query.orderBy('name'),
   );
+  const moneyScale = getMoneyScale((await getCompany(db)).currency);
   const prices = await queryInChunks(
     priceListIds?.length === 0 ? [] : uniq(itemIds),
     ids =>
@@ -115,6 +118,7 @@ export async function loadSalesPricing(db, itemIds, priceListIds) {
       applyTaxCodes(document, {
         customer,
         taxCodes,
+        moneyScale,
         getItem: id => itemsById[id],
       }),
   };

@@ -33,6 +33,11 @@ export default function CompanyScreen() {
             />
           </FieldRow>
           <ContactFields />
+          <TextField
+            name="taxNumber"
+            label={t('common:fields.taxNumber')}
+            hint={t('invoices:taxNumberHint')}
+          />
           <CheckboxField
             name="emailsShipments"
             label={t('common:fields.emailsShipments')}

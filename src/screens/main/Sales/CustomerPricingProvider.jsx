@@ -1,3 +1,4 @@
+import {getMoneyScale} from '@aisleworks/domain/common/format.js';
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
 import {MAX_PAGE_SIZE} from '@aisleworks/domain/common/limits.js';
 import {getCustomerPrice} from '@aisleworks/domain/features/pricing/priceLists.js';
@@ -10,7 +11,8 @@ import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
 /** Gives a form's lines the prices and tax codes of its customer. When the prices cannot be read, there is no default. */
 export default function CustomerPricingProvider({children}) {
-  const {state} = useWarehouse();
+  const {state, company} = useWarehouse();
+  const moneyScale = getMoneyScale(company.currency);
   const {customerId} = useFormikContext().values;
   const customerQuery = useResource(customerId && `/customers/${customerId}`);
   const customer = customerQuery.data;
@@ -43,10 +45,19 @@ export default function CustomerPricingProvider({children}) {
         applyTaxCodes(document, {
           customer,
           taxCodes: taxCodes ?? [],
+          moneyScale,
           getItem: id => state.get('items', id),
         }),
     }),
-    [isLoading, isMissing, breaksByItemId, customer, taxCodes, state],
+    [
+      isLoading,
+      isMissing,
+      breaksByItemId,
+      customer,
+      taxCodes,
+      moneyScale,
+      state,
+    ],
   );
   return <LinePricingContext value={pricing}>{children}</LinePricingContext>;
 }

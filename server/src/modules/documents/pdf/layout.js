@@ -52,6 +52,7 @@ function buildLetterhead(
     ...getAddressLines(company.address),
     company.phone,
     company.email,
+    company.taxNumber,
   ];
   return {
     columns: [
