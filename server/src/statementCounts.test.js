@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import {after, mock, test} from 'node:test';
+import mysql from 'mysql2';
+import {createTestBackend} from '../../dev/testing/testBackend.js';
+import {runInTransaction} from './database/connection.js';
+import {lookUpScans} from './modules/items/scanLookup.js';
+import {postAllOrThrow} from './modules/ledger/posting/postStockTransactions.js';
+
+const {db, manager, fixtures, warehouseId, close} = await createTestBackend();
+after(close);
+const item = await fixtures.createItem();
+const [fromBin, toBin] = [
+  await fixtures.createBin(),
+  await fixtures.createBin(),
+];
+await fixtures.addStock(item, fromBin, 10);
+
+/** Returns the first table of each statement that `work(trx)` causes, up to its commit. */
+async function listStatementTables(work) {
+  const query = await runInTransaction(db, async trx => {
+    const spy = mock.method(await trx.client.acquireConnection(), 'query');
+    await work(trx);
+    return spy;
+  });
+  const statements = query.mock.calls.map(({arguments: [input, values]}) =>
+    mysql.format(input.sql ?? input, values),
+  );
+  query.mock.restore();
+  return statements
+    .slice(
+      0,
+      statements.findIndex(sql => sql.startsWith('COMMIT')),
+    )
+    .map(sql => /(?:from|into|update) `?(\w+)/i.exec(sql)[1]);
+}
+
+test('a plain move runs no statement of another feature, and reads counts only when it has a time', async () => {
+  for (const [createdAt, historyTables] of [
+    [undefined, []],
+    [new Date().toISOString(), ['stock_counts']],
+  ]) {
+    const move = {
+      id: crypto.randomUUID(),
+      type: 'transfer',
+      createdAt,
+      itemId: item.id,
+      fromBinId: fromBin.id,
+      toBinId: toBin.id,
+      qty: 1,
+    };
+    assert.deepEqual(
+      await listStatementTables(trx =>
+        postAllOrThrow(trx, manager.user, [move]),
+      ),
+      [
+        'bins',
+        'items',
+        'stock_balances',
+        ...historyTables,
+        'item_valuations',
+        'bins',
+        'stock_txns',
+        'stock_txns',
+        'ledger_entries',
+        'stock_balances',
+        'change_feed',
+      ],
+    );
+  }
+});
+
+test('a barcode lookup with costs runs five statements', async () => {
+  const tables = await listStatementTables(trx =>
+    lookUpScans(trx, [
+      {barcode: item.barcode, user: manager.user, warehouseId},
+    ]),
+  );
+  assert.equal(tables.length, 5);
+});
