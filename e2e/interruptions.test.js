@@ -96,8 +96,10 @@ test('a second picker is warned, and a picker whose order is cancelled is told w
   await manager.postTransaction({type: 'pick', refId: order.id});
   const app = await openApp('operator');
   await app.scanCodes(order.number);
-  await app.waitForText('Maren Holt started this pick');
+  await app.waitForText(`Maren Holt is picking ${order.number}`);
   await app.captureScreenshots('pick-other-picker');
+  await app.pressButton('Take over');
+  await app.waitForText('Go to bin');
   await app.scanCodes(bin.barcode, item.barcode, item.barcode);
   await app.waitForQuantity('Picked', 2);
 
