@@ -26,7 +26,10 @@ test('an empty company sees zeros, and a figure that does not load holds up no o
 
 test('each figure opens as many records as it shows, and stays readable offline', async () => {
   await loadDemoCompany(suite);
-  const app = await suite.openApp('manager');
+  // A list renders only the cards near its viewport.
+  const app = await suite.openApp('manager', {
+    viewport: {width: 390, height: 2400},
+  });
   await app.openTile('Overview');
   const figures = [
     ['Late purchase orders', /^PO-\d+$/],
