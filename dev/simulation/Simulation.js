@@ -115,6 +115,15 @@ export default class Simulation {
     return this.queryDatabase(db => issueToken(db, user.id));
   }
 
+  /** A long run outlasts the lifetime of the office's token. */
+  renewOfficeSession() {
+    return this.queryDatabase(db =>
+      db('auth_tokens')
+        .where({userId: this.backend.manager.user.id})
+        .update({createdAt: new Date()}),
+    );
+  }
+
   /** Repeats `runQueries(db)` while the database is unavailable. */
   async queryDatabase(runQueries) {
     for (;;) {

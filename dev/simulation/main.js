@@ -31,6 +31,9 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
   process.on(signal, () => process.exit(1));
 }
 
+const earlyEnd = new AbortController();
+process.on('SIGUSR2', () => earlyEnd.abort());
+
 const directory = mkdtempSync(join(tmpdir(), 'aisleworks-simulation-'));
 console.log(
   `Data and logs are in ${directory}, which is kept after a failure.`,
@@ -77,6 +80,7 @@ const report = await runSimulation({
   actionCount,
   advanceClock,
   disruptServers,
+  signal: earlyEnd.signal,
   waitForServers: () => lastRestart,
 });
 console.log(JSON.stringify(report, null, 2));

@@ -169,7 +169,7 @@ function captureAppLog({violations}) {
  * kind of action and fault has occurred. `disruptServers(simulation)` runs beside each round, and
  * `waitForServers()` before the queues drain. Returns the report, whose `violations` must be empty.
  *
- * `seed` fixes the random choices. How syncs and the office interleave with the floor is left to real timing.
+ * An aborted `signal` ends the work early. `seed` fixes the random choices. How syncs and the office interleave with the floor is left to real timing.
  */
 export async function runSimulation({
   backend,
@@ -179,6 +179,7 @@ export async function runSimulation({
   advanceClock,
   disruptServers,
   waitForServers,
+  signal,
 }) {
   const startTime = Date.now();
   const simulation = new Simulation({
@@ -206,6 +207,7 @@ export async function runSimulation({
   async function runRound() {
     const stepCount =
       STEP_COUNTS[listMissingEvents().length > 0 ? 'shortRound' : 'longRound'];
+    await simulation.renewOfficeSession();
     await Promise.all([
       runFloor(simulation, devices, advanceClock, stepCount),
       runOffices(offices, 'runOfficeWork'),
@@ -218,7 +220,7 @@ export async function runSimulation({
     simulation.hasFaults = true;
     const workStartMs = performance.now();
     const startCpuUsage = process.cpuUsage();
-    while (simulation.actions.size < actionCount) {
+    while (simulation.actions.size < actionCount && !signal?.aborted) {
       await runRound();
     }
     for (let roundCount = 0; listMissingEvents().length > 0; roundCount += 1) {
