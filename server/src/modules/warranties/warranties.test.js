@@ -360,6 +360,38 @@ test('a free replacement is traced to the customer, keeps the cover and is credi
   assert.equal(await fixtures.getOnHand(unit.item), 0);
 });
 
+test('a trace shows a replaced or credited unit as returned, until it is sold again', async () => {
+  const unit = await sellUnit('TRACED-1');
+  await fixtures.addStock(unit.item, bin, 1, {lotOrSerial: 'TRACED-2'});
+  async function getQuantitiesByNumber(serial) {
+    const {shipments} = await manager.get(
+      `/trace?itemId=${unit.itemId}&lotOrSerial=${serial}`,
+    );
+    return Object.fromEntries(
+      shipments.map(row => [row.number, [row.qtyReturned, row.qtyAtCustomer]]),
+    );
+  }
+  const claim = await openClaim(unit);
+  await runAction(claim, 'replace', {serial: 'TRACED-2'});
+  assert.deepEqual(await getQuantitiesByNumber('TRACED-1'), {
+    [unit.order.number]: [1, 0],
+  });
+  assert.deepEqual(await getQuantitiesByNumber('TRACED-2'), {
+    [claim.number]: [0, 1],
+  });
+
+  await runAction(await openClaim({...unit, serial: 'TRACED-2'}), 'credit');
+  assert.deepEqual(await getQuantitiesByNumber('TRACED-2'), {
+    [claim.number]: [1, 0],
+  });
+
+  const {order} = await sellUnit('TRACED-1', {item: unit.item});
+  assert.deepEqual(await getQuantitiesByNumber('TRACED-1'), {
+    [unit.order.number]: [1, 0],
+    [order.number]: [0, 1],
+  });
+});
+
 test('a replacement outside the cover is invoiced, has a new warranty and can be credited in part', async () => {
   const unit = await sellUnit('WORN', {shippedAt: '2024-01-10T12:00:00Z'});
   await fixtures.addStock(unit.item, bin, 1, {lotOrSerial: 'BOUGHT'});

@@ -17,6 +17,7 @@ function findClaimHeaders(db, ids) {
         {
           warrantyClaimId: 'warranty_claims.id',
           customerName: 'name',
+          replacedSerial: 'serial',
         },
       )
       .whereIn('warranty_claims.id', part),

@@ -16,6 +16,7 @@ import {
   listStagedOrders,
 } from './destinations.js';
 import {findPurchaseOrderHeaders, findWorkOrderHeaders} from './repository.js';
+import {deductSettledUnits} from './settledUnits.js';
 import {addFlows, walkWorkOrders} from './walk.js';
 
 async function loadOrigin(db, stock) {
@@ -111,10 +112,10 @@ export async function traceLot(trx, stock) {
       trx,
       uniqBy([...forward.workOrders, ...backward.workOrders], ({id}) => id),
     ),
-    shipments: [
+    shipments: await deductSettledUnits(trx, [
       ...(await listShipments(trx, affectedLots)),
       ...(await listClaimShipments(trx, affectedLots)),
-    ],
+    ]),
     stagedOrders: await listStagedOrders(trx, affectedLots),
     rentals: await listRentals(trx, affectedLots),
     balances: affectedLots.flatMap(lot =>
