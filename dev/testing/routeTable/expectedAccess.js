@@ -67,7 +67,7 @@ const ROUTE_PATTERNS = {
     POST /sales-orders/:id/{hold,resume}
     PUT /quotes/:id
     GET /subscriptions{,/:id,/:id/history}
-    POST /subscriptions{,/:id/cancel}
+    POST /subscriptions{,/:id/cancel,/:id/waive}
     PATCH /subscriptions/:id
     GET /customers/:id/returns
     GET /invoices{,/pdf,/:id,/:id/history,/:id/pdf}

@@ -55,7 +55,8 @@ export const subscriptionRecord = defineRecord({
     serialItemName: {lookup: ['serialItemId', 'items', 'name'], replica: false},
     note: {schema: makeOptional(noteField), replica: false},
     billedPeriodCount: {defaultValue: 0, replica: false},
-    // The start of the first period without an invoice, or null after a cancellation.
+    cancelDate: {replica: false},
+    // The start of the first period without an invoice, or null when a cancellation leaves none to invoice.
     nextBillingDate: {replica: false},
     // The price of one period, before tax.
     total: {permission: 'viewPrices'},
@@ -83,16 +84,25 @@ export function getSubscriptionPeriod(subscription, periodIndex) {
   };
 }
 
+/** Returns the start of the first period without an invoice, or null when it is after `cancelDate`. */
+export function getNextBillingDate(subscription) {
+  const {billedPeriodCount, cancelDate} = subscription;
+  const periodStart = getPeriodStart(subscription, billedPeriodCount);
+  return cancelDate && periodStart > cancelDate ? null : periodStart;
+}
+
 const getMonthNumber = date => dayjs(date).year() * 12 + dayjs(date).month();
 
-/** Counts the periods without an invoice that start by `through`. */
+/** Counts the periods without an invoice that start by `through` and by `cancelDate`. */
 export function countDuePeriods(subscription, through) {
-  const {startDate, intervalMonths, billedPeriodCount} = subscription;
+  const {startDate, intervalMonths, billedPeriodCount, cancelDate} =
+    subscription;
+  const lastDate = cancelDate && cancelDate < through ? cancelDate : through;
   const lastIndex = Math.floor(
-    (getMonthNumber(through) - getMonthNumber(startDate)) / intervalMonths,
+    (getMonthNumber(lastDate) - getMonthNumber(startDate)) / intervalMonths,
   );
   const startedCount =
-    getPeriodStart(subscription, lastIndex) <= through
+    getPeriodStart(subscription, lastIndex) <= lastDate
       ? lastIndex + 1
       : lastIndex;
   return Math.max(0, startedCount - billedPeriodCount);

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import WriteButton from './WriteButton.jsx';
 
-/** Cancels the numbered `record` at `url`. `textKey` names its `action`, `title`, `message` and `done` texts. */
+/** Posts the cancelling `action` of the numbered `record` at `url`. `textKey` names its `action`, `title`, `message` and `done` texts. */
 export default function CancelRecordButton({
   url,
   record,
   textKey,
+  action = 'cancel',
   expectedValues,
 }) {
   const {t} = useTranslation();
@@ -17,7 +18,11 @@ export default function CancelRecordButton({
       variant="danger"
       icon="cancel"
       label={getText('action')}
-      request={{url: `${url}/${id}/cancel`, params: {version}, expectedValues}}
+      request={{
+        url: `${url}/${id}/${action}`,
+        params: {version},
+        expectedValues,
+      }}
       question={{title: getText('title'), message: getText('message')}}
       successMessage={getText('done')}
     />

@@ -147,7 +147,7 @@ test('a rental that was out at the upgrade is not invoiced, although its item ha
   assert.equal(data[0].outDayCount, 41);
 });
 
-test("a subscription is invoiced in advance on its anchor day, moves its unit's end date, and stops when cancelled", async () => {
+test("a subscription is invoiced in advance on its anchor day, moves its unit's end date, and stops when cancelled and waived", async () => {
   const customer = await fixtures.createCustomer();
   const [unit] = await createFleet(1);
   const input = {
@@ -190,7 +190,13 @@ test("a subscription is invoiced in advance on its anchor day, moves its unit's 
     422,
     'INVALID_VALUES',
   );
+  await assertApiError(
+    manager.request('POST', `${url}/waive`),
+    409,
+    'INVALID_STATUS',
+  );
   await manager.post(`${url}/cancel`);
+  await manager.post(`${url}/waive`);
   await postBillingRun('2026-12-31');
   assert.deepEqual(await listInvoices(customer), [
     ['2026-01-31', '2026-02-27', 50],
@@ -222,4 +228,34 @@ test('runs on two servers invoice each period once', async context => {
     12 + 12 + 4 + 1,
   );
   assert.equal((await listInvoices(customer)).length, 29);
+});
+
+test('a cancellation keeps the periods that have started due, and no later one', async () => {
+  const customer = await fixtures.createCustomer();
+  async function createCancelledSubscription(dayOffset) {
+    const {id} = await manager.post('/subscriptions', {
+      customerId: customer.id,
+      startDate: getDate(dayOffset),
+      intervalMonths: 1,
+      lines: [{itemId: service.id, qty: 1}],
+    });
+    return manager.post(`/subscriptions/${id}/cancel`);
+  }
+  const {id, cancelDate} = await createCancelledSubscription(-40);
+  assert.equal(cancelDate, getDate(0));
+  assert.equal((await createCancelledSubscription(1)).nextBillingDate, null);
+
+  const {data} = await manager.get(`/billing-runs/due?through=${getDate(90)}`);
+  assert.deepEqual(
+    data
+      .filter(row => row.customerName === customer.name)
+      .map(row => [row.invoiceCount, row.total]),
+    [[2, 50]],
+  );
+  await postBillingRun(getDate(90));
+  assert.equal((await listInvoices(customer)).length, 2);
+  assert.equal(
+    (await manager.get(`/subscriptions/${id}`)).nextBillingDate,
+    null,
+  );
 });

@@ -3,6 +3,7 @@ import {formatDate} from '@aisleworks/domain/common/format.js';
 import {
   countDuePeriods,
   getInvoicedUntil,
+  getNextBillingDate,
   getSubscriptionPeriod,
 } from '@aisleworks/domain/features/subscriptions/subscriptions.js';
 import {compact, groupBy, memoize, pick} from 'es-toolkit';
@@ -43,8 +44,7 @@ function advancePeriod(subscription) {
   return {
     ...subscription,
     billedPeriodCount,
-    nextBillingDate: getSubscriptionPeriod(subscription, billedPeriodCount)
-      .periodStart,
+    nextBillingDate: getNextBillingDate({...subscription, billedPeriodCount}),
   };
 }
 
@@ -87,6 +87,7 @@ export const SUBSCRIPTION_BILLING = {
         'intervalMonths',
         'billedPeriodCount',
         'nextBillingDate',
+        'cancelDate',
         'total',
         {
           customerName: 'name',
@@ -107,8 +108,12 @@ export const SUBSCRIPTION_BILLING = {
         };
       },
       {
-        getCacheKey: ({startDate, nextBillingDate, intervalMonths}) =>
-          startDate + nextBillingDate + intervalMonths,
+        getCacheKey: ({
+          startDate,
+          nextBillingDate,
+          intervalMonths,
+          cancelDate,
+        }) => [startDate, nextBillingDate, intervalMonths, cancelDate].join(),
       },
     );
     return subscriptions.map(subscription => {

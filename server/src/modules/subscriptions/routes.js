@@ -18,6 +18,7 @@ import {
   cancelSubscription,
   createSubscription,
   updateSubscription,
+  waiveDuePeriods,
 } from './service.js';
 
 export default function registerSubscriptionRoutes(app) {
@@ -33,6 +34,7 @@ export default function registerSubscriptionRoutes(app) {
       customerName: z.string(),
       total: z.number(),
       nextBillingDate: z.string().nullable(),
+      cancelDate: z.string().nullish(),
       invoicedUntil: z.string().nullable(),
       lines: z.array(
         z.looseObject({
@@ -57,6 +59,6 @@ export default function registerSubscriptionRoutes(app) {
       })),
     createRecord: createSubscription,
     updateRecord: updateSubscription,
-    actions: {cancel: {run: cancelSubscription}},
+    actions: {cancel: {run: cancelSubscription}, waive: {run: waiveDuePeriods}},
   });
 }

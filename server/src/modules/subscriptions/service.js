@@ -5,7 +5,7 @@ import {createRentalError} from '@aisleworks/domain/features/rentals/errors.js';
 import {assertTotalInRange} from '@aisleworks/domain/features/sales/totals.js';
 import {
   createSubscriptionError,
-  getSubscriptionPeriod,
+  getNextBillingDate,
   SCHEDULE_FIELDS,
   subscriptionRecord,
 } from '@aisleworks/domain/features/subscriptions/subscriptions.js';
@@ -18,6 +18,7 @@ import {createRecord, updateRecord} from '../../records/saveRecords.js';
 import {buildItemLines} from '../items/lines.js';
 import {customerRepository} from '../partners/repository.js';
 import {loadSalesPricing} from '../pricing/service.js';
+import {loadWarehouseScope} from '../warehouses/scope.js';
 import {subscriptionRepository} from './repository.js';
 
 /** Returns the stored spelling and the item of `serial`. `serialItemId` decides between items that share it. */
@@ -78,8 +79,7 @@ async function buildSubscription(trx, before, changes) {
     customerName: customer.name,
     lines,
     total: calculateTotal(lines),
-    nextBillingDate: getSubscriptionPeriod(input, input.billedPeriodCount)
-      .periodStart,
+    nextBillingDate: getNextBillingDate(input),
   };
 }
 
@@ -111,10 +111,25 @@ export async function updateSubscription(trx, user, subscription, changes) {
   );
 }
 
-export function cancelSubscription(trx, user, subscription) {
+/** The periods that have started by the warehouse's today stay due. */
+export async function cancelSubscription(trx, user, subscription) {
   assertStatus(subscription, ['active']);
+  const {today: cancelDate} = await loadWarehouseScope(
+    trx,
+    user,
+    subscription.warehouseId,
+  );
   return updateRecord(trx, user, subscriptionRepository, subscription, {
     status: 'cancelled',
+    cancelDate,
+    nextBillingDate: getNextBillingDate({...subscription, cancelDate}),
+  });
+}
+
+/** Excludes the remaining periods of the cancelled `subscription` from billing runs. */
+export function waiveDuePeriods(trx, user, subscription) {
+  assertStatus(subscription, ['cancelled']);
+  return updateRecord(trx, user, subscriptionRepository, subscription, {
     nextBillingDate: null,
   });
 }

@@ -37,6 +37,10 @@ function SubscriptionPage({subscription}) {
             value={formatDate(subscription.startDate)}
           />
           <KeyValueRow
+            label={t('common:fields.cancelDate')}
+            value={formatDate(subscription.cancelDate)}
+          />
+          <KeyValueRow
             label={t('common:fields.serial')}
             value={joinDetails(
               subscription.serial,
@@ -73,6 +77,17 @@ function SubscriptionPage({subscription}) {
               />
             </>
           )}
+          {status === 'cancelled' &&
+            Boolean(subscription.nextBillingDate) &&
+            isPermitted('sell') && (
+              <CancelRecordButton
+                url={COLLECTION_URL}
+                record={subscription}
+                action="waive"
+                textKey="billing:subscriptions.waive"
+                expectedValues={{nextBillingDate: null}}
+              />
+            )}
         </RecordActions>
       }
       sections={
