@@ -271,7 +271,7 @@ for (const timezoneId of ['Asia/Qatar', 'Pacific/Honolulu']) {
       await app.waitForText(dueText);
       await app.scanCodes(`LOT-${code}`);
       await app.waitForText('expires 30 Mar 2028');
-      await app.waitForQuantity('Available', availableQty);
+      await app.waitForQuantity('Usable', availableQty);
       await app.goHome();
     }
     await manager.postTransaction(buildCheckIn(unit));
