@@ -1,3 +1,4 @@
+import {groupBy} from 'es-toolkit';
 import {insertRows} from '../../server/src/database/bulk.js';
 import {
   runInSnapshot,
@@ -8,9 +9,15 @@ import {
 export async function backUpDatabase(db) {
   const rowsByTable = new Map();
   await runInSnapshot(db, async trx => {
-    const [tables] = await trx.raw('SHOW TABLES');
-    for (const table of tables.flatMap(Object.values)) {
-      rowsByTable.set(table, await trx(table));
+    // A generated column cannot be inserted.
+    const [columns] = await trx.raw(
+      `SELECT TABLE_NAME AS tableName, COLUMN_NAME AS name FROM information_schema.COLUMNS
+       WHERE TABLE_SCHEMA = DATABASE() AND COALESCE(GENERATION_EXPRESSION, '') = ''`,
+    );
+    const columnsByTable = groupBy(columns, column => column.tableName);
+    for (const [table, tableColumns] of Object.entries(columnsByTable)) {
+      const names = tableColumns.map(({name}) => name);
+      rowsByTable.set(table, await trx(table).select(names));
     }
   });
   rowsByTable.delete('job_leases');

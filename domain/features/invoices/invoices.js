@@ -92,6 +92,8 @@ export function getInvoiceDueDate({invoiceDate, paymentDays}) {
 
 export const getOrderSourceKey = orderId => `salesOrder:${orderId}`;
 export const getReturnSourceKey = txnId => `return:${txnId}`;
+export const getCheckInSourceKey = (txnId, sourceId) =>
+  `rentalReturn:${txnId}:${sourceId}`;
 
 /** Returns the lines and amounts of the invoice for a priced `document` (see `calculateTotals`). */
 export function calculateInvoiceAmounts(document) {

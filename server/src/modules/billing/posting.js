@@ -8,13 +8,9 @@ import {RETURN_CHARGE_FIELDS} from '@aisleworks/domain/features/rentals/rentalIn
 import {matchLotSpellings} from '@aisleworks/domain/ledger/tracking.js';
 import {groupBy, keyBy, pick, uniq} from 'es-toolkit';
 import {insertRows} from '../../database/bulk.js';
-import {
-  buildRentCharge,
-  creditDaysAfterReturn,
-  getRentalSource,
-  invoiceRentalCharges,
-  selectUnitRentals,
-} from './rentalCharges.js';
+import {issueOrDeferDocuments} from '../invoices/deferral.js';
+import {CHECK_IN_ISSUER} from './checkInDocuments.js';
+import {buildRentCharge, selectUnitRentals} from './rentalCharges.js';
 
 function buildRentalRow(state, {occurredAt}, unit) {
   const rates = unit.bookingId
@@ -64,7 +60,7 @@ const getUnitKey = ({itemId, serial}) =>
   getLotId({itemId, lotOrSerial: serial});
 
 /** Ends and invoices the rentals of the units that one `rentalIn` transaction has `revisions` of. */
-async function endRentals(trx, state, {transaction, revisions}) {
+async function endRentals(trx, state, {transaction, revisions, original}) {
   const [{user}] = revisions;
   const linesByUnitKey = keyBy(
     matchLotSpellings(state, transaction.payload.lines),
@@ -96,33 +92,33 @@ async function endRentals(trx, state, {transaction, revisions}) {
       )
       .update({returnDate, firstUnbilledDate: null});
   }
-  for (const rental of rentals.filter(
+  const overbilledRentals = rentals.filter(
     ({firstUnbilledDate, returnDate}) => firstUnbilledDate > returnDate,
-  )) {
-    await creditDaysAfterReturn(trx, user, rental);
+  );
+  const charges = rentals.flatMap(rental =>
+    listReturnCharges(rental, linesByUnitKey[getUnitKey(rental)]),
+  );
+  if (overbilledRentals.length > 0 || charges.length > 0) {
+    await issueOrDeferDocuments(trx, CHECK_IN_ISSUER, [
+      {
+        transaction,
+        user,
+        details: {
+          overbilledRentals,
+          charges,
+          originalNumbers: original?.checkInNumbers,
+        },
+      },
+    ]);
   }
-  const chargesBySourceId = groupBy(
-    rentals.flatMap(rental =>
-      listReturnCharges(rental, linesByUnitKey[getUnitKey(rental)]),
-    ),
-    ({rental}) => getRentalSource(rental).sourceId,
-  );
-  await invoiceRentalCharges(
-    trx,
-    user,
-    Object.entries(chargesBySourceId).map(([sourceId, charges]) => ({
-      sourceKey: `rentalReturn:${transaction.id}:${sourceId}`,
-      occurredOn: charges[0].periodEnd,
-      charges,
-    })),
-  );
 }
 
 function listUnitPostings(postings, type) {
   return postings
     .filter(({storedTransaction}) => storedTransaction.type === type)
-    .map(({storedTransaction, revisions}) => ({
+    .map(({storedTransaction, revisions, original}) => ({
       transaction: storedTransaction,
+      original,
       revisions: revisions.filter(
         ({collection}) => collection === 'rentalUnits',
       ),

@@ -73,6 +73,7 @@ export async function pauseInvoicing(trx, lostClaims) {
   const numbers = lostClaims.flatMap(claims => [
     claims.refNumber,
     claims.documentNumber,
+    ...Object.values(claims.checkInNumbers ?? {}),
   ]);
   const provenNumbers = mapValues(COUNTER_NAMES, (name, series) =>
     Math.max(...numbers.map(number => parseSeriesNumber(series, number))),

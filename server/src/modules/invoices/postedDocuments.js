@@ -1,27 +1,18 @@
-import {compact, omit, partition} from 'es-toolkit';
-import {queryInChunks} from '../../database/bulk.js';
+import {partition} from 'es-toolkit';
 import {creditReturns} from './creditNotes.js';
-import {invoiceRepository} from './repository.js';
 import {invoiceShippedOrders} from './service.js';
+import {omitTakenNumbers} from './storeInvoices.js';
 
-/**
- * Issues the invoices and credit notes of `sources`, `[{transaction, order, user, originalNumber}]`, which are posted
- * shipments and customer returns. A document that a restore lost gets its `originalNumber` again while that is free.
- */
-export async function issuePostedDocuments(trx, sources) {
-  const takenNumbers = await queryInChunks(
-    compact(sources.map(source => source.originalNumber)),
-    numbers =>
-      trx(invoiceRepository.table).whereIn('number', numbers).pluck('number'),
-  );
-  const [shipments, returns] = partition(
-    sources.map(source =>
-      takenNumbers.includes(source.originalNumber)
-        ? omit(source, ['originalNumber'])
-        : source,
-    ),
-    ({transaction}) => transaction.type === 'shipment',
-  );
-  await invoiceShippedOrders(trx, shipments);
-  await creditReturns(trx, returns);
-}
+/** See deferral.js. Issues the invoices of shipments and the credit notes of customer returns. */
+export const ORDER_ISSUER = {
+  types: ['shipment', 'return'],
+  listItemLines: ({order}) => order.lines,
+  async issueDocuments(trx, sources) {
+    const [shipments, returns] = partition(
+      await omitTakenNumbers(trx, sources),
+      ({transaction}) => transaction.type === 'shipment',
+    );
+    await invoiceShippedOrders(trx, shipments);
+    await creditReturns(trx, returns);
+  },
+};

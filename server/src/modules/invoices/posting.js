@@ -1,9 +1,8 @@
-import {insertRows} from '../../database/bulk.js';
-import {isPauseOpen, listPauses} from './pauses.js';
-import {issuePostedDocuments} from './postedDocuments.js';
+import {issueOrDeferDocuments} from './deferral.js';
+import {ORDER_ISSUER} from './postedDocuments.js';
 
 const isInvoiced = ({type, refType, status}) =>
-  ['shipment', 'return'].includes(type) &&
+  ORDER_ISSUER.types.includes(type) &&
   refType === 'salesOrder' &&
   status === 'posted';
 
@@ -17,20 +16,6 @@ export default {
         user: revisions[0].user,
         originalNumber: original?.documentNumber,
       }));
-    if (sources.length === 0) {
-      return;
-    }
-    if ((await listPauses(trx)).some(isPauseOpen)) {
-      await insertRows(
-        trx,
-        'deferred_invoices',
-        sources.map(({transaction, originalNumber}) => ({
-          txnId: transaction.id,
-          originalNumber,
-        })),
-      );
-    } else {
-      await issuePostedDocuments(trx, sources);
-    }
+    await issueOrDeferDocuments(trx, ORDER_ISSUER, sources);
   },
 };

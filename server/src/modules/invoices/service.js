@@ -17,6 +17,7 @@ import {invoiceRepository} from './repository.js';
 import {
   lockInvoicedItems,
   lockInvoiceSeries,
+  omitTakenNumbers,
   storeInvoices,
 } from './storeInvoices.js';
 
@@ -69,7 +70,7 @@ function assertDraft({sourceKey, lines}) {
  *   `description`; the item supplies the default `description` and `uom`.
  * - Optional: `warehouseId`; `sourceType`, `sourceId` and `sourceNumber`, the record that the invoice links to;
  *   `periodStart`, `periodEnd`; `occurredOn`, a date, by default today; `customerReference`, `shipTo`, `note`,
- *   `discountPct`, `freightAmount` and `paymentDays`.
+ *   `discountPct`, `freightAmount`, `paymentDays` and `originalNumber` (see `omitTakenNumbers`).
  *
  * It throws INVOICING_PAUSED after a restore, until a manager has confirmed the last numbers.
  *
@@ -103,9 +104,12 @@ export async function issueInvoices(trx, user, drafts) {
     ]),
   );
 
-  const documents = uniqBy(drafts, draft => draft.sourceKey)
+  const documents = uniqBy(
+    await omitTakenNumbers(trx, drafts),
+    draft => draft.sourceKey,
+  )
     .filter(draft => !invoicesByKey.has(draft.sourceKey))
-    .map(draft => {
+    .map(({originalNumber, ...draft}) => {
       const customer = getCustomer(draft);
       const lines = draft.lines.map(line =>
         describeLine({...line, id: null}, itemsById),
@@ -119,6 +123,7 @@ export async function issueInvoices(trx, user, drafts) {
             {customer, taxCodes, moneyScale, getItem: id => itemsById[id]},
           ),
         ),
+        number: originalNumber,
         warehouseId: draft.warehouseId ?? user.warehouseId,
         paymentDays: draft.paymentDays ?? customer.paymentDays,
         user,

@@ -4,7 +4,7 @@ import {
   INVOICE_NUMBER_PREFIXES,
 } from '@aisleworks/domain/features/invoices/invoices.js';
 import {getOpenDate} from '@aisleworks/domain/features/journal/periods.js';
-import {compact, keyBy, uniq} from 'es-toolkit';
+import {compact, keyBy, omit, uniq} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
 import {lockCounter} from '../../database/counters.js';
 import {allocateDocumentNumbers} from '../../records/references.js';
@@ -36,6 +36,20 @@ export async function lockInvoicedItems(trx, lines) {
         .forShare(),
   );
   return keyBy(items, item => item.id);
+}
+
+/** Removes each `originalNumber`, that of a document which a restore lost, from `records` unless it is still free. */
+export async function omitTakenNumbers(trx, records) {
+  const takenNumbers = await queryInChunks(
+    compact(records.map(record => record.originalNumber)),
+    numbers =>
+      trx(invoiceRepository.table).whereIn('number', numbers).pluck('number'),
+  );
+  return records.map(record =>
+    takenNumbers.includes(record.originalNumber)
+      ? omit(record, ['originalNumber'])
+      : record,
+  );
 }
 
 /** Dates and saves `documents` of one `kind`, and numbers those without a `number`. Returns the records. */

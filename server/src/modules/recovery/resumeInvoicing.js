@@ -1,19 +1,26 @@
 import {EXPORT_FAMILIES} from '@aisleworks/domain/features/exchange/accountingExports.js';
 import {INVOICE_KINDS} from '@aisleworks/domain/features/invoices/invoices.js';
 import {createRecoveryError} from '@aisleworks/domain/features/recovery/recovery.js';
-import {isEqual, keyBy, uniq} from 'es-toolkit';
+import {compact, isEqual, keyBy, uniq} from 'es-toolkit';
+import {CHECK_IN_ISSUER} from '../billing/checkInDocuments.js';
 import {
   isPauseOpen,
   listPauses,
   raiseCounters,
   readLastNumbers,
 } from '../invoices/pauses.js';
-import {issuePostedDocuments} from '../invoices/postedDocuments.js';
+import {ORDER_ISSUER} from '../invoices/postedDocuments.js';
 import {lockInvoicedItems} from '../invoices/storeInvoices.js';
 import {findTransactionsWithEntries} from '../ledger/queries/transactions.js';
 import {salesOrderRepository} from '../sales/orders/repository.js';
+import {REPLACEMENT_ISSUER} from '../warranties/billing.js';
 
-/** Returns the deferred shipments and returns as sources of `issuePostedDocuments`, in posting order. */
+const ISSUERS = [ORDER_ISSUER, CHECK_IN_ISSUER, REPLACEMENT_ISSUER];
+
+const getIssuer = ({transaction}) =>
+  ISSUERS.find(({types}) => types.includes(transaction.type));
+
+/** Returns the sources that `issueOrDeferDocuments` has stored, in posting order. */
 async function loadDeferredSources(trx) {
   const rows = await trx('deferred_invoices').orderBy('id');
   const transactions = await findTransactionsWithEntries(
@@ -24,17 +31,22 @@ async function loadDeferredSources(trx) {
   const ordersById = keyBy(
     await salesOrderRepository.findByIds(
       trx,
-      uniq(transactions.map(({refId}) => refId)),
+      uniq(compact(transactions.map(({refId}) => refId))),
     ),
     ({id}) => id,
   );
-  return rows.map(({txnId, originalNumber}) => {
+  return rows.map(({txnId, originalNumber, details}) => {
     const transaction = transactionsById[txnId];
     return {
       transaction,
       order: ordersById[transaction.refId],
-      user: {id: transaction.userId, name: transaction.userName},
+      user: {
+        id: transaction.userId,
+        name: transaction.userName,
+        warehouseId: transaction.warehouseId,
+      },
       originalNumber,
+      details: JSON.parse(details),
     };
   });
 }
@@ -52,7 +64,9 @@ export async function resumeInvoicing(trx, manager, lastNumbers) {
   // A posting locks its items before the pause.
   await lockInvoicedItems(
     trx,
-    (await loadDeferredSources(trx)).flatMap(({order}) => order.lines),
+    (await loadDeferredSources(trx)).flatMap(source =>
+      getIssuer(source).listItemLines(source),
+    ),
   );
   await trx('invoicing_pauses').forUpdate().pluck('id');
   const pause = (await listPauses(trx)).at(-1);
@@ -85,7 +99,13 @@ export async function resumeInvoicing(trx, manager, lastNumbers) {
       confirmedById: manager.id,
       lastNumbers: JSON.stringify(coverKnownOrders(lastNumbers, knownNumbers)),
     });
-  await issuePostedDocuments(trx, await loadDeferredSources(trx));
+  const sources = await loadDeferredSources(trx);
+  for (const issuer of ISSUERS) {
+    await issuer.issueDocuments(
+      trx,
+      sources.filter(source => getIssuer(source) === issuer),
+    );
+  }
   await trx('deferred_invoices').delete();
   // The records of the exports since the backup are lost too.
   await trx('unstated_export_families')

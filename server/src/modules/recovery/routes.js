@@ -9,7 +9,6 @@ import {
 } from '@aisleworks/domain/features/recovery/recovery.js';
 import {z} from 'zod';
 import {runInTransaction} from '../../database/connection.js';
-import {retryLostWork} from '../exceptions/lostWork.js';
 import {isPauseOpen, listPauses, readLastNumbers} from '../invoices/pauses.js';
 import {findMissingIds} from '../ledger/acknowledgements/checkpoints.js';
 import {countUnsyncedDevices, receiveAcknowledgements} from './resending.js';
@@ -89,8 +88,6 @@ export default function registerRecoveryRoutes(app) {
     },
     async handler({user, body}) {
       await runInTransaction(db, trx => resumeInvoicing(trx, user, body));
-      // A check-in that issues an invoice cannot post during the pause.
-      await retryLostWork(app);
       return readStatus(db);
     },
   });

@@ -3,6 +3,7 @@ import {
   prorateDecimal,
 } from '@aisleworks/domain/common/decimal.js';
 import {matchReturnedLines} from '@aisleworks/domain/features/invoices/creditNotes.js';
+import {createRecoveryError} from '@aisleworks/domain/features/recovery/recovery.js';
 import {getClaimSourceKey} from '@aisleworks/domain/features/warranties/claims.js';
 import {createWarrantyError} from '@aisleworks/domain/features/warranties/errors.js';
 import {sumQtyBy} from '@aisleworks/domain/ledger/lines.js';
@@ -19,7 +20,12 @@ const describeClaim = ({number, serial, resolution}) =>
   compact([`Claim ${number}, serial ${serial}`, resolution]).join(': ');
 
 /** Invoices the lines of a closed `claim` outside the cover, at its customer's prices, and `labourAmount`. */
-export async function invoiceClaim(trx, user, claim, labourAmount) {
+export async function invoiceClaim(
+  trx,
+  user,
+  claim,
+  {labourAmount, originalNumber},
+) {
   if (claim.isCovered || (claim.lines.length === 0 && !labourAmount)) {
     return;
   }
@@ -38,6 +44,7 @@ export async function invoiceClaim(trx, user, claim, labourAmount) {
   await issueInvoices(trx, user, [
     {
       sourceKey: getClaimSourceKey(claim.id),
+      originalNumber,
       sourceType: 'warrantyClaim',
       sourceId: claim.id,
       sourceNumber: claim.number,
@@ -56,6 +63,17 @@ export async function invoiceClaim(trx, user, claim, labourAmount) {
   ]);
 }
 
+/** See invoices/deferral.js. */
+export const REPLACEMENT_ISSUER = {
+  types: ['claimReplacement'],
+  listItemLines: ({details}) => details.claim.lines,
+  async issueDocuments(trx, sources) {
+    for (const {user, details, originalNumber} of sources) {
+      await invoiceClaim(trx, user, details.claim, {originalNumber});
+    }
+  },
+};
+
 /** Credits the unit of `claim`, or `amount` of it, on the invoice that charged for it. Returns the credit note's id. */
 export async function creditClaimedUnit(trx, user, claim, amount) {
   const unit = await soldUnitRepository.getById(trx, claim.soldUnitId);
@@ -63,6 +81,10 @@ export async function creditClaimedUnit(trx, user, claim, amount) {
     trx,
     await invoiceRepository.findByColumn(trx, 'sourceKey', [unit.invoiceKey]),
   );
+  // A sold unit lacks its invoice only while that is deferred.
+  if (!invoice) {
+    throw createRecoveryError('INVOICING_PAUSED');
+  }
   const [credit] = matchReturnedLines(invoice, [
     {itemId: unit.itemId, refLineId: unit.orderLineId, qty: 1},
   ]);

@@ -1,7 +1,8 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {listIncomingSerials} from '@aisleworks/domain/features/serials/shippedSerials.js';
 import {findSerialBalance} from '@aisleworks/domain/ledger/tracking.js';
-import {invoiceClaim} from './billing.js';
+import {issueOrDeferDocuments} from '../invoices/deferral.js';
+import {REPLACEMENT_ISSUER} from './billing.js';
 import {findSerialClaims, warrantyClaimRepository} from './repository.js';
 import {recordReplacement, recordSales} from './soldUnits.js';
 
@@ -18,10 +19,23 @@ export default {
   },
 
   async writeRecords(trx, {state, postings}) {
-    for (const {storedTransaction: transaction, revisions} of postings) {
+    for (const {
+      storedTransaction: transaction,
+      revisions,
+      original,
+    } of postings) {
       if (transaction.type === 'claimReplacement') {
         const claim = state.get('warrantyClaims', transaction.refId);
-        await invoiceClaim(trx, revisions[0].user, claim);
+        if (!claim.isCovered) {
+          await issueOrDeferDocuments(trx, REPLACEMENT_ISSUER, [
+            {
+              transaction,
+              user: revisions[0].user,
+              originalNumber: original?.documentNumber,
+              details: {claim},
+            },
+          ]);
+        }
         await recordReplacement(trx, state, transaction, claim);
       } else if (['shipment', 'return'].includes(transaction.type)) {
         await recordSales(trx, state, transaction);

@@ -102,7 +102,7 @@ async function closeClaim(trx, user, claim, {labourAmount, ...changes}) {
       closedAt: new Date().toISOString(),
     },
   );
-  await invoiceClaim(trx, user, closedClaim, labourAmount);
+  await invoiceClaim(trx, user, closedClaim, {labourAmount});
 }
 
 async function assertPartsHaveBins(trx, lines) {

@@ -1,16 +1,23 @@
 import {getUserName} from '@aisleworks/domain/common/users.js';
 import {
+  getCheckInSourceKey,
   getOrderSourceKey,
   getReturnSourceKey,
 } from '@aisleworks/domain/features/invoices/invoices.js';
-import {isEqual, keyBy} from 'es-toolkit';
-import {selectByKeys} from '../../../database/bulk.js';
+import {getClaimSourceKey} from '@aisleworks/domain/features/warranties/claims.js';
+import {compact, isEqual, keyBy} from 'es-toolkit';
+import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
 import {omitHiddenFields} from '../../../records/hiddenFields.js';
 import {findOrderNumbers} from '../../../records/orderNumbers.js';
 import {findTransactions} from '../queries/transactions.js';
 import {loadSigningKey, signClaims} from './signatures.js';
 
-const INVOICED_TYPES = ['shipment', 'return'];
+/** By the type of a transaction that has at most one invoice or credit note. */
+const SOURCE_KEY_GETTERS = {
+  shipment: ({refId}) => getOrderSourceKey(refId),
+  return: ({id}) => getReturnSourceKey(id),
+  claimReplacement: ({refId}) => getClaimSourceKey(refId),
+};
 
 /** The orders whose actions have another effect in another sequence. Receipts are commutative. */
 const SEQUENCED_REF_TYPES = ['salesOrder', 'workOrder', 'transferOrder'];
@@ -32,17 +39,40 @@ async function findPreviousIds(db, transactions) {
 
 /** Returns `getNumber(transaction)`, the number of its invoice or credit note. */
 async function loadDocumentNumbers(db, transactions) {
-  const getSourceKey = ({id, type, refId}) =>
-    type === 'shipment' ? getOrderSourceKey(refId) : getReturnSourceKey(id);
+  const getSourceKey = transaction =>
+    SOURCE_KEY_GETTERS[transaction.type]?.(transaction);
   const rows = await selectByKeys(
     db,
     'SELECT sourceKey, number FROM invoices WHERE sourceKey IN (?)',
-    transactions
-      .filter(({type}) => INVOICED_TYPES.includes(type))
-      .map(getSourceKey),
+    compact(transactions.map(getSourceKey)),
   );
   const rowsByKey = keyBy(rows, row => row.sourceKey);
   return transaction => rowsByKey[getSourceKey(transaction)]?.number;
+}
+
+/** Returns `getNumbers(transaction)`: for a rental check-in, the numbers of its invoices by source key. */
+async function loadCheckInNumbers(db, transactions) {
+  const isCheckIn = ({type}) => type === 'rentalIn';
+  const getKeyPrefix = ({id}) => getCheckInSourceKey(id, '');
+  const rows = await queryInChunks(
+    transactions.filter(isCheckIn).map(getKeyPrefix),
+    prefixes =>
+      db('invoices')
+        .select('sourceKey', 'number')
+        .where(query =>
+          prefixes.forEach(prefix =>
+            query.orWhere('sourceKey', 'like', `${prefix}%`),
+          ),
+        ),
+  );
+  return transaction =>
+    isCheckIn(transaction)
+      ? Object.fromEntries(
+          rows
+            .filter(row => row.sourceKey.startsWith(getKeyPrefix(transaction)))
+            .map(row => [row.sourceKey, row.number]),
+        )
+      : undefined;
 }
 
 /**
@@ -56,14 +86,14 @@ export async function issueAcknowledgements(db, user, storedTransactions) {
   if (transactions.length === 0) {
     return new Map();
   }
-  const [key, previousIds, orderNumbers, getDocumentNumber] = await Promise.all(
-    [
+  const [key, previousIds, orderNumbers, getDocumentNumber, getCheckInNumbers] =
+    await Promise.all([
       loadSigningKey(db),
       findPreviousIds(db, transactions),
       findOrderNumbers(db, transactions),
       loadDocumentNumbers(db, transactions),
-    ],
-  );
+      loadCheckInNumbers(db, transactions),
+    ]);
   return new Map(
     transactions.map(transaction => {
       const {id, payload, createdAt, decidedById} = transaction;
@@ -82,6 +112,7 @@ export async function issueAcknowledgements(db, user, storedTransactions) {
         previousId: previousIds.get(id),
         refNumber: orderNumbers.get(transaction.refId),
         documentNumber: getDocumentNumber(transaction),
+        checkInNumbers: getCheckInNumbers(transaction),
       };
       return [id, signClaims(key, claims)];
     }),
