@@ -199,7 +199,7 @@ const DELEGATED_PATTERNS = {
 };
 
 const ADMINISTRATION_READS =
-  /^GET \/(api-keys|device-enrolments|imports|items\/:id\/usages|mail-status|sales-orders\/:id\/priority-impact|time-zones|users\/:id\/badge|webhooks)/;
+  /^GET \/(api-keys|device-enrolments|imports|items\/:id\/usages|mail-status|recovery|sales-orders\/:id\/priority-impact|time-zones|users\/:id\/badge|webhooks)/;
 
 function expandAlternatives(pattern) {
   const [group, alternatives] = /{(.*?)}/.exec(pattern) ?? [];

@@ -231,6 +231,10 @@ export async function createWarehouseRecords(
     lines: [{itemId, qty: 1}],
   });
 
+  // After a revaluation of the item, only the over-receipt may need approval.
+  const {data: approvals} = await manager.get(
+    '/stock-exceptions?kind=approval',
+  );
   return {
     ids: {
       'accounting-exports': (
@@ -267,8 +271,8 @@ export async function createWarehouseRecords(
       'sales-orders': salesOrder.id,
       '/sales-orders/:id/packing-slip': packedOrder.id,
       'stock-exceptions': (
-        await manager.get('/stock-exceptions?kind=approval')
-      ).data.find(({txnId}) => txnId === heldAdjustment.id).id,
+        approvals.find(({txnId}) => txnId === heldAdjustment.id) ?? approvals[0]
+      ).id,
       'stock-txns': heldAdjustment.id,
       suppliers: supplierId,
       'transfer-orders': transferOrder.id,

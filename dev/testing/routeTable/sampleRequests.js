@@ -45,6 +45,7 @@ const LIST_FILTERS = [
   'exportId',
   'family',
   'format',
+  'isCovered',
   'includeLayout',
   'isExported',
   'isHeld',

@@ -5,6 +5,7 @@ import {backUpDatabase} from '../../../../dev/testing/backUpDatabase.js';
 import {createBookingFixtures} from '../../../../dev/testing/bookingFixtures.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 import {createWarrantyFixtures} from '../../../../dev/testing/warrantyFixtures.js';
+import pauseCommand from '../../cli/commands/pauseInvoicing.js';
 
 const backend = await createTestBackend();
 const {db, manager, fixtures} = backend;
@@ -25,8 +26,7 @@ const listDocuments = async () =>
   (await db('invoices').orderBy('number')).map(
     ({number, customerId, total}) => [number, customerId, total],
   );
-const startPause = () =>
-  db('invoicing_pauses').insert({lostAt: new Date(), detectedAt: new Date()});
+const startPause = () => pauseCommand.run({db});
 
 /** Posts `transaction` after a backup, restores the backup and resends the acknowledgement. */
 async function postAndRecover(transaction) {
