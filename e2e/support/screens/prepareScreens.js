@@ -140,7 +140,7 @@ export async function prepareScreens(demo, webhookUrl) {
       'ReceiveTransfer',
       'TransferOrder',
     ],
-    [{id: await getFirstId('/price-lists')}, 'PriceListForm'],
+    [{id: await getFirstId('/price-lists')}, 'PriceListForm', 'PriceList'],
     [{id: await getFirstId('/tax-codes')}, 'TaxCodeForm'],
     [{}, 'Invoices', 'AccountingExports'],
     [{id: await getFirstId('/invoices?kind=invoice')}, 'Invoice'],

@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import ButtonRow from '../../../components/base/ButtonRow.jsx';
 import Card from '../../../components/base/Card.jsx';
 import Notice from '../../../components/base/Notice.jsx';
+import Permitted from '../../../components/base/Permitted.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import {
   createDueDateColumn,
@@ -35,9 +36,11 @@ export default function BatchDetails({batch}) {
         subtitle={batch.pickerName ?? batch.assigneeName}
         trailing={<BatchBadge batch={batch} />}>
         {OPEN_BATCH_STATUSES.includes(batch.status) && (
-          <ButtonRow>
-            <BatchActions batch={batch} />
-          </ButtonRow>
+          <Permitted permission="supervise">
+            <ButtonRow>
+              <BatchActions batch={batch} />
+            </ButtonRow>
+          </Permitted>
         )}
         {unlocatedCount < batch.stops.length && (
           <>

@@ -15,6 +15,7 @@ import usePagedList from '../../../hooks/records/usePagedList.js';
 import useResource from '../../../hooks/records/useResource.js';
 import useLayout from '../../../hooks/session/useLayout.js';
 import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
+import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import BatchBadge from './BatchBadge.jsx';
 import BatchDetails from './BatchDetails.jsx';
@@ -57,6 +58,7 @@ export default function BatchListScreen({navigation, route}) {
   const {t} = useTranslation('batches');
   const {isWide} = useLayout();
   const {today} = useWarehouse();
+  const {isPermitted} = useSession();
   const [selectedId, setSelectedId] = useState(null);
   const paramsByView = {
     open: {status: 'open'},
@@ -101,10 +103,12 @@ export default function BatchListScreen({navigation, route}) {
       summary={chips}
       toolbar={!isWide && chips}
       footer={
-        <>
-          {isWide && setupButtons}
-          <PlanButton orderCount={summary?.plannableOrderCount} />
-        </>
+        isPermitted('supervise') && (
+          <>
+            {isWide && setupButtons}
+            <PlanButton orderCount={summary?.plannableOrderCount} />
+          </>
+        )
       }>
       {!batches && <QueryStatus query={query} />}
       {batches?.length === 0 && (

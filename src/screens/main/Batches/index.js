@@ -10,7 +10,7 @@ const LIST_ENTRY = {
   label: 'batches:title',
   icon: 'map-marker-path',
   screen: 'PickBatches',
-  permission: 'supervise',
+  permission: 'viewSupervision',
 };
 
 export default {
@@ -21,11 +21,15 @@ export default {
       permission: 'fulfil',
       fallbackScreen: 'Pick',
     },
-    {name: 'PickBatches', component: BatchListScreen, permission: 'supervise'},
+    {
+      name: 'PickBatches',
+      component: BatchListScreen,
+      permission: 'viewSupervision',
+    },
     {
       name: 'Batch',
       component: BatchScreen,
-      permission: 'supervise',
+      permission: 'viewSupervision',
       fallbackScreen: 'PickBatches',
     },
   ],
@@ -47,6 +51,11 @@ export default {
       getRoute: ({collection, record}) =>
         collection === 'pickBatches' && ['PickBatch', {id: record.id}],
     },
+    {
+      permission: 'viewSupervision',
+      getRoute: ({collection, record}) =>
+        collection === 'pickBatches' && ['Batch', {id: record.id}],
+    },
   ],
   searchKinds: [
     createOrderSearchKind({
@@ -55,7 +64,7 @@ export default {
       icon: LIST_ENTRY.icon,
       permission: 'viewBatches',
       screen: 'Batch',
-      screenPermission: 'supervise',
+      screenPermission: 'viewSupervision',
       detailField: 'pickerName',
     }),
   ],

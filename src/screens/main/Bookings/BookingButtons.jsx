@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
+import Permitted from '../../../components/base/Permitted.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 
 /** Links to the other views of bookings, `screens`, and the New booking button. */
@@ -18,11 +19,13 @@ export default function BookingButtons({screens}) {
           onPress={() => navigation.navigate(screen)}
         />
       ))}
-      <AppButton
-        label={t('new')}
-        disabled={!isOnline}
-        onPress={() => navigation.navigate('BookingForm')}
-      />
+      <Permitted permission="rent">
+        <AppButton
+          label={t('new')}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate('BookingForm')}
+        />
+      </Permitted>
     </>
   );
 }

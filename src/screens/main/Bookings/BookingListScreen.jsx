@@ -64,6 +64,7 @@ export default function BookingListScreen({navigation}) {
       ]}
       describeCount={values => t('count', values)}
       getRoute={({id}) => ['RentalBooking', {id}]}
+      createPermission="rent"
       createAction={{
         label: t('new'),
         onPress: () => navigation.navigate('BookingForm'),

@@ -11,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import Notice from '../../../components/base/Notice.jsx';
+import Permitted from '../../../components/base/Permitted.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import {
   createDueDateColumn,
@@ -116,17 +117,22 @@ function BookingPage({booking}) {
             <EditButton isCompact screen="BookingForm" id={id} />
           )}
           {hasPickUp && (
-            <CancelRecordButton
-              url={COLLECTION_URL}
-              record={booking}
-              textKey={
-                status === 'partial' ? 'bookings:cancelRest' : 'bookings:cancel'
-              }
-              expectedValues={{isCancelled: true}}
-            />
+            <Permitted permission="rent">
+              <CancelRecordButton
+                url={COLLECTION_URL}
+                record={booking}
+                textKey={
+                  status === 'partial'
+                    ? 'bookings:cancelRest'
+                    : 'bookings:cancel'
+                }
+                expectedValues={{isCancelled: true}}
+              />
+            </Permitted>
           )}
         </RecordActions>
       }
+      actionPermission="rent"
       actions={
         hasPickUp && (
           <AppButton

@@ -6,6 +6,7 @@ import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
+import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import PickUpCard from '../Rentals/PickUpCard.jsx';
 import UnitCard from '../Rentals/UnitCard.jsx';
@@ -17,6 +18,7 @@ const LIST_NAMES = ['pickUps', 'dueUnits', 'endangeredBookings'];
 export default function RentalDayScreen({navigation}) {
   const {t} = useTranslation('bookings');
   const {state, today} = useWarehouse();
+  const {isPermitted} = useSession();
   const scan = useScanNavigation();
   const plan = planRentalDay(state, today);
   const rows = LIST_NAMES.filter(name => plan[name].length > 0).flatMap(
@@ -37,6 +39,7 @@ export default function RentalDayScreen({navigation}) {
         tone={row.shortQty > 0 ? 'danger' : undefined}
         onPress={createOpener('RentalBooking')}
         actions={
+          isPermitted('rent') &&
           row.startDate <= today && (
             <AppButton
               isCompact

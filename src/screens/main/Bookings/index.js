@@ -9,21 +9,26 @@ import PickUpScreen from './PickUpScreen.jsx';
 import RentalDayScreen from './RentalDayScreen.jsx';
 import RentalDeskScreen from './RentalDeskScreen.jsx';
 
-const permission = 'rent';
+const permission = 'viewRentals';
 const icon = 'calendar-check-outline';
 
+function findScannedBooking({kind, value}, state) {
+  return kind === 'unknown'
+    ? state.find('rentalBookings', 'number', foldCase(value))[0]
+    : undefined;
+}
+
 /** The agreement's barcode leads to the pick-up, which works offline. */
-function getBookingRoute({kind, value}, state) {
-  const [booking] =
-    kind === 'unknown'
-      ? state.find('rentalBookings', 'number', foldCase(value))
-      : [];
+function getPickUpRoute(resolution, state) {
+  const booking = findScannedBooking(resolution, state);
   return (
-    booking && [
-      PICK_UP_STATUSES.includes(booking.status) ? 'PickUp' : 'RentalBooking',
-      {id: booking.id},
-    ]
+    PICK_UP_STATUSES.includes(booking?.status) && ['PickUp', {id: booking.id}]
   );
+}
+
+function getBookingRoute(resolution, state) {
+  const booking = findScannedBooking(resolution, state);
+  return booking && ['RentalBooking', {id: booking.id}];
 }
 
 export default {
@@ -39,14 +44,20 @@ export default {
       name: 'BookingForm',
       component: BookingFormScreen,
       parentScreen: 'RentalDesk',
+      permission: 'rent',
     },
     {
       name: 'RentalBooking',
       component: BookingScreen,
       fallbackScreen: 'RentalDesk',
     },
-    {name: 'PickUp', component: PickUpScreen, fallbackScreen: 'RentalDesk'},
-  ].map(screen => ({...screen, permission})),
+    {
+      name: 'PickUp',
+      component: PickUpScreen,
+      fallbackScreen: 'RentalDesk',
+      permission: 'rent',
+    },
+  ].map(screen => ({permission, ...screen})),
   menuEntries: [
     {
       section: 'sell',
@@ -62,7 +73,10 @@ export default {
       },
     },
   ],
-  scanTargets: [{permission, getRoute: getBookingRoute}],
+  scanTargets: [
+    {permission: 'rent', getRoute: getPickUpRoute},
+    {permission, getRoute: getBookingRoute},
+  ],
   searchKinds: [
     createOrderSearchKind({
       kind: 'rentalBookings',

@@ -5,7 +5,7 @@ import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import useRouteBuilder from '../../../hooks/session/useRouteBuilder.js';
 import {MENU_ICONS} from './menuEntries.js';
 
-/** Lists a master data `collection` with `getCardProps(record)` for its cards. A record opens `detailScreen`. */
+/** Lists a master data `collection` with `getCardProps(record)` for its cards. A record opens `detailScreen` if the user may. */
 export default function MasterListScreen({
   collection,
   formScreen,
@@ -15,7 +15,9 @@ export default function MasterListScreen({
 }) {
   const {t, i18n} = useTranslation('manage', {keyPrefix: collection});
   const navigation = useNavigation();
-  const formRoute = useRouteBuilder()(formScreen);
+  const buildRoute = useRouteBuilder();
+  const formRoute = buildRoute(formScreen);
+  const detailRoute = buildRoute(detailScreen);
   return (
     <RecordListScreen
       keepOffline
@@ -23,11 +25,14 @@ export default function MasterListScreen({
       url={`/${collection}`}
       searchLabel={t('search')}
       describeCount={values => i18n.t(`lists:counts.${collection}`, values)}
-      getRoute={({id}) => [detailScreen, {id}]}
+      getRoute={detailRoute && (({id}) => [detailScreen, {id}])}
       renderRecord={record => (
         <Card
           {...getCardProps(record)}
-          onPress={() => navigation.navigate(detailScreen, {id: record.id})}
+          onPress={
+            detailRoute &&
+            (() => navigation.navigate(detailScreen, {id: record.id}))
+          }
         />
       )}
       createAction={

@@ -128,7 +128,9 @@ function CustomerPage({customer}) {
           </Columns>
           {canViewSales && <CustomerSalesSections customerId={customerId} />}
           <ModuleSlot name="customerSections" customerId={customerId} />
-          {isPermitted('rent') && <UnitsOutTable customerId={customerId} />}
+          {isPermitted('viewRentals') && (
+            <UnitsOutTable customerId={customerId} />
+          )}
         </>
       }
     />

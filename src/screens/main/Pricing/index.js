@@ -1,10 +1,11 @@
 import {createMenuEntry} from '../Manage/menuEntries.js';
 import PriceListFormScreen from './PriceListFormScreen.jsx';
+import PriceListScreen from './PriceListScreen.jsx';
 import PriceListsScreen from './PriceListsScreen.jsx';
 import TaxCodeFormScreen from './TaxCodeFormScreen.jsx';
 import TaxCodeListScreen from './TaxCodeListScreen.jsx';
 
-const permission = 'manage';
+const permission = 'audit';
 
 export default {
   screens: [
@@ -18,6 +19,12 @@ export default {
       name: 'PriceListForm',
       component: PriceListFormScreen,
       parentScreen: 'PriceLists',
+      permission: 'manage',
+    },
+    {
+      name: 'PriceList',
+      component: PriceListScreen,
+      fallbackScreen: 'PriceLists',
       permission,
     },
     {
@@ -30,7 +37,7 @@ export default {
       name: 'TaxCodeForm',
       component: TaxCodeFormScreen,
       parentScreen: 'TaxCodes',
-      permission,
+      permission: 'manage',
     },
   ],
   manageEntries: [

@@ -17,6 +17,7 @@ import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
+import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatQty} from '../../../utils/format.js';
 import {filterBySearch} from '../../../utils/search.js';
@@ -46,6 +47,7 @@ function listCustomerOptions(t, units) {
 export default function FleetCardList({navigation, route: {params}}) {
   const {t} = useTranslation('rentals');
   const {state, today} = useWarehouse();
+  const canRent = useSession().isPermitted('rent');
   const scan = useScanNavigation();
   const [search, setSearch] = useState('');
   const [customer, setCustomer] = useState(null);
@@ -110,26 +112,22 @@ export default function FleetCardList({navigation, route: {params}}) {
       title={t('title')}
       subtitle={state.get('items', itemId)?.name}
       toolbar={<ScanPanel scan={scan} prompt={t('scanPrompt')} />}
-      footer={
-        units.length > 0 && (
-          <>
-            <FleetTaskButtons />
-          </>
-        )
-      }>
+      footer={canRent && units.length > 0 && <FleetTaskButtons />}>
       <CardList
         hasColumns
         records={visibleUnits}
         header={
           <>
             <ButtonRow>
-              <AppButton
-                isCompact
-                variant="outline"
-                icon="plus"
-                label={t('enrol.title')}
-                onPress={() => navigation.navigate('EnrolUnits')}
-              />
+              {canRent && (
+                <AppButton
+                  isCompact
+                  variant="outline"
+                  icon="plus"
+                  label={t('enrol.title')}
+                  onPress={() => navigation.navigate('EnrolUnits')}
+                />
+              )}
               <AppButton
                 isCompact
                 variant="outline"

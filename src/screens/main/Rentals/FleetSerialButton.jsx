@@ -12,16 +12,18 @@ import EnrolDialog from './EnrolDialog.jsx';
 export default function FleetSerialButton({item, lotOrSerial}) {
   const {t} = useTranslation('rentals');
   const navigation = useNavigation();
-  const {isOnline} = useSession();
+  const {isOnline, isPermitted} = useSession();
   const {state, warehouse} = useWarehouse();
   const [isEnrolling, setIsEnrolling] = useState(false);
   const stock = {itemId: item.id, lotOrSerial};
   const unit = findFleetUnit(state, stock);
-  const canEnrol = !getEnrolmentError(state, {
-    itemId: item.id,
-    serial: lotOrSerial,
-    warehouseId: warehouse.id,
-  });
+  const canEnrol =
+    isPermitted('rent') &&
+    !getEnrolmentError(state, {
+      itemId: item.id,
+      serial: lotOrSerial,
+      warehouseId: warehouse.id,
+    });
   return (
     <>
       {unit && (

@@ -21,6 +21,7 @@ import {
 } from '../../../components/lists/commonFilters.js';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
 import ScanNavigationFeedback from '../../../components/scan/ScanNavigationFeedback.jsx';
+import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import FleetTaskButtons from './FleetTaskButtons.jsx';
 
@@ -28,6 +29,7 @@ import FleetTaskButtons from './FleetTaskButtons.jsx';
 export default function FleetTable({navigation}) {
   const {t} = useTranslation('rentals');
   const {today} = useWarehouse();
+  const {isPermitted} = useSession();
   const stateColumn = createStatusColumn(UNIT_STATES, {
     name: 'state',
     render: unit => (
@@ -85,15 +87,17 @@ export default function FleetTable({navigation}) {
       describeCount={values => t('common:stock.units', values)}
       getRoute={({id}) => ['RentalUnit', {id}]}
       footer={
-        <>
-          <AppButton
-            variant="outline"
-            icon="plus"
-            label={t('enrol.title')}
-            onPress={() => navigation.navigate('EnrolUnits')}
-          />
-          <FleetTaskButtons />
-        </>
+        isPermitted('rent') && (
+          <>
+            <AppButton
+              variant="outline"
+              icon="plus"
+              label={t('enrol.title')}
+              onPress={() => navigation.navigate('EnrolUnits')}
+            />
+            <FleetTaskButtons />
+          </>
+        )
       }
     />
   );

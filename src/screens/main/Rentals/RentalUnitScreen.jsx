@@ -10,6 +10,7 @@ import AppButton from '../../../components/base/AppButton.jsx';
 import ButtonRow from '../../../components/base/ButtonRow.jsx';
 import DueDateText from '../../../components/base/DueDateText.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
+import Permitted from '../../../components/base/Permitted.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
@@ -53,30 +54,34 @@ function RentalUnit({unit}) {
 
   const secondaryActions = (
     <ButtonRow>
-      <AppButton
-        isCompact
-        variant="outline"
-        label={t('actions.renew')}
-        disabled={!isOnline}
-        onPress={() => setOpenAction('renew')}
-      />
+      <Permitted permission="rent">
+        <AppButton
+          isCompact
+          variant="outline"
+          label={t('actions.renew')}
+          disabled={!isOnline}
+          onPress={() => setOpenAction('renew')}
+        />
+      </Permitted>
       {isUnitOut(unit) ? (
         <HandoverButton checkoutId={unit.checkoutId} />
       ) : (
-        <WriteButton
-          isCompact
-          variant="outline"
-          label={t('remove.button')}
-          request={{method: 'DELETE', url: getUnitUrl(unit)}}
-          question={{
-            title: t('remove.title', {serial: unit.serial}),
-            message: t('remove.message'),
-            confirmLabel: t('common:remove'),
-            isDestructive: true,
-          }}
-          successMessage={t('remove.confirmed', {serial: unit.serial})}
-          onSuccess={() => closeScreen(navigation)}
-        />
+        <Permitted permission="rent">
+          <WriteButton
+            isCompact
+            variant="outline"
+            label={t('remove.button')}
+            request={{method: 'DELETE', url: getUnitUrl(unit)}}
+            question={{
+              title: t('remove.title', {serial: unit.serial}),
+              message: t('remove.message'),
+              confirmLabel: t('common:remove'),
+              isDestructive: true,
+            }}
+            successMessage={t('remove.confirmed', {serial: unit.serial})}
+            onSuccess={() => closeScreen(navigation)}
+          />
+        </Permitted>
       )}
     </ButtonRow>
   );
@@ -134,6 +139,7 @@ function RentalUnit({unit}) {
       }
       renderPhoneSummary={rows => <UnitCard unit={unit}>{rows}</UnitCard>}
       secondaryActions={secondaryActions}
+      actionPermission="rent"
       actions={footerActions.map(action => (
         <AppButton
           key={action}

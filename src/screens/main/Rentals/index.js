@@ -12,7 +12,7 @@ import homeEntries from './homeEntries.js';
 import RentalsScreen from './RentalsScreen.jsx';
 import RentalUnitScreen from './RentalUnitScreen.jsx';
 
-const permission = 'rent';
+const permission = 'viewRentals';
 
 function getUnitRoute({kind, item, lotOrSerial}, state) {
   const unit =
@@ -43,19 +43,19 @@ export default {
       name: 'CheckOut',
       component: CheckOutScreen,
       parentScreen: 'Rentals',
-      permission,
+      permission: 'rent',
     },
     {
       name: 'CheckIn',
       component: CheckInScreen,
       parentScreen: 'Rentals',
-      permission,
+      permission: 'rent',
     },
     {
       name: 'EnrolUnits',
       component: EnrolScreen,
       parentScreen: 'Rentals',
-      permission,
+      permission: 'rent',
     },
   ],
   menuEntries: [
@@ -76,6 +76,6 @@ export default {
     {permission, getRoute: getUnitRoute},
     {permission, getRoute: getHandoverRoute},
   ],
-  itemActions: [{permission, component: EnrolItemButton}],
+  itemActions: [{permission: 'rent', component: EnrolItemButton}],
   lotActions: [{permission, component: FleetSerialButton}],
 };

@@ -63,6 +63,7 @@ export default function ClaimListScreen({route}) {
         ]}
         describeCount={values => t('count', values)}
         getRoute={({id}) => ['WarrantyClaim', {id}]}
+        createPermission="handleClaims"
         createAction={{
           label: t('new.title'),
           onPress: () => setIsCreating(true),
