@@ -20,6 +20,7 @@ import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import TotalRows from '../../../components/records/TotalRows.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
+import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describePaymentTerms} from '../../../utils/describePrices.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
@@ -37,6 +38,7 @@ function allowsAction(order, action) {
 function StatusButtons({order}) {
   const {t} = useTranslation('purchasing');
   const navigation = useNavigation();
+  const {isPermitted} = useSession();
   const {id, number} = order;
   const missingLines = order.lines
     .map(line => ({...line, qty: getQtyToReceive(line)}))
@@ -47,6 +49,7 @@ function StatusButtons({order}) {
     (missingLines.length > 0 ? 'closeShort' : 'close');
 
   const renderAction = (action, status, props) =>
+    isPermitted('purchase') &&
     allowsAction(order, action) && (
       <WriteButton
         label={t(`${action}.action`)}
@@ -92,6 +95,7 @@ function StatusButtons({order}) {
 
 function PurchaseOrderDetail({order}) {
   const {t} = useTranslation('purchasing');
+  const {isPermitted} = useSession();
 
   return (
     <RecordPage
@@ -131,14 +135,23 @@ function PurchaseOrderDetail({order}) {
           url={COLLECTION_URL}
           record={order}
           name={order.number}
-          deleteMessage={allowsAction(order, 'delete') && t('deleteMessage')}>
+          deleteMessage={
+            isPermitted('purchase') &&
+            allowsAction(order, 'delete') &&
+            t('deleteMessage')
+          }>
           {allowsAction(order, 'edit') && (
             <EditButton isCompact screen="PurchaseOrderForm" id={order.id} />
           )}
           <ModuleSlot name="purchaseOrderActions" order={order} />
         </RecordActions>
       }
-      actions={order.status !== 'closed' && <StatusButtons order={order} />}>
+      actions={
+        order.status !== 'closed' &&
+        ['purchase', 'receive'].some(isPermitted) && (
+          <StatusButtons order={order} />
+        )
+      }>
       <PurchaseOrderLines order={order} />
     </RecordPage>
   );

@@ -13,6 +13,7 @@ import TotalRows from '../../../components/records/TotalRows.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import useResource from '../../../hooks/records/useResource.js';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
+import useSession from '../../../hooks/session/useSession.js';
 import {joinDetails} from '../../../utils/format.js';
 import OpportunityCard, {OpportunityBadge} from './OpportunityCard.jsx';
 import PricedLines from './PricedLines.jsx';
@@ -21,6 +22,7 @@ function OpportunityDetail({opportunity}) {
   const {t} = useTranslation('sales');
   const navigation = useNavigation();
   const formatAmount = useMoneyFormatter();
+  const {isPermitted} = useSession();
   const {id, name, lines} = opportunity;
   const quotes = useResource('/quotes', {params: {opportunityId: id}}).data
     ?.data;
@@ -73,7 +75,11 @@ function OpportunityDetail({opportunity}) {
           url="/opportunities"
           record={opportunity}
           name={name}
-          deleteMessage={quotes?.length === 0 && t('opportunity.deleteMessage')}
+          deleteMessage={
+            isPermitted('sell') &&
+            quotes?.length === 0 &&
+            t('opportunity.deleteMessage')
+          }
         />
       }
       actions={

@@ -60,7 +60,7 @@ function QuoteLinks({quote}) {
 
 function QuoteDetail({quote}) {
   const {t} = useTranslation('sales');
-  const {isOnline} = useSession();
+  const {isOnline, isPermitted} = useSession();
   const {today} = useWarehouse();
   const {runWrite, isWriting} = useWrite();
   const [isConverting, setIsConverting] = useState(false);
@@ -116,12 +116,13 @@ function QuoteDetail({quote}) {
       actionPermission="sell"
       secondaryActions={
         <RecordActions url="/quotes" record={quote} name={quote.number}>
-          {otherActions.map(action =>
-            renderActionButton(action, {
-              isCompact: true,
-              variant: 'outline',
-            }),
-          )}
+          {isPermitted('sell') &&
+            otherActions.map(action =>
+              renderActionButton(action, {
+                isCompact: true,
+                variant: 'outline',
+              }),
+            )}
           <ModuleSlot
             name="quoteActions"
             quote={quote}
