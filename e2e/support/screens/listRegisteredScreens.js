@@ -6,7 +6,7 @@ const MODULES_PATH = fileURLToPath(
   new URL('../../../src/routes/modules.js', import.meta.url),
 );
 
-/** Returns `{name, requiresParams}` for every screen. Node cannot load the modules, so they run in `page`. */
+/** Returns `{name, permission, requiresParams}` for every screen. Node cannot load the modules, so they run in `page`. */
 export async function listRegisteredScreens(page) {
   const [{output}] = await build({
     ...productionConfig,
@@ -27,8 +27,9 @@ export async function listRegisteredScreens(page) {
   await page.evaluate(output[0].code);
   return page.evaluate(() =>
     window.featureModules.flatMap(({screens = []}) =>
-      screens.map(({name, fallbackScreen}) => ({
+      screens.map(({name, permission, fallbackScreen}) => ({
         name,
+        permission,
         requiresParams: Boolean(fallbackScreen),
       })),
     ),

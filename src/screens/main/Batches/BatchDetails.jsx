@@ -17,6 +17,7 @@ import {
 } from '../../../components/lists/columns.jsx';
 import RecordTable from '../../../components/lists/RecordTable.jsx';
 import WarehouseMap from '../../../components/map/WarehouseMap.jsx';
+import useRouteBuilder from '../../../hooks/session/useRouteBuilder.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import BatchActions from './BatchActions.jsx';
 import BatchBadge from './BatchBadge.jsx';
@@ -25,6 +26,7 @@ import {listDistanceFigures} from './distances.js';
 /** The route, actions and orders of a batch, as `GET /pick-batches` returns it. */
 export default function BatchDetails({batch}) {
   const {t} = useTranslation('batches');
+  const buildRoute = useRouteBuilder();
   const map = getWarehouseMap(useWarehouse().state);
   const unlocatedCount = batch.stops.filter(
     ({binId}) => !hasPosition(map.locationsByBinId.get(binId) ?? {}),
@@ -58,7 +60,7 @@ export default function BatchDetails({batch}) {
       <RecordTable
         title={t('orders')}
         records={batch.orders}
-        getRoute={order => ['SalesOrder', {id: order.id}]}
+        getRoute={order => buildRoute('SalesOrder', {id: order.id})}
         columns={[
           {
             name: 'number',

@@ -4,6 +4,7 @@ import Card from '../../../components/base/Card.jsx';
 import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import usePagedList from '../../../hooks/records/usePagedList.js';
+import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeTransaction} from '../../../utils/describeStock.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
@@ -12,7 +13,9 @@ import LineLabelsButton from './LineLabelsButton.jsx';
 export default function NewStockScreen({route}) {
   const {t} = useTranslation('labels');
   const {state, warehouse} = useWarehouse();
-  const {orderId, workOrderId} = route.params ?? {};
+  const {isPermitted} = useSession();
+  const workOrderId = route.params?.workOrderId;
+  const orderId = isPermitted('audit') ? route.params?.orderId : undefined;
   const orderReceipts = usePagedList(orderId && '/stock-txns', {
     params: {type: 'receipt', refId: orderId},
   });
