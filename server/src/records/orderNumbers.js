@@ -1,4 +1,6 @@
+import {createError} from '@aisleworks/domain/common/errors.js';
 import {ORDER_KINDS} from '@aisleworks/domain/common/orderKinds.js';
+import {without} from 'es-toolkit';
 import {queryInChunks} from '../database/bulk.js';
 
 /** Returns a Map from the id of each order that `references` (`[{refType, refId}]`) name to its number. */
@@ -14,4 +16,14 @@ export async function findOrderNumbers(db, references) {
     rows.forEach(({id, number}) => numbersById.set(id, number));
   }
   return numbersById;
+}
+
+/** Throws a 409 when an order of a kind other than `refType` has `id`. Reservations and ledger entries are found by that id alone. */
+export async function assertOrderIdUnused(db, refType, id) {
+  const references = without(Object.keys(ORDER_KINDS), refType).map(
+    otherType => ({refType: otherType, refId: id}),
+  );
+  if ((await findOrderNumbers(db, references)).size > 0) {
+    throw createError('DUPLICATE_RECORD');
+  }
 }

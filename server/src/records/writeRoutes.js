@@ -11,6 +11,7 @@ import {z} from 'zod';
 import {runInTransaction} from '../database/connection.js';
 import {lockCounter} from '../database/counters.js';
 import {createStaleVersionError, CREATION_SHAPE, storeEditId} from './edits.js';
+import {assertOrderIdUnused} from './orderNumbers.js';
 import {updateRecord} from './saveRecords.js';
 
 const EXTERNAL_ID_LOCK_COUNT = 1024;
@@ -89,6 +90,9 @@ export function registerWriteRoutes(
             });
           }
           return record;
+        }
+        if (input.id && repository.refType) {
+          await assertOrderIdUnused(db, repository.refType, input.id);
         }
         const {id} = await runInTransaction(db, async trx => {
           const record = await options.createRecord(

@@ -10,6 +10,15 @@ import TableHeader from './TableHeader.jsx';
 import TableRow, {useRowHeight} from './TableRow.jsx';
 import useFittedColumns from './useFittedColumns.js';
 
+/** Plain text can be truncated, so its columns give way first. */
+function addMinWidth(column) {
+  const {width, render, formatValue, minWidth = 0} = column;
+  return {
+    ...column,
+    minWidth: Math.max(minWidth, width * (render || formatValue ? 0.85 : 0.55)),
+  };
+}
+
 /**
  * The virtualized table of a `usePagedList` `query`, which fills the screen. It scrolls sideways when
  * its columns do not fit. `footer` is pinned below the rows.
@@ -27,7 +36,7 @@ export default function PagedTable({
   ...headerProps
 }) {
   const screenStyle = useContext(ListStyleContext);
-  const columns = useFittedColumns(chosenColumns, query.data);
+  const columns = useFittedColumns(chosenColumns, query.data).map(addMinWidth);
   const rowHeight = useRowHeight();
   const hasRows = query.data?.length > 0;
 
@@ -55,7 +64,12 @@ export default function PagedTable({
               aria-label={label}
               style={[
                 styles.fill,
-                {width: sumBy(columns, column => column.width)},
+                {
+                  width:
+                    sumBy(columns, column => column.minWidth) +
+                    metrics.gutter +
+                    (selection ? rowHeight : 0),
+                },
               ]}>
               <FlatList
                 data={query.data}

@@ -322,6 +322,17 @@ test('a released work order reserves its components, and cannot issue a sales or
   assert.equal((await tryIssue(6)).status, 201);
 });
 
+test('an order cannot take the id, and so the reservations, of an order of another kind', async () => {
+  const {item, createOrder} = await createScenario(1);
+  const {id} = await createOrder(1);
+  const {status} = await manager.request('POST', '/work-orders', {
+    id,
+    itemId: item.id,
+    qtyPlanned: 1,
+  });
+  assert.equal(status, 409);
+});
+
 test('concurrent orders share the stock exactly, beyond one page of the queue', async () => {
   const {item, createOrder, addStock, removeStock} = await createScenario(5);
   await Promise.all([...range(40).map(() => createOrder(1)), addStock(5)]);

@@ -100,6 +100,7 @@ export default function FleetTimeline() {
       }>
       <View style={[cardStyles.card, styles.card]}>
         <FlatList
+          keyboardShouldPersistTaps="handled"
           tabIndex={0}
           data={rows}
           renderItem={({item}) => (

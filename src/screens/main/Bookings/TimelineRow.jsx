@@ -53,6 +53,7 @@ function Bar({bar, firstDate}) {
       aria-label={joinDetails(label, formatDateRange(startDate, endDate))}
       style={[
         styles.bar,
+        kind === 'turnaround' && styles.iconBar,
         {
           left: getTrackWidth(countCalendarDays(firstDate, startDate) - 1),
           width: getTrackWidth(countCalendarDays(startDate, endDate)),
@@ -182,6 +183,7 @@ const styles = StyleSheet.create({
     borderLeftWidth: 1,
     borderColor: colors.border,
   },
+  iconBar: {alignItems: 'center', paddingHorizontal: 0},
   bar: {
     position: 'absolute',
     top: 3,
