@@ -258,12 +258,7 @@ export function listConfirmations(context) {
 }
 
 async function openKeyQuestion(app, keyName, label) {
-  await openScreen(app, 'ApiKeys');
-  await app.page.getByLabel(/^Search/).fill(keyName);
-  await app.page
-    .getByText(/^FORM-/)
-    .nth(1)
-    .waitFor({state: 'detached'});
+  await openScreen(app, 'ApiKeys', {search: keyName});
   await app.pressButton(label);
   await app.page.getByRole('dialog', {name: keyName}).waitFor();
 }

@@ -78,5 +78,14 @@ export async function openScreen(page, name, params) {
     },
     name === 'Home' ? '/' : `/${name}?${new URLSearchParams(params)}`,
   );
-  await page.getByRole('progressbar').first().waitFor({state: 'hidden'});
+  // A list's last spinner stays below the viewport until it is scrolled to.
+  await page.waitForFunction(() =>
+    [
+      ...document.querySelectorAll('[role=progressbar]:not([aria-hidden])'),
+    ].every(
+      spinner =>
+        !spinner.checkVisibility() ||
+        spinner.getBoundingClientRect().top > innerHeight,
+    ),
+  );
 }
