@@ -2,7 +2,11 @@ import {sortBy, uniq, uniqBy} from 'es-toolkit';
 import {getBalanceId, getBinStockId, getLotId} from '../common/codes.js';
 import {subtractDecimals, sumDecimals} from '../common/decimal.js';
 import {getBalanceQty, isFleetUnit} from './availability.js';
-import {listPalletizedBalances, relocateToPallet} from './pallets.js';
+import {
+  keepsPallet,
+  listPalletizedBalances,
+  relocateToPallet,
+} from './pallets.js';
 import {AMENDING_TYPES} from './records.js';
 
 // A count is an observation of one balance at one time. Without a `palletCode` it also covers the lot on
@@ -202,6 +206,30 @@ export function findObservationOnRoute(state, key, time) {
   ).find(
     ({binId, occurredAt}) =>
       occurredAt > time && binId === route.getBinIdAt(occurredAt),
+  );
+}
+
+/**
+ * Returns true when a receipt from before `observation` has since been corrected in a bin to which loose
+ * goods moved from the counted one. A variance may then be the same mistake.
+ */
+export function wasCorrectedDownstream(state, observation) {
+  const {binId, occurredAt} = observation;
+  const laterEntries = state
+    .find('ledgerEntries', 'lotId', getLotId(observation))
+    .filter(entry => entry.occurredAt > occurredAt);
+  const binIds = new Set([binId]);
+  for (const entry of sortBy(laterEntries, ['occurredAt'])) {
+    if (entry.toBinId && binIds.has(entry.fromBinId) && !keepsPallet(entry)) {
+      binIds.add(entry.toBinId);
+    }
+  }
+  binIds.delete(binId);
+  return laterEntries.some(
+    entry =>
+      entry.type === 'receiptCorrection' &&
+      entry.originalOccurredAt <= occurredAt &&
+      binIds.has(entry.toBinId ?? entry.fromBinId),
   );
 }
 

@@ -24,6 +24,7 @@ import {
   listBalanceEntries,
   listBinKeys,
   listObservations,
+  wasCorrectedDownstream,
 } from '../../ledger/observations.js';
 import {relocateToPallet} from '../../ledger/pallets.js';
 import {
@@ -203,7 +204,11 @@ function getVariance(posting, observation) {
   const isUncertain = isTimed(posting)
     ? !posting.isApproved && uncertainEntries.length > 0
     : currentQty !== observation.expectedQty;
-  if (isUncertain || variance < -currentQty) {
+  if (
+    isUncertain ||
+    variance < -currentQty ||
+    (variance !== 0 && wasCorrectedDownstream(state, observation))
+  ) {
     throw createRecountError(posting, observation);
   }
   return variance;

@@ -192,6 +192,14 @@ test('a correction does not add again what a count found before the goods moved'
   assert.deepEqual(await movedFirst.readStock(), {A: 24, SHELF: 24});
 });
 
+test('a late count from before the goods moved does not repeat their correction', async () => {
+  const goods = await receiveCases(24, {isLoose: true});
+  await goods.takeCase(30);
+  await goods.correctLine({qty: 48});
+  await assert.rejects(goods.countStock(40, binA, 48), /RECOUNT_NEEDED/);
+  assert.deepEqual(await goods.readStock(), {SHELF: 48});
+});
+
 test('a corrected pack cost gives the exact amount to the order and the stock', async () => {
   const {item, order, correction, correctLine, readLine} =
     await receiveCases(960);
