@@ -112,6 +112,9 @@ test('only sign-in and the health check work without a token', async () => {
     }
   }
   assert.deepEqual(publicPaths.sort(), [
+    // These two take an enrolled device's secret in the body.
+    '/auth/badge',
+    '/auth/device',
     '/auth/request',
     '/auth/verify',
     '/health',
