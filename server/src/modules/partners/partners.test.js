@@ -9,7 +9,7 @@ import {
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
 const {db, manager, fixtures, mailbox, signIn, close} =
-  await createTestBackend();
+  await createTestBackend({timeZone: 'UTC'});
 after(close);
 const sales = await signIn('sales');
 const {importCsv} = createExchangeClient(manager);
