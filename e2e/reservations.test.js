@@ -39,7 +39,7 @@ test('a manager sees who loses before prioritizing, and the loser shows it', asy
     6,
   );
 
-  await findRow({number: item.sku}).click();
+  await findRow({number: item.sku}).first().click();
   for (const [label, qty] of Object.entries({
     'On hand': 10,
     Reserved: 10,
