@@ -155,8 +155,10 @@ test('every row of a long list can be reached in a landscape window', async () =
   await app.scanCodes(bin.barcode);
   await app.waitForQuantity('Expected', 1);
   const {height} = await app.page
-    .locator('[role=main] > [tabindex="0"]')
-    .filter({visible: true})
+        .locator('[role=main] [tabindex="0"]')
+    .filter({visible: true, hasText: 'Expected'})
+    .first()
+
     .boundingBox();
   assert.ok(height >= 270, `The list is only ${height} px high`);
   await app.page.mouse.move(600, 280);
