@@ -8,8 +8,9 @@ import {
 } from '../../../../dev/testing/spreadsheets.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 
-const {db, manager, fixtures, mailbox, signIn, close} =
-  await createTestBackend({timeZone: 'UTC'});
+const {db, manager, fixtures, mailbox, signIn, close} = await createTestBackend(
+  {timeZone: 'UTC'},
+);
 after(close);
 const sales = await signIn('sales');
 const {importCsv} = createExchangeClient(manager);

@@ -3,7 +3,9 @@ import {after, test} from 'node:test';
 import {createProductionFixtures} from '../../../../../dev/testing/productionFixtures.js';
 import {createTestBackend} from '../../../../../dev/testing/testBackend.js';
 
-const {manager, fixtures, signIn, close} = await createTestBackend();
+const {manager, fixtures, signIn, close} = await createTestBackend({
+  timeZone: 'UTC',
+});
 after(close);
 const {releaseBom, releaseWorkOrder} = createProductionFixtures(manager);
 const sales = await signIn('sales');
