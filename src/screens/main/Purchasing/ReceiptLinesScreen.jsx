@@ -95,12 +95,14 @@ function ReceiptLineList({order}) {
             hasValues('isCorrected') && {
               name: 'status',
               width: 120,
+              minWidth: 120,
               render: renderBadge,
             },
             {
               name: 'correction',
               label: t('column'),
               width: 100,
+              minWidth: 100,
               isNumeric: true,
               render: renderButton,
             },
