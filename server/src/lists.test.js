@@ -40,7 +40,8 @@ const [firstBin, secondBin] = await Promise.all(
   ['Z-9', 'Z-10'].map(code => fixtures.createBin({code})),
 );
 const otherBin = await fixtures.createBin({
-  warehouseId: (await fixtures.createWarehouse()).id,
+  warehouseId: (await fixtures.createWarehouse({timeZone: 'America/Chicago'}))
+    .id,
 });
 await fixtures.addStock(gauge, firstBin, 10);
 await fixtures.addStock(sensor, secondBin, 5);
