@@ -31,7 +31,7 @@ function verifyAuthors({actions, backend}, records, postedRows) {
   }
 }
 
-/** Returns `{outcome, cause}` for `action`, and throws when it is lost. */
+/** Returns `{outcome, cause}` for `action`, with a `violation` when it is lost or stalled on its device. */
 function getOutcome(
   {transactionsById, entriesById},
   discard,
@@ -58,10 +58,14 @@ function getOutcome(
     );
     return {outcome: 'awaitingApproval'};
   }
-  assert.ok(
-    discard || entry?.rejection || entry?.needsEarlierEntry,
-    `Transaction ${id} is lost`,
-  );
+    if (!discard && !entry?.rejection && !entry?.needsEarlierEntry) {
+    const outcome = entry ? 'stalled' : 'lost';
+    return {
+      outcome,
+      violation: `Transaction ${id} (${type}) is ${outcome}; queue entry: ${JSON.stringify(entry)}`,
+    };
+  }
+
   const reason =
     (discard ?? entry.rejection)?.error ?? 'Waits for a rejected action.';
   const discardOutcome =
@@ -76,7 +80,7 @@ function getOutcome(
   };
 }
 
-function countOutcomes({actions}, records) {
+function countOutcomes({actions, violations}, records) {
   const discardsById = keyBy(
     records.exceptions.filter(({kind}) => kind === 'discard'),
     ({txnId}) => txnId,
@@ -84,6 +88,7 @@ function countOutcomes({actions}, records) {
   const outcomes = [...actions.values()].map(action =>
     getOutcome(records, discardsById[action.id]?.details, action),
   );
+    violations.push(...outcomes.flatMap(({violation}) => violation ?? []));
   const failures = outcomes.filter(({cause}) => cause);
   return {
     outcomeCounts: countBy(outcomes, ({outcome}) => outcome),
