@@ -58,7 +58,7 @@ function getOutcome(
     );
     return {outcome: 'awaitingApproval'};
   }
-    if (!discard && !entry?.rejection && !entry?.needsEarlierEntry) {
+  if (!discard && !entry?.rejection && !entry?.needsEarlierEntry) {
     const outcome = entry ? 'stalled' : 'lost';
     return {
       outcome,
@@ -88,7 +88,7 @@ function countOutcomes({actions, violations}, records) {
   const outcomes = [...actions.values()].map(action =>
     getOutcome(records, discardsById[action.id]?.details, action),
   );
-    violations.push(...outcomes.flatMap(({violation}) => violation ?? []));
+  violations.push(...outcomes.flatMap(({violation}) => violation ?? []));
   const failures = outcomes.filter(({cause}) => cause);
   return {
     outcomeCounts: countBy(outcomes, ({outcome}) => outcome),

@@ -57,14 +57,14 @@ function selectNextBatch(reduxState, serverUrl, failuresById) {
     findAuthorSession(reduxState, {serverUrl, user}) &&
     !failuresById.has(transaction.id) &&
     !reduxState.sync.unsavedIds.includes(transaction.id);
-    const waitingIds = findWaitingIds(entries);
+  const waitingIds = findWaitingIds(entries);
   // An entry that cannot be sent now may still post, so those on its order or stock keep their order.
   // One that waits for a decision holds nothing up, whether or not its author has a session.
 
   const blockedIds = new Set([
     ...findBlockedIds(
       entries,
-            entry =>
+      entry =>
         entry.syncState === 'pending' &&
         !isSendable(entry) &&
         !waitingIds.has(entry.transaction.id),

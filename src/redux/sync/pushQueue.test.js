@@ -282,3 +282,32 @@ test("a transaction above a proxy's body limit is rejected alone, and its discar
   await device.runSync();
   assert.ok(await findDiscard({transaction}));
 });
+
+test('an entry that waits for a decision delays no later work when its author has no session', async () => {
+  const {item, bin, device, queueAdjustment} = await setUpDevice('operator');
+  const order = await fixtures.createPurchaseOrder([
+    {itemId: item.id, qtyOrdered: 10},
+  ]);
+  const receipt = {type: 'receipt', refId: order.id, itemId: item.id};
+  await device.runSync();
+  await device.confirmTransaction({...receipt, qty: 10});
+  await device.confirmTransaction({
+    type: 'transfer',
+    itemId: item.id,
+    fromBinId: receivingBin.id,
+    toBinId: bin.id,
+    qty: 10,
+  });
+  await manager.postTransaction({...receipt, qty: 5});
+  await device.runSync();
+  assert.deepEqual(listSyncStates(device), ['rejected', 'pending']);
+
+  await device.signIn(await backend.signIn('manager'));
+  await queueAdjustment(2);
+  await device.runSync();
+
+  assert.deepEqual(await fixtures.getBalances(item), {
+    RECEIVING: 5,
+    [bin.code]: 2,
+  });
+});
