@@ -102,7 +102,8 @@ function countOutcomes({actions, violations}, records) {
 function canAgeOut(collection, {status, holdReason}) {
   return collection === 'lots'
     ? !holdReason
-    : ['shipped', 'received', 'closed', 'completed'].includes(status);
+    : ['shipped', 'received', 'closed', 'completed'].includes(status) ||
+        (collection === 'transferOrders' && status === 'cancelled');
 }
 
 /** Compares what `device` shows with a newly downloaded replica and with the balance table. */
