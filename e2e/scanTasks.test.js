@@ -155,7 +155,7 @@ test('every row of a long list can be reached in a landscape window', async () =
   await app.scanCodes(bin.barcode);
   await app.waitForQuantity('Expected', 1);
   const {height} = await app.page
-        .locator('[role=main] [tabindex="0"]')
+    .locator('[role=main] [tabindex="0"]')
     .filter({visible: true, hasText: 'Expected'})
     .first()
 
