@@ -64,6 +64,7 @@ export const createError = defineErrors({
   DELETED_REFERENCE: [422, '{{name}} has been deleted.'],
   RATE_LIMITED: [429, 'Too many attempts. Try again in a few minutes.'],
   INTERNAL_ERROR: [500, 'Something went wrong on the server. Try again.'],
+  SERVER_BUSY: [503, 'The server is busy. Try again shortly.'],
   DATABASE_UNAVAILABLE: [
     503,
     'The database is unavailable. Try again shortly.',
