@@ -1,14 +1,12 @@
-import {isEqual, pick} from 'es-toolkit';
+import {pick} from 'es-toolkit';
 import {z} from 'zod';
-import {getLotId} from '../../common/codes.js';
 import {
   addDecimals,
   multiplyDecimals,
-  prorateDecimal,
   subtractDecimals,
   sumDecimals,
 } from '../../common/decimal.js';
-import {createError, defineErrors} from '../../common/errors.js';
+import {createError} from '../../common/errors.js';
 import {
   codeField,
   decimalField,
@@ -16,51 +14,29 @@ import {
   makeOptional,
   noteField,
 } from '../../common/fields.js';
-import {MAX_DECIMAL, MAX_DECIMAL_SUM} from '../../common/limits.js';
-import {
-  createRestrictionError,
-  getBalanceQty,
-} from '../../ledger/availability.js';
-import {createStockError, describeStock} from '../../ledger/errors.js';
-import {copyOrder, distributeQty} from '../../ledger/lines.js';
-import {
-  changeStockValue,
-  getEntryCost,
-  postMovement,
-} from '../../ledger/movements.js';
+import {createStockError} from '../../ledger/errors.js';
+import {copyOrder} from '../../ledger/lines.js';
+import {changeStockValue, getEntryCost} from '../../ledger/movements.js';
 import {
   createReferenceShape,
   createTransactionSchema,
 } from '../../ledger/schemas.js';
-import {assertTracking, matchLotSpellings} from '../../ledger/tracking.js';
 import {
   getAverageCost,
   getValuation,
   getValueAtAverage,
   replayWithoutMistakes,
 } from '../../ledger/valuation.js';
-import {createPricingError} from '../pricing/errors.js';
 import {assertTotalInRange} from '../sales/totals.js';
+import {buildCorrectedLine, findReceiptLine} from './correctedLine.js';
+import {correctStock} from './correctStock.js';
 import {
   PURCHASE_ORDER_STATUSES,
   updateReceiptStatus,
 } from './purchaseOrders.js';
 import {assertNothingReturned} from './receipt.js';
-import {listReceiptLocations} from './receiptLocations.js';
 import {updateReceivedStock} from './receivedStock.js';
 import {trimUnorderedLines} from './unorderedGoods.js';
-
-const createCorrectionError = defineErrors({
-  NOTHING_TO_CORRECT: [422, 'The receipt line already has these values.'],
-  PACK_COST_UNUSABLE: [
-    422,
-    'Give either a unit cost or, for a line that was ordered in packs, a pack cost.',
-  ],
-  RECEIVED_GOODS_GONE: [
-    409,
-    'This correction takes {{qty}} of {{stockName}} out of stock, but only {{availableQty}} can be found. Choose the bin that holds the goods.',
-  ],
-});
 
 export const receiptCorrectionSchema = z.object({
   qty: decimalField.optional(),
@@ -72,166 +48,6 @@ export const receiptCorrectionSchema = z.object({
   binId: makeOptional(idField),
   reason: noteField,
 });
-
-/** Returns the receipt's ledger entry with the values of its latest correction, or undefined. */
-function findReceiptLine(state, {refId, entryId}) {
-  const receipt = state.get('stockTxns', refId);
-  const entry =
-    receipt?.type === 'receipt' &&
-    receipt.entries.find(({id}) => id === entryId);
-  return entry
-    ? {
-        ...entry,
-        totalCost: getEntryCost(entry),
-        ...state.get('entryCorrections', entryId),
-      }
-    : undefined;
-}
-
-function findOrderLine(state, line) {
-  return state
-    .get('purchaseOrders', line.refId)
-    ?.lines.find(({id}) => id === line.refLineId);
-}
-
-/** Returns the cost of `qty` at the rate of the receipt `line`. A pack's cost is more exact than that of a small receipt. */
-function getCostOfQty(state, line, qty) {
-  const orderLine = findOrderLine(state, line);
-  return qty !== line.qty &&
-    orderLine?.packCost &&
-    orderLine.unitCost === line.unitCost
-    ? prorateDecimal(orderLine.packCost, qty, orderLine.packQty)
-    : prorateDecimal(line.totalCost, qty, line.qty);
-}
-
-function buildCorrectedCosts(state, line, transaction) {
-  const {qty = line.qty, unitCost = line.unitCost, packCost} = transaction;
-  if (packCost === undefined) {
-    return {
-      unitCost,
-      totalCost:
-        unitCost === line.unitCost && line.qty > 0
-          ? getCostOfQty(state, line, qty)
-          : multiplyDecimals(qty, unitCost),
-    };
-  }
-  const packQty = findOrderLine(state, line)?.packQty;
-  if (!packQty || transaction.unitCost !== undefined) {
-    throw createCorrectionError('PACK_COST_UNUSABLE');
-  }
-  const packUnitCost = prorateDecimal(packCost, 1, packQty);
-  if (packUnitCost > MAX_DECIMAL) {
-    throw createPricingError('PACK_OUT_OF_RANGE', {field: 'packCost', packQty});
-  }
-  return {
-    unitCost: packUnitCost,
-    totalCost: prorateDecimal(packCost, qty, packQty),
-  };
-}
-
-function buildCorrectedLine(posting, line, transaction) {
-  const {qty = line.qty} = transaction;
-  const [correctedLine] = matchLotSpellings(posting.state, [
-    {
-      ...line,
-      qty,
-      lotOrSerial: transaction.lotOrSerial ?? line.lotOrSerial,
-      ...buildCorrectedCosts(posting.state, line, transaction),
-    },
-  ]);
-  if (isEqual(correctedLine, line)) {
-    throw createCorrectionError('NOTHING_TO_CORRECT');
-  }
-  const item = posting.getItem(line.itemId);
-  assertTracking(item, {...correctedLine, qty: qty || 1});
-  if (correctedLine.totalCost > MAX_DECIMAL_SUM) {
-    throw createStockError('STOCK_LIMIT', {
-      sku: item.sku,
-      limit: MAX_DECIMAL_SUM,
-    });
-  }
-  return correctedLine;
-}
-
-function listRemovals(posting, line, qty, locations) {
-  const {portions, excessQty} = distributeQty(
-    qty,
-    locations,
-    location => location.qty,
-  );
-  if (excessQty > 0) {
-    throw createCorrectionError('RECEIVED_GOODS_GONE', {
-      ...describeStock(posting.getItem(line.itemId), line.lotOrSerial),
-      qty,
-      availableQty: subtractDecimals(qty, excessQty),
-    });
-  }
-  return portions.map(portion => ({...portion.target, qty: portion.qty}));
-}
-
-/** Returns `{additions, removals}`: locations, each with its `qty`. Another lot replaces the old one where that lies. */
-function planStockChanges(posting, line, correctedLine, binId) {
-  const {state, now} = posting;
-  const locations = listReceiptLocations(posting, line, binId);
-  const isRelabelled = correctedLine.lotOrSerial !== line.lotOrSerial;
-  if (isRelabelled && state.get('lots', getLotId(line))?.holdReason) {
-    throw createRestrictionError(state, line, 'LOT_HELD');
-  }
-  const keptQty = isRelabelled ? 0 : Math.min(line.qty, correctedLine.qty);
-  const removals = listRemovals(
-    posting,
-    line,
-    subtractDecimals(line.qty, keptQty),
-    locations,
-  ).map(
-    // A count that kept the wrong lot did not check it, and must not bring it back.
-    removal =>
-      isRelabelled && getBalanceQty(state, removal) >= removal.qty
-        ? {...removal, observedAfter: now}
-        : removal,
-  );
-  const defaultLocation = locations[0] ?? {
-    binId: binId ?? posting.getSystemBin('receiving').id,
-  };
-  const surplusLocation =
-    !isRelabelled && locations.find(location => location.surplusQty > 0);
-  const preferredLocations = surplusLocation
-    ? [{...surplusLocation, qty: surplusLocation.surplusQty}]
-    : removals;
-  const {portions} = distributeQty(
-    subtractDecimals(correctedLine.qty, keptQty),
-    [
-      ...preferredLocations,
-      {...(removals[0] ?? defaultLocation), qty: Infinity},
-    ],
-    location => location.qty,
-  );
-  return {
-    removals,
-    additions: portions.map(({target, qty}) => ({...target, qty})),
-  };
-}
-
-function correctStock(posting, line, correctedLine, binId) {
-  const {additions, removals} = planStockChanges(
-    posting,
-    line,
-    correctedLine,
-    binId,
-  );
-  const getExpiryDate = stock =>
-    posting.state.get('lots', getLotId(stock))?.expiryDate;
-  const postChange = (side, stock, location) =>
-    postMovement(posting, {
-      ...pick(stock, ['itemId', 'lotOrSerial', 'unitCost', 'refLineId']),
-      ...pick(location, ['qty', 'observedAfter']),
-      expiryDate: getExpiryDate(stock) ?? getExpiryDate(line),
-      [`${side}BinId`]: location.binId,
-      [`${side}PalletCode`]: location.palletCode,
-    });
-  additions.forEach(location => postChange('to', correctedLine, location));
-  removals.forEach(location => postChange('from', line, location));
-}
 
 /** Gives the stock the average that it would have had without the mistake. The rest of `costChange` is a price variance. */
 function correctValue(posting, itemId, costChange) {
