@@ -2,12 +2,9 @@ import {groupBy, memoize, sortBy} from 'es-toolkit';
 import {getBalanceId} from '../common/codes.js';
 import {sumDecimals} from '../common/decimal.js';
 import {noteField} from '../common/fields.js';
+import {buildVarianceMovement} from './countCorrections.js';
+import {changeStockValue, getEntryCost} from './entries.js';
 import {createStockError} from './errors.js';
-import {
-  buildVarianceMovement,
-  changeStockValue,
-  getEntryCost,
-} from './movements.js';
 import {getSideKey} from './observations.js';
 import {findPalletBinId} from './pallets.js';
 import {createReferenceShape, createTransactionSchema} from './schemas.js';

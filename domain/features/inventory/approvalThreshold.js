@@ -1,7 +1,7 @@
 import {sumDecimals} from '../../common/decimal.js';
 import {createError, defineErrors} from '../../common/errors.js';
 import {hasPermission} from '../../common/roles.js';
-import {getEntryCost} from '../../ledger/movements.js';
+import {getEntryCost} from '../../ledger/entries.js';
 
 /** The transaction types that a warehouse's `approvalThreshold` applies to. */
 export const THRESHOLD_TYPES = ['count', 'adjust'];

@@ -10,9 +10,12 @@ import {
 } from '../../common/fields.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {getBalanceQty} from '../../ledger/availability.js';
+import {
+  buildVarianceMovement,
+  requestRecount,
+} from '../../ledger/countCorrections.js';
 import {getEffectiveTime} from '../../ledger/effectiveTime.js';
 import {createStockError, describeStock} from '../../ledger/errors.js';
-import {buildVarianceMovement, requestRecount} from '../../ledger/movements.js';
 import {
   findFormerBinId,
   findLaterObservation,

@@ -1,6 +1,6 @@
 import {sortBy} from 'es-toolkit';
 import {getRemainder, sumFields} from '../../common/decimal.js';
-import {getEntryCost} from '../../ledger/movements.js';
+import {getEntryCost} from '../../ledger/entries.js';
 import {ENTRY_CATEGORIES} from '../../ledger/records.js';
 import {ACCOUNTS, getCategoryAccounts} from './accounts.js';
 

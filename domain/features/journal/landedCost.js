@@ -17,7 +17,7 @@ import {
   noteField,
   quantityField,
 } from '../../common/fields.js';
-import {changeStockValue} from '../../ledger/movements.js';
+import {changeStockValue} from '../../ledger/entries.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
 import {getCorrectedEntry, getQtyChange} from '../../ledger/valuation.js';
 

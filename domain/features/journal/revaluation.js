@@ -7,7 +7,7 @@ import {
   idField,
   noteField,
 } from '../../common/fields.js';
-import {changeStockValue} from '../../ledger/movements.js';
+import {changeStockValue} from '../../ledger/entries.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
 import {getValuation} from '../../ledger/valuation.js';
 

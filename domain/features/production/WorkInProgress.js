@@ -8,8 +8,8 @@ import {
   sumDecimals,
 } from '../../common/decimal.js';
 import {createStatusError} from '../../common/errors.js';
+import {changeStockValue, getEntryCost} from '../../ledger/entries.js';
 import {describeStock} from '../../ledger/errors.js';
-import {changeStockValue, getEntryCost} from '../../ledger/movements.js';
 import {putReservingOrder} from '../../ledger/reservations.js';
 import {getValuation} from '../../ledger/valuation.js';
 import {getRequiredQty} from './boms.js';

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {createLinesField} from '../../common/fields.js';
+import {getEntryCost} from '../../ledger/entries.js';
 import {createStockError} from '../../ledger/errors.js';
-import {getEntryCost} from '../../ledger/movements.js';
 import {
   createReferenceShape,
   createTransactionSchema,

@@ -1,8 +1,8 @@
 import {isEqual} from 'es-toolkit';
 import {multiplyDecimals, prorateDecimal} from '../../common/decimal.js';
 import {MAX_DECIMAL, MAX_DECIMAL_SUM} from '../../common/limits.js';
+import {getEntryCost} from '../../ledger/entries.js';
 import {createStockError} from '../../ledger/errors.js';
-import {getEntryCost} from '../../ledger/movements.js';
 import {assertTracking, matchLotSpellings} from '../../ledger/tracking.js';
 import {createPricingError} from '../pricing/errors.js';
 import {createCorrectionError} from './errors.js';

@@ -14,9 +14,9 @@ import {
   makeOptional,
   noteField,
 } from '../../common/fields.js';
+import {changeStockValue, getEntryCost} from '../../ledger/entries.js';
 import {createStockError} from '../../ledger/errors.js';
 import {copyOrder} from '../../ledger/lines.js';
-import {changeStockValue, getEntryCost} from '../../ledger/movements.js';
 import {
   createReferenceShape,
   createTransactionSchema,

@@ -4,7 +4,7 @@ import {
   prorateDecimal,
   subtractDecimals,
 } from '../../common/decimal.js';
-import {getEntryCost} from '../../ledger/movements.js';
+import {getEntryCost} from '../../ledger/entries.js';
 
 // A unit's share of a pack's cost need not have 4 digits, so the cumulative received quantity is valued, and
 // a movement costs the difference. A reversal takes its original's cost instead; the line's `costRemainder` is

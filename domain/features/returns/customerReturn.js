@@ -6,9 +6,9 @@ import {
   subtractDecimals,
   sumDecimals,
 } from '../../common/decimal.js';
+import {getEntryCost} from '../../ledger/entries.js';
 import {describeStock} from '../../ledger/errors.js';
 import {sumQtyBy} from '../../ledger/lines.js';
-import {getEntryCost} from '../../ledger/movements.js';
 import {inboundLineSchema} from '../../ledger/schemas.js';
 import {assertTracking} from '../../ledger/tracking.js';
 import {summarizeStock} from '../fulfilment/staging.js';

@@ -2,8 +2,8 @@ import {pick} from 'es-toolkit';
 import {addDecimals, sumDecimals} from '../../common/decimal.js';
 import {resolveWarehouseId} from '../../common/roles.js';
 import {TRANSIT_BIN} from '../../ledger/bins.js';
+import {getEntryCost} from '../../ledger/entries.js';
 import {copyOrder} from '../../ledger/lines.js';
-import {getEntryCost} from '../../ledger/movements.js';
 import {putReservingOrder} from '../../ledger/reservations.js';
 import {createTransferError} from './errors.js';
 import {

@@ -7,7 +7,7 @@ import {
   idField,
   quantityField,
 } from '../../common/fields.js';
-import {getEntryCost} from '../../ledger/movements.js';
+import {getEntryCost} from '../../ledger/entries.js';
 import {
   createReferenceShape,
   createTransactionSchema,

@@ -4,7 +4,7 @@ import {
   listStockChanges,
   SALES_CATEGORIES,
 } from '@aisleworks/domain/features/journal/stockChanges.js';
-import {getEntryCost} from '@aisleworks/domain/ledger/movements.js';
+import {getEntryCost} from '@aisleworks/domain/ledger/entries.js';
 import {insertRows} from '../../database/bulk.js';
 import {findRollupEntries} from '../ledger/queries/rollupSource.js';
 import {addStockChanges, addToRollup, markItemsStale} from './tables.js';

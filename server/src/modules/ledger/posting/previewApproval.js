@@ -2,7 +2,7 @@ import {getBalanceId} from '@aisleworks/domain/common/codes.js';
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {idField} from '@aisleworks/domain/common/fields.js';
 import {getBalanceQty} from '@aisleworks/domain/ledger/availability.js';
-import {getEntryCost} from '@aisleworks/domain/ledger/movements.js';
+import {getEntryCost} from '@aisleworks/domain/ledger/entries.js';
 import {
   findFormerBinId,
   followPallet,
