@@ -19,11 +19,12 @@ import {
 } from './features/returns/returnTasks.js';
 import {SYSTEM_BIN_CODES} from './ledger/bins.js';
 import {applyScan} from './scanning/applyScan.js';
+import {createDraft} from './scanning/draft.js';
 import {
   applyScanIncrementally,
   findDraftError,
 } from './scanning/draftValidity.js';
-import {createDraft, evaluateDraft} from './scanning/scanTask.js';
+import {evaluateDraft} from './scanning/scanTask.js';
 
 const warehouseId = crypto.randomUUID();
 const buildRecord = fields => ({

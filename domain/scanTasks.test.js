@@ -30,10 +30,11 @@ import {
 import {receiveTask} from './features/purchasing/receiveTask.js';
 import {quarantineTask} from './features/returns/returnTasks.js';
 import {suggestDemandStock} from './scanning/demandTask.js';
+import {addDraftLines} from './scanning/draft.js';
 import {findDraftError} from './scanning/draftValidity.js';
 import {listEntryQuestions} from './scanning/questions.js';
 import {resolveScan} from './scanning/resolveScan.js';
-import {addDraftLines, enterStock} from './scanning/scanTask.js';
+import {enterStock} from './scanning/scanTask.js';
 
 const createWarehouse = () =>
   createTestWarehouse({

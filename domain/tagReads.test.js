@@ -5,8 +5,8 @@ import {encodeSgtin} from '../dev/testing/encodeSgtin.js';
 import RecordStore from './common/RecordStore.js';
 import {countTask, listBinRows} from './features/inventory/binTasks.js';
 import {applyScan} from './scanning/applyScan.js';
+import {createDraft, removeLine} from './scanning/draft.js';
 import {resolveScan} from './scanning/resolveScan.js';
-import {createDraft, removeLine} from './scanning/scanTask.js';
 import {encodeStockCode} from './scanning/stockCode.js';
 import {summarizeTagReads} from './scanning/tagReads.js';
 

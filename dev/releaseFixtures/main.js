@@ -5,7 +5,8 @@ import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {parseArgs} from 'node:util';
 import {createLabelBuilders} from '@aisleworks/domain/features/labels/labelContent.js';
 import {receiveTask} from '@aisleworks/domain/features/purchasing/receiveTask.js';
-import {addStock, createDraft} from '@aisleworks/domain/scanning/scanTask.js';
+import {createDraft} from '@aisleworks/domain/scanning/draft.js';
+import {addStock} from '@aisleworks/domain/scanning/scanTask.js';
 import {
   createPrintJob,
   updatePrinterSettings,

@@ -1,7 +1,7 @@
 import {applyScan} from '@aisleworks/domain/scanning/applyScan.js';
+import {createDraft} from '@aisleworks/domain/scanning/draft.js';
 import {listDraftQuestions} from '@aisleworks/domain/scanning/questions.js';
 import {resolveScan} from '@aisleworks/domain/scanning/resolveScan.js';
-import {createDraft} from '@aisleworks/domain/scanning/scanTask.js';
 import {attempt, compact} from 'es-toolkit';
 
 /** Drives a scan task without a screen. `context` is that of the task, without `draft`. */

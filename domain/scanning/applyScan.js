@@ -1,4 +1,5 @@
 import {attempt} from 'es-toolkit';
+import {getPendingScan} from './draft.js';
 import {createTaskError} from './errors.js';
 import {listKnownLots, preferExactLots} from './knownLots.js';
 import {isLabel, isProductLabel} from './labelFields.js';
@@ -6,7 +7,6 @@ import {reopenLastScan} from './lastScan.js';
 import {isBinOrItemCode, readLotCode} from './readLotCode.js';
 import {scanItem} from './scanItem.js';
 import {applyLocationScan, scanPallet} from './scanPallet.js';
-import {getPendingScan} from './scanTask.js';
 import {applyTagRead} from './tagReads.js';
 
 function buildAnswer({state}, prompt, value, values = {lotOrSerial: value}) {

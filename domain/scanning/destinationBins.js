@@ -1,5 +1,6 @@
 import {mergeLines} from '../ledger/lines.js';
-import {getDraftLineKey, selectManualBin} from './scanTask.js';
+import {getDraftLineKey} from './draft.js';
+import {selectManualBin} from './scanTask.js';
 
 // Goods that are scanned before any bin go to the bin that follows them. The lines that one such bin
 // scan assigns share an `assignmentIndex`, counted from 1.

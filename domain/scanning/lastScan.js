@@ -1,9 +1,9 @@
 import {omit, without} from 'es-toolkit';
 import {foldCase} from '../common/codes.js';
 import {getRemainder} from '../common/decimal.js';
+import {findLineByKey, getPendingScan} from './draft.js';
 import {isLabel, isProductLabel, readLabelFields} from './labelFields.js';
 import {isBinOrItemCode} from './readLotCode.js';
-import {findLineByKey, getPendingScan} from './scanTask.js';
 
 // One unit or pallet often has several barcodes. `draft.lastScan`, `{stock, lineKey, isLotInferred}`,
 // lets the next one complete the scan before it instead of counting again.

@@ -6,8 +6,9 @@ import {
   getLotRestriction,
 } from '../ledger/availability.js';
 import {describeStock} from '../ledger/errors.js';
+import {getPendingScan} from './draft.js';
 import {createQuestion} from './errors.js';
-import {findStockLine, getPendingScan} from './scanTask.js';
+import {findStockLine} from './scanTask.js';
 
 function findPendingScanQuestion({state, draft}) {
   const item = state.get('items', getPendingScan(draft)?.itemId);

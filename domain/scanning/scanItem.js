@@ -1,15 +1,10 @@
 import {attempt, pick} from 'es-toolkit';
 import {getRemainder} from '../common/decimal.js';
 import {listPalletContents} from '../ledger/pallets.js';
+import {findLine, getDraftLineKey} from './draft.js';
 import {createTaskError} from './errors.js';
 import {getKnownSpelling} from './knownLots.js';
-import {
-  addStock,
-  buildLine,
-  findLine,
-  findOnlyLot,
-  getDraftLineKey,
-} from './scanTask.js';
+import {addStock, buildLine, findOnlyLot} from './scanTask.js';
 
 /** A scan that states no quantity takes what is left when that is less than 1. Returns `{draft, stock}`. */
 function addScannedStock(task, context, stock) {

@@ -4,12 +4,13 @@ import {sumDecimals} from '../common/decimal.js';
 import {isGeneratedPalletCode} from '../common/shortCodes.js';
 import {createStockError} from '../ledger/errors.js';
 import {listPalletContents} from '../ledger/pallets.js';
+import {addDraftLines, getPendingScan} from './draft.js';
 import {createTaskError} from './errors.js';
 import {isSscc} from './gtin.js';
 import {isLabel, isProductLabel, readLabelFields} from './labelFields.js';
 import {revertLastScan} from './lastScan.js';
 import {scanItem} from './scanItem.js';
-import {addDraftLines, evaluateDraft, getPendingScan} from './scanTask.js';
+import {evaluateDraft} from './scanTask.js';
 
 // A GS1 logistic label spreads its SSCC, product, quantity, lot and date over up to three barcodes,
 // which are scanned in any order. `draft.palletFields` collects those that follow the SSCC, until the

@@ -7,9 +7,14 @@ import {getBalanceQty} from '../ledger/availability.js';
 import {assertManualBin} from '../ledger/bins.js';
 import {createStockError} from '../ledger/errors.js';
 import {evaluateTransaction} from '../ledger/evaluateTransaction.js';
-import {mergeLines} from '../ledger/lines.js';
 import {listPalletContents, mergePalletBalances} from '../ledger/pallets.js';
-import {createTaskError} from './errors.js';
+import {
+  findLine,
+  getDraftLineKey,
+  getPendingScan,
+  isSameItem,
+  isSameLot,
+} from './draft.js';
 import {getKnownSpelling} from './knownLots.js';
 import {memoizeByDraft} from './memoizeByDraft.js';
 import {markTagsCounted, removeLineTags} from './tagReads.js';
@@ -39,53 +44,6 @@ import {markTagsCounted, removeLineTags} from './tagReads.js';
  * `hasIndependentLots` says that no rule spans lots, so a scan is validated without the other lines.
  * `hasItemRule(context, line)`, optional, is true when one does span the lots of the line's item.
  */
-
-/**
- * `id` becomes the transaction's id. `prompt` is the stock that still needs its lot or serial; with
- * `isOptional`, it only invites another serial.
- */
-export function createDraft(id) {
-  return {
-    id,
-    lines: [],
-    binId: null,
-    prompt: null,
-    lastItemId: null,
-    lastLotOrSerial: null,
-    lastScan: null,
-    tagReads: [],
-  };
-}
-
-/** `assignmentIndex` (destinationBins.js) keeps further scans off a line whose bin is final. */
-export function getDraftLineKey({
-  itemId,
-  fromBinId,
-  toBinId,
-  lotOrSerial,
-  palletCode,
-  toPalletCode,
-  assignmentIndex,
-  orderId,
-}) {
-  const key = [itemId, fromBinId, toBinId, lotOrSerial]
-    .concat(palletCode || toPalletCode ? [palletCode, toPalletCode] : [])
-    .join('|');
-  const prefix = assignmentIndex || orderId;
-  return prefix ? `${prefix}|${key}` : key;
-}
-
-/** Returns the scanned stock that still waits for its lot or serial, or null. */
-export function getPendingScan({prompt}) {
-  return prompt && !prompt.isOptional ? prompt : null;
-}
-
-export function getRequiredBinId(draft) {
-  if (!draft.binId) {
-    throw createTaskError('BIN_REQUIRED');
-  }
-  return draft.binId;
-}
 
 /** Returns the stock on the draft's pallet, or without one in its whole bin, per lot. */
 export function listLocationStock(state, {binId, palletCode}) {
@@ -148,24 +106,6 @@ export function buildLine(task, context, {itemId, expiryDate, qty, ...values}) {
   const line = {...stock, ...task.getLineFields(context, stock)};
   const palletCode = getLinePalletCode(task, context, line, values.palletLabel);
   return palletCode ? {...line, palletCode} : line;
-}
-
-function isSameItem(left, right) {
-  return left.itemId === right.itemId;
-}
-
-export function isSameLot(left, right) {
-  return (
-    (left.lotOrSerial || '') === (right.lotOrSerial || '') &&
-    isSameItem(left, right)
-  );
-}
-
-export function findLine(draft, line) {
-  const key = getDraftLineKey(line);
-  return draft.lines.find(
-    other => isSameLot(other, line) && getDraftLineKey(other) === key,
-  );
 }
 
 /** Returns the latest line of the lot and bins that `stock` would use, if the task accepts it. */
@@ -274,49 +214,8 @@ export function enterStock(task, context, stock) {
     : addStock(task, context, stock);
 }
 
-/** Returns the draft with complete `lines` merged into it. */
-export function addDraftLines(draft, lines) {
-  return {
-    ...draft,
-    prompt: null,
-    lastScan: null,
-    lines: mergeLines([...draft.lines, ...lines], getDraftLineKey),
-  };
-}
-
-export function removeLine(draft, line) {
-  const existingLine = findLine(draft, line);
-  return {
-    ...removeLineTags(draft, getDraftLineKey(line)),
-    lines: draft.lines.filter(other => other !== existingLine),
-    lastScan: null,
-  };
-}
-
-export function isLastScannedStock(draft, {itemId, lotOrSerial}) {
-  return (
-    itemId === draft.lastItemId &&
-    (!lotOrSerial || lotOrSerial === draft.lastLotOrSerial)
-  );
-}
-
 /** The `scanBin` of a task whose lines can use any bin that is changed by hand. */
 export function selectManualBin(context, bin) {
   assertManualBin(bin);
   return {binId: bin.id};
-}
-
-export function findLineByKey(lines, key) {
-  return lines.find(line => getDraftLineKey(line) === key);
-}
-
-/** Returns one copy of `row` per draft line in `lines`, each with `line` and a key of its own. */
-export function splitRowByLine(row, lines) {
-  return lines
-    .map((line, index) => ({
-      ...row,
-      line,
-      key: index === 0 ? row.key : `${index}|${row.key}`,
-    }))
-    .reverse();
 }

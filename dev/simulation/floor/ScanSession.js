@@ -1,8 +1,8 @@
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {DomainError} from '@aisleworks/domain/common/errors.js';
 import {applyScan} from '@aisleworks/domain/scanning/applyScan.js';
+import {createDraft} from '@aisleworks/domain/scanning/draft.js';
 import {resolveScan} from '@aisleworks/domain/scanning/resolveScan.js';
-import {createDraft} from '@aisleworks/domain/scanning/scanTask.js';
 import {v7 as createUuid} from 'uuid';
 import {getCorrectedTime} from '../../../src/redux/syncSlice.js';
 import {confirmAction} from './confirmAction.js';

@@ -1,5 +1,5 @@
+import {removeLine} from '@aisleworks/domain/scanning/draft.js';
 import {findDraftError} from '@aisleworks/domain/scanning/draftValidity.js';
-import {removeLine} from '@aisleworks/domain/scanning/scanTask.js';
 import {attemptAsync, partition} from 'es-toolkit';
 import {
   discardEntry,

@@ -5,13 +5,9 @@ import {memoizeByState} from '../../common/memoizeByState.js';
 import {getSystemBin} from '../../ledger/bins.js';
 import {createStockError} from '../../ledger/errors.js';
 import {distributeQty, mergeLines} from '../../ledger/lines.js';
+import {addDraftLines, isSameLot} from '../../scanning/draft.js';
 import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
-import {
-  addDraftLines,
-  findOnlyLot,
-  isSameLot,
-  selectManualBin,
-} from '../../scanning/scanTask.js';
+import {findOnlyLot, selectManualBin} from '../../scanning/scanTask.js';
 import packHandler from './pack.js';
 import {hasPutBacks, suggestPutBackStock} from './putBacks.js';
 import {listUnpackedStock, summarizeStock} from './staging.js';

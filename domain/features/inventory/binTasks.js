@@ -11,17 +11,16 @@ import {
   assignDestinationBin,
   listUnassignedLines,
 } from '../../scanning/destinationBins.js';
-import {createTaskError} from '../../scanning/errors.js';
-import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
-import {listRestockQuestions} from '../../scanning/questions.js';
 import {
-  findOnlyLot,
   getPendingScan,
   getRequiredBinId,
   isLastScannedStock,
-  listLocationStock,
   splitRowByLine,
-} from '../../scanning/scanTask.js';
+} from '../../scanning/draft.js';
+import {createTaskError} from '../../scanning/errors.js';
+import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
+import {listRestockQuestions} from '../../scanning/questions.js';
+import {findOnlyLot, listLocationStock} from '../../scanning/scanTask.js';
 import adjustHandler from './adjust.js';
 import countHandler from './count.js';
 import transferHandler from './transfer.js';

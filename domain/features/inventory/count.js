@@ -40,7 +40,7 @@ import {
   registerLot,
 } from '../../ledger/tracking.js';
 import {getAverageCost, getValuationAt} from '../../ledger/valuation.js';
-import {createDraft} from '../../scanning/scanTask.js';
+import {createDraft} from '../../scanning/draft.js';
 import {exceedsApprovalThreshold} from './approvalThreshold.js';
 
 const lineSchema = inboundLineSchema.omit({qty: true, toBinId: true}).extend({

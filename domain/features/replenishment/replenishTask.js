@@ -5,9 +5,10 @@ import {
   getLocationQty,
   getStockRestriction,
 } from '../../ledger/availability.js';
+import {isSameLot} from '../../scanning/draft.js';
 import {createTaskError} from '../../scanning/errors.js';
 import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
-import {buildLine, isSameLot} from '../../scanning/scanTask.js';
+import {buildLine} from '../../scanning/scanTask.js';
 import {moveTask} from '../inventory/binTasks.js';
 import {createReplenishmentError} from './errors.js';
 import {getMoveKey, listReplenishmentMoves} from './moves.js';

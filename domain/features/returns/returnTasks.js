@@ -10,14 +10,13 @@ import {
   redirectDraft,
   selectDestinationBin,
 } from '../../scanning/destinationBins.js';
-import {listRestockQuestions} from '../../scanning/questions.js';
 import {
-  findOnlyLot,
   getDraftLineKey,
   isLastScannedStock,
-  selectManualBin,
   splitRowByLine,
-} from '../../scanning/scanTask.js';
+} from '../../scanning/draft.js';
+import {listRestockQuestions} from '../../scanning/questions.js';
+import {findOnlyLot, selectManualBin} from '../../scanning/scanTask.js';
 import {summarizeStock} from '../fulfilment/staging.js';
 import transferHandler from '../inventory/transfer.js';
 import customerReturnHandler, {listShippedStock} from './customerReturn.js';

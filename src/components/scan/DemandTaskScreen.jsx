@@ -5,7 +5,7 @@ import {
 import {
   addDraftLines,
   findLineByKey,
-} from '@aisleworks/domain/scanning/scanTask.js';
+} from '@aisleworks/domain/scanning/draft.js';
 import {partition} from 'es-toolkit';
 import AppButton from '../base/AppButton.jsx';
 import ScanTaskScreen from './ScanTaskScreen.jsx';

@@ -1,4 +1,4 @@
-import {getDraftLineKey} from '@aisleworks/domain/scanning/scanTask.js';
+import {getDraftLineKey} from '@aisleworks/domain/scanning/draft.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useWarehouse from '../../hooks/session/useWarehouse.js';

@@ -1,8 +1,8 @@
 import {addDecimals} from '@aisleworks/domain/common/decimal.js';
+import {removeLine} from '@aisleworks/domain/scanning/draft.js';
 import {
   enterStock,
   findStockLine,
-  removeLine,
   updateLine,
 } from '@aisleworks/domain/scanning/scanTask.js';
 import {useState} from 'react';

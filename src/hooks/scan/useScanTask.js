@@ -1,10 +1,10 @@
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {redirectDraft} from '@aisleworks/domain/scanning/destinationBins.js';
+import {createDraft} from '@aisleworks/domain/scanning/draft.js';
 import {
   applyScanIncrementally,
   findDraftError,
 } from '@aisleworks/domain/scanning/draftValidity.js';
-import {createDraft} from '@aisleworks/domain/scanning/scanTask.js';
 import {useRoute} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,6 +1,6 @@
 import {groupBy, mapValues, omit, partition} from 'es-toolkit';
 import {sumQtyBy} from '../../../ledger/lines.js';
-import {createDraft, removeLine} from '../../../scanning/scanTask.js';
+import {createDraft, removeLine} from '../../../scanning/draft.js';
 import {listUnpickedItems} from '../../fulfilment/pickDemands.js';
 import {clearShortPick, markStepShort} from '../../fulfilment/pickTask.js';
 import {listWorkableOrders} from './batchProblems.js';

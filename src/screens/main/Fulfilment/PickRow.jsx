@@ -1,4 +1,4 @@
-import {getDraftLineKey} from '@aisleworks/domain/scanning/scanTask.js';
+import {getDraftLineKey} from '@aisleworks/domain/scanning/draft.js';
 import {isEqual} from 'es-toolkit';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -5,7 +5,7 @@ import {
   findLine,
   getDraftLineKey,
   isLastScannedStock,
-} from '@aisleworks/domain/scanning/scanTask.js';
+} from '@aisleworks/domain/scanning/draft.js';
 import {isEqual, partition} from 'es-toolkit';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,6 +1,6 @@
 import {listBinRows} from '@aisleworks/domain/features/inventory/binTasks.js';
 import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
-import {isLastScannedStock} from '@aisleworks/domain/scanning/scanTask.js';
+import {isLastScannedStock} from '@aisleworks/domain/scanning/draft.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';

@@ -4,7 +4,7 @@ import {
   getUnreportedQty,
   outputTask,
 } from '@aisleworks/domain/features/production/outputTask.js';
-import {findLineByKey} from '@aisleworks/domain/scanning/scanTask.js';
+import {findLineByKey} from '@aisleworks/domain/scanning/draft.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';

@@ -7,7 +7,7 @@ import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {
   findLineByKey,
   isLastScannedStock,
-} from '@aisleworks/domain/scanning/scanTask.js';
+} from '@aisleworks/domain/scanning/draft.js';
 import {isEqual, sortBy} from 'es-toolkit';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';

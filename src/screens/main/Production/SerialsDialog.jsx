@@ -3,7 +3,7 @@ import {
   generateSerialLines,
   getUnreportedQty,
 } from '@aisleworks/domain/features/production/outputTask.js';
-import {addDraftLines} from '@aisleworks/domain/scanning/scanTask.js';
+import {addDraftLines} from '@aisleworks/domain/scanning/draft.js';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import FormDialog from '../../../components/form/FormDialog.jsx';

@@ -1,5 +1,5 @@
 import {listComponentRows} from '@aisleworks/domain/features/production/issueTask.js';
-import {createDraft} from '@aisleworks/domain/scanning/scanTask.js';
+import {createDraft} from '@aisleworks/domain/scanning/draft.js';
 import {useMemo} from 'react';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 

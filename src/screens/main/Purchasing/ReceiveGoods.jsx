@@ -8,7 +8,7 @@ import {SYSTEM_BIN_CODES} from '@aisleworks/domain/ledger/bins.js';
 import {
   findLineByKey,
   getDraftLineKey,
-} from '@aisleworks/domain/scanning/scanTask.js';
+} from '@aisleworks/domain/scanning/draft.js';
 import {useNavigation} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';

@@ -2,8 +2,8 @@ import {
   listPutAwayRows,
   putAwayTask,
 } from '@aisleworks/domain/features/putAway/putAwayTask.js';
+import {findLineByKey} from '@aisleworks/domain/scanning/draft.js';
 import {resolvePallet} from '@aisleworks/domain/scanning/resolveScan.js';
-import {findLineByKey} from '@aisleworks/domain/scanning/scanTask.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';

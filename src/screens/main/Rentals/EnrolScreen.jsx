@@ -5,7 +5,7 @@ import {
   listEnrollableBalances,
 } from '@aisleworks/domain/features/rentals/enrolment.js';
 import {createStockError} from '@aisleworks/domain/ledger/errors.js';
-import {isSameLot} from '@aisleworks/domain/scanning/scanTask.js';
+import {isSameLot} from '@aisleworks/domain/scanning/draft.js';
 import {pick, sortBy} from 'es-toolkit';
 import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -2,7 +2,7 @@ import {findFleetUnit} from '@aisleworks/domain/ledger/availability.js';
 import {
   getDraftLineKey,
   removeLine,
-} from '@aisleworks/domain/scanning/scanTask.js';
+} from '@aisleworks/domain/scanning/draft.js';
 import {sortBy} from 'es-toolkit';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -3,7 +3,7 @@ import {
   listDraftMoves,
   replenishTask,
 } from '@aisleworks/domain/features/replenishment/replenishTask.js';
-import {findLineByKey} from '@aisleworks/domain/scanning/scanTask.js';
+import {findLineByKey} from '@aisleworks/domain/scanning/draft.js';
 import {useTranslation} from 'react-i18next';
 import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
 import useMoveTask from '../../../hooks/scan/useMoveTask.js';

@@ -4,7 +4,7 @@ import {
   listArrivalRows,
   receiveTransferTask,
 } from '@aisleworks/domain/features/transfers/arrivalTask.js';
-import {findLineByKey} from '@aisleworks/domain/scanning/scanTask.js';
+import {findLineByKey} from '@aisleworks/domain/scanning/draft.js';
 import {partition, pick} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
