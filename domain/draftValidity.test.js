@@ -9,7 +9,8 @@ import {DomainError} from './common/errors.js';
 import RecordStore from './common/RecordStore.js';
 import {listPickSteps, pickTask} from './features/fulfilment/pickTask.js';
 import {packTask, unpickTask} from './features/fulfilment/stagingTasks.js';
-import {countTask, moveTask} from './features/inventory/binTasks.js';
+import {countTask} from './features/inventory/countTask.js';
+import {moveTask} from './features/inventory/moveTask.js';
 import {receiveTask} from './features/purchasing/receiveTask.js';
 import {checkInTask, checkOutTask} from './features/rentals/tasks.js';
 import {

@@ -5,11 +5,8 @@ import {buildSscc} from '../dev/testing/buildSscc.js';
 import {createTestWarehouse} from '../dev/testing/createTestWarehouse.js';
 import {derivePalletCode} from './common/shortCodes.js';
 import {listPickSteps, pickTask} from './features/fulfilment/pickTask.js';
-import {
-  countTask,
-  moveTask,
-  selectAllBinStock,
-} from './features/inventory/binTasks.js';
+import {countTask} from './features/inventory/countTask.js';
+import {moveTask, selectAllBinStock} from './features/inventory/moveTask.js';
 import {receiveTask} from './features/purchasing/receiveTask.js';
 import {listPutAwayMoves, putAwayTask} from './features/putAway/putAwayTask.js';
 import {closePallet} from './scanning/scanPallet.js';

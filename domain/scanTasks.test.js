@@ -16,11 +16,9 @@ import {
   unpickTask,
 } from './features/fulfilment/stagingTasks.js';
 import {assertTrackingNumber} from './features/fulfilment/trackingNumber.js';
-import {
-  addStockTask,
-  listMoveRows,
-  moveTask,
-} from './features/inventory/binTasks.js';
+import {addStockTask} from './features/inventory/adjustTasks.js';
+import {listMoveRows} from './features/inventory/binRows.js';
+import {moveTask} from './features/inventory/moveTask.js';
 import {componentReturnTask} from './features/production/componentReturnTask.js';
 import {issueTask, listComponentRows} from './features/production/issueTask.js';
 import {

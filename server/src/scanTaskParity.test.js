@@ -13,10 +13,10 @@ import {
 } from '@aisleworks/domain/features/fulfilment/stagingTasks.js';
 import {
   addStockTask,
-  countTask,
-  moveTask,
   removeStockTask,
-} from '@aisleworks/domain/features/inventory/binTasks.js';
+} from '@aisleworks/domain/features/inventory/adjustTasks.js';
+import {countTask} from '@aisleworks/domain/features/inventory/countTask.js';
+import {moveTask} from '@aisleworks/domain/features/inventory/moveTask.js';
 import {componentReturnTask} from '@aisleworks/domain/features/production/componentReturnTask.js';
 import {issueTask} from '@aisleworks/domain/features/production/issueTask.js';
 import {outputTask} from '@aisleworks/domain/features/production/outputTask.js';

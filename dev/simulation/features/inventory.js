@@ -1,13 +1,13 @@
 import {
   addStockTask,
-  countTask,
-  moveTask,
   removeStockTask,
-} from '@aisleworks/domain/features/inventory/binTasks.js';
+} from '@aisleworks/domain/features/inventory/adjustTasks.js';
 import {
   buildCountLines,
   listUncountedRows,
 } from '@aisleworks/domain/features/inventory/countSummary.js';
+import {countTask} from '@aisleworks/domain/features/inventory/countTask.js';
+import {moveTask} from '@aisleworks/domain/features/inventory/moveTask.js';
 import {uniq, without} from 'es-toolkit';
 import {
   drawCandidate,

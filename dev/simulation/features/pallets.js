@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
-import {
-  countTask,
-  moveTask,
-  removeStockTask,
-} from '@aisleworks/domain/features/inventory/binTasks.js';
+import {removeStockTask} from '@aisleworks/domain/features/inventory/adjustTasks.js';
+import {countTask} from '@aisleworks/domain/features/inventory/countTask.js';
+import {moveTask} from '@aisleworks/domain/features/inventory/moveTask.js';
 import {remove} from 'es-toolkit';
 import {buildSscc} from '../../testing/buildSscc.js';
 import {drawStorageBin} from '../floor/candidates.js';

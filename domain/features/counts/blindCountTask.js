@@ -5,8 +5,9 @@ import {describeStock} from '../../ledger/errors.js';
 import {removeLine} from '../../scanning/draft.js';
 import {createTaskError} from '../../scanning/errors.js';
 import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
-import {countTask, listBinRows} from '../inventory/binTasks.js';
+import {listBinRows} from '../inventory/binRows.js';
 import {buildCountLines, listUncountedRows} from '../inventory/countSummary.js';
+import {countTask} from '../inventory/countTask.js';
 import {createCountError} from './errors.js';
 
 // While a count is repeated, the draft has `recountRows`, the rows to count again, without quantities; `settledIds`,

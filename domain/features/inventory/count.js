@@ -1,6 +1,5 @@
 import {sortBy} from 'es-toolkit';
 import {getBalanceId, getBinStockId} from '../../common/codes.js';
-import {subtractDecimals, sumDecimals} from '../../common/decimal.js';
 import {
   createLinesField,
   decimalField,
@@ -9,25 +8,13 @@ import {
   timestampField,
 } from '../../common/fields.js';
 import {indexRecords} from '../../common/indexRecords.js';
-import {getBalanceQty} from '../../ledger/availability.js';
-import {
-  buildVarianceMovement,
-  requestRecount,
-} from '../../ledger/countCorrections.js';
+import {buildVarianceMovement} from '../../ledger/countCorrections.js';
 import {getEffectiveTime} from '../../ledger/effectiveTime.js';
-import {createStockError, describeStock} from '../../ledger/errors.js';
+import {createStockError} from '../../ledger/errors.js';
 import {
   findFormerBinId,
   findLaterObservation,
-  followPallet,
-  getBalanceQtyAt,
   getObservationId,
-  isConcurrent,
-  isPhysicalMovement,
-  listBalanceEntries,
-  listBinKeys,
-  listObservations,
-  wasCorrectedDownstream,
 } from '../../ledger/observations.js';
 import {relocateToPallet} from '../../ledger/pallets.js';
 import {
@@ -42,6 +29,11 @@ import {
 import {getAverageCost, getValuationAt} from '../../ledger/valuation.js';
 import {createDraft} from '../../scanning/draft.js';
 import {exceedsApprovalThreshold} from './approvalThreshold.js';
+import {
+  assertNoConcurrentCount,
+  describeCountLine,
+  getVariance,
+} from './countVariance.js';
 
 const lineSchema = inboundLineSchema.omit({qty: true, toBinId: true}).extend({
   binId: idField,
@@ -49,17 +41,6 @@ const lineSchema = inboundLineSchema.omit({qty: true, toBinId: true}).extend({
   countedQty: decimalField,
   startedAt: makeOptional(timestampField),
 });
-
-function describeLine(posting, line) {
-  return {
-    ...describeStock(
-      posting.getItem(line.itemId),
-      line.lotOrSerial,
-      line.palletCode,
-    ),
-    binCode: posting.getBin(line.binId).code,
-  };
-}
 
 function assertLinesValid(posting, lines) {
   const balanceIds = new Set();
@@ -72,7 +53,7 @@ function assertLinesValid(posting, lines) {
     if (balanceIds.has(getBalanceId(line))) {
       throw createStockError(
         'DUPLICATE_COUNT_LINE',
-        describeLine(posting, line),
+        describeCountLine(posting, line),
       );
     }
     balanceIds.add(getBalanceId(line));
@@ -109,112 +90,6 @@ function buildObservation(posting, line, palletLines = []) {
     occurredAt,
     postedAt: posting.now,
   };
-}
-
-/** Returns the keys of the balances that `observation` covers. */
-function listCountedKeys(state, observation) {
-  return observation.palletCode
-    ? [observation]
-    : listBinKeys(state, observation).filter(
-        key => !observation.excludedPalletCodes.includes(key.palletCode),
-      );
-}
-
-/** Returns the recorded quantity of what `observation` covers: the current one, or that at `time`. */
-function getRecordedQty(state, observation, time) {
-  return sumDecimals(listCountedKeys(state, observation), key =>
-    time
-      ? getBalanceQtyAt(state, key, time)
-      : getBalanceQty(state, followPallet(state, key, observation.occurredAt)),
-  );
-}
-
-function createRecountError(posting, observation) {
-  return createStockError('RECOUNT_NEEDED', {
-    ...describeLine(posting, observation),
-    expectedQty: observation.expectedQty,
-    currentQty: getRecordedQty(posting.state, observation),
-  });
-}
-
-const isTimed = posting => posting.hasHistory && posting.transaction.createdAt;
-
-/** Returns true when the author knew of `event`, a ledger entry or another count, before counting. */
-function wasSeen({state, position}, observation, event) {
-  return (
-    event.occurredAt <= observation.startedAt &&
-    (position
-      ? event.postedAt <= position.time
-      : observation.expectedQty ===
-        getRecordedQty(state, observation, observation.occurredAt))
-  );
-}
-
-/** Throws when the newest count of the balance has another result, and may be the earlier or the later one. */
-function assertNoConcurrentCount(posting, observation) {
-  const other = listObservations(posting.state, observation).at(-1);
-  if (
-    isTimed(posting) &&
-    !posting.isApproved &&
-    other &&
-    other.countedQty !== observation.countedQty &&
-    (isConcurrent(observation, other) || isConcurrent(other, observation)) &&
-    !wasSeen(posting, observation, other)
-  ) {
-    throw createRecountError(posting, observation);
-  }
-}
-
-/**
- * An approved count passed the checks when it arrived. A movement since then that it may or may not include
- * asks for a recount, as it would after a posted count. Only a device's clock makes a later time uncertain.
- */
-function reportUncertainMovements(posting, observation, entries) {
-  const {occurredAt} = observation;
-  if (
-    entries.some(
-      entry =>
-        entry.postedAt > occurredAt &&
-        (entry.deviceId || entry.occurredAt <= occurredAt),
-    )
-  ) {
-    requestRecount(posting, observation);
-  }
-}
-
-/**
- * Returns the counted quantity less the balance at the count's time. Without that time or the history,
- * the balance must still be the expected one. Throws when a movement may or may not have been counted.
- */
-function getVariance(posting, observation) {
-  const {state, occurredAt} = posting;
-  const currentQty = getRecordedQty(state, observation);
-  const variance = subtractDecimals(
-    observation.countedQty,
-    getRecordedQty(state, observation, occurredAt),
-  );
-  const uncertainEntries = listCountedKeys(state, observation)
-    .flatMap(key => listBalanceEntries(state, key))
-    .filter(
-      entry =>
-        isPhysicalMovement(entry) &&
-        isConcurrent(observation, entry) &&
-        !wasSeen(posting, observation, entry),
-    );
-  if (posting.isApproved) {
-    reportUncertainMovements(posting, observation, uncertainEntries);
-  }
-  const isUncertain = isTimed(posting)
-    ? !posting.isApproved && uncertainEntries.length > 0
-    : currentQty !== observation.expectedQty;
-  if (
-    isUncertain ||
-    variance < -currentQty ||
-    (variance !== 0 && wasCorrectedDownstream(state, observation))
-  ) {
-    throw createRecountError(posting, observation);
-  }
-  return variance;
 }
 
 /** A finished count may include a unit whose claim its author could not know of. That is no surplus. */

@@ -1,7 +1,8 @@
 import {pick} from 'es-toolkit';
 import {getRemainder} from '../../common/decimal.js';
 import {summarizeTagReads} from '../../scanning/tagReads.js';
-import {countTask, listBinRows} from './binTasks.js';
+import {listBinRows} from './binRows.js';
+import {countTask} from './countTask.js';
 
 /**
  * Returns the `found`, `missing` and `unexpected` stock, each as `[{itemId, qty}]`. Unexpected units

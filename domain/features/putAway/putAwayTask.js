@@ -9,7 +9,7 @@ import {createStockError, describeStock} from '../../ledger/errors.js';
 import {isSameLot} from '../../scanning/draft.js';
 import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
 import {findOnlyLot} from '../../scanning/scanTask.js';
-import {moveTask} from '../inventory/binTasks.js';
+import {moveTask} from '../inventory/moveTask.js';
 import BinAllocator from './BinAllocator.js';
 import {getReceivingBin, isItemAwaited, listWaitingLoads} from './loads.js';
 

@@ -9,7 +9,7 @@ import {isSameLot} from '../../scanning/draft.js';
 import {createTaskError} from '../../scanning/errors.js';
 import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
 import {buildLine} from '../../scanning/scanTask.js';
-import {moveTask} from '../inventory/binTasks.js';
+import {moveTask} from '../inventory/moveTask.js';
 import {createReplenishmentError} from './errors.js';
 import {getMoveKey, listReplenishmentMoves} from './moves.js';
 

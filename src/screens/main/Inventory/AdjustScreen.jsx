@@ -1,9 +1,9 @@
 import {addDecimals} from '@aisleworks/domain/common/decimal.js';
 import {
   addStockTask,
-  listMoveRows,
   removeStockTask,
-} from '@aisleworks/domain/features/inventory/binTasks.js';
+} from '@aisleworks/domain/features/inventory/adjustTasks.js';
+import {listMoveRows} from '@aisleworks/domain/features/inventory/binRows.js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ReasonDialog from '../../../components/form/ReasonDialog.jsx';

@@ -1,13 +1,11 @@
 import {subtractDecimals} from '@aisleworks/domain/common/decimal.js';
-import {
-  countTask,
-  listBinRows,
-} from '@aisleworks/domain/features/inventory/binTasks.js';
+import {listBinRows} from '@aisleworks/domain/features/inventory/binRows.js';
 import {
   buildCountLines,
   listUncountedRows,
   summarizeCount,
 } from '@aisleworks/domain/features/inventory/countSummary.js';
+import {countTask} from '@aisleworks/domain/features/inventory/countTask.js';
 import {zip} from 'es-toolkit';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,10 +1,10 @@
+import {listMoveRows} from '@aisleworks/domain/features/inventory/binRows.js';
 import {
   isPalletMove,
-  listMoveRows,
   moveTask,
   selectAllBinStock,
   suggestDestinationBins,
-} from '@aisleworks/domain/features/inventory/binTasks.js';
+} from '@aisleworks/domain/features/inventory/moveTask.js';
 import {listUnassignedLines} from '@aisleworks/domain/scanning/destinationBins.js';
 import {uniq} from 'es-toolkit';
 import {useState} from 'react';

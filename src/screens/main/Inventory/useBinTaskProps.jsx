@@ -1,4 +1,4 @@
-import {listBinRows} from '@aisleworks/domain/features/inventory/binTasks.js';
+import {listBinRows} from '@aisleworks/domain/features/inventory/binRows.js';
 import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {isLastScannedStock} from '@aisleworks/domain/scanning/draft.js';
 import {useState} from 'react';

@@ -1,9 +1,5 @@
-import {partition, sortBy} from 'es-toolkit';
-import {getLotId} from '../../common/codes.js';
-import {indexRecords} from '../../common/indexRecords.js';
+import {sortBy} from 'es-toolkit';
 import {MAX_LINE_COUNT} from '../../common/limits.js';
-import {memoizeByState} from '../../common/memoizeByState.js';
-import {getLocationQty} from '../../ledger/availability.js';
 import {assertManualBin, getSystemBin} from '../../ledger/bins.js';
 import {createStockError} from '../../ledger/errors.js';
 import {findPalletBinId, listPalletContents} from '../../ledger/pallets.js';
@@ -11,81 +7,12 @@ import {
   assignDestinationBin,
   listUnassignedLines,
 } from '../../scanning/destinationBins.js';
-import {
-  getPendingScan,
-  getRequiredBinId,
-  isLastScannedStock,
-  splitRowByLine,
-} from '../../scanning/draft.js';
+import {getPendingScan, getRequiredBinId} from '../../scanning/draft.js';
 import {createTaskError} from '../../scanning/errors.js';
-import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
 import {listRestockQuestions} from '../../scanning/questions.js';
-import {findOnlyLot, listLocationStock} from '../../scanning/scanTask.js';
-import adjustHandler from './adjust.js';
-import countHandler from './count.js';
+import {listLocationStock} from '../../scanning/scanTask.js';
+import {getPalletField, inferLocationLot} from './draftLocation.js';
 import transferHandler from './transfer.js';
-
-const ROW_ORDER = [row => row.item.sku, row => row.key];
-
-function createRow(state, {itemId, lotOrSerial}, binQty) {
-  return {
-    key: getLotId({itemId, lotOrSerial}),
-    itemId,
-    lotOrSerial,
-    item: state.get('items', itemId),
-    binQty,
-  };
-}
-
-/** Sorted once, so that the sort after each scan finds the rows in order. */
-const listBalanceRows = memoizeByState((state, binId, palletCode) =>
-  sortBy(
-    listLocationStock(state, {binId, palletCode})
-      .map(balance => createRow(state, balance, balance.qty))
-      .filter(row => row.item),
-    ROW_ORDER,
-  ),
-);
-
-/**
- * Returns one row per item and lot that is in the draft's bin, or on its pallet, or in the draft:
- * `{key, item, itemId, lotOrSerial, binQty, line}`. The last scanned lot and its item come first.
- */
-export const listBinRows = memoizeByDraft(({state, draft}) => {
-  const rowsByKey = new Map(
-    listBalanceRows(state, draft.binId, draft.palletCode).map(row => [
-      row.key,
-      row,
-    ]),
-  );
-  for (const line of draft.lines) {
-    const row = rowsByKey.get(getLotId(line)) ?? createRow(state, line, 0);
-    if (row.item) {
-      rowsByKey.set(row.key, {...row, line});
-    }
-  }
-  const [lastItemRows, otherRows] = partition(
-    sortBy([...rowsByKey.values()], ROW_ORDER),
-    row => row.itemId === draft.lastItemId,
-  );
-  return [
-    ...sortBy(lastItemRows, [row => !isLastScannedStock(draft, row)]),
-    ...otherRows,
-  ];
-});
-
-/** Returns `listBinRows` with a row for each destination bin or pallet of a lot. */
-export function listMoveRows(context) {
-  const rows = listBinRows(context);
-  const {toBinId, lines} = context.draft;
-  if (!toBinId && !lines.some(line => line.palletCode)) {
-    return rows;
-  }
-  const linesByLotId = indexRecords(lines, getLotId);
-  return rows.flatMap(row =>
-    row.line ? splitRowByLine(row, linesByLotId.get(row.key)) : row,
-  );
-}
 
 /** Returns the storage bins that already hold the items without a destination, largest balance first. */
 export function suggestDestinationBins({state, draft}) {
@@ -99,36 +26,6 @@ export function suggestDestinationBins({state, draft}) {
   return [...binIds]
     .map(id => state.get('bins', id))
     .filter(bin => bin.kind === 'storage');
-}
-
-function selectBin({state, draft}, bin) {
-  assertManualBin(bin);
-  if (draft.lines.length > 0 && bin.id !== draft.binId) {
-    throw createTaskError('BIN_IN_PROGRESS', {
-      binCode: state.get('bins', draft.binId)?.code,
-    });
-  }
-  return bin.id === draft.binId
-    ? {}
-    : {binId: bin.id, prompt: null, tagReads: []};
-}
-
-/** The `scanBin` of a task whose draft covers one bin or one pallet. */
-function selectLocation(context, bin, palletCode = null) {
-  const changes = selectBin(context, bin);
-  if (palletCode === (context.draft.palletCode ?? null)) {
-    return changes;
-  }
-  if (context.draft.lines.length > 0) {
-    throw createTaskError('PALLET_IN_PROGRESS');
-  }
-  return {...changes, prompt: null, tagReads: []};
-}
-
-const getPalletField = ({palletCode}) => palletCode && {palletCode};
-
-function inferLot({state, draft}, item) {
-  return findOnlyLot(listLocationStock(state, draft), item);
 }
 
 /** Until the destination is scanned, a move is validated against any other bin. */
@@ -245,60 +142,7 @@ export const moveTask = {
     context.draft.lines.length > 0 &&
     assignDestinationPallet(context, resolution),
 
-  inferLot,
-};
-
-export const countTask = {
-  handler: countHandler,
-  verifiesLots: true,
-  hasIndependentLots: true,
-
-  buildTransaction: ({draft}) => ({
-    type: 'count',
-    lines: draft.lines.map(({qty, ...line}) => ({...line, countedQty: qty})),
-  }),
-
-  /** These are fixed when a line is first counted, so that a movement during the count forces a recount. */
-  getLineFields({state, draft, now}, stock) {
-    const location = {binId: getRequiredBinId(draft), ...getPalletField(draft)};
-    return {
-      ...location,
-      startedAt: now,
-      expectedQty: getLocationQty(state, {...stock, ...location}),
-    };
-  },
-
-  scanBin: selectLocation,
-
-  /** A count verifies lots, but an RFID tag carries none. */
-  inferLot: (context, item, {epc}) => epc && inferLot(context, item),
-};
-
-/** `binField` is `toBinId` to add stock and `fromBinId` to remove it. */
-function createAdjustTask(binField) {
-  return {
-    handler: adjustHandler,
-    hasIndependentLots: true,
-    // The reason is asked for on confirmation and replaces this value.
-    buildTransaction: ({draft}) => ({
-      type: 'adjust',
-      reason: '-',
-      lines: draft.lines,
-    }),
-    getLineFields: ({draft}) => ({[binField]: getRequiredBinId(draft)}),
-    scanBin: selectBin,
-  };
-}
-
-export const addStockTask = {
-  ...createAdjustTask('toBinId'),
-  addsSerials: true,
-  fillsPallets: true,
-};
-export const removeStockTask = {
-  ...createAdjustTask('fromBinId'),
-  scanBin: selectLocation,
-  inferLot,
+  inferLot: inferLocationLot,
 };
 
 export function selectAllBinStock({state, draft}) {
