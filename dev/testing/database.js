@@ -1,6 +1,7 @@
 import {randomBytes} from 'node:crypto';
+import {createConnection} from 'mysql2/promise';
 import {loadEnvironment} from '../../server/src/config.js';
-import {connectDatabase} from '../../server/src/database/connection.js';
+import {getConnectionOptions} from '../../server/src/database/connection.js';
 
 const DEFAULT_DATABASE_URL = 'mysql://root@127.0.0.1:3306/aisleworks';
 
@@ -14,20 +15,29 @@ export function getDatabaseUrl(suffix) {
   return url.href;
 }
 
-async function runOnServer(databaseUrl, sql) {
+export const getDatabaseName = databaseUrl =>
+  new URL(databaseUrl).pathname.slice(1);
+
+/** Opens one session on the server of `databaseUrl`, without a default database. */
+export function connectToServer(databaseUrl) {
   const url = new URL(databaseUrl);
-  const bindings = sql.includes('??') ? [url.pathname.slice(1)] : [];
   url.pathname = '';
-  const db = connectDatabase(url.href);
+  return createConnection(getConnectionOptions(url.href));
+}
+
+async function runOnServer(databaseUrl, sql) {
+  let connection;
   try {
-    await db.raw(sql, bindings);
+    connection = await connectToServer(databaseUrl);
+    await connection.query(sql, [getDatabaseName(databaseUrl)]);
   } catch (error) {
+    const {host, username} = new URL(databaseUrl);
     throw new Error(
-      `Cannot use MySQL at ${url.host} as ${url.username} (${error.message || error.code}). Start MySQL, or set ` +
+      `Cannot use MySQL at ${host} as ${username} (${error.message || error.code}). Start MySQL, or set ` +
         'DATABASE_URL=mysql://user:password@host:port/aisleworks to a login that may create databases.',
     );
   } finally {
-    await db.destroy();
+    await connection?.end();
   }
 }
 

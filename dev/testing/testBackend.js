@@ -1,16 +1,24 @@
 import assert from 'node:assert/strict';
+import {noop} from 'es-toolkit';
 import {verifyLedger} from '../../server/src/modules/ledger/queries/verifyLedger.js';
 import {createBackend} from './backend.js';
-import {dropDatabase, getTemporaryDatabaseUrl} from './database.js';
+import {acquireDatabase} from './databasePool.js';
 import {createFixtures} from './fixtures.js';
 
 /**
- * Creates a backend on a temporary database, with `fixtures`. `close` drops the database, and fails
- * when a ledger invariant is violated or a response did not match its route's schema.
+ * Creates a backend with `fixtures`, on `options.databaseUrl` or else on an empty database of the pool.
+ * `close` fails when a ledger invariant is violated or a response did not match its route's schema.
  */
 export async function createTestBackend(options) {
-  const databaseUrl = getTemporaryDatabaseUrl();
-  const backend = await createBackend({databaseUrl, ...options});
+  const {databaseUrl, releaseDatabase = noop} = options?.databaseUrl
+    ? options
+    : await acquireDatabase();
+  const backend = await createBackend({databaseUrl, ...options}).catch(
+    async error => {
+      await releaseDatabase();
+      throw error;
+    },
+  );
   const schemaViolations = [];
 
   backend.app.addHook('preSerialization', async (request, reply, payload) => {
@@ -33,8 +41,7 @@ export async function createTestBackend(options) {
         assert.deepEqual((await verifyLedger(backend.db)).differences, []);
         assert.deepEqual(schemaViolations, []);
       } finally {
-        await backend.close();
-        await dropDatabase(databaseUrl);
+        await backend.close().finally(releaseDatabase);
       }
     },
   };
