@@ -78,7 +78,7 @@ export function splitDecimal(value, weights, scale = QUANTITY_SCALE) {
 }
 
 export function hasScale(value, scale) {
-  return Number.isInteger(value) || Big(value).round(scale).eq(value);
+  return Number.isInteger(value) || Number(value.toFixed(scale)) === value;
 }
 
 /** Returns the exact `value` less `discountPct`, rounded once, half up, to 2 digits. */

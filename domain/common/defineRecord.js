@@ -1,4 +1,4 @@
-import {isUndefined, mapValues, omitBy, pickBy} from 'es-toolkit';
+import {mapValues, pickBy} from 'es-toolkit';
 import {z} from 'zod';
 import {hasReadPermission} from './roles.js';
 
@@ -16,9 +16,10 @@ import {hasReadPermission} from './roles.js';
  */
 export function defineFields(fields) {
   const collectOption = option =>
-    omitBy(
-      mapValues(fields, field => field[option]),
-      isUndefined,
+    Object.fromEntries(
+      Object.entries(fields)
+        .map(([name, field]) => [name, field[option]])
+        .filter(([, value]) => value !== undefined),
     );
   return {
     fields,

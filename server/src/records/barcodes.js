@@ -1,6 +1,7 @@
 import {defineErrors} from '@aisleworks/domain/common/errors.js';
 import {queryInChunks} from '../database/bulk.js';
 import {lockCounter} from '../database/counters.js';
+import {runSql} from '../database/runSql.js';
 
 const createBarcodeError = defineErrors({
   DUPLICATE_BARCODE: [
@@ -26,30 +27,33 @@ function listClaims(record) {
   ];
 }
 
-function loadStoredClaims(trx, barcodes) {
-  return queryInChunks(barcodes, async part => {
-    const [rows] = await trx.raw(
-      `SELECT barcode, id AS ownerId, sku AS ownerName, NULL AS warehouseId FROM items WHERE barcode IN (:part)
+function loadStoredClaims(db, barcodes) {
+  return queryInChunks(barcodes, part =>
+    runSql(
+      db,
+      `SELECT barcode, id AS ownerId, sku AS ownerName, NULL AS warehouseId FROM items WHERE barcode IN (?)
        UNION ALL SELECT extra.barcode, id, sku, NULL FROM item_barcodes AS extra JOIN items ON id = itemId
-         WHERE extra.barcode IN (:part)
-       UNION ALL SELECT barcode, id, code, warehouseId FROM bins WHERE barcode IN (:part)`,
-      {part},
-    );
-    return rows;
-  });
+         WHERE extra.barcode IN (?)
+       UNION ALL SELECT barcode, id, code, warehouseId FROM bins WHERE barcode IN (?)`,
+      [part, part, part],
+    ),
+  );
+}
+
+/** Keeps others from storing a barcode until `trx` ends, because no unique key spans the three tables. */
+export async function lockBarcodes(trx) {
+  await lockCounter(trx, 'barcodes');
 }
 
 /**
  * Returns `[{record, error}]` for the items and bins in `records` whose barcodes are taken. Only
- * bins of different warehouses may share a barcode. The lock is held until `trx` ends, because no
- * unique key spans the three tables.
+ * bins of different warehouses may share a barcode. A writer calls `lockBarcodes` first.
  */
-export async function findBarcodeConflicts(trx, records) {
-  await lockCounter(trx, 'barcodes');
+export async function findBarcodeConflicts(db, records) {
   const newClaims = records.flatMap(listClaims);
   const replacedIds = new Set(records.map(record => record.id));
   const storedClaims = await loadStoredClaims(
-    trx,
+    db,
     new Set(newClaims.map(claim => claim.barcode)),
   );
   const claimsByBarcode = new Map();
@@ -81,6 +85,7 @@ export async function findBarcodeConflicts(trx, records) {
 }
 
 export async function assertBarcodesAvailable(trx, records) {
+  await lockBarcodes(trx);
   const [conflict] = await findBarcodeConflicts(trx, records);
   if (conflict) {
     throw conflict.error;

@@ -1,8 +1,9 @@
 import {timestampField} from '@aisleworks/domain/common/fields.js';
 import {getUserName} from '@aisleworks/domain/common/users.js';
 import {getHiddenFields} from '@aisleworks/domain/records.js';
-import {groupBy, isEqual, union, zip} from 'es-toolkit';
+import {groupBy, isEqual, pick, union, zip} from 'es-toolkit';
 import {z} from 'zod';
+import {insertRows} from '../database/bulk.js';
 import {fetchPage} from './paging.js';
 
 export const historyEntrySchema = z.object({
@@ -26,16 +27,19 @@ const UNTRACKED_FIELD_PATTERN =
   /^(id|version|createdAt|updatedAt|queueKey|taxRates|costRemainder)$|Id$/;
 
 function diffFields(fields, before, after) {
-  return fields
-    .map(field => ({
-      field,
-      oldValue: before?.[field] ?? null,
-      newValue: after?.[field] ?? null,
-    }))
-    .filter(
-      ({field, oldValue, newValue}) =>
-        !isEqual(oldValue, newValue) && !UNTRACKED_FIELD_PATTERN.test(field),
-    );
+  const changes = [];
+  for (const field of fields) {
+    const oldValue = before?.[field] ?? null;
+    const newValue = after?.[field] ?? null;
+    if (
+      oldValue !== newValue &&
+      !UNTRACKED_FIELD_PATTERN.test(field) &&
+      !isEqual(oldValue, newValue)
+    ) {
+      changes.push({field, oldValue, newValue});
+    }
+  }
+  return changes;
 }
 
 function diffChildren({columns, historyLabel}, oldChildren, newChildren) {
@@ -67,7 +71,7 @@ export function diffRecords(repository, before, after) {
   ];
 }
 
-export function buildHistoryRow(repository, {before, after, user}) {
+function buildHistoryRow(repository, {before, after, user}) {
   return {
     collection: repository.collection,
     recordId: after.id,
@@ -81,10 +85,44 @@ export function buildHistoryRow(repository, {before, after, user}) {
   };
 }
 
-export async function listHistory(db, user, repository, recordId, pageQuery) {
-  const query = db('record_history')
-    .select(Object.keys(historyEntrySchema.shape))
-    .where({collection: repository.collection, recordId});
+/** Such records have equal entries, and no client can repeat their creation, so they need no `editId`. */
+function isBulkCreation(revisions) {
+  return (
+    revisions.length > 1 &&
+    revisions.every(
+      ({hasGeneratedId, user}) => hasGeneratedId && user === revisions[0].user,
+    )
+  );
+}
+
+/** Writes an entry for each of `revisions`, which were saved together. A bulk creation's entries share one row. */
+export async function writeHistory(trx, repository, revisions) {
+  if (isBulkCreation(revisions)) {
+    const entry = buildHistoryRow(repository, revisions[0]);
+    await insertRows(trx, 'record_creations', [
+      {
+        ...pick(entry, ['collection', 'userName', 'createdAt']),
+        recordIds: JSON.stringify(revisions.map(({after}) => after.id)),
+      },
+    ]);
+  } else {
+    await insertRows(
+      trx,
+      'record_history',
+      revisions.map(revision => buildHistoryRow(repository, revision)),
+    );
+  }
+}
+
+export async function listHistory(db, user, {collection}, record, pageQuery) {
+  const query = db.select(Object.keys(historyEntrySchema.shape)).fromRaw(
+    `(SELECT id, version, action, userName, createdAt, changes FROM record_history
+        WHERE collection = :collection AND recordId = :id
+      UNION ALL SELECT 0, 1, 'created', userName, createdAt, '[]' FROM record_creations
+        WHERE collection = :collection AND createdAt = :createdAt AND LOCATE(:id, recordIds)
+     ) AS entries`,
+    {collection, id: record.id, createdAt: new Date(record.createdAt)},
+  );
   const page = await fetchPage(
     query,
     {columns: ['id'], direction: 'desc'},

@@ -142,8 +142,8 @@ export function registerRecordRoutes(app, options) {
       response: {200: createPageSchema(historyEntrySchema)},
     },
     async ({user, params, query}) => {
-      checkAccess(user, await repository.getById(db, params.id));
-      return listHistory(db, user, repository, params.id, query);
+      const record = checkAccess(user, await repository.getById(db, params.id));
+      return listHistory(db, user, repository, record, query);
     },
   );
 

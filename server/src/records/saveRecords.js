@@ -1,9 +1,8 @@
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {uniq, xorBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
-import {insertRows} from '../database/bulk.js';
 import {publishChanges} from './changeFeed.js';
-import {buildHistoryRow} from './history.js';
+import {writeHistory} from './history.js';
 import {listWarehouseIds} from './recordWarehouses.js';
 import {listFeedKeys} from './replicatedChanges.js';
 
@@ -70,16 +69,17 @@ export async function saveRecords(trx, repository, revisions) {
       before: earlierRevision ? earlierRevision.before : before,
       after: savedRecord,
     });
-    return {before: previousRecord, after: savedRecord, user};
+    return {
+      before: previousRecord,
+      after: savedRecord,
+      user,
+      hasGeneratedId: !after.id,
+    };
   });
   const netRevisions = [...netRevisionsById.values()];
   await repository.beforeWrite?.(trx, netRevisions);
   await repository.writeRevisions(trx, netRevisions);
-  await insertRows(
-    trx,
-    'record_history',
-    savedRevisions.map(revision => buildHistoryRow(repository, revision)),
-  );
+  await writeHistory(trx, repository, savedRevisions);
   await publishChanges(trx, [
     ...savedRevisions.flatMap(revision =>
       listFeedChanges(repository, revision),

@@ -3,6 +3,7 @@ import {getTableName} from './rows.js';
 
 // A sort is `{sql, isNullable, isIndexed, applyJoin(query, filters)}`. `sql` defaults to the field of the
 // sort's name. `isIndexed` says that `sql` is an indexed, non-null column of the joined table.
+// `refreshIndex(db)` brings a derived table that the sort reads up to date.
 
 /** The indexed columns that order like a looked-up field. */
 const SORT_COLUMNS = {sku: 'skuKey'};
@@ -36,7 +37,7 @@ export function createLookupSort(
  * `fetchPage` in the order `filters.sort`, which is `{name, direction}` for one of `sorts`, or else in
  * `defaultOrder`. `keyColumns` make a sort unique, unless it has its own.
  */
-export function fetchSortedPage(
+export async function fetchSortedPage(
   db,
   query,
   {sorts, keyColumns, defaultOrder},
@@ -53,6 +54,7 @@ export function fetchSortedPage(
     db.raw(sql),
     ...(sorts[name].keyColumns ?? keyColumns),
   ];
+  await sorts[name].refreshIndex?.(db);
   applyJoin?.(query, filters);
   return fetchPage(
     query,

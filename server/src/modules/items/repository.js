@@ -12,7 +12,7 @@ import {
 } from '../ledger/queries/stockTotals.js';
 import {fillWarrantyTerms} from './warrantyTerms.js';
 
-/** Both indexes start with `deleted`, and the optimizer would scan one that lacks the sorted column. */
+/** The optimizer would scan an index that lacks the sorted column. */
 function chooseListIndex({search, category, supplierId, tracking}, sortName) {
   const isTextSort = ['sku', 'name'].includes(sortName);
   if (search || (isTextSort && !category && !supplierId && !tracking)) {
@@ -48,7 +48,7 @@ export const itemRepository = new Repository(itemRecord, {
   },
   chooseListIndex,
   async beforeWrite(trx, revisions) {
-    initializeTotals(trx, revisions);
+    await initializeTotals(trx, revisions);
     await fillWarrantyTerms(trx, revisions);
   },
   relatedSums: {onHand: selectTotalOnHand},

@@ -90,9 +90,8 @@ export async function findLockedFieldErrors(db, revisions) {
 
 /** Returns `input` with the defaults of a new item. */
 export function buildItem(input) {
-  return Object.assign({}, itemRecord.defaults, input, {
-    barcode: input.barcode ?? input.sku,
-  });
+  const {sku, barcode} = input;
+  return {sku, ...itemRecord.defaults, ...input, barcode: barcode ?? sku};
 }
 
 async function completeItem(trx, before, changes) {

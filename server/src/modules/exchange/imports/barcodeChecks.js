@@ -1,4 +1,4 @@
-import {findBarcodeConflicts} from '../../../records/barcodes.js';
+import {findBarcodeConflicts, lockBarcodes} from '../../../records/barcodes.js';
 
 function listBarcodes({barcode, barcodes = []}) {
   return [barcode, ...barcodes.map(extra => extra.barcode)];
@@ -25,8 +25,10 @@ export function createBarcodeCheck({db, report}) {
         }
       });
     }
-    const conflicts =
-      claims.length > 0 ? await findBarcodeConflicts(db, claims) : [];
+    if (claims.length > 0) {
+      await lockBarcodes(db);
+    }
+    const conflicts = await findBarcodeConflicts(db, claims);
     for (const {record: claim, error} of conflicts) {
       report.addConflict(claim.row, claim.column, error.message);
     }

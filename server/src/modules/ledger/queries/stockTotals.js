@@ -1,8 +1,7 @@
 // `stock_totals` has a row for every item and warehouse, also without stock, so that one index orders all items.
 import {mergeLines} from '@aisleworks/domain/ledger/lines.js';
-import {queryInChunks} from '../../../database/bulk.js';
-import {runBeforeCommit} from '../../../database/connection.js';
-import {lockCounter} from '../../../database/counters.js';
+import {insertRows, queryInChunks} from '../../../database/bulk.js';
+import {runInTransaction} from '../../../database/connection.js';
 import {runSql} from '../../../database/runSql.js';
 
 /** Inserts the missing totals of the rows `ids` of `table`, which is `items` or `warehouses`. */
@@ -17,20 +16,31 @@ export async function insertEmptyTotals(db, table, ids) {
   );
 }
 
-/** Returns the `beforeWrite` option of the repository of `table`. */
+/** Returns the `beforeWrite` option of the repository of `table`, which leaves new records to `fillPendingTotals`. */
 export function createTotalsInitializer(table) {
-  return (trx, revisions) => {
-    const ids = revisions.flatMap(({before, after}) =>
-      before ? [] : after.id,
-    );
+  return async (trx, revisions) => {
+    const ids = revisions
+      .filter(({before}) => !before)
+      .map(({after}) => after.id);
     if (ids.length > 0) {
-      runBeforeCommit(trx, async () => {
-        // Of a concurrently created item and warehouse, the second to commit then reads the first.
-        await lockCounter(trx, 'stockTotals');
-        await insertEmptyTotals(trx, table, ids);
-      });
+      await insertRows(trx, 'pending_totals', [
+        {tableName: table, recordIds: JSON.stringify(ids)},
+      ]);
     }
   };
+}
+
+/** Inserts the empty totals of the items and warehouses that were created since its last call. */
+export async function fillPendingTotals(db) {
+  for (const id of await db('pending_totals').pluck('id')) {
+    await runInTransaction(db, async trx => {
+      const row = await trx('pending_totals').where({id}).forUpdate().first();
+      if (row) {
+        await insertEmptyTotals(trx, row.tableName, JSON.parse(row.recordIds));
+        await trx('pending_totals').where({id}).delete();
+      }
+    });
+  }
 }
 
 /** Adds ledger `entries`, whose items are locked, to the totals. A move within a warehouse writes nothing. */
@@ -61,6 +71,7 @@ const TOTALS_SQL =
 export const ON_HAND_SORT = {
   sql: 'stockedQty',
   keyColumns: ['stockedId'],
+  refreshIndex: fillPendingTotals,
   applyJoin: (query, {warehouseId, search, category, supplierId, deleted}) =>
     search || category || supplierId || deleted
       ? query.joinRaw(`STRAIGHT_JOIN ${TOTALS_SQL} ON stockedId = items.id`, [

@@ -17,7 +17,7 @@ const INVARIANT_QUERIES = {
       WHERE balance.itemId = items.id AND balance.warehouseId = warehouses.id) AS balanceQty
     FROM items CROSS JOIN warehouses
     LEFT JOIN stock_totals AS total ON total.itemId = items.id AND total.warehouseId = warehouses.id
-    HAVING NOT (totalQty <=> balanceQty)`,
+    HAVING NOT (COALESCE(totalQty, (SELECT 0 FROM pending_totals LIMIT 1)) <=> balanceQty)`,
   palletInOneBin: `
     SELECT palletCode, COUNT(DISTINCT binId) AS binCount FROM stock_balances
     WHERE palletCode > '' GROUP BY palletCode HAVING binCount > 1`,

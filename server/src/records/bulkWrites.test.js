@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {createTestBackend} from '../../../dev/testing/testBackend.js';
+import {insertRows} from '../database/bulk.js';
+import {runInTransaction} from '../database/connection.js';
+
+const {db, manager, close} = await createTestBackend();
+after(close);
+
+const importItems = text =>
+  manager.post('/imports/items', text, {'content-type': 'text/csv'});
+
+test('an imported record has its creation as the oldest entry of its history, on any page', async () => {
+  await importItems('sku,name\nH-1,Hinge\nH-2,Hook\nH-3,Hasp');
+  const [first, second] = (await manager.get('/items?search=H-')).data;
+  await manager.delete(`/items/${first.id}`);
+  await manager.patch(`/items/${second.id}`, {version: 1, name: 'Coat hook'});
+
+  const path = `/items/${second.id}/history?limit=1`;
+  const {data, nextCursor} = await manager.get(path);
+  assert.deepEqual(data[0].changes, [
+    {field: 'name', oldValue: 'Hook', newValue: 'Coat hook'},
+  ]);
+  assert.deepEqual(await manager.get(`${path}&cursor=${nextCursor}`), {
+    data: [
+      {
+        id: 0,
+        version: 1,
+        action: 'created',
+        userName: manager.user.name,
+        createdAt: second.createdAt,
+        changes: [],
+      },
+    ],
+    nextCursor: null,
+  });
+});
+
+test('an update clears a column that is empty in all of its rows', async () => {
+  await importItems('sku,name,category\nC-1,Clip,Small\nC-2,Clamp,Large');
+  await importItems('sku,category\nC-1,\nC-2,');
+  assert.deepEqual(
+    await db('items').whereIn('sku', ['C-1', 'C-2']).pluck('category'),
+    [null, null],
+  );
+});
+
+test('an insert that is queued behind a failing one is not sent, and a later one is', async () => {
+  await runInTransaction(db, async trx => {
+    const insertCounter = name =>
+      insertRows(trx, 'counters', [{name: `test:${name}`, value: 1}]);
+    const results = await Promise.allSettled(
+      ['a', 'a', 'b'].map(insertCounter),
+    );
+    assert.deepEqual(
+      results.map(({reason}) => reason?.code),
+      [undefined, 'ER_DUP_ENTRY', 'ER_DUP_ENTRY'],
+    );
+    await insertCounter('c?');
+  });
+  assert.deepEqual(
+    await db('counters')
+      .where('name', 'like', 'test:%')
+      .orderBy('name')
+      .pluck('name'),
+    ['test:a', 'test:c?'],
+  );
+});
