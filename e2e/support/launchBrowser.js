@@ -4,6 +4,34 @@ import {chromium} from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Chromium reads only the last --disable-features, so ours has to repeat Playwright's list.
+const PLAYWRIGHT_DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'TcpPortRandomizationWin',
+  'ThirdPartyStoragePartitioning',
+];
+
+// These start renderer processes for each context that no page uses, at about 2 s of CPU time.
+const PRELOADING_FEATURES = [
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
+
 function findChromium() {
   const candidates = process.env.PATH.split(delimiter).flatMap(directory =>
     EXECUTABLE_NAMES.map(name => join(directory, name)),
@@ -21,7 +49,12 @@ function findChromium() {
 export function getLaunchOptions(args = []) {
   return {
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', ...args],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      `--disable-features=${[...PLAYWRIGHT_DISABLED_FEATURES, ...PRELOADING_FEATURES]}`,
+      ...args,
+    ],
   };
 }
 
