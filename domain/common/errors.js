@@ -69,6 +69,10 @@ export const createError = defineErrors({
     503,
     'The database is unavailable. Try again shortly.',
   ],
+  DATABASE_INCOMPLETE: [
+    503,
+    'The database is incomplete: it is missing {{missingPart}}. The backup was cut off, or its restore did not finish. Restore a complete backup.',
+  ],
 });
 
 /** Converts zod issues to a 422 whose `details.errors` is `[{field, error}]`. */

@@ -30,6 +30,13 @@ const configSchema = z
     LOG_LEVEL: z
       .enum(['silent', 'error', 'warn', 'info', 'debug'])
       .default('info'),
+    METRICS_KEY: z
+      .string()
+      .regex(
+        /^[!-~]{32,}$/,
+        'Set it to 32 or more random ASCII characters, without spaces.',
+      )
+      .optional(),
     WEBHOOK_ALLOWED_ADDRESSES: z
       .string()
       .transform(list => list.split(',').map(address => address.trim()))

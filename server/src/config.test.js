@@ -23,6 +23,7 @@ test('an invalid variable is named, without its value', () => {
     ['DATABASE_URL', 'mysql://app:secret@db.test:3306'],
     ['SMTP_URL', 'secret'],
     ['PORT', '70000'],
+    ['METRICS_KEY', 'secret'],
     ['TLS_CERT_FILE', 'cert.pem'],
   ]) {
     assert.throws(

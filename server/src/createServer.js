@@ -8,7 +8,9 @@ import {loadModuleExports} from './loadModules.js';
 import {createMailer} from './mailer.js';
 import {registerAccessControl} from './plugins/accessControl.js';
 import {registerBackgroundTasks} from './plugins/backgroundTasks.js';
+import {registerCommitMonitor} from './plugins/commitMonitor.js';
 import {registerErrorHandler, sendError} from './plugins/errorHandler.js';
+import {registerMetrics} from './plugins/metrics.js';
 import {registerOpenApi} from './plugins/openapi.js';
 import {registerProtocolCheck} from './plugins/protocolVersion.js';
 import RequestLogController from './plugins/RequestLogController.js';
@@ -52,6 +54,7 @@ export async function createServer({config, db, webRoot, logStream}) {
 
   acceptEmptyJsonBodies(app);
   registerErrorHandler(app);
+  registerCommitMonitor(app);
   await registerBackgroundTasks(app);
   // Built once here, because @fastify/helmet would parse the policy again for every request.
   const setSecurityHeaders = helmet({
@@ -67,6 +70,9 @@ export async function createServer({config, db, webRoot, logStream}) {
     zlibOptions: {level: 3},
     globalDecompression: false,
   });
+  if (config.METRICS_KEY) {
+    registerMetrics(app, config.METRICS_KEY);
+  }
   await registerOpenApi(app);
 
   await app.register(

@@ -11,6 +11,10 @@ import {omitHiddenFields} from '../records/hiddenFields.js';
 
 const READ_METHODS = ['GET', 'HEAD'];
 
+export function getBearerToken({headers}) {
+  return /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+}
+
 /** Returns `user` in the warehouse that `header` names. An accountant's other roles apply only in their own. */
 function applySelectedWarehouse(user, header) {
   if (!header || !hasPermission(user, 'audit')) {
@@ -44,10 +48,12 @@ export function registerAccessControl(app) {
     if (permission === 'public') {
       return;
     }
-    request.token = /^Bearer (\S+)$/i.exec(
-      request.headers.authorization ?? '',
-    )?.[1];
-    const user = request.token && (await authenticateToken(request.token));
+    request.token = getBearerToken(request);
+    const user =
+      request.token &&
+      (await app.commitMonitor.runUnlessStalled(() =>
+        authenticateToken(request.token),
+      ));
     if (!user || (user.isRevoked && !acceptsRevokedBadges)) {
       throw createError('UNAUTHENTICATED');
     }

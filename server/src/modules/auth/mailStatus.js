@@ -21,10 +21,20 @@ export async function sendMonitoredMail({db, mailer}, message) {
     .delete();
 }
 
+function selectMailFailures(db) {
+  return db('sign_in_mail_failures').whereIn(
+    'email',
+    db('users').where({active: true}).select('email'),
+  );
+}
+
+export async function countMailFailures(db) {
+  return (await selectMailFailures(db).count({rowCount: '*'}).first()).rowCount;
+}
+
 /** Returns the active users whose last sign-in mail failed, most recent first. */
 export function listMailFailures(db) {
-  return db('sign_in_mail_failures')
-    .whereIn('email', db('users').where({active: true}).select('email'))
+  return selectMailFailures(db)
     .orderBy('failedAt', 'desc')
     .limit(MAX_LISTED_FAILURE_COUNT);
 }

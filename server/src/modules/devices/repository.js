@@ -26,12 +26,25 @@ export async function recordDeviceSync(db, {id, ...fields}) {
   }
 }
 
-/** Selects the signed-in devices of the warehouse and of managers, or without `warehouseId` all of them. */
-export function selectDevices(db, {warehouseId, unsyncedSince, search}) {
-  const query = db('devices')
+function selectSignedInDevices(db) {
+  return db('devices')
     .join('users', 'users.id', 'userId')
     .whereIn('tokenHash', db('auth_tokens').select('tokenHash'))
-    .where({active: true})
+    .where({active: true});
+}
+
+/** Returns `{warehouseId, oldestSyncAt, unsentCount}` for each warehouse that has signed-in devices. */
+export function summarizeDevices(db) {
+  return selectSignedInDevices(db)
+    .groupBy('devices.warehouseId')
+    .select('devices.warehouseId')
+    .min({oldestSyncAt: 'lastSyncAt'})
+    .sum({unsentCount: 'unsentCount'});
+}
+
+/** Selects the signed-in devices of the warehouse and of managers, or without `warehouseId` all of them. */
+export function selectDevices(db, {warehouseId, unsyncedSince, search}) {
+  const query = selectSignedInDevices(db)
     .where(
       sync =>
         unsyncedSince &&

@@ -12,6 +12,7 @@ import {salesOrderRepository} from '../sales/orders/repository.js';
 const MAX_ATTEMPT_COUNT = 10;
 const FIRST_RETRY_DELAY_MS = 60_000;
 const EMAILS_PER_RUN = 50;
+const FAILURE_REPORT_DURATION_MS = 24 * 3_600_000;
 
 /** Queues the e-mails of the shipped `orders` whose customer, or the company, asks for them. */
 export async function queueShipmentEmails(trx, orders) {
@@ -86,6 +87,21 @@ function getFailureState({reason}, attemptCount) {
   return reason === 'recipient' || attemptCount >= MAX_ATTEMPT_COUNT
     ? 'failed'
     : 'pending';
+}
+
+/** Counts the e-mails that await another attempt, and those given up, until a day after that attempt would have been. */
+export async function countFailingShipmentEmails(db) {
+  const {rowCount} = await db('shipment_emails')
+    .whereIn('state', ['pending', 'failed'])
+    .where('attemptCount', '>', 0)
+    .where(
+      'nextAttemptAt',
+      '>',
+      new Date(Date.now() - FAILURE_REPORT_DURATION_MS),
+    )
+    .count({rowCount: '*'})
+    .first();
+  return rowCount;
 }
 
 /** Sends the e-mails that are due. One that certainly did not arrive is tried again later. */

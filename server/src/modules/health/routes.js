@@ -1,15 +1,16 @@
 import {z} from 'zod';
+import {assertHealthy} from './service.js';
 
 export default function registerHealthRoutes(app) {
   app.get('/health', {
     config: {permission: 'public'},
     logLevel: 'warn',
     schema: {
-      summary: 'Check the server and its database',
+      summary: 'Check that the database is complete and accepts writes',
       response: {200: z.object({status: z.literal('ok')})},
     },
     async handler() {
-      await app.db.raw('SELECT 1');
+      await assertHealthy(app);
       return {status: 'ok'};
     },
   });

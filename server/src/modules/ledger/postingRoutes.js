@@ -47,7 +47,7 @@ export function registerPostingRoutes(app) {
   const postBatch = createPostingQueue(app);
 
   app.post('/stock-txns', {
-    config: {permission: 'lookup'},
+    config: {permission: 'lookup', failsOnStall: true},
     schema: {
       summary: 'Post one stock transaction, idempotently on its id',
       description:
@@ -75,7 +75,11 @@ export function registerPostingRoutes(app) {
   });
 
   app.post('/stock-txns/batch', {
-    config: {permission: 'lookup', acceptsOutdatedApps: true},
+    config: {
+      permission: 'lookup',
+      acceptsOutdatedApps: true,
+      failsOnStall: true,
+    },
     schema: {
       summary: 'Post stock transactions in order',
       body: z.object({
