@@ -24,6 +24,7 @@ export default class Simulation {
   eventCounts = {};
   violations = [];
   runningRequests = new Set();
+  #postingListeners = new Set();
 
   constructor({backend, serverUrls, seed, features}) {
     Object.assign(this, {
@@ -59,9 +60,15 @@ export default class Simulation {
     );
   }
 
+  /** Resolves when a request that is sent after this call has posted a new transaction. */
+  waitForPosting() {
+    return new Promise(resolve => this.#postingListeners.add(resolve));
+  }
+
   /** Calls `forwardRequest({baseURL})` for a random server, as a load balancer would. The result may be ignored. */
   sendToAnyServer(forwardRequest) {
     this.countEvent('request');
+    const postingListeners = [...this.#postingListeners];
     const response = forwardRequest({
       baseURL: `${this.random.drawElement(this.serverUrls)}/api`,
     }).catch(async error => {
@@ -76,6 +83,12 @@ export default class Simulation {
     const completion = Promise.allSettled([response]).then(([{value}]) => {
       if (value?.results?.some(({status}) => status === 500)) {
         this.violations.push('A transaction of a batch has status 500');
+      }
+      if (value?.results?.some(({status}) => status === 201)) {
+        for (const listener of postingListeners) {
+          this.#postingListeners.delete(listener);
+          listener();
+        }
       }
       this.runningRequests.delete(completion);
     });

@@ -1,18 +1,22 @@
 // Runs the simulation against two server processes and a private MySQL instance, and kills them in turn.
+// With --haproxy, MySQL is a replication group, and every second kill hits its primary.
 import assert from 'node:assert/strict';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {setTimeout as delay} from 'node:timers/promises';
 import {parseArgs} from 'node:util';
+import {round} from 'es-toolkit';
 import {z} from 'zod';
 import {createBackend} from '../testing/backend.js';
 import {controlClock} from './clock.js';
-import {startMysqlProcess, startServerProcess} from './processes.js';
+import {startServerProcess, startSingleDatabase} from './processes.js';
+import {startReplicationGroup} from './replicationGroup.js';
 import {runSimulation} from './runSimulation.js';
 
 const MAX_KILL_DELAY_MS = 250;
 const MAX_DISCARD_RATIO = 0.01;
+const MAX_FAILOVER_SECONDS = 30;
 
 const {values} = parseArgs({
   options: {
@@ -20,6 +24,8 @@ const {values} = parseArgs({
     kills: {type: 'string', default: '30'},
     seed: {type: 'string', default: '1'},
     mysqld: {type: 'string', default: 'mysqld'},
+    mysql: {type: 'string', default: 'mysql'},
+    haproxy: {type: 'string'},
   },
 });
 const countField = z.coerce.number().int().min(0);
@@ -40,16 +46,28 @@ console.log(
 );
 const clockPath = join(directory, 'clock');
 const advanceClock = controlClock(clockPath);
-const mysql = await startMysqlProcess(values.mysqld, directory);
+const mysql = values.haproxy
+  ? await startReplicationGroup(values, directory)
+  : await startSingleDatabase(values.mysqld, directory);
 const backend = await createBackend({databaseUrl: mysql.databaseUrl});
 const servers = [
   await startServerProcess(backend.config, directory, clockPath),
   await startServerProcess(backend.config, directory, clockPath),
 ];
 const processes = [servers[0], mysql, servers[1]];
+const killSequence = values.haproxy ? [mysql, ...processes] : processes;
+/** For each kill of MySQL, the time until a request that was sent after it posted a new transaction. */
+const resumptionSeconds = [];
 let killCount = 0;
 /** The floor works on while a killed process starts again. */
 let lastRestart;
+
+async function measureResumption(simulation, killTime) {
+  const index = resumptionSeconds.push(Infinity) - 1;
+  await simulation.waitForPosting();
+  resumptionSeconds[index] = round((performance.now() - killTime) / 1000, 1);
+  console.log(`Posting resumed after ${resumptionSeconds[index]} s`);
+}
 
 async function disruptServers(simulation) {
   processes.forEach(child => child.assertRunning());
@@ -61,7 +79,7 @@ async function disruptServers(simulation) {
     return;
   }
   await lastRestart;
-  const child = processes[killCount % processes.length];
+  const child = killSequence[killCount % killSequence.length];
   const eventName = child === mysql ? 'mysqlKill' : 'serverKill';
   killCount += 1;
   await delay(simulation.random.drawInteger(0, MAX_KILL_DELAY_MS));
@@ -69,7 +87,11 @@ async function disruptServers(simulation) {
     `${confirmedCount} actions in ${Math.round(process.uptime())} s: ${eventName} during ${simulation.runningRequests.size} requests`,
   );
   simulation.countEvent(eventName);
+  const killTime = performance.now();
   await child.killProcess();
+  if (child === mysql) {
+    measureResumption(simulation, killTime);
+  }
   lastRestart = child.spawnProcess();
 }
 
@@ -83,13 +105,23 @@ const report = await runSimulation({
   signal: earlyEnd.signal,
   waitForServers: () => lastRestart,
 });
-console.log(JSON.stringify(report, null, 2));
+// Devices send an acknowledged transaction again when the database has lost it, which would hide the loss.
+const resentIds = await backend.db('resent_txns').pluck('id');
+console.log(JSON.stringify({...report, resumptionSeconds, resentIds}, null, 2));
 assert.equal(report.violations.length, 0);
-
+assert.deepEqual(resentIds, []);
+assert.ok(
+  !values.haproxy || Math.max(...resumptionSeconds) <= MAX_FAILOVER_SECONDS,
+  `resumptionSeconds must be at most ${MAX_FAILOVER_SECONDS}, received ${resumptionSeconds}`,
+);
 assert.ok(
   report.discardRatio < MAX_DISCARD_RATIO,
   `discardRatio must be below ${MAX_DISCARD_RATIO}, received ${report.discardRatio}`,
 );
 await backend.close();
-await Promise.all(processes.map(child => child.killProcess()));
+await Promise.all(
+  [...servers, ...(mysql.children ?? [mysql])].map(child =>
+    child.killProcess(),
+  ),
+);
 rmSync(directory, {recursive: true});

@@ -1,4 +1,4 @@
-import {execFileSync, spawn} from 'node:child_process';
+import {execFile, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {openSync} from 'node:fs';
 import {createServer} from 'node:net';
@@ -6,13 +6,15 @@ import {userInfo} from 'node:os';
 import {join} from 'node:path';
 import {setTimeout as delay} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
+import {promisify} from 'node:util';
 import {attemptAsync, pick} from 'es-toolkit';
+import mysql from 'mysql2/promise';
 import {sendHttpRequest} from '../../src/services/http/httpClient.js';
-import {createDatabase} from '../testing/database.js';
 
 const POLL_INTERVAL_MS = 200;
+const START_TIMEOUT_MS = 10 * 60_000;
 
-async function findFreePort() {
+export async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const {port} = server.address();
@@ -21,7 +23,7 @@ async function findFreePort() {
 }
 
 /** Starts a child process that logs to `directory`, and resolves once `checkReadiness` succeeds. */
-async function startProcess({
+export async function startProcess({
   name,
   directory,
   command,
@@ -41,8 +43,20 @@ async function startProcess({
       stdio: ['ignore', logFile, logFile],
     });
     exit = once(child, 'exit');
-    while ((await attemptAsync(checkReadiness))[0]) {
+    await once(child, 'spawn');
+    const deadline = performance.now() + START_TIMEOUT_MS;
+    for (;;) {
+      const [error] = await attemptAsync(checkReadiness);
+      if (!error) {
+        return;
+      }
       assertRunning();
+      if (performance.now() > deadline) {
+        throw new Error(
+          `${name} was not ready after ${START_TIMEOUT_MS} ms; see ${logPath}`,
+          {cause: error},
+        );
+      }
       await delay(POLL_INTERVAL_MS);
     }
   }
@@ -65,36 +79,79 @@ async function startProcess({
   return {spawnProcess, killProcess, assertRunning};
 }
 
-/** Initializes and starts a private MySQL instance with default durability on a free loopback port. */
-export async function startMysqlProcess(command, directory) {
-  const port = await findFreePort();
-  const databaseUrl = `mysql://root@127.0.0.1:${port}/simulation`;
-  const args = [
-    '--no-defaults',
-    // Crash recovery needs neither of these.
-    '--skip-log-bin',
-    '--performance-schema=OFF',
+/**
+ * Initializes the data directory `name` in `directory`, and starts the executable `command` on it with
+ * default durability. Its `runAdminSql(sql)` runs statements as root.
+ */
+export async function startMysqlProcess({
+  command,
+  directory,
+  name = 'mysqld',
+  host = '127.0.0.1',
+  port,
+  configPath,
+  args = [],
+}) {
+  const dataDirectory = join(directory, name);
+  const socketPath = join(directory, `${name}.sock`);
+  const commonArgs = [
     // The dedicated log threads spin while they wait, which only pays with many more connections.
     '--innodb-log-writer-threads=OFF',
     `--user=${userInfo().username}`,
-    `--datadir=${join(directory, 'data')}`,
+    `--datadir=${dataDirectory}`,
   ];
-  execFileSync(command, [...args, '--initialize-insecure'], {stdio: 'pipe'});
+
+  async function runAdminSql(sql) {
+    const connection = await mysql.createConnection({
+      socketPath,
+      user: 'root',
+      multipleStatements: true,
+    });
+    try {
+      return (await connection.query(sql))[0];
+    } finally {
+      await connection.end();
+    }
+  }
+
+  await promisify(execFile)(command, [
+    '--no-defaults',
+    ...commonArgs,
+    '--initialize-insecure',
+  ]);
   const controls = await startProcess({
-    name: 'mysqld',
+    name,
     directory,
     command,
     args: [
-      ...args,
-      `--socket=${join(directory, 'mysql.sock')}`,
-      '--bind-address=127.0.0.1',
+      configPath ? `--defaults-file=${configPath}` : '--no-defaults',
+      ...commonArgs,
+      `--socket=${socketPath}`,
+      `--bind-address=${host}`,
       `--port=${port}`,
       '--mysqlx=OFF',
       '--innodb-buffer-pool-size=512M',
+      ...args,
     ],
-    checkReadiness: () => createDatabase(databaseUrl),
+    checkReadiness: () => runAdminSql('SELECT 1'),
   });
-  return {...controls, databaseUrl};
+  return {...controls, dataDirectory, runAdminSql};
+}
+
+/** Starts a single MySQL instance on a free loopback port. */
+export async function startSingleDatabase(command, directory) {
+  const port = await findFreePort();
+  const controls = await startMysqlProcess({
+    command,
+    directory,
+    port,
+    // Crash recovery needs neither of these.
+    args: ['--skip-log-bin', '--performance-schema=OFF'],
+  });
+  return {
+    ...controls,
+    databaseUrl: `mysql://root@127.0.0.1:${port}/simulation`,
+  };
 }
 
 /** Starts the production entry point of the server on a free loopback port. */
