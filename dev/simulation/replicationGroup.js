@@ -5,22 +5,21 @@ import {randomBytes, randomUUID} from 'node:crypto';
 import {readFileSync, writeFileSync} from 'node:fs';
 import {join, resolve} from 'node:path';
 import {parseEnv} from 'node:util';
-import {escapeRegExp, mapAsync} from 'es-toolkit';
+import {escapeRegExp, mapAsync, range} from 'es-toolkit';
 import {createDatabase} from '../testing/database.js';
 import {readGuideBlocks} from '../testing/deploymentGuide.js';
 import {waitUntilResolved} from '../testing/waitUntilResolved.js';
 import {findFreePort, startMysqlProcess, startProcess} from './processes.js';
 
-const NODE_HOSTS = ['127.0.0.11', '127.0.0.12', '127.0.0.13'];
+const NODE_COUNT = 3;
 const JOIN_TIMEOUT_MS = 10 * 60_000;
 
 /** Writes `ca.pem`, and `node-cert.pem` and `node-key.pem` for all nodes, to `directory`. */
 function createCertificates(directory) {
-  const hostNames = [...NODE_HOSTS.map(host => `IP:${host}`), 'DNS:localhost'];
   for (const options of [
     '-subj /CN=authority -keyout ca-key.pem -out ca.pem',
     '-subj /CN=node -keyout node-key.pem -out node-cert.pem -CA ca.pem -CAkey ca-key.pem ' +
-      `-addext basicConstraints=CA:FALSE -addext subjectAltName=${hostNames}`,
+      '-addext basicConstraints=CA:FALSE -addext subjectAltName=IP:127.0.0.1,DNS:localhost',
   ]) {
     execFileSync(
       'openssl',
@@ -36,12 +35,14 @@ function findExecutable(command) {
 }
 
 /** Returns `localizeText(text)`, which replaces the guide's example values. */
-function createLocalizer({directory, nodePort, proxyPort, clientPath}) {
+function createLocalizer({directory, nodePorts, proxyPort, clientPath}) {
   const replacements = {
     ...Object.fromEntries(
-      NODE_HOSTS.map((host, index) => [`db${index + 1}.example.com`, host]),
+      nodePorts.flatMap((port, index) => [
+        [`db${index + 1}.example.com:3306`, `127.0.0.1:${port}`],
+        [`db${index + 1}.example.com`, '127.0.0.1'],
+      ]),
     ),
-    ':3306': `:${nodePort}`,
     ':6446': `:${proxyPort}`,
     '10.0.0.0/24': '127.0.0.0/24',
     '/etc/mysql': directory,
@@ -75,9 +76,9 @@ function waitUntilOnline(node) {
   );
 }
 
-async function startNodes({command, directory, port, localizeText}) {
+async function startNodes({command, directory, ports, localizeText}) {
   const [config, accountsSql, bootstrapSql] = readGuideBlocks('MySQL nodes');
-  const nodes = await mapAsync(NODE_HOSTS, async (host, index) => {
+  const nodes = await mapAsync(ports, async (port, index) => {
     const name = `mysqld-${index + 1}`;
     const configPath = join(directory, `${name}.cnf`);
     const nodeConfig = config.replace(
@@ -89,7 +90,6 @@ async function startNodes({command, directory, port, localizeText}) {
       command,
       directory,
       name,
-      host,
       port,
       configPath,
     });
@@ -132,13 +132,13 @@ async function startProxy({command, directory, localizeText}) {
  * controls, `killProcess` kills the primary, and `spawnProcess` resolves when that node has rejoined.
  */
 export async function startReplicationGroup(executables, directory) {
-  const [nodePort, proxyPort] = await Promise.all([
-    findFreePort(),
-    findFreePort(),
-  ]);
+  const [proxyPort, ...nodePorts] = await mapAsync(
+    range(NODE_COUNT + 1),
+    findFreePort,
+  );
   const localizeText = createLocalizer({
     directory,
-    nodePort,
+    nodePorts,
     proxyPort,
     clientPath: findExecutable(executables.mysql),
   });
@@ -146,7 +146,7 @@ export async function startReplicationGroup(executables, directory) {
   const nodes = await startNodes({
     command: executables.mysqld,
     directory,
-    port: nodePort,
+    ports: nodePorts,
     localizeText,
   });
   const proxy = await startProxy({
