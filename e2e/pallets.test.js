@@ -177,3 +177,47 @@ test('an item that is not on the order is refused until the user receives it any
 
   assert.equal(await fixtures.getOnHand(extraItem), 2);
 });
+
+test('scans that follow a put-away wait until it is stored, and are refused when it is not', async () => {
+  const item = await fixtures.createItem();
+  const receivingBin = await fixtures.getBin('RECEIVING');
+  const ssccs = range(100, 105).map(buildSscc);
+  for (const [index, palletCode] of ssccs.entries()) {
+    await fixtures.addStock(item, receivingBin, 10, {palletCode});
+    await fixtures.createBin({code: `F-${index}`});
+  }
+  const listScans = indexes =>
+    indexes.flatMap(index => [`00${ssccs[index]}`, `F-${index}`]);
+  const app = await openApp('operator');
+  await app.setOffline(true);
+  await app.openTile('Put away');
+  await app.waitForText('Scan the goods to put away');
+
+  await app.emitScanBurst(listScans([0, 1, 2]));
+  await app.waitForText('Put away in F-2');
+
+  const restoreStorage = await app.page.evaluateHandle(() => {
+    const {prototype} = window.IDBObjectStore;
+    const {put} = prototype;
+    prototype.put = () => {
+      throw new Error('QuotaExceededError');
+    };
+    return () => (prototype.put = put);
+  });
+  await app.emitScanBurst(listScans([3, 4]));
+  await app.waitForText('the scans after it did not count');
+  assert.equal(await app.findText(/Put away in F-[34]/).count(), 0);
+  await restoreStorage.evaluate(restore => restore());
+  await app.scanCodes('F-3');
+  await app.waitForText('Put away in F-3');
+
+  await app.setOffline(false);
+  await app.waitForUnsentCount(0);
+  const pallets = await Promise.all(
+    ssccs.map(sscc => manager.get(`/pallets/${sscc}`)),
+  );
+  assert.deepEqual(
+    pallets.map(pallet => pallet.binCode),
+    ['F-0', 'F-1', 'F-2', 'F-3', 'RECEIVING'],
+  );
+});

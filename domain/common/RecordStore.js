@@ -40,6 +40,20 @@ export default class RecordStore {
     );
   }
 
+  /** Returns whether `find` has a record that satisfies `predicate`, without listing its records. */
+  hasMatch(name, indexName, key, predicate = Boolean) {
+    const collection = this.collections.get(name);
+    return Boolean(
+      collection?.indexes[indexName].recordsByKey.get(key)?.some(predicate) ||
+      this.parent?.hasMatch(
+        name,
+        indexName,
+        key,
+        record => predicate(record) && !collection?.records.has(record.id),
+      ),
+    );
+  }
+
   list(name) {
     const ownRecords = [...this.getCollection(name).records.values()].filter(
       Boolean,

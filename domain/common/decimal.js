@@ -45,6 +45,13 @@ export function prorateDecimal(
   if (value === 0) {
     return 0;
   }
+  const product = value * numerator;
+  if (
+    [value, numerator, denominator, product].every(Number.isSafeInteger) &&
+    product % denominator === 0
+  ) {
+    return product / denominator;
+  }
   return Big(value)
     .times(numerator)
     .div(denominator)

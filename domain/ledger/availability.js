@@ -1,8 +1,8 @@
 import {sortBy, unionBy, uniq} from 'es-toolkit';
-import {getBalanceId, getLotId, getNaturalSortKey} from '../common/codes.js';
+import {getBalanceId, getLotId} from '../common/codes.js';
 import {MAX_DATE} from '../common/dates.js';
 import {addDecimals, subtractDecimals, sumDecimals} from '../common/decimal.js';
-import {isBulkBin, PICKABLE_BIN_KINDS} from './bins.js';
+import {getBinSortKey, isBulkBin, PICKABLE_BIN_KINDS} from './bins.js';
 import {createStockError, describeStock} from './errors.js';
 import {listPalletizedBalances, mergePalletBalances} from './pallets.js';
 import {shiftReservations} from './reservations.js';
@@ -73,7 +73,7 @@ export function listUsableStock(state, itemId, today) {
     balance => balance.expiryDate ?? MAX_DATE,
     balance => PICKABLE_BIN_KINDS.indexOf(balance.bin.kind),
     balance => isBulkBin(balance.bin),
-    balance => getNaturalSortKey(balance.bin.code),
+    balance => getBinSortKey(balance.bin),
     balance => balance.lotOrSerial ?? '',
   ]);
 }

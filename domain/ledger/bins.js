@@ -1,3 +1,5 @@
+import {memoize} from 'es-toolkit';
+import {getNaturalSortKey} from '../common/codes.js';
 import {createStockError} from './errors.js';
 
 /** The code of the bin that every warehouse has for each kind other than `storage`. */
@@ -47,3 +49,7 @@ export function assertManualBin(bin) {
     throw createStockError('BIN_NOT_MANUAL', {binCode: bin.code});
   }
 }
+
+export const getBinSortKey = memoize(bin => getNaturalSortKey(bin.code), {
+  cache: new WeakMap(),
+});

@@ -33,58 +33,74 @@ export function getQtyWaiting(reservation) {
   return subtractDecimals(reservation.qtyNeeded, reservation.qty);
 }
 
-/** Returns the order's demands by item id. Each is its reservation without `qty`, plus `qtyTaken`. */
-function indexDemands({refType, listDemands}, order) {
-  const demandsByItemId = new Map();
+/** Returns the `{qtyNeeded, qtyTaken}` of `order`, which may be absent, by item id. */
+function sumDemands({listDemands}, order) {
+  const sumsByItemId = new Map();
   for (const {itemId, qtyRequired, qtyTaken} of order
     ? listDemands(order)
     : []) {
-    const demand = demandsByItemId.get(itemId) ?? {
+    const sums = sumsByItemId.get(itemId) ?? {qtyNeeded: 0, qtyTaken: 0};
+    sums.qtyNeeded = addDecimals(
+      sums.qtyNeeded,
+      getRemainder(qtyRequired, qtyTaken),
+    );
+    sums.qtyTaken = addDecimals(sums.qtyTaken, qtyTaken);
+    sumsByItemId.set(itemId, sums);
+  }
+  return sumsByItemId;
+}
+
+function getSortKey(order) {
+  return (order.isPrioritized ? '0' : NORMAL_PRIORITY_KEY) + getQueueKey(order);
+}
+
+/**
+ * Returns the demands that a revision of an order changes. Each is its reservation without `qty`, plus
+ * `qtyTaken`: what the revision takes or, if negative, puts back.
+ */
+export function listDemandChanges(recordType, {before, after}) {
+  const oldDemands = sumDemands(recordType, before);
+  const newDemands = sumDemands(recordType, after);
+  const isHeaderChanged =
+    before &&
+    after &&
+    (before.number !== after.number ||
+      getSortKey(before) !== getSortKey(after));
+
+  function isChanged(itemId) {
+    const oldDemand = oldDemands.get(itemId);
+    const demand = newDemands.get(itemId);
+    return (
+      (demand?.qtyNeeded > 0 || oldDemand?.qtyNeeded > 0) &&
+      (isHeaderChanged ||
+        demand?.qtyNeeded !== oldDemand?.qtyNeeded ||
+        demand.qtyTaken !== oldDemand.qtyTaken)
+    );
+  }
+
+  return union(
+    [...oldDemands.keys()].filter(isChanged),
+    [...newDemands.keys()].filter(isChanged),
+  ).map(itemId => {
+    const demand = newDemands.get(itemId);
+    const order = demand ? after : before;
+    return {
       id: getReservationId({refId: order.id, itemId}),
       warehouseId: order.warehouseId,
       itemId,
-      refType,
+      refType: recordType.refType,
       refId: order.id,
       refNumber: order.number,
-      sortKey:
-        (order.isPrioritized ? '0' : NORMAL_PRIORITY_KEY) + getQueueKey(order),
-      qtyNeeded: 0,
-      qtyTaken: 0,
+      sortKey: getSortKey(order),
+      qtyNeeded: demand?.qtyNeeded ?? 0,
+      qtyTaken: demand
+        ? subtractDecimals(
+            demand.qtyTaken,
+            oldDemands.get(itemId)?.qtyTaken ?? 0,
+          )
+        : 0,
     };
-    demand.qtyNeeded = addDecimals(
-      demand.qtyNeeded,
-      getRemainder(qtyRequired, qtyTaken),
-    );
-    demand.qtyTaken = addDecimals(demand.qtyTaken, qtyTaken);
-    demandsByItemId.set(itemId, demand);
-  }
-  return demandsByItemId;
-}
-
-const DEMAND_FIELDS = ['qtyNeeded', 'qtyTaken', 'refNumber', 'sortKey'];
-
-/** Returns the demands that a revision of an order changes. `qtyTaken` is what the revision takes or, if negative, puts back. */
-export function listDemandChanges(recordType, {before, after}) {
-  const oldDemands = indexDemands(recordType, before);
-  const newDemands = indexDemands(recordType, after);
-  return union([...oldDemands.keys()], [...newDemands.keys()]).flatMap(
-    itemId => {
-      const oldDemand = oldDemands.get(itemId);
-      const demand = newDemands.get(itemId) ?? {...oldDemand, qtyNeeded: 0};
-      const isChanged =
-        (demand.qtyNeeded > 0 || oldDemand?.qtyNeeded > 0) &&
-        DEMAND_FIELDS.some(field => demand[field] !== oldDemand?.[field]);
-      return isChanged
-        ? {
-            ...demand,
-            qtyTaken: subtractDecimals(
-              demand.qtyTaken,
-              oldDemand?.qtyTaken ?? 0,
-            ),
-          }
-        : [];
-    },
-  );
+  });
 }
 
 /** Returns `reservation`, which may be absent, after a `listDemandChanges` entry. Stock that is put back stays reserved. */

@@ -8,6 +8,10 @@ export const createTaskError = defineErrors({
     422,
     'This barcode names no item. Scan the one with the item first.',
   ],
+  PREVIOUS_ACTION_UNSAVED: [
+    409,
+    'The last action was not saved, so the scans after it did not count. Finish it, then repeat them.',
+  ],
   DOCUMENT_AS_LOT: [
     422,
     '{{value}} is the number of an order or carton, not a {{tracking}} number.',

@@ -8,6 +8,15 @@ export const FEEDBACK_NAMES = Object.keys(HAPTIC_SIGNALS);
 
 export const selectIsSoundOn = state => state.settings.isSoundOn ?? true;
 
+/** Opens a browser's audio device, which would otherwise delay a task's first scans. */
+export function prepareFeedback() {
+  return (dispatch, getState, {platform}) => {
+    if (selectIsSoundOn(getState())) {
+      platform.prepareTones?.();
+    }
+  };
+}
+
 /** Vibrates and plays the tone of `feedbackName`, one of FEEDBACK_NAMES. `isSoundOn` overrides the setting. */
 export function signalFeedback(feedbackName, {isSoundOn} = {}) {
   return (dispatch, getState, {platform}) => {

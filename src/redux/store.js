@@ -2,6 +2,7 @@ import {configureStore} from '@reduxjs/toolkit';
 import {identity, mapValues} from 'es-toolkit';
 import {
   createMigrate,
+  FLUSH,
   persistReducer,
   persistStore,
   REHYDRATE,
@@ -48,12 +49,20 @@ export async function migrateSlice(sliceName, storedState) {
   return createMigrate(migrations)(storedState, version);
 }
 
+/** redux-persist copies a slice on each flush, which would render its subscribers again after every write. */
+function keepStateOnFlush(reducer) {
+  return (state, action) => {
+    const nextState = reducer(state, action);
+    return action.type === FLUSH ? state : nextState;
+  };
+}
+
 function createPersistedReducers(storage, wrapReducer) {
   return mapValues(
     PERSISTED_SLICES,
     ({reducer, migrations, ...config}, key) => {
       // With a timeout, redux-persist would treat a slow read as empty storage.
-      return persistReducer(
+      const persistedReducer = persistReducer(
         {
           ...config,
           key,
@@ -67,6 +76,7 @@ function createPersistedReducers(storage, wrapReducer) {
         },
         wrapReducer(reducer, key),
       );
+      return keepStateOnFlush(persistedReducer);
     },
   );
 }

@@ -1,16 +1,11 @@
 import {difference, memoize, once, sortBy, uniq} from 'es-toolkit';
-import {getNaturalSortKey} from '../../common/codes.js';
 import {addDecimals, getRemainder, sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
-import {isBulkBin} from '../../ledger/bins.js';
+import {getBinSortKey, isBulkBin} from '../../ledger/bins.js';
 import {distributeQty} from '../../ledger/lines.js';
 import {measureDistance} from '../batches/routing/distances.js';
 import {isPickFaceBin} from '../replenishment/pickFaces.js';
 import {getDepot, hasPosition} from '../warehouses/layout.js';
-
-const getBinSortKey = memoize(bin => getNaturalSortKey(bin.code), {
-  cache: new WeakMap(),
-});
 
 /** Suggests bins for a sequence of loads (loads.js), and remembers the room that each suggestion uses. */
 export default class BinAllocator {
@@ -27,12 +22,16 @@ export default class BinAllocator {
         .filter(({binId}) => isPickFaceBin(state.get('bins', binId))),
       face => face.itemId,
     );
+    this.getItemBins = memoize(itemId => this.listItemBins(itemId));
+    this.hasStoredPallet = memoize(binId =>
+      state.hasMatch('balances', 'binId', binId, balance => balance.palletCode),
+    );
     this.getEmptyBins = once(
       () =>
         new Set(
           state
             .find('bins', 'usage', 'bulk')
-            .filter(({id}) => state.find('balances', 'binId', id).length === 0),
+            .filter(({id}) => !state.hasMatch('balances', 'binId', id)),
         ),
     );
   }
@@ -87,18 +86,13 @@ export default class BinAllocator {
   }
 
   hasPallet({id}) {
-    return (
-      this.palletBinIds.has(id) ||
-      this.state
-        .find('balances', 'binId', id)
-        .some(balance => balance.palletCode)
-    );
+    return this.palletBinIds.has(id) || this.hasStoredPallet(id);
   }
 
   /** Bins have no recorded capacity, so one with a pallet counts as full for another pallet. */
   allocateStorageBin({itemId, palletCode}, faces) {
     const faceBins = faces.map(({binId}) => this.state.get('bins', binId));
-    const itemBins = this.listItemBins(itemId);
+    const itemBins = this.getItemBins(itemId);
     const origin = [...faceBins, ...itemBins].find(hasPosition);
     const openBins = difference(itemBins, faceBins)
       .concat(this.plannedBinsByItemId.get(itemId) ?? [])

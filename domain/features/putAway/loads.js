@@ -2,7 +2,7 @@ import {getLotId} from '../../common/codes.js';
 import {sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
-import {listUsableStock} from '../../ledger/availability.js';
+import {getStockRestriction} from '../../ledger/availability.js';
 import {getSystemBin} from '../../ledger/bins.js';
 
 /** A replica holds the bins of one warehouse. */
@@ -50,9 +50,13 @@ export function isItemAwaited(state, itemId, today) {
     neededQty > 0 &&
     neededQty >
       sumDecimals(
-        listUsableStock(state, itemId, today).filter(
-          ({bin}) => bin.kind === 'storage',
-        ),
+        state
+          .find('balances', 'itemId', itemId)
+          .filter(
+            balance =>
+              state.get('bins', balance.binId).kind === 'storage' &&
+              !getStockRestriction(state, balance, today),
+          ),
       )
   );
 }

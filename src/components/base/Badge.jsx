@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {tones} from '../../utils/theme.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 
-export default function Badge({label, icon, tone = 'neutral', numberOfLines}) {
+function Badge({label, icon, tone = 'neutral', numberOfLines}) {
   const {fill, text} = tones[tone];
   return (
     <View style={[styles.badge, {backgroundColor: fill}]}>
@@ -14,6 +15,8 @@ export default function Badge({label, icon, tone = 'neutral', numberOfLines}) {
     </View>
   );
 }
+
+export default memo(Badge);
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {formatQty} from '../../utils/format.js';
 import {tones} from '../../utils/theme.js';
@@ -5,14 +6,7 @@ import AppText from './AppText.jsx';
 import Touchable from './Touchable.jsx';
 
 /** A label above its value, announced as one element. A numeric `value` is formatted as a quantity. */
-export default function FigureCell({
-  label,
-  value,
-  onPress,
-  style,
-  labelProps,
-  valueProps,
-}) {
+function FigureCell({label, value, onPress, style, labelProps, valueProps}) {
   const text = typeof value === 'number' ? formatQty(value) : value;
   const Cell = onPress ? Touchable : View;
   return (
@@ -29,3 +23,5 @@ export default function FigureCell({
     </Cell>
   );
 }
+
+export default memo(FigureCell);

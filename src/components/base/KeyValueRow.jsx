@@ -1,4 +1,4 @@
-import {createContext, useContext} from 'react';
+import {createContext, memo, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../../utils/theme.js';
 import AppText from './AppText.jsx';
@@ -7,7 +7,7 @@ import AppText from './AppText.jsx';
 export const DetailGridContext = createContext(false);
 
 /** Renders nothing when `value` is empty. */
-export default function KeyValueRow({label, value, isEmphasized}) {
+function KeyValueRow({label, value, isEmphasized}) {
   const isInGrid = useContext(DetailGridContext);
   if (!value && value !== 0) {
     return null;
@@ -30,6 +30,8 @@ export default function KeyValueRow({label, value, isEmphasized}) {
     </View>
   );
 }
+
+export default memo(KeyValueRow);
 
 const styles = StyleSheet.create({
   row: {

@@ -1,6 +1,17 @@
+import {memoize} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {colors, metrics} from '../../utils/theme.js';
 import FigureCell from './FigureCell.jsx';
+
+/** Constant props keep a cell whose figure is unchanged from rendering again. */
+const getCellProps = memoize(isPressable => ({
+  style: [styles.cell, isPressable && styles.pressableCell],
+  labelProps: {
+    variant: 'caption',
+    style: [styles.label, isPressable && styles.link],
+  },
+  valueProps: {variant: 'section', style: styles.value},
+}));
 
 /** `values` is `[[label, value, onPress]]`, with `onPress` optional. */
 export default function QuantityStrip({values}) {
@@ -12,12 +23,7 @@ export default function QuantityStrip({values}) {
           label={label}
           value={value}
           onPress={onPress}
-          style={[styles.cell, onPress && styles.pressableCell]}
-          labelProps={{
-            variant: 'caption',
-            style: [styles.label, onPress && styles.link],
-          }}
-          valueProps={{variant: 'section', style: styles.value}}
+          {...getCellProps(Boolean(onPress))}
         />
       ))}
     </View>

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Badge from './Badge.jsx';
 
@@ -46,8 +47,10 @@ const STATUS_STYLES = {
   serial: ['info', 'pound'],
 };
 
-export default function StatusBadge({status}) {
+function StatusBadge({status}) {
   const {t} = useTranslation();
   const [tone, icon] = STATUS_STYLES[status];
   return <Badge tone={tone} icon={icon} label={t(`status.${status}`)} />;
 }
+
+export default memo(StatusBadge);

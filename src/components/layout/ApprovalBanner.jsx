@@ -4,7 +4,10 @@ import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {isAboveThreshold} from '../../redux/queue/queueDependencies.js';
-import {updateEntries} from '../../redux/queue/queueSlice.js';
+import {
+  selectUndecidedEntries,
+  updateEntries,
+} from '../../redux/queue/queueSlice.js';
 import {describeTransaction} from '../../utils/describeStock.js';
 import {hideToast} from '../../utils/toasts.js';
 import Notice from '../base/Notice.jsx';
@@ -32,12 +35,12 @@ function ApprovalNotice({transaction}) {
 
 /** Tells the user on every screen that their count or adjustment did not post, until they acknowledge it. */
 function ApprovalBanner() {
-  const entry = useSelector(({queue, auth}) =>
-    queue.entries.find(
+  const entry = useSelector(state =>
+    selectUndecidedEntries(state).find(
       other =>
         isAboveThreshold(other) &&
         !other.isApprovalSeen &&
-        other.user.id === auth.user?.id,
+        other.user.id === state.auth.user?.id,
     ),
   );
   return entry ? <ApprovalNotice transaction={entry.transaction} /> : null;

@@ -1,12 +1,28 @@
-import {useId} from 'react';
+import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {colors} from '../../utils/theme.js';
 
+const Gradient = memo(() => {
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+            <Stop offset="0" stopColor={colors.headerStart} />
+            <Stop offset="1" stopColor={colors.headerEnd} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+});
+
 /** The header gradient, extended under the status bar. */
 export default function HeaderBackground({style, children}) {
-  const gradientId = useId();
   const {top, left, right} = useSafeAreaInsets();
   return (
     <View
@@ -16,17 +32,7 @@ export default function HeaderBackground({style, children}) {
         {paddingTop: top, paddingLeft: left, paddingRight: right},
         style,
       ]}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%">
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
-              <Stop offset="0" stopColor={colors.headerStart} />
-              <Stop offset="1" stopColor={colors.headerEnd} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        </Svg>
-      </View>
+      <Gradient />
       {children}
     </View>
   );

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {isUnseenRejection} from '../../redux/queue/queueDependencies.js';
+import {selectUndecidedEntries} from '../../redux/queue/queueSlice.js';
 import {getErrorMessage} from '../../utils/errorMessages.js';
 import {joinDetails} from '../../utils/format.js';
 import {hideToast} from '../../utils/toasts.js';
@@ -13,8 +14,10 @@ import Notice from '../base/Notice.jsx';
 function RejectionBanner() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const entry = useSelector(({queue, auth}) =>
-    queue.entries.find(other => isUnseenRejection(other, auth.user)),
+  const entry = useSelector(state =>
+    selectUndecidedEntries(state).find(other =>
+      isUnseenRejection(other, state.auth.user),
+    ),
   );
   const id = entry?.transaction.id;
   const initialIdRef = useRef(id);

@@ -3,10 +3,11 @@ import {formatQty} from '../../utils/format.js';
 import {colors, metrics} from '../../utils/theme.js';
 import AppText from '../base/AppText.jsx';
 import Icon from '../base/Icon.jsx';
+import memoizeButton from '../base/memoizeButton.jsx';
 import Touchable from '../base/Touchable.jsx';
 
 /** One scanned line inside a card. Pressing it edits the line. */
-export default function DraftLineRow({label, qty, onPress}) {
+function DraftLineRow({label, qty, onPress}) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <AppText style={styles.label}>{label}</AppText>
@@ -15,6 +16,8 @@ export default function DraftLineRow({label, qty, onPress}) {
     </Touchable>
   );
 }
+
+export default memoizeButton(DraftLineRow);
 
 const styles = StyleSheet.create({
   row: {

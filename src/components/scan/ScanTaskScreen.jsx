@@ -1,16 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import useLayout from '../../hooks/session/useLayout.js';
-import useStableCallback from '../../hooks/session/useStableCallback.js';
-import ButtonRow from '../base/ButtonRow.jsx';
 import Card from '../base/Card.jsx';
 import EmptyState from '../base/EmptyState.jsx';
 import Screen from '../layout/Screen.jsx';
-import ClearDraftButton from './ClearDraftButton.jsx';
 import DraftQuantityDialog from './DraftQuantityDialog.jsx';
-import OpenPalletNotice from './OpenPalletNotice.jsx';
-import ScanList from './ScanList.jsx';
 import ScanPanel from './ScanPanel.jsx';
+import ScanTaskList from './ScanTaskList.jsx';
 
 /**
  * The screen of every `useScanTask`.
@@ -28,32 +24,12 @@ export default function ScanTaskScreen({
   prompt,
   getDetail,
   toolbar,
-  listRows,
-  renderRow,
-  onRowPress,
-  renderHeader,
-  listFooter,
-  actions,
-  onCleared,
   footer,
-  listKey,
   children,
   ...listProps
 }) {
   const {t} = useTranslation('scan');
   const {isWide} = useLayout();
-  const rows = listRows(scan.context);
-  const pressRow = useStableCallback((rowKey, partKey) => {
-    const context = scan.getContext();
-    const row = listRows(context).find(({key}) => key === rowKey);
-    scan.setEditor((row && onRowPress(row, context, partKey)) || null);
-  });
-
-  function clearDraft() {
-    scan.clearDraft();
-    onCleared?.();
-  }
-
   const scanPanel = toolbar || (
     <ScanPanel scan={scan} prompt={prompt} getDetail={getDetail} />
   );
@@ -75,35 +51,7 @@ export default function ScanTaskScreen({
         )
       }
       footer={footer}>
-      <ScanList
-        key={listKey}
-        {...listProps}
-        rows={rows}
-        outcome={scan.outcome}
-        renderRow={row => renderRow(row, pressRow)}
-        header={
-          scan.task.fillsPallets && scan.draft.palletCode ? (
-            <>
-              <OpenPalletNotice scan={scan} />
-              {renderHeader?.(rows)}
-            </>
-          ) : (
-            renderHeader?.(rows)
-          )
-        }
-        footer={
-          <>
-            {listFooter}
-            <ButtonRow>
-              {actions}
-              <ClearDraftButton
-                draft={scan.hasDraft && scan.draft}
-                onClear={clearDraft}
-              />
-            </ButtonRow>
-          </>
-        }
-      />
+      <ScanTaskList scan={scan} {...listProps} />
       {scan.editor && (
         <DraftQuantityDialog
           scan={scan}

@@ -1,6 +1,6 @@
 import {DomainError} from '@aisleworks/domain/common/errors.js';
 import {createTaskError} from '@aisleworks/domain/scanning/errors.js';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {signalFeedback} from '../../redux/feedback.js';
 import useServices from '../session/useServices.js';
 import useCodeResolver from './useCodeResolver.js';
@@ -30,6 +30,7 @@ export default function useScanHandler(
   const {store, platform, getWarehouseState} = useServices();
   const resolveCode = useCodeResolver();
   const [outcome, setOutcome] = useState(null);
+  const bufferedScansRef = useRef(null);
   const readState = () => getWarehouseState(store.getState());
 
   function reportError(error, resolution) {
@@ -53,12 +54,43 @@ export default function useScanHandler(
     }
   }
 
+  /** A buffered scan is resolved only when it is applied, against the state of that time. */
+  function submitScan(getResolution) {
+    if (bufferedScansRef.current) {
+      bufferedScansRef.current.push(getResolution);
+    } else {
+      applyResolution(getResolution());
+    }
+  }
+
   useScanListener(scanEvent => {
     if (receivesRepeatedTags || !scanEvent.isRepeat) {
       platform.cancelTap?.();
-      applyResolution(resolveCode(scanEvent));
+      submitScan(() => resolveCode(scanEvent));
     }
   });
 
-  return {outcome, setOutcome, reportError, applyResolution};
+  return {
+    outcome,
+    setOutcome,
+    reportError,
+    applyResolution: resolution => submitScan(() => resolution),
+
+    /**
+     * Buffers scans until `work()` settles. They assume that it succeeds, so they are applied when it
+     * resolves with true, and are refused otherwise.
+     */
+    async bufferScans(work) {
+      const bufferedScans = [];
+      bufferedScansRef.current = bufferedScans;
+      const isSuccessful = await work().finally(() => {
+        bufferedScansRef.current = null;
+      });
+      if (isSuccessful) {
+        bufferedScans.forEach(submitScan);
+      } else if (bufferedScans.length > 0) {
+        reportError(createTaskError('PREVIOUS_ACTION_UNSAVED'));
+      }
+    },
+  };
 }

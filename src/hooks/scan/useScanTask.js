@@ -6,10 +6,10 @@ import {
   findDraftError,
 } from '@aisleworks/domain/scanning/draftValidity.js';
 import {useRoute} from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v7 as createUuid} from 'uuid';
-import {signalFeedback} from '../../redux/feedback.js';
+import {prepareFeedback, signalFeedback} from '../../redux/feedback.js';
 import {confirmTransaction} from '../../redux/queue/queueActions.js';
 import {
   findBlockedIds,
@@ -46,6 +46,7 @@ export default function useScanTask(task, {name, refId, onScanned}) {
   const emptyDraftRef = useRef(null);
   const undoStackRef = useRef([]);
   const isConfirmingRef = useRef(false);
+  useEffect(() => store.dispatch(prepareFeedback()), [store]);
 
   /** Reads from the store, because several scans can arrive between two renders. */
   function getContext() {
@@ -92,7 +93,6 @@ export default function useScanTask(task, {name, refId, onScanned}) {
   function resetLocalState() {
     emptyDraftRef.current = null;
     undoStackRef.current = [];
-    scan.setOutcome(null);
   }
 
   function reportConfirmError(error) {
@@ -149,6 +149,7 @@ export default function useScanTask(task, {name, refId, onScanned}) {
 
     clearDraft() {
       resetLocalState();
+      scan.setOutcome(null);
       storeDraft(null);
     },
 
@@ -165,8 +166,11 @@ export default function useScanTask(task, {name, refId, onScanned}) {
       }
     },
 
-    /** Queues the draft's transaction with `overrides`. Resolves with true once it is stored. */
-    async confirmDraft(overrides, successMessage) {
+    /**
+     * Queues the draft's transaction with `overrides`. Resolves with true once it is stored. With
+     * `keepsOutcome`, the last scan's feedback stays until then.
+     */
+    async confirmDraft(overrides, successMessage, {keepsOutcome} = {}) {
       if (isConfirmingRef.current) {
         return false;
       }
@@ -184,6 +188,9 @@ export default function useScanTask(task, {name, refId, onScanned}) {
           return false;
         }
         resetLocalState();
+        if (!keepsOutcome) {
+          scan.setOutcome(null);
+        }
         await store.dispatch(
           confirmTransaction(
             {...input, ...answers},
@@ -197,6 +204,9 @@ export default function useScanTask(task, {name, refId, onScanned}) {
           store.getState().queue.entries,
           isFailing,
         ).has(input.id);
+        if (keepsOutcome) {
+          scan.setOutcome(null);
+        }
         store.dispatch(signalFeedback('finished'));
         showSuccessToast(isWaiting ? t('savedButWaiting') : successMessage);
         return true;

@@ -1,7 +1,7 @@
 import cancelTap from './cancelTap.js';
 import {storage} from './fencedStorage.js';
 import files from './files.js';
-import playTone from './playTone.js';
+import playTone, {prepareTones} from './playTone.js';
 import printing from './printing.js';
 import scanning from './scanning.js';
 import subscribeToShortcut from './subscribeToShortcut.js';
@@ -26,6 +26,7 @@ export default {
     signalCompletion: () => navigator.vibrate?.([15, 60, 15, 60, 40]),
   },
   playTone,
+  prepareTones,
 
   /** Calls `listener` when the connection may have changed. */
   subscribeToNetwork(listener) {

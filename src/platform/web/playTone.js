@@ -1,7 +1,13 @@
 import {memoize, once} from 'es-toolkit';
+import {runAfterPaint} from '../../services/scanner/runAfterPaint.js';
 import {renderTone, SAMPLE_RATE} from '../tones.js';
 
 const getAudioContext = once(() => new AudioContext());
+
+/** Opening the audio device blocks the thread, so the pending frame is painted first. */
+export const prepareTones = once(() =>
+  new Promise(runAfterPaint).then(getAudioContext),
+);
 
 const getAudioBuffer = memoize(toneName => {
   const samples = renderTone(toneName);
@@ -12,8 +18,8 @@ const getAudioBuffer = memoize(toneName => {
 
 const sourcesByToneName = new Map();
 
-export default function playTone(toneName) {
-  const context = getAudioContext();
+export default async function playTone(toneName) {
+  const context = await prepareTones();
   // A browser suspends the context before the first key press or tap, and after an interruption.
   context
     .resume()

@@ -28,6 +28,7 @@ export function findBlockedIds(entries, isBlocker = isUndecided) {
   const blockedIds = new Set();
   for (const entry of entries) {
     const isBlocked =
+      blockedKeys.size > 0 &&
       entry.syncState === 'pending' &&
       entry.dependencyKeys.some(key => blockedKeys.has(key));
     if (isBlocked) {

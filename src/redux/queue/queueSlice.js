@@ -1,4 +1,5 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {isUndecided} from './queueDependencies.js';
 
 /*
  * An entry is `{transaction, user, serverUrl, refNumber, syncState, rejection}`. `syncState`:
@@ -63,6 +64,12 @@ export const selectOpenEntries = createSelector(
     entries.filter(entry =>
       ['pending', 'awaitingApproval', 'rejected'].includes(entry.syncState),
     ),
+);
+
+/** Returns the entries that wait for the decision of their author or of a manager. */
+export const selectUndecidedEntries = createSelector(
+  [state => state.queue.entries],
+  entries => entries.filter(isUndecided),
 );
 
 export default queueSlice.reducer;

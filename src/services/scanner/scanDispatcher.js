@@ -1,5 +1,4 @@
-/** A hidden tab or app gets no animation frames. */
-const FRAME_TIMEOUT_MS = 100;
+import {runAfterPaint} from './runAfterPaint.js';
 
 /**
  * Delivers each ScanEvent to the most recently added listener, which is the focused screen or its
@@ -69,10 +68,7 @@ export function createScanDispatcher(onLabelChange) {
     scheduleNavigation(navigation) {
       isBuffering ||= navigation.changesScreen;
       setPendingNavigation(navigation);
-      const startNavigation = () => runNavigation(navigation);
-      // An animation frame callback runs before the paint, and a timer set from it afterwards.
-      requestAnimationFrame(() => setTimeout(startNavigation, 0));
-      setTimeout(startNavigation, FRAME_TIMEOUT_MS);
+      runAfterPaint(() => runNavigation(navigation));
     },
   };
 }

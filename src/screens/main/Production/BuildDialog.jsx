@@ -1,19 +1,16 @@
 import {quantityField} from '@aisleworks/domain/common/fields.js';
-import {planBackflush} from '@aisleworks/domain/features/production/backflush.js';
 import {getQtyToMake} from '@aisleworks/domain/features/production/workOrders.js';
 import {SYSTEM_BIN_CODES} from '@aisleworks/domain/ledger/bins.js';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import FormDialog from '../../../components/form/FormDialog.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
-import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import ConsumedLines from './ConsumedLines.jsx';
 import useOutputReport from './useOutputReport.js';
 
 /** Reports the output of a simple build, and completes `order` with its last unit. */
 export default function BuildDialog({order, onClose}) {
   const {t} = useTranslation('production');
-  const context = useWarehouse();
   const reportOutput = useOutputReport(order);
   const remainingQty = getQtyToMake(order);
   const schema = z.object({qty: quantityField.max(remainingQty)});
@@ -54,9 +51,7 @@ export default function BuildDialog({order, onClose}) {
             onSubmitEditing={requestSubmit}
           />
           {schema.safeParse(values).success && !status && (
-            <ConsumedLines
-              plan={planBackflush(context, order, buildReport(values))}
-            />
+            <ConsumedLines order={order} report={buildReport(values)} />
           )}
         </>
       )}

@@ -1,3 +1,4 @@
+import {planBackflush} from '@aisleworks/domain/features/production/backflush.js';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
 import CollapsedLines from '../../../components/base/CollapsedLines.jsx';
@@ -7,10 +8,11 @@ import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 
-/** What a `planBackflush` result takes from which bin. */
-export default function ConsumedLines({plan: {consumedLines, error}}) {
+/** What the output and scrap of `report` take from which bin. */
+export default function ConsumedLines({order, report}) {
   const {t} = useTranslation('production');
-  const {state} = useWarehouse();
+  const {state, today} = useWarehouse();
+  const {consumedLines, error} = planBackflush({state, today}, order, report);
 
   function renderLine({itemId, fromBinId, qty}) {
     const {name, uom} = state.get('items', itemId);

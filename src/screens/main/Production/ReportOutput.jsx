@@ -148,9 +148,7 @@ export default function ReportOutput({order}) {
       listRows={() => [{key: item.id}]}
       renderRow={renderProduct}
       onRowPress={buildEditor}
-      listFooter={
-        <ConsumedLines plan={planBackflush(scan.context, order, draft)} />
-      }
+      listFooter={<ConsumedLines order={order} report={draft} />}
       actions={
         <>
           {item.tracking === 'serial' ? (
