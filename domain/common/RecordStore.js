@@ -11,6 +11,7 @@ export default class RecordStore {
 
   constructor(parent = null) {
     this.parent = parent;
+    this.root = parent?.root ?? this;
   }
 
   /** Creates a store from `{collectionName: records}`. */

@@ -83,6 +83,7 @@ export const COLLECTION_INDEXES = {
   orderEdits: {refId: edit => edit.refId},
   reorderRules: {itemId: rule => rule.itemId},
   reservations: {itemId: reservation => reservation.itemId},
+  serialTotals: {itemId: total => total.itemId},
   stockExceptions: {refId: exception => exception.refId},
   rentalBookings: {
     itemId: booking => booking.lines.map(line => line.itemId),

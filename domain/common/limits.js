@@ -10,6 +10,9 @@ export const MAX_WORKBOOK_ROW_COUNT = 150_000;
 export const MAX_BULK_RECORD_COUNT = 10_000;
 export const MAX_MERGED_DOCUMENT_COUNT = 100;
 
+/** An item with more serials than this in a warehouse has them summed instead of listed. */
+export const MAX_LISTED_SERIAL_COUNT = 1000;
+
 /** Largest quantity, price or cost in one field. */
 export const MAX_DECIMAL = 999_999_999;
 

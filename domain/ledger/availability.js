@@ -78,8 +78,7 @@ export function listUsableStock(state, itemId, today) {
   ]);
 }
 
-/** Returns the quantity that `listUsableStock` lists. A replica holds one warehouse, and needs no `warehouseId`. */
-function getUsableQty(state, {itemId, warehouseId}, today) {
+function sumUsableBalances(state, {itemId, warehouseId}, today) {
   return sumDecimals(
     state.find('balances', 'itemId', itemId).filter(balance => {
       const bin = state.get('bins', balance.binId);
@@ -89,6 +88,29 @@ function getUsableQty(state, {itemId, warehouseId}, today) {
         !getStockRestriction(state, balance, today)
       );
     }),
+  );
+}
+
+/**
+ * Returns the quantity that `listUsableStock` lists. A replica holds one warehouse, and needs no `warehouseId`. The
+ * server loads only the serials that it posts, and the stored `serialTotals`, to which the overlays' changes are added.
+ */
+function getUsableQty(state, scope, today) {
+  const qty = sumUsableBalances(state, scope, today);
+  const totals = state.find('serialTotals', 'itemId', scope.itemId);
+  if (totals.length === 0) {
+    return qty;
+  }
+  const usableTotals = totals.filter(
+    total =>
+      total.warehouseId === scope.warehouseId &&
+      total.usableThrough >= today &&
+      PICKABLE_BIN_KINDS.includes(total.binKind),
+  );
+  return (
+    sumDecimals(usableTotals) +
+    qty -
+    sumUsableBalances(state.root, scope, today)
   );
 }
 

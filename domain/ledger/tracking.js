@@ -2,6 +2,10 @@ import {memoize} from 'es-toolkit';
 import {foldCase, getLotId} from '../common/codes.js';
 import {createStockError, describeStock} from './errors.js';
 
+export function isSerialItem(state, itemId) {
+  return state.get('items', itemId)?.tracking === 'serial';
+}
+
 /** Throws a 422 for a service. `field` is the input that names the item. */
 export function assertStockItem({kind, sku}, field) {
   if (kind === 'service') {

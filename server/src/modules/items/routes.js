@@ -52,6 +52,11 @@ export default function registerItemRoutes(app) {
       onHand: z.number(),
       ...z.object(ITEM_FIGURES_SHAPE).partial().shape,
       balances: z.array(balanceSchema),
+      hasMoreBalances: z
+        .boolean()
+        .describe(
+          '`balances` is incomplete. Page through `/stock-balances?itemId=`.',
+        ),
     }),
     applyFilters,
     filterShape: {

@@ -7,7 +7,7 @@ import {union} from 'es-toolkit';
 import {runSql} from '../../database/runSql.js';
 import {buildColumnsSql, readRow} from '../../records/rows.js';
 import {itemRepository} from './repository.js';
-import {loadItemStock} from './service.js';
+import {presentItems} from './service.js';
 
 // Returns a row per match and extra barcode, because separate queries cost a fifth of the throughput.
 const CANDIDATES_SQL = `
@@ -70,11 +70,13 @@ export async function lookUpScans(db, lookups) {
     value: barcode,
   }));
   const state = await loadCandidates(db, scanEvents);
-  const addStock = await loadItemStock(db, state.list('items'), lookups);
-  return lookups.map(({warehouseId}, index) => {
+  const requestLists = lookups.map(({user, warehouseId}, index) => {
     const resolution = resolveScan(state, scanEvents[index]);
-    return (resolution.matches ?? [resolution]).flatMap(({item}) =>
-      item ? addStock(item, warehouseId) : [],
+    return (resolution.matches ?? [resolution]).flatMap(
+      ({item, lotOrSerial}) =>
+        item ? {item, user, warehouseId, lotOrSerial} : [],
     );
   });
+  const items = await presentItems(db, requestLists.flat());
+  return requestLists.map(requests => items.splice(0, requests.length));
 }

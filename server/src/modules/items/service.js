@@ -1,7 +1,5 @@
 import {foldCase} from '@aisleworks/domain/common/codes.js';
-import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {defineErrors} from '@aisleworks/domain/common/errors.js';
-import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
 import {
   hasPermission,
   resolveWarehouseId,
@@ -18,7 +16,8 @@ import {ITEM_USAGES} from '../../records/openWork.js';
 import {assertUnique, loadReference} from '../../records/references.js';
 import {createRecord, updateRecord} from '../../records/saveRecords.js';
 import {findUsedIds} from '../../records/usages.js';
-import {findItemBalances, findValuations} from '../ledger/queries/balances.js';
+import {findValuations} from '../ledger/queries/balances.js';
+import {listItemBalances} from '../ledger/queries/itemBalances.js';
 import {findItemIdsWithHistory} from '../ledger/queries/itemHistory.js';
 import {supplierRepository} from '../partners/repository.js';
 import {loadPricingNames} from '../pricing/service.js';
@@ -149,44 +148,38 @@ export async function updateItem(trx, user, item, changes) {
 }
 
 /**
- * Loads the stock of `items` for `viewers` (`[{user, warehouseId}]`). Returns `addStock(item,
- * warehouseId)`, which adds `onHand`, `balances` and the company-wide `averageCost`.
+ * Returns the item of each of `requests` (`[{item, user, warehouseId, lotOrSerial}]`) with the results of
+ * `listItemBalances` and `loadItemFigures`, and the company-wide `averageCost`.
  */
-export async function loadItemStock(db, items, viewers) {
-  const itemIds = items.map(item => item.id);
-  const warehouseIds = uniq(viewers.map(viewer => viewer.warehouseId));
-  const needsCosts = viewers.some(({user}) => hasPermission(user, 'viewCosts'));
+export async function presentItems(db, requests) {
+  const itemIds = uniq(requests.map(({item}) => item.id));
+  const warehouseIds = uniq(requests.map(request => request.warehouseId));
+  const needsCosts = requests.some(({user}) =>
+    hasPermission(user, 'viewCosts'),
+  );
   const scopes = (await listWarehouseScopes(db)).filter(scope =>
     warehouseIds.includes(scope.warehouseId),
   );
-  const [rows, valuations, ...figureGetters] = await Promise.all([
-    findItemBalances(db, warehouseIds, itemIds),
+  const [stocks, valuations, ...figureGetters] = await Promise.all([
+    listItemBalances(db, requests),
     needsCosts ? findValuations(db, itemIds) : [],
     ...scopes.map(scope => loadItemFigures(db, scope, itemIds)),
   ]);
-  const rowsByItemId = indexRecords(rows, row => row.itemId);
   const valuationsById = new Map(valuations.map(row => [row.id, row]));
-  return (item, viewedWarehouseId) => {
-    const balances = (rowsByItemId.get(item.id) ?? [])
-      .filter(row => row.warehouseId === viewedWarehouseId)
-      .map(({warehouseId, sortKey, ...balance}) => balance);
-    return {
-      ...item,
-      averageCost: getAverageCost(
-        valuationsById.get(item.id) ?? {qty: 0},
-        item,
-      ),
-      onHand: sumDecimals(balances),
-      ...figureGetters[
-        scopes.findIndex(scope => scope.warehouseId === viewedWarehouseId)
-      ]?.(item.id),
-      balances,
-    };
-  };
+  return requests.map(({item, warehouseId}, index) => ({
+    ...item,
+    averageCost: getAverageCost(valuationsById.get(item.id) ?? {qty: 0}, item),
+    ...figureGetters[
+      scopes.findIndex(scope => scope.warehouseId === warehouseId)
+    ]?.(item.id),
+    ...stocks[index],
+  }));
 }
 
-export async function addItemStock(db, user, items, filters) {
+export function addItemStock(db, user, items, filters) {
   const warehouseId = resolveWarehouseId(user, filters.warehouseId);
-  const addStock = await loadItemStock(db, items, [{user, warehouseId}]);
-  return items.map(item => addStock(item, warehouseId));
+  return presentItems(
+    db,
+    items.map(item => ({item, user, warehouseId})),
+  );
 }

@@ -4,6 +4,7 @@ import {insertRows, queryInChunks} from '../../database/bulk.js';
 import {publishChanges} from '../../records/changeFeed.js';
 import {requestAllocation} from '../ledger/queries/allocation.js';
 import {getLotKey, LOT_KEY_COLUMNS} from '../ledger/queries/balances.js';
+import {writeWithSerialTotals} from '../ledger/queries/serialTotals.js';
 import {recordLotEvents} from './events.js';
 
 // A lot can be held for several causes at once, such as two recalls. `lots.holds` lists them as
@@ -50,7 +51,9 @@ export function removeHolds(lots, originId) {
 
 /** Writes the `holds` of `lots`, and an event of `type` to each one's history. */
 export async function saveHolds(trx, user, lots, {type, reason}) {
-  await insertRows(trx, 'lots', lots.map(buildLotRow), HOLD_COLUMNS);
+  await writeWithSerialTotals(trx, lots, () =>
+    insertRows(trx, 'lots', lots.map(buildLotRow), HOLD_COLUMNS),
+  );
   await requestAllocation(
     trx,
     lots.map(lot => lot.itemId),

@@ -3,6 +3,7 @@ import {createError} from '@aisleworks/domain/common/errors.js';
 import {publishChanges} from '../../records/changeFeed.js';
 import {requestAllocation} from '../ledger/queries/allocation.js';
 import {lockItems} from '../ledger/queries/lockItems.js';
+import {writeWithSerialTotals} from '../ledger/queries/serialTotals.js';
 import {recordLotEvents} from './events.js';
 import {addHold, findLotHolds, removeHolds, saveHolds} from './holds.js';
 import {getDescribedLot} from './repository.js';
@@ -43,7 +44,9 @@ export async function setExpiryDate(
     if (expectedDates && !expectedDates.includes(previousExpiryDate)) {
       throw createError('STALE_VERSION', {label: 'expiry date'});
     }
-    await trx('lots').where(stock).update({expiryDate});
+    await writeWithSerialTotals(trx, [stock], () =>
+      trx('lots').where(stock).update({expiryDate}),
+    );
     await recordLotEvents(trx, user, [
       {
         ...stock,

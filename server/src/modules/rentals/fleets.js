@@ -6,11 +6,14 @@ import {getLotRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {compact, groupBy, keyBy} from 'es-toolkit';
 import {loadWarehouseScope} from '../warehouses/scope.js';
 
-/** Returns the lots of `itemIds` that can be restricted, with the `id` that a RecordStore needs. */
+/** Returns the lots of the units of `itemIds` that can be restricted, with the `id` that a RecordStore needs. */
 export async function findRestrictableLots(db, itemIds) {
-  const lots = await db('lots')
-    .select('itemId', 'lotOrSerial', 'expiryDate', 'holdReason')
-    .whereIn('itemId', itemIds)
+  const lots = await db
+    .fromRaw(
+      'rental_units AS unit STRAIGHT_JOIN lots ON lots.itemId = unit.itemId AND lotOrSerial = serial',
+    )
+    .select('lots.itemId', 'lotOrSerial', 'expiryDate', 'holdReason')
+    .whereIn('unit.itemId', itemIds)
     .whereRaw('(holdReason IS NOT NULL OR expiryDate IS NOT NULL)');
   return lots.map(lot => ({...lot, id: getLotId(lot)}));
 }

@@ -15,10 +15,13 @@ import {deleteRecord, saveRecords} from '../../records/saveRecords.js';
 import {requestAllocation} from '../ledger/queries/allocation.js';
 import {findLotBalances} from '../ledger/queries/balances.js';
 import {lockItems} from '../ledger/queries/lockItems.js';
+import {writeWithSerialTotals} from '../ledger/queries/serialTotals.js';
 import {recordLotEvents} from '../lots/events.js';
 import {binRepository} from '../warehouses/bins/repository.js';
 import {assertUnitNotBooked} from './fleets.js';
 import {rentalUnitRepository} from './repository.js';
+
+const getUnitStock = ({itemId, serial}) => ({itemId, lotOrSerial: serial});
 
 function buildEvent({itemId, serial}, type, details) {
   return {itemId, lotOrSerial: serial, type, details};
@@ -63,10 +66,7 @@ export async function planEnrolment(trx, user, inputs) {
     if (!error) {
       state.put('rentalUnits', {...unit, id: index});
     }
-    const existingUnit = findFleetUnit(storedState, {
-      itemId: unit.itemId,
-      lotOrSerial: unit.serial,
-    });
+    const existingUnit = findFleetUnit(storedState, getUnitStock(unit));
     return {unit, error, existingUnit};
   });
 }
@@ -85,10 +85,12 @@ export async function enrolUnits(trx, user, inputs) {
       buildEvent(input, 'enrol', pick(input, COVERAGE_FIELDS)),
     ),
   );
-  return saveRecords(
-    trx,
-    rentalUnitRepository,
-    plans.map(({unit}) => ({before: null, after: unit, user})),
+  return writeWithSerialTotals(trx, inputs.map(getUnitStock), () =>
+    saveRecords(
+      trx,
+      rentalUnitRepository,
+      plans.map(({unit}) => ({before: null, after: unit, user})),
+    ),
   );
 }
 
@@ -148,6 +150,8 @@ export async function removeUnit(trx, user, unit) {
   assertUnitNotOut(unit);
   await assertUnitNotBooked(trx, user, unit, null);
   await recordLotEvents(trx, user, [buildEvent(unit, 'remove')]);
-  await deleteRecord(trx, user, rentalUnitRepository, unit);
+  await writeWithSerialTotals(trx, [getUnitStock(unit)], () =>
+    deleteRecord(trx, user, rentalUnitRepository, unit),
+  );
   await requestAllocation(trx, [unit.itemId]);
 }

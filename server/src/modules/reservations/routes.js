@@ -7,7 +7,7 @@ import {sumQtyBy} from '@aisleworks/domain/ledger/lines.js';
 import {uniq} from 'es-toolkit';
 import {z} from 'zod';
 import {createPageSchema} from '../../records/paging.js';
-import {sumWarehouseBalances} from '../ledger/queries/balances.js';
+import {findStockTotals} from '../ledger/queries/stockTotals.js';
 import {loadWarehouseScope} from '../warehouses/scope.js';
 import {ITEM_FIGURES_SHAPE} from './itemFigures.js';
 import {listItemOutlooks} from './outlook.js';
@@ -43,7 +43,7 @@ export default function registerAvailabilityRoutes(app) {
       const itemIds = uniq(query.itemIds);
       const [outlooks, balances] = await Promise.all([
         listItemOutlooks(db, scope, {itemIds, refId: query.orderId}),
-        sumWarehouseBalances(db, itemIds),
+        findStockTotals(db, itemIds),
       ]);
       const onHandByItemId = sumQtyBy(
         balances.filter(row => row.warehouseId === scope.warehouseId),

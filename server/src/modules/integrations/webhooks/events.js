@@ -6,7 +6,7 @@ import {
   readRow,
   selectColumns,
 } from '../../../records/rows.js';
-import {sumWarehouseBalances} from '../../ledger/queries/balances.js';
+import {findStockTotals} from '../../ledger/queries/stockTotals.js';
 import {
   findEntries,
   findTransactions,
@@ -103,10 +103,7 @@ async function loadDocuments(db, references) {
 }
 
 async function loadOnHand(db, lines) {
-  const rows = await sumWarehouseBalances(
-    db,
-    uniq(lines.map(line => line.itemId)),
-  );
+  const rows = await findStockTotals(db, uniq(lines.map(line => line.itemId)));
   return new Map(rows.map(row => [row.warehouseId + row.itemId, row.qty]));
 }
 

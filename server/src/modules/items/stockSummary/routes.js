@@ -1,11 +1,13 @@
 import {addDays} from '@aisleworks/domain/common/dates.js';
-import {idField, timestampField} from '@aisleworks/domain/common/fields.js';
+import {
+  codeField,
+  idField,
+  timestampField,
+} from '@aisleworks/domain/common/fields.js';
 import {canSpanWarehouses} from '@aisleworks/domain/common/roles.js';
 import {z} from 'zod';
-import {
-  balanceSchema,
-  findItemBalances,
-} from '../../ledger/queries/balances.js';
+import {balanceSchema} from '../../ledger/queries/balances.js';
+import {listItemBalances} from '../../ledger/queries/itemBalances.js';
 import {
   listLastCounts,
   sumSoldQty,
@@ -16,31 +18,40 @@ import {itemRepository} from '../repository.js';
 
 const SALES_DAY_COUNT = 90;
 
-async function readStockSummary(trx, {user, scope, record: {id}}) {
+async function readStockSummary(trx, {user, scope, record: item, query}) {
+  const {lotOrSerial} = query;
+  const stock = {itemId: item.id, ...(lotOrSerial && {lotOrSerial})};
   const otherWarehouses = canSpanWarehouses(user)
-    ? await warehouseRepository.findWhere(trx, query =>
-        query.whereNot({id: scope.warehouseId}).orderBy('name'),
+    ? await warehouseRepository.findWhere(trx, warehouses =>
+        warehouses.whereNot({id: scope.warehouseId}).orderBy('name'),
       )
     : [];
   const otherIds = otherWarehouses.map(warehouse => warehouse.id);
-  const balances =
-    otherIds.length > 0 ? await findItemBalances(trx, otherIds, [id]) : [];
+  const otherStocks = await listItemBalances(
+    trx,
+    otherIds.map(warehouseId => ({item, warehouseId, lotOrSerial})),
+  );
   return {
     soldQty: await sumSoldQty(
       trx,
       scope,
-      id,
+      stock,
       addDays(scope.today, 1 - SALES_DAY_COUNT),
     ),
-    lastCounts: await listLastCounts(trx, id, [scope.warehouseId, ...otherIds]),
-    otherBalances: otherWarehouses.flatMap(warehouse =>
-      balances
-        .filter(balance => balance.warehouseId === warehouse.id)
-        .map(({sortKey, ...balance}) => ({
+    lastCounts: await listLastCounts(trx, stock, [
+      scope.warehouseId,
+      ...otherIds,
+    ]),
+    otherBalances: otherWarehouses.flatMap((warehouse, index) =>
+      otherStocks[index].balances
+        .filter(balance => !lotOrSerial || balance.lotOrSerial === lotOrSerial)
+        .map(balance => ({
           ...balance,
+          warehouseId: warehouse.id,
           warehouseName: warehouse.name,
         })),
     ),
+    hasMoreBalances: otherStocks.some(other => other.hasMoreBalances),
   };
 }
 
@@ -51,6 +62,7 @@ export default function registerStockSummaryRoutes(app) {
       summary: `Read an item's sales of ${SALES_DAY_COUNT} days, its last counts and, for a manager, its stock in other warehouses`,
       permission: 'lookup',
       repository: itemRepository,
+      queryShape: {lotOrSerial: codeField.optional()},
       responseSchema: z.object({
         soldQty: z.number(),
         lastCounts: z.array(
@@ -62,6 +74,7 @@ export default function registerStockSummaryRoutes(app) {
             warehouseName: z.string(),
           }),
         ),
+        hasMoreBalances: z.boolean(),
       }),
       readReport: readStockSummary,
     }),

@@ -1,8 +1,13 @@
+import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
 import {ORDER_COLLECTIONS} from '@aisleworks/domain/common/orderKinds.js';
 import {CLOCK_TOLERANCE_MS} from '@aisleworks/domain/ledger/observations.js';
 import {COMMIT_DELAY_MS} from '@aisleworks/domain/ledger/orderEdits.js';
+import {
+  isSerialItem,
+  matchLotSpellings,
+} from '@aisleworks/domain/ledger/tracking.js';
 import {findHandler} from '@aisleworks/domain/transactions.js';
-import {compact, orderBy} from 'es-toolkit';
+import {compact, partition, sortBy, uniq} from 'es-toolkit';
 import {queryInChunks} from '../../../database/bulk.js';
 import {readRow, selectColumns} from '../../../records/rows.js';
 import {findObservations} from '../queries/observations.js';
@@ -36,40 +41,72 @@ function getStartTime(state, {createdAt, refType, refId, lines = []}) {
   );
 }
 
-/** Work that changes no value reads only the entries of serial items, whole pallets and `relevantItemIds`. */
-function narrowEntryScope(state, scope, relevantItemIds) {
-  if (scope.transaction.palletCode) {
-    // Only later entries can change a pallet's move.
-    return {...scope, startTime: scope.startTime + CLOCK_TOLERANCE_MS};
-  }
-  return ['move', 'rental', undefined].includes(
-    findHandler(scope.transaction).category,
-  )
-    ? {
-        ...scope,
-        itemIds: scope.itemIds.filter(
-          id =>
-            state.get('items', id)?.tracking === 'serial' ||
-            relevantItemIds.has(id),
-        ),
-      }
-    : scope;
+/** Returns `{itemId, serial, startTime}` per line. With a `serial`, the history of the item's other serials is irrelevant. */
+function listLineScopes(state, transaction, getLines) {
+  const startTime = getStartTime(state, transaction);
+  const lines = startTime < Infinity ? getLines(transaction) : [];
+  return matchLotSpellings(state, lines).flatMap(({itemId, lotOrSerial}) => {
+    const scope = {transaction, itemId, startTime};
+    if (transaction.palletCode || !isSerialItem(state, itemId)) {
+      return scope;
+    }
+    return lotOrSerial ? {...scope, serial: lotOrSerial} : [];
+  });
 }
 
-/** Returns the rows of `findRows(modifyQuery)` for the items of `scopes`, from each one's `startTime` on. */
-function findSince(scopes, findRows) {
-  const startTimesByItemId = new Map();
-  for (const {itemIds, startTime} of orderBy(scopes, ['startTime'], ['desc'])) {
-    itemIds.forEach(itemId => startTimesByItemId.set(itemId, startTime));
+/** Work that changes no value reads only the entries of serials, whole pallets and `relevantItemIds`. */
+function listEntryScopes(scope, relevantItemIds) {
+  const {transaction, itemId, serial, startTime} = scope;
+  // Only later entries can change a pallet's move, or the average cost.
+  const laterScope = {itemId, startTime: startTime + CLOCK_TOLERANCE_MS};
+  if (transaction.palletCode) {
+    return laterScope;
   }
-  return queryInChunks(startTimesByItemId, pairs =>
-    findRows(query =>
-      query.whereRaw(
-        `(${pairs.map(() => '(itemId = ? AND occurredAt > ?)').join(' OR ')})`,
-        pairs.flatMap(([itemId, time]) => [itemId, new Date(time)]),
+  if (
+    ['move', 'rental', undefined].includes(findHandler(transaction).category)
+  ) {
+    return serial || relevantItemIds.has(itemId) ? scope : [];
+  }
+  return serial ? [scope, laterScope] : scope;
+}
+
+/** `scopes` are of one item, the earliest first, and either all or none of them have a `serial`. */
+function buildScopeCondition(scopes) {
+  const [{itemId, startTime}] = scopes;
+  const serials = uniq(compact(scopes.map(scope => scope.serial)));
+  const serialSql =
+    serials.length > 0 ? ` AND lotOrSerial IN (${serials.map(() => '?')})` : '';
+  return {
+    sql: `(itemId = ? AND occurredAt > ?${serialSql})`,
+    values: [itemId, new Date(startTime), ...serials],
+  };
+}
+
+/** Returns the rows of `findRows(modifyQuery)` for the items or serials of `scopes`, from each one's `startTime` on. */
+async function findSince(scopes, findRows) {
+  const findScopeRows = sortedScopes =>
+    queryInChunks(
+      Array.from(
+        indexRecords(sortedScopes, scope => scope.itemId).values(),
+        buildScopeCondition,
       ),
-    ),
+      conditions =>
+        findRows(query =>
+          query.whereRaw(
+            `(${conditions.map(({sql}) => sql).join(' OR ')})`,
+            conditions.flatMap(({values}) => values),
+          ),
+        ),
+    );
+  // Each kind of scope has its own index.
+  const [serialScopes, itemScopes] = partition(
+    sortBy(scopes, ['startTime']),
+    scope => scope.serial,
   );
+  return [
+    ...(await findScopeRows(itemScopes)),
+    ...(await findScopeRows(serialScopes)),
+  ];
 }
 
 /**
@@ -77,16 +114,9 @@ function findSince(scopes, findRows) {
  * `getLines(transaction)` includes implied lines.
  */
 export async function loadHistory(trx, state, transactions, getLines) {
-  const scopes = transactions
-    .map(transaction => ({
-      transaction,
-      startTime: getStartTime(state, transaction),
-    }))
-    .filter(({startTime}) => startTime < Infinity)
-    .map(scope => ({
-      ...scope,
-      itemIds: getLines(scope.transaction).map(line => line.itemId),
-    }));
+  const scopes = transactions.flatMap(transaction =>
+    listLineScopes(state, transaction, getLines),
+  );
   const selectEntries = modifyQuery =>
     selectColumns(trx, HISTORY_VIEW).modify(modifyQuery);
   const observations = await findSince(scopes, modifyQuery =>
@@ -100,7 +130,7 @@ export async function loadHistory(trx, state, transactions, getLines) {
   );
   const rows = [
     ...(await findSince(
-      scopes.map(scope => narrowEntryScope(state, scope, relevantItemIds)),
+      scopes.flatMap(scope => listEntryScopes(scope, relevantItemIds)),
       selectEntries,
     )),
     ...(await queryInChunks(

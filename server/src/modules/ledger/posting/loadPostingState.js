@@ -154,7 +154,7 @@ export async function loadPostingState(trx, transactions) {
     trx,
     uniqBy(lines, getLotId).map(getLotKey),
   );
-  const reservationRecords = await loadReservations(trx, transactions);
+  const reservationRecords = await loadReservations(trx, state, transactions);
   const labelledBalances = balances.filter(
     ({itemId, palletCode}) =>
       palletCode || state.get('items', itemId).tracking === 'serial',

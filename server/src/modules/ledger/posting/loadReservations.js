@@ -1,5 +1,6 @@
 import {mergeLines} from '@aisleworks/domain/ledger/lines.js';
 import {getReservationId} from '@aisleworks/domain/ledger/reservations.js';
+import {isSerialItem} from '@aisleworks/domain/ledger/tracking.js';
 import {findHandler} from '@aisleworks/domain/transactions.js';
 import {queryInChunks} from '../../../database/bulk.js';
 import {findBalances, findLotsInAnyCase} from '../queries/balances.js';
@@ -10,9 +11,10 @@ import {
 
 /**
  * Loads the `reservations`, `balances` and `lots` that `Posting.assertUnreserved` reads: each order's own
- * reservations and, for an item of which one takes more than that, its whole queue and stock.
+ * reservations and, for an item of which one takes more than that, its whole queue and stock. The stock of a
+ * serial-tracked item is read from its totals (serials/posting.js).
  */
-export async function loadReservations(trx, transactions) {
+export async function loadReservations(trx, state, transactions) {
   const demands = mergeLines(
     transactions
       .filter(transaction => findHandler(transaction).takesReservedStock)
@@ -31,11 +33,14 @@ export async function loadReservations(trx, transactions) {
       )
       .map(demand => demand.itemId),
   );
-  const findByItem = findRecords =>
-    queryInChunks(itemIds, ids =>
-      findRecords(trx, query => query.whereIn('itemId', ids)),
+  const findByItem = (findRecords, ids = itemIds) =>
+    queryInChunks(ids, part =>
+      findRecords(trx, query => query.whereIn('itemId', part)),
     );
-  const balances = await findByItem(findBalances);
+  const balances = await findByItem(
+    findBalances,
+    [...itemIds].filter(id => !isSerialItem(state, id)),
+  );
   return {
     reservations: [
       ...reservationsById.values(),

@@ -7,6 +7,10 @@ import {buildRow} from '../../../records/rows.js';
 import {saveRecords} from '../../../records/saveRecords.js';
 import {requestAllocation} from '../queries/allocation.js';
 import {OBSERVATION_TABLE} from '../queries/observations.js';
+import {
+  listRegroupedSerials,
+  writeWithSerialTotals,
+} from '../queries/serialTotals.js';
 import {updateStockTotals} from '../queries/stockTotals.js';
 import {POSTING_PARTICIPANTS} from './participants.js';
 import {writeBalances} from './writeBalances.js';
@@ -80,7 +84,6 @@ export async function writePostings(trx, state, postings) {
       .where({id})
       .update({reversedById: after.reversedById});
   }
-  await writeBalances(trx, state, balances);
   const entries = postings.flatMap(
     posting => posting.storedTransaction.entries,
   );
@@ -95,7 +98,14 @@ export async function writePostings(trx, state, postings) {
     lotOrSerial,
     expiryDate,
   }));
-  await insertRows(trx, 'lots', lotRows, ['expiryDate']);
+  await writeWithSerialTotals(
+    trx,
+    listRegroupedSerials(state, entries, lotRows),
+    async () => {
+      await writeBalances(trx, state, balances);
+      await insertRows(trx, 'lots', lotRows, ['expiryDate']);
+    },
+  );
   await insertRows(
     trx,
     'item_valuations',

@@ -1,18 +1,15 @@
 import {
   foldCase,
   getBalanceId,
-  getBinStockId,
   getLotId,
 } from '@aisleworks/domain/common/codes.js';
 import {dateField, idField} from '@aisleworks/domain/common/fields.js';
 import RecordStore from '@aisleworks/domain/common/RecordStore.js';
-import {mergeLines} from '@aisleworks/domain/ledger/lines.js';
 import {balanceRecord, lotRecord} from '@aisleworks/domain/ledger/records.js';
 import {matchLotSpellings} from '@aisleworks/domain/ledger/tracking.js';
-import {differenceBy, sortBy, uniqBy} from 'es-toolkit';
+import {differenceBy, uniqBy} from 'es-toolkit';
 import {z} from 'zod';
 import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
-import {runSql} from '../../../database/runSql.js';
 import {describeColumns, readRow} from '../../../records/rows.js';
 import {applySearch} from '../../../records/search.js';
 
@@ -21,7 +18,7 @@ export const BIN_STOCK_KEY_COLUMNS = [...LOT_KEY_COLUMNS, 'binId'];
 export const BALANCE_KEY_COLUMNS = [...BIN_STOCK_KEY_COLUMNS, 'palletCode'];
 export const BALANCE_TABLE = describeColumns(balanceRecord);
 
-const DESCRIBED_COLUMNS_SQL = `itemId, binId, bins.code AS binCode, NULLIF(lotOrSerial, '') AS lotOrSerial, expiryDate, qty`;
+export const DESCRIBED_COLUMNS_SQL = `itemId, binId, bins.code AS binCode, NULLIF(lotOrSerial, '') AS lotOrSerial, expiryDate, qty`;
 const DESCRIBED_TABLES_SQL =
   'stock_balances AS balance LEFT JOIN lots USING (itemId, lotOrSerial) JOIN bins ON bins.id = binId';
 
@@ -79,20 +76,6 @@ export function findValuations(db, itemIds) {
   );
 }
 
-/** Returns one row per lot and bin, which includes the stock on its pallets. */
-export async function findItemBalances(db, warehouseIds, itemIds) {
-  const rows = await queryInChunks(itemIds, ids =>
-    runSql(
-      db,
-      `SELECT ${DESCRIBED_COLUMNS_SQL}, balance.warehouseId, sortKey FROM ${DESCRIBED_TABLES_SQL}
-       WHERE balance.warehouseId IN (?) AND itemId IN (?)`,
-      [warehouseIds, ids],
-    ),
-  );
-  // GROUP BY or ORDER BY would need a temporary table.
-  return sortBy(mergeLines(rows, getBinStockId), ['sortKey', 'lotOrSerial']);
-}
-
 /** Searches the `lotOrSerial` column of `table`, ignoring the letter case that its collation keeps. */
 export function applyLotSearch(query, table, search) {
   applySearch(
@@ -147,17 +130,6 @@ export async function countBinItems(db, binIds) {
 
 export async function hasBinStock(db, binId) {
   return Boolean(await db('stock_balances').where({binId}).first('qty'));
-}
-
-/** Returns `[{warehouseId, itemId, qty}]`. */
-export function sumWarehouseBalances(db, itemIds) {
-  return queryInChunks(itemIds, ids =>
-    db('stock_balances')
-      .select('warehouseId', 'itemId')
-      .sum({qty: 'qty'})
-      .whereIn('itemId', ids)
-      .groupBy('itemId', 'warehouseId'),
-  );
 }
 
 /** Returns the lots of `lines` and, for a code that has none, those that differ from it only in letter case. */

@@ -1,6 +1,7 @@
 import {foldCase, getBalanceId} from '@aisleworks/domain/common/codes.js';
-import {compact, groupBy, omit, uniq} from 'es-toolkit';
+import {compact, groupBy, intersection, omit, union, uniq} from 'es-toolkit';
 import {insertRows, queryInChunks} from '../../../database/bulk.js';
+import {runSql} from '../../../database/runSql.js';
 import {publishChanges} from '../../../records/changeFeed.js';
 import {readRow} from '../../../records/rows.js';
 import {findBalances} from './balances.js';
@@ -27,20 +28,45 @@ export function publishSchedules(trx, rows) {
   );
 }
 
+/** Returns those of `binIds` whose lots and serials all have one of `codes`. It stops at the first other one. */
+async function findBinIdsWithinLots(trx, binIds, codes) {
+  const spellings = union(codes, codes.map(foldCase));
+  const bins = await queryInChunks(binIds, ids =>
+    runSql(
+      trx,
+      `SELECT id FROM bins WHERE id IN (?) AND (
+         SELECT 1 FROM stock_balances FORCE INDEX (binId)
+         WHERE binId = bins.id AND lotOrSerial NOT IN (?) AND UPPER(lotOrSerial) NOT IN (?) LIMIT 1) IS NULL`,
+      [ids, spellings, spellings],
+    ),
+  );
+  return bins.map(bin => bin.id);
+}
+
 /** Stores the bins that the stored `counts` completed: the stated one, or else those with no other stock. */
 export async function insertBinCounts(trx, counts) {
   const listLineBinIds = ({payload}) =>
     payload.completedBinId ? [] : uniq(payload.lines.map(line => line.binId));
   const getFoldedId = stock => foldCase(getBalanceId(stock));
+  const candidateBinIds = await findBinIdsWithinLots(
+    trx,
+    new Set(counts.flatMap(listLineBinIds)),
+    counts.flatMap(({payload}) =>
+      payload.lines.map(line => line.lotOrSerial ?? ''),
+    ),
+  );
   const balancesByBinId = groupBy(
-    await queryInChunks(new Set(counts.flatMap(listLineBinIds)), ids =>
+    await queryInChunks(candidateBinIds, ids =>
       findBalances(trx, query => query.whereIn('binId', ids)),
     ),
     balance => balance.binId,
   );
   const rows = counts.flatMap(count => {
     const countedIds = new Set(count.payload.lines.map(getFoldedId));
-    const coveredBinIds = listLineBinIds(count).filter(binId =>
+    const coveredBinIds = intersection(
+      listLineBinIds(count),
+      candidateBinIds,
+    ).filter(binId =>
       (balancesByBinId[binId] ?? []).every(balance =>
         [balance, {...balance, palletCode: null}].some(key =>
           countedIds.has(getFoldedId(key)),

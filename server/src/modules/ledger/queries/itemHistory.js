@@ -63,7 +63,7 @@ export function listItemHistory(
   return runInSnapshot(db, async trx => {
     const start = cursor
       ? decodeCursor(cursor, positionSchema)
-      : await trx('stock_balances')
+      : await trx(lotOrSerial ? 'stock_balances' : 'stock_totals')
           .where(conditions)
           .sum({balance: 'qty'})
           .first();

@@ -3,10 +3,10 @@ import {fetchPage} from '../../../records/paging.js';
 
 // What the pages of items, customers and suppliers read from the ledger.
 
-/** Returns the quantity of an item that was shipped since the date `from`, less customer returns. */
-export async function sumSoldQty(db, {warehouseId, timeZone}, itemId, from) {
+/** Returns the quantity of `stock`, `{itemId}` or `{itemId, lotOrSerial}`, that was shipped since the date `from`, less customer returns. */
+export async function sumSoldQty(db, {warehouseId, timeZone}, stock, from) {
   const {soldQty} = await db('ledger_entries')
-    .where({itemId, warehouseId})
+    .where({...stock, warehouseId})
     .whereIn('category', ['sale', 'customerReturn'])
     .modify(applyDateRange, 'occurredAt', {from}, timeZone)
     .first(
@@ -15,12 +15,12 @@ export async function sumSoldQty(db, {warehouseId, timeZone}, itemId, from) {
   return soldQty;
 }
 
-/** Returns `[{binId, countedAt}]`: when the item was last counted in each bin. */
-export function listLastCounts(db, itemId, warehouseIds) {
+/** Returns `[{binId, countedAt}]`: when `stock` was last counted in each bin. */
+export function listLastCounts(db, stock, warehouseIds) {
   return db('stock_counts')
     .select('binId')
     .max({countedAt: 'occurredAt'})
-    .where({itemId})
+    .where(stock)
     .whereIn('warehouseId', warehouseIds)
     .groupBy('binId');
 }

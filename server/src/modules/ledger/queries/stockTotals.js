@@ -1,6 +1,10 @@
 // `stock_totals` has a row for every item and warehouse, also without stock, so that one index orders all items.
 import {mergeLines} from '@aisleworks/domain/ledger/lines.js';
-import {insertRows, queryInChunks} from '../../../database/bulk.js';
+import {
+  insertRows,
+  queryInChunks,
+  selectByKeys,
+} from '../../../database/bulk.js';
 import {runInTransaction} from '../../../database/connection.js';
 import {runSql} from '../../../database/runSql.js';
 
@@ -61,6 +65,15 @@ export async function updateStockTotals(trx, entries) {
       'INSERT INTO stock_totals (itemId, warehouseId, qty) VALUES ? ON DUPLICATE KEY UPDATE qty = qty + VALUES(qty)',
       [part.map(({itemId, warehouseId, qty}) => [itemId, warehouseId, qty])],
     ),
+  );
+}
+
+/** Returns `[{warehouseId, itemId, qty}]`. */
+export function findStockTotals(db, itemIds) {
+  return selectByKeys(
+    db,
+    'SELECT warehouseId, itemId, qty FROM stock_totals WHERE itemId IN (?)',
+    itemIds,
   );
 }
 

@@ -24,17 +24,11 @@ export function selectLotEntries(db, {itemId, lotOrSerial}) {
   return db('ledger_entries').where({itemId, lotOrSerial});
 }
 
-/** Selects `itemId` and `qty`: the stock in bins of `binKinds` for which `getStockRestriction` is null. */
-export function selectUnrestrictedQty(
-  db,
-  {warehouseId, today},
-  {binKinds, itemIds},
-) {
-  return db('stock_balances AS balance')
-    .select('itemId')
+function selectUnrestrictedSum(db, {warehouseId, today}, binKinds) {
+  return db
+    .fromRaw('stock_balances AS balance FORCE INDEX (PRIMARY)')
     .sum({qty: 'qty'})
     .where({warehouseId})
-    .modify(query => itemIds && query.whereIn('itemId', itemIds))
     .whereNotIn(
       'binId',
       db('bins').select('id').whereIn('kind', difference(BIN_KINDS, binKinds)),
@@ -47,8 +41,29 @@ export function selectUnrestrictedQty(
         AND NOT EXISTS (
           SELECT 1 FROM rental_units AS unit WHERE unit.itemId = balance.itemId AND unit.serial = balance.lotOrSerial)))`,
       [today],
+    );
+}
+
+/** Selects `itemId` and `qty`: the stock in bins of `binKinds` for which `getStockRestriction` is null. */
+export function selectUnrestrictedQty(db, scope, {binKinds, itemIds}) {
+  const balanceSum = selectUnrestrictedSum(db, scope, binKinds);
+  if (!itemIds) {
+    return balanceSum.select('itemId').groupBy('itemId');
+  }
+  const serialSum = db('serial_totals')
+    .sum('qty')
+    .where({warehouseId: scope.warehouseId})
+    .where('usableThrough', '>=', scope.today)
+    .whereIn('binKind', binKinds);
+  return db('items')
+    .select(
+      {itemId: 'id'},
+      db.raw(
+        "COALESCE(IF(tracking = 'serial', ?, ?), 0) AS qty",
+        [serialSum, balanceSum].map(sum => sum.whereRaw('itemId = items.id')),
+      ),
     )
-    .groupBy('itemId');
+    .whereIn('id', itemIds);
 }
 
 /** Selects `itemId` and `qty`: the stock of `itemIds`, by default every item, that can be reserved and picked. */
@@ -61,7 +76,8 @@ export function selectUsableQty(db, scope, itemIds) {
 
 /** Selects `itemId` and `qty`: the stock of `itemIds` in the warehouse's system bin of `kind`. */
 export function selectBinKindQty(db, {warehouseId, kind}, itemIds) {
-  return db('stock_balances')
+  return db
+    .fromRaw('stock_balances FORCE INDEX (binId)')
     .select('itemId')
     .sum({qty: 'qty'})
     .where('binId', db('bins').select('id').where({warehouseId, kind}))

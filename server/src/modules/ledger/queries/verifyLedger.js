@@ -1,6 +1,7 @@
 import {TRANSIT_BIN} from '@aisleworks/domain/ledger/bins.js';
 import {runInSnapshot} from '../../../database/connection.js';
 import {listAllocationScopes} from './expiryAllocation.js';
+import {SERIAL_TOTAL_KEY_COLUMNS, STOCKED_SERIALS_SQL} from './serialTotals.js';
 import {selectUsableQty} from './subqueries.js';
 
 /** Each query returns the rows that violate one invariant. */
@@ -18,6 +19,11 @@ const INVARIANT_QUERIES = {
     FROM items CROSS JOIN warehouses
     LEFT JOIN stock_totals AS total ON total.itemId = items.id AND total.warehouseId = warehouses.id
     HAVING NOT (COALESCE(totalQty, (SELECT 0 FROM pending_totals LIMIT 1)) <=> balanceQty)`,
+  serialTotalEqualsBalances: `
+    SELECT ${SERIAL_TOTAL_KEY_COLUMNS}, SUM(qty) AS difference FROM (
+      ${STOCKED_SERIALS_SQL}
+      UNION ALL SELECT ${SERIAL_TOTAL_KEY_COLUMNS}, -qty FROM serial_totals
+    ) AS terms GROUP BY ${SERIAL_TOTAL_KEY_COLUMNS} HAVING difference <> 0`,
   palletInOneBin: `
     SELECT palletCode, COUNT(DISTINCT binId) AS binCount FROM stock_balances
     WHERE palletCode > '' GROUP BY palletCode HAVING binCount > 1`,

@@ -5,7 +5,7 @@ import {assertStockItem} from '@aisleworks/domain/ledger/tracking.js';
 import {isEqual, keyBy, pick} from 'es-toolkit';
 import {saveRecords} from '../../../records/saveRecords.js';
 import {itemRepository} from '../../items/repository.js';
-import {sumWarehouseBalances} from '../../ledger/queries/balances.js';
+import {findStockTotals} from '../../ledger/queries/stockTotals.js';
 import {ITEM_FIGURES_SHAPE} from '../../reservations/itemFigures.js';
 import {listInboundTransit} from '../../transfers/repository.js';
 import {warehouseRepository} from '../../warehouses/repository.js';
@@ -17,7 +17,7 @@ export async function listItemWarehouses(db, itemId) {
   await itemRepository.getById(db, itemId);
   const getWarehouseId = row => row.warehouseId;
   const onHandByWarehouseId = sumQtyBy(
-    await sumWarehouseBalances(db, [itemId]),
+    await findStockTotals(db, [itemId]),
     getWarehouseId,
   );
   const transitQtyByWarehouseId = sumQtyBy(
