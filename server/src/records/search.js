@@ -36,6 +36,11 @@ export async function listFewIds(idQuery) {
   return rows.length > MAX_LISTED_ID_COUNT ? null : rows.map(row => row.id);
 }
 
+/** Returns whether `query` has so few rows that sorting them all costs less than scanning another table's index. */
+export async function hasFewRows(query) {
+  return !(await query.clone().offset(MAX_LISTED_ID_COUNT).first());
+}
+
 /** Returns a query modifier that applies `search` to a repository's `searchColumns`, which may name lookups, and to its children's. */
 export async function buildRecordSearch(
   db,

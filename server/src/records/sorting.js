@@ -34,6 +34,31 @@ export function createLookupSort(
 }
 
 /**
+ * Sorts the rows of `tableSql` by the `sortValue` of `parentSql`. Unless `filters.isSelective`, the parents
+ * are read first and in that order, which the optimizer would not choose.
+ */
+export function createParentSort(tableSql, foreignKey, parentSql) {
+  return {
+    sql: 'sortValue',
+    isIndexed: true,
+    applyJoin: (query, {warehouseId, isSelective}) =>
+      query.fromRaw(
+        `(${parentSql}) AS sorted ${isSelective ? 'JOIN' : 'STRAIGHT_JOIN'} ${tableSql} ON ${foreignKey} = sortId`,
+        {warehouseId},
+      ),
+  };
+}
+
+/** A `createParentSort` by the indexed `column` of each row's item. */
+export function createItemSort(tableSql, column) {
+  return createParentSort(
+    tableSql,
+    'itemId',
+    `SELECT id AS sortId, ${column} AS sortValue FROM items`,
+  );
+}
+
+/**
  * `fetchPage` in the order `filters.sort`, which is `{name, direction}` for one of `sorts`, or else in
  * `defaultOrder`. `keyColumns` make a sort unique, unless it has its own.
  */

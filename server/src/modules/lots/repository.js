@@ -13,8 +13,8 @@ import {
 } from '../../records/filters.js';
 import {replacePageKeys} from '../../records/paging.js';
 import {LINE_ITEM_LOOKUPS, selectColumns} from '../../records/rows.js';
-import {applySearch} from '../../records/search.js';
-import {createLookupSort, fetchSortedPage} from '../../records/sorting.js';
+import {applySearch, hasFewRows} from '../../records/search.js';
+import {createItemSort, fetchSortedPage} from '../../records/sorting.js';
 import {fetchTotals} from '../../records/totals.js';
 import {
   applyLotSearch,
@@ -84,8 +84,8 @@ async function buildSearchCondition(db, search) {
 
 const SORTS = {
   lotOrSerial: {},
-  sku: createLookupSort('lots', LINE_ITEM_LOOKUPS.sku),
-  itemName: createLookupSort('lots', LINE_ITEM_LOOKUPS.itemName),
+  sku: createItemSort('lots', 'skuKey'),
+  itemName: createItemSort('lots', 'name'),
   expiryDate: {isNullable: true},
   heldAt: {isNullable: true},
 };
@@ -109,17 +109,19 @@ async function buildListFilter(db, filters) {
 
 async function listLots(db, filters) {
   // The keys are selected first, so that a search scans an index instead of whole rows.
+  const query = db('lots')
+    .select(LOT_KEY_COLUMNS)
+    .modify(await buildListFilter(db, filters));
+  const isSelective = filters.sort && (await hasFewRows(query));
   const page = await fetchSortedPage(
     db,
-    db('lots')
-      .select(LOT_KEY_COLUMNS)
-      .modify(await buildListFilter(db, filters)),
+    query,
     {
       sorts: SORTS,
       keyColumns: KEY_ORDER,
       defaultOrder: LOT_FILTERS[filters.filter].order,
     },
-    filters,
+    {...filters, isSelective},
   );
   const lots = await selectColumns(db, LOT_VIEW)
     .select(selectLotQty(db, filters.warehouseId).as('qtyOnHand'))

@@ -10,7 +10,11 @@ import {
   listFewIds,
   listSearchWords,
 } from '../../../records/search.js';
-import {fetchSortedPage} from '../../../records/sorting.js';
+import {
+  createItemSort,
+  createParentSort,
+  fetchSortedPage,
+} from '../../../records/sorting.js';
 import {fetchTotals} from '../../../records/totals.js';
 import {
   applyLotSearch,
@@ -24,31 +28,13 @@ const MAX_SELECTIVE_BIN_COUNT = 100;
 const TABLE_SQL = 'stock_balances AS balance';
 const KEY_COLUMNS = BALANCE_KEY_COLUMNS.map(column => `balance.${column}`);
 
-/**
- * Sorts by the `sortValue` of `parentSql`. Unless the filters are selective, the parents are read first
- * and in that order, which the optimizer would not choose.
- */
-function createParentSort(foreignKey, parentSql) {
-  return {
-    sql: 'sortValue',
-    isIndexed: true,
-    applyJoin: (query, {warehouseId, isSelective}) =>
-      query.fromRaw(
-        `(${parentSql}) AS sorted ${isSelective ? 'JOIN' : 'STRAIGHT_JOIN'} ${TABLE_SQL} ON ${foreignKey} = sortId`,
-        {warehouseId},
-      ),
-  };
-}
-
 const SORTS = {
   binCode: createParentSort(
+    TABLE_SQL,
     'binId',
     'SELECT id AS sortId, sortKey AS sortValue FROM bins WHERE warehouseId = :warehouseId',
   ),
-  sku: createParentSort(
-    'itemId',
-    'SELECT id AS sortId, skuKey AS sortValue FROM items',
-  ),
+  sku: createItemSort(TABLE_SQL, 'skuKey'),
   qty: {},
 };
 
