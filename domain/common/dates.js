@@ -62,6 +62,24 @@ export function addDays(date, dayCount) {
   return dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD');
 }
 
+/** Returns the first day of the month that is `monthCount` after that of `date`. */
+export function getMonthStart(date, monthCount = 0) {
+  return dayjs(date)
+    .startOf('month')
+    .add(monthCount, 'month')
+    .format('YYYY-MM-DD');
+}
+
+/** Compares two calendar dates or two ISO timestamps. An absent `left` gives `right`. */
+export function getLaterDate(left, right) {
+  return left > right ? left : right;
+}
+
+/** Compares two calendar dates or two ISO timestamps. An absent `left` gives `right`. */
+export function getEarlierDate(left, right) {
+  return left < right ? left : right;
+}
+
 /** Returns the days from 1970-01-01 to the calendar `date`, which is parsed as UTC. */
 export function getDayNumber(date) {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
@@ -83,6 +101,11 @@ export function getStartOfDay(date, timeZone) {
     time += MILLISECONDS_PER_QUARTER_HOUR;
   }
   return new Date(time);
+}
+
+/** Returns the minutes by which `timeZone` is ahead of UTC at the start of `date`. */
+export function getZoneOffsetMinutes(date, timeZone) {
+  return (Date.parse(date) - getStartOfDay(date, timeZone)) / 60_000;
 }
 
 export function isTimeZone(timeZone) {

@@ -1,3 +1,4 @@
+import {getLaterDate} from '../common/dates.js';
 import {getRemainder, subtractDecimals} from '../common/decimal.js';
 import {getBalanceQty} from './availability.js';
 import {changeBalance} from './changeBalance.js';
@@ -31,7 +32,7 @@ function postCountCorrection(posting, observation, key, qtyChange) {
   };
   posting.countCorrections.push({
     ...buildValuedEntry(posting, movement),
-    occurredAt: [observation.occurredAt, posting.occurredAt].sort()[1],
+    occurredAt: getLaterDate(observation.occurredAt, posting.occurredAt),
     originalOccurredAt: observation.occurredAt,
     countTxnId: observation.txnId,
   });

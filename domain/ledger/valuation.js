@@ -1,4 +1,5 @@
 import {isEqual, sortBy} from 'es-toolkit';
+import {getLaterDate} from '../common/dates.js';
 import {
   addDecimals,
   multiplyDecimals,
@@ -157,8 +158,7 @@ function replayValuation(entries, getIntendedEntry) {
       }
       valuation = addToValuation(valuation, qtyChange, valueChange);
       replayedEntries.push({...intendedEntry, valueChange});
-      latestTime =
-        entry.occurredAt > latestTime ? entry.occurredAt : latestTime;
+      latestTime = getLaterDate(entry.occurredAt, latestTime);
     }
     actualValuation = addToValuation(
       actualValuation,

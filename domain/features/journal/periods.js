@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {getDateInZone} from '../../common/dates.js';
+import {getDateInZone, getLaterDate} from '../../common/dates.js';
 import {createValidationError, defineErrors} from '../../common/errors.js';
 import {dateField} from '../../common/fields.js';
 import {formatDate} from '../../common/format.js';
@@ -16,7 +16,7 @@ export function getBookingDate(occurredAt, timeZone, firstOpenDate) {
 }
 
 export function getOpenDate(date, firstOpenDate) {
-  return date < firstOpenDate ? firstOpenDate : date;
+  return getLaterDate(firstOpenDate, date);
 }
 
 /** Throws unless the day `through` has ended in all of `timeZones`, and is not before `closedThrough`. */

@@ -1,5 +1,5 @@
 import {sortBy} from 'es-toolkit';
-import {addDays} from '../../common/dates.js';
+import {addDays, getLaterDate} from '../../common/dates.js';
 import {addDecimals} from '../../common/decimal.js';
 
 /**
@@ -11,7 +11,7 @@ export function projectStock({openingQty, changes, today, leadTimeDays}) {
   const arrivalDate = addDays(today, leadTimeDays);
   const datedChanges = changes.map(change => {
     const date = change.dueDate ?? (change.qtyChange > 0 ? arrivalDate : today);
-    return {...change, date: date < today ? today : date};
+    return {...change, date: getLaterDate(date, today)};
   });
   const qtyByDate = new Map([[today, openingQty]]);
   let projectedQty = openingQty;

@@ -1,12 +1,14 @@
-import {addDays, MAX_DATE} from '../../common/dates.js';
+import {
+  addDays,
+  getEarlierDate,
+  getLaterDate,
+  MAX_DATE,
+} from '../../common/dates.js';
 import {subtractDecimals} from '../../common/decimal.js';
 import {getSupplyQty} from './shortfall.js';
 
 // Lead times add up over BOM levels, so a start date needs a lower bound that `dateField` accepts.
 const MIN_DATE = '1900-01-01';
-
-const getLaterDate = (left, right) => (left > right ? left : right);
-const getEarlierDate = (left, right) => (left < right ? left : right);
 
 export function compareDemandDates(left, right) {
   return left.date < right.date ? -1 : Number(left.date > right.date);

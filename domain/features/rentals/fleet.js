@@ -1,6 +1,11 @@
 import {mapValues, pick, sortBy, uniq} from 'es-toolkit';
 import {getLotId} from '../../common/codes.js';
-import {getDateOfDay, getDayNumber, MAX_DATE} from '../../common/dates.js';
+import {
+  getDateOfDay,
+  getDayNumber,
+  getLaterDate,
+  MAX_DATE,
+} from '../../common/dates.js';
 import {getLotRestriction} from '../../ledger/availability.js';
 import {sumQtyBy} from '../../ledger/lines.js';
 import {listBookingDemands} from './bookings.js';
@@ -35,7 +40,7 @@ export function getUnitFreeDay(unit, today) {
 /** Returns the days, from today on, that a booking with these dates occupies a unit. */
 export function getOccupiedDays(fleet, {startDate, endDate}) {
   return {
-    firstDay: getDayNumber(startDate > fleet.today ? startDate : fleet.today),
+    firstDay: getDayNumber(getLaterDate(startDate, fleet.today)),
     lastDay: getDayNumber(endDate) + getTurnaroundDays(fleet),
   };
 }

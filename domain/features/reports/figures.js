@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import {getMonthStart} from '../../common/dates.js';
 import {prorateDecimal} from '../../common/decimal.js';
 import {defineRecord} from '../../common/defineRecord.js';
 
@@ -45,14 +45,6 @@ export function getTotalFigure(totals, name) {
 
 /** The choices for how long dead stock has been unused. The first is the default. */
 export const IDLE_DAY_COUNTS = [180, 90, 365];
-
-/** Returns the first day of the month that is `monthCount` after that of `date`. */
-export function getMonthStart(date, monthCount = 0) {
-  return dayjs(date)
-    .startOf('month')
-    .add(monthCount, 'month')
-    .format('YYYY-MM-DD');
-}
 
 export function getLastTwelveMonths(today) {
   return {from: getMonthStart(today, -11), to: today};

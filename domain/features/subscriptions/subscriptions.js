@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import {z} from 'zod';
-import {addDays} from '../../common/dates.js';
+import {addDays, getEarlierDate} from '../../common/dates.js';
 import {defineFields, defineRecord} from '../../common/defineRecord.js';
 import {defineErrors} from '../../common/errors.js';
 import {
@@ -97,7 +97,7 @@ const getMonthNumber = date => dayjs(date).year() * 12 + dayjs(date).month();
 export function countDuePeriods(subscription, through) {
   const {startDate, intervalMonths, billedPeriodCount, cancelDate} =
     subscription;
-  const lastDate = cancelDate && cancelDate < through ? cancelDate : through;
+  const lastDate = getEarlierDate(cancelDate, through);
   const lastIndex = Math.floor(
     (getMonthNumber(lastDate) - getMonthNumber(startDate)) / intervalMonths,
   );

@@ -1,9 +1,6 @@
-import {addDays} from '@aisleworks/domain/common/dates.js';
+import {addDays, getMonthStart} from '@aisleworks/domain/common/dates.js';
 import {dateRangeSchema} from '@aisleworks/domain/features/exchange/accounting.js';
-import {
-  getLastTwelveMonths,
-  getMonthStart,
-} from '@aisleworks/domain/features/reports/figures.js';
+import {getLastTwelveMonths} from '@aisleworks/domain/features/reports/figures.js';
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {findKey, isEqual} from 'es-toolkit';
 import {useState} from 'react';

@@ -1,4 +1,3 @@
-import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {createBatchError} from '@aisleworks/domain/features/batches/errors.js';
 import {
   findTakeoverError,
@@ -8,7 +7,7 @@ import {
 } from '@aisleworks/domain/features/batches/pickBatches.js';
 import {buildClaimId} from '@aisleworks/domain/features/fulfilment/claims.js';
 import {runInTransaction} from '../../database/connection.js';
-import {loadTimeZone} from '../../records/timeZone.js';
+import {loadWarehouseScope} from '../warehouses/scope.js';
 import {createBatches, runWithPlanLock} from './planning.js';
 import {findClaimableBatches, selectPlannableOrders} from './repository.js';
 import {claimBatch, lockBatch} from './service.js';
@@ -41,8 +40,7 @@ async function claimFirstBatch(db, user, batches, {deviceId, claimId}) {
  * first when there is no batch, or when one of them is more urgent.
  */
 export async function claimNextBatch(db, user, {deviceId, excludedIds = []}) {
-  const {warehouseId} = user;
-  const today = getDateInZone(Date.now(), await loadTimeZone(db, user));
+  const {warehouseId, today} = await loadWarehouseScope(db, user);
   const picker = {deviceId, claimId: buildClaimId(user, deviceId), excludedIds};
 
   async function loadQueue() {

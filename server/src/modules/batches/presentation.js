@@ -1,4 +1,4 @@
-import {getDateInZone, getStartOfDay} from '@aisleworks/domain/common/dates.js';
+import {getStartOfDay} from '@aisleworks/domain/common/dates.js';
 import {
   createRecordSchema,
   dateField,
@@ -12,8 +12,8 @@ import {
 import {keyBy} from 'es-toolkit';
 import {z} from 'zod';
 import {selectByKeys} from '../../database/bulk.js';
-import {loadTimeZone} from '../../records/timeZone.js';
 import {pickBatchRepository} from '../fulfilment/repository.js';
+import {loadWarehouseScope} from '../warehouses/scope.js';
 import {selectPendingOrders, selectPlannableOrders} from './repository.js';
 
 const stopSchema = z.object({binId: idField});
@@ -122,8 +122,7 @@ export const batchSummarySchema = z.object({
 });
 
 export async function loadBatchSummary(db, user, warehouseId) {
-  const timeZone = await loadTimeZone(db, user, warehouseId);
-  const today = getDateInZone(Date.now(), timeZone);
+  const {timeZone, today} = await loadWarehouseScope(db, user, warehouseId);
   const loadTotals = modifyQuery =>
     pickBatchRepository.getTotals(db, {}, query =>
       query.where({warehouseId}).modify(modifyQuery),

@@ -1,5 +1,5 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
-import {getDateInZone} from '@aisleworks/domain/common/dates.js';
+import {getDateInZone, getLaterDate} from '@aisleworks/domain/common/dates.js';
 import {
   hasRentalRates,
   RATE_FIELDS,
@@ -78,7 +78,7 @@ async function endRentals(trx, state, {transaction, revisions, original}) {
     const rental = rentalsByKey[getRentalKey(before)];
     return {
       ...rental,
-      returnDate: [rental.startDate, after.returnDate].sort()[1],
+      returnDate: getLaterDate(rental.startDate, after.returnDate),
     };
   });
 

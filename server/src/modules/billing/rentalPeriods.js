@@ -1,4 +1,8 @@
-import {addDays, countCalendarDays} from '@aisleworks/domain/common/dates.js';
+import {
+  addDays,
+  countCalendarDays,
+  getEarlierDate,
+} from '@aisleworks/domain/common/dates.js';
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {RENTAL_PERIOD_DAY_COUNT} from '@aisleworks/domain/features/rentals/rates.js';
 import {groupBy, noop, pick, uniq} from 'es-toolkit';
@@ -16,7 +20,7 @@ async function findDueRentals(db, through, modifyQuery = noop) {
   const lastDates = Object.fromEntries(
     (await listWarehouseScopes(db)).map(({warehouseId, today}) => [
       warehouseId,
-      through < today ? through : today,
+      getEarlierDate(through, today),
     ]),
   );
   const rentals = await selectUnitRentals(db)

@@ -1,5 +1,5 @@
 import {getNaturalSortKey} from '@aisleworks/domain/common/codes.js';
-import {addDays} from '@aisleworks/domain/common/dates.js';
+import {addDays, getLaterDate} from '@aisleworks/domain/common/dates.js';
 import {dateField, idField} from '@aisleworks/domain/common/fields.js';
 import {
   buildFleetTimeline,
@@ -35,7 +35,7 @@ export const itemTimelineSchema = z.object({
 
 /** Returns a page of the items that have units in the warehouse, each with its timeline. */
 export async function listItemTimelines(db, scope, {from, ...pageQuery}) {
-  const firstDate = from > scope.today ? from : scope.today;
+  const firstDate = getLaterDate(from, scope.today);
   const fleetItemIds = await db('rental_units')
     .where({warehouseId: scope.warehouseId})
     .distinct()

@@ -1,4 +1,4 @@
-import {getStartOfDay} from '@aisleworks/domain/common/dates.js';
+import {getZoneOffsetMinutes} from '@aisleworks/domain/common/dates.js';
 import {defineFilters, ID_FILTER} from '../../records/filters.js';
 import {
   applyWarehouseScope,
@@ -88,8 +88,7 @@ const LINE_SUMS = {
  */
 const createLineSelector = keySql => (db, filters) => {
   const {today, timeZone} = filters;
-  const offsetMinutes =
-    (Date.parse(today) - getStartOfDay(today, timeZone)) / 60_000;
+  const offsetMinutes = getZoneOffsetMinutes(today, timeZone);
   return db({orders: 'purchase_orders'})
     .join({line: 'purchase_order_lines'}, 'orderId', 'orders.id')
     .whereNot({status: 'draft'})

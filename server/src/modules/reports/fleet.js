@@ -1,4 +1,7 @@
-import {getStartOfDay} from '@aisleworks/domain/common/dates.js';
+import {
+  getEarlierDate,
+  getZoneOffsetMinutes,
+} from '@aisleworks/domain/common/dates.js';
 import {defineFilters, ID_FILTER} from '../../records/filters.js';
 import {
   applyWarehouseScope,
@@ -25,12 +28,11 @@ const UNIT_COLUMNS_SQL = `itemId, serial, id AS unitId, DATE(createdAt + INTERVA
 /** Selects the figures of each serial. One that has left the fleet counts from its first rental in the period to its last. */
 function selectUnitFigures(db, filters) {
   const {from, today, timeZone} = filters;
-  const to = filters.to < today ? filters.to : today;
+  const to = getEarlierDate(filters.to, today);
   const bindings = {
     from,
     to,
-    offsetMinutes:
-      (Date.parse(today) - getStartOfDay(today, timeZone)) / 60_000,
+    offsetMinutes: getZoneOffsetMinutes(today, timeZone),
   };
   const selectSpans = (table, columnsSql) =>
     db(table)

@@ -1,4 +1,4 @@
-import {addDays} from '@aisleworks/domain/common/dates.js';
+import {addDays, getEarlierDate} from '@aisleworks/domain/common/dates.js';
 import {AGE_BANDS} from '@aisleworks/domain/features/reports/ageing.js';
 import {
   DAYS_PER_YEAR,
@@ -72,7 +72,7 @@ function buildTurnSums(db, {from, to, today}) {
     sql =>
       db.raw(`COALESCE(ROUND(${sql}, 4), 0)`, {
         from,
-        lastDay: to < today ? to : today,
+        lastDay: getEarlierDate(to, today),
       }),
   );
 }

@@ -1,5 +1,4 @@
-import {addDays} from '@aisleworks/domain/common/dates.js';
-import {getMonthStart} from '@aisleworks/domain/features/reports/figures.js';
+import {addDays, getMonthStart} from '@aisleworks/domain/common/dates.js';
 import {upperFirst} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {

@@ -1,6 +1,5 @@
-import {addDays} from '@aisleworks/domain/common/dates.js';
+import {addDays, getMonthStart} from '@aisleworks/domain/common/dates.js';
 import {periodInputSchema} from '@aisleworks/domain/features/journal/periods.js';
-import {getMonthStart} from '@aisleworks/domain/features/reports/figures.js';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import AppText from '../../../components/base/AppText.jsx';

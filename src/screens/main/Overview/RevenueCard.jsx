@@ -1,4 +1,4 @@
-import {getMonthStart} from '@aisleworks/domain/features/reports/figures.js';
+import {getMonthStart} from '@aisleworks/domain/common/dates.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {getMonthToDate} from '../../../components/form/DateRangeFields.jsx';

@@ -1,3 +1,4 @@
+import {getLaterDate} from '@aisleworks/domain/common/dates.js';
 import {RETURN_CHARGE_FIELDS} from '@aisleworks/domain/features/rentals/rentalIn.js';
 import {
   COVERAGE_FIELDS,
@@ -96,9 +97,7 @@ export default function UnitActionDialog({unit: currentUnit, action, onClose}) {
     finishRepair: repairForm,
     extend: {
       initialValues: pick(unit, ['dueDate']),
-      children: (
-        <DueDateField startDate={unit.dueDate > today ? unit.dueDate : today} />
-      ),
+      children: <DueDateField startDate={getLaterDate(unit.dueDate, today)} />,
     },
     renew: {
       initialValues: pick(unit, COVERAGE_FIELDS),

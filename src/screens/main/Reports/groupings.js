@@ -1,5 +1,9 @@
-import {addDays} from '@aisleworks/domain/common/dates.js';
-import {getMonthStart} from '@aisleworks/domain/features/reports/figures.js';
+import {
+  addDays,
+  getEarlierDate,
+  getLaterDate,
+  getMonthStart,
+} from '@aisleworks/domain/common/dates.js';
 import dayjs from 'dayjs';
 import {getValueLabels} from '../../../components/lists/columns.jsx';
 import i18n from '../../../locales/i18n.js';
@@ -35,8 +39,8 @@ export const GROUPINGS = {
     field: 'id',
     getLabel: row => dayjs(row.id).format('MMMM YYYY'),
     getParams: ({id}, {from, to}) => ({
-      from: [from, getMonthStart(id)].sort()[1],
-      to: [to, addDays(getMonthStart(id, 1), -1)].sort()[0],
+      from: getLaterDate(from, getMonthStart(id)),
+      to: getEarlierDate(to, addDays(getMonthStart(id, 1), -1)),
     }),
   }),
   customer: createGrouping('customer', {
