@@ -18,6 +18,15 @@ export function distributeQty(qty, targets, getCapacity) {
   return {portions, excessQty};
 }
 
+/** Subtracts `qty` from the `qty` of `sources`, in their order, and returns the portions. Mutates `sources`. */
+export function deductQty(qty, sources) {
+  const {portions} = distributeQty(qty, sources, source => source.qty);
+  for (const portion of portions) {
+    portion.target.qty = subtractDecimals(portion.target.qty, portion.qty);
+  }
+  return portions;
+}
+
 function getLineKey(line) {
   const {itemId, fromBinId, toBinId, expiryDate, palletCode, lotOrSerial} =
     line;

@@ -1,3 +1,4 @@
+import {partition} from 'es-toolkit';
 import {mergeLines} from '../ledger/lines.js';
 import {createTaskError} from './errors.js';
 import {removeLineTags} from './tagReads.js';
@@ -106,4 +107,9 @@ export function splitRowByLine(row, lines) {
       key: index === 0 ? row.key : `${index}|${row.key}`,
     }))
     .reverse();
+}
+
+/** Returns `rows` with those of the last scanned item first. */
+export function sortLastItemFirst(rows, {lastItemId}) {
+  return partition(rows, row => row.itemId === lastItemId).flat();
 }

@@ -1,20 +1,17 @@
 import {memoize, partition} from 'es-toolkit';
-import {subtractDecimals, sumDecimals} from '../../common/decimal.js';
+import {sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {listUsableStock} from '../../ledger/availability.js';
 import {isBulkBin} from '../../ledger/bins.js';
-import {distributeQty, mergeLines} from '../../ledger/lines.js';
+import {deductQty, mergeLines} from '../../ledger/lines.js';
 import {getReservationId} from '../../ledger/reservations.js';
 
 /** Takes up to `qty` from `sources`, or from those in `binId`, by lowering their `qty`. Returns `[{target, qty}]`. */
 export function takeStock(sources, qty, binId) {
-  const {portions} = distributeQty(qty, sources, source =>
-    !binId || source.binId === binId ? source.qty : 0,
+  return deductQty(
+    qty,
+    binId ? sources.filter(source => source.binId === binId) : sources,
   );
-  for (const portion of portions) {
-    portion.target.qty = subtractDecimals(portion.target.qty, portion.qty);
-  }
-  return portions;
 }
 
 /** Returns `{orderId, itemId, binId, qty}` for the pending orders of `batch`, in walking order. */

@@ -2,14 +2,13 @@ import {groupBy} from 'es-toolkit';
 import {v5 as createNameBasedUuid} from 'uuid';
 import {z} from 'zod';
 import {foldCase} from '../../common/codes.js';
-import {subtractDecimals} from '../../common/decimal.js';
 import {
   codeField,
   createLinesField,
   idField,
   makeOptional,
 } from '../../common/fields.js';
-import {distributeQty} from '../../ledger/lines.js';
+import {deductQty} from '../../ledger/lines.js';
 import {listUnseenEdits, reportOrderEdit} from '../../ledger/orderEdits.js';
 import {getQueueKey, putReservingOrder} from '../../ledger/reservations.js';
 import {
@@ -99,14 +98,9 @@ function shipPickedStock(posting, order) {
   );
   for (const stock of summarizeStock(order.pickedStock)) {
     posting.assertUnrestricted(stock);
-    const {portions} = distributeQty(
-      stock.qty,
-      unshippedByItemId[stock.itemId],
-      line => line.qty,
-    );
+    const portions = deductQty(stock.qty, unshippedByItemId[stock.itemId]);
     for (const {target, qty} of portions) {
       posting.moveStock({...stock, fromBinId, qty, refLineId: target.id});
-      target.qty = subtractDecimals(target.qty, qty);
     }
   }
 }

@@ -1,8 +1,8 @@
 import {difference, groupBy, sortBy} from 'es-toolkit';
 import {getLotId} from '../../common/codes.js';
-import {subtractDecimals, sumDecimals} from '../../common/decimal.js';
+import {sumDecimals} from '../../common/decimal.js';
 import {createLinesField, idField} from '../../common/fields.js';
-import {distributeQty} from '../../ledger/lines.js';
+import {deductQty} from '../../ledger/lines.js';
 import {putReservingOrder} from '../../ledger/reservations.js';
 import {
   createReferenceShape,
@@ -17,18 +17,6 @@ import {
   listPutBacks,
 } from './putBacks.js';
 import {assertStaged} from './staging.js';
-
-/** Subtracts `qty` from `pickedLines`, starting with the last one. */
-function deductQty(pickedLines, qty) {
-  const {portions} = distributeQty(
-    qty,
-    [...pickedLines].reverse(),
-    line => line.qty,
-  );
-  for (const portion of portions) {
-    portion.target.qty = subtractDecimals(portion.target.qty, portion.qty);
-  }
-}
 
 /** Returns the cartons that stay closed when the put-backs among `lines` are taken out of `order`. */
 function listClosedCartons(posting, order, lines) {
@@ -89,10 +77,10 @@ export default {
       posting.moveStock({...line, fromBinId});
       // What came from the destination is deducted first, so the rest still names its own bin.
       deductQty(
+        line.qty,
         sortBy(pickedStockByLotId[getLotId(line)], [
           pickedLine => pickedLine.fromBinId === line.toBinId,
-        ]),
-        line.qty,
+        ]).reverse(),
       );
     }
     order.pickedStock = pickedStock.filter(pickedLine => pickedLine.qty > 0);

@@ -1,15 +1,11 @@
 import {partition, sortBy} from 'es-toolkit';
 import {getNaturalSortKey} from '../../common/codes.js';
-import {
-  getRemainder,
-  subtractDecimals,
-  sumDecimals,
-} from '../../common/decimal.js';
+import {getRemainder, sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
 import {getAvailability, listUsableStock} from '../../ledger/availability.js';
 import {isBulkBin} from '../../ledger/bins.js';
-import {distributeQty, mergeLines} from '../../ledger/lines.js';
+import {deductQty, mergeLines} from '../../ledger/lines.js';
 import {isPickFaceBin} from './pickFaces.js';
 
 /** Returns the unpicked quantity that is reserved for orders that are not on hold. */
@@ -42,15 +38,13 @@ function listItemMoves(state, itemId, pickFaces, today) {
       return [];
     }
     // Held and expired stock cannot be picked, but takes up room.
-    const {portions} = distributeQty(
+    const portions = deductQty(
       getRemainder(maxQty, sumInBin(balances)),
       sources,
-      source => source.qty,
     );
     const moves = portions.map(({target: source, qty}) => {
       const isBlocking = shortQty > 0;
       shortQty = getRemainder(shortQty, qty);
-      source.qty = subtractDecimals(source.qty, qty);
       const move = {itemId, fromBinId: source.binId, toBinId: binId};
       return {
         ...move,

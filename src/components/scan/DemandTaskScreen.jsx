@@ -5,8 +5,8 @@ import {
 import {
   addDraftLines,
   findLineByKey,
+  sortLastItemFirst,
 } from '@aisleworks/domain/scanning/draft.js';
-import {partition} from 'es-toolkit';
 import AppButton from '../base/AppButton.jsx';
 import ScanTaskScreen from './ScanTaskScreen.jsx';
 
@@ -22,10 +22,7 @@ export default function DemandTaskScreen({
   ...screenProps
 }) {
   const listSortedRows = context =>
-    partition(
-      listRows(context),
-      row => row.itemId === context.draft.lastItemId,
-    ).flat();
+    sortLastItemFirst(listRows(context), context.draft);
   const addUntrackedLines = context =>
     addDraftLines(context.draft, listUntrackedLines(listRows(context)));
 

@@ -5,6 +5,7 @@ import {
   findLine,
   getDraftLineKey,
   isLastScannedStock,
+  sortLastItemFirst,
 } from '@aisleworks/domain/scanning/draft.js';
 import {isEqual, partition} from 'es-toolkit';
 import {memo} from 'react';
@@ -44,10 +45,10 @@ function listRows(task, context) {
   const [lastLines, otherLines] = partition(draft.lines, line =>
     isLastScannedStock(draft, line),
   );
-  const remainingLines = partition(
+  const remainingLines = sortLastItemFirst(
     task.listRemainingLines(context),
-    stock => stock.itemId === draft.lastItemId,
-  ).flat();
+    draft,
+  );
   const buildScannedRows = (section, lines) =>
     lines.map(line => ({
       key: getDraftLineKey(line),

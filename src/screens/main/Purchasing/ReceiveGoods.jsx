@@ -8,9 +8,9 @@ import {SYSTEM_BIN_CODES} from '@aisleworks/domain/ledger/bins.js';
 import {
   findLineByKey,
   getDraftLineKey,
+  sortLastItemFirst,
 } from '@aisleworks/domain/scanning/draft.js';
 import {useNavigation} from '@react-navigation/native';
-import {sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import ConfirmDraftButton from '../../../components/scan/ConfirmDraftButton.jsx';
@@ -26,9 +26,9 @@ const getBinCode = ({state, draft}) =>
   state.get('bins', draft.binId)?.code ?? SYSTEM_BIN_CODES.receiving;
 
 function listRows({state, draft, refId}) {
-  return sortBy(
+  return sortLastItemFirst(
     listReceiveRows(state.get('purchaseOrders', refId) ?? {lines: []}, draft),
-    [row => row.itemId !== draft.lastItemId],
+    draft,
   );
 }
 

@@ -4,8 +4,11 @@ import {
   listArrivalRows,
   receiveTransferTask,
 } from '@aisleworks/domain/features/transfers/arrivalTask.js';
-import {findLineByKey} from '@aisleworks/domain/scanning/draft.js';
-import {partition, pick} from 'es-toolkit';
+import {
+  findLineByKey,
+  sortLastItemFirst,
+} from '@aisleworks/domain/scanning/draft.js';
+import {pick} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import Notice from '../../../components/base/Notice.jsx';
@@ -15,10 +18,7 @@ import TransferItemCard from './TransferItemCard.jsx';
 import useTransferTask from './useTransferTask.jsx';
 
 const listRows = context =>
-  partition(
-    listArrivalRows(context),
-    row => row.itemId === context.draft.lastItemId,
-  ).flat();
+  sortLastItemFirst(listArrivalRows(context), context.draft);
 
 function buildEditor(
   {itemId, draftLines, expectedStock: [stock]},
