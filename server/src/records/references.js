@@ -2,7 +2,7 @@ import {
   assertNotDeleted,
   createError,
 } from '@aisleworks/domain/common/errors.js';
-import {range} from 'es-toolkit';
+import {keyBy, range} from 'es-toolkit';
 import {queryInChunks} from '../database/bulk.js';
 import {lockCounter, setCounter} from '../database/counters.js';
 
@@ -97,4 +97,8 @@ export async function resolveOrderNumber(trx, repository, {before, order}) {
   return (
     order.number ?? before?.number ?? allocateDocumentNumber(trx, repository)
   );
+}
+
+export async function loadRecordsById(db, repository, ids) {
+  return keyBy(await repository.findByIds(db, ids), record => record.id);
 }

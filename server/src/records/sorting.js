@@ -1,3 +1,4 @@
+import {buildKeywordList} from '../database/runSql.js';
 import {fetchPage} from './paging.js';
 import {getTableName} from './rows.js';
 
@@ -10,7 +11,7 @@ const SORT_COLUMNS = {sku: 'skuKey'};
 
 /** Returns the sort that orders `column` as in `values`, such as a document's statuses. */
 export function createEnumSort(column, values) {
-  return {sql: `FIELD(${column}, ${values.map(value => `'${value}'`)})`};
+  return {sql: `FIELD(${column}, ${buildKeywordList(values)})`};
 }
 
 /** A join costs half as much as the lookup's subquery, and its aliases keep the filters' columns unambiguous. */

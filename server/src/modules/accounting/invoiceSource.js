@@ -1,5 +1,6 @@
-import {keyBy, pick} from 'es-toolkit';
+import {pick} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
+import {loadRecordsById} from '../../records/references.js';
 import {invoiceRepository, SIGNED_AMOUNT_SQL} from '../invoices/repository.js';
 import {customerRepository} from '../partners/repository.js';
 import {loadPartnersById} from './partners.js';
@@ -83,12 +84,10 @@ export const invoiceSource = {
       customerRepository,
       headers,
     );
-    const invoicesById = keyBy(
-      await invoiceRepository.findByIds(
-        db,
-        headers.map(({id}) => id),
-      ),
-      ({id}) => id,
+    const invoicesById = await loadRecordsById(
+      db,
+      invoiceRepository,
+      headers.map(({id}) => id),
     );
     return headers.map(({id, partnerId}) =>
       buildDocument(invoicesById[id], partnersById[partnerId]),

@@ -1,5 +1,4 @@
 import {defineErrors} from '@aisleworks/domain/common/errors.js';
-import {getMoneyScale} from '@aisleworks/domain/common/format.js';
 import {getAccountName} from '@aisleworks/domain/features/journal/accounts.js';
 import {
   buildJournalDocuments,
@@ -7,7 +6,7 @@ import {
 } from '@aisleworks/domain/features/journal/journalDocuments.js';
 import {keyBy, uniq} from 'es-toolkit';
 import {insertRows} from '../../database/bulk.js';
-import {getCompany} from '../company/repository.js';
+import {loadMoneyScale} from '../company/repository.js';
 import {listAccounts} from '../journal/journal.js';
 import {refreshRollups} from '../rollups/refreshRollups.js';
 
@@ -33,7 +32,7 @@ export const journalSource = {
       headers: buildJournalDocuments(
         pendingDays,
         exportedDays,
-        getMoneyScale((await getCompany(db)).currency),
+        await loadMoneyScale(db),
       ),
       markExported: exportId =>
         insertRows(

@@ -1,15 +1,16 @@
-import {keyBy, mapValues, pick} from 'es-toolkit';
+import {mapValues, pick} from 'es-toolkit';
 import {listEscapedTexts} from '../../csv/formulaEscaping.js';
+import {loadRecordsById} from '../../records/references.js';
 
 /** Returns the partners of document `headers` by id, with their current names, by which accounting products match them. */
 export async function loadPartnersById(db, partnerRepository, headers) {
-  const partners = await partnerRepository.findByIds(
+  const partnersById = await loadRecordsById(
     db,
+    partnerRepository,
     headers.map(({partnerId}) => partnerId),
   );
-  return mapValues(
-    keyBy(partners, ({id}) => id),
-    partner => pick(partner, ['name', 'email', 'address']),
+  return mapValues(partnersById, partner =>
+    pick(partner, ['name', 'email', 'address']),
   );
 }
 

@@ -28,12 +28,16 @@ export function hashSecret(secret) {
   return hash('sha256', secret);
 }
 
+export function generateToken() {
+  return randomBytes(32).toString('base64url');
+}
+
 export async function issueToken(
   trx,
   userId,
   {lastUsedAt = new Date(), badgeId, enrolmentId} = {},
 ) {
-  const token = randomBytes(32).toString('base64url');
+  const token = generateToken();
   await trx('auth_tokens').insert({
     tokenHash: hashSecret(token),
     userId,

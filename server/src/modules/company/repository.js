@@ -1,3 +1,4 @@
+import {getMoneyScale} from '@aisleworks/domain/common/format.js';
 import {companyRecord} from '@aisleworks/domain/features/company/company.js';
 import Repository from '../../records/Repository.js';
 
@@ -9,4 +10,8 @@ export async function getCompany(db) {
     query.limit(1),
   );
   return company;
+}
+
+export async function loadMoneyScale(db) {
+  return getMoneyScale((await getCompany(db)).currency);
 }

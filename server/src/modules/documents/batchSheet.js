@@ -4,7 +4,7 @@ import {formatDate, formatQty} from '@aisleworks/domain/common/format.js';
 import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {listPlannedLines} from '@aisleworks/domain/features/batches/assignedStock.js';
 import {OPEN_BATCH_STATUSES} from '@aisleworks/domain/features/batches/pickBatches.js';
-import {keyBy} from 'es-toolkit';
+import {loadRecordsById} from '../../records/references.js';
 import {salesOrderRepository} from '../sales/orders/repository.js';
 import {binRepository} from '../warehouses/bins/repository.js';
 import {
@@ -20,11 +20,10 @@ const ORDER_COLUMN = {label: 'Order', width: 90};
 export async function buildBatchSheet(context, batch) {
   assertStatus(batch, OPEN_BATCH_STATUSES);
   const {db, warehouse} = context;
-  const loadById = async (repository, ids) =>
-    keyBy(await repository.findByIds(db, ids), ({id}) => id);
   const orderIds = batch.pendingOrders.map(({orderId}) => orderId);
-  const ordersById = await loadById(salesOrderRepository, orderIds);
-  const binsById = await loadById(
+  const ordersById = await loadRecordsById(db, salesOrderRepository, orderIds);
+  const binsById = await loadRecordsById(
+    db,
     binRepository,
     batch.stops.map(stop => stop.binId),
   );

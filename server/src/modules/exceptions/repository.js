@@ -58,3 +58,8 @@ export function whereListedFor(query, user) {
     );
   }
 }
+
+/** Returns the fields by which a history names the user `id`. */
+export function findAuthor(db, id) {
+  return db('users').where({id}).first('id', 'name', 'email');
+}

@@ -19,7 +19,11 @@ import {
 } from '../ledger/queries/transactions.js';
 import {setExpiryDate} from '../lots/service.js';
 import {dismissLostWork, postLostWork} from './lostWork.js';
-import {exceptionRepository, resolveExceptions} from './repository.js';
+import {
+  exceptionRepository,
+  findAuthor,
+  resolveExceptions,
+} from './repository.js';
 
 /** Posts a discarded transaction with the manager's authority, at its own time and under the user whose token reported it. */
 async function postDiscard(
@@ -27,9 +31,7 @@ async function postDiscard(
   manager,
   {txnId, warehouseId, userId, details},
 ) {
-  const author = await trx('users')
-    .where({id: userId})
-    .first('id', 'name', 'email');
+  const author = await findAuthor(trx, userId);
   await postAllOrThrow(trx, {...manager, ...author}, [
     {
       ...details.transaction,

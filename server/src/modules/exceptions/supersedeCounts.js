@@ -7,7 +7,11 @@ import {matchLotSpellings} from '@aisleworks/domain/ledger/tracking.js';
 import {queryInChunks} from '../../database/bulk.js';
 import {updateRecord} from '../../records/saveRecords.js';
 import {markSuperseded} from '../ledger/posting/writeTransactions.js';
-import {exceptionRepository, resolveExceptions} from './repository.js';
+import {
+  exceptionRepository,
+  findAuthor,
+  resolveExceptions,
+} from './repository.js';
 
 // The approval of a count has the `details` `{countedAt, balanceIds}`. Those balances differ, and have no newer count.
 
@@ -62,9 +66,7 @@ export async function supersedeCounts(trx, {state, postings}) {
       continue;
     }
     const approval = await exceptionRepository.getById(trx, id, {lock: true});
-    const user = await trx('users')
-      .where({id: newerCounts[0].userId})
-      .first('id', 'name', 'email');
+    const user = await findAuthor(trx, newerCounts[0].userId);
     const balanceIds = listUncoveredIds(
       approval.details.balanceIds,
       newerCounts,

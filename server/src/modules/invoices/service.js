@@ -1,5 +1,4 @@
 import {createError} from '@aisleworks/domain/common/errors.js';
-import {getMoneyScale} from '@aisleworks/domain/common/format.js';
 import {
   buildOrderInvoice,
   calculateInvoiceAmounts,
@@ -9,7 +8,7 @@ import {assertTotalInRange} from '@aisleworks/domain/features/sales/totals.js';
 import {uniqBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {loadReferences} from '../../records/references.js';
-import {getCompany} from '../company/repository.js';
+import {getCompany, loadMoneyScale} from '../company/repository.js';
 import {customerRepository} from '../partners/repository.js';
 import {taxCodeRepository} from '../pricing/repository.js';
 import {assertInvoicingActive, hasReissuedNumber} from './pauses.js';
@@ -82,7 +81,7 @@ export async function issueInvoices(trx, user, drafts) {
   }
   drafts.forEach(assertDraft);
   const getCustomer = await loadCustomers(trx, drafts);
-  const moneyScale = getMoneyScale((await getCompany(trx)).currency);
+  const moneyScale = await loadMoneyScale(trx);
   const taxCodes = await taxCodeRepository.findWhere(trx, query =>
     query.orderBy('name'),
   );

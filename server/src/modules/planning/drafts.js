@@ -2,11 +2,12 @@ import {MAX_LINE_COUNT} from '@aisleworks/domain/common/limits.js';
 import {findPack, splitIntoPacks} from '@aisleworks/domain/common/packs.js';
 import {calculateShortfall} from '@aisleworks/domain/features/planning/shortfall.js';
 import {workOrderRecord} from '@aisleworks/domain/features/production/workOrders.js';
-import {chunk, groupBy, keyBy, partition} from 'es-toolkit';
+import {chunk, groupBy, partition} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {lockCounter} from '../../database/counters.js';
 import {
   allocateDocumentNumbers,
+  loadRecordsById,
   loadReference,
 } from '../../records/references.js';
 import {saveRecords} from '../../records/saveRecords.js';
@@ -68,9 +69,10 @@ async function buildPurchaseOrders(trx, rows, fallbackSupplierId) {
     rows,
     row => row.position.supplierId ?? fallbackSupplierId,
   );
-  const suppliersById = keyBy(
-    await supplierRepository.findByIds(trx, Object.keys(rowsBySupplierId)),
-    ({id}) => id,
+  const suppliersById = await loadRecordsById(
+    trx,
+    supplierRepository,
+    Object.keys(rowsBySupplierId),
   );
   return Object.entries(rowsBySupplierId).flatMap(
     ([supplierId, supplierRows]) =>

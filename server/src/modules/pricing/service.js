@@ -2,7 +2,6 @@ import {
   assertNotDeleted,
   createError,
 } from '@aisleworks/domain/common/errors.js';
-import {getMoneyScale} from '@aisleworks/domain/common/format.js';
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
 import {getCustomerPrice} from '@aisleworks/domain/features/pricing/priceLists.js';
 import {resolvePricedLine} from '@aisleworks/domain/features/pricing/resolveLine.js';
@@ -11,7 +10,7 @@ import {compact, keyBy, uniq} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {queryInChunks} from '../../database/bulk.js';
 import {loadReference} from '../../records/references.js';
-import {getCompany} from '../company/repository.js';
+import {loadMoneyScale} from '../company/repository.js';
 import {priceListRepository, taxCodeRepository} from './repository.js';
 
 function findPricedItems(db, itemIds) {
@@ -81,7 +80,7 @@ export async function loadSalesPricing(db, itemIds, priceListIds) {
   const taxCodes = await taxCodeRepository.findWhere(db, query =>
     query.orderBy('name'),
   );
-  const moneyScale = getMoneyScale((await getCompany(db)).currency);
+  const moneyScale = await loadMoneyScale(db);
   const prices = await queryInChunks(
     priceListIds?.length === 0 ? [] : uniq(itemIds),
     ids =>

@@ -2,6 +2,7 @@ import {EXPORT_FAMILIES} from '@aisleworks/domain/features/exchange/accountingEx
 import {INVOICE_KINDS} from '@aisleworks/domain/features/invoices/invoices.js';
 import {createRecoveryError} from '@aisleworks/domain/features/recovery/recovery.js';
 import {compact, isEqual, keyBy, uniq} from 'es-toolkit';
+import {loadRecordsById} from '../../records/references.js';
 import {CHECK_IN_ISSUER} from '../billing/checkInDocuments.js';
 import {
   isPauseOpen,
@@ -28,12 +29,10 @@ async function loadDeferredSources(trx) {
     rows.map(row => row.txnId),
   );
   const transactionsById = keyBy(transactions, ({id}) => id);
-  const ordersById = keyBy(
-    await salesOrderRepository.findByIds(
-      trx,
-      uniq(compact(transactions.map(({refId}) => refId))),
-    ),
-    ({id}) => id,
+  const ordersById = await loadRecordsById(
+    trx,
+    salesOrderRepository,
+    uniq(compact(transactions.map(({refId}) => refId))),
   );
   return rows.map(({txnId, originalNumber, details}) => {
     const transaction = transactionsById[txnId];

@@ -1,6 +1,5 @@
-import {idField} from '@aisleworks/domain/common/fields.js';
 import {pickFaceInputSchema} from '@aisleworks/domain/features/replenishment/pickFaces.js';
-import {pickBy} from 'es-toolkit';
+import {defineFilters, ID_FILTER} from '../../records/filters.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';
 import {pickFaceRepository} from './repository.js';
 import {createPickFace, deletePickFace, updatePickFace} from './service.js';
@@ -12,9 +11,7 @@ export default function registerPickFaceRoutes(app) {
     readPermission: 'audit',
     writePermission: 'manage',
     inputSchema: pickFaceInputSchema,
-    filterShape: {binId: idField.optional(), itemId: idField.optional()},
-    applyFilters: (query, {binId, itemId}) =>
-      query.where(pickBy({binId, itemId}, Boolean)),
+    ...defineFilters({binId: ID_FILTER, itemId: ID_FILTER}),
     createRecord: createPickFace,
     updateRecord: updatePickFace,
     deleteRecord: deletePickFace,

@@ -1,4 +1,3 @@
-import {randomBytes} from 'node:crypto';
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {assertPerson} from '@aisleworks/domain/features/integrations/apiKeys.js';
 import {createBadgeError} from '@aisleworks/domain/features/sharedDevices/badges.js';
@@ -7,7 +6,7 @@ import {compact} from 'es-toolkit';
 import {loadReference} from '../../records/references.js';
 import Repository from '../../records/Repository.js';
 import {saveRecords} from '../../records/saveRecords.js';
-import {hashSecret} from '../auth/tokens.js';
+import {generateToken, hashSecret} from '../auth/tokens.js';
 import {warehouseRepository} from '../warehouses/repository.js';
 
 export const deviceEnrolmentRepository = new Repository(deviceEnrolmentRecord, {
@@ -37,7 +36,7 @@ export async function createDeviceEnrolment(trx, user, input) {
   const [enrolment] = await saveRecords(trx, deviceEnrolmentRepository, [
     {before, after: {...input, warehouseId, active: true}, user},
   ]);
-  const deviceToken = randomBytes(32).toString('base64url');
+  const deviceToken = generateToken();
   await trx('device_enrolments')
     .where({id: enrolment.id})
     .update({tokenHash: hashSecret(deviceToken)});

@@ -6,6 +6,7 @@ import {
 import {queryInChunks} from '../../database/bulk.js';
 import Repository from '../../records/Repository.js';
 import {createEnumSort} from '../../records/sorting.js';
+import {getLotKey} from '../ledger/queries/balances.js';
 
 /** `serial` compares exactly, and a search ignores letter case. */
 const derivedColumns = {serialText: record => record.serial};
@@ -35,24 +36,20 @@ export const soldUnitRepository = new Repository(soldUnitRecord, {
 
 /** Returns the claims on the serials `stocks`, `[{itemId, lotOrSerial}]`, in all warehouses. */
 export function findSerialClaims(db, stocks) {
-  return queryInChunks(
-    stocks.map(({itemId, lotOrSerial}) => [itemId, lotOrSerial]),
-    keys =>
-      warrantyClaimRepository.findWhere(db, query =>
-        query.whereIn(['itemId', 'serial'], keys),
-      ),
+  return queryInChunks(stocks.map(getLotKey), keys =>
+    warrantyClaimRepository.findWhere(db, query =>
+      query.whereIn(['itemId', 'serial'], keys),
+    ),
   );
 }
 
 /** Gives `status` to the units that customers hold of the serials `stocks`. */
 export function endOwnerships(trx, stocks, status) {
-  return queryInChunks(
-    stocks.map(({itemId, lotOrSerial}) => [itemId, lotOrSerial]),
-    keys =>
-      trx(soldUnitRepository.table)
-        .whereIn(['itemId', 'serial'], keys)
-        .where({status: 'withCustomer'})
-        .update({status}),
+  return queryInChunks(stocks.map(getLotKey), keys =>
+    trx(soldUnitRepository.table)
+      .whereIn(['itemId', 'serial'], keys)
+      .where({status: 'withCustomer'})
+      .update({status}),
   );
 }
 

@@ -1,4 +1,4 @@
-import {getBalanceId} from '@aisleworks/domain/common/codes.js';
+import {getObservationId} from '@aisleworks/domain/ledger/observations.js';
 import {observationRecord} from '@aisleworks/domain/ledger/records.js';
 import {
   describeColumns,
@@ -14,7 +14,7 @@ export const OBSERVATION_TABLE = {
 export async function findObservations(db, modifyQuery) {
   const rows = await selectColumns(db, OBSERVATION_TABLE).modify(modifyQuery);
   return rows.map(row => ({
-    id: `${row.txnId}|${getBalanceId(row)}`,
+    id: getObservationId(row.txnId, row),
     ...readRow(row, OBSERVATION_TABLE.columnTypes),
   }));
 }

@@ -1,5 +1,6 @@
 import {SETTLED_STATUSES} from '@aisleworks/domain/features/warranties/claims.js';
 import {queryInChunks} from '../../../database/bulk.js';
+import {getLotKey} from '../../ledger/queries/balances.js';
 
 /** A replacement inherits the `salesOrderId` of the unit that it replaces, so it is identified by that serial. */
 const getDeliveryKey = ({
@@ -18,15 +19,13 @@ const getDeliveryKey = ({
 
 /** Marks the `shipments` whose serial a claim has replaced or credited as returned. No ledger entry records that return. */
 export async function deductSettledUnits(db, shipments) {
-  const units = await queryInChunks(
-    shipments.map(({itemId, lotOrSerial}) => [itemId, lotOrSerial]),
-    keys =>
-      db('sold_units')
-        .select('itemId', 'customerId', 'salesOrderId', 'replacedSerial', {
-          lotOrSerial: 'serial',
-        })
-        .whereIn(['itemId', 'serial'], keys)
-        .whereIn('status', SETTLED_STATUSES),
+  const units = await queryInChunks(shipments.map(getLotKey), keys =>
+    db('sold_units')
+      .select('itemId', 'customerId', 'salesOrderId', 'replacedSerial', {
+        lotOrSerial: 'serial',
+      })
+      .whereIn(['itemId', 'serial'], keys)
+      .whereIn('status', SETTLED_STATUSES),
   );
   const settledKeys = new Set(units.map(getDeliveryKey));
   return shipments.map(({replacedSerial, ...shipment}) =>

@@ -11,7 +11,7 @@ import {keyBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {lockCounter} from '../../../database/counters.js';
 import {assignLineIds} from '../../../records/lineIds.js';
-import {loadReferences} from '../../../records/references.js';
+import {loadRecordsById, loadReferences} from '../../../records/references.js';
 import {
   createRecord,
   deleteRecord,
@@ -88,10 +88,7 @@ export async function loadAcyclicGraph(db, boms) {
   const graph = await loadGraphBelow(db, boms);
   const {cycle, sortedIds} = sortBomGraph(graph);
   if (cycle) {
-    const itemsById = keyBy(
-      await itemRepository.findByIds(db, cycle),
-      item => item.id,
-    );
+    const itemsById = await loadRecordsById(db, itemRepository, cycle);
     const path = cycle.map(id => itemsById[id].sku);
     throw createProductionError('BOM_CYCLE', {
       itemIds: cycle,
