@@ -34,7 +34,7 @@ function describeIssue(issue) {
 
 z.config({customError: describeIssue});
 
-export const MAX_CODE_LENGTH = 128;
+const MAX_CODE_LENGTH = 128;
 
 export const idField = z.guid().toLowerCase();
 

@@ -29,7 +29,7 @@ export function getSideKey(movement, side) {
     : null;
 }
 
-export function getBalanceChange(entry, balanceId) {
+function getBalanceChange(entry, balanceId) {
   const isSide = side =>
     Boolean(entry[`${side}BinId`]) &&
     getBalanceId(getSideKey(entry, side)) === balanceId;

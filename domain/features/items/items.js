@@ -24,7 +24,7 @@ import {MAX_BARCODE_COUNT, packsField} from './itemRules.js';
 
 export const TRACKING_MODES = ['none', 'lot', 'serial'];
 
-export const ITEM_KINDS = ['stock', 'service'];
+const ITEM_KINDS = ['stock', 'service'];
 
 const barcodeFields = defineFields({
   barcode: {schema: codeField, replica: true},

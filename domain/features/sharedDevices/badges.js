@@ -73,7 +73,7 @@ export function parseBadgeCode(value) {
   return BADGE_PATTERN.exec(value.trim().toUpperCase())?.[1];
 }
 
-export function listBadgeRoles(account) {
+function listBadgeRoles(account) {
   return hasPermission(account, 'manage')
     ? BADGE_ROLES
     : intersection(listRoles(account), BADGE_ROLES);

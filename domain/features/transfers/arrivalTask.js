@@ -15,12 +15,12 @@ import {transferInHandler} from './transferIn.js';
 import {assertOnTransfer, listTransitStock} from './transferOrders.js';
 import {allocateTransitStock} from './transitStock.js';
 
-export const listOrderTransitStock = memoizeByState((state, refId) =>
+const listOrderTransitStock = memoizeByState((state, refId) =>
   listTransitStock(state.get('transferOrders', refId)),
 );
 
 /** Returns the draft's lines that the device does not know to be in transit. */
-export function listUnsentLines(context) {
+function listUnsentLines(context) {
   return allocateTransitStock(getTaskOrder(context), context.draft.lines)
     .missingLines;
 }

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 /** Returns the last covered day: that day of the month of `warrantyStart`, or the end of a shorter month. Null without a term. */
-export function getWarrantyEnd({warrantyStart, warrantyMonths}) {
+function getWarrantyEnd({warrantyStart, warrantyMonths}) {
   return warrantyMonths
     ? dayjs(warrantyStart).add(warrantyMonths, 'month').format('YYYY-MM-DD')
     : null;

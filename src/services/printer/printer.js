@@ -2,7 +2,7 @@ import {parsePrinterAddress} from '@aisleworks/domain/features/labels/printerSet
 import {createPrintError} from '@aisleworks/domain/features/labels/printJobs.js';
 import {chunk} from 'es-toolkit';
 
-export const PRINTER_TIMEOUT_MS = 5000;
+const PRINTER_TIMEOUT_MS = 5000;
 
 const FORMATS_PER_WRITE = 10;
 

@@ -4,7 +4,7 @@ import {indexRecords} from '../../../common/indexRecords.js';
 import {getDepot, hasPosition} from '../../warehouses/layout.js';
 
 export const WORD_SIZE = 32;
-export const SLOTS_PER_COLUMN = 2 * WORD_SIZE;
+const SLOTS_PER_COLUMN = 2 * WORD_SIZE;
 
 /** Lengths are scaled to integers such that no route exceeds this, which keeps all sums in 31 bits. */
 export const MAX_ROUTE_LENGTH = 2 ** 27;

@@ -15,7 +15,7 @@ export function getCapacity({maxOrderCount, maxQty, maxWeightKg}) {
   ];
 }
 
-export function addLoads(left, right) {
+function addLoads(left, right) {
   return left.map((value, dimension) => value + right[dimension]);
 }
 

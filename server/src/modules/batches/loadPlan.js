@@ -17,7 +17,7 @@ import {loadPickableStock} from './loadPickableStock.js';
 import {selectPlannableOrders} from './repository.js';
 
 /** Other requests are served between chunks of this many orders. */
-export const ORDERS_PER_CHUNK = 200;
+const ORDERS_PER_CHUNK = 200;
 
 function findReservedStock(db, orderIds) {
   return queryInChunks(

@@ -55,7 +55,7 @@ function sumCategories(db, {from, to}) {
 }
 
 /** Returns the rows of the journal for `{from, to, groupBy}`, with exact amounts. `db` must not be a transaction. */
-export const listJournalRows = createRollupReader(async (db, filters) => {
+const listJournalRows = createRollupReader(async (db, filters) => {
   const accounts = keyBy(await listAccounts(db), ({account}) => account);
   return buildJournal(await sumCategories(db, filters), filters.groupBy).map(
     row => ({...row, ...accounts[row.account]}),

@@ -71,7 +71,7 @@ test('40 cases of 24 at 10.00 are worth 400.00 in the ledger and in the bills, a
     [960, 0.4167, 40, 400, 415],
   );
 
-  const receive = qty =>
+  const postReceipt = qty =>
     manager.postTransaction({
       type: 'receipt',
       refId: order.id,
@@ -79,8 +79,8 @@ test('40 cases of 24 at 10.00 are worth 400.00 in the ledger and in the bills, a
       qty,
       toBinId: bin.id,
     });
-  const mistake = await receive(1);
-  await receive(1);
+  const mistake = await postReceipt(1);
+  await postReceipt(1);
   await manager.postTransaction({
     type: 'reversal',
     refId: mistake.id,
@@ -91,9 +91,9 @@ test('40 cases of 24 at 10.00 are worth 400.00 in the ledger and in the bills, a
     version,
     lines: [{itemId, qtyOrdered: 960, unitCost: 0.4167}],
   });
-  await receive(239);
+  await postReceipt(239);
   assert.equal(await getStockValue(sku), 100);
-  await receive(720);
+  await postReceipt(720);
   assert.equal(await getStockValue(sku), 400);
 
   const bills = await exportRows(

@@ -378,13 +378,13 @@ test('only a genuine acknowledgement of a missing transaction posts or pauses', 
     transactions: [{id, ...buildAddition(1)}],
     checkpointIds: [],
   });
-  const resend = async (...acknowledgements) =>
+  const resendAcknowledgements = async (...acknowledgements) =>
     (await packer.post('/recovery/resend', {acknowledgements})).acceptedIds;
   const readOutcome = async () => [
     await fixtures.getOnHand(item),
     await isPaused(),
   ];
-  assert.deepEqual(await resend(acknowledgement), [id]);
+  assert.deepEqual(await resendAcknowledgements(acknowledgement), [id]);
   await assert.rejects(
     packer.post('/sync', {checkpointIds: [crypto.randomUUID()]}),
     /DATABASE_RESTORED/,
@@ -414,7 +414,12 @@ test('only a genuine acknowledgement of a missing transaction posts or pauses', 
     ].join('.'),
   );
   assert.deepEqual(
-    await resend(...alteredCopies, '', 'a.b.c', `${keyId}.${encodedClaims}.`),
+    await resendAcknowledgements(
+      ...alteredCopies,
+      '',
+      'a.b.c',
+      `${keyId}.${encodedClaims}.`,
+    ),
     [],
   );
   assert.deepEqual(
@@ -422,8 +427,8 @@ test('only a genuine acknowledgement of a missing transaction posts or pauses', 
     [[100, false], []],
   );
   await Promise.all([
-    resend(acknowledgement, acknowledgement),
-    resend(acknowledgement),
+    resendAcknowledgements(acknowledgement, acknowledgement),
+    resendAcknowledgements(acknowledgement),
   ]);
   assert.deepEqual(await readOutcome(), [101, true]);
 
@@ -432,7 +437,7 @@ test('only a genuine acknowledgement of a missing transaction posts or pauses', 
     id: crypto.randomUUID(),
     secret: '0'.repeat(64),
   });
-  assert.deepEqual(await resend(acknowledgement), []);
+  assert.deepEqual(await resendAcknowledgements(acknowledgement), []);
   assert.deepEqual(await readOutcome(), [100, false]);
   assert.deepEqual(
     (await listExceptions()).map(({kind, actions}) => [kind, actions]),

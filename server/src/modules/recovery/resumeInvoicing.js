@@ -51,7 +51,7 @@ async function loadDeferredSources(trx) {
 }
 
 /** Orders are still numbered during the pause, so their counter may have passed the manager's number. */
-function coverKnownOrders(lastNumbers, {salesOrder}) {
+function raiseOrderNumber(lastNumbers, {salesOrder}) {
   return {
     ...lastNumbers,
     salesOrder: Math.max(lastNumbers.salesOrder, salesOrder),
@@ -74,7 +74,7 @@ export async function resumeInvoicing(trx, manager, lastNumbers) {
       pause &&
       isEqual(
         pause.lastNumbers,
-        coverKnownOrders(lastNumbers, pause.lastNumbers),
+        raiseOrderNumber(lastNumbers, pause.lastNumbers),
       )
     ) {
       return;
@@ -96,7 +96,7 @@ export async function resumeInvoicing(trx, manager, lastNumbers) {
     .update({
       confirmedAt: new Date(),
       confirmedById: manager.id,
-      lastNumbers: JSON.stringify(coverKnownOrders(lastNumbers, knownNumbers)),
+      lastNumbers: JSON.stringify(raiseOrderNumber(lastNumbers, knownNumbers)),
     });
   const sources = await loadDeferredSources(trx);
   for (const issuer of ISSUERS) {

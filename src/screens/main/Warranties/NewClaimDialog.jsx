@@ -24,7 +24,7 @@ export default function NewClaimDialog({unit: givenUnit, onClose}) {
   const [id] = useState(createUuid);
   const [unit, setUnit] = useState(givenUnit);
 
-  async function takeUnitIn({note, storageNote}) {
+  async function submitClaim({note, storageNote}) {
     await dispatch(
       sendNewClaim({
         id,
@@ -43,7 +43,7 @@ export default function NewClaimDialog({unit: givenUnit, onClose}) {
       schema={schema}
       initialValues={{unitId: givenUnit?.id, note: '', storageNote: ''}}
       submitLabel={t('new.submit')}
-      onSubmit={takeUnitIn}
+      onSubmit={submitClaim}
       onClose={onClose}>
       {!givenUnit && (
         <SelectField

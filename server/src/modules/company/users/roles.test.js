@@ -25,7 +25,7 @@ async function holdAdjustment(client) {
   return body;
 }
 
-const decide = (client, {id}, action) =>
+const sendDecision = (client, {id}, action) =>
   client.request('POST', `/stock-txns/${id}/${action}`, {});
 
 test("a supervisor approves others' adjustments, but neither their own nor an over-receipt", async () => {
@@ -56,7 +56,11 @@ test("a supervisor approves others' adjustments, but neither their own nor an ov
   ]) {
     const {id} = allExceptions.find(({txnId}) => txnId === transaction.id);
     for (const action of ['approve', 'decline']) {
-      await assertApiError(decide(supervisor, transaction, action), 403, code);
+      await assertApiError(
+        sendDecision(supervisor, transaction, action),
+        403,
+        code,
+      );
       await assertApiError(
         supervisor.request('POST', `/stock-exceptions/${id}/resolve`, {action}),
         403,
@@ -64,7 +68,7 @@ test("a supervisor approves others' adjustments, but neither their own nor an ov
       );
     }
   }
-  const {body} = await decide(supervisor, othersWork, 'approve');
+  const {body} = await sendDecision(supervisor, othersWork, 'approve');
   assert.deepEqual([body.status, body.userId], ['posted', operator.user.id]);
 });
 
