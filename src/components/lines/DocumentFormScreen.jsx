@@ -13,7 +13,7 @@ import {hasPendingDefaults} from './useLineDefaults.js';
 
 /**
  * A RecordFormScreen for a document whose lines have the `declaration` (see lineColumns.jsx).
- * `renderHeader({form, record})` renders the fields above them, and `renderTerms` those below.
+ * `renderHeader` renders the fields above them, and `renderTerms` those below, in place of `children`.
  * `PricingProvider` supplies a LinePricingContext.
  */
 export default function DocumentFormScreen({

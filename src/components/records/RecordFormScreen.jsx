@@ -8,6 +8,7 @@ import {showSuccessToast} from '../../utils/toasts.js';
 import Notice from '../base/Notice.jsx';
 import FormScreen from '../form/FormScreen.jsx';
 import useRecordEditor from '../form/useRecordEditor.jsx';
+import RecordActions from './RecordActions.jsx';
 import RecordLoader from './RecordLoader.jsx';
 
 function LockedNotice({record: {number, status}}) {
@@ -63,6 +64,10 @@ function RecordForm({
   const allowLeaving = useUnsavedChangesGuard(form.dirty);
   const isLocked =
     record && editableStatuses && !editableStatuses.includes(record.status);
+  const renderActions = props =>
+    record && (
+      <RecordActions url={url} record={record} name={record.name} {...props} />
+    );
   return (
     <FormScreen
       form={form}
@@ -71,7 +76,7 @@ function RecordForm({
       isFullWidth={isFullWidth}
       isSubmitDisabled={isLocked}
       {...(isLocked && {toolbar: <LockedNotice record={record} />})}>
-      {children({form, record})}
+      {children({form, record, renderActions})}
       {mergeDialog}
     </FormScreen>
   );
@@ -79,7 +84,8 @@ function RecordForm({
 
 /**
  * Creates a record under `url` from `defaultValues`, or edits the record `id`. `children({form,
- * record})` renders the fields. After saving it calls `onSaved(record)`, which by default opens a new
+ * record, renderActions})` renders the fields; `renderActions(props)` renders a stored record's
+ * RecordActions. After saving it calls `onSaved(record)`, which by default opens a new
  * record in `detailScreen` or else goes back. `footer` is pinned beside the Save button.
  * `getInitialValues(record)` can fill in what a stored record lacks.
  * A document with `editableStatuses` cannot be saved in any other status.

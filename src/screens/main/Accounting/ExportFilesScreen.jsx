@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Screen from '../../../components/layout/Screen.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import {formatDate, formatFullTimestamp} from '../../../utils/format.js';
 import AccountingFileList from '../Exchange/AccountingFileList.jsx';
 import {describeExport} from './describeExport.js';
@@ -37,13 +37,10 @@ function ExportFiles({record}) {
   );
 }
 
-export default function ExportFilesScreen({route}) {
-  const {t} = useTranslation('reports');
-  return (
-    <RecordLoader
-      title={t('reports.accountingExports.title')}
-      url={`/accounting-exports/${route.params?.id}`}>
-      {record => <ExportFiles record={record} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {
+    titleKey: 'reports:reports.accountingExports.title',
+    url: '/accounting-exports',
+  },
+  record => <ExportFiles record={record} />,
+);

@@ -8,9 +8,9 @@ import ColumnLines from '../../../components/pages/ColumnLines.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import {buildCustomerLink} from '../../../components/pages/subjects.js';
 import CancelRecordButton from '../../../components/records/CancelRecordButton.jsx';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useSession from '../../../hooks/session/useSession.js';
 import {formatDate, joinDetails} from '../../../utils/format.js';
@@ -124,14 +124,11 @@ function SubscriptionPage({subscription}) {
   );
 }
 
-export default function SubscriptionScreen({route}) {
-  const {t} = useTranslation('billing');
-  return (
-    <RecordLoader
-      keepOffline
-      title={t('sources.subscription')}
-      url={`${COLLECTION_URL}/${route.params?.id}`}>
-      {subscription => <SubscriptionPage subscription={subscription} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {
+    titleKey: 'billing:sources.subscription',
+    url: COLLECTION_URL,
+    keepOffline: true,
+  },
+  subscription => <SubscriptionPage subscription={subscription} />,
+);

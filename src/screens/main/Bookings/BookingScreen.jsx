@@ -22,10 +22,10 @@ import ColumnLines from '../../../components/pages/ColumnLines.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import {buildCustomerLink} from '../../../components/pages/subjects.js';
 import CancelRecordButton from '../../../components/records/CancelRecordButton.jsx';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import PdfButton from '../../../components/records/PdfButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useRouteBuilder from '../../../hooks/session/useRouteBuilder.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -157,15 +157,12 @@ function BookingPage({booking}) {
   );
 }
 
-export default function BookingScreen({route}) {
-  const {t} = useTranslation('bookings');
-  return (
-    <RecordLoader
-      keepOffline
-      isPolled
-      title={t('booking')}
-      url={`${COLLECTION_URL}/${route.params?.id}`}>
-      {booking => <BookingPage booking={booking} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {
+    titleKey: 'bookings:booking',
+    url: COLLECTION_URL,
+    keepOffline: true,
+    isPolled: true,
+  },
+  booking => <BookingPage booking={booking} />,
+);

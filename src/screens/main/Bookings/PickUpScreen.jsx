@@ -1,21 +1,13 @@
-import {useTranslation} from 'react-i18next';
-import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
+import {createReplicaScreen} from '../../../components/scan/createReplicaScreen.jsx';
 import CheckOutScreen from '../Rentals/CheckOutScreen.jsx';
 
-export default function PickUpScreen({navigation, route}) {
-  const {t} = useTranslation('rentals');
-  return (
-    <ReplicaRecordLoader
-      title={t('checkOut.title')}
-      collection="rentalBookings"
-      id={route.params?.id}>
-      {booking => (
-        <CheckOutScreen
-          key={booking.id}
-          navigation={navigation}
-          booking={booking}
-        />
-      )}
-    </ReplicaRecordLoader>
-  );
-}
+export default createReplicaScreen(
+  {titleKey: 'rentals:checkOut.title', collection: 'rentalBookings'},
+  (booking, {navigation}) => (
+    <CheckOutScreen
+      key={booking.id}
+      navigation={navigation}
+      booking={booking}
+    />
+  ),
+);

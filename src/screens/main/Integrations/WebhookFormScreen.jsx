@@ -10,7 +10,6 @@ import Checkbox from '../../../components/base/Checkbox.jsx';
 import CheckboxField from '../../../components/form/CheckboxField.jsx';
 import FieldFrame from '../../../components/form/FieldFrame.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
 import useFormField from '../../../hooks/records/useFormField.js';
 
@@ -50,7 +49,7 @@ export default function WebhookFormScreen({navigation, route}) {
       schema={webhookInputSchema}
       defaultValues={DEFAULT_VALUES}
       detailScreen="Webhook">
-      {({record}) => (
+      {({renderActions}) => (
         <>
           <TextField name="name" label={t('common:fields.name')} />
           <TextField
@@ -66,15 +65,10 @@ export default function WebhookFormScreen({navigation, route}) {
             label={t('common:fields.active')}
             hint={t('webhooks.activeHint')}
           />
-          {record && (
-            <RecordActions
-              url="/webhooks"
-              record={record}
-              name={record.name}
-              deleteMessage={t('webhooks.deleteMessage')}
-              onDeleted={() => navigation.popTo('Webhooks')}
-            />
-          )}
+          {renderActions({
+            deleteMessage: t('webhooks.deleteMessage'),
+            onDeleted: () => navigation.popTo('Webhooks'),
+          })}
         </>
       )}
     </RecordFormScreen>

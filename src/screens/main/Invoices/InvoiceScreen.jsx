@@ -9,8 +9,8 @@ import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import {buildCustomerLink} from '../../../components/pages/subjects.js';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import PdfButton from '../../../components/records/PdfButton.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import TotalRows from '../../../components/records/TotalRows.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useSession from '../../../hooks/session/useSession.js';
@@ -139,14 +139,7 @@ function InvoicePage({invoice}) {
   );
 }
 
-export default function InvoiceScreen({route}) {
-  const {t} = useTranslation('invoices');
-  return (
-    <RecordLoader
-      keepOffline
-      title={t('kinds.invoice')}
-      url={`/invoices/${route.params?.id}`}>
-      {invoice => <InvoicePage invoice={invoice} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {titleKey: 'invoices:kinds.invoice', url: '/invoices', keepOffline: true},
+  invoice => <InvoicePage invoice={invoice} />,
+);

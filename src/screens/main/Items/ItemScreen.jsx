@@ -2,7 +2,7 @@ import {getNaturalSortKey} from '@aisleworks/domain/common/codes.js';
 import {getReorderPoint} from '@aisleworks/domain/features/planning/reorderRules.js';
 import {sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
+import {createReplicaScreen} from '../../../components/scan/createReplicaScreen.jsx';
 import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
 import useLayout from '../../../hooks/session/useLayout.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -43,11 +43,7 @@ function ItemDetail({item, params}) {
   );
 }
 
-export default function ItemScreen({route: {params}}) {
-  const {t} = useTranslation('items');
-  return (
-    <ReplicaRecordLoader title={t('lookup')} collection="items" id={params?.id}>
-      {item => <ItemDetail item={item} params={params} />}
-    </ReplicaRecordLoader>
-  );
-}
+export default createReplicaScreen(
+  {titleKey: 'items:lookup', collection: 'items'},
+  (item, {route: {params}}) => <ItemDetail item={item} params={params} />,
+);

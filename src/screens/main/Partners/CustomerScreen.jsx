@@ -12,8 +12,8 @@ import Card from '../../../components/base/Card.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import Columns from '../../../components/layout/Columns.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import OrderAgainButton from '../../../components/records/OrderAgainButton.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -137,14 +137,7 @@ function CustomerPage({customer}) {
   );
 }
 
-export default function CustomerScreen({route}) {
-  const {t} = useTranslation();
-  return (
-    <RecordLoader
-      keepOffline
-      title={t('fields.customerName')}
-      url={`/customers/${route.params?.id}`}>
-      {customer => <CustomerPage customer={customer} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {titleKey: 'fields.customerName', url: '/customers', keepOffline: true},
+  customer => <CustomerPage customer={customer} />,
+);

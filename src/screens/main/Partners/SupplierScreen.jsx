@@ -6,7 +6,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import DueDateText from '../../../components/base/DueDateText.jsx';
 import {createStatusColumn} from '../../../components/lists/columns.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import useResource from '../../../hooks/records/useResource.js';
 import {formatQty} from '../../../utils/format.js';
 import PartnerPage from './PartnerPage.jsx';
@@ -84,14 +84,7 @@ function SupplierPage({supplier}) {
   );
 }
 
-export default function SupplierScreen({route}) {
-  const {t} = useTranslation();
-  return (
-    <RecordLoader
-      keepOffline
-      title={t('fields.supplierName')}
-      url={`/suppliers/${route.params?.id}`}>
-      {supplier => <SupplierPage supplier={supplier} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {titleKey: 'fields.supplierName', url: '/suppliers', keepOffline: true},
+  supplier => <SupplierPage supplier={supplier} />,
+);

@@ -5,7 +5,6 @@ import ContactFields from '../../../components/form/ContactFields.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import OptionalNumberField from '../../../components/form/OptionalNumberField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
 import PartnerList from './PartnerList.jsx';
 
@@ -42,7 +41,7 @@ export default function createPartnerScreens({
         id={id}
         schema={schema}
         defaultValues={{name: ''}}>
-        {({record}) => (
+        {({renderActions}) => (
           <>
             <FieldRow minWidth={220}>
               <TextField name="name" label={t('common:fields.name')} />
@@ -61,16 +60,11 @@ export default function createPartnerScreens({
               hint={t('pricing:paymentDaysHint')}
             />
             {ExtraFields && <ExtraFields />}
-            {record && (
-              <RecordActions
-                hasUsages
-                url={url}
-                record={record}
-                name={record.name}
-                deleteMessage={t('partners.deleteMessage')}
-                onDeleted={() => navigation.pop(2)}
-              />
-            )}
+            {renderActions({
+              hasUsages: true,
+              deleteMessage: t('partners.deleteMessage'),
+              onDeleted: () => navigation.pop(2),
+            })}
           </>
         )}
       </RecordFormScreen>

@@ -10,7 +10,6 @@ import {
   createQtyColumn,
   UNIT_COLUMN,
 } from '../../../components/lines/lineColumns.jsx';
-import RecordActions from '../../../components/records/RecordActions.jsx';
 
 const PRICE_LINES = {
   listField: 'prices',
@@ -47,21 +46,16 @@ export default function PriceListFormScreen({route}) {
       schema={priceListInputSchema}
       declaration={PRICE_LINES}
       defaultValues={{name: '', prices: []}}
-      renderHeader={({record}) => (
+      renderHeader={({renderActions}) => (
         <>
           <TextField
             name="name"
             label={t('fields.name')}
             hint={t('pricing:priceLists.hint')}
           />
-          {record && (
-            <RecordActions
-              url="/price-lists"
-              record={record}
-              name={record.name}
-              deleteMessage={t('pricing:priceLists.deleteMessage')}
-            />
-          )}
+          {renderActions({
+            deleteMessage: t('pricing:priceLists.deleteMessage'),
+          })}
         </>
       )}
     />

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import ColumnLines from '../../../components/pages/ColumnLines.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
 const COLLECTION_URL = '/price-lists';
@@ -43,13 +43,7 @@ function PriceListPage({priceList}) {
 }
 
 /** The read-only view of a price list, for users who may not edit it. */
-export default function PriceListScreen({route}) {
-  const {t} = useTranslation('pricing');
-  return (
-    <RecordLoader
-      title={t('priceLists.title')}
-      url={`${COLLECTION_URL}/${route.params?.id}`}>
-      {priceList => <PriceListPage priceList={priceList} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {titleKey: 'pricing:priceLists.title', url: COLLECTION_URL},
+  priceList => <PriceListPage priceList={priceList} />,
+);

@@ -4,7 +4,6 @@ import Notice from '../../../components/base/Notice.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import RecordActions from '../../../components/records/RecordActions.jsx';
 import RecordFormScreen from '../../../components/records/RecordFormScreen.jsx';
 
 export default function TaxCodeFormScreen({route}) {
@@ -17,7 +16,7 @@ export default function TaxCodeFormScreen({route}) {
       url="/tax-codes"
       schema={taxCodeInputSchema}
       defaultValues={{name: '', ratePct: null}}>
-      {({record}) => (
+      {({record, renderActions}) => (
         <>
           {record && <Notice message={t('pricing:taxCodes.editNotice')} />}
           <FieldRow>
@@ -29,14 +28,7 @@ export default function TaxCodeFormScreen({route}) {
             label={t('fields.accountingName')}
             hint={t('pricing:taxCodes.accountingHint')}
           />
-          {record && (
-            <RecordActions
-              url="/tax-codes"
-              record={record}
-              name={record.name}
-              deleteMessage={t('pricing:taxCodes.deleteMessage')}
-            />
-          )}
+          {renderActions({deleteMessage: t('pricing:taxCodes.deleteMessage')})}
         </>
       )}
     </RecordFormScreen>

@@ -14,9 +14,9 @@ import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import {buildSupplierLink} from '../../../components/pages/subjects.js';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import TotalRows from '../../../components/records/TotalRows.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
@@ -157,15 +157,12 @@ function PurchaseOrderDetail({order}) {
   );
 }
 
-export default function PurchaseOrderScreen({route}) {
-  const {t} = useTranslation('purchasing');
-  return (
-    <RecordLoader
-      keepOffline
-      isPolled
-      title={t('order')}
-      url={`${COLLECTION_URL}/${route.params?.id}`}>
-      {order => <PurchaseOrderDetail order={order} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {
+    titleKey: 'purchasing:order',
+    url: COLLECTION_URL,
+    keepOffline: true,
+    isPolled: true,
+  },
+  order => <PurchaseOrderDetail order={order} />,
+);

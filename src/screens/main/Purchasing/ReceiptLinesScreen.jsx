@@ -9,7 +9,7 @@ import SearchField from '../../../components/base/SearchField.jsx';
 import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
 import PageLines from '../../../components/pages/PageLines.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import usePagedList from '../../../hooks/records/usePagedList.js';
 import useLayout from '../../../hooks/session/useLayout.js';
 import {usePriceFormatter} from '../../../hooks/session/useMoneyFormatter.js';
@@ -125,13 +125,7 @@ function ReceiptLineList({order}) {
   );
 }
 
-export default function ReceiptLinesScreen({route}) {
-  const {t} = useTranslation('receive');
-  return (
-    <RecordLoader
-      title={t('corrections.title')}
-      url={`/purchase-orders/${route.params?.id}`}>
-      {order => <ReceiptLineList order={order} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {titleKey: 'receive:corrections.title', url: '/purchase-orders'},
+  order => <ReceiptLineList order={order} />,
+);

@@ -2,8 +2,8 @@ import {directReceiveTask} from '@aisleworks/domain/features/purchasing/receiveT
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
+import {createReplicaScreen} from '../../../components/scan/createReplicaScreen.jsx';
 import ItemChoiceDialog from '../../../components/scan/ItemChoiceDialog.jsx';
-import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
 import useScanTask from '../../../hooks/scan/useScanTask.js';
 import ReceiveGoods from './ReceiveGoods.jsx';
 
@@ -48,14 +48,7 @@ function ReceiveDelivery({supplier}) {
 }
 
 /** Receives a delivery that has no order, from the supplier `id`. */
-export default function ReceiveDeliveryScreen({route}) {
-  const {t} = useTranslation('receive');
-  return (
-    <ReplicaRecordLoader
-      title={t('title')}
-      collection="suppliers"
-      id={route.params?.id}>
-      {supplier => <ReceiveDelivery supplier={supplier} />}
-    </ReplicaRecordLoader>
-  );
-}
+export default createReplicaScreen(
+  {titleKey: 'receive:title', collection: 'suppliers'},
+  supplier => <ReceiveDelivery supplier={supplier} />,
+);

@@ -3,7 +3,7 @@ import {
   receiveTask,
 } from '@aisleworks/domain/features/purchasing/receiveTask.js';
 import {useTranslation} from 'react-i18next';
-import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
+import {createReplicaScreen} from '../../../components/scan/createReplicaScreen.jsx';
 import useScanTask from '../../../hooks/scan/useScanTask.js';
 import ReceiveGoods from './ReceiveGoods.jsx';
 
@@ -32,14 +32,7 @@ function ReceiveOrder({order}) {
   );
 }
 
-export default function ReceiveOrderScreen({route}) {
-  const {t} = useTranslation('receive');
-  return (
-    <ReplicaRecordLoader
-      title={t('title')}
-      collection="purchaseOrders"
-      id={route.params?.id}>
-      {order => <ReceiveOrder order={order} />}
-    </ReplicaRecordLoader>
-  );
-}
+export default createReplicaScreen(
+  {titleKey: 'receive:title', collection: 'purchaseOrders'},
+  order => <ReceiveOrder order={order} />,
+);

@@ -19,7 +19,7 @@ import {
   buildItemLink,
 } from '../../../components/pages/subjects.js';
 import WriteButton from '../../../components/records/WriteButton.jsx';
-import ReplicaRecordLoader from '../../../components/scan/ReplicaRecordLoader.jsx';
+import {createReplicaScreen} from '../../../components/scan/createReplicaScreen.jsx';
 import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -161,14 +161,7 @@ function RentalUnit({unit}) {
   );
 }
 
-export default function RentalUnitScreen({route}) {
-  const {t} = useTranslation('rentals');
-  return (
-    <ReplicaRecordLoader
-      title={t('unit.title')}
-      collection="rentalUnits"
-      id={route.params?.id}>
-      {unit => <RentalUnit key={unit.id} unit={unit} />}
-    </ReplicaRecordLoader>
-  );
-}
+export default createReplicaScreen(
+  {titleKey: 'rentals:unit.title', collection: 'rentalUnits'},
+  unit => <RentalUnit key={unit.id} unit={unit} />,
+);

@@ -6,9 +6,9 @@ import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import {buildCustomerLink} from '../../../components/pages/subjects.js';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import TotalRows from '../../../components/records/TotalRows.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import useResource from '../../../hooks/records/useResource.js';
@@ -103,14 +103,11 @@ function OpportunityDetail({opportunity}) {
   );
 }
 
-export default function OpportunityScreen({route}) {
-  const {t} = useTranslation('sales');
-  return (
-    <RecordLoader
-      keepOffline
-      title={t('opportunity.title')}
-      url={`/opportunities/${route.params?.id}`}>
-      {opportunity => <OpportunityDetail opportunity={opportunity} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {
+    titleKey: 'sales:opportunity.title',
+    url: '/opportunities',
+    keepOffline: true,
+  },
+  opportunity => <OpportunityDetail opportunity={opportunity} />,
+);

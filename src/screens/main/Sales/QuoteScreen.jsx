@@ -12,9 +12,9 @@ import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import {buildCustomerLink} from '../../../components/pages/subjects.js';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import TotalRows from '../../../components/records/TotalRows.jsx';
 import useWrite from '../../../hooks/records/useWrite.js';
 import useSession from '../../../hooks/session/useSession.js';
@@ -149,14 +149,7 @@ function QuoteDetail({quote}) {
   );
 }
 
-export default function QuoteScreen({route}) {
-  const {t} = useTranslation('sales');
-  return (
-    <RecordLoader
-      keepOffline
-      title={t('quote.title')}
-      url={`/quotes/${route.params?.id}`}>
-      {quote => <QuoteDetail quote={quote} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {titleKey: 'sales:quote.title', url: '/quotes', keepOffline: true},
+  quote => <QuoteDetail quote={quote} />,
+);

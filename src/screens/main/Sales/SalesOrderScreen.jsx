@@ -10,10 +10,10 @@ import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import {buildCustomerLink} from '../../../components/pages/subjects.js';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import OrderAgainButton from '../../../components/records/OrderAgainButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import TotalRows from '../../../components/records/TotalRows.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import {formatTimestamp} from '../../../utils/format.js';
@@ -165,15 +165,12 @@ function OrderPage({order}) {
   );
 }
 
-export default function SalesOrderScreen({route}) {
-  const {t} = useTranslation('sales');
-  return (
-    <RecordLoader
-      keepOffline
-      isPolled
-      title={t('order.title')}
-      url={`/sales-orders/${route.params?.id}`}>
-      {order => <OrderPage order={order} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {
+    titleKey: 'sales:order.title',
+    url: '/sales-orders',
+    keepOffline: true,
+    isPolled: true,
+  },
+  order => <OrderPage order={order} />,
+);

@@ -10,9 +10,9 @@ import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import CancelRecordButton from '../../../components/records/CancelRecordButton.jsx';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import UndecidedWorkNotice from '../../../components/scan/UndecidedWorkNotice.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -100,15 +100,12 @@ function TransferOrderDetail({order}) {
   );
 }
 
-export default function TransferOrderScreen({route}) {
-  const {t} = useTranslation('transfers');
-  return (
-    <RecordLoader
-      keepOffline
-      isPolled
-      title={t('order')}
-      url={`${COLLECTION_URL}/${route.params?.id}`}>
-      {order => <TransferOrderDetail order={order} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {
+    titleKey: 'transfers:order',
+    url: COLLECTION_URL,
+    keepOffline: true,
+    isPolled: true,
+  },
+  order => <TransferOrderDetail order={order} />,
+);

@@ -24,7 +24,7 @@ import {
 } from '../../../components/lines/lineColumns.jsx';
 import LinesField from '../../../components/lines/LinesField.jsx';
 import {saveOnShortcut} from '../../../components/lines/saveOnShortcut.js';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import useUnsavedChangesGuard from '../../../hooks/records/useUnsavedChangesGuard.js';
 import useZodForm from '../../../hooks/records/useZodForm.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -153,16 +153,9 @@ function RepairForm({claim: loadedClaim}) {
   );
 }
 
-export default function ClaimRepairScreen({route}) {
-  const {t} = useTranslation('warranties');
-  return (
-    <RecordLoader
-      skipsCache
-      title={t('repair.button')}
-      url={`${CLAIMS_URL}/${route.params?.id}`}>
-      {claim => <RepairForm claim={claim} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {titleKey: 'warranties:repair.button', url: CLAIMS_URL, skipsCache: true},
+  claim => <RepairForm claim={claim} />,
+);
 
 const styles = StyleSheet.create({stack: {gap: 12}});

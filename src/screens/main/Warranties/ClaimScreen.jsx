@@ -13,8 +13,8 @@ import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
 import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import {buildCustomerLink} from '../../../components/pages/subjects.js';
+import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import {
   formatDate,
@@ -198,14 +198,7 @@ function ClaimDetail({claim}) {
   );
 }
 
-export default function ClaimScreen({route}) {
-  const {t} = useTranslation('warranties');
-  return (
-    <RecordLoader
-      keepOffline
-      title={t('claim')}
-      url={`${CLAIMS_URL}/${route.params?.id}`}>
-      {claim => <ClaimDetail claim={claim} />}
-    </RecordLoader>
-  );
-}
+export default createRecordScreen(
+  {titleKey: 'warranties:claim', url: CLAIMS_URL, keepOffline: true},
+  claim => <ClaimDetail claim={claim} />,
+);
