@@ -3,11 +3,10 @@ import {dateRangeSchema} from '@aisleworks/domain/features/exchange/accounting.j
 import {getLastTwelveMonths} from '@aisleworks/domain/features/reports/figures.js';
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {findKey, isEqual} from 'es-toolkit';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useWarehouse from '../../hooks/session/useWarehouse.js';
 import {formatDate} from '../../utils/format.js';
-import AppButton from '../base/AppButton.jsx';
+import DialogButton from '../base/DialogButton.jsx';
 import FilterChips from '../base/FilterChips.jsx';
 import DateRangeFields, {getMonthToDate} from './DateRangeFields.jsx';
 import FormDialog from './FormDialog.jsx';
@@ -32,7 +31,6 @@ export default function PeriodButton({period}) {
   const {t} = useTranslation('reports', {keyPrefix: 'period'});
   const navigation = useNavigation();
   const {today} = useWarehouse();
-  const [isOpen, setIsOpen] = useState(false);
   const presets = {
     thisMonth: getMonthToDate(today),
     lastMonth: {
@@ -42,20 +40,17 @@ export default function PeriodButton({period}) {
     lastTwelveMonths: getLastTwelveMonths(today),
   };
   return (
-    <>
-      <AppButton
-        variant="outline"
-        label={t('change')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
+    <DialogButton
+      variant="outline"
+      label={t('change')}
+      renderDialog={onClose => (
         <FormDialog
           title={t('change')}
           submitLabel={t('show')}
           schema={dateRangeSchema}
           initialValues={period}
           onSubmit={values => navigation.setParams(values)}
-          onClose={() => setIsOpen(false)}>
+          onClose={onClose}>
           {form => (
             <>
               <FilterChips
@@ -72,6 +67,6 @@ export default function PeriodButton({period}) {
           )}
         </FormDialog>
       )}
-    </>
+    />
   );
 }

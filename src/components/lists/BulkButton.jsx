@@ -1,10 +1,10 @@
-import {createContext, useContext, useState} from 'react';
+import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import useSession from '../../hooks/session/useSession.js';
 import {formatQty, joinDetails} from '../../utils/format.js';
-import AppButton from '../base/AppButton.jsx';
 import AppText from '../base/AppText.jsx';
+import DialogButton from '../base/DialogButton.jsx';
 import FormDialog from '../form/FormDialog.jsx';
 
 /** The `startRun` of the list's `useBulkRun`, which outlives the selection's buttons. */
@@ -31,7 +31,6 @@ export default function BulkButton({
   const {t} = useTranslation('lists');
   const {isOnline} = useSession();
   const startRun = useContext(BulkRunContext);
-  const [isAsking, setIsAsking] = useState(false);
   const {label} = buttonProps;
 
   async function submitRun(values) {
@@ -47,15 +46,12 @@ export default function BulkButton({
   }
 
   return (
-    <>
-      <AppButton
-        isCompact
-        variant="outline"
-        disabled={!isOnline}
-        onPress={() => setIsAsking(true)}
-        {...buttonProps}
-      />
-      {isAsking && (
+    <DialogButton
+      isCompact
+      variant="outline"
+      disabled={!isOnline}
+      {...buttonProps}
+      renderDialog={onClose => (
         <FormDialog
           title={joinDetails(
             label,
@@ -65,11 +61,11 @@ export default function BulkButton({
           initialValues={initialValues}
           submitLabel={label}
           onSubmit={submitRun}
-          onClose={() => setIsAsking(false)}>
+          onClose={onClose}>
           {message ? <AppText>{message}</AppText> : null}
           {children}
         </FormDialog>
       )}
-    </>
+    />
   );
 }

@@ -1,8 +1,7 @@
 import {getUserName} from '@aisleworks/domain/common/users.js';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/base/AppButton.jsx';
 import ChoiceDialog from '../../../components/base/ChoiceDialog.jsx';
+import DialogButton from '../../../components/base/DialogButton.jsx';
 import PdfButton from '../../../components/records/PdfButton.jsx';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 import useWrite from '../../../hooks/records/useWrite.js';
@@ -14,19 +13,15 @@ function AssignButton({batch}) {
   const {t} = useTranslation('batches');
   const {isOnline} = useSession();
   const {runWrite, isWriting} = useWrite();
-  const [isChoosing, setIsChoosing] = useState(false);
   return (
-    <>
-      <AppButton
-        isCompact
-        variant="outline"
-        icon="account-arrow-right-outline"
-        label={t('assign.button')}
-        disabled={!isOnline}
-        isLoading={isWriting}
-        onPress={() => setIsChoosing(true)}
-      />
-      {isChoosing && (
+    <DialogButton
+      isCompact
+      variant="outline"
+      icon="account-arrow-right-outline"
+      label={t('assign.button')}
+      disabled={!isOnline}
+      isLoading={isWriting}
+      renderDialog={onClose => (
         <ChoiceDialog
           title={t('assign.title', {number: batch.number})}
           url="/users"
@@ -42,10 +37,10 @@ function AssignButton({batch}) {
               data: {assigneeId},
             })
           }
-          onClose={() => setIsChoosing(false)}
+          onClose={onClose}
         />
       )}
-    </>
+    />
   );
 }
 

@@ -1,7 +1,6 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import AppButton from '../../../components/base/AppButton.jsx';
+import DialogButton from '../../../components/base/DialogButton.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import {sendWrite} from '../../../redux/api.js';
 import {sendRequest} from '../../../redux/requests.js';
@@ -12,7 +11,6 @@ export default function LimitsButton() {
   const {t} = useTranslation('batches');
   const dispatch = useDispatch();
   const {user, isOnline} = useSession();
-  const [isOpen, setIsOpen] = useState(false);
 
   async function saveLimits(batchLimits) {
     const url = `/warehouses/${user.warehouseId}`;
@@ -24,24 +22,21 @@ export default function LimitsButton() {
   }
 
   return (
-    <>
-      <AppButton
-        isCompact
-        variant="outline"
-        icon="tune-variant"
-        label={t('common:fields.batchLimits')}
-        disabled={!isOnline}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
+    <DialogButton
+      isCompact
+      variant="outline"
+      icon="tune-variant"
+      label={t('common:fields.batchLimits')}
+      disabled={!isOnline}
+      renderDialog={onClose => (
         <LimitsDialog
           title={t('common:fields.batchLimits')}
           message={t('limitsMessage')}
           submitLabel={t('common:save')}
           onSubmit={saveLimits}
-          onClose={() => setIsOpen(false)}
+          onClose={onClose}
         />
       )}
-    </>
+    />
   );
 }

@@ -1,8 +1,7 @@
 import {sumBy} from 'es-toolkit';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import AppButton from '../../../components/base/AppButton.jsx';
+import DialogButton from '../../../components/base/DialogButton.jsx';
 import CheckboxField from '../../../components/form/CheckboxField.jsx';
 import useSession from '../../../hooks/session/useSession.js';
 import {sendWrite} from '../../../redux/api.js';
@@ -16,7 +15,6 @@ export default function PlanButton({selection, orderCount}) {
   const {t} = useTranslation('batches', {keyPrefix: 'plan'});
   const dispatch = useDispatch();
   const {isOnline} = useSession();
-  const [isOpen, setIsOpen] = useState(false);
 
   async function planOrders(values) {
     const orderIds = (await selection?.loadRecords())?.map(order => order.id);
@@ -44,25 +42,22 @@ export default function PlanButton({selection, orderCount}) {
   }
 
   return (
-    <>
-      <AppButton
-        icon="map-marker-path"
-        label={
-          orderCount
-            ? t('forOrders', {count: orderCount, qty: formatQty(orderCount)})
-            : t('title')
-        }
-        disabled={!isOnline || !(selection || orderCount)}
-        onPress={() => setIsOpen(true)}
-        {...(selection && {isCompact: true, variant: 'outline'})}
-      />
-      {isOpen && (
+    <DialogButton
+      icon="map-marker-path"
+      label={
+        orderCount
+          ? t('forOrders', {count: orderCount, qty: formatQty(orderCount)})
+          : t('title')
+      }
+      disabled={!isOnline || !(selection || orderCount)}
+      {...(selection && {isCompact: true, variant: 'outline'})}
+      renderDialog={onClose => (
         <LimitsDialog
           title={t('title')}
           message={t('message')}
           submitLabel={t('title')}
           onSubmit={planOrders}
-          onClose={() => setIsOpen(false)}>
+          onClose={onClose}>
           <CheckboxField
             name="isDraft"
             label={t('isDraft')}
@@ -70,6 +65,6 @@ export default function PlanButton({selection, orderCount}) {
           />
         </LimitsDialog>
       )}
-    </>
+    />
   );
 }

@@ -1,7 +1,6 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import BadgeApprovalDialog from '../../../components/badges/BadgeApprovalDialog.jsx';
-import AppButton from '../../../components/base/AppButton.jsx';
+import DialogButton from '../../../components/base/DialogButton.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import TransactionLines from '../../../components/records/TransactionLines.jsx';
 import useSession from '../../../hooks/session/useSession.js';
@@ -11,26 +10,20 @@ export default function BadgeApprovalButton({
 }) {
   const {t} = useTranslation('badges');
   const {isOnline} = useSession();
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <AppButton
-        isCompact
-        icon="badge-account-horizontal-outline"
-        label={t('approval.button')}
-        disabled={!isOnline}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <BadgeApprovalDialog
-          transactionId={id}
-          onClose={() => setIsOpen(false)}>
+    <DialogButton
+      isCompact
+      icon="badge-account-horizontal-outline"
+      label={t('approval.button')}
+      disabled={!isOnline}
+      renderDialog={onClose => (
+        <BadgeApprovalDialog transactionId={id} onClose={onClose}>
           <TransactionLines
             lines={lines.map(line => ({qty: line.countedQty, ...line}))}
           />
           <KeyValueRow label={t('common:fields.reason')} value={reason} />
         </BadgeApprovalDialog>
       )}
-    </>
+    />
   );
 }

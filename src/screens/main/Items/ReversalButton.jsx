@@ -1,40 +1,25 @@
 import {findHandler} from '@aisleworks/domain/transactions.js';
-import {memoize} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
-import {v7 as createUuid} from 'uuid';
 import AppButton from '../../../components/base/AppButton.jsx';
 import Badge from '../../../components/base/Badge.jsx';
 import ReasonDialog from '../../../components/form/ReasonDialog.jsx';
 import useResource from '../../../hooks/records/useResource.js';
+import useTransactionWriter from '../../../hooks/records/useTransactionWriter.js';
 import useLayout from '../../../hooks/session/useLayout.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import {sendWrite} from '../../../redux/api.js';
 import {describeTransaction} from '../../../utils/describeStock.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 
 function ReversalDialog({entry, onClose}) {
   const {t} = useTranslation('items');
-  const dispatch = useDispatch();
+  const writeTransaction = useTransactionWriter();
   const {state} = useWarehouse();
   const {data: original} = useResource(`/stock-txns/${entry.txnId}`);
-  // A retry repeats its id. A corrected reason gets another, so it is not taken for a replay.
-  const [getTransactionId] = useState(() => memoize(() => createUuid()));
 
   async function reverseTransaction(reason) {
-    await dispatch(
-      sendWrite({
-        url: '/stock-txns',
-        data: {
-          id: getTransactionId(reason),
-          type: 'reversal',
-          refId: entry.txnId,
-          reason,
-        },
-      }),
-    );
+    await writeTransaction({type: 'reversal', refId: entry.txnId, reason});
     showSuccessToast(t('history.reversed'));
   }
 

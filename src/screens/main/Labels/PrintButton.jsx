@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/base/AppButton.jsx';
+import DialogButton from '../../../components/base/DialogButton.jsx';
 import PrintDialog from './PrintDialog.jsx';
 import usePrinter from './usePrinter.js';
 
@@ -14,7 +14,6 @@ export default function PrintButton({
 }) {
   const {t} = useTranslation('labels');
   const {isSending} = usePrinter();
-  const [isOpen, setIsOpen] = useState(false);
   const [jobId, setJobId] = useState(null);
   const label =
     customLabel ??
@@ -23,23 +22,20 @@ export default function PrintButton({
     return null;
   }
   return (
-    <>
-      <AppButton
-        isCompact
-        variant="outline"
-        icon={isReprint ? 'printer-check' : 'printer-outline'}
-        label={label}
-        isLoading={isSending(jobId)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
+    <DialogButton
+      isCompact
+      variant="outline"
+      icon={isReprint ? 'printer-check' : 'printer-outline'}
+      label={label}
+      isLoading={isSending(jobId)}
+      renderDialog={onClose => (
         <Dialog
           title={label}
           onJobCreated={job => setJobId(job.id)}
-          onClose={() => setIsOpen(false)}
+          onClose={onClose}
           {...dialogProps}
         />
       )}
-    </>
+    />
   );
 }

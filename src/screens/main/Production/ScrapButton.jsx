@@ -1,7 +1,6 @@
 import {scrapLineSchema} from '@aisleworks/domain/features/production/scrap.js';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppButton from '../../../components/base/AppButton.jsx';
+import DialogButton from '../../../components/base/DialogButton.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import ReasonFields from '../../../components/form/ReasonFields.jsx';
@@ -15,7 +14,6 @@ export default function ScrapButton({order}) {
   const {t} = useTranslation('production');
   const {state} = useWarehouse();
   const reportOutput = useOutputReport(order);
-  const [isOpen, setIsOpen] = useState(false);
 
   function buildOption(line) {
     const {name, sku} = getLineItem(state, line);
@@ -30,15 +28,12 @@ export default function ScrapButton({order}) {
   }
 
   return (
-    <>
-      <AppButton
-        isCompact
-        variant="outline"
-        icon="delete-variant"
-        label={t('scrap.title')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
+    <DialogButton
+      isCompact
+      variant="outline"
+      icon="delete-variant"
+      label={t('scrap.title')}
+      renderDialog={onClose => (
         <FormDialog
           title={t('scrap.title')}
           schema={scrapLineSchema}
@@ -47,7 +42,7 @@ export default function ScrapButton({order}) {
           onSubmit={line =>
             reportOutput({scrapLines: [line]}, t('scrap.confirmed'))
           }
-          onClose={() => setIsOpen(false)}>
+          onClose={onClose}>
           {form => (
             <>
               <SelectField
@@ -69,6 +64,6 @@ export default function ScrapButton({order}) {
           )}
         </FormDialog>
       )}
-    </>
+    />
   );
 }

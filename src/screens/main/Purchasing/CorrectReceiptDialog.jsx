@@ -1,26 +1,22 @@
 import {formatPackName} from '@aisleworks/domain/common/packs.js';
 import {receiptCorrectionSchema} from '@aisleworks/domain/features/purchasing/receiptCorrection.js';
-import {memoize, pick} from 'es-toolkit';
+import {pick} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
-import {v7 as createUuid} from 'uuid';
 import AppText from '../../../components/base/AppText.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import FormDialog from '../../../components/form/FormDialog.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
-import {sendWrite} from '../../../redux/api.js';
+import useTransactionWriter from '../../../hooks/records/useTransactionWriter.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 import {describeReceiptCost} from './describeReceiptCost.js';
 
 /** Corrects one `line` of `GET /purchase-orders/:id/receipt-lines`. */
 export default function CorrectReceiptDialog({line, warehouseId, onClose}) {
   const {t} = useTranslation('receive');
-  const dispatch = useDispatch();
-  // A retry repeats its id. Other values get another, so they are not taken for a replay.
-  const [getTransactionId] = useState(() => memoize(() => createUuid()));
+  const writeTransaction = useTransactionWriter();
   // Untouched fields are not sent, so that a colleague's correction of them stays.
   const [changedFields] = useState(() => new Set());
   const cost = describeReceiptCost(line);
@@ -31,19 +27,13 @@ export default function CorrectReceiptDialog({line, warehouseId, onClose}) {
       .filter(field => values[field] !== line[field])
       .forEach(field => changedFields.add(field));
     const changes = pick(values, [...changedFields, 'binId', 'reason']);
-    await dispatch(
-      sendWrite({
-        url: '/stock-txns',
-        data: {
-          id: getTransactionId(JSON.stringify(changes)),
-          type: 'receiptCorrection',
-          warehouseId,
-          refId: line.txnId,
-          entryId: line.id,
-          ...changes,
-        },
-      }),
-    );
+    await writeTransaction({
+      type: 'receiptCorrection',
+      warehouseId,
+      refId: line.txnId,
+      entryId: line.id,
+      ...changes,
+    });
     showSuccessToast(t('corrections.saved'));
   }
 

@@ -1,11 +1,10 @@
 import {foldCase} from '@aisleworks/domain/common/codes.js';
 import {useNavigation} from '@react-navigation/native';
 import {sortBy} from 'es-toolkit';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import AppButton from '../../../components/base/AppButton.jsx';
 import ChoiceDialog from '../../../components/base/ChoiceDialog.jsx';
+import DialogButton from '../../../components/base/DialogButton.jsx';
 import {getDraftKey} from '../../../hooks/scan/useStoredDraft.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -46,18 +45,12 @@ function SupplierChoiceDialog({onClose}) {
 
 export default function ReceiveDeliveryButton() {
   const {t} = useTranslation('receive');
-  const [isChoosing, setIsChoosing] = useState(false);
   return (
-    <>
-      <AppButton
-        isCompact
-        variant="outline"
-        label={t('unordered.title')}
-        onPress={() => setIsChoosing(true)}
-      />
-      {isChoosing && (
-        <SupplierChoiceDialog onClose={() => setIsChoosing(false)} />
-      )}
-    </>
+    <DialogButton
+      isCompact
+      variant="outline"
+      label={t('unordered.title')}
+      renderDialog={onClose => <SupplierChoiceDialog onClose={onClose} />}
+    />
   );
 }
