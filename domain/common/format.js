@@ -22,6 +22,14 @@ export function formatQty(qty) {
   return quantityFormat.format(qty);
 }
 
+export function formatQtyWithUnit(qty, uom) {
+  return `${formatQty(qty)} ${uom}`;
+}
+
+export function formatPercent(percent) {
+  return `${formatQty(percent)}%`;
+}
+
 /** Formats an amount with the currency's fraction digits. One that rounds to zero has no sign. */
 export function formatMoney(amount, currency) {
   return getMoneyFormat(currency)

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import {lowerFirst} from 'es-toolkit';
 import {foldCase} from './codes.js';
 import {prorateDecimal, subtractDecimals} from './decimal.js';
-import {formatQty} from './format.js';
+import {formatQty, formatQtyWithUnit} from './format.js';
 
 /** An English noun, with optional words before it and an optional "of" phrase. Codes such as CS24 do not match. */
 const NOUN_PATTERN = /^([A-Za-z][a-z]{2,}(?: [a-z]+)*?)( of .+)?$/;
@@ -55,7 +55,7 @@ function formatPackCount(packCount, packName) {
 /** Returns "40 cases (960)" or "2 cases + 5 (53)", and without a whole pack "5 EA". */
 export function formatLineQty(qty, {packName, packQty, uom}) {
   if (!packQty || qty < packQty) {
-    return `${formatQty(qty)} ${uom}`;
+    return formatQtyWithUnit(qty, uom);
   }
   const {packCount, looseQty} = splitIntoPacks(qty, packQty);
   const remainder = looseQty > 0 ? ` + ${formatQty(looseQty)}` : '';

@@ -3,7 +3,13 @@ import {sumByUnit} from '@aisleworks/domain/common/units.js';
 import {getSystemBin} from '@aisleworks/domain/ledger/bins.js';
 import {compact, uniq, uniqBy} from 'es-toolkit';
 import i18n from '../locales/i18n.js';
-import {formatDate, formatQty, joinDetails} from './format.js';
+import {
+  formatDate,
+  formatQty,
+  formatQtyChange,
+  formatQtyWithUnit,
+  joinDetails,
+} from './format.js';
 
 /** Returns, for example, "Lot L2291 · expires 30 Mar 2028", or '' for untracked stock. */
 export function describeLot(item, {lotOrSerial, expiryDate}) {
@@ -39,7 +45,7 @@ function describeTotals(lines, state, getQty, formatPieces) {
   return (
     totals
       .map(({qty, uom}) =>
-        uom ? `${formatQty(qty)} ${uom}` : formatPieces(qty),
+        uom ? formatQtyWithUnit(qty, uom) : formatPieces(qty),
       )
       .join(' + ') || formatPieces(0)
   );
@@ -125,4 +131,15 @@ export function describeTransaction(state, transaction) {
           )
         : [fromCode, toCode].filter(Boolean).join(' → '),
   };
+}
+
+export function describeEntryBins({fromBinCode, toBinCode}) {
+  return compact([fromBinCode, toBinCode]).join(' → ');
+}
+
+/** Describes a ledger entry's change of the quantity on hand, or the quantity that it moved. */
+export function describeEntryQty({qty, qtyChange}) {
+  return qtyChange === 0 && qty > 0
+    ? i18n.t('items:history.movedQty', {qty: formatQty(qty)})
+    : formatQtyChange(qtyChange);
 }

@@ -5,7 +5,9 @@ import customParseFormat from 'dayjs/plugin/customParseFormat.js';
 export {
   formatDate,
   formatMoney,
+  formatPercent,
   formatQty,
+  formatQtyWithUnit,
   formatUnitPrice,
   joinDetails,
 } from '@aisleworks/domain/common/format.js';
@@ -30,10 +32,6 @@ export function formatDateRange(firstDate, lastDate) {
   return [...new Set([firstDate, lastDate])]
     .map(date => dayjs(date).format(DATE_FORMAT))
     .join(' – ');
-}
-
-export function formatPercent(percent) {
-  return `${formatQty(percent)}%`;
 }
 
 export function formatQtyChange(qty) {

@@ -11,7 +11,7 @@ import {
   sumDecimals,
   sumLineValues,
 } from '../../common/decimal.js';
-import {formatQty} from '../../common/format.js';
+import {formatPercent} from '../../common/format.js';
 import {MAX_DECIMAL_SUM} from '../../common/limits.js';
 import {addPackCount} from '../../common/packs.js';
 import {listTaxes, sumTaxBases} from '../pricing/taxes.js';
@@ -171,7 +171,7 @@ export function listTotalRows(totals, scale = MONEY_SCALE) {
 
 /** Returns "State tax 6.5%". A name that has the rate does not get it twice. */
 export function formatTaxRate({name, ratePct}) {
-  const rate = `${formatQty(ratePct)}%`;
+  const rate = formatPercent(ratePct);
   return name.split(/[\s()]/).includes(rate) ? name : `${name} ${rate}`;
 }
 

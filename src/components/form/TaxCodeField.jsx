@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import useHasRecords from '../../hooks/records/useHasRecords.js';
-import {formatQty} from '../../utils/format.js';
+import {formatPercent} from '../../utils/format.js';
 import SelectField from './SelectField.jsx';
 
 /** Chooses the form's tax code, followed by `children`. A company without tax codes sees neither. */
@@ -17,7 +17,7 @@ export default function TaxCodeField({hint, children}) {
           hint={hint}
           buildOption={({name, ratePct}) => ({
             label: name,
-            description: `${formatQty(ratePct)}%`,
+            description: formatPercent(ratePct),
           })}
         />
         {children}

@@ -2,7 +2,8 @@ import {useTranslation} from 'react-i18next';
 import Card from '../base/Card.jsx';
 import {useColumns} from '../lists/columns.jsx';
 import RecordSummary from '../lists/RecordSummary.jsx';
-import {getItemRoute, LINE_ITEM_COLUMNS} from './itemColumns.js';
+import {LINE_ITEM_COLUMNS} from './itemColumns.js';
+import {getItemRoute} from './itemRoutes.js';
 import PageLines from './PageLines.jsx';
 
 /** PageLines for item `lines` whose cards on a phone show the same `columns` as the table. */

@@ -3,7 +3,3 @@ export const LINE_ITEM_COLUMNS = [
   {name: 'sku', type: 'code'},
   {name: 'itemName', width: 220},
 ];
-
-export function getItemRoute({itemId}) {
-  return ['Item', {id: itemId}];
-}

@@ -6,7 +6,7 @@ import AppDialog from '../../../components/base/AppDialog.jsx';
 import AppText from '../../../components/base/AppText.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import ProgressBar from '../../../components/base/ProgressBar.jsx';
-import useResource from '../../../hooks/records/useResource.js';
+import useListTotals from '../../../hooks/records/useListTotals.js';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useServices from '../../../hooks/session/useServices.js';
 import useSession from '../../../hooks/session/useSession.js';
@@ -103,14 +103,12 @@ export default function BillingRunButton({through}) {
   const {t} = useTranslation('billing');
   const {isOnline} = useSession();
   const [run, setRun] = useState(null);
-  const totals = useResource('/billing-runs/due', {
-    params: {through, totals: true, limit: 1},
-  }).data?.totals;
+  const totals = useListTotals('/billing-runs/due', {through});
   return (
     <>
       <AppButton
         label={t('run.action')}
-        disabled={!isOnline || !totals?.invoiceCount}
+        disabled={!isOnline || !totals.invoiceCount}
         onPress={() => setRun({through, ...totals})}
       />
       {run && <BillingRunDialog run={run} onClose={() => setRun(null)} />}

@@ -6,6 +6,7 @@ import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import {createPeriodColumn} from '../../../components/lists/columns.jsx';
 import ColumnLines from '../../../components/pages/ColumnLines.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
+import RelatedTable from '../../../components/pages/RelatedTable.jsx';
 import {buildCustomerLink} from '../../../components/pages/subjects.js';
 import CancelRecordButton from '../../../components/records/CancelRecordButton.jsx';
 import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
@@ -14,7 +15,6 @@ import RecordActions from '../../../components/records/RecordActions.jsx';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useSession from '../../../hooks/session/useSession.js';
 import {formatDate, joinDetails} from '../../../utils/format.js';
-import RelatedTable from '../Partners/RelatedTable.jsx';
 
 const COLLECTION_URL = '/subscriptions';
 

@@ -1,6 +1,7 @@
 import {COUNT_CLASSES} from '@aisleworks/domain/features/counts/itemClasses.js';
 import {useTranslation} from 'react-i18next';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import {getItemRoute} from '../../../components/pages/itemRoutes.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
@@ -34,7 +35,7 @@ export default function ItemClassListScreen() {
       ]}
       describeCount={({count}) => t('common:stock.items', {count})}
       getKey={row => row.itemId}
-      getRoute={({itemId}) => ['Item', {id: itemId}]}
+      getRoute={getItemRoute}
       empty={{
         icon: 'sort-alphabetical-variant',
         title: t('classes.empty'),

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import RelatedTable from '../Partners/RelatedTable.jsx';
+import RelatedTable from '../../../components/pages/RelatedTable.jsx';
 import useInvoiceColumns from './useInvoiceColumns.jsx';
 
 const COLUMN_NAMES = ['number', 'kind', 'invoiceDate', 'dueDate', 'grandTotal'];

@@ -6,7 +6,7 @@ import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import RestrictionBadge from '../../../components/base/RestrictionBadge.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot, describePallet} from '../../../utils/describeStock.js';
-import {formatQty, joinDetails} from '../../../utils/format.js';
+import {formatQtyWithUnit, joinDetails} from '../../../utils/format.js';
 
 /** One balance, with its lot's expiry date and any restriction on using it. */
 export default function BalanceCard({balance, title, detail, onPress}) {
@@ -22,7 +22,7 @@ export default function BalanceCard({balance, title, detail, onPress}) {
         describeLot(item, lot ?? balance),
         describePallet(balance.palletCode),
       )}
-      trailing={`${formatQty(balance.qty)} ${item.uom}`}
+      trailing={formatQtyWithUnit(balance.qty, item.uom)}
       onPress={onPress}>
       <RestrictionBadge code={getStockRestriction(state, balance, today)} />
       <KeyValueRow label={t('holdReason')} value={lot?.holdReason} />

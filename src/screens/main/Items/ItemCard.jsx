@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
-import {formatQty, joinDetails} from '../../../utils/format.js';
+import {formatQtyWithUnit, joinDetails} from '../../../utils/format.js';
 
 export default function ItemCard({item, onHand}) {
   const {t} = useTranslation('items');
@@ -14,7 +14,7 @@ export default function ItemCard({item, onHand}) {
         item.tracking !== 'none' && t(`common:tracking.${item.tracking}`),
         item.deleted && t('common:status.deleted'),
       )}
-      trailing={`${formatQty(onHand)} ${item.uom}`}
+      trailing={formatQtyWithUnit(onHand, item.uom)}
       onPress={() => navigation.navigate('Item', {id: item.id})}
     />
   );

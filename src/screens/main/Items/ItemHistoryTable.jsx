@@ -3,11 +3,8 @@ import AppText from '../../../components/base/AppText.jsx';
 import QueryTable from '../../../components/pages/QueryTable.jsx';
 import RecordLink from '../../../components/pages/RecordLink.jsx';
 import usePagedList from '../../../hooks/records/usePagedList.js';
-import {
-  formatQty,
-  formatQtyChange,
-  joinDetails,
-} from '../../../utils/format.js';
+import {describeEntryQty} from '../../../utils/describeStock.js';
+import {joinDetails} from '../../../utils/format.js';
 import {getOrderScreen} from './getOrderScreen.js';
 import {describeEntryDetails} from './LedgerEntryCard.jsx';
 import ReversalButton from './ReversalButton.jsx';
@@ -64,10 +61,7 @@ export default function ItemHistoryTable({item, lotOrSerial}) {
           label: t('history.change'),
           type: 'number',
           width: 105,
-          render: ({qty, qtyChange}) =>
-            qtyChange === 0 && qty > 0
-              ? t('history.movedQty', {qty: formatQty(qty)})
-              : formatQtyChange(qtyChange),
+          render: describeEntryQty,
         },
         {
           name: 'balanceAfter',

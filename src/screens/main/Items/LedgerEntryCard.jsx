@@ -6,7 +6,11 @@ import Card from '../../../components/base/Card.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
 import useRouteBuilder from '../../../hooks/session/useRouteBuilder.js';
-import {describeLot, describePallet} from '../../../utils/describeStock.js';
+import {
+  describeEntryBins,
+  describeLot,
+  describePallet,
+} from '../../../utils/describeStock.js';
 import {
   formatQtyChange,
   formatTimestamp,
@@ -18,7 +22,7 @@ import ReversalButton from './ReversalButton.jsx';
 /** Returns the bins, lot and reason of a ledger `entry` of `item`. */
 export function describeEntryDetails(t, item, entry) {
   return joinDetails(
-    [entry.fromBinCode, entry.toBinCode].filter(Boolean).join(' → '),
+    describeEntryBins(entry),
     describeLot(item, entry),
     describePallet(listPalletCodes([entry]).join(' → ')),
     entry.qty === 0 && t('items:history.costOnly'),

@@ -11,6 +11,7 @@ import AppButton from '../../../components/base/AppButton.jsx';
 import AppText from '../../../components/base/AppText.jsx';
 import ButtonRow from '../../../components/base/ButtonRow.jsx';
 import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
+import {getStockRoute} from '../../../components/pages/itemRoutes.js';
 import PageLines from '../../../components/pages/PageLines.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import GrowingList from '../../../components/scan/GrowingList.jsx';
@@ -24,7 +25,7 @@ import {listBalanceColumns} from './balanceColumns.jsx';
 const getBalanceRoute = ({itemId, lotOrSerial, palletCode}) =>
   palletCode
     ? ['Pallet', {code: palletCode}]
-    : ['Item', {id: itemId, ...(lotOrSerial && {lotOrSerial})}];
+    : getStockRoute({itemId, lotOrSerial});
 
 /**
  * The stock in `bin`, or on `palletCode` in it. An empty pallet has no bin. Each scan replaces `params`.

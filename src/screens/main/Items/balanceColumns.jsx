@@ -1,7 +1,7 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import RestrictionBadge from '../../../components/base/RestrictionBadge.jsx';
-import {formatDate, formatQty} from '../../../utils/format.js';
+import {formatDate, formatQtyWithUnit} from '../../../utils/format.js';
 
 /** Returns the pallet, lot, expiry and restriction columns that `balances` have values for, and the quantity column. */
 export function listBalanceColumns({state, today}, balances) {
@@ -32,7 +32,7 @@ export function listBalanceColumns({state, today}, balances) {
       type: 'number',
       width: 110,
       render: ({qty, itemId}) =>
-        `${formatQty(qty)} ${state.get('items', itemId).uom}`,
+        formatQtyWithUnit(qty, state.get('items', itemId).uom),
     },
   ];
 }

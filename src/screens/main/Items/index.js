@@ -1,3 +1,4 @@
+import {getStockRoute} from '../../../components/pages/itemRoutes.js';
 import BinScreen from './BinScreen.jsx';
 import EditItemsButton from './EditItemsButton.jsx';
 import ItemFormScreen from './ItemFormScreen.jsx';
@@ -9,12 +10,7 @@ function getScanRoute({kind, item, bin, lotOrSerial}) {
   if (kind === 'bin') {
     return ['Bin', {id: bin.id}];
   }
-  return (
-    kind === 'item' && [
-      'Item',
-      {id: item.id, ...(lotOrSerial && {lotOrSerial})},
-    ]
-  );
+  return kind === 'item' && getStockRoute({itemId: item.id, lotOrSerial});
 }
 
 export default {

@@ -1,7 +1,7 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {uniqBy} from 'es-toolkit';
-import {formatQty} from '../../../utils/format.js';
+import {formatQtyWithUnit} from '../../../utils/format.js';
 
 const permission = 'lookup';
 
@@ -33,7 +33,10 @@ export default [
     describeRecord: (item, {state}) => ({
       title: item.name,
       detail: item.sku,
-      figure: `${formatQty(sumDecimals(state.find('balances', 'itemId', item.id)))} ${item.uom}`,
+      figure: formatQtyWithUnit(
+        sumDecimals(state.find('balances', 'itemId', item.id)),
+        item.uom,
+      ),
     }),
     getRoute: ({id}) => ['Item', {id}],
   },

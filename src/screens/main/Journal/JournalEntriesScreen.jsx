@@ -4,8 +4,9 @@ import PeriodButton, {
 } from '../../../components/form/PeriodButton.jsx';
 import {createChoiceFilter} from '../../../components/lists/commonFilters.js';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
-import getStockRoute from '../Stock/getStockRoute.js';
-import {createCategoryColumn, listAccountColumns} from './journalReport.js';
+import {getStockRoute} from '../../../components/pages/itemRoutes.js';
+import {createCategoryColumn} from '../Stock/createCategoryColumn.js';
+import {listAccountColumns} from './journalReport.js';
 
 export default function JournalEntriesScreen() {
   const {t} = useTranslation('journal', {keyPrefix: 'entries'});

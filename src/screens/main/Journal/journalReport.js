@@ -3,15 +3,7 @@ import {getMonthToDate} from '../../../components/form/DateRangeFields.jsx';
 import {getValueLabels} from '../../../components/lists/columns.jsx';
 import i18n from '../../../locales/i18n.js';
 import {formatMoney} from '../../../utils/format.js';
-
-export function createCategoryColumn() {
-  return {
-    name: 'category',
-    label: i18n.t('items:movements.category'),
-    width: 140,
-    valueLabels: getValueLabels('items:movements.categories'),
-  };
-}
+import {createCategoryColumn} from '../Stock/createCategoryColumn.js';
 
 export function listAccountColumns() {
   return [

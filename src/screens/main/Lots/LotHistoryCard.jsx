@@ -2,6 +2,7 @@ import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import i18n from '../../../locales/i18n.js';
+import {describeEntryBins} from '../../../utils/describeStock.js';
 import {
   formatDate,
   formatQty,
@@ -39,7 +40,7 @@ export function listEventDetails(entry) {
 
 /** One movement or event in the history of a lot or serial. `showsQty` suits lots. */
 export default function LotHistoryCard({entry, showsQty, actions}) {
-  const {txnId, fromBinCode, toBinCode} = entry;
+  const {txnId} = entry;
   const qtyText = showsQty && txnId ? formatQty(entry.qty) : null;
   return (
     <Card
@@ -47,7 +48,7 @@ export default function LotHistoryCard({entry, showsQty, actions}) {
       subtitle={joinDetails(
         formatTimestamp(entry.createdAt),
         entry.userName,
-        [fromBinCode, toBinCode].filter(Boolean).join(' → '),
+        describeEntryBins(entry),
       )}
       trailing={entry.needsRepair ? <StatusBadge status="repair" /> : qtyText}
       actions={actions}>

@@ -15,7 +15,7 @@ import useScanHandler, {
   rejectResolution,
 } from '../../../hooks/scan/useScanHandler.js';
 import useLayout from '../../../hooks/session/useLayout.js';
-import {formatQty} from '../../../utils/format.js';
+import {formatQtyWithUnit} from '../../../utils/format.js';
 import HoldButton from './HoldButton.jsx';
 import {createLotStatusColumn} from './LotBadge.jsx';
 import LotCard from './LotCard.jsx';
@@ -110,7 +110,7 @@ export default function LotListScreen({navigation, route: {params}}) {
           onPress={() => openTrace(lot)}>
           <KeyValueRow
             label={t('inWarehouse')}
-            value={`${formatQty(lot.qtyOnHand)} ${lot.uom}`}
+            value={formatQtyWithUnit(lot.qtyOnHand, lot.uom)}
           />
         </LotCard>
       )}

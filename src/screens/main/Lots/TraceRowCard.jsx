@@ -9,14 +9,14 @@ import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {
   formatDate,
-  formatQty,
+  formatQtyWithUnit,
   formatTimestamp,
   joinDetails,
 } from '../../../utils/format.js';
 import TracedLotCard from './TracedLotCard.jsx';
 
 function formatRowQty(row, field = 'qty') {
-  return `${formatQty(row[field])} ${row.uom}`;
+  return formatQtyWithUnit(row[field], row.uom);
 }
 
 function describeOrderRow(row) {

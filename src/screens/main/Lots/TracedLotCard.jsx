@@ -2,7 +2,11 @@ import {RECONCILIATION_SIGNS} from '@aisleworks/domain/features/lots/reconciliat
 import {useTranslation} from 'react-i18next';
 import Badge from '../../../components/base/Badge.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
-import {formatQty, formatQtyChange} from '../../../utils/format.js';
+import {
+  formatQty,
+  formatQtyChange,
+  formatQtyWithUnit,
+} from '../../../utils/format.js';
 import LotCard from './LotCard.jsx';
 
 /** A lot of a trace with its reconciliation: what came in, what went out and what is left. */
@@ -20,7 +24,7 @@ export default function TracedLotCard({lot, ...cardProps}) {
       <KeyValueRow
         isEmphasized
         label={t('totals.qtyOnHand')}
-        value={`${formatQty(lot.qtyOnHand)} ${lot.uom}`}
+        value={formatQtyWithUnit(lot.qtyOnHand, lot.uom)}
       />
       {lot.qtyUnaccounted === 0 ? (
         <Badge tone="success" icon="check" label={t('trace.reconciled')} />

@@ -6,6 +6,7 @@ import PeriodButton, {
 } from '../../../components/form/PeriodButton.jsx';
 import {createUnitColumn} from '../../../components/lists/columns.jsx';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import {getItemRoute} from '../../../components/pages/itemRoutes.js';
 import useDownload from '../../../hooks/records/useDownload.js';
 import useResource from '../../../hooks/records/useResource.js';
 import useLayout from '../../../hooks/session/useLayout.js';
@@ -82,7 +83,7 @@ export default function ValuationScreen({navigation, route}) {
       columns={listColumns(t, isNarrowed)}
       filters={filters}
       getKey={row => row.itemId}
-      getRoute={({itemId}) => ['Item', {id: itemId}]}
+      getRoute={getItemRoute}
       header={
         !isWide &&
         !route.params?.search &&

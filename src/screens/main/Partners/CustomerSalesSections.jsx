@@ -11,7 +11,7 @@ import {
   createStatusColumn,
 } from '../../../components/lists/columns.jsx';
 import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
-import RelatedTable from './RelatedTable.jsx';
+import RelatedTable from '../../../components/pages/RelatedTable.jsx';
 
 /** A customer's orders, invoices, quotes, opportunities and returns. */
 export default function CustomerSalesSections({customerId}) {

@@ -12,8 +12,10 @@ import Card from '../../../components/base/Card.jsx';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import Columns from '../../../components/layout/Columns.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
+import RelatedTable from '../../../components/pages/RelatedTable.jsx';
 import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
 import OrderAgainButton from '../../../components/records/OrderAgainButton.jsx';
+import useListTotals from '../../../hooks/records/useListTotals.js';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -21,8 +23,6 @@ import {joinDetails} from '../../../utils/format.js';
 import {colors} from '../../../utils/theme.js';
 import CustomerSalesSections from './CustomerSalesSections.jsx';
 import PartnerPage from './PartnerPage.jsx';
-import RelatedTable from './RelatedTable.jsx';
-import useListTotals from './useListTotals.js';
 
 /** A card of `entries`, each `[heading, text]`. Unlike table cells, they wrap and can be copied. */
 function EntryCard({title, entries, emptyMessage}) {

@@ -6,12 +6,12 @@ import {
 import {useTranslation} from 'react-i18next';
 import DueDateText from '../../../components/base/DueDateText.jsx';
 import {createStatusColumn} from '../../../components/lists/columns.jsx';
+import RelatedTable from '../../../components/pages/RelatedTable.jsx';
 import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
+import useListTotals from '../../../hooks/records/useListTotals.js';
 import useResource from '../../../hooks/records/useResource.js';
-import {formatQty} from '../../../utils/format.js';
+import {formatPercent} from '../../../utils/format.js';
 import PartnerPage from './PartnerPage.jsx';
-import RelatedTable from './RelatedTable.jsx';
-import useListTotals from './useListTotals.js';
 
 function SupplierPage({supplier}) {
   const {t} = useTranslation('partners');
@@ -29,7 +29,7 @@ function SupplierPage({supplier}) {
       url="/suppliers"
       formScreen="SupplierForm"
       figures={[
-        [t('supplier.onTime'), isRated ? `${formatQty(rate.onTimePct)}%` : '–'],
+        [t('supplier.onTime'), isRated ? formatPercent(rate.onTimePct) : '–'],
         [
           t('supplier.onTimeLines'),
           isRated ? t('supplier.lineShare', {...rate}) : '–',

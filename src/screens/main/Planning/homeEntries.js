@@ -1,3 +1,5 @@
+import {getItemRoute} from '../../../components/pages/itemRoutes.js';
+
 export default {
   homePanels: [
     {
@@ -11,7 +13,7 @@ export default {
         {name: 'onHand', label: t('items:onHand'), type: 'number'},
         {name: 'shortfall', label: t('home:columns.short'), type: 'number'},
       ],
-      getRoute: ({itemId}) => ['Item', {id: itemId}],
+      getRoute: getItemRoute,
       listRoute: ['Planning'],
       permission: 'purchase',
     },

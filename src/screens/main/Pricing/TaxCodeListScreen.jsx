@@ -1,4 +1,4 @@
-import {formatQty} from '../../../utils/format.js';
+import {formatPercent} from '../../../utils/format.js';
 import MasterListScreen from '../Manage/MasterListScreen.jsx';
 
 export default function TaxCodeListScreen() {
@@ -15,7 +15,7 @@ export default function TaxCodeListScreen() {
       getCardProps={({name, accountingName, ratePct}) => ({
         title: name,
         subtitle: accountingName,
-        trailing: `${formatQty(ratePct)}%`,
+        trailing: formatPercent(ratePct),
       })}
     />
   );

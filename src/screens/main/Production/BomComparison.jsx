@@ -5,10 +5,8 @@ import Badge from '../../../components/base/Badge.jsx';
 import Card from '../../../components/base/Card.jsx';
 import FilterChips from '../../../components/base/FilterChips.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
-import {
-  getItemRoute,
-  LINE_ITEM_COLUMNS,
-} from '../../../components/pages/itemColumns.js';
+import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
+import {getItemRoute} from '../../../components/pages/itemRoutes.js';
 import PageLines from '../../../components/pages/PageLines.jsx';
 import {joinDetails} from '../../../utils/format.js';
 

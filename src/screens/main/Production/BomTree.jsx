@@ -14,7 +14,11 @@ import RecordLink from '../../../components/pages/RecordLink.jsx';
 import useResource from '../../../hooks/records/useResource.js';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
-import {formatQty, joinDetails} from '../../../utils/format.js';
+import {
+  formatQty,
+  formatQtyWithUnit,
+  joinDetails,
+} from '../../../utils/format.js';
 import {colors, metrics} from '../../../utils/theme.js';
 
 const INDENT_WIDTH = 14;
@@ -77,7 +81,7 @@ function TreeRow({row, ...expansion}) {
           </AppText>
         </View>
         <View style={styles.figures}>
-          <AppText variant="strong">{`${formatQty(row.qty)} ${uom}`}</AppText>
+          <AppText variant="strong">{formatQtyWithUnit(row.qty, uom)}</AppText>
           {row.totalCost !== undefined && (
             <AppText variant="caption">{formatAmount(row.totalCost)}</AppText>
           )}
@@ -136,7 +140,7 @@ export default function BomTree({bom}) {
           name: 'qty',
           type: 'number',
           width: 110,
-          render: row => `${formatQty(row.qty)} ${row.node.uom}`,
+          render: row => formatQtyWithUnit(row.qty, row.node.uom),
         },
         {
           name: 'totalCost',

@@ -1,14 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {uniq} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import {
-  getItemRoute,
-  LINE_ITEM_COLUMNS,
-} from '../../../components/pages/itemColumns.js';
+import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
+import {getItemRoute} from '../../../components/pages/itemRoutes.js';
 import PageLines from '../../../components/pages/PageLines.jsx';
 import useStableCallback from '../../../hooks/session/useStableCallback.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import {formatQty} from '../../../utils/format.js';
+import {formatQtyWithUnit} from '../../../utils/format.js';
 import ComponentCard, {ComponentBadge} from './ComponentCard.jsx';
 import {getLineItem} from './getLineItem.js';
 
@@ -43,7 +41,7 @@ export default function ComponentLines({rows, isClosed}) {
           name: 'qtyRequired',
           type: 'number',
           width: 100,
-          render: row => `${formatQty(row.qtyRequired)} ${row.uom}`,
+          render: row => formatQtyWithUnit(row.qtyRequired, row.uom),
         },
         {name: 'qtyIssued', type: 'number'},
         {

@@ -6,7 +6,7 @@ import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
-import {formatQty, joinDetails} from '../../../utils/format.js';
+import {formatQtyWithUnit, joinDetails} from '../../../utils/format.js';
 
 /** What the output and scrap of `report` take from which bin. */
 export default function ConsumedLines({order, report}) {
@@ -19,7 +19,7 @@ export default function ConsumedLines({order, report}) {
     return (
       <KeyValueRow
         label={joinDetails(name, state.get('bins', fromBinId).code)}
-        value={`${formatQty(qty)} ${uom}`}
+        value={formatQtyWithUnit(qty, uom)}
       />
     );
   }

@@ -15,7 +15,7 @@ import {
   describePallet,
   describeUnitCount,
 } from '../../../utils/describeStock.js';
-import {formatQty, joinDetails} from '../../../utils/format.js';
+import {formatQtyWithUnit, joinDetails} from '../../../utils/format.js';
 
 /** One row of `listPutAwayRows`. A scanned one shows its bin in large type, and its scanned lines. */
 function PutAwayCard({move, onPress}) {
@@ -27,7 +27,7 @@ function PutAwayCard({move, onPress}) {
   const qtyValue = [
     t('scan:quantity'),
     item
-      ? `${formatQty(move.qty)} ${item.uom}`
+      ? formatQtyWithUnit(move.qty, item.uom)
       : describeUnitCount(balances, state),
   ];
   return (

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
 import PageLines from '../../../components/pages/PageLines.jsx';
 import usePagedList from '../../../hooks/records/usePagedList.js';
+import {describeEntryBins} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
 import LotHistoryCard, {
   describeEvent,
@@ -19,7 +20,7 @@ export default function UnitHistory({unit}) {
   const renderDetails = entry => (
     <AppText variant="caption" numberOfLines={2}>
       {joinDetails(
-        [entry.fromBinCode, entry.toBinCode].filter(Boolean).join(' → '),
+        describeEntryBins(entry),
         ...listEventDetails(entry).map(
           ({label, value}) => `${label}: ${value}`,
         ),

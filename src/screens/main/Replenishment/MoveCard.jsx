@@ -6,7 +6,7 @@ import Card from '../../../components/base/Card.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
 import DraftLineList from '../../../components/scan/DraftLineList.jsx';
 import {describeLot} from '../../../utils/describeStock.js';
-import {formatQty, joinDetails} from '../../../utils/format.js';
+import {formatQtyWithUnit, joinDetails} from '../../../utils/format.js';
 
 /** One move. The current one also names the bin to go to, and lists the scanned `lines`. */
 export default function MoveCard({move, state, isCurrent, lines, onPress}) {
@@ -53,7 +53,7 @@ export default function MoveCard({move, state, isCurrent, lines, onPress}) {
       <QuantityStrip
         values={[
           [t('from'), fromCode],
-          [t('qty'), `${formatQty(move.qty)} ${item.uom}`],
+          [t('qty'), formatQtyWithUnit(move.qty, item.uom)],
           [t('to'), toCode],
         ]}
       />

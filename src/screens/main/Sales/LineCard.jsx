@@ -5,7 +5,7 @@ import {
 } from '@aisleworks/domain/features/sales/totals.js';
 import {useNavigation} from '@react-navigation/native';
 import Card from '../../../components/base/Card.jsx';
-import {getItemRoute} from '../../../components/pages/itemColumns.js';
+import {getItemRoute} from '../../../components/pages/itemRoutes.js';
 import useMoneyFormatter, {
   usePriceFormatter,
 } from '../../../hooks/session/useMoneyFormatter.js';

@@ -4,10 +4,8 @@ import {isStockLine} from '@aisleworks/domain/features/sales/services.js';
 import {keyBy, sortBy, uniqBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {getValueLabels} from '../../../components/lists/columns.jsx';
-import {
-  getItemRoute,
-  LINE_ITEM_COLUMNS,
-} from '../../../components/pages/itemColumns.js';
+import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
+import {getItemRoute} from '../../../components/pages/itemRoutes.js';
 import QueryTable from '../../../components/pages/QueryTable.jsx';
 import useResource from '../../../hooks/records/useResource.js';
 import useLayout from '../../../hooks/session/useLayout.js';

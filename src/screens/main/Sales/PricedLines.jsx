@@ -4,10 +4,8 @@ import {
   getLinePricing,
 } from '@aisleworks/domain/features/sales/totals.js';
 import {useTranslation} from 'react-i18next';
-import {
-  getItemRoute,
-  LINE_ITEM_COLUMNS,
-} from '../../../components/pages/itemColumns.js';
+import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
+import {getItemRoute} from '../../../components/pages/itemRoutes.js';
 import PageLines from '../../../components/pages/PageLines.jsx';
 import useMoneyFormatter, {
   usePriceFormatter,

@@ -11,13 +11,18 @@ import useScanListener from '../../../hooks/scan/useScanListener.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {selectScannerSettings} from '../../../redux/scannerSettings.js';
 import {describePallet} from '../../../utils/describeStock.js';
-import {formatDate, formatQty, joinDetails} from '../../../utils/format.js';
+import {
+  formatDate,
+  formatQty,
+  formatQtyWithUnit,
+  joinDetails,
+} from '../../../utils/format.js';
 import {formatScannedValue} from '../../../utils/formatScannedValue.js';
 
 const MATCH_DESCRIPTIONS = {
   bin: (t, {bin}) => t('binScanned', {code: bin.code}),
   item: (t, {item, qty}) =>
-    joinDetails(item.name, item.sku, `${formatQty(qty)} ${item.uom}`),
+    joinDetails(item.name, item.sku, formatQtyWithUnit(qty, item.uom)),
   document: (t, {collection, record}) =>
     joinDetails(t(`documents.${collection}`), record.number),
   carton: (t, {carton}) => t('test.carton', {number: carton.number}),

@@ -1,4 +1,3 @@
-import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
 import Card from '../../../components/base/Card.jsx';
@@ -12,14 +11,14 @@ import {
   listDateRangeFilters,
 } from '../../../components/lists/commonFilters.js';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import {getStockRoute} from '../../../components/pages/itemRoutes.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {
-  formatQty,
-  formatQtyChange,
-  formatTimestamp,
-  joinDetails,
-} from '../../../utils/format.js';
-import getStockRoute from './getStockRoute.js';
+  describeEntryBins,
+  describeEntryQty,
+} from '../../../utils/describeStock.js';
+import {formatTimestamp, joinDetails} from '../../../utils/format.js';
+import {createCategoryColumn} from './createCategoryColumn.js';
 
 export default function StockHistoryScreen({navigation, route}) {
   const hasOneItem = Boolean(route.params?.itemId);
@@ -27,26 +26,19 @@ export default function StockHistoryScreen({navigation, route}) {
   const {warehouse} = useWarehouse();
   const typeLabels = getValueLabels('transactionTypes');
   const categoryColumn = {
-    name: 'category',
-    label: t('movements.category'),
-    width: 140,
-    valueLabels: getValueLabels('items:movements.categories'),
+    ...createCategoryColumn(),
     isHidden: true,
   };
-  const describeChange = ({qty, qtyChange}) =>
-    qtyChange === 0 && qty > 0
-      ? t('movements.moved', {qty: formatQty(qty)})
-      : formatQtyChange(qtyChange);
 
   const renderCard = entry => (
     <Card
       title={entry.itemName}
       subtitle={joinDetails(entry.sku, entry.lotOrSerial)}
-      trailing={describeChange(entry)}
+      trailing={describeEntryQty(entry)}
       onPress={() => navigation.navigate(...getStockRoute(entry))}>
       <KeyValueRow
         label={joinDetails(typeLabels[entry.type], entry.refNumber)}
-        value={compact([entry.fromBinCode, entry.toBinCode]).join(' → ')}
+        value={describeEntryBins(entry)}
       />
       <AppText variant="caption">
         {joinDetails(

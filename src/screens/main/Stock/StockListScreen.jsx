@@ -8,9 +8,9 @@ import {
   createItemFilter,
 } from '../../../components/lists/commonFilters.js';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import {getStockRoute} from '../../../components/pages/itemRoutes.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {createLotStatusColumn} from '../Lots/LotBadge.jsx';
-import getStockRoute from './getStockRoute.js';
 
 export default function StockListScreen() {
   const {t} = useTranslation('items', {keyPrefix: 'stockList'});

@@ -3,10 +3,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
-import {
-  getItemRoute,
-  LINE_ITEM_COLUMNS,
-} from '../../../components/pages/itemColumns.js';
+import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
+import {getItemRoute} from '../../../components/pages/itemRoutes.js';
 import PageLines from '../../../components/pages/PageLines.jsx';
 import {joinDetails} from '../../../utils/format.js';
 import useTransferFigures from './useTransferFigures.js';

@@ -12,7 +12,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {z} from 'zod';
-import Notice from '../../../components/base/Notice.jsx';
 import FormScreen from '../../../components/form/FormScreen.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
@@ -29,9 +28,14 @@ import useUnsavedChangesGuard from '../../../hooks/records/useUnsavedChangesGuar
 import useZodForm from '../../../hooks/records/useZodForm.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {closeScreen} from '../../../utils/closeScreen.js';
-import {formatQty, joinDetails} from '../../../utils/format.js';
+import {
+  formatQty,
+  formatQtyWithUnit,
+  joinDetails,
+} from '../../../utils/format.js';
 import {showSuccessToast} from '../../../utils/toasts.js';
 import {CLAIMS_URL, sendClaimAction} from './claimRequests.js';
+import CoverNotice from './CoverNotice.jsx';
 
 const REPAIR_LINES = {
   itemField: 'itemId',
@@ -77,7 +81,7 @@ function SourceFields({lines}) {
             ...plan.stocks.map(stock => ({
               value: stock.id,
               label: describeSource(stock),
-              description: `${formatQty(stock.qty)} ${plan.item.uom}`,
+              description: formatQtyWithUnit(stock.qty, plan.item.uom),
             })),
           ]}
         />
@@ -124,11 +128,7 @@ function RepairForm({claim: loadedClaim}) {
       submitLabel={t(
         claim.isCovered ? 'repair.submit' : 'repair.submitAndInvoice',
       )}>
-      <Notice
-        tone={claim.isCovered ? 'success' : 'warning'}
-        title={t(`covers.${claim.isCovered}`)}
-        message={t(`coverMessages.${claim.isCovered}`)}
-      />
+      <CoverNotice isCovered={claim.isCovered} />
       <View
         style={styles.stack}
         onKeyDown={event => saveOnShortcut(event, form)}>

@@ -10,6 +10,7 @@ import StatusBadge from '../../../components/base/StatusBadge.jsx';
 import {createUnitColumn} from '../../../components/lists/columns.jsx';
 import RecordTable from '../../../components/lists/RecordTable.jsx';
 import {LINE_ITEM_COLUMNS} from '../../../components/pages/itemColumns.js';
+import {getItemRoute} from '../../../components/pages/itemRoutes.js';
 import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
 import RecordPage from '../../../components/pages/RecordPage.jsx';
 import {buildCustomerLink} from '../../../components/pages/subjects.js';
@@ -24,19 +25,14 @@ import {
 import ClaimActionDialog from './ClaimActionDialog.jsx';
 import {CLAIM_ACTIONS} from './claimActions.jsx';
 import {CLAIMS_URL} from './claimRequests.js';
+import CoverNotice from './CoverNotice.jsx';
 
 function ClaimNotices({claim}) {
   const {t} = useTranslation('warranties');
   const isOpen = claim.status === 'open';
   return (
     <>
-      {isOpen && (
-        <Notice
-          tone={claim.isCovered ? 'success' : 'warning'}
-          title={t(`covers.${claim.isCovered}`)}
-          message={t(`coverMessages.${claim.isCovered}`)}
-        />
-      )}
+      {isOpen && <CoverNotice isCovered={claim.isCovered} />}
       {claim.loanUnitId && (
         <Notice
           tone={isOpen ? 'info' : 'warning'}
@@ -186,7 +182,7 @@ function ClaimDetail({claim}) {
                 {name: 'qty', type: 'number'},
                 createUnitColumn(),
               ]}
-              getRoute={line => ['Item', {id: line.itemId}]}
+              getRoute={getItemRoute}
             />
           )}
           {dialog && (

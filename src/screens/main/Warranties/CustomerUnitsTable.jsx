@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import StatusBadge from '../../../components/base/StatusBadge.jsx';
+import RelatedTable from '../../../components/pages/RelatedTable.jsx';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
-import RelatedTable from '../Partners/RelatedTable.jsx';
 import CoverBadge from './CoverBadge.jsx';
 
 const renderCover = ({claims, isCovered}) =>

@@ -1,9 +1,9 @@
-import QueryTable from '../../../components/pages/QueryTable.jsx';
-import usePagedList from '../../../hooks/records/usePagedList.js';
+import usePagedList from '../../hooks/records/usePagedList.js';
+import QueryTable from './QueryTable.jsx';
 
 const PAGE_SIZE = 8;
 
-/** A table of the list route `url` for one partner. With `screen`, each row opens its record there. */
+/** A table of the list route `url` on the page of another record. With `screen`, each row opens its record there. */
 export default function RelatedTable({url, params, screen, ...tableProps}) {
   const query = usePagedList(url, {
     params: {...params, limit: PAGE_SIZE},

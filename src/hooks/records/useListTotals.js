@@ -1,4 +1,4 @@
-import useResource from '../../../hooks/records/useResource.js';
+import useResource from './useResource.js';
 
 /** Returns `{count, total, firstRecord}` of the list route `url`, which are undefined until it has loaded. */
 export default function useListTotals(url, params) {
