@@ -15,8 +15,9 @@ const page = await readFile(
   new URL('../../../../docs/integrations.md', import.meta.url),
   'utf8',
 );
-const [introduction, examplesText] = page.split('\n## Examples\n');
-const sections = examplesText.split('\n### ').slice(1);
+const [introduction, ...sections] = page
+  .split('\n## Examples\n')[1]
+  .split('\n### ');
 const missingPrograms = ['bash', 'curl', 'jq'].filter(
   program => spawnSync(program, ['--version']).error,
 );
