@@ -35,10 +35,17 @@ function findExecutable(command) {
 }
 
 /** Returns `localizeText(text)`, which replaces the guide's example values. */
-function createLocalizer({directory, nodePorts, proxyPort, clientPath}) {
+function createLocalizer({
+  directory,
+  nodePorts,
+  groupPorts,
+  proxyPort,
+  clientPath,
+}) {
   const replacements = {
     ...Object.fromEntries(
       nodePorts.flatMap((port, index) => [
+        [`db${index + 1}.example.com:33061`, `127.0.0.1:${groupPorts[index]}`],
         [`db${index + 1}.example.com:3306`, `127.0.0.1:${port}`],
         [`db${index + 1}.example.com`, '127.0.0.1'],
       ]),
@@ -122,7 +129,9 @@ async function startProxy({command, directory, localizeText}) {
     directory,
     command,
     args: ['-db', '-f', 'haproxy.cfg'],
-    checkReadiness: () => createDatabase(url.href),
+    // Until its first checks have ended, HAProxy uses all nodes in turn.
+    checkReadiness: () =>
+      mapAsync(range(NODE_COUNT), () => createDatabase(url.href)),
   });
   return {...controls, databaseUrl: url.href};
 }
@@ -132,13 +141,16 @@ async function startProxy({command, directory, localizeText}) {
  * controls, `killProcess` kills the primary, and `spawnProcess` resolves when that node has rejoined.
  */
 export async function startReplicationGroup(executables, directory) {
-  const [proxyPort, ...nodePorts] = await mapAsync(
-    range(NODE_COUNT + 1),
-    findFreePort,
-  );
+  const findNodePorts = () => mapAsync(range(NODE_COUNT), findFreePort);
+  const [nodePorts, groupPorts, proxyPort] = await Promise.all([
+    findNodePorts(),
+    findNodePorts(),
+    findFreePort(),
+  ]);
   const localizeText = createLocalizer({
     directory,
     nodePorts,
+    groupPorts,
     proxyPort,
     clientPath: findExecutable(executables.mysql),
   });
