@@ -20,7 +20,7 @@ import {
   isString,
   range,
 } from 'es-toolkit';
-import {get} from 'es-toolkit/compat';
+import get from 'es-toolkit/compat/get';
 import {z} from 'zod';
 import {sendCsv} from '../csv/sendCsv.js';
 import {sendXlsx} from '../xlsx/sendXlsx.js';
