@@ -46,18 +46,32 @@ function findChromium() {
   return executablePath;
 }
 
-export function getLaunchOptions(args = []) {
+export function getLaunchOptions(args = [], disabledFeatures = []) {
   return {
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
       '--disable-quic',
-      `--disable-features=${[...PLAYWRIGHT_DISABLED_FEATURES, ...PRELOADING_FEATURES]}`,
+      `--disable-features=${[...PLAYWRIGHT_DISABLED_FEATURES, ...PRELOADING_FEATURES, ...disabledFeatures]}`,
       ...args,
     ],
   };
 }
 
-export function launchBrowser(args) {
-  return chromium.launch(getLaunchOptions(args));
+export function launchBrowser(args, disabledFeatures) {
+  return chromium.launch(getLaunchOptions(args, disabledFeatures));
+}
+
+/**
+ * Launches Chromium with the least CPU time per page load, which benchmarks must not use. A reload
+ * reuses the compiled bundle and the frame's compositor, and V8 optimizes only very hot functions.
+ */
+export function launchTestBrowser(args = []) {
+  return launchBrowser(
+    [
+      '--js-flags=--invocation-count-for-maglev=10000 --invocation-count-for-turbofan=50000',
+      ...args,
+    ],
+    ['BackgroundResourceFetch', 'RenderDocument', 'ScriptStreaming'],
+  );
 }

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import {after, afterEach} from 'node:test';
 import {createTestBackend} from '../../dev/testing/testBackend.js';
 import AppDriver, {VIEWPORTS} from './AppDriver.js';
-import {launchBrowser} from './launchBrowser.js';
+import {launchTestBrowser} from './launchBrowser.js';
 import {WEB_ROOTS} from './webRoots.js';
 
 const ACTION_TIMEOUT_MS = Number(process.env.ACTION_TIMEOUT_MS ?? 30_000);
 
 /**
- * Starts the real server on a temporary database, and Chromium, for one test file. Returns the test
+ * Starts the real server on an empty database, and Chromium, for one test file. Returns the test
  * backend plus `url` and `openApp`. Pages close after each test, which fails if one logged an error.
  * `build` selects the production app or the dev page; `prepareBackend` runs before it listens.
  * With `keepsPages`, the tests share their pages.
@@ -22,7 +22,7 @@ export async function startSuite({
 } = {}) {
   const [backend, browser] = await Promise.all([
     createTestBackend({webRoot: WEB_ROOTS[build], ...backendOptions}),
-    launchBrowser(browserArgs),
+    launchTestBrowser(browserArgs),
   ]);
   await prepareBackend?.(backend);
   const url = await backend.app.listen({host: '127.0.0.1', port: 0});
