@@ -5,8 +5,8 @@ import {
   runInTransaction,
 } from '../../server/src/database/connection.js';
 
-/** Copies all rows except job leases, which running jobs write, and returns a function that restores them. */
-export async function backUpDatabase(db) {
+/** Reads all rows except job leases, which running jobs write. */
+export async function readAllRows(db) {
   const rowsByTable = new Map();
   await runInSnapshot(db, async trx => {
     // A generated column cannot be inserted.
@@ -21,13 +21,22 @@ export async function backUpDatabase(db) {
     }
   });
   rowsByTable.delete('job_leases');
-  return () =>
-    runInTransaction(db, async trx => {
-      await trx.raw('SET foreign_key_checks = 0');
-      for (const [table, rows] of rowsByTable) {
-        await trx(table).delete();
-        await insertRows(trx, table, rows);
-      }
-      await trx.raw('SET foreign_key_checks = 1');
-    });
+  return rowsByTable;
+}
+
+export function replaceAllRows(db, rowsByTable) {
+  return runInTransaction(db, async trx => {
+    await trx.raw('SET foreign_key_checks = 0');
+    for (const [table, rows] of rowsByTable) {
+      await trx(table).delete();
+      await insertRows(trx, table, rows);
+    }
+    await trx.raw('SET foreign_key_checks = 1');
+  });
+}
+
+/** Returns a function that restores the current rows of `db`. */
+export async function backUpDatabase(db) {
+  const rowsByTable = await readAllRows(db);
+  return () => replaceAllRows(db, rowsByTable);
 }

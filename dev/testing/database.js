@@ -1,7 +1,10 @@
 import {randomBytes} from 'node:crypto';
 import {createConnection} from 'mysql2/promise';
 import {loadEnvironment} from '../../server/src/config.js';
-import {getConnectionOptions} from '../../server/src/database/connection.js';
+import {
+  connectDatabase,
+  getConnectionOptions,
+} from '../../server/src/database/connection.js';
 
 const DEFAULT_DATABASE_URL = 'mysql://root@127.0.0.1:3306/aisleworks';
 
@@ -18,26 +21,38 @@ export function getDatabaseUrl(suffix) {
 export const getDatabaseName = databaseUrl =>
   new URL(databaseUrl).pathname.slice(1);
 
+function throwServerError(databaseUrl, error) {
+  const {host, username} = new URL(databaseUrl);
+  throw new Error(
+    `Cannot use MySQL at ${host} as ${username} (${error.message || error.code}). Start MySQL, or set ` +
+      'DATABASE_URL=mysql://user:password@host:port/aisleworks to a login that may create databases.',
+  );
+}
+
 /** Opens one session on the server of `databaseUrl`, without a default database. */
 export function connectToServer(databaseUrl) {
   const url = new URL(databaseUrl);
   url.pathname = '';
-  return createConnection(getConnectionOptions(url.href));
+  return createConnection(getConnectionOptions(url.href)).catch(error =>
+    throwServerError(databaseUrl, error),
+  );
 }
 
 async function runOnServer(databaseUrl, sql) {
-  let connection;
+  const connection = await connectToServer(databaseUrl);
+  await connection
+    .query(sql, [getDatabaseName(databaseUrl)])
+    .catch(error => throwServerError(databaseUrl, error))
+    .finally(() => connection.end());
+}
+
+/** Resolves with the result of `runQueries(db)`, after closing the connections of `db`. */
+export async function runOnDatabase(databaseUrl, runQueries) {
+  const db = connectDatabase(databaseUrl);
   try {
-    connection = await connectToServer(databaseUrl);
-    await connection.query(sql, [getDatabaseName(databaseUrl)]);
-  } catch (error) {
-    const {host, username} = new URL(databaseUrl);
-    throw new Error(
-      `Cannot use MySQL at ${host} as ${username} (${error.message || error.code}). Start MySQL, or set ` +
-        'DATABASE_URL=mysql://user:password@host:port/aisleworks to a login that may create databases.',
-    );
+    return await runQueries(db);
   } finally {
-    await connection?.end();
+    await db.destroy();
   }
 }
 

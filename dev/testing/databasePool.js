@@ -4,20 +4,21 @@
 import {createHash} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
 import {isEqual} from 'es-toolkit';
-import {connectDatabase} from '../../server/src/database/connection.js';
 import {migrateDatabase} from '../../server/src/database/migrate.js';
-import {backUpDatabase} from './backUpDatabase.js';
+import {readAllRows, replaceAllRows} from './backUpDatabase.js';
 import {
   connectToServer,
   createDatabase,
   dropDatabase,
   getDatabaseName,
   getDatabaseUrl,
+  runOnDatabase,
 } from './database.js';
 
 const POOL_SUFFIX = 'test_pool_';
-const RESET_MARKER_VIEW = 'is_reset';
 const SERVER_URL = new URL('../../server/', import.meta.url);
+
+const getMarkerView = name => `${name}.is_reset`;
 
 /** Work trees with different migrations share a MySQL server, but no database. */
 function hashMigrations() {
@@ -92,48 +93,49 @@ async function hasSessions(connection, name) {
   return rows.length > 0;
 }
 
+async function resetDatabase(connection, databaseUrl, {schema, rowsByTable}) {
+  const name = getDatabaseName(databaseUrl);
+  await truncateUsedTables(connection, name);
+  // A process that outlives its test could write to the database after the reset.
+  if (await hasSessions(connection, name)) {
+    return;
+  }
+  const seedEntries = [...rowsByTable].filter(([, rows]) => rows.length > 0);
+  await runOnDatabase(databaseUrl, db => replaceAllRows(db, seedEntries));
+  if (isEqual(await describeSchema(connection, name), schema)) {
+    await connection.query('CREATE VIEW ?? AS SELECT 1', [getMarkerView(name)]);
+  }
+}
+
 /**
  * Locks a database with the schema and rows of a newly migrated one. Call `releaseDatabase` after
  * closing every connection to `databaseUrl`.
  */
 export async function acquireDatabase() {
   const connection = await connectToServer(getDatabaseUrl(POOL_SUFFIX));
-  const databaseUrl = await lockUnusedDatabase(connection);
-  const name = getDatabaseName(databaseUrl);
-  const markerView = `${name}.${RESET_MARKER_VIEW}`;
-  const db = connectDatabase(databaseUrl);
-  const closeConnections = () => db.destroy().finally(() => connection.end());
-
   try {
-    if ((await listTables(connection, name)).includes(markerView)) {
-      await connection.query('DROP VIEW ??', [markerView]);
+    const databaseUrl = await lockUnusedDatabase(connection);
+    const name = getDatabaseName(databaseUrl);
+    if ((await listTables(connection, name)).includes(getMarkerView(name))) {
+      await connection.query('DROP VIEW ??', [getMarkerView(name)]);
     } else {
       await dropDatabase(databaseUrl);
       await createDatabase(databaseUrl);
-      await migrateDatabase(db);
+      await runOnDatabase(databaseUrl, migrateDatabase);
     }
-    const initialSchema = await describeSchema(connection, name);
-    const restoreRows = await backUpDatabase(db);
-    await db.destroy();
-
-    const resetDatabase = async () => {
-      // A process that outlives its test could write to the database after the reset.
-      if (await hasSessions(connection, name)) {
-        return;
-      }
-      await truncateUsedTables(connection, name);
-      db.initialize();
-      await restoreRows();
-      if (isEqual(await describeSchema(connection, name), initialSchema)) {
-        await connection.query('CREATE VIEW ?? AS SELECT 1', [markerView]);
-      }
+    const initialState = {
+      schema: await describeSchema(connection, name),
+      rowsByTable: await runOnDatabase(databaseUrl, readAllRows),
     };
     return {
       databaseUrl,
-      releaseDatabase: () => resetDatabase().finally(closeConnections),
+      releaseDatabase: () =>
+        resetDatabase(connection, databaseUrl, initialState).finally(() =>
+          connection.end(),
+        ),
     };
   } catch (error) {
-    await closeConnections();
+    await connection.end();
     throw error;
   }
 }

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {connectDatabase} from '../../server/src/database/connection.js';
 import {
   connectToServer,
   getDatabaseName,
   getTemporaryDatabaseUrl,
+  runOnDatabase,
 } from './database.js';
 import {acquireDatabase, dropUnusedDatabases} from './databasePool.js';
 
@@ -14,12 +14,7 @@ after(dropUnusedDatabases);
 
 async function runOnPooledDatabase(runQueries) {
   const {databaseUrl, releaseDatabase} = await acquireDatabase();
-  const db = connectDatabase(databaseUrl);
-  try {
-    await runQueries(db);
-  } finally {
-    await db.destroy().finally(releaseDatabase);
-  }
+  await runOnDatabase(databaseUrl, runQueries).finally(releaseDatabase);
   return databaseUrl;
 }
 
