@@ -4,6 +4,7 @@ import compress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
 import helmet from 'helmet';
+import {connectDatabase} from './database/connection.js';
 import {loadModuleExports} from './loadModules.js';
 import {createMailer} from './mailer.js';
 import {registerAccessControl} from './plugins/accessControl.js';
@@ -50,6 +51,10 @@ export async function createServer({config, db, webRoot, logStream}) {
   });
   app.decorate('config', config);
   app.decorate('db', {getter: () => db});
+  // Sign-in checks, postings and syncs have their own pool, which office work cannot exhaust.
+  const floorDb = connectDatabase(config.DATABASE_URL);
+  app.decorate('floorDb', {getter: () => floorDb});
+  app.addHook('onClose', () => floorDb.destroy());
   app.decorate('mailer', createMailer(config));
 
   acceptEmptyJsonBodies(app);

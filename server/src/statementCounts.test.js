@@ -17,15 +17,14 @@ await fixtures.addStock(item, fromBin, 10);
 
 /** Returns the first table of each statement that `work(trx)` causes, up to its commit. */
 async function listStatementTables(work) {
-  const query = await runInTransaction(db, async trx => {
-    const spy = mock.method(await trx.client.acquireConnection(), 'query');
+  let spy;
+  await runInTransaction(db, async trx => {
+    spy = mock.method(await trx.client.acquireConnection(), 'appendStatement');
     await work(trx);
-    return spy;
   });
-  const statements = query.mock.calls.map(({arguments: [input, values]}) =>
-    mysql.format(input.sql ?? input, values),
+  const statements = spy.mock.calls.map(({arguments: [sql, values]}) =>
+    mysql.format(sql, values),
   );
-  query.mock.restore();
   return statements
     .slice(
       0,
@@ -53,13 +52,14 @@ test('a plain move runs no statement of another feature, and reads counts only w
         postAllOrThrow(trx, manager.user, [move]),
       ),
       [
+        'warehouses',
         'bins',
         'items',
         'stock_balances',
-        ...historyTables,
         'item_valuations',
         'bins',
         'stock_txns',
+        ...historyTables,
         'stock_txns',
         'ledger_entries',
         'stock_balances',

@@ -21,6 +21,7 @@ const PROBE_SQL = `INSERT INTO job_leases (name, expiresAt) VALUES ('probeCommit
  */
 export default class CommitMonitor {
   #db;
+  #pools;
   #log;
   #timer;
   #runningProbe = null;
@@ -29,8 +30,9 @@ export default class CommitMonitor {
   #stallListeners = new Set();
   #lastStorageFailure = null;
 
-  constructor({db, log}) {
-    this.#db = db;
+  constructor({db, floorDb, log}) {
+    this.#db = floorDb;
+    this.#pools = [db, floorDb];
     this.#log = log;
   }
 
@@ -70,7 +72,7 @@ export default class CommitMonitor {
   /** Takes note of the `error` of any statement on `db`. */
   reportError(error) {
     if (isDemotionError(error)) {
-      expireConnections(this.#db);
+      this.#pools.forEach(expireConnections);
     } else if (
       isStorageError(error) &&
       error !== this.#lastStorageFailure?.error

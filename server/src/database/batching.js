@@ -4,7 +4,7 @@ import {once, Semaphore} from 'es-toolkit';
 const MAX_BATCH_SIZE = 64;
 const MAX_RUNNING_BATCH_COUNT = 2;
 /** A batch that takes longer is assumed to wait for a lock, and no longer delays the next one. */
-const STALL_TIMEOUT_MS = 50;
+const STALL_TIMEOUT_MS = 100;
 
 /**
  * Returns `load(input)`. Calls that arrive together, or while earlier batches run, share one call of

@@ -1,12 +1,9 @@
 import {lookup} from 'node:dns';
 import {connect, isIP} from 'node:net';
-import {setTimeout as delay} from 'node:timers/promises';
 import {attempt, isPlainObject, noop} from 'es-toolkit';
 import knex from 'knex';
 import {LOOPBACK_HOSTS} from '../config.js';
 import ConnectionWatchdog from './ConnectionWatchdog.js';
-
-const MAX_TRANSACTION_ATTEMPTS = 4;
 
 // sql_mode is set explicitly because the driver's escaping assumes NO_BACKSLASH_ESCAPES is off.
 // wait_timeout frees the locks of a host that has vanished. The watchdog's pings keep other sessions open.
@@ -131,6 +128,8 @@ export function getConnectionOptions(databaseUrl) {
     dateStrings: ['DATE'],
     // Stored decimals have at most 15 significant digits, so the conversion is exact.
     decimalNumbers: true,
+    // For StatementPipeline. Values reach SQL only through the driver's escaping.
+    multipleStatements: true,
   };
 }
 
@@ -165,51 +164,6 @@ export function expireConnections(db) {
   watchdogsByDatabase.get(db).expireConnections();
 }
 
-async function retryAfterDeadlock(runTransaction) {
-  for (let attemptCount = 1; ; attemptCount += 1) {
-    try {
-      return await runTransaction();
-    } catch (error) {
-      if (
-        error.code !== 'ER_LOCK_DEADLOCK' ||
-        attemptCount === MAX_TRANSACTION_ATTEMPTS
-      ) {
-        throw error;
-      }
-      await delay(Math.random() * 20 * attemptCount);
-    }
-  }
-}
-
-const finalTasksByTransaction = new WeakMap();
-
-/** Makes `runInTransaction` call `runTask(trx)` once, after its work and before the commit. */
-export function runBeforeCommit(trx, runTask) {
-  finalTasksByTransaction.get(trx).add(runTask);
-}
-
-/** Runs `work(trx)`, by default at READ COMMITTED. It is retried after a deadlock, so it must do no other I/O. */
-export async function runInTransaction(db, work, options) {
-  return retryAfterDeadlock(() =>
-    db.transaction(async trx => {
-      const finalTasks = new Set();
-      finalTasksByTransaction.set(trx, finalTasks);
-      const result = await work(trx);
-      for (const runTask of finalTasks) {
-        await runTask(trx);
-      }
-      return result;
-    }, options),
-  );
-}
-
-/** Runs `work(trx)` with all reads taken from one consistent snapshot. */
-export function runInSnapshot(db, work) {
-  return runInTransaction(db, work, {
-    isolationLevel: 'repeatable read',
-  });
-}
-
 export function isDemotionError(error) {
   return DEMOTION_ERROR_CODES.includes(error.code);
 }
@@ -229,3 +183,9 @@ export function isDatabaseUnavailable(error) {
     isStorageError(error)
   );
 }
+
+export {
+  runBeforeCommit,
+  runInSnapshot,
+  runInTransaction,
+} from './transactions.js';

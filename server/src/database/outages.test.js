@@ -13,7 +13,7 @@ import {createServer} from '../createServer.js';
 import {connectDatabase, isDatabaseUnavailable} from './connection.js';
 import {forEachRow, runSql} from './runSql.js';
 
-const WRITE_PATTERN = /^\s*(insert|update|delete)/i;
+const WRITE_PATTERN = /^\s*(insert|update|delete)/im;
 // The numbers of MySQL's error reference.
 const ERRNOS = {
   readOnly: 1290,
@@ -37,7 +37,10 @@ async function connectThroughProxy(context) {
 
 async function startProxiedServer(context) {
   const {proxy, db} = await connectThroughProxy(context);
-  const app = await createServer({config: backend.config, db});
+  const app = await createServer({
+    config: {...backend.config, DATABASE_URL: proxy.url},
+    db,
+  });
   context.after(() => app.close());
   const client = createApiClient(app, backend.manager);
   assert.deepEqual(await client.get('/health'), {status: 'ok'});
@@ -108,7 +111,7 @@ describe('database outages', {concurrency: true}, () => {
     const checks = await createChecks();
 
     proxy.faults.rewriteSql = sql =>
-      /^insert into `?ledger_entries/i.test(sql)
+      /^insert into `?ledger_entries/im.test(sql)
         ? buildFailingSql(ERRNOS.tableFull)
         : sql;
     await assertUnavailable(checks.sendBatch());
@@ -125,7 +128,7 @@ describe('database outages', {concurrency: true}, () => {
     let pendingHealth;
 
     faults.rewriteSql = sql => {
-      if (/^COMMIT/i.test(sql)) {
+      if (/^COMMIT/im.test(sql)) {
         faults.isSilent = true;
         pendingHealth = client.request('GET', '/health');
       }

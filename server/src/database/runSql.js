@@ -1,11 +1,18 @@
 import {once, zipObject} from 'es-toolkit';
+import {transactionStates} from './transactionStates.js';
+
+/** Returns the StatementPipeline of `db`, if it has one. */
+function getPipeline(db) {
+  if (db.isTransaction && db.isCompleted()) {
+    throw new Error('db is a completed transaction');
+  }
+  return transactionStates.get(db)?.pipeline;
+}
 
 async function runOnConnection(db, startQuery) {
-  const connection = await db.client.acquireConnection();
+  const connection = await (getPipeline(db)?.drainStatements() ??
+    db.client.acquireConnection());
   try {
-    if (db.isTransaction && db.isCompleted()) {
-      throw new Error('db is a completed transaction');
-    }
     return await new Promise((resolve, reject) =>
       startQuery(connection, resolve, reject),
     );
@@ -20,11 +27,33 @@ async function runOnConnection(db, startQuery) {
  * `values` follow mysql2's placeholder rules: an array becomes a list, and must not be empty.
  */
 export function runSql(db, sql, values) {
-  return runOnConnection(db, (connection, resolve, reject) =>
-    connection.query(sql, values, (error, rows) =>
-      error ? reject(error) : resolve(rows),
-    ),
-  );
+  return transactionStates.has(db)
+    ? new Promise((resolve, reject) =>
+        getPipeline(db).runStatement(sql, values, (error, rows) =>
+          error ? reject(error) : resolve(rows),
+        ),
+      )
+    : runOnConnection(db, (connection, resolve, reject) =>
+        connection.query(sql, values, (error, rows) =>
+          error ? reject(error) : resolve(rows),
+        ),
+      );
+}
+
+/** Resolves with the rows of each of `statements`, which take the same `values`, after one round trip. */
+export async function runStatements(db, statements, values) {
+  return transactionStates.has(db) || statements.length <= 1
+    ? Promise.all(statements.map(sql => runSql(db, sql, values)))
+    : runSql(
+        db,
+        statements.join(';'),
+        statements.flatMap(() => values),
+      );
+}
+
+/** `runSql` for a write without a result. A transaction sends it with its next statement, which also gets its error. */
+export async function queueWrite(db, sql, values) {
+  await (getPipeline(db)?.queueWrite(sql, values) ?? runSql(db, sql, values));
 }
 
 /**

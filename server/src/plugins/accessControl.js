@@ -32,7 +32,7 @@ function applySelectedWarehouse(user, header) {
  * A GET route needs only the matching read permission.
  */
 export function registerAccessControl(app) {
-  const authenticateToken = createAuthenticator(app.db);
+  const authenticateToken = createAuthenticator(app.floorDb);
   app.decorateRequest('user', null);
   app.decorateRequest('token', null);
 

@@ -1,13 +1,18 @@
 import {narrowToReplica} from '@aisleworks/domain/common/defineRecord.js';
 import {createError} from '@aisleworks/domain/common/errors.js';
-import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
-import {isEqual, mapValues, pick, pickBy, uniq} from 'es-toolkit';
-import {deleteRowsByKey, insertRows, queryInChunks} from '../database/bulk.js';
+import {mapValues, partition, pickBy, uniq} from 'es-toolkit';
+import {insertRows, queryInChunks} from '../database/bulk.js';
+import {lockRows} from '../database/rowLocks.js';
+import {runSql, runStatements} from '../database/runSql.js';
+import {attachChildren, listChildSelects, writeChildren} from './childRows.js';
 import {replacePageKeys} from './paging.js';
 import {
+  buildColumnsSql,
   buildRow,
   describeColumns,
   getTableName,
+  listChangedColumns,
+  normalizeRow,
   readRow,
   selectColumns,
 } from './rows.js';
@@ -65,6 +70,8 @@ export default class Repository {
         ...options.children[name],
       }),
     );
+    this.selectSql = `SELECT ${buildColumnsSql(this)} FROM ${this.table}`;
+    this.childStatements = listChildSelects(this.children);
   }
 
   /** Returns a repository that reads only what the devices of `user` hold. */
@@ -83,6 +90,28 @@ export default class Repository {
     );
   }
 
+  async findAll(db, sortColumn) {
+    return this.readRecords(
+      db,
+      await runSql(db, `${this.selectSql} ORDER BY ${sortColumn}`),
+    );
+  }
+
+  /** Converts `rows` to records, in place, and loads their `children`. */
+  readRecords(db, rows, children = this.children) {
+    const statements =
+      children === this.children
+        ? this.childStatements
+        : listChildSelects(children);
+    return queryInChunks(rows, async part =>
+      attachChildren(
+        part.map(row => readRow(row, this.columnTypes)),
+        children,
+        await runStatements(db, statements, [part.map(row => row.id)]),
+      ),
+    );
+  }
+
   /** Returns the records whose `column` has one of `values`. */
   findByColumn(db, column, values, {lock = false} = {}) {
     return queryInChunks(uniq([...values]).sort(), part =>
@@ -95,8 +124,31 @@ export default class Repository {
     );
   }
 
+  /** Reads the records and their children in one round trip. `options.lock` locks them through `lockRows`. */
   findByIds(db, ids, options) {
-    return this.findByColumn(db, 'id', ids, options);
+    return queryInChunks(uniq([...ids]).sort(), async part => {
+      let childRowLists;
+      const selectRows = async (lockSql = '') => {
+        const [rows, ...otherLists] = await runStatements(
+          db,
+          [
+            `${this.selectSql} WHERE id IN (?) ${lockSql}`,
+            ...this.childStatements,
+          ],
+          [part],
+        );
+        childRowLists = otherLists;
+        return rows;
+      };
+      const rows = await (options?.lock
+        ? lockRows(db, this.table, part, selectRows)
+        : selectRows());
+      return attachChildren(
+        rows.map(row => readRow(row, this.columnTypes)),
+        this.children,
+        childRowLists,
+      );
+    });
   }
 
   /** Returns the record, or throws a 404. */
@@ -169,83 +221,29 @@ export default class Repository {
     return replacePageKeys(page, records);
   }
 
-  async readRecords(db, rows, children = this.children) {
-    rows.forEach(row => readRow(row, this.columnTypes));
-    const recordIds = rows.map(row => row.id);
-    for (const [field, child] of Object.entries(children)) {
-      const childRows = await queryInChunks(recordIds, ids =>
-        selectColumns(db, child)
-          .select({parentId: child.parentColumn})
-          .whereIn(child.parentColumn, ids)
-          .orderBy([child.parentColumn, 'position']),
-      );
-      const rowsByParentId = indexRecords(childRows, row => row.parentId);
-      const columnNames = [
-        ...child.columns,
-        ...Object.keys(child.lookups ?? {}),
-      ];
-      for (const record of rows) {
-        record[field] = (rowsByParentId.get(record.id) ?? []).map(row =>
-          readRow(pick(row, columnNames), child.columnTypes),
-        );
-      }
-    }
-    return rows;
+  /** Returns the saved `record`, which has its lookups, as a read would return it. */
+  normalizeRecord(record) {
+    return {
+      ...normalizeRow(record, this),
+      ...mapValues(this.children, (child, field) =>
+        record[field].map(row => normalizeRow(row, child)),
+      ),
+    };
   }
 
   /** Writes `[{before, after}]`, at most one per record. `before` is null for a new record. */
   async writeRevisions(trx, revisions) {
-    const newRows = revisions
-      .filter(({before}) => !before)
-      .map(({after}) => buildRow(after, this));
-    const changedRows = revisions
-      .filter(({before}) => before)
-      .map(({after}) => buildRow(after, this));
+    const [updates, creations] = partition(revisions, ({before}) => before);
+    const buildRows = part => part.map(({after}) => buildRow(after, this));
     await insertRows(
       trx,
       this.table,
-      changedRows,
-      Object.keys(changedRows[0] ?? {}).slice(1),
+      buildRows(updates),
+      listChangedColumns(updates, this),
     );
-    await insertRows(trx, this.table, newRows);
+    await insertRows(trx, this.table, buildRows(creations));
     for (const [field, child] of Object.entries(this.children)) {
-      await this.writeChildren(trx, field, child, revisions);
+      await writeChildren(trx, field, child, revisions);
     }
-  }
-
-  async writeChildren(trx, field, child, revisions) {
-    const obsoleteKeys = [];
-    const insertedRows = [];
-    for (const {before, after} of revisions) {
-      const oldRows =
-        before?.[field].map(record => buildRow(record, child)) ?? [];
-      const newRows = after[field].map(record => buildRow(record, child));
-      for (
-        let position = 0;
-        position < Math.max(oldRows.length, newRows.length);
-        position += 1
-      ) {
-        if (isEqual(oldRows[position], newRows[position])) {
-          continue;
-        }
-        if (oldRows[position]) {
-          obsoleteKeys.push([after.id, position]);
-        }
-        if (newRows[position]) {
-          insertedRows.push({
-            ...newRows[position],
-            [child.parentColumn]: after.id,
-            position,
-          });
-        }
-      }
-    }
-    await deleteRowsByKey(
-      trx,
-      child.table,
-      [child.parentColumn, 'position'],
-      obsoleteKeys,
-    );
-    await insertRows(trx, child.table, insertedRows);
   }
 }

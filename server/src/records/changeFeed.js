@@ -1,19 +1,20 @@
-import {chunk, groupBy, mapValues} from 'es-toolkit';
+import {chunk, groupBy, mapValues, memoize, uniq} from 'es-toolkit';
 import {insertRows} from '../database/bulk.js';
 import {runInTransaction} from '../database/connection.js';
 import {lockCounter, setCounter} from '../database/counters.js';
+import {queueWrite, runSql} from '../database/runSql.js';
+import {runBeforeCommit} from '../database/transactions.js';
 import {isReplicatedChange} from './replicatedChanges.js';
 
 const CHANGES_PER_ROW = 1000;
 const SEQUENCER_BATCH_SIZE = 5000;
 const SEQUENCE_COUNTER = 'changeFeed';
 
-/**
- * Appends `[{warehouseId, collection, id, event}]` to the feed. `collection` and `id` name a record
- * that has changed; `event` is `{type, data}` for webhooks. Either may be absent.
- * Without `warehouseId` a change reaches every warehouse. A row's `recordCount` counts what devices read.
- */
-export async function publishChanges(trx, changes) {
+const getPendingChanges = memoize(() => [], {cache: new WeakMap()});
+
+/** A row's `recordCount` counts what devices read. */
+async function writePendingChanges(trx) {
+  const changes = getPendingChanges(trx).splice(0);
   const createdAt = new Date();
   const rows = Object.values(
     groupBy(changes, change => change.warehouseId ?? ''),
@@ -31,7 +32,7 @@ export async function publishChanges(trx, changes) {
         recordCount: recordChanges.filter(isReplicatedChange).length,
         changedIds: JSON.stringify(
           mapValues(changesByCollection, group =>
-            group.map(change => change.id),
+            uniq(group.map(change => change.id)),
           ),
         ),
         events: events.length > 0 ? JSON.stringify(events) : null,
@@ -41,21 +42,41 @@ export async function publishChanges(trx, changes) {
   await insertRows(trx, 'change_feed', rows);
 }
 
-function selectUnsequencedRows(db) {
-  return db('change_feed').whereNull('sequenceNumber');
+/**
+ * Appends `[{warehouseId, collection, id, event}]` to the feed, at the latest when `trx` commits. `collection`
+ * and `id` name a record that has changed; `event` is `{type, data}` for webhooks. Either may be absent.
+ * Without `warehouseId` a change reaches every warehouse.
+ */
+export async function publishChanges(trx, changes) {
+  const pendingChanges = getPendingChanges(trx);
+  changes.forEach(change => pendingChanges.push(change));
+  if (
+    !runBeforeCommit(trx, writePendingChanges) ||
+    pendingChanges.length >= CHANGES_PER_ROW
+  ) {
+    await writePendingChanges(trx);
+  }
+}
+
+async function listUnsequencedIds(db, limit) {
+  const rows = await runSql(
+    db,
+    'SELECT id FROM change_feed FORCE INDEX (sequenceNumber) WHERE sequenceNumber IS NULL ORDER BY id LIMIT ?',
+    [limit],
+  );
+  return rows.map(({id}) => id);
 }
 
 async function sequenceBatch(trx) {
   const lastNumber = await lockCounter(trx, SEQUENCE_COUNTER);
-  const ids = await selectUnsequencedRows(trx)
-    .orderBy('id')
-    .limit(SEQUENCER_BATCH_SIZE)
-    .pluck('id');
+  const ids = await listUnsequencedIds(trx, SEQUENCER_BATCH_SIZE);
   if (ids.length > 0) {
     const offset = lastNumber + 1 - ids[0];
-    await trx('change_feed')
-      .whereIn('id', ids)
-      .update({sequenceNumber: trx.raw('id + ?', [offset])});
+    await queueWrite(
+      trx,
+      'UPDATE change_feed SET sequenceNumber = id + ? WHERE id IN (?)',
+      [offset, ids],
+    );
     await setCounter(trx, SEQUENCE_COUNTER, ids.at(-1) + offset);
   }
   return ids.length;
@@ -66,7 +87,7 @@ async function sequenceBatch(trx) {
  * commit, so a reader that followed them would skip rows that commit late. Numbers may have gaps.
  */
 export async function sequenceChanges(db) {
-  let hasUnsequencedRows = Boolean(await selectUnsequencedRows(db).first('id'));
+  let hasUnsequencedRows = (await listUnsequencedIds(db, 1)).length > 0;
   while (hasUnsequencedRows) {
     hasUnsequencedRows =
       (await runInTransaction(db, sequenceBatch)) === SEQUENCER_BATCH_SIZE;
@@ -104,6 +125,7 @@ export async function hasChangedSince(db, {collection, id}, sequenceNumber) {
   if (!(await db('change_feed').where({sequenceNumber}).first('id'))) {
     return true;
   }
+  await writePendingChanges(db);
   const getChangedIds = await readChangedIds(db, query =>
     query.whereRaw(
       '(sequenceNumber > ? OR sequenceNumber IS NULL) AND LOCATE(?, changedIds COLLATE utf8mb4_bin)',

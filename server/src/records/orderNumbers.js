@@ -1,7 +1,7 @@
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {ORDER_KINDS} from '@aisleworks/domain/common/orderKinds.js';
 import {without} from 'es-toolkit';
-import {queryInChunks} from '../database/bulk.js';
+import {selectByKeys} from '../database/bulk.js';
 
 /** Returns a Map from the id of each order that `references` (`[{refType, refId}]`) name to its number. */
 export async function findOrderNumbers(db, references) {
@@ -10,8 +10,10 @@ export async function findOrderNumbers(db, references) {
     const ids = references.flatMap(
       reference => (reference.refType === refType && reference.refId) || [],
     );
-    const rows = await queryInChunks(new Set(ids), part =>
-      db(table).select('id', 'number').whereIn('id', part),
+    const rows = await selectByKeys(
+      db,
+      `SELECT id, number FROM ${table} WHERE id IN (?)`,
+      new Set(ids),
     );
     rows.forEach(({id, number}) => numbersById.set(id, number));
   }

@@ -3,15 +3,11 @@ import {
   createError,
 } from '@aisleworks/domain/common/errors.js';
 import {keyBy, range} from 'es-toolkit';
-import {queryInChunks} from '../database/bulk.js';
+import {selectByKeys} from '../database/bulk.js';
 import {lockCounter, setCounter} from '../database/counters.js';
 
-/**
- * Loads the records that `ids` name and returns `getReference(id, field, {allowDeleted})`, which
- * returns one of them or throws a 422 for the input `field`.
- */
-export async function loadReferences(db, repository, ids) {
-  const records = await repository.findByIds(db, ids.filter(Boolean));
+/** Returns `getReference(id, field, {allowDeleted})`, which returns one of `records` or throws a 422 for the input `field`. */
+export function indexReferences(repository, records) {
   const recordsById = new Map(records.map(record => [record.id, record]));
   return (id, field, {allowDeleted = false} = {}) => {
     const record = recordsById.get(id);
@@ -27,6 +23,14 @@ export async function loadReferences(db, repository, ids) {
     }
     return record;
   };
+}
+
+/** Returns `indexReferences` of the records that `ids` name. */
+export async function loadReferences(db, repository, ids) {
+  return indexReferences(
+    repository,
+    await repository.findByIds(db, ids.filter(Boolean)),
+  );
 }
 
 export async function loadReference(db, repository, id, field, options) {
@@ -60,16 +64,21 @@ export async function assertUnique(
  * The counter stays locked until `trx` ends, so the caller locks the documents' items first.
  */
 export async function allocateDocumentNumbers(trx, repository, count) {
+  if (count === 0) {
+    return [];
+  }
   const {numberPrefix: prefix, counterName = repository.table} = repository;
   const formatNumbers = offset =>
     range(offset + 1, offset + 1 + count).map(
       value => `${prefix}-${String(value).padStart(5, '0')}`,
     );
   let lastValue = await lockCounter(trx, counterName);
-  const takenIds = await queryInChunks(formatNumbers(lastValue), numbers =>
-    trx(repository.table).whereIn('number', numbers).pluck('id'),
+  const takenRows = await selectByKeys(
+    trx,
+    `SELECT id FROM ${repository.table} WHERE number IN (?)`,
+    formatNumbers(lastValue),
   );
-  if (takenIds.length > 0) {
+  if (takenRows.length > 0) {
     const {highestValue} = await trx(repository.table)
       .whereRaw('number REGEXP ?', [`^${prefix}-[0-9]{5,12}$`])
       .first(
@@ -88,12 +97,16 @@ export async function allocateDocumentNumber(trx, repository) {
   return number;
 }
 
-/** Returns the number entered for `order` when it is free, or else its previous or a new number. */
-export async function resolveOrderNumber(trx, repository, {before, order}) {
-  await assertUnique(trx, repository, order, {
+export function assertUniqueNumber(db, repository, order) {
+  return assertUnique(db, repository, order, {
     field: 'number',
     label: 'Order number',
   });
+}
+
+/** Returns the number entered for `order` when it is free, or else its previous or a new number. */
+export async function resolveOrderNumber(trx, repository, {before, order}) {
+  await assertUniqueNumber(trx, repository, order);
   return (
     order.number ?? before?.number ?? allocateDocumentNumber(trx, repository)
   );

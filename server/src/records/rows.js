@@ -49,6 +49,26 @@ export function buildRow(
   return row;
 }
 
+/** Returns the columns and lookups of `record` with the values that storing and reading it would give. */
+export function normalizeRow(record, {columns, columnTypes, lookups}) {
+  return readRow(
+    buildRow(record, {
+      columns: [...columns, ...Object.keys(lookups)],
+      columnTypes,
+    }),
+    columnTypes,
+  );
+}
+
+/** Returns the columns that any of `revisions`, `[{before, after}]`, may change. */
+export function listChangedColumns(revisions, {columns, derivedColumns = {}}) {
+  return columns
+    .filter(column =>
+      revisions.some(({before, after}) => before[column] !== after[column]),
+    )
+    .concat(Object.keys(derivedColumns));
+}
+
 /** Returns the scalar subquery of a lookup `[foreignKey, collectionOrTable, ...sqlExpressions]`. */
 function getLookupSql(table, [foreignKey, collection, ...expressions]) {
   const valueSql =

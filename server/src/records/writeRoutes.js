@@ -10,6 +10,7 @@ import {omit, upperFirst} from 'es-toolkit';
 import {z} from 'zod';
 import {runInTransaction} from '../database/connection.js';
 import {lockCounter} from '../database/counters.js';
+import {createCreationQueue} from './creationQueue.js';
 import {createStaleVersionError, CREATION_SHAPE, storeEditId} from './edits.js';
 import {assertOrderIdUnused} from './orderNumbers.js';
 import {updateRecord} from './saveRecords.js';
@@ -64,7 +65,19 @@ export function registerWriteRoutes(
     });
   }
 
+  async function createSingleRecord({user, input, editId}, request) {
+    const {id} = await runInTransaction(db, async trx => {
+      const record = await options.createRecord(trx, user, input);
+      await storeEditId(trx, repository, record, {editId});
+      return record;
+    });
+    return readRecord(request, id);
+  }
+
   if (options.createRecord) {
+    const createRecord = options.createRecords
+      ? createCreationQueue(db, options)
+      : createSingleRecord;
     addRoute(
       'POST',
       '',
@@ -94,17 +107,12 @@ export function registerWriteRoutes(
         if (input.id && repository.refType) {
           await assertOrderIdUnused(db, repository.refType, input.id);
         }
-        const {id} = await runInTransaction(db, async trx => {
-          const record = await options.createRecord(
-            trx,
-            user,
-            addWarehouseId(user, input),
-          );
-          await storeEditId(trx, repository, record, {editId});
-          return record;
-        });
+        const record = await createRecord(
+          {user, input: addWarehouseId(user, input), editId},
+          request,
+        );
         reply.code(201);
-        return readRecord(request, id);
+        return record;
       },
     );
   }

@@ -6,9 +6,7 @@ export const companyRepository = new Repository(companyRecord);
 
 /** Returns the installation's one company, which is created with the first manager. */
 export async function getCompany(db) {
-  const [company] = await companyRepository.findWhere(db, query =>
-    query.limit(1),
-  );
+  const [company] = await companyRepository.findAll(db, 'id');
   return company;
 }
 

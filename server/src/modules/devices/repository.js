@@ -1,29 +1,54 @@
 import {timestampField} from '@aisleworks/domain/common/fields.js';
+import {isEqual, keyBy, pick, sortBy} from 'es-toolkit';
 import {z} from 'zod';
+import {
+  deleteRowsByKey,
+  insertRows,
+  selectByKeys,
+} from '../../database/bulk.js';
 import {applySearch} from '../../records/search.js';
 import {fetchSortedPage} from '../../records/sorting.js';
 import {fetchTotals} from '../../records/totals.js';
 
 const LAST_SYNC_RESOLUTION_MS = 60_000;
 
-/** Records a completed sync; at most once a minute while nothing else changes. Without an `id`, a device is known by its token. */
-export async function recordDeviceSync(db, {id, ...fields}) {
-  const tokenBasedId = fields.tokenHash.slice(0, 16);
-  const device = {id: id ?? tokenBasedId, ...fields};
-  const isCurrent = await db('devices')
-    .where(device)
-    .where('lastSyncAt', '>', new Date(Date.now() - LAST_SYNC_RESOLUTION_MS))
-    .first('id');
-  if (isCurrent) {
-    return;
-  }
-  await db('devices')
-    .insert({...device, lastSyncAt: new Date()})
-    .onConflict('id')
-    .merge();
-  if (id) {
-    await db('devices').where({id: tokenBasedId}).delete();
-  }
+const getTokenBasedId = ({tokenHash}) => tokenHash.slice(0, 16);
+
+/** Records completed syncs; each at most once a minute while nothing else changes. Without an `id`, a device is known by its token. */
+export async function recordDeviceSyncs(db, syncs) {
+  const devices = syncs.map(sync => ({
+    ...sync,
+    id: sync.id ?? getTokenBasedId(sync),
+  }));
+  const rowsById = keyBy(
+    await selectByKeys(
+      db,
+      'SELECT * FROM devices WHERE id IN (?)',
+      devices.map(({id}) => id),
+    ),
+    row => row.id,
+  );
+  const lastSyncAt = new Date();
+  const isCurrent = device =>
+    lastSyncAt - rowsById[device.id]?.lastSyncAt < LAST_SYNC_RESOLUTION_MS &&
+    isEqual(pick(rowsById[device.id], Object.keys(device)), device);
+  const rows = sortBy(
+    devices.filter(device => !isCurrent(device)),
+    ['id'],
+  ).map(device => ({...device, lastSyncAt}));
+  await insertRows(db, 'devices', rows, Object.keys(rows[0] ?? {}));
+  await deleteRowsByKey(
+    db,
+    'devices',
+    ['id'],
+    rows
+      .filter(
+        row =>
+          row.id !== getTokenBasedId(row) &&
+          row.tokenHash !== rowsById[row.id]?.tokenHash,
+      )
+      .map(row => [getTokenBasedId(row)]),
+  );
 }
 
 function selectSignedInDevices(db) {

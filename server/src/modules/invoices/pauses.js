@@ -7,6 +7,7 @@ import {
 } from '@aisleworks/domain/features/recovery/recovery.js';
 import {mapValues} from 'es-toolkit';
 import {lockCounter, setCounter} from '../../database/counters.js';
+import {runSql} from '../../database/runSql.js';
 
 const COUNTER_NAMES = {
   salesOrder: ORDER_KINDS.salesOrder.table,
@@ -19,7 +20,10 @@ export const isPauseOpen = pause => !pause.confirmedAt;
 
 /** Returns all pauses, oldest first. In a transaction, the shared lock delays a confirmation until it ends. */
 export async function listPauses(db) {
-  const rows = await db('invoicing_pauses').orderBy('id').forShare();
+  const rows = await runSql(
+    db,
+    'SELECT * FROM invoicing_pauses ORDER BY id LOCK IN SHARE MODE',
+  );
   return rows.map(row => ({...row, lastNumbers: JSON.parse(row.lastNumbers)}));
 }
 

@@ -8,9 +8,9 @@ import {assertTotalInRange} from '@aisleworks/domain/features/sales/totals.js';
 import {uniqBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {loadReferences} from '../../records/references.js';
-import {getCompany, loadMoneyScale} from '../company/repository.js';
+import {getCompany} from '../company/repository.js';
 import {customerRepository} from '../partners/repository.js';
-import {taxCodeRepository} from '../pricing/repository.js';
+import {loadTaxSettings} from '../pricing/service.js';
 import {assertInvoicingActive, hasReissuedNumber} from './pauses.js';
 import {invoiceRepository} from './repository.js';
 import {
@@ -81,10 +81,7 @@ export async function issueInvoices(trx, user, drafts) {
   }
   drafts.forEach(assertDraft);
   const getCustomer = await loadCustomers(trx, drafts);
-  const moneyScale = await loadMoneyScale(trx);
-  const taxCodes = await taxCodeRepository.findWhere(trx, query =>
-    query.orderBy('name'),
-  );
+  const {taxCodes, moneyScale} = await loadTaxSettings(trx);
   const itemsById = await lockInvoicedItems(
     trx,
     drafts.flatMap(draft => draft.lines),
@@ -140,13 +137,15 @@ export async function invoiceShippedOrders(trx, shipments) {
     return;
   }
   const orders = shipments.map(({order}) => order);
-  const company = await getCompany(trx);
-  const getCustomer = await loadCustomers(trx, orders);
-  const itemsById = await lockInvoicedItems(
-    trx,
-    orders.flatMap(order => order.lines),
-  );
-  const pauses = await assertInvoicingActive(trx);
+  const [itemsById, company, getCustomer, pauses] = await Promise.all([
+    lockInvoicedItems(
+      trx,
+      orders.flatMap(order => order.lines),
+    ),
+    getCompany(trx),
+    loadCustomers(trx, orders),
+    assertInvoicingActive(trx),
+  ]);
   await storeInvoices(
     trx,
     'invoice',

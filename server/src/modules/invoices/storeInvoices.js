@@ -5,7 +5,7 @@ import {
 } from '@aisleworks/domain/features/invoices/invoices.js';
 import {getOpenDate} from '@aisleworks/domain/features/journal/periods.js';
 import {compact, keyBy, omit, uniq} from 'es-toolkit';
-import {queryInChunks} from '../../database/bulk.js';
+import {queryInChunks, selectByKeys} from '../../database/bulk.js';
 import {lockCounter} from '../../database/counters.js';
 import {allocateDocumentNumbers} from '../../records/references.js';
 import {saveRecords} from '../../records/saveRecords.js';
@@ -26,14 +26,10 @@ export function lockInvoiceSeries(trx, kind) {
 
 /** Returns the items of `lines` by id. Their foreign key's lock must precede those of invoices and counters. */
 export async function lockInvoicedItems(trx, lines) {
-  const items = await queryInChunks(
+  const items = await selectByKeys(
+    trx,
+    'SELECT id, sku, name, uom, taxCodeId FROM items WHERE id IN (?) ORDER BY id LOCK IN SHARE MODE',
     uniq(compact(lines.map(line => line.itemId))).sort(),
-    ids =>
-      trx('items')
-        .select('id', 'sku', 'name', 'uom', 'taxCodeId')
-        .whereIn('id', ids)
-        .orderBy('id')
-        .forShare(),
   );
   return keyBy(items, item => item.id);
 }
@@ -57,16 +53,14 @@ export async function storeInvoices(trx, kind, documents) {
   if (documents.length === 0) {
     return [];
   }
-  const scopesById = keyBy(
-    await listWarehouseScopes(trx),
-    scope => scope.warehouseId,
-  );
-  const firstOpenDate = await lockFirstOpenDate(trx);
+  const [scopes, firstOpenDate] = await Promise.all([
+    listWarehouseScopes(trx),
+    lockFirstOpenDate(trx),
+  ]);
+  const scopesById = keyBy(scopes, scope => scope.warehouseId);
   const numberCount = documents.filter(({number}) => !number).length;
   const numbers = (
-    numberCount > 0
-      ? await allocateDocumentNumbers(trx, getSeries(kind), numberCount)
-      : []
+    await allocateDocumentNumbers(trx, getSeries(kind), numberCount)
   ).values();
   return saveRecords(
     trx,

@@ -24,21 +24,19 @@ export function buildItemLine(line, item) {
 /**
  * Returns document lines with an `id`, the item's `sku`, `itemName` and `uom`, and the fields of
  * `getDefaults(line, item, previousLine)`. A deleted item is refused unless `previousLines` already has it, and a
- * service without `allowsServices`.
+ * service without `allowsServices`. A caller that has locked the items passes `getItem`.
  */
 export async function buildItemLines(
   db,
   repository,
-  {lines, previousLines = [], getDefaults, allowsServices},
+  {lines, previousLines = [], getDefaults, allowsServices, getItem},
 ) {
-  // A new document locks its number counter next, and must not wait for an item while it holds that.
-  if (previousLines.length === 0) {
-    await ensureItemsLocked(
-      db,
-      lines.map(line => line.itemId),
-    );
-  }
-  const getItem = await loadReferences(
+  // In id order, before the lines' foreign keys lock them in any other, and before the number counter.
+  await ensureItemsLocked(
+    db,
+    [...lines, ...previousLines].map(line => line.itemId),
+  );
+  getItem ??= await loadReferences(
     db,
     itemRepository,
     lines.map(line => line.itemId),

@@ -7,7 +7,7 @@ import {
   stockTransactionSchema,
 } from '@aisleworks/domain/transactions.js';
 import {z} from 'zod';
-import {assertCheckpoint} from './acknowledgements/checkpoints.js';
+import {createCheckpointGuard} from './acknowledgements/checkpoints.js';
 import {issueAcknowledgements} from './acknowledgements/issueAcknowledgements.js';
 import {createPostingQueue} from './posting/postingQueue.js';
 import {createFailure} from './posting/postStockTransactions.js';
@@ -45,6 +45,7 @@ function parseRequest(input) {
 
 export function registerPostingRoutes(app) {
   const postBatch = createPostingQueue(app);
+  const assertCheckpoint = createCheckpointGuard(app.floorDb);
 
   app.post('/stock-txns', {
     config: {permission: 'lookup', failsOnStall: true},
@@ -94,13 +95,13 @@ export function registerPostingRoutes(app) {
       response: {200: z.object({results: z.array(resultSchema)})},
     },
     async handler({user, body}) {
-      await assertCheckpoint(app.db, body.checkpointIds);
+      await assertCheckpoint(body.checkpointIds);
       const requests = body.transactions.map(parseRequest);
       const results = await postBatch({user, requests});
       const acknowledgements =
         body.checkpointIds &&
         (await issueAcknowledgements(
-          app.db,
+          app.floorDb,
           user,
           results.flatMap(result => result.storedTransaction ?? []),
         ));

@@ -70,27 +70,42 @@ export async function completePriceList(db, record, before) {
   };
 }
 
+/** Returns the `{taxCodes, moneyScale}` of the company. */
+export async function loadTaxSettings(db) {
+  const [taxCodes, moneyScale] = await Promise.all([
+    taxCodeRepository.findAll(db, 'name'),
+    loadMoneyScale(db),
+  ]);
+  return {taxCodes, moneyScale};
+}
+
+/** Returns the prices of `itemIds` in `priceListIds`, by default in all lists. */
+export function findListPrices(db, itemIds, priceListIds) {
+  return queryInChunks(priceListIds?.length === 0 ? [] : uniq(itemIds), ids =>
+    db('price_list_prices')
+      .select('priceListId', 'itemId', 'minQty', 'unitPrice')
+      .whereIn('itemId', ids)
+      .modify(
+        query => priceListIds && query.whereIn('priceListId', priceListIds),
+      ),
+  );
+}
+
+/** Loads `createSalesPricing` for `itemIds`: from `priceListIds`, by default from all lists. */
+export async function loadSalesPricing(db, itemIds, priceListIds) {
+  return createSalesPricing({
+    items: await findPricedItems(db, itemIds),
+    prices: await findListPrices(db, itemIds, priceListIds),
+    ...(await loadTaxSettings(db)),
+  });
+}
+
 /**
- * Loads what prices and taxes `itemIds`: from `priceListIds`, by default from all lists. Returns
- * `getUnitPrice(customer, {itemId, qty})`, `applyTaxes(customer, document)` and `resolveLine(customer, line,
+ * Returns `getUnitPrice(customer, {itemId, qty})`, `applyTaxes(customer, document)` and `resolveLine(customer, line,
  * context)`, which extends `resolvePricedLine`.
  */
-export async function loadSalesPricing(db, itemIds, priceListIds) {
-  const itemsById = keyBy(await findPricedItems(db, itemIds), item => item.id);
-  const taxCodes = await taxCodeRepository.findWhere(db, query =>
-    query.orderBy('name'),
-  );
-  const moneyScale = await loadMoneyScale(db);
-  const prices = await queryInChunks(
-    priceListIds?.length === 0 ? [] : uniq(itemIds),
-    ids =>
-      db('price_list_prices')
-        .select('priceListId', 'itemId', 'minQty', 'unitPrice')
-        .whereIn('itemId', ids)
-        .modify(
-          query => priceListIds && query.whereIn('priceListId', priceListIds),
-        ),
-  );
+export function createSalesPricing({items, prices, taxCodes, moneyScale}) {
+  const itemsById = keyBy(items, item => item.id);
   const pricesByKey = indexRecords(
     prices,
     price => price.priceListId + price.itemId,

@@ -11,7 +11,7 @@ import {queryInChunks} from '../../database/bulk.js';
 import {runSql} from '../../database/runSql.js';
 import {
   findOrderReservations,
-  findReservations,
+  findReservationsByKey,
 } from '../ledger/queries/reservations.js';
 import {listWarehouseScopes} from '../warehouses/scope.js';
 import {listArrivals} from './arrivals.js';
@@ -90,13 +90,17 @@ async function loadSupply(db, scope, positions) {
  * It also has `qtyWithdrawn` and the warehouse's `today`.
  */
 export async function loadOrderOutlooks(db, orders) {
-  const reservations = await queryInChunks(
-    orders.map(order => order.id),
-    ids => findReservations(db, query => query.whereIn('refId', ids)),
-  );
+  const [reservations, scopes] = await Promise.all([
+    findReservationsByKey(
+      db,
+      'refId',
+      orders.map(order => order.id),
+    ),
+    orders.length > 0 ? listWarehouseScopes(db) : [],
+  ]);
   const reservationsById = keyBy(reservations, ({id}) => id);
   const scopesById = {};
-  for (const scope of orders.length > 0 ? await listWarehouseScopes(db) : []) {
+  for (const scope of scopes) {
     const positions = reservations.filter(
       row => row.warehouseId === scope.warehouseId && getQtyWaiting(row) > 0,
     );

@@ -1,12 +1,16 @@
 import {addDays} from '@aisleworks/domain/common/dates.js';
 import {getBookingDate} from '@aisleworks/domain/features/journal/periods.js';
+import {queueWrite, runSql} from '../../database/runSql.js';
 import {loadTimeZonesById} from './timeZones.js';
 
 const MIN_DATE = '1900-01-01';
 
 /** Returns the last closed day, or null. */
 export async function getClosedThrough(db) {
-  const {date} = await db('closed_periods').max({date: 'through'}).first();
+  const [{date}] = await runSql(
+    db,
+    'SELECT MAX(through) AS date FROM closed_periods',
+  );
   return date;
 }
 
@@ -30,15 +34,15 @@ export async function loadBookingDates(db) {
 }
 
 // The company's row is the lock. No secondary index covers `currency`, so both modes lock the same record.
-const selectPeriodLock = trx => trx('companies').select('currency');
+const PERIOD_LOCK_SQL = 'SELECT currency FROM companies';
 
 /** `getFirstOpenDate`, which stays open until `trx` ends. */
 export async function lockFirstOpenDate(trx) {
-  await selectPeriodLock(trx).forShare();
+  await queueWrite(trx, `${PERIOD_LOCK_SQL} LOCK IN SHARE MODE`);
   return getFirstOpenDate(trx);
 }
 
 /** Waits for the callers of `lockFirstOpenDate` to commit, and blocks new ones until `trx` ends. */
 export async function lockPeriods(trx) {
-  await selectPeriodLock(trx).forUpdate();
+  await runSql(trx, `${PERIOD_LOCK_SQL} FOR UPDATE`);
 }

@@ -1,9 +1,6 @@
 import {getPaymentDays} from '@aisleworks/domain/features/pricing/pricingFields.js';
 import {assertDiscountAllowed} from '@aisleworks/domain/features/sales/discount.js';
-import {compact} from 'es-toolkit';
-import {loadReference} from '../../records/references.js';
-import {customerRepository} from '../partners/repository.js';
-import {loadSalesPricing} from '../pricing/service.js';
+import {loadSalesReferences} from './loadSalesReferences.js';
 import {mergeSalesChanges} from './mergeSalesChanges.js';
 
 /**
@@ -13,32 +10,20 @@ import {mergeSalesChanges} from './mergeSalesChanges.js';
 export async function mergePricedChanges(
   trx,
   user,
-  {repository, before, changes, fieldNames, lineDefaults},
+  {repository, before, changes, fieldNames, lineDefaults, references},
 ) {
-  const {customerId, lines} = {...before, ...changes};
+  references ??= await loadSalesReferences(trx, [{before, changes}]);
+  const {getCustomer, pricing} = references;
+  const {customerId} = {...before, ...changes};
   const isSamePartner = customerId === before?.customerId;
-  const customer = await loadReference(
-    trx,
-    customerRepository,
-    customerId,
-    'customerId',
-    {allowDeleted: true},
-  );
-  const pricing = await loadSalesPricing(
-    trx,
-    lines.map(line => line.itemId),
-    compact([customer.priceListId]),
-  );
-  const document = await mergeSalesChanges(
-    trx,
-    repository,
-    before,
-    changes,
-    (line, item, storedLine) => ({
+  const customer = getCustomer(customerId, 'customerId', {allowDeleted: true});
+  const document = await mergeSalesChanges(trx, repository, before, changes, {
+    references,
+    getLineDefaults: (line, item, storedLine) => ({
       ...lineDefaults,
       ...pricing.resolveLine(customer, line, {item, storedLine, fieldNames}),
     }),
-  );
+  });
   assertDiscountAllowed(user, before, document, line =>
     pricing.getUnitPrice(customer, {
       itemId: line.itemId,

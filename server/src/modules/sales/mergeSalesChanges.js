@@ -1,8 +1,7 @@
 import {getAddressLines} from '@aisleworks/domain/common/address.js';
 import {assertTotalInRange} from '@aisleworks/domain/features/sales/totals.js';
-import {loadReference} from '../../records/references.js';
 import {buildItemLines} from '../items/lines.js';
-import {customerRepository} from '../partners/repository.js';
+import {loadSalesReferences} from './loadSalesReferences.js';
 
 /**
  * Applies `changes` to an opportunity, quote or sales order (`before`, null for a new one) and
@@ -13,23 +12,22 @@ export async function mergeSalesChanges(
   repository,
   before,
   changes,
-  getLineDefaults,
+  {getLineDefaults, references} = {},
 ) {
+  const {getCustomer, getItem} =
+    references ?? (await loadSalesReferences(trx, [{before, changes}]));
   const record = {...before, ...changes};
   const isSameCustomer = record.customerId === before?.customerId;
-  const customer = await loadReference(
-    trx,
-    customerRepository,
-    record.customerId,
-    'customerId',
-    {allowDeleted: isSameCustomer},
-  );
+  const customer = getCustomer(record.customerId, 'customerId', {
+    allowDeleted: isSameCustomer,
+  });
   if (changes.lines) {
     record.lines = await buildItemLines(trx, repository, {
       lines: changes.lines,
       previousLines: before?.lines,
       getDefaults: getLineDefaults,
       allowsServices: true,
+      getItem,
     });
     assertTotalInRange(record.lines);
   }

@@ -1,5 +1,6 @@
 import {clamp, noop, uniqBy} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
+import {omitHiddenFields} from '../../records/hiddenFields.js';
 import {applyKeyset} from '../../records/paging.js';
 import {getLookupFeedKey} from '../../records/replicatedChanges.js';
 import {describeColumns} from '../../records/rows.js';
@@ -7,7 +8,8 @@ import {describeColumns} from '../../records/rows.js';
 /** A page ends with the record that takes it past this size. */
 export const MAX_PAGE_LENGTH = 1_000_000;
 const FIRST_READ_COUNT = 100;
-const MAX_READ_COUNT = 5000;
+/** Bounds the time for which one read blocks the event loop. */
+const MAX_READ_COUNT = 1000;
 
 // A step is `{collection, readEntries(afterId, limit)}`. It returns the next `[{id, record}]` in a
 // stable order, where an absent `record` is a deletion.
@@ -32,12 +34,12 @@ export function createScanStep(trx, source, modifyQuery = noop) {
 
 /** Reads `ids` from `source`. Those that it does not select are deleted from the device. */
 function createIdStep(trx, {definition, keyColumns, getKey, findRecords}, ids) {
+  const sortedIds = [...ids].sort();
   return {
     collection: definition.collection,
     async readEntries(afterId, limit) {
-      const nextIds = [...ids]
+      const nextIds = sortedIds
         .filter(id => id > (afterId ?? ''))
-        .sort()
         .slice(0, limit);
       const records = await queryInChunks(nextIds.map(getKey), keys =>
         findRecords(trx, query => query.whereIn(keyColumns, keys)),
@@ -71,8 +73,15 @@ export function listDeltaSteps(trx, source, getChangedIds) {
   ];
 }
 
-/** Runs `steps` from `progress` on. Returns `{changes, progress}`, without `progress` once all are complete. */
-export async function fillPage(steps, {stepIndex, afterId} = {stepIndex: 0}) {
+/**
+ * Runs `steps` from `progress` on. Returns `{changes, progress}`, without `progress` once all are complete.
+ * `changes` is `{collection: {records, deletedIds}}`, each a Map from an id to the JSON that `user` may see.
+ */
+export async function fillPage(
+  steps,
+  user,
+  {stepIndex, afterId} = {stepIndex: 0},
+) {
   const changes = {};
   let remainingLength = MAX_PAGE_LENGTH;
   let limit = FIRST_READ_COUNT;
@@ -84,9 +93,10 @@ export async function fillPage(steps, {stepIndex, afterId} = {stepIndex: 0}) {
       if (remainingLength <= 0) {
         return {changes, progress: {stepIndex, afterId}};
       }
-      changes[collection] ??= {records: [], deletedIds: []};
-      changes[collection][record ? 'records' : 'deletedIds'].push(record ?? id);
-      remainingLength -= JSON.stringify(record ?? id).length;
+      const json = JSON.stringify(omitHiddenFields(user, record ?? id));
+      changes[collection] ??= {records: new Map(), deletedIds: new Map()};
+      changes[collection][record ? 'records' : 'deletedIds'].set(id, json);
+      remainingLength -= json.length;
       afterId = id;
     }
     if (entries.length < limit) {

@@ -8,19 +8,23 @@ import {resolveWarehouseId, ROLES} from '@aisleworks/domain/common/roles.js';
 import {checkpointIdsField} from '@aisleworks/domain/features/recovery/recovery.js';
 import {intersection} from 'es-toolkit';
 import {z} from 'zod';
+import {createDisconnectSignal} from '../../createDisconnectSignal.js';
+import {createBatchLoader} from '../../database/batching.js';
 import {pageQuerySchema} from '../../records/paging.js';
 import {hashSecret} from '../auth/tokens.js';
-import {recordDeviceSync} from '../devices/repository.js';
-import {assertCheckpoint} from '../ledger/acknowledgements/checkpoints.js';
+import {recordDeviceSyncs} from '../devices/repository.js';
+import {createCheckpointGuard} from '../ledger/acknowledgements/checkpoints.js';
 import {acknowledgeDeviceTransactions} from '../ledger/acknowledgements/issueAcknowledgements.js';
 import {resultSchema} from '../ledger/schemas.js';
-import {readSyncPage} from './service.js';
+import {listPageFragments} from './blocks.js';
+import {encodeFragments} from './fragments.js';
+import {createSyncService} from './service.js';
 
 const syncQuerySchema = pageQuerySchema
   .pick({cursor: true})
   .extend({warehouseId: idField.optional()});
 
-const syncPageSchema = z.object({
+export const syncPageSchema = z.object({
   protocolVersion: z.int(),
   reset: z.boolean(),
   changes: z.record(
@@ -37,13 +41,22 @@ const syncPageSchema = z.object({
   user: z.looseObject({id: idField, role: z.enum(ROLES), warehouseId: idField}),
 });
 
+function encodePage(reply, {blocks, ...fields}) {
+  return encodeFragments(reply, listPageFragments(blocks, fields));
+}
+
 export default function registerSyncRoutes(app) {
-  const {db} = app;
-  const readPage = (user, input) =>
+  const {floorDb: db} = app;
+  const readSyncPage = createSyncService(db);
+  const assertCheckpoint = createCheckpointGuard(db);
+  const recordDeviceSync = createBatchLoader(async devices => {
+    await recordDeviceSyncs(db, devices);
+    return devices;
+  });
+  const readPage = (user, input, reply) =>
     readSyncPage(
-      db,
       {...user, warehouseId: resolveWarehouseId(user, input.warehouseId)},
-      input,
+      {...input, signal: createDisconnectSignal(reply)},
     );
 
   app.get('/sync', {
@@ -53,7 +66,8 @@ export default function registerSyncRoutes(app) {
       querystring: syncQuerySchema,
       response: {200: syncPageSchema},
     },
-    handler: async ({user, query}) => readPage(user, query),
+    handler: async ({user, query}, reply) =>
+      encodePage(reply, await readPage(user, query, reply)),
   });
 
   app.post('/sync', {
@@ -77,15 +91,16 @@ export default function registerSyncRoutes(app) {
       }),
       response: {200: syncPageSchema},
     },
-    async handler({user, token, body}) {
-      await assertCheckpoint(db, body.checkpointIds);
-      const page = await readPage(user, body);
+    async handler({user, token, body}, reply) {
+      const page = await readPage(user, body, reply);
+      // The requests that have shared a read now share these queries too.
+      await assertCheckpoint(body.checkpointIds);
       const postedIds = page.results
         .filter(({status}) => status === 200)
         .map(({id}) => id);
       if (body.deviceName && !page.hasMore) {
         const unsentCount = body.transactionIds.length - postedIds.length;
-        await recordDeviceSync(db, {
+        await recordDeviceSync({
           id: body.deviceId,
           name: body.deviceName,
           tokenHash: hashSecret(token),
@@ -100,13 +115,13 @@ export default function registerSyncRoutes(app) {
         body.deviceId,
         intersection(postedIds, body.unacknowledgedIds),
       );
-      return {
+      return encodePage(reply, {
         ...page,
         results: page.results.map(result => ({
           ...result,
           acknowledgement: acknowledgements.get(result.id),
         })),
-      };
+      });
     },
   });
 }

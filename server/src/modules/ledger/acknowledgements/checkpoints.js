@@ -1,5 +1,6 @@
 import {createRecoveryError} from '@aisleworks/domain/features/recovery/recovery.js';
 import {difference} from 'es-toolkit';
+import {createBatchLoader} from '../../../database/batching.js';
 import {queryInChunks} from '../../../database/bulk.js';
 import {findTransactionStatuses} from '../queries/transactions.js';
 
@@ -18,9 +19,15 @@ export async function findMissingIds(db, ids) {
   );
 }
 
-/** A posted transaction is never deleted, so only a restore can remove one of a device's `checkpointIds`. */
-export async function assertCheckpoint(db, checkpointIds = []) {
-  if ((await findMissingIds(db, checkpointIds)).length > 0) {
-    throw createRecoveryError('DATABASE_RESTORED');
-  }
+/** Returns `assertCheckpoint(checkpointIds)`. A posted transaction is never deleted, so only a restore can remove one. */
+export function createCheckpointGuard(db) {
+  const hasMissingId = createBatchLoader(async idLists => {
+    const missingIds = new Set(await findMissingIds(db, idLists.flat()));
+    return idLists.map(ids => ids.some(id => missingIds.has(id)));
+  });
+  return async (checkpointIds = []) => {
+    if (checkpointIds.length > 0 && (await hasMissingId(checkpointIds))) {
+      throw createRecoveryError('DATABASE_RESTORED');
+    }
+  };
 }

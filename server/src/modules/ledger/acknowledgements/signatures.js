@@ -1,9 +1,14 @@
 // An acknowledgement is `<key id>.<claims as base64url JSON>.<HMAC-SHA256 of the first two parts>`.
 import {createHmac, timingSafeEqual} from 'node:crypto';
 import {attempt} from 'es-toolkit';
+import {runSql} from '../../../database/runSql.js';
 
-export function loadSigningKey(db) {
-  return db('acknowledgement_keys').first('id', 'secret');
+export async function loadSigningKey(db) {
+  const [key] = await runSql(
+    db,
+    'SELECT id, secret FROM acknowledgement_keys LIMIT 1',
+  );
+  return key;
 }
 
 function appendSignature(key, encodedClaims) {

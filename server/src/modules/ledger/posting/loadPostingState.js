@@ -9,8 +9,9 @@ import {BIN_KINDS, TRANSIT_BIN} from '@aisleworks/domain/ledger/bins.js';
 import {listPalletCodes} from '@aisleworks/domain/ledger/pallets.js';
 import {matchLotSpellings} from '@aisleworks/domain/ledger/tracking.js';
 import {findHandler} from '@aisleworks/domain/transactions.js';
-import {memoize, uniq, uniqBy, without} from 'es-toolkit';
+import {compact, difference, memoize, uniq, uniqBy, without} from 'es-toolkit';
 import {selectByKeys} from '../../../database/bulk.js';
+import {runSql} from '../../../database/runSql.js';
 import {createReader} from '../../../records/rows.js';
 import {
   findLotBalances,
@@ -55,37 +56,33 @@ async function lockOrders(trx, state, transactions) {
   }
 }
 
-async function loadNamedBins(trx, lines) {
-  const binIds = lines.flatMap(line => [
-    line.fromBinId,
-    line.toBinId,
-    line.binId,
-  ]);
+function listBinIds(lines) {
+  return uniq(
+    compact(lines.flatMap(line => [line.fromBinId, line.toBinId, line.binId])),
+  );
+}
+
+async function loadBins(trx, binIds) {
   // The shared lock keeps a bin from being deleted while stock moves into it.
   const rows = await selectByKeys(
     trx,
     `SELECT ${BIN_READER.columnsSql} FROM bins WHERE id IN (?) LOCK IN SHARE MODE`,
-    new Set(binIds.filter(Boolean)),
+    binIds,
   );
   return rows.map(BIN_READER.readRecord);
 }
 
-/** Returns all warehouses and the system bins that each of them has, in one round trip. */
+/** Returns all warehouses and the system bins that each of them has. */
 async function loadWarehouses(trx) {
-  const rows = await selectByKeys(
-    trx,
-    {
-      sql: `SELECT * FROM (SELECT ${BIN_READER.columnsSql} FROM bins WHERE kind IN (?)) AS bin
-        JOIN (SELECT ${WAREHOUSE_READER.columnsSql} FROM warehouses) AS warehouse ON warehouse.id = warehouseId`,
-      nestTables: true,
-    },
-    without(BIN_KINDS, 'storage'),
-  );
+  const [warehouseRows, binRows] = await Promise.all([
+    runSql(trx, `SELECT ${WAREHOUSE_READER.columnsSql} FROM warehouses`),
+    runSql(trx, `SELECT ${BIN_READER.columnsSql} FROM bins WHERE kind IN (?)`, [
+      without(BIN_KINDS, 'storage'),
+    ]),
+  ]);
   return {
-    warehouses: uniqBy(rows, row => row.warehouse.id).map(row =>
-      WAREHOUSE_READER.readRecord(row.warehouse),
-    ),
-    bins: [TRANSIT_BIN, ...rows.map(row => BIN_READER.readRecord(row.bin))],
+    warehouses: warehouseRows.map(WAREHOUSE_READER.readRecord),
+    bins: [...binRows.map(BIN_READER.readRecord), TRANSIT_BIN],
   };
 }
 
@@ -96,15 +93,30 @@ function listLines(state, transaction) {
   ];
 }
 
+const itemIdsByTransaction = new WeakMap();
+
+/** Returns the ids of the order and the items that the last `loadPostingState` locked for `transaction`, or tried to. */
+export function listLockedRowIds(transaction) {
+  return [transaction.refId, ...(itemIdsByTransaction.get(transaction) ?? [])];
+}
+
 /** Locks the pallets and items of `transactions`, puts the pallets' balances into `state`, and returns the items. */
 async function lockStock(trx, state, transactions) {
   const preview = state.createOverlay();
-  const listAllLines = () =>
-    transactions.flatMap(transaction => listLines(preview, transaction));
-  const palletCodes = listPalletCodes([...transactions, ...listAllLines()]);
+  const palletCodes = listPalletCodes(
+    transactions.flatMap(transaction => [
+      transaction,
+      ...listLines(preview, transaction),
+    ]),
+  );
   await lockPallets(trx, palletCodes);
   preview.putAll(await loadPallets(trx, palletCodes, transactions));
-  const itemIds = new Set(listAllLines().map(line => line.itemId));
+  const itemIds = new Set();
+  for (const transaction of transactions) {
+    const ids = listLines(preview, transaction).map(line => line.itemId);
+    itemIdsByTransaction.set(transaction, ids);
+    ids.forEach(id => itemIds.add(id));
+  }
   const items = await lockItems(trx, [...itemIds]);
   // A line that names no pallet takes from one under its item's lock alone, so they are read again.
   const {balances, observations} = await loadPallets(
@@ -126,11 +138,12 @@ async function lockStock(trx, state, transactions) {
 export async function loadPostingState(trx, transactions) {
   const reversedIds = listRefIds(transactions, 'stockTxn');
   const originals = await findTransactionsWithEntries(trx, reversedIds);
-  const state = RecordStore.from({
-    stockTxns: originals,
-    ...(await loadWarehouses(trx)),
-  });
-  await lockOrders(trx, state, [...transactions, ...originals]);
+  const state = RecordStore.from({stockTxns: originals});
+  const [warehouseRecords] = await Promise.all([
+    loadWarehouses(trx),
+    lockOrders(trx, state, [...transactions, ...originals]),
+  ]);
+  state.putAll(warehouseRecords);
   const items = await lockStock(trx, state, transactions);
   state.putAll({
     entryCorrections: await findEntryCorrections(
@@ -150,36 +163,43 @@ export async function loadPostingState(trx, transactions) {
   state.putAll({items, lots: await findLotsInAnyCase(trx, submittedLines)});
 
   const lines = matchLotSpellings(state, submittedLines);
-  const balances = await findLotBalances(
-    trx,
-    uniqBy(lines, getLotId).map(getLotKey),
-  );
-  const reservationRecords = await loadReservations(trx, state, transactions);
+  const namedBinIds = listBinIds([
+    ...transactions,
+    ...lines,
+    ...palletBalances,
+  ]);
+  const [balances, reservationRecords, valuations, bins, stockTxns] =
+    await Promise.all([
+      findLotBalances(trx, uniqBy(lines, getLotId).map(getLotKey)),
+      loadReservations(trx, state, transactions),
+      findValuations(
+        trx,
+        items.map(item => item.id),
+      ),
+      loadBins(trx, namedBinIds),
+      findReplayedTransactions(
+        trx,
+        transactions.map(({id}) => id),
+      ),
+    ]);
   const labelledBalances = balances.filter(
     ({itemId, palletCode}) =>
       palletCode || state.get('items', itemId).tracking === 'serial',
   );
   state.putAll(reservationRecords);
-  state.putAll({balances});
+  state.putAll({balances, valuations, bins});
   state.putAll({
     ...(await loadHistory(trx, state, transactions, getLines)),
-    valuations: await findValuations(
+    bins: await loadBins(
       trx,
-      items.map(item => item.id),
+      difference(
+        listBinIds([...labelledBalances, ...reservationRecords.balances]),
+        namedBinIds,
+      ),
     ),
-    bins: await loadNamedBins(trx, [
-      ...transactions,
-      ...lines,
-      ...labelledBalances,
-      ...palletBalances,
-      ...reservationRecords.balances,
-    ]),
     // The originals are read again because another reversal may have committed before the locks.
     stockTxns: [
-      ...(await findReplayedTransactions(
-        trx,
-        transactions.map(({id}) => id),
-      )),
+      ...stockTxns,
       ...(await findReversibleTransactions(
         trx,
         originals.filter(({status}) => status === 'posted').map(({id}) => id),

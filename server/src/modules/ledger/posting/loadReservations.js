@@ -5,8 +5,8 @@ import {findHandler} from '@aisleworks/domain/transactions.js';
 import {queryInChunks} from '../../../database/bulk.js';
 import {findBalances, findLotsInAnyCase} from '../queries/balances.js';
 import {
-  findOrderReservations,
   findReservations,
+  loadLockedReservations,
 } from '../queries/reservations.js';
 
 /**
@@ -23,7 +23,7 @@ export async function loadReservations(trx, state, transactions) {
       ),
     getReservationId,
   );
-  const reservationsById = await findOrderReservations(trx, demands);
+  const reservationsById = await loadLockedReservations(trx, demands);
   const itemIds = new Set(
     demands
       .filter(

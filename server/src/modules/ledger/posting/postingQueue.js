@@ -1,39 +1,28 @@
 import {createError} from '@aisleworks/domain/common/errors.js';
-import {Semaphore} from 'es-toolkit';
-import {createBatchLoader} from '../../../database/batching.js';
-import {
-  isDatabaseUnavailable,
-  runInTransaction,
-} from '../../../database/connection.js';
+import {isDatabaseUnavailable} from '../../../database/connection.js';
+import {createGroupCommit} from '../../../database/groupCommit.js';
+import {listLockedRowIds} from './loadPostingState.js';
 import {createFailure, postStockTransactions} from './postStockTransactions.js';
 
-/** Commits never use these, so that scans waiting for an import's locks cannot stall the whole API. */
-const RESERVED_CONNECTION_COUNT = 5;
+function throwIfUnavailable(error) {
+  if (isDatabaseUnavailable(error) || error.code === 'SERVER_BUSY') {
+    throw error;
+  }
+}
 
 /**
  * Returns `postBatch({user, requests})`. Batches that arrive while a commit is in progress are
  * posted together in the next database transaction (group commit).
  */
-export function createPostingQueue({db, log}) {
-  const semaphore = new Semaphore(
-    db.client.pool.max - RESERVED_CONNECTION_COUNT,
-  );
-
-  async function commitBatches(batches) {
-    await semaphore.acquire();
-    try {
-      return await runInTransaction(db, trx =>
-        postStockTransactions(trx, batches),
-      );
-    } finally {
-      semaphore.release();
-    }
-  }
+export function createPostingQueue({floorDb, log}) {
+  const commitBatch = createGroupCommit(floorDb, {
+    work: postStockTransactions,
+    listRowIds: ({requests}) =>
+      requests.flatMap(({transaction}) => listLockedRowIds(transaction)),
+  });
 
   function convertToFailure(error) {
-    if (isDatabaseUnavailable(error)) {
-      throw error;
-    }
+    throwIfUnavailable(error);
     if (error.code === 'ER_DUP_ENTRY') {
       return createFailure(createError('DUPLICATE_RECORD'));
     }
@@ -45,31 +34,18 @@ export function createPostingQueue({db, log}) {
   async function postSeparately({user, requests}) {
     const answeredRequests = [];
     for (const request of requests) {
-      const result = await commitBatches([
-        {user, requests: [...answeredRequests, request]},
-      ]).then(([results]) => results.at(-1), convertToFailure);
+      const result = await commitBatch({
+        user,
+        requests: [...answeredRequests, request],
+      }).then(results => results.at(-1), convertToFailure);
       answeredRequests.push({...request, result});
     }
     return answeredRequests.map(request => request.result);
   }
 
-  /** When the shared commit fails, each batch gets a commit of its own. */
-  async function postBatches(batches) {
-    try {
-      return await commitBatches(batches);
-    } catch (error) {
-      const mayBeLimitedToOneBatch =
-        batches.length > 1 && error.code === 'ER_LOCK_WAIT_TIMEOUT';
-      if (isDatabaseUnavailable(error) && !mayBeLimitedToOneBatch) {
-        throw error;
-      }
-      return batches.map(async batch =>
-        batches.length > 1
-          ? (await postBatches([batch]))[0]
-          : postSeparately(batch),
-      );
-    }
-  }
-
-  return createBatchLoader(postBatches);
+  return batch =>
+    commitBatch(batch).catch(error => {
+      throwIfUnavailable(error);
+      return postSeparately(batch);
+    });
 }

@@ -1,7 +1,7 @@
 import {getBalanceId, parseBalanceId} from '@aisleworks/domain/common/codes.js';
 import {groupBy, partition} from 'es-toolkit';
 import {insertRows, queryInChunks} from '../../../database/bulk.js';
-import {runSql} from '../../../database/runSql.js';
+import {queueWrite} from '../../../database/runSql.js';
 import {buildRow} from '../../../records/rows.js';
 import {BALANCE_TABLE} from '../queries/balances.js';
 
@@ -15,7 +15,7 @@ function deleteBalances(trx, keys) {
       () =>
         '(itemId = ? AND binId = ? AND palletCode = ? AND lotOrSerial IN (?))',
     );
-    return runSql(
+    return queueWrite(
       trx,
       `DELETE FROM stock_balances WHERE ${conditions.join(' OR ')}`,
       groups.flatMap(group => [

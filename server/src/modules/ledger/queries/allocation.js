@@ -7,6 +7,7 @@ import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
 import {sumQtyBy} from '@aisleworks/domain/ledger/lines.js';
 import {
   applyDemandChange,
+  getQtyWaiting,
   LAST_SORT_KEY,
   listDemandChanges,
   shiftReservations,
@@ -14,10 +15,11 @@ import {
 import {memoize, sortBy} from 'es-toolkit';
 import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
 import {runBeforeCommit} from '../../../database/connection.js';
-import {runSql} from '../../../database/runSql.js';
+import {compileQuery, runSql} from '../../../database/runSql.js';
 import {ensureItemsLocked} from './lockItems.js';
 import {
-  findOrderReservations,
+  getLockedReservations,
+  loadLockedReservations,
   RESERVATION_TABLE,
   writeReservations,
 } from './reservations.js';
@@ -27,6 +29,8 @@ const QUEUES_PER_STATEMENT = 200;
 const FIRST_PAGE_SIZE = 16;
 
 const getPendingItemIds = memoize(() => new Set(), {cache: new WeakMap()});
+
+const getQueueId = ({warehouseId, itemId}) => warehouseId + itemId;
 
 /** Reads the end of each shift's queue that `shiftReservations` changes. The rest is skipped within the index. */
 function findQueueEnds(db, shifts, pageSize) {
@@ -65,7 +69,6 @@ export async function planShifts(db, shifts, pageSize = FIRST_PAGE_SIZE) {
     return [];
   }
 
-  const getQueueId = ({warehouseId, itemId}) => warehouseId + itemId;
   const rowsByQueueId = indexRecords(
     await findQueueEnds(db, openShifts, pageSize),
     getQueueId,
@@ -99,6 +102,11 @@ export async function planShifts(db, shifts, pageSize = FIRST_PAGE_SIZE) {
   ];
 }
 
+const findUsableQty = compileQuery(
+  ['warehouseId', 'today', 'itemIds'],
+  (db, {itemIds, ...scope}) => selectUsableQty(db, scope, [itemIds]),
+);
+
 /** Makes each pending item's reserved quantity the smaller of what is usable and what orders need. */
 async function allocatePendingItems(trx) {
   const queues = await selectByKeys(
@@ -109,6 +117,10 @@ async function allocatePendingItems(trx) {
      ) AS queue JOIN warehouses ON id = warehouseId`,
     getPendingItemIds(trx),
   );
+  const loadedRowsByQueueId = indexRecords(
+    [...getLockedReservations(trx).values()],
+    getQueueId,
+  );
 
   for (const [warehouseId, warehouseQueues] of indexRecords(
     queues,
@@ -118,19 +130,34 @@ async function allocatePendingItems(trx) {
     const usableQtyByItemId = sumQtyBy(
       await queryInChunks(
         warehouseQueues.map(queue => queue.itemId),
-        itemIds => selectUsableQty(trx, {warehouseId, today}, itemIds),
+        itemIds => findUsableQty(trx, {warehouseId, today, itemIds}),
       ),
       row => row.itemId,
     );
-    const shifts = warehouseQueues.map(({itemId, qty, qtyNeeded}) => ({
-      warehouseId,
-      itemId,
-      qtyChange: subtractDecimals(
+    const [reservations, shifts] = [[], []];
+    for (const queue of warehouseQueues) {
+      const {itemId, qty, qtyNeeded} = queue;
+      const qtyChange = subtractDecimals(
         Math.min(usableQtyByItemId.get(itemId) ?? 0, qtyNeeded),
         qty,
-      ),
-    }));
-    await writeReservations(trx, await planShifts(trx, shifts));
+      );
+      const rows = loadedRowsByQueueId.get(getQueueId(queue)) ?? [];
+      // Stock goes only to the orders that wait, so the queue is not read when those are all loaded.
+      if (
+        qtyChange > 0 &&
+        sumDecimals(rows, getQtyWaiting) === getQtyWaiting(queue)
+      ) {
+        reservations.push(
+          shiftReservations(sortBy(rows, ['sortKey']), qtyChange),
+        );
+      } else {
+        shifts.push({warehouseId, itemId, qtyChange});
+      }
+    }
+    await writeReservations(
+      trx,
+      [...reservations, await planShifts(trx, shifts)].flat(),
+    );
   }
 }
 
@@ -154,7 +181,11 @@ export function createDemandWriter(recordType) {
       trx,
       changes.map(change => change.itemId),
     );
-    const reservationsById = await findOrderReservations(trx, changes);
+    const storedIds = new Set(revisions.map(({before}) => before?.id));
+    const reservationsById = await loadLockedReservations(
+      trx,
+      changes.filter(change => storedIds.has(change.refId)),
+    );
     await writeReservations(
       trx,
       changes.map(change =>

@@ -1,20 +1,34 @@
 import {itemRecord} from '@aisleworks/domain/features/items/items.js';
 import {memoize, uniq} from 'es-toolkit';
-import {selectByKeys} from '../../../database/bulk.js';
+import {queryInChunks} from '../../../database/bulk.js';
+import {lockRows} from '../../../database/rowLocks.js';
+import {runSql} from '../../../database/runSql.js';
 import {createReader} from '../../../records/rows.js';
 
 const ITEM_READER = createReader(itemRecord);
 
 const getLockedIds = memoize(() => new Set(), {cache: new WeakMap()});
 
-/** Locks items in id order. Every writer of an item's stock, lots or rental units holds this lock. */
-export async function lockItems(trx, itemIds) {
-  const rows = await selectByKeys(
-    trx,
-    `SELECT ${ITEM_READER.columnsSql} FROM items WHERE id IN (?) ORDER BY id FOR UPDATE`,
-    uniq(itemIds).sort(),
+const selectItems = (db, ids, lockSql = '') =>
+  runSql(
+    db,
+    `SELECT ${ITEM_READER.columnsSql} FROM items WHERE id IN (?) ${lockSql}`,
+    [ids],
   );
-  rows.forEach(({id}) => getLockedIds(trx).add(id));
+
+/** Returns items without their lookups and barcodes. */
+export async function findItems(db, itemIds) {
+  const rows = await queryInChunks(uniq(itemIds), ids => selectItems(db, ids));
+  return rows.map(ITEM_READER.readRecord);
+}
+
+/** `findItems`, locking them in id order. Every writer of an item's stock, lots or rental units holds this lock. */
+export async function lockItems(trx, itemIds) {
+  const rows = await queryInChunks(uniq(itemIds).sort(), ids =>
+    lockRows(trx, 'items', ids, lockSql => selectItems(trx, ids, lockSql)),
+  );
+  const lockedIds = getLockedIds(trx);
+  rows.forEach(({id}) => lockedIds.add(id));
   return rows.map(ITEM_READER.readRecord);
 }
 

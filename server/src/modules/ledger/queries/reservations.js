@@ -1,10 +1,10 @@
 import {reservationRecord} from '@aisleworks/domain/ledger/records.js';
 import {getReservationId} from '@aisleworks/domain/ledger/reservations.js';
-import {difference, partition} from 'es-toolkit';
+import {difference, memoize, partition} from 'es-toolkit';
 import {
   deleteRowsByKey,
   insertRows,
-  queryInChunks,
+  selectByKeys,
 } from '../../../database/bulk.js';
 import {publishChanges} from '../../../records/changeFeed.js';
 import {
@@ -21,23 +21,51 @@ export const RESERVATION_KEY_COLUMNS = ['refId', 'itemId'];
 
 const getReservationKey = ({refId, itemId}) => [refId, itemId];
 
+const readReservation = row => ({id: getReservationId(row), ...row});
+
 export async function findReservations(db, modifyQuery) {
   const rows = await selectColumns(db, RESERVATION_TABLE).modify(modifyQuery);
-  return rows.map(row => ({id: getReservationId(row), ...row}));
+  return rows.map(readReservation);
+}
+
+/** Returns the reservations for which `keySql`, a column or a row of columns, is one of `keys`. */
+export async function findReservationsByKey(db, keySql, keys) {
+  const rows = await selectByKeys(
+    db,
+    `SELECT ${RESERVATION_TABLE.columns} FROM reservations WHERE (${keySql}) IN (?)`,
+    keys,
+  );
+  return rows.map(readReservation);
 }
 
 /** Returns a Map, by id, of the reservations of `demands`: `[{refId, itemId}]`. */
 export async function findOrderReservations(db, demands) {
-  const reservations = await queryInChunks(
+  const reservations = await findReservationsByKey(
+    db,
+    RESERVATION_KEY_COLUMNS,
     demands.map(getReservationKey),
-    keys =>
-      findReservations(db, query =>
-        query.whereIn(RESERVATION_KEY_COLUMNS, keys),
-      ),
   );
   return new Map(
     reservations.map(reservation => [reservation.id, reservation]),
   );
+}
+
+/** Returns a Map, by id, of the reservations that `trx` has read or written under their items' locks. */
+export const getLockedReservations = memoize(() => new Map(), {
+  cache: new WeakMap(),
+});
+
+/** Adds the reservations of `demands`, whose items are locked, to `getLockedReservations`, and returns those. */
+export async function loadLockedReservations(trx, demands) {
+  const reservationsById = getLockedReservations(trx);
+  const loadedById = await findOrderReservations(
+    trx,
+    demands.filter(demand => !reservationsById.has(getReservationId(demand))),
+  );
+  loadedById.forEach((reservation, id) =>
+    reservationsById.set(id, reservation),
+  );
+  return reservationsById;
 }
 
 /** Stores and publishes `reservations`, whose items are locked. One that needs nothing is deleted. */
@@ -47,10 +75,16 @@ export async function writeReservations(trx, reservations) {
     reservations,
     ({qtyNeeded}) => qtyNeeded > 0,
   );
+  const rows = updates.map(update => buildRow(update, RESERVATION_TABLE));
+  const reservationsById = getLockedReservations(trx);
+  rows.forEach(row =>
+    reservationsById.set(getReservationId(row), readReservation(row)),
+  );
+  deletions.forEach(row => reservationsById.delete(getReservationId(row)));
   await insertRows(
     trx,
     table,
-    updates.map(reservation => buildRow(reservation, RESERVATION_TABLE)),
+    rows,
     difference(columns, RESERVATION_KEY_COLUMNS),
   );
   await deleteRowsByKey(

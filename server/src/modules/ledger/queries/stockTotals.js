@@ -6,7 +6,7 @@ import {
   selectByKeys,
 } from '../../../database/bulk.js';
 import {runInTransaction} from '../../../database/connection.js';
-import {runSql} from '../../../database/runSql.js';
+import {queueWrite, runSql} from '../../../database/runSql.js';
 
 /** Inserts the missing totals of the rows `ids` of `table`, which is `items` or `warehouses`. */
 export async function insertEmptyTotals(db, table, ids) {
@@ -60,7 +60,7 @@ export async function updateStockTotals(trx, entries) {
     change => change.itemId + change.warehouseId,
   );
   await queryInChunks(changes, part =>
-    runSql(
+    queueWrite(
       trx,
       'INSERT INTO stock_totals (itemId, warehouseId, qty) VALUES ? ON DUPLICATE KEY UPDATE qty = qty + VALUES(qty)',
       [part.map(({itemId, warehouseId, qty}) => [itemId, warehouseId, qty])],

@@ -127,10 +127,10 @@ export async function listTransactions(db, conditions, {limit, cursor}) {
 }
 
 export function findTransactionStatuses(db, ids) {
-  return queryInChunks(ids, part =>
-    db('stock_txns')
-      .select('id', 'status', 'declineReason', 'warehouseId', 'userId')
-      .whereIn('id', part),
+  return selectByKeys(
+    db,
+    'SELECT id, status, declineReason, warehouseId, userId FROM stock_txns WHERE id IN (?)',
+    ids,
   );
 }
 

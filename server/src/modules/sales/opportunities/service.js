@@ -29,9 +29,7 @@ async function completeOpportunity(trx, user, before, changes) {
     opportunityRepository,
     before,
     changes,
-    (line, item) => ({
-      price: line.price ?? item.unitPrice,
-    }),
+    {getLineDefaults: (line, item) => ({price: line.price ?? item.unitPrice})},
   );
   assertOpportunityAccess(user, opportunity);
   await assertUnique(trx, opportunityRepository, opportunity, {

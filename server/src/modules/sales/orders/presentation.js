@@ -13,6 +13,7 @@ import {
 } from '@aisleworks/domain/ledger/schemas.js';
 import {keyBy} from 'es-toolkit';
 import {z} from 'zod';
+import {selectByKeys} from '../../../database/bulk.js';
 import {DOCUMENT_TOTALS_SHAPE} from '../totalsShape.js';
 import {
   addPromises,
@@ -69,43 +70,30 @@ export const salesOrderSchema = createRecordSchema(salesOrderInputSchema, {
   ),
 });
 
+const LINKS_SQL = `SELECT orders.id, quotes.number AS quoteNumber, original.number AS backorderOfNumber,
+    backorder.id AS backorderId, backorder.number AS backorderNumber, batch.id AS batchId,
+    batch.number AS batchNumber, email.state AS shipmentEmailState
+  FROM sales_orders AS orders
+  LEFT JOIN quotes ON quotes.id = orders.quoteId
+  LEFT JOIN sales_orders AS original ON original.id = orders.backorderOfId
+  LEFT JOIN sales_orders AS backorder ON backorder.backorderOfId = orders.id
+  LEFT JOIN pick_batch_orders AS membership ON membership.orderId = orders.id
+  LEFT JOIN pick_batches AS batch ON batch.id = membership.batchId
+  LEFT JOIN shipment_emails AS email ON email.orderId = orders.id
+  WHERE orders.id IN (?)`;
+
 /** Adds the totals and the references to each order's quote, original order and backorder. */
 export async function presentSalesOrders(db, orders) {
-  const links = await db('sales_orders')
-    .leftJoin('quotes', 'quotes.id', 'sales_orders.quoteId')
-    .leftJoin(
-      {original: 'sales_orders'},
-      'original.id',
-      'sales_orders.backorderOfId',
-    )
-    .leftJoin(
-      {backorder: 'sales_orders'},
-      'backorder.backorderOfId',
-      'sales_orders.id',
-    )
-    .leftJoin(
-      {member: 'pick_batch_orders'},
-      'member.orderId',
-      'sales_orders.id',
-    )
-    .leftJoin({batch: 'pick_batches'}, 'batch.id', 'member.batchId')
-    .leftJoin({email: 'shipment_emails'}, 'email.orderId', 'sales_orders.id')
-    .whereIn(
-      'sales_orders.id',
+  const [links, promisedOrders] = await Promise.all([
+    selectByKeys(
+      db,
+      LINKS_SQL,
       orders.map(order => order.id),
-    )
-    .select({
-      id: 'sales_orders.id',
-      quoteNumber: 'quotes.number',
-      backorderOfNumber: 'original.number',
-      backorderId: 'backorder.id',
-      backorderNumber: 'backorder.number',
-      batchId: 'batch.id',
-      batchNumber: 'batch.number',
-      shipmentEmailState: 'email.state',
-    });
+    ),
+    addPromises(db, orders),
+  ]);
   const linksById = keyBy(links, link => link.id);
-  return (await addPromises(db, orders)).map(order => ({
+  return promisedOrders.map(order => ({
     ...addDocumentTotals(order),
     ...linksById[order.id],
     allocations: order.pickedStock,

@@ -32,6 +32,7 @@ import {
   cancelSalesOrder,
   completeServiceOrder,
   createSalesOrder,
+  createSalesOrders,
   getUnpickedQtyByItemId,
   updateSalesOrder,
 } from './service.js';
@@ -87,6 +88,7 @@ export default function registerSalesOrderRoutes(app) {
     }),
     presentRecords: (db, user, orders) => presentSalesOrders(db, orders),
     createRecord: createSalesOrder,
+    createRecords: createSalesOrders,
     updateRecord: updateSalesOrder,
     replaceableStatuses: SALES_ORDER_ACTIONS.replace,
     containsInput: containsOrderInput,

@@ -12,9 +12,14 @@ import {
   deliverServices,
   hasOnlyServices,
 } from '@aisleworks/domain/features/sales/services.js';
-import {assertUnique, resolveOrderNumber} from '../../../records/references.js';
-import {createRecord, updateRecord} from '../../../records/saveRecords.js';
+import {
+  allocateDocumentNumbers,
+  assertUnique,
+  assertUniqueNumber,
+} from '../../../records/references.js';
+import {saveRecords, updateRecord} from '../../../records/saveRecords.js';
 import {invoiceShippedOrders} from '../../invoices/service.js';
+import {loadSalesReferences} from '../loadSalesReferences.js';
 import {mergePricedChanges} from '../mergePricedChanges.js';
 import {mergeSalesChanges} from '../mergeSalesChanges.js';
 import {reopenOpportunity} from '../opportunities/service.js';
@@ -22,43 +27,62 @@ import {salesOrderRepository} from './repository.js';
 
 const LINE_DEFAULTS = {qtyPicked: 0};
 
-async function completeOrder(trx, user, before, changes) {
+async function completeOrder(trx, {user, before, changes}, references) {
   const repository = salesOrderRepository;
   // A quote brings its own prices and taxes. Its discount was checked when it was saved, possibly by a manager.
   const values = changes.quoteId
-    ? await mergeSalesChanges(
-        trx,
-        repository,
-        before,
-        changes,
-        () => LINE_DEFAULTS,
-      )
+    ? await mergeSalesChanges(trx, repository, before, changes, {
+        getLineDefaults: () => LINE_DEFAULTS,
+        references,
+      })
     : await mergePricedChanges(trx, user, {
         repository,
         before,
         changes,
         fieldNames: ORDER_LINE_NAMES,
         lineDefaults: LINE_DEFAULTS,
+        references,
       });
   const order = {...salesOrderRecord.defaults, ...values};
   await assertUnique(trx, salesOrderRepository, order, {
     field: 'externalId',
     label: 'The external ID',
   });
-  order.number = await resolveOrderNumber(trx, salesOrderRepository, {
-    before,
-    order,
-  });
+  await assertUniqueNumber(trx, repository, order);
+  order.number ??= before?.number;
   return order;
 }
 
-export async function createSalesOrder(trx, user, input) {
-  return createRecord(
-    trx,
+/** Creates an order for each of `requests`: `[{user, input}]`. */
+export async function createSalesOrders(trx, requests) {
+  const edits = requests.map(({user, input}) => ({
     user,
+    before: null,
+    changes: input,
+  }));
+  const references = await loadSalesReferences(trx, edits);
+  const revisions = [];
+  for (const edit of edits) {
+    revisions.push({
+      ...edit,
+      after: await completeOrder(trx, edit, references),
+    });
+  }
+  const unnumberedOrders = revisions
+    .map(({after}) => after)
+    .filter(({number}) => !number);
+  const numbers = await allocateDocumentNumbers(
+    trx,
     salesOrderRepository,
-    await completeOrder(trx, user, null, input),
+    unnumberedOrders.length,
   );
+  unnumberedOrders.forEach((order, index) => (order.number = numbers[index]));
+  return saveRecords(trx, salesOrderRepository, revisions);
+}
+
+export async function createSalesOrder(trx, user, input) {
+  const [order] = await createSalesOrders(trx, [{user, input}]);
+  return order;
 }
 
 export async function updateSalesOrder(trx, user, order, changes) {
@@ -68,7 +92,10 @@ export async function updateSalesOrder(trx, user, order, changes) {
     user,
     salesOrderRepository,
     order,
-    amendSalesOrder(order, await completeOrder(trx, user, order, changes)),
+    amendSalesOrder(
+      order,
+      await completeOrder(trx, {user, before: order, changes}),
+    ),
   );
 }
 

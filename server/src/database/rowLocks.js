@@ -1,0 +1,89 @@
+// A transaction that waits for a row in MySQL keeps its connection and its other locks, so one locked item
+// would stall unrelated work. It therefore skips locked rows, rolls back, and waits here. Once the rows have
+// been free, it starts again with ordinary locks on their table, which bounds its attempts.
+import {setTimeout as delay} from 'node:timers/promises';
+import {clamp, difference, groupBy, memoize, uniq} from 'es-toolkit';
+import {createBatchLoader} from './batching.js';
+import {selectByKeys} from './bulk.js';
+import {transactionStates} from './transactionStates.js';
+
+const LOCK_TIMEOUT_MS = 10_000;
+const POLL_INTERVAL_RANGE_MS = [2, 100];
+/** An older transaction has done too much work to start again. */
+const MAX_RESTART_AGE_MS = 500;
+
+/** The rows `ids` of `table` are locked by another transaction, or do not exist. */
+export class RowsLockedError extends Error {
+  constructor(table, ids) {
+    super(`${ids.length} rows of ${table} are locked`);
+    Object.assign(this, {table, ids});
+  }
+}
+
+const listIds = rows => rows.map(row => row.id);
+
+/** Returns the rows of `selectRows(lockSql)`, which reads the distinct `ids` of `table` and ends with `lockSql`. */
+export async function lockRows(trx, table, ids, selectRows) {
+  const state = transactionStates.get(trx);
+  const skipsLocked =
+    state &&
+    !state.blockingTables.includes(table) &&
+    performance.now() - state.startTime < MAX_RESTART_AGE_MS;
+  const rows = await selectRows(
+    `ORDER BY id FOR UPDATE${skipsLocked ? ' SKIP LOCKED' : ''}`,
+  );
+  if (skipsLocked && rows.length < ids.length) {
+    const error = new RowsLockedError(table, difference(ids, listIds(rows)));
+    state.pipeline.abortStatements(error);
+    throw error;
+  }
+  return rows;
+}
+
+/** Returns, for each of `probes` (`[{table, ids}]`), the ids that are still locked. */
+async function findLockedIds(db, probes) {
+  const lockedIds = new Set();
+  for (const [table, group] of Object.entries(
+    groupBy(probes, probe => probe.table),
+  )) {
+    const ids = uniq(group.flatMap(probe => probe.ids));
+    const sql = `SELECT id FROM ${table} FORCE INDEX (PRIMARY) WHERE id IN (?)`;
+    const freeRows = await selectByKeys(
+      db,
+      `${sql} FOR UPDATE SKIP LOCKED`,
+      ids,
+    );
+    const lockedRows = await selectByKeys(
+      db,
+      sql,
+      difference(ids, listIds(freeRows)),
+    );
+    lockedRows.forEach(({id}) => lockedIds.add(id));
+  }
+  return probes.map(({ids}) => ids.filter(id => lockedIds.has(id)));
+}
+
+const getProbeLoader = memoize(
+  db => createBatchLoader(probes => findLockedIds(db, probes)),
+  {cache: new WeakMap()},
+);
+
+/** Resolves when each of the rows `ids` has been unlocked. Waiters hold no connection, and share their queries. */
+export async function waitForRows(db, table, ids) {
+  const startTime = performance.now();
+  let lockedIds = ids;
+  while (lockedIds.length > 0) {
+    const now = performance.now();
+    if (now - startTime > LOCK_TIMEOUT_MS) {
+      throw Object.assign(
+        new Error(
+          `Row ${lockedIds[0]} of ${table} was locked for ${LOCK_TIMEOUT_MS} ms`,
+        ),
+        {code: 'ER_LOCK_WAIT_TIMEOUT'},
+      );
+    }
+    const intervalMs = clamp((now - startTime) / 10, ...POLL_INTERVAL_RANGE_MS);
+    await delay(intervalMs - (now % intervalMs));
+    lockedIds = await getProbeLoader(db)({table, ids: lockedIds});
+  }
+}

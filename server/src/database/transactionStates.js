@@ -1,0 +1,2 @@
+/** By transaction of `attemptTransaction`, its `{pipeline, finalTasks, blockingTables, startTime}`. */
+export const transactionStates = new WeakMap();

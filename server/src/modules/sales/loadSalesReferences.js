@@ -1,0 +1,40 @@
+import {compact} from 'es-toolkit';
+import {indexReferences} from '../../records/references.js';
+import {itemRepository} from '../items/repository.js';
+import {findItems, lockItems} from '../ledger/queries/lockItems.js';
+import {customerRepository} from '../partners/repository.js';
+import {
+  createSalesPricing,
+  findListPrices,
+  loadTaxSettings,
+} from '../pricing/service.js';
+
+/** Returns the `{getCustomer, getItem, pricing}` that `edits` of sales documents, `[{before, changes}]`, need. */
+export async function loadSalesReferences(trx, edits) {
+  const documents = compact(
+    edits.flatMap(({before, changes}) => [before, changes]),
+  );
+  const itemIds = documents.flatMap(({lines = []}) =>
+    lines.map(line => line.itemId),
+  );
+  const [customers, items, taxSettings] = await Promise.all([
+    customerRepository.findByIds(
+      trx,
+      compact(documents.map(({customerId}) => customerId)),
+    ),
+    edits.some(({changes}) => changes.lines)
+      ? lockItems(trx, itemIds)
+      : findItems(trx, itemIds),
+    loadTaxSettings(trx),
+  ]);
+  const prices = await findListPrices(
+    trx,
+    itemIds,
+    compact(customers.map(customer => customer.priceListId)),
+  );
+  return {
+    getCustomer: indexReferences(customerRepository, customers),
+    getItem: indexReferences(itemRepository, items),
+    pricing: createSalesPricing({items, prices, ...taxSettings}),
+  };
+}

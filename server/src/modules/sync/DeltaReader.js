@@ -1,0 +1,132 @@
+import {compact, keyBy, minBy, uniq} from 'es-toolkit';
+import {runInSnapshot} from '../../database/transactions.js';
+import {sequenceChanges} from '../../records/changeFeed.js';
+import {findTransactionStatuses} from '../ledger/queries/transactions.js';
+import DeltaLog from './DeltaLog.js';
+import {loadFeedCheck} from './positions.js';
+import {readDelta} from './readDelta.js';
+
+/** The more reads a device has missed, the more devices are syncing, and the longer it waits to share the next. */
+const PAUSE_PER_SEGMENT_MS = 3;
+const MAX_PAUSE_MS = 100;
+
+/**
+ * Serves the deltas of all devices of one view. Their requests share one read of the feed, which starts after
+ * each of them has arrived, and extends one DeltaLog. A device that is behind that log reads a log of its own.
+ */
+export default class DeltaReader {
+  log = null;
+  waiters = [];
+  isReading = false;
+  lastReadTime = -Infinity;
+
+  /** `runShared` and `runPrivate` limit the reads of each kind. */
+  constructor(db, view, {runShared, runPrivate}) {
+    Object.assign(this, {db, view, runShared, runPrivate});
+  }
+
+  /**
+   * Resolves `{position, transactionIds, signal}` with `{blocks, end, hasMore, time, transactions}`, or with
+   * `{isExpired: true}` when the feed no longer has the position.
+   */
+  async readPage(request) {
+    let page = null;
+    while (!page) {
+      page = await (this.log?.listSegmentsAfter(request.position)
+        ? this.joinSharedRead(request)
+        : this.runPrivate(() => this.readPrivately(request), request));
+    }
+    return page;
+  }
+
+  /** Extends `log` from one snapshot, and returns each request's page, or null where `log` cannot supply it. */
+  async extendLog(log, requests) {
+    await sequenceChanges(this.db);
+    const time = new Date().toISOString();
+    const [isInFeed, delta, transactions] = await runInSnapshot(this.db, trx =>
+      Promise.all([
+        loadFeedCheck(trx, [
+          log.end,
+          ...requests.map(({position}) => position),
+        ]),
+        readDelta(trx, this.view, log.end),
+        findTransactionStatuses(
+          trx,
+          new Set(requests.flatMap(request => request.transactionIds)),
+        ),
+      ]),
+    );
+    const isLogValid = isInFeed(log.end);
+    if (isLogValid) {
+      await log.appendDelta(delta);
+    } else if (log === this.log) {
+      this.log = null;
+    }
+    const transactionsById = keyBy(transactions, ({id}) => id);
+    return requests.map(({position, transactionIds}) => {
+      if (!isInFeed(position)) {
+        return {isExpired: true};
+      }
+      const page = isLogValid ? log.readPage(position) : null;
+      return (
+        page && {
+          ...page,
+          time,
+          transactions: page.hasMore
+            ? []
+            : compact(uniq(transactionIds).map(id => transactionsById[id])),
+        }
+      );
+    });
+  }
+
+  /** The first private log that reaches the end of the feed becomes the shared one. */
+  async readPrivately(request) {
+    if (this.log?.listSegmentsAfter(request.position)) {
+      return null;
+    }
+    const log = new DeltaLog(request.position);
+    const [page] = await this.extendLog(log, [request]);
+    if (!log.hasMore) {
+      this.log ??= log;
+    }
+    return page;
+  }
+
+  joinSharedRead(request) {
+    const missedCount = this.log.listSegmentsAfter(request.position).length;
+    const pauseMs = Math.min(missedCount * PAUSE_PER_SEGMENT_MS, MAX_PAUSE_MS);
+    return new Promise(resolve => {
+      this.waiters.push({...request, pauseMs, resolve});
+      this.scheduleSharedRead();
+    });
+  }
+
+  scheduleSharedRead() {
+    clearTimeout(this.timer);
+    if (this.isReading || this.waiters.length === 0) {
+      return;
+    }
+    const {pauseMs} = minBy(this.waiters, waiter => waiter.pauseMs);
+    this.timer = setTimeout(
+      () => this.readShared(),
+      Math.max(0, this.lastReadTime + pauseMs - performance.now()),
+    );
+  }
+
+  async readShared() {
+    this.isReading = true;
+    this.lastReadTime = performance.now();
+    const waiters = this.waiters.splice(0);
+    const pages = this.runShared(() =>
+      this.log ? this.extendLog(this.log, waiters) : [],
+    );
+    waiters.forEach(({resolve}, index) =>
+      resolve(pages.then(list => list[index])),
+    );
+    await Promise.allSettled([pages]);
+    this.log?.dropOldSegments();
+    this.isReading = false;
+    this.scheduleSharedRead();
+  }
+}
