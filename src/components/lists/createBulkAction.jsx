@@ -3,9 +3,16 @@ import BulkButton from './BulkButton.jsx';
 
 /**
  * Returns the slot component that posts `<url>/:id/<action>` for the listed version of each selected record.
- * `textKey` is the i18next key of its `label` and `message`.
+ * `textKey` is the i18next key of its `label` and `message`. With `ignoresVersion`, the action also applies
+ * to a record that has changed since it was listed.
  */
-export default function createBulkAction({url, action, icon, textKey}) {
+export default function createBulkAction({
+  url,
+  action,
+  icon,
+  textKey,
+  ignoresVersion,
+}) {
   return function BulkAction({selection}) {
     const {t} = useTranslation();
     return (
@@ -16,7 +23,7 @@ export default function createBulkAction({url, action, icon, textKey}) {
         message={t(`${textKey}.message`)}
         buildRequest={({id, version}) => ({
           url: `${url}/${id}/${action}`,
-          params: {version},
+          params: ignoresVersion ? undefined : {version},
         })}
       />
     );

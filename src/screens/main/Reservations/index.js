@@ -1,7 +1,16 @@
-import createBulkButton from './createBulkButton.jsx';
+import createBulkAction from '../../../components/lists/createBulkAction.jsx';
 import HoldOrderButton from './HoldOrderButton.jsx';
 import OrderQueueNotices from './OrderQueueNotices.jsx';
 import PrioritizeButton from './PrioritizeButton.jsx';
+
+const createBulkButton = (action, icon) =>
+  createBulkAction({
+    url: '/sales-orders',
+    action,
+    icon,
+    textKey: `reservations:bulk.${action}`,
+    ignoresVersion: true,
+  });
 
 export default {
   salesOrderNotices: [

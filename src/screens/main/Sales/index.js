@@ -1,4 +1,4 @@
-import CancelOrdersButton from './CancelOrdersButton.jsx';
+import createBulkAction from '../../../components/lists/createBulkAction.jsx';
 import homeEntries from './homeEntries.js';
 import OpportunityFormScreen from './OpportunityFormScreen.jsx';
 import OpportunityListScreen from './OpportunityListScreen.jsx';
@@ -72,7 +72,18 @@ export default {
       permission: 'sell',
     },
   ],
-  SalesOrdersBulkActions: [{component: CancelOrdersButton, permission: 'sell'}],
+  SalesOrdersBulkActions: [
+    {
+      component: createBulkAction({
+        url: '/sales-orders',
+        action: 'cancel',
+        icon: 'cancel',
+        textKey: 'sales:order.cancelSelected',
+        ignoresVersion: true,
+      }),
+      permission: 'sell',
+    },
+  ],
   menuEntries: [
     {screen: 'Opportunities', icon: 'bullseye-arrow'},
     {
