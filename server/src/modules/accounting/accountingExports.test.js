@@ -287,6 +287,35 @@ test('supplier returns, and corrections and reversals before and after an export
   assert.deepEqual(await exportFiles(XERO_BILLS), []);
 });
 
+test('the summary of pending bills follows receipts, corrections and partial exports', async () => {
+  async function readSummary() {
+    const [, bills] = (await manager.get('/accounting-exports/pending')).data;
+    return [bills.documentCount, bills.total, bills.from, bills.to];
+  }
+  await exportFiles(XERO_BILLS);
+  const part = await fixtures.createItem();
+  const receipt = await receiveStock('2025-03-01', part, bin, {
+    qty: 100,
+    unitCost: 2,
+  });
+  assert.deepEqual(await readSummary(), [1, 200, '2025-03-01', '2025-03-01']);
+
+  await correctReceipt(receipt, {qty: 90});
+  await postOnDate('2025-04-01', {
+    type: 'receipt',
+    refId: receipt.refId,
+    itemId: part.id,
+    qty: 4,
+  });
+  assert.deepEqual(await readSummary(), [2, 188, '2025-03-01', '2025-04-01']);
+
+  await exportFiles({...XERO_BILLS, through: '2025-03-31'});
+  assert.deepEqual(await readSummary(), [1, 8, '2025-04-01', '2025-04-01']);
+
+  await exportFiles(XERO_BILLS);
+  assert.deepEqual(await readSummary(), [0, 0, null, null]);
+});
+
 test('the reversal of an exported bill credits its supplier, also after the order got another one', async () => {
   const receipt = await receiveStock(undefined, item, bin, {
     qty: 1,

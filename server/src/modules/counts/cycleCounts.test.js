@@ -61,6 +61,13 @@ test('items are classed by shipped value, and each bin is first due within its h
     ['A80', 'B15', 'C5', 'C0'],
   );
   assert.deepEqual(totals, {count: 4, movedValue: 100});
+  const matches = await manager.get(
+    `/item-classes?search=${items[1].sku}&sort=itemName&totals=true`,
+  );
+  assert.deepEqual(
+    [matches.data.map(row => row.itemName), matches.totals],
+    [[items[1].name], {count: 1, movedValue: 15}],
+  );
   assert.deepEqual(
     (await manager.post('/count-classes/refresh')).data.map(row => [
       row.itemCount,

@@ -330,6 +330,21 @@ test('freight is spread over receipts, and the share of sold goods goes to their
     ]),
     [[300, 75]],
   );
+  const {number, supplierName} = await manager.get(
+    `/purchase-orders/${receipts[0].refId}`,
+  );
+  for (const [search, expectedRows] of [
+    [`${number} ${supplierName}`, [[number]]],
+    [`${number} qzx`, []],
+  ]) {
+    assert.deepEqual(
+      await listFields(
+        `/landed-costs/receipts?${new URLSearchParams({search})}`,
+        ['orderNumber'],
+      ),
+      expectedRows,
+    );
+  }
   await assertApiError(
     requestCharge({basis: 'weight'}),
     422,

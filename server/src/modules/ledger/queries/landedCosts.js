@@ -1,7 +1,7 @@
 import {idField, timestampField} from '@aisleworks/domain/common/fields.js';
 import {z} from 'zod';
 import {fetchPage} from '../../../records/paging.js';
-import {applySearch} from '../../../records/search.js';
+import {buildRecordSearch, listFewIds} from '../../../records/search.js';
 import {fetchTotals} from '../../../records/totals.js';
 import {RECEIPT_LINES_SQL} from './receipts.js';
 
@@ -29,13 +29,24 @@ export function listReceivedItems(db, receiptIds) {
     .orderByRaw('MIN(entry.id)');
 }
 
-function selectListedReceipts(db, {warehouseId, orderId, search}) {
-  return selectReceipts(db)
-    .leftJoin({orders: 'purchase_orders'}, 'orders.id', 'receipt.refId')
-    .leftJoin('suppliers', 'suppliers.id', 'orders.supplierId')
-    .where('receipt.warehouseId', warehouseId)
-    .where(orderId ? {'receipt.refId': orderId} : {})
-    .modify(applySearch, ['orders.number', 'suppliers.name'], search);
+const ORDER_SEARCH = {
+  table: 'purchase_orders',
+  lookups: {supplierName: ['supplierId', 'suppliers', 'name']},
+  searchColumns: ['number', 'supplierName'],
+};
+
+/** Orders are matched first, so that a search does not read the order and supplier of every receipt. */
+async function buildListFilter(db, {warehouseId, orderId, search}) {
+  const orderQuery = db('purchase_orders')
+    .select('id')
+    .where({warehouseId})
+    .modify(await buildRecordSearch(db, ORDER_SEARCH, search));
+  const orderIds = search && ((await listFewIds(orderQuery)) ?? orderQuery);
+  return query =>
+    query
+      .where('receipt.warehouseId', warehouseId)
+      .where(orderId ? {'receipt.refId': orderId} : {})
+      .where(match => orderIds && match.whereIn('receipt.refId', orderIds));
 }
 
 export const RECEIPT_LIST = {
@@ -50,12 +61,13 @@ export const RECEIPT_LIST = {
     totalCost: z.number(),
     landedCost: z.number(),
   }),
-  listRows(db, filters) {
+  async listRows(db, filters) {
     return fetchPage(
-      selectListedReceipts(db, filters).select(
-        'receipt.id',
-        'receipt.occurredAt',
-        {
+      selectReceipts(db)
+        .modify(await buildListFilter(db, filters))
+        .leftJoin({orders: 'purchase_orders'}, 'orders.id', 'receipt.refId')
+        .leftJoin('suppliers', 'suppliers.id', 'orders.supplierId')
+        .select('receipt.id', 'receipt.occurredAt', {
           orderNumber: 'orders.number',
           supplierName: 'suppliers.name',
           totalCost: db
@@ -65,11 +77,14 @@ export const RECEIPT_LIST = {
           landedCost: db('ledger_entries')
             .select(db.raw('COALESCE(SUM(valueChange + priceVariance), 0)'))
             .whereRaw("category = 'landedCost' AND refLineId = receipt.id"),
-        },
-      ),
+        }),
       {columns: ['receipt.occurredAt', 'receipt.id'], direction: 'desc'},
       filters,
     );
   },
-  sumRows: (db, filters) => fetchTotals(db, selectListedReceipts(db, filters)),
+  sumRows: async (db, filters) =>
+    fetchTotals(
+      db,
+      selectReceipts(db).modify(await buildListFilter(db, filters)),
+    ),
 };
