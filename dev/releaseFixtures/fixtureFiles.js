@@ -21,9 +21,7 @@ export function getFixtureUrls(version) {
 /** Runs the mysqldump output of `version` in `databaseUrl`, which is created if needed. */
 export async function loadDatabaseFixture(version, databaseUrl) {
   await createDatabase(databaseUrl);
-  const url = new URL(databaseUrl);
-  url.searchParams.set('multipleStatements', true);
-  const db = connectDatabase(url.href);
+  const db = connectDatabase(databaseUrl);
   await db
     .raw(readFileSync(getFixtureUrls(version).database, 'utf8'))
     .finally(() => db.destroy());

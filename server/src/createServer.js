@@ -5,9 +5,11 @@ import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
 import helmet from 'helmet';
 import {connectDatabase} from './database/connection.js';
+import {shareRoundTrips} from './database/runSql.js';
 import {loadModuleExports} from './loadModules.js';
 import {createMailer} from './mailer.js';
 import {registerAccessControl} from './plugins/accessControl.js';
+import {registerAdmissionControl} from './plugins/admission.js';
 import {registerBackgroundTasks} from './plugins/backgroundTasks.js';
 import {registerCommitMonitor} from './plugins/commitMonitor.js';
 import {registerErrorHandler, sendError} from './plugins/errorHandler.js';
@@ -52,7 +54,7 @@ export async function createServer({config, db, webRoot, logStream}) {
   app.decorate('config', config);
   app.decorate('db', {getter: () => db});
   // Sign-in checks, postings and syncs have their own pool, which office work cannot exhaust.
-  const floorDb = connectDatabase(config.DATABASE_URL);
+  const floorDb = shareRoundTrips(connectDatabase(config.DATABASE_URL));
   app.decorate('floorDb', {getter: () => floorDb});
   app.addHook('onClose', () => floorDb.destroy());
   app.decorate('mailer', createMailer(config));
@@ -84,6 +86,7 @@ export async function createServer({config, db, webRoot, logStream}) {
     async api => {
       registerProtocolCheck(api);
       registerAccessControl(api);
+      registerAdmissionControl(api);
       for (const registerRoutes of await loadModuleExports('routes.js')) {
         api.register(async scope => registerRoutes(scope));
       }

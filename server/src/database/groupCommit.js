@@ -6,7 +6,7 @@ import {RowsLockedError, waitForRows} from './rowLocks.js';
 import {attemptTransaction} from './transactions.js';
 
 const MAX_CONNECTION_COUNT = 8;
-const MAX_PENDING_INPUT_COUNT = 2000;
+const MAX_PENDING_INPUT_COUNT = 1000;
 
 /** Calls `commitPart(part)` for the `inputs` that share a key, and returns a promise per input. */
 function splitGroup(inputs, getKey, commitPart) {

@@ -93,8 +93,9 @@ describe('database outages', {concurrency: true}, () => {
         WRITE_PATTERN.test(sql) ? buildFailingSql(errno) : sql;
       await checks.assertOutage();
 
-      // The open connections still reach the demoted node.
+      // The open connections still reach the demoted node. One may have opened after the last error.
       proxy.faults = {};
+      await client.request('GET', '/health');
       assert.deepEqual(await client.get('/health'), {status: 'ok'});
       await checks.assertRecovery();
     }

@@ -7,7 +7,9 @@ import {createBatchLoader} from './batching.js';
 import {selectByKeys} from './bulk.js';
 import {transactionStates} from './transactionStates.js';
 
+const LOCK_SQL = 'ORDER BY id FOR UPDATE';
 const LOCK_TIMEOUT_MS = 10_000;
+const LOCAL_WAIT_MS = 100;
 const POLL_INTERVAL_RANGE_MS = [2, 100];
 /** An older transaction has done too much work to start again. */
 const MAX_RESTART_AGE_MS = 500;
@@ -22,17 +24,49 @@ export class RowsLockedError extends Error {
 
 const listIds = rows => rows.map(row => row.id);
 
+/** The states of this process's transactions that have locked rows. */
+const lockHolders = new Set();
+
+/** Waits briefly for this process's young transactions that hold one of `ids`, which spares most restarts. */
+async function waitForLocalHolders(state, ids) {
+  const deadline = performance.now() + LOCAL_WAIT_MS;
+  for (const holder of lockHolders) {
+    const waitMs =
+      Math.min(deadline, holder.startTime + LOCAL_WAIT_MS) - performance.now();
+    if (
+      holder !== state &&
+      waitMs > 0 &&
+      ids.some(id => holder.lockedIds.has(id))
+    ) {
+      await new Promise(resolve => {
+        const timer = setTimeout(resolve, waitMs);
+        holder.endListeners.push(() => resolve(clearTimeout(timer)));
+      });
+    }
+  }
+  if (!state.lockedIds) {
+    state.lockedIds = new Set();
+    state.endListeners.push(() => lockHolders.delete(state));
+  }
+  // Moving it to the end shows its new rows to the transactions that are still iterating.
+  lockHolders.delete(state);
+  lockHolders.add(state);
+  ids.forEach(id => state.lockedIds.add(id));
+}
+
 /** Returns the rows of `selectRows(lockSql)`, which reads the distinct `ids` of `table` and ends with `lockSql`. */
 export async function lockRows(trx, table, ids, selectRows) {
   const state = transactionStates.get(trx);
-  const skipsLocked =
-    state &&
-    !state.blockingTables.includes(table) &&
-    performance.now() - state.startTime < MAX_RESTART_AGE_MS;
-  const rows = await selectRows(
-    `ORDER BY id FOR UPDATE${skipsLocked ? ' SKIP LOCKED' : ''}`,
-  );
-  if (skipsLocked && rows.length < ids.length) {
+  if (
+    !state ||
+    state.blockingTables.includes(table) ||
+    performance.now() - state.startTime > MAX_RESTART_AGE_MS
+  ) {
+    return selectRows(LOCK_SQL);
+  }
+  await waitForLocalHolders(state, ids);
+  const rows = await selectRows(`${LOCK_SQL} SKIP LOCKED`);
+  if (rows.length < ids.length) {
     const error = new RowsLockedError(table, difference(ids, listIds(rows)));
     state.pipeline.abortStatements(error);
     throw error;

@@ -1,4 +1,6 @@
 import {once, zipObject} from 'es-toolkit';
+import mysql from 'mysql2';
+import {createBatchLoader} from './batching.js';
 import {transactionStates} from './transactionStates.js';
 
 /** Returns the StatementPipeline of `db`, if it has one. */
@@ -21,23 +23,44 @@ async function runOnConnection(db, startQuery) {
   }
 }
 
+function runAlone(db, sql, values) {
+  return runOnConnection(db, (connection, resolve, reject) =>
+    connection.query(sql, values, (error, rows) =>
+      error ? reject(error) : resolve(rows),
+    ),
+  );
+}
+
+const readLoadersByPool = new WeakMap();
+
+/** Makes concurrent SELECTs of `runSql` on the pool `db` share a round trip. All of them must be quick. */
+export function shareRoundTrips(db) {
+  readLoadersByPool.set(
+    db,
+    createBatchLoader(async statements => {
+      const results = await runAlone(db, statements.join(';'));
+      return statements.length === 1 ? [results] : results;
+    }),
+  );
+  return db;
+}
+
 /**
  * Resolves with the rows of `sql`, run by mysql2 on the pool or transaction `db`. For statements
  * that run per scan, where compiling and tracking them in knex would cost more than sending them.
  * `values` follow mysql2's placeholder rules: an array becomes a list, and must not be empty.
  */
 export function runSql(db, sql, values) {
-  return transactionStates.has(db)
-    ? new Promise((resolve, reject) =>
-        getPipeline(db).runStatement(sql, values, (error, rows) =>
-          error ? reject(error) : resolve(rows),
-        ),
-      )
-    : runOnConnection(db, (connection, resolve, reject) =>
-        connection.query(sql, values, (error, rows) =>
-          error ? reject(error) : resolve(rows),
-        ),
-      );
+  if (transactionStates.has(db)) {
+    return new Promise((resolve, reject) =>
+      getPipeline(db).runStatement(sql, values, (error, rows) =>
+        error ? reject(error) : resolve(rows),
+      ),
+    );
+  }
+  return readLoadersByPool.has(db) && sql.startsWith('SELECT')
+    ? readLoadersByPool.get(db)(mysql.format(sql, values, true, 'Z'))
+    : runAlone(db, sql, values);
 }
 
 /** Resolves with the rows of each of `statements`, which take the same `values`, after one round trip. */

@@ -1,2 +1,2 @@
-/** By transaction of `attemptTransaction`, its `{pipeline, finalTasks, blockingTables, startTime}`. */
+/** By transaction of `attemptTransaction`, its `{pipeline, finalTasks, blockingTables, startTime, endListeners}`. */
 export const transactionStates = new WeakMap();

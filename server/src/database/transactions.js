@@ -19,6 +19,7 @@ export function runBeforeCommit(trx, runTask) {
 async function runPipelined(db, work, {isolationLevel, blockingTables = []}) {
   const connection = await db.client.acquireConnection();
   const pipeline = new StatementPipeline(connection);
+  const endListeners = [];
   async function runWork(trx) {
     const finalTasks = new Set();
     const startTime = performance.now();
@@ -27,6 +28,7 @@ async function runPipelined(db, work, {isolationLevel, blockingTables = []}) {
       finalTasks,
       blockingTables,
       startTime,
+      endListeners,
     });
     pipeline.hasBegun = true;
     try {
@@ -51,6 +53,7 @@ async function runPipelined(db, work, {isolationLevel, blockingTables = []}) {
     throw error;
   } finally {
     db.client.releaseConnection(connection);
+    endListeners.forEach(listener => listener());
   }
 }
 

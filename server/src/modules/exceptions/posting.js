@@ -5,7 +5,7 @@ import {exceptionRepository, resolveExceptions} from './repository.js';
 import {supersedeCounts} from './supersedeCounts.js';
 
 /** Loads the open exceptions of the orders that queued work refers to, so that one cause is reported once. */
-async function loadRecords(trx, {transactions}) {
+async function prefetchRecords(trx, transactions) {
   const refIds = compact(
     transactions.map(({replicaPosition, refId}) => replicaPosition && refId),
   );
@@ -72,4 +72,4 @@ async function writeRecords(trx, context) {
   await supersedeCounts(trx, context);
 }
 
-export default {repository: exceptionRepository, loadRecords, writeRecords};
+export default {repository: exceptionRepository, prefetchRecords, writeRecords};

@@ -3,7 +3,7 @@ import {assertHealthy} from './service.js';
 
 export default function registerHealthRoutes(app) {
   app.get('/health', {
-    config: {permission: 'public'},
+    config: {permission: 'public', limitsItself: true},
     logLevel: 'warn',
     schema: {
       summary: 'Check that the database is complete and accepts writes',

@@ -48,7 +48,7 @@ export function registerPostingRoutes(app) {
   const assertCheckpoint = createCheckpointGuard(app.floorDb);
 
   app.post('/stock-txns', {
-    config: {permission: 'lookup', failsOnStall: true},
+    config: {permission: 'lookup', failsOnStall: true, limitsItself: true},
     schema: {
       summary: 'Post one stock transaction, idempotently on its id',
       description:
@@ -80,6 +80,7 @@ export function registerPostingRoutes(app) {
       permission: 'lookup',
       acceptsOutdatedApps: true,
       failsOnStall: true,
+      limitsItself: true,
     },
     schema: {
       summary: 'Post stock transactions in order',

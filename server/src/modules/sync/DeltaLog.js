@@ -2,17 +2,18 @@ import {sumBy} from 'es-toolkit';
 import {compressBlocks, listBlocks, sumBlockBytes} from './blocks.js';
 import {MAX_PAGE_LENGTH} from './fillPage.js';
 
-const MAX_LOG_BYTES = 6_000_000;
+const MAX_LOG_BYTES = 10_000_000;
+/** Less than two full segments. */
+const MAX_PAGE_BYTES = 2 * MAX_PAGE_LENGTH;
 const MAX_SEGMENT_COUNT = 300;
 
 const getNumber = ({feed}) => feed.sequenceNumber;
-const getKey = ({feed, delta}) =>
-  [
-    feed.sequenceNumber,
-    delta?.stepIndex,
-    delta?.afterId,
-    delta?.end.sequenceNumber,
-  ].join();
+const getDeltaKey = ({delta}) =>
+  delta && [delta.stepIndex, delta.afterId, delta.end.sequenceNumber].join();
+const isSamePosition = (left, right) =>
+  getNumber(left) === getNumber(right) &&
+  left.feed.createdAt === right.feed.createdAt &&
+  getDeltaKey(left) === getDeltaKey(right);
 
 /**
  * Consecutive results of `readDelta`, as segments `{start, end, blocks}`. A record is only in the last
@@ -29,14 +30,17 @@ export default class DeltaLog {
     this.end = this.start;
   }
 
+  /** Returns the index of the segment that starts at `position`, or -1. */
+  findBoundaryIndex(position) {
+    return [this.start, ...this.segments.map(({end}) => end)].findIndex(
+      boundary => isSamePosition(boundary, position),
+    );
+  }
+
   /** Returns the segments that a replica at `position` lacks, or null when the log does not reach back to it. */
   listSegmentsAfter(position) {
     if (position.delta) {
-      const key = getKey(position);
-      const index = [
-        this.start,
-        ...this.segments.map(({end}) => end),
-      ].findIndex(boundary => getKey(boundary) === key);
+      const index = this.findBoundaryIndex(position);
       return index < 0 ? null : this.segments.slice(index);
     }
     const number = getNumber(position);
@@ -65,7 +69,7 @@ export default class DeltaLog {
     let byteCount = 0;
     for (const segment of segments) {
       byteCount += sumBlockBytes(segment.blocks);
-      if (byteCount > MAX_PAGE_LENGTH && blocks.length > 0) {
+      if (byteCount > MAX_PAGE_BYTES && blocks.length > 0) {
         return {blocks, end: segment.start, hasMore: true};
       }
       blocks.push(...segment.blocks);
@@ -74,6 +78,7 @@ export default class DeltaLog {
     return {blocks, end, hasMore: this.hasMore};
   }
 
+  /** Until this resolves, readers see earlier segments with or without the records that the new one replaces. */
   async appendDelta({changes, end, hasMore}) {
     const blocks = listBlocks(changes);
     const changedBlocks = new Set(blocks);
@@ -88,11 +93,11 @@ export default class DeltaLog {
       }
     }
     const hasEntries = block => block.jsonById.size > 0;
+    await compressBlocks([...changedBlocks].filter(hasEntries));
     for (const segment of this.segments) {
       segment.blocks = segment.blocks.filter(hasEntries);
     }
-    await compressBlocks([...changedBlocks].filter(hasEntries));
-    if (blocks.length > 0 || getKey(end) !== getKey(this.end)) {
+    if (blocks.length > 0 || !isSamePosition(end, this.end)) {
       this.segments.push({start: this.end, end, blocks});
     }
     Object.assign(this, {end, hasMore});

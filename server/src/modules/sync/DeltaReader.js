@@ -30,13 +30,21 @@ export default class DeltaReader {
    * `{isExpired: true}` when the feed no longer has the position.
    */
   async readPage(request) {
-    let page = null;
+    let page = this.findFullPage(request.position);
     while (!page) {
       page = await (this.log?.listSegmentsAfter(request.position)
         ? this.joinSharedRead(request)
         : this.runPrivate(() => this.readPrivately(request), request));
     }
     return page;
+  }
+
+  /** A page that is not the last needs no read, if the log itself has issued `position`. */
+  findFullPage(position) {
+    const {log} = this;
+    const page =
+      log?.findBoundaryIndex(position) >= 0 && log.readPage(position);
+    return page?.hasMore && page.blocks.length > 0 ? page : null;
   }
 
   /** Extends `log` from one snapshot, and returns each request's page, or null where `log` cannot supply it. */

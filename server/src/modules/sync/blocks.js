@@ -25,7 +25,7 @@ export async function compressBlocks(blocks) {
 }
 
 export function sumBlockBytes(blocks) {
-  return sumBy(blocks, block => block.fragment.content.length);
+  return sumBy(blocks, block => block.fragment.length);
 }
 
 /** Returns the fragments of the JSON of `{changes, ...fields}`, where `blocks` hold the changes. */

@@ -73,6 +73,20 @@ export function listDeltaSteps(trx, source, getChangedIds) {
   ];
 }
 
+/** Returns `steps` with their first reads done, which share their round trips. */
+export function prefetchSteps(steps) {
+  return Promise.all(
+    steps.map(async ({collection, readEntries}) => {
+      const firstEntries = await readEntries(undefined, FIRST_READ_COUNT);
+      return {
+        collection,
+        readEntries: (afterId, limit) =>
+          afterId ? readEntries(afterId, limit) : firstEntries,
+      };
+    }),
+  );
+}
+
 /**
  * Runs `steps` from `progress` on. Returns `{changes, progress}`, without `progress` once all are complete.
  * `changes` is `{collection: {records, deletedIds}}`, each a Map from an id to the JSON that `user` may see.

@@ -1,8 +1,8 @@
-import {isEqual, omit} from 'es-toolkit';
+import {isEqual, omit, sumBy} from 'es-toolkit';
 import {LRUCache} from 'lru-cache';
 import {runInSnapshot} from '../../database/transactions.js';
 import {sequenceChanges} from '../../records/changeFeed.js';
-import {compressBlocks, listBlocks, sumBlockBytes} from './blocks.js';
+import {compressBlocks, listBlocks} from './blocks.js';
 import {createScanStep, fillPage} from './fillPage.js';
 import {createStartPosition, loadFeedCheck} from './positions.js';
 
@@ -38,7 +38,8 @@ async function readLoadPage(db, {scope, sources, user}, position) {
 export function createLoadPageCache(db, runLimited) {
   const cache = new LRUCache({
     maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: ({blocks}) => sumBlockBytes(blocks) + 1,
+    sizeCalculation: ({blocks}) =>
+      sumBy(blocks, block => block.fragment.deflated.length) + 1,
     ttl: CACHE_TTL_MS,
     ttlAutopurge: true,
     ignoreFetchAbort: true,

@@ -1,6 +1,6 @@
 import {runSql} from '../../database/runSql.js';
 import {readChangedIds} from '../../records/changeFeed.js';
-import {fillPage, listDeltaSteps} from './fillPage.js';
+import {fillPage, listDeltaSteps, prefetchSteps} from './fillPage.js';
 import {toFeedPosition} from './positions.js';
 
 const RECORDS_PER_PAGE = 5000;
@@ -52,7 +52,9 @@ export async function readDelta(trx, {sources, user}, start) {
     (await readChangedIds(trx, query => query.whereIn('id', rowIds)));
   const {changes, progress} = await fillPage(
     getChangedIds
-      ? sources.flatMap(source => listDeltaSteps(trx, source, getChangedIds))
+      ? await prefetchSteps(
+          sources.flatMap(source => listDeltaSteps(trx, source, getChangedIds)),
+        )
       : [],
     user,
     start.delta,

@@ -60,7 +60,7 @@ export default function registerSyncRoutes(app) {
     );
 
   app.get('/sync', {
-    config: {permission: 'lookup'},
+    config: {permission: 'lookup', limitsItself: true},
     schema: {
       summary: 'Read replica pages, then deltas',
       querystring: syncQuerySchema,
@@ -71,7 +71,7 @@ export default function registerSyncRoutes(app) {
   });
 
   app.post('/sync', {
-    config: {permission: 'lookup'},
+    config: {permission: 'lookup', limitsItself: true},
     logLevel: 'warn',
     schema: {
       summary:

@@ -110,18 +110,29 @@ async function findSince(scopes, findRows) {
 }
 
 /**
- * Loads the `observations` and `ledgerEntries` that the time of each transaction makes relevant.
- * `getLines(transaction)` includes implied lines.
+ * Loads the `observations` and `orderEdits` that the time of each transaction makes relevant, and returns them
+ * with `loadEntries()`, which needs the balances in `state`. `getLines(transaction)` includes implied lines.
  */
 export async function loadHistory(trx, state, transactions, getLines) {
   const scopes = transactions.flatMap(transaction =>
     listLineScopes(state, transaction, getLines),
   );
+  const [observations, orderEdits] = await Promise.all([
+    findSince(scopes, modifyQuery => findObservations(trx, modifyQuery)),
+    loadOrderEdits(trx, state, transactions),
+  ]);
+  const loadEntries = () =>
+    findEntries(trx, state, {transactions, getLines, scopes, observations});
+  return {observations, orderEdits, loadEntries};
+}
+
+async function findEntries(
+  trx,
+  state,
+  {transactions, getLines, scopes, observations},
+) {
   const selectEntries = modifyQuery =>
     selectColumns(trx, HISTORY_VIEW).modify(modifyQuery);
-  const observations = await findSince(scopes, modifyQuery =>
-    findObservations(trx, modifyQuery),
-  );
   const relevantItemIds = new Set(
     [
       ...observations,
@@ -148,11 +159,7 @@ export async function loadHistory(trx, state, transactions, getLines) {
         ),
     )),
   ];
-  return {
-    observations,
-    ledgerEntries: rows.map(row => readRow(row, HISTORY_VIEW.columnTypes)),
-    orderEdits: await loadOrderEdits(trx, state, transactions),
-  };
+  return rows.map(row => readRow(row, HISTORY_VIEW.columnTypes));
 }
 
 /** Loads the history of the orders that changed after the replica position of a transaction on them. */

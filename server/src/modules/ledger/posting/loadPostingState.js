@@ -168,28 +168,40 @@ export async function loadPostingState(trx, transactions) {
     ...lines,
     ...palletBalances,
   ]);
-  const [balances, reservationRecords, valuations, bins, stockTxns] =
-    await Promise.all([
-      findLotBalances(trx, uniqBy(lines, getLotId).map(getLotKey)),
-      loadReservations(trx, state, transactions),
-      findValuations(
-        trx,
-        items.map(item => item.id),
-      ),
-      loadBins(trx, namedBinIds),
-      findReplayedTransactions(
-        trx,
-        transactions.map(({id}) => id),
-      ),
-    ]);
+  const [
+    balances,
+    reservationRecords,
+    valuations,
+    bins,
+    stockTxns,
+    {loadEntries, ...history},
+    ...participantRecords
+  ] = await Promise.all([
+    findLotBalances(trx, uniqBy(lines, getLotId).map(getLotKey)),
+    loadReservations(trx, state, transactions),
+    findValuations(
+      trx,
+      items.map(item => item.id),
+    ),
+    loadBins(trx, namedBinIds),
+    findReplayedTransactions(
+      trx,
+      transactions.map(({id}) => id),
+    ),
+    loadHistory(trx, state, transactions, getLines),
+    ...POSTING_PARTICIPANTS.flatMap(
+      ({prefetchRecords}) => prefetchRecords?.(trx, transactions) ?? [],
+    ),
+  ]);
   const labelledBalances = balances.filter(
     ({itemId, palletCode}) =>
       palletCode || state.get('items', itemId).tracking === 'serial',
   );
   state.putAll(reservationRecords);
-  state.putAll({balances, valuations, bins});
+  state.putAll({balances, valuations, bins, ...history});
+  participantRecords.forEach(records => state.putAll(records));
   state.putAll({
-    ...(await loadHistory(trx, state, transactions, getLines)),
+    ledgerEntries: await loadEntries(),
     bins: await loadBins(
       trx,
       difference(
