@@ -58,7 +58,6 @@ for (const [role, expectedNames] of Object.entries({
     });
     for (const name of names) {
       await openScreen(page, name, paramsByScreen[name]);
-      await globalThis.probe?.(page, role, name);
       if (
         role === 'accountant' &&
         (await page.getByRole('button', {name: WRITE_LABEL}).count()) > 0

@@ -7,6 +7,13 @@ import {WEB_ROOTS} from './webRoots.js';
 
 const ACTION_TIMEOUT_MS = Number(process.env.ACTION_TIMEOUT_MS ?? 30_000);
 
+/** Each new page and its service worker download 5 MB of assets. */
+async function skipAssetCompression(request) {
+  if (request.url.startsWith('/assets/')) {
+    request.headers['x-no-compression'] = 'true';
+  }
+}
+
 /**
  * Starts the real server on an empty database, and Chromium, for one test file. Returns the test
  * backend plus `url` and `openApp`. Pages close after each test, which fails if one logged an error.
@@ -24,6 +31,7 @@ export async function startSuite({
     createTestBackend({webRoot: WEB_ROOTS[build], ...backendOptions}),
     launchTestBrowser(browserArgs),
   ]);
+  backend.app.addHook('onRequest', skipAssetCompression);
   await prepareBackend?.(backend);
   const url = await backend.app.listen({host: '127.0.0.1', port: 0});
   const pageErrors = [];
