@@ -36,6 +36,23 @@ export async function listFewIds(idQuery) {
   return rows.length > MAX_LISTED_ID_COUNT ? null : rows.map(row => row.id);
 }
 
+/**
+ * Returns `{applyCondition, isSelective}` for a `column` that must be among the ids of `idQuery`. Many ids are
+ * tested per row in a scalar subquery, because the optimizer would start a semijoin from them and sort every row.
+ */
+export async function buildIdMatch(column, idQuery) {
+  const ids = await listFewIds(idQuery);
+  return {
+    isSelective: Boolean(ids),
+    applyCondition: query =>
+      ids
+        ? query.whereIn(column, ids)
+        : query.whereRaw('? IS NOT NULL', [
+            idQuery.clone().whereRaw('id = ??', [column]),
+          ]),
+  };
+}
+
 /** Returns whether `query` has so few rows that sorting them all costs less than scanning another table's index. */
 export async function hasFewRows(query) {
   return !(await query.clone().offset(MAX_LISTED_ID_COUNT).first());

@@ -1,6 +1,6 @@
 import {idField} from '@aisleworks/domain/common/fields.js';
 import {COUNT_CLASSES} from '@aisleworks/domain/features/counts/itemClasses.js';
-import {pick} from 'es-toolkit';
+import {noop, pick} from 'es-toolkit';
 import {z} from 'zod';
 import {
   createEnumFilter,
@@ -9,7 +9,7 @@ import {
 } from '../../records/filters.js';
 import {replacePageKeys} from '../../records/paging.js';
 import {LINE_ITEM_LOOKUPS, selectColumns} from '../../records/rows.js';
-import {applySearch, hasFewRows, listFewIds} from '../../records/search.js';
+import {applySearch, buildIdMatch, hasFewRows} from '../../records/search.js';
 import {createItemSort, fetchSortedPage} from '../../records/sorting.js';
 import {fetchTotals} from '../../records/totals.js';
 
@@ -24,35 +24,43 @@ const CLASS_VIEW = {
   lookups: pick(LINE_ITEM_LOOKUPS, ['sku', 'itemName']),
 };
 
+/** An item has one row, so its own `keyColumns` complete the order, which then needs no page bound. */
+const createSort = (column, keyColumns) => ({
+  ...createItemSort('item_classes', column),
+  isIndexed: false,
+  keyColumns,
+});
+
 const ORDERS = {
   sorts: {
     movedValue: {},
-    sku: createItemSort('item_classes', 'skuKey'),
-    itemName: createItemSort('item_classes', 'name'),
+    sku: createSort('skuKey', []),
+    itemName: createSort('name', ['sortId']),
   },
   keyColumns: ['itemId'],
   defaultOrder: {columns: ['itemId']},
 };
 
 /** Items are matched first, in an index, so that a search does not read the item of every row. */
-async function buildListFilter(db, filters) {
+function buildItemMatch(db, {search}) {
   const itemQuery = db('items')
     .select('id')
-    .modify(applySearch, ['sku', 'name'], filters.search);
-  const itemIds =
-    filters.search && ((await listFewIds(itemQuery)) ?? itemQuery);
-  return query =>
-    query
-      .where({warehouseId: filters.warehouseId})
-      .where(match => itemIds && match.whereIn('itemId', itemIds))
-      .modify(applyFilters, filters);
+    .modify(applySearch, ['sku', 'name'], search);
+  return search ? buildIdMatch('itemId', itemQuery) : {applyCondition: noop};
+}
+
+function selectItemClasses(db, filters) {
+  return db('item_classes')
+    .where({warehouseId: filters.warehouseId})
+    .modify(applyFilters, filters);
 }
 
 async function listItemClasses(db, filters) {
-  const query = db('item_classes')
-    .select('itemId')
-    .modify(await buildListFilter(db, filters));
-  const isSelective = filters.sort && (await hasFewRows(query));
+  const query = selectItemClasses(db, filters).select('itemId');
+  const match = await buildItemMatch(db, filters);
+  const isSelective =
+    match.isSelective || (filters.sort && (await hasFewRows(query)));
+  query.modify(match.applyCondition);
   const page = await fetchSortedPage(db, query, ORDERS, {
     ...filters,
     isSelective,
@@ -77,10 +85,12 @@ export const ITEM_CLASS_LIST = {
     movedValue: z.number().optional(),
   }),
   listRows: listItemClasses,
-  sumRows: async (db, filters) =>
-    fetchTotals(
+  async sumRows(db, filters) {
+    const {applyCondition} = await buildItemMatch(db, filters);
+    return fetchTotals(
       db,
-      db('item_classes').modify(await buildListFilter(db, filters)),
+      selectItemClasses(db, filters).modify(applyCondition),
       {movedValue: 'movedValue'},
-    ),
+    );
+  },
 };

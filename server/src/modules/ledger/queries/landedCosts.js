@@ -1,7 +1,8 @@
 import {idField, timestampField} from '@aisleworks/domain/common/fields.js';
+import {noop} from 'es-toolkit';
 import {z} from 'zod';
 import {fetchPage} from '../../../records/paging.js';
-import {buildRecordSearch, listFewIds} from '../../../records/search.js';
+import {buildIdMatch, buildRecordSearch} from '../../../records/search.js';
 import {fetchTotals} from '../../../records/totals.js';
 import {RECEIPT_LINES_SQL} from './receipts.js';
 
@@ -41,12 +42,14 @@ async function buildListFilter(db, {warehouseId, orderId, search}) {
     .select('id')
     .where({warehouseId})
     .modify(await buildRecordSearch(db, ORDER_SEARCH, search));
-  const orderIds = search && ((await listFewIds(orderQuery)) ?? orderQuery);
+  const {applyCondition = noop} = search
+    ? await buildIdMatch('receipt.refId', orderQuery)
+    : {};
   return query =>
     query
       .where('receipt.warehouseId', warehouseId)
       .where(orderId ? {'receipt.refId': orderId} : {})
-      .where(match => orderIds && match.whereIn('receipt.refId', orderIds));
+      .modify(applyCondition);
 }
 
 export const RECEIPT_LIST = {
