@@ -28,6 +28,8 @@ after(backend.close);
 const buildFailingSql = errno =>
   `SIGNAL SQLSTATE 'HY000' SET MYSQL_ERRNO = ${errno}`;
 
+const reportReadOnly = sql => sql.replace('@@read_only', '1');
+
 async function connectThroughProxy(context) {
   const proxy = await startDatabaseProxy(backend.config.DATABASE_URL);
   const db = connectDatabase(proxy.url);
@@ -90,7 +92,7 @@ describe('database outages', {concurrency: true}, () => {
       await openConnections(db, 5);
 
       proxy.faults.rewriteSql = sql =>
-        WRITE_PATTERN.test(sql) ? buildFailingSql(errno) : sql;
+        WRITE_PATTERN.test(sql) ? buildFailingSql(errno) : reportReadOnly(sql);
       await checks.assertOutage();
 
       // The open connections still reach the demoted node. One may have opened after the last error.
@@ -103,7 +105,7 @@ describe('database outages', {concurrency: true}, () => {
 
   test('a read-only node, which may lag, serves no read', async context => {
     const {proxy, db} = await connectThroughProxy(context);
-    proxy.faults.rewriteSql = sql => sql.replace('@@read_only', '1');
+    proxy.faults.rewriteSql = reportReadOnly;
     await assert.rejects(db('items'), isDatabaseUnavailable);
   });
 
