@@ -74,7 +74,12 @@ export const COLLECTION_INDEXES = {
     number: getNumberKey,
     orderId: batch => batch.pendingOrders.map(({orderId}) => orderId),
   },
-  ledgerEntries: {itemId: entry => entry.itemId, lotId: getLotId},
+  ledgerEntries: {
+    itemId: entry => entry.itemId,
+    // A move between bins changes neither the item's quantity nor its value.
+    valuedItemId: entry => !(entry.fromBinId && entry.toBinId) && entry.itemId,
+    lotId: getLotId,
+  },
   observations: {
     balanceId: getBalanceId,
     lotId: getLotId,

@@ -9,6 +9,9 @@ export function distributeQty(qty, targets, getCapacity) {
   const portions = [];
   let excessQty = qty;
   for (const target of targets) {
+    if (excessQty === 0) {
+      break;
+    }
     const portionQty = Math.min(excessQty, getCapacity(target));
     if (portionQty > 0) {
       portions.push({target, qty: portionQty});
@@ -25,6 +28,13 @@ export function deductQty(qty, sources) {
     portion.target.qty = subtractDecimals(portion.target.qty, portion.qty);
   }
   return portions;
+}
+
+/** `distributeQty` for a caller that fills the portions and calls again: it removes the targets that it has passed from `queue`. */
+export function distributeOverQueue(qty, queue, getCapacity) {
+  const distribution = distributeQty(qty, queue, getCapacity);
+  queue.splice(0, queue.indexOf(distribution.portions.at(-1)?.target));
+  return distribution;
 }
 
 function getLineKey(line) {

@@ -69,7 +69,7 @@ function rewindValuation(valuation, entries, time) {
 export function getValuationAt(state, itemId, time) {
   return rewindValuation(
     getValuation(state, itemId),
-    state.find('ledgerEntries', 'itemId', itemId),
+    state.find('ledgerEntries', 'valuedItemId', itemId),
     time,
   );
 }

@@ -15,7 +15,11 @@ import {
 import {occupiesTote} from '../../common/totes.js';
 import {getUserName} from '../../common/users.js';
 import {createStockError} from '../../ledger/errors.js';
-import {copyOrder, distributeQty, mergeLines} from '../../ledger/lines.js';
+import {
+  copyOrder,
+  distributeOverQueue,
+  mergeLines,
+} from '../../ledger/lines.js';
 import {
   createReferenceShape,
   createTransactionSchema,
@@ -42,7 +46,11 @@ function fillOrderLines(orderLines, qty, errorDetails) {
   if (!orderLines) {
     throw createStockError('NOT_ON_ORDER', errorDetails);
   }
-  const {portions, excessQty} = distributeQty(qty, orderLines, getQtyToPick);
+  const {portions, excessQty} = distributeOverQueue(
+    qty,
+    orderLines,
+    getQtyToPick,
+  );
   if (excessQty > 0) {
     throw createFulfilmentError('OVER_PICK', {
       ...errorDetails,
@@ -57,11 +65,12 @@ function fillOrderLines(orderLines, qty, errorDetails) {
   }
 }
 
+const indexReasons = shortReasons =>
+  new Map(shortReasons.map(({itemId, reason}) => [itemId, reason]));
+
 function completePick(posting, order, shortReasons) {
   const hasPickedStock = order.pickedStock.length > 0;
-  const reasonsByItemId = new Map(
-    shortReasons.map(({itemId, reason}) => [itemId, reason]),
-  );
+  const reasonsByItemId = indexReasons(shortReasons);
   for (const line of order.lines) {
     const isShort = getQtyToPick(line) > 0;
     line.shortReason = (isShort && reasonsByItemId.get(line.itemId)) || null;
@@ -80,20 +89,20 @@ function completePick(posting, order, shortReasons) {
 
 /** Asks for a count of each bin in which the picker did not find an item of `order`. */
 function reportShortBins(posting, order, {shortBins = [], shortReasons}) {
+  if (shortBins.length === 0) {
+    return;
+  }
+  const orderedItemIds = new Set(order.lines.map(line => line.itemId));
+  const reasonsByItemId = indexReasons(shortReasons);
   for (const {itemId, binId} of shortBins) {
     const bin = posting.state.get('bins', binId);
-    if (
-      bin?.warehouseId === order.warehouseId &&
-      order.lines.some(line => line.itemId === itemId)
-    ) {
-      const {reason} =
-        shortReasons.find(entry => entry.itemId === itemId) ?? {};
+    if (bin?.warehouseId === order.warehouseId && orderedItemIds.has(itemId)) {
       posting.raiseException('shortPick', {
         itemId,
         details: {
           binId,
           binCode: bin.code,
-          reason,
+          reason: reasonsByItemId.get(itemId),
           movedAt: posting.occurredAt,
         },
       });

@@ -1,8 +1,11 @@
-import {isNotNil, memoize} from 'es-toolkit';
+import {groupBy, isNotNil, memoize} from 'es-toolkit';
 import mysql from 'mysql2';
 import {queueWrite, runSql} from './runSql.js';
 
 const ROWS_PER_STATEMENT = 2000;
+
+/** MySQL tests each row against every alternative of an OR, so its time is quadratic in their number. */
+export const ALTERNATIVES_PER_STATEMENT = 50;
 
 const quoteName = memoize(name => mysql.escapeId(name));
 
@@ -48,15 +51,24 @@ export async function insertRows(trx, table, rows, updatedColumns = []) {
   );
 }
 
-/** Deletes, with `queueWrite`, the rows whose composite key `columns` equals one of `keys`. */
+/**
+ * Deletes, with `queueWrite`, the rows whose composite key `columns` equals one of `keys`. Keys that
+ * differ only in their last part share a condition.
+ */
 export async function deleteRowsByKey(trx, table, columns, keys) {
-  await queryInChunks(keys, part => {
-    // MySQL uses no index for a DELETE whose row constructor IN list has a single element.
-    const condition = `(${columns.map(column => `${quoteName(column)} = ?`).join(' AND ')})`;
-    return queueWrite(
-      trx,
-      `DELETE FROM ${quoteName(table)} WHERE ${part.map(() => condition).join(' OR ')}`,
-      part.flat(),
-    );
-  });
+  // MySQL uses no index for a DELETE whose row constructor IN list has a single element.
+  const condition = `(${columns.map(column => `${quoteName(column)} IN (?)`).join(' AND ')})`;
+  await queryInChunks(
+    Object.values(groupBy(keys, key => JSON.stringify(key.slice(0, -1)))),
+    groups =>
+      queueWrite(
+        trx,
+        `DELETE FROM ${quoteName(table)} WHERE ${groups.map(() => condition).join(' OR ')}`,
+        groups.flatMap(group => [
+          ...group[0].slice(0, -1),
+          group.map(key => key.at(-1)),
+        ]),
+      ),
+    ALTERNATIVES_PER_STATEMENT,
+  );
 }

@@ -8,7 +8,10 @@ import {
 } from '@aisleworks/domain/ledger/tracking.js';
 import {findHandler} from '@aisleworks/domain/transactions.js';
 import {compact, partition, sortBy, uniq} from 'es-toolkit';
-import {queryInChunks} from '../../../database/bulk.js';
+import {
+  ALTERNATIVES_PER_STATEMENT,
+  queryInChunks,
+} from '../../../database/bulk.js';
 import {readRow, selectColumns} from '../../../records/rows.js';
 import {findObservations} from '../queries/observations.js';
 import {ENTRY_TABLE} from '../queries/transactions.js';
@@ -97,6 +100,7 @@ async function findSince(scopes, findRows) {
             conditions.flatMap(({values}) => values),
           ),
         ),
+      ALTERNATIVES_PER_STATEMENT,
     );
   // Each kind of scope has its own index.
   const [serialScopes, itemScopes] = partition(

@@ -1,32 +1,11 @@
-import {getBalanceId, parseBalanceId} from '@aisleworks/domain/common/codes.js';
-import {groupBy, partition} from 'es-toolkit';
-import {insertRows, queryInChunks} from '../../../database/bulk.js';
-import {queueWrite} from '../../../database/runSql.js';
+import {parseBalanceId} from '@aisleworks/domain/common/codes.js';
+import {partition} from 'es-toolkit';
+import {deleteRowsByKey, insertRows} from '../../../database/bulk.js';
 import {buildRow} from '../../../records/rows.js';
 import {BALANCE_TABLE} from '../queries/balances.js';
 
-/** The lots of one item and location share a condition, which is several times faster for many serials. */
-function deleteBalances(trx, keys) {
-  return queryInChunks(keys, part => {
-    const groups = Object.values(
-      groupBy(part, key => getBalanceId({...key, lotOrSerial: null})),
-    );
-    const conditions = groups.map(
-      () =>
-        '(itemId = ? AND binId = ? AND palletCode = ? AND lotOrSerial IN (?))',
-    );
-    return queueWrite(
-      trx,
-      `DELETE FROM stock_balances WHERE ${conditions.join(' OR ')}`,
-      groups.flatMap(group => [
-        group[0].itemId,
-        group[0].binId,
-        group[0].palletCode,
-        group.map(key => key.lotOrSerial),
-      ]),
-    );
-  });
-}
+/** The lot is last, so that the serials of one item and location share a condition. */
+const DELETION_COLUMNS = ['itemId', 'binId', 'palletCode', 'lotOrSerial'];
 
 /** Writes `[{id, record}]`; a null record deletes the row. */
 export async function writeBalances(trx, state, changes) {
@@ -36,8 +15,12 @@ export async function writeBalances(trx, state, changes) {
     ...buildRow(record, BALANCE_TABLE),
   }));
   await insertRows(trx, 'stock_balances', rows, ['qty']);
-  await deleteBalances(
+  await deleteRowsByKey(
     trx,
-    deletions.map(({id}) => parseBalanceId(id)),
+    'stock_balances',
+    DELETION_COLUMNS,
+    deletions
+      .map(({id}) => parseBalanceId(id))
+      .map(key => DELETION_COLUMNS.map(column => key[column])),
   );
 }
