@@ -85,7 +85,10 @@ export function splitDecimal(value, weights, scale = QUANTITY_SCALE) {
 }
 
 export function hasScale(value, scale) {
-  return Number.isInteger(value) || Number(value.toFixed(scale)) === value;
+  const factor = 10 ** scale;
+  return (
+    Number.isInteger(value) || Math.round(value * factor) / factor === value
+  );
 }
 
 /** Returns the exact `value` less `discountPct`, rounded once, half up, to 2 digits. */

@@ -1,5 +1,9 @@
 import {isNotNil} from 'es-toolkit';
-import {multiplyDecimals, QUANTITY_SCALE} from '../../common/decimal.js';
+import {
+  hasScale,
+  multiplyDecimals,
+  QUANTITY_SCALE,
+} from '../../common/decimal.js';
 import {DATE_TYPE} from './dates.js';
 import {MESSAGES} from './messages.js';
 import {CURRENCY_SYMBOL, NUMBER_TYPE} from './numbers.js';
@@ -10,7 +14,6 @@ const LOCALIZED_TYPES = {
   date: DATE_TYPE,
 };
 export const SPREADSHEET_PRECISION = 15;
-const SCALE_FACTOR = 10 ** QUANTITY_SCALE;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+E\+?|E\+)\d\d$/i;
 const INTEGER_AS_DECIMAL = /^[1-9]\d{2,}\.0$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(,\d{3}){2,}$/;
@@ -165,9 +168,7 @@ export default class CellParser {
   /** Sets a parsed number or date. A number is rounded to the scale that is stored. */
   setValue(row, column, value) {
     const needsRounding =
-      typeof value === 'number' &&
-      !Number.isInteger(value) &&
-      Math.round(value * SCALE_FACTOR) / SCALE_FACTOR !== value;
+      typeof value === 'number' && !hasScale(value, QUANTITY_SCALE);
     row[column] = needsRounding ? multiplyDecimals(value, 1) : value;
     if (needsRounding) {
       this.onWarning(row, MESSAGES.roundedNumber(value, row[column]), column);

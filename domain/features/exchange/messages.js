@@ -22,6 +22,10 @@ export const createImportError = defineErrors({
     `The workbook expands to more than ${SIZE_LIMIT}. Save the sheet as CSV UTF-8, or split it.`,
   ],
   INVALID_IMPORT: [422, '{{summary}}'],
+  TOO_MANY_IMPORTS: [
+    429,
+    'The server is busy with other imports, so nothing was imported. Try again in a minute.',
+  ],
 });
 
 /** Returns the 422 for `errors`: `[{row, column, error}]`, where `row` and `column` may be null. */

@@ -1,4 +1,4 @@
-import {differenceBy, differenceWith, isEqual, pick, uniqBy} from 'es-toolkit';
+import {differenceBy, differenceWith, isEqual, uniqBy} from 'es-toolkit';
 import {z} from 'zod';
 import {defineErrors} from '../../common/errors.js';
 import {
@@ -98,9 +98,9 @@ function addBarcodePacks({packs, barcodes}, before) {
 }
 
 /** A default is cleared when its pack is removed. */
-function resolveDefaultPack(item, before, field) {
+function resolveDefaultPack(item, packs, before, field) {
   const packName = item[field];
-  const pack = findPack(item, packName);
+  const pack = findPack({packs}, packName);
   if (packName && !pack && packName !== before?.[field]) {
     throw createPricingError('UNKNOWN_PACK', {field, sku: item.sku, packName});
   }
@@ -109,15 +109,24 @@ function resolveDefaultPack(item, before, field) {
 
 /** Returns the packs, barcodes and default packs to store for `input`, a new item or the whole edit of `before`. */
 export function resolveItemPacks(input, before) {
-  const item = mergePackBarcodes(input);
-  if (item.barcodes.length > MAX_BARCODE_COUNT) {
+  const {packs, barcodes} = mergePackBarcodes({
+    packs: input.packs,
+    barcodes: input.barcodes,
+  });
+  if (barcodes.length > MAX_BARCODE_COUNT) {
     throw createItemRuleError('TOO_MANY_BARCODES', {field: 'packs'});
   }
-  item.packs = addBarcodePacks(item, before);
+  const allPacks = addBarcodePacks({packs, barcodes}, before);
   return {
-    ...pick(item, ['packs', 'barcodes']),
-    purchasePackName: resolveDefaultPack(item, before, 'purchasePackName'),
-    salesPackName: resolveDefaultPack(item, before, 'salesPackName'),
+    packs: allPacks,
+    barcodes,
+    purchasePackName: resolveDefaultPack(
+      input,
+      allPacks,
+      before,
+      'purchasePackName',
+    ),
+    salesPackName: resolveDefaultPack(input, allPacks, before, 'salesPackName'),
   };
 }
 

@@ -1,13 +1,11 @@
 import {Readable} from 'node:stream';
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import Papa from 'papaparse';
 import {z} from 'zod';
+import {generateRowChunks, runExport} from '../exportLimits.js';
 import {
   EXECUTABLE_FORMULA_PATTERN,
   FORMULA_PATTERN,
 } from './formulaEscaping.js';
-
-const ROWS_PER_CHUNK = 250;
 
 /** The `schema.response` of a route that calls `sendCsv`. */
 export const CSV_RESPONSE = {
@@ -31,17 +29,13 @@ async function* generateChunks({
   // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
   let header =
     (hasByteOrderMark ? Papa.BYTE_ORDER_MARK : '') + formatLines([headings]);
-  let lines = [];
-  for await (const row of rows) {
-    lines.push(columns.map(column => row[column]));
-    if (lines.length === ROWS_PER_CHUNK) {
-      yield header + formatLines(lines);
-      header = '';
-      lines = [];
-      await yieldToEventLoop();
-    }
+  for await (const chunk of generateRowChunks(rows)) {
+    yield (
+      header + formatLines(chunk.map(row => columns.map(column => row[column])))
+    );
+    header = '';
   }
-  yield lines.length > 0 ? header + formatLines(lines) : header;
+  yield header;
 }
 
 /**
@@ -50,10 +44,12 @@ async function* generateChunks({
  * a minus sign is escaped as text. `hasExactNames` leaves a name such as "@Home" unescaped.
  */
 export function sendCsv(reply, {fileName, ...table}) {
-  return sendCsvContent(
-    reply,
-    fileName,
-    Readable.from(generateChunks(table), {objectMode: false}),
+  return runExport(reply, () =>
+    sendCsvContent(
+      reply,
+      fileName,
+      Readable.from(generateChunks(table), {objectMode: false}),
+    ),
   );
 }
 

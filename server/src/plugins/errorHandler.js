@@ -29,7 +29,8 @@ function convertError(error, request) {
 
 export function sendError(error, request, reply) {
   const domainError = convertError(error, request);
-  if (domainError.status >= 500) {
+  const isAbandoned = reply.raw.destroyed && error.name === 'AbortError';
+  if (domainError.status >= 500 && !isAbandoned) {
     // Driver errors carry the SQL text with its values, so only these properties are logged.
     request.log.error({code: error.code, stack: error.stack}, 'request failed');
   }

@@ -116,15 +116,19 @@ export async function exportList(reply, {pages, format, columns, timeZone}) {
     });
   }
 
-  const rows = [];
-  for await (const row of generateRows()) {
-    assertWorkbookSize(rows.push(row));
+  async function* generateWorkbookRows() {
+    let rowCount = 0;
+    for await (const row of generateRows()) {
+      assertWorkbookSize((rowCount += 1));
+      yield row;
+    }
   }
+
   const {currency} = await reply.server.db('companies').first('currency');
   const fractionDigitCount = getFractionDigitCount(currency);
   return sendXlsx(reply, {
     fileName,
     columns: headings.map(heading => ({...heading, fractionDigitCount})),
-    rows,
+    rows: generateWorkbookRows(),
   });
 }

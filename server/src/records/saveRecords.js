@@ -58,13 +58,14 @@ export async function saveRecords(trx, repository, revisions) {
     const id = after.id ?? createUuid();
     const earlierRevision = netRevisionsById.get(id);
     const previousRecord = earlierRevision?.after ?? before;
-    const savedRecord = {
-      ...after,
+    const metadata = {
       id,
       version: (previousRecord?.version ?? 0) + 1,
       createdAt: previousRecord?.createdAt ?? now,
       updatedAt: now,
     };
+    // V8 gives every literal that starts with a spread and then adds keys a hidden class of its own.
+    const savedRecord = {id, ...after, ...metadata};
     netRevisionsById.set(id, {
       before: earlierRevision ? earlierRevision.before : before,
       after: savedRecord,

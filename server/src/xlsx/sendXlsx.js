@@ -1,19 +1,28 @@
-import {Piscina} from 'piscina';
+import {serialize} from 'node:v8';
+import {generateRowChunks, runExport} from '../exportLimits.js';
+import {createWorkerRunner} from '../workers/createWorkerRunner.js';
 
-const pool = new Piscina({
-  filename: new URL('./worker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-});
+const writeWorkbook = createWorkerRunner(
+  new URL('./worker.js', import.meta.url),
+  {idleTimeout: 0},
+);
 
 /**
- * Sends `rows`, arrays in the order of `columns` (`[{label, type}]`), as the attachment `fileName`
- * (ASCII, not user input). A string is written as text, never as a formula.
+ * Sends `rows`, an async iterable of arrays in the order of `columns` (`[{label, type}]`), as the attachment
+ * `fileName` (ASCII, not user input). A string is written as text, never as a formula.
  */
-export async function sendXlsx(reply, {fileName, columns, rows}) {
-  const workbook = await pool.run({columns, rows});
-  return reply
-    .type('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet')
-    .header('Content-Disposition', `attachment; filename="${fileName}"`)
-    .send(Buffer.from(workbook));
+export function sendXlsx(reply, {fileName, columns, rows}) {
+  return runExport(reply, async signal => {
+    // Passing the rows themselves to the worker would serialize all of them in one step.
+    const pages = [];
+    for await (const chunk of generateRowChunks(rows)) {
+      signal.throwIfAborted();
+      pages.push(serialize(chunk));
+    }
+    const workbook = await writeWorkbook({columns, pages}, {signal});
+    return reply
+      .type('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet')
+      .header('Content-Disposition', `attachment; filename="${fileName}"`)
+      .send(Buffer.from(workbook));
+  });
 }

@@ -1,3 +1,4 @@
+import {deserialize} from 'node:v8';
 import {clamp} from 'es-toolkit';
 import writeExcelFile from 'write-excel-file/node';
 
@@ -30,7 +31,8 @@ function measureColumn({label}, index, rows) {
   return {width: clamp(Math.max(label.length, ...lengths) + 3, 12, 60)};
 }
 
-export default function writeWorkbook({columns, rows}) {
+export default function writeWorkbook({columns, pages}) {
+  const rows = pages.flatMap(page => deserialize(page));
   return writeExcelFile(
     [
       columns.map(({label}) => ({value: label, fontWeight: 'bold'})),

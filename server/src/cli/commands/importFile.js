@@ -1,4 +1,4 @@
-import {readFile, stat, writeFile} from 'node:fs/promises';
+import {stat, writeFile} from 'node:fs/promises';
 import {resolve} from 'node:path';
 import {parseInput} from '@aisleworks/domain/common/errors.js';
 import {MAX_IMPORT_BYTES} from '@aisleworks/domain/common/limits.js';
@@ -23,7 +23,7 @@ import {
 } from 'es-toolkit';
 import {z} from 'zod';
 import {userRepository} from '../../modules/company/users/repository.js';
-import {importFile} from '../../modules/exchange/imports/service.js';
+import {runImport} from '../../modules/exchange/imports/runImport.js';
 
 const argumentsSchema = importOptionsSchema.extend({
   entity: z.enum(ENTITIES),
@@ -172,11 +172,11 @@ export default {
         includeLayout: true,
         includeRefusedFile: Boolean(refusedPath),
       },
-      content: await readFile(path),
+      path,
       mediaType: getMediaType(path),
     };
     try {
-      const result = await importFile(db, user, request);
+      const result = await runImport(db, user, request);
       printResult(result, options);
       if (refusedPath) {
         await writeFile(refusedPath, result.refusedFile);

@@ -1,4 +1,3 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
@@ -8,8 +7,9 @@ import {
   OPEN_BATCH_STATUSES,
 } from '@aisleworks/domain/features/batches/pickBatches.js';
 import {buildWarehouseMap} from '@aisleworks/domain/features/warehouses/warehouseMap.js';
-import {chunk, sumBy} from 'es-toolkit';
+import {sumBy} from 'es-toolkit';
 import {queryInChunks, selectByKeys} from '../../database/bulk.js';
+import {mapInSlices} from '../../mapInSlices.js';
 import {pickBatchRepository} from '../fulfilment/repository.js';
 import {findReservations} from '../ledger/queries/reservations.js';
 import {binRepository} from '../warehouses/bins/repository.js';
@@ -93,29 +93,25 @@ export async function loadPlan(db, warehouse, {orderIds, maxCount}) {
 
   const orders = [];
   const linesByOrderId = new Map();
-  for (const part of chunk(candidates, ORDERS_PER_CHUNK)) {
-    for (const order of part) {
-      const lines = reservationsByOrderId.get(order.id).flatMap(assignBins);
-      if (
-        lines.length > 0 &&
-        (!order.shipComplete ||
-          sumDecimals(lines) ===
-            sumDecimals(reservationsByOrderId.get(order.id)))
-      ) {
-        linesByOrderId.set(order.id, lines);
-        orders.push({
-          id: order.id,
-          urgency: getUrgency(order, today),
-          stops: lines.map(line => locationsByBinId.get(line.binId)),
-          qty: sumDecimals(lines),
-          weightKg: sumBy(
-            lines,
-            line => line.qty * weightsByItemId.get(line.itemId),
-          ),
-        });
-      }
+  await mapInSlices(candidates, order => {
+    const lines = reservationsByOrderId.get(order.id).flatMap(assignBins);
+    if (
+      lines.length > 0 &&
+      (!order.shipComplete ||
+        sumDecimals(lines) === sumDecimals(reservationsByOrderId.get(order.id)))
+    ) {
+      linesByOrderId.set(order.id, lines);
+      orders.push({
+        id: order.id,
+        urgency: getUrgency(order, today),
+        stops: lines.map(line => locationsByBinId.get(line.binId)),
+        qty: sumDecimals(lines),
+        weightKg: sumBy(
+          lines,
+          line => line.qty * weightsByItemId.get(line.itemId),
+        ),
+      });
     }
-    await yieldToEventLoop();
-  }
+  });
   return {layout, orders, linesByOrderId};
 }

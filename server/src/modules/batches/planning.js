@@ -7,7 +7,8 @@ import {
   DEFAULT_BATCH_LIMITS,
   hasBatchLimit,
 } from '@aisleworks/domain/features/warehouses/batchLimits.js';
-import {chunk, difference, Mutex, omit} from 'es-toolkit';
+import {chunk, difference, omit} from 'es-toolkit';
+import {createLimiter} from '../../createLimiter.js';
 import {queryInChunks} from '../../database/bulk.js';
 import {runInSnapshot, runInTransaction} from '../../database/connection.js';
 import {lockCounter, setCounter} from '../../database/counters.js';
@@ -21,16 +22,10 @@ import {runPlanner} from './runPlanner.js';
 const BATCHES_PER_WRITE = 25;
 
 /** Each plan of a process sees the bins that the previous one assigned. Between processes, a counter checks that. */
-const planMutex = new Mutex();
-
-export async function runWithPlanLock(work) {
-  await planMutex.acquire();
-  try {
-    return await work();
-  } finally {
-    planMutex.release();
-  }
-}
+export const runWithPlanLock = createLimiter({
+  concurrency: 1,
+  maxQueueLength: 500,
+});
 
 const getCounterName = warehouseId => `plans:${warehouseId}`;
 
@@ -122,11 +117,13 @@ async function storeBatches(
 /**
  * Plans and stores batches, and returns them in picking order. The caller holds the plan lock. No database
  * lock is held while the planner runs. Without any of `limits`, those of the warehouse apply.
+ * Aborting `signal` stops the planner, and nothing is stored.
  */
 export async function createBatches(
   db,
   user,
   {warehouseId, orderIds, maxCount = MAX_BULK_RECORD_COUNT, isDraft, ...limits},
+  {signal} = {},
 ) {
   const warehouse = await warehouseRepository.getById(db, warehouseId);
   await assertOrdersExist(db, warehouseId, orderIds);
@@ -137,13 +134,16 @@ export async function createBatches(
   if (plan.orders.length === 0) {
     return [];
   }
-  const plannedBatches = await runPlanner({
-    layout: plan.layout,
-    orders: plan.orders,
-    limits: hasBatchLimit(limits)
-      ? limits
-      : (warehouse.batchLimits ?? DEFAULT_BATCH_LIMITS),
-  });
+  const plannedBatches = await runPlanner(
+    {
+      layout: plan.layout,
+      orders: plan.orders,
+      limits: hasBatchLimit(limits)
+        ? limits
+        : (warehouse.batchLimits ?? DEFAULT_BATCH_LIMITS),
+    },
+    {signal},
+  );
   return runInTransaction(db, trx =>
     storeBatches(trx, user, {
       plan,

@@ -8,6 +8,8 @@ import {
 } from '@aisleworks/domain/features/batches/pickBatches.js';
 import {BATCH_LIMITS_SHAPE} from '@aisleworks/domain/features/warehouses/batchLimits.js';
 import {z} from 'zod';
+import {createDisconnectSignal} from '../../createDisconnectSignal.js';
+import {createLimiter} from '../../createLimiter.js';
 import {runInTransaction} from '../../database/connection.js';
 import {
   createEnumFilter,
@@ -73,6 +75,8 @@ const ACTIONS = {
 
 export default function registerBatchRoutes(app) {
   const {db} = app;
+  // These wait in their own queue, so that a picker waits for at most one of them.
+  const runPlanRequest = createLimiter({concurrency: 1, maxQueueLength: 8});
   const readBatch = async id =>
     (await presentBatches(db, [await pickBatchRepository.getById(db, id)]))[0];
 
@@ -121,8 +125,12 @@ export default function registerBatchRoutes(app) {
     },
     async handler({user, body}, reply) {
       const warehouseId = resolveWarehouseId(user, body.warehouseId);
-      const batches = await runWithPlanLock(() =>
-        createBatches(db, user, {...body, warehouseId}),
+      const options = {signal: createDisconnectSignal(reply)};
+      const createPlan = () =>
+        createBatches(db, user, {...body, warehouseId}, options);
+      const batches = await runPlanRequest(
+        () => runWithPlanLock(createPlan, options),
+        options,
       );
       reply.code(201);
       return {data: batches.map(presentPlannedBatch)};

@@ -1,5 +1,6 @@
 import {deburr} from 'es-toolkit';
 import {z} from 'zod';
+import {createDisconnectSignal} from '../../createDisconnectSignal.js';
 import {renderDocument, renderDocuments} from './pdf/renderDocument.js';
 
 /** The `schema.response` of a route that calls `sendPdf`. */
@@ -27,7 +28,7 @@ export async function sendPdf(reply, document) {
   return sendPdfContent(
     reply,
     getPdfFileName(document),
-    await renderDocument(document),
+    await renderDocument(document, {signal: createDisconnectSignal(reply)}),
   );
 }
 
@@ -35,6 +36,6 @@ export async function sendMergedPdf(reply, documents) {
   return sendPdfContent(
     reply,
     'documents.pdf',
-    await renderDocuments(documents),
+    await renderDocuments(documents, {signal: createDisconnectSignal(reply)}),
   );
 }

@@ -11,6 +11,7 @@ import {
 import {itemRecord} from '@aisleworks/domain/features/items/items.js';
 import {getAverageCost} from '@aisleworks/domain/ledger/valuation.js';
 import {pickBy, uniq} from 'es-toolkit';
+import {mapInSlices} from '../../mapInSlices.js';
 import {assertBarcodesAvailable} from '../../records/barcodes.js';
 import {ITEM_USAGES} from '../../records/openWork.js';
 import {assertUnique, loadReference} from '../../records/references.js';
@@ -166,7 +167,8 @@ export async function presentItems(db, requests) {
     ...scopes.map(scope => loadItemFigures(db, scope, itemIds)),
   ]);
   const valuationsById = new Map(valuations.map(row => [row.id, row]));
-  return requests.map(({item, warehouseId}, index) => ({
+  return mapInSlices(requests.entries(), ([index, {item, warehouseId}]) => ({
+    id: item.id,
     ...item,
     averageCost: getAverageCost(valuationsById.get(item.id) ?? {qty: 0}, item),
     ...figureGetters[

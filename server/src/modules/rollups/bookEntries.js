@@ -11,7 +11,7 @@ import {addStockChanges, addToRollup, markItemsStale} from './tables.js';
 import {loadTimeZonesById} from './timeZones.js';
 import {takeUnreadEntryIds} from './unreadEntries.js';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 1000;
 
 async function addToJournal(trx, entries) {
   const valuedEntries = entries.filter(

@@ -13,7 +13,7 @@ import {
 } from '../../records/changeFeed.js';
 import {addStockChanges, markItemsStale} from './tables.js';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
 const FEED_COUNTER = 'rollupItems';
 
 /** Names every edited item. `items` omits edits to fields that devices lack, such as the category. */

@@ -3,6 +3,7 @@ import {STOCK_SUMS} from '@aisleworks/domain/features/journal/stockChanges.js';
 import {groupBy} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
 import {runSql} from '../../database/runSql.js';
+import {mapInSlices} from '../../mapInSlices.js';
 
 const STOCK_DIMENSIONS = ['bookedOn', 'location', 'itemCategory'];
 
@@ -38,9 +39,10 @@ const TABLES = {
 export async function addToRollup(trx, table, changes) {
   const {dimensions, sums} = TABLES[table];
   const getKey = change => dimensions.map(name => change[name] ?? '');
-  const rows = Object.values(
+  const groups = Object.values(
     groupBy(changes, change => getKey(change).join()),
-  ).map(group => [
+  );
+  const rows = await mapInSlices(groups, group => [
     ...getKey(group[0]),
     ...sums.map(name => sumDecimals(group, change => change[name] ?? 0)),
   ]);

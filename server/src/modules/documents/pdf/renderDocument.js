@@ -1,6 +1,5 @@
 import {defineErrors} from '@aisleworks/domain/common/errors.js';
-import {Mutex} from 'es-toolkit';
-import {Piscina} from 'piscina';
+import {createWorkerRunner} from '../../../workers/createWorkerRunner.js';
 
 const RENDER_TIMEOUT_MS = 60_000;
 
@@ -8,34 +7,23 @@ const createRenderError = defineErrors({
   PDF_TIMEOUT: [503, 'The PDF took too long to create. Try again.'],
 });
 
-const pool = new Piscina({
-  filename: new URL('./worker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 5 * 60_000,
+const runWorker = createWorkerRunner(new URL('./worker.js', import.meta.url), {
+  queueLimits: {maxQueueLength: 50, maxWaitMs: RENDER_TIMEOUT_MS},
+  createTimeoutError: () => createRenderError('PDF_TIMEOUT'),
+  // Loading the fonts takes longer than most documents, which tend to be printed in series.
+  idleTimeout: 30_000,
   // A thread that blocks in Atomics.wait would not collect its garbage between documents.
   atomics: 'disabled',
   resourceLimits: {maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 1536},
 });
 
-// Tasks wait here instead of in the pool, so that a slow document does not use up their timeout.
-const mutex = new Mutex();
-
-async function runTask(name, document, timeoutMs = RENDER_TIMEOUT_MS) {
-  await mutex.acquire();
-  const signal = AbortSignal.timeout(timeoutMs);
-  try {
-    return await pool.run(document, {name, signal});
-  } catch (error) {
-    throw signal.aborted ? createRenderError('PDF_TIMEOUT') : error;
-  } finally {
-    mutex.release();
-  }
+function runTask(name, input, options) {
+  return runWorker(input, {name, timeoutMs: RENDER_TIMEOUT_MS, ...options});
 }
 
 /**
  * Resolves with the PDF of `document` as a Buffer. Layout is synchronous and takes seconds for
- * thousands of rows, so it runs in a worker thread, which is replaced after `timeoutMs`.
+ * thousands of rows, so it runs in a worker thread, which `options.signal` and `options.timeoutMs` stop.
  *
  * A document is plain data, and every value in it is printed as text:
  * - `company`, `title`, `number`, and `barcode`, by default the number.
@@ -46,13 +34,13 @@ async function runTask(name, document, timeoutMs = RENDER_TIMEOUT_MS) {
  *   points share the rest. A cell is a string, or `[text, ...captions]`.
  * - `note`; `signatures`: the labels of lines to sign on.
  */
-export async function renderDocument(document, {timeoutMs} = {}) {
-  return Buffer.from(await runTask('default', document, timeoutMs));
+export async function renderDocument(document, options) {
+  return Buffer.from(await runTask('default', document, options));
 }
 
 /** Resolves with one PDF in which each of `documents` starts on a new page, with its own page numbers. */
-export async function renderDocuments(documents) {
-  return Buffer.from(await runTask('renderMergedPdf', documents));
+export async function renderDocuments(documents, options) {
+  return Buffer.from(await runTask('renderMergedPdf', documents, options));
 }
 
 /** Resolves with the characters of `document` that no font covers. */

@@ -5,7 +5,8 @@ import {
   createInvalidImportError,
   MESSAGES,
 } from '@aisleworks/domain/features/exchange/messages.js';
-import {isUndefined, omitBy, pick} from 'es-toolkit';
+import {isUndefined, memoize, omitBy, pick} from 'es-toolkit';
+import {z} from 'zod';
 
 /** The length limit of each list of errors, warnings or orders in a response. */
 export const MAX_LISTED_COUNT = 10_000;
@@ -17,6 +18,10 @@ function getIssueColumn({path: [field, part]}) {
   }
   return field === 'barcodes' ? 'extraBarcodes' : (field ?? null);
 }
+
+const compileSchema = memoize(schema => z.compile(schema), {
+  cache: new WeakMap(),
+});
 
 const compareRows = (left, right) => left.row - right.row;
 
@@ -128,7 +133,7 @@ export default class ImportReport {
 
   /** Returns the output of the zod `schema`, or undefined after reporting its issues on `row`. */
   parseInput(row, schema, input) {
-    const {data, error} = schema.safeParse(input);
+    const {data, error} = compileSchema(schema).safeParse(input);
     for (const issue of error?.issues ?? []) {
       this.addError(
         row,

@@ -1,3 +1,4 @@
+import {once} from 'es-toolkit';
 import {findBarcodeConflicts, lockBarcodes} from '../../../records/barcodes.js';
 
 function listBarcodes({barcode, barcodes = []}) {
@@ -8,11 +9,15 @@ function listBarcodes({barcode, barcodes = []}) {
  * Returns a `checkRevisions` for the barcodes of items or bins. A barcode counts as taken even when
  * another row frees it, because the unique keys are checked row by row.
  */
-export function createBarcodeCheck({db, report}) {
+export function createBarcodeCheck({db, trx, report}) {
   const claimBarcode = report.createDuplicateCheck('barcode');
+  const lockOnce = once(() => trx && lockBarcodes(trx));
   return async revisions => {
     const claims = [];
     for (const {row, before, changes} of revisions) {
+      if (before && !changes.barcode && !changes.barcodes) {
+        continue;
+      }
       const record = before ? {...before, ...changes} : changes;
       const storedBarcodes = before ? listBarcodes(before) : [];
       listBarcodes(record).forEach((barcode, index, barcodes) => {
@@ -26,7 +31,7 @@ export function createBarcodeCheck({db, report}) {
       });
     }
     if (claims.length > 0) {
-      await lockBarcodes(db);
+      await lockOnce();
     }
     const conflicts = await findBarcodeConflicts(db, claims);
     for (const {record: claim, error} of conflicts) {

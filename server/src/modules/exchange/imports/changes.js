@@ -67,8 +67,10 @@ const listImportedFields = memoize(({fields}) =>
 export function readFieldColumns(definition, row) {
   const values = {};
   for (const [name, {schema}] of listImportedFields(definition)) {
-    values[name] =
-      row[name] === null && !isNullable(schema) ? undefined : row[name];
+    const cell = row[name];
+    if (cell === null ? isNullable(schema) : cell !== undefined) {
+      values[name] = cell;
+    }
   }
   return values;
 }

@@ -141,7 +141,7 @@ export function buildLines(
  * Returns the plan of `planDocuments(newCustomersByKey)`, which first writes the customers that an
  * outside product's export introduces.
  */
-export async function planWithNewCustomers({user, format}, planDocuments) {
+export async function planWithNewCustomers({trx, user, format}, planDocuments) {
   if (!format?.createsCustomers) {
     return planDocuments();
   }
@@ -149,7 +149,7 @@ export async function planWithNewCustomers({user, format}, planDocuments) {
   const plan = await planDocuments(newCustomersByKey);
   return {
     counts: {...plan.counts, createdCustomerCount: newCustomersByKey.size},
-    async writeRecords(trx, onProgress) {
+    async writeRecords(onProgress) {
       for (const customers of chunk(
         [...newCustomersByKey.values()],
         ROWS_PER_BATCH,
@@ -160,7 +160,7 @@ export async function planWithNewCustomers({user, format}, planDocuments) {
           customers.map(after => ({before: null, after, user})),
         );
       }
-      await plan.writeRecords(trx, onProgress);
+      await plan.writeRecords(onProgress);
     },
   };
 }

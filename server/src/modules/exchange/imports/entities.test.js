@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import {rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {after, test} from 'node:test';
 import {
   createExchangeClient,
@@ -6,7 +9,7 @@ import {
   listErrorCells,
 } from '../../../../../dev/testing/spreadsheets.js';
 import {createTestBackend} from '../../../../../dev/testing/testBackend.js';
-import {importFile} from './service.js';
+import {runImport} from './runImport.js';
 
 const backend = await createTestBackend();
 const {manager, fixtures} = backend;
@@ -108,18 +111,22 @@ test('opening stock is loaded once, and can be corrected until it has moved', as
   assert.equal(await fixtures.getOnHand(item), 0);
 });
 
-test('a write between the check and the save is not blocked, and is not overwritten', async () => {
+test('a write between the check and the save is not blocked, and is not overwritten', async context => {
   const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
-  const assertConflict = (entity, text, writeConcurrently) =>
-    assert.rejects(
-      importFile(backend.db, manager.user, {
+  const path = join(tmpdir(), `${item.id}.csv`);
+  context.after(() => rm(path));
+  async function assertConflict(entity, text, writeConcurrently) {
+    await writeFile(path, text);
+    await assert.rejects(
+      runImport(backend.db, manager.user, {
         entity,
-        content: Buffer.from(text),
+        path,
         options: {},
         onProgress: writeConcurrently,
       }),
       {code: 'IMPORT_CONFLICT'},
     );
+  }
   await assertConflict('stock', `sku,bin,qty\n${item.sku},${bin.code},9`, () =>
     fixtures.addStock(item, bin, 2),
   );

@@ -2,10 +2,15 @@ import {
   createImportError,
   MESSAGES,
 } from '@aisleworks/domain/features/exchange/messages.js';
-import {keyBy} from 'es-toolkit';
+import {identity, keyBy, partition} from 'es-toolkit';
 import {queryInChunks} from '../../../database/bulk.js';
+import {mapInSlices} from '../../../mapInSlices.js';
 import {saveRecords} from '../../../records/saveRecords.js';
-import {generateBatches} from './batches.js';
+import {
+  generateBatches,
+  generatePreparedBatches,
+  ROWS_PER_WRITE,
+} from './batches.js';
 import {pickChanges} from './changes.js';
 
 function createUniquenessCheck({db, report}, {repository, uniqueField}) {
@@ -45,29 +50,26 @@ async function writeBatch(trx, user, repository, writes) {
   await saveRecords(trx, repository, revisions);
 }
 
-/**
- * Plans the import of versioned records, one for each of `entries`. `definition` has:
- * - `repository`, and optionally the `uniqueField` that no two records may share.
- * - `prepareBatch(entries)`: loads what a batch refers to and returns `planEntry(entry)`, which
- *   returns `{row, before, values}`, or nothing for a refused entry. Undefined values are left alone.
- * - `checkRevisions([{row, before, changes}])`: reports conflicts of a batch's changed records.
- * - `postWrites(trx, writes)`: applies some writes as stock transactions, and returns the others.
- * - `verifyWrites(trx, writes)`: repeats, under the lock, a check that versions do not cover.
- */
-export async function planRecords(entries, context, definition) {
-  const {user, report} = context;
+/** Yields the `creations`, `updates` and `unchangedCount` of each batch of `entries`. */
+async function* generateCheckedBatches(
+  entries,
+  context,
+  definition,
+  onProgress,
+) {
+  const {report} = context;
   const checkUniqueness = createUniquenessCheck(context, definition);
-  const creations = [];
-  const updates = [];
-  let unchangedCount = 0;
-
-  for await (const batch of generateBatches(entries, context.onProgress)) {
-    const planEntry = await definition.prepareBatch(batch);
+  for await (const [batch, planEntry] of generatePreparedBatches(
+    entries,
+    definition.prepareBatch,
+    onProgress,
+  )) {
     const revisions = [];
-    for (const entry of batch) {
+    let unchangedCount = 0;
+    await mapInSlices(batch, entry => {
       const {row, before, values} = planEntry(entry) || {};
       if (!values || !report.isAccepted(row)) {
-        continue;
+        return;
       }
       const changes = before ? pickChanges(before, values) : values;
       report.reviseSample(row, before, changes);
@@ -76,35 +78,80 @@ export async function planRecords(entries, context, definition) {
       } else {
         revisions.push({row, before, changes});
       }
-    }
+    });
     await checkUniqueness(revisions);
     await definition.checkRevisions?.(revisions);
-    for (const {before, changes} of revisions.filter(({row}) =>
-      report.isAccepted(row),
-    )) {
-      if (before) {
-        updates.push({id: before.id, version: before.version, ...changes});
-      } else {
-        creations.push(changes);
-      }
+    const [updates, creations] = partition(
+      revisions.filter(({row}) => report.isAccepted(row)),
+      ({before}) => before,
+    );
+    yield {
+      creations: creations.map(({changes}) => changes),
+      updates: updates.map(({before: {id, version}, changes}) => ({
+        id,
+        version,
+        ...changes,
+      })),
+      unchangedCount,
+    };
+  }
+}
+
+/**
+ * Plans the import of versioned records, one for each of `entries`. `definition` has:
+ * - `repository`, and optionally the `uniqueField` that no two records may share.
+ * - `prepareBatch(entries)`: loads what a batch refers to and returns `planEntry(entry)`, which
+ *   returns `{row, before, values}`, or nothing for a refused entry. Undefined values are left alone.
+ * - `checkRevisions([{row, before, changes}])`: reports conflicts of a batch's changed records.
+ * - `isInsertOnly`: saving a new record only inserts rows and locks no item. MySQL then stores new records
+ *   while later ones are checked, except in a partial import, which may have to plan again.
+ * - `sortUpdates(updates)`: resolves with the order in which stored records are locked.
+ * - `postWrites(trx, writes)`: applies some writes as stock transactions, and returns the others.
+ * - `verifyWrites(trx, writes)`: repeats, under the lock, a check that versions do not cover.
+ */
+export async function planRecords(entries, context, definition) {
+  const {trx, user, report, options} = context;
+  const {repository, isInsertOnly, sortUpdates = identity} = definition;
+  const createsEarly = trx && isInsertOnly && !options.partial;
+  const counts = {createdCount: 0, updatedCount: 0, unchangedCount: 0};
+  const creations = [];
+  const updates = [];
+  let phase;
+
+  for await (const batch of generateCheckedBatches(
+    entries,
+    context,
+    definition,
+    fraction => context.onProgress(fraction, phase),
+  )) {
+    counts.createdCount += batch.creations.length;
+    counts.updatedCount += batch.updates.length;
+    counts.unchangedCount += batch.unchangedCount;
+    // Nothing is written of a dry run, or of a plan with errors.
+    if (!trx || report.errorsByRow.size > 0) {
+      continue;
+    }
+    updates.push(...batch.updates);
+    if (createsEarly && batch.creations.length > 0) {
+      phase = 'saving';
+      await writeBatch(trx, user, repository, batch.creations);
+    } else {
+      creations.push(...batch.creations);
     }
   }
 
   return {
-    counts: {
-      createdCount: creations.length,
-      updatedCount: updates.length,
-      unchangedCount,
-    },
-    async writeRecords(trx, onProgress) {
+    counts,
+    async writeRecords(onProgress) {
       // Scans wait for the locks on stored records, so those are taken last.
       for await (const writes of generateBatches(
-        [...creations, ...updates],
+        [...creations, ...(await sortUpdates(updates))],
         onProgress,
+        ROWS_PER_WRITE,
       )) {
         const recordWrites =
           (await definition.postWrites?.(trx, writes)) ?? writes;
-        await writeBatch(trx, user, definition.repository, recordWrites);
+        await writeBatch(trx, user, repository, recordWrites);
         await definition.verifyWrites?.(trx, writes);
       }
     },

@@ -14,9 +14,11 @@ import {
 } from '@aisleworks/domain/features/exchange/importOptions.js';
 import {attempt} from 'es-toolkit';
 import {z} from 'zod';
+import {createDisconnectSignal} from '../../../createDisconnectSignal.js';
 import {CSV_RESPONSE, sendCsv, sendCsvContent} from '../../../csv/sendCsv.js';
-import {getProgress, runWithProgress} from './progress.js';
+import {getProgress} from './progress.js';
 import {importFile} from './service.js';
+import {runWithUpload} from './uploads.js';
 
 const MEDIA_TYPES = [CSV_MEDIA_TYPE, XLSX_MEDIA_TYPE];
 const config = {permission: 'manage'};
@@ -113,31 +115,33 @@ function createUploadOptions(schema) {
   };
 }
 
-function importUpload(db, request, forcedOptions) {
+function importUpload(request, reply, forcedOptions) {
   const {progressId, warehouseId, ...options} = request.query;
   const user = {
     ...request.user,
     warehouseId: resolveWarehouseId(request.user, warehouseId),
   };
-  const runImport = onProgress =>
-    importFile(db, user, {
-      content: Buffer.alloc(0),
-      ...request.params,
-      ...request.body,
-      options: {...options, ...forcedOptions},
-      onProgress,
-    });
-  return progressId ? runWithProgress(db, progressId, runImport) : runImport();
+  return runWithUpload(request, reply, path =>
+    importFile(
+      request.server,
+      user,
+      {
+        ...request.params,
+        ...request.body,
+        path,
+        options: {...options, ...forcedOptions},
+        progressId,
+      },
+      createDisconnectSignal(reply),
+    ),
+  );
 }
 
 export default function registerImportRoutes(app) {
   app.removeAllContentTypeParsers();
   for (const mediaType of MEDIA_TYPES) {
-    app.addContentTypeParser(
-      mediaType,
-      {parseAs: 'buffer'},
-      async (request, content) => ({mediaType, content}),
-    );
+    // `runWithUpload` reads the body.
+    app.addContentTypeParser(mediaType, async () => ({mediaType}));
   }
 
   app.post(
@@ -147,7 +151,7 @@ export default function registerImportRoutes(app) {
       querystring: querySchema,
       response: {200: resultSchema},
     }),
-    request => importUpload(app.db, request),
+    (request, reply) => importUpload(request, reply),
   );
 
   app.post(
@@ -159,7 +163,7 @@ export default function registerImportRoutes(app) {
       response: CSV_RESPONSE,
     }),
     async (request, reply) => {
-      const {refusedFile} = await importUpload(app.db, request, {
+      const {refusedFile} = await importUpload(request, reply, {
         dryRun: true,
         partial: true,
         includeRefusedFile: true,

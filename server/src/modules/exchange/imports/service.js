@@ -1,109 +1,52 @@
+import {stat} from 'node:fs/promises';
 import {
-  ENTITY_COLUMNS,
-  WAREHOUSE_ENTITIES,
-} from '@aisleworks/domain/features/exchange/entities.js';
-import {Mutex, pick} from 'es-toolkit';
-import {runInTransaction} from '../../../database/connection.js';
-import {lockCounter} from '../../../database/counters.js';
-import {getCompany} from '../../company/repository.js';
-import {warehouseRepository} from '../../warehouses/repository.js';
-import {ENTITY_PLANNERS, getRecordKeyFunction} from './entities/index.js';
-import {readRows} from './files/readRows.js';
-import ImportReport, {listRowReasons} from './ImportReport.js';
-import {formatRefusedFile, planValidRecords} from './refusedRows.js';
+  CSV_MEDIA_TYPE,
+  XLSX_MEDIA_TYPE,
+} from '@aisleworks/domain/features/exchange/importOptions.js';
+import {createLimiter} from '../../../createLimiter.js';
+import {createWorkerRunner} from '../../../workers/createWorkerRunner.js';
+import {runImport} from './runImport.js';
+
+/** A workbook is compressed to about an eighth. */
+const MAX_SMALL_FILE_BYTES = {
+  [CSV_MEDIA_TYPE]: 4 * 1024 * 1024,
+  [XLSX_MEDIA_TYPE]: 512 * 1024,
+};
 
 // One import at a time bounds a process's memory and connections.
-const importMutex = new Mutex();
+const runExclusively = createLimiter({concurrency: 1});
 
-function buildResult({entity, options}, {file, plan, report, refusalsByRow}) {
-  const {layout} = report;
-  const mappedHeaders = Object.values(layout.mapping);
-  return {
-    ...plan.counts,
-    ...plan.totals,
-    skippedRows: listRowReasons(report.skipReasonsByRow),
-    ...(options.partial && {refusedRows: listRowReasons(refusalsByRow)}),
-    warnings: report.listWarnings(),
-    questions: [...report.questions],
-    ignoredColumns: layout.headers
-      .map(header => header.name)
-      .filter(name => !mappedHeaders.includes(name)),
-    format: layout.format,
-    ...(layout.sheets && {
-      sheet: layout.sheet,
-      ignoredSheets: layout.sheets.filter(name => name !== layout.sheet),
-    }),
-    ...(file.imageRowCount > 0 && {imageRowCount: file.imageRowCount}),
-    ...(options.includeLayout && {
-      layout,
-      sampleRows: report.listSampleRows(Object.keys(ENTITY_COLUMNS[entity])),
-    }),
-    ...(options.includeRefusedFile && {
-      refusedFile: formatRefusedFile(file.source, refusalsByRow),
-    }),
-  };
-}
-
-async function runImport(db, user, {onProgress = () => {}, ...request}) {
-  const {entity, options} = request;
-  const warehouse = await warehouseRepository.getById(db, user.warehouseId);
-  const {currency} = await getCompany(db);
-  const file = await readRows(
-    {...request, options: {...options, currency}},
-    new ImportReport(options),
-  );
-
-  const planImport = trx =>
-    planValidRecords(
-      file,
-      {
-        isPartial: options.partial,
-        getRecordKey: getRecordKeyFunction(entity, options, file.format),
-      },
-      (rows, report) =>
-        ENTITY_PLANNERS[entity](rows, {
-          db: trx,
-          pool: db,
-          nameCache: new Map(),
-          user,
-          options,
-          format: file.format,
-          report,
-          onProgress: fraction => onProgress('checking', fraction),
-        }),
-    );
-
-  async function applyImport(trx) {
-    // A second process that imports the same file plans after this one has committed.
-    await lockCounter(trx, 'imports');
-    const outcome = await planImport(trx);
-    await outcome.plan.writeRecords(trx, fraction =>
-      onProgress('saving', fraction),
-    );
-    return outcome;
-  }
-
-  const outcome = await (options.dryRun
-    ? planImport(db)
-    : runInTransaction(db, applyImport));
-  return {
-    ...buildResult(request, {file, ...outcome}),
-    ...(WAREHOUSE_ENTITIES.includes(entity) && {
-      warehouse: pick(warehouse, ['id', 'name']),
-    }),
-  };
+/** Each file gets a new thread, which returns all its memory when it exits. */
+function runInNewWorker(task, signal) {
+  return createWorkerRunner(new URL('./worker.js', import.meta.url), {
+    idleTimeout: 0,
+    resourceLimits: {
+      maxYoungGenerationSizeMb: 12,
+      maxOldGenerationSizeMb: 1024,
+    },
+  })(task, {signal});
 }
 
 /**
- * Imports `request`: `{entity, content, mediaType, options, onProgress(phase, fraction)}`. The
- * entity's planner checks every row without locking a record and returns `{counts, writeRecords}`. A dry
- * run stops there, so it equals the result; otherwise `writeRecords` stores everything in one transaction.
+ * Calls `runImport` in its turn, and for a large file in a worker thread, whose start then does not matter.
+ * `disconnectSignal` drops an import that has not started, and stops a dry run.
  */
-export async function importFile(db, user, request) {
-  await importMutex.acquire();
-  try {
-    return await runImport(db, user, request);
-  } finally {
-    importMutex.release();
-  }
+export async function importFile(
+  {db, config},
+  user,
+  request,
+  disconnectSignal,
+) {
+  const {size} = await stat(request.path);
+  const signal = request.options.dryRun ? disconnectSignal : undefined;
+  return runExclusively(
+    () =>
+      size > MAX_SMALL_FILE_BYTES[request.mediaType]
+        ? runInNewWorker(
+            {databaseUrl: config.DATABASE_URL, user, request},
+            signal,
+          )
+        : runImport(db, user, {...request, signal}),
+    {signal: disconnectSignal},
+  );
 }

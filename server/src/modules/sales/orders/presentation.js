@@ -14,6 +14,7 @@ import {
 import {keyBy} from 'es-toolkit';
 import {z} from 'zod';
 import {selectByKeys} from '../../../database/bulk.js';
+import {mapInSlices} from '../../../mapInSlices.js';
 import {DOCUMENT_TOTALS_SHAPE} from '../totalsShape.js';
 import {
   addPromises,
@@ -93,7 +94,7 @@ export async function presentSalesOrders(db, orders) {
     addPromises(db, orders),
   ]);
   const linksById = keyBy(links, link => link.id);
-  return promisedOrders.map(order => ({
+  return mapInSlices(promisedOrders, order => ({
     ...addDocumentTotals(order),
     ...linksById[order.id],
     allocations: order.pickedStock,

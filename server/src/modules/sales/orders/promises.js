@@ -7,6 +7,7 @@ import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.
 import {isStockLine} from '@aisleworks/domain/features/sales/services.js';
 import {zipWith} from 'es-toolkit';
 import {z} from 'zod';
+import {mapInSlices} from '../../../mapInSlices.js';
 import {loadOrderOutlooks} from '../../reservations/outlook.js';
 
 export const LINE_PROMISE_SHAPE = {
@@ -60,7 +61,7 @@ function addLinePromises(order, getOutlook) {
 /** Adds the fields of ORDER_PROMISE_SHAPE to `orders`, and those of LINE_PROMISE_SHAPE to their lines. */
 export async function addPromises(db, orders) {
   const getOutlook = await loadOrderOutlooks(db, orders.filter(isUnshipped));
-  return orders.map(order => {
+  return mapInSlices(orders, order => {
     const lines = isUnshipped(order)
       ? addLinePromises(order, getOutlook)
       : order.lines.map(line => ({

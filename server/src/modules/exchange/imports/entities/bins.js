@@ -16,6 +16,7 @@ export function planBins(rows, context) {
 
   return planRecords(rows, context, {
     repository: binRepository,
+    isInsertOnly: true,
     checkRevisions: createBarcodeCheck(context),
 
     async prepareBatch(batch) {

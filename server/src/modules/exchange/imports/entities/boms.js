@@ -86,7 +86,7 @@ async function sortBoms({db, report}, boms) {
 }
 
 export async function planBoms(rows, context) {
-  const {db, user, report} = context;
+  const {db, trx, user, report} = context;
   const counts = {createdCount: 0, updatedCount: 0, unchangedCount: 0};
   const changedBoms = [];
   const groups = await groupRows(rows, getParentKey);
@@ -122,7 +122,7 @@ export async function planBoms(rows, context) {
   const sortedBoms = await sortBoms(context, changedBoms);
   return {
     counts,
-    async writeRecords(trx, onProgress) {
+    async writeRecords(onProgress) {
       for await (const batch of generateBatches(sortedBoms, onProgress)) {
         await createReleasedBoms(
           trx,

@@ -15,8 +15,8 @@ import {getSkuKey, planStock} from './stock.js';
 import {planTrackingNumbers} from './trackingNumbers.js';
 
 /**
- * `(rows, context) => {counts, totals, writeRecords(trx, onProgress)}` for each entity. A planner does
- * not modify `rows`. service.js builds the context; its `db` is the import's transaction, or `pool` in a dry run.
+ * `(rows, context) => {counts, totals, writeRecords(onProgress)}` for each entity. A planner does
+ * not modify `rows`. runImport.js builds the context. Checks read the pool `db`; a dry run has no `trx`.
  */
 export const ENTITY_PLANNERS = {
   suppliers: createPartnerPlanner(supplierRepository),

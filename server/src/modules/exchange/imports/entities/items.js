@@ -13,6 +13,7 @@ import {
 } from '@aisleworks/domain/features/items/items.js';
 import {itemRepository} from '../../../items/repository.js';
 import {buildItem, findLockedFieldErrors} from '../../../items/service.js';
+import {sortByItemActivity} from '../../../ledger/queries/sortByItemActivity.js';
 import {supplierRepository} from '../../../partners/repository.js';
 import {createBarcodeCheck} from '../barcodeChecks.js';
 import {matchSpelling, pickChanges, readFieldColumns} from '../changes.js';
@@ -23,7 +24,7 @@ import {listCodeKeys, loadPricingReader} from '../references.js';
 
 /** A field that every item has keeps its stored or default value when the cell is empty. */
 function buildInput(row, before) {
-  return Object.assign(readFieldColumns(itemRecord, row), {
+  const input = Object.assign(readFieldColumns(itemRecord, row), {
     sku: before?.sku ?? row.sku,
     name: row.name ?? before?.name,
     barcode: row.barcode ?? undefined,
@@ -37,10 +38,11 @@ function buildInput(row, before) {
     kind: row.kind?.toLowerCase(),
     packs: row.packs === undefined ? undefined : parsePackList(row.packs ?? ''),
   });
+  return pickChanges(undefined, input);
 }
 
 function applyItemRules(values, before) {
-  const item = {...before, ...pickChanges(undefined, values)};
+  const item = before ? {...before, ...values} : values;
   assertItemKindValid(item);
   return resolveItemPacks(item, before);
 }
@@ -65,6 +67,8 @@ export async function planItems(rows, context) {
   return planRecords(rows, context, {
     repository: itemRepository,
     uniqueField: 'rfidEpc',
+    isInsertOnly: true,
+    sortUpdates: updates => sortByItemActivity(db, updates, ({id}) => id),
 
     async prepareBatch(batch) {
       const items = await itemRepository.findByColumn(
@@ -97,9 +101,7 @@ export async function planItems(rows, context) {
           values.supplierId = supplier?.id ?? null;
           values.supplierName = supplier?.name ?? null;
         }
-        return values && !before
-          ? buildItem(pickChanges(undefined, values))
-          : values;
+        return values && !before ? buildItem(values) : values;
       });
     },
 

@@ -35,6 +35,7 @@ export function createPartnerPlanner(repository) {
     });
     return planRecords(rows, context, {
       repository,
+      isInsertOnly: true,
       async prepareBatch(batch) {
         const findPartner = await loadMatcher(batch);
         return row => {

@@ -68,8 +68,8 @@ function buildCheckout(report, {row, input, customer}) {
   });
 }
 
-async function checkCheckouts({pool, user, report}, entries) {
-  const state = await loadPostingState(pool, listCheckouts(entries));
+async function checkCheckouts({db, user, report}, entries) {
+  const state = await loadPostingState(db, listCheckouts(entries));
   const now = new Date().toISOString();
   for (const {row, unit, checkout} of entries.filter(entry => entry.checkout)) {
     state.put('rentalUnits', {...unit, id: checkout.id});
@@ -100,7 +100,7 @@ async function writeEntries(trx, user, entries) {
 }
 
 export async function planRentalUnits(rows, context) {
-  const {pool, user, report} = context;
+  const {db, trx, user, report} = context;
   const claimSerial = report.createDuplicateCheck('serial number');
   const changedEntries = [];
   let updatedCount = 0;
@@ -111,7 +111,7 @@ export async function planRentalUnits(rows, context) {
       customerRepository,
       batch,
     );
-    const plans = await planEnrolment(pool, user, listInputs(entries));
+    const plans = await planEnrolment(db, user, listInputs(entries));
     entries.forEach((entry, index) => {
       const {unit, error, existingUnit} = plans[index];
       entry.customer = resolveCustomer(entry.row, existingUnit);
@@ -146,7 +146,7 @@ export async function planRentalUnits(rows, context) {
       updatedCount,
       unchangedCount: rows.length - changedEntries.length,
     },
-    async writeRecords(trx, onProgress) {
+    async writeRecords(onProgress) {
       for await (const batch of generateBatches(changedEntries, onProgress)) {
         await writeEntries(trx, user, batch);
       }

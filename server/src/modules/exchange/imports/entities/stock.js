@@ -1,4 +1,3 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {
   foldCase,
   getBalanceId,
@@ -19,6 +18,7 @@ import {sumOpeningBalances} from '@aisleworks/domain/features/exchange/openingSt
 import {inboundLineSchema} from '@aisleworks/domain/ledger/schemas.js';
 import {evaluateStockTransaction} from '@aisleworks/domain/transactions.js';
 import {isNotNil} from 'es-toolkit';
+import {mapInSlices} from '../../../../mapInSlices.js';
 import {loadPostingState} from '../../../ledger/posting/loadPostingState.js';
 import {matchStoredLotSpellings} from '../../../ledger/queries/balances.js';
 import {findMovedBalanceIds} from '../../../ledger/queries/itemHistory.js';
@@ -26,12 +26,9 @@ import {
   findMovedItemIds,
   findOpeningEntries,
 } from '../../../ledger/queries/openingStock.js';
-import {
-  generateBatches,
-  groupRows,
-  listValues,
-  ROWS_PER_BATCH,
-} from '../batches.js';
+import {sortByItemActivity} from '../../../ledger/queries/sortByItemActivity.js';
+import {fillPendingTotals} from '../../../ledger/queries/stockTotals.js';
+import {generateBatches, groupRows, listValues} from '../batches.js';
 import {
   checkRowUnit,
   loadBinResolver,
@@ -61,7 +58,7 @@ async function readTargets(rows, context) {
   const resolveItem = await loadItemResolver(context, rows);
   const resolveBin = await loadBinResolver(context, rows);
   const claimBalance = report.createDuplicateCheck('stock');
-  const lines = rows.flatMap(row => {
+  const lines = await mapInSlices(rows, row => {
     const item = resolveItem(row, 'sku');
     const bin = resolveBin(row, 'bin');
     const input = report.parseInput(row, rowSchema, row);
@@ -70,17 +67,19 @@ async function readTargets(rows, context) {
       ? {itemId: item.id, binId: bin.id, ...input, row, item}
       : [];
   });
-  return (await matchStoredLotSpellings(context.db, lines)).flatMap(line => {
-    const {row, lotOrSerial} = line;
-    const id = getBalanceId(line);
-    report.reviseSample(row, {lotOrSerial});
-    return claimBalance(row, 'sku', `${row.sku} in ${row.bin}`, id)
-      ? {id, ...line, warehouseId: user.warehouseId}
-      : [];
-  });
+  return (await matchStoredLotSpellings(context.db, lines.flat())).flatMap(
+    line => {
+      const {row, lotOrSerial} = line;
+      const id = getBalanceId(line);
+      report.reviseSample(row, {lotOrSerial});
+      return claimBalance(row, 'sku', `${row.sku} in ${row.bin}`, id)
+        ? {id, ...line, warehouseId: user.warehouseId}
+        : [];
+    },
+  );
 }
 
-async function loadLookups(targets, {db, pool}) {
+async function loadLookups(targets, {db}) {
   const itemIds = listValues(targets, 'itemId');
   const openingBalances = sumOpeningBalances(
     await findOpeningEntries(db, itemIds),
@@ -89,7 +88,7 @@ async function loadLookups(targets, {db, pool}) {
   const movedItemIds = await findMovedItemIds(db, itemIds);
   return {
     // Outside the import's transaction, the item locks end with the statement that takes them.
-    state: await loadPostingState(pool, [buildOpeningAdjustment(balances)]),
+    state: await loadPostingState(db, [buildOpeningAdjustment(balances)]),
     openingByItemId: indexRecords(openingBalances, ({itemId}) => itemId),
     movedItemIds,
     movedBalanceIds: await findMovedBalanceIds(
@@ -176,16 +175,13 @@ async function planItemStock(fileTargets, lookups, context) {
   );
   const additionsByTarget = new Map();
   let valueChange = 0;
-  for (const [index, movement] of movements.entries()) {
+  await mapInSlices(movements, movement => {
     const entry = evaluateMovement(movement, lookups, context);
     valueChange = addDecimals(valueChange, entry?.valueChange ?? 0);
     if (entry?.toBinId) {
       additionsByTarget.set(movement.target, entry);
     }
-    if ((index + 1) % ROWS_PER_BATCH === 0) {
-      await yieldToEventLoop();
-    }
-  }
+  });
   const isMoved = lookups.movedItemIds.has(fileTargets[0].itemId);
   const value = sumDecimals(fileTargets, target =>
     checkOutcome(
@@ -213,17 +209,18 @@ async function planItemStock(fileTargets, lookups, context) {
 }
 
 export async function planStock(rows, context) {
+  // Otherwise, filling the totals of items that were just imported would wait for this import's locks.
+  await fillPendingTotals(context.db);
   const plans = [];
   const groups = await groupRows(rows, getSkuKey);
   for await (const batch of generateBatches(groups, context.onProgress)) {
     const targets = await readTargets(batch.flat(), context);
     const lookups = await loadLookups(targets, context);
-    for (const itemTargets of indexRecords(
-      targets,
-      ({itemId}) => itemId,
-    ).values()) {
-      plans.push(await planItemStock(itemTargets, lookups, context));
-    }
+    await mapInSlices(
+      indexRecords(targets, ({itemId}) => itemId).values(),
+      async itemTargets =>
+        plans.push(await planItemStock(itemTargets, lookups, context)),
+    );
   }
   const sumField = field => sumDecimals(plans, plan => plan[field]);
   return {
@@ -236,11 +233,15 @@ export async function planStock(rows, context) {
       stockValue: roundMoney(sumField('value')),
       stockValueChange: roundMoney(sumField('valueChange')),
     },
-    writeRecords: (trx, onProgress) =>
+    writeRecords: async onProgress =>
       postOpeningMovements(
-        trx,
+        context.trx,
         context.user,
-        plans.flatMap(plan => plan.movements),
+        await sortByItemActivity(
+          context.db,
+          plans.flatMap(plan => plan.movements),
+          ({line}) => line.itemId,
+        ),
         onProgress,
       ),
   };

@@ -10,7 +10,7 @@ import {
   findBalances,
   getLotKey,
 } from '../../../ledger/queries/balances.js';
-import {generateBatches} from '../batches.js';
+import {generateBatches, ROWS_PER_WRITE} from '../batches.js';
 
 const IMPORT_REASON = 'Imported opening stock';
 const LINES_PER_TRANSACTION = 100;
@@ -61,7 +61,11 @@ export async function postOpeningMovements(trx, user, movements, onProgress) {
   const lastMovementsByTarget = new Map(
     movements.map(movement => [movement.target, movement]),
   );
-  for await (const batch of generateBatches(movements, onProgress)) {
+  for await (const batch of generateBatches(
+    movements,
+    onProgress,
+    ROWS_PER_WRITE,
+  )) {
     await postAllOrThrow(trx, user, buildAdjustments(batch));
     await assertBalances(
       trx,

@@ -47,10 +47,10 @@ async function checkRequiredColumns(entity, rows, report) {
  * Reads a file into `report`. Returns the `rows` to import; `allRows`, with the skipped and
  * malformed ones; its outside `format`, if any; and its `source` text.
  */
-export async function readRows({entity, content, mediaType, options}, report) {
+export async function readRows({entity, path, mediaType, options}, report) {
   const reader = new TableReader(entity, options, report);
   const readFile = mediaType === XLSX_MEDIA_TYPE ? readXlsx : readCsv;
-  const delimiter = await readFile(content, reader);
+  const delimiter = await readFile(path, reader);
   reader.finishReading();
   const {format, cellParser, malformedRows, rows: allRows} = reader;
   const fixedValues = reader.readFixedValues(delimiter);

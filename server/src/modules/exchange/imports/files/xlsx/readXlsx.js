@@ -1,46 +1,35 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {deserialize} from 'node:v8';
 import {createImportError} from '@aisleworks/domain/features/exchange/messages.js';
-import {once} from 'es-toolkit';
-import {Piscina} from 'piscina';
+import {createWorkerRunner} from '../../../../../workers/createWorkerRunner.js';
 
 const PARSER_TIMEOUT_MS = 60_000;
 
-const getParserPool = once(
-  () =>
-    new Piscina({
-      filename: new URL('./worker.js', import.meta.url).href,
-      minThreads: 0,
-      maxThreads: 1,
-      idleTimeout: 30_000,
-      resourceLimits: {maxOldGenerationSizeMb: 192},
-    }),
-);
+const createSizeError = () => createImportError('WORKBOOK_TOO_LARGE');
 
-async function runParser(task) {
-  const signal = AbortSignal.timeout(PARSER_TIMEOUT_MS);
-  try {
-    return await getParserPool().run(task, {signal});
-  } catch (error) {
-    throw signal.aborted || error.code === 'ERR_WORKER_OUT_OF_MEMORY'
-      ? createImportError('WORKBOOK_TOO_LARGE')
-      : error;
-  }
+const runWorker = createWorkerRunner(new URL('./worker.js', import.meta.url), {
+  createTimeoutError: createSizeError,
+  // The import that follows needs the parser's memory.
+  idleTimeout: 500,
+  resourceLimits: {maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 192},
+});
+
+function runParser(task) {
+  return runWorker(task, {timeoutMs: PARSER_TIMEOUT_MS}).catch(error => {
+    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? createSizeError() : error;
+  });
 }
 
 /** Passes the sheet `options.sheet`, or else the best visible match for the entity, to the TableReader `reader`. */
-export async function readXlsx(content, reader) {
-  const {failure, sheetNames, columnCount, pages} = await runParser({
-    content,
+export async function readXlsx(path, reader) {
+  const {sheetNames, columnCount, pages} = await runParser({
+    path,
     entity: reader.entity,
     sheetName: reader.options.sheet,
   });
-  if (failure) {
-    throw createImportError(failure.code, failure.details);
-  }
   reader.setSheetNames(sheetNames);
-  for (const page of pages) {
-    for (const [rowNumber, cells] of deserialize(page)) {
+  while (pages.length > 0) {
+    for (const [rowNumber, cells] of deserialize(pages.shift())) {
       // A workbook omits a row's last empty cells, which clear values as other empty cells do.
       cells.length = columnCount;
       reader.addRow(rowNumber, cells);

@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import {serialize} from 'node:v8';
 import {DomainError} from '@aisleworks/domain/common/errors.js';
 import {
@@ -9,9 +10,10 @@ import {
   createFileError,
   MESSAGES,
 } from '@aisleworks/domain/features/exchange/messages.js';
+import {buildFailure} from '../../../../../workers/failures.js';
 import {openWorkbook, readSheet} from './workbook.js';
 
-const ROWS_PER_PAGE = 2000;
+const ROWS_PER_PAGE = 200;
 
 /** Returns the sheets that have data, each with its first `rows`. */
 async function listFilledSheets(workbook) {
@@ -45,8 +47,8 @@ function getSheet(sheets, {entity, sheetName}) {
   );
 }
 
-async function readWorkbook({content, ...selection}) {
-  const workbook = await openWorkbook(Buffer.from(content));
+async function readWorkbook({path, ...selection}) {
+  const workbook = await openWorkbook(await readFile(path));
   const sheets = await listFilledSheets(workbook);
   const sheet = getSheet(sheets, selection);
   const pages = [];
@@ -76,18 +78,13 @@ async function readWorkbook({content, ...selection}) {
   };
 }
 
-/**
- * The task of readXlsx.js. Rows are returned as serialized pages, which the main thread decodes
- * between other work. A refusal is returned as `failure`, because a thrown error loses its fields.
- */
-export default async function runTask(task) {
-  try {
-    return await readWorkbook(task);
-  } catch (error) {
-    const {code, details} =
+/** The task of readXlsx.js. Rows are returned as serialized pages, which the caller decodes between other work. */
+export default function runTask(task) {
+  return readWorkbook(task).catch(error =>
+    buildFailure(
       error instanceof DomainError
         ? error
-        : createFileError(MESSAGES.unreadableWorkbook);
-    return {failure: {code, details}};
-  }
+        : createFileError(MESSAGES.unreadableWorkbook),
+    ),
+  );
 }
