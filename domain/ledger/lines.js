@@ -30,11 +30,9 @@ export function deductQty(qty, sources) {
   return portions;
 }
 
-/** `distributeQty` for a caller that fills the portions and calls again: it removes the targets that it has passed from `queue`. */
-export function distributeOverQueue(qty, queue, getCapacity) {
-  const distribution = distributeQty(qty, queue, getCapacity);
-  queue.splice(0, queue.indexOf(distribution.portions.at(-1)?.target));
-  return distribution;
+/** Removes the `targets` before the last of their `portions`, which are used up, so that a later distribution skips them. */
+export function dropExhaustedTargets(targets, portions) {
+  targets.splice(0, targets.indexOf(portions.at(-1)?.target));
 }
 
 function getLineKey(line) {

@@ -17,7 +17,8 @@ import {getUserName} from '../../common/users.js';
 import {createStockError} from '../../ledger/errors.js';
 import {
   copyOrder,
-  distributeOverQueue,
+  distributeQty,
+  dropExhaustedTargets,
   mergeLines,
 } from '../../ledger/lines.js';
 import {
@@ -46,11 +47,7 @@ function fillOrderLines(orderLines, qty, errorDetails) {
   if (!orderLines) {
     throw createStockError('NOT_ON_ORDER', errorDetails);
   }
-  const {portions, excessQty} = distributeOverQueue(
-    qty,
-    orderLines,
-    getQtyToPick,
-  );
+  const {portions, excessQty} = distributeQty(qty, orderLines, getQtyToPick);
   if (excessQty > 0) {
     throw createFulfilmentError('OVER_PICK', {
       ...errorDetails,
@@ -63,6 +60,7 @@ function fillOrderLines(orderLines, qty, errorDetails) {
       portion.qty,
     );
   }
+  dropExhaustedTargets(orderLines, portions);
 }
 
 const indexReasons = shortReasons =>

@@ -8,7 +8,7 @@ import {
   idField,
   makeOptional,
 } from '../../common/fields.js';
-import {deductQty} from '../../ledger/lines.js';
+import {deductQty, dropExhaustedTargets} from '../../ledger/lines.js';
 import {listUnseenEdits, reportOrderEdit} from '../../ledger/orderEdits.js';
 import {getQueueKey, putReservingOrder} from '../../ledger/reservations.js';
 import {
@@ -98,7 +98,9 @@ function shipPickedStock(posting, order) {
   );
   for (const stock of summarizeStock(order.pickedStock)) {
     posting.assertUnrestricted(stock);
-    const portions = deductQty(stock.qty, unshippedByItemId[stock.itemId]);
+    const unshippedLines = unshippedByItemId[stock.itemId];
+    const portions = deductQty(stock.qty, unshippedLines);
+    dropExhaustedTargets(unshippedLines, portions);
     for (const {target, qty} of portions) {
       posting.moveStock({...stock, fromBinId, qty, refLineId: target.id});
     }
