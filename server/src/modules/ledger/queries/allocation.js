@@ -12,7 +12,7 @@ import {
   listDemandChanges,
   shiftReservations,
 } from '@aisleworks/domain/ledger/reservations.js';
-import {memoize, sortBy} from 'es-toolkit';
+import {chunk, memoize, sortBy} from 'es-toolkit';
 import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
 import {runBeforeCommit} from '../../../database/connection.js';
 import {compileQuery, runSql} from '../../../database/runSql.js';
@@ -26,6 +26,7 @@ import {
 import {selectUsableQty} from './subqueries.js';
 
 const QUEUES_PER_STATEMENT = 200;
+const ITEMS_PER_PART = 500;
 const FIRST_PAGE_SIZE = 16;
 
 const getPendingItemIds = memoize(() => new Set(), {cache: new WeakMap()});
@@ -122,10 +123,11 @@ async function allocatePendingItems(trx) {
     getQueueId,
   );
 
-  for (const [warehouseId, warehouseQueues] of indexRecords(
-    queues,
-    queue => queue.warehouseId,
-  )) {
+  // An import's items are allocated in parts, between which other requests are served.
+  const parts = chunk(queues, ITEMS_PER_PART).flatMap(part => [
+    ...indexRecords(part, queue => queue.warehouseId),
+  ]);
+  for (const [warehouseId, warehouseQueues] of parts) {
     const today = getDateInZone(Date.now(), warehouseQueues[0].timeZone);
     const usableQtyByItemId = sumQtyBy(
       await queryInChunks(
