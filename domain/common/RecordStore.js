@@ -45,7 +45,7 @@ export default class RecordStore {
   hasMatch(name, indexName, key, predicate = Boolean) {
     const collection = this.collections.get(name);
     return Boolean(
-      collection?.indexes[indexName].recordsByKey.get(key)?.some(predicate) ||
+      collection?.hasMatch(indexName, key, predicate) ||
       this.parent?.hasMatch(
         name,
         indexName,
@@ -67,6 +67,16 @@ export default class RecordStore {
     return union(this.parent?.listIndexKeys(name, indexName) ?? [], [
       ...this.getCollection(name).indexes[indexName].recordsByKey.keys(),
     ]);
+  }
+
+  /** Returns the ids that this overlay and those below it have written or deleted. An id can occur twice. */
+  listOverlayIds(name) {
+    return this.parent
+      ? [
+          ...this.parent.listOverlayIds(name),
+          ...(this.collections.get(name)?.records.keys() ?? []),
+        ]
+      : [];
   }
 
   hasRecords(name, viewer = this) {

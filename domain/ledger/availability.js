@@ -2,6 +2,7 @@ import {sortBy, unionBy, uniq} from 'es-toolkit';
 import {getBalanceId, getLotId} from '../common/codes.js';
 import {MAX_DATE} from '../common/dates.js';
 import {addDecimals, subtractDecimals, sumDecimals} from '../common/decimal.js';
+import {listStockBalances, summarizeBalances} from './balanceSummaries.js';
 import {getBinSortKey, isBulkBin, PICKABLE_BIN_KINDS} from './bins.js';
 import {createStockError, describeStock} from './errors.js';
 import {listPalletizedBalances, mergePalletBalances} from './pallets.js';
@@ -56,20 +57,23 @@ export function createRestrictionError(state, stock, code) {
   });
 }
 
-/**
- * Returns an item's stock that can be picked or issued, per lot and bin, each with `bin` and `expiryDate`:
- * first to expire first, then pick faces, bulk storage and receiving, then bins in natural order.
- */
-export function listUsableStock(state, itemId, today) {
-  const balances = mergePalletBalances(state.find('balances', 'itemId', itemId))
-    .filter(balance => !getStockRestriction(state, balance, today))
+/** Returns true for a balance that can be picked or issued. */
+export function isUsableBalance(state, balance, today) {
+  return (
+    PICKABLE_BIN_KINDS.includes(state.get('bins', balance.binId)?.kind) &&
+    !getStockRestriction(state, balance, today)
+  );
+}
+
+function sortUsableStock(state, balances, today) {
+  const usableStock = mergePalletBalances(balances)
+    .filter(balance => isUsableBalance(state, balance, today))
     .map(balance => ({
       ...balance,
       bin: state.get('bins', balance.binId),
       expiryDate: state.get('lots', getLotId(balance))?.expiryDate ?? null,
-    }))
-    .filter(balance => PICKABLE_BIN_KINDS.includes(balance.bin.kind));
-  return sortBy(balances, [
+    }));
+  return sortBy(usableStock, [
     balance => balance.expiryDate ?? MAX_DATE,
     balance => PICKABLE_BIN_KINDS.indexOf(balance.bin.kind),
     balance => isBulkBin(balance.bin),
@@ -78,16 +82,35 @@ export function listUsableStock(state, itemId, today) {
   ]);
 }
 
+/**
+ * Returns an item's stock that can be picked or issued, per lot and bin, each with `bin` and `expiryDate`:
+ * first to expire first, then pick faces, bulk storage and receiving, then bins in natural order.
+ */
+export function listUsableStock(state, itemId, today) {
+  return sortUsableStock(
+    state,
+    state.find('balances', 'itemId', itemId),
+    today,
+  );
+}
+
+/** `listUsableStock` over the result of `summarizeBalances`. */
+export function summarizeUsableStock(state, itemId, today, separateStocks) {
+  return sortUsableStock(
+    state,
+    summarizeBalances(state, 'itemId', itemId, separateStocks),
+    today,
+  );
+}
+
 function sumUsableBalances(state, {itemId, warehouseId}, today) {
   return sumDecimals(
-    state.find('balances', 'itemId', itemId).filter(balance => {
-      const bin = state.get('bins', balance.binId);
-      return (
-        PICKABLE_BIN_KINDS.includes(bin?.kind) &&
-        (!warehouseId || bin.warehouseId === warehouseId) &&
-        !getStockRestriction(state, balance, today)
-      );
-    }),
+    summarizeBalances(state, 'itemId', itemId).filter(
+      balance =>
+        isUsableBalance(state, balance, today) &&
+        (!warehouseId ||
+          state.get('bins', balance.binId).warehouseId === warehouseId),
+    ),
   );
 }
 
@@ -95,7 +118,7 @@ function sumUsableBalances(state, {itemId, warehouseId}, today) {
  * Returns the quantity that `listUsableStock` lists. A replica holds one warehouse, and needs no `warehouseId`. The
  * server loads only the serials that it posts, and the stored `serialTotals`, to which the overlays' changes are added.
  */
-function getUsableQty(state, scope, today) {
+export function getUsableQty(state, scope, today) {
   const qty = sumUsableBalances(state, scope, today);
   const totals = state.find('serialTotals', 'itemId', scope.itemId);
   if (totals.length === 0) {
@@ -149,12 +172,9 @@ export function createReservedError({sku}, {availableQty, reservations}) {
   return createStockError('STOCK_RESERVED', {sku, number, availableQty});
 }
 
-/** Returns the ids of the pickable bins that hold an item, or one lot or serial of it. */
-export function listStockedBinIds(state, {itemId, lotOrSerial}) {
-  return uniq(
-    state
-      .find('balances', 'itemId', itemId)
-      .filter(balance => !lotOrSerial || balance.lotOrSerial === lotOrSerial)
-      .map(balance => balance.binId),
-  ).filter(id => PICKABLE_BIN_KINDS.includes(state.get('bins', id).kind));
+/** Returns the ids of the bins of `binKinds` that hold an item, or one lot or serial of it. */
+export function listStockedBinIds(state, stock, binKinds = PICKABLE_BIN_KINDS) {
+  return uniq(listStockBalances(state, stock).map(({binId}) => binId)).filter(
+    id => binKinds.includes(state.get('bins', id).kind),
+  );
 }

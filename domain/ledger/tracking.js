@@ -48,11 +48,16 @@ export function assertDistinctSerials(state, lines) {
   }
 }
 
-/** Returns the balance that holds a serial, or undefined when it is not in stock. */
-export function findSerialBalance(state, {itemId, lotOrSerial}) {
+/** Returns the balances of one lot or serial. */
+export function listLotBalances(state, {itemId, lotOrSerial}) {
   return state
     .find('balances', 'lotOrSerial', lotOrSerial)
-    .find(balance => balance.itemId === itemId);
+    .filter(balance => balance.itemId === itemId);
+}
+
+/** Returns the balance that holds a serial, or undefined when it is not in stock. */
+export function findSerialBalance(state, stock) {
+  return listLotBalances(state, stock)[0];
 }
 
 export function listSerialClaims(state, {itemId, lotOrSerial}) {

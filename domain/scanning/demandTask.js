@@ -1,10 +1,10 @@
-import {sortBy, uniq} from 'es-toolkit';
+import {omit, sortBy} from 'es-toolkit';
 import {getBinStockId} from '../common/codes.js';
 import {addDecimals, getRemainder, sumDecimals} from '../common/decimal.js';
 import {indexRecords} from '../common/indexRecords.js';
-import {PICKABLE_BIN_KINDS} from '../ledger/bins.js';
+import {listStockedBinIds} from '../ledger/availability.js';
 import {createTaskError} from './errors.js';
-import {listPickSources, planPickSteps} from './pickPlan.js';
+import {getNamedLotQty, listPickSources, planPickSteps} from './pickPlan.js';
 
 // The parts of a task that takes an order's demands from stock, in any sequence.
 
@@ -63,8 +63,11 @@ export function suggestDemandStock(
     ) ?? candidates[0];
   return (
     source && {
-      ...source,
-      qty: Math.min(source.qty, getRemainder(remainingQty, shortQty) || 1),
+      ...omit(source, ['otherSerialCount']),
+      qty: Math.min(
+        getNamedLotQty(source),
+        getRemainder(remainingQty, shortQty) || 1,
+      ),
     }
   );
 }
@@ -86,23 +89,14 @@ export function listUntrackedLines(rows) {
  * Returns the scanned bin when it holds the stock, or null when no bin of `binKinds` does. Stock that is in one
  * bin needs no bin scan.
  */
-export function findSourceBinId(
-  context,
-  {itemId, lotOrSerial},
-  binKinds = PICKABLE_BIN_KINDS,
-) {
+export function findSourceBinId(context, stock, binKinds) {
   const {state, draft} = context;
-  const binIds = uniq(
-    state
-      .find('balances', 'itemId', itemId)
-      .filter(balance => !lotOrSerial || balance.lotOrSerial === lotOrSerial)
-      .map(balance => balance.binId),
-  ).filter(id => binKinds.includes(state.get('bins', id).kind));
+  const binIds = listStockedBinIds(state, stock, binKinds);
   if (binIds.length <= 1) {
     return binIds[0] ?? null;
   }
   if (!binIds.includes(draft.binId)) {
-    const [source] = listPickSources(context, itemId, draft.lines);
+    const [source] = listPickSources(context, stock.itemId, draft.lines);
     throw createTaskError('PICK_BIN_REQUIRED', {
       binCode: state.get('bins', source?.binId ?? binIds[0]).code,
     });

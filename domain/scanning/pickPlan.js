@@ -1,12 +1,22 @@
 import {groupBy, sortBy} from 'es-toolkit';
-import {getBinStockId, getNaturalSortKey} from '../common/codes.js';
+import {getBinStockId} from '../common/codes.js';
 import {getRemainder, sumDecimals} from '../common/decimal.js';
 import {indexRecords} from '../common/indexRecords.js';
 import {memoizeByState} from '../common/memoizeByState.js';
-import {getAvailableQty, listUsableStock} from '../ledger/availability.js';
+import {
+  getAvailableQty,
+  getUsableQty,
+  summarizeUsableStock,
+} from '../ledger/availability.js';
+import {listSummedLines} from '../ledger/balanceSummaries.js';
+import {getBinSortKey} from '../ledger/bins.js';
 import {distributeQty, sumQtyBy} from '../ledger/lines.js';
 
-const listItemStock = memoizeByState(listUsableStock);
+const listItemStock = memoizeByState(summarizeUsableStock);
+
+/** Returns the quantity of the one lot or serial that `source` names. */
+export const getNamedLotQty = source =>
+  source.otherSerialCount ? 1 : source.qty;
 
 const getItemAvailableQty = memoizeByState((state, itemId, refId, today) =>
   getAvailableQty(state, {itemId, refId}, today),
@@ -26,7 +36,12 @@ export function listSources(
   const takenQtyById = sumQtyBy(draftLines, line =>
     getBinStockId({...line, binId: line.fromBinId}),
   );
-  const sources = listItemStock(state, itemId, today)
+  const sources = listItemStock(
+    state,
+    itemId,
+    today,
+    listSummedLines(state, draftLines),
+  )
     .map(balance => ({
       ...balance,
       qty: getRemainder(balance.qty, takenQtyById.get(balance.id) ?? 0),
@@ -79,13 +94,16 @@ const planItem = memoizeByState(
       );
       return {
         key: `${itemId}|${bin.id}`,
-        sortKey: getNaturalSortKey(bin.code),
+        sortKey: getBinSortKey(bin),
         itemId,
         bin,
         lotOrSerial,
         expiryDate,
         remainingQty: sumDecimals(binPortions),
-        suggestedLotQty: binPortions[0].qty,
+        suggestedLotQty: Math.min(
+          binPortions[0].qty,
+          getNamedLotQty(binPortions[0].target),
+        ),
         pickedQty: binPickedQty,
         binQty: sumDecimals(sources.filter(source => source.binId === bin.id)),
       };
@@ -96,7 +114,7 @@ const planItem = memoizeByState(
     const isReserved =
       availableQty < remainingQty &&
       getItemAvailableQty(state, itemId, refId, today) <
-        sumDecimals(listItemStock(state, itemId, today));
+        getUsableQty(state, {itemId}, today);
     return [
       ...steps,
       {key: itemId, itemId, bin: null, remainingQty: excessQty, isReserved},

@@ -4,6 +4,7 @@ import {addDecimals} from '../common/decimal.js';
 import {DomainError, parseInput} from '../common/errors.js';
 import {MAX_LINE_COUNT} from '../common/limits.js';
 import {getBalanceQty} from '../ledger/availability.js';
+import {summarizeBalances} from '../ledger/balanceSummaries.js';
 import {assertManualBin} from '../ledger/bins.js';
 import {createStockError} from '../ledger/errors.js';
 import {evaluateTransaction} from '../ledger/evaluateTransaction.js';
@@ -50,6 +51,15 @@ export function listLocationStock(state, {binId, palletCode}) {
   return palletCode
     ? listPalletContents(state, palletCode)
     : mergePalletBalances(state.find('balances', 'binId', binId));
+}
+
+/** `listLocationStock` with the stock of a whole bin as `summarizeBalances` gives it. */
+export function summarizeLocationStock(state, location, separateStocks) {
+  return location.palletCode
+    ? listLocationStock(state, location)
+    : mergePalletBalances(
+        summarizeBalances(state, 'binId', location.binId, separateStocks),
+      );
 }
 
 /** Returns the lot of a lot-tracked item when `stocks` has exactly one lot of it. */

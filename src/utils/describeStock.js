@@ -11,12 +11,23 @@ import {
   joinDetails,
 } from './format.js';
 
+/** Returns the code of a lot or serial, or for summed serials, for example, "SN-1 and 499 more". */
+export function formatLotCode({lotOrSerial, otherSerialCount}) {
+  return otherSerialCount
+    ? i18n.t('stock.moreSerials', {
+        code: lotOrSerial,
+        qty: formatQty(otherSerialCount),
+      })
+    : lotOrSerial;
+}
+
 /** Returns, for example, "Lot L2291 · expires 30 Mar 2028", or '' for untracked stock. */
-export function describeLot(item, {lotOrSerial, expiryDate}) {
+export function describeLot(item, stock) {
+  const {lotOrSerial, expiryDate} = stock;
   return joinDetails(
     lotOrSerial &&
       i18n.t(item?.tracking === 'serial' ? 'stock.serial' : 'stock.lot', {
-        code: lotOrSerial,
+        code: formatLotCode(stock),
       }),
     expiryDate && i18n.t('stock.expires', {date: formatDate(expiryDate)}),
   );

@@ -4,13 +4,11 @@ import {createBookingFixtures} from '../bookingFixtures.js';
 import {countRowsRead} from '../countRowsRead.js';
 import {createProductionFixtures} from '../productionFixtures.js';
 
-const getSerial = index => `SN-${String(index).padStart(6, '0')}`;
-
 /** Creates an item with `serialCount` serials in one bin. `getCode(index)` returns one of them. */
 export async function stockSerials({manager, fixtures}, serialCount) {
   const item = await fixtures.createItem({tracking: 'serial', unitCost: 1});
   const bin = await fixtures.createBin();
-  const getCode = index => `${item.sku}-${getSerial(index)}`;
+  const getCode = index => `${item.sku}-${String(index).padStart(6, '0')}`;
   for (const indexes of chunk(range(serialCount), MAX_LINE_COUNT)) {
     await manager.postTransaction({
       type: 'adjust',

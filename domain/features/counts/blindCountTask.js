@@ -5,7 +5,7 @@ import {describeStock} from '../../ledger/errors.js';
 import {removeLine} from '../../scanning/draft.js';
 import {createTaskError} from '../../scanning/errors.js';
 import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
-import {listBinRows} from '../inventory/binRows.js';
+import {listAllBinRows, listBinRows} from '../inventory/binRows.js';
 import {buildCountLines, listUncountedRows} from '../inventory/countSummary.js';
 import {countTask} from '../inventory/countTask.js';
 import {createCountError} from './errors.js';
@@ -76,7 +76,7 @@ export function prepareRecount(context) {
   const variancesById = {...draft.variancesById};
   const recountRows = [];
   const settledIds = [];
-  for (const {line, binQty, ...row} of listBinRows(context)) {
+  for (const {line, binQty, ...row} of listAllBinRows(context)) {
     const id = getRowId(draft, row);
     const variance = subtractDecimals(line?.qty ?? 0, binQty);
     const acceptedVariances = variancesById[id] ?? [0];

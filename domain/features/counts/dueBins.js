@@ -91,7 +91,7 @@ export const listDueBins = memoizeByState((state, today) => {
     rowsByBinId.set(bin.id, {key: bin.id, bin, ...fields});
   const isDue = createCycleCheck(state.list('warehouses')[0], today);
   for (const {id, countClass} of state.list('countSchedules').filter(isDue)) {
-    if (state.find('balances', 'binId', id).length > 0) {
+    if (state.hasMatch('balances', 'binId', id)) {
       addRow(state.get('bins', id), {cause: 'cycle', countClass});
     }
   }

@@ -3,6 +3,7 @@ import {
   createReservedError,
   getAvailability,
 } from '../../ledger/availability.js';
+import {summarizeBalances} from '../../ledger/balanceSummaries.js';
 import {createTaskError} from '../../scanning/errors.js';
 import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
 import {planPickSteps} from '../../scanning/pickPlan.js';
@@ -140,5 +141,5 @@ export const pickTask = {
   scanBin: (context, bin) => scanStepBin(getCurrentStep(context), bin),
 
   inferLot: ({state, draft}, item) =>
-    findOnlyLot(state.find('balances', 'binId', draft.binId), item),
+    findOnlyLot(summarizeBalances(state, 'binId', draft.binId), item),
 };

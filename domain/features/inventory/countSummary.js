@@ -1,7 +1,7 @@
 import {pick} from 'es-toolkit';
 import {getRemainder} from '../../common/decimal.js';
 import {summarizeTagReads} from '../../scanning/tagReads.js';
-import {listBinRows} from './binRows.js';
+import {listAllBinRows, listBinRows} from './binRows.js';
 import {countTask} from './countTask.js';
 
 /**
@@ -30,7 +30,7 @@ export function summarizeCount(context) {
 }
 
 export function listUncountedRows(context) {
-  return listBinRows(context).filter(row => !row.line);
+  return listAllBinRows(context).filter(row => !row.line);
 }
 
 /** Returns the lines of the draft's transaction, with `missingRows` counted as zero. */

@@ -1,6 +1,6 @@
 import {assertManualBin} from '../../ledger/bins.js';
 import {createTaskError} from '../../scanning/errors.js';
-import {findOnlyLot, listLocationStock} from '../../scanning/scanTask.js';
+import {findOnlyLot, summarizeLocationStock} from '../../scanning/scanTask.js';
 
 export function selectBin({state, draft}, bin) {
   assertManualBin(bin);
@@ -29,5 +29,5 @@ export function selectLocation(context, bin, palletCode = null) {
 export const getPalletField = ({palletCode}) => palletCode && {palletCode};
 
 export function inferLocationLot({state, draft}, item) {
-  return findOnlyLot(listLocationStock(state, draft), item);
+  return findOnlyLot(summarizeLocationStock(state, draft), item);
 }

@@ -1,5 +1,6 @@
-import {sortBy} from 'es-toolkit';
+import {sortBy, uniq} from 'es-toolkit';
 import {MAX_LINE_COUNT} from '../../common/limits.js';
+import {summarizeBalances} from '../../ledger/balanceSummaries.js';
 import {assertManualBin, getSystemBin} from '../../ledger/bins.js';
 import {createStockError} from '../../ledger/errors.js';
 import {findPalletBinId, listPalletContents} from '../../ledger/pallets.js';
@@ -16,9 +17,9 @@ import transferHandler from './transfer.js';
 
 /** Returns the storage bins that already hold the items without a destination, largest balance first. */
 export function suggestDestinationBins({state, draft}) {
-  const balances = listUnassignedLines(draft).flatMap(line =>
-    state.find('balances', 'itemId', line.itemId),
-  );
+  const balances = uniq(
+    listUnassignedLines(draft).map(line => line.itemId),
+  ).flatMap(itemId => summarizeBalances(state, 'itemId', itemId));
   const binIds = new Set(
     sortBy(balances, [balance => -balance.qty]).map(balance => balance.binId),
   );

@@ -1,3 +1,4 @@
+import {summarizeBalances} from '../../ledger/balanceSummaries.js';
 import {PICKABLE_BIN_KINDS} from '../../ledger/bins.js';
 import {createStockError, describeStock} from '../../ledger/errors.js';
 import {findSourceBinId, listDemandRows} from '../../scanning/demandTask.js';
@@ -70,7 +71,7 @@ export const issueTask = {
       throw createStockError('BIN_NOT_PICKABLE', {binCode: bin.code});
     }
     const itemIds = new Set(
-      state.find('balances', 'binId', bin.id).map(({itemId}) => itemId),
+      summarizeBalances(state, 'binId', bin.id).map(({itemId}) => itemId),
     );
     if (!components.some(({itemId}) => itemIds.has(itemId))) {
       throw createProductionError('BIN_WITHOUT_COMPONENTS', {
@@ -83,8 +84,8 @@ export const issueTask = {
 
   inferLot: (context, item) =>
     findOnlyLot(
-      context.state.find(
-        'balances',
+      summarizeBalances(
+        context.state,
         'binId',
         getSourceBinId(context, {itemId: item.id}),
       ),

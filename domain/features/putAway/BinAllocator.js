@@ -1,6 +1,7 @@
 import {difference, memoize, once, sortBy, uniq} from 'es-toolkit';
 import {addDecimals, getRemainder, sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
+import {summarizeBalances} from '../../ledger/balanceSummaries.js';
 import {getBinSortKey, isBulkBin} from '../../ledger/bins.js';
 import {distributeQty} from '../../ledger/lines.js';
 import {measureDistance} from '../batches/routing/distances.js';
@@ -65,9 +66,9 @@ export default class BinAllocator {
   /** A pallet is not split, so it goes to a pick face only when all of it fits. */
   getFaceCapacity(face, load) {
     const storedQty = sumDecimals(
-      this.state
-        .find('balances', 'binId', face.binId)
-        .filter(({itemId}) => itemId === face.itemId),
+      summarizeBalances(this.state, 'binId', face.binId).filter(
+        ({itemId}) => itemId === face.itemId,
+      ),
     );
     const capacity = getRemainder(
       face.maxQty,
@@ -79,7 +80,7 @@ export default class BinAllocator {
   /** Returns the storage bins that hold an item, largest balance first. */
   listItemBins(itemId) {
     return uniq(
-      sortBy(this.state.find('balances', 'itemId', itemId), [
+      sortBy(summarizeBalances(this.state, 'itemId', itemId), [
         ({qty}) => -qty,
       ]).map(({binId}) => this.state.get('bins', binId)),
     ).filter(bin => bin.kind === 'storage');

@@ -3,6 +3,7 @@ import {sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
 import {getStockRestriction} from '../../ledger/availability.js';
+import {summarizeBalances} from '../../ledger/balanceSummaries.js';
 import {getSystemBin} from '../../ledger/bins.js';
 
 /** A replica holds the bins of one warehouse. */
@@ -24,16 +25,17 @@ function getLoadKey(state, balance) {
  */
 export const listWaitingLoads = memoizeByState(state => {
   const balancesByKey = indexRecords(
-    state.find('balances', 'binId', getReceivingBin(state)?.id),
+    summarizeBalances(state, 'binId', getReceivingBin(state)?.id),
     balance => getLoadKey(state, balance),
   );
   return Array.from(balancesByKey, ([key, balances]) => {
-    const [{itemId, lotOrSerial, palletCode}] = balances;
+    const [{itemId, lotOrSerial, palletCode, otherSerialCount}] = balances;
     return {
       key,
       palletCode,
       itemId: balances.every(other => other.itemId === itemId) ? itemId : null,
-      lotOrSerial: balances.length === 1 ? lotOrSerial : null,
+      lotOrSerial:
+        balances.length === 1 && !otherSerialCount ? lotOrSerial : null,
       qty: sumDecimals(balances),
       balances,
     };
@@ -50,13 +52,11 @@ export function isItemAwaited(state, itemId, today) {
     neededQty > 0 &&
     neededQty >
       sumDecimals(
-        state
-          .find('balances', 'itemId', itemId)
-          .filter(
-            balance =>
-              state.get('bins', balance.binId).kind === 'storage' &&
-              !getStockRestriction(state, balance, today),
-          ),
+        summarizeBalances(state, 'itemId', itemId).filter(
+          balance =>
+            state.get('bins', balance.binId).kind === 'storage' &&
+            !getStockRestriction(state, balance, today),
+        ),
       )
   );
 }

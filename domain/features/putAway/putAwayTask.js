@@ -3,9 +3,10 @@ import {addDecimals, sumDecimals} from '../../common/decimal.js';
 import {defineErrors} from '../../common/errors.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
-import {getStockRestriction} from '../../ledger/availability.js';
+import {getBalanceQty, getStockRestriction} from '../../ledger/availability.js';
 import {assertManualBin} from '../../ledger/bins.js';
 import {createStockError, describeStock} from '../../ledger/errors.js';
+import {isSerialItem} from '../../ledger/tracking.js';
 import {isSameLot} from '../../scanning/draft.js';
 import {memoizeByDraft} from '../../scanning/memoizeByDraft.js';
 import {findOnlyLot} from '../../scanning/scanTask.js';
@@ -54,12 +55,17 @@ export const listPutAwayMoves = memoizeByState((state, today) => {
   );
 });
 
-function isLooseMoveOf(move, stock) {
+function isLooseMoveOf(state, move, {itemId, lotOrSerial}) {
+  if (move.palletCode || move.itemId !== itemId) {
+    return false;
+  }
+  const [{binId}] = move.balances;
+  // One load has all the loose serials of an item.
   return (
-    !move.palletCode &&
-    move.itemId === stock.itemId &&
-    (!stock.lotOrSerial ||
-      move.balances.some(balance => isSameLot(balance, stock)))
+    !lotOrSerial ||
+    (isSerialItem(state, itemId)
+      ? getBalanceQty(state, {itemId, lotOrSerial, binId}) > 0
+      : move.lotOrSerial === lotOrSerial)
   );
 }
 
@@ -67,7 +73,7 @@ function isLooseMoveOf(move, stock) {
 export const listPutAwayRows = memoizeByDraft(({state, draft, today}) => {
   const moves = listPutAwayMoves(state, today);
   const linesByMove = indexRecords(draft.lines, line =>
-    moves.find(move => isLooseMoveOf(move, line)),
+    moves.find(move => isLooseMoveOf(state, move, line)),
   );
   const [scannedMoves, otherMoves] = partition(
     moves,
@@ -87,7 +93,7 @@ export const listPutAwayRows = memoizeByDraft(({state, draft, today}) => {
 /** Throws when no loose `stock` is waiting. */
 function getLooseMoves({state, today}, stock) {
   const moves = listPutAwayMoves(state, today).filter(move =>
-    isLooseMoveOf(move, stock),
+    isLooseMoveOf(state, move, stock),
   );
   if (moves.length === 0) {
     throw createPutAwayError(

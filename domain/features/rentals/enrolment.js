@@ -4,7 +4,7 @@ import {createError} from '../../common/errors.js';
 import {createLinesField} from '../../common/fields.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
 import {findFleetUnit} from '../../ledger/availability.js';
-import {findSerialBalance} from '../../ledger/tracking.js';
+import {findSerialBalance, isSerialItem} from '../../ledger/tracking.js';
 import {createRentalError} from './errors.js';
 import {rentalUnitInputSchema} from './units.js';
 
@@ -49,18 +49,19 @@ export const findEnrollableBalance = memoizeByState(
   },
 );
 
-/** Returns the balances of the serials that can be enrolled, of one item when `itemId` is given. */
-export function listEnrollableBalances(state, {warehouseId, itemId}) {
-  const balances = itemId
-    ? state.find('balances', 'itemId', itemId)
-    : state.list('balances');
-  return balances.filter(
-    balance =>
-      state.get('items', balance.itemId)?.tracking === 'serial' &&
-      !getEnrolmentError(state, {
-        itemId: balance.itemId,
-        serial: balance.lotOrSerial,
-        warehouseId,
-      }),
+/** Returns the ids of the serial-tracked items, of which only `itemId` when that is given. */
+export function listSerialItemIds(state, itemId) {
+  return (itemId ? [itemId] : state.listIndexKeys('balances', 'itemId')).filter(
+    id => isSerialItem(state, id),
   );
+}
+
+/** Returns the balances of the serials of `itemIds` that can be enrolled. */
+export function listEnrollableBalances(state, warehouseId, itemIds) {
+  return itemIds
+    .flatMap(itemId => state.find('balances', 'itemId', itemId))
+    .filter(
+      ({itemId, lotOrSerial: serial}) =>
+        !getEnrolmentError(state, {itemId, serial, warehouseId}),
+    );
 }

@@ -3,7 +3,11 @@ import {getNaturalSortKey} from '../../common/codes.js';
 import {getRemainder, sumDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
-import {getAvailability, listUsableStock} from '../../ledger/availability.js';
+import {
+  getAvailability,
+  summarizeUsableStock,
+} from '../../ledger/availability.js';
+import {summarizeBalances} from '../../ledger/balanceSummaries.js';
 import {isBulkBin} from '../../ledger/bins.js';
 import {deductQty, mergeLines} from '../../ledger/lines.js';
 import {isPickFaceBin} from './pickFaces.js';
@@ -18,14 +22,14 @@ function getPickDemand(state, itemId, today) {
 }
 
 function listItemMoves(state, itemId, pickFaces, today) {
-  const usableStock = listUsableStock(state, itemId, today);
+  const usableStock = summarizeUsableStock(state, itemId, today);
   const [sources, pickableStock] = partition(usableStock, ({bin}) =>
     isBulkBin(bin),
   );
   if (sources.length === 0) {
     return [];
   }
-  const balances = state.find('balances', 'itemId', itemId);
+  const balances = summarizeBalances(state, 'itemId', itemId);
   let shortQty = getRemainder(
     getPickDemand(state, itemId, today),
     sumDecimals(pickableStock),

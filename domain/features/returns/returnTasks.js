@@ -3,6 +3,11 @@ import {getLotId} from '../../common/codes.js';
 import {subtractDecimals} from '../../common/decimal.js';
 import {indexRecords} from '../../common/indexRecords.js';
 import {memoizeByState} from '../../common/memoizeByState.js';
+import {
+  listStockBalances,
+  listSummedLines,
+  summarizeBalances,
+} from '../../ledger/balanceSummaries.js';
 import {getSystemBin, MANUAL_BIN_KINDS} from '../../ledger/bins.js';
 import {describeStock} from '../../ledger/errors.js';
 import {mergePalletBalances} from '../../ledger/pallets.js';
@@ -24,14 +29,15 @@ import {createReturnError} from './errors.js';
 import supplierReturnHandler from './supplierReturn.js';
 
 // These scan tasks also have `listRows(context)`: `[{stock, maxQty, ...quantities}]`, where `stock`
-// is a draft line without its quantity. The rows do not depend on the draft.
+// is a draft line without its quantity. Of the draft, the rows depend only on `separateStocks` (balanceSummaries.js).
 
-const listTaskRows = memoizeByState((state, task, refId, warehouseId) =>
-  task.listRows({state, refId, warehouseId}).map(row => ({
-    ...row,
-    key: getDraftLineKey(row.stock),
-    item: state.get('items', row.stock.itemId),
-  })),
+const listTaskRows = memoizeByState(
+  (state, task, refId, warehouseId, separateStocks) =>
+    task.listRows({state, refId, warehouseId, separateStocks}).map(row => ({
+      ...row,
+      key: getDraftLineKey(row.stock),
+      item: state.get('items', row.stock.itemId),
+    })),
 );
 
 /**
@@ -66,7 +72,14 @@ export function listReturnRows(task, {state, draft, refId, warehouseId}) {
     return line ? groups.scanned : groups.unscanned;
   }
 
-  for (const row of listTaskRows(state, task, refId, warehouseId)) {
+  const separateStocks = listSummedLines(state, draft.lines);
+  for (const row of listTaskRows(
+    state,
+    task,
+    refId,
+    warehouseId,
+    separateStocks,
+  )) {
     const lines = linesByKey.get(row.key);
     getGroup(row.stock, lines?.[0]).push(
       ...(lines ? splitRowByLine(row, lines) : [row]),
@@ -133,10 +146,7 @@ function listReceivedStock({state, refId}) {
 }
 
 function listSourceBalances(state, stock) {
-  const indexName = stock.lotOrSerial ? 'lotOrSerial' : 'itemId';
-  return mergePalletBalances(
-    state.find('balances', indexName, stock[indexName]),
-  ).filter(
+  return mergePalletBalances(listStockBalances(state, stock)).filter(
     balance =>
       getLotId(balance) === getLotId(stock) &&
       MANUAL_BIN_KINDS.includes(state.get('bins', balance.binId).kind),
@@ -195,21 +205,22 @@ export const supplierReturnTask = {
   inferLot: (context, item) => findOnlyLot(listReceivedStock(context), item),
 };
 
-export function listQuarantineBalances({state, warehouseId}) {
+export function listQuarantineBalances({state, warehouseId, separateStocks}) {
   return mergePalletBalances(
-    state.find(
-      'balances',
+    summarizeBalances(
+      state,
       'binId',
       getSystemBin(state, warehouseId, 'quarantine').id,
+      separateStocks,
     ),
   );
 }
 
 /** Returns the scanned bin, or else the storage bin that holds most of the item, or else receiving. */
 export function getRestockBin({state, draft, warehouseId}, itemId) {
-  const balances = state
-    .find('balances', 'itemId', itemId)
-    .filter(balance => state.get('bins', balance.binId).kind === 'storage');
+  const balances = summarizeBalances(state, 'itemId', itemId).filter(
+    balance => state.get('bins', balance.binId).kind === 'storage',
+  );
   const binId = draft.binId ?? maxBy(balances, balance => balance.qty)?.binId;
   return (
     state.get('bins', binId) ?? getSystemBin(state, warehouseId, 'receiving')
@@ -239,6 +250,7 @@ export const quarantineTask = {
     listQuarantineBalances(context).map(balance => ({
       stock: getSourceStock(balance),
       maxQty: balance.qty,
+      otherSerialCount: balance.otherSerialCount,
     })),
 
   getLineFields: ({state, draft, warehouseId}) => ({

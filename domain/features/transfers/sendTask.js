@@ -1,4 +1,5 @@
 import {uniq} from 'es-toolkit';
+import {summarizeBalances} from '../../ledger/balanceSummaries.js';
 import {describeStock} from '../../ledger/errors.js';
 import {listPalletContents} from '../../ledger/pallets.js';
 import {findSourceBinId, listDemandRows} from '../../scanning/demandTask.js';
@@ -76,8 +77,8 @@ export const sendTransferTask = {
 
   inferLot: (context, item) =>
     findOnlyLot(
-      context.state.find(
-        'balances',
+      summarizeBalances(
+        context.state,
         'binId',
         findSourceBinId(context, {itemId: item.id}),
       ),

@@ -1,4 +1,5 @@
 import {listStockedBinIds} from '../../../ledger/availability.js';
+import {summarizeBalances} from '../../../ledger/balanceSummaries.js';
 import {createTaskError} from '../../../scanning/errors.js';
 import {findOnlyLot} from '../../../scanning/scanTask.js';
 import {scanStepBin} from '../../fulfilment/pickTask.js';
@@ -62,7 +63,7 @@ export const batchTask = {
 
   inferLot: (context, item) =>
     findOnlyLot(
-      context.state.find('balances', 'binId', getCurrentStep(context).bin.id),
+      summarizeBalances(context.state, 'binId', getCurrentStep(context).bin.id),
       item,
     ),
 };

@@ -19,7 +19,7 @@ export default function BalanceCard({balance, title, detail, onPress}) {
       title={title}
       subtitle={joinDetails(
         detail,
-        describeLot(item, lot ?? balance),
+        describeLot(item, {...balance, ...lot}),
         describePallet(balance.palletCode),
       )}
       trailing={formatQtyWithUnit(balance.qty, item.uom)}

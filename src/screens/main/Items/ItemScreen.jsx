@@ -1,5 +1,6 @@
-import {getNaturalSortKey} from '@aisleworks/domain/common/codes.js';
 import {getReorderPoint} from '@aisleworks/domain/features/planning/reorderRules.js';
+import {listStockBalances} from '@aisleworks/domain/ledger/balanceSummaries.js';
+import {getBinSortKey} from '@aisleworks/domain/ledger/bins.js';
 import {sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {createReplicaScreen} from '../../../components/scan/createReplicaScreen.jsx';
@@ -19,17 +20,14 @@ function ItemDetail({item, params}) {
   const scan = useScanNavigation();
   const Page = useLayout().isWide ? WideItemPage : PhoneItemPage;
   const balances = sortBy(
-    state
-      .find('balances', 'itemId', item.id)
-      .filter(balance => !lotOrSerial || balance.lotOrSerial === lotOrSerial)
-      .map(balance => ({
-        ...balance,
-        binCode: state.get('bins', balance.binId).code,
-      })),
-    [balance => getNaturalSortKey(balance.binCode), 'id'],
+    listStockBalances(state, {itemId: item.id, lotOrSerial}).map(balance => ({
+      ...balance,
+      binCode: state.get('bins', balance.binId).code,
+    })),
+    [balance => getBinSortKey(state.get('bins', balance.binId)), 'id'],
   );
   const getBalanceRoute = balance =>
-    balance.lotOrSerial && !lotOrSerial
+    balance.lotOrSerial && !balance.otherSerialCount && !lotOrSerial
       ? ['Item', {id: item.id, lotOrSerial: balance.lotOrSerial}]
       : getLocationRoute(balance);
   return (

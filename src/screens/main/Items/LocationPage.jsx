@@ -1,4 +1,5 @@
 import {isCountableBin} from '@aisleworks/domain/features/counts/countProgrammes.js';
+import {summarizeBalances} from '@aisleworks/domain/ledger/balanceSummaries.js';
 import {MANUAL_BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
 import {
   listPalletContents,
@@ -47,7 +48,7 @@ export default function LocationPage({
   const balances = sortBy(
     (palletCode
       ? mergePalletBalances(listPalletContents(state, palletCode))
-      : state.find('balances', 'binId', bin.id)
+      : summarizeBalances(state, 'binId', bin.id)
     ).map(balance => {
       const {sku, name} = state.get('items', balance.itemId);
       return {...balance, sku, itemName: name};

@@ -39,7 +39,9 @@ export default function WideItemPage({
   const formatPrice = usePriceFormatter();
   const url = `/items/${item.id}`;
   const {data: details} = useResource(url);
-  const {data: summary} = useResource(`${url}/stock-summary`);
+  const {data: summary} = useResource(`${url}/stock-summary`, {
+    params: {lotOrSerial},
+  });
   const projectionQuery = useResource(!lotOrSerial && `${url}/projection`, {
     pollingInterval: usePollingInterval(true),
   });

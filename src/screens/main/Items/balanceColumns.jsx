@@ -1,6 +1,7 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import RestrictionBadge from '../../../components/base/RestrictionBadge.jsx';
+import {formatLotCode} from '../../../utils/describeStock.js';
 import {formatDate, formatQtyWithUnit} from '../../../utils/format.js';
 
 /** Returns the pallet, lot, expiry and restriction columns that `balances` have values for, and the quantity column. */
@@ -15,7 +16,8 @@ export function listBalanceColumns({state, today}, balances) {
     },
     balances.some(balance => balance.lotOrSerial) && {
       name: 'lotOrSerial',
-      width: 130,
+      width: balances.some(balance => balance.otherSerialCount) ? 250 : 130,
+      render: formatLotCode,
     },
     balances.some(getExpiryDate) && {
       name: 'expiryDate',

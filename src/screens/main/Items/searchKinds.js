@@ -1,5 +1,6 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {summarizeBalances} from '@aisleworks/domain/ledger/balanceSummaries.js';
 import {uniqBy} from 'es-toolkit';
 import {formatQtyWithUnit} from '../../../utils/format.js';
 
@@ -34,7 +35,7 @@ export default [
       title: item.name,
       detail: item.sku,
       figure: formatQtyWithUnit(
-        sumDecimals(state.find('balances', 'itemId', item.id)),
+        sumDecimals(summarizeBalances(state, 'itemId', item.id)),
         item.uom,
       ),
     }),

@@ -4,7 +4,7 @@ import {
 } from '@aisleworks/domain/common/decimal.js';
 import {
   getAvailableQty,
-  listUsableStock,
+  isUsableBalance,
 } from '@aisleworks/domain/ledger/availability.js';
 import {useTranslation} from 'react-i18next';
 import useResource from '../../../hooks/records/useResource.js';
@@ -17,18 +17,12 @@ export default function useItemFigures({item, lotOrSerial, balances}) {
   const {data} = useResource(!lotOrSerial && '/availability', {
     params: {itemIds: item.id},
   });
-  const usableStock = listUsableStock(state, item.id, today);
+  const usableStock = balances.filter(balance =>
+    isUsableBalance(state, balance, today),
+  );
   const onHand = [t('onHand'), sumDecimals(balances)];
   if (lotOrSerial) {
-    return [
-      onHand,
-      [
-        t('usable'),
-        sumDecimals(
-          usableStock.filter(stock => stock.lotOrSerial === lotOrSerial),
-        ),
-      ],
-    ];
+    return [onHand, [t('usable'), sumDecimals(usableStock)]];
   }
 
   const availableQty = getAvailableQty(state, {itemId: item.id}, today);

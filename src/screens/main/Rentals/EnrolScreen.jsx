@@ -3,16 +3,19 @@ import {
   findEnrollableBalance,
   getEnrolmentError,
   listEnrollableBalances,
+  listSerialItemIds,
 } from '@aisleworks/domain/features/rentals/enrolment.js';
+import {hasManySerials} from '@aisleworks/domain/ledger/balanceSummaries.js';
 import {createStockError} from '@aisleworks/domain/ledger/errors.js';
 import {isSameLot} from '@aisleworks/domain/scanning/draft.js';
-import {pick, sortBy} from 'es-toolkit';
+import {partition, pick, sortBy} from 'es-toolkit';
 import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import ButtonRow from '../../../components/base/ButtonRow.jsx';
 import Card from '../../../components/base/Card.jsx';
 import Checkbox from '../../../components/base/Checkbox.jsx';
+import Notice from '../../../components/base/Notice.jsx';
 import SearchField from '../../../components/base/SearchField.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
@@ -62,13 +65,19 @@ export default function EnrolScreen({navigation, route}) {
   const [isConfirming, setIsConfirming] = useState(false);
   const warehouseId = warehouse.id;
   const itemId = route.params?.itemId;
-  const balances = useMemo(
-    () =>
-      sortBy(listEnrollableBalances(state, {warehouseId, itemId}), [
+  const isSearching = Boolean(search);
+  const {balances, hasUnlistedItems} = useMemo(() => {
+    const [unlistedIds, itemIds] = partition(
+      listSerialItemIds(state, itemId),
+      id => !isSearching && hasManySerials(state, id),
+    );
+    return {
+      balances: sortBy(listEnrollableBalances(state, warehouseId, itemIds), [
         'lotOrSerial',
       ]),
-    [state, warehouseId, itemId],
-  );
+      hasUnlistedItems: unlistedIds.length > 0,
+    };
+  }, [state, warehouseId, itemId, isSearching]);
   const matches = useMemo(
     () =>
       filterBySearch(balances, search, balance => [
@@ -174,6 +183,12 @@ export default function EnrolScreen({navigation, route}) {
       }>
       <ScanList
         outcome={scan.outcome}
+        header={
+          hasUnlistedItems &&
+          balances.length > 0 && (
+            <Notice tone="neutral" message={t('enrol.unlisted')} />
+          )
+        }
         footer={
           <ButtonRow>
             <ClearDraftButton draft={storedDraft} onClear={clearSelection} />
@@ -192,8 +207,10 @@ export default function EnrolScreen({navigation, route}) {
             ? {icon: 'magnify', title: t('common:noMatches')}
             : {
                 icon: 'pound',
-                title: t('enrol.empty'),
-                message: t('enrol.emptyHint'),
+                title: t(hasUnlistedItems ? 'enrol.prompt' : 'enrol.empty'),
+                message: t(
+                  hasUnlistedItems ? 'enrol.unlisted' : 'enrol.emptyHint',
+                ),
               }
         }
       />

@@ -36,7 +36,7 @@ export default function getReturnTaskProps(
       <StockRowCard
         rowKey={row.key}
         item={row.item}
-        stock={row.stock}
+        stock={{...row.stock, otherSerialCount: row.otherSerialCount}}
         detail={describeBin(row)}
         restrictionCode={getStockRestriction(state, row.stock, today)}
         values={Object.entries(getQuantities(row)).map(([key, qty]) => [

@@ -1,4 +1,5 @@
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
+import {summarizeBalances} from '@aisleworks/domain/ledger/balanceSummaries.js';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -53,7 +54,7 @@ export default function SearchScreen({route}) {
           renderRecord={item => (
             <ItemCard
               item={item}
-              onHand={sumDecimals(state.find('balances', 'itemId', item.id))}
+              onHand={sumDecimals(summarizeBalances(state, 'itemId', item.id))}
             />
           )}
           empty={{icon: 'cube-outline', title: t('items:noItems')}}

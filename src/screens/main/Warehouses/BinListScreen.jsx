@@ -1,3 +1,4 @@
+import {summarizeBalances} from '@aisleworks/domain/ledger/balanceSummaries.js';
 import {uniqBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
@@ -22,7 +23,7 @@ export default function BinListScreen({navigation}) {
 
   function getCardProps({id, code, barcode, kind, usage}) {
     const count = uniqBy(
-      state.find('balances', 'binId', id),
+      summarizeBalances(state, 'binId', id),
       balance => balance.itemId,
     ).length;
     return {
