@@ -81,7 +81,7 @@ test('an order that is too old for the replica is returned after its carton is s
   const order = await shipNewStock(item, [{qty: 2}]);
   await db('sales_orders')
     .where({id: order.id})
-    .update({updatedAt: new Date('2020-01-01')});
+    .update({shippedAt: new Date('2020-01-01')});
   const app = await openApp('operator');
   await app.setOffline(true);
   await app.scanCodes(order.number);

@@ -1,3 +1,5 @@
+import {sumBy} from 'es-toolkit';
+
 const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
 /** Returns `value` after its conversion to UTF-8 and back, which changes only unpaired surrogates. */
@@ -37,4 +39,12 @@ export function createMemoryStorage(entries = []) {
     getAllKeys: async () => [...values.keys()],
   };
   return storage;
+}
+
+/** Returns the UTF-8 size of the keys that start with `prefix` in a memory `storage`, and of their values. */
+export function sumStoredBytes(storage, prefix = '') {
+  return sumBy(
+    [...storage.values].filter(([key]) => key.startsWith(prefix)),
+    ([key, value]) => key.length + new TextEncoder().encode(value).length,
+  );
 }

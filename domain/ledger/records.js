@@ -92,7 +92,7 @@ export const reservationRecord = defineRecord({
   fields: {
     warehouseId: {replica: true},
     itemId: {replica: true},
-    refType: {replica: true},
+    refType: {replica: false},
     refId: {replica: true},
     refNumber: {replica: true},
     sortKey: {replica: true},

@@ -52,14 +52,14 @@ const lineFields = defineFields({
   qtyOrdered: {schema: makeOptional(quantityField), replica: true},
   qtyPicked: {replica: true},
   ...SALES_LINE_FIELDS,
-  shortReason: {replica: true},
+  shortReason: {replica: false},
   ...createItemLookups(),
 });
 
 /** The fields that a quote and a sales order share, and that conversion carries over. */
 export const SALES_TERMS_FIELDS = {
   warehouseId: {schema: idField.optional(), replica: true},
-  customerId: {schema: idField, replica: true},
+  customerId: {schema: idField, replica: false},
   customerName: {lookup: ['customerId', 'customers', 'name'], replica: true},
   customerReference: {schema: makeOptional(codeField), replica: true},
   shipTo: {schema: makeOptional(addressField), type: 'json', replica: true},

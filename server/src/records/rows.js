@@ -73,7 +73,7 @@ export function listChangedColumns(revisions, {columns, derivedColumns = {}}) {
 function getLookupSql(table, [foreignKey, collection, ...expressions]) {
   const valueSql =
     expressions.length > 1 ? `COALESCE(${expressions})` : expressions[0];
-  return `(SELECT ${valueSql} FROM ${getTableName(collection)} AS referenced WHERE referenced.id = ${table}.${foreignKey})`;
+  return `(SELECT ${valueSql} FROM ${getTableName(collection)} AS referenced FORCE INDEX (PRIMARY) WHERE referenced.id = ${table}.${foreignKey})`;
 }
 
 export const getTableName = memoize(snakeCase);

@@ -2,7 +2,15 @@ import {
   getProtocolError,
   PROTOCOL_VERSION,
 } from '@aisleworks/domain/common/protocol.js';
-import {clamp, difference, isEqual, keyBy, pick} from 'es-toolkit';
+import {
+  clamp,
+  compact,
+  difference,
+  isEqual,
+  keyBy,
+  pick,
+  uniq,
+} from 'es-toolkit';
 import {ApiError} from '../../services/http/httpClient.js';
 import {
   selectReplicaScope,
@@ -23,6 +31,16 @@ const USER_FIELDS = [
   'badgeId',
   'warehouseId',
 ];
+
+/** Returns the ids of the orders that queued transactions and drafts refer to. A draft's key ends with that id. */
+function listReferencedIds({entries, drafts}) {
+  return uniq(
+    compact([
+      ...entries.map(entry => entry.transaction.refId),
+      ...Object.keys(drafts).map(draftKey => draftKey.split('|').at(-1)),
+    ]),
+  );
+}
 
 /** Reads pages until the server has no more. Only all of them together are a consistent state. */
 async function downloadPages({dispatch, readClock}, session, request) {
@@ -150,6 +168,7 @@ export function pullReplica() {
       ...download,
       scope: selectReplicaScope(getState()),
       postedIds,
+      neededIds: listReferencedIds(getState().queue),
     });
     // Another manager may have deleted the warehouse that this device was switched to.
     if (

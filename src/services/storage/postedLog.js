@@ -1,18 +1,39 @@
 import {CHECKPOINT_LENGTH} from '@aisleworks/domain/features/recovery/recovery.js';
-import {attemptAsync, memoize, range, sumBy, takeWhile, uniq} from 'es-toolkit';
+import {
+  attemptAsync,
+  memoize,
+  range,
+  sum,
+  sumBy,
+  takeWhile,
+  uniq,
+} from 'es-toolkit';
+import {deflateSync, inflateSync, strFromU8, strToU8} from 'fflate';
 import {createDocumentStorage} from './documentStorage.js';
 
 const RETENTION_MS = 14 * 24 * 3_600_000;
 const MAX_TAIL_LENGTH = 32_000;
+const MAX_STORED_LENGTH = 6_000_000;
 
-// `pageTimes` holds the time of each page's newest action, from page `firstPageIndex` on, and `tailTime` that of `tail`.
+// From page `firstPageIndex` on, `pageTimes` holds the time of each page's newest action, and `pageLengths` its stored length.
 const EMPTY_HEAD = {
   checkpointIds: [],
   firstPageIndex: 0,
   pageTimes: [],
+  pageLengths: [],
   tail: [],
   tailTime: 0,
 };
+
+function encodePage(actions) {
+  return btoa(strFromU8(deflateSync(strToU8(JSON.stringify(actions))), true));
+}
+
+function decodePage(text) {
+  return text
+    ? JSON.parse(strFromU8(inflateSync(strToU8(atob(text), true))))
+    : [];
+}
 
 /**
  * The actions, `{id, acknowledgement}`, that one server has posted for this device. Only a small head is
@@ -50,12 +71,18 @@ function createPostedLog(storage, serverUrl) {
       return;
     }
     const [error] = await attemptAsync(async () => {
-      const {firstPageIndex, pageTimes, tail, tailTime} = head;
+      const {firstPageIndex, pageTimes, pageLengths, tail, tailTime} = head;
       if (
         sumBy(tail, action => action.acknowledgement.length) > MAX_TAIL_LENGTH
       ) {
-        await writeValue(firstPageIndex + pageTimes.length, tail);
-        head = {...head, pageTimes: [...pageTimes, tailTime], tail: []};
+        const page = encodePage(tail);
+        await writeValue(firstPageIndex + pageTimes.length, page);
+        head = {
+          ...head,
+          pageTimes: [...pageTimes, tailTime],
+          pageLengths: [...pageLengths, page.length],
+          tail: [],
+        };
       }
       await writeValue('head', head);
       storedHead = head;
@@ -96,17 +123,21 @@ function createPostedLog(storage, serverUrl) {
       return [
         ...pageTimes.map(
           (time, index) => async () =>
-            (await readValue(firstPageIndex + index)) ?? [],
+            decodePage(await readValue(firstPageIndex + index)),
         ),
         async () => tail,
       ];
     },
 
-    /** Removes the pages whose actions are all older than RETENTION_MS at `serverTime`. */
+    /** Removes the pages whose actions are all older than RETENTION_MS at `serverTime`, and the oldest ones beyond MAX_STORED_LENGTH. */
     async removeExpired(serverTime) {
-      const {firstPageIndex, pageTimes, tail, tailTime} = await loadHead();
+      const {firstPageIndex, pageTimes, pageLengths, tail, tailTime} =
+        await loadHead();
       const isExpired = time => time < Date.parse(serverTime) - RETENTION_MS;
-      const pageCount = takeWhile(pageTimes, isExpired).length;
+      let pageCount = takeWhile(pageTimes, isExpired).length;
+      while (sum(pageLengths.slice(pageCount)) > MAX_STORED_LENGTH) {
+        pageCount += 1;
+      }
       const isTailExpired = tail.length > 0 && isExpired(tailTime);
       for (const index of range(firstPageIndex, firstPageIndex + pageCount)) {
         await getDocuments(index).removeDocument(getKey(index));
@@ -115,6 +146,7 @@ function createPostedLog(storage, serverUrl) {
         (pageCount > 0 || isTailExpired) && {
           firstPageIndex: firstPageIndex + pageCount,
           pageTimes: pageTimes.slice(pageCount),
+          pageLengths: pageLengths.slice(pageCount),
           tail: isTailExpired ? [] : tail,
         },
       );

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
+import {randomBytes} from 'node:crypto';
 import {test} from 'node:test';
 import {noop, range} from 'es-toolkit';
-import {createMemoryStorage} from '../../../dev/fakes/memoryStorage.js';
+import {createMemoryStorage, sumStoredBytes} from '../../../dev/fakes/memoryStorage.js';
 import {createPostedLogs} from './postedLog.js';
 
 const SERVER_URL = 'https://stock.example.test';
@@ -45,6 +46,25 @@ test('actions are kept for 14 days, per server, and then leave storage', async (
 
   await openLog(storage).removeExpired(getDayTime(40));
   assert.equal(storage.values.size, 1);
+});
+
+test('the oldest actions leave early when the log exceeds 6 MB', async () => {
+  const storage = createMemoryStorage();
+  const log = openLog(storage);
+  // Random bytes do not compress, so each page stores a little over 400,000 characters.
+  const results = range(20).map(index => ({
+    id: String(index),
+    acknowledgement: randomBytes(300_000).toString('base64url'),
+  }));
+  for (const result of results) {
+    await log.appendResults([result], getDayTime(0));
+  }
+  await log.removeExpired(getDayTime(0));
+
+  const [readFirstPage] = await openLog(storage).listPageReaders();
+  assert.deepEqual(await readFirstPage(), [results[6]]);
+  assert.deepEqual(await listIds(openLog(storage)), range(6, 20).map(String));
+  assert.ok(sumStoredBytes(storage) < 6_000_000);
 });
 
 test('an append to a long log touches only its small head', async () => {

@@ -1,35 +1,26 @@
 import RecordStore from '@aisleworks/domain/common/RecordStore.js';
+import {prepareSummaries} from '@aisleworks/domain/ledger/balanceSummaries.js';
 import {REPLICA_FORMAT_VERSION} from '@aisleworks/domain/records.js';
-import {chunk, isEqual} from 'es-toolkit';
+import {isEqual, sumBy} from 'es-toolkit';
+import {deferEvictions} from './deferEvictions.js';
 import {createDocumentStorage} from './documentStorage.js';
+import {
+  applySegment,
+  needsCompaction,
+  planCompaction,
+} from './replicaSegments.js';
 
 const REPLICA_KEY = 'replica';
-const MAX_SEGMENT_COUNT = 400;
-const RECORDS_PER_SEGMENT = 5000;
 
 const EMPTY_HEADER = {
   formatVersion: REPLICA_FORMAT_VERSION,
   scope: null,
   cursor: null,
   postedIds: [],
+  deferredIds: [],
 };
 
 const EMPTY_DOCUMENT = {header: [{value: EMPTY_HEADER}], segments: []};
-
-function applySegment(store, segment) {
-  for (const [collection, {records, deletedIds}] of Object.entries(segment)) {
-    store.putAll({[collection]: records});
-    deletedIds.forEach(id => store.delete(collection, id));
-  }
-}
-
-function splitIntoSegments(store) {
-  return [...store.collections.keys()].flatMap(collection =>
-    chunk(store.list(collection), RECORDS_PER_SEGMENT).map(records => ({
-      [collection]: {records, deletedIds: []},
-    })),
-  );
-}
 
 /**
  * The device's copy of one warehouse. It is stored as a log of segments, each the `changes` of one
@@ -41,6 +32,7 @@ export function createReplica(storage) {
   const listeners = new Set();
   let header = EMPTY_HEADER;
   let segmentParts = [];
+  let garbageLength = 0;
   let isOutdated = false;
   let snapshot = {store: new RecordStore(), scope: null, postedIds: new Set()};
 
@@ -55,8 +47,7 @@ export function createReplica(storage) {
 
   function retainDocument(document) {
     header = document.header[0].value;
-    // Without their values, the parts keep no superseded records in memory.
-    segmentParts = document.segments.map(({location}) => ({location}));
+    segmentParts = document.segments;
   }
 
   async function writeLog(fields, retainedParts, segments) {
@@ -78,14 +69,35 @@ export function createReplica(storage) {
 
   function applySegments({reset, segments}) {
     const store = reset ? new RecordStore() : snapshot.store;
-    segments.forEach(segment => applySegment(store, segment));
+    garbageLength =
+      (reset ? 0 : garbageLength) +
+      sumBy(segments, segment => applySegment(store, segment));
+    segments.forEach(({balances}) =>
+      prepareSummaries(store, balances?.records ?? []),
+    );
     publishSnapshot(store);
   }
 
-  /** Applies the stored segments that follow `knownParts`, or all of them when the log was rewritten. */
-  async function readLog(knownParts) {
+  async function compactLog() {
+    const segments = segmentParts.map(part => part.value);
+    if (needsCompaction(snapshot.store, segments, garbageLength)) {
+      const {keptSegments, addedSegments} = planCompaction(
+        snapshot.store,
+        segments,
+      );
+      await writeLog(
+        {},
+        segmentParts.filter(part => keptSegments.has(part.value)),
+        addedSegments,
+      );
+      garbageLength = 0;
+    }
+  }
+
+  /** Applies the stored segments that follow the known ones, or all of them when the log was rewritten. */
+  async function readLog() {
     const storedDocument = await documents.readDocument(REPLICA_KEY, {
-      segments: knownParts,
+      segments: segmentParts,
     });
     isOutdated =
       storedDocument?.header[0].value.formatVersion !== REPLICA_FORMAT_VERSION;
@@ -94,23 +106,30 @@ export function createReplica(storage) {
       ({location}, index) =>
         !isEqual(location, document.segments[index]?.location),
     );
-    const segments = document.segments
-      .slice(reset ? 0 : segmentParts.length)
-      .map(part => part.value);
-    // A rewritten log can retain known parts, which have no values.
-    if (segments.includes(undefined)) {
-      return readLog([]);
-    }
+    const knownParts = reset ? [] : segmentParts;
+    const newParts = document.segments.slice(knownParts.length);
+    const segments = newParts.map(part => part.value);
     const update = {...document.header[0].value, reset, segments};
     const hasChanges = changesSnapshot(update);
-    retainDocument(document);
+    // A part in the manifest is parsed by every read, and only its first value has the records of the store.
+    retainDocument({...document, segments: [...knownParts, ...newParts]});
     if (hasChanges) {
       applySegments(update);
     }
   }
 
-  /** Stores and then applies the `segments` of one complete sync. Calls must not overlap. */
-  async function commitSegments(update) {
+  /**
+   * Stores and then applies the `segments` of one complete sync. `neededIds` are the orders that unsent work
+   * refers to. Calls must not overlap.
+   */
+  async function commitSegments({neededIds = [], ...download}) {
+    const update = {
+      ...download,
+      ...deferEvictions(snapshot.store, header.deferredIds, {
+        ...download,
+        neededIds: download.scope === header.scope ? neededIds : [],
+      }),
+    };
     const {reset, segments, ...fields} = update;
     const hasChanges = changesSnapshot(update);
     if (!hasChanges && fields.cursor === header.cursor) {
@@ -120,9 +139,7 @@ export function createReplica(storage) {
     if (hasChanges) {
       applySegments(update);
     }
-    if (segmentParts.length > MAX_SEGMENT_COUNT) {
-      await writeLog({}, [], splitIntoSegments(snapshot.store));
-    }
+    await compactLog();
   }
 
   return {
@@ -147,7 +164,7 @@ export function createReplica(storage) {
     /** Loads what was stored since the last call. An unreadable replica is downloaded again. */
     async loadSegments() {
       try {
-        await readLog(segmentParts);
+        await readLog();
       } catch (error) {
         console.warn('The stored replica is unreadable', error);
       }

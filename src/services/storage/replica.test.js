@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {range} from 'es-toolkit';
-import {createMemoryStorage} from '../../../dev/fakes/memoryStorage.js';
+import {
+  createMemoryStorage,
+  sumStoredBytes,
+} from '../../../dev/fakes/memoryStorage.js';
 import {
   captureCrashStates,
   listOrphanedKeys,
@@ -58,6 +61,50 @@ test('compaction keeps the records, the cursor and postedIds, also after a crash
     );
     assert.deepEqual(listOrphanedKeys(crashState, 'replica'), []);
   }
+});
+
+test('superseded records leave storage, and unchanged ones are not written again', async () => {
+  const memory = createMemoryStorage();
+  let replica = await openReplica(memory);
+  const expectedById = new Map();
+  const commitChanges = (records, deletedIds) => {
+    records.forEach(record => expectedById.set(record.id, record));
+    deletedIds.forEach(id => expectedById.delete(id));
+    return replica.commitSegments({
+      scope: 'scope',
+      postedIds: [],
+      segments: [{customers: {records, deletedIds}}],
+    });
+  };
+  await commitChanges(range(1000).map(buildCustomer), []);
+  const firstChunk = memory.values.get('replica@1');
+
+  // Each round deletes one of those, and replaces 0.5 MB of other records.
+  for (const round of range(20)) {
+    await commitChanges(
+      range(250).map(index => ({
+        id: `busy-${index}`,
+        round,
+        name: 'n'.repeat(2000),
+      })),
+      [`customer-${round}`],
+    );
+    await commitChanges([{id: `small-${round}`}], []);
+    await replica.loadSegments();
+    assert.ok(sumStoredBytes(memory) < 3_000_000);
+    replica = round % 7 === 6 ? await openReplica(memory) : replica;
+  }
+
+  assert.equal(memory.values.get('replica@1'), firstChunk);
+  assert.deepEqual(
+    new Map(
+      listCustomers(await openReplica(memory)).map(record => [
+        record.id,
+        record,
+      ]),
+    ),
+    expectedById,
+  );
 });
 
 test('a replica of another format version is not loaded, and is removed', async () => {

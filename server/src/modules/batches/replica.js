@@ -4,5 +4,6 @@ import {pickBatchRepository} from '../fulfilment/repository.js';
 
 export default createReplicaSource({
   repository: pickBatchRepository,
+  lookupIndexes: ['assigneeId'],
   applyFilter: query => query.whereIn('status', PICKABLE_BATCH_STATUSES),
 });

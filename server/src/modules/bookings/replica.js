@@ -4,5 +4,6 @@ import {rentalBookingRepository} from '../rentals/repository.js';
 
 export default createReplicaSource({
   repository: rentalBookingRepository,
+  lookupIndexes: ['customerId'],
   applyFilter: query => query.whereIn('status', OPEN_BOOKING_STATUSES),
 });

@@ -1,5 +1,8 @@
 import {countScheduleRecord} from '@aisleworks/domain/features/counts/dueBins.js';
-import {createReplicaSource} from '../../records/replicaSource.js';
+import {
+  createReplicaSource,
+  forceIndexes,
+} from '../../records/replicaSource.js';
 import {fetchWithLastCount} from '../ledger/queries/binCounts.js';
 import {countProgrammeRepository} from './repository.js';
 
@@ -15,12 +18,14 @@ export default [
     findRecords: (db, modifyQuery) =>
       fetchWithLastCount(
         db,
-        db('bins')
-          .leftJoin('bin_schedules', 'binId', 'id')
+        forceIndexes(db.queryBuilder(), 'bins')
+          .joinRaw(
+            'LEFT JOIN bin_schedules FORCE INDEX (PRIMARY) ON binId = id',
+          )
           .select('id', 'countClass', 'startDate', 'phase')
           .where({warehouseId})
           .whereRaw(
-            '(countClass IS NOT NULL OR EXISTS (SELECT 1 FROM bin_counts WHERE bin_counts.binId = bins.id))',
+            '(countClass IS NOT NULL OR EXISTS (SELECT 1 FROM bin_counts FORCE INDEX (PRIMARY) WHERE bin_counts.binId = bins.id))',
           )
           .modify(modifyQuery),
       ),

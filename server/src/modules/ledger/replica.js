@@ -5,7 +5,8 @@ import {
   lotRecord,
   reservationRecord,
 } from '@aisleworks/domain/ledger/records.js';
-import {getRecentCutoff} from '../../records/replicaSource.js';
+import {buildRetainedSql} from '../../records/replicaRetention.js';
+import {forceIndexes, getRecentCutoff} from '../../records/replicaSource.js';
 import {
   BALANCE_KEY_COLUMNS,
   findBalances,
@@ -25,14 +26,17 @@ const buildLotCondition = table =>
 // A lot without stock is kept while it is on hold, which its work orders' output inherits, while it is in
 // transit to the warehouse, and while it has an expiry date and can come back from a replicated order.
 const IS_REPLICATED_SQL = `(holdReason IS NOT NULL
-  OR EXISTS (SELECT 1 FROM stock_balances AS balance WHERE ${buildLotCondition('balance')} AND warehouseId = :warehouseId)
-  OR EXISTS (SELECT 1 FROM transfer_order_stock AS stock STRAIGHT_JOIN transfer_orders ON id = orderId
+  OR EXISTS (SELECT 1 FROM stock_balances AS balance FORCE INDEX (PRIMARY)
+    WHERE ${buildLotCondition('balance')} AND warehouseId = :warehouseId)
+  OR EXISTS (SELECT 1 FROM transfer_order_stock AS stock FORCE INDEX (itemId)
+    STRAIGHT_JOIN transfer_orders FORCE INDEX (PRIMARY) ON id = orderId
     WHERE ${buildLotCondition('stock')} AND qtyInTransit > 0 AND toWarehouseId = :warehouseId)
   OR expiryDate IS NOT NULL AND (
-    EXISTS (SELECT 1 FROM sales_order_picked_stock AS stock STRAIGHT_JOIN sales_orders ON id = orderId
-      WHERE ${buildLotCondition('stock')} AND warehouseId = :warehouseId
-        AND (updatedAt > :cutoff OR id IN (SELECT recordId FROM replica_pins)))
-    OR EXISTS (SELECT 1 FROM work_order_issues AS issue STRAIGHT_JOIN work_orders ON id = orderId
+    EXISTS (SELECT 1 FROM sales_order_picked_stock AS stock FORCE INDEX (sales_order_picked_stock_lot)
+      STRAIGHT_JOIN sales_orders FORCE INDEX (PRIMARY) ON id = orderId
+      WHERE ${buildLotCondition('stock')} AND warehouseId = :warehouseId AND ${buildRetainedSql('salesOrders')})
+    OR EXISTS (SELECT 1 FROM work_order_issues AS issue FORCE INDEX (work_order_issues_lot)
+      STRAIGHT_JOIN work_orders FORCE INDEX (PRIMARY) ON id = orderId
       WHERE ${buildLotCondition('issue')} AND warehouseId = :warehouseId AND status <> 'completed')))`;
 
 export default [
@@ -41,7 +45,11 @@ export default [
     keyColumns: BALANCE_KEY_COLUMNS,
     getKey: id => getBalanceKey(parseBalanceId(id)),
     findRecords: (db, modifyQuery) =>
-      findBalances(db, query => query.where({warehouseId}).modify(modifyQuery)),
+      findBalances(db, query =>
+        forceIndexes(query, 'stock_balances')
+          .where({warehouseId})
+          .modify(modifyQuery),
+      ),
   }),
   ({warehouseId}) => ({
     definition: lotRecord,
@@ -49,7 +57,7 @@ export default [
     getKey: id => getLotKey(parseLotId(id)),
     findRecords: (db, modifyQuery) =>
       findLots(db, query =>
-        query
+        forceIndexes(query, 'lots')
           .whereRaw(IS_REPLICATED_SQL, {warehouseId, cutoff: getRecentCutoff()})
           .modify(modifyQuery),
       ),
@@ -60,7 +68,9 @@ export default [
     getKey: id => id.split('|'),
     findRecords: (db, modifyQuery) =>
       findReservations(db, query =>
-        query.where({warehouseId}).modify(modifyQuery),
+        forceIndexes(query, 'reservations')
+          .where({warehouseId})
+          .modify(modifyQuery),
       ),
   }),
 ];

@@ -1,4 +1,7 @@
 import {createReplicaSource} from '../../records/replicaSource.js';
 import {rentalUnitRepository} from './repository.js';
 
-export default createReplicaSource({repository: rentalUnitRepository});
+export default createReplicaSource({
+  repository: rentalUnitRepository,
+  lookupIndexes: ['itemId', 'customerId'],
+});

@@ -9,7 +9,7 @@ import {findBalances} from './balances.js';
 // `bin_counts` has a row per complete count of a bin that is posted or awaits approval.
 
 const LAST_COUNT_SQL =
-  '(SELECT MAX(countedAt) FROM bin_counts WHERE bin_counts.binId = bins.id)';
+  '(SELECT MAX(countedAt) FROM bin_counts FORCE INDEX (PRIMARY) WHERE bin_counts.binId = bins.id)';
 
 /** Runs `query`, which selects from `bins`, and adds each bin's `countedAt`. */
 export async function fetchWithLastCount(db, query) {

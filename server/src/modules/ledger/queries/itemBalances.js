@@ -44,7 +44,8 @@ async function readBoundedStock(
       )
     : runSql(
         db,
-        `${buildBalanceSql('stock_balances_warehouse')} ${conditionSql} ORDER BY balance.lotOrSerial LIMIT ?`,
+        `${buildBalanceSql('stock_balances_warehouse')} ${conditionSql}
+         ORDER BY balance.itemId, balance.warehouseId, balance.lotOrSerial LIMIT ?`,
         [
           itemId,
           warehouseId,

@@ -9,8 +9,11 @@ export async function addReceivedStock(db, orders) {
   const rows = await queryInChunks(
     orders.map(order => order.id),
     ids =>
-      db('ledger_entries AS entry')
-        .join('stock_txns', 'stock_txns.id', 'txnId')
+      db
+        .fromRaw(
+          `ledger_entries AS entry FORCE INDEX (ledger_entries_ref)
+           STRAIGHT_JOIN stock_txns FORCE INDEX (PRIMARY) ON stock_txns.id = txnId`,
+        )
         .select(GROUP_COLUMNS)
         .select(db.raw('SUM(IF(toBinId IS NULL, -qty, qty)) AS qty'))
         .whereIn('entry.refId', ids)

@@ -1,6 +1,5 @@
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {isStockLine} from '@aisleworks/domain/features/sales/services.js';
-import {whereRecentOrPinned} from '../../../records/replicaPins.js';
 import {createReplicaSource} from '../../../records/replicaSource.js';
 import {salesOrderRepository} from './repository.js';
 
@@ -9,14 +8,11 @@ export default createReplicaSource({
   // The floor has no work for services.
   extendRecords: (db, orders) =>
     orders.map(order => ({...order, lines: order.lines.filter(isStockLine)})),
-  // Recently shipped orders are included for returns.
+  lookupIndexes: ['customerId'],
   applyFilter: query =>
     query
       .whereIn('status', UNSHIPPED_STATUSES)
-      .orWhere(condition =>
-        condition.where({status: 'shipped'}).where(whereRecentOrPinned),
-      )
       .orWhereRaw(
-        "status = 'cancelled' AND EXISTS (SELECT 1 FROM sales_order_picked_stock WHERE orderId = sales_orders.id)",
+        "status = 'cancelled' AND EXISTS (SELECT 1 FROM sales_order_picked_stock FORCE INDEX (PRIMARY) WHERE orderId = sales_orders.id)",
       ),
 });
