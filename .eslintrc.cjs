@@ -70,7 +70,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
-  globals: {TextEncoder: 'readonly'},
+  globals: {atob: 'readonly', btoa: 'readonly', TextEncoder: 'readonly'},
   parserOptions: {ecmaVersion: 'latest'},
   ignorePatterns: ['dist', 'build', 'android', 'ios', '!.*.cjs', '!.ci'],
   rules: {

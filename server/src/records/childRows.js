@@ -10,7 +10,8 @@ import {
 /** Returns a SELECT for each of a Repository's `children`, whose one placeholder is a list of parent ids. */
 export function listChildSelects(children) {
   return Object.values(children).map(
-    child => `SELECT ${buildColumnsSql(child)}, ${child.parentColumn} AS parentId FROM ${child.table}
+    child => `SELECT ${buildColumnsSql(child)}, ${child.parentColumn} AS parentId
+      FROM ${child.table} FORCE INDEX (PRIMARY)
       WHERE ${child.parentColumn} IN (?) ORDER BY parentId, position`,
   );
 }

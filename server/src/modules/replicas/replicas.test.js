@@ -23,12 +23,11 @@ const RESTORED_TABLES = [
 
 const backend = await createTestBackend();
 const {db, manager, fixtures} = backend;
-const alterTables = specification =>
-  Promise.all(
-    RESTORED_TABLES.map(table =>
-      db.raw(`ALTER TABLE ?? ${specification}`, [table]),
-    ),
-  );
+async function alterTables(specification) {
+  for (const table of RESTORED_TABLES) {
+    await db.raw(`ALTER TABLE ?? ${specification}`, [table]);
+  }
+}
 after(async () => {
   await alterTables('STATS_AUTO_RECALC = DEFAULT');
   await backend.close();
