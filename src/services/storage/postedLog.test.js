@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import {randomBytes} from 'node:crypto';
 import {test} from 'node:test';
 import {noop, range} from 'es-toolkit';
-import {createMemoryStorage, sumStoredBytes} from '../../../dev/fakes/memoryStorage.js';
+import {
+  createMemoryStorage,
+  sumStoredBytes,
+} from '../../../dev/fakes/memoryStorage.js';
 import {createPostedLogs} from './postedLog.js';
 
 const SERVER_URL = 'https://stock.example.test';
