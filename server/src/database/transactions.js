@@ -20,6 +20,7 @@ async function runPipelined(db, work, {isolationLevel, blockingTables = []}) {
   const connection = await db.client.acquireConnection();
   const pipeline = new StatementPipeline(connection);
   const endListeners = [];
+  let workError;
   async function runWork(trx) {
     const finalTasks = new Set();
     const startTime = performance.now();
@@ -38,7 +39,9 @@ async function runPipelined(db, work, {isolationLevel, blockingTables = []}) {
       }
       return result;
     } catch (error) {
-      pipeline.abortStatements(error);
+      workError = error;
+      // knex's ROLLBACK fails with this error, and knex then adds that SQL to its message.
+      pipeline.abortStatements(new Error('trx has failed', {cause: error}));
       throw error;
     }
   }
@@ -50,7 +53,7 @@ async function runPipelined(db, work, {isolationLevel, blockingTables = []}) {
   } catch (error) {
     // Only a lost connection fails here, and its transaction has ended with it.
     await connection.promise().query('ROLLBACK').catch(noop);
-    throw error;
+    throw workError ?? error;
   } finally {
     db.client.releaseConnection(connection);
     endListeners.forEach(listener => listener());
