@@ -79,6 +79,14 @@ export default class RecordStore {
       : [];
   }
 
+  /** Returns true when `listIndexKeys` would return a key, without listing them. */
+  hasIndexKeys(name, indexName) {
+    return (
+      this.getCollection(name).indexes[indexName].recordsByKey.size > 0 ||
+      Boolean(this.parent?.hasIndexKeys(name, indexName))
+    );
+  }
+
   hasRecords(name, viewer = this) {
     for (const id of this.collections.get(name)?.records.keys() ?? []) {
       if (viewer.get(name, id)) {

@@ -24,6 +24,7 @@ export const COLLECTION_INDEXES = {
     foldedBarcode: item => listFoldedKeys(listBarcodes(item)),
     rfidEpc: item => item.rfidEpc,
     sku: item => foldCase(item.sku),
+    productId: item => item.currentRevision > 0 && item.id,
   },
   bins: {
     barcode: bin => bin.barcode,

@@ -6,16 +6,27 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from '../components/base/AppText.jsx';
 import Icon from '../components/base/Icon.jsx';
 import Touchable from '../components/base/Touchable.jsx';
+import useCanSwitchWarehouse from '../hooks/session/useCanSwitchWarehouse.js';
 import useLayout from '../hooks/session/useLayout.js';
+import useMenuEntries, {
+  UNUSED_SECTION,
+} from '../hooks/session/useMenuEntries.js';
 import useSession from '../hooks/session/useSession.js';
-import useVisibleEntries from '../hooks/session/useVisibleEntries.js';
 import useWarehouse from '../hooks/session/useWarehouse.js';
 import WarehouseDialog from '../screens/main/Home/WarehouseDialog.jsx';
 import {colors, metrics} from '../utils/theme.js';
 import SideMenuRow from './SideMenuRow.jsx';
 import useActiveEntry from './useActiveEntry.js';
 
-const SECTIONS = ['top', 'sell', 'supply', 'floor', 'warehouse', 'company'];
+const SECTIONS = [
+  'top',
+  'sell',
+  'supply',
+  'floor',
+  'warehouse',
+  'company',
+  UNUSED_SECTION,
+];
 
 /** A menu with more rows starts with its floor tasks collapsed, so that it fits a laptop's screen. */
 const MAX_EXPANDED_ROW_COUNT = 16;
@@ -56,11 +67,11 @@ function MenuSection({name, entries, activeEntry, startsCollapsed}) {
 
 function WarehouseSwitch() {
   const {t} = useTranslation('home');
-  const {isOnline, isPermitted} = useSession();
+  const {isOnline} = useSession();
   const {warehouse} = useWarehouse();
   const {isDense} = useLayout();
   const [isChoosing, setIsChoosing] = useState(false);
-  const canSwitch = isOnline && isPermitted('audit');
+  const canSwitch = useCanSwitchWarehouse() && isOnline;
   const Frame = canSwitch ? Touchable : View;
   return (
     <View style={styles.brand}>
@@ -93,7 +104,7 @@ function WarehouseSwitch() {
 export default function SideMenu({routes}) {
   const {t} = useTranslation('home');
   const {top, bottom} = useSafeAreaInsets();
-  const entries = useVisibleEntries('menuEntries');
+  const entries = useMenuEntries('menuEntries');
   const entriesBySection = groupBy(entries, entry => entry.section);
   const activeEntry = useActiveEntry(entries, routes);
 
@@ -115,7 +126,8 @@ export default function SideMenu({routes}) {
             ])}
             activeEntry={activeEntry}
             startsCollapsed={
-              name === 'floor' && entries.length > MAX_EXPANDED_ROW_COUNT
+              name === UNUSED_SECTION ||
+              (name === 'floor' && entries.length > MAX_EXPANDED_ROW_COUNT)
             }
           />
         ))}

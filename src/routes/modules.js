@@ -52,6 +52,7 @@ import warranties from '../screens/main/Warranties/index.js';
  * - `manageEntries`: `{section, label, description, icon, screen, params, countName}`; `section` is
  *   `decisions`, `work`, `records`, `settings` or `data`, and `countName` a key of `GET /work-counts`.
  *   An entry of either menu with `isVisible(state)` is shown only while that is true.
+ *   With a `feature` (featureUsage.js) that is not in use, it moves to More features, and a Home entry is hidden.
  * - `reportEntries`, the rows of Reports: `{section, name, icon, screen}`, with the texts `reports:reports.<name>`.
  * - `scanTargets`: `{getRoute(resolution, state), priority}`; `getRoute` returns `[screen, params]` for
  *   a scan on Home, or a falsy value. The lowest `priority` (default 0) is asked first. With

@@ -2,6 +2,7 @@ import {ADDITIONAL_ROLES, ROLES} from '@aisleworks/domain/common/roles.js';
 import {without, xor} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import useFormField from '../../hooks/records/useFormField.js';
+import useFeatureUsage from '../../hooks/session/useFeatureUsage.js';
 import Checkbox from '../base/Checkbox.jsx';
 import FieldFrame from './FieldFrame.jsx';
 import FieldRow from './FieldRow.jsx';
@@ -28,6 +29,7 @@ function AdditionalRolesField({mainRole}) {
 export default function AccessFields({warehouseName}) {
   const {t} = useTranslation();
   const {value: selectedRole} = useFormField('role');
+  const isFeatureUsed = useFeatureUsage();
   const describeRole = role => t(`manage:users.roleDescriptions.${role}`);
   return (
     <>
@@ -42,12 +44,14 @@ export default function AccessFields({warehouseName}) {
             description: describeRole(role),
           }))}
         />
-        <SelectField
-          name="warehouseId"
-          label={t('fields.warehouseName')}
-          url="/warehouses"
-          initialLabel={warehouseName}
-        />
+        {isFeatureUsed('warehouses') && (
+          <SelectField
+            name="warehouseId"
+            label={t('fields.warehouseName')}
+            url="/warehouses"
+            initialLabel={warehouseName}
+          />
+        )}
       </FieldRow>
       {selectedRole !== 'manager' && (
         <AdditionalRolesField mainRole={selectedRole} />

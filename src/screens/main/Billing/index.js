@@ -1,3 +1,4 @@
+import {hasFleet} from '@aisleworks/domain/features/company/featureUsage.js';
 import {createOrderSearchKind} from '../../../utils/orderSearchKind.js';
 import BillingScreen from './BillingScreen.jsx';
 import SubscriptionFormScreen from './SubscriptionFormScreen.jsx';
@@ -8,8 +9,7 @@ import SubscriptionScreen from './SubscriptionScreen.jsx';
 const permission = 'viewSales';
 const icon = 'autorenew';
 
-const isVisible = state =>
-  state.hasRecords('subscriptions') || state.hasRecords('rentalUnits');
+const isVisible = state => state.hasRecords('subscriptions') || hasFleet(state);
 
 export default {
   screens: [

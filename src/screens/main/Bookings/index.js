@@ -1,4 +1,5 @@
 import {foldCase} from '@aisleworks/domain/common/codes.js';
+import {hasFleet} from '@aisleworks/domain/features/company/featureUsage.js';
 import {PICK_UP_STATUSES} from '@aisleworks/domain/features/rentals/bookings.js';
 import {planRentalDay} from '@aisleworks/domain/features/rentals/dayPlan.js';
 import {createOrderSearchKind} from '../../../utils/orderSearchKind.js';
@@ -66,7 +67,7 @@ export default {
       icon,
       screen: 'RentalDesk',
       permission,
-      isVisible: state => state.hasRecords('rentalUnits'),
+      isVisible: hasFleet,
       getCount({state, today}) {
         const {pickUps, endangeredBookings} = planRentalDay(state, today);
         return pickUps.length + endangeredBookings.length;

@@ -5,6 +5,7 @@ import AppButton from '../../../components/base/AppButton.jsx';
 import AppDialog from '../../../components/base/AppDialog.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import Notice from '../../../components/base/Notice.jsx';
+import useCanSwitchWarehouse from '../../../hooks/session/useCanSwitchWarehouse.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {retireSession} from '../../../redux/auth/authSlice.js';
@@ -15,7 +16,8 @@ import WarehouseDialog from './WarehouseDialog.jsx';
 export default function AccountDialog({onClose}) {
   const {t} = useTranslation('home');
   const dispatch = useDispatch();
-  const {user, isOnline, isPermitted} = useSession();
+  const {user, isOnline} = useSession();
+  const canSwitchWarehouse = useCanSwitchWarehouse();
   const {warehouse} = useWarehouse();
   const [isChoosingWarehouse, setIsChoosingWarehouse] = useState(false);
   const unsentCount = useSelector(selectOpenEntries).filter(
@@ -47,7 +49,7 @@ export default function AccountDialog({onClose}) {
         label={t('common:fields.warehouseName')}
         value={warehouse.name}
       />
-      {isPermitted('audit') && (
+      {canSwitchWarehouse && (
         <AppButton
           isCompact
           variant="outline"

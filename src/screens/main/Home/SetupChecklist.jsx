@@ -8,6 +8,7 @@ import Card from '../../../components/base/Card.jsx';
 import Icon from '../../../components/base/Icon.jsx';
 import Touchable from '../../../components/base/Touchable.jsx';
 import useResource from '../../../hooks/records/useResource.js';
+import usePollingInterval from '../../../hooks/session/usePollingInterval.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {colors, metrics, tones} from '../../../utils/theme.js';
 
@@ -42,23 +43,25 @@ const SETUP_STEPS = [
   },
 ];
 
-/** Leads a manager through a new warehouse's first steps, and disappears once the required ones are done. */
-export default function SetupChecklist() {
-  const {t} = useTranslation('home');
-  const navigation = useNavigation();
+function useSetupSteps(pollingInterval) {
   const {state, company} = useWarehouse();
   const records = {
     state,
-    company: useResource(`/companies/${company.id}`).data,
-    users: useResource('/users', {params: {limit: 2}}).data?.data,
+    company: useResource(`/companies/${company.id}`, {pollingInterval}).data,
+    users: useResource('/users', {params: {limit: 2}, pollingInterval}).data
+      ?.data,
   };
-  const steps = SETUP_STEPS.map(step => ({
+  return SETUP_STEPS.map(step => ({
     ...step,
     isComplete: step.isDone(records),
   }));
-  if (steps.every(step => step.isOptional || step.isComplete !== false)) {
-    return null;
-  }
+}
+
+function ChecklistCard() {
+  const {t} = useTranslation('home');
+  const navigation = useNavigation();
+  // A step can be done on another device.
+  const steps = useSetupSteps(usePollingInterval(true));
   return (
     <Card
       title={t('setup.title')}
@@ -94,6 +97,15 @@ export default function SetupChecklist() {
         </Touchable>
       ))}
     </Card>
+  );
+}
+
+/** Leads a manager through a new warehouse's first steps, and disappears once the required ones are done. */
+export default function SetupChecklist() {
+  return (
+    useSetupSteps().some(
+      step => !step.isOptional && step.isComplete === false,
+    ) && <ChecklistCard />
   );
 }
 

@@ -6,10 +6,8 @@ import Badge from '../../../components/base/Badge.jsx';
 import {cardStyles} from '../../../components/base/Card.jsx';
 import Icon from '../../../components/base/Icon.jsx';
 import useMenuCount from '../../../hooks/records/useMenuCount.js';
-import useVisibleEntries from '../../../hooks/session/useVisibleEntries.js';
 import {formatQty} from '../../../utils/format.js';
 import {colors, metrics} from '../../../utils/theme.js';
-import useHomeEntries from './useHomeEntries.js';
 
 function TaskLink({entry}) {
   const {label, icon, screen, params} = entry;
@@ -32,14 +30,8 @@ function TaskLink({entry}) {
   );
 }
 
-/** Links to the floor tasks and to the modules' `homeActions`. */
-export default function TaskLinks() {
-  const entries = [
-    ...useVisibleEntries('menuEntries').filter(
-      entry => entry.section === 'floor',
-    ),
-    ...useHomeEntries('homeActions'),
-  ];
+/** A row of links to some of the modules' `menuEntries` or `homeActions`. */
+export default function TaskLinks({entries}) {
   return (
     <View style={styles.row}>
       {entries.map(entry => (

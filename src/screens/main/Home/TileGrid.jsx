@@ -7,8 +7,10 @@ import Icon from '../../../components/base/Icon.jsx';
 import Touchable from '../../../components/base/Touchable.jsx';
 import useMenuCount from '../../../hooks/records/useMenuCount.js';
 import {useContentWidth} from '../../../hooks/session/useLayout.js';
+import useMenuEntries, {
+  UNUSED_SECTION,
+} from '../../../hooks/session/useMenuEntries.js';
 import useSession from '../../../hooks/session/useSession.js';
-import useVisibleEntries from '../../../hooks/session/useVisibleEntries.js';
 import {formatQty} from '../../../utils/format.js';
 import {colors, metrics} from '../../../utils/theme.js';
 
@@ -19,7 +21,15 @@ const MAX_TILE_COUNT = 12;
 const LARGE_TILE_COUNT = 6;
 
 /** A phone is mostly used on the floor, so those tiles come first. */
-const SECTIONS = ['floor', 'sell', 'supply', 'warehouse', 'top', 'company'];
+const SECTIONS = [
+  'floor',
+  'sell',
+  'supply',
+  'warehouse',
+  'top',
+  'company',
+  UNUSED_SECTION,
+];
 
 function Tile({entry, isCompact}) {
   const {label, icon, screen, params, isCountUrgent} = entry;
@@ -76,7 +86,7 @@ export default function TileGrid() {
   // A manager has too many entries for tiles, and reaches the wide-only ones through Manage.
   const hasTile = ({isWideOnly, screen}) =>
     !isWideOnly || (screen !== 'Home' && !isPermitted('manage'));
-  const entries = sortBy(useVisibleEntries('menuEntries').filter(hasTile), [
+  const entries = sortBy(useMenuEntries('menuEntries').filter(hasTile), [
     entry => SECTIONS.indexOf(entry.section),
     entry => entry.position ?? 0,
   ]);

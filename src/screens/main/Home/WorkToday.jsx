@@ -1,9 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
+import {groupBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import AppText from '../../../components/base/AppText.jsx';
 import FigureStrip from '../../../components/layout/FigureStrip.jsx';
 import WorkPanel from '../../../components/panels/WorkPanel.jsx';
 import useWorkCounts from '../../../hooks/records/useWorkCounts.js';
+import useMenuEntries, {
+  UNUSED_SECTION,
+} from '../../../hooks/session/useMenuEntries.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {metrics} from '../../../utils/theme.js';
 import TaskLinks from './TaskLinks.jsx';
@@ -15,6 +20,10 @@ export default function WorkToday() {
   const navigation = useNavigation();
   const {state, today} = useWarehouse();
   const workCounts = useWorkCounts();
+  const {floor: floorEntries = [], [UNUSED_SECTION]: unusedEntries} = groupBy(
+    useMenuEntries('menuEntries'),
+    entry => entry.section,
+  );
   const figures = useHomeEntries('homeFigures').map(
     ({label, screen, params, getCount}) => [
       t(label),
@@ -24,7 +33,9 @@ export default function WorkToday() {
   );
   return (
     <>
-      <TaskLinks />
+      <TaskLinks
+        entries={[...floorEntries, ...useHomeEntries('homeActions')]}
+      />
       <FigureStrip values={figures} />
       <View style={styles.grid}>
         {useHomeEntries('homePanels').map(panel => (
@@ -33,6 +44,14 @@ export default function WorkToday() {
           </View>
         ))}
       </View>
+      {unusedEntries && (
+        <>
+          <AppText role="heading" aria-level={2} variant="label">
+            {t(`home:menu.${UNUSED_SECTION}`)}
+          </AppText>
+          <TaskLinks entries={unusedEntries} />
+        </>
+      )}
     </>
   );
 }

@@ -11,18 +11,21 @@ import RecordLink from '../../../components/pages/RecordLink.jsx';
 import RecordLinkRow from '../../../components/pages/RecordLinkRow.jsx';
 import {buildSupplierLink} from '../../../components/pages/subjects.js';
 import useResource from '../../../hooks/records/useResource.js';
+import useFeatureUsage from '../../../hooks/session/useFeatureUsage.js';
 import useLayout from '../../../hooks/session/useLayout.js';
 import useRouteBuilder from '../../../hooks/session/useRouteBuilder.js';
 import useSession from '../../../hooks/session/useSession.js';
 import {formatQty} from '../../../utils/format.js';
 import {metrics} from '../../../utils/theme.js';
+import RevisionRow from './RevisionRow.jsx';
 
-/** The lists that take an `itemId`, by screen. */
-const LIST_LABEL_KEYS = {
+/** The screens that take an `itemId`. */
+const LINK_LABEL_KEYS = {
   Quotes: 'sales:lists.Quotes',
   SalesOrders: 'sales:lists.SalesOrders',
   PurchaseOrders: 'purchasing:title',
   WorkOrders: 'production:title',
+  Bom: 'production:bom.title',
 };
 
 /** An item's photo, master data and links to its documents. Offline, it has the fields of the replica. */
@@ -36,6 +39,8 @@ export default function ItemDetailsCard({item}) {
     <KeyValueRow label={t(`fields.${field}`)} value={value || null} />
   );
   const photoProps = getPhotoProps(item);
+  // With production, the item has a button for its bill of materials.
+  const omittedScreen = useFeatureUsage()('production') ? 'Bom' : 'WorkOrders';
   return (
     <Card title={t('fields.details')}>
       <View style={[styles.stack, isWide && styles.row]}>
@@ -59,10 +64,7 @@ export default function ItemDetailsCard({item}) {
             )}
             {renderRow('taxCodeName')}
             {renderRow('weightKg', item.weightKg && formatQty(item.weightKg))}
-            {renderRow(
-              'currentRevision',
-              item.currentRevision || t('items:noRevision'),
-            )}
+            <RevisionRow item={item} />
             {renderRow('reorderPoint', formatQty(item.reorderPoint))}
             {renderRow('leadTimeDays')}
             {renderRow('warrantyMonths')}
@@ -70,8 +72,10 @@ export default function ItemDetailsCard({item}) {
             <RecordLinkRow {...buildSupplierLink(details)} />
           </DetailGrid>
           <View style={styles.links}>
-            {Object.entries(LIST_LABEL_KEYS)
-              .filter(([screen]) => buildRoute(screen))
+            {Object.entries(LINK_LABEL_KEYS)
+              .filter(
+                ([screen]) => screen !== omittedScreen && buildRoute(screen),
+              )
               .map(([screen, labelKey]) => (
                 <RecordLink
                   key={screen}

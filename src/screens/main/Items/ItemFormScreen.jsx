@@ -12,6 +12,7 @@ import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import EntryListField from '../../../components/form/EntryListField.jsx';
 import FieldRow from '../../../components/form/FieldRow.jsx';
 import NumberField from '../../../components/form/NumberField.jsx';
+import OptionalFields from '../../../components/form/OptionalFields.jsx';
 import SelectField from '../../../components/form/SelectField.jsx';
 import TaxCodeField from '../../../components/form/TaxCodeField.jsx';
 import TextField from '../../../components/form/TextField.jsx';
@@ -34,6 +35,8 @@ const DEFAULT_VALUES = {
   packs: [],
   kind: 'stock',
 };
+
+const ORDER_RULE_FIELDS = ['maxQty', 'minOrderQty', 'orderMultiple'];
 
 const schema = itemInputSchema.transform(mergePackBarcodes);
 
@@ -129,15 +132,22 @@ export default function ItemFormScreen({navigation, route}) {
               ),
             )}
           </FieldRow>
-          <FieldRow>
-            {['maxQty', 'minOrderQty', 'orderMultiple'].map(name => (
-              <NumberField
-                key={name}
-                {...getFieldProps(name)}
-                hint={t(`items:form.hints.${name}`)}
-              />
-            ))}
-          </FieldRow>
+          <OptionalFields
+            names={ORDER_RULE_FIELDS}
+            addLabel={t('items:form.addOrderRules')}>
+            {({autoFocus}) => (
+              <FieldRow>
+                {ORDER_RULE_FIELDS.map((name, index) => (
+                  <NumberField
+                    key={name}
+                    autoFocus={autoFocus && index === 0}
+                    {...getFieldProps(name)}
+                    hint={t(`items:form.hints.${name}`)}
+                  />
+                ))}
+              </FieldRow>
+            )}
+          </OptionalFields>
           {form.values.tracking === 'serial' && (
             <NumberField
               {...getFieldProps('warrantyMonths')}

@@ -12,6 +12,7 @@ import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeLot} from '../../../utils/describeStock.js';
 import {formatQty, joinDetails} from '../../../utils/format.js';
 import ItemActions from './ItemActions.jsx';
+import RevisionRow from './RevisionRow.jsx';
 import useItemFigures from './useItemFigures.js';
 
 /** Prices are not in the replica. As a component of its own, their request renders only these rows. */
@@ -64,10 +65,7 @@ export default function ItemSummary({item, lotOrSerial, balances}) {
         value={formatQty(item.reorderPoint)}
       />
       <KeyValueRow label={t('common:fields.barcode')} value={item.barcode} />
-      <KeyValueRow
-        label={t('common:fields.currentRevision')}
-        value={item.currentRevision || t('noRevision')}
-      />
+      <RevisionRow item={item} />
       {isPermitted('viewPrices') && <PriceRows itemId={item.id} />}
     </Card>
   );

@@ -1,3 +1,4 @@
+import {hasFleet} from '@aisleworks/domain/features/company/featureUsage.js';
 import {
   hasRentalRates,
   RATE_FIELDS,
@@ -12,7 +13,7 @@ import useWarehouse from '../../../hooks/session/useWarehouse.js';
 export default function RentalRateFields({record}) {
   const {t} = useTranslation();
   const {state} = useWarehouse();
-  return state.hasRecords('rentalUnits') || hasRentalRates(record) ? (
+  return hasFleet(state) || hasRentalRates(record) ? (
     <>
       <SectionTitle>{t('rentals:rates.title')}</SectionTitle>
       <FieldRow>

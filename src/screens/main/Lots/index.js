@@ -7,6 +7,7 @@ const permission = 'audit';
 function createListEntry(filter, icon, countName) {
   return {
     section: 'work',
+    feature: 'lots',
     label: `lots:lists.${filter}.title`,
     description: `lots:lists.${filter}.description`,
     icon,

@@ -4,15 +4,24 @@ import SectionTitle from '../../../components/base/SectionTitle.jsx';
 import MenuList from '../../../components/layout/MenuList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import useWorkCounts from '../../../hooks/records/useWorkCounts.js';
-import useVisibleEntries from '../../../hooks/session/useVisibleEntries.js';
+import useMenuEntries, {
+  UNUSED_SECTION,
+} from '../../../hooks/session/useMenuEntries.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 
-const SECTIONS = ['decisions', 'work', 'records', 'settings', 'data'];
+const SECTIONS = [
+  'decisions',
+  'work',
+  'records',
+  'settings',
+  'data',
+  UNUSED_SECTION,
+];
 
 export default function ManageScreen({navigation}) {
   const {t} = useTranslation('manage');
   const {warehouse} = useWarehouse();
-  const entries = useVisibleEntries('manageEntries');
+  const entries = useMenuEntries('manageEntries');
   const workCounts = useWorkCounts();
 
   const buildMenuRow = ({

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import useFeatureUsage from '../../../hooks/session/useFeatureUsage.js';
 import useRouteBuilder from '../../../hooks/session/useRouteBuilder.js';
 import {formatQty} from '../../../utils/format.js';
 import FigureCard from './FigureCard.jsx';
@@ -14,10 +15,13 @@ const LATE_ROUTES = {
   rentalUnits: ['Rentals', {filter: 'overdue'}],
 };
 
+const ROW_FEATURES = {workOrders: 'production', rentalUnits: 'rentals'};
+
 export default function AttentionCard() {
   const {t} = useTranslation('overview');
   const navigation = useNavigation();
   const buildRoute = useRouteBuilder();
+  const isFeatureUsed = useFeatureUsage();
   const lateQuery = useFigure('late');
   const shortageQuery = useFigure('shortages');
 
@@ -41,7 +45,10 @@ export default function AttentionCard() {
       {counts => (
         <View style={styles.rows}>
           {Object.entries(LATE_ROUTES)
-            .filter(([, route]) => buildRoute(...route))
+            .filter(
+              ([name, route]) =>
+                isFeatureUsed(ROW_FEATURES[name]) && buildRoute(...route),
+            )
             .map(([name, route]) => renderRow(name, counts[name], route))}
           {renderRow('shortages', shortageQuery.data?.itemCount, ['Planning'])}
         </View>

@@ -3,19 +3,20 @@ import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import useFeatureUsage from '../../../hooks/session/useFeatureUsage.js';
 import DonutChart from './DonutChart.jsx';
 import FigureCard from './FigureCard.jsx';
 import useFigure from './useFigure.js';
-
-const SUPPLY_SCREENS = {
-  purchaseOrders: 'PurchaseOrders',
-  workOrders: 'WorkOrders',
-};
 
 export default function OrderCards() {
   const {t} = useTranslation('overview');
   const navigation = useNavigation();
   const query = useFigure('orders');
+  const hasProduction = useFeatureUsage()('production');
+  const supplyScreens = {
+    purchaseOrders: 'PurchaseOrders',
+    ...(hasProduction && {workOrders: 'WorkOrders'}),
+  };
   return (
     <>
       <FigureCard title={t('sales.title')} query={query}>
@@ -31,9 +32,11 @@ export default function OrderCards() {
           />
         )}
       </FigureCard>
-      <FigureCard title={t('supply.title')} query={query}>
+      <FigureCard
+        title={t(hasProduction ? 'supply.title' : 'supply.purchasingTitle')}
+        query={query}>
         {counts =>
-          Object.entries(SUPPLY_SCREENS).map(([collection, screen]) => (
+          Object.entries(supplyScreens).map(([collection, screen]) => (
             <Fragment key={collection}>
               <AppText variant="label">{t(`supply.${collection}`)}</AppText>
               <QuantityStrip

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {compact} from 'es-toolkit';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
@@ -7,6 +8,7 @@ import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import useFeatureUsage from '../../../hooks/session/useFeatureUsage.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatDate, formatQty, joinDetails} from '../../../utils/format.js';
@@ -43,6 +45,7 @@ function PlanningCard({row, ...actionProps}) {
   const navigation = useNavigation();
   const {isPermitted} = useSession();
   const canOrder = isPermitted('purchase');
+  const hasProduction = useFeatureUsage()('production');
   const {itemId} = row;
   const createListOpener = (screen, filter) => () =>
     navigation.navigate(screen, {itemId, filter});
@@ -66,7 +69,7 @@ function PlanningCard({row, ...actionProps}) {
         row.suggestedQty > 0 && <SuggestionActions row={row} {...actionProps} />
       }>
       <QuantityStrip
-        values={[
+        values={compact([
           [
             t('onHand'),
             row.onHand,
@@ -77,7 +80,7 @@ function PlanningCard({row, ...actionProps}) {
             row.openPoQty,
             createListOpener('PurchaseOrders', 'open'),
           ],
-          [
+          hasProduction && [
             t('beingMade'),
             row.openWoQty,
             createListOpener('WorkOrders', 'open'),
@@ -89,7 +92,7 @@ function PlanningCard({row, ...actionProps}) {
               ? createListOpener('SalesOrders', 'unshipped')
               : undefined,
           ],
-        ]}
+        ])}
       />
       <AppText variant="caption">
         {joinDetails(
@@ -137,7 +140,10 @@ function PlanningCard({row, ...actionProps}) {
       )}
       {row.deleted && <Notice tone="warning" message={t('deletedComponent')} />}
       {row.needsSupplier && row.suggestedQty > 0 && (
-        <Notice tone="warning" message={t('noSource')} />
+        <Notice
+          tone="warning"
+          message={t(hasProduction ? 'noSource' : 'noSupplier')}
+        />
       )}
     </Card>
   );

@@ -16,8 +16,9 @@ import PlanningCard from './PlanningCard.jsx';
 import PlanningFooter from './PlanningFooter.jsx';
 import PlanningTable from './PlanningTable.jsx';
 import usePlanningList, {
+  getEmptyProps,
   getPlanningListName,
-  LIST_URLS,
+  usePlanningListNames,
 } from './usePlanningList.js';
 
 function listSupplyOptions(t, counts) {
@@ -40,6 +41,8 @@ function PlanningList({list, onListChange}) {
   const planning = usePlanningList(list, filters);
   const {counts, result} = planning;
   const canOrder = useSession().isPermitted('purchase');
+  const listNames = usePlanningListNames(list);
+  const hasProduction = listNames.length > 0;
   const isNarrowed = Boolean(search || supplyType);
   return (
     <Screen
@@ -48,14 +51,16 @@ function PlanningList({list, onListChange}) {
       title={t('title')}
       toolbar={
         <>
-          <FilterChips
-            options={Object.keys(LIST_URLS).map(value => ({
-              value,
-              label: t(`lists.${value}.title`),
-            }))}
-            value={list}
-            onChange={onListChange}
-          />
+          {hasProduction && (
+            <FilterChips
+              options={listNames.map(value => ({
+                value,
+                label: t(`lists.${value}.title`),
+              }))}
+              value={list}
+              onChange={onListChange}
+            />
+          )}
           <SearchField
             label={t('search')}
             value={search}
@@ -71,6 +76,7 @@ function PlanningList({list, onListChange}) {
         query={planning.query}
         getKey={row => row.itemId}
         header={
+          hasProduction &&
           (isNarrowed || planning.query.data?.length > 0) && (
             <FilterChips
               options={listSupplyOptions(t, counts)}
@@ -91,11 +97,7 @@ function PlanningList({list, onListChange}) {
         empty={
           isNarrowed
             ? {icon: 'magnify', title: t('common:noMatches')}
-            : {
-                icon: 'chart-timeline-variant',
-                title: t(`lists.${list}.empty`),
-                message: t(`lists.${list}.emptyMessage`),
-              }
+            : getEmptyProps(t, list)
         }
       />
       {result && (

@@ -1,3 +1,4 @@
+import {hasOtherWarehouses} from '@aisleworks/domain/features/company/featureUsage.js';
 import {countPlanningRows} from '@aisleworks/domain/features/planning/shortfall.js';
 import {omit} from 'es-toolkit';
 import {useState} from 'react';
@@ -14,15 +15,21 @@ import {
   createSupplierFilter,
 } from '../../../components/lists/commonFilters.js';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import useFeatureUsage from '../../../hooks/session/useFeatureUsage.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {DemandDialog} from './DemandList.jsx';
 import DraftResultDialog from './DraftResultDialog.jsx';
 import PlanningFooter from './PlanningFooter.jsx';
 import {describeSuggestedTransfer} from './TransferButton.jsx';
 import usePlanningDrafts from './usePlanningDrafts.js';
-import {LIST_URLS, PLANNING_PAGE_SIZE} from './usePlanningList.js';
+import {
+  getEmptyProps,
+  LIST_URLS,
+  PLANNING_PAGE_SIZE,
+  usePlanningListNames,
+} from './usePlanningList.js';
 
-function listColumns(t, isRequirements, hasTransfers) {
+function listColumns(t, {isRequirements, hasTransfers, hasProduction}) {
   const createQtyColumn = (name, labelKey, overrides) => ({
     name,
     label: t(labelKey),
@@ -31,13 +38,13 @@ function listColumns(t, isRequirements, hasTransfers) {
   });
   return [
     {name: 'sku', type: 'code', width: 100, isSortable: true},
-    {name: 'name', width: 170},
+    {name: 'name', width: hasProduction ? 170 : 240},
     {
       name: 'supplyType',
       label: t('columns.supplyType'),
       width: 70,
       valueLabels: getValueLabels('planning:supply'),
-      isHidden: hasTransfers,
+      isHidden: hasTransfers || !hasProduction,
       isSortable: true,
     },
     {
@@ -76,7 +83,7 @@ function listColumns(t, isRequirements, hasTransfers) {
     createQtyColumn('openWoQty', 'beingMade', {
       width: 90,
       isSecondary: true,
-      isHidden: isRequirements || hasTransfers,
+      isHidden: isRequirements || hasTransfers || !hasProduction,
     }),
     createQtyColumn('openSoQty', 'sold', {
       width: 70,
@@ -135,11 +142,12 @@ export default function PlanningTable({list}) {
   const drafts = usePlanningDrafts(list);
   const [openedRow, setOpenedRow] = useState(null);
   const isRequirements = list === 'requirements';
-  const columns = listColumns(
-    t,
+  const listNames = usePlanningListNames(list);
+  const columns = listColumns(t, {
     isRequirements,
-    useWarehouse().state.hasRecords('otherWarehouses'),
-  );
+    hasTransfers: hasOtherWarehouses(useWarehouse().state),
+    hasProduction: useFeatureUsage()('production'),
+  });
   return (
     <>
       <RecordListScreen
@@ -149,14 +157,11 @@ export default function PlanningTable({list}) {
         url={LIST_URLS[list]}
         params={{limit: PLANNING_PAGE_SIZE}}
         searchLabel={t('search')}
-        presets={Object.keys(LIST_URLS).map(value => ({
+        empty={getEmptyProps(t, list)}
+        presets={listNames.map(value => ({
           value,
           label: t(`lists.${value}.title`),
-          empty: {
-            icon: 'chart-timeline-variant',
-            title: t(`lists.${value}.empty`),
-            message: t(`lists.${value}.emptyMessage`),
-          },
+          empty: getEmptyProps(t, value),
         }))}
         columns={columns}
         filters={[

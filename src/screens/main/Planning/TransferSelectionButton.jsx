@@ -1,4 +1,5 @@
 import {MAX_LINE_COUNT} from '@aisleworks/domain/common/limits.js';
+import {hasOtherWarehouses} from '@aisleworks/domain/features/company/featureUsage.js';
 import {useTranslation} from 'react-i18next';
 import AppDialog from '../../../components/base/AppDialog.jsx';
 import AppText from '../../../components/base/AppText.jsx';
@@ -46,7 +47,7 @@ export default function TransferSelectionButton({selection}) {
   }
 
   return (
-    state.hasRecords('otherWarehouses') && (
+    hasOtherWarehouses(state) && (
       <SelectionDialogButton
         selection={selection}
         maxCount={MAX_LINE_COUNT}

@@ -24,6 +24,7 @@ import {
 } from '../../../components/lists/statusFilters.js';
 import OrderListScreen from '../../../components/scan/OrderListScreen.jsx';
 import ScanNavigationFeedback from '../../../components/scan/ScanNavigationFeedback.jsx';
+import useFeatureUsage from '../../../hooks/session/useFeatureUsage.js';
 import useLayout from '../../../hooks/session/useLayout.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -92,6 +93,10 @@ export default function WorkOrderListScreen({navigation, route}) {
     label: t('bom.listTitle'),
     onPress: () => navigation.navigate('Boms'),
   };
+  const firstStepProps = !useFeatureUsage()('production') && {
+    message: t('firstStep'),
+    action: bomsAction,
+  };
   const createAction = isPermitted('manage') && {
     label: t('newOrder'),
     onPress: () => navigation.navigate('WorkOrderForm', itemId && {itemId}),
@@ -119,7 +124,7 @@ export default function WorkOrderListScreen({navigation, route}) {
       renderRecord={renderOrder}
       footer={<AppButton variant="outline" {...bomsAction} />}
       createAction={createAction}
-      empty={{icon: 'cog-outline', title: t('emptyAll')}}
+      empty={{icon: 'cog-outline', title: t('emptyAll'), ...firstStepProps}}
     />
   ) : (
     <OrderListScreen
@@ -147,6 +152,7 @@ export default function WorkOrderListScreen({navigation, route}) {
         title: t('emptyOpen'),
         message: t('emptyOpenMessage'),
         action: bomsAction,
+        ...firstStepProps,
       }}
     />
   );

@@ -10,6 +10,7 @@ import {sortByDueDate} from '../../../utils/sortByDueDate.js';
 import {listOpenWorkOrders} from './WorkOrderListScreen.jsx';
 
 const permission = 'produce';
+const feature = 'production';
 
 const getRoute = ({id}) => ['WorkOrder', {id}];
 const listRoute = ['WorkOrders'];
@@ -29,6 +30,7 @@ function listUnissuedComponents({state}) {
 function createFigure(name, isMatch, overrides) {
   return {
     label: `home:figures.${name}`,
+    feature,
     position: 40,
     screen: 'WorkOrders',
     isSecondary: true,
@@ -59,6 +61,7 @@ export default {
   homePanels: [
     {
       textKey: 'home:panels.workOrders',
+      feature,
       position: 40,
       icon: 'cog-outline',
       listRecords: ({state}) => sortByDueDate(listOpenWorkOrders(state)),

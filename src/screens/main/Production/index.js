@@ -80,6 +80,7 @@ export default {
   menuEntries: [
     {
       section: 'supply',
+      feature: 'production',
       position: 30,
       label: 'production:title',
       icon: 'cog-outline',
@@ -91,6 +92,7 @@ export default {
   manageEntries: [
     {
       section: 'records',
+      feature: 'production',
       label: 'production:bom.listTitle',
       description: 'production:bom.description',
       icon: 'file-tree-outline',

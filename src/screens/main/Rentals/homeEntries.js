@@ -7,6 +7,7 @@ import {createDueDateColumn} from '../../../components/lists/columns.jsx';
 import {sortByDueDate} from '../../../utils/sortByDueDate.js';
 
 const permission = 'rent';
+const feature = 'rentals';
 
 const UNIT_COLUMNS = [{name: 'serial', type: 'code'}, {name: 'itemName'}];
 
@@ -18,6 +19,7 @@ function createPanel(filter, icon, listDetailColumns) {
   return {
     textKey: `home:panels.rentals.${filter}`,
     position: 60,
+    feature,
     isSecondary: filter !== 'out',
     icon,
     listRecords: context => sortByDueDate(listUnits(context, filter)),
@@ -38,6 +40,7 @@ export default {
     filter => ({
       label: `home:figures.rentals.${filter}`,
       position: 60,
+      feature,
       isSecondary: filter !== 'overdue',
       screen: 'Rentals',
       params: {filter},

@@ -61,6 +61,7 @@ export default {
   menuEntries: [
     {
       section: 'sell',
+      feature: 'rentals',
       position: 60,
       label: 'rentals:title',
       icon: 'calendar-clock-outline',

@@ -1,3 +1,4 @@
+import {hasFleet} from '@aisleworks/domain/features/company/featureUsage.js';
 import {TRANSIT} from '@aisleworks/domain/features/journal/stockChanges.js';
 import {
   getLastTwelveMonths,
@@ -142,7 +143,7 @@ export const REPORTS = [
     section: 'orders',
     icon: 'calendar-clock-outline',
     permission: 'manage',
-    isVisible: state => state.hasRecords('rentalUnits'),
+    isVisible: hasFleet,
     url: '/reports/rental-units',
     isPerWarehouse: true,
     getDefaultPeriod: getLastTwelveMonths,

@@ -1,3 +1,4 @@
+import {hasOtherWarehouses} from '@aisleworks/domain/features/company/featureUsage.js';
 import {createOrderSearchKind} from '../../../utils/orderSearchKind.js';
 import createTransferScreen from './createTransferScreen.jsx';
 import ReceiveTransfer from './ReceiveTransfer.jsx';
@@ -17,7 +18,7 @@ const permission = 'transfer';
 
 /** Only managers' devices hold the other warehouses, so operators see transfers once their warehouse has one. */
 const isVisible = state =>
-  state.hasRecords('otherWarehouses') || state.hasRecords('transferOrders');
+  hasOtherWarehouses(state) || state.hasRecords('transferOrders');
 
 export default {
   screens: [
