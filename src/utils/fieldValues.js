@@ -4,9 +4,9 @@ import {isNil, isPlainObject} from 'es-toolkit';
 import i18n from '../locales/i18n.js';
 import {
   formatDate,
+  formatFullTimestamp,
   formatMoney,
   formatQty,
-  formatTimestamp,
   formatUnitPrice,
   joinDetails,
 } from './format.js';
@@ -90,8 +90,17 @@ export function formatFieldValue(field, value, currency) {
         : (Array.isArray(value) ? value : getAddressLines(value)).join(', ');
     default:
       return (
-        (/At$/.test(field) && formatTimestamp(value)) ||
+        (/At$/.test(field) && formatFullTimestamp(value)) ||
         (/(Date|End|Until)$/.test(field) ? formatDate(value) : value)
       );
   }
+}
+
+/** Returns the texts of one change of a history entry or a revision. */
+export function formatChange({field, line, oldValue, newValue}, currency) {
+  return {
+    label: joinDetails(line, i18n.t(`fields.${field}`)),
+    oldText: formatFieldValue(field, oldValue, currency),
+    newText: formatFieldValue(field, newValue, currency),
+  };
 }

@@ -1,6 +1,11 @@
+import {memoizeByState} from '../../common/memoizeByState.js';
 import {listRoles} from '../../common/roles.js';
 
 export const hasFleet = state => state.hasRecords('rentalUnits');
+
+export const hasStorageBins = memoizeByState(state =>
+  state.list('bins').some(bin => bin.kind === 'storage' && !bin.deleted),
+);
 
 /** Only a manager's replica holds the other warehouses. */
 export const hasOtherWarehouses = state => state.hasRecords('otherWarehouses');

@@ -196,7 +196,7 @@ export function listConfirmations(context) {
     },
     {
       name: 'Revoke key',
-      file: 'ApiKeyCard',
+      file: 'ApiKeyActions',
       submitLabel: 'Revoke',
       values: [false],
       async openForm(app) {

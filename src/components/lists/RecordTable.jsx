@@ -49,6 +49,7 @@ export default function RecordTable({
   getRoute,
   onRowPress,
   selectedKey,
+  wrapsText,
   emptyMessage,
   initialRowCount = 20,
   footer,
@@ -76,6 +77,7 @@ export default function RecordTable({
           route={route}
           onPress={onPress}
           isSelected={key === selectedKey}
+          wrapsText={wrapsText}
         />
       );
     }

@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../base/AppText.jsx';
 
-/** One cell in the share of the row that its `column` declares. A string is shown on one line. */
+/** One cell in the share of the row that its `column` declares. A string is shown on one line, unless `wrapsText`. */
 export default function TableCell({
   column: {width, minWidth, isNumeric, isBold},
+  wrapsText,
   children,
   ...props
 }) {
@@ -18,9 +19,10 @@ export default function TableCell({
       {...props}>
       {typeof children === 'string' ? (
         <AppText
-          numberOfLines={1}
+          numberOfLines={wrapsText ? undefined : 1}
           style={[
             styles.content,
+            wrapsText && styles.wrapped,
             isBold && styles.bold,
             isNumeric && styles.figure,
           ]}>
@@ -37,6 +39,7 @@ const styles = StyleSheet.create({
   cell: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8},
   numericCell: {justifyContent: 'flex-end'},
   content: {flexShrink: 1},
+  wrapped: {paddingVertical: 6},
   bold: {fontWeight: '700'},
   figure: {fontVariant: ['tabular-nums']},
 });

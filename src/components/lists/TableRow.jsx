@@ -10,7 +10,10 @@ export function useRowHeight() {
   return useLayout().isDense ? metrics.denseRowHeight : metrics.touchTarget;
 }
 
-/** The row of `record`. It opens `route` or calls `onPress`, and has a checkbox with `onToggle`. */
+/**
+ * The row of `record`. It opens `route` or calls `onPress`, and has a checkbox with `onToggle`.
+ * With `wrapsText`, it grows to show long values in full.
+ */
 export default function TableRow({
   columns,
   record,
@@ -18,6 +21,7 @@ export default function TableRow({
   onPress,
   isSelected,
   onToggle,
+  wrapsText,
 }) {
   const {t} = useTranslation('lists');
   const height = useRowHeight();
@@ -28,7 +32,11 @@ export default function TableRow({
       route={route}
       onPress={onPress}
       hoverStyle={!isSelected && styles.hovered}
-      style={[tableStyles.row, {height}, isSelected && styles.selected]}>
+      style={[
+        tableStyles.row,
+        wrapsText ? {minHeight: height} : {height},
+        isSelected && styles.selected,
+      ]}>
       {onToggle && (
         <SelectionCell
           label={t('selectRow', {name: record[columns[0].name]})}
@@ -37,7 +45,7 @@ export default function TableRow({
         />
       )}
       {columns.map(column => (
-        <TableCell key={column.name} column={column}>
+        <TableCell key={column.name} column={column} wrapsText={wrapsText}>
           {column.renderValue(record)}
         </TableCell>
       ))}

@@ -3,15 +3,22 @@ import AppButton from '../base/AppButton.jsx';
 import AppText from '../base/AppText.jsx';
 import RecordTable from '../lists/RecordTable.jsx';
 
-/** A RecordTable of a `usePagedList` `query`, with its loading, error and next-page states. */
+/**
+ * A RecordTable of a `usePagedList` `query`, with its loading, error and next-page states.
+ * With `isOptional`, it appears only with records or an error.
+ */
 export default function QueryTable({
   query,
+  isOptional,
   emptyMessage,
   footer,
   ...tableProps
 }) {
   const {t} = useTranslation();
   const {data, error, hasNextPage} = query;
+  if (isOptional && !error && !data?.length) {
+    return null;
+  }
   const statusMessage = error
     ? t(error.status === 0 ? 'needsConnection' : 'loadFailed')
     : t('loading');

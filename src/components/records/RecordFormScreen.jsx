@@ -88,9 +88,25 @@ function RecordForm({
  * RecordActions. After saving it calls `onSaved(record)`, which by default opens a new
  * record in `detailScreen` or else goes back. `footer` is pinned beside the Save button.
  * `getInitialValues(record)` can fill in what a stored record lacks.
+ * With `source`, `{url, getValues(record)}`, a new record also starts with values from that other record.
  * A document with `editableStatuses` cannot be saved in any other status.
  */
-export default function RecordFormScreen({id, ...props}) {
+export default function RecordFormScreen({id, source, ...props}) {
+  if (source && !id) {
+    return (
+      <RecordLoader skipsCache title={props.title} url={source.url}>
+        {record => (
+          <RecordForm
+            {...props}
+            defaultValues={{
+              ...props.defaultValues,
+              ...source.getValues(record),
+            }}
+          />
+        )}
+      </RecordLoader>
+    );
+  }
   return id ? (
     <RecordLoader skipsCache title={props.title} url={`${props.url}/${id}`}>
       {record => <RecordForm record={record} {...props} />}

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/base/Card.jsx';
+import EmptyState from '../../../components/base/EmptyState.jsx';
 import QueryStatus from '../../../components/base/QueryStatus.jsx';
 import ColumnChart from '../../../components/charts/ColumnChart.jsx';
 import Columns from '../../../components/layout/Columns.jsx';
@@ -51,6 +52,18 @@ export default function AccuracyCharts({query, period}) {
     );
   }
 
+  const totals = query.data?.totals;
+  if (totals && !totals.lineCount && !totals.shrinkageValue) {
+    return (
+      <Card>
+        <EmptyState
+          icon="chart-bar"
+          title={t('noResults')}
+          message={t('noResultsHint')}
+        />
+      </Card>
+    );
+  }
   return query.data ? (
     <Columns>{compact(charts).map(renderChart)}</Columns>
   ) : (

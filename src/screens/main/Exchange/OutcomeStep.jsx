@@ -5,6 +5,7 @@ import AppText from '../../../components/base/AppText.jsx';
 import Notice from '../../../components/base/Notice.jsx';
 import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
+import useLayout from '../../../hooks/session/useLayout.js';
 import useSession from '../../../hooks/session/useSession.js';
 import {formatQty} from '../../../utils/format.js';
 import FileCard from './FileCard.jsx';
@@ -13,6 +14,7 @@ import OutcomeSummary from './OutcomeSummary.jsx';
 import QuestionCard from './QuestionCard.jsx';
 import RefusedRowsCard from './RefusedRowsCard.jsx';
 import RowCard from './RowCard.jsx';
+import SampleTable from './SampleTable.jsx';
 
 const STATUS_TONES = {
   refused: 'danger',
@@ -20,6 +22,8 @@ const STATUS_TONES = {
   noChanges: 'neutral',
   done: 'success',
 };
+
+const MAX_STACKED_CARD_COUNT = 3;
 
 function getStatus({step, outcome}) {
   if (outcome.errors) {
@@ -33,7 +37,7 @@ function getStatus({step, outcome}) {
     : 'noChanges';
 }
 
-function listRows(outcome, status) {
+function listRows(outcome, sampleRows) {
   const listKind = (kind, entries = []) =>
     entries.map(entry => ({
       kind,
@@ -45,7 +49,7 @@ function listRows(outcome, status) {
     ...listKind('warning', outcome.warnings),
     ...listKind('order', outcome.orders),
     ...listKind('skipped', outcome.skippedRows),
-    ...(status === 'ready' ? outcome.sampleRows : []).map(values => ({
+    ...sampleRows.map(values => ({
       kind: 'sample',
       row: values.rowNumber,
       values,
@@ -61,6 +65,9 @@ export default function OutcomeStep({entity, importer, ...screenProps}) {
   const {file, outcome} = importer;
   const status = getStatus(importer);
   const warningCount = status === 'ready' ? outcome.warnings.length : 0;
+  const {isWide} = useLayout();
+  const sampleRows = status === 'ready' ? outcome.sampleRows : [];
+  const rows = listRows(outcome, isWide ? [] : sampleRows);
   const mainAction = {
     refused: {
       label: t('file.chooseAgain'),
@@ -81,6 +88,7 @@ export default function OutcomeStep({entity, importer, ...screenProps}) {
     <Screen
       {...screenProps}
       hasList
+      isFullWidth={isWide}
       toolbar={
         <Notice
           tone={warningCount > 0 ? 'warning' : STATUS_TONES[status]}
@@ -108,7 +116,14 @@ export default function OutcomeStep({entity, importer, ...screenProps}) {
         </>
       }>
       <CardList
-        records={listRows(outcome, status)}
+        hasColumns={isWide && rows.length > MAX_STACKED_CARD_COUNT}
+        records={rows}
+        footer={
+          isWide &&
+          sampleRows.length > 0 && (
+            <SampleTable entity={entity} rows={sampleRows} />
+          )
+        }
         getKey={(row, index) => index}
         renderRecord={row =>
           row.kind === 'order' ? (

@@ -1,23 +1,16 @@
-import {ENTITY_COLUMNS} from '@aisleworks/domain/features/exchange/entities.js';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
 import Badge from '../../../components/base/Badge.jsx';
 import Card from '../../../components/base/Card.jsx';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
-import {formatDate, formatQty, joinDetails} from '../../../utils/format.js';
+import {joinDetails} from '../../../utils/format.js';
+import {listSampleColumns} from './sampleColumns.js';
 
 const BADGES = {
   error: {tone: 'danger', icon: 'alert-circle-outline'},
   warning: {tone: 'warning', icon: 'alert'},
   skipped: {tone: 'warning', icon: 'debug-step-over'},
   sample: {tone: 'neutral', icon: 'eye-outline'},
-};
-const VALUE_FORMATTERS = {
-  text: String,
-  code: String,
-  number: formatQty,
-  percent: value => `${formatQty(value)}%`,
-  date: formatDate,
 };
 
 /** A row of the file, of the `kind` `error`, `warning` or `skipped` with a `message`, or `sample` with `values`. */
@@ -41,15 +34,9 @@ export default function RowCard({
       )}
       trailing={<Badge label={t(`outcome.${kind}`)} {...BADGES[kind]} />}>
       {message ? <AppText>{message}</AppText> : null}
-      {Object.entries(ENTITY_COLUMNS[entity])
-        .filter(([name]) => (values[name] ?? null) !== null)
-        .map(([name, {type}]) => (
-          <KeyValueRow
-            key={name}
-            label={t(`columns.${name}`)}
-            value={VALUE_FORMATTERS[type](values[name])}
-          />
-        ))}
+      {listSampleColumns(entity, [values]).map(({name, label, render}) => (
+        <KeyValueRow key={name} label={label} value={render(values)} />
+      ))}
     </Card>
   );
 }

@@ -105,6 +105,14 @@ export default function PackAndShipScreen({navigation, route}) {
               <ParcelSummary
                 order={order}
                 details={station.getDetails(order)}
+                actions={
+                  <AppButton
+                    isCompact
+                    variant="outline"
+                    label={t('packAndShip.untracked')}
+                    onPress={() => setDetailsRequest({order, isShipping: true})}
+                  />
+                }
               />
               <ShipToCard order={order} />
               <SectionTitle>{t('pack.list.scanned')}</SectionTitle>

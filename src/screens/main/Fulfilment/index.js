@@ -1,6 +1,7 @@
 import ClaimablePickOrder from './ClaimablePickOrder.jsx';
 import createStageScreen from './createStageScreen.jsx';
 import homeEntries from './homeEntries.js';
+import NextStageButton from './NextStageButton.jsx';
 import PackAndShipScreen from './PackAndShipScreen.jsx';
 import PackOrder from './PackOrder.jsx';
 import ShipOrder from './ShipOrder.jsx';
@@ -68,5 +69,6 @@ export default {
     permission,
     getCount: ({state}) => listStageOrders(state, screen).length,
   })),
+  salesOrderActions: [{component: NextStageButton, permission}],
   scanTargets: [{permission, getRoute: getScanRoute}],
 };

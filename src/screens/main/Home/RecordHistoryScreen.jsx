@@ -5,15 +5,18 @@ import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import ChangeRows from '../../../components/records/ChangeRows.jsx';
 import usePagedList from '../../../hooks/records/usePagedList.js';
+import useLayout from '../../../hooks/session/useLayout.js';
 import {formatTimestamp, joinDetails} from '../../../utils/format.js';
+import {describeAction, describeAuthor} from './historyEntries.js';
+import HistoryTable from './HistoryTable.jsx';
 
 function HistoryCard({entry}) {
   const {t} = useTranslation();
   return (
     <Card
-      title={t(`home:history.${entry.action}`)}
+      title={describeAction(entry)}
       subtitle={joinDetails(
-        entry.userName ?? t('home:history.administrator'),
+        describeAuthor(entry),
         formatTimestamp(entry.createdAt),
       )}
       trailing={
@@ -26,14 +29,23 @@ function HistoryCard({entry}) {
 
 export default function RecordHistoryScreen({route: {params}}) {
   const {t} = useTranslation();
+  const {isWide} = useLayout();
   const query = usePagedList(`/${params.collection}/${params.id}/history`);
   return (
-    <Screen hasList title={t('record.history')} subtitle={params.name}>
-      <CardList
-        query={query}
-        renderRecord={entry => <HistoryCard entry={entry} />}
-        empty={{icon: 'history', title: t('home:history.empty')}}
-      />
+    <Screen
+      isFullWidth={isWide}
+      hasList={!isWide}
+      title={t('record.history')}
+      subtitle={params.name}>
+      {isWide ? (
+        <HistoryTable query={query} />
+      ) : (
+        <CardList
+          query={query}
+          renderRecord={entry => <HistoryCard entry={entry} />}
+          empty={{icon: 'history', title: t('home:history.empty')}}
+        />
+      )}
     </Screen>
   );
 }

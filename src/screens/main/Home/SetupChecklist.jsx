@@ -1,4 +1,5 @@
 import {getAddressLines} from '@aisleworks/domain/common/address.js';
+import {hasStorageBins} from '@aisleworks/domain/features/company/featureUsage.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -23,7 +24,7 @@ const SETUP_STEPS = [
   {
     name: 'bins',
     screen: 'Bins',
-    isDone: ({state}) => state.list('bins').some(bin => bin.kind === 'storage'),
+    isDone: ({state}) => hasStorageBins(state),
   },
   {
     name: 'items',

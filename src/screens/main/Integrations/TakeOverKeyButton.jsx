@@ -1,7 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import WriteButton from '../../../components/records/WriteButton.jsx';
 
-export default function TakeOverKeyButton({apiKey: {id, name}}) {
+export default function TakeOverKeyButton({
+  apiKey: {id, name},
+  ...buttonProps
+}) {
   const {t} = useTranslation('integrations', {keyPrefix: 'keys'});
   return (
     <WriteButton
@@ -14,6 +17,7 @@ export default function TakeOverKeyButton({apiKey: {id, name}}) {
         message: t('takeOverMessage'),
       }}
       successMessage={t('takenOver', {name})}
+      {...buttonProps}
     />
   );
 }

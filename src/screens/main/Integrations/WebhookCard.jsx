@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import AppText from '../../../components/base/AppText.jsx';
-import Badge from '../../../components/base/Badge.jsx';
 import Card from '../../../components/base/Card.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
-import {joinDetails} from '../../../utils/format.js';
+import {
+  describeEventTypes,
+  renderWebhookStatus,
+} from './integrationColumns.jsx';
 
 export default function WebhookCard({webhook, ...cardProps}) {
   const {t} = useTranslation('integrations');
@@ -11,17 +13,9 @@ export default function WebhookCard({webhook, ...cardProps}) {
     <Card
       title={webhook.name}
       subtitle={webhook.url}
-      trailing={
-        webhook.active ? (
-          <Badge tone="success" icon="check" label={t('webhooks.on')} />
-        ) : (
-          <Badge icon="pause" label={t('webhooks.off')} />
-        )
-      }
+      trailing={renderWebhookStatus(webhook)}
       {...cardProps}>
-      <AppText>
-        {joinDetails(...webhook.eventTypes.map(type => t(`events.${type}`)))}
-      </AppText>
+      <AppText>{describeEventTypes(webhook)}</AppText>
       <QuantityStrip
         values={[
           [t('common:status.pending'), webhook.pendingCount],

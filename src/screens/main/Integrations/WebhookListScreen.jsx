@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import RecordListScreen from '../../../components/lists/RecordListScreen.jsx';
+import {listWebhookColumns} from './integrationColumns.jsx';
 import WebhookCard from './WebhookCard.jsx';
 
 export default function WebhookListScreen({navigation}) {
@@ -10,6 +11,9 @@ export default function WebhookListScreen({navigation}) {
       title={t('title')}
       url="/webhooks"
       searchLabel={t('search')}
+      columns={listWebhookColumns()}
+      describeCount={values => t('count', values)}
+      getRoute={({id}) => ['Webhook', {id}]}
       renderRecord={webhook => (
         <WebhookCard
           webhook={webhook}

@@ -4,7 +4,6 @@ import {
   UNSHIPPED_STATUSES,
 } from '@aisleworks/domain/features/sales/salesOrders.js';
 import {useTranslation} from 'react-i18next';
-import Columns from '../../../components/layout/Columns.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import {
   createDueDateColumn,
@@ -17,6 +16,10 @@ import RelatedTable from '../../../components/pages/RelatedTable.jsx';
 export default function CustomerSalesSections({customerId}) {
   const {t} = useTranslation('partners');
   const params = {customerId};
+  const referenceColumn = {
+    name: 'customerReference',
+    label: t('sales:theirReference'),
+  };
   return (
     <>
       <RelatedTable
@@ -26,7 +29,7 @@ export default function CustomerSalesSections({customerId}) {
         screen="SalesOrder"
         columns={[
           {name: 'number', type: 'code'},
-          {name: 'customerReference', label: t('sales:theirReference')},
+          referenceColumn,
           createDueDateColumn(({status}) =>
             UNSHIPPED_STATUSES.includes(status),
           ),
@@ -36,32 +39,34 @@ export default function CustomerSalesSections({customerId}) {
         emptyMessage={t('customer.noOrders')}
       />
       <ModuleSlot name="invoiceTables" customerId={customerId} />
-      <Columns>
-        <RelatedTable
-          title={t('sales:lists.Quotes')}
-          url="/quotes"
-          params={params}
-          screen="Quote"
-          columns={[
-            {name: 'number', type: 'code'},
-            createStatusColumn(QUOTE_STATUSES),
-            {name: 'total', type: 'money'},
-          ]}
-          emptyMessage={t('customer.noQuotes')}
-        />
-        <RelatedTable
-          title={t('sales:lists.Opportunities')}
-          url="/opportunities"
-          params={{customerId, status: 'open'}}
-          screen="Opportunity"
-          columns={[
-            {name: 'name', type: 'code', width: 220},
-            {name: 'amount', type: 'money'},
-          ]}
-          emptyMessage={t('customer.noOpportunities')}
-        />
-      </Columns>
+
       <RelatedTable
+        isOptional
+        title={t('sales:lists.Quotes')}
+        url="/quotes"
+        params={params}
+        screen="Quote"
+        columns={[
+          {name: 'number', type: 'code'},
+          referenceColumn,
+          {name: 'validUntil', type: 'date', width: 140},
+          createStatusColumn(QUOTE_STATUSES),
+          {name: 'total', type: 'money'},
+        ]}
+      />
+      <RelatedTable
+        isOptional
+        title={t('sales:lists.Opportunities')}
+        url="/opportunities"
+        params={{customerId, status: 'open'}}
+        screen="Opportunity"
+        columns={[
+          {name: 'name', type: 'code', width: 220},
+          {name: 'amount', type: 'money'},
+        ]}
+      />
+      <RelatedTable
+        isOptional
         title={t('customer.returns')}
         url={`/customers/${customerId}/returns`}
         columns={[
@@ -76,7 +81,6 @@ export default function CustomerSalesSections({customerId}) {
           {name: 'qty', type: 'number'},
         ]}
         getRoute={({orderId}) => ['SalesOrder', {id: orderId}]}
-        emptyMessage={t('customer.noReturns')}
       />
     </>
   );

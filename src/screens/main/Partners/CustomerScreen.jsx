@@ -14,18 +14,19 @@ import Columns from '../../../components/layout/Columns.jsx';
 import ModuleSlot from '../../../components/layout/ModuleSlot.jsx';
 import RelatedTable from '../../../components/pages/RelatedTable.jsx';
 import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
+import FormButton from '../../../components/records/FormButton.jsx';
 import OrderAgainButton from '../../../components/records/OrderAgainButton.jsx';
 import useListTotals from '../../../hooks/records/useListTotals.js';
+import useFeatureUsage from '../../../hooks/session/useFeatureUsage.js';
 import useMoneyFormatter from '../../../hooks/session/useMoneyFormatter.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {joinDetails} from '../../../utils/format.js';
-import {colors} from '../../../utils/theme.js';
 import CustomerSalesSections from './CustomerSalesSections.jsx';
 import PartnerPage from './PartnerPage.jsx';
 
 /** A card of `entries`, each `[heading, text]`. Unlike table cells, they wrap and can be copied. */
-function EntryCard({title, entries, emptyMessage}) {
+function EntryCard({title, entries}) {
   return (
     <Card title={title}>
       {entries.map(([heading, text], index) => (
@@ -34,9 +35,6 @@ function EntryCard({title, entries, emptyMessage}) {
           <AppText selectable>{text}</AppText>
         </View>
       ))}
-      {entries.length === 0 && (
-        <AppText color={colors.muted}>{emptyMessage}</AppText>
-      )}
     </Card>
   );
 }
@@ -45,6 +43,7 @@ function UnitsOutTable({customerId}) {
   const {t} = useTranslation('partners');
   return (
     <RelatedTable
+      isOptional
       title={t('customer.unitsOut')}
       url="/rental-units"
       params={{customerId, state: 'rented,loaned'}}
@@ -61,7 +60,6 @@ function UnitsOutTable({customerId}) {
           ),
         },
       ]}
-      emptyMessage={t('customer.noUnits')}
     />
   );
 }
@@ -70,6 +68,7 @@ function CustomerPage({customer}) {
   const {t} = useTranslation('partners');
   const {isPermitted} = useSession();
   const {today} = useWarehouse();
+  const isFeatureUsed = useFeatureUsage();
   const formatAmount = useMoneyFormatter();
   const {id: customerId, shipToAddresses, contacts} = customer;
   const canViewSales = isPermitted('viewSales');
@@ -95,9 +94,31 @@ function CustomerPage({customer}) {
       url="/customers"
       formScreen="CustomerForm"
       mainAction={
-        lastOrder && (
-          <OrderAgainButton orderId={lastOrder.backorderOfId ?? lastOrder.id} />
-        )
+        <FormButton
+          screen="SalesOrderForm"
+          params={{customerId}}
+          icon="plus"
+          label={t('sales:order.new')}
+        />
+      }
+      otherActions={
+        <>
+          <FormButton
+            isCompact
+            variant="outline"
+            screen="QuoteForm"
+            params={{customerId}}
+            icon="plus"
+            label={t('sales:quote.new')}
+          />
+          {lastOrder && (
+            <OrderAgainButton
+              isCompact
+              variant="outline"
+              orderId={lastOrder.backorderOfId ?? lastOrder.id}
+            />
+          )}
+        </>
       }
       figures={
         canViewSales && [
@@ -108,27 +129,31 @@ function CustomerPage({customer}) {
       }
       sections={
         <>
-          <Columns>
-            <EntryCard
-              title={t('common:fields.contacts')}
-              entries={contacts.map(({name, jobTitle, email, phone}) => [
-                joinDetails(name, jobTitle),
-                joinDetails(email, phone),
-              ])}
-              emptyMessage={t('contacts.empty')}
-            />
-            <EntryCard
-              title={t('common:fields.shipToAddresses')}
-              entries={shipToAddresses.map(({label, address}) => [
-                label,
-                getAddressLines(address).join(', '),
-              ])}
-              emptyMessage={t('shipTo.empty')}
-            />
-          </Columns>
+          {contacts.length + shipToAddresses.length > 0 && (
+            <Columns>
+              {contacts.length > 0 && (
+                <EntryCard
+                  title={t('common:fields.contacts')}
+                  entries={contacts.map(({name, jobTitle, email, phone}) => [
+                    joinDetails(name, jobTitle),
+                    joinDetails(email, phone),
+                  ])}
+                />
+              )}
+              {shipToAddresses.length > 0 && (
+                <EntryCard
+                  title={t('common:fields.shipToAddresses')}
+                  entries={shipToAddresses.map(({label, address}) => [
+                    label,
+                    getAddressLines(address).join(', '),
+                  ])}
+                />
+              )}
+            </Columns>
+          )}
           {canViewSales && <CustomerSalesSections customerId={customerId} />}
           <ModuleSlot name="customerSections" customerId={customerId} />
-          {isPermitted('viewRentals') && (
+          {isPermitted('viewRentals') && isFeatureUsed('rentals') && (
             <UnitsOutTable customerId={customerId} />
           )}
         </>

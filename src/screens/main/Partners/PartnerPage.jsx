@@ -7,12 +7,13 @@ import EditButton from '../../../components/records/EditButton.jsx';
 import RecordActions from '../../../components/records/RecordActions.jsx';
 import {describePaymentTerms} from '../../../utils/describePrices.js';
 
-/** The RecordPage of a customer or a supplier. `mainAction` follows the Edit button. */
+/** The RecordPage of a customer or a supplier. `mainAction` follows the Edit button, and `otherActions` precede Change history. */
 export default function PartnerPage({
   partner,
   url,
   formScreen,
   mainAction,
+  otherActions,
   ...pageProps
 }) {
   const {t} = useTranslation();
@@ -50,7 +51,9 @@ export default function PartnerPage({
         </>
       }
       secondaryActions={
-        <RecordActions url={url} record={partner} name={name} />
+        <RecordActions url={url} record={partner} name={name}>
+          {!partner.deleted && otherActions}
+        </RecordActions>
       }
       actions={
         <>

@@ -8,6 +8,7 @@ import DueDateText from '../../../components/base/DueDateText.jsx';
 import {createStatusColumn} from '../../../components/lists/columns.jsx';
 import RelatedTable from '../../../components/pages/RelatedTable.jsx';
 import {createRecordScreen} from '../../../components/records/createRecordScreen.jsx';
+import FormButton from '../../../components/records/FormButton.jsx';
 import useListTotals from '../../../hooks/records/useListTotals.js';
 import useResource from '../../../hooks/records/useResource.js';
 import {formatPercent} from '../../../utils/format.js';
@@ -28,6 +29,14 @@ function SupplierPage({supplier}) {
       subtitle={t('common:fields.supplierName')}
       url="/suppliers"
       formScreen="SupplierForm"
+      mainAction={
+        <FormButton
+          screen="PurchaseOrderForm"
+          params={params}
+          icon="plus"
+          label={t('purchasing:new')}
+        />
+      }
       figures={[
         [t('supplier.onTime'), isRated ? formatPercent(rate.onTimePct) : '–'],
         [

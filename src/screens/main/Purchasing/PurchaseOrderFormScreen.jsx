@@ -55,9 +55,14 @@ const PURCHASE_ORDER_LINES = {
   ],
 };
 
+const getSupplierValues = ({id, name}) => ({
+  supplierId: id,
+  supplierName: name,
+});
+
 export default function PurchaseOrderFormScreen({route}) {
   const {t} = useTranslation();
-  const id = route.params?.id;
+  const {id, supplierId} = route.params ?? {};
   return (
     <DocumentFormScreen
       title={t(id ? 'purchasing:edit' : 'purchasing:new')}
@@ -66,6 +71,12 @@ export default function PurchaseOrderFormScreen({route}) {
       schema={schema}
       declaration={PURCHASE_ORDER_LINES}
       defaultValues={{lines: []}}
+      source={
+        supplierId && {
+          url: `/suppliers/${supplierId}`,
+          getValues: getSupplierValues,
+        }
+      }
       editableStatuses={PURCHASE_ORDER_ACTIONS.edit}
       detailScreen="PurchaseOrder"
       renderHeader={() => (

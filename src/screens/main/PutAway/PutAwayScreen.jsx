@@ -1,16 +1,39 @@
+import {hasStorageBins} from '@aisleworks/domain/features/company/featureUsage.js';
 import {
   listPutAwayRows,
   putAwayTask,
 } from '@aisleworks/domain/features/putAway/putAwayTask.js';
 import {findLineByKey} from '@aisleworks/domain/scanning/draft.js';
 import {resolvePallet} from '@aisleworks/domain/scanning/resolveScan.js';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
+import Notice from '../../../components/base/Notice.jsx';
 import BinChoiceDialog from '../../../components/scan/BinChoiceDialog.jsx';
 import ScanTaskScreen from '../../../components/scan/ScanTaskScreen.jsx';
 import useMoveTask from '../../../hooks/scan/useMoveTask.js';
+import useRouteBuilder from '../../../hooks/session/useRouteBuilder.js';
 import PutAwayCard from './PutAwayCard.jsx';
+
+function NoBinsNotice() {
+  const {t} = useTranslation('inventory');
+  const navigation = useNavigation();
+  const route = useRouteBuilder()('Bins');
+  return (
+    <Notice
+      tone="info"
+      title={t('PutAway.noBins')}
+      message={t('PutAway.noBinsHint')}
+      action={
+        route && {
+          label: t('home:setup.bins.title'),
+          onPress: () => navigation.navigate(...route),
+        }
+      }
+    />
+  );
+}
 
 export default function PutAwayScreen() {
   const {t} = useTranslation('inventory');
@@ -53,6 +76,9 @@ export default function PutAwayScreen() {
         suggestedBin
           ? t('PutAway.scanBin', {code: suggestedBin.code})
           : t(isCarrying ? 'PutAway.scanAnyBin' : 'PutAway.scanGoods')
+      }
+      renderHeader={
+        hasStorageBins(scan.context.state) ? undefined : () => <NoBinsNotice />
       }
       listRows={listPutAwayRows}
       renderRow={(move, pressRow) => (

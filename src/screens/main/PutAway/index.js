@@ -1,3 +1,4 @@
+import {hasStorageBins} from '@aisleworks/domain/features/company/featureUsage.js';
 import {listWaitingLoads} from '@aisleworks/domain/features/putAway/loads.js';
 import PutAwayScreen from './PutAwayScreen.jsx';
 
@@ -12,7 +13,8 @@ export default {
       icon: 'dolly',
       screen: 'PutAway',
       permission,
-      isVisible: state => listWaitingLoads(state).length > 0,
+      isVisible: state =>
+        listWaitingLoads(state).length > 0 && hasStorageBins(state),
       getCount: ({state}) => listWaitingLoads(state).length,
     },
   ],

@@ -118,7 +118,7 @@ function ReportScreen({report, navigation, route}) {
       empty={{
         icon: report.icon,
         title: t(`reports.${name}.empty`),
-        message: periodParams && t('emptyHint'),
+        message: periodParams && t([`reports.${name}.emptyHint`, 'emptyHint']),
       }}
     />
   );

@@ -17,7 +17,11 @@ import {
 import LineCard from './LineCard.jsx';
 
 /** The PageLines of an opportunity, a quote or a sales order. `extraColumns` follow the quantity. */
-export default function PricedLines({extraColumns = [], ...linesProps}) {
+export default function PricedLines({
+  qtyLabel,
+  extraColumns = [],
+  ...linesProps
+}) {
   const {t} = useTranslation();
   const formatAmount = useMoneyFormatter();
   const formatPrice = usePriceFormatter();
@@ -29,6 +33,7 @@ export default function PricedLines({extraColumns = [], ...linesProps}) {
         ...LINE_ITEM_COLUMNS,
         {
           name: 'qty',
+          label: qtyLabel,
           type: 'number',
           width: hasPacks ? 150 : 100,
           render: line => formatLineQty(getLinePricing(line).qty, line),

@@ -1,4 +1,5 @@
 import {getMaxDiscountPct} from '@aisleworks/domain/features/sales/discount.js';
+import {useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import SectionTitle from '../../../components/base/SectionTitle.jsx';
@@ -15,10 +16,14 @@ import CustomerField from './CustomerField.jsx';
 import CustomerPricingProvider from './CustomerPricingProvider.jsx';
 import ShipToField from './ShipToField.jsx';
 
-/** The editor of a quote or a sales order. `children` are further terms. */
+function getCustomerValues({id, name, address}) {
+  return {customerId: id, customerName: name, shipTo: address};
+}
+
+/** The editor of a quote or a sales order. A new one starts with the route's `customerId`. `children` are further terms. */
 export default function SalesDocumentForm({
   dateField,
-  defaultValues,
+  source,
   renderNotice,
   children,
   ...formProps
@@ -26,8 +31,9 @@ export default function SalesDocumentForm({
   const {t} = useTranslation('sales');
   const {user} = useSession();
   const {isWide} = useLayout();
+  const customerId = useRoute().params?.customerId;
   const referenceFields = (
-    <FieldRow minWidth={170}>
+    <FieldRow minWidth={isWide ? 170 : 220}>
       <TextField
         isCode
         name="customerReference"
@@ -38,12 +44,14 @@ export default function SalesDocumentForm({
   );
   return (
     <DocumentFormScreen
-      defaultValues={{
-        customerId: null,
-        discountPct: 0,
-        lines: [],
-        ...defaultValues,
-      }}
+      defaultValues={{customerId: null, discountPct: 0, lines: []}}
+      source={
+        source ||
+        (customerId && {
+          url: `/customers/${customerId}`,
+          getValues: getCustomerValues,
+        })
+      }
       PricingProvider={CustomerPricingProvider}
       getInitialValues={record => ({
         ...record,

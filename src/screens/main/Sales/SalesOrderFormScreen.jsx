@@ -8,7 +8,6 @@ import {useTranslation} from 'react-i18next';
 import {v7 as createUuid} from 'uuid';
 import Notice from '../../../components/base/Notice.jsx';
 import CheckboxField from '../../../components/form/CheckboxField.jsx';
-import RecordLoader from '../../../components/records/RecordLoader.jsx';
 import {requirePrices} from './requirePrices.js';
 import SalesDocumentForm from './SalesDocumentForm.jsx';
 import {SALES_ORDER_LINES} from './salesLines.jsx';
@@ -36,24 +35,23 @@ function copyOrderValues(order) {
   };
 }
 
-function getCustomerValues({id, name, address}) {
-  return {customerId: id, customerName: name, shipTo: address};
-}
-
 /** Edits the order `id`, or starts one: empty, for `customerId`, or as a copy of `copyOfId`. */
 export default function SalesOrderFormScreen({route}) {
   const {t} = useTranslation('sales');
-  const {id, copyOfId, customerId} = route.params ?? {};
-  const title = t(id ? 'order.edit' : 'order.new');
-
-  const renderForm = defaultValues => (
+  const {id, copyOfId} = route.params ?? {};
+  return (
     <SalesDocumentForm
       id={id}
-      title={title}
+      title={t(id ? 'order.edit' : 'order.new')}
       url="/sales-orders"
       schema={schema}
       declaration={SALES_ORDER_LINES}
-      defaultValues={defaultValues}
+      source={
+        copyOfId && {
+          url: `/sales-orders/${copyOfId}`,
+          getValues: copyOrderValues,
+        }
+      }
       editableStatuses={SALES_ORDER_ACTIONS.edit}
       detailScreen="SalesOrder"
       dateField="dueDate"
@@ -66,21 +64,5 @@ export default function SalesOrderFormScreen({route}) {
         hint={t('order.shipCompleteHint')}
       />
     </SalesDocumentForm>
-  );
-
-  if (id || !(copyOfId || customerId)) {
-    return renderForm();
-  }
-  return (
-    <RecordLoader
-      skipsCache
-      title={title}
-      url={copyOfId ? `/sales-orders/${copyOfId}` : `/customers/${customerId}`}>
-      {record =>
-        renderForm(
-          copyOfId ? copyOrderValues(record) : getCustomerValues(record),
-        )
-      }
-    </RecordLoader>
   );
 }

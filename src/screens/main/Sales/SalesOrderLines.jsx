@@ -72,8 +72,9 @@ export default function SalesOrderLines({order}) {
     <PricedLines
       records={listChargedLines(order)}
       header={<PutBackNotice order={order} />}
+      // The quantity that a shipped order charges is what it shipped.
+      qtyLabel={status === 'shipped' ? quantities[0].label : undefined}
       extraColumns={[
-        // The quantity that a shipped order charges is what it shipped.
         status === 'shipped' && {name: 'qtyOrdered', type: 'number'},
         ...quantities
           .slice(status === 'shipped' ? 1 : 0)

@@ -1,6 +1,7 @@
 import {hasOtherWarehouses} from '@aisleworks/domain/features/company/featureUsage.js';
 import {createOrderSearchKind} from '../../../utils/orderSearchKind.js';
 import createTransferScreen from './createTransferScreen.jsx';
+import IncomingTransfersButton from './IncomingTransfersButton.jsx';
 import ReceiveTransfer from './ReceiveTransfer.jsx';
 import SendTransfer from './SendTransfer.jsx';
 import TransferOrderFormScreen from './TransferOrderFormScreen.jsx';
@@ -77,6 +78,7 @@ export default {
       isVisible,
     },
   ],
+  receiveActions: [{component: IncomingTransfersButton, permission}],
   scanTargets: [
     {
       permission,

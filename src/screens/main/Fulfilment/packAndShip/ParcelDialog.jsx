@@ -12,21 +12,24 @@ function GuardedCarrierField({onSubmit, ...fieldProps}) {
   );
 }
 
-/** Asks for the carrier and the weight. With a `trackingNo`, submitting ships the order. */
+/** Asks for the carrier and the weight. With `isShipping`, submitting ships the order. */
 export default function ParcelDialog({
   order,
   trackingNo,
+  isShipping,
   details,
   ...dialogProps
 }) {
   const {t} = useTranslation('fulfilment');
-  const {carrier = '', weightKg} = details;
+  const {weightKg} = details;
+  const isUntracked = isShipping && !trackingNo;
+  const carrier = isUntracked ? '' : (details.carrier ?? '');
   return (
     <FormDialog
       title={order.number}
       schema={parcelSchema}
       initialValues={{carrier, weightKg}}
-      submitLabel={t(trackingNo ? 'ship.confirm' : 'common:save')}
+      submitLabel={t(isShipping ? 'ship.confirm' : 'common:save')}
       {...dialogProps}>
       {form => (
         <>
@@ -36,7 +39,11 @@ export default function ParcelDialog({
           />
           <GuardedCarrierField
             label={t('common:fields.carrier')}
-            hint={t('packAndShip.carrierHint')}
+            hint={t(
+              isUntracked
+                ? 'packAndShip.untrackedHint'
+                : 'packAndShip.carrierHint',
+            )}
             autoFocus={!carrier}
             onSubmit={form.requestSubmit}
           />

@@ -8,7 +8,11 @@ import {formatTotalQty} from '../../../../utils/describeStock.js';
 import {formatQty} from '../../../../utils/format.js';
 
 /** What scanning the tracking number will record for `order`. */
-export default function ParcelSummary({order, details: {carrier, weightKg}}) {
+export default function ParcelSummary({
+  order,
+  details: {carrier, weightKg},
+  actions,
+}) {
   const {t} = useTranslation('fulfilment');
   const {state} = useWarehouse();
   const shortCount = listUnpickedItems(order).length;
@@ -17,7 +21,8 @@ export default function ParcelSummary({order, details: {carrier, weightKg}}) {
       isHighlighted
       title={order.number}
       subtitle={order.customerName}
-      trailing={order.toteCode}>
+      trailing={order.toteCode}
+      actions={actions}>
       <QuantityStrip
         values={[
           [t('picked'), formatTotalQty(order.pickedStock, state)],

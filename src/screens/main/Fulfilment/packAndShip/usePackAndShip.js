@@ -34,7 +34,7 @@ export default function usePackAndShip(orderId) {
   const scheduleNavigation = useNavigationScheduler();
   const carrier = useSelector(reduxState => reduxState.settings.lastCarrier);
   const [typedWeight, setTypedWeight] = useState({});
-  // `{order, trackingNo}` while the carrier and weight are asked for. With a tracking number, the answer ships.
+  // `{order, trackingNo, isShipping}` while the carrier and weight are asked for.
   const [detailsRequest, setDetailsRequest] = useState(null);
   // A tracking number can arrive before the scanned tote's order has rendered.
   const orderIdRef = useRef(orderId);
@@ -77,7 +77,7 @@ export default function usePackAndShip(orderId) {
     if (details.carrier && details.weightKg) {
       await shipOrder(order, {...details, trackingNo});
     } else {
-      setDetailsRequest({order, trackingNo});
+      setDetailsRequest({order, trackingNo, isShipping: true});
     }
   }
 
@@ -128,10 +128,13 @@ export default function usePackAndShip(orderId) {
     detailsRequest,
     setDetailsRequest,
     async saveDetails(details) {
-      const {order, trackingNo} = detailsRequest;
-      dispatch(updateSettings({lastCarrier: details.carrier}));
+      const {order, trackingNo, isShipping} = detailsRequest;
+      // The next tracking number ships without a question, so it must not get an untracked parcel's carrier.
+      if (trackingNo || !isShipping) {
+        dispatch(updateSettings({lastCarrier: details.carrier}));
+      }
       setTypedWeight({orderId: order.id, weightKg: details.weightKg});
-      if (trackingNo) {
+      if (isShipping) {
         await shipOrder(order, {...details, trackingNo});
       }
     },
