@@ -1,4 +1,4 @@
-import {range, sumBy} from 'es-toolkit';
+import {flatMapAsync, range, sumBy} from 'es-toolkit';
 
 /** Returns a Map from the id of each idle connection of `db` to the rows that it has read. */
 async function readCounters(db) {
@@ -21,12 +21,14 @@ async function readCounters(db) {
   return countsById;
 }
 
-/** Returns the rows and index entries that `work` reads through the otherwise idle `db`. */
-export async function countRowsRead(db, work) {
-  const previousCounts = await readCounters(db);
+/** Returns the rows and index entries that `work` reads through `pools`, one or a list, which are otherwise idle. */
+export async function countRowsRead(pools, work) {
+  const readAllCounters = async () =>
+    flatMapAsync([pools].flat(), async db => [...(await readCounters(db))]);
+  const previousCounts = new Map(await readAllCounters());
   await work();
   return sumBy(
-    [...(await readCounters(db))],
+    await readAllCounters(),
     ([id, count]) => count - (previousCounts.get(id) ?? 0),
   );
 }

@@ -29,7 +29,7 @@ export async function stockSerials({manager, fixtures}, serialCount) {
  * `{rowCount, byteCount}` by request name: the rows that the database read, and the size of the response.
  */
 export async function measureSerialRequests(backend, {item, bin, getCode}) {
-  const {db, manager, fixtures} = backend;
+  const {app, db, manager, fixtures} = backend;
   const itemId = item.id;
   const otherBin = await fixtures.createBin();
   const customer = await fixtures.createCustomer();
@@ -131,7 +131,7 @@ export async function measureSerialRequests(backend, {item, bin, getCode}) {
   const costsByName = {};
   for (const [name, sendRequest] of Object.entries(requestsByName)) {
     let body;
-    const rowCount = await countRowsRead(db, async () => {
+    const rowCount = await countRowsRead([db, app.floorDb], async () => {
       body = await sendRequest();
     });
     costsByName[name] = {

@@ -114,7 +114,20 @@ export function createSerialScans(serialCount) {
   const warehouse = createSerialWarehouse(serialCount);
   const {context, items, bins, createOrder} = warehouse;
   const itemId = items.METER.id;
-  const purchase = createOrder('purchaseOrders', 'PO-1', {METER: 3});
+  const {
+    lines: [line],
+    ...header
+  } = createOrder('purchaseOrders', 'PO-1', {METER: serialCount + 3});
+  const purchase = warehouse.putRecord('purchaseOrders', {
+    ...header,
+    lines: [{...line, qtyReceived: serialCount}],
+    receivedStock: range(serialCount).map(index => ({
+      refLineId: line.id,
+      itemId,
+      lotOrSerial: getSerial(index),
+      qty: 1,
+    })),
+  });
   const sale = createOrder('salesOrders', 'SO-1', {METER: 3});
   const workOrder = warehouse.createWorkOrder('PANEL', {METER: 1});
   const batch = warehouse.putRecord('pickBatches', {

@@ -1,3 +1,4 @@
+import {once} from 'es-toolkit';
 import {getLotId} from '../../common/codes.js';
 import {mergeLines} from '../../ledger/lines.js';
 
@@ -16,15 +17,18 @@ export function updateReceivedStock(order, entries) {
     }),
   );
   const lineIds = new Set(entries.map(entry => entry.refLineId));
-  return {
-    ...order,
-    receivedStock: mergeLines(
+  const mergeStock = () =>
+    mergeLines(
       [...(order.receivedStock ?? []), ...changes],
       // The stock of other lines is already merged, so it is keyed by identity, which is faster.
       stock =>
         lineIds.has(stock.refLineId)
           ? stock.refLineId + getLotId(stock)
           : stock,
-    ),
-  };
+    );
+  // The validation of a scan never reads the list, which has a row per received serial.
+  return Object.defineProperty({...order}, 'receivedStock', {
+    enumerable: true,
+    get: once(mergeStock),
+  });
 }

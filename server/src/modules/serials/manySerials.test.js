@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {pickBy, range} from 'es-toolkit';
+import {inRange, pickBy, range} from 'es-toolkit';
 import {countRowsRead} from '../../../../dev/testing/countRowsRead.js';
 import {createProductionFixtures} from '../../../../dev/testing/productionFixtures.js';
 import {
@@ -74,7 +74,10 @@ test('an item with many serials lists some, says so, and pages through all of th
 test('no request about one serial reads or returns the others', async () => {
   const costsByName = await measureSerialRequests(backend, stock);
   assert.deepEqual(
-    pickBy(costsByName, cost => cost.rowCount > 500 || cost.byteCount > 25_000),
+    pickBy(
+      costsByName,
+      cost => !inRange(cost.rowCount, 1, 500) || cost.byteCount > 25_000,
+    ),
     {},
   );
 });

@@ -67,7 +67,11 @@ export function listItemHistory(
           .where(conditions)
           .sum({balance: 'qty'})
           .first();
+    // For an item with many entries, the optimizer would scan all later entries by id.
     const rows = await selectColumns(trx, HISTORY_VIEW)
+      .fromRaw('ledger_entries FORCE INDEX (??)', [
+        lotOrSerial ? 'ledger_entries_lot' : 'ledger_entries_item',
+      ])
       .where(conditions)
       .modify(query => cursor && query.where('id', '<', start.beforeId))
       .orderBy('id', 'desc')
