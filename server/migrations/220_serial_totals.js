@@ -35,7 +35,7 @@ export async function up(db) {
     db,
     'stock_balances',
     'stock_balances_warehouse',
-    'itemId, warehouseId',
+    'itemId, warehouseId, lotOrSerial, binId, palletCode',
   );
   await createIndex(
     db,

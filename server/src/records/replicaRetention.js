@@ -60,8 +60,8 @@ export function buildRetainedSql(collection) {
   const {statuses, timeColumn} = RETENTIONS[collection];
   const table = getTableName(collection);
   return `(status IN (${buildKeywordList(statuses)}) AND (
-    ${timeColumn} > :cutoff AND NOT EXISTS (
+    ${timeColumn} > :cutoff AND (
       SELECT 1 FROM replica_cutoffs AS cutoffs FORCE INDEX (PRIMARY)
-      WHERE collection = '${collection}' AND cutoffs.warehouseId = ${table}.warehouseId AND evictedThrough >= ${timeColumn})
-    OR EXISTS (SELECT 1 FROM replica_pins FORCE INDEX (PRIMARY) WHERE recordId = ${table}.id AND pinnedAt > :cutoff)))`;
+      WHERE collection = '${collection}' AND cutoffs.warehouseId = ${table}.warehouseId AND evictedThrough >= ${timeColumn}) IS NULL
+    OR (SELECT 1 FROM replica_pins FORCE INDEX (PRIMARY) WHERE recordId = ${table}.id AND pinnedAt > :cutoff)))`;
 }

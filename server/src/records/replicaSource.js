@@ -3,6 +3,7 @@ import {buildRetainedSql, RETENTIONS} from './replicaRetention.js';
 
 // Every table of a source's query has an index hint. After a dump is loaded, InnoDB reports its tables as
 // empty until it has sampled them, and the optimizer would scan a table for each list of ids, or for each outer row.
+// Subqueries are scalar, because MariaDB may evaluate an EXISTS for the whole table.
 
 const RECENT_PERIOD_MS = 30 * 24 * 3_600_000;
 

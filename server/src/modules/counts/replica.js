@@ -25,7 +25,7 @@ export default [
           .select('id', 'countClass', 'startDate', 'phase')
           .where({warehouseId})
           .whereRaw(
-            '(countClass IS NOT NULL OR EXISTS (SELECT 1 FROM bin_counts FORCE INDEX (PRIMARY) WHERE bin_counts.binId = bins.id))',
+            '(countClass IS NOT NULL OR (SELECT 1 FROM bin_counts FORCE INDEX (PRIMARY) WHERE bin_counts.binId = bins.id LIMIT 1))',
           )
           .modify(modifyQuery),
       ),

@@ -26,18 +26,18 @@ const buildLotCondition = table =>
 // A lot without stock is kept while it is on hold, which its work orders' output inherits, while it is in
 // transit to the warehouse, and while it has an expiry date and can come back from a replicated order.
 const IS_REPLICATED_SQL = `(holdReason IS NOT NULL
-  OR EXISTS (SELECT 1 FROM stock_balances AS balance FORCE INDEX (PRIMARY)
-    WHERE ${buildLotCondition('balance')} AND warehouseId = :warehouseId)
-  OR EXISTS (SELECT 1 FROM transfer_order_stock AS stock FORCE INDEX (itemId)
+  OR (SELECT 1 FROM stock_balances AS balance FORCE INDEX (PRIMARY)
+    WHERE ${buildLotCondition('balance')} AND warehouseId = :warehouseId LIMIT 1)
+  OR (SELECT 1 FROM transfer_order_stock AS stock FORCE INDEX (itemId)
     STRAIGHT_JOIN transfer_orders FORCE INDEX (PRIMARY) ON id = orderId
-    WHERE ${buildLotCondition('stock')} AND qtyInTransit > 0 AND toWarehouseId = :warehouseId)
+    WHERE ${buildLotCondition('stock')} AND qtyInTransit > 0 AND toWarehouseId = :warehouseId LIMIT 1)
   OR expiryDate IS NOT NULL AND (
-    EXISTS (SELECT 1 FROM sales_order_picked_stock AS stock FORCE INDEX (sales_order_picked_stock_lot)
+    (SELECT 1 FROM sales_order_picked_stock AS stock FORCE INDEX (sales_order_picked_stock_lot)
       STRAIGHT_JOIN sales_orders FORCE INDEX (PRIMARY) ON id = orderId
-      WHERE ${buildLotCondition('stock')} AND warehouseId = :warehouseId AND ${buildRetainedSql('salesOrders')})
-    OR EXISTS (SELECT 1 FROM work_order_issues AS issue FORCE INDEX (work_order_issues_lot)
+      WHERE ${buildLotCondition('stock')} AND warehouseId = :warehouseId AND ${buildRetainedSql('salesOrders')} LIMIT 1)
+    OR (SELECT 1 FROM work_order_issues AS issue FORCE INDEX (work_order_issues_lot)
       STRAIGHT_JOIN work_orders FORCE INDEX (PRIMARY) ON id = orderId
-      WHERE ${buildLotCondition('issue')} AND warehouseId = :warehouseId AND status <> 'completed')))`;
+      WHERE ${buildLotCondition('issue')} AND warehouseId = :warehouseId AND status <> 'completed' LIMIT 1)))`;
 
 export default [
   ({warehouseId}) => ({

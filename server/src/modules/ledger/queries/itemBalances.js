@@ -28,7 +28,7 @@ function presentBalances(rows) {
   ]).map(({warehouseId, sortKey, ...balance}) => balance);
 }
 
-/** Reads no more rows than it returns. The index has them by serial, but for an ORDER BY MySQL would sort them all. */
+/** Reads no more rows than it returns. */
 async function readBoundedStock(
   db,
   {itemId, warehouseId, lotOrSerial},
@@ -44,7 +44,8 @@ async function readBoundedStock(
       )
     : runSql(
         db,
-        `${buildBalanceSql('stock_balances_warehouse')} ${conditionSql} LIMIT ?`,
+        `${buildBalanceSql('stock_balances_warehouse')} ${conditionSql}
+         ORDER BY balance.itemId, balance.warehouseId, balance.lotOrSerial LIMIT ?`,
         [
           itemId,
           warehouseId,

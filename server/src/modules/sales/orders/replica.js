@@ -13,6 +13,6 @@ export default createReplicaSource({
     query
       .whereIn('status', UNSHIPPED_STATUSES)
       .orWhereRaw(
-        "status = 'cancelled' AND EXISTS (SELECT 1 FROM sales_order_picked_stock FORCE INDEX (PRIMARY) WHERE orderId = sales_orders.id)",
+        "status = 'cancelled' AND (SELECT 1 FROM sales_order_picked_stock FORCE INDEX (PRIMARY) WHERE orderId = sales_orders.id LIMIT 1)",
       ),
 });
