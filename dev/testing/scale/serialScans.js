@@ -115,14 +115,14 @@ export function createSerialScans(serialCount) {
   const {context, items, bins, createOrder} = warehouse;
   const itemId = items.METER.id;
   const {
-    lines: [line],
+    lines: [orderLine],
     ...header
   } = createOrder('purchaseOrders', 'PO-1', {METER: serialCount + 3});
   const purchase = warehouse.putRecord('purchaseOrders', {
     ...header,
-    lines: [{...line, qtyReceived: serialCount}],
+    lines: [{...orderLine, qtyReceived: serialCount}],
     receivedStock: range(serialCount).map(index => ({
-      refLineId: line.id,
+      refLineId: orderLine.id,
       itemId,
       lotOrSerial: getSerial(index),
       qty: 1,
