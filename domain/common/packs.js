@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import {lowerFirst} from 'es-toolkit';
+import {addFields} from './addFields.js';
 import {foldCase} from './codes.js';
 import {prorateDecimal, subtractDecimals} from './decimal.js';
 import {formatQty, formatQtyWithUnit} from './format.js';
@@ -17,10 +18,9 @@ export function getPackCount(qty, packQty) {
 }
 
 export function addPackCount(line) {
-  return {
-    ...line,
+  return addFields(line, {
     packCount: getPackCount(line.qtyOrdered ?? line.qty, line.packQty),
-  };
+  });
 }
 
 /** Returns the whole packs in `qty`, and the units that remain. */

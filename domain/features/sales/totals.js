@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import {compact, pick} from 'es-toolkit';
+import {addFields} from '../../common/addFields.js';
 import {
   addDecimals,
   applyDiscount,
@@ -42,11 +43,12 @@ export function getLineAmount(line) {
 
 /** Returns a document's lines with the `qty` and `unitPrice` that it charges. A shipped order charges what it shipped. */
 export function listChargedLines({lines, status}) {
-  return lines.map(line => ({
-    ...line,
-    ...getLinePricing(line),
-    ...(status === 'shipped' && {qty: line.qtyPicked}),
-  }));
+  return lines.map(line =>
+    addFields(line, {
+      ...getLinePricing(line),
+      ...(status === 'shipped' && {qty: line.qtyPicked}),
+    }),
+  );
 }
 
 /** Returns the fields with which a backorder continues the amounts of `order`. They are 0 on a device, which holds no prices. */
@@ -71,11 +73,10 @@ function addLineAmounts({discountPct, priorValue}, chargedLines) {
     const priorAmount = cumulativeAmount;
     cumulativeValue = cumulativeValue.plus(value);
     cumulativeAmount = applyDiscount(cumulativeValue, discountPct);
-    return {
-      ...line,
+    return addFields(line, {
       amount: applyDiscount(value, 0),
       netAmount: subtractDecimals(cumulativeAmount, priorAmount),
-    };
+    });
   });
 }
 
@@ -96,11 +97,12 @@ export function calculateDocumentTotal(document) {
  */
 export function calculateTotals(document) {
   const lines = addLineAmounts(document, listChargedLines(document));
-  return summarizeAmounts({
-    ...document,
-    lines,
-    taxes: listTaxes(document, lines),
-  });
+  return summarizeAmounts(
+    addFields(document, {
+      lines,
+      taxes: listTaxes(document, lines),
+    }),
+  );
 }
 
 /** `calculateTotals` for a document that already has its `taxes` and the amounts of its `lines`. */
@@ -126,8 +128,7 @@ export function summarizeAmounts(document) {
 
 /** Returns a quote or a sales order with the amounts and pack counts that responses have. */
 export function addDocumentTotals(document) {
-  return {
-    ...document,
+  return addFields(document, {
     ...pick(calculateTotals(document), [
       'total',
       'freightAmount',
@@ -136,7 +137,7 @@ export function addDocumentTotals(document) {
       'grandTotal',
     ]),
     lines: document.lines.map(addPackCount),
-  };
+  });
 }
 
 /** Returns the `{kind, amount}` rows that lead from the line amounts of `totals` to the last row, which is `grandTotal`. They add up at `scale`. */

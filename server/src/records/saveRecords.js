@@ -1,3 +1,4 @@
+import {addFields} from '@aisleworks/domain/common/addFields.js';
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {uniq, xorBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
@@ -58,14 +59,12 @@ export async function saveRecords(trx, repository, revisions) {
     const id = after.id ?? createUuid();
     const earlierRevision = netRevisionsById.get(id);
     const previousRecord = earlierRevision?.after ?? before;
-    const metadata = {
+    const savedRecord = addFields(after, {
       id,
       version: (previousRecord?.version ?? 0) + 1,
       createdAt: previousRecord?.createdAt ?? now,
       updatedAt: now,
-    };
-    // V8 gives every literal that starts with a spread and then adds keys a hidden class of its own.
-    const savedRecord = {id, ...after, ...metadata};
+    });
     netRevisionsById.set(id, {
       before: earlierRevision ? earlierRevision.before : before,
       after: savedRecord,

@@ -1,3 +1,4 @@
+import {addFields} from '@aisleworks/domain/common/addFields.js';
 import {
   assertOrderQuantity,
   getQtyField,
@@ -11,14 +12,13 @@ import {ensureItemsLocked} from '../ledger/queries/lockItems.js';
 import {itemRepository} from './repository.js';
 
 export function buildItemLine(line, item) {
-  return {
-    ...line,
+  return addFields(line, {
     id: line.id ?? createUuid(),
     itemId: item.id,
     sku: item.sku,
     itemName: item.name,
     uom: item.uom,
-  };
+  });
 }
 
 /**

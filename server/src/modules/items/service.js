@@ -1,3 +1,4 @@
+import {addFields} from '@aisleworks/domain/common/addFields.js';
 import {foldCase} from '@aisleworks/domain/common/codes.js';
 import {defineErrors} from '@aisleworks/domain/common/errors.js';
 import {
@@ -90,8 +91,9 @@ export async function findLockedFieldErrors(db, revisions) {
 
 /** Returns `input` with the defaults of a new item. */
 export function buildItem(input) {
-  const {sku, barcode} = input;
-  return {sku, ...itemRecord.defaults, ...input, barcode: barcode ?? sku};
+  const item = addFields(itemRecord.defaults, input);
+  item.barcode ??= item.sku;
+  return item;
 }
 
 async function completeItem(trx, before, changes) {
@@ -167,15 +169,18 @@ export async function presentItems(db, requests) {
     ...scopes.map(scope => loadItemFigures(db, scope, itemIds)),
   ]);
   const valuationsById = new Map(valuations.map(row => [row.id, row]));
-  return mapInSlices(requests.entries(), ([index, {item, warehouseId}]) => ({
-    id: item.id,
-    ...item,
-    averageCost: getAverageCost(valuationsById.get(item.id) ?? {qty: 0}, item),
-    ...figureGetters[
-      scopes.findIndex(scope => scope.warehouseId === warehouseId)
-    ]?.(item.id),
-    ...stocks[index],
-  }));
+  return mapInSlices(requests.entries(), ([index, {item, warehouseId}]) =>
+    addFields(item, {
+      averageCost: getAverageCost(
+        valuationsById.get(item.id) ?? {qty: 0},
+        item,
+      ),
+      ...figureGetters[
+        scopes.findIndex(scope => scope.warehouseId === warehouseId)
+      ]?.(item.id),
+      ...stocks[index],
+    }),
+  );
 }
 
 export function addItemStock(db, user, items, filters) {

@@ -1,3 +1,4 @@
+import {addFields} from '@aisleworks/domain/common/addFields.js';
 import {createLinesField} from '@aisleworks/domain/common/fields.js';
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
 import {addPackCount} from '@aisleworks/domain/common/packs.js';
@@ -111,10 +112,10 @@ export function buildLines(
     const [storedLine] = candidates.splice(Math.max(matchIndex, 0), 1);
     isChanged ||= matchIndex < 0;
     const values = report.captureError(row, undefined, () => {
-      const line = {
-        ...omit(input, ['packCount']),
-        ...resolveLine?.(input, item, storedLine),
-      };
+      const line = addFields(
+        omit(input, ['packCount']),
+        resolveLine?.(input, item, storedLine),
+      );
       const qtyField = getQtyField(line);
       assertOrderQuantity(item, line[qtyField], qtyField);
       return line;

@@ -1,3 +1,4 @@
+import {addFields} from '@aisleworks/domain/common/addFields.js';
 import {createRecordSchema, idField} from '@aisleworks/domain/common/fields.js';
 import {cartonSchema} from '@aisleworks/domain/features/fulfilment/pack.js';
 import {listPutBacks} from '@aisleworks/domain/features/fulfilment/putBacks.js';
@@ -94,12 +95,13 @@ export async function presentSalesOrders(db, orders) {
     addPromises(db, orders),
   ]);
   const linksById = keyBy(links, link => link.id);
-  return mapInSlices(promisedOrders, order => ({
-    ...addDocumentTotals(order),
-    ...linksById[order.id],
-    allocations: order.pickedStock,
-    putBacks: listPutBacks(order),
+  return mapInSlices(promisedOrders, order =>
+    addFields(addDocumentTotals(order), {
+      ...linksById[order.id],
+      allocations: order.pickedStock,
+      putBacks: listPutBacks(order),
 
-    lineCount: order.lines.length,
-  }));
+      lineCount: order.lines.length,
+    }),
+  );
 }

@@ -1,3 +1,4 @@
+import {addFields} from '@aisleworks/domain/common/addFields.js';
 import {MAX_DATE} from '@aisleworks/domain/common/dates.js';
 import {addDecimals, getRemainder} from '@aisleworks/domain/common/decimal.js';
 import {dateField} from '@aisleworks/domain/common/fields.js';
@@ -48,12 +49,11 @@ function addLinePromises(order, getOutlook) {
         line.itemId,
         getRemainder(withdrawnQty, qtyLater),
       );
-      return {
-        ...line,
+      return addFields(line, {
         qtyReserved: addDecimals(line.qtyPicked, qtyNow),
         qtyWithdrawn: Math.min(withdrawnQty, qtyLater),
         availableDate,
-      };
+      });
     },
   );
 }
@@ -64,12 +64,13 @@ export async function addPromises(db, orders) {
   return mapInSlices(orders, order => {
     const lines = isUnshipped(order)
       ? addLinePromises(order, getOutlook)
-      : order.lines.map(line => ({
-          ...line,
-          qtyReserved: 0,
-          qtyWithdrawn: 0,
-          availableDate: null,
-        }));
+      : order.lines.map(line =>
+          addFields(line, {
+            qtyReserved: 0,
+            qtyWithdrawn: 0,
+            availableDate: null,
+          }),
+        );
     const shortLineCount = isUnshipped(order)
       ? lines.filter(
           line => isStockLine(line) && line.qtyReserved < line.qtyOrdered,
@@ -79,13 +80,12 @@ export async function addPromises(db, orders) {
       .map(line => line.availableDate ?? MAX_DATE)
       .sort()
       .at(-1);
-    return {
-      ...order,
+    return addFields(order, {
       lines,
       shortLineCount,
       availableDate: lastDate === MAX_DATE ? null : lastDate,
       isPromiseLate:
         shortLineCount > 0 && lastDate > (order.dueDate ?? MAX_DATE),
-    };
+    });
   });
 }

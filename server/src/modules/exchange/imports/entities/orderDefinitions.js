@@ -1,3 +1,4 @@
+import {addFields} from '@aisleworks/domain/common/addFields.js';
 import {decimalField} from '@aisleworks/domain/common/fields.js';
 import {
   ORDER_LINE_NAMES,
@@ -127,16 +128,16 @@ export const SALES_ORDERS = {
   },
   hasOrderDiscount: true,
 
-  buildInput: (row, before) => ({
-    ...row,
-    externalId: row.externalId ?? undefined,
-    discountPct: row.discountPct ?? undefined,
-    freightAmount: row.freightAmount ?? undefined,
-    shipTo: mergeAddress(before?.shipTo, row),
-  }),
+  buildInput: (row, before) =>
+    addFields(row, {
+      externalId: row.externalId ?? undefined,
+      discountPct: row.discountPct ?? undefined,
+      freightAmount: row.freightAmount ?? undefined,
+      shipTo: mergeAddress(before?.shipTo, row),
+    }),
   getPartnerValues: (row, customer) => ({
     shipTo: mergeAddress(null, row) ?? customer.address ?? null,
     paymentDays: customer.paymentDays,
   }),
-  buildOrder: values => ({...salesOrderRecord.defaults, ...values}),
+  buildOrder: values => addFields(salesOrderRecord.defaults, {...values}),
 };

@@ -1,3 +1,4 @@
+import {addFields} from '@aisleworks/domain/common/addFields.js';
 import {foldCase} from '@aisleworks/domain/common/codes.js';
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
@@ -117,8 +118,7 @@ function planOrder(orderRows, before, context, definition) {
     return null;
   }
   const partnerField = `${partnerRepository.label}Id`;
-  const values = {
-    ...header,
+  const values = addFields(header, {
     ...(partner.id !== before?.[partnerField] &&
       definition.getPartnerValues?.(row, partner)),
     number: before?.number ?? header.number,
@@ -126,7 +126,7 @@ function planOrder(orderRows, before, context, definition) {
     [partnerField]: partner.id,
     [`${partnerRepository.label}Name`]: partner.name,
     lines,
-  };
+  });
   if (partner.id !== before?.[partnerField] || hasChanges(before, {lines})) {
     Object.assign(values, pricing.applyTaxes?.({lines}));
   }
