@@ -14,6 +14,8 @@ import {assertDistinctSerials, matchLotSpellings} from './tracking.js';
  * - `isReversible`, and `reverseEffects(posting, original)` when a reversal must also restore an order.
  * - `reopenDraft(draft)`: the draft to edit after a rejection, when that is not the confirmed one.
  * - `replaceReference(transaction, oldId, newId)`: a queued transaction that names the reopened `oldId`, updated.
+ * - `getPreconditions(state, input)`: fields that a device adds, which state the goods that `input` implies there.
+ * - `needsPredecessors(transaction)`: it states no goods, so it waits for an unposted one on its order in its batch.
  * - `takesReservedStock`: it calls `posting.assertUnreserved`, so the server loads the reservations.
  * - `approvalKind`: the kind of exception that reports it while it waits, by default `approval`.
  * - `unblocksType`: the server then posts the waiting transactions of that type on its order, if they are valid.

@@ -25,6 +25,10 @@ export const createFulfilmentError = defineErrors({
     'Only {{qty}} of {{sku}} goes back. The rest stays with {{number}}.',
   ],
   PACK_INCOMPLETE: [409, '{{qty}} of {{stockName}} still to pack.'],
+  PACKED_STOCK_CHANGED: [
+    409,
+    '{{number}} is recorded as packed with other goods than the ones in this shipment.',
+  ],
   NOT_TRACKING_NUMBER: [
     422,
     '{{value}} is the label of a carton or a product, not a tracking number.',

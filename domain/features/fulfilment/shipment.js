@@ -23,7 +23,7 @@ import {getShippingOrder} from './lateShipment.js';
 import {assertNotHeld} from './lateWork.js';
 import {getQtyToPick} from './pick.js';
 import {assignPickedStock} from './putBacks.js';
-import {summarizeStock} from './staging.js';
+import {computeStockDigest, summarizeStock} from './staging.js';
 import {applyTrackingNumbers} from './trackingNumber.js';
 
 export const shipmentDetailsSchema = z.object({
@@ -111,6 +111,9 @@ export default {
   schema: createTransactionSchema('shipment', {
     ...createReferenceShape('salesOrder'),
     ...shipmentDetailsSchema.shape,
+    stockDigest: idField
+      .optional()
+      .describe('Set by the app: a hash of the goods that it showed as packed'),
   }),
   permission: 'fulfil',
   category: 'sale',
@@ -120,9 +123,21 @@ export default {
     return order ? [...order.lines, ...order.pickedStock] : [];
   },
 
+  getPreconditions(state, {refId}) {
+    const order = state.get('salesOrders', refId);
+    return order && {stockDigest: computeStockDigest(order.pickedStock)};
+  },
+
+  needsPredecessors: ({stockDigest}) => !stockDigest,
+
   applyEffects(posting, transaction) {
     const {order, unpackedStock} = getShippingOrder(posting);
-
+    const {stockDigest} = transaction;
+    if (stockDigest && stockDigest !== computeStockDigest(order.pickedStock)) {
+      throw createFulfilmentError('PACKED_STOCK_CHANGED', {
+        number: order.number,
+      });
+    }
     if (listUnseenEdits(posting, ['customerName', 'shipTo']).length > 0) {
       reportOrderEdit(posting, order);
     }

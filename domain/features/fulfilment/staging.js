@@ -1,4 +1,5 @@
-import {getLotId} from '../../common/codes.js';
+import {v5 as createNameBasedUuid} from 'uuid';
+import {foldCase, getLotId} from '../../common/codes.js';
 import {CARTON_CODE_LENGTH, deriveShortCode} from '../../common/shortCodes.js';
 import {describeStock} from '../../ledger/errors.js';
 import {mergeLines, sumQtyBy} from '../../ledger/lines.js';
@@ -14,6 +15,15 @@ export function summarizeStock(lines) {
       qty,
     })),
     getLotId,
+  );
+}
+
+/** Returns a UUID that depends only on the quantity of each item and lot in `lines`, in any letter case. */
+export function computeStockDigest(lines) {
+  const qtyByLotId = sumQtyBy(lines, line => foldCase(getLotId(line)));
+  return createNameBasedUuid(
+    JSON.stringify([...qtyByLotId].sort()),
+    createNameBasedUuid.URL,
   );
 }
 

@@ -82,6 +82,7 @@ function buildEntry(reduxState, state, input, {deviceTime, workTime}) {
   const transaction = parseStockTransaction({
     id: createUuid(),
     ...input,
+    ...findHandler(input)?.getPreconditions?.(state, input),
     warehouseId: user.warehouseId,
     createdAt: now,
     replicaPosition: position && {deviceId, ...position},

@@ -3,6 +3,7 @@ import {createStockError} from '@aisleworks/domain/ledger/errors.js';
 import {AWAITING_APPROVAL} from '@aisleworks/domain/ledger/records.js';
 import {
   evaluateStockTransaction,
+  findHandler,
   parseStockTransaction,
 } from '@aisleworks/domain/transactions.js';
 import {groupBy, uniqBy} from 'es-toolkit';
@@ -195,7 +196,11 @@ async function evaluateRequest(trx, transaction, context) {
       : createFailure(createStockError('TRANSACTION_ID_REUSED'));
   }
   // A request that failed on the server will be sent again, so those that depend on it keep their order.
-  if (serverErrors.isBlocked(transaction)) {
+  if (
+    serverErrors.isBlocked(transaction) ||
+    (findHandler(transaction).needsPredecessors?.(transaction) &&
+      refusals.isBlocked(transaction))
+  ) {
     return createFailure(createStockError('DEPENDENCY_NOT_POSTED'));
   }
   const evaluation = context.original
