@@ -74,7 +74,9 @@ function buildEntry(posting, movement, values) {
     toPalletCode: movement.toPalletCode ?? null,
     qty: movement.qty,
     refLineId: movement.refLineId ?? null,
-    ...(movement.observedAfter && {originalOccurredAt: movement.observedAfter}),
+    ...(movement.observedAfter < posting.occurredAt && {
+      originalOccurredAt: movement.observedAfter,
+    }),
     ...values,
   };
 }

@@ -5,16 +5,18 @@ import {
   sumDecimals,
 } from '../common/decimal.js';
 import {getBalanceQty} from './availability.js';
+import {
+  findFormerBinId,
+  followPallet,
+  getBalanceQtyAt,
+  getSideKey,
+} from './balanceHistory.js';
 import {createStockError, describeStock} from './errors.js';
 import {distributeQty} from './lines.js';
 import {postMovement} from './movements.js';
 import {
-  findFormerBinId,
   findLaterObservation,
   findObservationOnRoute,
-  followPallet,
-  getBalanceQtyAt,
-  getSideKey,
   listBinKeys,
 } from './observations.js';
 import {keepsPallet, relocateToPallet} from './pallets.js';
@@ -30,9 +32,11 @@ function listSourcePortions(posting, movement) {
     return loosePortions;
   }
   const keys = listBinKeys(state, looseKey);
-  const hasLeft = key =>
-    findFormerBinId(state, key, observedAfter) === key.binId;
-  if (isCounted(looseKey) && !keys.some(hasLeft)) {
+  // A count of the bin fixes only its total, so the source matters only when a pallet left or was counted by itself.
+  const hasOwnHistory = key =>
+    findFormerBinId(state, key, observedAfter) === key.binId ||
+    isCounted(key)?.palletCode;
+  if (isCounted(looseKey) && !keys.some(hasOwnHistory)) {
     return loosePortions;
   }
   const sources = keys

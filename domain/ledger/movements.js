@@ -1,5 +1,6 @@
 import {compact} from 'es-toolkit';
 import {isFleetUnit} from './availability.js';
+import {getSideKey, isPhysicalMovement} from './balanceHistory.js';
 import {MANUAL_BIN_KINDS} from './bins.js';
 import {changeBalance} from './changeBalance.js';
 import {correctCount, requestRecountIfConcurrent} from './countCorrections.js';
@@ -8,9 +9,7 @@ import {createStockError, describeStock} from './errors.js';
 import {
   findLaterObservation,
   findObservationOnRoute,
-  getSideKey,
   inferSerialObservation,
-  isPhysicalMovement,
 } from './observations.js';
 import {keepsPallet} from './pallets.js';
 import {

@@ -1,13 +1,13 @@
 import {sortBy, uniq, uniqBy} from 'es-toolkit';
 import {getBalanceId, getBinStockId, getLotId} from '../common/codes.js';
-import {subtractDecimals, sumDecimals} from '../common/decimal.js';
-import {getBalanceQty, isFleetUnit} from './availability.js';
+import {sumDecimals} from '../common/decimal.js';
 import {
-  keepsPallet,
-  listPalletizedBalances,
-  relocateToPallet,
-} from './pallets.js';
-import {AMENDING_TYPES} from './records.js';
+  findPalletRoute,
+  getBalanceChange,
+  getBalanceQtyAt,
+  listLotEntries,
+} from './balanceHistory.js';
+import {keepsPallet, listPalletizedBalances} from './pallets.js';
 
 // A count is an observation of one balance at one time. Without a `palletCode` it also covers the lot on
 // each pallet in the bin that the same count does not name. The server's state holds the `observations`
@@ -15,130 +15,6 @@ import {AMENDING_TYPES} from './records.js';
 
 /** Two devices' corrected clocks do not order events that are closer than this. */
 export const CLOCK_TOLERANCE_MS = 2000;
-
-/** Returns the balance key of the `from` or `to` side of a movement or entry, or null outside the company. */
-export function getSideKey(movement, side) {
-  const binId = movement[`${side}BinId`];
-  return binId
-    ? {
-        itemId: movement.itemId,
-        lotOrSerial: movement.lotOrSerial ?? null,
-        binId,
-        palletCode: movement[`${side}PalletCode`] ?? null,
-      }
-    : null;
-}
-
-function getBalanceChange(entry, balanceId) {
-  const isSide = side =>
-    Boolean(entry[`${side}BinId`]) &&
-    getBalanceId(getSideKey(entry, side)) === balanceId;
-  return entry.qty * (isSide('to') - isSide('from'));
-}
-
-/** A reversal says that its original never happened, so it and a count's correction have the original's time here. */
-function listLotEntries(state, stock) {
-  return state
-    .find('ledgerEntries', 'lotId', getLotId(stock))
-    .map(entry =>
-      entry.originalOccurredAt
-        ? {...entry, occurredAt: entry.originalOccurredAt}
-        : entry,
-    );
-}
-
-/** Returns true for an entry of goods that somebody moved. */
-export function isPhysicalMovement(entry) {
-  return (
-    entry.category !== 'count' &&
-    !AMENDING_TYPES.includes(entry.type) &&
-    !entry.reversedById
-  );
-}
-
-export function listBalanceEntries(state, key) {
-  return listLotEntries(state, key).filter(
-    entry => getBalanceChange(entry, getBalanceId(key)) !== 0,
-  );
-}
-
-/**
- * Returns true when the fleet unit `stock` has a posted movement after the queued work of `posting`. A
- * check-out takes a unit from any bin, so only its latest movement tells where it is.
- */
-export function hasUnitMovedSince({state, mayBeLate, occurredAt}, stock) {
-  return (
-    mayBeLate &&
-    isFleetUnit(state, stock) &&
-    listLotEntries(state, stock).some(
-      entry => isPhysicalMovement(entry) && entry.occurredAt > occurredAt,
-    )
-  );
-}
-
-export function isPalletMoveAfter(entry, palletCode, time) {
-  return (
-    entry.fromPalletCode === palletCode &&
-    entry.toPalletCode === palletCode &&
-    entry.occurredAt > time &&
-    isPhysicalMovement(entry)
-  );
-}
-
-/** Returns `{binIds, getBinIdAt(laterTime)}` for the pallet of `key` from `time` on, or null when it has not moved with that lot. */
-function findPalletRoute(state, key, time) {
-  const moves = sortBy(
-    (key.palletCode ? listLotEntries(state, key) : []).filter(entry =>
-      isPalletMoveAfter(entry, key.palletCode, time),
-    ),
-    ['occurredAt'],
-  );
-  return moves.length === 0
-    ? null
-    : {
-        binIds: uniq(moves.flatMap(move => [move.fromBinId, move.toBinId])),
-        getBinIdAt: laterTime =>
-          moves.find(move => move.occurredAt > laterTime)?.fromBinId ??
-          moves.at(-1).toBinId,
-      };
-}
-
-/** Returns the bin that the pallet of `key` was in at `time`, or undefined when it has not moved since. */
-export function findFormerBinId(state, key, time) {
-  return findPalletRoute(state, key, time)?.getBinIdAt(time);
-}
-
-/** Returns the key of the balance that now holds what `key` held at `time`, because stock moves with its pallet. */
-export function followPallet(state, key, time) {
-  return findFormerBinId(state, key, time) === key.binId
-    ? relocateToPallet(state, key)
-    : key;
-}
-
-function rewindBalanceQty(state, key, time) {
-  const laterEntries = listBalanceEntries(state, key).filter(
-    entry => entry.occurredAt > time,
-  );
-  return subtractDecimals(
-    getBalanceQty(state, key),
-    sumDecimals(laterEntries, entry =>
-      getBalanceChange(entry, getBalanceId(key)),
-    ),
-  );
-}
-
-/** Late work is posted in a pallet's current bin, so a moved pallet's quantity is the sum over its route. */
-export function getBalanceQtyAt(state, key, time) {
-  const route = findPalletRoute(state, key, time);
-  if (!route) {
-    return rewindBalanceQty(state, key, time);
-  }
-  return route.getBinIdAt(time) === key.binId
-    ? sumDecimals(route.binIds, binId =>
-        rewindBalanceQty(state, {...key, binId}, time),
-      )
-    : 0;
-}
 
 /** Returns the observations that cover the balance `key`, oldest first. */
 export function listObservations(state, key) {
@@ -194,19 +70,33 @@ export function findLaterObservation(state, key, time) {
   );
 }
 
-/** `findLaterObservation` in each bin that the pallet of `key` has been in since `time`, while it was there. */
+/** Returns the counts of the pallet of `key` itself, which hold in whichever bin of the warehouse it was recorded. */
+function listPalletObservations(state, key) {
+  const warehouseId = state.get('bins', key.binId)?.warehouseId;
+  return state
+    .find('observations', 'lotId', getLotId(key))
+    .filter(
+      observation =>
+        observation.palletCode === key.palletCode &&
+        observation.warehouseId === warehouseId,
+    );
+}
+
+/** `findLaterObservation` among the counts of the pallet of `key`, and of each bin while that pallet was there. */
 export function findObservationOnRoute(state, key, time) {
-  const route = findPalletRoute(state, key, time);
-  if (!route) {
+  if (!key.palletCode) {
     return findLaterObservation(state, key, time);
   }
+  const route = findPalletRoute(state, key, time);
+  const binObservations = route
+    ? route.binIds
+        .flatMap(binId => listObservations(state, {...key, binId}))
+        .filter(({binId, occurredAt}) => binId === route.getBinIdAt(occurredAt))
+    : listObservations(state, key);
   return sortBy(
-    route.binIds.flatMap(binId => listObservations(state, {...key, binId})),
+    [...listPalletObservations(state, key), ...binObservations],
     ['occurredAt'],
-  ).find(
-    ({binId, occurredAt}) =>
-      occurredAt > time && binId === route.getBinIdAt(occurredAt),
-  );
+  ).find(({occurredAt}) => occurredAt > time);
 }
 
 /**

@@ -8,15 +8,14 @@ import {
   timestampField,
 } from '../../common/fields.js';
 import {indexRecords} from '../../common/indexRecords.js';
+import {locatePalletAt} from '../../ledger/balanceHistory.js';
 import {buildVarianceMovement} from '../../ledger/countCorrections.js';
 import {getEffectiveTime} from '../../ledger/effectiveTime.js';
 import {createStockError} from '../../ledger/errors.js';
 import {
-  findFormerBinId,
   findLaterObservation,
   getObservationId,
 } from '../../ledger/observations.js';
-import {relocateToPallet} from '../../ledger/pallets.js';
 import {
   createTransactionSchema,
   inboundLineSchema,
@@ -63,12 +62,7 @@ function assertLinesValid(posting, lines) {
 /** A device that missed a pallet's move counts that pallet in its former bin. */
 function relocateLine({state, mayBeLate, occurredAt}, line) {
   return mayBeLate && line.palletCode
-    ? {
-        ...line,
-        binId:
-          findFormerBinId(state, line, occurredAt) ??
-          relocateToPallet(state, line).binId,
-      }
+    ? locatePalletAt(state, line, occurredAt)
     : line;
 }
 

@@ -1,13 +1,15 @@
 import {subtractDecimals, sumDecimals} from '../../common/decimal.js';
 import {getBalanceQty} from '../../ledger/availability.js';
-import {requestRecount} from '../../ledger/countCorrections.js';
-import {createStockError, describeStock} from '../../ledger/errors.js';
 import {
   followPallet,
   getBalanceQtyAt,
-  isConcurrent,
   isPhysicalMovement,
   listBalanceEntries,
+} from '../../ledger/balanceHistory.js';
+import {requestRecount} from '../../ledger/countCorrections.js';
+import {createStockError, describeStock} from '../../ledger/errors.js';
+import {
+  isConcurrent,
   listBinKeys,
   listObservations,
   wasCorrectedDownstream,

@@ -4,8 +4,8 @@ import {
   makeOptional,
   palletCodeField,
 } from '../../common/fields.js';
+import {hasUnitMovedSince} from '../../ledger/balanceHistory.js';
 import {createStockError} from '../../ledger/errors.js';
-import {hasUnitMovedSince} from '../../ledger/observations.js';
 import {
   createTransactionSchema,
   outboundLineSchema,

@@ -2,12 +2,15 @@ import {sortBy, uniqBy} from 'es-toolkit';
 import {getBalanceId, getLotId} from '../../common/codes.js';
 import {addDecimals, subtractDecimals} from '../../common/decimal.js';
 import {getBalanceQty} from '../../ledger/availability.js';
+import {
+  getBalanceQtyAt,
+  getSideKey,
+  locatePalletAt,
+} from '../../ledger/balanceHistory.js';
 import {MANUAL_BIN_KINDS} from '../../ledger/bins.js';
 import {
   findObservationOnRoute,
-  getBalanceQtyAt,
   getPostedVariance,
-  getSideKey,
   listBinKeys,
 } from '../../ledger/observations.js';
 import {keepsPallet, relocateToPallet} from '../../ledger/pallets.js';
@@ -68,10 +71,13 @@ function getCorrectableQuantities(state, location) {
   if (!observation) {
     return {qty: getBalanceQty(state, location), surplusQty: 0};
   }
-  const {binId, occurredAt} = observation;
+  const {binId, palletCode, occurredAt} = observation;
+  const countedKey = palletCode
+    ? locatePalletAt(state, {...location, binId}, occurredAt)
+    : {...location, binId};
   return {
     qty: subtractDecimals(
-      getBalanceQtyAt(state, {...location, binId}, occurredAt),
+      getBalanceQtyAt(state, countedKey, occurredAt),
       getPostedVariance(state, observation, location),
     ),
     surplusQty: Math.max(0, getPostedVariance(state, observation)),

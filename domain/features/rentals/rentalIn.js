@@ -6,7 +6,7 @@ import {
   makeOptional,
   noteField,
 } from '../../common/fields.js';
-import {hasUnitMovedSince} from '../../ledger/observations.js';
+import {hasUnitMovedSince} from '../../ledger/balanceHistory.js';
 import {getRepostId} from '../../ledger/repostId.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
 import {addBookingProgress} from './bookings.js';

@@ -232,3 +232,34 @@ test('a late removal that names only the bin skips a pallet that was loaded afte
   const {contents} = await manager.get(`/pallets/${palletCode}`);
   assert.equal(contents[0].qty, 912);
 });
+
+test('a late removal that names only the bin corrects the count of its pallet, not a later one of the bin', async () => {
+  const {takeCase, countStock, readStock} = await receiveCases(960);
+  const palletCount = await countStock(30, binA, 936, BY_PALLET);
+  const binCount = await countStock(20, binA, 936, BY_BIN);
+  await takeCase(40, BY_BIN);
+  assert.deepEqual(
+    await backend
+      .db('ledger_entries')
+      .whereIn('refId', [palletCount.id, binCount.id])
+      .select('refId', 'toBinId', 'qty'),
+    [{refId: palletCount.id, toBinId: binA.id, qty: 24}],
+  );
+  assert.deepEqual(await readStock(), {'A pallet': 936, SHELF: 24});
+});
+
+test('work that was posted in the former bin of a pallet still counts after its late move', async () => {
+  const countedFirst = await receiveCases(960);
+  await countedFirst.countStock(20, binB, 936);
+  await countedFirst.movePallet(40, binB);
+  await countedFirst.takeCase(30, {fromBinId: binB.id});
+
+  const takenFirst = await receiveCases(960);
+  await takenFirst.takeCase(20);
+  await takenFirst.movePallet(40, binB);
+  await takenFirst.countStock(30, binB, 960);
+
+  for (const {readStock} of [countedFirst, takenFirst]) {
+    assert.deepEqual(await readStock(), {'B pallet': 936, SHELF: 24});
+  }
+});

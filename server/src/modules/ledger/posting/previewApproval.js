@@ -2,14 +2,14 @@ import {getBalanceId} from '@aisleworks/domain/common/codes.js';
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {idField} from '@aisleworks/domain/common/fields.js';
 import {getBalanceQty} from '@aisleworks/domain/ledger/availability.js';
-import {getEntryCost} from '@aisleworks/domain/ledger/entries.js';
 import {
   findFormerBinId,
   followPallet,
   getBalanceQtyAt,
   getSideKey,
-  listBinKeys,
-} from '@aisleworks/domain/ledger/observations.js';
+} from '@aisleworks/domain/ledger/balanceHistory.js';
+import {getEntryCost} from '@aisleworks/domain/ledger/entries.js';
+import {listBinKeys} from '@aisleworks/domain/ledger/observations.js';
 import {listPalletCodes} from '@aisleworks/domain/ledger/pallets.js';
 import {
   evaluateStockTransaction,
