@@ -1,4 +1,5 @@
 import {groupBy, sumBy} from 'es-toolkit';
+import {getPalletLocation} from './floor/pallets.js';
 import {getStockKey} from './PhysicalModel.js';
 
 const getLineKey = (txnId, binId, stock) =>
@@ -47,8 +48,20 @@ async function loadCounts(db, getLocation) {
   );
 }
 
+/** Returns the model's locations that a recount covers: its bin, and its pallet or each one that has been in that bin. */
+function listRecountLocations(model, {binId, palletCode}) {
+  return [
+    binId,
+    ...[...model.pallets.values()]
+      .filter(({code, binIds}) =>
+        palletCode ? code === palletCode : binIds.includes(binId),
+      )
+      .map(getPalletLocation),
+  ];
+}
+
 /** Loads what the server and the devices have recorded about the simulation's actions. */
-export async function loadRecords({backend: {db}, actions}, devices) {
+export async function loadRecords({backend: {db}, actions, model}, devices) {
   const transactions = await db('stock_txns').select(
     'id',
     'type',
@@ -98,9 +111,21 @@ export async function loadRecords({backend: {db}, actions}, devices) {
       ),
     ]),
     openRecountKeys: new Set(
-      listOpenExceptions('recount').map(row =>
-        getLineKey(row.txnId, row.details.binId, row),
+      listOpenExceptions('recount').flatMap(row =>
+        listRecountLocations(model, row.details).map(location =>
+          getLineKey(row.txnId, location, row),
+        ),
       ),
+    ),
+    /** What left a bin on or from a pallet, in an action that an open recount names. The bin's count may keep it as loose stock. */
+    uncertainQtyByKey: new Map(
+      listOpenExceptions('recount')
+        .filter(({details}) => details.palletCode)
+        .map(row => {
+          const action = actions.get(getActionId(row.txnId));
+          const stock = action?.palletStock ?? action?.movements[0]?.stock;
+          return [getStockKey(row.details.binId, row), stock?.qty];
+        }),
     ),
   };
 }

@@ -11,7 +11,16 @@ function countPostings({transactionsById}, {txnIds}) {
     .length;
 }
 
-/** Returns `{index, startTime, endTime, variance}` for each count of `key` that the server kept, in its order. */
+/** Returns true for an `event` of another action that clocks cannot order with `count`. */
+function overlapsCount(event, {id, startTime, endTime}) {
+  return (
+    event.time > Math.min(startTime, endTime) - OVERLAP_MARGIN_MS &&
+    event.time < Math.max(startTime, endTime) + OVERLAP_MARGIN_MS &&
+    (event.countId ?? event.movement.txnIds[0]) !== id
+  );
+}
+
+/** Returns `{id, index, startTime, endTime, variance}` for each count of `key` that the server kept, in its order. */
 function listStoredCounts({actions, model}, records, key) {
   const timeline = model.timelines.get(key) ?? [];
   return (records.countsByKey[key] ?? []).map(({txnId, variance}) => {
@@ -21,20 +30,29 @@ function listStoredCounts({actions, model}, records, key) {
       index >= 0,
       `Count ${id} has a line for ${key} that nobody counted`,
     );
-    return {index, startTime: timeline[index].time, endTime: time, variance};
+    return {
+      id,
+      index,
+      startTime: timeline[index].time,
+      endTime: time,
+      variance,
+    };
   });
 }
 
 /**
  * Returns the values of recorded less physical quantity that open items account for, each with the
  * exact quantity of its own movement: one after the last stored count that did not post exactly once,
- * and one that an open request to recount this balance names, which that count may have misplaced.
+ * and one that an open request to recount this balance names, which that count may have misplaced. When the
+ * count posted last, after its approval, the request names the count in place of the overlapping movement.
  */
-function listExcusedDifferences(records, key, timeline, lastCountIndex) {
+function listExcusedDifferences(records, key, timeline, lastCount) {
+  const needsRecount = id => records.openRecountKeys.has(`${id}|${key}`);
   let differences = [0];
-  for (const [index, {movement, qtyChange}] of timeline.entries()) {
+  for (const [index, event] of timeline.entries()) {
+    const {movement, qtyChange} = event;
     const {txnIds = [], causeId} = movement ?? {};
-    const isAfterCount = index >= lastCountIndex;
+    const isAfterCount = index >= (lastCount?.index ?? 0);
     if (
       isAfterCount &&
       [...txnIds, causeId].some(id => records.openTxnIds.has(id))
@@ -42,7 +60,12 @@ function listExcusedDifferences(records, key, timeline, lastCountIndex) {
       const error = (countPostings(records, movement) - 1) * qtyChange;
       differences = differences.map(qty => qty + error);
     }
-    if (txnIds.some(id => records.openRecountKeys.has(`${id}|${key}`))) {
+    if (
+      txnIds.some(needsRecount) ||
+      (movement &&
+        needsRecount(lastCount?.id) &&
+        overlapsCount(event, lastCount))
+    ) {
       differences = differences.flatMap(qty => [
         qty,
         isAfterCount ? qty - qtyChange : qty + qtyChange,
@@ -79,12 +102,12 @@ export function verifyBalances(simulation, records, recordedRows) {
       balanceCounts.equal += physicalQty > 0 ? 1 : 0;
       continue;
     }
-    const lastCountIndex =
-      listStoredCounts(simulation, records, key).at(-1)?.index ?? 0;
+    const lastCount = listStoredCounts(simulation, records, key).at(-1);
     if (
-      listExcusedDifferences(records, key, timeline, lastCountIndex).includes(
-        recordedQty - physicalQty,
-      )
+      [
+        ...listExcusedDifferences(records, key, timeline, lastCount),
+        records.uncertainQtyByKey.get(key),
+      ].includes(recordedQty - physicalQty)
     ) {
       balanceCounts.excused += 1;
       continue;
@@ -108,13 +131,7 @@ export function verifyVariances(simulation, records) {
     const timeline = simulation.model.timelines.get(key);
     let previousCount = {index: 0};
     for (const count of listStoredCounts(simulation, records, key)) {
-      const {countId} = timeline[count.index];
-      count.isOverlapped = timeline.some(
-        event =>
-          event.time > count.startTime - OVERLAP_MARGIN_MS &&
-          event.time < count.endTime + OVERLAP_MARGIN_MS &&
-          (event.countId ?? event.movement.txnIds[0]) !== countId,
-      );
+      count.isOverlapped = timeline.some(event => overlapsCount(event, count));
       const events = timeline.slice(previousCount.index, count.index + 1);
       if (
         count.isOverlapped ||
@@ -136,7 +153,7 @@ export function verifyVariances(simulation, records) {
         } else {
           lineCounts.wrong += 1;
           simulation.violations.push(
-            `Count ${countId} of ${key} booked ${count.variance}, expected ${expectedVariance}:\n${describeEvents(simulation, records, events)}`,
+            `Count ${count.id} of ${key} booked ${count.variance}, expected ${expectedVariance}:\n${describeEvents(simulation, records, events)}`,
           );
         }
       }

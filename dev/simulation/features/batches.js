@@ -77,6 +77,7 @@ async function confirmOrders(session, findOrder, completesStage) {
     ) {
       return false;
     }
+    session.draft = remainingDraft;
   }
   return true;
 }

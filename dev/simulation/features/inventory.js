@@ -101,16 +101,16 @@ async function enterMistake(device) {
 async function reverseMistakes(office) {
   const {mistakeIds} = office.warehouse;
   for (const refId of mistakeIds) {
-    if (await office.sendRequest('GET', `/stock-txns/${refId}`)) {
-      if (
-        await office.createRecord('/stock-txns', {
-          type: 'reversal',
-          refId,
-          reason: 'Entered by mistake',
-        })
-      ) {
-        office.simulation.countEvent('reversal');
-      }
+    const mistake = await office.sendRequest('GET', `/stock-txns/${refId}`);
+    if (
+      mistake?.status === 'posted' &&
+      (await office.createRecord('/stock-txns', {
+        type: 'reversal',
+        refId,
+        reason: 'Entered by mistake',
+      }))
+    ) {
+      office.simulation.countEvent('reversal');
       mistakeIds.delete(refId);
     }
   }

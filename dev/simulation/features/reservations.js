@@ -22,13 +22,14 @@ function loadRows(simulation, warehouse) {
 
 /**
  * The servers' own job follows real time, in which a simulated day takes under a second. The offices share one
- * run, which covers all warehouses.
+ * run, which covers all warehouses. `simulation.expiryJobTime` is the start of the last completed run.
  */
 function runExpiryJob({simulation}) {
   simulation.runningExpiryJob ??= simulation
-    .queryDatabase(db => {
-      simulation.expiryJobTime = Date.now();
-      return allocateAfterExpiry(db);
+    .queryDatabase(async db => {
+      const startTime = Date.now();
+      await allocateAfterExpiry(db);
+      simulation.expiryJobTime = startTime;
     })
     .finally(() => (simulation.runningExpiryJob = null));
   return simulation.runningExpiryJob;
@@ -112,14 +113,12 @@ const DECISIONS = {
 async function manageReservations(office) {
   const {simulation, random, warehouse} = office;
   await runExpiryJob(office);
+  const {expiryJobTime} = simulation;
   const rows = await loadRows(simulation, warehouse);
   const demands = listDemands(rows);
   // A commit that began before midnight can follow that day's expiry job.
-  verifyAllocation(
-    warehouse,
-    demands,
-    rows.balances,
-    simulation.expiryJobTime - DAY_MS,
+  await simulation.runCheck(() =>
+    verifyAllocation(warehouse, demands, rows.balances, expiryJobTime - DAY_MS),
   );
   const waitingIds = new Set(
     demands

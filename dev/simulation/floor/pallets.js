@@ -42,7 +42,10 @@ export async function carryPallet(session, pallet, suggestedBinId) {
   const bin =
     bins.find(({id}) => id === suggestedBinId) ?? drawCandidate(device, bins);
   session.scanCodes(getPalletLabel(pallet), bin.barcode);
-  const action = await session.confirmDraft();
+  const action = await session.confirmDraft(
+    {},
+    {palletStock: getPalletStock(device, pallet)},
+  );
   return action && device.model.movePallet(pallet.code, bin, action.id);
 }
 
