@@ -135,7 +135,7 @@ test('a new warehouse finds its first transfer under Receive, and needs no bins'
   });
 
   await app.openTile('Receive');
-  await app.pressButton('Transfer from North warehouse');
+  await app.pressButton('1 incoming transfer');
   await app.pressButton('Add everything in transit');
   await app.pressButton('Confirm receipt');
   await app.waitForUnsentCount(0);
@@ -148,4 +148,26 @@ test('a new warehouse finds its first transfer under Receive, and needs no bins'
   await app.openTile('Count/Move');
   await app.pressCard('Put away');
   await app.waitForText('This warehouse has no bins yet');
+});
+
+test('a wide import names the headings that it recognizes, and previews its rows in a table', async () => {
+  const app = await openApp('manager', DESKTOP);
+  await openScreen(app.page, 'ImportFile', {entity: 'items'});
+  await app.waitForText(/item code, item number/);
+  const chooserPromise = app.page.waitForEvent('filechooser');
+  await app.pressButton('Choose file');
+  await (
+    await chooserPromise
+  ).setFiles({
+    name: 'items.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(
+      'item code,name,tracking,reorder point\nOIL-1,Chain oil,lot,1200\n',
+    ),
+  });
+  await app.pressButton('Preview');
+
+  const row = app.page.getByRole('row').filter({hasText: 'Chain oil'});
+  await row.waitFor();
+  assert.match(await row.innerText(), /^2\s+OIL-1\s.*\s1,200\s.*\sBy lot\s/s);
 });

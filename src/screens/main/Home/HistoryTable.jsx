@@ -27,7 +27,7 @@ export default function HistoryTable({query}) {
   const {t} = useTranslation('home', {keyPrefix: 'history'});
   const {currency} = useWarehouse().company;
   const columns = [
-    {name: 'version', type: 'code', width: 70},
+    {name: 'version', type: 'code', width: 70, minWidth: 70},
     {name: 'createdAt', type: 'timestamp'},
     {name: 'userName'},
     ...['label', 'oldText', 'newText'].map(name => ({name, width: 240})),

@@ -1,6 +1,9 @@
 import Badge from '../../../components/base/Badge.jsx';
 import ButtonRow from '../../../components/base/ButtonRow.jsx';
-import {createCreatedAtColumn} from '../../../components/lists/columns.jsx';
+import {
+  createCreatedAtColumn,
+  getValueLabels,
+} from '../../../components/lists/columns.jsx';
 import i18n from '../../../locales/i18n.js';
 import {describeRoles} from '../../../utils/describeRoles.js';
 import {formatFullTimestamp, joinDetails} from '../../../utils/format.js';
@@ -55,9 +58,13 @@ export function listApiKeyColumns({isBrief} = {}) {
     ...(isBrief
       ? []
       : [
-          {name: 'role', render: describeRoles},
+          {
+            name: 'role',
+            valueLabels: getValueLabels('roles'),
+            render: describeRoles,
+          },
           {name: 'warehouseName', width: 140, isSecondary: true},
-          {name: 'ownerName'},
+          {name: 'ownerName', isSecondary: true},
           createCreatedAtColumn({isSortable: false}),
         ]),
     createApiKeyStatusColumn(),
@@ -74,7 +81,7 @@ export function listApiKeyColumns({isBrief} = {}) {
       name: 'actions',
       label: i18n.t('integrations:keys.actions'),
       width: 200,
-      minWidth: 220,
+      minWidth: 210,
       isNumeric: true,
       render: apiKey =>
         apiKey.active && (

@@ -25,10 +25,7 @@ export default function IncomingTransfersButton() {
       <AppButton
         isCompact
         icon={TRANSFER_ICON}
-        label={t('incoming', {
-          count: orders.length,
-          name: orders[0].warehouseName,
-        })}
+        label={t('incoming', {count: orders.length})}
         onPress={() => navigation.navigate(...route)}
       />
     )
