@@ -24,6 +24,8 @@ export default class DeltaLog {
   blocksByRecordKey = new Map();
   /** True while the last read did not reach the end of the feed. */
   hasMore = true;
+  /** True when the last read included feed rows without a number, which no position covers. */
+  hasUnnumberedRows = false;
 
   constructor({feed, delta}) {
     this.start = {feed, delta};
@@ -53,7 +55,8 @@ export default class DeltaLog {
     }
     // A segment that ends where it starts holds feed rows that had no number yet.
     return this.segments.filter(
-      ({start, end}) =>
+      ({start, end}, index) =>
+        (this.hasUnnumberedRows && index === this.segments.length - 1) ||
         getNumber(start) >= number ||
         (end.delta?.end ?? end.feed).sequenceNumber > number,
     );
@@ -69,17 +72,24 @@ export default class DeltaLog {
     let byteCount = 0;
     for (const segment of segments) {
       byteCount += sumBlockBytes(segment.blocks);
-      if (byteCount > MAX_PAGE_BYTES && blocks.length > 0) {
+      if (
+        byteCount > MAX_PAGE_BYTES &&
+        blocks.length > 0 &&
+        !isSamePosition(segment.start, position)
+      ) {
         return {blocks, end: segment.start, hasMore: true};
       }
-      blocks.push(...segment.blocks);
+      // `appendDelta` may replace a block's fragment before the page is sent.
+      for (const {collection, listName, fragment} of segment.blocks) {
+        blocks.push({collection, listName, fragment});
+      }
     }
     const end = this.hasMore && segments.length === 0 ? position : this.end;
     return {blocks, end, hasMore: this.hasMore};
   }
 
   /** Until this resolves, readers see earlier segments with or without the records that the new one replaces. */
-  async appendDelta({changes, end, hasMore}) {
+  async appendDelta({changes, end, hasMore, hasUnnumberedRows}) {
     const blocks = listBlocks(changes);
     const changedBlocks = new Set(blocks);
     for (const block of blocks) {
@@ -100,7 +110,7 @@ export default class DeltaLog {
     if (blocks.length > 0 || !isSamePosition(end, this.end)) {
       this.segments.push({start: this.end, end, blocks});
     }
-    Object.assign(this, {end, hasMore});
+    Object.assign(this, {end, hasMore, hasUnnumberedRows});
   }
 
   dropOldSegments() {

@@ -37,7 +37,7 @@ async function readFeedRows(trx, {feed, delta}) {
   return {rows, hasMore: rows.length < candidates.length};
 }
 
-/** Returns `{changes, end, hasMore}`: one page of what has changed after `start`. Both ends are `{feed, delta}`. */
+/** Returns `{changes, end, hasMore, hasUnnumberedRows}`: one page of what has changed after `start`. Both ends are `{feed, delta}`. */
 export async function readDelta(trx, {sources, user}, start) {
   const {warehouseId} = user;
   const {rows, hasMore} = await readFeedRows(trx, start);
@@ -67,5 +67,10 @@ export async function readDelta(trx, {sources, user}, start) {
         end: {feed: start.feed, delta: {...progress, end}},
         hasMore: true,
       }
-    : {changes, end: {feed: end}, hasMore};
+    : {
+        changes,
+        end: {feed: end},
+        hasMore,
+        hasUnnumberedRows: lastRow !== rows.at(-1),
+      };
 }

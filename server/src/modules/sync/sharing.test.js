@@ -12,7 +12,11 @@ import {syncPageSchema} from './routes.js';
 
 const backend = await createTestBackend();
 const {app, db, manager, fixtures} = backend;
-after(backend.close);
+const otherServer = await createServer({config: backend.config, db});
+after(async () => {
+  await otherServer.close();
+  await backend.close();
+});
 const operator = await backend.signIn('operator');
 const bin = await fixtures.createBin();
 
@@ -125,9 +129,44 @@ test('a later first sync reuses the pages of an earlier one, and still ends up t
   );
 });
 
+test('a device from another server gets a posting that commits after the feed was numbered', async () => {
+  let server = app;
+  const device = createDevice(operator, {
+    inject: request => server.inject(request),
+  });
+  await device.pullPages();
+  const item = await fixtures.createItem();
+  server = otherServer;
+  await device.pullPages();
+  server = app;
+  const id = randomUUID();
+  const {client} = app.floorDb;
+  const beginTransaction = client.transaction.bind(client);
+  const postBeforeSnapshot = (work, ...options) =>
+    beginTransaction(
+      async trx => {
+        await manager.postTransaction({
+          id,
+          type: 'adjust',
+          reason: 'Test',
+          itemId: item.id,
+          toBinId: bin.id,
+          qty: 4,
+        });
+        return work(trx);
+      },
+      ...options,
+    );
+  mock.method(client, 'transaction', postBeforeSnapshot, {times: 1});
+
+  assert.deepEqual(await device.pullPages([id]), [{id, status: 200}]);
+  assert.equal(
+    device.listRecords('balances').find(({itemId}) => itemId === item.id)?.qty,
+    4,
+  );
+});
+
 test('on two servers, each sync holds exactly the postings that its results name', async () => {
-  const otherServer = await createServer({config: backend.config, db});
-  after(() => otherServer.close());
   const random = createRandom(23);
   const balancer = {
     inject: request => random.drawElement([app, otherServer]).inject(request),
