@@ -1,11 +1,16 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
+import {salesOrderInputSchema} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {partition, range} from 'es-toolkit';
 import {createTestBackend} from '../../../dev/testing/testBackend.js';
 import {deleteRowsByKey, insertRows} from '../database/bulk.js';
 import {runInTransaction} from '../database/connection.js';
+import {salesOrderRepository} from '../modules/sales/orders/repository.js';
+import {createSalesOrders} from '../modules/sales/orders/service.js';
+import {createCreationQueue} from './creationQueue.js';
 
-const {db, manager, close} = await createTestBackend();
+const {db, manager, fixtures, close} = await createTestBackend();
 after(close);
 
 const importItems = text =>
@@ -74,5 +79,36 @@ test('composite keys delete exactly their rows, however many share a prefix', as
         .select('itemId', 'warehouseId', 'qty'),
     ),
     new Set(keptRows),
+  );
+});
+
+test('of two creations with one id in a commit, only the stored one is confirmed', async () => {
+  const createOrder = createCreationQueue(db, {
+    repository: salesOrderRepository,
+    createRecords: createSalesOrders,
+    presentRecords: async (source, user, orders) => orders,
+  });
+  const {user} = manager;
+  const id = randomUUID();
+  const customer = await fixtures.createCustomer();
+  const items = [await fixtures.createItem(), await fixtures.createItem()];
+
+  const outcomes = await Promise.allSettled(
+    items.map(item => {
+      const input = salesOrderInputSchema.parse({
+        warehouseId: user.warehouseId,
+        customerId: customer.id,
+        lines: [{itemId: item.id, qtyOrdered: 1}],
+      });
+      return createOrder({user, input: {...input, id}});
+    }),
+  );
+
+  const {lines} = await manager.get(`/sales-orders/${id}`);
+  assert.deepEqual(
+    new Set(
+      outcomes.map(({value, reason}) => value?.lines[0].itemId ?? reason.code),
+    ),
+    new Set([lines[0].itemId, 'ER_DUP_ENTRY']),
   );
 });

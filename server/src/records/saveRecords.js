@@ -58,6 +58,9 @@ export async function saveRecords(trx, repository, revisions) {
   const savedRevisions = revisions.map(({before, after, user}) => {
     const id = after.id ?? createUuid();
     const earlierRevision = netRevisionsById.get(id);
+    if (earlierRevision && !before) {
+      throw createError('DUPLICATE_RECORD');
+    }
     const previousRecord = earlierRevision?.after ?? before;
     const savedRecord = addFields(after, {
       id,
