@@ -27,7 +27,7 @@ const listIds = rows => rows.map(row => row.id);
 /** The states of this process's transactions that have locked rows. */
 const lockHolders = new Set();
 
-/** Waits briefly for this process's young transactions that hold one of `ids`, which spares most restarts. */
+/** Waits up to LOCAL_WAIT_MS for this process's recently started transactions that hold one of `ids`, which avoids most restarts. */
 async function waitForLocalHolders(state, ids) {
   const deadline = performance.now() + LOCAL_WAIT_MS;
   for (const holder of lockHolders) {
@@ -43,6 +43,10 @@ async function waitForLocalHolders(state, ids) {
         holder.endListeners.push(() => resolve(clearTimeout(timer)));
       });
     }
+  }
+  // A concurrent statement may have failed, and ended the transaction, during the wait.
+  if (state.pipeline.failure) {
+    return;
   }
   if (!state.lockedIds) {
     state.lockedIds = new Set();

@@ -27,8 +27,11 @@ export async function lockItems(trx, itemIds) {
   const rows = await queryInChunks(uniq(itemIds).sort(), ids =>
     lockRows(trx, 'items', ids, lockSql => selectItems(trx, ids, lockSql)),
   );
-  const lockedIds = getLockedIds(trx);
-  rows.forEach(({id}) => lockedIds.add(id));
+  // On a pool, the locks have ended with their statement.
+  if (trx.isTransaction) {
+    const lockedIds = getLockedIds(trx);
+    rows.forEach(({id}) => lockedIds.add(id));
+  }
   return rows.map(ITEM_READER.readRecord);
 }
 
