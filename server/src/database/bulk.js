@@ -52,6 +52,22 @@ export async function insertRows(trx, table, rows, updatedColumns = []) {
 }
 
 /**
+ * Inserts `rows`, each the values of `keyColumns` and then of `sumColumns`, with `queueWrite`. On a key
+ * conflict the latter are added to the stored row.
+ */
+export async function incrementRows(
+  trx,
+  table,
+  {keyColumns, sumColumns},
+  rows,
+) {
+  const sumNames = sumColumns.map(quoteName);
+  const sql = `INSERT INTO ${quoteName(table)} (${keyColumns.map(quoteName)}, ${sumNames}) VALUES ?
+    ON DUPLICATE KEY UPDATE ${sumNames.map(name => `${name} = ${name} + VALUES(${name})`)}`;
+  await queryInChunks(rows, part => queueWrite(trx, sql, [part]));
+}
+
+/**
  * Deletes, with `queueWrite`, the rows whose composite key `columns` equals one of `keys`. Keys that
  * differ only in their last part share a condition.
  */

@@ -1,7 +1,7 @@
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {STOCK_SUMS} from '@aisleworks/domain/features/journal/stockChanges.js';
 import {groupBy} from 'es-toolkit';
-import {queryInChunks} from '../../database/bulk.js';
+import {incrementRows, queryInChunks} from '../../database/bulk.js';
 import {runSql} from '../../database/runSql.js';
 import {mapInSlices} from '../../mapInSlices.js';
 
@@ -46,13 +46,11 @@ export async function addToRollup(trx, table, changes) {
     ...getKey(group[0]),
     ...sums.map(name => sumDecimals(group, change => change[name] ?? 0)),
   ]);
-  await queryInChunks(rows, part =>
-    runSql(
-      trx,
-      `INSERT INTO ${table} (${dimensions}, ${sums}) VALUES ?
-       ON DUPLICATE KEY UPDATE ${sums.map(name => `${name} = ${name} + VALUES(${name})`)}`,
-      [part],
-    ),
+  await incrementRows(
+    trx,
+    table,
+    {keyColumns: dimensions, sumColumns: sums},
+    rows,
   );
 }
 

@@ -6,7 +6,11 @@ import {indexRecords} from '@aisleworks/domain/common/indexRecords.js';
 import {mergeLines} from '@aisleworks/domain/ledger/lines.js';
 import {isSerialItem} from '@aisleworks/domain/ledger/tracking.js';
 import {uniqBy} from 'es-toolkit';
-import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
+import {
+  incrementRows,
+  queryInChunks,
+  selectByKeys,
+} from '../../../database/bulk.js';
 import {runSql} from '../../../database/runSql.js';
 
 export const SERIAL_TOTAL_KEY_COLUMNS = [
@@ -68,12 +72,11 @@ export async function writeWithSerialTotals(trx, stocks, write) {
     ],
     getTotalId,
   );
-  await queryInChunks(changes, part =>
-    runSql(
-      trx,
-      `INSERT INTO serial_totals (${SERIAL_TOTAL_KEY_COLUMNS}, qty) VALUES ? ON DUPLICATE KEY UPDATE qty = qty + VALUES(qty)`,
-      [part.map(change => [...getTotalKey(change), change.qty])],
-    ),
+  await incrementRows(
+    trx,
+    'serial_totals',
+    {keyColumns: SERIAL_TOTAL_KEY_COLUMNS, sumColumns: ['qty']},
+    changes.map(change => [...getTotalKey(change), change.qty]),
   );
   return result;
 }

@@ -1,12 +1,13 @@
 // `stock_totals` has a row for every item and warehouse, also without stock, so that one index orders all items.
 import {mergeLines} from '@aisleworks/domain/ledger/lines.js';
 import {
+  incrementRows,
   insertRows,
   queryInChunks,
   selectByKeys,
 } from '../../../database/bulk.js';
 import {runInTransaction} from '../../../database/connection.js';
-import {queueWrite, runSql} from '../../../database/runSql.js';
+import {runSql} from '../../../database/runSql.js';
 
 /** Inserts the missing totals of the rows `ids` of `table`, which is `items` or `warehouses`. */
 export async function insertEmptyTotals(db, table, ids) {
@@ -59,12 +60,11 @@ export async function updateStockTotals(trx, entries) {
       .filter(change => change.warehouseId),
     change => change.itemId + change.warehouseId,
   );
-  await queryInChunks(changes, part =>
-    queueWrite(
-      trx,
-      'INSERT INTO stock_totals (itemId, warehouseId, qty) VALUES ? ON DUPLICATE KEY UPDATE qty = qty + VALUES(qty)',
-      [part.map(({itemId, warehouseId, qty}) => [itemId, warehouseId, qty])],
-    ),
+  await incrementRows(
+    trx,
+    'stock_totals',
+    {keyColumns: ['itemId', 'warehouseId'], sumColumns: ['qty']},
+    changes.map(({itemId, warehouseId, qty}) => [itemId, warehouseId, qty]),
   );
 }
 
