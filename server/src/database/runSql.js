@@ -23,7 +23,7 @@ async function runOnConnection(db, startQuery) {
   }
 }
 
-function runAlone(db, sql, values) {
+function runDirectQuery(db, sql, values) {
   return runOnConnection(db, (connection, resolve, reject) =>
     connection.query(sql, values, (error, rows) =>
       error ? reject(error) : resolve(rows),
@@ -38,7 +38,7 @@ export function shareRoundTrips(db) {
   readLoadersByPool.set(
     db,
     createBatchLoader(async statements => {
-      const results = await runAlone(db, statements.join(';'));
+      const results = await runDirectQuery(db, statements.join(';'));
       return statements.length === 1 ? [results] : results;
     }),
   );
@@ -60,7 +60,7 @@ export function runSql(db, sql, values) {
   }
   return readLoadersByPool.has(db) && sql.startsWith('SELECT')
     ? readLoadersByPool.get(db)(mysql.format(sql, values, true, 'Z'))
-    : runAlone(db, sql, values);
+    : runDirectQuery(db, sql, values);
 }
 
 /** Resolves with the rows of each of `statements`, which take the same `values`, after one round trip. */

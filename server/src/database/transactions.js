@@ -16,7 +16,11 @@ export function runBeforeCommit(trx, runTask) {
   return Boolean(finalTasks?.add(runTask));
 }
 
-async function runPipelined(db, work, {isolationLevel, blockingTables = []}) {
+async function runPipelinedTransaction(
+  db,
+  work,
+  {isolationLevel, blockingTables = []},
+) {
   const connection = await db.client.acquireConnection();
   const pipeline = new StatementPipeline(connection);
   const endListeners = [];
@@ -64,7 +68,7 @@ async function runPipelined(db, work, {isolationLevel, blockingTables = []}) {
 export async function attemptTransaction(db, work, options) {
   for (let attemptCount = 1; ; attemptCount += 1) {
     try {
-      return await runPipelined(db, work, options);
+      return await runPipelinedTransaction(db, work, options);
     } catch (error) {
       if (
         error.code !== 'ER_LOCK_DEADLOCK' ||

@@ -7,11 +7,11 @@ const MAX_LOG_BYTES = 10_000_000;
 const MAX_PAGE_BYTES = 2 * MAX_PAGE_LENGTH;
 const MAX_SEGMENT_COUNT = 300;
 
-const getNumber = ({feed}) => feed.sequenceNumber;
+const getSequenceNumber = ({feed}) => feed.sequenceNumber;
 const getDeltaKey = ({delta}) =>
   delta && [delta.stepIndex, delta.afterId, delta.end.sequenceNumber].join();
 const isSamePosition = (left, right) =>
-  getNumber(left) === getNumber(right) &&
+  getSequenceNumber(left) === getSequenceNumber(right) &&
   left.feed.createdAt === right.feed.createdAt &&
   getDeltaKey(left) === getDeltaKey(right);
 
@@ -45,11 +45,11 @@ export default class DeltaLog {
       const index = this.findBoundaryIndex(position);
       return index < 0 ? null : this.segments.slice(index);
     }
-    const number = getNumber(position);
+    const number = getSequenceNumber(position);
     if (
-      number < getNumber(this.start) ||
+      number < getSequenceNumber(this.start) ||
       number < this.start.delta?.end.sequenceNumber ||
-      (this.start.delta && number === getNumber(this.start))
+      (this.start.delta && number === getSequenceNumber(this.start))
     ) {
       return null;
     }
@@ -57,7 +57,7 @@ export default class DeltaLog {
     return this.segments.filter(
       ({start, end}, index) =>
         (this.hasUnnumberedRows && index === this.segments.length - 1) ||
-        getNumber(start) >= number ||
+        getSequenceNumber(start) >= number ||
         (end.delta?.end ?? end.feed).sequenceNumber > number,
     );
   }

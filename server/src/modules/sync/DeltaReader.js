@@ -7,8 +7,8 @@ import {loadFeedCheck} from './positions.js';
 import {readDelta} from './readDelta.js';
 
 /** The more reads a device has missed, the more devices are syncing, and the longer it waits to share the next. */
-const PAUSE_PER_SEGMENT_MS = 3;
-const MAX_PAUSE_MS = 100;
+const DELAY_PER_SEGMENT_MS = 3;
+const MAX_DELAY_MS = 100;
 
 /**
  * Serves the deltas of all devices of one view. Their requests share one read of the feed, which starts after
@@ -20,9 +20,9 @@ export default class DeltaReader {
   isReading = false;
   lastReadTime = -Infinity;
 
-  /** `runShared` and `runPrivate` limit the reads of each kind. */
-  constructor(db, view, {runShared, runPrivate}) {
-    Object.assign(this, {db, view, runShared, runPrivate});
+  /** `runSharedRead` and `runPrivateRead` limit the reads of each kind. */
+  constructor(db, view, {runSharedRead, runPrivateRead}) {
+    Object.assign(this, {db, view, runSharedRead, runPrivateRead});
   }
 
   /**
@@ -34,7 +34,7 @@ export default class DeltaReader {
     while (!page) {
       page = await (this.log?.listSegmentsAfter(request.position)
         ? this.joinSharedRead(request)
-        : this.runPrivate(() => this.readPrivately(request), request));
+        : this.runPrivateRead(() => this.readPrivateLog(request), request));
     }
     return page;
   }
@@ -89,7 +89,7 @@ export default class DeltaReader {
   }
 
   /** The first private log that reaches the end of the feed becomes the shared one. */
-  async readPrivately(request) {
+  async readPrivateLog(request) {
     if (this.log?.listSegmentsAfter(request.position)) {
       return null;
     }
@@ -103,9 +103,9 @@ export default class DeltaReader {
 
   joinSharedRead(request) {
     const missedCount = this.log.listSegmentsAfter(request.position).length;
-    const pauseMs = Math.min(missedCount * PAUSE_PER_SEGMENT_MS, MAX_PAUSE_MS);
+    const delayMs = Math.min(missedCount * DELAY_PER_SEGMENT_MS, MAX_DELAY_MS);
     return new Promise(resolve => {
-      this.waiters.push({...request, pauseMs, resolve});
+      this.waiters.push({...request, delayMs, resolve});
       this.scheduleSharedRead();
     });
   }
@@ -115,18 +115,18 @@ export default class DeltaReader {
     if (this.isReading || this.waiters.length === 0) {
       return;
     }
-    const {pauseMs} = minBy(this.waiters, waiter => waiter.pauseMs);
+    const {delayMs} = minBy(this.waiters, waiter => waiter.delayMs);
     this.timer = setTimeout(
-      () => this.readShared(),
-      Math.max(0, this.lastReadTime + pauseMs - performance.now()),
+      () => this.readSharedLog(),
+      Math.max(0, this.lastReadTime + delayMs - performance.now()),
     );
   }
 
-  async readShared() {
+  async readSharedLog() {
     this.isReading = true;
     this.lastReadTime = performance.now();
     const waiters = this.waiters.splice(0);
-    const pages = this.runShared(() =>
+    const pages = this.runSharedRead(() =>
       this.log ? this.extendLog(this.log, waiters) : [],
     );
     waiters.forEach(({resolve}, index) =>

@@ -44,10 +44,10 @@ function listSources(replicaUser) {
 export function createSyncService(db) {
   // Loads and long deltas have their own connections, so they do not delay the devices that are up to date.
   const limiters = {
-    runShared: createLimiter({concurrency: 3, maxWaitMs: 5000}),
-    runPrivate: createLimiter({concurrency: 2, maxWaitMs: 5000}),
+    runSharedRead: createLimiter({concurrency: 3, maxWaitMs: 5000}),
+    runPrivateRead: createLimiter({concurrency: 2, maxWaitMs: 5000}),
   };
-  const loadPages = createLoadPageCache(db, limiters.runPrivate);
+  const loadPages = createLoadPageCache(db, limiters.runPrivateRead);
   const readers = new LRUCache({
     ttl: VIEW_IDLE_TIMEOUT_MS,
     ttlAutopurge: true,

@@ -14,7 +14,7 @@ const MAX_SMALL_FILE_BYTES = {
 };
 
 // One import at a time bounds a process's memory and connections.
-const runExclusively = createLimiter({concurrency: 1});
+const runWithImportLock = createLimiter({concurrency: 1});
 
 /** Each file gets a new thread, which returns all its memory when it exits. */
 function runInNewWorker(task, signal) {
@@ -28,7 +28,7 @@ function runInNewWorker(task, signal) {
 }
 
 /**
- * Calls `runImport` in its turn, and for a large file in a worker thread, whose start then does not matter.
+ * Calls `runImport` after the earlier imports. A large file gets a worker thread, whose start-up time is then negligible.
  * `disconnectSignal` drops an import that has not started, and stops a dry run.
  */
 export async function importFile(
@@ -39,7 +39,7 @@ export async function importFile(
 ) {
   const {size} = await stat(request.path);
   const signal = request.options.dryRun ? disconnectSignal : undefined;
-  return runExclusively(
+  return runWithImportLock(
     () =>
       size > MAX_SMALL_FILE_BYTES[request.mediaType]
         ? runInNewWorker(

@@ -86,7 +86,7 @@ function buildScopeCondition(scopes) {
 }
 
 /** Returns the rows of `findRows(modifyQuery)` for the items or serials of `scopes`, from each one's `startTime` on. */
-async function findSince(scopes, findRows) {
+async function findRowsSince(scopes, findRows) {
   const findScopeRows = sortedScopes =>
     queryInChunks(
       Array.from(
@@ -122,7 +122,7 @@ export async function loadHistory(trx, state, transactions, getLines) {
     listLineScopes(state, transaction, getLines),
   );
   const [observations, orderEdits] = await Promise.all([
-    findSince(scopes, modifyQuery => findObservations(trx, modifyQuery)),
+    findRowsSince(scopes, modifyQuery => findObservations(trx, modifyQuery)),
     loadOrderEdits(trx, state, transactions),
   ]);
   const loadEntries = () =>
@@ -144,7 +144,7 @@ async function findEntries(
     ].map(({itemId}) => itemId),
   );
   const rows = [
-    ...(await findSince(
+    ...(await findRowsSince(
       scopes.flatMap(scope => listEntryScopes(scope, relevantItemIds)),
       selectEntries,
     )),
