@@ -1,8 +1,8 @@
 import {once} from 'node:events';
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {noop} from 'es-toolkit';
 import {createDisconnectSignal} from './createDisconnectSignal.js';
 import {createLimiter} from './createLimiter.js';
+import {yieldToDevices} from './yieldToDevices.js';
 
 const ROWS_PER_CHUNK = 100;
 const STALL_TIMEOUT_MS = 5 * 60_000;
@@ -31,7 +31,7 @@ export async function* generateRowChunks(rows) {
   for await (const row of rows) {
     if (chunk.push(row) === ROWS_PER_CHUNK) {
       yield chunk.splice(0);
-      await yieldToEventLoop();
+      await yieldToDevices();
     }
   }
   if (chunk.length > 0) {

@@ -1,4 +1,4 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+import {yieldToDevices} from './yieldToDevices.js';
 
 /** A posting needs about ten turns of the event loop, and waits for one slice in each. */
 const SLICE_DURATION_MS = 2;
@@ -11,7 +11,7 @@ export async function mapInSlices(values, mapValue) {
     const result = mapValue(value);
     results.push(result instanceof Promise ? await result : result);
     if (performance.now() - startTime > SLICE_DURATION_MS) {
-      await yieldToEventLoop();
+      await yieldToDevices();
       startTime = performance.now();
     }
   }

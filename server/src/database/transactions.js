@@ -35,6 +35,7 @@ async function runPipelinedTransaction(
       startTime,
       endListeners,
     });
+    endListeners.push(() => transactionStates.delete(trx));
     pipeline.hasBegun = true;
     try {
       const result = await work(trx);

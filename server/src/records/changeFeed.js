@@ -1,16 +1,17 @@
-import {chunk, groupBy, mapValues, memoize, uniq} from 'es-toolkit';
+import {chunk, groupBy, mapValues, uniq} from 'es-toolkit';
 import {insertRows} from '../database/bulk.js';
 import {runInTransaction} from '../database/connection.js';
 import {lockCounter, setCounter} from '../database/counters.js';
 import {queueWrite, runSql} from '../database/runSql.js';
 import {runBeforeCommit} from '../database/transactions.js';
+import {memoizeByTransaction} from '../database/transactionStates.js';
 import {isReplicatedChange} from './replicatedChanges.js';
 
 const CHANGES_PER_ROW = 1000;
 const SEQUENCER_BATCH_SIZE = 5000;
 const SEQUENCE_COUNTER = 'changeFeed';
 
-const getPendingChanges = memoize(() => [], {cache: new WeakMap()});
+const getPendingChanges = memoizeByTransaction(() => []);
 
 /** A row's `recordCount` counts what devices read. */
 async function writePendingChanges(trx) {

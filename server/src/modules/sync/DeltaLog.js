@@ -8,6 +8,8 @@ const MAX_PAGE_BYTES = 2 * MAX_PAGE_LENGTH;
 const MAX_SEGMENT_COUNT = 300;
 
 const getSequenceNumber = ({feed}) => feed.sequenceNumber;
+/** The number of the last feed row that has been read, in whole or in part. */
+const getLastNumber = ({feed, delta}) => (delta?.end ?? feed).sequenceNumber;
 const getDeltaKey = ({delta}) =>
   delta && [delta.stepIndex, delta.afterId, delta.end.sequenceNumber].join();
 const isSamePosition = (left, right) =>
@@ -16,7 +18,7 @@ const isSamePosition = (left, right) =>
   getDeltaKey(left) === getDeltaKey(right);
 
 /**
- * Consecutive results of `readDelta`, as segments `{start, end, blocks}`. A record is only in the last
+ * Consecutive results of `readDelta`, as segments `{start, end, blocks, byteCount}`. A record is only in the last
  * segment that has read it, so the segments after any position hold each of its changes once.
  */
 export default class DeltaLog {
@@ -34,44 +36,49 @@ export default class DeltaLog {
 
   /** Returns the index of the segment that starts at `position`, or -1. */
   findBoundaryIndex(position) {
-    return [this.start, ...this.segments.map(({end}) => end)].findIndex(
-      boundary => isSamePosition(boundary, position),
-    );
+    return isSamePosition(this.end, position)
+      ? this.segments.length
+      : this.segments.findLastIndex(({start}) =>
+          isSamePosition(start, position),
+        );
   }
 
-  /** Returns the segments that a replica at `position` lacks, or null when the log does not reach back to it. */
-  listSegmentsAfter(position) {
+  /** Returns the index of the first segment that a replica at `position` lacks, or -1 when the log does not reach back to it. */
+  findFirstIndex(position) {
     if (position.delta) {
-      const index = this.findBoundaryIndex(position);
-      return index < 0 ? null : this.segments.slice(index);
+      return this.findBoundaryIndex(position);
     }
+    const {start, segments} = this;
     const number = getSequenceNumber(position);
     if (
-      number < getSequenceNumber(this.start) ||
-      number < this.start.delta?.end.sequenceNumber ||
-      (this.start.delta && number === getSequenceNumber(this.start))
+      number < getLastNumber(start) ||
+      (start.delta && number === getSequenceNumber(start))
     ) {
-      return null;
+      return -1;
     }
     // A segment that ends where it starts holds feed rows that had no number yet.
-    return this.segments.filter(
-      ({start, end}, index) =>
-        (this.hasUnnumberedRows && index === this.segments.length - 1) ||
-        getSequenceNumber(start) >= number ||
-        (end.delta?.end ?? end.feed).sequenceNumber > number,
+    return (
+      1 +
+      segments.findLastIndex(
+        segment =>
+          !(this.hasUnnumberedRows && segment === segments.at(-1)) &&
+          getSequenceNumber(segment.start) < number &&
+          getLastNumber(segment.end) <= number,
+      )
     );
   }
 
   /** Returns the `{blocks, end, hasMore}` that follow `position`, or null when the log does not reach back to it. */
   readPage(position) {
-    const segments = this.listSegmentsAfter(position);
-    if (!segments) {
+    const index = this.findFirstIndex(position);
+    if (index < 0) {
       return null;
     }
+    const segments = this.segments.slice(index);
     const blocks = [];
     let byteCount = 0;
     for (const segment of segments) {
-      byteCount += sumBlockBytes(segment.blocks);
+      byteCount += segment.byteCount;
       if (
         byteCount > MAX_PAGE_BYTES &&
         blocks.length > 0 &&
@@ -91,8 +98,10 @@ export default class DeltaLog {
   /** Until this resolves, readers see earlier segments with or without the records that the new one replaces. */
   async appendDelta({changes, end, hasMore, hasUnnumberedRows}) {
     const blocks = listBlocks(changes);
+    const newSegment = {start: this.end, end, blocks, byteCount: 0};
     const changedBlocks = new Set(blocks);
     for (const block of blocks) {
+      block.segment = newSegment;
       for (const id of block.jsonById.keys()) {
         const previousBlock = this.blocksByRecordKey.get(block.collection + id);
         if (previousBlock) {
@@ -104,17 +113,18 @@ export default class DeltaLog {
     }
     const hasEntries = block => block.jsonById.size > 0;
     await compressBlocks([...changedBlocks].filter(hasEntries));
-    for (const segment of this.segments) {
+    for (const {segment} of changedBlocks) {
       segment.blocks = segment.blocks.filter(hasEntries);
+      segment.byteCount = sumBlockBytes(segment.blocks);
     }
     if (blocks.length > 0 || !isSamePosition(end, this.end)) {
-      this.segments.push({start: this.end, end, blocks});
+      this.segments.push(newSegment);
     }
     Object.assign(this, {end, hasMore, hasUnnumberedRows});
   }
 
   dropOldSegments() {
-    let byteCount = sumBy(this.segments, ({blocks}) => sumBlockBytes(blocks));
+    let byteCount = sumBy(this.segments, segment => segment.byteCount);
     while (
       byteCount > MAX_LOG_BYTES ||
       this.segments.length > MAX_SEGMENT_COUNT

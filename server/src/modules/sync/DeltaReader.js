@@ -32,7 +32,7 @@ export default class DeltaReader {
   async readPage(request) {
     let page = this.findFullPage(request.position);
     while (!page) {
-      page = await (this.log?.listSegmentsAfter(request.position)
+      page = await (this.log?.findFirstIndex(request.position) >= 0
         ? this.joinSharedRead(request)
         : this.runPrivateRead(() => this.readPrivateLog(request), request));
     }
@@ -90,7 +90,7 @@ export default class DeltaReader {
 
   /** The first private log that reaches the end of the feed becomes the shared one. */
   async readPrivateLog(request) {
-    if (this.log?.listSegmentsAfter(request.position)) {
+    if (this.log?.findFirstIndex(request.position) >= 0) {
       return null;
     }
     const log = new DeltaLog(request.position);
@@ -102,7 +102,8 @@ export default class DeltaReader {
   }
 
   joinSharedRead(request) {
-    const missedCount = this.log.listSegmentsAfter(request.position).length;
+    const missedCount =
+      this.log.segments.length - this.log.findFirstIndex(request.position);
     const delayMs = Math.min(missedCount * DELAY_PER_SEGMENT_MS, MAX_DELAY_MS);
     return new Promise(resolve => {
       this.waiters.push({...request, delayMs, resolve});

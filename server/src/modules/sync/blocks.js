@@ -5,6 +5,8 @@ import {createFragment, createShortFragment} from './fragments.js';
 
 const getSyntaxFragment = memoize(createShortFragment);
 
+const COMMA = createShortFragment(',');
+
 /** Converts the `changes` of `fillPage`. The blocks lack their fragments until `compressBlocks`. */
 export function listBlocks(changes) {
   return Object.entries(changes).flatMap(([collection, lists]) =>
@@ -28,16 +30,18 @@ export function sumBlockBytes(blocks) {
   return sumBy(blocks, block => block.fragment.length);
 }
 
-/** Returns the fragments of the JSON of `{changes, ...fields}`, where `blocks` hold the changes. */
+/** Returns the fragments of the JSON of `{...fields, changes}`, where `blocks` hold the changes. */
 export function listPageFragments(blocks, fields) {
-  const fragments = [getSyntaxFragment('{"changes":{')];
+  const fragments = [
+    createShortFragment(`${JSON.stringify(fields).slice(0, -1)},"changes":{`),
+  ];
   function appendList(openingText, group, listName) {
     fragments.push(getSyntaxFragment(openingText));
     group
       .filter(block => block.listName === listName)
       .forEach(({fragment}, index) => {
         if (index > 0) {
-          fragments.push(getSyntaxFragment(','));
+          fragments.push(COMMA);
         }
         fragments.push(fragment);
       });
@@ -53,6 +57,6 @@ export function listPageFragments(blocks, fields) {
       fragments.push(getSyntaxFragment(']}'));
     },
   );
-  fragments.push(createShortFragment(`},${JSON.stringify(fields).slice(1)}`));
+  fragments.push(getSyntaxFragment('}}'));
   return fragments;
 }

@@ -9,6 +9,7 @@ import {LRUCache} from 'lru-cache';
 import {createLimiter} from '../../createLimiter.js';
 import {loadModuleExports} from '../../loadModules.js';
 import {encodeCursor} from '../../records/paging.js';
+import {recordDeviceRequest} from '../../yieldToDevices.js';
 import {getStoredResult} from '../ledger/posting/postStockTransactions.js';
 import DeltaReader from './DeltaReader.js';
 import {createLoadPageCache} from './loadPages.js';
@@ -88,6 +89,7 @@ export function createSyncService(db) {
   }
 
   return async (user, {cursor, transactionIds = [], signal}) => {
+    recordDeviceRequest();
     const reader = getReader(user);
     const start = decodePosition(cursor, reader.view.scope);
     const nextPage =

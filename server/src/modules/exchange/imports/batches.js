@@ -1,5 +1,5 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {generatePages} from '../../../records/paging.js';
+import {yieldToDevices} from '../../../yieldToDevices.js';
 
 export const ROWS_PER_BATCH = 500;
 
@@ -33,7 +33,7 @@ export async function* generateBatches(
     index += batch.length;
     yield batch;
     await onProgress?.(index / entries.length);
-    await yieldToEventLoop();
+    await yieldToDevices();
   }
 }
 

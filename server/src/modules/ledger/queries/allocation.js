@@ -12,10 +12,11 @@ import {
   listDemandChanges,
   shiftReservations,
 } from '@aisleworks/domain/ledger/reservations.js';
-import {chunk, memoize, sortBy} from 'es-toolkit';
+import {chunk, sortBy} from 'es-toolkit';
 import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
 import {runBeforeCommit} from '../../../database/connection.js';
 import {compileQuery, runSql} from '../../../database/runSql.js';
+import {memoizeByTransaction} from '../../../database/transactionStates.js';
 import {ensureItemsLocked} from './lockItems.js';
 import {
   getLockedReservations,
@@ -29,7 +30,7 @@ const QUEUES_PER_STATEMENT = 200;
 const ITEMS_PER_PART = 500;
 const FIRST_PAGE_SIZE = 16;
 
-const getPendingItemIds = memoize(() => new Set(), {cache: new WeakMap()});
+const getPendingItemIds = memoizeByTransaction(() => new Set());
 
 const getQueueId = ({warehouseId, itemId}) => warehouseId + itemId;
 

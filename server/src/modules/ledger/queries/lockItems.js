@@ -1,13 +1,14 @@
 import {itemRecord} from '@aisleworks/domain/features/items/items.js';
-import {memoize, uniq} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
 import {queryInChunks} from '../../../database/bulk.js';
 import {lockRows} from '../../../database/rowLocks.js';
 import {runSql} from '../../../database/runSql.js';
+import {memoizeByTransaction} from '../../../database/transactionStates.js';
 import {createReader} from '../../../records/rows.js';
 
 const ITEM_READER = createReader(itemRecord);
 
-const getLockedIds = memoize(() => new Set(), {cache: new WeakMap()});
+const getLockedIds = memoizeByTransaction(() => new Set());
 
 const selectItems = (db, ids, lockSql = '') =>
   runSql(

@@ -1,11 +1,12 @@
 import {reservationRecord} from '@aisleworks/domain/ledger/records.js';
 import {getReservationId} from '@aisleworks/domain/ledger/reservations.js';
-import {difference, memoize, partition} from 'es-toolkit';
+import {difference, partition} from 'es-toolkit';
 import {
   deleteRowsByKey,
   insertRows,
   selectByKeys,
 } from '../../../database/bulk.js';
+import {memoizeByTransaction} from '../../../database/transactionStates.js';
 import {publishChanges} from '../../../records/changeFeed.js';
 import {
   buildRow,
@@ -51,9 +52,7 @@ export async function findOrderReservations(db, demands) {
 }
 
 /** Returns a Map, by id, of the reservations that `trx` has read or written under their items' locks. */
-export const getLockedReservations = memoize(() => new Map(), {
-  cache: new WeakMap(),
-});
+export const getLockedReservations = memoizeByTransaction(() => new Map());
 
 /** Adds the reservations of `demands`, whose items are locked, to `getLockedReservations`, and returns those. */
 export async function loadLockedReservations(trx, demands) {

@@ -1,6 +1,5 @@
 import {createReadStream} from 'node:fs';
 import {Readable} from 'node:stream';
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {
   HEADER_SEARCH_ROW_COUNT,
   scoreHeader,
@@ -12,6 +11,7 @@ import {
 import {attempt, compact, maxBy} from 'es-toolkit';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
+import {yieldToDevices} from '../../../../yieldToDevices.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 16 * 1024;
@@ -90,7 +90,7 @@ async function decodeFile(path, encoding) {
 async function* generateChunks(texts) {
   while (texts.length > 0) {
     yield texts.shift();
-    await yieldToEventLoop();
+    await yieldToDevices();
   }
 }
 

@@ -1,7 +1,7 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {deserialize} from 'node:v8';
 import {createImportError} from '@aisleworks/domain/features/exchange/messages.js';
 import {createWorkerRunner} from '../../../../../workers/createWorkerRunner.js';
+import {yieldToDevices} from '../../../../../yieldToDevices.js';
 
 const PARSER_TIMEOUT_MS = 60_000;
 
@@ -34,6 +34,6 @@ export async function readXlsx(path, reader) {
       cells.length = columnCount;
       reader.addRow(rowNumber, cells);
     }
-    await yieldToEventLoop();
+    await yieldToDevices();
   }
 }
