@@ -3,7 +3,7 @@ import {insertRows} from '../../server/src/database/bulk.js';
 import {
   runInSnapshot,
   runInTransaction,
-} from '../../server/src/database/connection.js';
+} from '../../server/src/database/transactions.js';
 
 /** Reads all rows except job leases, which running jobs write. */
 export async function readAllRows(db) {

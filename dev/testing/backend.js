@@ -1,10 +1,8 @@
 import {parseConfig} from '../../server/src/config.js';
 import {createServer} from '../../server/src/createServer.js';
-import {
-  connectDatabase,
-  runInTransaction,
-} from '../../server/src/database/connection.js';
+import {connectDatabase} from '../../server/src/database/connection.js';
 import {migrateDatabase} from '../../server/src/database/migrate.js';
+import {runInTransaction} from '../../server/src/database/transactions.js';
 import {issueToken} from '../../server/src/modules/auth/tokens.js';
 import {userRepository} from '../../server/src/modules/company/users/repository.js';
 import {createManager} from '../../server/src/modules/company/users/service.js';

@@ -2,7 +2,6 @@ import {existsSync} from 'node:fs';
 import {z} from 'zod';
 
 export const LOOPBACK_HOSTS = ['127.0.0.1', '::1', '[::1]', 'localhost'];
-export const SHUTDOWN_TIMEOUT_MS = 20_000;
 const DATABASE_URL_HINT = 'Set it to mysql://user:password@host:port/database.';
 
 const configSchema = z
@@ -25,7 +24,6 @@ const configSchema = z
       .default(120_000),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-    PROCESS_COUNT: z.coerce.number().int().min(1).max(64).default(1),
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
     TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),

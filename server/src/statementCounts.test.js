@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, mock, test} from 'node:test';
 import mysql from 'mysql2';
 import {createTestBackend} from '../../dev/testing/testBackend.js';
-import {runInTransaction} from './database/connection.js';
+import {runInTransaction} from './database/transactions.js';
 import {lookUpScans} from './modules/items/scanLookup.js';
 import {postAllOrThrow} from './modules/ledger/posting/postStockTransactions.js';
 

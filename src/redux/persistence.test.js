@@ -3,7 +3,7 @@ import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
 import {createTestBackend} from '../../dev/testing/testBackend.js';
 import TestDevice from '../../dev/testing/TestDevice.js';
-import {runInTransaction} from '../../server/src/database/connection.js';
+import {runInTransaction} from '../../server/src/database/transactions.js';
 import {itemRepository} from '../../server/src/modules/items/repository.js';
 import {buildItem} from '../../server/src/modules/items/service.js';
 import {saveRecords} from '../../server/src/records/saveRecords.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {groupBy, pull} from 'es-toolkit';
-import {runInSnapshot} from '../../../server/src/database/connection.js';
+import {runInSnapshot} from '../../../server/src/database/transactions.js';
 import {allocateAfterExpiry} from '../../../server/src/modules/ledger/queries/expiryAllocation.js';
 import {DAY_MS} from '../clock.js';
 import {

@@ -2,7 +2,7 @@ import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {range, zip} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {insertRows} from '../../../server/src/database/bulk.js';
-import {runInTransaction} from '../../../server/src/database/connection.js';
+import {runInTransaction} from '../../../server/src/database/transactions.js';
 import {publishChanges} from '../../../server/src/records/changeFeed.js';
 
 const CHILD_TABLES = [

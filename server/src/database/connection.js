@@ -183,9 +183,3 @@ export function isDatabaseUnavailable(error) {
     isStorageError(error)
   );
 }
-
-export {
-  runBeforeCommit,
-  runInSnapshot,
-  runInTransaction,
-} from './transactions.js';

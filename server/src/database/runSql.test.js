@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {noop} from 'es-toolkit';
 import {createTestBackend} from '../../../dev/testing/testBackend.js';
-import {isDatabaseUnavailable, runInTransaction} from './connection.js';
+import {isDatabaseUnavailable} from './connection.js';
 import {forEachRow, runSql} from './runSql.js';
+import {runInTransaction} from './transactions.js';
 
 const {db, close} = await createTestBackend();
 after(close);

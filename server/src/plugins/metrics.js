@@ -1,7 +1,6 @@
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {Histogram, Registry} from 'prom-client';
 import {hashSecret} from '../modules/auth/tokens.js';
-import {createMetricsRenderer} from '../modules/metrics/clusterMetrics.js';
 import {renderDatabaseGauges} from '../modules/metrics/databaseGauges.js';
 import {getBearerToken} from './accessControl.js';
 
@@ -12,7 +11,7 @@ const DURATION_BUCKETS_SECONDS = [
 /** Times every request, and serves Prometheus metrics at `/metrics` to the bearer of `metricsKey`. */
 export function registerMetrics(app, metricsKey) {
   const registry = new Registry();
-  const renderRequestMetrics = createMetricsRenderer(registry);
+
   const requestDurations = new Histogram({
     name: 'aisleworks_http_request_duration_seconds',
     help: 'Time from receiving a request to the end of its response.',
@@ -40,7 +39,7 @@ export function registerMetrics(app, metricsKey) {
       throw createError('UNAUTHENTICATED');
     }
     const sections = await Promise.all([
-      renderRequestMetrics(),
+      registry.metrics(),
       renderDatabaseGauges(app),
     ]);
     reply.type(registry.contentType).header('cache-control', 'no-store');

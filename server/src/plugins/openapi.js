@@ -29,7 +29,7 @@ export async function registerOpenApi(app) {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: {title: 'Aisleworks API', version: '1.2.0'},
+      info: {title: 'Aisleworks API', version: '2.0.0'},
       components: {
         securitySchemes: {bearerToken: {type: 'http', scheme: 'bearer'}},
       },

@@ -5,7 +5,7 @@ import {salesOrderInputSchema} from '@aisleworks/domain/features/sales/salesOrde
 import {partition, range} from 'es-toolkit';
 import {createTestBackend} from '../../../dev/testing/testBackend.js';
 import {deleteRowsByKey, insertRows} from '../database/bulk.js';
-import {runInTransaction} from '../database/connection.js';
+import {runInTransaction} from '../database/transactions.js';
 import {salesOrderRepository} from '../modules/sales/orders/repository.js';
 import {createSalesOrders} from '../modules/sales/orders/service.js';
 import {createCreationQueue} from './creationQueue.js';

@@ -1,9 +1,8 @@
 import {chunk, groupBy, mapValues, uniq} from 'es-toolkit';
 import {insertRows} from '../database/bulk.js';
-import {runInTransaction} from '../database/connection.js';
 import {lockCounter, setCounter} from '../database/counters.js';
 import {queueWrite, runSql} from '../database/runSql.js';
-import {runBeforeCommit} from '../database/transactions.js';
+import {runBeforeCommit, runInTransaction} from '../database/transactions.js';
 import {memoizeByTransaction} from '../database/transactionStates.js';
 import {isReplicatedChange} from './replicatedChanges.js';
 

@@ -5,7 +5,7 @@ import {storeEditId} from './edits.js';
 /** Returns `createRecord({user, input, editId})`, which resolves with the presented record. See `registerRecordRoutes`. */
 export function createCreationQueue(
   db,
-  {repository, createRecords, presentRecords},
+  {repository, createRecords, listLockedIds, presentRecords},
 ) {
   const commitRequest = createGroupCommit(db, {
     async work(trx, requests) {
@@ -15,7 +15,7 @@ export function createCreationQueue(
       }
       return records;
     },
-    listRowIds: ({input}) => input.lines.map(line => line.itemId),
+    listRowIds: ({input}) => listLockedIds(input),
   });
   const presentRecord = createBatchLoader(records =>
     presentRecords(db, null, records),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
 import {createTestBackend} from '../../../dev/testing/testBackend.js';
-import {runInTransaction} from '../database/connection.js';
+import {runInTransaction} from '../database/transactions.js';
 import {customerRepository} from '../modules/partners/repository.js';
 import {saveRecords} from './saveRecords.js';
 

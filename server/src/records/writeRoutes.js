@@ -8,8 +8,8 @@ import {
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {omit, upperFirst} from 'es-toolkit';
 import {z} from 'zod';
-import {runInTransaction} from '../database/connection.js';
 import {lockCounter} from '../database/counters.js';
+import {runInTransaction} from '../database/transactions.js';
 import {createCreationQueue} from './creationQueue.js';
 import {createStaleVersionError, CREATION_SHAPE, storeEditId} from './edits.js';
 import {assertOrderIdUnused} from './orderNumbers.js';

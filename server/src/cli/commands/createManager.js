@@ -2,7 +2,7 @@ import {parseInput} from '@aisleworks/domain/common/errors.js';
 import {emailField} from '@aisleworks/domain/common/fields.js';
 import {warehouseInputSchema} from '@aisleworks/domain/features/warehouses/warehouses.js';
 import {z} from 'zod';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {createManager} from '../../modules/company/users/service.js';
 
 const optionsSchema = z.object({

@@ -1,4 +1,4 @@
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {pauseInvoicing} from '../../modules/invoices/pauses.js';
 
 export default {

@@ -2,7 +2,7 @@
 // A row's versions and `exportCount` are read before its bills, so a concurrent change leaves it outdated.
 import {summarizeHeaders} from '@aisleworks/domain/features/exchange/accountingExports.js';
 import {chunk, groupBy} from 'es-toolkit';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {
   listPendingBills,
   ORDERS_PER_QUERY,

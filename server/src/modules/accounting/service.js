@@ -9,8 +9,8 @@ import {
 import {isEqual, pick, range} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {insertRows} from '../../database/bulk.js';
-import {runInSnapshot} from '../../database/connection.js';
 import {lockCounter} from '../../database/counters.js';
+import {runInSnapshot} from '../../database/transactions.js';
 import {createRecord} from '../../records/saveRecords.js';
 import {getCompany} from '../company/repository.js';
 import {assertInvoicingActive} from '../invoices/pauses.js';

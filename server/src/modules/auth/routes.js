@@ -7,7 +7,7 @@ import {
 import {userInputSchema} from '@aisleworks/domain/features/company/company.js';
 import {assertPerson} from '@aisleworks/domain/features/integrations/apiKeys.js';
 import {z} from 'zod';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {MAIL_FAILURE_REASONS, TEST_MESSAGE} from '../../mailer.js';
 import {listMailFailures, sendMonitoredMail} from './mailStatus.js';
 import {

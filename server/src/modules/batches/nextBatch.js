@@ -6,7 +6,7 @@ import {
   sortBatchQueue,
 } from '@aisleworks/domain/features/batches/pickBatches.js';
 import {buildClaimId} from '@aisleworks/domain/features/fulfilment/claims.js';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {loadWarehouseScope} from '../warehouses/scope.js';
 import {createBatches, runWithPlanLock} from './planning.js';
 import {findClaimableBatches, selectPlannableOrders} from './repository.js';

@@ -10,8 +10,8 @@ import {
 import {chunk, difference, omit} from 'es-toolkit';
 import {createLimiter} from '../../createLimiter.js';
 import {queryInChunks} from '../../database/bulk.js';
-import {runInSnapshot, runInTransaction} from '../../database/connection.js';
 import {lockCounter, setCounter} from '../../database/counters.js';
+import {runInSnapshot, runInTransaction} from '../../database/transactions.js';
 import {allocateDocumentNumbers} from '../../records/references.js';
 import {saveRecords} from '../../records/saveRecords.js';
 import {pickBatchRepository} from '../fulfilment/repository.js';

@@ -10,7 +10,7 @@ import {BATCH_LIMITS_SHAPE} from '@aisleworks/domain/features/warehouses/batchLi
 import {z} from 'zod';
 import {createDisconnectSignal} from '../../createDisconnectSignal.js';
 import {createLimiter} from '../../createLimiter.js';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {
   createEnumFilter,
   createTimestampFilters,

@@ -2,7 +2,7 @@ import {sumDecimals, sumFields} from '@aisleworks/domain/common/decimal.js';
 import {createValidationError} from '@aisleworks/domain/common/errors.js';
 import {clamp, pick, sortBy} from 'es-toolkit';
 import {z} from 'zod';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {decodeCursor, encodeCursor} from '../../records/paging.js';
 import {RENTAL_BILLING} from './rentalPeriods.js';
 import {SUBSCRIPTION_BILLING} from './subscriptionPeriods.js';

@@ -7,7 +7,7 @@ import {
 } from '@aisleworks/domain/features/counts/itemClasses.js';
 import {differenceBy, omit} from 'es-toolkit';
 import {deleteRowsByKey, insertRows} from '../../database/bulk.js';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {publishSchedules} from '../ledger/queries/binCounts.js';
 import {
   hasUnscheduledStock,

@@ -17,7 +17,7 @@ import {
 } from '@aisleworks/domain/features/counts/countProgrammes.js';
 import {COUNT_CLASSES} from '@aisleworks/domain/features/counts/itemClasses.js';
 import {z} from 'zod';
-import {runInSnapshot} from '../../database/connection.js';
+import {runInSnapshot} from '../../database/transactions.js';
 import {createEnumFilter, defineFilters} from '../../records/filters.js';
 import {defineWarehouseListRoute} from '../../records/listRoute.js';
 import {registerRecordRoutes} from '../../records/recordRoutes.js';

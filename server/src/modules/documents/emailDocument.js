@@ -2,7 +2,7 @@ import {hash, randomUUID} from 'node:crypto';
 import {defineErrors, DomainError} from '@aisleworks/domain/common/errors.js';
 import {getUserName} from '@aisleworks/domain/common/users.js';
 import {describeCharacters} from '@aisleworks/domain/features/documents/documents.js';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {
   claimEmail,
   findEarlierRecipient,

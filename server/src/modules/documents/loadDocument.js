@@ -1,4 +1,4 @@
-import {runInSnapshot} from '../../database/connection.js';
+import {runInSnapshot} from '../../database/transactions.js';
 import {resolveRecordWarehouseId} from '../../records/recordWarehouses.js';
 import {getCompany} from '../company/repository.js';
 import {findLogoDataUrl} from '../images/repository.js';

@@ -5,10 +5,8 @@ import {ORDER_KINDS} from '@aisleworks/domain/common/orderKinds.js';
 import {createRecoveryError} from '@aisleworks/domain/features/recovery/recovery.js';
 import {buildException} from '@aisleworks/domain/ledger/buildException.js';
 import {attemptAsync, compact, noop} from 'es-toolkit';
-import {
-  isDatabaseUnavailable,
-  runInTransaction,
-} from '../../database/connection.js';
+import {isDatabaseUnavailable} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {findOrderNumbers} from '../../records/orderNumbers.js';
 import {createRecord} from '../../records/saveRecords.js';
 import {replayTransaction} from '../ledger/posting/replayTransaction.js';

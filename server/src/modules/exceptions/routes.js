@@ -12,7 +12,7 @@ import {
 } from '@aisleworks/domain/features/exceptions/exceptions.js';
 import {uniq} from 'es-toolkit';
 import {z} from 'zod';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {
   createEnumFilter,
   defineFilters,

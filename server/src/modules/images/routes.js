@@ -5,7 +5,7 @@ import {
   MAX_IMAGE_BYTES,
 } from '@aisleworks/domain/features/images/images.js';
 import {z} from 'zod';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';
 import {findImage, IMAGE_KINDS, replaceImage} from './repository.js';
 import {scaleImage} from './scaleImage.js';

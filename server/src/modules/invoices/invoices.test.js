@@ -5,7 +5,7 @@ import {createDatedFixtures} from '../../../../dev/testing/datedFixtures.js';
 import {createExchangeClient} from '../../../../dev/testing/spreadsheets.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 import {up as migrateEarlierInvoices} from '../../../migrations/191_earlier_invoices.js';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {issueInvoices} from './service.js';
 
 const backend = await createTestBackend();

@@ -3,7 +3,7 @@ import {canSpanWarehouses} from '@aisleworks/domain/common/roles.js';
 import {creditNoteInputSchema} from '@aisleworks/domain/features/invoices/creditNotes.js';
 import {INVOICE_KINDS} from '@aisleworks/domain/features/invoices/invoices.js';
 import {z} from 'zod';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {
   CODE_FILTER,
   createDateFilters,

@@ -5,7 +5,7 @@ import {assertApiError} from '../../../../dev/testing/assertApiError.js';
 import {createDatedFixtures} from '../../../../dev/testing/datedFixtures.js';
 import {createProductionFixtures} from '../../../../dev/testing/productionFixtures.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {postAllOrThrow} from '../ledger/posting/postStockTransactions.js';
 
 const backend = await createTestBackend({timeZone: 'UTC'});

@@ -6,7 +6,7 @@ import {
 } from '@aisleworks/domain/features/journal/landedCost.js';
 import {periodInputSchema} from '@aisleworks/domain/features/journal/periods.js';
 import {pick} from 'es-toolkit';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {defineWarehouseListRoute} from '../../records/listRoute.js';
 import {createPageSchema} from '../../records/paging.js';
 import {postAllOrThrow} from '../ledger/posting/postStockTransactions.js';

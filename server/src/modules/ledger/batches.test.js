@@ -5,7 +5,7 @@ import {parseStockTransaction} from '@aisleworks/domain/transactions.js';
 import {countBy, range} from 'es-toolkit';
 import fc from 'fast-check';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {postStockTransactions} from './posting/postStockTransactions.js';
 import {verifyLedger} from './queries/verifyLedger.js';
 

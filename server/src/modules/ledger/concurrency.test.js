@@ -5,7 +5,7 @@ import {setTimeout as delay} from 'node:timers/promises';
 import {isEqual, range, sortBy} from 'es-toolkit';
 import mysql from 'mysql2';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {postAllOrThrow} from './posting/postStockTransactions.js';
 
 const backend = await createTestBackend();

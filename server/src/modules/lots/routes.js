@@ -4,7 +4,7 @@ import {
   lotKeySchema,
 } from '@aisleworks/domain/features/lots/lots.js';
 import {z} from 'zod';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {defineWarehouseListRoute} from '../../records/listRoute.js';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {listLotHistory, lotHistoryEntrySchema} from './history.js';

@@ -10,7 +10,7 @@ import {
   getPastTime,
 } from '../../../../dev/testing/queuedWork.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {postAllOrThrow} from '../ledger/posting/postStockTransactions.js';
 
 const backend = await createTestBackend();

@@ -3,7 +3,7 @@ import {
   countPlanningRows,
   draftRequestSchema,
 } from '@aisleworks/domain/features/planning/shortfall.js';
-import {runInSnapshot} from '../../database/connection.js';
+import {runInSnapshot} from '../../database/transactions.js';
 import {defineListRoute} from '../../records/listRoute.js';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';

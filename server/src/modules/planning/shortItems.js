@@ -7,7 +7,7 @@ import {
 } from '@aisleworks/domain/features/planning/shortfall.js';
 import {memoize, Mutex} from 'es-toolkit';
 import {insertRows, queryInChunks} from '../../database/bulk.js';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {
   getLastSequenceNumber,
   readChangedIds,

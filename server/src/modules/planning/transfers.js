@@ -3,7 +3,7 @@ import {MAX_LINE_COUNT} from '@aisleworks/domain/common/limits.js';
 import {calculateShortfall} from '@aisleworks/domain/features/planning/shortfall.js';
 import {chunk} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
-import {runInSnapshot, runInTransaction} from '../../database/connection.js';
+import {runInSnapshot, runInTransaction} from '../../database/transactions.js';
 import {createTransferOrder} from '../transfers/service.js';
 import {listSuggestions, lockPlanning} from './drafts.js';
 import {selectPositions} from './repository.js';

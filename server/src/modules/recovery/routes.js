@@ -8,7 +8,7 @@ import {
   MAX_RESEND_SIZE,
 } from '@aisleworks/domain/features/recovery/recovery.js';
 import {z} from 'zod';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {isPauseOpen, listPauses, readLastNumbers} from '../invoices/pauses.js';
 import {findMissingIds} from '../ledger/acknowledgements/checkpoints.js';
 import {countUnsyncedDevices, receiveAcknowledgements} from './resending.js';

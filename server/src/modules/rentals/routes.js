@@ -14,7 +14,7 @@ import {
 } from '@aisleworks/domain/features/rentals/units.js';
 import {kebabCase} from 'es-toolkit';
 import {z} from 'zod';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {defineWarehouseListRoute} from '../../records/listRoute.js';
 import {createPageSchema, pageQuerySchema} from '../../records/paging.js';
 import {listLotHistory, lotHistoryEntrySchema} from '../lots/history.js';

@@ -1,6 +1,6 @@
 import {insertRows} from '../../database/bulk.js';
-import {runInTransaction} from '../../database/connection.js';
 import {runSql} from '../../database/runSql.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {republishOrders} from '../../records/replicaPins.js';
 import {RETENTIONS} from '../../records/replicaRetention.js';
 import {getRecentCutoff} from '../../records/replicaSource.js';

@@ -1,6 +1,6 @@
 import {memoize, Mutex} from 'es-toolkit';
-import {runInTransaction} from '../../database/connection.js';
 import {lockCounter} from '../../database/counters.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {sequenceChanges} from '../../records/changeFeed.js';
 import {bookEntries} from './bookEntries.js';
 import {bookRevenue} from './bookRevenue.js';

@@ -13,7 +13,7 @@ import {
   MAX_PIN_ATTEMPTS,
 } from '@aisleworks/domain/features/sharedDevices/badges.js';
 import {v7 as createUuid} from 'uuid';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {
   hashSecret,
   issueToken,

@@ -10,7 +10,7 @@ import {
   pinSchema,
 } from '@aisleworks/domain/features/sharedDevices/badges.js';
 import {z} from 'zod';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {BOOLEAN_FILTER, defineFilters} from '../../records/filters.js';
 import {
   idParamsSchema,

@@ -10,7 +10,7 @@ import {noop, range} from 'es-toolkit';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 import TestDevice from '../../../../dev/testing/TestDevice.js';
 import {selectProtocolError} from '../../../../src/redux/syncSlice.js';
-import {runInTransaction} from '../../database/connection.js';
+import {runInTransaction} from '../../database/transactions.js';
 import {saveRecords} from '../../records/saveRecords.js';
 import {salesOrderRepository} from '../sales/orders/repository.js';
 

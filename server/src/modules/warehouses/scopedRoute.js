@@ -1,6 +1,6 @@
 import {idField} from '@aisleworks/domain/common/fields.js';
 import {z} from 'zod';
-import {runInSnapshot} from '../../database/connection.js';
+import {runInSnapshot} from '../../database/transactions.js';
 import {idParamsSchema} from '../../records/recordRoutes.js';
 import {loadWarehouseScope} from './scope.js';
 

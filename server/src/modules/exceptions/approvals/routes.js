@@ -1,6 +1,6 @@
 import {makeOptional, noteField} from '@aisleworks/domain/common/fields.js';
 import {z} from 'zod';
-import {runInTransaction} from '../../../database/connection.js';
+import {runInTransaction} from '../../../database/transactions.js';
 import {idParamsSchema} from '../../../records/recordRoutes.js';
 import {
   approvalPreviewSchema,

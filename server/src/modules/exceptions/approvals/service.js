@@ -1,5 +1,5 @@
 import {findHandler} from '@aisleworks/domain/transactions.js';
-import {runInTransaction} from '../../../database/connection.js';
+import {runInTransaction} from '../../../database/transactions.js';
 import {
   approveTransaction,
   declineTransaction,

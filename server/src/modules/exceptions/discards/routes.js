@@ -13,7 +13,7 @@ import {
 } from '@aisleworks/domain/transactions.js';
 import {mapValues} from 'es-toolkit';
 import {z} from 'zod';
-import {runInTransaction} from '../../../database/connection.js';
+import {runInTransaction} from '../../../database/transactions.js';
 import {createPageSchema, pageQuerySchema} from '../../../records/paging.js';
 import {idParamsSchema} from '../../../records/recordRoutes.js';
 import {listDiscards, recordDiscard, reviewDiscard} from './service.js';

@@ -3,8 +3,8 @@ import {
   WAREHOUSE_ENTITIES,
 } from '@aisleworks/domain/features/exchange/entities.js';
 import {noop, partial, pick} from 'es-toolkit';
-import {runInTransaction} from '../../../database/connection.js';
 import {lockCounter} from '../../../database/counters.js';
+import {runInTransaction} from '../../../database/transactions.js';
 import {getCompany} from '../../company/repository.js';
 import {warehouseRepository} from '../../warehouses/repository.js';
 import {ENTITY_PLANNERS, getRecordKeyFunction} from './entities/index.js';

@@ -6,7 +6,7 @@ import {
 } from '@aisleworks/domain/common/fields.js';
 import {apiKeyInputSchema} from '@aisleworks/domain/features/integrations/apiKeys.js';
 import {z} from 'zod';
-import {runInTransaction} from '../../../database/connection.js';
+import {runInTransaction} from '../../../database/transactions.js';
 import {registerRecordRoutes} from '../../../records/recordRoutes.js';
 import {API_KEY_KIND, apiKeyRepository} from './repository.js';
 import {

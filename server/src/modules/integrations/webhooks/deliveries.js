@@ -4,8 +4,8 @@ import {
   TEST_EVENT_TYPE,
 } from '@aisleworks/domain/features/integrations/webhooks.js';
 import {pickBy} from 'es-toolkit';
-import {runInTransaction} from '../../../database/connection.js';
 import {runWithLease} from '../../../database/leases.js';
+import {runInTransaction} from '../../../database/transactions.js';
 import {fetchPage} from '../../../records/paging.js';
 import {updateRecord} from '../../../records/saveRecords.js';
 import {

@@ -1,7 +1,7 @@
 import {chunk} from 'es-toolkit';
 import {insertRows} from '../../../database/bulk.js';
-import {runInTransaction} from '../../../database/connection.js';
 import {lockCounter, setCounter} from '../../../database/counters.js';
+import {runInTransaction} from '../../../database/transactions.js';
 import {
   getLastSequenceNumber,
   sequenceChanges,

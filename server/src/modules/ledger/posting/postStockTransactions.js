@@ -6,11 +6,14 @@ import {
   findHandler,
   parseStockTransaction,
 } from '@aisleworks/domain/transactions.js';
-import {groupBy, uniqBy} from 'es-toolkit';
-import {v5 as createNameBasedUuid} from 'uuid';
+import {uniqBy} from 'es-toolkit';
 import {hasChangedSince} from '../../../records/changeFeed.js';
 import {loadPostingState} from './loadPostingState.js';
 import {postUnblockedTransactions} from './postUnblocked.js';
+import {
+  buildCountCorrections,
+  buildStoredTransaction,
+} from './storedTransactions.js';
 import {writePostings} from './writePostings.js';
 
 const UNSAVED_ENTRY_ID_STEP = 1_000_000;
@@ -50,63 +53,6 @@ export function getStoredResult(storedTransaction) {
     status: storedTransaction.status === AWAITING_APPROVAL ? 202 : 200,
     storedTransaction,
   };
-}
-
-function buildStoredTransaction(
-  transaction,
-  {entries, occurredAt, needsApproval},
-  {user, now, postings},
-) {
-  const {
-    id,
-    type,
-    warehouseId,
-    refType = null,
-    refId = null,
-    createdAt,
-  } = transaction;
-  return {
-    id,
-    type,
-    warehouseId,
-    refType,
-    refId,
-    entries,
-    status: needsApproval ? AWAITING_APPROVAL : 'posted',
-    userId: user.id,
-    payload: transaction,
-    createdAt: new Date(createdAt ?? now).toISOString(),
-    occurredAt,
-    postedAt: now,
-    postingIndex: postings.length,
-  };
-}
-
-/** Returns a transaction per corrected count. `refId` names the count, and `causeId` the late work. */
-function buildCountCorrections(
-  {id: causeId, warehouseId},
-  countCorrections,
-  context,
-) {
-  return Object.entries(
-    groupBy(countCorrections, entry => entry.countTxnId),
-  ).map(([refId, entries]) => {
-    const id = createNameBasedUuid(causeId + refId, createNameBasedUuid.URL);
-    const reason = 'Corrected for earlier work that was recorded later';
-    return buildStoredTransaction(
-      {
-        id,
-        type: 'count',
-        warehouseId,
-        refType: 'stockTxn',
-        refId,
-        causeId,
-        reason,
-      },
-      {entries, occurredAt: entries[0].occurredAt},
-      context,
-    );
-  });
 }
 
 /** Returns the first waived refusal whose cause the device already knew at its replica position. */
@@ -170,16 +116,16 @@ function addPosting(
 
 /** Evaluates work that a restore lost at the time of its first posting. What was waived then is not refused now. */
 function evaluateReplay(state, transaction, context) {
-  const evaluate = isApproved =>
+  const evaluateWithApproval = isApproved =>
     evaluateStockTransaction(state, transaction, {
       ...context,
       now: context.original.postedAt,
       isApproved,
     });
   // Without approval, work that crosses a restored hold or cancellation is reported as late work.
-  const evaluation = evaluate(context.isApproved);
+  const evaluation = evaluateWithApproval(context.isApproved);
   return {
-    ...(evaluation.error ? evaluate(true) : evaluation),
+    ...(evaluation.error ? evaluateWithApproval(true) : evaluation),
     waivedRefusals: [],
   };
 }

@@ -14,8 +14,8 @@ import {
 } from '@aisleworks/domain/ledger/reservations.js';
 import {chunk, sortBy} from 'es-toolkit';
 import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
-import {runBeforeCommit} from '../../../database/connection.js';
 import {compileQuery, runSql} from '../../../database/runSql.js';
+import {runBeforeCommit} from '../../../database/transactions.js';
 import {memoizeByTransaction} from '../../../database/transactionStates.js';
 import {ensureItemsLocked} from './lockItems.js';
 import {

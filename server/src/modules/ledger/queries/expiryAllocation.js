@@ -1,7 +1,7 @@
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {chunk} from 'es-toolkit';
 import {insertRows} from '../../../database/bulk.js';
-import {runInTransaction} from '../../../database/connection.js';
+import {runInTransaction} from '../../../database/transactions.js';
 import {requestAllocation} from './allocation.js';
 
 const ITEMS_PER_TRANSACTION = 200;

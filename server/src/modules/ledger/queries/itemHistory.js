@@ -4,7 +4,7 @@ import {createUserNameLookup} from '@aisleworks/domain/common/users.js';
 import {uniqBy} from 'es-toolkit';
 import {z} from 'zod';
 import {queryInChunks} from '../../../database/bulk.js';
-import {runInSnapshot} from '../../../database/connection.js';
+import {runInSnapshot} from '../../../database/transactions.js';
 import {findOrderNumbers} from '../../../records/orderNumbers.js';
 import {decodeCursor, encodeCursor} from '../../../records/paging.js';
 import {readRow, selectColumns} from '../../../records/rows.js';

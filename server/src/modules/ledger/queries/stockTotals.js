@@ -6,8 +6,8 @@ import {
   queryInChunks,
   selectByKeys,
 } from '../../../database/bulk.js';
-import {runInTransaction} from '../../../database/connection.js';
 import {runSql} from '../../../database/runSql.js';
+import {runInTransaction} from '../../../database/transactions.js';
 
 /** Inserts the missing totals of the rows `ids` of `table`, which is `items` or `warehouses`. */
 export async function insertEmptyTotals(db, table, ids) {

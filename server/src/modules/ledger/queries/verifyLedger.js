@@ -1,5 +1,5 @@
 import {TRANSIT_BIN} from '@aisleworks/domain/ledger/bins.js';
-import {runInSnapshot} from '../../../database/connection.js';
+import {runInSnapshot} from '../../../database/transactions.js';
 import {listAllocationScopes} from './expiryAllocation.js';
 import {SERIAL_TOTAL_KEY_COLUMNS, STOCKED_SERIALS_SQL} from './serialTotals.js';
 import {selectUsableQty} from './subqueries.js';

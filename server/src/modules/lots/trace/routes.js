@@ -4,7 +4,10 @@ import {
 } from '@aisleworks/domain/features/lots/lots.js';
 import {z} from 'zod';
 import {CSV_RESPONSE, sendCsv} from '../../../csv/sendCsv.js';
-import {runInSnapshot, runInTransaction} from '../../../database/connection.js';
+import {
+  runInSnapshot,
+  runInTransaction,
+} from '../../../database/transactions.js';
 import {addLotSpellingHook} from '../spelling.js';
 import {CUSTOMER_COLUMNS, listCustomerRows} from './customerRows.js';
 import {traceSchema} from './schemas.js';

@@ -4,7 +4,10 @@ import {
   reorderRuleRecord,
 } from '@aisleworks/domain/features/planning/reorderRules.js';
 import {z} from 'zod';
-import {runInSnapshot, runInTransaction} from '../../../database/connection.js';
+import {
+  runInSnapshot,
+  runInTransaction,
+} from '../../../database/transactions.js';
 import {createPageSchema} from '../../../records/paging.js';
 import {idParamsSchema} from '../../../records/recordRoutes.js';
 import {ITEM_FIGURES_SHAPE} from '../../reservations/itemFigures.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {createProductionFixtures} from '../../../../../dev/testing/productionFixtures.js';
 import {createTestBackend} from '../../../../../dev/testing/testBackend.js';
-import {runInTransaction} from '../../../database/connection.js';
+import {runInTransaction} from '../../../database/transactions.js';
 import {createReleasedBoms} from './service.js';
 
 const backend = await createTestBackend();

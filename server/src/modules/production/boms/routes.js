@@ -9,7 +9,10 @@ import {
   bomLineSchema,
 } from '@aisleworks/domain/features/production/boms.js';
 import {z} from 'zod';
-import {runInSnapshot, runInTransaction} from '../../../database/connection.js';
+import {
+  runInSnapshot,
+  runInTransaction,
+} from '../../../database/transactions.js';
 import {
   createEnumFilter,
   createTimestampFilters,

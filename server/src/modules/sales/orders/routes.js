@@ -89,6 +89,7 @@ export default function registerSalesOrderRoutes(app) {
     presentRecords: (db, user, orders) => presentSalesOrders(db, orders),
     createRecord: createSalesOrder,
     createRecords: createSalesOrders,
+    listLockedIds: ({lines}) => lines.map(line => line.itemId),
     updateRecord: updateSalesOrder,
     replaceableStatuses: SALES_ORDER_ACTIONS.replace,
     containsInput: containsOrderInput,

@@ -2,7 +2,7 @@ import {idField} from '@aisleworks/domain/common/fields.js';
 import {assertOpportunityAccess} from '@aisleworks/domain/features/sales/opportunities.js';
 import {addDocumentTotals} from '@aisleworks/domain/features/sales/totals.js';
 import {z} from 'zod';
-import {runInTransaction} from '../../../database/connection.js';
+import {runInTransaction} from '../../../database/transactions.js';
 import {idParamsSchema} from '../../../records/recordRoutes.js';
 import {opportunityRepository} from '../opportunities/repository.js';
 import {quoteRepository} from './repository.js';

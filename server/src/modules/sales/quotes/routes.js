@@ -7,7 +7,7 @@ import {
 } from '@aisleworks/domain/features/sales/quotes.js';
 import {addDocumentTotals} from '@aisleworks/domain/features/sales/totals.js';
 import {z} from 'zod';
-import {runInTransaction} from '../../../database/connection.js';
+import {runInTransaction} from '../../../database/transactions.js';
 import {CREATION_SHAPE} from '../../../records/edits.js';
 import {
   CODE_FILTER,

@@ -10,7 +10,7 @@ import {binInputSchema} from '@aisleworks/domain/features/warehouses/warehouses.
 import {BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
 import {keyBy} from 'es-toolkit';
 import {z} from 'zod';
-import {runInTransaction} from '../../../database/connection.js';
+import {runInTransaction} from '../../../database/transactions.js';
 import {createEnumFilter, defineFilters} from '../../../records/filters.js';
 import {registerRecordRoutes} from '../../../records/recordRoutes.js';
 import {countBinItems} from '../../ledger/queries/balances.js';
