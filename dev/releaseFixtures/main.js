@@ -44,6 +44,7 @@ async function createRecords(backend) {
   const clients = {
     manager: backend.manager,
     sales: await backend.signIn('sales'),
+    operator: await backend.signIn('operator'),
   };
   const {values} = await createWarehouseRecords(clients, sharedRecords, 'A');
   await backend.manager.post('/lots/hold', {...values, reason: 'Inspection'});
