@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {range} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {assertApiError} from '../../../dev/testing/assertApiError.js';
 import {createTestBackend} from '../../../dev/testing/testBackend.js';
@@ -43,6 +44,39 @@ test('a stale write with an editId lists the edits applied since its version', a
   ]);
   assert.equal((await manager.get(url)).name, 'Third');
 });
+
+for (const [path, fields] of [
+  ['/items', {sku: 'CONCURRENT-ITEM', name: 'Concurrent'}],
+  ['/bins', {code: 'CONCURRENT-BIN'}],
+  ['/sales-orders', {customerId, lines: [{itemId: item.id, qtyOrdered: 1}]}],
+  ['/purchase-orders', {supplierId, lines: [{itemId: item.id, qtyOrdered: 1}]}],
+]) {
+  test(`concurrent creates of one id at ${path} are answered as repeats`, async () => {
+    async function createConcurrently(ids) {
+      const responses = await Promise.all(
+        range(3).map(() => manager.request('POST', path, {...fields, ...ids})),
+      );
+      return responses
+        .map(({status, body}) => [status, body.id ?? body.code])
+        .sort();
+    }
+    const id = createUuid();
+
+    assert.deepEqual(await createConcurrently({id}), [
+      [200, id],
+      [200, id],
+      [201, id],
+    ]);
+    if (fields.lines) {
+      const ids = {id: createUuid(), editId: createUuid()};
+      assert.deepEqual(await createConcurrently(ids), [
+        [201, ids.id],
+        [409, 'STALE_VERSION'],
+        [409, 'STALE_VERSION'],
+      ]);
+    }
+  });
+}
 
 test('an action with a version is refused after another change', async () => {
   const {id} = await manager.post('/purchase-orders', {

@@ -74,6 +74,19 @@ export function registerWriteRoutes(
     return readRecord(request, id);
   }
 
+  /** Returns the record that another request with the body's `id` has created, or null. With an `editId`, such a record is a 409. */
+  async function findCreatedRecord(request) {
+    const {id, editId} = request.body;
+    if (!id || !(await db(repository.table).where({id}).first('id'))) {
+      return null;
+    }
+    const record = await readRecord(request, id);
+    if (editId) {
+      throw await createStaleVersionError(db, repository, record, {editId});
+    }
+    return record;
+  }
+
   if (options.createRecord) {
     const createRecord = options.createRecords
       ? createCreationQueue(db, options)
@@ -92,27 +105,30 @@ export function registerWriteRoutes(
           user,
           body: {editId, ...input},
         } = request;
-        if (
-          input.id &&
-          (await db(repository.table).where({id: input.id}).first('id'))
-        ) {
-          const record = await readRecord(request, input.id);
-          if (editId) {
-            throw await createStaleVersionError(db, repository, record, {
-              editId,
-            });
-          }
-          return record;
+        const existingRecord = await findCreatedRecord(request);
+        if (existingRecord) {
+          return existingRecord;
         }
         if (input.id && repository.refType) {
           await assertOrderIdUnused(db, repository.refType, input.id);
         }
-        const record = await createRecord(
-          {user, input: addWarehouseId(user, input), editId},
-          request,
-        );
-        reply.code(201);
-        return record;
+        try {
+          const record = await createRecord(
+            {user, input: addWarehouseId(user, input), editId},
+            request,
+          );
+          reply.code(201);
+          return record;
+        } catch (error) {
+          // The conflict may be with a concurrent request that has the same `id`.
+          const concurrentRecord =
+            (error.status === 409 || error.code === 'ER_DUP_ENTRY') &&
+            (await findCreatedRecord(request));
+          if (!concurrentRecord) {
+            throw error;
+          }
+          return concurrentRecord;
+        }
       },
     );
   }
