@@ -49,6 +49,8 @@ export async function createServer({config, db, webRoot, logStream}) {
     pluginTimeout: 0,
     routerOptions: {maxParamLength: 1600},
     frameworkErrors: sendError,
+    // Fastify's own 503 lacks the API's error form. The request is served, and its connection closed.
+    return503OnClosing: false,
     schemaController: {compilersFactory},
   });
   app.decorate('config', config);

@@ -7,6 +7,20 @@ import {migrateDatabase} from './database/migrate.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
+/** Returns the live Set of sockets that have not sent a request yet, such as a browser's preconnections. */
+function trackUnusedSockets({server, config}) {
+  const sockets = new Set();
+  server.on(
+    config.TLS_CERT_FILE ? 'secureConnection' : 'connection',
+    socket => {
+      sockets.add(socket);
+      socket.once('close', () => sockets.delete(socket));
+    },
+  );
+  server.on('request', ({socket}) => sockets.delete(socket));
+  return sockets;
+}
+
 async function startServer() {
   const config = parseConfig(loadEnvironment());
   const db = connectDatabase(config.DATABASE_URL);
@@ -16,6 +30,7 @@ async function startServer() {
     db,
     webRoot: fileURLToPath(new URL('../../dist', import.meta.url)),
   });
+  const unusedSockets = trackUnusedSockets(app);
   await app.listen({host: config.HOST, port: config.PORT});
   closeWithGrace(
     {delay: SHUTDOWN_TIMEOUT_MS, logger: app.log},
@@ -24,8 +39,9 @@ async function startServer() {
         {signal, stack: error?.stack},
         'shutting down',
       );
-      // close() ends only idle connections. Those with a running request must end after it.
+      // close() ends only connections that are idle after a request. Those with a running one must end after it.
       app.server.keepAliveTimeout = 1;
+      unusedSockets.forEach(socket => socket.destroy());
       await app.close();
       await db.destroy();
     },

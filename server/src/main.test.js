@@ -4,6 +4,7 @@ import {execFile} from 'node:child_process';
 import {on, once} from 'node:events';
 import {readdirSync} from 'node:fs';
 import http from 'node:http';
+import {connect} from 'node:net';
 import {tmpdir} from 'node:os';
 import {createInterface} from 'node:readline';
 import {after, test} from 'node:test';
@@ -103,8 +104,11 @@ test('processes that start together on an empty database migrate it once, and sh
   await secondServer.stop();
 });
 
-test('SIGTERM lets a request on a keep-alive connection finish, then exits cleanly', async context => {
+test('SIGTERM lets a request on a keep-alive connection finish, closes an unused connection, then exits cleanly', async context => {
   const server = await startServer(context);
+  const unusedSocket = connect(new URL(server.url).port, '127.0.0.1');
+  context.after(() => unusedSocket.destroy());
+  await once(unusedSocket, 'connect');
   const request = http.request(`${server.url}/api/customers`, {
     method: 'POST',
     agent: new http.Agent({keepAlive: true}),
