@@ -124,11 +124,14 @@ export default class Repository {
     );
   }
 
-  /** Reads the records and their children in one round trip. `options.lock` locks them through `lockRows`. */
+  /**
+   * Reads the records and their children in one round trip. `options.lock` locks them through `lockRows`;
+   * `options.sharedLock` waits for a shared lock in MySQL.
+   */
   findByIds(db, ids, options) {
     return queryInChunks(uniq([...ids]).sort(), async part => {
       let childRowLists;
-      const selectRows = async (lockSql = '') => {
+      const selectRows = async lockSql => {
         const [rows, ...otherLists] = await runStatements(
           db,
           [
@@ -142,7 +145,7 @@ export default class Repository {
       };
       const rows = await (options?.lock
         ? lockRows(db, this.table, part, selectRows)
-        : selectRows());
+        : selectRows(options?.sharedLock ? 'LOCK IN SHARE MODE' : ''));
       return attachChildren(
         rows.map(row => readRow(row, this.columnTypes)),
         this.children,

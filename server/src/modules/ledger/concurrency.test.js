@@ -339,3 +339,18 @@ test('a new document that waits for a locked item does not block one for another
     assert.ok(otherDocument.number < (await waitingDocument).number);
   }
 });
+
+test('a new order that waits for a locked customer blocks neither its item nor other orders', async () => {
+  const {id: customerId} = await fixtures.createCustomer();
+  const [item, bin] = [await fixtures.createItem(), await fixtures.createBin()];
+  const lines = [{itemId: item.id, qtyOrdered: 1}];
+  let waitingOrder;
+  const otherOrder = await db.transaction(async trx => {
+    await trx('customers').where({id: customerId}).forUpdate();
+    waitingOrder = fixtures.createSalesOrder(lines, {customerId});
+    await waitForLockingRead(waitingOrder);
+    await fixtures.addStock(item, bin, 1);
+    return fixtures.createSalesOrder(lines);
+  });
+  assert.ok(otherOrder.number < (await waitingOrder).number);
+});

@@ -21,6 +21,8 @@ export async function loadSalesReferences(trx, edits) {
     customerRepository.findByIds(
       trx,
       compact(documents.map(({customerId}) => customerId)),
+      // The foreign key would otherwise wait for this lock while `trx` holds the items and the number counter.
+      {sharedLock: edits.some(({before}) => !before)},
     ),
     edits.some(({changes}) => changes.lines)
       ? lockItems(trx, itemIds)
