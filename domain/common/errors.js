@@ -65,6 +65,10 @@ export const createError = defineErrors({
   RATE_LIMITED: [429, 'Too many attempts. Try again in a few minutes.'],
   INTERNAL_ERROR: [500, 'Something went wrong on the server. Try again.'],
   SERVER_BUSY: [503, 'The server is busy. Try again shortly.'],
+  RECORD_LOCKED: [
+    503,
+    'Other work is using a record that this needs. Try again shortly.',
+  ],
   DATABASE_UNAVAILABLE: [
     503,
     'The database is unavailable. Try again shortly.',

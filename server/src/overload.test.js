@@ -18,7 +18,9 @@ test('while office work holds every connection, devices go on and excess request
     manager.request('GET', `/bins/${bin.id}`),
   );
   try {
-    assertApiError(await Promise.race(responses), 503, 'SERVER_BUSY');
+    const refusal = await Promise.race(responses);
+    await assertApiError(refusal, 503, 'SERVER_BUSY');
+    assert.equal(refusal.headers['retry-after'], '5');
     await fixtures.addStock(item, bin, 3);
     const {changes} = await manager.post('/sync', {});
     assert.equal(changes.balances.records[0].qty, 3);

@@ -2,10 +2,14 @@ import {createError, DomainError} from '@aisleworks/domain/common/errors.js';
 import {isDatabaseUnavailable} from '../database/connection.js';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
+const UNAVAILABLE_RETRY_AFTER_SECONDS = 5;
 
 function convertError(error, request) {
   if (error instanceof DomainError) {
     return error;
+  }
+  if (error.code === 'ER_LOCK_WAIT_TIMEOUT') {
+    return createError('RECORD_LOCKED');
   }
   if (isDatabaseUnavailable(error)) {
     return createError('DATABASE_UNAVAILABLE');
@@ -27,12 +31,22 @@ function convertError(error, request) {
   return createError('INTERNAL_ERROR');
 }
 
+/** Sends `error` in the API's form, with its `retryAfterSeconds`, if any, as Retry-After. */
 export function sendError(error, request, reply) {
   const domainError = convertError(error, request);
-  const isAbandoned = reply.raw.destroyed && error.name === 'AbortError';
+  // A limiter refuses the task of a disconnected client with SERVER_BUSY.
+  const isAbandoned =
+    reply.raw.destroyed &&
+    (error.name === 'AbortError' || error.code === 'SERVER_BUSY');
   if (domainError.status >= 500 && !isAbandoned) {
     // Driver errors carry the SQL text with its values, so only these properties are logged.
     request.log.error({code: error.code, stack: error.stack}, 'request failed');
+  }
+  if (error.retryAfterSeconds || domainError.status === 503) {
+    reply.header(
+      'retry-after',
+      error.retryAfterSeconds ?? UNAVAILABLE_RETRY_AFTER_SECONDS,
+    );
   }
   return reply
     .code(domainError.status)

@@ -1,8 +1,15 @@
-import {createError} from '@aisleworks/domain/common/errors.js';
+import {defineErrors} from '@aisleworks/domain/common/errors.js';
 import {Histogram, Registry} from 'prom-client';
 import {hashSecret} from '../modules/auth/tokens.js';
 import {renderDatabaseGauges} from '../modules/metrics/databaseGauges.js';
 import {getBearerToken} from './accessControl.js';
+
+const createMetricsError = defineErrors({
+  METRICS_KEY_REQUIRED: [
+    401,
+    'Send the value of METRICS_KEY as a bearer token.',
+  ],
+});
 
 const DURATION_BUCKETS_SECONDS = [
   0.005, 0.01, 0.025, 0.05, 0.1, 0.2, 0.5, 1, 2.5, 5, 15, 60,
@@ -36,7 +43,8 @@ export function registerMetrics(app, metricsKey) {
   app.get('/metrics', {logLevel: 'warn'}, async (request, reply) => {
     // The duration of comparing digests reveals nothing about the key.
     if (hashSecret(getBearerToken(request) ?? '') !== hashSecret(metricsKey)) {
-      throw createError('UNAUTHENTICATED');
+      reply.header('www-authenticate', 'Bearer');
+      throw createMetricsError('METRICS_KEY_REQUIRED');
     }
     const sections = await Promise.all([
       registry.metrics(),

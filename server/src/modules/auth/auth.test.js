@@ -144,7 +144,10 @@ test('an IP address gets 1,000 sign-in calls in 15 minutes', async context => {
   await assertApiError(verifyFrom('192.0.2.1'), 429, 'RATE_LIMITED');
   await assertApiError(verifyFrom('192.0.2.9, 192.0.2.1'), 429, 'RATE_LIMITED');
   assert.equal((await verifyFrom('192.0.2.2')).status, 400);
-  clock.tick(15 * MINUTE_MS);
+  const {headers} = await verifyFrom('192.0.2.1');
+  clock.tick((headers['retry-after'] - 1) * 1000);
+  assert.equal((await verifyFrom('192.0.2.1')).headers['retry-after'], '1');
+  clock.tick(1000);
   assert.equal((await verifyFrom('192.0.2.1')).status, 400);
 });
 

@@ -1,7 +1,7 @@
 import {randomInt, randomUUID} from 'node:crypto';
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {sendMonitoredMail} from './mailStatus.js';
-import {consumeRateLimit} from './rateLimits.js';
+import {consumeRateLimit, getWindowEnd} from './rateLimits.js';
 import {hashSecret, issueToken, readSessionUser} from './tokens.js';
 
 const CODE_LENGTH = 8;
@@ -12,7 +12,9 @@ const MAX_REQUESTS_PER_IP = 1000;
 
 export async function assertIpWithinLimit(trx, ip) {
   if (!(await consumeRateLimit(trx, `ip:${ip}`, MAX_REQUESTS_PER_IP))) {
-    throw createError('RATE_LIMITED');
+    throw Object.assign(createError('RATE_LIMITED'), {
+      retryAfterSeconds: Math.ceil((getWindowEnd() - Date.now()) / 1000),
+    });
   }
 }
 

@@ -40,7 +40,15 @@ async function readAllSyncPages(client, body) {
 
 test('metrics need their own key, which opens nothing else, and are off without one', async context => {
   for (const key of [undefined, `${METRICS_KEY}0`, manager.token]) {
-    assert.equal((await requestMetrics(app, key)).statusCode, 401);
+    const response = await requestMetrics(app, key);
+    assert.deepEqual(
+      [
+        response.statusCode,
+        response.json().code,
+        response.headers['www-authenticate'],
+      ],
+      [401, 'METRICS_KEY_REQUIRED', 'Bearer'],
+    );
   }
   const {status} = await backend.anonymous.request('GET', '/items', undefined, {
     authorization: `Bearer ${METRICS_KEY}`,
