@@ -32,7 +32,7 @@ import {
 const OPEN_ORDER_COUNT = 20;
 const MAX_SHIPMENT_COUNT = 30;
 
-const getCustomerLocation = order => `customer:${order.customerName}`;
+const getCustomerLocation = order => `customer:${order.customerId}`;
 
 /** Returns the goods in the order's tote that its lines no longer ask for. */
 function listExcessStock({model}, order) {
@@ -325,7 +325,6 @@ export default {
     SELECT CONCAT('tote:', orderId) AS location, itemId, lotOrSerial, qty FROM sales_order_picked_stock
     JOIN sales_orders ON sales_orders.id = orderId WHERE status <> 'shipped'
     UNION ALL
-    SELECT CONCAT('customer:', (SELECT name FROM customers WHERE customers.id = customerId)),
-      itemId, lotOrSerial, IF(toBinId IS NULL, qty, -qty) FROM ledger_entries
+    SELECT CONCAT('customer:', customerId), itemId, lotOrSerial, IF(toBinId IS NULL, qty, -qty) FROM ledger_entries
     JOIN sales_orders ON sales_orders.id = refId WHERE category IN ('sale', 'customerReturn')`,
 };

@@ -59,7 +59,7 @@ const lineFields = defineFields({
 /** The fields that a quote and a sales order share, and that conversion carries over. */
 export const SALES_TERMS_FIELDS = {
   warehouseId: {schema: idField.optional(), replica: true},
-  customerId: {schema: idField, replica: false},
+  customerId: {schema: idField, replica: true},
   customerName: {lookup: ['customerId', 'customers', 'name'], replica: true},
   customerReference: {schema: makeOptional(codeField), replica: true},
   shipTo: {schema: makeOptional(addressField), type: 'json', replica: true},

@@ -113,6 +113,30 @@ function buildEntry(reduxState, state, input, {deviceTime, workTime}) {
   };
 }
 
+/** Returns the `updateEntries` changes with which the entries behind `correction`, such as a shipment, accept its goods. */
+function restatePreconditions(reduxState, state, correction) {
+  const {refId} = correction.transaction;
+  const changesById = {};
+  for (const {transaction: original, user, syncState} of reduxState.queue
+    .entries) {
+    const preconditions =
+      original.refId === refId &&
+      ['pending', 'rejected'].includes(syncState) &&
+      findHandler(original).getPreconditions?.(state, original);
+    const transaction = {...original, ...preconditions};
+    if (
+      preconditions &&
+      !evaluateStockTransaction(state, transaction, {
+        user,
+        now: original.createdAt,
+      }).error
+    ) {
+      changesById[original.id] = {transaction};
+    }
+  }
+  return changesById;
+}
+
 /**
  * Validates transactions against the device's state, queues them and resolves with their entries once they
  * are in device storage. The draft under `draftKey` is removed, or replaced by `remainingDraft`, in the same
@@ -143,6 +167,12 @@ export function confirmTransactions(
         entries.push(entry);
         dispatch(markUnsaved(entry.transaction.id));
         dispatch(addEntry({entry, draftKey, remainingDraft}));
+        if (draft?.origin) {
+          const state = getWarehouseState(getState());
+          dispatch(
+            updateEntries(restatePreconditions(getState(), state, entry)),
+          );
+        }
       }
       await flushSlice('queue').catch(() => {
         throw createQueueError('STORAGE_WRITE_FAILED');

@@ -37,7 +37,8 @@ async function readErrorBody({config, data}) {
 }
 
 async function convertError({code, response}) {
-  if (!response) {
+  // An error with a success status is a body that was cut off.
+  if (!response || response.status < 300) {
     return new ApiError({
       status: 0,
       code: code === 'ETIMEDOUT' ? 'TIMEOUT' : 'NETWORK_ERROR',
