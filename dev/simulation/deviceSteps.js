@@ -1,6 +1,9 @@
 import {DomainError} from '@aisleworks/domain/common/errors.js';
 import {mapValues, memoize, pickBy} from 'es-toolkit';
-import {startSession} from '../../src/redux/auth/authSlice.js';
+import {
+  findAuthorSession,
+  startSession,
+} from '../../src/redux/auth/authSlice.js';
 import {DAY_MS} from './clock.js';
 import {ACTIONS} from './features/index.js';
 import {NoCandidateError} from './floor/candidates.js';
@@ -55,10 +58,16 @@ async function startSync(device) {
 async function signInNextUser(device) {
   const {simulation, random, warehouse} = device;
   const role = random.drawBoolean(0.9) ? device.role : 'manager';
+  // The sync screen asks for an author whose work cannot be sent, and holds up later work on its stock.
+  const unsendableEntry = device.openEntries.find(
+    entry =>
+      entry.syncState !== 'awaitingApproval' &&
+      !findAuthorSession(device.reduxState, entry),
+  );
   const user =
     (simulation.eventCounts.userChange &&
       random.drawBoolean(0.8) &&
-      device.openEntries[0]?.user) ||
+      (unsendableEntry ?? device.openEntries[0])?.user) ||
     random.drawElement(warehouse.users.filter(other => other.role === role));
   if (user.id !== device.user.id) {
     simulation.countEvent('userChange');

@@ -2,6 +2,7 @@ import {sortBy} from 'es-toolkit';
 
 /** The office tries to post a discard this many times, because it may need work that is still on a device. */
 const MAX_ATTEMPT_COUNT = 6;
+const MAX_PAGE_SIZE = 1000;
 
 async function resolveException(office, {id}, action) {
   const exception = await office.sendRequest(
@@ -43,13 +44,18 @@ async function postDiscard(office, exception, maxAttemptCount) {
   }
 }
 
-/** Works through the newest `limit` items of Needs a manager, in the order of their work. */
-async function decideExceptions(office, limit, maxAttemptCount) {
+/** Works through Needs a manager in the order of the work. Some discards stay open, so only the newest `discardLimit` are read. */
+async function decideExceptions(office, discardLimit, maxAttemptCount) {
   const {simulation} = office;
-  const {data: exceptions} = await office.sendRequest(
-    'GET',
-    `/stock-exceptions?limit=${limit}`,
-  );
+  const exceptions = [];
+  for (const kind of ['approval', 'discard', 'lateWork', 'shortPick']) {
+    const limit = kind === 'discard' ? discardLimit : MAX_PAGE_SIZE;
+    const {data} = await office.sendRequest(
+      'GET',
+      `/stock-exceptions?kind=${kind}&limit=${limit}`,
+    );
+    exceptions.push(...data);
+  }
   for (const exception of sortBy(exceptions, [
     ({txnId}) => simulation.actions.get(txnId)?.time,
   ])) {
@@ -57,7 +63,7 @@ async function decideExceptions(office, limit, maxAttemptCount) {
       await decideApproval(office, exception);
     } else if (exception.kind === 'discard') {
       await postDiscard(office, exception, maxAttemptCount);
-    } else if (['lateWork', 'shortPick'].includes(exception.kind)) {
+    } else {
       await resolveException(office, exception, 'review');
     }
   }
@@ -65,6 +71,6 @@ async function decideExceptions(office, limit, maxAttemptCount) {
 
 export default {
   runOfficeWork: office => decideExceptions(office, 20, MAX_ATTEMPT_COUNT),
-  finishOfficeWork: office => decideExceptions(office, 1000, Infinity),
+  finishOfficeWork: office => decideExceptions(office, MAX_PAGE_SIZE, Infinity),
   expectedEvents: ['approval:approve', 'lateWork:review'],
 };
