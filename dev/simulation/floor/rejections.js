@@ -8,6 +8,7 @@ import {
 } from '../../../src/redux/queue/queueActions.js';
 import {isSameStock} from './candidates.js';
 import ScanSession from './ScanSession.js';
+import {getToteLocation} from './totes.js';
 
 /** Longer than a device stays offline, because the work that a rejected action needs may be on one. */
 const RETRY_PERIOD_MS = 12 * 24 * 3_600_000;
@@ -107,9 +108,19 @@ export function listOwnRejections({entries, user}) {
   );
 }
 
+/** A worker does not take goods off a pick or a carton once they have left the order's tote. */
+function hasLeftTote({model}, {type, refId, lines}) {
+  return (
+    ['pick', 'pack'].includes(type) &&
+    lines.some(
+      line => model.getQty(getToteLocation({id: refId}), line) < line.qty,
+    )
+  );
+}
+
 function prefersEditing(
   device,
-  {source, rejection},
+  {source, rejection, transaction},
   {type, task, refId, redoDraft},
 ) {
   if (type === 'count') {
@@ -122,6 +133,7 @@ function prefersEditing(
   return (
     source &&
     rejection.code !== 'OVER_RECEIPT' &&
+    !hasLeftTote(device, transaction) &&
     device.random.drawBoolean(0.2) &&
     listRefusedLines(new ScanSession(device, task, refId, source.draft))
       .length < source.draft.lines.length
