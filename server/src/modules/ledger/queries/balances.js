@@ -87,14 +87,16 @@ export function applyLotSearch(query, table, search) {
 
 /** Returns the balances with the key columns of `keys`, each with its item's names and its lot's hold. */
 export function findDescribedBalances(db, keys) {
-  return db
-    .select(
-      db.raw(`${DESCRIBED_COLUMNS_SQL}, NULLIF(palletCode, '') AS palletCode, holdReason,
-        sku, items.name AS itemName, uom, category`),
-    )
-    .fromRaw(DESCRIBED_TABLES_SQL)
-    .join('items', 'items.id', 'itemId')
-    .whereIn(BALANCE_KEY_COLUMNS, keys.map(getBalanceKey));
+  // Without the hints, MariaDB can start at the item or the bin and read all of its balances.
+  return selectByKeys(
+    db,
+    `SELECT STRAIGHT_JOIN ${DESCRIBED_COLUMNS_SQL}, NULLIF(palletCode, '') AS palletCode, holdReason,
+       sku, items.name AS itemName, uom, category
+     FROM stock_balances AS balance FORCE INDEX (PRIMARY) LEFT JOIN lots USING (itemId, lotOrSerial)
+     JOIN bins ON bins.id = binId JOIN items ON items.id = itemId
+     WHERE (${BALANCE_KEY_COLUMNS}) IN (?)`,
+    keys.map(getBalanceKey),
+  );
 }
 
 /** Returns the balances on a pallet, each with its warehouse, its item's names and its lot's hold. */
