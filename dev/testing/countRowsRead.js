@@ -1,7 +1,10 @@
+import {setImmediate} from 'node:timers/promises';
 import {flatMapAsync, range, sumBy} from 'es-toolkit';
 
 /** Returns a Map from the id of each idle connection of `db` to the rows that it has read. */
 async function readCounters(db) {
+  // The pool takes a released connection back asynchronously.
+  await setImmediate();
   // Each open transaction holds a different connection of the pool.
   const transactions = await Promise.all(
     range(db.client.pool.numFree()).map(() => db.transaction()),
@@ -21,10 +24,18 @@ async function readCounters(db) {
   return countsById;
 }
 
+/** MySQL's counters include the dictionary rows that it reads to open a table for the first time. */
+async function openAllTables(db) {
+  const [rows] = await db.raw('SHOW TABLES');
+  const tables = rows.flatMap(Object.values);
+  await db.raw(tables.map(() => 'SELECT 1 FROM ?? LIMIT 0').join(';'), tables);
+}
+
 /** Returns the rows and index entries that `work` reads through `pools`, one or a list, which are otherwise idle. */
 export async function countRowsRead(pools, work) {
   const readAllCounters = async () =>
     flatMapAsync([pools].flat(), async db => [...(await readCounters(db))]);
+  await openAllTables([pools].flat()[0]);
   const previousCounts = new Map(await readAllCounters());
   await work();
   return sumBy(
