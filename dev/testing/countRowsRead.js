@@ -24,18 +24,27 @@ async function readCounters(db) {
   return countsById;
 }
 
-/** MySQL's counters include the dictionary rows that it reads to open a table for the first time. */
-async function openAllTables(db) {
-  const [rows] = await db.raw('SHOW TABLES');
-  const tables = rows.flatMap(Object.values);
-  await db.raw(tables.map(() => 'SELECT 1 FROM ?? LIMIT 0').join(';'), tables);
+/** MySQL's session counters include the dictionary rows that it reads to open a table, but these do not. */
+async function readTableCounters(db) {
+  const [rows] = await db.raw(
+    `SELECT object_name AS name, count_fetch AS count
+     FROM performance_schema.table_io_waits_summary_by_table WHERE object_schema = DATABASE()`,
+  );
+  return rows.map(({name, count}) => [name, count]);
 }
 
 /** Returns the rows and index entries that `work` reads through `pools`, one or a list, which are otherwise idle. */
 export async function countRowsRead(pools, work) {
+  const [firstPool] = [pools].flat();
+  // MariaDB has no such dictionary, and by default no Performance Schema.
+  const [[{isInstrumented}]] = await firstPool.raw(
+    'SELECT @@performance_schema AS isInstrumented',
+  );
   const readAllCounters = async () =>
-    flatMapAsync([pools].flat(), async db => [...(await readCounters(db))]);
-  await openAllTables([pools].flat()[0]);
+    isInstrumented
+      ? readTableCounters(firstPool)
+      : flatMapAsync([pools].flat(), async db => [...(await readCounters(db))]);
+
   const previousCounts = new Map(await readAllCounters());
   await work();
   return sumBy(
