@@ -19,7 +19,7 @@ await fixtures.addStock(item, fromBin, 10);
 async function listStatementTables(work) {
   let spy;
   await runInTransaction(db, async trx => {
-    spy = mock.method(await trx.client.acquireConnection(), 'appendStatement');
+    spy = mock.method(trx.transactionState.pipeline, 'appendStatement');
     await work(trx);
   });
   const statements = spy.mock.calls.map(({arguments: [sql, values]}) =>

@@ -12,10 +12,8 @@ export default class StatementPipeline {
   /** The promise of the packet in flight. */
   roundTrip = null;
   isScheduled = false;
-  /** Set when a write has not run. Every later statement fails with it. */
+  /** Set when a write has not run, or the transaction has ended. Every later statement fails with it. */
   failure = null;
-  /** False while knex begins the transaction, which therefore costs no round trip. */
-  hasBegun = false;
 
   constructor(connection) {
     this.connection = connection;
@@ -23,14 +21,8 @@ export default class StatementPipeline {
 
   /** mysql2's callback API, through which knex uses the pipeline as its connection. */
   query({sql, ...options}, values, callback) {
-    const statement = sql.endsWith(';') ? sql.slice(0, -1) : sql;
-    if (this.hasBegun) {
-      const isEmpty = Object.keys(options).length === 0;
-      this.runStatement(statement, values, callback, isEmpty ? null : options);
-    } else {
-      this.appendStatement(statement, values);
-      callback(null, {});
-    }
+    const isEmpty = Object.keys(options).length === 0;
+    this.runStatement(sql, values, callback, isEmpty ? null : options);
   }
 
   runStatement(sql, values, callback, options) {

@@ -3,14 +3,17 @@ import {queueWrite, runSql} from './runSql.js';
 
 /** Locks the named counter until `trx` ends and returns its value. It also serves as a mutex. */
 export async function lockCounter(trx, name) {
-  await insertRows(trx, 'counters', [{name, value: 0}], ['name']);
   // A locking read returns the current value in a snapshot transaction too.
-  const [{value}] = await runSql(
+  const [counter] = await runSql(
     trx,
     'SELECT value FROM counters WHERE name = ? FOR UPDATE',
     [name],
   );
-  return value;
+  if (counter) {
+    return counter.value;
+  }
+  await insertRows(trx, 'counters', [{name, value: 0}], ['name']);
+  return lockCounter(trx, name);
 }
 
 export function setCounter(trx, name, value) {

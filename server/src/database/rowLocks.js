@@ -5,7 +5,6 @@ import {setTimeout as delay} from 'node:timers/promises';
 import {clamp, difference, groupBy, memoize, uniq} from 'es-toolkit';
 import {createBatchLoader} from './batching.js';
 import {selectByKeys} from './bulk.js';
-import {transactionStates} from './transactionStates.js';
 
 const LOCK_SQL = 'ORDER BY id FOR UPDATE';
 const LOCK_TIMEOUT_MS = 10_000;
@@ -60,7 +59,7 @@ async function waitForLocalHolders(state, ids) {
 
 /** Returns the rows of `selectRows(lockSql)`, which reads the distinct `ids` of `table` and ends with `lockSql`. */
 export async function lockRows(trx, table, ids, selectRows) {
-  const state = transactionStates.get(trx);
+  const state = trx.transactionState;
   if (
     !state ||
     state.blockingTables.includes(table) ||

@@ -1,25 +1,21 @@
 import {once, zipObject} from 'es-toolkit';
 import mysql from 'mysql2';
 import {createBatchLoader} from './batching.js';
-import {transactionStates} from './transactionStates.js';
 
-/** Returns the StatementPipeline of `db`, if it has one. */
-function getPipeline(db) {
-  if (db.isTransaction && db.isCompleted()) {
-    throw new Error('db is a completed transaction');
-  }
-  return transactionStates.get(db)?.pipeline;
-}
+const getPipeline = db => db.transactionState?.pipeline;
 
 async function runOnConnection(db, startQuery) {
-  const connection = await (getPipeline(db)?.drainStatements() ??
+  const pipeline = getPipeline(db);
+  const connection = await (pipeline?.drainStatements() ??
     db.client.acquireConnection());
   try {
     return await new Promise((resolve, reject) =>
       startQuery(connection, resolve, reject),
     );
   } finally {
-    db.client.releaseConnection(connection);
+    if (!pipeline) {
+      db.client.releaseConnection(connection);
+    }
   }
 }
 
@@ -51,7 +47,7 @@ export function shareRoundTrips(db) {
  * `values` follow mysql2's placeholder rules: an array becomes a list, and must not be empty.
  */
 export function runSql(db, sql, values) {
-  if (transactionStates.has(db)) {
+  if (getPipeline(db)) {
     return new Promise((resolve, reject) =>
       getPipeline(db).runStatement(sql, values, (error, rows) =>
         error ? reject(error) : resolve(rows),
@@ -65,7 +61,7 @@ export function runSql(db, sql, values) {
 
 /** Resolves with the rows of each of `statements`, which take the same `values`, after one round trip. */
 export async function runStatements(db, statements, values) {
-  return transactionStates.has(db) || statements.length <= 1
+  return getPipeline(db) || statements.length <= 1
     ? Promise.all(statements.map(sql => runSql(db, sql, values)))
     : runSql(
         db,

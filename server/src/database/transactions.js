@@ -1,8 +1,8 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import {noop} from 'es-toolkit';
 import {RowsLockedError, waitForRows} from './rowLocks.js';
+import {runSql} from './runSql.js';
 import StatementPipeline from './StatementPipeline.js';
-import {transactionStates} from './transactionStates.js';
 
 const MAX_TRANSACTION_ATTEMPTS = 4;
 
@@ -11,9 +11,31 @@ const MAX_TRANSACTION_ATTEMPTS = 4;
  * Returns false when `trx` is no transaction of this module.
  */
 export function runBeforeCommit(trx, runTask) {
-  const finalTasks = transactionStates.get(trx)?.finalTasks;
+  const finalTasks = trx.transactionState?.finalTasks;
   finalTasks?.delete(runTask);
   return Boolean(finalTasks?.add(runTask));
+}
+
+/** Runs the tasks of `runBeforeCommit` now, for work that reads their results. */
+export async function runFinalTasks(trx) {
+  const {finalTasks} = trx.transactionState;
+  for (const runTask of finalTasks) {
+    await runTask(trx);
+    finalTasks.delete(runTask);
+  }
+}
+
+/** Returns `db` with its queries bound to the state's pipeline. A knex transaction costs more to create than most statements to run. */
+function createTransaction(db, transactionState) {
+  const {pipeline} = transactionState;
+  const properties = {isTransaction: true, transactionState};
+  return new Proxy(db, {
+    apply: (target, receiver, args) => db(...args).connection(pipeline),
+    get: (target, name) =>
+      typeof db[name] === 'function'
+        ? (...args) => db[name](...args).connection(pipeline)
+        : (properties[name] ?? db[name]),
+  });
 }
 
 async function runPipelinedTransaction(
@@ -24,44 +46,33 @@ async function runPipelinedTransaction(
   const connection = await db.client.acquireConnection();
   const pipeline = new StatementPipeline(connection);
   const endListeners = [];
-  let workError;
-  async function runWork(trx) {
-    const finalTasks = new Set();
-    const startTime = performance.now();
-    transactionStates.set(trx, {
-      pipeline,
-      finalTasks,
-      blockingTables,
-      startTime,
-      endListeners,
-    });
-    endListeners.push(() => transactionStates.delete(trx));
-    pipeline.hasBegun = true;
-    try {
-      const result = await work(trx);
-      for (const runTask of finalTasks) {
-        await runTask(trx);
-      }
-      return result;
-    } catch (error) {
-      workError = error;
-      // knex's ROLLBACK fails with this error, and knex then adds that SQL to its message.
-      pipeline.abortStatements(new Error('trx has failed', {cause: error}));
-      throw error;
-    }
+  const trx = createTransaction(db, {
+    pipeline,
+    finalTasks: new Set(),
+    blockingTables,
+    startTime: performance.now(),
+    endListeners,
+  });
+  if (isolationLevel) {
+    pipeline.appendStatement(
+      `SET TRANSACTION ISOLATION LEVEL ${isolationLevel}`,
+    );
   }
+  pipeline.appendStatement('BEGIN');
   try {
-    return await db.transaction(runWork, {
-      connection: pipeline,
-      isolationLevel,
-    });
+    const result = await work(trx);
+    await runFinalTasks(trx);
+    await runSql(trx, 'COMMIT');
+    pipeline.abortStatements(new Error('trx has committed'));
+    return result;
   } catch (error) {
+    pipeline.abortStatements(new Error('trx has failed', {cause: error}));
     // Only a lost connection fails here, and its transaction has ended with it.
     await connection.promise().query('ROLLBACK').catch(noop);
-    throw workError ?? error;
+    throw error;
   } finally {
     db.client.releaseConnection(connection);
-    endListeners.forEach(listener => listener());
+    endListeners.splice(0).forEach(listener => listener());
   }
 }
 

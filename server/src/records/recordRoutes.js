@@ -25,7 +25,7 @@ export const idParamsSchema = z.object({id: idField});
  * - `presentRecords(db, user, records, filters)` adds computed fields to responses.
  * - `createRecord(trx, user, input)`. A repeated `input.id` returns the existing record with status 200,
  *   or with an `editId` a 409 (see edits.js). With `createRecords(trx, [{user, input}])`, concurrent requests
- *   share a commit, and one call of `presentRecords` without a user. `listLockedIds(input)` names the rows that it locks.
+ *   share a commit, which ends with `presentNewRecords(trx, records)`. `listLockedIds(input)` names the rows that it locks.
  * - `updateRecord(trx, user, record, changes)` and `deleteRecord(trx, user, record)` receive the locked record.
  *   A table with `externalId` also gets PUT /external/:externalId, which creates or updates.
  *   `replaceableStatuses` limits the records that it changes, and `containsInput(record, input)` detects a repeat.

@@ -3,7 +3,7 @@ import {
   buildBadgeUser,
   OFFLINE_VALIDITY_DAYS,
 } from '@aisleworks/domain/features/sharedDevices/badges.js';
-import {pick} from 'es-toolkit';
+import {pick, uniq} from 'es-toolkit';
 import {createBatchLoader} from '../../database/batching.js';
 import {runSql} from '../../database/runSql.js';
 import {readRow} from '../../records/rows.js';
@@ -64,7 +64,7 @@ async function findTokenUsers(db, tokenHashes) {
      LEFT JOIN device_enrolments AS enrolments ON enrolments.id = enrolmentId
      LEFT JOIN badges ON badges.id = badgeId
      WHERE tokens.tokenHash IN (?) AND (users.active OR badgeId IS NOT NULL)`,
-    [tokenHashes],
+    [uniq(tokenHashes)],
   );
   const rowsByHash = new Map(rows.map(row => [row.tokenHash, row]));
   return tokenHashes.map(tokenHash => rowsByHash.get(tokenHash));

@@ -5,8 +5,10 @@ import {formatLineQty} from '@aisleworks/domain/common/packs.js';
 import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
 import {listTrackingNumbers} from '@aisleworks/domain/features/fulfilment/trackingNumber.js';
 import {attemptAsync, compact} from 'es-toolkit';
-import {insertRows, selectByKeys} from '../../database/bulk.js';
+import {insertRows} from '../../database/bulk.js';
 import {getCompany} from '../company/repository.js';
+import {lockInvoicingState} from '../invoices/invoicingState.js';
+import {loadShipmentCustomers} from '../invoices/shipmentCustomers.js';
 import {salesOrderRepository} from '../sales/orders/repository.js';
 
 const MAX_ATTEMPT_COUNT = 10;
@@ -16,25 +18,29 @@ const FAILURE_REPORT_DURATION_MS = 24 * 3_600_000;
 
 /** Queues the e-mails of the shipped `orders` whose customer, or the company, asks for them. */
 export async function queueShipmentEmails(trx, orders) {
-  const customers = await selectByKeys(
+  if (orders.length === 0) {
+    return;
+  }
+  const {company} = await lockInvoicingState(trx);
+  const customersById = await loadShipmentCustomers(
     trx,
-    `SELECT id, email FROM customers WHERE id IN (?) AND email IS NOT NULL
-       AND (emailsShipments OR EXISTS (SELECT 1 FROM companies WHERE companies.emailsShipments))`,
-    new Set(orders.map(order => order.customerId)),
+    orders.map(order => order.customerId),
   );
-  const recipientsById = new Map(customers.map(({id, email}) => [id, email]));
   await insertRows(
     trx,
     'shipment_emails',
-    orders
-      .filter(order => recipientsById.has(order.customerId))
-      .map(order => ({
-        orderId: order.id,
-        recipient: recipientsById.get(order.customerId),
-        state: 'pending',
-        attemptCount: 0,
-        nextAttemptAt: new Date(),
-      })),
+    orders.flatMap(order => {
+      const {email, emailsShipments} = customersById.get(order.customerId);
+      return email && (emailsShipments || company.emailsShipments)
+        ? {
+            orderId: order.id,
+            recipient: email,
+            state: 'pending',
+            attemptCount: 0,
+            nextAttemptAt: new Date(),
+          }
+        : [];
+    }),
   );
 }
 

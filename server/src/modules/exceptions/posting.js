@@ -5,7 +5,7 @@ import {exceptionRepository, resolveExceptions} from './repository.js';
 import {supersedeCounts} from './supersedeCounts.js';
 
 /** Loads the open exceptions of the orders that queued work refers to, so that one cause is reported once. */
-async function prefetchRecords(trx, transactions) {
+async function prefetchRecords(trx, {transactions}) {
   const refIds = compact(
     transactions.map(({replicaPosition, refId}) => replicaPosition && refId),
   );

@@ -5,8 +5,18 @@ import {
 import {getClaimId} from '@aisleworks/domain/features/fulfilment/claims.js';
 import {keyBy} from 'es-toolkit';
 import {selectByKeys} from '../../database/bulk.js';
+import {createTransactionLoader} from '../../database/transactionStates.js';
 import {saveRecords} from '../../records/saveRecords.js';
 import {pickBatchRepository} from './repository.js';
+
+/** Loads the `batchId` of locked orders. */
+export const loadBatchMemberships = createTransactionLoader((trx, orderIds) =>
+  selectByKeys(
+    trx,
+    'SELECT orderId AS id, batchId FROM pick_batch_orders WHERE orderId IN (?)',
+    orderIds,
+  ),
+);
 
 function mayLeaveBatch({before, after}) {
   return (
@@ -25,16 +35,15 @@ export async function updateBatchProgress(trx, revisions) {
     revisions.filter(mayLeaveBatch).map(revision => revision.after),
     order => order.id,
   );
-  const rows = await selectByKeys(
-    trx,
-    'SELECT batchId FROM pick_batch_orders WHERE orderId IN (?)',
-    Object.keys(ordersById),
-  );
-  const batches = await pickBatchRepository.findByIds(
-    trx,
-    rows.map(row => row.batchId),
-    {lock: true},
-  );
+  const orderIds = Object.keys(ordersById);
+  const memberships = await loadBatchMemberships(trx, orderIds);
+  const batchIds = orderIds.flatMap(id => memberships.get(id)?.batchId ?? []);
+  if (batchIds.length === 0) {
+    return;
+  }
+  const batches = await pickBatchRepository.findByIds(trx, batchIds, {
+    lock: true,
+  });
   const batchRevisions = batches.flatMap(before => {
     const pendingOrders = before.pendingOrders.filter(
       ({orderId}) =>

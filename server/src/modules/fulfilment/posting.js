@@ -3,8 +3,16 @@ import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
 import {getBackorderPrefix} from '@aisleworks/domain/features/fulfilment/shipment.js';
 import {queryInChunks} from '../../database/bulk.js';
 import {escapeLikePattern} from '../../records/search.js';
+import {loadBatchMemberships} from './batchProgress.js';
 
 export default {
+  async prefetchRecords(trx, {transactions}) {
+    await loadBatchMemberships(
+      trx,
+      transactions.flatMap(({type, refId}) => (type === 'pick' ? refId : [])),
+    );
+  },
+
   /** Loads the numbers that the backorder of a short shipment must avoid. */
   async loadRecords(trx, {state, transactions}) {
     const shortOrders = transactions

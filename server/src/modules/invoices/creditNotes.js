@@ -12,7 +12,8 @@ import {
 } from '@aisleworks/domain/features/invoices/invoices.js';
 import {isEqual, keyBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
-import {assertInvoicingActive} from './pauses.js';
+import {lockInvoicingState} from './invoicingState.js';
+import {assertNoOpenPause} from './pauses.js';
 import {findCreditNotesByInvoiceId, invoiceRepository} from './repository.js';
 import {lockInvoicedItems, storeInvoices} from './storeInvoices.js';
 
@@ -87,7 +88,7 @@ export async function creditInvoice(
     });
   }
   await lockInvoicedItems(trx, storedInvoice.lines);
-  await assertInvoicingActive(trx);
+  assertNoOpenPause((await lockInvoicingState(trx)).pauses);
   await trx(invoiceRepository.table)
     .where({id: invoiceId})
     .forUpdate()

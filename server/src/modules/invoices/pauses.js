@@ -27,13 +27,14 @@ export async function listPauses(db) {
   return rows.map(row => ({...row, lastNumbers: JSON.parse(row.lastNumbers)}));
 }
 
-/** Throws INVOICING_PAUSED during a pause. Returns the earlier pauses. */
-export async function assertInvoicingActive(db) {
-  const pauses = await listPauses(db);
+export function assertNoOpenPause(pauses) {
   if (pauses.some(isPauseOpen)) {
     throw createRecoveryError('INVOICING_PAUSED');
   }
-  return pauses;
+}
+
+export async function assertInvoicingActive(db) {
+  assertNoOpenPause(await listPauses(db));
 }
 
 /** Returns true when `order` was created after a restore, with a number that a lost order's invoice may have. */

@@ -8,11 +8,12 @@ import {assertTotalInRange} from '@aisleworks/domain/features/sales/totals.js';
 import {uniqBy} from 'es-toolkit';
 import {v7 as createUuid} from 'uuid';
 import {loadReferences} from '../../records/references.js';
-import {getCompany} from '../company/repository.js';
 import {customerRepository} from '../partners/repository.js';
 import {loadTaxSettings} from '../pricing/service.js';
-import {assertInvoicingActive, hasReissuedNumber} from './pauses.js';
+import {lockInvoicingState} from './invoicingState.js';
+import {assertNoOpenPause, hasReissuedNumber} from './pauses.js';
 import {invoiceRepository} from './repository.js';
+import {loadShipmentCustomers} from './shipmentCustomers.js';
 import {
   lockInvoicedItems,
   lockInvoiceSeries,
@@ -86,7 +87,7 @@ export async function issueInvoices(trx, user, drafts) {
     trx,
     drafts.flatMap(draft => draft.lines),
   );
-  await assertInvoicingActive(trx);
+  assertNoOpenPause((await lockInvoicingState(trx)).pauses);
   await lockInvoiceSeries(trx, 'invoice');
   const existingInvoices = await invoiceRepository.findByColumn(
     trx,
@@ -131,21 +132,26 @@ export async function issueInvoices(trx, user, drafts) {
   return drafts.map(draft => invoicesByKey.get(draft.sourceKey));
 }
 
-/** Issues the invoices of `shipments`, `[{order, user, originalNumber}]`, whose orders are shipped. */
+/** Issues the invoices of `shipments`, `[{order, user, items, originalNumber}]`, whose orders are shipped. See deferral.js. */
 export async function invoiceShippedOrders(trx, shipments) {
   if (shipments.length === 0) {
     return;
   }
-  const orders = shipments.map(({order}) => order);
-  const [itemsById, company, getCustomer, pauses] = await Promise.all([
-    lockInvoicedItems(
+  const itemsById = await lockInvoicedItems(
+    trx,
+    shipments.flatMap(({order, items}) => (items ? [] : order.lines)),
+  );
+  for (const {items} of shipments) {
+    items?.forEach(item => (itemsById[item.id] = item));
+  }
+  const [{company, pauses}, customersById] = await Promise.all([
+    lockInvoicingState(trx),
+    loadShipmentCustomers(
       trx,
-      orders.flatMap(order => order.lines),
+      shipments.map(({order}) => order.customerId),
     ),
-    getCompany(trx),
-    loadCustomers(trx, orders),
-    assertInvoicingActive(trx),
   ]);
+  assertNoOpenPause(pauses);
   await storeInvoices(
     trx,
     'invoice',
@@ -161,7 +167,7 @@ export async function invoiceShippedOrders(trx, shipments) {
         },
       ),
       ...(originalNumber && {number: originalNumber}),
-      ...copyCustomer(getCustomer(order)),
+      ...copyCustomer(customersById.get(order.customerId)),
       user,
     })),
   );

@@ -9,8 +9,7 @@ import {queryInChunks, selectByKeys} from '../../database/bulk.js';
 import {lockCounter} from '../../database/counters.js';
 import {allocateDocumentNumbers} from '../../records/references.js';
 import {saveRecords} from '../../records/saveRecords.js';
-import {lockFirstOpenDate} from '../rollups/closedPeriods.js';
-import {listWarehouseScopes} from '../warehouses/scope.js';
+import {lockInvoicingState} from './invoicingState.js';
 import {invoiceRepository} from './repository.js';
 
 const getSeries = kind => ({
@@ -53,10 +52,7 @@ export async function storeInvoices(trx, kind, documents) {
   if (documents.length === 0) {
     return [];
   }
-  const [scopes, firstOpenDate] = await Promise.all([
-    listWarehouseScopes(trx),
-    lockFirstOpenDate(trx),
-  ]);
+  const {scopes, firstOpenDate} = await lockInvoicingState(trx);
   const scopesById = keyBy(scopes, scope => scope.warehouseId);
   const numberCount = documents.filter(({number}) => !number).length;
   const numbers = (

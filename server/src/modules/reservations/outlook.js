@@ -87,15 +87,16 @@ async function loadSupply(db, scope, positions) {
 
 /**
  * Returns `getOutlook(order, itemId)` for `listLinePromises`, for what stored `orders` have still to take.
- * It also has `qtyWithdrawn` and the warehouse's `today`.
+ * It also has `qtyWithdrawn` and the warehouse's `today`. A caller that has the orders' reservations passes them.
  */
-export async function loadOrderOutlooks(db, orders) {
+export async function loadOrderOutlooks(db, orders, knownReservations) {
   const [reservations, scopes] = await Promise.all([
-    findReservationsByKey(
-      db,
-      'refId',
-      orders.map(order => order.id),
-    ),
+    knownReservations ??
+      findReservationsByKey(
+        db,
+        'refId',
+        orders.map(order => order.id),
+      ),
     orders.length > 0 ? listWarehouseScopes(db) : [],
   ]);
   const reservationsById = keyBy(reservations, ({id}) => id);

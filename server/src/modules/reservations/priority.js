@@ -6,7 +6,8 @@ import {
   shiftReservations,
 } from '@aisleworks/domain/ledger/reservations.js';
 import {pick} from 'es-toolkit';
-import {planShifts, requestAllocation} from '../ledger/queries/allocation.js';
+import {requestAllocation} from '../ledger/queries/allocation.js';
+import {planShifts} from '../ledger/queries/queueShifts.js';
 import {
   findReservations,
   writeReservations,

@@ -1,6 +1,6 @@
 import {addDays} from '@aisleworks/domain/common/dates.js';
 import {getBookingDate} from '@aisleworks/domain/features/journal/periods.js';
-import {queueWrite, runSql} from '../../database/runSql.js';
+import {runSql} from '../../database/runSql.js';
 import {loadTimeZonesById} from './timeZones.js';
 
 const MIN_DATE = '1900-01-01';
@@ -33,16 +33,16 @@ export async function loadBookingDates(db) {
   };
 }
 
-// The company's row is the lock. No secondary index covers `currency`, so both modes lock the same record.
-const PERIOD_LOCK_SQL = 'SELECT currency FROM companies';
+// The company's row is the lock. No secondary index covers these columns, so both modes lock the same record.
+const COMPANY_SQL = 'SELECT hasInvoiceSeries, emailsShipments FROM companies';
 
-/** `getFirstOpenDate`, which stays open until `trx` ends. */
-export async function lockFirstOpenDate(trx) {
-  await queueWrite(trx, `${PERIOD_LOCK_SQL} LOCK IN SHARE MODE`);
-  return getFirstOpenDate(trx);
+/** Returns the company's invoicing settings. No period closes from now until `trx` ends. */
+export async function lockCompany(trx) {
+  const [company] = await runSql(trx, `${COMPANY_SQL} LOCK IN SHARE MODE`);
+  return company;
 }
 
-/** Waits for the callers of `lockFirstOpenDate` to commit, and blocks new ones until `trx` ends. */
+/** Waits for the callers of `lockCompany` to commit, and blocks new ones until `trx` ends. */
 export async function lockPeriods(trx) {
-  await runSql(trx, `${PERIOD_LOCK_SQL} FOR UPDATE`);
+  await runSql(trx, `${COMPANY_SQL} FOR UPDATE`);
 }

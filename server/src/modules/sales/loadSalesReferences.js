@@ -8,6 +8,7 @@ import {
   findListPrices,
   loadTaxSettings,
 } from '../pricing/service.js';
+import {listWarehouseScopes} from '../warehouses/scope.js';
 
 /** Returns the `{getCustomer, getItem, pricing}` that `edits` of sales documents, `[{before, changes}]`, need. */
 export async function loadSalesReferences(trx, edits) {
@@ -28,6 +29,8 @@ export async function loadSalesReferences(trx, edits) {
       ? lockItems(trx, itemIds)
       : findItems(trx, itemIds),
     loadTaxSettings(trx),
+    // The promises of a new order then need no round trip.
+    listWarehouseScopes(trx),
   ]);
   const prices = await findListPrices(
     trx,

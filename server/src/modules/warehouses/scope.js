@@ -2,10 +2,10 @@ import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {createError} from '@aisleworks/domain/common/errors.js';
 import {resolveWarehouseId} from '@aisleworks/domain/common/roles.js';
 import {runSql} from '../../database/runSql.js';
+import {memoizeByTransaction} from '../../database/transactionStates.js';
 import {warehouseRepository} from './repository.js';
 
-/** Returns `{warehouseId, timeZone, today, isAdditional}` per warehouse. Only the oldest is not additional. */
-export async function listWarehouseScopes(db) {
+async function readScopes(db) {
   const rows = await runSql(
     db,
     'SELECT id, timeZone FROM warehouses ORDER BY createdAt, id',
@@ -16,6 +16,13 @@ export async function listWarehouseScopes(db) {
     today: getDateInZone(Date.now(), timeZone),
     isAdditional: index > 0,
   }));
+}
+
+const readScopesOnce = memoizeByTransaction(readScopes);
+
+/** Returns `{warehouseId, timeZone, today, isAdditional}` per warehouse. Only the oldest is not additional. A transaction reads them once. */
+export function listWarehouseScopes(db) {
+  return db.isTransaction ? readScopesOnce(db) : readScopes(db);
 }
 
 /** Returns the scope of `warehouseId`, by default the user's own. Throws a 404, or a 403 when `user` may not use it. */

@@ -190,7 +190,8 @@ export async function loadPostingState(trx, transactions) {
     ),
     loadHistory(trx, state, transactions, getLines),
     ...POSTING_PARTICIPANTS.flatMap(
-      ({prefetchRecords}) => prefetchRecords?.(trx, transactions) ?? [],
+      ({prefetchRecords}) =>
+        prefetchRecords?.(trx, {state, transactions}) ?? [],
     ),
   ]);
   const labelledBalances = balances.filter(
@@ -199,7 +200,7 @@ export async function loadPostingState(trx, transactions) {
   );
   state.putAll(reservationRecords);
   state.putAll({balances, valuations, bins, ...history});
-  participantRecords.forEach(records => state.putAll(records));
+  participantRecords.forEach(records => state.putAll(records ?? {}));
   state.putAll({
     ledgerEntries: await loadEntries(),
     bins: await loadBins(

@@ -1,11 +1,9 @@
 import {getLotId} from '@aisleworks/domain/common/codes.js';
-import {PICKABLE_BIN_KINDS} from '@aisleworks/domain/ledger/bins.js';
 import {groupBy, partition, uniq, uniqBy} from 'es-toolkit';
 import {deleteRowsByKey, insertRows} from '../../../database/bulk.js';
 import {publishChanges} from '../../../records/changeFeed.js';
 import {buildRow} from '../../../records/rows.js';
 import {saveRecords} from '../../../records/saveRecords.js';
-import {requestAllocation} from '../queries/allocation.js';
 import {OBSERVATION_TABLE} from '../queries/observations.js';
 import {
   listRegroupedSerials,
@@ -13,6 +11,7 @@ import {
 } from '../queries/serialTotals.js';
 import {updateStockTotals} from '../queries/stockTotals.js';
 import {POSTING_PARTICIPANTS} from './participants.js';
+import {reportStockChanges} from './reportStockChanges.js';
 import {writeBalances} from './writeBalances.js';
 import {insertTransactions} from './writeTransactions.js';
 
@@ -46,21 +45,6 @@ function listFeedChanges({storedTransaction, revisions}) {
   ];
 }
 
-/** Returns the items of the entries that bring stock into the pickable bins or take it out of them. */
-function listReallocatedItemIds(state, entries) {
-  const getPickableWarehouseId = binId => {
-    const bin = state.get('bins', binId);
-    return PICKABLE_BIN_KINDS.includes(bin?.kind) && bin.warehouseId;
-  };
-  return entries
-    .filter(
-      entry =>
-        getPickableWarehouseId(entry.fromBinId) !==
-        getPickableWarehouseId(entry.toBinId),
-    )
-    .map(entry => entry.itemId);
-}
-
 /** Stores evaluated `postings`: `[{storedTransaction, revisions}]`. `state` is the overlay of their net changes. */
 export async function writePostings(trx, state, postings) {
   const {
@@ -88,16 +72,12 @@ export async function writePostings(trx, state, postings) {
     posting => posting.storedTransaction.entries,
   );
   await updateStockTotals(trx, entries);
-  // A lot can get a past expiry date without moving.
-  await requestAllocation(trx, [
-    ...listReallocatedItemIds(state, entries),
-    ...lots.map(({record}) => record.itemId),
-  ]);
   const lotRows = lots.map(({record: {itemId, lotOrSerial, expiryDate}}) => ({
     itemId,
     lotOrSerial,
     expiryDate,
   }));
+  await reportStockChanges(trx, state, {entries, lots: lotRows});
   await writeWithSerialTotals(
     trx,
     listRegroupedSerials(state, entries, lotRows),

@@ -1,5 +1,6 @@
 import {getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {
+  addDecimals,
   subtractDecimals,
   sumDecimals,
 } from '@aisleworks/domain/common/decimal.js';
@@ -8,117 +9,89 @@ import {sumQtyBy} from '@aisleworks/domain/ledger/lines.js';
 import {
   applyDemandChange,
   getQtyWaiting,
-  LAST_SORT_KEY,
   listDemandChanges,
   shiftReservations,
 } from '@aisleworks/domain/ledger/reservations.js';
 import {chunk, sortBy} from 'es-toolkit';
-import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
-import {compileQuery, runSql} from '../../../database/runSql.js';
+import {queryInChunks} from '../../../database/bulk.js';
+import {compileQuery} from '../../../database/runSql.js';
 import {runBeforeCommit} from '../../../database/transactions.js';
 import {memoizeByTransaction} from '../../../database/transactionStates.js';
-import {ensureItemsLocked} from './lockItems.js';
+import {ensureItemsLocked, isLockedItemTracked} from './lockItems.js';
+import {getQueueId, planShifts} from './queueShifts.js';
 import {
   getLockedReservations,
   loadLockedReservations,
-  RESERVATION_TABLE,
   writeReservations,
 } from './reservations.js';
-import {selectUsableQty} from './subqueries.js';
+import {selectUntrackedUsableQty, selectUsableQty} from './subqueries.js';
 
-const QUEUES_PER_STATEMENT = 200;
 const ITEMS_PER_PART = 500;
-const FIRST_PAGE_SIZE = 16;
+const QUEUE_SUMS = ['usableQty', 'qty', 'qtyNeeded'];
 
-const getPendingItemIds = memoizeByTransaction(() => new Set());
+/** What a transaction has yet to allocate: `itemIds`, and by queue the sums of `reportQueueChanges`. */
+const getPendingWork = memoizeByTransaction(() => ({
+  itemIds: new Set(),
+  changesByQueueId: new Map(),
+}));
 
-const getQueueId = ({warehouseId, itemId}) => warehouseId + itemId;
-
-/** Reads the end of each shift's queue that `shiftReservations` changes. The rest is skipped within the index. */
-function findQueueEnds(db, shifts, pageSize) {
-  const buildSql = ({qtyChange}) =>
-    `(SELECT ${RESERVATION_TABLE.columns} FROM (
-        SELECT refId, itemId FROM reservations
-        WHERE itemId = ? AND warehouseId = ? AND sortKey > ? AND sortKey < ?
-          AND ${qtyChange > 0 ? 'qty < qtyNeeded ORDER BY sortKey' : 'qty > 0 ORDER BY sortKey DESC'} LIMIT ${pageSize}
-      ) AS queueEnd JOIN reservations USING (refId, itemId))`;
-  return queryInChunks(
-    shifts,
-    part =>
-      runSql(
-        db,
-        part.map(buildSql).join(' UNION ALL '),
-        part.flatMap(
-          ({itemId, warehouseId, afterKey = '', beforeKey = LAST_SORT_KEY}) => [
-            itemId,
-            warehouseId,
-            afterKey,
-            beforeKey,
-          ],
-        ),
-      ),
-    QUEUES_PER_STATEMENT,
-  );
-}
-
-/**
- * Returns the result of `shiftReservations` for each of `shifts`: `[{warehouseId, itemId, qtyChange}]`, optionally
- * limited to the sort keys between `afterKey` and `beforeKey`, and to orders other than `excludedRefId`.
- */
-export async function planShifts(db, shifts, pageSize = FIRST_PAGE_SIZE) {
-  const openShifts = shifts.filter(shift => shift.qtyChange !== 0);
-  if (openShifts.length === 0) {
-    return [];
-  }
-
-  const rowsByQueueId = indexRecords(
-    await findQueueEnds(db, openShifts, pageSize),
-    getQueueId,
-  );
-  const remainingShifts = [];
-  const reservations = openShifts.flatMap(shift => {
-    const rows = sortBy(rowsByQueueId.get(getQueueId(shift)) ?? [], [
-      'sortKey',
-    ]);
-    const changedRows = shiftReservations(
-      rows.filter(row => row.refId !== shift.excludedRefId),
-      shift.qtyChange,
-    );
-    if (rows.length === pageSize) {
-      remainingShifts.push({
-        ...shift,
-        ...(shift.qtyChange > 0
-          ? {afterKey: rows.at(-1).sortKey}
-          : {beforeKey: rows[0].sortKey}),
-        qtyChange: subtractDecimals(
-          shift.qtyChange,
-          sumDecimals(changedRows, row => row.qtyChange),
-        ),
-      });
+/** A queue's reserved quantity stays the smaller of the other two when all three change alike, as in a pick. */
+function takePendingItemIds(trx) {
+  const {itemIds, changesByQueueId} = getPendingWork(trx);
+  for (const {itemId, usableQty, qty, qtyNeeded} of changesByQueueId.values()) {
+    if (usableQty !== qty || qty !== qtyNeeded) {
+      itemIds.add(itemId);
     }
-    return changedRows;
-  });
-  return [
-    ...reservations,
-    ...(await planShifts(db, remainingShifts, pageSize * 8)),
-  ];
+  }
+  const pendingIds = [...itemIds];
+  itemIds.clear();
+  changesByQueueId.clear();
+  return pendingIds;
 }
+
+const findQueues = compileQuery(['itemIds'], (db, {itemIds}) =>
+  db('reservations AS queue')
+    .select('itemId', 'warehouseId', {
+      timeZone: db('warehouses')
+        .select('timeZone')
+        .whereRaw('id = warehouseId'),
+      untrackedQty: selectUntrackedUsableQty(db, 'queue'),
+    })
+    .sum({qty: 'qty', qtyNeeded: 'qtyNeeded'})
+    .whereIn('itemId', [itemIds])
+    .groupBy('itemId', 'warehouseId'),
+);
 
 const findUsableQty = compileQuery(
   ['warehouseId', 'today', 'itemIds'],
   (db, {itemIds, ...scope}) => selectUsableQty(db, scope, [itemIds]),
 );
 
+/** Returns the usable quantity of those of one warehouse's `queues` whose items have lots or serials, by item id. */
+async function sumTrackedQty(trx, queues) {
+  const [{warehouseId, timeZone}] = queues;
+  const rows = await queryInChunks(
+    queues
+      .map(queue => queue.itemId)
+      .filter(itemId => isLockedItemTracked(trx, itemId)),
+    itemIds =>
+      findUsableQty(trx, {
+        warehouseId,
+        today: getDateInZone(Date.now(), timeZone),
+        itemIds,
+      }),
+  );
+  return sumQtyBy(rows, row => row.itemId);
+}
+
 /** Makes each pending item's reserved quantity the smaller of what is usable and what orders need. */
 async function allocatePendingItems(trx) {
-  const queues = await selectByKeys(
-    trx,
-    `SELECT queue.*, timeZone FROM (
-       SELECT itemId, warehouseId, SUM(qty) AS qty, SUM(qtyNeeded) AS qtyNeeded
-       FROM reservations WHERE itemId IN (?) GROUP BY itemId, warehouseId
-     ) AS queue JOIN warehouses ON id = warehouseId`,
-    getPendingItemIds(trx),
+  const queues = await queryInChunks(takePendingItemIds(trx), itemIds =>
+    findQueues(trx, {itemIds}),
   );
+  if (queues.length === 0) {
+    return;
+  }
   const loadedRowsByQueueId = indexRecords(
     [...getLockedReservations(trx).values()],
     getQueueId,
@@ -129,21 +102,12 @@ async function allocatePendingItems(trx) {
     ...indexRecords(part, queue => queue.warehouseId),
   ]);
   for (const [warehouseId, warehouseQueues] of parts) {
-    const today = getDateInZone(Date.now(), warehouseQueues[0].timeZone);
-    const usableQtyByItemId = sumQtyBy(
-      await queryInChunks(
-        warehouseQueues.map(queue => queue.itemId),
-        itemIds => findUsableQty(trx, {warehouseId, today, itemIds}),
-      ),
-      row => row.itemId,
-    );
+    const trackedQtyByItemId = await sumTrackedQty(trx, warehouseQueues);
     const [reservations, shifts] = [[], []];
     for (const queue of warehouseQueues) {
-      const {itemId, qty, qtyNeeded} = queue;
-      const qtyChange = subtractDecimals(
-        Math.min(usableQtyByItemId.get(itemId) ?? 0, qtyNeeded),
-        qty,
-      );
+      const {itemId, qty, qtyNeeded, untrackedQty} = queue;
+      const usableQty = trackedQtyByItemId.get(itemId) ?? untrackedQty ?? 0;
+      const qtyChange = subtractDecimals(Math.min(usableQty, qtyNeeded), qty);
       const rows = loadedRowsByQueueId.get(getQueueId(queue)) ?? [];
       // Stock goes only to the orders that wait, so the queue is not read when those are all loaded.
       if (
@@ -170,7 +134,24 @@ async function allocatePendingItems(trx) {
  */
 export async function requestAllocation(trx, itemIds) {
   await ensureItemsLocked(trx, itemIds);
-  itemIds.forEach(itemId => getPendingItemIds(trx).add(itemId));
+  itemIds.forEach(itemId => getPendingWork(trx).itemIds.add(itemId));
+  runBeforeCommit(trx, allocatePendingItems);
+}
+
+/**
+ * `requestAllocation` for locked items, when the caller knows exactly what it adds to their queues:
+ * `[{warehouseId, itemId, usableQty, qty, qtyNeeded}]`, where an absent quantity is 0.
+ */
+export function reportQueueChanges(trx, changes) {
+  const {changesByQueueId} = getPendingWork(trx);
+  for (const change of changes) {
+    const queueId = getQueueId(change);
+    const sums = changesByQueueId.get(queueId) ?? {itemId: change.itemId};
+    for (const name of QUEUE_SUMS) {
+      sums[name] = addDecimals(sums[name] ?? 0, change[name] ?? 0);
+    }
+    changesByQueueId.set(queueId, sums);
+  }
   runBeforeCommit(trx, allocatePendingItems);
 }
 
@@ -180,7 +161,10 @@ export function createDemandWriter(recordType) {
     const changes = revisions.flatMap(revision =>
       listDemandChanges(recordType, revision),
     );
-    await requestAllocation(
+    if (changes.length === 0) {
+      return;
+    }
+    await ensureItemsLocked(
       trx,
       changes.map(change => change.itemId),
     );
@@ -189,11 +173,21 @@ export function createDemandWriter(recordType) {
       trx,
       changes.filter(change => storedIds.has(change.refId)),
     );
-    await writeReservations(
-      trx,
-      changes.map(change =>
-        applyDemandChange(reservationsById.get(change.id), change),
-      ),
+    const reservations = changes.map(change =>
+      applyDemandChange(reservationsById.get(change.id), change),
     );
+    reportQueueChanges(
+      trx,
+      reservations.map(({id, warehouseId, itemId, qty, qtyNeeded}) => {
+        const before = reservationsById.get(id);
+        return {
+          warehouseId,
+          itemId,
+          qty: subtractDecimals(qty, before?.qty ?? 0),
+          qtyNeeded: subtractDecimals(qtyNeeded, before?.qtyNeeded ?? 0),
+        };
+      }),
+    );
+    await writeReservations(trx, reservations);
   };
 }

@@ -8,7 +8,12 @@ import {createReader} from '../../../records/rows.js';
 
 const ITEM_READER = createReader(itemRecord);
 
-const getLockedIds = memoizeByTransaction(() => new Set());
+/** By the id of each item that a transaction has locked, whether it has lots or serials. */
+const getLockedItems = memoizeByTransaction(() => new Map());
+
+export function isLockedItemTracked(trx, itemId) {
+  return getLockedItems(trx).get(itemId);
+}
 
 const selectItems = (db, ids, lockSql = '') =>
   runSql(
@@ -30,8 +35,8 @@ export async function lockItems(trx, itemIds) {
   );
   // On a pool, the locks have ended with their statement.
   if (trx.isTransaction) {
-    const lockedIds = getLockedIds(trx);
-    rows.forEach(({id}) => lockedIds.add(id));
+    const lockedItems = getLockedItems(trx);
+    rows.forEach(({id, tracking}) => lockedItems.set(id, tracking !== 'none'));
   }
   return rows.map(ITEM_READER.readRecord);
 }
@@ -40,6 +45,6 @@ export async function lockItems(trx, itemIds) {
 export async function ensureItemsLocked(trx, itemIds) {
   await lockItems(
     trx,
-    itemIds.filter(id => !getLockedIds(trx).has(id)),
+    itemIds.filter(id => !getLockedItems(trx).has(id)),
   );
 }

@@ -24,15 +24,26 @@ export function selectLotEntries(db, {itemId, lotOrSerial}) {
   return db('ledger_entries').where({itemId, lotOrSerial});
 }
 
-function selectUnrestrictedSum(db, {warehouseId, today}, binKinds) {
+function selectBalanceSum(db, binKinds) {
   return db
     .fromRaw('stock_balances AS balance FORCE INDEX (PRIMARY)')
-    .sum({qty: 'qty'})
-    .where({warehouseId})
+    .sum({qty: 'balance.qty'})
     .whereNotIn(
       'binId',
       db('bins').select('id').whereIn('kind', difference(BIN_KINDS, binKinds)),
-    )
+    );
+}
+
+/** Selects the usable stock without a lot or serial of the `itemId` and `warehouseId` of the outer query's `table`. */
+export function selectUntrackedUsableQty(db, table) {
+  return selectBalanceSum(db, PICKABLE_BIN_KINDS).whereRaw(
+    `balance.itemId = ${table}.itemId AND balance.warehouseId = ${table}.warehouseId AND lotOrSerial = ''`,
+  );
+}
+
+function selectUnrestrictedSum(db, {warehouseId, today}, binKinds) {
+  return selectBalanceSum(db, binKinds)
+    .where({warehouseId})
     .whereRaw(
       `(lotOrSerial = '' OR (
         NOT EXISTS (

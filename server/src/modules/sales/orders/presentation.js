@@ -12,10 +12,11 @@ import {
   outboundLineSchema,
   stockLineSchema,
 } from '@aisleworks/domain/ledger/schemas.js';
-import {keyBy} from 'es-toolkit';
+import {keyBy, mapValues} from 'es-toolkit';
 import {z} from 'zod';
 import {selectByKeys} from '../../../database/bulk.js';
 import {mapInSlices} from '../../../mapInSlices.js';
+import {getLockedReservations} from '../../ledger/queries/reservations.js';
 import {DOCUMENT_TOTALS_SHAPE} from '../totalsShape.js';
 import {
   addPromises,
@@ -72,9 +73,19 @@ export const salesOrderSchema = createRecordSchema(salesOrderInputSchema, {
   ),
 });
 
-const LINKS_SQL = `SELECT orders.id, quotes.number AS quoteNumber, original.number AS backorderOfNumber,
-    backorder.id AS backorderId, backorder.number AS backorderNumber, batch.id AS batchId,
-    batch.number AS batchNumber, email.state AS shipmentEmailState
+const LINK_COLUMNS = {
+  quoteNumber: 'quotes.number',
+  backorderOfNumber: 'original.number',
+  backorderId: 'backorder.id',
+  backorderNumber: 'backorder.number',
+  batchId: 'batch.id',
+  batchNumber: 'batch.number',
+  shipmentEmailState: 'email.state',
+};
+
+const NO_LINKS = mapValues(LINK_COLUMNS, () => null);
+
+const LINKS_SQL = `SELECT orders.id, ${Object.entries(LINK_COLUMNS).map(([name, sql]) => `${sql} AS ${name}`)}
   FROM sales_orders AS orders
   LEFT JOIN quotes ON quotes.id = orders.quoteId
   LEFT JOIN sales_orders AS original ON original.id = orders.backorderOfId
@@ -84,7 +95,16 @@ const LINKS_SQL = `SELECT orders.id, quotes.number AS quoteNumber, original.numb
   LEFT JOIN shipment_emails AS email ON email.orderId = orders.id
   WHERE orders.id IN (?)`;
 
-/** Adds the totals and the references to each order's quote, original order and backorder. */
+function presentOrder(promisedOrder, links) {
+  return addFields(addDocumentTotals(promisedOrder), {
+    allocations: promisedOrder.pickedStock,
+    putBacks: listPutBacks(promisedOrder),
+    lineCount: promisedOrder.lines.length,
+    ...links,
+  });
+}
+
+/** Adds the totals, the promises and the references to each order's quote, batch, original order and backorder. */
 export async function presentSalesOrders(db, orders) {
   const [links, promisedOrders] = await Promise.all([
     selectByKeys(
@@ -96,12 +116,14 @@ export async function presentSalesOrders(db, orders) {
   ]);
   const linksById = keyBy(links, link => link.id);
   return mapInSlices(promisedOrders, order =>
-    addFields(addDocumentTotals(order), {
-      ...linksById[order.id],
-      allocations: order.pickedStock,
-      putBacks: listPutBacks(order),
+    presentOrder(order, linksById[order.id]),
+  );
+}
 
-      lineCount: order.lines.length,
-    }),
+/** `presentSalesOrders` for the orders that `trx` has entered and allocated. Nothing refers to them yet. */
+export async function presentNewSalesOrders(trx, orders) {
+  const reservations = [...getLockedReservations(trx).values()];
+  return mapInSlices(await addPromises(trx, orders, reservations), order =>
+    presentOrder(order, NO_LINKS),
   );
 }

@@ -58,9 +58,13 @@ function addLinePromises(order, getOutlook) {
   );
 }
 
-/** Adds the fields of ORDER_PROMISE_SHAPE to `orders`, and those of LINE_PROMISE_SHAPE to their lines. */
-export async function addPromises(db, orders) {
-  const getOutlook = await loadOrderOutlooks(db, orders.filter(isUnshipped));
+/** Adds the fields of ORDER_PROMISE_SHAPE to `orders`, and those of LINE_PROMISE_SHAPE to their lines. See `loadOrderOutlooks`. */
+export async function addPromises(db, orders, reservations) {
+  const getOutlook = await loadOrderOutlooks(
+    db,
+    orders.filter(isUnshipped),
+    reservations,
+  );
   return mapInSlices(orders, order => {
     const lines = isUnshipped(order)
       ? addLinePromises(order, getOutlook)

@@ -25,7 +25,11 @@ import {
   ID_FILTER,
 } from '../../../records/filters.js';
 import {registerRecordRoutes} from '../../../records/recordRoutes.js';
-import {presentSalesOrders, salesOrderSchema} from './presentation.js';
+import {
+  presentNewSalesOrders,
+  presentSalesOrders,
+  salesOrderSchema,
+} from './presentation.js';
 import {QUEUE_ACTIONS, registerPriorityImpactRoute} from './queueActions.js';
 import {salesOrderRepository} from './repository.js';
 import {
@@ -89,6 +93,7 @@ export default function registerSalesOrderRoutes(app) {
     presentRecords: (db, user, orders) => presentSalesOrders(db, orders),
     createRecord: createSalesOrder,
     createRecords: createSalesOrders,
+    presentNewRecords: presentNewSalesOrders,
     listLockedIds: ({lines}) => lines.map(line => line.itemId),
     updateRecord: updateSalesOrder,
     replaceableStatuses: SALES_ORDER_ACTIONS.replace,
