@@ -86,7 +86,7 @@ test('of two creations with one id in a commit, only the stored one is confirmed
   const createOrder = createCreationQueue(db, {
     repository: salesOrderRepository,
     createRecords: createSalesOrders,
-    presentRecords: async (source, user, orders) => orders,
+    presentNewRecords: async (trx, orders) => orders,
   });
   const {user} = manager;
   const id = randomUUID();

@@ -8,6 +8,7 @@ import mysql from 'mysql2';
 import {createRandom} from '../../../../dev/testing/createRandom.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 import {createServer} from '../../createServer.js';
+import StatementPipeline from '../../database/StatementPipeline.js';
 import {syncPageSchema} from './routes.js';
 
 const backend = await createTestBackend();
@@ -140,11 +141,13 @@ test('a device from another server gets a posting that commits after the feed wa
   await device.pullPages();
   server = app;
   const id = randomUUID();
-  const {client} = app.floorDb;
-  const beginTransaction = client.transaction.bind(client);
-  const postBeforeSnapshot = (work, ...options) =>
-    beginTransaction(
-      async trx => {
+  const {sendPacket} = StatementPipeline.prototype;
+  const spy = mock.method(
+    StatementPipeline.prototype,
+    'sendPacket',
+    async function postBeforeSnapshot() {
+      if (this.statements[0]?.text.endsWith('repeatable read')) {
+        spy.mock.restore();
         await manager.postTransaction({
           id,
           type: 'adjust',
@@ -153,11 +156,10 @@ test('a device from another server gets a posting that commits after the feed wa
           toBinId: bin.id,
           qty: 4,
         });
-        return work(trx);
-      },
-      ...options,
-    );
-  mock.method(client, 'transaction', postBeforeSnapshot, {times: 1});
+      }
+      sendPacket.call(this);
+    },
+  );
 
   assert.deepEqual(await device.pullPages([id]), [{id, status: 200}]);
   assert.equal(
