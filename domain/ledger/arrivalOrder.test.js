@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import {pickBy, sortBy, sumBy} from 'es-toolkit';
+import {pickBy, range, sortBy, sumBy} from 'es-toolkit';
 import {createRandom} from '../../dev/testing/createRandom.js';
 import {createTestWarehouse} from '../../dev/testing/createTestWarehouse.js';
 import {
@@ -17,18 +17,24 @@ const getTime = minuteCount =>
   new Date(Date.UTC(2027, 0, 1, 0, minuteCount)).toISOString();
 
 /** Returns random `steps` of work on a pallet that starts in bin A, and the `expectedStock` after them. */
-function drawScenario(random, {bins, items}) {
+function drawScenario(random, {bins, items}, {countsFormerBins}) {
   const itemId = items.PART.id;
   const route = [bins.A, bins.B, bins.C];
   const steps = [];
+  let formerBin;
   let [palletQty, takenQty] = [INITIAL_QTY, 0];
   for (let stepCount = random.drawInteger(2, 6); steps.length < stepCount;) {
     const [bin, nextBin] = route;
     const line = {itemId, ...(random.drawBoolean() && {palletCode})};
     const source = `${bin.code}${line.palletCode ?? ''}`;
-    const kind = random.drawKey({take: 2, count: 2, move: nextBin ? 1 : 0});
+    const kind = random.drawKey({
+      take: 2,
+      count: 2,
+      countFormerBin: countsFormerBins && formerBin ? 2 : 0,
+      move: nextBin ? 2 : 0,
+    });
     if (kind === 'move') {
-      route.shift();
+      formerBin = route.shift();
       steps.push({
         name: `move to ${nextBin.code}`,
         input: {
@@ -49,6 +55,14 @@ function drawScenario(random, {bins, items}) {
           lines: [
             {...line, qty, fromBinId: bin.id, toBinId: bins.RECEIVING.id},
           ],
+        },
+      });
+    } else if (kind === 'countFormerBin') {
+      steps.push({
+        name: `count empty ${formerBin.code}`,
+        input: {
+          type: 'count',
+          lines: [{itemId, binId: formerBin.id, expectedQty: 0, countedQty: 0}],
         },
       });
     } else {
@@ -105,14 +119,11 @@ function postStep({state, user, warehouseId}, {input, time}) {
   return error;
 }
 
-/** Shuffles `steps`, except that the pallet's moves keep their order. */
 function drawArrivals(random, steps) {
-  const isMove = ({input}) => input.type === 'palletMove';
-  const moves = steps.filter(isMove);
   return sortBy(
     steps.map(step => ({...step, sortKey: random.drawInteger(0, 1e6)})),
     ['sortKey'],
-  ).map(step => (isMove(step) ? moves.shift() : step));
+  );
 }
 
 function readStock(state) {
@@ -139,40 +150,61 @@ function sumVariancesUntil(state, time) {
   );
 }
 
+/** Posts a random scenario in a random order, and repeats what is refused. */
+function runScenario(seed, options = {}) {
+  const random = createRandom(seed);
+  const warehouse = createTestWarehouse({PART: {}});
+  const {context, bins, items} = warehouse;
+  const {state} = context;
+  const {steps, expectedStock} = drawScenario(random, warehouse, options);
+  const arrivals = drawArrivals(random, steps);
+  const line = {
+    itemId: items.PART.id,
+    toBinId: bins.A.id,
+    palletCode,
+    qty: INITIAL_QTY,
+  };
+  postStep(context, {
+    time: getTime(1),
+    input: {type: 'adjust', reason: 'Found', lines: [line]},
+  });
+  const retryErrorCodes = arrivals
+    .filter(step => postStep(context, step))
+    .flatMap(step => postStep(context, step)?.code ?? []);
+  return {
+    state,
+    steps,
+    expectedStock,
+    retryErrorCodes,
+    hasRecount: state
+      .list('stockExceptions')
+      .some(({kind}) => kind === 'recount'),
+    scenario: arrivals.map(({index, name}) => `${index}: ${name}`).join(', '),
+  };
+}
+
+function assertMostlyExact(exactResults, minShare) {
+  assert.ok(
+    exactResults.length > minShare * SCENARIO_COUNT,
+    `More than ${minShare} of ${SCENARIO_COUNT} scenarios must need no recount, received ${exactResults.length}`,
+  );
+}
+
 test('shuffled work on a pallet gives the physical stock and variances, or rarely asks for a recount', () => {
-  let recountCount = 0;
-  for (let seed = 0; seed < SCENARIO_COUNT; seed += 1) {
-    const random = createRandom(seed);
-    const warehouse = createTestWarehouse({PART: {}});
-    const {context, bins, items} = warehouse;
-    const {state} = context;
-    const {steps, expectedStock} = drawScenario(random, warehouse);
-    const arrivals = drawArrivals(random, steps);
-    const line = {
-      itemId: items.PART.id,
-      toBinId: bins.A.id,
-      palletCode,
-      qty: INITIAL_QTY,
-    };
-    postStep(context, {
-      time: getTime(1),
-      input: {type: 'adjust', reason: 'Found', lines: [line]},
-    });
-
-    const retryErrorCodes = arrivals
-      .filter(step => postStep(context, step))
-      .flatMap(step => postStep(context, step)?.code ?? []);
-
-    if (state.list('stockExceptions').some(({kind}) => kind === 'recount')) {
-      recountCount += 1;
-      continue;
-    }
+  const results = range(SCENARIO_COUNT)
+    .map(seed => runScenario(seed))
+    .filter(({hasRecount}) => !hasRecount);
+  assertMostlyExact(results, 0.85);
+  for (const {
+    state,
+    steps,
+    scenario,
+    expectedStock,
+    retryErrorCodes,
+  } of results) {
     const storedCounts = steps.filter(({time}) =>
       state.list('observations').some(({occurredAt}) => occurredAt === time),
     );
-    const scenario = arrivals
-      .map(({index, name}) => `${index}: ${name}`)
-      .join(', ');
     assert.deepEqual(
       {
         [scenario]: [
@@ -190,8 +222,19 @@ test('shuffled work on a pallet gives the physical stock and variances, or rarel
       },
     );
   }
-  assert.ok(
-    recountCount < 0.1 * SCENARIO_COUNT,
-    `recountCount must be below 10% of ${SCENARIO_COUNT}, received ${recountCount}`,
-  );
+});
+
+test('with counts of the bins that the pallet has left, the stock is right unless a recount or refusal says so', () => {
+  const results = range(SCENARIO_COUNT)
+    .map(seed => runScenario(seed, {countsFormerBins: true}))
+    .filter(
+      result => !result.hasRecount && result.retryErrorCodes.length === 0,
+    );
+  assertMostlyExact(results, 0.7);
+  for (const {state, scenario, expectedStock} of results) {
+    assert.deepEqual(
+      {[scenario]: readStock(state)},
+      {[scenario]: expectedStock},
+    );
+  }
 });

@@ -12,10 +12,7 @@ import {locatePalletAt} from '../../ledger/balanceHistory.js';
 import {buildVarianceMovement} from '../../ledger/countCorrections.js';
 import {getEffectiveTime} from '../../ledger/effectiveTime.js';
 import {createStockError} from '../../ledger/errors.js';
-import {
-  findLaterObservation,
-  getObservationId,
-} from '../../ledger/observations.js';
+import {getObservationId} from '../../ledger/observations.js';
 import {
   createTransactionSchema,
   inboundLineSchema,
@@ -32,6 +29,7 @@ import {
   assertNoConcurrentCount,
   describeCountLine,
   getVariance,
+  isSuperseded,
 } from './countVariance.js';
 
 const lineSchema = inboundLineSchema.omit({qty: true, toBinId: true}).extend({
@@ -149,10 +147,7 @@ export default {
       assertNoConcurrentCount(posting, observation),
     );
     const observations = submittedObservations
-      .filter(
-        observation =>
-          !findLaterObservation(posting.state, observation, posting.occurredAt),
-      )
+      .filter(observation => !isSuperseded(posting.state, observation))
       .map(observation => ({
         ...observation,
         variance: getVariance(posting, observation),

@@ -1,6 +1,7 @@
 import {subtractDecimals, sumDecimals} from '../../common/decimal.js';
 import {getBalanceQty} from '../../ledger/availability.js';
 import {
+  findPalletRoute,
   followPallet,
   getBalanceQtyAt,
   isPhysicalMovement,
@@ -9,6 +10,7 @@ import {
 import {requestRecount} from '../../ledger/countCorrections.js';
 import {createStockError, describeStock} from '../../ledger/errors.js';
 import {
+  findLaterObservation,
   isConcurrent,
   listBinKeys,
   listObservations,
@@ -33,6 +35,25 @@ function listCountedKeys(state, observation) {
     : listBinKeys(state, observation).filter(
         key => !observation.excludedPalletCodes.includes(key.palletCode),
       );
+}
+
+/** Returns true when a later count has seen everything that `observation` did. It misses a pallet that had left. */
+export function isSuperseded(state, observation) {
+  const laterCount = findLaterObservation(
+    state,
+    observation,
+    observation.occurredAt,
+  );
+  return Boolean(
+    laterCount &&
+    (laterCount.palletCode ||
+      listCountedKeys(state, observation).every(
+        key =>
+          (findPalletRoute(state, key, observation.occurredAt)?.getBinIdAt(
+            laterCount.occurredAt,
+          ) ?? key.binId) === key.binId,
+      )),
+  );
 }
 
 /** Returns the recorded quantity of what `observation` covers: the current one, or that at `time`. */

@@ -3,21 +3,16 @@ import {getBinStockId} from '../../common/codes.js';
 import {subtractDecimals} from '../../common/decimal.js';
 import {idField, makeOptional, palletCodeField} from '../../common/fields.js';
 import {getBalanceQty} from '../../ledger/availability.js';
-import {
-  getSideKey,
-  isPalletMoveAfter,
-  isPhysicalMovement,
-  listLotEntries,
-} from '../../ledger/balanceHistory.js';
-import {requestRecount} from '../../ledger/countCorrections.js';
+import {getSideKey} from '../../ledger/balanceHistory.js';
 import {createStockError} from '../../ledger/errors.js';
 import {
   findLaterObservation,
-  findObservationOnRoute,
   getPostedVariance,
 } from '../../ledger/observations.js';
-import {listPalletCodes, listPalletContents} from '../../ledger/pallets.js';
+import {listPalletContents} from '../../ledger/pallets.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
+import {requestMoveRecounts} from './moveRecounts.js';
+import {bookOvertakenMove, listNextMoveEntries} from './overtakenMove.js';
 
 /** Returns the keys of the pallet's balances, and of those that a count of `fromBinId` may have written off. */
 function listPalletKeys(state, {palletCode, fromBinId}) {
@@ -56,42 +51,6 @@ function buildMovement({state, occurredAt, now}, key) {
   };
 }
 
-function hasPalletMovedSince({state, occurredAt}, palletCode) {
-  return state
-    .list('ledgerEntries')
-    .some(entry => isPalletMoveAfter(entry, palletCode, occurredAt));
-}
-
-function hasLaterWork({state, occurredAt, transaction}, key) {
-  return (
-    findObservationOnRoute(state, key, occurredAt)?.palletCode ||
-    listLotEntries(state, key).some(
-      entry =>
-        entry.occurredAt > occurredAt &&
-        isPhysicalMovement(entry) &&
-        (entry.fromBinId === transaction.toBinId ||
-          listPalletCodes([entry]).includes(key.palletCode)),
-    )
-  );
-}
-
-/**
- * A later count of the destination booked the pallet as a loose surplus. The move offsets that exactly only
- * when no later work on the pallet or that surplus has posted.
- */
-function requestDestinationRecount(posting, key) {
-  const {state, occurredAt, transaction} = posting;
-  const looseKey = {...key, binId: transaction.toBinId, palletCode: null};
-  const observation = findLaterObservation(state, looseKey, occurredAt);
-  if (
-    observation &&
-    getPostedVariance(state, observation) > 0 &&
-    hasLaterWork(posting, key)
-  ) {
-    requestRecount(posting, looseKey);
-  }
-}
-
 export default {
   schema: createTransactionSchema('palletMove', {
     palletCode: palletCodeField,
@@ -117,13 +76,15 @@ export default {
       throw createStockError('PALLET_EMPTY', {palletCode});
     }
     movements.forEach(movement =>
-      requestDestinationRecount(posting, getSideKey(movement, 'from')),
+      requestMoveRecounts(posting, getSideKey(movement, 'from')),
     );
     const [{fromBinId}] = movements;
+    const nextEntries = listNextMoveEntries(posting, palletCode);
     if (
       posting.mayBeLate &&
-      (fromBinId === toBinId || hasPalletMovedSince(posting, palletCode))
+      (fromBinId === toBinId || nextEntries.length > 0)
     ) {
+      bookOvertakenMove(posting, nextEntries);
       return;
     }
     if (

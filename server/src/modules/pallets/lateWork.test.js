@@ -263,3 +263,20 @@ test('work that was posted in the former bin of a pallet still counts after its 
     assert.deepEqual(await readStock(), {'B pallet': 936, SHELF: 24});
   }
 });
+
+test('a move that arrives after a later one still shows later work where the pallet stood', async () => {
+  const {movePallet, takeCase, countStock, readStock} = await receiveCases(960);
+  await movePallet(10, binC);
+  await movePallet(40, binB);
+  await countStock(30, binB, 960, BY_BIN);
+  await takeCase(20, {fromBinId: binB.id, ...BY_BIN});
+  assert.deepEqual(await readStock(), {'C pallet': 936, SHELF: 24});
+});
+
+test('a count of a pallet stands when a later count of its former bin arrives first', async () => {
+  const {movePallet, countStock, readStock} = await receiveCases(960);
+  await movePallet(30, binB);
+  await countStock(20, binA, 0, BY_BIN);
+  await countStock(40, binA, 959, BY_BIN);
+  assert.deepEqual(await readStock(), {'B pallet': 959});
+});
