@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, mock, test} from 'node:test';
+import {countBy} from 'es-toolkit';
 import mysql from 'mysql2';
 import {createTestBackend} from '../../dev/testing/testBackend.js';
 import {runInTransaction} from './database/transactions.js';
@@ -67,6 +68,48 @@ test('a plain move runs no statement of another feature, and reads counts only w
       ],
     );
   }
+});
+
+test('a pick of reserved stock allocates nothing, and a shipment reads each setting once', async () => {
+  const line = {itemId: item.id, qty: 2};
+  const order = await fixtures.createSalesOrder([
+    {itemId: item.id, qtyOrdered: 2},
+  ]);
+  const listStepTables = step =>
+    listStatementTables(trx =>
+      postAllOrThrow(trx, manager.user, [
+        {
+          id: crypto.randomUUID(),
+          refType: 'salesOrder',
+          refId: order.id,
+          ...step,
+        },
+      ]),
+    );
+  const pickTables = await listStepTables({
+    type: 'pick',
+    completesStage: true,
+    lines: [{...line, fromBinId: fromBin.id}],
+  });
+  await listStepTables({
+    type: 'pack',
+    completesStage: true,
+    carton: {id: crypto.randomUUID(), weightKg: 1},
+    lines: [line],
+  });
+  const shipmentTables = await listStepTables({
+    type: 'shipment',
+    carrier: 'UPS',
+  });
+
+  // The order's own reservation is read and deleted.
+  assert.equal(countBy(pickTables, String).reservations, 2);
+  const settingTables = ['companies', 'invoicing_pauses', 'closed_periods'];
+  assert.deepEqual(
+    shipmentTables.filter(table => settingTables.includes(table)).sort(),
+    settingTables.sort(),
+  );
+  assert.equal(pickTables.at(-2), 'record_history');
 });
 
 test('a barcode lookup with costs runs five statements', async () => {
