@@ -3,17 +3,14 @@ import {queueWrite, runSql} from './runSql.js';
 
 /** Locks the named counter until `trx` ends and returns its value. It also serves as a mutex. */
 export async function lockCounter(trx, name) {
+  await insertRows(trx, 'counters', [{name, value: 0}], ['name']);
   // A locking read returns the current value in a snapshot transaction too.
-  const [counter] = await runSql(
+  const [{value}] = await runSql(
     trx,
     'SELECT value FROM counters WHERE name = ? FOR UPDATE',
     [name],
   );
-  if (counter) {
-    return counter.value;
-  }
-  await insertRows(trx, 'counters', [{name, value: 0}], ['name']);
-  return lockCounter(trx, name);
+  return value;
 }
 
 export function setCounter(trx, name, value) {

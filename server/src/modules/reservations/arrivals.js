@@ -1,3 +1,5 @@
+import {addFields} from '@aisleworks/domain/common/addFields.js';
+import {addDays, getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {sortBy} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
 import {runSql} from '../../database/runSql.js';
@@ -42,14 +44,23 @@ export function findOpenSupply(db, warehouseId, itemIds, columnsSql) {
  * Returns the open supply of `itemIds` as `[{itemId, refType, refId, qty, date}]`, by date. Supply without a
  * due date is expected after the item's lead time, and overdue supply today.
  */
-export async function listArrivals(db, {warehouseId, today}, itemIds) {
+export async function listArrivals(
+  db,
+  {warehouseId, timeZone, today},
+  itemIds,
+) {
   const rows = await findOpenSupply(
     db,
     warehouseId,
     itemIds,
-    'itemId, refType, refId, qty, COALESCE(dueDate, DATE(orderedAt + INTERVAL leadTimeDays DAY)) AS date',
+    'itemId, refType, refId, qty, dueDate, orderedAt, leadTimeDays',
   );
-  return sortBy(rows, ['date']).map(row =>
+  const arrivals = rows.map(({dueDate, orderedAt, leadTimeDays, ...row}) => {
+    const date =
+      dueDate ?? addDays(getDateInZone(orderedAt, timeZone), leadTimeDays);
+    return addFields(row, {date});
+  });
+  return sortBy(arrivals, ['date']).map(row =>
     row.date < today ? {...row, date: today} : row,
   );
 }

@@ -370,3 +370,20 @@ test('the upgrade queues existing orders by age, and verify-ledger notices a mis
   assert.deepEqual(await listRows(), expectedRows);
   assert.deepEqual(await listReserved(...orders), [2, 3, 2.5, 0]);
 });
+
+test('supply without a due date is expected one lead time after its date in the warehouse', async () => {
+  const item = await fixtures.createItem({leadTimeDays: 7});
+  const {id} = await fixtures.createPurchaseOrder([
+    {itemId: item.id, qtyOrdered: 5},
+  ]);
+  // In the warehouse's Chicago, this is the evening of 10 January.
+  await db('purchase_orders')
+    .where({id})
+    .update({createdAt: new Date('2990-01-11T01:30:00Z')});
+
+  const order = await fixtures.createSalesOrder([
+    {itemId: item.id, qtyOrdered: 5},
+  ]);
+
+  assert.equal(order.availableDate, '2990-01-17');
+});
