@@ -4,7 +4,7 @@ import {test} from 'node:test';
 import {createProductionFixtures} from '../dev/testing/productionFixtures.js';
 import {startSuite} from './support/startSuite.js';
 
-const {openApp, manager, fixtures} = await startSuite();
+const {openApp, manager, fixtures, url} = await startSuite();
 const bin = await fixtures.createBin({code: 'C-02-1'});
 
 test('a lot held after packing cannot ship, and the operator replaces it with another lot', async () => {
@@ -33,6 +33,12 @@ test('a lot held after packing cannot ship, and the operator replaces it with an
   await managerApp.pressButton('Hold');
   await managerApp.findButton('Lift hold').waitFor();
   await managerApp.captureScreenshots('lots-lookup');
+
+  const salesApp = await openApp('sales');
+  await salesApp.page.goto(`${url}/SalesOrder?id=${order.id}`);
+  await salesApp.waitForText('(lot L1) is on hold: Does not cure');
+  assert.equal(await salesApp.findButton('Replace').count(), 0);
+  await salesApp.captureScreenshots('lots-order-held');
 
   const app = await openApp('operator');
   await app.openTile('Ship');

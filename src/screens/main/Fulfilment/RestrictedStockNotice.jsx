@@ -1,3 +1,4 @@
+import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {
   createRestrictionError,
   getStockRestriction,
@@ -7,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import Notice from '../../../components/base/Notice.jsx';
 import useConfirm from '../../../hooks/session/useConfirm.js';
+import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {confirmTransaction} from '../../../redux/queue/queueActions.js';
 import {getErrorMessage} from '../../../utils/errorMessages.js';
@@ -18,10 +20,11 @@ export default function RestrictedStockNotice({order}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
+  const {isPermitted} = useSession();
   const {state, today} = useWarehouse();
   const getRestriction = line => getStockRestriction(state, line, today);
   const stock = order.pickedStock.find(getRestriction);
-  if (!stock) {
+  if (!stock || !UNSHIPPED_STATUSES.includes(order.status)) {
     return null;
   }
 
@@ -54,10 +57,12 @@ export default function RestrictedStockNotice({order}) {
       message={getErrorMessage(
         createRestrictionError(state, stock, getRestriction(stock)),
       )}
-      action={{
-        label: t('replace.button'),
-        onPress: () => startReplacement().catch(showErrorToast),
-      }}
+      action={
+        isPermitted('fulfil') && {
+          label: t('replace.button'),
+          onPress: () => startReplacement().catch(showErrorToast),
+        }
+      }
     />
   );
 }

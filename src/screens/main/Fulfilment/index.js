@@ -4,6 +4,7 @@ import homeEntries from './homeEntries.js';
 import NextStageButton from './NextStageButton.jsx';
 import PackAndShipScreen from './PackAndShipScreen.jsx';
 import PackOrder from './PackOrder.jsx';
+import RestrictedStockNotice from './RestrictedStockNotice.jsx';
 import ShipOrder from './ShipOrder.jsx';
 import StageListScreen from './StageListScreen.jsx';
 import {getStageRoutes, LIST_ICONS, listStageOrders} from './stages.js';
@@ -69,6 +70,9 @@ export default {
     permission,
     getCount: ({state}) => listStageOrders(state, screen).length,
   })),
+  salesOrderNotices: [
+    {component: RestrictedStockNotice, permission: 'viewSalesOrders'},
+  ],
   salesOrderActions: [{component: NextStageButton, permission}],
   scanTargets: [{permission, getRoute: getScanRoute}],
 };
