@@ -19,7 +19,9 @@ const getTime = minuteCount =>
 /** Returns random `steps` of work on a pallet that starts in bin A, and the `expectedStock` after them. */
 function drawScenario(random, {bins, items}, {countsFormerBins}) {
   const itemId = items.PART.id;
-  const route = [bins.A, bins.B, bins.C];
+  const route = random.drawBoolean()
+    ? [bins.A, bins.B, bins.C]
+    : [bins.A, bins.B, bins.A, bins.C];
   const steps = [];
   let formerBin;
   let [palletQty, takenQty] = [INITIAL_QTY, 0];

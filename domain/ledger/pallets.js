@@ -65,7 +65,7 @@ export function mergePalletBalances(balances) {
 export function assertPalletsInOneBin({state, entries, warehouse}) {
   const binIdsByPalletCode = new Map(
     entries
-      .filter(entry => entry.toPalletCode && !entry.isOvertaken)
+      .filter(entry => entry.toPalletCode && !entry.isRouteOnly)
       .map(entry => [entry.toPalletCode, entry.toBinId]),
   );
   for (const [palletCode, binId] of binIdsByPalletCode) {

@@ -6,7 +6,8 @@ import {getSideKey} from './balanceHistory.js';
 import {buildVarianceMovement} from './countCorrections.js';
 import {changeStockValue, getEntryCost} from './entries.js';
 import {createStockError} from './errors.js';
-import {findPalletBinId} from './pallets.js';
+import {mergeLines} from './lines.js';
+import {findPalletBinId, keepsPallet} from './pallets.js';
 import {createReferenceShape, createTransactionSchema} from './schemas.js';
 import {replayWithoutMistakes} from './valuation.js';
 
@@ -42,7 +43,22 @@ function getRestoredPalletCode(
     : null;
 }
 
+/** Returns true for the entries of a pallet move that arrived out of order, which changed no balance. */
+function isRoundTrip(entries) {
+  const listChanges = entry => [
+    {...getSideKey(entry, 'from'), qty: -entry.qty},
+    {...getSideKey(entry, 'to'), qty: entry.qty},
+  ];
+  return (
+    entries.every(keepsPallet) &&
+    mergeLines(entries.flatMap(listChanges), getBalanceId).length === 0
+  );
+}
+
 function reverseEntries(posting, original) {
+  if (isRoundTrip(original.entries)) {
+    return;
+  }
   const entries =
     original.type === 'count'
       ? mergeCountEntries([

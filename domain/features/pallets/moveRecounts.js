@@ -6,6 +6,7 @@ import {
   isPhysicalMovement,
   listLotEntries,
 } from '../../ledger/balanceHistory.js';
+import {MANUAL_BIN_KINDS} from '../../ledger/bins.js';
 import {requestRecount} from '../../ledger/countCorrections.js';
 import {getPostedVariance} from '../../ledger/observations.js';
 import {listPalletCodes} from '../../ledger/pallets.js';
@@ -44,7 +45,7 @@ function listUncertainBinIds(posting, key) {
     sourceCounts.some(count => getPostedVariance(state, count, key) < 0);
   const isSurplusUsed =
     destinationCounts.some(count => getPostedVariance(state, count) > 0) &&
-    hasLaterMovement(posting, key);
+    (destinationCounts.length > 1 || hasLaterMovement(posting, key));
   // A write-off has absorbed any other late work on the pallet.
   return [isSurplusUsed && toBinId, isWrittenOff && lastBinId].filter(Boolean);
 }
@@ -52,6 +53,12 @@ function listUncertainBinIds(posting, key) {
 /** Asks for the recounts that the move of the pallet balance `key` needs. */
 export function requestMoveRecounts(posting, key) {
   for (const binId of uniq(listUncertainBinIds(posting, key))) {
-    requestRecount(posting, {...key, binId, palletCode: null});
+    const bin = posting.state.get('bins', binId);
+    if (
+      MANUAL_BIN_KINDS.includes(bin?.kind) &&
+      bin.warehouseId === posting.warehouse.id
+    ) {
+      requestRecount(posting, {...key, binId, palletCode: null});
+    }
   }
 }

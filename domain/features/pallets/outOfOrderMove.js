@@ -1,7 +1,14 @@
 // A queued move can arrive after a later one, which was then booked from the bin that the pallet had already left.
 import {minBy} from 'es-toolkit';
-import {isPalletMoveAfter} from '../../ledger/balanceHistory.js';
+import {getBalanceQty} from '../../ledger/availability.js';
+import {getSideKey, isPalletMoveAfter} from '../../ledger/balanceHistory.js';
+import {changeBalance} from '../../ledger/changeBalance.js';
+import {correctCount} from '../../ledger/countCorrections.js';
 import {buildValuedEntry} from '../../ledger/entries.js';
+import {
+  findLaterObservation,
+  getPostedVariance,
+} from '../../ledger/observations.js';
 
 /** Returns the entries of the pallet's first move after the posting's time. */
 export function listNextMoveEntries({state, occurredAt}, palletCode) {
@@ -12,33 +19,64 @@ export function listNextMoveEntries({state, occurredAt}, palletCode) {
   return entries.filter(entry => entry.occurredAt === firstEntry.occurredAt);
 }
 
-/**
- * Books the move, and its return just before `nextEntries`. No balance changes, but work that arrives
- * still later finds the pallet in the bin in which it stood.
- */
-export function bookOvertakenMove(posting, nextEntries) {
+/** `movement` names the goods on the pallet. Its bins need not be in the state. */
+function buildRouteEntry(posting, movement, fields) {
   const {toBinId} = posting.transaction;
-  for (const nextEntry of nextEntries) {
-    const {fromBinId: formerBinId, fromWarehouseId} = nextEntry;
-    if (formerBinId === toBinId || fromWarehouseId !== posting.warehouse.id) {
-      continue;
-    }
-    const entry = buildValuedEntry(posting, {
-      ...nextEntry,
-      category: 'move',
-      refLineId: null,
+  const {itemId, lotOrSerial, fromPalletCode, toPalletCode, qty} = movement;
+  return {
+    ...buildValuedEntry(posting, {
+      itemId,
+      lotOrSerial,
+      fromPalletCode,
+      toPalletCode,
+      qty,
       fromBinId: toBinId,
       toBinId,
-    });
-    const returnTime = new Date(Date.parse(nextEntry.occurredAt) - 1);
-    posting.entries.push(
-      {...entry, fromBinId: formerBinId, isOvertaken: true},
-      {
-        ...entry,
-        toBinId: formerBinId,
-        isOvertaken: true,
-        occurredAt: returnTime.toISOString(),
-      },
+    }),
+    isRouteOnly: true,
+    ...fields,
+  };
+}
+
+/** A count of the destination before the pallet's next move found it there, and booked it as loose surplus. */
+function removeSurplus(posting, nextEntry) {
+  const {state, occurredAt, transaction} = posting;
+  const key = {
+    ...getSideKey(nextEntry, 'from'),
+    binId: transaction.toBinId,
+    palletCode: null,
+  };
+  const observation = findLaterObservation(state, key, occurredAt);
+  const qty =
+    observation?.occurredAt < nextEntry.occurredAt &&
+    Math.min(
+      nextEntry.qty,
+      getPostedVariance(state, observation),
+      getBalanceQty(state, key),
     );
+  if (qty > 0) {
+    changeBalance(posting, key, -qty);
+    correctCount(posting, observation, key, -qty);
+  }
+}
+
+/**
+ * Books a move that leaves the pallet where it is recorded, so that work which arrives still later finds the pallet where it stood.
+ * `movements` say where it was recorded: the next move's entries, before which it returns there, or its balances.
+ */
+export function bookRouteEntries(posting, movements) {
+  const {toBinId} = posting.transaction;
+  for (const movement of movements) {
+    const {fromBinId, occurredAt: nextTime} = movement;
+    posting.entries.push(buildRouteEntry(posting, movement, {fromBinId}));
+    if (fromBinId !== toBinId) {
+      removeSurplus(posting, movement);
+      posting.entries.push(
+        buildRouteEntry(posting, movement, {
+          toBinId: fromBinId,
+          occurredAt: new Date(Date.parse(nextTime) - 1).toISOString(),
+        }),
+      );
+    }
   }
 }

@@ -12,7 +12,7 @@ import {
 import {listPalletContents} from '../../ledger/pallets.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
 import {requestMoveRecounts} from './moveRecounts.js';
-import {bookOvertakenMove, listNextMoveEntries} from './overtakenMove.js';
+import {bookRouteEntries, listNextMoveEntries} from './outOfOrderMove.js';
 
 /** Returns the keys of the pallet's balances, and of those that a count of `fromBinId` may have written off. */
 function listPalletKeys(state, {palletCode, fromBinId}) {
@@ -34,9 +34,17 @@ function listPalletKeys(state, {palletCode, fromBinId}) {
  * A later count of the bin missed the pallet, so what it wrote off moves too. A later count of the
  * pallet itself holds in any bin, so the counted quantity moves.
  */
-function buildMovement({state, occurredAt, now}, key) {
+function buildMovement({state, occurredAt, now, transaction}, key) {
   const observation = findLaterObservation(state, key, occurredAt);
   const isBinCounted = observation && !observation.palletCode;
+  const isPalletCounted = (
+    observation ??
+    findLaterObservation(
+      state,
+      {...key, binId: transaction.toBinId},
+      occurredAt,
+    )
+  )?.palletCode;
   return {
     itemId: key.itemId,
     lotOrSerial: key.lotOrSerial,
@@ -47,7 +55,7 @@ function buildMovement({state, occurredAt, now}, key) {
       getBalanceQty(state, key),
       isBinCounted ? getPostedVariance(state, observation, key) : 0,
     ),
-    ...(observation?.palletCode && {observedAfter: now}),
+    ...(isPalletCounted && {observedAfter: now}),
   };
 }
 
@@ -80,11 +88,20 @@ export default {
     );
     const [{fromBinId}] = movements;
     const nextEntries = listNextMoveEntries(posting, palletCode);
-    if (
-      posting.mayBeLate &&
-      (fromBinId === toBinId || nextEntries.length > 0)
-    ) {
-      bookOvertakenMove(posting, nextEntries);
+    if (posting.mayBeLate && nextEntries.length > 0) {
+      bookRouteEntries(
+        posting,
+        nextEntries.filter(
+          entry => entry.fromWarehouseId === posting.warehouse.id,
+        ),
+      );
+      return;
+    }
+    if (posting.mayBeLate && fromBinId === toBinId) {
+      bookRouteEntries(
+        posting,
+        movements.filter(movement => movement.fromBinId === toBinId),
+      );
       return;
     }
     if (

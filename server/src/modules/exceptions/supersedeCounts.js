@@ -4,9 +4,11 @@ import {
   parseBalanceId,
 } from '@aisleworks/domain/common/codes.js';
 import {matchLotSpellings} from '@aisleworks/domain/ledger/tracking.js';
+import {difference} from 'es-toolkit';
 import {queryInChunks} from '../../database/bulk.js';
 import {updateRecord} from '../../records/saveRecords.js';
 import {markSuperseded} from '../ledger/posting/writeTransactions.js';
+import {findPalletDepartures} from '../ledger/queries/observations.js';
 import {
   exceptionRepository,
   findAuthor,
@@ -35,6 +37,24 @@ function listUncoveredIds(balanceIds, counts) {
     id =>
       !countedIds.has(id) && !countedIds.has(getBinStockId(parseBalanceId(id))),
   );
+}
+
+/** Returns `counts` without the bins that a pallet had left since the waiting count, as `isSuperseded` requires. */
+async function omitVacatedBins(trx, {countedAt, balanceIds}, counts) {
+  const departures = await findPalletDepartures(
+    trx,
+    balanceIds.map(id => parseBalanceId(id).itemId),
+    countedAt,
+  );
+  return counts.map(count => ({
+    ...count,
+    balanceIds: difference(
+      count.balanceIds,
+      departures
+        .filter(({occurredAt}) => occurredAt < new Date(count.countedAt))
+        .map(getBinStockId),
+    ),
+  }));
 }
 
 /** Withdraws the waiting counts whose differing balances have all been counted again. */
@@ -69,8 +89,11 @@ export async function supersedeCounts(trx, {state, postings}) {
     const user = await findAuthor(trx, newerCounts[0].userId);
     const balanceIds = listUncoveredIds(
       approval.details.balanceIds,
-      newerCounts,
+      await omitVacatedBins(trx, details, newerCounts),
     );
+    if (balanceIds.length === approval.details.balanceIds.length) {
+      continue;
+    }
     if (balanceIds.length > 0) {
       await updateRecord(trx, user, exceptionRepository, approval, {
         details: {...details, balanceIds},

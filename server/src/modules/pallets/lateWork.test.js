@@ -280,3 +280,74 @@ test('a count of a pallet stands when a later count of its former bin arrives fi
   await countStock(40, binA, 959, BY_BIN);
   assert.deepEqual(await readStock(), {'B pallet': 959});
 });
+
+test('a waiting count is not withdrawn for a later count that missed its pallet', async () => {
+  const {movePallet, countStock, readStock} = await receiveCases(960);
+  const {id, status} = await countStock(40, binA, 240, BY_BIN);
+  assert.equal(status, 'held');
+  await movePallet(30, binB);
+  await countStock(20, binA, 0, BY_BIN);
+  await manager.post(`/stock-txns/${id}/approve`);
+  assert.deepEqual(await readStock(), {'B pallet': 240});
+});
+
+test('a pallet that went out and back stays in its bin when the two moves arrive reversed', async () => {
+  const {movePallet, countStock, readStock} = await receiveCases(24);
+  await movePallet(20, binA);
+  await movePallet(40, binB);
+  await countStock(15, binA, 24, BY_BIN);
+  assert.deepEqual(await readStock(), {'A pallet': 24});
+});
+
+test('reversing a move that arrived after a later one leaves the pallet where it is', async () => {
+  const {movePallet, takeCase, readStock} = await receiveCases(960);
+  await movePallet(10, binC);
+  const {id: refId} = await movePallet(40, binB);
+  await manager.postTransaction({type: 'reversal', refId, reason: 'Mistake'});
+  await takeCase(20, BY_BIN);
+  assert.deepEqual(await readStock(), {'C pallet': 936, SHELF: 24});
+});
+
+test('a late move of a counted pallet that has been sent asks for no count in transit', async () => {
+  const {item, palletCode, postWork, movePallet, countStock} =
+    await receiveCases(960);
+  const {id: refId} = await createTransfer([[item, 960]]);
+  await countStock(35, binA, 960);
+  await postWork(30, {
+    type: 'transferOut',
+    refId,
+    lines: [{itemId: item.id, qty: 960, fromBinId: binA.id, palletCode}],
+  });
+  await countStock(15, binB, 0, {...BY_BIN, expectedQty: 0});
+  await movePallet(40, binB);
+  assert.deepEqual(
+    await backend
+      .db('stock_exceptions')
+      .where({itemId: item.id, kind: 'recount'})
+      .pluck('binId'),
+    [binB.id],
+  );
+});
+
+test('a pallet keeps its counted goods when its move out and back arrives afterwards', async () => {
+  const {movePallet, countStock, readStock} = await receiveCases(960);
+  await countStock(10, binA, 959);
+  await movePallet(40, binB);
+  await movePallet(30, binA);
+  assert.deepEqual(await readStock(), {'A pallet': 959});
+});
+
+test('a move that arrives after a later one takes back the surplus that a count made of its pallet', async () => {
+  const {item, movePallet, countStock, readStock} = await receiveCases(24);
+  await countStock(30, binB, 24, {...BY_BIN, expectedQty: 0});
+  await movePallet(20, binC);
+  await movePallet(40, binB);
+  assert.deepEqual(await readStock(), {'C pallet': 24});
+
+  const {data} = await manager.get(`/stock-movements?itemId=${item.id}`);
+  const returnEntry = data.find(
+    entry => entry.fromBinCode === 'B' && entry.toBinCode === 'A',
+  );
+  assert.equal(returnEntry.userName, 'Aisleworks');
+  assert.match(returnEntry.reason, /later move/);
+});

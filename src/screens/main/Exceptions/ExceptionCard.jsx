@@ -63,6 +63,7 @@ export default function ExceptionCard({exception, ...actionProps}) {
     ...pick(details, ['binCode', 'otherCode', 'orderNumber']),
     context: details.isOrderMissing ? 'missingOrder' : transaction?.type,
     number: exception.refNumber,
+    palletCode: transaction?.palletCode,
     lotOrSerial,
     error: (details.error ?? t('messages.neverSent'))
       .trim()

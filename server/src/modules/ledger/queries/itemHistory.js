@@ -29,6 +29,7 @@ async function loadDescriptions(db, entries) {
     .select(
       'id',
       'reversedById',
+      {startTime: 'occurredAt'},
       db.raw("JSON_UNQUOTE(JSON_EXTRACT(payload, '$.reason')) AS reason"),
     )
     .whereIn(
@@ -38,6 +39,17 @@ async function loadDescriptions(db, entries) {
   return new Map(rows.map(({id, ...description}) => [id, description]));
 }
 
+/** The later entry of a pallet move that arrived out of order is nobody's work (outOfOrderMove.js). */
+function describeEntry({type, occurredAt}, {startTime, ...description}) {
+  return type === 'palletMove' && occurredAt > startTime.toISOString()
+    ? {
+        ...description,
+        userName: 'Aisleworks',
+        reason: 'Correction: the later move was recorded from the old bin',
+      }
+    : description;
+}
+
 /** Returns the entries of HISTORY_VIEW `rows`, with their transaction's description, `refNumber` and `qtyChange`. */
 export async function describeEntries(db, rows) {
   const entries = rows.map(row => readRow(row, ENTRY_TABLE.columnTypes));
@@ -45,7 +57,7 @@ export async function describeEntries(db, rows) {
   const numbersById = await findOrderNumbers(db, entries);
   return entries.map(entry => ({
     ...entry,
-    ...descriptionsById.get(entry.txnId),
+    ...describeEntry(entry, descriptionsById.get(entry.txnId)),
     refNumber: numbersById.get(entry.refId) ?? null,
     qtyChange: subtractDecimals(
       entry.toWarehouseId ? entry.qty : 0,
