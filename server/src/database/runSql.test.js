@@ -18,6 +18,14 @@ test('runSql refuses a transaction that has ended', async () => {
   await assert.rejects(runSql(trx, 'SELECT 1'), /trx has committed/);
 });
 
+test('a transaction has no member that would run on another connection', () =>
+  runInTransaction(db, trx => {
+    assert.deepEqual(
+      [trx.schema, trx.batchInsert, trx.transaction, trx.client],
+      Array(4).fill(undefined),
+    );
+  }));
+
 test('forEachRow rejects with the error of its query or callback, and leaves the transaction usable', () =>
   runInTransaction(db, async trx => {
     await assert.rejects(forEachRow(trx, trx('missing_table'), noop), {

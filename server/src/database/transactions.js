@@ -5,6 +5,17 @@ import {runSql} from './runSql.js';
 import StatementPipeline from './StatementPipeline.js';
 
 const MAX_TRANSACTION_ATTEMPTS = 4;
+/** The members of knex that a transaction has. Others, such as `schema`, would run outside it. */
+const BUILDER_METHODS = [
+  'raw',
+  'ref',
+  'queryBuilder',
+  'select',
+  'first',
+  'from',
+  'fromRaw',
+  'unionAll',
+];
 
 /**
  * Calls `runTask(trx)` once, after the transaction's work and the tasks that were requested before it.
@@ -20,21 +31,21 @@ export function runBeforeCommit(trx, runTask) {
 export async function runFinalTasks(trx) {
   const {finalTasks} = trx.transactionState;
   for (const runTask of finalTasks) {
-    await runTask(trx);
     finalTasks.delete(runTask);
+    await runTask(trx);
   }
 }
 
 /** Returns `db` with its queries bound to the state's pipeline. A knex transaction costs more to create than most statements to run. */
 function createTransaction(db, transactionState) {
   const {pipeline} = transactionState;
-  const properties = {isTransaction: true, transactionState};
+  const members = {isTransaction: true, transactionState};
   return new Proxy(db, {
     apply: (target, receiver, args) => db(...args).connection(pipeline),
     get: (target, name) =>
-      typeof db[name] === 'function'
+      BUILDER_METHODS.includes(name)
         ? (...args) => db[name](...args).connection(pipeline)
-        : (properties[name] ?? db[name]),
+        : members[name],
   });
 }
 

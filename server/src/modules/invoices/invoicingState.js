@@ -1,11 +1,13 @@
 import {memoizeByTransaction} from '../../database/transactionStates.js';
-import {getFirstOpenDate, lockCompany} from '../rollups/closedPeriods.js';
+import {lockCompany} from '../company/repository.js';
+import {getFirstOpenDate} from '../rollups/closedPeriods.js';
 import {listWarehouseScopes} from '../warehouses/scope.js';
 import {listPauses} from './pauses.js';
 
 /**
  * Resolves with the `{pauses, company, firstOpenDate, scopes}` that every invoice and credit note depends on.
- * The first three stay as they are until the transaction ends. Its documents' items must be locked first.
+ * No other transaction changes the first three until this one ends, which must lock its documents' items, and
+ * make its own changes to them, before the first call.
  */
 export const lockInvoicingState = memoizeByTransaction(async trx => {
   const [pauses, company, firstOpenDate, scopes] = await Promise.all([

@@ -17,8 +17,9 @@ function buildSource(
     transaction,
     order,
     items:
-      transaction.type === 'shipment' &&
-      order.lines.map(line => state.get('items', line.itemId)),
+      transaction.type === 'shipment'
+        ? order.lines.map(line => state.get('items', line.itemId))
+        : null,
     user: revisions[0].user,
     originalNumber: original?.documentNumber,
   };

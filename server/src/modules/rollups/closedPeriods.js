@@ -32,17 +32,3 @@ export async function loadBookingDates(db) {
     );
   };
 }
-
-// The company's row is the lock. No secondary index covers these columns, so both modes lock the same record.
-const COMPANY_SQL = 'SELECT hasInvoiceSeries, emailsShipments FROM companies';
-
-/** Returns the company's invoicing settings. No period closes from now until `trx` ends. */
-export async function lockCompany(trx) {
-  const [company] = await runSql(trx, `${COMPANY_SQL} LOCK IN SHARE MODE`);
-  return company;
-}
-
-/** Waits for the callers of `lockCompany` to commit, and blocks new ones until `trx` ends. */
-export async function lockPeriods(trx) {
-  await runSql(trx, `${COMPANY_SQL} FOR UPDATE`);
-}

@@ -18,11 +18,11 @@ async function readScopes(db) {
   }));
 }
 
-const readScopesOnce = memoizeByTransaction(readScopes);
+const getTransactionScopes = memoizeByTransaction(readScopes);
 
 /** Returns `{warehouseId, timeZone, today, isAdditional}` per warehouse. Only the oldest is not additional. A transaction reads them once. */
 export function listWarehouseScopes(db) {
-  return db.isTransaction ? readScopesOnce(db) : readScopes(db);
+  return db.isTransaction ? getTransactionScopes(db) : readScopes(db);
 }
 
 /** Returns the scope of `warehouseId`, by default the user's own. Throws a 404, or a 403 when `user` may not use it. */

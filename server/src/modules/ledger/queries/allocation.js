@@ -27,7 +27,7 @@ import {
 import {selectUntrackedUsableQty, selectUsableQty} from './subqueries.js';
 
 const ITEMS_PER_PART = 500;
-const QUEUE_SUMS = ['usableQty', 'qty', 'qtyNeeded'];
+const QUEUE_QTY_FIELDS = ['usableQty', 'qty', 'qtyNeeded'];
 
 /** What a transaction has yet to allocate: `itemIds`, and by queue the sums of `reportQueueChanges`. */
 const getPendingWork = memoizeByTransaction(() => ({
@@ -147,7 +147,7 @@ export function reportQueueChanges(trx, changes) {
   for (const change of changes) {
     const queueId = getQueueId(change);
     const sums = changesByQueueId.get(queueId) ?? {itemId: change.itemId};
-    for (const name of QUEUE_SUMS) {
+    for (const name of QUEUE_QTY_FIELDS) {
       sums[name] = addDecimals(sums[name] ?? 0, change[name] ?? 0);
     }
     changesByQueueId.set(queueId, sums);

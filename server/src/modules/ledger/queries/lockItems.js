@@ -9,10 +9,10 @@ import {createReader} from '../../../records/rows.js';
 const ITEM_READER = createReader(itemRecord);
 
 /** By the id of each item that a transaction has locked, whether it has lots or serials. */
-const getLockedItems = memoizeByTransaction(() => new Map());
+const getTrackingFlags = memoizeByTransaction(() => new Map());
 
 export function isLockedItemTracked(trx, itemId) {
-  return getLockedItems(trx).get(itemId);
+  return getTrackingFlags(trx).get(itemId);
 }
 
 const selectItems = (db, ids, lockSql = '') =>
@@ -35,8 +35,10 @@ export async function lockItems(trx, itemIds) {
   );
   // On a pool, the locks have ended with their statement.
   if (trx.isTransaction) {
-    const lockedItems = getLockedItems(trx);
-    rows.forEach(({id, tracking}) => lockedItems.set(id, tracking !== 'none'));
+    const trackingFlags = getTrackingFlags(trx);
+    rows.forEach(({id, tracking}) =>
+      trackingFlags.set(id, tracking !== 'none'),
+    );
   }
   return rows.map(ITEM_READER.readRecord);
 }
@@ -45,6 +47,6 @@ export async function lockItems(trx, itemIds) {
 export async function ensureItemsLocked(trx, itemIds) {
   await lockItems(
     trx,
-    itemIds.filter(id => !getLockedItems(trx).has(id)),
+    itemIds.filter(id => !getTrackingFlags(trx).has(id)),
   );
 }
