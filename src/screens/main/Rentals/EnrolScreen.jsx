@@ -1,25 +1,12 @@
-import {getLotId} from '@aisleworks/domain/common/codes.js';
-import {
-  findEnrollableBalance,
-  getEnrolmentError,
-  listEnrollableBalances,
-  listSerialItemIds,
-} from '@aisleworks/domain/features/rentals/enrolment.js';
-import {hasManySerials} from '@aisleworks/domain/ledger/balanceSummaries.js';
+import {getEnrolmentError} from '@aisleworks/domain/features/rentals/enrolment.js';
 import {createStockError} from '@aisleworks/domain/ledger/errors.js';
 import {isSameLot} from '@aisleworks/domain/scanning/draft.js';
-import {partition, pick, sortBy} from 'es-toolkit';
-import {memo, useMemo, useState} from 'react';
+import {pick} from 'es-toolkit';
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
-import ButtonRow from '../../../components/base/ButtonRow.jsx';
-import Card from '../../../components/base/Card.jsx';
-import Checkbox from '../../../components/base/Checkbox.jsx';
-import Notice from '../../../components/base/Notice.jsx';
 import SearchField from '../../../components/base/SearchField.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
-import ClearDraftButton from '../../../components/scan/ClearDraftButton.jsx';
-import ScanList from '../../../components/scan/ScanList.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
 import useCodeResolver from '../../../hooks/scan/useCodeResolver.js';
 import useScanHandler, {
@@ -31,27 +18,8 @@ import useStableCallback from '../../../hooks/session/useStableCallback.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {describeUnitCount} from '../../../utils/describeStock.js';
 import {joinDetails} from '../../../utils/format.js';
-import {filterBySearch} from '../../../utils/search.js';
 import EnrolDialog from './EnrolDialog.jsx';
-
-function listTexts(state, balance) {
-  const {name, sku} = state.get('items', balance.itemId);
-  return [name, sku, state.get('bins', balance.binId).code];
-}
-
-const SerialCard = memo(({balance, isSelected, onChange}) => {
-  const {state} = useWarehouse();
-  return (
-    <Card isHighlighted={isSelected}>
-      <Checkbox
-        label={balance.lotOrSerial}
-        hint={joinDetails(...listTexts(state, balance))}
-        isChecked={isSelected}
-        onChange={isChecked => onChange(balance, isChecked)}
-      />
-    </Card>
-  );
-});
+import EnrolList, {findLineBalances} from './EnrolList.jsx';
 
 export default function EnrolScreen({navigation, route}) {
   const {t} = useTranslation('rentals');
@@ -61,36 +29,12 @@ export default function EnrolScreen({navigation, route}) {
   const [search, setSearch] = useState('');
   const {storedDraft, readDraft, storeDraft} = useStoredDraft('enrol');
   const lines = storedDraft?.lines ?? [];
-  const selectedIds = new Set(lines.map(getLotId));
   const [isConfirming, setIsConfirming] = useState(false);
   const warehouseId = warehouse.id;
   const itemId = route.params?.itemId;
-  const isSearching = Boolean(search);
-  const {balances, hasUnlistedItems} = useMemo(() => {
-    const [unlistedIds, itemIds] = partition(
-      listSerialItemIds(state, itemId),
-      id => !isSearching && hasManySerials(state, id),
-    );
-    return {
-      balances: sortBy(listEnrollableBalances(state, warehouseId, itemIds), [
-        'lotOrSerial',
-      ]),
-      hasUnlistedItems: unlistedIds.length > 0,
-    };
-  }, [state, warehouseId, itemId, isSearching]);
-  const matches = useMemo(
-    () =>
-      filterBySearch(balances, search, balance => [
-        balance.lotOrSerial,
-        ...listTexts(state, balance),
-      ]),
-    [state, balances, search],
-  );
-  const findBalances = lotIds =>
-    lotIds.flatMap(
-      lotId => findEnrollableBalance(state, lotId, warehouseId) ?? [],
-    );
-  const selectedBalances = findBalances([...selectedIds]);
+  const selectedBalances = findLineBalances(state, warehouseId, lines);
+  // The feedback of a scan is painted before the list.
+  const listedDraft = useDeferredValue(storedDraft);
   const readLines = () => readDraft()?.lines ?? [];
 
   const setSelected = useStableCallback((stock, isChecked) => {
@@ -133,22 +77,11 @@ export default function EnrolScreen({navigation, route}) {
     }
   }
 
-  /** Without a search, scanned serials come first. */
-  function listRows() {
-    const scannedBalances = new Set(
-      search
-        ? []
-        : findBalances(lines.filter(line => line.isScanned).map(getLotId)),
-    );
-    return [...scannedBalances].concat(
-      matches.filter(balance => !scannedBalances.has(balance)),
-    );
-  }
-
-  function clearSelection() {
+  const listedOutcome = useDeferredValue(scan.outcome);
+  const clearSelection = useStableCallback(() => {
     storeDraft(null);
     scan.setOutcome(null);
-  }
+  });
 
   function leaveScreen() {
     storeDraft(null);
@@ -181,38 +114,13 @@ export default function EnrolScreen({navigation, route}) {
           onPress={() => setIsConfirming(true)}
         />
       }>
-      <ScanList
-        outcome={scan.outcome}
-        header={
-          hasUnlistedItems &&
-          balances.length > 0 && (
-            <Notice tone="neutral" message={t('enrol.unlisted')} />
-          )
-        }
-        footer={
-          <ButtonRow>
-            <ClearDraftButton draft={storedDraft} onClear={clearSelection} />
-          </ButtonRow>
-        }
-        rows={listRows().map(balance => ({key: balance.id, balance}))}
-        renderRow={({balance}) => (
-          <SerialCard
-            balance={balance}
-            isSelected={selectedIds.has(getLotId(balance))}
-            onChange={setSelected}
-          />
-        )}
-        empty={
-          search
-            ? {icon: 'magnify', title: t('common:noMatches')}
-            : {
-                icon: 'pound',
-                title: t(hasUnlistedItems ? 'enrol.prompt' : 'enrol.empty'),
-                message: t(
-                  hasUnlistedItems ? 'enrol.unlisted' : 'enrol.emptyHint',
-                ),
-              }
-        }
+      <EnrolList
+        itemId={itemId}
+        search={search}
+        draft={listedDraft}
+        outcome={listedOutcome}
+        onChange={setSelected}
+        onClear={clearSelection}
       />
       {isConfirming && (
         <EnrolDialog
