@@ -13,9 +13,16 @@ import {
 import {fillWarrantyTerms} from './warrantyTerms.js';
 
 /** The optimizer would scan an index that lacks the sorted column. */
-function chooseListIndex({search, category, supplierId, tracking}, sortName) {
+function chooseListIndex(
+  {search, category, supplierId, tracking, deleted},
+  sortName,
+) {
   const isTextSort = ['sku', 'name'].includes(sortName);
-  if (search || (isTextSort && !category && !supplierId && !tracking)) {
+  const isUnfiltered = !search && !category && !supplierId && !tracking;
+  if (sortName === 'name' && isUnfiltered && !deleted) {
+    return 'items_name';
+  }
+  if (search || (isTextSort && isUnfiltered)) {
     return 'items_search_text';
   }
   return isTextSort ? undefined : 'items_list';

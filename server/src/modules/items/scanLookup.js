@@ -6,6 +6,7 @@ import {resolveScan} from '@aisleworks/domain/scanning/resolveScan.js';
 import {union} from 'es-toolkit';
 import {runSql} from '../../database/runSql.js';
 import {buildColumnsSql, readRow} from '../../records/rows.js';
+import {listWarehouseScopes} from '../warehouses/scope.js';
 import {itemRepository} from './repository.js';
 import {presentItems} from './service.js';
 
@@ -69,7 +70,10 @@ export async function lookUpScans(db, lookups) {
     source: 'manual',
     value: barcode,
   }));
-  const state = await loadCandidates(db, scanEvents);
+  const [state, scopes] = await Promise.all([
+    loadCandidates(db, scanEvents),
+    listWarehouseScopes(db),
+  ]);
   const requestLists = lookups.map(({user, warehouseId}, index) => {
     const resolution = resolveScan(state, scanEvents[index]);
     return (resolution.matches ?? [resolution]).flatMap(
@@ -77,6 +81,6 @@ export async function lookUpScans(db, lookups) {
         item ? {item, user, warehouseId, lotOrSerial} : [],
     );
   });
-  const items = await presentItems(db, requestLists.flat());
+  const items = await presentItems(db, requestLists.flat(), scopes);
   return requestLists.map(requests => items.splice(0, requests.length));
 }

@@ -152,15 +152,15 @@ export async function updateItem(trx, user, item, changes) {
 
 /**
  * Returns the item of each of `requests` (`[{item, user, warehouseId, lotOrSerial}]`) with the results of
- * `listItemBalances` and `loadItemFigures`, and the company-wide `averageCost`.
+ * `listItemBalances` and `loadItemFigures`, and the company-wide `averageCost`. `allScopes` is from `listWarehouseScopes`.
  */
-export async function presentItems(db, requests) {
+export async function presentItems(db, requests, allScopes) {
   const itemIds = uniq(requests.map(({item}) => item.id));
   const warehouseIds = uniq(requests.map(request => request.warehouseId));
   const needsCosts = requests.some(({user}) =>
     hasPermission(user, 'viewCosts'),
   );
-  const scopes = (await listWarehouseScopes(db)).filter(scope =>
+  const scopes = allScopes.filter(scope =>
     warehouseIds.includes(scope.warehouseId),
   );
   const [stocks, valuations, ...figureGetters] = await Promise.all([
@@ -183,10 +183,11 @@ export async function presentItems(db, requests) {
   );
 }
 
-export function addItemStock(db, user, items, filters) {
+export async function addItemStock(db, user, items, filters) {
   const warehouseId = resolveWarehouseId(user, filters.warehouseId);
   return presentItems(
     db,
     items.map(item => ({item, user, warehouseId})),
+    await listWarehouseScopes(db),
   );
 }

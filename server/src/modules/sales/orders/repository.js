@@ -10,7 +10,7 @@ import {createDemandWriter} from '../../ledger/queries/allocation.js';
 
 const writeDemands = createDemandWriter(salesOrderRecord);
 
-const SCANNED_SORTS = ['customerReference', 'lineCount', 'total'];
+const SCANNED_SORTS = ['customerReference', 'shippedAt', 'lineCount', 'total'];
 const SELECTIVE_FILTERS = [
   'number',
   'customerId',
