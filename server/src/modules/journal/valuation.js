@@ -145,7 +145,7 @@ export async function fetchValuedItems(db, filters, sums) {
   const sumsByItemId = keyBy(rows, row => row.itemId);
   return {
     ...page,
-    data: page.data.map(item => ({...item, ...sumsByItemId[item.itemId]})),
+    data: page.data.map(item => Object.assign(item, sumsByItemId[item.itemId])),
   };
 }
 

@@ -1,3 +1,4 @@
+import {addFields} from '@aisleworks/domain/common/addFields.js';
 import {addPackCount} from '@aisleworks/domain/common/packs.js';
 import {
   formatBarcodeList,
@@ -33,24 +34,23 @@ const CUSTOMER_LOOKUPS = {
   customerExternalId: ['customerId', 'customers', 'externalId'],
 };
 
-function flattenRecord(record) {
+function describeHeader(record) {
   const address = record.address ?? record.shipTo ?? {};
   return {
-    ...record,
-    ...mapKeys(address, (value, field) => ADDRESS_COLUMN_NAMES[field]),
     customer: record.customerName,
     supplier: record.supplierName,
     taxCode: record.taxCodeName,
     priceList: record.priceListName,
+    ...mapKeys(address, (value, field) => ADDRESS_COLUMN_NAMES[field]),
   };
 }
 
-/** Returns one row for each line of `record`, or one row when it has none. */
-function buildRecordRows(record) {
-  const row = flattenRecord(record);
-  return record.lines?.length > 0
-    ? record.lines.map(line => ({...row, ...addPackCount(line)}))
-    : [row];
+/** Returns a row for each of `lines`, or one row without any. */
+function buildRecordRows(record, lines = record.lines) {
+  const header = [record, describeHeader(record)];
+  return lines?.length > 0
+    ? lines.map(line => [...header, addPackCount(line)])
+    : [header];
 }
 
 /** By entity, the columns that follow those of its import. */
@@ -65,14 +65,10 @@ export function listExportColumns(entity) {
 
 function buildSalesOrderRows(order) {
   const {lines} = calculateTotals(order);
-  return buildRecordRows({
-    ...order,
-    lines: lines.map(line => ({
-      ...line,
-      qtyCharged: line.qty,
-      amountCharged: line.netAmount,
-    })),
-  });
+  return buildRecordRows(order, lines).map((sources, index) => [
+    ...sources,
+    {qtyCharged: lines[index].qty, amountCharged: lines[index].netAmount},
+  ]);
 }
 
 function createExporter(repository, {where, ...options} = {}) {
@@ -96,32 +92,39 @@ function generateStockRows(db, warehouseId) {
   );
 }
 
-/** `(db, warehouseId) => rows` for each entity, keyed by the columns of its import. */
+/**
+ * `(db, warehouseId) => rows` for each entity. A row is keyed by the columns of its import, or is a list of such
+ * objects, of which the last with a column gives its value. Merging whole records would cost more than reading them.
+ */
 const ENTITY_EXPORTERS = {
   suppliers: createExporter(supplierRepository),
   customers: createExporter(customerRepository, {
-    buildRows: customer =>
-      buildRecordRows({
-        ...customer,
-        isTaxExempt: customer.isTaxExempt ? 'yes' : 'no',
-      }),
+    buildRows: customer => [
+      [
+        customer,
+        describeHeader(customer),
+        {isTaxExempt: customer.isTaxExempt ? 'yes' : 'no'},
+      ],
+    ],
   }),
   items: createExporter(itemRepository, {
     childFields: ['barcodes'],
     buildRows: item => [
-      {
-        ...item,
-        supplier: item.supplierName,
-        extraBarcodes: formatBarcodeList(item.barcodes),
-        packs: formatPackList(item.packs),
-        taxCode: item.taxCodeName,
-      },
+      [
+        item,
+        {
+          supplier: item.supplierName,
+          extraBarcodes: formatBarcodeList(item.barcodes),
+          packs: formatPackList(item.packs),
+          taxCode: item.taxCodeName,
+        },
+      ],
     ],
   }),
   'price-lists': createExporter(priceListRepository, {
     childFields: ['prices'],
     buildRows: ({name, prices}) =>
-      prices.map(price => ({...price, priceList: name})),
+      prices.map(price => [price, {priceList: name}]),
   }),
   bins: createExporter(binRepository),
   stock: generateStockRows,
@@ -147,7 +150,7 @@ const ENTITY_EXPORTERS = {
   opportunities: createExporter(opportunityRepository, {
     lookups: CUSTOMER_LOOKUPS,
     buildRows: opportunity =>
-      buildRecordRows({...opportunity, groupKey: opportunity.id}),
+      buildRecordRows(addFields(opportunity, {groupKey: opportunity.id})),
   }),
   'rental-units': createExporter(rentalUnitRepository, {
     lookups: CUSTOMER_LOOKUPS,
@@ -156,19 +159,21 @@ const ENTITY_EXPORTERS = {
     where: {status: 'shipped'},
     childFields: ['cartons'],
     buildRows: order =>
-      listTrackingNumbers(order).map(trackingNo => ({...order, trackingNo})),
+      listTrackingNumbers(order).map(trackingNo => [order, {trackingNo}]),
   }),
 };
 
 export async function* generateEntityRows(db, entity, warehouseId) {
-  for await (const row of ENTITY_EXPORTERS[entity](db, warehouseId)) {
-    for (const column in ENTITY_COLUMNS[entity]) {
-      if (
-        typeof row[column] === 'string' &&
-        matchesCorruptionPattern(row[column])
-      ) {
-        row[column] = `'${row[column]}`;
-      }
+  const columns = listExportColumns(entity);
+  for await (const entry of ENTITY_EXPORTERS[entity](db, warehouseId)) {
+    const sources = [entry].flat();
+    const row = {};
+    for (const column of columns) {
+      const value = sources.findLast(source => column in source)?.[column];
+      row[column] =
+        typeof value === 'string' && matchesCorruptionPattern(value)
+          ? `'${value}`
+          : value;
     }
     yield row;
   }

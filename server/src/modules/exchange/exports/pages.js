@@ -26,7 +26,10 @@ export async function* generateRecordRows(
   const query = selectColumns(db, {
     ...repository,
     lookups: {...repository.lookups, ...lookups},
-  }).where(where);
+  })
+    // The optimizer would filter by another index, and sort all remaining rows for every page.
+    .fromRaw('?? FORCE INDEX (PRIMARY)', [repository.table])
+    .where(where);
   const children = pick(repository.children, childFields);
 
   async function loadPage(pageQuery) {
