@@ -5,17 +5,6 @@ import {runSql} from './runSql.js';
 import StatementPipeline from './StatementPipeline.js';
 
 const MAX_TRANSACTION_ATTEMPTS = 4;
-/** The members of knex that a transaction has. Others, such as `schema`, would run outside it. */
-const BUILDER_METHODS = [
-  'raw',
-  'ref',
-  'queryBuilder',
-  'select',
-  'first',
-  'from',
-  'fromRaw',
-  'unionAll',
-];
 
 /**
  * Calls `runTask(trx)` once, after the transaction's work and the tasks that were requested before it.
@@ -36,6 +25,14 @@ export async function runFinalTasks(trx) {
   }
 }
 
+/** Other members of knex, such as `schema` and `batchInsert`, would run on another connection. */
+function startsQuery(db, name) {
+  return (
+    typeof db[name] === 'function' &&
+    (['raw', 'ref', 'queryBuilder'].includes(name) || name in db.queryBuilder())
+  );
+}
+
 /** Returns `db` with its queries bound to the state's pipeline. A knex transaction costs more to create than most statements to run. */
 function createTransaction(db, transactionState) {
   const {pipeline} = transactionState;
@@ -43,7 +40,7 @@ function createTransaction(db, transactionState) {
   return new Proxy(db, {
     apply: (target, receiver, args) => db(...args).connection(pipeline),
     get: (target, name) =>
-      BUILDER_METHODS.includes(name)
+      startsQuery(db, name)
         ? (...args) => db[name](...args).connection(pipeline)
         : members[name],
   });
