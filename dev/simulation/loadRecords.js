@@ -79,6 +79,14 @@ export async function loadRecords({backend: {db}, actions, model}, devices) {
     exceptions.filter(
       ({kind, status}) => status === 'open' && kinds.includes(kind),
     );
+  const collectRecountKeys = recounts =>
+    new Set(
+      recounts.flatMap(row =>
+        listRecountLocations(model, row.details).map(location =>
+          getLineKey(row.txnId, location, row),
+        ),
+      ),
+    );
   const entriesById = new Map(
     devices
       .flatMap(device => device.entries)
@@ -110,13 +118,10 @@ export async function loadRecords({backend: {db}, actions, model}, devices) {
         ({txnId}) => txnId,
       ),
     ]),
-    openRecountKeys: new Set(
-      listOpenExceptions('recount').flatMap(row =>
-        listRecountLocations(model, row.details).map(location =>
-          getLineKey(row.txnId, location, row),
-        ),
-      ),
+    recountKeys: collectRecountKeys(
+      exceptions.filter(({kind}) => kind === 'recount'),
     ),
+    openRecountKeys: collectRecountKeys(listOpenExceptions('recount')),
     /** What left a bin on or from a pallet, in an action that an open recount names. The bin's count may keep it as loose stock. */
     uncertainQtyByKey: new Map(
       listOpenExceptions('recount')

@@ -120,10 +120,20 @@ export function verifyBalances(simulation, records, recordedRows) {
   return balanceCounts;
 }
 
+/** Sums the movements of `events` for which a recount of `key` was requested, such as a serial's that left a bin during its count. */
+function sumUncertainQty({recountKeys}, key, events) {
+  return sumBy(events, ({movement, qtyChange}) =>
+    movement?.txnIds.some(id => recountKeys.has(`${id}|${key}`))
+      ? qtyChange
+      : 0,
+  );
+}
+
 /**
  * A count would hide an earlier error from `verifyBalances`. This checks that each one booked, with its
  * corrections, exactly what was stolen since the previous one. It skips a line when a movement in between
- * did not post exactly once, or when anything overlaps either count. Returns the counts of lines.
+ * did not post exactly once, when anything overlaps either count, or when it booked exactly the movements for
+ * which its recount was requested. Returns the counts of lines.
  */
 export function verifyVariances(simulation, records) {
   const lineCounts = {equal: 0, skipped: 0, wrong: 0};
@@ -150,6 +160,11 @@ export function verifyVariances(simulation, records) {
         );
         if (count.variance === expectedVariance) {
           lineCounts.equal += 1;
+        } else if (
+          count.variance ===
+          expectedVariance + sumUncertainQty(records, key, events)
+        ) {
+          lineCounts.skipped += 1;
         } else {
           lineCounts.wrong += 1;
           simulation.violations.push(
