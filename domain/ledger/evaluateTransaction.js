@@ -20,6 +20,7 @@ import {assertDistinctSerials, matchLotSpellings} from './tracking.js';
  * - `approvalKind`: the kind of exception that reports it while it waits, by default `approval`.
  * - `unblocksType`: the server then posts the waiting transactions of that type on its order, if they are valid.
  * - `readsValueHistory`: the server loads every entry that changed its items' quantity or value.
+ * - `readsLaterEntries`: the server loads its items' entries since its time, although it is a move.
  * - `defaultBinKind`: the system bin that receives lines without `toBinId`.
  * - `listImpliedLines(state, transaction)`: stock that `applyEffects` touches beyond `transaction.lines`,
  *   so that the server locks and loads it. `state` holds the referenced order and the named pallets.

@@ -37,8 +37,8 @@ function storeInferredObservation(posting, movement, observedAfter) {
 /**
  * Moves stock between two exact balances and returns the ledger entry. Without `fromBinId` the stock enters the company; without
  * `toBinId` it leaves. Optional: `fromPalletCode`, `toPalletCode`, `category`, `expiryDate`, `refLineId`;
- * `unitCost` or `totalCost`, and `remainingAverage` (valuation.js); and `observedAfter`, the time after
- * which counts include the movement, by default that of the posting.
+ * `unitCost` or `totalCost`, and `remainingAverage` (valuation.js); and `entryTime` and `observedAfter`,
+ * the time after which counts include the movement, both by default that of the posting.
  */
 export function postMovement(posting, movement) {
   const {state} = posting;

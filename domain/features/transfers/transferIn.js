@@ -1,22 +1,16 @@
-import {pick} from 'es-toolkit';
 import {z} from 'zod';
-import {
-  addDecimals,
-  prorateDecimal,
-  subtractDecimals,
-} from '../../common/decimal.js';
+import {addDecimals, subtractDecimals} from '../../common/decimal.js';
 import {createLinesField} from '../../common/fields.js';
 import {sumQtyBy} from '../../ledger/lines.js';
 import {getUnseenReduction} from '../../ledger/orderEdits.js';
 import {inboundLineSchema} from '../../ledger/schemas.js';
 import {defineTransferHandler} from './defineTransferHandler.js';
-import {getSentStockKey} from './transferOrders.js';
 import {
   allocateArrival,
-  createTransitError,
   listTransitPalletLines,
   postArrival,
 } from './transitStock.js';
+import {recoverWrittenOffStock} from './writtenOffStock.js';
 
 /** A lot keeps the expiry date with which it was sent. */
 export const arrivalLineSchema = inboundLineSchema.omit({expiryDate: true});
@@ -41,28 +35,6 @@ function canAwaitDispatch({posting, order}, lines) {
       ([itemId, qty]) => qty <= getUnsentQty(itemId),
     )
   );
-}
-
-/** Takes `line` back from what a manager wrote off while its receipt was queued, at the cost of that write-off. */
-function recoverWrittenOffStock(progress, line) {
-  const {posting, order} = progress;
-  const error = createTransitError(posting, order, line);
-  const {qtyWrittenOff = 0, writtenOffCost = 0} =
-    progress.stockByKey.get(getSentStockKey({...line, palletCode: null})) ?? {};
-  if (line.qty > qtyWrittenOff || posting.isApproved) {
-    throw error;
-  }
-  posting.refuseUnlessLate(error, {
-    collection: 'transferOrders',
-    id: order.id,
-    ...pick(line, ['itemId', 'lotOrSerial']),
-  });
-  progress.moveStock({
-    ...line,
-    toPalletCode: line.palletCode,
-    category: 'adjustment',
-    totalCost: prorateDecimal(writtenOffCost, line.qty, qtyWrittenOff),
-  });
 }
 
 export const transferInHandler = defineTransferHandler({

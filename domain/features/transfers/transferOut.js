@@ -25,6 +25,7 @@ import {
   getSentStockKey,
   sumFieldByItem,
 } from './transferOrders.js';
+import {restoreWriteOffs} from './writtenOffStock.js';
 
 /** Checks `lines` against the unsent quantities. An unseen edit is undone as far as they need it. */
 function checkOrderedQty(posting, order, lines) {
@@ -86,6 +87,7 @@ export const transferOutHandler = defineTransferHandler({
   shape: {lines: createLinesField(outboundLineSchema)},
   warehouseField: 'warehouseId',
   takesReservedStock: true,
+  readsLaterEntries: true,
   unblocksType: 'transferIn',
   moveLines(progress, {lines}) {
     const {posting, order} = progress;
@@ -104,13 +106,15 @@ export const transferOutHandler = defineTransferHandler({
     );
     for (const line of lines) {
       assertSendable(posting, line);
-      progress.moveStock({
+      const movement = {
         ...line,
         toBinId: TRANSIT_BIN.id,
         toPalletCode: wholePalletCodes.has(line.palletCode)
           ? line.palletCode
           : null,
-      });
+      };
+      progress.moveStock(movement);
+      restoreWriteOffs(progress, movement);
     }
     posting.assertUnreserved(lines);
   },

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {setTimeout} from 'node:timers/promises';
 import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {receiveTransferTask} from '@aisleworks/domain/features/transfers/arrivalTask.js';
 import {sendTransferTask} from '@aisleworks/domain/features/transfers/sendTask.js';
+import {CLOCK_TOLERANCE_MS} from '@aisleworks/domain/ledger/observations.js';
 import {pick, uniqBy} from 'es-toolkit';
 import ScanSession from '../../../../dev/testing/ScanSession.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
@@ -254,5 +256,50 @@ test('a late receipt takes back what was written off, at the cost of the write-o
       'writtenOffCost',
     ]),
     {qtyReceived: 2, qtyWrittenOff: 1, writtenOffCost: 4},
+  );
+});
+
+test('a receipt that was taken for written-off goods leaves the write-off when its dispatches arrive', async () => {
+  const item = await fixtures.createItem({unitCost: 4});
+  const code = item.barcode;
+  await fixtures.addStock(item, bin, 9);
+  const order = await createTransfer([[item, 9]]);
+  const postOnOrder = (type, fields) =>
+    manager.postTransaction({
+      type,
+      refId: order.id,
+      itemId: item.id,
+      ...fields,
+    });
+  await postOnOrder('transferOut', {qty: 5, fromBinId: bin.id});
+  await syncDevices();
+  await postOnOrder('transferWriteOff', {qty: 5, reason: 'Lost'});
+  const otherSource = await (
+    await new TestDevice(serverUrl).restartApp()
+  ).signIn(sender);
+  await confirmScans(source, order, code, code);
+  await setTimeout(CLOCK_TOLERANCE_MS + 100);
+  await otherSource.confirmTransaction({
+    type: 'transferOut',
+    refId: order.id,
+    itemId: item.id,
+    qty: 2,
+    fromBinId: bin.id,
+  });
+  await setTimeout(100);
+  await confirmScans(destination, order, code, code, code);
+
+  await destination.runSync();
+  await source.runSync();
+  await otherSource.runSync();
+
+  assert.deepEqual(await locateItem(item), [0, 1, 3]);
+  assert.deepEqual(
+    pick((await getTransfer(order)).sentStock[0], [
+      'qtyReceived',
+      'qtyWrittenOff',
+      'writtenOffCost',
+    ]),
+    {qtyReceived: 3, qtyWrittenOff: 5, writtenOffCost: 5 * 4},
   );
 });

@@ -65,10 +65,11 @@ function listEntryScopes(scope, relevantItemIds) {
   if (transaction.palletCode) {
     return laterScope;
   }
-  if (
-    ['move', 'rental', undefined].includes(findHandler(transaction).category)
-  ) {
-    return serial || relevantItemIds.has(itemId) ? scope : [];
+  const {category, readsLaterEntries} = findHandler(transaction);
+  if (['move', 'rental', undefined].includes(category)) {
+    return serial || readsLaterEntries || relevantItemIds.has(itemId)
+      ? scope
+      : [];
   }
   return serial ? [scope, laterScope] : scope;
 }

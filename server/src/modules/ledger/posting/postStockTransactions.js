@@ -99,7 +99,7 @@ function addPosting(
   postings.push({storedTransaction, revisions, original});
   state.applyChanges(changes);
   state.put('stockTxns', storedTransaction);
-  const {id: txnId, type, postedAt, entries} = storedTransaction;
+  const {id: txnId, type, refId, postedAt, entries} = storedTransaction;
   // These ids sort after those of the stored entries.
   const firstId =
     UNSAVED_ENTRY_ID_STEP * (postings.length + UNSAVED_ENTRY_ID_STEP);
@@ -108,6 +108,7 @@ function addPosting(
       id: firstId + index,
       txnId,
       type,
+      refId,
       postedAt,
       ...entry,
     }),
