@@ -1,20 +1,18 @@
 import assert from 'node:assert/strict';
-import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
-import {pickBy, range, sortBy, sumBy} from 'es-toolkit';
+import {pickBy, range, sumBy} from 'es-toolkit';
 import {createRandom} from '../../dev/testing/createRandom.js';
 import {createTestWarehouse} from '../../dev/testing/createTestWarehouse.js';
 import {
-  evaluateStockTransaction,
-  parseStockTransaction,
-} from '../transactions.js';
+  drawArrivals,
+  getTime,
+  postStep,
+  readStock,
+} from '../../dev/testing/shuffledWork.js';
 
 const SCENARIO_COUNT = 500;
 const INITIAL_QTY = 100;
 const palletCode = 'P';
-
-const getTime = minuteCount =>
-  new Date(Date.UTC(2027, 0, 1, 0, minuteCount)).toISOString();
 
 /** Returns random `steps` of work on a pallet that starts in bin A, and the `expectedStock` after them. */
 function drawScenario(random, {bins, items}, {countsFormerBins}) {
@@ -92,51 +90,6 @@ function drawScenario(random, {bins, items}, {countsFormerBins}) {
       qty => qty > 0,
     ),
   };
-}
-
-/** Posts queued work on a state with the whole history, as the server has it. Returns the refusal, if any. */
-function postStep({state, user, warehouseId}, {input, time}) {
-  const transaction = parseStockTransaction({
-    ...input,
-    id: randomUUID(),
-    warehouseId,
-    createdAt: time,
-    replicaPosition: {
-      deviceId: randomUUID(),
-      sequenceNumber: 0,
-      time: getTime(0),
-    },
-  });
-  const {error, changes, entries, countCorrections} = evaluateStockTransaction(
-    state,
-    transaction,
-    {user, now: getTime(60), hasHistory: true, isQueued: true},
-  );
-  if (!error) {
-    state.applyChanges(changes);
-    for (const entry of [...entries, ...countCorrections]) {
-      state.put('ledgerEntries', {...entry, id: randomUUID()});
-    }
-  }
-  return error;
-}
-
-function drawArrivals(random, steps) {
-  return sortBy(
-    steps.map(step => ({...step, sortKey: random.drawInteger(0, 1e6)})),
-    ['sortKey'],
-  );
-}
-
-function readStock(state) {
-  return Object.fromEntries(
-    state
-      .list('balances')
-      .map(balance => [
-        state.get('bins', balance.binId).code + (balance.palletCode ?? ''),
-        balance.qty,
-      ]),
-  );
 }
 
 function sumVariancesUntil(state, time) {

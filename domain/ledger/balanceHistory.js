@@ -1,7 +1,7 @@
 import {sortBy, uniq} from 'es-toolkit';
 import {getBalanceId, getLotId} from '../common/codes.js';
 import {subtractDecimals, sumDecimals} from '../common/decimal.js';
-import {getBalanceQty, isFleetUnit} from './availability.js';
+import {getBalanceQty} from './availability.js';
 import {relocateToPallet} from './pallets.js';
 import {AMENDING_TYPES} from './records.js';
 
@@ -50,20 +50,6 @@ export function isPhysicalMovement(entry) {
 export function listBalanceEntries(state, key) {
   return listLotEntries(state, key).filter(
     entry => getBalanceChange(entry, getBalanceId(key)) !== 0,
-  );
-}
-
-/**
- * Returns true when the fleet unit `stock` has a posted movement after the queued work of `posting`. A
- * check-out takes a unit from any bin, so only its latest movement tells where it is.
- */
-export function hasUnitMovedSince({state, mayBeLate, occurredAt}, stock) {
-  return (
-    mayBeLate &&
-    isFleetUnit(state, stock) &&
-    listLotEntries(state, stock).some(
-      entry => isPhysicalMovement(entry) && entry.occurredAt > occurredAt,
-    )
   );
 }
 

@@ -12,6 +12,7 @@ import {locatePalletAt} from '../../ledger/balanceHistory.js';
 import {buildVarianceMovement} from '../../ledger/countCorrections.js';
 import {getEffectiveTime} from '../../ledger/effectiveTime.js';
 import {createStockError} from '../../ledger/errors.js';
+import {hasLaterUnitLocation} from '../../ledger/lateUnitWork.js';
 import {getObservationId} from '../../ledger/observations.js';
 import {
   createTransactionSchema,
@@ -147,7 +148,11 @@ export default {
       assertNoConcurrentCount(posting, observation),
     );
     const observations = submittedObservations
-      .filter(observation => !isSuperseded(posting.state, observation))
+      .filter(
+        observation =>
+          !isSuperseded(posting.state, observation) &&
+          !hasLaterUnitLocation(posting, observation),
+      )
       .map(observation => ({
         ...observation,
         variance: getVariance(posting, observation),

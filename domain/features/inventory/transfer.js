@@ -4,8 +4,11 @@ import {
   makeOptional,
   palletCodeField,
 } from '../../common/fields.js';
-import {hasUnitMovedSince} from '../../ledger/balanceHistory.js';
 import {createStockError} from '../../ledger/errors.js';
+import {
+  hasLaterUnitLocation,
+  moveBetweenBins,
+} from '../../ledger/lateUnitWork.js';
 import {
   createTransactionSchema,
   outboundLineSchema,
@@ -36,8 +39,9 @@ export default {
           binCode: posting.getBin(line.toBinId).code,
         });
       }
-      if (!hasUnitMovedSince(posting, line)) {
-        posting.moveStock(
+      if (!hasLaterUnitLocation(posting, line)) {
+        moveBetweenBins(
+          posting,
           line.toPalletCode && line.fromBinId === line.toBinId
             ? {...line, excludedPalletCodes: [line.toPalletCode]}
             : line,

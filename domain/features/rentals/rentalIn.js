@@ -6,7 +6,10 @@ import {
   makeOptional,
   noteField,
 } from '../../common/fields.js';
-import {hasUnitMovedSince} from '../../ledger/balanceHistory.js';
+import {
+  hasLaterUnitLocation,
+  moveBetweenBins,
+} from '../../ledger/lateUnitWork.js';
 import {getRepostId} from '../../ledger/repostId.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
 import {addBookingProgress} from './bookings.js';
@@ -84,10 +87,10 @@ export default {
       assertUnitOut(unit);
       assertSameCheckout(unit, line);
       const toBinId =
-        (!hasUnitMovedSince(posting, line) && getValue('toBinId')) ||
+        (!hasLaterUnitLocation(posting, line) && getValue('toBinId')) ||
         getDefaultBinId(posting, unit);
       posting.assertManualBin(toBinId);
-      posting.moveStock({
+      moveBetweenBins(posting, {
         ...line,
         fromBinId: posting.getSystemBin('atCustomer').id,
         toBinId,
