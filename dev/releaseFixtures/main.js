@@ -20,10 +20,8 @@ import {
   RECEIVER_ENVIRONMENT,
   startWebhookReceiver,
 } from '../fakes/webhookReceiver.js';
-import {
-  createSharedRecords,
-  createWarehouseRecords,
-} from '../testing/routeTable/sampleRecords.js';
+import {createSharedRecords} from '../testing/routeTable/sharedRecords.js';
+import {createWarehouseRecords} from '../testing/routeTable/warehouseRecords.js';
 import {createTestBackend} from '../testing/testBackend.js';
 import {createNetworkError} from '../testing/TestDevice.js';
 import {getFixtureUrls, startFixtureDevice} from './fixtureFiles.js';

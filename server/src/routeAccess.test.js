@@ -9,7 +9,7 @@ import {
   ROLES_BY_ROUTE,
   STAFF_ROLES,
 } from '../../dev/testing/routeTable/expectedAccess.js';
-import {RESTRICTED_DATA} from '../../dev/testing/routeTable/sampleRecords.js';
+import {RESTRICTED_DATA} from '../../dev/testing/routeTable/restrictedData.js';
 import {
   buildRequest,
   buildTransactions,

@@ -10,7 +10,7 @@ import {
 } from '@aisleworks/domain/features/fulfilment/stagingTasks.js';
 import {customerReturnTask} from '@aisleworks/domain/features/returns/returnTasks.js';
 import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
-import {forEachAsync, range, remove, sumBy, uniq} from 'es-toolkit';
+import {remove, sumBy} from 'es-toolkit';
 import {
   drawCandidate,
   drawPortion,
@@ -26,10 +26,10 @@ import {
   sumQty,
   sumStockQty,
 } from '../floor/totes.js';
+import {manageOrders} from '../office/salesOrders.js';
 
 // `warehouse.shipments` are the latest that can come back.
 
-const OPEN_ORDER_COUNT = 20;
 const MAX_SHIPMENT_COUNT = 30;
 
 const getCustomerLocation = order => `customer:${order.customerId}`;
@@ -249,55 +249,6 @@ function takeCustomerReturn(device) {
   );
   remove(warehouse.shipments, other => other === shipment);
   return session.confirmDraft({reason: 'Not needed'});
-}
-
-function drawOrderLines({company, random}) {
-  return uniq(
-    range(random.drawInteger(1, 3)).map(() =>
-      random.drawElement(company.items),
-    ),
-  ).map(item => ({
-    itemId: item.id,
-    qtyOrdered: random.drawInteger(1, item.tracking === 'serial' ? 2 : 12),
-  }));
-}
-
-/** Cancels and edits orders that devices may be working on, and replaces those that have been started. */
-async function manageOrders(office) {
-  const {company, model, random, warehouse} = office;
-  const [cancelledOrder, editedOrder] = [
-    random.drawElement(warehouse.salesOrders),
-    random.drawElement(warehouse.salesOrders),
-  ];
-  if (cancelledOrder) {
-    await office.sendRequest(
-      'POST',
-      `/sales-orders/${cancelledOrder.id}/cancel`,
-    );
-    await office.sendRequest('PATCH', `/sales-orders/${editedOrder.id}`, {
-      version: editedOrder.version,
-      lines: drawOrderLines(office),
-    });
-  }
-  remove(
-    warehouse.salesOrders,
-    order =>
-      order === cancelledOrder ||
-      warehouse.cartonIds.has(order.id) ||
-      model.listStock(getToteLocation(order)).length > 0,
-  );
-  await forEachAsync(
-    range(OPEN_ORDER_COUNT - warehouse.salesOrders.length),
-    async () => {
-      warehouse.salesOrders.push(
-        await office.createRecord('/sales-orders', {
-          customerId: random.drawElement(company.customers).id,
-          lines: drawOrderLines(office),
-        }),
-      );
-    },
-    {concurrency: 2},
-  );
 }
 
 const roles = ['operator'];

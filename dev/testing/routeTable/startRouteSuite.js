@@ -5,7 +5,8 @@ import {
   startWebhookReceiver,
 } from '../../fakes/webhookReceiver.js';
 import {createTestBackend} from '../testBackend.js';
-import {createSharedRecords, createWarehouseRecords} from './sampleRecords.js';
+import {createSharedRecords} from './sharedRecords.js';
+import {createWarehouseRecords} from './warehouseRecords.js';
 
 /**
  * Returns a test backend for one test file, plus `routes`, as Fastify registered them, and the
