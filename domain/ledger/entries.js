@@ -62,7 +62,7 @@ function buildEntry(posting, movement, values) {
   const {fromBinId = null, toBinId = null} = movement;
   return {
     category: movement.category ?? posting.category,
-    occurredAt: movement.entryTime ?? posting.occurredAt,
+    occurredAt: posting.occurredAt,
     deviceId: posting.position?.deviceId ?? null,
     itemId: movement.itemId,
     lotOrSerial: movement.lotOrSerial ?? null,

@@ -1,38 +1,60 @@
+import {maxBy} from 'es-toolkit';
 import {getLotId} from '../common/codes.js';
 import {isFleetUnit} from './availability.js';
 import {isPhysicalMovement, listLotEntries} from './balanceHistory.js';
-import {isConcurrent} from './observations.js';
+import {requestRecount} from './countCorrections.js';
+import {keepsPallet} from './pallets.js';
 
-// A check-out takes a fleet unit from any bin, and a count can neither lose nor find one. The unit is
-// therefore where its latest movement or count says, and late work on it corrects no count.
+// A check-out takes a fleet unit from any bin, so only its latest movement tells where it is. A count can
+// neither lose nor find one, so late work on it has no variance to correct.
 
-function isLateUnitWork({state, mayBeLate}, stock) {
-  return mayBeLate && isFleetUnit(state, stock);
+/** Returns the entries of `stock` after the queued work of `posting`, or null unless it is a fleet unit. */
+function listLaterUnitEntries({state, mayBeLate, occurredAt}, stock) {
+  return mayBeLate && isFleetUnit(state, stock)
+    ? listLotEntries(state, stock).filter(
+        entry => entry.occurredAt > occurredAt,
+      )
+    : null;
 }
 
-/** Returns true when the fleet unit `stock` was moved, or seen by a count, after the queued work of `posting`. */
-export function hasLaterUnitLocation(posting, stock) {
-  const {state, occurredAt, position} = posting;
-  const isLaterSighting = observation =>
-    observation.countedQty > 0 &&
-    observation.occurredAt > occurredAt &&
-    !isConcurrent(observation, {occurredAt, deviceId: position.deviceId});
-  return (
-    isLateUnitWork(posting, stock) &&
-    (listLotEntries(state, stock).some(
-      entry => isPhysicalMovement(entry) && entry.occurredAt > occurredAt,
-    ) ||
-      state
-        .find('observations', 'lotId', getLotId(stock))
-        .some(isLaterSighting))
+/** A pallet's move is left out, because the late work may have taken the unit off that pallet. */
+export function hasUnitMovedSince(posting, stock) {
+  return Boolean(
+    listLaterUnitEntries(posting, stock)?.some(
+      entry => isPhysicalMovement(entry) && !keepsPallet(entry),
+    ),
   );
 }
 
-/** `posting.moveStock` for a `movement` between two bins, which may be that of a fleet unit. */
-export function moveBetweenBins(posting, movement) {
-  posting.moveStock(
-    isLateUnitWork(posting, movement)
-      ? {...movement, observedAfter: posting.now}
-      : movement,
+/** Returns true for a fleet unit's late `movement`, unless a count found a variance before the unit joined the fleet. */
+export function bypassesCounts(posting, movement) {
+  return Boolean(
+    movement.fromBinId &&
+    movement.toBinId &&
+    !movement.observedAfter &&
+    !keepsPallet(movement) &&
+    listLaterUnitEntries(posting, movement)?.every(
+      ({category}) => category !== 'count',
+    ),
   );
+}
+
+/** Asks for a recount when a `movement` that bypasses counts takes its unit away from where a later one saw it. */
+export function reportContradictedCount(posting, movement) {
+  const sighting = maxBy(
+    posting.state
+      .find('observations', 'lotId', getLotId(movement))
+      .filter(
+        ({countedQty, occurredAt}) =>
+          countedQty > 0 && occurredAt > posting.occurredAt,
+      ),
+    ({occurredAt}) => Date.parse(occurredAt),
+  );
+  if (
+    sighting?.binId === movement.fromBinId &&
+    sighting.binId !== movement.toBinId &&
+    !hasUnitMovedSince(posting, movement)
+  ) {
+    requestRecount(posting, sighting);
+  }
 }

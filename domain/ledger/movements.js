@@ -6,6 +6,7 @@ import {changeBalance} from './changeBalance.js';
 import {correctCount, requestRecountIfConcurrent} from './countCorrections.js';
 import {buildValuedEntry} from './entries.js';
 import {createStockError, describeStock} from './errors.js';
+import {bypassesCounts, reportContradictedCount} from './lateUnitWork.js';
 import {
   findLaterObservation,
   findObservationOnRoute,
@@ -37,16 +38,17 @@ function storeInferredObservation(posting, movement, observedAfter) {
 /**
  * Moves stock between two exact balances and returns the ledger entry. Without `fromBinId` the stock enters the company; without
  * `toBinId` it leaves. Optional: `fromPalletCode`, `toPalletCode`, `category`, `expiryDate`, `refLineId`;
- * `unitCost` or `totalCost`, and `remainingAverage` (valuation.js); and `entryTime` and `observedAfter`,
- * the time after which counts include the movement, both by default that of the posting.
+ * `unitCost` or `totalCost`, and `remainingAverage` (valuation.js); and `observedAfter`, the time after
+ * which counts include the movement, by default that of the posting.
  */
 export function postMovement(posting, movement) {
   const {state} = posting;
+  const isUnitWork = bypassesCounts(posting, movement);
   const {
     itemId,
     qty,
     lotOrSerial = null,
-    observedAfter = posting.occurredAt,
+    observedAfter = isUnitWork ? posting.now : posting.occurredAt,
   } = movement;
   const item = posting.getItem(itemId);
   assertTracking(item, movement);
@@ -87,6 +89,9 @@ export function postMovement(posting, movement) {
   posting.entries.push(entry);
   if (toObservation) {
     correctCount(posting, toObservation, toKey, -qty);
+  }
+  if (isUnitWork) {
+    reportContradictedCount(posting, movement);
   }
   if (isPhysicalMovement({...entry, type: posting.transaction.type})) {
     compact([fromKey, toKey]).forEach(key =>

@@ -12,7 +12,6 @@ import {locatePalletAt} from '../../ledger/balanceHistory.js';
 import {buildVarianceMovement} from '../../ledger/countCorrections.js';
 import {getEffectiveTime} from '../../ledger/effectiveTime.js';
 import {createStockError} from '../../ledger/errors.js';
-import {hasLaterUnitLocation} from '../../ledger/lateUnitWork.js';
 import {getObservationId} from '../../ledger/observations.js';
 import {
   createTransactionSchema,
@@ -148,11 +147,7 @@ export default {
       assertNoConcurrentCount(posting, observation),
     );
     const observations = submittedObservations
-      .filter(
-        observation =>
-          !isSuperseded(posting.state, observation) &&
-          !hasLaterUnitLocation(posting, observation),
-      )
+      .filter(observation => !isSuperseded(posting.state, observation))
       .map(observation => ({
         ...observation,
         variance: getVariance(posting, observation),

@@ -9,6 +9,7 @@ import {
 } from '../../ledger/balanceHistory.js';
 import {requestRecount} from '../../ledger/countCorrections.js';
 import {createStockError, describeStock} from '../../ledger/errors.js';
+import {hasUnitMovedSince} from '../../ledger/lateUnitWork.js';
 import {
   findLaterObservation,
   isConcurrent,
@@ -123,6 +124,9 @@ function reportUncertainMovements(posting, observation, entries) {
  * the balance must still be the expected one. Throws when a movement may or may not have been counted.
  */
 export function getVariance(posting, observation) {
+  if (hasUnitMovedSince(posting, observation)) {
+    return 0;
+  }
   const {state, occurredAt} = posting;
   const currentQty = getRecordedQty(state, observation);
   const variance = subtractDecimals(

@@ -5,10 +5,7 @@ import {
   palletCodeField,
 } from '../../common/fields.js';
 import {createStockError} from '../../ledger/errors.js';
-import {
-  hasLaterUnitLocation,
-  moveBetweenBins,
-} from '../../ledger/lateUnitWork.js';
+import {hasUnitMovedSince} from '../../ledger/lateUnitWork.js';
 import {
   createTransactionSchema,
   outboundLineSchema,
@@ -39,9 +36,8 @@ export default {
           binCode: posting.getBin(line.toBinId).code,
         });
       }
-      if (!hasLaterUnitLocation(posting, line)) {
-        moveBetweenBins(
-          posting,
+      if (!hasUnitMovedSince(posting, line)) {
+        posting.moveStock(
           line.toPalletCode && line.fromBinId === line.toBinId
             ? {...line, excludedPalletCodes: [line.toPalletCode]}
             : line,

@@ -6,10 +6,7 @@ import {
   makeOptional,
   noteField,
 } from '../../common/fields.js';
-import {
-  hasLaterUnitLocation,
-  moveBetweenBins,
-} from '../../ledger/lateUnitWork.js';
+import {hasUnitMovedSince} from '../../ledger/lateUnitWork.js';
 import {getRepostId} from '../../ledger/repostId.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
 import {addBookingProgress} from './bookings.js';
@@ -87,10 +84,10 @@ export default {
       assertUnitOut(unit);
       assertSameCheckout(unit, line);
       const toBinId =
-        (!hasLaterUnitLocation(posting, line) && getValue('toBinId')) ||
+        (!hasUnitMovedSince(posting, line) && getValue('toBinId')) ||
         getDefaultBinId(posting, unit);
       posting.assertManualBin(toBinId);
-      moveBetweenBins(posting, {
+      posting.moveStock({
         ...line,
         fromBinId: posting.getSystemBin('atCustomer').id,
         toBinId,

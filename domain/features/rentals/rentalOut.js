@@ -12,7 +12,6 @@ import {
 } from '../../common/fields.js';
 import {PICKABLE_BIN_KINDS} from '../../ledger/bins.js';
 import {createStockError} from '../../ledger/errors.js';
-import {moveBetweenBins} from '../../ledger/lateUnitWork.js';
 import {createTransactionSchema} from '../../ledger/schemas.js';
 import {findSerialBalance} from '../../ledger/tracking.js';
 import {addBookingProgress, getPickUpError} from './bookings.js';
@@ -64,7 +63,7 @@ function checkOutUnit(posting, line, checkout) {
   if (!PICKABLE_BIN_KINDS.includes(bin.kind)) {
     throw createStockError('BIN_NOT_PICKABLE', {binCode: bin.code});
   }
-  moveBetweenBins(posting, {
+  posting.moveStock({
     ...line,
     fromBinId: bin.id,
     toBinId: posting.getSystemBin('atCustomer').id,

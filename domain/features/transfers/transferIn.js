@@ -1,16 +1,23 @@
+import {pick} from 'es-toolkit';
 import {z} from 'zod';
-import {addDecimals, subtractDecimals} from '../../common/decimal.js';
+import {
+  addDecimals,
+  prorateDecimal,
+  subtractDecimals,
+} from '../../common/decimal.js';
 import {createLinesField} from '../../common/fields.js';
+import {listLotEntries} from '../../ledger/balanceHistory.js';
 import {sumQtyBy} from '../../ledger/lines.js';
 import {getUnseenReduction} from '../../ledger/orderEdits.js';
 import {inboundLineSchema} from '../../ledger/schemas.js';
 import {defineTransferHandler} from './defineTransferHandler.js';
+import {getSentStockKey} from './transferOrders.js';
 import {
   allocateArrival,
+  createTransitError,
   listTransitPalletLines,
   postArrival,
 } from './transitStock.js';
-import {recoverWrittenOffStock} from './writtenOffStock.js';
 
 /** A lot keeps the expiry date with which it was sent. */
 export const arrivalLineSchema = inboundLineSchema.omit({expiryDate: true});
@@ -37,6 +44,48 @@ function canAwaitDispatch({posting, order}, lines) {
   );
 }
 
+function getWriteOff({stockByKey}, line) {
+  const {qtyWrittenOff = 0, writtenOffCost = 0} =
+    stockByKey.get(getSentStockKey({...line, palletCode: null})) ?? {};
+  return {qtyWrittenOff, writtenOffCost};
+}
+
+/** Returns true when goods of `line` were written off before its queued receipt, whose device still took them to be in transit. */
+function followsWriteOff(progress, line) {
+  const {posting, order} = progress;
+  return (
+    posting.mayBeLate &&
+    getWriteOff(progress, line).qtyWrittenOff > 0 &&
+    !listLotEntries(posting.state, line).some(
+      entry =>
+        entry.type === 'transferWriteOff' &&
+        entry.refId === order.id &&
+        entry.occurredAt > posting.occurredAt,
+    )
+  );
+}
+
+/** Takes `line` back from what a manager wrote off while its receipt was queued, at the cost of that write-off. */
+function recoverWrittenOffStock(progress, line) {
+  const {posting, order} = progress;
+  const error = createTransitError(posting, order, line);
+  const {qtyWrittenOff, writtenOffCost} = getWriteOff(progress, line);
+  if (line.qty > qtyWrittenOff || posting.isApproved) {
+    throw error;
+  }
+  posting.refuseUnlessLate(error, {
+    collection: 'transferOrders',
+    id: order.id,
+    ...pick(line, ['itemId', 'lotOrSerial']),
+  });
+  progress.moveStock({
+    ...line,
+    toPalletCode: line.palletCode,
+    category: 'adjustment',
+    totalCost: prorateDecimal(writtenOffCost, line.qty, qtyWrittenOff),
+  });
+}
+
 export const transferInHandler = defineTransferHandler({
   type: 'transferIn',
   shape: {
@@ -51,13 +100,15 @@ export const transferInHandler = defineTransferHandler({
   warehouseField: 'toWarehouseId',
   defaultBinKind: 'receiving',
   approvalKind: 'earlyReceipt',
+  readsLaterEntries: true,
   listImpliedLines: listTransitPalletLines,
   moveLines(progress, {lines, precedesDispatch}) {
     const allocation = allocateArrival(progress, lines);
     const {missingLines} = allocation;
     if (
       missingLines.length > 0 &&
-      precedesDispatch &&
+      (precedesDispatch ||
+        missingLines.every(line => followsWriteOff(progress, line))) &&
       canAwaitDispatch(progress, missingLines)
     ) {
       progress.posting.needsApproval = true;

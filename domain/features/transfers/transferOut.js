@@ -25,7 +25,6 @@ import {
   getSentStockKey,
   sumFieldByItem,
 } from './transferOrders.js';
-import {restoreWriteOffs} from './writtenOffStock.js';
 
 /** Checks `lines` against the unsent quantities. An unseen edit is undone as far as they need it. */
 function checkOrderedQty(posting, order, lines) {
@@ -87,7 +86,6 @@ export const transferOutHandler = defineTransferHandler({
   shape: {lines: createLinesField(outboundLineSchema)},
   warehouseField: 'warehouseId',
   takesReservedStock: true,
-  readsLaterEntries: true,
   unblocksType: 'transferIn',
   moveLines(progress, {lines}) {
     const {posting, order} = progress;
@@ -106,15 +104,13 @@ export const transferOutHandler = defineTransferHandler({
     );
     for (const line of lines) {
       assertSendable(posting, line);
-      const movement = {
+      progress.moveStock({
         ...line,
         toBinId: TRANSIT_BIN.id,
         toPalletCode: wholePalletCodes.has(line.palletCode)
           ? line.palletCode
           : null,
-      };
-      progress.moveStock(movement);
-      restoreWriteOffs(progress, movement);
+      });
     }
     posting.assertUnreserved(lines);
   },

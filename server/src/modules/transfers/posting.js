@@ -13,7 +13,7 @@ async function writeRecords(trx, {postings}) {
     if (!revision) {
       continue;
     }
-    const {id: txnId, entries, payload} = storedTransaction;
+    const {id: txnId, type, entries} = storedTransaction;
     await publishChanges(
       trx,
       uniq(entries.filter(entry => entry.lotOrSerial).map(getLotId)).map(
@@ -24,7 +24,7 @@ async function writeRecords(trx, {postings}) {
         }),
       ),
     );
-    if (payload.precedesDispatch) {
+    if (type === 'transferIn') {
       await resolveExceptions(
         trx,
         revision.user,
