@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {addDays, getDateInZone} from '@aisleworks/domain/common/dates.js';
 import {listCountRoute} from '@aisleworks/domain/features/counts/dueBins.js';
-import {mapAsync, pick} from 'es-toolkit';
+import {mapAsync, pick, range} from 'es-toolkit';
 import {assertApiError} from '../../../../dev/testing/assertApiError.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
 import TestDevice from '../../../../dev/testing/TestDevice.js';
@@ -202,4 +202,41 @@ test('accuracy and shrinkage follow late corrections, and omit reversed work and
     (await manager.get(`/bins/${bin.id}`)).countedAt,
     wholeCount.occurredAt,
   );
+});
+
+test('a search that matches over 1,000 item classes lists them in each order', async () => {
+  const {id: warehouseId} = await fixtures.createWarehouse({
+    name: 'Bolt depot',
+  });
+  const bin = await fixtures.createBin({warehouseId});
+  const skus = range(1000, 2002).map(number => `BOLT-${number}`);
+  const importRows = (path, lines) =>
+    manager.post(path, lines.join('\n'), {'content-type': 'text/csv'});
+  const allSkus = [...skus, 'NUT-1'];
+  await importRows('/imports/items', [
+    'sku,name',
+    ...allSkus.map(sku => `${sku},${sku}`),
+  ]);
+  await importRows(`/imports/stock?warehouseId=${warehouseId}`, [
+    'sku,bin,qty',
+    ...allSkus.map(sku => `${sku},${bin.code},1`),
+  ]);
+  await manager.post(`/count-classes/refresh?warehouseId=${warehouseId}`);
+  const url = `/item-classes?warehouseId=${warehouseId}&search=bolt&limit=500&totals=true`;
+
+  for (const [query, expectedSkus] of [
+    ['', skus],
+    ['&sort=-sku', skus.toReversed()],
+    ['&sort=itemName', skus],
+    ['&sort=movedValue', skus],
+  ]) {
+    const page = await manager.get(url + query);
+    const nextPage = await manager.get(
+      `${url}${query}&cursor=${page.nextCursor}`,
+    );
+    assert.deepEqual(
+      [page.totals.count, [...page.data, ...nextPage.data].map(row => row.sku)],
+      [skus.length, expectedSkus.slice(0, 1000)],
+    );
+  }
 });

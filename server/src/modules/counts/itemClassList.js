@@ -1,6 +1,6 @@
 import {idField} from '@aisleworks/domain/common/fields.js';
 import {COUNT_CLASSES} from '@aisleworks/domain/features/counts/itemClasses.js';
-import {noop, pick} from 'es-toolkit';
+import {pick} from 'es-toolkit';
 import {z} from 'zod';
 import {
   createEnumFilter,
@@ -10,7 +10,7 @@ import {
 import {replacePageKeys} from '../../records/paging.js';
 import {LINE_ITEM_LOOKUPS, selectColumns} from '../../records/rows.js';
 import {applySearch, buildIdMatch, hasFewRows} from '../../records/search.js';
-import {createItemSort, fetchSortedPage} from '../../records/sorting.js';
+import {createParentSort, fetchSortedPage} from '../../records/sorting.js';
 import {fetchTotals} from '../../records/totals.js';
 
 const {filterShape, applyFilters} = defineFilters({
@@ -24,29 +24,37 @@ const CLASS_VIEW = {
   lookups: pick(LINE_ITEM_LOOKUPS, ['sku', 'itemName']),
 };
 
-/** An item has one row, so its own `keyColumns` complete the order, which then needs no page bound. */
-const createSort = (column, keyColumns) => ({
-  ...createItemSort('item_classes', column),
+const SEARCH_COLUMNS = ['sku', 'name'];
+
+/**
+ * Reads the items in the order of `column`, and searches them before it looks up their class. An item has
+ * one row, so its own `keyColumns` complete the order, which then needs no page bound.
+ */
+const createItemOrder = (column, keyColumns) => ({
+  ...createParentSort(
+    'item_classes',
+    'itemId',
+    `SELECT id AS sortId, ${column} AS sortValue, ${SEARCH_COLUMNS} FROM items`,
+  ),
   isIndexed: false,
   keyColumns,
 });
 
-const ORDERS = {
-  sorts: {
-    movedValue: {},
-    sku: createSort('skuKey', []),
-    itemName: createSort('name', ['sortId']),
-  },
-  keyColumns: ['itemId'],
-  defaultOrder: {columns: ['itemId']},
+const SORTS = {
+  movedValue: {},
+  sku: createItemOrder('skuKey', []),
+  itemName: createItemOrder('name', ['sortId']),
 };
 
-/** Items are matched first, in an index, so that a search does not read the item of every row. */
-function buildItemMatch(db, {search}) {
-  const itemQuery = db('items')
-    .select('id')
-    .modify(applySearch, ['sku', 'name'], search);
-  return search ? buildIdMatch('itemId', itemQuery) : {applyCondition: noop};
+const ORDERS = {
+  sorts: {...SORTS, itemId: createItemOrder('id', [])},
+  keyColumns: ['itemId'],
+};
+
+const DEFAULT_SORT = {name: 'itemId', direction: 'asc'};
+
+function selectMatchingItems(db, {search}) {
+  return db('items').select('id').modify(applySearch, SEARCH_COLUMNS, search);
 }
 
 function selectItemClasses(db, filters) {
@@ -56,13 +64,21 @@ function selectItemClasses(db, filters) {
 }
 
 async function listItemClasses(db, filters) {
+  const {search, sort = DEFAULT_SORT} = filters;
   const query = selectItemClasses(db, filters).select('itemId');
-  const match = await buildItemMatch(db, filters);
-  const isSelective =
-    match.isSelective || (filters.sort && (await hasFewRows(query)));
-  query.modify(match.applyCondition);
+  const match =
+    search && (await buildIdMatch('itemId', selectMatchingItems(db, filters)));
+  const isSelective = match?.isSelective || (await hasFewRows(query));
+  if (match) {
+    query.modify(
+      match.isSelective || sort.name === 'movedValue'
+        ? match.applyCondition
+        : () => applySearch(query, SEARCH_COLUMNS, search),
+    );
+  }
   const page = await fetchSortedPage(db, query, ORDERS, {
     ...filters,
+    sort,
     isSelective,
   });
   const getItemId = row => row.itemId;
@@ -76,7 +92,7 @@ export const ITEM_CLASS_LIST = {
   summary: 'List the stocked or moved items with their count class',
   permission: 'supervise',
   queryShape: filterShape,
-  sortNames: Object.keys(ORDERS.sorts),
+  sortNames: Object.keys(SORTS),
   recordSchema: z.object({
     itemId: idField,
     sku: z.string(),
@@ -85,12 +101,14 @@ export const ITEM_CLASS_LIST = {
     movedValue: z.number().optional(),
   }),
   listRows: listItemClasses,
-  async sumRows(db, filters) {
-    const {applyCondition} = await buildItemMatch(db, filters);
-    return fetchTotals(
+  sumRows: (db, filters) =>
+    fetchTotals(
       db,
-      selectItemClasses(db, filters).modify(applyCondition),
+      selectItemClasses(db, filters).modify(
+        query =>
+          filters.search &&
+          query.whereIn('itemId', selectMatchingItems(db, filters)),
+      ),
       {movedValue: 'movedValue'},
-    );
-  },
+    ),
 };
