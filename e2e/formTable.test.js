@@ -107,7 +107,25 @@ const {page} = app;
 page.on('dialog', dialog => dialog.accept());
 afterEach(() => page.unrouteAll({behavior: 'ignoreErrors'}));
 
-async function startForm(form, openForm = form.openForm) {
+/** Crosses the width at which the layout changes, and returns, as a rotated tablet does. */
+async function resizeWindowTwice() {
+  const {width, height} = page.viewportSize();
+  const other =
+    width === VIEWPORTS.phone.width ? VIEWPORTS.desktop : VIEWPORTS.phone;
+  for (const viewport of [other, {width, height}]) {
+    await page.setViewportSize(viewport);
+    await page.evaluate(
+      () =>
+        new Promise(resolve =>
+          requestAnimationFrame(() =>
+            requestIdleCallback(resolve, {timeout: 200}),
+          ),
+        ),
+    );
+  }
+}
+
+async function startForm(form, {openForm = form.openForm, afterInput} = {}) {
   const values = form.values ?? [createCode(), createCode()];
   await page.setViewportSize(VIEWPORTS.phone);
   const subject = await openForm(app);
@@ -117,6 +135,10 @@ async function startForm(form, openForm = form.openForm) {
       values.includes(value),
     );
   await fillValue(values[0]);
+  if (afterInput) {
+    await app.findButton(form.submitLabel).waitFor();
+    await afterInput();
+  }
   const button = await app.findButton(form.submitLabel).elementHandle();
   return {
     subject,
@@ -130,7 +152,9 @@ async function startForm(form, openForm = form.openForm) {
 }
 
 async function checkDoubleTap(form) {
-  const {values, button, waitForStored} = await startForm(form);
+  const {values, button, waitForStored} = await startForm(form, {
+    afterInput: resizeWindowTwice,
+  });
   const writeUrls = [];
   const recordWrite = request =>
     isWriteRequest(request) && writeUrls.push(request.url());
@@ -197,7 +221,7 @@ async function checkConcurrentAction(form) {
 async function checkMergedEdit(form) {
   const {openForm, findCreatedUrl, otherChange} = form.concurrentEdit;
   const {subject, values, fillValue, submitForm, waitForStored} =
-    await startForm(form, openForm);
+    await startForm(form, {openForm});
   if (findCreatedUrl) {
     await submitWithoutResponse(page, submitForm);
   }
@@ -233,7 +257,8 @@ test('every form and action dialog is in the table', () => {
 });
 
 for (const form of FORMS) {
-  test(`${form.name}: a double tap saves once`, () => checkDoubleTap(form));
+  test(`${form.name}: its input survives a resize, and a double tap saves once`, () =>
+    checkDoubleTap(form));
   if (form.target !== 'device') {
     test(`${form.name}: a retry after a lost response stores one, true result`, () =>
       checkLostResponse(form));

@@ -14,11 +14,6 @@ import ScannerProvider from '../components/scan/ScannerProvider.jsx';
 import useScannedBadge from '../hooks/scan/useScannedBadge.js';
 import {useCancelQuestion} from '../hooks/session/useConfirm.js';
 import useIsSessionChanging from '../hooks/session/useIsSessionChanging.js';
-import {
-  LayoutContext,
-  NARROW_LAYOUT,
-  useWindowLayout,
-} from '../hooks/session/useLayout.js';
 import useModuleEntries, {
   ModulesContext,
 } from '../hooks/session/useModuleEntries.js';
@@ -42,6 +37,7 @@ import {colors} from '../utils/theme.js';
 import {showErrorToast} from '../utils/toasts.js';
 import FocusedWarehouseProvider from './FocusedWarehouseProvider.jsx';
 import IdleLock from './IdleLock.jsx';
+import LayoutProvider from './LayoutProvider.jsx';
 import {LINKING} from './linking.js';
 import MenuLayout from './MenuLayout.jsx';
 import modules from './modules.js';
@@ -139,7 +135,6 @@ export default function RootNavigator() {
   const isSignedIn = useSelector(state => Boolean(state.auth.token));
   const warehouseContext = useWarehouseSubscription();
   const retainedValues = useRetainedValues();
-  const layout = useWindowLayout();
   const needsUpdate = Boolean(useSelector(selectProtocolError));
   const isSessionChanging = useIsSessionChanging();
   const isReady =
@@ -159,7 +154,7 @@ export default function RootNavigator() {
     <ModulesContext value={modules}>
       <WarehouseContext value={warehouseContext}>
         <RetainedValuesContext value={retainedValues}>
-          <LayoutContext value={isReady ? layout : NARROW_LAYOUT}>
+          <LayoutProvider isNarrow={!isReady}>
             <IdleLock>
               <Portal.Host key={isReady}>
                 <ConfirmProvider>
@@ -171,7 +166,7 @@ export default function RootNavigator() {
                 </ConfirmProvider>
               </Portal.Host>
             </IdleLock>
-          </LayoutContext>
+          </LayoutProvider>
         </RetainedValuesContext>
       </WarehouseContext>
     </ModulesContext>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {ConfirmContext} from '../../hooks/session/useConfirm.js';
+import {useFrozenLayout} from '../../hooks/session/useLayout.js';
 import {colors, metrics} from '../../utils/theme.js';
 import AppButton from './AppButton.jsx';
 import AppText from './AppText.jsx';
@@ -32,6 +33,7 @@ export default function AppDialog({
   const hasRefusedScan = useDialogScans({isEnabled: !forwardsScans, onScan});
   // The portal's host is outside ConfirmProvider, whose own dialog needs it.
   const confirmContext = useContext(ConfirmContext);
+  useFrozenLayout();
   const dialogRef = useFocusTrap(onClose);
   return (
     <Portal>

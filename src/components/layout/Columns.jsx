@@ -1,6 +1,6 @@
 import {Children} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import useLayout from '../../hooks/session/useLayout.js';
+import {StyleSheet, View} from 'react-native';
+import useLayout, {useWindowSize} from '../../hooks/session/useLayout.js';
 import {metrics} from '../../utils/theme.js';
 import {CardGridContext} from '../base/Card.jsx';
 
@@ -10,7 +10,7 @@ import {CardGridContext} from '../base/Card.jsx';
  */
 export default function Columns({weights = [], hasWideContent, children}) {
   const {isWide} = useLayout();
-  const {width} = useWindowDimensions();
+  const {width} = useWindowSize();
   const isRow =
     isWide && (!hasWideContent || width >= metrics.largeWindowWidth);
   return (

@@ -1,13 +1,7 @@
 import {useMemo} from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import useLayout from '../../hooks/session/useLayout.js';
+import useLayout, {useWindowSize} from '../../hooks/session/useLayout.js';
 import {colors, metrics} from '../../utils/theme.js';
 import ButtonRow from '../base/ButtonRow.jsx';
 import ApprovalBanner from './ApprovalBanner.jsx';
@@ -45,7 +39,7 @@ export default function Screen({
   const {isWide} = useLayout();
   const hasAside = isWide && Boolean(aside);
   const column = isFullWidth || hasAside ? styles.wideColumn : styles.column;
-  const {width, height} = useWindowDimensions();
+  const {width, height} = useWindowSize();
   const hasSidePanel =
     Boolean(toolbar && hasList) &&
     !isWide &&

@@ -4,12 +4,15 @@ import AppText from '../../components/base/AppText.jsx';
 import Card from '../../components/base/Card.jsx';
 import Logo from '../../components/base/Logo.jsx';
 import HeaderBackground from '../../components/layout/HeaderBackground.jsx';
-import {useWindowLayout} from '../../hooks/session/useLayout.js';
+import {
+  useLayoutForWidth,
+  useWindowSize,
+} from '../../hooks/session/useLayout.js';
 import {colors, metrics} from '../../utils/theme.js';
 
 export default function AuthLayout({title, children}) {
   const {t} = useTranslation('auth');
-  const {isWide} = useWindowLayout();
+  const {isWide} = useLayoutForWidth(useWindowSize().width);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScrollView
