@@ -2,6 +2,7 @@ import {sortBy, uniq} from 'es-toolkit';
 import {getBalanceId, getLotId} from '../common/codes.js';
 import {subtractDecimals, sumDecimals} from '../common/decimal.js';
 import {getBalanceQty} from './availability.js';
+import {TRANSIT_BIN} from './bins.js';
 import {relocateToPallet} from './pallets.js';
 import {AMENDING_TYPES} from './records.js';
 
@@ -136,15 +137,19 @@ function rewindBalanceQty(state, key, time) {
   );
 }
 
-/** Late work is posted in a pallet's current bin, so a moved pallet's quantity is the sum over its route. */
+/**
+ * Late work is posted in a pallet's current bin, so a moved pallet's quantity is the sum over its route.
+ * Transit is left out: what a receipt took from the pallet there had never reached a bin.
+ */
 export function getBalanceQtyAt(state, key, time) {
   const route = findPalletRoute(state, key, time);
   if (!route) {
     return rewindBalanceQty(state, key, time);
   }
   return route.getBinIdAt(time) === key.binId
-    ? sumDecimals(route.binIds, binId =>
-        rewindBalanceQty(state, {...key, binId}, time),
+    ? sumDecimals(
+        route.binIds.filter(id => id === key.binId || id !== TRANSIT_BIN.id),
+        binId => rewindBalanceQty(state, {...key, binId}, time),
       )
     : 0;
 }

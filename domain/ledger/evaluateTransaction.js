@@ -18,7 +18,8 @@ import {assertDistinctSerials, matchLotSpellings} from './tracking.js';
  * - `needsPredecessors(transaction)`: it states no goods, so it waits for an unposted one on its order in its batch.
  * - `takesReservedStock`: it calls `posting.assertUnreserved`, so the server loads the reservations.
  * - `approvalKind`: the kind of exception that reports it while it waits, by default `approval`.
- * - `unblocksType`: the server then posts the waiting transactions of that type on its order, if they are valid.
+ * - `unblocksType`: the server then posts the waiting transactions of that type on its order, if they are valid
+ *   and their handler's `isUnblockedBy(waiting, posted)` accepts the two stored transactions.
  * - `readsValueHistory`: the server loads every entry that changed its items' quantity or value.
  * - `readsLaterEntries`: the server loads its items' entries since its time, although it is a move.
  * - `defaultBinKind`: the system bin that receives lines without `toBinId`.

@@ -1,8 +1,7 @@
-import {maxBy} from 'es-toolkit';
+import {maxBy, pick} from 'es-toolkit';
 import {getLotId} from '../common/codes.js';
 import {isFleetUnit} from './availability.js';
 import {isPhysicalMovement, listLotEntries} from './balanceHistory.js';
-import {requestRecount} from './countCorrections.js';
 import {keepsPallet} from './pallets.js';
 
 // A check-out takes a fleet unit from any bin, so only its latest movement tells where it is. A count can
@@ -39,7 +38,7 @@ export function bypassesCounts(posting, movement) {
   );
 }
 
-/** Asks for a recount when a `movement` that bypasses counts takes its unit away from where a later one saw it. */
+/** Tells managers when a `movement` that bypasses counts takes its unit away from where a later one saw it. A count cannot settle that. */
 export function reportContradictedCount(posting, movement) {
   const sighting = maxBy(
     posting.state
@@ -55,6 +54,15 @@ export function reportContradictedCount(posting, movement) {
     sighting.binId !== movement.toBinId &&
     !hasUnitMovedSince(posting, movement)
   ) {
-    requestRecount(posting, sighting);
+    const [fromCode, toCode] = [movement.fromBinId, movement.toBinId].map(
+      id => posting.getBin(id).code,
+    );
+    posting.raiseException('lateWork', {
+      ...pick(movement, ['itemId', 'lotOrSerial']),
+      details: {
+        code: 'COUNTED_SINCE',
+        error: `This unit was taken from ${fromCode} to ${toCode}, but a later count saw it in ${fromCode}.`,
+      },
+    });
   }
 }

@@ -143,7 +143,7 @@ test('shuffled moves, rentals and counts of a unit all post, leave it in its las
   }
 });
 
-test('a late check-out of a unit that a count has since seen posts, and asks for a recount', () => {
+test('a late check-out of a unit that a count has since seen posts, and is reported', () => {
   const {context, postAt, buildCount, buildRental} = createUnit();
   postAt(2, buildCount('A'));
 
@@ -154,9 +154,9 @@ test('a late check-out of a unit that a count has since seen posts, and asks for
       readStock(context.state),
       context.state
         .list('stockExceptions')
-        .map(({kind, details}) => [kind, details.binCode]),
+        .map(({kind, details}) => [kind, details.code]),
     ],
-    [{'AT-CUSTOMER': 1}, [['recount', 'A']]],
+    [{'AT-CUSTOMER': 1}, [['lateWork', 'COUNTED_SINCE']]],
   );
 });
 

@@ -8,6 +8,7 @@ import {
 import {createLinesField} from '../../common/fields.js';
 import {listLotEntries} from '../../ledger/balanceHistory.js';
 import {sumQtyBy} from '../../ledger/lines.js';
+import {CLOCK_TOLERANCE_MS} from '../../ledger/observations.js';
 import {getUnseenReduction} from '../../ledger/orderEdits.js';
 import {inboundLineSchema} from '../../ledger/schemas.js';
 import {defineTransferHandler} from './defineTransferHandler.js';
@@ -77,6 +78,7 @@ function recoverWrittenOffStock(progress, line) {
     collection: 'transferOrders',
     id: order.id,
     ...pick(line, ['itemId', 'lotOrSerial']),
+    message: `These goods were received on ${order.number} and also written off. They are in stock again.`,
   });
   progress.moveStock({
     ...line,
@@ -101,6 +103,11 @@ export const transferInHandler = defineTransferHandler({
   defaultBinKind: 'receiving',
   approvalKind: 'earlyReceipt',
   readsLaterEntries: true,
+  /** Only a worker who knew that the dispatch was missing expects it to be recorded after the receipt. */
+  isUnblockedBy: ({payload, occurredAt}, dispatch) =>
+    payload.precedesDispatch ||
+    Date.parse(dispatch.occurredAt) <
+      Date.parse(occurredAt) + CLOCK_TOLERANCE_MS,
   listImpliedLines: listTransitPalletLines,
   moveLines(progress, {lines, precedesDispatch}) {
     const allocation = allocateArrival(progress, lines);
@@ -112,6 +119,9 @@ export const transferInHandler = defineTransferHandler({
       canAwaitDispatch(progress, missingLines)
     ) {
       progress.posting.needsApproval = true;
+      progress.posting.approvalDetails = precedesDispatch
+        ? null
+        : {followsWriteOff: true};
       return;
     }
     postArrival(progress, allocation);

@@ -5,6 +5,7 @@ import {getLotId} from '@aisleworks/domain/common/codes.js';
 import {sumDecimals} from '@aisleworks/domain/common/decimal.js';
 import {receiveTransferTask} from '@aisleworks/domain/features/transfers/arrivalTask.js';
 import {sendTransferTask} from '@aisleworks/domain/features/transfers/sendTask.js';
+import {CLOCK_TOLERANCE_MS} from '@aisleworks/domain/ledger/observations.js';
 import {pick, uniqBy} from 'es-toolkit';
 import ScanSession from '../../../../dev/testing/ScanSession.js';
 import {createTestBackend} from '../../../../dev/testing/testBackend.js';
@@ -315,5 +316,49 @@ test('a receipt before a write-off takes the goods back, although more is to be 
   assert.deepEqual(
     [await locateItem(item), await listExceptionKinds(order)],
     [[2, 2, 3], ['NOT_IN_TRANSIT']],
+  );
+});
+
+test('a late count of a received pallet ignores what was later taken from it in transit', async () => {
+  const {item, order} = await prepareTransfer({palletCode: 'SKID-8'});
+  await confirmScans(source, order, 'SKID-8');
+  await source.runSync();
+  await destination.runSync();
+  const receipt = {type: 'transferIn', refId: order.id, itemId: item.id};
+  const line = {itemId: item.id, palletCode: 'SKID-8'};
+  await destination.confirmTransaction({
+    ...receipt,
+    ...line,
+    qty: 2,
+    toBinId: depotBin.id,
+  });
+  await destination.confirmTransaction({
+    type: 'count',
+    lines: [{...line, binId: depotBin.id, expectedQty: 2, countedQty: 2}],
+  });
+  await delay(CLOCK_ERROR_MS);
+  await receiver.postTransaction({...receipt, qty: 1});
+
+  await destination.runSync();
+
+  assert.deepEqual(
+    [await locateItem(item), destination.openEntries],
+    [[0, 0, 3], []],
+  );
+});
+
+test('a receipt after an unseen write-off does not take a later dispatch', async () => {
+  const {item, order, code, writeOff} = await preparePartialTransfer();
+  await writeOff();
+  await confirmScans(destination, order, code, code);
+  await destination.runSync();
+  await delay(CLOCK_TOLERANCE_MS + CLOCK_ERROR_MS);
+
+  await confirmScans(source, order, code, code);
+  await source.runSync();
+
+  assert.deepEqual(
+    [await locateItem(item), await listExceptionKinds(order)],
+    [[2, 2, 0], ['earlyReceipt']],
   );
 });

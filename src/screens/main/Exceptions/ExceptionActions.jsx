@@ -28,7 +28,7 @@ function listLinks({
     ? [['count', 'Count', {binId}]]
     : compact([
         lotOrSerial && ['trace', 'Trace', {itemId, lotOrSerial}],
-        ['lateWork', 'discard', 'lostWork'].includes(kind) &&
+        ['lateWork', 'earlyReceipt', 'discard', 'lostWork'].includes(kind) &&
           !details.isOrderMissing &&
           refNumber && ['order', upperFirst(refType), {id: refId}],
       ]);

@@ -61,7 +61,10 @@ export default function ExceptionCard({exception, ...actionProps}) {
   const {title, detail} = describeSubject(state, exception, lines);
   const message = t(`messages.${kind}`, {
     ...pick(details, ['binCode', 'otherCode', 'orderNumber']),
-    context: details.isOrderMissing ? 'missingOrder' : transaction?.type,
+    context:
+      (details.isOrderMissing && 'missingOrder') ||
+      (details.followsWriteOff && 'writeOff') ||
+      transaction?.type,
     number: exception.refNumber,
     palletCode: transaction?.palletCode,
     lotOrSerial,

@@ -2,12 +2,15 @@ import {getRemainder} from '@aisleworks/domain/common/decimal.js';
 import {getQtyToPick} from '@aisleworks/domain/features/fulfilment/pick.js';
 import {UNSHIPPED_STATUSES} from '@aisleworks/domain/features/sales/salesOrders.js';
 import {listChargedLines} from '@aisleworks/domain/features/sales/totals.js';
+import {getStockRestriction} from '@aisleworks/domain/ledger/availability.js';
 import {groupBy, keyBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import KeyValueRow from '../../../components/base/KeyValueRow.jsx';
 import QuantityStrip from '../../../components/base/QuantityStrip.jsx';
+import RestrictionBadge from '../../../components/base/RestrictionBadge.jsx';
 import PromiseBadge from '../../../components/lines/PromiseBadge.jsx';
 import ServiceBadge from '../../../components/lines/ServiceBadge.jsx';
+import useWarehouse from '../../../hooks/session/useWarehouse.js';
 import {formatQty} from '../../../utils/format.js';
 import LineCard from './LineCard.jsx';
 import {TrackingText} from './OrderStockCard.jsx';
@@ -38,27 +41,36 @@ function listQuantities(t, status) {
 
 export default function SalesOrderLines({order}) {
   const {t} = useTranslation('sales');
+  const {state, today} = useWarehouse();
   const {status, lines, pickedStock} = order;
   const isUnshipped = UNSHIPPED_STATUSES.includes(status);
   const quantities = listQuantities(t, status);
   const linesByItemId = keyBy(lines, line => line.itemId);
   const pickedStockByItemId = groupBy(pickedStock, stock => stock.itemId);
 
-  const renderAvailability = line =>
-    line.isService ? (
-      <ServiceBadge />
+  function renderAvailability(line) {
+    if (line.isService) {
+      return <ServiceBadge />;
+    }
+    if (!isUnshipped || line.qtyReserved === undefined) {
+      return null;
+    }
+    const restrictionCode = pickedStockByItemId[line.itemId]
+      ?.map(stock => getStockRestriction(state, stock, today))
+      .find(Boolean);
+    return restrictionCode ? (
+      <RestrictionBadge code={restrictionCode} />
     ) : (
-      isUnshipped &&
-      line.qtyReserved !== undefined && (
-        <PromiseBadge
-          promise={{
-            qtyNow: line.qtyReserved,
-            qtyLater: getRemainder(line.qtyOrdered, line.qtyReserved),
-            availableDate: line.availableDate,
-          }}
-        />
-      )
+      <PromiseBadge
+        promise={{
+          qtyNow: line.qtyReserved,
+          qtyLater: getRemainder(line.qtyOrdered, line.qtyReserved),
+          availableDate: line.availableDate,
+        }}
+      />
     );
+  }
+
   // Picked stock is per item, so an item on several lines shows it once.
   const renderTracking = (line, textProps) =>
     linesByItemId[line.itemId].id === line.id && (

@@ -21,10 +21,17 @@ export async function postUnblockedTransactions(trx, postings, postBatches) {
       .pluck('id'),
   );
   const transactions = await findTransactions(trx, ids, {lock: true});
-  for (const waiting of sortBy(
-    transactions.filter(({status}) => status === AWAITING_APPROVAL),
-    ['occurredAt'],
-  )) {
+  const isUnblocked = waiting =>
+    waiting.status === AWAITING_APPROVAL &&
+    postings.some(
+      ({storedTransaction: posted}) =>
+        posted.refId === waiting.refId &&
+        findHandler(posted)?.unblocksType === waiting.type &&
+        findHandler(waiting).isUnblockedBy(waiting, posted),
+    );
+  for (const waiting of sortBy(transactions.filter(isUnblocked), [
+    'occurredAt',
+  ])) {
     const {id, payload, createdAt, userId, userName, warehouseId} = waiting;
     await trx('stock_txns').where({id}).delete();
     const [[{error}]] = await postBatches(trx, [
