@@ -11,13 +11,19 @@ export function listSearchWords(search) {
   );
 }
 
+/** Restricts `query` to rows in which one of the SQL `expressions` is like `pattern`. It ignores case also in columns of exact codes. */
+export function applyPattern(query, expressions, pattern) {
+  query.where(group =>
+    expressions.forEach(sql =>
+      group.orWhereRaw(`${sql} LIKE ? COLLATE utf8mb4_unicode_ci`, [pattern]),
+    ),
+  );
+}
+
 /** Restricts `query` to rows in which every word of `search` occurs in one of the SQL `expressions`. */
 export function applySearch(query, expressions, search) {
   for (const word of listSearchWords(search)) {
-    const pattern = `%${escapeLikePattern(word)}%`;
-    query.where(group =>
-      expressions.forEach(sql => group.orWhereRaw(`${sql} LIKE ?`, [pattern])),
-    );
+    applyPattern(query, expressions, `%${escapeLikePattern(word)}%`);
   }
 }
 
@@ -102,7 +108,7 @@ export async function buildRecordSearch(
     const idQuery = db(child.table)
       .select({id: child.parentColumn})
       .whereNotNull(column)
-      .modify(applySearch, [`${column} COLLATE utf8mb4_unicode_ci`], word);
+      .modify(applySearch, [column], word);
     return buildMatch(`${table}.id`, idQuery, word);
   }
 

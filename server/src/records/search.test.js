@@ -82,3 +82,26 @@ test('each word may match the order or its customer, however many customers matc
   }
   assert.deepEqual(await searchIds('/sales-orders', 'zenith job-b'), []);
 });
+
+test('a search ignores the case of codes that are stored exactly', async () => {
+  const item = await fixtures.createItem({
+    tracking: 'serial',
+    barcode: 'KX-Bar7',
+  });
+  const bin = await fixtures.createBin({barcode: 'KX-Bin7'});
+  const customer = await fixtures.createCustomer({externalId: 'KX-Ext7'});
+  await fixtures.addStock(item, bin, 1, {lotOrSerial: 'KX-Ser7'});
+  const unit = await manager.post('/rental-units', {
+    itemId: item.id,
+    serial: 'KX-Ser7',
+  });
+
+  for (const [path, search, {id}] of [
+    ['/items', 'kx-BAR', item],
+    ['/bins', 'kx-BIN', bin],
+    ['/customers', 'kx-EXT', customer],
+    ['/rental-units', 'kx-SER', unit],
+  ]) {
+    assert.deepEqual(await searchIds(path, search), [id], path);
+  }
+});

@@ -16,11 +16,7 @@ import {LINE_ITEM_LOOKUPS, selectColumns} from '../../records/rows.js';
 import {applySearch, hasFewRows} from '../../records/search.js';
 import {createItemSort, fetchSortedPage} from '../../records/sorting.js';
 import {fetchTotals} from '../../records/totals.js';
-import {
-  applyLotSearch,
-  getLotKey,
-  LOT_KEY_COLUMNS,
-} from '../ledger/queries/balances.js';
+import {getLotKey, LOT_KEY_COLUMNS} from '../ledger/queries/balances.js';
 import {selectLotQty, selectStockedLots} from '../ledger/queries/subqueries.js';
 import {lotSchema} from './schemas.js';
 
@@ -79,7 +75,9 @@ async function buildSearchCondition(db, search) {
   return query =>
     query
       .whereIn('itemId', itemIds)
-      .orWhere(codeMatch => applyLotSearch(codeMatch, 'lots', search));
+      .orWhere(codeMatch =>
+        applySearch(codeMatch, ['lots.lotOrSerial'], search),
+      );
 }
 
 const SORTS = {

@@ -4,7 +4,11 @@ import {
   RANKS,
 } from '@aisleworks/domain/features/search/matching.js';
 import {groupBy, keyBy, sortBy, uniqBy} from 'es-toolkit';
-import {applySearch, escapeLikePattern} from '../../records/search.js';
+import {
+  applyPattern,
+  applySearch,
+  escapeLikePattern,
+} from '../../records/search.js';
 
 /** A scan stops at this many matches, so that a common word costs no more than a rare one. */
 export const MAX_CANDIDATE_COUNT = 100;
@@ -12,23 +16,14 @@ export const MAX_CANDIDATE_COUNT = 100;
 /** Returns matching rows of `source`, among them its exact and prefix matches. */
 async function findCandidates(db, user, {selectRows, columns}, search) {
   // Some codes are stored with a binary collation.
-  const expressions = columns.map(
-    column => `${column} COLLATE utf8mb4_unicode_ci`,
-  );
   const selectCandidates = () =>
     selectRows(db, user)
       .select(columns.map(column => ({[getAlias(column)]: column})))
       .limit(MAX_CANDIDATE_COUNT);
   const findByPattern = pattern =>
-    selectCandidates().where(group =>
-      expressions.forEach(sql => group.orWhereRaw(`${sql} LIKE ?`, [pattern])),
-    );
+    selectCandidates().modify(applyPattern, columns, pattern);
 
-  const rows = await selectCandidates().modify(
-    applySearch,
-    expressions,
-    search,
-  );
+  const rows = await selectCandidates().modify(applySearch, columns, search);
   if (rows.length < MAX_CANDIDATE_COUNT) {
     return rows;
   }

@@ -17,7 +17,6 @@ import {
 } from '../../../records/sorting.js';
 import {fetchTotals} from '../../../records/totals.js';
 import {
-  applyLotSearch,
   BALANCE_KEY_COLUMNS,
   balanceSchema,
   findDescribedBalances,
@@ -55,7 +54,9 @@ async function buildWordMatch(db, {warehouseId, itemId}, word) {
       .modify(applySearch, ['code'], word)
       .pluck('id'),
     listFewIds(
-      db('lots').select({id: 'itemId'}).modify(applyLotSearch, 'lots', word),
+      db('lots')
+        .select({id: 'itemId'})
+        .modify(applySearch, ['lotOrSerial'], word),
     ),
     // Within one item, a match of its name would select every balance.
     itemId ? [] : listFewIds(itemQuery),
@@ -67,7 +68,7 @@ async function buildWordMatch(db, {warehouseId, itemId}, word) {
     applyCondition: match =>
       match
         .where(lotItems => lotItemIds && lotItems.whereIn('itemId', lotItemIds))
-        .modify(applyLotSearch, 'balance', word)
+        .modify(applySearch, ['balance.lotOrSerial'], word)
         .orWhereIn('binId', binIds)
         .orWhereIn('itemId', itemIds ?? itemQuery),
   };

@@ -11,7 +11,6 @@ import {differenceBy, uniqBy} from 'es-toolkit';
 import {z} from 'zod';
 import {queryInChunks, selectByKeys} from '../../../database/bulk.js';
 import {describeColumns, readRow} from '../../../records/rows.js';
-import {applySearch} from '../../../records/search.js';
 
 export const LOT_KEY_COLUMNS = ['itemId', 'lotOrSerial'];
 export const BIN_STOCK_KEY_COLUMNS = [...LOT_KEY_COLUMNS, 'binId'];
@@ -73,15 +72,6 @@ export function findValuations(db, itemIds) {
     db,
     'SELECT * FROM item_valuations WHERE id IN (?)',
     itemIds,
-  );
-}
-
-/** Searches the `lotOrSerial` column of `table`, ignoring the letter case that its collation keeps. */
-export function applyLotSearch(query, table, search) {
-  applySearch(
-    query,
-    [`${table}.lotOrSerial COLLATE utf8mb4_unicode_ci`],
-    search,
   );
 }
 

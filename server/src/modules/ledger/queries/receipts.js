@@ -49,13 +49,7 @@ export async function listReceiptLines(db, orderId, pageQuery) {
     .where({'entry.refId': orderId, reversedById: null})
     .modify(
       applySearch,
-      [
-        'sku',
-        'items.name',
-        ...['lotOrSerial', 'toPalletCode'].map(
-          column => `${column} COLLATE utf8mb4_unicode_ci`,
-        ),
-      ],
+      ['sku', 'items.name', 'lotOrSerial', 'toPalletCode'],
       pageQuery.search,
     );
   const page = await fetchPage(
