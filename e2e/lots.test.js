@@ -38,6 +38,8 @@ test('a lot held after packing cannot ship, and the operator replaces it with an
   await salesApp.page.goto(`${url}/SalesOrder?id=${order.id}`);
   await salesApp.waitForText('(lot L1) is on hold: Does not cure');
   assert.equal(await salesApp.findButton('Replace').count(), 0);
+  await salesApp.waitForText(/^On hold$/);
+  await salesApp.waitForText(/^In stock$/, {state: 'hidden'});
   await salesApp.captureScreenshots('lots-order-held');
 
   const app = await openApp('operator');

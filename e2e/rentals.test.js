@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import dayjs from 'dayjs';
 import {createRentalFixtures} from '../dev/testing/rentalFixtures.js';
+import {VIEWPORTS} from './support/AppDriver.js';
 import {isUnloadAllowed} from './support/isUnloadAllowed.js';
 import {startSuite} from './support/startSuite.js';
 
@@ -296,4 +297,48 @@ test('a check-out from the unit’s screen that loses to another device shows it
   await app.waitForText('LFT-1 is already out with Hale Roofing.');
   await app.waitForText(`Checked out to ${customer.name}`, {state: 'hidden'});
   await app.captureScreenshots('rental-unit-rejected');
+});
+
+test("the fleet's search and customer outlast a change of layout and of the connection", async () => {
+  const otherCustomer = await fixtures.createCustomer({name: 'Pike Paving'});
+  for (const [serial, renter] of [
+    ['SAW-1', otherCustomer],
+    ['SAW-2', customer],
+    ['PUMP-9', otherCustomer],
+  ]) {
+    await manager.postTransaction(
+      buildCheckOut(await createUnit(serial), renter),
+    );
+  }
+  const app = await openApp('rental');
+  const {page} = app;
+  async function waitForOnlyMatch() {
+    await app.waitForText(/SAW-1/);
+    await page
+      .getByText(/SAW-2|PUMP-9/)
+      .visible()
+      .first()
+      .waitFor({state: 'hidden'});
+  }
+  await page.goto(`${suite.url}/Rentals`);
+  await app.pressButton('By customer', 'radio');
+  await page.getByRole('dialog').getByText(otherCustomer.name).click();
+  await page.getByPlaceholder(/^Search/).fill('saw');
+  await page.waitForURL(/search=saw/);
+
+  await page.setViewportSize(VIEWPORTS.desktop);
+  await page.getByRole('columnheader').first().waitFor();
+  await waitForOnlyMatch();
+  await page.context().setOffline(true);
+  await page.getByRole('columnheader').first().waitFor({state: 'hidden'});
+
+  await waitForOnlyMatch();
+  assert.equal(
+    await page
+      .getByPlaceholder(/^Search/)
+      .last()
+      .inputValue(),
+    'saw',
+  );
+  await app.captureScreenshots('rentals-offline-search');
 });

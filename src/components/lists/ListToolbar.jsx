@@ -80,7 +80,7 @@ export default function ListToolbar({
         {isWide && chips}
         {searchLabel ? (
           <View style={[styles.search, isWide && styles.wideSearch]}>
-            <ListSearchField label={searchLabel} view={view} />
+            <ListSearchField label={searchLabel} />
           </View>
         ) : (
           !isWide && <View style={styles.inlineChips}>{chips}</View>

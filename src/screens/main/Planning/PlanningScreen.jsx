@@ -8,6 +8,7 @@ import FilterChips from '../../../components/base/FilterChips.jsx';
 import SearchField from '../../../components/base/SearchField.jsx';
 import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
+import useRouteSearch from '../../../hooks/records/useRouteSearch.js';
 import useLayout from '../../../hooks/session/useLayout.js';
 import useSession from '../../../hooks/session/useSession.js';
 import {formatQty} from '../../../utils/format.js';
@@ -35,7 +36,7 @@ function listSupplyOptions(t, counts) {
 
 function PlanningList({list, onListChange}) {
   const {t} = useTranslation('planning');
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useRouteSearch();
   const [supplyType, setSupplyType] = useState(undefined);
   const filters = {search, supplyType};
   const planning = usePlanningList(list, filters);

@@ -6,7 +6,7 @@ import {
   isUnitOut,
 } from '@aisleworks/domain/features/rentals/units.js';
 import {groupBy, sortBy} from 'es-toolkit';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppButton from '../../../components/base/AppButton.jsx';
 import ButtonRow from '../../../components/base/ButtonRow.jsx';
@@ -16,6 +16,7 @@ import SearchField from '../../../components/base/SearchField.jsx';
 import CardList from '../../../components/layout/CardList.jsx';
 import Screen from '../../../components/layout/Screen.jsx';
 import ScanPanel from '../../../components/scan/ScanPanel.jsx';
+import useRouteSearch from '../../../hooks/records/useRouteSearch.js';
 import useScanNavigation from '../../../hooks/scan/useScanNavigation.js';
 import useSession from '../../../hooks/session/useSession.js';
 import useWarehouse from '../../../hooks/session/useWarehouse.js';
@@ -49,10 +50,9 @@ export default function FleetCardList({navigation, route: {params}}) {
   const {state, today} = useWarehouse();
   const canRent = useSession().isPermitted('rent');
   const scan = useScanNavigation();
-  const [search, setSearch] = useState('');
-  const [customer, setCustomer] = useState(null);
+  const [search, setSearch] = useRouteSearch();
   const [isChoosingCustomer, setIsChoosingCustomer] = useState(false);
-  const itemId = params?.itemId;
+  const {itemId, customerId} = params ?? {};
   const units = useMemo(
     () =>
       listSortedUnits(state).filter(unit => !itemId || unit.itemId === itemId),
@@ -61,10 +61,12 @@ export default function FleetCardList({navigation, route: {params}}) {
   const predicates = {
     all: () => true,
     ...createUnitFilters(today),
-    customer: unit => unit.customerId === customer?.value,
+    customer: unit => unit.customerId === customerId,
   };
   const filterNames = Object.keys(predicates);
-  const filter = filterNames.includes(params?.filter) ? params.filter : 'all';
+  const filter = customerId
+    ? 'customer'
+    : (filterNames.find(name => name === params?.filter) ?? 'all');
   const visibleUnits = filterBySearch(
     units.filter(predicates[filter]),
     search,
@@ -80,17 +82,9 @@ export default function FleetCardList({navigation, route: {params}}) {
     },
   );
 
-  // The param is consumed, so that scanning the same hand-over note again searches again.
-  useEffect(() => {
-    if (params?.search) {
-      setSearch(params.search);
-      navigation.setParams({search: undefined});
-    }
-  }, [navigation, params?.search]);
-
   function getFilterLabel(name) {
     if (name === 'customer') {
-      return (filter === name && customer?.label) || t('filters.customer');
+      return state.get('customers', customerId)?.name ?? t('filters.customer');
     }
     const unitCount = units.filter(predicates[name]).length;
     return `${t(`filters.${name}`)} ${formatQty(unitCount)}`;
@@ -100,7 +94,7 @@ export default function FleetCardList({navigation, route: {params}}) {
     if (name === 'customer') {
       setIsChoosingCustomer(true);
     } else {
-      navigation.setParams({filter: name});
+      navigation.setParams({filter: name, customerId: undefined});
     }
   }
 
@@ -172,10 +166,9 @@ export default function FleetCardList({navigation, route: {params}}) {
           title={t('filters.customer')}
           options={listCustomerOptions(t, units)}
           emptyMessage={t('empty.out')}
-          onChoose={option => {
-            setCustomer(option);
-            navigation.setParams({filter: 'customer'});
-          }}
+          onChoose={option =>
+            navigation.setParams({filter: undefined, customerId: option.value})
+          }
           onClose={() => setIsChoosingCustomer(false)}
         />
       )}
