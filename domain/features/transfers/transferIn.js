@@ -78,7 +78,7 @@ function recoverWrittenOffStock(progress, line) {
     collection: 'transferOrders',
     id: order.id,
     ...pick(line, ['itemId', 'lotOrSerial']),
-    message: `These goods were received on ${order.number} and also written off. They are in stock again.`,
+    message: `These goods had been written off on ${order.number}, and are in stock again.`,
   });
   progress.moveStock({
     ...line,

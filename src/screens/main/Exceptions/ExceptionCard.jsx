@@ -23,6 +23,7 @@ import VarianceLines from './VarianceLines.jsx';
 const KIND_ICONS = {
   approval: 'progress-clock',
   discard: 'delete-alert-outline',
+  earlyReceipt: 'truck-outline',
   lostWork: 'backup-restore',
   lateWork: 'clock-alert-outline',
   recount: 'clipboard-list-outline',
